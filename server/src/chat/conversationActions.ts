@@ -1,0 +1,34 @@
+import type { newGroupSchema } from '@muster/contract';
+import type { z } from 'zod';
+import { requireActivePeople } from '../directory';
+import { isRetry, newId, type Actor, type Tx } from '../platform';
+import { admitMembers } from './memberActions';
+import type { ConversationRow } from './tables';
+
+async function insertConversation(tx: Tx, actor: Actor, fields: Pick<ConversationRow, 'id' | 'kind' | 'name' | 'pair'>) {
+  const row = { ...fields, createdBy: actor.id, createdAt: tx.now(), activeAt: tx.now(), archived: 0, memberCount: 0 } as const;
+  await tx.db.insertInto('conversations').values(row).execute();
+  await tx.db.insertInto('topics').values({ id: row.id, conversationId: row.id, lastSeq: 0 }).execute();
+}
+
+/** Returns the id of the pair's one direct chat, creating it the first time. */
+export async function openDirectChat(tx: Tx, actor: Actor, userId: string): Promise<string> {
+  const pair = [actor.id, userId].sort().join(' ');
+  const existing = await tx.db.selectFrom('conversations').select('id').where('pair', '=', pair).executeTakeFirst();
+  if (existing) return existing.id;
+  await requireActivePeople(tx, [userId], 'userId');
+  const id = newId();
+  await insertConversation(tx, actor, { id, kind: 'direct', name: null, pair });
+  await admitMembers(tx, id, [actor.id, userId]);
+  return id;
+}
+
+export async function createGroup(tx: Tx, actor: Actor, group: z.output<typeof newGroupSchema>): Promise<string> {
+  const { id = newId(), name, memberIds } = group;
+  const existing = await tx.db.selectFrom('conversations').select('createdBy').where('id', '=', id).executeTakeFirst();
+  if (isRetry(actor, existing?.createdBy)) return id;
+  await requireActivePeople(tx, memberIds, 'memberIds');
+  await insertConversation(tx, actor, { id, kind: 'group', name, pair: null });
+  await admitMembers(tx, id, [actor.id, ...memberIds], actor.id);
+  return id;
+}

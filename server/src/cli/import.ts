@@ -1,0 +1,19 @@
+import { readFile } from 'node:fs/promises';
+import { importStaff } from '../directory';
+import { OperatorError } from '../platform';
+import { withProgress } from './progress';
+import { withContext } from './withContext';
+
+export async function importFile(file: string, { dryRun = false, json = false }): Promise<void> {
+  const bytes = await readFile(file).catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot read ${file} (${error.code}).`);
+  });
+  const report = await withContext((ctx) =>
+    withProgress('Importing', (onProgress) => importStaff(ctx, bytes, { dryRun, actorId: null, onProgress })),
+  );
+  if (json) return console.log(JSON.stringify(report));
+  for (const { line, message } of report.problems) console.log(`Line ${line}: ${message}`);
+  const { created, updated, unchanged, problems } = report;
+  const summary = `${created} created, ${updated} updated, ${unchanged} unchanged, ${problems.length} problems.`;
+  console.log(dryRun ? `${summary} This was a dry run: nothing was changed.` : summary);
+}

@@ -1,0 +1,42 @@
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { OperatorError, Refusal } from '../platform/errors';
+import { createAdmin } from './admin';
+import { demo } from './demo';
+import { importFile } from './import';
+import { serve } from './serve';
+
+const program = new Command('muster').version(version).description('Messaging, calls, forms and tasks for one organisation');
+
+program.command('serve').description('migrate, then serve the API at / and the web client at /app').action(() => serve());
+
+program
+  .command('admin')
+  .description('manage directory admins')
+  .command('create')
+  .description('make a directory admin, or recover one; the password comes from a prompt or standard input')
+  .requiredOption('--email <address>')
+  .requiredOption('--name <name>')
+  .action(createAdmin);
+
+program
+  .command('import <file>')
+  .description('load a staff list')
+  .option('--dry-run', 'report what would change, and change nothing')
+  .option('--json', 'print the report as JSON')
+  .action(importFile);
+
+program
+  .command('demo')
+  .description('serve a generated organisation from ./demo-data')
+  .option('--people <count>', 'how many people to generate the first time', '28500')
+  .action(demo);
+
+process.umask(0o077);
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
+  console.error(`muster: ${error.message}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,13 @@
+import type { Context } from '../platform';
+import { readConfig } from '../platform/config';
+import { openContext } from '../server';
+
+/** Opens the store for one command. A server may be running on it meanwhile. */
+export async function withContext<Result>(work: (ctx: Context) => Promise<Result>, config = readConfig(process.env)) {
+  const ctx = await openContext(config);
+  try {
+    return await work(ctx);
+  } finally {
+    await ctx.store.close();
+  }
+}

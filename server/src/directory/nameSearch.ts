@@ -1,0 +1,36 @@
+import { sql, type SqlBool } from 'kysely';
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ð: 'd', þ: 'th', ł: 'l', ı: 'i', ς: 'σ' };
+const SCRIPT_WITHOUT_SPACES = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+const LAST_CHARACTER = '\u{10FFFF}';
+
+export const foldName = (name: string) =>
+  name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
+    .replace(/[ßæœøđðþłıς]/g, (letter) => PLAIN_LETTERS[letter]!)
+    .normalize('NFC');
+
+const wordsOf = (text: string) => foldName(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+const tailsOf = (word: string) => [...word].map((_, at, characters) => characters.slice(at).join(''));
+
+/** "Seán O'Brien" gives sean, o, brien and obrien. A name without spaces can be entered at any character. */
+export function partsOfName(name: string): string[] {
+  const words = wordsOf(name);
+  const joined = name.split(/\s+/).map((piece) => wordsOf(piece).join(''));
+  const unspaced = tailsOf(words.filter((word) => SCRIPT_WITHOUT_SPACES.test(word)).join(''));
+  return [...new Set([...words, ...joined, ...unspaced])].filter(Boolean);
+}
+
+/** A condition on `users`: each word typed starts some part of the name. Text without words matches nobody. */
+export function matchesName(typed: string) {
+  const [longest, ...others] = [...new Set(wordsOf(typed))].sort((a, b) => b.length - a.length);
+  if (!longest) return sql<SqlBool>`1 = 0`;
+  const conditions = [
+    sql`users.id in (select "userId" from "nameParts" where part >= ${longest} and part < ${longest + LAST_CHARACTER})`,
+    ...others.map((word) => sql`users."nameParts" like ${`% ${word}%`}`),
+  ];
+  return sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
+}

@@ -1,0 +1,89 @@
+import { Readable } from 'node:stream';
+import { DAY, HOUR, type Attachment } from '@muster/contract';
+import { fileTypeFromBuffer } from 'file-type';
+import { invalid, newId, type Actor, type Context, type Job, type Tx } from '../platform';
+import { presentAttachment } from './queries';
+
+const LOOSE_FILE_LIFETIME_MS = 7 * DAY;
+const SNIFFED_BYTES = 4100;
+const MAX_NAME_LENGTH = 200;
+
+interface Holder {
+  type: string;
+  id: string;
+}
+
+export async function storeUpload(ctx: Context, actor: Actor, upload: { name: string; bytes: AsyncIterable<Buffer> }) {
+  const id = newId();
+  const head: Buffer[] = [];
+  let size = 0;
+  async function* measured() {
+    for await (const chunk of upload.bytes) {
+      if (size < SNIFFED_BYTES) head.push(chunk);
+      size += chunk.length;
+      yield chunk;
+    }
+  }
+  await ctx.storage.put(id, Readable.from(measured(), { objectMode: false }));
+  try {
+    // The type comes from the bytes: what the uploader claims decides nothing.
+    const type = await fileTypeFromBuffer(Buffer.concat(head)).catch(() => undefined);
+    const file = {
+      id,
+      uploaderId: actor.id,
+      name: upload.name.slice(-MAX_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '') || 'file',
+      mime: type?.mime ?? 'application/octet-stream',
+      size,
+      holderType: null,
+      holderId: null,
+      createdAt: ctx.now(),
+      sweepAt: ctx.now() + LOOSE_FILE_LIFETIME_MS,
+    };
+    await ctx.write((tx) => tx.db.insertInto('files').values(file).execute());
+    return presentAttachment(file);
+  } catch (error) {
+    await ctx.storage.remove(id);
+    throw error;
+  }
+}
+
+/** Gives the actor's loose uploads to a record. Files that the record already holds pass unchanged. */
+export async function attachFiles(tx: Tx, actor: Actor, holder: Holder, fileIds: string[]): Promise<Attachment[]> {
+  if (fileIds.length === 0) return [];
+  const held = { holderType: holder.type, holderId: holder.id };
+  const rows = await tx.db
+    .updateTable('files')
+    .set({ ...held, sweepAt: null })
+    .where('id', 'in', fileIds)
+    .where((file) => file.or([file.and(held), file('uploaderId', '=', actor.id).and('holderId', 'is', null)]))
+    .returningAll()
+    .execute();
+  if (rows.length !== new Set(fileIds).size) throw invalid('A file is no longer available. Attach it again.', 'fileIds');
+  return rows.sort((a, b) => (a.id < b.id ? -1 : 1)).map(presentAttachment);
+}
+
+/** Makes a record's files unreadable at once, except those in `keep`. Their bytes go at the next sweep. */
+export async function detachFiles(tx: Tx, holder: Holder, keep: string[] = []): Promise<void> {
+  await tx.db
+    .updateTable('files')
+    .set({ holderType: null, holderId: null, uploaderId: null, sweepAt: tx.now() })
+    .where('holderId', '=', holder.id)
+    .where('holderType', '=', holder.type)
+    .$if(keep.length > 0, (query) => query.where('id', 'not in', keep))
+    .execute();
+}
+
+export const sweepJob: Job<null> = {
+  kind: 'sweepFiles',
+  everyMs: HOUR,
+  async perform(ctx) {
+    // Disowned first, so that a file cannot be attached while its bytes are being removed.
+    const swept = await ctx.write((tx) =>
+      tx.db.updateTable('files').set({ uploaderId: null }).where('sweepAt', '<=', tx.now()).returning('id').execute(),
+    );
+    for (const { id } of swept) {
+      await ctx.storage.remove(id);
+      await ctx.write((tx) => tx.db.deleteFrom('files').where('id', '=', id).execute());
+    }
+  },
+};

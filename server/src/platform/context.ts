@@ -1,0 +1,78 @@
+import type { Role } from '@muster/contract';
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Db, Store } from './database/store';
+import type { Feature } from './feature';
+import type { Secrets } from './secrets';
+import type { Signal } from './sockets/signals';
+import type { FileStorage } from './storage';
+
+/** The signed-in person behind a request, as the database has them now. */
+export interface Actor {
+  id: string;
+  sessionId: string;
+  name: string;
+  department: string;
+  roles: Role[];
+}
+
+/** What a read needs. Both `Context` and `Tx` are one. */
+export interface Scope {
+  db: Db;
+  now(): number;
+  config: Config;
+  secrets: Secrets;
+  features: Feature[];
+  /** In a transaction, waits for others that locked the same name. Outside one it does nothing. */
+  lock(name: string): Promise<void>;
+}
+
+export interface Tx extends Scope {
+  /** Sent to sockets once the transaction has committed, and never otherwise. */
+  signal(signal: Signal): void;
+  afterCommit(effect: () => void): void;
+}
+
+export interface Context extends Scope {
+  store: Store;
+  storage: FileStorage;
+  log: Logger;
+  /** Where committed signals go. A command that serves no sockets has no listeners. */
+  signalListeners: Set<(signals: Signal[]) => void>;
+  /** Runs work in one transaction. It may run more than once, so other effects belong in `afterCommit`. */
+  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+}
+
+type Parts = Omit<Context, 'db' | 'lock' | 'write' | 'signalListeners'>;
+
+export function createContext(parts: Parts): Context {
+  const { store, config, secrets, features } = parts;
+  const signalListeners: Context['signalListeners'] = new Set();
+  return {
+    ...parts,
+    db: store.db,
+    lock: async () => {},
+    signalListeners,
+    async write(work) {
+      const { result, signals, effects } = await store.transact(async (db) => {
+        const signals: Signal[] = [];
+        const effects: (() => void)[] = [];
+        const startedAt = parts.now();
+        const result = await work({
+          db,
+          config,
+          secrets,
+          features,
+          now: () => startedAt,
+          lock: (name) => store.lock(db, name),
+          signal: (signal) => void signals.push(signal),
+          afterCommit: (effect) => void effects.push(effect),
+        });
+        return { result, signals, effects };
+      });
+      if (signals.length > 0) signalListeners.forEach((listener) => listener(signals));
+      effects.forEach((effect) => effect());
+      return result;
+    },
+  };
+}

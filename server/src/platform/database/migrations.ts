@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { OperatorError } from '../errors';
+import type { Db, Store } from './store';
+
+/** A feature's migrations by name. They run in the order written, and a released one is never edited. */
+export type Migrations = Record<string, (db: Db) => Promise<void>>;
+
+declare module './store' {
+  interface Tables {
+    migrations: { name: string };
+  }
+}
+
+const columnList = (columns: string[]) => sql.join(columns.map((column) => sql.id(column)));
+
+/**
+ * Columns use the types `ctext`, `integer` and `bigint`. `ctext` is text that sorts by its bytes on both engines,
+ * so an index gives the same order, and serves prefix ranges, whatever the database's locale.
+ */
+export async function createTable(db: Db, name: string, columns: Record<string, string>, primaryKey = ['id']) {
+  const definitions = Object.entries(columns).map(([column, type]) => sql`${sql.id(column)} ${sql.raw(type)}`);
+  await sql`create table ${sql.id(name)} (${sql.join(definitions)}, primary key (${columnList(primaryKey)}))`.execute(
+    db,
+  );
+}
+
+export async function createIndex(
+  db: Db,
+  table: string,
+  columns: string[],
+  { unique = false, where, name = `${table}_${columns.join('_')}` }: { unique?: boolean; where?: string; name?: string } = {},
+) {
+  await sql`create ${sql.raw(unique ? 'unique' : '')} index ${sql.id(name)} on ${sql.id(table)} (${columnList(columns)})
+    ${sql.raw(where ? `where ${where}` : '')}`.execute(db);
+}
+
+/** Applies all that are missing in one transaction, so a failure leaves the store as it was. */
+export async function migrate(store: Store, migrations: Migrations): Promise<void> {
+  await store.transact(async (db) => {
+    await store.lock(db, 'migrations');
+    await sql`create table if not exists migrations (name text primary key)`.execute(db);
+    const applied = new Set((await db.selectFrom('migrations').select('name').execute()).map((row) => row.name));
+    if ([...applied].some((name) => !(name in migrations))) {
+      throw new OperatorError('This store was written by a newer release of Muster. Run that release or a later one.');
+    }
+    if (applied.size === 0 && store.engine === 'postgres') {
+      await sql`create domain ctext as text collate "C"`.execute(db);
+    }
+    for (const [name, apply] of Object.entries(migrations)) {
+      if (applied.has(name)) continue;
+      await apply(db);
+      await db.insertInto('migrations').values({ name }).execute();
+    }
+  });
+}

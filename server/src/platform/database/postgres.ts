@@ -1,0 +1,43 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { OperatorError } from '../errors';
+import type { Store, Tables } from './store';
+
+const DEADLOCK = '40P01';
+const UNIQUE_VIOLATION = '23505';
+const MAX_ATTEMPTS = 5;
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<Store> {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  pool.on('error', (error) => log.warn({ reason: error.message }, 'database connection lost'));
+  // A connection that drops while in use fails its query; unheard, the same error would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  await pool.query('select 1').catch((error: Error) => {
+    throw new OperatorError(`Cannot use the database at MUSTER_DATABASE_URL: ${error.message}.`);
+  });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+
+  return {
+    engine: 'postgres',
+    db,
+    async transact(work) {
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await db.transaction().execute(work);
+        } catch (error) {
+          // The loser of a race to create a record runs again and finds the winner's.
+          const raced = error instanceof pg.DatabaseError && [DEADLOCK, UNIQUE_VIOLATION].includes(error.code ?? '');
+          if (!raced || attempt === MAX_ATTEMPTS) throw error;
+        }
+      }
+    },
+    async lock(tx, name) {
+      await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx);
+    },
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,127 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
+import type { Db, Store, Tables } from './store';
+
+const STATEMENT_CACHE_SIZE = 1000;
+const MAX_WRITES_PER_COMMIT = 200;
+const BUSY_RETRY_MS = 10;
+
+/** Kysely's own driver prepares every query anew and queues reads behind an open transaction. */
+function kyselyOver(database: Database.Database): Db {
+  const statements = new Map<string, Database.Statement>();
+  const unsupported = () => {
+    throw new Error('Use Store.transact, and page instead of streaming');
+  };
+  const connection: DatabaseConnection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+      let statement = statements.get(sql);
+      if (!statement) {
+        if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
+        statements.set(sql, (statement = database.prepare(sql)));
+      }
+      if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    },
+    streamQuery: unsupported,
+  };
+  const driver: Driver = {
+    init: async () => {},
+    acquireConnection: async () => connection,
+    releaseConnection: async () => {},
+    destroy: async () => {},
+    beginTransaction: unsupported,
+    commitTransaction: unsupported,
+    rollbackTransaction: unsupported,
+  };
+  return new Kysely<Tables>({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
+interface QueuedWrite {
+  work(db: Db): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+export function openSqlite(file: string): Store {
+  const writer = new Database(file);
+  writer.pragma('journal_mode = WAL');
+  writer.pragma('synchronous = FULL');
+  writer.pragma('foreign_keys = ON');
+  // Waiting inside SQLite for another process, such as `muster import`, would block the event loop.
+  writer.pragma('busy_timeout = 0');
+  const reader = new Database(file, { readonly: true });
+  const writeDb = kyselyOver(writer);
+  const queue: QueuedWrite[] = [];
+  let draining: Promise<void> | undefined;
+
+  async function begin() {
+    for (;;) {
+      try {
+        return writer.exec('begin immediate');
+      } catch (error) {
+        if (!(error instanceof Database.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
+        await sleep(BUSY_RETRY_MS);
+      }
+    }
+  }
+
+  /** Concurrent writes share one fsync; a savepoint keeps each one's failure to itself. */
+  async function commitTogether(writes: QueuedWrite[]) {
+    const outcomes: (() => void)[] = [];
+    try {
+      await begin();
+      for (const write of writes) {
+        writer.exec('savepoint one');
+        try {
+          const result = await write.work(writeDb);
+          writer.exec('release one');
+          outcomes.push(() => write.resolve(result));
+        } catch (error) {
+          // A full disk rolls back the whole transaction by itself.
+          if (!writer.inTransaction) throw error;
+          writer.exec('rollback to one; release one');
+          outcomes.push(() => write.reject(error));
+        }
+      }
+      writer.exec('commit');
+    } catch (error) {
+      if (writer.open && writer.inTransaction) writer.exec('rollback');
+      return writes.forEach((write) => write.reject(error));
+    }
+    outcomes.forEach((settle) => settle());
+  }
+
+  async function drain() {
+    while (queue.length > 0) {
+      await nextTurn();
+      await commitTogether(queue.splice(0, MAX_WRITES_PER_COMMIT));
+    }
+    draining = undefined;
+  }
+
+  return {
+    engine: 'sqlite',
+    db: kyselyOver(reader),
+    transact: <Result>(work: (db: Db) => Promise<Result>) =>
+      new Promise<Result>((resolve, reject) => {
+        queue.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    // There is only ever one writer.
+    lock: async () => {},
+    async close() {
+      await draining;
+      reader.close();
+      writer.close();
+    },
+  };
+}

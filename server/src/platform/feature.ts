@@ -1,0 +1,31 @@
+import type { Actor, Context, Scope } from './context';
+import type { Migrations } from './database/migrations';
+import type { HookListener } from './hooks';
+import type { RouteHandler } from './http/handlers';
+import type { Job } from './jobs';
+import type { CommandHandler } from './sockets/commands';
+import type { Feeds } from './streams';
+
+/** Everything that a feature folder gives the platform. `features.ts` lists them. */
+export interface Feature {
+  migrations?: Migrations;
+  routes?: RouteHandler[];
+  commands?: CommandHandler[];
+  jobs?: Job<never>[];
+  listeners?: HookListener[];
+  /** How to load the records behind this feature's stored events. */
+  feeds?: Feeds;
+  /** Streams that a person follows, besides their own. */
+  streamsOf?(scope: Scope, actor: Actor): Promise<string[]>;
+  /** For each type of record that holds files: whether this person may see that record. */
+  fileHolders?: Record<string, (scope: Scope, actor: Actor, recordId: string) => Promise<boolean>>;
+  /** Runs before the server listens. It may return what to do at shutdown. */
+  start?(ctx: Context): Promise<void | (() => Promise<void>)>;
+}
+
+/** How the platform learns who is calling. Each method throws a `Refusal` for anyone who may not continue. */
+export interface Authenticator {
+  /** `files` is the browser's cookie, which opens downloads and nothing else. */
+  byToken(scope: Scope, token: string, purpose: 'access' | 'files'): Promise<Actor>;
+  bySession(scope: Scope, sessionId: string): Promise<Actor>;
+}

@@ -1,0 +1,45 @@
+import type { Readable } from 'node:stream';
+import { FILE_TOO_LARGE, type Route, type RouteAnswer, type RouteRequest } from '@muster/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Actor, Context } from '../context';
+import { invalid, tooLarge } from '../errors';
+
+export const FILES_COOKIE = 'muster_files';
+
+type RouteCall<R extends Route> = RouteRequest<R> & {
+  ctx: Context;
+  actor: R extends { access: 'public' } ? undefined : Actor;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+export interface RouteHandler {
+  route: Route;
+  /** Also accepts the browser's files-only cookie, since an image or a download cannot carry a header. */
+  filesCookie?: boolean;
+  run(call: never): Promise<unknown>;
+}
+
+/** Binds a route of the contract to its code. A route without a JSON answer may return bytes. */
+export const onRoute = <R extends Route>(
+  route: R,
+  run: (call: RouteCall<R>) => Promise<R extends { response: unknown } ? RouteAnswer<R> : void | string | Readable>,
+  options: Pick<RouteHandler, 'filesCookie'> = {},
+): RouteHandler => ({ route, run, ...options });
+
+/** The `file` part of an upload. Reading its bytes throws past the size limit, or if the upload breaks off. */
+export async function uploadedFile(request: FastifyRequest): Promise<{ name: string; bytes: AsyncIterable<Buffer> }> {
+  const broken = () => invalid('The upload did not arrive whole. Try again.', 'file');
+  const part = request.isMultipart() ? await request.file().catch(() => Promise.reject(broken())) : undefined;
+  if (part?.fieldname !== 'file') throw invalid('Send the file as a multipart part named "file".', 'file');
+  const { file, filename } = part;
+  async function* bytes() {
+    try {
+      yield* file;
+    } catch {
+      throw broken();
+    }
+    if (file.truncated) throw tooLarge(FILE_TOO_LARGE);
+  }
+  return { name: filename, bytes: bytes() };
+}

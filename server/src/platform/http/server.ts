@@ -1,0 +1,101 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { MAX_FILE_BYTES, MAX_JSON_BYTES, platformRoutes } from '@muster/contract';
+import fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import { version } from '../../../../package.json';
+import type { Actor, Context } from '../context';
+import { forbidden, notFound, parseOrRefuse, Refusal, serverFault, tooLarge } from '../errors';
+import type { Authenticator } from '../feature';
+import type { RequestLimits } from '../rateLimits';
+import { FILES_COOKIE, onRoute, type RouteHandler } from './handlers';
+import { describeApi } from './openapi';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: Actor | undefined;
+  }
+}
+
+const healthHandler = onRoute(platformRoutes.health, async () => ({ status: 'ok' as const }));
+
+export async function createHttpServer(ctx: Context, authenticator: Authenticator, limits: RequestLimits) {
+  const handlers = [healthHandler, ...ctx.features.flatMap((feature) => feature.routes ?? [])];
+  const app = fastify({ bodyLimit: MAX_JSON_BYTES, forceCloseConnections: 'idle', frameworkErrors: refuse });
+  app.decorateRequest('actor');
+
+  function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+    if (error instanceof Refusal) return error;
+    const status = error.statusCode ?? 500;
+    if (status === 413) return tooLarge('This request is too large.');
+    if (status < 500) return new Refusal(status, 'invalid', error.message);
+    // The route's pattern, not the URL, which may hold search text or a token.
+    ctx.log.error({ err: error, method: request.method, route: request.routeOptions.url }, 'request failed');
+    return serverFault();
+  }
+
+  function refuse(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+    const { status, body, extra } = asRefusal(error, request);
+    if (extra.retryAfterSeconds) reply.header('retry-after', extra.retryAfterSeconds);
+    void reply.status(status).header('cache-control', 'no-store').type('application/json').send(body);
+  }
+
+  /** Runs before the body is read, so a stranger cannot make the server parse or store anything. */
+  async function admit({ route, filesCookie }: RouteHandler, request: FastifyRequest) {
+    if (route.access === 'public') return;
+    const bearer = request.headers.authorization?.replace(/^Bearer /i, '');
+    const actor = await (filesCookie && !bearer
+      ? authenticator.byToken(ctx, request.cookies[FILES_COOKIE] ?? '', 'files')
+      : authenticator.byToken(ctx, bearer ?? '', 'access'));
+    await limits.countPerson(actor.id);
+    if (route.access && !actor.roles.some((role) => route.access!.includes(role))) {
+      throw forbidden('Your role does not allow this.');
+    }
+    request.actor = actor;
+  }
+
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, reply) => refuse(notFound('address'), request, reply));
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        frameAncestors: ["'none'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(cookie);
+  await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 } });
+
+  for (const handler of handlers) {
+    const { route } = handler;
+    app.route({
+      method: route.method,
+      url: route.path,
+      onRequest: (request) => admit(handler, request),
+      async handler(request, reply) {
+        reply.header('cache-control', 'no-store').status(route.status ?? 200);
+        const answer = await handler.run({
+          ctx,
+          actor: request.actor,
+          params: route.params && parseOrRefuse(route.params, request.params),
+          query: route.query && parseOrRefuse(route.query, request.query),
+          body: route.body && parseOrRefuse(route.body, request.body ?? {}),
+          request,
+          reply,
+        } as never);
+        if (answer === undefined && reply.statusCode === 200) reply.status(204);
+        return reply.send(answer);
+      },
+    });
+  }
+
+  let description: object | undefined;
+  app.get('/openapi.json', async () => (description ??= describeApi(handlers.map(({ route }) => route), version)));
+  return app;
+}

@@ -1,0 +1,21 @@
+/** Ids sort by creation time, which keeps new rows together at the end of an index. */
+export { v7 as newId } from 'uuid';
+export { readSettings, type Config } from './config';
+export type { Actor, Context, Scope, Tx } from './context';
+export { createIndex, createTable, type Migrations } from './database/migrations';
+export { fetchPage } from './database/paging';
+export { precompile } from './database/precompile';
+export * from './database/store';
+export * from './errors';
+export type { Authenticator, Feature } from './feature';
+export { defineHook } from './hooks';
+export { FILES_COOKIE, onRoute, uploadedFile } from './http/handlers';
+export { isRetry } from './idempotency';
+export { schedule, unschedule, type Job } from './jobs';
+export { appLink, canMail, queueMail } from './mail';
+export { hashToken, isSameSecret, randomToken } from './secrets';
+export { defineSetting } from './settings';
+export { readSheet, type SheetColumns } from './sheets';
+export { onCommand } from './sockets/commands';
+export { hint, sessionRoom } from './sockets/signals';
+export { publish, publishPerViewer, publishPerViewerToPeople, publishToPeople, type Feed } from './streams';

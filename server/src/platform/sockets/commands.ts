@@ -1,0 +1,20 @@
+import type { Command, CommandAnswer } from '@muster/contract';
+import type { z } from 'zod';
+import type { Actor, Context } from '../context';
+
+interface CommandCall<Payload> {
+  ctx: Context;
+  actor: Actor;
+  payload: Payload;
+  socketId: string;
+}
+
+export interface CommandHandler {
+  command: Command;
+  run(call: CommandCall<never>): Promise<unknown>;
+}
+
+export const onCommand = <C extends Command>(
+  command: C,
+  run: (call: CommandCall<z.output<C['payload']>>) => Promise<CommandAnswer<C>>,
+): CommandHandler => ({ command, run });

@@ -1,0 +1,76 @@
+import { personStream } from '@muster/contract';
+import type { Server, Socket } from 'socket.io';
+import type { Actor, Context } from '../context';
+import type { Authenticator } from '../feature';
+import { feedOf, streamsOf } from '../streams';
+import { sessionRoom, type Signal } from './signals';
+
+export interface SocketData {
+  actor: Actor;
+  /** Raised whenever this person's streams change, so that a list loaded meanwhile is known to be stale. */
+  streamsVersion: number;
+  streams: Set<string>;
+}
+const dataOf = (socket: Socket): SocketData => socket.data;
+
+/** Carries out signals on the sockets that this process holds. */
+export function createDelivery(io: Server, ctx: Context, authenticator: Authenticator) {
+  const { adapter, sockets } = io.of('/');
+  const socketsIn = (rooms: string[]) =>
+    rooms.flatMap((room) => [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []));
+
+  function follow(socket: Socket, stream: string, following: boolean) {
+    dataOf(socket).streams[following ? 'add' : 'delete'](stream);
+    void (following ? socket.join(stream) : socket.leave(stream));
+  }
+
+  /** Checks the sign-in again after joining its rooms, so that a revocation during the handshake is not missed. */
+  async function loadStreams(socket: Socket): Promise<void> {
+    const data = dataOf(socket);
+    const version = data.streamsVersion;
+    void socket.join([personStream(data.actor.id), sessionRoom(data.actor.sessionId)]);
+    data.actor = await authenticator.bySession(ctx, data.actor.sessionId);
+    const streams = new Set(await streamsOf(ctx, data.actor));
+    if (!socket.connected) return;
+    if (version !== data.streamsVersion) return loadStreams(socket);
+    for (const stream of [...data.streams, ...streams]) follow(socket, stream, streams.has(stream));
+  }
+
+  async function sendPerViewer({ event, id, positions }: Extract<Signal, { type: 'perViewer' }>) {
+    const viewers = new Set(socketsIn(positions.map(({ stream }) => stream)).map((socket) => dataOf(socket).actor.id));
+    if (viewers.size === 0) return;
+    const records = await feedOf(ctx, event)!.loadForEach!(ctx, id, [...viewers]);
+    for (const position of positions) {
+      for (const socket of socketsIn([position.stream])) {
+        const record = records.get(dataOf(socket).actor.id);
+        if (record) socket.emit(event, record, position);
+      }
+    }
+  }
+
+  function carryOut(signal: Signal): unknown {
+    switch (signal.type) {
+      case 'event':
+        if (!adapter.rooms.has(signal.position.stream)) return;
+        return io.local.to(signal.position.stream).emit(signal.event, signal.record, signal.position);
+      case 'perViewer':
+        return sendPerViewer(signal).catch((err) => ctx.log.error({ err, event: signal.event }, 'event not sent'));
+      case 'hint':
+        // To Socket.IO, no rooms means everyone.
+        return signal.rooms.length > 0 && io.local.to(signal.rooms).emit(signal.event, signal.record);
+      case 'close':
+        return socketsIn(signal.rooms).forEach((socket) => {
+          socket.emit('session:end', { code: signal.code });
+          socket.disconnect();
+        });
+      default:
+        return socketsIn(signal.userIds.map(personStream)).forEach((socket) => {
+          dataOf(socket).streamsVersion++;
+          if (signal.type === 'refollow') loadStreams(socket).catch(() => socket.disconnect());
+          else follow(socket, signal.stream, signal.type === 'join');
+        });
+    }
+  }
+
+  return { loadStreams, deliver: (signals: Signal[]) => signals.forEach(carryOut) };
+}

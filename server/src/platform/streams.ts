@@ -1,0 +1,142 @@
+import { DAY, HOUR, personStream } from '@muster/contract';
+import type { CatchUp, Cursors, ServerEventName, ServerEvents, StreamPosition } from '@muster/contract';
+import type { Actor, Scope, Tx } from './context';
+import { precompile } from './database/precompile';
+import { batchesOf, inBatches } from './database/store';
+import type { Job } from './jobs';
+
+const CHANGE_LIFETIME_MS = 14 * DAY;
+/** Past these a client is better served by fetching what it shows than by replaying. */
+const MAX_CHANGES_PER_STREAM = 200;
+const MAX_CHANGES_PER_CATCH_UP = 2000;
+
+export interface Feed<Payload> {
+  /** These records as the person sees them now. One that they may not see is left out, or marked removed. */
+  load(scope: Scope, actor: Actor, ids: string[]): Promise<Payload[]>;
+  /** One record as each of these people sees it. Needed for `publishPerViewer`. */
+  loadForEach?(scope: Scope, id: string, userIds: string[]): Promise<Map<string, Payload>>;
+}
+export type Feeds = { [Event in ServerEventName]?: Feed<ServerEvents[Event]> };
+
+export const feedOf = ({ features }: Scope, event: string): Feed<unknown> | undefined =>
+  features.map((feature) => feature.feeds?.[event as ServerEventName]).find(Boolean);
+
+const raiseCounters = (db: Scope['db'], ids: string[]) =>
+  db
+    .insertInto('streams')
+    .values(ids.map((id) => ({ id, seq: 1 })))
+    .onConflict((stored) => stored.column('id').doUpdateSet((row) => ({ seq: row('streams.seq', '+', 1) })))
+    .returning(['id as stream', 'seq']);
+
+const raiseCounter = precompile((db, { stream }: { stream: string }) => raiseCounters(db, [stream]));
+const insertChange = precompile((db, change: { stream: string; seq: number; event: string; id: string; at: number }) =>
+  db
+    .insertInto('changes')
+    .values({ stream: change.stream, seq: change.seq, event: change.event, recordId: change.id, createdAt: change.at }),
+);
+
+/** The counter's row stays locked until commit, which is what puts a stream's events in commit order. */
+async function append(tx: Tx, stream: string, event: string, id: string): Promise<StreamPosition> {
+  const position = (await raiseCounter(tx.db, { stream }))[0]!;
+  await insertChange(tx.db, { ...position, event, id, at: tx.now() });
+  return position;
+}
+
+type Identified<Event extends ServerEventName> = ServerEvents[Event] & { id: string };
+
+/** Stores an event and, after commit, sends the same record to everyone who follows the stream. */
+export async function publish<Event extends ServerEventName>(
+  tx: Tx,
+  stream: string,
+  event: Event,
+  record: Identified<Event>,
+): Promise<void> {
+  tx.signal({ type: 'event', event, record, position: await append(tx, stream, event, record.id) });
+}
+
+/** As `publish`, for a record that differs by viewer: the event's feed loads it for whoever is connected. */
+export async function publishPerViewer(tx: Tx, stream: string, event: ServerEventName, id: string): Promise<void> {
+  tx.signal({ type: 'perViewer', event, id, positions: [await append(tx, stream, event, id)] });
+}
+
+async function appendForPeople(tx: Tx, event: string, recordIdByUser: Map<string, string>) {
+  const recordIds = new Map([...recordIdByUser].map(([userId, id]) => [personStream(userId), id]));
+  const positions = await inBatches([...recordIds.keys()].sort(), (batch) => raiseCounters(tx.db, batch).execute());
+  for (const batch of batchesOf(positions)) {
+    const changes = batch.map((at) => ({ ...at, event, recordId: recordIds.get(at.stream)!, createdAt: tx.now() }));
+    await tx.db.insertInto('changes').values(changes).execute();
+  }
+  return positions;
+}
+
+/** `publish` on many people's own streams, each with a record of their own. */
+export async function publishToPeople<Event extends ServerEventName>(
+  tx: Tx,
+  event: Event,
+  recordByUser: Map<string, Identified<Event>>,
+): Promise<void> {
+  const entries = [...recordByUser];
+  const records = new Map(entries.map(([userId, record]) => [personStream(userId), record]));
+  for (const position of await appendForPeople(tx, event, new Map(entries.map(([userId, { id }]) => [userId, id])))) {
+    tx.signal({ type: 'event', event, record: records.get(position.stream), position });
+  }
+}
+
+/** `publishPerViewer` on many people's own streams. */
+export async function publishPerViewerToPeople(tx: Tx, userIds: string[], event: ServerEventName, id: string) {
+  const positions = await appendForPeople(tx, event, new Map(userIds.map((userId) => [userId, id])));
+  if (positions.length > 0) tx.signal({ type: 'perViewer', event, id, positions });
+}
+
+export async function streamsOf(scope: Scope, actor: Actor): Promise<string[]> {
+  const followed = await Promise.all(scope.features.map((feature) => feature.streamsOf?.(scope, actor) ?? []));
+  return [personStream(actor.id), ...followed.flat()];
+}
+
+export async function catchUp(scope: Scope, actor: Actor, known: Cursors): Promise<CatchUp> {
+  const streams = await streamsOf(scope, actor);
+  const cursors: Cursors = Object.fromEntries(streams.map((stream) => [stream, 0]));
+  const heads = await inBatches(streams, (ids) => scope.db.selectFrom('streams').selectAll().where('id', 'in', ids).execute());
+  for (const { id, seq } of heads) cursors[id] = seq;
+
+  const reset: string[] = [];
+  const changedIds = new Map<string, Set<string>>();
+  let budget = MAX_CHANGES_PER_CATCH_UP;
+  for (const [stream, head] of Object.entries(cursors)) {
+    const from = known[stream];
+    if (from === head) continue;
+    const missed = from === undefined ? Infinity : head - from;
+    const changes =
+      missed > 0 && missed <= Math.min(budget, MAX_CHANGES_PER_STREAM)
+        ? await scope.db
+            .selectFrom('changes')
+            .select(['event', 'recordId'])
+            .where('stream', '=', stream)
+            .where((row) => row.between('seq', head - missed + 1, head))
+            .orderBy('seq')
+            .execute()
+        : [];
+    if (changes.length !== missed) {
+      reset.push(stream);
+      continue;
+    }
+    budget -= missed;
+    for (const { event, recordId } of changes) changedIds.set(event, (changedIds.get(event) ?? new Set()).add(recordId));
+  }
+
+  const events: CatchUp['events'] = [];
+  for (const [event, ids] of changedIds) {
+    const feed = feedOf(scope, event);
+    if (!feed) throw new Error(`No feature has a feed for ${event}`);
+    for (const record of await feed.load(scope, actor, [...ids])) events.push({ event, record });
+  }
+  return { cursors, events, reset };
+}
+
+export const pruneChangesJob: Job<null> = {
+  kind: 'pruneChanges',
+  everyMs: HOUR / 6,
+  async run(tx) {
+    await tx.db.deleteFrom('changes').where('createdAt', '<', tx.now() - CHANGE_LIFETIME_MS).execute();
+  },
+};

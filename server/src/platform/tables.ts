@@ -1,0 +1,43 @@
+import { createIndex, createTable, type Migrations } from './database/migrations';
+
+declare module './database/store' {
+  interface Tables {
+    settings: { name: string; value: string };
+    streams: { id: string; seq: number };
+    changes: { stream: string; seq: number; event: string; recordId: string; createdAt: number };
+    jobs: { kind: string; key: string; runAt: number; payload: string; attempts: number };
+  }
+}
+
+export const platformMigrations: Migrations = {
+  async 'platform/1'(db) {
+    await createTable(db, 'settings', { name: 'ctext not null', value: 'ctext not null' }, ['name']);
+    await createTable(db, 'streams', { id: 'ctext not null', seq: 'bigint not null' });
+    await createTable(
+      db,
+      'changes',
+      {
+        stream: 'ctext not null',
+        seq: 'bigint not null',
+        event: 'ctext not null',
+        recordId: 'ctext not null',
+        createdAt: 'bigint not null',
+      },
+      ['stream', 'seq'],
+    );
+    await createIndex(db, 'changes', ['createdAt']);
+    await createTable(
+      db,
+      'jobs',
+      {
+        kind: 'ctext not null',
+        key: 'ctext not null',
+        runAt: 'bigint not null',
+        payload: 'ctext not null',
+        attempts: 'integer not null',
+      },
+      ['kind', 'key'],
+    );
+    await createIndex(db, 'jobs', ['runAt']);
+  },
+};

@@ -1,0 +1,1 @@
+export { ServerChoice as default } from '@/components/onboarding/ServerChoice';

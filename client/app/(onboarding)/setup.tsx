@@ -1,0 +1,1 @@
+export { FirstAdminForm as default } from '@/components/onboarding/FirstAdminForm';

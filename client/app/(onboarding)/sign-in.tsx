@@ -1,0 +1,1 @@
+export { SignInFlow as default } from '@/components/onboarding/SignInFlow';

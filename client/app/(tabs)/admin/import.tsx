@@ -1,0 +1,1 @@
+export { StaffImport as default } from '@/components/admin/StaffImport';

@@ -1,0 +1,1 @@
+export { NewAccountForm as default } from '@/components/admin/NewAccountForm';

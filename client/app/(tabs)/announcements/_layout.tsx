@@ -1,0 +1,7 @@
+import { SplitStack } from '@/components/shell/SplitStack';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function AnnouncementsStack() {
+  return <SplitStack />;
+}

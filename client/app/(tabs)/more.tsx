@@ -1,0 +1,1 @@
+export { MoreList as default } from '@/components/shell/MoreList';

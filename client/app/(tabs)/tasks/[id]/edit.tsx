@@ -1,0 +1,1 @@
+export { EditTask as default } from '@/components/tasks/TaskEditor';

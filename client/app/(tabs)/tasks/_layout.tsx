@@ -1,0 +1,8 @@
+import { TaskList } from '@/components/tasks/TaskList';
+import { SplitStack } from '@/components/shell/SplitStack';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function TasksStack() {
+  return <SplitStack list={<TaskList />} />;
+}

@@ -1,0 +1,1 @@
+export { NewTask as default } from '@/components/tasks/TaskEditor';

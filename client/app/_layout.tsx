@@ -1,0 +1,36 @@
+import '@/theme/global.css';
+import '@/services/lifecycle';
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
+import { Overlays } from '@/components/shell/Overlays';
+import { PlatformProviders } from '@/components/shell/PlatformProviders';
+import { queryClient } from '@/services/offline/cache';
+import { PaletteScope, usePalette, useScheme } from '@/theme';
+import { fontFiles } from '@/theme/fonts';
+
+export default function MusterRoot() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const isDark = useScheme() === 'dark';
+  const { page } = usePalette();
+  // A browser draws with its own font until ours arrives.
+  if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;
+
+  const base = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
+        <PaletteScope role="main">
+          <PlatformProviders>
+            <StatusBar style={isDark ? 'light' : 'dark'} />
+            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+            <Overlays />
+          </PlatformProviders>
+        </PaletteScope>
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

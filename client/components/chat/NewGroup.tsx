@@ -1,0 +1,40 @@
+import { chatRoutes, newGroupSchema, type PersonRef } from '@muster/contract';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { PeoplePicker } from '@/components/directory/PeoplePicker';
+import { Button, Notice, PageHeader, Screen, SectionLabel, TextField } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useNewId } from '@/hooks/useNewId';
+import { api } from '@/services/api';
+import { storeChat } from '@/services/chat/chatCache';
+
+export function NewGroup() {
+  const form = useForm({
+    initial: { id: useNewId(), name: '', members: [] as PersonRef[] },
+    schema: newGroupSchema,
+    toInput: ({ members, ...group }) => ({ ...group, kind: 'group', memberIds: members.map(({ id }) => id) }),
+    async onSubmit(body) {
+      const group = await api(chatRoutes.create, { body });
+      storeChat(group);
+      router.replace(`/chats/${group.id}`);
+    },
+  });
+  useLeaveGuard(form.isDirty);
+  return (
+    <Screen
+      header={
+        <PageHeader title="New group" back="/chats" besideList>
+          <Button label="Create" busy={form.isPending} onPress={form.submit} className="mr-2" />
+        </PageHeader>
+      }
+    >
+      <View className="gap-4 px-4 pb-2">
+        <TextField label="Group name" {...form.field('name')} />
+        <Notice text={form.problem} />
+        <SectionLabel>Members</SectionLabel>
+      </View>
+      <PeoplePicker chosen={form.values.members} onChange={(members) => form.set({ members })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Person } from '@muster/contract';
+import type { ComponentProps } from 'react';
+import { Avatar, Row, Tag } from '@/components/ui';
+import { joinDetails } from '@/utils/text';
+
+/** Goes beside a name wherever one is shown. */
+export function ExternalBadge({ person }: { person: { isExternal: boolean } | null }) {
+  return person?.isExternal ? <Tag label="External" /> : null;
+}
+
+export function PersonRow({ person, ...row }: { person: Person } & Partial<ComponentProps<typeof Row>>) {
+  return (
+    <Row
+      title={person.name}
+      titleExtra={<ExternalBadge person={person} />}
+      subtitle={joinDetails(person.title, person.department) || person.email}
+      leading={<Avatar of={person} />}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { notificationRoutes } from '@muster/contract';
+import { View } from 'react-native';
+import { Button, Icon, PagedList, PageHeader, Screen, Text, Touchable } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { usePages } from '@/hooks/useAnswer';
+import { useNow } from '@/hooks/useNow';
+import { openPath } from '@/hooks/useOpen';
+import { api } from '@/services/api';
+import { isOffline } from '@/stores/connection';
+import { formatRecent } from '@/utils/dates';
+import { KINDS } from './kinds';
+
+export function NotificationList() {
+  const now = useNow();
+  const notifications = usePages(notificationRoutes.list, { query: {} }, { keep: true });
+  const markRead = useAction((ids: string[] | undefined) => api(notificationRoutes.markRead, { body: { ids } }));
+  return (
+    <Screen
+      header={
+        <PageHeader title="Notifications" back="/chats">
+          {notifications.items.some((item) => !item.read) && (
+            <Button kind="plain" label="Mark all read" onPress={() => markRead.run(undefined)} />
+          )}
+        </PageHeader>
+      }
+    >
+      <PagedList
+        query={notifications}
+        items={notifications.items}
+        keyExtractor={(item) => item.id}
+        empty={{
+          icon: 'notifications-none',
+          title: 'Nothing new',
+          message: 'Mentions, replies, tasks, approvals and alerts appear here.',
+        }}
+        renderItem={({ item }) => (
+          <Touchable
+            onPress={() => {
+              if (!item.read && !isOffline()) markRead.run([item.id]);
+              openPath(item.link);
+            }}
+            className="max-w-[760px] flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-card"
+          >
+            <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
+              <Icon name={KINDS[item.kind].icon} size={20} colour={item.kind === 'alert' ? 'danger' : 'link'} />
+            </View>
+            <View className="flex-1">
+              <Text weight={item.read ? 'regular' : 'bold'}>{item.title}</Text>
+              <Text tone="muted" numberOfLines={2}>
+                {item.body}
+              </Text>
+            </View>
+            <View className="items-end gap-1.5">
+              <Text size="detail" tone="muted">
+                {formatRecent(item.createdAt, now)}
+              </Text>
+              {!item.read && <View role="img" aria-label="Unread" className="h-2.5 w-2.5 rounded-full bg-filled" />}
+            </View>
+          </Touchable>
+        )}
+      />
+    </Screen>
+  );
+}

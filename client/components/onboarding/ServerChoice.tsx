@@ -1,0 +1,50 @@
+import { authRoutes } from '@muster/contract';
+import { router } from 'expo-router';
+import { z } from 'zod';
+import { Button, Notice, TextField } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { api, ApiFailure } from '@/services/api';
+import { chooseServer, serverAddress } from '@/services/api/serverAddress';
+import { EntryPage } from './EntryPage';
+
+const addressSchema = z.object({
+  address: z
+    .string()
+    .trim()
+    .transform((typed) => (typed.includes('://') ? typed : `https://${typed}`))
+    .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as team.example.com' }))
+    .transform((url) => new URL(url).origin),
+});
+
+export function ServerChoice() {
+  const form = useForm({
+    initial: { address: serverAddress() ?? '' },
+    schema: addressSchema,
+    async onSubmit({ address }) {
+      const answer = await api(authRoutes.organisation, {}, { baseURL: address }).catch(() => undefined);
+      if (!authRoutes.organisation.response.safeParse(answer).success) {
+        throw new ApiFailure({
+          code: 'noServer',
+          message: 'No Muster server answered there. Check the address and your connection.',
+        });
+      }
+      chooseServer(address);
+      router.replace('/sign-in');
+    },
+  });
+  return (
+    <EntryPage title="Welcome to Muster" subtitle="Enter the address that your organisation gave you.">
+      <TextField
+        label="Server address"
+        placeholder="team.example.com"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('address')}
+        onSubmitEditing={form.submit}
+      />
+      <Notice text={form.problem} />
+      <Button label="Continue" busy={form.isPending} onPress={form.submit} />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,24 @@
+import { ScrollView } from 'react-native';
+import { Icon, Row, Screen } from '@/components/ui';
+import { openPath } from '@/hooks/useOpen';
+import { useDestinations } from './destinations';
+import { TabHeader } from './TabHeader';
+
+export function MoreList() {
+  const destinations = useDestinations().filter(({ place }) => place === 'more');
+  return (
+    <Screen list header={<TabHeader title="More" />}>
+      <ScrollView>
+        {destinations.map(({ name, label, icon }) => (
+          <Row
+            key={name}
+            title={label}
+            leading={<Icon name={icon} colour="link" />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => openPath(`/${name}`)}
+          />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toastify from 'toastify-react-native';
+import { Button, Icon, Sheet, Text } from '@/components/ui';
+import type { ToastAction } from '@/services/toast';
+import { usePrompts } from '@/stores/prompts';
+
+interface ToastContent {
+  type?: string;
+  text1?: string;
+  props?: { action?: ToastAction };
+  hide?(): void;
+}
+
+function drawToast({ type, text1, props, hide }: ToastContent) {
+  const action = props?.action;
+  return (
+    <View
+      role="alert"
+      className="mx-4 min-h-12 max-w-[480px] flex-row items-center gap-2 rounded-xl border border-track bg-base pl-3 pr-1"
+    >
+      <Icon
+        name={type === 'error' ? 'error-outline' : 'check-circle-outline'}
+        size={20}
+        colour={type === 'error' ? 'danger' : 'success'}
+      />
+      <Text className="shrink py-2 pr-3">{text1}</Text>
+      {action && <Button kind="plain" label={action.label} onPress={() => (hide?.(), action.onPress())} />}
+    </View>
+  );
+}
+
+const TOASTS = { success: drawToast, error: drawToast };
+
+/** Toasts and confirmation dialogs, above every screen. */
+export function Overlays() {
+  const question = usePrompts((state) => state.open);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <Toastify useModal={false} config={TOASTS} position="bottom" bottomOffset={bottom + 76} />
+      {question && (
+        <Sheet title={question.title} onClose={() => question.answer(false)}>
+          {!!question.message && <Text tone="muted">{question.message}</Text>}
+          <View className="flex-row gap-3">
+            <Button kind="secondary" label="Cancel" className="flex-1" onPress={() => question.answer(false)} />
+            <Button
+              kind={question.destructive ? 'destructive' : 'primary'}
+              label={question.action}
+              className="flex-1"
+              onPress={() => question.answer(true)}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
+import { usePush } from '@/hooks/notifications/usePush';
+import { useWide } from '@/hooks/useWide';
+import { socketGateway } from '@/services/push/socketGateway';
+import { MainNavigation } from './MainNavigation';
+
+/** On the web the navigator only covers inactive tabs, which would leave them within the keyboard's reach. */
+function OnlyWhenFocused({ children }: { children: ReactNode }) {
+  return <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>{children}</View>;
+}
+
+export function SignedInTabs() {
+  const wide = useWide();
+  usePush(socketGateway);
+  return (
+    <View className="flex-1">
+      {wide && <ConnectionBanner />}
+      <Tabs
+        backBehavior="history"
+        tabBar={(props) => <MainNavigation {...props} />}
+        screenLayout={({ children }) => <OnlyWhenFocused>{children}</OnlyWhenFocused>}
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Placeholder, type IconName } from '@/components/ui';
+import { useWide } from '@/hooks/useWide';
+
+/** A tab's layout: one stack on a phone, and from 900 px the list with the stack beside it. */
+export function SplitStack({ list, listWidth = 400 }: { list?: ReactNode; listWidth?: number }) {
+  const showsList = useWide() && list !== undefined;
+  return (
+    <View className="flex-1 flex-row">
+      {showsList && (
+        <View className="max-w-[42%] border-r border-hairline" style={{ width: listWidth }}>
+          {list}
+        </View>
+      )}
+      <View className="flex-1">
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
+    </View>
+  );
+}
+
+/** A tab's first screen: the list on a phone, and a prompt where the list already stands beside it. */
+export function ListOrPrompt({ list, icon, prompt }: { list: ReactNode; icon: IconName; prompt: string }) {
+  if (!useWide()) return list;
+  return (
+    <View className="flex-1 bg-base">
+      <Placeholder icon={icon} title={prompt} />
+    </View>
+  );
+}

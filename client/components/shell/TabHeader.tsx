@@ -1,0 +1,41 @@
+import { notificationRoutes } from '@muster/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar, CountBadge, IconButton, Text, Touchable } from '@/components/ui';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useMe } from '@/hooks/useMe';
+import { openPath } from '@/hooks/useOpen';
+
+/** The person's avatar, the tab's title, the notifications bell and the tab's own buttons. */
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  const unread = useAnswer(notificationRoutes.unread, {}, { keep: true }).data?.count ?? 0;
+  return (
+    <View style={{ paddingTop: top }}>
+      <View className="min-h-[60px] flex-row items-center px-2.5">
+        <View className="flex-1 flex-row">
+          <Touchable
+            aria-label="Your profile"
+            onPress={() => openPath('/profile')}
+            className="h-11 w-11 items-center justify-center"
+          >
+            <Avatar of={useMe()} size={32} />
+          </Touchable>
+        </View>
+        <Text role="heading" size="header" numberOfLines={1} className="shrink">
+          {title}
+        </Text>
+        <View className="flex-1 flex-row justify-end">
+          <IconButton
+            name="notifications-none"
+            label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}
+            badge={<CountBadge count={unread} />}
+            onPress={() => openPath('/notifications')}
+          />
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}

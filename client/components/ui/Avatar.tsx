@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { imageSource } from '@/services/files/transfer';
+import { avatarColour } from '@/theme';
+import { initialsOf } from '@/utils/text';
+import { Text } from './Text';
+
+interface Props {
+  of: { id: string; name: string; photoUrl?: string | null };
+  size?: number;
+  /** Groups are rounded squares; people are circles. */
+  group?: boolean;
+}
+
+export function Avatar({ of: { id, name, photoUrl }, size = 48, group }: Props) {
+  const shape = { width: size, height: size, borderRadius: size / (group ? 4 : 2) };
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden"
+      style={{ ...shape, backgroundColor: avatarColour(id) }}
+    >
+      <Text
+        weight="bold"
+        tone="white"
+        allowFontScaling={false}
+        style={{ fontSize: Math.max(10, size * 0.37), lineHeight: size }}
+      >
+        {initialsOf(name)}
+      </Text>
+      {photoUrl && (
+        <Image
+          source={imageSource(photoUrl)}
+          recyclingKey={photoUrl}
+          cachePolicy="memory"
+          alt=""
+          style={{ ...shape, position: 'absolute' }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,132 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useNow } from '@/hooks/useNow';
+import { addDays, dayOf, formatDate, localMoment } from '@/utils/dates';
+import { Chip } from './Chip';
+import { PickerField } from './Field';
+import { IconButton } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SEVEN = [0, 1, 2, 3, 4, 5, 6];
+const spell = (day: string, options: Intl.DateTimeFormatOptions) =>
+  localMoment(day).toLocaleDateString(undefined, options);
+
+interface MonthProps {
+  /** `YYYY-MM`. */
+  month: string;
+  onMonth(month: string): void;
+  selected?: string | null;
+  onSelect(day: string): void;
+  /** Drawn under a day's number. */
+  renderMark?(day: string): ReactNode;
+}
+
+/** A month of days, from Monday. */
+export function MonthGrid({ month, onMonth, selected, onSelect, renderMark }: MonthProps) {
+  const today = dayOf(useNow());
+  const first = `${month}-01`;
+  const start = addDays(first, -((localMoment(first).getDay() + 6) % 7));
+  const weeks = [0, 1, 2, 3, 4, 5].map((week) => SEVEN.map((day) => addDays(start, week * 7 + day)));
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <IconButton
+          name="chevron-left"
+          label="Previous month"
+          onPress={() => onMonth(addDays(first, -1).slice(0, 7))}
+        />
+        <Text size="row" aria-live="polite" className="flex-1 text-center">
+          {spell(first, { month: 'long', year: 'numeric' })}
+        </Text>
+        <IconButton name="chevron-right" label="Next month" onPress={() => onMonth(addDays(first, 31).slice(0, 7))} />
+      </View>
+      <View aria-hidden className="flex-row py-1">
+        {SEVEN.map((day) => (
+          <Text key={day} size="label" tone="muted" className="flex-1 text-center uppercase">
+            {spell(addDays(start, day), { weekday: 'short' })}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} className="min-h-11 flex-row">
+          {week.map((day) =>
+            day.startsWith(month) ? (
+              <Touchable
+                key={day}
+                aria-label={spell(day, { dateStyle: 'full' })}
+                aria-pressed={day === selected}
+                onPress={() => onSelect(day)}
+                className="flex-1 items-center py-0.5"
+              >
+                <View
+                  className={`h-10 w-10 items-center justify-center rounded-full ${day === selected ? 'bg-filled' : day === today ? 'bg-field' : ''}`}
+                >
+                  <Text
+                    tone={day === selected ? 'white' : day === today ? 'link' : 'ink'}
+                    weight={day === today ? 'bold' : 'regular'}
+                  >
+                    {Number(day.slice(8))}
+                  </Text>
+                </View>
+                {renderMark?.(day)}
+              </Touchable>
+            ) : (
+              <View key={day} className="flex-1" />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  label: string;
+  /** A calendar date, `YYYY-MM-DD`, which no time zone shifts. */
+  value: string | null;
+  onChange(day: string | null): void;
+  placeholder?: string;
+  error?: string;
+  hint?: string;
+  /** Quick choices, as days from today. */
+  shortcuts?: Record<string, number>;
+}
+
+export function DateField({
+  value,
+  onChange,
+  placeholder = 'Choose a date',
+  shortcuts = { Today: 0, Tomorrow: 1 },
+  ...frame
+}: Props) {
+  const today = dayOf(useNow());
+  const [month, setMonth] = useState<string | null>(null);
+  function choose(day: string) {
+    onChange(day);
+    setMonth(null);
+  }
+  return (
+    <>
+      <PickerField
+        {...frame}
+        icon="event"
+        value={value && formatDate(value)}
+        placeholder={placeholder}
+        onPress={() => setMonth((value ?? today).slice(0, 7))}
+        onClear={() => onChange(null)}
+      />
+      {month && (
+        <Sheet title={frame.label} onClose={() => setMonth(null)}>
+          <View className="flex-row flex-wrap gap-x-2">
+            {Object.entries(shortcuts).map(([label, days]) => (
+              <Chip key={label} label={label} onPress={() => choose(addDays(today, days))} />
+            ))}
+          </View>
+          <MonthGrid month={month} onMonth={setMonth} selected={value} onSelect={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePalette, type ColourName } from '@/theme';
+import { Touchable } from './Touchable';
+
+export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  colour?: ColourName | 'white' | 'black';
+}
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 24, colour = 'muted' }: IconProps) {
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <MaterialIcons
+        name={name}
+        size={size}
+        color={colour === 'white' || colour === 'black' ? colour : palette[colour]}
+      />
+    </View>
+  );
+}
+
+interface IconButtonProps extends IconProps {
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+  /** Drawn over the corner. */
+  badge?: ReactNode;
+}
+
+export function IconButton({ label, onPress, disabled, badge, colour = 'ink', ...icon }: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      className="h-11 w-11 items-center justify-center rounded-full web:hover:bg-hairline"
+    >
+      <Icon {...icon} colour={colour} />
+      {badge && <View className="absolute right-0 top-0.5">{badge}</View>}
+    </Touchable>
+  );
+}

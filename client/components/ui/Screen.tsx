@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
+import { ConnectionBanner } from './ConnectionBanner';
+import { IconButton } from './Icon';
+import { KeyboardRoom } from './KeyboardRoom';
+import { Text } from './Text';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** A tab's list, which stands beside the detail on a wide screen. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+/** A header, the Offline banner, and content that stays clear of the keyboard. */
+export function Screen({ header, list, children }: ScreenProps) {
+  const wide = useWide();
+  return (
+    <View className={`flex-1 ${wide && !list ? 'bg-base' : 'bg-page'}`}>
+      <KeyboardRoom>
+        {header}
+        {!wide && <ConnectionBanner />}
+        {children}
+      </KeyboardRoom>
+    </View>
+  );
+}
+
+interface HeaderProps {
+  title?: string;
+  /** Where Back leads after a deep link. */
+  back: string;
+  /** The screen opens straight from a list or the rail, so on a wide screen it needs no Back. */
+  besideList?: boolean;
+  leading?: ReactNode;
+  /** The grey ground of a chat's header. */
+  tinted?: boolean;
+  /** Buttons at the right. */
+  children?: ReactNode;
+}
+
+export function PageHeader({ title, back, besideList, leading, tinted, children }: HeaderProps) {
+  const { top } = useSafeAreaInsets();
+  const showsBack = !(useWide() && besideList);
+  return (
+    <View className={tinted ? 'bg-field' : ''} style={{ paddingTop: top }}>
+      <View className={`min-h-[60px] flex-row items-center pr-2 ${showsBack ? 'pl-1' : 'pl-6'}`}>
+        {showsBack && <IconButton name="arrow-back" label="Back" onPress={() => goBack(back)} />}
+        <View className="flex-1 flex-row items-center gap-3 pr-1">
+          {leading}
+          {!!title && (
+            <Text role="heading" size={tinted ? 'row' : 'header'} numberOfLines={1} className="shrink">
+              {title}
+            </Text>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** Scrolling content with the standard margins, in a column of readable width unless it is `full`. */
+export function ScrollBody({ children, full }: { children: ReactNode; full?: boolean }) {
+  const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1 web:outline-none">
+      <View
+        className={`w-full gap-4 pt-1 ${wide ? 'px-6' : 'px-4'} ${full ? '' : 'max-w-[720px]'}`}
+        style={{ paddingBottom: 24 + bottom }}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,25 @@
+import { DIRECTORY_PAGE_SIZE, directoryRoutes, MIN_SEARCH_LENGTH } from '@muster/contract';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useDebounced } from '@/hooks/useDebounced';
+import { api } from '@/services/api';
+import { keyOf } from '@/services/offline/cache';
+
+/** Searches once two characters have been typed. Until then it lists everyone. */
+export function usePeopleSearch(typed: string) {
+  const settled = useDebounced(typed.trim());
+  const q = settled.length >= MIN_SEARCH_LENGTH ? settled : '';
+  const query = useInfiniteQuery({
+    queryKey: keyOf(directoryRoutes.search, { query: { q } }),
+    queryFn: ({ pageParam: page }) => api(directoryRoutes.search, { query: { q, page } }),
+    initialPageParam: 1,
+    getNextPageParam: ({ total }, _, page) => (page * DIRECTORY_PAGE_SIZE < total ? page + 1 : null),
+    placeholderData: keepPreviousData,
+    gcTime: 60_000,
+  });
+  return {
+    ...query,
+    q,
+    items: query.data?.pages.flatMap((page) => page.items) ?? [],
+    total: query.data?.pages[0]?.total,
+  };
+}

@@ -1,0 +1,61 @@
+import { fileRoutes, MAX_ATTACHMENTS, type Attachment } from '@muster/contract';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { pickDocument, pickPhoto } from '@/services/files/pick';
+import { uploadTo } from '@/services/files/upload';
+import { toast } from '@/services/toast';
+
+export interface Upload {
+  key: string;
+  name: string;
+  progress: number;
+  attachment?: Attachment;
+  cancel?(): void;
+}
+
+export type Uploads = ReturnType<typeof useUploads>;
+
+const finished = (attachment: Attachment): Upload => ({
+  key: attachment.fileId,
+  name: attachment.name,
+  progress: 1,
+  attachment,
+});
+
+/** Files being gathered for a record. Each is uploaded as soon as it is picked. */
+export function useUploads(initial: Attachment[] = []) {
+  const [items, setItems] = useState(() => initial.map(finished));
+  const drop = (key: string) => setItems((all) => all.filter((item) => item.key !== key));
+
+  async function add(source: 'photo' | 'file') {
+    if (items.length >= MAX_ATTACHMENTS) return toast.problem(`Attach at most ${MAX_ATTACHMENTS} files.`);
+    const key = randomUUID();
+    const controller = new AbortController();
+    const update = (changes: Partial<Upload>) =>
+      setItems((all) => all.map((item) => (item.key === key ? { ...item, ...changes } : item)));
+    try {
+      const file = await (source === 'photo' ? pickPhoto() : pickDocument());
+      if (!file) return;
+      setItems((all) => [...all, { key, name: file.name, progress: 0, cancel: () => controller.abort() }]);
+      const options = { signal: controller.signal, onProgress: (progress: number) => update({ progress }) };
+      update({ attachment: await uploadTo(fileRoutes.upload, {}, file, options) });
+    } catch (error) {
+      drop(key);
+      if (!controller.signal.aborted) toast.problem(error);
+    }
+  }
+
+  const attachments = items.flatMap((item) => item.attachment ?? []);
+  return {
+    items,
+    attachments,
+    fileIds: attachments.map((attachment) => attachment.fileId),
+    isBusy: attachments.length < items.length,
+    add,
+    remove(upload: Upload) {
+      upload.cancel?.();
+      drop(upload.key);
+    },
+    clear: () => setItems([]),
+  };
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { openPath } from '@/hooks/useOpen';
+import type { PushGateway } from '@/services/push/PushGateway';
+import { tray } from '@/services/push/tray';
+import { storedValue } from '@/services/storage/storedValue';
+import { useConnection } from '@/stores/connection';
+
+const storedToken = storedValue<string>('session:pushToken');
+
+/** Shows what the gateway receives in the system's tray, and opens the target of a tap. */
+export function usePush(gateway: PushGateway): void {
+  const isOnline = useConnection(({ state }) => state === 'online');
+
+  useEffect(() => {
+    if (!isOnline || storedToken.read()) return;
+    const token = randomUUID();
+    // A failure is tried again at the next connection.
+    gateway.register(token).then(
+      () => storedToken.write(token),
+      () => {},
+    );
+  }, [gateway, isOnline]);
+
+  useEffect(() => {
+    // A browser only asks after a click, which Settings offers.
+    if (Platform.OS !== 'web') void tray.askPermission();
+    const stops = [gateway.onReceive((message) => void tray.show(message).catch(() => {})), tray.onTap(openPath)];
+    return () => {
+      stops.forEach((stop) => stop());
+      void tray.clear();
+    };
+  }, [gateway]);
+}

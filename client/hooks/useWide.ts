@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+const WIDE_FROM = 900;
+
+/** Whether there is room for the rail, a list and the detail beside it. */
+export const useWide = () => useWindowDimensions().width >= WIDE_FROM;

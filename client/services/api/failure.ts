@@ -1,0 +1,26 @@
+import type { ErrorBody } from '@muster/contract';
+
+export class ApiFailure extends Error {
+  readonly code: string;
+  readonly fields: Record<string, string>;
+
+  constructor(
+    /** The whole answer, which for some refusals holds more than the standard fields. */
+    readonly body: ErrorBody,
+  ) {
+    super(body.message);
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+  }
+
+  /** Whether the same request may succeed later. */
+  get isTemporary(): boolean {
+    return ['noConnection', 'timeout', 'serverFault', 'tooMany'].includes(this.code);
+  }
+}
+
+export const noConnection = () => new ApiFailure({ code: 'noConnection', message: 'No connection' });
+export const timedOut = () => new ApiFailure({ code: 'timeout', message: 'The server took too long to answer.' });
+
+export const messageOf = (error: unknown) =>
+  error instanceof ApiFailure ? error.message : 'Something went wrong. Try again.';

@@ -1,0 +1,3 @@
+export const canChooseServer = false;
+export const serverAddress = () => window.location.origin;
+export function chooseServer(): void {}

@@ -1,0 +1,32 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+const MAX_PHOTO_EDGE = 2048;
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mime: string;
+  /** Unknown for a photo that has just been compressed. */
+  size?: number;
+}
+
+/** Resolves to nothing if the person cancels. */
+export async function pickDocument(): Promise<PickedFile | undefined> {
+  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  return (
+    asset && { uri: asset.uri, name: asset.name, mime: asset.mimeType || 'application/octet-stream', size: asset.size }
+  );
+}
+
+/** The photo is scaled down and saved as a new JPEG, which also drops its location. */
+export async function pickPhoto(maxEdge = MAX_PHOTO_EDGE): Promise<PickedFile | undefined> {
+  const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+  if (!asset) return undefined;
+  const image = ImageManipulator.manipulate(asset.uri);
+  const scale = maxEdge / Math.max(asset.width, asset.height);
+  if (scale < 1) image.resize({ width: Math.round(asset.width * scale), height: Math.round(asset.height * scale) });
+  const { uri } = await (await image.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  return { uri, name: `${(asset.fileName ?? 'Photo').replace(/\.\w+$/, '')}.jpg`, mime: 'image/jpeg' };
+}

@@ -1,0 +1,28 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { serverAddress } from '@/services/api/serverAddress';
+import { currentAccessToken, obtainAccessToken } from '@/services/session/session';
+import type { PickedFile } from './pick';
+
+/** React Native's FormData streams a part of this shape from disk. */
+export const asFormPart = async ({ uri, name, mime }: PickedFile) => ({ uri, name, type: mime }) as unknown as Blob;
+
+export const imageSource = (url: string): { uri: string; headers?: Record<string, string> } => ({
+  uri: serverAddress() + url,
+  headers: { authorization: `Bearer ${currentAccessToken()}` },
+});
+
+const scratchFile = (name: string) => new File(Paths.cache, name.replace(/[/\\]/g, '_'));
+
+/** Hands a stored file to the system: the share sheet on a phone, a download in a browser. */
+export async function openAttachment({ url, name }: { url: string; name: string }): Promise<void> {
+  const headers = { authorization: `Bearer ${await obtainAccessToken(currentAccessToken())}` };
+  const file = await File.downloadFileAsync(serverAddress() + url, scratchFile(name), { headers, idempotent: true });
+  await shareAsync(file.uri);
+}
+
+export async function saveText(name: string, text: string): Promise<void> {
+  const file = scratchFile(name);
+  file.write(text);
+  await shareAsync(file.uri);
+}

@@ -1,0 +1,30 @@
+import '@/services/chat/live';
+
+import '@/services/notifications/live';
+
+import '@/services/tasks/live';
+
+import { persistCache } from '@/services/offline/cachePersistence';
+import { flushOutbox, reloadOutbox, useOutbox } from '@/services/offline/outbox';
+import { connectSocket } from '@/services/realtime/socket';
+import { useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
+
+let running: { userId: string; stop(): void } | undefined;
+
+/** Runs the cache, the outbox and the socket for exactly as long as one person is signed in. */
+function followSession() {
+  const userId = useSession.getState().user?.id;
+  if (userId === running?.userId) return;
+  running?.stop();
+  running = undefined;
+  useOutbox.setState({ entries: [] });
+  if (!userId) return;
+  reloadOutbox();
+  const stops = [persistCache(), connectSocket()];
+  running = { userId, stop: () => stops.forEach((stop) => stop()) };
+}
+
+useSession.subscribe(followSession);
+useConnection.subscribe(({ state }) => state === 'online' && flushOutbox());
+followSession();

@@ -1,0 +1,81 @@
+import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
+import { storedKeys, storedValue } from '@/services/storage/storedValue';
+import { queryClient } from './cache';
+
+const PREFIX = 'cache:query:';
+/** In characters. A browser allows about 5 million in all, and the outbox must always fit beside this. */
+const BUDGET = 1_500_000;
+const SAVE_DELAY_MS = 300;
+const SAVED_PAGES = 2;
+
+interface SavedQuery {
+  queryKey: QueryKey;
+  data: unknown;
+  savedAt: number;
+}
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pageParams' in data;
+// MMKV's web build refuses a backslash in a key.
+const keyFor = (query: Query) => PREFIX + query.queryHash.replaceAll('\\', '/');
+
+/** Restores queries marked `keep`, and saves each under its own key as it changes. Returns how to stop. */
+export function persistCache(): () => void {
+  /** Sizes by key, least recently saved first. */
+  const sizes = new Map<string, number>();
+  const unsaved = new Set<Query>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const restored = storedKeys(PREFIX).flatMap((key) =>
+    [storedValue<SavedQuery>(key).read() ?? []].flat().map((saved) => ({ key, saved })),
+  );
+  for (const { key, saved } of restored.sort((a, b) => a.saved.savedAt - b.saved.savedAt)) {
+    // Shown at once, but stale, so it is fetched again when it comes on screen.
+    queryClient.setQueryData(saved.queryKey, saved.data, { updatedAt: 1 });
+    sizes.set(key, JSON.stringify(saved).length);
+  }
+
+  function drop(key: string) {
+    storedValue(key).remove();
+    sizes.delete(key);
+  }
+
+  function save() {
+    timer = undefined;
+    for (const query of unsaved) {
+      const { data } = query.state;
+      drop(keyFor(query));
+      if (data === undefined) continue;
+      const kept = isPaged(data)
+        ? { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) }
+        : data;
+      const saved: SavedQuery = { queryKey: query.queryKey, data: kept, savedAt: Date.now() };
+      storedValue(keyFor(query)).write(saved);
+      sizes.set(keyFor(query), JSON.stringify(saved).length);
+    }
+    unsaved.clear();
+    let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+    for (const [key, size] of sizes) {
+      if (total <= BUDGET) break;
+      total -= size;
+      drop(key);
+    }
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!query.meta?.keep && !sizes.has(keyFor(query))) return;
+    if (type === 'removed') {
+      unsaved.delete(query);
+      drop(keyFor(query));
+    } else if (type === 'updated' || type === 'observerAdded') {
+      unsaved.add(query);
+      timer ??= setTimeout(save, SAVE_DELAY_MS);
+    }
+  });
+
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+    queryClient.clear();
+  };
+}

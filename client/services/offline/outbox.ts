@@ -1,0 +1,95 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { ApiFailure, messageOf } from '@/services/api';
+import { aloneAmongTabs, onChangeInOtherTab } from '@/services/storage/deviceStore';
+import { storedKeys, storedValue } from '@/services/storage/storedValue';
+import { useConnection } from '@/stores/connection';
+
+const PREFIX = 'outbox:';
+const MAX_FAILURES = 3;
+const RETRY_WAIT_MS = 1000;
+
+export interface OutboxEntry<Payload = unknown> {
+  /** Sorts in sending order. Each entry has a key of its own, so two tabs never overwrite each other's. */
+  key: string;
+  kind: string;
+  payload: Payload;
+  queuedAt: string;
+  failures: number;
+  /** Set once it has been given up on. It then waits for the person to retry or discard it. */
+  problem: { code: string; message: string } | null;
+}
+
+export const useOutbox = create<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
+
+const senders = new Map<string, (payload: never) => Promise<unknown>>();
+
+export function reloadOutbox(): OutboxEntry[] {
+  const entries = storedKeys(PREFIX)
+    .sort()
+    .flatMap((key) => storedValue<OutboxEntry>(key).read() ?? []);
+  if (JSON.stringify(entries) !== JSON.stringify(useOutbox.getState().entries)) useOutbox.setState({ entries });
+  return entries;
+}
+
+function save(entry: OutboxEntry) {
+  storedValue(entry.key).write(entry);
+  reloadOutbox();
+}
+
+export function discardEntry(entry: OutboxEntry): void {
+  storedValue(entry.key).remove();
+  reloadOutbox();
+}
+
+export function retryEntry(entry: OutboxEntry): void {
+  save({ ...entry, failures: 0, problem: null });
+  flushOutbox();
+}
+
+async function attempt(entry: OutboxEntry): Promise<void> {
+  try {
+    await senders.get(entry.kind)!(entry.payload as never);
+    discardEntry(entry);
+  } catch (error) {
+    const failure = error instanceof ApiFailure ? error : undefined;
+    // Waiting for a connection is not a failure.
+    const failures = entry.failures + (failure?.code === 'noConnection' ? 0 : 1);
+    const givesUp = !failure?.isTemporary || failures >= MAX_FAILURES;
+    const problem = givesUp ? { ...failure?.body, code: failure?.code ?? 'unknown', message: messageOf(error) } : null;
+    const endsWithSession = failure?.code === 'sessionExpired';
+    if (storedValue(entry.key).read() && !endsWithSession) save({ ...entry, failures, problem });
+    if (!givesUp) await new Promise((resolve) => setTimeout(resolve, RETRY_WAIT_MS * Math.max(1, failures)));
+  }
+}
+
+async function drain() {
+  while (useConnection.getState().state === 'online') {
+    const next = reloadOutbox().find((entry) => !entry.problem);
+    if (!next) return;
+    await attempt(next);
+  }
+}
+
+let flushing = Promise.resolve();
+
+/** Sends what waits, one at a time and in order. */
+export function flushOutbox(): void {
+  flushing = flushing.then(() => aloneAmongTabs('outbox', drain));
+}
+
+/** Declares a kind of change that can wait. `send` must be safe to repeat, and puts the answer in the cache. */
+export function outboxKind<Payload>(kind: string, send: (payload: Payload) => Promise<unknown>) {
+  senders.set(kind, send);
+  return {
+    enqueue(payload: Payload): void {
+      const lastPlace = Number(reloadOutbox().at(-1)?.key.split(':')[1] ?? 0);
+      const key = `${PREFIX}${String(lastPlace + 1).padStart(10, '0')}:${randomUUID()}`;
+      save({ key, kind, payload, queuedAt: new Date().toISOString(), failures: 0, problem: null });
+      flushOutbox();
+    },
+    among: (entries: OutboxEntry[]) => entries.filter((entry) => entry.kind === kind) as OutboxEntry<Payload>[],
+  };
+}
+
+onChangeInOtherTab(reloadOutbox);

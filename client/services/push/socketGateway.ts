@@ -1,0 +1,16 @@
+import { notificationRoutes } from '@muster/contract';
+import { Platform } from 'react-native';
+import { api } from '@/services/api';
+import { onServerEvent } from '@/services/realtime/events';
+import type { PushGateway } from './PushGateway';
+
+/** Push without a vendor: the socket delivers, so it works while the app is running. */
+export const socketGateway: PushGateway = {
+  register: (token) => api(notificationRoutes.registerDevice, { body: { token, platform: Platform.OS } }),
+  onReceive: (handler) =>
+    onServerEvent('notification:new', (notification) => {
+      if ('removed' in notification || notification.read) return;
+      const { id, title, body, link, kind } = notification;
+      handler({ id, title, body, link, isAlert: kind === 'alert' });
+    }),
+};

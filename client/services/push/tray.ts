@@ -1,0 +1,51 @@
+import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
+import type { Event, Notification, NotificationSettings } from '@notifee/react-native';
+import type { Tray } from './PushGateway';
+
+const isGranted = (settings: NotificationSettings) => settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+/** Notifee reads a title and body as HTML on Android. */
+const asText = (text: string) =>
+  process.env.EXPO_OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+
+let openLink: ((link: string) => void) | undefined;
+
+function openTarget(notification?: Notification) {
+  const link = notification?.data?.link;
+  if (typeof link === 'string') openLink?.(link);
+}
+
+async function handleEvent({ type, detail }: Event) {
+  if (type === EventType.PRESS) openTarget(detail.notification);
+}
+
+notifee.onBackgroundEvent(handleEvent);
+
+export const tray: Tray = {
+  isAllowed: async () => isGranted(await notifee.getNotificationSettings()),
+  askPermission: async () => isGranted(await notifee.requestPermission()),
+  async show({ id, title, body, link, isAlert }) {
+    const channelId = await notifee.createChannel({
+      ...(isAlert ? { id: 'alerts', name: 'Alerts' } : { id: 'activity', name: 'Messages and activity' }),
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+    });
+    await notifee.displayNotification({
+      id,
+      title: asText(title),
+      body: asText(body),
+      data: { link },
+      android: { channelId, pressAction: { id: 'default' } },
+      ios: { sound: 'default', interruptionLevel: isAlert ? 'timeSensitive' : 'active' },
+    });
+  },
+  clear: () => notifee.cancelAllNotifications(),
+  onTap(open) {
+    openLink = open;
+    void notifee.getInitialNotification().then((initial) => openTarget(initial?.notification));
+    const stopListening = notifee.onForegroundEvent(handleEvent);
+    return () => {
+      openLink = undefined;
+      stopListening();
+    };
+  },
+};

@@ -1,0 +1,82 @@
+import { authRoutes, type SignedIn } from '@muster/contract';
+import { ApiFailure } from '@/services/api/failure';
+import { request } from '@/services/api/request';
+import { onChangeInOtherTab } from '@/services/storage/deviceStore';
+import { removeStored, storedValue } from '@/services/storage/storedValue';
+import { storedUser, useSession } from '@/stores/session';
+import { keepRefreshToken, readRefreshToken } from './refreshToken';
+
+const ENDING_MESSAGES: Record<string, string | undefined> = {
+  disabled: 'This account is disabled. Ask your administrator.',
+  sessionExpired: 'Your sign-in has expired. Sign in again.',
+  signedOut: 'You were signed out. Sign in again.',
+};
+
+/** Whose data is on this device. It outlasts an expired sign-in, so that the same person gets their outbox back. */
+const storedOwner = storedValue<string>('session:owner');
+
+let accessToken: string | undefined;
+let refreshing: Promise<string> | undefined;
+
+const isPersonal = (key: string) => !key.startsWith('device:');
+
+export const currentAccessToken = () => accessToken;
+
+export async function beginSession({ user, ...tokens }: SignedIn): Promise<void> {
+  await keepRefreshToken(tokens.refreshToken);
+  if (storedOwner.read() !== user.id) {
+    useSession.setState({ user: null });
+    removeStored(isPersonal);
+  }
+  accessToken = tokens.accessToken;
+  storedOwner.write(user.id);
+  storedUser.write(user);
+  useSession.setState({ user, endedBecause: null });
+}
+
+/** Forgets the sign-in on this device. `code` is the server's reason, if it was the one to end it. */
+export function endSession(code?: string): void {
+  if (!useSession.getState().user) return;
+  accessToken = undefined;
+  useSession.setState({ user: null, endedBecause: (code && ENDING_MESSAGES[code]) ?? null });
+  const isUnsentWork = (key: string) => /^(outbox|draft):|^session:owner$/.test(key);
+  removeStored((key) => isPersonal(key) && !(code === 'sessionExpired' && isUnsentWork(key)));
+  void keepRefreshToken(undefined);
+}
+
+export function endSessionIfRefused(error: unknown): void {
+  if (error instanceof ApiFailure && error.code in ENDING_MESSAGES) endSession(error.code);
+}
+
+async function refresh(): Promise<string> {
+  try {
+    const signedIn = await request(authRoutes.refresh, { body: { refreshToken: await readRefreshToken() } });
+    // A sign-out during the request stands.
+    if (useSession.getState().user) await beginSession(signedIn);
+    return signedIn.accessToken;
+  } catch (error) {
+    endSessionIfRefused(error);
+    throw error;
+  } finally {
+    refreshing = undefined;
+  }
+}
+
+/** The current access token, or a new one if there is none or the server has just turned down `rejected`. */
+export async function obtainAccessToken(rejected?: string): Promise<string> {
+  return accessToken && accessToken !== rejected ? accessToken : (refreshing ??= refresh());
+}
+
+export async function signOut(): Promise<void> {
+  const refreshToken = await readRefreshToken();
+  endSession();
+  // Offline, the device forgets the sign-in and the server lets it expire.
+  await request(authRoutes.logout, { body: { refreshToken } }).catch(() => {});
+}
+
+onChangeInOtherTab(() => {
+  const user = storedUser.read() ?? null;
+  if (user?.id === useSession.getState().user?.id) return;
+  accessToken = undefined;
+  useSession.setState({ user });
+});

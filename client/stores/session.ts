@@ -1,0 +1,14 @@
+import type { User } from '@muster/contract';
+import { create } from 'zustand';
+import { storedValue } from '@/services/storage/storedValue';
+
+export const storedUser = storedValue<User>('session:user');
+
+interface SessionState {
+  /** Known from the device at once, so that a returning person sees their cached lists before any request. */
+  user: User | null;
+  /** Why the last sign-in ended, for the sign-in screen. */
+  endedBecause: string | null;
+}
+
+export const useSession = create<SessionState>(() => ({ user: storedUser.read() ?? null, endedBecause: null }));

@@ -1,0 +1,41 @@
+// Stand-ins for modules whose native half cannot run under Jest. Everything else, the server included, is real.
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+
+jest.mock('expo-crypto', () => {
+  const { randomUUID, randomBytes } = require('node:crypto');
+  return { randomUUID: () => randomUUID(), getRandomBytes: (count) => new Uint8Array(randomBytes(count)) };
+});
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  const getItem = (key) => values.get(key) ?? null;
+  const setItem = (key, value) => void values.set(key, value);
+  return {
+    getItem,
+    setItem,
+    getItemAsync: async (key) => getItem(key),
+    setItemAsync: async (key, value) => setItem(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+
+// Jest lays nothing out, and FlashList draws no rows until it has a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(2000),
+    measureFirstChildLayout: box(2000),
+    measureItemLayout: box(60),
+  };
+});

@@ -1,0 +1,23 @@
+import { vars } from 'nativewind';
+import { useColorScheme, View, type ViewProps } from 'react-native';
+import { useAppearance } from '@/stores/appearance';
+import { palettes } from './palette';
+
+export { avatarColour, type ColourName } from './palette';
+
+const variables = { light: vars(palettes.light), dark: vars(palettes.dark) };
+
+export function useScheme(): 'light' | 'dark' {
+  const system = useColorScheme();
+  const chosen = useAppearance((state) => state.scheme);
+  if (chosen !== 'system') return chosen;
+  return system === 'dark' ? 'dark' : 'light';
+}
+
+/** For props that take a colour value. Everything else uses class names. */
+export const usePalette = () => palettes[useScheme()];
+
+/** Gives the colour class names their values. Needed at the root, and again inside each modal. */
+export function PaletteScope({ style, ...props }: ViewProps) {
+  return <View {...props} style={[variables[useScheme()], { flex: 1 }, style]} />;
+}

@@ -30,7 +30,10 @@ const STEPS = {
 function addToHash(hash, path) {
   if (CLIENT_NOT_SOURCE.test(path)) return hash;
   if (!statSync(path).isDirectory()) return hash.update(path).update(readFileSync(path));
-  return readdirSync(path).sort().map((name) => join(path, name)).reduce(addToHash, hash);
+  return readdirSync(path)
+    .sort()
+    .map((name) => join(path, name))
+    .reduce(addToHash, hash);
 }
 
 for (const name of process.argv.slice(2)) {

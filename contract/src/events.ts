@@ -2,8 +2,10 @@ import { z } from 'zod';
 import type { ErrorBody } from './common';
 
 /** Events from the server, by name. Each feature's file adds its own. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface ServerEvents {}
+export interface ServerEvents {
+  /** Raised by the client itself, when a catch-up shows that it no longer follows a stream. */
+  'stream:lost': { stream: string };
+}
 export type ServerEventName = keyof ServerEvents;
 
 /** An event that a client sends and the server acknowledges. */

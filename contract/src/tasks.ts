@@ -55,7 +55,8 @@ export const taskCommentSchema = z.object({
 });
 export type TaskComment = z.output<typeof taskCommentSchema>;
 
-export const isUnfinished = (status: TaskStatus): status is 'open' | 'inProgress' => status === 'open' || status === 'inProgress';
+export const isUnfinished = (status: TaskStatus): status is 'open' | 'inProgress' =>
+  status === 'open' || status === 'inProgress';
 
 export const isOverdue = (task: Pick<Task, 'dueAt' | 'status'>, now: number) =>
   task.dueAt !== null && Date.parse(task.dueAt) < now && isUnfinished(task.status);

@@ -8,14 +8,4 @@ import type { Feature } from './platform';
 import { tasks } from './tasks';
 
 /** In dependency order, which is also the order in which their tables are created. */
-export const features: Feature[] = [
-  audit,
-  files,
-  notifications,
-  directory,
-  accounts,
-
-  chat,
-
-  tasks,
-];
+export const features: Feature[] = [audit, files, notifications, directory, accounts, chat, tasks];

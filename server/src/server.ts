@@ -61,7 +61,11 @@ export async function startServer(config: Config, { now, webFolder }: { now?: ()
     if (webFolder) await serveWebClient(http, webFolder);
     const io = attachSockets(http.server, ctx, authenticator, limits);
     const jobs = await startJobs(ctx, [mailJob, pruneChangesJob, ...features.flatMap((feature) => feature.jobs ?? [])]);
-    cleanUps.push(jobs.stop, () => http.close(), () => io.engine.close());
+    cleanUps.push(
+      jobs.stop,
+      () => http.close(),
+      () => io.engine.close(),
+    );
 
     await http.listen({ host: config.host, port: config.port }).catch((error) => explainListenError(error, config));
     const url = localUrl(config.host, (http.server.address() as AddressInfo).port);

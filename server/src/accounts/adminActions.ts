@@ -29,13 +29,19 @@ export async function issueTemporaryPassword(tx: Tx, actor: Actor, userId: strin
 }
 
 export async function createAccount(tx: Tx, actor: Actor, account: NewAccount, hash: string): Promise<UserRow> {
-  let user = account.id ? await tx.db.selectFrom('users').selectAll().where('id', '=', account.id).executeTakeFirst() : undefined;
+  let user = account.id
+    ? await tx.db.selectFrom('users').selectAll().where('id', '=', account.id).executeTakeFirst()
+    : undefined;
   if (user && isRetry(actor, user.createdBy)) {
     const password = await tx.db.selectFrom('passwords').selectAll().where('userId', '=', user.id).executeTakeFirst();
     if (password?.temporaryUntil === null) throw conflict('This person exists and has already chosen a password.');
   } else {
     await requireFreeAddress(tx, account.email);
-    user = (await createPeople(tx, [{ ...account, ...asColumns(account), email: account.email, name: account.name, createdBy: actor.id }]))[0]!;
+    user = (
+      await createPeople(tx, [
+        { ...account, ...asColumns(account), email: account.email, name: account.name, createdBy: actor.id },
+      ])
+    )[0]!;
     await recordAudit(tx, { action: 'account.created', actorId: actor.id, subjectId: user.id });
   }
   await issueTemporaryPassword(tx, actor, user.id, hash);

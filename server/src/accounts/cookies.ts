@@ -16,7 +16,12 @@ const options = (scope: Scope, path: string) =>
   }) as const;
 
 /** A browser gets its refresh token as a cookie that scripts cannot read; other clients get it in the answer. */
-export function handOver(scope: Scope, reply: FastifyReply, { sessionId, ...signedIn }: Grant, isWeb: boolean): SignedIn {
+export function handOver(
+  scope: Scope,
+  reply: FastifyReply,
+  { sessionId, ...signedIn }: Grant,
+  isWeb: boolean,
+): SignedIn {
   if (!isWeb) return signedIn;
   reply.setCookie(REFRESH_COOKIE, signedIn.refreshToken, options(scope, '/auth'));
   reply.setCookie(FILES_COOKIE, signToken(scope, 'files', sessionId, SESSION_LIFETIME_MS), options(scope, '/files'));

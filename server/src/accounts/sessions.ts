@@ -88,6 +88,9 @@ export const pruneSessionsJob: Job<null> = {
   kind: 'pruneSessions',
   everyMs: DAY,
   async run(tx) {
-    await tx.db.deleteFrom('sessions').where('expiresAt', '<', tx.now() - SESSION_LIFETIME_MS).execute();
+    await tx.db
+      .deleteFrom('sessions')
+      .where('expiresAt', '<', tx.now() - SESSION_LIFETIME_MS)
+      .execute();
   },
 };

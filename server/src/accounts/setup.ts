@@ -16,7 +16,10 @@ export const needsSetup = async ({ db }: Scope) =>
 export const setupLink = async (scope: Scope) =>
   (await needsSetup(scope)) ? appLink(scope, `/setup#token=${signToken(scope, 'setup', 'first', DAY)}`) : null;
 
-export async function createOrRecoverAdmin(tx: Tx, { email, name, hash }: { email: string; name: string; hash: string }) {
+export async function createOrRecoverAdmin(
+  tx: Tx,
+  { email, name, hash }: { email: string; name: string; hash: string },
+) {
   const existing = await tx.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
   const roles = JSON.stringify([...new Set([...(existing ? rolesOf(existing) : []), 'directoryAdmin'])]);
   const admin = existing

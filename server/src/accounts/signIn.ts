@@ -41,7 +41,10 @@ export async function signIn(ctx: Context, email: string, password: string): Pro
       return startSession(tx, user);
     }
     if (account.temporaryUntil <= tx.now()) {
-      throw notSignedIn('This temporary password has expired. Ask your administrator for a new one.', 'passwordExpired');
+      throw notSignedIn(
+        'This temporary password has expired. Ask your administrator for a new one.',
+        'passwordExpired',
+      );
     }
     // Bound to the stored hash, so the ticket dies with the temporary password.
     const subject = `${user.id}:${hashToken(account.hash)}`;

@@ -33,7 +33,11 @@ export async function accessManagedGroup(scope: Scope, actor: Actor, id: string)
   return group;
 }
 
-export async function accessTopic({ db }: Scope, conversation: JoinedConversation, id?: string | null): Promise<TopicRow> {
+export async function accessTopic(
+  { db }: Scope,
+  conversation: JoinedConversation,
+  id?: string | null,
+): Promise<TopicRow> {
   const topic = await db
     .selectFrom('topics')
     .selectAll()

@@ -5,8 +5,19 @@ import { isRetry, newId, type Actor, type Tx } from '../platform';
 import { admitMembers } from './memberActions';
 import type { ConversationRow } from './tables';
 
-async function insertConversation(tx: Tx, actor: Actor, fields: Pick<ConversationRow, 'id' | 'kind' | 'name' | 'pair'>) {
-  const row = { ...fields, createdBy: actor.id, createdAt: tx.now(), activeAt: tx.now(), archived: 0, memberCount: 0 } as const;
+async function insertConversation(
+  tx: Tx,
+  actor: Actor,
+  fields: Pick<ConversationRow, 'id' | 'kind' | 'name' | 'pair'>,
+) {
+  const row = {
+    ...fields,
+    createdBy: actor.id,
+    createdAt: tx.now(),
+    activeAt: tx.now(),
+    archived: 0,
+    memberCount: 0,
+  } as const;
   await tx.db.insertInto('conversations').values(row).execute();
   await tx.db.insertInto('topics').values({ id: row.id, conversationId: row.id, lastSeq: 0 }).execute();
 }

@@ -1,10 +1,18 @@
-import { countUnread, type Chat, type chatRoutes, type PageQuery, type Removed, type RouteRequest } from '@muster/contract';
+import {
+  countUnread,
+  type Chat,
+  type chatRoutes,
+  type PageQuery,
+  type Removed,
+  type RouteRequest,
+} from '@muster/contract';
 import { foldName, loadPersonRefs, matchesName, presentPerson } from '../directory';
 import { fetchPage, inBatches, isoTime, type Actor, type Feed, type Scope } from '../platform';
 import { abilitiesIn, activeMembers, joinedConversations, type JoinedConversation } from './access';
 import { presentMessages } from './messageQueries';
 
-const peerIdOf = ({ pair, userId }: JoinedConversation) => pair && (pair.split(' ').find((id) => id !== userId) ?? userId);
+const peerIdOf = ({ pair, userId }: JoinedConversation) =>
+  pair && (pair.split(' ').find((id) => id !== userId) ?? userId);
 
 /** Each member's read marks in each conversation, keyed by both ids. */
 async function loadReadMarks({ db }: Scope, rows: JoinedConversation[]) {
@@ -23,7 +31,9 @@ async function loadReadMarks({ db }: Scope, rows: JoinedConversation[]) {
   );
   const byMember = new Map<string, Chat['readMarks']>(rows.map((row) => [row.userId + row.id, []]));
   for (const { userId, conversationId, id, lastSeq, seq } of marks) {
-    byMember.get(userId + conversationId)?.push({ topicId: id === conversationId ? null : id, lastSeq, readSeq: seq ?? 0 });
+    byMember
+      .get(userId + conversationId)
+      ?.push({ topicId: id === conversationId ? null : id, lastSeq, readSeq: seq ?? 0 });
   }
   return byMember;
 }
@@ -31,8 +41,12 @@ async function loadReadMarks({ db }: Scope, rows: JoinedConversation[]) {
 /** Presents many conversations for one member, or one conversation for many. */
 export async function presentConversations(scope: Scope, rows: JoinedConversation[]): Promise<Chat[]> {
   const lastIds = [...new Set(rows.flatMap((row) => row.lastMessageId ?? []))];
-  const lastRows = await inBatches(lastIds, (ids) => scope.db.selectFrom('messages').selectAll().where('id', 'in', ids).execute());
-  const lastMessages = new Map((await presentMessages(scope, lastRows)).map((message) => [message.conversationId, message]));
+  const lastRows = await inBatches(lastIds, (ids) =>
+    scope.db.selectFrom('messages').selectAll().where('id', 'in', ids).execute(),
+  );
+  const lastMessages = new Map(
+    (await presentMessages(scope, lastRows)).map((message) => [message.conversationId, message]),
+  );
   const person = await loadPersonRefs(scope, rows.map(peerIdOf));
   const marks = await loadReadMarks(scope, rows);
   return rows.map((row) => {
@@ -55,12 +69,20 @@ export async function presentConversations(scope: Scope, rows: JoinedConversatio
   });
 }
 
-export async function listConversations(scope: Scope, actor: Actor, query: RouteRequest<typeof chatRoutes.list>['query']) {
+export async function listConversations(
+  scope: Scope,
+  actor: Actor,
+  query: RouteRequest<typeof chatRoutes.list>['query'],
+) {
   const { kind, q } = query;
   let mine = joinedConversations(scope).where('memberships.userId', '=', actor.id);
   if (kind) mine = mine.where('kind', '=', kind);
   if (q) mine = mine.where('conversations.id', 'in', await idsMatching(scope, actor, q));
-  const page = await fetchPage(mine, { by: { activeAt: 'number', 'conversations.id': 'text' }, direction: 'desc' }, query);
+  const page = await fetchPage(
+    mine,
+    { by: { activeAt: 'number', 'conversations.id': 'text' }, direction: 'desc' },
+    query,
+  );
   return { ...page, items: await presentConversations(scope, page.items) };
 }
 
@@ -79,7 +101,11 @@ export async function listMembers(scope: Scope, conversation: JoinedConversation
     .select(['userId', 'role', 'joinedAt'])
     .$if(query.q !== '', (all) => all.where(matchesName(query.q)));
   const page = await fetchPage(members, { by: { joinedAt: 'number', userId: 'text' } }, query);
-  const items = page.items.map((row) => ({ person: presentPerson(row), role: row.role, joinedAt: isoTime(row.joinedAt) }));
+  const items = page.items.map((row) => ({
+    person: presentPerson(row),
+    role: row.role,
+    joinedAt: isoTime(row.joinedAt),
+  }));
   return { ...page, items };
 }
 

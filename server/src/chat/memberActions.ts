@@ -25,7 +25,12 @@ async function recount(tx: Tx, id: string): Promise<number> {
 
 /** Newcomers can read all that came before, but it does not count as unread. */
 async function markHistoryRead({ db }: Tx, conversationId: string, userIds: string[]) {
-  const topics = await db.selectFrom('topics').selectAll().where('conversationId', '=', conversationId).where('lastSeq', '>', 0).execute();
+  const topics = await db
+    .selectFrom('topics')
+    .selectAll()
+    .where('conversationId', '=', conversationId)
+    .where('lastSeq', '>', 0)
+    .execute();
   for (const { id: topicId, lastSeq: seq } of topics) {
     for (const batch of batchesOf(userIds)) {
       await db
@@ -38,11 +43,23 @@ async function markHistoryRead({ db }: Tx, conversationId: string, userIds: stri
 }
 
 /** Adds those who are not yet members, and says how many that was. */
-export async function admitMembers(tx: Tx, conversationId: string, candidates: string[], adminId?: string): Promise<number> {
+export async function admitMembers(
+  tx: Tx,
+  conversationId: string,
+  candidates: string[],
+  adminId?: string,
+): Promise<number> {
   const joined = await inBatches([...new Set(candidates)], (batch) =>
     tx.db
       .insertInto('memberships')
-      .values(batch.map((userId) => ({ conversationId, userId, role: userId === adminId ? 'admin' : 'member', joinedAt: tx.now() })))
+      .values(
+        batch.map((userId) => ({
+          conversationId,
+          userId,
+          role: userId === adminId ? 'admin' : 'member',
+          joinedAt: tx.now(),
+        })),
+      )
       .onConflict((stored) => stored.doNothing())
       .returning('userId')
       .execute(),
@@ -50,7 +67,8 @@ export async function admitMembers(tx: Tx, conversationId: string, candidates: s
   const userIds = joined.map((row) => row.userId);
   if (userIds.length === 0) return 0;
   const size = await recount(tx, conversationId);
-  if (size > MAX_GROUP_SIZE) throw invalid(`A group can have up to 5,000 members. This would make ${size.toLocaleString('en')}.`);
+  if (size > MAX_GROUP_SIZE)
+    throw invalid(`A group can have up to 5,000 members. This would make ${size.toLocaleString('en')}.`);
   await markHistoryRead(tx, conversationId, userIds);
   await announce(tx, conversationId);
   tx.signal({ type: 'join', stream: conversationStream(conversationId), userIds });
@@ -59,11 +77,18 @@ export async function admitMembers(tx: Tx, conversationId: string, candidates: s
   return userIds.length;
 }
 
-export async function addMembers(tx: Tx, actor: Actor, id: string, wanted: RouteRequest<typeof chatRoutes.addMembers>['body']) {
+export async function addMembers(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  wanted: RouteRequest<typeof chatRoutes.addMembers>['body'],
+) {
   await accessManagedGroup(tx, actor, id);
   await requireActivePeople(tx, wanted.userIds, 'userIds');
   const active = tx.db.selectFrom('users').select(['id', 'email']).where('status', '=', 'active');
-  const byDepartment = await inBatches(wanted.departments, (batch) => active.where('department', 'in', batch).execute());
+  const byDepartment = await inBatches(wanted.departments, (batch) =>
+    active.where('department', 'in', batch).execute(),
+  );
   const byEmail = await inBatches(wanted.emails, (batch) => active.where('email', 'in', batch).execute());
   const known = new Set(byEmail.map((user) => user.email));
   return {
@@ -76,12 +101,22 @@ const hasAdmin = async (tx: Tx, id: string) =>
   Boolean(await activeMembers(tx, id).select('userId').where('role', '=', 'admin').limit(1).executeTakeFirst());
 
 const storeRole = ({ db }: Tx, conversationId: string, userId: string, role: MemberRole) =>
-  db.updateTable('memberships').set({ role }).where((row) => row.and({ conversationId, userId })).returning('userId').executeTakeFirst();
+  db
+    .updateTable('memberships')
+    .set({ role })
+    .where((row) => row.and({ conversationId, userId }))
+    .returning('userId')
+    .executeTakeFirst();
 
 /** After someone has gone: the longest-standing member takes over a group that has no admin left. */
 async function settleGroup(tx: Tx, id: string): Promise<void> {
   if (!(await hasAdmin(tx, id))) {
-    const eldest = await activeMembers(tx, id).select('userId').orderBy('joinedAt').orderBy('userId').limit(1).executeTakeFirst();
+    const eldest = await activeMembers(tx, id)
+      .select('userId')
+      .orderBy('joinedAt')
+      .orderBy('userId')
+      .limit(1)
+      .executeTakeFirst();
     if (eldest) await storeRole(tx, id, eldest.userId, 'admin');
   }
   await recount(tx, id);
@@ -98,7 +133,11 @@ export async function setRole(tx: Tx, actor: Actor, id: string, userId: string, 
 export async function removeMember(tx: Tx, actor: Actor, conversationId: string, userId: string): Promise<void> {
   const can = abilitiesIn(await accessConversation(tx, actor, conversationId));
   if (!(userId === actor.id ? can.leave : can.manage)) throw forbidden("Only a group's admins can remove its members.");
-  const removed = await tx.db.deleteFrom('memberships').where((row) => row.and({ conversationId, userId })).returning('userId').execute();
+  const removed = await tx.db
+    .deleteFrom('memberships')
+    .where((row) => row.and({ conversationId, userId }))
+    .returning('userId')
+    .execute();
   if (removed.length === 0) return;
   const userIds = [userId];
   tx.signal({ type: 'leave', stream: conversationStream(conversationId), userIds });

@@ -17,7 +17,11 @@ async function moveReadMark({ db }: Tx, mark: { userId: string; topicId: string;
   return moved.length > 0;
 }
 
-export async function sendMessage(tx: Tx, actor: Actor, draft: z.output<typeof chatCommands.send.payload>): Promise<Message> {
+export async function sendMessage(
+  tx: Tx,
+  actor: Actor,
+  draft: z.output<typeof chatCommands.send.payload>,
+): Promise<Message> {
   const conversation = await accessConversation(tx, actor, draft.conversationId);
   const sentBefore = await tx.db
     .selectFrom('messages')

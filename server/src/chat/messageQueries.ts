@@ -4,7 +4,10 @@ import { fetchPage, inBatches, isoTime, type Feed, type Scope } from '../platfor
 import type { MessageRow, TopicRow } from './tables';
 
 export async function presentMessages(scope: Scope, rows: MessageRow[]): Promise<Message[]> {
-  const person = await loadPersonRefs(scope, rows.map((row) => row.senderId));
+  const person = await loadPersonRefs(
+    scope,
+    rows.map((row) => row.senderId),
+  );
   return rows.map((row) => ({
     ...row,
     topicId: row.topicId === row.conversationId ? null : row.topicId,
@@ -30,6 +33,9 @@ export const messageFeed: Feed<Message> = {
         .where('memberships.userId', '=', actor.id)
         .execute(),
     );
-    return presentMessages(scope, rows.sort((a, b) => a.createdAt - b.createdAt || a.seq - b.seq));
+    return presentMessages(
+      scope,
+      rows.sort((a, b) => a.createdAt - b.createdAt || a.seq - b.seq),
+    );
   },
 };

@@ -14,17 +14,23 @@ export const routes = [
   onRoute(chatRoutes.list, ({ ctx, actor, query }) => listConversations(ctx, actor, query)),
   onRoute(chatRoutes.get, ({ ctx, actor, params }) => showConversation(ctx, actor, params.id)),
   onRoute(chatRoutes.create, async ({ ctx, actor, body }) => {
-    const id = await ctx.write((tx) => (body.kind === 'direct' ? openDirectChat(tx, actor, body.userId) : createGroup(tx, actor, body)));
+    const id = await ctx.write((tx) =>
+      body.kind === 'direct' ? openDirectChat(tx, actor, body.userId) : createGroup(tx, actor, body),
+    );
     return showConversation(ctx, actor, id);
   }),
   onRoute(chatRoutes.members, async ({ ctx, actor, params, query }) =>
     listMembers(ctx, await accessConversation(ctx, actor, params.id), query),
   ),
-  onRoute(chatRoutes.addMembers, ({ ctx, actor, params, body }) => ctx.write((tx) => addMembers(tx, actor, params.id, body))),
+  onRoute(chatRoutes.addMembers, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => addMembers(tx, actor, params.id, body)),
+  ),
   onRoute(chatRoutes.setRole, ({ ctx, actor, params, body }) =>
     ctx.write((tx) => setRole(tx, actor, params.id, params.userId, body.role)),
   ),
-  onRoute(chatRoutes.removeMember, ({ ctx, actor, params }) => ctx.write((tx) => removeMember(tx, actor, params.id, params.userId))),
+  onRoute(chatRoutes.removeMember, ({ ctx, actor, params }) =>
+    ctx.write((tx) => removeMember(tx, actor, params.id, params.userId)),
+  ),
   onRoute(chatRoutes.messages, async ({ ctx, actor, params, query }) => {
     const conversation = await accessConversation(ctx, actor, params.id);
     return listMessages(ctx, await accessTopic(ctx, conversation, query.topicId), query);

@@ -59,17 +59,21 @@ export const migrations: Migrations = {
       lastMessageId: 'ctext',
       activeAt: 'bigint not null',
     });
-    await createTable(db, 'memberships', { conversationId, userId: user, role: 'ctext not null', joinedAt: 'bigint not null' }, [
-      'userId',
-      'conversationId',
-    ]);
+    await createTable(
+      db,
+      'memberships',
+      { conversationId, userId: user, role: 'ctext not null', joinedAt: 'bigint not null' },
+      ['userId', 'conversationId'],
+    );
     await createIndex(db, 'memberships', ['conversationId', 'joinedAt', 'userId']);
     await createTable(db, 'topics', { id: 'ctext not null', conversationId, lastSeq: 'bigint not null' });
     await createIndex(db, 'topics', ['conversationId']);
-    await createTable(db, 'readMarks', { userId: 'ctext not null', topicId: 'ctext not null', seq: 'bigint not null' }, [
-      'userId',
-      'topicId',
-    ]);
+    await createTable(
+      db,
+      'readMarks',
+      { userId: 'ctext not null', topicId: 'ctext not null', seq: 'bigint not null' },
+      ['userId', 'topicId'],
+    );
     await createTable(db, 'messages', {
       id: 'ctext not null',
       conversationId: 'ctext not null',

@@ -6,8 +6,13 @@ import { parseOrRefuse } from '../platform';
 import { withContext } from './withContext';
 
 export async function createAdmin(options: { email: string; name: string }): Promise<void> {
-  const typed = process.stdin.isTTY ? await askPassword({ message: 'Password' }) : (await text(process.stdin)).replace(/\r?\n$/, '');
-  const { email, name, password } = parseOrRefuse(profileFields.extend({ password: newPasswordSchema }), { ...options, password: typed });
+  const typed = process.stdin.isTTY
+    ? await askPassword({ message: 'Password' })
+    : (await text(process.stdin)).replace(/\r?\n$/, '');
+  const { email, name, password } = parseOrRefuse(profileFields.extend({ password: newPasswordSchema }), {
+    ...options,
+    password: typed,
+  });
   const hash = await hashPassword(password);
   await withContext((ctx) => ctx.write((tx) => createOrRecoverAdmin(tx, { email, name, hash })));
   console.log(`${email} is a directory admin and can sign in with that password.`);

@@ -6,9 +6,14 @@ import { demo } from './demo';
 import { importFile } from './import';
 import { serve } from './serve';
 
-const program = new Command('muster').version(version).description('Messaging, calls, forms and tasks for one organisation');
+const program = new Command('muster')
+  .version(version)
+  .description('Messaging, calls, forms and tasks for one organisation');
 
-program.command('serve').description('migrate, then serve the API at / and the web client at /app').action(() => serve());
+program
+  .command('serve')
+  .description('migrate, then serve the API at / and the web client at /app')
+  .action(() => serve());
 
 program
   .command('admin')

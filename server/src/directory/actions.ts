@@ -17,23 +17,21 @@ async function indexNames({ db }: Tx, users: UserRow[]) {
 }
 
 export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow[]> {
-  const users = people.map(
-    (person): UserRow => ({
-      id: person.id ?? newId(),
-      email: person.email,
-      name: person.name,
-      ...searchColumns(person.name),
-      title: person.title ?? '',
-      department: person.department ?? '',
-      photoFileId: null,
-      isExternal: person.isExternal ?? 0,
-      roles: person.roles ?? '[]',
-      status: person.status ?? 'active',
-      expiresAt: person.expiresAt ?? null,
-      createdBy: person.createdBy ?? null,
-      createdAt: tx.now(),
-    }),
-  );
+  const users = people.map((person): UserRow => ({
+    id: person.id ?? newId(),
+    email: person.email,
+    name: person.name,
+    ...searchColumns(person.name),
+    title: person.title ?? '',
+    department: person.department ?? '',
+    photoFileId: null,
+    isExternal: person.isExternal ?? 0,
+    roles: person.roles ?? '[]',
+    status: person.status ?? 'active',
+    expiresAt: person.expiresAt ?? null,
+    createdBy: person.createdBy ?? null,
+    createdAt: tx.now(),
+  }));
   for (const batch of batchesOf(users)) await tx.db.insertInto('users').values(batch).execute();
   await indexNames(tx, users);
   return users;
@@ -48,7 +46,11 @@ export async function updatePerson(tx: Tx, before: UserRow, changes: PersonChang
     .returningAll()
     .executeTakeFirstOrThrow();
   if (after.nameParts !== before.nameParts) {
-    await tx.db.deleteFrom('nameParts').where('part', 'in', storedParts(before)).where('userId', '=', before.id).execute();
+    await tx.db
+      .deleteFrom('nameParts')
+      .where('part', 'in', storedParts(before))
+      .where('userId', '=', before.id)
+      .execute();
     await indexNames(tx, [after]);
   }
   if (after.department !== before.department) tx.signal({ type: 'refollow', userIds: [after.id] });

@@ -38,7 +38,13 @@ export async function searchDirectory({ db }: Scope, { q, page, size }: { q: str
     .selectFrom('users')
     .where('status', '=', 'active')
     .$if(q !== '', (query) => query.where(matchesName(q)));
-  const rows = await matching.selectAll().orderBy('sortName').orderBy('id').limit(size).offset((page - 1) * size).execute();
+  const rows = await matching
+    .selectAll()
+    .orderBy('sortName')
+    .orderBy('id')
+    .limit(size)
+    .offset((page - 1) * size)
+    .execute();
   const { total } =
     page === 1 && rows.length < size
       ? { total: rows.length }

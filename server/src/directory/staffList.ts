@@ -23,7 +23,10 @@ export function readStaffList(bytes: Buffer): { people: NewPerson[]; problems: I
   function problemWith(line: number, cells: Partial<Record<keyof typeof COLUMNS, string>>): string | undefined {
     const name = cells.name || [cells.firstName, cells.lastName].filter(Boolean).join(' ');
     const parsed = profileFields.safeParse({ ...cells, name });
-    if (!parsed.success) return Object.entries(messagesByField(parsed.error)).map((issue) => issue.join(': ')).join('; ');
+    if (!parsed.success)
+      return Object.entries(messagesByField(parsed.error))
+        .map((issue) => issue.join(': '))
+        .join('; ');
     const { status = '' } = cells;
     if (status && !ACTIVE_WORDS.test(status) && !DISABLED_WORDS.test(status)) {
       return `The status "${status}" is neither active nor disabled.`;

@@ -58,7 +58,8 @@ export async function attachFiles(tx: Tx, actor: Actor, holder: Holder, fileIds:
     .where((file) => file.or([file.and(held), file('uploaderId', '=', actor.id).and('holderId', 'is', null)]))
     .returningAll()
     .execute();
-  if (rows.length !== new Set(fileIds).size) throw invalid('A file is no longer available. Attach it again.', 'fileIds');
+  if (rows.length !== new Set(fileIds).size)
+    throw invalid('A file is no longer available. Attach it again.', 'fileIds');
   return rows.sort((a, b) => (a.id < b.id ? -1 : 1)).map(presentAttachment);
 }
 

@@ -14,12 +14,18 @@ export const presentNotification = ({ containerId: _, ...row }: NotificationRow)
 const ownNotifications = ({ db }: Scope, actor: Actor) => db.selectFrom('notifications').where('userId', '=', actor.id);
 
 export async function listNotifications(scope: Scope, actor: Actor, query: PageQuery) {
-  const page = await fetchPage(ownNotifications(scope, actor).selectAll(), { by: { id: 'text' }, direction: 'desc' }, query);
+  const page = await fetchPage(
+    ownNotifications(scope, actor).selectAll(),
+    { by: { id: 'text' }, direction: 'desc' },
+    query,
+  );
   return { ...page, items: page.items.map(presentNotification) };
 }
 
 export async function loadNotifications(scope: Scope, actor: Actor, ids: string[]) {
-  const rows = await inBatches(ids, (batch) => ownNotifications(scope, actor).selectAll().where('id', 'in', batch).execute());
+  const rows = await inBatches(ids, (batch) =>
+    ownNotifications(scope, actor).selectAll().where('id', 'in', batch).execute(),
+  );
   const found = new Map(rows.map((row) => [row.id, presentNotification(row)]));
   return ids.map((id) => found.get(id) ?? { id, removed: true as const });
 }

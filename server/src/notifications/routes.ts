@@ -12,5 +12,7 @@ export const routes = [
     await ctx.write((tx) => setSwitches(tx, actor, body));
     return readSwitches(ctx, actor);
   }),
-  onRoute(notificationRoutes.registerDevice, ({ ctx, actor, body }) => ctx.write((tx) => registerDevice(tx, actor, body))),
+  onRoute(notificationRoutes.registerDevice, ({ ctx, actor, body }) =>
+    ctx.write((tx) => registerDevice(tx, actor, body)),
+  ),
 ];

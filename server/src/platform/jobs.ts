@@ -30,7 +30,12 @@ const wakeUps = new EventEmitter().setMaxListeners(0);
 export async function schedule<Payload>(
   tx: Tx,
   job: Job<Payload>,
-  { key, runAt = tx.now(), payload, keepEarlier }: { key: string; runAt?: number; payload: Payload; keepEarlier?: boolean },
+  {
+    key,
+    runAt = tx.now(),
+    payload,
+    keepEarlier,
+  }: { key: string; runAt?: number; payload: Payload; keepEarlier?: boolean },
 ): Promise<void> {
   const run = { runAt, payload: JSON.stringify(payload ?? null), attempts: 0 };
   await tx.db
@@ -54,8 +59,17 @@ type StoredRun = Tables['jobs'];
 async function settle({ db }: Tx, run: StoredRun, next: { runAt: number; attempts: number } | null) {
   const unchanged = { kind: run.kind, key: run.key, runAt: run.runAt, payload: run.payload };
   const claimed = next
-    ? db.updateTable('jobs').set(next).where((row) => row.and(unchanged)).returning('key').execute()
-    : db.deleteFrom('jobs').where((row) => row.and(unchanged)).returning('key').execute();
+    ? db
+        .updateTable('jobs')
+        .set(next)
+        .where((row) => row.and(unchanged))
+        .returning('key')
+        .execute()
+    : db
+        .deleteFrom('jobs')
+        .where((row) => row.and(unchanged))
+        .returning('key')
+        .execute();
   return (await claimed).length > 0;
 }
 

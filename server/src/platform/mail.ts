@@ -19,7 +19,12 @@ export const mailJob: Job<string> = {
   async perform({ config, secrets }, sealed) {
     const { createTransport } = await import('nodemailer');
     const { to, subject, text }: Mail = JSON.parse(secrets.unseal(sealed));
-    await createTransport(config.smtpUrl).sendMail({ from: config.mailFrom, to: { name: '', address: to }, subject, text });
+    await createTransport(config.smtpUrl).sendMail({
+      from: config.mailFrom,
+      to: { name: '', address: to },
+      subject,
+      text,
+    });
   },
 };
 

@@ -8,7 +8,10 @@ const REQUESTS_PER_PERSON = 600;
 export type RequestLimits = ReturnType<typeof createRequestLimits>;
 
 export function createRequestLimits(config: Config) {
-  const perPerson = new RateLimiterMemory({ points: REQUESTS_PER_PERSON * config.rateFactor, duration: WINDOW_SECONDS });
+  const perPerson = new RateLimiterMemory({
+    points: REQUESTS_PER_PERSON * config.rateFactor,
+    duration: WINDOW_SECONDS,
+  });
   return {
     /** Counts HTTP requests and socket events together. */
     async countPerson(userId: string): Promise<void> {

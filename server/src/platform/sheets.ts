@@ -27,7 +27,8 @@ export function readSheet<Field extends string>(
   const headerWidth = (delimiter: string) =>
     Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROWS }).data.find(isHeader)?.length ?? 0;
   const delimiter = [',', ';', '\t', '|'].reduce((best, next) => (headerWidth(next) > headerWidth(best) ? next : best));
-  if (headerWidth(delimiter) === 0) throw invalid(`This file has no header row with a column named "${keyField}".`, 'file');
+  if (headerWidth(delimiter) === 0)
+    throw invalid(`This file has no header row with a column named "${keyField}".`, 'file');
 
   const rows: SheetRow<Field>[] = [];
   let positions: [Field, number][] | undefined;

@@ -96,7 +96,9 @@ export async function streamsOf(scope: Scope, actor: Actor): Promise<string[]> {
 export async function catchUp(scope: Scope, actor: Actor, known: Cursors): Promise<CatchUp> {
   const streams = await streamsOf(scope, actor);
   const cursors: Cursors = Object.fromEntries(streams.map((stream) => [stream, 0]));
-  const heads = await inBatches(streams, (ids) => scope.db.selectFrom('streams').selectAll().where('id', 'in', ids).execute());
+  const heads = await inBatches(streams, (ids) =>
+    scope.db.selectFrom('streams').selectAll().where('id', 'in', ids).execute(),
+  );
   for (const { id, seq } of heads) cursors[id] = seq;
 
   const reset: string[] = [];
@@ -121,7 +123,8 @@ export async function catchUp(scope: Scope, actor: Actor, known: Cursors): Promi
       continue;
     }
     budget -= missed;
-    for (const { event, recordId } of changes) changedIds.set(event, (changedIds.get(event) ?? new Set()).add(recordId));
+    for (const { event, recordId } of changes)
+      changedIds.set(event, (changedIds.get(event) ?? new Set()).add(recordId));
   }
 
   const events: CatchUp['events'] = [];
@@ -137,6 +140,9 @@ export const pruneChangesJob: Job<null> = {
   kind: 'pruneChanges',
   everyMs: HOUR / 6,
   async run(tx) {
-    await tx.db.deleteFrom('changes').where('createdAt', '<', tx.now() - CHANGE_LIFETIME_MS).execute();
+    await tx.db
+      .deleteFrom('changes')
+      .where('createdAt', '<', tx.now() - CHANGE_LIFETIME_MS)
+      .execute();
   },
 };

@@ -37,7 +37,13 @@ const tell = (tx: Tx, actor: Actor, userIds: string[], task: TaskRow, title: str
   });
 
 const tellAssignees = async (tx: Tx, actor: Actor, task: TaskRow) =>
-  tell(tx, actor, await assigneesOf(tx, task), task, `${actor.name} assigned ${task.assigneeGroupId ? 'your team' : 'you'} a task`);
+  tell(
+    tx,
+    actor,
+    await assigneesOf(tx, task),
+    task,
+    `${actor.name} assigned ${task.assigneeGroupId ? 'your team' : 'you'} a task`,
+  );
 
 export async function createTask(tx: Tx, actor: Actor, { id = newId(), ...fields }: TaskFields & { id?: string }) {
   const existing = await tx.db.selectFrom('tasks').select('creatorId').where('id', '=', id).executeTakeFirst();
@@ -66,10 +72,16 @@ export async function createTask(tx: Tx, actor: Actor, { id = newId(), ...fields
   return task;
 }
 
-export async function updateTask(tx: Tx, actor: Actor, id: string, changes: Partial<TaskFields> & { baseVersion: number }) {
+export async function updateTask(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  changes: Partial<TaskFields> & { baseVersion: number },
+) {
   const before = await accessTask(tx, actor, id);
   if (before.creatorId !== actor.id) throw forbidden('Only the person who created a task can edit it.');
-  if (changes.baseVersion !== before.version) throw conflict('This task has changed since you opened it. Check it and save again.');
+  if (changes.baseVersion !== before.version)
+    throw conflict('This task has changed since you opened it. Check it and save again.');
   const after = await save(tx, before, await withFields(tx, actor, before, changes));
   if (after.assigneeUserId !== before.assigneeUserId || after.assigneeGroupId !== before.assigneeGroupId) {
     await withdrawNotifications(tx, { targetId: id, userIds: await assigneesOf(tx, before) });
@@ -96,16 +108,29 @@ export async function tickStep(tx: Tx, actor: Actor, id: string, itemId: string,
   const task = await accessTask(tx, actor, id);
   const items: ChecklistItem[] = JSON.parse(task.checklist);
   if (!items.some((item) => item.id === itemId)) throw notFound('step');
-  return save(tx, task, { checklist: JSON.stringify(items.map((item) => (item.id === itemId ? { ...item, done } : item))) });
+  return save(tx, task, {
+    checklist: JSON.stringify(items.map((item) => (item.id === itemId ? { ...item, done } : item))),
+  });
 }
 
-export async function addComment(tx: Tx, actor: Actor, taskId: string, { id = newId(), body }: { id?: string; body: string }) {
+export async function addComment(
+  tx: Tx,
+  actor: Actor,
+  taskId: string,
+  { id = newId(), body }: { id?: string; body: string },
+) {
   const task = await accessTask(tx, actor, taskId);
   const existing = await tx.db.selectFrom('taskComments').selectAll().where('id', '=', id).executeTakeFirst();
   if (existing && isRetry(actor, existing.authorId)) return existing;
   const comment: TaskCommentRow = { id, taskId, authorId: actor.id, body, createdAt: tx.now() };
   await tx.db.insertInto('taskComments').values(comment).execute();
   await save(tx, task, { commentCount: task.commentCount + 1 });
-  await tell(tx, actor, [task.creatorId, task.assigneeUserId ?? task.creatorId], task, `${actor.name} commented on a task`);
+  await tell(
+    tx,
+    actor,
+    [task.creatorId, task.assigneeUserId ?? task.creatorId],
+    task,
+    `${actor.name} commented on a task`,
+  );
   return comment;
 }

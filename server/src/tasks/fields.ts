@@ -21,7 +21,8 @@ async function assigneeColumns(tx: Tx, actor: Actor, { assigneeUserId, assigneeG
 
 function dueColumns(task: TaskRow, { dueAt, dueDate, timeZone = task.timeZone }: Changes) {
   if (dueAt && dueDate) throw invalid('Give a due day or a due time, not both.', 'dueDate');
-  if (dueDate) return { timeZone, dueDate, dueAt: DateTime.fromISO(dueDate, { zone: timeZone }).endOf('day').toMillis() };
+  if (dueDate)
+    return { timeZone, dueDate, dueAt: DateTime.fromISO(dueDate, { zone: timeZone }).endOf('day').toMillis() };
   if (dueAt === undefined && dueDate === undefined) return {};
   return { timeZone, dueDate: null, dueAt: dueAt ? Date.parse(dueAt) : NO_DUE };
 }
@@ -29,9 +30,12 @@ function dueColumns(task: TaskRow, { dueAt, dueDate, timeZone = task.timeZone }:
 /** Steps that keep their id keep their tick. */
 function checklistColumn(task: TaskRow, { checklist }: Changes) {
   if (!checklist) return {};
-  const ticked = new Set((JSON.parse(task.checklist) as ChecklistItem[]).filter((item) => item.done).map((item) => item.id));
+  const ticked = new Set(
+    (JSON.parse(task.checklist) as ChecklistItem[]).filter((item) => item.done).map((item) => item.id),
+  );
   const items = checklist.map(({ id = newId(), text }) => ({ id, text, done: ticked.has(id) }));
-  if (new Set(items.map((item) => item.id)).size < items.length) throw invalid('Two steps have the same id.', 'checklist');
+  if (new Set(items.map((item) => item.id)).size < items.length)
+    throw invalid('Two steps have the same id.', 'checklist');
   return { checklist: JSON.stringify(items) };
 }
 

@@ -9,7 +9,10 @@ import { NO_DUE, type TaskCommentRow, type TaskRow } from './tables';
 export const shelfFor = (status: TaskStatus) => (isUnfinished(status) ? 'unfinished' : status);
 
 export async function presentTasks(scope: Scope, viewerId: string, rows: TaskRow[]): Promise<Task[]> {
-  const person = await loadPersonRefs(scope, rows.flatMap((row) => [row.creatorId, row.assigneeUserId]));
+  const person = await loadPersonRefs(
+    scope,
+    rows.flatMap((row) => [row.creatorId, row.assigneeUserId]),
+  );
   const groups = await inBatches([...new Set(rows.flatMap((row) => row.assigneeGroupId ?? []))], (ids) =>
     scope.db.selectFrom('conversations').select(['id', 'name']).where('id', 'in', ids).execute(),
   );
@@ -31,7 +34,10 @@ export async function presentTasks(scope: Scope, viewerId: string, rows: TaskRow
 
 export async function listTasks(scope: Scope, actor: Actor, query: RouteRequest<typeof taskRoutes.list>['query']) {
   const { filter, status } = query;
-  let tasks = scope.db.selectFrom('tasks').selectAll().where('shelf', '=', shelfFor(status ?? 'open'));
+  let tasks = scope.db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('shelf', '=', shelfFor(status ?? 'open'));
   if (status) tasks = tasks.where('status', '=', status);
   if (filter === 'team') tasks = tasks.where('assigneeGroupId', 'in', groupsOf(scope, actor.id));
   else tasks = tasks.where(filter === 'created' ? 'creatorId' : 'assigneeUserId', '=', actor.id);
@@ -40,7 +46,10 @@ export async function listTasks(scope: Scope, actor: Actor, query: RouteRequest<
 }
 
 export async function presentComments(scope: Scope, rows: TaskCommentRow[]): Promise<TaskComment[]> {
-  const person = await loadPersonRefs(scope, rows.map((row) => row.authorId));
+  const person = await loadPersonRefs(
+    scope,
+    rows.map((row) => row.authorId),
+  );
   return rows.map(({ authorId, ...row }) => ({ ...row, author: person(authorId), createdAt: isoTime(row.createdAt) }));
 }
 
@@ -64,7 +73,10 @@ export const taskFeed: Feed<Task | Removed> = {
     const viewers = new Set(row.shelf === 'deleted' ? [] : [row.creatorId, ...(await assigneesOf(scope, row))]);
     const task = (await presentTasks(scope, row.creatorId, [row]))[0]!;
     return new Map(
-      userIds.map((userId) => [userId, viewers.has(userId) ? { ...task, can: abilitiesOn(row, userId) } : { id, removed: true }]),
+      userIds.map((userId) => [
+        userId,
+        viewers.has(userId) ? { ...task, can: abilitiesOn(row, userId) } : { id, removed: true },
+      ]),
     );
   },
 };

@@ -28,7 +28,11 @@ export async function createIndex(
   db: Db,
   table: string,
   columns: string[],
-  { unique = false, where, name = `${table}_${columns.join('_')}` }: { unique?: boolean; where?: string; name?: string } = {},
+  {
+    unique = false,
+    where,
+    name = `${table}_${columns.join('_')}`,
+  }: { unique?: boolean; where?: string; name?: string } = {},
 ) {
   await sql`create ${sql.raw(unique ? 'unique' : '')} index ${sql.id(name)} on ${sql.id(table)} (${columnList(columns)})
     ${sql.raw(where ? `where ${where}` : '')}`.execute(db);

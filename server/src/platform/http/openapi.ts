@@ -7,7 +7,12 @@ const jsonContent = (schema: object) => ({ 'application/json': { schema } });
 
 function parameters(place: 'path' | 'query', shape?: z.ZodObject) {
   const { properties = {}, required = [] } = shape ? jsonSchema(shape, 'input') : {};
-  return Object.entries(properties).map(([name, schema]) => ({ name, in: place, required: required.includes(name), schema }));
+  return Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema,
+  }));
 }
 
 function requestBody({ body, upload }: Route) {

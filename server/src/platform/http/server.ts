@@ -96,6 +96,13 @@ export async function createHttpServer(ctx: Context, authenticator: Authenticato
   }
 
   let description: object | undefined;
-  app.get('/openapi.json', async () => (description ??= describeApi(handlers.map(({ route }) => route), version)));
+  app.get(
+    '/openapi.json',
+    async () =>
+      (description ??= describeApi(
+        handlers.map(({ route }) => route),
+        version,
+      )),
+  );
   return app;
 }

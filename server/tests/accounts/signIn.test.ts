@@ -1,0 +1,71 @@
+import { accountAdminRoutes, authRoutes, HOUR, MINUTE } from '@muster/contract';
+import { expect, test } from 'vitest';
+import { setupLink } from '../../src/accounts';
+import { PASSWORD, testServer } from '../support/testServer';
+
+const login = (server, email, password = PASSWORD, more = {}) =>
+  server.anonymous.attempt(authRoutes.login, { body: { email, password, ...more } });
+
+test('the set-up link works once', async () => {
+  const server = await testServer();
+  const token = (await setupLink(server.ctx)).split('#token=')[1];
+  const body = { token, organisation: 'Northwind', name: 'Maya', email: 'maya@example.test', password: PASSWORD };
+  expect((await server.anonymous.attempt(authRoutes.setup, { body: { ...body, token: 'guess' } })).status).toBe(403);
+  expect((await server.anonymous.call(authRoutes.setup, { body })).user.roles).toEqual(['directoryAdmin']);
+  expect(
+    (await server.anonymous.attempt(authRoutes.setup, { body: { ...body, email: 'other@example.test' } })).status,
+  ).toBe(403);
+  expect(await server.anonymous.call(authRoutes.organisation)).toMatchObject({ name: 'Northwind', needsSetup: false });
+});
+
+test('a temporary password opens only the step that replaces it', async () => {
+  const server = await testServer();
+  const email = 'sam@example.test';
+  const { temporaryPassword } = await (
+    await server.admin()
+  ).call(accountAdminRoutes.create, { body: { email, name: 'Sam Idowu' } });
+  const { body: step } = await login(server, email, temporaryPassword);
+  expect(step).toEqual({ step: 'newPassword', ticket: expect.any(String) });
+  expect((await server.withToken(step.ticket).attempt(authRoutes.me)).status).toBe(401);
+  const body = { ticket: step.ticket, newPassword: PASSWORD };
+  const { accessToken } = await server.anonymous.call(authRoutes.continue, { body });
+  expect((await server.withToken(accessToken).call(authRoutes.me)).email).toBe(email);
+  expect((await server.anonymous.attempt(authRoutes.continue, { body })).status).toBe(401);
+  expect((await login(server, email, temporaryPassword)).status).toBe(401);
+});
+
+test('disabling holds from the next request, closes sockets, and is revealed only after the right password', async () => {
+  const server = await testServer();
+  const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const live = await ana.connect();
+  await maya.call(accountAdminRoutes.update, { params: ana, body: { status: 'disabled' } });
+  expect(await ana.attempt(authRoutes.me)).toMatchObject({ status: 403, body: { code: 'disabled' } });
+  await expect.poll(() => live.socket.connected).toBe(false);
+  expect(live.records('session:end')).toEqual([{ code: 'disabled' }]);
+  expect((await login(server, ana.email)).status).toBe(403);
+  expect((await login(server, ana.email, 'wrong')).body).toEqual((await login(server, 'nobody@example.test')).body);
+  expect((await maya.attempt(accountAdminRoutes.update, { params: maya, body: { roles: [] } })).status).toBe(409);
+});
+
+test('refresh tokens rotate, and two tabs refreshing at once both stay signed in', async () => {
+  const server = await testServer();
+  const { accessToken, refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email)).body;
+  await server.advance(HOUR);
+  expect((await server.withToken(accessToken).attempt(authRoutes.me)).body.code).toBe('tokenExpired');
+  const refresh = (token) => server.anonymous.attempt(authRoutes.refresh, { body: { refreshToken: token } });
+  const [first, second] = await Promise.all([refresh(refreshToken), refresh(refreshToken)]);
+  expect([first.status, second.body.refreshToken]).toEqual([200, first.body.refreshToken]);
+  await server.advance(MINUTE);
+  expect((await refresh(refreshToken)).status).toBe(401);
+});
+
+test('a browser gets its refresh token only as an HttpOnly cookie, and signing out ends it', async () => {
+  const server = await testServer();
+  const { body, headers } = await login(server, (await server.person('Ana Ribeiro')).email, PASSWORD, {
+    client: 'web',
+  });
+  const cookie = headers.getSetCookie().find((it) => it.startsWith('muster_refresh'));
+  expect([body.refreshToken, cookie]).toEqual([undefined, expect.stringMatching(/HttpOnly; SameSite=Strict/)]);
+  await server.anonymous.call(authRoutes.logout, { body: {}, headers: { cookie: cookie.split(';')[0] } });
+  expect((await server.withToken(body.accessToken).attempt(authRoutes.me)).status).toBe(401);
+});

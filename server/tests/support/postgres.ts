@@ -1,0 +1,72 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { freePort } from './ports';
+
+const DEBIAN_HOME = '/usr/lib/postgresql';
+const program = (name) =>
+  existsSync(DEBIAN_HOME) ? join(DEBIAN_HOME, readdirSync(DEBIAN_HOME).sort().at(-1), 'bin', name) : name;
+
+/** A private PostgreSQL on loopback. Its locale is not C, so a query that depends on one shows up. */
+export async function startPostgres(settings = { fsync: 'off' }) {
+  const folder = mkdtempSync(join(tmpdir(), 'muster-postgres-'));
+  // PostgreSQL refuses to run as root.
+  const [uid, gid] =
+    process.getuid() === 0 ? ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'nobody']))) : [];
+  if (uid) chownSync(folder, uid, gid);
+  const run = (name, ...args) =>
+    execFileSync(program(name), ['-D', folder, ...args], { uid, gid, cwd: folder, stdio: 'ignore' });
+  const port = await freePort();
+  const options = Object.entries({
+    listen_addresses: '127.0.0.1',
+    port,
+    unix_socket_directories: folder,
+    max_connections: 300,
+    ...settings,
+  });
+  const start = () =>
+    run('pg_ctl', '-w', '-l', 'log', '-o', options.map(([name, value]) => `-c ${name}=${value}`).join(' '), 'start');
+  const halt = () => run('pg_ctl', '-m', 'immediate', 'stop');
+  run(
+    'initdb',
+    '-U',
+    'muster',
+    '-A',
+    'trust',
+    '-E',
+    'UTF8',
+    '--no-sync',
+    '--locale=C',
+    '--locale-provider=icu',
+    '--icu-locale=en',
+  );
+  start();
+  return {
+    url: `postgres://muster@127.0.0.1:${port}/postgres`,
+    start,
+    halt,
+    stop() {
+      halt();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+/** Returns the URL of a new, empty database. */
+export async function createDatabase(serverUrl) {
+  const name = `muster_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`);
+  await client.end();
+  return new URL(name, serverUrl).href;
+}
+
+export default async function setup(project) {
+  const postgres = await startPostgres();
+  project.provide('postgresUrl', postgres.url);
+  return postgres.stop;
+}

@@ -1,0 +1,97 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { MINUTE } from '@muster/contract';
+import { inject, onTestFinished } from 'vitest';
+import { hashPassword, setPassword, startSession } from '../../src/accounts';
+import { createPeople } from '../../src/directory';
+import { readConfig } from '../../src/platform/config';
+import { startServer } from '../../src/server';
+import { apiClient } from './apiClient';
+import { createDatabase } from './postgres';
+
+export const PASSWORD = 'lantern orbit pickle meadow';
+let passwordHash;
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'muster-test-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** Settings for an empty store, on PostgreSQL when the suite runs there. */
+export async function emptyStore() {
+  const postgresUrl = inject('postgresUrl');
+  return {
+    MUSTER_DATA_DIR: scratchFolder(),
+    MUSTER_DATABASE_URL: postgresUrl && (await createDatabase(postgresUrl)),
+    MUSTER_PORT: '0',
+    MUSTER_LOG_LEVEL: 'error',
+    MUSTER_RATE_FACTOR: '100',
+  };
+}
+
+/** A real server on loopback with a clock that the test can move. It stops when the test ends. */
+export async function testServer({ env = {}, webFolder = undefined, startAt = undefined } = {}) {
+  const settings = { ...(await emptyStore()), ...env };
+  let offset = startAt ? Date.parse(startAt) - Date.now() : 0;
+  const now = () => Date.now() + offset;
+  const start = () => startServer(readConfig(settings), { now, webFolder });
+  let running = await start();
+  settings.MUSTER_PORT = new URL(running.url).port;
+  onTestFinished(() => running.stop());
+  const { url } = running;
+
+  /** Someone who can sign in with PASSWORD. Their client signs in again by itself when the clock has moved far. */
+  async function person(name, { roles = [], isExternal = false, ...fields } = {}) {
+    const email = `${name
+      .normalize('NFKD')
+      .toLowerCase()
+      .replaceAll(' ', '.')
+      .replace(/[^\w.]/g, '')}@example.test`;
+    const hash = (passwordHash ??= await hashPassword(PASSWORD));
+    const user = await running.ctx.write(async (tx) => {
+      const [row] = await createPeople(tx, [
+        { name, email, roles: JSON.stringify(roles), isExternal: Number(isExternal), ...fields },
+      ]);
+      await setPassword(tx, row.id, hash);
+      return row;
+    });
+    let grant;
+    let renewAt = 0;
+    function token() {
+      if (now() >= renewAt) [grant, renewAt] = [running.ctx.write((tx) => startSession(tx, user)), now() + 5 * MINUTE];
+      return grant.then(({ accessToken }) => accessToken);
+    }
+    return { id: user.id, name, email: user.email, ...apiClient(() => url, token) };
+  }
+
+  return {
+    url,
+    settings,
+    now,
+    person,
+    admin: (name = 'Maya Okafor') => person(name, { roles: ['directoryAdmin'] }),
+    anonymous: apiClient(() => url),
+    withToken: (token) =>
+      apiClient(
+        () => url,
+        async () => token,
+      ),
+    get ctx() {
+      return running.ctx;
+    },
+    /** Moves the clock and runs the timed work that is then due. */
+    async advance(ms = 0) {
+      offset += ms;
+      await running.jobsSettled();
+    },
+    stop: () => running.stop(),
+    /** Starts again on the same store and port, after `downtimeMs` on its clock. */
+    async restart(downtimeMs = 0) {
+      await running.stop();
+      offset += downtimeMs;
+      running = await start();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const SERVER_TESTS = 'server/tests/**/*.test.ts';
+/** These need programs other than Node, which `.ci/run` installs. */
+const SERVICE_TESTS = 'server/tests/**/*.service.test.ts';
+const patient = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { requireAssertions: true, poll: { timeout: 10_000, interval: 20 } },
+};
+const postgres = { globalSetup: 'server/tests/support/postgres.ts' };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...patient,
+          name: 'unit',
+          include: ['contract/tests/**/*.test.ts', SERVER_TESTS],
+          exclude: [SERVICE_TESTS],
+        },
+      },
+      { test: { ...patient, ...postgres, name: 'postgres', include: [SERVER_TESTS], exclude: [SERVICE_TESTS] } },
+      { test: { ...patient, ...postgres, name: 'services', include: [SERVICE_TESTS] } },
+      { test: { ...patient, name: 'browser', include: ['e2e/**/*.test.ts'], testTimeout: 150_000 } },
+    ],
+  },
+});

@@ -1,10 +1,5 @@
-import { chatRoutes } from '@muster/contract';
-import { usePages } from './useAnswer';
+import { useUnreadChatCount } from './chat/useUnreadChatCount';
+import { useDueTaskCount } from './taskTracking/useDueTaskCount';
 
 /** The number on each tab, by destination name. */
-export function useTabBadges(): Record<string, number> {
-  const chats = usePages(chatRoutes.list, { query: {} }, { keep: true });
-  return {
-    chats: chats.items.filter((chat) => chat.unreadCount > 0).length,
-  };
-}
+export const useTabBadges = (): Record<string, number> => ({ chats: useUnreadChatCount(), tasks: useDueTaskCount() });

@@ -1,9 +1,12 @@
+import '@/services/announcements/live';
+import '@/services/calls/live';
 import '@/services/chat/live';
-
+import '@/services/directory/live';
+import '@/services/forms/live';
+import '@/services/hubs/live';
 import '@/services/notifications/live';
-
 import '@/services/tasks/live';
-
+import '@/services/taskTracking/live';
 import { persistCache } from '@/services/offline/cachePersistence';
 import { flushOutbox, reloadOutbox, useOutbox } from '@/services/offline/outbox';
 import { connectSocket } from '@/services/realtime/socket';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from './common';
+import { emailSchema, idParams, idSchema, instantSchema, textSchema } from './common';
 import { ADMINS_ONLY, profileFields, ROLES, userSchema } from './directory';
 import { defineRoutes } from './route';
 
@@ -100,14 +100,6 @@ export const authRoutes = defineRoutes({
 });
 
 export const accountAdminRoutes = defineRoutes({
-  list: {
-    method: 'GET',
-    path: '/admin/users',
-    summary: 'People by name or address, disabled ones included',
-    access: ADMINS_ONLY,
-    query: pageQuery.extend({ q: textSchema(0, 254).default('') }),
-    response: pageOf(accountSchema),
-  },
   get: {
     method: 'GET',
     path: '/admin/users/:id',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema, idParams, idSchema, textSchema } from './common';
 import { defineRoutes } from './route';
 
-export const ROLES = ['announcer', 'moderator', 'directoryAdmin'] as const;
+export const ROLES = ['announcer', 'moderator', 'helpdesk', 'directoryAdmin'] as const;
 export type Role = (typeof ROLES)[number];
 export const ADMINS_ONLY = ['directoryAdmin'] as const;
 

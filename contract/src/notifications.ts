@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery, textSchema, type Removed } from './common';
 import { defineRoutes } from './route';
 
-export const NOTIFICATION_KINDS = ['mention', 'reply', 'task', 'approval', 'alert', 'call'] as const;
+export const NOTIFICATION_KINDS = ['mention', 'reply', 'task', 'approval', 'alert', 'call', 'account'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 export const notificationSchema = z.object({

@@ -1,11 +1,33 @@
 import { accounts } from './accounts';
+import { adminConsole } from './adminConsole';
+import { announcements } from './announcements';
 import { audit } from './audit';
+import { calls } from './calls';
 import { chat } from './chat';
 import { directory } from './directory';
 import { files } from './files';
+import { forms } from './forms';
+import { hubs } from './hubs';
 import { notifications } from './notifications';
 import type { Feature } from './platform';
+import { taskTracking } from './taskTracking';
 import { tasks } from './tasks';
+import { workCredentials } from './workCredentials';
 
 /** In dependency order, which is also the order in which their tables are created. */
-export const features: Feature[] = [audit, files, notifications, directory, accounts, chat, tasks];
+export const features: Feature[] = [
+  audit,
+  files,
+  notifications,
+  directory,
+  accounts,
+  workCredentials,
+  adminConsole,
+  chat,
+  announcements,
+  tasks,
+  taskTracking,
+  forms,
+  hubs,
+  calls,
+];

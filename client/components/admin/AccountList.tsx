@@ -1,4 +1,4 @@
-import { accountAdminRoutes } from '@muster/contract';
+import { consoleRoutes } from '@muster/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,7 +9,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 
 export function AccountList() {
   const [typed, setTyped] = useState('');
-  const accounts = usePages(accountAdminRoutes.list, { query: { q: useDebounced(typed) } }, { holdPrevious: true });
+  const accounts = usePages(consoleRoutes.people, { query: { q: useDebounced(typed) } }, { holdPrevious: true });
   const header = (
     <PageHeader title="People" back="/admin" besideList>
       <Button kind="plain" icon="add" label="Add person" onPress={() => router.push('/admin/people/new')} />

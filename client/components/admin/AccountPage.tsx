@@ -1,4 +1,4 @@
-import { accountAdminRoutes, type Account } from '@muster/contract';
+import { accountAdminRoutes, consoleRoutes, type Account } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { PersonSummary } from '@/components/directory/PersonSummary';
 import { Button, Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
@@ -20,7 +20,7 @@ function AccountControls({ account }: { account: Account }) {
   const toggle = useAction(async () => {
     const body = { status: isActive ? 'disabled' : 'active' } as const;
     storeAnswer(accountAdminRoutes.get, input, await api(accountAdminRoutes.update, { ...input, body }));
-    await refetch(accountAdminRoutes.list);
+    await refetch(consoleRoutes.people);
   });
   return (
     <ScrollBody>

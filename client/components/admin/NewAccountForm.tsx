@@ -1,4 +1,4 @@
-import { accountAdminRoutes } from '@muster/contract';
+import { accountAdminRoutes, consoleRoutes } from '@muster/contract';
 import { EmailField } from '@/components/onboarding/fields';
 import { Button, Notice, PageHeader, Screen, ScrollBody, SwitchRow, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
@@ -13,7 +13,7 @@ export function NewAccountForm() {
   const form = useForm({
     initial: { id: useNewId(), name: '', email: '', title: '', department: '', isExternal: false },
     schema: accountAdminRoutes.create.body,
-    onSubmit: (body) => api(accountAdminRoutes.create, { body }).finally(() => refetch(accountAdminRoutes.list)),
+    onSubmit: (body) => api(accountAdminRoutes.create, { body }).finally(() => refetch(consoleRoutes.people)),
   });
   useLeaveGuard(form.isDirty);
   return (

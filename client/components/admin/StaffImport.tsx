@@ -1,4 +1,4 @@
-import { accountAdminRoutes, directoryRoutes } from '@muster/contract';
+import { consoleRoutes, directoryRoutes } from '@muster/contract';
 import { Button, Card, PageHeader, Screen, ScrollBody, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { pickDocument } from '@/services/files/pick';
@@ -12,7 +12,7 @@ export function StaffImport() {
   const load = useAction(async () => {
     const file = await pickDocument();
     const report = file && (await uploadTo(directoryRoutes.importStaff, { query: {} }, file));
-    for (const route of [accountAdminRoutes.list, directoryRoutes.search, directoryRoutes.departments])
+    for (const route of [consoleRoutes.people, directoryRoutes.search, directoryRoutes.departments])
       void refetch(route);
     return report;
   });

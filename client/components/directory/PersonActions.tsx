@@ -1,7 +1,9 @@
 import type { Person } from '@muster/contract';
 import { View } from 'react-native';
+import { PersonCallButtons } from '@/components/calls/PersonCallButtons';
 import { Button } from '@/components/ui';
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
+import { openPath } from '@/hooks/useOpen';
 
 export function PersonActions({ person }: { person: Person }) {
   const directChat = useOpenDirectChat();
@@ -13,6 +15,14 @@ export function PersonActions({ person }: { person: Person }) {
         className="grow"
         busy={directChat.isPending}
         onPress={() => directChat.run(person.id)}
+      />
+      <PersonCallButtons person={person} />
+      <Button
+        kind="secondary"
+        icon="add-task"
+        label="Assign task"
+        className="grow"
+        onPress={() => openPath(`/tasks/new?assigneeUserId=${person.id}`)}
       />
     </View>
   );

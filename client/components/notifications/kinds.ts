@@ -7,5 +7,6 @@ export const KINDS: Record<NotificationKind, { label: string; icon: IconName }> 
   task: { label: 'Tasks', icon: 'check-circle-outline' },
   approval: { label: 'Approvals', icon: 'description' },
   alert: { label: 'Alerts', icon: 'campaign' },
+  account: { label: 'Accounts and security', icon: 'shield' },
   call: { label: 'Missed calls', icon: 'phone-missed' },
 };

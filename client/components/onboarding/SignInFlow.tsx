@@ -1,6 +1,7 @@
 import { authRoutes, type SignInAnswer } from '@muster/contract';
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
+import { SingleSignOnButton } from '@/components/workCredentials/SingleSignOnButton';
 import { Button, Notice, PasswordField } from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useForm } from '@/hooks/useForm';
@@ -41,6 +42,7 @@ function CredentialsStep({ onAnswer }: StepProps) {
       />
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
       <Button label="Sign in" busy={form.isPending} onPress={form.submit} />
+      <SingleSignOnButton onAnswer={onAnswer} />
       <Button kind="plain" label="Forgot password" onPress={() => router.push('/forgot')} />
       {canChooseServer && <Button kind="plain" label="Change server" onPress={() => router.replace('/server')} />}
     </EntryPage>

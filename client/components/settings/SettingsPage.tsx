@@ -1,3 +1,4 @@
+import { TaskSettings } from '@/components/taskTracking/TaskSettings';
 import { NotificationSwitches } from '@/components/notifications/NotificationSwitches';
 import { Button, PageHeader, Screen, ScrollBody, SectionLabel, Segmented } from '@/components/ui';
 import { useOutbox } from '@/services/offline/outbox';
@@ -22,6 +23,7 @@ export function SettingsPage() {
     <Screen header={<PageHeader title="Settings" back="/more" besideList />}>
       <ScrollBody>
         <NotificationSwitches />
+        <TaskSettings />
 
         <SectionLabel>Appearance</SectionLabel>
         <Segmented

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { CallLayer } from '@/components/calls/CallLayer';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { usePush } from '@/hooks/notifications/usePush';
 import { useWide } from '@/hooks/useWide';
@@ -25,6 +26,7 @@ export function SignedInTabs() {
         screenLayout={({ children }) => <OnlyWhenFocused>{children}</OnlyWhenFocused>}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       />
+      <CallLayer />
     </View>
   );
 }

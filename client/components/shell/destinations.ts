@@ -22,7 +22,7 @@ const DESTINATIONS: Destination[] = [
   { name: 'hubs', label: 'Hubs', icon: 'groups', place: 'tab' },
   { name: 'directory', label: 'Directory', icon: 'contacts', place: 'more' },
   { name: 'announcements', label: 'Announcements', icon: 'campaign', place: 'more' },
-  { name: 'admin', label: 'Admin', icon: 'admin-panel-settings', place: 'more', roles: ['directoryAdmin'] },
+  { name: 'admin', label: 'Admin', icon: 'admin-panel-settings', place: 'more', roles: ['directoryAdmin', 'helpdesk'] },
   { name: 'profile', label: 'Profile', icon: 'person-outline', activeIcon: 'person', place: 'more' },
   { name: 'settings', label: 'Settings', icon: 'settings', place: 'more' },
 ];

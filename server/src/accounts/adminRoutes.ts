@@ -3,11 +3,9 @@ import { accessPerson } from '../directory';
 import { onRoute } from '../platform';
 import { createAccount, issueTemporaryPassword, updateAccount } from './adminActions';
 import { hashPassword, temporaryPassword } from './passwords';
-import { listAccounts, presentAccount } from './queries';
+import { presentAccount } from './queries';
 
 export const adminRoutes = [
-  onRoute(accountAdminRoutes.list, ({ ctx, query }) => listAccounts(ctx, query)),
-
   onRoute(accountAdminRoutes.get, async ({ ctx, params }) => presentAccount(await accessPerson(ctx, params.id))),
 
   onRoute(accountAdminRoutes.create, async ({ ctx, actor, body }) => {

@@ -6,6 +6,7 @@ import { migrations } from './tables';
 
 export { authenticator } from './access';
 export { hashPassword, setPassword, temporaryPassword } from './passwords';
+export { presentAccount } from './queries';
 export { startSession } from './sessions';
 export { createOrRecoverAdmin, organisationSetting, setupLink } from './setup';
 

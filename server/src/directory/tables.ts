@@ -15,6 +15,14 @@ export interface UserRow {
   /** A JSON list. */
   roles: string;
   status: 'active' | 'disabled';
+  /** What disabled the account. An import or a sync may undo only its own disabling. */
+  disabledBy: 'admin' | 'import' | 'sync' | 'expiry' | null;
+  employeeId: string | null;
+  signInMethod: 'password' | 'ldap' | 'oidc';
+  lastSignInAt: number | null;
+  /** An external user's employer, and the member of staff who answers for them. */
+  company: string;
+  sponsorId: string | null;
   expiresAt: number | null;
   createdBy: string | null;
   createdAt: number;
@@ -41,6 +49,12 @@ export const migrations: Migrations = {
       isExternal: 'integer not null',
       roles: 'ctext not null',
       status: 'ctext not null',
+      disabledBy: 'ctext',
+      employeeId: 'ctext unique',
+      signInMethod: 'ctext not null',
+      lastSignInAt: 'bigint',
+      company: 'ctext not null',
+      sponsorId: 'ctext',
       expiresAt: 'bigint',
       createdBy: 'ctext',
       createdAt: 'bigint not null',

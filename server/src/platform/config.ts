@@ -13,6 +13,7 @@ const settingsSchema = z.object({
   MUSTER_DATABASE_URL: urlWith(/^postgres(ql)?$/, 'postgres://muster@db/muster').optional(),
   MUSTER_SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MUSTER_MAIL_FROM: z.string().optional(),
+  MUSTER_TRUST_PROXY: z.string().optional(),
   MUSTER_RATE_FACTOR: z.coerce.number('must be a number').positive('must be above 0').default(1),
   MUSTER_LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
@@ -43,6 +44,8 @@ export function readConfig(env: Environment) {
     databaseUrl: settings.MUSTER_DATABASE_URL,
     smtpUrl: settings.MUSTER_SMTP_URL,
     mailFrom: settings.MUSTER_MAIL_FROM,
+    /** Addresses or ranges of the proxies whose forwarding headers count. */
+    trustProxy: settings.MUSTER_TRUST_PROXY,
     rateFactor: settings.MUSTER_RATE_FACTOR,
     logLevel: settings.MUSTER_LOG_LEVEL,
   };

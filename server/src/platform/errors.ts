@@ -7,13 +7,13 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly extra: { fields?: Record<string, string>; retryAfterSeconds?: number } = {},
+    readonly extra: { fields?: Record<string, string>; retryAfterSeconds?: number; details?: object } = {},
   ) {
     super(message);
   }
 
   get body(): ErrorBody {
-    return { code: this.code, message: this.message, fields: this.extra.fields };
+    return { ...this.extra.details, code: this.code, message: this.message, fields: this.extra.fields };
   }
 }
 

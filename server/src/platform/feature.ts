@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import type { Actor, Context, Scope } from './context';
 import type { Migrations } from './database/migrations';
 import type { HookListener } from './hooks';
@@ -19,6 +20,8 @@ export interface Feature {
   streamsOf?(scope: Scope, actor: Actor): Promise<string[]>;
   /** For each type of record that holds files: whether this person may see that record. */
   fileHolders?: Record<string, (scope: Scope, actor: Actor, recordId: string) => Promise<boolean>>;
+  /** Sees every request and socket handshake first, and may throw a `Refusal`. */
+  screenRequest?(scope: Scope, headers: IncomingHttpHeaders): void;
   /** Runs before the server listens. It may return what to do at shutdown. */
   start?(ctx: Context): Promise<void | (() => Promise<void>)>;
 }

@@ -21,7 +21,12 @@ const healthHandler = onRoute(platformRoutes.health, async () => ({ status: 'ok'
 
 export async function createHttpServer(ctx: Context, authenticator: Authenticator, limits: RequestLimits) {
   const handlers = [healthHandler, ...ctx.features.flatMap((feature) => feature.routes ?? [])];
-  const app = fastify({ bodyLimit: MAX_JSON_BYTES, forceCloseConnections: 'idle', frameworkErrors: refuse });
+  const app = fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: ctx.config.trustProxy,
+    forceCloseConnections: 'idle',
+    frameworkErrors: refuse,
+  });
   app.decorateRequest('actor');
 
   function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
@@ -42,6 +47,7 @@ export async function createHttpServer(ctx: Context, authenticator: Authenticato
 
   /** Runs before the body is read, so a stranger cannot make the server parse or store anything. */
   async function admit({ route, filesCookie }: RouteHandler, request: FastifyRequest) {
+    for (const feature of ctx.features) feature.screenRequest?.(ctx, request.headers);
     if (route.access === 'public') return;
     const bearer = request.headers.authorization?.replace(/^Bearer /i, '');
     const actor = await (filesCookie && !bearer

@@ -36,9 +36,13 @@ export function attachSockets(http: HttpServer, ctx: Context, authenticator: Aut
     }
   }
 
+  async function admit({ handshake: { auth, headers } }: Socket) {
+    for (const feature of ctx.features) feature.screenRequest?.(ctx, headers);
+    return authenticator.byToken(ctx, typeof auth.token === 'string' ? auth.token : '', 'access');
+  }
+
   io.use((socket, next) => {
-    const token: unknown = socket.handshake.auth.token;
-    authenticator.byToken(ctx, typeof token === 'string' ? token : '', 'access').then(
+    admit(socket).then(
       (actor) => {
         socket.data = { actor, streamsVersion: 0, streams: new Set() } satisfies SocketData;
         next();

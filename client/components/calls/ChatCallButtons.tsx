@@ -1,0 +1,5 @@
+import type { Chat } from '@muster/contract';
+
+export function ChatCallButtons(_props: { chat: Chat }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TaskSettings() {
+  return null;
+}

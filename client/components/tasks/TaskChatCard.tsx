@@ -1,0 +1,3 @@
+export function TaskChatCard(_props: { taskId: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { consoleRoutes } from '@muster/contract';
+import { onRoute } from '../platform';
+import { listAccounts } from './queries';
+
+export const routes = [onRoute(consoleRoutes.people, ({ ctx, query }) => listAccounts(ctx, query))];

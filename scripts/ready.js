@@ -36,6 +36,9 @@ function addToHash(hash, path) {
     .reduce(addToHash, hash);
 }
 
+// npm builds through `prepare` when it packs or installs from git. A clean install in a checkout needs no build yet.
+if (process.env.npm_lifecycle_event === 'prepare' && process.env.npm_command === 'ci') process.exit();
+
 for (const name of process.argv.slice(2)) {
   const { label, inputs, stamp, command } = STEPS[name];
   const fingerprint = inputs.reduce(addToHash, createHash('sha256').update(process.versions.modules)).digest('hex');

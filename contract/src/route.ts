@@ -38,4 +38,11 @@ export const platformRoutes = defineRoutes({
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   },
+  ready: {
+    method: 'GET',
+    path: '/ready',
+    summary: 'Answers 503 while the database is away or the process is stopping',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  },
 });

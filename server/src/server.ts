@@ -1,42 +1,24 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { authenticator } from './accounts';
+import { openContext } from './context';
 import { features } from './features';
 import { localUrl, type Config } from './platform/config';
-import { createContext, type Context } from './platform/context';
-import { migrate } from './platform/database/migrations';
-import { openPostgres } from './platform/database/postgres';
-import { openSqlite } from './platform/database/sqlite';
-import { claimDataFolder, FILES_FOLDER, prepareDataFolder, STORE_FILE } from './platform/dataFolder';
+import { claimDataFolder, prepareDataFolder } from './platform/dataFolder';
 import { OperatorError } from './platform/errors';
 import { createHttpServer } from './platform/http/server';
 import { serveWebClient } from './platform/http/webClient';
 import { startJobs } from './platform/jobs';
-import { createLogger } from './platform/log';
 import { mailJob } from './platform/mail';
+import { createMetrics } from './platform/metrics';
 import { createRequestLimits } from './platform/rateLimits';
-import { loadSecrets } from './platform/secrets';
+import { connectRedis } from './platform/redis';
+import { pruneAccessChangesJob } from './platform/sockets/accessChanges';
 import { attachSockets } from './platform/sockets/server';
-import { folderStorage } from './platform/storage';
 import { pruneChangesJob } from './platform/streams';
-import { platformMigrations } from './platform/tables';
 
-/** Opens and migrates the store. Close it with `ctx.store.close()`. */
-export async function openContext(config: Config, now = Date.now): Promise<Context> {
-  prepareDataFolder(config.dataDir);
-  const log = createLogger(config);
-  const store = config.databaseUrl
-    ? await openPostgres(config.databaseUrl, log)
-    : openSqlite(join(config.dataDir, STORE_FILE));
-  try {
-    await migrate(store, Object.assign({}, platformMigrations, ...features.map((feature) => feature.migrations)));
-  } catch (error) {
-    await store.close();
-    throw error;
-  }
-  const storage = folderStorage(join(config.dataDir, FILES_FOLDER));
-  return createContext({ config, log, store, storage, features, now, secrets: loadSecrets(config.dataDir) });
-}
+/** How long requests under way get to finish when the server stops. */
+const DRAIN_MS = 10_000;
+const PLATFORM_JOBS = [mailJob, pruneChangesJob, pruneAccessChangesJob];
 
 function explainListenError(error: NodeJS.ErrnoException, { host, port }: Config): never {
   if (error.code === 'EADDRINUSE') throw new OperatorError(`Port ${port} is in use. Free it, or set MUSTER_PORT.`);
@@ -51,23 +33,32 @@ export async function startServer(config: Config, { now, webFolder }: { now?: ()
 
   try {
     prepareDataFolder(config.dataDir);
-    if (!config.databaseUrl) cleanUps.push(claimDataFolder(config.dataDir));
-    const ctx = await openContext(config, now);
+    const isAlone = !config.databaseUrl;
+    if (isAlone) cleanUps.push(claimDataFolder(config.dataDir));
+    const ctx = await openContext(config, { now, isAlone });
     cleanUps.push(() => ctx.store.close());
     for (const feature of features) cleanUps.push((await feature.start?.(ctx)) ?? (() => {}));
+    const redis = config.redisUrl ? await connectRedis(ctx) : undefined;
+    cleanUps.push(() => redis?.disconnect());
 
-    const limits = createRequestLimits(config);
-    const http = await createHttpServer(ctx, authenticator, limits);
+    const metrics = config.metricsToken ? await createMetrics(ctx) : undefined;
+    const parts = { authenticator, redis, metrics, limits: createRequestLimits(config, redis) };
+    const http = await createHttpServer(ctx, parts);
     if (webFolder) await serveWebClient(http, webFolder);
-    const io = attachSockets(http.server, ctx, authenticator, limits);
-    const jobs = await startJobs(ctx, [mailJob, pruneChangesJob, ...features.flatMap((feature) => feature.jobs ?? [])]);
-    cleanUps.push(
-      jobs.stop,
-      () => http.close(),
-      () => io.engine.close(),
-    );
+    const sockets = await attachSockets(http.server, ctx, parts);
+    cleanUps.push(sockets.stopRelay);
+    const jobs = await startJobs(ctx, [...PLATFORM_JOBS, ...features.flatMap((feature) => feature.jobs ?? [])]);
+    cleanUps.push(jobs.stop, async () => {
+      const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);
+      const idleSweep = setInterval(() => http.server.closeIdleConnections(), 50);
+      await Promise.all([http.close(), sockets.drain()]);
+      clearTimeout(deadline);
+      clearInterval(idleSweep);
+    });
 
-    await http.listen({ host: config.host, port: config.port }).catch((error) => explainListenError(error, config));
+    await http
+      .listen({ host: config.host, port: config.port, backlog: 4096 })
+      .catch((error) => explainListenError(error, config));
     const url = localUrl(config.host, (http.server.address() as AddressInfo).port);
     // With port 0 the system chooses, so the default is known only now.
     if (!config.env.MUSTER_PUBLIC_URL) config.publicUrl = url;

@@ -44,12 +44,15 @@ export function connectSocket(): () => void {
   let rejectedToken: string | undefined;
   let catchingUp = false;
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
+  let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const current = io(serverAddress(), {
     transports: ['websocket'],
     forceNew: true,
+    // Spread out, so that thousands of clients do not return in the same second.
     reconnectionDelayMax: 10_000,
+    randomizationFactor: 0.9,
     // Without a token the server refuses the handshake, and that refusal schedules the next try.
     auth: (send) =>
       void obtainAccessToken(rejectedToken).then(
@@ -109,6 +112,13 @@ export function connectSocket(): () => void {
     current.connect();
   });
 
+  const stopListening = onServerEvent('sync:needed', ({ withinMs }) => {
+    syncTimer ??= setTimeout(() => {
+      syncTimer = undefined;
+      void catchUp();
+    }, Math.random() * withinMs);
+  });
+
   const stopWatching = onNetworkChange((isUp) => {
     if (!isUp) current.io.engine?.close();
     else if (current.connected) void catchUp();
@@ -118,6 +128,8 @@ export function connectSocket(): () => void {
   return () => {
     socket = undefined;
     stopWatching();
+    stopListening();
+    clearTimeout(syncTimer);
     current.offAny().off().disconnect();
     clearTimeout(settleTimer);
     clearTimeout(retryTimer);

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { OperatorError, Refusal } from '../platform/errors';
 import { createAdmin } from './admin';
+import { backUpTo, restoreFrom } from './backup';
 import { demo } from './demo';
 import { importFile } from './import';
 import { serve } from './serve';
@@ -30,6 +31,16 @@ program
   .option('--dry-run', 'report what would change, and change nothing')
   .option('--json', 'print the report as JSON')
   .action(importFile);
+
+program
+  .command('backup <file>')
+  .description('write all data, files and keys to one file; a server may be running')
+  .action(backUpTo);
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty store, of either engine')
+  .action(restoreFrom);
 
 program
   .command('demo')

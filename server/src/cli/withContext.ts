@@ -1,6 +1,6 @@
 import type { Context } from '../platform';
 import { readConfig } from '../platform/config';
-import { openContext } from '../server';
+import { openContext } from '../context';
 
 /** Opens the store for one command. A server may be running on it meanwhile. */
 export async function withContext<Result>(work: (ctx: Context) => Promise<Result>, config = readConfig(process.env)) {

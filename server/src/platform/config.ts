@@ -11,6 +11,12 @@ const settingsSchema = z.object({
   MUSTER_PORT: z.coerce.number(portError).int(portError).min(0, portError).max(65535, portError).default(8080),
   MUSTER_PUBLIC_URL: urlWith(/^https?$/, 'https://team.example.com').optional(),
   MUSTER_DATABASE_URL: urlWith(/^postgres(ql)?$/, 'postgres://muster@db/muster').optional(),
+  MUSTER_REDIS_URL: urlWith(/^rediss?$/, 'redis://cache:6379').optional(),
+  MUSTER_S3_URL: urlWith(/^https?$/, 'https://KEY:SECRET@s3.example.com/bucket')
+    .regex(/^[^/]+\/\/.+:.+@[^/]+\/[^/?]+\/?(\?|$)/, 'must hold a key, a secret and a bucket')
+    .optional(),
+  MUSTER_SECRET_KEY: z.string().min(32, 'must be at least 32 random characters').optional(),
+  MUSTER_METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters').optional(),
   MUSTER_SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MUSTER_MAIL_FROM: z.string().optional(),
   MUSTER_TRUST_PROXY: z.string().optional(),
@@ -42,6 +48,10 @@ export function readConfig(env: Environment) {
     port: settings.MUSTER_PORT,
     publicUrl: settings.MUSTER_PUBLIC_URL?.replace(/\/+$/, '') ?? localUrl(settings.MUSTER_HOST, settings.MUSTER_PORT),
     databaseUrl: settings.MUSTER_DATABASE_URL,
+    redisUrl: settings.MUSTER_REDIS_URL,
+    s3Url: settings.MUSTER_S3_URL,
+    secretKey: settings.MUSTER_SECRET_KEY,
+    metricsToken: settings.MUSTER_METRICS_TOKEN,
     smtpUrl: settings.MUSTER_SMTP_URL,
     mailFrom: settings.MUSTER_MAIL_FROM,
     /** Addresses or ranges of the proxies whose forwarding headers count. */

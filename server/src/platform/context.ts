@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { Role } from '@muster/contract';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Db, Store } from './database/store';
 import type { Feature } from './feature';
 import type { Secrets } from './secrets';
+import { storeAccessChanges } from './sockets/accessChanges';
 import type { Signal } from './sockets/signals';
 import type { FileStorage } from './storage';
 
@@ -34,6 +36,7 @@ export interface Tx extends Scope {
 }
 
 export interface Context extends Scope {
+  processId: string;
   store: Store;
   storage: FileStorage;
   log: Logger;
@@ -43,13 +46,15 @@ export interface Context extends Scope {
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
 }
 
-type Parts = Omit<Context, 'db' | 'lock' | 'write' | 'signalListeners'>;
+type Parts = Omit<Context, 'processId' | 'db' | 'lock' | 'write' | 'signalListeners'>;
 
 export function createContext(parts: Parts): Context {
   const { store, config, secrets, features } = parts;
   const signalListeners: Context['signalListeners'] = new Set();
+  const processId = randomUUID();
   return {
     ...parts,
+    processId,
     db: store.db,
     lock: async () => {},
     signalListeners,
@@ -68,6 +73,7 @@ export function createContext(parts: Parts): Context {
           signal: (signal) => void signals.push(signal),
           afterCommit: (effect) => void effects.push(effect),
         });
+        await storeAccessChanges(db, signals, processId, parts.now());
         return { result, signals, effects };
       });
       if (signals.length > 0) signalListeners.forEach((listener) => listener(signals));

@@ -1,4 +1,5 @@
 import { messagesByField, type ErrorBody } from '@muster/contract';
+import type { Logger } from 'pino';
 import type { z } from 'zod';
 
 /** A refusal whose message is meant for the caller. */
@@ -27,7 +28,18 @@ export const conflict = (message: string, code = 'conflict') => new Refusal(409,
 export const tooLarge = (message: string) => new Refusal(413, 'tooLarge', message);
 export const tooMany = (message: string, retryAfterSeconds: number) =>
   new Refusal(429, 'tooMany', message, { retryAfterSeconds });
-export const serverFault = () => new Refusal(500, 'serverFault', 'Something went wrong on the server. Try again.');
+
+/** The codes of a full disk in Node, SQLite and PostgreSQL. */
+const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
+
+/** What the caller is told of an error. One that is not a refusal is logged, with `where` it happened. */
+export function asRefusal(error: unknown, log: Logger, where: object): Refusal {
+  if (error instanceof Refusal) return error;
+  log.error({ err: error, ...where }, 'request failed');
+  return DISK_FULL.includes((error as NodeJS.ErrnoException).code ?? '')
+    ? new Refusal(507, 'serverFault', 'The server is out of disk space, so nothing was saved. Tell your administrator.')
+    : new Refusal(500, 'serverFault', 'Something went wrong on the server. Try again.');
+}
 
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const parsed = schema.safeParse(input);

@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, createHash, createHmac, hkdfSync } fr
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Config } from './config';
 
 export const KEY_FILE = 'secret.key';
 const NONCE_BYTES = 12;
@@ -34,12 +35,16 @@ function readOrCreateKey(file: string): string {
   return readFileSync(file, 'utf8').trim();
 }
 
+export const replaceKey = (dataDir: string, key: string) =>
+  writeFileSync(join(dataDir, KEY_FILE), key, { mode: 0o600, flush: true });
+
 /** The key stays outside the database, so a copy of the database alone neither signs in nor opens stored secrets. */
-export function loadSecrets(dataDir: string) {
-  const key = readOrCreateKey(join(dataDir, KEY_FILE));
+export function loadSecrets({ dataDir, secretKey }: Config) {
+  const key = secretKey ?? readOrCreateKey(join(dataDir, KEY_FILE));
   const derive = (use: string) => Buffer.from(hkdfSync('sha256', key, '', use, 32));
   const [signingKey, sealingKey] = [derive('sign'), derive('seal')];
   return {
+    key,
     sign: (purpose: string, text: string) =>
       createHmac('sha256', signingKey).update(`${purpose}\n${text}`).digest('base64url'),
     seal(text: string): string {

@@ -1,8 +1,11 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { DAY } from '@muster/contract';
+import type { Config } from './config';
+import { FILES_FOLDER } from './dataFolder';
 
 /** The bytes of uploaded files, by file id. */
 export interface FileStorage {
@@ -12,20 +15,43 @@ export interface FileStorage {
   remove(id: string): Promise<void>;
 }
 
-export function folderStorage(folder: string): FileStorage {
-  const pathOf = (id: string) => join(folder, id.slice(0, 2), id);
-  const remove = (id: string) => rm(pathOf(id), { force: true });
+/** Removes uploads that a killed process left unfinished. On a shared folder, a recent one may be another server's. */
+async function clearUnfinished(incoming: string, isShared: boolean) {
+  for (const path of (await readdir(incoming)).map((name) => join(incoming, name))) {
+    const changedAt = (await stat(path).catch(() => undefined))?.mtimeMs ?? 0;
+    if (!isShared || changedAt < Date.now() - DAY) await rm(path, { force: true });
+  }
+}
+
+async function folderStorage(folder: string, isShared: boolean): Promise<FileStorage> {
+  const incoming = join(folder, 'incoming');
+  await mkdir(incoming, { recursive: true, mode: 0o700 });
+  await clearUnfinished(incoming, isShared);
+  // An id starts with its time, so its end is what spreads files evenly.
+  const pathOf = (id: string) => join(folder, id.slice(-2), id);
   return {
     async put(id, bytes) {
-      await mkdir(dirname(pathOf(id)), { recursive: true, mode: 0o700 });
+      const unfinished = join(incoming, id);
       try {
-        await pipeline(bytes, createWriteStream(pathOf(id), { mode: 0o600, flush: true }));
-      } catch (error) {
-        await remove(id);
-        throw error;
+        await pipeline(bytes, createWriteStream(unfinished, { mode: 0o600, flush: true }));
+        await mkdir(dirname(pathOf(id)), { recursive: true, mode: 0o700 });
+        await rename(unfinished, pathOf(id));
+        await syncFolder(dirname(pathOf(id)));
+      } finally {
+        await rm(unfinished, { force: true });
       }
     },
     get: async (id) => (await open(pathOf(id))).createReadStream(),
-    remove,
+    remove: (id) => rm(pathOf(id), { force: true }),
   };
 }
+
+async function syncFolder(folder: string) {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** `isAlone` says that no other process is using the data folder. */
+export const openStorage = async ({ s3Url, dataDir }: Config, isAlone: boolean) =>
+  s3Url ? (await import('./s3Storage')).s3Storage(s3Url) : folderStorage(join(dataDir, FILES_FOLDER), !isAlone);

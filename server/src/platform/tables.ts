@@ -5,6 +5,7 @@ declare module './database/store' {
     settings: { name: string; value: string };
     streams: { id: string; seq: number };
     changes: { stream: string; seq: number; event: string; recordId: string; createdAt: number };
+    accessChanges: { id: string; origin: string; createdAt: number; rooms: string };
     jobs: { kind: string; key: string; runAt: number; payload: string; attempts: number };
   }
 }
@@ -39,5 +40,12 @@ export const platformMigrations: Migrations = {
       ['kind', 'key'],
     );
     await createIndex(db, 'jobs', ['runAt']);
+    await createTable(db, 'accessChanges', {
+      id: 'ctext not null',
+      origin: 'ctext not null',
+      createdAt: 'bigint not null',
+      rooms: 'ctext not null',
+    });
+    await createIndex(db, 'accessChanges', ['createdAt']);
   },
 };

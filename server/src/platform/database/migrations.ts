@@ -38,22 +38,23 @@ export async function createIndex(
     ${sql.raw(where ? `where ${where}` : '')}`.execute(db);
 }
 
-/** Applies all that are missing in one transaction, so a failure leaves the store as it was. */
-export async function migrate(store: Store, migrations: Migrations): Promise<void> {
-  await store.transact(async (db) => {
-    await store.lock(db, 'migrations');
-    await sql`create table if not exists migrations (name text primary key)`.execute(db);
-    const applied = new Set((await db.selectFrom('migrations').select('name').execute()).map((row) => row.name));
-    if ([...applied].some((name) => !(name in migrations))) {
-      throw new OperatorError('This store was written by a newer release of Muster. Run that release or a later one.');
-    }
-    if (applied.size === 0 && store.engine === 'postgres') {
-      await sql`create domain ctext as text collate "C"`.execute(db);
-    }
-    for (const [name, apply] of Object.entries(migrations)) {
-      if (applied.has(name)) continue;
-      await apply(db);
-      await db.insertInto('migrations').values({ name }).execute();
-    }
-  });
+/** Applies those that are missing, inside the caller's transaction. */
+export async function applyMigrations(store: Store, db: Db, migrations: Migrations): Promise<void> {
+  await store.lock(db, 'migrations');
+  await sql`create table if not exists migrations (name text primary key)`.execute(db);
+  const applied = new Set((await db.selectFrom('migrations').select('name').execute()).map((row) => row.name));
+  if ([...applied].some((name) => !(name in migrations))) {
+    throw new OperatorError('This store was written by a newer release of Muster. Run that release or a later one.');
+  }
+  const missing = Object.entries(migrations).filter(([name]) => !applied.has(name));
+  if (applied.size > 0 && missing.length > 0) await store.keepCopy(`before-migration-${applied.size + 1}`);
+  if (applied.size === 0 && store.engine === 'postgres') await sql`create domain ctext as text collate "C"`.execute(db);
+  for (const [name, apply] of missing) {
+    await apply(db);
+    await db.insertInto('migrations').values({ name }).execute();
+  }
 }
+
+/** One transaction, so a failure leaves the store as it was, and servers that start together migrate once. */
+export const migrate = (store: Store, migrations: Migrations) =>
+  store.transact((db) => applyMigrations(store, db, migrations));

@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../errors';
-import type { Store, Tables } from './store';
+import { SNAPSHOT_BATCH_SIZE, type Store, type Tables } from './store';
 
 const DEADLOCK = '40P01';
 const UNIQUE_VIOLATION = '23505';
@@ -38,6 +38,27 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     async lock(tx, name) {
       await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx);
     },
+    snapshot: (read) =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute(async (tx) => {
+          const tables = await sql<{ relname: string }>`select relname from pg_class
+          where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid`.execute(tx);
+          async function* rowsOf(table: string) {
+            await sql`declare dump cursor for select * from ${sql.id(table)}`.execute(tx);
+            for (;;) {
+              const { rows } = await sql<
+                Record<string, unknown>
+              >`fetch ${sql.lit(SNAPSHOT_BATCH_SIZE)} from dump`.execute(tx);
+              if (rows.length === 0) break;
+              yield rows;
+            }
+            await sql`close dump`.execute(tx);
+          }
+          return read({ tables: tables.rows.map(({ relname }) => relname), rowsOf });
+        }),
+    keepCopy: async () => {},
     close: () => db.destroy(),
   };
 }

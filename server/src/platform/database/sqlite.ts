@@ -2,7 +2,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
-import type { Db, Store, Tables } from './store';
+import { SNAPSHOT_BATCH_SIZE, type Db, type Store, type Tables } from './store';
 
 const STATEMENT_CACHE_SIZE = 1000;
 const MAX_WRITES_PER_COMMIT = 200;
@@ -118,6 +118,31 @@ export function openSqlite(file: string): Store {
       }),
     // There is only ever one writer.
     lock: async () => {},
+    async snapshot(read) {
+      const source = new Database(file, { readonly: true });
+      try {
+        source.exec('begin');
+        const tables = source
+          .prepare<[], string>(
+            `select name from sqlite_schema where type = 'table' and name not like 'sqlite%' order by rowid`,
+          )
+          .pluck()
+          .all();
+        async function* rowsOf(table: string) {
+          let batch: Record<string, unknown>[] = [];
+          for (const row of source.prepare<[], Record<string, unknown>>(`select * from "${table}"`).iterate()) {
+            if (batch.push(row) < SNAPSHOT_BATCH_SIZE) continue;
+            yield batch;
+            batch = [];
+          }
+          if (batch.length > 0) yield batch;
+        }
+        return await read({ tables, rowsOf });
+      } finally {
+        source.close();
+      }
+    },
+    keepCopy: async (label) => void (await reader.backup(`${file}.${label}`)),
     async close() {
       await draining;
       reader.close();

@@ -12,6 +12,13 @@ export const flag = (value: boolean): Flag => (value ? 1 : 0);
 export const isoTime = (time: number) => new Date(time).toISOString();
 export const optionalIsoTime = (time: number | null) => (time === null ? null : isoTime(time));
 
+/** The whole store as of one moment. Tables come in the order created, so rows come after those that they refer to. */
+export interface Snapshot {
+  tables: string[];
+  rowsOf(table: string): AsyncIterable<Record<string, unknown>[]>;
+}
+export const SNAPSHOT_BATCH_SIZE = 1000;
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Store {
   engine: 'sqlite' | 'postgres';
@@ -21,6 +28,9 @@ export interface Store {
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Makes other transactions that lock the same name wait until this one ends. */
   lock(db: Db, name: string): Promise<void>;
+  snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
+  /** Keeps a copy of the embedded store beside it. PostgreSQL's copies are its operator's to make. */
+  keepCopy(label: string): Promise<void>;
   close(): Promise<void>;
 }
 

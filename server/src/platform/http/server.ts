@@ -1,15 +1,17 @@
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import { MAX_FILE_BYTES, MAX_JSON_BYTES, platformRoutes } from '@muster/contract';
+import { MAX_FILE_BYTES, MAX_JSON_BYTES } from '@muster/contract';
 import fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { version } from '../../../../package.json';
 import type { Actor, Context } from '../context';
-import { forbidden, notFound, parseOrRefuse, Refusal, serverFault, tooLarge } from '../errors';
+import { asRefusal, forbidden, notFound, parseOrRefuse, Refusal, tooLarge } from '../errors';
 import type { Authenticator } from '../feature';
+import type { Metrics } from '../metrics';
 import type { RequestLimits } from '../rateLimits';
-import { FILES_COOKIE, onRoute, type RouteHandler } from './handlers';
+import { FILES_COOKIE, type RouteHandler } from './handlers';
 import { describeApi } from './openapi';
+import { probeHandlers, serveMetrics } from './probes';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -17,10 +19,14 @@ declare module 'fastify' {
   }
 }
 
-const healthHandler = onRoute(platformRoutes.health, async () => ({ status: 'ok' as const }));
+interface Parts {
+  authenticator: Authenticator;
+  limits: RequestLimits;
+  metrics?: Metrics;
+}
 
-export async function createHttpServer(ctx: Context, authenticator: Authenticator, limits: RequestLimits) {
-  const handlers = [healthHandler, ...ctx.features.flatMap((feature) => feature.routes ?? [])];
+export async function createHttpServer(ctx: Context, { authenticator, limits, metrics }: Parts) {
+  const handlers = [...probeHandlers, ...ctx.features.flatMap((feature) => feature.routes ?? [])];
   const app = fastify({
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: ctx.config.trustProxy,
@@ -29,18 +35,17 @@ export async function createHttpServer(ctx: Context, authenticator: Authenticato
   });
   app.decorateRequest('actor');
 
-  function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
-    if (error instanceof Refusal) return error;
-    const status = error.statusCode ?? 500;
+  function explain(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+    // Fastify's own refusals, such as of malformed JSON, carry a status code.
+    const status = (error as FastifyError).statusCode ?? 500;
     if (status === 413) return tooLarge('This request is too large.');
     if (status < 500) return new Refusal(status, 'invalid', error.message);
     // The route's pattern, not the URL, which may hold search text or a token.
-    ctx.log.error({ err: error, method: request.method, route: request.routeOptions.url }, 'request failed');
-    return serverFault();
+    return asRefusal(error, ctx.log, { method: request.method, route: request.routeOptions.url });
   }
 
   function refuse(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
-    const { status, body, extra } = asRefusal(error, request);
+    const { status, body, extra } = explain(error, request);
     if (extra.retryAfterSeconds) reply.header('retry-after', extra.retryAfterSeconds);
     void reply.status(status).header('cache-control', 'no-store').type('application/json').send(body);
   }
@@ -48,7 +53,7 @@ export async function createHttpServer(ctx: Context, authenticator: Authenticato
   /** Runs before the body is read, so a stranger cannot make the server parse or store anything. */
   async function admit({ route, filesCookie }: RouteHandler, request: FastifyRequest) {
     for (const feature of ctx.features) feature.screenRequest?.(ctx, request.headers);
-    if (route.access === 'public') return;
+    if (route.access === 'public') return route.method === 'GET' ? undefined : limits.countAddress(request.ip);
     const bearer = request.headers.authorization?.replace(/^Bearer /i, '');
     const actor = await (filesCookie && !bearer
       ? authenticator.byToken(ctx, request.cookies[FILES_COOKIE] ?? '', 'files')
@@ -75,6 +80,7 @@ export async function createHttpServer(ctx: Context, authenticator: Authenticato
       },
     },
   });
+  if (metrics) serveMetrics(app, ctx, metrics);
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 } });
 

@@ -1,6 +1,7 @@
 import { personStream } from '@muster/contract';
 import type { Server, Socket } from 'socket.io';
 import type { Actor, Context } from '../context';
+import { Refusal } from '../errors';
 import type { Authenticator } from '../feature';
 import { feedOf, streamsOf } from '../streams';
 import { sessionRoom, type Signal } from './signals';
@@ -25,15 +26,30 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
   }
 
   /** Checks the sign-in again after joining its rooms, so that a revocation during the handshake is not missed. */
-  async function loadStreams(socket: Socket): Promise<void> {
+  async function followCurrentStreams(socket: Socket): Promise<void> {
     const data = dataOf(socket);
     const version = data.streamsVersion;
     void socket.join([personStream(data.actor.id), sessionRoom(data.actor.sessionId)]);
     data.actor = await authenticator.bySession(ctx, data.actor.sessionId);
     const streams = new Set(await streamsOf(ctx, data.actor));
     if (!socket.connected) return;
-    if (version !== data.streamsVersion) return loadStreams(socket);
+    if (version !== data.streamsVersion) return followCurrentStreams(socket);
     for (const stream of [...data.streams, ...streams]) follow(socket, stream, streams.has(stream));
+  }
+
+  function close(socket: Socket, code: string) {
+    if (code === 'disabled' || code === 'signedOut') socket.emit('session:end', { code });
+    socket.disconnect();
+  }
+
+  const loadStreams = (socket: Socket) =>
+    followCurrentStreams(socket).catch((error) => close(socket, error instanceof Refusal ? error.code : ''));
+
+  function recheck(rooms: string[]) {
+    for (const socket of socketsIn(rooms)) {
+      dataOf(socket).streamsVersion++;
+      void loadStreams(socket);
+    }
   }
 
   async function sendPerViewer({ event, id, positions }: Extract<Signal, { type: 'perViewer' }>) {
@@ -59,18 +75,16 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
         // To Socket.IO, no rooms means everyone.
         return signal.rooms.length > 0 && io.local.to(signal.rooms).emit(signal.event, signal.record);
       case 'close':
-        return socketsIn(signal.rooms).forEach((socket) => {
-          socket.emit('session:end', { code: signal.code });
-          socket.disconnect();
-        });
+        return socketsIn(signal.rooms).forEach((socket) => close(socket, signal.code));
+      case 'refollow':
+        return recheck(signal.userIds.map(personStream));
       default:
         return socketsIn(signal.userIds.map(personStream)).forEach((socket) => {
           dataOf(socket).streamsVersion++;
-          if (signal.type === 'refollow') loadStreams(socket).catch(() => socket.disconnect());
-          else follow(socket, signal.stream, signal.type === 'join');
+          follow(socket, signal.stream, signal.type === 'join');
         });
     }
   }
 
-  return { loadStreams, deliver: (signals: Signal[]) => signals.forEach(carryOut) };
+  return { loadStreams, recheck, deliver: (signals: Signal[]) => signals.forEach(carryOut) };
 }

@@ -1,0 +1,15 @@
+FROM node:24-bookworm AS build
+WORKDIR /source
+COPY . .
+RUN npm run build && npm pack --pack-destination /tmp && npm install --global --prefix /opt/muster /tmp/muster-*.tgz
+
+FROM node:24-bookworm-slim
+COPY --from=build /opt/muster /opt/muster
+RUN install -d -o node -g node -m 700 /data
+USER node
+ENV PATH=/opt/muster/bin:$PATH MUSTER_DATA_DIR=/data MUSTER_HOST=0.0.0.0
+VOLUME /data
+EXPOSE 8080
+HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:8080/ready').then((answer) => process.exit(answer.ok ? 0 : 1))"]
+ENTRYPOINT ["muster"]
+CMD ["serve"]

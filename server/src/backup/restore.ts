@@ -1,0 +1,88 @@
+import { Readable } from 'node:stream';
+import { sql, type Kysely } from 'kysely';
+import { allMigrations, openStore } from '../context';
+import { batchesOf, OperatorError, type Config, type Db, type Store } from '../platform';
+import { applyMigrations, migrate } from '../platform/database/migrations';
+import { claimDataFolder, prepareDataFolder } from '../platform/dataFolder';
+import { createLogger } from '../platform/log';
+import { replaceKey } from '../platform/secrets';
+import { openStorage, type FileStorage } from '../platform/storage';
+import { FORMAT, readArchive } from './archive';
+
+/** Reads the whole archive before anything is touched. */
+async function inspect(file: string) {
+  let header;
+  const tables = new Set<string>();
+  for await (const entry of readArchive(file)) {
+    if (entry.type === 'muster') header = entry;
+    if (entry.type === 'rows') tables.add(entry.table);
+  }
+  if (!header) throw new OperatorError(`${file} is not a Muster backup.`);
+  if (header.format > FORMAT || header.migrations.some((name) => !(name in allMigrations))) {
+    throw new OperatorError(
+      'This backup was made by a newer release of Muster. Restore it with that release or a later one.',
+    );
+  }
+  return { ...header, tables: [...tables] };
+}
+
+/** A store that a server has started on, but that holds no people, counts as empty. */
+async function requireEmpty(store: Store, migrations: string[]) {
+  const tables = await store.snapshot(async (snapshot) => snapshot.tables);
+  if (!tables.includes('users')) return;
+  const hasPeople = await store.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  const applied = await store.db.selectFrom('migrations').select('name').execute();
+  if (hasPeople || applied.some(({ name }) => !migrations.includes(name))) {
+    throw new OperatorError('This store is not empty. Restore into a new data folder or database.');
+  }
+}
+
+async function load(db: Db, storage: FileStorage, file: string, stored: string[]) {
+  const anyTable = db as unknown as Kysely<Record<string, Record<string, unknown>>>;
+  let chunks: Buffer[] = [];
+  for await (const entry of readArchive(file)) {
+    if (entry.type === 'rows') {
+      for (const rows of batchesOf(entry.rows, 250)) await anyTable.insertInto(entry.table).values(rows).execute();
+    } else if (entry.type === 'bytes') {
+      chunks.push(Buffer.from(entry.base64, 'base64'));
+      if (!entry.isLast) continue;
+      await storage.put(entry.fileId, Readable.from(chunks));
+      stored.push(entry.fileId);
+      chunks = [];
+    }
+  }
+}
+
+/** Loads a backup into an empty store of either engine, as its release wrote it, and then migrates it to this one. */
+export async function restore(config: Config, file: string): Promise<void> {
+  const backup = await inspect(file);
+  if (config.secretKey && config.secretKey !== backup.key) {
+    throw new OperatorError(
+      'MUSTER_SECRET_KEY is not the key of this backup. Unset it, and the key is written to the data folder.',
+    );
+  }
+  prepareDataFolder(config.dataDir);
+  const release = claimDataFolder(config.dataDir);
+  const store = await openStore(config, createLogger(config));
+  try {
+    await requireEmpty(store, backup.migrations);
+    const storage = await openStorage(config, false);
+    const stored: string[] = [];
+    const itsMigrations = Object.entries(allMigrations).filter(([name]) => backup.migrations.includes(name));
+    await store
+      .transact(async (db) => {
+        await applyMigrations(store, db, Object.fromEntries(itsMigrations));
+        for (const table of [...backup.tables].reverse()) await sql`delete from ${sql.id(table)}`.execute(db);
+        await load(db, storage, file, stored);
+        replaceKey(config.dataDir, backup.key);
+      })
+      .catch(async (error) => {
+        for (const fileId of stored) await storage.remove(fileId);
+        throw error;
+      });
+    await migrate(store, allMigrations);
+  } finally {
+    await store.close();
+    release();
+  }
+}

@@ -1,0 +1,35 @@
+import { platformRoutes } from '@muster/contract';
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { notSignedIn, Refusal } from '../errors';
+import type { Metrics } from '../metrics';
+import { isSameSecret } from '../secrets';
+import { onRoute } from './handlers';
+
+export const probeHandlers = [
+  onRoute(platformRoutes.health, async () => ({ status: 'ok' as const })),
+  onRoute(platformRoutes.ready, async ({ ctx }) => {
+    await ctx.db
+      .selectFrom('migrations')
+      .select('name')
+      .limit(1)
+      .execute()
+      .catch(() => Promise.reject(new Refusal(503, 'notReady', 'The database does not answer.')));
+    return { status: 'ok' as const };
+  }),
+];
+
+export function serveMetrics(app: FastifyInstance, { config }: Context, metrics: Metrics): void {
+  app.addHook('onResponse', async ({ method, routeOptions }, reply) => {
+    metrics.recordRequest(
+      { method, route: routeOptions.url ?? 'unknown', status: reply.statusCode },
+      reply.elapsedTime,
+    );
+  });
+  app.get('/metrics', async (request, reply) => {
+    if (!isSameSecret(request.headers.authorization ?? '', `Bearer ${config.metricsToken}`)) {
+      throw notSignedIn('Send MUSTER_METRICS_TOKEN as a bearer token.');
+    }
+    return reply.type(metrics.contentType).send(await metrics.render());
+  });
+}

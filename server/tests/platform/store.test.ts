@@ -1,0 +1,98 @@
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { authRoutes, fileRoutes } from '@muster/contract';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { backUp, restore } from '../../src/backup';
+import { allMigrations, openContext } from '../../src/context';
+import { seedOrganisation } from '../../src/demo';
+import { readConfig } from '../../src/platform/config';
+import { migrate } from '../../src/platform/database/migrations';
+import { muster } from '../support/cli';
+import { dump } from '../support/dump';
+import { emptyStore, scratchFolder, testServer } from '../support/testServer';
+
+async function opened(env) {
+  const ctx = await openContext(readConfig(env));
+  onTestFinished(() => ctx.store.close());
+  return ctx;
+}
+
+test('a backup made while serving brings back every row, file and sign-in, from SQLite into this engine and back', async () => {
+  const source = await testServer({ env: { MUSTER_DATABASE_URL: '' } });
+  await seedOrganisation(source.ctx, { people: 200, seed: 3 });
+  const zoe = await source.person('Zoë Müller');
+  const params = await zoe.call(fileRoutes.upload, { file: { name: 'notes.txt', content: 'ü'.repeat(100_000) } });
+  await source.advance();
+  const [first, second] = ['first', 'second'].map((name) => join(scratchFolder(), name));
+  expect((await muster(['backup', first], source.settings)).code).toBe(0);
+  expect(statSync(first).mode & 0o777).toBe(0o600);
+
+  const target = await emptyStore();
+  await opened(target);
+  expect((await muster(['restore', first], target)).code).toBe(0);
+  const restored = await opened(target);
+  expect(await dump(restored, ['jobs'])).toEqual(await dump(source.ctx, ['jobs']));
+
+  await backUp(restored, second);
+  const embedded = { MUSTER_DATA_DIR: scratchFolder(), MUSTER_DATABASE_URL: '' };
+  await restore(readConfig(embedded), second);
+  expect(await dump(await opened(embedded))).toEqual(await dump(restored));
+  const again = (await testServer({ env: embedded })).withToken(await zoe.token());
+  expect((await again.call(authRoutes.me)).name).toBe('Zoë Müller');
+  expect(await again.call(fileRoutes.download, { params })).toBe('ü'.repeat(100_000));
+});
+
+test('a damaged archive, or a store that is not empty, is refused untouched', async () => {
+  const server = await testServer();
+  await server.person('Ana Ribeiro');
+  const archive = join(scratchFolder(), 'backup');
+  await backUp(server.ctx, archive);
+  await server.stop();
+  const bytes = readFileSync(archive);
+  const flipped = Buffer.from(bytes).fill(bytes.at(-6) ^ 1, bytes.length - 6, bytes.length - 5);
+  const MUSTER_DATA_DIR = join(scratchFolder(), 'new');
+  for (const damaged of [bytes.subarray(0, -30), flipped, Buffer.from('not an archive'), Buffer.alloc(0)]) {
+    writeFileSync(`${archive}.bad`, damaged);
+    await expect(restore(readConfig({ MUSTER_DATA_DIR }), `${archive}.bad`)).rejects.toThrow(/damaged/);
+  }
+  expect(existsSync(MUSTER_DATA_DIR)).toBe(false);
+
+  const used = await opened(server.settings);
+  const before = await dump(used);
+  await expect(restore(readConfig(server.settings), archive)).rejects.toThrow(/not empty/);
+  expect(await dump(used)).toEqual(before);
+});
+
+test('a migration is atomic and follows a copy of the embedded store, and a newer store is refused', async () => {
+  const env = await emptyStore();
+  const ctx = await opened(env);
+  const before = await dump(ctx);
+  const addTable = (db) => sql`create table later (id integer)`.execute(db);
+  const failing = { ...allMigrations, 'later/1': addTable, 'later/2': () => Promise.reject(new Error('halfway')) };
+  await expect(migrate(ctx.store, failing)).rejects.toThrow('halfway');
+  expect(await dump(ctx)).toEqual(before);
+  const copies = readdirSync(env.MUSTER_DATA_DIR).filter((name) => /before-migration-\d+$/.test(name));
+  expect(copies).toHaveLength(ctx.store.engine === 'sqlite' ? 1 : 0);
+
+  await migrate(ctx.store, { ...allMigrations, 'later/1': addTable });
+  await expect(openContext(readConfig(env))).rejects.toThrow(/newer release/);
+});
+
+test('the data folder is private, and a store is not opened with another key', async () => {
+  const env = await emptyStore();
+  await opened(env);
+  expect(
+    [env.MUSTER_DATA_DIR, join(env.MUSTER_DATA_DIR, 'secret.key')].map((path) => statSync(path).mode & 0o777),
+  ).toEqual([0o700, 0o600]);
+  await expect(openContext(readConfig({ ...env, MUSTER_SECRET_KEY: 'x'.repeat(32) }))).rejects.toThrow(/another key/);
+});
+
+test('metrics are off by default, and need their token', async () => {
+  const token = 'a-long-metrics-token';
+  const [plain, measured] = [await testServer(), await testServer({ env: { MUSTER_METRICS_TOKEN: token } })];
+  const scrape = (server, bearer) => fetch(`${server.url}/metrics`, { headers: { authorization: `Bearer ${bearer}` } });
+  expect([(await scrape(plain, token)).status, (await scrape(measured, 'guess')).status]).toEqual([404, 401]);
+  await (await measured.person('Ana')).connect();
+  expect(await (await scrape(measured, token)).text()).toContain('\nmuster_sockets 1\n');
+});

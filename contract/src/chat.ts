@@ -1,27 +1,19 @@
 import { z } from 'zod';
+import { MAX_MESSAGE_LENGTH, mentionsSchema, messageSchema } from './chatMessages';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from './common';
 import { personRefSchema, personSchema } from './directory';
-import { defineCommands } from './events';
 import { defineRoutes } from './route';
 
+export * from './chatMessages';
+
 export const MAX_GROUP_SIZE = 5000;
-export const MAX_MESSAGE_LENGTH = 4000;
+export const MAX_TOPICS = 200;
+export const GENERAL = 'General';
 
 export const conversationStream = (conversationId: string) => `conversation:${conversationId}`;
 
-export const messageSchema = z.object({
-  id: idSchema,
-  conversationId: idSchema,
-  topicId: idSchema.nullable(),
-  /** The message's place in its topic, in commit order, from 1. */
-  seq: z.number(),
-  senderId: idSchema,
-  sender: personRefSchema,
-  body: z.string(),
-  clientId: z.string(),
-  createdAt: instantSchema,
-});
-export type Message = z.output<typeof messageSchema>;
+const topicSchema = z.object({ id: idSchema, conversationId: idSchema, name: z.string(), archived: z.boolean() });
+export type Topic = z.output<typeof topicSchema>;
 
 const memberRoleSchema = z.enum(['member', 'admin']);
 export type MemberRole = z.output<typeof memberRoleSchema>;
@@ -36,6 +28,13 @@ export const conversationSchema = z.object({
   createdAt: instantSchema,
   archived: z.boolean(),
   memberCount: z.number(),
+  /** The caller's own membership. */
+  role: memberRoleSchema,
+  joinedAt: instantSchema,
+  lastReadAt: instantSchema,
+  muted: z.boolean(),
+  /** Named topics, oldest first. */
+  topics: z.array(topicSchema),
   unreadCount: z.number(),
   lastMessage: messageSchema.nullable(),
   /** How far each topic has got and how far the caller has read. General's `topicId` is null. */
@@ -47,22 +46,33 @@ export type Chat = z.output<typeof conversationSchema>;
 export const countUnread = (marks: Chat['readMarks']) =>
   marks.reduce((sum, mark) => sum + mark.lastSeq - mark.readSeq, 0);
 
-export const memberSchema = z.object({ person: personSchema, role: memberRoleSchema, joinedAt: instantSchema });
+export const memberSchema = z.object({
+  conversationId: idSchema,
+  userId: idSchema,
+  person: personSchema,
+  role: memberRoleSchema,
+  joinedAt: instantSchema,
+});
 export type Member = z.output<typeof memberSchema>;
 
 const memberIdsSchema = z.array(idSchema).max(MAX_GROUP_SIZE, 'A group can have up to 5,000 members');
 const memberParams = idParams.extend({ userId: idSchema });
+
+const topicNameSchema = textSchema(1, 40).refine(
+  (name) => name.toLowerCase() !== GENERAL.toLowerCase(),
+  'Every group already has General',
+);
 
 export const newGroupSchema = z.object({
   id: idSchema.optional(),
   kind: z.literal('group'),
   name: textSchema(1, 80),
   memberIds: memberIdsSchema,
+  firstTopic: topicNameSchema.nullish(),
 });
 
 declare module './events' {
   interface ServerEvents {
-    'message:new': Message;
     'conversation:update': Chat | Removed;
   }
 }
@@ -122,6 +132,38 @@ export const chatRoutes = defineRoutes({
     summary: 'Removes a member, or leaves',
     params: memberParams,
   },
+  setMuted: {
+    method: 'PATCH',
+    path: '/conversations/:id',
+    summary: 'Mutes or unmutes a chat for the caller',
+    params: idParams,
+    body: z.object({ muted: z.boolean() }),
+    response: conversationSchema,
+  },
+  topics: {
+    method: 'GET',
+    path: '/conversations/:id/topics',
+    summary: 'Named topics, oldest first, archived ones included',
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(topicSchema),
+  },
+  createTopic: {
+    method: 'POST',
+    path: '/conversations/:id/topics',
+    summary: 'Adds a topic to a group',
+    params: idParams,
+    body: z.object({ id: idSchema.optional(), name: topicNameSchema }),
+    response: topicSchema,
+  },
+  archiveTopic: {
+    method: 'PATCH',
+    path: '/conversations/:id/topics/:topicId',
+    summary: 'Archives or restores a topic',
+    params: idParams.extend({ topicId: idSchema }),
+    body: z.object({ archived: z.boolean() }),
+    response: topicSchema,
+  },
   messages: {
     method: 'GET',
     path: '/conversations/:id/messages',
@@ -130,18 +172,20 @@ export const chatRoutes = defineRoutes({
     query: pageQuery.extend({ topicId: idSchema.optional() }),
     response: pageOf(messageSchema),
   },
-});
-
-export const chatCommands = defineCommands({
-  send: {
-    event: 'message:send',
-    payload: z.object({
-      conversationId: idSchema,
-      topicId: idSchema.nullish(),
-      clientId: textSchema(1, 100),
-      body: textSchema(1, MAX_MESSAGE_LENGTH),
-    }),
+  message: { method: 'GET', path: '/messages/:id', summary: 'One message', params: idParams, response: messageSchema },
+  editMessage: {
+    method: 'PATCH',
+    path: '/messages/:id',
+    summary: "Changes the text of the caller's own message. Without mentions, they stay as they were",
+    params: idParams,
+    body: z.object({ body: textSchema(0, MAX_MESSAGE_LENGTH), mentions: mentionsSchema.optional() }),
     response: messageSchema,
   },
-  read: { event: 'read', payload: z.object({ conversationId: idSchema, messageId: idSchema }) },
+  deleteMessage: {
+    method: 'DELETE',
+    path: '/messages/:id',
+    summary: "Erases the text and files of the caller's own message",
+    params: idParams,
+    response: messageSchema,
+  },
 });

@@ -5,9 +5,19 @@ import { defineRoutes } from './route';
 export const NOTIFICATION_KINDS = ['mention', 'reply', 'task', 'approval', 'alert', 'call', 'account'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
+/** Security notices, of the kind `account`, have no switch. `mail` is the e-mail about what stays unseen. */
+export const NOTIFICATION_SWITCHES = ['mention', 'reply', 'task', 'approval', 'alert', 'call', 'mail'] as const;
+export type NotificationSwitch = (typeof NOTIFICATION_SWITCHES)[number];
+
+export const MAX_UNREAD_COUNTED = 100;
+
+/** The stream of one department or, without one, of everyone. */
+export const audienceStream = (department = '') => `audience:${department}`;
+
 export const notificationSchema = z.object({
   id: idSchema,
-  userId: idSchema,
+  /** Null only in the live event of an alert, which is one record for its whole audience. */
+  userId: idSchema.nullable(),
   kind: z.enum(NOTIFICATION_KINDS),
   targetType: z.string(),
   targetId: idSchema,
@@ -20,14 +30,14 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.output<typeof notificationSchema>;
 
-export const notificationSwitchesSchema = z.record(z.enum(NOTIFICATION_KINDS), z.boolean());
+export const notificationSwitchesSchema = z.record(z.enum(NOTIFICATION_SWITCHES), z.boolean());
 export type NotificationSwitches = z.output<typeof notificationSwitchesSchema>;
 
 declare module './events' {
   interface ServerEvents {
     'notification:new': Notification | Removed;
     'notification:update': Notification | Removed;
-    /** Everything was marked read, or several were withdrawn: fetch the list again. */
+    /** Everything was marked read, or a switch changed what the list holds: fetch the list again. */
     'notification:reset': { id: string };
   }
 }
@@ -43,8 +53,8 @@ export const notificationRoutes = defineRoutes({
   unread: {
     method: 'GET',
     path: '/notifications/unread',
-    summary: 'The number of unread notifications, counted up to 100',
-    response: z.object({ count: z.number() }),
+    summary: 'The newest unread notifications and their number, up to 100',
+    response: z.object({ count: z.number(), items: z.array(notificationSchema.pick({ id: true, targetId: true })) }),
   },
   markRead: {
     method: 'POST',
@@ -62,7 +72,7 @@ export const notificationRoutes = defineRoutes({
     method: 'PATCH',
     path: '/me/notifications',
     summary: 'Switches kinds on or off',
-    body: z.partialRecord(z.enum(NOTIFICATION_KINDS), z.boolean()),
+    body: z.partialRecord(z.enum(NOTIFICATION_SWITCHES), z.boolean()),
     response: notificationSwitchesSchema,
   },
   registerDevice: {

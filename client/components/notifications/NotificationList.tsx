@@ -8,7 +8,7 @@ import { openPath } from '@/hooks/useOpen';
 import { api } from '@/services/api';
 import { isOffline } from '@/stores/connection';
 import { formatRecent } from '@/utils/dates';
-import { KINDS } from './kinds';
+import { KIND_ICONS } from './kinds';
 
 export function NotificationList() {
   const now = useNow();
@@ -42,7 +42,7 @@ export function NotificationList() {
             className="max-w-[760px] flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-card"
           >
             <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
-              <Icon name={KINDS[item.kind].icon} size={20} colour={item.kind === 'alert' ? 'danger' : 'link'} />
+              <Icon name={KIND_ICONS[item.kind]} size={20} colour={item.kind === 'alert' ? 'danger' : 'link'} />
             </View>
             <View className="flex-1">
               <Text weight={item.read ? 'regular' : 'bold'}>{item.title}</Text>

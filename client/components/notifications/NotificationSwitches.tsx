@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS, notificationRoutes, type NotificationSwitches as Switches } from '@muster/contract';
+import { NOTIFICATION_SWITCHES, notificationRoutes, type NotificationSwitches as Switches } from '@muster/contract';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button, Card, Loaded, SectionLabel, SwitchRow } from '@/components/ui';
@@ -8,7 +8,7 @@ import { api } from '@/services/api';
 import { storeAnswer } from '@/services/offline/cache';
 import { tray } from '@/services/push/tray';
 import { toast } from '@/services/toast';
-import { KINDS } from './kinds';
+import { SWITCH_WORDING } from './kinds';
 
 export function NotificationSwitches() {
   const switches = useAnswer(notificationRoutes.switches, {}, { keep: true, alwaysFresh: true });
@@ -31,12 +31,12 @@ export function NotificationSwitches() {
         <Loaded query={switches}>
           {(current) => (
             <View>
-              {NOTIFICATION_KINDS.map((kind) => (
+              {NOTIFICATION_SWITCHES.map((name) => (
                 <SwitchRow
-                  key={kind}
-                  label={KINDS[kind].label}
-                  checked={current[kind]}
-                  onChange={(on) => change.run({ [kind]: on })}
+                  key={name}
+                  {...SWITCH_WORDING[name]}
+                  checked={current[name]}
+                  onChange={(on) => change.run({ [name]: on })}
                 />
               ))}
             </View>

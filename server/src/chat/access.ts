@@ -1,15 +1,33 @@
-import type { MemberRole } from '@muster/contract';
-import { forbidden, notFound, type Actor, type Scope } from '../platform';
-import type { ConversationRow, TopicRow } from './tables';
+import { messagePath, type MemberRole } from '@muster/contract';
+import { sql } from 'kysely';
+import { forbidden, notFound, precompile, type Actor, type Flag, type Scope } from '../platform';
+import type { ConversationRow, MessageRow, TopicRow } from './tables';
 
-export type JoinedConversation = ConversationRow & { userId: string; role: MemberRole };
+export type JoinedConversation = ConversationRow & { userId: string; role: MemberRole; joinedAt: number; muted: Flag };
 
-export const joinedConversations = ({ db }: Scope) =>
+export const joinedConversations = ({ db }: Pick<Scope, 'db'>) =>
   db
     .selectFrom('memberships')
     .innerJoin('conversations', 'conversations.id', 'memberships.conversationId')
     .selectAll('conversations')
-    .select(['memberships.userId', 'memberships.role']);
+    .select(['memberships.userId', 'memberships.role', 'memberships.joinedAt', 'memberships.muted']);
+
+/** How far a row of `topics` has got. Reading the end of an index saves each message a write. */
+export const lastSeqOfTopic = sql<number>`coalesce((select max(seq) from messages where "topicId" = topics.id), 0)`.as(
+  'lastSeq',
+);
+
+/** To clients, General is the topic `null`. */
+export const namedTopicId = (row: { conversationId: string; topicId: string }) =>
+  row.topicId === row.conversationId ? null : row.topicId;
+
+export const linkToMessage = (row: MessageRow) => messagePath({ ...row, topicId: namedTopicId(row) });
+
+export const lockConversation = (scope: Scope, id: string) => scope.lock(`conversation:${id}`);
+
+const selectJoined = precompile((db, { userId, id }: { userId: string; id: string }) =>
+  joinedConversations({ db }).where('memberships.userId', '=', userId).where('memberships.conversationId', '=', id),
+);
 
 export const abilitiesIn = ({ kind, role }: JoinedConversation) => ({
   manage: kind === 'group' && role === 'admin',
@@ -18,11 +36,8 @@ export const abilitiesIn = ({ kind, role }: JoinedConversation) => ({
 
 /** Only members see a conversation. In a transaction, its membership cannot change until commit. */
 export async function accessConversation(scope: Scope, actor: Actor, id: string): Promise<JoinedConversation> {
-  await scope.lock(`conversation:${id}`);
-  const conversation = await joinedConversations(scope)
-    .where('memberships.userId', '=', actor.id)
-    .where('memberships.conversationId', '=', id)
-    .executeTakeFirst();
+  await lockConversation(scope, id);
+  const [conversation] = await selectJoined(scope.db, { userId: actor.id, id });
   if (!conversation) throw notFound('chat');
   return conversation;
 }
@@ -33,18 +48,47 @@ export async function accessManagedGroup(scope: Scope, actor: Actor, id: string)
   return group;
 }
 
+const selectTopic = precompile((db, { id }: { id: string }) =>
+  db.selectFrom('topics').selectAll().where('id', '=', id),
+);
+
 export async function accessTopic(
   { db }: Scope,
   conversation: JoinedConversation,
   id?: string | null,
 ): Promise<TopicRow> {
-  const topic = await db
-    .selectFrom('topics')
-    .selectAll()
-    .where('id', '=', id ?? conversation.id)
-    .executeTakeFirst();
+  const [topic] = await selectTopic(db, { id: id ?? conversation.id });
   if (topic?.conversationId !== conversation.id) throw notFound('topic');
   return topic;
+}
+
+export const visibleMessages = ({ db }: Pick<Scope, 'db'>, userId: string) =>
+  db
+    .selectFrom('messages')
+    .innerJoin('memberships', 'memberships.conversationId', 'messages.conversationId')
+    .selectAll('messages')
+    .where('memberships.userId', '=', userId);
+
+const selectMessage = precompile((db, { userId, id }: { userId: string; id: string }) =>
+  visibleMessages({ db }, userId).where('messages.id', '=', id),
+);
+
+export const findMessage = async ({ db }: Scope, actor: Actor, id: string): Promise<MessageRow | undefined> =>
+  (await selectMessage(db, { userId: actor.id, id }))[0];
+
+/** A message is as visible as its chat. */
+export async function accessMessage(scope: Scope, actor: Actor, id: string): Promise<MessageRow> {
+  const message = await findMessage(scope, actor, id);
+  if (!message) throw notFound('message');
+  return message;
+}
+
+/** In a transaction, the message stays as loaded until commit. */
+export async function accessOwnMessage(scope: Scope, actor: Actor, id: string) {
+  const conversation = await accessConversation(scope, actor, (await accessMessage(scope, actor, id)).conversationId);
+  const message = await accessMessage(scope, actor, id);
+  if (message.senderId !== actor.id) throw forbidden('You can change only your own messages.');
+  return { conversation, message };
 }
 
 export async function conversationIdsOf({ db }: Scope, actor: Actor): Promise<string[]> {

@@ -1,9 +1,11 @@
-import type { newGroupSchema } from '@muster/contract';
+import { GENERAL, personStream, type newGroupSchema } from '@muster/contract';
 import type { z } from 'zod';
 import { requireActivePeople } from '../directory';
-import { isRetry, newId, type Actor, type Tx } from '../platform';
+import { flag, isRetry, newId, publishPerViewer, type Actor, type Tx } from '../platform';
+import { accessConversation } from './access';
 import { admitMembers } from './memberActions';
 import type { ConversationRow } from './tables';
+import { insertTopic } from './topicActions';
 
 async function insertConversation(
   tx: Tx,
@@ -19,7 +21,7 @@ async function insertConversation(
     memberCount: 0,
   } as const;
   await tx.db.insertInto('conversations').values(row).execute();
-  await tx.db.insertInto('topics').values({ id: row.id, conversationId: row.id, lastSeq: 0 }).execute();
+  await insertTopic(tx, { id: row.id, conversationId: row.id, name: GENERAL });
 }
 
 /** Returns the id of the pair's one direct chat, creating it the first time. */
@@ -35,11 +37,22 @@ export async function openDirectChat(tx: Tx, actor: Actor, userId: string): Prom
 }
 
 export async function createGroup(tx: Tx, actor: Actor, group: z.output<typeof newGroupSchema>): Promise<string> {
-  const { id = newId(), name, memberIds } = group;
+  const { id = newId(), name, memberIds, firstTopic } = group;
   const existing = await tx.db.selectFrom('conversations').select('createdBy').where('id', '=', id).executeTakeFirst();
   if (isRetry(actor, existing?.createdBy)) return id;
   await requireActivePeople(tx, memberIds, 'memberIds');
   await insertConversation(tx, actor, { id, kind: 'group', name, pair: null });
+  if (firstTopic) await insertTopic(tx, { id: newId(), conversationId: id, name: firstTopic });
   await admitMembers(tx, id, [actor.id, ...memberIds], actor.id);
   return id;
+}
+
+export async function setMuted(tx: Tx, actor: Actor, conversationId: string, muted: boolean): Promise<void> {
+  await accessConversation(tx, actor, conversationId);
+  await tx.db
+    .updateTable('memberships')
+    .set({ muted: flag(muted) })
+    .where((row) => row.and({ conversationId, userId: actor.id }))
+    .execute();
+  await publishPerViewer(tx, personStream(actor.id), 'conversation:update', conversationId);
 }

@@ -5,53 +5,90 @@ import {
   type PageQuery,
   type Removed,
   type RouteRequest,
+  type Topic,
 } from '@muster/contract';
 import { foldName, loadPersonRefs, matchesName, presentPerson } from '../directory';
 import { fetchPage, inBatches, isoTime, type Actor, type Feed, type Scope } from '../platform';
-import { abilitiesIn, activeMembers, joinedConversations, type JoinedConversation } from './access';
-import { presentMessages } from './messageQueries';
+import {
+  abilitiesIn,
+  activeMembers,
+  joinedConversations,
+  lastSeqOfTopic,
+  namedTopicId,
+  type JoinedConversation,
+} from './access';
+import { messagesById, presentMessages } from './messageQueries';
+import type { TopicRow } from './tables';
 
 const peerIdOf = ({ pair, userId }: JoinedConversation) =>
   pair && (pair.split(' ').find((id) => id !== userId) ?? userId);
 
-/** Each member's read marks in each conversation, keyed by both ids. */
-async function loadReadMarks({ db }: Scope, rows: JoinedConversation[]) {
-  const marks = await inBatches(rows, (batch) =>
+/** Returns a look-up of a conversation's topics, each with how far it has got and how far that member has read. */
+async function loadProgress({ db }: Scope, rows: JoinedConversation[]) {
+  const topics = await inBatches([...new Set(rows.map((row) => row.id))], (ids) =>
     db
-      .selectFrom('memberships')
-      .innerJoin('topics', 'topics.conversationId', 'memberships.conversationId')
-      .leftJoin('readMarks', (join) =>
-        join.onRef('readMarks.userId', '=', 'memberships.userId').onRef('readMarks.topicId', '=', 'topics.id'),
-      )
-      .select(['memberships.userId', 'topics.conversationId', 'topics.id', 'topics.lastSeq', 'readMarks.seq'])
-      .where('memberships.userId', 'in', [...new Set(batch.map((row) => row.userId))])
-      .where('memberships.conversationId', 'in', [...new Set(batch.map((row) => row.id))])
-      .orderBy('topics.id')
+      .selectFrom('topics')
+      .selectAll()
+      .select(lastSeqOfTopic)
+      .where('conversationId', 'in', ids)
+      .orderBy('createdAt')
+      .orderBy('id')
       .execute(),
   );
-  const byMember = new Map<string, Chat['readMarks']>(rows.map((row) => [row.userId + row.id, []]));
-  for (const { userId, conversationId, id, lastSeq, seq } of marks) {
-    byMember
-      .get(userId + conversationId)
-      ?.push({ topicId: id === conversationId ? null : id, lastSeq, readSeq: seq ?? 0 });
-  }
-  return byMember;
+  const marks = await inBatches(rows, (batch) =>
+    db
+      .selectFrom('readMarks')
+      .selectAll()
+      .where('userId', 'in', [...new Set(batch.map((row) => row.userId))])
+      .where(
+        'topicId',
+        'in',
+        db
+          .selectFrom('topics')
+          .select('id')
+          .where('conversationId', 'in', [...new Set(batch.map((row) => row.id))]),
+      )
+      .execute(),
+  );
+  const markOf = new Map(marks.map((mark) => [mark.userId + mark.topicId, mark]));
+  const topicsOf = new Map(rows.map((row) => [row.id, [] as typeof topics]));
+  for (const topic of topics) topicsOf.get(topic.conversationId)!.push(topic);
+  return ({ id, userId }: JoinedConversation) =>
+    topicsOf.get(id)!.map((topic) => ({ topic, mark: markOf.get(userId + topic.id) }));
+}
+
+export const presentTopic = ({ id, conversationId, name, archived }: TopicRow): Topic => ({
+  id,
+  conversationId,
+  name,
+  archived: archived === 1,
+});
+
+export async function listTopics({ db }: Scope, { id }: JoinedConversation, query: PageQuery) {
+  const named = db.selectFrom('topics').selectAll().where('conversationId', '=', id).where('id', '!=', id);
+  const page = await fetchPage(named, { by: { createdAt: 'number', id: 'text' } }, query);
+  return { ...page, items: page.items.map(presentTopic) };
 }
 
 /** Presents many conversations for one member, or one conversation for many. */
 export async function presentConversations(scope: Scope, rows: JoinedConversation[]): Promise<Chat[]> {
-  const lastIds = [...new Set(rows.flatMap((row) => row.lastMessageId ?? []))];
-  const lastRows = await inBatches(lastIds, (ids) =>
-    scope.db.selectFrom('messages').selectAll().where('id', 'in', ids).execute(),
+  const lastRows = await messagesById(
+    scope,
+    rows.map((row) => row.lastMessageId),
   );
   const lastMessages = new Map(
     (await presentMessages(scope, lastRows)).map((message) => [message.conversationId, message]),
   );
   const person = await loadPersonRefs(scope, rows.map(peerIdOf));
-  const marks = await loadReadMarks(scope, rows);
+  const progressOf = await loadProgress(scope, rows);
   return rows.map((row) => {
     const peerId = peerIdOf(row);
-    const readMarks = marks.get(row.userId + row.id)!;
+    const progress = progressOf(row);
+    const readMarks = progress.map(({ topic, mark }) => ({
+      topicId: namedTopicId({ conversationId: row.id, topicId: topic.id }),
+      lastSeq: topic.lastSeq,
+      readSeq: mark?.seq ?? 0,
+    }));
     return {
       id: row.id,
       kind: row.kind,
@@ -61,6 +98,11 @@ export async function presentConversations(scope: Scope, rows: JoinedConversatio
       createdAt: isoTime(row.createdAt),
       archived: row.archived === 1,
       memberCount: row.memberCount,
+      role: row.role,
+      joinedAt: isoTime(row.joinedAt),
+      lastReadAt: isoTime(Math.max(row.joinedAt, ...progress.map(({ mark }) => mark?.readAt ?? 0))),
+      muted: row.muted === 1,
+      topics: progress.filter(({ topic }) => topic.id !== row.id).map(({ topic }) => presentTopic(topic)),
       unreadCount: countUnread(readMarks),
       lastMessage: lastMessages.get(row.id) ?? null,
       readMarks,
@@ -102,6 +144,8 @@ export async function listMembers(scope: Scope, conversation: JoinedConversation
     .$if(query.q !== '', (all) => all.where(matchesName(query.q)));
   const page = await fetchPage(members, { by: { joinedAt: 'number', userId: 'text' } }, query);
   const items = page.items.map((row) => ({
+    conversationId: conversation.id,
+    userId: row.userId,
     person: presentPerson(row),
     role: row.role,
     joinedAt: isoTime(row.joinedAt),

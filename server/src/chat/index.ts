@@ -1,22 +1,24 @@
 import { conversationStream } from '@muster/contract';
 import type { Feature } from '../platform';
-import { conversationIdsOf } from './access';
+import { conversationIdsOf, findMessage } from './access';
 import { conversationFeed } from './conversationQueries';
 import { keepAdminsOfDisabled } from './memberActions';
 import { messageFeed } from './messageQueries';
 import { commands, routes } from './routes';
 import { migrations } from './tables';
 
-export { accessConversation, activeMemberIds } from './access';
+export { accessConversation, accessMessage, activeMemberIds, linkToMessage } from './access';
 export { createGroup, openDirectChat } from './conversationActions';
 export { membersJoined, membersLeft } from './memberActions';
-export { sendMessage } from './messageActions';
+export { postTaskMessage, sendMessage } from './sending';
+export { createTopic } from './topicActions';
 
 export const chat: Feature = {
   migrations,
   routes,
   commands,
   listeners: [keepAdminsOfDisabled],
-  feeds: { 'conversation:update': conversationFeed, 'message:new': messageFeed },
+  feeds: { 'conversation:update': conversationFeed, 'message:new': messageFeed, 'message:update': messageFeed },
+  fileHolders: { message: async (scope, actor, id) => (await findMessage(scope, actor, id)) !== undefined },
   streamsOf: async (scope, actor) => (await conversationIdsOf(scope, actor)).map(conversationStream),
 };

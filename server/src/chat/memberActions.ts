@@ -5,6 +5,7 @@ import { withdrawNotifications } from '../notifications';
 import { batchesOf, conflict, defineHook, forbidden, inBatches, invalid, notFound } from '../platform';
 import { publishPerViewer, publishPerViewerToPeople, type Actor, type Tx } from '../platform';
 import { abilitiesIn, accessConversation, accessManagedGroup, activeMembers, joinedConversations } from './access';
+import { lastSeqOfTopic, lockConversation } from './access';
 
 interface MembershipChange {
   conversationId: string;
@@ -13,7 +14,8 @@ interface MembershipChange {
 export const membersJoined = defineHook<MembershipChange>();
 export const membersLeft = defineHook<MembershipChange>();
 
-const announce = (tx: Tx, id: string) => publishPerViewer(tx, conversationStream(id), 'conversation:update', id);
+export const publishChat = (tx: Tx, id: string) =>
+  publishPerViewer(tx, conversationStream(id), 'conversation:update', id);
 
 async function recount(tx: Tx, id: string): Promise<number> {
   const { memberCount } = await activeMembers(tx, id)
@@ -24,19 +26,19 @@ async function recount(tx: Tx, id: string): Promise<number> {
 }
 
 /** Newcomers can read all that came before, but it does not count as unread. */
-async function markHistoryRead({ db }: Tx, conversationId: string, userIds: string[]) {
-  const topics = await db
+async function markHistoryRead(tx: Tx, conversationId: string, userIds: string[]) {
+  const topics = await tx.db
     .selectFrom('topics')
-    .selectAll()
+    .select(['id', lastSeqOfTopic])
     .where('conversationId', '=', conversationId)
-    .where('lastSeq', '>', 0)
     .execute();
-  for (const { id: topicId, lastSeq: seq } of topics) {
+  for (const { id: topicId, lastSeq: seq } of topics.filter((topic) => topic.lastSeq > 0)) {
+    const mark = { seq, readAt: tx.now() };
     for (const batch of batchesOf(userIds)) {
-      await db
+      await tx.db
         .insertInto('readMarks')
-        .values(batch.map((userId) => ({ userId, topicId, seq })))
-        .onConflict((stored) => stored.columns(['userId', 'topicId']).doUpdateSet({ seq }))
+        .values(batch.map((userId) => ({ userId, topicId, ...mark })))
+        .onConflict((stored) => stored.columns(['userId', 'topicId']).doUpdateSet(mark))
         .execute();
     }
   }
@@ -70,7 +72,7 @@ export async function admitMembers(
   if (size > MAX_GROUP_SIZE)
     throw invalid(`A group can have up to 5,000 members. This would make ${size.toLocaleString('en')}.`);
   await markHistoryRead(tx, conversationId, userIds);
-  await announce(tx, conversationId);
+  await publishChat(tx, conversationId);
   tx.signal({ type: 'join', stream: conversationStream(conversationId), userIds });
   await publishPerViewerToPeople(tx, userIds, 'conversation:update', conversationId);
   await membersJoined.fire(tx, { conversationId, userIds });
@@ -120,14 +122,14 @@ async function settleGroup(tx: Tx, id: string): Promise<void> {
     if (eldest) await storeRole(tx, id, eldest.userId, 'admin');
   }
   await recount(tx, id);
-  await announce(tx, id);
+  await publishChat(tx, id);
 }
 
 export async function setRole(tx: Tx, actor: Actor, id: string, userId: string, role: MemberRole): Promise<void> {
   await accessManagedGroup(tx, actor, id);
   if (!(await storeRole(tx, id, userId, role))) throw notFound('member');
   if (!(await hasAdmin(tx, id))) throw conflict('Make someone else an admin first.', 'lastAdmin');
-  await announce(tx, id);
+  await publishChat(tx, id);
 }
 
 export async function removeMember(tx: Tx, actor: Actor, conversationId: string, userId: string): Promise<void> {
@@ -152,7 +154,7 @@ export const keepAdminsOfDisabled = peopleDisabled.listen(async (tx, { userIds }
     joinedConversations(tx).where('memberships.userId', 'in', batch).where('kind', '=', 'group').execute(),
   );
   for (const id of [...new Set(groups.map((group) => group.id))].sort()) {
-    await tx.lock(`conversation:${id}`);
+    await lockConversation(tx, id);
     await settleGroup(tx, id);
   }
 });

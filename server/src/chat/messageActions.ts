@@ -1,70 +1,59 @@
-import { conversationStream, personStream, type chatCommands, type Message } from '@muster/contract';
-import type { z } from 'zod';
-import { newId, notFound, publish, publishPerViewer, type Actor, type Tx } from '../platform';
-import { accessConversation, accessTopic } from './access';
-import { presentMessages } from './messageQueries';
+import { conversationStream, excerptOf, type chatRoutes, type Message, type RouteRequest } from '@muster/contract';
+import { detachFiles } from '../files';
+import { rewordNotifications, withdrawNotifications } from '../notifications';
+import { conflict, publish, type Actor, type Tx } from '../platform';
+import { accessOwnMessage } from './access';
+import { membersAmong, notifyOfMessage } from './messageNotices';
+import { presentMessage } from './messageQueries';
+import { requireContent } from './sending';
+import type { MessageRow } from './tables';
 
-/** A mark only moves forward. Says whether it moved. */
-async function moveReadMark({ db }: Tx, mark: { userId: string; topicId: string; seq: number }): Promise<boolean> {
-  const moved = await db
-    .insertInto('readMarks')
-    .values(mark)
-    .onConflict((stored) =>
-      stored.columns(['userId', 'topicId']).doUpdateSet({ seq: mark.seq }).where('readMarks.seq', '<', mark.seq),
-    )
-    .returning('seq')
-    .execute();
-  return moved.length > 0;
-}
-
-export async function sendMessage(
-  tx: Tx,
-  actor: Actor,
-  draft: z.output<typeof chatCommands.send.payload>,
-): Promise<Message> {
-  const conversation = await accessConversation(tx, actor, draft.conversationId);
-  const sentBefore = await tx.db
-    .selectFrom('messages')
-    .selectAll()
-    .where('senderId', '=', actor.id)
-    .where('clientId', '=', draft.clientId)
-    .execute();
-  if (sentBefore.length > 0) return (await presentMessages(tx, sentBefore))[0]!;
-
-  const topic = await accessTopic(tx, conversation, draft.topicId);
-  const row = {
-    id: newId(),
-    conversationId: conversation.id,
-    topicId: topic.id,
-    seq: topic.lastSeq + 1,
-    senderId: actor.id,
-    body: draft.body,
-    clientId: draft.clientId,
-    createdAt: Math.max(tx.now(), conversation.activeAt),
-  };
-  await tx.db.insertInto('messages').values(row).execute();
-  await tx.db.updateTable('topics').set({ lastSeq: row.seq }).where('id', '=', topic.id).execute();
-  await tx.db
-    .updateTable('conversations')
-    .set({ lastMessageId: row.id, activeAt: row.createdAt })
-    .where('id', '=', conversation.id)
-    .execute();
-  await moveReadMark(tx, { userId: actor.id, topicId: topic.id, seq: row.seq });
-  const message = (await presentMessages(tx, [row]))[0]!;
-  await publish(tx, conversationStream(conversation.id), 'message:new', message);
+async function revise(tx: Tx, row: MessageRow, changes: Partial<MessageRow>): Promise<Message> {
+  await tx.db.updateTable('messages').set(changes).where('id', '=', row.id).execute();
+  const message = await presentMessage(tx, { ...row, ...changes });
+  await publish(tx, conversationStream(row.conversationId), 'message:update', message);
   return message;
 }
 
-export async function markRead(tx: Tx, actor: Actor, read: { conversationId: string; messageId: string }) {
-  const conversation = await accessConversation(tx, actor, read.conversationId);
-  const message = await tx.db
-    .selectFrom('messages')
-    .select(['topicId', 'seq'])
-    .where('id', '=', read.messageId)
-    .where('conversationId', '=', conversation.id)
-    .executeTakeFirst();
-  if (!message) throw notFound('message');
-  if (await moveReadMark(tx, { userId: actor.id, ...message })) {
-    await publishPerViewer(tx, personStream(actor.id), 'conversation:update', conversation.id);
-  }
+export async function editMessage(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  edit: RouteRequest<typeof chatRoutes.editMessage>['body'],
+): Promise<Message> {
+  const { conversation, message: row } = await accessOwnMessage(tx, actor, id);
+  const before = await presentMessage(tx, row);
+  if (before.deleted) throw conflict('This message has been deleted.', 'messageDeleted');
+  requireContent(edit.body, before.attachments.length);
+  const mentions = edit.mentions ? await membersAmong(tx, conversation.id, edit.mentions) : before.mentions;
+  const changes = { body: edit.body, mentions: JSON.stringify(mentions) };
+  if (changes.body === row.body && changes.mentions === row.mentions) return before;
+
+  // Clients keep the version with the later time, so each edit must have one.
+  const message = await revise(tx, row, {
+    ...changes,
+    editedAt: Math.max(tx.now(), (row.editedAt ?? row.createdAt) + 1),
+  });
+  const dropped = before.mentions.filter((userId) => !mentions.includes(userId) && userId !== before.quote?.sender.id);
+  await withdrawNotifications(tx, { targetId: id, userIds: dropped });
+  await rewordNotifications(tx, id, excerptOf(message));
+  const added = mentions.filter((userId) => !before.mentions.includes(userId));
+  await notifyOfMessage(tx, 'mention', added, message, conversation.name);
+  return message;
+}
+
+/** The row stays as a marker, which keeps its place in the topic and stops a late retry from bringing it back. */
+export async function deleteMessage(tx: Tx, actor: Actor, id: string): Promise<Message> {
+  const { message } = await accessOwnMessage(tx, actor, id);
+  if (message.deleted) return presentMessage(tx, message);
+  await detachFiles(tx, { type: 'message', id });
+  await withdrawNotifications(tx, { targetId: id });
+  return revise(tx, message, {
+    deleted: 1,
+    body: '',
+    attachments: '[]',
+    mentions: '[]',
+    replyToId: null,
+    taskId: null,
+  });
 }

@@ -1,20 +1,47 @@
-import type { Message, PageQuery } from '@muster/contract';
+import { excerptOf, type Message, type PageQuery } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { fetchPage, inBatches, isoTime, type Feed, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, optionalIsoTime, type Feed, type Scope } from '../platform';
+import { namedTopicId, visibleMessages } from './access';
 import type { MessageRow, TopicRow } from './tables';
 
-export async function presentMessages(scope: Scope, rows: MessageRow[]): Promise<Message[]> {
-  const person = await loadPersonRefs(
-    scope,
-    rows.map((row) => row.senderId),
+const contentOf = (row: MessageRow): Pick<Message, 'body' | 'attachments' | 'mentions' | 'deleted'> => ({
+  body: row.body,
+  attachments: JSON.parse(row.attachments),
+  mentions: JSON.parse(row.mentions),
+  deleted: row.deleted === 1,
+});
+
+export const messagesById = ({ db }: Scope, ids: (string | null)[]) =>
+  inBatches(
+    [...new Set(ids)].filter((id) => id !== null),
+    (batch) => db.selectFrom('messages').selectAll().where('id', 'in', batch).execute(),
   );
-  return rows.map((row) => ({
+
+export async function presentMessages(scope: Scope, rows: MessageRow[]): Promise<Message[]> {
+  const originals = await messagesById(
+    scope,
+    rows.map((row) => row.replyToId),
+  );
+  const parsed = rows.map((row) => ({ ...row, ...contentOf(row) }));
+  const person = await loadPersonRefs(scope, [
+    ...originals.map((row) => row.senderId),
+    ...parsed.flatMap((row) => [row.senderId, ...row.mentions]),
+  ]);
+  const quotes = new Map(
+    originals.map((row) => [row.id, { sender: person(row.senderId), excerpt: excerptOf(contentOf(row)) }]),
+  );
+  return parsed.map((row) => ({
     ...row,
-    topicId: row.topicId === row.conversationId ? null : row.topicId,
+    topicId: namedTopicId(row),
     sender: person(row.senderId),
+    quote: row.replyToId ? quotes.get(row.replyToId)! : null,
+    mentioned: row.mentions.map(person),
     createdAt: isoTime(row.createdAt),
+    editedAt: optionalIsoTime(row.editedAt),
   }));
 }
+
+export const presentMessage = async (scope: Scope, row: MessageRow) => (await presentMessages(scope, [row]))[0]!;
 
 export async function listMessages(scope: Scope, topic: TopicRow, query: PageQuery) {
   const messages = scope.db.selectFrom('messages').selectAll().where('topicId', '=', topic.id);
@@ -25,13 +52,7 @@ export async function listMessages(scope: Scope, topic: TopicRow, query: PageQue
 export const messageFeed: Feed<Message> = {
   async load(scope, actor, ids) {
     const rows = await inBatches(ids, (batch) =>
-      scope.db
-        .selectFrom('messages')
-        .innerJoin('memberships', 'memberships.conversationId', 'messages.conversationId')
-        .selectAll('messages')
-        .where('messages.id', 'in', batch)
-        .where('memberships.userId', '=', actor.id)
-        .execute(),
+      visibleMessages(scope, actor.id).where('messages.id', 'in', batch).execute(),
     );
     return presentMessages(
       scope,

@@ -1,11 +1,14 @@
 import { chatCommands, chatRoutes } from '@muster/contract';
 import { onCommand, onRoute, type Actor, type Scope } from '../platform';
-import { accessConversation, accessTopic } from './access';
-import { createGroup, openDirectChat } from './conversationActions';
-import { listConversations, listMembers, presentConversations } from './conversationQueries';
+import { accessConversation, accessMessage, accessTopic } from './access';
+import { createGroup, openDirectChat, setMuted } from './conversationActions';
+import { listConversations, listMembers, listTopics, presentConversations } from './conversationQueries';
 import { addMembers, removeMember, setRole } from './memberActions';
-import { markRead, sendMessage } from './messageActions';
-import { listMessages } from './messageQueries';
+import { deleteMessage, editMessage } from './messageActions';
+import { listMessages, presentMessage } from './messageQueries';
+import { markRead } from './readMarks';
+import { sendMessage } from './sending';
+import { archiveTopic, createTopic } from './topicActions';
 
 const showConversation = async (scope: Scope, actor: Actor, id: string) =>
   (await presentConversations(scope, [await accessConversation(scope, actor, id)]))[0]!;
@@ -35,6 +38,26 @@ export const routes = [
     const conversation = await accessConversation(ctx, actor, params.id);
     return listMessages(ctx, await accessTopic(ctx, conversation, query.topicId), query);
   }),
+  onRoute(chatRoutes.setMuted, async ({ ctx, actor, params, body }) => {
+    await ctx.write((tx) => setMuted(tx, actor, params.id, body.muted));
+    return showConversation(ctx, actor, params.id);
+  }),
+  onRoute(chatRoutes.topics, async ({ ctx, actor, params, query }) =>
+    listTopics(ctx, await accessConversation(ctx, actor, params.id), query),
+  ),
+  onRoute(chatRoutes.createTopic, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => createTopic(tx, actor, params.id, body)),
+  ),
+  onRoute(chatRoutes.archiveTopic, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => archiveTopic(tx, actor, params, body.archived)),
+  ),
+  onRoute(chatRoutes.message, async ({ ctx, actor, params }) =>
+    presentMessage(ctx, await accessMessage(ctx, actor, params.id)),
+  ),
+  onRoute(chatRoutes.editMessage, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => editMessage(tx, actor, params.id, body)),
+  ),
+  onRoute(chatRoutes.deleteMessage, ({ ctx, actor, params }) => ctx.write((tx) => deleteMessage(tx, actor, params.id))),
 ];
 
 export const commands = [

@@ -1,4 +1,5 @@
 import type { MemberRole } from '@muster/contract';
+import type { Generated } from 'kysely';
 import { createIndex, createTable, type Flag, type Migrations } from '../platform';
 
 export interface ConversationRow {
@@ -19,7 +20,9 @@ export interface ConversationRow {
 export interface TopicRow {
   id: string;
   conversationId: string;
-  lastSeq: number;
+  name: string;
+  archived: Flag;
+  createdAt: number;
 }
 
 export interface MessageRow {
@@ -29,16 +32,23 @@ export interface MessageRow {
   seq: number;
   senderId: string;
   body: string;
+  /** JSON lists: of attachments, and of the ids of the people mentioned. */
+  attachments: string;
+  mentions: string;
+  replyToId: string | null;
+  taskId: string | null;
   clientId: string;
   createdAt: number;
+  editedAt: number | null;
+  deleted: Flag;
 }
 
 declare module '../platform/database/store' {
   interface Tables {
     conversations: ConversationRow;
-    memberships: { conversationId: string; userId: string; role: MemberRole; joinedAt: number };
+    memberships: { conversationId: string; userId: string; role: MemberRole; joinedAt: number; muted: Generated<Flag> };
     topics: TopicRow;
-    readMarks: { userId: string; topicId: string; seq: number };
+    readMarks: { userId: string; topicId: string; seq: number; readAt: number };
     messages: MessageRow;
   }
 }
@@ -62,16 +72,28 @@ export const migrations: Migrations = {
     await createTable(
       db,
       'memberships',
-      { conversationId, userId: user, role: 'ctext not null', joinedAt: 'bigint not null' },
+      {
+        conversationId,
+        userId: user,
+        role: 'ctext not null',
+        joinedAt: 'bigint not null',
+        muted: 'integer not null default 0',
+      },
       ['userId', 'conversationId'],
     );
     await createIndex(db, 'memberships', ['conversationId', 'joinedAt', 'userId']);
-    await createTable(db, 'topics', { id: 'ctext not null', conversationId, lastSeq: 'bigint not null' });
+    await createTable(db, 'topics', {
+      id: 'ctext not null',
+      conversationId,
+      name: 'ctext not null',
+      archived: 'integer not null',
+      createdAt: 'bigint not null',
+    });
     await createIndex(db, 'topics', ['conversationId']);
     await createTable(
       db,
       'readMarks',
-      { userId: 'ctext not null', topicId: 'ctext not null', seq: 'bigint not null' },
+      { userId: 'ctext not null', topicId: 'ctext not null', seq: 'bigint not null', readAt: 'bigint not null' },
       ['userId', 'topicId'],
     );
     await createTable(db, 'messages', {
@@ -81,10 +103,16 @@ export const migrations: Migrations = {
       seq: 'bigint not null',
       senderId: 'ctext not null',
       body: 'ctext not null',
+      attachments: 'ctext not null',
+      mentions: 'ctext not null',
+      replyToId: 'ctext',
+      taskId: 'ctext',
       clientId: 'ctext not null',
       createdAt: 'bigint not null',
+      editedAt: 'bigint',
+      deleted: 'integer not null',
     });
     await createIndex(db, 'messages', ['topicId', 'seq'], { unique: true });
-    await createIndex(db, 'messages', ['senderId', 'clientId'], { unique: true });
+    await createIndex(db, 'messages', ['conversationId', 'senderId', 'clientId'], { unique: true });
   },
 };

@@ -1,79 +1,50 @@
-import { NOTIFICATION_KINDS, personStream, type NotificationSwitches } from '@muster/contract';
-import { batchesOf, inBatches, newId, publish, publishToPeople, type Actor, type Tx } from '../platform';
-import { presentNotification } from './queries';
-import type { NotificationRow } from './tables';
+import { NOTIFICATION_SWITCHES, personStream, type NotificationSwitches } from '@muster/contract';
+import { batchesOf, publish, type Actor, type Tx } from '../platform';
+import { presentNotification, unreadShared } from './queries';
 
-type Content = Pick<NotificationRow, 'kind' | 'targetType' | 'targetId' | 'title' | 'body' | 'link'> & {
-  containerId?: string | null;
-  /** Who caused it. They are never told. */
-  actorId: string | null;
-};
+const publishReset = (tx: Tx, { id }: Actor) => publish(tx, personStream(id), 'notification:reset', { id });
 
-const MAX_BODY_LENGTH = 200;
-
-/** Tells each of these people, unless they have switched the kind off. */
-export async function notify(tx: Tx, userIds: string[], { actorId, containerId = null, ...content }: Content) {
-  const recipients = new Set(userIds);
-  if (actorId) recipients.delete(actorId);
-  const silenced = await inBatches([...recipients], (ids) =>
-    tx.db
-      .selectFrom('silencedKinds')
-      .select('userId')
-      .where('userId', 'in', ids)
-      .where('kind', '=', content.kind)
-      .execute(),
-  );
-  for (const { userId } of silenced) recipients.delete(userId);
-
-  const shared = {
-    ...content,
-    containerId,
-    body: [...content.body].slice(0, MAX_BODY_LENGTH).join(''),
-    createdAt: tx.now(),
-  };
-  const rows = [...recipients].map((userId): NotificationRow => ({ ...shared, id: newId(), userId, read: 0 }));
-  for (const batch of batchesOf(rows)) await tx.db.insertInto('notifications').values(batch).execute();
-  await publishToPeople(tx, 'notification:new', new Map(rows.map((row) => [row.userId, presentNotification(row)])));
-}
-
-/** Removes notifications about a record that is gone, or about a record or container that some people have lost. */
-export async function withdrawNotifications(
-  tx: Tx,
-  { userIds, ...about }: { targetId: string; userIds?: string[] } | { containerId: string; userIds: string[] },
-): Promise<void> {
-  const matching = tx.db
-    .deleteFrom('notifications')
-    .where((row) => row.and(about))
-    .returning('userId');
-  const removed = await (userIds
-    ? inBatches(userIds, (ids) => matching.where('userId', 'in', ids).execute())
-    : matching.execute());
-  await publishToPeople(tx, 'notification:reset', new Map(removed.map(({ userId }) => [userId, { id: userId }])));
-}
-
+/** Marks these notifications read, or all of them. */
 export async function markRead(tx: Tx, actor: Actor, ids?: string[]): Promise<void> {
-  const unread = tx.db
+  const shared = await unreadShared(tx, actor)
+    .$if(ids !== undefined, (all) => all.where('id', 'in', ids!))
+    .execute();
+  for (const batch of batchesOf(shared)) {
+    await tx.db
+      .insertInto('audienceMarks')
+      .values(batch.map(({ id }) => ({ userId: actor.id, notificationId: id, read: 1 })))
+      .onConflict((stored) => stored.columns(['userId', 'notificationId']).doUpdateSet({ read: 1 }))
+      .execute();
+  }
+  const markOwn = tx.db
     .updateTable('notifications')
-    .set({ read: 1 })
+    .set({ read: 1, mailAt: null })
     .where('userId', '=', actor.id)
     .where('read', '=', 0);
   if (!ids) {
-    await unread.execute();
-    return publish(tx, personStream(actor.id), 'notification:reset', { id: actor.id });
+    await markOwn.execute();
+    return publishReset(tx, actor);
   }
-  for (const row of await unread.where('id', 'in', ids).returningAll().execute()) {
-    await publish(tx, personStream(actor.id), 'notification:update', presentNotification(row));
+  for (const row of [...shared, ...(await markOwn.where('id', 'in', ids).returningAll().execute())]) {
+    await publish(
+      tx,
+      personStream(actor.id),
+      'notification:update',
+      presentNotification({ ...row, read: 1 }, actor.id),
+    );
   }
 }
 
-export async function setSwitches({ db }: Tx, { id: userId }: Actor, switches: Partial<NotificationSwitches>) {
-  for (const kind of NOTIFICATION_KINDS.filter((kind) => kind in switches)) {
-    await db
+export async function setSwitches(tx: Tx, actor: Actor, switches: Partial<NotificationSwitches>) {
+  for (const kind of NOTIFICATION_SWITCHES.filter((name) => name in switches)) {
+    const silence = { userId: actor.id, kind };
+    await tx.db
       .deleteFrom('silencedKinds')
-      .where((row) => row.and({ userId, kind }))
+      .where((row) => row.and(silence))
       .execute();
-    if (!switches[kind]) await db.insertInto('silencedKinds').values({ userId, kind }).execute();
+    if (!switches[kind]) await tx.db.insertInto('silencedKinds').values(silence).execute();
   }
+  await publishReset(tx, actor);
 }
 
 export async function registerDevice({ db }: Tx, actor: Actor, device: { token: string; platform: string }) {

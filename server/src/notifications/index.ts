@@ -1,16 +1,20 @@
 import type { Feature } from '../platform';
-import { loadNotifications } from './queries';
+import { audiencesOf, loadNotifications } from './queries';
 import { routes } from './routes';
 import { migrations } from './tables';
+import { audienceMailJob, personalMailJob } from './unseenMail';
 
-export { notify, withdrawNotifications } from './actions';
+export { notify, notifyAudience, rewordNotifications, withdrawNotifications } from './notify';
+export { audiencesOf } from './queries';
 
 export const notifications: Feature = {
   migrations,
   routes,
+  jobs: [personalMailJob, audienceMailJob],
   feeds: {
     'notification:new': { load: loadNotifications },
     'notification:update': { load: loadNotifications },
     'notification:reset': { load: async (_, actor) => [{ id: actor.id }] },
   },
+  streamsOf: async (_, actor) => audiencesOf(actor),
 };

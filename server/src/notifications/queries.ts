@@ -1,42 +1,113 @@
-import { NOTIFICATION_KINDS, type Notification, type NotificationSwitches, type PageQuery } from '@muster/contract';
+import { audienceStream, MAX_UNREAD_COUNTED, NOTIFICATION_SWITCHES } from '@muster/contract';
+import type { Notification, NotificationSwitches, PageQuery } from '@muster/contract';
 import { sql } from 'kysely';
-import { fetchPage, inBatches, isoTime, type Actor, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, precompile, type Actor, type Db, type Flag, type Scope } from '../platform';
 import type { NotificationRow } from './tables';
 
-const MAX_COUNTED = 100;
+const SHOWN = ['id', 'kind', 'targetType', 'targetId', 'title', 'body', 'link', 'createdAt'] as const;
+type ShownRow = Pick<NotificationRow, (typeof SHOWN)[number] | 'read'>;
 
-export const presentNotification = ({ containerId: _, ...row }: NotificationRow): Notification => ({
-  ...row,
+export const presentNotification = (row: ShownRow, userId: string | null): Notification => ({
+  id: row.id,
+  userId,
+  kind: row.kind,
+  targetType: row.targetType,
+  targetId: row.targetId,
+  title: row.title,
+  body: row.body,
+  link: row.link,
   read: row.read === 1,
   createdAt: isoTime(row.createdAt),
 });
 
-const ownNotifications = ({ db }: Scope, actor: Actor) => db.selectFrom('notifications').where('userId', '=', actor.id);
+export const audiencesOf = ({ department }: { department: string }) => [
+  ...new Set([audienceStream(), audienceStream(department)]),
+];
 
-export async function listNotifications(scope: Scope, actor: Actor, query: PageQuery) {
+type Reader = { userId: string; department: string };
+const asReader = (actor: Actor): Reader => ({ userId: actor.id, department: audienceStream(actor.department) });
+
+/** What a person's audiences have been told since their account was made, in the kinds that they have switched on. */
+const sharedWith = (db: Db, { userId, department }: Reader) =>
+  db
+    .selectFrom('notifications')
+    .select(SHOWN)
+    .select(
+      sql<Flag>`coalesce((select m."read" from "audienceMarks" m where m."userId" = ${userId} and m."notificationId" = notifications.id), 0)`.as(
+        'read',
+      ),
+    )
+    .where('userId', 'in', [audienceStream(), department])
+    .where('createdAt', '>=', db.selectFrom('users').select('createdAt').where('id', '=', userId))
+    .where(
+      'kind',
+      'not in',
+      db
+        .selectFrom('silencedKinds')
+        .select('kind')
+        .where('userId', '=', userId)
+        .$castTo<{ kind: Notification['kind'] }>(),
+    );
+
+/** A union, so that both engines read a page from the index instead of sorting all that the person ever had. */
+const inboxOf = (db: Db, reader: Reader) =>
+  db.selectFrom(
+    db
+      .selectFrom('notifications')
+      .select(SHOWN)
+      .select('read')
+      .where('userId', '=', reader.userId)
+      .unionAll(sharedWith(db, reader))
+      .as('inbox'),
+  );
+
+export async function listNotifications({ db }: Scope, actor: Actor, query: PageQuery) {
   const page = await fetchPage(
-    ownNotifications(scope, actor).selectAll(),
-    { by: { id: 'text' }, direction: 'desc' },
+    inboxOf(db, asReader(actor)).selectAll(),
+    { by: { createdAt: 'number', id: 'text' }, direction: 'desc' },
     query,
   );
-  return { ...page, items: page.items.map(presentNotification) };
+  return { ...page, items: page.items.map((row) => presentNotification(row, actor.id)) };
 }
 
-export async function loadNotifications(scope: Scope, actor: Actor, ids: string[]) {
+export async function loadNotifications({ db }: Scope, actor: Actor, ids: string[]) {
   const rows = await inBatches(ids, (batch) =>
-    ownNotifications(scope, actor).selectAll().where('id', 'in', batch).execute(),
+    inboxOf(db, asReader(actor)).selectAll().where('id', 'in', batch).execute(),
   );
-  const found = new Map(rows.map((row) => [row.id, presentNotification(row)]));
+  const found = new Map(rows.map((row) => [row.id, presentNotification(row, actor.id)]));
   return ids.map((id) => found.get(id) ?? { id, removed: true as const });
 }
 
-export async function countUnreadNotifications(scope: Scope, actor: Actor): Promise<number> {
-  const unread = ownNotifications(scope, actor).select('userId').where('read', '=', sql.lit(0));
-  return (await unread.limit(MAX_COUNTED).execute()).length;
+const selectUnread = precompile((db, reader: Reader) =>
+  inboxOf(db, reader)
+    .select(['id', 'targetId', 'createdAt'])
+    .where('read', '=', sql.lit(0))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(MAX_UNREAD_COUNTED)),
+);
+
+export async function listUnread({ db }: Scope, actor: Actor) {
+  const rows = await selectUnread(db, asReader(actor));
+  return { count: rows.length, items: rows.map(({ id, targetId }) => ({ id, targetId })) };
 }
+
+export const unreadShared = ({ db }: Scope, actor: Actor) =>
+  db
+    .selectFrom(sharedWith(db, asReader(actor)).as('shared'))
+    .selectAll()
+    .where('read', '=', 0);
 
 export async function readSwitches({ db }: Scope, actor: Actor): Promise<NotificationSwitches> {
   const silenced = await db.selectFrom('silencedKinds').select('kind').where('userId', '=', actor.id).execute();
-  const switches = NOTIFICATION_KINDS.map((kind) => [kind, !silenced.some((row) => row.kind === kind)]);
+  const switches = NOTIFICATION_SWITCHES.map((name) => [name, !silenced.some((row) => row.kind === name)]);
   return Object.fromEntries(switches);
+}
+
+/** Who among these people has turned a switch off. */
+export async function whoSilenced({ db }: Scope, userIds: string[], name: keyof NotificationSwitches) {
+  const rows = await inBatches(userIds, (ids) =>
+    db.selectFrom('silencedKinds').select('userId').where('userId', 'in', ids).where('kind', '=', name).execute(),
+  );
+  return new Set(rows.map((row) => row.userId));
 }

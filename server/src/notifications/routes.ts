@@ -1,11 +1,11 @@
 import { notificationRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
 import { markRead, registerDevice, setSwitches } from './actions';
-import { countUnreadNotifications, listNotifications, readSwitches } from './queries';
+import { listNotifications, listUnread, readSwitches } from './queries';
 
 export const routes = [
   onRoute(notificationRoutes.list, ({ ctx, actor, query }) => listNotifications(ctx, actor, query)),
-  onRoute(notificationRoutes.unread, async ({ ctx, actor }) => ({ count: await countUnreadNotifications(ctx, actor) })),
+  onRoute(notificationRoutes.unread, ({ ctx, actor }) => listUnread(ctx, actor)),
   onRoute(notificationRoutes.markRead, ({ ctx, actor, body }) => ctx.write((tx) => markRead(tx, actor, body.ids))),
   onRoute(notificationRoutes.switches, ({ ctx, actor }) => readSwitches(ctx, actor)),
   onRoute(notificationRoutes.setSwitches, async ({ ctx, actor, body }) => {

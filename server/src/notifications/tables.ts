@@ -1,8 +1,9 @@
-import type { NotificationKind } from '@muster/contract';
+import type { NotificationKind, NotificationSwitch } from '@muster/contract';
 import { createIndex, createTable, type Flag, type Migrations } from '../platform';
 
 export interface NotificationRow {
   id: string;
+  /** A person, or the stream of an audience whose people share this row. */
   userId: string;
   kind: NotificationKind;
   targetType: string;
@@ -14,12 +15,16 @@ export interface NotificationRow {
   link: string;
   read: Flag;
   createdAt: number;
+  /** When to e-mail it if it is still unread. Null once that is settled. */
+  mailAt: number | null;
 }
 
 declare module '../platform/database/store' {
   interface Tables {
     notifications: NotificationRow;
-    silencedKinds: { userId: string; kind: NotificationKind };
+    /** A person has a row here once they have read a shared notification, or been e-mailed about it. */
+    audienceMarks: { userId: string; notificationId: string; read: Flag };
+    silencedKinds: { userId: string; kind: NotificationSwitch };
     deviceTokens: { sessionId: string; userId: string; token: string; platform: string };
   }
 }
@@ -38,10 +43,21 @@ export const migrations: Migrations = {
       link: 'ctext not null',
       read: 'integer not null',
       createdAt: 'bigint not null',
+      mailAt: 'bigint',
     });
-    await createIndex(db, 'notifications', ['userId', 'id']);
-    await createIndex(db, 'notifications', ['userId'], { where: '"read" = 0', name: 'notifications_unread' });
+    await createIndex(db, 'notifications', ['userId', 'createdAt', 'id']);
+    await createIndex(db, 'notifications', ['userId', 'createdAt', 'id'], {
+      where: '"read" = 0',
+      name: 'notifications_unread',
+    });
     await createIndex(db, 'notifications', ['targetId']);
+    await createIndex(db, 'notifications', ['mailAt'], { where: '"mailAt" is not null' });
+    await createTable(
+      db,
+      'audienceMarks',
+      { userId: 'ctext not null', notificationId: 'ctext not null', read: 'integer not null' },
+      ['userId', 'notificationId'],
+    );
     await createTable(db, 'silencedKinds', { userId: 'ctext not null', kind: 'ctext not null' }, ['userId', 'kind']);
     await createTable(
       db,

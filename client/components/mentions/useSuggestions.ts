@@ -1,0 +1,49 @@
+import { chatRoutes, directoryRoutes, type Person, type PersonRef } from '@muster/contract';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useMe } from '@/hooks/useMe';
+
+const MAX_SUGGESTIONS = 5;
+
+/** Who can be mentioned: a group's members, a fixed list or, with neither, the whole directory. */
+export interface Mentionable {
+  groupId?: string | null;
+  people?: PersonRef[];
+}
+
+const wordsOf = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/[\s-]+/);
+
+/** People whose name fits what was typed after "@". Without `typed` there are none, and nothing is fetched. */
+export function useSuggestions(
+  typed: string | undefined,
+  { groupId, people }: Mentionable,
+): (PersonRef & Partial<Person>)[] {
+  const me = useMe();
+  const q = useDebounced(typed?.trim() ?? '', 150);
+  const asks = typed !== undefined && !people;
+  // One more than is shown, since the writer is left out.
+  const limit = MAX_SUGGESTIONS + 1;
+  const members = useAnswer(
+    chatRoutes.members,
+    { params: { id: groupId ?? '' }, query: { q, limit } },
+    { enabled: asks && !!groupId, holdPrevious: true },
+  );
+  const directory = useAnswer(
+    directoryRoutes.search,
+    { query: { q, size: limit } },
+    { enabled: asks && !groupId, holdPrevious: true },
+  );
+  if (typed === undefined) return [];
+  const found = people ?? (groupId ? members.data?.items.map(({ person }) => person) : directory.data?.items) ?? [];
+  // The server's matching is the richer, but its answer may be to earlier letters.
+  const answer = groupId ? members : directory;
+  const isAnswered = asks && q === typed.trim() && !answer.isPlaceholderData;
+  const fits = ({ name }: PersonRef) =>
+    wordsOf(typed).every((start) => wordsOf(name).some((word) => word.startsWith(start)));
+  return found.filter((person) => person.id !== me.id && (isAnswered || fits(person))).slice(0, MAX_SUGGESTIONS);
+}

@@ -1,0 +1,64 @@
+import { audienceStream, personStream, type Announcement, type newAnnouncementSchema } from '@muster/contract';
+import type { z } from 'zod';
+import { recordAudit } from '../audit';
+import { audiencesOf, notifyAudience } from '../notifications';
+import { inBatches, invalid, isRetry, newId, publish, type Actor, type Tx } from '../platform';
+import { accessAnnouncement } from './queries';
+
+/** A misspelt department would otherwise make an alert go to nobody, unnoticed. */
+async function requireDepartments({ db }: Tx, names: string[]) {
+  const found = await inBatches(names, (batch) =>
+    db.selectFrom('users').select('department').distinct().where('department', 'in', batch).execute(),
+  );
+  const known = new Set(found.map((row) => row.department));
+  const unknown = names.find((name) => !known.has(name));
+  if (unknown) throw invalid(`Nobody is in a department called ${unknown}.`, 'audience');
+}
+
+export async function publishAnnouncement(
+  tx: Tx,
+  actor: Actor,
+  draft: z.output<typeof newAnnouncementSchema>,
+): Promise<Announcement> {
+  const { id = newId(), title, body, priority } = draft;
+  const existing = await tx.db.selectFrom('announcements').select('authorId').where('id', '=', id).executeTakeFirst();
+  if (isRetry(actor, existing?.authorId)) return accessAnnouncement(tx, actor, id);
+
+  const audience = [...new Set(draft.audience)].sort();
+  await requireDepartments(tx, audience);
+  const streams = audience.length > 0 ? audience.map((department) => audienceStream(department)) : [audienceStream()];
+  const readers = [...streams, personStream(actor.id)];
+  await tx.db
+    .insertInto('announcements')
+    .values({
+      id,
+      authorId: actor.id,
+      title,
+      body,
+      audience: JSON.stringify(audience),
+      priority,
+      publishedAt: tx.now(),
+    })
+    .execute();
+  await tx.db
+    .insertInto('announcementReaders')
+    .values(readers.map((stream) => ({ announcementId: id, stream })))
+    .execute();
+  await recordAudit(tx, { action: 'announcement.published', actorId: actor.id, details: { id, priority, audience } });
+
+  const announcement = await accessAnnouncement(tx, actor, id);
+  const reachesAuthor = audiencesOf(actor).some((stream) => streams.includes(stream));
+  for (const stream of reachesAuthor ? streams : readers) await publish(tx, stream, 'announcement:new', announcement);
+  if (priority === 'alert') {
+    await notifyAudience(tx, streams, {
+      kind: 'alert',
+      targetType: 'announcement',
+      targetId: id,
+      title,
+      body,
+      link: `/announcements/${id}`,
+      mailIfUnseen: true,
+    });
+  }
+  return announcement;
+}

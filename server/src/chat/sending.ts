@@ -1,0 +1,126 @@
+import { conversationStream, isReadBySending, type chatCommands, type Message } from '@muster/contract';
+import type { z } from 'zod';
+import { attachFiles } from '../files';
+import { conflict, invalid, newId, notFound, precompile, publish, type Actor, type Tx } from '../platform';
+import { findMessage, lastSeqOfTopic, lockConversation } from './access';
+import { membersAmong, notifyOfMessage } from './messageNotices';
+import { presentMessage } from './messageQueries';
+import { moveReadMark } from './readMarks';
+import type { MessageRow } from './tables';
+
+type Draft = z.output<typeof chatCommands.send.payload>;
+
+/** Authorises and loads in one statement, since every message passes here. A non-member gets no row. */
+const selectDestination = precompile(
+  (db, draft: Record<'senderId' | 'conversationId' | 'topicId' | 'clientId', string>) =>
+    db
+      .selectFrom('memberships')
+      .innerJoin('conversations', 'conversations.id', 'memberships.conversationId')
+      .leftJoin('topics', (join) =>
+        join.onRef('topics.conversationId', '=', 'conversations.id').on('topics.id', '=', draft.topicId),
+      )
+      .leftJoin('readMarks', (join) =>
+        join.on('readMarks.userId', '=', draft.senderId).on('readMarks.topicId', '=', draft.topicId),
+      )
+      .select([
+        'conversations.name',
+        'activeAt',
+        'topics.archived as isArchived',
+        'readMarks.seq as readSeq',
+        lastSeqOfTopic,
+      ])
+      .select(({ selectFrom }) =>
+        selectFrom('messages')
+          .select('messages.id')
+          .where('messages.conversationId', '=', draft.conversationId)
+          .where('senderId', '=', draft.senderId)
+          .where('clientId', '=', draft.clientId)
+          .as('sentBeforeId'),
+      )
+      .where('memberships.userId', '=', draft.senderId)
+      .where('memberships.conversationId', '=', draft.conversationId),
+);
+
+const insertMessage = precompile((db, row: { [Column in keyof MessageRow]: MessageRow[Column] }) => {
+  const { id, conversationId, topicId, seq, senderId, clientId, createdAt } = row;
+  const { body, attachments, mentions, replyToId, taskId, editedAt, deleted } = row;
+  const place = { id, conversationId, topicId, seq, senderId, clientId, createdAt };
+  return db
+    .insertInto('messages')
+    .values({ ...place, body, attachments, mentions, replyToId, taskId, editedAt, deleted });
+});
+
+const setLastMessage = precompile(
+  (db, { id, conversationId, createdAt }: Pick<MessageRow, 'id' | 'conversationId' | 'createdAt'>) =>
+    db.updateTable('conversations').set({ lastMessageId: id, activeAt: createdAt }).where('id', '=', conversationId),
+);
+
+export function requireContent(body: string, fileCount: number): void {
+  if (body === '' && fileCount === 0) throw invalid('Write something or attach a file.', 'body');
+}
+
+export async function sendMessage(tx: Tx, actor: Actor, draft: Draft, taskId: string | null = null): Promise<Message> {
+  const { conversationId, clientId, body, replyToId = null, fileIds = [] } = draft;
+  const address = { senderId: actor.id, conversationId, topicId: draft.topicId ?? conversationId, clientId };
+  await lockConversation(tx, conversationId);
+  const [destination] = await selectDestination(tx.db, address);
+  if (!destination) throw notFound('chat');
+  if (destination.sentBeforeId) return presentMessage(tx, (await findMessage(tx, actor, destination.sentBeforeId))!);
+  if (destination.isArchived === null) throw notFound('topic');
+  if (destination.isArchived) throw conflict('This topic has been archived.', 'topicArchived');
+  requireContent(body, fileIds.length);
+  if (replyToId && (await findMessage(tx, actor, replyToId))?.topicId !== address.topicId) {
+    throw invalid('A reply goes in the same chat and topic as the message that it answers.', 'replyToId');
+  }
+
+  const id = newId();
+  const row: MessageRow = {
+    ...address,
+    id,
+    seq: destination.lastSeq + 1,
+    body,
+    attachments: JSON.stringify(await attachFiles(tx, actor, { type: 'message', id }, fileIds)),
+    mentions: JSON.stringify(await membersAmong(tx, conversationId, draft.mentions ?? [])),
+    replyToId,
+    taskId,
+    // Server processes' clocks may differ a little, and a reply must not seem older than its question.
+    createdAt: Math.max(tx.now(), destination.activeAt),
+    editedAt: null,
+    deleted: 0,
+  };
+  await insertMessage(tx.db, row);
+  await setLastMessage(tx.db, row);
+  if (isReadBySending(row, destination.readSeq ?? 0)) {
+    await moveReadMark(tx.db, { userId: actor.id, topicId: row.topicId, seq: row.seq, readAt: row.createdAt });
+  }
+  const message = await presentMessage(tx, row);
+  await publish(tx, conversationStream(conversationId), 'message:new', message);
+
+  const { mentions, quote } = message;
+  if (mentions.length > 0) await notifyOfMessage(tx, 'mention', mentions, message, destination.name);
+  if (quote && !mentions.includes(quote.sender.id)) {
+    await notifyOfMessage(
+      tx,
+      'reply',
+      await membersAmong(tx, conversationId, [quote.sender.id]),
+      message,
+      destination.name,
+    );
+  }
+  return message;
+}
+
+/** Shows a task's card in a group, once however often it is called. An archived or unknown topic gives way to General. */
+export async function postTaskMessage(
+  tx: Tx,
+  actor: Actor,
+  { taskId, conversationId, topicId, body }: Pick<Draft, 'conversationId' | 'topicId' | 'body'> & { taskId: string },
+): Promise<Message> {
+  await lockConversation(tx, conversationId);
+  const openTopic = await tx.db
+    .selectFrom('topics')
+    .select('id')
+    .where((topic) => topic.and({ id: topicId ?? conversationId, conversationId, archived: 0 }))
+    .executeTakeFirst();
+  return sendMessage(tx, actor, { conversationId, topicId: openTopic?.id, body, clientId: `task:${taskId}` }, taskId);
+}

@@ -9,6 +9,8 @@ const CHANGE_LIFETIME_MS = 14 * DAY;
 /** Past these a client is better served by fetching what it shows than by replaying. */
 const MAX_CHANGES_PER_STREAM = 200;
 const MAX_CHANGES_PER_CATCH_UP = 2000;
+/** Up to here, precompiled single statements beat building a batch. */
+const FEW = 3;
 
 export interface Feed<Payload> {
   /** These records as the person sees them now. One that they may not see is left out, or marked removed. */
@@ -61,7 +63,14 @@ export async function publishPerViewer(tx: Tx, stream: string, event: ServerEven
 
 async function appendForPeople(tx: Tx, event: string, recordIdByUser: Map<string, string>) {
   const recordIds = new Map([...recordIdByUser].map(([userId, id]) => [personStream(userId), id]));
-  const positions = await inBatches([...recordIds.keys()].sort(), (batch) => raiseCounters(tx.db, batch).execute());
+  // Always in the same order, so that two transactions cannot each hold a counter that the other needs.
+  const streams = [...recordIds.keys()].sort();
+  if (streams.length <= FEW) {
+    const positions: StreamPosition[] = [];
+    for (const stream of streams) positions.push(await append(tx, stream, event, recordIds.get(stream)!));
+    return positions;
+  }
+  const positions = await inBatches(streams, (batch) => raiseCounters(tx.db, batch).execute());
   for (const batch of batchesOf(positions)) {
     const changes = batch.map((at) => ({ ...at, event, recordId: recordIds.get(at.stream)!, createdAt: tx.now() }));
     await tx.db.insertInto('changes').values(changes).execute();

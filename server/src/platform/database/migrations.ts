@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 import { OperatorError } from '../errors';
 import type { Db, Store } from './store';
 
@@ -19,7 +19,9 @@ const columnList = (columns: string[]) => sql.join(columns.map((column) => sql.i
  */
 export async function createTable(db: Db, name: string, columns: Record<string, string>, primaryKey = ['id']) {
   const definitions = Object.entries(columns).map(([column, type]) => sql`${sql.id(column)} ${sql.raw(type)}`);
-  await sql`create table ${sql.id(name)} (${sql.join(definitions)}, primary key (${columnList(primaryKey)}))`.execute(
+  // Rows with a compound key are small and read in ranges, so SQLite can keep them in the key's own tree.
+  const layout = primaryKey.length > 1 && db.getExecutor().adapter instanceof SqliteAdapter ? 'without rowid' : '';
+  await sql`create table ${sql.id(name)} (${sql.join(definitions)}, primary key (${columnList(primaryKey)})) ${sql.raw(layout)}`.execute(
     db,
   );
 }

@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../errors';
@@ -7,6 +7,28 @@ import { SNAPSHOT_BATCH_SIZE, type Store, type Tables } from './store';
 const DEADLOCK = '40P01';
 const UNIQUE_VIOLATION = '23505';
 const MAX_ATTEMPTS = 5;
+
+const MAX_PREPARED = 600;
+/** Queries with more values are batches, whose text differs each time. */
+const MAX_PREPARED_VALUES = 40;
+
+/** Kysely sends every query unnamed, so PostgreSQL would parse and plan it each time. */
+function withPreparedStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameFor(text: string, values: readonly unknown[]) {
+    const isWorthIt = values.length > 0 && values.length <= MAX_PREPARED_VALUES && names.size < MAX_PREPARED;
+    if (isWorthIt && !names.has(text)) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) => client.query({ text, values, name: nameFor(text, values) });
+      return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
+    },
+  };
+}
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Store> {
   const types = new pg.TypeOverrides();
@@ -19,7 +41,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   await pool.query('select 1').catch((error: Error) => {
     throw new OperatorError(`Cannot use the database at MUSTER_DATABASE_URL: ${error.message}.`);
   });
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
 
   return {
     engine: 'postgres',

@@ -6,6 +6,7 @@ import { SNAPSHOT_BATCH_SIZE, type Db, type Store, type Tables } from './store';
 
 const STATEMENT_CACHE_SIZE = 1000;
 const MAX_WRITES_PER_COMMIT = 200;
+const CACHE_KIB = 32 * 1024;
 const BUSY_RETRY_MS = 10;
 
 /** Kysely's own driver prepares every query anew and queues reads behind an open transaction. */
@@ -58,8 +59,17 @@ export function openSqlite(file: string): Store {
   writer.pragma('foreign_keys = ON');
   // Waiting inside SQLite for another process, such as `muster import`, would block the event loop.
   writer.pragma('busy_timeout = 0');
+  writer.pragma('wal_autocheckpoint = 4000');
   const reader = new Database(file, { readonly: true });
+  for (const connection of [writer, reader]) {
+    connection.pragma(`cache_size = -${CACHE_KIB}`);
+    connection.pragma('temp_store = MEMORY');
+  }
+  // Any commit empties a reader's own cache, whereas mapped pages stay.
+  reader.pragma(`mmap_size = ${2 ** 31}`);
   const writeDb = kyselyOver(writer);
+  const savepoint = writer.prepare('savepoint one');
+  const release = writer.prepare('release one');
   const queue: QueuedWrite[] = [];
   let draining: Promise<void> | undefined;
 
@@ -80,10 +90,10 @@ export function openSqlite(file: string): Store {
     try {
       await begin();
       for (const write of writes) {
-        writer.exec('savepoint one');
+        savepoint.run();
         try {
           const result = await write.work(writeDb);
-          writer.exec('release one');
+          release.run();
           outcomes.push(() => write.resolve(result));
         } catch (error) {
           // A full disk rolls back the whole transaction by itself.

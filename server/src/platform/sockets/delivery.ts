@@ -4,6 +4,7 @@ import type { Actor, Context } from '../context';
 import { Refusal } from '../errors';
 import type { Authenticator } from '../feature';
 import { feedOf, streamsOf } from '../streams';
+import { broadcast } from './broadcast';
 import { sessionRoom, type Signal } from './signals';
 
 export interface SocketData {
@@ -17,8 +18,12 @@ const dataOf = (socket: Socket): SocketData => socket.data;
 /** Carries out signals on the sockets that this process holds. */
 export function createDelivery(io: Server, ctx: Context, authenticator: Authenticator) {
   const { adapter, sockets } = io.of('/');
-  const socketsIn = (rooms: string[]) =>
-    rooms.flatMap((room) => [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []));
+
+  function socketsIn(rooms: string[]): Socket[] {
+    const found: Socket[] = [];
+    for (const room of rooms) for (const id of adapter.rooms.get(room) ?? []) found.push(sockets.get(id)!);
+    return found;
+  }
 
   function follow(socket: Socket, stream: string, following: boolean) {
     dataOf(socket).streams[following ? 'add' : 'delete'](stream);
@@ -59,7 +64,7 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
     for (const position of positions) {
       for (const socket of socketsIn([position.stream])) {
         const record = records.get(dataOf(socket).actor.id);
-        if (record) socket.emit(event, record, position);
+        if (record) broadcast([socket], event, record, position);
       }
     }
   }
@@ -67,8 +72,7 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
   function carryOut(signal: Signal): unknown {
     switch (signal.type) {
       case 'event':
-        if (!adapter.rooms.has(signal.position.stream)) return;
-        return io.local.to(signal.position.stream).emit(signal.event, signal.record, signal.position);
+        return broadcast(socketsIn([signal.position.stream]), signal.event, signal.record, signal.position);
       case 'perViewer':
         return sendPerViewer(signal).catch((err) => ctx.log.error({ err, event: signal.event }, 'event not sent'));
       case 'hint':

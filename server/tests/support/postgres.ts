@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -46,6 +46,7 @@ export async function startPostgres(settings = { fsync: 'off' }) {
   start();
   return {
     url: `postgres://muster@127.0.0.1:${port}/postgres`,
+    pid: () => parseInt(readFileSync(join(folder, 'postmaster.pid'), 'utf8')),
     start,
     halt,
     stop() {

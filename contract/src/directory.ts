@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { emailSchema, idParams, idSchema, textSchema } from './common';
+import { importPreviewSchema, importReportSchema, staffListQuery } from './directoryImport';
 import { defineRoutes } from './route';
+
+export * from './directoryImport';
 
 export const ROLES = ['announcer', 'moderator', 'helpdesk', 'directoryAdmin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -36,13 +39,14 @@ export const profileFields = z.object({
   department: textSchema(0, 120).optional(),
 });
 
-export const importReportSchema = z.object({
-  created: z.number(),
-  updated: z.number(),
-  unchanged: z.number(),
-  problems: z.array(z.object({ line: z.number(), message: z.string() })),
-});
-export type ImportReport = z.output<typeof importReportSchema>;
+export const employeeIdSchema = textSchema(1, 64);
+
+declare module './events' {
+  interface ServerEvents {
+    /** The receiver's own profile or roles have changed. */
+    'me:update': User;
+  }
+}
 
 export const directoryRoutes = defineRoutes({
   search: {
@@ -51,6 +55,7 @@ export const directoryRoutes = defineRoutes({
     summary: 'Finds active people by the start of any part of their name; without q, lists everyone',
     query: z.object({
       q: textSchema(0, 100).default(''),
+      department: profileFields.shape.department,
       page: z.coerce.number<number>().int().min(1).max(100_000).default(1),
       size: z.coerce.number<number>().int().min(1).max(100).default(DIRECTORY_PAGE_SIZE),
     }),
@@ -63,13 +68,34 @@ export const directoryRoutes = defineRoutes({
     summary: 'Departments with their number of active people',
     response: z.object({ items: z.array(z.object({ name: z.string(), size: z.number() })) }),
   },
+  setPhoto: {
+    method: 'PUT',
+    path: '/people/:id/photo',
+    summary: "Makes an upload one's own photo, or anyone's for an admin; null removes it",
+    params: idParams,
+    body: z.object({ fileId: idSchema.nullable() }),
+    response: personSchema,
+  },
+  previewImport: {
+    method: 'POST',
+    path: '/admin/imports/preview',
+    summary: 'Shows how a staff list is read and what it would change, line by line',
+    access: ADMINS_ONLY,
+    upload: true,
+    query: staffListQuery,
+    response: importPreviewSchema,
+  },
   importStaff: {
     method: 'POST',
     path: '/admin/imports',
     summary: 'Loads a staff list',
     access: ADMINS_ONLY,
     upload: true,
-    query: z.object({ dryRun: z.stringbool().default(false) }),
+    query: staffListQuery.extend({
+      dryRun: z.stringbool().default(false),
+      /** With `wholeList`: the number of absent staff, as a preview gave it. */
+      confirmAbsent: z.coerce.number<number>().int().min(0).optional(),
+    }),
     response: importReportSchema,
   },
 });

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { idSchema } from './common';
 import { defineRoutes } from './route';
 
+export * from './filesSheets';
+
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 export const MAX_ATTACHMENTS = 10;
 export const FILE_TOO_LARGE = 'Files can be up to 50 MB.';

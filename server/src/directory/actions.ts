@@ -1,20 +1,20 @@
-import { batchesOf, defineHook, newId, type Tx } from '../platform';
-import { foldName, partsOfName } from './nameSearch';
+import { isDeepStrictEqual } from 'node:util';
+import { batchesOf, defineHook, newId, publishToPeople, type Tx } from '../platform';
+import { isIndexedApart, reindexNames } from './nameIndex';
+import { searchColumns } from './nameSearch';
+import { presentUser } from './queries';
 import type { UserRow } from './tables';
 
 /** These people have just been disabled, by whatever cause. */
 export const peopleDisabled = defineHook<{ userIds: string[] }>();
 
-export type PersonChanges = Partial<Omit<UserRow, 'id' | 'sortName' | 'nameParts' | 'createdAt'>>;
+export type PersonChanges = Partial<Omit<UserRow, 'id' | 'sortName' | 'nameParts' | 'disabledAt' | 'createdAt'>>;
 export type NewPerson = PersonChanges & { id?: string; email: string; name: string };
 
-const searchColumns = (name: string) => ({ sortName: foldName(name), nameParts: ` ${partsOfName(name).join(' ')}` });
-const storedParts = (user: UserRow) => user.nameParts.trim().split(' ');
-
-async function indexNames({ db }: Tx, users: UserRow[]) {
-  const parts = users.flatMap((user) => storedParts(user).map((part) => ({ part, userId: user.id })));
-  for (const batch of batchesOf(parts)) await db.insertInto('nameParts').values(batch).execute();
-}
+const disabledColumns = (tx: Tx, { status, disabledBy }: PersonChanges) =>
+  status === 'disabled'
+    ? { disabledBy: disabledBy ?? 'admin', disabledAt: tx.now() }
+    : { disabledBy: null, disabledAt: null };
 
 export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow[]> {
   const users = people.map((person): UserRow => ({
@@ -28,7 +28,7 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
     isExternal: person.isExternal ?? 0,
     roles: person.roles ?? '[]',
     status: person.status ?? 'active',
-    disabledBy: person.disabledBy ?? null,
+    ...disabledColumns(tx, person),
     employeeId: person.employeeId ?? null,
     signInMethod: person.signInMethod ?? 'password',
     lastSignInAt: null,
@@ -39,27 +39,41 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
     createdAt: tx.now(),
   }));
   for (const batch of batchesOf(users)) await tx.db.insertInto('users').values(batch).execute();
-  await indexNames(tx, users);
+  await reindexNames(tx, [], users);
   return users;
 }
 
-/** A field left undefined stays as it is. */
-export async function updatePerson(tx: Tx, before: UserRow, changes: PersonChanges): Promise<UserRow> {
-  const after = await tx.db
-    .updateTable('users')
-    .set({ ...changes, ...searchColumns(changes.name ?? before.name) })
-    .where('id', '=', before.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  if (after.nameParts !== before.nameParts) {
-    await tx.db
-      .deleteFrom('nameParts')
-      .where('part', 'in', storedParts(before))
-      .where('userId', '=', before.id)
-      .execute();
-    await indexNames(tx, [after]);
+/** A field left undefined stays as it is. Disabling counts as an admin's unless `disabledBy` says otherwise. */
+export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: PersonChanges }[]): Promise<UserRow[]> {
+  const pairs: { before: UserRow; after: UserRow }[] = [];
+  for (const { before, changes } of updates) {
+    const after = await tx.db
+      .updateTable('users')
+      .set({
+        ...changes,
+        // Keeps the statement valid when nothing else is set.
+        createdAt: before.createdAt,
+        ...(changes.name !== undefined && searchColumns(changes.name)),
+        ...(changes.status && disabledColumns(tx, changes)),
+      })
+      .where('id', '=', before.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    pairs.push({ before, after });
   }
-  if (after.department !== before.department) tx.signal({ type: 'refollow', userIds: [after.id] });
-  if (after.status === 'disabled' && before.status === 'active') await peopleDisabled.fire(tx, { userIds: [after.id] });
-  return after;
+  const where = (test: (before: UserRow, after: UserRow) => boolean, side: 'before' | 'after' = 'after') =>
+    pairs.filter(({ before, after }) => test(before, after)).map((pair) => pair[side]);
+  const idsWhere = (test: Parameters<typeof where>[0]) => where(test).map(({ id }) => id);
+
+  await reindexNames(tx, where(isIndexedApart, 'before'), where(isIndexedApart));
+  const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
+  await publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
+  const moved = idsWhere((was, is) => was.department !== is.department);
+  if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
+  const disabled = idsWhere((was, is) => was.status === 'active' && is.status === 'disabled');
+  if (disabled.length > 0) await peopleDisabled.fire(tx, { userIds: disabled });
+  return pairs.map(({ after }) => after);
 }
+
+export const updatePerson = async (tx: Tx, before: UserRow, changes: PersonChanges): Promise<UserRow> =>
+  (await updatePeople(tx, [{ before, changes }]))[0]!;

@@ -1,52 +1,83 @@
-import type { ImportReport } from '@muster/contract';
-import { recordAudit } from '../audit';
-import { batchesOf, inBatches, type Context, type Scope } from '../platform';
-import { createPeople, updatePerson, type NewPerson } from './actions';
-import { rolesOf } from './queries';
-import { readStaffList } from './staffList';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { ColumnChoices, ImportPreview, ImportReport } from '@muster/contract';
+import { conflict, fetchPage, invalid, type Context, type Scope } from '../platform';
+import { presentPreview } from './importPreview';
+import { acceptImport, finishImport, latestImport, type Pacing } from './importQueue';
+import { readStaffList, type StaffList } from './staffList';
+import { planStaff } from './staffPlan';
+import type { UserRow } from './tables';
 
-const COMPARED_FIELDS = ['name', 'title', 'department', 'status'] as const;
-
-async function planImport({ db }: Scope, people: NewPerson[]) {
-  const stored = await inBatches(
-    people.map((person) => person.email),
-    (emails) => db.selectFrom('users').selectAll().where('email', 'in', emails).execute(),
-  );
-  const byEmail = new Map(stored.map((user) => [user.email, user]));
-  const updates = people.flatMap((person) => {
-    const user = byEmail.get(person.email);
-    if (!user) return [];
-    // A file must not be able to lock out the admins.
-    const changes = rolesOf(user).includes('directoryAdmin') ? { ...person, status: undefined } : person;
-    const differs = COMPARED_FIELDS.some((field) => changes[field] !== undefined && changes[field] !== user[field]);
-    return differs ? [{ user, changes }] : [];
-  });
-  const joiners = people.filter((person) => !byEmail.has(person.email));
-  const counts = { created: joiners.length, updated: updates.length, unchanged: stored.length - updates.length };
-  return { joiners, updates, counts };
-}
-
-interface ImportOptions {
-  dryRun: boolean;
+interface ListOptions {
   actorId: string | null;
-  onProgress?(done: number, total: number): void;
+  columns?: ColumnChoices;
+  wholeList?: boolean;
 }
 
-/** Loads the good lines of a staff list, all together or not at all. */
-export async function importStaff(ctx: Context, bytes: Buffer, options: ImportOptions): Promise<ImportReport> {
-  const { people, problems } = readStaffList(bytes);
-  if (options.dryRun) return { ...(await planImport(ctx, people)).counts, problems };
-  return ctx.write(async (tx) => {
-    await tx.lock('import');
-    const { joiners, updates, counts } = await planImport(tx, people);
-    let done = 0;
-    const advance = (by: number) => options.onProgress?.((done += by), joiners.length + updates.length);
-    for (const batch of batchesOf(joiners)) advance((await createPeople(tx, batch)).length);
-    for (const { user, changes } of updates) {
-      await updatePerson(tx, user, changes);
-      advance(1);
-    }
-    await recordAudit(tx, { action: 'directory.imported', actorId: options.actorId, details: counts });
-    return { ...counts, problems };
+async function absentFrom({ db }: Scope, { mentioned, unsplitLines, entries }: StaffList): Promise<UserRow[]> {
+  if (unsplitLines.length > 0) {
+    throw invalid(
+      `Line ${unsplitLines[0]} cannot be split into its columns, so it is not known who is absent.`,
+      'file',
+    );
+  }
+  if (entries.length === 0)
+    throw invalid('No line of this file can be loaded, so it is not the whole staff list.', 'file');
+  const absent: UserRow[] = [];
+  const everyone = db.selectFrom('users').selectAll();
+  for (let cursor: string | null | undefined; cursor !== null; await nextTurn()) {
+    const page = await fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: 1000 });
+    const staff = page.items.filter((user) => user.status === 'active' && !user.isExternal);
+    absent.push(...staff.filter((user) => !mentioned.has(user.email) && !mentioned.has(user.employeeId!)));
+    cursor = page.next;
+  }
+  return absent;
+}
+
+async function planImport(scope: Scope, list: StaffList, { actorId, wholeList }: ListOptions) {
+  // To be on the whole list is to work here, unless the line says otherwise.
+  if (wholeList) for (const entry of list.entries) entry.status ??= 'active';
+  const plan = await planStaff(scope, list.entries, {
+    source: 'import',
+    actorId,
+    matchByAddress: true,
+    placeOf: (at) => `line ${list.lines[at]}`,
+    absent: wholeList ? await absentFrom(scope, list) : [],
   });
+  const counts = { created: 0, updated: 0, unchanged: 0, ...(wholeList && { absent: plan.absent.length }) };
+  const problems = [...list.problems];
+  plan.outcomes.forEach((outcome, at) => {
+    if ('message' in outcome) problems.push({ line: list.lines[at]!, message: outcome.message });
+    else counts[outcome.kind]++;
+  });
+  return { plan, counts, report: { ...counts, problems: problems.sort((a, b) => a.line - b.line) } };
+}
+
+export async function previewImport(scope: Scope, bytes: Buffer, options: ListOptions): Promise<ImportPreview> {
+  const list = await readStaffList(bytes, options.columns);
+  const { plan, report } = await planImport(scope, list, options);
+  return { ...report, ...presentPreview(list, plan) };
+}
+
+interface ImportOptions extends ListOptions, Pacing {
+  dryRun: boolean;
+  /** How many absent staff the admin has agreed to disable. */
+  confirmAbsent?: number;
+}
+
+/** Loads the good lines of a staff list, all of them or none. */
+export async function importStaff(ctx: Context, bytes: Buffer, options: ImportOptions): Promise<ImportReport> {
+  const list = await readStaffList(bytes, options.columns);
+  if (options.dryRun) return (await planImport(ctx, list, options)).report;
+  for (;;) {
+    const number = ((await latestImport(ctx))?.number ?? 0) + 1;
+    await finishImport(ctx);
+    const { plan, counts, report } = await planImport(ctx, list, options);
+    if (counts.absent && counts.absent !== options.confirmAbsent) {
+      const message = `The number of staff who are absent from this file is ${counts.absent}. Confirm that number to disable them.`;
+      throw conflict(message, 'confirmAbsent');
+    }
+    if (!(await acceptImport(ctx, { changes: plan.changes, counts, actorId: options.actorId, number }))) continue;
+    await finishImport(ctx, options);
+    return report;
+  }
 }

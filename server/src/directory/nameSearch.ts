@@ -15,7 +15,12 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SCRIPT_WITHOUT_SPACES =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
-const LAST_CHARACTER = '\u{10FFFF}';
+/** Keeps a row of the index within what PostgreSQL can store, since some characters fold into many. */
+const MAX_FOLDED_LENGTH = 120;
+const MAX_PARTS_LENGTH = 360;
+
+/** Sorts after all text that starts with the prefix. */
+export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;
 
 export const foldName = (name: string) =>
   name
@@ -25,23 +30,35 @@ export const foldName = (name: string) =>
     .replace(/[ßæœøđðþłıς]/g, (letter) => PLAIN_LETTERS[letter]!)
     .normalize('NFC');
 
-const wordsOf = (text: string) => foldName(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+export const wordsOf = (text: string) => foldName(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 const tailsOf = (word: string) => [...word].map((_, at, characters) => characters.slice(at).join(''));
 
 /** "Seán O'Brien" gives sean, o, brien and obrien. A name without spaces can be entered at any character. */
-export function partsOfName(name: string): string[] {
+function partsOfName(name: string): string[] {
   const words = wordsOf(name);
   const joined = name.split(/\s+/).map((piece) => wordsOf(piece).join(''));
   const unspaced = tailsOf(words.filter((word) => SCRIPT_WITHOUT_SPACES.test(word)).join(''));
   return [...new Set([...words, ...joined, ...unspaced])].filter(Boolean);
 }
 
+const clipped = (text: string, length: number) => (text.length > length ? [...text].slice(0, length).join('') : text);
+
+export const searchColumns = (name: string) => ({
+  sortName: clipped(foldName(name), MAX_FOLDED_LENGTH),
+  nameParts: clipped(
+    ` ${partsOfName(name)
+      .map((part) => clipped(part, MAX_FOLDED_LENGTH))
+      .join(' ')}`,
+    MAX_PARTS_LENGTH,
+  ),
+});
+
 /** A condition on `users`: each word typed starts some part of the name. Text without words matches nobody. */
 export function matchesName(typed: string) {
   const [longest, ...others] = [...new Set(wordsOf(typed))].sort((a, b) => b.length - a.length);
   if (!longest) return sql<SqlBool>`1 = 0`;
   const conditions = [
-    sql`users.id in (select "userId" from "nameParts" where part >= ${longest} and part < ${longest + LAST_CHARACTER})`,
+    sql`users.id in (select "userId" from "nameParts" where part >= ${longest} and part < ${afterPrefix(longest)})`,
     ...others.map((word) => sql`users."nameParts" like ${`% ${word}%`}`),
   ];
   return sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;

@@ -1,10 +1,13 @@
 import type { Person, PersonRef, Role, User } from '@muster/contract';
+import { sql, type SqlBool } from 'kysely';
 import { fileUrl } from '../files';
 import { inBatches, type Scope } from '../platform';
-import { matchesName } from './nameSearch';
 import type { UserRow } from './tables';
 
 export const rolesOf = (row: Pick<UserRow, 'roles'>): Role[] => JSON.parse(row.roles);
+
+/** A condition on `users`. Its first half lets the index of role holders serve it. */
+export const holdsRole = (role: Role) => sql<SqlBool>`(users.roles != '[]' and users.roles like ${`%"${role}"%`})`;
 
 const presentPersonRef = (row: Pick<UserRow, 'id' | 'name' | 'photoFileId' | 'isExternal'>): PersonRef => ({
   id: row.id,
@@ -13,13 +16,24 @@ const presentPersonRef = (row: Pick<UserRow, 'id' | 'name' | 'photoFileId' | 'is
   isExternal: row.isExternal === 1,
 });
 
-export const presentPerson = (row: UserRow): Person => ({
-  ...presentPersonRef(row),
-  email: row.email,
-  title: row.title,
-  department: row.department,
-  status: row.status,
-});
+export const PERSON_COLUMNS = [
+  'id',
+  'name',
+  'photoFileId',
+  'isExternal',
+  'email',
+  'title',
+  'department',
+  'status',
+] as const;
+
+export const presentPerson = (row: Pick<UserRow, (typeof PERSON_COLUMNS)[number]>): Person =>
+  Object.assign(presentPersonRef(row), {
+    email: row.email,
+    title: row.title,
+    department: row.department,
+    status: row.status,
+  });
 
 export const presentUser = (row: UserRow): User => ({ ...presentPerson(row), authUid: row.id, roles: rolesOf(row) });
 
@@ -31,25 +45,6 @@ export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Pro
   );
   const refs = new Map(rows.map((row) => [row.id, presentPersonRef(row)]));
   return (id) => refs.get(id)!;
-}
-
-export async function searchDirectory({ db }: Scope, { q, page, size }: { q: string; page: number; size: number }) {
-  const matching = db
-    .selectFrom('users')
-    .where('status', '=', 'active')
-    .$if(q !== '', (query) => query.where(matchesName(q)));
-  const rows = await matching
-    .selectAll()
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(size)
-    .offset((page - 1) * size)
-    .execute();
-  const { total } =
-    page === 1 && rows.length < size
-      ? { total: rows.length }
-      : await matching.select((row) => row.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
-  return { items: rows.map(presentPerson), total };
 }
 
 export const listDepartments = ({ db }: Scope) =>

@@ -1,16 +1,36 @@
 import { buffer } from 'node:stream/consumers';
 import { directoryRoutes } from '@muster/contract';
-import { onRoute, uploadedFile } from '../platform';
+import type { FastifyRequest } from 'fastify';
+import { hint, onRoute, sessionRoom, uploadedFile } from '../platform';
 import { accessPerson } from './access';
-import { importStaff } from './importStaff';
-import { listDepartments, presentPerson, searchDirectory } from './queries';
+import { importStaff, previewImport } from './importStaff';
+import { setPhoto } from './photos';
+import { listDepartments, presentPerson } from './queries';
+import { searchDirectory } from './search';
+
+const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedFile(request)).bytes);
 
 export const routes = [
   onRoute(directoryRoutes.search, ({ ctx, query }) => searchDirectory(ctx, query)),
   onRoute(directoryRoutes.person, async ({ ctx, params }) => presentPerson(await accessPerson(ctx, params.id))),
   onRoute(directoryRoutes.departments, async ({ ctx }) => ({ items: await listDepartments(ctx) })),
-  onRoute(directoryRoutes.importStaff, async ({ ctx, actor, query, request }) => {
-    const { bytes } = await uploadedFile(request);
-    return importStaff(ctx, await buffer(bytes), { dryRun: query.dryRun, actorId: actor.id });
-  }),
+
+  onRoute(directoryRoutes.setPhoto, async ({ ctx, actor, params, body }) =>
+    presentPerson(await setPhoto(ctx, actor, params.id, body.fileId)),
+  ),
+
+  onRoute(directoryRoutes.previewImport, async ({ ctx, actor, query, request }) =>
+    previewImport(ctx, await uploadedBytes(request), { ...query, actorId: actor.id }),
+  ),
+
+  onRoute(directoryRoutes.importStaff, async ({ ctx, actor, query, request }) =>
+    importStaff(ctx, await uploadedBytes(request), {
+      ...query,
+      actorId: actor.id,
+      onProgress(done, total) {
+        const signal = hint([sessionRoom(actor.sessionId)], 'import:progress', { done, total });
+        ctx.signalListeners.forEach((listener) => listener([signal]));
+      },
+    }),
+  ),
 ];

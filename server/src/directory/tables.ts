@@ -17,6 +17,7 @@ export interface UserRow {
   status: 'active' | 'disabled';
   /** What disabled the account. An import or a sync may undo only its own disabling. */
   disabledBy: 'admin' | 'import' | 'sync' | 'expiry' | null;
+  disabledAt: number | null;
   employeeId: string | null;
   signInMethod: 'password' | 'ldap' | 'oidc';
   lastSignInAt: number | null;
@@ -28,10 +29,33 @@ export interface UserRow {
   createdAt: number;
 }
 
+/** The search index: a row for each part of each name. */
+export interface NamePartRow {
+  part: string;
+  sortName: string;
+  userId: string;
+  /** How much of its start this part shares with the person's previous one, which a shorter prefix finds instead. */
+  overlap: number;
+  isActive: Flag;
+  allParts: string;
+}
+
 declare module '../platform/database/store' {
   interface Tables {
     users: UserRow;
-    nameParts: { part: string; userId: string };
+    nameParts: NamePartRow;
+    /** How many active people have each part. */
+    namePartCounts: { part: string; overlap: number; size: number };
+    imports: {
+      number: number;
+      id: string;
+      actorId: string | null;
+      createdAt: number;
+      batchCount: number;
+      counts: string;
+    };
+    /** Changes that wait to be applied. They count only once their import has its row in `imports`. */
+    importBatches: { importId: string; position: number; storedAt: number; changes: string };
   }
 }
 
@@ -50,6 +74,7 @@ export const migrations: Migrations = {
       roles: 'ctext not null',
       status: 'ctext not null',
       disabledBy: 'ctext',
+      disabledAt: 'bigint',
       employeeId: 'ctext unique',
       signInMethod: 'ctext not null',
       lastSignInAt: 'bigint',
@@ -60,7 +85,48 @@ export const migrations: Migrations = {
       createdAt: 'bigint not null',
     });
     await createIndex(db, 'users', ['sortName', 'id', 'status']);
-    await createIndex(db, 'users', ['department', 'status']);
-    await createTable(db, 'nameParts', { part: 'ctext not null', userId: 'ctext not null' }, ['part', 'userId']);
+    await createIndex(db, 'users', ['department', 'status', 'sortName', 'id']);
+    await createIndex(db, 'users', ['roles'], { where: "roles != '[]'" });
+
+    const nameParts = {
+      part: 'ctext not null',
+      sortName: 'ctext not null',
+      userId: 'ctext not null',
+      overlap: 'integer not null',
+      isActive: 'integer not null',
+      allParts: 'ctext not null',
+    };
+    await createTable(db, 'nameParts', nameParts, ['part', 'sortName', 'userId']);
+    await createTable(
+      db,
+      'namePartCounts',
+      { part: 'ctext not null', overlap: 'integer not null', size: 'integer not null' },
+      ['part', 'overlap'],
+    );
+
+    await createTable(
+      db,
+      'imports',
+      {
+        number: 'integer not null',
+        id: 'ctext not null',
+        actorId: 'ctext',
+        createdAt: 'bigint not null',
+        batchCount: 'integer not null',
+        counts: 'ctext not null',
+      },
+      ['number'],
+    );
+    await createTable(
+      db,
+      'importBatches',
+      {
+        importId: 'ctext not null',
+        position: 'integer not null',
+        storedAt: 'bigint not null',
+        changes: 'ctext not null',
+      },
+      ['importId', 'position'],
+    );
   },
 };

@@ -4,6 +4,7 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export { attachFiles, detachFiles } from './actions';
+export { storeSquarePhoto } from './photos';
 export { attachmentsOf, fileUrl } from './queries';
 
 export const files: Feature = { migrations, routes, jobs: [sweepJob] };

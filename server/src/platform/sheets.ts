@@ -1,51 +1,81 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
-import Papa from 'papaparse';
-import { invalid } from './errors';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import type { ColumnChoices, LineProblem, SheetLayout } from '@muster/contract';
+import { invalid, Refusal, tooLarge, tooMany } from './errors';
+import { inTurns } from './turns';
 
-const HEADER_SEARCH_ROWS = 30;
+export { inTurns };
 
-/** For each field, the headings that mean it, best first, in lower case and without spaces or punctuation. */
+const MAX_READERS = 4;
+const READER_MEMORY_MB = 1024;
+const READER_TIME_MS = 60_000;
+
+/** For each field, the headings that mean it, best first, in lower case and without spaces, accents or punctuation. */
 export type SheetColumns<Field extends string> = Record<Field, string[]>;
 
-export interface SheetRow<Field extends string> {
+export interface SheetRequest<Field extends string = string> {
+  columns: SheetColumns<Field>;
+  /** The field that the file must have, and what to call it in a refusal. */
+  key: { field: NoInfer<Field>; label: string };
+  /** Overrides what the headings say. */
+  chosen?: ColumnChoices;
+  maxRows?: number;
+}
+
+export interface SheetRow<Field extends string = string> {
   line: number;
-  /** A field whose column is missing is undefined; an empty cell is ''. */
+  /**
+   * A field whose column is missing is undefined; an empty cell is ''. A workbook's date is `YYYY-MM-DD`,
+   * or `YYYY-MM-DDTHH:MM` on no particular clock.
+   */
   cells: Partial<Record<Field, string>>;
 }
 
-const plainHeading = (heading: string) => heading.toLowerCase().replace(/\[.*?\]|[^\p{L}\p{N}]/gu, '');
+export interface Sheet<Field extends string = string> {
+  layout: SheetLayout;
+  rows: SheetRow<Field>[];
+  /** Lines that could not be split into the header's columns. They are not among `rows`. */
+  problems: LineProblem[];
+}
 
-/** Reads the rows below the header, which is the first row that has a heading for `keyField`. */
-export function readSheet<Field extends string>(
-  bytes: Buffer,
-  columns: SheetColumns<Field>,
-  keyField: NoInfer<Field>,
-): SheetRow<Field>[] {
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf-8');
-  const isHeader = (row: string[]) => row.some((cell) => columns[keyField].includes(plainHeading(cell)));
-  const headerWidth = (delimiter: string) =>
-    Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROWS }).data.find(isHeader)?.length ?? 0;
-  const delimiter = [',', ';', '\t', '|'].reduce((best, next) => (headerWidth(next) > headerWidth(best) ? next : best));
-  if (headerWidth(delimiter) === 0)
-    throw invalid(`This file has no header row with a column named "${keyField}".`, 'file');
+/** Rows cross from the worker as pieces of JSON, so that taking them in can be spread over turns. */
+export type ReaderAnswer =
+  (Omit<Sheet, 'rows'> & { pieces: string[] }) | { refusal: Pick<Refusal, 'status' | 'code' | 'message' | 'extra'> };
 
-  const rows: SheetRow<Field>[] = [];
-  let positions: [Field, number][] | undefined;
-  let nextLine = 1;
-  for (const row of Papa.parse<string[]>(text, { delimiter }).data) {
-    const line = nextLine;
-    nextLine += row.join('').split('\n').length;
-    if (rows.length === 0 && isHeader(row)) {
-      const headings = row.map(plainHeading);
-      positions ??= (Object.keys(columns) as Field[]).flatMap((field) => {
-        const heading = columns[field].find((name) => headings.includes(name));
-        return heading ? [[field, headings.indexOf(heading)] as [Field, number]] : [];
-      });
-    } else if (positions && row.some((cell) => cell.trim())) {
-      const cells = Object.fromEntries(positions.map(([field, at]) => [field, row[at]?.trim() ?? '']));
-      rows.push({ line, cells: cells as SheetRow<Field>['cells'] });
-    }
+function startReader(workerData: SheetRequest & { bytes: Uint8Array }) {
+  const options = { workerData, resourceLimits: { maxOldGenerationSizeMb: READER_MEMORY_MB } };
+  if (!import.meta.url.endsWith('.ts')) return new Worker(new URL('./sheets.worker.js', import.meta.url), options);
+  // Run from source, a worker does not inherit the TypeScript loader.
+  const source = JSON.stringify(new URL('./sheets.worker.ts', import.meta.url));
+  const load = `import('tsx/esm/api').then((tsx) => (tsx.register(), import(${source})))`;
+  return new Worker(load, { ...options, eval: true });
+}
+
+let readers = 0;
+
+/** Reads the rows below the header of a CSV, TSV or XLSX file, on another thread. A wrong file is refused. */
+export async function readSheet<Field extends string>(
+  bytes: Uint8Array,
+  request: SheetRequest<Field>,
+): Promise<Sheet<Field>> {
+  if (bytes.length === 0) throw invalid('This file is empty.', 'file');
+  if (readers >= MAX_READERS) throw tooMany('Other files are being read. Try again in a moment.', 5);
+  const reader = startReader({ ...request, bytes });
+  readers++;
+  const [answer] = (await once(reader, 'message', { signal: AbortSignal.timeout(READER_TIME_MS) })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY' && error.code !== 'ABORT_ERR') throw error;
+      throw tooLarge('This file takes too much to read. Remove the sheets and columns that are not needed.');
+    })
+    .finally(() => {
+      readers--;
+      void reader.terminate();
+    })) as [ReaderAnswer];
+  if ('refusal' in answer) {
+    const { status, code, message, extra } = answer.refusal;
+    throw new Refusal(status, code, message, extra);
   }
-  return rows;
+  const rows: SheetRow<Field>[] = [];
+  for await (const [piece] of inTurns(answer.pieces, 1)) rows.push(...JSON.parse(piece!));
+  return { layout: answer.layout, problems: answer.problems, rows };
 }

@@ -1,0 +1,110 @@
+import { recordAudit } from '../audit';
+import { inBatches, type Scope, type Tx } from '../platform';
+import { createPeople, updatePeople, type NewPerson, type PersonChanges } from './actions';
+import { holdsRole } from './queries';
+import type { UserRow } from './tables';
+
+/** Few enough for one transaction to hold the store, and the event loop, only briefly. */
+export const STAFF_BATCH_SIZE = 200;
+
+export interface StaffSource {
+  source: 'import' | 'sync';
+  /** The admin who asked, and who is never disabled by it. */
+  actorId: string | null;
+}
+
+/** Plain data, so that it can be stored until it is applied. */
+export type StaffChange =
+  { kind: 'create'; id: string; fields: NewPerson } | { kind: 'update'; id: string; fields: PersonChanges };
+
+export const disabling = (id: string): StaffChange => ({ kind: 'update', id, fields: { status: 'disabled' } });
+
+export const peopleBy = ({ db }: Scope, column: 'id' | 'email' | 'employeeId', values: (string | null | undefined)[]) =>
+  inBatches(
+    values.filter((value): value is string => !!value),
+    (batch) => db.selectFrom('users').selectAll().where(column, 'in', batch).execute(),
+  );
+
+/** Who must stay active although a list would disable them: the acting admin, and the admins if none would be left. */
+export async function sparedAmong({ db }: Scope, leavingIds: string[], actorId: string | null): Promise<Set<string>> {
+  const leaving = new Set(leavingIds);
+  if (leaving.size === 0) return leaving;
+  const spared = new Set(actorId && leaving.delete(actorId) ? [actorId] : []);
+  const admins = await db
+    .selectFrom('users')
+    .select('id')
+    .where(holdsRole('directoryAdmin'))
+    .where('status', '=', 'active')
+    .where('expiresAt', 'is', null)
+    .execute();
+  if (admins.every(({ id }) => leaving.has(id))) admins.forEach(({ id }) => spared.add(id));
+  return spared;
+}
+
+export const mayEnable = (user: UserRow, { source }: StaffSource) => user.disabledBy === source;
+
+/** Who holds each address and employee id that these changes want. */
+async function loadClaims(tx: Tx, changes: StaffChange[]) {
+  const holders = new Map<string, string>();
+  const columns = ['email', 'employeeId'] as const;
+  for (const column of columns) {
+    const wanted = changes.map(({ fields }) => fields[column]);
+    for (const user of await peopleBy(tx, column, wanted)) holders.set(`${column} ${user[column]}`, user.id);
+  }
+  return function claim({ id, fields }: StaffChange, before?: UserRow): boolean {
+    const wanted = columns.filter((column) => fields[column]);
+    if (wanted.some((column) => (holders.get(`${column} ${fields[column]}`) ?? id) !== id)) return false;
+    for (const column of wanted) {
+      if (before) holders.delete(`${column} ${before[column]}`);
+      holders.set(`${column} ${fields[column]}`, id);
+    }
+    return true;
+  };
+}
+
+/**
+ * Applies up to `STAFF_BATCH_SIZE` planned changes, in their order, and returns the people whom it wrote.
+ * What an admin has done since the plan was made stands: a change that now clashes with it is left out.
+ */
+export async function applyStaffChanges(tx: Tx, changes: StaffChange[], from: StaffSource): Promise<UserRow[]> {
+  await tx.lock('admins');
+  const updatedIds = changes.flatMap(({ kind, id }) => (kind === 'update' ? id : []));
+  for (const id of [...updatedIds].sort()) await tx.lock(`person:${id}`);
+  const stored = new Map((await peopleBy(tx, 'id', updatedIds)).map((user) => [user.id, user]));
+  const leavingIds = changes.flatMap(({ kind, id, fields }) =>
+    kind === 'update' && fields.status === 'disabled' ? id : [],
+  );
+  const spared = await sparedAmong(tx, leavingIds, from.actorId);
+  const claim = await loadClaims(tx, changes);
+
+  const joiners: NewPerson[] = [];
+  const updates: { before: UserRow; changes: PersonChanges }[] = [];
+  for (const change of changes) {
+    const before = stored.get(change.id);
+    if (!claim(change, before)) continue;
+    if (change.kind === 'create') {
+      joiners.push({ ...change.fields, id: change.id, disabledBy: from.source, createdBy: from.actorId });
+    } else if (before) {
+      const { status, ...fields } = change.fields;
+      const moves =
+        status === 'active' ? mayEnable(before, from) : before.status === 'active' && !spared.has(before.id);
+      updates.push({ before, changes: status && moves ? { ...fields, status, disabledBy: from.source } : fields });
+    }
+  }
+  const updated = await updatePeople(tx, updates);
+  const created = await createPeople(tx, joiners);
+  const entry = (action: string, subjectId: string, details = {}) => ({
+    action,
+    actorId: from.actorId,
+    subjectId,
+    details: { ...details, source: from.source },
+  });
+  await recordAudit(
+    tx,
+    updates.map(({ before, changes: { disabledBy: _, ...fields } }) => {
+      const action = fields.status ? { active: 'enabled', disabled: 'disabled' }[fields.status] : 'changed';
+      return entry(`account.${action}`, before.id, fields);
+    }),
+  );
+  return [...updated, ...created];
+}

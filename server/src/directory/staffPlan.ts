@@ -1,0 +1,173 @@
+import { DAY } from '@muster/contract';
+import { flag, inTurns, newId, type Scope } from '../platform';
+import type { PersonChanges } from './actions';
+import { wordsOf } from './nameSearch';
+import { disabling, mayEnable, peopleBy, sparedAmong, type StaffChange, type StaffSource } from './staffChanges';
+import type { UserRow } from './tables';
+
+/** For this long, the same name at the same address is taken to be the same person coming back. */
+const RETURN_BY_ADDRESS_MS = 30 * DAY;
+const COMPARED_FIELDS = ['email', 'name', 'title', 'department', 'employeeId', 'signInMethod'] as const;
+
+/** A person as an outside list has them, already valid. A field left undefined stays as it is. */
+export interface StaffEntry extends Pick<PersonChanges, 'name' | 'title' | 'department' | 'status' | 'signInMethod'> {
+  /** The account, where the caller knows it by a stable id of its own. */
+  userId?: string;
+  email: string;
+  employeeId?: string;
+  /** Counts only for a new account. */
+  isExternal?: boolean;
+}
+
+export type StaffOutcome =
+  | { kind: 'created'; id: string }
+  | { kind: 'updated' | 'unchanged'; id: string; before: UserRow; fields: PersonChanges }
+  | { kind: 'review'; message: string; holder: UserRow }
+  | { kind: 'problem'; message: string };
+
+export interface StaffRules extends StaffSource {
+  /** Whether an address alone may match an account. If not, such an entry goes to review. */
+  matchByAddress: boolean;
+  /** How a message names an earlier entry, such as "line 4". */
+  placeOf(index: number): string;
+  /** Active people to disable besides those whom an entry disables. */
+  absent?: UserRow[];
+}
+
+const nameKey = (name: string) => wordsOf(name).sort().join(' ');
+/** Excel drops the leading zeros of a number. */
+const idKey = (employeeId: string) => employeeId.replace(/^0+/, '').toLowerCase();
+
+async function loadKnown(scope: Scope, entries: StaffEntry[]) {
+  const known = {
+    id: new Map<string, UserRow>(),
+    email: new Map<string, UserRow>(),
+    employeeId: new Map<string, UserRow>(),
+  };
+  for await (const batch of inTurns(entries)) {
+    for (const [column, field] of [
+      ['email', 'email'],
+      ['id', 'userId'],
+      ['employeeId', 'employeeId'],
+    ] as const) {
+      const wanted = batch.map((entry) => entry[field]).filter((value) => !known[column].has(value!));
+      for (const user of await peopleBy(scope, column, wanted)) {
+        known.id.set(user.id, user);
+        known.email.set(user.email, user);
+        if (user.employeeId) known.employeeId.set(user.employeeId, user);
+      }
+    }
+  }
+  return known;
+}
+
+/** Why the account at an entry's address may be someone else's, if it may. */
+function doubtAbout(holder: UserRow, entry: StaffEntry, rules: StaffRules, now: number): string | undefined {
+  if (entry.employeeId && holder.employeeId) {
+    if (idKey(entry.employeeId) === idKey(holder.employeeId)) return undefined;
+    return `whose employee ID is ${holder.employeeId}, not ${entry.employeeId}`;
+  }
+  if (!rules.matchByAddress) return 'and no employee ID shows that they are the same person';
+  if (holder.status === 'active') return undefined;
+  const isRenamed = entry.name !== undefined && nameKey(entry.name) !== nameKey(holder.name);
+  const returns = entry.status === 'active' && mayEnable(holder, rules);
+  // An employee id given now would bring the account back without question on a later run.
+  const isLate = (returns || !!entry.employeeId) && now - (holder.disabledAt ?? 0) > RETURN_BY_ADDRESS_MS;
+  return isRenamed || isLate ? 'who has left' : undefined;
+}
+
+function differences(user: UserRow, entry: StaffEntry, rules: StaffRules): PersonChanges {
+  const differing = COMPARED_FIELDS.filter((field) => entry[field] !== undefined && entry[field] !== user[field]);
+  const fields: PersonChanges = Object.fromEntries(differing.map((field) => [field, entry[field]]));
+  if (fields.employeeId && user.employeeId && idKey(fields.employeeId) === idKey(user.employeeId))
+    delete fields.employeeId;
+  if (entry.status === 'disabled' ? user.status === 'active' : entry.status && mayEnable(user, rules)) {
+    fields.status = entry.status;
+  }
+  return fields;
+}
+
+/**
+ * Works out what a list of staff would change, and changes nothing. `outcomes` answers the entries one by one,
+ * `changes` is in the order to apply, and `absent` is who of `rules.absent` would be disabled.
+ */
+export async function planStaff(scope: Scope, entries: StaffEntry[], rules: StaffRules) {
+  const known = await loadKnown(scope, entries);
+  const outcomes: StaffOutcome[] = [];
+  const accepted: number[] = [];
+  const firstWith = new Map<string, number>();
+  /** Entries whose address is held by an account that a later entry may yet move away. */
+  const waitingFor = new Map<string, number>();
+  const identify = (entry: StaffEntry) => known.id.get(entry.userId!) ?? known.employeeId.get(entry.employeeId!);
+  const identified = new Set(entries.map((entry) => identify(entry)?.id));
+
+  function decide(entry: StaffEntry): StaffOutcome {
+    const [same, holder] = [identify(entry), known.email.get(entry.email)];
+    const idHolder = known.employeeId.get(entry.employeeId!);
+    if (idHolder && idHolder.id !== same?.id) {
+      return { kind: 'problem', message: `The employee ID ${entry.employeeId} belongs to ${idHolder.name}.` };
+    }
+    if (holder && holder.id !== same?.id) {
+      const message = `${entry.email} belongs to ${holder.name}`;
+      if (same || identified.has(holder.id))
+        return { kind: 'problem', message: `${message}, who has another account.` };
+      const doubt = doubtAbout(holder, entry, rules, scope.now());
+      if (doubt)
+        return { kind: 'review', holder, message: `${message}, ${doubt}. Review whether this is the same person.` };
+    }
+    const before = same ?? holder;
+    if (before) return { kind: 'updated', id: before.id, before, fields: differences(before, entry, rules) };
+    return entry.name ? { kind: 'created', id: newId() } : { kind: 'problem', message: 'A new person needs a name.' };
+  }
+
+  /** Returns the entry that was waiting for the address that this one gives up, if any. */
+  function settle(at: number): number | undefined {
+    const outcome = (outcomes[at] = decide(entries[at]!));
+    if ('message' in outcome) return void waitingFor.set(entries[at]!.email, at);
+    accepted.push(at);
+    if (outcome.kind === 'created' || !outcome.fields.email) return undefined;
+    known.email.delete(outcome.before.email);
+    return waitingFor.get(outcome.before.email);
+  }
+
+  function repeatIn(entry: StaffEntry, at: number): string | undefined {
+    const keys = [entry.email, entry.employeeId && `The employee ID ${entry.employeeId}`].filter(
+      (key) => !!key,
+    ) as string[];
+    const repeated = keys.find((key) => firstWith.has(key));
+    if (repeated) return `${repeated} is already on ${rules.placeOf(firstWith.get(repeated)!)}.`;
+    for (const key of keys) firstWith.set(key, at);
+  }
+
+  for await (const batch of inTurns([...entries.keys()], 2000)) {
+    for (const at of batch) {
+      const message = repeatIn(entries[at]!, at);
+      if (message) outcomes[at] = { kind: 'problem', message };
+      else for (let next: number | undefined = at; next !== undefined;) next = settle(next);
+    }
+  }
+
+  const leaving = outcomes.flatMap((it) => (it.kind === 'updated' && it.fields.status === 'disabled' ? it.id : []));
+  const spared = await sparedAmong(scope, leaving.concat((rules.absent ?? []).map(({ id }) => id)), rules.actorId);
+  const changes: StaffChange[] = [];
+  for await (const batch of inTurns(accepted, 2000)) {
+    for (const at of batch) {
+      const outcome = outcomes[at]!;
+      if (outcome.kind === 'created') {
+        const { userId: _, name, isExternal = false, ...fields } = entries[at]!;
+        changes.push({
+          kind: 'create',
+          id: outcome.id,
+          fields: { ...fields, name: name!, isExternal: flag(isExternal) },
+        });
+      } else if (outcome.kind === 'updated') {
+        if (spared.has(outcome.id)) delete outcome.fields.status;
+        if (Object.keys(outcome.fields).length > 0)
+          changes.push({ kind: 'update', id: outcome.id, fields: outcome.fields });
+        else outcomes[at] = { ...outcome, kind: 'unchanged' };
+      }
+    }
+  }
+  const absent = (rules.absent ?? []).filter(({ id }) => !spared.has(id));
+  return { outcomes, absent, changes: changes.concat(absent.map(({ id }) => disabling(id))) };
+}

@@ -1,0 +1,19 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { batchesOf } from './database/store';
+import { Refusal } from './errors';
+import type { ReaderAnswer, SheetRequest } from './sheets';
+import { readTable } from './sheetsTable';
+
+const ROWS_PER_PIECE = 2000;
+
+async function answer({ bytes, ...request }: SheetRequest & { bytes: Uint8Array }): Promise<ReaderAnswer> {
+  try {
+    const { rows, ...sheet } = await readTable(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), request);
+    return { ...sheet, pieces: batchesOf(rows, ROWS_PER_PIECE).map((piece) => JSON.stringify(piece)) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { refusal: { ...error, message: error.message } };
+  }
+}
+
+parentPort!.postMessage(await answer(workerData));

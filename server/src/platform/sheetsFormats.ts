@@ -1,0 +1,64 @@
+import { MAX_FILE_BYTES } from '@muster/contract';
+import chardet from 'chardet';
+import { unzipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import readWorkbook from 'read-excel-file/universal';
+import { invalid, tooLarge } from './errors';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+/** One way to see a file as rows: a sheet of a workbook, or text split at one separator. */
+export interface Grid {
+  /** Gives each row to `visit` until that returns false. `flaw` says why the row's cells cannot be trusted. */
+  scan(visit: (cells: string[], line: number, flaw?: string) => boolean): void;
+  separator?: string;
+}
+
+const QUOTE_FLAW = 'A quotation mark is not closed, or a quotation mark inside a quoted value is not doubled.';
+
+function textGrids(bytes: Buffer): Grid[] {
+  const encoding = chardet.detect(bytes) ?? '';
+  if (!iconv.encodingExists(encoding)) throw invalid('This file is not readable text. Save it as CSV UTF-8.', 'file');
+  const text = iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
+  return SEPARATORS.map((separator) => ({
+    separator,
+    scan(visit) {
+      let line = 1;
+      Papa.parse<string[]>(text, {
+        delimiter: separator,
+        newline: '\n',
+        // The fast mode splits the whole text before it gives the first row.
+        fastMode: false,
+        step({ data, errors }, parser) {
+          if (!visit(data, line, errors.length > 0 ? QUOTE_FLAW : undefined)) parser.abort();
+          line += data.join('').split('\n').length;
+        },
+      });
+    },
+  }));
+}
+
+function cellText(value: unknown): string {
+  if (!(value instanceof Date)) return String(value ?? '');
+  // A workbook keeps time as a fraction of a day, so 09:00 may come back as 08:59:59.999.
+  const minute = new Date(Math.round(value.getTime() / 60_000) * 60_000);
+  return minute.toJSON()?.slice(0, 16).replace('T00:00', '') ?? '';
+}
+
+async function workbookGrids(bytes: Buffer): Promise<Grid[]> {
+  const unreadable = () =>
+    invalid('This file is a zip archive or a damaged workbook. Save the list as XLSX or CSV.', 'file');
+  let unzippedBytes = 0;
+  try {
+    unzipSync(bytes, { filter: ({ originalSize }) => ((unzippedBytes += originalSize), false) });
+  } catch {
+    throw unreadable();
+  }
+  if (unzippedBytes > MAX_FILE_BYTES) throw tooLarge('This workbook is over 50 MB once unzipped. Save it as CSV.');
+  const sheets = await readWorkbook(new Blob([new Uint8Array(bytes)])).catch(() => Promise.reject(unreadable()));
+  return sheets.map(({ data }) => ({ scan: (visit) => data.every((row, at) => visit(row.map(cellText), at + 1)) }));
+}
+
+export const gridsOf = async (bytes: Buffer) =>
+  bytes.toString('latin1', 0, 4) === 'PK\x03\x04' ? workbookGrids(bytes) : textGrids(bytes);

@@ -1,3 +1,8 @@
 import type { Feature } from '../platform';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const hubs: Feature = {};
+export { createHub, setFollowing } from './hubActions';
+export { castVote, createPost, replyToPost, setPinned } from './postActions';
+
+export const hubs: Feature = { migrations, routes };

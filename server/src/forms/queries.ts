@@ -1,0 +1,86 @@
+import { readSharing } from '@muster/contract';
+import type { FormTemplate, ListedForm, ListedSubmission, PageQuery, PersonRef, Submission } from '@muster/contract';
+import { loadPersonRefs } from '../directory';
+import { attachmentsOf } from '../files';
+import { fetchPage, inBatches, isoTime, optionalIsoTime, type Actor, type Scope } from '../platform';
+import { approverIdsOf, audiencesOf, formsWithDesign, submissionsWithDesign } from './access';
+import type { LoadedForm, LoadedSubmission } from './tables';
+
+const asListedForm = (actor: Actor, { sortTitle, ...form }: LoadedForm, owner: PersonRef): ListedForm => ({
+  ...form,
+  owner,
+  fields: JSON.parse(form.fields),
+  steps: approverIdsOf(form),
+  sharedWith: JSON.parse(form.sharedWith),
+  active: form.active === 1,
+  can: { edit: form.ownerId === actor.id },
+});
+
+export async function presentForm(scope: Scope, actor: Actor, form: LoadedForm): Promise<FormTemplate> {
+  const { userIds } = readSharing(JSON.parse(form.sharedWith));
+  const person = await loadPersonRefs(scope, [form.ownerId, ...approverIdsOf(form), ...userIds]);
+  const listed = asListedForm(actor, form, person(form.ownerId));
+  return { ...listed, approvers: listed.steps.map(person), sharedPeople: userIds.map(person) };
+}
+
+/** Reads one page of each of the person's audiences from the index, and makes the page from those. */
+export async function listForms(scope: Scope, actor: Actor, query: PageQuery) {
+  const candidates = await Promise.all(
+    audiencesOf(actor).map((audience) =>
+      fetchPage(
+        scope.db.selectFrom('formAudiences').select(['sortTitle', 'formId']).where('audience', '=', audience),
+        { by: { sortTitle: 'text', formId: 'text' } },
+        { ...query, limit: query.limit + 1 },
+      ),
+    ),
+  );
+  const ids = candidates.flatMap(({ items }) => items.map(({ formId }) => formId));
+  if (ids.length === 0) return { items: [], next: null };
+  const forms = formsWithDesign(scope).where('id', 'in', ids);
+  const { items, next } = await fetchPage(forms, { by: { sortTitle: 'text', id: 'text' } }, query);
+  const person = await loadPersonRefs(
+    scope,
+    items.map((form) => form.ownerId),
+  );
+  return { items: items.map((form) => asListedForm(actor, form, person(form.ownerId))), next };
+}
+
+async function asListedSubmissions(scope: Scope, actor: Actor, rows: LoadedSubmission[]): Promise<ListedSubmission[]> {
+  const awaited = [...new Set(rows.flatMap((row) => row.waitingForId ?? []))];
+  const person = await loadPersonRefs(scope, [...awaited, ...rows.map((row) => row.submitterId)]);
+  const disabled = await inBatches(awaited, (ids) =>
+    scope.db.selectFrom('users').select('id').where('id', 'in', ids).where('status', '=', 'disabled').execute(),
+  );
+  const disabledIds = new Set(disabled.map(({ id }) => id));
+  return rows.map(({ fields, steps, waitingForId, ...row }) => ({
+    ...row,
+    submitter: person(row.submitterId),
+    answers: JSON.parse(row.answers),
+    state: row.state as Submission['state'],
+    waitingFor: waitingForId ? { ...person(waitingForId), isDisabled: disabledIds.has(waitingForId) } : null,
+    history: JSON.parse(row.history),
+    submittedAt: optionalIsoTime(row.submittedAt),
+    updatedAt: isoTime(row.updatedAt),
+    can: { decide: waitingForId === actor.id, withdraw: row.state === 'pending' && row.submitterId === actor.id },
+  }));
+}
+
+export async function presentSubmission(scope: Scope, actor: Actor, row: LoadedSubmission): Promise<Submission> {
+  const approverIds = approverIdsOf(row);
+  return {
+    ...(await asListedSubmissions(scope, actor, [row]))[0]!,
+    fields: JSON.parse(row.fields),
+    approvers: approverIds.map(await loadPersonRefs(scope, approverIds)),
+    attachments: (await attachmentsOf(scope, 'submission', [row.id])).get(row.id) ?? [],
+  };
+}
+
+export async function listSubmissions(scope: Scope, actor: Actor, query: PageQuery & { filter: 'mine' | 'toApprove' }) {
+  const isMine = query.filter === 'mine';
+  const page = await fetchPage(
+    submissionsWithDesign(scope).where(isMine ? 'submitterId' : 'waitingForId', '=', actor.id),
+    { by: { updatedAt: 'number', id: 'text' }, direction: isMine ? 'desc' : 'asc' },
+    query,
+  );
+  return { ...page, items: await asListedSubmissions(scope, actor, page.items) };
+}

@@ -1,0 +1,25 @@
+import type { Post } from '@muster/contract';
+import { notFound, type Actor, type Scope } from '../platform';
+import type { HubRow, PostRow } from './tables';
+
+/** Hubs are open to everyone who is signed in. They are never deleted, so no lock is needed. */
+export async function accessHub({ db }: Scope, id: string): Promise<HubRow> {
+  const hub = await db.selectFrom('hubs').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!hub) throw notFound('hub');
+  return hub;
+}
+
+export const standingPosts = ({ db }: Scope) => db.selectFrom('posts').selectAll().where('removed', '=', 0);
+
+export async function accessPost(scope: Scope, id: string): Promise<PostRow> {
+  await scope.lock(`post:${id}`);
+  const post = await standingPosts(scope).where('id', '=', id).executeTakeFirst();
+  if (!post) throw notFound('post');
+  return post;
+}
+
+/** The role covers every hub, so that none is left untended when its creator leaves. */
+export function abilitiesOn(post: PostRow, actor: Actor): Post['can'] {
+  const isModerator = actor.roles.includes('moderator');
+  return { pin: isModerator, remove: isModerator || post.authorId === actor.id };
+}

@@ -1,0 +1,42 @@
+import { foldName } from '../directory';
+import { isRetry, newId, type Actor, type Tx } from '../platform';
+import { accessHub } from './access';
+import type { HubRow } from './tables';
+
+export async function setFollowing(tx: Tx, actor: Actor, hubId: string, following: boolean): Promise<HubRow> {
+  const hub = await accessHub(tx, hubId);
+  const follow = { userId: actor.id, hubId };
+  const changed = following
+    ? tx.db
+        .insertInto('hubFollows')
+        .values(follow)
+        .onConflict((stored) => stored.doNothing())
+        .returning('hubId')
+    : tx.db
+        .deleteFrom('hubFollows')
+        .where((row) => row.and(follow))
+        .returning('hubId');
+  if (!(await changed.executeTakeFirst())) return hub;
+  return tx.db
+    .updateTable('hubs')
+    .set((row) => ({ followerCount: row('followerCount', '+', following ? 1 : -1) }))
+    .where('id', '=', hubId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function createHub(
+  tx: Tx,
+  actor: Actor,
+  { id = newId(), name, description }: { id?: string; name: string; description: string },
+): Promise<HubRow> {
+  const existing = await tx.db.selectFrom('hubs').selectAll().where('id', '=', id).executeTakeFirst();
+  if (existing && isRetry(actor, existing.creatorId)) return existing;
+  // Folding can lengthen text many times over, and an index entry has a size limit.
+  const sortName = [...foldName(name)].slice(0, 80).join('');
+  await tx.db
+    .insertInto('hubs')
+    .values({ id, name, sortName, description, creatorId: actor.id, followerCount: 0 })
+    .execute();
+  return setFollowing(tx, actor, id, true);
+}

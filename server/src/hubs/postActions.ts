@@ -1,0 +1,99 @@
+import { DAY, type NewPost } from '@muster/contract';
+import { notify, withdrawNotifications } from '../notifications';
+import { conflict, flag, forbidden, invalid, isRetry, newId, type Actor, type Tx } from '../platform';
+import { abilitiesOn, accessHub, accessPost } from './access';
+import type { PostReplyRow, PostRow } from './tables';
+
+const LONGEST_SURVEY_MS = 100 * 365 * DAY;
+
+async function change(tx: Tx, post: PostRow, changes: Partial<PostRow>): Promise<PostRow> {
+  await tx.db.updateTable('posts').set(changes).where('id', '=', post.id).execute();
+  return { ...post, ...changes };
+}
+
+function closingTime(tx: Tx, closesAt: string): number {
+  const time = Date.parse(closesAt);
+  if (time <= tx.now()) throw invalid('Choose a closing date that has not passed.', 'closesAt');
+  if (time > tx.now() + LONGEST_SURVEY_MS) throw invalid('Choose a closing date within 100 years.', 'closesAt');
+  return time;
+}
+
+export async function createPost(tx: Tx, actor: Actor, hubId: string, input: NewPost): Promise<PostRow> {
+  const { id = newId(), type, body, options, closesAt } = input;
+  await accessHub(tx, hubId);
+  const existing = await tx.db.selectFrom('posts').select('authorId').where('id', '=', id).executeTakeFirst();
+  if (isRetry(actor, existing?.authorId)) return accessPost(tx, id);
+  const post: PostRow = {
+    id,
+    hubId,
+    authorId: actor.id,
+    type,
+    body,
+    options: options ? JSON.stringify(options) : null,
+    tally: options ? JSON.stringify(options.map(() => 0)) : null,
+    closesAt: closesAt ? closingTime(tx, closesAt) : null,
+    replyCount: 0,
+    pinned: 0,
+    removed: 0,
+    createdAt: tx.now(),
+  };
+  await tx.db.insertInto('posts').values(post).execute();
+  return post;
+}
+
+export const setPinned = async (tx: Tx, id: string, pinned: boolean) =>
+  change(tx, await accessPost(tx, id), { pinned: flag(pinned) });
+
+export async function removePost(tx: Tx, actor: Actor, id: string): Promise<void> {
+  const post = await accessPost(tx, id);
+  if (!abilitiesOn(post, actor).remove) throw forbidden('Only a moderator or its author can remove a post.');
+  await change(tx, post, { removed: 1, body: '', options: null, tally: null });
+  await tx.db.deleteFrom('postReplies').where('postId', '=', id).execute();
+  await tx.db.deleteFrom('votes').where('postId', '=', id).execute();
+  await withdrawNotifications(tx, { targetId: id });
+}
+
+export async function castVote(tx: Tx, actor: Actor, postId: string, optionIndex: number): Promise<PostRow> {
+  const post = await accessPost(tx, postId);
+  if (post.tally === null) throw invalid('This post is not a survey.');
+  const tally: number[] = JSON.parse(post.tally);
+  if (optionIndex >= tally.length) throw invalid('This survey has no such option.', 'optionIndex');
+  if (post.closesAt !== null && tx.now() >= post.closesAt) throw conflict('This survey has closed.', 'surveyClosed');
+  const voter = { postId, userId: actor.id };
+  const earlier = await tx.db
+    .deleteFrom('votes')
+    .where((vote) => vote.and(voter))
+    .returning('optionIndex')
+    .executeTakeFirst();
+  await tx.db
+    .insertInto('votes')
+    .values({ ...voter, optionIndex })
+    .execute();
+  if (earlier) tally[earlier.optionIndex]!--;
+  tally[optionIndex]!++;
+  return change(tx, post, { tally: JSON.stringify(tally) });
+}
+
+export async function replyToPost(
+  tx: Tx,
+  actor: Actor,
+  postId: string,
+  { id = newId(), body }: { id?: string; body: string },
+): Promise<PostReplyRow> {
+  const post = await accessPost(tx, postId);
+  const existing = await tx.db.selectFrom('postReplies').selectAll().where('id', '=', id).executeTakeFirst();
+  if (existing && isRetry(actor, existing.authorId)) return existing;
+  const reply = { id, postId, authorId: actor.id, body, createdAt: tx.now() };
+  await tx.db.insertInto('postReplies').values(reply).execute();
+  await change(tx, post, { replyCount: post.replyCount + 1 });
+  await notify(tx, [post.authorId], {
+    kind: 'reply',
+    actorId: actor.id,
+    targetType: 'post',
+    targetId: postId,
+    title: `${actor.name} replied to your ${post.type === 'content' ? 'post' : post.type}`,
+    body,
+    link: `/hubs/${post.hubId}/posts/${postId}`,
+  });
+  return reply;
+}

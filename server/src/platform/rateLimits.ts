@@ -1,5 +1,5 @@
 import type { Redis } from 'ioredis';
-import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from './config';
 import { tooMany } from './errors';
 
@@ -7,6 +7,7 @@ const WINDOW_SECONDS = 10;
 const REQUESTS_PER_PERSON = 600;
 /** High, because thousands of staff may share one address. */
 const PUBLIC_REQUESTS_PER_ADDRESS = 10_000;
+const SHARE_COUNTED_LOCALLY = 0.05;
 
 export type RequestLimits = ReturnType<typeof createRequestLimits>;
 
@@ -15,15 +16,18 @@ export function createRequestLimits(config: Config, redis?: Redis) {
   function counter(keyPrefix: string, points: number) {
     const options = { keyPrefix, points: points * config.rateFactor, duration: WINDOW_SECONDS };
     const local = new RateLimiterMemory(options);
-    const limiter: RateLimiterAbstract = redis
-      ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: local })
-      : local;
-    return async (key: string): Promise<void> => {
-      await limiter.consume(key).catch((refusal: unknown) => {
-        if (!(refusal instanceof RateLimiterRes)) throw refusal;
+    const shared = redis && new RateLimiterRedis({ ...options, storeClient: redis });
+    async function consume(key: string) {
+      const { consumedPoints } = await local.consume(key);
+      // Ordinary use never gets this far, which spares most requests a trip to Redis.
+      if (consumedPoints > options.points * SHARE_COUNTED_LOCALLY) await shared?.consume(key);
+    }
+    return (key: string): Promise<void> =>
+      consume(key).catch((refusal: unknown) => {
+        // Anything else means that Redis is away, and the local count stands.
+        if (!(refusal instanceof RateLimiterRes)) return;
         throw tooMany('Too many requests. Wait a moment and try again.', Math.ceil(refusal.msBeforeNext / 1000) || 1);
       });
-    };
   }
   return {
     /** Counts HTTP requests and socket events together. */

@@ -1,48 +1,31 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
-import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
-import { SNAPSHOT_BATCH_SIZE, type Db, type Store, type Tables } from './store';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type Dialect } from 'kysely';
+import { kyselyOver } from './kyselyOver';
+import { SNAPSHOT_BATCH_SIZE, type Db, type Store } from './store';
 
 const STATEMENT_CACHE_SIZE = 1000;
 const MAX_WRITES_PER_COMMIT = 200;
 const CACHE_KIB = 32 * 1024;
 const BUSY_RETRY_MS = 10;
 
+const DIALECT: Omit<Dialect, 'createDriver'> = {
+  createAdapter: () => new SqliteAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+};
+
 /** Kysely's own driver prepares every query anew and queues reads behind an open transaction. */
-function kyselyOver(database: Database.Database): Db {
+function over(database: Database.Database): Db {
   const statements = new Map<string, Database.Statement>();
-  const unsupported = () => {
-    throw new Error('Use Store.transact, and page instead of streaming');
-  };
-  const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      let statement = statements.get(sql);
-      if (!statement) {
-        if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
-        statements.set(sql, (statement = database.prepare(sql)));
-      }
-      if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-    },
-    streamQuery: unsupported,
-  };
-  const driver: Driver = {
-    init: async () => {},
-    acquireConnection: async () => connection,
-    releaseConnection: async () => {},
-    destroy: async () => {},
-    beginTransaction: unsupported,
-    commitTransaction: unsupported,
-    rollbackTransaction: unsupported,
-  };
-  return new Kysely<Tables>({
-    dialect: {
-      createDriver: () => driver,
-      createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
-      createIntrospector: (db) => new SqliteIntrospector(db),
-    },
+  return kyselyOver(DIALECT, async ({ sql, parameters }) => {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
+      statements.set(sql, (statement = database.prepare(sql)));
+    }
+    if (statement.reader) return { rows: statement.all(parameters) as never[] };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   });
 }
 
@@ -67,7 +50,7 @@ export function openSqlite(file: string): Store {
   }
   // Any commit empties a reader's own cache, whereas mapped pages stay.
   reader.pragma(`mmap_size = ${2 ** 31}`);
-  const writeDb = kyselyOver(writer);
+  const writeDb = over(writer);
   const savepoint = writer.prepare('savepoint one');
   const release = writer.prepare('release one');
   const queue: QueuedWrite[] = [];
@@ -120,7 +103,7 @@ export function openSqlite(file: string): Store {
 
   return {
     engine: 'sqlite',
-    db: kyselyOver(reader),
+    db: over(reader),
     transact: <Result>(work: (db: Db) => Promise<Result>) =>
       new Promise<Result>((resolve, reject) => {
         queue.push({ work, resolve, reject });

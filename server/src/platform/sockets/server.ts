@@ -13,6 +13,8 @@ import { onCommand, type CommandHandler } from './commands';
 import { createDelivery, type SocketData } from './delivery';
 import { startRelay } from './relay';
 
+/** Under the 60 s after which proxies commonly drop a silent connection. Pings to 28,000 sockets add up. */
+const PING_INTERVAL_MS = 50 * SECOND;
 const MAX_WAITING_EVENTS = 1000;
 /** Clients are asked to catch up at no more than about this rate. */
 const CATCH_UPS_PER_SECOND = 500;
@@ -33,7 +35,11 @@ interface Parts {
 
 /** Serves Socket.IO on the HTTP server. Returns how to drain and stop. */
 export async function attachSockets(http: HttpServer, ctx: Context, { authenticator, limits, metrics, redis }: Parts) {
-  const io = new Server(http, { serveClient: false, maxHttpBufferSize: MAX_JSON_BYTES });
+  const io = new Server(http, {
+    serveClient: false,
+    maxHttpBufferSize: MAX_JSON_BYTES,
+    pingInterval: PING_INTERVAL_MS,
+  });
   const { deliver, loadStreams, recheck } = createDelivery(io, ctx, authenticator);
   const handlers = new Map(commandHandlers(ctx).map((handler) => [handler.command.event, handler]));
   const underWay = new Set<Promise<unknown>>();

@@ -1,0 +1,70 @@
+import type pg from 'pg';
+
+const MAX_PREPARED = 600;
+/** Queries with more values are batches, whose text differs each time. */
+const MAX_PREPARED_VALUES = 60;
+const READ_CONNECTIONS = 4;
+/** A connection that has not answered for this long is on a slow query, so further reads avoid it. */
+const STALLED_MS = 10;
+
+const names = new Map<string, string>();
+
+/** A named statement is parsed and planned once per connection. */
+function nameFor(text: string, values: readonly unknown[]) {
+  const isWorthIt = values.length > 0 && values.length <= MAX_PREPARED_VALUES && names.size < MAX_PREPARED;
+  if (isWorthIt && !names.has(text)) names.set(text, `s${names.size}`);
+  return names.get(text);
+}
+
+/** Sends a query without waiting for earlier ones. Those of one turn of the event loop share a system call. */
+export function send(client: pg.PoolClient, text: string, values: readonly unknown[] = []): Promise<pg.QueryResult> {
+  const { stream } = client.connection;
+  if (stream.writableCorked === 0) {
+    stream.cork();
+    setImmediate(() => stream.uncork());
+  }
+  return client.query({ text, values: values as unknown[], name: nameFor(text, values) });
+}
+
+interface Lane {
+  client?: Promise<pg.PoolClient>;
+  waiting: number;
+  activeAt: number;
+}
+
+/** Reads share as few connections as keep up, since waking a database process costs more than an indexed read. */
+export function sharedReads(pool: pg.Pool) {
+  const lanes: Lane[] = Array.from({ length: READ_CONNECTIONS }, () => ({ waiting: 0, activeAt: 0 }));
+
+  async function open(lane: Lane) {
+    try {
+      const client = await pool.connect();
+      return client.once('error', () => {
+        lane.client = undefined;
+        client.release(true);
+      });
+    } catch (error) {
+      lane.client = undefined;
+      throw error;
+    }
+  }
+
+  return {
+    async read(text: string, values: readonly unknown[]): Promise<pg.QueryResult> {
+      const now = performance.now();
+      const lane =
+        lanes.find(({ waiting, activeAt }) => waiting === 0 || now - activeAt < STALLED_MS) ??
+        lanes.reduce((best, other) => (other.activeAt > best.activeAt ? other : best));
+      if (lane.waiting++ === 0) lane.activeAt = now;
+      try {
+        return await send(await (lane.client ??= open(lane)), text, values);
+      } finally {
+        lane.waiting--;
+        lane.activeAt = performance.now();
+      }
+    },
+    async close() {
+      for (const lane of lanes) (await lane.client?.catch(() => undefined))?.release();
+    },
+  };
+}

@@ -4,12 +4,15 @@ import { OperatorError } from '../platform';
 import { withProgress } from './progress';
 import { withContext } from './withContext';
 
+/** A server on the same SQLite file tries for its turn to write every 10 ms. */
+const PAUSE_MS = 12;
+
 export async function importFile(file: string, { dryRun = false, json = false }): Promise<void> {
   const bytes = await readFile(file).catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot read ${file} (${error.code}).`);
   });
   const report = await withContext((ctx) =>
-    withProgress('Importing', (onProgress) => importStaff(ctx, bytes, { dryRun, actorId: null, onProgress })),
+    withProgress('Importing', (onProgress) => importStaff(ctx, bytes, { dryRun, actorId: null, onProgress, pauseMs: PAUSE_MS })),
   );
   if (json) return console.log(JSON.stringify(report));
   for (const { line, message } of report.problems) console.log(`Line ${line}: ${message}`);

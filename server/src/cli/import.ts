@@ -12,7 +12,9 @@ export async function importFile(file: string, { dryRun = false, json = false })
     throw new OperatorError(`Cannot read ${file} (${error.code}).`);
   });
   const report = await withContext((ctx) =>
-    withProgress('Importing', (onProgress) => importStaff(ctx, bytes, { dryRun, actorId: null, onProgress, pauseMs: PAUSE_MS })),
+    withProgress('Importing', (onProgress) =>
+      importStaff(ctx, bytes, { dryRun, actorId: null, onProgress, pauseMs: PAUSE_MS }),
+    ),
   );
   if (json) return console.log(JSON.stringify(report));
   for (const { line, message } of report.problems) console.log(`Line ${line}: ${message}`);

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { batchesOf, defineHook, newId, publishToPeople, type Tx } from '../platform';
+import { batchesOf, defineHook, inBatches, newId, publishToPeople, type Tx } from '../platform';
 import { isIndexedApart, reindexNames } from './nameIndex';
 import { searchColumns } from './nameSearch';
 import { presentUser } from './queries';
@@ -17,27 +17,33 @@ const disabledColumns = (tx: Tx, { status, disabledBy }: PersonChanges) =>
     : { disabledBy: null, disabledAt: null };
 
 export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow[]> {
-  const users = people.map((person): UserRow => ({
-    id: person.id ?? newId(),
-    email: person.email,
-    name: person.name,
-    ...searchColumns(person.name),
-    title: person.title ?? '',
-    department: person.department ?? '',
-    photoFileId: null,
-    isExternal: person.isExternal ?? 0,
-    roles: person.roles ?? '[]',
-    status: person.status ?? 'active',
-    ...disabledColumns(tx, person),
-    employeeId: person.employeeId ?? null,
-    signInMethod: person.signInMethod ?? 'password',
-    lastSignInAt: null,
-    company: person.company ?? '',
-    sponsorId: person.sponsorId ?? null,
-    expiresAt: person.expiresAt ?? null,
-    createdBy: person.createdBy ?? null,
-    createdAt: tx.now(),
-  }));
+  const users = people.map((person): UserRow =>
+    Object.assign(
+      {
+        id: person.id ?? newId(),
+        email: person.email,
+        name: person.name,
+
+        title: person.title ?? '',
+        department: person.department ?? '',
+        photoFileId: null,
+        isExternal: person.isExternal ?? 0,
+        roles: person.roles ?? '[]',
+        status: person.status ?? 'active',
+
+        employeeId: person.employeeId ?? null,
+        signInMethod: person.signInMethod ?? 'password',
+        lastSignInAt: null,
+        company: person.company ?? '',
+        sponsorId: person.sponsorId ?? null,
+        expiresAt: person.expiresAt ?? null,
+        createdBy: person.createdBy ?? null,
+        createdAt: tx.now(),
+      },
+      searchColumns(person.name),
+      disabledColumns(tx, person),
+    ),
+  );
   for (const batch of batchesOf(users)) await tx.db.insertInto('users').values(batch).execute();
   await reindexNames(tx, [], users);
   return users;
@@ -45,22 +51,28 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
 
 /** A field left undefined stays as it is. Disabling counts as an admin's unless `disabledBy` says otherwise. */
 export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: PersonChanges }[]): Promise<UserRow[]> {
-  const pairs: { before: UserRow; after: UserRow }[] = [];
+  // People who get the same changes share a statement. The groups keep the order in which they first appear.
+  const alike = new Map<string, { changes: PersonChanges; ids: string[] }>();
   for (const { before, changes } of updates) {
-    const after = await tx.db
+    const key = JSON.stringify(changes);
+    if (!alike.has(key)) alike.set(key, { changes, ids: [] });
+    alike.get(key)!.ids.push(before.id);
+  }
+  const written = new Map<string, UserRow>();
+  for (const [key, { changes, ids }] of alike) {
+    if (key === '{}') continue;
+    const update = tx.db
       .updateTable('users')
       .set({
         ...changes,
-        // Keeps the statement valid when nothing else is set.
-        createdAt: before.createdAt,
         ...(changes.name !== undefined && searchColumns(changes.name)),
         ...(changes.status && disabledColumns(tx, changes)),
       })
-      .where('id', '=', before.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    pairs.push({ before, after });
+      .returningAll();
+    for (const row of await inBatches(ids, (batch) => update.where('id', 'in', batch).execute()))
+      written.set(row.id, row);
   }
+  const pairs = updates.map(({ before }) => ({ before, after: written.get(before.id) ?? before }));
   const where = (test: (before: UserRow, after: UserRow) => boolean, side: 'before' | 'after' = 'after') =>
     pairs.filter(({ before, after }) => test(before, after)).map((pair) => pair[side]);
   const idsWhere = (test: Parameters<typeof where>[0]) => where(test).map(({ id }) => id);

@@ -11,7 +11,7 @@ export { createPeople, peopleDisabled, updatePeople, updatePerson } from './acti
 export { latestImport } from './importQueue';
 export { importStaff } from './importStaff';
 export { foldName, matchesName } from './nameSearch';
-export { holdsRole, loadPersonRefs, presentPerson, presentUser, rolesOf } from './queries';
+export { holdsRole, loadPersonRefs, presentPerson, presentPersonRef, presentUser, rolesOf } from './queries';
 export { countActivePeople } from './search';
 export { applyStaffChanges, disabling, STAFF_BATCH_SIZE, type StaffChange } from './staffChanges';
 export { planStaff, type StaffEntry, type StaffOutcome } from './staffPlan';

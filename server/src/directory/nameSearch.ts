@@ -23,12 +23,14 @@ const MAX_PARTS_LENGTH = 360;
 export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;
 
 export const foldName = (name: string) =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
-    .replace(/[ßæœøđðþłıς]/g, (letter) => PLAIN_LETTERS[letter]!)
-    .normalize('NFC');
+  /^[ -~]*$/.test(name)
+    ? name.toLowerCase()
+    : name
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
+        .replace(/[ßæœøđðþłıς]/g, (letter) => PLAIN_LETTERS[letter]!)
+        .normalize('NFC');
 
 export const wordsOf = (text: string) => foldName(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 const tailsOf = (word: string) => [...word].map((_, at, characters) => characters.slice(at).join(''));
@@ -36,7 +38,10 @@ const tailsOf = (word: string) => [...word].map((_, at, characters) => character
 /** "Seán O'Brien" gives sean, o, brien and obrien. A name without spaces can be entered at any character. */
 function partsOfName(name: string): string[] {
   const words = wordsOf(name);
-  const joined = name.split(/\s+/).map((piece) => wordsOf(piece).join(''));
+  const joined = name
+    .split(/\s+/)
+    .filter((piece) => /\P{L}/u.test(piece))
+    .map((piece) => wordsOf(piece).join(''));
   const unspaced = tailsOf(words.filter((word) => SCRIPT_WITHOUT_SPACES.test(word)).join(''));
   return [...new Set([...words, ...joined, ...unspaced])].filter(Boolean);
 }

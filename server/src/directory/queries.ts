@@ -1,7 +1,7 @@
 import type { Person, PersonRef, Role, User } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { fileUrl } from '../files';
-import { inBatches, type Scope } from '../platform';
+import { inBatches, precompile, type Scope } from '../platform';
 import type { UserRow } from './tables';
 
 export const rolesOf = (row: Pick<UserRow, 'roles'>): Role[] => JSON.parse(row.roles);
@@ -9,7 +9,7 @@ export const rolesOf = (row: Pick<UserRow, 'roles'>): Role[] => JSON.parse(row.r
 /** A condition on `users`. Its first half lets the index of role holders serve it. */
 export const holdsRole = (role: Role) => sql<SqlBool>`(users.roles != '[]' and users.roles like ${`%"${role}"%`})`;
 
-const presentPersonRef = (row: Pick<UserRow, 'id' | 'name' | 'photoFileId' | 'isExternal'>): PersonRef => ({
+export const presentPersonRef = (row: Pick<UserRow, 'id' | 'name' | 'photoFileId' | 'isExternal'>): PersonRef => ({
   id: row.id,
   name: row.name,
   photoUrl: row.photoFileId && fileUrl(row.photoFileId),
@@ -35,15 +35,36 @@ export const presentPerson = (row: Pick<UserRow, (typeof PERSON_COLUMNS)[number]
     status: row.status,
   });
 
-export const presentUser = (row: UserRow): User => ({ ...presentPerson(row), authUid: row.id, roles: rolesOf(row) });
+export const presentUser = (row: UserRow): User =>
+  Object.assign(presentPerson(row), { authUid: row.id, roles: rolesOf(row) });
+
+const REFS_PER_QUERY = 64;
+
+/** A query for each of a few list lengths, so that none is built while serving. A shorter list is padded. */
+const refQueries = [1, 4, 16, REFS_PER_QUERY].map((length) => ({
+  length,
+  run: precompile((db, ids: Record<string, string>) =>
+    db
+      .selectFrom('users')
+      .select(['id', 'name', 'photoFileId', 'isExternal'])
+      .where(
+        'id',
+        'in',
+        Array.from({ length }, (_, at) => sql.val(ids[at]!)),
+      ),
+  ),
+}));
 
 /** Loads the people that a page of records names, and returns a look-up by id. People are never deleted. */
 export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Promise<(id: string) => PersonRef> {
   const wanted = [...new Set(ids)].filter((id) => id !== null);
-  const rows = await inBatches(wanted, (batch) =>
-    db.selectFrom('users').select(['id', 'name', 'photoFileId', 'isExternal']).where('id', 'in', batch).execute(),
-  );
-  const refs = new Map(rows.map((row) => [row.id, presentPersonRef(row)]));
+  function load(batch: string[]) {
+    const { length, run } = refQueries.find((query) => query.length >= batch.length)!;
+    const padded: Record<string, string> = {};
+    for (let at = 0; at < length; at++) padded[at] = batch[at] ?? batch[0]!;
+    return run(db, padded);
+  }
+  const refs = new Map((await inBatches(wanted, load, REFS_PER_QUERY)).map((row) => [row.id, presentPersonRef(row)]));
   return (id) => refs.get(id)!;
 }
 

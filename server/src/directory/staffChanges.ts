@@ -83,7 +83,7 @@ export async function applyStaffChanges(tx: Tx, changes: StaffChange[], from: St
     const before = stored.get(change.id);
     if (!claim(change, before)) continue;
     if (change.kind === 'create') {
-      joiners.push({ ...change.fields, id: change.id, disabledBy: from.source, createdBy: from.actorId });
+      joiners.push({ id: change.id, disabledBy: from.source, createdBy: from.actorId, ...change.fields });
     } else if (before) {
       const { status, ...fields } = change.fields;
       const moves =

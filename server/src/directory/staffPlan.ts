@@ -7,6 +7,7 @@ import type { UserRow } from './tables';
 
 /** For this long, the same name at the same address is taken to be the same person coming back. */
 const RETURN_BY_ADDRESS_MS = 30 * DAY;
+const JOINERS_SORTED_TOGETHER = 30_000;
 const COMPARED_FIELDS = ['email', 'name', 'title', 'department', 'employeeId', 'signInMethod'] as const;
 
 /** A person as an outside list has them, already valid. A field left undefined stays as it is. */
@@ -117,7 +118,7 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
     }
     const before = same ?? holder;
     if (before) return { kind: 'updated', id: before.id, before, fields: differences(before, entry, rules) };
-    return entry.name ? { kind: 'created', id: newId() } : { kind: 'problem', message: 'A new person needs a name.' };
+    return entry.name ? { kind: 'created', id: '' } : { kind: 'problem', message: 'A new person needs a name.' };
   }
 
   /** Returns the entry that was waiting for the address that this one gives up, if any. */
@@ -150,21 +151,36 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   const leaving = outcomes.flatMap((it) => (it.kind === 'updated' && it.fields.status === 'disabled' ? it.id : []));
   const spared = await sparedAmong(scope, leaving.concat((rules.absent ?? []).map(({ id }) => id)), rules.actorId);
   const changes: StaffChange[] = [];
+  const joiners: number[] = [];
   for await (const batch of inTurns(accepted, 2000)) {
     for (const at of batch) {
       const outcome = outcomes[at]!;
-      if (outcome.kind === 'created') {
-        const { userId: _, name, isExternal = false, ...fields } = entries[at]!;
-        changes.push({
-          kind: 'create',
-          id: outcome.id,
-          fields: { ...fields, name: name!, isExternal: flag(isExternal) },
-        });
-      } else if (outcome.kind === 'updated') {
-        if (spared.has(outcome.id)) delete outcome.fields.status;
-        if (Object.keys(outcome.fields).length > 0)
-          changes.push({ kind: 'update', id: outcome.id, fields: outcome.fields });
-        else outcomes[at] = { ...outcome, kind: 'unchanged' };
+      if (outcome.kind === 'created') joiners.push(at);
+      if (outcome.kind !== 'updated') continue;
+      if (spared.has(outcome.id)) delete outcome.fields.status;
+      if (Object.keys(outcome.fields).length === 0) outcome.kind = 'unchanged';
+      else changes.push({ kind: 'update', id: outcome.id, fields: outcome.fields });
+    }
+  }
+  // In order of name, the people of one batch share index pages, which makes its commit much smaller.
+  for await (const run of inTurns(joiners, JOINERS_SORTED_TOGETHER)) {
+    run.sort((a, b) => (entries[a]!.name! < entries[b]!.name! ? -1 : 1));
+    for await (const batch of inTurns(run, 2000)) {
+      for (const at of batch) {
+        const { name, email, title, department, employeeId, status, signInMethod, isExternal = false } = entries[at]!;
+        const fields = {
+          name: name!,
+          email,
+          title,
+          department,
+          employeeId,
+          status,
+          signInMethod,
+          isExternal: flag(isExternal),
+        };
+        const id = newId();
+        outcomes[at] = { kind: 'created', id };
+        changes.push({ kind: 'create', id, fields });
       }
     }
   }

@@ -7,7 +7,10 @@ import { muster } from '../support/cli';
 import { scratchFolder } from '../support/testServer';
 import { withAdmin } from './support';
 
-const manyPeople = (count) => ['email,name', ...Array.from({ length: count }, (_, at) => `p${at}@example.test,Person ${at}`)];
+const manyPeople = (count) => [
+  'email,name',
+  ...Array.from({ length: count }, (_, at) => `p${at}@example.test,Person ${at}`),
+];
 
 test('bad lines are named, the rest loads, and a repeat changes nothing', async () => {
   const { load, stored } = await withAdmin();
@@ -57,7 +60,10 @@ test("an import undoes its own disabling, and never an admin's", async () => {
   await maya.call(accountAdminRoutes.update, { params: await stored('a@example.test'), body: { status: 'disabled' } });
   expect(await load(file('terminated'))).toMatchObject({ updated: 1, unchanged: 1 });
   expect(await load(file('active'))).toMatchObject({ updated: 1, unchanged: 1 });
-  expect([(await stored('a@example.test')).status, (await stored('b@example.test')).status]).toEqual(['disabled', 'active']);
+  expect([(await stored('a@example.test')).status, (await stored('b@example.test')).status]).toEqual([
+    'disabled',
+    'active',
+  ]);
 });
 
 test("a leaver's reused address goes to review", async () => {
@@ -65,7 +71,12 @@ test("a leaver's reused address goes to review", async () => {
   const header = 'email,name,employee id,status';
   await load([header, 'a@example.test,Ana Old,,left', 'b@example.test,Bo Same,1,left', 'c@example.test,Cy Same,,left']);
   await server.advance(31 * DAY);
-  const file = [header, 'a@example.test,Ana New,,active', 'b@example.test,Bo Same,2,active', 'c@example.test,Cy Same,,active'];
+  const file = [
+    header,
+    'a@example.test,Ana New,,active',
+    'b@example.test,Bo Same,2,active',
+    'c@example.test,Cy Same,,active',
+  ];
   expect((await preview(file)).reviews.map(({ holder }) => holder.name)).toEqual(['Ana Old', 'Bo Same', 'Cy Same']);
   expect(await load(file)).toMatchObject({ created: 0, updated: 0, problems: { length: 3 } });
   expect(await stored('a@example.test')).toMatchObject({ name: 'Ana Old', status: 'disabled' });
@@ -81,7 +92,9 @@ test('the whole list disables absent staff once their number is confirmed', asyn
   expect((await attempt([...file, 'a,b,c'], { wholeList: true, confirmAbsent: 1 })).body.message).toMatch(/^Line 5/);
   expect(await stored('new@example.test')).toBeUndefined();
   expect(await load(file, { wholeList: true, confirmAbsent: 1 })).toMatchObject({ created: 1, absent: 1 });
-  const statuses = await Promise.all([maya, ana, sam, tomas, wei].map(async (it) => (await it.attempt(authRoutes.me)).status));
+  const statuses = await Promise.all(
+    [maya, ana, sam, tomas, wei].map(async (it) => (await it.attempt(authRoutes.me)).status),
+  );
   expect(statuses).toEqual([200, 200, 200, 200, 403]);
   expect(await load([...file, `${wei.email},Wei Chen`], { wholeList: true })).toMatchObject({ updated: 1, absent: 0 });
 });
@@ -90,13 +103,20 @@ test('a plan that an admin has overtaken leaves their change as it is', async ()
   const { server, load, stored } = await withAdmin();
   await load(['email,name,status', 'a@example.test,Ana,disabled']);
   const from = { source: 'import', actorId: null };
-  const entries = [{ email: 'a@example.test', status: 'active' }, { email: 'b@example.test', name: 'Bo' }];
+  const entries = [
+    { email: 'a@example.test', status: 'active' },
+    { email: 'b@example.test', name: 'Bo' },
+  ];
   const { changes } = await planStaff(server.ctx, entries, { ...from, matchByAddress: true, placeOf: String });
   const ana = await stored('a@example.test');
   await server.ctx.write((tx) => updatePerson(tx, ana, { status: 'disabled' }));
   await server.person('Bo First', { email: 'b@example.test' });
   await server.ctx.write((tx) => applyStaffChanges(tx, changes, from));
-  expect([changes.length, (await stored(ana.email)).status, (await stored('b@example.test')).name]).toEqual([2, 'disabled', 'Bo First']);
+  expect([changes.length, (await stored(ana.email)).status, (await stored('b@example.test')).name]).toEqual([
+    2,
+    'disabled',
+    'Bo First',
+  ]);
 });
 
 test('an import that stops halfway is complete before the server serves again', async () => {
@@ -105,7 +125,9 @@ test('an import that stops halfway is complete before the server serves again', 
     throw new Error('Power cut');
   };
   const file = Buffer.from(manyPeople(450).join('\n'));
-  await expect(importStaff(server.ctx, file, { dryRun: false, actorId: null, onProgress })).rejects.toThrow('Power cut');
+  await expect(importStaff(server.ctx, file, { dryRun: false, actorId: null, onProgress })).rejects.toThrow(
+    'Power cut',
+  );
   await server.restart();
   expect((await search({ q: 'person' })).total).toBe(450);
 });

@@ -25,24 +25,90 @@ const FILES = {
   'tabs, old Mac line ends and empty rows': () => text([[], HEADER, [], ...rows(plain), ['', '']], '\t', '\r'),
   'a European Excel with a title': () =>
     iconv.encode(
-      text([['Staff list, January', '', ''], ['Full Name', 'E-Mail ', 'Job title', 'Department', 'Status'], ...rows((it) => [it.name, ` ${it.email.toUpperCase()}`, it.title, it.department, it.on ? 'Active' : 'Inactive'])], ';', '\r\n'),
+      text(
+        [
+          ['Staff list, January', '', ''],
+          ['Full Name', 'E-Mail ', 'Job title', 'Department', 'Status'],
+          ...rows((it) => [
+            it.name,
+            ` ${it.email.toUpperCase()}`,
+            it.title,
+            it.department,
+            it.on ? 'Active' : 'Inactive',
+          ]),
+        ],
+        ';',
+        '\r\n',
+      ),
       'windows-1252',
     ),
   PowerShell: () =>
     iconv.encode(
-      text([['#TYPE ADUser'], ['GivenName', 'Surname', 'EmailAddress', 'Title', 'Department', 'Enabled'], ...rows((it) => [it.first, it.last, it.email, it.title, it.department, it.on ? 'True' : 'False'])]),
+      text([
+        ['#TYPE ADUser'],
+        ['GivenName', 'Surname', 'EmailAddress', 'Title', 'Department', 'Enabled'],
+        ...rows((it) => [it.first, it.last, it.email, it.title, it.department, it.on ? 'True' : 'False']),
+      ]),
       'utf16le',
       { addBOM: true },
     ),
   Entra: () =>
-    text([['\ufeffuserPrincipalName', 'displayName', 'mail', 'jobTitle', 'department', 'accountEnabled'], ...rows((it) => [`u${it.at}@tenant.test`, it.name, it.email, it.title, it.department, it.on])]),
+    text([
+      ['\ufeffuserPrincipalName', 'displayName', 'mail', 'jobTitle', 'department', 'accountEnabled'],
+      ...rows((it) => [`u${it.at}@tenant.test`, it.name, it.email, it.title, it.department, it.on]),
+    ]),
   'Google Workspace': () =>
-    text([['First Name [Required]', 'Last Name [Required]', 'Email Address [Required]', 'Password [Required]', 'Status [READ ONLY]', 'Employee Title', 'Manager Email', 'Department'], ...rows((it) => [it.first, it.last, it.email, '****', it.on ? 'Active' : 'Suspended', it.title, 'boss@example.test', it.department])]),
+    text([
+      [
+        'First Name [Required]',
+        'Last Name [Required]',
+        'Email Address [Required]',
+        'Password [Required]',
+        'Status [READ ONLY]',
+        'Employee Title',
+        'Manager Email',
+        'Department',
+      ],
+      ...rows((it) => [
+        it.first,
+        it.last,
+        it.email,
+        '****',
+        it.on ? 'Active' : 'Suspended',
+        it.title,
+        'boss@example.test',
+        it.department,
+      ]),
+    ]),
   Okta: () =>
-    text([['login', 'firstName', 'lastName', 'email', 'title', 'department', 'status'], ...rows((it) => [`u${it.at}`, it.first, it.last, it.email, it.title, it.department, it.on ? 'PASSWORD_EXPIRED' : 'DEPROVISIONED'])]),
+    text([
+      ['login', 'firstName', 'lastName', 'email', 'title', 'department', 'status'],
+      ...rows((it) => [
+        `u${it.at}`,
+        it.first,
+        it.last,
+        it.email,
+        it.title,
+        it.department,
+        it.on ? 'PASSWORD_EXPIRED' : 'DEPROVISIONED',
+      ]),
+    ]),
   'an HR report with two headers and names last first': () =>
-    text([['NAME', 'FIRSTNAME', 'LASTNAME', 'EMAIL', 'TITLE', 'DEPT', 'SUSPENDED'], ['Name', 'First Name', 'Last Name', 'Email', 'Title', 'Department', 'Suspended'], ...rows((it) => [`${it.last}, ${it.first}`, it.first, it.last, it.email, it.title, it.department, it.on ? 'N' : 'Y'])]),
-  'a workbook whose list is on the second sheet': () => workbook([['Read me']], [['Staff'], [null], HEADER, ...rows((it) => [...plain(it).slice(0, 4), it.on])]),
+    text([
+      ['NAME', 'FIRSTNAME', 'LASTNAME', 'EMAIL', 'TITLE', 'DEPT', 'SUSPENDED'],
+      ['Name', 'First Name', 'Last Name', 'Email', 'Title', 'Department', 'Suspended'],
+      ...rows((it) => [
+        `${it.last}, ${it.first}`,
+        it.first,
+        it.last,
+        it.email,
+        it.title,
+        it.department,
+        it.on ? 'N' : 'Y',
+      ]),
+    ]),
+  'a workbook whose list is on the second sheet': () =>
+    workbook([['Read me']], [['Staff'], [null], HEADER, ...rows((it) => [...plain(it).slice(0, 4), it.on])]),
 };
 
 test('every way of saving the list gives the same people as a clean file', async () => {
@@ -54,7 +120,10 @@ test('every way of saving the list gives the same people as a clean file', async
   }
 });
 
-const request = { columns: { email: ['email'], name: ['name'], due: ['due'] }, key: { field: 'email', label: 'address' } };
+const request = {
+  columns: { email: ['email'], name: ['name'], due: ['due'] },
+  key: { field: 'email', label: 'address' },
+};
 const read = async (content, more = {}) => readTable(Buffer.from(await content), { ...request, ...more });
 
 test.each([
@@ -63,7 +132,11 @@ test.each([
   ['an old workbook', () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1200, '0'), 'hex'), /old Excel file/],
   ['a zip archive', () => zipSync({ 'staff.csv': Buffer.from('email') }), /zip archive/],
   ['half a workbook', async () => (await workbook([['email']])).subarray(0, 900), /damaged workbook/],
-  ['a workbook that unzips too large', () => zipSync({ 'a.xml': new Uint8Array(MAX_FILE_BYTES + 1) }, { level: 1 }), /once unzipped/],
+  [
+    'a workbook that unzips too large',
+    () => zipSync({ 'a.xml': new Uint8Array(MAX_FILE_BYTES + 1) }, { level: 1 }),
+    /once unzipped/,
+  ],
   ['another list', () => 'Part,Price\nBolt,2', /column for the address.*Part, Price/],
   ['an open quotation mark', () => 'email,name\na@x.test,"Ana\nb@x.test,Bo\n', /^Line 2: A quotation mark/],
 ])('%s is refused with the cause', async (_, make, cause) => {
@@ -84,14 +157,23 @@ test('lines keep their numbers past values that span lines, and an unquoted sepa
 
 test("a workbook's dates become ISO text", async () => {
   const date = (iso) => ({ value: new Date(iso), format: 'dd/mm/yyyy hh:mm' });
-  const sheet = await read(workbook([['email', 'due'], ['a', date('2027-02-01')], ['b', date('2027-02-01T09:00Z')]]));
+  const sheet = await read(
+    workbook([
+      ['email', 'due'],
+      ['a', date('2027-02-01')],
+      ['b', date('2027-02-01T09:00Z')],
+    ]),
+  );
   expect(sheet.rows.map(({ cells }) => cells.due)).toEqual(['2027-02-01', '2027-02-01T09:00']);
 });
 
 test('unknown headings are offered for remapping, and a file without a header is refused', async () => {
   const { load, attempt, stored } = await withAdmin();
   const file = ['Who,Contact,Title', 'Ana Ribeiro,ana@example.test,Dr'];
-  expect((await attempt(file)).body).toMatchObject({ code: 'columnMissing', layout: { headings: ['Who', 'Contact', 'Title'] } });
+  expect((await attempt(file)).body).toMatchObject({
+    code: 'columnMissing',
+    layout: { headings: ['Who', 'Contact', 'Title'] },
+  });
   const columns = JSON.stringify({ name: 0, email: 1, title: null });
   expect((await attempt(file.slice(1), { columns })).body.message).toMatch(/no header/);
   expect((await attempt(file, { columns: '{' })).status).toBe(400);

@@ -58,7 +58,7 @@ export const announcementRoutes = defineRoutes({
       departments: z.array(z.object({ name: z.string(), size: z.number() })),
     }),
   },
-  publish: {
+  create: {
     method: 'POST',
     path: '/announcements',
     summary: 'Publishes an announcement',

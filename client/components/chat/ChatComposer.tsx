@@ -1,23 +1,69 @@
-import { MAX_MESSAGE_LENGTH, type Chat } from '@muster/contract';
+import { excerptOf, MAX_MESSAGE_LENGTH, type Chat, type Message } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
-import { Composer } from '@/components/ui';
+import { useEffect, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+import { AttachButton, UploadList } from '@/components/files/AttachButton';
+import { contentOf, EMPTY_DRAFT, MentionComposer, useMentionDraft } from '@/components/mentions';
+import { useUploads } from '@/hooks/files/useUploads';
 import { useDraft } from '@/hooks/useDraft';
-import { chatTitle } from '@/services/chat/chatCache';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { chatTitle, topicName } from '@/services/chat/chatCache';
 import { messageOutbox } from '@/services/chat/messageOutbox';
+import { ComposerQuote } from './Quote';
 
-export function ChatComposer({ chat, topicId }: { chat: Chat; topicId: string | null }) {
-  const [text, setText] = useDraft(`chat:${chat.id}:${topicId}`);
+export const mentionableIn = ({ id, peer }: Chat) => (peer ? { people: [peer] } : { groupId: id });
+
+/** Uploads that are kept with the draft once they have finished. */
+function useDraftUploads(name: string) {
+  const [stored, store] = useDraft(name);
+  const uploads = useUploads(stored ? JSON.parse(stored) : []);
+  const current = uploads.attachments.length > 0 ? JSON.stringify(uploads.attachments) : '';
+  useEffect(() => {
+    if (current !== stored) store(current);
+  });
+  useLeaveGuard(uploads.isBusy);
+  return uploads;
+}
+
+interface Props {
+  chat: Chat;
+  topicId: string | null;
+  draftName: string;
+  reply?: { id: string; original?: Message };
+  onReplyEnd(): void;
+  ref: Ref<TextInput>;
+}
+
+export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref }: Props) {
+  const [draft, setDraft] = useMentionDraft(draftName);
+  const uploads = useDraftUploads(`${draftName}:files`);
+  const { attachments } = uploads;
+  const original = reply?.original;
+
   function send() {
-    messageOutbox.enqueue({ conversationId: chat.id, topicId, clientId: randomUUID(), body: text.trim() });
-    setText('');
+    const { body, mentioned } = contentOf(draft);
+    messageOutbox.enqueue({ conversationId: chat.id, topicId, clientId: randomUUID(), body, mentioned, attachments, replyToId: reply?.id ?? null });
+    setDraft(EMPTY_DRAFT);
+    uploads.clear();
+    onReplyEnd();
   }
+
   return (
-    <Composer
-      value={text}
-      onChangeText={setText}
-      placeholder={`Message ${chatTitle(chat)}`}
+    <MentionComposer
+      ref={ref}
+      {...mentionableIn(chat)}
+      draft={draft}
+      onChange={setDraft}
+      placeholder={`Message ${chat.topics.length > 0 ? topicName(chat, topicId) : chatTitle(chat)}`}
       maxLength={MAX_MESSAGE_LENGTH}
+      ready={!uploads.isBusy && (draft.text.trim() !== '' || attachments.length > 0)}
+      leading={<AttachButton uploads={uploads} />}
       onSend={send}
-    />
+    >
+      {reply && (
+        <ComposerQuote heading={`Replying to ${original?.sender.name ?? 'an earlier message'}`} excerpt={original && excerptOf(original)} cancelLabel="Cancel reply" onCancel={onReplyEnd} />
+      )}
+      <UploadList uploads={uploads} />
+    </MentionComposer>
   );
 }

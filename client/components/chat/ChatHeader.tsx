@@ -2,22 +2,31 @@ import type { Chat } from '@muster/contract';
 import { router } from 'expo-router';
 import { ChatCallButtons } from '@/components/calls/ChatCallButtons';
 import { IconButton, PageHeader } from '@/components/ui';
+import { useMute } from '@/hooks/chat/useMute';
+import { useWide } from '@/hooks/useWide';
 import { chatTitle } from '@/services/chat/chatCache';
 import { ChatAvatar } from './ChatAvatar';
 
+function ChatButtons({ chat }: { chat: Chat }) {
+  const setMuted = useMute(chat);
+  const isGroup = chat.kind === 'group';
+  // On a phone a fourth button would crowd out the name, so a group is muted in its members panel.
+  const hasRoomForMute = useWide() || !isGroup;
+  return (
+    <>
+      <ChatCallButtons chat={chat} />
+      {hasRoomForMute && (
+        <IconButton name={chat.muted ? 'notifications-off' : 'notifications-none'} label={chat.muted ? 'Unmute chat' : 'Mute chat'} onPress={() => setMuted(!chat.muted)} />
+      )}
+      {isGroup && <IconButton name="people-outline" label="Members" onPress={() => router.push(`/chats/${chat.id}/members`)} />}
+    </>
+  );
+}
+
 export function ChatHeader({ chat }: { chat: Chat | undefined }) {
   return (
-    <PageHeader
-      tinted
-      besideList
-      back="/chats"
-      title={chat && chatTitle(chat)}
-      leading={chat && <ChatAvatar chat={chat} size={32} />}
-    >
-      {chat && <ChatCallButtons chat={chat} />}
-      {chat?.kind === 'group' && (
-        <IconButton name="people-outline" label="Members" onPress={() => router.push(`/chats/${chat.id}/members`)} />
-      )}
+    <PageHeader tinted besideList back="/chats" title={chat && chatTitle(chat)} leading={chat && <ChatAvatar chat={chat} size={32} />}>
+      {chat && <ChatButtons chat={chat} />}
     </PageHeader>
   );
 }

@@ -1,23 +1,26 @@
-import { chatRoutes, type Chat } from '@muster/contract';
+import { chatRoutes, excerptOf, type Chat } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { ActionMenu, CountBadge, IconButton, PagedList, Row, Screen, SearchField, Text } from '@/components/ui';
+import { ActionMenu, CountBadge, Icon, IconButton, PagedList, Row, Screen, SearchField, Text } from '@/components/ui';
 import { usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { openPath, useOpen } from '@/hooks/useOpen';
-import { chatTitle } from '@/services/chat/chatCache';
+import { chatTitle, topicName } from '@/services/chat/chatCache';
 import { formatRecent } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 import { ChatAvatar } from './ChatAvatar';
 
-function previewOf({ lastMessage, kind }: Chat, myId: string): string {
+function previewOf(chat: Chat, myId: string): string {
+  const { lastMessage, kind } = chat;
   if (!lastMessage) return 'No messages yet';
-  const { senderId, sender, body } = lastMessage;
-  if (senderId === myId) return `You: ${body}`;
-  return kind === 'group' ? `${sender.name.split(' ')[0]}: ${body}` : body;
+  const { senderId, sender, topicId, deleted } = lastMessage;
+  const writer = senderId === myId ? 'You' : kind === 'group' && sender.name.split(' ')[0];
+  const prefix = writer && !deleted ? `${writer}: ` : '';
+  return joinDetails(topicId && topicName(chat, topicId), prefix + excerptOf(lastMessage));
 }
 
 export function ChatList() {
@@ -62,7 +65,9 @@ export function ChatList() {
                 <Text size="detail" tone="muted">
                   {formatRecent(chat.lastMessage?.createdAt ?? chat.createdAt, now)}
                 </Text>
-                <CountBadge count={chat.unreadCount} />
+                <View className="flex-row items-center gap-1">
+{chat.muted && <View role="img" aria-label="Muted"><Icon name="notifications-off" size={16} /></View>}
+<CountBadge count={chat.unreadCount} /></View>
               </View>
             }
             current={isOpen(`/chats/${chat.id}`)}

@@ -1,22 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { Loaded, Screen } from '@/components/ui';
 import { useChat } from '@/hooks/chat/useChat';
-import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
-import { MessageStream } from './MessageStream';
+import { TopicBar } from './TopicBar';
+import { TopicView } from './TopicView';
 
 export function ChatPage() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, topicId: wantedTopicId, messageId } = useLocalSearchParams<{ id: string; topicId?: string; messageId?: string }>();
   const query = useChat(id);
+  const topicId = wantedTopicId || null;
   return (
     <Screen header={<ChatHeader chat={query.data} />}>
       <Loaded query={query}>
         {(chat) => (
-          <View key={chat.id} className="flex-1">
-            <MessageStream chat={chat} topicId={null} />
-            <ChatComposer chat={chat} topicId={null} />
-          </View>
+          <>
+            {chat.kind === 'group' && <TopicBar group={chat} topicId={topicId} />}
+            <TopicView key={chat.id + topicId} chat={chat} topicId={topicId} linkedId={messageId} />
+          </>
         )}
       </Loaded>
     </Screen>

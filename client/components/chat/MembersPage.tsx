@@ -11,10 +11,10 @@ import {
   PagedList,
   PageHeader,
   Screen,
-  SearchField,
-  Tag,
+  SearchField, SwitchRow, Tag,
 } from '@/components/ui';
 import { useChat } from '@/hooks/chat/useChat';
+import { useMute } from '@/hooks/chat/useMute';
 import { useAction } from '@/hooks/useAction';
 import { usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -27,6 +27,7 @@ import { AddMembersSheet } from './AddMembersSheet';
 
 function MemberList({ group }: { group: Chat }) {
   const me = useMe();
+  const setMuted = useMute(group);
   const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
   const [managed, setManaged] = useState<Member>();
@@ -63,7 +64,8 @@ function MemberList({ group }: { group: Chat }) {
   return (
     <>
       <View className="gap-3 px-4 pb-2">
-        <View className="flex-row gap-3">
+        <SwitchRow label="Mute this chat" detail="Mentions, replies and alerts still notify you" checked={group.muted} onChange={setMuted} />
+<View className="flex-row gap-3">
           {group.can.manage && (
             <Button icon="person-add-alt" label="Add members" className="grow" onPress={() => setAdding(true)} />
           )}

@@ -11,9 +11,9 @@ import { storeChat } from '@/services/chat/chatCache';
 
 export function NewGroup() {
   const form = useForm({
-    initial: { id: useNewId(), name: '', members: [] as PersonRef[] },
+    initial: { id: useNewId(), name: '', firstTopic: '', members: [] as PersonRef[] },
     schema: newGroupSchema,
-    toInput: ({ members, ...group }) => ({ ...group, kind: 'group', memberIds: members.map(({ id }) => id) }),
+    toInput: ({ members, firstTopic, ...group }) => ({ ...group, firstTopic: firstTopic.trim() || null, kind: 'group', memberIds: members.map(({ id }) => id) }),
     async onSubmit(body) {
       const group = await api(chatRoutes.create, { body });
       storeChat(group);
@@ -31,7 +31,8 @@ export function NewGroup() {
     >
       <View className="gap-4 px-4 pb-2">
         <TextField label="Group name" {...form.field('name')} />
-        <Notice text={form.problem} />
+        <TextField label="First topic (optional)" {...form.field('firstTopic')} />
+<Notice text={form.problem} />
         <SectionLabel>Members</SectionLabel>
       </View>
       <PeoplePicker chosen={form.values.members} onChange={(members) => form.set({ members })} />

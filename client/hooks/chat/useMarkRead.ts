@@ -1,18 +1,24 @@
 import { chatCommands, type Chat, type Message } from '@muster/contract';
 import { useEffect } from 'react';
+import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useIsWatched } from '@/hooks/useIsWatched';
+import { readMarkOf } from '@/services/chat/chatCache';
+import { watchTopic } from '@/services/chat/messagePush';
 import { sendCommand } from '@/services/realtime/socket';
 import { useConnection } from '@/stores/connection';
 
-/** Tells the server that the newest message has been seen, while the chat is really on screen. */
-export function useMarkRead(chat: Chat, newest: Message | undefined): void {
-  const isWatched = useIsWatched();
+/** Marks a topic's messages and their notifications read, while its end is really on screen. */
+export function useMarkRead(chat: Chat, topicId: string | null, newestFirst: Message[], isAtEnd: boolean): void {
+  const isReading = useIsWatched() && isAtEnd;
   const isOnline = useConnection(({ state }) => state === 'online');
-  const readSeq = chat.readMarks.find((mark) => mark.topicId === newest?.topicId)?.readSeq ?? 0;
-  const messageId = newest && newest.seq > readSeq ? newest.id : undefined;
+  const [newest] = newestFirst;
+  const messageId = newest && newest.seq > readMarkOf(chat, topicId).readSeq ? newest.id : undefined;
+  const conversationId = chat.id;
+
+  useMarkSeen(isAtEnd ? newestFirst.map(({ id }) => id) : []);
+  useEffect(() => (isReading ? watchTopic({ conversationId, topicId }) : undefined), [conversationId, topicId, isReading]);
   useEffect(() => {
     // A lost mark is sent again on reconnecting.
-    if (messageId && isWatched && isOnline)
-      sendCommand(chatCommands.read, { conversationId: chat.id, messageId }).catch(() => {});
-  }, [chat.id, messageId, isWatched, isOnline]);
+    if (messageId && isReading && isOnline) sendCommand(chatCommands.read, { conversationId, messageId }).catch(() => {});
+  }, [conversationId, messageId, isReading, isOnline]);
 }

@@ -1,17 +1,28 @@
+import { notificationRoutes } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { useAnswer } from '@/hooks/useAnswer';
 import { openPath } from '@/hooks/useOpen';
-import type { PushGateway } from '@/services/push/PushGateway';
+import type { PushGateway, PushMessage } from '@/services/push/PushGateway';
 import { tray } from '@/services/push/tray';
 import { storedValue } from '@/services/storage/storedValue';
+import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
 
 const storedToken = storedValue<string>('session:pushToken');
 
+async function show(message: PushMessage) {
+  if (await tray.isAllowed()) await tray.show(message);
+  // An alert must not depend on a permission that many never give.
+  else if (message.isAlert) toast.problem(`Alert: ${message.title}`);
+}
+
 /** Shows what the gateway receives in the system's tray, and opens the target of a tap. */
 export function usePush(gateway: PushGateway): void {
   const isOnline = useConnection(({ state }) => state === 'online');
+  // Kept at hand for the gateway, which applies them to alerts and messages.
+  useAnswer(notificationRoutes.switches, {}, { keep: true });
 
   useEffect(() => {
     if (!isOnline || storedToken.read()) return;
@@ -26,7 +37,7 @@ export function usePush(gateway: PushGateway): void {
   useEffect(() => {
     // A browser only asks after a click, which Settings offers.
     if (Platform.OS !== 'web') void tray.askPermission();
-    const stops = [gateway.onReceive((message) => void tray.show(message).catch(() => {})), tray.onTap(openPath)];
+    const stops = [gateway.onReceive((message) => void show(message).catch(() => {})), tray.onTap(openPath)];
     return () => {
       stops.forEach((stop) => stop());
       void tray.clear();

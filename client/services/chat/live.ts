@@ -1,18 +1,38 @@
-import './messageOutbox';
 import { chatRoutes } from '@muster/contract';
 import { refetch } from '@/services/offline/cache';
+import { discardEntry, reloadOutbox } from '@/services/offline/outbox';
+import { tray } from '@/services/push/tray';
 import { onServerEvent } from '@/services/realtime/events';
-import { dropChat, storeChat, storeMessage } from './chatCache';
+import { removeStored } from '@/services/storage/storedValue';
+import { toast } from '@/services/toast';
+import { cachedChat, draftPrefix, forgetChat, storeChat, storeMessage, storeRevision } from './chatCache';
+import { messageOutbox } from './messageOutbox';
+
+/** Removes all that this device holds of a chat that the person has left or been removed from. */
+function loseChat(id: string) {
+  const unsent = messageOutbox.among(reloadOutbox()).filter(({ payload }) => payload.conversationId === id);
+  if (unsent.length > 0) toast.problem(`Your messages were not sent: you are no longer in ${cachedChat(id)?.name ?? 'the group'}.`);
+  unsent.forEach(discardEntry);
+  removeStored((key) => key.startsWith(`draft:${draftPrefix(id)}`));
+  forgetChat(id);
+  void tray.dismiss(id);
+}
 
 onServerEvent('message:new', storeMessage);
 
+onServerEvent('message:update', (message) => {
+  storeRevision(message);
+  if (message.deleted) void tray.dismiss(message.conversationId);
+});
+
 onServerEvent('conversation:update', (chat) => {
-  if ('removed' in chat) return dropChat(chat.id);
+  if ('removed' in chat) return loseChat(chat.id);
   storeChat(chat);
+  if (cachedChat(chat.id)?.unreadCount === 0) void tray.dismiss(chat.id);
   void refetch(chatRoutes.members, { params: { id: chat.id } });
 });
 
 onServerEvent('stream:lost', ({ stream }) => {
   const [kind, id] = stream.split(':');
-  if (kind === 'conversation' && id) dropChat(id);
+  if (kind === 'conversation' && id) loseChat(id);
 });

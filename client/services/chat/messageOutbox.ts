@@ -1,11 +1,13 @@
-import { chatCommands } from '@muster/contract';
-import type { z } from 'zod';
+import { chatCommands, type Message } from '@muster/contract';
 import { outboxKind } from '@/services/offline/outbox';
 import { sendCommand } from '@/services/realtime/socket';
 import { storeMessage } from './chatCache';
+import type { Named } from './richText';
 
-export type MessageDraft = z.input<typeof chatCommands.send.payload>;
+/** Holds enough to draw the message while it waits. */
+export type UnsentMessage = Pick<Message, 'conversationId' | 'topicId' | 'clientId' | 'body' | 'replyToId' | 'attachments'> & { mentioned: Named[] };
 
-export const messageOutbox = outboxKind<MessageDraft>('message', async (draft) =>
-  storeMessage(await sendCommand(chatCommands.send, draft)),
-);
+export const messageOutbox = outboxKind<UnsentMessage>('message', async ({ attachments, mentioned, ...draft }) => {
+  const ids = { fileIds: attachments.map(({ fileId }) => fileId), mentions: mentioned.map(({ id }) => id) };
+  storeMessage(await sendCommand(chatCommands.send, { ...draft, ...ids }));
+});

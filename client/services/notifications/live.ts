@@ -1,18 +1,39 @@
-import { notificationRoutes, type Notification, type Removed } from '@muster/contract';
-import { editItems, refetch } from '@/services/offline/cache';
+import { MAX_UNREAD_COUNTED, notificationRoutes, type Notification, type Removed } from '@muster/contract';
+import { editAnswer, editItems, refetch } from '@/services/offline/cache';
+import { tray } from '@/services/push/tray';
 import { onServerEvent } from '@/services/realtime/events';
+import { isWanted } from './switches';
+
+const newestFirst = (a: Notification, b: Notification) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
+
+/** Counts here instead of asking again, or an alert would bring a request from everyone at once. */
+function applyToUnread(id: string, unread: Notification | undefined) {
+  let hadMore = false;
+  editAnswer(notificationRoutes.unread, {}, ({ count, items: before }) => {
+    const others = before.filter((item) => item.id !== id);
+    const items = (unread ? [{ id, targetId: unread.targetId }, ...others] : others).slice(0, MAX_UNREAD_COUNTED);
+    hadMore = count === MAX_UNREAD_COUNTED && items.length < count;
+    return { count: items.length, items };
+  });
+  if (hadMore) void refetch(notificationRoutes.unread);
+}
 
 function applyNotification(changed: Notification | Removed) {
-  editItems(notificationRoutes.list, {}, (items) => {
+  const present = 'removed' in changed || !isWanted(changed) ? undefined : changed;
+  editItems(notificationRoutes.list, {}, (items, { complete }) => {
     const others = items.filter((item) => item.id !== changed.id);
-    return 'removed' in changed ? others : [changed, ...others].sort((a, b) => (a.id < b.id ? 1 : -1));
+    if (!present) return others;
+    const sorted = [present, ...others].sort(newestFirst);
+    const isOnLaterPage = !complete && others.length === items.length && sorted.at(-1) === present;
+    return isOnLaterPage ? items : sorted;
   });
-  void refetch(notificationRoutes.unread);
+  const unread = present?.read ? undefined : present;
+  applyToUnread(changed.id, unread);
+  if (!unread) void tray.dismiss(changed.id);
 }
 
 onServerEvent('notification:new', applyNotification);
 onServerEvent('notification:update', applyNotification);
 onServerEvent('notification:reset', () => {
-  void refetch(notificationRoutes.list);
-  void refetch(notificationRoutes.unread);
+  for (const route of [notificationRoutes.list, notificationRoutes.unread, notificationRoutes.switches]) void refetch(route);
 });

@@ -1,16 +1,24 @@
 import { notificationRoutes } from '@muster/contract';
 import { Platform } from 'react-native';
 import { api } from '@/services/api';
+import { isMessageOnScreen, onMessagePush } from '@/services/chat/messagePush';
+import { isWanted } from '@/services/notifications/switches';
 import { onServerEvent } from '@/services/realtime/events';
 import type { PushGateway } from './PushGateway';
 
 /** Push without a vendor: the socket delivers, so it works while the app is running. */
 export const socketGateway: PushGateway = {
   register: (token) => api(notificationRoutes.registerDevice, { body: { token, platform: Platform.OS } }),
-  onReceive: (handler) =>
-    onServerEvent('notification:new', (notification) => {
-      if ('removed' in notification || notification.read) return;
-      const { id, title, body, link, kind } = notification;
-      handler({ id, title, body, link, isAlert: kind === 'alert' });
-    }),
+  onReceive(handler) {
+    const stopMessages = onMessagePush(handler);
+    const stopNotifications = onServerEvent('notification:new', (notification) => {
+      if ('removed' in notification || notification.read || !isWanted(notification)) return;
+      const { id, title, body, link, kind, targetId } = notification;
+      if (!isMessageOnScreen(targetId, link)) handler({ id, title, body, link, isAlert: kind === 'alert' });
+    });
+    return () => {
+      stopMessages();
+      stopNotifications();
+    };
+  },
 };

@@ -1,10 +1,6 @@
-import { TabHeader } from '@/components/shell/TabHeader';
-import { Placeholder, Screen } from '@/components/ui';
+import { AnnouncementFeed } from '@/components/announcements/AnnouncementFeed';
+import { ListOrPrompt } from '@/components/shell/SplitStack';
 
 export default function AnnouncementsStart() {
-  return (
-    <Screen list header={<TabHeader title="Announcements" />}>
-      <Placeholder icon="campaign" title="No announcements yet" />
-    </Screen>
-  );
+  return <ListOrPrompt list={<AnnouncementFeed />} icon="campaign" prompt="Choose an announcement" />;
 }

@@ -1,0 +1,1 @@
+export { ComposeAnnouncement as default } from '@/components/announcements/ComposeAnnouncement';

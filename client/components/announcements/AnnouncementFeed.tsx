@@ -1,0 +1,51 @@
+import { announcementRoutes, type Announcement } from '@muster/contract';
+import { View } from 'react-native';
+import { TabHeader } from '@/components/shell/TabHeader';
+import { IconButton, PagedList, Screen, Text, Touchable } from '@/components/ui';
+import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
+import { usePages } from '@/hooks/useAnswer';
+import { useHasRole } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import { useOpen } from '@/hooks/useOpen';
+import { formatRecent } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { AlertLabel } from './AlertLabel';
+
+function FeedCard({ announcement: { id, title, body, priority, author, publishedAt } }: { announcement: Announcement }) {
+  const now = useNow();
+  const { open, isOpen } = useOpen();
+  const path = `/announcements/${id}`;
+  const isAlert = priority === 'alert';
+  return (
+    <View className="px-4 pb-3">
+      <Touchable
+        aria-current={isOpen(path) || undefined}
+        onPress={() => open(path)}
+        className={`gap-1 rounded-xl border-2 p-3.5 ${isAlert ? 'border-danger' : 'border-transparent'} ${isOpen(path) ? 'bg-field' : 'bg-card web:hover:bg-field'}`}
+      >
+        {isAlert && <AlertLabel />}
+        <Text size="row">{title}</Text>
+        <Text numberOfLines={3}>{body}</Text>
+        <Text size="detail" tone="muted" numberOfLines={1}>{joinDetails(author.name, formatRecent(publishedAt, now))}</Text>
+      </Touchable>
+    </View>
+  );
+}
+
+export function AnnouncementFeed() {
+  const { open } = useOpen();
+  const feed = usePages(announcementRoutes.list, { query: {} }, { keep: true });
+  const compose = useHasRole('announcer') ? { label: 'Compose', onPress: () => open('/announcements/new') } : undefined;
+  useMarkSeen(feed.items.map(({ id }) => id));
+  return (
+    <Screen list header={<TabHeader title="Announcements">{compose && <IconButton name="add" {...compose} />}</TabHeader>}>
+      <PagedList
+        query={feed}
+        items={feed.items}
+        keyExtractor={({ id }) => id}
+        empty={{ icon: 'campaign', title: 'No announcements yet', message: 'News and alerts from your organisation appear here.', action: compose }}
+        renderItem={({ item }) => <FeedCard announcement={item} />}
+      />
+    </Screen>
+  );
+}

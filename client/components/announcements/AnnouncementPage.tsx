@@ -1,0 +1,41 @@
+import { announcementRoutes } from '@muster/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { RichText } from '@/components/mentions';
+import { Avatar, Loaded, PageHeader, Screen, ScrollBody, Text } from '@/components/ui';
+import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useNow } from '@/hooks/useNow';
+import { cachedItems } from '@/services/offline/cache';
+import { formatMoment } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { AlertLabel } from './AlertLabel';
+
+export function AnnouncementPage() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const now = useNow();
+  // An announcement never changes, so the feed's copy serves, offline too.
+  const inFeed = cachedItems(announcementRoutes.list).find((announcement) => announcement.id === id);
+  const query = useAnswer(announcementRoutes.get, { params: { id } }, { keep: true, enabled: !inFeed });
+  useMarkSeen([id]);
+  return (
+    <Screen header={<PageHeader title="Announcement" back="/announcements" besideList />}>
+      <Loaded query={{ ...query, data: inFeed ?? query.data }}>
+        {({ title, body, priority, author, audience, publishedAt }) => (
+          <ScrollBody>
+            {priority === 'alert' && <AlertLabel />}
+            <Text role="heading" aria-level={2} size="title">{title}</Text>
+            <View className="flex-row gap-3">
+              <Avatar of={author} size={40} />
+              <View className="flex-1">
+                <Text weight="medium">{author.name}</Text>
+                <Text size="detail" tone="muted">{joinDetails(formatMoment(publishedAt, now), `To ${audience.join(', ') || 'everyone'}`)}</Text>
+              </View>
+            </View>
+            <RichText selectable text={body} />
+          </ScrollBody>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

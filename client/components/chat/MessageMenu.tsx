@@ -1,0 +1,58 @@
+import { chatRoutes, excerptOf, type Message } from '@muster/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { ActionMenu, type MenuItem } from '@/components/ui';
+import type { ShownMessage } from '@/hooks/chat/useChatHistory';
+import { useMe } from '@/hooks/useMe';
+import { openPath } from '@/hooks/useOpen';
+import { api } from '@/services/api';
+import { storeRevision } from '@/services/chat/chatCache';
+import { discardEntry } from '@/services/offline/outbox';
+import { toast } from '@/services/toast';
+import { askToConfirm } from '@/stores/prompts';
+
+const TASK_TITLE_LENGTH = 120;
+
+async function deleteMessage({ id }: Message) {
+  const question = { title: 'Delete this message?', message: 'Its text and files are removed for everyone.', action: 'Delete', destructive: true };
+  if (await askToConfirm(question)) await api(chatRoutes.deleteMessage, { params: { id } }).then(storeRevision, toast.problem);
+}
+
+function makeTask(message: Message) {
+  // Cutting may split an emoji, whose first half cannot go in an address.
+  const title = excerptOf(message).slice(0, TASK_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '');
+  openPath(`/tasks/new?messageId=${message.id}&conversationId=${message.conversationId}&title=${encodeURIComponent(title)}`);
+}
+
+interface Props {
+  message: ShownMessage;
+  onReply?(message: Message): void;
+  onEdit?(message: Message): void;
+  onClose(): void;
+}
+
+export function MessageMenu({ message, onReply, onEdit, onClose }: Props) {
+  const isOwn = useMe().id === message.sender.id;
+  const copy: MenuItem | false = message.body !== '' && {
+    label: 'Copy',
+    icon: 'content-copy',
+    onPress: () => setStringAsync(message.body).then(() => toast.done('Copied'), toast.problem),
+  };
+  const { unsent } = message;
+  return (
+    <ActionMenu
+      title={isOwn ? 'Your message' : `Message from ${message.sender.name}`}
+      onClose={onClose}
+      items={
+        message.unsent
+          ? [copy, { label: 'Discard', icon: 'delete-outline', destructive: true, onPress: () => discardEntry(unsent!) }]
+          : [
+              onReply && { label: 'Reply', icon: 'reply', onPress: () => onReply(message) },
+              isOwn && onEdit && { label: 'Edit', icon: 'edit', onPress: () => onEdit(message) },
+              copy,
+              { label: 'Make a task', icon: 'add-task', onPress: () => makeTask(message) },
+              isOwn && { label: 'Delete', icon: 'delete-outline', destructive: true, onPress: () => deleteMessage(message) },
+            ]
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { countUnread, GENERAL, type Chat } from '@muster/contract';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip, IconButton } from '@/components/ui';
+import { readMarkOf } from '@/services/chat/chatCache';
+import { NewTopicSheet, TopicsSheet } from './TopicSheets';
+
+/** Leaves the end of the previous pill in view. */
+const LEAD_IN = 48;
+const ALWAYS_IN_VIEW = 240;
+
+export function TopicBar({ group, topicId }: { group: Chat; topicId: string | null }) {
+  const bar = useRef<ScrollView>(null);
+  const [sheet, setSheet] = useState<'new' | 'all'>();
+  const unreadIn = (id: string | null) => countUnread([readMarkOf(group, id)]);
+  // An archived topic stays until it has been read, or its count could never be cleared.
+  const shown = group.topics.filter(({ id, archived }) => !archived || id === topicId || unreadIn(id) > 0);
+
+  // A link, or the list of all topics, can choose a pill that is out of view.
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const offset = offsets[topicId ?? GENERAL] ?? 0;
+  useEffect(() => void bar.current?.scrollTo({ x: offset < ALWAYS_IN_VIEW ? 0 : offset - LEAD_IN }), [offset]);
+
+  function open(id: string | null) {
+    setSheet(undefined);
+    router.setParams({ topicId: id ?? undefined, messageId: undefined });
+  }
+  const sheetProps = { group, onOpen: open, onClose: () => setSheet(undefined) };
+
+  return (
+    <View className="flex-row items-center pr-2">
+      <ScrollView ref={bar} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 py-1 pl-4 pr-2">
+        {[{ id: null, name: GENERAL, archived: false }, ...shown].map(({ id, name, archived }) => (
+          <View key={id ?? GENERAL} onLayout={({ nativeEvent: { layout } }) => setOffsets((all) => ({ ...all, [id ?? GENERAL]: layout.x }))}>
+            <Chip label={name} icon={archived ? 'inventory-2' : undefined} selected={id === topicId} count={id === topicId ? 0 : unreadIn(id)} onPress={() => open(id)} />
+          </View>
+        ))}
+        {group.can.manage && <Chip icon="add" label="New topic" onPress={() => setSheet('new')} />}
+      </ScrollView>
+      {group.topics.length > 0 && <IconButton name="format-list-bulleted" label="All topics" colour="muted" onPress={() => setSheet('all')} />}
+      {sheet === 'new' && <NewTopicSheet {...sheetProps} />}
+      {sheet === 'all' && <TopicsSheet {...sheetProps} />}
+    </View>
+  );
+}

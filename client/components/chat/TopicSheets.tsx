@@ -1,0 +1,56 @@
+import { chatRoutes, countUnread, type Chat, type Topic } from '@muster/contract';
+import { View } from 'react-native';
+import { Button, CountBadge, IconButton, Notice, Row, Sheet, Tag, TextField } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useForm } from '@/hooks/useForm';
+import { useNewId } from '@/hooks/useNewId';
+import { api } from '@/services/api';
+import { readMarkOf } from '@/services/chat/chatCache';
+
+interface Props {
+  group: Chat;
+  onOpen(topicId: string): void;
+  onClose(): void;
+}
+
+export function NewTopicSheet({ group, onOpen, onClose }: Props) {
+  const form = useForm({
+    initial: { id: useNewId(), name: '' },
+    schema: chatRoutes.createTopic.body,
+    onSubmit: async (body) => onOpen((await api(chatRoutes.createTopic, { params: { id: group.id }, body })).id),
+  });
+  return (
+    <Sheet title="New topic" onClose={onClose}>
+      <TextField autoFocus label="Topic name" onSubmitEditing={form.submit} {...form.field('name')} />
+      <Notice text={form.problem} />
+      <Button label="Create topic" busy={form.isPending} onPress={form.submit} />
+    </Sheet>
+  );
+}
+
+/** Every named topic, the archived ones last. Admins archive and restore here. */
+export function TopicsSheet({ group, onOpen, onClose }: Props) {
+  const toggle = useAction(({ id: topicId, archived }: Topic) =>
+    api(chatRoutes.archiveTopic, { params: { id: group.id, topicId }, body: { archived: !archived } }),
+  );
+  return (
+    <Sheet title="Topics" onClose={onClose}>
+      <View className="-mx-4">
+        {[...group.topics].sort((a, b) => Number(a.archived) - Number(b.archived)).map((topic) => (
+          <Row
+            key={topic.id}
+            title={topic.name}
+            titleExtra={topic.archived && <Tag label="Archived" />}
+            trailing={<CountBadge count={countUnread([readMarkOf(group, topic.id)])} />}
+            action={
+              group.can.manage && (
+                <IconButton name={topic.archived ? 'unarchive' : 'archive'} label={`${topic.archived ? 'Restore' : 'Archive'} ${topic.name}`} colour="muted" onPress={() => toggle.run(topic)} />
+              )
+            }
+            onPress={() => onOpen(topic.id)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

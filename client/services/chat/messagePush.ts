@@ -1,0 +1,69 @@
+import { chatRoutes, excerptOf, messagePath, type Message } from '@muster/contract';
+import { isSwitchedOn } from '@/services/notifications/switches';
+import { api } from '@/services/api';
+import type { PushMessage } from '@/services/push/PushGateway';
+import { onServerEvent } from '@/services/realtime/events';
+import { useSession } from '@/stores/session';
+import { joinDetails } from '@/utils/text';
+import { cachedChat, readMarkOf, topicName } from './chatCache';
+
+/** Long enough for a catch-up to deliver all of a chat's messages and read marks, which then make one push or none. */
+const GATHER_MS = 300;
+
+type Place = Pick<Message, 'conversationId' | 'topicId'>;
+const placesOnScreen = new Set<Place>();
+
+/** Holds back pushes for a topic that the person is looking at. Returns how to stop. */
+export function watchTopic(place: Place): () => void {
+  placesOnScreen.add(place);
+  return () => void placesOnScreen.delete(place);
+}
+
+export const isMessageOnScreen = (id: string, link: string) => [...placesOnScreen].some((place) => messagePath({ ...place, id }) === link);
+
+function isWorthPushing(message: Message): boolean {
+  const myId = useSession.getState().user?.id;
+  if (!myId || message.senderId === myId || message.deleted || isMessageOnScreen(message.id, messagePath(message))) return false;
+  // A mention or a reply has a notification of its own.
+  const kind = message.mentions.includes(myId) ? 'mention' : message.quote?.sender.id === myId && 'reply';
+  return !(kind && isSwitchedOn(kind));
+}
+
+async function pushFor(message: Message): Promise<PushMessage | undefined> {
+  const { conversationId: id, topicId, sender } = message;
+  const chat = cachedChat(id) ?? (await api(chatRoutes.get, { params: { id } }));
+  if (chat.muted || message.seq <= readMarkOf(chat, topicId).readSeq) return undefined;
+  return {
+    id,
+    title: chat.name ? joinDetails(chat.name, topicId && topicName(chat, topicId)) : sender.name,
+    body: (chat.name ? `${sender.name}: ` : '') + excerptOf(message),
+    link: messagePath(message),
+    isAlert: false,
+  };
+}
+
+/** Reports the latest unread message of each chat that is neither muted nor on screen. Returns how to stop. */
+export function onMessagePush(handler: (push: PushMessage) => void): () => void {
+  const latest = new Map<string, Message>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function release() {
+    timer = undefined;
+    // A chat that cannot be loaded has been lost, or the connection has; either way there is nothing to open.
+    for (const message of latest.values()) pushFor(message).then((push) => push && handler(push), () => {});
+    latest.clear();
+  }
+
+  const stops = [
+    onServerEvent('message:new', (message) => {
+      if (!isWorthPushing(message)) return;
+      latest.set(message.conversationId, message);
+      timer ??= setTimeout(release, GATHER_MS);
+    }),
+    onServerEvent('message:update', ({ id, conversationId, deleted }) => {
+      if (deleted && latest.get(conversationId)?.id === id) latest.delete(conversationId);
+    }),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

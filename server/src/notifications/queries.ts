@@ -1,5 +1,5 @@
 import { audienceStream, MAX_UNREAD_COUNTED, NOTIFICATION_SWITCHES } from '@muster/contract';
-import type { Notification, NotificationSwitches, PageQuery } from '@muster/contract';
+import type { Notification, NotificationSwitch, NotificationSwitches, PageQuery } from '@muster/contract';
 import { sql } from 'kysely';
 import { fetchPage, inBatches, isoTime, precompile, type Actor, type Db, type Flag, type Scope } from '../platform';
 import type { NotificationRow } from './tables';
@@ -33,7 +33,8 @@ const sharedWith = (db: Db, { userId, department }: Reader) =>
     .selectFrom('notifications')
     .select(SHOWN)
     .select(
-      sql<Flag>`coalesce((select m."read" from "audienceMarks" m where m."userId" = ${userId} and m."notificationId" = notifications.id), 0)`.as(
+      sql<Flag>`cast(coalesce((select m."read" from "audienceMarks" m
+        where m."userId" = ${userId} and m."notificationId" = notifications.id), 0) as integer)`.as(
         'read',
       ),
     )
@@ -49,7 +50,10 @@ const sharedWith = (db: Db, { userId, department }: Reader) =>
         .$castTo<{ kind: Notification['kind'] }>(),
     );
 
-/** A union, so that both engines read a page from the index instead of sorting all that the person ever had. */
+/**
+ * A union, so that a page is read from the index instead of by sorting all that the person ever had.
+ * SQLite does that only if both halves' columns have the same types, hence the cast above.
+ */
 const inboxOf = (db: Db, reader: Reader) =>
   db.selectFrom(
     db
@@ -104,10 +108,11 @@ export async function readSwitches({ db }: Scope, actor: Actor): Promise<Notific
   return Object.fromEntries(switches);
 }
 
+const silencers = (db: Db, name: NotificationSwitch) => db.selectFrom('silencedKinds').select('userId').where('kind', '=', name);
+const selectSilence = precompile((db, { userId, name }: { userId: string; name: NotificationSwitch }) => silencers(db, name).where('userId', '=', userId));
+
 /** Who among these people has turned a switch off. */
-export async function whoSilenced({ db }: Scope, userIds: string[], name: keyof NotificationSwitches) {
-  const rows = await inBatches(userIds, (ids) =>
-    db.selectFrom('silencedKinds').select('userId').where('userId', 'in', ids).where('kind', '=', name).execute(),
-  );
+export async function whoSilenced({ db }: Scope, userIds: string[], name: NotificationSwitch) {
+  const rows = await inBatches(userIds, (ids) => ids.length === 1 ? selectSilence(db, { userId: ids[0]!, name }) : silencers(db, name).where('userId', 'in', ids).execute());
   return new Set(rows.map((row) => row.userId));
 }

@@ -7,8 +7,13 @@ import { depot, recordPushes } from './support/chat';
 test.each(BOTH_SIZES)('acceptance 11: an alert to all is pushed and tops Announcements (%s)', async (size) => {
   const { server, ana, wei, group } = await depot();
   await wei.call(chatRoutes.setMuted, { params: group, body: { muted: true } });
-  await ana.call(announcementRoutes.create, { body: { title: 'New scanners on Monday', body: 'Collect yours from the shift office.' } });
-  const [anas, weis] = await Promise.all([signedInPage(server, ana, size, '/announcements'), signedInPage(server, wei, size)]);
+  await ana.call(announcementRoutes.create, {
+    body: { title: 'New scanners on Monday', body: 'Collect yours from the shift office.' },
+  });
+  const [anas, weis] = await Promise.all([
+    signedInPage(server, ana, size, '/announcements'),
+    signedInPage(server, wei, size),
+  ]);
   await see(weis, 'North Depot');
   const pushes = await recordPushes(weis);
   await say(await ana.connect(), group, 'In a muted chat');

@@ -47,7 +47,10 @@ test.each(BOTH_SIZES)('acceptance 3: someone added to a group sees its 20 earlie
 
 test.each(BOTH_SIZES)('acceptance 4: a message posted in Launch appears only under Launch (%s)', async (size) => {
   const { server, ana, wei, path } = await depot();
-  const [anas, weis] = await Promise.all([signedInPage(server, ana, size, path), signedInPage(server, wei, size, path)]);
+  const [anas, weis] = await Promise.all([
+    signedInPage(server, ana, size, path),
+    signedInPage(server, wei, size, path),
+  ]);
   for (const name of ['Budget', 'Launch']) {
     await press(anas, 'New topic');
     await field(anas, 'Topic name').fill(name);

@@ -16,7 +16,9 @@ test.each(BOTH_SIZES)('people mention, reply, edit, copy and delete (%s)', async
   await page.keyboard.type('about the rota (https://example.test/rota).');
   await page.reload();
   await press(page, 'Send');
-  await expect.poll(() => weiLive.records('notification:new')).toMatchObject([{ body: 'Ask @Wei Chen about the rota (https://example.test/rota).' }]);
+  await expect
+    .poll(() => weiLive.records('notification:new'))
+    .toMatchObject([{ body: 'Ask @Wei Chen about the rota (https://example.test/rota).' }]);
   expect(await control(page, /example.test/, 'link').getAttribute('href')).toBe('https://example.test/rota');
 
   const question = await say(weiLive, group, 'Which gate is it?');
@@ -55,11 +57,15 @@ test('a photo is compressed and a file shows as a card, and a removed member kee
     await chooser.setFiles(file);
     await control(page, new RegExp(`^Remove ${file.name.split('.')[0]}`)).waitFor();
   }
-  const buffer = await sharp({ create: { width: 3000, height: 2000, channels: 3, background: 'teal' } }).png().toBuffer();
+  const buffer = await sharp({ create: { width: 3000, height: 2000, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
   await attach('Photo', { name: 'bay.png', mimeType: 'image/png', buffer });
   await attach('File', { name: 'rota.txt', mimeType: 'text/plain', buffer: Buffer.from('Monday: Wei') });
   await write(page, 'Confidential');
-  await expect.poll(async () => (await ana.call(chatRoutes.get, { params: group })).lastMessage?.attachments).toMatchObject([{ mime: 'image/jpeg' }, { name: 'rota.txt' }]);
+  await expect
+    .poll(async () => (await ana.call(chatRoutes.get, { params: group })).lastMessage?.attachments)
+    .toMatchObject([{ mime: 'image/jpeg' }, { name: 'rota.txt' }]);
   await control(page, 'Download rota.txt').waitFor();
   await checkpoint(page, 'attachments');
   await press(page, 'View bay.jpg');
@@ -120,7 +126,9 @@ test('unsent messages survive a restart in order, and three failures ask for a r
       const [, id] = /^42(\d+)\["message:send"/.exec(frame) ?? [];
       if (!id || link.state === 'up') return toServer.send(frame);
       link.failures++;
-      socket.send(`43${id}${JSON.stringify([{ ok: false, error: { code: 'serverFault', message: 'Something went wrong.' } }])}`);
+      socket.send(
+        `43${id}${JSON.stringify([{ ok: false, error: { code: 'serverFault', message: 'Something went wrong.' } }])}`,
+      );
     });
   });
   await page.route(/\/conversations/, (route) => (link.state === 'down' ? route.abort() : route.continue()));

@@ -23,8 +23,11 @@ function handFiredGateway() {
 }
 
 async function groupOf(name, admin, members, firstTopic = undefined) {
-  const group = await admin.call(chatRoutes.create, { body: { kind: 'group', name, memberIds: members.map(({ id }) => id), firstTopic } });
-  const say = (who, body, fields = {}) => who.send(chatCommands.send, { conversationId: group.id, clientId: body, body, ...fields });
+  const group = await admin.call(chatRoutes.create, {
+    body: { kind: 'group', name, memberIds: members.map(({ id }) => id), firstTopic },
+  });
+  const say = (who, body, fields = {}) =>
+    who.send(chatCommands.send, { conversationId: group.id, clientId: body, body, ...fields });
   return { group, say };
 }
 
@@ -33,7 +36,8 @@ async function choose(message, action) {
   await press(action, 'menuitem');
 }
 
-const expectInTray = (fields) => waitFor(() => expect(notifee.displayNotification).toHaveBeenCalledWith(expect.objectContaining(fields)));
+const expectInTray = (fields) =>
+  waitFor(() => expect(notifee.displayNotification).toHaveBeenCalledWith(expect.objectContaining(fields)));
 
 test('a member changes topic, mentions, replies, edits, copies and deletes', async () => {
   const [ana, wei] = [await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
@@ -52,7 +56,9 @@ test('a member changes topic, mentions, replies, edits, copies and deletes', asy
   await press('Mention Ana Ribeiro');
   await press('Send');
   const newest = async () => (await ana.call(chatRoutes.messages, { params: group, query: { topicId } })).items[0];
-  await waitFor(async () => expect(await newest()).toMatchObject({ body: 'Monday @Ana Ribeiro', mentions: [ana.id], replyToId: question.id }));
+  await waitFor(async () =>
+    expect(await newest()).toMatchObject({ body: 'Monday @Ana Ribeiro', mentions: [ana.id], replyToId: question.id }),
+  );
   await seeNo('sending');
   await choose(/^Monday/, 'Edit');
   await type('Edit message', 'Tuesday');
@@ -94,7 +100,9 @@ test('any gateway can stand in, and the tap that starts the app opens its target
   await say(server.admin, 'Bay 3 is clear');
   const link = `/chats/${group.id}`;
   const gateway = handFiredGateway();
-  const swaps = ['register', 'onReceive'].map((name) => jest.spyOn(socketGateway, name).mockImplementation(gateway[name]));
+  const swaps = ['register', 'onReceive'].map((name) =>
+    jest.spyOn(socketGateway, name).mockImplementation(gateway[name]),
+  );
   notifee.getInitialNotification.mockResolvedValueOnce({ notification: { data: { link } } });
   await launchSignedIn(server, tomas);
   await see('Bay 3 is clear');
@@ -115,11 +123,17 @@ test.each([
 });
 
 test('a mention is completed in mid-sentence, and lapses when its name is rubbed out', () => {
-  const [ana, longer] = [{ id: '1', name: 'Ana' }, { id: '2', name: 'Ana R. (Ops)' }];
+  const [ana, longer] = [
+    { id: '1', name: 'Ana' },
+    { id: '2', name: 'Ana R. (Ops)' },
+  ];
   const text = 'Ask @ana r today';
   const caret = caretAfterEdit('Ask @ana  today', text);
   expect([nameBeingTyped(text, caret), nameBeingTyped('wei@example', 11)]).toEqual(['ana r', undefined]);
   const draft = withMention({ text, people: [] }, caret, longer);
-  expect(contentOf({ ...draft, people: [ana, longer] })).toMatchObject({ body: 'Ask @Ana R. (Ops) today', mentions: ['2'] });
+  expect(contentOf({ ...draft, people: [ana, longer] })).toMatchObject({
+    body: 'Ask @Ana R. (Ops) today',
+    mentions: ['2'],
+  });
   expect(contentOf({ ...draft, text: 'Ask @Ana R today' }).mentions).toEqual([]);
 });

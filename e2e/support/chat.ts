@@ -4,7 +4,11 @@ import { field, press, text, webServer } from './browser';
 /** Ana, an announcer, runs a group with Wei in it. Sam is outside. */
 export async function depot() {
   const server = await webServer();
-  const ana = await server.person('Ana Ribeiro', { title: 'Shift Lead', department: 'Operations', roles: ['announcer'] });
+  const ana = await server.person('Ana Ribeiro', {
+    title: 'Shift Lead',
+    department: 'Operations',
+    roles: ['announcer'],
+  });
   const wei = await server.person('Wei Chen', { title: 'Payroll Analyst', department: 'Finance' });
   const sam = await server.person('Sam Idowu', { isExternal: true });
   const group = await createGroup(ana, [wei]);
@@ -18,7 +22,9 @@ export async function write(page, message) {
 
 /** Opens a message's menu as each size does: by holding on a phone, and by right-click at a desk. */
 export async function act(page, message, action) {
-  await text(page, message).last().click(page.viewportSize().width < 900 ? { delay: 700 } : { button: 'right' });
+  await text(page, message)
+    .last()
+    .click(page.viewportSize().width < 900 ? { delay: 700 } : { button: 'right' });
   await press(page, action, 'menuitem');
 }
 

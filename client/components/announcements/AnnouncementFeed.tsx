@@ -11,7 +11,11 @@ import { formatRecent } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { AlertLabel } from './AlertLabel';
 
-function FeedCard({ announcement: { id, title, body, priority, author, publishedAt } }: { announcement: Announcement }) {
+function FeedCard({
+  announcement: { id, title, body, priority, author, publishedAt },
+}: {
+  announcement: Announcement;
+}) {
   const now = useNow();
   const { open, isOpen } = useOpen();
   const path = `/announcements/${id}`;
@@ -26,7 +30,9 @@ function FeedCard({ announcement: { id, title, body, priority, author, published
         {isAlert && <AlertLabel />}
         <Text size="row">{title}</Text>
         <Text numberOfLines={3}>{body}</Text>
-        <Text size="detail" tone="muted" numberOfLines={1}>{joinDetails(author.name, formatRecent(publishedAt, now))}</Text>
+        <Text size="detail" tone="muted" numberOfLines={1}>
+          {joinDetails(author.name, formatRecent(publishedAt, now))}
+        </Text>
       </Touchable>
     </View>
   );
@@ -38,12 +44,20 @@ export function AnnouncementFeed() {
   const compose = useHasRole('announcer') ? { label: 'Compose', onPress: () => open('/announcements/new') } : undefined;
   useMarkSeen(feed.items.map(({ id }) => id));
   return (
-    <Screen list header={<TabHeader title="Announcements">{compose && <IconButton name="add" {...compose} />}</TabHeader>}>
+    <Screen
+      list
+      header={<TabHeader title="Announcements">{compose && <IconButton name="add" {...compose} />}</TabHeader>}
+    >
       <PagedList
         query={feed}
         items={feed.items}
         keyExtractor={({ id }) => id}
-        empty={{ icon: 'campaign', title: 'No announcements yet', message: 'News and alerts from your organisation appear here.', action: compose }}
+        empty={{
+          icon: 'campaign',
+          title: 'No announcements yet',
+          message: 'News and alerts from your organisation appear here.',
+          action: compose,
+        }}
         renderItem={({ item }) => <FeedCard announcement={item} />}
       />
     </Screen>

@@ -24,12 +24,16 @@ export function AnnouncementPage() {
         {({ title, body, priority, author, audience, publishedAt }) => (
           <ScrollBody>
             {priority === 'alert' && <AlertLabel />}
-            <Text role="heading" aria-level={2} size="title">{title}</Text>
+            <Text role="heading" aria-level={2} size="title">
+              {title}
+            </Text>
             <View className="flex-row gap-3">
               <Avatar of={author} size={40} />
               <View className="flex-1">
                 <Text weight="medium">{author.name}</Text>
-                <Text size="detail" tone="muted">{joinDetails(formatMoment(publishedAt, now), `To ${audience.join(', ') || 'everyone'}`)}</Text>
+                <Text size="detail" tone="muted">
+                  {joinDetails(formatMoment(publishedAt, now), `To ${audience.join(', ') || 'everyone'}`)}
+                </Text>
               </View>
             </View>
             <RichText selectable text={body} />

@@ -2,7 +2,17 @@ import { announcementRoutes, newAnnouncementSchema, type Announcement, type Rout
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
-import { Button, FieldFrame, Loaded, Notice, PageHeader, Screen, ScrollBody, Segmented, TextField } from '@/components/ui';
+import {
+  Button,
+  FieldFrame,
+  Loaded,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  Segmented,
+  TextField,
+} from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -20,17 +30,30 @@ const PRIORITY_HINTS = {
 };
 
 /** To the server no departments means everyone, which must not happen by forgetting to tick one. */
-const toDepartments = newAnnouncementSchema.refine(({ audience }) => audience.length > 0, { path: ['audience'], message: 'Choose at least one department' });
+const toDepartments = newAnnouncementSchema.refine(({ audience }) => audience.length > 0, {
+  path: ['audience'],
+  message: 'Choose at least one department',
+});
 
 function ComposeForm({ sizes }: { sizes: RouteAnswer<typeof announcementRoutes.audiences> }) {
   const [reach, setReach] = useState<keyof typeof REACHES>('everyone');
   const isToAll = reach === 'everyone';
   const form = useForm({
-    initial: { id: useNewId(), title: '', body: '', audience: [] as string[], priority: 'normal' as Announcement['priority'] },
+    initial: {
+      id: useNewId(),
+      title: '',
+      body: '',
+      audience: [] as string[],
+      priority: 'normal' as Announcement['priority'],
+    },
     schema: isToAll ? newAnnouncementSchema : toDepartments,
     toInput: (values) => (isToAll ? { ...values, audience: [] } : values),
     async onSubmit(body): Promise<boolean> {
-      const question = { title: `Send this ${body.priority === 'alert' ? 'alert' : 'announcement'} to ${recipients}?`, message: 'It cannot be changed or taken back.', action: 'Send' };
+      const question = {
+        title: `Send this ${body.priority === 'alert' ? 'alert' : 'announcement'} to ${recipients}?`,
+        message: 'It cannot be changed or taken back.',
+        action: 'Send',
+      };
       if (!(await askToConfirm(question))) return false;
       storeAnnouncement(await api(announcementRoutes.create, { body }));
       router.dismissTo('/announcements');
@@ -47,7 +70,12 @@ function ComposeForm({ sizes }: { sizes: RouteAnswer<typeof announcementRoutes.a
       <TextField label="Title" {...form.field('title')} />
       <TextField multiline label="Body" {...form.field('body')} />
       <FieldFrame label="Priority" hint={PRIORITY_HINTS[priority]}>
-        <Segmented label="Priority" options={PRIORITIES} value={priority} onChange={(chosen) => form.set({ priority: chosen })} />
+        <Segmented
+          label="Priority"
+          options={PRIORITIES}
+          value={priority}
+          onChange={(chosen) => form.set({ priority: chosen })}
+        />
       </FieldFrame>
       <FieldFrame label="Audience" error={isToAll ? undefined : form.errors.audience}>
         <Segmented label="Audience" options={REACHES} value={reach} onChange={setReach} />

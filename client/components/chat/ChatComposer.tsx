@@ -42,7 +42,15 @@ export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref 
 
   function send() {
     const { body, mentioned } = contentOf(draft);
-    messageOutbox.enqueue({ conversationId: chat.id, topicId, clientId: randomUUID(), body, mentioned, attachments, replyToId: reply?.id ?? null });
+    messageOutbox.enqueue({
+      conversationId: chat.id,
+      topicId,
+      clientId: randomUUID(),
+      body,
+      mentioned,
+      attachments,
+      replyToId: reply?.id ?? null,
+    });
     setDraft(EMPTY_DRAFT);
     uploads.clear();
     onReplyEnd();
@@ -61,7 +69,12 @@ export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref 
       onSend={send}
     >
       {reply && (
-        <ComposerQuote heading={`Replying to ${original?.sender.name ?? 'an earlier message'}`} excerpt={original && excerptOf(original)} cancelLabel="Cancel reply" onCancel={onReplyEnd} />
+        <ComposerQuote
+          heading={`Replying to ${original?.sender.name ?? 'an earlier message'}`}
+          excerpt={original && excerptOf(original)}
+          cancelLabel="Cancel reply"
+          onCancel={onReplyEnd}
+        />
       )}
       <UploadList uploads={uploads} />
     </MentionComposer>

@@ -16,16 +16,28 @@ function ChatButtons({ chat }: { chat: Chat }) {
     <>
       <ChatCallButtons chat={chat} />
       {hasRoomForMute && (
-        <IconButton name={chat.muted ? 'notifications-off' : 'notifications-none'} label={chat.muted ? 'Unmute chat' : 'Mute chat'} onPress={() => setMuted(!chat.muted)} />
+        <IconButton
+          name={chat.muted ? 'notifications-off' : 'notifications-none'}
+          label={chat.muted ? 'Unmute chat' : 'Mute chat'}
+          onPress={() => setMuted(!chat.muted)}
+        />
       )}
-      {isGroup && <IconButton name="people-outline" label="Members" onPress={() => router.push(`/chats/${chat.id}/members`)} />}
+      {isGroup && (
+        <IconButton name="people-outline" label="Members" onPress={() => router.push(`/chats/${chat.id}/members`)} />
+      )}
     </>
   );
 }
 
 export function ChatHeader({ chat }: { chat: Chat | undefined }) {
   return (
-    <PageHeader tinted besideList back="/chats" title={chat && chatTitle(chat)} leading={chat && <ChatAvatar chat={chat} size={32} />}>
+    <PageHeader
+      tinted
+      besideList
+      back="/chats"
+      title={chat && chatTitle(chat)}
+      leading={chat && <ChatAvatar chat={chat} size={32} />}
+    >
       {chat && <ChatButtons chat={chat} />}
     </PageHeader>
   );

@@ -66,8 +66,13 @@ export function ChatList() {
                   {formatRecent(chat.lastMessage?.createdAt ?? chat.createdAt, now)}
                 </Text>
                 <View className="flex-row items-center gap-1">
-{chat.muted && <View role="img" aria-label="Muted"><Icon name="notifications-off" size={16} /></View>}
-<CountBadge count={chat.unreadCount} /></View>
+                  {chat.muted && (
+                    <View role="img" aria-label="Muted">
+                      <Icon name="notifications-off" size={16} />
+                    </View>
+                  )}
+                  <CountBadge count={chat.unreadCount} />
+                </View>
               </View>
             }
             current={isOpen(`/chats/${chat.id}`)}

@@ -6,7 +6,11 @@ import { TopicBar } from './TopicBar';
 import { TopicView } from './TopicView';
 
 export function ChatPage() {
-  const { id, topicId: wantedTopicId, messageId } = useLocalSearchParams<{ id: string; topicId?: string; messageId?: string }>();
+  const {
+    id,
+    topicId: wantedTopicId,
+    messageId,
+  } = useLocalSearchParams<{ id: string; topicId?: string; messageId?: string }>();
   const query = useChat(id);
   const topicId = wantedTopicId || null;
   return (

@@ -7,7 +7,7 @@ import { useMessageById } from '@/hooks/chat/useMessageById';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/utils/dates';
-import { MessageRow } from './MessageRow';
+import { MessageLine } from './MessageLine';
 
 interface Props extends Pick<Message, 'id' | 'conversationId'> {
   onMenu(message: ShownMessage): void;
@@ -23,10 +23,16 @@ export function EarlierMessage({ id, conversationId, onMenu }: Props) {
     <View className="mx-4 my-1 max-h-[45%] overflow-hidden rounded-xl bg-card">
       <View className="flex-row items-center pl-4">
         <SectionLabel className="flex-1">Earlier message</SectionLabel>
-        <IconButton name="close" size={20} colour="muted" label="Close earlier message" onPress={() => router.setParams({ messageId: undefined })} />
+        <IconButton
+          name="close"
+          size={20}
+          colour="muted"
+          label="Close earlier message"
+          onPress={() => router.setParams({ messageId: undefined })}
+        />
       </View>
       <ScrollView>
-        <MessageRow message={message} when={formatMoment(message.createdAt, now)} onMenu={onMenu} />
+        <MessageLine message={message} when={formatMoment(message.createdAt, now)} onMenu={onMenu} />
       </ScrollView>
     </View>
   );

@@ -12,7 +12,9 @@ import { ComposerQuote } from './Quote';
 export function EditComposer({ chat, message, onDone }: { chat: Chat; message: Message; onDone(): void }) {
   const input = useRef<TextInput>(null);
   const [unfinished, keep] = useMentionDraft(`${draftPrefix(chat.id)}edit:${message.id}`);
-  const [draft, setDraft] = useState<MentionDraft>(unfinished.text ? unfinished : { text: message.body, people: message.mentioned });
+  const [draft, setDraft] = useState<MentionDraft>(
+    unfinished.text ? unfinished : { text: message.body, people: message.mentioned },
+  );
 
   function finish() {
     keep(EMPTY_DRAFT);

@@ -11,7 +11,9 @@ import {
   PagedList,
   PageHeader,
   Screen,
-  SearchField, SwitchRow, Tag,
+  SearchField,
+  SwitchRow,
+  Tag,
 } from '@/components/ui';
 import { useChat } from '@/hooks/chat/useChat';
 import { useMute } from '@/hooks/chat/useMute';
@@ -64,8 +66,13 @@ function MemberList({ group }: { group: Chat }) {
   return (
     <>
       <View className="gap-3 px-4 pb-2">
-        <SwitchRow label="Mute this chat" detail="Mentions, replies and alerts still notify you" checked={group.muted} onChange={setMuted} />
-<View className="flex-row gap-3">
+        <SwitchRow
+          label="Mute this chat"
+          detail="Mentions, replies and alerts still notify you"
+          checked={group.muted}
+          onChange={setMuted}
+        />
+        <View className="flex-row gap-3">
           {group.can.manage && (
             <Button icon="person-add-alt" label="Add members" className="grow" onPress={() => setAdding(true)} />
           )}

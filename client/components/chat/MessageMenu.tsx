@@ -13,14 +13,24 @@ import { askToConfirm } from '@/stores/prompts';
 const TASK_TITLE_LENGTH = 120;
 
 async function deleteMessage({ id }: Message) {
-  const question = { title: 'Delete this message?', message: 'Its text and files are removed for everyone.', action: 'Delete', destructive: true };
-  if (await askToConfirm(question)) await api(chatRoutes.deleteMessage, { params: { id } }).then(storeRevision, toast.problem);
+  const question = {
+    title: 'Delete this message?',
+    message: 'Its text and files are removed for everyone.',
+    action: 'Delete',
+    destructive: true,
+  };
+  if (await askToConfirm(question))
+    await api(chatRoutes.deleteMessage, { params: { id } }).then(storeRevision, toast.problem);
 }
 
 function makeTask(message: Message) {
   // Cutting may split an emoji, whose first half cannot go in an address.
-  const title = excerptOf(message).slice(0, TASK_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '');
-  openPath(`/tasks/new?messageId=${message.id}&conversationId=${message.conversationId}&title=${encodeURIComponent(title)}`);
+  const title = excerptOf(message)
+    .slice(0, TASK_TITLE_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '');
+  openPath(
+    `/tasks/new?messageId=${message.id}&conversationId=${message.conversationId}&title=${encodeURIComponent(title)}`,
+  );
 }
 
 interface Props {
@@ -44,13 +54,21 @@ export function MessageMenu({ message, onReply, onEdit, onClose }: Props) {
       onClose={onClose}
       items={
         message.unsent
-          ? [copy, { label: 'Discard', icon: 'delete-outline', destructive: true, onPress: () => discardEntry(unsent!) }]
+          ? [
+              copy,
+              { label: 'Discard', icon: 'delete-outline', destructive: true, onPress: () => discardEntry(unsent!) },
+            ]
           : [
               onReply && { label: 'Reply', icon: 'reply', onPress: () => onReply(message) },
               isOwn && onEdit && { label: 'Edit', icon: 'edit', onPress: () => onEdit(message) },
               copy,
               { label: 'Make a task', icon: 'add-task', onPress: () => makeTask(message) },
-              isOwn && { label: 'Delete', icon: 'delete-outline', destructive: true, onPress: () => deleteMessage(message) },
+              isOwn && {
+                label: 'Delete',
+                icon: 'delete-outline',
+                destructive: true,
+                onPress: () => deleteMessage(message),
+              },
             ]
       }
     />

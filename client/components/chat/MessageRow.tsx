@@ -1,81 +1,26 @@
-import { MESSAGE_DELETED } from '@muster/contract';
-import { router } from 'expo-router';
-import { memo } from 'react';
-import { Platform, Pressable, View } from 'react-native';
-import { ExternalBadge } from '@/components/directory/PersonRow';
-import { AttachmentList } from '@/components/files/AttachmentList';
+import type { Message } from '@muster/contract';
+import { View } from 'react-native';
 import { RichText } from '@/components/mentions';
-import { TaskChatCard } from '@/components/tasks/TaskChatCard';
-import { Avatar, IconButton, Text, Touchable } from '@/components/ui';
-import type { ShownMessage } from '@/hooks/chat/useChatHistory';
-import { retryEntry, type OutboxEntry } from '@/services/offline/outbox';
-import { formatTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
-import { Quote } from './Quote';
+import { Avatar, Text } from '@/components/ui';
+import { formatRecent } from '@/utils/dates';
 
-function Failure({ entry }: { entry: OutboxEntry }) {
+/** A comment drawn as a message. */
+export function MessageRow({
+  message,
+  now,
+}: {
+  message: Pick<Message, 'clientId' | 'sender' | 'body' | 'createdAt'>;
+  now: number;
+}) {
   return (
-    <Touchable onPress={() => retryEntry(entry)} className="min-h-11 justify-center">
-      <Text size="detail" weight="medium" tone="danger">failed – tap to retry</Text>
-      <Text size="detail" tone="muted">{entry.problem?.message}</Text>
-    </Touchable>
-  );
-}
-
-function Content({ message: { body, mentioned, quote, replyToId, attachments, taskId, unsent } }: { message: ShownMessage }) {
-  return (
-    <>
-      {quote && (
-        <Touchable onPress={() => router.setParams({ messageId: replyToId })} className="min-h-11 flex-row items-center">
-          <Quote heading={quote.sender.name} excerpt={quote.excerpt} />
-        </Touchable>
-      )}
-      {body !== '' && <RichText text={body} mentioned={mentioned} tone={unsent ? 'muted' : 'ink'} />}
-      <AttachmentList attachments={attachments} />
-      {taskId && <TaskChatCard key={taskId} taskId={taskId} />}
-      {unsent?.problem && <Failure entry={unsent} />}
-    </>
-  );
-}
-
-interface Props {
-  message: ShownMessage;
-  isMarked?: boolean;
-  /** In place of the time of day. */
-  when?: string;
-  onMenu(message: ShownMessage): void;
-}
-
-export const MessageRow = memo(function MessageRow({ message, isMarked, when, onMenu }: Props) {
-  const { sender, deleted } = message;
-  const openMenu = () => !deleted && onMenu(message);
-  const status = message.unsent ? !message.unsent.problem && 'sending' : joinDetails(when ?? formatTime(message.createdAt), message.editedAt && !deleted && 'edited');
-  const isWeb = Platform.OS === 'web';
-  return (
-    // Not a button, since it holds links and buttons: a keyboard gets "…", and a screen reader an action on the name.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onLongPress={openMenu}
-      {...(isWeb && { onContextMenu: (event: MouseEvent) => (event.preventDefault(), openMenu()) })}
-      className={`group flex-row gap-3 px-4 py-2 web:cursor-auto web:outline-none ${isMarked ? 'bg-field' : 'web:hover:bg-card'}`}
-    >
-      <Avatar of={sender} size={40} />
-      <View className="max-w-[760px] flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Text weight="medium" numberOfLines={1} className="shrink" accessibilityActions={[{ name: 'longpress', label: 'Message actions' }]} onAccessibilityAction={openMenu}>
-            {sender.name}
-          </Text>
-          <ExternalBadge person={sender} />
-          <Text size="detail" tone="muted">{status}</Text>
-        </View>
-        {deleted ? <Text tone="muted" className="italic">{MESSAGE_DELETED}</Text> : <Content message={message} />}
+    <View className="flex-row gap-3 px-4 py-2">
+      <Avatar of={message.sender} size={40} />
+      <View className="flex-1 gap-0.5">
+        <Text weight="medium">
+          {message.sender.name} · {formatRecent(message.createdAt, now)}
+        </Text>
+        <RichText text={message.body} />
       </View>
-      {isWeb && !deleted && (
-        <View className="absolute right-2 top-0 opacity-0 focus-within:opacity-100 group-hover:opacity-100">
-          <IconButton name="more-horiz" label="Message actions" colour="muted" onPress={openMenu} />
-        </View>
-      )}
-    </Pressable>
+    </View>
   );
-});
+}

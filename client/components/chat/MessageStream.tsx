@@ -8,17 +8,24 @@ import { useMarkRead } from '@/hooks/chat/useMarkRead';
 import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/utils/dates';
 import { EarlierMessage } from './EarlierMessage';
-import { MessageRow } from './MessageRow';
+import { MessageLine } from './MessageLine';
 
-const FROM_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
+const FROM_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
-const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) => contentSize.height - contentOffset.y < 1.5 * height;
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y < 1.5 * height;
 
 function DayHeading({ day }: { day: string }) {
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <View className="h-px flex-1 bg-hairline" />
-      <Text size="detail" weight="medium" tone="muted">{formatDay(day, useNow())}</Text>
+      <Text size="detail" weight="medium" tone="muted">
+        {formatDay(day, useNow())}
+      </Text>
       <View className="h-px flex-1 bg-hairline" />
     </View>
   );
@@ -54,23 +61,39 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
   }, [justWritten]);
 
   if (rows.length === 0) {
-    return <Loaded query={history}>{() => <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." />}</Loaded>;
+    return (
+      <Loaded query={history}>
+        {() => <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." />}
+      </Loaded>
+    );
   }
   const loadEarlier = () => hasNextPage && !isFetchingNextPage && fetchNextPage();
   return (
     <View className="flex-1">
-      {linkedId && !linked && !history.isPending && <EarlierMessage id={linkedId} conversationId={chat.id} onMenu={onMenu} />}
+      {linkedId && !linked && !history.isPending && (
+        <EarlierMessage id={linkedId} conversationId={chat.id} onMenu={onMenu} />
+      )}
       <FlashList
         ref={list}
         data={rows}
         tabIndex={0}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.message ? 'message' : 'day')}
-        renderItem={({ item }) => (item.message ? <MessageRow message={item.message} isMarked={item === linked} onMenu={onMenu} /> : <DayHeading day={item.day} />)}
+        renderItem={({ item }) =>
+          item.message ? (
+            <MessageLine message={item.message} isMarked={item === linked} onMenu={onMenu} />
+          ) : (
+            <DayHeading day={item.day} />
+          )
+        }
         maintainVisibleContentPosition={FROM_BOTTOM}
         // Always the same height, so that nothing moves when the last page arrives.
         ListHeaderComponent={
-          <View className="h-12 justify-center">{hasNextPage && <Button kind="plain" label="Earlier messages" busy={isFetchingNextPage} onPress={loadEarlier} />}</View>
+          <View className="h-12 justify-center">
+            {hasNextPage && (
+              <Button kind="plain" label="Earlier messages" busy={isFetchingNextPage} onPress={loadEarlier} />
+            )}
+          </View>
         }
         ListFooterComponent={<View className="h-2" />}
         onStartReached={loadEarlier}
@@ -82,7 +105,12 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
       />
       {!isAtEnd && (
         <View className="absolute bottom-3 right-4 rounded-full bg-filled">
-          <IconButton name="arrow-downward" label="Go to latest" colour="white" onPress={() => list.current?.scrollToEnd({ animated: false })} />
+          <IconButton
+            name="arrow-downward"
+            label="Go to latest"
+            colour="white"
+            onPress={() => list.current?.scrollToEnd({ animated: false })}
+          />
         </View>
       )}
     </View>

@@ -13,7 +13,12 @@ export function NewGroup() {
   const form = useForm({
     initial: { id: useNewId(), name: '', firstTopic: '', members: [] as PersonRef[] },
     schema: newGroupSchema,
-    toInput: ({ members, firstTopic, ...group }) => ({ ...group, firstTopic: firstTopic.trim() || null, kind: 'group', memberIds: members.map(({ id }) => id) }),
+    toInput: ({ members, firstTopic, ...group }) => ({
+      ...group,
+      firstTopic: firstTopic.trim() || null,
+      kind: 'group',
+      memberIds: members.map(({ id }) => id),
+    }),
     async onSubmit(body) {
       const group = await api(chatRoutes.create, { body });
       storeChat(group);
@@ -32,7 +37,7 @@ export function NewGroup() {
       <View className="gap-4 px-4 pb-2">
         <TextField label="Group name" {...form.field('name')} />
         <TextField label="First topic (optional)" {...form.field('firstTopic')} />
-<Notice text={form.problem} />
+        <Notice text={form.problem} />
         <SectionLabel>Members</SectionLabel>
       </View>
       <PeoplePicker chosen={form.values.members} onChange={(members) => form.set({ members })} />

@@ -30,15 +30,32 @@ export function TopicBar({ group, topicId }: { group: Chat; topicId: string | nu
 
   return (
     <View className="flex-row items-center pr-2">
-      <ScrollView ref={bar} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 py-1 pl-4 pr-2">
+      <ScrollView
+        ref={bar}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 py-1 pl-4 pr-2"
+      >
         {[{ id: null, name: GENERAL, archived: false }, ...shown].map(({ id, name, archived }) => (
-          <View key={id ?? GENERAL} onLayout={({ nativeEvent: { layout } }) => setOffsets((all) => ({ ...all, [id ?? GENERAL]: layout.x }))}>
-            <Chip label={name} icon={archived ? 'inventory-2' : undefined} selected={id === topicId} count={id === topicId ? 0 : unreadIn(id)} onPress={() => open(id)} />
+          <View
+            key={id ?? GENERAL}
+            onLayout={({ nativeEvent: { layout } }) => setOffsets((all) => ({ ...all, [id ?? GENERAL]: layout.x }))}
+          >
+            <Chip
+              label={name}
+              icon={archived ? 'inventory-2' : undefined}
+              selected={id === topicId}
+              count={id === topicId ? 0 : unreadIn(id)}
+              onPress={() => open(id)}
+            />
           </View>
         ))}
         {group.can.manage && <Chip icon="add" label="New topic" onPress={() => setSheet('new')} />}
       </ScrollView>
-      {group.topics.length > 0 && <IconButton name="format-list-bulleted" label="All topics" colour="muted" onPress={() => setSheet('all')} />}
+      {group.topics.length > 0 && (
+        <IconButton name="format-list-bulleted" label="All topics" colour="muted" onPress={() => setSheet('all')} />
+      )}
       {sheet === 'new' && <NewTopicSheet {...sheetProps} />}
       {sheet === 'all' && <TopicsSheet {...sheetProps} />}
     </View>

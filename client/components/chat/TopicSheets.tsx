@@ -36,20 +36,27 @@ export function TopicsSheet({ group, onOpen, onClose }: Props) {
   return (
     <Sheet title="Topics" onClose={onClose}>
       <View className="-mx-4">
-        {[...group.topics].sort((a, b) => Number(a.archived) - Number(b.archived)).map((topic) => (
-          <Row
-            key={topic.id}
-            title={topic.name}
-            titleExtra={topic.archived && <Tag label="Archived" />}
-            trailing={<CountBadge count={countUnread([readMarkOf(group, topic.id)])} />}
-            action={
-              group.can.manage && (
-                <IconButton name={topic.archived ? 'unarchive' : 'archive'} label={`${topic.archived ? 'Restore' : 'Archive'} ${topic.name}`} colour="muted" onPress={() => toggle.run(topic)} />
-              )
-            }
-            onPress={() => onOpen(topic.id)}
-          />
-        ))}
+        {[...group.topics]
+          .sort((a, b) => Number(a.archived) - Number(b.archived))
+          .map((topic) => (
+            <Row
+              key={topic.id}
+              title={topic.name}
+              titleExtra={topic.archived && <Tag label="Archived" />}
+              trailing={<CountBadge count={countUnread([readMarkOf(group, topic.id)])} />}
+              action={
+                group.can.manage && (
+                  <IconButton
+                    name={topic.archived ? 'unarchive' : 'archive'}
+                    label={`${topic.archived ? 'Restore' : 'Archive'} ${topic.name}`}
+                    colour="muted"
+                    onPress={() => toggle.run(topic)}
+                  />
+                )
+              }
+              onPress={() => onOpen(topic.id)}
+            />
+          ))}
       </View>
     </Sheet>
   );

@@ -45,13 +45,29 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
       <View style={edited && { display: 'none' }}>
         {isArchived ? (
           <View className="bg-field p-4" style={{ paddingBottom: 16 + bottom }}>
-            <Text tone="muted" className="text-center">This topic is archived. It can be read but not written in.</Text>
+            <Text tone="muted" className="text-center">
+              This topic is archived. It can be read but not written in.
+            </Text>
           </View>
         ) : (
-          <ChatComposer ref={input} chat={chat} topicId={topicId} draftName={draftName} reply={replyToId ? { id: replyToId, original } : undefined} onReplyEnd={() => setReplyToId('')} />
+          <ChatComposer
+            ref={input}
+            chat={chat}
+            topicId={topicId}
+            draftName={draftName}
+            reply={replyToId ? { id: replyToId, original } : undefined}
+            onReplyEnd={() => setReplyToId('')}
+          />
         )}
       </View>
-      {chosen && <MessageMenu message={chosen} onReply={isArchived || edited ? undefined : reply} onEdit={edited ? undefined : setEdited} onClose={() => setChosen(undefined)} />}
+      {chosen && (
+        <MessageMenu
+          message={chosen}
+          onReply={isArchived || edited ? undefined : reply}
+          onEdit={edited ? undefined : setEdited}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -16,9 +16,13 @@ export function useMarkRead(chat: Chat, topicId: string | null, newestFirst: Mes
   const conversationId = chat.id;
 
   useMarkSeen(isAtEnd ? newestFirst.map(({ id }) => id) : []);
-  useEffect(() => (isReading ? watchTopic({ conversationId, topicId }) : undefined), [conversationId, topicId, isReading]);
+  useEffect(
+    () => (isReading ? watchTopic({ conversationId, topicId }) : undefined),
+    [conversationId, topicId, isReading],
+  );
   useEffect(() => {
     // A lost mark is sent again on reconnecting.
-    if (messageId && isReading && isOnline) sendCommand(chatCommands.read, { conversationId, messageId }).catch(() => {});
+    if (messageId && isReading && isOnline)
+      sendCommand(chatCommands.read, { conversationId, messageId }).catch(() => {});
   }, [conversationId, messageId, isReading, isOnline]);
 }

@@ -5,7 +5,9 @@ import { onServerEvent } from '@/services/realtime/events';
 
 export function storeAnnouncement(announcement: Announcement): void {
   editItems(announcementRoutes.list, {}, (items) =>
-    [announcement, ...items.filter(({ id }) => id !== announcement.id)].sort((a, b) => b.publishedAt.localeCompare(a.publishedAt)),
+    [announcement, ...items.filter(({ id }) => id !== announcement.id)].sort((a, b) =>
+      b.publishedAt.localeCompare(a.publishedAt),
+    ),
   );
 }
 

@@ -1,15 +1,34 @@
-import { chatRoutes, countUnread, excerptOf, GENERAL, isReadBySending, type Chat, type Message } from '@muster/contract';
+import {
+  chatRoutes,
+  countUnread,
+  excerptOf,
+  GENERAL,
+  isReadBySending,
+  type Chat,
+  type Message,
+} from '@muster/contract';
 import type { InfiniteData } from '@tanstack/react-query';
-import { cachedItems, editAnswer, editItems, forget, keyOf, queryClient, refetch, storeAnswer } from '@/services/offline/cache';
+import {
+  cachedItems,
+  editAnswer,
+  editItems,
+  forget,
+  keyOf,
+  queryClient,
+  refetch,
+  storeAnswer,
+} from '@/services/offline/cache';
 import { useSession } from '@/stores/session';
 
 const PAGES_KEPT = 2;
 
 export const chatTitle = (chat: Chat) => chat.name ?? chat.peer?.name ?? '';
 
-export const topicName = (chat: Chat, topicId: string | null) => chat.topics.find(({ id }) => id === topicId)?.name ?? GENERAL;
+export const topicName = (chat: Chat, topicId: string | null) =>
+  chat.topics.find(({ id }) => id === topicId)?.name ?? GENERAL;
 
-export const readMarkOf = (chat: Chat, topicId: string | null) => chat.readMarks.find((mark) => mark.topicId === topicId) ?? { topicId, lastSeq: 0, readSeq: 0 };
+export const readMarkOf = (chat: Chat, topicId: string | null) =>
+  chat.readMarks.find((mark) => mark.topicId === topicId) ?? { topicId, lastSeq: 0, readSeq: 0 };
 
 export const messagesInput = (conversationId: string, topicId: string | null) => ({
   params: { id: conversationId },
@@ -20,7 +39,8 @@ export const messagesInput = (conversationId: string, topicId: string | null) =>
 export const draftPrefix = (conversationId: string) => `chat:${conversationId}:`;
 
 export const cachedChat = (id: string) =>
-  cachedItems(chatRoutes.list).find((chat) => chat.id === id) ?? queryClient.getQueryData<Chat>(keyOf(chatRoutes.get, { params: { id } }));
+  cachedItems(chatRoutes.list).find((chat) => chat.id === id) ??
+  queryClient.getQueryData<Chat>(keyOf(chatRoutes.get, { params: { id } }));
 
 const activeAt = (chat: Chat) => chat.lastMessage?.createdAt ?? chat.createdAt;
 const newestFirst = (chats: Chat[]) => chats.sort((a, b) => activeAt(b).localeCompare(activeAt(a)));
@@ -32,7 +52,8 @@ const laterVersion = (known: Message, incoming: Message) =>
 function lastOf(known: Message | null, incoming: Message | null): Message | null {
   if (!known || !incoming) return incoming ?? known;
   if (known.id === incoming.id) return laterVersion(known, incoming);
-  const isKnownLater = known.topicId === incoming.topicId ? known.seq > incoming.seq : known.createdAt > incoming.createdAt;
+  const isKnownLater =
+    known.topicId === incoming.topicId ? known.seq > incoming.seq : known.createdAt > incoming.createdAt;
   return isKnownLater ? known : incoming;
 }
 
@@ -43,7 +64,12 @@ function mergeChat(known: Chat | undefined, incoming: Chat): Chat {
     const before = readMarkOf(known, topicId);
     return { topicId, lastSeq: Math.max(lastSeq, before.lastSeq), readSeq: Math.max(readSeq, before.readSeq) };
   });
-  return { ...incoming, readMarks, lastMessage: lastOf(known.lastMessage, incoming.lastMessage), unreadCount: countUnread(readMarks) };
+  return {
+    ...incoming,
+    readMarks,
+    lastMessage: lastOf(known.lastMessage, incoming.lastMessage),
+    unreadCount: countUnread(readMarks),
+  };
 }
 
 export function storeChat(incoming: Chat): void {
@@ -76,7 +102,9 @@ function withMessage(chat: Chat, message: Message): Chat {
 }
 
 function editHistory({ conversationId: id, topicId }: Message, change: (messages: Message[]) => Message[]) {
-  editItems(chatRoutes.messages, { params: { id } }, (messages, { input }) => ((input.query.topicId ?? null) === topicId ? change(messages) : messages));
+  editItems(chatRoutes.messages, { params: { id } }, (messages, { input }) =>
+    (input.query.topicId ?? null) === topicId ? change(messages) : messages,
+  );
 }
 
 export function storeMessage(message: Message): void {
@@ -85,14 +113,17 @@ export function storeMessage(message: Message): void {
     return [laterVersion(known, message), ...messages.filter((other) => other !== known)].sort((a, b) => b.seq - a.seq);
   });
   editChat(message.conversationId, (chat) => withMessage(chat, message));
-  if (!cachedItems(chatRoutes.list, { query: {} }).some(({ id }) => id === message.conversationId)) void refetch(chatRoutes.list);
+  if (!cachedItems(chatRoutes.list, { query: {} }).some(({ id }) => id === message.conversationId))
+    void refetch(chatRoutes.list);
 }
 
 /** Applies an edit or a deletion wherever the message shows: the history, quotes of it and the chat's preview. */
 export function storeRevision(revised: Message): void {
   function revise(message: Message): Message {
     if (message.id === revised.id) return laterVersion(message, revised);
-    return message.replyToId === revised.id ? { ...message, quote: { sender: revised.sender, excerpt: excerptOf(revised) } } : message;
+    return message.replyToId === revised.id
+      ? { ...message, quote: { sender: revised.sender, excerpt: excerptOf(revised) } }
+      : message;
   }
   editHistory(revised, (messages) => messages.map(revise));
   editAnswer(chatRoutes.message, {}, revise);

@@ -11,7 +11,8 @@ import { messageOutbox } from './messageOutbox';
 /** Removes all that this device holds of a chat that the person has left or been removed from. */
 function loseChat(id: string) {
   const unsent = messageOutbox.among(reloadOutbox()).filter(({ payload }) => payload.conversationId === id);
-  if (unsent.length > 0) toast.problem(`Your messages were not sent: you are no longer in ${cachedChat(id)?.name ?? 'the group'}.`);
+  if (unsent.length > 0)
+    toast.problem(`Your messages were not sent: you are no longer in ${cachedChat(id)?.name ?? 'the group'}.`);
   unsent.forEach(discardEntry);
   removeStored((key) => key.startsWith(`draft:${draftPrefix(id)}`));
   forgetChat(id);

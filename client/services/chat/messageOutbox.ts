@@ -5,7 +5,10 @@ import { storeMessage } from './chatCache';
 import type { Named } from './richText';
 
 /** Holds enough to draw the message while it waits. */
-export type UnsentMessage = Pick<Message, 'conversationId' | 'topicId' | 'clientId' | 'body' | 'replyToId' | 'attachments'> & { mentioned: Named[] };
+export type UnsentMessage = Pick<
+  Message,
+  'conversationId' | 'topicId' | 'clientId' | 'body' | 'replyToId' | 'attachments'
+> & { mentioned: Named[] };
 
 export const messageOutbox = outboxKind<UnsentMessage>('message', async ({ attachments, mentioned, ...draft }) => {
   const ids = { fileIds: attachments.map(({ fileId }) => fileId), mentions: mentioned.map(({ id }) => id) };

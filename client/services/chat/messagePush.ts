@@ -19,11 +19,13 @@ export function watchTopic(place: Place): () => void {
   return () => void placesOnScreen.delete(place);
 }
 
-export const isMessageOnScreen = (id: string, link: string) => [...placesOnScreen].some((place) => messagePath({ ...place, id }) === link);
+export const isMessageOnScreen = (id: string, link: string) =>
+  [...placesOnScreen].some((place) => messagePath({ ...place, id }) === link);
 
 function isWorthPushing(message: Message): boolean {
   const myId = useSession.getState().user?.id;
-  if (!myId || message.senderId === myId || message.deleted || isMessageOnScreen(message.id, messagePath(message))) return false;
+  if (!myId || message.senderId === myId || message.deleted || isMessageOnScreen(message.id, messagePath(message)))
+    return false;
   // A mention or a reply has a notification of its own.
   const kind = message.mentions.includes(myId) ? 'mention' : message.quote?.sender.id === myId && 'reply';
   return !(kind && isSwitchedOn(kind));
@@ -50,7 +52,11 @@ export function onMessagePush(handler: (push: PushMessage) => void): () => void 
   function release() {
     timer = undefined;
     // A chat that cannot be loaded has been lost, or the connection has; either way there is nothing to open.
-    for (const message of latest.values()) pushFor(message).then((push) => push && handler(push), () => {});
+    for (const message of latest.values())
+      pushFor(message).then(
+        (push) => push && handler(push),
+        () => {},
+      );
     latest.clear();
   }
 

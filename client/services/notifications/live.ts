@@ -35,5 +35,6 @@ function applyNotification(changed: Notification | Removed) {
 onServerEvent('notification:new', applyNotification);
 onServerEvent('notification:update', applyNotification);
 onServerEvent('notification:reset', () => {
-  for (const route of [notificationRoutes.list, notificationRoutes.unread, notificationRoutes.switches]) void refetch(route);
+  for (const route of [notificationRoutes.list, notificationRoutes.unread, notificationRoutes.switches])
+    void refetch(route);
 });

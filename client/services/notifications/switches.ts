@@ -1,4 +1,9 @@
-import { notificationRoutes, type Notification, type NotificationSwitch, type NotificationSwitches } from '@muster/contract';
+import {
+  notificationRoutes,
+  type Notification,
+  type NotificationSwitch,
+  type NotificationSwitches,
+} from '@muster/contract';
 import { keyOf, queryClient } from '@/services/offline/cache';
 
 export const isSwitchedOn = (name: NotificationSwitch) =>

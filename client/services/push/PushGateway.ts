@@ -21,6 +21,8 @@ export interface Tray {
   isAllowed(): Promise<boolean>;
   askPermission(): Promise<boolean>;
   show(message: PushMessage): Promise<void>;
+  /** Takes one message away, if it is showing. */
+  dismiss(id: string): Promise<void>;
   clear(): Promise<void>;
   /** Also reports the tap that started the app. Returns how to stop. */
   onTap(open: (link: string) => void): () => void;

@@ -38,6 +38,7 @@ export const tray: Tray = {
       ios: { sound: 'default', interruptionLevel: isAlert ? 'timeSensitive' : 'active' },
     });
   },
+  dismiss: (id) => notifee.cancelDisplayedNotification(id),
   clear: () => notifee.cancelAllNotifications(),
   onTap(open) {
     openLink = open;

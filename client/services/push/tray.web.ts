@@ -1,7 +1,7 @@
 import type { Tray } from './PushGateway';
 
 const isSupported = 'Notification' in window;
-const shown = new Set<Notification>();
+const shown = new Map<string, Notification>();
 let openLink: ((link: string) => void) | undefined;
 
 export const tray: Tray = {
@@ -10,14 +10,15 @@ export const tray: Tray = {
   async show({ id, title, body, link, isAlert }) {
     if (!(await tray.isAllowed())) return;
     const notification = new Notification(title, { body, tag: id, requireInteraction: isAlert });
-    shown.add(notification);
-    notification.onclose = () => shown.delete(notification);
+    shown.set(id, notification);
+    notification.onclose = () => shown.get(id) === notification && shown.delete(id);
     notification.onclick = () => {
       window.focus();
       openLink?.(link);
       notification.close();
     };
   },
+  dismiss: async (id) => shown.get(id)?.close(),
   clear: async () => shown.forEach((notification) => notification.close()),
   onTap(open) {
     openLink = open;

@@ -7,7 +7,5 @@ export const routes = [
   onRoute(announcementRoutes.list, ({ ctx, actor, query }) => listAnnouncements(ctx, actor, query)),
   onRoute(announcementRoutes.get, ({ ctx, actor, params }) => accessAnnouncement(ctx, actor, params.id)),
   onRoute(announcementRoutes.audiences, ({ ctx }) => measureAudiences(ctx)),
-  onRoute(announcementRoutes.create, ({ ctx, actor, body }) =>
-    ctx.write((tx) => publishAnnouncement(tx, actor, body)),
-  ),
+  onRoute(announcementRoutes.create, ({ ctx, actor, body }) => ctx.write((tx) => publishAnnouncement(tx, actor, body))),
 ];

@@ -39,7 +39,12 @@ export async function openDirectChat(tx: Tx, actor: Actor, userId: string): Prom
 export async function createGroup(tx: Tx, actor: Actor, group: z.output<typeof newGroupSchema>): Promise<string> {
   const { id = newId(), name, memberIds, firstTopic } = group;
   // General takes its group's id, so looking among topics finds every id that is taken.
-  const existing = await tx.db.selectFrom('topics').leftJoin('conversations', 'conversations.id', 'topics.id').select('createdBy').where('topics.id', '=', id).executeTakeFirst();
+  const existing = await tx.db
+    .selectFrom('topics')
+    .leftJoin('conversations', 'conversations.id', 'topics.id')
+    .select('createdBy')
+    .where('topics.id', '=', id)
+    .executeTakeFirst();
   if (isRetry(actor, existing?.createdBy)) return id;
   await requireActivePeople(tx, memberIds, 'memberIds');
   await insertConversation(tx, actor, { id, kind: 'group', name, pair: null });

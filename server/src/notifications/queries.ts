@@ -34,9 +34,7 @@ const sharedWith = (db: Db, { userId, department }: Reader) =>
     .select(SHOWN)
     .select(
       sql<Flag>`cast(coalesce((select m."read" from "audienceMarks" m
-        where m."userId" = ${userId} and m."notificationId" = notifications.id), 0) as integer)`.as(
-        'read',
-      ),
+        where m."userId" = ${userId} and m."notificationId" = notifications.id), 0) as integer)`.as('read'),
     )
     .where('userId', 'in', [audienceStream(), department])
     .where('createdAt', '>=', db.selectFrom('users').select('createdAt').where('id', '=', userId))
@@ -108,11 +106,18 @@ export async function readSwitches({ db }: Scope, actor: Actor): Promise<Notific
   return Object.fromEntries(switches);
 }
 
-const silencers = (db: Db, name: NotificationSwitch) => db.selectFrom('silencedKinds').select('userId').where('kind', '=', name);
-const selectSilence = precompile((db, { userId, name }: { userId: string; name: NotificationSwitch }) => silencers(db, name).where('userId', '=', userId));
+const silencers = (db: Db, name: NotificationSwitch) =>
+  db.selectFrom('silencedKinds').select('userId').where('kind', '=', name);
+const selectSilence = precompile((db, { userId, name }: { userId: string; name: NotificationSwitch }) =>
+  silencers(db, name).where('userId', '=', userId),
+);
 
 /** Who among these people has turned a switch off. */
 export async function whoSilenced({ db }: Scope, userIds: string[], name: NotificationSwitch) {
-  const rows = await inBatches(userIds, (ids) => ids.length === 1 ? selectSilence(db, { userId: ids[0]!, name }) : silencers(db, name).where('userId', 'in', ids).execute());
+  const rows = await inBatches(userIds, (ids) =>
+    ids.length === 1
+      ? selectSilence(db, { userId: ids[0]!, name })
+      : silencers(db, name).where('userId', 'in', ids).execute(),
+  );
   return new Set(rows.map((row) => row.userId));
 }

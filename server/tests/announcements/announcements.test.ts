@@ -4,8 +4,12 @@ import { expect, test } from 'vitest';
 import { updatePerson } from '../../src/directory';
 import { depot, threePeople } from '../chat/support';
 
-const announce = (who, fields = {}) => who.call(announcementRoutes.create, { body: { title: 'Fire drill', body: 'At noon', audience: [], priority: 'normal', ...fields } });
-const titlesFor = async (who) => (await who.all(announcementRoutes.list, { query: { limit: 1 } })).map(({ title }) => title);
+const announce = (who, fields = {}) =>
+  who.call(announcementRoutes.create, {
+    body: { title: 'Fire drill', body: 'At noon', audience: [], priority: 'normal', ...fields },
+  });
+const titlesFor = async (who) =>
+  (await who.all(announcementRoutes.list, { query: { limit: 1 } })).map(({ title }) => title);
 
 test('only announcers publish, and only the audience and the author can read', async () => {
   const { ana, wei, sam } = await threePeople();
@@ -16,11 +20,20 @@ test('only announcers publish, and only the audience and the author can read', a
   const payroll = await announce(ana, { title: 'Payroll', audience: ['Finance', 'Finance'], priority: 'alert' });
   const drill = await announce(ana);
 
-  expect(await Promise.all([ana, wei, sam].map(titlesFor))).toEqual([['Fire drill', 'Payroll'], ['Fire drill', 'Payroll'], ['Fire drill']]);
-  await expect.poll(() => lives.map((live) => live.records('announcement:new'))).toEqual([[payroll, drill], [payroll, drill], [drill]]);
+  expect(await Promise.all([ana, wei, sam].map(titlesFor))).toEqual([
+    ['Fire drill', 'Payroll'],
+    ['Fire drill', 'Payroll'],
+    ['Fire drill'],
+  ]);
+  await expect
+    .poll(() => lives.map((live) => live.records('announcement:new')))
+    .toEqual([[payroll, drill], [payroll, drill], [drill]]);
   expect((await sam.attempt(announcementRoutes.get, { params: payroll })).status).toBe(404);
   expect([await sam.all(notificationRoutes.list), lives[2].records('notification:new')]).toEqual([[], []]);
-  expect(await ana.call(announcementRoutes.audiences)).toEqual({ everyone: 3, departments: expect.arrayContaining([{ name: 'Finance', size: 1 }]) });
+  expect(await ana.call(announcementRoutes.audiences)).toEqual({
+    everyone: 3,
+    departments: expect.arrayContaining([{ name: 'Finance', size: 1 }]),
+  });
 });
 
 test('an alert is stored once for everyone, passes muted chats, and is read by each person separately', async () => {
@@ -37,7 +50,9 @@ test('an alert is stored once for everyone, passes muted chats, and is read by e
   const [weis] = await wei.all(notificationRoutes.list);
   await wei.call(notificationRoutes.markRead, { body: { ids: [weis.id] } });
   await expect.poll(() => weiLive.records('notification:update')).toEqual([{ ...weis, userId: wei.id, read: true }]);
-  expect((await sam.connect(away.follower.cursors)).records('notification:new')).toMatchObject([{ ...alert, userId: sam.id }]);
+  expect((await sam.connect(away.follower.cursors)).records('notification:new')).toMatchObject([
+    { ...alert, userId: sam.id },
+  ]);
 
   const unread = () => Promise.all([wei, sam].map(async (who) => (await who.call(notificationRoutes.unread)).count));
   expect(await unread()).toEqual([0, 1]);
@@ -57,10 +72,16 @@ test('a change of department moves a connected person to the other audience', as
   const { server, ana, wei, weiLive } = await depot();
   await server.person('Lena Fischer', { department: 'Finance' });
   await announce(ana, { title: 'Old', audience: ['Finance'], priority: 'alert' });
-  await server.ctx.write(async (tx) => updatePerson(tx, await tx.db.selectFrom('users').selectAll().where('id', '=', wei.id).executeTakeFirst(), { department: 'Operations' }));
+  await server.ctx.write(async (tx) =>
+    updatePerson(tx, await tx.db.selectFrom('users').selectAll().where('id', '=', wei.id).executeTakeFirst(), {
+      department: 'Operations',
+    }),
+  );
   expect((await weiLive.catchUp()).lost).toEqual(['audience:Finance']);
   await announce(ana, { title: 'Finance only', audience: ['Finance'] });
   await announce(ana, { title: 'Operations only', audience: ['Operations'] });
-  await expect.poll(() => weiLive.records('announcement:new').map(({ title }) => title)).toEqual(['Old', 'Operations only']);
+  await expect
+    .poll(() => weiLive.records('announcement:new').map(({ title }) => title))
+    .toEqual(['Old', 'Operations only']);
   expect([await titlesFor(wei), await wei.all(notificationRoutes.list)]).toEqual([['Operations only'], []]);
 });

@@ -47,4 +47,3 @@ test('admins add by department and address, a removed member loses access, and t
     ],
   );
 });
-

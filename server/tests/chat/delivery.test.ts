@@ -30,7 +30,8 @@ test('when both send while one is offline, each ends with all messages', async (
   await say(anaLive, group, 'From Ana');
   const weiBack = await wei.connect(weiLive.follower.cursors);
   await say(weiBack, group, 'Queued by Wei');
-  for (const live of [anaLive, weiBack]) await expect.poll(() => bodiesOf(live.records('message:new'))).toEqual(['From Ana', 'Queued by Wei']);
+  for (const live of [anaLive, weiBack])
+    await expect.poll(() => bodiesOf(live.records('message:new'))).toEqual(['From Ana', 'Queued by Wei']);
 });
 
 test('edits and deletions made during a disconnect arrive on reconnecting', async () => {
@@ -57,7 +58,10 @@ test('messages sent at the same moment get one order, without gaps', async () =>
 
 test('old state plus events equals a fresh fetch, whenever the reader drops out', async () => {
   const { ana, wei, anaLive } = await depot();
-  const steps = fc.array(fc.tuple(fc.constantFrom('send', 'send', 'edit', 'delete', 'drop', 'return'), fc.nat()), { maxLength: 14, size: 'max' });
+  const steps = fc.array(fc.tuple(fc.constantFrom('send', 'send', 'edit', 'delete', 'drop', 'return'), fc.nat()), {
+    maxLength: 14,
+    size: 'max',
+  });
   const property = fc.asyncProperty(steps, async (script) => {
     const group = await createGroup(ana, [wei]);
     const connections = [await wei.connect()];

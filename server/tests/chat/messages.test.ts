@@ -33,7 +33,9 @@ test('a removed member loses the messages, events, files and notifications at on
   await say(anaLive, group, 'Secret too', { replyToId: own.id });
   await weiLive.catchUp();
   expect(JSON.stringify(weiLive.received)).not.toContain('Secret');
-  expect(weiLive.records('notification:update')).toEqual(expect.arrayContaining(held.map(({ id }) => ({ id, removed: true }))));
+  expect(weiLive.records('notification:update')).toEqual(
+    expect.arrayContaining(held.map(({ id }) => ({ id, removed: true }))),
+  );
   expect([await inboxOf(wei), await download(wei, file)]).toEqual([[], 404]);
   for (const [route, input] of [
     [chatRoutes.messages, { params: group }],
@@ -60,7 +62,11 @@ test('deleting removes the text and files from history, preview, quotes and noti
   expect(await anaLive.send(chatCommands.send, draft)).toMatchObject({ id: message.id, deleted: true });
   expect((await ana.attempt(chatRoutes.editMessage, { params: message, body: { body: 'Back' } })).status).toBe(409);
   const history = await wei.all(chatRoutes.messages, { params: group });
-  expect(history).toMatchObject([{ deleted: true }, { quote: { excerpt: 'Message deleted' } }, { deleted: true, attachments: [] }]);
+  expect(history).toMatchObject([
+    { deleted: true },
+    { quote: { excerpt: 'Message deleted' } },
+    { deleted: true, attachments: [] },
+  ]);
   expect(JSON.stringify([history, await wei.all(chatRoutes.list), await inboxOf(wei)])).not.toContain('swordfish');
   expect([await download(wei, file), await download(ana, file)]).toEqual([404, 404]);
 });
@@ -73,8 +79,17 @@ test('an edit rewords, adds and withdraws mentions, and only its sender may make
   expect([(await edit(wei, { body: 'Mine' })).status, (await edit(ana, { body: ' ' })).status]).toEqual([403, 400]);
   expect((await edit(ana, { body: 'Gate 1' })).body.editedAt).toBeNull();
 
-  expect((await edit(ana, { body: 'Gate 2' })).body).toMatchObject({ mentions: [wei.id, ana.id], editedAt: expect.any(String) });
-  expect(await inboxOf(wei)).toMatchObject([{ title: 'Ana Ribeiro mentioned you in North Depot', body: 'Gate 2', link: `/chats/${group.id}?messageId=${message.id}` }]);
+  expect((await edit(ana, { body: 'Gate 2' })).body).toMatchObject({
+    mentions: [wei.id, ana.id],
+    editedAt: expect.any(String),
+  });
+  expect(await inboxOf(wei)).toMatchObject([
+    {
+      title: 'Ana Ribeiro mentioned you in North Depot',
+      body: 'Gate 2',
+      link: `/chats/${group.id}?messageId=${message.id}`,
+    },
+  ]);
   await edit(ana, { body: 'Gate 3', mentions: [sam.id] });
   expect([await inboxOf(ana), await inboxOf(wei), await inboxOf(sam)]).toMatchObject([[], [], [{ body: 'Gate 3' }]]);
 });
@@ -83,7 +98,10 @@ test('a muted chat is muted for that person alone, and mentions still notify', a
   const { ana, wei, group, anaLive } = await depot();
   await wei.call(chatRoutes.setMuted, { params: group, body: { muted: true } });
   await say(anaLive, group, '@Wei Chen', { mentions: [wei.id] });
-  expect([await ana.all(chatRoutes.list), await wei.all(chatRoutes.list)]).toMatchObject([[{ muted: false }], [{ muted: true, unreadCount: 1 }]]);
+  expect([await ana.all(chatRoutes.list), await wei.all(chatRoutes.list)]).toMatchObject([
+    [{ muted: false }],
+    [{ muted: true, unreadCount: 1 }],
+  ]);
   expect(await inboxOf(wei)).toHaveLength(1);
 });
 
@@ -91,9 +109,17 @@ test('a message that is empty, too long, or borrows from elsewhere is refused an
   const { ana, wei, group, anaLive, weiLive } = await depot();
   const elsewhere = await say(anaLive, await createGroup(ana, []), 'Private');
   const [anasFile, weisFile] = [await upload(ana), await upload(wei)];
-  for (const fields of [{ body: ' ' }, { body: 'x'.repeat(4001) }, { replyToId: elsewhere.id }, { fileIds: [weisFile.fileId, anasFile.fileId] }]) {
+  for (const fields of [
+    { body: ' ' },
+    { body: 'x'.repeat(4001) },
+    { replyToId: elsewhere.id },
+    { fileIds: [weisFile.fileId, anasFile.fileId] },
+  ]) {
     await expect(say(weiLive, group, 'Hello', fields)).rejects.toMatchObject({ code: 'invalid' });
   }
   await expect(say(anaLive, group, 'Leak', { replyToId: elsewhere.id })).rejects.toMatchObject({ code: 'invalid' });
-  expect(await say(weiLive, group, 'x'.repeat(4000), { fileIds: [weisFile.fileId] })).toMatchObject({ seq: 1, attachments: [weisFile] });
+  expect(await say(weiLive, group, 'x'.repeat(4000), { fileIds: [weisFile.fileId] })).toMatchObject({
+    seq: 1,
+    attachments: [weisFile],
+  });
 });

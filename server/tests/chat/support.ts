@@ -3,7 +3,12 @@ import { chatCommands } from '@muster/contract';
 import { createGroup } from '../support/groups';
 import { testServer } from '../support/testServer';
 
-export const draftFor = (chat, body, fields = {}) => ({ conversationId: chat.id, clientId: randomUUID(), body, ...fields });
+export const draftFor = (chat, body, fields = {}) => ({
+  conversationId: chat.id,
+  clientId: randomUUID(),
+  body,
+  ...fields,
+});
 
 export const say = (live, chat, body, fields = {}) => live.send(chatCommands.send, draftFor(chat, body, fields));
 

@@ -1,0 +1,108 @@
+import { MESSAGE_DELETED } from '@muster/contract';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Platform, Pressable, View } from 'react-native';
+import { ExternalBadge } from '@/components/directory/PersonRow';
+import { AttachmentList } from '@/components/files/AttachmentList';
+import { RichText } from '@/components/mentions';
+import { TaskChatCard } from '@/components/tasks/TaskChatCard';
+import { Avatar, IconButton, Text, Touchable } from '@/components/ui';
+import type { ShownMessage } from '@/hooks/chat/useChatHistory';
+import { retryEntry, type OutboxEntry } from '@/services/offline/outbox';
+import { formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { Quote } from './Quote';
+
+function Failure({ entry }: { entry: OutboxEntry }) {
+  return (
+    <Touchable onPress={() => retryEntry(entry)} className="min-h-11 justify-center">
+      <Text size="detail" weight="medium" tone="danger">
+        failed – tap to retry
+      </Text>
+      <Text size="detail" tone="muted">
+        {entry.problem?.message}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Content({
+  message: { body, mentioned, quote, replyToId, attachments, taskId, unsent },
+}: {
+  message: ShownMessage;
+}) {
+  return (
+    <>
+      {quote && (
+        <Touchable
+          onPress={() => router.setParams({ messageId: replyToId })}
+          className="min-h-11 flex-row items-center"
+        >
+          <Quote heading={quote.sender.name} excerpt={quote.excerpt} />
+        </Touchable>
+      )}
+      {body !== '' && <RichText text={body} mentioned={mentioned} tone={unsent ? 'muted' : 'ink'} />}
+      <AttachmentList attachments={attachments} />
+      {taskId && <TaskChatCard key={taskId} taskId={taskId} />}
+      {unsent?.problem && <Failure entry={unsent} />}
+    </>
+  );
+}
+
+interface Props {
+  message: ShownMessage;
+  isMarked?: boolean;
+  /** In place of the time of day. */
+  when?: string;
+  onMenu(message: ShownMessage): void;
+}
+
+export const MessageLine = memo(function MessageLine({ message, isMarked, when, onMenu }: Props) {
+  const { sender, deleted } = message;
+  const openMenu = () => !deleted && onMenu(message);
+  const status = message.unsent
+    ? !message.unsent.problem && 'sending'
+    : joinDetails(when ?? formatTime(message.createdAt), message.editedAt && !deleted && 'edited');
+  const isWeb = Platform.OS === 'web';
+  return (
+    // Not a button, since it holds links and buttons: a keyboard gets "…", and a screen reader an action on the name.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={openMenu}
+      {...(isWeb && { onContextMenu: (event: MouseEvent) => (event.preventDefault(), openMenu()) })}
+      className={`group flex-row gap-3 px-4 py-2 web:cursor-auto web:outline-none ${isMarked ? 'bg-field' : 'web:hover:bg-card'}`}
+    >
+      <Avatar of={sender} size={40} />
+      <View className="max-w-[760px] flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <Text
+            weight="medium"
+            numberOfLines={1}
+            className="shrink"
+            accessibilityActions={[{ name: 'longpress', label: 'Message actions' }]}
+            onAccessibilityAction={openMenu}
+          >
+            {sender.name}
+          </Text>
+          <ExternalBadge person={sender} />
+          <Text size="detail" tone="muted">
+            {status}
+          </Text>
+        </View>
+        {deleted ? (
+          <Text tone="muted" className="italic">
+            {MESSAGE_DELETED}
+          </Text>
+        ) : (
+          <Content message={message} />
+        )}
+      </View>
+      {isWeb && !deleted && (
+        <View className="absolute right-2 top-0 opacity-0 focus-within:opacity-100 group-hover:opacity-100">
+          <IconButton name="more-horiz" label="Message actions" colour="muted" onPress={openMenu} />
+        </View>
+      )}
+    </Pressable>
+  );
+});

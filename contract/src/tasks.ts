@@ -1,86 +1,36 @@
 import { z } from 'zod';
-import {
-  calendarDateSchema,
-  idParams,
-  idSchema,
-  instantSchema,
-  pageOf,
-  pageQuery,
-  textSchema,
-  timeZoneSchema,
-  type Removed,
-} from './common';
-import { personRefSchema } from './directory';
+import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from './common';
+import { fileIdsSchema } from './files';
 import { defineRoutes } from './route';
+import { MAX_CHECKLIST_ITEMS, taskCommentSchema, taskFieldsSchema, taskFilterSchema } from './tasksRecords';
+import { taskSchema, taskStatusSchema, taskTemplateSchema, templateFieldsSchema } from './tasksRecords';
+import { timelineEntrySchema, type Task } from './tasksRecords';
 
-export const MAX_CHECKLIST_ITEMS = 100;
-
-export const taskStatusSchema = z.enum(['open', 'inProgress', 'done', 'cancelled']);
-export type TaskStatus = z.output<typeof taskStatusSchema>;
-
-export const taskFilterSchema = z.enum(['assigned', 'created', 'team']);
-export type TaskFilter = z.output<typeof taskFilterSchema>;
-
-const checklistItemSchema = z.object({ id: idSchema, text: z.string(), done: z.boolean() });
-export type ChecklistItem = z.output<typeof checklistItemSchema>;
-
-export const taskSchema = z.object({
-  id: idSchema,
-  title: z.string(),
-  description: z.string(),
-  creatorId: idSchema,
-  creator: personRefSchema,
-  assigneeUserId: idSchema.nullable(),
-  assignee: personRefSchema.nullable(),
-  assigneeGroupId: idSchema.nullable(),
-  groupName: z.string().nullable(),
-  dueAt: instantSchema.nullable(),
-  dueDate: calendarDateSchema.nullable(),
-  timeZone: z.string(),
-  status: taskStatusSchema,
-  checklist: z.array(checklistItemSchema),
-  commentCount: z.number(),
-  version: z.number(),
-  updatedAt: instantSchema,
-  can: z.object({ edit: z.boolean(), delete: z.boolean(), changeStatus: z.boolean() }),
-});
-export type Task = z.output<typeof taskSchema>;
-
-export const taskCommentSchema = z.object({
-  id: idSchema,
-  taskId: idSchema,
-  author: personRefSchema,
-  body: z.string(),
-  createdAt: instantSchema,
-});
-export type TaskComment = z.output<typeof taskCommentSchema>;
-
-export const isUnfinished = (status: TaskStatus): status is 'open' | 'inProgress' =>
-  status === 'open' || status === 'inProgress';
-
-export const isOverdue = (task: Pick<Task, 'dueAt' | 'status'>, now: number) =>
-  task.dueAt !== null && Date.parse(task.dueAt) < now && isUnfinished(task.status);
-
-const taskFields = z.object({
-  title: textSchema(1, 120),
-  description: textSchema(0, 10_000).optional(),
-  assigneeUserId: idSchema.nullish(),
-  assigneeGroupId: idSchema.nullish(),
-  dueAt: instantSchema.nullish(),
-  dueDate: calendarDateSchema.nullish(),
-  timeZone: timeZoneSchema.optional(),
-  checklist: z
-    .array(z.object({ id: idSchema.optional(), text: textSchema(1, 300) }))
-    .max(MAX_CHECKLIST_ITEMS, `Use at most ${MAX_CHECKLIST_ITEMS} steps`)
-    .optional(),
-});
-export type TaskFields = z.output<typeof taskFields>;
+export * from './tasksRecords';
+export * from './tasksRules';
 
 declare module './events' {
   interface ServerEvents {
     'task:update': Task | Removed;
   }
 }
+
+/** Sent with a change that may have waited on a device. */
+const originSchema = z.object({
+  /** Makes the change idempotent. */
+  changeId: idSchema,
+  /** A device's changes never clash with its own earlier ones. */
+  deviceId: idSchema,
+  at: instantSchema,
+  lastContactAt: instantSchema,
+});
+export type ChangeOrigin = z.output<typeof originSchema>;
+
+const origin = originSchema.optional();
+const baseVersion = z.int().min(0);
+const seriesScope = z.enum(['task', 'series']).optional();
+const onTask = { method: 'POST', params: idParams, response: taskSchema } as const;
+const templateBody = templateFieldsSchema.extend({ groupId: idSchema.nullish() });
 
 export const taskRoutes = defineRoutes({
   list: {
@@ -90,38 +40,111 @@ export const taskRoutes = defineRoutes({
     query: pageQuery.extend({ filter: taskFilterSchema.default('assigned'), status: taskStatusSchema.optional() }),
     response: pageOf(taskSchema),
   },
-  get: { method: 'GET', path: '/tasks/:id', summary: 'One task', params: idParams, response: taskSchema },
+  get: { ...onTask, method: 'GET', path: '/tasks/:id', summary: 'One task' },
   create: {
     method: 'POST',
     path: '/tasks',
     summary: 'Creates a task; no assignee means the caller',
-    body: taskFields.extend({ id: idSchema.optional() }),
+    body: taskFieldsSchema.extend({
+      id: idSchema.optional(),
+      fileIds: fileIdsSchema.optional(),
+      messageId: idSchema.optional(),
+      origin,
+    }),
     response: taskSchema,
   },
   update: {
+    ...onTask,
     method: 'PATCH',
     path: '/tasks/:id',
-    summary: 'Changes the given fields',
-    params: idParams,
-    body: taskFields.partial().extend({ baseVersion: z.number().int() }),
-    response: taskSchema,
+    summary: 'Changes the given fields; 409 if one of them has changed since baseVersion',
+    body: taskFieldsSchema.partial().extend({
+      baseVersion,
+      /** The steps that `checklist` started from. With it, changes to different steps merge. */
+      baseChecklist: z
+        .array(z.object({ id: idSchema, text: z.string() }))
+        .max(MAX_CHECKLIST_ITEMS)
+        .optional(),
+      scope: seriesScope,
+      origin,
+    }),
   },
-  remove: { method: 'DELETE', path: '/tasks/:id', summary: 'Deletes a task', params: idParams },
-  setStatus: {
-    method: 'POST',
-    path: '/tasks/:id/status',
-    summary: 'Changes the status',
+  remove: {
+    method: 'DELETE',
+    path: '/tasks/:id',
+    summary: 'Deletes a task; with scope=series, also stops its repeats',
     params: idParams,
-    body: z.object({ status: taskStatusSchema }),
-    response: taskSchema,
+    query: z.object({ scope: seriesScope }),
+  },
+  restore: { ...onTask, path: '/tasks/:id/restore', summary: 'Undoes a deletion' },
+  setStatus: {
+    ...onTask,
+    path: '/tasks/:id/status',
+    summary: "Changes the status; on an everyone task, of the caller's part unless scope is task",
+    body: z.object({
+      status: taskStatusSchema,
+      baseVersion: baseVersion.optional(),
+      scope: z.enum(['mine', 'task']).optional(),
+      origin,
+    }),
   },
   tick: {
+    ...onTask,
     method: 'PATCH',
     path: '/tasks/:id/checklist/:itemId',
     summary: 'Ticks or unticks a step',
     params: idParams.extend({ itemId: idSchema }),
-    body: z.object({ done: z.boolean() }),
-    response: taskSchema,
+    body: z.object({ done: z.boolean(), origin }),
+  },
+  claim: { ...onTask, path: '/tasks/:id/claim', summary: 'Takes a group task that nobody holds' },
+  release: { ...onTask, path: '/tasks/:id/release', summary: 'Returns a claimed task to its group' },
+  handBack: {
+    method: 'POST',
+    path: '/tasks/:id/hand-back',
+    summary: 'Returns a task to its creator, or to its group, with a reason',
+    params: idParams,
+    body: z.object({ reason: textSchema(1, 1000) }),
+  },
+  excuse: {
+    ...onTask,
+    method: 'PUT',
+    path: '/tasks/:id/excused/:userId',
+    summary: 'Excuses a member from an everyone task, or counts them again',
+    params: idParams.extend({ userId: idSchema }),
+    body: z.object({ excused: z.boolean() }),
+  },
+  snooze: {
+    ...onTask,
+    path: '/tasks/:id/snooze',
+    summary: "Moves the caller's reminder",
+    body: z.object({ until: instantSchema }),
+  },
+  reminders: {
+    method: 'GET',
+    path: '/task-reminders',
+    summary: "The caller's next reminders, for a phone to schedule",
+    response: z.array(z.object({ taskId: idSchema, title: z.string(), at: instantSchema })),
+  },
+  attach: {
+    ...onTask,
+    path: '/tasks/:id/attachments',
+    summary: 'Attaches uploaded files',
+    body: z.object({ fileIds: fileIdsSchema }),
+  },
+  detach: {
+    ...onTask,
+    method: 'DELETE',
+    path: '/tasks/:id/attachments/:fileId',
+    summary: 'Removes an attachment',
+    params: idParams.extend({ fileId: idSchema }),
+  },
+  timeline: {
+    method: 'GET',
+    path: '/tasks/:id/timeline',
+    summary: 'Comments and changes, newest first',
+    params: idParams,
+    query: pageQuery.extend({ only: z.enum(['comments']).optional() }),
+    response: pageOf(timelineEntrySchema),
   },
   comments: {
     method: 'GET',
@@ -136,7 +159,37 @@ export const taskRoutes = defineRoutes({
     path: '/tasks/:id/comments',
     summary: 'Adds a comment',
     params: idParams,
-    body: z.object({ id: idSchema.optional(), body: textSchema(1, 4000) }),
+    body: z.object({
+      id: idSchema.optional(),
+      body: textSchema(1, 4000),
+      mentions: z.array(idSchema).max(50, 'Mention at most 50 people').optional(),
+    }),
     response: taskCommentSchema,
   },
+});
+
+export const taskTemplateRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/task-templates',
+    summary: "The caller's templates and those of their groups, by title",
+    query: pageQuery,
+    response: pageOf(taskTemplateSchema),
+  },
+  create: {
+    method: 'POST',
+    path: '/task-templates',
+    summary: 'Saves a template, for the caller or for a group',
+    body: templateBody.extend({ id: idSchema.optional() }),
+    response: taskTemplateSchema,
+  },
+  replace: {
+    method: 'PUT',
+    path: '/task-templates/:id',
+    summary: 'Replaces a template',
+    params: idParams,
+    body: templateBody,
+    response: taskTemplateSchema,
+  },
+  remove: { method: 'DELETE', path: '/task-templates/:id', summary: 'Deletes a template', params: idParams },
 });

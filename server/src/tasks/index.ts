@@ -1,8 +1,30 @@
 import type { Feature } from '../platform';
-import { taskFeed } from './queries';
+import { discardFilesJob, discardFilesOfDeleted, maySeeFilesOf } from './attachments';
+import { membershipListeners } from './holders';
+import { taskFeed } from './present';
+import { moveTimers, snoozeJob, timerJob } from './reminders';
 import { routes } from './routes';
+import { progressJob } from './save';
+import { advanceWhenFinished } from './series';
 import { migrations } from './tables';
+import { templateRoutes } from './templates';
 
-export { createTask, setStatus } from './actions';
+export { accessTask, groupsOf, lockTask, visibleTasks } from './access';
+export { createTask, updateTask } from './editing';
+export { claimTask } from './holders';
+export { tellAbout } from './notices';
+export { pendingAssignees } from './parts';
+export { presentTasks } from './present';
+export { saveTask, taskSaved } from './save';
+export { NO_DUE, shelfFor, type Shelf, type TaskPartRow, type TaskRow } from './tables';
+export { addComment } from './timeline';
+export { setStatus } from './working';
 
-export const tasks: Feature = { migrations, routes, feeds: { 'task:update': taskFeed } };
+export const tasks: Feature = {
+  migrations,
+  routes: [...routes, ...templateRoutes],
+  jobs: [timerJob, snoozeJob, progressJob, discardFilesJob],
+  listeners: [moveTimers, advanceWhenFinished, discardFilesOfDeleted, ...membershipListeners],
+  feeds: { 'task:update': taskFeed },
+  fileHolders: { task: maySeeFilesOf },
+};

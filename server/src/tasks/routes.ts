@@ -1,33 +1,62 @@
-import { taskRoutes } from '@muster/contract';
-import { onRoute, type Actor, type Context, type Tx } from '../platform';
-import { accessTask } from './access';
-import { addComment, createTask, deleteTask, setStatus, tickStep, updateTask } from './actions';
-import { listComments, listTasks, presentComments, presentTasks } from './queries';
-import type { TaskRow } from './tables';
+import { taskRoutes, type Route, type RouteRequest } from '@muster/contract';
+import { fetchPage, onRoute, type Actor, type Context, type Tx } from '../platform';
+import { accessTask, groupsOf } from './access';
+import { addAttachments, removeAttachment } from './attachments';
+import { createTask, deleteTask, restoreTask, updateTask } from './editing';
+import { claimTask, excuseMember, handBack, releaseTask } from './holders';
+import { presentTask, presentTasks } from './present';
+import { snoozeReminder, upcomingReminders } from './reminders';
+import { shelfFor, type TaskRow } from './tables';
+import { addComment, asComment, listTimeline } from './timeline';
+import { setStatus, tickStep } from './working';
 
-const show = async (ctx: Context, actor: Actor, task: TaskRow) => (await presentTasks(ctx, actor.id, [task]))[0]!;
-const change = async (ctx: Context, actor: Actor, work: (tx: Tx) => Promise<TaskRow>) =>
-  show(ctx, actor, await ctx.write(work));
+/** A route that changes a task and answers with it. */
+const onChange = <R extends Route>(
+  route: R,
+  change: (tx: Tx, actor: Actor, request: RouteRequest<R>) => Promise<TaskRow>,
+) => ({
+  route,
+  run: (call: RouteRequest<R> & { ctx: Context; actor: Actor }) =>
+    call.ctx.write(async (tx) => presentTask(tx, call.actor.id, await change(tx, call.actor, call))),
+});
 
 export const routes = [
-  onRoute(taskRoutes.list, ({ ctx, actor, query }) => listTasks(ctx, actor, query)),
-  onRoute(taskRoutes.get, async ({ ctx, actor, params }) => show(ctx, actor, await accessTask(ctx, actor, params.id))),
-  onRoute(taskRoutes.create, ({ ctx, actor, body }) => change(ctx, actor, (tx) => createTask(tx, actor, body))),
-  onRoute(taskRoutes.update, ({ ctx, actor, params, body }) =>
-    change(ctx, actor, (tx) => updateTask(tx, actor, params.id, body)),
-  ),
-  onRoute(taskRoutes.remove, ({ ctx, actor, params }) => ctx.write((tx) => deleteTask(tx, actor, params.id))),
-  onRoute(taskRoutes.setStatus, ({ ctx, actor, params, body }) =>
-    change(ctx, actor, (tx) => setStatus(tx, actor, params.id, body.status)),
-  ),
-  onRoute(taskRoutes.tick, ({ ctx, actor, params, body }) =>
-    change(ctx, actor, (tx) => tickStep(tx, actor, params.id, params.itemId, body.done)),
-  ),
-  onRoute(taskRoutes.comments, async ({ ctx, actor, params, query }) =>
-    listComments(ctx, await accessTask(ctx, actor, params.id), query),
-  ),
-  onRoute(taskRoutes.comment, async ({ ctx, actor, params, body }) => {
-    const comment = await ctx.write((tx) => addComment(tx, actor, params.id, body));
-    return (await presentComments(ctx, [comment]))[0]!;
+  onRoute(taskRoutes.list, async ({ ctx, actor, query }) => {
+    let tasks = ctx.db.selectFrom('tasks').selectAll().where('shelf', '=', shelfFor(query.status ?? 'open'));
+    if (query.filter === 'team') tasks = tasks.where('assigneeGroupId', 'in', groupsOf(ctx, actor.id));
+    else tasks = tasks.where(query.filter === 'created' ? 'creatorId' : 'assigneeUserId', '=', actor.id);
+    const page = await fetchPage(tasks, { by: { dueAt: 'number', id: 'text' } }, query);
+    return { ...page, items: await presentTasks(ctx, actor.id, page.items) };
   }),
+  onRoute(taskRoutes.get, async ({ ctx, actor, params }) =>
+    presentTask(ctx, actor.id, await accessTask(ctx, actor, params.id)),
+  ),
+  onChange(taskRoutes.create, (tx, actor, { body }) => createTask(tx, actor, body)),
+  onChange(taskRoutes.update, (tx, actor, { params, body }) => updateTask(tx, actor, params.id, body)),
+  onRoute(taskRoutes.remove, ({ ctx, actor, params, query }) =>
+    ctx.write((tx) => deleteTask(tx, actor, params.id, query.scope)),
+  ),
+  onChange(taskRoutes.restore, (tx, actor, { params }) => restoreTask(tx, actor, params.id)),
+  onChange(taskRoutes.setStatus, (tx, actor, { params, body }) => setStatus(tx, actor, params.id, body.status, body)),
+  onChange(taskRoutes.tick, (tx, actor, { params, body }) => tickStep(tx, actor, params, body)),
+  onChange(taskRoutes.claim, (tx, actor, { params }) => claimTask(tx, actor, params.id)),
+  onChange(taskRoutes.release, (tx, actor, { params }) => releaseTask(tx, actor, params.id)),
+  onRoute(taskRoutes.handBack, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => handBack(tx, actor, params.id, body.reason)),
+  ),
+  onChange(taskRoutes.excuse, (tx, actor, { params, body }) =>
+    excuseMember(tx, actor, params.id, params.userId, body.excused),
+  ),
+  onChange(taskRoutes.snooze, (tx, actor, { params, body }) => snoozeReminder(tx, actor, params.id, body.until)),
+  onRoute(taskRoutes.reminders, ({ ctx, actor }) => upcomingReminders(ctx, actor)),
+  onChange(taskRoutes.attach, (tx, actor, { params, body }) => addAttachments(tx, actor, params.id, body.fileIds)),
+  onChange(taskRoutes.detach, (tx, actor, { params }) => removeAttachment(tx, actor, params.id, params.fileId)),
+  onRoute(taskRoutes.timeline, ({ ctx, actor, params, query }) => listTimeline(ctx, actor, params.id, query)),
+  onRoute(taskRoutes.comments, async ({ ctx, actor, params, query }) => {
+    const page = await listTimeline(ctx, actor, params.id, { ...query, only: 'comments' });
+    return { ...page, items: page.items.map((entry) => asComment(params.id, entry)) };
+  }),
+  onRoute(taskRoutes.comment, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => addComment(tx, actor, params.id, body)),
+  ),
 ];

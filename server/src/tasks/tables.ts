@@ -1,8 +1,12 @@
-import type { TaskStatus } from '@muster/contract';
-import { createIndex, createTable, type Migrations } from '../platform';
+import { isUnfinished, type GroupMode, type TaskPriority, type TaskStatus } from '@muster/contract';
+import { createIndex, createTable, type Flag, type Migrations } from '../platform';
 
 /** Stored as `dueAt` for a task without one, so that it sorts last on the same index. */
 export const NO_DUE = Number.MAX_SAFE_INTEGER;
+
+/** Which list something is on. A deleted task stays as a marker, so that a late retry cannot bring it back. */
+export type Shelf = 'unfinished' | 'done' | 'cancelled' | 'deleted';
+export const shelfFor = (status: TaskStatus): Shelf => (isUnfinished(status) ? 'unfinished' : status);
 
 export interface TaskRow {
   id: string;
@@ -11,63 +15,192 @@ export interface TaskRow {
   creatorId: string;
   assigneeUserId: string | null;
   assigneeGroupId: string | null;
+  groupMode: GroupMode | null;
   dueAt: number;
   dueDate: string | null;
   timeZone: string;
+  priority: TaskPriority;
   status: TaskStatus;
-  /** Which list the task is on. A deleted task stays as a marker, so that a late retry cannot bring it back. */
-  shelf: 'unfinished' | 'done' | 'cancelled' | 'deleted';
-  /** A JSON list. */
+  shelf: Shelf;
+  /** When it was done or cancelled. */
+  completedAt: number | null;
+  /** Null on an `everyone` task that became done because all of its parts did. */
+  completedBy: string | null;
+  partsDone: number;
+  partsTotal: number;
+  /** `checklist`, `attachments`, `repeat`, `source` and `stamps` are JSON. */
   checklist: string;
+  attachments: string;
+  repeat: string | null;
+  seriesId: string | null;
+  reminderMinutes: number | null;
+  remindAt: number | null;
+  hasSnoozes: Flag;
+  source: string | null;
   commentCount: number;
   version: number;
+  /** For each aspect, the version and the device that last changed it. */
+  stamps: string;
+  createdAt: number;
   updatedAt: number;
 }
 
-export interface TaskCommentRow {
+/**
+ * Who is to do a task. An `everyone` task has a part for each member. Any other has one part that mirrors it, held by
+ * its assignee or, while unclaimed, by its group.
+ */
+export interface TaskPartRow {
+  taskId: string;
+  holderId: string;
+  groupId: string | null;
+  standing: 'counted' | 'excused' | 'left';
+  status: TaskStatus;
+  /** `cancelled` if excused, or unfinished when the whole was closed; `deleted` if the holder has left. */
+  shelf: Shelf;
+  dueAt: number;
+  completedAt: number | null;
+  /** A JSON list of the steps that this member has ticked. */
+  ticks: string;
+  stamps: string;
+}
+
+export interface TaskEntryRow {
   id: string;
   taskId: string;
-  authorId: string;
+  /** The task's version after this entry, which orders the timeline. */
+  version: number;
+  actorId: string | null;
+  /** A member's own ticks on an `everyone` task are shown to them alone. */
+  kind: 'comment' | 'change' | 'private';
   body: string;
+  /** JSON lists. */
+  mentions: string;
+  changes: string;
   createdAt: number;
+}
+
+export interface TaskSeriesRow {
+  id: string;
+  /** The JSON of the columns that each occurrence starts from. Its due time anchors the schedule. */
+  pattern: string;
+  stopped: Flag;
+  latestTaskId: string;
+  /** When the schedule had the latest occurrence due, wherever it has been moved since. */
+  latestSlot: number;
+}
+
+export interface TaskTemplateRow {
+  id: string;
+  ownerId: string;
+  /** The owner, or the group that it is shared with. Null once deleted. */
+  audienceId: string | null;
+  title: string;
+  description: string;
+  priority: TaskPriority;
+  checklist: string;
 }
 
 declare module '../platform/database/store' {
   interface Tables {
     tasks: TaskRow;
-    taskComments: TaskCommentRow;
+    taskParts: TaskPartRow;
+    taskEntries: TaskEntryRow;
+    taskSeries: TaskSeriesRow;
+    taskSnoozes: { taskId: string; userId: string; until: number };
+    taskTemplates: TaskTemplateRow;
   }
 }
+
+const text = 'ctext not null';
+const integer = 'integer not null';
+const time = 'bigint not null';
 
 export const migrations: Migrations = {
   async 'tasks/1'(db) {
     await createTable(db, 'tasks', {
-      id: 'ctext not null',
-      title: 'ctext not null',
-      description: 'ctext not null',
-      creatorId: 'ctext not null',
+      id: text,
+      title: text,
+      description: text,
+      creatorId: text,
       assigneeUserId: 'ctext',
       assigneeGroupId: 'ctext',
-      dueAt: 'bigint not null',
+      groupMode: 'ctext',
+      dueAt: time,
       dueDate: 'ctext',
-      timeZone: 'ctext not null',
-      status: 'ctext not null',
-      shelf: 'ctext not null',
-      checklist: 'ctext not null',
-      commentCount: 'integer not null',
-      version: 'integer not null',
-      updatedAt: 'bigint not null',
+      timeZone: text,
+      priority: text,
+      status: text,
+      shelf: text,
+      completedAt: 'bigint',
+      completedBy: 'ctext',
+      partsDone: integer,
+      partsTotal: integer,
+      checklist: text,
+      attachments: text,
+      repeat: 'ctext',
+      seriesId: 'ctext',
+      reminderMinutes: 'integer',
+      remindAt: 'bigint',
+      hasSnoozes: integer,
+      source: 'ctext',
+      commentCount: integer,
+      version: integer,
+      stamps: text,
+      createdAt: time,
+      updatedAt: time,
     });
-    for (const owner of ['assigneeUserId', 'assigneeGroupId', 'creatorId']) {
-      await createIndex(db, 'tasks', [owner, 'shelf', 'dueAt', 'id']);
-    }
-    await createTable(db, 'taskComments', {
-      id: 'ctext not null',
-      taskId: 'ctext not null references tasks (id)',
-      authorId: 'ctext not null',
-      body: 'ctext not null',
-      createdAt: 'bigint not null',
+    await createIndex(db, 'tasks', ['creatorId', 'shelf', 'dueAt', 'id']);
+    await createIndex(db, 'tasks', ['assigneeGroupId', 'shelf', 'dueAt', 'id'], {
+      where: '"assigneeGroupId" is not null',
     });
-    await createIndex(db, 'taskComments', ['taskId', 'createdAt', 'id']);
+    await createTable(
+      db,
+      'taskParts',
+      {
+        taskId: text,
+        holderId: text,
+        groupId: 'ctext',
+        standing: text,
+        status: text,
+        shelf: text,
+        dueAt: time,
+        completedAt: 'bigint',
+        ticks: text,
+        stamps: text,
+      },
+      ['taskId', 'holderId'],
+    );
+    await createIndex(db, 'taskParts', ['holderId', 'shelf', 'dueAt', 'taskId']);
+    await createTable(db, 'taskEntries', {
+      id: text,
+      taskId: text,
+      version: integer,
+      actorId: 'ctext',
+      kind: text,
+      body: text,
+      mentions: text,
+      changes: text,
+      createdAt: time,
+    });
+    await createIndex(db, 'taskEntries', ['taskId', 'version']);
+    await createTable(db, 'taskSeries', {
+      id: text,
+      pattern: text,
+      stopped: integer,
+      latestTaskId: text,
+      latestSlot: time,
+    });
+    await createTable(db, 'taskSnoozes', { taskId: text, userId: text, until: time }, ['taskId', 'userId']);
+    await createIndex(db, 'taskSnoozes', ['userId', 'until']);
+    await createTable(db, 'taskTemplates', {
+      id: text,
+      ownerId: text,
+      audienceId: 'ctext',
+      title: text,
+      description: text,
+      priority: text,
+      checklist: text,
+    });
+    await createIndex(db, 'taskTemplates', ['audienceId', 'title', 'id']);
   },
 };

@@ -1,0 +1,76 @@
+import { TASK_ASPECTS, type RouteRequest, type taskRoutes } from '@muster/contract';
+import { forbidden, isRetry, newId, notFound, precompile, type Actor, type Tx } from '../platform';
+import { accessTask, lockTask } from './access';
+import { holdFiles } from './attachments';
+import { wantedSteps, withFields, type FieldChanges } from './fields';
+import { changedAspects, changedUnseen, editConflict, timeOfChange, wasApplied, type Basis } from './origin';
+import { insertTask, saveTask } from './save';
+import { blankTask, editSeries, setSeriesStopped, startSeries } from './series';
+import type { TaskRow } from './tables';
+
+type NewTask = RouteRequest<typeof taskRoutes.create>['body'];
+type SeriesScope = 'task' | 'series';
+
+const findCreator = precompile((db, { id }: { id: string }) =>
+  db.selectFrom('tasks').select('creatorId').where('id', '=', id),
+);
+
+export async function createTask(tx: Tx, actor: Actor, wanted: NewTask): Promise<TaskRow> {
+  const { id = newId(), fileIds = [], origin } = wanted;
+  if (wanted.id && isRetry(actor, (await findCreator(tx.db, { id }))[0]?.creatorId)) return accessTask(tx, actor, id);
+  const task = await withFields(tx, actor, blankTask(id, actor.id, timeOfChange(tx, origin)), wanted);
+  if (fileIds.length > 0) task.attachments = JSON.stringify(await holdFiles(tx, actor, task, fileIds));
+  if (task.repeat) task.seriesId = await startSeries(tx, task);
+  return insertTask(tx, actor, task);
+}
+
+const MANAGED_FIELDS: readonly string[] = [...TASK_ASPECTS.assignee, ...TASK_ASPECTS.due];
+const EDITED_FIELDS = Object.values(TASK_ASPECTS).flat();
+
+export async function updateTask(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  changes: FieldChanges & Basis & { scope?: SeriesScope },
+): Promise<TaskRow> {
+  const before = await accessTask(tx, actor, id);
+  const { origin, baseVersion } = changes;
+  const onlyManaged = EDITED_FIELDS.every((field) => changes[field] === undefined || MANAGED_FIELDS.includes(field));
+  if (!before.can.edit && !(before.can.manage && onlyManaged)) {
+    throw forbidden('Only the person who created a task can edit it.');
+  }
+  if (await wasApplied(tx, actor, origin)) return before;
+  const wanted = await withFields(tx, actor, before, changes);
+  if (!before.can.edit && (wanted.assigneeGroupId !== before.assigneeGroupId || wanted.groupMode !== before.groupMode)) {
+    throw forbidden("A group's admins can reassign its tasks only among its members.");
+  }
+
+  const aspects = changedAspects(before, wanted);
+  const conflicts = aspects.filter((aspect) =>
+    aspect === 'checklist' && changes.baseChecklist
+      ? changedUnseen(before, aspect, { baseVersion }) && wantedSteps(before, changes).clashes
+      : changedUnseen(before, aspect, changes),
+  );
+  if (conflicts.length > 0) throw await editConflict(tx, actor, before, conflicts);
+  if (aspects.length === 0 && wanted.timeZone === before.timeZone) return before;
+
+  if (wanted.seriesId) await editSeries(tx, actor, before, wanted, changes.scope === 'series');
+  else if (wanted.repeat) wanted.seriesId = await startSeries(tx, wanted);
+  return saveTask(tx, before, wanted, { actor, origin });
+}
+
+/** Deleting one occurrence of a series skips it: the next one appears. */
+export async function deleteTask(tx: Tx, actor: Actor, id: string, scope?: SeriesScope): Promise<void> {
+  const task = await accessTask(tx, actor, id);
+  if (!task.can.delete) throw forbidden('Only the person who created a task can delete it.');
+  if (task.seriesId && scope === 'series') await setSeriesStopped(tx, task.seriesId, true);
+  await saveTask(tx, task, { shelf: 'deleted' }, { actor, notes: [{ field: 'deleted', from: null, to: 'deleted' }] });
+}
+
+export async function restoreTask(tx: Tx, actor: Actor, id: string): Promise<TaskRow> {
+  const task = await lockTask(tx, id);
+  if (task.creatorId !== actor.id) throw notFound('task');
+  if (task.shelf !== 'deleted') return task;
+  if (task.seriesId) await setSeriesStopped(tx, task.seriesId, false);
+  return saveTask(tx, task, { shelf: 'unfinished' }, { actor, notes: [{ field: 'deleted', from: 'deleted', to: null }] });
+}

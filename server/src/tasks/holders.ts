@@ -1,0 +1,99 @@
+import { membersJoined, membersLeft } from '../chat';
+import { loadPersonRefs, peopleDisabled } from '../directory';
+import { batchesOf, conflict, forbidden, inBatches, notFound, type Actor, type Tx } from '../platform';
+import { accessTask, findPart, lockTask } from './access';
+import { tellAbout, tellOfAssignment } from './notices';
+import { countParts, isClosed, matchMembers, updateParts } from './parts';
+import { saveTask } from './save';
+import { shelfFor, type TaskRow } from './tables';
+
+export async function claimTask(tx: Tx, actor: Actor, id: string): Promise<TaskRow> {
+  const task = await accessTask(tx, actor, id);
+  if (task.groupMode === 'anyone' && task.assigneeUserId) {
+    if (task.assigneeUserId === actor.id) return task;
+    const person = await loadPersonRefs(tx, [task.assigneeUserId]);
+    throw conflict(`${person(task.assigneeUserId).name} has already claimed this task.`, 'claimed');
+  }
+  if (!task.can.claim) throw forbidden('Only an unfinished task for anyone in your group can be claimed.');
+  return saveTask(tx, task, { assigneeUserId: actor.id }, { actor });
+}
+
+export async function releaseTask(tx: Tx, actor: Actor, id: string): Promise<TaskRow> {
+  const task = await accessTask(tx, actor, id);
+  if (task.can.claim) return task;
+  if (!task.can.release) throw forbidden('Only the person who holds an unfinished group task can release it.');
+  return saveTask(tx, task, { assigneeUserId: null, status: 'open' }, { actor });
+}
+
+export async function handBack(tx: Tx, actor: Actor, id: string, reason: string): Promise<void> {
+  const task = await accessTask(tx, actor, id);
+  if (!task.can.handBack) throw forbidden('Only the person that an unfinished task was given to can hand it back.');
+  const assigneeUserId = task.assigneeGroupId ? null : task.creatorId;
+  await saveTask(tx, task, { assigneeUserId, status: 'open' }, { actor, reason, quiet: true });
+  const body = `${task.title}: ${reason}`;
+  await tellAbout(tx, actor, [task.creatorId], task, `${actor.name} handed a task back`, { body });
+}
+
+export async function excuseMember(tx: Tx, actor: Actor, id: string, userId: string, excused: boolean) {
+  const task = await accessTask(tx, actor, id);
+  if (!task.can.manage) throw forbidden("Only a task's creator and its group's admins can excuse a member.");
+  const part = task.groupMode === 'everyone' ? await findPart(tx, id, userId) : undefined;
+  if (!part || part.standing === 'left') throw notFound('member');
+  if ((part.standing === 'excused') === excused) return task;
+  if (isClosed(task)) throw conflict('This task has been closed.', 'closed');
+  await updateParts(tx, id)
+    .set(excused ? { standing: 'excused', shelf: 'cancelled' } : { standing: 'counted', shelf: shelfFor(part.status) })
+    .where('holderId', '=', userId)
+    .execute();
+  const { name } = (await loadPersonRefs(tx, [userId]))(userId);
+  const note = { field: 'excused', from: excused ? null : name, to: excused ? name : null } as const;
+  await tellAbout(tx, actor, [userId], task, `${actor.name} ${excused ? 'excused you from' : 'assigned you'} a task`);
+  return saveTask(tx, task, await countParts(tx, id), { actor, notes: [note] });
+}
+
+/** Recounts each open `everyone` task of these groups, and returns those tasks. */
+async function followMembers(tx: Tx, groupIds: string[]): Promise<TaskRow[]> {
+  const open = await inBatches(groupIds, (ids) =>
+    tx.db
+      .selectFrom('tasks')
+      .select('id')
+      .where('assigneeGroupId', 'in', ids)
+      .where('shelf', '=', 'unfinished')
+      .where('groupMode', '=', 'everyone')
+      .orderBy('id')
+      .execute(),
+  );
+  const tasks: TaskRow[] = [];
+  for (const { id } of open) {
+    const task = await lockTask(tx, id);
+    if (task.shelf === 'unfinished') tasks.push(await saveTask(tx, task, await matchMembers(tx, task), { actor: null }));
+  }
+  return tasks;
+}
+
+export async function followPeople(tx: Tx, { userIds }: { userIds: string[] }): Promise<void> {
+  const groups = await inBatches(userIds, (ids) =>
+    tx.db.selectFrom('memberships').select('conversationId').distinct().where('userId', 'in', ids).execute(),
+  );
+  await followMembers(tx, [...new Set(groups.map((group) => group.conversationId))]);
+}
+
+export const membershipListeners = [
+  membersJoined.listen(async (tx, { conversationId, userIds }) => {
+    for (const task of await followMembers(tx, [conversationId])) await tellOfAssignment(tx, null, task, userIds);
+  }),
+  membersLeft.listen(async (tx, { conversationId, userIds }) => {
+    await followMembers(tx, [conversationId]);
+    // Finished work stays on record, but leaves the lists of someone who can no longer open it.
+    for (const batch of batchesOf(userIds)) {
+      await tx.db
+        .updateTable('taskParts')
+        .set({ standing: 'left', shelf: 'deleted' })
+        .where('holderId', 'in', batch)
+        .where('shelf', '!=', 'unfinished')
+        .where('groupId', '=', conversationId)
+        .execute();
+    }
+  }),
+  peopleDisabled.listen(followPeople),
+];

@@ -1,0 +1,89 @@
+import type { TaskAspect } from '@muster/contract';
+import { activeMemberIds } from '../chat';
+import { notify, withdrawNotifications } from '../notifications';
+import type { Actor, Tx } from '../platform';
+import { viewersAmong } from './access';
+import { isClosed, partsOf, pendingAssignees } from './parts';
+import type { TaskRow } from './tables';
+
+type Extras = Partial<Parameters<typeof notify>[2]>;
+
+export async function tellAbout(
+  tx: Tx,
+  actor: Actor | null,
+  userIds: string[],
+  task: TaskRow,
+  title: string,
+  extras: Extras = {},
+): Promise<void> {
+  if (userIds.every((userId) => userId === actor?.id)) return;
+  await notify(tx, userIds, {
+    kind: 'task',
+    actorId: actor?.id ?? null,
+    targetType: 'task',
+    targetId: task.id,
+    containerId: task.assigneeGroupId,
+    title,
+    body: task.title,
+    link: `/tasks/${task.id}`,
+    ...extras,
+  });
+}
+
+export async function tellOfAssignment(tx: Tx, actor: Actor | null, task: TaskRow, userIds?: string[]) {
+  const whom = task.groupMode === 'anyone' && !task.assigneeUserId ? 'your team' : 'you';
+  const title = actor ? `${actor.name} assigned ${whom} a task` : `A new task for ${whom}`;
+  const assignees = userIds ?? (task.assigneeUserId ? [task.assigneeUserId] : await pendingAssignees(tx, task));
+  await tellAbout(tx, actor, assignees, task, title);
+}
+
+async function tellOfReassignment(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow) {
+  const name = actor?.name ?? 'Muster';
+  const staysInGroup = before.assigneeGroupId !== null && before.assigneeGroupId === after.assigneeGroupId;
+  if (staysInGroup && before.groupMode === after.groupMode) {
+    const holderId = after.assigneeUserId;
+    const verb = holderId === actor?.id ? 'claimed' : holderId ? 'reassigned' : 'released';
+    const others = [after.creatorId, before.assigneeUserId ?? after.creatorId].filter((id) => id !== holderId);
+    await tellAbout(tx, actor, await viewersAmong(tx, after, others), after, `${name} ${verb} a task`);
+    if (!holderId) return;
+  }
+  await tellOfAssignment(tx, actor, after);
+}
+
+async function tellOfStatus(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow) {
+  const forEveryone = after.groupMode === 'everyone';
+  if (forEveryone && !isClosed(before) && !isClosed(after)) {
+    if (after.status === 'done') await tellAbout(tx, actor, [after.creatorId], after, 'Everyone has finished a task');
+    return;
+  }
+  if (before.shelf === after.shelf) return;
+  const verb = { unfinished: 'reopened', done: forEveryone ? 'closed' : 'finished', cancelled: 'cancelled', deleted: '' };
+  const parts = await partsOf(tx, after.id)
+    .select('holderId')
+    .where('standing', '=', 'counted')
+    .$if(forEveryone, (query) => query.where('status', '!=', 'done'))
+    .execute();
+  const involved = await viewersAmong(tx, after, [after.creatorId, ...parts.map((part) => part.holderId)]);
+  await tellAbout(tx, actor, involved, after, `${actor?.name ?? 'Muster'} ${verb[after.shelf]} a task`);
+}
+
+/** Tells those involved of the weightiest thing that a save changed. */
+export async function tellOfChange(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow, aspects: TaskAspect[]) {
+  if (aspects.includes('assignee')) return tellOfReassignment(tx, actor, before, after);
+  if (aspects.includes('status')) return tellOfStatus(tx, actor, before, after);
+  if (actor && aspects.includes('due') && after.shelf === 'unfinished') {
+    const involved = [after.creatorId, ...(await pendingAssignees(tx, after))];
+    await tellAbout(tx, actor, involved, after, `${actor.name} rescheduled a task`);
+  }
+}
+
+/** Takes a task's notifications from those who can no longer open it. */
+export async function withdrawFromOutsiders(tx: Tx, before: TaskRow, after: TaskRow): Promise<void> {
+  if (after.shelf === 'deleted') return withdrawNotifications(tx, { targetId: after.id });
+  const audience = (task: TaskRow) => `${task.creatorId} ${task.assigneeGroupId ?? task.assigneeUserId}`;
+  if (audience(before) === audience(after)) return;
+  const formerly = before.assigneeGroupId ? await activeMemberIds(tx, before.assigneeGroupId) : [before.assigneeUserId!];
+  const still = new Set(await viewersAmong(tx, after, [before.creatorId, ...formerly]));
+  const userIds = [before.creatorId, ...formerly].filter((userId) => !still.has(userId));
+  await withdrawNotifications(tx, { targetId: after.id, userIds });
+}

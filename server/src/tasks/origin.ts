@@ -1,0 +1,59 @@
+import { DAY, type ChangeOrigin, type TaskAspect, type TaskConflict } from '@muster/contract';
+import { isRetry, Refusal, type Actor, type Tx } from '../platform';
+import { presentTask, stepsOf } from './present';
+import type { TaskRow } from './tables';
+
+const MAX_TIME_OFFLINE_MS = 30 * DAY;
+
+/** When a change was made: the device's time, but not before its last contact and not after receipt. */
+export function timeOfChange(tx: Tx, origin: ChangeOrigin | undefined, notBefore = 0): number {
+  if (!origin) return tx.now();
+  const earliest = Math.max(Date.parse(origin.lastContactAt), notBefore, tx.now() - MAX_TIME_OFFLINE_MS);
+  return Math.min(tx.now(), Math.max(earliest, Date.parse(origin.at)));
+}
+
+/** A change's id is that of its line in the timeline. */
+export async function wasApplied({ db }: Tx, actor: Actor, origin?: ChangeOrigin): Promise<boolean> {
+  if (!origin) return false;
+  const entry = await db.selectFrom('taskEntries').select('actorId').where('id', '=', origin.changeId).executeTakeFirst();
+  return isRetry(actor, entry?.actorId);
+}
+
+const VALUE_OF: Record<TaskAspect, (task: TaskRow) => unknown> = {
+  title: (task) => task.title,
+  description: (task) => task.description,
+  assignee: (task) => `${task.assigneeUserId} ${task.assigneeGroupId} ${task.groupMode}`,
+  due: (task) => `${task.dueAt} ${task.dueDate}`,
+  priority: (task) => task.priority,
+  repeat: (task) => task.repeat,
+  reminder: (task) => task.reminderMinutes,
+  checklist: (task) => JSON.stringify(stepsOf(task), ['id', 'text']),
+  status: (task) => task.status,
+};
+
+export const changedAspects = (before: TaskRow, after: TaskRow) =>
+  (Object.keys(VALUE_OF) as TaskAspect[]).filter((aspect) => VALUE_OF[aspect](before) !== VALUE_OF[aspect](after));
+
+type Stamps = Partial<Record<TaskAspect, { version: number; deviceId?: string }>>;
+
+export function stamped(stamps: string, aspects: TaskAspect[], version: number, origin?: ChangeOrigin): string {
+  const added = aspects.map((aspect) => [aspect, { version, deviceId: origin?.deviceId }]);
+  return JSON.stringify({ ...JSON.parse(stamps), ...Object.fromEntries(added) });
+}
+
+export interface Basis {
+  baseVersion?: number;
+  origin?: ChangeOrigin;
+}
+
+/** Whether someone changed this aspect in a version that the sender had not seen. */
+export function changedUnseen(record: { stamps: string }, aspect: TaskAspect, { baseVersion, origin }: Basis) {
+  const stamp = (JSON.parse(record.stamps) as Stamps)[aspect];
+  if (!stamp || baseVersion === undefined || stamp.version <= baseVersion) return false;
+  return !origin || stamp.deviceId !== origin.deviceId;
+}
+
+export async function editConflict(tx: Tx, actor: Actor, task: TaskRow, conflicts: TaskAspect[]) {
+  const details: TaskConflict = { task: await presentTask(tx, actor.id, task), conflicts };
+  return new Refusal(409, 'editConflict', `Someone else has changed the ${conflicts.join(' and ')}.`, { details });
+}

@@ -1,0 +1,138 @@
+import { isUnfinished } from '@muster/contract';
+import { sql } from 'kysely';
+import { activeMemberIds } from '../chat';
+import { batchesOf, precompile, type Scope, type Tx } from '../platform';
+import type { Shelf, TaskPartRow, TaskRow } from './tables';
+
+/** Whether the creator has closed or cancelled the whole of an `everyone` task. */
+export const isClosed = (task: TaskRow) => task.completedBy !== null;
+
+export const partsOf = ({ db }: Scope, taskId: string) => db.selectFrom('taskParts').where('taskId', '=', taskId);
+export const updateParts = ({ db }: Tx, taskId: string) => db.updateTable('taskParts').where('taskId', '=', taskId);
+
+const holderOf = (task: TaskRow) => task.assigneeUserId ?? task.assigneeGroupId!;
+const mirrored = ({ status, shelf, dueAt, completedAt }: TaskRow) => ({ status, shelf, dueAt, completedAt });
+
+const newPart = (task: TaskRow, holderId: string): TaskPartRow => ({
+  taskId: task.id,
+  holderId,
+  groupId: task.assigneeGroupId,
+  standing: 'counted',
+  status: 'open',
+  shelf: 'unfinished',
+  dueAt: task.dueAt,
+  completedAt: null,
+  ticks: '[]',
+  stamps: '{}',
+});
+
+/** Puts each part on the list that its own state and the task's call for. */
+async function reshelveParts(tx: Tx, task: TaskRow): Promise<void> {
+  const unfinished: Shelf = isClosed(task) ? 'cancelled' : 'unfinished';
+  const shelf = sql<Shelf>`case when standing = 'left' then 'deleted' when standing = 'excused' then 'cancelled'
+    when status = 'done' then 'done' else ${sql.lit(unfinished)} end`;
+  await updateParts(tx, task.id)
+    .set({ dueAt: task.dueAt, shelf: task.shelf === 'deleted' ? 'deleted' : shelf })
+    .execute();
+}
+
+export async function countParts(tx: Tx, taskId: string) {
+  const rows = await partsOf(tx, taskId)
+    .select((part) => ['status', part.fn.countAll<number>().as('count')])
+    .where('standing', '=', 'counted')
+    .groupBy('status')
+    .execute();
+  return {
+    partsDone: rows.find((row) => row.status === 'done')?.count ?? 0,
+    partsTotal: rows.reduce((sum, row) => sum + row.count, 0),
+  };
+}
+
+/** Makes the people who count the same as the group's active members. */
+export async function matchMembers(tx: Tx, task: TaskRow) {
+  await tx.lock(`conversation:${task.assigneeGroupId}`);
+  const members = new Set(await activeMemberIds(tx, task.assigneeGroupId!));
+  const parts = await partsOf(tx, task.id).select(['holderId', 'standing']).execute();
+  const misplaced = parts.filter(({ holderId, standing }) => members.has(holderId) === (standing === 'left'));
+  for (const standing of ['counted', 'left'] as const) {
+    const ids = misplaced.flatMap(({ holderId }) => (members.has(holderId) === (standing === 'counted') ? holderId : []));
+    for (const batch of batchesOf(ids)) {
+      await updateParts(tx, task.id).set({ standing }).where('holderId', 'in', batch).execute();
+    }
+  }
+  for (const { holderId } of parts) members.delete(holderId);
+  for (const batch of batchesOf([...members])) {
+    await tx.db
+      .insertInto('taskParts')
+      .values(batch.map((userId) => newPart(task, userId)))
+      .execute();
+  }
+  if (misplaced.length > 0) await reshelveParts(tx, task);
+  return countParts(tx, task.id);
+}
+
+/** An `everyone` task that has not been closed is done when all of its parts are. */
+async function withDerivedStatus(tx: Tx, task: TaskRow): Promise<TaskRow> {
+  if (isClosed(task) || task.shelf === 'deleted') return task;
+  if (task.partsTotal === 0 || task.partsDone < task.partsTotal) {
+    return { ...task, status: isUnfinished(task.status) ? task.status : 'open', shelf: 'unfinished', completedAt: null };
+  }
+  const { completedAt } = await partsOf(tx, task.id)
+    .select((part) => part.fn.max('completedAt').as('completedAt'))
+    .where('standing', '=', 'counted')
+    .executeTakeFirstOrThrow();
+  return { ...task, status: 'done', shelf: 'done', completedAt };
+}
+
+const insertPart = precompile((db, part: { [Column in keyof TaskPartRow]: TaskPartRow[Column] }) =>
+  db.insertInto('taskParts').values({
+    taskId: part.taskId,
+    holderId: part.holderId,
+    groupId: part.groupId,
+    standing: part.standing,
+    status: part.status,
+    shelf: part.shelf,
+    dueAt: part.dueAt,
+    completedAt: part.completedAt,
+    ticks: part.ticks,
+    stamps: part.stamps,
+  }),
+);
+
+/** Brings a task's parts in line with it, and returns the task with what follows from them. */
+export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow): Promise<TaskRow> {
+  const sameHolders =
+    before?.groupMode === after.groupMode &&
+    before.assigneeGroupId === after.assigneeGroupId &&
+    before.assigneeUserId === after.assigneeUserId;
+  if (before && !sameHolders) await tx.db.deleteFrom('taskParts').where('taskId', '=', after.id).execute();
+
+  if (after.groupMode !== 'everyone') {
+    if (!sameHolders) await insertPart(tx.db, { ...newPart(after, holderOf(after)), ...mirrored(after) });
+    else await updateParts(tx, after.id).set(mirrored(after)).where('standing', '=', 'counted').execute();
+    return { ...after, partsDone: 0, partsTotal: 0 };
+  }
+
+  let task = sameHolders ? await withDerivedStatus(tx, after) : after;
+  // Membership is followed only while a task is open, so one that opens again catches up.
+  if (!sameHolders || (task.shelf === 'unfinished' && before.shelf !== 'unfinished')) {
+    task = await withDerivedStatus(tx, { ...task, ...(await matchMembers(tx, task)) });
+  }
+  const layout = (row: TaskRow) => `${row.dueAt} ${isClosed(row)} ${row.shelf === 'deleted'}`;
+  if (before && (!sameHolders || layout(before) !== layout(task))) await reshelveParts(tx, task);
+  return task;
+}
+
+/** The active people who still have this task to do. */
+export async function pendingAssignees(scope: Scope, task: TaskRow): Promise<string[]> {
+  if (task.groupMode === 'anyone' && !task.assigneeUserId) {
+    return task.shelf === 'unfinished' ? activeMemberIds(scope, task.assigneeGroupId!) : [];
+  }
+  const parts = await partsOf(scope, task.id)
+    .innerJoin('users', 'users.id', 'taskParts.holderId')
+    .select('holderId')
+    .where('shelf', '=', 'unfinished')
+    .where('users.status', '=', 'active')
+    .execute();
+  return parts.map((part) => part.holderId);
+}

@@ -1,0 +1,103 @@
+import { DAY } from '@muster/contract';
+import { conflict, invalid, isoTime, schedule, unschedule } from '../platform';
+import type { Actor, Job, Scope, Tx } from '../platform';
+import { accessTask, groupsOf, lockTask, viewersAmong } from './access';
+import { tellAbout } from './notices';
+import { pendingAssignees } from './parts';
+import { presentTask } from './present';
+import { announceTo, taskSaved } from './save';
+import { advanceSeries } from './series';
+import { NO_DUE, type TaskRow } from './tables';
+
+const MAX_SNOOZE_MS = 30 * DAY;
+/** iOS keeps 64 scheduled notifications for an app, and Android 50 of Notifee's. */
+const MAX_DEVICE_REMINDERS = 40;
+
+const remind = async (tx: Tx, task: TaskRow, userIds: string[], title: string) =>
+  tellAbout(tx, null, await viewersAmong(tx, task, userIds), task, title, { targetType: 'taskReminder' });
+
+/** One stored run for each task: first its reminder, then the moment that it falls due. */
+export const timerJob: Job<{ taskId: string; tellOverdue: boolean }> = {
+  kind: 'taskTimer',
+  async run(tx, payload) {
+    const task = await lockTask(tx, payload.taskId);
+    if (task.shelf !== 'unfinished' || task.dueAt === NO_DUE) return;
+    const pending = await pendingAssignees(tx, task);
+    if (tx.now() <= task.dueAt) {
+      const snoozes = await tx.db.selectFrom('taskSnoozes').select('userId').where('taskId', '=', task.id).execute();
+      const snoozed = new Set(snoozes.map((snooze) => snooze.userId));
+      const awake = pending.filter((userId) => !snoozed.has(userId));
+      if (task.remindAt !== null && task.remindAt <= tx.now()) await remind(tx, task, awake, 'A task is due soon');
+      return schedule(tx, timerJob, { key: task.id, runAt: task.dueAt + 1, payload });
+    }
+    if (payload.tellOverdue) {
+      const involved = await viewersAmong(tx, task, [task.creatorId, ...pending]);
+      await tellAbout(tx, null, involved, task, 'A task is overdue');
+    }
+    await advanceSeries(tx, task);
+  },
+};
+
+export const moveTimers = taskSaved.listen(async (tx, { before, after }) => {
+  const isTimed = (task: TaskRow | null) => task?.shelf === 'unfinished' && task.dueAt !== NO_DUE;
+  const timing = (task: TaskRow | null) => isTimed(task) && `${task!.dueAt} ${task!.remindAt}`;
+  const isPast = after.dueAt < tx.now();
+  const beginsRepeating = isPast && after.repeat !== null && after.repeat !== before?.repeat;
+  if (timing(before) === timing(after) && !beginsRepeating) return;
+  if (after.hasSnoozes) await tx.db.deleteFrom('taskSnoozes').where('taskId', '=', after.id).execute();
+  if (!isTimed(after) || (isPast && !after.repeat)) {
+    return isTimed(before) ? unschedule(tx, timerJob, after.id) : undefined;
+  }
+  const runAt = after.remindAt !== null && after.remindAt > tx.now() ? after.remindAt : after.dueAt + 1;
+  // Whoever gives a task a time in the past knows that it is overdue.
+  await schedule(tx, timerJob, { key: after.id, runAt, payload: { taskId: after.id, tellOverdue: !isPast } });
+});
+
+export const snoozeJob: Job<{ taskId: string; userId: string }> = {
+  kind: 'taskSnooze',
+  async run(tx, { taskId, userId }) {
+    const task = await lockTask(tx, taskId);
+    const snooze = await tx.db
+      .selectFrom('taskSnoozes')
+      .select('until')
+      .where((row) => row.and({ taskId, userId }))
+      .executeTakeFirst();
+    if (snooze && (await pendingAssignees(tx, task)).includes(userId)) await remind(tx, task, [userId], 'Task reminder');
+  },
+};
+
+export async function snoozeReminder(tx: Tx, actor: Actor, taskId: string, time: string): Promise<TaskRow> {
+  const task = await accessTask(tx, actor, taskId);
+  const until = Date.parse(time);
+  if (until <= tx.now() || until > tx.now() + MAX_SNOOZE_MS) throw invalid('Choose a time in the next 30 days.', 'until');
+  const { isMine } = await presentTask(tx, actor.id, task);
+  if (!isMine || (task.part ?? task).shelf !== 'unfinished') throw conflict('This task is not waiting for you.');
+  const key = { taskId, userId: actor.id };
+  await tx.db
+    .insertInto('taskSnoozes')
+    .values({ ...key, until })
+    .onConflict((stored) => stored.columns(['taskId', 'userId']).doUpdateSet({ until }))
+    .execute();
+  await tx.db.updateTable('tasks').set({ hasSnoozes: 1 }).where('id', '=', taskId).execute();
+  await schedule(tx, snoozeJob, { key: `${taskId} ${actor.id}`, runAt: until, payload: key });
+  await announceTo(tx, actor.id, task);
+  return { ...task, hasSnoozes: 1 };
+}
+
+export async function upcomingReminders(scope: Scope, actor: Actor) {
+  const groupIds = (await groupsOf(scope, actor.id).execute()).map((group) => group.conversationId);
+  const rows = await scope.db
+    .selectFrom('taskParts')
+    .innerJoin('tasks', 'tasks.id', 'taskParts.taskId')
+    .leftJoin('taskSnoozes', (join) =>
+      join.onRef('taskSnoozes.taskId', '=', 'tasks.id').on('taskSnoozes.userId', '=', actor.id),
+    )
+    .select((row) => ['tasks.id as taskId', 'title', row.fn.coalesce('until', 'remindAt').as('at')])
+    .where('holderId', 'in', [actor.id, ...groupIds])
+    .where('taskParts.shelf', '=', 'unfinished')
+    .where((row) => row(row.fn.coalesce('until', 'remindAt'), '>', scope.now()))
+    .orderBy('at')
+    .limit(MAX_DEVICE_REMINDERS)
+    .execute();
+  return rows.map((row) => ({ ...row, at: isoTime(row.at!) }));
+}

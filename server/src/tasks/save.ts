@@ -1,0 +1,131 @@
+import { conversationStream, personStream, SECOND, type ChangeOrigin, type FieldChange } from '@muster/contract';
+import { defineHook, newId, precompile, publishPerViewer, schedule } from '../platform';
+import type { Actor, Job, Tx } from '../platform';
+import { lockTask, rolesIn, type SeenTask } from './access';
+import { reminderTime } from './calendar';
+import { describeChanges } from './history';
+import { tellOfAssignment, tellOfChange, withdrawFromOutsiders } from './notices';
+import { changedAspects, stamped, timeOfChange } from './origin';
+import { alignParts } from './parts';
+import { shelfFor, type TaskEntryRow, type TaskRow } from './tables';
+
+/** In a larger group, members' progress reaches the others at most once in the interval. */
+const MAX_PARTS_SENT_AT_ONCE = 50;
+const PROGRESS_INTERVAL_MS = 2 * SECOND;
+
+/** Fired in the transaction, after a task and its parts have been stored. `before` is null for a new task. */
+export const taskSaved = defineHook<{ before: TaskRow | null; after: TaskRow }>();
+
+/** Reaches everyone who sees, or saw, any of these versions of a task. */
+async function announce(tx: Tx, ...versions: TaskRow[]): Promise<void> {
+  const streams = versions.flatMap(({ creatorId, assigneeGroupId, assigneeUserId }) => [
+    personStream(creatorId),
+    assigneeGroupId ? conversationStream(assigneeGroupId) : personStream(assigneeUserId!),
+  ]);
+  for (const stream of new Set(streams.sort())) await publishPerViewer(tx, stream, 'task:update', versions[0]!.id);
+}
+
+export const announceTo = (tx: Tx, userId: string, task: TaskRow) =>
+  publishPerViewer(tx, personStream(userId), 'task:update', task.id);
+
+export const progressJob: Job<string> = {
+  kind: 'taskProgress',
+  run: async (tx, taskId) => announce(tx, await lockTask(tx, taskId)),
+};
+
+let insertRow: ((db: Tx['db'], row: Record<string, string | number | null>) => Promise<unknown>) | undefined;
+
+export async function insertTask(tx: Tx, actor: Actor | null, draft: TaskRow): Promise<TaskRow> {
+  const task = await alignParts(tx, null, { ...draft, remindAt: reminderTime(draft, draft.reminderMinutes) });
+  insertRow ??= precompile((db, row) =>
+    db.insertInto('tasks').values(Object.fromEntries(Object.keys(task).map((key) => [key, row[key]])) as never),
+  );
+  await insertRow(tx.db, { ...task });
+  await announce(tx, task);
+  await tellOfAssignment(tx, actor, task);
+  await taskSaved.fire(tx, { before: null, after: task });
+  return task;
+}
+
+export interface Change {
+  /** Null when Muster acts by itself. */
+  actor: Actor | null;
+  origin?: ChangeOrigin;
+  reason?: string;
+  /** Notifies nobody. */
+  quiet?: boolean;
+  /** For the timeline, besides the fields that differ. */
+  notes?: FieldChange[];
+  entry?: Partial<TaskEntryRow>;
+  /** The member whose own part is all that changed. */
+  partOf?: string;
+}
+
+/** A holder who left the group while a task was finished does not get it back when it reopens. */
+async function withoutAbsentHolder(tx: Tx, before: TaskRow, task: TaskRow): Promise<TaskRow> {
+  const { assigneeGroupId, assigneeUserId } = task;
+  if (!assigneeGroupId || !assigneeUserId || before.shelf === 'unfinished' || task.shelf !== 'unfinished') return task;
+  return (await rolesIn(tx, assigneeGroupId, [assigneeUserId])).size > 0 ? task : { ...task, assigneeUserId: null };
+}
+
+function withDerivedColumns(tx: Tx, before: TaskRow, task: TaskRow, { actor, origin }: Change): TaskRow {
+  const shelf = shelfFor(task.status);
+  const completion =
+    shelf === 'unfinished'
+      ? { completedAt: null, completedBy: null }
+      : { completedAt: timeOfChange(tx, origin, task.createdAt), completedBy: actor?.id ?? task.creatorId };
+  return {
+    ...task,
+    ...(task.status !== before.status && completion),
+    shelf: task.shelf === 'deleted' ? 'deleted' : shelf,
+    remindAt: reminderTime(task, task.reminderMinutes),
+    version: before.version + 1,
+    updatedAt: tx.now(),
+  };
+}
+
+/** Stores a change to a locked task with all that follows from it. The caller has checked that it is allowed. */
+export async function saveTask(
+  tx: Tx,
+  before: TaskRow,
+  changes: Partial<SeenTask>,
+  change: Change,
+): Promise<TaskRow> {
+  const { actor, origin } = change;
+  const { can: _can, part: _part, ...wanted }: TaskRow & Partial<SeenTask> = { ...before, ...changes };
+  const derived = await withoutAbsentHolder(tx, before, withDerivedColumns(tx, before, wanted, change));
+  const after = await alignParts(tx, before, derived);
+  const aspects = changedAspects(before, after);
+  after.stamps = stamped(before.stamps, aspects, after.version, origin);
+  const differing = Object.entries(after).filter(([column, value]) => value !== before[column as keyof TaskRow]);
+  await tx.db.updateTable('tasks').set(Object.fromEntries(differing)).where('id', '=', after.id).execute();
+
+  const described = [...(change.notes ?? []), ...(await describeChanges(tx, before, after, aspects))];
+  if (described.length > 0 || change.entry) {
+    const entry: TaskEntryRow = {
+      id: origin?.changeId ?? newId(),
+      taskId: after.id,
+      version: after.version,
+      actorId: actor?.id ?? null,
+      kind: 'change',
+      body: change.reason ?? '',
+      mentions: '[]',
+      changes: JSON.stringify(described),
+      createdAt: timeOfChange(tx, origin, after.createdAt),
+      ...change.entry,
+    };
+    await tx.db.insertInto('taskEntries').values(entry).execute();
+  }
+
+  if (change.partOf && aspects.length === 0 && after.partsTotal > MAX_PARTS_SENT_AT_ONCE) {
+    await announceTo(tx, change.partOf, after);
+    const runAt = tx.now() + PROGRESS_INTERVAL_MS;
+    await schedule(tx, progressJob, { key: after.id, payload: after.id, runAt, keepEarlier: true });
+  } else {
+    await announce(tx, before, after);
+  }
+  await withdrawFromOutsiders(tx, before, after);
+  if (!change.quiet) await tellOfChange(tx, actor, before, after, aspects);
+  await taskSaved.fire(tx, { before, after });
+  return after;
+}

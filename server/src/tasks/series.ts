@@ -1,0 +1,140 @@
+import { DEFAULT_REMINDER_MINUTES } from '@muster/contract';
+import { flag, newId, type Actor, type Tx } from '../platform';
+import { lockTask, rolesIn } from './access';
+import { nextDue } from './calendar';
+import { repeatOf, stepsOf } from './present';
+import { insertTask, saveTask, taskSaved } from './save';
+import { NO_DUE, type TaskRow } from './tables';
+
+export const blankTask = (id: string, creatorId: string, createdAt: number): TaskRow => ({
+  id,
+  title: '',
+  description: '',
+  creatorId,
+  assigneeUserId: creatorId,
+  assigneeGroupId: null,
+  groupMode: null,
+  dueAt: NO_DUE,
+  dueDate: null,
+  timeZone: 'UTC',
+  priority: 'normal',
+  status: 'open',
+  shelf: 'unfinished',
+  completedAt: null,
+  completedBy: null,
+  partsDone: 0,
+  partsTotal: 0,
+  checklist: '[]',
+  attachments: '[]',
+  repeat: null,
+  seriesId: null,
+  reminderMinutes: DEFAULT_REMINDER_MINUTES,
+  remindAt: null,
+  hasSnoozes: 0,
+  source: null,
+  commentCount: 0,
+  version: 1,
+  stamps: '{}',
+  createdAt,
+  updatedAt: createdAt,
+});
+
+const ASSIGNEE = ['assigneeUserId', 'assigneeGroupId', 'groupMode'] as const;
+const DUE = ['dueAt', 'dueDate', 'timeZone'] as const;
+const CONTENT = ['title', 'description', 'priority', 'checklist', 'reminderMinutes', 'repeat'] as const;
+type Column = (typeof ASSIGNEE | typeof DUE | typeof CONTENT)[number];
+type Pattern = Pick<TaskRow, Column>;
+
+const pick = (task: Pattern, columns: readonly Column[]): Partial<Pattern> =>
+  Object.fromEntries(columns.map((column) => [column, task[column]]));
+
+async function lockSeries(tx: Tx, id: string) {
+  await tx.lock(`taskSeries:${id}`);
+  const series = await tx.db.selectFrom('taskSeries').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  return { ...series, pattern: JSON.parse(series.pattern) as Pattern };
+}
+
+const updateSeries = ({ db }: Tx, id: string) => db.updateTable('taskSeries').where('id', '=', id);
+
+/** Makes a task the first occurrence of a new series, and returns the series' id. */
+export async function startSeries(tx: Tx, task: TaskRow): Promise<string> {
+  const id = newId();
+  const pattern = JSON.stringify(pick(task, [...ASSIGNEE, ...DUE, ...CONTENT]));
+  await tx.db
+    .insertInto('taskSeries')
+    .values({ id, pattern, stopped: 0, latestTaskId: task.id, latestSlot: task.dueAt })
+    .execute();
+  return id;
+}
+
+export const setSeriesStopped = (tx: Tx, id: string, stopped: boolean) =>
+  updateSeries(tx, id)
+    .set({ stopped: flag(stopped) })
+    .execute();
+
+/** Carries an edit over to the occurrences to come. A change of the repeat itself always concerns them. */
+export async function editSeries(tx: Tx, actor: Actor, before: TaskRow, after: TaskRow, wholeSeries: boolean) {
+  const series = await lockSeries(tx, after.seriesId!);
+  const differs = (column: Column) => before[column] !== after[column];
+  const shared = pick(after, [
+    ...CONTENT.filter((column) => differs(column) && (wholeSeries || column === 'repeat')),
+    ...(wholeSeries && ASSIGNEE.some(differs) ? ASSIGNEE : []),
+  ]);
+  const [was, is] = [repeatOf(before), repeatOf(after)];
+  const newRhythm = is && (was?.every !== is.every || (was.interval ?? 1) !== (is.interval ?? 1));
+  const anchor = is && (newRhythm || (wholeSeries && DUE.some(differs))) ? pick(after, DUE) : undefined;
+  const isLatest = series.latestTaskId === after.id;
+  await updateSeries(tx, series.id)
+    .set({
+      pattern: JSON.stringify({ ...series.pattern, ...shared, ...anchor }),
+      latestSlot: anchor && isLatest ? after.dueAt : series.latestSlot,
+      stopped: differs('repeat') ? 0 : series.stopped,
+    })
+    .execute();
+  if (isLatest || Object.keys(shared).length === 0) return;
+
+  const latest = await lockTask(tx, series.latestTaskId);
+  if (latest.shelf !== 'unfinished') return;
+  const ticked = new Set(stepsOf(latest).flatMap((step) => (step.done ? step.id : [])));
+  const steps = stepsOf({ ...latest, ...shared }).map((step) => ({ ...step, done: ticked.has(step.id) }));
+  await saveTask(tx, latest, { ...shared, checklist: JSON.stringify(steps) }, { actor });
+}
+
+/** Whoever the series names, unless they have gone: then its group, whoever took over the last one, or its creator. */
+async function nextAssignee(tx: Tx, pattern: Pattern, last: TaskRow): Promise<string | null> {
+  const { assigneeUserId, assigneeGroupId } = pattern;
+  if (!assigneeUserId) return null;
+  if (assigneeGroupId) return (await rolesIn(tx, assigneeGroupId, [assigneeUserId])).size > 0 ? assigneeUserId : null;
+  const candidates = [assigneeUserId, last.assigneeUserId ?? last.creatorId];
+  const active = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', candidates)
+    .where('status', '=', 'active')
+    .execute();
+  return candidates.find((id) => active.some((user) => user.id === id)) ?? last.creatorId;
+}
+
+/** Creates the occurrence after this one, unless it exists. Those missed in the meantime are skipped. */
+export async function advanceSeries(tx: Tx, task: TaskRow): Promise<void> {
+  if (!task.seriesId) return;
+  const { id: seriesId, pattern, stopped, latestTaskId, latestSlot } = await lockSeries(tx, task.seriesId);
+  const repeat = repeatOf(pattern);
+  if (stopped || !repeat || latestTaskId !== task.id) return;
+  const due = nextDue(pattern, repeat, Math.max(latestSlot, tx.now()));
+  if (!due) return;
+  const id = newId();
+  await updateSeries(tx, seriesId).set({ latestTaskId: id, latestSlot: due.dueAt }).execute();
+  await insertTask(tx, null, {
+    ...blankTask(id, task.creatorId, tx.now()),
+    ...pattern,
+    ...due,
+    seriesId,
+    assigneeUserId: await nextAssignee(tx, pattern, task),
+    checklist: JSON.stringify(stepsOf(pattern).map((step) => ({ ...step, done: false }))),
+  });
+}
+
+export const advanceWhenFinished = taskSaved.listen(async (tx, { before, after }) => {
+  if (before?.shelf === 'unfinished' && after.shelf !== 'unfinished') await advanceSeries(tx, after);
+});

@@ -1,0 +1,83 @@
+import { isUnfinished, type ChangeOrigin, type FieldChange, type TaskStatus } from '@muster/contract';
+import { conflict, forbidden, notFound, type Actor, type Tx } from '../platform';
+import { accessTask, type SeenTask } from './access';
+import { changedUnseen, editConflict, stamped, timeOfChange, wasApplied, type Basis } from './origin';
+import { isClosed, updateParts } from './parts';
+import { stepsOf } from './present';
+import { saveTask } from './save';
+import { shelfFor, type TaskPartRow, type TaskRow } from './tables';
+
+const NOT_AN_ASSIGNEE = 'Only the creator of a task and those it is assigned to can do this.';
+
+function ownPart(task: SeenTask): TaskPartRow {
+  if (!task.can.changeStatus) throw forbidden('You have no part in this task.');
+  if (isClosed(task)) throw conflict(`This task has been ${task.status === 'done' ? 'closed' : 'cancelled'}.`, 'closed');
+  return task.part!;
+}
+
+const storePart = (tx: Tx, part: TaskPartRow, changes: Partial<TaskPartRow>) =>
+  updateParts(tx, part.taskId).set(changes).where('holderId', '=', part.holderId).execute();
+
+async function setPartStatus(tx: Tx, actor: Actor, task: SeenTask, status: TaskStatus, basis: Basis) {
+  if (status === 'cancelled') throw forbidden('Only the creator can cancel this task, and only for everyone.');
+  if (task.part?.standing === 'counted' && task.part.status === status) return task;
+  const part = ownPart(task);
+  if (changedUnseen(part, 'status', basis)) throw await editConflict(tx, actor, task, ['status']);
+  const { origin } = basis;
+  await storePart(tx, part, {
+    status,
+    shelf: shelfFor(status),
+    completedAt: status === 'done' ? timeOfChange(tx, origin, task.createdAt) : null,
+    stamps: stamped(part.stamps, ['status'], task.version + 1, origin),
+  });
+  const partsDone = task.partsDone + Number(status === 'done') - Number(part.status === 'done');
+  const notes: FieldChange[] = [{ field: 'part', from: part.status, to: status }];
+  return saveTask(tx, task, { partsDone }, { actor, origin, notes, partOf: actor.id });
+}
+
+export async function setStatus(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  status: TaskStatus,
+  { scope = 'mine', ...basis }: Basis & { scope?: 'mine' | 'task' } = {},
+): Promise<TaskRow> {
+  const task = await accessTask(tx, actor, id);
+  if (await wasApplied(tx, actor, basis.origin)) return task;
+  if (task.groupMode === 'everyone') {
+    if (scope === 'mine') return setPartStatus(tx, actor, task, status, basis);
+    if (!task.can.close) throw forbidden('Only the creator can close or cancel this task for everyone.');
+    if (isUnfinished(status) && task.status === 'done' && !isClosed(task)) {
+      throw conflict('Everyone has finished this task.');
+    }
+  } else if (!task.can.changeStatus) throw forbidden(NOT_AN_ASSIGNEE);
+  if (task.status === status) return task;
+  if (changedUnseen(task, 'status', basis)) throw await editConflict(tx, actor, task, ['status']);
+  return saveTask(tx, task, { status }, { actor, origin: basis.origin });
+}
+
+export async function tickStep(
+  tx: Tx,
+  actor: Actor,
+  { id, itemId }: { id: string; itemId: string },
+  { done, origin }: { done: boolean; origin?: ChangeOrigin },
+): Promise<TaskRow> {
+  const task = await accessTask(tx, actor, id);
+  if (await wasApplied(tx, actor, origin)) return task;
+  if (!task.can.changeStatus) throw forbidden(NOT_AN_ASSIGNEE);
+  const steps = stepsOf(task);
+  const step = steps.find((candidate) => candidate.id === itemId);
+  if (!step) throw notFound('step');
+  const notes: FieldChange[] = [{ field: 'tick', from: done ? null : step.text, to: done ? step.text : null }];
+
+  if (task.groupMode !== 'everyone') {
+    if (step.done === done) return task;
+    step.done = done;
+    return saveTask(tx, task, { checklist: JSON.stringify(steps) }, { actor, origin, notes });
+  }
+  const part = ownPart(task);
+  const ticks: string[] = JSON.parse(part.ticks);
+  if (ticks.includes(itemId) === done) return task;
+  await storePart(tx, part, { ticks: JSON.stringify(done ? [...ticks, itemId] : ticks.filter((it) => it !== itemId)) });
+  return saveTask(tx, task, {}, { actor, origin, notes, entry: { kind: 'private' }, partOf: actor.id });
+}

@@ -74,7 +74,7 @@ export const taskSchema = z.object({
   /** When the viewer is reminded, a snooze included. */
   remindAt: instantSchema.nullable(),
   /** The chat message that it was made from. */
-  source: z.object({ conversationId: idSchema, messageId: idSchema }).nullable(),
+  source: z.object({ id: idSchema, conversationId: idSchema, topicId: idSchema }).nullable(),
   commentCount: z.number(),
   version: z.number(),
   createdAt: instantSchema,

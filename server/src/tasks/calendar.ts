@@ -41,7 +41,10 @@ export function nextDue(first: Due, repeat: Repeat, after: number): Due | null {
 
   for (let period = Math.max(0, Math.floor(elapsed / interval) - 1); ; period++) {
     for (const weekday of weekdays) {
-      const local = anchor.plus({ [every]: period * interval, ...(every === 'week' && { day: weekday - anchor.weekday }) });
+      const local = anchor.plus({
+        [every]: period * interval,
+        ...(every === 'week' && { day: weekday - anchor.weekday }),
+      });
       const dueDate = first.dueDate && local.toISODate();
       const dueAt = dueDate ? endOfDay(dueDate, timeZone) : local.toMillis();
       if (dueAt <= Math.max(after, first.dueAt)) continue;

@@ -1,4 +1,5 @@
 import { TASK_ASPECTS, type RouteRequest, type taskRoutes } from '@muster/contract';
+import { accessMessage, postTaskMessage } from '../chat';
 import { forbidden, isRetry, newId, notFound, precompile, type Actor, type Tx } from '../platform';
 import { accessTask, lockTask } from './access';
 import { holdFiles } from './attachments';
@@ -21,7 +22,23 @@ export async function createTask(tx: Tx, actor: Actor, wanted: NewTask): Promise
   const task = await withFields(tx, actor, blankTask(id, actor.id, timeOfChange(tx, origin)), wanted);
   if (fileIds.length > 0) task.attachments = JSON.stringify(await holdFiles(tx, actor, task, fileIds));
   if (task.repeat) task.seriesId = await startSeries(tx, task);
-  return insertTask(tx, actor, task);
+  const message = wanted.messageId ? await accessMessage(tx, actor, wanted.messageId) : undefined;
+  if (message)
+    task.source = JSON.stringify({ id: message.id, conversationId: message.conversationId, topicId: message.topicId });
+  const stored = await insertTask(tx, actor, task);
+  await showInChat(tx, actor, stored, message?.conversationId === task.assigneeGroupId ? message.topicId : undefined);
+  return stored;
+}
+
+/** The card reads the task when it is drawn, so the message holds nothing that an edit would outdate. */
+async function showInChat(tx: Tx, actor: Actor, { id, assigneeGroupId }: TaskRow, topicId?: string): Promise<void> {
+  if (!assigneeGroupId) return;
+  await postTaskMessage(tx, actor, {
+    taskId: id,
+    conversationId: assigneeGroupId,
+    topicId,
+    body: 'Made a task for the group',
+  });
 }
 
 const MANAGED_FIELDS: readonly string[] = [...TASK_ASPECTS.assignee, ...TASK_ASPECTS.due];
@@ -41,7 +58,10 @@ export async function updateTask(
   }
   if (await wasApplied(tx, actor, origin)) return before;
   const wanted = await withFields(tx, actor, before, changes);
-  if (!before.can.edit && (wanted.assigneeGroupId !== before.assigneeGroupId || wanted.groupMode !== before.groupMode)) {
+  if (
+    !before.can.edit &&
+    (wanted.assigneeGroupId !== before.assigneeGroupId || wanted.groupMode !== before.groupMode)
+  ) {
     throw forbidden("A group's admins can reassign its tasks only among its members.");
   }
 
@@ -56,7 +76,9 @@ export async function updateTask(
 
   if (wanted.seriesId) await editSeries(tx, actor, before, wanted, changes.scope === 'series');
   else if (wanted.repeat) wanted.seriesId = await startSeries(tx, wanted);
-  return saveTask(tx, before, wanted, { actor, origin });
+  const after = await saveTask(tx, before, wanted, { actor, origin });
+  if (after.assigneeGroupId !== before.assigneeGroupId) await showInChat(tx, actor, after);
+  return after;
 }
 
 /** Deleting one occurrence of a series skips it: the next one appears. */
@@ -72,5 +94,10 @@ export async function restoreTask(tx: Tx, actor: Actor, id: string): Promise<Tas
   if (task.creatorId !== actor.id) throw notFound('task');
   if (task.shelf !== 'deleted') return task;
   if (task.seriesId) await setSeriesStopped(tx, task.seriesId, false);
-  return saveTask(tx, task, { shelf: 'unfinished' }, { actor, notes: [{ field: 'deleted', from: 'deleted', to: null }] });
+  return saveTask(
+    tx,
+    task,
+    { shelf: 'unfinished' },
+    { actor, notes: [{ field: 'deleted', from: 'deleted', to: null }] },
+  );
 }

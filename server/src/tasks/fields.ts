@@ -74,7 +74,8 @@ function checkRepeat(task: TaskRow, { repeat: named }: FieldChanges): void {
   if (repeatOf(task) && task.dueAt === NO_DUE) throw invalid('A repeating task needs a due date.', 'repeat');
   if (!named) return;
   if (named.weekdays?.length && named.every !== 'week') throw invalid('Weekdays go with a weekly repeat.', 'repeat');
-  if (lastMomentOf(named, task.timeZone) < task.dueAt) throw invalid('The repeat ends before the task is due.', 'repeat');
+  if (lastMomentOf(named, task.timeZone) < task.dueAt)
+    throw invalid('The repeat ends before the task is due.', 'repeat');
 }
 
 export async function withFields(tx: Tx, actor: Actor, task: TaskRow, changes: FieldChanges): Promise<TaskRow> {

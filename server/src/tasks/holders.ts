@@ -66,7 +66,8 @@ async function followMembers(tx: Tx, groupIds: string[]): Promise<TaskRow[]> {
   const tasks: TaskRow[] = [];
   for (const { id } of open) {
     const task = await lockTask(tx, id);
-    if (task.shelf === 'unfinished') tasks.push(await saveTask(tx, task, await matchMembers(tx, task), { actor: null }));
+    if (task.shelf === 'unfinished')
+      tasks.push(await saveTask(tx, task, await matchMembers(tx, task), { actor: null }));
   }
   return tasks;
 }

@@ -34,7 +34,7 @@ export async function tellOfAssignment(tx: Tx, actor: Actor | null, task: TaskRo
   const whom = task.groupMode === 'anyone' && !task.assigneeUserId ? 'your team' : 'you';
   const title = actor ? `${actor.name} assigned ${whom} a task` : `A new task for ${whom}`;
   const assignees = userIds ?? (task.assigneeUserId ? [task.assigneeUserId] : await pendingAssignees(tx, task));
-  await tellAbout(tx, actor, assignees, task, title);
+  await tellAbout(tx, actor, assignees, task, title, { mailIfUnseen: true });
 }
 
 async function tellOfReassignment(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow) {
@@ -56,8 +56,13 @@ async function tellOfStatus(tx: Tx, actor: Actor | null, before: TaskRow, after:
     if (after.status === 'done') await tellAbout(tx, actor, [after.creatorId], after, 'Everyone has finished a task');
     return;
   }
-  if (before.shelf === after.shelf) return;
-  const verb = { unfinished: 'reopened', done: forEveryone ? 'closed' : 'finished', cancelled: 'cancelled', deleted: '' };
+
+  const verb = {
+    unfinished: 'reopened',
+    done: forEveryone ? 'closed' : 'finished',
+    cancelled: 'cancelled',
+    deleted: '',
+  };
   const parts = await partsOf(tx, after.id)
     .select('holderId')
     .where('standing', '=', 'counted')
@@ -68,9 +73,15 @@ async function tellOfStatus(tx: Tx, actor: Actor | null, before: TaskRow, after:
 }
 
 /** Tells those involved of the weightiest thing that a save changed. */
-export async function tellOfChange(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow, aspects: TaskAspect[]) {
+export async function tellOfChange(
+  tx: Tx,
+  actor: Actor | null,
+  before: TaskRow,
+  after: TaskRow,
+  aspects: TaskAspect[],
+) {
+  if (aspects.includes('status') && before.shelf !== after.shelf) return tellOfStatus(tx, actor, before, after);
   if (aspects.includes('assignee')) return tellOfReassignment(tx, actor, before, after);
-  if (aspects.includes('status')) return tellOfStatus(tx, actor, before, after);
   if (actor && aspects.includes('due') && after.shelf === 'unfinished') {
     const involved = [after.creatorId, ...(await pendingAssignees(tx, after))];
     await tellAbout(tx, actor, involved, after, `${actor.name} rescheduled a task`);
@@ -82,7 +93,9 @@ export async function withdrawFromOutsiders(tx: Tx, before: TaskRow, after: Task
   if (after.shelf === 'deleted') return withdrawNotifications(tx, { targetId: after.id });
   const audience = (task: TaskRow) => `${task.creatorId} ${task.assigneeGroupId ?? task.assigneeUserId}`;
   if (audience(before) === audience(after)) return;
-  const formerly = before.assigneeGroupId ? await activeMemberIds(tx, before.assigneeGroupId) : [before.assigneeUserId!];
+  const formerly = before.assigneeGroupId
+    ? await activeMemberIds(tx, before.assigneeGroupId)
+    : [before.assigneeUserId!];
   const still = new Set(await viewersAmong(tx, after, [before.creatorId, ...formerly]));
   const userIds = [before.creatorId, ...formerly].filter((userId) => !still.has(userId));
   await withdrawNotifications(tx, { targetId: after.id, userIds });

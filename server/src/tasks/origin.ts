@@ -15,7 +15,11 @@ export function timeOfChange(tx: Tx, origin: ChangeOrigin | undefined, notBefore
 /** A change's id is that of its line in the timeline. */
 export async function wasApplied({ db }: Tx, actor: Actor, origin?: ChangeOrigin): Promise<boolean> {
   if (!origin) return false;
-  const entry = await db.selectFrom('taskEntries').select('actorId').where('id', '=', origin.changeId).executeTakeFirst();
+  const entry = await db
+    .selectFrom('taskEntries')
+    .select('actorId')
+    .where('id', '=', origin.changeId)
+    .executeTakeFirst();
   return isRetry(actor, entry?.actorId);
 }
 
@@ -39,6 +43,11 @@ type Stamps = Partial<Record<TaskAspect, { version: number; deviceId?: string }>
 export function stamped(stamps: string, aspects: TaskAspect[], version: number, origin?: ChangeOrigin): string {
   const added = aspects.map((aspect) => [aspect, { version, deviceId: origin?.deviceId }]);
   return JSON.stringify({ ...JSON.parse(stamps), ...Object.fromEntries(added) });
+}
+
+export function changedTogether(task: TaskRow, one: TaskAspect, other: TaskAspect): boolean {
+  const stamps: Stamps = JSON.parse(task.stamps);
+  return stamps[one]?.version === stamps[other]?.version;
 }
 
 export interface Basis {

@@ -11,7 +11,13 @@ export const partsOf = ({ db }: Scope, taskId: string) => db.selectFrom('taskPar
 export const updateParts = ({ db }: Tx, taskId: string) => db.updateTable('taskParts').where('taskId', '=', taskId);
 
 const holderOf = (task: TaskRow) => task.assigneeUserId ?? task.assigneeGroupId!;
-const mirrored = ({ status, shelf, dueAt, completedAt }: TaskRow) => ({ status, shelf, dueAt, completedAt });
+const mirrored = ({ status, shelf, dueAt, dueDate, completedAt }: TaskRow) => ({
+  status,
+  shelf,
+  dueAt,
+  dueDate,
+  completedAt,
+});
 
 const newPart = (task: TaskRow, holderId: string): TaskPartRow => ({
   taskId: task.id,
@@ -21,6 +27,7 @@ const newPart = (task: TaskRow, holderId: string): TaskPartRow => ({
   status: 'open',
   shelf: 'unfinished',
   dueAt: task.dueAt,
+  dueDate: task.dueDate,
   completedAt: null,
   ticks: '[]',
   stamps: '{}',
@@ -32,7 +39,7 @@ async function reshelveParts(tx: Tx, task: TaskRow): Promise<void> {
   const shelf = sql<Shelf>`case when standing = 'left' then 'deleted' when standing = 'excused' then 'cancelled'
     when status = 'done' then 'done' else ${sql.lit(unfinished)} end`;
   await updateParts(tx, task.id)
-    .set({ dueAt: task.dueAt, shelf: task.shelf === 'deleted' ? 'deleted' : shelf })
+    .set({ dueAt: task.dueAt, dueDate: task.dueDate, shelf: task.shelf === 'deleted' ? 'deleted' : shelf })
     .execute();
 }
 
@@ -55,7 +62,9 @@ export async function matchMembers(tx: Tx, task: TaskRow) {
   const parts = await partsOf(tx, task.id).select(['holderId', 'standing']).execute();
   const misplaced = parts.filter(({ holderId, standing }) => members.has(holderId) === (standing === 'left'));
   for (const standing of ['counted', 'left'] as const) {
-    const ids = misplaced.flatMap(({ holderId }) => (members.has(holderId) === (standing === 'counted') ? holderId : []));
+    const ids = misplaced.flatMap(({ holderId }) =>
+      members.has(holderId) === (standing === 'counted') ? holderId : [],
+    );
     for (const batch of batchesOf(ids)) {
       await updateParts(tx, task.id).set({ standing }).where('holderId', 'in', batch).execute();
     }
@@ -75,7 +84,12 @@ export async function matchMembers(tx: Tx, task: TaskRow) {
 async function withDerivedStatus(tx: Tx, task: TaskRow): Promise<TaskRow> {
   if (isClosed(task) || task.shelf === 'deleted') return task;
   if (task.partsTotal === 0 || task.partsDone < task.partsTotal) {
-    return { ...task, status: isUnfinished(task.status) ? task.status : 'open', shelf: 'unfinished', completedAt: null };
+    return {
+      ...task,
+      status: isUnfinished(task.status) ? task.status : 'open',
+      shelf: 'unfinished',
+      completedAt: null,
+    };
   }
   const { completedAt } = await partsOf(tx, task.id)
     .select((part) => part.fn.max('completedAt').as('completedAt'))
@@ -93,6 +107,7 @@ const insertPart = precompile((db, part: { [Column in keyof TaskPartRow]: TaskPa
     status: part.status,
     shelf: part.shelf,
     dueAt: part.dueAt,
+    dueDate: part.dueDate,
     completedAt: part.completedAt,
     ticks: part.ticks,
     stamps: part.stamps,
@@ -118,7 +133,7 @@ export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow)
   if (!sameHolders || (task.shelf === 'unfinished' && before.shelf !== 'unfinished')) {
     task = await withDerivedStatus(tx, { ...task, ...(await matchMembers(tx, task)) });
   }
-  const layout = (row: TaskRow) => `${row.dueAt} ${isClosed(row)} ${row.shelf === 'deleted'}`;
+  const layout = (row: TaskRow) => `${row.dueAt} ${row.dueDate} ${isClosed(row)} ${row.shelf === 'deleted'}`;
   if (before && (!sameHolders || layout(before) !== layout(task))) await reshelveParts(tx, task);
   return task;
 }

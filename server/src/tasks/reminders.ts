@@ -32,7 +32,7 @@ export const timerJob: Job<{ taskId: string; tellOverdue: boolean }> = {
     }
     if (payload.tellOverdue) {
       const involved = await viewersAmong(tx, task, [task.creatorId, ...pending]);
-      await tellAbout(tx, null, involved, task, 'A task is overdue');
+      await tellAbout(tx, null, involved, task, 'A task is overdue', { mailIfUnseen: true });
     }
     await advanceSeries(tx, task);
   },
@@ -62,14 +62,16 @@ export const snoozeJob: Job<{ taskId: string; userId: string }> = {
       .select('until')
       .where((row) => row.and({ taskId, userId }))
       .executeTakeFirst();
-    if (snooze && (await pendingAssignees(tx, task)).includes(userId)) await remind(tx, task, [userId], 'Task reminder');
+    if (snooze && (await pendingAssignees(tx, task)).includes(userId))
+      await remind(tx, task, [userId], 'Task reminder');
   },
 };
 
 export async function snoozeReminder(tx: Tx, actor: Actor, taskId: string, time: string): Promise<TaskRow> {
   const task = await accessTask(tx, actor, taskId);
   const until = Date.parse(time);
-  if (until <= tx.now() || until > tx.now() + MAX_SNOOZE_MS) throw invalid('Choose a time in the next 30 days.', 'until');
+  if (until <= tx.now() || until > tx.now() + MAX_SNOOZE_MS)
+    throw invalid('Choose a time in the next 30 days.', 'until');
   const { isMine } = await presentTask(tx, actor.id, task);
   if (!isMine || (task.part ?? task).shelf !== 'unfinished') throw conflict('This task is not waiting for you.');
   const key = { taskId, userId: actor.id };

@@ -22,7 +22,10 @@ const onChange = <R extends Route>(
 
 export const routes = [
   onRoute(taskRoutes.list, async ({ ctx, actor, query }) => {
-    let tasks = ctx.db.selectFrom('tasks').selectAll().where('shelf', '=', shelfFor(query.status ?? 'open'));
+    let tasks = ctx.db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('shelf', '=', shelfFor(query.status ?? 'open'));
     if (query.filter === 'team') tasks = tasks.where('assigneeGroupId', 'in', groupsOf(ctx, actor.id));
     else tasks = tasks.where(query.filter === 'created' ? 'creatorId' : 'assigneeUserId', '=', actor.id);
     const page = await fetchPage(tasks, { by: { dueAt: 'number', id: 'text' } }, query);

@@ -85,12 +85,7 @@ function withDerivedColumns(tx: Tx, before: TaskRow, task: TaskRow, { actor, ori
 }
 
 /** Stores a change to a locked task with all that follows from it. The caller has checked that it is allowed. */
-export async function saveTask(
-  tx: Tx,
-  before: TaskRow,
-  changes: Partial<SeenTask>,
-  change: Change,
-): Promise<TaskRow> {
+export async function saveTask(tx: Tx, before: TaskRow, changes: Partial<SeenTask>, change: Change): Promise<TaskRow> {
   const { actor, origin } = change;
   const { can: _can, part: _part, ...wanted }: TaskRow & Partial<SeenTask> = { ...before, ...changes };
   const derived = await withoutAbsentHolder(tx, before, withDerivedColumns(tx, before, wanted, change));

@@ -58,6 +58,7 @@ export interface TaskPartRow {
   /** `cancelled` if excused, or unfinished when the whole was closed; `deleted` if the holder has left. */
   shelf: Shelf;
   dueAt: number;
+  dueDate: string | null;
   completedAt: number | null;
   /** A JSON list of the steps that this member has ticked. */
   ticks: string;
@@ -149,8 +150,11 @@ export const migrations: Migrations = {
       createdAt: time,
       updatedAt: time,
     });
-    await createIndex(db, 'tasks', ['creatorId', 'shelf', 'dueAt', 'id']);
-    await createIndex(db, 'tasks', ['assigneeGroupId', 'shelf', 'dueAt', 'id'], {
+    // The columns after the id let lists be counted from the index alone.
+    const listed = ['shelf', 'dueAt', 'id', 'dueDate', 'assigneeUserId', 'groupMode'];
+    await createIndex(db, 'tasks', ['creatorId', ...listed], { name: 'tasks_byCreator' });
+    await createIndex(db, 'tasks', ['assigneeGroupId', ...listed], {
+      name: 'tasks_byGroup',
       where: '"assigneeGroupId" is not null',
     });
     await createTable(
@@ -164,13 +168,14 @@ export const migrations: Migrations = {
         status: text,
         shelf: text,
         dueAt: time,
+        dueDate: 'ctext',
         completedAt: 'bigint',
         ticks: text,
         stamps: text,
       },
       ['taskId', 'holderId'],
     );
-    await createIndex(db, 'taskParts', ['holderId', 'shelf', 'dueAt', 'taskId']);
+    await createIndex(db, 'taskParts', ['holderId', 'shelf', 'dueAt', 'taskId', 'dueDate']);
     await createTable(db, 'taskEntries', {
       id: text,
       taskId: text,

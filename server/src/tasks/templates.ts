@@ -52,7 +52,8 @@ async function columnsFor(tx: Tx, actor: Actor, id: string, draft: Draft) {
     .where('audienceId', '=', audienceId)
     .where('id', '!=', id)
     .executeTakeFirstOrThrow();
-  if (count >= MAX_TASK_TEMPLATES) throw conflict(`There can be up to ${MAX_TASK_TEMPLATES} templates. Delete one first.`);
+  if (count >= MAX_TASK_TEMPLATES)
+    throw conflict(`There can be up to ${MAX_TASK_TEMPLATES} templates. Delete one first.`);
   const { title, description = '', priority = 'normal', checklist = [] } = draft;
   return { audienceId, title, description, priority, checklist: JSON.stringify(checklist, ['text']) };
 }
@@ -62,13 +63,21 @@ const updateTemplate = ({ db }: Tx, id: string, columns: Partial<TaskTemplateRow
 
 export const templateRoutes = [
   onRoute(taskTemplateRoutes.list, async ({ ctx, actor, query }) => {
-    const page = await fetchPage(visibleTemplates(ctx, actor), { by: { title: 'text', 'taskTemplates.id': 'text' } }, query);
+    const page = await fetchPage(
+      visibleTemplates(ctx, actor),
+      { by: { title: 'text', 'taskTemplates.id': 'text' } },
+      query,
+    );
     return { ...page, items: page.items.map((row) => present(actor, row)) };
   }),
   onRoute(taskTemplateRoutes.create, ({ ctx, actor, body }) =>
     ctx.write(async (tx) => {
       const { id = newId() } = body;
-      const existing = await tx.db.selectFrom('taskTemplates').select('ownerId').where('id', '=', id).executeTakeFirst();
+      const existing = await tx.db
+        .selectFrom('taskTemplates')
+        .select('ownerId')
+        .where('id', '=', id)
+        .executeTakeFirst();
       if (!isRetry(actor, existing?.ownerId)) {
         const row = { id, ownerId: actor.id, ...(await columnsFor(tx, actor, id, body)) };
         await tx.db.insertInto('taskTemplates').values(row).execute();

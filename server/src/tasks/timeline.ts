@@ -54,7 +54,11 @@ async function tellOfComment(tx: Tx, actor: Actor, task: TaskRow, body: string, 
     .execute();
   const involved = [task.creatorId, task.assigneeUserId, ...commenters.map((entry) => entry.actorId)];
   const others = involved.filter((id): id is string => id !== null && !mentioned.includes(id));
-  await tellAbout(tx, actor, mentioned, task, `${actor.name} mentioned you in ${task.title}`, { kind: 'mention', body });
+  await tellAbout(tx, actor, mentioned, task, `${actor.name} mentioned you in ${task.title}`, {
+    kind: 'mention',
+    body,
+    mailIfUnseen: true,
+  });
   await tellAbout(tx, actor, await viewersAmong(tx, task, others), task, `${actor.name} commented on ${task.title}`, {
     body,
   });

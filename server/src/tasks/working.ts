@@ -1,7 +1,7 @@
 import { isUnfinished, type ChangeOrigin, type FieldChange, type TaskStatus } from '@muster/contract';
 import { conflict, forbidden, notFound, type Actor, type Tx } from '../platform';
 import { accessTask, type SeenTask } from './access';
-import { changedUnseen, editConflict, stamped, timeOfChange, wasApplied, type Basis } from './origin';
+import { changedTogether, changedUnseen, editConflict, stamped, timeOfChange, wasApplied, type Basis } from './origin';
 import { isClosed, updateParts } from './parts';
 import { stepsOf } from './present';
 import { saveTask } from './save';
@@ -11,7 +11,8 @@ const NOT_AN_ASSIGNEE = 'Only the creator of a task and those it is assigned to 
 
 function ownPart(task: SeenTask): TaskPartRow {
   if (!task.can.changeStatus) throw forbidden('You have no part in this task.');
-  if (isClosed(task)) throw conflict(`This task has been ${task.status === 'done' ? 'closed' : 'cancelled'}.`, 'closed');
+  if (isClosed(task))
+    throw conflict(`This task has been ${task.status === 'done' ? 'closed' : 'cancelled'}.`, 'closed');
   return task.part!;
 }
 
@@ -35,6 +36,14 @@ async function setPartStatus(tx: Tx, actor: Actor, task: SeenTask, status: TaskS
   return saveTask(tx, task, { partsDone }, { actor, origin, notes, partOf: actor.id });
 }
 
+/** Finishing an unclaimed task claims it, so that the work is credited. Reopening undoes that claim. */
+function holderAfter(task: SeenTask, actor: Actor, status: TaskStatus): string | null {
+  if (status === 'done' && task.can.claim) return actor.id;
+  const claimedByFinishing =
+    task.groupMode === 'anyone' && task.status === 'done' && changedTogether(task, 'status', 'assignee');
+  return claimedByFinishing ? null : task.assigneeUserId;
+}
+
 export async function setStatus(
   tx: Tx,
   actor: Actor,
@@ -53,7 +62,12 @@ export async function setStatus(
   } else if (!task.can.changeStatus) throw forbidden(NOT_AN_ASSIGNEE);
   if (task.status === status) return task;
   if (changedUnseen(task, 'status', basis)) throw await editConflict(tx, actor, task, ['status']);
-  return saveTask(tx, task, { status }, { actor, origin: basis.origin });
+  return saveTask(
+    tx,
+    task,
+    { status, assigneeUserId: holderAfter(task, actor, status) },
+    { actor, origin: basis.origin },
+  );
 }
 
 export async function tickStep(

@@ -110,7 +110,7 @@ export function TaskPage() {
   const query = useAnswer(taskRoutes.get, { params: { id } }, { keep: true });
   const remove = useAction(async () => {
     if (!(await askToConfirm({ title: 'Delete this task?', action: 'Delete', destructive: true }))) return;
-    await api(taskRoutes.remove, { params: { id } });
+    await api(taskRoutes.remove, { params: { id }, query: {} });
     goBack('/tasks');
   });
   return (

@@ -4,7 +4,7 @@ import { fileIdsSchema } from './files';
 import { defineRoutes } from './route';
 import { MAX_CHECKLIST_ITEMS, taskCommentSchema, taskFieldsSchema, taskFilterSchema } from './tasksRecords';
 import { taskSchema, taskStatusSchema, taskTemplateSchema, templateFieldsSchema } from './tasksRecords';
-import { timelineEntrySchema, type Task } from './tasksRecords';
+import { MAX_COMMENT_LENGTH, timelineEntrySchema, type Task } from './tasksRecords';
 
 export * from './tasksRecords';
 export * from './tasksRules';
@@ -21,8 +21,10 @@ const originSchema = z.object({
   changeId: idSchema,
   /** A device's changes never clash with its own earlier ones. */
   deviceId: idSchema,
-  at: instantSchema,
-  lastContactAt: instantSchema,
+  /** These three are on the device's clock, and `sentAt` shows how far that is off. */
+ at: instantSchema,
+ lastContactAt: instantSchema,
+ sentAt: instantSchema.optional(),
 });
 export type ChangeOrigin = z.output<typeof originSchema>;
 
@@ -161,7 +163,7 @@ export const taskRoutes = defineRoutes({
     params: idParams,
     body: z.object({
       id: idSchema.optional(),
-      body: textSchema(1, 4000),
+      body: textSchema(1, MAX_COMMENT_LENGTH),
       mentions: z.array(idSchema).max(50, 'Mention at most 50 people').optional(),
     }),
     response: taskCommentSchema,

@@ -5,6 +5,9 @@ import { attachmentSchema } from './files';
 
 export const MAX_CHECKLIST_ITEMS = 100;
 export const MAX_TASK_TITLE_LENGTH = 120;
+export const MAX_STEP_LENGTH = 300;
+export const MAX_COMMENT_LENGTH = 4000;
+export const ALL_DAY_REMINDER_HOUR = 9;
 export const MAX_TASK_ATTACHMENTS = 50;
 export const MAX_TASK_TEMPLATES = 200;
 export const MINUTES_PER_DAY = 24 * 60;
@@ -135,14 +138,14 @@ export const timelineEntrySchema = z.object({
   id: idSchema,
   actor: personRefSchema.nullable(),
   body: z.string(),
-  mentioned: z.array(personRefSchema),
+  mentioned: z.array(personRefSchema.pick({ id: true, name: true })),
   changes: z.array(fieldChangeSchema),
   createdAt: instantSchema,
 });
 export type TimelineEntry = z.output<typeof timelineEntrySchema>;
 
 export const stepsSchema = z
-  .array(z.object({ id: idSchema.optional(), text: textSchema(1, 300) }))
+  .array(z.object({ id: idSchema.optional(), text: textSchema(1, MAX_STEP_LENGTH) }))
   .max(MAX_CHECKLIST_ITEMS, `Use at most ${MAX_CHECKLIST_ITEMS} steps`);
 
 export const taskFieldsSchema = z.object({

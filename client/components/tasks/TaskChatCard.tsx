@@ -1,3 +1,55 @@
-export function TaskChatCard(_props: { taskId: string }) {
-  return null;
+import { viewerStatus } from '@muster/contract';
+import { View } from 'react-native';
+import { Icon, ProgressBar, Tag, Text, Touchable } from '@/components/ui';
+import { useTask } from '@/hooks/tasks/useTask';
+import { useNow } from '@/hooks/useNow';
+import { openPath } from '@/hooks/useOpen';
+import { ApiFailure } from '@/services/api';
+import { StatusButtons } from './TaskActions';
+import { isLateForViewer } from './TaskFacts';
+import { dueLabel, progressLabel, STATUS_LABELS } from './wording';
+
+const FRAME = 'mt-1 w-80 max-w-full gap-2 rounded-xl bg-card p-3';
+
+export function TaskChatCard({ taskId }: { taskId: string }) {
+  const { data: task, error } = useTask(taskId);
+  const now = useNow();
+  const isGone = error instanceof ApiFailure && error.code === 'notFound';
+  if (!task || isGone) {
+    const absence = isGone ? 'This task was deleted or moved.' : error ? 'This task could not be loaded.' : 'Loading task…';
+    return (
+      <View className={FRAME}>
+        <Text tone="muted">{absence}</Text>
+      </View>
+    );
+  }
+  const status = viewerStatus(task);
+  const isLate = isLateForViewer(task, now);
+  const { progress } = task;
+  return (
+    <View className={FRAME}>
+      <Touchable onPress={() => openPath(`/tasks/${task.id}`)} className="min-h-11 gap-1.5">
+        <View className="flex-row gap-2">
+          <Icon name={status === 'done' ? 'check-circle' : 'task-alt'} size={20} colour={status === 'done' ? 'success' : 'link'} />
+          <Text weight="medium" className="flex-1">
+            {task.title}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {!!task.dueAt && (
+            <Text size="detail" tone={isLate ? 'danger' : 'muted'}>
+              {isLate && 'Overdue · '}
+              {dueLabel(task, now)}
+            </Text>
+          )}
+          <Tag label={STATUS_LABELS[status]} />
+          <Text size="detail" tone="muted">
+            {progress ? progressLabel(progress) : (task.assignee?.name ?? 'Unclaimed')}
+          </Text>
+        </View>
+      </Touchable>
+      {progress && <ProgressBar fraction={progress.done / progress.total} label={progressLabel(progress)} />}
+      <StatusButtons brief task={task} />
+    </View>
+  );
 }

@@ -1,112 +1,35 @@
-import { taskRoutes, type Task } from '@muster/contract';
-import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
-import {
-  Button,
-  DateField,
-  IconButton,
-  Loaded,
-  Notice,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  TextField,
-} from '@/components/ui';
+import { chatRoutes, directoryRoutes, MAX_TASK_TITLE_LENGTH } from '@muster/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { Loaded, PageHeader, Screen, Spinner } from '@/components/ui';
+import { useTask } from '@/hooks/tasks/useTask';
 import { useAnswer } from '@/hooks/useAnswer';
-import { useForm } from '@/hooks/useForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNewId } from '@/hooks/useNewId';
-import { goBack } from '@/hooks/useOpen';
-import { api } from '@/services/api';
-import { storeTask } from '@/services/tasks/live';
-import { dayOf, deviceTimeZone } from '@/utils/dates';
-import { AssigneeField, type Assignee } from './AssigneeField';
+import { cachedChat, chatTitle } from '@/services/chat/chatCache';
+import { BLANK_DRAFT, draftOf, handedDraft, type TaskDraft } from '@/services/tasks/draft';
+import { TaskForm } from './TaskForm';
 
-function assigneeOf(task?: Task): Assignee {
-  if (task?.assigneeGroupId) return { kind: 'group', id: task.assigneeGroupId, name: task.groupName ?? '' };
-  return task?.assignee ? { kind: 'person', ...task.assignee } : null;
-}
+type Opening = Partial<Record<'title' | 'messageId' | 'conversationId' | 'assigneeUserId' | 'draft', string>>;
 
-function TaskForm({ task }: { task?: Task }) {
-  const newId = useNewId();
-  const dueDay = task?.dueDate ?? (task?.dueAt ? dayOf(task.dueAt) : null);
-  const form = useForm({
-    initial: {
-      title: task?.title ?? '',
-      description: task?.description ?? '',
-      assignee: assigneeOf(task),
-      dueDate: dueDay,
-      checklist: task?.checklist ?? [],
-    },
-    schema: taskRoutes.create.body,
-    toInput: ({ assignee, dueDate, checklist, ...text }) => ({
-      ...text,
-      assigneeUserId: assignee?.kind === 'person' ? assignee.id : null,
-      assigneeGroupId: assignee?.kind === 'group' ? assignee.id : null,
-      ...(dueDate !== dueDay && { dueDate, timeZone: deviceTimeZone() }),
-      checklist: checklist.filter((step) => step.text.trim()),
-    }),
-    async onSubmit(fields) {
-      if (task) {
-        storeTask(
-          await api(taskRoutes.update, { params: { id: task.id }, body: { ...fields, baseVersion: task.version } }),
-        );
-        return goBack(`/tasks/${task.id}`);
-      }
-      storeTask(await api(taskRoutes.create, { body: { ...fields, id: newId } }));
-      router.replace(`/tasks/${newId}`);
-    },
-  });
-  useLeaveGuard(form.isDirty);
-  const { checklist } = form.values;
-  return (
-    <ScrollBody>
-      <TextField label="Title" autoFocus={!task} {...form.field('title')} />
-      <TextField multiline label="Description" {...form.field('description')} />
-      <AssigneeField value={form.values.assignee} onChange={(assignee) => form.set({ assignee })} />
-      <DateField
-        label="Due"
-        placeholder="No date"
-        value={form.values.dueDate}
-        onChange={(dueDate) => form.set({ dueDate })}
-      />
-      {checklist.map((step, at) => (
-        <TextField
-          key={step.id}
-          label={`Step ${at + 1}`}
-          value={step.text}
-          error={form.errors[`checklist.${at}.text`]}
-          onChangeText={(text) =>
-            form.set({ checklist: checklist.map((other) => (other === step ? { ...step, text } : other)) })
-          }
-          trailing={
-            <IconButton
-              name="close"
-              size={20}
-              colour="muted"
-              label={`Remove step ${at + 1}`}
-              onPress={() => form.set({ checklist: checklist.filter((other) => other !== step) })}
-            />
-          }
-        />
-      ))}
-      <Button
-        kind="secondary"
-        icon="add"
-        label="Add a step"
-        className="self-start"
-        onPress={() => form.set({ checklist: [...checklist, { id: randomUUID(), text: '', done: false }] })}
-      />
-      <Notice text={form.problem ?? form.errors.checklist} />
-      <Button label={task ? 'Save' : 'Create task'} busy={form.isPending} onPress={form.submit} />
-    </ScrollBody>
-  );
+/** A message's first line is the title, and a message that says more is the description too. */
+function wordsFrom(text: string): Partial<TaskDraft> {
+  const title = text.split('\n')[0]!.slice(0, MAX_TASK_TITLE_LENGTH).replace(/\p{Cs}$/u, '');
+  return { title, description: title === text ? '' : text };
 }
 
 export function NewTask() {
+  const opening = useLocalSearchParams<Opening>();
+  const { title = '', messageId, conversationId = '', assigneeUserId = '' } = opening;
+  const person = useAnswer(directoryRoutes.person, { params: { id: assigneeUserId } }, { enabled: !!assigneeUserId });
+  const fetched = useAnswer(chatRoutes.get, { params: { id: conversationId } }, { keep: true, enabled: !!conversationId });
+  const chat = fetched.data ?? cachedChat(conversationId);
+  const group = chat?.kind === 'group' ? { id: chat.id, name: chatTitle(chat), mode: 'anyone' as const } : null;
+  const start = (opening.draft && handedDraft.read()) || { ...BLANK_DRAFT, ...wordsFrom(title), assignee: { person: person.data, group } };
   return (
     <Screen header={<PageHeader title="New task" back="/tasks" besideList />}>
-      <TaskForm />
+      {person.isLoading || (fetched.isLoading && !chat) ? (
+        <Spinner />
+      ) : (
+        <TaskForm key={JSON.stringify(opening)} start={start} messageId={messageId} onSaved={handedDraft.remove} />
+      )}
     </Screen>
   );
 }
@@ -115,9 +38,7 @@ export function EditTask() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen header={<PageHeader title="Edit task" back={`/tasks/${id}`} />}>
-      <Loaded query={useAnswer(taskRoutes.get, { params: { id } }, { keep: true })}>
-        {(task) => <TaskForm key={task.id} task={task} />}
-      </Loaded>
+      <Loaded query={useTask(id)}>{(task) => <TaskForm key={task.id} start={draftOf(task)} task={task} />}</Loaded>
     </Screen>
   );
 }

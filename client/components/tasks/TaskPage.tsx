@@ -1,130 +1,77 @@
-import { isOverdue, taskRoutes, type Task, type TaskStatus } from '@muster/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { messagePath, type Task } from '@muster/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
-import {
-  Button,
-  Checkbox,
-  Icon,
-  IconButton,
-  Loaded,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  Text,
-  type IconName,
-  type Tone,
-} from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
-import { useNow } from '@/hooks/useNow';
-import { goBack } from '@/hooks/useOpen';
-import { api } from '@/services/api';
-import { storeTask } from '@/services/tasks/live';
-import { askToConfirm } from '@/stores/prompts';
-import { CommentComposer, TaskComments } from './TaskComments';
-import { dueLabel, STATUS_LABELS } from './wording';
+import { RichText } from '@/components/mentions';
+import { Button, Checkbox, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Tag, Text } from '@/components/ui';
+import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
+import { useTask } from '@/hooks/tasks/useTask';
+import { openPath } from '@/hooks/useOpen';
+import { queueChange } from '@/services/tasks/changes';
+import { isOffline } from '@/stores/connection';
+import { isClosedEarly, StatusButtons, TaskMenu } from './TaskActions';
+import { TaskFacts } from './TaskFacts';
+import { TaskFiles } from './TaskFiles';
+import { CommentComposer, TaskTimeline } from './TaskTimeline';
+import { UnsavedChanges } from './UnsavedChanges';
 
-const MOVES: Record<TaskStatus, Partial<Record<TaskStatus, string>>> = {
-  open: { cancelled: 'Cancel task', inProgress: 'Start', done: 'Mark done' },
-  inProgress: { cancelled: 'Cancel task', open: 'Stop', done: 'Mark done' },
-  done: { open: 'Reopen' },
-  cancelled: { open: 'Reopen' },
-};
-
-function Fact({ icon, label, value, tone }: { icon: IconName; label: string; value: string; tone?: Tone }) {
+function Checklist({ task }: { task: Task }) {
+  const { checklist } = task;
+  if (checklist.length === 0) return null;
   return (
-    <View className="flex-row gap-3">
-      <Icon name={icon} size={18} />
-      <Text tone="muted" className="w-20">
-        {label}
-      </Text>
-      <Text tone={tone} className="flex-1">
-        {value}
-      </Text>
+    <View>
+      <SectionLabel>
+        {task.myStatus ? 'My checklist' : 'Checklist'} · {checklist.filter((step) => step.done).length} of {checklist.length}
+      </SectionLabel>
+      {checklist.map(({ id: itemId, text, done }) => (
+        <Checkbox
+          key={itemId}
+          strikes
+          label={text}
+          checked={done}
+          disabled={!task.can.changeStatus || isClosedEarly(task)}
+          onChange={(checked) => queueChange(task, { type: 'tick', itemId, done: checked })}
+        />
+      ))}
     </View>
-  );
-}
-
-function TaskBody({ task }: { task: Task }) {
-  const now = useNow();
-  const params = { id: task.id };
-  const move = useAction(async (status: TaskStatus) =>
-    storeTask(await api(taskRoutes.setStatus, { params, body: { status } })),
-  );
-  const tick = useAction(async ({ itemId, done }: { itemId: string; done: boolean }) =>
-    storeTask(await api(taskRoutes.tick, { params: { ...params, itemId }, body: { done } })),
-  );
-  return (
-    <>
-      <ScrollBody>
-        <Text role="heading" size="title">
-          {task.title}
-        </Text>
-        <View className="gap-2">
-          <Fact icon="people-outline" label="Assigned" value={task.groupName ?? task.assignee?.name ?? ''} />
-          <Fact
-            icon="event"
-            label="Due"
-            value={dueLabel(task, now) ?? 'No date'}
-            tone={isOverdue(task, now) ? 'danger' : 'ink'}
-          />
-          <Fact icon="person-outline" label="From" value={task.creator.name} />
-          <Fact icon="timelapse" label="Status" value={STATUS_LABELS[task.status]} />
-        </View>
-        {task.can.changeStatus && (
-          <View className="flex-row flex-wrap gap-2">
-            {Object.entries(MOVES[task.status]).map(([status, label]) => (
-              <Button
-                key={status}
-                kind={status === 'done' ? 'primary' : 'secondary'}
-                label={label}
-                className="grow"
-                onPress={() => move.run(status as TaskStatus)}
-              />
-            ))}
-          </View>
-        )}
-        {!!task.description && <Text selectable>{task.description}</Text>}
-        <View>
-          {task.checklist.map(({ id, text, done }) => (
-            <Checkbox
-              key={id}
-              strikes
-              label={text}
-              checked={done}
-              onChange={(checked) => tick.run({ itemId: id, done: checked })}
-            />
-          ))}
-        </View>
-        <View className="-mx-4">
-          <TaskComments taskId={task.id} />
-        </View>
-      </ScrollBody>
-      <CommentComposer taskId={task.id} />
-    </>
   );
 }
 
 export function TaskPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useAnswer(taskRoutes.get, { params: { id } }, { keep: true });
-  const remove = useAction(async () => {
-    if (!(await askToConfirm({ title: 'Delete this task?', action: 'Delete', destructive: true }))) return;
-    await api(taskRoutes.remove, { params: { id }, query: {} });
-    goBack('/tasks');
-  });
+  const query = useTask(id);
+  const { changes, isUnsent } = query;
+  useMarkSeen([id]);
+  const waitingTag = changes.length > 0 && isOffline() && <Tag label="Waiting to send" />;
   return (
     <Screen
       header={
-        <PageHeader back="/tasks" besideList>
-          {query.data?.can.edit && (
-            <IconButton name="edit" label="Edit task" onPress={() => router.push(`/tasks/${id}/edit`)} />
-          )}
-          {query.data?.can.delete && <IconButton name="delete-outline" label="Delete task" onPress={remove.run} />}
+        <PageHeader back="/tasks" besideList leading={waitingTag}>
+          {query.data && <TaskMenu key={id} task={query.data} />}
         </PageHeader>
       }
     >
-      <Loaded query={query}>{(task) => <TaskBody key={task.id} task={task} />}</Loaded>
+      <Loaded query={query}>
+        {(task) => (
+          <View key={task.id} className="flex-1">
+            <ScrollBody>
+              <Text role="heading" size="title" selectable>
+                {task.title}
+              </Text>
+              <UnsavedChanges taskId={id} />
+              <TaskFacts task={task} />
+              <StatusButtons task={task} />
+              {!!task.description && <RichText text={task.description} />}
+              {task.source && (
+                <Button kind="secondary" icon="chat-bubble-outline" label="See the message" className="self-start" onPress={() => openPath(messagePath(task.source!))} />
+              )}
+              <Checklist task={task} />
+              {!isUnsent && <TaskFiles task={task} />}
+              <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent} />
+            </ScrollBody>
+            <CommentComposer task={task} />
+          </View>
+        )}
+      </Loaded>
     </Screen>
   );
 }

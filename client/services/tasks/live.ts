@@ -1,24 +1,27 @@
-import { taskRoutes, type Removed, type Task } from '@muster/contract';
-import { editItems, forget, keyOf, queryClient, refetch, storeAnswer } from '@/services/offline/cache';
+import { notificationRoutes, taskRoutes, type Task } from '@muster/contract';
+import { keyOf, queryClient } from '@/services/offline/cache';
+import { useOutbox } from '@/services/offline/outbox';
 import { onServerEvent } from '@/services/realtime/events';
+import { useConnection } from '@/stores/connection';
+import { taskOutbox } from './changes';
+import { alignAlarmsSoon } from './deviceReminders';
+import { onTaskStored, storeTask } from './taskCache';
 
-export function storeTask(task: Task | Removed): void {
-  const input = { params: { id: task.id } };
-  if ('removed' in task) {
-    editItems(taskRoutes.list, {}, (tasks) => tasks.filter(({ id }) => id !== task.id));
-    forget(taskRoutes.get, input);
-    return forget(taskRoutes.comments, input);
-  }
-  const known = queryClient.getQueryData<Task>(keyOf(taskRoutes.get, input));
-  if (known && known.version >= task.version) return;
-  storeAnswer(taskRoutes.get, input, task);
-  editItems(taskRoutes.list, {}, (tasks) => tasks.map((other) => (other.id === task.id ? task : other)));
-  void refetch(taskRoutes.list);
-  if (known?.commentCount !== task.commentCount) void refetch(taskRoutes.comments, input);
-}
+export { onTaskStored, registerTaskFinder, storeTask } from './taskCache';
 
 onServerEvent('task:update', storeTask);
 
 onServerEvent('conversation:update', (chat) => {
-  if ('removed' in chat) forget(taskRoutes.list, { query: { filter: 'team' } });
+  if (!('removed' in chat)) return;
+  for (const [, task] of queryClient.getQueriesData<Task>({ queryKey: keyOf(taskRoutes.get) })) {
+    if (task?.assigneeGroupId === chat.id) storeTask({ id: task.id, removed: true });
+  }
+  alignAlarmsSoon();
+});
+
+onTaskStored(alignAlarmsSoon);
+useConnection.subscribe(({ state }) => state === 'online' && alignAlarmsSoon());
+useOutbox.subscribe(({ entries }) => taskOutbox.among(entries).length > 0 && alignAlarmsSoon());
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'updated' && query.queryKey[0] === notificationRoutes.switches.path) alignAlarmsSoon();
 });

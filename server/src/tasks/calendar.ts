@@ -1,8 +1,8 @@
-import { MINUTE, MINUTES_PER_DAY, type Repeat } from '@muster/contract';
+import { ALL_DAY_REMINDER_HOUR, MINUTE, MINUTES_PER_DAY, type Repeat } from '@muster/contract';
 import { DateTime } from 'luxon';
 import { NO_DUE, type TaskRow } from './tables';
 
-const ALL_DAY_REMINDER_HOUR = 9;
+
 const MAX_REMEMBERED = 5000;
 
 type Due = Pick<TaskRow, 'dueAt' | 'dueDate' | 'timeZone'>;

@@ -8,8 +8,9 @@ const MAX_TIME_OFFLINE_MS = 30 * DAY;
 /** When a change was made: the device's time, but not before its last contact and not after receipt. */
 export function timeOfChange(tx: Tx, origin: ChangeOrigin | undefined, notBefore = 0): number {
   if (!origin) return tx.now();
-  const earliest = Math.max(Date.parse(origin.lastContactAt), notBefore, tx.now() - MAX_TIME_OFFLINE_MS);
-  return Math.min(tx.now(), Math.max(earliest, Date.parse(origin.at)));
+  const lag = origin.sentAt ? tx.now() - Date.parse(origin.sentAt) : 0;
+ const earliest = Math.max(Date.parse(origin.lastContactAt) + lag, notBefore, tx.now() - MAX_TIME_OFFLINE_MS);
+  return Math.min(tx.now(), Math.max(earliest, Date.parse(origin.at) + lag));
 }
 
 /** A change's id is that of its line in the timeline. */

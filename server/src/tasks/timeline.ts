@@ -15,7 +15,7 @@ async function presentEntries(scope: Scope, rows: TaskEntryRow[]): Promise<Timel
     id: row.id,
     actor: row.actorId ? person(row.actorId) : null,
     body: row.body,
-    mentioned: mentionsIn(row).map(person),
+    mentioned: mentionsIn(row).map((id) => ({ id, name: person(id).name })),
     changes: JSON.parse(row.changes),
     createdAt: isoTime(row.createdAt),
   }));

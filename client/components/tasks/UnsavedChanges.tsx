@@ -1,0 +1,141 @@
+import type { Task, TaskAspect } from '@muster/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Card, Icon, Sheet, Text } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import { useOpen } from '@/hooks/useOpen';
+import { discardEntry, retryEntry, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
+import { conflictIn, settleConflict, taskOutbox } from '@/services/tasks/changes';
+import { draftOf, handedDraft } from '@/services/tasks/draft';
+import { drawChanges, type TaskChange } from '@/services/tasks/pending';
+import { toast } from '@/services/toast';
+import { countOf } from '@/utils/text';
+import { assigneeLabel, dueLabel, PRIORITY_LABELS, reminderLabel, repeatLabel, STATUS_LABELS } from './wording';
+
+type Entry = OutboxEntry<TaskChange>;
+
+const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange) => string | null> = {
+  title: (task) => task.title,
+  description: (task) => task.description,
+  assignee: (task) => assigneeLabel(draftOf(task).assignee),
+  due: dueLabel,
+  priority: (task) => PRIORITY_LABELS[task.priority],
+  repeat: (task) => task.repeat && repeatLabel(task.repeat),
+  reminder: (task) => reminderLabel(task.reminderMinutes, task.dueDate !== null),
+  checklist: (task) => task.checklist.map(({ text }) => `• ${text}`).join('\n'),
+  status: (task, _, change) => STATUS_LABELS[('scope' in change && change.scope === 'mine' && task.myStatus) || task.status],
+};
+
+function Clash({ entry }: { entry: Entry }) {
+  const { task, conflicts } = conflictIn(entry)!;
+  const now = useNow();
+  const sides = { theirs: task, mine: drawChanges(task, [entry.payload], useMe())! };
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {(['theirs', 'mine'] as const).map((side) => (
+        <View key={side} className="grow basis-32 justify-between gap-2 rounded-xl bg-base p-3">
+          <View className="gap-1">
+            <Text size="detail" tone="muted">
+              {side === 'mine' ? 'Yours' : 'Theirs'}
+            </Text>
+            {conflicts.map((aspect) => (
+              <Text key={aspect} selectable>
+                {VALUE_OF[aspect](sides[side], now, entry.payload) || 'None'}
+              </Text>
+            ))}
+          </View>
+          <Button kind="secondary" label={`Keep ${side}`} onPress={() => settleConflict(entry, side)} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function typedText(change: TaskChange): string {
+  if (change.type === 'comment') return change.body;
+  if (change.type !== 'create' && change.type !== 'edit') return '';
+  const { title, description, checklist = [] } = change.fields;
+  return [title, description, ...checklist.map(({ text }) => `• ${text}`)].filter(Boolean).join('\n');
+}
+
+function Refusal({ entry }: { entry: Entry }) {
+  const me = useMe();
+  const { open } = useOpen();
+  const text = typedText(entry.payload);
+  const unsentTask = drawChanges(undefined, [entry.payload], me);
+  function edit(task: Task) {
+    handedDraft.write(draftOf(task));
+    open(`/tasks/new?draft=${task.id}`);
+    discardEntry(entry);
+  }
+  const copy = () => setStringAsync(text).then(() => toast.done('Copied'), toast.problem);
+  return (
+    <>
+      {!!text && (
+        <Text selectable className="rounded-xl bg-base p-3">
+          {text}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button kind="secondary" label="Try again" onPress={() => retryEntry(entry)} />
+        {unsentTask && <Button kind="secondary" label="Edit" onPress={() => edit(unsentTask)} />}
+        {!!text && <Button kind="secondary" label="Copy text" onPress={copy} />}
+        <Button kind="caution" label="Discard" onPress={() => discardEntry(entry)} />
+      </View>
+    </>
+  );
+}
+
+const SUBJECTS: Record<TaskChange['type'], string> = {
+  create: 'The new task',
+  edit: 'Your edit to',
+  status: 'Your change of status on',
+  tick: 'Your tick on',
+  comment: 'Your comment on',
+  delete: 'Deleting',
+  restore: 'Restoring',
+};
+
+const useUnsaved = (taskId?: string) =>
+  taskOutbox
+    .among(useOutbox((outbox) => outbox.entries))
+    .filter(({ problem, payload }) => problem && (!taskId || payload.taskId === taskId));
+
+/** Changes that the server refused or that clash with someone else's, each with its ways forward. */
+export function UnsavedChanges({ taskId }: { taskId?: string }) {
+  return useUnsaved(taskId).map((entry) => (
+    <Card key={entry.key}>
+      <View role="alert" className="flex-row gap-2">
+        <Icon name="error-outline" size={20} colour="danger" />
+        <View className="flex-1">
+          <Text weight="medium">
+            {SUBJECTS[entry.payload.type]} “{entry.payload.title}” was not saved
+          </Text>
+          <Text tone="muted">{entry.problem!.message}</Text>
+        </View>
+      </View>
+      {conflictIn(entry) ? <Clash entry={entry} /> : <Refusal entry={entry} />}
+    </Card>
+  ));
+}
+
+function UnsavedSheetButton({ count }: { count: number }) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="caution" icon="error-outline" className="mt-2" label={`${countOf(count, 'change')} not saved`} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title="Changes not saved" onClose={() => setOpen(false)}>
+          <UnsavedChanges />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function UnsavedChangesButton() {
+  const { length } = useUnsaved();
+  return length > 0 && <UnsavedSheetButton count={length} />;
+}

@@ -1,0 +1,25 @@
+import type { Task } from '@muster/contract';
+import { useMemo } from 'react';
+import { useMe } from '@/hooks/useMe';
+import { useOutbox } from '@/services/offline/outbox';
+import { waitingChanges } from '@/services/tasks/changes';
+import { drawChanges } from '@/services/tasks/pending';
+
+export function useWaitingChanges() {
+  const entries = useOutbox((outbox) => outbox.entries);
+  return useMemo(() => waitingChanges(entries), [entries]);
+}
+
+/** Draws waiting changes over stored tasks. `created` holds those that the server does not have yet. */
+export function usePendingTasks(stored: Task[]): { tasks: Task[]; created: Task[] } {
+  const me = useMe();
+  const waiting = useWaitingChanges();
+  return useMemo(() => {
+    if (waiting.size === 0) return { tasks: stored, created: [] };
+    const storedIds = new Set(stored.map(({ id }) => id));
+    return {
+      tasks: stored.flatMap((task) => drawChanges(task, waiting.get(task.id) ?? [], me) ?? []),
+      created: [...waiting].flatMap(([id, changes]) => (!storedIds.has(id) && drawChanges(undefined, changes, me)) || []),
+    };
+  }, [stored, waiting, me]);
+}

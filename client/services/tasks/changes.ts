@@ -1,0 +1,115 @@
+import { mergeSteps, MINUTE, TASK_ASPECTS, taskRoutes } from '@muster/contract';
+import type { Removed, Task, TaskConflict, TaskStatus } from '@muster/contract';
+import { randomUUID } from 'expo-crypto';
+import { api, ApiFailure } from '@/services/api';
+import { editItems } from '@/services/offline/cache';
+import { discardEntry, outboxKind, retryEntry, type OutboxEntry } from '@/services/offline/outbox';
+import { storedValue } from '@/services/storage/storedValue';
+import { toast } from '@/services/toast';
+import { useConnection } from '@/stores/connection';
+import { storeTask } from './taskCache';
+import type { EditOptions, Fields, TaskAction, TaskChange } from './pending';
+
+const storedDeviceId = storedValue<string>('device:taskOrigin');
+const lastContact = storedValue<string>('device:lastContact');
+const timeNow = () => new Date().toISOString();
+
+let contactTimer: ReturnType<typeof setInterval> | undefined;
+useConnection.subscribe(({ state }, previous) => {
+  clearInterval(contactTimer);
+  if (state === 'online' || previous.state === 'online') lastContact.write(timeNow());
+  if (state === 'online') contactTimer = setInterval(() => lastContact.write(timeNow()), MINUTE);
+});
+
+async function sendComment({ taskId, origin, body, mentioned }: TaskChange & { type: 'comment' }) {
+  const params = { id: taskId };
+  const mentions = mentioned.map(({ id }) => id);
+  const comment = await api(taskRoutes.comment, { params, body: { id: origin.changeId, body, mentions } });
+  const entry = { id: comment.id, actor: comment.author, body, mentioned, changes: [], createdAt: comment.createdAt };
+  editItems(taskRoutes.timeline, { params }, (entries) =>
+    entries.some(({ id }) => id === entry.id) ? entries : [entry, ...entries],
+  );
+}
+
+async function request(change: TaskChange): Promise<Task | Removed | void> {
+  const params = { id: change.taskId };
+  const origin = { ...change.origin, sentAt: timeNow() };
+  switch (change.type) {
+    case 'create':
+      return api(taskRoutes.create, { body: { ...change.fields, ...params, origin } });
+    case 'edit': {
+      const { fields, baseVersion, baseChecklist, scope } = change;
+      return api(taskRoutes.update, { params, body: { ...fields, baseVersion, baseChecklist, scope, origin } });
+    }
+    case 'status': {
+      const { status, scope, baseVersion } = change;
+      return api(taskRoutes.setStatus, { params, body: { status, scope, baseVersion, origin } });
+    }
+    case 'tick':
+      return api(taskRoutes.tick, { params: { ...params, itemId: change.itemId }, body: { done: change.done, origin } });
+    case 'comment':
+      return sendComment(change);
+    case 'restore':
+      return api(taskRoutes.restore, { params });
+    case 'delete':
+      await api(taskRoutes.remove, { params, query: { scope: change.scope } }).catch((error) => {
+        if (!(error instanceof ApiFailure && error.code === 'notFound')) throw error;
+      });
+      return { ...params, removed: true };
+  }
+}
+
+export const taskOutbox = outboxKind<TaskChange>('task', async (change) => {
+  try {
+    const answer = await request(change);
+    if (answer) storeTask(answer);
+  } catch (error) {
+    if (error instanceof ApiFailure && !error.isTemporary) toast.problem(`“${change.title}”: ${error.message}`);
+    throw error;
+  }
+});
+
+/** The changes that are still on their way, by task. */
+export function waitingChanges(entries: OutboxEntry[]): Map<string, TaskChange[]> {
+  const byTask = new Map<string, TaskChange[]>();
+  for (const { payload, problem } of taskOutbox.among(entries)) {
+    if (!problem) byTask.set(payload.taskId, [...(byTask.get(payload.taskId) ?? []), payload]);
+  }
+  return byTask;
+}
+
+export function queueChange({ id, title }: Pick<Task, 'id' | 'title'>, action: TaskAction): void {
+  const deviceId = storedDeviceId.read() ?? randomUUID();
+  storedDeviceId.write(deviceId);
+  const at = timeNow();
+  const origin = { changeId: randomUUID(), deviceId, at, lastContactAt: lastContact.read() ?? at };
+  taskOutbox.enqueue({ ...action, taskId: id, title, origin });
+}
+
+export const queueStatus = (task: Task, status: TaskStatus, scope: 'mine' | 'task' = 'mine') =>
+  queueChange(task, { type: 'status', status, scope, baseVersion: task.version });
+
+export const queueEdit = (task: Task, fields: Fields, options: EditOptions = {}) =>
+  queueChange(task, { type: 'edit', fields, baseVersion: task.version, ...options });
+
+export function queueDelete(task: Task, scope?: 'task' | 'series'): void {
+  queueChange(task, { type: 'delete', scope });
+  toast.done('Task deleted', { label: 'Undo', onPress: () => queueChange(task, { type: 'restore' }) });
+}
+
+export const conflictIn = ({ problem }: OutboxEntry) =>
+  problem?.code === 'editConflict' ? (problem as typeof problem & TaskConflict) : undefined;
+
+/** Settles a clash. Whichever side is kept, the rest of the change is still sent. */
+export function settleConflict(entry: OutboxEntry<TaskChange>, keep: 'mine' | 'theirs'): void {
+  const { task, conflicts } = conflictIn(entry)!;
+  const change = { ...entry.payload, baseVersion: task.version };
+  if (keep === 'mine') return retryEntry({ ...entry, payload: change });
+  if (change.type !== 'edit') return discardEntry(entry);
+  const lost: string[] = conflicts.flatMap((aspect) => TASK_ASPECTS[aspect]);
+  const fields: Fields = Object.fromEntries(Object.entries(change.fields).filter(([field]) => !lost.includes(field)));
+  if (change.fields.checklist && change.baseChecklist) {
+    fields.checklist = mergeSteps(change.baseChecklist, task.checklist, change.fields.checklist).steps;
+  }
+  retryEntry({ ...entry, payload: { ...change, fields, baseChecklist: task.checklist } });
+}

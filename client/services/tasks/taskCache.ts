@@ -1,0 +1,31 @@
+import { taskRoutes, type Removed, type Task } from '@muster/contract';
+import { forget, keyOf, queryClient, refetch, storeAnswer } from '@/services/offline/cache';
+
+const listeners = new Set<(task: Task | Removed) => void>();
+const finders = new Set<(id: string) => Task | undefined>();
+
+/** Hears of every task that arrives, by event or as the answer to a change. */
+export const onTaskStored = (listener: (task: Task | Removed) => void) => void listeners.add(listener);
+
+/** Lets a task be opened offline from a list that holds it. */
+export const registerTaskFinder = (find: (id: string) => Task | undefined) => void finders.add(find);
+
+export function cachedTask(id: string): Task | undefined {
+  const own = queryClient.getQueryData<Task>(keyOf(taskRoutes.get, { params: { id } }));
+  const copies = [own, ...[...finders].map((find) => find(id))].filter((task) => task !== undefined);
+  return copies.sort((one, other) => other.version - one.version)[0];
+}
+
+export function storeTask(task: Task | Removed): void {
+  const input = { params: { id: task.id } };
+  if ('removed' in task) {
+    forget(taskRoutes.get, input);
+    forget(taskRoutes.timeline, input);
+  } else {
+    const known = queryClient.getQueryData<Task>(keyOf(taskRoutes.get, input));
+    if (known && known.version > task.version) return;
+    storeAnswer(taskRoutes.get, input, task);
+    if (known?.version !== task.version) void refetch(taskRoutes.timeline, input);
+  }
+  listeners.forEach((listener) => listener(task));
+}

@@ -22,9 +22,9 @@ const originSchema = z.object({
   /** A device's changes never clash with its own earlier ones. */
   deviceId: idSchema,
   /** These three are on the device's clock, and `sentAt` shows how far that is off. */
- at: instantSchema,
- lastContactAt: instantSchema,
- sentAt: instantSchema.optional(),
+  at: instantSchema,
+  lastContactAt: instantSchema,
+  sentAt: instantSchema.optional(),
 });
 export type ChangeOrigin = z.output<typeof originSchema>;
 

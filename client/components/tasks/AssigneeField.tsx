@@ -39,7 +39,12 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
   return (
     <Sheet tall title="Assign to" onClose={onClose}>
       <View className="px-4 pb-3">
-        <Segmented label="Assign to" options={{ person: 'A person', group: 'A group' }} value={kind} onChange={setKind} />
+        <Segmented
+          label="Assign to"
+          options={{ person: 'A person', group: 'A group' }}
+          value={kind}
+          onChange={setKind}
+        />
       </View>
       {kind === 'group' ? (
         <GroupChoices onChoose={(group) => choose({ group: { ...group, mode: 'anyone' } })} />
@@ -71,7 +76,12 @@ function MemberChoices({ groupId, onChoose }: { groupId: string; onChoose(person
         items={members.items}
         empty={{ icon: 'person-search', title: 'No member matches', message: 'Try the start of a name.' }}
         renderItem={({ item: { person } }) => (
-          <Row title={person.name} subtitle={person.title} leading={<Avatar of={person} />} onPress={() => onChoose(refOf(person))} />
+          <Row
+            title={person.name}
+            subtitle={person.title}
+            leading={<Avatar of={person} />}
+            onPress={() => onChoose(refOf(person))}
+          />
         )}
       />
     </>

@@ -47,13 +47,38 @@ export function ChecklistField({ steps, onChange }: { steps: Step[]; onChange(st
                 onSubmitEditing={() => hasRoom && step.text.trim() && addAt(at + 1)}
               />
             </View>
-            <IconButton {...button} name="arrow-upward" label={`Move ${name} up`} disabled={at === 0} onPress={() => onChange(placing(step, at - 1))} />
-            <IconButton {...button} name="arrow-downward" label={`Move ${name} down`} disabled={at === steps.length - 1} onPress={() => onChange(placing(step, at + 1))} />
-            <IconButton {...button} name="close" label={`Remove ${name}`} onPress={() => onChange(steps.filter((other) => other !== step))} />
+            <IconButton
+              {...button}
+              name="arrow-upward"
+              label={`Move ${name} up`}
+              disabled={at === 0}
+              onPress={() => onChange(placing(step, at - 1))}
+            />
+            <IconButton
+              {...button}
+              name="arrow-downward"
+              label={`Move ${name} down`}
+              disabled={at === steps.length - 1}
+              onPress={() => onChange(placing(step, at + 1))}
+            />
+            <IconButton
+              {...button}
+              name="close"
+              label={`Remove ${name}`}
+              onPress={() => onChange(steps.filter((other) => other !== step))}
+            />
           </View>
         );
       })}
-      {hasRoom && <Button kind="secondary" icon="add" label="Add a step" className="self-start" onPress={() => addAt(steps.length)} />}
+      {hasRoom && (
+        <Button
+          kind="secondary"
+          icon="add"
+          label="Add a step"
+          className="self-start"
+          onPress={() => addAt(steps.length)}
+        />
+      )}
     </FieldFrame>
   );
 }

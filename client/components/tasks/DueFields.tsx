@@ -62,7 +62,12 @@ export function DueFields({ value, onChange }: { value: Due; onChange(due: Due):
       {picked && (
         <Sheet title="Time" onClose={() => setPicked(undefined)}>
           <NumberGrid label="Hour" choices={HOURS} value={hour} onChange={(next) => setPicked(`${next}:${minute}`)} />
-          <NumberGrid label="Minute" choices={MINUTES} value={minute} onChange={(next) => setPicked(`${hour}:${next}`)} />
+          <NumberGrid
+            label="Minute"
+            choices={MINUTES}
+            value={minute}
+            onChange={(next) => setPicked(`${hour}:${next}`)}
+          />
           <Button
             label={`Set ${spell(picked)}`}
             onPress={() => (onChange({ day: value.day ?? today, time: picked }), setPicked(undefined))}
@@ -75,12 +80,21 @@ export function DueFields({ value, onChange }: { value: Due; onChange(due: Due):
 
 const IN_DAYS = [1, 2, 7].map((days) => days * MINUTES_PER_DAY);
 
-export function ReminderField(props: { value: number | null; isAllDay: boolean; onChange(minutes: number | null): void }) {
+export function ReminderField(props: {
+  value: number | null;
+  isAllDay: boolean;
+  onChange(minutes: number | null): void;
+}) {
   const [isChoosing, setChoosing] = useState(false);
   const choices = [...(props.isAllDay ? [60] : [5, 15, 60, 180]), ...IN_DAYS, null];
   return (
     <>
-      <PickerField label="Reminder" placeholder="" value={reminderLabel(props.value, props.isAllDay)} onPress={() => setChoosing(true)} />
+      <PickerField
+        label="Reminder"
+        placeholder=""
+        value={reminderLabel(props.value, props.isAllDay)}
+        onPress={() => setChoosing(true)}
+      />
       {isChoosing && (
         <ActionMenu
           title="Reminder"

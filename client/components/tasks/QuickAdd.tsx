@@ -55,7 +55,9 @@ export function QuickAdd() {
         value={text}
         onChangeText={(next) => (type(next), setSubmission(undefined))}
         onSubmitEditing={submit}
-        trailing={text ? <IconButton name="send" size={20} colour="link" label="Save task" onPress={submit} /> : undefined}
+        trailing={
+          text ? <IconButton name="send" size={20} colour="link" label="Save task" onPress={submit} /> : undefined
+        }
       />
       {text !== '' && (
         <View className="flex-row flex-wrap gap-x-2">
@@ -65,14 +67,23 @@ export function QuickAdd() {
             label={unsettledName ? `Who is @${unsettledName}?` : assigneeLabel(draft.assignee)}
             onPress={() => setCorrecting('assignee')}
           />
-          <Chip icon="outlined-flag" label={PRIORITY_LABELS[draft.priority]} onPress={() => setCorrecting('priority')} />
+          <Chip
+            icon="outlined-flag"
+            label={PRIORITY_LABELS[draft.priority]}
+            onPress={() => setCorrecting('priority')}
+          />
           <Chip icon="open-in-full" label="More" onPress={continueInEditor} />
         </View>
       )}
       {!!unsettledName && (
         <View className="flex-row flex-wrap gap-x-2">
           {candidates.map((assignee) => (
-            <Chip key={(assignee.person ?? assignee.group)!.id} icon="alternate-email" label={assigneeLabel(assignee)} onPress={() => correct({ assignee })} />
+            <Chip
+              key={(assignee.person ?? assignee.group)!.id}
+              icon="alternate-email"
+              label={assigneeLabel(assignee)}
+              onPress={() => correct({ assignee })}
+            />
           ))}
         </View>
       )}

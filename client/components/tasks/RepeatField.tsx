@@ -26,21 +26,37 @@ function RepeatForm({ start, onDone }: { start: Repeat; onDone(repeat: Repeat): 
     onSubmit: async (repeat) => onDone(repeat),
   });
   const { every, weekdays, until } = form.values;
-  const toggle = (day: number) => form.set({ weekdays: WEEKDAYS.filter((it) => weekdays.includes(it) !== (it === day)) });
+  const toggle = (day: number) =>
+    form.set({ weekdays: WEEKDAYS.filter((it) => weekdays.includes(it) !== (it === day)) });
   return (
     <>
       <Segmented label="How often" options={PERIODS} value={every} onChange={(period) => form.set({ every: period })} />
       {every === 'week' && (
-        <FieldFrame label="On" hint={weekdays.length === 0 ? 'With none chosen, the weekday that it is due.' : undefined}>
+        <FieldFrame
+          label="On"
+          hint={weekdays.length === 0 ? 'With none chosen, the weekday that it is due.' : undefined}
+        >
           <View className="flex-row flex-wrap gap-x-1.5">
             {WEEKDAYS.map((day) => (
-              <Chip key={day} label={weekdayName(day, 'short')} selected={weekdays.includes(day)} onPress={() => toggle(day)} />
+              <Chip
+                key={day}
+                label={weekdayName(day, 'short')}
+                selected={weekdays.includes(day)}
+                onPress={() => toggle(day)}
+              />
             ))}
           </View>
         </FieldFrame>
       )}
       <TextField label={`Every how many ${every}s`} inputMode="numeric" maxLength={3} {...form.field('interval')} />
-      <DateField label="Ends" placeholder="Never" shortcuts={{}} error={form.errors.until} value={until} onChange={(day) => form.set({ until: day })} />
+      <DateField
+        label="Ends"
+        placeholder="Never"
+        shortcuts={{}}
+        error={form.errors.until}
+        value={until}
+        onChange={(day) => form.set({ until: day })}
+      />
       <Button label="Set repeat" onPress={form.submit} />
     </>
   );

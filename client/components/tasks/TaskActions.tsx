@@ -35,8 +35,24 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
   const moves = Object.entries(mayMove ? MOVES[viewerStatus(task)] : {}).filter(([to]) => !brief || to === 'done');
   return (
     <View className="flex-row flex-wrap gap-2 web:empty:hidden">
-      {isOpen && task.can.claim && <Button kind="secondary" label="Claim" className="grow" busy={hold.isPending} onPress={() => hold.run(taskRoutes.claim)} />}
-      {isOpen && task.can.release && !brief && <Button kind="secondary" label="Release" className="grow" busy={hold.isPending} onPress={() => hold.run(taskRoutes.release)} />}
+      {isOpen && task.can.claim && (
+        <Button
+          kind="secondary"
+          label="Claim"
+          className="grow"
+          busy={hold.isPending}
+          onPress={() => hold.run(taskRoutes.claim)}
+        />
+      )}
+      {isOpen && task.can.release && !brief && (
+        <Button
+          kind="secondary"
+          label="Release"
+          className="grow"
+          busy={hold.isPending}
+          onPress={() => hold.run(taskRoutes.release)}
+        />
+      )}
       {moves.map(([status, label]) => (
         <Button
           key={status}
@@ -47,7 +63,12 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
         />
       ))}
       {task.can.close && isClosedEarly(task) && !brief && (
-        <Button kind="secondary" label="Reopen for everyone" className="grow" onPress={() => queueStatus(task, 'open', 'task')} />
+        <Button
+          kind="secondary"
+          label="Reopen for everyone"
+          className="grow"
+          onPress={() => queueStatus(task, 'open', 'task')}
+        />
       )}
     </View>
   );
@@ -101,7 +122,9 @@ export function TaskMenu({ task }: { task: Task }) {
   }
   return (
     <>
-      {task.isMine && isUnfinished(viewerStatus(task)) && <IconButton name="snooze" label="Snooze reminder" onPress={() => setOpen('snooze')} />}
+      {task.isMine && isUnfinished(viewerStatus(task)) && (
+        <IconButton name="snooze" label="Snooze reminder" onPress={() => setOpen('snooze')} />
+      )}
       {can.manage && <IconButton name="edit" label="Edit task" onPress={() => router.push(`/tasks/${id}/edit`)} />}
       <IconButton name="more-vert" label="Task options" onPress={() => setOpen('menu')} />
       {open === 'menu' && (
@@ -112,11 +135,37 @@ export function TaskMenu({ task }: { task: Task }) {
             isOpen && can.handBack && { label: 'Hand back…', icon: 'undo', onPress: () => setOpen('handBack') },
             { label: 'Duplicate', icon: 'content-copy', onPress: duplicate },
             { label: 'Save as a template', icon: 'library-books', onPress: () => setOpen('template') },
-            can.edit && task.repeat && { label: 'Stop repeating', icon: 'event-busy', onPress: () => queueEdit(task, { repeat: null }) },
-            isOpen && can.close && { label: 'Close for everyone', icon: 'done-all', onPress: () => queueStatus(task, 'done', 'task') },
-            isOpen && (task.groupMode === 'everyone' ? can.close : can.changeStatus) && { label: 'Cancel task', icon: 'block', onPress: () => queueStatus(task, 'cancelled', 'task') },
-            can.delete && { label: task.repeat ? 'Delete this one' : 'Delete', icon: 'delete-outline', destructive: true, onPress: () => remove('task') },
-            can.delete && task.repeat && { label: 'Delete and stop repeating', icon: 'delete-sweep', destructive: true, onPress: () => remove('series') },
+            can.edit &&
+              task.repeat && {
+                label: 'Stop repeating',
+                icon: 'event-busy',
+                onPress: () => queueEdit(task, { repeat: null }),
+              },
+            isOpen &&
+              can.close && {
+                label: 'Close for everyone',
+                icon: 'done-all',
+                onPress: () => queueStatus(task, 'done', 'task'),
+              },
+            isOpen &&
+              (task.groupMode === 'everyone' ? can.close : can.changeStatus) && {
+                label: 'Cancel task',
+                icon: 'block',
+                onPress: () => queueStatus(task, 'cancelled', 'task'),
+              },
+            can.delete && {
+              label: task.repeat ? 'Delete this one' : 'Delete',
+              icon: 'delete-outline',
+              destructive: true,
+              onPress: () => remove('task'),
+            },
+            can.delete &&
+              task.repeat && {
+                label: 'Delete and stop repeating',
+                icon: 'delete-sweep',
+                destructive: true,
+                onPress: () => remove('series'),
+              },
           ]}
         />
       )}

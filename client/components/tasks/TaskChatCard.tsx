@@ -16,7 +16,11 @@ export function TaskChatCard({ taskId }: { taskId: string }) {
   const now = useNow();
   const isGone = error instanceof ApiFailure && error.code === 'notFound';
   if (!task || isGone) {
-    const absence = isGone ? 'This task was deleted or moved.' : error ? 'This task could not be loaded.' : 'Loading task…';
+    const absence = isGone
+      ? 'This task was deleted or moved.'
+      : error
+        ? 'This task could not be loaded.'
+        : 'Loading task…';
     return (
       <View className={FRAME}>
         <Text tone="muted">{absence}</Text>
@@ -30,7 +34,11 @@ export function TaskChatCard({ taskId }: { taskId: string }) {
     <View className={FRAME}>
       <Touchable onPress={() => openPath(`/tasks/${task.id}`)} className="min-h-11 gap-1.5">
         <View className="flex-row gap-2">
-          <Icon name={status === 'done' ? 'check-circle' : 'task-alt'} size={20} colour={status === 'done' ? 'success' : 'link'} />
+          <Icon
+            name={status === 'done' ? 'check-circle' : 'task-alt'}
+            size={20}
+            colour={status === 'done' ? 'success' : 'link'}
+          />
           <Text weight="medium" className="flex-1">
             {task.title}
           </Text>

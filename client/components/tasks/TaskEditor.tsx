@@ -11,7 +11,10 @@ type Opening = Partial<Record<'title' | 'messageId' | 'conversationId' | 'assign
 
 /** A message's first line is the title, and a message that says more is the description too. */
 function wordsFrom(text: string): Partial<TaskDraft> {
-  const title = text.split('\n')[0]!.slice(0, MAX_TASK_TITLE_LENGTH).replace(/\p{Cs}$/u, '');
+  const title = text
+    .split('\n')[0]!
+    .slice(0, MAX_TASK_TITLE_LENGTH)
+    .replace(/\p{Cs}$/u, '');
   return { title, description: title === text ? '' : text };
 }
 
@@ -19,10 +22,18 @@ export function NewTask() {
   const opening = useLocalSearchParams<Opening>();
   const { title = '', messageId, conversationId = '', assigneeUserId = '' } = opening;
   const person = useAnswer(directoryRoutes.person, { params: { id: assigneeUserId } }, { enabled: !!assigneeUserId });
-  const fetched = useAnswer(chatRoutes.get, { params: { id: conversationId } }, { keep: true, enabled: !!conversationId });
+  const fetched = useAnswer(
+    chatRoutes.get,
+    { params: { id: conversationId } },
+    { keep: true, enabled: !!conversationId },
+  );
   const chat = fetched.data ?? cachedChat(conversationId);
   const group = chat?.kind === 'group' ? { id: chat.id, name: chatTitle(chat), mode: 'anyone' as const } : null;
-  const start = (opening.draft && handedDraft.read()) || { ...BLANK_DRAFT, ...wordsFrom(title), assignee: { person: person.data, group } };
+  const start = (opening.draft && handedDraft.read()) || {
+    ...BLANK_DRAFT,
+    ...wordsFrom(title),
+    assignee: { person: person.data, group },
+  };
   return (
     <Screen header={<PageHeader title="New task" back="/tasks" besideList />}>
       {person.isLoading || (fetched.isLoading && !chat) ? (

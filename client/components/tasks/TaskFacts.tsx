@@ -30,10 +30,19 @@ export function TaskFacts({ task }: { task: Task }) {
   return (
     <View className="gap-2">
       <Fact icon="people-outline" label="Assigned" value={assigneeLabel(draftOf(task).assignee)} />
-      <Fact icon="event" label="Due" tone={isLate ? 'danger' : 'ink'} value={joinDetails(dueLabel(task, now) ?? 'No date', isLate && 'Overdue')} />
+      <Fact
+        icon="event"
+        label="Due"
+        tone={isLate ? 'danger' : 'ink'}
+        value={joinDetails(dueLabel(task, now) ?? 'No date', isLate && 'Overdue')}
+      />
       {task.repeat && <Fact icon="repeat" label="Repeats" value={repeatLabel(task.repeat)} />}
-      {!!remindAt && Date.parse(remindAt) > now && <Fact icon="notifications-none" label="Reminder" value={formatMoment(remindAt, now)} />}
-      {task.priority !== 'normal' && <Fact icon="outlined-flag" label="Priority" value={PRIORITY_LABELS[task.priority]} />}
+      {!!remindAt && Date.parse(remindAt) > now && (
+        <Fact icon="notifications-none" label="Reminder" value={formatMoment(remindAt, now)} />
+      )}
+      {task.priority !== 'normal' && (
+        <Fact icon="outlined-flag" label="Priority" value={PRIORITY_LABELS[task.priority]} />
+      )}
       <Fact icon="person-outline" label="From" value={task.creator.name} />
       <Fact
         icon="timelapse"
@@ -42,7 +51,12 @@ export function TaskFacts({ task }: { task: Task }) {
         value={joinDetails(STATUS_LABELS[status], completedAt && formatMoment(completedAt, now))}
       />
       {myStatus && (
-        <Fact icon="task-alt" label="My part" tone={myStatus === 'done' ? 'success' : 'ink'} value={myStatus === 'cancelled' ? 'Excused' : STATUS_LABELS[myStatus]} />
+        <Fact
+          icon="task-alt"
+          label="My part"
+          tone={myStatus === 'done' ? 'success' : 'ink'}
+          value={myStatus === 'cancelled' ? 'Excused' : STATUS_LABELS[myStatus]}
+        />
       )}
     </View>
   );

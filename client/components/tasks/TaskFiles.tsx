@@ -15,13 +15,22 @@ export function TaskFiles({ task }: { task: Task }) {
   const me = useMe();
   const uploads = useUploads();
   const [isRemoving, setRemoving] = useState(false);
-  const { mutate: attach, status, error, variables } = useMutation({
+  const {
+    mutate: attach,
+    status,
+    error,
+    variables,
+  } = useMutation({
     async mutationFn(upload: Upload) {
-      storeTask(await api(taskRoutes.attach, { params: { id: task.id }, body: { fileIds: [upload.attachment!.fileId] } }));
+      storeTask(
+        await api(taskRoutes.attach, { params: { id: task.id }, body: { fileIds: [upload.attachment!.fileId] } }),
+      );
       uploads.remove(upload);
     },
   });
-  const detach = useAction(async (fileId: string) => storeTask(await api(taskRoutes.detach, { params: { id: task.id, fileId } })));
+  const detach = useAction(async (fileId: string) =>
+    storeTask(await api(taskRoutes.detach, { params: { id: task.id, fileId } })),
+  );
   const uploaded = uploads.items.find((upload) => upload.attachment);
   const isUntried = uploaded && uploaded !== variables && status !== 'pending';
   useEffect(() => void (isUntried && attach(uploaded)), [isUntried, uploaded, attach]);

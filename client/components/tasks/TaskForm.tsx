@@ -44,7 +44,11 @@ export function TaskForm({ messageId, onSaved, ...props }: Props) {
     async onSubmit(): Promise<string> {
       if (!task) return queueNewTask(form.values, { fileIds: uploads.fileIds, messageId });
       const fields = fieldsOf(form.values, start);
-      const options = { scope, names: namesOf(form.values.assignee), baseChecklist: fields.checklist && start.checklist };
+      const options = {
+        scope,
+        names: namesOf(form.values.assignee),
+        baseChecklist: fields.checklist && start.checklist,
+      };
       if (Object.keys(fields).length > 0) queueEdit(task, fields, options);
       return task.id;
     },
@@ -73,11 +77,18 @@ export function TaskForm({ messageId, onSaved, ...props }: Props) {
         <Text size="row">{draft.title}</Text>
       )}
       <AssigneeField withinGroup={!editsAll} value={draft.assignee} onChange={(assignee) => set({ assignee })} />
-      <DueFields value={draft.due} onChange={(due) => set({ due, repeat: due.day || !editsAll ? draft.repeat : null })} />
+      <DueFields
+        value={draft.due}
+        onChange={(due) => set({ due, repeat: due.day || !editsAll ? draft.repeat : null })}
+      />
       {editsAll && (
         <>
           {!!draft.due.day && (
-            <ReminderField value={draft.reminderMinutes} isAllDay={!draft.due.time} onChange={(reminderMinutes) => set({ reminderMinutes })} />
+            <ReminderField
+              value={draft.reminderMinutes}
+              isAllDay={!draft.due.time}
+              onChange={(reminderMinutes) => set({ reminderMinutes })}
+            />
           )}
           <RepeatField
             value={draft.repeat}
@@ -96,7 +107,12 @@ export function TaskForm({ messageId, onSaved, ...props }: Props) {
       )}
       {task?.repeat && draft.repeat && (
         <FieldFrame label="Apply changes to">
-          <Segmented label="Apply changes to" options={{ task: 'This task only', series: 'This and future ones' }} value={scope} onChange={setScope} />
+          <Segmented
+            label="Apply changes to"
+            options={{ task: 'This task only', series: 'This and future ones' }}
+            value={scope}
+            onChange={setScope}
+          />
         </FieldFrame>
       )}
       <Notice text={form.problem ?? (hasErrors ? 'Check the marked fields above.' : null)} />

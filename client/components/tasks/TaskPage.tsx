@@ -20,7 +20,8 @@ function Checklist({ task }: { task: Task }) {
   return (
     <View>
       <SectionLabel>
-        {task.myStatus ? 'My checklist' : 'Checklist'} · {checklist.filter((step) => step.done).length} of {checklist.length}
+        {task.myStatus ? 'My checklist' : 'Checklist'} · {checklist.filter((step) => step.done).length} of{' '}
+        {checklist.length}
       </SectionLabel>
       {checklist.map(({ id: itemId, text, done }) => (
         <Checkbox
@@ -62,7 +63,13 @@ export function TaskPage() {
               <StatusButtons task={task} />
               {!!task.description && <RichText text={task.description} />}
               {task.source && (
-                <Button kind="secondary" icon="chat-bubble-outline" label="See the message" className="self-start" onPress={() => openPath(messagePath(task.source!))} />
+                <Button
+                  kind="secondary"
+                  icon="chat-bubble-outline"
+                  label="See the message"
+                  className="self-start"
+                  onPress={() => openPath(messagePath(task.source!))}
+                />
               )}
               <Checklist task={task} />
               {!isUnsent && <TaskFiles task={task} />}

@@ -60,7 +60,11 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
     <View className="gap-3">
       <View className="flex-row items-center justify-between">
         <SectionLabel>Activity</SectionLabel>
-        <Chip label="Comments only" selected={only !== undefined} onPress={() => setOnly(only ? undefined : 'comments')} />
+        <Chip
+          label="Comments only"
+          selected={only !== undefined}
+          onPress={() => setOnly(only ? undefined : 'comments')}
+        />
       </View>
       {timeline.hasNextPage ? (
         <Button kind="plain" label="Show earlier" busy={timeline.isFetchingNextPage} onPress={timeline.fetchNextPage} />
@@ -72,7 +76,9 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
         const when = formatMoment(entry.createdAt, now);
         if (entry.changes.length === 0) return <CommentRow key={entry.id} entry={entry} when={when} />;
         const deeds = entry.changes.map((change) => changeLabel(change, now)).join(', ');
-        return <ChangeRow key={entry.id} text={`${entry.actor?.name ?? 'Muster'} ${deeds} · ${when}`} reason={entry.body} />;
+        return (
+          <ChangeRow key={entry.id} text={`${entry.actor?.name ?? 'Muster'} ${deeds} · ${when}`} reason={entry.body} />
+        );
       })}
       {unsent.map((entry) => (
         <CommentRow key={entry.id} entry={entry} when="sending" />
@@ -88,7 +94,6 @@ export function CommentComposer({ task }: { task: Task }) {
     const { body, mentioned } = contentOf(draft);
     queueChange(task, { type: 'comment', body, mentioned });
     setDraft(EMPTY_DRAFT);
-    
   }
   return (
     <MentionComposer

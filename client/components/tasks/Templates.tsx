@@ -67,7 +67,9 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
       )}
       <Notice text={form.problem} />
       <Button label="Save template" busy={form.isPending} onPress={form.submit} />
-      {stored && <Button kind="caution" label="Delete template" busy={remove.isPending} onPress={() => remove.run(stored.id)} />}
+      {stored && (
+        <Button kind="caution" label="Delete template" busy={remove.isPending} onPress={() => remove.run(stored.id)} />
+      )}
       {isSharing && (
         <Sheet tall title="Share with" onClose={() => setSharing(false)}>
           <GroupChoices onChoose={(group) => (form.set({ group }), setSharing(false))} />
@@ -94,13 +96,29 @@ export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(cont
           <PagedList
             query={templates}
             items={templates.items}
-            empty={{ icon: 'library-books', title: 'No templates yet', message: 'Write a task, then choose “Save as a template”.' }}
+            empty={{
+              icon: 'library-books',
+              title: 'No templates yet',
+              message: 'Write a task, then choose “Save as a template”.',
+            }}
             renderItem={({ item }) => (
               <Row
                 title={item.title}
-                subtitle={joinDetails(item.groupName ?? 'Only me', item.checklist.length > 0 && countOf(item.checklist.length, 'step'))}
+                subtitle={joinDetails(
+                  item.groupName ?? 'Only me',
+                  item.checklist.length > 0 && countOf(item.checklist.length, 'step'),
+                )}
                 leading={<Icon name={item.groupId ? 'people-outline' : 'person-outline'} />}
-                action={item.can.edit && <IconButton name="edit" colour="muted" label={`Edit template ${item.title}`} onPress={() => setEdited(item)} />}
+                action={
+                  item.can.edit && (
+                    <IconButton
+                      name="edit"
+                      colour="muted"
+                      label={`Edit template ${item.title}`}
+                      onPress={() => setEdited(item)}
+                    />
+                  )
+                }
                 onPress={() => (onUse(contentOf(item)), close())}
               />
             )}

@@ -25,7 +25,8 @@ const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange)
   repeat: (task) => task.repeat && repeatLabel(task.repeat),
   reminder: (task) => reminderLabel(task.reminderMinutes, task.dueDate !== null),
   checklist: (task) => task.checklist.map(({ text }) => `• ${text}`).join('\n'),
-  status: (task, _, change) => STATUS_LABELS[('scope' in change && change.scope === 'mine' && task.myStatus) || task.status],
+  status: (task, _, change) =>
+    STATUS_LABELS[('scope' in change && change.scope === 'mine' && task.myStatus) || task.status],
 };
 
 function Clash({ entry }: { entry: Entry }) {
@@ -125,7 +126,13 @@ function UnsavedSheetButton({ count }: { count: number }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button kind="caution" icon="error-outline" className="mt-2" label={`${countOf(count, 'change')} not saved`} onPress={() => setOpen(true)} />
+      <Button
+        kind="caution"
+        icon="error-outline"
+        className="mt-2"
+        label={`${countOf(count, 'change')} not saved`}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet title="Changes not saved" onClose={() => setOpen(false)}>
           <UnsavedChanges />

@@ -49,7 +49,9 @@ export const progressLabel = ({ done, total }: NonNullable<Task['progress']>) =>
 export function changeLabel({ field, from, to }: FieldChange, now: number): string {
   const moved = (what: string, spell = (value: string) => value) => {
     if (from === null) return `set the ${what} to ${spell(to!)}`;
-    return to === null ? `removed the ${what} (${spell(from)})` : `changed the ${what} from ${spell(from)} to ${spell(to)}`;
+    return to === null
+      ? `removed the ${what} (${spell(from)})`
+      : `changed the ${what} from ${spell(from)} to ${spell(to)}`;
   };
   const quoted = (text: string | null) => `“${text}”`;
   const status = (value: string) => STATUS_LABELS[value as TaskStatus];

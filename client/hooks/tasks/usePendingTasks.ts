@@ -19,7 +19,9 @@ export function usePendingTasks(stored: Task[]): { tasks: Task[]; created: Task[
     const storedIds = new Set(stored.map(({ id }) => id));
     return {
       tasks: stored.flatMap((task) => drawChanges(task, waiting.get(task.id) ?? [], me) ?? []),
-      created: [...waiting].flatMap(([id, changes]) => (!storedIds.has(id) && drawChanges(undefined, changes, me)) || []),
+      created: [...waiting].flatMap(
+        ([id, changes]) => (!storedIds.has(id) && drawChanges(undefined, changes, me)) || [],
+      ),
     };
   }, [stored, waiting, me]);
 }

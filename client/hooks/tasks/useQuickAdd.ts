@@ -13,7 +13,9 @@ import { useConnection } from '@/stores/connection';
 const MAX_CANDIDATES = 5;
 
 const hasWordStarting = (name: string, start: string) =>
-  name.split(/\s+/).some((word) => word.slice(0, start.length).localeCompare(start, 'en', { sensitivity: 'base' }) === 0);
+  name
+    .split(/\s+/)
+    .some((word) => word.slice(0, start.length).localeCompare(start, 'en', { sensitivity: 'base' }) === 0);
 
 /** Who "@name" may mean. Among thousands of namesakes, someone recently assigned to is meant. */
 function useCandidates(name = '') {
@@ -22,7 +24,7 @@ function useCandidates(name = '') {
   const found = useAnswer(directoryRoutes.search, { query: { q, size: MAX_CANDIDATES } }, { enabled });
   const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true }).items;
   const recent = name ? (recentAssignees.read() ?? []).filter((person) => hasWordStarting(person.name, name)) : [];
-  const people = recent.length > 0 ? recent : ((q === name && found.data?.items) || []);
+  const people = recent.length > 0 ? recent : (q === name && found.data?.items) || [];
   const candidates: Assignee[] = [
     ...people.map(({ id, name, photoUrl, isExternal }) => ({ person: { id, name, photoUrl, isExternal } })),
     ...groups
@@ -43,7 +45,11 @@ export function useQuickAdd() {
   const canRead = reader?.read !== undefined;
   // Loaded ahead of need, since a browser cannot fetch it once the connection is gone.
   useEffect(() => {
-    if (!canRead) void loadDateReader().then((read) => setReader({ read }), () => setReader({}));
+    if (!canRead)
+      void loadDateReader().then(
+        (read) => setReader({ read }),
+        () => setReader({}),
+      );
   }, [canRead, isOnline]);
 
   const { title, due, dueText, name, priority } = understand(text, reader?.read, new Date(useNow()), notADate);

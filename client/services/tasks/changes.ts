@@ -46,7 +46,10 @@ async function request(change: TaskChange): Promise<Task | Removed | void> {
       return api(taskRoutes.setStatus, { params, body: { status, scope, baseVersion, origin } });
     }
     case 'tick':
-      return api(taskRoutes.tick, { params: { ...params, itemId: change.itemId }, body: { done: change.done, origin } });
+      return api(taskRoutes.tick, {
+        params: { ...params, itemId: change.itemId },
+        body: { done: change.done, origin },
+      });
     case 'comment':
       return sendComment(change);
     case 'restore':

@@ -62,7 +62,13 @@ async function alignAlarms(device: NonNullable<typeof alarms>): Promise<void> {
   for (const reminder of wanted) {
     const id = alarmId(reminder);
     if (pendingIds.includes(id) && known.some((old) => alarmId(old) === id && old.title === reminder.title)) continue;
-    const message = { id, title: 'Task reminder', body: reminder.title, link: `/tasks/${reminder.taskId}`, isAlert: false };
+    const message = {
+      id,
+      title: 'Task reminder',
+      body: reminder.title,
+      link: `/tasks/${reminder.taskId}`,
+      isAlert: false,
+    };
     await device.set(message, Date.parse(reminder.at));
   }
 }

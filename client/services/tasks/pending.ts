@@ -1,4 +1,11 @@
-import { DEFAULT_REMINDER_MINUTES, isAssignee, isUnfinished, mergeSteps, MINUTE, MINUTES_PER_DAY } from '@muster/contract';
+import {
+  DEFAULT_REMINDER_MINUTES,
+  isAssignee,
+  isUnfinished,
+  mergeSteps,
+  MINUTE,
+  MINUTES_PER_DAY,
+} from '@muster/contract';
 import { ALL_DAY_REMINDER_HOUR, taskAbilities, viewerStatus } from '@muster/contract';
 import type { ChangeOrigin, PersonRef, Step, Task, TaskFields, TaskStatus } from '@muster/contract';
 import { addDays, deviceTimeZone, localMoment } from '@/utils/dates';
@@ -58,7 +65,10 @@ function withFields(task: Task, fields: Fields, { names = {}, baseChecklist }: E
   const edited = { ...withAssignee(task, fields, names, me), title, description, priority, repeat, reminderMinutes };
   if (fields.checklist) {
     const { steps } = mergeSteps(baseChecklist ?? task.checklist, fields.checklist, task.checklist);
-    edited.checklist = steps.map((step) => ({ ...step, done: task.checklist.some((it) => it.id === step.id && it.done) }));
+    edited.checklist = steps.map((step) => ({
+      ...step,
+      done: task.checklist.some((it) => it.id === step.id && it.done),
+    }));
   }
   if (dueAt !== undefined || dueDate !== undefined) {
     edited.dueDate = dueDate ?? null;
@@ -72,7 +82,11 @@ function withStatus(task: Task, { status, scope, origin }: TaskChange & { type: 
   const gained = Number(status === 'done') - Number(task.myStatus === 'done');
   const moved: Task =
     task.groupMode === 'everyone' && scope === 'mine'
-      ? { ...task, myStatus: status, progress: task.progress && { ...task.progress, done: task.progress.done + gained } }
+      ? {
+          ...task,
+          myStatus: status,
+          progress: task.progress && { ...task.progress, done: task.progress.done + gained },
+        }
       : { ...task, status, completedAt: isUnfinished(status) ? null : origin.at };
   return isUnfinished(viewerStatus(moved)) ? moved : { ...moved, remindAt: null };
 }

@@ -2,7 +2,6 @@ import { ALL_DAY_REMINDER_HOUR, MINUTE, MINUTES_PER_DAY, type Repeat } from '@mu
 import { DateTime } from 'luxon';
 import { NO_DUE, type TaskRow } from './tables';
 
-
 const MAX_REMEMBERED = 5000;
 
 type Due = Pick<TaskRow, 'dueAt' | 'dueDate' | 'timeZone'>;

@@ -9,7 +9,7 @@ const MAX_TIME_OFFLINE_MS = 30 * DAY;
 export function timeOfChange(tx: Tx, origin: ChangeOrigin | undefined, notBefore = 0): number {
   if (!origin) return tx.now();
   const lag = origin.sentAt ? tx.now() - Date.parse(origin.sentAt) : 0;
- const earliest = Math.max(Date.parse(origin.lastContactAt) + lag, notBefore, tx.now() - MAX_TIME_OFFLINE_MS);
+  const earliest = Math.max(Date.parse(origin.lastContactAt) + lag, notBefore, tx.now() - MAX_TIME_OFFLINE_MS);
   return Math.min(tx.now(), Math.max(earliest, Date.parse(origin.at) + lag));
 }
 

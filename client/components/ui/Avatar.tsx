@@ -33,7 +33,7 @@ export function Avatar({ of: { id, name, photoUrl }, size = 48, group }: Props) 
           source={imageSource(photoUrl)}
           recyclingKey={photoUrl}
           cachePolicy="memory"
-          alt=""
+          accessibilityLabel=""
           style={{ ...shape, position: 'absolute' }}
         />
       )}

@@ -31,7 +31,7 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled,
       onPress={() => onPress()}
       disabled={disabled || busy}
       aria-busy={busy}
-      className={`min-h-[46px] flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 web:hover:opacity-90 ${ground} ${className}`}
+      className={`min-h-[46px] flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 web:hover:brightness-95 ${ground} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={tone === 'white' ? 'white' : palette[tone]} />

@@ -1,10 +1,6 @@
-import { TabHeader } from '@/components/shell/TabHeader';
-import { Placeholder, Screen } from '@/components/ui';
+import { FormLists } from '@/components/forms/FormLists';
+import { ListOrPrompt } from '@/components/shell/SplitStack';
 
 export default function FormsStart() {
-  return (
-    <Screen list header={<TabHeader title="Forms" />}>
-      <Placeholder icon="description" title="No forms shared with you." />
-    </Screen>
-  );
+  return <ListOrPrompt list={<FormLists />} icon="description" prompt="Choose a form or a submission" />;
 }

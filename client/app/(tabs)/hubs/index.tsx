@@ -1,10 +1,6 @@
-import { TabHeader } from '@/components/shell/TabHeader';
-import { Placeholder, Screen } from '@/components/ui';
+import { HubLists } from '@/components/hubs/HubLists';
+import { ListOrPrompt } from '@/components/shell/SplitStack';
 
 export default function HubsStart() {
-  return (
-    <Screen list header={<TabHeader title="Hubs" />}>
-      <Placeholder icon="groups" title="No hubs yet" />
-    </Screen>
-  );
+  return <ListOrPrompt list={<HubLists />} icon="groups" prompt="Choose a hub" />;
 }

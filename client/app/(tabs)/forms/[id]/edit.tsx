@@ -1,0 +1,1 @@
+export { EditFormPage as default } from '@/components/forms/FormBuilder';

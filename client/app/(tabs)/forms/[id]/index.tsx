@@ -1,0 +1,1 @@
+export { FillPage as default } from '@/components/forms/FillPage';

@@ -1,0 +1,1 @@
+export { NewFormPage as default } from '@/components/forms/FormBuilder';

@@ -1,0 +1,1 @@
+export { SubmissionPage as default } from '@/components/forms/SubmissionPage';

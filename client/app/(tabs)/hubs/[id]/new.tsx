@@ -1,0 +1,1 @@
+export { NewPostPage as default } from '@/components/hubs/NewPostPage';

@@ -1,0 +1,1 @@
+export { NewHubPage as default } from '@/components/hubs/NewHubPage';

@@ -1,0 +1,42 @@
+import { formRoutes } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { IconButton, Loaded, PageHeader, Placeholder, Screen } from '@/components/ui';
+import { useAnswer } from '@/hooks/useAnswer';
+import { AnswerSheet } from './AnswerSheet';
+
+export function FillPage() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useAnswer(formRoutes.get, { params: { id } }, { keep: true, alwaysFresh: true });
+  const edit = { label: 'Edit form', onPress: () => router.push(`/forms/${id}/edit`) };
+  return (
+    <Screen
+      header={
+        <PageHeader back="/forms" besideList>
+          {query.data?.can.edit && <IconButton name="edit" {...edit} />}
+        </PageHeader>
+      }
+    >
+      <Loaded query={query}>
+        {({ id: templateId, version, title, fields, approvers, active }) =>
+          active ? (
+            <AnswerSheet
+              key={`${templateId}:${version}`}
+              templateId={templateId}
+              templateVersion={version}
+              title={title}
+              fields={fields}
+              approvers={approvers}
+            />
+          ) : (
+            <Placeholder
+              icon="lock-outline"
+              title={`“${title}” is closed`}
+              message="Edit it to open it again."
+              action={edit}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

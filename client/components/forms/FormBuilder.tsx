@@ -1,0 +1,117 @@
+import { formRoutes, readSharing, SHARED_WITH_ALL, STARTER_FORMS, type FormTemplate } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import {
+  Button,
+  Chip,
+  FieldFrame,
+  Loaded,
+  Notice,
+  PageHeader,
+  Placeholder,
+  Screen,
+  ScrollBody,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useNewId } from '@/hooks/useNewId';
+import { goBack } from '@/hooks/useOpen';
+import { api } from '@/services/api';
+import { storeForm } from '@/services/forms/live';
+import { ApproversEditor } from './ApproversEditor';
+import { FieldsEditor } from './FieldsEditor';
+import { SharingEditor } from './SharingEditor';
+
+function Builder({ template }: { template?: FormTemplate }) {
+  const newId = useNewId();
+  const { everyone, departments } = readSharing(template?.sharedWith ?? []);
+  const form = useForm({
+    initial: {
+      title: template?.title ?? '',
+      fields: template?.fields ?? [],
+      steps: template?.approvers ?? [],
+      sharedWith: { everyone, departments, people: template?.sharedPeople ?? [] },
+      active: template?.active ?? true,
+    },
+    schema: formRoutes.update.body,
+    toInput: ({ steps, sharedWith, ...rest }) => ({
+      ...rest,
+      steps: steps.map(({ id }) => id),
+      sharedWith: sharedWith.everyone
+        ? [SHARED_WITH_ALL]
+        : [...sharedWith.departments, ...sharedWith.people.map(({ id }) => id)],
+    }),
+    async onSubmit(body) {
+      if (template) {
+        storeForm(await api(formRoutes.update, { params: { id: template.id }, body }));
+        return goBack(`/forms/${template.id}`);
+      }
+      storeForm(await api(formRoutes.create, { body: { ...body, id: newId } }));
+      router.replace(`/forms/${newId}`);
+    },
+  });
+  useLeaveGuard(form.isDirty);
+  const { values, errors } = form;
+  return (
+    <ScrollBody>
+      {template && <Notice kind="info" text="Saving makes a new version. Submissions already started keep theirs." />}
+      {!template && values.fields.length === 0 && (
+        <FieldFrame label="Start from a common form, or build your own below">
+          <View className="flex-row flex-wrap gap-x-2">
+            {STARTER_FORMS.map(({ title, fields }) => (
+              <Chip key={title} label={title} onPress={() => form.set({ title: values.title || title, fields })} />
+            ))}
+          </View>
+        </FieldFrame>
+      )}
+      <TextField label="Title" {...form.field('title')} />
+      <View className="gap-7 py-2">
+        <FieldsEditor fields={values.fields} errors={errors} onChange={(fields) => form.set({ fields })} />
+        <ApproversEditor approvers={values.steps} error={errors.steps} onChange={(steps) => form.set({ steps })} />
+        <SharingEditor
+          sharing={values.sharedWith}
+          error={errors.sharedWith}
+          onChange={(sharedWith) => form.set({ sharedWith })}
+        />
+      </View>
+      {template && (
+        <SwitchRow
+          label="Open for submissions"
+          detail="A closed form is seen only by you. Pending submissions carry on."
+          checked={values.active}
+          onChange={(active) => form.set({ active })}
+        />
+      )}
+      <Notice text={form.problem ?? (Object.keys(errors).length > 0 ? 'Check the parts marked above.' : null)} />
+      <Button label={template ? 'Save' : 'Create form'} busy={form.isPending} onPress={form.submit} />
+    </ScrollBody>
+  );
+}
+
+export function NewFormPage() {
+  return (
+    <Screen header={<PageHeader title="New form" back="/forms" besideList />}>
+      <Builder />
+    </Screen>
+  );
+}
+
+export function EditFormPage() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen header={<PageHeader title="Edit form" back={`/forms/${id}`} />}>
+      <Loaded query={useAnswer(formRoutes.get, { params: { id } })}>
+        {(template) =>
+          template.can.edit ? (
+            <Builder key={template.id} template={template} />
+          ) : (
+            <Placeholder icon="block" title={`Only ${template.owner.name} can edit this form`} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { PersonRef } from '@muster/contract';
+import { View } from 'react-native';
+import { ExternalBadge } from '@/components/directory/PersonRow';
+import { Text } from '@/components/ui';
+import { formatRecent } from '@/utils/dates';
+
+export function Byline({ of, now }: { of: { author: PersonRef; createdAt: string }; now: number }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text weight="medium" numberOfLines={1} className="shrink">
+        {of.author.name}
+      </Text>
+      <ExternalBadge person={of.author} />
+      <Text size="detail" tone="muted">
+        {formatRecent(of.createdAt, now)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { hubRoutes, type Hub } from '@muster/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { TabHeader } from '@/components/shell/TabHeader';
+import { Avatar, Card, IconButton, PagedList, Row, Screen, Segmented, Text, Touchable } from '@/components/ui';
+import { usePages } from '@/hooks/useAnswer';
+import { useHasRole } from '@/hooks/useMe';
+import { useOpen } from '@/hooks/useOpen';
+import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
+import { countOf } from '@/utils/text';
+import { FollowButton } from './FollowButton';
+
+const TABS = { followed: 'Followed', all: 'Discover' };
+
+function DiscoverCard({ hub, onOpen }: { hub: Hub; onOpen(): void }) {
+  return (
+    <Card role="group" aria-label={hub.name} className="mx-4 mb-2.5">
+      <View className="flex-row items-center gap-3">
+        <Touchable onPress={onOpen} className="flex-1 flex-row items-center gap-3">
+          <Avatar group of={hub} />
+          <View className="flex-1">
+            <Text size="row" numberOfLines={2}>
+              {hub.name}
+            </Text>
+            <Text size="detail" tone="muted">
+              {countOf(hub.followerCount, 'follower')}
+            </Text>
+          </View>
+        </Touchable>
+        <FollowButton key={hub.id} hub={hub} />
+      </View>
+      {!!hub.description && (
+        <Text tone="muted" numberOfLines={2}>
+          {hub.description}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function HubLists() {
+  const { open, isOpen } = useOpen();
+  const isModerator = useHasRole('moderator');
+  const [filter, setFilter] = useState<keyof typeof TABS>('followed');
+  const hubs = useRenewedWhileWatched(
+    usePages(hubRoutes.list, { query: { filter } }, { keep: true, alwaysFresh: true }),
+  );
+  const create = () => open('/hubs/new');
+  return (
+    <Screen
+      list
+      header={
+        <TabHeader title="Hubs">{isModerator && <IconButton name="add" label="New hub" onPress={create} />}</TabHeader>
+      }
+    >
+      <View className="px-4 pb-3">
+        <Segmented label="Hubs to show" options={TABS} value={filter} onChange={setFilter} />
+      </View>
+      <PagedList
+        key={filter}
+        query={hubs}
+        items={hubs.items}
+        keyExtractor={(hub) => hub.id}
+        empty={
+          filter === 'followed'
+            ? {
+                icon: 'groups',
+                title: 'You follow no hubs yet',
+                message: 'Hubs are where colleagues ask questions and share ideas.',
+                action: { label: 'Discover hubs', onPress: () => setFilter('all') },
+              }
+            : {
+                icon: 'groups',
+                title: 'No hubs yet',
+                message: 'Hubs are created by moderators.',
+                action: isModerator ? { label: 'Create a hub', onPress: create } : undefined,
+              }
+        }
+        renderItem={({ item: hub }) =>
+          filter === 'all' ? (
+            <DiscoverCard hub={hub} onOpen={() => open(`/hubs/${hub.id}`)} />
+          ) : (
+            <Row
+              title={hub.name}
+              subtitle={hub.description || countOf(hub.followerCount, 'follower')}
+              leading={<Avatar group of={hub} />}
+              current={isOpen(`/hubs/${hub.id}`)}
+              onPress={() => open(`/hubs/${hub.id}`)}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { hubRoutes, postRoutes, type Hub, type Post } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Avatar,
+  Card,
+  Icon,
+  IconButton,
+  Loaded,
+  PagedList,
+  PageHeader,
+  Screen,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useNow } from '@/hooks/useNow';
+import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
+import { countOf } from '@/utils/text';
+import { Column } from './Column';
+import { FollowButton } from './FollowButton';
+import { PostHeading } from './PostHeading';
+import { Survey } from './Survey';
+
+function PostCard({ post, now }: { post: Post; now: number }) {
+  const open = () => router.push(`/hubs/${post.hubId}/posts/${post.id}`);
+  return (
+    <Column className="pb-2.5">
+      <Card>
+        {/* The list reuses rows, and an open menu must not pass to another post. */}
+        <PostHeading key={post.id} post={post} now={now} />
+        <Touchable onPress={open} className="-my-3 min-h-11 justify-center py-3">
+          <Text numberOfLines={6}>{post.body}</Text>
+        </Touchable>
+        {post.options && <Survey post={post} now={now} />}
+        <Touchable onPress={open} className="-mb-3 min-h-11 flex-row items-center gap-2">
+          <Icon name="chat-bubble-outline" size={18} colour="link" />
+          <Text size="detail" weight="medium" tone="link">
+            {post.replyCount > 0 ? countOf(post.replyCount, 'reply', 'replies') : 'Reply'}
+          </Text>
+        </Touchable>
+      </Card>
+    </Column>
+  );
+}
+
+function HubIntroduction({ hub }: { hub: Hub }) {
+  return (
+    <Column className="gap-3 pb-4">
+      <View className="flex-row items-center gap-3">
+        <Avatar group of={hub} size={56} />
+        <View className="flex-1">
+          <Text role="heading" size="title">
+            {hub.name}
+          </Text>
+          <Text size="detail" tone="muted">
+            {countOf(hub.followerCount, 'follower')}
+          </Text>
+        </View>
+        <FollowButton hub={hub} />
+      </View>
+      {!!hub.description && <Text tone="muted">{hub.description}</Text>}
+    </Column>
+  );
+}
+
+export function HubPage() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const now = useNow();
+  const { bottom } = useSafeAreaInsets();
+  const fresh = { keep: true, alwaysFresh: true };
+  const hubQuery = useAnswer(hubRoutes.get, { params: { id } }, fresh);
+  const posts = useRenewedWhileWatched(usePages(postRoutes.list, { params: { id }, query: {} }, fresh));
+  const write = () => router.push(`/hubs/${id}/new`);
+  return (
+    <Screen
+      header={
+        <PageHeader back="/hubs" besideList>
+          {hubQuery.data && <IconButton name="add" label="New post" onPress={write} />}
+        </PageHeader>
+      }
+    >
+      <Loaded query={hubQuery}>
+        {(hub) => (
+          <PagedList
+            query={posts}
+            items={posts.items}
+            keyExtractor={(post) => post.id}
+            getItemType={(post) => post.type}
+            contentContainerStyle={{ paddingBottom: 16 + bottom }}
+            ListHeaderComponent={<HubIntroduction hub={hub} />}
+            empty={{
+              icon: 'forum',
+              title: 'No posts yet',
+              message: 'Ask a question, run a survey or share an idea.',
+              action: { label: 'Write a post', onPress: write },
+            }}
+            renderItem={({ item }) => <PostCard post={item} now={now} />}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

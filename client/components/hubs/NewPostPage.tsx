@@ -1,0 +1,68 @@
+import { MAX_SURVEY_OPTIONS, MIN_SURVEY_OPTIONS, postRoutes, type Post } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { OptionsEditor } from '@/components/forms/OptionsEditor';
+import { Button, DateField, Notice, PageHeader, Screen, ScrollBody, Segmented, TextField } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useNewId } from '@/hooks/useNewId';
+import { api } from '@/services/api';
+import { storePost } from '@/services/hubs/live';
+import { addDays, localMoment } from '@/utils/dates';
+import { POST_TYPE_LABELS } from './wording';
+
+const BODY_LABELS = { question: 'Your question', survey: 'What are people voting on?', content: 'What to share' };
+
+const lastMomentOf = (day: string) => new Date(localMoment(addDays(day, 1)).getTime() - 1).toISOString();
+
+export function NewPostPage() {
+  const { id: hubId } = useLocalSearchParams<{ id: string }>();
+  const id = useNewId();
+  const form = useForm({
+    initial: { type: 'question' as Post['type'], body: '', options: ['', ''], closesAt: null as string | null },
+    schema: postRoutes.create.body,
+    toInput: ({ options, closesAt, ...post }) =>
+      post.type === 'survey' ? { ...post, options, closesAt: closesAt && lastMomentOf(closesAt) } : post,
+    async onSubmit(post) {
+      storePost(await api(postRoutes.create, { params: { id: hubId }, body: { ...post, id } }));
+      router.replace(`/hubs/${hubId}/posts/${id}`);
+    },
+  });
+  const { type, body, options, closesAt } = form.values;
+  useLeaveGuard(form.isDirty && [body, ...options].some(Boolean));
+  return (
+    <Screen header={<PageHeader title="New post" back={`/hubs/${hubId}`} />}>
+      <ScrollBody>
+        <Segmented
+          label="Kind of post"
+          options={POST_TYPE_LABELS}
+          value={type}
+          onChange={(chosen) => form.set({ type: chosen })}
+        />
+        <TextField multiline autoFocus label={BODY_LABELS[type]} {...form.field('body')} />
+        {type === 'survey' && (
+          <>
+            <OptionsEditor
+              options={options}
+              min={MIN_SURVEY_OPTIONS}
+              max={MAX_SURVEY_OPTIONS}
+              errors={form.errors}
+              path="options"
+              onChange={(changed) => form.set({ options: changed })}
+            />
+            <DateField
+              label="Closing date (optional)"
+              placeholder="Stays open"
+              hint="Voting closes at the end of this day."
+              shortcuts={{ Tomorrow: 1, 'In a week': 7 }}
+              value={closesAt}
+              error={form.errors.closesAt}
+              onChange={(day) => form.set({ closesAt: day })}
+            />
+          </>
+        )}
+        <Notice text={form.problem} />
+        <Button label="Post" busy={form.isPending} onPress={form.submit} />
+      </ScrollBody>
+    </Screen>
+  );
+}

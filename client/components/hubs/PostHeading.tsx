@@ -1,0 +1,54 @@
+import { postRoutes, type Post } from '@muster/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ActionMenu, Avatar, Icon, IconButton, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { api } from '@/services/api';
+import { dropPost, storePost } from '@/services/hubs/live';
+import { askToConfirm } from '@/stores/prompts';
+import { joinDetails } from '@/utils/text';
+import { Byline } from './Byline';
+import { POST_TYPE_LABELS } from './wording';
+
+/** Who posted and when, with the menu for pinning and removing. */
+export function PostHeading({ post, now, onRemoved }: { post: Post; now: number; onRemoved?(): void }) {
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const input = { params: { id: post.id } };
+  const pin = useAction(async () => storePost(await api(post.pinned ? postRoutes.unpin : postRoutes.pin, input)));
+  const remove = useAction(async (removed: Post) => {
+    const message = 'Its replies and votes are removed too.';
+    if (!(await askToConfirm({ title: 'Remove this post?', message, action: 'Remove', destructive: true }))) return;
+    await api(postRoutes.remove, input);
+    dropPost(removed);
+    onRemoved?.();
+  });
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar of={post.author} size={40} />
+      <View className="flex-1">
+        <Byline of={post} now={now} />
+        <View className="flex-row items-center gap-1">
+          {post.pinned && <Icon name="push-pin" size={14} colour="link" />}
+          <Text size="detail" tone={post.pinned ? 'link' : 'muted'}>
+            {joinDetails(post.pinned && 'Pinned', POST_TYPE_LABELS[post.type])}
+          </Text>
+        </View>
+      </View>
+      {post.can.remove && (
+        <View className="-my-1 -mr-2">
+          <IconButton name="more-horiz" label="Post actions" colour="muted" onPress={() => setMenuOpen(true)} />
+        </View>
+      )}
+      {isMenuOpen && (
+        <ActionMenu
+          title="Post actions"
+          onClose={() => setMenuOpen(false)}
+          items={[
+            post.can.pin && { label: post.pinned ? 'Unpin' : 'Pin to the top', icon: 'push-pin', onPress: pin.run },
+            { label: 'Remove post', icon: 'delete-outline', destructive: true, onPress: () => remove.run(post) },
+          ]}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { hubRoutes, postRoutes, type Post, type PostReply } from '@muster/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { RichText } from '@/components/mentions';
+import { Avatar, Button, Card, Loaded, PageHeader, Screen, SectionLabel, Text, Touchable } from '@/components/ui';
+import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useNow } from '@/hooks/useNow';
+import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
+import { countOf } from '@/utils/text';
+import { Byline } from './Byline';
+import { Column } from './Column';
+import { PostHeading } from './PostHeading';
+import { ReplyComposer } from './ReplyComposer';
+import { Survey } from './Survey';
+
+const FRESH = { keep: true, alwaysFresh: true };
+
+const showHub = (hubId: string) => router.dismissTo(`/hubs/${hubId}`);
+
+function ReplyRow({ reply, now }: { reply: PostReply; now: number }) {
+  return (
+    <Column className="flex-row gap-3 py-2">
+      <Avatar of={reply.author} size={40} />
+      <View className="flex-1 gap-0.5">
+        <Byline of={reply} now={now} />
+        <RichText selectable text={reply.body} />
+      </View>
+    </Column>
+  );
+}
+
+function Discussion({ post }: { post: Post }) {
+  const now = useNow();
+  const list = useRef<FlashListRef<PostReply>>(null);
+  const replies = useRenewedWhileWatched(usePages(postRoutes.replies, { params: { id: post.id }, query: {} }, FRESH));
+  const oldestFirst = useMemo(() => [...replies.items].reverse(), [replies.items]);
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={oldestFirst}
+        keyExtractor={(reply) => reply.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: 16 }}
+        renderItem={({ item }) => <ReplyRow reply={item} now={now} />}
+        ListHeaderComponent={
+          <Column className="gap-4 pb-2">
+            <Card>
+              <PostHeading post={post} now={now} onRemoved={() => showHub(post.hubId)} />
+              <RichText selectable text={post.body} />
+              {post.options && <Survey post={post} now={now} />}
+            </Card>
+            <SectionLabel>
+              {post.replyCount > 0 ? countOf(post.replyCount, 'reply', 'replies') : 'Replies'}
+            </SectionLabel>
+            {replies.hasNextPage && (
+              <Button
+                kind="secondary"
+                label="Show earlier replies"
+                busy={replies.isFetchingNextPage}
+                onPress={replies.fetchNextPage}
+              />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          <Column>
+            <Loaded query={replies}>
+              {() => <Text tone="muted">No replies yet. Write the first one below.</Text>}
+            </Loaded>
+          </Column>
+        }
+      />
+      <ReplyComposer postId={post.id} onSent={() => setTimeout(() => list.current?.scrollToEnd())} />
+    </>
+  );
+}
+
+export function PostPage() {
+  const { id: hubId, postId } = useLocalSearchParams<{ id: string; postId: string }>();
+  const hub = useAnswer(hubRoutes.get, { params: { id: hubId } }, { keep: true }).data;
+  const query = useRenewedWhileWatched(useAnswer(postRoutes.get, { params: { id: postId } }, FRESH));
+  const hubLink = hub && (
+    <Touchable onPress={() => showHub(hubId)} className="min-h-11 shrink flex-row items-center gap-3">
+      <Avatar group of={hub} size={32} />
+      <Text size="row" numberOfLines={1} className="shrink">
+        {hub.name}
+      </Text>
+    </Touchable>
+  );
+  return (
+    <Screen header={<PageHeader back={`/hubs/${hubId}`} leading={hubLink} />}>
+      <Loaded query={query}>{(post) => <Discussion key={post.id} post={post} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { postRoutes, type Post } from '@muster/contract';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { api } from '@/services/api';
+import { storePost } from '@/services/hubs/live';
+import { formatMoment } from '@/utils/dates';
+import { countOf, joinDetails } from '@/utils/text';
+
+interface OptionProps {
+  label: string;
+  isMine: boolean;
+  result?: { count: number; percent: number };
+}
+
+function OptionBar({ label, isMine, result }: OptionProps) {
+  return (
+    <>
+      <Icon name={isMine ? 'radio-button-checked' : 'radio-button-unchecked'} colour={isMine ? 'link' : 'muted'} />
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row items-end gap-3">
+          <Text weight={isMine ? 'medium' : 'regular'} className="flex-1">
+            {label}
+          </Text>
+          {result && (
+            <Text size="detail" tone="muted">
+              {`${result.count.toLocaleString()} · ${result.percent}%`}
+            </Text>
+          )}
+        </View>
+        {result && (
+          <View className="h-2 overflow-hidden rounded-full bg-track">
+            <View className="h-full rounded-full bg-accent" style={{ width: `${result.percent}%` }} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+export function Survey({ post, now }: { post: Post; now: number }) {
+  const { id, options, results, myVote, voteCount, closesAt } = post;
+  const isClosed = closesAt !== null && Date.parse(closesAt) <= now;
+  const vote = useAction(async (optionIndex: number) =>
+    storePost(await api(postRoutes.vote, { params: { id }, body: { optionIndex } })),
+  );
+  const advice = isClosed
+    ? !results && 'Results are for those who voted'
+    : results
+      ? 'You can change your vote'
+      : 'Vote to see the results';
+  const layout = 'min-h-11 flex-row items-center gap-3 py-1.5';
+  return (
+    <View className="gap-1">
+      <View role={isClosed ? undefined : 'radiogroup'} aria-label={isClosed ? undefined : 'Your vote'}>
+        {options?.map((label, at) => {
+          const count = results?.[at];
+          const result = count === undefined ? undefined : { count, percent: Math.round((100 * count) / voteCount) };
+          const bar = <OptionBar label={label} isMine={at === myVote} result={result} />;
+          return isClosed ? (
+            <View key={label} className={layout}>
+              {bar}
+            </View>
+          ) : (
+            <Touchable
+              key={label}
+              role="radio"
+              aria-checked={at === myVote}
+              onPress={() => !vote.isPending && vote.run(at)}
+              className={layout}
+            >
+              {bar}
+            </Touchable>
+          );
+        })}
+      </View>
+      <Text size="detail" tone="muted">
+        {joinDetails(
+          countOf(voteCount, 'vote'),
+          closesAt && `${isClosed ? 'Closed' : 'Closes'} ${formatMoment(closesAt, now)}`,
+          advice,
+        )}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { getLocales } from 'expo-localization';
+
+/** Past this a number would be stored as a slightly different one. */
+const EXACT_DIGITS = 15;
+
+const decimalSeparator = () => getLocales()[0]?.decimalSeparator ?? '.';
+
+/**
+ * Reads a number typed with the device's decimal separator. A point is taken too, since some keypads have no comma,
+ * unless it could mark thousands: a guess would be wrong by a factor of 1,000.
+ */
+export function readTypedNumber(typed: string, separator = decimalSeparator()): number | undefined {
+  if (separator !== '.' && /\d\.\d{3}\s*$/.test(typed)) return undefined;
+  const plain = typed.trim().replace(separator, '.');
+  const isExact = plain.replace(/\D/g, '').length <= EXACT_DIGITS;
+  return isExact && /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : undefined;
+}
+
+export const asTypedNumber = (value: number) =>
+  value.toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 }).replace('.', decimalSeparator());

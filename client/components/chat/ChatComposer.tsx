@@ -7,7 +7,7 @@ import { contentOf, EMPTY_DRAFT, MentionComposer, useMentionDraft } from '@/comp
 import { useUploads } from '@/hooks/files/useUploads';
 import { useDraft } from '@/hooks/useDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { chatTitle, topicName } from '@/services/chat/chatCache';
+import { topicName } from '@/services/chat/chatCache';
 import { messageOutbox } from '@/services/chat/messageOutbox';
 import { ComposerQuote } from './Quote';
 
@@ -62,7 +62,7 @@ export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref 
       {...mentionableIn(chat)}
       draft={draft}
       onChange={setDraft}
-      placeholder={`Message ${chat.topics.length > 0 ? topicName(chat, topicId) : chatTitle(chat)}`}
+      placeholder={`Message ${chat.peer?.name ?? topicName(chat, topicId)}`}
       maxLength={MAX_MESSAGE_LENGTH}
       ready={!uploads.isBusy && (draft.text.trim() !== '' || attachments.length > 0)}
       leading={<AttachButton uploads={uploads} />}

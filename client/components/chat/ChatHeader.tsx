@@ -17,7 +17,7 @@ function ChatButtons({ chat }: { chat: Chat }) {
       <ChatCallButtons chat={chat} />
       {hasRoomForMute && (
         <IconButton
-          name={chat.muted ? 'notifications-off' : 'notifications-none'}
+          name={chat.muted ? 'volume-off' : 'volume-up'}
           label={chat.muted ? 'Unmute chat' : 'Mute chat'}
           onPress={() => setMuted(!chat.muted)}
         />

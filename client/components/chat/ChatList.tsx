@@ -68,7 +68,7 @@ export function ChatList() {
                 <View className="flex-row items-center gap-1">
                   {chat.muted && (
                     <View role="img" aria-label="Muted">
-                      <Icon name="notifications-off" size={16} />
+                      <Icon name="volume-off" size={16} />
                     </View>
                   )}
                   <CountBadge count={chat.unreadCount} />

@@ -11,10 +11,11 @@ import { MessageLine } from './MessageLine';
 
 interface Props extends Pick<Message, 'id' | 'conversationId'> {
   onMenu(message: ShownMessage): void;
+  onQuote(originalId: string): void;
 }
 
 /** A linked message that lies before the loaded history, shown above it rather than by loading all that came since. */
-export function EarlierMessage({ id, conversationId, onMenu }: Props) {
+export function EarlierMessage({ id, conversationId, ...actions }: Props) {
   const now = useNow();
   const message = useMessageById(id, []);
   useMarkSeen([id]);
@@ -32,7 +33,7 @@ export function EarlierMessage({ id, conversationId, onMenu }: Props) {
         />
       </View>
       <ScrollView>
-        <MessageLine message={message} when={formatMoment(message.createdAt, now)} onMenu={onMenu} />
+        <MessageLine message={message} when={formatMoment(message.createdAt, now)} {...actions} />
       </ScrollView>
     </View>
   );

@@ -1,5 +1,5 @@
 import { MESSAGE_DELETED } from '@muster/contract';
-import { router } from 'expo-router';
+
 import { memo } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
@@ -26,16 +26,13 @@ function Failure({ entry }: { entry: OutboxEntry }) {
   );
 }
 
-function Content({
-  message: { body, mentioned, quote, replyToId, attachments, taskId, unsent },
-}: {
-  message: ShownMessage;
-}) {
+function Content({ message, onQuote }: Pick<Props, 'message' | 'onQuote'>) {
+ const { body, mentioned, quote, replyToId, attachments, taskId, unsent } = message;
   return (
     <>
       {quote && (
         <Touchable
-          onPress={() => router.setParams({ messageId: replyToId })}
+          onPress={() => onQuote(replyToId!)}
           className="min-h-11 flex-row items-center"
         >
           <Quote heading={quote.sender.name} excerpt={quote.excerpt} />
@@ -55,14 +52,20 @@ interface Props {
   /** In place of the time of day. */
   when?: string;
   onMenu(message: ShownMessage): void;
+  onQuote(originalId: string): void;
 }
 
-export const MessageLine = memo(function MessageLine({ message, isMarked, when, onMenu }: Props) {
+export const MessageLine = memo(function MessageLine({ message, isMarked, when, onMenu, onQuote }: Props) {
   const { sender, deleted } = message;
   const openMenu = () => !deleted && onMenu(message);
   const status = message.unsent
     ? !message.unsent.problem && 'sending'
     : joinDetails(when ?? formatTime(message.createdAt), message.editedAt && !deleted && 'edited');
+  function openMenuUnlessOnLink(event: MouseEvent) {
+    if (event.target instanceof HTMLAnchorElement) return;
+    event.preventDefault();
+    openMenu();
+  }
   const isWeb = Platform.OS === 'web';
   return (
     // Not a button, since it holds links and buttons: a keyboard gets "…", and a screen reader an action on the name.
@@ -70,7 +73,7 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
       accessible={false}
       tabIndex={-1}
       onLongPress={openMenu}
-      {...(isWeb && { onContextMenu: (event: MouseEvent) => (event.preventDefault(), openMenu()) })}
+      {...(isWeb && { onContextMenu: openMenuUnlessOnLink })}
       className={`group flex-row gap-3 px-4 py-2 web:cursor-auto web:outline-none ${isMarked ? 'bg-field' : 'web:hover:bg-card'}`}
     >
       <Avatar of={sender} size={40} />
@@ -95,7 +98,7 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
             {MESSAGE_DELETED}
           </Text>
         ) : (
-          <Content message={message} />
+          <Content message={message} onQuote={onQuote} />
         )}
       </View>
       {isWeb && !deleted && (

@@ -1,6 +1,7 @@
 import type { Chat } from '@muster/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { router } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { Button, IconButton, Loaded, Placeholder, Text } from '@/components/ui';
 import type { ChatHistory, ShownMessage, StreamRow } from '@/hooks/chat/useChatHistory';
@@ -15,6 +16,9 @@ const FROM_BOTTOM = {
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
 };
+
+/** For 100 ms after its first layout, FlashList keeps returning to the position that it started at. */
+const SETTLE_MS = 150;
 
 const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) =>
   contentSize.height - contentOffset.y < 1.5 * height;
@@ -47,12 +51,16 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
   useMarkRead(chat, topicId, items, isAtEnd);
 
   const linked = linkedId ? rows.find(({ message }) => message?.id === linkedId) : undefined;
-  const scrolledTo = useRef<string>(undefined);
+  const [quoteTaps, setQuoteTaps] = useState(0);
+  const onQuote = useCallback((messageId: string) => {
+    router.setParams({ messageId });
+    setQuoteTaps((count) => count + 1);
+  }, []);
+  const showLinked = useEffectEvent(() => linked && list.current?.scrollToItem({ item: linked, viewPosition: 0.5 }));
   useEffect(() => {
-    if (!isLaidOut || scrolledTo.current === linked?.key) return;
-    scrolledTo.current = linked?.key;
-    if (linked) list.current?.scrollToItem({ item: linked, viewPosition: 0.5 });
-  }, [linked, isLaidOut]);
+    const timer = isLaidOut ? setTimeout(() => showLinked(), SETTLE_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [linked?.key, quoteTaps, isLaidOut]);
 
   const last = rows.at(-1);
   const justWritten = last?.message?.unsent && last.key;
@@ -71,7 +79,7 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
   return (
     <View className="flex-1">
       {linkedId && !linked && !history.isPending && (
-        <EarlierMessage id={linkedId} conversationId={chat.id} onMenu={onMenu} />
+        <EarlierMessage id={linkedId} conversationId={chat.id} onMenu={onMenu} onQuote={onQuote} />
       )}
       <FlashList
         ref={list}
@@ -81,7 +89,7 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
         getItemType={(row) => (row.message ? 'message' : 'day')}
         renderItem={({ item }) =>
           item.message ? (
-            <MessageLine message={item.message} isMarked={item === linked} onMenu={onMenu} />
+            <MessageLine message={item.message} isMarked={item === linked} onMenu={onMenu} onQuote={onQuote} />
           ) : (
             <DayHeading day={item.day} />
           )

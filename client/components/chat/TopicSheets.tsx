@@ -47,7 +47,7 @@ export function TopicsSheet({ group, onOpen, onClose }: Props) {
               action={
                 group.can.manage && (
                   <IconButton
-                    name={topic.archived ? 'unarchive' : 'archive'}
+                    name={topic.archived ? 'restore' : 'archive'}
                     label={`${topic.archived ? 'Restore' : 'Archive'} ${topic.name}`}
                     colour="muted"
                     onPress={() => toggle.run(topic)}

@@ -46,6 +46,7 @@ test('a member changes topic, mentions, replies, edits, copies and deletes', asy
   await say(ana, 'See https://example.test/plan.');
   const question = await say(ana, 'Which day?', { topicId });
   await launchSignedIn(server, wei, `/chats/${group.id}`);
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
   await press('https://example.test/plan', 'link');
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.test/plan');
   await press(/^Launch/);

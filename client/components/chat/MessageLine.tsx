@@ -27,14 +27,11 @@ function Failure({ entry }: { entry: OutboxEntry }) {
 }
 
 function Content({ message, onQuote }: Pick<Props, 'message' | 'onQuote'>) {
- const { body, mentioned, quote, replyToId, attachments, taskId, unsent } = message;
+  const { body, mentioned, quote, replyToId, attachments, taskId, unsent } = message;
   return (
     <>
       {quote && (
-        <Touchable
-          onPress={() => onQuote(replyToId!)}
-          className="min-h-11 flex-row items-center"
-        >
+        <Touchable onPress={() => onQuote(replyToId!)} className="min-h-11 flex-row items-center">
           <Quote heading={quote.sender.name} excerpt={quote.excerpt} />
         </Touchable>
       )}

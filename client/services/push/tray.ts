@@ -1,6 +1,6 @@
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import type { Event, Notification, NotificationSettings } from '@notifee/react-native';
-import type { Tray } from './PushGateway';
+import type { PushMessage, Tray } from './PushGateway';
 
 const isGranted = (settings: NotificationSettings) => settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 /** Notifee reads a title and body as HTML on Android. */
@@ -20,24 +20,27 @@ async function handleEvent({ type, detail }: Event) {
 
 notifee.onBackgroundEvent(handleEvent);
 
+/** A message as Notifee takes it, to be shown now or by a trigger. Creates its Android channel. */
+export async function notificationFor({ id, title, body, link, isAlert }: PushMessage): Promise<Notification> {
+  const channelId = await notifee.createChannel({
+    ...(isAlert ? { id: 'alerts', name: 'Alerts' } : { id: 'activity', name: 'Messages and activity' }),
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  return {
+    id,
+    title: asText(title),
+    body: asText(body),
+    data: { link },
+    android: { channelId, pressAction: { id: 'default' } },
+    ios: { sound: 'default', interruptionLevel: isAlert ? 'timeSensitive' : 'active' },
+  };
+}
+
 export const tray: Tray = {
   isAllowed: async () => isGranted(await notifee.getNotificationSettings()),
   askPermission: async () => isGranted(await notifee.requestPermission()),
-  async show({ id, title, body, link, isAlert }) {
-    const channelId = await notifee.createChannel({
-      ...(isAlert ? { id: 'alerts', name: 'Alerts' } : { id: 'activity', name: 'Messages and activity' }),
-      importance: AndroidImportance.HIGH,
-      sound: 'default',
-    });
-    await notifee.displayNotification({
-      id,
-      title: asText(title),
-      body: asText(body),
-      data: { link },
-      android: { channelId, pressAction: { id: 'default' } },
-      ios: { sound: 'default', interruptionLevel: isAlert ? 'timeSensitive' : 'active' },
-    });
-  },
+  show: async (message) => void (await notifee.displayNotification(await notificationFor(message))),
   dismiss: (id) => notifee.cancelDisplayedNotification(id),
   clear: () => notifee.cancelAllNotifications(),
   onTap(open) {

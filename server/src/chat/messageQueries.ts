@@ -1,4 +1,4 @@
-import { excerptOf, type Message, type PageQuery } from '@muster/contract';
+import { excerptOf, type Message, type PageQuery, type PersonRef } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { fetchPage, inBatches, isoTime, optionalIsoTime, type Feed, type Scope } from '../platform';
 import { namedTopicId, visibleMessages } from './access';
@@ -17,16 +17,19 @@ export const messagesById = ({ db }: Scope, ids: (string | null)[]) =>
     (batch) => db.selectFrom('messages').selectAll().where('id', 'in', batch).execute(),
   );
 
-export async function presentMessages(scope: Scope, rows: MessageRow[]): Promise<Message[]> {
+/** `known` is someone whom the caller has loaded already, which spares most new messages a query. */
+export async function presentMessages(scope: Scope, rows: MessageRow[], known?: PersonRef): Promise<Message[]> {
   const originals = await messagesById(
     scope,
     rows.map((row) => row.replyToId),
   );
   const parsed = rows.map((row) => ({ ...row, ...contentOf(row) }));
-  const person = await loadPersonRefs(scope, [
-    ...originals.map((row) => row.senderId),
-    ...parsed.flatMap((row) => [row.senderId, ...row.mentions]),
-  ]);
+  const named = [...originals.map((row) => row.senderId), ...parsed.flatMap((row) => [row.senderId, ...row.mentions])];
+  const loaded = await loadPersonRefs(
+    scope,
+    named.filter((id) => id !== known?.id),
+  );
+  const person = (id: string) => (id === known?.id ? known : loaded(id));
   const quotes = new Map(
     originals.map((row) => [row.id, { sender: person(row.senderId), excerpt: excerptOf(contentOf(row)) }]),
   );
@@ -41,7 +44,8 @@ export async function presentMessages(scope: Scope, rows: MessageRow[]): Promise
   }));
 }
 
-export const presentMessage = async (scope: Scope, row: MessageRow) => (await presentMessages(scope, [row]))[0]!;
+export const presentMessage = async (scope: Scope, row: MessageRow, known?: PersonRef) =>
+  (await presentMessages(scope, [row], known))[0]!;
 
 export async function listMessages(scope: Scope, topic: TopicRow, query: PageQuery) {
   const messages = scope.db.selectFrom('messages').selectAll().where('topicId', '=', topic.id);

@@ -1,5 +1,6 @@
 import { conversationStream, isReadBySending, type chatCommands, type Message } from '@muster/contract';
 import type { z } from 'zod';
+import { presentPersonRef } from '../directory';
 import { attachFiles } from '../files';
 import { conflict, invalid, newId, notFound, precompile, publish, type Actor, type Tx } from '../platform';
 import { findMessage, lastSeqOfTopic, lockConversation } from './access';
@@ -16,14 +17,16 @@ const selectDestination = precompile(
     db
       .selectFrom('memberships')
       .innerJoin('conversations', 'conversations.id', 'memberships.conversationId')
+      .innerJoin('users', 'users.id', 'memberships.userId')
       .leftJoin('topics', (join) =>
         join.onRef('topics.conversationId', '=', 'conversations.id').on('topics.id', '=', draft.topicId),
       )
       .leftJoin('readMarks', (join) =>
         join.on('readMarks.userId', '=', draft.senderId).on('readMarks.topicId', '=', draft.topicId),
       )
+      .select(['users.id', 'users.name', 'photoFileId', 'isExternal'])
       .select([
-        'conversations.name',
+        'conversations.name as groupName',
         'activeAt',
         'topics.archived as isArchived',
         'readMarks.seq as readSeq',
@@ -93,18 +96,18 @@ export async function sendMessage(tx: Tx, actor: Actor, draft: Draft, taskId: st
   if (isReadBySending(row, destination.readSeq ?? 0)) {
     await moveReadMark(tx.db, { userId: actor.id, topicId: row.topicId, seq: row.seq, readAt: row.createdAt });
   }
-  const message = await presentMessage(tx, row);
+  const message = await presentMessage(tx, row, presentPersonRef(destination));
   await publish(tx, conversationStream(conversationId), 'message:new', message);
 
   const { mentions, quote } = message;
-  if (mentions.length > 0) await notifyOfMessage(tx, 'mention', mentions, message, destination.name);
+  if (mentions.length > 0) await notifyOfMessage(tx, 'mention', mentions, message, destination.groupName);
   if (quote && !mentions.includes(quote.sender.id)) {
     await notifyOfMessage(
       tx,
       'reply',
       await membersAmong(tx, conversationId, [quote.sender.id]),
       message,
-      destination.name,
+      destination.groupName,
     );
   }
   return message;

@@ -1,0 +1,36 @@
+import { taskFieldsSchema, type BulkChange } from '@muster/contract';
+import { DateTime } from 'luxon';
+import { parseOrRefuse, Refusal, type Actor, type Context, type Tx } from '../platform';
+import { accessTask, NO_DUE, setStatus, updateTask, type TaskRow } from '../tasks';
+
+const dueSchema = taskFieldsSchema.pick({ dueAt: true, dueDate: true, timeZone: true });
+
+/** A task that is due at 19:00 on the caller's clock is due at 19:00 on its new day. */
+function movedTo(task: TaskRow, dueDate: string | null, timeZone: string) {
+  if (!dueDate) return { dueDate: null, dueAt: null };
+  if (task.dueDate || task.dueAt === NO_DUE) return { dueDate, timeZone };
+  const { hour, minute } = DateTime.fromMillis(task.dueAt, { zone: timeZone });
+  return { dueAt: DateTime.fromISO(dueDate, { zone: timeZone }).set({ hour, minute }).toISO(), timeZone };
+}
+
+async function changeOne(tx: Tx, actor: Actor, id: string, change: BulkChange) {
+  const task = await accessTask(tx, actor, id);
+  if ('status' in change) return setStatus(tx, actor, id, change.status);
+  if ('dueDate' in change) return updateTask(tx, actor, id, parseOrRefuse(dueSchema, movedTo(task, change.dueDate, change.timeZone)));
+  const scope = task.seriesId ? change.scope : undefined;
+  return updateTask(tx, actor, id, { ...change, scope });
+}
+
+/** Each task has a transaction of its own, so that one refusal leaves the others changed. */
+export async function changeMany(ctx: Context, actor: Actor, ids: string[], change: BulkChange) {
+  const refused: { id: string; message: string }[] = [];
+  for (const id of new Set(ids)) {
+    try {
+      await ctx.write((tx) => changeOne(tx, actor, id, change));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refused.push({ id, message: error.message });
+    }
+  }
+  return { refused };
+}

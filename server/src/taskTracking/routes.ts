@@ -1,0 +1,53 @@
+import { fillPath, trackingRoutes } from '@muster/contract';
+import { onRoute, optionalIsoTime, type Actor, type Context, type Tx } from '../platform';
+import { changeMany } from './bulk';
+import { createFeed, renderFeed, revokeFeed } from './calendarFeed';
+import { exportParts, exportView } from './exports';
+import { countFigures, listWorkloads } from './figures';
+import { listLeavers, transferTasks } from './handover';
+import { countDays, countSections, listTasks } from './lists';
+import { accessEveryoneTask, listParts, nextNudgeAt, nudge } from './parts';
+import { readPreferences } from './preferences';
+import { setSummary } from './summary';
+
+async function showPreferences(ctx: Context, actor: Actor) {
+  const { summary, feedToken } = await readPreferences(ctx, actor.id);
+  return { summary, feedUrl: feedToken && ctx.config.publicUrl + fillPath(trackingRoutes.feed, { token: feedToken }) };
+}
+
+async function changePreferences(ctx: Context, actor: Actor, change: (tx: Tx, userId: string) => Promise<void>) {
+  await ctx.write((tx) => change(tx, actor.id));
+  return showPreferences(ctx, actor);
+}
+
+export const routes = [
+  onRoute(trackingRoutes.list, ({ ctx, actor, query }) => listTasks(ctx, actor.id, query)),
+  onRoute(trackingRoutes.counts, ({ ctx, actor, query }) => countSections(ctx, actor.id, query)),
+  onRoute(trackingRoutes.month, ({ ctx, actor, query }) => countDays(ctx, actor.id, query)),
+  onRoute(trackingRoutes.exportView, async ({ ctx, actor, query, reply }) => exportView(ctx, reply, actor.id, query)),
+  onRoute(trackingRoutes.changeMany, ({ ctx, actor, body }) => changeMany(ctx, actor, body.ids, body.change)),
+  onRoute(trackingRoutes.figures, ({ ctx, actor, query }) => countFigures(ctx, actor, query)),
+  onRoute(trackingRoutes.workloads, ({ ctx, actor, query }) => listWorkloads(ctx, actor, query)),
+
+  onRoute(trackingRoutes.parts, async ({ ctx, actor, params, query }) => listParts(ctx, await accessEveryoneTask(ctx, actor, params.id), query)),
+  onRoute(trackingRoutes.exportParts, async ({ ctx, actor, params, query, reply }) =>
+    exportParts(ctx, reply, await accessEveryoneTask(ctx, actor, params.id), query),
+  ),
+  onRoute(trackingRoutes.nextNudge, async ({ ctx, actor, params }) => ({
+    at: optionalIsoTime(await nextNudgeAt(ctx, await accessEveryoneTask(ctx, actor, params.id))),
+  })),
+  onRoute(trackingRoutes.nudge, ({ ctx, actor, params }) => ctx.write((tx) => nudge(tx, actor, params.id))),
+
+  onRoute(trackingRoutes.preferences, ({ ctx, actor }) => showPreferences(ctx, actor)),
+  onRoute(trackingRoutes.setSummary, ({ ctx, actor, body }) => changePreferences(ctx, actor, (tx, userId) => setSummary(tx, userId, body.summary))),
+  onRoute(trackingRoutes.createFeed, ({ ctx, actor }) => changePreferences(ctx, actor, createFeed)),
+  onRoute(trackingRoutes.revokeFeed, ({ ctx, actor }) => changePreferences(ctx, actor, revokeFeed)),
+  onRoute(trackingRoutes.feed, async ({ ctx, params, reply }) => {
+    const calendar = await renderFeed(ctx, params.token);
+    reply.type('text/calendar; charset=utf-8');
+    return calendar;
+  }),
+
+  onRoute(trackingRoutes.leavers, ({ ctx, query }) => listLeavers(ctx, query)),
+  onRoute(trackingRoutes.transfer, ({ ctx, actor, params, body }) => transferTasks(ctx, actor, params.id, body.successorId)),
+];

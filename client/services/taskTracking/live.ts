@@ -1,1 +1,52 @@
-export {};
+import { trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
+import { editItems, forget, keyOf, queryClient, refetch } from '@/services/offline/cache';
+import { onServerEvent } from '@/services/realtime/events';
+import { onTaskStored } from '@/services/tasks/live';
+import { useSession } from '@/stores/session';
+import { fitsView, placed } from './viewRules';
+
+const REFETCH_WAIT_MS = 400;
+const COUNTED = [trackingRoutes.counts, trackingRoutes.month, trackingRoutes.figures, trackingRoutes.workloads];
+
+const waiting = new Set<string>();
+
+/** A burst of changes, such as an import, costs one request. */
+function refetchSoon(route: Route, input: object = {}) {
+  const key = JSON.stringify(keyOf(route, input));
+  if (waiting.has(key)) return;
+  waiting.add(key);
+  setTimeout(() => {
+    waiting.delete(key);
+    void queryClient.invalidateQueries({ queryKey: keyOf(route, input) });
+  }, REFETCH_WAIT_MS);
+}
+
+/** Most lists are edited in place, so that a change seen by 5,000 people is not followed by 5,000 requests. */
+function storeInLists(task: Task | Removed): void {
+  const viewerId = useSession.getState().user?.id;
+  if (!viewerId) return;
+  editItems(trackingRoutes.list, {}, (tasks, { input, complete }) => {
+    if ('removed' in task) return tasks.filter(({ id }) => id !== task.id);
+    if (tasks.some(({ id, version }) => id === task.id && version > task.version)) return tasks;
+    const view = input.query as TaskView;
+    const fits = fitsView(task, view, viewerId, Date.now());
+    if (fits === undefined) refetchSoon(trackingRoutes.list, input);
+    return placed(tasks, task, fits, view, complete);
+  });
+  COUNTED.forEach((route) => refetchSoon(route));
+  const about = { params: { id: task.id } };
+  if ('removed' in task) forget(trackingRoutes.parts, about);
+  else if (task.progress) refetchSoon(trackingRoutes.parts, about);
+}
+
+onTaskStored(storeInLists);
+
+onServerEvent('conversation:update', (chat) => {
+  if (!('removed' in chat)) return;
+  editItems(trackingRoutes.list, {}, (tasks) => tasks.filter((task) => task.assigneeGroupId !== chat.id));
+  [trackingRoutes.list, ...COUNTED].forEach((route) => void refetch(route));
+});
+
+onServerEvent('notification:new', (notification) => {
+  if ('targetType' in notification && notification.targetType === 'taskHandover') refetchSoon(trackingRoutes.list);
+});

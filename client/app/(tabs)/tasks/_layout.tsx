@@ -1,4 +1,4 @@
-import { TaskList } from '@/components/tasks/TaskList';
+import { TaskList } from '@/components/taskTracking/TaskList';
 import { SplitStack } from '@/components/shell/SplitStack';
 
 export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,33 @@
+import type { TaskView } from '@muster/contract';
+import { View } from 'react-native';
+import { STATUS_LABELS } from '@/components/tasks/wording';
+import { Chip } from '@/components/ui';
+import { useViewNames } from '@/hooks/taskTracking/useViewNames';
+import { changeView, useTaskView } from '@/services/taskTracking/viewStore';
+import { dayOf, formatDate } from '@/utils/dates';
+import { PRIORITY_LABELS, SECTION_LABELS, SORT_LABELS } from './wording';
+
+/** Everything that narrows the view, so that a remembered filter never hides tasks unnoticed. */
+export function ActiveFilters({ withSearch }: { withSearch?: boolean }) {
+  const view = useTaskView();
+  const names = useViewNames(view);
+  const labels: Record<Exclude<keyof TaskView, 'filter'>, string | false | undefined> = {
+    q: withSearch && view.q && `“${view.q}”`,
+    groupId: names.group,
+    personId: names.person && (view.filter === 'assigned' ? `From ${names.person}` : names.person),
+    status: view.status && view.status !== 'done' && STATUS_LABELS[view.status],
+    priority: view.priority && `${PRIORITY_LABELS[view.priority]} priority`,
+    due: view.due && SECTION_LABELS[view.due],
+    dueFrom: view.dueFrom && `Due from ${formatDate(view.dueFrom)}`,
+    dueTo: view.dueTo && `Due until ${formatDate(view.dueTo)}`,
+    finishedFrom: view.finishedFrom && `Finished from ${formatDate(dayOf(view.finishedFrom))}`,
+    finishedBefore: view.finishedBefore && `Finished before ${formatDate(dayOf(view.finishedBefore))}`,
+    timing: view.timing && (view.timing === 'late' ? 'Finished late' : 'Finished on time'),
+    sort: view.sort && `Sorted by ${SORT_LABELS[view.sort].toLowerCase()}`,
+  };
+  return (
+    <View className="flex-row flex-wrap gap-x-2 px-4">
+      {Object.entries(labels).map(([field, label]) => !!label && <Chip key={field} removes label={label} onPress={() => changeView({ [field]: undefined })} />)}
+    </View>
+  );
+}

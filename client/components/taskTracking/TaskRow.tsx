@@ -1,0 +1,80 @@
+import { viewerStatus, type Task, type TaskView } from '@muster/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Avatar, Icon, Text, Touchable } from '@/components/ui';
+import { useSideDrag } from '@/hooks/taskTracking/useSideDrag';
+import { toggleDone } from '@/services/taskTracking/actions';
+import { statusIn } from '@/services/taskTracking/viewRules';
+import { spokenTask, TaskFacts } from './TaskFacts';
+import { STATUS_ICONS } from './wording';
+
+const SWIPE_DISTANCE = 96;
+
+interface Props {
+  task: Task;
+  view: TaskView;
+  now: number;
+  /** Its detail is open beside the list. */
+  current: boolean;
+  /** Undefined unless tasks are being selected. */
+  selected?: boolean;
+  onOpen(): void;
+  onSelect?(): void;
+}
+
+export function TaskRow({ task, view, now, current, selected, onOpen, onSelect }: Props) {
+  const [offset, setOffset] = useState(0);
+  const isSelecting = selected !== undefined;
+  const mine = viewerStatus(task);
+  const swipe = useSideDrag({
+    enabled: task.can.changeStatus && !isSelecting,
+    onMove: ({ dx }) => setOffset(Math.max(0, dx)),
+    onEnd(point) {
+      setOffset(0);
+      if (point && point.dx >= SWIPE_DISTANCE) toggleDone(task);
+    },
+  });
+  const facts = { task, now, status: statusIn(view, task) };
+  const face = view.filter !== 'assigned' ? task.assignee : task.can.edit ? null : task.creator;
+  const ground = current || selected ? 'bg-field' : offset > 0 ? 'bg-card' : 'web:hover:bg-card';
+  return (
+    <View {...swipe.props} className="overflow-hidden web:touch-pan-y web:select-none">
+      {offset > 0 && (
+        <View style={{ width: offset }} className={`absolute inset-y-0 items-center justify-center ${offset >= SWIPE_DISTANCE ? 'bg-filled' : 'bg-track'}`}>
+          <Icon name={mine === 'done' ? 'undo' : 'check'} colour={offset >= SWIPE_DISTANCE ? 'white' : 'ink'} />
+        </View>
+      )}
+      <View className={`flex-row items-center pl-1.5 ${ground}`} style={{ transform: [{ translateX: offset }] }}>
+        <Touchable
+          role="checkbox"
+          aria-label={`${isSelecting ? 'Select' : 'Finish'} ${task.title}`}
+          aria-checked={selected ?? mine === 'done'}
+          disabled={!isSelecting && !task.can.changeStatus}
+          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.() : toggleDone(task)))}
+          className="h-12 w-11 items-center justify-center"
+        >
+          {isSelecting ? (
+            <Icon name={selected ? 'check-box' : 'check-box-outline-blank'} colour={selected ? 'link' : 'muted'} />
+          ) : (
+            <Icon name={STATUS_ICONS[mine]} colour={mine === 'open' || mine === 'cancelled' ? 'muted' : 'link'} />
+          )}
+        </Touchable>
+        <Touchable
+          aria-label={spokenTask(facts)}
+          aria-current={current || undefined}
+          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.() : onOpen()))}
+          onLongPress={onSelect}
+          className="min-h-12 flex-1 flex-row items-center gap-3 py-2.5 pl-0.5 pr-4"
+        >
+          <View className="flex-1">
+            <Text size="row" numberOfLines={2}>
+              {task.title}
+            </Text>
+            <TaskFacts {...facts} />
+          </View>
+          {face && <Avatar of={face} size={28} />}
+        </Touchable>
+      </View>
+    </View>
+  );
+}

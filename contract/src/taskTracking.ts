@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, idParams, idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery } from './common';
 import { textSchema, timeZoneSchema } from './common';
 import { ADMINS_ONLY, personRefSchema } from './directory';
+import { columnsParameter, lineProblemSchema, sheetLayoutSchema } from './filesSheets';
 import { defineRoutes } from './route';
 import { taskPrioritySchema, taskSchema, taskStatusSchema } from './tasks';
 import { TASK_SECTIONS, zonedViewSchema } from './taskTrackingViews';
@@ -71,7 +72,8 @@ export type DateOrder = z.output<typeof dateOrderSchema>;
 
 const taskImportSchema = z.object({
   created: count,
-  problems: z.array(z.object({ line: count, message: z.string() })),
+  problems: z.array(lineProblemSchema),
+  layout: sheetLayoutSchema,
   /** The first tasks, as they were understood. */
   sample: z.array(
     z.object({
@@ -170,7 +172,8 @@ export const trackingRoutes = defineRoutes({
     query: z.object({
       /** Makes the import idempotent. */
       id: idSchema.optional(),
-      dryRun: z.stringbool().optional(),
+      dryRun: z.stringbool().default(false),
+      columns: columnsParameter,
       dateOrder: dateOrderSchema.optional(),
       timeZone: zonedViewSchema.shape.timeZone,
     }),

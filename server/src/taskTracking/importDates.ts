@@ -1,4 +1,4 @@
-import type { DateOrder } from '@muster/contract';
+import type { DateOrder, SheetLayout } from '@muster/contract';
 import { strict } from 'chrono-node/en';
 import { DateTime } from 'luxon';
 import { Refusal } from '../platform';
@@ -12,7 +12,7 @@ const SERIAL_EPOCH = DateTime.utc(1899, 12, 30);
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 
 /** The order that the dates themselves prove. Where they leave it open, or disagree, the person is asked. */
-export function dateOrderOf(dates: { line: number; text: string }[]): DateOrder {
+export function dateOrderOf(dates: { line: number; text: string }[], layout: SheetLayout): DateOrder {
   const numeric = dates.flatMap((date) => {
     const [, first, second] = YEAR_LAST.exec(date.text.replace(WEEKDAY, '')) ?? [];
     return first ? { ...date, first: Number(first), second: Number(second) } : [];
@@ -22,7 +22,7 @@ export function dateOrderOf(dates: { line: number; text: string }[]): DateOrder 
   if (dayFirst !== monthFirst) return dayFirst ? 'dayFirst' : 'monthFirst';
   const doubtful = numeric.find(({ first, second }) => first !== second && (dayFirst || Math.max(first, second) <= 12));
   if (!doubtful) return 'dayFirst';
-  throw new Refusal(400, 'ambiguousDates', `Line ${doubtful.line} has the date “${doubtful.text}”. Does the day or the month come first in this file?`);
+  throw new Refusal(400, 'ambiguousDates', `Line ${doubtful.line} has the date “${doubtful.text}”. Does the day or the month come first in this file?`, { details: { layout } });
 }
 
 function withYearFirst(text: string, order: DateOrder): string {

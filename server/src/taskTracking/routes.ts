@@ -1,10 +1,12 @@
+import { buffer } from 'node:stream/consumers';
 import { fillPath, trackingRoutes } from '@muster/contract';
-import { onRoute, optionalIsoTime, type Actor, type Context, type Tx } from '../platform';
+import { onRoute, optionalIsoTime, uploadedFile, type Actor, type Context, type Tx } from '../platform';
 import { changeMany } from './bulk';
 import { createFeed, renderFeed, revokeFeed } from './calendarFeed';
 import { exportParts, exportView } from './exports';
 import { countFigures, listWorkloads } from './figures';
 import { listLeavers, transferTasks } from './handover';
+import { importTasks } from './importTasks';
 import { countDays, countSections, listTasks } from './lists';
 import { accessEveryoneTask, listParts, nextNudgeAt, nudge } from './parts';
 import { readPreferences } from './preferences';
@@ -26,6 +28,7 @@ export const routes = [
   onRoute(trackingRoutes.month, ({ ctx, actor, query }) => countDays(ctx, actor.id, query)),
   onRoute(trackingRoutes.exportView, async ({ ctx, actor, query, reply }) => exportView(ctx, reply, actor.id, query)),
   onRoute(trackingRoutes.changeMany, ({ ctx, actor, body }) => changeMany(ctx, actor, body.ids, body.change)),
+  onRoute(trackingRoutes.importTasks, async ({ ctx, actor, query, request }) => importTasks(ctx, actor, await buffer((await uploadedFile(request)).bytes), query)),
   onRoute(trackingRoutes.figures, ({ ctx, actor, query }) => countFigures(ctx, actor, query)),
   onRoute(trackingRoutes.workloads, ({ ctx, actor, query }) => listWorkloads(ctx, actor, query)),
 

@@ -1,0 +1,1 @@
+export { TaskImport as default } from '@/components/taskTracking/TaskImport';

@@ -1,10 +1,10 @@
-import { accountRoutes, chatRoutes, DAY, HOUR, MINUTE, notificationRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatRoutes, DAY, HOUR, MINUTE, notificationRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createGroup } from '../support/groups';
 import { create, depot, finish, titles } from './support';
 
 const notices = async (person, pattern) => (await person.all(notificationRoutes.list)).filter(({ title }) => pattern.test(title));
-const disable = (admin, person) => admin.call(accountRoutes.update, { params: person, body: { status: 'disabled' } });
+const disable = (admin, person) => admin.call(accountAdminRoutes.update, { params: person, body: { status: 'disabled' } });
 
 test('an everyone task lists who has done it, and reminds the others at most once an hour', async () => {
   const { server, maya, ana, wei, sam, group } = await depot();

@@ -1,0 +1,33 @@
+import { chatRoutes, taskRoutes } from '@muster/contract';
+import { waitFor } from '@testing-library/react-native';
+import { launchSignedIn, press, see, seeNo } from './support/app';
+import { realServer } from './support/realServer';
+
+const server = realServer();
+
+test('a lead ticks a task, undoes it, sees who has not done one, and opens the tasks behind a figure', async () => {
+  const [lead, ana] = [await server.person('Tomas Lind'), await server.person('Ana Ribeiro')];
+  const group = await lead.call(chatRoutes.create, { body: { kind: 'group', name: 'North Depot', memberIds: [ana.id] } });
+  const log = await lead.call(taskRoutes.create, { body: { title: 'Sign the log', dueDate: '2020-01-01' } });
+  await lead.call(taskRoutes.create, { body: { title: 'Refresher', assigneeGroupId: group.id, groupMode: 'everyone' } });
+  const expectStatus = (status) => waitFor(async () => expect((await lead.call(taskRoutes.get, { params: log })).status).toBe(status));
+
+  await launchSignedIn(server, lead, '/tasks');
+  await see('Overdue · 1');
+  await press('Finish Sign the log', 'checkbox');
+  await seeNo('Overdue · 1');
+  await expectStatus('done');
+  await press('Undo');
+  await expectStatus('open');
+
+  await press(/^Refresher,/);
+  await see('Ana Ribeiro');
+  await press('Remind 1');
+  await see(/^Reminded\. Again from/);
+  await press('Back');
+
+  await press('Tracking');
+  await press('Ana Ribeiro, open: 1');
+  await see('Ana Ribeiro: open');
+  await see('No date · 1');
+});

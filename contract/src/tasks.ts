@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from './common';
 import { fileIdsSchema } from './files';
 import { defineRoutes } from './route';
-import { MAX_CHECKLIST_ITEMS, taskCommentSchema, taskFieldsSchema, taskFilterSchema } from './tasksRecords';
+import { MAX_CHECKLIST_ITEMS, taskCommentSchema, taskFieldsSchema } from './tasksRecords';
 import { taskSchema, taskStatusSchema, taskTemplateSchema, templateFieldsSchema } from './tasksRecords';
 import { MAX_COMMENT_LENGTH, timelineEntrySchema, type Task } from './tasksRecords';
 
@@ -35,13 +35,6 @@ const onTask = { method: 'POST', params: idParams, response: taskSchema } as con
 const templateBody = templateFieldsSchema.extend({ groupId: idSchema.nullish() });
 
 export const taskRoutes = defineRoutes({
-  list: {
-    method: 'GET',
-    path: '/tasks',
-    summary: 'Tasks by due time; without status, the open and in-progress ones',
-    query: pageQuery.extend({ filter: taskFilterSchema.default('assigned'), status: taskStatusSchema.optional() }),
-    response: pageOf(taskSchema),
-  },
   get: { ...onTask, method: 'GET', path: '/tasks/:id', summary: 'One task' },
   create: {
     method: 'POST',

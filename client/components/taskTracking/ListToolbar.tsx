@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
-import { exportView } from '@/services/taskTracking/actions';
+import { exportView } from '@/services/taskTracking/exports';
 import { changeView, useTaskView } from '@/services/taskTracking/viewStore';
 import { FilterSheet } from './FilterSheet';
 

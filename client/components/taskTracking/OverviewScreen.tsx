@@ -7,7 +7,7 @@ import { useViewInUrl } from '@/hooks/taskTracking/useViewInUrl';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
 import { useAction } from '@/hooks/useAction';
 import { useWide } from '@/hooks/useWide';
-import { exportView } from '@/services/taskTracking/actions';
+import { exportView } from '@/services/taskTracking/exports';
 import { showView } from '@/services/taskTracking/viewStore';
 import { GroupSheet } from './pickers';
 import { FILTER_LABELS } from './wording';

@@ -11,7 +11,7 @@ function mainFact(task: Task): string | null {
   if (progress) return `${progress.done.toLocaleString()} of ${progress.total.toLocaleString()} done`;
   if (task.can.claim) return 'Unclaimed';
   if (checklist.length > 0) return `${checklist.filter(({ done }) => done).length}/${checklist.length} steps`;
-  if (repeat) return repeatLabel(task);
+  if (repeat) return repeatLabel(repeat);
   return commentCount > 0 ? countOf(commentCount, 'comment') : null;
 }
 

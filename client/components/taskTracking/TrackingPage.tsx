@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
 import { openPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
-import { exportView } from '@/services/taskTracking/actions';
+import { exportView } from '@/services/taskTracking/exports';
 import { useTaskView, zoned } from '@/services/taskTracking/viewStore';
 import { OverviewScreen } from './OverviewScreen';
 import { TaskRows } from './TaskRows';

@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
 import { storeTask } from '@/services/tasks/live';
-import { saveCsv } from '@/services/taskTracking/actions';
+import { saveCsv } from '@/services/taskTracking/exports';
 import { zoned } from '@/services/taskTracking/viewStore';
 import { toast } from '@/services/toast';
 import { dayOf, formatMoment, formatTime } from '@/utils/dates';

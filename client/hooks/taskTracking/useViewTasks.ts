@@ -28,9 +28,10 @@ export function useViewTasks(view: TaskView) {
   }, [hasLapsed, now, recount]);
 
   const loaded = new Set(query.items);
-  const tasks = usePendingTasks(query.items).reduce(
-    (list, task) => (loaded.has(task) ? list : placed(list, task, fitsView(task, view, me.id, now), view, !query.hasNextPage)),
-    query.items,
+  const pending = usePendingTasks(query.items);
+  const tasks = [...pending.tasks.filter((task) => !loaded.has(task)), ...pending.created].reduce(
+    (list, task) => placed(list, task, fitsView(task, view, me.id, now), view, !query.hasNextPage),
+    pending.tasks,
   );
 
   const counts = tally(tasks, now);

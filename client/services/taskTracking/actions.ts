@@ -1,12 +1,10 @@
 import { MAX_BULK_TASKS, trackingRoutes, viewerStatus } from '@muster/contract';
-import type { BulkChange, Route, RouteInput, Task, TaskStatus, TaskView } from '@muster/contract';
+import type { BulkChange, Task, TaskStatus } from '@muster/contract';
 import { STATUS_LABELS } from '@/components/tasks/wording';
 import { api } from '@/services/api';
-import { saveText } from '@/services/files/transfer';
 import { refetch } from '@/services/offline/cache';
 import { queueStatus } from '@/services/tasks/changes';
 import { toast } from '@/services/toast';
-import { zoned } from './viewStore';
 
 /** Works offline, and offers Undo. */
 export function moveTask(task: Task, status: TaskStatus, scope: 'mine' | 'task' = 'mine'): void {
@@ -33,10 +31,3 @@ export async function changeTasks(tasks: Task[], change: BulkChange): Promise<Re
   return tasks.flatMap((task) => (messages.has(task.id) ? { task, message: messages.get(task.id)! } : []));
 }
 
-export async function saveCsv<R extends Route>(route: R, input: RouteInput<R>, name: string): Promise<void> {
-  const text = String(await api(route, input, { timeout: 0 }));
-  // Decoding drops the byte-order mark, by which Excel recognises UTF-8.
-  await saveText(name, text.replace(/^\uFEFF?/, '\uFEFF'));
-}
-
-export const exportView = (view: TaskView) => saveCsv(trackingRoutes.exportView, { query: zoned(view) }, 'tasks.csv');

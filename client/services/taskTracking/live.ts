@@ -1,7 +1,7 @@
 import { trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
-import { editItems, forget, keyOf, queryClient, refetch } from '@/services/offline/cache';
+import { cachedItems, editItems, forget, keyOf, queryClient, refetch } from '@/services/offline/cache';
 import { onServerEvent } from '@/services/realtime/events';
-import { onTaskStored } from '@/services/tasks/live';
+import { onTaskStored, registerTaskFinder } from '@/services/tasks/live';
 import { useSession } from '@/stores/session';
 import { fitsView, placed } from './viewRules';
 
@@ -40,6 +40,7 @@ function storeInLists(task: Task | Removed): void {
 }
 
 onTaskStored(storeInLists);
+registerTaskFinder((id) => cachedItems(trackingRoutes.list).find((task) => task.id === id));
 
 onServerEvent('conversation:update', (chat) => {
   if (!('removed' in chat)) return;

@@ -18,7 +18,7 @@ async function changeOne(tx: Tx, actor: Actor, id: string, change: BulkChange) {
   if ('status' in change) return setStatus(tx, actor, id, change.status);
   if ('dueDate' in change) return updateTask(tx, actor, id, parseOrRefuse(dueSchema, movedTo(task, change.dueDate, change.timeZone)));
   const scope = task.seriesId ? change.scope : undefined;
-  return updateTask(tx, actor, id, { ...change, scope });
+  return updateTask(tx, actor, id, { assigneeUserId: null, ...change, scope });
 }
 
 /** Each task has a transaction of its own, so that one refusal leaves the others changed. */

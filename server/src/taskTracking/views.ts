@@ -43,6 +43,7 @@ export function queryView(scope: Scope, viewerId: string, view: ZonedView, { wit
   const item = (column: string) => sql.ref<number>(`${byPart ? 'part' : 'task'}.${column}`);
   const id = sql.ref<string>(byPart ? 'part.taskId' : 'task.id');
   const owners = ownersOf(viewerId, view);
+  const shelf = shelfFor(status ?? 'open');
   const [dueAt, dueDate, completedAt] = [item('dueAt'), item('dueDate'), item('completedAt')];
 
   function dueBound(day: string, side: '>=' | '<=') {
@@ -62,7 +63,10 @@ export function queryView(scope: Scope, viewerId: string, view: ZonedView, { wit
   ].filter(Boolean);
   const onItem = [
     byPart && sql`part."holderId" in ${holderId ? sql`(${holderId})` : owners}`,
-    sql`${item('shelf')} = ${shelfFor(status ?? 'open')}`,
+    // What someone finished before they left a group is off their own lists, but still counts for the group.
+    holderId && showsFinished(view)
+      ? sql`part.shelf in (${shelf}, 'deleted') and (part.shelf = ${shelf} or (task.shelf || '' = ${shelf} and task."assigneeUserId" = ${holderId}))`
+      : sql`${item('shelf')} = ${shelf}`,
     status && !showsFinished(view) && sql`${item('status')} = ${status}`,
     view.due === 'overdue' && sql`${dueAt} < ${scope.now()}`,
     view.due === 'none' && sql`${dueAt} = ${sql.lit(NO_DUE)}`,

@@ -1,12 +1,12 @@
 import { taskRoutes, type Route, type RouteRequest } from '@muster/contract';
-import { fetchPage, onRoute, type Actor, type Context, type Tx } from '../platform';
-import { accessTask, groupsOf } from './access';
+import { onRoute, type Actor, type Context, type Tx } from '../platform';
+import { accessTask } from './access';
 import { addAttachments, removeAttachment } from './attachments';
 import { createTask, deleteTask, restoreTask, updateTask } from './editing';
 import { claimTask, excuseMember, handBack, releaseTask } from './holders';
-import { presentTask, presentTasks } from './present';
+import { presentTask } from './present';
 import { snoozeReminder, upcomingReminders } from './reminders';
-import { shelfFor, type TaskRow } from './tables';
+import type { TaskRow } from './tables';
 import { addComment, asComment, listTimeline } from './timeline';
 import { setStatus, tickStep } from './working';
 
@@ -21,16 +21,6 @@ const onChange = <R extends Route>(
 });
 
 export const routes = [
-  onRoute(taskRoutes.list, async ({ ctx, actor, query }) => {
-    let tasks = ctx.db
-      .selectFrom('tasks')
-      .selectAll()
-      .where('shelf', '=', shelfFor(query.status ?? 'open'));
-    if (query.filter === 'team') tasks = tasks.where('assigneeGroupId', 'in', groupsOf(ctx, actor.id));
-    else tasks = tasks.where(query.filter === 'created' ? 'creatorId' : 'assigneeUserId', '=', actor.id);
-    const page = await fetchPage(tasks, { by: { dueAt: 'number', id: 'text' } }, query);
-    return { ...page, items: await presentTasks(ctx, actor.id, page.items) };
-  }),
   onRoute(taskRoutes.get, async ({ ctx, actor, params }) =>
     presentTask(ctx, actor.id, await accessTask(ctx, actor, params.id)),
   ),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { authRoutes, HOUR, taskRoutes } from '@muster/contract';
+import { authRoutes, HOUR, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { queueMail } from '../../src/platform';
 import { muster } from '../support/cli';
@@ -30,7 +30,7 @@ test('bad input gets a clear error', async () => {
   expect((await ana.attempt(taskRoutes.create, { body: { title: 'a\0b' } })).body.fields).toEqual({
     title: 'Contains a character that cannot be stored',
   });
-  expect((await ana.attempt(taskRoutes.list, { query: { cursor: 'nonsense' } })).status).toBe(400);
+  expect((await ana.attempt(trackingRoutes.list, { query: { cursor: 'nonsense' } })).status).toBe(400);
   expect((await ana.attempt(taskRoutes.create, { body: { title: 'x'.repeat(2 ** 20) } })).status).toBe(413);
 });
 

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileRoutes, taskRoutes } from '@muster/contract';
+import { fileRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder, testServer } from '../support/testServer';
 
@@ -26,5 +26,5 @@ test('a full disk gives a clear error, leaves no debris, and all works again onc
 
   rmSync(join(disk, 'filler'));
   await create('After');
-  expect((await ana.all(taskRoutes.list)).map(({ title }) => title).sort()).toEqual(['After', 'Before']);
+  expect((await ana.all(trackingRoutes.list)).map(({ title }) => title).sort()).toEqual(['After', 'Before']);
 });

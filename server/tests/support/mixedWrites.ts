@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { chatCommands, chatRoutes, taskRoutes } from '@muster/contract';
+import { chatCommands, chatRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect } from 'vitest';
 import { apiClient } from './apiClient';
 import { createGroup } from './groups';
@@ -77,7 +77,7 @@ export async function startMixedWrites(people, urls) {
       const stored = async (route, input, field) =>
         (await insist(() => clients[0].all(route, input))).map((record) => record[field]).sort();
       expect(await stored(chatRoutes.messages, { params: group }, 'body')).toEqual(acknowledged.messages.sort());
-      expect(await stored(taskRoutes.list, { query: { filter: 'team' } }, 'title')).toEqual(
+      expect(await stored(trackingRoutes.list, { query: { filter: 'team' } }, 'title')).toEqual(
         [...acknowledged.tasks, 'Thread'].sort(),
       );
       expect(await stored(taskRoutes.comments, { params: thread }, 'body')).toEqual(acknowledged.comments.sort());

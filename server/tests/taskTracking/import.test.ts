@@ -70,5 +70,5 @@ test('an export can be imported again, and too many rows are refused', async () 
   await upload(wei, await maya.call(trackingRoutes.exportView, { query: { filter: 'created' } }));
   const [copy] = await wei.all(trackingRoutes.list, { query: { filter: 'created' } });
   expect(copy).toMatchObject({ ...fields, title: '=Zoë', checklist: [{ text: 'a; b' }, { text: 'c' }] });
-  expect((await upload(wei, `Title\n${'Task\n'.repeat(MAX_IMPORTED_TASKS + 1)}`)).status).toBe(413);
+  expect((await upload(wei, `Title\n${'Sweep\n'.repeat(MAX_IMPORTED_TASKS + 1)}`)).status).toBe(413);
 });

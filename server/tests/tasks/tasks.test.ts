@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { notificationRoutes, taskRoutes } from '@muster/contract';
+import { notificationRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createGroup } from '../support/groups';
 import { testServer } from '../support/testServer';
@@ -38,7 +38,7 @@ test('a group task is on the Team list of members only', async () => {
   const body = { title: 'Count radios', assigneeGroupId: (await createGroup(ana, [wei])).id };
   await ana.call(taskRoutes.create, { body });
   const team = { query: { filter: 'team' } };
-  expect([(await wei.all(taskRoutes.list, team)).length, (await sam.all(taskRoutes.list, team)).length]).toEqual([
+  expect([(await wei.all(trackingRoutes.list, team)).length, (await sam.all(trackingRoutes.list, team)).length]).toEqual([
     1, 0,
   ]);
   expect((await sam.attempt(taskRoutes.create, { body })).status).toBe(404);
@@ -48,11 +48,11 @@ test('a create is idempotent for good, and its id belongs to its creator', async
   const [ana, wei] = await threePeople();
   const body = { id: randomUUID(), title: 'Once' };
   await Promise.all([1, 2, 3].map(() => ana.call(taskRoutes.create, { body })));
-  expect(await ana.all(taskRoutes.list)).toHaveLength(1);
+  expect(await ana.all(trackingRoutes.list)).toHaveLength(1);
   expect((await wei.attempt(taskRoutes.create, { body })).status).toBe(409);
   await ana.call(taskRoutes.remove, { params: body });
   expect((await ana.attempt(taskRoutes.create, { body })).status).toBe(404);
-  expect(await ana.all(taskRoutes.list)).toEqual([]);
+  expect(await ana.all(trackingRoutes.list)).toEqual([]);
 });
 
 test('a kind that is switched off makes no notification', async () => {

@@ -8,13 +8,15 @@ import { checkpoint, control, field, goTo, press, see, seeNo, signedInPage, webS
 const inDays = (days) => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
 const IN_UTC = { timezoneId: 'UTC' };
 const row = (page, title) => control(page, new RegExp(`^${title},`));
-const statusOf = (person, params) => expect.poll(async () => (await person.call(taskRoutes.get, { params })).status, { timeout: 10_000 });
+const statusOf = (person, params) =>
+  expect.poll(async () => (await person.call(taskRoutes.get, { params })).status, { timeout: 10_000 });
 
 async function depot() {
   const server = await webServer();
   const [maya, ana, wei] = [await server.admin(), await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
   const group = await createGroup(maya, [ana, wei]);
-  const team = (title, days, fields = {}) => create(maya, title, { assigneeGroupId: group.id, dueDate: inDays(days), ...fields });
+  const team = (title, days, fields = {}) =>
+    create(maya, title, { assigneeGroupId: group.id, dueDate: inDays(days), ...fields });
   const tasks = {
     log: await team('Sign off the cold-room log', -1, { assigneeUserId: ana.id, priority: 'high' }),
     refresher: await team('Complete fire-safety refresher', 0, { groupMode: 'everyone' }),
@@ -169,7 +171,12 @@ test('on a desktop: keys, the board, export, import and handover', async () => {
   await press(page, 'More for this list');
   await press(page, 'Import tasks', 'menuitem');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
-  const lines = ['Task;E-mail;Due;Steps', `Order gloves;${ana.email};03/04/2031;Count|Call`, `Order boots;${ana.email};;`, 'Lost;x@example.test;;'];
+  const lines = [
+    'Task;E-mail;Due;Steps',
+    `Order gloves;${ana.email};03/04/2031;Count|Call`,
+    `Order boots;${ana.email};;`,
+    'Lost;x@example.test;;',
+  ];
   await chooser.setFiles({ name: 'week.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
   await see(page, /Does the day or the month come first/);
   await press(page, /^Day first/);
@@ -207,6 +214,8 @@ test('a long list shows true counts and loads as it scrolls', async () => {
   await press(page, 'Finish Task 0', 'checkbox');
   await see(page, 'Overdue · 119');
   await page.mouse.move(200, 500);
-  await expect.poll(() => page.mouse.wheel(0, 1500).then(() => row(page, 'Task 129').count()), { timeout: 20_000 }).toBe(1);
+  await expect
+    .poll(() => page.mouse.wheel(0, 1500).then(() => row(page, 'Task 129').count()), { timeout: 20_000 })
+    .toBe(1);
   expect(await row(page, 'Task \\d+').count()).toBeLessThan(60);
 });

@@ -7,10 +7,15 @@ const server = realServer();
 
 test('a lead ticks a task, undoes it, sees who has not done one, and opens the tasks behind a figure', async () => {
   const [lead, ana] = [await server.person('Tomas Lind'), await server.person('Ana Ribeiro')];
-  const group = await lead.call(chatRoutes.create, { body: { kind: 'group', name: 'North Depot', memberIds: [ana.id] } });
+  const group = await lead.call(chatRoutes.create, {
+    body: { kind: 'group', name: 'North Depot', memberIds: [ana.id] },
+  });
   const log = await lead.call(taskRoutes.create, { body: { title: 'Sign the log', dueDate: '2020-01-01' } });
-  await lead.call(taskRoutes.create, { body: { title: 'Refresher', assigneeGroupId: group.id, groupMode: 'everyone' } });
-  const expectStatus = (status) => waitFor(async () => expect((await lead.call(taskRoutes.get, { params: log })).status).toBe(status));
+  await lead.call(taskRoutes.create, {
+    body: { title: 'Refresher', assigneeGroupId: group.id, groupMode: 'everyone' },
+  });
+  const expectStatus = (status) =>
+    waitFor(async () => expect((await lead.call(taskRoutes.get, { params: log })).status).toBe(status));
 
   await launchSignedIn(server, lead, '/tasks');
   await see('Overdue · 1');

@@ -47,7 +47,10 @@ const partSchema = z.object({
 });
 export type TaskPart = z.output<typeof partSchema>;
 
-const partFilter = z.object({ state: z.enum(['notDone', 'done', 'excused']).optional(), q: textSchema(0, 100).optional() });
+const partFilter = z.object({
+  state: z.enum(['notDone', 'done', 'excused']).optional(),
+  q: textSchema(0, 100).optional(),
+});
 export type PartFilter = z.output<typeof partFilter>;
 
 const bulkChangeSchema = z.union([

@@ -1,11 +1,11 @@
 import type { TaskView } from '@muster/contract';
 import { View } from 'react-native';
-import { STATUS_LABELS } from '@/components/tasks/wording';
+import { PRIORITY_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
 import { Chip } from '@/components/ui';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
 import { changeView, useTaskView } from '@/services/taskTracking/viewStore';
 import { dayOf, formatDate } from '@/utils/dates';
-import { PRIORITY_LABELS, SECTION_LABELS, SORT_LABELS } from './wording';
+import { SECTION_LABELS, SORT_LABELS } from './wording';
 
 /** Everything that narrows the view, so that a remembered filter never hides tasks unnoticed. */
 export function ActiveFilters({ withSearch }: { withSearch?: boolean }) {
@@ -27,7 +27,10 @@ export function ActiveFilters({ withSearch }: { withSearch?: boolean }) {
   };
   return (
     <View className="flex-row flex-wrap gap-x-2 px-4">
-      {Object.entries(labels).map(([field, label]) => !!label && <Chip key={field} removes label={label} onPress={() => changeView({ [field]: undefined })} />)}
+      {Object.entries(labels).map(
+        ([field, label]) =>
+          !!label && <Chip key={field} removes label={label} onPress={() => changeView({ [field]: undefined })} />,
+      )}
     </View>
   );
 }

@@ -14,11 +14,23 @@ import { BoardCard, COLUMNS, type BoardControls } from './BoardCard';
 import { OverviewScreen } from './OverviewScreen';
 import { STATUS_ICONS } from './wording';
 
-function Column({ view, isTarget, controls }: { view: TaskView & { status: TaskStatus }; isTarget: boolean; controls: BoardControls }) {
+function Column({
+  view,
+  isTarget,
+  controls,
+}: {
+  view: TaskView & { status: TaskStatus };
+  isTarget: boolean;
+  controls: BoardControls;
+}) {
   const { query, tasks, total, now } = useViewTasks(view);
   const label = STATUS_LABELS[view.status];
   return (
-    <View role="group" aria-label={label} className={`flex-1 rounded-xl border-2 bg-card ${isTarget ? 'border-accent' : 'border-transparent'}`}>
+    <View
+      role="group"
+      aria-label={label}
+      className={`flex-1 rounded-xl border-2 bg-card ${isTarget ? 'border-accent' : 'border-transparent'}`}
+    >
       <SectionLabel className="p-3">{`${label} · ${total.toLocaleString()}`}</SectionLabel>
       <PagedList
         query={query}
@@ -55,9 +67,18 @@ export function Board() {
   };
   return (
     <OverviewScreen page="board" view={view}>
-      <View ref={area} onLayout={() => area.current?.measureInWindow((x, y, width) => setFrame({ x, y, width }))} className="mx-6 mb-6 flex-1 flex-row gap-3">
+      <View
+        ref={area}
+        onLayout={() => area.current?.measureInWindow((x, y, width) => setFrame({ x, y, width }))}
+        className="mx-6 mb-6 flex-1 flex-row gap-3"
+      >
         {COLUMNS.map((status) => (
-          <Column key={status} view={{ ...view, status }} isTarget={!!drag && columnAt(drag.at) === status} controls={controls} />
+          <Column
+            key={status}
+            view={{ ...view, status }}
+            isTarget={!!drag && columnAt(drag.at) === status}
+            controls={controls}
+          />
         ))}
         {drag && (
           <View

@@ -21,11 +21,23 @@ export interface BoardControls {
   drop(task: Task, at?: DragPoint): void;
 }
 
-export function BoardCard({ controls, ...facts }: { task: Task; status: TaskStatus; now: number; controls: BoardControls }) {
+export function BoardCard({
+  controls,
+  ...facts
+}: {
+  task: Task;
+  status: TaskStatus;
+  now: number;
+  controls: BoardControls;
+}) {
   const { task, status } = facts;
   const movable = controls.canMove(task);
   const [showsMenu, setShowsMenu] = useState(false);
-  const drag = useSideDrag({ enabled: movable, onMove: (at) => controls.drag(task, at), onEnd: (at) => controls.drop(task, at) });
+  const drag = useSideDrag({
+    enabled: movable,
+    onMove: (at) => controls.drag(task, at),
+    onEnd: (at) => controls.drop(task, at),
+  });
   const card = useRef<View>(null);
   const takesFocus = controls.focusedId === task.id;
   useEffect(() => {
@@ -33,11 +45,20 @@ export function BoardCard({ controls, ...facts }: { task: Task; status: TaskStat
   }, [takesFocus]);
   const keyboard = Platform.OS === 'web' && {
     ref: card,
-    onKeyDown: ({ key }: KeyboardEvent) => movable && STEPS[key] && controls.move(task, COLUMNS[COLUMNS.indexOf(status) + STEPS[key]]),
+    onKeyDown: ({ key }: KeyboardEvent) =>
+      movable && STEPS[key] && controls.move(task, COLUMNS[COLUMNS.indexOf(status) + STEPS[key]]),
   };
   return (
-    <View {...drag.props} className={`mx-2 mb-2 flex-row rounded-xl bg-base web:touch-pan-y web:select-none ${controls.draggedId === task.id ? 'opacity-40' : ''}`}>
-      <Touchable {...keyboard} aria-label={spokenTask(facts)} onPress={drag.unlessDragged(() => openPath(`/tasks/${task.id}`))} className="flex-1 gap-1 rounded-xl p-3">
+    <View
+      {...drag.props}
+      className={`mx-2 mb-2 flex-row rounded-xl bg-base web:touch-pan-y web:select-none ${controls.draggedId === task.id ? 'opacity-40' : ''}`}
+    >
+      <Touchable
+        {...keyboard}
+        aria-label={spokenTask(facts)}
+        onPress={drag.unlessDragged(() => openPath(`/tasks/${task.id}`))}
+        className="flex-1 gap-1 rounded-xl p-3"
+      >
         <Text weight="medium" numberOfLines={3}>
           {task.title}
         </Text>
@@ -48,12 +69,21 @@ export function BoardCard({ controls, ...facts }: { task: Task; status: TaskStat
           </View>
         </View>
       </Touchable>
-      {movable && <IconButton name="more-horiz" colour="muted" label={`Move ${task.title}`} onPress={() => setShowsMenu(true)} />}
+      {movable && (
+        <IconButton name="more-horiz" colour="muted" label={`Move ${task.title}`} onPress={() => setShowsMenu(true)} />
+      )}
       {showsMenu && (
         <ActionMenu
           title="Move to"
           onClose={() => setShowsMenu(false)}
-          items={COLUMNS.map((to) => to !== status && { label: STATUS_LABELS[to], icon: STATUS_ICONS[to], onPress: () => controls.move(task, to) })}
+          items={COLUMNS.map(
+            (to) =>
+              to !== status && {
+                label: STATUS_LABELS[to],
+                icon: STATUS_ICONS[to],
+                onPress: () => controls.move(task, to),
+              },
+          )}
         />
       )}
     </View>

@@ -79,7 +79,11 @@ export function BulkBar({ selection, all, scope }: Props) {
         <Text weight="medium" aria-live="polite" className="flex-1">
           {apply.isPending ? 'Changing…' : `${tasks.length.toLocaleString()} selected`}
         </Text>
-        <Button kind="plain" label={hasAll ? 'Select none' : 'Select all'} onPress={() => selection.choose(hasAll ? [] : all)} />
+        <Button
+          kind="plain"
+          label={hasAll ? 'Select none' : 'Select all'}
+          onPress={() => selection.choose(hasAll ? [] : all)}
+        />
       </View>
       <View className="flex-row flex-wrap gap-2 px-4">
         <Button {...opener} label="Status" onPress={() => setSheet('status')} />
@@ -108,8 +112,16 @@ export function BulkBar({ selection, all, scope }: Props) {
           ]}
         />
       )}
-      {sheet === 'person' && <PersonSheet title="Reassign to" onChoose={({ id }) => apply.run({ assigneeUserId: id, scope })} onClose={close} />}
-      {sheet === 'group' && <GroupSheet title="Reassign to" onChoose={(id) => apply.run({ assigneeGroupId: id, scope })} onClose={close} />}
+      {sheet === 'person' && (
+        <PersonSheet
+          title="Reassign to"
+          onChoose={({ id }) => apply.run({ assigneeUserId: id, scope })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'group' && (
+        <GroupSheet title="Reassign to" onChoose={(id) => apply.run({ assigneeGroupId: id, scope })} onClose={close} />
+      )}
       {report && <ReportSheet {...report} onClose={() => setReport(undefined)} />}
     </View>
   );

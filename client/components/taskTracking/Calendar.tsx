@@ -32,7 +32,11 @@ export function Calendar() {
   const [now, wide] = [useNow(), useWide()];
   const [day, setDay] = useState(dayOf(now));
   const month = day.slice(0, 7);
-  const marks = useAnswer(trackingRoutes.month, { query: zoned({ ...view, month }) }, { keep: true, alwaysFresh: true }).data;
+  const marks = useAnswer(
+    trackingRoutes.month,
+    { query: zoned({ ...view, month }) },
+    { keep: true, alwaysFresh: true },
+  ).data;
   const isInRange = day >= (view.dueFrom ?? day) && day <= (view.dueTo ?? day);
   const dayView = { ...view, dueFrom: day, dueTo: day };
   const list = useViewTasks(dayView);
@@ -65,7 +69,11 @@ export function Calendar() {
             list.query.data
               ? { icon: 'event-available', title: 'Nothing is due on this day' }
               : list.query.error
-                ? { icon: 'cloud-off', title: 'This day could not be loaded', action: { label: 'Retry', onPress: list.query.refetch } }
+                ? {
+                    icon: 'cloud-off',
+                    title: 'This day could not be loaded',
+                    action: { label: 'Retry', onPress: list.query.refetch },
+                  }
                 : { icon: 'hourglass-empty', title: 'Loading…' }
           }
         />

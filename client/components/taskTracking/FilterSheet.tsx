@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { STATUS_LABELS } from '@/components/tasks/wording';
+import { PRIORITY_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
 import { Button, DateField, PickerField, Sheet } from '@/components/ui';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
 import { changeView, showView, useTaskView } from '@/services/taskTracking/viewStore';
 import { Choices, GroupSheet, PersonSheet } from './pickers';
-import { PRIORITY_LABELS, SECTION_LABELS, SORT_LABELS } from './wording';
+import { SECTION_LABELS, SORT_LABELS } from './wording';
 
 export function FilterSheet({ onClose }: { onClose(): void }) {
   const view = useTaskView();
@@ -17,14 +17,29 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title="Filter and sort" onClose={onClose}>
       <View>
-        <Choices label="Status" options={STATUS_LABELS} value={view.status} onChange={(status) => changeView({ status })} />
-        <Choices label="Priority" options={PRIORITY_LABELS} value={view.priority} onChange={(priority) => changeView({ priority })} />
+        <Choices
+          label="Status"
+          options={STATUS_LABELS}
+          value={view.status}
+          onChange={(status) => changeView({ status })}
+        />
+        <Choices
+          label="Priority"
+          options={PRIORITY_LABELS}
+          value={view.priority}
+          onChange={(priority) => changeView({ priority })}
+        />
         <Choices label="Sort by" options={SORT_LABELS} value={view.sort} onChange={(sort) => changeView({ sort })} />
         <Choices label="Due" options={{ overdue, none }} value={view.due} onChange={(due) => changeView({ due })} />
       </View>
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <DateField label="Due from" placeholder="Any day" value={view.dueFrom ?? null} onChange={(day) => changeView({ dueFrom: day ?? undefined })} />
+          <DateField
+            label="Due from"
+            placeholder="Any day"
+            value={view.dueFrom ?? null}
+            onChange={(day) => changeView({ dueFrom: day ?? undefined })}
+          />
         </View>
         <View className="flex-1">
           <DateField
@@ -38,18 +53,39 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
       </View>
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <PickerField label={personLabel} value={names.person} placeholder="Anyone" onPress={() => setPicking('person')} onClear={() => changeView({ personId: undefined })} />
+          <PickerField
+            label={personLabel}
+            value={names.person}
+            placeholder="Anyone"
+            onPress={() => setPicking('person')}
+            onClear={() => changeView({ personId: undefined })}
+          />
         </View>
         <View className="flex-1">
-          <PickerField label="Group" value={names.group} placeholder="Any" onPress={() => setPicking('group')} onClear={() => changeView({ groupId: undefined })} />
+          <PickerField
+            label="Group"
+            value={names.group}
+            placeholder="Any"
+            onPress={() => setPicking('group')}
+            onClear={() => changeView({ groupId: undefined })}
+          />
         </View>
       </View>
       <View className="flex-row gap-3 pt-1">
-        <Button kind="secondary" label="Reset" className="flex-1" onPress={() => showView({ filter: view.filter, q: view.q })} />
+        <Button
+          kind="secondary"
+          label="Reset"
+          className="flex-1"
+          onPress={() => showView({ filter: view.filter, q: view.q })}
+        />
         <Button label="Show tasks" className="flex-1" onPress={onClose} />
       </View>
-      {picking === 'person' && <PersonSheet title={personLabel} onChoose={({ id }) => changeView({ personId: id })} onClose={stopPicking} />}
-      {picking === 'group' && <GroupSheet title="Group" onChoose={(groupId) => changeView({ groupId })} onClose={stopPicking} />}
+      {picking === 'person' && (
+        <PersonSheet title={personLabel} onChoose={({ id }) => changeView({ personId: id })} onClose={stopPicking} />
+      )}
+      {picking === 'group' && (
+        <GroupSheet title="Group" onChoose={(groupId) => changeView({ groupId })} onClose={stopPicking} />
+      )}
     </Sheet>
   );
 }

@@ -31,7 +31,15 @@ export function TaskSearch({ autoFocus, onClose }: { autoFocus: boolean; onClose
   );
 }
 
-export function ListToolbar({ onSearch, onSelect, onShortcuts }: { onSearch(): void; onSelect(): void; onShortcuts(): void }) {
+export function ListToolbar({
+  onSearch,
+  onSelect,
+  onShortcuts,
+}: {
+  onSearch(): void;
+  onSelect(): void;
+  onShortcuts(): void;
+}) {
   const view = useTaskView();
   const { open } = useOpen();
   const wide = useWide();

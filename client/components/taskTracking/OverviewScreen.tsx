@@ -31,13 +31,25 @@ export function OverviewScreen({ page, view, children }: Props) {
   const { group } = useViewNames(view);
   const [isChoosing, setChoosing] = useState(false);
   const download = useAction(() => exportView(view));
-  const title = view.filter === 'team' ? group || SCOPE_LABELS.team : [SCOPE_LABELS[view.filter], group].filter(Boolean).join(' · ');
+  const title =
+    view.filter === 'team'
+      ? group || SCOPE_LABELS.team
+      : [SCOPE_LABELS[view.filter], group].filter(Boolean).join(' · ');
   const filters = page === 'tracking' ? (['created', 'team'] as const) : (['assigned', 'created', 'team'] as const);
   const pages = (
-    <Segmented label="Show as" options={(wide ? PAGES : ON_ALL_SIZES) as typeof PAGES} value={page} onChange={(next) => router.replace(`/tasks/${next}`)} />
+    <Segmented
+      label="Show as"
+      options={(wide ? PAGES : ON_ALL_SIZES) as typeof PAGES}
+      value={page}
+      onChange={(next) => router.replace(`/tasks/${next}`)}
+    />
   );
   const chooser = (
-    <Touchable aria-label={`${title}: choose whose tasks`} onPress={() => setChoosing(true)} className="min-h-11 shrink flex-row items-center gap-1">
+    <Touchable
+      aria-label={`${title}: choose whose tasks`}
+      onPress={() => setChoosing(true)}
+      className="min-h-11 shrink flex-row items-center gap-1"
+    >
       <Text size={wide ? 'title' : 'header'} numberOfLines={1} className="shrink">
         {title}
       </Text>

@@ -24,7 +24,11 @@ export function ShortcutSheet({ onClose }: { onClose(): void }) {
           <Tag label={keys} tone="ink" />
         </View>
       ))}
-      <SwitchRow label="Use single-key shortcuts" checked={isOn} onChange={(on) => (shortcutsOff.write(!on), setOn(on))} />
+      <SwitchRow
+        label="Use single-key shortcuts"
+        checked={isOn}
+        onChange={(on) => (shortcutsOff.write(!on), setOn(on))}
+      />
     </Sheet>
   );
 }

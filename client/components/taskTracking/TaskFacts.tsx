@@ -37,7 +37,9 @@ export function spokenTask(props: Props): string {
   const { task, status } = props;
   const { due, isLate, fact } = factsOf(props);
   const priority = task.priority === 'high' && 'high priority';
-  return [task.title, isLate && 'overdue', due, STATUS_LABELS[status], priority, fact, task.assignee?.name].filter(Boolean).join(', ');
+  return [task.title, isLate && 'overdue', due, STATUS_LABELS[status], priority, fact, task.assignee?.name]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function TaskFacts(props: Props) {

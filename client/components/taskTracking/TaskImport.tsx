@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { LineProblems, NumberedLine } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
+import { PRIORITY_LABELS } from '@/components/tasks/wording';
 import { Button, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
 import { useSheetPreview } from '@/hooks/files/useSheetPreview';
 import { useAction } from '@/hooks/useAction';
@@ -15,9 +16,15 @@ import { showView, zoned } from '@/services/taskTracking/viewStore';
 import { dayOf, formatDate, formatTime } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 import { Choices } from './pickers';
-import { PRIORITY_LABELS } from './wording';
 
-const FIELDS = { title: 'Title', assignee: 'Assignee’s e-mail', due: 'Due date', priority: 'Priority', checklist: 'Checklist', description: 'Description' };
+const FIELDS = {
+  title: 'Title',
+  assignee: 'Assignee’s e-mail',
+  due: 'Due date',
+  priority: 'Priority',
+  checklist: 'Checklist',
+  description: 'Description',
+};
 const DATE_ORDERS = { dayFirst: 'Day first: 31/01', monthFirst: 'Month first: 01/31' };
 
 /** One for each chosen file, so that trying again after a lost answer creates nothing twice. */
@@ -27,7 +34,9 @@ const idFor = (file: PickedFile) => importIds.get(file) ?? importIds.set(file, r
 function Sample({ sample, created }: Report) {
   return (
     <View>
-      <SectionLabel className="pb-2">{sample.length < created ? `The first ${sample.length} of ${created.toLocaleString()}` : 'Preview'}</SectionLabel>
+      <SectionLabel className="pb-2">
+        {sample.length < created ? `The first ${sample.length} of ${created.toLocaleString()}` : 'Preview'}
+      </SectionLabel>
       {sample.map(({ line, title, assignee, dueDate, dueAt, priority, steps }) => (
         <NumberedLine key={line} line={line}>
           <Text weight="medium">{title}</Text>
@@ -50,7 +59,11 @@ export function TaskImport() {
   const [answer, setAnswer] = useState<{ uri: string; order?: DateOrder }>();
   const orderFor = (file?: PickedFile) => (answer?.uri === file?.uri ? answer?.order : undefined);
   const send = (file: PickedFile, columns: string | undefined, dryRun: boolean) =>
-    uploadTo(trackingRoutes.importTasks, { query: zoned({ id: idFor(file), columns, dryRun: String(dryRun), dateOrder: orderFor(file) }) }, file);
+    uploadTo(
+      trackingRoutes.importTasks,
+      { query: zoned({ id: idFor(file), columns, dryRun: String(dryRun), dateOrder: orderFor(file) }) },
+      file,
+    );
   const sheet = useSheetPreview(answer, (file, columns) => send(file, columns, true));
   const { file, preview, error } = sheet;
   const load = useAction(async (chosen: PickedFile) => {
@@ -72,12 +85,20 @@ export function TaskImport() {
           </>
         ) : (
           <Text tone="muted">
-            One row for each task, up to {MAX_IMPORTED_TASKS.toLocaleString()}, with a title. Add columns for the assignee’s e-mail, the due date, the priority
-            and a checklist with “;” between its steps. A task without an assignee is yours.
+            One row for each task, up to {MAX_IMPORTED_TASKS.toLocaleString()}, with a title. Add columns for the
+            assignee’s e-mail, the due date, the priority and a checklist with “;” between its steps. A task without an
+            assignee is yours.
           </Text>
         )}
         <SheetChooser sheet={sheet} fields={FIELDS} />
-        {file && asksOrder && <Choices label="Dates in this file" options={DATE_ORDERS} value={orderFor(file)} onChange={(order) => setAnswer({ uri: file.uri, order })} />}
+        {file && asksOrder && (
+          <Choices
+            label="Dates in this file"
+            options={DATE_ORDERS}
+            value={orderFor(file)}
+            onChange={(order) => setAnswer({ uri: file.uri, order })}
+          />
+        )}
         {file && preview && (
           <>
             {preview.created > 0 && <Sample {...preview} />}

@@ -62,8 +62,16 @@ export function TaskList() {
   const { filter, sort, ...narrowing } = view;
   const empty =
     Object.keys(narrowing).length > 0
-      ? ({ icon: 'search-off', title: 'No tasks match', action: { label: 'Show all to do', onPress: () => showView({ filter, sort }) } } as const)
-      : ({ icon: 'check-circle-outline', ...EMPTY[filter], action: { label: 'Create a task', onPress: create } } as const);
+      ? ({
+          icon: 'search-off',
+          title: 'No tasks match',
+          action: { label: 'Show all to do', onPress: () => showView({ filter, sort }) },
+        } as const)
+      : ({
+          icon: 'check-circle-outline',
+          ...EMPTY[filter],
+          action: { label: 'Create a task', onPress: create },
+        } as const);
   return (
     <Screen
       list
@@ -74,17 +82,34 @@ export function TaskList() {
       }
     >
       <View className="gap-2 px-4">
-        <Segmented label="Tasks to show" options={FILTER_LABELS} value={filter} onChange={(next) => changeView({ filter: next, personId: undefined })} />
+        <Segmented
+          label="Tasks to show"
+          options={FILTER_LABELS}
+          value={filter}
+          onChange={(next) => changeView({ filter: next, personId: undefined })}
+        />
         {isSearching && <TaskSearch autoFocus={opensSearch} onClose={() => setOpensSearch(false)} />}
         {/* Hidden rather than removed, to keep what was typed. */}
         <View style={isSearching && { display: 'none' }}>
           <QuickAdd />
         </View>
       </View>
-      <ListToolbar onSearch={() => setOpensSearch(true)} onSelect={() => selection.choose([])} onShortcuts={() => setShowsShortcuts(true)} />
+      <ListToolbar
+        onSearch={() => setOpensSearch(true)}
+        onSelect={() => selection.choose([])}
+        onShortcuts={() => setShowsShortcuts(true)}
+      />
       <ActiveFilters />
       <HandoverNotice />
-      <TaskRows key={JSON.stringify(view)} view={view} list={list} empty={empty} selection={selection} currentId={current?.id} onOpen={openTask} />
+      <TaskRows
+        key={JSON.stringify(view)}
+        view={view}
+        list={list}
+        empty={empty}
+        selection={selection}
+        currentId={current?.id}
+        onOpen={openTask}
+      />
       <BulkBar selection={selection} all={list.tasks} />
       {showsShortcuts && <ShortcutSheet onClose={() => setShowsShortcuts(false)} />}
     </Screen>

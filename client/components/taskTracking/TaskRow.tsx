@@ -40,7 +40,10 @@ export function TaskRow({ task, view, now, current, selected, onOpen, onSelect }
   return (
     <View {...swipe.props} className="overflow-hidden web:touch-pan-y web:select-none">
       {offset > 0 && (
-        <View style={{ width: offset }} className={`absolute inset-y-0 items-center justify-center ${offset >= SWIPE_DISTANCE ? 'bg-filled' : 'bg-track'}`}>
+        <View
+          style={{ width: offset }}
+          className={`absolute inset-y-0 items-center justify-center ${offset >= SWIPE_DISTANCE ? 'bg-filled' : 'bg-track'}`}
+        >
           <Icon name={mine === 'done' ? 'undo' : 'check'} colour={offset >= SWIPE_DISTANCE ? 'white' : 'ink'} />
         </View>
       )}

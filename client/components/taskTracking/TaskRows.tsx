@@ -14,10 +14,18 @@ import { SECTION_LABELS } from './wording';
 type Line = string | Task;
 
 export function linesOf(view: TaskView, { tasks, counts, total, now }: ViewTasks): Line[] {
-  const section = (label: string, count: number, members: Task[]) => (members.length > 0 ? [`${label} · ${count.toLocaleString()}`, ...members] : []);
-  if (showsFinished(view) || (view.sort ?? 'due') !== 'due') return section(view.status ? STATUS_LABELS[view.status] : 'To do', total, tasks);
+  const section = (label: string, count: number, members: Task[]) =>
+    members.length > 0 ? [`${label} · ${count.toLocaleString()}`, ...members] : [];
+  if (showsFinished(view) || (view.sort ?? 'due') !== 'due')
+    return section(view.status ? STATUS_LABELS[view.status] : 'To do', total, tasks);
   const sections = tasks.map((task) => sectionOf(task, now));
-  return TASK_SECTIONS.flatMap((name) => section(SECTION_LABELS[name], counts[name], tasks.filter((_, at) => sections[at] === name)));
+  return TASK_SECTIONS.flatMap((name) =>
+    section(
+      SECTION_LABELS[name],
+      counts[name],
+      tasks.filter((_, at) => sections[at] === name),
+    ),
+  );
 }
 
 interface Props {
@@ -31,13 +39,22 @@ interface Props {
   onOpen?(task: Task): void;
 }
 
-export function TaskRows({ view, list, empty, selection, currentId, header, onOpen = ({ id }) => openPath(`/tasks/${id}`) }: Props) {
+export function TaskRows({
+  view,
+  list,
+  empty,
+  selection,
+  currentId,
+  header,
+  onOpen = ({ id }) => openPath(`/tasks/${id}`),
+}: Props) {
   const lines = linesOf(view, list);
   const scroller = useRef<FlashListRef<Line>>(null);
   const reveal = useEffectEvent((id?: string) => {
     const index = lines.findIndex((line) => typeof line !== 'string' && line.id === id);
     const shown = index >= 0 && scroller.current?.computeVisibleIndices();
-    if (shown && (index < shown.startIndex || index >= shown.endIndex)) void scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    if (shown && (index < shown.startIndex || index >= shown.endIndex))
+      void scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
   useEffect(() => reveal(currentId), [currentId]);
   return (

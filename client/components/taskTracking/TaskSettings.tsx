@@ -15,7 +15,10 @@ import { deviceTimeZone, formatTime, localMoment } from '@/utils/dates';
 type Preferences = RouteAnswer<typeof trackingRoutes.preferences>;
 
 const USUAL_TIME = '08:00';
-const HALF_HOURS = Array.from({ length: 48 }, (_, at) => `${String(Math.floor(at / 2)).padStart(2, '0')}:${at % 2 ? '30' : '00'}`);
+const HALF_HOURS = Array.from(
+  { length: 48 },
+  (_, at) => `${String(Math.floor(at / 2)).padStart(2, '0')}:${at % 2 ? '30' : '00'}`,
+);
 const spell = (time: string) => formatTime(localMoment('2000-01-01', time).getTime());
 const store = (preferences: Preferences) => storeAnswer(trackingRoutes.preferences, {}, preferences);
 
@@ -39,7 +42,11 @@ function DailySummary({ summary }: Preferences) {
           icon="schedule"
           placeholder="Choose a time"
           value={spell(summary.time)}
-          hint={summary.timeZone === deviceTimeZone() ? undefined : `In ${summary.timeZone}. Choose a time again to follow this device.`}
+          hint={
+            summary.timeZone === deviceTimeZone()
+              ? undefined
+              : `In ${summary.timeZone}. Choose a time again to follow this device.`
+          }
           onPress={() => setChoosing(true)}
         />
       )}
@@ -58,13 +65,24 @@ function DailySummary({ summary }: Preferences) {
 
 function CalendarFeed({ feedUrl }: Preferences) {
   const change = useAction(async (on: boolean) => {
-    const question = { title: 'Revoke this address?', message: 'Calendars that use it will stop updating.', action: 'Revoke', destructive: true };
-    if (on || (await askToConfirm(question))) store(await api(on ? trackingRoutes.createFeed : trackingRoutes.revokeFeed, {}));
+    const question = {
+      title: 'Revoke this address?',
+      message: 'Calendars that use it will stop updating.',
+      action: 'Revoke',
+      destructive: true,
+    };
+    if (on || (await askToConfirm(question)))
+      store(await api(on ? trackingRoutes.createFeed : trackingRoutes.revokeFeed, {}));
   });
   const copy = useAction((url: string) => setStringAsync(url).then(() => toast.done('Address copied')));
   return (
     <>
-      <SwitchRow label="Calendar feed" detail="Show your due tasks in another calendar" checked={!!feedUrl} onChange={change.run} />
+      <SwitchRow
+        label="Calendar feed"
+        detail="Show your due tasks in another calendar"
+        checked={!!feedUrl}
+        onChange={change.run}
+      />
       {!!feedUrl && (
         <Card>
           <Text selectable size="detail" className="web:break-all">
@@ -73,7 +91,13 @@ function CalendarFeed({ feedUrl }: Preferences) {
           <Text size="detail" tone="muted">
             Subscribe to this address in your calendar. Anyone who has it can read the titles of your tasks.
           </Text>
-          <Button kind="secondary" icon="content-copy" label="Copy address" className="self-start" onPress={() => copy.run(feedUrl)} />
+          <Button
+            kind="secondary"
+            icon="content-copy"
+            label="Copy address"
+            className="self-start"
+            onPress={() => copy.run(feedUrl)}
+          />
         </Card>
       )}
     </>

@@ -20,8 +20,21 @@ function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; 
   const download = useAction(() => exportView(view));
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <TaskRows view={view} list={list} empty={{ icon: 'check-circle-outline', title: 'No tasks' }} onOpen={({ id }) => (onClose(), openPath(`/tasks/${id}`))} />
-      {list.total > 0 && <Button kind="secondary" label="Export these" className="m-4" busy={download.isPending} onPress={download.run} />}
+      <TaskRows
+        view={view}
+        list={list}
+        empty={{ icon: 'check-circle-outline', title: 'No tasks' }}
+        onOpen={({ id }) => (onClose(), openPath(`/tasks/${id}`))}
+      />
+      {list.total > 0 && (
+        <Button
+          kind="secondary"
+          label="Export these"
+          className="m-4"
+          busy={download.isPending}
+          onPress={download.run}
+        />
+      )}
     </Sheet>
   );
 }
@@ -34,7 +47,11 @@ function Tiles({ figures: { open, overdue, weeks }, onOpen }: { figures: Trackin
     ['Open', open, {}],
     ['Overdue', overdue, { due: 'overdue' }],
     ['Done this week', thisWeek.onTime + thisWeek.late, { status: 'done', finishedFrom: thisWeek.from }],
-    [`On time, last ${TRACKED_WEEKS} weeks`, onTimeRate(sum('onTime'), sum('late')), { status: 'done', finishedFrom: weeks[0]!.from, timing: 'onTime' }],
+    [
+      `On time, last ${TRACKED_WEEKS} weeks`,
+      onTimeRate(sum('onTime'), sum('late')),
+      { status: 'done', finishedFrom: weeks[0]!.from, timing: 'onTime' },
+    ],
   ];
   return (
     <View className="flex-row flex-wrap gap-3">

@@ -20,7 +20,11 @@ export function LeaverCard({ person, unfinished }: { person: PersonRef; unfinish
       action: 'Transfer',
     };
     if (!(await askToConfirm(question))) return;
-    const { transferred } = await api(trackingRoutes.transfer, { params: { id: person.id }, body: { successorId: successor.id } }, { timeout: 0 });
+    const { transferred } = await api(
+      trackingRoutes.transfer,
+      { params: { id: person.id }, body: { successorId: successor.id } },
+      { timeout: 0 },
+    );
     toast.done(`${countOf(transferred, 'task')} transferred to ${successor.name}`);
     await refetch(trackingRoutes.leavers);
   });
@@ -29,8 +33,16 @@ export function LeaverCard({ person, unfinished }: { person: PersonRef; unfinish
       <Text>
         {person.name} created {countOf(unfinished, 'task')} that {unfinished === 1 ? 'is' : 'are'} not finished.
       </Text>
-      <Button icon="move-down" label="Transfer to a successor" className="self-start" busy={transfer.isPending} onPress={() => setChoosing(true)} />
-      {isChoosing && <PersonSheet title="Choose a successor" onChoose={transfer.run} onClose={() => setChoosing(false)} />}
+      <Button
+        icon="move-down"
+        label="Transfer to a successor"
+        className="self-start"
+        busy={transfer.isPending}
+        onPress={() => setChoosing(true)}
+      />
+      {isChoosing && (
+        <PersonSheet title="Choose a successor" onChoose={transfer.run} onClose={() => setChoosing(false)} />
+      )}
     </Card>
   );
 }
@@ -38,6 +50,7 @@ export function LeaverCard({ person, unfinished }: { person: PersonRef; unfinish
 /** For a person's admin page. It draws nothing unless they are disabled and left unfinished tasks. */
 export function TransferTasks({ person }: { person: Pick<Person, 'id' | 'status'> }) {
   const enabled = useHasRole('directoryAdmin') && person.status === 'disabled';
-  const leaver = useAnswer(trackingRoutes.leavers, { query: { userId: person.id } }, { enabled, alwaysFresh: true }).data?.items[0];
+  const leaver = useAnswer(trackingRoutes.leavers, { query: { userId: person.id } }, { enabled, alwaysFresh: true })
+    .data?.items[0];
   return enabled && leaver ? <LeaverCard {...leaver} /> : null;
 }

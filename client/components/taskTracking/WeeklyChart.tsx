@@ -23,7 +23,9 @@ export function WeeklyChart({ weeks, onOpen }: { weeks: TrackingFigures['weeks']
         {TIMINGS.map(({ timing, label, ground }) => (
           <Touchable
             key={timing}
-            onPress={() => onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', finishedFrom: weeks[0]!.from, timing })}
+            onPress={() =>
+              onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', finishedFrom: weeks[0]!.from, timing })
+            }
             className="min-h-11 min-w-11 flex-row items-center gap-1"
           >
             <View className={`h-2.5 w-2.5 ${ground}`} />
@@ -40,7 +42,13 @@ export function WeeklyChart({ weeks, onOpen }: { weeks: TrackingFigures['weeks']
             <Touchable
               key={day}
               aria-label={`Week of ${date}: ${onTime} on time, ${late} late`}
-              onPress={() => onOpen(`Done in the week of ${date}`, { status: 'done', finishedFrom: from, finishedBefore: weeks[at + 1]?.from })}
+              onPress={() =>
+                onOpen(`Done in the week of ${date}`, {
+                  status: 'done',
+                  finishedFrom: from,
+                  finishedBefore: weeks[at + 1]?.from,
+                })
+              }
               className="flex-1 items-center gap-0.5 rounded-lg web:hover:bg-field"
             >
               <View className="w-2/3 items-center justify-end" style={{ minHeight: BAR_HEIGHT + 20 }}>

@@ -2,7 +2,19 @@ import { isUnfinished, taskRoutes, trackingRoutes } from '@muster/contract';
 import type { PartFilter, Task, TaskPart } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Card, Chip, IconButton, Loaded, PagedList, ProgressBar, SearchField, Sheet, Text } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Chip,
+  IconButton,
+  Loaded,
+  PagedList,
+  ProgressBar,
+  SearchField,
+  Sheet,
+  Text,
+} from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -24,12 +36,22 @@ const STATES = {
   cancelled: { label: 'Cancelled', tone: 'muted' },
   excused: { label: 'Excused', tone: 'muted' },
 } as const;
-const FILTERS: [string, PartFilter['state']][] = [['All', undefined], ['Not done', 'notDone'], ['Done', 'done'], ['Excused', 'excused']];
+const FILTERS: [string, PartFilter['state']][] = [
+  ['All', undefined],
+  ['Not done', 'notDone'],
+  ['Done', 'done'],
+  ['Excused', 'excused'],
+];
 
 function PartRow({ task, part: { person, state, completedAt }, now }: { task: Task; part: TaskPart; now: number }) {
   const isExcused = state === 'excused';
-  const excuse = useAction(async () => storeTask(await api(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused: !isExcused } })));
-  const when = completedAt && (dayOf(completedAt) === dayOf(now) ? formatTime(completedAt) : formatMoment(completedAt, now));
+  const excuse = useAction(async () =>
+    storeTask(
+      await api(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused: !isExcused } }),
+    ),
+  );
+  const when =
+    completedAt && (dayOf(completedAt) === dayOf(now) ? formatTime(completedAt) : formatMoment(completedAt, now));
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       <Avatar of={person} size={28} />
@@ -62,7 +84,9 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
   const params = { id: task.id };
   const query = { state, q: useDebounced(typed.trim()) || undefined };
   const parts = usePages(trackingRoutes.parts, { params, query }, { holdPrevious: true, alwaysFresh: true });
-  const download = useAction(() => saveCsv(trackingRoutes.exportParts, { params, query: zoned(query) }, 'who-has-done-it.csv'));
+  const download = useAction(() =>
+    saveCsv(trackingRoutes.exportParts, { params, query: zoned(query) }, 'who-has-done-it.csv'),
+  );
   return (
     <Sheet tall title="Who has done it" onClose={onClose}>
       <View className="px-4">
@@ -94,7 +118,8 @@ function RemindButton({ task, count, now }: { task: Task; count: number; now: nu
     const { reminded } = await api(trackingRoutes.nudge, input).finally(() => refetch(trackingRoutes.nextNudge, input));
     toast.done(`Reminded ${countOf(reminded, 'person', 'people')}`);
   });
-  if (!next || Date.parse(next) <= now) return <Button label={`Remind ${count.toLocaleString()}`} busy={remind.isPending} onPress={remind.run} />;
+  if (!next || Date.parse(next) <= now)
+    return <Button label={`Remind ${count.toLocaleString()}`} busy={remind.isPending} onPress={remind.run} />;
   return (
     <Text size="detail" tone="muted" className="shrink text-right">
       Reminded. Again from {formatTime(next)}
@@ -105,7 +130,11 @@ function RemindButton({ task, count, now }: { task: Task; count: number; now: nu
 function Roll({ task, done, total }: { task: Task; done: number; total: number }) {
   const now = useNow();
   const [showsAll, setShowsAll] = useState(false);
-  const first = useAnswer(trackingRoutes.parts, { params: { id: task.id }, query: { limit: SHOWN_IN_CARD } }, { keep: true, alwaysFresh: true });
+  const first = useAnswer(
+    trackingRoutes.parts,
+    { params: { id: task.id }, query: { limit: SHOWN_IN_CARD } },
+    { keep: true, alwaysFresh: true },
+  );
   const othersLeft = total - done - (task.myStatus && isUnfinished(task.myStatus) ? 1 : 0);
   const summary = `${done.toLocaleString()} of ${total.toLocaleString()} done`;
   return (
@@ -114,12 +143,21 @@ function Roll({ task, done, total }: { task: Task; done: number; total: number }
         <Text role="heading" aria-level={2} size="row">
           {summary}
         </Text>
-        {task.can.manage && isUnfinished(task.status) && othersLeft > 0 && <RemindButton task={task} count={othersLeft} now={now} />}
+        {task.can.manage && isUnfinished(task.status) && othersLeft > 0 && (
+          <RemindButton task={task} count={othersLeft} now={now} />
+        )}
       </View>
       <ProgressBar fraction={done / total} label={summary} />
       <View>
-        <Loaded query={first}>{({ items }) => items.map((part) => <PartRow key={part.id} task={task} part={part} now={now} />)}</Loaded>
-        <Button kind="plain" label={`Show all ${total.toLocaleString()}`} className="-ml-4 self-start" onPress={() => setShowsAll(true)} />
+        <Loaded query={first}>
+          {({ items }) => items.map((part) => <PartRow key={part.id} task={task} part={part} now={now} />)}
+        </Loaded>
+        <Button
+          kind="plain"
+          label={`Show all ${total.toLocaleString()}`}
+          className="-ml-4 self-start"
+          onPress={() => setShowsAll(true)}
+        />
       </View>
       {showsAll && <AllParts task={task} onClose={() => setShowsAll(false)} />}
     </Card>

@@ -6,7 +6,13 @@ import { usePages } from '@/hooks/useAnswer';
 import { useWide } from '@/hooks/useWide';
 import { onTimeRate, type OpenTasks } from './wording';
 
-function Columns({ cells: [person, open, overdue, onTime], className = '' }: { cells: ReactNode[]; className?: string }) {
+function Columns({
+  cells: [person, open, overdue, onTime],
+  className = '',
+}: {
+  cells: ReactNode[];
+  className?: string;
+}) {
   const wide = useWide();
   return (
     <View className={`flex-row items-center ${wide ? 'px-2' : ''} ${className}`}>
@@ -18,7 +24,15 @@ function Columns({ cells: [person, open, overdue, onTime], className = '' }: { c
   );
 }
 
-function WorkloadRow({ load: { person, open, overdue, onTime, late }, since, onOpen }: { load: Workload; since: string; onOpen: OpenTasks }) {
+function WorkloadRow({
+  load: { person, open, overdue, onTime, late },
+  since,
+  onOpen,
+}: {
+  load: Workload;
+  since: string;
+  onOpen: OpenTasks;
+}) {
   const wide = useWide();
   const name = person?.name ?? 'Unclaimed';
   function cell(label: string, value: string | number, narrowing: Partial<TaskView>, bar?: ReactNode) {
@@ -80,7 +94,14 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; since: 
               {loads.items.map((load) => (
                 <WorkloadRow key={load.person?.id ?? 'nobody'} load={load} {...row} />
               ))}
-              {loads.hasNextPage && <Button kind="plain" label="Show more people" busy={loads.isFetchingNextPage} onPress={loads.fetchNextPage} />}
+              {loads.hasNextPage && (
+                <Button
+                  kind="plain"
+                  label="Show more people"
+                  busy={loads.isFetchingNextPage}
+                  onPress={loads.fetchNextPage}
+                />
+              )}
             </View>
           )
         }

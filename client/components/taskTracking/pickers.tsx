@@ -56,7 +56,12 @@ export function Choices<Value extends string>({ label, options, value, onChange 
     <FieldFrame label={label}>
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-2">
         {(Object.keys(options) as Value[]).map((option) => (
-          <Chip key={option} label={options[option]!} selected={option === value} onPress={() => onChange(option === value ? undefined : option)} />
+          <Chip
+            key={option}
+            label={options[option]!}
+            selected={option === value}
+            onPress={() => onChange(option === value ? undefined : option)}
+          />
         ))}
       </View>
     </FieldFrame>

@@ -1,6 +1,10 @@
-import type { TaskFilter, TaskPriority, TaskSection, TaskView } from '@muster/contract';
+import type { TaskFilter, TaskSection, TaskView } from '@muster/contract';
 
-export const FILTER_LABELS: Record<TaskFilter, string> = { assigned: 'Assigned to me', created: 'Created by me', team: 'Team' };
+export const FILTER_LABELS: Record<TaskFilter, string> = {
+  assigned: 'Assigned to me',
+  created: 'Created by me',
+  team: 'Team',
+};
 
 export const SECTION_LABELS: Record<TaskSection, string> = {
   overdue: 'Overdue',
@@ -17,12 +21,16 @@ export const SORT_LABELS: Record<NonNullable<TaskView['sort']>, string> = {
   newest: 'Newest',
 };
 
-export const PRIORITY_LABELS: Record<TaskPriority, string> = { high: 'High', normal: 'Normal', low: 'Low' };
-
 /** A dash where nothing was finished. */
-export const onTimeRate = (onTime: number, late: number) => (onTime + late === 0 ? '–' : `${Math.round((100 * onTime) / (onTime + late))}%`);
+export const onTimeRate = (onTime: number, late: number) =>
+  onTime + late === 0 ? '–' : `${Math.round((100 * onTime) / (onTime + late))}%`;
 
-export const STATUS_ICONS = { open: 'radio-button-unchecked', inProgress: 'timelapse', done: 'check-circle', cancelled: 'block' } as const;
+export const STATUS_ICONS = {
+  open: 'radio-button-unchecked',
+  inProgress: 'timelapse',
+  done: 'check-circle',
+  cancelled: 'block',
+} as const;
 
 /** Opens the tasks behind a number on the tracking page. */
 export type OpenTasks = (title: string, narrowing: Partial<TaskView>) => void;

@@ -20,7 +20,11 @@ interface Handlers {
 /** Props for a view that is dragged sideways. Taps and vertical scrolling pass through. */
 export function useSideDrag({ enabled, onMove, onEnd }: Handlers) {
   const gesture = useRef({ x: 0, y: 0, dragged: false });
-  const pointOf = ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent) => ({ x, y, dx: x - gesture.current.x });
+  const pointOf = ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent) => ({
+    x,
+    y,
+    dx: x - gesture.current.x,
+  });
   const props: ViewProps = {
     onStartShouldSetResponderCapture(event) {
       gesture.current = { ...pointOf(event), dragged: false };

@@ -4,7 +4,8 @@ import { useEffect, useRef } from 'react';
 import { showView, useTaskView } from '@/services/taskTracking/viewStore';
 
 const FIELDS = Object.keys(taskViewSchema.shape);
-const fieldsOf = (source: object = {}) => Object.fromEntries(FIELDS.map((name) => [name, source[name as keyof object]]));
+const fieldsOf = (source: object = {}) =>
+  Object.fromEntries(FIELDS.map((name) => [name, source[name as keyof object]]));
 
 /** A link that names a view opens it; after that the address follows the view. */
 export function useViewInUrl(): void {

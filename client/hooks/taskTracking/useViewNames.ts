@@ -5,7 +5,11 @@ const NOT_PEOPLE: Record<string, string> = { nobody: 'Unclaimed', departed: 'Nee
 
 /** The names of the person and the group that a view is narrowed to. */
 export function useViewNames({ personId = '', groupId = '' }: Pick<TaskView, 'personId' | 'groupId'>) {
-  const person = useAnswer(directoryRoutes.person, { params: { id: personId } }, { keep: true, enabled: !!personId && !NOT_PEOPLE[personId] });
+  const person = useAnswer(
+    directoryRoutes.person,
+    { params: { id: personId } },
+    { keep: true, enabled: !!personId && !NOT_PEOPLE[personId] },
+  );
   const group = useAnswer(chatRoutes.get, { params: { id: groupId } }, { keep: true, enabled: !!groupId });
   return {
     person: personId && (NOT_PEOPLE[personId] ?? person.data?.name ?? 'One person'),

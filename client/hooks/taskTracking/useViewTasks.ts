@@ -21,7 +21,10 @@ export function useViewTasks(view: TaskView) {
   const input = { query: zoned(view) };
   const keep = !view.q;
   const query = usePages(trackingRoutes.list, input, { keep });
-  const { data: stored, refetch: recount } = useAnswer(trackingRoutes.counts, input, { keep, enabled: query.hasNextPage });
+  const { data: stored, refetch: recount } = useAnswer(trackingRoutes.counts, input, {
+    keep,
+    enabled: query.hasNextPage,
+  });
   const hasLapsed = query.hasNextPage && !!stored && Date.parse(stored.validUntil) < now;
   useEffect(() => {
     if (hasLapsed) void recount();

@@ -10,7 +10,10 @@ import { toast } from '@/services/toast';
 export function moveTask(task: Task, status: TaskStatus, scope: 'mine' | 'task' = 'mine'): void {
   const before = scope === 'task' ? task.status : viewerStatus(task);
   queueStatus(task, status, scope);
-  toast.done(`${STATUS_LABELS[status]}: ${task.title}`, { label: 'Undo', onPress: () => queueStatus(task, before, scope) });
+  toast.done(`${STATUS_LABELS[status]}: ${task.title}`, {
+    label: 'Undo',
+    onPress: () => queueStatus(task, before, scope),
+  });
 }
 
 export const toggleDone = (task: Task) => moveTask(task, viewerStatus(task) === 'done' ? 'open' : 'done');
@@ -30,4 +33,3 @@ export async function changeTasks(tasks: Task[], change: BulkChange): Promise<Re
   await refetch(trackingRoutes.list);
   return tasks.flatMap((task) => (messages.has(task.id) ? { task, message: messages.get(task.id)! } : []));
 }
-

@@ -3,7 +3,8 @@ import type { Task, TaskSection, TaskView } from '@muster/contract';
 import { addDays, dayOf } from '@/utils/dates';
 
 /** Among a person's own tasks, their part of an `everyone` task is what counts. */
-export const statusIn = ({ filter }: TaskView, task: Task) => (filter === 'assigned' ? viewerStatus(task) : task.status);
+export const statusIn = ({ filter }: TaskView, task: Task) =>
+  filter === 'assigned' ? viewerStatus(task) : task.status;
 
 const dueTime = ({ dueAt }: Task) => (dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER);
 const dueDay = ({ dueAt, dueDate }: Task) => dueDate ?? (dueAt && dayOf(dueAt));
@@ -18,7 +19,11 @@ export function sectionOf(task: Task, now: number): TaskSection {
 /** Whether a task belongs in a view, or undefined where only the server can tell. */
 export function fitsView(task: Task, view: TaskView, viewerId: string, now: number): boolean | undefined {
   const [status, day] = [statusIn(view, task), dueDay(task)];
-  const isOwn = { assigned: task.isMine || !!task.myStatus, created: task.creatorId === viewerId, team: !!task.assigneeGroupId };
+  const isOwn = {
+    assigned: task.isMine || !!task.myStatus,
+    created: task.creatorId === viewerId,
+    team: !!task.assigneeGroupId,
+  };
   const isAboutAnotherPart = view.filter !== 'assigned' && !!view.personId && task.groupMode === 'everyone';
   const fits =
     isOwn[view.filter] &&
@@ -28,7 +33,9 @@ export function fitsView(task: Task, view: TaskView, viewerId: string, now: numb
     (!view.due || sectionOf(task, now) === view.due) &&
     (!view.dueFrom || (!!day && day >= view.dueFrom)) &&
     (!view.dueTo || (!!day && day <= view.dueTo));
-  return fits && (view.q || view.personId || view.timing || view.finishedFrom || view.finishedBefore ? undefined : true);
+  return (
+    fits && (view.q || view.personId || view.timing || view.finishedFrom || view.finishedBefore ? undefined : true)
+  );
 }
 
 const ascending = <Key>(a: Key, b: Key) => (a < b ? -1 : a > b ? 1 : 0);
@@ -43,7 +50,13 @@ const ORDERS: Record<NonNullable<TaskView['sort']> | 'finished', (a: Task, b: Ta
 };
 
 /** Puts a changed task where the server would. One that belongs past the loaded pages is left for its page. */
-export function placed(tasks: Task[], task: Task, fits: boolean | undefined, view: TaskView, complete: boolean): Task[] {
+export function placed(
+  tasks: Task[],
+  task: Task,
+  fits: boolean | undefined,
+  view: TaskView,
+  complete: boolean,
+): Task[] {
   if (fits === undefined) return tasks.map((other) => (other.id === task.id ? task : other));
   const others = tasks.filter(({ id }) => id !== task.id);
   if (!fits) return others;

@@ -16,7 +16,8 @@ function movedTo(task: TaskRow, dueDate: string | null, timeZone: string) {
 async function changeOne(tx: Tx, actor: Actor, id: string, change: BulkChange) {
   const task = await accessTask(tx, actor, id);
   if ('status' in change) return setStatus(tx, actor, id, change.status);
-  if ('dueDate' in change) return updateTask(tx, actor, id, parseOrRefuse(dueSchema, movedTo(task, change.dueDate, change.timeZone)));
+  if ('dueDate' in change)
+    return updateTask(tx, actor, id, parseOrRefuse(dueSchema, movedTo(task, change.dueDate, change.timeZone)));
   const scope = task.seriesId ? change.scope : undefined;
   return updateTask(tx, actor, id, { assigneeUserId: null, ...change, scope });
 }

@@ -20,7 +20,8 @@ export async function createFeed(tx: Tx, userId: string): Promise<void> {
 export const revokeFeed = (tx: Tx, userId: string) => storePreferences(tx, userId, NO_FEED);
 
 export const revokeFeedsOfDisabled = peopleDisabled.listen(async ({ db }, { userIds }) => {
-  for (const batch of batchesOf(userIds)) await db.updateTable('taskPreferences').set(NO_FEED).where('userId', 'in', batch).execute();
+  for (const batch of batchesOf(userIds))
+    await db.updateTable('taskPreferences').set(NO_FEED).where('userId', 'in', batch).execute();
 });
 
 /** Titles and due times only, since a calendar service outside the organisation may fetch it. */
@@ -28,7 +29,12 @@ export async function renderFeed(scope: Scope, token: string): Promise<string> {
   const owner = await storedPreferences(scope).where('feedHash', '=', hashToken(token)).executeTakeFirst();
   if (owner?.status !== 'active') throw notFound('calendar');
   const dueFrom = isoTime(scope.now() - DAYS_BACK * DAY).slice(0, 10);
-  const { items } = await pageOfRows(scope, owner.userId, { filter: 'assigned', timeZone: 'UTC', dueFrom, limit: MAX_EVENTS });
+  const { items } = await pageOfRows(scope, owner.userId, {
+    filter: 'assigned',
+    timeZone: 'UTC',
+    dueFrom,
+    limit: MAX_EVENTS,
+  });
   const calendar = new ICalCalendar({ name: 'Muster tasks', prodId: '//Muster//Tasks//EN', ttl: HOUR / SECOND });
   for (const task of items) {
     calendar.createEvent({

@@ -42,11 +42,17 @@ export function exportView(scope: Scope, reply: FastifyReply, viewerId: string, 
 
   async function pageWithEmails(cursor?: string) {
     const { items, next } = await listTasks(scope, viewerId, { ...view, cursor, limit: MAX_PAGE_SIZE });
-    const people = await inBatches(items.flatMap((task) => task.assigneeUserId ?? []), (ids) =>
-      scope.db.selectFrom('users').select(['id', 'email']).where('id', 'in', ids).execute(),
+    const people = await inBatches(
+      items.flatMap((task) => task.assigneeUserId ?? []),
+      (ids) => scope.db.selectFrom('users').select(['id', 'email']).where('id', 'in', ids).execute(),
     );
     const emails = new Map<string | null, string>(people.map(({ id, email }) => [id, email]));
-    return { items: items.map((task) => Object.values(columns).map((cell) => cell({ ...task, email: emails.get(task.assigneeUserId) }))), next };
+    return {
+      items: items.map((task) =>
+        Object.values(columns).map((cell) => cell({ ...task, email: emails.get(task.assigneeUserId) })),
+      ),
+      next,
+    };
   }
   return csvDownload(reply, 'tasks.csv', Object.keys(columns), eachItem(pageWithEmails));
 }
@@ -54,13 +60,33 @@ export function exportView(scope: Scope, reply: FastifyReply, viewerId: string, 
 /** Parts are sorted anew for each page, so the pages are large. */
 const PARTS_PER_READ = 2500;
 
-export function exportParts(scope: Scope, reply: FastifyReply, task: TaskRow, { timeZone, ...filter }: PartFilter & { timeZone: string }) {
+export function exportParts(
+  scope: Scope,
+  reply: FastifyReply,
+  task: TaskRow,
+  { timeZone, ...filter }: PartFilter & { timeZone: string },
+) {
   async function* rows() {
-    for await (const part of eachItem((cursor) => pageOfParts(scope, task, { ...filter, cursor, limit: PARTS_PER_READ }))) {
+    for await (const part of eachItem((cursor) =>
+      pageOfParts(scope, task, { ...filter, cursor, limit: PARTS_PER_READ }),
+    )) {
       const doneAt = part.state === 'done' ? part.completedAt : null;
       const onTime = doneAt === null ? '' : yesOrNo(doneAt <= task.dueAt);
-      yield [task.title, part.name, part.email, part.department, STATES[part.state], localTime(doneAt, timeZone), onTime];
+      yield [
+        task.title,
+        part.name,
+        part.email,
+        part.department,
+        STATES[part.state],
+        localTime(doneAt, timeZone),
+        onTime,
+      ];
     }
   }
-  return csvDownload(reply, 'who-has-done-it.csv', ['Task', 'Name', 'E-mail', 'Department', 'State', 'Finished', 'On time'], rows());
+  return csvDownload(
+    reply,
+    'who-has-done-it.csv',
+    ['Task', 'Name', 'E-mail', 'Department', 'State', 'Finished', 'On time'],
+    rows(),
+  );
 }

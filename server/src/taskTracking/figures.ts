@@ -33,7 +33,9 @@ export async function countFigures(scope: Scope, actor: Actor, tracked: Tracking
   );
   const [current, finished] = await Promise.all([
     sql<{ open: number; overdue: number }>`
-      select count(*) as "open", ${countWhere(sql`"dueAt" < ${scope.now()}`)} as overdue ${unfinished}`.execute(scope.db),
+      select count(*) as "open", ${countWhere(sql`"dueAt" < ${scope.now()}`)} as overdue ${unfinished}`.execute(
+      scope.db,
+    ),
     sql<{ week: number; onTime: number; late: number }>`
       select case ${week} end as week, ${countWhere(sql`"completedAt" <= "dueAt"`)} as "onTime",
         ${countWhere(sql`"completedAt" > "dueAt"`)} as late ${done} group by 1`.execute(scope.db),
@@ -48,7 +50,11 @@ export async function countFigures(scope: Scope, actor: Actor, tracked: Tracking
 }
 
 /** An `everyone` task counts once for each of its members, by their own part. */
-export async function listWorkloads(scope: Scope, actor: Actor, query: TrackingScope & PageQuery): Promise<Page<Workload>> {
+export async function listWorkloads(
+  scope: Scope,
+  actor: Actor,
+  query: TrackingScope & PageQuery,
+): Promise<Page<Workload>> {
   const { since, tasks, unfinished, done } = await accessTracked(scope, actor, query);
   const holder = sql`coalesce("assigneeUserId", ${sql.lit(UNCLAIMED)})`;
   const single = sql`coalesce("groupMode", 'anyone') = 'anyone'`;
@@ -68,6 +74,12 @@ export async function listWorkloads(scope: Scope, actor: Actor, query: TrackingS
     { by: { overdue: 'number', open: 'number', id: 'text' }, direction: 'desc' },
     query,
   );
-  const person = await loadPersonRefs(scope, items.map(({ id }) => id));
-  return { items: items.map(({ id, ...counts }) => ({ person: id === UNCLAIMED ? null : person(id), ...counts })), next };
+  const person = await loadPersonRefs(
+    scope,
+    items.map(({ id }) => id),
+  );
+  return {
+    items: items.map(({ id, ...counts }) => ({ person: id === UNCLAIMED ? null : person(id), ...counts })),
+    next,
+  };
 }

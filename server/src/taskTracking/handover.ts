@@ -12,20 +12,35 @@ const HANDOVER_PAGE = '/tasks/handover';
 const tasksOf = (count: number) => (count === 1 ? '1 task' : `${count} tasks`);
 
 const tell = (tx: Tx, userId: string, title: string, body: string, link: string) =>
-  notify(tx, [userId], { kind: 'task', actorId: null, targetType: 'taskHandover', targetId: userId, title, body, link });
+  notify(tx, [userId], {
+    kind: 'task',
+    actorId: null,
+    targetType: 'taskHandover',
+    targetId: userId,
+    title,
+    body,
+    link,
+  });
 
 /** One notification for each creator who is still here, however many of their tasks are concerned. */
 async function tellCreators(tx: Tx, tasks: TaskRow[], what: (count: number) => string, link: string) {
   const titles = new Map<string, string[]>();
-  for (const { creatorId, title } of tasks) (titles.get(creatorId) ?? titles.set(creatorId, []).get(creatorId)!).push(title);
+  for (const { creatorId, title } of tasks)
+    (titles.get(creatorId) ?? titles.set(creatorId, []).get(creatorId)!).push(title);
   const active = await inBatches([...titles.keys()], (ids) =>
     tx.db.selectFrom('users').select('id').where('id', 'in', ids).where('status', '=', 'active').execute(),
   );
-  for (const { id } of active) await tell(tx, id, what(titles.get(id)!.length), titles.get(id)!.slice(0, 10).join(', '), link);
+  for (const { id } of active)
+    await tell(tx, id, what(titles.get(id)!.length), titles.get(id)!.slice(0, 10).join(', '), link);
 }
 
 const askForAssignees = (tx: Tx, tasks: TaskRow[]) =>
-  tellCreators(tx, tasks, (count) => `${tasksOf(count)} ${count === 1 ? 'needs' : 'need'} a new assignee`, HANDOVER_PAGE);
+  tellCreators(
+    tx,
+    tasks,
+    (count) => `${tasksOf(count)} ${count === 1 ? 'needs' : 'need'} a new assignee`,
+    HANDOVER_PAGE,
+  );
 
 const heldBy = (tx: Tx, userIds: string[]) =>
   inBatches(userIds, (ids) =>
@@ -45,13 +60,19 @@ async function leaveGroups(tx: Tx, claimed: TaskRow[], groupIds: string[], reaso
   for (const { id, assigneeUserId } of claimed) {
     const task = await lockTask(tx, id);
     if (task.assigneeUserId !== assigneeUserId || task.shelf !== 'unfinished') continue;
-    returned.push(await saveTask(tx, task, { assigneeUserId: null, status: 'open' }, { actor: null, reason, quiet: true }));
+    returned.push(
+      await saveTask(tx, task, { assigneeUserId: null, status: 'open' }, { actor: null, reason, quiet: true }),
+    );
   }
   const deserted = await inBatches(groupIds, (ids) =>
     tx.db
       .selectFrom('tasks')
       .selectAll()
-      .where('assigneeGroupId', 'in', tx.db.selectFrom('conversations').select('id').where('id', 'in', ids).where('memberCount', '=', 0))
+      .where(
+        'assigneeGroupId',
+        'in',
+        tx.db.selectFrom('conversations').select('id').where('id', 'in', ids).where('memberCount', '=', 0),
+      )
       .where('shelf', '=', 'unfinished')
       .execute(),
   );
@@ -73,11 +94,24 @@ export const handOverOnLeaving = membersLeft.listen(async (tx, { conversationId,
 const unfinishedFrom = ({ db }: Scope) => db.selectFrom('tasks').where('shelf', '=', 'unfinished');
 
 async function tellAdmins(tx: Tx, userIds: string[]) {
-  const left = await inBatches(userIds, (ids) => unfinishedFrom(tx).select('id').where('creatorId', 'in', ids).execute());
+  const left = await inBatches(userIds, (ids) =>
+    unfinishedFrom(tx).select('id').where('creatorId', 'in', ids).execute(),
+  );
   if (left.length === 0) return;
-  const admins = await tx.db.selectFrom('users').select('id').where('roles', 'like', '%"directoryAdmin"%').where('status', '=', 'active').execute();
+  const admins = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('roles', 'like', '%"directoryAdmin"%')
+    .where('status', '=', 'active')
+    .execute();
   for (const { id } of admins) {
-    await tell(tx, id, 'Tasks need a successor', `Someone who has left created ${tasksOf(left.length)} that nobody now owns.`, HANDOVER_PAGE);
+    await tell(
+      tx,
+      id,
+      'Tasks need a successor',
+      `Someone who has left created ${tasksOf(left.length)} that nobody now owns.`,
+      HANDOVER_PAGE,
+    );
   }
 }
 
@@ -112,7 +146,10 @@ export async function listLeavers(scope: Scope, { userId, ...page }: PageQuery &
   if (userId) leavers = leavers.where('id', '=', userId);
   const withTasks = scope.db.selectFrom(leavers.as('leavers')).selectAll().where('unfinished', '>', 0);
   const { items, next } = await fetchPage(withTasks, { by: { sortName: 'text', id: 'text' } }, page);
-  const person = await loadPersonRefs(scope, items.map(({ id }) => id));
+  const person = await loadPersonRefs(
+    scope,
+    items.map(({ id }) => id),
+  );
   return { items: items.map(({ id, unfinished }) => ({ id, person: person(id), unfinished: unfinished! })), next };
 }
 
@@ -123,14 +160,23 @@ async function transferSome(tx: Tx, actor: Actor, leaverId: string, successorId:
   if (leaver.status !== 'disabled') throw conflict("Only a disabled person's tasks can be transferred.");
   await requireActivePeople(tx, [successorId], 'successorId');
   await tx.lock(`taskTransfer:${leaverId}`);
-  const tasks = await unfinishedFrom(tx).select('id').where('creatorId', '=', leaverId).limit(TRANSFERS_PER_WRITE).execute();
+  const tasks = await unfinishedFrom(tx)
+    .select('id')
+    .where('creatorId', '=', leaverId)
+    .limit(TRANSFERS_PER_WRITE)
+    .execute();
   for (const { id } of tasks) {
     const task = await lockTask(tx, id);
     const assigneeUserId = task.assigneeUserId === leaverId ? successorId : task.assigneeUserId;
     await saveTask(tx, task, { creatorId: successorId, assigneeUserId }, { actor, quiet: true });
   }
   if (tasks.length > 0) {
-    await recordAudit(tx, { action: 'tasks.transferred', actorId: actor.id, subjectId: leaverId, details: { successorId, count: tasks.length } });
+    await recordAudit(tx, {
+      action: 'tasks.transferred',
+      actorId: actor.id,
+      subjectId: leaverId,
+      details: { successorId, count: tasks.length },
+    });
   }
   return tasks.length;
 }
@@ -143,7 +189,9 @@ export async function transferTasks(ctx: Context, actor: Actor, leaverId: string
   }
   if (transferred > 0) {
     const title = `${actor.name} transferred ${tasksOf(transferred)} to you`;
-    await ctx.write((tx) => tell(tx, successorId, title, 'Their creator has left. They are under Created by me.', '/tasks?filter=created'));
+    await ctx.write((tx) =>
+      tell(tx, successorId, title, 'Their creator has left. They are under Created by me.', '/tasks?filter=created'),
+    );
   }
   return { transferred };
 }

@@ -22,7 +22,12 @@ export function dateOrderOf(dates: { line: number; text: string }[], layout: She
   if (dayFirst !== monthFirst) return dayFirst ? 'dayFirst' : 'monthFirst';
   const doubtful = numeric.find(({ first, second }) => first !== second && (dayFirst || Math.max(first, second) <= 12));
   if (!doubtful) return 'dayFirst';
-  throw new Refusal(400, 'ambiguousDates', `Line ${doubtful.line} has the date “${doubtful.text}”. Does the day or the month come first in this file?`, { details: { layout } });
+  throw new Refusal(
+    400,
+    'ambiguousDates',
+    `Line ${doubtful.line} has the date “${doubtful.text}”. Does the day or the month come first in this file?`,
+    { details: { layout } },
+  );
 }
 
 function withYearFirst(text: string, order: DateOrder): string {
@@ -34,20 +39,31 @@ function withYearFirst(text: string, order: DateOrder): string {
     .replace(WEEKDAY, '')
     .replace(COMPACT, '$1-$2-$3')
     .replace(YEAR_LAST, (_, first: string, second: string, year: string) =>
-      [year.padStart(4, '20'), ...(order === 'dayFirst' ? [second, first] : [first, second]).map((part) => part.padStart(2, '0'))].join('-'),
+      [
+        year.padStart(4, '20'),
+        ...(order === 'dayFirst' ? [second, first] : [first, second]).map((part) => part.padStart(2, '0')),
+      ].join('-'),
     );
 }
 
 /** Nothing, unless the whole text is one date with its year. Midnight is how a spreadsheet writes a whole day. */
-export function readDue(text: string, order: DateOrder, timeZone: string): { dueDate: string } | { dueAt: string } | undefined {
+export function readDue(
+  text: string,
+  order: DateOrder,
+  timeZone: string,
+): { dueDate: string } | { dueAt: string } | undefined {
   const spelled = withYearFirst(text.replace(/\s+/g, ' '), order);
   const [found] = strict.parse(spelled);
-  if (found?.text !== spelled || found.end || !found.start.isCertain('year') || !found.start.isCertain('day')) return undefined;
+  if (found?.text !== spelled || found.end || !found.start.isCertain('year') || !found.start.isCertain('day'))
+    return undefined;
   const { start } = found;
-  const [year, month, day, hour, minute] = (['year', 'month', 'day', 'hour', 'minute'] as const).map((unit) => start.get(unit)!);
+  const [year, month, day, hour, minute] = (['year', 'month', 'day', 'hour', 'minute'] as const).map((unit) =>
+    start.get(unit)!,
+  );
   // The parser swaps a day and a month that do not fit, which would hide a mistake.
   if (/^\d{4}\D/.test(spelled) && Number(spelled.split(/\D/)[1]) !== month) return undefined;
-  if (!start.isCertain('hour') || hour! + minute! === 0) return { dueDate: DateTime.utc(year!, month!, day!).toISODate()! };
+  if (!start.isCertain('hour') || hour! + minute! === 0)
+    return { dueDate: DateTime.utc(year!, month!, day!).toISODate()! };
   const moment = start.isCertain('timezoneOffset')
     ? DateTime.fromJSDate(start.date())
     : DateTime.fromObject({ year, month, day, hour, minute }, { zone: timeZone });

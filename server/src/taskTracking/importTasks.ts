@@ -31,7 +31,11 @@ const PRIORITIES = new Map<string, TaskPriority>([
 const unescaped = (text = '') => text.replace(/^'(?=[=+\-@])/, '');
 const brief = (text = '') => text.slice(0, MAX_VALUE_LENGTH);
 /** Also reads `Ana Ribeiro <ana@example.com>` and `mailto:` links. */
-const emailIn = (text = '') => text.slice(0, 400).toLowerCase().replace(/^[^<]*<|^mailto:|>$/g, '');
+const emailIn = (text = '') =>
+  text
+    .slice(0, 400)
+    .toLowerCase()
+    .replace(/^[^<]*<|^mailto:|>$/g, '');
 
 function stepsIn(text: string) {
   return text
@@ -41,7 +45,12 @@ function stepsIn(text: string) {
 }
 
 /** A row's task, or what is wrong with it. */
-function readRow(cells: Cells, assigneeUserId: string | undefined, order: DateOrder, timeZone: string): TaskFields | string {
+function readRow(
+  cells: Cells,
+  assigneeUserId: string | undefined,
+  order: DateOrder,
+  timeZone: string,
+): TaskFields | string {
   if (!assigneeUserId) return `Nobody active has the e-mail address “${brief(cells.assignee)}”.`;
   const due = cells.due ? readDue(brief(cells.due), order, timeZone) : {};
   if (!due) return `“${brief(cells.due)}” is not a date. Write it like 2030-01-31 or 31 Jan 2030 17:00.`;
@@ -73,10 +82,20 @@ export async function importTasks(
     chosen: columns,
     maxRows: MAX_IMPORTED_TASKS,
   });
-  const order = dateOrder ?? dateOrderOf(rows.map(({ line, cells }) => ({ line, text: brief(cells.due) })), layout);
+  const order =
+    dateOrder ??
+    dateOrderOf(
+      rows.map(({ line, cells }) => ({ line, text: brief(cells.due) })),
+      layout,
+    );
   const emails = new Set(rows.map(({ cells }) => emailIn(cells.assignee)).filter((email) => !email.includes('\0')));
   const people = await inBatches([...emails], (batch) =>
-    ctx.db.selectFrom('users').select(['id', 'name', 'email']).where('email', 'in', batch).where('status', '=', 'active').execute(),
+    ctx.db
+      .selectFrom('users')
+      .select(['id', 'name', 'email'])
+      .where('email', 'in', batch)
+      .where('status', '=', 'active')
+      .execute(),
   );
   const assignees = new Map([...people, { ...actor, email: '' }].map((person) => [person.email, person]));
 
@@ -106,13 +125,15 @@ export async function importTasks(
     created,
     layout,
     problems: problems.sort((a, b) => a.line - b.line),
-    sample: tasks.slice(0, SAMPLE_SIZE).map(({ fields: { title, dueDate = null, dueAt = null, priority, checklist }, ...row }) => ({
-      ...row,
-      title,
-      dueDate,
-      dueAt,
-      priority: priority!,
-      steps: checklist!.length,
-    })),
+    sample: tasks
+      .slice(0, SAMPLE_SIZE)
+      .map(({ fields: { title, dueDate = null, dueAt = null, priority, checklist }, ...row }) => ({
+        ...row,
+        title,
+        dueDate,
+        dueAt,
+        priority: priority!,
+        steps: checklist!.length,
+      })),
   };
 }

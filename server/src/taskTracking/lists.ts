@@ -35,11 +35,17 @@ export async function pageOfRows(scope: Scope, viewerId: string, view: ZonedView
   const keys = Object.entries({ ...order.keys(item), id });
   const columns = sql.join(keys.map(([name, key]) => sql`${key} as ${sql.id(name)}`));
   const finishedOnly = order === ORDERS.finished ? sql`and ${item('completedAt')} is not null` : sql``;
-  const keyed = scope.db.selectFrom(sql<{ id: string }>`(select ${columns} ${from} ${finishedOnly})`.as('keyed')).selectAll();
-  const by = Object.fromEntries(keys.map(([name]) => [name, name === 'id' || name === 'title' ? 'text' : 'number'] as const));
+  const keyed = scope.db
+    .selectFrom(sql<{ id: string }>`(select ${columns} ${from} ${finishedOnly})`.as('keyed'))
+    .selectAll();
+  const by = Object.fromEntries(
+    keys.map(([name]) => [name, name === 'id' || name === 'title' ? 'text' : 'number'] as const),
+  );
   const { items, next } = await fetchPage(keyed, { by, direction: order.direction }, view);
   const ids = items.map((key) => key.id);
-  const rows = await inBatches(ids, (batch) => scope.db.selectFrom('tasks').selectAll().where('id', 'in', batch).execute());
+  const rows = await inBatches(ids, (batch) =>
+    scope.db.selectFrom('tasks').selectAll().where('id', 'in', batch).execute(),
+  );
   const byId = new Map(rows.map((row) => [row.id, row]));
   return { items: ids.map((taskId) => byId.get(taskId)!), next };
 }
@@ -49,13 +55,19 @@ export async function listTasks(scope: Scope, viewerId: string, view: ZonedView 
   return { items: await presentTasks(scope, viewerId, items), next };
 }
 
-export async function countSections(scope: Scope, viewerId: string, view: ZonedView): Promise<RouteAnswer<typeof trackingRoutes.counts>> {
+export async function countSections(
+  scope: Scope,
+  viewerId: string,
+  view: ZonedView,
+): Promise<RouteAnswer<typeof trackingRoutes.counts>> {
   const { item, from } = queryView(scope, viewerId, view);
   const dueAt = item('dueAt');
   const now = moment(scope.now());
   const today = DateTime.fromMillis(scope.now(), { zone: view.timeZone }).endOf('day');
   const comingBy = (day: DateTime) =>
-    countWhere(sql`${dueAt} >= ${now} and coalesce(${item('dueDate')} <= ${day.toISODate()}, ${dueAt} <= ${moment(day.toMillis())})`);
+    countWhere(
+      sql`${dueAt} >= ${now} and coalesce(${item('dueDate')} <= ${day.toISODate()}, ${dueAt} <= ${moment(day.toMillis())})`,
+    );
   const { rows } = await sql<Record<TaskSection, number> & { nextDue: number | null }>`
     select ${countWhere(sql`${dueAt} < ${now}`)} as overdue, ${comingBy(today)} as today,
       ${comingBy(today.plus({ days: 7 }))} as week,

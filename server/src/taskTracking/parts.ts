@@ -25,14 +25,22 @@ export function pageOfParts({ db }: Scope, task: TaskRow, { state, q, ...page }:
     )
     .where('part.taskId', '=', task.id)
     .where('standing', 'in', !state ? ['counted', 'excused'] : [state === 'excused' ? state : 'counted']);
-  if (state === 'done' || state === 'notDone') parts = parts.where('part.status', state === 'done' ? '=' : '!=', 'done');
+  if (state === 'done' || state === 'notDone')
+    parts = parts.where('part.status', state === 'done' ? '=' : '!=', 'done');
   if (q) parts = parts.where(matchesName(q));
-  return fetchPage(db.selectFrom(parts.as('parts')).selectAll(), { by: { rank: 'number', sortName: 'text', id: 'text' } }, page);
+  return fetchPage(
+    db.selectFrom(parts.as('parts')).selectAll(),
+    { by: { rank: 'number', sortName: 'text', id: 'text' } },
+    page,
+  );
 }
 
 export async function listParts(scope: Scope, task: TaskRow, query: PartFilter & PageQuery) {
   const { items, next } = await pageOfParts(scope, task, query);
-  const person = await loadPersonRefs(scope, items.map(({ id }) => id));
+  const person = await loadPersonRefs(
+    scope,
+    items.map(({ id }) => id),
+  );
   const parts = items.map(({ id, state, completedAt }): TaskPart => ({
     id,
     person: person(id),
@@ -43,7 +51,11 @@ export async function listParts(scope: Scope, task: TaskRow, query: PartFilter &
 }
 
 export async function nextNudgeAt(scope: Scope, task: TaskRow): Promise<number | null> {
-  const last = await scope.db.selectFrom('taskNudges').select('sentAt').where('taskId', '=', task.id).executeTakeFirst();
+  const last = await scope.db
+    .selectFrom('taskNudges')
+    .select('sentAt')
+    .where('taskId', '=', task.id)
+    .executeTakeFirst();
   return last && last.sentAt + NUDGE_INTERVAL > scope.now() ? last.sentAt + NUDGE_INTERVAL : null;
 }
 

@@ -3,7 +3,11 @@ import type { Scope, Tx } from '../platform';
 import type { TaskPreferencesRow } from './tables';
 
 export const storedPreferences = ({ db }: Scope) =>
-  db.selectFrom('taskPreferences').innerJoin('users', 'users.id', 'userId').selectAll('taskPreferences').select('users.status');
+  db
+    .selectFrom('taskPreferences')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('taskPreferences')
+    .select('users.status');
 
 export async function storePreferences({ db }: Tx, userId: string, changes: Partial<TaskPreferencesRow>) {
   await db

@@ -28,11 +28,15 @@ export const routes = [
   onRoute(trackingRoutes.month, ({ ctx, actor, query }) => countDays(ctx, actor.id, query)),
   onRoute(trackingRoutes.exportView, async ({ ctx, actor, query, reply }) => exportView(ctx, reply, actor.id, query)),
   onRoute(trackingRoutes.changeMany, ({ ctx, actor, body }) => changeMany(ctx, actor, body.ids, body.change)),
-  onRoute(trackingRoutes.importTasks, async ({ ctx, actor, query, request }) => importTasks(ctx, actor, await buffer((await uploadedFile(request)).bytes), query)),
+  onRoute(trackingRoutes.importTasks, async ({ ctx, actor, query, request }) =>
+    importTasks(ctx, actor, await buffer((await uploadedFile(request)).bytes), query),
+  ),
   onRoute(trackingRoutes.figures, ({ ctx, actor, query }) => countFigures(ctx, actor, query)),
   onRoute(trackingRoutes.workloads, ({ ctx, actor, query }) => listWorkloads(ctx, actor, query)),
 
-  onRoute(trackingRoutes.parts, async ({ ctx, actor, params, query }) => listParts(ctx, await accessEveryoneTask(ctx, actor, params.id), query)),
+  onRoute(trackingRoutes.parts, async ({ ctx, actor, params, query }) =>
+    listParts(ctx, await accessEveryoneTask(ctx, actor, params.id), query),
+  ),
   onRoute(trackingRoutes.exportParts, async ({ ctx, actor, params, query, reply }) =>
     exportParts(ctx, reply, await accessEveryoneTask(ctx, actor, params.id), query),
   ),
@@ -42,7 +46,9 @@ export const routes = [
   onRoute(trackingRoutes.nudge, ({ ctx, actor, params }) => ctx.write((tx) => nudge(tx, actor, params.id))),
 
   onRoute(trackingRoutes.preferences, ({ ctx, actor }) => showPreferences(ctx, actor)),
-  onRoute(trackingRoutes.setSummary, ({ ctx, actor, body }) => changePreferences(ctx, actor, (tx, userId) => setSummary(tx, userId, body.summary))),
+  onRoute(trackingRoutes.setSummary, ({ ctx, actor, body }) =>
+    changePreferences(ctx, actor, (tx, userId) => setSummary(tx, userId, body.summary)),
+  ),
   onRoute(trackingRoutes.createFeed, ({ ctx, actor }) => changePreferences(ctx, actor, createFeed)),
   onRoute(trackingRoutes.revokeFeed, ({ ctx, actor }) => changePreferences(ctx, actor, revokeFeed)),
   onRoute(trackingRoutes.feed, async ({ ctx, params, reply }) => {
@@ -52,5 +58,7 @@ export const routes = [
   }),
 
   onRoute(trackingRoutes.leavers, ({ ctx, query }) => listLeavers(ctx, query)),
-  onRoute(trackingRoutes.transfer, ({ ctx, actor, params, body }) => transferTasks(ctx, actor, params.id, body.successorId)),
+  onRoute(trackingRoutes.transfer, ({ ctx, actor, params, body }) =>
+    transferTasks(ctx, actor, params.id, body.successorId),
+  ),
 ];

@@ -7,7 +7,9 @@ const MAX_TERMS = 8;
 const PIECES = /.{1,500}(?= |$)|.{500}/gu;
 
 const wordsOf = (text: string) => [...new Set(foldName(text).match(/[\p{L}\p{N}\p{M}]+/gu))];
-const ownersOf = (task: TaskRow) => [...new Set([task.creatorId, task.assigneeUserId, task.assigneeGroupId].flatMap((id) => id ?? []))];
+const ownersOf = (task: TaskRow) => [
+  ...new Set([task.creatorId, task.assigneeUserId, task.assigneeGroupId].flatMap((id) => id ?? [])),
+];
 const searchedIn = (task: TaskRow) => [...ownersOf(task), task.title, task.description].join('\0');
 
 export function wordRowsOf(task: TaskRow) {
@@ -17,7 +19,8 @@ export function wordRowsOf(task: TaskRow) {
 
 export const indexWords = taskSaved.listen(async ({ db }, { before, after }) => {
   if (before && searchedIn(before) === searchedIn(after)) return;
-  if (before) await db.deleteFrom('taskWords').where('ownerId', 'in', ownersOf(before)).where('taskId', '=', before.id).execute();
+  if (before)
+    await db.deleteFrom('taskWords').where('ownerId', 'in', ownersOf(before)).where('taskId', '=', before.id).execute();
   const rows = wordRowsOf(after);
   if (rows.length > 0) await db.insertInto('taskWords').values(rows).execute();
 });
@@ -28,7 +31,8 @@ export function matchesWords(taskId: Expression<string>, owners: Expression<unkn
   if (terms.length === 0) return sql<SqlBool>`1 = 0`;
   // Concatenation keeps the planner from driving the query by the matches, which may be the owner's whole history.
   const found = terms.map(
-    (term) => sql`${taskId} || '' in (select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`})`,
+    (term) =>
+      sql`${taskId} || '' in (select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`})`,
   );
   return sql<SqlBool>`(${sql.join(found, sql` and `)})`;
 }

@@ -24,7 +24,8 @@ function ownersOf(viewerId: string, { filter, groupId }: Pick<ZonedView, 'filter
 /** A condition on `tasks`, named `task`: those that the viewer created, or those of their groups. */
 export function inScope(viewerId: string, scope: Pick<ZonedView, 'filter' | 'groupId'>) {
   const owners = ownersOf(viewerId, scope);
-  if (scope.filter === 'team') return sql<SqlBool>`task."assigneeGroupId" is not null and task."assigneeGroupId" in ${owners}`;
+  if (scope.filter === 'team')
+    return sql<SqlBool>`task."assigneeGroupId" is not null and task."assigneeGroupId" in ${owners}`;
   return sql<SqlBool>`task."creatorId" in ${owners} ${scope.groupId ? sql`and task."assigneeGroupId" || '' = ${scope.groupId}` : sql``}`;
 }
 
@@ -57,7 +58,9 @@ export function queryView(scope: Scope, viewerId: string, view: ZonedView, { wit
     filter !== 'assigned' && inScope(viewerId, view),
     filter === 'assigned' && view.groupId && sql`task."assigneeGroupId" || '' = ${view.groupId}`,
     filter === 'assigned' && personId && sql`task."creatorId" || '' = ${personId}`,
-    filter !== 'assigned' && personId === 'nobody' && sql`task."groupMode" = 'anyone' and task."assigneeUserId" is null`,
+    filter !== 'assigned' &&
+      personId === 'nobody' &&
+      sql`task."groupMode" = 'anyone' and task."assigneeUserId" is null`,
     filter !== 'assigned' && personId === 'departed' && LEFT_WITHOUT_ANYONE,
     view.priority && sql`task.priority = ${view.priority}`,
   ].filter(Boolean);
@@ -80,7 +83,9 @@ export function queryView(scope: Scope, viewerId: string, view: ZonedView, { wit
 
   // SQLite reads a cross join in the order written.
   const joined = byPart && (withTask || onTask.length > 0);
-  const source = byPart ? sql`"taskParts" as part ${joined ? sql`cross join tasks as task` : sql``}` : sql`tasks as task`;
+  const source = byPart
+    ? sql`"taskParts" as part ${joined ? sql`cross join tasks as task` : sql``}`
+    : sql`tasks as task`;
   const conditions = [...(joined ? [sql`task.id = part."taskId"`] : []), ...onItem, ...onTask];
   return { id, item, from: sql`from ${source} where ${sql.join(conditions, sql` and `)}` };
 }

@@ -1,22 +1,43 @@
-import { accountAdminRoutes, chatRoutes, DAY, HOUR, MINUTE, notificationRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
+import {
+  accountAdminRoutes,
+  chatRoutes,
+  DAY,
+  HOUR,
+  MINUTE,
+  notificationRoutes,
+  taskRoutes,
+  trackingRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createGroup } from '../support/groups';
 import { create, depot, finish, titles } from './support';
 
-const notices = async (person, pattern) => (await person.all(notificationRoutes.list)).filter(({ title }) => pattern.test(title));
-const disable = (admin, person) => admin.call(accountAdminRoutes.update, { params: person, body: { status: 'disabled' } });
+const notices = async (person, pattern) =>
+  (await person.all(notificationRoutes.list)).filter(({ title }) => pattern.test(title));
+const disable = (admin, person) =>
+  admin.call(accountAdminRoutes.update, { params: person, body: { status: 'disabled' } });
 
 test('an everyone task lists who has done it, and reminds the others at most once an hour', async () => {
   const { server, maya, ana, wei, sam, group } = await depot();
-  const params = await create(maya, 'Refresher', { assigneeGroupId: group.id, groupMode: 'everyone', dueDate: '2030-02-01' });
+  const params = await create(maya, 'Refresher', {
+    assigneeGroupId: group.id,
+    groupMode: 'everyone',
+    dueDate: '2030-02-01',
+  });
   await finish(ana, params);
   await finish(maya, params, 'inProgress');
-  const states = async (query) => (await wei.all(trackingRoutes.parts, { params, query: { limit: 1, ...query } })).map(({ person, state }) => `${person.name} ${state}`);
+  const states = async (query) =>
+    (await wei.all(trackingRoutes.parts, { params, query: { limit: 1, ...query } })).map(
+      ({ person, state }) => `${person.name} ${state}`,
+    );
 
   expect(await states()).toEqual(['Wei Chen open', 'Maya Okafor inProgress', 'Ana Ribeiro done']);
   expect(await states({ state: 'notDone', q: 'oka' })).toEqual(['Maya Okafor inProgress']);
-  expect(await maya.call(trackingRoutes.exportParts, { params, query: { state: 'done' } })).toMatch(/\r\nRefresher,Ana Ribeiro,ana\S+,,Done,2030-01-09 12:00,Yes\r\n$/);
-  for (const route of [trackingRoutes.parts, trackingRoutes.exportParts, trackingRoutes.nudge]) expect((await sam.attempt(route, { params })).status).toBe(404);
+  expect(await maya.call(trackingRoutes.exportParts, { params, query: { state: 'done' } })).toMatch(
+    /\r\nRefresher,Ana Ribeiro,ana\S+,,Done,2030-01-09 12:00,Yes\r\n$/,
+  );
+  for (const route of [trackingRoutes.parts, trackingRoutes.exportParts, trackingRoutes.nudge])
+    expect((await sam.attempt(route, { params })).status).toBe(404);
   expect((await ana.attempt(trackingRoutes.nudge, { params })).status).toBe(403);
 
   const racing = await Promise.all([1, 2].map(() => maya.attempt(trackingRoutes.nudge, { params })));
@@ -41,7 +62,9 @@ test('the daily summary keeps its local time over a clock change, and downtime b
   await server.advance(22 * HOUR + 25 * MINUTE);
   expect(await summaries()).toEqual([]);
   await server.advance(10 * MINUTE);
-  expect(await summaries()).toMatchObject([{ title: 'Your tasks: 1 due today, 1 overdue', body: 'Late one, Sunday one' }]);
+  expect(await summaries()).toMatchObject([
+    { title: 'Your tasks: 1 due today, 1 overdue', body: 'Late one, Sunday one' },
+  ]);
 
   await server.restart(5 * DAY);
   await server.advance();
@@ -84,7 +107,8 @@ test("a leaver's claimed tasks return to the group, and the tasks of an emptied 
 
   const pair = await createGroup(maya, [sam], 'Pair');
   await create(maya, 'Deserted', { assigneeGroupId: pair.id });
-  for (const person of [maya, sam]) await person.call(chatRoutes.removeMember, { params: { id: pair.id, userId: person.id } });
+  for (const person of [maya, sam])
+    await person.call(chatRoutes.removeMember, { params: { id: pair.id, userId: person.id } });
   expect(await titles(maya, { filter: 'created', personId: 'departed' })).toEqual(['Deserted']);
   expect(await notices(maya, /1 task needs a new assignee/)).toHaveLength(1);
 });
@@ -103,7 +127,9 @@ test('when someone is disabled no task is stranded, repeats included', async () 
 
   await disable(admin, ana);
   expect(await titles(wei, { filter: 'team', personId: 'nobody' })).toEqual(['Claimed']);
-  expect(await notices(maya, /assignee/)).toMatchObject([{ title: '2 tasks need a new assignee', link: '/tasks/handover' }]);
+  expect(await notices(maya, /assignee/)).toMatchObject([
+    { title: '2 tasks need a new assignee', link: '/tasks/handover' },
+  ]);
   const stranded = await maya.all(trackingRoutes.list, { query: { filter: 'created', personId: 'departed' } });
   const body = { ids: stranded.map(({ id }) => id), change: { assigneeUserId: wei.id, scope: 'series' } };
   expect(await maya.call(trackingRoutes.changeMany, { body })).toEqual({ refused: [] });
@@ -117,6 +143,10 @@ test('when someone is disabled no task is stranded, repeats included', async () 
   await finish(wei, delegated);
   expect([await titles(sam, { filter: 'created' }), await titles(sam)]).toEqual([['From Ana', 'Her own'], ['Her own']]);
   expect(await admin.all(trackingRoutes.leavers)).toEqual([]);
-  const audit = await server.ctx.db.selectFrom('auditEvents').selectAll().where('action', '=', 'tasks.transferred').execute();
+  const audit = await server.ctx.db
+    .selectFrom('auditEvents')
+    .selectAll()
+    .where('action', '=', 'tasks.transferred')
+    .execute();
   expect(audit).toMatchObject([{ actorId: admin.id, subjectId: ana.id }]);
 });

@@ -9,7 +9,9 @@ test('each list holds exactly its tasks, and none of a stranger', async () => {
   const { maya, ana, wei, sam, group } = await depot();
   await create(maya, 'direct', { assigneeUserId: ana.id, dueDate: '2030-01-10' });
   await create(maya, 'unclaimed', { assigneeGroupId: group.id, dueDate: '2030-01-11' });
-  await wei.call(taskRoutes.claim, { params: await create(maya, 'claimed', { assigneeGroupId: group.id, dueDate: '2030-01-12' }) });
+  await wei.call(taskRoutes.claim, {
+    params: await create(maya, 'claimed', { assigneeGroupId: group.id, dueDate: '2030-01-12' }),
+  });
   await finish(wei, await create(maya, 'everyone', { assigneeGroupId: group.id, groupMode: 'everyone' }));
 
   expect(await titles(ana)).toEqual(['direct', 'unclaimed', 'everyone']);
@@ -26,7 +28,9 @@ test('each list holds exactly its tasks, and none of a stranger', async () => {
       expect(await titles(sam, { filter, ...narrowing })).toEqual([]);
     }
   }
-  expect((await sam.attempt(trackingRoutes.figures, { query: { filter: 'team', groupId: group.id } })).status).toBe(404);
+  expect((await sam.attempt(trackingRoutes.figures, { query: { filter: 'team', groupId: group.id } })).status).toBe(
+    404,
+  );
 });
 
 test("sections follow the viewer's day, and an all-day task keeps its date", async () => {
@@ -55,13 +59,19 @@ test("sections follow the viewer's day, and an all-day task keeps its date", asy
 test('search reads titles and descriptions as they are now, whatever the case or accents', async () => {
   const { maya, ana, wei } = await depot();
   const filler = Array.from({ length: 1200 }, (_, at) => `w${at}`).join(' ');
-  const task = await create(maya, 'Order gloves', { assigneeUserId: ana.id, description: `${filler} from MÜLLER 東京倉庫` });
+  const task = await create(maya, 'Order gloves', {
+    assigneeUserId: ana.id,
+    description: `${filler} from MÜLLER 東京倉庫`,
+  });
   await create(ana, 'Order 100% cotton');
   expect(await titles(ana, { q: 'order' })).toHaveLength(2);
   for (const q of ['muller GLOV', '倉庫', 'w1199 w7']) expect(await titles(ana, { q })).toEqual(['Order gloves']);
   for (const q of ['%', 'gloves cotton']) expect(await titles(ana, { q })).toEqual([]);
 
-  await maya.call(taskRoutes.update, { params: task, body: { title: 'Order boots', assigneeUserId: wei.id, baseVersion: task.version } });
+  await maya.call(taskRoutes.update, {
+    params: task,
+    body: { title: 'Order boots', assigneeUserId: wei.id, baseVersion: task.version },
+  });
   expect(await titles(ana, { q: 'boots' })).toEqual([]);
   expect(await titles(wei, { q: 'boots' })).toEqual(['Order boots']);
   expect(await titles(maya, { filter: 'created', q: 'gloves' })).toEqual([]);
@@ -70,13 +80,23 @@ test('search reads titles and descriptions as they are now, whatever the case or
 test('every order pages through all tasks once', async () => {
   const { server, ana } = await depot();
   const made = [];
-  for (const [title, priority, dueDate] of [['b', 'low', '2030-02-01'], ['C', 'high'], ['a', 'normal', '2030-02-03'], ['d', 'high', '2030-02-02']]) {
+  for (const [title, priority, dueDate] of [
+    ['b', 'low', '2030-02-01'],
+    ['C', 'high'],
+    ['a', 'normal', '2030-02-03'],
+    ['d', 'high', '2030-02-02'],
+  ]) {
     made.push(await create(ana, title, { priority, dueDate }));
     await server.advance(1000);
   }
   for (const filter of ['assigned', 'created']) {
     const order = async (sort) => (await titles(ana, { filter, sort })).join('');
-    expect([await order('due'), await order('priority'), await order('title'), await order('newest')]).toEqual(['bdaC', 'dCab', 'abCd', 'daCb']);
+    expect([await order('due'), await order('priority'), await order('title'), await order('newest')]).toEqual([
+      'bdaC',
+      'dCab',
+      'abCd',
+      'daCb',
+    ]);
   }
   expect(await titles(ana, { priority: 'high' })).toEqual(['d', 'C']);
   for (const task of made.slice(0, 3)) await server.advance(1000).then(() => finish(ana, task));
@@ -88,7 +108,10 @@ test('a change to many applies where it may, names the rest, and keeps the time 
   const timed = await create(ana, 'timed', { dueAt: '2030-01-10T19:00:00Z' });
   const undated = await create(ana, 'undated');
   const [theirs, hidden] = [await create(maya, 'theirs', { assigneeUserId: ana.id }), await create(sam, 'hidden')];
-  const change = (change) => ana.call(trackingRoutes.changeMany, { body: { ids: [timed, theirs, undated, hidden].map(({ id }) => id), change } });
+  const change = (change) =>
+    ana.call(trackingRoutes.changeMany, {
+      body: { ids: [timed, theirs, undated, hidden].map(({ id }) => id), change },
+    });
 
   const { refused } = await change({ dueDate: '2030-07-01', timeZone: 'Europe/London' });
   expect(refused.map(({ id }) => id)).toEqual([theirs.id, hidden.id]);
@@ -105,7 +128,11 @@ test('a change to many applies where it may, names the rest, and keeps the time 
 
 test('an export holds the whole view in local time, and no cell runs as a formula', async () => {
   const { ana } = await depot();
-  await create(ana, '=SUM(A1)', { dueAt: '2030-01-09T08:00:00Z', description: '@Zoë, "x"\nnext', checklist: [{ text: '-1' }, { text: 'two' }] });
+  await create(ana, '=SUM(A1)', {
+    dueAt: '2030-01-09T08:00:00Z',
+    description: '@Zoë, "x"\nnext',
+    checklist: [{ text: '-1' }, { text: 'two' }],
+  });
   await Promise.all(Array.from({ length: 120 }, (_, at) => create(ana, `Task ${at}`)));
   const text = await ana.call(trackingRoutes.exportView, { query: { timeZone: 'Europe/Berlin' } });
   const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });

@@ -38,9 +38,10 @@ test('a group task is on the Team list of members only', async () => {
   const body = { title: 'Count radios', assigneeGroupId: (await createGroup(ana, [wei])).id };
   await ana.call(taskRoutes.create, { body });
   const team = { query: { filter: 'team' } };
-  expect([(await wei.all(trackingRoutes.list, team)).length, (await sam.all(trackingRoutes.list, team)).length]).toEqual([
-    1, 0,
-  ]);
+  expect([
+    (await wei.all(trackingRoutes.list, team)).length,
+    (await sam.all(trackingRoutes.list, team)).length,
+  ]).toEqual([1, 0]);
   expect((await sam.attempt(taskRoutes.create, { body })).status).toBe(404);
 });
 

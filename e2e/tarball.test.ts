@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
@@ -17,7 +17,11 @@ test(
     await run('npm', ['pack', '--ignore-scripts', '--pack-destination', cwd]);
     const [tarball] = readdirSync(cwd);
     writeFileSync(join(cwd, 'package.json'), '{}');
-    await run('npm', ['install', '--prefer-offline', '--no-audit', `./${tarball}`], { cwd });
+    await run('npm', ['install', '--prefer-offline', '--no-audit', '--ignore-scripts', `./${tarball}`], { cwd });
+
+    // The one install script fetches or compiles this binary. The checkout's copy saves a minute or two.
+    const binary = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
+    cpSync(binary, join(cwd, binary));
 
     const muster = join(cwd, 'node_modules/.bin/muster');
     const email = 'maya@example.test';

@@ -71,7 +71,7 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
       tabIndex={-1}
       onLongPress={openMenu}
       {...(isWeb && { onContextMenu: openMenuUnlessOnLink })}
-      className={`group flex-row gap-3 px-4 py-2 web:cursor-auto web:outline-none ${isMarked ? 'bg-field' : 'web:hover:bg-card'}`}
+      className={`group flex-row gap-3 px-4 py-2 web:cursor-auto web:outline-none ${isMarked ? 'bg-field' : ''}`}
     >
       <Avatar of={sender} size={40} />
       <View className="max-w-[760px] flex-1 gap-1">
@@ -99,7 +99,7 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
         )}
       </View>
       {isWeb && !deleted && (
-        <View className="absolute right-2 top-0 opacity-0 focus-within:opacity-100 group-hover:opacity-100">
+        <View className="absolute right-2 top-0 rounded-full bg-field opacity-0 focus-within:opacity-100 group-hover:opacity-100">
           <IconButton name="more-horiz" label="Message actions" colour="muted" onPress={openMenu} />
         </View>
       )}

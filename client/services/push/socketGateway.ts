@@ -4,6 +4,7 @@ import { api } from '@/services/api';
 import { isMessageOnScreen, onMessagePush } from '@/services/chat/messagePush';
 import { isWanted } from '@/services/notifications/switches';
 import { onServerEvent } from '@/services/realtime/events';
+import { isShownByDevice } from '@/services/tasks/deviceReminders';
 import type { PushGateway } from './PushGateway';
 
 /** Push without a vendor: the socket delivers, so it works while the app is running. */
@@ -12,7 +13,8 @@ export const socketGateway: PushGateway = {
   onReceive(handler) {
     const stopMessages = onMessagePush(handler);
     const stopNotifications = onServerEvent('notification:new', (notification) => {
-      if ('removed' in notification || notification.read || !isWanted(notification)) return;
+      if ('removed' in notification || notification.read || !isWanted(notification) || isShownByDevice(notification))
+        return;
       const { id, title, body, link, kind, targetId } = notification;
       if (!isMessageOnScreen(targetId, link)) handler({ id, title, body, link, isAlert: kind === 'alert' });
     });

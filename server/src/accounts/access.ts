@@ -1,11 +1,28 @@
-import { rolesOf, type UserRow } from '../directory';
-import { forbidden, notSignedIn, precompile, type Actor, type Authenticator, type Scope } from '../platform';
+import { MINUTE } from '@muster/contract';
+import { accessPerson, rolesOf, type UserRow } from '../directory';
+import { forbidden, notSignedIn, precompile, Refusal, type Actor, type Authenticator, type Scope } from '../platform';
+import type { SessionRow } from './tables';
 import { readToken } from './tokens';
 
-export function requireActive(scope: Scope, user: Pick<UserRow, 'status' | 'expiresAt'>): void {
-  if (user.status === 'disabled' || (user.expiresAt ?? Infinity) <= scope.now()) {
-    throw forbidden('This account is disabled. Ask your administrator.', 'disabled');
-  }
+const RECENT_MS = 15 * MINUTE;
+
+type Standing = Pick<UserRow, 'status' | 'expiresAt'>;
+
+export const isActive = (scope: Scope, user: Standing) =>
+  user.status === 'active' && (user.expiresAt ?? Infinity) > scope.now();
+
+export const accountDisabled = () => forbidden('This account is disabled. Ask your administrator.', 'disabled');
+
+export function requireActive(scope: Scope, user: Standing): void {
+  if (!isActive(scope, user)) throw accountDisabled();
+}
+
+export const sessionExpired = () => notSignedIn('Your sign-in has expired.', 'sessionExpired');
+
+/** Running out is told apart from being ended, because the device then keeps the person's unsent work. */
+export function requireLive(scope: Scope, { expiresAt, endedAt }: Pick<SessionRow, 'expiresAt' | 'endedAt'>): void {
+  if (endedAt !== null && endedAt < expiresAt) throw notSignedIn();
+  if (endedAt !== null || expiresAt <= scope.now()) throw sessionExpired();
 }
 
 const findSession = precompile((db, { sessionId }: { sessionId: string }) =>
@@ -21,8 +38,7 @@ async function bySession(scope: Scope, sessionId: string): Promise<Actor> {
   const [row] = await findSession(scope.db, { sessionId });
   if (!row) throw notSignedIn();
   requireActive(scope, row);
-  if (row.endedAt !== null) throw notSignedIn();
-  if (row.sessionExpiresAt <= scope.now()) throw notSignedIn('Your sign-in has expired.', 'sessionExpired');
+  requireLive(scope, { endedAt: row.endedAt, expiresAt: row.sessionExpiresAt });
   return { id: row.userId, sessionId, name: row.name, department: row.department, roles: rolesOf(row) };
 }
 
@@ -36,3 +52,29 @@ export const authenticator: Authenticator = {
     return actor;
   },
 };
+
+/** Guards what someone at an unattended screen must not do. The client asks for the password and tries again. */
+export async function requireRecentAuth(scope: Scope, actor: Actor): Promise<void> {
+  const { confirmedAt, signInMethod } = await scope.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['confirmedAt', 'signInMethod'])
+    .where('sessions.id', '=', actor.sessionId)
+    .executeTakeFirstOrThrow();
+  if (scope.now() - confirmedAt <= RECENT_MS) return;
+  throw signInMethod === 'oidc'
+    ? forbidden('For this change, sign out and sign in again first.', 'signInAgain')
+    : new Refusal(403, 'confirmPassword', 'Enter your password again to make this change.');
+}
+
+export const isAdmin = (actor: Pick<Actor, 'roles'>) => actor.roles.includes('directoryAdmin');
+
+/** The helpdesk must not be able to take over an account that can do more than its own. */
+export const mayAssist = (actor: Actor, user: UserRow) => isAdmin(actor) || rolesOf(user).length === 0;
+
+/** Loads someone whom an admin or the helpdesk wants to unlock or give credentials. */
+export async function accessToAssist(scope: Scope, actor: Actor, id: string): Promise<UserRow> {
+  const user = await accessPerson(scope, id);
+  if (!mayAssist(actor, user)) throw forbidden('Only a directory admin can do this for someone with a role.');
+  return user;
+}

@@ -1,65 +1,121 @@
-import { DAY, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
+import { DAY, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, createPeople, rolesOf, updatePerson, type UserRow } from '../directory';
-import { conflict, flag, isRetry, Refusal, type Actor, type Tx } from '../platform';
-import { setPassword } from './passwords';
-
-const TEMPORARY_LIFETIME_MS = 7 * DAY;
+import { conflict, flag, invalid, isRetry, optionalIsoTime, queueMail, Refusal, type Actor, type Tx } from '../platform';
+import { isActive, requireRecentAuth } from './access';
+import { checkEndings } from './endings';
+import { IF_UNEXPECTED, tell } from './notices';
+import { dropPendingAccess, passwordOf } from './passwords';
 
 type NewAccount = RouteRequest<typeof accountAdminRoutes.create>['body'];
 type AccountChanges = RouteRequest<typeof accountAdminRoutes.update>['body'];
+type Columns = ReturnType<typeof asColumns>;
 
-const asColumns = ({ isExternal, roles, expiresAt, ...profile }: AccountChanges) => ({
+const PROFILE_COLUMNS = ['email', 'name', 'title', 'department', 'isExternal', 'company', 'sponsorId', 'employeeId'] as const;
+
+const asColumns = ({ isExternal, roles, expiresAt, employeeId, ...profile }: AccountChanges) => ({
   ...profile,
   isExternal: isExternal === undefined ? undefined : flag(isExternal),
   roles: roles && JSON.stringify([...new Set(roles)]),
   expiresAt: typeof expiresAt === 'string' ? Date.parse(expiresAt) : expiresAt,
+  employeeId: employeeId === '' ? null : employeeId,
 });
 
-async function requireFreeAddress({ db }: Tx, email: string) {
-  const holder = await db.selectFrom('users').select('name').where('email', '=', email).executeTakeFirst();
-  const message = `${holder?.name} already has this address.`;
-  if (holder) throw new Refusal(409, 'emailTaken', message, { fields: { email: message } });
-}
+const rolesKey = (roles: string) => rolesOf({ roles }).sort().join();
 
-export async function issueTemporaryPassword(tx: Tx, actor: Actor, userId: string, hash: string): Promise<void> {
-  await accessPerson(tx, userId);
-  await setPassword(tx, userId, hash, tx.now() + TEMPORARY_LIFETIME_MS);
-  await recordAudit(tx, { action: 'credentials.issued', actorId: actor.id, subjectId: userId });
-}
-
-export async function createAccount(tx: Tx, actor: Actor, account: NewAccount, hash: string): Promise<UserRow> {
-  let user = account.id
-    ? await tx.db.selectFrom('users').selectAll().where('id', '=', account.id).executeTakeFirst()
-    : undefined;
-  if (user && isRetry(actor, user.createdBy)) {
-    const password = await tx.db.selectFrom('passwords').selectAll().where('userId', '=', user.id).executeTakeFirst();
-    if (password?.temporaryUntil === null) throw conflict('This person exists and has already chosen a password.');
-  } else {
-    await requireFreeAddress(tx, account.email);
-    user = (
-      await createPeople(tx, [
-        { ...account, ...asColumns(account), email: account.email, name: account.name, createdBy: actor.id },
-      ])
-    )[0]!;
-    await recordAudit(tx, { action: 'account.created', actorId: actor.id, subjectId: user.id });
+async function requireValid(tx: Tx, columns: Columns, before?: UserRow) {
+  for (const [column, what] of [['email', 'address'], ['employeeId', 'employee number']] as const) {
+    const value = columns[column];
+    if (!value || value === before?.[column]) continue;
+    const holder = await tx.db.selectFrom('users').select('name').where(column, '=', value).executeTakeFirst();
+    const message = `${holder?.name} already has this ${what}.`;
+    if (holder) throw new Refusal(409, `${column}Taken`, message, { fields: { [column]: message } });
   }
-  await issueTemporaryPassword(tx, actor, user.id, hash);
+  const { sponsorId } = columns;
+  if (!sponsorId || sponsorId === before?.sponsorId) return;
+  const sponsor = await tx.db.selectFrom('users').selectAll().where('id', '=', sponsorId).executeTakeFirst();
+  if (!sponsor || sponsor.isExternal || !isActive(tx, sponsor) || sponsorId === before?.id) {
+    throw invalid('The sponsor must be another, active member of staff.', 'sponsorId');
+  }
+}
+
+export async function createAccount(tx: Tx, actor: Actor, { id, ...account }: NewAccount): Promise<UserRow> {
+  const earlier = id && (await tx.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst());
+  if (earlier && isRetry(actor, earlier.createdBy)) {
+    const hasOwnPassword = (await passwordOf(tx, earlier.id))?.temporaryUntil === null;
+    if (hasOwnPassword || !isActive(tx, earlier)) throw conflict('This person exists already.');
+    return earlier;
+  }
+  if (account.roles?.length) await requireRecentAuth(tx, actor);
+  const columns = asColumns(account);
+  await requireValid(tx, columns);
+  if (account.isExternal) {
+    if (columns.expiresAt === undefined) columns.expiresAt = tx.now() + TERM_DAYS * DAY;
+    columns.sponsorId ??= actor.id;
+  }
+  const { email, name, roles = [] } = account;
+  const user = (await createPeople(tx, [{ ...columns, id, email, name, createdBy: actor.id }]))[0]!;
+  const entry = { actorId: actor.id, subjectId: user.id };
+  await recordAudit(tx, { ...entry, action: 'account.created', details: { email } });
+  if (roles.length > 0) await recordAudit(tx, { ...entry, action: 'role.changed', details: { from: [], to: roles } });
+  if (user.expiresAt !== null) await checkEndings(tx);
   return user;
+}
+
+/** The status that follows from the changes: a later end date revives an account that had merely run out. */
+function statusAfter(tx: Tx, before: UserRow, { status, expiresAt = before.expiresAt }: Columns) {
+  const hasRunOut = (expiresAt ?? Infinity) <= tx.now();
+  if (status === 'disabled') return { status, disabledBy: 'admin' } as const;
+  if (status === 'active' && before.status === 'disabled' && hasRunOut) {
+    throw invalid('The end date has passed. Extend it to enable this account.', 'expiresAt');
+  }
+  if (status === 'active' || (before.disabledBy === 'expiry' && !hasRunOut)) {
+    return { status: 'active', disabledBy: null } as const;
+  }
+  return {};
+}
+
+async function recordChanges(tx: Tx, actor: Actor, before: UserRow, after: UserRow) {
+  const record = (action: string, details = {}) =>
+    recordAudit(tx, { action, actorId: actor.id, subjectId: after.id, details });
+  const changed = PROFILE_COLUMNS.filter((column) => before[column] !== after[column]);
+  if (changed.length > 0) await record('account.changed', Object.fromEntries(changed.map((it) => [it, after[it]])));
+  if (before.status !== after.status) await record(after.status === 'active' ? 'account.enabled' : 'account.disabled');
+  if (before.expiresAt !== after.expiresAt) {
+    await record('account.endDateChanged', { from: optionalIsoTime(before.expiresAt), to: optionalIsoTime(after.expiresAt) });
+  }
+  if (rolesKey(before.roles) !== rolesKey(after.roles)) {
+    await record('role.changed', { from: rolesOf(before), to: rolesOf(after) });
+  }
 }
 
 export async function updateAccount(tx: Tx, actor: Actor, id: string, changes: AccountChanges): Promise<UserRow> {
   await tx.lock('admins');
   const before = await accessPerson(tx, id);
-  if (changes.email && changes.email !== before.email) await requireFreeAddress(tx, changes.email);
-  const after = await updatePerson(tx, before, asColumns(changes));
+  const columns = asColumns(changes);
+  const movesAddress = !!columns.email && columns.email !== before.email;
+  // Reset links go to the address, so whoever can change it can take the account.
+  if (movesAddress || rolesKey(columns.roles ?? before.roles) !== rolesKey(before.roles)) {
+    await requireRecentAuth(tx, actor);
+  }
+  await requireValid(tx, columns, before);
+  const after = await updatePerson(tx, before, { ...columns, ...statusAfter(tx, before, columns) });
   if (rolesOf(before).includes('directoryAdmin')) await requireSomeAdmin(tx);
-  await recordAudit(tx, { action: 'account.changed', actorId: actor.id, subjectId: id, details: changes });
+  await recordChanges(tx, actor, before, after);
+  if (after.expiresAt !== before.expiresAt) await checkEndings(tx);
+  if (movesAddress) {
+    await dropPendingAccess(tx, [id]);
+    const notice = { title: 'Your sign-in address was changed', body: `It is now ${after.email}. ${IF_UNEXPECTED}` };
+    await tell(tx, after, notice);
+    await queueMail(tx, { to: before.email, subject: notice.title, text: notice.body });
+  }
   return after;
 }
 
-async function requireSomeAdmin({ db }: Tx) {
-  const admin = await db
+/** Call it after a change. An admin with an end date does not count, since nobody would be left after it. */
+export async function requireSomeAdmin(tx: Tx): Promise<void> {
+  await tx.lock('admins');
+  const admin = await tx.db
     .selectFrom('users')
     .select('id')
     .where('status', '=', 'active')

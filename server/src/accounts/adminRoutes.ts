@@ -1,28 +1,131 @@
-import { accountAdminRoutes } from '@muster/contract';
-import { accessPerson } from '../directory';
-import { onRoute } from '../platform';
-import { createAccount, issueTemporaryPassword, updateAccount } from './adminActions';
-import { hashPassword, temporaryPassword } from './passwords';
-import { presentAccount } from './queries';
+import { accountAdminRoutes as api } from '@muster/contract';
+import { recordAudit } from '../audit';
+import { accessPerson, type UserRow } from '../directory';
+import { onRoute, type Actor, type Scope, type Tx } from '../platform';
+import { accessToAssist, requireRecentAuth } from './access';
+import { createAccount, updateAccount } from './adminActions';
+import { listDevices } from './devices';
+import { shortenSessions } from './endings';
+import { forgetFailures } from './failures';
+import { accessToIssue, invite, issueInBulk, issueTemporaryPassword, newTemporaryPassword, reissue } from './issuing';
+import { IF_UNEXPECTED, tell } from './notices';
+import { dropPendingAccess } from './passwords';
+import { policySetting, readPolicy } from './policy';
+import { presentAccounts } from './queries';
+import { removeSecondFactor } from './secondFactor';
+import { closeSessions, endSessions } from './sessions';
+
+const present = async (scope: Scope, actor: Actor, user: UserRow) => (await presentAccounts(scope, actor, [user]))[0]!;
+
+const record = (tx: Tx, actor: Actor, action: string, subjectId?: string) =>
+  recordAudit(tx, { action, actorId: actor.id, subjectId });
 
 export const adminRoutes = [
-  onRoute(accountAdminRoutes.get, async ({ ctx, params }) => presentAccount(await accessPerson(ctx, params.id))),
+  onRoute(api.get, async ({ ctx, actor, params }) => present(ctx, actor, await accessPerson(ctx, params.id))),
 
-  onRoute(accountAdminRoutes.create, async ({ ctx, actor, body }) => {
-    const password = temporaryPassword();
-    const hash = await hashPassword(password);
-    const user = await ctx.write((tx) => createAccount(tx, actor, body, hash));
-    return { user: presentAccount(user), temporaryPassword: password };
+  onRoute(api.create, async ({ ctx, actor, body }) => {
+    const { password, hash } = await newTemporaryPassword();
+    return ctx.write(async (tx) => {
+      const user = await createAccount(tx, actor, body);
+      await issueTemporaryPassword(tx, actor, user, hash);
+      return { user: await present(tx, actor, user), temporaryPassword: password };
+    });
   }),
 
-  onRoute(accountAdminRoutes.update, async ({ ctx, actor, params, body }) =>
-    presentAccount(await ctx.write((tx) => updateAccount(tx, actor, params.id, body))),
+  onRoute(api.createInvited, ({ ctx, actor, body }) =>
+    ctx.write(async (tx) => {
+      const user = await createAccount(tx, actor, body);
+      await invite(tx, actor, user);
+      return { user: await present(tx, actor, user) };
+    }),
   ),
 
-  onRoute(accountAdminRoutes.issueCredentials, async ({ ctx, actor, params }) => {
-    const password = temporaryPassword();
-    const hash = await hashPassword(password);
-    await ctx.write((tx) => issueTemporaryPassword(tx, actor, params.id, hash));
+  onRoute(api.update, ({ ctx, actor, params, body }) =>
+    ctx.write(async (tx) => present(tx, actor, await updateAccount(tx, actor, params.id, body))),
+  ),
+
+  onRoute(api.issueCredentials, async ({ ctx, actor, params }) => {
+    const { password, hash } = await newTemporaryPassword();
+    await ctx.write(async (tx) => reissue(tx, actor, await accessToIssue(tx, actor, params.id), hash));
     return { temporaryPassword: password };
   }),
+
+  onRoute(api.invite, ({ ctx, actor, params }) =>
+    ctx.write(async (tx) => invite(tx, actor, await accessToIssue(tx, actor, params.id))),
+  ),
+
+  onRoute(api.issueInBulk, ({ ctx, actor, body }) => issueInBulk(ctx, actor, body)),
+
+  onRoute(api.revoke, ({ ctx, actor, params: { id } }) =>
+    ctx.write(async (tx) => {
+      await updateAccount(tx, actor, id, { status: 'disabled' });
+      await tx.db.deleteFrom('passwords').where('userId', '=', id).execute();
+      await dropPendingAccess(tx, [id]);
+      await record(tx, actor, 'credentials.revoked', id);
+    }),
+  ),
+
+  onRoute(api.unlock, ({ ctx, actor, params }) =>
+    ctx.write(async (tx) => {
+      const user = await accessToAssist(tx, actor, params.id);
+      await forgetFailures(tx, user.id, { includingCodes: true });
+      await record(tx, actor, 'credentials.unlocked', user.id);
+      await tell(tx, user, { title: `${actor.name} unlocked your account`, body: IF_UNEXPECTED });
+    }),
+  ),
+
+  onRoute(api.dismissResetRequest, ({ ctx, actor, params }) =>
+    ctx.write(async (tx) => {
+      const { id } = await accessToAssist(tx, actor, params.id);
+      await tx.db.deleteFrom('resetRequests').where('userId', '=', id).execute();
+      await record(tx, actor, 'password.requestDismissed', id);
+    }),
+  ),
+
+  onRoute(api.resetSecondFactor, ({ ctx, actor, params }) =>
+    ctx.write(async (tx) => {
+      await requireRecentAuth(tx, actor);
+      const user = await accessPerson(tx, params.id);
+      await removeSecondFactor(tx, user.id);
+      await forgetFailures(tx, user.id, { includingCodes: true });
+      await endSessions(tx, { userId: user.id });
+      await record(tx, actor, 'secondFactor.reset', user.id);
+      await tell(tx, user, { title: `${actor.name} reset your second factor`, body: IF_UNEXPECTED });
+    }),
+  ),
+
+  onRoute(api.devices, async ({ ctx, actor, params }) =>
+    listDevices(ctx, actor, (await accessPerson(ctx, params.id)).id),
+  ),
+
+  onRoute(api.signOut, ({ ctx, actor, params, query: { sessionId } }) =>
+    ctx.write(async (tx) => {
+      const { id: userId } = await accessPerson(tx, params.id);
+      const ended = await endSessions(tx, sessionId ? { userId, id: sessionId } : { userId });
+      if (ended) await record(tx, actor, 'signIn.ended', userId);
+    }),
+  ),
+
+  onRoute(api.signOutEveryone, ({ ctx, actor }) =>
+    ctx.write(async (tx) => {
+      await requireRecentAuth(tx, actor);
+      await closeSessions(tx, (row) => row('id', '!=', actor.sessionId), 'sessionExpired');
+      await record(tx, actor, 'signIn.endedForEveryone');
+    }),
+  ),
+
+  onRoute(api.policy, ({ ctx }) => readPolicy(ctx)),
+
+  onRoute(api.setPolicy, ({ ctx, actor, body }) =>
+    ctx.write(async (tx) => {
+      await requireRecentAuth(tx, actor);
+      // A default is not stored, so that a trial which goes public still gains the stricter one.
+      const keepsFactorRule = body.secondFactor === (await readPolicy(tx)).secondFactor;
+      const secondFactor = keepsFactorRule ? (await policySetting.read(tx)).secondFactor : body.secondFactor;
+      await policySetting.write(tx, { ...body, secondFactor });
+      await shortenSessions(tx, body);
+      await recordAudit(tx, { action: 'policy.changed', actorId: actor.id, details: body });
+      return body;
+    }),
+  ),
 ];

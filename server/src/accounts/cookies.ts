@@ -1,32 +1,37 @@
-import type { SignedIn } from '@muster/contract';
+import { DAY, SECOND, type SignInAnswer, type SignedIn } from '@muster/contract';
 import type { FastifyReply } from 'fastify';
 import { FILES_COOKIE, type Scope } from '../platform';
-import { SESSION_LIFETIME_MS, type Grant } from './sessions';
+import type { Grant } from './sessions';
 import { signToken } from './tokens';
 
 export const REFRESH_COOKIE = 'muster_refresh';
+/** Cookies outlast their sign-in, so that the server can still say that it expired. */
+const LINGER_MS = 30 * DAY;
+
+export type SignInOutcome = Grant | Exclude<SignInAnswer, SignedIn>;
 
 const options = (scope: Scope, path: string) =>
-  ({
-    path,
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: scope.config.publicUrl.startsWith('https:'),
-    maxAge: SESSION_LIFETIME_MS / 1000,
-  }) as const;
+  ({ path, httpOnly: true, sameSite: 'strict', secure: scope.config.publicUrl.startsWith('https:') }) as const;
 
 /** A browser gets its refresh token as a cookie that scripts cannot read; other clients get it in the answer. */
-export function handOver(
-  scope: Scope,
-  reply: FastifyReply,
-  { sessionId, ...signedIn }: Grant,
-  isWeb: boolean,
-): SignedIn {
-  if (!isWeb) return signedIn;
-  reply.setCookie(REFRESH_COOKIE, signedIn.refreshToken, options(scope, '/auth'));
-  reply.setCookie(FILES_COOKIE, signToken(scope, 'files', sessionId, SESSION_LIFETIME_MS), options(scope, '/files'));
-  return { accessToken: signedIn.accessToken, user: signedIn.user };
+export function handOver(scope: Scope, reply: FastifyReply, grant: Grant, isWeb: boolean): SignedIn {
+  const { session, refreshToken, ...signedIn } = grant;
+  if (!isWeb) return { ...signedIn, refreshToken };
+  const lifetimeMs = session.expiresAt - scope.now();
+  const maxAge = session.isShared ? undefined : Math.round((lifetimeMs + LINGER_MS) / SECOND);
+  const filesToken = signToken(scope, 'files', session.id, lifetimeMs);
+  reply.setCookie(REFRESH_COOKIE, refreshToken, { ...options(scope, '/auth'), maxAge });
+  reply.setCookie(FILES_COOKIE, filesToken, { ...options(scope, '/files'), maxAge });
+  return signedIn;
 }
+
+export interface SignInCall {
+  reply: FastifyReply;
+  body: { client?: string };
+}
+
+export const answerWith = (scope: Scope, { reply, body }: SignInCall, outcome: SignInOutcome): SignInAnswer =>
+  'step' in outcome ? outcome : handOver(scope, reply, outcome, body.client === 'web');
 
 export function clearCookies(scope: Scope, reply: FastifyReply): void {
   reply.clearCookie(REFRESH_COOKIE, options(scope, '/auth')).clearCookie(FILES_COOKIE, options(scope, '/files'));

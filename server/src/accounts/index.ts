@@ -1,18 +1,29 @@
 import type { Feature } from '../platform';
 import { adminRoutes } from './adminRoutes';
+import { checkEndings, endingsJob, pruneSignInsJob, shutOutDisabled } from './endings';
+import { ownSecurityRoutes } from './ownSecurity';
+import { refuseForwardedTrial } from './policy';
+import { forgottenPasswordJob } from './recovery';
 import { routes } from './routes';
-import { closeSocketsOfDisabled, pruneSessionsJob } from './sessions';
+import { sponsorHandlers } from './sponsors';
 import { migrations } from './tables';
 
-export { authenticator } from './access';
-export { hashPassword, setPassword, temporaryPassword } from './passwords';
-export { presentAccount } from './queries';
-export { startSession } from './sessions';
-export { createOrRecoverAdmin, organisationSetting, setupLink } from './setup';
+export { authenticator, requireActive, requireRecentAuth } from './access';
+export { requireSomeAdmin, updateAccount } from './adminActions';
+export { hashPassword, temporaryPassword } from './hashing';
+export { requireStrong } from './passwordRules';
+export { setPassword, setSignInMethod } from './passwords';
+export { organisationSetting } from './policy';
+export { countCredentials, hasCredentialState, hasResetRequest, presentAccounts } from './queries';
+export { endSessions, startSession } from './sessions';
+export { createOrRecoverAdmin, setupLink } from './setup';
+export { finishSignIn } from './signIn';
 
 export const accounts: Feature = {
   migrations,
-  routes: [...routes, ...adminRoutes],
-  jobs: [pruneSessionsJob],
-  listeners: [closeSocketsOfDisabled],
+  routes: [...routes, ...ownSecurityRoutes, ...adminRoutes, ...sponsorHandlers],
+  jobs: [endingsJob, forgottenPasswordJob, pruneSignInsJob],
+  listeners: [shutOutDisabled],
+  screenRequest: refuseForwardedTrial,
+  start: (ctx) => ctx.write((tx) => checkEndings(tx)),
 };

@@ -1,33 +1,101 @@
-import { randomInt } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
-import { randomToken, type Tx } from '../platform';
-import { endSessions } from './sessions';
+import { recordAudit } from '../audit';
+import type { UserRow } from '../directory';
+import { batchesOf, precompile, type Context, type Scope, type Tx } from '../platform';
+import { forgetFailures, requireNoWait, type Counters } from './failures';
+import { matchesHash } from './hashing';
+import { closeSessions, endSessions } from './sessions';
 
-/** argon2id, the library's default algorithm, at OWASP's recommended cost. */
-const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
-/** No characters that are mistaken for each other on paper. */
-const READABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
-
-export const hashPassword = (password: string) => hash(password.normalize('NFKC'), COST);
-
-let decoy: Promise<string> | undefined;
-
-/** Takes as long without a stored hash as with one, so the time taken does not reveal who has an account. */
-export async function checkPassword(storedHash: string | null | undefined, password: string): Promise<boolean> {
-  return verify(storedHash ?? (await (decoy ??= hashPassword(randomToken()))), password.normalize('NFKC'));
+declare module '../platform/feature' {
+  interface Feature {
+    /** For accounts whose password the organisation's own directory keeps. */
+    workSignIn?: {
+      /** A `Refusal` that it throws reaches the person, and is not counted as a failure. */
+      checkPassword(ctx: Context, user: UserRow, password: string): Promise<boolean>;
+      passwordHelp(scope: Scope): Promise<string | null>;
+    };
+  }
 }
 
-export function temporaryPassword(): string {
-  const group = () => Array.from({ length: 4 }, () => READABLE[randomInt(READABLE.length)]).join('');
-  return Array.from({ length: 4 }, group).join('-');
+export const workSignInOf = ({ features }: Scope) => features.find((feature) => feature.workSignIn)?.workSignIn;
+
+const findPassword = precompile((db, { userId }: { userId: string }) =>
+  db.selectFrom('passwords').selectAll().where('userId', '=', userId),
+);
+export const passwordOf = async ({ db }: Scope, userId: string) => (await findPassword(db, { userId }))[0];
+
+const turns = new Map<string, Promise<unknown>>();
+
+/** The directory locks accounts by its own count, so a burst of guesses must not reach it before ours are counted. */
+function inTurn<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
+  const turn = (turns.get(userId) ?? Promise.resolve()).then(work, work);
+  turns.set(userId, turn);
+  return turn.finally(() => turns.get(userId) === turn && turns.delete(userId));
 }
 
-/** Replaces a password and ends every sign-in made with the old one. */
-export async function setPassword(tx: Tx, userId: string, hash: string, temporaryUntil: number | null = null) {
+/** Checks a password wherever it is kept, then runs `settle` in a transaction with the verdict. */
+export function tryPassword<Result>(
+  ctx: Context,
+  { user, password, counters }: { user: UserRow | undefined; password: string; counters: Counters },
+  settle: (tx: Tx, isRight: boolean) => Promise<Result>,
+): Promise<Result> {
+  const inDirectory = user?.signInMethod === 'ldap';
+  async function attempt() {
+    await requireNoWait(ctx, counters);
+    const stored = user?.signInMethod === 'password' ? await passwordOf(ctx, user.id) : undefined;
+    const matches = await matchesHash(stored?.hash, password);
+    const isRight = inDirectory ? !!(await workSignInOf(ctx)?.checkPassword(ctx, user, password)) : matches;
+    return ctx.write(async (tx) => {
+      if (!isRight || !stored) return settle(tx, isRight);
+      // Hashing happens outside the transaction, so the password may have been replaced meanwhile.
+      await tx.lock(`person:${stored.userId}`);
+      return settle(tx, (await passwordOf(tx, stored.userId))?.hash === stored.hash);
+    });
+  }
+  return inDirectory ? inTurn(user.id, attempt) : attempt();
+}
+
+/** Drops links, requests and half-finished sign-ins. */
+export async function dropPendingAccess({ db }: Tx, userIds: string[]): Promise<void> {
+  for (const table of ['passwordLinks', 'resetRequests', 'signInTickets'] as const) {
+    await db.deleteFrom(table).where('userId', 'in', userIds).execute();
+  }
+}
+
+/** Replaces a password, and ends what the old one had opened apart from `keepSession`. */
+export async function setPassword(
+  tx: Tx,
+  userId: string,
+  hash: string,
+  { temporaryUntil = null, keepSession }: { temporaryUntil?: number | null; keepSession?: string } = {},
+) {
   await tx.db
     .insertInto('passwords')
     .values({ userId, hash, temporaryUntil })
     .onConflict((stored) => stored.column('userId').doUpdateSet({ hash, temporaryUntil }))
     .execute();
-  await endSessions(tx, { userId });
+  await dropPendingAccess(tx, [userId]);
+  await forgetFailures(tx, userId);
+  await endSessions(tx, { userId }, keepSession);
+}
+
+/** Hands accounts to the directory or the identity provider, or takes them back. They sign in again the new way. */
+export async function setSignInMethod(tx: Tx, userIds: string[], method: UserRow['signInMethod']): Promise<void> {
+  for (const batch of batchesOf(userIds)) {
+    const changed = await tx.db
+      .updateTable('users')
+      .set({ signInMethod: method })
+      .where('id', 'in', batch)
+      .where('signInMethod', '!=', method)
+      .returning('id')
+      .execute();
+    const ids = changed.map(({ id }) => id);
+    if (ids.length === 0) continue;
+    await tx.db.deleteFrom('passwords').where('userId', 'in', ids).execute();
+    await dropPendingAccess(tx, ids);
+    await closeSessions(tx, (row) => row('userId', 'in', ids), 'sessionExpired');
+    await recordAudit(
+      tx,
+      ids.map((subjectId) => ({ action: 'credentials.methodChanged', actorId: null, subjectId, details: { method } })),
+    );
+  }
 }

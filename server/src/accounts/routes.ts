@@ -1,38 +1,78 @@
 import { authRoutes } from '@muster/contract';
+import type { FastifyRequest } from 'fastify';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { accessPerson, presentUser } from '../directory';
-import { onRoute } from '../platform';
-import { clearCookies, handOver, REFRESH_COOKIE } from './cookies';
+import { canMail, hashToken, invalid, onRoute, schedule, tooMany, type Context } from '../platform';
+import { answerWith, clearCookies, handOver, REFRESH_COOKIE } from './cookies';
+import { deviceOf } from './devices';
+import { networkOf, throwIfRefusal } from './failures';
+import { passwordProblem } from './passwordRules';
+import { workSignInOf } from './passwords';
+import { organisationSetting } from './policy';
+import { accessLink, forgottenPasswordJob, resetPassword } from './recovery';
 import { refreshSession, signOut } from './sessions';
-import { completeSetup, needsSetup, organisationSetting } from './setup';
-import { chooseOwnPassword, signIn } from './signIn';
+import { completeSetup, needsSetup } from './setup';
+import { giveCode, replaceTemporaryPassword, signIn } from './signIn';
+
+const perNetwork = new RateLimiterMemory({ points: 200, duration: 10 });
+
+/** For public routes that do work for anyone who asks. */
+async function limitStrangers({ config }: Context, request: FastifyRequest) {
+  await perNetwork.consume(networkOf(deviceOf(request).address), 1 / config.rateFactor).catch(() => {
+    throw tooMany('Too many requests from your network. Wait a moment and try again.', 10);
+  });
+}
 
 export const routes = [
   onRoute(authRoutes.organisation, async ({ ctx }) => ({
     name: (await organisationSetting.read(ctx)).name,
     needsSetup: await needsSetup(ctx),
+    canMail: canMail(ctx),
+    passwordHelp: (await workSignInOf(ctx)?.passwordHelp(ctx)) ?? null,
   })),
 
-  onRoute(authRoutes.setup, async ({ ctx, body, reply }) =>
-    handOver(ctx, reply, await completeSetup(ctx, body), body.client === 'web'),
+  onRoute(authRoutes.setup, async ({ ctx, request, ...call }) =>
+    answerWith(ctx, call, await completeSetup(ctx, call.body, deviceOf(request))),
   ),
 
-  onRoute(authRoutes.login, async ({ ctx, body, reply }) => {
-    const outcome = await signIn(ctx, body.email, body.password);
-    return 'step' in outcome ? outcome : handOver(ctx, reply, outcome, body.client === 'web');
+  onRoute(authRoutes.login, async ({ ctx, request, ...call }) =>
+    answerWith(ctx, call, await signIn(ctx, call.body.email, call.body.password, deviceOf(request))),
+  ),
+
+  onRoute(authRoutes.continue, async ({ ctx, request, ...call }) => {
+    const { ticket, newPassword, code } = call.body;
+    const device = deviceOf(request);
+    if (newPassword) return answerWith(ctx, call, await replaceTemporaryPassword(ctx, ticket, newPassword, device));
+    if (!code) throw invalid('Give a code or a new password.');
+    return answerWith(ctx, call, throwIfRefusal(await ctx.write((tx) => giveCode(tx, ticket, code, device))));
   }),
-
-  onRoute(authRoutes.continue, async ({ ctx, body, reply }) =>
-    handOver(ctx, reply, await chooseOwnPassword(ctx, body.ticket, body.newPassword), body.client === 'web'),
-  ),
 
   onRoute(authRoutes.refresh, async ({ ctx, body, request, reply }) => {
     const token = body.refreshToken ?? request.cookies[REFRESH_COOKIE] ?? '';
-    return handOver(ctx, reply, await ctx.write((tx) => refreshSession(tx, token)), !body.refreshToken);
+    const outcome = await ctx.write((tx) => refreshSession(tx, token, deviceOf(request), body.attempt));
+    return handOver(ctx, reply, throwIfRefusal(outcome), !body.refreshToken);
   }),
 
   onRoute(authRoutes.logout, async ({ ctx, body, request, reply }) => {
     await ctx.write((tx) => signOut(tx, body.refreshToken ?? request.cookies[REFRESH_COOKIE] ?? ''));
     clearCookies(ctx, reply);
+  }),
+
+  onRoute(authRoutes.forgot, async ({ ctx, body: { email }, request }) => {
+    await limitStrangers(ctx, request);
+    await ctx.write((tx) => schedule(tx, forgottenPasswordJob, { key: hashToken(email), payload: email }));
+  }),
+
+  onRoute(authRoutes.link, async ({ ctx, body }) => {
+    const { user, isInvitation } = await accessLink(ctx, body.token);
+    return { email: user.email, name: user.name, isInvitation };
+  }),
+
+  onRoute(authRoutes.reset, ({ ctx, body }) => resetPassword(ctx, body.token, body.newPassword)),
+
+  onRoute(authRoutes.ratePassword, async ({ ctx, body, request }) => {
+    await limitStrangers(ctx, request);
+    return { problem: await passwordProblem(ctx, body.password, body) };
   }),
 
   onRoute(authRoutes.me, async ({ ctx, actor }) => presentUser(await accessPerson(ctx, actor.id))),

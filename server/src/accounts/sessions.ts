@@ -1,96 +1,122 @@
-import { DAY, MINUTE, personStream, SECOND, type SignedIn } from '@muster/contract';
-import { accessPerson, peopleDisabled, presentUser, type UserRow } from '../directory';
-import { batchesOf, hashToken, newId, notSignedIn, randomToken, sessionRoom } from '../platform';
-import type { Job, Scope, Tx } from '../platform';
-import { authenticator } from './access';
+import { MINUTE, SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import { recordAudit } from '../audit';
+import { accessPerson, presentUser, type UserRow } from '../directory';
+import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom } from '../platform';
+import type { Refusal, Scope, Tables, Tx } from '../platform';
+import { requireActive, requireLive, sessionExpired } from './access';
+import { UNNAMED_DEVICE, type Device } from './devices';
+import { endOfSession, needsSecondFactor, readPolicy } from './policy';
+import { secondFactorOf } from './secondFactor';
+import type { SessionRow } from './tables';
 import { signToken } from './tokens';
 
 const ACCESS_LIFETIME_MS = 15 * MINUTE;
-export const SESSION_LIFETIME_MS = 30 * DAY;
 const ROTATION_GRACE_MS = 30 * SECOND;
 
-export type Grant = Required<SignedIn> & { sessionId: string };
+export type Grant = SignedIn & { refreshToken: string; session: Pick<SessionRow, 'id' | 'isShared' | 'expiresAt'> };
 
-const grant = (scope: Scope, user: UserRow, sessionId: string, refreshToken: string): Grant => ({
-  sessionId,
-  accessToken: signToken(scope, 'access', sessionId, ACCESS_LIFETIME_MS),
+const grant = (scope: Scope, user: UserRow, session: Grant['session'], refreshToken: string): Grant => ({
+  session,
+  accessToken: signToken(scope, 'access', session.id, ACCESS_LIFETIME_MS),
   refreshToken,
   user: presentUser(user),
 });
 
-export async function startSession(tx: Tx, user: UserRow): Promise<Grant> {
+/** Signed, so that a replayed old token can be told from a made-up one without keeping every old token. */
+const refreshTokenFor = ({ secrets }: Scope, sessionId: string, secret: string) =>
+  `${sessionId}.${secret}.${secrets.sign('refreshToken', `${sessionId}.${secret}`)}`;
+
+export async function startSession(tx: Tx, user: UserRow, device = UNNAMED_DEVICE, policy?: SignInPolicy) {
   const id = newId();
-  const refreshToken = `${id}.${randomToken()}`;
-  await tx.db
-    .insertInto('sessions')
-    .values({
-      id,
-      userId: user.id,
-      refreshHash: hashToken(refreshToken),
-      rotatedAt: tx.now(),
-      createdAt: tx.now(),
-      expiresAt: tx.now() + SESSION_LIFETIME_MS,
-    })
-    .execute();
-  return grant(tx, user, id, refreshToken);
+  const refreshToken = refreshTokenFor(tx, id, randomToken());
+  const times = { createdAt: tx.now(), rotatedAt: tx.now(), confirmedAt: tx.now(), isShared: flag(device.isShared) };
+  const session = {
+    id,
+    userId: user.id,
+    refreshHash: hashToken(refreshToken),
+    deviceHash: device.hash,
+    deviceName: device.name,
+    address: device.address,
+    ...times,
+    expiresAt: endOfSession(policy ?? (await readPolicy(tx)), times),
+  };
+  await tx.db.insertInto('sessions').values(session).execute();
+  return grant(tx, user, session, refreshToken);
 }
 
 async function sessionOf(tx: Tx, refreshToken: string) {
-  const id = /^[0-9a-f-]{36}/.exec(refreshToken)?.[0] ?? '';
+  const [id = '', secret = ''] = refreshToken.split('.');
+  if (!isSameSecret(refreshToken, refreshTokenFor(tx, id, secret))) return undefined;
   await tx.lock(`session:${id}`);
-  const session = await tx.db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
-  const given = hashToken(refreshToken);
-  const inGrace = session?.previousHash === given && tx.now() - session.rotatedAt <= ROTATION_GRACE_MS;
-  return session && (session.refreshHash === given || inGrace) ? { ...session, inGrace } : undefined;
+  return tx.db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export async function refreshSession(tx: Tx, refreshToken: string): Promise<Grant> {
-  const session = await sessionOf(tx, refreshToken);
-  if (!session) throw notSignedIn();
-  await authenticator.bySession(tx, session.id);
-  // Derived from the old token, so that two tabs refreshing at once get the same new one.
-  const next = `${session.id}.${tx.secrets.sign('refresh', refreshToken)}`;
-  if (!session.inGrace) {
-    await tx.db
-      .updateTable('sessions')
-      .set({ refreshHash: hashToken(next), previousHash: session.refreshHash, rotatedAt: tx.now() })
-      .where('id', '=', session.id)
-      .execute();
+/** A refusal that ends the sign-in is returned, so that the ending commits. */
+export async function refreshSession(tx: Tx, token: string, device: Device, attempt?: string): Promise<Grant | Refusal> {
+  const session = await sessionOf(tx, token);
+  // The key dies with a shared computer's tab, so the cookie that outlives it is of no use to the next person.
+  if (!session || (session.isShared && session.deviceHash !== device.hash)) throw notSignedIn();
+  const { id, userId } = session;
+  const user = await accessPerson(tx, userId);
+  requireActive(tx, user);
+  requireLive(tx, session);
+
+  const [given, attemptHash] = [hashToken(token), attempt ? hashToken(attempt) : null];
+  const isRepeat =
+    given === session.previousHash &&
+    (tx.now() - session.rotatedAt <= ROTATION_GRACE_MS || (attemptHash !== null && attemptHash === session.attemptHash));
+  if (given !== session.refreshHash && !isRepeat) {
+    await endSessions(tx, { id });
+    const details = { device: session.deviceName, address: device.address };
+    await recordAudit(tx, { action: 'signIn.tokenReplayed', actorId: null, subjectId: userId, details });
+    return notSignedIn();
   }
-  return grant(tx, await accessPerson(tx, session.userId), session.id, next);
+
+  const policy = await readPolicy(tx);
+  if (needsSecondFactor(policy, user) && !(await secondFactorOf(tx, userId))) {
+    await closeSessions(tx, (row) => row('id', '=', id), 'sessionExpired');
+    return sessionExpired();
+  }
+
+  // Derived from the old token, so that two tabs refreshing at once get the same new one.
+  const next = refreshTokenFor(tx, id, tx.secrets.sign('rotation', token));
+  if (isRepeat) return grant(tx, user, session, next);
+  const rotation = { refreshHash: hashToken(next), previousHash: given, attemptHash, rotatedAt: tx.now() };
+  const expiresAt = endOfSession(policy, { ...session, ...rotation });
+  await tx.db
+    .updateTable('sessions')
+    .set({ ...rotation, expiresAt, address: device.address })
+    .where('id', '=', id)
+    .execute();
+  return grant(tx, user, { ...session, expiresAt }, next);
 }
 
-export async function endSessions(tx: Tx, which: { id: string } | { userId: string }): Promise<void> {
+type SessionFilter = (row: ExpressionBuilder<Tables, 'sessions'>) => ExpressionWrapper<Tables, 'sessions', SqlBool>;
+
+/** Ends sign-ins and closes their sockets, and says how many. The code tells the device what to keep. */
+export async function closeSessions(
+  tx: Tx,
+  which: SessionFilter,
+  code: 'signedOut' | 'sessionExpired' | 'disabled' = 'signedOut',
+): Promise<number> {
   const ended = await tx.db
     .updateTable('sessions')
-    .set({ endedAt: tx.now() })
-    .where((session) => session.and(which))
+    .set({ endedAt: tx.now(), ...(code === 'sessionExpired' && { expiresAt: tx.now() }) })
+    .where(which)
     .where('endedAt', 'is', null)
     .returning('id')
     .execute();
-  tx.signal({ type: 'close', rooms: ended.map(({ id }) => sessionRoom(id)), code: 'signedOut' });
+  if (ended.length > 0) tx.signal({ type: 'close', rooms: ended.map(({ id }) => sessionRoom(id)), code });
+  return ended.length;
 }
+
+export const endSessions = (tx: Tx, which: { id: string } | { userId: string; id?: string }, except = '') =>
+  closeSessions(tx, (row) => row.and([row.and(which), row('id', '!=', except)]));
 
 export async function signOut(tx: Tx, refreshToken: string): Promise<void> {
   const session = await sessionOf(tx, refreshToken);
-  if (session) await endSessions(tx, { id: session.id });
+  if (!session || !(await endSessions(tx, { id: session.id }))) return;
+  const { userId, deviceName: device } = session;
+  await recordAudit(tx, { action: 'signIn.signedOut', actorId: userId, subjectId: userId, details: { device } });
 }
-
-/** Their sign-ins end too, so that enabling the account again does not revive a lost device. */
-export const closeSocketsOfDisabled = peopleDisabled.listen(async (tx, { userIds }) => {
-  for (const batch of batchesOf(userIds)) {
-    await tx.db.updateTable('sessions').set({ endedAt: tx.now() }).where('userId', 'in', batch).execute();
-  }
-  tx.signal({ type: 'close', rooms: userIds.map(personStream), code: 'disabled' });
-});
-
-export const pruneSessionsJob: Job<null> = {
-  kind: 'pruneSessions',
-  everyMs: DAY,
-  async run(tx) {
-    await tx.db
-      .deleteFrom('sessions')
-      .where('expiresAt', '<', tx.now() - SESSION_LIFETIME_MS)
-      .execute();
-  },
-};

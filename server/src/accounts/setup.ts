@@ -1,46 +1,59 @@
 import { DAY } from '@muster/contract';
-import { z } from 'zod';
 import { recordAudit } from '../audit';
 import { createPeople, rolesOf, updatePerson } from '../directory';
-import { appLink, defineSetting, forbidden, type Context, type Scope, type Tx } from '../platform';
-import { hashPassword, setPassword } from './passwords';
-import { startSession } from './sessions';
+import { appLink, forbidden, type Context, type Scope, type Tx } from '../platform';
+import type { Device } from './devices';
+import { forgetFailures } from './failures';
+import { hashPassword } from './hashing';
+import { requireStrong } from './passwordRules';
+import { setPassword } from './passwords';
+import { organisationSetting } from './policy';
+import { removeSecondFactor } from './secondFactor';
+import { nextStep, userWithEmail } from './signIn';
 import { readToken, signToken } from './tokens';
 
-export const organisationSetting = defineSetting('organisation', z.object({ name: z.string().default('Muster') }));
-
+/** Someone who signs in with work credentials has no password here, but has signed in. */
 export const needsSetup = async ({ db }: Scope) =>
-  !(await db.selectFrom('passwords').select('userId').limit(1).executeTakeFirst());
+  !(await db.selectFrom('passwords').select('userId').limit(1).executeTakeFirst()) &&
+  !(await db.selectFrom('users').select('id').where('lastSignInAt', 'is not', null).limit(1).executeTakeFirst());
 
 /** While nobody can sign in, a link that creates the first admin. The token is in the fragment, out of any proxy's log. */
 export const setupLink = async (scope: Scope) =>
   (await needsSetup(scope)) ? appLink(scope, `/setup#token=${signToken(scope, 'setup', 'first', DAY)}`) : null;
 
+/** Clears everything that could keep an existing account out. */
 export async function createOrRecoverAdmin(
   tx: Tx,
   { email, name, hash }: { email: string; name: string; hash: string },
 ) {
-  const existing = await tx.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  const existing = await userWithEmail(tx, email);
   const roles = JSON.stringify([...new Set([...(existing ? rolesOf(existing) : []), 'directoryAdmin'])]);
+  const wayIn = { status: 'active', disabledBy: null, expiresAt: null, signInMethod: 'password' } as const;
   const admin = existing
-    ? await updatePerson(tx, existing, { name, roles, status: 'active', expiresAt: null })
+    ? await updatePerson(tx, existing, { name, roles, ...wayIn })
     : (await createPeople(tx, [{ email, name, roles }]))[0]!;
   await setPassword(tx, admin.id, hash);
-  await recordAudit(tx, { action: existing ? 'admin.recovered' : 'admin.created', actorId: null, subjectId: admin.id });
+  await removeSecondFactor(tx, admin.id);
+  await forgetFailures(tx, admin.id, { includingCodes: true });
+  await tx.db.deleteFrom('signInFailures').where('userId', 'is', null).execute();
+  const action = existing ? 'role.adminRecovered' : 'role.adminCreated';
+  await recordAudit(tx, { action, actorId: null, subjectId: admin.id });
   return admin;
 }
 
 export async function completeSetup(
   ctx: Context,
   form: { token: string; organisation: string; name: string; email: string; password: string },
+  device: Device,
 ) {
   const spent = () => forbidden('This set-up link has been used or has expired. Restart the server for a new one.');
   if (readToken(ctx, 'setup', form.token)?.expired !== false) throw spent();
+  await requireStrong(ctx, form.password, form, 'password');
   const hash = await hashPassword(form.password);
   return ctx.write(async (tx) => {
     await tx.lock('setup');
     if (!(await needsSetup(tx))) throw spent();
     await organisationSetting.write(tx, { name: form.organisation });
-    return startSession(tx, await createOrRecoverAdmin(tx, { ...form, hash }));
+    return nextStep(tx, await createOrRecoverAdmin(tx, { ...form, hash }), device);
   });
 }

@@ -1,70 +1,135 @@
-import { MINUTE } from '@muster/contract';
+import type { SignInAnswer, SignInPolicy } from '@muster/contract';
+import type { FastifyRequest } from 'fastify';
 import { recordAudit } from '../audit';
-import { accessPerson } from '../directory';
-import { hashToken, invalid, notSignedIn, type Context, type Scope, type Tx } from '../platform';
-import { requireActive } from './access';
-import { checkPassword, hashPassword, setPassword } from './passwords';
-import { startSession, type Grant } from './sessions';
-import { readToken, signToken } from './tokens';
-
-const TICKET_LIFETIME_MS = 15 * MINUTE;
-
-export type SignInOutcome = Grant | { step: 'newPassword'; ticket: string };
+import { accessPerson, type UserRow } from '../directory';
+import { hashToken, invalid, notSignedIn, precompile, Refusal, type Context, type Scope, type Tx } from '../platform';
+import { accountDisabled, isActive, requireActive } from './access';
+import { answerWith, type SignInCall, type SignInOutcome } from './cookies';
+import { deviceOf, rememberDevice, type Device } from './devices';
+import { codeCounters, passwordCounters, requireNoWait, settleAttempt, throwIfRefusal } from './failures';
+import { hashPassword, matchesHash } from './hashing';
+import { requireStrong } from './passwordRules';
+import { passwordOf, setPassword, tryPassword } from './passwords';
+import { needsSecondFactor, readPolicy } from './policy';
+import { enrol, issueTicket, offerEnrolment, secondFactorOf, spendCode } from './secondFactor';
+import { startSession } from './sessions';
 
 const wrongCredentials = () => notSignedIn('Wrong e-mail or password.', 'wrongCredentials');
-const staleTicket = () => notSignedIn('This step took too long. Sign in again.', 'ticketExpired');
+const wrongCode = () => notSignedIn('That code is wrong or has been used.', 'wrongCode');
+const lapsedPassword = () =>
+  notSignedIn('This temporary password has expired. Ask your administrator for a new one.', 'passwordExpired');
 
-const passwordOf = ({ db }: Scope, userId: string) =>
-  db.selectFrom('passwords').selectAll().where('userId', '=', userId).executeTakeFirst();
+const findByEmail = precompile((db, { email }: { email: string }) =>
+  db.selectFrom('users').selectAll().where('email', '=', email),
+);
+export const userWithEmail = async ({ db }: Scope, email: string) => (await findByEmail(db, { email }))[0];
 
-/** Hashing happens outside the transaction, so the password may have been replaced meanwhile. */
-async function requireUnchanged(tx: Tx, userId: string, checkedHash: string) {
-  const user = await accessPerson(tx, userId);
-  if ((await passwordOf(tx, userId))?.hash !== checkedHash) throw wrongCredentials();
+const markSignedIn = precompile((db, { id, at }: { id: string; at: number }) =>
+  db.updateTable('users').set({ lastSignInAt: at }).where('id', '=', id),
+);
+
+const origin = ({ name, address }: Device) => ({ device: name, address });
+
+const recordFailure = (tx: Tx, subjectId: string | undefined, device: Device, details: object) =>
+  recordAudit(tx, { action: 'signIn.failed', actorId: null, subjectId, details: { ...details, ...origin(device) } });
+
+async function admit(tx: Tx, user: UserRow, device: Device, policy?: SignInPolicy) {
+  const details = { method: user.signInMethod, ...origin(device) };
+  await rememberDevice(tx, user, device);
+  await markSignedIn(tx.db, { id: user.id, at: tx.now() });
+  await recordAudit(tx, { action: 'signIn.succeeded', actorId: user.id, subjectId: user.id, details });
+  return startSession(tx, user, device, policy);
+}
+
+/**
+ * What follows a proven identity, in order: the code, replacing a temporary password, enrolment, the session.
+ * The code comes first, so that whoever holds a temporary password alone can change nothing.
+ */
+export async function nextStep(tx: Tx, user: UserRow, device: Device, gaveCode = false): Promise<SignInOutcome> {
   requireActive(tx, user);
-  return user;
+  const temporaryUntil = (await passwordOf(tx, user.id))?.temporaryUntil ?? null;
+  if (temporaryUntil !== null && temporaryUntil <= tx.now()) throw lapsedPassword();
+  const hasFactor = !!(await secondFactorOf(tx, user.id));
+  if (hasFactor && !gaveCode) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code') };
+  if (temporaryUntil !== null) return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword') };
+  const policy = await readPolicy(tx);
+  if (!hasFactor && needsSecondFactor(policy, user)) return { step: 'enrol', ...(await offerEnrolment(tx, user)) };
+  return admit(tx, user, device, policy);
 }
 
-export async function signIn(ctx: Context, email: string, password: string): Promise<SignInOutcome> {
-  const account = await ctx.db
-    .selectFrom('users')
-    .innerJoin('passwords', 'passwords.userId', 'users.id')
-    .select(['id', 'hash', 'temporaryUntil'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!(await checkPassword(account?.hash, password)) || !account) throw wrongCredentials();
-
-  return ctx.write(async (tx) => {
-    const user = await requireUnchanged(tx, account.id, account.hash);
-    if (account.temporaryUntil === null) {
-      await recordAudit(tx, { action: 'signIn.succeeded', actorId: user.id, subjectId: user.id });
-      return startSession(tx, user);
+export async function signIn(ctx: Context, email: string, password: string, device: Device): Promise<SignInOutcome> {
+  const found = await userWithEmail(ctx, email);
+  const counters = await passwordCounters(ctx, email, found?.id ?? null, device);
+  const outcome = await tryPassword(ctx, { user: found, password, counters }, async (tx, isRight) => {
+    const refusal = await settleAttempt(tx, counters, isRight ? null : wrongCredentials());
+    if (refusal) {
+      await recordFailure(tx, found?.id, device, found ? { reason: 'wrong password' } : { reason: 'no account', email });
+      return refusal;
     }
-    if (account.temporaryUntil <= tx.now()) {
-      throw notSignedIn(
-        'This temporary password has expired. Ask your administrator for a new one.',
-        'passwordExpired',
-      );
-    }
-    // Bound to the stored hash, so the ticket dies with the temporary password.
-    const subject = `${user.id}:${hashToken(account.hash)}`;
-    return { step: 'newPassword', ticket: signToken(tx, 'newPassword', subject, TICKET_LIFETIME_MS) };
+    const user = await accessPerson(tx, found!.id);
+    if (isActive(tx, user)) return nextStep(tx, user, device);
+    await recordFailure(tx, user.id, device, { reason: 'disabled' });
+    return accountDisabled();
   });
+  return throwIfRefusal(outcome);
 }
 
-export async function chooseOwnPassword(ctx: Context, ticket: string, newPassword: string): Promise<Grant> {
-  const claim = readToken(ctx, 'newPassword', ticket);
-  const [userId = '', fingerprint] = claim && !claim.expired ? claim.subject.split(':') : [];
-  const temporary = await passwordOf(ctx, userId);
-  if (!temporary || hashToken(temporary.hash) !== fingerprint) throw staleTicket();
-  if (await checkPassword(temporary.hash, newPassword)) {
+/** Finishes the sign-in of someone whose identity was proven elsewhere, and gives the answer of `/auth/login`. */
+export async function finishSignIn(
+  ctx: Context,
+  call: SignInCall & { request: FastifyRequest },
+  userId: string,
+): Promise<SignInAnswer> {
+  const outcome = await ctx.write(async (tx) => nextStep(tx, await accessPerson(tx, userId), deviceOf(call.request)));
+  return answerWith(ctx, call, outcome);
+}
+
+/** Loads a ticket under its owner's lock, so that it cannot be spent twice. */
+export async function accessTicket(scope: Scope, token: string) {
+  const query = scope.db
+    .selectFrom('signInTickets')
+    .selectAll()
+    .where('tokenHash', '=', hashToken(token))
+    .where('expiresAt', '>', scope.now());
+  const ticket = await query.executeTakeFirst();
+  const user = ticket && (await accessPerson(scope, ticket.userId));
+  if (!ticket || !user || !(await query.executeTakeFirst())) {
+    throw notSignedIn('This step took too long. Start again.', 'ticketExpired');
+  }
+  requireActive(scope, user);
+  return { ...ticket, user };
+}
+
+export async function replaceTemporaryPassword(ctx: Context, token: string, newPassword: string, device: Device) {
+  const { step, user } = await accessTicket(ctx, token);
+  if (step !== 'newPassword') throw invalid('This step needs a code.', 'code');
+  await requireStrong(ctx, newPassword, user);
+  if (await matchesHash((await passwordOf(ctx, user.id))?.hash, newPassword)) {
     throw invalid('Choose a password other than the temporary one.', 'newPassword');
   }
   const hash = await hashPassword(newPassword);
   return ctx.write(async (tx) => {
-    const user = await requireUnchanged(tx, userId, temporary.hash);
-    await setPassword(tx, userId, hash);
-    await recordAudit(tx, { action: 'password.chosen', actorId: userId, subjectId: userId });
-    return startSession(tx, user);
+    const { user } = await accessTicket(tx, token);
+    await setPassword(tx, user.id, hash);
+    await recordAudit(tx, { action: 'password.chosen', actorId: user.id, subjectId: user.id });
+    return nextStep(tx, user, device, true);
   });
+}
+
+export async function giveCode(tx: Tx, token: string, code: string, device: Device): Promise<SignInOutcome | Refusal> {
+  const { step, secret, user, tokenHash } = await accessTicket(tx, token);
+  if (step === 'newPassword') throw invalid('This step needs a new password.', 'newPassword');
+  if (secret) {
+    const recoveryCodes = await enrol(tx, user, secret, code);
+    return { ...(await admit(tx, user, device)), recoveryCodes };
+  }
+  const counters = codeCounters(user.id);
+  await requireNoWait(tx, counters);
+  const refusal = await settleAttempt(tx, counters, (await spendCode(tx, user, code)) ? null : wrongCode());
+  if (refusal) {
+    await recordFailure(tx, user.id, device, { reason: 'wrong code' });
+    return refusal;
+  }
+  await tx.db.deleteFrom('signInTickets').where('tokenHash', '=', tokenHash).execute();
+  return nextStep(tx, user, device, true);
 }

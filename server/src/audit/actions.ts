@@ -15,6 +15,7 @@ export async function recordAudit(tx: Tx, entries: AuditEntry | AuditEntry[]): P
       id: newId(),
       createdAt: tx.now(),
       action,
+      area: action.split('.')[0]!,
       actorId,
       subjectId,
       details: JSON.stringify(details),

@@ -4,6 +4,8 @@ export interface AuditRow {
   id: string;
   createdAt: number;
   action: string;
+  /** The action's first part. */
+  area: string;
   /** Null for the command line, timed work and failed sign-ins. */
   actorId: string | null;
   subjectId: string | null;
@@ -22,11 +24,14 @@ export const migrations: Migrations = {
       id: 'ctext not null',
       createdAt: 'bigint not null',
       action: 'ctext not null',
+      area: 'ctext not null',
       actorId: 'ctext',
       subjectId: 'ctext',
       details: 'ctext not null',
     });
     await createIndex(db, 'auditEvents', ['createdAt', 'id']);
-    await createIndex(db, 'auditEvents', ['subjectId', 'createdAt', 'id']);
+    for (const filter of ['subjectId', 'actorId', 'area', 'action']) {
+      await createIndex(db, 'auditEvents', [filter, 'createdAt', 'id']);
+    }
   },
 };

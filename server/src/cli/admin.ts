@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { newPasswordSchema, profileFields } from '@muster/contract';
-import { createOrRecoverAdmin, hashPassword } from '../accounts';
+import { createOrRecoverAdmin, hashPassword, requireStrong } from '../accounts';
 import { parseOrRefuse } from '../platform';
 import { withContext } from './withContext';
 
@@ -13,7 +13,10 @@ export async function createAdmin(options: { email: string; name: string }): Pro
     ...options,
     password: typed,
   });
-  const hash = await hashPassword(password);
-  await withContext((ctx) => ctx.write((tx) => createOrRecoverAdmin(tx, { email, name, hash })));
+  await withContext(async (ctx) => {
+    await requireStrong(ctx, password, { email, name }, 'password');
+    const hash = await hashPassword(password);
+    await ctx.write((tx) => createOrRecoverAdmin(tx, { email, name, hash }));
+  });
   console.log(`${email} is a directory admin and can sign in with that password.`);
 }

@@ -1,0 +1,3 @@
+export function BulkCredentials(_props: { userIds: string[]; onClose(): void }) {
+  return null;
+}

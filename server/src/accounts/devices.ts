@@ -1,0 +1,83 @@
+import { DEVICE_HEADER, type SignedInDevice } from '@muster/contract';
+import type { FastifyRequest } from 'fastify';
+import type { UserRow } from '../directory';
+import { hashToken, isoTime, precompile, type Actor, type Scope, type Tx } from '../platform';
+import { tell } from './notices';
+
+const MIN_KEY_LENGTH = 16;
+
+export interface Device {
+  hash: string;
+  /** Whether it holds a secret of its own. Without one it is told apart only by what anyone could copy. */
+  hasKey: boolean;
+  name: string;
+  address: string;
+  isShared: boolean;
+}
+
+export const UNNAMED_DEVICE: Device = { hash: '', hasKey: false, name: 'Unknown device', address: '', isShared: false };
+
+export function deviceOf({ headers, ip }: FastifyRequest): Device {
+  const said = new URLSearchParams(String(headers[DEVICE_HEADER] ?? ''));
+  const key = said.get('key') ?? '';
+  const hasKey = key.length >= MIN_KEY_LENGTH;
+  // The name goes into mail, where it must not pass for a link.
+  const name = said.get('name')?.replace(/[^\p{L}\p{N} ]/gu, '');
+  return {
+    hash: hashToken(hasKey ? `key:${key}` : `agent:${headers['user-agent']}`),
+    hasKey,
+    name: [...(name?.trim() || UNNAMED_DEVICE.name)].slice(0, 60).join(''),
+    address: ip.replace(/^::ffff:/, '').slice(0, 45),
+    isShared: said.get('shared') === '1',
+  };
+}
+
+const findKnown = precompile((db, key: { userId: string; deviceHash: string }) =>
+  db
+    .selectFrom('knownDevices')
+    .select('userId')
+    .where('userId', '=', key.userId)
+    .where('deviceHash', '=', key.deviceHash),
+);
+
+export const hasSignedInOn = async ({ db }: Scope, userId: string, device: Device) =>
+  (await findKnown(db, { userId, deviceHash: device.hash })).length > 0;
+
+const saveKnown = precompile((db, row: { userId: string; deviceHash: string; lastSignInAt: number }) =>
+  db
+    .insertInto('knownDevices')
+    .values({ userId: row.userId, deviceHash: row.deviceHash, lastSignInAt: row.lastSignInAt })
+    .onConflict((known) => known.columns(['userId', 'deviceHash']).doUpdateSet({ lastSignInAt: row.lastSignInAt })),
+);
+
+/** Announces a device that is new to someone who has signed in before. */
+export async function rememberDevice(tx: Tx, user: UserRow, device: Device): Promise<void> {
+  if (user.lastSignInAt !== null && !(await hasSignedInOn(tx, user.id, device))) {
+    await tell(tx, user, {
+      title: 'New sign-in to your account',
+      body: `${device.name}, from ${device.address}. If this was not you, sign it out and change your password.`,
+    });
+  }
+  await saveKnown(tx.db, { userId: user.id, deviceHash: device.hash, lastSignInAt: tx.now() });
+}
+
+export async function listDevices(scope: Scope, actor: Actor, userId: string): Promise<{ items: SignedInDevice[] }> {
+  const sessions = await scope.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('endedAt', 'is', null)
+    .where('expiresAt', '>', scope.now())
+    .orderBy('rotatedAt', 'desc')
+    .execute();
+  return {
+    items: sessions.map((session) => ({
+      id: session.id,
+      name: session.isShared ? `${session.deviceName} (shared)` : session.deviceName,
+      address: session.address,
+      signedInAt: isoTime(session.createdAt),
+      lastUsedAt: isoTime(session.rotatedAt),
+      isCurrent: session.id === actor.sessionId,
+    })),
+  };
+}

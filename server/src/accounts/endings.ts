@@ -1,0 +1,142 @@
+import { DAY, END_NOTICE_DAYS, HOUR, MINUTE, personStream, type SignInPolicy } from '@muster/contract';
+import { recordAudit } from '../audit';
+import { accessPerson, peopleDisabled, updatePerson, type UserRow } from '../directory';
+import { batchesOf, inBatches, schedule, type Job, type Tx } from '../platform';
+import { isActive } from './access';
+import { spellMoment, tell } from './notices';
+import { dropPendingAccess } from './passwords';
+import { closeSessions } from './sessions';
+
+const LOOK_AHEAD_MS = MINUTE;
+/** Per transaction. What is left over is due at once. */
+const ACCOUNTS_PER_RUN = 100;
+
+const endingAccounts = ({ db }: Tx, by: number) =>
+  db.selectFrom('users').selectAll().where('status', '=', 'active').where('expiresAt', '<=', by).orderBy('expiresAt');
+
+async function endAccount(tx: Tx, id: string) {
+  const user = await accessPerson(tx, id);
+  if (user.status === 'disabled' || isActive(tx, user)) return;
+  await updatePerson(tx, user, { status: 'disabled', disabledBy: 'expiry' });
+  await recordAudit(tx, { action: 'account.expired', actorId: null, subjectId: id });
+}
+
+async function giveNotice(tx: Tx, user: UserRow, expiresAt: number) {
+  await tx.db.insertInto('endNotices').values({ userId: user.id, expiresAt }).execute();
+  const found = user.sponsorId ? await accessPerson(tx, user.sponsorId) : null;
+  const sponsor = found && isActive(tx, found) ? found : null;
+  const ends = `It ends on ${spellMoment(expiresAt)}.`;
+  const body = `${ends} If you need longer, ask ${sponsor?.name ?? 'your administrator'}.`;
+  await tell(tx, user, { title: 'Your access ends soon', body });
+  if (!sponsor) return;
+  await tell(tx, sponsor, {
+    title: `Access for ${user.name} ends soon`,
+    body: `${ends} As their sponsor, you can extend it.`,
+    link: `/settings/sponsored/${user.id}`,
+    about: user.id,
+  });
+}
+
+/** Requests check the dates themselves. This closes sockets, tells other features and gives notice. */
+export const endingsJob: Job<null> = {
+  kind: 'endings',
+  async run(tx) {
+    await tx.lock('endings');
+    await closeSessions(tx, (row) => row('expiresAt', '<=', tx.now()), 'sessionExpired');
+    for (const { id } of await endingAccounts(tx, tx.now()).limit(ACCOUNTS_PER_RUN).execute()) await endAccount(tx, id);
+
+    const untold = await endingAccounts(tx, tx.now() + END_NOTICE_DAYS * DAY)
+      .where('expiresAt', '>', tx.now())
+      .where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('endNotices')
+              .select('userId')
+              .whereRef('userId', '=', 'users.id')
+              .whereRef('endNotices.expiresAt', '=', 'users.expiresAt'),
+          ),
+        ),
+      )
+      .limit(ACCOUNTS_PER_RUN)
+      .execute();
+    for (const user of untold) await giveNotice(tx, user, user.expiresAt!);
+
+    const horizon = tx.now() + (untold.length === ACCOUNTS_PER_RUN ? 0 : LOOK_AHEAD_MS);
+    const upcoming = [
+      await endingAccounts(tx, horizon).limit(1).executeTakeFirst(),
+      await tx.db
+        .selectFrom('sessions')
+        .select('expiresAt')
+        .where('endedAt', 'is', null)
+        .orderBy('expiresAt')
+        .limit(1)
+        .executeTakeFirst(),
+    ];
+    await checkEndings(tx, Math.min(horizon, ...upcoming.map((next) => next?.expiresAt ?? Infinity)));
+  },
+};
+
+export const checkEndings = (tx: Tx, runAt = tx.now()) => schedule(tx, endingsJob, { key: 'next', runAt, payload: null });
+
+/** Applies shorter lifetimes to the sign-ins that exist. Longer ones apply from each sign-in's next refresh. */
+export async function shortenSessions(tx: Tx, { idleHours, totalDays }: SignInPolicy): Promise<void> {
+  for (const [since, lifetimeMs] of [['rotatedAt', idleHours * HOUR], ['createdAt', totalDays * DAY]] as const) {
+    await tx.db
+      .updateTable('sessions')
+      .set('expiresAt', (row) => row(since, '+', lifetimeMs))
+      .where('endedAt', 'is', null)
+      .where('expiresAt', '>', (row) => row(since, '+', lifetimeMs))
+      .execute();
+  }
+  await checkEndings(tx);
+}
+
+async function reportLostSponsors(tx: Tx, userIds: string[]) {
+  const orphans = await inBatches(userIds, (ids) =>
+    tx.db
+      .selectFrom('users')
+      .innerJoin('users as sponsor', 'sponsor.id', 'users.sponsorId')
+      .select(['users.id', 'users.name', 'sponsor.name as sponsorName'])
+      .where('users.sponsorId', 'in', ids)
+      .where('users.status', '=', 'active')
+      .execute(),
+  );
+  const [first] = orphans;
+  if (!first) return;
+  const admins = await tx.db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('status', '=', 'active')
+    .where('roles', 'like', '%"directoryAdmin"%')
+    .execute();
+  const sponsors = new Set(orphans.map(({ sponsorName }) => sponsorName));
+  const notice = {
+    title: sponsors.size === 1 ? `Sponsor ${first.sponsorName} has left` : `${sponsors.size} sponsors have left`,
+    body: `Choose a new sponsor for ${orphans.map(({ name }) => name).join(', ')}.`,
+    link: `/admin/people/${first.id}`,
+    about: first.id,
+  };
+  for (const admin of admins) await tell(tx, admin, notice);
+}
+
+/** Their sign-ins and links end too, so that enabling the account again does not revive a lost device. */
+export const shutOutDisabled = peopleDisabled.listen(async (tx, { userIds }) => {
+  tx.signal({ type: 'close', rooms: userIds.map(personStream), code: 'disabled' });
+  for (const batch of batchesOf(userIds)) {
+    await closeSessions(tx, (row) => row('userId', 'in', batch), 'disabled');
+    await dropPendingAccess(tx, batch);
+  }
+  await reportLostSponsors(tx, userIds);
+});
+
+export const pruneSignInsJob: Job<null> = {
+  kind: 'pruneSignIns',
+  everyMs: HOUR,
+  async run({ db, now }) {
+    await db.deleteFrom('sessions').where('endedAt', '<', now() - 90 * DAY).execute();
+    await db.deleteFrom('knownDevices').where('lastSignInAt', '<', now() - 400 * DAY).execute();
+    await db.deleteFrom('signInFailures').where('forgetAt', '<', now()).execute();
+    await db.deleteFrom('signInTickets').where('expiresAt', '<', now()).execute();
+    await db.deleteFrom('passwordLinks').where('isInvitation', '=', 0).where('expiresAt', '<', now()).execute();
+  },
+};

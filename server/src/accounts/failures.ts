@@ -1,0 +1,111 @@
+import { isIPv6 } from 'node:net';
+import { DAY, HOUR, MINUTE, SECOND } from '@muster/contract';
+import { precompile, Refusal, tooMany, type Scope, type Tx } from '../platform';
+import { hasSignedInOn, type Device } from './devices';
+
+const FIRST_SLOWED_FAILURE = 5;
+const FIRST_WAIT_MS = 30 * SECOND;
+const LONGEST_WAIT_MS = HOUR;
+const FAILURES_PER_NETWORK = 200;
+const NETWORK_WINDOW_MS = 5 * MINUTE;
+
+/** Where an attempt's failure is counted. */
+export interface Counters {
+  own: string;
+  userId: string | null;
+  network: string | null;
+}
+
+/** One subscriber holds a whole IPv6 /64. */
+export function networkOf(address: string): string {
+  if (!isIPv6(address)) return address;
+  const [head = [], tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(Math.max(0, 8 - head.length - tail.length)).fill('0'), ...tail];
+  return groups.slice(0, 4).join(':');
+}
+
+/** A device that the person already uses has a count of its own, which no stranger can raise. */
+export async function passwordCounters(scope: Scope, email: string, userId: string | null, device: Device) {
+  return userId && device.hasKey && (await hasSignedInOn(scope, userId, device))
+    ? { own: `device:${userId}:${device.hash}`, userId, network: null }
+    : { own: `account:${email}`, userId, network: `network:${networkOf(device.address)}` };
+}
+
+/** Apart from the password's count, which a right password clears. */
+export const codeCounters = (userId: string): Counters => ({ own: `code:${userId}`, userId, network: null });
+export const confirmationCounters = (userId: string): Counters => ({ own: `confirm:${userId}`, userId, network: null });
+
+const findCounts = precompile((db, keys: { own: string; network: string | null; now: number }) =>
+  db
+    .selectFrom('signInFailures')
+    .selectAll()
+    .where((row) => row.or([row('key', '=', keys.own), row('key', '=', keys.network as string)]))
+    .where('forgetAt', '>', keys.now),
+);
+const countsOf = (scope: Scope, { own, network }: Counters) => findCounts(scope.db, { own, network, now: scope.now() });
+
+function describeWait(ms: number) {
+  const seconds = Math.ceil(ms / SECOND);
+  const [amount, unit] = seconds < 60 ? [seconds, 'second'] : [Math.ceil(seconds / 60), 'minute'];
+  return { seconds, text: `Try again in ${amount} ${unit}${amount === 1 ? '' : 's'}.` };
+}
+
+export async function requireNoWait(scope: Scope, counters: Counters) {
+  const counts = await countsOf(scope, counters);
+  const remaining = Math.max(0, ...counts.map(({ waitUntil }) => waitUntil - scope.now()));
+  if (remaining === 0) return counts;
+  const wait = describeWait(remaining);
+  throw tooMany(`Too many failed attempts. ${wait.text}`, wait.seconds);
+}
+
+/**
+ * Settles an attempt under a lock, so that guesses sent at once get no more answers than guesses sent in turn.
+ * A failure's refusal is returned, not thrown, since the transaction that counts it must commit.
+ */
+export async function settleAttempt(tx: Tx, counters: Counters, failure: Refusal | null): Promise<Refusal | null> {
+  await tx.lock(`failures:${counters.own}`);
+  if (failure && counters.network) await tx.lock(`failures:${counters.network}`);
+  const counts = await requireNoWait(tx, counters);
+  const [own, network] = [counters.own, counters.network].map((key) => counts.find((row) => row.key === key));
+  if (!failure) {
+    if (own) await tx.db.deleteFrom('signInFailures').where('key', '=', own.key).execute();
+    return null;
+  }
+
+  const count = (own?.count ?? 0) + 1;
+  const waitMs =
+    count < FIRST_SLOWED_FAILURE ? 0 : Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (count - FIRST_SLOWED_FAILURE));
+  const waitUntil = waitMs && tx.now() + waitMs;
+  const rows = [{ key: counters.own, userId: counters.userId, count, waitUntil, forgetAt: tx.now() + DAY }];
+  if (counters.network) {
+    const [count, forgetAt] = [(network?.count ?? 0) + 1, network?.forgetAt ?? tx.now() + NETWORK_WINDOW_MS];
+    const waitUntil = count < FAILURES_PER_NETWORK ? 0 : forgetAt;
+    rows.push({ key: counters.network, userId: null, count, waitUntil, forgetAt });
+  }
+  for (const row of rows) {
+    await tx.db
+      .insertInto('signInFailures')
+      .values(row)
+      .onConflict((stored) => stored.column('key').doUpdateSet(row))
+      .execute();
+  }
+  if (waitMs === 0) return failure;
+  const wait = describeWait(waitMs);
+  return new Refusal(failure.status, failure.code, `${failure.message} ${wait.text}`, {
+    retryAfterSeconds: wait.seconds,
+  });
+}
+
+export function throwIfRefusal<Result>(outcome: Result | Refusal): Result {
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+/** A new password starts afresh, but only `includingCodes` gives more guesses at the second factor. */
+export async function forgetFailures({ db }: Tx, userId: string, { includingCodes = false } = {}): Promise<void> {
+  await db
+    .deleteFrom('signInFailures')
+    .where('userId', '=', userId)
+    .$if(!includingCodes, (all) => all.where('key', '!=', codeCounters(userId).own))
+    .execute();
+}

@@ -1,0 +1,77 @@
+import { DAY, ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
+import type { accountAdminRoutes, IssueOutcome, RouteRequest } from '@muster/contract';
+import { recordAudit } from '../audit';
+import { accessPerson, rolesOf, type UserRow } from '../directory';
+import { canMail, conflict, Refusal, type Actor, type Context, type Scope, type Tx } from '../platform';
+import { accessToAssist, isActive, requireRecentAuth } from './access';
+import { hashPassword, temporaryPassword } from './hashing';
+import { IF_UNEXPECTED, tell } from './notices';
+import { dropPendingAccess, passwordOf, setPassword } from './passwords';
+import { mailInvitation } from './recovery';
+
+export async function newTemporaryPassword() {
+  const password = temporaryPassword();
+  return { password, hash: await hashPassword(password) };
+}
+
+export async function accessToIssue(scope: Scope, actor: Actor, id: string): Promise<UserRow> {
+  const user = await accessToAssist(scope, actor, id);
+  if (user.signInMethod !== 'password') throw conflict('This person signs in with their work account.');
+  if (!isActive(scope, user)) throw conflict('This account is disabled or has ended.');
+  if (rolesOf(user).length > 0) await requireRecentAuth(scope, actor);
+  return user;
+}
+
+export async function issueTemporaryPassword(tx: Tx, actor: Actor, user: UserRow, hash: string): Promise<void> {
+  await setPassword(tx, user.id, hash, { temporaryUntil: tx.now() + ISSUED_CREDENTIAL_DAYS * DAY });
+  await recordAudit(tx, { action: 'credentials.issued', actorId: actor.id, subjectId: user.id });
+}
+
+/** For an account that existed before, whose owner must learn that someone else now knows its password. */
+export async function reissue(tx: Tx, actor: Actor, user: UserRow, hash: string): Promise<void> {
+  await issueTemporaryPassword(tx, actor, user, hash);
+  await tell(tx, user, { title: `${actor.name} issued you a temporary password`, body: IF_UNEXPECTED });
+}
+
+export function requireMail(scope: Scope): void {
+  if (!canMail(scope)) throw conflict('This server cannot send mail. Issue a temporary password instead.', 'noMail');
+}
+
+/** Earlier links and a temporary password stop working. A password of the person's own lasts until they use the link. */
+export async function invite(tx: Tx, actor: Actor, user: UserRow): Promise<void> {
+  requireMail(tx);
+  await dropPendingAccess(tx, [user.id]);
+  await tx.db.deleteFrom('passwords').where('userId', '=', user.id).where('temporaryUntil', 'is not', null).execute();
+  await mailInvitation(tx, user, actor.name);
+  await recordAudit(tx, { action: 'credentials.invited', actorId: actor.id, subjectId: user.id });
+}
+
+type BulkRequest = RouteRequest<typeof accountAdminRoutes.issueInBulk>['body'];
+
+async function issueToOne(tx: Tx, actor: Actor, id: string, replace: boolean, hash?: string): Promise<string | null> {
+  if (id === actor.id) return 'This is your own account.';
+  try {
+    const user = await accessToIssue(tx, actor, id);
+    if (!replace && (await passwordOf(tx, id))?.temporaryUntil === null) return 'This person already has a password.';
+    await (hash ? reissue(tx, actor, user, hash) : invite(tx, actor, user));
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal && error.code !== 'confirmPassword') return error.message;
+    throw error;
+  }
+}
+
+export async function issueInBulk(ctx: Context, actor: Actor, { userIds, delivery, replace }: BulkRequest) {
+  if (delivery === 'invitation') requireMail(ctx);
+  const ids = [...new Set(userIds)];
+  const secrets = delivery === 'password' ? await Promise.all(ids.map(newTemporaryPassword)) : [];
+  return ctx.write(async (tx) => {
+    const items: IssueOutcome[] = [];
+    for (const [at, id] of ids.entries()) {
+      const { name, email } = await accessPerson(tx, id);
+      const problem = await issueToOne(tx, actor, id, replace, secrets[at]?.hash);
+      items.push({ id, name, email, problem, temporaryPassword: (!problem && secrets[at]?.password) || null });
+    }
+    return { items };
+  });
+}

@@ -1,0 +1,115 @@
+import { securityRoutes } from '@muster/contract';
+import { recordAudit } from '../audit';
+import { accessPerson, type UserRow } from '../directory';
+import { conflict, forbidden, invalid, notFound, onRoute, optionalIsoTime } from '../platform';
+import type { Actor, Context, Tx } from '../platform';
+import { requireRecentAuth } from './access';
+import { listDevices } from './devices';
+import { confirmationCounters, settleAttempt, throwIfRefusal } from './failures';
+import { hashPassword } from './hashing';
+import { IF_UNEXPECTED, tell } from './notices';
+import { requireStrong } from './passwordRules';
+import { setPassword, tryPassword } from './passwords';
+import { needsSecondFactor, readPolicy } from './policy';
+import { countRecoveryCodes, enrol, offerEnrolment, removeSecondFactor } from './secondFactor';
+import { replaceRecoveryCodes, secondFactorOf } from './secondFactor';
+import { endSessions } from './sessions';
+import { accessTicket } from './signIn';
+
+const recordOwn = (tx: Tx, { id }: Actor, action: string) => recordAudit(tx, { action, actorId: id, subjectId: id });
+
+/** Checks the signed-in person's password, and does `then` in the same transaction if it is right. */
+async function confirm(ctx: Context, actor: Actor, password: string, field: string, then?: (tx: Tx) => Promise<void>) {
+  const attempt = { user: await accessPerson(ctx, actor.id), password, counters: confirmationCounters(actor.id) };
+  const outcome = await tryPassword(ctx, attempt, async (tx, isRight) => {
+    const failure = isRight ? null : invalid('That is not your password.', field);
+    const refusal = await settleAttempt(tx, attempt.counters, failure);
+    if (refusal) {
+      await recordOwn(tx, actor, 'signIn.confirmationFailed');
+      return refusal;
+    }
+    await tx.db.updateTable('sessions').set({ confirmedAt: tx.now() }).where('id', '=', actor.sessionId).execute();
+    return then?.(tx);
+  });
+  throwIfRefusal(outcome);
+}
+
+const afterRecentAuth = <Result>(ctx: Context, actor: Actor, change: (tx: Tx, user: UserRow) => Promise<Result>) =>
+  ctx.write(async (tx) => {
+    await requireRecentAuth(tx, actor);
+    return change(tx, await accessPerson(tx, actor.id));
+  });
+
+export const ownSecurityRoutes = [
+  onRoute(securityRoutes.summary, async ({ ctx, actor }) => {
+    const user = await accessPerson(ctx, actor.id);
+    return {
+      signInMethod: user.signInMethod,
+      expiresAt: optionalIsoTime(user.expiresAt),
+      secondFactor: {
+        isOn: !!(await secondFactorOf(ctx, user.id)),
+        isRequired: needsSecondFactor(await readPolicy(ctx), user),
+        recoveryCodesLeft: await countRecoveryCodes(ctx, user.id),
+      },
+    };
+  }),
+
+  onRoute(securityRoutes.confirm, ({ ctx, actor, body }) => confirm(ctx, actor, body.password, 'password')),
+
+  onRoute(securityRoutes.changePassword, async ({ ctx, actor, body }) => {
+    const user = await accessPerson(ctx, actor.id);
+    if (user.signInMethod !== 'password') throw conflict('Your work password cannot be changed in Muster.');
+    await requireStrong(ctx, body.newPassword, user);
+    const hash = await hashPassword(body.newPassword);
+    await confirm(ctx, actor, body.currentPassword, 'currentPassword', async (tx) => {
+      await setPassword(tx, user.id, hash, { keepSession: actor.sessionId });
+      await recordOwn(tx, actor, 'password.changed');
+      const body = `Your other devices were signed out. ${IF_UNEXPECTED}`;
+      await tell(tx, user, { title: 'Your password was changed', body });
+    });
+  }),
+
+  onRoute(securityRoutes.beginEnrolment, ({ ctx, actor }) => afterRecentAuth(ctx, actor, offerEnrolment)),
+
+  onRoute(securityRoutes.enrol, ({ ctx, actor, body }) =>
+    ctx.write(async (tx) => {
+      const { user, secret } = await accessTicket(tx, body.ticket);
+      if (user.id !== actor.id || !secret) throw notFound('enrolment');
+      return { recoveryCodes: await enrol(tx, user, secret, body.code) };
+    }),
+  ),
+
+  onRoute(securityRoutes.turnOffSecondFactor, ({ ctx, actor }) =>
+    afterRecentAuth(ctx, actor, async (tx, user) => {
+      if (needsSecondFactor(await readPolicy(tx), user)) throw forbidden('Your organisation requires a second factor.');
+      if (!(await secondFactorOf(tx, user.id))) return;
+      await removeSecondFactor(tx, user.id);
+      await recordOwn(tx, actor, 'secondFactor.removed');
+      await tell(tx, user, { title: 'Your second factor was turned off', body: IF_UNEXPECTED });
+    }),
+  ),
+
+  onRoute(securityRoutes.renewRecoveryCodes, ({ ctx, actor }) =>
+    afterRecentAuth(ctx, actor, async (tx, user) => {
+      if (!(await secondFactorOf(tx, user.id))) throw conflict('Set up an authenticator app first.');
+      await recordOwn(tx, actor, 'secondFactor.recoveryCodesRenewed');
+      await tell(tx, user, { title: 'Your recovery codes were replaced', body: IF_UNEXPECTED });
+      return { recoveryCodes: await replaceRecoveryCodes(tx, user.id) };
+    }),
+  ),
+
+  onRoute(securityRoutes.devices, ({ ctx, actor }) => listDevices(ctx, actor, actor.id)),
+
+  onRoute(securityRoutes.signOutDevice, ({ ctx, actor, params }) =>
+    afterRecentAuth(ctx, actor, async (tx) => {
+      if (!(await endSessions(tx, { id: params.id, userId: actor.id }))) throw notFound('sign-in');
+      await recordOwn(tx, actor, 'signIn.ended');
+    }),
+  ),
+
+  onRoute(securityRoutes.signOutOthers, ({ ctx, actor }) =>
+    afterRecentAuth(ctx, actor, async (tx) => {
+      if (await endSessions(tx, { userId: actor.id }, actor.sessionId)) await recordOwn(tx, actor, 'signIn.ended');
+    }),
+  ),
+];

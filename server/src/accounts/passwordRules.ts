@@ -1,0 +1,55 @@
+import { MIN_PASSWORD_LENGTH } from '@muster/contract';
+import { invalid, type Scope } from '../platform';
+import { organisationSetting } from './policy';
+
+/** zxcvbn's score for a hundred million guesses. */
+const MIN_SCORE = 3;
+
+const REASONS = {
+  name: 'This is too close to your name, address or organisation. Use unrelated words.',
+  pattern: 'This is a repetition or a sequence, which is easy to guess. Use unrelated words.',
+  common: 'This is too close to a commonly used password. Use a few unrelated words.',
+};
+
+async function loadEstimator() {
+  const [{ ZxcvbnFactory }, { dictionary, adjacencyGraphs }] = await Promise.all([
+    import('@zxcvbn-ts/core'),
+    import('@zxcvbn-ts/language-common'),
+  ]);
+  // It runs on the main thread, and these bounds keep it to milliseconds.
+  return new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs, maxLength: 48, l33tMaxSubstitutions: 8 });
+}
+let estimator: ReturnType<typeof loadEstimator> | undefined;
+
+const fold = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+const wordsOf = (text: string) => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+function isShortPartRepeated(text: string): boolean {
+  const period = (text + text).indexOf(text, 1);
+  return period > 0 && period < Math.min(text.length, MIN_PASSWORD_LENGTH);
+}
+
+export interface Owner {
+  name: string;
+  email: string;
+  organisation?: string;
+}
+
+export async function passwordProblem(scope: Scope, password: string, owner: Owner): Promise<string | null> {
+  const zxcvbn = await (estimator ??= loadEstimator());
+  const organisation = owner.organisation ?? (await organisationSetting.read(scope)).name;
+  const ownWords = wordsOf(`${owner.name} ${owner.email} ${organisation} muster`).filter((word) => word.length > 2);
+  const bare = wordsOf(password).join('');
+  const rest = ownWords.sort((a, b) => b.length - a.length).reduce((left, word) => left.replaceAll(word, ''), bare);
+  if (rest !== bare && zxcvbn.check(rest).score < MIN_SCORE) return REASONS.name;
+  if (isShortPartRepeated(bare)) return REASONS.pattern;
+
+  const { score, sequence } = zxcvbn.check(password.normalize('NFKC'));
+  if (score >= MIN_SCORE) return null;
+  return sequence.some(({ pattern }) => pattern === 'dictionary') ? REASONS.common : REASONS.pattern;
+}
+
+export async function requireStrong(scope: Scope, password: string, owner: Owner, field = 'newPassword') {
+  const problem = await passwordProblem(scope, password, owner);
+  if (problem) throw invalid(problem, field);
+}

@@ -1,0 +1,44 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import { ADMINS_AND_HELPDESK, DAY, HOUR, SHARED_COMPUTER_IDLE_MS, signInPolicySchema } from '@muster/contract';
+import type { SignInPolicy } from '@muster/contract';
+import { z } from 'zod';
+import { rolesOf, type UserRow } from '../directory';
+import { defineSetting, forbidden, type Config, type Scope } from '../platform';
+import type { SessionRow } from './tables';
+
+const SHARED_COMPUTER_TOTAL_MS = 12 * HOUR;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
+const FORWARDING_HEADERS = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-real-ip'];
+
+export const organisationSetting = defineSetting('organisation', z.object({ name: z.string().default('Muster') }));
+export const policySetting = defineSetting('signInPolicy', signInPolicySchema.partial());
+
+const isLocalTrial = ({ host, publicUrl, trustProxy }: Config) =>
+  LOOPBACK.test(host) && !trustProxy && LOOPBACK.test(new URL(publicUrl).hostname);
+
+/** A trial's admins need no second factor, so a proxy or tunnel must not open it to the world unnoticed. */
+export function refuseForwardedTrial({ config }: Scope, headers: IncomingHttpHeaders): void {
+  if (FORWARDING_HEADERS.some((name) => name in headers) && isLocalTrial(config)) {
+    throw forbidden('This server is set up for local use. Behind a proxy, set MUSTER_PUBLIC_URL.', 'localOnly');
+  }
+}
+
+export async function readPolicy(scope: Scope): Promise<SignInPolicy> {
+  const stored = await policySetting.read(scope);
+  return {
+    secondFactor: stored.secondFactor ?? (isLocalTrial(scope.config) ? 'optional' : 'admins'),
+    idleHours: stored.idleHours ?? 14 * 24,
+    totalDays: stored.totalDays ?? 30,
+  };
+}
+
+export const needsSecondFactor = ({ secondFactor }: SignInPolicy, user: UserRow) =>
+  secondFactor === 'everyone' ||
+  (secondFactor === 'admins' && ADMINS_AND_HELPDESK.some((role) => rolesOf(user).includes(role)));
+
+export function endOfSession(policy: SignInPolicy, session: Pick<SessionRow, 'createdAt' | 'rotatedAt' | 'isShared'>) {
+  const [idle, total] = session.isShared
+    ? [SHARED_COMPUTER_IDLE_MS, SHARED_COMPUTER_TOTAL_MS]
+    : [policy.idleHours * HOUR, policy.totalDays * DAY];
+  return Math.min(session.rotatedAt + idle, session.createdAt + total);
+}

@@ -1,7 +1,17 @@
 import { DAY, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
 import { recordAudit } from '../audit';
-import { accessPerson, createPeople, rolesOf, updatePerson, type UserRow } from '../directory';
-import { conflict, flag, invalid, isRetry, optionalIsoTime, queueMail, Refusal, type Actor, type Tx } from '../platform';
+import { accessPerson, holdsRole, createPeople, rolesOf, updatePerson, type UserRow } from '../directory';
+import {
+  conflict,
+  flag,
+  invalid,
+  isRetry,
+  optionalIsoTime,
+  queueMail,
+  Refusal,
+  type Actor,
+  type Tx,
+} from '../platform';
 import { isActive, requireRecentAuth } from './access';
 import { checkEndings } from './endings';
 import { IF_UNEXPECTED, tell } from './notices';
@@ -11,7 +21,16 @@ type NewAccount = RouteRequest<typeof accountAdminRoutes.create>['body'];
 type AccountChanges = RouteRequest<typeof accountAdminRoutes.update>['body'];
 type Columns = ReturnType<typeof asColumns>;
 
-const PROFILE_COLUMNS = ['email', 'name', 'title', 'department', 'isExternal', 'company', 'sponsorId', 'employeeId'] as const;
+const PROFILE_COLUMNS = [
+  'email',
+  'name',
+  'title',
+  'department',
+  'isExternal',
+  'company',
+  'sponsorId',
+  'employeeId',
+] as const;
 
 const asColumns = ({ isExternal, roles, expiresAt, employeeId, ...profile }: AccountChanges) => ({
   ...profile,
@@ -24,7 +43,10 @@ const asColumns = ({ isExternal, roles, expiresAt, employeeId, ...profile }: Acc
 const rolesKey = (roles: string) => rolesOf({ roles }).sort().join();
 
 async function requireValid(tx: Tx, columns: Columns, before?: UserRow) {
-  for (const [column, what] of [['email', 'address'], ['employeeId', 'employee number']] as const) {
+  for (const [column, what] of [
+    ['email', 'address'],
+    ['employeeId', 'employee number'],
+  ] as const) {
     const value = columns[column];
     if (!value || value === before?.[column]) continue;
     const holder = await tx.db.selectFrom('users').select('name').where(column, '=', value).executeTakeFirst();
@@ -82,7 +104,10 @@ async function recordChanges(tx: Tx, actor: Actor, before: UserRow, after: UserR
   if (changed.length > 0) await record('account.changed', Object.fromEntries(changed.map((it) => [it, after[it]])));
   if (before.status !== after.status) await record(after.status === 'active' ? 'account.enabled' : 'account.disabled');
   if (before.expiresAt !== after.expiresAt) {
-    await record('account.endDateChanged', { from: optionalIsoTime(before.expiresAt), to: optionalIsoTime(after.expiresAt) });
+    await record('account.endDateChanged', {
+      from: optionalIsoTime(before.expiresAt),
+      to: optionalIsoTime(after.expiresAt),
+    });
   }
   if (rolesKey(before.roles) !== rolesKey(after.roles)) {
     await record('role.changed', { from: rolesOf(before), to: rolesOf(after) });
@@ -120,7 +145,7 @@ export async function requireSomeAdmin(tx: Tx): Promise<void> {
     .select('id')
     .where('status', '=', 'active')
     .where('expiresAt', 'is', null)
-    .where('roles', 'like', '%"directoryAdmin"%')
+    .where(holdsRole('directoryAdmin'))
     .limit(1)
     .executeTakeFirst();
   if (!admin) throw conflict('This is the last directory admin. Give someone else the role first.', 'lastAdmin');

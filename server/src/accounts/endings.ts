@@ -1,6 +1,6 @@
 import { DAY, END_NOTICE_DAYS, HOUR, MINUTE, personStream, type SignInPolicy } from '@muster/contract';
 import { recordAudit } from '../audit';
-import { accessPerson, peopleDisabled, updatePerson, type UserRow } from '../directory';
+import { accessPerson, holdsRole, peopleDisabled, updatePerson, type UserRow } from '../directory';
 import { batchesOf, inBatches, schedule, type Job, type Tx } from '../platform';
 import { isActive } from './access';
 import { spellMoment, tell } from './notices';
@@ -76,11 +76,15 @@ export const endingsJob: Job<null> = {
   },
 };
 
-export const checkEndings = (tx: Tx, runAt = tx.now()) => schedule(tx, endingsJob, { key: 'next', runAt, payload: null });
+export const checkEndings = (tx: Tx, runAt = tx.now()) =>
+  schedule(tx, endingsJob, { key: 'next', runAt, payload: null });
 
 /** Applies shorter lifetimes to the sign-ins that exist. Longer ones apply from each sign-in's next refresh. */
 export async function shortenSessions(tx: Tx, { idleHours, totalDays }: SignInPolicy): Promise<void> {
-  for (const [since, lifetimeMs] of [['rotatedAt', idleHours * HOUR], ['createdAt', totalDays * DAY]] as const) {
+  for (const [since, lifetimeMs] of [
+    ['rotatedAt', idleHours * HOUR],
+    ['createdAt', totalDays * DAY],
+  ] as const) {
     await tx.db
       .updateTable('sessions')
       .set('expiresAt', (row) => row(since, '+', lifetimeMs))
@@ -107,7 +111,7 @@ async function reportLostSponsors(tx: Tx, userIds: string[]) {
     .selectFrom('users')
     .select(['id', 'email'])
     .where('status', '=', 'active')
-    .where('roles', 'like', '%"directoryAdmin"%')
+    .where(holdsRole('directoryAdmin'))
     .execute();
   const sponsors = new Set(orphans.map(({ sponsorName }) => sponsorName));
   const notice = {
@@ -133,8 +137,14 @@ export const pruneSignInsJob: Job<null> = {
   kind: 'pruneSignIns',
   everyMs: HOUR,
   async run({ db, now }) {
-    await db.deleteFrom('sessions').where('endedAt', '<', now() - 90 * DAY).execute();
-    await db.deleteFrom('knownDevices').where('lastSignInAt', '<', now() - 400 * DAY).execute();
+    await db
+      .deleteFrom('sessions')
+      .where('endedAt', '<', now() - 90 * DAY)
+      .execute();
+    await db
+      .deleteFrom('knownDevices')
+      .where('lastSignInAt', '<', now() - 400 * DAY)
+      .execute();
     await db.deleteFrom('signInFailures').where('forgetAt', '<', now()).execute();
     await db.deleteFrom('signInTickets').where('expiresAt', '<', now()).execute();
     await db.deleteFrom('passwordLinks').where('isInvitation', '=', 0).where('expiresAt', '<', now()).execute();

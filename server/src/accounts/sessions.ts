@@ -53,7 +53,12 @@ async function sessionOf(tx: Tx, refreshToken: string) {
 }
 
 /** A refusal that ends the sign-in is returned, so that the ending commits. */
-export async function refreshSession(tx: Tx, token: string, device: Device, attempt?: string): Promise<Grant | Refusal> {
+export async function refreshSession(
+  tx: Tx,
+  token: string,
+  device: Device,
+  attempt?: string,
+): Promise<Grant | Refusal> {
   const session = await sessionOf(tx, token);
   // The key dies with a shared computer's tab, so the cookie that outlives it is of no use to the next person.
   if (!session || (session.isShared && session.deviceHash !== device.hash)) throw notSignedIn();
@@ -65,7 +70,8 @@ export async function refreshSession(tx: Tx, token: string, device: Device, atte
   const [given, attemptHash] = [hashToken(token), attempt ? hashToken(attempt) : null];
   const isRepeat =
     given === session.previousHash &&
-    (tx.now() - session.rotatedAt <= ROTATION_GRACE_MS || (attemptHash !== null && attemptHash === session.attemptHash));
+    (tx.now() - session.rotatedAt <= ROTATION_GRACE_MS ||
+      (attemptHash !== null && attemptHash === session.attemptHash));
   if (given !== session.refreshHash && !isRepeat) {
     await endSessions(tx, { id });
     const details = { device: session.deviceName, address: device.address };

@@ -63,7 +63,12 @@ export async function signIn(ctx: Context, email: string, password: string, devi
   const outcome = await tryPassword(ctx, { user: found, password, counters }, async (tx, isRight) => {
     const refusal = await settleAttempt(tx, counters, isRight ? null : wrongCredentials());
     if (refusal) {
-      await recordFailure(tx, found?.id, device, found ? { reason: 'wrong password' } : { reason: 'no account', email });
+      await recordFailure(
+        tx,
+        found?.id,
+        device,
+        found ? { reason: 'wrong password' } : { reason: 'no account', email },
+      );
       return refusal;
     }
     const user = await accessPerson(tx, found!.id);

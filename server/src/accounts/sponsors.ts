@@ -1,5 +1,5 @@
 import { DAY, END_NOTICE_DAYS, sponsorRoutes, TERM_DAYS, type Sponsored } from '@muster/contract';
-import { accessPerson, presentPerson, type UserRow } from '../directory';
+import { accessPerson, presentPersonRef, type UserRow } from '../directory';
 import { fetchPage, forbidden, invalid, notFound, onRoute, optionalIsoTime, type Actor, type Scope } from '../platform';
 import { updateAccount } from './adminActions';
 import { spellMoment, tell } from './notices';
@@ -14,12 +14,8 @@ function latestExtension(scope: Scope, user: UserRow): number | null {
 }
 
 function presentSponsored(scope: Scope, user: UserRow): Sponsored {
-  const { id, name, photoUrl, isExternal } = presentPerson(user);
   return {
-    id,
-    name,
-    photoUrl,
-    isExternal,
+    ...presentPersonRef(user),
     company: user.company,
     expiresAt: optionalIsoTime(user.expiresAt),
     isRevoked: isRevoked(user),
@@ -56,7 +52,10 @@ export const sponsorHandlers = [
         throw invalid(`Choose a later date, up to ${TERM_DAYS} days on.`, 'expiresAt');
       }
       const extended = await updateAccount(tx, actor, user.id, body);
-      await tell(tx, user, { title: `${actor.name} extended your access`, body: `It now ends on ${spellMoment(wanted)}.` });
+      await tell(tx, user, {
+        title: `${actor.name} extended your access`,
+        body: `It now ends on ${spellMoment(wanted)}.`,
+      });
       return presentSponsored(tx, extended);
     }),
   ),

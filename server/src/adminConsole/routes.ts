@@ -2,4 +2,4 @@ import { consoleRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
 import { listAccounts } from './queries';
 
-export const routes = [onRoute(consoleRoutes.people, ({ ctx, query }) => listAccounts(ctx, query))];
+export const routes = [onRoute(consoleRoutes.people, ({ ctx, actor, query }) => listAccounts(ctx, actor, query))];

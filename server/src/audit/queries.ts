@@ -15,7 +15,11 @@ function fetchEvents({ db }: Scope, { action, personId, from, before, ...page }:
   if (personId) events = events.where((event) => event.or({ actorId: personId, subjectId: personId }));
   if (from) events = events.where('auditEvents.createdAt', '>=', Date.parse(from));
   if (before) events = events.where('auditEvents.createdAt', '<', Date.parse(before));
-  return fetchPage(events, { by: { 'auditEvents.createdAt': 'number', 'auditEvents.id': 'text' }, direction: 'desc' }, page);
+  return fetchPage(
+    events,
+    { by: { 'auditEvents.createdAt': 'number', 'auditEvents.id': 'text' }, direction: 'desc' },
+    page,
+  );
 }
 
 const named = (id: string | null, name: string | null) => (id && name ? { id, name } : null);

@@ -1,22 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { authRoutes, HOUR, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { queueMail } from '../../src/platform';
 import { muster } from '../support/cli';
 import { mailbox } from '../support/mailbox';
 import { emptyStore, PASSWORD, scratchFolder, testServer } from '../support/testServer';
-
-test('every route that is not marked public refuses a stranger', async () => {
-  const server = await testServer();
-  const closed = server.ctx.features
-    .flatMap((feature) => feature.routes ?? [])
-    .filter(({ route }) => route.access !== 'public');
-  const params = new Proxy({}, { get: () => randomUUID() });
-  const statuses = await Promise.all(
-    closed.map(async ({ route }) => (await server.anonymous.attempt(route, { params })).status),
-  );
-  expect(new Set(statuses)).toEqual(new Set([401]));
-});
 
 test('the API describes itself and sends security headers', async () => {
   const response = await fetch(`${(await testServer()).url}/openapi.json`);

@@ -7,9 +7,9 @@ FROM node:24-bookworm-slim
 COPY --from=build /opt/muster /opt/muster
 RUN install -d -o node -g node -m 700 /data
 USER node
-ENV PATH=/opt/muster/bin:$PATH MUSTER_DATA_DIR=/data MUSTER_HOST=0.0.0.0
+ENV PATH=/opt/muster/bin:$PATH MUSTER_DATA_DIR=/data MUSTER_HOST=0.0.0.0 MUSTER_PORT=8080
 VOLUME /data
 EXPOSE 8080
-HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:8080/ready').then((answer) => process.exit(answer.ok ? 0 : 1))"]
+HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.MUSTER_PORT}/ready`).then((answer) => process.exit(answer.ok ? 0 : 1))"]
 ENTRYPOINT ["muster"]
 CMD ["serve"]

@@ -9,13 +9,17 @@ import { privateRecords } from './world';
 async function setting() {
   const server = await testServer();
   const owner = await server.person('Maya Okafor', { roles: [...ROLES], department: 'Board' });
-  const [colleague, outsider, removed, disabled] = await Promise.all(['Ana', 'Otto', 'Remy', 'Dee'].map((name) => server.person(name)));
+  const [colleague, outsider, removed, disabled] = await Promise.all(
+    ['Ana', 'Otto', 'Remy', 'Dee'].map((name) => server.person(name)),
+  );
   const records = await privateRecords({ owner, colleague, members: [removed, disabled], now: server.now() });
   await Promise.all([outsider, removed, disabled].map((person) => person.token()));
   await owner.call(chatRoutes.removeMember, { params: { id: records.group.id, userId: removed.id } });
   await owner.call(accountAdminRoutes.update, { params: disabled, body: { status: 'disabled' } });
   const email = 'new@example.test';
-  const { temporaryPassword: password } = await owner.call(accountAdminRoutes.create, { body: { email, name: 'New Admin', roles: [...ROLES] } });
+  const { temporaryPassword: password } = await owner.call(accountAdminRoutes.create, {
+    body: { email, name: 'New Admin', roles: [...ROLES] },
+  });
   const { ticket } = await server.anonymous.call(authRoutes.login, { body: { email, password } });
   await server.advance();
 
@@ -35,11 +39,26 @@ async function setting() {
     }
     return results;
   }
-  const privates = Object.keys(calls).map((name) => [...routes, ...commands].find((definition) => nameOf(definition) === name));
-  return { server, records, routes, commands, calls, privates, outcomes, outsider, removed, disabled, halfSignedIn: server.withToken(ticket) };
+  const privates = Object.keys(calls).map((name) =>
+    [...routes, ...commands].find((definition) => nameOf(definition) === name),
+  );
+  return {
+    server,
+    records,
+    routes,
+    commands,
+    calls,
+    privates,
+    outcomes,
+    outsider,
+    removed,
+    disabled,
+    halfSignedIn: server.withToken(ticket),
+  };
 }
 
-const except = (results, ...allowed) => Object.fromEntries(Object.entries(results).filter(([, outcome]) => !allowed.includes(outcome)));
+const except = (results, ...allowed) =>
+  Object.fromEntries(Object.entries(results).filter(([, outcome]) => !allowed.includes(outcome)));
 const needsRole = (route) => route.path?.startsWith('/admin/') || BY_ROLE.includes(nameOf(route));
 /** Timed work moves on by itself. */
 const stored = (server) => dump(server.ctx, ['jobs']);
@@ -48,14 +67,23 @@ test('every route and event has its place in the matrix', async () => {
   const { routes, commands, calls } = await setting();
   const placed = [...PUBLIC, ...OPEN, ...Object.keys(calls), ...routes.filter(needsRole).map(nameOf)];
   expect([...routes, ...commands].map(nameOf).sort()).toEqual(placed.sort());
-  expect(routes.filter(({ access }) => access === 'public').map(nameOf).sort()).toEqual([...PUBLIC].sort());
+  expect(
+    routes
+      .filter(({ access }) => access === 'public')
+      .map(nameOf)
+      .sort(),
+  ).toEqual([...PUBLIC].sort());
 });
 
 test('someone anonymous, half signed in or disabled is refused everywhere, and changes nothing', async () => {
   const { server, routes, outcomes, disabled, halfSignedIn } = await setting();
   const closed = routes.filter((route) => !PUBLIC.includes(nameOf(route)));
   const before = await stored(server);
-  for (const [client, status, code] of [[server.anonymous, 401, 'signedOut'], [halfSignedIn, 401, 'signedOut'], [disabled, 403, 'disabled']]) {
+  for (const [client, status, code] of [
+    [server.anonymous, 401, 'signedOut'],
+    [halfSignedIn, 401, 'signedOut'],
+    [disabled, 403, 'disabled'],
+  ]) {
     expect(except(await outcomes(client, closed), status)).toEqual({});
     await expect(client.connect()).rejects.toMatchObject({ data: { code } });
   }
@@ -71,7 +99,10 @@ test('an outsider or a removed member reaches no private record and no admin rou
     expect(except(refusals, 404, 'notFound')).toEqual({ 'PUT /people/:id/photo': 403, 'DELETE /posts/:id': 403 });
     expect(except(await outcomes(person, routes.filter(needsRole)), 403)).toEqual({});
     for (const route of routes.filter((it) => it.method === 'GET' && OPEN.includes(nameOf(it)))) {
-      const { body } = await person.attempt(route, { params: { id: person.id }, query: route.path.startsWith('/tasks') ? { filter: 'team' } : {} });
+      const { body } = await person.attempt(route, {
+        params: { id: person.id },
+        query: route.path.startsWith('/tasks') ? { filter: 'team' } : {},
+      });
       expect(JSON.stringify(body), route.path).not.toContain('Private');
     }
   }

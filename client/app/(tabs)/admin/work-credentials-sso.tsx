@@ -1,0 +1,1 @@
+export { SingleSignOnPage as default } from '@/components/workCredentials/SingleSignOnPage';

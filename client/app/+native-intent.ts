@@ -1,0 +1,7 @@
+import { SSO_APP_LINK } from '@muster/contract';
+
+/** Android also hands the end of a single sign-on to the router, although the sign-in screen is waiting for it. */
+export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
+  if (!path.startsWith(SSO_APP_LINK)) return path;
+  return initial ? '/' : null;
+}

@@ -1,0 +1,30 @@
+import { ldapRoutes, type LdapSettings } from '@muster/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Loaded, PageHeader, Screen, ScrollBody, Segmented } from '@/components/ui';
+import { useAnswer } from '@/hooks/useAnswer';
+import { DirectoryForm } from './DirectoryForm';
+import { SyncPanel } from './SyncPanel';
+
+function DirectoryTabs({ settings }: { settings: LdapSettings | null }) {
+  const [tab, setTab] = useState<'sync' | 'connection'>(settings?.enabled ? 'sync' : 'connection');
+  return (
+    <ScrollBody>
+      <Segmented label="Section" options={{ connection: 'Connection', sync: 'Sync' }} value={tab} onChange={setTab} />
+      {/* Hidden rather than removed, so that a look at the other tab loses nothing typed. */}
+      <View className="gap-4" style={{ display: tab === 'connection' ? 'flex' : 'none' }}>
+        <DirectoryForm settings={settings} onTurnedOn={() => setTab('sync')} />
+      </View>
+      {tab === 'sync' && <SyncPanel onSetUp={() => setTab('connection')} />}
+    </ScrollBody>
+  );
+}
+
+export function DirectoryPage() {
+  const query = useAnswer(ldapRoutes.settings, {}, { alwaysFresh: true });
+  return (
+    <Screen header={<PageHeader title="LDAP directory" back="/admin" besideList />}>
+      <Loaded query={query}>{({ settings }) => <DirectoryTabs settings={settings} />}</Loaded>
+    </Screen>
+  );
+}

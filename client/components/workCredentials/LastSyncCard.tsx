@@ -1,0 +1,56 @@
+import { ldapRoutes, type SyncCounts, type SyncStatus } from '@muster/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Card, Icon, SectionLabel, Text } from '@/components/ui';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useNow } from '@/hooks/useNow';
+import { openPath } from '@/hooks/useOpen';
+import { formatMoment } from '@/utils/dates';
+import { countOf, joinDetails } from '@/utils/text';
+
+const OUTCOMES = {
+  done: { title: 'Synced', icon: 'check-circle-outline', colour: 'success' },
+  held: { title: 'Stopped for your review', icon: 'pause-circle-outline', colour: 'danger' },
+  failed: { title: 'Failed', icon: 'error-outline', colour: 'danger' },
+} as const;
+
+const describe = ({ joiners, changes, leavers, problems }: SyncCounts) =>
+  joinDetails(
+    countOf(joiners, 'joiner'),
+    countOf(changes, 'change'),
+    countOf(leavers, 'leaver'),
+    problems > 0 && countOf(problems, 'problem'),
+  );
+
+export function LastSyncSummary({ last, children }: Pick<SyncStatus, 'last'> & { children?: ReactNode }) {
+  const now = useNow();
+  return (
+    <Card>
+      <SectionLabel>Last sync</SectionLabel>
+      {last ? (
+        <View className="flex-row gap-3">
+          <Icon name={OUTCOMES[last.outcome].icon} colour={OUTCOMES[last.outcome].colour} />
+          <View className="flex-1">
+            <Text weight="medium">{joinDetails(OUTCOMES[last.outcome].title, formatMoment(last.at, now))}</Text>
+            <Text tone="muted">{last.message ?? (last.counts && describe(last.counts))}</Text>
+          </View>
+        </View>
+      ) : (
+        <Text tone="muted">The directory has not been synced yet.</Text>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+/** For the admin overview. It draws nothing where no directory is connected. */
+export function LastSyncCard() {
+  const status = useAnswer(ldapRoutes.syncStatus, {}, { alwaysFresh: true }).data;
+  if (!status?.enabled) return null;
+  return (
+    <LastSyncSummary last={status.last}>
+      {status.everyHours === 0 && <Text tone="muted">It does not run by itself.</Text>}
+      <Button kind="secondary" label="Open sync" onPress={() => openPath('/admin/work-credentials')} />
+    </LastSyncSummary>
+  );
+}

@@ -1,0 +1,35 @@
+import { accountAdminRoutes, workCredentialRoutes } from '@muster/contract';
+import { Button, Card, SectionLabel, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useAnswer } from '@/hooks/useAnswer';
+import { api } from '@/services/api';
+import { refetch } from '@/services/offline/cache';
+import { askToConfirm } from '@/stores/prompts';
+import { dayOf, formatDate } from '@/utils/dates';
+
+const PROVIDERS = { ldap: 'the work directory', oidc: 'single sign-on' };
+
+/** For a person's admin page. It draws nothing for an account that is not linked. */
+export function WorkLinksCard({ userId }: { userId: string }) {
+  const params = { id: userId };
+  const links = useAnswer(workCredentialRoutes.links, { params }, { alwaysFresh: true }).data?.items;
+  const unlink = useAction(async () => {
+    const message =
+      'They are signed out, and need a new password from you. If the account still matches, the next sync or work sign-in links it again.';
+    if (!(await askToConfirm({ title: 'Unlink this account?', message, action: 'Unlink', destructive: true }))) return;
+    await api(workCredentialRoutes.unlink, { params });
+    await Promise.all([refetch(workCredentialRoutes.links), refetch(accountAdminRoutes.get)]);
+  });
+  if (!links?.length) return null;
+  return (
+    <Card>
+      <SectionLabel>Work credentials</SectionLabel>
+      {links.map(({ provider, linkedAt }) => (
+        <Text key={provider}>
+          Linked to {PROVIDERS[provider]} on {formatDate(dayOf(linkedAt))}
+        </Text>
+      ))}
+      <Button kind="caution" label="Unlink" busy={unlink.isPending} onPress={() => unlink.run()} />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { emailSchema, employeeIdSchema } from '@muster/contract';
+import { requireActive } from '../../accounts';
+import { recordAudit } from '../../audit';
+import { accessPerson, type UserRow } from '../../directory';
+import { forbidden, type Context, type Tx } from '../../platform';
+import { findLink, linkAccounts, staysLocal } from '../links';
+import type { Identity } from './flow';
+
+const REFUSALS = {
+  'no account': 'There is no Muster account for you yet. Ask your administrator.',
+  'local account': 'This account signs in with its Muster password.',
+  'linked elsewhere': 'This account is linked to another work identity. Ask your administrator.',
+};
+
+async function trustedClaims({ settings, claims: readClaims }: Identity) {
+  const claims = await readClaims();
+  const valueOf = (name: string) => (['string', 'number'].includes(typeof claims[name]) ? String(claims[name]) : '');
+  // Okta may leave `email_verified` out, so only a stated "no" overrides the admin's trust.
+  const isUnverified = settings.emailClaim === 'email' && String(claims.email_verified) === 'false';
+  return {
+    employeeId: employeeIdSchema.safeParse(valueOf(settings.employeeIdClaim)).data,
+    email: isUnverified ? undefined : emailSchema.safeParse(valueOf(settings.emailClaim)).data,
+  };
+}
+type Claimed = Partial<Awaited<ReturnType<typeof trustedClaims>>>;
+
+async function claimedAccount({ db }: Tx, { employeeId, email }: Claimed): Promise<UserRow | undefined> {
+  const by = async (column: 'employeeId' | 'email', value?: string) =>
+    value ? db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst() : undefined;
+  const user = (await by('employeeId', employeeId)) ?? (await by('email', email));
+  // A leaver's address may have passed to someone new.
+  return employeeId && user?.employeeId && user.employeeId !== employeeId ? undefined : user;
+}
+
+/** The account of a verified identity: by issuer and subject, or by a trusted claim the first time. It creates none. */
+export async function accountOf(ctx: Context, identity: Identity): Promise<string> {
+  const { issuer: authority, subject } = identity;
+  const issuer = { provider: 'oidc', authority } as const;
+  const claimed: Claimed = (await findLink(ctx, { ...issuer, subject })) ? {} : await trustedClaims(identity);
+
+  const outcome = await ctx.write(async (tx) => {
+    async function refuse(reason: keyof typeof REFUSALS, subjectId?: string) {
+      const details = { reason, method: 'oidc', ...claimed };
+      await recordAudit(tx, { action: 'signIn.failed', actorId: null, subjectId, details });
+      return forbidden(REFUSALS[reason], 'ssoNoAccount');
+    }
+    const userId = (await findLink(tx, { ...issuer, subject }))?.userId ?? (await claimedAccount(tx, claimed))?.id;
+    if (!userId) return refuse('no account');
+    const user = await accessPerson(tx, userId);
+    const link = await findLink(tx, { ...issuer, userId });
+    if (staysLocal(user)) return refuse('local account', userId);
+    if (link && link.subject !== subject) return refuse('linked elsewhere', userId);
+    requireActive(tx, user);
+    if (!link || user.signInMethod === 'password') {
+      const method = user.signInMethod === 'ldap' ? 'ldap' : 'oidc';
+      await linkAccounts(tx, { ...issuer, method, actorId: userId }, [{ userId, subject }]);
+    }
+    return userId;
+  });
+  if (typeof outcome !== 'string') throw outcome;
+  return outcome;
+}

@@ -1,0 +1,103 @@
+import { MINUTE, SSO_APP_LINK, type SsoSettings } from '@muster/contract';
+import * as oidc from 'openid-client';
+import { appLink, conflict, notSignedIn, randomToken, Refusal, type Context, type Scope } from '../../platform';
+import { discover, explainProviderFault, redirectUri, ssoSetting } from './provider';
+
+const ATTEMPT_LIFETIME_MS = 15 * MINUTE;
+const PHONE_STATE = 'phone.';
+
+/**
+ * One sign-in in progress. It is sealed and kept by the browser tab or app that started it, so any server process can
+ * finish it, and the provider's answer is useless anywhere else.
+ */
+interface Attempt {
+  issuer: string;
+  expiresAt: number;
+  checks: Required<Pick<oidc.AuthorizationCodeGrantChecks, 'pkceCodeVerifier' | 'expectedNonce'>> & {
+    expectedState: string;
+  };
+}
+
+export interface Identity {
+  settings: SsoSettings;
+  issuer: string;
+  subject: string;
+  /** Includes those of the userinfo endpoint, which costs a request and matters only for the first link. */
+  claims(): Promise<Record<string, unknown>>;
+}
+
+const startAgain = () => notSignedIn('This sign-in took too long or was started elsewhere. Try again.', 'ssoStale');
+
+async function requireEnabled(scope: Scope) {
+  const connection = await ssoSetting.whenEnabled(scope);
+  if (!connection) throw conflict('Single sign-on is not turned on.', 'ssoOff');
+  return connection;
+}
+
+/** The cause goes to the log, since the person signing in can do nothing about it. */
+const refuseFor = (ctx: Context, settings: SsoSettings) => (error: unknown) => {
+  ctx.log.warn({ cause: explainProviderFault(error, settings) }, 'single sign-on failed');
+  if (error instanceof oidc.AuthorizationResponseError) {
+    throw notSignedIn(`${settings.label} did not sign you in. Try again, or ask your helpdesk.`, 'ssoDenied');
+  }
+  if (error instanceof oidc.ResponseBodyError && error.error === 'invalid_grant') throw startAgain();
+  throw new Refusal(503, 'ssoDown', `Signing in with ${settings.label} is not working now. Try again later.`);
+};
+
+export async function startAttempt(ctx: Context, isWeb: boolean) {
+  const connection = await requireEnabled(ctx);
+  const { settings } = connection;
+  const provider = await discover(connection).catch(refuseFor(ctx, settings));
+  const checks = {
+    pkceCodeVerifier: randomToken(),
+    expectedNonce: randomToken(),
+    expectedState: `${isWeb ? '' : PHONE_STATE}${randomToken()}`,
+  };
+  const url = oidc.buildAuthorizationUrl(provider, {
+    redirect_uri: redirectUri(ctx),
+    scope: settings.scopes,
+    state: checks.expectedState,
+    nonce: checks.expectedNonce,
+    code_challenge: await oidc.calculatePKCECodeChallenge(checks.pkceCodeVerifier),
+    code_challenge_method: 'S256',
+  });
+  const attempt: Attempt = { issuer: settings.issuer, expiresAt: ctx.now() + ATTEMPT_LIFETIME_MS, checks };
+  return { url: url.href, attempt: ctx.secrets.seal(JSON.stringify(attempt)) };
+}
+
+/** One redirect URI serves both clients. A fragment keeps the code out of further logs. */
+export const returnAddress = (scope: Scope, state: string, answer: string) =>
+  `${state.startsWith(PHONE_STATE) ? SSO_APP_LINK : appLink(scope, '/sign-in')}#${new URLSearchParams({ sso: answer })}`;
+
+function openAttempt({ secrets }: Scope, sealed: string): Partial<Attempt> {
+  try {
+    return JSON.parse(secrets.unseal(sealed));
+  } catch {
+    return {};
+  }
+}
+
+export async function verifyAnswer(ctx: Context, sealedAttempt: string, answer: string): Promise<Identity> {
+  const connection = await requireEnabled(ctx);
+  const { settings } = connection;
+  const { issuer, expiresAt = 0, checks } = openAttempt(ctx, sealedAttempt);
+  const answered = Object.assign(new URL(redirectUri(ctx)), { search: answer });
+  const isOwn = issuer === settings.issuer && answered.searchParams.get('state') === checks?.expectedState;
+  if (!isOwn || expiresAt <= ctx.now()) throw startAgain();
+
+  const refuse = refuseFor(ctx, settings);
+  const provider = await discover(connection).catch(refuse);
+  const tokens = await oidc.authorizationCodeGrant(provider, answered, checks).catch(refuse);
+  // With a nonce to expect, the grant fails unless there is a valid ID token.
+  const idToken = tokens.claims()!;
+  return {
+    settings,
+    issuer: idToken.iss,
+    subject: idToken.sub,
+    async claims() {
+      const isComplete = [settings.employeeIdClaim, settings.emailClaim].every((name) => !name || name in idToken);
+      if (isComplete || !provider.serverMetadata().userinfo_endpoint) return idToken;
+      return { ...(await oidc.fetchUserInfo(provider, tokens.access_token, idToken.sub).catch(refuse)), ...idToken };
+    },
+  };
+}

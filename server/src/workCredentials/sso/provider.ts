@@ -1,0 +1,54 @@
+import { SECOND, ssoRoutes, type ConnectionTest, type SsoSettings } from '@muster/contract';
+import * as oidc from 'openid-client';
+import { randomToken, type Scope } from '../../platform';
+import { connectionSetting, type Connection } from '../connectionSetting';
+import { explainNetworkFault } from '../networkFaults';
+
+const TIMEOUT_MS = 6 * SECOND;
+
+export const ssoSetting = connectionSetting<SsoSettings>('oidc', 'clientSecret', ({ issuer }) => issuer);
+
+export const redirectUri = ({ config }: Scope) => `${config.publicUrl}${ssoRoutes.callback.path}`;
+
+export function discover({ settings, secret }: Connection<SsoSettings>) {
+  const issuer = new URL(settings.issuer);
+  const authenticate = settings.secretIn === 'header' ? oidc.ClientSecretBasic : oidc.ClientSecretPost;
+  return oidc.discovery(issuer, settings.clientId, undefined, authenticate(secret), {
+    timeout: TIMEOUT_MS / SECOND,
+    // The settings allow http on loopback only.
+    execute: issuer.protocol === 'http:' ? [oidc.allowInsecureRequests] : [],
+  });
+}
+
+const refusesClient = (error: unknown) =>
+  error instanceof oidc.WWWAuthenticateChallengeError ||
+  (error instanceof oidc.ResponseBodyError && ['invalid_client', 'unauthorized_client'].includes(error.error));
+
+/** In an admin's words. */
+export function explainProviderFault(error: unknown, { issuer }: SsoSettings): string {
+  if (refusesClient(error)) return 'The provider refused the client ID or its secret.';
+  if (error instanceof oidc.ResponseBodyError || error instanceof oidc.AuthorizationResponseError) {
+    return `The provider answered: ${error.error_description ?? error.error}`;
+  }
+  if (error instanceof oidc.ClientError && error.code !== 'OAUTH_TIMEOUT') {
+    return `${issuer} did not answer as this OpenID Connect issuer (${error.message}). Check its exact spelling.`;
+  }
+  return explainNetworkFault(error, new URL(issuer).host);
+}
+
+export async function testProvider(scope: Scope, connection: Connection<SsoSettings>): Promise<ConnectionTest> {
+  const passed: string[] = [];
+  try {
+    const provider = await discover(connection);
+    passed.push('The provider was found.');
+    // A provider checks the client before the code, so a made-up code shows whether the secret is right.
+    const madeUp = { code: randomToken(), code_verifier: randomToken(), redirect_uri: redirectUri(scope) };
+    await oidc.genericGrantRequest(provider, 'authorization_code', madeUp).catch((error: unknown) => {
+      if (!(error instanceof oidc.ResponseBodyError && error.error === 'invalid_grant')) throw error;
+    });
+    passed.push('The provider did not object to the client ID or its secret.');
+    return { passed, failure: null };
+  } catch (error) {
+    return { passed, failure: explainProviderFault(error, connection.settings) };
+  }
+}

@@ -1,0 +1,81 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import Provider from 'oidc-provider';
+
+const signingKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({ format: 'jwk' });
+
+/** The library's own development pages load a font from the internet. */
+const LOGIN_PAGE = `<!doctype html><html lang="en"><title>Northwind ID</title><form method="post">
+<label>Account <input name="account"></label><button>Log in</button><button name="deny" value="1">Cancel</button></form>`;
+
+/** A real oidc-provider on loopback that requires PKCE. `people` maps each subject to its claims, and may be edited. */
+export async function startIdentityProvider(musterUrl, people, onFinished) {
+  const http = createServer().listen(0, '127.0.0.1');
+  await once(http, 'listening');
+  const issuer = `http://127.0.0.1:${http.address().port}`;
+  const [clientId, clientSecret] = ['muster', 'the client secret'];
+  const provider = new Provider(issuer, {
+    clients: [{ client_id: clientId, client_secret: clientSecret, redirect_uris: [`${musterUrl}/auth/sso/callback`] }],
+    jwks: { keys: [signingKey] },
+    cookies: { keys: ['cookie key of the test provider'] },
+    pkce: { required: () => true },
+    claims: { email: ['email', 'email_verified'], profile: ['name', 'employee_id'] },
+    features: { devInteractions: { enabled: false } },
+    ttl: { Interaction: 600, Session: 600, Grant: 600, AccessToken: 600, IdToken: 600 },
+    findAccount: (_, sub) => ({ accountId: sub, claims: () => ({ sub, ...people[sub] }) }),
+    renderError: (context, answer) => void (context.body = answer),
+  });
+
+  async function interact(request, response) {
+    if (request.method === 'GET') return response.setHeader('content-type', 'text/html').end(LOGIN_PAGE);
+    const form = new URLSearchParams(await text(request));
+    if (form.has('deny')) return provider.interactionFinished(request, response, { error: 'access_denied' });
+    const accountId = form.get('account');
+    const grant = new provider.Grant({ accountId, clientId });
+    grant.addOIDCScope('openid email profile');
+    const consent = { grantId: await grant.save() };
+    await provider.interactionFinished(request, response, { login: { accountId }, consent });
+  }
+  const serve = provider.callback();
+  http.on('request', (request, response) =>
+    (request.url.startsWith('/interaction/') ? interact : serve)(request, response),
+  );
+
+  function stop() {
+    http.close();
+    http.closeAllConnections();
+  }
+  onFinished(stop);
+  return {
+    stop,
+    settings: {
+      enabled: true,
+      label: 'Northwind ID',
+      issuer,
+      clientId,
+      clientSecret,
+      secretIn: 'body',
+      scopes: 'openid email profile',
+      employeeIdClaim: 'employee_id',
+      emailClaim: '',
+    },
+  };
+}
+
+/** Does what a browser would, from the provider's page up to the address at which Muster's client gets the answer. */
+export async function visitProvider(url, form) {
+  const cookies = new Map();
+  while (!url.includes('#sso=')) {
+    const response = await fetch(url, {
+      redirect: 'manual',
+      headers: { cookie: [...cookies.values()].join('; ') },
+      ...(url.includes('/interaction/') && { method: 'POST', body: new URLSearchParams(form) }),
+    });
+    for (const cookie of response.headers.getSetCookie()) cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
+    if (!response.headers.has('location')) throw new Error(await response.text());
+    url = new URL(response.headers.get('location'), url).href;
+  }
+  return url;
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/hooks/useOpen';
@@ -64,11 +64,11 @@ export function PageHeader({ title, back, besideList, leading, tinted, children 
 }
 
 /** Scrolling content with the standard margins, in a column of readable width unless it is `full`. */
-export function ScrollBody({ children, full }: { children: ReactNode; full?: boolean }) {
+export function ScrollBody({ children, full, ref }: { children: ReactNode; full?: boolean; ref?: Ref<ScrollView> }) {
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1 web:outline-none">
+    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1 web:outline-none">
       <View
         className={`w-full gap-4 pt-1 ${wide ? 'px-6' : 'px-4'} ${full ? '' : 'max-w-[720px]'}`}
         style={{ paddingBottom: 24 + bottom }}

@@ -75,8 +75,11 @@ export async function startMixedWrites(people, urls) {
       isRunning = false;
       await writers;
       const stored = async (route, input, field) =>
-        (await insist(() => clients[0].all(route, input))).map((record) => record[field]).sort();
-      expect(await stored(chatRoutes.messages, { params: group }, 'body')).toEqual(acknowledged.messages.sort());
+        (await insist(() => clients[0].all(route, input))).map((record) => record[field] ?? record.body).sort();
+      // Each of the group's tasks has one card in its chat.
+      expect(await stored(chatRoutes.messages, { params: group }, 'taskId')).toEqual(
+        [...acknowledged.messages, ...acknowledged.tasks, thread.id].sort(),
+      );
       expect(await stored(trackingRoutes.list, { query: { filter: 'team' } }, 'title')).toEqual(
         [...acknowledged.tasks, 'Thread'].sort(),
       );

@@ -2,6 +2,7 @@ import { messagePath, type Task } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { RichText } from '@/components/mentions';
+import { WhoHasDoneIt } from '@/components/taskTracking/WhoHasDoneIt';
 import { Button, Checkbox, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Tag, Text } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useTask } from '@/hooks/tasks/useTask';
@@ -72,6 +73,7 @@ export function TaskPage() {
                 />
               )}
               <Checklist task={task} />
+<WhoHasDoneIt task={task} />
               {!isUnsent && <TaskFiles task={task} />}
               <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent} />
             </ScrollBody>

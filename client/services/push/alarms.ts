@@ -1,5 +1,6 @@
 import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
 import type { PushMessage } from './PushGateway';
+import { notificationFor } from './tray';
 
 /** Notifications that the system shows at a set time, whether or not the app is running. */
 export interface Alarms {
@@ -12,8 +13,7 @@ export const alarms: Alarms | undefined = {
   async set(message, timestamp) {
     // This kind of alarm wakes a dozing phone and needs no permission for exact alarms.
     const alarmManager = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
-    const { id, title, body, link } = message;
-    const notification = { id, title, body, data: { link }, android: { channelId: 'activity' } };
+    const notification = await notificationFor(message);
     await notifee.createTriggerNotification(notification, { type: TriggerType.TIMESTAMP, timestamp, alarmManager });
   },
   pendingIds: () => notifee.getTriggerNotificationIds(),

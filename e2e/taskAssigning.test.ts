@@ -1,0 +1,240 @@
+import { chatRoutes, DAY, HOUR, notificationRoutes, taskRoutes } from '@muster/contract';
+import { expect, test } from 'vitest';
+import { say } from '../server/tests/chat/support';
+import { createGroup } from '../server/tests/support/groups';
+import { create, edit, read, tasksOf } from '../server/tests/tasks/support';
+import { checkpoint, control, field, press, see, seeNo, signedInPage, text, webServer } from './support/browser';
+
+async function depot() {
+  const server = await webServer();
+  const [maya, ana] = [await server.person('Maya Okafor'), await server.person('Ana Ribeiro')];
+  return { server, maya, ana, group: await createGroup(maya, [ana]) };
+}
+
+const option = async (page, name) => {
+  await press(page, 'Task options');
+  await press(page, name, 'menuitem');
+};
+
+async function attach(page, name) {
+  await press(page, 'Attach a file');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'File', 'menuitem')]);
+  await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from('exits') });
+  await see(page, name);
+}
+
+async function comment(page, body) {
+  await field(page, 'Add a comment').fill(body);
+  await press(page, 'Send');
+}
+
+test('a repeating task for everyone is written, kept as a template, and done part by part', async () => {
+  const { server, maya, ana } = await depot();
+  const mayas = await signedInPage(server, maya, 'desktop', '/tasks/new');
+  await field(mayas, 'Title').fill('Complete fire-safety refresher');
+  await field(mayas, 'Description').fill('Takes about ten minutes.');
+  await press(mayas, 'Assign to: Me');
+  await press(mayas, 'A group', 'tab');
+  await press(mayas, /^North Depot/);
+  await press(mayas, 'Everyone', 'tab');
+  await press(mayas, 'Time: All day');
+  await press(mayas, 'Hour 19');
+  await checkpoint(mayas, 'task-time');
+  await press(mayas, 'Set 19:00');
+  await press(mayas, /^Due: /);
+  await press(mayas, 'In a week');
+  await control(mayas, 'Time: 19:00').waitFor();
+  await press(mayas, /^Repeat: /);
+  await press(mayas, 'Wed');
+  await checkpoint(mayas, 'task-repeat');
+  await press(mayas, 'Set repeat');
+  await press(mayas, /^Reminder: /);
+  await press(mayas, '1 day before', 'menuitem');
+  await press(mayas, 'High', 'tab');
+  await press(mayas, 'Add a step');
+  await field(mayas, 'Step 1').fill('Find your exit');
+  await field(mayas, 'Step 1').press('Enter');
+  await field(mayas, 'Step 2').fill('Watch the video');
+  await press(mayas, 'Move step 2 up');
+  await attach(mayas, 'plan.txt');
+  await checkpoint(mayas, 'task-editor');
+  await press(mayas, 'Save as a template');
+  await press(mayas, 'Share with: Only me');
+  await press(mayas, /^North Depot/);
+  await press(mayas, 'Save template');
+  await see(mayas, 'Template saved');
+  await press(mayas, 'Create task');
+  await see(mayas, /0 of 2 done/);
+  const [task] = await tasksOf(ana);
+  expect(task).toMatchObject({
+    priority: 'high',
+    reminderMinutes: 24 * 60,
+    repeat: { every: 'week', weekdays: [3] },
+    checklist: [{ text: 'Watch the video' }, { text: 'Find your exit' }],
+    attachments: [{ name: 'plan.txt' }],
+  });
+
+  const anas = await signedInPage(server, ana, 'phone', `/tasks/${task.id}`);
+  await press(anas, 'Watch the video', 'checkbox');
+  await press(anas, 'Snooze reminder');
+  await press(anas, 'In 1 hour', 'menuitem');
+  await see(anas, /^Next reminder/);
+  await checkpoint(anas, 'task-everyone');
+  await attach(anas, 'certificate.txt');
+  await field(anas, 'Add a comment').pressSequentially('Thanks @may');
+  await anas.getByRole('option', { name: /Maya Okafor/ }).or(control(anas, /Maya Okafor/)).last().click();
+  await press(anas, 'Send');
+  await press(anas, 'Mark my part done');
+  await see(mayas, /1 of 2 done/);
+  await see(mayas, /^Thanks @Maya Okafor/);
+  await see(mayas, 'certificate.txt');
+  expect(await control(mayas, 'Watch the video', 'checkbox').isChecked()).toBe(false);
+  expect((await maya.all(notificationRoutes.list)).map(({ kind }) => kind)).toContain('mention');
+  await checkpoint(mayas, 'task-everyone');
+  await option(mayas, 'Close for everyone');
+  await expect.poll(() => tasksOf(ana)).toMatchObject([{ seriesId: task.seriesId, myStatus: 'open' }]);
+
+  await anas.goto('/app/tasks/new');
+  await press(anas, 'Use a template');
+  await checkpoint(anas, 'task-templates');
+  await press(anas, /^Complete fire-safety refresher/);
+  expect(await field(anas, 'Step 1').inputValue()).toBe('Watch the video');
+  await checkpoint(anas, 'task-editor');
+});
+
+test('quick add assigns from one line, the task is handed back, and deleting it can be undone', async () => {
+  const { server, maya, ana } = await depot();
+  const mayas = await signedInPage(server, maya, 'phone', '/tasks');
+  await field(mayas, 'Add a task').fill('Order gloves Friday 3pm @ana !high');
+  await control(mayas, /15:00$/).waitFor();
+  await control(mayas, 'Ana Ribeiro').waitFor();
+  await checkpoint(mayas, 'task-quick-add');
+  await press(mayas, 'High');
+  await press(mayas, 'Low', 'tab');
+  await press(mayas, 'Save task');
+  await expect.poll(() => tasksOf(ana)).toMatchObject([{ title: 'Order gloves', priority: 'low' }]);
+  await press(mayas, 'Open');
+  const [task] = await tasksOf(ana);
+  expect([new Date(task.dueAt).getDay(), new Date(task.dueAt).getHours()]).toEqual([5, 15]);
+
+  const anas = await signedInPage(server, ana, 'desktop', `/tasks/${task.id}`);
+  await option(anas, 'Hand back…');
+  await field(anas, 'Reason').fill('I am on leave');
+  await press(anas, 'Hand back');
+  await see(mayas, 'I am on leave');
+  await see(mayas, /^Ana Ribeiro changed the assignee from Ana Ribeiro to Maya Okafor/);
+  await option(mayas, 'Delete');
+  await expect.poll(() => tasksOf(maya)).toEqual([]);
+  await press(mayas, 'Undo');
+  await expect.poll(() => tasksOf(maya)).toMatchObject([{ id: task.id }]);
+  await mayas.goto(`/app/tasks/new?assigneeUserId=${ana.id}`);
+  await control(mayas, 'Assign to: Ana Ribeiro').waitFor();
+});
+
+test('a message becomes a group task, whose card in the chat is claimed and stays live', async () => {
+  const { server, maya, ana, group } = await depot();
+  await say(await ana.connect(), group, 'The bay lights are out');
+  const path = `/chats/${group.id}`;
+  const [mayas, anas] = await Promise.all([signedInPage(server, maya, 'desktop', path), signedInPage(server, ana, 'phone', path)]);
+  await text(mayas, 'The bay lights are out').last().click({ button: 'right' });
+  await press(mayas, /task/i, 'menuitem');
+  await control(mayas, 'Assign to: North Depot').waitFor();
+  await press(mayas, 'Create task');
+  await see(anas, 'Unclaimed');
+  await checkpoint(anas, 'task-chat-card');
+  await press(anas, 'Claim');
+  await see(mayas, 'Ana Ribeiro (North Depot)');
+  await press(mayas, 'See the message');
+  await mayas.waitForURL(/messageId=/);
+  await press(anas, 'Mark done');
+  await see(mayas, 'Done');
+
+  const [task] = await tasksOf(maya, { filter: 'team', status: 'done' });
+  await anas.goto(`/app/tasks/${task.id}`);
+  await see(anas, 'Reopen');
+  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
+  await see(anas, 'Not available');
+});
+
+test('offline changes show at once and merge; a clash is chosen, and a refusal keeps its text', async () => {
+  const { server, maya, ana } = await depot();
+  const dueAt = new Date(Date.now() + DAY).toISOString();
+  const task = await create(maya, { title: 'Count radios', assigneeUserId: ana.id, dueAt, checklist: [{ text: 'Bay 1' }] });
+  const doomed = await create(maya, { title: 'Sweep the yard', assigneeUserId: ana.id });
+  const [mayas, anas] = await Promise.all([
+    signedInPage(server, maya, 'phone', `/tasks/${task.id}`),
+    signedInPage(server, ana, 'desktop', `/tasks/${doomed.id}`),
+  ]);
+  await field(anas, 'Add a task').fill('Buy batteries tomorrow');
+  await control(anas, 'Tomorrow').waitFor();
+  await anas.context().setOffline(true);
+  await see(anas, /^Offline/);
+  await press(anas, 'Save task');
+  await see(anas, 'Buy batteries');
+  await comment(anas, 'The broom is broken');
+  await text(anas, 'Count radios').click();
+  await press(anas, 'Bay 1', 'checkbox');
+  await press(anas, 'Mark done');
+  await comment(anas, 'Twelve in all');
+  await see(anas, 'Checklist · 1 of 1');
+  await see(anas, 'sending');
+  await checkpoint(anas, 'task-offline');
+
+  await press(mayas, 'Edit task');
+  await field(mayas, 'Title').fill('Count spare radios');
+  await press(mayas, 'Save');
+  await option(mayas, 'Cancel task');
+  await maya.call(taskRoutes.remove, { params: doomed });
+  await expect.poll(async () => (await read(maya, task)).status).toBe('cancelled');
+  await anas.context().setOffline(false);
+  await see(anas, 'Keep theirs');
+  await see(anas, 'Count spare radios');
+  await see(mayas, 'Twelve in all');
+  await checkpoint(anas, 'task-clash');
+  await press(anas, 'Keep mine');
+  await see(mayas, /^Done · /);
+  await see(mayas, 'Checklist · 1 of 1');
+  await press(anas, '1 change not saved');
+  await see(anas, 'The broom is broken');
+  await checkpoint(anas, 'task-refused');
+  await press(anas, 'Discard');
+  await seeNo(anas, /not saved/);
+  expect(await tasksOf(ana)).toMatchObject([{ title: 'Buy batteries' }]);
+});
+
+test('a day is the same date everywhere, a task turns overdue by itself, and one edit never lands in another', async () => {
+  const { server, maya, ana } = await depot();
+  const allDay = await create(maya, { title: 'Stocktake', assigneeUserId: ana.id, dueDate: '2099-03-01', timeZone: 'Pacific/Auckland' });
+  const timed = await create(maya, { title: 'Lock up', dueAt: new Date(Date.now() + HOUR).toISOString() });
+  const [mayas, anas] = await Promise.all([
+    signedInPage(server, maya, 'desktop', `/tasks/${allDay.id}`, { timezoneId: 'Pacific/Auckland' }),
+    signedInPage(server, ana, 'phone', `/tasks/${allDay.id}`, { timezoneId: 'America/Los_Angeles' }),
+  ]);
+  await Promise.all([mayas, anas].map((page) => see(page, '1 Mar 2099')));
+
+  await press(mayas, 'Edit task');
+  await field(mayas, 'Title').fill('Full stocktake');
+  await edit(maya, allDay, { description: 'From another device' });
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await mayas.route(`**/tasks/${allDay.id}`, async (route) => {
+    if (route.request().method() === 'PATCH') await held;
+    await route.continue();
+  });
+  await press(mayas, 'Save');
+  await control(mayas, 'Task options').waitFor();
+  await text(mayas, 'Lock up').click();
+  await mayas.waitForURL(new RegExp(timed.id));
+  release();
+  await see(anas, 'Full stocktake');
+  await see(anas, 'From another device');
+  await seeNo(mayas, 'Full stocktake');
+  expect((await read(maya, timed)).title).toBe('Lock up');
+
+  await mayas.clock.install();
+  await mayas.reload();
+  await see(mayas, 'Assigned');
+  await seeNo(mayas, / · Overdue$/);
+  await mayas.clock.fastForward(2 * HOUR);
+  await see(mayas, / · Overdue$/);
+});

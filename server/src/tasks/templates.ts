@@ -88,7 +88,8 @@ export const templateRoutes = [
   onRoute(taskTemplateRoutes.replace, ({ ctx, actor, params: { id }, body }) =>
     ctx.write(async (tx) => {
       await accessOwnTemplate(tx, actor, id);
-      await updateTemplate(tx, id, { ownerId: actor.id, ...(await columnsFor(tx, actor, id, body)) });
+      // Whoever takes a template out of a group becomes its owner.
+ await updateTemplate(tx, id, { ...(!body.groupId && { ownerId: actor.id }), ...(await columnsFor(tx, actor, id, body)) });
       return accessTemplate(tx, actor, id);
     }),
   ),

@@ -82,7 +82,7 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await checkpoint(anas, 'task-everyone');
   await attach(anas, 'certificate.txt');
   await field(anas, 'Add a comment').pressSequentially('Thanks @may');
-  await anas.getByRole('option', { name: /Maya Okafor/ }).or(control(anas, /Maya Okafor/)).last().click();
+  await press(anas, /Maya Okafor/);
   await press(anas, 'Send');
   await press(anas, 'Mark my part done');
   await see(mayas, /1 of 2 done/);
@@ -135,7 +135,10 @@ test('a message becomes a group task, whose card in the chat is claimed and stay
   const { server, maya, ana, group } = await depot();
   await say(await ana.connect(), group, 'The bay lights are out');
   const path = `/chats/${group.id}`;
-  const [mayas, anas] = await Promise.all([signedInPage(server, maya, 'desktop', path), signedInPage(server, ana, 'phone', path)]);
+  const [mayas, anas] = await Promise.all([
+    signedInPage(server, maya, 'desktop', path),
+    signedInPage(server, ana, 'phone', path),
+  ]);
   await text(mayas, 'The bay lights are out').last().click({ button: 'right' });
   await press(mayas, /task/i, 'menuitem');
   await control(mayas, 'Assign to: North Depot').waitFor();
@@ -159,7 +162,12 @@ test('a message becomes a group task, whose card in the chat is claimed and stay
 test('offline changes show at once and merge; a clash is chosen, and a refusal keeps its text', async () => {
   const { server, maya, ana } = await depot();
   const dueAt = new Date(Date.now() + DAY).toISOString();
-  const task = await create(maya, { title: 'Count radios', assigneeUserId: ana.id, dueAt, checklist: [{ text: 'Bay 1' }] });
+  const task = await create(maya, {
+    title: 'Count radios',
+    assigneeUserId: ana.id,
+    dueAt,
+    checklist: [{ text: 'Bay 1' }],
+  });
   const doomed = await create(maya, { title: 'Sweep the yard', assigneeUserId: ana.id });
   const [mayas, anas] = await Promise.all([
     signedInPage(server, maya, 'phone', `/tasks/${task.id}`),
@@ -204,7 +212,12 @@ test('offline changes show at once and merge; a clash is chosen, and a refusal k
 
 test('a day is the same date everywhere, a task turns overdue by itself, and one edit never lands in another', async () => {
   const { server, maya, ana } = await depot();
-  const allDay = await create(maya, { title: 'Stocktake', assigneeUserId: ana.id, dueDate: '2099-03-01', timeZone: 'Pacific/Auckland' });
+  const allDay = await create(maya, {
+    title: 'Stocktake',
+    assigneeUserId: ana.id,
+    dueDate: '2099-03-01',
+    timeZone: 'Pacific/Auckland',
+  });
   const timed = await create(maya, { title: 'Lock up', dueAt: new Date(Date.now() + HOUR).toISOString() });
   const [mayas, anas] = await Promise.all([
     signedInPage(server, maya, 'desktop', `/tasks/${allDay.id}`, { timezoneId: 'Pacific/Auckland' }),

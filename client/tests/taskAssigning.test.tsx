@@ -52,7 +52,11 @@ test('changes that wait for a connection show at once, merge, and ask about a cl
   await press('Keep mine');
   await seeNo('sending');
   await waitFor(async () =>
-    expect(await sam.call(taskRoutes.get, { params: task })).toMatchObject({ status: 'done', commentCount: 1, checklist: [{ done: true }] }),
+    expect(await sam.call(taskRoutes.get, { params: task })).toMatchObject({
+      status: 'done',
+      commentCount: 1,
+      checklist: [{ done: true }],
+    }),
   );
 });
 
@@ -62,7 +66,8 @@ test('a reminder is scheduled on the phone, shown once, and withdrawn when its t
   notifee.getTriggerNotificationIds.mockImplementation(async () => [...alarms.keys()]);
   notifee.cancelTriggerNotification.mockImplementation(async (id) => alarms.delete(id));
   const kim = await server.person('Kim Lee');
-  const remindedAt = (time) => assign({ title: 'Lock up', assigneeUserId: kim.id, dueAt: new Date(time + HOUR).toISOString() });
+  const remindedAt = (time) =>
+    assign({ title: 'Lock up', assigneeUserId: kim.id, dueAt: new Date(time + HOUR).toISOString() });
   const later = await remindedAt(Date.now() + HOUR);
   await launchSignedIn(server, kim, `/tasks/${later.id}`);
   await waitFor(() => expect([...alarms.values()]).toEqual([Date.parse(later.dueAt) - HOUR]));

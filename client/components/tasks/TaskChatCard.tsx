@@ -9,7 +9,7 @@ import { StatusButtons } from './TaskActions';
 import { isLateForViewer } from './TaskFacts';
 import { dueLabel, progressLabel, STATUS_LABELS } from './wording';
 
-const FRAME = 'mt-1 w-80 max-w-full gap-2 rounded-xl bg-card p-3';
+const FRAME = 'mt-1 w-80 max-w-full gap-2 rounded-xl border border-hairline bg-base p-3';
 
 export function TaskChatCard({ taskId }: { taskId: string }) {
   const { data: task, error } = useTask(taskId);

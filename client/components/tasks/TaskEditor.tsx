@@ -39,7 +39,7 @@ export function NewTask() {
       {person.isLoading || (fetched.isLoading && !chat) ? (
         <Spinner />
       ) : (
-        <TaskForm key={JSON.stringify(opening)} start={start} messageId={messageId} onSaved={handedDraft.remove} />
+        <TaskForm key={JSON.stringify(opening)} start={start} messageId={messageId} isHandedOver={!!opening.draft} />
       )}
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { taskFieldsSchema, type Task } from '@muster/contract';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
 import { Button, FieldFrame, Notice, ScrollBody, Segmented, Text, TextField } from '@/components/ui';
 import { useUploads } from '@/hooks/files/useUploads';
@@ -8,8 +10,9 @@ import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
 import { queueEdit } from '@/services/tasks/changes';
-import { fieldsOf, namesOf, queueNewTask, type TaskDraft } from '@/services/tasks/draft';
+import { fieldsOf, handedDraft, namesOf, queueNewTask, type TaskDraft } from '@/services/tasks/draft';
 import { dayOf } from '@/utils/dates';
 import { AssigneeField } from './AssigneeField';
 import { ChecklistField, PriorityField } from './ContentFields';
@@ -28,15 +31,18 @@ interface Props {
   task?: Task;
   /** The chat message that a new task links back to. */
   messageId?: string;
-  onSaved?(): void;
+  /** The start holds text that was typed elsewhere, and that leaving would lose. */
+  isHandedOver?: boolean;
 }
 
-export function TaskForm({ messageId, onSaved, ...props }: Props) {
+export function TaskForm({ messageId, isHandedOver, ...props }: Props) {
   // Changes that arrive while the form is open must not become its starting point, or they would be overwritten unseen.
   const [{ start, task }] = useState(props);
   const [scope, setScope] = useState<'task' | 'series'>('task');
   const today = dayOf(useNow());
   const uploads = useUploads();
+  const wide = useWide();
+  const { bottom } = useSafeAreaInsets();
   const form = useForm({
     initial: start,
     schema: draftSchema,
@@ -54,69 +60,76 @@ export function TaskForm({ messageId, onSaved, ...props }: Props) {
     },
   });
   const savedId = form.result;
-  useLeaveGuard(!savedId && (form.isDirty || uploads.items.length > 0));
+  useLeaveGuard(!savedId && (isHandedOver || form.isDirty || uploads.items.length > 0));
   useEffect(() => {
     if (!savedId) return;
+    handedDraft.remove();
     if (task) goBack(`/tasks/${savedId}`);
     else router.replace(`/tasks/${savedId}`);
   }, [savedId, task]);
-  useEffect(() => void (savedId && onSaved?.()), [savedId, onSaved]);
 
   const { values: draft, set } = form;
   const editsAll = !task || task.can.edit;
   const hasErrors = Object.keys(form.errors).length > 0;
   return (
-    <ScrollBody>
-      {editsAll ? (
-        <>
-          {!task && <TemplateButtons draft={draft} onUse={set} />}
-          <TextField label="Title" autoFocus={!task} {...form.field('title')} />
-          <TextField multiline label="Description" {...form.field('description')} />
-        </>
-      ) : (
-        <Text size="row">{draft.title}</Text>
-      )}
-      <AssigneeField withinGroup={!editsAll} value={draft.assignee} onChange={(assignee) => set({ assignee })} />
-      <DueFields
-        value={draft.due}
-        onChange={(due) => set({ due, repeat: due.day || !editsAll ? draft.repeat : null })}
-      />
-      {editsAll && (
-        <>
-          {!!draft.due.day && (
-            <ReminderField
-              value={draft.reminderMinutes}
-              isAllDay={!draft.due.time}
-              onChange={(reminderMinutes) => set({ reminderMinutes })}
+    <>
+      <ScrollBody>
+        {editsAll ? (
+          <>
+            {!task && <TemplateButtons draft={draft} onUse={set} />}
+            <TextField label="Title" autoFocus={!task} {...form.field('title')} />
+            <TextField multiline label="Description" {...form.field('description')} />
+          </>
+        ) : (
+          <Text size="row">{draft.title}</Text>
+        )}
+        <AssigneeField withinGroup={!editsAll} value={draft.assignee} onChange={(assignee) => set({ assignee })} />
+        <DueFields
+          value={draft.due}
+          onChange={(due) => set({ due, repeat: due.day || !editsAll ? draft.repeat : null })}
+        />
+        {editsAll && (
+          <>
+            {!!draft.due.day && (
+              <ReminderField
+                value={draft.reminderMinutes}
+                isAllDay={!draft.due.time}
+                onChange={(reminderMinutes) => set({ reminderMinutes })}
+              />
+            )}
+            <RepeatField
+              value={draft.repeat}
+              error={form.errors.repeat}
+              onChange={(repeat) => set({ repeat, due: { ...draft.due, day: draft.due.day ?? today } })}
             />
-          )}
-          <RepeatField
-            value={draft.repeat}
-            error={form.errors.repeat}
-            onChange={(repeat) => set({ repeat, due: { ...draft.due, day: draft.due.day ?? today } })}
-          />
-          <PriorityField value={draft.priority} onChange={(priority) => set({ priority })} />
-          <ChecklistField steps={draft.checklist} onChange={(checklist) => set({ checklist })} />
-        </>
-      )}
-      {!task && (
-        <FieldFrame label="Files">
-          <UploadList uploads={uploads} />
-          <AttachButton uploads={uploads} label="Attach a file" />
-        </FieldFrame>
-      )}
-      {task?.repeat && draft.repeat && (
-        <FieldFrame label="Apply changes to">
-          <Segmented
-            label="Apply changes to"
-            options={{ task: 'This task only', series: 'This and future ones' }}
-            value={scope}
-            onChange={setScope}
-          />
-        </FieldFrame>
-      )}
-      <Notice text={form.problem ?? (hasErrors ? 'Check the marked fields above.' : null)} />
-      <Button label={task ? 'Save' : 'Create task'} busy={uploads.isBusy || !!savedId} onPress={form.submit} />
-    </ScrollBody>
+            <PriorityField value={draft.priority} onChange={(priority) => set({ priority })} />
+            <ChecklistField steps={draft.checklist} onChange={(checklist) => set({ checklist })} />
+          </>
+        )}
+        {!task && (
+          <FieldFrame label="Files">
+            <UploadList uploads={uploads} />
+            <AttachButton uploads={uploads} label="Attach a file" />
+          </FieldFrame>
+        )}
+        {task?.repeat && draft.repeat && (
+          <FieldFrame label="Apply changes to">
+            <Segmented
+              label="Apply changes to"
+              options={{ task: 'This task only', series: 'This and future ones' }}
+              value={scope}
+              onChange={setScope}
+            />
+          </FieldFrame>
+        )}
+      </ScrollBody>
+      <View
+        className={`w-full max-w-[720px] gap-2 pt-2 ${wide ? 'px-6' : 'px-4'}`}
+        style={{ paddingBottom: 12 + bottom }}
+      >
+        <Notice text={form.problem ?? (hasErrors ? 'Check the marked fields.' : null)} />
+        <Button label={task ? 'Save' : 'Create task'} busy={uploads.isBusy || !!savedId} onPress={form.submit} />
+      </View>
+    </>
   );
 }

@@ -73,7 +73,7 @@ export function TaskPage() {
                 />
               )}
               <Checklist task={task} />
-<WhoHasDoneIt task={task} />
+              <WhoHasDoneIt task={task} />
               {!isUnsent && <TaskFiles task={task} />}
               <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent} />
             </ScrollBody>

@@ -19,17 +19,17 @@ export const visibleTasks = (scope: Scope, userId: string) =>
       ]),
     );
 
+export const activeMembersOf = ({ db }: Scope, groupId: string) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .where('conversationId', '=', groupId)
+    .where('users.status', '=', 'active');
+
 /** The role of each of these people who is an active member of the group. */
-export async function rolesIn({ db }: Scope, groupId: string | null, userIds: string[]) {
+export async function rolesIn(scope: Scope, groupId: string | null, userIds: string[]) {
   const members = await inBatches(groupId ? userIds : [], (ids) =>
-    db
-      .selectFrom('memberships')
-      .innerJoin('users', 'users.id', 'memberships.userId')
-      .select(['userId', 'role'])
-      .where('conversationId', '=', groupId)
-      .where('userId', 'in', ids)
-      .where('users.status', '=', 'active')
-      .execute(),
+    activeMembersOf(scope, groupId!).select(['userId', 'role']).where('userId', 'in', ids).execute(),
   );
   return new Map(members.map(({ userId, role }) => [userId, role]));
 }

@@ -52,7 +52,7 @@ export async function excuseMember(tx: Tx, actor: Actor, id: string, userId: str
 }
 
 /** Recounts each open `everyone` task of these groups, and returns those tasks. */
-async function followMembers(tx: Tx, groupIds: string[]): Promise<TaskRow[]> {
+async function followMembers(tx: Tx, groupIds: string[], userIds: string[]): Promise<TaskRow[]> {
   const open = await inBatches(groupIds, (ids) =>
     tx.db
       .selectFrom('tasks')
@@ -67,24 +67,25 @@ async function followMembers(tx: Tx, groupIds: string[]): Promise<TaskRow[]> {
   for (const { id } of open) {
     const task = await lockTask(tx, id);
     if (task.shelf === 'unfinished')
-      tasks.push(await saveTask(tx, task, await matchMembers(tx, task), { actor: null }));
+      tasks.push(await saveTask(tx, task, await matchMembers(tx, task, userIds), { actor: null }));
   }
   return tasks;
 }
 
-export async function followPeople(tx: Tx, { userIds }: { userIds: string[] }): Promise<void> {
+async function followPeople(tx: Tx, { userIds }: { userIds: string[] }): Promise<void> {
   const groups = await inBatches(userIds, (ids) =>
     tx.db.selectFrom('memberships').select('conversationId').distinct().where('userId', 'in', ids).execute(),
   );
-  await followMembers(tx, [...new Set(groups.map((group) => group.conversationId))]);
+  await followMembers(tx, [...new Set(groups.map((group) => group.conversationId))], userIds);
 }
 
 export const membershipListeners = [
   membersJoined.listen(async (tx, { conversationId, userIds }) => {
-    for (const task of await followMembers(tx, [conversationId])) await tellOfAssignment(tx, null, task, userIds);
+    for (const task of await followMembers(tx, [conversationId], userIds))
+      await tellOfAssignment(tx, null, task, userIds);
   }),
   membersLeft.listen(async (tx, { conversationId, userIds }) => {
-    await followMembers(tx, [conversationId]);
+    await followMembers(tx, [conversationId], userIds);
     // Finished work stays on record, but leaves the lists of someone who can no longer open it.
     for (const batch of batchesOf(userIds)) {
       await tx.db

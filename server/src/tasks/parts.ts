@@ -2,6 +2,7 @@ import { isUnfinished } from '@muster/contract';
 import { sql } from 'kysely';
 import { activeMemberIds } from '../chat';
 import { batchesOf, precompile, type Scope, type Tx } from '../platform';
+import { activeMembersOf } from './access';
 import type { Shelf, TaskPartRow, TaskRow } from './tables';
 
 /** Whether the creator has closed or cancelled the whole of an `everyone` task. */
@@ -19,9 +20,8 @@ const mirrored = ({ status, shelf, dueAt, dueDate, completedAt }: TaskRow) => ({
   completedAt,
 });
 
-const newPart = (task: TaskRow, holderId: string): TaskPartRow => ({
+const newPart = (task: TaskRow): Omit<TaskPartRow, 'holderId'> => ({
   taskId: task.id,
-  holderId,
   groupId: task.assigneeGroupId,
   standing: 'counted',
   status: 'open',
@@ -55,28 +55,33 @@ export async function countParts(tx: Tx, taskId: string) {
   };
 }
 
-/** Makes the people who count the same as the group's active members. */
-export async function matchMembers(tx: Tx, task: TaskRow) {
+/** Makes the people who count the same as the group's active members. `among` narrows it to those who may differ. */
+export async function matchMembers(tx: Tx, task: TaskRow, among?: string[]) {
   await tx.lock(`conversation:${task.assigneeGroupId}`);
-  const members = new Set(await activeMemberIds(tx, task.assigneeGroupId!));
-  const parts = await partsOf(tx, task.id).select(['holderId', 'standing']).execute();
-  const misplaced = parts.filter(({ holderId, standing }) => members.has(holderId) === (standing === 'left'));
-  for (const standing of ['counted', 'left'] as const) {
-    const ids = misplaced.flatMap(({ holderId }) =>
-      members.has(holderId) === (standing === 'counted') ? holderId : [],
-    );
-    for (const batch of batchesOf(ids)) {
-      await updateParts(tx, task.id).set({ standing }).where('holderId', 'in', batch).execute();
-    }
-  }
-  for (const { holderId } of parts) members.delete(holderId);
-  for (const batch of batchesOf([...members])) {
+  for (const userIds of among ? batchesOf(among) : [undefined]) {
+    let members = activeMembersOf(tx, task.assigneeGroupId!);
+    let parts = updateParts(tx, task.id);
+    if (userIds) [members, parts] = [members.where('userId', 'in', userIds), parts.where('holderId', 'in', userIds)];
+    const memberIds = members.select('userId');
+    await parts
+      .set({ standing: 'left', shelf: 'deleted' })
+      .where('standing', '!=', 'left')
+      .where('holderId', 'not in', memberIds)
+      .execute();
+    // Someone who comes back finds their part as they left it.
+    await parts
+      .set({ standing: 'counted', shelf: sql`case when status = 'done' then 'done' else 'unfinished' end` })
+      .where('standing', '=', 'left')
+      .where('holderId', 'in', memberIds)
+      .execute();
+    const columns = Object.entries(newPart(task));
     await tx.db
       .insertInto('taskParts')
-      .values(batch.map((userId) => newPart(task, userId)))
+      .columns(['holderId', ...(columns.map(([column]) => column) as (keyof TaskPartRow)[])])
+      .expression(memberIds.select(columns.map(([column, value]) => sql.val(value).as(column))))
+      .onConflict((stored) => stored.doNothing())
       .execute();
   }
-  if (misplaced.length > 0) await reshelveParts(tx, task);
   return countParts(tx, task.id);
 }
 
@@ -123,7 +128,7 @@ export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow)
   if (before && !sameHolders) await tx.db.deleteFrom('taskParts').where('taskId', '=', after.id).execute();
 
   if (after.groupMode !== 'everyone') {
-    if (!sameHolders) await insertPart(tx.db, { ...newPart(after, holderOf(after)), ...mirrored(after) });
+    if (!sameHolders) await insertPart(tx.db, { ...newPart(after), holderId: holderOf(after), ...mirrored(after) });
     else await updateParts(tx, after.id).set(mirrored(after)).where('standing', '=', 'counted').execute();
     return { ...after, partsDone: 0, partsTotal: 0 };
   }

@@ -89,7 +89,10 @@ export const templateRoutes = [
     ctx.write(async (tx) => {
       await accessOwnTemplate(tx, actor, id);
       // Whoever takes a template out of a group becomes its owner.
- await updateTemplate(tx, id, { ...(!body.groupId && { ownerId: actor.id }), ...(await columnsFor(tx, actor, id, body)) });
+      await updateTemplate(tx, id, {
+        ...(!body.groupId && { ownerId: actor.id }),
+        ...(await columnsFor(tx, actor, id, body)),
+      });
       return accessTemplate(tx, actor, id);
     }),
   ),

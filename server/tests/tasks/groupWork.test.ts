@@ -28,15 +28,27 @@ test('each member has their own status and ticks, and the creator is told once, 
   const { maya, ana, wei, group } = await depot();
   const task = await create(maya, { ...forEveryone(group), checklist: [{ text: 'Watch' }] });
   await tick(ana, task, 0);
-  expect(await move(ana, task, 'done')).toMatchObject({ status: 'open', myStatus: 'done', checklist: [{ done: true }] });
-  expect(await read(wei, task)).toMatchObject({ myStatus: 'open', progress: { done: 1, total: 3 }, checklist: [{ done: false }] });
+  expect(await move(ana, task, 'done')).toMatchObject({
+    status: 'open',
+    myStatus: 'done',
+    checklist: [{ done: true }],
+  });
+  expect(await read(wei, task)).toMatchObject({
+    myStatus: 'open',
+    progress: { done: 1, total: 3 },
+    checklist: [{ done: false }],
+  });
   expect([await tasksOf(ana), await tasksOf(wei)]).toMatchObject([[], [{ id: task.id }]]);
   expect(await outcome(move(wei, task, 'cancelled'))).toBe(403);
   expect(await outcome(move(wei, task, 'done', { scope: 'task' }))).toBe(403);
   await move(maya, task, 'done');
   expect(await move(wei, task, 'done')).toMatchObject({ status: 'done', progress: { done: 3, total: 3 } });
   expect(await noticesOf(maya)).toEqual(['Everyone has finished a task']);
-  expect(await move(wei, task, 'open')).toMatchObject({ status: 'open', completedAt: null, progress: { done: 2, total: 3 } });
+  expect(await move(wei, task, 'open')).toMatchObject({
+    status: 'open',
+    completedAt: null,
+    progress: { done: 2, total: 3 },
+  });
 });
 
 test('joiners get a part; leavers, the disabled and the excused stop counting', async () => {
@@ -44,7 +56,8 @@ test('joiners get a part; leavers, the disabled and the excused stop counting', 
   const task = await create(ana, forEveryone(group));
   const progress = async () => Object.values((await read(ana, task)).progress).join('/');
   const join = (person) => maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [person.id] } });
-  const excuse = (who, person, excused) => who.call(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused } });
+  const excuse = (who, person, excused) =>
+    who.call(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused } });
   await move(wei, task, 'done');
   await join(sam);
   expect([await progress(), await tasksOf(sam)]).toMatchObject(['1/4', [{ id: task.id }]]);
@@ -74,7 +87,11 @@ test('a task that the creator closes leaves all lists, and catches up with the g
 
 test("a task for 5,000 members reaches each, and others' progress arrives together", async () => {
   const { server, maya, ana, wei, group } = await depot();
-  const crowd = Array.from({ length: 4997 }, (_, at) => ({ name: `Picker ${at}`, email: `p${at}@example.test`, department: 'Picking' }));
+  const crowd = Array.from({ length: 4997 }, (_, at) => ({
+    name: `Picker ${at}`,
+    email: `p${at}@example.test`,
+    department: 'Picking',
+  }));
   await server.ctx.write((tx) => createPeople(tx, crowd));
   await maya.call(chatRoutes.addMembers, { params: group, body: { departments: ['Picking'] } });
   const task = await create(maya, forEveryone(group));

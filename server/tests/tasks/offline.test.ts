@@ -4,8 +4,17 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { create, depot, edit, move, read } from './support';
 
-const originOf = (deviceId = randomUUID(), at = new Date().toISOString(), lastContactAt = at) => ({ changeId: randomUUID(), deviceId, at, lastContactAt });
-const refusal = (call) => call.then(() => undefined, (error) => error.body);
+const originOf = (deviceId = randomUUID(), at = new Date().toISOString(), lastContactAt = at) => ({
+  changeId: randomUUID(),
+  deviceId,
+  at,
+  lastContactAt,
+});
+const refusal = (call) =>
+  call.then(
+    () => undefined,
+    (error) => error.body,
+  );
 
 test('different fields and steps merge, and the same one clashes with both values at hand', async () => {
   const { ana, wei } = await depot();
@@ -24,7 +33,9 @@ test('different fields and steps merge, and the same one clashes with both value
     conflicts: ['title', 'checklist'],
     task: { title: 'First', description: '' },
   });
-  expect(await refusal(move(ana, task, 'cancelled', { baseVersion: task.version }))).toMatchObject({ conflicts: ['status'] });
+  expect(await refusal(move(ana, task, 'cancelled', { baseVersion: task.version }))).toMatchObject({
+    conflicts: ['status'],
+  });
 });
 
 test.each([
@@ -62,7 +73,10 @@ function deviceOf(person, task, acknowledged) {
       status: () => [taskRoutes.setStatus, { ...base, status: ['open', 'inProgress', 'done'][value % 3] }],
       tick: () => [taskRoutes.tick, { origin, done: value > 1 }],
       comment: () => [taskRoutes.comment, { id: text, body: text }],
-      step: () => [taskRoutes.update, { ...base, baseChecklist: steps, checklist: (steps = [...steps, { id: text, text }]) }],
+      step: () => [
+        taskRoutes.update,
+        { ...base, baseChecklist: steps, checklist: (steps = [...steps, { id: text, text }]) },
+      ],
     };
     const [route, body] = requests[kind]();
     queue.push({ kind, text, route, input: { params: { ...params, itemId: item.id }, body } });
@@ -120,17 +134,26 @@ test('random offline edits from three devices end in agreement, with nothing ack
     expect(final.title).toBe(texts('title').at(-1) ?? task.title);
     expect(final.description).toBe(texts('description').at(-1) ?? '');
     expect(final.checklist.map(({ text }) => text).sort()).toEqual(['One', 'Two', ...texts('step')].sort());
-    expect((await ana.all(taskRoutes.comments, { params: task })).map(({ body }) => body).reverse()).toEqual(texts('comment'));
+    expect((await ana.all(taskRoutes.comments, { params: task })).map(({ body }) => body).reverse()).toEqual(
+      texts('comment'),
+    );
 
     // Each change of status or tick starts from the one before, and the last is the task as it stands.
     const history = (await ana.all(taskRoutes.timeline, { params: task })).reverse().flatMap(({ changes }) => changes);
     const statuses = history.filter(({ field }) => field === 'status');
     expect([...statuses.map(({ from }) => from), final.status]).toEqual(['open', ...statuses.map(({ to }) => to)]);
     for (const { text, done } of final.checklist) {
-      expect(history.findLast(({ field, from, to }) => field === 'tick' && (from ?? to) === text)?.to === text).toBe(done);
+      expect(history.findLast(({ field, from, to }) => field === 'tick' && (from ?? to) === text)?.to === text).toBe(
+        done,
+      );
     }
     for (const socket of sockets) {
-      const latest = () => socket.records('task:update').filter(({ id }) => id === task.id).sort((a, b) => a.version - b.version).at(-1);
+      const latest = () =>
+        socket
+          .records('task:update')
+          .filter(({ id }) => id === task.id)
+          .sort((a, b) => a.version - b.version)
+          .at(-1);
       await expect.poll(latest).toEqual({ ...final, can: expect.anything(), isMine: expect.anything() });
     }
   });
@@ -138,7 +161,9 @@ test('random offline edits from three devices end in agreement, with nothing ack
 });
 
 test('merging steps keeps what either side added, and takes a one-sided change as it is', () => {
-  const steps = fc.uniqueArray(fc.record({ id: fc.constantFrom(...'abcdef'), text: fc.constantFrom('x', 'y') }), { selector: ({ id }) => id });
+  const steps = fc.uniqueArray(fc.record({ id: fc.constantFrom(...'abcdef'), text: fc.constantFrom('x', 'y') }), {
+    selector: ({ id }) => id,
+  });
   const property = fc.property(steps, steps, steps, (base, mine, theirs) => {
     const texts = (list) => list.map(({ id, text }) => id + text);
     expect(texts(mergeSteps(base, mine, base).steps)).toEqual(texts(mine));

@@ -8,10 +8,14 @@ test('an assignee is told, and finishes the task while the creator watches', asy
   const { ana, wei } = await depot();
   const live = await ana.connect();
   const task = await create(ana, { assigneeUserId: wei.id, checklist: [{ text: 'Ask' }] });
-  expect(await wei.all(notificationRoutes.list)).toMatchObject([{ kind: 'task', targetId: task.id, link: `/tasks/${task.id}` }]);
+  expect(await wei.all(notificationRoutes.list)).toMatchObject([
+    { kind: 'task', targetId: task.id, link: `/tasks/${task.id}` },
+  ]);
   await tick(wei, task, 0);
   await move(wei, task, 'done');
-  await expect.poll(() => live.records('task:update').at(-1)).toMatchObject({ status: 'done', checklist: [{ done: true }] });
+  await expect
+    .poll(() => live.records('task:update').at(-1))
+    .toMatchObject({ status: 'done', checklist: [{ done: true }] });
   expect(await noticesOf(ana)).toEqual(['Wei Chen finished a task']);
   expect(await noticesOf(wei)).toEqual(['Ana Ribeiro assigned you a task']);
 });
@@ -23,11 +27,20 @@ test('each role can do what the manual says, and no more', async () => {
   const roles = { creator: ana, holder: wei, admin: maya, member: kim, outsider: sam };
   const actions = {
     see: [read, [200, 200, 200, 200, 404]],
-    comment: [(who, task) => who.call(taskRoutes.comment, { params: task, body: { body: 'Hi' } }), [200, 200, 200, 200, 404]],
+    comment: [
+      (who, task) => who.call(taskRoutes.comment, { params: task, body: { body: 'Hi' } }),
+      [200, 200, 200, 200, 404],
+    ],
     status: [(who, task) => move(who, task, 'done'), [200, 200, 403, 403, 404]],
     tick: [(who, task) => tick(who, task, 0), [200, 200, 403, 403, 404]],
-    attach: [(who, task) => who.call(taskRoutes.attach, { params: task, body: { fileIds: [] } }), [200, 200, 403, 403, 404]],
-    handBack: [(who, task) => who.call(taskRoutes.handBack, { params: task, body: { reason: 'No' } }), [403, 200, 403, 403, 404]],
+    attach: [
+      (who, task) => who.call(taskRoutes.attach, { params: task, body: { fileIds: [] } }),
+      [200, 200, 403, 403, 404],
+    ],
+    handBack: [
+      (who, task) => who.call(taskRoutes.handBack, { params: task, body: { reason: 'No' } }),
+      [403, 200, 403, 403, 404],
+    ],
     release: [(who, task) => who.call(taskRoutes.release, { params: task }), [403, 200, 403, 403, 404]],
     reschedule: [(who, task) => edit(who, task, { dueDate: '2099-01-01' }), [200, 403, 200, 403, 404]],
     reassign: [(who, task) => edit(who, task, { assigneeUserId: kim.id }), [200, 403, 200, 403, 404]],
@@ -38,7 +51,11 @@ test('each role can do what the manual says, and no more', async () => {
   for (const [name, [act, expected]] of Object.entries(actions)) {
     const outcomes = [];
     for (const person of Object.values(roles)) {
-      const task = await create(ana, { assigneeGroupId: group.id, assigneeUserId: wei.id, checklist: [{ text: 'Ask' }] });
+      const task = await create(ana, {
+        assigneeGroupId: group.id,
+        assigneeUserId: wei.id,
+        checklist: [{ text: 'Ask' }],
+      });
       outcomes.push(await outcome(act(person, task)));
       if (outcomes.at(-1) !== 200) expect(await read(ana, task)).toEqual(task);
     }
@@ -90,7 +107,12 @@ test('comments and changes share a timeline, and a mention reaches only those wh
   await Promise.all([1, 2].map(() => wei.call(taskRoutes.comment, { params: task, body })));
   expect(await ana.all(taskRoutes.timeline, { params: task })).toMatchObject([
     { id: body.id, mentioned: [{ id: maya.id }], changes: [] },
-    { changes: [{ field: 'title', from: 'Order gloves', to: 'Order boots' }, { field: 'priority', from: 'normal', to: 'high' }] },
+    {
+      changes: [
+        { field: 'title', from: 'Order gloves', to: 'Order boots' },
+        { field: 'priority', from: 'normal', to: 'high' },
+      ],
+    },
   ]);
   expect(await ana.all(taskRoutes.comments, { params: task })).toMatchObject([{ author: { id: wei.id } }]);
   expect(await noticesOf(ana)).toEqual(['Wei Chen commented on Order boots']);
@@ -101,7 +123,8 @@ test('comments and changes share a timeline, and a mention reaches only those wh
 test('a file is readable by exactly those who see its task', async () => {
   const { server, ana, wei, sam } = await depot();
   const upload = (person) => person.call(fileRoutes.upload, { file: { name: 'plan.txt', content: 'exits' } });
-  const fetches = (file, ...people) => Promise.all(people.map((who) => outcome(who.call(fileRoutes.download, { params: file }))));
+  const fetches = (file, ...people) =>
+    Promise.all(people.map((who) => outcome(who.call(fileRoutes.download, { params: file }))));
   const [plan, photo] = [await upload(ana), await upload(wei)];
   const task = await create(ana, { assigneeUserId: wei.id, fileIds: [plan.fileId] });
   await wei.call(taskRoutes.attach, { params: task, body: { fileIds: [photo.fileId] } });
@@ -130,7 +153,8 @@ test("a task made from a message links back to it, and shows in its group's chat
 test('a template is personal or shared with a group, and its author or an admin changes it', async () => {
   const { maya, ana, wei, sam, group } = await depot();
   const save = (person, body) => person.call(taskTemplateRoutes.create, { body });
-  const titles = async (person) => (await person.all(taskTemplateRoutes.list, { query: { limit: 1 } })).map(({ title }) => title);
+  const titles = async (person) =>
+    (await person.all(taskTemplateRoutes.list, { query: { limit: 1 } })).map(({ title }) => title);
   await save(ana, { title: 'Mine' });
   const shared = await save(ana, { title: 'Opening', groupId: group.id, checklist: [{ text: 'Lights' }] });
   expect([await titles(ana), await titles(wei), await titles(sam)]).toEqual([['Mine', 'Opening'], ['Opening'], []]);

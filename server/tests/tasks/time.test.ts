@@ -12,17 +12,44 @@ const timed = async (person) => (await noticesOf(person)).filter((title) => /due
 test('an all-day task keeps its date, and is overdue only once that day has ended', async () => {
   const { ana } = await depot({ startAt });
   const task = await create(ana, { dueDate: '2027-03-01', timeZone: 'Pacific/Auckland' });
-  expect(task).toMatchObject({ dueDate: '2027-03-01', dueAt: '2027-03-01T10:59:59.999Z', remindAt: '2027-02-28T20:00:00.000Z' });
-  expect(['10:59:59', '11:00:00'].map((time) => isOverdue(task, Date.parse(`2027-03-01T${time}Z`)))).toEqual([false, true]);
+  expect(task).toMatchObject({
+    dueDate: '2027-03-01',
+    dueAt: '2027-03-01T10:59:59.999Z',
+    remindAt: '2027-02-28T20:00:00.000Z',
+  });
+  expect(['10:59:59', '11:00:00'].map((time) => isOverdue(task, Date.parse(`2027-03-01T${time}Z`)))).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test.each([
-  ['weekly across a clock change', { dueAt: '2027-03-08T14:00:00Z', timeZone: 'America/New_York' }, { every: 'week' }, ['2027-03-15T13:00', '2027-03-22T13:00']],
-  ['at a time that one night skips', { dueAt: '2027-03-13T07:30:00Z', timeZone: 'America/New_York' }, { every: 'day' }, ['2027-03-14T07:30', '2027-03-15T06:30']],
+  [
+    'weekly across a clock change',
+    { dueAt: '2027-03-08T14:00:00Z', timeZone: 'America/New_York' },
+    { every: 'week' },
+    ['2027-03-15T13:00', '2027-03-22T13:00'],
+  ],
+  [
+    'at a time that one night skips',
+    { dueAt: '2027-03-13T07:30:00Z', timeZone: 'America/New_York' },
+    { every: 'day' },
+    ['2027-03-14T07:30', '2027-03-15T06:30'],
+  ],
   ['on the 31st', { dueDate: '2027-01-31' }, { every: 'month' }, ['2027-02-28', '2027-03-31', '2027-04-30']],
   ['on 29 February', { dueDate: '2028-02-29' }, { every: 'year', interval: 2 }, ['2030-02-28', '2032-02-29']],
-  ['on weekdays of every other week', { dueDate: '2027-01-06' }, { every: 'week', interval: 2, weekdays: [0, 1, 3] }, ['2027-01-10', '2027-01-18', '2027-01-20']],
-  ['until a day', { dueDate: '2027-01-06' }, { every: 'day', interval: 3, until: '2027-01-09' }, ['2027-01-09', undefined]],
+  [
+    'on weekdays of every other week',
+    { dueDate: '2027-01-06' },
+    { every: 'week', interval: 2, weekdays: [0, 1, 3] },
+    ['2027-01-10', '2027-01-18', '2027-01-20'],
+  ],
+  [
+    'until a day',
+    { dueDate: '2027-01-06' },
+    { every: 'day', interval: 3, until: '2027-01-09' },
+    ['2027-01-09', undefined],
+  ],
 ])('a task repeats %s', async (_, due, repeat, expected) => {
   const { ana } = await depot({ startAt });
   let task = await create(ana, { ...due, repeat });
@@ -41,7 +68,9 @@ test('the next occurrence appears once, with a fresh checklist, and downtime cau
   await move(ana, first, 'open');
   await server.advance(5 * HOUR);
   await move(ana, first, 'done');
-  expect(await tasksOf(ana)).toMatchObject([{ dueAt: '2027-01-05T12:00:00.000Z', seriesId: first.seriesId, checklist: [{ done: false }] }]);
+  expect(await tasksOf(ana)).toMatchObject([
+    { dueAt: '2027-01-05T12:00:00.000Z', seriesId: first.seriesId, checklist: [{ done: false }] },
+  ]);
   await server.restart(30 * DAY);
   await server.advance();
   expect((await tasksOf(ana)).map(({ dueAt }) => dueAt.slice(0, 10))).toEqual(['2027-01-05', '2027-02-04']);
@@ -53,7 +82,9 @@ test('one occurrence or the series is edited, skipped or stopped', async () => {
   const first = await create(ana, { dueDate: '2027-01-06', repeat: { every: 'week' } });
   const second = await finish(await edit(ana, first, { title: 'Once', dueDate: '2027-01-08' }));
   expect(second).toMatchObject({ title: 'Order gloves', dueDate: '2027-01-13' });
-  const third = await finish(await edit(ana, second, { title: 'Always', dueDate: '2027-01-14', assigneeUserId: wei.id, scope: 'series' }));
+  const third = await finish(
+    await edit(ana, second, { title: 'Always', dueDate: '2027-01-14', assigneeUserId: wei.id, scope: 'series' }),
+  );
   expect(third).toMatchObject({ title: 'Always', dueDate: '2027-01-21', assigneeUserId: wei.id });
   await ana.call(taskRoutes.remove, { params: third });
   const [fourth] = await tasksOf(wei);
@@ -64,25 +95,33 @@ test('one occurrence or the series is edited, skipped or stopped', async () => {
   expect(await finish(await edit(ana, restored, { repeat: null }))).toBeUndefined();
 });
 
-test.each(['UTC', 'Pacific/Kiritimati'])('a reminder and one overdue notice survive a restart (server in %s)', async (zone) => {
-  vi.stubEnv('TZ', zone);
-  onTestFinished(() => void vi.unstubAllEnvs());
-  const { server, ana, wei } = await depot({ startAt });
-  await create(ana, { assigneeUserId: wei.id, dueAt: NOON });
-  await server.restart(3 * HOUR - MINUTE);
-  await server.advance();
-  expect(await timed(wei)).toEqual([]);
-  await server.advance(MINUTE);
-  expect([await timed(wei), await timed(ana)]).toEqual([[DUE_SOON], []]);
-  await server.advance(HOUR);
-  await server.advance(3 * DAY);
-  expect([await timed(wei), await timed(ana)]).toEqual([[DUE_SOON, OVERDUE], [OVERDUE]]);
-});
+test.each(['UTC', 'Pacific/Kiritimati'])(
+  'a reminder and one overdue notice survive a restart (server in %s)',
+  async (zone) => {
+    vi.stubEnv('TZ', zone);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const { server, ana, wei } = await depot({ startAt });
+    await create(ana, { assigneeUserId: wei.id, dueAt: NOON });
+    await server.restart(3 * HOUR - MINUTE);
+    await server.advance();
+    expect(await timed(wei)).toEqual([]);
+    await server.advance(MINUTE);
+    expect([await timed(wei), await timed(ana)]).toEqual([[DUE_SOON], []]);
+    await server.advance(HOUR);
+    await server.advance(3 * DAY);
+    expect([await timed(wei), await timed(ana)]).toEqual([[DUE_SOON, OVERDUE], [OVERDUE]]);
+  },
+);
 
 test('a reminder moves with the due time, can be snoozed, and stops when the task is finished', async () => {
   const { server, ana } = await depot({ startAt });
-  const task = await edit(ana, await create(ana, { dueAt: NOON }), { dueAt: '2027-01-04T18:00:00Z', reminderMinutes: 180 });
-  expect(await ana.call(taskRoutes.reminders)).toEqual([{ taskId: task.id, title: task.title, at: '2027-01-04T15:00:00.000Z' }]);
+  const task = await edit(ana, await create(ana, { dueAt: NOON }), {
+    dueAt: '2027-01-04T18:00:00Z',
+    reminderMinutes: 180,
+  });
+  expect(await ana.call(taskRoutes.reminders)).toEqual([
+    { taskId: task.id, title: task.title, at: '2027-01-04T15:00:00.000Z' },
+  ]);
   await server.advance(6 * HOUR);
   const until = '2027-01-04T16:00:00.000Z';
   expect((await ana.call(taskRoutes.snooze, { params: task, body: { until } })).remindAt).toBe(until);
@@ -110,6 +149,8 @@ test('assignments that stay unseen are mailed in one message', async () => {
   const { server, ana, wei } = await depot({ env: box.env });
   for (const title of ['Order gloves', 'Count radios']) await create(ana, { title, assigneeUserId: wei.id });
   await server.advance(12 * MINUTE);
-  await expect.poll(() => box.messages).toMatchObject([{ to: wei.email, text: expect.stringContaining('Count radios') }]);
+  await expect
+    .poll(() => box.messages)
+    .toMatchObject([{ to: wei.email, text: expect.stringContaining('Count radios') }]);
   expect(box.messages[0].text).toContain('Order gloves');
 });

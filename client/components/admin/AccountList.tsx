@@ -1,38 +1,97 @@
-import { consoleRoutes } from '@muster/contract';
-import { router } from 'expo-router';
+import { consoleRoutes, type PeopleFilter } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { PersonRow } from '@/components/directory/PersonRow';
-import { Button, PagedList, PageHeader, Screen, SearchField, Tag } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { Button, IconButton, PagedList, PageHeader, Screen, SearchField, Text } from '@/components/ui';
+import { usePeopleSelection } from '@/hooks/directory/usePeopleSelection';
+import { useRoomy } from '@/hooks/directory/useRoomy';
+import { useAction } from '@/hooks/useAction';
+import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useHasRole } from '@/hooks/useMe';
+import { useWide } from '@/hooks/useWide';
+import { api } from '@/services/api';
+import { saveText } from '@/services/files/transfer';
+import { countOf } from '@/utils/text';
+import { AccountRow, ColumnHeadings, TickBox } from './AccountRow';
+import { BulkActions } from './BulkActions';
+import { PeopleFilters } from './PeopleFilters';
+
+
+
+function HeaderButtons({ filter }: { filter: PeopleFilter }) {
+  const add = () => router.push('/admin/people/new');
+  const download = useAction(async () => {
+    const csv = await api(consoleRoutes.exportPeople, { query: filter }, { responseType: 'text', timeout: 0 });
+    // Decoding dropped the mark by which Excel knows UTF-8.
+    await saveText('people.csv', `\ufeff${String(csv).replace(/^\ufeff/, '')}`);
+  });
+  return useWide() ? (
+    <View className="flex-row gap-2 pr-4">
+      <Button kind="secondary" label="Export CSV" busy={download.isPending} onPress={download.run} />
+      <Button icon="add" label="Add person" onPress={add} />
+    </View>
+  ) : (
+    <>
+      <IconButton name="download" label="Export CSV" disabled={download.isPending} onPress={download.run} />
+      <IconButton name="add" label="Add person" onPress={add} />
+    </>
+  );
+}
 
 export function AccountList() {
+  const [wide, isAdmin] = [useWide(), useHasRole('directoryAdmin')];
+  const hasColumns = useRoomy();
   const [typed, setTyped] = useState('');
-  const accounts = usePages(consoleRoutes.people, { query: { q: useDebounced(typed) } }, { holdPrevious: true });
-  const header = (
-    <PageHeader title="People" back="/admin" besideList>
-      <Button kind="plain" icon="add" label="Add person" onPress={() => router.push('/admin/people/new')} />
-    </PageHeader>
-  );
+  // The filters are in the address, so that the overview can link to them.
+  const { q: _, ...chosen } = consoleRoutes.countPeople.query.safeParse(useLocalSearchParams()).data ?? {};
+  const filter: PeopleFilter = { ...chosen, q: useDebounced(typed.trim()) };
+  const options = { holdPrevious: true, alwaysFresh: true };
+  const accounts = usePages(consoleRoutes.people, { query: filter }, options);
+  const total = useAnswer(consoleRoutes.countPeople, { query: filter }, options).data?.total;
+  const selection = usePeopleSelection(filter);
+  const count = selection.ids.size;
+
+  function clearFilters() {
+    setTyped('');
+    router.setParams(Object.fromEntries(Object.keys(chosen).map((name) => [name, undefined])));
+  }
+
   return (
-    <Screen header={header}>
-      <View className="px-4 pb-2">
-        <SearchField placeholder="Search by name or address" value={typed} onChangeText={setTyped} />
+    <Screen header={<PageHeader title="People" back="/admin" besideList>{isAdmin && <HeaderButtons filter={filter} />}</PageHeader>}>
+      <View className={wide ? 'px-6' : 'px-4'}>
+        <SearchField placeholder="Name, address or employee ID" maxLength={254} value={typed} onChangeText={setTyped} />
       </View>
+      <PeopleFilters filter={filter} onChange={(changes) => router.setParams(changes)} />
+      <View className={`min-h-14 flex-row items-center ${wide ? 'pr-6' : 'pr-4'} ${isAdmin ? (hasColumns ? 'pl-4' : 'pl-1.5') : wide ? 'pl-6' : 'pl-4'}`}>
+        {isAdmin && !!total && (
+          <TickBox label="Select everyone listed" checked={count > 0 && (count >= total || 'mixed')} onChange={count > 0 ? selection.clear : selection.selectAll} />
+        )}
+        <Text role="status" tone="muted" className="flex-1">
+          {!!total && (count > 0 ? `${count.toLocaleString()} of ${total.toLocaleString()} selected` : countOf(total, 'person', 'people'))}
+        </Text>
+        {count > 0 && <BulkActions userIds={[...selection.ids]} onDone={selection.clear} />}
+      </View>
+      {hasColumns && accounts.items.length > 0 && <ColumnHeadings indented={isAdmin} />}
       <PagedList
+        key={JSON.stringify(filter)}
         query={accounts}
         items={accounts.items}
         keyExtractor={(account) => account.id}
         renderItem={({ item }) => (
-          <PersonRow
-            person={item}
-            subtitle={item.email}
-            trailing={item.status === 'disabled' && <Tag label="Disabled" tone="danger" />}
+          <AccountRow
+            account={item}
+            hasColumns={hasColumns}
+            selection={isAdmin ? { checked: selection.ids.has(item.id), onChange: () => selection.toggle(item.id) } : undefined}
             onPress={() => router.push(`/admin/people/${item.id}`)}
           />
         )}
-        empty={{ icon: 'person-search', title: 'Nobody matches', message: 'Try the start of a name or an address.' }}
+        empty={{
+          icon: 'person-search',
+          title: 'Nobody matches',
+          message: 'Try the start of a name or an address, or fewer filters.',
+          action: { label: 'Show everyone', onPress: clearFilters },
+        }}
       />
     </Screen>
   );

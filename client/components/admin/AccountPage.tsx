@@ -1,38 +1,68 @@
-import { accountAdminRoutes, consoleRoutes, type Account } from '@muster/contract';
-import { useLocalSearchParams } from 'expo-router';
+import { accountAdminRoutes, type Account } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { AccountAccess } from '@/components/credentials/AccountAccess';
 import { PersonSummary } from '@/components/directory/PersonSummary';
-import { Button, Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
+import { PhotoButtons } from '@/components/directory/PhotoButtons';
+import { describeRoles } from '@/components/directory/roles';
+import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody } from '@/components/ui';
+import { useRoomy } from '@/hooks/directory/useRoomy';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
-import { api } from '@/services/api';
-import { refetch, storeAnswer } from '@/services/offline/cache';
+import { refetchPeople } from '@/services/directory/refetchPeople';
+import { saveAccount } from '@/services/directory/saveAccount';
 import { askToConfirm } from '@/stores/prompts';
-import { TemporaryPasswordCard } from './TemporaryPasswordCard';
 
-function AccountControls({ account }: { account: Account }) {
-  const input = { params: { id: account.id } };
-  const isActive = account.status === 'active';
-  const issue = useAction(async () => {
-    const message = `${account.name} is signed out everywhere, and their current password stops working.`;
-    if (await askToConfirm({ title: 'Issue a temporary password?', message, action: 'Issue' }))
-      return api(accountAdminRoutes.issueCredentials, input);
-  });
-  const toggle = useAction(async () => {
-    const body = { status: isActive ? 'disabled' : 'active' } as const;
-    storeAnswer(accountAdminRoutes.get, input, await api(accountAdminRoutes.update, { ...input, body }));
-    await refetch(consoleRoutes.people);
-  });
+
+const DISABLED_BECAUSE: Record<NonNullable<Account['disabledBy']>, string> = {
+  admin: 'An admin disabled this account. No import or sync will enable it.',
+  import: 'An import disabled this account. A later one can enable it.',
+  sync: 'A sync disabled this account. A later one can enable it.',
+  expiry: 'This account has passed its end date.',
+};
+
+function StatusButton({ account }: { account: Account }) {
+  const enable = useAction(() => saveAccount(account.id, { status: 'active' }));
+  const disable = useAction(() => saveAccount(account.id, { status: 'disabled' }));
+  async function askToDisable() {
+    const message = 'They are signed out everywhere and leave the directory. Their messages and tasks stay.';
+    if (await askToConfirm({ title: `Disable ${account.name}?`, message, action: 'Disable', destructive: true })) disable.run();
+  }
+  return account.status === 'active' ? (
+    <Button kind="caution" label="Disable account" busy={disable.isPending} onPress={askToDisable} />
+  ) : (
+    <Button kind="secondary" label="Enable account" busy={enable.isPending} onPress={enable.run} />
+  );
+}
+
+function AccountDetails({ account }: { account: Account }) {
+  const hasColumns = useRoomy();
+  const { can, disabledBy } = account;
+  const moreFields = {
+    'Employee ID': account.employeeId ?? '',
+    Company: account.company,
+    Sponsor: account.sponsor?.name ?? '',
+    Roles: describeRoles(account.roles),
+  };
   return (
-    <ScrollBody>
-      <PersonSummary person={account} />
-      {issue.result && <TemporaryPasswordCard email={account.email} password={issue.result.temporaryPassword} />}
-      {isActive && <Button icon="key" label="Issue temporary password" busy={issue.isPending} onPress={issue.run} />}
-      <Button
-        kind={isActive ? 'caution' : 'secondary'}
-        label={isActive ? 'Disable account' : 'Enable account'}
-        busy={toggle.isPending}
-        onPress={toggle.run}
-      />
+    <ScrollBody full={hasColumns}>
+      <View className={hasColumns ? 'flex-row items-start gap-6' : 'gap-4'}>
+        <View className={`gap-4 ${hasColumns ? 'w-[340px]' : ''}`}>
+          <PersonSummary person={account} moreFields={moreFields}>
+            {can.manage && <PhotoButtons person={account} onChanged={refetchPeople} />}
+          </PersonSummary>
+          {can.manage && (
+            <View className="gap-2">
+              <Button kind="secondary" icon="edit" label="Edit profile and roles" onPress={() => router.push(`/admin/people/${account.id}/edit`)} />
+              <StatusButton account={account} />
+            </View>
+          )}
+        </View>
+        <View className={`gap-4 ${hasColumns ? 'max-w-[720px] flex-1' : ''}`}>
+          <Notice kind="info" text={disabledBy && DISABLED_BECAUSE[disabledBy]} />
+          <AccountAccess account={account} />
+        </View>
+      </View>
     </ScrollBody>
   );
 }
@@ -40,9 +70,9 @@ function AccountControls({ account }: { account: Account }) {
 export function AccountPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen header={<PageHeader back="/admin/people" />}>
-      <Loaded query={useAnswer(accountAdminRoutes.get, { params: { id } })}>
-        {(account) => <AccountControls key={account.id} account={account} />}
+    <Screen header={<PageHeader title="Account" back="/admin/people" />}>
+      <Loaded query={useAnswer(accountAdminRoutes.get, { params: { id } }, { alwaysFresh: true })}>
+        {(account) => <AccountDetails key={account.id} account={account} />}
       </Loaded>
     </Screen>
   );

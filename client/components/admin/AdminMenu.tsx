@@ -1,26 +1,43 @@
-import { ScrollView } from 'react-native';
+import { usePathname } from 'expo-router';
+import { ScrollView, View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Icon, Row, Screen, type IconName } from '@/components/ui';
+import { Icon, Row, Screen, SectionLabel, type IconName } from '@/components/ui';
+import { useHasRole } from '@/hooks/useMe';
 import { useOpen } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
 
-const PAGES: { path: string; title: string; icon: IconName }[] = [
-  { path: '/admin/people', title: 'People', icon: 'people-outline' },
-  { path: '/admin/import', title: 'Import staff', icon: 'upload-file' },
-];
+type Page = { path: string; title: string; icon: IconName };
+
+const PEOPLE: Page = { path: '/admin/people', title: 'People', icon: 'people-outline' };
+const ADMIN_PAGES: Record<string, Page[]> = {
+  Directory: [
+    { path: '/admin/overview', title: 'Overview', icon: 'space-dashboard' },
+    PEOPLE,
+    { path: '/admin/import', title: 'Import staff', icon: 'upload-file' },
+    { path: '/admin/audit', title: 'Audit log', icon: 'history' },
+  ],
+  Settings: [
+    { path: '/admin/organisation', title: 'Organisation', icon: 'apartment' },
+    { path: '/admin/sign-in-policy', title: 'Sign-in policy', icon: 'policy' },
+    { path: '/admin/work-credentials', title: 'LDAP and AD', icon: 'dns' },
+    { path: '/admin/work-credentials-sso', title: 'Single sign-on', icon: 'login' },
+  ],
+};
 
 export function AdminMenu() {
   const { open, isOpen } = useOpen();
+  const [wide, pathname] = [useWide(), usePathname()];
+ const sections = useHasRole('directoryAdmin') ? ADMIN_PAGES : { Directory: [PEOPLE] };
   return (
     <Screen list header={<TabHeader title="Admin" />}>
       <ScrollView>
-        {PAGES.map(({ path, title, icon }) => (
-          <Row
-            key={path}
-            title={title}
-            leading={<Icon name={icon} colour="link" />}
-            current={isOpen(path)}
-            onPress={() => open(path)}
-          />
+        {Object.entries(sections).map(([section, pages]) => (
+          <View key={section} className="pb-3">
+            <SectionLabel className="px-4 py-2">{section}</SectionLabel>
+            {pages.map(({ path, title, icon }) => (
+              <Row key={path} title={title} leading={<Icon name={icon} colour="link" />} current={isOpen(path) || (path === '/admin/overview' && wide && pathname === '/admin')} onPress={() => open(path)} />
+            ))}
+          </View>
         ))}
       </ScrollView>
     </Screen>

@@ -1,50 +1,130 @@
-import { consoleRoutes, directoryRoutes } from '@muster/contract';
-import { Button, Card, PageHeader, Screen, ScrollBody, Text } from '@/components/ui';
+import { directoryRoutes, STAFF_FIELDS, type ImportPreview, type ImportReport } from '@muster/contract';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { LineProblems } from '@/components/files/LineProblems';
+import { SheetChooser } from '@/components/files/SheetChooser';
+import { Button, Notice, PageHeader, ProgressBar, Screen, ScrollBody, SwitchRow, Text } from '@/components/ui';
+import { useSheetPreview } from '@/hooks/files/useSheetPreview';
 import { useAction } from '@/hooks/useAction';
-import { pickDocument } from '@/services/files/pick';
+import { useOpen } from '@/hooks/useOpen';
+import { refetchPeople } from '@/services/directory/refetchPeople';
 import { uploadTo } from '@/services/files/upload';
-import { refetch } from '@/services/offline/cache';
+import { onServerEvent } from '@/services/realtime/events';
+import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
+import { ImportLines } from './ImportLines';
+import { describeImport } from './wording';
 
-const MAX_PROBLEMS_SHOWN = 100;
+function LoadingProgress() {
+  const [fraction, setFraction] = useState(0);
+  useEffect(() => onServerEvent('import:progress', ({ done, total }) => setFraction(done / total)), []);
+  return (
+    <View className="gap-2">
+      <ProgressBar fraction={fraction} label="Importing" />
+      <Text tone="muted">{fraction ? `Importing… ${Math.round(fraction * 100)}%` : 'Checking the file…'}</Text>
+    </View>
+  );
+}
+
+function Outcome({ report, fileName, onRestart }: { report: ImportReport; fileName: string; onRestart(): void }) {
+  const { open } = useOpen();
+  return (
+    <ScrollBody>
+      <Notice kind="success" text={`Imported ${fileName}: ${describeImport(report)}.`} />
+      {report.created > 0 && (
+        <Text tone="muted">
+          New people cannot sign in yet. Select them in People to invite them or issue passwords.
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="Open People" onPress={() => open(report.created > 0 ? '/admin/people?standing=none' : '/admin/people')} />
+        <Button kind="secondary" label="Import another file" onPress={onRestart} />
+      </View>
+      <LineProblems problems={report.problems} fileName={fileName} />
+    </ScrollBody>
+  );
+}
+
+function confirmDisabling({ absent = 0, disabledByStatus }: ImportPreview) {
+  const people = countOf(absent + disabledByStatus, 'person', 'people');
+  const reasons = [
+    absent > 0 && `Absent from the file: ${absent.toLocaleString()}.`,
+    disabledByStatus > 0 && `Marked as having left: ${disabledByStatus.toLocaleString()}.`,
+  ].filter(Boolean);
+  const message = `${reasons.join(' ')} They are signed out at once. Their messages and tasks stay.`;
+  return reasons.length === 0 || askToConfirm({ title: `Disable ${people}?`, message, action: `Disable ${people}`, destructive: true });
+}
 
 export function StaffImport() {
+  const [isWholeList, setWholeList] = useState(false);
+  const [report, setReport] = useState<ImportReport>();
+  const wholeList = String(isWholeList);
+  const sheet = useSheetPreview(wholeList, (file, columns) => uploadTo(directoryRoutes.previewImport, { query: { columns, wholeList } }, file));
+  const { file, preview } = sheet;
+  const changeCount = preview ? preview.created + preview.updated + (preview.absent ?? 0) : 0;
+
   const load = useAction(async () => {
-    const file = await pickDocument();
-    const report = file && (await uploadTo(directoryRoutes.importStaff, { query: {} }, file));
-    for (const route of [consoleRoutes.people, directoryRoutes.search, directoryRoutes.departments])
-      void refetch(route);
-    return report;
+    const query = { columns: sheet.columns, wholeList, confirmAbsent: preview!.absent };
+    try {
+      setReport(await uploadTo(directoryRoutes.importStaff, { query }, file!));
+    } catch (error) {
+      sheet.refresh();
+      throw error;
+    } finally {
+      refetchPeople();
+    }
   });
-  const report = load.result;
+
+  function restart() {
+    sheet.clear();
+    setWholeList(false);
+    setReport(undefined);
+  }
+
   return (
     <Screen header={<PageHeader title="Import staff" back="/admin" besideList />}>
-      <ScrollBody>
-        <Text tone="muted">
-          Load a CSV file with a column for e-mail and one or two for the name. Job title, department and status are
-          read too.
-        </Text>
-        <Button
-          icon="upload-file"
-          label="Choose a file"
-          className="self-start"
-          busy={load.isPending}
-          onPress={load.run}
-        />
-        {report && (
-          <Card>
-            <Text size="row">
-              {report.created.toLocaleString()} created, {report.updated.toLocaleString()} updated,{' '}
-              {report.unchanged.toLocaleString()} unchanged, {countOf(report.problems.length, 'problem')}
-            </Text>
-            {report.problems.slice(0, MAX_PROBLEMS_SHOWN).map(({ line, message }) => (
-              <Text key={line} tone="danger">
-                Line {line}: {message}
+      {report && file ? (
+        <Outcome report={report} fileName={file.name} onRestart={restart} />
+      ) : load.isPending ? (
+        <ScrollBody>
+          <LoadingProgress />
+        </ScrollBody>
+      ) : (
+        <>
+          <ScrollBody full={!!file}>
+            {!file && (
+              <Text tone="muted">
+                Load an export from your HR system, Active Directory, Entra, Google Workspace or Okta. It needs a column for
+                the e-mail address, and one or two for the name. Passwords and roles are never read.
               </Text>
-            ))}
-          </Card>
-        )}
-      </ScrollBody>
+            )}
+            <SheetChooser sheet={sheet} fields={STAFF_FIELDS} />
+            {sheet.layout || isWholeList ? (
+              <SwitchRow
+                label="This file is the whole staff list"
+                detail="Staff who are absent from it are disabled. You and external users never are."
+                checked={isWholeList}
+                onChange={setWholeList}
+              />
+            ) : null}
+            {preview && file && <ImportLines preview={preview} fileName={file.name} onReviewed={sheet.refresh} />}
+          </ScrollBody>
+          {preview && (
+            <View className="flex-row items-center gap-3 border-t border-hairline px-4 py-3">
+              <Text role="status" tone="muted" className="flex-1">
+                {changeCount > 0 ? 'Nothing has changed yet.' : 'This file changes nothing.'}
+              </Text>
+              {changeCount > 0 && (
+                <Button
+                  label={`Import ${countOf(changeCount, 'change')}`}
+                  disabled={sheet.isBusy}
+                  onPress={async () => (await confirmDisabling(preview)) && load.run()}
+                />
+              )}
+            </View>
+          )}
+        </>
+      )}
     </Screen>
   );
 }

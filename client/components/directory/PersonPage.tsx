@@ -1,14 +1,17 @@
 import { directoryRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
+import { IconButton, Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useHasRole } from '@/hooks/useMe';
+import { openPath } from '@/hooks/useOpen';
 import { PersonActions } from './PersonActions';
 import { PersonSummary } from './PersonSummary';
 
 export function PersonPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <Screen header={<PageHeader back="/directory" besideList />}>
+  const isAdmin = useHasRole('directoryAdmin');
+ const header = (<PageHeader back="/directory" besideList>{isAdmin && <IconButton name="manage-accounts" label="Manage account" onPress={() => openPath(`/admin/people/${id}`)} />}</PageHeader>);
+ return ( <Screen header={header}>
       <Loaded query={useAnswer(directoryRoutes.person, { params: { id } })}>
         {(person) => (
           <ScrollBody>

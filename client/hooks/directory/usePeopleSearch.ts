@@ -5,12 +5,12 @@ import { api } from '@/services/api';
 import { keyOf } from '@/services/offline/cache';
 
 /** Searches once two characters have been typed. Until then it lists everyone. */
-export function usePeopleSearch(typed: string) {
+export function usePeopleSearch(typed: string, department?: string) {
   const settled = useDebounced(typed.trim());
   const q = settled.length >= MIN_SEARCH_LENGTH ? settled : '';
   const query = useInfiniteQuery({
-    queryKey: keyOf(directoryRoutes.search, { query: { q } }),
-    queryFn: ({ pageParam: page }) => api(directoryRoutes.search, { query: { q, page } }),
+    queryKey: keyOf(directoryRoutes.search, { query: { q, department } }),
+    queryFn: ({ pageParam: page }) => api(directoryRoutes.search, { query: { q, department, page } }),
     initialPageParam: 1,
     getNextPageParam: ({ total }, _, page) => (page * DIRECTORY_PAGE_SIZE < total ? page + 1 : null),
     placeholderData: keepPreviousData,
@@ -19,7 +19,8 @@ export function usePeopleSearch(typed: string) {
   return {
     ...query,
     q,
-    items: query.data?.pages.flatMap((page) => page.items) ?? [],
+    // Someone added between two pages pushes a person from one onto the next.
+ items: [...new Map(query.data?.pages.flatMap((page) => page.items.map((it) => [it.id, it] as const))).values()],
     total: query.data?.pages[0]?.total,
   };
 }

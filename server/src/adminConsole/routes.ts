@@ -1,5 +1,16 @@
 import { consoleRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
-import { listAccounts } from './queries';
+import { changePeople, renameOrganisation, reviewAddress } from './actions';
+import { exportAccounts } from './export';
+import { countAccounts, listAccountIds, listAccounts, loadOverview } from './queries';
 
-export const routes = [onRoute(consoleRoutes.people, ({ ctx, actor, query }) => listAccounts(ctx, actor, query))];
+export const routes = [
+  onRoute(consoleRoutes.people, ({ ctx, actor, query }) => listAccounts(ctx, actor, query)),
+  onRoute(consoleRoutes.countPeople, ({ ctx, query }) => countAccounts(ctx, query)),
+  onRoute(consoleRoutes.peopleIds, async ({ ctx, query }) => ({ ids: await listAccountIds(ctx, query) })),
+  onRoute(consoleRoutes.exportPeople, async ({ ctx, actor, query, reply }) => exportAccounts(ctx, actor, query, reply)),
+  onRoute(consoleRoutes.changePeople, ({ ctx, actor, body }) => changePeople(ctx, actor, body.userIds, body.change)),
+  onRoute(consoleRoutes.reviewAddress, ({ ctx, actor, params, body }) => ctx.write((tx) => reviewAddress(tx, actor, params.id, body))),
+  onRoute(consoleRoutes.overview, ({ ctx }) => loadOverview(ctx)),
+  onRoute(consoleRoutes.renameOrganisation, ({ ctx, actor, body }) => ctx.write((tx) => renameOrganisation(tx, actor, body.name))),
+];

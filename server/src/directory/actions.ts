@@ -8,6 +8,9 @@ import type { UserRow } from './tables';
 /** These people have just been disabled, by whatever cause. */
 export const peopleDisabled = defineHook<{ userIds: string[] }>();
 
+/** These people have just been given another address, by whatever cause. */
+export const addressesChanged = defineHook<{ userIds: string[] }>();
+
 export type PersonChanges = Partial<Omit<UserRow, 'id' | 'sortName' | 'nameParts' | 'disabledAt' | 'createdAt'>>;
 export type NewPerson = PersonChanges & { id?: string; email: string; name: string };
 
@@ -82,7 +85,9 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   await publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
-  const disabled = idsWhere((was, is) => was.status === 'active' && is.status === 'disabled');
+  const readdressed = idsWhere((was, is) => was.email !== is.email);
+ if (readdressed.length > 0) await addressesChanged.fire(tx, { userIds: readdressed });
+ const disabled = idsWhere((was, is) => was.status === 'active' && is.status === 'disabled');
   if (disabled.length > 0) await peopleDisabled.fire(tx, { userIds: disabled });
   return pairs.map(({ after }) => after);
 }

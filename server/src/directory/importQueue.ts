@@ -11,6 +11,7 @@ import { applyStaffChanges, STAFF_BATCH_SIZE, type StaffChange } from './staffCh
  */
 
 const BATCHES_STORED_TOGETHER = 10;
+const BATCHES_BETWEEN_PAUSES = 3;
 const TAKE_OVER_AFTER_MS = 10 * SECOND;
 
 export const latestImport = ({ db }: Scope) =>
@@ -40,7 +41,7 @@ const applyNextBatch = (ctx: Context) =>
 
 export interface Pacing {
   onProgress?(done: number, total: number): void;
-  /** A wait between batches, in which a server in another process can write. */
+  /** A wait every few batches, in which a server in another process can write. */
   pauseMs?: number;
 }
 
@@ -48,7 +49,7 @@ export interface Pacing {
 export async function finishImport(ctx: Context, { onProgress, pauseMs }: Pacing = {}): Promise<void> {
   for (let step = await applyNextBatch(ctx); step; step = await applyNextBatch(ctx)) {
     onProgress?.(step.done, step.total);
-    if (pauseMs) await sleep(pauseMs);
+    if (pauseMs && step.done % BATCHES_BETWEEN_PAUSES === 0) await sleep(pauseMs);
   }
 }
 

@@ -7,10 +7,10 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export { accessPerson, requireActivePeople } from './access';
-export { createPeople, peopleDisabled, updatePeople, updatePerson } from './actions';
+export { addressesChanged, createPeople, peopleDisabled, updatePeople, updatePerson } from './actions';
 export { latestImport } from './importQueue';
 export { importStaff } from './importStaff';
-export { foldName, matchesName } from './nameSearch';
+export { afterPrefix, foldName, matchesName } from './nameSearch';
 export { holdsRole, loadPersonRefs, presentPerson, presentPersonRef, presentUser, rolesOf } from './queries';
 export { countActivePeople } from './search';
 export { applyStaffChanges, disabling, STAFF_BATCH_SIZE, type StaffChange } from './staffChanges';

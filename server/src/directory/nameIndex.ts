@@ -1,8 +1,6 @@
+import { sql } from 'kysely';
 import { batchesOf, flag, precompile, type Tx } from '../platform';
 import type { NamePartRow, UserRow } from './tables';
-
-/** Under this part, `namePartCounts` holds the number of active people. */
-export const EVERYONE = '';
 
 function sharedStart(a: string, b: string): number {
   let length = 0;
@@ -19,6 +17,7 @@ function rowsOf(user: UserRow): NamePartRow[] {
     overlap: sharedStart(part, parts[at - 1] ?? ''),
     isActive: flag(user.status === 'active'),
     allParts: user.nameParts,
+    department: user.department,
   }));
 }
 
@@ -30,40 +29,48 @@ const removePart = precompile((db, key: { part: string; sortName: string; userId
     .where('userId', '=', key.userId),
 );
 
-async function adjustCounts({ db }: Tx, groups: { users: UserRow[]; rows: NamePartRow[]; step: number }[]) {
-  const changes = new Map<string, { part: string; overlap: number; size: number }>();
-  function add(part: string, overlap: number, step: number) {
-    const key = `${part} ${overlap}`;
-    changes.set(key, { part, overlap, size: (changes.get(key)?.size ?? 0) + step });
+/** How much each count changes, in order of key, so that two transactions take the rows in the same order. */
+function tally<Item>(removed: Item[], added: Item[], keyOf: (item: Item) => string) {
+  const changes = new Map<string, { item: Item; size: number }>();
+  for (const [items, step] of [
+    [removed, -1],
+    [added, 1],
+  ] as const) {
+    for (const item of items) changes.set(keyOf(item), { item, size: (changes.get(keyOf(item))?.size ?? 0) + step });
   }
-  for (const { users, rows, step } of groups) {
-    add(EVERYONE, 0, step * users.filter((user) => user.status === 'active').length);
-    for (const row of rows) add(row.part, row.overlap, step * row.isActive);
-  }
-  // Sorted, so that two transactions take these rows in the same order.
-  const ordered = [...changes.keys()].sort().map((key) => changes.get(key)!);
-  for (const batch of batchesOf(ordered.filter(({ size }) => size !== 0))) {
+  return batchesOf(
+    [...changes.keys()]
+      .sort()
+      .map((key) => changes.get(key)!)
+      .filter(({ size }) => size !== 0),
+  );
+}
+
+export const isIndexedApart = (a: UserRow, b: UserRow) =>
+  a.name !== b.name || a.status !== b.status || a.department !== b.department;
+
+/** Replaces people as they were with people as they are, in the search index and the stored counts. */
+export async function reindexNames({ db }: Tx, before: UserRow[], after: UserRow[]): Promise<void> {
+  const [removed, added] = [before.flatMap(rowsOf), after.flatMap(rowsOf)];
+  for (const row of removed) await removePart(db, { part: row.part, sortName: row.sortName, userId: row.userId });
+  for (const batch of batchesOf(added)) await db.insertInto('nameParts').values(batch).execute();
+
+  const activeParts = (rows: NamePartRow[]) => rows.filter((row) => row.isActive);
+  for (const batch of tally(activeParts(removed), activeParts(added), (row) => `${row.part} ${row.overlap}`)) {
     await db
       .insertInto('namePartCounts')
-      .values(batch)
+      .values(batch.map(({ item: { part, overlap }, size }) => ({ part, overlap, size })))
       .onConflict((stored) =>
-        stored
-          .columns(['part', 'overlap'])
-          .doUpdateSet((row) => ({ size: row('namePartCounts.size', '+', row.ref('excluded.size')) })),
+        stored.columns(['part', 'overlap']).doUpdateSet({ size: sql`"namePartCounts".size + excluded.size` }),
       )
       .execute();
   }
-}
-
-export const isIndexedApart = (a: UserRow, b: UserRow) => a.name !== b.name || a.status !== b.status;
-
-/** Replaces people as they were with people as they are, in the search index and its counts. */
-export async function reindexNames(tx: Tx, before: UserRow[], after: UserRow[]): Promise<void> {
-  const [removed, added] = [before.flatMap(rowsOf), after.flatMap(rowsOf)];
-  for (const row of removed) await removePart(tx.db, { part: row.part, sortName: row.sortName, userId: row.userId });
-  for (const batch of batchesOf(added)) await tx.db.insertInto('nameParts').values(batch).execute();
-  await adjustCounts(tx, [
-    { users: before, rows: removed, step: -1 },
-    { users: after, rows: added, step: 1 },
-  ]);
+  const activePeople = (users: UserRow[]) => users.filter((user) => user.status === 'active');
+  for (const batch of tally(activePeople(before), activePeople(after), (user) => user.department)) {
+    await db
+      .insertInto('departmentSizes')
+      .values(batch.map(({ item, size }) => ({ name: item.department, size })))
+      .onConflict((stored) => stored.column('name').doUpdateSet({ size: sql`"departmentSizes".size + excluded.size` }))
+      .execute();
+  }
 }

@@ -23,11 +23,11 @@ export const PERSON_COLUMNS = [
   'isExternal',
   'email',
   'title',
-  'department',
+  'users.department',
   'status',
 ] as const;
 
-export const presentPerson = (row: Pick<UserRow, (typeof PERSON_COLUMNS)[number]>): Person =>
+export const presentPerson = (row: Pick<UserRow, Exclude<keyof Person, 'photoUrl'> | 'photoFileId'>): Person =>
   Object.assign(presentPersonRef(row), {
     email: row.email,
     title: row.title,
@@ -69,11 +69,4 @@ export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Pro
 }
 
 export const listDepartments = ({ db }: Scope) =>
-  db
-    .selectFrom('users')
-    .select((row) => ['department as name', row.fn.countAll<number>().as('size')])
-    .where('status', '=', 'active')
-    .where('department', '!=', '')
-    .groupBy('department')
-    .orderBy('department')
-    .execute();
+  db.selectFrom('departmentSizes').selectAll().where('name', '!=', '').where('size', '>', 0).orderBy('name').execute();

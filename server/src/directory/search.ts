@@ -1,7 +1,7 @@
 import type { directoryRoutes, RouteRequest } from '@muster/contract';
 import { sql } from 'kysely';
 import { precompile, type Db, type Scope } from '../platform';
-import { EVERYONE } from './nameIndex';
+
 import { afterPrefix, foldName, wordsOf } from './nameSearch';
 import { PERSON_COLUMNS, presentPerson } from './queries';
 
@@ -45,7 +45,14 @@ const pageStarting = precompile((db, values: Prefix & Slice) =>
     .offset(bound(values.offset)),
 );
 
-export const countActivePeople = ({ db }: Scope) => countStarting(db, { from: EVERYONE, to: ' ', length: 1 });
+export async function countActivePeople({ db }: Scope, department?: string): Promise<number> {
+  const { total } = await db
+    .selectFrom('departmentSizes')
+    .select((row) => row.fn.sum<number | null>('size').as('total'))
+    .$if(!!department, (query) => query.where('name', '=', department!))
+    .executeTakeFirstOrThrow();
+  return total ?? 0;
+}
 
 async function listEveryone(scope: Scope, department: string | undefined, { limit, offset }: Slice) {
   const listed = scope.db
@@ -59,8 +66,7 @@ async function listEveryone(scope: Scope, department: string | undefined, { limi
     .limit(limit)
     .offset(offset)
     .execute();
-  if (!department) return { rows, total: await countActivePeople(scope) };
-  return { rows, ...(await listed.select((row) => row.fn.countAll<number>().as('total')).executeTakeFirstOrThrow()) };
+  return { rows, total: await countActivePeople(scope, department) };
 }
 
 /** Walks the people who have the rarest word, and checks the rest of the search on each. */
@@ -70,9 +76,7 @@ async function findNarrowed(db: Db, words: string[], { q, department }: Search, 
   const matching = words
     .filter((word) => word !== rarest)
     .reduce((query, word) => query.where('allParts', 'like', `% ${word}%`), partsStarting(db, prefixOf(rarest)))
-    .$if(!!department, (query) =>
-      query.where(sql`(select department from users where users.id = "userId")`, '=', department),
-    );
+    .$if(!!department, (query) => query.where('department', '=', department!));
   const wholeWords = words.map((word) => sql`"allParts" || ' ' like ${`% ${word} %`}`);
   const rank = sql`case when "sortName" = ${foldName(q)} then 0 when ${sql.join(wholeWords, sql` and `)} then 1 else 2 end`;
   const page = matching

@@ -40,10 +40,24 @@ const lineFields = profileFields
   .partial({ name: true })
   .extend({ employeeId: employeeIdSchema.optional() });
 
-const wordOf = (cell: string) => cell.toLowerCase().replace(/[\s_-]|\.0$/g, '');
-const oneLine = (cell?: string) => cell?.normalize().replace(/\s+/g, ' ').trim();
-/** Outlook copies an address as `Ana <ana@example.com>`, and Exchange as `SMTP:ana@example.com`. */
-const addressIn = (cell: string) => (/<([^<>]*)>$/.exec(cell)?.[1] ?? cell).replace(/^(mailto|smtp):/i, '');
+const wordOf = (cell: string) =>
+  cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_-]|\.0?$/g, '');
+const oneLine = (cell?: string) =>
+  cell
+    ?.normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** Outlook copies an address as `Ana <ana@example.com>`, Exchange as `SMTP:ana@…`, and Word curls its apostrophe. */
+const addressIn = (cell: string) =>
+  (/<([^<>]*)>$/.exec(cell)?.[1] ?? cell)
+    .normalize('NFKC')
+    .replace(/[‘’]/g, "'")
+    .replace(/^(mailto|smtp):|[.;]$/gi, '');
+
 const quoted = (cell: string) => `"${cell.length > 60 ? `${cell.slice(0, 60)}…` : cell}"`;
 
 function nameIn({ name, firstName, lastName }: SheetRow<StaffField>['cells']) {

@@ -2,12 +2,13 @@ import { DAY } from '@muster/contract';
 import { flag, inTurns, newId, type Scope } from '../platform';
 import type { PersonChanges } from './actions';
 import { wordsOf } from './nameSearch';
+import { rolesOf } from './queries';
 import { disabling, mayEnable, peopleBy, sparedAmong, type StaffChange, type StaffSource } from './staffChanges';
 import type { UserRow } from './tables';
 
 /** For this long, the same name at the same address is taken to be the same person coming back. */
 const RETURN_BY_ADDRESS_MS = 30 * DAY;
-const JOINERS_SORTED_TOGETHER = 30_000;
+const SORTED_TOGETHER = 30_000;
 const COMPARED_FIELDS = ['email', 'name', 'title', 'department', 'employeeId', 'signInMethod'] as const;
 
 /** A person as an outside list has them, already valid. A field left undefined stays as it is. */
@@ -116,6 +117,10 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
       if (doubt)
         return { kind: 'review', holder, message: `${message}, ${doubt}. Review whether this is the same person.` };
     }
+    // Reset links go to the address, so changing it asks the admin for their password, which a file cannot do.
+    if (same && !holder && rules.source === 'import' && rolesOf(same).length > 0) {
+      return { kind: 'problem', message: `${same.name} holds a role, so change their address on their own page.` };
+    }
     const before = same ?? holder;
     if (before) return { kind: 'updated', id: before.id, before, fields: differences(before, entry, rules) };
     return entry.name ? { kind: 'created', id: '' } : { kind: 'problem', message: 'A new person needs a name.' };
@@ -152,6 +157,7 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   const spared = await sparedAmong(scope, leaving.concat((rules.absent ?? []).map(({ id }) => id)), rules.actorId);
   const changes: StaffChange[] = [];
   const joiners: number[] = [];
+  const edits: StaffChange[] = [];
   for await (const batch of inTurns(accepted, 2000)) {
     for (const at of batch) {
       const outcome = outcomes[at]!;
@@ -159,11 +165,13 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
       if (outcome.kind !== 'updated') continue;
       if (spared.has(outcome.id)) delete outcome.fields.status;
       if (Object.keys(outcome.fields).length === 0) outcome.kind = 'unchanged';
-      else changes.push({ kind: 'update', id: outcome.id, fields: outcome.fields });
+      // New addresses go first and keep their order, since one may wait for another to be given up.
+      else (outcome.fields.email ? changes : edits).push({ kind: 'update', id: outcome.id, fields: outcome.fields });
     }
   }
-  // In order of name, the people of one batch share index pages, which makes its commit much smaller.
-  for await (const run of inTurns(joiners, JOINERS_SORTED_TOGETHER)) {
+  // Sorted, the people of one batch share pages of the store, which makes its commit much smaller.
+  for await (const run of inTurns(edits, SORTED_TOGETHER)) changes.push(...run.sort((a, b) => (a.id < b.id ? -1 : 1)));
+  for await (const run of inTurns(joiners, SORTED_TOGETHER)) {
     run.sort((a, b) => (entries[a]!.name! < entries[b]!.name! ? -1 : 1));
     for await (const batch of inTurns(run, 2000)) {
       for (const at of batch) {

@@ -38,6 +38,7 @@ export interface NamePartRow {
   overlap: number;
   isActive: Flag;
   allParts: string;
+  department: string;
 }
 
 declare module '../platform/database/store' {
@@ -46,6 +47,7 @@ declare module '../platform/database/store' {
     nameParts: NamePartRow;
     /** How many active people have each part. */
     namePartCounts: { part: string; overlap: number; size: number };
+    departmentSizes: { name: string; size: number };
     imports: {
       number: number;
       id: string;
@@ -95,6 +97,7 @@ export const migrations: Migrations = {
       overlap: 'integer not null',
       isActive: 'integer not null',
       allParts: 'ctext not null',
+      department: 'ctext not null',
     };
     await createTable(db, 'nameParts', nameParts, ['part', 'sortName', 'userId']);
     await createTable(
@@ -103,6 +106,8 @@ export const migrations: Migrations = {
       { part: 'ctext not null', overlap: 'integer not null', size: 'integer not null' },
       ['part', 'overlap'],
     );
+
+    await createTable(db, 'departmentSizes', { name: 'ctext not null', size: 'integer not null' }, ['name']);
 
     await createTable(
       db,

@@ -1,9 +1,9 @@
 import { MAX_FILE_BYTES } from '@muster/contract';
 import chardet from 'chardet';
-import { unzipSync } from 'fflate';
+
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/universal';
+
 import { invalid, tooLarge } from './errors';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -47,6 +47,10 @@ function cellText(value: unknown): string {
 }
 
 async function workbookGrids(bytes: Buffer): Promise<Grid[]> {
+  const [{ unzipSync }, { default: readWorkbook }] = await Promise.all([
+    import('fflate'),
+    import('read-excel-file/universal'),
+  ]);
   const unreadable = () =>
     invalid('This file is a zip archive or a damaged workbook. Save the list as XLSX or CSV.', 'file');
   let unzippedBytes = 0;

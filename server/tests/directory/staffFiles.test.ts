@@ -42,6 +42,8 @@ const FILES = {
       ),
       'windows-1252',
     ),
+  'text that went through a word processor': () =>
+    text([HEADER, ...rows((it) => [`Who <${it.email.replace("'", '’')}>`, `${it.first}\u00a0 ${it.last}`.normalize('NFD'), it.title, it.department, it.on ? 'Ａctive.' : 'Left'])]),
   PowerShell: () =>
     iconv.encode(
       text([

@@ -1,6 +1,11 @@
 import { AdminMenu } from '@/components/admin/AdminMenu';
+import { OverviewPage } from '@/components/admin/OverviewPage';
 import { ListOrPrompt } from '@/components/shell/SplitStack';
+import { useHasRole } from '@/hooks/useMe';
+import { useWide } from '@/hooks/useWide';
 
 export default function AdminStart() {
-  return <ListOrPrompt list={<AdminMenu />} icon="admin-panel-settings" prompt="Choose a page" />;
+  const [wide, isAdmin] = [useWide(), useHasRole('directoryAdmin')];
+  if (wide && isAdmin) return <OverviewPage />;
+  return <ListOrPrompt list={<AdminMenu />} icon="admin-panel-settings" prompt="Open People to help someone sign in" />;
 }

@@ -1,0 +1,1 @@
+export { EditAccountPage as default } from '@/components/admin/EditAccountPage';

@@ -1,0 +1,67 @@
+import { accountAdminRoutes, ROLES, type Account } from '@muster/contract';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { SponsorField } from '@/components/credentials/SponsorField';
+import { ROLE_WORDING } from '@/components/directory/roles';
+import { EmailField } from '@/components/onboarding/fields';
+import { Button, Checkbox, Notice, ScrollBody, SectionLabel, SwitchRow, TextField } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { saveAccount } from '@/services/directory/saveAccount';
+import { toast } from '@/services/toast';
+
+
+export function AccountEditor({ account, onSaved }: { account: Account; onSaved(): void }) {
+  const { name, email, title, department, company, isExternal, roles, sponsor } = account;
+  const [initial] = useState({ name, email, title, department, company, isExternal, roles, sponsor, employeeId: account.employeeId ?? '' });
+  const form = useForm({
+    initial,
+    schema: accountAdminRoutes.update.body,
+    // Only what was edited is sent, so that another admin's change to the rest stands.
+    toInput: (values) => ({
+      ...Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== initial[field as keyof typeof initial])),
+      sponsorId: values.sponsor === initial.sponsor ? undefined : values.sponsor?.id,
+    }),
+    onSubmit: (changes) => saveAccount(account.id, changes),
+  });
+  const { values, result } = form;
+  useLeaveGuard(form.isDirty);
+  useEffect(() => {
+    if (!result) return;
+    toast.done('Saved');
+    onSaved();
+  }, [result, onSaved]);
+
+  return (
+    <ScrollBody>
+      {account.signInMethod === 'ldap' && (
+        <Notice kind="info" text="This account is linked to the work directory, so a sync may replace these details." />
+      )}
+      <TextField label="Name" {...form.field('name')} />
+      <EmailField autoComplete="off" {...form.field('email')} />
+      <TextField label="Job title" {...form.field('title')} />
+      <TextField label="Department" {...form.field('department')} />
+      <TextField label="Employee ID" hint="An import finds the person by this, even if their address changes." autoCapitalize="none" {...form.field('employeeId')} />
+      <SwitchRow label="External" detail="A contractor or partner" checked={values.isExternal} onChange={(on) => form.set({ isExternal: on })} />
+      {values.isExternal && (
+        <>
+          <TextField label="Company" {...form.field('company')} />
+          <SponsorField value={values.sponsor} onChange={(person) => form.set({ sponsor: person })} />
+        </>
+      )}
+      <View>
+        <SectionLabel className="pb-1">Roles</SectionLabel>
+        {ROLES.map((role) => (
+          <Checkbox
+            key={role}
+            {...ROLE_WORDING[role]}
+            checked={values.roles.includes(role)}
+            onChange={(on) => form.set({ roles: on ? [...values.roles, role] : values.roles.filter((other) => other !== role) })}
+          />
+        ))}
+      </View>
+      <Notice text={form.problem} />
+      <Button label="Save" busy={form.isPending} onPress={form.submit} />
+    </ScrollBody>
+  );
+}

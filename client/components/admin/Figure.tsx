@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { Text, Touchable } from '@/components/ui';
+
+interface Props {
+  label: string;
+  count: number;
+  /** Any count above zero calls for attention. */
+  warns?: boolean;
+  selected?: boolean;
+  onPress?(): void;
+}
+
+/** A count on a card. Several stand in a wrapping row. */
+export function Figure({ label, count, warns, selected, onPress }: Props) {
+  const card = `grow basis-36 rounded-xl border-2 bg-card px-3.5 py-2.5 ${selected ? 'border-accent' : 'border-transparent'}`;
+  const content = (
+    <>
+      <Text size="display" tone={warns && count > 0 ? 'danger' : 'ink'}>
+        {count.toLocaleString()}
+      </Text>
+      <Text size="detail" tone="muted">
+        {label}
+      </Text>
+    </>
+  );
+  if (!onPress) return <View className={card}>{content}</View>;
+  return (
+    <Touchable aria-label={`${label}: ${count.toLocaleString()}`} aria-pressed={selected} onPress={() => onPress()} className={`${card} web:hover:bg-field`}>
+      {content}
+    </Touchable>
+  );
+}

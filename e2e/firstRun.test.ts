@@ -22,6 +22,7 @@ test('from an empty store to two imported people who chat and finish a task', as
   const csv =
     'email,name,title,department\nana@example.test,Ana Ribeiro,Shift Lead,Operations\nwei@example.test,Wei Chen,Analyst,Finance';
   await chooser.setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await press(admin, 'Import 2 changes');
   await see(admin, /2 created/);
 
   async function welcome(name, email, size) {

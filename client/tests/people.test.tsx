@@ -1,0 +1,38 @@
+import { accountAdminRoutes } from '@muster/contract';
+import { launchSignedIn, press, see, seeNo, type } from './support/app';
+import { realServer } from './support/realServer';
+
+const server = realServer();
+const update = ({ id }, body) => server.admin.call(accountAdminRoutes.update, { params: { id }, body });
+
+test('the directory narrows to a department, and a change to the profile arrives live', async () => {
+  const [ana, wei] = [await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
+  await update(wei, { department: 'Finance' });
+  await launchSignedIn(server, ana, '/directory');
+  await see('Ana Ribeiro');
+  await press('Department');
+  await press(/^Finance\s*1/);
+  await seeNo('Ana Ribeiro');
+  await see('Wei Chen');
+  await press('Your profile');
+  await see('Add photo');
+  await update(ana, { title: 'Site Manager' });
+  await see('Site Manager');
+});
+
+test('an admin finds a person, edits them and disables them', async () => {
+  const [kai, sam] = [await server.person('Kai Novak'), await server.person('Sam Idowu')];
+  await update(kai, { roles: ['directoryAdmin'] });
+  await launchSignedIn(server, kai, '/admin/people');
+  await type('Name, address or employee ID', 'idowu');
+  await see('1 person');
+  await press(/Sam Idowu/);
+  await press('Edit profile and roles');
+  await type('Job title', 'Mechanic');
+  await press('Save');
+  await see('Mechanic');
+  await press('Disable account');
+  await press('Disable');
+  await see('Enable account');
+  expect(await server.admin.call(accountAdminRoutes.get, { params: sam })).toMatchObject({ title: 'Mechanic', status: 'disabled' });
+});

@@ -1,0 +1,117 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { BOTH_SIZES, checkpoint, control, field, goTo, press, see, seeNo, signedInPage, visible, webServer } from './support/browser';
+
+async function chooseFile(page, button, name, mimeType, buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+  await chooser.setFiles({ name, mimeType, buffer });
+}
+
+async function download(page, button) {
+  const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+  return readFileSync(await file.path(), 'utf8');
+}
+
+const STAFF_LIST = `Staff list, January 2027
+Contact;Full name;Job title;Department;Employee no.
+ana.ribeiro@example.test;Ana Ribeiro;Shift Lead;Operations;101
+zoe@example.test;Zoë Müller;Payroll Analyst;Finance;102
+ZOE@example.test;Zoe Again;;;103
+tomas.lind@example.test;Tomas Berg;Driver;Transport;104
+mj@example.test;María José Fernández de la Cruz y Santa Marta;Regional Cold Chain Quality Inspector;Health and Safety;105
+no address;Kai Novak;;;106`;
+
+test.each(BOTH_SIZES)('an admin remaps, reviews and imports the whole staff list (%s)', async (size) => {
+  const server = await webServer();
+  const maya = await server.admin();
+  await server.person('Ana Ribeiro', { title: 'Dispatcher' });
+  await server.person('Tomas Lind', { status: 'disabled' });
+  await server.person('Wei Chen');
+  const page = await signedInPage(server, maya, size, '/admin/import');
+  await see(page, /up to 50 MB/);
+  await checkpoint(page, 'import-start');
+  await chooseFile(page, 'Choose a file', 'staff.csv', 'text/csv', Buffer.from(STAFF_LIST));
+  await see(page, /no header with a column for the e-mail address/);
+  await press(page, 'E-mail: Not read');
+  await press(page, 'Contact', 'radio');
+  await see(page, 'zoe@example.test is already on line 4.');
+  await checkpoint(page, 'import');
+  expect(await download(page, 'Download problems')).toContain('8,"E-mail ""no address""');
+
+  await press(page, 'Review');
+  await checkpoint(page, 'import-review');
+  await press(page, 'Someone new');
+  await control(page, 'To create: 3').waitFor();
+  await press(page, 'To update: 1');
+  await see(page, /Job title: Dispatcher → Shift Lead/);
+  await press(page, /whole staff list/, 'switch');
+  await press(page, 'To disable: 1');
+  await see(page, 'Wei Chen');
+  await press(page, 'Import 5 changes');
+  await press(page, 'Disable 1 person');
+  await see(page, /3 created, 1 updated, 0 unchanged, 1 disabled/);
+  await checkpoint(page, 'import-done');
+  await press(page, 'Open People');
+  await see(page, '3 people');
+  await checkpoint(page, 'people');
+});
+
+test('an admin filters, changes and exports people, and the person sees it at once', async () => {
+  const server = await webServer();
+  const maya = await server.admin();
+  const ana = await server.person('Ana Ribeiro', { department: 'Operations', title: 'Shift Lead' });
+  await server.person('Wei Chen', { department: 'Finance', title: 'Payroll Analyst' });
+  await server.person('Zoë Müller', { department: 'Finance', title: 'Controller' });
+  await server.person('Sam Idowu', { isExternal: true, department: 'Maintenance' });
+  const [admin, phone] = await Promise.all([signedInPage(server, maya, 'desktop', '/admin'), signedInPage(server, ana, 'phone', '/directory')]);
+
+  await press(phone, 'Department');
+  await press(phone, /^Finance/);
+  await see(phone, '2 people');
+  await seeNo(phone, 'Sam Idowu');
+  await checkpoint(phone, 'directory');
+  await press(phone, 'Your profile');
+  const picture = await sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } }).png().toBuffer();
+  await chooseFile(phone, 'Add photo', 'me.png', 'image/png', picture);
+  await see(phone, 'Remove photo');
+  await expect.poll(() => visible(phone.locator('img[src*="/files/"]')).last().evaluate((image) => image.naturalWidth)).toBe(384);
+
+  await control(admin, 'External: 1').waitFor();
+  await checkpoint(admin, 'overview');
+  await press(admin, 'Active: 5');
+  await press(admin, 'Department');
+  await press(admin, /^Finance/);
+  await see(admin, '2 people');
+  expect((await download(admin, 'Export CSV')).trim().split('\n')).toMatchObject([expect.stringMatching(/^E-mail/), expect.stringMatching(/Wei Chen/), expect.stringMatching(/Zoë Müller/)]);
+  await press(admin, 'Select everyone listed', 'checkbox');
+  await see(admin, '2 of 2 selected');
+  await checkpoint(admin, 'people-selected');
+  await press(admin, 'Actions');
+  await press(admin, 'Disable', 'menuitem');
+  await press(admin, 'Disable 2 people');
+  await press(admin, 'Show everyone');
+  await see(admin, '5 people');
+
+  await field(admin, 'Name, address or employee ID').fill('rib');
+  await see(admin, '1 person');
+  await press(admin, /Ana Ribeiro/);
+  await press(admin, 'Edit profile and roles');
+  await field(admin, 'Job title').fill('Site Manager');
+  await press(admin, /^Helpdesk/, 'checkbox');
+  await checkpoint(admin, 'account-edit');
+  await press(admin, 'Save');
+  await see(admin, 'Disable account');
+  await see(admin, 'Site Manager');
+  await checkpoint(admin, 'account');
+  await see(phone, 'Site Manager');
+  await checkpoint(phone, 'profile');
+  await goTo(phone, 'Admin');
+  await see(phone, 'People');
+  await seeNo(phone, 'Import staff');
+
+  await press(admin, 'Organisation');
+  await field(admin, 'Organisation name').fill('Northwind');
+  await press(admin, 'Save');
+  await expect.poll(async () => (await (await fetch(`${server.url}/organisation`)).json()).name).toBe('Northwind');
+});

@@ -1,7 +1,19 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { BOTH_SIZES, checkpoint, control, field, goTo, press, see, seeNo, signedInPage, visible, webServer } from './support/browser';
+import {
+  BOTH_SIZES,
+  checkpoint,
+  control,
+  field,
+  goTo,
+  press,
+  see,
+  seeNo,
+  signedInPage,
+  visible,
+  webServer,
+} from './support/browser';
 
 async function chooseFile(page, button, name, mimeType, buffer) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
@@ -64,7 +76,10 @@ test('an admin filters, changes and exports people, and the person sees it at on
   await server.person('Wei Chen', { department: 'Finance', title: 'Payroll Analyst' });
   await server.person('Zoë Müller', { department: 'Finance', title: 'Controller' });
   await server.person('Sam Idowu', { isExternal: true, department: 'Maintenance' });
-  const [admin, phone] = await Promise.all([signedInPage(server, maya, 'desktop', '/admin'), signedInPage(server, ana, 'phone', '/directory')]);
+  const [admin, phone] = await Promise.all([
+    signedInPage(server, maya, 'desktop', '/admin'),
+    signedInPage(server, ana, 'phone', '/directory'),
+  ]);
 
   await press(phone, 'Department');
   await press(phone, /^Finance/);
@@ -72,10 +87,18 @@ test('an admin filters, changes and exports people, and the person sees it at on
   await seeNo(phone, 'Sam Idowu');
   await checkpoint(phone, 'directory');
   await press(phone, 'Your profile');
-  const picture = await sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } }).png().toBuffer();
+  const picture = await sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
   await chooseFile(phone, 'Add photo', 'me.png', 'image/png', picture);
   await see(phone, 'Remove photo');
-  await expect.poll(() => visible(phone.locator('img[src*="/files/"]')).last().evaluate((image) => image.naturalWidth)).toBe(384);
+  await expect
+    .poll(() =>
+      visible(phone.locator('img[src*="/files/"]'))
+        .last()
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBe(384);
 
   await control(admin, 'External: 1').waitFor();
   await checkpoint(admin, 'overview');
@@ -83,7 +106,11 @@ test('an admin filters, changes and exports people, and the person sees it at on
   await press(admin, 'Department');
   await press(admin, /^Finance/);
   await see(admin, '2 people');
-  expect((await download(admin, 'Export CSV')).trim().split('\n')).toMatchObject([expect.stringMatching(/^E-mail/), expect.stringMatching(/Wei Chen/), expect.stringMatching(/Zoë Müller/)]);
+  expect((await download(admin, 'Export CSV')).trim().split('\n')).toMatchObject([
+    expect.stringMatching(/^E-mail/),
+    expect.stringMatching(/Wei Chen/),
+    expect.stringMatching(/Zoë Müller/),
+  ]);
   await press(admin, 'Select everyone listed', 'checkbox');
   await see(admin, '2 of 2 selected');
   await checkpoint(admin, 'people-selected');

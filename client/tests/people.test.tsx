@@ -34,5 +34,8 @@ test('an admin finds a person, edits them and disables them', async () => {
   await press('Disable account');
   await press('Disable');
   await see('Enable account');
-  expect(await server.admin.call(accountAdminRoutes.get, { params: sam })).toMatchObject({ title: 'Mechanic', status: 'disabled' });
+  expect(await server.admin.call(accountAdminRoutes.get, { params: sam })).toMatchObject({
+    title: 'Mechanic',
+    status: 'disabled',
+  });
 });

@@ -7,8 +7,6 @@ import { defineRoutes } from './route';
 export const MAX_PEOPLE_PER_CHANGE = 500;
 export const MAX_PEOPLE_SELECTED = 50_000;
 
-
-
 const peopleFilterSchema = z.object({
   /** The start of a name or an address, or an employee id. */
   q: textSchema(0, 254).default(''),
@@ -18,7 +16,7 @@ const peopleFilterSchema = z.object({
   role: z.enum(ROLES).optional(),
   signInMethod: accountSchema.shape.signInMethod.optional(),
   /** Where the person stands with signing in. */
- standing: z.enum(['neverSignedIn', 'resetRequested', 'none', 'invited', 'locked', 'expiring', 'expired']).optional(),
+  standing: z.enum(['neverSignedIn', 'resetRequested', 'none', 'invited', 'locked', 'expiring', 'expired']).optional(),
 });
 export type PeopleFilter = z.output<typeof peopleFilterSchema>;
 
@@ -75,7 +73,11 @@ export const consoleRoutes = defineRoutes({
     summary: "Says whether the person on a list who has this account's address is its owner, or someone new",
     access: ADMINS_ONLY,
     params: idParams,
-    body: z.object({ decision: z.enum(['samePerson', 'newPerson']), email: emailSchema, employeeId: employeeIdSchema.nullish() }),
+    body: z.object({
+      decision: z.enum(['samePerson', 'newPerson']),
+      email: emailSchema,
+      employeeId: employeeIdSchema.nullish(),
+    }),
   },
   overview: {
     method: 'GET',
@@ -85,7 +87,7 @@ export const consoleRoutes = defineRoutes({
     response: z.object({
       people: z.record(z.enum(['active', 'external', 'disabled', 'neverSignedIn']), z.number()),
       waiting: z.record(z.enum(['resetRequested', 'invited', 'expiring', 'locked']), z.number()),
- lastImport: importReportSchema.omit({ problems: true }).extend({ at: instantSchema }).nullable(),
+      lastImport: importReportSchema.omit({ problems: true }).extend({ at: instantSchema }).nullable(),
     }),
   },
   renameOrganisation: {

@@ -10,16 +10,27 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { saveAccount } from '@/services/directory/saveAccount';
 import { toast } from '@/services/toast';
 
-
 export function AccountEditor({ account, onSaved }: { account: Account; onSaved(): void }) {
   const { name, email, title, department, company, isExternal, roles, sponsor } = account;
-  const [initial] = useState({ name, email, title, department, company, isExternal, roles, sponsor, employeeId: account.employeeId ?? '' });
+  const [initial] = useState({
+    name,
+    email,
+    title,
+    department,
+    company,
+    isExternal,
+    roles,
+    sponsor,
+    employeeId: account.employeeId ?? '',
+  });
   const form = useForm({
     initial,
     schema: accountAdminRoutes.update.body,
     // Only what was edited is sent, so that another admin's change to the rest stands.
     toInput: (values) => ({
-      ...Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== initial[field as keyof typeof initial])),
+      ...Object.fromEntries(
+        Object.entries(values).filter(([field, value]) => value !== initial[field as keyof typeof initial]),
+      ),
       sponsorId: values.sponsor === initial.sponsor ? undefined : values.sponsor?.id,
     }),
     onSubmit: (changes) => saveAccount(account.id, changes),
@@ -41,8 +52,18 @@ export function AccountEditor({ account, onSaved }: { account: Account; onSaved(
       <EmailField autoComplete="off" {...form.field('email')} />
       <TextField label="Job title" {...form.field('title')} />
       <TextField label="Department" {...form.field('department')} />
-      <TextField label="Employee ID" hint="An import finds the person by this, even if their address changes." autoCapitalize="none" {...form.field('employeeId')} />
-      <SwitchRow label="External" detail="A contractor or partner" checked={values.isExternal} onChange={(on) => form.set({ isExternal: on })} />
+      <TextField
+        label="Employee ID"
+        hint="An import finds the person by this, even if their address changes."
+        autoCapitalize="none"
+        {...form.field('employeeId')}
+      />
+      <SwitchRow
+        label="External"
+        detail="A contractor or partner"
+        checked={values.isExternal}
+        onChange={(on) => form.set({ isExternal: on })}
+      />
       {values.isExternal && (
         <>
           <TextField label="Company" {...form.field('company')} />
@@ -56,7 +77,9 @@ export function AccountEditor({ account, onSaved }: { account: Account; onSaved(
             key={role}
             {...ROLE_WORDING[role]}
             checked={values.roles.includes(role)}
-            onChange={(on) => form.set({ roles: on ? [...values.roles, role] : values.roles.filter((other) => other !== role) })}
+            onChange={(on) =>
+              form.set({ roles: on ? [...values.roles, role] : values.roles.filter((other) => other !== role) })
+            }
           />
         ))}
       </View>

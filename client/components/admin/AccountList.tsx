@@ -17,8 +17,6 @@ import { AccountRow, ColumnHeadings, TickBox } from './AccountRow';
 import { BulkActions } from './BulkActions';
 import { PeopleFilters } from './PeopleFilters';
 
-
-
 function HeaderButtons({ filter }: { filter: PeopleFilter }) {
   const add = () => router.push('/admin/people/new');
   const download = useAction(async () => {
@@ -58,17 +56,32 @@ export function AccountList() {
   }
 
   return (
-    <Screen header={<PageHeader title="People" back="/admin" besideList>{isAdmin && <HeaderButtons filter={filter} />}</PageHeader>}>
+    <Screen
+      header={
+        <PageHeader title="People" back="/admin" besideList>
+          {isAdmin && <HeaderButtons filter={filter} />}
+        </PageHeader>
+      }
+    >
       <View className={wide ? 'px-6' : 'px-4'}>
         <SearchField placeholder="Name, address or employee ID" maxLength={254} value={typed} onChangeText={setTyped} />
       </View>
       <PeopleFilters filter={filter} onChange={(changes) => router.setParams(changes)} />
-      <View className={`min-h-14 flex-row items-center ${wide ? 'pr-6' : 'pr-4'} ${isAdmin ? (hasColumns ? 'pl-4' : 'pl-1.5') : wide ? 'pl-6' : 'pl-4'}`}>
+      <View
+        className={`min-h-14 flex-row items-center ${wide ? 'pr-6' : 'pr-4'} ${isAdmin ? (hasColumns ? 'pl-4' : 'pl-1.5') : wide ? 'pl-6' : 'pl-4'}`}
+      >
         {isAdmin && !!total && (
-          <TickBox label="Select everyone listed" checked={count > 0 && (count >= total || 'mixed')} onChange={count > 0 ? selection.clear : selection.selectAll} />
+          <TickBox
+            label="Select everyone listed"
+            checked={count > 0 && (count >= total || 'mixed')}
+            onChange={count > 0 ? selection.clear : selection.selectAll}
+          />
         )}
         <Text role="status" tone="muted" className="flex-1">
-          {!!total && (count > 0 ? `${count.toLocaleString()} of ${total.toLocaleString()} selected` : countOf(total, 'person', 'people'))}
+          {!!total &&
+            (count > 0
+              ? `${count.toLocaleString()} of ${total.toLocaleString()} selected`
+              : countOf(total, 'person', 'people'))}
         </Text>
         {count > 0 && <BulkActions userIds={[...selection.ids]} onDone={selection.clear} />}
       </View>
@@ -82,7 +95,9 @@ export function AccountList() {
           <AccountRow
             account={item}
             hasColumns={hasColumns}
-            selection={isAdmin ? { checked: selection.ids.has(item.id), onChange: () => selection.toggle(item.id) } : undefined}
+            selection={
+              isAdmin ? { checked: selection.ids.has(item.id), onChange: () => selection.toggle(item.id) } : undefined
+            }
             onPress={() => router.push(`/admin/people/${item.id}`)}
           />
         )}

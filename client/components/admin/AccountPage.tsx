@@ -5,6 +5,7 @@ import { AccountAccess } from '@/components/credentials/AccountAccess';
 import { PersonSummary } from '@/components/directory/PersonSummary';
 import { PhotoButtons } from '@/components/directory/PhotoButtons';
 import { describeRoles } from '@/components/directory/roles';
+import { TransferTasks } from '@/components/taskTracking/TransferTasks';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody } from '@/components/ui';
 import { useRoomy } from '@/hooks/directory/useRoomy';
 import { useAction } from '@/hooks/useAction';
@@ -12,7 +13,6 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { refetchPeople } from '@/services/directory/refetchPeople';
 import { saveAccount } from '@/services/directory/saveAccount';
 import { askToConfirm } from '@/stores/prompts';
-
 
 const DISABLED_BECAUSE: Record<NonNullable<Account['disabledBy']>, string> = {
   admin: 'An admin disabled this account. No import or sync will enable it.',
@@ -26,7 +26,8 @@ function StatusButton({ account }: { account: Account }) {
   const disable = useAction(() => saveAccount(account.id, { status: 'disabled' }));
   async function askToDisable() {
     const message = 'They are signed out everywhere and leave the directory. Their messages and tasks stay.';
-    if (await askToConfirm({ title: `Disable ${account.name}?`, message, action: 'Disable', destructive: true })) disable.run();
+    if (await askToConfirm({ title: `Disable ${account.name}?`, message, action: 'Disable', destructive: true }))
+      disable.run();
   }
   return account.status === 'active' ? (
     <Button kind="caution" label="Disable account" busy={disable.isPending} onPress={askToDisable} />
@@ -53,13 +54,19 @@ function AccountDetails({ account }: { account: Account }) {
           </PersonSummary>
           {can.manage && (
             <View className="gap-2">
-              <Button kind="secondary" icon="edit" label="Edit profile and roles" onPress={() => router.push(`/admin/people/${account.id}/edit`)} />
+              <Button
+                kind="secondary"
+                icon="edit"
+                label="Edit profile and roles"
+                onPress={() => router.push(`/admin/people/${account.id}/edit`)}
+              />
               <StatusButton account={account} />
             </View>
           )}
         </View>
         <View className={`gap-4 ${hasColumns ? 'max-w-[720px] flex-1' : ''}`}>
           <Notice kind="info" text={disabledBy && DISABLED_BECAUSE[disabledBy]} />
+          <TransferTasks person={account} />
           <AccountAccess account={account} />
         </View>
       </View>

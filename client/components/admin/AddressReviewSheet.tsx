@@ -33,12 +33,17 @@ export function AddressReviewSheet({ review, onDone, onClose }: Props) {
         <Text>{describe(holder)}</Text>
       </Card>
       <Text tone="muted">
-        Someone new gets an empty account. The old one keeps its history, {holder.isActive ? 'is disabled' : 'stays disabled'} and gives
-        up the address.
+        Someone new gets an empty account. The old one keeps its history,{' '}
+        {holder.isActive ? 'is disabled' : 'stays disabled'} and gives up the address.
       </Text>
       <Button label="Someone new" disabled={decide.isPending} onPress={() => decide.run('newPerson')} />
       <Text tone="muted">The same person gets the account back, with all its chats and tasks.</Text>
-      <Button kind="secondary" label="The same person" disabled={decide.isPending} onPress={() => decide.run('samePerson')} />
+      <Button
+        kind="secondary"
+        label="The same person"
+        disabled={decide.isPending}
+        onPress={() => decide.run('samePerson')}
+      />
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ const ADMIN_PAGES: Record<string, Page[]> = {
   Settings: [
     { path: '/admin/organisation', title: 'Organisation', icon: 'apartment' },
     { path: '/admin/sign-in-policy', title: 'Sign-in policy', icon: 'policy' },
-    { path: '/admin/work-credentials', title: 'LDAP and AD', icon: 'dns' },
+    { path: '/admin/work-credentials', title: 'LDAP directory', icon: 'dns' },
     { path: '/admin/work-credentials-sso', title: 'Single sign-on', icon: 'login' },
   ],
 };
@@ -27,7 +27,7 @@ const ADMIN_PAGES: Record<string, Page[]> = {
 export function AdminMenu() {
   const { open, isOpen } = useOpen();
   const [wide, pathname] = [useWide(), usePathname()];
- const sections = useHasRole('directoryAdmin') ? ADMIN_PAGES : { Directory: [PEOPLE] };
+  const sections = useHasRole('directoryAdmin') ? ADMIN_PAGES : { Directory: [PEOPLE] };
   return (
     <Screen list header={<TabHeader title="Admin" />}>
       <ScrollView>
@@ -35,7 +35,13 @@ export function AdminMenu() {
           <View key={section} className="pb-3">
             <SectionLabel className="px-4 py-2">{section}</SectionLabel>
             {pages.map(({ path, title, icon }) => (
-              <Row key={path} title={title} leading={<Icon name={icon} colour="link" />} current={isOpen(path) || (path === '/admin/overview' && wide && pathname === '/admin')} onPress={() => open(path)} />
+              <Row
+                key={path}
+                title={title}
+                leading={<Icon name={icon} colour="link" />}
+                current={isOpen(path) || (path === '/admin/overview' && wide && pathname === '/admin')}
+                onPress={() => open(path)}
+              />
             ))}
           </View>
         ))}

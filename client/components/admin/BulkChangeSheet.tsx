@@ -12,7 +12,10 @@ import { countOf } from '@/utils/text';
 const MAX_SKIPPED_SHOWN = 20;
 
 const WORDING: Record<BulkChange['action'], { verb: string; note?: string }> = {
-  disable: { verb: 'Disable', note: 'They are signed out at once. Their messages and tasks stay, and no import enables them again.' },
+  disable: {
+    verb: 'Disable',
+    note: 'They are signed out at once. Their messages and tasks stay, and no import enables them again.',
+  },
   enable: { verb: 'Enable', note: 'They can sign in again, and appear in the directory.' },
   move: { verb: 'Move' },
   grant: { verb: 'Give the role to' },
@@ -43,7 +46,11 @@ export function BulkChangeSheet({ action, userIds, onDone, onClose }: Props) {
       } finally {
         refetchPeople();
       }
-      const summary = `${countOf(answers.reduce((sum, { changed }) => sum + changed, 0), 'person', 'people')} changed`;
+      const summary = `${countOf(
+        answers.reduce((sum, { changed }) => sum + changed, 0),
+        'person',
+        'people',
+      )} changed`;
       const skipped = answers.flatMap((answer) => answer.skipped);
       if (skipped.length > 0) return { summary, skipped };
       toast.done(summary);
@@ -67,20 +74,39 @@ export function BulkChangeSheet({ action, userIds, onDone, onClose }: Props) {
   return (
     <Sheet title={label} onClose={() => form.isPending || onClose()}>
       {WORDING[action].note && <Text tone="muted">{WORDING[action].note}</Text>}
-      {action === 'move' && <TextField autoFocus label="Department" hint="Leave it empty for no department." {...form.field('department')} />}
+      {action === 'move' && (
+        <TextField
+          autoFocus
+          label="Department"
+          hint="Leave it empty for no department."
+          {...form.field('department')}
+        />
+      )}
       {(action === 'grant' || action === 'revoke') && (
         <View>
           <View className="flex-row flex-wrap gap-x-2">
             {ROLES.map((role) => (
-              <Chip key={role} label={ROLE_WORDING[role].label} selected={role === form.values.role} onPress={() => form.set({ role })} />
+              <Chip
+                key={role}
+                label={ROLE_WORDING[role].label}
+                selected={role === form.values.role}
+                onPress={() => form.set({ role })}
+              />
             ))}
           </View>
           <Text tone="muted">{ROLE_WORDING[form.values.role].detail}</Text>
         </View>
       )}
-      {form.isPending && userIds.length > MAX_PEOPLE_PER_CHANGE && <ProgressBar fraction={done / userIds.length} label={label} />}
+      {form.isPending && userIds.length > MAX_PEOPLE_PER_CHANGE && (
+        <ProgressBar fraction={done / userIds.length} label={label} />
+      )}
       <Notice text={form.problem} />
-      <Button kind={action === 'disable' ? 'destructive' : 'primary'} label={label} busy={form.isPending} onPress={form.submit} />
+      <Button
+        kind={action === 'disable' ? 'destructive' : 'primary'}
+        label={label}
+        busy={form.isPending}
+        onPress={form.submit}
+      />
     </Sheet>
   );
 }

@@ -12,10 +12,18 @@ interface Props<Value extends string> {
 /** A filter with a few choices. */
 export function ChoiceChip<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const [isOpen, setOpen] = useState(false);
-  const choices: [Value | undefined, string][] = [[undefined, 'Any'], ...(Object.entries(options) as [Value, string][])];
+  const choices: [Value | undefined, string][] = [
+    [undefined, 'Any'],
+    ...(Object.entries(options) as [Value, string][]),
+  ];
   return (
     <>
-      <Chip icon="expand-more" label={value ? options[value] : label} selected={!!value} onPress={() => setOpen(true)} />
+      <Chip
+        icon="expand-more"
+        label={value ? options[value] : label}
+        selected={!!value}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <ActionMenu
           title={label}

@@ -25,7 +25,12 @@ export function Figure({ label, count, warns, selected, onPress }: Props) {
   );
   if (!onPress) return <View className={card}>{content}</View>;
   return (
-    <Touchable aria-label={`${label}: ${count.toLocaleString()}`} aria-pressed={selected} onPress={() => onPress()} className={`${card} web:hover:bg-field`}>
+    <Touchable
+      aria-label={`${label}: ${count.toLocaleString()}`}
+      aria-pressed={selected}
+      onPress={() => onPress()}
+      className={`${card} web:hover:bg-field`}
+    >
       {content}
     </Touchable>
   );

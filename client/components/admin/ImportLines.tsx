@@ -7,7 +7,13 @@ import { joinDetails } from '@/utils/text';
 import { AddressReviewSheet } from './AddressReviewSheet';
 import { Figure } from './Figure';
 
-const LABELS = { created: 'To create', updated: 'To update', unchanged: 'Unchanged', absent: 'To disable', problems: 'Problems' };
+const LABELS = {
+  created: 'To create',
+  updated: 'To update',
+  unchanged: 'Unchanged',
+  absent: 'To disable',
+  problems: 'Problems',
+};
 type Kind = keyof typeof LABELS;
 const MOST_PRESSING_FIRST: Kind[] = ['problems', 'absent', 'updated', 'created'];
 

@@ -20,7 +20,12 @@ function NameForm({ name }: { name: string }) {
   useLeaveGuard(form.values.name.trim() !== name);
   return (
     <ScrollBody>
-      <TextField label="Organisation name" hint="Shown on the sign-in screen and in mail." onSubmitEditing={form.submit} {...form.field('name')} />
+      <TextField
+        label="Organisation name"
+        hint="Shown on the sign-in screen and in mail."
+        onSubmitEditing={form.submit}
+        {...form.field('name')}
+      />
       <Notice text={form.problem} />
       <Button label="Save" className="self-start" busy={form.isPending} onPress={form.submit} />
     </ScrollBody>

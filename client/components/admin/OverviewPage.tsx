@@ -19,9 +19,17 @@ function LastImportCard({ lastImport }: Pick<Overview, 'lastImport'>) {
     <Card>
       <Text size="row">Last import</Text>
       <Text tone="muted">
-        {lastImport ? `${formatMoment(lastImport.at, now)}: ${describeImport(lastImport)}.` : 'No staff list has been loaded yet.'}
+        {lastImport
+          ? `${formatMoment(lastImport.at, now)}: ${describeImport(lastImport)}.`
+          : 'No staff list has been loaded yet.'}
       </Text>
-      <Button kind={lastImport ? 'secondary' : 'primary'} icon="upload-file" label="Import a file" className="self-start" onPress={() => open('/admin/import')} />
+      <Button
+        kind={lastImport ? 'secondary' : 'primary'}
+        icon="upload-file"
+        label="Import a file"
+        className="self-start"
+        onPress={() => open('/admin/import')}
+      />
     </Card>
   );
 }
@@ -34,16 +42,33 @@ export function OverviewPage() {
           <ScrollBody full>
             <SectionLabel>Needs attention</SectionLabel>
             <View className="flex-row flex-wrap gap-3">
-              <Figure warns label="Reset requests" count={waiting.resetRequested} onPress={showPeople({ standing: 'resetRequested' })} />
+              <Figure
+                warns
+                label="Reset requests"
+                count={waiting.resetRequested}
+                onPress={showPeople({ standing: 'resetRequested' })}
+              />
               <Figure warns label="Locked out" count={waiting.locked} onPress={showPeople({ standing: 'locked' })} />
-              <Figure label="Pending invitations" count={waiting.invited} onPress={showPeople({ standing: 'invited' })} />
+              <Figure
+                label="Pending invitations"
+                count={waiting.invited}
+                onPress={showPeople({ standing: 'invited' })}
+              />
               <Figure label="About to expire" count={waiting.expiring} onPress={showPeople({ standing: 'expiring' })} />
             </View>
             <SectionLabel>People</SectionLabel>
             <View className="flex-row flex-wrap gap-3">
               <Figure label="Active" count={people.active} onPress={showPeople({ status: 'active' })} />
-              <Figure label="External" count={people.external} onPress={showPeople({ status: 'active', kind: 'external' })} />
-              <Figure label="Never signed in" count={people.neverSignedIn} onPress={showPeople({ standing: 'neverSignedIn' })} />
+              <Figure
+                label="External"
+                count={people.external}
+                onPress={showPeople({ status: 'active', kind: 'external' })}
+              />
+              <Figure
+                label="Never signed in"
+                count={people.neverSignedIn}
+                onPress={showPeople({ standing: 'neverSignedIn' })}
+              />
               <Figure label="Disabled" count={people.disabled} onPress={showPeople({ status: 'disabled' })} />
             </View>
             <SectionLabel>Keeping the directory true</SectionLabel>

@@ -8,7 +8,13 @@ import { METHOD_LABELS, STANDING_LABELS } from './wording';
 
 const ROLE_LABELS = Object.fromEntries(ROLES.map((role) => [role, ROLE_WORDING[role].label])) as Record<Role, string>;
 
-export function PeopleFilters({ filter, onChange }: { filter: PeopleFilter; onChange(changes: Partial<PeopleFilter>): void }) {
+export function PeopleFilters({
+  filter,
+  onChange,
+}: {
+  filter: PeopleFilter;
+  onChange(changes: Partial<PeopleFilter>): void;
+}) {
   const bind = <Name extends keyof PeopleFilter>(name: Name) => ({
     value: filter[name],
     onChange: (value: PeopleFilter[Name]) => onChange({ [name]: value }),
@@ -25,7 +31,12 @@ export function PeopleFilters({ filter, onChange }: { filter: PeopleFilter; onCh
   );
   if (useWide()) return <View className="flex-row flex-wrap gap-x-2 px-6 pt-1">{chips}</View>;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0" contentContainerClassName="gap-2 px-4 pt-1">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-4 pt-1"
+    >
       {chips}
     </ScrollView>
   );

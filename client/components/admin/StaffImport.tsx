@@ -7,6 +7,7 @@ import { Button, Notice, PageHeader, ProgressBar, Screen, ScrollBody, SwitchRow,
 import { useSheetPreview } from '@/hooks/files/useSheetPreview';
 import { useAction } from '@/hooks/useAction';
 import { useOpen } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
 import { refetchPeople } from '@/services/directory/refetchPeople';
 import { uploadTo } from '@/services/files/upload';
 import { onServerEvent } from '@/services/realtime/events';
@@ -37,7 +38,10 @@ function Outcome({ report, fileName, onRestart }: { report: ImportReport; fileNa
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Open People" onPress={() => open(report.created > 0 ? '/admin/people?standing=none' : '/admin/people')} />
+        <Button
+          label="Open People"
+          onPress={() => open(report.created > 0 ? '/admin/people?standing=none' : '/admin/people')}
+        />
         <Button kind="secondary" label="Import another file" onPress={onRestart} />
       </View>
       <LineProblems problems={report.problems} fileName={fileName} />
@@ -52,14 +56,20 @@ function confirmDisabling({ absent = 0, disabledByStatus }: ImportPreview) {
     disabledByStatus > 0 && `Marked as having left: ${disabledByStatus.toLocaleString()}.`,
   ].filter(Boolean);
   const message = `${reasons.join(' ')} They are signed out at once. Their messages and tasks stay.`;
-  return reasons.length === 0 || askToConfirm({ title: `Disable ${people}?`, message, action: `Disable ${people}`, destructive: true });
+  return (
+    reasons.length === 0 ||
+    askToConfirm({ title: `Disable ${people}?`, message, action: `Disable ${people}`, destructive: true })
+  );
 }
 
 export function StaffImport() {
   const [isWholeList, setWholeList] = useState(false);
   const [report, setReport] = useState<ImportReport>();
+  const wide = useWide();
   const wholeList = String(isWholeList);
-  const sheet = useSheetPreview(wholeList, (file, columns) => uploadTo(directoryRoutes.previewImport, { query: { columns, wholeList } }, file));
+  const sheet = useSheetPreview(wholeList, (file, columns) =>
+    uploadTo(directoryRoutes.previewImport, { query: { columns, wholeList } }, file),
+  );
   const { file, preview } = sheet;
   const changeCount = preview ? preview.created + preview.updated + (preview.absent ?? 0) : 0;
 
@@ -94,8 +104,8 @@ export function StaffImport() {
           <ScrollBody full={!!file}>
             {!file && (
               <Text tone="muted">
-                Load an export from your HR system, Active Directory, Entra, Google Workspace or Okta. It needs a column for
-                the e-mail address, and one or two for the name. Passwords and roles are never read.
+                Load an export from your HR system, Active Directory, Entra, Google Workspace or Okta. It needs a column
+                for the e-mail address, and one or two for the name. Passwords and roles are never read.
               </Text>
             )}
             <SheetChooser sheet={sheet} fields={STAFF_FIELDS} />
@@ -110,9 +120,10 @@ export function StaffImport() {
             {preview && file && <ImportLines preview={preview} fileName={file.name} onReviewed={sheet.refresh} />}
           </ScrollBody>
           {preview && (
-            <View className="flex-row items-center gap-3 border-t border-hairline px-4 py-3">
+            <View className={`flex-row items-center gap-3 border-t border-hairline py-3 ${wide ? 'px-6' : 'px-4'}`}>
               <Text role="status" tone="muted" className="flex-1">
                 {changeCount > 0 ? 'Nothing has changed yet.' : 'This file changes nothing.'}
+                {preview.problems.length > 0 && ` ${countOf(preview.problems.length, 'line')} will be left out.`}
               </Text>
               {changeCount > 0 && (
                 <Button

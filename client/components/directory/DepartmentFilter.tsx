@@ -26,7 +26,9 @@ function DepartmentList({ value, onChange }: Props) {
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={value ? <Row title="All departments" onPress={() => onChange(undefined)} /> : null}
-            ListEmptyComponent={<Placeholder icon="apartment" title={wanted ? 'No department matches' : 'Nobody has a department yet'} />}
+            ListEmptyComponent={
+              <Placeholder icon="apartment" title={wanted ? 'No department matches' : 'Nobody has a department yet'} />
+            }
             renderItem={({ item: { name, size } }) => (
               <Row
                 title={name}

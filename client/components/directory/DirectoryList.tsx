@@ -7,7 +7,8 @@ export function DirectoryList() {
   const { open, isOpen } = useOpen();
   return (
     <Screen list header={<TabHeader title="Directory" />}>
-      <PeopleSearch filters
+      <PeopleSearch
+        filters
         rowFor={({ id }) => ({ current: isOpen(`/directory/${id}`), onPress: () => open(`/directory/${id}`) })}
       />
     </Screen>

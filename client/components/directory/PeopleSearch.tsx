@@ -25,7 +25,13 @@ export function PeopleSearch({ rowFor, autoFocus, filters, children }: Props) {
   return (
     <View className="flex-1">
       <View className={`px-4 ${filters ? '' : 'pb-2'}`}>
-        <SearchField placeholder="Search by name" autoFocus={autoFocus} maxLength={100} value={typed} onChangeText={setTyped} />
+        <SearchField
+          placeholder="Search by name"
+          autoFocus={autoFocus}
+          maxLength={100}
+          value={typed}
+          onChangeText={setTyped}
+        />
       </View>
       {filters && (
         <View className="flex-row items-center justify-between gap-3 px-4 py-1">

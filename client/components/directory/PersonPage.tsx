@@ -10,8 +10,15 @@ import { PersonSummary } from './PersonSummary';
 export function PersonPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isAdmin = useHasRole('directoryAdmin');
- const header = (<PageHeader back="/directory" besideList>{isAdmin && <IconButton name="manage-accounts" label="Manage account" onPress={() => openPath(`/admin/people/${id}`)} />}</PageHeader>);
- return ( <Screen header={header}>
+  const header = (
+    <PageHeader back="/directory" besideList>
+      {isAdmin && (
+        <IconButton name="manage-accounts" label="Manage account" onPress={() => openPath(`/admin/people/${id}`)} />
+      )}
+    </PageHeader>
+  );
+  return (
+    <Screen header={header}>
       <Loaded query={useAnswer(directoryRoutes.person, { params: { id } })}>
         {(person) => (
           <ScrollBody>

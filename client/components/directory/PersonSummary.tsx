@@ -5,15 +5,20 @@ import { Avatar, Card, Tag, Text } from '@/components/ui';
 import { ExternalBadge } from './PersonRow';
 
 interface Props {
- person: Person;
- /** Values by label. */
- moreFields?: Record<string, string>;
- children?: ReactNode;
+  person: Person;
+  /** Values by label. */
+  moreFields?: Record<string, string>;
+  children?: ReactNode;
 }
 
 /** A person's photo, name and profile fields. `children` are the actions between the two. */
 export function PersonSummary({ person, moreFields, children }: Props) {
-  const fields = Object.entries({ 'Job title': person.title, Department: person.department, 'E-mail': person.email, ...moreFields });
+  const fields = Object.entries({
+    'Job title': person.title,
+    Department: person.department,
+    'E-mail': person.email,
+    ...moreFields,
+  });
   return (
     <>
       <View className="items-center gap-2 py-2">

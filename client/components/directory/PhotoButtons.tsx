@@ -21,8 +21,16 @@ export function PhotoButtons({ person, onChanged }: { person: Person; onChanged?
   });
   return (
     <View className="flex-row flex-wrap justify-center gap-2">
-      <Button kind="secondary" icon="photo-camera" label={person.photoUrl ? 'Change photo' : 'Add photo'} busy={save.isPending} onPress={choose.run} />
-      {person.photoUrl && <Button kind="caution" label="Remove photo" disabled={save.isPending} onPress={() => save.run(undefined)} />}
+      <Button
+        kind="secondary"
+        icon="photo-camera"
+        label={person.photoUrl ? 'Change photo' : 'Add photo'}
+        busy={save.isPending}
+        onPress={choose.run}
+      />
+      {person.photoUrl && (
+        <Button kind="caution" label="Remove photo" disabled={save.isPending} onPress={() => save.run(undefined)} />
+      )}
     </View>
   );
 }

@@ -26,7 +26,7 @@ function PhotoViewer({ photo, onClose }: { photo: Attachment; onClose(): void })
           source={imageSource(photo.url)}
           cachePolicy="memory"
           contentFit="contain"
-          alt={photo.name}
+          accessibilityLabel={photo.name}
           style={{ flex: 1 }}
         />
       </View>
@@ -52,7 +52,7 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
               source={imageSource(file.url)}
               recyclingKey={file.fileId}
               cachePolicy="memory"
-              alt=""
+              accessibilityLabel=""
               style={{ width: 220, height: 160 }}
             />
           </Touchable>

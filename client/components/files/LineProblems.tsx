@@ -53,7 +53,7 @@ export function LineProblems({ problems, fileName, actionFor }: Props) {
       <View className="flex-row flex-wrap items-center justify-between gap-2 pb-2">
         <Text tone="muted" className="shrink">
           {countOf(problems.length, 'problem')}
-          {problems.length > MAX_SHOWN && `; the first ${MAX_SHOWN} are shown`}. Such lines are not loaded.
+          {problems.length > MAX_SHOWN && `; the first ${MAX_SHOWN} are shown`}. A line with a problem is not loaded.
         </Text>
         <Button kind="secondary" icon="download" label="Download problems" onPress={download} />
       </View>

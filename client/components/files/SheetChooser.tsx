@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, Card, Icon, Notice, PickerField, Row, SectionLabel, Sheet, Text } from '@/components/ui';
 import type { SheetPreview } from '@/hooks/files/useSheetPreview';
+import { useWide } from '@/hooks/useWide';
 import { ApiFailure, messageOf } from '@/services/api';
 import { usePalette } from '@/theme';
 import { formatSize } from '@/utils/text';
@@ -17,12 +18,13 @@ const NO_COLUMN = 'Not read';
 
 function ColumnFields({ sheet, fields, layout }: Props & { layout: SheetLayout }) {
   const [choosing, setChoosing] = useState<string>();
+  const wide = useWide();
   const headingAt = (place: number | null | undefined) =>
     typeof place === 'number' ? layout.headings[place] || `Column ${place + 1}` : undefined;
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       {Object.entries(fields).map(([field, label]) => (
-        <View key={field} className="max-w-[240px] grow basis-36">
+        <View key={field} className={wide ? 'w-[196px]' : 'grow basis-36'}>
           <PickerField
             label={label}
             placeholder={NO_COLUMN}

@@ -20,7 +20,7 @@ export function usePeopleSearch(typed: string, department?: string) {
     ...query,
     q,
     // Someone added between two pages pushes a person from one onto the next.
- items: [...new Map(query.data?.pages.flatMap((page) => page.items.map((it) => [it.id, it] as const))).values()],
+    items: [...new Map(query.data?.pages.flatMap((page) => page.items.map((it) => [it.id, it] as const))).values()],
     total: query.data?.pages[0]?.total,
   };
 }

@@ -50,7 +50,12 @@ async function changeBatch(tx: Tx, actor: Actor, userIds: string[], change: Bulk
   return outcome;
 }
 
-export async function changePeople(ctx: Context, actor: Actor, userIds: string[], change: BulkChange): Promise<Outcome> {
+export async function changePeople(
+  ctx: Context,
+  actor: Actor,
+  userIds: string[],
+  change: BulkChange,
+): Promise<Outcome> {
   const wanted = [...new Set(userIds)];
   const known = await ctx.db.selectFrom('users').select('id').where('id', 'in', wanted).execute();
   if (known.length < wanted.length) throw invalid('One of these people is not in the directory.', 'userIds');
@@ -58,7 +63,10 @@ export async function changePeople(ctx: Context, actor: Actor, userIds: string[]
   for (const batch of batchesOf(wanted, PEOPLE_PER_TRANSACTION)) {
     outcomes.push(await ctx.write((tx) => changeBatch(tx, actor, batch, change)));
   }
-  return { changed: outcomes.reduce((sum, { changed }) => sum + changed, 0), skipped: outcomes.flatMap(({ skipped }) => skipped) };
+  return {
+    changed: outcomes.reduce((sum, { changed }) => sum + changed, 0),
+    skipped: outcomes.flatMap(({ skipped }) => skipped),
+  };
 }
 
 type Review = RouteRequest<typeof consoleRoutes.reviewAddress>['body'];

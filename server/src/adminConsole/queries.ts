@@ -30,7 +30,11 @@ export const countAccounts = (scope: Scope, filter: PeopleFilter) =>
     .executeTakeFirstOrThrow();
 
 export async function listAccountIds(scope: Scope, filter: PeopleFilter): Promise<string[]> {
-  const rows = await matching(scope, filter).select('id').orderBy('sortName').limit(MAX_PEOPLE_SELECTED + 1).execute();
+  const rows = await matching(scope, filter)
+    .select('id')
+    .orderBy('sortName')
+    .limit(MAX_PEOPLE_SELECTED + 1)
+    .execute();
   if (rows.length > MAX_PEOPLE_SELECTED) {
     throw invalid(`Select at most ${MAX_PEOPLE_SELECTED.toLocaleString('en')} people. Add a filter.`);
   }

@@ -10,7 +10,11 @@ export const routes = [
   onRoute(consoleRoutes.peopleIds, async ({ ctx, query }) => ({ ids: await listAccountIds(ctx, query) })),
   onRoute(consoleRoutes.exportPeople, async ({ ctx, actor, query, reply }) => exportAccounts(ctx, actor, query, reply)),
   onRoute(consoleRoutes.changePeople, ({ ctx, actor, body }) => changePeople(ctx, actor, body.userIds, body.change)),
-  onRoute(consoleRoutes.reviewAddress, ({ ctx, actor, params, body }) => ctx.write((tx) => reviewAddress(tx, actor, params.id, body))),
+  onRoute(consoleRoutes.reviewAddress, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => reviewAddress(tx, actor, params.id, body)),
+  ),
   onRoute(consoleRoutes.overview, ({ ctx }) => loadOverview(ctx)),
-  onRoute(consoleRoutes.renameOrganisation, ({ ctx, actor, body }) => ctx.write((tx) => renameOrganisation(tx, actor, body.name))),
+  onRoute(consoleRoutes.renameOrganisation, ({ ctx, actor, body }) =>
+    ctx.write((tx) => renameOrganisation(tx, actor, body.name)),
+  ),
 ];

@@ -8,6 +8,9 @@ import type { UserRow } from './tables';
 /** These people have just been disabled, by whatever cause. */
 export const peopleDisabled = defineHook<{ userIds: string[] }>();
 
+/** These people have just been enabled again, by whatever cause. */
+export const peopleEnabled = defineHook<{ userIds: string[] }>();
+
 /** These people have just been given another address, by whatever cause. */
 export const addressesChanged = defineHook<{ userIds: string[] }>();
 
@@ -86,9 +89,11 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);
- if (readdressed.length > 0) await addressesChanged.fire(tx, { userIds: readdressed });
- const disabled = idsWhere((was, is) => was.status === 'active' && is.status === 'disabled');
+  if (readdressed.length > 0) await addressesChanged.fire(tx, { userIds: readdressed });
+  const disabled = idsWhere((was, is) => was.status === 'active' && is.status === 'disabled');
   if (disabled.length > 0) await peopleDisabled.fire(tx, { userIds: disabled });
+  const enabled = idsWhere((was, is) => was.status === 'disabled' && is.status === 'active');
+  if (enabled.length > 0) await peopleEnabled.fire(tx, { userIds: enabled });
   return pairs.map(({ after }) => after);
 }
 

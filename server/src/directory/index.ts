@@ -7,7 +7,7 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export { accessPerson, requireActivePeople } from './access';
-export { addressesChanged, createPeople, peopleDisabled, updatePeople, updatePerson } from './actions';
+export { addressesChanged, createPeople, peopleDisabled, peopleEnabled, updatePeople, updatePerson } from './actions';
 export { latestImport } from './importQueue';
 export { importStaff } from './importStaff';
 export { afterPrefix, foldName, matchesName } from './nameSearch';

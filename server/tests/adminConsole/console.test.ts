@@ -1,6 +1,7 @@
 import { accountAdminRoutes, authRoutes, consoleRoutes, DAY, directoryRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { withAdmin } from '../directory/support';
+import { PASSWORD } from '../support/testServer';
 
 async function organisation() {
   const tools = await withAdmin();
@@ -8,7 +9,8 @@ async function organisation() {
   const ana = await server.person('Ana Ribeiro', { department: 'Finance', employeeId: 'E7', roles: ['helpdesk'] });
   const sam = await server.person('Sam Idowu', { isExternal: true, expiresAt: server.now() + 3 * DAY });
   const wei = await server.person('Wei Chen', { department: 'Finance', status: 'disabled', signInMethod: 'ldap' });
-  await ana.token();
+  for (const { email } of [ana, tools.maya])
+    await server.anonymous.call(authRoutes.login, { body: { email, password: PASSWORD } });
   return { ...tools, ana, sam, wei };
 }
 
@@ -31,7 +33,10 @@ test('each filter narrows the table, its count and its ids alike', async () => {
   for (const [query, people] of cases) {
     const ids = people.map(({ id }) => id);
     const listed = await maya.all(consoleRoutes.people, { query: { ...query, limit: 2 } });
-    expect(listed.map(({ id }) => id), JSON.stringify(query)).toEqual(ids);
+    expect(
+      listed.map(({ id }) => id),
+      JSON.stringify(query),
+    ).toEqual(ids);
     expect(await ana.call(consoleRoutes.countPeople, { query })).toEqual({ total: ids.length });
     expect(await maya.call(consoleRoutes.peopleIds, { query })).toEqual({ ids });
   }
@@ -50,13 +55,20 @@ test('an export runs no formula, and importing it changes nothing', async () => 
   await server.person('Zoë "Z" Müller', { title: '=1+1', department: 'Sales; North, East' });
   const csv = await maya.call(consoleRoutes.exportPeople);
   expect(csv).toContain("'=1+1");
-  expect(await load(csv, { wholeList: true })).toEqual({ created: 0, updated: 0, unchanged: 5, absent: 0, problems: [] });
+  expect(await load(csv, { wholeList: true })).toEqual({
+    created: 0,
+    updated: 0,
+    unchanged: 5,
+    absent: 0,
+    problems: [],
+  });
   expect((await maya.call(consoleRoutes.overview)).lastImport).toMatchObject({ unchanged: 5 });
 });
 
 test('a bulk change reaches each person live, spares the caller, and can be repeated', async () => {
   const { server, maya, ana, sam, wei, search } = await organisation();
-  const change = (people, change) => maya.call(consoleRoutes.changePeople, { body: { userIds: people.map(({ id }) => id), change } });
+  const change = (people, change) =>
+    maya.call(consoleRoutes.changePeople, { body: { userIds: people.map(({ id }) => id), change } });
   const socket = await ana.connect();
   await change([ana, sam], { action: 'grant', role: 'announcer' });
   await expect.poll(() => socket.records('me:update')).toMatchObject([{ roles: ['helpdesk', 'announcer'] }]);
@@ -79,18 +91,27 @@ test('a review gives a newcomer an empty account, or a returner their own', asyn
   await load([header, 'a@example.test,Ana Old,1,left', 'b@example.test,Bo Back,2,left']);
   const file = [header, 'a@example.test,Ana New,3,active', 'b@example.test,Bo Back,4,active'];
   const [newcomer, returner] = (await preview(file)).reviews;
-  for (const [{ holder, email, employeeId }, decision] of [[newcomer, 'newPerson'], [newcomer, 'newPerson'], [returner, 'samePerson']]) {
+  for (const [{ holder, email, employeeId }, decision] of [
+    [newcomer, 'newPerson'],
+    [newcomer, 'newPerson'],
+    [returner, 'samePerson'],
+  ]) {
     await maya.call(consoleRoutes.reviewAddress, { params: holder, body: { decision, email, employeeId } });
   }
   expect(await load(file)).toEqual({ created: 1, updated: 0, unchanged: 1, problems: [] });
   expect((await stored('a@example.test')).id).not.toBe(newcomer.holder.id);
   expect(await stored('b@example.test')).toMatchObject({ id: returner.holder.id, status: 'active' });
-  expect(await maya.call(accountAdminRoutes.get, { params: newcomer.holder })).toMatchObject({ name: 'Ana Old', status: 'disabled' });
+  expect(await maya.call(accountAdminRoutes.get, { params: newcomer.holder })).toMatchObject({
+    name: 'Ana Old',
+    status: 'disabled',
+  });
 });
 
 test('a file cannot move the address of someone who holds a role', async () => {
   const { ana, load, stored } = await organisation();
-  expect((await load(['email,employee id', 'other@example.test,E7'])).problems).toMatchObject([{ message: expect.stringMatching(/role/) }]);
+  expect((await load(['email,employee id', 'other@example.test,E7'])).problems).toMatchObject([
+    { message: expect.stringMatching(/role/) },
+  ]);
   expect((await stored(ana.email)).id).toBe(ana.id);
 });
 

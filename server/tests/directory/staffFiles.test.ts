@@ -43,7 +43,16 @@ const FILES = {
       'windows-1252',
     ),
   'text that went through a word processor': () =>
-    text([HEADER, ...rows((it) => [`Who <${it.email.replace("'", '’')}>`, `${it.first}\u00a0 ${it.last}`.normalize('NFD'), it.title, it.department, it.on ? 'Ａctive.' : 'Left'])]),
+    text([
+      HEADER,
+      ...rows((it) => [
+        `Who <${it.email.replace("'", '’')}>`,
+        `${it.first}\u00a0 ${it.last}`.normalize('NFD'),
+        it.title,
+        it.department,
+        it.on ? 'Ａctive.' : 'Left',
+      ]),
+    ]),
   PowerShell: () =>
     iconv.encode(
       text([

@@ -20,12 +20,12 @@ const peopleFilterSchema = z.object({
 });
 export type PeopleFilter = z.output<typeof peopleFilterSchema>;
 
-const bulkChangeSchema = z.discriminatedUnion('action', [
+const peopleChangeSchema = z.discriminatedUnion('action', [
   z.object({ action: z.enum(['enable', 'disable']) }),
   z.object({ action: z.literal('move'), department: profileFields.shape.department.unwrap() }),
   z.object({ action: z.enum(['grant', 'revoke']), role: z.enum(ROLES) }),
 ]);
-export type BulkChange = z.output<typeof bulkChangeSchema>;
+export type PeopleChange = z.output<typeof peopleChangeSchema>;
 
 export const consoleRoutes = defineRoutes({
   people: {
@@ -64,7 +64,7 @@ export const consoleRoutes = defineRoutes({
     path: '/admin/users/changes',
     summary: 'Makes one change to many people. It never disables or demotes the caller, and can safely be repeated',
     access: ADMINS_ONLY,
-    body: z.object({ userIds: z.array(idSchema).min(1).max(MAX_PEOPLE_PER_CHANGE), change: bulkChangeSchema }),
+    body: z.object({ userIds: z.array(idSchema).min(1).max(MAX_PEOPLE_PER_CHANGE), change: peopleChangeSchema }),
     response: z.object({ changed: z.number(), skipped: z.array(z.object({ name: z.string(), message: z.string() })) }),
   },
   reviewAddress: {

@@ -1,4 +1,4 @@
-import type { BulkChange } from '@muster/contract';
+import type { PeopleChange } from '@muster/contract';
 import { useState } from 'react';
 import { BulkCredentials } from '@/components/credentials/BulkCredentials';
 import { ActionMenu, Button } from '@/components/ui';
@@ -7,7 +7,7 @@ import { BulkChangeSheet } from './BulkChangeSheet';
 /** What can be done to the people who are selected in the table. */
 export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone(): void }) {
   const [isChoosing, setChoosing] = useState(false);
-  const [action, setAction] = useState<BulkChange['action'] | 'credentials'>();
+  const [action, setAction] = useState<PeopleChange['action'] | 'credentials'>();
   const close = () => setAction(undefined);
   return (
     <>

@@ -1,4 +1,4 @@
-import { consoleRoutes, MAX_PEOPLE_PER_CHANGE, ROLES, type BulkChange, type Role } from '@muster/contract';
+import { consoleRoutes, MAX_PEOPLE_PER_CHANGE, ROLES, type PeopleChange, type Role } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ROLE_WORDING } from '@/components/directory/roles';
@@ -11,7 +11,7 @@ import { countOf } from '@/utils/text';
 
 const MAX_SKIPPED_SHOWN = 20;
 
-const WORDING: Record<BulkChange['action'], { verb: string; note?: string }> = {
+const WORDING: Record<PeopleChange['action'], { verb: string; note?: string }> = {
   disable: {
     verb: 'Disable',
     note: 'They are signed out at once. Their messages and tasks stay, and no import enables them again.',
@@ -23,7 +23,7 @@ const WORDING: Record<BulkChange['action'], { verb: string; note?: string }> = {
 };
 
 interface Props {
-  action: BulkChange['action'];
+  action: PeopleChange['action'];
   userIds: string[];
   onDone(): void;
   onClose(): void;

@@ -1,4 +1,4 @@
-import type { BulkChange, consoleRoutes, RouteAnswer, RouteRequest } from '@muster/contract';
+import type { PeopleChange, consoleRoutes, RouteAnswer, RouteRequest } from '@muster/contract';
 import { organisationSetting, updateAccount } from '../accounts';
 import { recordAudit } from '../audit';
 import { accessPerson, rolesOf, updatePerson, type UserRow } from '../directory';
@@ -9,7 +9,7 @@ const PEOPLE_PER_TRANSACTION = 25;
 type Outcome = RouteAnswer<typeof consoleRoutes.changePeople>;
 
 /** Nothing if the person is already as wanted. */
-function changesFor(user: UserRow, change: BulkChange): Parameters<typeof updateAccount>[3] | false {
+function changesFor(user: UserRow, change: PeopleChange): Parameters<typeof updateAccount>[3] | false {
   const roles = rolesOf(user);
   switch (change.action) {
     case 'enable':
@@ -25,7 +25,7 @@ function changesFor(user: UserRow, change: BulkChange): Parameters<typeof update
   }
 }
 
-async function changeBatch(tx: Tx, actor: Actor, userIds: string[], change: BulkChange): Promise<Outcome> {
+async function changeBatch(tx: Tx, actor: Actor, userIds: string[], change: PeopleChange): Promise<Outcome> {
   await tx.lock('admins');
   const outcome: Outcome = { changed: 0, skipped: [] };
   const locksOut = change.action === 'disable' || (change.action === 'revoke' && change.role === 'directoryAdmin');
@@ -54,7 +54,7 @@ export async function changePeople(
   ctx: Context,
   actor: Actor,
   userIds: string[],
-  change: BulkChange,
+  change: PeopleChange,
 ): Promise<Outcome> {
   const wanted = [...new Set(userIds)];
   const known = await ctx.db.selectFrom('users').select('id').where('id', 'in', wanted).execute();

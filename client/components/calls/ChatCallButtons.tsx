@@ -1,5 +1,32 @@
-import type { Chat } from '@muster/contract';
+import { MAX_CALL_SIZE, type CallKind, type Chat } from '@muster/contract';
+import { useState } from 'react';
+import { IconButton, Sheet } from '@/components/ui';
+import { callChat } from '@/services/calls/callActions';
+import { useCallStore } from '@/stores/call';
+import { MemberPicker } from './MemberPicker';
+import { RingChoice } from './RingChoice';
 
-export function ChatCallButtons(_props: { chat: Chat }) {
-  return null;
+export function ChatCallButtons({ chat }: { chat: Chat }) {
+  const isJoining = useCallStore((state) => state.isJoining);
+  const [choosingFor, setChoosingFor] = useState<CallKind>();
+  const isGroup = chat.kind === 'group';
+  const call = (kind: CallKind) => (chat.memberCount > MAX_CALL_SIZE ? setChoosingFor(kind) : callChat(chat.id, kind));
+  return (
+    <>
+      <IconButton name="call" label={isGroup ? 'Conference voice call' : 'Voice call'} disabled={isJoining} onPress={() => call('voice')} />
+      <IconButton name="videocam" label={isGroup ? 'Conference video call' : 'Video call'} disabled={isJoining} onPress={() => call('video')} />
+      {choosingFor && (
+        <Sheet tall title="Choose whom to ring" onClose={() => setChoosingFor(undefined)}>
+          <RingChoice
+            most={MAX_CALL_SIZE - 1}
+            picker={(choice) => <MemberPicker groupId={chat.id} {...choice} />}
+            onRing={(userIds) => {
+              setChoosingFor(undefined);
+              void callChat(chat.id, choosingFor, userIds);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
 }

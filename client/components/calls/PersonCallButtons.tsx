@@ -1,5 +1,23 @@
 import type { Person } from '@muster/contract';
+import { Button } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import { callPerson } from '@/services/calls/callActions';
+import { kindLabel } from '@/services/calls/wording';
+import { useCallStore } from '@/stores/call';
 
-export function PersonCallButtons(_props: { person: Person }) {
-  return null;
+export function PersonCallButtons({ person }: { person: Person }) {
+  const me = useMe();
+  const isJoining = useCallStore((state) => state.isJoining);
+  if (person.id === me.id) return null;
+  return (['voice', 'video'] as const).map((kind) => (
+    <Button
+      key={kind}
+      kind="secondary"
+      icon={kind === 'video' ? 'videocam' : 'call'}
+      label={kindLabel({ kind })}
+      className="grow"
+      disabled={isJoining}
+      onPress={() => callPerson(person.id, kind)}
+    />
+  ));
 }

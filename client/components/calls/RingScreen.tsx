@@ -1,0 +1,41 @@
+import type { Call } from '@muster/contract';
+import { useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ExternalBadge } from '@/components/directory/PersonRow';
+import { Avatar, Text } from '@/components/ui';
+import { acceptCall, declineCall } from '@/services/calls/callActions';
+import { device } from '@/services/calls/device';
+import { countOf } from '@/utils/text';
+import { RoundButton } from './RoundButton';
+
+export function RingScreen({ call }: { call: Call }) {
+  useEffect(() => device.ring(), []);
+  const present = call.attendees.filter(({ status }) => status === 'joined').map(({ person }) => person);
+  const caller = present.find(({ id }) => id === call.startedBy) ?? present[0]!;
+  const callers = present.length > 1 ? `${caller.name} and ${countOf(present.length - 1, 'other')}` : caller.name;
+  return (
+    <>
+      <ScrollView contentContainerClassName="grow items-center justify-center gap-3 p-6">
+        <Avatar size={96} group={!!call.groupName} of={call.groupName ? { id: call.conversationId, name: call.groupName } : caller} />
+        <Text role="heading" size="display" className="mt-2 text-center">
+          {call.groupName ?? callers}
+        </Text>
+        {call.groupName && (
+          <Text size="row" className="text-center">
+            {callers}
+          </Text>
+        )}
+        <View>
+          <ExternalBadge person={caller} />
+        </View>
+        <Text size="row" weight="regular" tone="muted">
+          Incoming {call.kind} call
+        </Text>
+      </ScrollView>
+      <View className="flex-row justify-center gap-16 pb-16">
+        <RoundButton label="Decline" icon="call-end" look="hangUp" onPress={() => declineCall(call.id)} />
+        <RoundButton label="Accept" icon={call.kind === 'video' ? 'videocam' : 'call'} look="accept" onPress={() => acceptCall(call)} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useRef } from 'react';
+import type { TrackViewProps } from './TrackView';
+
+export function TrackView({ track, label, isOwn }: TrackViewProps) {
+  const video = useRef<HTMLVideoElement>(null);
+  useEffect(() => {
+    video.current!.srcObject = new MediaStream([track]);
+  }, [track]);
+  return (
+    <video
+      ref={video}
+      aria-label={label}
+      autoPlay
+      playsInline
+      muted
+      style={{
+        position: 'absolute',
+        inset: 0,
+        width: '100%',
+        height: '100%',
+        objectFit: 'cover',
+        transform: isOwn ? 'scaleX(-1)' : undefined,
+      }}
+    />
+  );
+}

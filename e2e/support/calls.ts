@@ -1,0 +1,19 @@
+import { expect } from 'vitest';
+import { enterCredentials, openPage } from './browser';
+import { watchMedia } from './mediaProbe';
+
+/** A signed-in page whose media can be inspected. `options` are those of `watchMedia`. */
+export async function callerPage(server, person, size, path = '/chats', options = {}) {
+  const page = await openPage(server, size, path, { permissions: ['camera', 'microphone'] });
+  await page.evaluate(watchMedia, options);
+  await enterCredentials(page, person.email);
+  await page.waitForURL((url) => url.pathname.startsWith(`/app${path}`));
+  return page;
+}
+
+/** Waits until exactly this many streams deliver sound, and this many deliver decoded frames. */
+export const expectMedia = (page, wanted) =>
+  expect.poll(() => page.evaluate(() => window.media.flowing()), { timeout: 45_000 }).toEqual(wanted);
+
+export const expectReleased = (page) =>
+  expect.poll(() => page.evaluate(() => window.media.inUse())).toEqual({ tracks: 0, connections: 0 });

@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import { isOnCall, MAX_CALL_SIZE, personStream, type Call, type callCommands } from '@muster/contract';
+import type { z } from 'zod';
+import { accessConversation, activeMemberIds, membersLeft } from '../chat';
+import { peopleDisabled, requireActivePeople } from '../directory';
+import { conflict, hint, invalid, isRetry, newId, type Actor, type Tx } from '../platform';
+import { accessCall, accessJoinedCall, findAttendee, lockCalls } from './access';
+import { hangUpLine } from './janus/cleanUp';
+import { notifyMissed } from './missed';
+import { attendeesOf, liveCallsIn, loadCall, loadCallRow, placesOf } from './queries';
+import { dismiss, putAttendees, settleCall } from './roster';
+import { callCapacity, usesJanus } from './settings';
+import type { AttendeeRow, CallRow } from './tables';
+import { schedulePing, scheduleRingOut } from './timers';
+
+function requireRoom(tx: Tx, others: AttendeeRow[]) {
+  if (others.filter(({ status }) => status === 'joined').length < callCapacity(tx)) return;
+  const reason = usesJanus(tx) ? '' : ' until your administrator adds a media server';
+  throw conflict(`This call is full. Calls hold up to ${callCapacity(tx)} people${reason}.`, 'callFull');
+}
+
+/** A person is in one call, on one device: joining takes them out of any other. */
+async function join(tx: Tx, actor: Actor, call: CallRow, socketId: string): Promise<void> {
+  const others = (await attendeesOf(tx, call.id)).filter(({ userId }) => userId !== actor.id);
+  requireRoom(tx, others);
+  const [earlier] = await placesOf(tx, [actor.id], ['joined']);
+  if (earlier?.callId === call.id) {
+    if (earlier.socketId === socketId) return;
+    await hangUpLine(tx, call, earlier);
+    tx.signal(hint([earlier.socketId!], 'call:end', await loadCall(tx, call.id)));
+  } else if (earlier) {
+    await dismiss(tx, [earlier], 'left');
+  }
+  const place = { callId: call.id, status: 'joined', rungBy: actor.id, joinedAt: tx.now(), socketId } as const;
+  await putAttendees(tx, place, [actor.id]);
+}
+
+/** Someone who is in another call is not rung, and is told of it as a missed call. */
+async function ring(tx: Tx, actor: Actor, row: CallRow, userIds: string[]): Promise<Call> {
+  const busy = (await placesOf(tx, userIds, ['joined'])).map(({ userId }) => userId);
+  const free = userIds.filter((id) => !busy.includes(id));
+  const place = { callId: row.id, rungBy: actor.id };
+  await putAttendees(tx, { ...place, status: 'ringing' }, free);
+  await putAttendees(tx, { ...place, status: 'busy' }, busy);
+  await notifyMissed(
+    tx,
+    row,
+    busy.map((userId) => ({ ...place, userId })),
+  );
+  await scheduleRingOut(tx, row.id);
+  const call = await settleCall(tx, row.id);
+  tx.signal(hint(free.map(personStream), 'call:ring', call));
+  return call;
+}
+
+/** Any member may join a group's call. In a direct chat, the other person may by now be talking to someone else. */
+async function findCallToJoin(tx: Tx, actor: Actor, conversation: { id: string; kind: string }) {
+  for (const call of await liveCallsIn(tx, conversation.id)) {
+    const place = await findAttendee(tx, call.id, actor.id);
+    if (conversation.kind === 'group' || (place && isOnCall(place))) return call;
+  }
+}
+
+async function chooseWhomToRing(tx: Tx, actor: Actor, conversationId: string, chosen?: string[]) {
+  const members = new Set(await activeMemberIds(tx, conversationId));
+  if (chosen?.some((id) => !members.has(id))) throw invalid('One of these people is not in this chat.', 'userIds');
+  const userIds = [...new Set(chosen ?? members)].filter((id) => id !== actor.id);
+  if (userIds.length === 0) throw invalid('There is nobody to call in this chat.');
+  if (userIds.length >= MAX_CALL_SIZE) {
+    throw invalid(`This group has more than ${MAX_CALL_SIZE} members. Choose whom to ring.`, 'userIds');
+  }
+  return userIds;
+}
+
+export async function startCall(
+  tx: Tx,
+  actor: Actor,
+  { id = newId(), conversationId, kind, userIds }: z.output<typeof callCommands.start.payload>,
+  socketId: string,
+): Promise<Call> {
+  const conversation = await accessConversation(tx, actor, conversationId);
+  await lockCalls(tx);
+  const existing = await tx.db.selectFrom('calls').select('startedBy').where('id', '=', id).executeTakeFirst();
+  if (isRetry(actor, existing?.startedBy)) return loadCall(tx, (await accessCall(tx, actor, id)).callId);
+
+  const live = await findCallToJoin(tx, actor, conversation);
+  if (live) {
+    await join(tx, actor, live, socketId);
+    if (!userIds) return settleCall(tx, live.id);
+    return invite(tx, actor, live.id, await chooseWhomToRing(tx, actor, conversationId, userIds));
+  }
+  const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
+  const call = await tx.db
+    .insertInto('calls')
+    .values({
+      id,
+      conversationId,
+      kind,
+      roomName: randomUUID(),
+      startedBy: actor.id,
+      state: 'ringing',
+      startedAt: tx.now(),
+      version: 0,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await join(tx, actor, call, socketId);
+  await schedulePing(tx, id);
+  return ring(tx, actor, call, invitees);
+}
+
+export async function acceptCall(tx: Tx, actor: Actor, callId: string, socketId: string): Promise<Call> {
+  const place = await accessCall(tx, actor, callId);
+  if (!isOnCall(place)) throw conflict('This call is no longer ringing.', 'callOver');
+  if (place.status === 'joined' && place.socketId !== socketId) {
+    throw conflict('You answered this call on another device.', 'answeredElsewhere');
+  }
+  await join(tx, actor, await loadCallRow(tx, callId), socketId);
+  return settleCall(tx, callId);
+}
+
+/** Declining on one device does not hang up a call that another has answered. */
+export async function hangUp(tx: Tx, actor: Actor, callId: string, how: 'decline' | 'leave'): Promise<Call> {
+  const place = await accessCall(tx, actor, callId);
+  if (place.status === 'ringing') await dismiss(tx, [place], 'declined');
+  if (place.status === 'joined' && how === 'leave') await dismiss(tx, [place], 'left');
+  return loadCall(tx, callId);
+}
+
+async function invite(tx: Tx, actor: Actor, callId: string, userIds: string[]): Promise<Call> {
+  const present = (await attendeesOf(tx, callId)).filter(isOnCall);
+  const invitees = [...new Set(userIds)].filter((id) => !present.some(({ userId }) => userId === id));
+  if (present.length + invitees.length > MAX_CALL_SIZE) {
+    throw conflict(`Calls hold up to ${MAX_CALL_SIZE} people, counting those being rung.`, 'callFull');
+  }
+  return ring(tx, actor, await loadCallRow(tx, callId), invitees);
+}
+
+/** Anyone in the directory can be added, also from outside the chat. */
+export async function addToCall(tx: Tx, actor: Actor, callId: string, userIds: string[]): Promise<Call> {
+  await accessJoinedCall(tx, actor, callId);
+  await requireActivePeople(tx, userIds, 'userIds');
+  requireRoom(tx, await attendeesOf(tx, callId));
+  return invite(tx, actor, callId, userIds);
+}
+
+export const dropDisabled = peopleDisabled.listen(async (tx, { userIds }) => {
+  await lockCalls(tx);
+  await dismiss(tx, await placesOf(tx, userIds), 'removed');
+});
+
+export const dropFormerMembers = membersLeft.listen(async (tx, { conversationId, userIds }) => {
+  await lockCalls(tx);
+  for (const call of await liveCallsIn(tx, conversationId)) {
+    const former = (await attendeesOf(tx, call.id)).filter(({ userId }) => userIds.includes(userId));
+    await dismiss(tx, former, 'removed');
+  }
+});

@@ -1,0 +1,31 @@
+import { schedule, type Job, type Tx } from '../../platform';
+import { usesJanus } from '../settings';
+import type { AttendeeRow, CallRow } from '../tables';
+import { openSession } from './gateway';
+import { janusId, NO_SUCH_FEED, NO_SUCH_ROOM, tolerate } from './roomHandle';
+
+type CleanUp = { request: 'destroy'; room: number } | { request: 'kick'; room: number; id: number };
+
+/** Any process can run it: Janus tells the one that holds the seat. */
+export const cleanUpJob: Job<CleanUp> = {
+  kind: 'calls.janusCleanUp',
+  async perform(ctx, request) {
+    if (!usesJanus(ctx)) return;
+    const session = await openSession(ctx);
+    try {
+      await (await session.attach()).ask(request).catch(tolerate(NO_SUCH_ROOM, NO_SUCH_FEED));
+    } finally {
+      await session.destroy();
+    }
+  },
+};
+
+export async function hangUpLine(tx: Tx, { roomName }: CallRow, { line }: AttendeeRow): Promise<void> {
+  if (!line || !usesJanus(tx)) return;
+  await schedule(tx, cleanUpJob, { key: line, payload: { request: 'kick', room: janusId(roomName), id: janusId(line) } });
+}
+
+export async function closeRoom(tx: Tx, { roomName }: CallRow): Promise<void> {
+  if (!usesJanus(tx)) return;
+  await schedule(tx, cleanUpJob, { key: roomName, payload: { request: 'destroy', room: janusId(roomName) } });
+}

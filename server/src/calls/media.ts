@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import type { callCommands, CallLink } from '@muster/contract';
+import type { z } from 'zod';
+import { flag, hint, type Actor, type Context, type Tx } from '../platform';
+import { accessJoinedCall, findAttendee, notInCall } from './access';
+import { hangUpLine } from './janus/cleanUp';
+import { openSeat, seatOn } from './janus/seats';
+import { loadCallRow } from './queries';
+import { settleCall, updateAttendee } from './roster';
+import { iceServersFor, usesJanus } from './settings';
+import { sendNow } from './sendNow';
+
+type Payload<Name extends keyof typeof callCommands> = z.output<(typeof callCommands)[Name]['payload']>;
+
+/** Whoever connects last makes the offers, so two offers never cross. */
+export async function connectMedia(ctx: Context, actor: Actor, { callId, muted, camera }: Payload<'connect'>, socketId: string) {
+  const line = randomUUID();
+  const call = await ctx.write(async (tx) => {
+    const place = await accessJoinedCall(tx, actor, callId);
+    await hangUpLine(tx, await loadCallRow(tx, callId), place);
+    await updateAttendee(tx, place, { socketId, line, unansweredPings: 0, muted: flag(muted), camera: flag(camera) });
+    return settleCall(tx, callId);
+  });
+  const connection = { call, line, iceServers: iceServersFor(ctx, actor.id) };
+  if (!usesJanus(ctx)) {
+    const links = call.attendees.flatMap<CallLink>((other) =>
+      other.line && other.line !== line ? { line: other.line, flow: 'sendrecv', peerId: other.person.id } : [],
+    );
+    return { ...connection, links };
+  }
+  const seat = await openSeat(ctx, { callId, roomName: call.roomName, userId: actor.id, line, socketId });
+  // Someone taken out of the call meanwhile was not yet in the room to be put out of it.
+  if ((await findAttendee(ctx, callId, actor.id))?.line !== line) {
+    seat.close();
+    throw notInCall();
+  }
+  return { ...connection, links: [{ line, flow: 'sendonly', peerId: null } as const] };
+}
+
+/** A signal for a line that has since been replaced is dropped. */
+export async function passSignal(ctx: Context, actor: Actor, { callId, link, ...negotiation }: Payload<'signal'>, socketId: string) {
+  const { line } = await accessJoinedCall(ctx, actor, callId, socketId);
+  if (!line) throw notInCall();
+  if (usesJanus(ctx)) return link.line === line ? seatOn(line)?.negotiate(link.flow, negotiation) : undefined;
+  const peer = link.peerId && (await findAttendee(ctx, callId, link.peerId));
+  if (!peer || peer.line !== link.line) return;
+  const backLink = { line, flow: 'sendrecv', peerId: actor.id } as const;
+  sendNow(ctx, hint([peer.socketId!], 'call:signal', { callId, link: backLink, ...negotiation }));
+}
+
+export async function setDevices(tx: Tx, actor: Actor, { callId, muted, camera }: Payload<'setDevices'>, socketId: string) {
+  const place = await accessJoinedCall(tx, actor, callId, socketId);
+  await updateAttendee(tx, place, { muted: flag(muted), camera: flag(camera) });
+  await settleCall(tx, callId);
+}

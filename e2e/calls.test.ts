@@ -11,7 +11,10 @@ const isPlaying = (page, label) => page.getByLabel(label).evaluate((video) => vi
 test('acceptance 6: a video call is accepted, both see video, and it outlasts a loss of network', async () => {
   const server = await webServer();
   const [ana, ben, cem] = await people(server, 'Ana Ribeiro', 'Ben Adler', 'Cem Kaya');
-  const [a, b] = await Promise.all([callerPage(server, ana, 'desktop', `/directory/${ben.id}`), callerPage(server, ben, 'phone', '/tasks')]);
+  const [a, b] = await Promise.all([
+    callerPage(server, ana, 'desktop', `/directory/${ben.id}`),
+    callerPage(server, ben, 'phone', '/tasks'),
+  ]);
   await press(a, 'Video call');
   await see(a, 'Ringing…');
   await see(b, 'Incoming video call');
@@ -81,9 +84,18 @@ test('acceptance 7: an unanswered call is missed after 45 s and leaves a notific
 
 test('acceptance 8: a conference rings all four others, and those who accept hear each other', async () => {
   const server = await webServer();
-  const members = await people(server, 'Ana Ribeiro', 'Ben Adler', 'Cem Kaya', 'Dora Lindqvist-Achterberg', 'Eli Novak');
+  const members = await people(
+    server,
+    'Ana Ribeiro',
+    'Ben Adler',
+    'Cem Kaya',
+    'Dora Lindqvist-Achterberg',
+    'Eli Novak',
+  );
   const group = await createGroup(members[0], members);
-  const [a, ...others] = await Promise.all(members.map((person) => callerPage(server, person, 'phone', `/chats/${group.id}`)));
+  const [a, ...others] = await Promise.all(
+    members.map((person) => callerPage(server, person, 'phone', `/chats/${group.id}`)),
+  );
   const [b, c, d, e] = others;
   await press(a, 'Conference voice call');
   for (const page of others) await see(page, 'Incoming voice call');

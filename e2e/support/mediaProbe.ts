@@ -3,7 +3,8 @@ export function watchMedia({ denied = [], relayOnly = false }) {
   const connections = [];
   const tracks = [];
   const open = () => connections.filter(({ signalingState }) => signalingState !== 'closed');
-  const stats = async () => (await Promise.all(open().map((it) => it.getStats()))).map((report) => [...report.values()]);
+  const stats = async () =>
+    (await Promise.all(open().map((it) => it.getStats()))).map((report) => [...report.values()]);
   const inbound = async () => (await stats()).flat().filter(({ type }) => type === 'inbound-rtp');
 
   window.RTCPeerConnection = class extends RTCPeerConnection {
@@ -27,7 +28,8 @@ export function watchMedia({ denied = [], relayOnly = false }) {
       const before = await inbound();
       await new Promise((resolve) => setTimeout(resolve, 1200));
       const after = await inbound();
-      const growing = (field) => after.filter((now) => now[field] > before.find(({ ssrc }) => ssrc === now.ssrc)?.[field]).length;
+      const growing = (field) =>
+        after.filter((now) => now[field] > before.find(({ ssrc }) => ssrc === now.ssrc)?.[field]).length;
       return { audio: growing('totalAudioEnergy'), video: growing('framesDecoded') };
     },
     /** The type of the local candidate that each connection uses. */
@@ -37,6 +39,9 @@ export function watchMedia({ denied = [], relayOnly = false }) {
         const pair = byId(report.find(({ type }) => type === 'transport').selectedCandidatePairId);
         return byId(pair.localCandidateId).candidateType;
       }),
-    inUse: () => ({ tracks: tracks.filter(({ readyState }) => readyState === 'live').length, connections: open().length }),
+    inUse: () => ({
+      tracks: tracks.filter(({ readyState }) => readyState === 'live').length,
+      connections: open().length,
+    }),
   };
 }

@@ -20,7 +20,11 @@ function Progress({ call }: { call: Call }) {
   const size = call.participants.length;
   return (
     <Text tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
-      {joinDetails(kindLabel(call), size > 2 && countOf(size, 'person', 'people'), isReconnecting ? 'Reconnecting…' : duration)}
+      {joinDetails(
+        kindLabel(call),
+        size > 2 && countOf(size, 'person', 'people'),
+        isReconnecting ? 'Reconnecting…' : duration,
+      )}
     </Text>
   );
 }
@@ -68,8 +72,18 @@ export function CallRoom({ call }: { call: Call }) {
       {isAdding ? <AddParticipants call={call} onClose={() => setAdding(false)} /> : <TileGrid call={call} />}
       <View className="flex-row justify-center gap-3 pb-1">
         <RoundButton label="Mute" icon={muted ? 'mic-off' : 'mic'} isOn={muted} onPress={toggleMute} />
-        <RoundButton label="Camera" icon={camera ? 'videocam' : 'videocam-off'} isOn={!!camera} onPress={toggleCamera} />
-        <RoundButton label="Speaker" icon={speaker ? 'volume-up' : 'volume-off'} isOn={speaker} onPress={toggleSpeaker} />
+        <RoundButton
+          label="Camera"
+          icon={camera ? 'videocam' : 'videocam-off'}
+          isOn={!!camera}
+          onPress={toggleCamera}
+        />
+        <RoundButton
+          label="Speaker"
+          icon={speaker ? 'volume-up' : 'volume-off'}
+          isOn={speaker}
+          onPress={toggleSpeaker}
+        />
         <RoundButton label="Add participant" icon="person-add-alt" onPress={() => setAdding(!isAdding)} />
         <RoundButton label="Leave" icon="call-end" look="hangUp" onPress={leaveCall} />
       </View>

@@ -13,8 +13,18 @@ export function ChatCallButtons({ chat }: { chat: Chat }) {
   const call = (kind: CallKind) => (chat.memberCount > MAX_CALL_SIZE ? setChoosingFor(kind) : callChat(chat.id, kind));
   return (
     <>
-      <IconButton name="call" label={isGroup ? 'Conference voice call' : 'Voice call'} disabled={isJoining} onPress={() => call('voice')} />
-      <IconButton name="videocam" label={isGroup ? 'Conference video call' : 'Video call'} disabled={isJoining} onPress={() => call('video')} />
+      <IconButton
+        name="call"
+        label={isGroup ? 'Conference voice call' : 'Voice call'}
+        disabled={isJoining}
+        onPress={() => call('voice')}
+      />
+      <IconButton
+        name="videocam"
+        label={isGroup ? 'Conference video call' : 'Video call'}
+        disabled={isJoining}
+        onPress={() => call('video')}
+      />
       {choosingFor && (
         <Sheet tall title="Choose whom to ring" onClose={() => setChoosingFor(undefined)}>
           <RingChoice

@@ -32,7 +32,12 @@ export function MemberPicker({ groupId, chosen, onChange }: Choice & { groupId: 
               person={item}
               role="checkbox"
               aria-checked={isChosen}
-              trailing={<Icon name={isChosen ? 'check-circle' : 'radio-button-unchecked'} colour={isChosen ? 'link' : 'muted'} />}
+              trailing={
+                <Icon
+                  name={isChosen ? 'check-circle' : 'radio-button-unchecked'}
+                  colour={isChosen ? 'link' : 'muted'}
+                />
+              }
               onPress={() => onChange(isChosen ? rest : [...chosen, item])}
             />
           );

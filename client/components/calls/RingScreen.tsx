@@ -16,7 +16,11 @@ export function RingScreen({ call }: { call: Call }) {
   return (
     <>
       <ScrollView contentContainerClassName="grow items-center justify-center gap-3 p-6">
-        <Avatar size={96} group={!!call.groupName} of={call.groupName ? { id: call.conversationId, name: call.groupName } : caller} />
+        <Avatar
+          size={96}
+          group={!!call.groupName}
+          of={call.groupName ? { id: call.conversationId, name: call.groupName } : caller}
+        />
         <Text role="heading" size="display" className="mt-2 text-center">
           {call.groupName ?? callers}
         </Text>
@@ -34,7 +38,12 @@ export function RingScreen({ call }: { call: Call }) {
       </ScrollView>
       <View className="flex-row justify-center gap-16 pb-16">
         <RoundButton label="Decline" icon="call-end" look="hangUp" onPress={() => declineCall(call.id)} />
-        <RoundButton label="Accept" icon={call.kind === 'video' ? 'videocam' : 'call'} look="accept" onPress={() => acceptCall(call)} />
+        <RoundButton
+          label="Accept"
+          icon={call.kind === 'video' ? 'videocam' : 'call'}
+          look="accept"
+          onPress={() => acceptCall(call)}
+        />
       </View>
     </>
   );

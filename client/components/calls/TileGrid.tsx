@@ -70,11 +70,18 @@ export function TileGrid({ call }: { call: Call }) {
           .filter((attendee) => tiled.has(attendee))
           .map((attendee) => (
             <View key={attendee.person.id} className="p-1" style={cell}>
-              <Tile attendee={attendee} media={remote[attendee.person.id]} isSmall={cells > 2 && (!wide || cells > 6)} />
+              <Tile
+                attendee={attendee}
+                media={remote[attendee.person.id]}
+                isSmall={cells > 2 && (!wide || cells > 6)}
+              />
             </View>
           ))}
         {camera && (
-          <View className={isInset ? 'absolute right-3 top-3' : 'p-1'} style={isInset ? { width: 100, height: 140 } : cell}>
+          <View
+            className={isInset ? 'absolute right-3 top-3' : 'p-1'}
+            style={isInset ? { width: 100, height: 140 } : cell}
+          >
             <View className="flex-1 overflow-hidden rounded-xl border-2 border-base bg-field">
               <TrackView isOwn track={camera} label="Your video" />
             </View>

@@ -111,7 +111,8 @@ export const callPerson = (userId: string, kind: CallKind) =>
     return sendCommand(callCommands.start, { conversationId: chat.id, kind });
   });
 
-export const dropRing = (callId: string) => setState(({ rings }) => ({ rings: rings.filter(({ id }) => id !== callId) }));
+export const dropRing = (callId: string) =>
+  setState(({ rings }) => ({ rings: rings.filter(({ id }) => id !== callId) }));
 
 export function declineCall(callId: string) {
   dropRing(callId);

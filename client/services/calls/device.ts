@@ -20,7 +20,8 @@ export const device: CallDevice = {
     track.stop();
     (track as unknown as NativeTrack).release();
   },
-  createConnection: (configuration) => new (webrtc().RTCPeerConnection)(configuration as never) as unknown as RTCPeerConnection,
+  createConnection: (configuration) =>
+    new (webrtc().RTCPeerConnection)(configuration as never) as unknown as RTCPeerConnection,
   startAudio: (kind) => audio().start({ media: kind === 'video' ? 'video' : 'audio' }),
   stopAudio: () => audio().stop(),
   // The native library plays every voice that it receives.

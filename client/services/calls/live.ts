@@ -11,7 +11,9 @@ import { ownPlace } from './wording';
 function followRing(call: Call) {
   if (ownPlace(call, useSession.getState().user?.id)?.status !== 'ringing') return dropRing(call.id);
   useCallStore.setState(({ rings }) => ({
-    rings: rings.some(({ id }) => id === call.id) ? rings.map((ring) => (ring.id === call.id ? call : ring)) : [...rings, call],
+    rings: rings.some(({ id }) => id === call.id)
+      ? rings.map((ring) => (ring.id === call.id ? call : ring))
+      : [...rings, call],
   }));
 }
 

@@ -27,10 +27,12 @@ export function openLink(link: CallLink, isOfferer: boolean, around: Surrounding
   let steps = Promise.resolve();
 
   function inTurn(step: () => Promise<unknown>) {
-    steps = steps.then(() => isClosed || step()).then(
-      () => void (isClosed || around.onChange()),
-      () => void (isClosed || around.onBroken()),
-    );
+    steps = steps
+      .then(() => isClosed || step())
+      .then(
+        () => void (isClosed || around.onChange()),
+        () => void (isClosed || around.onBroken()),
+      );
   }
 
   async function attachOwnTracks() {
@@ -51,7 +53,9 @@ export function openLink(link: CallLink, isOfferer: boolean, around: Surrounding
 
   connection.addEventListener('icecandidate', ({ candidate: found }) => {
     if (!found?.candidate) return;
-    around.send({ candidate: { candidate: found.candidate, sdpMid: found.sdpMid, sdpMLineIndex: found.sdpMLineIndex } });
+    around.send({
+      candidate: { candidate: found.candidate, sdpMid: found.sdpMid, sdpMLineIndex: found.sdpMLineIndex },
+    });
   });
   connection.addEventListener('connectionstatechange', () => {
     if (isClosed) return;

@@ -5,7 +5,12 @@ import type { AttendeeRow } from './tables';
 export const lockCalls = (scope: Scope) => scope.lock('calls');
 
 export const findAttendee = ({ db }: Scope, callId: string, userId: string) =>
-  db.selectFrom('callAttendees').selectAll().where('callId', '=', callId).where('userId', '=', userId).executeTakeFirst();
+  db
+    .selectFrom('callAttendees')
+    .selectAll()
+    .where('callId', '=', callId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
 
 /** Only those who were rung or joined see a call. In a transaction, it stays as loaded until commit. */
 export async function accessCall(scope: Scope, actor: Actor, callId: string): Promise<AttendeeRow> {

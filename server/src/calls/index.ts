@@ -1,7 +1,7 @@
 import type { Feature } from '../platform';
 import { dropDisabled, dropFormerMembers } from './actions';
 import { cleanUpJob } from './janus/cleanUp';
-import { disconnectJanus } from './janus/gateway';
+import { closeSessions } from './janus/gateway';
 import { commands, routes } from './routes';
 import { callSettings } from './settings';
 import { migrations } from './tables';
@@ -16,6 +16,6 @@ export const calls: Feature = {
   async start(ctx) {
     // A wrong setting stops the start, not the first call.
     callSettings(ctx);
-    return () => disconnectJanus(ctx);
+    return async () => closeSessions(ctx);
   },
 };

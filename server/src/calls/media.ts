@@ -13,7 +13,12 @@ import { sendNow } from './sendNow';
 type Payload<Name extends keyof typeof callCommands> = z.output<(typeof callCommands)[Name]['payload']>;
 
 /** Whoever connects last makes the offers, so two offers never cross. */
-export async function connectMedia(ctx: Context, actor: Actor, { callId, muted, camera }: Payload<'connect'>, socketId: string) {
+export async function connectMedia(
+  ctx: Context,
+  actor: Actor,
+  { callId, muted, camera }: Payload<'connect'>,
+  socketId: string,
+) {
   const line = randomUUID();
   const call = await ctx.write(async (tx) => {
     const place = await accessJoinedCall(tx, actor, callId);
@@ -38,7 +43,12 @@ export async function connectMedia(ctx: Context, actor: Actor, { callId, muted, 
 }
 
 /** A signal for a line that has since been replaced is dropped. */
-export async function passSignal(ctx: Context, actor: Actor, { callId, link, ...negotiation }: Payload<'signal'>, socketId: string) {
+export async function passSignal(
+  ctx: Context,
+  actor: Actor,
+  { callId, link, ...negotiation }: Payload<'signal'>,
+  socketId: string,
+) {
   const { line } = await accessJoinedCall(ctx, actor, callId, socketId);
   if (!line) throw notInCall();
   if (usesJanus(ctx)) return link.line === line ? seatOn(line)?.negotiate(link.flow, negotiation) : undefined;
@@ -48,7 +58,12 @@ export async function passSignal(ctx: Context, actor: Actor, { callId, link, ...
   sendNow(ctx, hint([peer.socketId!], 'call:signal', { callId, link: backLink, ...negotiation }));
 }
 
-export async function setDevices(tx: Tx, actor: Actor, { callId, muted, camera }: Payload<'setDevices'>, socketId: string) {
+export async function setDevices(
+  tx: Tx,
+  actor: Actor,
+  { callId, muted, camera }: Payload<'setDevices'>,
+  socketId: string,
+) {
   const place = await accessJoinedCall(tx, actor, callId, socketId);
   await updateAttendee(tx, place, { muted: flag(muted), camera: flag(camera) });
   await settleCall(tx, callId);

@@ -15,7 +15,12 @@ export const placesOf = ({ db }: Scope, userIds: string[], statuses: Attendee['s
   );
 
 export const liveCallsIn = ({ db }: Scope, conversationId: string) =>
-  db.selectFrom('calls').selectAll().where('conversationId', '=', conversationId).where('endedAt', 'is', null).execute();
+  db
+    .selectFrom('calls')
+    .selectAll()
+    .where('conversationId', '=', conversationId)
+    .where('endedAt', 'is', null)
+    .execute();
 
 export async function loadCall(scope: Scope, id: string): Promise<Call> {
   const call = await scope.db

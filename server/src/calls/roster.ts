@@ -9,7 +9,11 @@ export const updateAttendee = ({ db }: Tx, { callId, userId }: AttendeeRow, chan
   db.updateTable('callAttendees').set(changes).where('callId', '=', callId).where('userId', '=', userId).execute();
 
 /** Writes a place in a call afresh, also over an earlier one of the same person. */
-export async function putAttendees(tx: Tx, place: Pick<AttendeeRow, 'callId' | 'status' | 'rungBy'> & Partial<AttendeeRow>, userIds: string[]) {
+export async function putAttendees(
+  tx: Tx,
+  place: Pick<AttendeeRow, 'callId' | 'status' | 'rungBy'> & Partial<AttendeeRow>,
+  userIds: string[],
+) {
   if (userIds.length === 0) return;
   const columns = { rungAt: tx.now(), line: null, unansweredPings: 0, muted: 0, camera: 0, ...place } as const;
   await tx.db

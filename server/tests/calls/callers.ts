@@ -5,7 +5,10 @@ import { onTestFinished } from 'vitest';
 export async function online(person) {
   const live = await person.connect();
   onTestFinished(() => void live.socket.disconnect());
-  const about = (command) => (call, rest = {}) => live.send(command, { callId: call.id, ...rest });
+  const about =
+    (command) =>
+    (call, rest = {}) =>
+      live.send(command, { callId: call.id, ...rest });
   return {
     ...person,
     live,

@@ -132,7 +132,11 @@ test('signals pass only between the present lines of people in the call', async 
   await ben.signal(call, offer('stale'));
   await ana.alive(call);
   expect(ana.live.records('call:signal')).toEqual([
-    { callId: call.id, link: { line: second.line, flow: 'sendrecv', peerId: ben.id }, description: { type: 'offer', sdp: 'present' } },
+    {
+      callId: call.id,
+      link: { line: second.line, flow: 'sendrecv', peerId: ben.id },
+      description: { type: 'offer', sdp: 'present' },
+    },
   ]);
 });
 
@@ -157,7 +161,9 @@ test('without a media server, the ninth is told why, and can join once someone l
   const group = await createGroup(host, rest);
   const call = await host.start(group);
   const answers = await Promise.allSettled(rest.map((person) => person.accept(call)));
-  expect(answers.flatMap((answer) => answer.reason?.message ?? [])).toEqual([expect.stringMatching(/up to 8 people.*media server/)]);
+  expect(answers.flatMap((answer) => answer.reason?.message ?? [])).toEqual([
+    expect.stringMatching(/up to 8 people.*media server/),
+  ]);
   const ninth = rest[answers.findIndex(({ status }) => status === 'rejected')];
   await ninth.decline(call);
   await host.leave(call);
@@ -190,12 +196,16 @@ test('removed and disabled people are dropped', async () => {
 
 test('TURN credentials are signed and last an hour', async () => {
   const urls = ['turn:127.0.0.1:3478', 'turn:127.0.0.1:3478?transport=tcp'];
-  const { server, ana, call } = await talking({ env: { MUSTER_TURN_URL: urls.join(', '), MUSTER_TURN_SECRET: 'sesame' } });
+  const { server, ana, call } = await talking({
+    env: { MUSTER_TURN_URL: urls.join(', '), MUSTER_TURN_SECRET: 'sesame' },
+  });
   const [turn] = (await ana.connectMedia(call)).iceServers;
   expect(turn).toMatchObject({ urls, credential: createHmac('sha1', 'sesame').update(turn.username).digest('base64') });
   expect(parseInt(turn.username) - (server.now() + HOUR) / SECOND).toBeCloseTo(0, -2);
 });
 
 test('a TURN address without its secret stops the start', async () => {
-  await expect(testServer({ env: { MUSTER_TURN_URL: 'turn:127.0.0.1' } })).rejects.toThrow('MUSTER_TURN_SECRET must be set');
+  await expect(testServer({ env: { MUSTER_TURN_URL: 'turn:127.0.0.1' } })).rejects.toThrow(
+    'MUSTER_TURN_SECRET must be set',
+  );
 });

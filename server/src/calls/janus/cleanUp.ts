@@ -2,7 +2,7 @@ import { schedule, type Job, type Tx } from '../../platform';
 import { usesJanus } from '../settings';
 import type { AttendeeRow, CallRow } from '../tables';
 import { openSession } from './gateway';
-import { janusId, NO_SUCH_FEED, NO_SUCH_ROOM, tolerate } from './roomHandle';
+import { janusId, NO_SUCH_FEED, NO_SUCH_ROOM, tolerate } from './protocol';
 
 type CleanUp = { request: 'destroy'; room: number } | { request: 'kick'; room: number; id: number };
 
@@ -15,14 +15,17 @@ export const cleanUpJob: Job<CleanUp> = {
     try {
       await (await session.attach()).ask(request).catch(tolerate(NO_SUCH_ROOM, NO_SUCH_FEED));
     } finally {
-      await session.destroy();
+      session.close();
     }
   },
 };
 
 export async function hangUpLine(tx: Tx, { roomName }: CallRow, { line }: AttendeeRow): Promise<void> {
   if (!line || !usesJanus(tx)) return;
-  await schedule(tx, cleanUpJob, { key: line, payload: { request: 'kick', room: janusId(roomName), id: janusId(line) } });
+  await schedule(tx, cleanUpJob, {
+    key: line,
+    payload: { request: 'kick', room: janusId(roomName), id: janusId(line) },
+  });
 }
 
 export async function closeRoom(tx: Tx, { roomName }: CallRow): Promise<void> {

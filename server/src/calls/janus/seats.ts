@@ -2,7 +2,7 @@ import { MAX_CALL_SIZE, type CallLink, type CallSignal, type Negotiation } from 
 import { hint, invalid, Refusal, type Context } from '../../platform';
 import { sendNow } from '../sendNow';
 import { openSession } from './gateway';
-import { janusId, NO_SUCH_FEED, ROOM_EXISTS, tolerate, type RoomEvent } from './roomHandle';
+import { janusId, NO_SUCH_FEED, ROOM_EXISTS, tolerate, type RoomEvent } from './protocol';
 import { Stage } from './stage';
 
 const ROOM_SETTINGS = {
@@ -36,7 +36,9 @@ const seats = new Map<string, Seat>();
 export const seatOn = (line: string) => seats.get(line);
 
 const sourcesOf = (streams: RoomEvent['streams'] = []) =>
-  Object.fromEntries(streams.flatMap(({ mid, active, feed_display }) => (active && feed_display ? [[mid, feed_display]] : [])));
+  Object.fromEntries(
+    streams.flatMap(({ mid, active, feed_display }) => (active && feed_display ? [[mid, feed_display]] : [])),
+  );
 
 /** Joins the call's room for one person, with a handle that publishes their media and one that follows the stage. */
 export async function openSeat(ctx: Context, { callId, roomName, userId, line, socketId }: Occupant): Promise<Seat> {
@@ -48,7 +50,7 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
   let restaging = Promise.resolve();
 
   function close() {
-    void session?.destroy();
+    session?.close();
     if (seats.delete(line)) sendNow(ctx, hint([socketId], 'call:reconnect', { line }));
   }
 
@@ -74,7 +76,7 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
       received = chosen;
     }
 
-    publisher.on('room', (event: RoomEvent, description: Negotiation['description']) => {
+    publisher.listen((event, description) => {
       if (event.leaving === 'ok' || event.videoroom === 'destroyed') return close();
       if (description) send('sendonly', { description });
       privateId ??= event.private_id;
@@ -94,7 +96,7 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
           close();
         });
     });
-    subscriber.on('room', ({ streams }: RoomEvent, description: Negotiation['description']) => {
+    subscriber.listen(({ streams }, description) => {
       if (description) send('recvonly', { description, sources: sourcesOf(streams) });
     });
 

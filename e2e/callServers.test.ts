@@ -1,0 +1,79 @@
+import { chatRoutes } from '@muster/contract';
+import { expect, onTestFinished, test } from 'vitest';
+import { online } from '../server/tests/calls/callers';
+import { createGroup } from '../server/tests/support/groups';
+import { checkpoint, press, see, seeNo, webServer } from './support/browser';
+import { callerPage, expectMedia, expectReleased } from './support/calls';
+import { startCoturn, startJanus } from './support/mediaServers';
+import { encodeClip, syntheticCaller } from './support/syntheticCaller';
+
+const people = (server, ...names) => Promise.all(names.map((name) => server.person(name)));
+
+test('a conference through Janus carries media, outlasts its restart, and cuts off a removed member', async () => {
+  const janus = await startJanus(onTestFinished);
+  const server = await webServer({ env: janus.env });
+  const [ana, ben, cem] = await people(server, 'Ana Ribeiro', 'Ben Adler', 'Cem Kaya');
+  const group = await createGroup(ana, [ben, cem]);
+  const pages = await Promise.all(
+    [ana, ben, cem].map((person) => callerPage(server, person, 'phone', `/chats/${group.id}`)),
+  );
+  const [a, b, c] = pages;
+  await press(a, 'Conference voice call');
+  await Promise.all([press(b, 'Accept'), press(c, 'Accept')]);
+  await Promise.all(pages.map((page) => expectMedia(page, { audio: 2, video: 0 })));
+  await press(a, 'Camera', 'switch');
+  await press(b, 'Camera', 'switch');
+  await Promise.all([expectMedia(a, { audio: 2, video: 1 }), expectMedia(c, { audio: 2, video: 2 })]);
+
+  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: cem.id } });
+  await see(c, 'You were removed from the call.');
+  await expectReleased(c);
+  await expectMedia(a, { audio: 1, video: 1 });
+
+  await janus.stop();
+  await see(a, /Reconnecting…/);
+  await janus.start();
+  await seeNo(a, /Reconnecting…/);
+  await Promise.all([a, b].map((page) => expectMedia(page, { audio: 1, video: 1 })));
+});
+
+test('in a large conference each person receives nine others, and whoever speaks is among them', async () => {
+  const server = await webServer({ env: (await startJanus(onTestFinished)).env });
+  const [host, ...rest] = await people(server, ...Array.from({ length: 12 }, (_, n) => `Driver ${n + 10}`));
+  const group = await createGroup(host, rest);
+  const page = await callerPage(server, host, 'desktop', `/chats/${group.id}`);
+  const clip = await page.evaluate(encodeClip);
+  const guests = await Promise.all(rest.map(online));
+  await press(page, 'Conference video call');
+  await expect.poll(() => guests[0].heard('call:ring')).toHaveLength(1);
+  const callers = [];
+  onTestFinished(() => callers.forEach((caller) => caller.close()));
+  for (const { live } of guests) callers.push(await syntheticCaller(live, guests[0].heard('call:ring')[0], clip));
+  await expectMedia(page, { audio: 0, video: 9 });
+  await checkpoint(page, 'call-large');
+
+  const hasTile = ({ name }) => page.getByLabel(`Video of ${name}`).count();
+  const unseen = (await Promise.all(rest.map(hasTile))).indexOf(0);
+  callers[unseen].isSpeaking = true;
+  await expect.poll(() => hasTile(rest[unseen])).toBe(1);
+  await expectMedia(page, { audio: 0, video: 9 });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await checkpoint(page, 'call-large');
+
+  // This client ignores the end of its call, so it is the server that must take it out of the room.
+  await host.call(chatRoutes.removeMember, { params: { id: group.id, userId: rest[unseen].id } });
+  const listener = callers.at(unseen - 1);
+  await expect.poll(() => [listener.sources.size, listener.sources.has(rest[unseen].id)]).toEqual([9, false]);
+});
+
+test('a call that can only be relayed goes through coturn', async () => {
+  const server = await webServer({ env: (await startCoturn(onTestFinished)).env });
+  const [ana, ben] = await people(server, 'Ana Ribeiro', 'Ben Adler');
+  const pages = await Promise.all(
+    [ana, ben].map((person) => callerPage(server, person, 'phone', `/directory/${ben.id}`, { relayOnly: true })),
+  );
+  await press(pages[0], 'Video call');
+  await press(pages[1], 'Accept');
+  await Promise.all(pages.map((page) => expectMedia(page, { audio: 1, video: 1 })));
+  for (const page of pages) expect(await page.evaluate(() => window.media.routes())).toEqual(['relay']);
+});

@@ -1,11 +1,13 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect, Stack, usePathname } from 'expo-router';
 import { useIntendedPath } from '@/stores/intendedPath';
 import { useSession } from '@/stores/session';
 
 export default function BeforeSignIn() {
   const isSignedIn = useSession((state) => state.user !== null);
   const intended = useIntendedPath((state) => state.path);
-  return isSignedIn ? (
+  // A mailed link must work in a browser where someone is signed in.
+  const followsMailedLink = usePathname() === '/reset';
+  return isSignedIn && !followsMailedLink ? (
     <Redirect href={intended ?? '/chats'} withAnchor />
   ) : (
     <Stack screenOptions={{ headerShown: false }} />

@@ -1,6 +1,9 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
+import { AppLock } from '@/components/security/AppLock';
+import { PasswordPrompt } from '@/components/security/passwordSheets';
 import { SignedInTabs } from '@/components/shell/SignedInTabs';
+import { watchActivity } from '@/services/session/activity';
 import { useIntendedPath } from '@/stores/intendedPath';
 import { useSession } from '@/stores/session';
 
@@ -10,5 +13,7 @@ export default function AfterSignIn() {
   // Only a link followed while signed out is kept: the next person must not land where the last one left off.
   const [arrival] = useState(userId ? null : href);
   useEffect(() => useIntendedPath.setState({ path: arrival }), [arrival]);
-  return userId ? <SignedInTabs key={userId} /> : <Redirect href="/sign-in" />;
+  useEffect(() => (userId ? watchActivity() : undefined), [userId]);
+  if (!userId) return <Redirect href="/sign-in" />;
+  return (<Fragment key={userId}><SignedInTabs /><PasswordPrompt /><AppLock /></Fragment>);
 }

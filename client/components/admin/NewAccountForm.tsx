@@ -1,44 +1,98 @@
-import { accountAdminRoutes, consoleRoutes } from '@muster/contract';
+import { accountAdminRoutes, instantSchema, TERM_DAYS, textSchema, type PersonRef } from '@muster/contract';
+import { useState } from 'react';
+import { DeliveryChoice, endOfDay, refetchAdminData, useCanMail, type Delivery } from '@/components/credentials/shared';
+import { SponsorField } from '@/components/credentials/SponsorField';
 import { EmailField } from '@/components/onboarding/fields';
-import { Button, Notice, PageHeader, Screen, ScrollBody, SwitchRow, TextField } from '@/components/ui';
+import { Button, DateField, Notice, PageHeader, Screen, ScrollBody } from '@/components/ui';
+import { SectionLabel, SwitchRow, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMe } from '@/hooks/useMe';
 import { useNewId } from '@/hooks/useNewId';
+import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
 import { api } from '@/services/api';
-import { refetch } from '@/services/offline/cache';
+import { addDays, dayOf } from '@/utils/dates';
 import { TemporaryPasswordCard } from './TemporaryPasswordCard';
 
-export function NewAccountForm() {
+const newAccountSchema = accountAdminRoutes.create.body.extend({
+  company: textSchema(1, 120).optional(),
+  expiresAt: instantSchema.refine((end) => Date.parse(end) > Date.now(), 'Choose today or a later day').optional(),
+});
+
+function AccountEntry({ onAnother }: { onAnother(): void }) {
+  const [delivery, setDelivery] = useState<Delivery>('invitation');
+  const invites = useCanMail() && delivery === 'invitation';
+  const usualEnd = addDays(dayOf(useNow()), TERM_DAYS);
   const form = useForm({
-    initial: { id: useNewId(), name: '', email: '', title: '', department: '', isExternal: false },
-    schema: accountAdminRoutes.create.body,
-    onSubmit: (body) => api(accountAdminRoutes.create, { body }).finally(() => refetch(consoleRoutes.people)),
+    initial: {
+      ...{ id: useNewId(), name: '', email: '', title: '', department: '' },
+      ...{ isExternal: false, company: '', sponsorId: useMe() as PersonRef, expiresAt: usualEnd },
+    },
+    schema: newAccountSchema,
+    toInput: ({ company, sponsorId, expiresAt, ...person }) =>
+      person.isExternal ? { ...person, company, sponsorId: sponsorId.id, expiresAt: endOfDay(expiresAt) } : person,
+    async onSubmit(body) {
+      const created = await api(invites ? accountAdminRoutes.createInvited : accountAdminRoutes.create, { body });
+      void refetchAdminData();
+      return created;
+    },
   });
   useLeaveGuard(form.isDirty);
+  const { values, errors, result } = form;
+
+  if (result) {
+    const { name, email } = result.user;
+    return (
+      <ScrollBody>
+        {'temporaryPassword' in result ? (
+          <TemporaryPasswordCard name={name} email={email} password={result.temporaryPassword as string} />
+        ) : (
+          <Notice kind="success" text={`An invitation is on its way to ${email}.`} />
+        )}
+        <Button label="Done" onPress={() => goBack('/admin/people')} />
+        <Button kind="plain" label="Add another person" onPress={onAnother} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <ScrollBody>
+      <TextField label="Name" {...form.field('name')} />
+      <EmailField autoComplete="off" {...form.field('email')} />
+      <TextField label="Job title" {...form.field('title')} />
+      <TextField label="Department" {...form.field('department')} />
+      <SwitchRow
+        label="External"
+        detail="A contractor or partner"
+        checked={values.isExternal}
+        onChange={(isExternal) => form.set({ isExternal })}
+      />
+      {values.isExternal && (
+        <>
+          <TextField label="Company" {...form.field('company')} />
+          <SponsorField value={values.sponsorId} error={errors.sponsorId} onChange={(sponsorId) => form.set({ sponsorId })} />
+          <DateField
+            label="End date"
+            shortcuts={{ '30 days': 30, '90 days': TERM_DAYS, 'A year': 365 }}
+            value={values.expiresAt}
+            error={errors.expiresAt}
+            onChange={(day) => form.set({ expiresAt: day ?? usualEnd })}
+          />
+        </>
+      )}
+      <SectionLabel>First sign-in</SectionLabel>
+      <DeliveryChoice value={delivery} onChange={setDelivery} />
+      <Notice text={form.problem} />
+      <Button label={invites ? 'Create and invite' : 'Create and issue password'} busy={form.isPending} onPress={form.submit} />
+    </ScrollBody>
+  );
+}
+
+export function NewAccountForm() {
+  const [entry, setEntry] = useState(0);
   return (
     <Screen header={<PageHeader title="Add person" back="/admin/people" />}>
-      {form.result ? (
-        <ScrollBody>
-          <TemporaryPasswordCard email={form.result.user.email} password={form.result.temporaryPassword} />
-          <Button label="Done" onPress={() => goBack('/admin/people')} />
-        </ScrollBody>
-      ) : (
-        <ScrollBody>
-          <TextField label="Name" {...form.field('name')} />
-          <EmailField autoComplete="off" {...form.field('email')} />
-          <TextField label="Job title" {...form.field('title')} />
-          <TextField label="Department" {...form.field('department')} />
-          <SwitchRow
-            label="External"
-            detail="A contractor or partner"
-            checked={form.values.isExternal}
-            onChange={(isExternal) => form.set({ isExternal })}
-          />
-          <Notice text={form.problem} />
-          <Button label="Create and issue password" busy={form.isPending} onPress={form.submit} />
-        </ScrollBody>
-      )}
+      <AccountEntry key={entry} onAnother={() => setEntry(entry + 1)} />
     </Screen>
   );
 }

@@ -1,21 +1,22 @@
-import { setStringAsync } from 'expo-clipboard';
+import { ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
+import { View } from 'react-native';
+import { printSlips, type Slip } from '@/components/credentials/slips';
+import { CopyButton } from '@/components/security/enrolment';
 import { Button, Card, Text } from '@/components/ui';
-import { toast } from '@/services/toast';
 
-export function TemporaryPasswordCard({ email, password }: { email: string; password: string }) {
+export function TemporaryPasswordCard({ email, password, name = email }: Omit<Slip, 'name'> & { name?: string }) {
   return (
-    <Card>
-      <Text tone="muted">Temporary password for {email}. It is shown only now, and lasts 7 days.</Text>
+    <Card className="border border-accent">
+      <Text tone="muted">
+        Temporary password for {email}. It is shown only now, and lasts {ISSUED_CREDENTIAL_DAYS} days.
+      </Text>
       <Text testID="temporary-password" selectable size="title">
         {password}
       </Text>
-      <Button
-        kind="secondary"
-        icon="content-copy"
-        label="Copy"
-        className="self-start"
-        onPress={() => setStringAsync(password).then(() => toast.done('Copied'))}
-      />
+      <View className="flex-row flex-wrap gap-3">
+        <CopyButton text={password} />
+        <Button kind="secondary" icon="print" label="Print slip" className="grow" onPress={() => printSlips([{ name, email, password }])} />
+      </View>
     </Card>
   );
 }

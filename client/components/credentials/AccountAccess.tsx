@@ -1,6 +1,134 @@
-import type { Account } from '@muster/contract';
+import { accountAdminRoutes as routes, type Account, type CredentialState } from '@muster/contract';
+import { useState, type ComponentProps } from 'react';
+import { View } from 'react-native';
+import { TemporaryPasswordCard } from '@/components/admin/TemporaryPasswordCard';
+import { Button, Card, Notice, SectionLabel, Sheet, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
+import { api } from '@/services/api';
+import { toast } from '@/services/toast';
+import { askToConfirm, type Question } from '@/stores/prompts';
+import { dayOf, formatDate, formatMoment } from '@/utils/dates';
+import { AccountActivity } from './AccountActivity';
 import { CredentialTag } from './credentialStates';
+import { ExtensionForm } from './ExtensionForm';
+import { refetchAdminData, useCanMail } from './shared';
+
+const METHODS = { password: 'a Muster password', ldap: 'their work password', oidc: 'single sign-on' };
+
+function explain({ credentialState, expiresAt, signInMethod, hasSecondFactor, can }: Account): string {
+  const end = expiresAt && formatDate(dayOf(expiresAt));
+  const usual = `Signs in with ${METHODS[signInMethod]}${hasSecondFactor ? ' and a code' : ''}.`;
+  const byState: Record<CredentialState, string> = {
+    none: 'Has no way to sign in yet.',
+    invited: 'Has not chosen a password yet.',
+    active: usual,
+    expiring: `${usual} Access ends on ${end}.`,
+    expired: can.issue || !end ? 'The invitation or temporary password ran out unused.' : `Access ended on ${end}.`,
+    locked: 'Must wait after too many failed sign-ins.',
+    disabled: 'Cannot sign in.',
+  };
+  return byState[credentialState];
+}
+
+type ChangeProps = Omit<ComponentProps<typeof Button>, 'onPress'> & {
+  question?: Question;
+  perform(): Promise<unknown>;
+  done?: string;
+};
+
+function Change({ question, perform, done, ...button }: ChangeProps) {
+  const change = useAction(async () => {
+    if (question && !(await askToConfirm(question))) return;
+    await perform();
+    if (done) toast.done(done);
+    await refetchAdminData();
+  });
+  return <Button kind="secondary" {...button} busy={change.isPending} onPress={change.run} />;
+}
+
+function Credentials({ account }: { account: Account }) {
+  const { id, name, email, can, resetRequestedAt, expiresAt } = account;
+  const input = { params: { id } };
+  const [password, setPassword] = useState<string>();
+  const [isExtending, setExtending] = useState(false);
+  const [now, canMail, isOwn] = [useNow(), useCanMail(), useMe().id === id];
+  const issues = can.issue && !isOwn;
+  const manages = can.manage && !isOwn && account.credentialState !== 'disabled';
+  const ask = (title: string, effect: string, action: string, destructive = false) => ({
+    title,
+    message: `${name} is signed out everywhere, and ${effect}.`,
+    action,
+    destructive,
+  });
+  async function extend(body: { expiresAt: string }) {
+    await api(routes.update, { ...input, body });
+    setExtending(false);
+    await refetchAdminData();
+  }
+  return (
+    <>
+      <SectionLabel>Sign-in</SectionLabel>
+      <Notice kind="info" text={resetRequestedAt && `Asked for a new password: ${formatMoment(resetRequestedAt, now)}. Check that it was them.`} />
+      <Card>
+        <View className="flex-row items-center gap-2">
+          <CredentialTag state={account.credentialState} />
+          <Text tone="muted" className="flex-1">
+            {explain(account)}
+          </Text>
+        </View>
+        <View className="flex-row flex-wrap gap-3">
+          {can.unlock && account.credentialState === 'locked' && (
+            <Change kind="primary" icon="lock-open" label="Unlock" done="Unlocked" perform={() => api(routes.unlock, input)} />
+          )}
+          {issues && canMail && (
+            <Change icon="mail-outline" label="Send invitation" done={`Invitation sent to ${email}`} perform={() => api(routes.invite, input)} />
+          )}
+          {issues && (
+            <Change
+              icon="key"
+              label="Issue temporary password"
+              question={ask('Issue a temporary password?', 'any earlier password stops working', 'Issue')}
+              perform={async () => setPassword((await api(routes.issueCredentials, input)).temporaryPassword)}
+            />
+          )}
+          {issues && !!resetRequestedAt && <Change label="Dismiss request" perform={() => api(routes.dismissResetRequest, input)} />}
+          {manages && !!expiresAt && <Button kind="secondary" icon="event" label="Extend" onPress={() => setExtending(true)} />}
+          {manages && account.hasSecondFactor && (
+            <Change
+              label="Reset second factor"
+              done="Second factor reset"
+              question={ask('Reset the second factor?', 'their authenticator and recovery codes stop working', 'Reset', true)}
+              perform={() => api(routes.resetSecondFactor, input)}
+            />
+          )}
+          {manages && account.signInMethod === 'password' && (
+            <Change
+              kind="caution"
+              label="Revoke credentials"
+              done="Credentials revoked"
+              question={ask('Revoke credentials?', 'the account is disabled and its password erased', 'Revoke', true)}
+              perform={() => api(routes.revoke, input).then(() => setPassword(undefined))}
+            />
+          )}
+        </View>
+      </Card>
+      {!!password && <TemporaryPasswordCard name={name} email={email} password={password} />}
+      {isExtending && (
+        <Sheet title={`Extend access for ${name}`} onClose={() => setExtending(false)}>
+          <ExtensionForm expiresAt={expiresAt} onExtend={extend} />
+        </Sheet>
+      )}
+    </>
+  );
+}
 
 export function AccountAccess({ account }: { account: Account }) {
-  return <CredentialTag state={account.credentialState} />;
+  return (
+    <View key={account.id} className="gap-4">
+      <Credentials account={account} />
+      {account.can.manage && <AccountActivity account={account} />}
+    </View>
+  );
 }

@@ -1,3 +1,86 @@
-export function BulkCredentials(_props: { userIds: string[]; onClose(): void }) {
-  return null;
+import { accountAdminRoutes, MAX_BULK_CREDENTIALS, type IssueOutcome } from '@muster/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Card, Checkbox, Notice, Sheet, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { api } from '@/services/api';
+import { askToConfirm } from '@/stores/prompts';
+import { countOf } from '@/utils/text';
+import { DeliveryChoice, refetchAdminData, useCanMail, type Delivery } from './shared';
+import { printSlips } from './slips';
+
+const MAX_LISTED = 100;
+const people = (count: number) => countOf(count, 'person', 'people');
+
+function Outcomes({ outcomes }: { outcomes: IssueOutcome[] }) {
+  const listed = outcomes.filter((it) => it.problem ?? it.temporaryPassword);
+  if (listed.length === 0) return null;
+  return (
+    <Card>
+      {listed.slice(0, MAX_LISTED).map(({ id, name, problem, temporaryPassword }) => (
+        <View key={id}>
+          <Text weight="medium">{name}</Text>
+          <Text selectable tone={problem ? 'danger' : 'ink'}>
+            {problem ? `Left out. ${problem}` : temporaryPassword}
+          </Text>
+        </View>
+      ))}
+      {listed.length > MAX_LISTED && <Text tone="muted">And {people(listed.length - MAX_LISTED)} more.</Text>}
+    </Card>
+  );
+}
+
+export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[]; onClose(): void }) {
+  const [userIds] = useState(() => [...new Set(chosen)]);
+  const [wanted, setWanted] = useState<Delivery>('invitation');
+  const delivery = useCanMail() ? wanted : 'password';
+  const [replace, setReplace] = useState(false);
+  const [outcomes, setOutcomes] = useState<IssueOutcome[]>([]);
+  const [isPrinted, setPrinted] = useState(false);
+
+  // After a failure it carries on from where it stopped, so the passwords that are shown stay good.
+  const issue = useAction(async () => {
+    for (let at = outcomes.length; at < userIds.length; at += MAX_BULK_CREDENTIALS) {
+      const body = { userIds: userIds.slice(at, at + MAX_BULK_CREDENTIALS), delivery, replace };
+      const { items } = await api(accountAdminRoutes.issueInBulk, { body });
+      setOutcomes((earlier) => [...earlier, ...items]);
+    }
+    await refetchAdminData();
+  });
+  const slips = outcomes.flatMap(({ temporaryPassword: password, ...person }) => (password ? { ...person, password } : []));
+  const reached = people(outcomes.filter(({ problem }) => !problem).length);
+  const summary = delivery === 'invitation' ? `Invited ${reached}.` : `Issued passwords to ${reached}. They are shown only now.`;
+
+  async function close() {
+    const question = { title: 'Close without printing?', message: 'The passwords cannot be shown again.', action: 'Close' };
+    if (!issue.isPending && (slips.length === 0 || isPrinted || (await askToConfirm(question)))) onClose();
+  }
+  return (
+    <Sheet title={`Credentials for ${people(userIds.length)}`} onClose={close}>
+      {outcomes.length === 0 ? (
+        <>
+          <DeliveryChoice value={delivery} onChange={setWanted} />
+          <Checkbox
+            label="Include people who already have a password"
+            detail={delivery === 'password' ? 'They are signed out, and their password stops working.' : undefined}
+            checked={replace}
+            onChange={setReplace}
+          />
+        </>
+      ) : (
+        <Notice kind="success" text={summary} />
+      )}
+      {outcomes.length < userIds.length && (
+        <Button
+          label={outcomes.length > 0 ? 'Continue' : delivery === 'invitation' ? 'Send invitations' : 'Issue passwords'}
+          busy={issue.isPending}
+          onPress={issue.run}
+        />
+      )}
+      {slips.length > 0 && !issue.isPending && (
+        <Button icon="print" label={`Print ${countOf(slips.length, 'slip')}`} onPress={() => (setPrinted(true), printSlips(slips))} />
+      )}
+      <Outcomes outcomes={outcomes} />
+    </Sheet>
+  );
 }

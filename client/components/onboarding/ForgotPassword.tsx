@@ -1,10 +1,50 @@
-import { Button } from '@/components/ui';
+import { authRoutes } from '@muster/contract';
+import { Button, Loaded, Notice } from '@/components/ui';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useForm } from '@/hooks/useForm';
 import { goBack } from '@/hooks/useOpen';
+import { api } from '@/services/api';
 import { EntryPage } from './EntryPage';
+import { EmailField } from './fields';
+import { useLinkValue } from './useLinkValue';
+
+const BY_MAIL = {
+  prompt: 'Get a link to choose a new password, or your first one.',
+  action: 'Send link',
+  done: 'If that address has an account, a link is on its way. It works once, for 30 minutes.',
+};
+const BY_ADMIN = {
+  prompt: 'Ask an admin for a temporary password. You can send the request from here.',
+  action: 'Send request',
+  done: 'If that address has an account, the admins now see your request. Ask an admin for your temporary password.',
+};
 
 export function ForgotPassword() {
+  const organisation = useAnswer(authRoutes.organisation, {});
+  const wording = organisation.data?.canMail ? BY_MAIL : BY_ADMIN;
+  const form = useForm({
+    initial: { email: useLinkValue('email') },
+    schema: authRoutes.forgot.body,
+    onSubmit: (body) => api(authRoutes.forgot, { body }).then(() => true),
+  });
   return (
-    <EntryPage icon="key" title="Forgot password" subtitle="Ask a directory admin to issue you a temporary password.">
+    <EntryPage icon="key" title="Forgot password" subtitle={organisation.data && !form.result ? wording.prompt : ''}>
+      <Loaded query={organisation}>
+        {({ passwordHelp }) => (
+          <>
+            <Notice kind="info" text={passwordHelp} />
+            {form.result ? (
+              <Notice kind="success" text={wording.done} />
+            ) : (
+              <>
+                <EmailField autoFocus {...form.field('email')} onSubmitEditing={form.submit} />
+                <Notice text={form.problem} />
+                <Button label={wording.action} busy={form.isPending} onPress={form.submit} />
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
       <Button kind="plain" label="Back to sign in" onPress={() => goBack('/sign-in')} />
     </EntryPage>
   );

@@ -6,6 +6,7 @@ import { useForm } from '@/hooks/useForm';
 import { api, ApiFailure } from '@/services/api';
 import { chooseServer, serverAddress } from '@/services/api/serverAddress';
 import { EntryPage } from './EntryPage';
+import { useLinkValue } from './useLinkValue';
 
 const addressSchema = z.object({
   address: z
@@ -13,12 +14,14 @@ const addressSchema = z.object({
     .trim()
     .transform((typed) => (typed.includes('://') ? typed : `https://${typed}`))
     .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as team.example.com' }))
-    .transform((url) => new URL(url).origin),
+    .transform((url) => new URL(url).origin)
+    .refine((origin) => __DEV__ || origin.startsWith('https:'), 'Muster needs an encrypted address, starting with https://'),
 });
 
 export function ServerChoice() {
+  const [linkedServer, email] = [useLinkValue('server'), useLinkValue('email')];
   const form = useForm({
-    initial: { address: serverAddress() ?? '' },
+    initial: { address: linkedServer || (serverAddress() ?? '') },
     schema: addressSchema,
     async onSubmit({ address }) {
       const answer = await api(authRoutes.organisation, {}, { baseURL: address }).catch(() => undefined);
@@ -29,7 +32,7 @@ export function ServerChoice() {
         });
       }
       chooseServer(address);
-      router.replace('/sign-in');
+      router.replace({ pathname: '/sign-in', params: { email } });
     },
   });
   return (

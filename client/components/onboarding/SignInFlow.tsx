@@ -1,30 +1,47 @@
-import { authRoutes, type SignInAnswer } from '@muster/contract';
+import { authRoutes, MINUTE, SHARED_COMPUTER_IDLE_MS } from '@muster/contract';
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
+import { Linking } from 'react-native';
+import { Button, Checkbox, Notice } from '@/components/ui';
 import { SingleSignOnButton } from '@/components/workCredentials/SingleSignOnButton';
-import { Button, Notice, PasswordField } from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useForm } from '@/hooks/useForm';
+import { useWide } from '@/hooks/useWide';
 import { api } from '@/services/api';
 import { canChooseServer, serverAddress } from '@/services/api/serverAddress';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
-import { beginSession } from '@/services/session/session';
+import { isSharedComputer, setSharedComputer } from '@/services/storage/deviceStore';
 import { useSession } from '@/stores/session';
 import { EntryPage } from './EntryPage';
-import { EmailField, NewPasswordField } from './fields';
+import { CurrentPasswordField, EmailField } from './fields';
+import { SignInSteps, type OnAnswer } from './SignInSteps';
+import { useLinkValue } from './useLinkValue';
 
-interface StepProps {
-  onAnswer(answer: SignInAnswer): Promise<void>;
+export function SharedComputerChoice() {
+  const [isShared, setShared] = useState(isSharedComputer);
+  if (CLIENT_KIND !== 'web') return null;
+  const minutes = SHARED_COMPUTER_IDLE_MS / MINUTE;
+  return (
+    <Checkbox
+      label="This is a shared computer"
+      detail={isShared ? `You are signed out when you close the tab, or after ${minutes} idle minutes.` : undefined}
+      checked={isShared}
+      onChange={(checked) => (setSharedComputer(checked), setShared(checked))}
+    />
+  );
 }
 
-function CredentialsStep({ onAnswer }: StepProps) {
+function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAnswer: OnAnswer }) {
   const organisation = useAnswer(authRoutes.organisation, {}, { alwaysFresh: true }).data;
   const endedBecause = useSession((state) => state.endedBecause);
+  const offersApp = !useWide() && CLIENT_KIND === 'web' && linkedEmail !== '';
   const form = useForm({
-    initial: { email: '', password: '', client: CLIENT_KIND },
+    initial: { email: linkedEmail, password: '', client: CLIENT_KIND },
     schema: authRoutes.login.body,
-    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body })),
+    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.email),
   });
+  const { email } = form.values;
+  const openApp = () => Linking.openURL(`muster://sign-in?${new URLSearchParams({ server: serverAddress()!, email })}`);
   return (
     <EntryPage title="Sign in" subtitle={organisation && `to ${organisation.name}`}>
       {organisation?.needsSetup && (
@@ -34,44 +51,23 @@ function CredentialsStep({ onAnswer }: StepProps) {
         />
       )}
       <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
-      <PasswordField
-        label="Password"
-        autoComplete="current-password"
-        {...form.field('password')}
-        onSubmitEditing={form.submit}
-      />
+      <CurrentPasswordField {...form.field('password')} onSubmitEditing={form.submit} />
+      <SharedComputerChoice />
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
       <Button label="Sign in" busy={form.isPending} onPress={form.submit} />
       <SingleSignOnButton onAnswer={onAnswer} />
-      <Button kind="plain" label="Forgot password" onPress={() => router.push('/forgot')} />
+      <Button kind="plain" label="Forgot password" onPress={() => router.push(`/forgot#${new URLSearchParams({ email })}`)} />
+      {offersApp && <Button kind="plain" label="Open in the phone app" onPress={openApp} />}
       {canChooseServer && <Button kind="plain" label="Change server" onPress={() => router.replace('/server')} />}
     </EntryPage>
   );
 }
 
-function NewPasswordStep({ ticket, onAnswer, onCancel }: StepProps & { ticket: string; onCancel(): void }) {
-  const form = useForm({
-    initial: { ticket, newPassword: '', client: CLIENT_KIND },
-    schema: authRoutes.continue.body,
-    onSubmit: async (body) => onAnswer(await api(authRoutes.continue, { body })),
-  });
-  return (
-    <EntryPage icon="key" title="Choose your password" subtitle="It replaces the temporary one.">
-      <NewPasswordField autoFocus {...form.field('newPassword')} onSubmitEditing={form.submit} />
-      <Notice text={form.problem} />
-      <Button label="Save and continue" busy={form.isPending} onPress={form.submit} />
-      <Button kind="plain" label="Back to sign in" onPress={onCancel} />
-    </EntryPage>
-  );
-}
-
 export function SignInFlow() {
-  const [ticket, setTicket] = useState<string>();
-  const onAnswer = async (answer: SignInAnswer) => ('step' in answer ? setTicket(answer.ticket) : beginSession(answer));
-  if (!serverAddress()) return <Redirect href="/server" />;
-  return ticket ? (
-    <NewPasswordStep ticket={ticket} onAnswer={onAnswer} onCancel={() => setTicket(undefined)} />
-  ) : (
-    <CredentialsStep onAnswer={onAnswer} />
-  );
+  const [server, email] = [useLinkValue('server'), useLinkValue('email')];
+  // Anyone can make a link, so the person sees and accepts a new server before typing a password for it.
+  if (!serverAddress() || (canChooseServer && server && server !== serverAddress())) {
+    return <Redirect href={{ pathname: '/server', params: { server, email } }} />;
+  }
+  return <SignInSteps>{(onAnswer) => <CredentialsStep key={email} linkedEmail={email} onAnswer={onAnswer} />}</SignInSteps>;
 }

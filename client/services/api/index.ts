@@ -1,12 +1,15 @@
 import type { Route, RouteAnswer, RouteInput } from '@muster/contract';
 import type { AxiosRequestConfig } from 'axios';
 import { endSessionIfRefused, obtainAccessToken } from '@/services/session/session';
+import { askForPassword } from './confirmation';
 import { ApiFailure } from './failure';
 import { request } from './request';
 
 export { ApiFailure, messageOf } from './failure';
 
-/** Calls a route of the contract as the signed-in person, renewing their access token when it has run out. */
+const hasCode = (error: unknown, code: string) => error instanceof ApiFailure && error.code === code;
+
+/** Calls a route as the signed-in person. It renews their token, or asks for their password, when the server wants it. */
 export async function api<R extends Route>(
   route: R,
   input: RouteInput<R>,
@@ -15,11 +18,17 @@ export async function api<R extends Route>(
   if (route.access === 'public') return request(route, input, config);
   const send = (token: string) =>
     request(route, input, { ...config, headers: { ...config.headers, authorization: `Bearer ${token}` } });
-  try {
+  async function sendSignedIn() {
     const token = await obtainAccessToken();
-    return await send(token).catch(async (error) => {
-      if (!(error instanceof ApiFailure && error.code === 'tokenExpired')) throw error;
+    return send(token).catch(async (error) => {
+      if (!hasCode(error, 'tokenExpired')) throw error;
       return send(await obtainAccessToken(token));
+    });
+  }
+  try {
+    return await sendSignedIn().catch(async (error) => {
+      if (!(hasCode(error, 'confirmPassword') && (await askForPassword()))) throw error;
+      return sendSignedIn();
     });
   } catch (error) {
     endSessionIfRefused(error);

@@ -1,5 +1,6 @@
 import { errorSchema, fillPath, type Route, type RouteAnswer, type RouteInput } from '@muster/contract';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { deviceHeaders } from '@/services/session/deviceIdentity';
 import { ApiFailure, noConnection, timedOut } from './failure';
 import { serverAddress } from './serverAddress';
 
@@ -25,11 +26,12 @@ export async function request<R extends Route>(
 ): Promise<RouteAnswer<R>> {
   const { params, query, body } = input as { params?: Record<string, unknown>; query?: object; body?: unknown };
   const url = fillPath(route, params);
+  const headers = { ...(url.startsWith('/auth/') && deviceHeaders()), ...config.headers };
   for (let attempt = 0; ; attempt++) {
     try {
       const data = body ?? (route.method === 'GET' || route.method === 'DELETE' ? undefined : {});
       return (
-        await http.request({ baseURL: serverAddress(), method: route.method, url, params: query, data, ...config })
+        await http.request({ baseURL: serverAddress(), method: route.method, url, params: query, data, ...config, headers })
       ).data;
     } catch (error) {
       const failure = asFailure(error);

@@ -1,19 +1,24 @@
 import { authRoutes, type SignedIn } from '@muster/contract';
 import { ApiFailure } from '@/services/api/failure';
 import { request } from '@/services/api/request';
-import { onChangeInOtherTab } from '@/services/storage/deviceStore';
+import { aloneAmongTabs, isSharedComputer, onChangeInOtherTab } from '@/services/storage/deviceStore';
 import { removeStored, storedValue } from '@/services/storage/storedValue';
 import { storedUser, useSession } from '@/stores/session';
+import { keptSecret } from './deviceIdentity';
 import { keepRefreshToken, readRefreshToken } from './refreshToken';
 
 const ENDING_MESSAGES: Record<string, string | undefined> = {
   disabled: 'This account is disabled. Ask your administrator.',
   sessionExpired: 'Your sign-in has expired. Sign in again.',
+  idle: 'You were signed out because this computer was left unused.',
   signedOut: 'You were signed out. Sign in again.',
 };
 
 /** Whose data is on this device. It outlasts an expired sign-in, so that the same person gets their outbox back. */
 const storedOwner = storedValue<string>('session:owner');
+
+/** Names a refresh until its answer arrives, so that asking again after a lost answer is not taken for theft. */
+const ATTEMPT_KEY = 'session:refreshAttempt';
 
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
@@ -28,6 +33,7 @@ export async function beginSession({ user, ...tokens }: SignedIn): Promise<void>
     useSession.setState({ user: null });
     removeStored(isPersonal);
   }
+  storedValue(ATTEMPT_KEY).remove();
   accessToken = tokens.accessToken;
   storedOwner.write(user.id);
   storedUser.write(user);
@@ -40,7 +46,8 @@ export function endSession(code?: string): void {
   accessToken = undefined;
   useSession.setState({ user: null, endedBecause: (code && ENDING_MESSAGES[code]) ?? null });
   const isUnsentWork = (key: string) => /^(outbox|draft):|^session:owner$/.test(key);
-  removeStored((key) => isPersonal(key) && !(code === 'sessionExpired' && isUnsentWork(key)));
+  const keepsUnsentWork = code === 'sessionExpired' && !isSharedComputer();
+  removeStored((key) => isPersonal(key) && !(keepsUnsentWork && isUnsentWork(key)));
   void keepRefreshToken(undefined);
 }
 
@@ -50,7 +57,8 @@ export function endSessionIfRefused(error: unknown): void {
 
 async function refresh(): Promise<string> {
   try {
-    const signedIn = await request(authRoutes.refresh, { body: { refreshToken: await readRefreshToken() } });
+    const body = { refreshToken: await readRefreshToken(), attempt: keptSecret(ATTEMPT_KEY) };
+    const signedIn = await request(authRoutes.refresh, { body });
     // A sign-out during the request stands.
     if (useSession.getState().user) await beginSession(signedIn);
     return signedIn.accessToken;
@@ -64,12 +72,12 @@ async function refresh(): Promise<string> {
 
 /** The current access token, or a new one if there is none or the server has just turned down `rejected`. */
 export async function obtainAccessToken(rejected?: string): Promise<string> {
-  return accessToken && accessToken !== rejected ? accessToken : (refreshing ??= refresh());
+  return accessToken && accessToken !== rejected ? accessToken : (refreshing ??= aloneAmongTabs('refresh', refresh));
 }
 
-export async function signOut(): Promise<void> {
+export async function signOut(reason?: 'idle'): Promise<void> {
   const refreshToken = await readRefreshToken();
-  endSession();
+  endSession(reason);
   // Offline, the device forgets the sign-in and the server lets it expire.
   await request(authRoutes.logout, { body: { refreshToken } }).catch(() => {});
 }

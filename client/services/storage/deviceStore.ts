@@ -18,4 +18,8 @@ export const deviceStore = createMMKV({ id: 'muster', encryptionKey: storeKey(),
 
 /** A phone runs one copy of the app, so nothing else writes to the store or competes for work. */
 export function onChangeInOtherTab(_listener: () => void): void {}
-export const aloneAmongTabs = (_name: string, work: () => Promise<void>) => work();
+export const aloneAmongTabs = <Result>(_name: string, work: () => Promise<Result>) => work();
+
+/** Only a browser can be marked as shared. */
+export const isSharedComputer = () => false;
+export function setSharedComputer(_isShared: boolean): void {}

@@ -1,0 +1,1 @@
+export { PasswordFromLink as default } from '@/components/onboarding/PasswordFromLink';

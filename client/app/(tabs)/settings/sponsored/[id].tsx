@@ -1,0 +1,1 @@
+export { SponsoredPage as default } from '@/components/credentials/sponsoring';

@@ -1,0 +1,1 @@
+export { SponsoredList as default } from '@/components/credentials/sponsoring';

@@ -1,0 +1,44 @@
+import { accountAdminRoutes, auditRoutes, type Account } from '@muster/contract';
+import { router } from 'expo-router';
+import { AuditEntry } from '@/components/security/AuditEntry';
+import { DeviceList } from '@/components/security/DeviceList';
+import { Button, Card, Loaded, SectionLabel, Text } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { api } from '@/services/api';
+import { refetchAdminData } from './shared';
+
+/** Someone's devices and latest audit entries, for admins. */
+export function AccountActivity({ account: { id, name } }: { account: Account }) {
+  const devices = useAnswer(accountAdminRoutes.devices, { params: { id } }, { alwaysFresh: true });
+  const trail = usePages(auditRoutes.list, { query: { personId: id, limit: 5 } }, { alwaysFresh: true });
+  const signOut = useAction((sessionId: string | undefined) =>
+    api(accountAdminRoutes.signOut, { params: { id }, query: { sessionId } }).finally(refetchAdminData),
+  );
+  const openLog = () => router.push({ pathname: '/admin/audit', params: { personId: id, name } });
+  return (
+    <>
+      <SectionLabel>Devices</SectionLabel>
+      <Loaded query={devices}>
+        {({ items }) => (
+          <>
+            <DeviceList devices={items} onSignOut={signOut.run} />
+            {items.length > 1 && <Button kind="caution" label="Sign out everywhere" onPress={() => signOut.run(undefined)} />}
+          </>
+        )}
+      </Loaded>
+      <SectionLabel>Audit trail</SectionLabel>
+      <Loaded query={trail}>
+        {() => (
+          <Card>
+            {trail.items.length === 0 && <Text tone="muted">Nothing yet.</Text>}
+            {trail.items.map((event) => (
+              <AuditEntry key={event.id} event={event} />
+            ))}
+            {trail.hasNextPage && <Button kind="plain" label="Show all" onPress={openLog} />}
+          </Card>
+        )}
+      </Loaded>
+    </>
+  );
+}

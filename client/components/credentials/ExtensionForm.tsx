@@ -1,0 +1,43 @@
+import { sponsorRoutes, TERM_DAYS } from '@muster/contract';
+import { Button, DateField, Notice } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { useNow } from '@/hooks/useNow';
+import { toast } from '@/services/toast';
+import { addDays, dayOf, daysBetween } from '@/utils/dates';
+import { endOfDay } from './shared';
+
+interface Props {
+  expiresAt: string | null;
+  /** A sponsor's limit. */
+  latest?: string;
+  onExtend(body: { expiresAt: string }): Promise<unknown>;
+}
+
+export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
+  const now = useNow();
+  const today = dayOf(now);
+  const daysLeft = expiresAt ? Math.max(0, daysBetween(today, dayOf(expiresAt))) : 0;
+  const usualEnd = latest ? dayOf(latest) : addDays(today, daysLeft + TERM_DAYS);
+  const form = useForm({
+    initial: { expiresAt: usualEnd },
+    schema: sponsorRoutes.extend.body.refine((body) => Date.parse(body.expiresAt) > now, {
+      path: ['expiresAt'],
+      error: 'Choose today or a later day',
+    }),
+    toInput: ({ expiresAt: day }) => ({ expiresAt: latest && day === usualEnd ? latest : endOfDay(day) }),
+    onSubmit: (body) => onExtend(body).then(() => toast.done('Access extended')),
+  });
+  return (
+    <>
+      <DateField
+        label="New end date"
+        shortcuts={{ '30 more days': daysLeft + 30, '90 more days': daysBetween(today, usualEnd) }}
+        value={form.values.expiresAt}
+        error={form.errors.expiresAt}
+        onChange={(day) => form.set({ expiresAt: day ?? usualEnd })}
+      />
+      <Notice text={form.problem} />
+      <Button label="Extend access" busy={form.isPending} onPress={form.submit} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { AuditEvent } from '@muster/contract';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { formatMoment } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+const TITLES: Record<string, string | undefined> = {
+  'signIn.succeeded': 'Signed in',
+  'signIn.signedOut': 'Signed out',
+  'signIn.tokenReplayed': 'Sign-in ended after a replayed token',
+  'credentials.issued': 'Temporary password issued',
+  'credentials.invited': 'Invitation sent',
+  'credentials.unlocked': 'Account unlocked',
+  'credentials.methodChanged': 'Sign-in method changed',
+  'role.changed': 'Roles changed',
+  'role.adminCreated': 'Admin created on the server',
+  'role.adminRecovered': 'Admin recovered on the server',
+};
+
+const inWords = (name: string) =>
+  name.replace(/\.|(?=[A-Z])/g, ' ').toLowerCase().replace('sign in', 'sign-in');
+const titleOf = (action: string) => TITLES[action] ?? inWords(action).replace(/^./, (first) => first.toUpperCase());
+
+function spell(value: unknown, now: number): string {
+  if (Array.isArray(value)) return value.map((item) => spell(item, now)).join(', ') || 'none';
+  if (value === null || value === '') return 'none';
+  if (typeof value === 'object') return JSON.stringify(value);
+  return /^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(String(value)) ? formatMoment(String(value), now) : String(value);
+}
+
+export function AuditEntry({ event, className = '' }: { event: AuditEvent; className?: string }) {
+  const now = useNow();
+  const { action, actor, subject } = event;
+  const people = joinDetails(subject?.name, actor && actor.id !== subject?.id && `by ${actor.name}`);
+  const details = Object.entries(event.details).map(([name, value]) => `${inWords(name)}: ${spell(value, now)}`);
+  return (
+    <View className={className}>
+      <View className="flex-row items-baseline gap-3">
+        <Text weight="medium" tone={/failed|replayed/i.test(action) ? 'danger' : 'ink'} className="flex-1">
+          {titleOf(action)}
+        </Text>
+        <Text size="detail" tone="muted">
+          {formatMoment(event.createdAt, now)}
+        </Text>
+      </View>
+      <Text size="detail" tone="muted">
+        {joinDetails(people, ...details)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { accountAdminRoutes, signInPolicySchema, type SignInPolicy } from '@muster/contract';
+import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel } from '@/components/ui';
+import { Segmented, Text, TextField } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { api } from '@/services/api';
+import { storeAnswer } from '@/services/offline/cache';
+import { toast } from '@/services/toast';
+import { askToConfirm } from '@/stores/prompts';
+
+const EFFECTS = {
+  optional: 'Anyone may add an authenticator app. Nobody has to.',
+  admins: 'Directory admins and the helpdesk need an authenticator app.',
+  everyone: 'Everyone needs an authenticator app.',
+};
+
+function PolicyForm({ policy }: { policy: SignInPolicy }) {
+  const form = useForm({
+    initial: { ...policy, idleHours: String(policy.idleHours), totalDays: String(policy.totalDays) },
+    schema: signInPolicySchema,
+    toInput: (values) => ({ ...values, idleHours: Number(values.idleHours), totalDays: Number(values.totalDays) }),
+    async onSubmit(body) {
+      storeAnswer(accountAdminRoutes.policy, {}, await api(accountAdminRoutes.setPolicy, { body }));
+      toast.done('Policy saved');
+    },
+  });
+  useLeaveGuard(form.isDirty);
+  const signOutEveryone = useAction(async () => {
+    const message = 'Every device but this one has to sign in again. Unsent work is kept.';
+    if (!(await askToConfirm({ title: 'Sign everyone out?', message, action: 'Sign out', destructive: true }))) return;
+    await api(accountAdminRoutes.signOutEveryone, {});
+    toast.done('Everyone else is signed out');
+  });
+  const { secondFactor } = form.values;
+  return (
+    <ScrollBody>
+      <SectionLabel>Second factor</SectionLabel>
+      <Segmented
+        label="Who needs a second factor"
+        options={{ optional: 'Optional', admins: 'Admins', everyone: 'Everyone' }}
+        value={secondFactor}
+        onChange={(secondFactor) => form.set({ secondFactor })}
+      />
+      <Text tone="muted">
+        {EFFECTS[secondFactor]}
+        {secondFactor !== 'optional' && ' Those without one sign in again within 15 minutes, and add it then.'}
+      </Text>
+      <SectionLabel>How long a sign-in lasts</SectionLabel>
+      <TextField label="Hours without use" inputMode="numeric" hint="336 hours are 14 days." {...form.field('idleHours')} />
+      <TextField label="Days in all" inputMode="numeric" {...form.field('totalDays')} />
+      <Notice text={form.problem} />
+      <Button label="Save policy" busy={form.isPending} onPress={form.submit} />
+      <SectionLabel className="pt-4">After an incident</SectionLabel>
+      <Button kind="caution" label="Sign everyone out" busy={signOutEveryone.isPending} onPress={signOutEveryone.run} />
+    </ScrollBody>
+  );
+}
+
+export function PolicyPage() {
+  return (
+    <Screen header={<PageHeader title="Sign-in policy" back="/admin" besideList />}>
+      <Loaded query={useAnswer(accountAdminRoutes.policy, {})}>{(policy) => <PolicyForm policy={policy} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { sponsorRoutes } from '@muster/contract';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Icon, Row, type IconName } from '@/components/ui';
+import { usePages } from '@/hooks/useAnswer';
+
+function Link({ path, icon, ...text }: { path: string; icon: IconName; title: string; subtitle: string }) {
+  return (
+    <Row {...text} leading={<Icon name={icon} />} trailing={<Icon name="chevron-right" />} onPress={() => router.push(path)} />
+  );
+}
+
+export function AccountLinks() {
+  const sponsors = usePages(sponsorRoutes.list, { query: {} }).items.length > 0;
+  return (
+    <View className="overflow-hidden rounded-xl bg-card">
+      <Link path="/settings/security" icon="shield" title="Security" subtitle="Password, second factor, devices" />
+      {sponsors && <Link path="/settings/sponsored" icon="badge" title="People you sponsor" subtitle="End dates and extensions" />}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
+export const hasScreenLock = async () => (await getEnrolledLevelAsync()) > SecurityLevel.NONE;
+
+/** The system falls back to the phone's passcode. */
+export const proveOwner = async () => (await authenticateAsync({ promptMessage: 'Unlock Muster' })).success;

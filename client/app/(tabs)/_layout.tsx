@@ -15,5 +15,11 @@ export default function AfterSignIn() {
   useEffect(() => useIntendedPath.setState({ path: arrival }), [arrival]);
   useEffect(() => (userId ? watchActivity() : undefined), [userId]);
   if (!userId) return <Redirect href="/sign-in" />;
-  return (<Fragment key={userId}><SignedInTabs /><PasswordPrompt /><AppLock /></Fragment>);
+  return (
+    <Fragment key={userId}>
+      <SignedInTabs />
+      <PasswordPrompt />
+      <AppLock />
+    </Fragment>
+  );
 }

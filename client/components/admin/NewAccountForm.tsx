@@ -70,7 +70,11 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
       {values.isExternal && (
         <>
           <TextField label="Company" {...form.field('company')} />
-          <SponsorField value={values.sponsorId} error={errors.sponsorId} onChange={(sponsorId) => form.set({ sponsorId })} />
+          <SponsorField
+            value={values.sponsorId}
+            error={errors.sponsorId}
+            onChange={(sponsorId) => form.set({ sponsorId })}
+          />
           <DateField
             label="End date"
             shortcuts={{ '30 days': 30, '90 days': TERM_DAYS, 'A year': 365 }}
@@ -83,7 +87,11 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
       <SectionLabel>First sign-in</SectionLabel>
       <DeliveryChoice value={delivery} onChange={setDelivery} />
       <Notice text={form.problem} />
-      <Button label={invites ? 'Create and invite' : 'Create and issue password'} busy={form.isPending} onPress={form.submit} />
+      <Button
+        label={invites ? 'Create and invite' : 'Create and issue password'}
+        busy={form.isPending}
+        onPress={form.submit}
+      />
     </ScrollBody>
   );
 }

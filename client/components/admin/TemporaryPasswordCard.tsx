@@ -15,7 +15,13 @@ export function TemporaryPasswordCard({ email, password, name = email }: Omit<Sl
       </Text>
       <View className="flex-row flex-wrap gap-3">
         <CopyButton text={password} />
-        <Button kind="secondary" icon="print" label="Print slip" className="grow" onPress={() => printSlips([{ name, email, password }])} />
+        <Button
+          kind="secondary"
+          icon="print"
+          label="Print slip"
+          className="grow"
+          onPress={() => printSlips([{ name, email, password }])}
+        />
       </View>
     </Card>
   );

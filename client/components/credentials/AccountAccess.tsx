@@ -70,7 +70,13 @@ function Credentials({ account }: { account: Account }) {
   return (
     <>
       <SectionLabel>Sign-in</SectionLabel>
-      <Notice kind="info" text={resetRequestedAt && `Asked for a new password: ${formatMoment(resetRequestedAt, now)}. Check that it was them.`} />
+      <Notice
+        kind="info"
+        text={
+          resetRequestedAt &&
+          `Asked for a new password: ${formatMoment(resetRequestedAt, now)}. Check that it was them.`
+        }
+      />
       <Card>
         <View className="flex-row items-center gap-2">
           <CredentialTag state={account.credentialState} />
@@ -80,10 +86,21 @@ function Credentials({ account }: { account: Account }) {
         </View>
         <View className="flex-row flex-wrap gap-3">
           {can.unlock && account.credentialState === 'locked' && (
-            <Change kind="primary" icon="lock-open" label="Unlock" done="Unlocked" perform={() => api(routes.unlock, input)} />
+            <Change
+              kind="primary"
+              icon="lock-open"
+              label="Unlock"
+              done="Unlocked"
+              perform={() => api(routes.unlock, input)}
+            />
           )}
           {issues && canMail && (
-            <Change icon="mail-outline" label="Send invitation" done={`Invitation sent to ${email}`} perform={() => api(routes.invite, input)} />
+            <Change
+              icon="mail-outline"
+              label="Send invitation"
+              done={`Invitation sent to ${email}`}
+              perform={() => api(routes.invite, input)}
+            />
           )}
           {issues && (
             <Change
@@ -93,13 +110,22 @@ function Credentials({ account }: { account: Account }) {
               perform={async () => setPassword((await api(routes.issueCredentials, input)).temporaryPassword)}
             />
           )}
-          {issues && !!resetRequestedAt && <Change label="Dismiss request" perform={() => api(routes.dismissResetRequest, input)} />}
-          {manages && !!expiresAt && <Button kind="secondary" icon="event" label="Extend" onPress={() => setExtending(true)} />}
+          {issues && !!resetRequestedAt && (
+            <Change label="Dismiss request" perform={() => api(routes.dismissResetRequest, input)} />
+          )}
+          {manages && !!expiresAt && (
+            <Button kind="secondary" icon="event" label="Extend" onPress={() => setExtending(true)} />
+          )}
           {manages && account.hasSecondFactor && (
             <Change
               label="Reset second factor"
               done="Second factor reset"
-              question={ask('Reset the second factor?', 'their authenticator and recovery codes stop working', 'Reset', true)}
+              question={ask(
+                'Reset the second factor?',
+                'their authenticator and recovery codes stop working',
+                'Reset',
+                true,
+              )}
               perform={() => api(routes.resetSecondFactor, input)}
             />
           )}

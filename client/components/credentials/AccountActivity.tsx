@@ -23,7 +23,9 @@ export function AccountActivity({ account: { id, name } }: { account: Account })
         {({ items }) => (
           <>
             <DeviceList devices={items} onSignOut={signOut.run} />
-            {items.length > 1 && <Button kind="caution" label="Sign out everywhere" onPress={() => signOut.run(undefined)} />}
+            {items.length > 1 && (
+              <Button kind="caution" label="Sign out everywhere" onPress={() => signOut.run(undefined)} />
+            )}
           </>
         )}
       </Loaded>

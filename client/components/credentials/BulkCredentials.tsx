@@ -47,12 +47,19 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
     }
     await refetchAdminData();
   });
-  const slips = outcomes.flatMap(({ temporaryPassword: password, ...person }) => (password ? { ...person, password } : []));
+  const slips = outcomes.flatMap(({ temporaryPassword: password, ...person }) =>
+    password ? { ...person, password } : [],
+  );
   const reached = people(outcomes.filter(({ problem }) => !problem).length);
-  const summary = delivery === 'invitation' ? `Invited ${reached}.` : `Issued passwords to ${reached}. They are shown only now.`;
+  const summary =
+    delivery === 'invitation' ? `Invited ${reached}.` : `Issued passwords to ${reached}. They are shown only now.`;
 
   async function close() {
-    const question = { title: 'Close without printing?', message: 'The passwords cannot be shown again.', action: 'Close' };
+    const question = {
+      title: 'Close without printing?',
+      message: 'The passwords cannot be shown again.',
+      action: 'Close',
+    };
     if (!issue.isPending && (slips.length === 0 || isPrinted || (await askToConfirm(question)))) onClose();
   }
   return (
@@ -78,7 +85,11 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
         />
       )}
       {slips.length > 0 && !issue.isPending && (
-        <Button icon="print" label={`Print ${countOf(slips.length, 'slip')}`} onPress={() => (setPrinted(true), printSlips(slips))} />
+        <Button
+          icon="print"
+          label={`Print ${countOf(slips.length, 'slip')}`}
+          onPress={() => (setPrinted(true), printSlips(slips))}
+        />
       )}
       <Outcomes outcomes={outcomes} />
     </Sheet>

@@ -33,8 +33,14 @@ export function SponsoredList() {
       <PagedList
         query={people}
         items={people.items}
-        renderItem={({ item }) => <SponsoredRow person={item} onPress={() => router.push(`/settings/sponsored/${item.id}`)} />}
-        empty={{ icon: 'badge', title: 'You sponsor nobody', message: 'An admin names a sponsor for each external user.' }}
+        renderItem={({ item }) => (
+          <SponsoredRow person={item} onPress={() => router.push(`/settings/sponsored/${item.id}`)} />
+        )}
+        empty={{
+          icon: 'badge',
+          title: 'You sponsor nobody',
+          message: 'An admin names a sponsor for each external user.',
+        }}
       />
     </Screen>
   );
@@ -55,7 +61,12 @@ export function SponsoredPage() {
               <SponsoredRow person={person} />
             </View>
             {person.canExtendTo ? (
-              <ExtensionForm key={person.id} expiresAt={person.expiresAt} latest={person.canExtendTo} onExtend={extend} />
+              <ExtensionForm
+                key={person.id}
+                expiresAt={person.expiresAt}
+                latest={person.canExtendTo}
+                onExtend={extend}
+              />
             ) : (
               <Notice
                 kind="info"

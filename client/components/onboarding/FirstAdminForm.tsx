@@ -22,7 +22,12 @@ function SetupStep({ onAnswer }: { onAnswer: OnAnswer }) {
       <TextField label="Organisation" autoComplete="organization" {...form.field('organisation')} />
       <TextField label="Your name" autoComplete="name" {...form.field('name')} />
       <EmailField {...form.field('email')} />
-      <NewPasswordField label="Password" owner={form.values} {...form.field('password')} onSubmitEditing={form.submit} />
+      <NewPasswordField
+        label="Password"
+        owner={form.values}
+        {...form.field('password')}
+        onSubmitEditing={form.submit}
+      />
       <Notice text={form.problem} />
       <Button label="Create admin" busy={form.isPending} onPress={form.submit} />
     </EntryPage>
@@ -30,5 +35,9 @@ function SetupStep({ onAnswer }: { onAnswer: OnAnswer }) {
 }
 
 export function FirstAdminForm() {
-  return <SignInSteps onCancel={() => router.replace('/sign-in')}>{(onAnswer) => <SetupStep onAnswer={onAnswer} />}</SignInSteps>;
+  return (
+    <SignInSteps onCancel={() => router.replace('/sign-in')}>
+      {(onAnswer) => <SetupStep onAnswer={onAnswer} />}
+    </SignInSteps>
+  );
 }

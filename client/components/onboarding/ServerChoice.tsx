@@ -15,7 +15,10 @@ const addressSchema = z.object({
     .transform((typed) => (typed.includes('://') ? typed : `https://${typed}`))
     .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as team.example.com' }))
     .transform((url) => new URL(url).origin)
-    .refine((origin) => __DEV__ || origin.startsWith('https:'), 'Muster needs an encrypted address, starting with https://'),
+    .refine(
+      (origin) => __DEV__ || origin.startsWith('https:'),
+      'Muster needs an encrypted address, starting with https://',
+    ),
 });
 
 export function ServerChoice() {

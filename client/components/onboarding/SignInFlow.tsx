@@ -56,7 +56,11 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
       <Button label="Sign in" busy={form.isPending} onPress={form.submit} />
       <SingleSignOnButton onAnswer={onAnswer} />
-      <Button kind="plain" label="Forgot password" onPress={() => router.push(`/forgot#${new URLSearchParams({ email })}`)} />
+      <Button
+        kind="plain"
+        label="Forgot password"
+        onPress={() => router.push(`/forgot#${new URLSearchParams({ email })}`)}
+      />
       {offersApp && <Button kind="plain" label="Open in the phone app" onPress={openApp} />}
       {canChooseServer && <Button kind="plain" label="Change server" onPress={() => router.replace('/server')} />}
     </EntryPage>
@@ -69,5 +73,7 @@ export function SignInFlow() {
   if (!serverAddress() || (canChooseServer && server && server !== serverAddress())) {
     return <Redirect href={{ pathname: '/server', params: { server, email } }} />;
   }
-  return <SignInSteps>{(onAnswer) => <CredentialsStep key={email} linkedEmail={email} onAnswer={onAnswer} />}</SignInSteps>;
+  return (
+    <SignInSteps>{(onAnswer) => <CredentialsStep key={email} linkedEmail={email} onAnswer={onAnswer} />}</SignInSteps>
+  );
 }

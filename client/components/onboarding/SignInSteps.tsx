@@ -23,7 +23,12 @@ function NewPasswordStep({ email, proceed, children }: StepProps & { email: stri
   return (
     <EntryPage icon="key" title="Choose your password" subtitle="It replaces the temporary one.">
       <EmailField readOnly value={email} />
-      <NewPasswordField autoFocus owner={{ name: '', email }} {...form.field('newPassword')} onSubmitEditing={form.submit} />
+      <NewPasswordField
+        autoFocus
+        owner={{ name: '', email }}
+        {...form.field('newPassword')}
+        onSubmitEditing={form.submit}
+      />
       <Notice text={form.problem} />
       <Button label="Save and continue" busy={form.isPending} onPress={form.submit} />
       {children}
@@ -39,7 +44,9 @@ function CodeStep({ proceed, children }: StepProps) {
       icon="phonelink-lock"
       title="Enter your code"
       subtitle={
-        isRecovery ? 'Each recovery code works once. If you have none, ask an admin.' : 'Your authenticator app shows it.'
+        isRecovery
+          ? 'Each recovery code works once. If you have none, ask an admin.'
+          : 'Your authenticator app shows it.'
       }
     >
       <CodeField
@@ -83,7 +90,10 @@ export function SignInSteps({ children, onSignedIn, onCancel }: Props) {
   if (!('step' in answer)) {
     return (
       <EntryPage icon="verified-user" title="Save your recovery codes">
-        <RecoveryCodes codes={answer.recoveryCodes ?? []} onDone={() => onAnswer({ ...answer, recoveryCodes: undefined })} />
+        <RecoveryCodes
+          codes={answer.recoveryCodes ?? []}
+          onDone={() => onAnswer({ ...answer, recoveryCodes: undefined })}
+        />
       </EntryPage>
     );
   }

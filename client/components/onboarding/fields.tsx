@@ -54,7 +54,8 @@ function useVerdict(typed: string, { name, email }: Owner): [Tone, string] {
   });
   const length = passwordLength(typed);
   if (length === 0) return ['muted', `At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`];
-  if (length < MIN_PASSWORD_LENGTH) return ['muted', `${countOf(MIN_PASSWORD_LENGTH - length, 'more character')} to go.`];
+  if (length < MIN_PASSWORD_LENGTH)
+    return ['muted', `${countOf(MIN_PASSWORD_LENGTH - length, 'more character')} to go.`];
   if (length > MAX_PASSWORD_LENGTH) return ['danger', `Use at most ${MAX_PASSWORD_LENGTH} characters.`];
   if (!data || password !== typed) return ['muted', 'Long enough.'];
   return data.problem ? ['danger', data.problem] : ['success', 'This is a good password.'];

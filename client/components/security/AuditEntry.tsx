@@ -19,7 +19,10 @@ const TITLES: Record<string, string | undefined> = {
 };
 
 const inWords = (name: string) =>
-  name.replace(/\.|(?=[A-Z])/g, ' ').toLowerCase().replace('sign in', 'sign-in');
+  name
+    .replace(/\.|(?=[A-Z])/g, ' ')
+    .toLowerCase()
+    .replace('sign in', 'sign-in');
 const titleOf = (action: string) => TITLES[action] ?? inWords(action).replace(/^./, (first) => first.toUpperCase());
 
 function spell(value: unknown, now: number): string {

@@ -48,7 +48,12 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
         {secondFactor !== 'optional' && ' Those without one sign in again within 15 minutes, and add it then.'}
       </Text>
       <SectionLabel>How long a sign-in lasts</SectionLabel>
-      <TextField label="Hours without use" inputMode="numeric" hint="336 hours are 14 days." {...form.field('idleHours')} />
+      <TextField
+        label="Hours without use"
+        inputMode="numeric"
+        hint="336 hours are 14 days."
+        {...form.field('idleHours')}
+      />
       <TextField label="Days in all" inputMode="numeric" {...form.field('totalDays')} />
       <Notice text={form.problem} />
       <Button label="Save policy" busy={form.isPending} onPress={form.submit} />

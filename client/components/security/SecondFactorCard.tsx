@@ -16,12 +16,17 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
   const close = () => (show(undefined), refetch(securityRoutes.summary));
   const begin = useAction(async () => show(await api(securityRoutes.beginEnrolment, {})));
   const renew = useAction(async () => {
-    const question = { title: 'Replace your recovery codes?', message: 'The old ones stop working.', action: 'Replace' };
+    const question = {
+      title: 'Replace your recovery codes?',
+      message: 'The old ones stop working.',
+      action: 'Replace',
+    };
     if (await askToConfirm(question)) show(await api(securityRoutes.renewRecoveryCodes, {}));
   });
   const turnOff = useAction(async () => {
     const message = 'Your password alone will then open your account.';
-    if (!(await askToConfirm({ title: 'Turn off the second factor?', message, action: 'Turn off', destructive: true }))) return;
+    if (!(await askToConfirm({ title: 'Turn off the second factor?', message, action: 'Turn off', destructive: true })))
+      return;
     await api(securityRoutes.turnOffSecondFactor, {});
     await close();
   });
@@ -31,7 +36,9 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
         {isOn ? 'Authenticator app is on' : 'Authenticator app is off'}
       </Text>
       <Text tone="muted">
-        {isOn ? `${countOf(recoveryCodesLeft, 'recovery code')} left.` : 'With a code from an app, a stolen password is not enough.'}
+        {isOn
+          ? `${countOf(recoveryCodesLeft, 'recovery code')} left.`
+          : 'With a code from an app, a stolen password is not enough.'}
         {isRequired && ' Your organisation requires it.'}
       </Text>
       <View className="flex-row flex-wrap gap-3">
@@ -42,7 +49,9 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
           onPress={begin.run}
         />
         {isOn && <Button kind="secondary" label="New recovery codes" busy={renew.isPending} onPress={renew.run} />}
-        {isOn && !isRequired && <Button kind="caution" label="Turn off" busy={turnOff.isPending} onPress={turnOff.run} />}
+        {isOn && !isRequired && (
+          <Button kind="caution" label="Turn off" busy={turnOff.isPending} onPress={turnOff.run} />
+        )}
       </View>
       {shown && (
         <Sheet title={'ticket' in shown ? 'Set up authenticator' : 'Save your recovery codes'} onClose={close}>

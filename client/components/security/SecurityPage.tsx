@@ -24,7 +24,12 @@ function OwnDevices() {
         <>
           <DeviceList devices={items} onSignOut={signOut.run} />
           {items.length > 1 && (
-            <Button kind="caution" label="Sign out all other devices" busy={signOut.isPending} onPress={() => signOut.run(null)} />
+            <Button
+              kind="caution"
+              label="Sign out all other devices"
+              busy={signOut.isPending}
+              onPress={() => signOut.run(null)}
+            />
           )}
         </>
       )}
@@ -48,7 +53,12 @@ export function SecurityPage() {
                   : 'You sign in with your work account. Change its password where you usually do.'}
               </Text>
               {signInMethod === 'password' && (
-                <Button kind="secondary" label="Change password" className="self-start" onPress={() => setChanging(true)} />
+                <Button
+                  kind="secondary"
+                  label="Change password"
+                  className="self-start"
+                  onPress={() => setChanging(true)}
+                />
               )}
             </Card>
             <SectionLabel>Second factor</SectionLabel>

@@ -27,7 +27,9 @@ export function EnrolmentForm({ enrolment: { uri, secret }, onSubmit }: Enrolmen
   const openApp = () => Linking.openURL(uri).catch(() => toast.problem('Install an authenticator app first.'));
   return (
     <>
-      <Text tone="muted">Scan this with an authenticator app, or give it the key. Then enter the code that it shows.</Text>
+      <Text tone="muted">
+        Scan this with an authenticator app, or give it the key. Then enter the code that it shows.
+      </Text>
       <QrCode text={uri} label="QR code for an authenticator app" />
       <Text testID="authenticator-key" selectable size="detail" weight="medium" className="text-center">
         {secret.replace(/.{4}(?!$)/g, '$& ')}

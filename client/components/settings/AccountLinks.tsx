@@ -6,7 +6,12 @@ import { usePages } from '@/hooks/useAnswer';
 
 function Link({ path, icon, ...text }: { path: string; icon: IconName; title: string; subtitle: string }) {
   return (
-    <Row {...text} leading={<Icon name={icon} />} trailing={<Icon name="chevron-right" />} onPress={() => router.push(path)} />
+    <Row
+      {...text}
+      leading={<Icon name={icon} />}
+      trailing={<Icon name="chevron-right" />}
+      onPress={() => router.push(path)}
+    />
   );
 }
 
@@ -15,7 +20,9 @@ export function AccountLinks() {
   return (
     <View className="overflow-hidden rounded-xl bg-card">
       <Link path="/settings/security" icon="shield" title="Security" subtitle="Password, second factor, devices" />
-      {sponsors && <Link path="/settings/sponsored" icon="badge" title="People you sponsor" subtitle="End dates and extensions" />}
+      {sponsors && (
+        <Link path="/settings/sponsored" icon="badge" title="People you sponsor" subtitle="End dates and extensions" />
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ export function SettingsPage() {
     <Screen header={<PageHeader title="Settings" back="/more" besideList />}>
       <ScrollBody>
         <AccountLinks />
-<NotificationSwitches />
+        <NotificationSwitches />
         <TaskSettings />
 
         <SectionLabel>Appearance</SectionLabel>

@@ -31,7 +31,15 @@ export async function request<R extends Route>(
     try {
       const data = body ?? (route.method === 'GET' || route.method === 'DELETE' ? undefined : {});
       return (
-        await http.request({ baseURL: serverAddress(), method: route.method, url, params: query, data, ...config, headers })
+        await http.request({
+          baseURL: serverAddress(),
+          method: route.method,
+          url,
+          params: query,
+          data,
+          ...config,
+          headers,
+        })
       ).data;
     } catch (error) {
       const failure = asFailure(error);

@@ -1,0 +1,154 @@
+import { accountAdminRoutes, DAY, MINUTE } from '@muster/contract';
+import { expect, test } from 'vitest';
+import { codeFor, login, NEW_PASSWORD, onDevice, serverWithMail, statusOf } from '../server/tests/accounts/support';
+import { PASSWORD } from '../server/tests/support/testServer';
+import { checkpoint, enterCredentials, field, openPage, press, see, seeNo } from './support/browser';
+import { signedInPage, visible, webServer } from './support/browser';
+
+const NO_CHATS = 'No chats yet — find a colleague in Directory.';
+const shown = (page, id) => visible(page.getByTestId(id)).textContent();
+const linkIn = ({ text }) => /\/app(\/reset\S+)/.exec(text)[1];
+
+async function enrol(server, page) {
+  const secret = (await shown(page, 'authenticator-key')).replaceAll(' ', '');
+  await field(page, 'Code').fill(codeFor(server, secret));
+  await checkpoint(page, 'signin-enrol');
+  await press(page, 'Turn on');
+  const codes = (await shown(page, 'recovery-codes')).split('\n');
+  await checkpoint(page, 'signin-recovery-codes');
+  await press(page, 'I have saved them');
+  return codes;
+}
+
+test('a contractor gets in with a slip, enrols, and later resets a forgotten password', async () => {
+  const { server, mailTo } = await serverWithMail(webServer);
+  const admin = await signedInPage(server, await server.admin(), 'desktop', '/admin/people/new');
+  await field(admin, 'Name').fill('Sam <b>Idowu');
+  await field(admin, 'E-mail').fill('sam@partner.test');
+  await press(admin, /^External/, 'switch');
+  await field(admin, 'Company').fill('Idowu Cooling');
+  await press(admin, 'Temporary password', 'tab');
+  await checkpoint(admin, 'signin-new-external');
+  await press(admin, 'Create and issue password');
+  const temporary = await shown(admin, 'temporary-password');
+  await admin.context().addInitScript(() => (window.print = () => (window.top.printed = document.body.innerText)));
+  await press(admin, 'Print slip');
+  await expect.poll(() => admin.evaluate(() => window.printed)).toMatch(new RegExp(`Sam <b>Idowu[^]+${temporary}`));
+  await admin.goto('/app/admin/sign-in-policy');
+  await press(admin, 'Everyone', 'tab');
+  await press(admin, 'Save policy');
+  await see(admin, 'Policy saved');
+  await checkpoint(admin, 'signin-policy');
+
+  const sam = await openPage(server, 'phone', '/sign-in#email=sam%40partner.test');
+  await field(sam, 'Password').fill(temporary);
+  await checkpoint(sam, 'signin-slip');
+  await press(sam, 'Sign in');
+  await field(sam, 'New password').fill('password12345678');
+  await see(sam, /commonly used/);
+  await checkpoint(sam, 'signin-choose');
+  await field(sam, 'New password').fill(PASSWORD);
+  await see(sam, 'This is a good password.');
+  await press(sam, 'Save and continue');
+  const [recoveryCode] = await enrol(server, sam);
+  await see(sam, NO_CHATS);
+
+  const later = await openPage(server, 'phone');
+  await field(later, 'E-mail').fill('sam@partner.test');
+  await press(later, 'Forgot password');
+  await press(later, 'Send link');
+  await see(later, /a link is on its way/);
+  const mail = (await mailTo('sam@partner.test')).find(({ subject }) => subject.startsWith('Reset'));
+  await later.goto(`/app${linkIn(mail)}`);
+  await field(later, 'New password').fill(NEW_PASSWORD);
+  await press(later, 'Save and sign in');
+  await press(later, 'Use a recovery code');
+  await field(later, 'Recovery code').fill(recoveryCode);
+  await press(later, 'Continue');
+  await see(later, NO_CHATS);
+  await see(sam, 'You were signed out. Sign in again.');
+  await sam.goto(`/app${linkIn(mail)}`);
+  await see(sam, 'This link no longer works');
+});
+
+test('the Security screen asks for the password again, and a sponsor extends from the notification', async () => {
+  const server = await webServer();
+  const ana = await server.person('Ana Ribeiro');
+  const phone = (await login(server, ana.email, PASSWORD, onDevice('Muster on iPhone'))).body;
+  await server.person('Sam Idowu', { isExternal: true, sponsorId: ana.id, expiresAt: server.now() + 3 * DAY });
+  const page = await signedInPage(server, ana, 'phone', '/settings');
+  await see(page, 'People you sponsor');
+  await press(page, /^Security/);
+  await see(page, 'This device');
+  await checkpoint(page, 'signin-security');
+  await server.advance(16 * MINUTE);
+  await press(page, 'Sign out Muster on iPhone');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Confirm');
+  await seeNo(page, 'Muster on iPhone');
+  expect(await statusOf(server, phone)).toBe(401);
+  await press(page, 'Set up authenticator');
+  await enrol(server, page);
+  await see(page, 'Authenticator app is on');
+  await press(page, 'Change password');
+  await field(page, 'Current password').fill(PASSWORD);
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await press(page, 'Save password');
+  await see(page, /^Password changed/);
+  await page.goto('/app/notifications');
+  await press(page, /Access for Sam Idowu ends soon/);
+  await see(page, 'New end date');
+  await checkpoint(page, 'signin-sponsor');
+  await press(page, 'Extend access');
+  await see(page, 'Access extended');
+});
+
+test('an admin unlocks, invites, extends and revokes, and finds it all in the audit log', async () => {
+  const { server, mailTo } = await serverWithMail(webServer);
+  const maya = await server.admin();
+  const body = { name: 'Sam Idowu', email: 'sam@partner.test', isExternal: true, company: 'Idowu Cooling' };
+  const { user } = await maya.call(accountAdminRoutes.create, { body });
+  for (let times = 0; times < 5; times++) await login(server, user.email, 'wrong');
+  await server.advance(30_000).then(() => login(server, user.email, 'wrong'));
+  const page = await signedInPage(server, maya, 'desktop', `/admin/people/${user.id}`);
+  await press(page, 'Unlock');
+  await press(page, 'Send invitation');
+  await see(page, /^Invitation sent to/);
+  const invitation = (await mailTo(user.email)).find(({ subject }) => subject.startsWith('Your invitation'));
+  const sam = await openPage(server, 'desktop', linkIn(invitation));
+  await field(sam, 'New password').fill(PASSWORD);
+  await press(sam, 'Save and sign in');
+  await see(sam, NO_CHATS);
+  await press(page, 'Extend');
+  await press(page, 'Extend access');
+  await see(page, 'Chrome on Linux');
+  await checkpoint(page, 'signin-account');
+  await press(page, 'Revoke credentials');
+  await press(page, 'Revoke');
+  await see(sam, 'This account is disabled. Ask your administrator.');
+  await press(page, 'Show all');
+  await see(page, 'Account unlocked');
+  await checkpoint(page, 'signin-audit');
+  await press(page, 'Failures');
+  await seeNo(page, 'Account unlocked');
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
+  expect((await (await download.createReadStream()).toArray()).join('').match(/signIn\.failed/g)).toHaveLength(6);
+});
+
+test('a shared computer keeps nothing, and signs out when idle', async () => {
+  const server = await webServer();
+  const ana = await server.person('Ana Ribeiro');
+  const page = await openPage(server, 'desktop');
+  await page.clock.install();
+  await press(page, /^This is a shared computer/, 'checkbox');
+  await enterCredentials(page, ana.email);
+  await see(page, NO_CHATS);
+  await page.reload();
+  await see(page, NO_CHATS);
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  expect((await page.context().cookies()).map(({ expires }) => expires)).toEqual([-1, -1]);
+  await page.clock.fastForward(16 * MINUTE);
+  await see(page, /left unused/);
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(/Ana|cache:/);
+});

@@ -1,0 +1,125 @@
+import { accountAdminRoutes, authRoutes, DAY, HOUR, MINUTE, securityRoutes } from '@muster/contract';
+import { expect, test } from 'vitest';
+import { networkOf } from '../../src/accounts/failures';
+import { PASSWORD, testServer } from '../support/testServer';
+import { login, onDevice, refresh, serverWithMail, statusOf } from './support';
+
+test('a replayed refresh token ends that sign-in only, and a made-up one ends nothing', async () => {
+  const server = await testServer();
+  const { email } = await server.person('Ana Ribeiro');
+  const [first, other] = [(await login(server, email)).body, (await login(server, email)).body];
+  const second = (await refresh(server, first.refreshToken)).body;
+  const third = (await refresh(server, second.refreshToken)).body;
+  await server.advance(31_000);
+  expect((await refresh(server, `${first.refreshToken.split('.')[0]}.made.up`)).status).toBe(401);
+  expect(await statusOf(server, third)).toBe(200);
+  expect((await refresh(server, first.refreshToken)).status).toBe(401);
+  expect([await statusOf(server, third), await statusOf(server, other)]).toEqual([401, 200]);
+});
+
+test('a lost answer can be asked for again long after the grace', async () => {
+  const server = await testServer();
+  const { refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email)).body;
+  const attempt = { attempt: crypto.randomUUID() };
+  const lost = (await refresh(server, refreshToken, attempt)).body;
+  await server.advance(HOUR);
+  expect((await refresh(server, refreshToken, attempt)).body.refreshToken).toBe(lost.refreshToken);
+});
+
+test('an altered access token, or a token of another kind, opens nothing', async () => {
+  const server = await testServer();
+  const { accessToken, refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email)).body;
+  const [id, expiry, signature] = accessToken.split('.');
+  for (const accessToken of [`${id}.${Number(expiry) + 1}.${signature}`, `${id}.${expiry}.`, refreshToken]) {
+    expect(await statusOf(server, { accessToken })).toBe(401);
+  }
+});
+
+test('sign-ins end when idle and in total, and a socket outlives its access token', async () => {
+  const server = await testServer();
+  const [maya, { email }] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const idle = (await login(server, email)).body;
+  let busy = (await login(server, email)).body;
+  const live = await server.withToken(busy.accessToken).connect();
+  await maya.call(accountAdminRoutes.setPolicy, { body: { secondFactor: 'optional', idleHours: 10, totalDays: 1 } });
+  for (let times = 0; times < 2; times++) {
+    await server.advance(9 * HOUR);
+    busy = (await refresh(server, busy.refreshToken)).body;
+  }
+  expect((await refresh(server, idle.refreshToken)).body.code).toBe('sessionExpired');
+  expect((await live.catchUp()).lost).toEqual([]);
+  await server.advance(7 * HOUR);
+  expect((await refresh(server, busy.refreshToken)).body.code).toBe('sessionExpired');
+  await expect.poll(() => live.records('session:end')).toEqual([{ code: 'sessionExpired' }]);
+});
+
+test('a shared computer gets 15 idle minutes and a token that is useless without its tab', async () => {
+  const server = await testServer();
+  const tab = onDevice('Kiosk', { shared: '1' });
+  const { refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email, PASSWORD, tab)).body;
+  expect((await refresh(server, refreshToken)).status).toBe(401);
+  const next = (await refresh(server, refreshToken, {}, tab)).body;
+  await server.advance(15 * MINUTE);
+  expect((await refresh(server, next.refreshToken, {}, tab)).body.code).toBe('sessionExpired');
+});
+
+test('a new device is announced, listed and can be signed out', async () => {
+  const { server, mailTo } = await serverWithMail();
+  const [maya, { email }] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const signIn = async (name) => (await login(server, email, PASSWORD, onDevice(name))).body;
+  const [laptop, again, phone] = [await signIn('Laptop'), await signIn('Laptop'), await signIn('Phone')];
+  expect(await mailTo(email)).toMatchObject([{ text: expect.stringContaining('Phone, from 127.0.0.1') }]);
+  const ana = server.withToken(laptop.accessToken);
+  const params = (await ana.call(securityRoutes.devices)).items.find(({ name }) => name === 'Phone');
+  expect((await maya.attempt(securityRoutes.signOutDevice, { params })).status).toBe(404);
+  await ana.call(securityRoutes.signOutDevice, { params });
+  expect([await statusOf(server, phone), await statusOf(server, again)]).toEqual([401, 200]);
+  await ana.call(securityRoutes.signOutOthers);
+  expect([await statusOf(server, again), await statusOf(server, laptop)]).toEqual([401, 200]);
+  await maya.call(accountAdminRoutes.signOutEveryone);
+  expect([await statusOf(server, laptop), (await maya.attempt(authRoutes.me)).status]).toEqual([401, 200]);
+});
+
+test('failures slow down from the fifth, alike for unknown addresses, but not on a device already in use', async () => {
+  const server = await testServer();
+  const { email } = await server.person('Ana Ribeiro');
+  await login(server, email, PASSWORD, onDevice('Laptop'));
+  for (const address of [email, 'nobody@example.test']) {
+    const burst = await Promise.all(Array.from({ length: 8 }, () => login(server, address, 'wrong')));
+    expect(burst.map(({ status }) => status).sort()).toEqual([401, 401, 401, 401, 401, 429, 429, 429]);
+  }
+  await server.restart();
+  const { status, body, headers } = await login(server, email, PASSWORD, onDevice('Stranger'));
+  expect([status, body.message]).toEqual([429, expect.stringContaining(`${headers.get('retry-after')} seconds`)]);
+  expect((await login(server, email, PASSWORD, onDevice('Laptop'))).status).toBe(200);
+  await server.advance(MINUTE);
+  expect((await login(server, email, 'wrong')).body.message).toContain('Try again in 1 minute.');
+  await server.advance(DAY);
+  expect((await login(server, email)).status).toBe(200);
+});
+
+test.each([
+  ['127.0.0.1', 200],
+  [undefined, 429],
+])('failures count per network, by proxy headers only if configured (%s)', async (proxy, elsewhere) => {
+  const server = await testServer({
+    env: { MUSTER_PUBLIC_URL: 'https://team.example.test', MUSTER_TRUST_PROXY: proxy },
+  });
+  const { email } = await server.person('Ana Ribeiro');
+  const office = { 'x-forwarded-for': '203.0.113.9' };
+  await login(server, email, PASSWORD, { ...office, ...onDevice('Laptop') });
+  await login(server, 'first@example.test', 'wrong', office);
+  await server.ctx.write(({ db }) => db.updateTable('signInFailures').set({ count: 199 }).execute());
+  await login(server, 'last@example.test', 'wrong', office);
+  expect((await login(server, email, PASSWORD, office)).status).toBe(429);
+  expect((await login(server, email, PASSWORD, { ...office, ...onDevice('Laptop') })).status).toBe(200);
+  expect((await login(server, email, PASSWORD, { 'x-forwarded-for': '203.0.113.10' })).status).toBe(elsewhere);
+});
+
+test('an IPv6 network is its /64', () => {
+  expect(['2001:db8::1', '2001:db8:0:0:a:b:c:d', '2001:db8:0:1::'].map(networkOf)).toEqual([
+    '2001:db8:0:0',
+    '2001:db8:0:0',
+    '2001:db8:0:1',
+  ]);
+});

@@ -161,6 +161,7 @@ test('on a desktop: keys, the board, export, import and handover', async () => {
   await checkpoint(page, 'task-board');
   await row(column('In progress'), 'Book induction room').press('ArrowRight');
   await statusOf(maya, room).toBe('done');
+  await row(column('Done'), 'Book induction room').and(page.locator(':focus')).waitFor();
   await page.keyboard.press('ArrowLeft');
   await statusOf(maya, room).toBe('inProgress');
   await press(page, 'Calendar', 'tab');

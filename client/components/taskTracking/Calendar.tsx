@@ -65,6 +65,7 @@ export function Calendar() {
           // The month stays on show while a day's tasks load.
           list={{ ...list, tasks: isInRange ? list.tasks : [], query: { ...list.query, data: [] } }}
           header={header}
+          plain
           empty={
             list.query.data
               ? { icon: 'event-available', title: 'Nothing is due on this day' }

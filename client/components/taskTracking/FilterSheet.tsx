@@ -16,7 +16,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   const { overdue, none } = SECTION_LABELS;
   return (
     <Sheet title="Filter and sort" onClose={onClose}>
-      <View>
+      <View className="gap-1.5">
         <Choices
           label="Status"
           options={STATUS_LABELS}

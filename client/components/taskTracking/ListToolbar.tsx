@@ -11,8 +11,15 @@ import { changeView, useTaskView } from '@/services/taskTracking/viewStore';
 import { FilterSheet } from './FilterSheet';
 
 export function TaskSearch({ autoFocus, onClose }: { autoFocus: boolean; onClose(): void }) {
-  const [typed, setTyped] = useState(() => useTaskView.getState().q ?? '');
+  const applied = useTaskView((view) => view.q ?? '');
+  const [typed, setTyped] = useState(applied);
   const q = useDebounced(typed.trim());
+  // A link or a reset can change the search too.
+  const [lastApplied, setLastApplied] = useState(applied);
+  if (applied !== lastApplied) {
+    setLastApplied(applied);
+    if (applied !== q) setTyped(applied);
+  }
   useEffect(() => changeView({ q }), [q]);
   function close() {
     changeView({ q: undefined });

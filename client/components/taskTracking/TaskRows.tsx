@@ -36,6 +36,8 @@ interface Props {
   /** The task whose detail is open beside the list. */
   currentId?: string;
   header?: ReactElement;
+  /** Leaves out the sections' headings. */
+  plain?: boolean;
   onOpen?(task: Task): void;
 }
 
@@ -46,9 +48,10 @@ export function TaskRows({
   selection,
   currentId,
   header,
+  plain,
   onOpen = ({ id }) => openPath(`/tasks/${id}`),
 }: Props) {
-  const lines = linesOf(view, list);
+  const lines: Line[] = plain ? list.tasks : linesOf(view, list);
   const scroller = useRef<FlashListRef<Line>>(null);
   const reveal = useEffectEvent((id?: string) => {
     const index = lines.findIndex((line) => typeof line !== 'string' && line.id === id);

@@ -1,9 +1,10 @@
 import { TASK_SECTIONS, trackingRoutes, type Task, type TaskSection, type TaskView } from '@muster/contract';
 import { useEffect } from 'react';
-import { usePendingTasks } from '@/hooks/tasks/usePendingTasks';
+import { usePendingTasks, useWaitingChanges } from '@/hooks/tasks/usePendingTasks';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
+import { cachedTask } from '@/services/tasks/taskCache';
 import { fitsView, placed, sectionOf } from '@/services/taskTracking/viewRules';
 import { zoned } from '@/services/taskTracking/viewStore';
 
@@ -32,7 +33,10 @@ export function useViewTasks(view: TaskView) {
 
   const loaded = new Set(query.items);
   const pending = usePendingTasks(query.items);
-  const tasks = [...pending.tasks.filter((task) => !loaded.has(task)), ...pending.created].reduce(
+  // A waiting change can also bring a task here from another list, as from one column of the board to the next.
+  const elsewhere = [...useWaitingChanges().keys()].filter((id) => !query.items.some((task) => task.id === id));
+  const arriving = usePendingTasks(elsewhere.flatMap((id) => cachedTask(id) ?? [])).tasks;
+  const tasks = [...pending.tasks.filter((task) => !loaded.has(task)), ...pending.created, ...arriving].reduce(
     (list, task) => placed(list, task, fitsView(task, view, me.id, now), view, !query.hasNextPage),
     pending.tasks,
   );

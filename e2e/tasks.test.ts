@@ -20,8 +20,10 @@ test.each(BOTH_SIZES)('acceptance 10: a task due yesterday is red under Assigned
   await see(page, 'Mark done');
   if (size === 'phone') await press(page, 'Back');
   await see(page, 'Overdue · 1');
-  expect(await text(control(page, /^Sign off the cold-room log, overdue/), 'Yesterday').evaluate((label) => getComputedStyle(label).color)).toBe(
-    'rgb(184, 48, 48)',
-  );
+  expect(
+    await text(control(page, /^Sign off the cold-room log, overdue/), 'Yesterday').evaluate(
+      (label) => getComputedStyle(label).color,
+    ),
+  ).toBe('rgb(184, 48, 48)');
   await checkpoint(page, 'tasks');
 });

@@ -7,12 +7,12 @@ import { PagedList, SectionLabel, Text } from '@/components/ui';
 import type { DragPoint } from '@/hooks/taskTracking/useSideDrag';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useWide } from '@/hooks/useWide';
-import { moveTask } from '@/services/taskTracking/actions';
 import { statusIn } from '@/services/taskTracking/viewRules';
 import { useTaskView } from '@/services/taskTracking/viewStore';
 import { BoardCard, COLUMNS, type BoardControls } from './BoardCard';
 import { OverviewScreen } from './OverviewScreen';
 import { STATUS_ICONS } from './wording';
+import { moveTask } from './quickChanges';
 
 function Column({
   view,

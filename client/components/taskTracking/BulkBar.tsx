@@ -6,7 +6,7 @@ import { ActionMenu, Button, IconButton, MonthGrid, Sheet, Text } from '@/compon
 import type { Selection } from '@/hooks/taskTracking/useSelection';
 import { useAction } from '@/hooks/useAction';
 import { useNow } from '@/hooks/useNow';
-import { changeTasks, type RefusedTask } from '@/services/taskTracking/actions';
+import { changeTasks, type RefusedTask } from '@/services/taskTracking/bulk';
 import { zoned } from '@/services/taskTracking/viewStore';
 import { toast } from '@/services/toast';
 import { dayOf } from '@/utils/dates';

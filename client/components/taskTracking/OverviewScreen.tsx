@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, IconButton, PageHeader, Row, Screen, Segmented, Text, Touchable } from '@/components/ui';
+import { useRoomForList } from '@/hooks/taskTracking/useRoomForList';
 import { useViewInUrl } from '@/hooks/taskTracking/useViewInUrl';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
 import { useAction } from '@/hooks/useAction';
@@ -27,7 +28,7 @@ interface Props {
 /** The frame of the board, the calendar and the tracking page. Its title chooses whose tasks they show. */
 export function OverviewScreen({ page, view, children }: Props) {
   useViewInUrl();
-  const wide = useWide();
+  const [wide, hasList] = [useWide(), useRoomForList()];
   const { group } = useViewNames(view);
   const [isChoosing, setChoosing] = useState(false);
   const download = useAction(() => exportView(view));
@@ -59,7 +60,7 @@ export function OverviewScreen({ page, view, children }: Props) {
   return (
     <Screen
       header={
-        <PageHeader back="/tasks" besideList leading={chooser}>
+        <PageHeader back="/tasks" besideList={hasList} leading={chooser}>
           {wide ? (
             <View className="flex-row items-center gap-3 py-4 pr-4">
               {pages}

@@ -10,7 +10,6 @@ import { useSelection } from '@/hooks/taskTracking/useSelection';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
-import { toggleDone } from '@/services/taskTracking/actions';
 import { changeView, showView, useTaskView } from '@/services/taskTracking/viewStore';
 import { ActiveFilters } from './ActiveFilters';
 import { BulkBar } from './BulkBar';
@@ -19,6 +18,7 @@ import { ListToolbar, TaskSearch } from './ListToolbar';
 import { ShortcutSheet } from './ShortcutSheet';
 import { linesOf, TaskRows } from './TaskRows';
 import { FILTER_LABELS } from './wording';
+import { toggleDone } from './quickChanges';
 
 const EMPTY = {
   assigned: { title: 'Nothing to do', message: 'Tasks that you are given, or give yourself, appear here.' },

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
 import { useSideDrag } from '@/hooks/taskTracking/useSideDrag';
-import { toggleDone } from '@/services/taskTracking/actions';
 import { statusIn } from '@/services/taskTracking/viewRules';
 import { spokenTask, TaskFacts } from './TaskFacts';
 import { STATUS_ICONS } from './wording';
+import { toggleDone } from './quickChanges';
 
 const SWIPE_DISTANCE = 96;
 

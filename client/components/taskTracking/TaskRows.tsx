@@ -1,6 +1,6 @@
 import { showsFinished, TASK_SECTIONS, type Task, type TaskView } from '@muster/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { STATUS_LABELS } from '@/components/tasks/wording';
 import { PagedList, SectionLabel } from '@/components/ui';
 import type { Selection } from '@/hooks/taskTracking/useSelection';
@@ -53,13 +53,15 @@ export function TaskRows({
 }: Props) {
   const lines: Line[] = plain ? list.tasks : linesOf(view, list);
   const scroller = useRef<FlashListRef<Line>>(null);
-  const reveal = useEffectEvent((id?: string) => {
-    const index = lines.findIndex((line) => typeof line !== 'string' && line.id === id);
+  const revealedId = useRef<string>(undefined);
+  useEffect(() => {
+    if (revealedId.current === currentId) return;
+    revealedId.current = currentId;
+    const index = lines.findIndex((line) => typeof line !== 'string' && line.id === currentId);
     const shown = index >= 0 && scroller.current?.computeVisibleIndices();
     if (shown && (index < shown.startIndex || index >= shown.endIndex))
       void scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
-  useEffect(() => reveal(currentId), [currentId]);
   return (
     <PagedList
       {...{ ref: scroller }}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { storedValue } from '@/services/storage/storedValue';
 
@@ -9,16 +9,16 @@ export const shortcutsOff = storedValue<boolean>('device:taskShortcutsOff');
 /** Shortcuts in a browser, while this screen is on show and nobody is typing or in a dialog. */
 export function useKeys(actions: Record<string, () => void>): void {
   const isFocused = useIsFocused();
-  const onKey = useEffectEvent((event: KeyboardEvent) => {
-    const action = actions[event.key];
-    if (!action || event.ctrlKey || event.metaKey || event.altKey || shortcutsOff.read()) return;
-    if ((event.target as Element).closest('input, textarea') || document.querySelector('[aria-modal]')) return;
-    event.preventDefault();
-    action();
-  });
   useEffect(() => {
     if (Platform.OS !== 'web' || !isFocused) return;
+    function onKey(event: KeyboardEvent) {
+      const action = actions[event.key];
+      if (!action || event.ctrlKey || event.metaKey || event.altKey || shortcutsOff.read()) return;
+      if ((event.target as Element).closest('input, textarea') || document.querySelector('[aria-modal]')) return;
+      event.preventDefault();
+      action();
+    }
     document.addEventListener('keydown', onKey);
     return () => document.removeEventListener('keydown', onKey);
-  }, [isFocused]);
+  });
 }

@@ -29,11 +29,11 @@ const ORDERS: Record<NonNullable<ZonedView['sort']> | 'finished', Order> = {
 
 /** Pages through the ids first, which an index can often give alone, and then reads only those tasks. */
 export async function pageOfRows(scope: Scope, viewerId: string, view: ZonedView & PageQuery): Promise<Page<TaskRow>> {
-  // A part that was excused or cut short has no finishing time.
   const order = ORDERS[view.sort ?? (view.status === 'done' ? 'finished' : 'due')];
   const { id, item, from } = queryView(scope, viewerId, view, order);
   const keys = Object.entries({ ...order.keys(item), id });
   const columns = sql.join(keys.map(([name, key]) => sql`${key} as ${sql.id(name)}`));
+  // Always true of done tasks, but the index of finishing times is used only if the query says so.
   const finishedOnly = order === ORDERS.finished ? sql`and ${item('completedAt')} is not null` : sql``;
   const keyed = scope.db
     .selectFrom(sql<{ id: string }>`(select ${columns} ${from} ${finishedOnly})`.as('keyed'))

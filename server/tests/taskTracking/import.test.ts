@@ -51,7 +51,8 @@ test('a file is previewed, then loaded once, and each bad line is named', async 
   ]);
   expect(await titles(maya, { filter: 'created' })).toEqual([]);
 
-  for (const _ of [1, 2]) expect((await upload(maya, file, query)).body).toEqual(preview);
+  const load = async () => (await upload(maya, file, query)).body;
+  expect([await load(), await load()]).toEqual([preview, preview]);
   expect([await titles(maya, { filter: 'created' }), await titles(ana)]).toEqual([
     ['Order gloves', 'Sweep'],
     ['Order gloves'],

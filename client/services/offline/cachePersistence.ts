@@ -1,7 +1,10 @@
 import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
-import { storedKeys, storedValue } from '@/services/storage/storedValue';
+import { removeStored, storedKeys, storedValue } from '@/services/storage/storedValue';
 import { queryClient } from './cache';
 
+/** Raise it when a cached record changes shape. A cache of another format is dropped, and fetched again. */
+const FORMAT = 1;
+const storedFormat = storedValue<number>('cache:format');
 const PREFIX = 'cache:query:';
 /** In characters. A browser allows about 5 million in all, and the outbox must always fit beside this. */
 const BUDGET = 1_500_000;
@@ -26,6 +29,8 @@ export function persistCache(): () => void {
   const unsaved = new Set<Query>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  if (storedFormat.read() !== FORMAT) removeStored((key) => key.startsWith('cache:'));
+  storedFormat.write(FORMAT);
   const restored = storedKeys(PREFIX).flatMap((key) =>
     [storedValue<SavedQuery>(key).read() ?? []].flat().map((saved) => ({ key, saved })),
   );

@@ -6,12 +6,15 @@ import { storedKeys, storedValue } from '@/services/storage/storedValue';
 import { useConnection } from '@/stores/connection';
 
 const PREFIX = 'outbox:';
+/** Unsent work cannot be fetched again: a release that raises this must convert the older entries. */
+const FORMAT = 1;
 const MAX_FAILURES = 3;
 const RETRY_WAIT_MS = 1000;
 
 export interface OutboxEntry<Payload = unknown> {
   /** Sorts in sending order. Each entry has a key of its own, so two tabs never overwrite each other's. */
   key: string;
+  format: number;
   kind: string;
   payload: Payload;
   queuedAt: string;
@@ -27,7 +30,9 @@ const senders = new Map<string, (payload: never) => Promise<unknown>>();
 export function reloadOutbox(): OutboxEntry[] {
   const entries = storedKeys(PREFIX)
     .sort()
-    .flatMap((key) => storedValue<OutboxEntry>(key).read() ?? []);
+    .flatMap((key) => storedValue<OutboxEntry>(key).read() ?? [])
+    // A newer release in another tab sends its own.
+    .filter((entry) => entry.format <= FORMAT);
   if (JSON.stringify(entries) !== JSON.stringify(useOutbox.getState().entries)) useOutbox.setState({ entries });
   return entries;
 }
@@ -85,7 +90,7 @@ export function outboxKind<Payload>(kind: string, send: (payload: Payload) => Pr
     enqueue(payload: Payload): void {
       const lastPlace = Number(reloadOutbox().at(-1)?.key.split(':')[1] ?? 0);
       const key = `${PREFIX}${String(lastPlace + 1).padStart(10, '0')}:${randomUUID()}`;
-      save({ key, kind, payload, queuedAt: new Date().toISOString(), failures: 0, problem: null });
+      save({ key, format: FORMAT, kind, payload, queuedAt: new Date().toISOString(), failures: 0, problem: null });
       flushOutbox();
     },
     among: (entries: OutboxEntry[]) => entries.filter((entry) => entry.kind === kind) as OutboxEntry<Payload>[],

@@ -81,6 +81,8 @@ export async function restore(config: Config, file: string): Promise<void> {
         throw error;
       });
     await migrate(store, allMigrations);
+    // Until it has statistics, PostgreSQL plans as if the tables were empty.
+    if (store.engine === 'postgres') await sql`analyze`.execute(store.db);
   } finally {
     await store.close();
     release();

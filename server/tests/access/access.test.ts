@@ -1,4 +1,4 @@
-import { accountAdminRoutes, authRoutes, chatRoutes, ROLES } from '@muster/contract';
+import { accountAdminRoutes, authRoutes, chatRoutes, ROLES, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { commandHandlers } from '../../src/platform/sockets/server';
 import { dump } from '../support/dump';
@@ -91,12 +91,20 @@ test('someone anonymous, half signed in or disabled is refused everywhere, and c
 });
 
 test('an outsider or a removed member reaches no private record and no admin route, and changes nothing', async () => {
-  const { server, routes, privates, outcomes, outsider, removed } = await setting();
+  const { server, routes, calls, privates, outcomes, outsider, removed } = await setting();
   const before = await stored(server);
   for (const person of [outsider, removed]) {
     const refusals = await outcomes(person, privates, await person.connect());
-    // People and posts are visible to all, so only these say "not allowed" rather than "not found".
-    expect(except(refusals, 404, 'notFound')).toEqual({ 'PUT /people/:id/photo': 403, 'DELETE /posts/:id': 403 });
+    expect(except(refusals, 404, 'notFound')).toEqual({
+      // People and posts are visible to all, so these say "not allowed" rather than "not found".
+      'PUT /people/:id/photo': 403,
+      'DELETE /posts/:id': 403,
+      // Here the group is a filter on the tasks that the caller may see, of which there are none.
+      'GET /tasks/tracking': 200,
+      'GET /tasks/tracking/people': 200,
+    });
+    expect((await person.call(trackingRoutes.figures, calls['GET /tasks/tracking'])).open).toBe(0);
+    expect(await person.all(trackingRoutes.workloads, calls['GET /tasks/tracking/people'])).toEqual([]);
     expect(except(await outcomes(person, routes.filter(needsRole)), 403)).toEqual({});
     for (const route of routes.filter((it) => it.method === 'GET' && OPEN.includes(nameOf(it)))) {
       const { body } = await person.attempt(route, {

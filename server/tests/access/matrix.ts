@@ -3,6 +3,7 @@ const lines = (text) => text.trim().split(/\s*[,\n]\s*/);
 /** Anyone may call these, signed in or not. */
 export const PUBLIC = lines(`
   GET /organisation, POST /auth/setup, POST /auth/login, POST /auth/continue, POST /auth/refresh, POST /auth/logout
+  GET /auth/sso, POST /auth/sso/start, GET /auth/sso/callback, POST /auth/sso/finish
   POST /auth/forgot, POST /auth/link, POST /auth/reset, POST /auth/password-check, GET /task-feeds/:token/tasks.ics
 `);
 
@@ -44,7 +45,7 @@ export function privateCalls(records) {
     'call:accept': inCall,
     'call:invite': { ...inCall, userIds: [colleague.id] },
     'call:connect': { ...inCall, muted: false, camera: false },
-    'call:signal': { ...inCall, link: { line: 'line', flow: 'sendrecv', peerId: colleague.id } },
+    'call:signal': { ...inCall, link: { line: call.id, flow: 'sendrecv', peerId: colleague.id } },
     'call:devices': { ...inCall, muted: true, camera: false },
     'call:alive': inCall,
     'call:decline': inCall,

@@ -11,7 +11,8 @@ test('the directory narrows to a department, and a change to the profile arrives
   await launchSignedIn(server, ana, '/directory');
   await see('Ana Ribeiro');
   await press('Department');
-  await press(/^Finance\s*1/);
+  await see('1');
+  await press('Finance');
   await seeNo('Ana Ribeiro');
   await see('Wei Chen');
   await press('Your profile');

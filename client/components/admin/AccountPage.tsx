@@ -7,6 +7,7 @@ import { PhotoButtons } from '@/components/directory/PhotoButtons';
 import { describeRoles } from '@/components/directory/roles';
 import { TransferTasks } from '@/components/taskTracking/TransferTasks';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody } from '@/components/ui';
+import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
 import { useRoomy } from '@/hooks/directory/useRoomy';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
@@ -67,6 +68,7 @@ function AccountDetails({ account }: { account: Account }) {
         <View className={`gap-4 ${hasColumns ? 'max-w-[720px] flex-1' : ''}`}>
           <Notice kind="info" text={disabledBy && DISABLED_BECAUSE[disabledBy]} />
           <TransferTasks person={account} />
+          {can.manage && <WorkLinksCard userId={account.id} />}
           <AccountAccess account={account} />
         </View>
       </View>

@@ -2,6 +2,7 @@ import { consoleRoutes, type PeopleFilter, type RouteAnswer } from '@muster/cont
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button, Card, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
+import { LastSyncCard } from '@/components/workCredentials/LastSyncCard';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
@@ -71,12 +72,9 @@ export function OverviewPage() {
               />
               <Figure label="Disabled" count={people.disabled} onPress={showPeople({ status: 'disabled' })} />
             </View>
-            <SectionLabel>Keeping the directory true</SectionLabel>
-            <View className="flex-row flex-wrap gap-3">
-              <View className="shrink grow basis-80">
-                <LastImportCard lastImport={lastImport} />
-              </View>
-            </View>
+            <SectionLabel>Import and sync</SectionLabel>
+            <LastImportCard lastImport={lastImport} />
+            <LastSyncCard />
           </ScrollBody>
         )}
       </Loaded>

@@ -57,7 +57,7 @@ function readRow(
   const priority = PRIORITIES.get(brief(cells.priority).toLowerCase());
   if (!priority) return `“${brief(cells.priority)}” is not a priority. Use low, normal or high.`;
   const { data, error } = taskFieldsSchema.safeParse({
-    title: unescaped(cells.title),
+    title: unescaped(cells.title).replace(/\s+/g, ' '),
     description: unescaped(cells.description),
     checklist: stepsIn(unescaped(cells.checklist)),
     assigneeUserId,

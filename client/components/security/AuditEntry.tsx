@@ -13,6 +13,8 @@ const TITLES: Record<string, string | undefined> = {
   'credentials.invited': 'Invitation sent',
   'credentials.unlocked': 'Account unlocked',
   'credentials.methodChanged': 'Sign-in method changed',
+  'settings.ldap': 'LDAP settings changed',
+  'settings.oidc': 'Single sign-on settings changed',
   'role.changed': 'Roles changed',
   'role.adminCreated': 'Admin created on the server',
   'role.adminRecovered': 'Admin recovered on the server',

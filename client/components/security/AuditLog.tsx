@@ -22,6 +22,8 @@ const AREAS = {
   Accounts: 'account',
   Roles: 'role',
   Policy: 'policy',
+  Settings: 'settings',
+  Sync: 'sync',
 };
 const PAST_DAYS = { Today: 0, Yesterday: -1, 'A week ago': -7 };
 

@@ -15,7 +15,7 @@ import {
 import { isActive, requireRecentAuth } from './access';
 import { checkEndings } from './endings';
 import { IF_UNEXPECTED, tell } from './notices';
-import { dropPendingAccess, passwordOf } from './passwords';
+import { passwordOf } from './passwords';
 
 type NewAccount = RouteRequest<typeof accountAdminRoutes.create>['body'];
 type AccountChanges = RouteRequest<typeof accountAdminRoutes.update>['body'];
@@ -129,7 +129,6 @@ export async function updateAccount(tx: Tx, actor: Actor, id: string, changes: A
   await recordChanges(tx, actor, before, after);
   if (after.expiresAt !== before.expiresAt) await checkEndings(tx);
   if (movesAddress) {
-    await dropPendingAccess(tx, [id]);
     const notice = { title: 'Your sign-in address was changed', body: `It is now ${after.email}. ${IF_UNEXPECTED}` };
     await tell(tx, after, notice);
     await queueMail(tx, { to: before.email, subject: notice.title, text: notice.body });

@@ -2,6 +2,7 @@ import type { Feature } from '../platform';
 import { adminRoutes } from './adminRoutes';
 import { checkEndings, endingsJob, pruneSignInsJob, shutOutDisabled } from './endings';
 import { ownSecurityRoutes } from './ownSecurity';
+import { dropLinksToOldAddresses } from './passwords';
 import { refuseForwardedTrial } from './policy';
 import { forgottenPasswordJob } from './recovery';
 import { routes } from './routes';
@@ -23,7 +24,7 @@ export const accounts: Feature = {
   migrations,
   routes: [...routes, ...ownSecurityRoutes, ...adminRoutes, ...sponsorHandlers],
   jobs: [endingsJob, forgottenPasswordJob, pruneSignInsJob],
-  listeners: [shutOutDisabled],
+  listeners: [shutOutDisabled, dropLinksToOldAddresses],
   screenRequest: refuseForwardedTrial,
   start: (ctx) => ctx.write((tx) => checkEndings(tx)),
 };

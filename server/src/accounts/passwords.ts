@@ -1,5 +1,5 @@
 import { recordAudit } from '../audit';
-import type { UserRow } from '../directory';
+import { addressesChanged, type UserRow } from '../directory';
 import { batchesOf, precompile, type Context, type Scope, type Tx } from '../platform';
 import { forgetFailures, requireNoWait, type Counters } from './failures';
 import { matchesHash } from './hashing';
@@ -60,6 +60,11 @@ export async function dropPendingAccess({ db }: Tx, userIds: string[]): Promise<
     await db.deleteFrom(table).where('userId', 'in', userIds).execute();
   }
 }
+
+/** The old address may be someone else's by now. */
+export const dropLinksToOldAddresses = addressesChanged.listen(async (tx, { userIds }) => {
+  for (const batch of batchesOf(userIds)) await dropPendingAccess(tx, batch);
+});
 
 /** Replaces a password, and ends what the old one had opened apart from `keepSession`. */
 export async function setPassword(

@@ -26,7 +26,7 @@ export async function request<R extends Route>(
 ): Promise<RouteAnswer<R>> {
   const { params, query, body } = input as { params?: Record<string, unknown>; query?: object; body?: unknown };
   const url = fillPath(route, params);
-  const headers = { ...(url.startsWith('/auth/') && deviceHeaders()), ...config.headers };
+  const headers = { ...(route.method === 'POST' && url.startsWith('/auth/') && deviceHeaders()), ...config.headers };
   for (let attempt = 0; ; attempt++) {
     try {
       const data = body ?? (route.method === 'GET' || route.method === 'DELETE' ? undefined : {});

@@ -19,12 +19,13 @@ const METHODS = { password: 'a Muster password', ldap: 'their work password', oi
 
 function explain({ credentialState, expiresAt, signInMethod, hasSecondFactor, can }: Account): string {
   const end = expiresAt && formatDate(dayOf(expiresAt));
-  const usual = `Signs in with ${METHODS[signInMethod]}${hasSecondFactor ? ' and a code' : ''}.`;
+  const term = end ? ` Access ends on ${end}.` : '';
+  const usual = `Signs in with ${METHODS[signInMethod]}${hasSecondFactor ? ' and a code' : ''}.${term}`;
   const byState: Record<CredentialState, string> = {
     none: 'Has no way to sign in yet.',
-    invited: 'Has not chosen a password yet.',
+    invited: `Has not chosen a password yet.${term}`,
     active: usual,
-    expiring: `${usual} Access ends on ${end}.`,
+    expiring: usual,
     expired: can.issue || !end ? 'The invitation or temporary password ran out unused.' : `Access ended on ${end}.`,
     locked: 'Must wait after too many failed sign-ins.',
     disabled: 'Cannot sign in.',

@@ -4,8 +4,8 @@ import { randomToken, tooMany } from '../platform';
 
 /** argon2id, the library's default algorithm, at OWASP's recommended cost. */
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
-/** No characters that are mistaken for each other on paper. */
-const READABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
+/** No characters that are mistaken for each other on paper, and no x, which our font draws as × between digits. */
+const READABLE = 'abcdefghjkmnpqrstuvwyz23456789';
 /** Hashes share Node's thread pool with file reads, so one thread is left to those during a storm of sign-ins. */
 const THREADS = Math.max(1, (Number(process.env.UV_THREADPOOL_SIZE) || 4) - 1);
 const MAX_WAITING = 1000;

@@ -11,7 +11,7 @@ import type { TicketRow } from './tables';
 const PERIOD_MS = 30 * SECOND;
 const TICKET_LIFETIME_MS = 15 * MINUTE;
 const RECOVERY_CODES = 10;
-/** About 118 bits, which is enough for a fast hash to protect. */
+/** Over 117 bits, which is enough for a fast hash to protect. */
 const RECOVERY_CODE_GROUPS = 6;
 
 const plain = (code: string) => code.toLowerCase().replace(/[\s-]/g, '');

@@ -1,6 +1,7 @@
 import { messagePath, type Task } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { RichText } from '@/components/mentions';
 import { WhoHasDoneIt } from '@/components/taskTracking/WhoHasDoneIt';
 import { Button, Checkbox, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Tag, Text } from '@/components/ui';
@@ -14,6 +15,9 @@ import { TaskFacts } from './TaskFacts';
 import { TaskFiles } from './TaskFiles';
 import { CommentComposer, TaskTimeline } from './TaskTimeline';
 import { UnsavedChanges } from './UnsavedChanges';
+
+/** Long enough for a new comment to take its place. */
+const LAYOUT_MS = 100;
 
 function Checklist({ task }: { task: Task }) {
   const { checklist } = task;
@@ -42,7 +46,8 @@ export function TaskPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTask(id);
   const { changes, isUnsent } = query;
-  useMarkSeen([id]);
+  const body = useRef<ScrollView>(null);
+ useMarkSeen([id]);
   const waitingTag = changes.length > 0 && isOffline() && <Tag label="Waiting to send" />;
   return (
     <Screen
@@ -55,7 +60,7 @@ export function TaskPage() {
       <Loaded query={query}>
         {(task) => (
           <View key={task.id} className="flex-1">
-            <ScrollBody>
+            <ScrollBody ref={body}>
               <Text role="heading" size="title" selectable>
                 {task.title}
               </Text>
@@ -77,7 +82,7 @@ export function TaskPage() {
               {!isUnsent && <TaskFiles task={task} />}
               <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent} />
             </ScrollBody>
-            <CommentComposer task={task} />
+            <CommentComposer task={task} onSent={() => setTimeout(() => body.current?.scrollToEnd(), LAYOUT_MS)} />
           </View>
         )}
       </Loaded>

@@ -87,13 +87,14 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
   );
 }
 
-export function CommentComposer({ task }: { task: Task }) {
+export function CommentComposer({ task, onSent }: { task: Task; onSent(): void }) {
   const [draft, setDraft] = useMentionDraft(`task:${task.id}`);
   const people = task.assignee && task.assignee.id !== task.creatorId ? [task.creator, task.assignee] : [task.creator];
   function send() {
     const { body, mentioned } = contentOf(draft);
     queueChange(task, { type: 'comment', body, mentioned });
     setDraft(EMPTY_DRAFT);
+ onSent();
   }
   return (
     <MentionComposer

@@ -1,12 +1,11 @@
 import {
-  DEFAULT_REMINDER_MINUTES,
+  ALL_DAY_REMINDER_HOUR, taskAbilities, viewerStatus, DEFAULT_REMINDER_MINUTES,
   isAssignee,
   isUnfinished,
   mergeSteps,
   MINUTE,
   MINUTES_PER_DAY,
 } from '@muster/contract';
-import { ALL_DAY_REMINDER_HOUR, taskAbilities, viewerStatus } from '@muster/contract';
 import type { ChangeOrigin, PersonRef, Step, Task, TaskFields, TaskStatus } from '@muster/contract';
 import { addDays, deviceTimeZone, localMoment } from '@/utils/dates';
 

@@ -1,5 +1,5 @@
 import { membersJoined, membersLeft } from '../chat';
-import { loadPersonRefs, peopleDisabled } from '../directory';
+import { loadPersonRefs, peopleDisabled, peopleEnabled } from '../directory';
 import { batchesOf, conflict, forbidden, inBatches, notFound, type Actor, type Tx } from '../platform';
 import { accessTask, findPart, lockTask } from './access';
 import { tellAbout, tellOfAssignment } from './notices';
@@ -98,4 +98,5 @@ export const membershipListeners = [
     }
   }),
   peopleDisabled.listen(followPeople),
+ peopleEnabled.listen(followPeople),
 ];

@@ -67,6 +67,9 @@ test('joiners get a part; leavers, the disabled and the excused stop counting', 
   expect(await progress()).toBe('1/4');
   await maya.call(accountAdminRoutes.update, { params: sam, body: { status: 'disabled' } });
   expect(await progress()).toBe('1/3');
+  await maya.call(accountAdminRoutes.update, { params: sam, body: { status: 'active' } });
+  expect(await progress()).toBe('1/4');
+  await maya.call(accountAdminRoutes.update, { params: sam, body: { status: 'disabled' } });
   await move(maya, task, 'done');
   expect(await outcome(excuse(wei, ana, true))).toBe(403);
   expect(await excuse(maya, ana, true)).toMatchObject({ status: 'done', progress: { done: 2, total: 2 } });

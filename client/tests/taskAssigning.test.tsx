@@ -1,6 +1,7 @@
 import notifee from '@notifee/react-native';
 import { chatRoutes, HOUR, notificationRoutes, SECOND, taskRoutes, trackingRoutes } from '@muster/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { loadDateReader, understand } from '@/services/tasks/quickAdd';
 import { useConnection } from '@/stores/connection';
 import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
@@ -81,4 +82,19 @@ test('a reminder is scheduled on the phone, shown once, and withdrawn when its t
   const shown = () => notifee.displayNotification.mock.calls.map(([{ title, body }]) => `${title}: ${body}`);
   await waitFor(() => expect(shown().at(-1)).toMatch(/Sent after the reminder/));
   expect(shown()).not.toContain('A task is due soon: Lock up');
+});
+
+test.each([
+  [
+    'Order gloves Friday 3pm @ana !high',
+    { title: 'Order gloves', due: { day: '2027-01-08', time: '15:00' }, name: 'ana', priority: 'high' },
+  ],
+  ['Send the rota by tomorrow', { title: 'Send the rota', due: { day: '2027-01-07', time: null } }],
+  [
+    'Mail sam@example.test about the May figures!',
+    { title: 'Mail sam@example.test about the May figures!', name: undefined },
+  ],
+  ['Morning checks in bay 3', { title: 'Morning checks in bay 3' }],
+])('quick add reads “%s”', async (text, expected) => {
+  expect(understand(text, await loadDateReader(), new Date(2027, 0, 6, 10))).toMatchObject(expected);
 });

@@ -47,7 +47,7 @@ export function TaskPage() {
   const query = useTask(id);
   const { changes, isUnsent } = query;
   const body = useRef<ScrollView>(null);
- useMarkSeen([id]);
+  useMarkSeen([id]);
   const waitingTag = changes.length > 0 && isOffline() && <Tag label="Waiting to send" />;
   return (
     <Screen

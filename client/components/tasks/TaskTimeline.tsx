@@ -94,7 +94,7 @@ export function CommentComposer({ task, onSent }: { task: Task; onSent(): void }
     const { body, mentioned } = contentOf(draft);
     queueChange(task, { type: 'comment', body, mentioned });
     setDraft(EMPTY_DRAFT);
- onSent();
+    onSent();
   }
   return (
     <MentionComposer

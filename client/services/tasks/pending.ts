@@ -1,5 +1,8 @@
 import {
-  ALL_DAY_REMINDER_HOUR, taskAbilities, viewerStatus, DEFAULT_REMINDER_MINUTES,
+  ALL_DAY_REMINDER_HOUR,
+  taskAbilities,
+  viewerStatus,
+  DEFAULT_REMINDER_MINUTES,
   isAssignee,
   isUnfinished,
   mergeSteps,

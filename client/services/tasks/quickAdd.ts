@@ -1,12 +1,13 @@
 import type { TaskPriority } from '@muster/contract';
 import type { ParsedResult } from 'chrono-node';
 import { dayOf, timeOf } from '@/utils/dates';
+import { loadChrono } from './chrono';
 import type { Due } from './draft';
 
 export type DateReader = (text: string, now: Date) => ParsedResult[];
 
 export async function loadDateReader(): Promise<DateReader> {
-  const { casual, GB } = await import('chrono-node/en');
+  const { casual, GB } = await loadChrono();
   const monthComesFirst = new Date(2000, 11, 31).toLocaleDateString().startsWith('12');
   return (text, now) => (monthComesFirst ? casual : GB).parse(text, now, { forwardDate: true });
 }

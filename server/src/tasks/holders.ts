@@ -98,5 +98,5 @@ export const membershipListeners = [
     }
   }),
   peopleDisabled.listen(followPeople),
- peopleEnabled.listen(followPeople),
+  peopleEnabled.listen(followPeople),
 ];

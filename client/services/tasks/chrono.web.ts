@@ -1,0 +1,2 @@
+/** Kept out of the first download. */
+export const loadChrono = () => import('chrono-node/en');

@@ -12,7 +12,7 @@ import { askToConfirm } from '@/stores/prompts';
 
 const TASK_TITLE_LENGTH = 120;
 
-async function deleteMessage({ id }: Message) {
+async function askToDelete({ id }: Message) {
   const question = {
     title: 'Delete this message?',
     message: 'Its text and files are removed for everyone.',
@@ -67,7 +67,7 @@ export function MessageMenu({ message, onReply, onEdit, onClose }: Props) {
                 label: 'Delete',
                 icon: 'delete-outline',
                 destructive: true,
-                onPress: () => deleteMessage(message),
+                onPress: () => askToDelete(message),
               },
             ]
       }

@@ -2,7 +2,7 @@ import { conversationStream } from '@muster/contract';
 import type { Feature } from '../platform';
 import { conversationIdsOf, findMessage } from './access';
 import { conversationFeed } from './conversationQueries';
-import { keepAdminsOfDisabled } from './memberActions';
+import { listeners } from './memberActions';
 import { messageFeed } from './messageQueries';
 import { commands, routes } from './routes';
 import { migrations } from './tables';
@@ -17,7 +17,7 @@ export const chat: Feature = {
   migrations,
   routes,
   commands,
-  listeners: [keepAdminsOfDisabled],
+  listeners,
   feeds: { 'conversation:update': conversationFeed, 'message:new': messageFeed, 'message:update': messageFeed },
   fileHolders: { message: async (scope, actor, id) => (await findMessage(scope, actor, id)) !== undefined },
   streamsOf: async (scope, actor) => (await conversationIdsOf(scope, actor)).map(conversationStream),

@@ -1,6 +1,6 @@
 import { conversationStream, MAX_GROUP_SIZE } from '@muster/contract';
 import type { chatRoutes, MemberRole, RouteRequest } from '@muster/contract';
-import { peopleDisabled, requireActivePeople } from '../directory';
+import { peopleDisabled, peopleEnabled, requireActivePeople } from '../directory';
 import { withdrawNotifications } from '../notifications';
 import { batchesOf, conflict, defineHook, forbidden, inBatches, invalid, notFound } from '../platform';
 import { publishPerViewer, publishPerViewerToPeople, type Actor, type Tx } from '../platform';
@@ -149,7 +149,7 @@ export async function removeMember(tx: Tx, actor: Actor, conversationId: string,
   await membersLeft.fire(tx, { conversationId, userIds });
 }
 
-export const keepAdminsOfDisabled = peopleDisabled.listen(async (tx, { userIds }) => {
+async function settleGroupsOf(tx: Tx, { userIds }: { userIds: string[] }) {
   const groups = await inBatches(userIds, (batch) =>
     joinedConversations(tx).where('memberships.userId', 'in', batch).where('kind', '=', 'group').execute(),
   );
@@ -157,4 +157,7 @@ export const keepAdminsOfDisabled = peopleDisabled.listen(async (tx, { userIds }
     await lockConversation(tx, id);
     await settleGroup(tx, id);
   }
-});
+}
+
+/** A group counts, and is run by, its active members only. */
+export const listeners = [peopleDisabled.listen(settleGroupsOf), peopleEnabled.listen(settleGroupsOf)];

@@ -4,7 +4,7 @@ import { accessConversation, accessMessage, accessTopic } from './access';
 import { createGroup, openDirectChat, setMuted } from './conversationActions';
 import { listConversations, listMembers, listTopics, presentConversations } from './conversationQueries';
 import { addMembers, removeMember, setRole } from './memberActions';
-import { deleteMessage, editMessage } from './messageActions';
+import { eraseMessage, editMessage } from './messageActions';
 import { listMessages, presentMessage } from './messageQueries';
 import { markRead } from './readMarks';
 import { sendMessage } from './sending';
@@ -57,7 +57,7 @@ export const routes = [
   onRoute(chatRoutes.editMessage, ({ ctx, actor, params, body }) =>
     ctx.write((tx) => editMessage(tx, actor, params.id, body)),
   ),
-  onRoute(chatRoutes.deleteMessage, ({ ctx, actor, params }) => ctx.write((tx) => deleteMessage(tx, actor, params.id))),
+  onRoute(chatRoutes.deleteMessage, ({ ctx, actor, params }) => ctx.write((tx) => eraseMessage(tx, actor, params.id))),
 ];
 
 export const commands = [

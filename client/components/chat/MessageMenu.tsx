@@ -67,7 +67,7 @@ export function MessageMenu({ message, onReply, onEdit, onClose }: Props) {
                 label: 'Delete',
                 icon: 'delete-outline',
                 destructive: true,
-                onPress: () => askToDelete(message),
+                onPress: () => void askToDelete(message),
               },
             ]
       }

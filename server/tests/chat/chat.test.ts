@@ -52,7 +52,10 @@ test('admins add by department and address, a removed member loses access, and t
 test('a disabled admin hands over and stops counting, and counts again once enabled', async () => {
   const { server, ana, wei } = await threePeople();
   const group = await createGroup(ana, [wei]);
-  for (const [status, memberCount] of [['disabled', 1], ['active', 2]] as const) {
+  for (const [status, memberCount] of [
+    ['disabled', 1],
+    ['active', 2],
+  ] as const) {
     const before = await server.ctx.db.selectFrom('users').selectAll().where('id', '=', ana.id).executeTakeFirst();
     await server.ctx.write((tx) => updatePerson(tx, before, { status }));
     expect(await wei.call(chatRoutes.get, { params: group })).toMatchObject({ memberCount, role: 'admin' });

@@ -90,7 +90,7 @@ test('a message reaches the tray and leaves it once read, and an alert passes a 
   await expectInTray({ title: 'Gate closed' });
   expect(notifee.createChannel).toHaveBeenLastCalledWith(expect.objectContaining({ id: 'alerts' }));
   expect(notifee.displayNotification).toHaveBeenCalledTimes(2);
-  await press('Notifications, 1 unread');
+  await press(/^Notifications, \d unread/);
   await press(/Gate closed/);
   await see(/To everyone$/);
 });

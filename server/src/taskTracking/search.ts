@@ -29,10 +29,10 @@ export const indexWords = taskSaved.listen(async ({ db }, { before, after }) => 
 export function matchesWords(taskId: Expression<string>, owners: Expression<unknown>, typed: string) {
   const terms = wordsOf(typed).slice(0, MAX_TERMS);
   if (terms.length === 0) return sql<SqlBool>`1 = 0`;
-  // Concatenation keeps the planner from driving the query by the matches, which may be the owner's whole history.
+  // `is true` makes both engines collect the matches once. As a join, PostgreSQL may search again for every task.
   const found = terms.map(
     (term) =>
-      sql`${taskId} || '' in (select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`})`,
+      sql`(${taskId} in (select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`})) is true`,
   );
   return sql<SqlBool>`(${sql.join(found, sql` and `)})`;
 }

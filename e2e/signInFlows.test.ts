@@ -152,3 +152,25 @@ test('a shared computer keeps nothing, and signs out when idle', async () => {
   await expect.poll(() => page.context().cookies()).toEqual([]);
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(/Ana|cache:/);
 });
+
+test('without SMTP a request reaches the admin, who prints slips in bulk', async () => {
+  const server = await webServer();
+  const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const page = await openPage(server, 'desktop', '/forgot');
+  await field(page, 'E-mail').fill(ana.email);
+  await press(page, 'Send request');
+  await see(page, /Ask an admin for your temporary password/);
+  await server.advance();
+  const admin = await signedInPage(server, maya, 'desktop', `/admin/people/${ana.id}`);
+  await see(admin, /^Asked for a new password/);
+  await admin.goto('/app/admin/people');
+  await press(admin, 'Select Ana Ribeiro', 'checkbox');
+  await press(admin, 'Actions');
+  await press(admin, 'Invite or issue passwords', 'menuitem');
+  await press(admin, /^Include people/, 'checkbox');
+  await press(admin, 'Issue passwords');
+  await see(admin, 'Print 1 slip');
+  await checkpoint(admin, 'signin-bulk');
+  const password = await visible(admin.getByText(/^(\w{4}-){3}\w{4}$/)).textContent();
+  expect((await login(server, ana.email, password)).body.step).toBe('newPassword');
+});

@@ -2,7 +2,7 @@ import { authRoutes, type SignedIn } from '@muster/contract';
 import { ApiFailure } from '@/services/api/failure';
 import { request } from '@/services/api/request';
 import { aloneAmongTabs, isSharedComputer, onChangeInOtherTab } from '@/services/storage/deviceStore';
-import { removeStored, storedValue } from '@/services/storage/storedValue';
+import { markWiped, removeStored, storedValue } from '@/services/storage/storedValue';
 import { storedUser, useSession } from '@/stores/session';
 import { keptSecret } from './deviceIdentity';
 import { keepRefreshToken, readRefreshToken } from './refreshToken';
@@ -33,6 +33,7 @@ export async function beginSession({ user, ...tokens }: SignedIn): Promise<void>
     useSession.setState({ user: null });
     removeStored(isPersonal);
   }
+  markWiped(false);
   storedValue(ATTEMPT_KEY).remove();
   accessToken = tokens.accessToken;
   storedOwner.write(user.id);
@@ -48,6 +49,7 @@ export function endSession(code?: string): void {
   const isUnsentWork = (key: string) => /^(outbox|draft):|^session:owner$/.test(key);
   const keepsUnsentWork = code === 'sessionExpired' && !isSharedComputer();
   removeStored((key) => isPersonal(key) && !(keepsUnsentWork && isUnsentWork(key)));
+  markWiped(!keepsUnsentWork);
   void keepRefreshToken(undefined);
 }
 
@@ -86,5 +88,6 @@ onChangeInOtherTab(() => {
   const user = storedUser.read() ?? null;
   if (user?.id === useSession.getState().user?.id) return;
   accessToken = undefined;
+  markWiped(storedOwner.read() === undefined);
   useSession.setState({ user });
 });

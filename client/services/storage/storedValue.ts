@@ -1,5 +1,10 @@
 import { deviceStore } from './deviceStore';
 
+let isWiped = false;
+
+/** After a wipe and until the next sign-in, an answer that arrives late must not put the person's data back. */
+export const markWiped = (wiped: boolean) => void (isWiped = wiped);
+
 /**
  * A JSON value on the device. Keys under `device:` outlive a sign-out; all others belong to the signed-in person.
  * Keys under `cache:` can be fetched again, so they give way when the browser's storage is full.
@@ -11,6 +16,7 @@ export function storedValue<Value>(key: string) {
       return text === undefined ? undefined : JSON.parse(text);
     },
     write(value: Value): void {
+      if (isWiped && /^(session|cache|draft|outbox):/.test(key)) return;
       const text = JSON.stringify(value);
       try {
         deviceStore.set(key, text);

@@ -11,8 +11,9 @@ test('the directory narrows to a department, and a change to the profile arrives
   await launchSignedIn(server, ana, '/directory');
   await see('Ana Ribeiro');
   await press('Department');
-  await see('1');
-  await press('Finance');
+
+  // The department's row, by its size, since Wei's row also says Finance.
+  await press('1');
   await seeNo('Ana Ribeiro');
   await see('Wei Chen');
   await press('Your profile');

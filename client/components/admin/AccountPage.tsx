@@ -31,7 +31,7 @@ function StatusButton({ account }: { account: Account }) {
       disable.run();
   }
   return account.status === 'active' ? (
-    <Button kind="caution" label="Disable account" busy={disable.isPending} onPress={askToDisable} />
+    <Button kind="caution" label="Disable account" busy={disable.isPending} onPress={() => void askToDisable()} />
   ) : (
     <Button kind="secondary" label="Enable account" busy={enable.isPending} onPress={enable.run} />
   );

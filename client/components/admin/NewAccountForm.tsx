@@ -3,8 +3,17 @@ import { useState } from 'react';
 import { DeliveryChoice, endOfDay, refetchAdminData, useCanMail, type Delivery } from '@/components/credentials/shared';
 import { SponsorField } from '@/components/credentials/SponsorField';
 import { EmailField } from '@/components/onboarding/fields';
-import { Button, DateField, Notice, PageHeader, Screen, ScrollBody } from '@/components/ui';
-import { SectionLabel, SwitchRow, TextField } from '@/components/ui';
+import {
+  Button,
+  DateField,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';

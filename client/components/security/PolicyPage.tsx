@@ -1,6 +1,16 @@
 import { accountAdminRoutes, signInPolicySchema, type SignInPolicy } from '@muster/contract';
-import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel } from '@/components/ui';
-import { Segmented, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  Loaded,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Segmented,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useForm } from '@/hooks/useForm';

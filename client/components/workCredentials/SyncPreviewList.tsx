@@ -29,7 +29,7 @@ function Entry({ name, email, note, review, onReviewed }: PreviewedEntry & { onR
     <View role="listitem" className="gap-0.5">
       <Text weight="medium">{name}</Text>
       <Text size="detail" tone="muted">
-        {joinDetails(email, note)}
+        {joinDetails(!note.includes(email) && email, note)}
       </Text>
       {review && (
         <>

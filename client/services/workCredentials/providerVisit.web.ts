@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useIntendedPath } from '@/stores/intendedPath';
 import type { Returned } from './providerVisit';
 
@@ -10,11 +11,12 @@ export async function visitProvider(url: string, attempt: string): Promise<undef
 }
 
 export function takeReturnedVisit(): Returned | undefined {
-  const { href: address, hash, pathname } = window.location;
+  const { href: address, hash } = window.location;
   if (!hash.startsWith('#sso=')) return undefined;
   const { attempt = '', path = null } = JSON.parse(sessionStorage.getItem(KEY) ?? '{}');
   sessionStorage.removeItem(KEY);
-  window.history.replaceState(window.history.state, '', pathname);
+  // The router owns the address bar, and accepts a change only once it has mounted.
+  setTimeout(() => router.setParams({ '#': undefined }));
   useIntendedPath.setState({ path });
   return { attempt, address };
 }

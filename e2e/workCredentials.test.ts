@@ -98,7 +98,7 @@ test('an admin sets up single sign-on, and it signs in only people with an accou
   await checkpoint(phone, 'sso-refused');
   await server.person('Ana Ribeiro', { employeeId: 'E1' });
   await press(phone, 'Continue with Northwind ID');
-  await phone.waitForURL('**/app/profile');
+  await phone.waitForURL((url) => url.pathname === '/app/profile');
   await phone.reload();
   await see(phone, 'Ana Ribeiro');
 });

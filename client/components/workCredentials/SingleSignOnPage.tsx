@@ -1,8 +1,19 @@
 import { ssoRoutes, type SsoSettings } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
-import { FieldFrame, IconButton, Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
-import { SectionLabel, Segmented, SwitchRow, Text, TextField } from '@/components/ui';
+import {
+  FieldFrame,
+  IconButton,
+  Loaded,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Segmented,
+  SwitchRow,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
 import { api } from '@/services/api';
 import { storeAnswer } from '@/services/offline/cache';

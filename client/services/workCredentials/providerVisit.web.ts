@@ -16,7 +16,7 @@ export function takeReturnedVisit(): Returned | undefined {
   const { attempt = '', path = null } = JSON.parse(sessionStorage.getItem(KEY) ?? '{}');
   sessionStorage.removeItem(KEY);
   // The router owns the address bar, and accepts a change only once it has mounted.
-  setTimeout(() => router.setParams({ '#': undefined }));
+  setTimeout(() => router.setParams({ '#': '' }));
   useIntendedPath.setState({ path });
   return { attempt, address };
 }

@@ -55,7 +55,7 @@ export async function withDirectory<Result>(
 
   /** ldapts sets no time limit on the handshake that follows StartTLS. */
   function handshake(target: number | ConnectionOptions) {
-    const socket = connectTls({ ...tls, ...(typeof target === 'number' ? { port: target } : target) });
+    const socket = connectTls({ ...tls, ...(typeof target === 'number' ? { port: target } : target) }).setNoDelay();
     const timer = setTimeout(() => socket.destroy(new Error('Handshake timed out')), CONNECT_TIMEOUT_MS).unref();
     return socket.once('secureConnect', () => clearTimeout(timer)).once('close', () => clearTimeout(timer));
   }

@@ -13,10 +13,10 @@ const LOCKED_FOR_GOOD = '000001010000Z';
 const STATUS_ATTRIBUTES = ['userAccountControl', 'nsAccountLock', 'pwdAccountLockedTime'];
 
 /** `id` is the id attribute's bytes in base64url. A field is empty if the entry lacks it, and absent if unmapped. */
-export type DirectoryEntry = Partial<LdapAttributes> &
+export type LdapPerson = Partial<LdapAttributes> &
   Record<'dn' | 'id' | 'email' | 'name', string> & { isDisabled: boolean };
 
-export function readEntry(raw: Entry, { id, ...mapped }: LdapAttributes): DirectoryEntry {
+export function readEntry(raw: Entry, { id, ...mapped }: LdapAttributes): LdapPerson {
   // Servers answer in their own spelling of an attribute's name, and may list several values.
   const values = new Map(Object.entries(raw).map(([name, value]) => [name.toLowerCase(), [value].flat()[0]]));
   const valueOf = (attribute: string) => values.get(attribute.toLowerCase()) ?? '';
@@ -53,7 +53,7 @@ export async function* pagesOfPeople(client: Client, settings: LdapSettings, nar
 }
 
 export async function findPeople(client: Client, settings: LdapSettings, narrower?: Filter) {
-  const entries: DirectoryEntry[] = [];
+  const entries: LdapPerson[] = [];
   for await (const page of pagesOfPeople(client, settings, narrower)) {
     if (entries.push(...page) > MAX_ENTRIES) {
       throw new DirectoryFault(`The filter finds more than ${MAX_ENTRIES.toLocaleString('en')} entries. Narrow it.`);

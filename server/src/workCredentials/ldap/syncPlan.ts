@@ -4,7 +4,7 @@ import { planStaff, type StaffEntry, type StaffOutcome, type UserRow } from '../
 import { inBatches, inTurns, type Scope } from '../../platform';
 import { staysLocal } from '../links';
 import { SYNC_TIMEOUT_MS, withDirectory } from './connection';
-import { findByIds, findPeople, type DirectoryEntry } from './entries';
+import { findByIds, findPeople, type LdapPerson } from './entries';
 import { ldapAuthority, type LdapConnection } from './settings';
 
 const entrySchema = profileFields.extend({ employeeId: employeeIdSchema.optional() });
@@ -32,7 +32,7 @@ const readDirectory = (connection: LdapConnection, expectedIds: string[]) =>
     return entries.concat(await findByIds(client, connection.settings, missing)).filter((entry) => !entry.isDisabled);
   });
 
-const problemWith = ({ name, dn, email, id }: DirectoryEntry, note: string, holder?: Account | UserRow) => ({
+const problemWith = ({ name, dn, email, id }: LdapPerson, note: string, holder?: Account | UserRow) => ({
   name: name || dn,
   email,
   note,
@@ -40,17 +40,17 @@ const problemWith = ({ name, dn, email, id }: DirectoryEntry, note: string, hold
 });
 
 /** Sets apart the entries that may not reach the rules shared with imports. */
-async function screenEntries(entries: DirectoryEntry[], accounts: Account[], { settings }: LdapConnection) {
+async function screenEntries(entries: LdapPerson[], accounts: Account[], { settings }: LdapConnection) {
   const by = (key: 'subject' | 'employeeId' | 'email') =>
     new Map(accounts.filter((account) => account[key]).map((account) => [account[key], account]));
   const [bySubject, byEmployeeId, byEmail] = [by('subject'), by('employeeId'), by('email')];
   const uses = new Map<string | null, number>();
   for (const { id } of entries) uses.set(id, (uses.get(id) ?? 0) + 1);
-  const accepted: { entry: DirectoryEntry; staff: StaffEntry }[] = [];
+  const accepted: { entry: LdapPerson; staff: StaffEntry }[] = [];
   const problems: PreviewedEntry[] = [];
   let keptLocal = 0;
 
-  function screen(entry: DirectoryEntry): PreviewedEntry | undefined {
+  function screen(entry: LdapPerson): PreviewedEntry | undefined {
     if (!entry.id) return problemWith(entry, `It has no usable ${settings.attributes.id}.`);
     if (uses.get(entry.id)! > 1) return problemWith(entry, `Another entry has the same ${settings.attributes.id}.`);
     const { data, error } = entrySchema.safeParse({ ...entry, employeeId: entry.employeeId || undefined });

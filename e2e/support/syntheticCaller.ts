@@ -64,7 +64,8 @@ export async function syntheticCaller(live, callId, clip) {
     sendonly: new PeerConnection('up', { iceServers: [] }),
     recvonly: new PeerConnection('down', { iceServers: [] }),
   };
-  const caller = { isSpeaking: false, sources: new Set(), close };
+  const isConnected = () => Object.values(links).every((link) => link.state() === 'connected');
+  const caller = { isSpeaking: false, sources: new Set(), isConnected, close };
   const tracks = [];
   let tick = 0;
 

@@ -17,6 +17,7 @@ export interface RoomEvent {
   /** A feed, or `ok` when it is this handle that has left. */
   leaving?: number | 'ok';
   unpublished?: number | 'ok';
+  kicked?: number;
   streams?: { mid: string; active?: boolean; feed_display?: string }[];
   error?: string;
   error_code?: number;

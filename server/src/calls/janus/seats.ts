@@ -84,7 +84,7 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
         stage.add(id);
         if (talking) stage.setSpeaking(id, true);
       }
-      const gone = event.leaving ?? event.unpublished;
+      const gone = event.leaving ?? event.kicked ?? event.unpublished;
       if (typeof gone === 'number') stage.remove(gone);
       if (event.videoroom.endsWith('talking')) stage.setSpeaking(event.id!, event.videoroom === 'talking');
       restaging = restaging

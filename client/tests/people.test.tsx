@@ -1,4 +1,5 @@
 import { accountAdminRoutes } from '@muster/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
 
@@ -12,8 +13,10 @@ test('the directory narrows to a department, and a change to the profile arrives
   await see('Ana Ribeiro');
   await press('Department');
 
-  // The department's row, by its size, since Wei's row also says Finance.
-  await press('1');
+  // The sheet's row comes before Wei's, which also says Finance.
+  const rows = () => screen.getAllByRole('button', { name: 'Finance' });
+  await waitFor(() => expect(rows()).toHaveLength(2));
+  fireEvent.press(rows()[0]);
   await seeNo('Ana Ribeiro');
   await see('Wei Chen');
   await press('Your profile');

@@ -72,7 +72,7 @@ async function chooseWhomToRing(tx: Tx, actor: Actor, conversationId: string, ch
   return userIds;
 }
 
-export async function startCall(
+export async function placeCall(
   tx: Tx,
   actor: Actor,
   { id = newId(), conversationId, kind, userIds }: z.output<typeof callCommands.start.payload>,

@@ -1,7 +1,7 @@
 import { callCommands, callRoutes } from '@muster/contract';
 import { onCommand, onRoute } from '../platform';
 import { accessCall, accessJoinedCall } from './access';
-import { acceptCall, addToCall, hangUp, startCall } from './actions';
+import { acceptCall, addToCall, hangUp, placeCall } from './actions';
 import { connectMedia, passSignal, setDevices } from './media';
 import { loadCall, placesOf } from './queries';
 import { updateAttendee } from './roster';
@@ -15,7 +15,7 @@ export const routes = [
 
 export const commands = [
   onCommand(callCommands.start, ({ ctx, actor, payload, socketId }) =>
-    ctx.write((tx) => startCall(tx, actor, payload, socketId)),
+    ctx.write((tx) => placeCall(tx, actor, payload, socketId)),
   ),
   onCommand(callCommands.accept, ({ ctx, actor, payload, socketId }) =>
     ctx.write((tx) => acceptCall(tx, actor, payload.callId, socketId)),

@@ -31,7 +31,7 @@ export const addDays = (day: string, count: number) =>
   new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY;
 
-export const formatTime = (moment: string | number) => clock(new Date(moment));
+export const formatClock = (moment: string | number) => clock(new Date(moment));
 export const formatDate = (day: string) => fullDate(localMoment(day));
 
 /** "Today", "Tomorrow", "Yesterday", "Fri 8 Jan", or with the year if it is another. */
@@ -41,11 +41,11 @@ export function formatDay(day: string, now: number): string {
   return nearby ?? (day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth(localMoment(day)) : formatDate(day));
 }
 
-export const formatMoment = (moment: string, now: number) => `${formatDay(dayOf(moment), now)}, ${formatTime(moment)}`;
+export const formatMoment = (moment: string, now: number) => `${formatDay(dayOf(moment), now)}, ${formatClock(moment)}`;
 
 /** The short form for a list row: a time today, a weekday this week, else a date. */
 export function formatRecent(moment: string, now: number): string {
   const age = daysBetween(dayOf(moment), dayOf(now));
-  if (age <= 0) return formatTime(moment);
+  if (age <= 0) return formatClock(moment);
   return age > 1 && age < 7 ? weekday(new Date(moment)) : formatDay(dayOf(moment), now);
 }

@@ -9,7 +9,7 @@ import { TaskChatCard } from '@/components/tasks/TaskChatCard';
 import { Avatar, IconButton, Text, Touchable } from '@/components/ui';
 import type { ShownMessage } from '@/hooks/chat/useChatHistory';
 import { retryEntry, type OutboxEntry } from '@/services/offline/outbox';
-import { formatTime } from '@/utils/dates';
+import { formatClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { Quote } from './Quote';
 
@@ -57,7 +57,7 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
   const openMenu = () => !deleted && onMenu(message);
   const status = message.unsent
     ? !message.unsent.problem && 'sending'
-    : joinDetails(when ?? formatTime(message.createdAt), message.editedAt && !deleted && 'edited');
+    : joinDetails(when ?? formatClock(message.createdAt), message.editedAt && !deleted && 'edited');
   function openMenuUnlessOnLink(event: MouseEvent) {
     if (event.target instanceof HTMLAnchorElement) return;
     event.preventDefault();

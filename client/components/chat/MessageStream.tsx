@@ -60,6 +60,7 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
   useEffect(() => {
     const timer = isLaidOut ? setTimeout(() => showLinked(), SETTLE_MS) : undefined;
     return () => clearTimeout(timer);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, [linked?.key, quoteTaps, isLaidOut]);
 
   const last = rows.at(-1);

@@ -1,5 +1,5 @@
 import { ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
-import { qrShape } from '@/components/security/QrCode';
+import { qrShape } from '@/components/security/qrShape';
 import { serverAddress } from '@/services/api/serverAddress';
 import { toast } from '@/services/toast';
 import { addDays, dayOf, formatDate } from '@/utils/dates';

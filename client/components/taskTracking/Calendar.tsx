@@ -40,6 +40,7 @@ export function Calendar() {
   const isInRange = day >= (view.dueFrom ?? day) && day <= (view.dueTo ?? day);
   const dayView = { ...view, dueFrom: day, dueTo: day };
   const list = useViewTasks(dayView);
+  const markOf = (each: string) => marks?.find((mark) => mark.day === each);
   const header = (
     <View className={`gap-3 ${wide ? 'px-4' : 'px-2'}`}>
       <Card className="px-1 py-1">
@@ -48,7 +49,8 @@ export function Calendar() {
           onMonth={(next) => setDay(next === dayOf(now).slice(0, 7) ? dayOf(now) : `${next}-01`)}
           selected={day}
           onSelect={setDay}
-          renderMark={(each) => <DayMark {...marks?.find((mark) => mark.day === each)} />}
+          renderMark={(each) => <DayMark {...markOf(each)} />}
+          describeMark={(each) => markOf(each) && `${markOf(each)?.due} due, ${markOf(each)?.overdue} overdue`}
         />
       </Card>
       <Text role="heading" aria-level={2} size="row" className={wide ? '' : 'px-2'}>

@@ -2,7 +2,7 @@ import { isOverdue, type Task, type TaskStatus } from '@muster/contract';
 import { View } from 'react-native';
 import { dueLabel, repeatLabel, STATUS_LABELS } from '@/components/tasks/wording';
 import { Icon, Tag, Text } from '@/components/ui';
-import { dayOf, formatTime } from '@/utils/dates';
+import { dayOf, formatClock } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 
 /** The one thing most worth knowing besides the due time and the status. */
@@ -26,7 +26,7 @@ interface Props {
 function factsOf({ task, status, now }: Props) {
   const isTimedToday = !task.dueDate && !!task.dueAt && dayOf(task.dueAt) === dayOf(now);
   return {
-    due: isTimedToday ? formatTime(task.dueAt!) : dueLabel(task, now),
+    due: isTimedToday ? formatClock(task.dueAt!) : dueLabel(task, now),
     isLate: isOverdue({ dueAt: task.dueAt, status }, now),
     fact: mainFact(task),
   };

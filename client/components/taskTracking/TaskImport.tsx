@@ -13,7 +13,7 @@ import type { PickedFile } from '@/services/files/pick';
 import { uploadTo } from '@/services/files/upload';
 import { refetch } from '@/services/offline/cache';
 import { showView, zoned } from '@/services/taskTracking/viewStore';
-import { dayOf, formatDate, formatTime } from '@/utils/dates';
+import { dayOf, formatDate, formatClock } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 import { Choices } from './pickers';
 
@@ -43,7 +43,7 @@ function Sample({ sample, created }: Report) {
           <Text size="detail" tone="muted">
             {joinDetails(
               assignee,
-              dueAt ? `${formatDate(dayOf(dueAt))}, ${formatTime(dueAt)}` : dueDate ? formatDate(dueDate) : 'No date',
+              dueAt ? `${formatDate(dayOf(dueAt))}, ${formatClock(dueAt)}` : dueDate ? formatDate(dueDate) : 'No date',
               priority !== 'normal' && `${PRIORITY_LABELS[priority]} priority`,
               steps > 0 && countOf(steps, 'step'),
             )}

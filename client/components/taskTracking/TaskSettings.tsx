@@ -10,7 +10,7 @@ import { storeAnswer } from '@/services/offline/cache';
 import { zoned } from '@/services/taskTracking/viewStore';
 import { toast } from '@/services/toast';
 import { askToConfirm } from '@/stores/prompts';
-import { deviceTimeZone, formatTime, localMoment } from '@/utils/dates';
+import { deviceTimeZone, formatClock, localMoment } from '@/utils/dates';
 
 type Preferences = RouteAnswer<typeof trackingRoutes.preferences>;
 
@@ -19,7 +19,7 @@ const HALF_HOURS = Array.from(
   { length: 48 },
   (_, at) => `${String(Math.floor(at / 2)).padStart(2, '0')}:${at % 2 ? '30' : '00'}`,
 );
-const spell = (time: string) => formatTime(localMoment('2000-01-01', time).getTime());
+const spell = (time: string) => formatClock(localMoment('2000-01-01', time).getTime());
 const store = (preferences: Preferences) => storeAnswer(trackingRoutes.preferences, {}, preferences);
 
 function DailySummary({ summary }: Preferences) {

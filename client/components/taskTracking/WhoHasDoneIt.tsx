@@ -25,7 +25,7 @@ import { storeTask } from '@/services/tasks/live';
 import { saveCsv } from '@/services/taskTracking/exports';
 import { zoned } from '@/services/taskTracking/viewStore';
 import { toast } from '@/services/toast';
-import { dayOf, formatMoment, formatTime } from '@/utils/dates';
+import { dayOf, formatMoment, formatClock } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 
 const SHOWN_IN_CARD = 5;
@@ -51,7 +51,7 @@ function PartRow({ task, part: { person, state, completedAt }, now }: { task: Ta
     ),
   );
   const when =
-    completedAt && (dayOf(completedAt) === dayOf(now) ? formatTime(completedAt) : formatMoment(completedAt, now));
+    completedAt && (dayOf(completedAt) === dayOf(now) ? formatClock(completedAt) : formatMoment(completedAt, now));
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       <Avatar of={person} size={28} />
@@ -122,7 +122,7 @@ function RemindButton({ task, count, now }: { task: Task; count: number; now: nu
     return <Button label={`Remind ${count.toLocaleString()}`} busy={remind.isPending} onPress={remind.run} />;
   return (
     <Text size="detail" tone="muted" className="shrink text-right">
-      Reminded. Again from {formatTime(next)}
+      Reminded. Again from {formatClock(next)}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ActionMenu, Button, DateField, FieldFrame, PickerField, Sheet, Text, Touchable } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import type { Due } from '@/services/tasks/draft';
-import { dayOf, formatTime, localMoment } from '@/utils/dates';
+import { dayOf, formatClock, localMoment } from '@/utils/dates';
 import { reminderLabel } from './wording';
 
 const numbers = (count: number, step: number) =>
@@ -37,7 +37,7 @@ export function DueFields({ value, onChange }: { value: Due; onChange(due: Due):
   const today = dayOf(useNow());
   const [picked, setPicked] = useState<string>();
   const [hour = '', minute = ''] = picked?.split(':') ?? [];
-  const spell = (time: string) => formatTime(localMoment(value.day ?? today, time).getTime());
+  const spell = (time: string) => formatClock(localMoment(value.day ?? today, time).getTime());
   return (
     <View className="flex-row flex-wrap gap-3">
       <View className="grow basis-48">

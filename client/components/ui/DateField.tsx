@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { addDays, dayOf, formatDate, localMoment } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 import { Chip } from './Chip';
 import { PickerField } from './Field';
 import { IconButton } from './Icon';
@@ -21,10 +22,12 @@ interface MonthProps {
   onSelect(day: string): void;
   /** Drawn under a day's number. */
   renderMark?(day: string): ReactNode;
+  /** The same in words, for screen readers. */
+  describeMark?(day: string): string | undefined;
 }
 
 /** A month of days, from Monday. */
-export function MonthGrid({ month, onMonth, selected, onSelect, renderMark }: MonthProps) {
+export function MonthGrid({ month, onMonth, selected, onSelect, renderMark, describeMark }: MonthProps) {
   const today = dayOf(useNow());
   const first = `${month}-01`;
   const start = addDays(first, -((localMoment(first).getDay() + 6) % 7));
@@ -55,7 +58,7 @@ export function MonthGrid({ month, onMonth, selected, onSelect, renderMark }: Mo
             day.startsWith(month) ? (
               <Touchable
                 key={day}
-                aria-label={spell(day, { dateStyle: 'full' })}
+                aria-label={joinDetails(spell(day, { dateStyle: 'full' }), describeMark?.(day))}
                 aria-pressed={day === selected}
                 onPress={() => onSelect(day)}
                 className="flex-1 items-center py-0.5"

@@ -1,1 +1,3 @@
-export { AuditLog as default } from '@/components/security/AuditLog';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('AuditLog');

@@ -1,1 +1,3 @@
-export { StaffImport as default } from '@/components/admin/StaffImport';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('StaffImport');

@@ -1,1 +1,3 @@
-export { OrganisationPage as default } from '@/components/admin/OrganisationPage';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('OrganisationPage');

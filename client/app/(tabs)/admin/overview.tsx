@@ -1,1 +1,3 @@
-export { OverviewPage as default } from '@/components/admin/OverviewPage';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('OverviewPage');

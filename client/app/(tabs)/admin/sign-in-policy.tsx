@@ -1,1 +1,3 @@
-export { PolicyPage as default } from '@/components/security/PolicyPage';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('PolicyPage');

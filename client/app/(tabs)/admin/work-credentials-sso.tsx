@@ -1,1 +1,3 @@
-export { SingleSignOnPage as default } from '@/components/workCredentials/SingleSignOnPage';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('SingleSignOnPage');

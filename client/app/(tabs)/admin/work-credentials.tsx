@@ -1,1 +1,3 @@
-export { DirectoryPage as default } from '@/components/workCredentials/DirectoryPage';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('DirectoryPage');

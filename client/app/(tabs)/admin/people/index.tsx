@@ -1,1 +1,3 @@
-export { AccountList as default } from '@/components/admin/AccountList';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('AccountList');

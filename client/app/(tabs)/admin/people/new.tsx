@@ -1,1 +1,3 @@
-export { NewAccountForm as default } from '@/components/admin/NewAccountForm';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('NewAccountForm');

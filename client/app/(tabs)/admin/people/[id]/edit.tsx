@@ -1,1 +1,3 @@
-export { EditAccountPage as default } from '@/components/admin/EditAccountPage';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('EditAccountPage');

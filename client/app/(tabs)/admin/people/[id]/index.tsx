@@ -1,1 +1,3 @@
-export { AccountPage as default } from '@/components/admin/AccountPage';
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('AccountPage');

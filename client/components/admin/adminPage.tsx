@@ -1,0 +1,3 @@
+import * as pages from './pages';
+
+export const adminPage = (name: keyof typeof pages) => pages[name];

@@ -1,0 +1,11 @@
+export { AccountList } from '@/components/admin/AccountList';
+export { AccountPage } from '@/components/admin/AccountPage';
+export { AuditLog } from '@/components/security/AuditLog';
+export { DirectoryPage } from '@/components/workCredentials/DirectoryPage';
+export { EditAccountPage } from '@/components/admin/EditAccountPage';
+export { NewAccountForm } from '@/components/admin/NewAccountForm';
+export { OrganisationPage } from '@/components/admin/OrganisationPage';
+export { OverviewPage } from '@/components/admin/OverviewPage';
+export { PolicyPage } from '@/components/security/PolicyPage';
+export { SingleSignOnPage } from '@/components/workCredentials/SingleSignOnPage';
+export { StaffImport } from '@/components/admin/StaffImport';

@@ -17,7 +17,7 @@ export function PersonCallButtons({ person }: { person: Person }) {
       label={kindLabel({ kind })}
       className="grow"
       disabled={isJoining}
-      onPress={() => callPerson(person.id, kind)}
+      onPress={() => void callPerson(person.id, kind)}
     />
   ));
 }

@@ -38,7 +38,6 @@ export type ImportReport = z.output<typeof importReportSchema>;
 
 const namedSchema = z.object({ name: z.string(), email: z.string() });
 const previewedLineSchema = namedSchema.extend({ line: z.number().nullable(), notes: z.array(z.string()) });
-export type PreviewedLine = z.output<typeof previewedLineSchema>;
 
 /** A line whose address belongs to an account that may be someone else's. It is among the problems too. */
 const addressReviewSchema = namedSchema.extend({

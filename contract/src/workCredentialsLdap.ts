@@ -72,7 +72,6 @@ export type LdapSettings = z.output<typeof ldapSettingsSchema>;
 
 /** Without `bindPassword` the stored one is kept, unless the server has changed. */
 const ldapInputSchema = ldapSettingsSchema.extend({ bindPassword: z.string().min(1).max(1024).optional() });
-export type LdapInput = z.output<typeof ldapInputSchema>;
 
 /** A test stops at its first failure. */
 export const connectionTestSchema = z.object({ passed: z.array(z.string()), failure: z.string().nullable() });

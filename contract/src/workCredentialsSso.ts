@@ -33,7 +33,6 @@ const ssoInputSchema = ssoSettingsSchema
     path: ['employeeIdClaim'],
     error: 'Name at least one claim to link accounts by',
   });
-export type SsoInput = z.output<typeof ssoInputSchema>;
 
 const ssoAnswerSchema = z.object({ settings: ssoSettingsSchema.nullable(), redirectUri: z.string() });
 const { client } = authRoutes.login.body.shape;

@@ -1,4 +1,4 @@
-import { messagePath, type MemberRole } from '@muster/contract';
+import type { MemberRole } from '@muster/contract';
 import { sql } from 'kysely';
 import { forbidden, notFound, precompile, type Actor, type Flag, type Scope } from '../platform';
 import type { ConversationRow, MessageRow, TopicRow } from './tables';
@@ -20,8 +20,6 @@ export const lastSeqOfTopic = sql<number>`coalesce((select max(seq) from message
 /** To clients, General is the topic `null`. */
 export const namedTopicId = (row: { conversationId: string; topicId: string }) =>
   row.topicId === row.conversationId ? null : row.topicId;
-
-export const linkToMessage = (row: MessageRow) => messagePath({ ...row, topicId: namedTopicId(row) });
 
 export const lockConversation = (scope: Scope, id: string) => scope.lock(`conversation:${id}`);
 

@@ -7,7 +7,7 @@ import { messageFeed } from './messageQueries';
 import { commands, routes } from './routes';
 import { migrations } from './tables';
 
-export { accessConversation, accessMessage, activeMemberIds, linkToMessage } from './access';
+export { accessConversation, accessMessage, activeMemberIds } from './access';
 export { createGroup, openDirectChat } from './conversationActions';
 export { membersJoined, membersLeft } from './memberActions';
 export { postTaskMessage, sendMessage } from './sending';

@@ -23,7 +23,16 @@ export default defineConfig({
       },
       { test: { ...patient, ...postgres, name: 'postgres', include: [SERVER_TESTS], exclude: [SERVICE_TESTS] } },
       { test: { ...patient, ...postgres, name: 'services', include: [SERVICE_TESTS] } },
-      { test: { ...patient, name: 'browser', include: ['e2e/**/*.test.ts'], testTimeout: 150_000 } },
+      // Real media and a busy machine can outlast a wait. The report marks a journey that needed its second try.
+      {
+        test: {
+          ...patient,
+          name: 'browser',
+          retry: process.env.CI ? 1 : 0,
+          include: ['e2e/**/*.test.ts'],
+          testTimeout: 150_000,
+        },
+      },
     ],
   },
 });

@@ -63,7 +63,8 @@ test('from an empty store to two imported people who chat and finish a task', as
   await checkpoint(ana, 'assignee');
   await press(ana, /Wei Chen/);
   await press(ana, 'Create task');
-  await press(wei, 'Notifications, 1 unread');
+  // The other one says that credentials were issued.
+  await press(wei, 'Notifications, 2 unread');
   await checkpoint(wei, 'notifications');
   await press(wei, /assigned you a task/);
   await press(wei, 'Mark done');

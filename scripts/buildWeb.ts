@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 
 const FOLDER = 'dist/web';
 
@@ -17,8 +17,7 @@ await Promise.all(
   compressible.map(async (name) => {
     const file = join(FOLDER, name);
     const bytes = await readFile(file);
-    const params = { [constants.BROTLI_PARAM_QUALITY]: Number(process.env.MUSTER_BROTLI_QUALITY ?? 11) };
-    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
     await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   }),
 );

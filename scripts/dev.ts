@@ -24,12 +24,18 @@ const children = [
 process.on('exit', () => children.forEach((child) => child.kill()));
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
-const METRO_PATHS = /^\/($|app\b|assets|_expo|node_modules|hot|message|symbolicate)|\.(bundle|map)\b/;
-const targetOf = ({ url = '/' }: IncomingMessage) =>
-  METRO_PATHS.test(url) ? { host: 'localhost', port: METRO_PORT } : { host: HOST, port: API_PORT };
+const METRO_PATHS = /^\/(assets|_expo|node_modules|hot|message|symbolicate)|\.(bundle|map)\b/;
+/** In development the app's pages have no `/app` prefix, so they are told from API routes by what the browser asks for. */
+const isPage = ({ url = '/', headers }: IncomingMessage) =>
+  headers.accept?.includes('text/html') && !/^\/(auth|files|openapi)/.test(url);
+const targetOf = (incoming: IncomingMessage) =>
+  isPage(incoming) || METRO_PATHS.test(incoming.url ?? '')
+    ? { host: 'localhost', port: METRO_PORT }
+    : { host: HOST, port: API_PORT };
 
 createServer((incoming, outgoing) => {
   const { method, url: path, headers } = incoming;
+  if (path?.startsWith('/app')) return void outgoing.writeHead(302, { location: path.replace(/^\/app\/*/, '/') }).end();
   const forwarded = request({ ...targetOf(incoming), method, path, headers }, (answer) =>
     answer.pipe(outgoing.writeHead(answer.statusCode!, answer.headers)),
   );

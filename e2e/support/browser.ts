@@ -1,28 +1,14 @@
-import { execSync } from 'node:child_process';
 import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { chromium } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
 import { PASSWORD, testServer } from '../../server/tests/support/testServer';
+import { launchChromium } from './chromium';
 
 export const SIZES = { phone: { width: 390, height: 844 }, desktop: { width: 1440, height: 900 } };
 export const BOTH_SIZES = Object.keys(SIZES);
 
-const FLAGS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-quic',
-  '--use-fake-device-for-media-stream',
-  '--use-fake-ui-for-media-stream',
-  '--allow-loopback-in-peer-connection',
-];
-
 let launched;
-const browser = () =>
-  (launched ??= chromium.launch({
-    executablePath: process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
-    args: FLAGS,
-  }));
+const browser = () => (launched ??= launchChromium());
 afterAll(async () => (await launched)?.close());
 
 /** A test server that also serves the built web client. */
@@ -32,7 +18,7 @@ export const webServer = (options = {}) => testServer({ webFolder: resolve('dist
 export async function openPage(server, size, path = '', options = {}) {
   const context = await (
     await browser()
-  ).newContext({ viewport: SIZES[size], locale: 'en-GB', baseURL: server.url, ...options });
+  ).newContext({ viewport: SIZES[size], locale: 'en-GB', baseURL: server.url, serviceWorkers: 'block', ...options });
   context.setDefaultTimeout(20_000);
   const page = await context.newPage();
   const faults = [];

@@ -71,9 +71,20 @@ export const newGroupSchema = z.object({
   firstTopic: topicNameSchema.nullish(),
 });
 
+/** How far the caller has read in one topic, sent to each of their devices. */
+export interface ReadMark {
+  /** The topic's id, or for General the chat's. */
+  id: string;
+  conversationId: string;
+  topicId: string | null;
+  readSeq: number;
+  readAt: string;
+}
+
 declare module './events' {
   interface ServerEvents {
     'conversation:update': Chat | Removed;
+    'readMark:update': ReadMark;
   }
 }
 

@@ -5,7 +5,7 @@ import { defineCommands } from './events';
 import { attachmentSchema, fileIdsSchema } from './files';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MAX_MENTIONS = 100;
+const MAX_MENTIONS = 100;
 export const MESSAGE_DELETED = 'Message deleted';
 const EXCERPT_LENGTH = 200;
 

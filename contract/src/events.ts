@@ -28,7 +28,7 @@ export interface StreamPosition {
 
 export const personStream = (userId: string) => `person:${userId}`;
 
-export const MAX_STREAMS = 10_000;
+const MAX_STREAMS = 10_000;
 const cursorsSchema = z.record(z.string().max(300), z.number().int().min(0));
 export type Cursors = z.output<typeof cursorsSchema>;
 

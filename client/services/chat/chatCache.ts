@@ -6,6 +6,7 @@ import {
   isReadBySending,
   type Chat,
   type Message,
+  type ReadMark,
 } from '@muster/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import {
@@ -93,13 +94,21 @@ export function forgetChat(id: string): void {
   forget(chatRoutes.message);
 }
 
+function withMark(chat: Chat, mark: Chat['readMarks'][number], changes: Partial<Chat>): Chat {
+  const readMarks = [...chat.readMarks.filter(({ topicId }) => topicId !== mark.topicId), mark];
+  return mergeChat(chat, { ...chat, ...changes, readMarks });
+}
+
 function withMessage(chat: Chat, message: Message): Chat {
   const { readSeq } = readMarkOf(chat, message.topicId);
   const isRead = message.senderId === useSession.getState().user?.id && isReadBySending(message, readSeq);
   const mark = { topicId: message.topicId, lastSeq: message.seq, readSeq: isRead ? message.seq : readSeq };
-  const readMarks = [...chat.readMarks.filter(({ topicId }) => topicId !== mark.topicId), mark];
-  return mergeChat(chat, { ...chat, readMarks, lastMessage: message });
+  return withMark(chat, mark, { lastMessage: message });
 }
+
+/** What was read exists, even if its own event has not come yet. */
+export const storeReadMark = ({ conversationId, topicId, readSeq, readAt }: ReadMark) =>
+  editChat(conversationId, (chat) => withMark(chat, { topicId, lastSeq: readSeq, readSeq }, { lastReadAt: readAt }));
 
 function editHistory({ conversationId: id, topicId }: Message, change: (messages: Message[]) => Message[]) {
   editItems(chatRoutes.messages, { params: { id } }, (messages, { input }) =>

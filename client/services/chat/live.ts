@@ -5,7 +5,7 @@ import { tray } from '@/services/push/tray';
 import { onServerEvent } from '@/services/realtime/events';
 import { removeStored } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
-import { cachedChat, draftPrefix, forgetChat, storeChat, storeMessage, storeRevision } from './chatCache';
+import { cachedChat, draftPrefix, forgetChat, storeChat, storeMessage, storeReadMark, storeRevision } from './chatCache';
 import { messageOutbox } from './messageOutbox';
 
 /** Removes all that this device holds of a chat that the person has left or been removed from. */
@@ -19,6 +19,10 @@ function loseChat(id: string) {
   void tray.dismiss(id);
 }
 
+function dismissIfRead(id: string) {
+  if (cachedChat(id)?.unreadCount === 0) void tray.dismiss(id);
+}
+
 onServerEvent('message:new', storeMessage);
 
 onServerEvent('message:update', (message) => {
@@ -29,8 +33,13 @@ onServerEvent('message:update', (message) => {
 onServerEvent('conversation:update', (chat) => {
   if ('removed' in chat) return loseChat(chat.id);
   storeChat(chat);
-  if (cachedChat(chat.id)?.unreadCount === 0) void tray.dismiss(chat.id);
+  dismissIfRead(chat.id);
   void refetch(chatRoutes.members, { params: { id: chat.id } });
+});
+
+onServerEvent('readMark:update', (mark) => {
+  storeReadMark(mark);
+  dismissIfRead(mark.conversationId);
 });
 
 onServerEvent('stream:lost', ({ stream }) => {

@@ -1,7 +1,7 @@
 import type { MemberRole } from '@muster/contract';
 import { sql } from 'kysely';
-import { forbidden, notFound, precompile, type Actor, type Flag, type Scope } from '../platform';
-import type { ConversationRow, MessageRow, TopicRow } from './tables';
+import { forbidden, notFound, precompile, type Actor, type Db, type Flag, type Scope } from '../platform';
+import type { ConversationRow, SentMessage, TopicRow } from './tables';
 
 export type JoinedConversation = ConversationRow & { userId: string; role: MemberRole; joinedAt: number; muted: Flag };
 
@@ -60,22 +60,27 @@ export async function accessTopic(
   return topic;
 }
 
-export const visibleMessages = ({ db }: Pick<Scope, 'db'>, userId: string) =>
+export const sentMessages = (db: Db) =>
   db
     .selectFrom('messages')
-    .innerJoin('memberships', 'memberships.conversationId', 'messages.conversationId')
+    .innerJoin('users', 'users.id', 'messages.senderId')
     .selectAll('messages')
+    .select(['name', 'photoFileId', 'isExternal']);
+
+export const visibleMessages = ({ db }: Pick<Scope, 'db'>, userId: string) =>
+  sentMessages(db)
+    .innerJoin('memberships', 'memberships.conversationId', 'messages.conversationId')
     .where('memberships.userId', '=', userId);
 
 const selectMessage = precompile((db, { userId, id }: { userId: string; id: string }) =>
   visibleMessages({ db }, userId).where('messages.id', '=', id),
 );
 
-export const findMessage = async ({ db }: Scope, actor: Actor, id: string): Promise<MessageRow | undefined> =>
+export const findMessage = async ({ db }: Scope, actor: Actor, id: string): Promise<SentMessage | undefined> =>
   (await selectMessage(db, { userId: actor.id, id }))[0];
 
 /** A message is as visible as its chat. */
-export async function accessMessage(scope: Scope, actor: Actor, id: string): Promise<MessageRow> {
+export async function accessMessage(scope: Scope, actor: Actor, id: string): Promise<SentMessage> {
   const message = await findMessage(scope, actor, id);
   if (!message) throw notFound('message');
   return message;
@@ -89,10 +94,12 @@ export async function accessOwnMessage(scope: Scope, actor: Actor, id: string) {
   return { conversation, message };
 }
 
-export async function conversationIdsOf({ db }: Scope, actor: Actor): Promise<string[]> {
-  const rows = await db.selectFrom('memberships').select('conversationId').where('userId', '=', actor.id).execute();
-  return rows.map((row) => row.conversationId);
-}
+const selectMemberships = precompile((db, { userId }: { userId: string }) =>
+  db.selectFrom('memberships').select('conversationId').where('userId', '=', userId),
+);
+
+export const conversationIdsOf = async ({ db }: Scope, actor: Actor) =>
+  (await selectMemberships(db, { userId: actor.id })).map((row) => row.conversationId);
 
 export const activeMembers = ({ db }: Scope, conversationId: string) =>
   db

@@ -8,7 +8,8 @@ import {
   type Topic,
 } from '@muster/contract';
 import { foldName, loadPersonRefs, matchesName, presentPerson } from '../directory';
-import { fetchPage, inBatches, isoTime, type Actor, type Feed, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, precompile, precompilePage } from '../platform';
+import type { Actor, Db, Feed, Scope } from '../platform';
 import {
   abilitiesIn,
   activeMembers,
@@ -20,36 +21,37 @@ import {
 import { messagesById, presentMessages } from './messageQueries';
 import type { TopicRow } from './tables';
 
+type ListQuery = RouteRequest<typeof chatRoutes.list>['query'];
+
 const peerIdOf = ({ pair, userId }: JoinedConversation) =>
   pair && (pair.split(' ').find((id) => id !== userId) ?? userId);
 
+const selectTopics = precompile((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('topics')
+    .selectAll()
+    .select(lastSeqOfTopic)
+    .where('conversationId', 'in', ids)
+    .orderBy('createdAt')
+    .orderBy('id'),
+);
+
+const selectMarks = precompile((db, { userIds, ids }: { userIds: string[]; ids: string[] }) =>
+  db
+    .selectFrom('readMarks')
+    .selectAll()
+    .where('userId', 'in', userIds)
+    .where('topicId', 'in', db.selectFrom('topics').select('id').where('conversationId', 'in', ids)),
+);
+
+const distinct = (rows: JoinedConversation[], column: 'id' | 'userId') => [...new Set(rows.map((row) => row[column]))];
+
 /** Returns a look-up of a conversation's topics, each with how far it has got and how far that member has read. */
 async function loadProgress({ db }: Scope, rows: JoinedConversation[]) {
-  const topics = await inBatches([...new Set(rows.map((row) => row.id))], (ids) =>
-    db
-      .selectFrom('topics')
-      .selectAll()
-      .select(lastSeqOfTopic)
-      .where('conversationId', 'in', ids)
-      .orderBy('createdAt')
-      .orderBy('id')
-      .execute(),
-  );
-  const marks = await inBatches(rows, (batch) =>
-    db
-      .selectFrom('readMarks')
-      .selectAll()
-      .where('userId', 'in', [...new Set(batch.map((row) => row.userId))])
-      .where(
-        'topicId',
-        'in',
-        db
-          .selectFrom('topics')
-          .select('id')
-          .where('conversationId', 'in', [...new Set(batch.map((row) => row.id))]),
-      )
-      .execute(),
-  );
+  const [topics, marks] = await Promise.all([
+    inBatches(distinct(rows, 'id'), (ids) => selectTopics(db, { ids })),
+    inBatches(rows, (batch) => selectMarks(db, { userIds: distinct(batch, 'userId'), ids: distinct(batch, 'id') })),
+  ]);
   const markOf = new Map(marks.map((mark) => [mark.userId + mark.topicId, mark]));
   const topicsOf = new Map(rows.map((row) => [row.id, [] as typeof topics]));
   for (const topic of topics) topicsOf.get(topic.conversationId)!.push(topic);
@@ -72,15 +74,13 @@ export async function listTopics({ db }: Scope, { id }: JoinedConversation, quer
 
 /** Presents many conversations for one member, or one conversation for many. */
 export async function presentConversations(scope: Scope, rows: JoinedConversation[]): Promise<Chat[]> {
-  const lastRows = await messagesById(
-    scope,
-    rows.map((row) => row.lastMessageId),
-  );
-  const lastMessages = new Map(
-    (await presentMessages(scope, lastRows)).map((message) => [message.conversationId, message]),
-  );
-  const person = await loadPersonRefs(scope, rows.map(peerIdOf));
-  const progressOf = await loadProgress(scope, rows);
+  const lastIds = rows.map((row) => row.lastMessageId);
+  const [latest, person, progressOf] = await Promise.all([
+    messagesById(scope, lastIds).then((lastRows) => presentMessages(scope, lastRows)),
+    loadPersonRefs(scope, rows.map(peerIdOf)),
+    loadProgress(scope, rows),
+  ]);
+  const lastMessages = new Map(latest.map((message) => [message.conversationId, message]));
   return rows.map((row) => {
     const peerId = peerIdOf(row);
     const progress = progressOf(row);
@@ -111,26 +111,29 @@ export async function presentConversations(scope: Scope, rows: JoinedConversatio
   });
 }
 
-export async function listConversations(
-  scope: Scope,
-  actor: Actor,
-  query: RouteRequest<typeof chatRoutes.list>['query'],
-) {
+const MOST_RECENT_FIRST = { by: { activeAt: 'number', 'conversations.id': 'text' }, direction: 'desc' } as const;
+const conversationsOf = (db: Db, { userId }: { userId: string }) =>
+  joinedConversations({ db }).where('memberships.userId', '=', userId);
+const selectAllMine = precompilePage(conversationsOf, MOST_RECENT_FIRST);
+
+async function selectFiltered(scope: Scope, actor: Actor, query: ListQuery) {
   const { kind, q } = query;
-  let mine = joinedConversations(scope).where('memberships.userId', '=', actor.id);
+  let mine = conversationsOf(scope.db, { userId: actor.id });
   if (kind) mine = mine.where('kind', '=', kind);
   if (q) mine = mine.where('conversations.id', 'in', await idsMatching(scope, actor, q));
-  const page = await fetchPage(
-    mine,
-    { by: { activeAt: 'number', 'conversations.id': 'text' }, direction: 'desc' },
-    query,
-  );
+  return fetchPage(mine, MOST_RECENT_FIRST, query);
+}
+
+export async function listConversations(scope: Scope, actor: Actor, query: ListQuery) {
+  const page = await (query.kind || query.q
+    ? selectFiltered(scope, actor, query)
+    : selectAllMine(scope.db, { userId: actor.id }, query));
   return { ...page, items: await presentConversations(scope, page.items) };
 }
 
 /** Names are compared here because the two engines fold case differently. */
 async function idsMatching(scope: Scope, actor: Actor, typed: string): Promise<string[]> {
-  const mine = await joinedConversations(scope).where('memberships.userId', '=', actor.id).execute();
+  const mine = await conversationsOf(scope.db, { userId: actor.id }).execute();
   const person = await loadPersonRefs(scope, mine.map(peerIdOf));
   const matching = mine.filter((row) => foldName(row.name ?? person(peerIdOf(row)!).name).includes(foldName(typed)));
   // The empty id keeps `in (…)` valid when nothing matches.
@@ -155,7 +158,7 @@ export async function listMembers(scope: Scope, conversation: JoinedConversation
 
 export const conversationFeed: Feed<Chat | Removed> = {
   async load(scope, actor, ids) {
-    const mine = joinedConversations(scope).where('memberships.userId', '=', actor.id);
+    const mine = conversationsOf(scope.db, { userId: actor.id });
     const rows = await inBatches(ids, (batch) => mine.where('memberships.conversationId', 'in', batch).execute());
     const chats = new Map((await presentConversations(scope, rows)).map((chat) => [chat.id, chat]));
     return ids.map((id) => chats.get(id) ?? { id, removed: true });

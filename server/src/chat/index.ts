@@ -4,6 +4,7 @@ import { conversationIdsOf, findMessage } from './access';
 import { conversationFeed } from './conversationQueries';
 import { listeners } from './memberActions';
 import { messageFeed } from './messageQueries';
+import { readMarkFeed } from './readMarks';
 import { commands, routes } from './routes';
 import { migrations } from './tables';
 
@@ -18,7 +19,7 @@ export const chat: Feature = {
   routes,
   commands,
   listeners,
-  feeds: { 'conversation:update': conversationFeed, 'message:new': messageFeed, 'message:update': messageFeed },
+  feeds: { 'conversation:update': conversationFeed, 'message:new': messageFeed, 'message:update': messageFeed, 'readMark:update': readMarkFeed },
   fileHolders: { message: async (scope, actor, id) => (await findMessage(scope, actor, id)) !== undefined },
   streamsOf: async (scope, actor) => (await conversationIdsOf(scope, actor)).map(conversationStream),
 };

@@ -6,9 +6,9 @@ import { accessOwnMessage } from './access';
 import { membersAmong, notifyOfMessage } from './messageNotices';
 import { presentMessage } from './messageQueries';
 import { requireContent } from './sending';
-import type { MessageRow } from './tables';
+import type { MessageRow, SentMessage } from './tables';
 
-async function revise(tx: Tx, row: MessageRow, changes: Partial<MessageRow>): Promise<Message> {
+async function revise(tx: Tx, row: SentMessage, changes: Partial<MessageRow>): Promise<Message> {
   await tx.db.updateTable('messages').set(changes).where('id', '=', row.id).execute();
   const message = await presentMessage(tx, { ...row, ...changes });
   await publish(tx, conversationStream(row.conversationId), 'message:update', message);

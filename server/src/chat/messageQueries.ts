@@ -1,56 +1,75 @@
-import { excerptOf, type Message, type PageQuery, type PersonRef } from '@muster/contract';
-import { loadPersonRefs } from '../directory';
-import { fetchPage, inBatches, isoTime, optionalIsoTime, type Feed, type Scope } from '../platform';
-import { namedTopicId, visibleMessages } from './access';
-import type { MessageRow, TopicRow } from './tables';
+import { excerptOf, type Message, type PageQuery } from '@muster/contract';
+import { loadPersonRefs, presentPersonRef } from '../directory';
+import { inBatches, isoTime, optionalIsoTime, precompile, precompilePage } from '../platform';
+import type { Actor, Db, Feed, Scope } from '../platform';
+import { accessConversation, accessTopic, namedTopicId, sentMessages, visibleMessages } from './access';
+import type { SentMessage } from './tables';
 
-const contentOf = (row: MessageRow): Pick<Message, 'body' | 'attachments' | 'mentions' | 'deleted'> => ({
-  body: row.body,
-  attachments: JSON.parse(row.attachments),
-  mentions: JSON.parse(row.mentions),
-  deleted: row.deleted === 1,
+const senderOf = ({ senderId, name, photoFileId, isExternal }: SentMessage) =>
+  presentPersonRef({ id: senderId, name, photoFileId, isExternal });
+
+const quoteOf = (row: SentMessage): Message['quote'] => ({
+  sender: senderOf(row),
+  excerpt: excerptOf({ body: row.body, attachments: JSON.parse(row.attachments), deleted: row.deleted === 1 }),
 });
 
-export const messagesById = ({ db }: Scope, ids: (string | null)[]) =>
-  inBatches(
-    [...new Set(ids)].filter((id) => id !== null),
-    (batch) => db.selectFrom('messages').selectAll().where('id', 'in', batch).execute(),
-  );
+const selectById = precompile((db, { ids }: { ids: string[] }) =>
+sentMessages(db)    .where('messages.id', 'in', ids),
+);
 
-/** `known` is someone whom the caller has loaded already, which spares most new messages a query. */
-export async function presentMessages(scope: Scope, rows: MessageRow[], known?: PersonRef): Promise<Message[]> {
-  const originals = await messagesById(
-    scope,
-    rows.map((row) => row.replyToId),
-  );
-  const parsed = rows.map((row) => ({ ...row, ...contentOf(row) }));
-  const named = [...originals.map((row) => row.senderId), ...parsed.flatMap((row) => [row.senderId, ...row.mentions])];
-  const loaded = await loadPersonRefs(
-    scope,
-    named.filter((id) => id !== known?.id),
-  );
-  const person = (id: string) => (id === known?.id ? known : loaded(id));
-  const quotes = new Map(
-    originals.map((row) => [row.id, { sender: person(row.senderId), excerpt: excerptOf(contentOf(row)) }]),
-  );
-  return parsed.map((row) => ({
-    ...row,
+export const messagesById = ({ db }: Scope, ids: (string | null)[]): Promise<SentMessage[]> =>
+  inBatches([...new Set(ids.filter((id) => id !== null))], (batch) => selectById(db, { ids: batch }));
+
+export async function presentMessages(scope: Scope, rows: SentMessage[]): Promise<Message[]> {
+  const mentions: string[][] = rows.map((row) => JSON.parse(row.mentions));
+  const repliedTo = rows.map((row) => row.replyToId);
+  const [originals, person] = await Promise.all([
+    messagesById(scope, repliedTo),
+    loadPersonRefs(scope, mentions.flat()),
+  ]);
+  const quotes = new Map(originals.map((row) => [row.id, quoteOf(row)]));
+  return rows.map((row, at) => ({
+    id: row.id,
+    conversationId: row.conversationId,
     topicId: namedTopicId(row),
-    sender: person(row.senderId),
+    seq: row.seq,
+    senderId: row.senderId,
+    sender: senderOf(row),
+    body: row.body,
+    attachments: JSON.parse(row.attachments),
+    replyToId: row.replyToId,
     quote: row.replyToId ? quotes.get(row.replyToId)! : null,
-    mentioned: row.mentions.map(person),
+    mentions: mentions[at]!,
+    mentioned: mentions[at]!.map(person),
+    taskId: row.taskId,
+    clientId: row.clientId,
     createdAt: isoTime(row.createdAt),
     editedAt: optionalIsoTime(row.editedAt),
+    deleted: row.deleted === 1,
   }));
 }
 
-export const presentMessage = async (scope: Scope, row: MessageRow, known?: PersonRef) =>
-  (await presentMessages(scope, [row], known))[0]!;
+export const presentMessage = async (scope: Scope, row: SentMessage) => (await presentMessages(scope, [row]))[0]!;
 
-export async function listMessages(scope: Scope, topic: TopicRow, query: PageQuery) {
-  const messages = scope.db.selectFrom('messages').selectAll().where('topicId', '=', topic.id);
-  const page = await fetchPage(messages, { by: { seq: 'number' }, direction: 'desc' }, query);
-  return { ...page, items: await presentMessages(scope, page.items) };
+const selectHistory = precompilePage(
+  (db: Db, { userId, conversationId, topicId }: Record<'userId' | 'conversationId' | 'topicId', string>) =>
+    visibleMessages({ db }, userId)
+      .where('memberships.conversationId', '=', conversationId)
+      .where('topicId', '=', topicId),
+  { by: { seq: 'number' }, direction: 'desc' },
+);
+
+export async function listMessages(
+  scope: Scope,
+  actor: Actor,
+  conversationId: string,
+  query: PageQuery & { topicId?: string },
+) {
+  const topicId = query.topicId ?? conversationId;
+  const { items, next } = await selectHistory(scope.db, { userId: actor.id, conversationId, topicId }, query);
+  // Only members get rows, so it is just an empty page that may be a refusal instead.
+  if (items.length === 0) await accessTopic(scope, await accessConversation(scope, actor, conversationId), topicId);
+  return { items: await presentMessages(scope, items), next };
 }
 
 export const messageFeed: Feed<Message> = {

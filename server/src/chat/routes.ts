@@ -1,6 +1,6 @@
 import { chatCommands, chatRoutes } from '@muster/contract';
 import { onCommand, onRoute, type Actor, type Scope } from '../platform';
-import { accessConversation, accessMessage, accessTopic } from './access';
+import { accessConversation, accessMessage } from './access';
 import { createGroup, openDirectChat, setMuted } from './conversationActions';
 import { listConversations, listMembers, listTopics, presentConversations } from './conversationQueries';
 import { addMembers, removeMember, setRole } from './memberActions';
@@ -34,10 +34,7 @@ export const routes = [
   onRoute(chatRoutes.removeMember, ({ ctx, actor, params }) =>
     ctx.write((tx) => removeMember(tx, actor, params.id, params.userId)),
   ),
-  onRoute(chatRoutes.messages, async ({ ctx, actor, params, query }) => {
-    const conversation = await accessConversation(ctx, actor, params.id);
-    return listMessages(ctx, await accessTopic(ctx, conversation, query.topicId), query);
-  }),
+  onRoute(chatRoutes.messages, ({ ctx, actor, params, query }) => listMessages(ctx, actor, params.id, query)),
   onRoute(chatRoutes.setMuted, async ({ ctx, actor, params, body }) => {
     await ctx.write((tx) => setMuted(tx, actor, params.id, body.muted));
     return showConversation(ctx, actor, params.id);

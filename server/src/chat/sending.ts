@@ -1,13 +1,12 @@
 import { conversationStream, isReadBySending, type chatCommands, type Message } from '@muster/contract';
 import type { z } from 'zod';
-import { presentPersonRef } from '../directory';
 import { attachFiles } from '../files';
 import { conflict, invalid, newId, notFound, precompile, publish, type Actor, type Tx } from '../platform';
 import { findMessage, lastSeqOfTopic, lockConversation } from './access';
 import { membersAmong, notifyOfMessage } from './messageNotices';
 import { presentMessage } from './messageQueries';
 import { moveReadMark } from './readMarks';
-import type { MessageRow } from './tables';
+import type { MessageRow, SentMessage } from './tables';
 
 type Draft = z.output<typeof chatCommands.send.payload>;
 
@@ -24,7 +23,7 @@ const selectDestination = precompile(
       .leftJoin('readMarks', (join) =>
         join.on('readMarks.userId', '=', draft.senderId).on('readMarks.topicId', '=', draft.topicId),
       )
-      .select(['users.id', 'users.name', 'photoFileId', 'isExternal'])
+      .select(['users.name', 'photoFileId', 'isExternal'])
       .select([
         'conversations.name as groupName',
         'activeAt',
@@ -77,9 +76,16 @@ export async function sendMessage(tx: Tx, actor: Actor, draft: Draft, taskId: st
   }
 
   const id = newId();
-  const row: MessageRow = {
-    ...address,
+  const { name, photoFileId, isExternal } = destination;
+  const row: SentMessage = {
     id,
+    conversationId,
+    topicId: address.topicId,
+    senderId: actor.id,
+    clientId,
+    name,
+    photoFileId,
+    isExternal,
     seq: destination.lastSeq + 1,
     body,
     attachments: JSON.stringify(await attachFiles(tx, actor, { type: 'message', id }, fileIds)),
@@ -96,7 +102,7 @@ export async function sendMessage(tx: Tx, actor: Actor, draft: Draft, taskId: st
   if (isReadBySending(row, destination.readSeq ?? 0)) {
     await moveReadMark(tx.db, { userId: actor.id, topicId: row.topicId, seq: row.seq, readAt: row.createdAt });
   }
-  const message = await presentMessage(tx, row, presentPersonRef(destination));
+  const message = await presentMessage(tx, row);
   await publish(tx, conversationStream(conversationId), 'message:new', message);
 
   const { mentions, quote } = message;

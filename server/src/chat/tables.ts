@@ -1,5 +1,6 @@
 import type { MemberRole } from '@muster/contract';
 import type { Generated } from 'kysely';
+import type { UserRow } from '../directory';
 import { createIndex, createTable, type Flag, type Migrations } from '../platform';
 
 export interface ConversationRow {
@@ -42,6 +43,9 @@ export interface MessageRow {
   editedAt: number | null;
   deleted: Flag;
 }
+
+/** A message with its sender, who is loaded in the same query. */
+export type SentMessage = MessageRow & Pick<UserRow, 'name' | 'photoFileId' | 'isExternal'>;
 
 declare module '../platform/database/store' {
   interface Tables {

@@ -3,7 +3,7 @@ export { v7 as newId } from 'uuid';
 export { readSettings, type Config } from './config';
 export type { Actor, Context, Scope, Tx } from './context';
 export { createIndex, createTable, type Migrations } from './database/migrations';
-export { fetchPage } from './database/paging';
+export { fetchPage, precompilePage } from './database/paging';
 export { precompile } from './database/precompile';
 export * from './database/store';
 export * from './errors';

@@ -1,12 +1,17 @@
 import { EventEmitter } from 'node:events';
 import { HOUR, MINUTE, SECOND } from '@muster/contract';
 import type { Context, Tx } from './context';
-import type { Tables } from './database/store';
+import { precompile } from './database/precompile';
+import type { Db, Tables } from './database/store';
 
 const POLL_MS = SECOND;
 const LEASE_MS = 10 * MINUTE;
 const MAX_ATTEMPTS = 12;
-const BATCH_SIZE = 50;
+const TRANSACTIONS_AT_ONCE = 50;
+/** Mail relays commonly allow only a few connections from one sender. */
+const OUTSIDE_AT_ONCE = 3;
+/** The key of a repeating job's one stored run. */
+export const REPEAT_KEY = 'repeat';
 
 /** Stored timed work. It survives restarts, and one process claims each run. */
 export type Job<Payload> = {
@@ -26,6 +31,22 @@ export type Job<Payload> = {
 
 const wakeUps = new EventEmitter().setMaxListeners(0);
 
+type StoredRun = Tables['jobs'];
+
+const insertRun = (db: Db, { kind, key, runAt, payload }: Omit<StoredRun, 'attempts'>) =>
+  db.insertInto('jobs').values({ kind, key, runAt, payload, attempts: 0 });
+const storeUnlessStored = precompile((db, run: Omit<StoredRun, 'attempts'>) =>
+  insertRun(db, run).onConflict((stored) => stored.columns(['kind', 'key']).doNothing()),
+);
+const storeOrMove = precompile((db, run: Omit<StoredRun, 'attempts'>) =>
+  insertRun(db, run).onConflict((stored) =>
+    stored.columns(['kind', 'key']).doUpdateSet({ runAt: run.runAt, payload: run.payload, attempts: 0 }),
+  ),
+);
+const deleteRun = precompile((db, { kind, key }: Pick<StoredRun, 'kind' | 'key'>) =>
+  db.deleteFrom('jobs').where('kind', '=', kind).where('key', '=', key),
+);
+
 /** One run is stored per key: scheduling again moves it, unless `keepEarlier` leaves a stored one as it is. */
 export async function schedule<Payload>(
   tx: Tx,
@@ -37,23 +58,14 @@ export async function schedule<Payload>(
     keepEarlier,
   }: { key: string; runAt?: number; payload: Payload; keepEarlier?: boolean },
 ): Promise<void> {
-  const run = { runAt, payload: JSON.stringify(payload ?? null), attempts: 0 };
-  await tx.db
-    .insertInto('jobs')
-    .values({ kind: job.kind, key, ...run })
-    .onConflict((stored) => {
-      const sameKey = stored.columns(['kind', 'key']);
-      return keepEarlier ? sameKey.doNothing() : sameKey.doUpdateSet(run);
-    })
-    .execute();
+  const store = keepEarlier ? storeUnlessStored : storeOrMove;
+  await store(tx.db, { kind: job.kind, key, runAt, payload: JSON.stringify(payload ?? null) });
   if (runAt <= tx.now()) tx.afterCommit(() => wakeUps.emit('due'));
 }
 
 export async function unschedule(tx: Tx, job: Job<never>, key: string): Promise<void> {
-  await tx.db.deleteFrom('jobs').where('kind', '=', job.kind).where('key', '=', key).execute();
+  await deleteRun(tx.db, { kind: job.kind, key });
 }
-
-type StoredRun = Tables['jobs'];
 
 /** Moves or deletes a run unless another process got there first, and says whether this one did. */
 async function settle({ db }: Tx, run: StoredRun, next: { runAt: number; attempts: number } | null) {
@@ -99,12 +111,12 @@ async function execute(ctx: Context, job: Job<never>, stored: StoredRun): Promis
 export async function startJobs(ctx: Context, jobs: Job<never>[]) {
   await ctx.write(async (tx) => {
     for (const job of jobs.filter(({ everyMs }) => everyMs)) {
-      await schedule(tx, job, { key: 'repeat', payload: null as never, keepEarlier: true });
+      await schedule(tx, job, { key: REPEAT_KEY, payload: null as never, keepEarlier: true });
     }
   });
   let stopped = false;
 
-  async function runDue(lane: Map<string, Job<never>>) {
+  async function runDue(lane: Map<string, Job<never>>, atOnce: number) {
     while (!stopped && lane.size > 0) {
       const due = await ctx.db
         .selectFrom('jobs')
@@ -112,7 +124,7 @@ export async function startJobs(ctx: Context, jobs: Job<never>[]) {
         .where('runAt', '<=', ctx.now())
         .where('kind', 'in', [...lane.keys()])
         .orderBy('runAt')
-        .limit(BATCH_SIZE)
+        .limit(atOnce)
         .execute();
       if (due.length === 0) return;
       await Promise.all(due.map((run) => execute(ctx, lane.get(run.kind)!, run)));
@@ -122,12 +134,13 @@ export async function startJobs(ctx: Context, jobs: Job<never>[]) {
   // Separate lanes keep a slow mail server from delaying reminders.
   const lanes = [true, false].map((transactional) => {
     const lane = new Map(jobs.filter((job) => 'run' in job === transactional).map((job) => [job.kind, job]));
+    const atOnce = transactional ? TRANSACTIONS_AT_ONCE : OUTSIDE_AT_ONCE;
     let current = Promise.resolve();
     let queued: Promise<void> | undefined;
     return () =>
       (queued ??= current.then(() => {
         queued = undefined;
-        return (current = runDue(lane).catch((err) => ctx.log.error({ err }, 'cannot read timed work')));
+        return (current = runDue(lane, atOnce).catch((err) => ctx.log.error({ err }, 'cannot read timed work')));
       }));
   });
   const wake = () => lanes.forEach((runLane) => void runLane());

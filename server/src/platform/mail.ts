@@ -3,7 +3,7 @@ import type { Scope, Tx } from './context';
 import { schedule, type Job } from './jobs';
 
 /** Plain text only, so what people typed cannot become markup. */
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

@@ -3,14 +3,15 @@ import type { CatchUp, Cursors, ServerEventName, ServerEvents, StreamPosition } 
 import type { Actor, Scope, Tx } from './context';
 import { precompile } from './database/precompile';
 import { batchesOf, inBatches } from './database/store';
-import type { Job } from './jobs';
+import { REPEAT_KEY, schedule, type Job } from './jobs';
 
 const CHANGE_LIFETIME_MS = 14 * DAY;
 /** Past these a client is better served by fetching what it shows than by replaying. */
 const MAX_CHANGES_PER_STREAM = 200;
 const MAX_CHANGES_PER_CATCH_UP = 2000;
-/** Up to here, precompiled single statements beat building a batch. */
+/** Up to here, single statements beat a batch. */
 const FEW = 3;
+const PRUNED_AT_ONCE = 2000;
 
 export interface Feed<Payload> {
   /** These records as the person sees them now. One that they may not see is left out, or marked removed. */
@@ -31,16 +32,24 @@ const raiseCounters = (db: Scope['db'], ids: string[]) =>
     .returning(['id as stream', 'seq']);
 
 const raiseCounter = precompile((db, { stream }: { stream: string }) => raiseCounters(db, [stream]));
-const insertChange = precompile((db, change: { stream: string; seq: number; event: string; id: string; at: number }) =>
-  db
-    .insertInto('changes')
-    .values({ stream: change.stream, seq: change.seq, event: change.event, recordId: change.id, createdAt: change.at }),
+const insertChange = precompile((db, change: { stream: string; event: string; id: string; at: number }) =>
+  db.insertInto('changes').values({
+    stream: change.stream,
+    seq: db.selectFrom('streams').select('seq').where('id', '=', change.stream),
+    event: change.event,
+    recordId: change.id,
+    createdAt: change.at,
+  }),
 );
 
-/** The counter's row stays locked until commit, which is what puts a stream's events in commit order. */
+/**
+ * The counter's row stays locked until commit, which is what puts a stream's events in commit order.
+ * The position's number is filled in by then, so nothing waits for it.
+ */
 async function append(tx: Tx, stream: string, event: string, id: string): Promise<StreamPosition> {
-  const position = (await raiseCounter(tx.db, { stream }))[0]!;
-  await insertChange(tx.db, { ...position, event, id, at: tx.now() });
+  const position = { stream, seq: 0 };
+  raiseCounter.ahead(tx.db, { stream }, ([raised]) => (position.seq = raised!.seq));
+  await insertChange(tx.db, { stream, event, id, at: tx.now() });
   return position;
 }
 
@@ -102,12 +111,23 @@ export async function streamsOf(scope: Scope, actor: Actor): Promise<string[]> {
   return [personStream(actor.id), ...followed.flat()];
 }
 
+const selectHeads = precompile((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('streams').selectAll().where('id', 'in', ids),
+);
+
+const selectChanges = precompile((db, { stream, first, last }: { stream: string; first: number; last: number }) =>
+  db
+    .selectFrom('changes')
+    .select(['event', 'recordId'])
+    .where('stream', '=', stream)
+    .where((row) => row.between('seq', first, last))
+    .orderBy('seq'),
+);
+
 export async function catchUp(scope: Scope, actor: Actor, known: Cursors): Promise<CatchUp> {
   const streams = await streamsOf(scope, actor);
   const cursors: Cursors = Object.fromEntries(streams.map((stream) => [stream, 0]));
-  const heads = await inBatches(streams, (ids) =>
-    scope.db.selectFrom('streams').selectAll().where('id', 'in', ids).execute(),
-  );
+  const heads = await inBatches(streams, (ids) => selectHeads(scope.db, { ids }));
   for (const { id, seq } of heads) cursors[id] = seq;
 
   const reset: string[] = [];
@@ -119,13 +139,7 @@ export async function catchUp(scope: Scope, actor: Actor, known: Cursors): Promi
     const missed = from === undefined ? Infinity : head - from;
     const changes =
       missed > 0 && missed <= Math.min(budget, MAX_CHANGES_PER_STREAM)
-        ? await scope.db
-            .selectFrom('changes')
-            .select(['event', 'recordId'])
-            .where('stream', '=', stream)
-            .where((row) => row.between('seq', head - missed + 1, head))
-            .orderBy('seq')
-            .execute()
+        ? await selectChanges(scope.db, { stream, first: head - missed + 1, last: head })
         : [];
     if (changes.length !== missed) {
       reset.push(stream);
@@ -149,9 +163,18 @@ export const pruneChangesJob: Job<null> = {
   kind: 'pruneChanges',
   everyMs: HOUR / 6,
   async run(tx) {
-    await tx.db
-      .deleteFrom('changes')
+    const expired = tx.db
+      .selectFrom('changes')
+      .select(['stream', 'seq'])
       .where('createdAt', '<', tx.now() - CHANGE_LIFETIME_MS)
-      .execute();
+      .orderBy('createdAt')
+      .limit(PRUNED_AT_ONCE)
+      .$asTuple('stream', 'seq');
+    const { numDeletedRows } = await tx.db
+      .deleteFrom('changes')
+      .where((row) => row(row.refTuple('stream', 'seq'), 'in', expired))
+      .executeTakeFirstOrThrow();
+    // A backlog, as after downtime, goes in turns so that other writes get in between.
+    if (numDeletedRows >= PRUNED_AT_ONCE) await schedule(tx, pruneChangesJob, { key: REPEAT_KEY, payload: null });
   },
 };

@@ -22,7 +22,8 @@ test('a resent message is stored once, arrives live, and counts as unread until 
   await expect.poll(() => weiLive.records('message:new')).toEqual([message]);
   expect(await wei.all(chatRoutes.list)).toMatchObject([{ unreadCount: 1, lastMessage: message }]);
   await weiLive.send(chatCommands.read, { conversationId: group.id, messageId: message.id });
-  await expect.poll(() => weiLive.records('conversation:update')).toMatchObject([{ unreadCount: 0 }]);
+  await expect.poll(() => weiLive.records('readMark:update')).toMatchObject([{ topicId: null, readSeq: 1 }]);
+  expect(await wei.all(chatRoutes.list)).toMatchObject([{ unreadCount: 0 }]);
 });
 
 test('admins add by department and address, a removed member loses access, and the eldest takes over', async () => {

@@ -34,17 +34,16 @@ test('a message stays in its topic, and unread counts are kept per topic on ever
   for (const { id } of [second, first])
     await phone.send(chatCommands.read, { conversationId: group.id, messageId: id });
   await expect
-    .poll(() => laptop.records('conversation:update'))
-    .toMatchObject([
-      {
-        unreadCount: 1,
-        readMarks: [
-          { topicId: null, lastSeq: 1, readSeq: 0 },
-          { topicId: budget.id, lastSeq: 0, readSeq: 0 },
-          { topicId: launch.id, lastSeq: 2, readSeq: 2 },
-        ],
-      },
-    ]);
+    .poll(() => laptop.records('readMark:update'))
+    .toMatchObject([{ conversationId: group.id, topicId: launch.id, readSeq: 2 }]);
+  expect(await wei.call(chatRoutes.get, { params: group })).toMatchObject({
+    unreadCount: 1,
+    readMarks: [
+      { topicId: null, lastSeq: 1, readSeq: 0 },
+      { topicId: budget.id, lastSeq: 0, readSeq: 0 },
+      { topicId: launch.id, lastSeq: 2, readSeq: 2 },
+    ],
+  });
   expect((await ana.call(chatRoutes.get, { params: group })).unreadCount).toBe(0);
 });
 

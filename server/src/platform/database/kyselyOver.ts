@@ -1,16 +1,31 @@
 import { Kysely, type DatabaseConnection, type Dialect, type Driver } from 'kysely';
 import type { Db, Tables } from './store';
 
+export interface Statement {
+  sql: string;
+  parameters: readonly unknown[];
+  /** Its text is known to come again, so it is worth preparing whatever its size. */
+  isHot?: boolean;
+}
+
+/** How an engine runs statements, in its own faster way than Kysely's drivers. */
+export interface Runner {
+  dialect: Omit<Dialect, 'createDriver'>;
+  run(statement: Statement): Promise<{ rows: unknown[]; numAffectedRows?: bigint }>;
+  /** Runs a write in its turn without being waited for. A failure fails the transaction; `onRows` precedes its commit. */
+  runAhead(statement: Statement, onRows?: (rows: unknown[]) => void): void;
+}
+
+const runners = new WeakMap<Db, Runner>();
+export const runnerOf = (db: Db) => runners.get(db)!;
+
 function unsupported(): never {
   throw new Error('Use Store.transact, and page instead of streaming');
 }
 
-/** Kysely as a query builder only. Each engine runs the queries, and its transactions, in its own faster way. */
-export function kyselyOver(
-  dialect: Omit<Dialect, 'createDriver'>,
-  executeQuery: DatabaseConnection['executeQuery'],
-): Db {
-  const connection: DatabaseConnection = { executeQuery, streamQuery: unsupported };
+/** Kysely as a query builder only. */
+export function kyselyOver(runner: Runner): Db {
+  const connection = { executeQuery: runner.run, streamQuery: unsupported } as DatabaseConnection;
   const driver: Driver = {
     init: async () => {},
     acquireConnection: async () => connection,
@@ -20,5 +35,7 @@ export function kyselyOver(
     commitTransaction: unsupported,
     rollbackTransaction: unsupported,
   };
-  return new Kysely<Tables>({ dialect: { ...dialect, createDriver: () => driver } });
+  const db = new Kysely<Tables>({ dialect: { ...runner.dialect, createDriver: () => driver } });
+  runners.set(db, runner);
+  return db;
 }

@@ -1,4 +1,5 @@
-import type pg from 'pg';
+import pg from 'pg';
+import type { Statement } from './kyselyOver';
 
 const MAX_PREPARED = 600;
 /** Queries with more values are batches, whose text differs each time. */
@@ -10,20 +11,26 @@ const STALLED_MS = 10;
 const names = new Map<string, string>();
 
 /** A named statement is parsed and planned once per connection. */
-function nameFor(text: string, values: readonly unknown[]) {
-  const isWorthIt = values.length > 0 && values.length <= MAX_PREPARED_VALUES && names.size < MAX_PREPARED;
-  if (isWorthIt && !names.has(text)) names.set(text, `s${names.size}`);
-  return names.get(text);
+function nameFor({ sql, parameters: { length }, isHot }: Statement) {
+  const isWorthIt = isHot ? names.size < 2 * MAX_PREPARED : length > 0 && length <= MAX_PREPARED_VALUES && names.size < MAX_PREPARED;
+  if (isWorthIt && !names.has(sql)) names.set(sql, `s${names.size}`);
+  return names.get(sql);
 }
 
 /** Sends a query without waiting for earlier ones. Those of one turn of the event loop share a system call. */
-export function send(client: pg.PoolClient, text: string, values: readonly unknown[] = []): Promise<pg.QueryResult> {
+export function send(client: pg.PoolClient, statement: Statement): Promise<pg.QueryResult> {
   const { stream } = client.connection;
   if (stream.writableCorked === 0) {
     stream.cork();
     setImmediate(() => stream.uncork());
   }
-  return client.query({ text, values: values as unknown[], name: nameFor(text, values) });
+  return new Promise((resolve, reject) => {
+    // Given a configuration object instead, pg would copy it property by property.
+    const query = new pg.Query(statement.sql, statement.parameters as unknown[], (error, result) =>
+      error ? reject(error) : resolve(result),
+    );
+    client.query(Object.assign(query, { name: nameFor(statement) }));
+  });
 }
 
 interface Lane {
@@ -50,14 +57,14 @@ export function sharedReads(pool: pg.Pool) {
   }
 
   return {
-    async read(text: string, values: readonly unknown[]): Promise<pg.QueryResult> {
+    async read(statement: Statement): Promise<pg.QueryResult> {
       const now = performance.now();
       const lane =
         lanes.find(({ waiting, activeAt }) => waiting === 0 || now - activeAt < STALLED_MS) ??
         lanes.reduce((best, other) => (other.activeAt > best.activeAt ? other : best));
       if (lane.waiting++ === 0) lane.activeAt = now;
       try {
-        return await send(await (lane.client ??= open(lane)), text, values);
+        return await send(await (lane.client ??= open(lane)), statement);
       } finally {
         lane.waiting--;
         lane.activeAt = performance.now();

@@ -2,7 +2,7 @@ import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql, type
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../errors';
-import { kyselyOver } from './kyselyOver';
+import { kyselyOver, runnerOf, type Runner, type Statement } from './kyselyOver';
 import { send, sharedReads } from './pipelines';
 import { SNAPSHOT_BATCH_SIZE, type Db, type Store } from './store';
 
@@ -17,11 +17,18 @@ const DIALECT: Omit<Dialect, 'createDriver'> = {
   createIntrospector: (db) => new PostgresIntrospector(db),
 };
 
-const over = (run: (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>) =>
-  kyselyOver(DIALECT, async ({ sql, parameters }) => {
-    const { rows, rowCount } = await run(sql, parameters);
-    return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+const over = (run: (statement: Statement) => Promise<pg.QueryResult>, runAhead: Runner['runAhead']) =>
+  kyselyOver({
+    dialect: DIALECT,
+    run: (statement) => run(statement).then(({ rows, rowCount }) => ({ rows, numAffectedRows: BigInt(rowCount ?? 0) })),
+    runAhead,
   });
+
+const plain = (sql: string): Statement => ({ sql, parameters: [] });
+
+function outsideTransaction(): never {
+  throw new Error('A write needs a transaction');
+}
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Store> {
   const types = new pg.TypeOverrides();
@@ -43,24 +50,25 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     throw new OperatorError(`Cannot use the database at MUSTER_DATABASE_URL: ${error.message}.`);
   });
   const reads = sharedReads(pool);
-  const sendAheadIn = new WeakMap<Db, (text: string, values?: unknown[]) => void>();
 
   async function transaction<Result>(begin: string, work: (db: Db) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
-    const db = over((text, values) => send(client, text, values));
     let earlierError: unknown;
-    // PostgreSQL runs statements in order, so there is no need to wait for one whose answer is not used.
-    const sendAhead = (text: string, values?: unknown[]) =>
-      void send(client, text, values).catch((error) => (earlierError ??= error));
-    sendAheadIn.set(db, sendAhead);
+    // PostgreSQL runs statements in order, so there is no need to wait for one whose answer is not used yet.
+    const sendAhead: Runner['runAhead'] = (statement, onRows) =>
+      void send(client, statement).then(
+        ({ rows }) => onRows?.(rows),
+        (error) => (earlierError ??= error),
+      );
+    const db = over((statement) => send(client, statement), sendAhead);
     try {
-      sendAhead(begin);
+      sendAhead(plain(begin));
       const result = await work(db);
-      if ((await send(client, 'commit')).command !== 'COMMIT') throw new Error('The transaction was rolled back');
+      if ((await send(client, plain('commit'))).command !== 'COMMIT') throw new Error('The transaction was rolled back');
       client.release();
       return result;
     } catch (error) {
-      await send(client, 'rollback').then(
+      await send(client, plain('rollback')).then(
         () => client.release(),
         () => client.release(true),
       );
@@ -70,7 +78,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
 
   return {
     engine: 'postgres',
-    db: over(reads.read),
+    db: over(reads.read, outsideTransaction),
     async transact(work) {
       for (let attempt = 1; ; attempt++) {
         try {
@@ -82,7 +90,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
         }
       }
     },
-    lock: async (db, name) => sendAheadIn.get(db)!('select pg_advisory_xact_lock(hashtextextended($1, 0))', [name]),
+    lock: async (db, name) => runnerOf(db).runAhead({ sql: 'select pg_advisory_xact_lock(hashtextextended($1, 0))', parameters: [name] }),
     snapshot: (read) =>
       transaction('begin isolation level repeatable read', async (db) => {
         const tables = await sql<{ relname: string }>`select relname from pg_class

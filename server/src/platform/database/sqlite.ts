@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type Dialect } from 'kysely';
-import { kyselyOver } from './kyselyOver';
+import { kyselyOver, type Statement } from './kyselyOver';
 import { SNAPSHOT_BATCH_SIZE, type Db, type Store } from './store';
 
 const STATEMENT_CACHE_SIZE = 1000;
@@ -18,14 +18,22 @@ const DIALECT: Omit<Dialect, 'createDriver'> = {
 /** Kysely's own driver prepares every query anew and queues reads behind an open transaction. */
 function over(database: Database.Database): Db {
   const statements = new Map<string, Database.Statement>();
-  return kyselyOver(DIALECT, async ({ sql, parameters }) => {
+  function runNow({ sql, parameters }: Statement) {
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
       statements.set(sql, (statement = database.prepare(sql)));
     }
-    if (statement.reader) return { rows: statement.all(parameters) as never[] };
+    if (statement.reader) return { rows: statement.all(parameters) };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+  return kyselyOver({
+    dialect: DIALECT,
+    run: async (statement) => runNow(statement),
+    runAhead(statement, onRows) {
+      const { rows } = runNow(statement);
+      onRows?.(rows);
+    },
   });
 }
 

@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MAX_FILE_BYTES, MAX_JSON_BYTES } from '@muster/contract';
 import fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -12,6 +11,7 @@ import type { RequestLimits } from '../rateLimits';
 import { FILES_COOKIE, type RouteHandler } from './handlers';
 import { describeApi } from './openapi';
 import { probeHandlers, serveMetrics } from './probes';
+import { sendSecurityHeaders } from './securityHeaders';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -67,19 +67,7 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
 
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound('address'), request, reply));
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        frameAncestors: ["'none'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  sendSecurityHeaders(app);
   if (metrics) serveMetrics(app, ctx, metrics);
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 } });

@@ -70,7 +70,7 @@ export async function goTo(page, destination) {
   await press(page, destination);
 }
 
-export async function expectAccessible(page) {
+async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);

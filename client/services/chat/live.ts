@@ -5,7 +5,15 @@ import { tray } from '@/services/push/tray';
 import { onServerEvent } from '@/services/realtime/events';
 import { removeStored } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
-import { cachedChat, draftPrefix, forgetChat, storeChat, storeMessage, storeReadMark, storeRevision } from './chatCache';
+import {
+  cachedChat,
+  draftPrefix,
+  forgetChat,
+  storeChat,
+  storeMessage,
+  storeReadMark,
+  storeRevision,
+} from './chatCache';
 import { messageOutbox } from './messageOutbox';
 
 /** Removes all that this device holds of a chat that the person has left or been removed from. */

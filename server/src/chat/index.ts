@@ -19,7 +19,12 @@ export const chat: Feature = {
   routes,
   commands,
   listeners,
-  feeds: { 'conversation:update': conversationFeed, 'message:new': messageFeed, 'message:update': messageFeed, 'readMark:update': readMarkFeed },
+  feeds: {
+    'conversation:update': conversationFeed,
+    'message:new': messageFeed,
+    'message:update': messageFeed,
+    'readMark:update': readMarkFeed,
+  },
   fileHolders: { message: async (scope, actor, id) => (await findMessage(scope, actor, id)) !== undefined },
   streamsOf: async (scope, actor) => (await conversationIdsOf(scope, actor)).map(conversationStream),
 };

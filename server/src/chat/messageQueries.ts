@@ -13,9 +13,7 @@ const quoteOf = (row: SentMessage): Message['quote'] => ({
   excerpt: excerptOf({ body: row.body, attachments: JSON.parse(row.attachments), deleted: row.deleted === 1 }),
 });
 
-const selectById = precompile((db, { ids }: { ids: string[] }) =>
-sentMessages(db)    .where('messages.id', 'in', ids),
-);
+const selectById = precompile((db, { ids }: { ids: string[] }) => sentMessages(db).where('messages.id', 'in', ids));
 
 export const messagesById = ({ db }: Scope, ids: (string | null)[]): Promise<SentMessage[]> =>
   inBatches([...new Set(ids.filter((id) => id !== null))], (batch) => selectById(db, { ids: batch }));

@@ -11,36 +11,13 @@ import {
 } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { queueMail } from '../../src/platform';
-import { apiClient } from '../support/apiClient';
+import { cluster } from '../support/cluster';
 import { createGroup } from '../support/groups';
 import { mailbox } from '../support/mailbox';
 import { startMixedWrites } from '../support/mixedWrites';
 import { createDatabase, startPostgres } from '../support/postgres';
 import { end, serveProcess } from '../support/processes';
-import { startRedis } from '../support/redis';
 import { startS3 } from '../support/s3';
-import { emptyStore, scratchFolder, testServer } from '../support/testServer';
-
-/** Three servers started at once on an empty database, each with a data folder of its own. One runs in this process. */
-async function cluster(more = {}) {
-  const redis = await startRedis();
-  onTestFinished(redis.stop);
-  const env = {
-    ...(await emptyStore()),
-    MUSTER_REDIS_URL: redis.url,
-    MUSTER_SECRET_KEY: randomBytes(32).toString('hex'),
-    MUSTER_LOG_LEVEL: 'silent',
-    ...more,
-  };
-  async function another() {
-    const served = await serveProcess({ ...env, MUSTER_DATA_DIR: scratchFolder() });
-    onTestFinished(() => end(served.child));
-    return served;
-  }
-  const [home, ...others] = await Promise.all([testServer({ env }), another(), another()]);
-  const via = (person, { url }) => apiClient(() => url, person.token);
-  return { redis, home, others, another, via };
-}
 
 const say = (live, group, body) => live.send(chatCommands.send, { conversationId: group.id, clientId: body, body });
 

@@ -32,12 +32,16 @@ function narrowToPage<Schema, From extends keyof Schema, Row>(
   after?: Bindings,
 ) {
   const columns = Object.keys(by).map((column) => sql.ref(column));
-  const first = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query).limit(sql.lit(limit + 1));
+  const first = columns
+    .reduce((ordered, column) => ordered.orderBy(column, direction), query)
+    .limit(sql.lit(limit + 1));
   if (!after) return first;
   const values = Object.entries(by).map(([column, type]) =>
     type === 'number' ? sql`cast(${after[`after ${column}`]} as bigint)` : sql`${after[`after ${column}`]}`,
   );
-  return first.where(sql<SqlBool>`(${sql.join(columns)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${sql.join(values)})`);
+  return first.where(
+    sql<SqlBool>`(${sql.join(columns)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${sql.join(values)})`,
+  );
 }
 
 function asPage<Row>(rows: Row[], { by }: Ordering, limit: number): Page<Row> {
@@ -66,7 +70,8 @@ export function precompilePage<Values extends Bindings, Schema, From extends key
   return async (db: Db, values: Values, { cursor, limit }: PageQuery): Promise<Page<Row>> => {
     const variant = `${limit} ${Boolean(cursor)}`;
     if (!variants.has(variant)) {
-      const paged = (db: Db, slots: Values) => narrowToPage(build(db, slots), ordering, limit, cursor ? slots : undefined);
+      const paged = (db: Db, slots: Values) =>
+        narrowToPage(build(db, slots), ordering, limit, cursor ? slots : undefined);
       variants.set(variant, precompile(paged));
     }
     const rows = await variants.get(variant)!(db, cursor ? { ...values, ...readCursor(cursor, ordering) } : values);

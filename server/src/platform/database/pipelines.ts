@@ -12,7 +12,9 @@ const names = new Map<string, string>();
 
 /** A named statement is parsed and planned once per connection. */
 function nameFor({ sql, parameters: { length }, isHot }: Statement) {
-  const isWorthIt = isHot ? names.size < 2 * MAX_PREPARED : length > 0 && length <= MAX_PREPARED_VALUES && names.size < MAX_PREPARED;
+  const isWorthIt = isHot
+    ? names.size < 2 * MAX_PREPARED
+    : length > 0 && length <= MAX_PREPARED_VALUES && names.size < MAX_PREPARED;
   if (isWorthIt && !names.has(sql)) names.set(sql, `s${names.size}`);
   return names.get(sql);
 }

@@ -64,7 +64,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     try {
       sendAhead(plain(begin));
       const result = await work(db);
-      if ((await send(client, plain('commit'))).command !== 'COMMIT') throw new Error('The transaction was rolled back');
+      if ((await send(client, plain('commit'))).command !== 'COMMIT')
+        throw new Error('The transaction was rolled back');
       client.release();
       return result;
     } catch (error) {
@@ -90,7 +91,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
         }
       }
     },
-    lock: async (db, name) => runnerOf(db).runAhead({ sql: 'select pg_advisory_xact_lock(hashtextextended($1, 0))', parameters: [name] }),
+    lock: async (db, name) =>
+      runnerOf(db).runAhead({ sql: 'select pg_advisory_xact_lock(hashtextextended($1, 0))', parameters: [name] }),
     snapshot: (read) =>
       transaction('begin isolation level repeatable read', async (db) => {
         const tables = await sql<{ relname: string }>`select relname from pg_class

@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 
 /** Parts of libraries that the app never runs, but that Metro would bundle: by the importing package, what it imports. */
 const UNUSED = {
+  // Requests go through XMLHttpRequest.
+  axios: /^\.\/fetch\.js$/,
+  // Lists are FlashLists, and the rest have parts of our own in components/ui.
+  'react-native-web':
+    /\/(FlatList|SectionList|VirtualizedList|Animated(Flat|Section)List|CheckBox|Picker|ProgressBar|Switch|Touchable(Highlight)?)$/,
   // Nine icon sets for the stock toasts, which Muster replaces with its own.
   'toastify-react-native': /^react-native-vector-icons\//,
   // Messages in languages other than English, and tools that turn schemas into other things.

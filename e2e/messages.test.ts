@@ -82,31 +82,29 @@ test('a photo is compressed and a file shows as a card, and a removed member kee
 test('older history loads without moving the list, and links open messages near and far', async () => {
   const { server, ana, wei, group, path } = await depot();
   const live = await ana.connect();
-  const sent = await Promise.all(Array.from({ length: 160 }, (_, at) => say(live, group, `Line ${at + 1}`)));
+  const sent = await Promise.all(Array.from({ length: 560 }, (_, at) => say(live, group, `Line ${at + 1}`)));
   const page = await signedInPage(server, wei, 'phone', `${path}?messageId=${sent[2].id}`);
   await see(page, 'Line 3');
   await checkpoint(page, 'earlier-message');
   await press(page, 'Close earlier message');
-  await page.goto(`/app${path}?messageId=${sent[134].id}`);
+  await page.goto(`/app${path}?messageId=${sent[434].id}`);
   const topOf = async (line) => (await text(page, line).boundingBox()).y;
-  await expect.poll(async () => Math.abs((await topOf('Line 135')) - 430)).toBeLessThan(100);
+  await expect.poll(async () => Math.abs((await topOf('Line 435')) - 430), { timeout: 20_000 }).toBeLessThan(100);
 
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await page.route(/messages\?.*cursor=/, (route) => held.then(() => route.continue()));
   await page.mouse.move(200, 400);
-  await expect.poll(() => page.mouse.wheel(0, -5000).then(() => text(page, 'Line 111').count())).toBe(1);
-  await page.waitForTimeout(300);
-  const before = await topOf('Line 112');
+  await expect.poll(() => page.mouse.wheel(0, -5000).then(() => topOf('Line 411'))).toBeGreaterThan(180);
+  const before = await topOf('Line 412');
   release();
-  await see(page, 'Line 110');
-  await page.waitForTimeout(300);
-  expect(Math.abs((await topOf('Line 112')) - before)).toBeLessThan(2);
+  await see(page, 'Line 410');
+  expect(Math.abs((await topOf('Line 412')) - before)).toBeLessThan(2);
 
   await say(live, group, 'Newest');
   const unread = async () => (await wei.call(chatRoutes.get, { params: group })).unreadCount;
-  await page.waitForTimeout(300);
-  expect([Math.abs((await topOf('Line 112')) - before) < 2, await unread()]).toEqual([true, 1]);
+  await see(page, 'Newest');
+  expect([Math.abs((await topOf('Line 412')) - before) < 2, await unread()]).toEqual([true, 1]);
   await press(page, 'Go to latest');
   await expect.poll(unread).toBe(0);
   await expect.poll(() => topOf('Newest')).toBeLessThan(780);

@@ -1,4 +1,5 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
+import { usePath } from '@/stores/path';
 import { useWide } from './useWide';
 
 /** Opens a path with its tab's list beneath it, so that Back leads somewhere even after a deep link. */
@@ -6,12 +7,12 @@ export const openPath = (path: string) => router.navigate(path, { withAnchor: tr
 
 /** For the rows of a list. Beside the list, a row replaces the open detail instead of stacking on it. */
 export function useOpen() {
-  const pathname = usePathname();
   const wide = useWide();
-  const [, section, detail] = pathname.split('/');
+  const besideList = usePath(({ path }) => (wide ? path : ''));
+  const [, section, detail] = besideList.split('/');
   return {
-    isOpen: (path: string) => wide && (pathname === path || pathname.startsWith(`${path}/`)),
-    open: (path: string) => (wide && detail && path.startsWith(`/${section}/`) ? router.replace(path) : openPath(path)),
+    isOpen: (path: string) => besideList === path || besideList.startsWith(`${path}/`),
+    open: (path: string) => (detail && path.startsWith(`/${section}/`) ? router.replace(path) : openPath(path)),
   };
 }
 

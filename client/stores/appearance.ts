@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { storedValue } from '@/services/storage/storedValue';
 
-export type SchemeChoice = 'system' | 'light' | 'dark';
+type SchemeChoice = 'system' | 'light' | 'dark';
 
 const stored = storedValue<SchemeChoice>('device:scheme');
 

@@ -7,14 +7,18 @@ import { watchActivity } from '@/services/session/activity';
 import { useIntendedPath } from '@/stores/intendedPath';
 import { useSession } from '@/stores/session';
 
+function ToSignIn({ thenReturn }: { thenReturn: boolean }) {
+  const [href] = useState(useUnstableGlobalHref());
+  useEffect(() => useIntendedPath.setState({ path: thenReturn ? href : null }), [thenReturn, href]);
+  return <Redirect href="/sign-in" />;
+}
+
 export default function AfterSignIn() {
   const userId = useSession((state) => state.user?.id);
-  const href = useUnstableGlobalHref();
   // Only a link followed while signed out is kept: the next person must not land where the last one left off.
-  const [arrival] = useState(userId ? null : href);
-  useEffect(() => useIntendedPath.setState({ path: arrival }), [arrival]);
+  const [arrivedSignedOut] = useState(!userId);
   useEffect(() => (userId ? watchActivity() : undefined), [userId]);
-  if (!userId) return <Redirect href="/sign-in" />;
+  if (!userId) return <ToSignIn thenReturn={arrivedSignedOut} />;
   return (
     <Fragment key={userId}>
       <SignedInTabs />

@@ -1,12 +1,11 @@
 import { MESSAGE_DELETED } from '@muster/contract';
-
 import { memo } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { RichText } from '@/components/mentions';
 import { TaskChatCard } from '@/components/tasks/TaskChatCard';
-import { Avatar, IconButton, Text, Touchable } from '@/components/ui';
+import { Avatar, Holdable, IconButton, Text, Touchable } from '@/components/ui';
 import type { ShownMessage } from '@/hooks/chat/useChatHistory';
 import { retryEntry, type OutboxEntry } from '@/services/offline/outbox';
 import { formatClock } from '@/utils/dates';
@@ -58,21 +57,9 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
   const status = message.unsent
     ? !message.unsent.problem && 'sending'
     : joinDetails(when ?? formatClock(message.createdAt), message.editedAt && !deleted && 'edited');
-  function openMenuUnlessOnLink(event: MouseEvent) {
-    if (event.target instanceof HTMLAnchorElement) return;
-    event.preventDefault();
-    openMenu();
-  }
-  const isWeb = Platform.OS === 'web';
   return (
     // Not a button, since it holds links and buttons: a keyboard gets "…", and a screen reader an action on the name.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onLongPress={openMenu}
-      {...(isWeb && { onContextMenu: openMenuUnlessOnLink })}
-      className={`group flex-row gap-3 px-4 py-2 web:cursor-auto web:outline-none ${isMarked ? 'bg-field' : ''}`}
-    >
+    <Holdable onLongPress={openMenu} className={`group flex-row gap-3 px-4 py-2 ${isMarked ? 'bg-field' : ''}`}>
       <Avatar of={sender} size={40} />
       <View className="max-w-[760px] flex-1 gap-1">
         <View className="flex-row items-center gap-2">
@@ -98,11 +85,11 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
           <Content message={message} onQuote={onQuote} />
         )}
       </View>
-      {isWeb && !deleted && (
+      {Platform.OS === 'web' && !deleted && (
         <View className="absolute right-2 top-0 rounded-full bg-field opacity-0 focus-within:opacity-100 group-hover:opacity-100">
           <IconButton name="more-horiz" label="Message actions" colour="muted" onPress={openMenu} />
         </View>
       )}
-    </Pressable>
+    </Holdable>
   );
 });

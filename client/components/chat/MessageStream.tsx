@@ -1,27 +1,15 @@
 import type { Chat } from '@muster/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { Button, IconButton, Loaded, Placeholder, Text } from '@/components/ui';
-import type { ChatHistory, ShownMessage, StreamRow } from '@/hooks/chat/useChatHistory';
+import type { ChatHistory, ShownMessage } from '@/hooks/chat/useChatHistory';
 import { useMarkRead } from '@/hooks/chat/useMarkRead';
 import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/utils/dates';
 import { EarlierMessage } from './EarlierMessage';
 import { MessageLine } from './MessageLine';
-
-const FROM_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
-
-/** For 100 ms after its first layout, FlashList keeps returning to the position that it started at. */
-const SETTLE_MS = 150;
-
-const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y < 1.5 * height;
+import { MessageScroller, type ScrollerHandle } from './MessageScroller';
 
 function DayHeading({ day }: { day: string }) {
   return (
@@ -44,29 +32,23 @@ interface Props {
 }
 
 export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Props) {
-  const { rows, items, hasNextPage, isFetchingNextPage, fetchNextPage } = history;
-  const list = useRef<FlashListRef<StreamRow>>(null);
-  const [isLaidOut, setLaidOut] = useState(false);
+  const { rows, items, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = history;
+  const scroller = useRef<ScrollerHandle>(null);
   const [isAtEnd, setAtEnd] = useState(true);
   useMarkRead(chat, topicId, items, isAtEnd);
 
-  const linked = linkedId ? rows.find(({ message }) => message?.id === linkedId) : undefined;
+  const linkedKey = linkedId && rows.find(({ message }) => message?.id === linkedId)?.key;
   const [quoteTaps, setQuoteTaps] = useState(0);
   const onQuote = useCallback((messageId: string) => {
     router.setParams({ messageId });
     setQuoteTaps((count) => count + 1);
   }, []);
-  const showLinked = useEffectEvent(() => linked && list.current?.scrollToItem({ item: linked, viewPosition: 0.5 }));
-  useEffect(() => {
-    const timer = isLaidOut ? setTimeout(() => showLinked(), SETTLE_MS) : undefined;
-    return () => clearTimeout(timer);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
-  }, [linked?.key, quoteTaps, isLaidOut]);
+  const target = useMemo(() => (linkedKey ? { key: linkedKey, quoteTaps } : undefined), [linkedKey, quoteTaps]);
 
   const last = rows.at(-1);
   const justWritten = last?.message?.unsent && last.key;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd({ animated: false });
+    if (justWritten) scroller.current?.scrollToEnd();
   }, [justWritten]);
 
   if (rows.length === 0) {
@@ -79,46 +61,43 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
   const loadEarlier = () => hasNextPage && !isFetchingNextPage && fetchNextPage();
   return (
     <View className="flex-1">
-      {linkedId && !linked && !history.isPending && (
-        <EarlierMessage id={linkedId} conversationId={chat.id} onMenu={onMenu} onQuote={onQuote} />
+      {linkedId && !linkedKey && !history.isPending && (
+        <EarlierMessage id={linkedId} conversationId={chat.id} history={history} onMenu={onMenu} onQuote={onQuote} />
       )}
-      <FlashList
-        ref={list}
-        data={rows}
-        tabIndex={0}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => (row.message ? 'message' : 'day')}
-        renderItem={({ item }) =>
-          item.message ? (
-            <MessageLine message={item.message} isMarked={item === linked} onMenu={onMenu} onQuote={onQuote} />
+      <MessageScroller
+        ref={scroller}
+        rows={rows}
+        renderRow={(row) =>
+          row.message ? (
+            <MessageLine message={row.message} isMarked={row.key === linkedKey} onMenu={onMenu} onQuote={onQuote} />
           ) : (
-            <DayHeading day={item.day} />
+            <DayHeading day={row.day} />
           )
         }
-        maintainVisibleContentPosition={FROM_BOTTOM}
-        // Always the same height, so that nothing moves when the last page arrives.
-        ListHeaderComponent={
+        header={
+          // Always the same height, so that nothing moves when the last page arrives.
           <View className="h-12 justify-center">
             {hasNextPage && (
-              <Button kind="plain" label="Earlier messages" busy={isFetchingNextPage} onPress={loadEarlier} />
+              <Button
+                kind="plain"
+                label={isFetchNextPageError ? 'Earlier messages did not load. Retry' : 'Earlier messages'}
+                busy={isFetchingNextPage}
+                onPress={loadEarlier}
+              />
             )}
           </View>
         }
-        ListFooterComponent={<View className="h-2" />}
-        onStartReached={loadEarlier}
-        onStartReachedThreshold={1}
-        onLoad={() => setLaidOut(true)}
-        onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
+        target={target}
+        onNearStart={() => !isFetchNextPageError && loadEarlier()}
+        onNearEnd={setAtEnd}
       />
       {!isAtEnd && (
-        <View className="absolute bottom-3 right-4 rounded-full bg-filled">
+        <View className="absolute bottom-3 right-4 rounded-full border border-track bg-base">
           <IconButton
             name="arrow-downward"
             label="Go to latest"
-            colour="white"
-            onPress={() => list.current?.scrollToEnd({ animated: false })}
+            colour="link"
+            onPress={() => scroller.current?.scrollToEnd()}
           />
         </View>
       )}

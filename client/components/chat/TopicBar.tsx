@@ -19,8 +19,10 @@ export function TopicBar({ group, topicId }: { group: Chat; topicId: string | nu
 
   // A link, or the list of all topics, can choose a pill that is out of view.
   const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const offset = offsets[topicId ?? GENERAL] ?? 0;
-  useEffect(() => void bar.current?.scrollTo({ x: offset < ALWAYS_IN_VIEW ? 0 : offset - LEAD_IN }), [offset]);
+  const offset = offsets[topicId ?? GENERAL];
+  useEffect(() => {
+    if (offset !== undefined) bar.current?.scrollTo({ x: offset < ALWAYS_IN_VIEW ? 0 : offset - LEAD_IN });
+  }, [offset]);
 
   function open(id: string | null) {
     setSheet(undefined);

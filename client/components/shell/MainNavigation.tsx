@@ -1,51 +1,73 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { router, usePathname } from 'expo-router';
 import { ScrollView, View } from 'react-native';
-import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
+import { signOutWithWarning } from '@/components/settings/signOutWithWarning';
+import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { useTabBadges } from '@/hooks/useTabBadges';
 import { useWide } from '@/hooks/useWide';
 import { MORE, useDestinations, type Destination } from './destinations';
 
+interface ItemProps {
+  role?: 'link';
+  label: string;
+  icon: IconName;
+  isCurrent?: boolean;
+  count?: number;
+  onPress(): void;
+}
+
+function Item({ label, icon, isCurrent, count = 0, ...touchable }: ItemProps) {
+  const tone = isCurrent ? 'link' : 'muted';
+  return (
+    <Touchable
+      {...touchable}
+      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-current={isCurrent ? 'page' : undefined}
+      className={`min-h-14 items-center justify-center gap-1 ${useWide() ? 'py-2.5 web:hover:bg-card' : 'flex-1'}`}
+    >
+      <View>
+        <Icon name={icon} size={26} colour={tone} />
+        <View className="absolute -top-1 left-4">
+          <CountBadge count={count} />
+        </View>
+      </View>
+      <Text size="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** Five tabs at the foot of a phone; a rail with every destination on a wide screen. */
-export function MainNavigation({ navigation, insets }: BottomTabBarProps) {
+export function MainNavigation(props: BottomTabBarProps) {
+  const [, section = '', detail] = usePathname().split('/');
+  // A phone gives a detail screen its whole height.
+  return useWide() || !detail ? <Bar {...props} section={section} hasDetail={!!detail} /> : null;
+}
+
+function Bar({ navigation, insets, section, hasDetail }: BottomTabBarProps & { section: string; hasDetail: boolean }) {
   const wide = useWide();
   const destinations = useDestinations();
   const badges = useTabBadges();
-  const [, section = '', detail] = usePathname().split('/');
-  // A phone gives a detail screen its whole height.
-  if (!wide && detail) return null;
-
   const underMore = destinations.some(({ name, place }) => name === section && place === 'more');
   const current = !wide && underMore ? MORE.name : section;
 
-  function item({ name, label, icon, activeIcon = icon }: Destination) {
-    const isCurrent = name === current;
-    const count = badges[name] ?? 0;
-    return (
-      <Touchable
-        key={name}
-        role="link"
-        aria-label={count > 0 ? `${label}, ${count}` : label}
-        aria-current={isCurrent ? 'page' : undefined}
-        onPress={() => (name === section && detail ? router.dismissTo(`/${name}`) : navigation.navigate(name))}
-        className={`min-h-14 items-center justify-center gap-1 ${wide ? 'py-2.5 web:hover:bg-card' : 'flex-1'}`}
-      >
-        <View>
-          <Icon name={isCurrent ? activeIcon : icon} size={26} colour={isCurrent ? 'link' : 'muted'} />
-          <View className="absolute -top-1 left-4">
-            <CountBadge count={count} />
-          </View>
-        </View>
-        <Text size="label" tone={isCurrent ? 'link' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {label}
-        </Text>
-      </Touchable>
-    );
-  }
+  const item = ({ name, label, icon, activeIcon = icon }: Destination) => (
+    <Item
+      key={name}
+      role="link"
+      label={label}
+      icon={name === current ? activeIcon : icon}
+      isCurrent={name === current}
+      count={badges[name]}
+      onPress={() => (name === section && hasDetail ? router.dismissTo(`/${name}`) : navigation.navigate(name))}
+    />
+  );
 
   return wide ? (
     <View role="navigation" className="w-24 bg-base" style={{ paddingTop: insets.top + 4 }}>
       <ScrollView>{destinations.map(item)}</ScrollView>
+      <Item label="Sign out" icon="logout" onPress={signOutWithWarning} />
     </View>
   ) : (
     <View role="navigation" className="flex-row bg-base" style={{ paddingBottom: insets.bottom }}>

@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+import { signOutWithWarning } from '@/components/settings/signOutWithWarning';
 import { Icon, Row, Screen } from '@/components/ui';
 import { openPath } from '@/hooks/useOpen';
 import { useDestinations } from './destinations';
@@ -18,6 +19,7 @@ export function MoreList() {
             onPress={() => openPath(`/${name}`)}
           />
         ))}
+        <Row title="Sign out" leading={<Icon name="logout" colour="danger" />} onPress={signOutWithWarning} />
       </ScrollView>
     </Screen>
   );

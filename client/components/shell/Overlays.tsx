@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toastify from 'toastify-react-native';
 import { Button, Icon, Sheet, Text } from '@/components/ui';
+import { TopLayer } from '@/components/ui/TopLayer';
 import type { ToastAction } from '@/services/toast';
 import { usePrompts } from '@/stores/prompts';
 
@@ -17,7 +18,7 @@ function drawToast({ type, text1, props, hide }: ToastContent) {
   return (
     <View
       role="alert"
-      className="mx-4 min-h-12 max-w-[480px] flex-row items-center gap-2 rounded-xl border border-track bg-base pl-3 pr-1"
+      className="mx-4 web:pointer-events-auto min-h-12 max-w-[480px] flex-row items-center gap-2 rounded-xl border border-track bg-base pl-3 pr-1"
     >
       <Icon
         name={type === 'error' ? 'error-outline' : 'check-circle-outline'}
@@ -38,9 +39,11 @@ export function Overlays() {
   const { bottom } = useSafeAreaInsets();
   return (
     <>
-      <Toastify useModal={false} config={TOASTS} position="bottom" bottomOffset={bottom + 76} />
+      <TopLayer>
+        <Toastify useModal={false} config={TOASTS} position="bottom" bottomOffset={bottom + 76} />
+      </TopLayer>
       {question && (
-        <Sheet title={question.title} onClose={() => question.answer(false)}>
+        <Sheet interrupts title={question.title} onClose={() => question.answer(false)}>
           {!!question.message && <Text tone="muted">{question.message}</Text>}
           <View className="flex-row gap-3">
             <Button kind="secondary" label="Cancel" className="flex-1" onPress={() => question.answer(false)} />

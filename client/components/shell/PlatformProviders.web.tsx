@@ -1,3 +1,4 @@
+import '@/theme/web.css';
 import { useEffect, type ReactNode } from 'react';
 import { usePalette, useScheme } from '@/theme';
 

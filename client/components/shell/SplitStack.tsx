@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Placeholder, type IconName } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
+import { PausedWhenCovered } from './PausedWhenCovered';
+
+const STACK_OPTIONS = { headerShown: false };
+const pausing = ({ children }: { children: ReactNode }) => <PausedWhenCovered>{children}</PausedWhenCovered>;
 
 /** A tab's layout: one stack on a phone, and from 900 px the list with the stack beside it. */
 export function SplitStack({ list, listWidth = 400 }: { list?: ReactNode; listWidth?: number }) {
@@ -11,11 +15,11 @@ export function SplitStack({ list, listWidth = 400 }: { list?: ReactNode; listWi
     <View className="flex-1 flex-row">
       {showsList && (
         <View className="max-w-[42%] border-r border-hairline" style={{ width: listWidth }}>
-          {list}
+          <PausedWhenCovered>{list}</PausedWhenCovered>
         </View>
       )}
       <View className="flex-1">
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={STACK_OPTIONS} screenLayout={pausing} />
       </View>
     </View>
   );

@@ -93,6 +93,8 @@ interface Props {
   placeholder?: string;
   error?: string;
   hint?: string;
+  /** The day whose month is shown while there is no value. */
+  opensAt?: string | null;
   /** Quick choices, as days from today. */
   shortcuts?: Record<string, number>;
 }
@@ -100,6 +102,7 @@ interface Props {
 export function DateField({
   value,
   onChange,
+  opensAt,
   placeholder = 'Choose a date',
   shortcuts = { Today: 0, Tomorrow: 1 },
   ...frame
@@ -117,7 +120,7 @@ export function DateField({
         icon="event"
         value={value && formatDate(value)}
         placeholder={placeholder}
-        onPress={() => setMonth((value ?? today).slice(0, 7))}
+        onPress={() => setMonth((value ?? opensAt ?? today).slice(0, 7))}
         onClear={() => onChange(null)}
       />
       {month && (

@@ -1,12 +1,13 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePalette, type ColourName } from '@/theme';
+import type { ColourName } from '@/theme';
+import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   colour?: ColourName | 'white' | 'black';
@@ -14,16 +15,7 @@ interface IconProps {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 24, colour = 'muted' }: IconProps) {
-  const palette = usePalette();
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons
-        name={name}
-        size={size}
-        color={colour === 'white' || colour === 'black' ? colour : palette[colour]}
-      />
-    </View>
-  );
+  return <Glyph name={name} size={size} colour={colour} />;
 }
 
 interface IconButtonProps extends IconProps {

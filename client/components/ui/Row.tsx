@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label' | 'onLongPress'> {
+interface Props extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'onLongPress'> {
   title: string;
   /** Beside the title, such as the External badge. */
   titleExtra?: ReactNode;

@@ -1,27 +1,40 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
 import { PaletteScope } from '@/theme';
 import { IconButton } from './Icon';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Text } from './Text';
+import { TopLayer } from './TopLayer';
 
 interface Props {
   title: string;
   onClose(): void;
   /** Takes a fixed height and does not scroll or pad, for content that holds a list of its own. */
   tall?: boolean;
+  /** May open while an unrelated sheet is open, as a question does. */
+  interrupts?: boolean;
   children: ReactNode;
 }
 
+/** iOS presents one of two unrelated modals only, so there the one that interrupts is drawn over the whole window. */
+function Layer({ title, onClose, interrupts, children }: Props) {
+  if (interrupts && Platform.OS === 'ios') return <TopLayer modal>{children}</TopLayer>;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
 /** Rises from the bottom of a phone, and is a dialog on a wide screen. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, tall, children }: Props) {
+export function Sheet({ title, onClose, tall, interrupts, children }: Props) {
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
   const shape = wide ? 'w-[460px] rounded-[20px]' : 'rounded-t-[20px]';
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer title={title} onClose={onClose} interrupts={interrupts}>
       <PaletteScope>
         <KeyboardRoom>
           <View className={`flex-1 ${wide ? 'items-center justify-center' : 'justify-end'}`}>
@@ -52,6 +65,6 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           </View>
         </KeyboardRoom>
       </PaletteScope>
-    </Modal>
+    </Layer>
   );
 }

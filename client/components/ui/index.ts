@@ -16,4 +16,4 @@ export { PageHeader, Screen, ScrollBody } from './Screen';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { Text, type Tone } from './Text';
-export { Touchable } from './Touchable';
+export { Holdable, Touchable } from './Touchable';

@@ -9,7 +9,7 @@ export interface MentionDraft {
   people: Named[];
 }
 
-export type TextPiece = { text: string; url?: string; personId?: string };
+type TextPiece = { text: string; url?: string; personId?: string };
 
 const BRACKETED = String.raw`\([^\s<>()]*\)`;
 /** Closing punctuation belongs to the sentence, but a pair of brackets may belong to the address. */

@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { View, type NativeScrollEvent } from 'react-native';
+import type { StreamRow } from '@/hooks/chat/useChatHistory';
+
+export interface ScrollerHandle {
+  scrollToEnd(): void;
+}
+
+export interface ScrollerProps {
+  /** Oldest first. */
+  rows: StreamRow[];
+  renderRow(row: StreamRow): ReactElement;
+  header: ReactElement;
+  /** A row to bring to the middle, each time that this object changes. */
+  target?: { key: string };
+  onNearStart(): void;
+  onNearEnd(isNear: boolean): void;
+  ref: Ref<ScrollerHandle>;
+}
+
+const FROM_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+/** For 100 ms after its first layout, FlashList keeps returning to the position that it started at. */
+const SETTLE_MS = 150;
+
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y < 1.5 * height;
+
+/** A list that starts at its end, and holds still when rows are added above. */
+export function MessageScroller({ rows, renderRow, header, target, onNearStart, onNearEnd, ref }: ScrollerProps) {
+  const list = useRef<FlashListRef<StreamRow>>(null);
+  const [isLaidOut, setLaidOut] = useState(false);
+  useImperativeHandle(ref, () => ({ scrollToEnd: () => list.current?.scrollToEnd({ animated: false }) }), []);
+
+  const showTarget = useEffectEvent(() => {
+    const item = rows.find(({ key }) => key === target?.key);
+    if (item) list.current?.scrollToItem({ item, viewPosition: 0.5 });
+  });
+  useEffect(() => {
+    const timer = isLaidOut && target ? setTimeout(() => showTarget(), SETTLE_MS) : undefined;
+    return () => clearTimeout(timer);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
+  }, [target, isLaidOut]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => (row.message ? 'message' : 'day')}
+      renderItem={({ item }) => renderRow(item)}
+      maintainVisibleContentPosition={FROM_BOTTOM}
+      ListHeaderComponent={header}
+      ListFooterComponent={<View className="h-2" />}
+      onStartReached={onNearStart}
+      onStartReachedThreshold={1}
+      onLoad={() => setLaidOut(true)}
+      onScroll={({ nativeEvent }) => onNearEnd(isNearEnd(nativeEvent))}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

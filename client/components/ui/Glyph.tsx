@@ -1,0 +1,13 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { View } from 'react-native';
+import { usePalette } from '@/theme';
+import type { IconProps } from './Icon';
+
+export function Glyph({ name, size, colour }: Required<IconProps>) {
+  const colours = { ...usePalette(), white: 'white', black: 'black' };
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <MaterialIcons name={name} size={size} color={colours[colour]} />
+    </View>
+  );
+}

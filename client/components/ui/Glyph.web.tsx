@@ -1,0 +1,13 @@
+import { FontDisplay, loadAsync } from 'expo-font';
+import type { IconProps } from './Icon';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- an asset
+const uri = require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf');
+// This only reports a font that is slow to arrive, which the browser still uses once it has.
+loadAsync({ MaterialIcons: { uri, display: FontDisplay.BLOCK } }).catch(() => {});
+
+/** Drawn by the font's ligatures, which saves sending the table of 2,000 names. */
+export function Glyph({ name, size, colour }: Required<IconProps>) {
+  const style = { fontSize: size, color: `var(--${colour}, ${colour})` };
+  return <div aria-hidden className="glyph" data-name={name.replaceAll('-', '_')} style={style} />;
+}

@@ -1,0 +1,47 @@
+/* What React Native Web gives a View and a Text, for the bare elements of `webJsx`. `:where` lets any class win. */
+:where(.box) {
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.words) {
+  position: relative;
+  display: inline;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.words .words) {
+  white-space: inherit;
+}
+
+:where(.one-line) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+/* The font joins an icon's name into its picture. As generated content, the name is not found, copied or read aloud. */
+.glyph {
+  position: relative;
+  flex: none;
+  width: 1em;
+  height: 1em;
+  overflow: hidden;
+  font-family: MaterialIcons;
+  line-height: 1;
+  white-space: nowrap;
+}
+
+.glyph::before {
+  content: attr(data-name);
+}

@@ -4,6 +4,7 @@ export { readSettings, type Config } from './config';
 export type { Actor, Context, Scope, Tx } from './context';
 export { createIndex, createTable, type Migrations } from './database/migrations';
 export { fetchPage, precompilePage } from './database/paging';
+export { precompileForRows, rowInserter } from './database/insertRows';
 export { precompile } from './database/precompile';
 export * from './database/store';
 export * from './errors';

@@ -1,0 +1,44 @@
+import type { Compilable } from 'kysely';
+import { precompile } from './precompile';
+import type { Db, Tables } from './store';
+
+const MAX_ROWS_PER_STATEMENT = 128;
+
+type Value = string | number | null;
+type Flat<Row> = { [Column in keyof Row]: Value };
+
+/**
+ * `precompile` for a statement over any number of rows, which must all have the same columns. Rows go in runs whose
+ * lengths are powers of two, so only a few statements are ever built and prepared.
+ */
+export function precompileForRows<Row extends Flat<Row>>(build: (db: Db, rows: Row[]) => Compilable) {
+  const statements = new Map<number, (db: Db, values: Record<number, Value>) => Promise<unknown>>();
+  let knownColumns: (keyof Row)[] | undefined;
+
+  const statementFor = (columns: (keyof Row)[], length: number) =>
+    precompile((db, values: Record<number, Value>) => {
+      const rowAt = (at: number) => columns.map((column, place) => [column, values[at * columns.length + place]]);
+      return build(
+        db,
+        Array.from({ length }, (_, at) => Object.fromEntries(rowAt(at))),
+      );
+    });
+
+  return async (db: Db, rows: readonly Row[]): Promise<void> => {
+    for (let at = 0; at < rows.length;) {
+      const columns = (knownColumns ??= Object.keys(rows[0]!) as (keyof Row)[]);
+      const length = Math.min(MAX_ROWS_PER_STATEMENT, 2 ** Math.floor(Math.log2(rows.length - at)));
+      if (!statements.has(length)) statements.set(length, statementFor(columns, length));
+      const values: Value[] = [];
+      for (const end = at + length; at < end; at++) for (const column of columns) values.push(rows[at]![column]);
+      await statements.get(length)!(db, values);
+    }
+  };
+}
+
+/** Makes a fast insert of whole rows. Call it once, at the top of a module. */
+export const rowInserter = <Table extends keyof Tables>(table: Table) =>
+  precompileForRows<Record<string, Value>>((db, rows) => db.insertInto(table).values(rows as never)) as unknown as (
+    db: Db,
+    rows: readonly Tables[Table][],
+  ) => Promise<void>;

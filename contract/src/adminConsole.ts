@@ -20,6 +20,19 @@ const peopleFilterSchema = z.object({
 });
 export type PeopleFilter = z.output<typeof peopleFilterSchema>;
 
+/** Each count of the overview, and the people whom it counts. */
+export const OVERVIEW_FILTERS = {
+  active: { status: 'active' },
+  external: { status: 'active', kind: 'external' },
+  neverSignedIn: { standing: 'neverSignedIn' },
+  disabled: { status: 'disabled' },
+  resetRequested: { standing: 'resetRequested' },
+  locked: { standing: 'locked' },
+  invited: { standing: 'invited' },
+  expiring: { standing: 'expiring' },
+} as const satisfies Record<string, Partial<PeopleFilter>>;
+export type OverviewCount = keyof typeof OVERVIEW_FILTERS;
+
 const peopleChangeSchema = z.discriminatedUnion('action', [
   z.object({ action: z.enum(['enable', 'disable']) }),
   z.object({ action: z.literal('move'), department: profileFields.shape.department.unwrap() }),
@@ -85,9 +98,11 @@ export const consoleRoutes = defineRoutes({
     summary: 'How many people there are, and what waits for an admin',
     access: ADMINS_ONLY,
     response: z.object({
-      people: z.record(z.enum(['active', 'external', 'disabled', 'neverSignedIn']), z.number()),
-      waiting: z.record(z.enum(['resetRequested', 'invited', 'expiring', 'locked']), z.number()),
-      lastImport: importReportSchema.omit({ problems: true }).extend({ at: instantSchema }).nullable(),
+      counts: z.record(z.enum(Object.keys(OVERVIEW_FILTERS) as OverviewCount[]), z.number()),
+      lastImport: importReportSchema
+        .omit({ problems: true })
+        .extend({ at: instantSchema, isComplete: z.boolean() })
+        .nullable(),
     }),
   },
   renameOrganisation: {

@@ -1,7 +1,8 @@
-import { consoleRoutes, type PeopleFilter, type RouteAnswer } from '@muster/contract';
+import { consoleRoutes, OVERVIEW_FILTERS, type OverviewCount, type RouteAnswer } from '@muster/contract';
 import { router } from 'expo-router';
+import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
+import { Button, Card, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
 import { LastSyncCard } from '@/components/workCredentials/LastSyncCard';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
@@ -12,7 +13,16 @@ import { describeImport } from './wording';
 
 type Overview = RouteAnswer<typeof consoleRoutes.overview>;
 
-const showPeople = (params: Partial<PeopleFilter>) => () => router.push({ pathname: '/admin/people', params });
+const SECTIONS: Record<string, Partial<Record<OverviewCount, string>>> = {
+  'Needs attention': {
+    resetRequested: 'Reset requests',
+    locked: 'Locked out',
+    invited: 'Pending invitations',
+    expiring: 'About to expire',
+  },
+  People: { active: 'Active', external: 'External', neverSignedIn: 'Never signed in', disabled: 'Disabled' },
+};
+const URGENT: OverviewCount[] = ['resetRequested', 'locked'];
 
 function LastImportCard({ lastImport }: Pick<Overview, 'lastImport'>) {
   const [now, { open }] = [useNow(), useOpen()];
@@ -24,6 +34,9 @@ function LastImportCard({ lastImport }: Pick<Overview, 'lastImport'>) {
           ? `${formatMoment(lastImport.at, now)}: ${describeImport(lastImport)}.`
           : 'No staff list has been loaded yet.'}
       </Text>
+      {lastImport?.isComplete === false && (
+        <Notice kind="info" text="This import is still loading. It goes on by itself until it is complete." />
+      )}
       <Button
         kind={lastImport ? 'secondary' : 'primary'}
         icon="upload-file"
@@ -39,39 +52,24 @@ export function OverviewPage() {
   return (
     <Screen header={<PageHeader title="Overview" back="/admin" besideList />}>
       <Loaded query={useAnswer(consoleRoutes.overview, {}, { alwaysFresh: true })}>
-        {({ people, waiting, lastImport }) => (
+        {({ counts, lastImport }) => (
           <ScrollBody full>
-            <SectionLabel>Needs attention</SectionLabel>
-            <View className="flex-row flex-wrap gap-3">
-              <Figure
-                warns
-                label="Reset requests"
-                count={waiting.resetRequested}
-                onPress={showPeople({ standing: 'resetRequested' })}
-              />
-              <Figure warns label="Locked out" count={waiting.locked} onPress={showPeople({ standing: 'locked' })} />
-              <Figure
-                label="Pending invitations"
-                count={waiting.invited}
-                onPress={showPeople({ standing: 'invited' })}
-              />
-              <Figure label="About to expire" count={waiting.expiring} onPress={showPeople({ standing: 'expiring' })} />
-            </View>
-            <SectionLabel>People</SectionLabel>
-            <View className="flex-row flex-wrap gap-3">
-              <Figure label="Active" count={people.active} onPress={showPeople({ status: 'active' })} />
-              <Figure
-                label="External"
-                count={people.external}
-                onPress={showPeople({ status: 'active', kind: 'external' })}
-              />
-              <Figure
-                label="Never signed in"
-                count={people.neverSignedIn}
-                onPress={showPeople({ standing: 'neverSignedIn' })}
-              />
-              <Figure label="Disabled" count={people.disabled} onPress={showPeople({ status: 'disabled' })} />
-            </View>
+            {Object.entries(SECTIONS).map(([section, labels]) => (
+              <Fragment key={section}>
+                <SectionLabel>{section}</SectionLabel>
+                <View className="flex-row flex-wrap gap-3">
+                  {(Object.entries(labels) as [OverviewCount, string][]).map(([name, label]) => (
+                    <Figure
+                      key={name}
+                      label={label}
+                      count={counts[name]}
+                      warns={URGENT.includes(name)}
+                      onPress={() => router.push({ pathname: '/admin/people', params: OVERVIEW_FILTERS[name] })}
+                    />
+                  ))}
+                </View>
+              </Fragment>
+            ))}
             <SectionLabel>Import and sync</SectionLabel>
             <LastImportCard lastImport={lastImport} />
             <LastSyncCard />

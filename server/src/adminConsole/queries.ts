@@ -1,10 +1,9 @@
-import { MAX_PEOPLE_SELECTED, type PageQuery, type PeopleFilter } from '@muster/contract';
-import { sql } from 'kysely';
-import { countCredentials, hasCredentialState, hasResetRequest, presentAccounts } from '../accounts';
-import { afterPrefix, countActivePeople, holdsRole, latestImport, matchesName } from '../directory';
-import { fetchPage, flag, invalid, isoTime, type Actor, type Scope } from '../platform';
+import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, type PageQuery, type PeopleFilter } from '@muster/contract';
+import { hasCredentialState, hasResetRequest, presentAccounts } from '../accounts';
+import { afterPrefix, countPeople, describeLatestImport, holdsRole, matchesName } from '../directory';
+import { fetchPage, flag, invalid, type Actor, type Scope } from '../platform';
 
-function matching(scope: Scope, { q, department, kind, status, role, signInMethod, standing }: PeopleFilter) {
+export function matching(scope: Scope, { q, department, kind, status, role, signInMethod, standing }: PeopleFilter) {
   const address = q.toLowerCase();
   const isExternal = kind && flag(kind === 'external');
   let people = scope.db.selectFrom('users').where((user) => user.and({ department, isExternal, status, signInMethod }));
@@ -24,10 +23,16 @@ export async function listAccounts(scope: Scope, actor: Actor, query: PageQuery 
   return { ...page, items: await presentAccounts(scope, actor, page.items) };
 }
 
-export const countAccounts = (scope: Scope, filter: PeopleFilter) =>
-  matching(scope, filter)
-    .select((row) => row.fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow();
+export async function countAccounts(scope: Scope, filter: PeopleFilter): Promise<number> {
+  const { q, role, signInMethod, standing, department, kind, status } = filter;
+  if (q || role || signInMethod || (standing && standing !== 'neverSignedIn')) {
+    const counted = matching(scope, filter).select((row) => row.fn.countAll<number>().as('total'));
+    return (await counted.executeTakeFirstOrThrow()).total;
+  }
+  if (standing && status === 'disabled') return 0;
+  const isExternal = kind && flag(kind === 'external');
+  return countPeople(scope, { department, isExternal, status, ...(standing && { status: 'active', hasSignedIn: 0 }) });
+}
 
 export async function listAccountIds(scope: Scope, filter: PeopleFilter): Promise<string[]> {
   const rows = await matching(scope, filter)
@@ -42,19 +47,9 @@ export async function listAccountIds(scope: Scope, filter: PeopleFilter): Promis
 }
 
 export async function loadOverview(scope: Scope) {
-  const counts = await scope.db
-    .selectFrom('users')
-    .select([
-      sql<number>`count(*) filter (where status = 'disabled')`.as('disabled'),
-      sql<number>`count(*) filter (where status = 'active' and "isExternal" = 1)`.as('external'),
-      sql<number>`count(*) filter (where status = 'active' and "lastSignInAt" is null)`.as('neverSignedIn'),
-    ])
-    .executeTakeFirstOrThrow();
-  const { resetRequests, invited, expiring, locked } = await countCredentials(scope);
-  const imported = await latestImport(scope);
-  return {
-    people: { active: await countActivePeople(scope), ...counts },
-    waiting: { resetRequested: resetRequests, invited, expiring, locked },
-    lastImport: imported ? { ...JSON.parse(imported.counts), at: isoTime(imported.createdAt) } : null,
-  };
+  const counts = Object.entries(OVERVIEW_FILTERS).map(async ([name, filter]) => [
+    name,
+    await countAccounts(scope, { q: '', ...filter }),
+  ]);
+  return { counts: Object.fromEntries(await Promise.all(counts)), lastImport: await describeLatestImport(scope) };
 }

@@ -6,7 +6,7 @@ import { countAccounts, listAccountIds, listAccounts, loadOverview } from './que
 
 export const routes = [
   onRoute(consoleRoutes.people, ({ ctx, actor, query }) => listAccounts(ctx, actor, query)),
-  onRoute(consoleRoutes.countPeople, ({ ctx, query }) => countAccounts(ctx, query)),
+  onRoute(consoleRoutes.countPeople, async ({ ctx, query }) => ({ total: await countAccounts(ctx, query) })),
   onRoute(consoleRoutes.peopleIds, async ({ ctx, query }) => ({ ids: await listAccountIds(ctx, query) })),
   onRoute(consoleRoutes.exportPeople, async ({ ctx, actor, query, reply }) => exportAccounts(ctx, actor, query, reply)),
   onRoute(consoleRoutes.changePeople, ({ ctx, actor, body }) => changePeople(ctx, actor, body.userIds, body.change)),

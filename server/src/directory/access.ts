@@ -1,10 +1,13 @@
-import { inBatches, invalid, notFound, type Scope } from '../platform';
+import { invalid, notFound, precompile, type Scope } from '../platform';
+import { findPeopleByIds } from './queries';
 import type { UserRow } from './tables';
+
+const findPerson = precompile((db, { id }: { id: string }) => db.selectFrom('users').selectAll().where('id', '=', id));
 
 /** Every signed-in person may see every other, disabled people included, since their messages remain. */
 export async function accessPerson(scope: Scope, id: string): Promise<UserRow> {
   await scope.lock(`person:${id}`);
-  const user = await scope.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+  const [user] = await findPerson(scope.db, { id });
   if (!user) throw notFound('person');
   return user;
 }
@@ -12,9 +15,7 @@ export async function accessPerson(scope: Scope, id: string): Promise<UserRow> {
 /** Refuses a request whose `field` names someone who is unknown or disabled. */
 export async function requireActivePeople({ db }: Scope, ids: string[], field: string): Promise<void> {
   const wanted = [...new Set(ids)];
-  const found = await inBatches(wanted, (batch) =>
-    db.selectFrom('users').select(['name', 'status']).where('id', 'in', batch).execute(),
-  );
+  const found = await findPeopleByIds(db, wanted);
   if (found.length < wanted.length) throw invalid('One of these people is not in the directory.', field);
   const disabled = found.find((person) => person.status === 'disabled');
   if (disabled) throw invalid(`${disabled.name} no longer has an account.`, field);

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { batchesOf, defineHook, inBatches, newId, publishToPeople, type Tx } from '../platform';
+import { defineHook, inBatches, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
+import { accessPerson } from './access';
+import { recountPeople } from './headCounts';
 import { isIndexedApart, reindexNames } from './nameIndex';
 import { searchColumns } from './nameSearch';
 import { presentUser } from './queries';
@@ -22,36 +24,41 @@ const disabledColumns = (tx: Tx, { status, disabledBy }: PersonChanges) =>
     ? { disabledBy: disabledBy ?? 'admin', disabledAt: tx.now() }
     : { disabledBy: null, disabledAt: null };
 
+function newUser(tx: Tx, person: NewPerson): UserRow {
+  const { sortName, nameParts } = searchColumns(person.name);
+  const { disabledBy, disabledAt } = disabledColumns(tx, person);
+  return {
+    id: person.id ?? newId(),
+    email: person.email,
+    name: person.name,
+    sortName,
+    nameParts,
+    title: person.title ?? '',
+    department: person.department ?? '',
+    photoFileId: null,
+    isExternal: person.isExternal ?? 0,
+    roles: person.roles ?? '[]',
+    status: person.status ?? 'active',
+    disabledBy,
+    disabledAt,
+    employeeId: person.employeeId ?? null,
+    signInMethod: person.signInMethod ?? 'password',
+    lastSignInAt: null,
+    company: person.company ?? '',
+    sponsorId: person.sponsorId ?? null,
+    expiresAt: person.expiresAt ?? null,
+    createdBy: person.createdBy ?? null,
+    createdAt: tx.now(),
+  };
+}
+
+const insertUsers = rowInserter('users');
+
 export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow[]> {
-  const users = people.map((person): UserRow =>
-    Object.assign(
-      {
-        id: person.id ?? newId(),
-        email: person.email,
-        name: person.name,
-
-        title: person.title ?? '',
-        department: person.department ?? '',
-        photoFileId: null,
-        isExternal: person.isExternal ?? 0,
-        roles: person.roles ?? '[]',
-        status: person.status ?? 'active',
-
-        employeeId: person.employeeId ?? null,
-        signInMethod: person.signInMethod ?? 'password',
-        lastSignInAt: null,
-        company: person.company ?? '',
-        sponsorId: person.sponsorId ?? null,
-        expiresAt: person.expiresAt ?? null,
-        createdBy: person.createdBy ?? null,
-        createdAt: tx.now(),
-      },
-      searchColumns(person.name),
-      disabledColumns(tx, person),
-    ),
-  );
-  for (const batch of batchesOf(users)) await tx.db.insertInto('users').values(batch).execute();
+  const users = people.map((person) => newUser(tx, person));
+  await insertUsers(tx.db, users);
   await reindexNames(tx, [], users);
+  await recountPeople(tx.db, [], users);
   return users;
 }
 
@@ -84,6 +91,11 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   const idsWhere = (test: Parameters<typeof where>[0]) => where(test).map(({ id }) => id);
 
   await reindexNames(tx, where(isIndexedApart, 'before'), where(isIndexedApart));
+  await recountPeople(
+    tx.db,
+    pairs.map(({ before }) => before),
+    pairs.map(({ after }) => after),
+  );
   const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
   await publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
   const moved = idsWhere((was, is) => was.department !== is.department);
@@ -99,3 +111,13 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
 
 export const updatePerson = async (tx: Tx, before: UserRow, changes: PersonChanges): Promise<UserRow> =>
   (await updatePeople(tx, [{ before, changes }]))[0]!;
+
+const setLastSignIn = precompile((db, { id, at }: { id: string; at: number }) =>
+  db.updateTable('users').set({ lastSignInAt: at }).where('id', '=', id),
+);
+
+export async function markSignedIn(tx: Tx, { id, lastSignInAt }: Pick<UserRow, 'id' | 'lastSignInAt'>): Promise<void> {
+  // Only the first sign-in changes the stored counts.
+  if (lastSignInAt === null) await updatePerson(tx, await accessPerson(tx, id), { lastSignInAt: tx.now() });
+  else await setLastSignIn(tx.db, { id, at: tx.now() });
+}

@@ -1,59 +1,74 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND, type ImportReport } from '@muster/contract';
 import { recordAudit } from '../audit';
-import { batchesOf, newId, schedule, type Context, type Job, type Scope } from '../platform';
-import { applyStaffChanges, STAFF_BATCH_SIZE, type StaffChange } from './staffChanges';
+import { batchesOf, isoTime, newId, Refusal, rowInserter, schedule } from '../platform';
+import type { Context, Job, Scope, Tx } from '../platform';
+import { applyStaffChanges, batchesOfChanges, type StaffChange } from './staffChanges';
 
 /*
  * One transaction for a whole list would hold up every other write on SQLite. So the changes are first stored,
- * where they do nothing; one small transaction then accepts them all; and from there on they are applied batch by
- * batch, by whichever process is running, until none is left.
+ * where they do nothing; one transaction then accepts them all and applies the first batch; and from there on the
+ * others are applied, by whichever process is running, and tried again after any failure until none is left.
  */
 
-const BATCHES_STORED_TOGETHER = 10;
-const BATCHES_BETWEEN_PAUSES = 3;
+const BATCHES_STORED_TOGETHER = 4;
 const TAKE_OVER_AFTER_MS = 10 * SECOND;
 
 export const latestImport = ({ db }: Scope) =>
   db.selectFrom('imports').selectAll().orderBy('number', 'desc').limit(1).executeTakeFirst();
 
-const applyNextBatch = (ctx: Context) =>
-  ctx.write(async (tx) => {
-    await tx.lock('import');
-    const latest = await latestImport(tx);
-    if (!latest) return undefined;
-    const batch = await tx.db
-      .selectFrom('importBatches')
-      .selectAll()
-      .where('importId', '=', latest.id)
-      .orderBy('position')
-      .limit(1)
-      .executeTakeFirst();
-    if (!batch) return undefined;
-    await applyStaffChanges(tx, JSON.parse(batch.changes), { source: 'import', actorId: latest.actorId });
-    await tx.db
-      .deleteFrom('importBatches')
-      .where('importId', '=', latest.id)
-      .where('position', '=', batch.position)
-      .execute();
-    return { done: batch.position + 1, total: latest.batchCount };
-  });
+const batchesLeft = ({ db }: Scope, importId: string) =>
+  db.selectFrom('importBatches').where('importId', '=', importId).orderBy('position').limit(1);
+
+export async function describeLatestImport(scope: Scope) {
+  const latest = await latestImport(scope);
+  if (!latest) return null;
+  const isComplete = !(await batchesLeft(scope, latest.id).select('position').executeTakeFirst());
+  return { ...(JSON.parse(latest.counts) as Acceptance['counts']), at: isoTime(latest.createdAt), isComplete };
+}
+
+async function applyNextBatch(tx: Tx) {
+  await tx.lock('import');
+  const latest = await latestImport(tx);
+  const batch = latest && (await batchesLeft(tx, latest.id).selectAll().executeTakeFirst());
+  if (!batch) return undefined;
+  await applyStaffChanges(tx, JSON.parse(batch.changes), { source: 'import', actorId: latest.actorId });
+  await tx.db
+    .deleteFrom('importBatches')
+    .where('importId', '=', latest.id)
+    .where('position', '=', batch.position)
+    .execute();
+  return { done: batch.position + 1, total: latest.batchCount };
+}
 
 export interface Pacing {
   onProgress?(done: number, total: number): void;
-  /** A wait every few batches, in which a server in another process can write. */
+  /** A wait after each batch, in which a server in another process can write. */
   pauseMs?: number;
 }
 
 /** Applies whatever is left of the import that was accepted last. */
 export async function finishImport(ctx: Context, { onProgress, pauseMs }: Pacing = {}): Promise<void> {
-  for (let step = await applyNextBatch(ctx); step; step = await applyNextBatch(ctx)) {
-    onProgress?.(step.done, step.total);
-    if (pauseMs && step.done % BATCHES_BETWEEN_PAUSES === 0) await sleep(pauseMs);
+  if ((await describeLatestImport(ctx))?.isComplete !== false) return;
+  try {
+    for (let step = await ctx.write(applyNextBatch); step; step = await ctx.write(applyNextBatch)) {
+      onProgress?.(step.done, step.total);
+      if (pauseMs) await sleep(pauseMs);
+    }
+  } catch (err) {
+    ctx.log.error({ err }, 'cannot finish the last import');
+    const message = 'An import was accepted but is not complete yet. The server keeps trying; its log has the cause.';
+    throw new Refusal(503, 'importIncomplete', message);
   }
 }
 
-export const finishImportJob: Job<null> = { kind: 'finishImport', perform: (ctx) => finishImport(ctx) };
+const takeOverSoon = (tx: Tx) =>
+  schedule(tx, finishImportJob, { key: 'latest', runAt: tx.now() + TAKE_OVER_AFTER_MS, payload: null });
+
+/** Other timed work is given up after some failures. This never is. */
+export const keepFinishingImport = (ctx: Context) => finishImport(ctx).catch(() => ctx.write(takeOverSoon));
+
+export const finishImportJob: Job<null> = { kind: 'finishImport', perform: keepFinishingImport };
 
 interface Acceptance {
   changes: StaffChange[];
@@ -63,36 +78,36 @@ interface Acceptance {
   number: number;
 }
 
-/** Says whether the changes were accepted. They are not if another import came first. */
-export async function acceptImport(ctx: Context, { changes, counts, actorId, number }: Acceptance): Promise<boolean> {
-  const id = newId();
-  const batches = batchesOf(changes, STAFF_BATCH_SIZE);
+const insertBatches = rowInserter('importBatches');
+
+async function accept(tx: Tx, id: string, batchCount: number, { counts, actorId, number }: Acceptance) {
+  await tx.lock('import');
+  if (((await latestImport(tx))?.number ?? 0) >= number) return false;
+  // These are from imports that were killed before they were accepted.
+  await tx.db
+    .deleteFrom('importBatches')
+    .where('storedAt', '<', tx.now() - DAY)
+    .execute();
+  await tx.db
+    .insertInto('imports')
+    .values({ number, id, actorId, createdAt: tx.now(), batchCount, counts: JSON.stringify(counts) })
+    .execute();
+  await recordAudit(tx, { action: 'directory.imported', actorId, details: counts });
+  await applyNextBatch(tx);
+  if (batchCount > 1) await takeOverSoon(tx);
+  return true;
+}
+
+/** Says whether the changes were accepted. They are not if another import came first, and a failure loads none. */
+export async function acceptImport(ctx: Context, acceptance: Acceptance): Promise<boolean> {
+  const importId = newId();
+  const batches = batchesOfChanges(acceptance.changes);
   for (const group of batchesOf([...batches.entries()], BATCHES_STORED_TOGETHER)) {
-    const rows = group.map(([position, batch]) => ({
-      importId: id,
-      position,
-      storedAt: ctx.now(),
-      changes: JSON.stringify(batch),
-    }));
-    await ctx.write((tx) => tx.db.insertInto('importBatches').values(rows).execute());
+    const storedAt = ctx.now();
+    const rows = group.map(([position, batch]) => ({ importId, position, storedAt, changes: JSON.stringify(batch) }));
+    await ctx.write((tx) => insertBatches(tx.db, rows));
   }
-  return ctx.write(async (tx) => {
-    await tx.lock('import');
-    if (((await latestImport(tx))?.number ?? 0) >= number) {
-      await tx.db.deleteFrom('importBatches').where('importId', '=', id).execute();
-      return false;
-    }
-    // These are from imports that stopped before they were accepted.
-    await tx.db
-      .deleteFrom('importBatches')
-      .where('storedAt', '<', tx.now() - DAY)
-      .execute();
-    await tx.db
-      .insertInto('imports')
-      .values({ number, id, actorId, createdAt: tx.now(), batchCount: batches.length, counts: JSON.stringify(counts) })
-      .execute();
-    await recordAudit(tx, { action: 'directory.imported', actorId, details: counts });
-    await schedule(tx, finishImportJob, { key: 'latest', runAt: tx.now() + TAKE_OVER_AFTER_MS, payload: null });
-    return true;
-  });
+  if (await ctx.write((tx) => accept(tx, importId, batches.length, acceptance))) return true;
+  await ctx.write((tx) => tx.db.deleteFrom('importBatches').where('importId', '=', importId).execute());
+  return false;
 }

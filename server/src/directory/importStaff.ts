@@ -1,11 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ColumnChoices, ImportPreview, ImportReport } from '@muster/contract';
-import { conflict, fetchPage, invalid, type Context, type Scope } from '../platform';
+import { conflict, eachItem, fetchPage, invalid, type Context, type Scope } from '../platform';
 import { presentPreview } from './importPreview';
 import { acceptImport, finishImport, latestImport, type Pacing } from './importQueue';
 import { readStaffList, type StaffList } from './staffList';
-import { planStaff } from './staffPlan';
-import type { UserRow } from './tables';
+import { planStaff, type Leaver } from './staffPlan';
 
 interface ListOptions {
   actorId: string | null;
@@ -13,7 +11,7 @@ interface ListOptions {
   wholeList?: boolean;
 }
 
-async function absentFrom({ db }: Scope, { mentioned, unsplitLines, entries }: StaffList): Promise<UserRow[]> {
+async function absentFrom({ db }: Scope, { mentioned, unsplitLines, entries }: StaffList): Promise<Leaver[]> {
   if (unsplitLines.length > 0) {
     throw invalid(
       `Line ${unsplitLines[0]} cannot be split into its columns, so it is not known who is absent.`,
@@ -22,26 +20,25 @@ async function absentFrom({ db }: Scope, { mentioned, unsplitLines, entries }: S
   }
   if (entries.length === 0)
     throw invalid('No line of this file can be loaded, so it is not the whole staff list.', 'file');
-  const absent: UserRow[] = [];
-  const everyone = db.selectFrom('users').selectAll();
-  for (let cursor: string | null | undefined; cursor !== null; await nextTurn()) {
-    const page = await fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: 1000 });
-    const staff = page.items.filter((user) => user.status === 'active' && !user.isExternal);
-    absent.push(...staff.filter((user) => !mentioned.has(user.email) && !mentioned.has(user.employeeId!)));
-    cursor = page.next;
+  const absent: Leaver[] = [];
+  const everyone = db.selectFrom('users').select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal']);
+  for await (const user of eachItem((cursor) => fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: 2000 }))) {
+    const isStaff = user.status === 'active' && !user.isExternal;
+    if (isStaff && !mentioned.has(user.email) && !mentioned.has(user.employeeId!)) absent.push(user);
   }
   return absent;
 }
 
-async function planImport(scope: Scope, list: StaffList, { actorId, wholeList }: ListOptions) {
+async function planImport(ctx: Context, list: StaffList, { actorId, wholeList }: ListOptions) {
+  await finishImport(ctx);
   // To be on the whole list is to work here, unless the line says otherwise.
   if (wholeList) for (const entry of list.entries) entry.status ??= 'active';
-  const plan = await planStaff(scope, list.entries, {
+  const plan = await planStaff(ctx, list.entries, {
     source: 'import',
     actorId,
     matchByAddress: true,
     placeOf: (at) => `line ${list.lines[at]}`,
-    absent: wholeList ? await absentFrom(scope, list) : [],
+    absent: wholeList ? await absentFrom(ctx, list) : [],
   });
   const counts = { created: 0, updated: 0, unchanged: 0, ...(wholeList && { absent: plan.absent.length }) };
   const problems = [...list.problems];
@@ -52,9 +49,9 @@ async function planImport(scope: Scope, list: StaffList, { actorId, wholeList }:
   return { plan, counts, report: { ...counts, problems: problems.sort((a, b) => a.line - b.line) } };
 }
 
-export async function previewImport(scope: Scope, bytes: Buffer, options: ListOptions): Promise<ImportPreview> {
+export async function previewImport(ctx: Context, bytes: Buffer, options: ListOptions): Promise<ImportPreview> {
   const list = await readStaffList(bytes, options.columns);
-  const { plan, report } = await planImport(scope, list, options);
+  const { plan, report } = await planImport(ctx, list, options);
   return { ...report, ...presentPreview(list, plan) };
 }
 
@@ -70,7 +67,6 @@ export async function importStaff(ctx: Context, bytes: Buffer, options: ImportOp
   if (options.dryRun) return (await planImport(ctx, list, options)).report;
   for (;;) {
     const number = ((await latestImport(ctx))?.number ?? 0) + 1;
-    await finishImport(ctx);
     const { plan, counts, report } = await planImport(ctx, list, options);
     if (counts.absent && counts.absent !== options.confirmAbsent) {
       const message = `The number of staff who are absent from this file is ${counts.absent}. Confirm that number to disable them.`;

@@ -48,8 +48,11 @@ function partsOfName(name: string): string[] {
 
 const clipped = (text: string, length: number) => (text.length > length ? [...text].slice(0, length).join('') : text);
 
+/** Orders text without regard to case or accents, and fits in an index. */
+export const sortKeyOf = (text: string) => clipped(foldName(text), MAX_FOLDED_LENGTH);
+
 export const searchColumns = (name: string) => ({
-  sortName: clipped(foldName(name), MAX_FOLDED_LENGTH),
+  sortName: sortKeyOf(name),
   nameParts: clipped(
     ` ${partsOfName(name)
       .map((part) => clipped(part, MAX_FOLDED_LENGTH))

@@ -1,7 +1,7 @@
 import type { Person, PersonRef, Role, User } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { fileUrl } from '../files';
-import { inBatches, precompile, type Scope } from '../platform';
+import { inBatches, precompile, type Db, type Scope } from '../platform';
 import type { UserRow } from './tables';
 
 export const rolesOf = (row: Pick<UserRow, 'roles'>): Role[] => JSON.parse(row.roles);
@@ -27,13 +27,11 @@ export const PERSON_COLUMNS = [
   'status',
 ] as const;
 
-export const presentPerson = (row: Pick<UserRow, Exclude<keyof Person, 'photoUrl'> | 'photoFileId'>): Person =>
-  Object.assign(presentPersonRef(row), {
-    email: row.email,
-    title: row.title,
-    department: row.department,
-    status: row.status,
-  });
+export const presentPerson = (row: Pick<UserRow, Exclude<keyof Person, 'photoUrl'> | 'photoFileId'>): Person => {
+  const { id, name, photoUrl, isExternal } = presentPersonRef(row);
+  const { email, title, department, status } = row;
+  return { id, name, photoUrl, isExternal, email, title, department, status };
+};
 
 export const presentUser = (row: UserRow): User =>
   Object.assign(presentPerson(row), { authUid: row.id, roles: rolesOf(row) });
@@ -46,7 +44,7 @@ const refQueries = [1, 4, 16, REFS_PER_QUERY].map((length) => ({
   run: precompile((db, ids: Record<string, string>) =>
     db
       .selectFrom('users')
-      .select(['id', 'name', 'photoFileId', 'isExternal'])
+      .select(['id', 'name', 'photoFileId', 'isExternal', 'status'])
       .where(
         'id',
         'in',
@@ -55,18 +53,19 @@ const refQueries = [1, 4, 16, REFS_PER_QUERY].map((length) => ({
   ),
 }));
 
-/** Loads the people that a page of records names, and returns a look-up by id. People are never deleted. */
-export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Promise<(id: string) => PersonRef> {
-  const wanted = [...new Set(ids)].filter((id) => id !== null);
+export function findPeopleByIds(db: Db, ids: string[]) {
   function load(batch: string[]) {
     const { length, run } = refQueries.find((query) => query.length >= batch.length)!;
     const padded: Record<string, string> = {};
     for (let at = 0; at < length; at++) padded[at] = batch[at] ?? batch[0]!;
     return run(db, padded);
   }
-  const refs = new Map((await inBatches(wanted, load, REFS_PER_QUERY)).map((row) => [row.id, presentPersonRef(row)]));
-  return (id) => refs.get(id)!;
+  return inBatches(ids, load, REFS_PER_QUERY);
 }
 
-export const listDepartments = ({ db }: Scope) =>
-  db.selectFrom('departmentSizes').selectAll().where('name', '!=', '').where('size', '>', 0).orderBy('name').execute();
+/** Loads the people that a page of records names, and returns a look-up by id. People are never deleted. */
+export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Promise<(id: string) => PersonRef> {
+  const wanted = [...new Set(ids)].filter((id) => id !== null);
+  const refs = new Map((await findPeopleByIds(db, wanted)).map((row) => [row.id, presentPersonRef(row)]));
+  return (id) => refs.get(id)!;
+}

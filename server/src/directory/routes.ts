@@ -3,9 +3,10 @@ import { directoryRoutes } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { hint, onRoute, sessionRoom, uploadedFile } from '../platform';
 import { accessPerson } from './access';
+import { listDepartments } from './headCounts';
 import { importStaff, previewImport } from './importStaff';
 import { setPhoto } from './photos';
-import { listDepartments, presentPerson } from './queries';
+import { presentPerson } from './queries';
 import { searchDirectory } from './search';
 
 const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedFile(request)).bytes);

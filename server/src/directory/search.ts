@@ -1,15 +1,21 @@
 import type { directoryRoutes, RouteRequest } from '@muster/contract';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { precompile, type Db, type Scope } from '../platform';
-
+import { countPeople } from './headCounts';
 import { afterPrefix, foldName, wordsOf } from './nameSearch';
 import { PERSON_COLUMNS, presentPerson } from './queries';
 
 type Search = RouteRequest<typeof directoryRoutes.search>['query'];
+/** `within` is a department, or '' for the whole organisation. */
+type Prefix = { from: string; to: string; length: number; within: string };
 type Slice = { limit: number; offset: number };
-type Prefix = { from: string; to: string; length: number };
 
-const prefixOf = (word: string): Prefix => ({ from: word, to: afterPrefix(word), length: word.length });
+const prefixOf = (word: string, within: string): Prefix => ({
+  from: word,
+  to: afterPrefix(word),
+  length: word.length,
+  within,
+});
 
 /** Each active person with a part that starts with the prefix, once, however many of their parts do. */
 const partsStarting = (db: Db, prefix: Prefix) =>
@@ -18,12 +24,14 @@ const partsStarting = (db: Db, prefix: Prefix) =>
     .where('part', '>=', prefix.from)
     .where('part', '<', prefix.to)
     .where('overlap', '<', prefix.length)
-    .where('isActive', '=', 1);
+    .where('isActive', '=', 1)
+    .where(sql<SqlBool>`(${prefix.within} = '' or "nameParts".department = ${prefix.within})`);
 
 const storedCount = precompile((db, prefix: Prefix) =>
   db
     .selectFrom('namePartCounts')
     .select((row) => row.fn.sum<number | null>('size').as('total'))
+    .where('within', '=', prefix.within)
     .where('part', '>=', prefix.from)
     .where('part', '<', prefix.to)
     .where('overlap', '<', prefix.length),
@@ -45,67 +53,74 @@ const pageStarting = precompile((db, values: Prefix & Slice) =>
     .offset(bound(values.offset)),
 );
 
-export async function countActivePeople({ db }: Scope, department?: string): Promise<number> {
-  const { total } = await db
-    .selectFrom('departmentSizes')
-    .select((row) => row.fn.sum<number | null>('size').as('total'))
-    .$if(!!department, (query) => query.where('name', '=', department!))
-    .executeTakeFirstOrThrow();
-  return total ?? 0;
+async function findByWord(db: Db, prefix: Prefix, slice: Slice) {
+  const [rows, total] = await Promise.all([pageStarting(db, Object.assign(slice, prefix)), countStarting(db, prefix)]);
+  return { rows, total };
+}
+
+/** `words` holds a pattern for the start of each other word (`start0`…) and for each whole word (`whole0`…). */
+type Phrase = Prefix & Slice & { name: string } & Record<`${'start' | 'whole'}${number}`, string>;
+
+/** Walks the people who have the rarest word once, and checks the other words on each. */
+const phraseQuery = (wordCount: number) =>
+  precompile((db, values: Phrase) => {
+    const places = [...Array(wordCount).keys()];
+    const wholeWords = places.map((at) => sql`"allParts" || ' ' like ${values[`whole${at}`]}`);
+    const rank = sql`case when "sortName" = ${values.name} then 0 when ${sql.join(wholeWords, sql` and `)} then 1 else 2 end`;
+    const page = partsStarting(db, values)
+      .where((row) => row.and(places.slice(1).map((at) => row('allParts', 'like', values[`start${at}`]!))))
+      .select((row) => ['userId', 'sortName', rank.as('rank'), row.fn.countAll<number>().over().as('total')])
+      .orderBy('rank')
+      .orderBy('sortName')
+      .orderBy('userId')
+      .limit(bound(values.limit))
+      .offset(bound(values.offset));
+    return db
+      .selectFrom(page.as('page'))
+      .innerJoin('users', 'users.id', 'userId')
+      .select([...PERSON_COLUMNS, 'total'])
+      .orderBy('rank')
+      .orderBy('page.sortName')
+      .orderBy('userId');
+  });
+const phraseQueries: ReturnType<typeof phraseQuery>[] = [];
+
+async function findByWords(db: Db, words: string[], { q, department = '' }: Search, slice: Slice) {
+  const sizes = await Promise.all(words.map((word) => countStarting(db, prefixOf(word, ''))));
+  const rarestFirst = words.toSorted((a, b) => sizes[words.indexOf(a)]! - sizes[words.indexOf(b)]!);
+  const phrase: Phrase = Object.assign(prefixOf(rarestFirst[0]!, department), slice, { name: foldName(q) });
+  rarestFirst.forEach((word, at) => {
+    phrase[`start${at}`] = `% ${word}%`;
+    phrase[`whole${at}`] = `% ${word} %`;
+  });
+  const query = (phraseQueries[words.length] ??= phraseQuery(words.length));
+  const rows = await query(db, phrase);
+  // A page past the end has no row to carry the total.
+  const [first] = rows.length > 0 || slice.offset === 0 ? rows : await query(db, { ...phrase, offset: 0 });
+  return { rows, total: first?.total ?? 0 };
 }
 
 async function listEveryone(scope: Scope, department: string | undefined, { limit, offset }: Slice) {
-  const listed = scope.db
+  const listed = { status: 'active', department } as const;
+  const rows = await scope.db
     .selectFrom('users')
-    .where('status', '=', 'active')
-    .$if(!!department, (query) => query.where('department', '=', department!));
-  const rows = await listed
+    .where((user) => user.and(listed))
     .select(PERSON_COLUMNS)
     .orderBy('sortName')
     .orderBy('id')
-    .limit(limit)
-    .offset(offset)
-    .execute();
-  return { rows, total: await countActivePeople(scope, department) };
-}
-
-/** Walks the people who have the rarest word, and checks the rest of the search on each. */
-async function findNarrowed(db: Db, words: string[], { q, department }: Search, { limit, offset }: Slice) {
-  const sizes = await Promise.all(words.map((word) => countStarting(db, prefixOf(word))));
-  const rarest = words[sizes.indexOf(Math.min(...sizes))]!;
-  const matching = words
-    .filter((word) => word !== rarest)
-    .reduce((query, word) => query.where('allParts', 'like', `% ${word}%`), partsStarting(db, prefixOf(rarest)))
-    .$if(!!department, (query) => query.where('department', '=', department!));
-  const wholeWords = words.map((word) => sql`"allParts" || ' ' like ${`% ${word} %`}`);
-  const rank = sql`case when "sortName" = ${foldName(q)} then 0 when ${sql.join(wholeWords, sql` and `)} then 1 else 2 end`;
-  const page = matching
-    .select(['userId', 'sortName', rank.as('rank')])
-    .orderBy('rank')
-    .orderBy('sortName')
-    .orderBy('userId')
     .limit(bound(limit))
-    .offset(bound(offset));
-  const rows = await db
-    .selectFrom(page.as('page'))
-    .innerJoin('users', 'users.id', 'userId')
-    .select(PERSON_COLUMNS)
-    .orderBy('rank')
-    .orderBy('page.sortName')
-    .orderBy('userId')
+    .offset(bound(offset))
     .execute();
-  if (offset === 0 && rows.length < limit) return { rows, total: rows.length };
-  return { rows, ...(await matching.select((row) => row.fn.countAll<number>().as('total')).executeTakeFirstOrThrow()) };
+  return { rows, total: await countPeople(scope, listed) };
 }
 
-async function find(scope: Scope, search: Search) {
+function find(scope: Scope, search: Search) {
   const slice = { limit: search.size, offset: (search.page - 1) * search.size };
-  if (search.q === '') return listEveryone(scope, search.department, slice);
+  if (search.q === '') return listEveryone(scope, search.department || undefined, slice);
   const words = [...new Set(wordsOf(search.q))];
   if (words.length === 0) return { rows: [], total: 0 };
-  if (words.length > 1 || search.department) return findNarrowed(scope.db, words, search, slice);
-  const prefix = prefixOf(words[0]!);
-  return { rows: await pageStarting(scope.db, { ...prefix, ...slice }), total: await countStarting(scope.db, prefix) };
+  if (words.length > 1) return findByWords(scope.db, words, search, slice);
+  return findByWord(scope.db, prefixOf(words[0]!, search.department ?? ''), slice);
 }
 
 export async function searchDirectory(scope: Scope, search: Search) {

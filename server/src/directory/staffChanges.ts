@@ -4,9 +4,6 @@ import { createPeople, updatePeople, type NewPerson, type PersonChanges } from '
 import { holdsRole } from './queries';
 import type { UserRow } from './tables';
 
-/** Few enough for one transaction to hold the store, and the event loop, only briefly. */
-export const STAFF_BATCH_SIZE = 200;
-
 export interface StaffSource {
   source: 'import' | 'sync';
   /** The admin who asked, and who is never disabled by it. */
@@ -18,6 +15,25 @@ export type StaffChange =
   { kind: 'create'; id: string; fields: NewPerson } | { kind: 'update'; id: string; fields: PersonChanges };
 
 export const disabling = (id: string): StaffChange => ({ kind: 'update', id, fields: { status: 'disabled' } });
+
+/** Little enough work for one transaction to hold the store, and the event loop, only briefly. */
+const BATCH_WEIGHT = 500;
+/** An edit is also audited and sent to the person, and other features act on a change of status. */
+const weightOf = ({ kind, fields }: StaffChange) => (kind === 'create' ? 1 : fields.status ? 5 : 2);
+
+export function batchesOfChanges(changes: StaffChange[]): StaffChange[][] {
+  const batches: StaffChange[][] = [];
+  let weight = Infinity;
+  for (const change of changes) {
+    weight += weightOf(change);
+    if (weight > BATCH_WEIGHT) {
+      batches.push([]);
+      weight = weightOf(change);
+    }
+    batches.at(-1)!.push(change);
+  }
+  return batches;
+}
 
 export const peopleBy = ({ db }: Scope, column: 'id' | 'email' | 'employeeId', values: (string | null | undefined)[]) =>
   inBatches(
@@ -63,7 +79,7 @@ async function loadClaims(tx: Tx, changes: StaffChange[]) {
 }
 
 /**
- * Applies up to `STAFF_BATCH_SIZE` planned changes, in their order, and returns the people whom it wrote.
+ * Applies a batch of planned changes, in their order, and returns the people whom it wrote.
  * What an admin has done since the plan was made stands: a change that now clashes with it is left out.
  */
 export async function applyStaffChanges(tx: Tx, changes: StaffChange[], from: StaffSource): Promise<UserRow[]> {

@@ -27,13 +27,15 @@ export type StaffOutcome =
   | { kind: 'review'; message: string; holder: UserRow }
   | { kind: 'problem'; message: string };
 
-export interface StaffRules extends StaffSource {
+export type Leaver = Pick<UserRow, 'id' | 'name' | 'email'>;
+
+interface StaffRules extends StaffSource {
   /** Whether an address alone may match an account. If not, such an entry goes to review. */
   matchByAddress: boolean;
   /** How a message names an earlier entry, such as "line 4". */
   placeOf(index: number): string;
   /** Active people to disable besides those whom an entry disables. */
-  absent?: UserRow[];
+  absent: Leaver[];
 }
 
 const nameKey = (name: string) => wordsOf(name).sort().join(' ');
@@ -154,7 +156,7 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   }
 
   const leaving = outcomes.flatMap((it) => (it.kind === 'updated' && it.fields.status === 'disabled' ? it.id : []));
-  const spared = await sparedAmong(scope, leaving.concat((rules.absent ?? []).map(({ id }) => id)), rules.actorId);
+  const spared = await sparedAmong(scope, leaving.concat(rules.absent.map(({ id }) => id)), rules.actorId);
   const changes: StaffChange[] = [];
   const joiners: number[] = [];
   const edits: StaffChange[] = [];
@@ -192,6 +194,6 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
       }
     }
   }
-  const absent = (rules.absent ?? []).filter(({ id }) => !spared.has(id));
+  const absent = rules.absent.filter(({ id }) => !spared.has(id));
   return { outcomes, absent, changes: changes.concat(absent.map(({ id }) => disabling(id))) };
 }

@@ -45,9 +45,9 @@ declare module '../platform/database/store' {
   interface Tables {
     users: UserRow;
     nameParts: NamePartRow;
-    /** How many active people have each part. */
-    namePartCounts: { part: string; overlap: number; size: number };
-    departmentSizes: { name: string; size: number };
+    /** How many active people have each part, within a department or, for '', in all. */
+    namePartCounts: { within: string; part: string; overlap: number; size: number };
+    peopleCounts: Pick<UserRow, 'department' | 'status' | 'isExternal'> & { hasSignedIn: Flag; size: number };
     imports: {
       number: number;
       id: string;
@@ -100,14 +100,13 @@ export const migrations: Migrations = {
       department: 'ctext not null',
     };
     await createTable(db, 'nameParts', nameParts, ['part', 'sortName', 'userId']);
-    await createTable(
-      db,
-      'namePartCounts',
-      { part: 'ctext not null', overlap: 'integer not null', size: 'integer not null' },
-      ['part', 'overlap'],
-    );
-
-    await createTable(db, 'departmentSizes', { name: 'ctext not null', size: 'integer not null' }, ['name']);
+    const [text, whole] = ['ctext not null', 'integer not null'];
+    for (const [table, key] of Object.entries<Record<string, string>>({
+      namePartCounts: { within: text, part: text, overlap: whole },
+      peopleCounts: { status: text, department: text, isExternal: whole, hasSignedIn: whole },
+    })) {
+      await createTable(db, table, { ...key, size: whole }, Object.keys(key));
+    }
 
     await createTable(
       db,

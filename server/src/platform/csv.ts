@@ -1,9 +1,13 @@
 import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import contentDisposition from 'content-disposition';
-import { stringify } from 'csv-stringify';
+import { stringify, type Options } from 'csv-stringify/sync';
 import type { FastifyReply } from 'fastify';
 
 type Cell = string | number | null | undefined;
+
+const ROWS_PER_CHUNK = 500;
+const FORMAT: Options = { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ };
 
 /** Streams rows as a download that Excel reads as UTF-8, and in which no cell runs as a formula. */
 export function csvDownload(
@@ -13,19 +17,23 @@ export function csvDownload(
   rows: AsyncIterable<Cell[]> | Cell[][],
 ): Readable {
   reply.type('text/csv; charset=utf-8').header('content-disposition', contentDisposition(name));
-  const csv = stringify({ bom: true, escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ });
-  csv.write(header);
-  return Readable.from(rows)
-    .on('error', (error) => csv.destroy(error))
-    .pipe(csv);
+  async function* chunks() {
+    let [start, chunk]: [string, Cell[][]] = ['\ufeff', [header]];
+    for await (const row of rows) {
+      if (chunk.push(row) < ROWS_PER_CHUNK) continue;
+      yield start + stringify(chunk, FORMAT);
+      [start, chunk] = ['', []];
+    }
+    yield start + stringify(chunk, FORMAT);
+  }
+  return Readable.from(chunks(), { objectMode: false });
 }
 
-/** Every item of a paged query, a page at a time. */
+/** Every item of a paged query, a page at a time, letting other requests run between pages. */
 export async function* eachItem<Item>(pageAt: (cursor?: string) => Promise<{ items: Item[]; next: string | null }>) {
-  let cursor: string | undefined;
-  do {
-    const page = await pageAt(cursor);
-    yield* page.items;
-    cursor = page.next ?? undefined;
-  } while (cursor);
+  for (let cursor: string | null | undefined; cursor !== null; await nextTurn()) {
+    const page: Awaited<ReturnType<typeof pageAt>> = await pageAt(cursor);
+    for (const item of page.items) yield item;
+    cursor = page.next;
+  }
 }

@@ -6,6 +6,8 @@ import { inTurns } from './turns';
 
 export { inTurns };
 
+/** Text up to this size takes less time to read than a thread takes to start. */
+const MAX_BYTES_READ_HERE = 16 * 1024;
 const MAX_READERS = 4;
 const READER_MEMORY_MB = 1024;
 const READER_TIME_MS = 60_000;
@@ -53,12 +55,16 @@ function startReader(workerData: SheetRequest & { bytes: Uint8Array }) {
 
 let readers = 0;
 
-/** Reads the rows below the header of a CSV, TSV or XLSX file, on another thread. A wrong file is refused. */
+/** Reads the rows below the header of a CSV, TSV or XLSX file without holding up other requests. A wrong file is refused. */
 export async function readSheet<Field extends string>(
-  bytes: Uint8Array,
+  bytes: Buffer,
   request: SheetRequest<Field>,
 ): Promise<Sheet<Field>> {
   if (bytes.length === 0) throw invalid('This file is empty.', 'file');
+  if (bytes.length <= MAX_BYTES_READ_HERE) {
+    const [{ isZipped }, { readTable }] = await Promise.all([import('./sheetsFormats'), import('./sheetsTable')]);
+    if (!isZipped(bytes)) return readTable(bytes, request) as Promise<Sheet<Field>>;
+  }
   if (readers >= MAX_READERS) throw tooMany('Other files are being read. Try again in a moment.', 5);
   const reader = startReader({ ...request, bytes });
   readers++;

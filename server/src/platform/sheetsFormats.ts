@@ -1,9 +1,8 @@
+import { isUtf8 } from 'node:buffer';
 import { MAX_FILE_BYTES } from '@muster/contract';
 import chardet from 'chardet';
-
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-
 import { invalid, tooLarge } from './errors';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -18,7 +17,7 @@ export interface Grid {
 const QUOTE_FLAW = 'A quotation mark is not closed, or a quotation mark inside a quoted value is not doubled.';
 
 function textGrids(bytes: Buffer): Grid[] {
-  const encoding = chardet.detect(bytes) ?? '';
+  const encoding = isUtf8(bytes) ? 'utf8' : (chardet.detect(bytes) ?? '');
   if (!iconv.encodingExists(encoding)) throw invalid('This file is not readable text. Save it as CSV UTF-8.', 'file');
   const text = iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
   return SEPARATORS.map((separator) => ({
@@ -32,7 +31,8 @@ function textGrids(bytes: Buffer): Grid[] {
         fastMode: false,
         step({ data, errors }, parser) {
           if (!visit(data, line, errors.length > 0 ? QUOTE_FLAW : undefined)) parser.abort();
-          line += data.join('').split('\n').length;
+          line++;
+          for (const cell of data) if (cell.includes('\n')) line += cell.split('\n').length - 1;
         },
       });
     },
@@ -64,5 +64,6 @@ async function workbookGrids(bytes: Buffer): Promise<Grid[]> {
   return sheets.map(({ data }) => ({ scan: (visit) => data.every((row, at) => visit(row.map(cellText), at + 1)) }));
 }
 
-export const gridsOf = async (bytes: Buffer) =>
-  bytes.toString('latin1', 0, 4) === 'PK\x03\x04' ? workbookGrids(bytes) : textGrids(bytes);
+export const isZipped = (bytes: Buffer) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+
+export const gridsOf = async (bytes: Buffer) => (isZipped(bytes) ? workbookGrids(bytes) : textGrids(bytes));

@@ -23,6 +23,8 @@ const plainCell = (cell = '') =>
     .replace(/^'(?=[=+\-@])/, '');
 
 const isFilled = (cell: string) => cell.trim() !== '';
+/** A table copied from a chat or a wiki comes between two of these. */
+const isCodeFence = (cells: string[]) => cells.length === 1 && /^```\w*\s*$/.test(cells[0]!);
 
 function recognise(headings: string[], { columns }: SheetRequest): SheetLayout['columns'] {
   const plain = headings.slice(0, MAX_SHEET_COLUMNS).map(plainHeading);
@@ -83,9 +85,15 @@ export async function readTable(bytes: Buffer, request: SheetRequest): Promise<S
     namesField(cells, { field: key.field, at: layout.columns[key.field]! }) &&
     places.filter((place) => namesField(cells, place)).length >= Math.min(2, places.length);
 
+  function fieldsIn(cells: string[]) {
+    const fields: Record<string, string> = {};
+    for (const { field, at } of places) fields[field] = plainCell(cells[at]);
+    return fields;
+  }
+
   const sheet: Sheet = { layout, rows: [], problems: [] };
   header.grid.scan((cells, line, flaw) => {
-    if (line <= header.line || !cells.some(isFilled) || isHeader(cells)) return true;
+    if (line <= header.line || !cells.some(isFilled) || isCodeFence(cells) || isHeader(cells)) return true;
     if (sheet.rows.length + sheet.problems.length >= maxRows) {
       throw tooLarge(`This file has more than ${maxRows.toLocaleString('en')} rows. Split it.`);
     }
@@ -96,11 +104,7 @@ export async function readTable(bytes: Buffer, request: SheetRequest): Promise<S
       `There are more cells than headings. Put quotation marks around a value that holds "${header.grid.separator}".`;
     const message = flaw ?? excess;
     if (message) sheet.problems.push({ line, message });
-    else
-      sheet.rows.push({
-        line,
-        cells: Object.fromEntries(places.map(({ field, at }) => [field, plainCell(cells[at])])),
-      });
+    else sheet.rows.push({ line, cells: fieldsIn(cells) });
     return true;
   });
   return sheet;

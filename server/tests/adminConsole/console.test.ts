@@ -27,6 +27,7 @@ test('each filter narrows the table, its count and its ids alike', async () => {
     [{ role: 'helpdesk' }, [ana]],
     [{ signInMethod: 'ldap' }, [wei]],
     [{ standing: 'neverSignedIn' }, [sam]],
+    [{ standing: 'neverSignedIn', status: 'disabled' }, []],
     [{ standing: 'expiring' }, [sam]],
     [{ standing: 'resetRequested' }, []],
   ];
@@ -41,8 +42,10 @@ test('each filter narrows the table, its count and its ids alike', async () => {
     expect(await maya.call(consoleRoutes.peopleIds, { query })).toEqual({ ids });
   }
   expect(await maya.call(consoleRoutes.overview)).toEqual({
-    people: { active: 3, external: 1, disabled: 1, neverSignedIn: 1 },
-    waiting: { resetRequested: 0, invited: 0, expiring: 1, locked: 0 },
+    counts: {
+      ...{ active: 3, external: 1, disabled: 1, neverSignedIn: 1 },
+      ...{ resetRequested: 0, invited: 0, expiring: 1, locked: 0 },
+    },
     lastImport: null,
   });
   for (const route of [consoleRoutes.exportPeople, consoleRoutes.changePeople, directoryRoutes.previewImport]) {

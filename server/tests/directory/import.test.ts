@@ -1,12 +1,18 @@
+import { spawn } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { accountAdminRoutes, authRoutes, DAY } from '@muster/contract';
-import { expect, test } from 'vitest';
-import { applyStaffChanges, importStaff, planStaff, updatePerson } from '../../src/directory';
+import { accountAdminRoutes, authRoutes, consoleRoutes, DAY, HOUR, MINUTE } from '@muster/contract';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { openContext } from '../../src/context';
+import { applyStaffChanges, countPeople, planStaff, updatePerson } from '../../src/directory';
+import { readConfig } from '../../src/platform/config';
 import { muster } from '../support/cli';
+import { end } from '../support/processes';
 import { scratchFolder } from '../support/testServer';
 import { withAdmin } from './support';
 
+const TWO_BATCHES = 505;
 const manyPeople = (count) => [
   'email,name',
   ...Array.from({ length: count }, (_, at) => `p${at}@example.test,Person ${at}`),
@@ -107,7 +113,12 @@ test('a plan that an admin has overtaken leaves their change as it is', async ()
     { email: 'a@example.test', status: 'active' },
     { email: 'b@example.test', name: 'Bo' },
   ];
-  const { changes } = await planStaff(server.ctx, entries, { ...from, matchByAddress: true, placeOf: String });
+  const { changes } = await planStaff(server.ctx, entries, {
+    ...from,
+    matchByAddress: true,
+    placeOf: String,
+    absent: [],
+  });
   const ana = await stored('a@example.test');
   await server.ctx.write((tx) => updatePerson(tx, ana, { status: 'disabled' }));
   await server.person('Bo First', { email: 'b@example.test' });
@@ -119,25 +130,70 @@ test('a plan that an admin has overtaken leaves their change as it is', async ()
   ]);
 });
 
-test('an import that stops halfway is complete before the server serves again', async () => {
+/** Makes the store refuse one address, as a full disk or a lost connection would refuse any write. */
+async function breakStoreFor({ ctx }, email) {
+  const [rule, undo] =
+    ctx.store.engine === 'sqlite'
+      ? [
+          `create trigger broken before insert on users when new.email = '${email}' begin select raise(abort, 'no'); end`,
+          'drop trigger broken',
+        ]
+      : [
+          `alter table users add constraint broken check (email != '${email}')`,
+          'alter table users drop constraint broken',
+        ];
+  const run = (statement) => ctx.write((tx) => sql.raw(statement).execute(tx.db));
+  await run(rule);
+  return () => run(undo);
+}
+
+test('a failure up to the first batch loads nobody', async () => {
+  const { server, maya, attempt, search } = await withAdmin({ env: { MUSTER_LOG_LEVEL: 'silent' } });
+  const mend = await breakStoreFor(server, 'p0@example.test');
+  expect((await attempt(manyPeople(TWO_BATCHES))).status).toBe(500);
+  await mend();
+  await server.restart(DAY);
+  await server.advance();
+  expect((await search({ q: 'person' })).total).toBe(0);
+  expect((await maya.call(consoleRoutes.overview)).lastImport).toBeNull();
+});
+
+test('a later batch that fails is reported, and tried again for as long as it takes', async () => {
+  const { server, maya, attempt, search } = await withAdmin({ env: { MUSTER_LOG_LEVEL: 'silent' } });
+  const isComplete = async () => (await maya.call(consoleRoutes.overview)).lastImport.isComplete;
+  const mend = await breakStoreFor(server, 'p99@example.test');
+  expect((await attempt(manyPeople(TWO_BATCHES))).body.code).toBe('importIncomplete');
+  expect((await attempt(manyPeople(1), { dryRun: true })).body.code).toBe('importIncomplete');
+  for (let failures = 0; failures < 15; failures++) await server.advance(HOUR);
+  expect(await isComplete()).toBe(false);
+  await mend();
+  await server.advance(MINUTE);
+  expect([await isComplete(), (await search({ q: 'person' })).total]).toEqual([true, TWO_BATCHES]);
+});
+
+test('an import that is killed halfway is complete before the server serves again', async () => {
   const { server, search } = await withAdmin();
-  const onProgress = () => {
-    throw new Error('Power cut');
-  };
-  const file = Buffer.from(manyPeople(450).join('\n'));
-  await expect(importStaff(server.ctx, file, { dryRun: false, actorId: null, onProgress })).rejects.toThrow(
-    'Power cut',
-  );
+  const path = join(scratchFolder(), 'staff.csv');
+  writeFileSync(path, manyPeople(6000).join('\n'));
+  await server.stop();
+  const ctx = await openContext(readConfig(server.settings));
+  onTestFinished(() => ctx.store.close());
+  const loaded = async () => (await countPeople(ctx, {})) - 1;
+  const env = { PATH: process.env.PATH, ...server.settings };
+  const command = spawn(process.execPath, ['dist/server/muster.js', 'import', path], { env, stdio: 'inherit' });
+  onTestFinished(() => end(command));
+  await expect.poll(loaded, { interval: 1, timeout: 50_000 }).toBeGreaterThan(0);
+  await end(command);
   await server.restart();
-  expect((await search({ q: 'person' })).total).toBe(450);
+  expect((await search({ q: 'person' })).total).toBe(6000);
 });
 
 test('two imports at once create each person once, and the admin sees progress', async () => {
   const { maya, load } = await withAdmin();
   const socket = await maya.connect();
-  const reports = await Promise.all([load(manyPeople(900)), load(manyPeople(900))]);
-  expect(reports.map(({ created }) => created).sort()).toEqual([0, 900]);
-  await expect.poll(() => socket.records('import:progress')[0]).toEqual({ done: expect.any(Number), total: 5 });
+  const reports = await Promise.all([load(manyPeople(TWO_BATCHES)), load(manyPeople(TWO_BATCHES))]);
+  expect(reports.map(({ created }) => created).sort()).toEqual([0, TWO_BATCHES]);
+  await expect.poll(() => socket.records('import:progress')[0]).toEqual({ done: 2, total: 2 });
 });
 
 test('the command line imports beside a running server, and cannot disable the last admin', async () => {

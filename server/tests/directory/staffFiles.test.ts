@@ -23,6 +23,7 @@ const workbook = (...sheets) => writeWorkbook(sheets.map((data, at) => ({ sheet:
 
 const FILES = {
   'tabs, old Mac line ends and empty rows': () => text([[], HEADER, [], ...rows(plain), ['', '']], '\t', '\r'),
+  'a table copied from a chat': () => `\`\`\`csv\n${text([HEADER, ...rows(plain)])}\n\`\`\`\n`,
   'a European Excel with a title': () =>
     iconv.encode(
       text(

@@ -2,8 +2,8 @@ import { directoryRoutes } from '@muster/contract';
 import { testServer } from '../support/testServer';
 
 /** A server with one admin, and short ways to load a list and look at the result. */
-export async function withAdmin() {
-  const server = await testServer();
+export async function withAdmin(options = {}) {
+  const server = await testServer(options);
   const maya = await server.admin();
   const input = (content, query) => ({
     query,

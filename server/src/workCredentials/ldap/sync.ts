@@ -2,13 +2,15 @@ import { everyHoursSchema, HOUR, MINUTE, PREVIEWED_ENTRIES, syncRunSchema } from
 import type { SyncPreview, SyncRun, SyncStatus } from '@muster/contract';
 import { z } from 'zod';
 import { recordAudit } from '../../audit';
-import { applyStaffChanges, holdsRole, STAFF_BATCH_SIZE } from '../../directory';
-import { appLink, conflict, defineSetting, hashToken, inTurns, isoTime, queueMail } from '../../platform';
+import { applyStaffChanges, batchesOfChanges, holdsRole } from '../../directory';
+import { appLink, batchesOf, conflict, defineSetting, hashToken, isoTime, queueMail } from '../../platform';
 import type { Context, Job, Scope, Tx } from '../../platform';
 import { linkAccounts } from '../links';
 import { DirectoryFault, refuseDirectoryFault } from './connection';
 import { ldapAuthority, ldapSetting, requireDirectory, syncScopeOf, type LdapConnection } from './settings';
 import { planSync, type SyncPlan } from './syncPlan';
+
+const LINKS_PER_TRANSACTION = 200;
 
 const syncStateSchema = z.object({
   everyHours: everyHoursSchema.default(0),
@@ -97,7 +99,7 @@ async function apply(ctx: Context, { connection, plan, generation }: Planned, ac
     });
     return linkAccounts(tx, { ...ldapAuthority(settings), method: settings.signInMethod, actorId }, links);
   };
-  for await (const batch of inTurns(plan.changes, STAFF_BATCH_SIZE)) {
+  for (const batch of batchesOfChanges(plan.changes)) {
     await ctx.write(async (tx) => {
       await advance(tx, generation + 1);
       const written = await applyStaffChanges(tx, batch, { source: 'sync', actorId });
@@ -108,7 +110,7 @@ async function apply(ctx: Context, { connection, plan, generation }: Planned, ac
     });
   }
   const onlyLinked = [...plan.newLinks.keys()].filter((id) => !planned.has(id));
-  for await (const batch of inTurns(onlyLinked, STAFF_BATCH_SIZE)) await ctx.write((tx) => link(tx, batch));
+  for (const batch of batchesOf(onlyLinked, LINKS_PER_TRANSACTION)) await ctx.write((tx) => link(tx, batch));
 
   const approvedScope = syncScopeOf(settings);
   return ctx.write(async (tx) => {

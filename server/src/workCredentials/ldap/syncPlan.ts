@@ -1,7 +1,7 @@
 import { employeeIdSchema, MAX_LEAVER_PERCENT, profileFields, STAFF_FIELDS } from '@muster/contract';
 import type { PreviewedEntry, SyncCounts, SyncPreview } from '@muster/contract';
 import { planStaff, type StaffEntry, type StaffOutcome, type UserRow } from '../../directory';
-import { inBatches, inTurns, type Scope } from '../../platform';
+import { eachItem, fetchPage, inTurns, type Scope } from '../../platform';
 import { staysLocal } from '../links';
 import { SYNC_TIMEOUT_MS, withDirectory } from './connection';
 import { findByIds, findPeople, type LdapPerson } from './entries';
@@ -10,8 +10,8 @@ import { ldapAuthority, type LdapConnection } from './settings';
 const entrySchema = profileFields.extend({ employeeId: employeeIdSchema.optional() });
 
 /** Every account, with its entry's id if it is linked. */
-const loadAccounts = ({ db }: Scope, { settings }: LdapConnection) =>
-  db
+async function loadAccounts({ db }: Scope, { settings }: LdapConnection) {
+  const everyone = db
     .selectFrom('users')
     .leftJoin('workLinks', (link) =>
       link
@@ -19,8 +19,12 @@ const loadAccounts = ({ db }: Scope, { settings }: LdapConnection) =>
         .on('provider', '=', 'ldap')
         .on('authority', '=', ldapAuthority(settings).authority),
     )
-    .select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal', 'roles', 'signInMethod', 'subject'])
-    .execute();
+    .select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal', 'roles', 'signInMethod', 'subject']);
+  const accounts = [];
+  const pageAt = (cursor?: string) => fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: 2000 });
+  for await (const account of eachItem(pageAt)) accounts.push(account);
+  return accounts;
+}
 type Account = Awaited<ReturnType<typeof loadAccounts>>[number];
 
 /** Paging can miss an entry that moves meanwhile, so whoever seems to have left is looked up once more. */
@@ -110,7 +114,6 @@ export async function planSync(scope: Scope, connection: LdapConnection, actorId
     linked.map(({ subject }) => subject!),
   );
   const { accepted, problems, keptLocal, presentIds } = await screenEntries(found, accounts, connection);
-  const goneIds = linked.filter(({ subject }) => !presentIds.has(subject)).map(({ id }) => id);
   const { outcomes, changes, absent } = await planStaff(
     scope,
     accepted.map(({ staff }) => staff),
@@ -119,9 +122,7 @@ export async function planSync(scope: Scope, connection: LdapConnection, actorId
       actorId,
       matchByAddress: trustEmail,
       placeOf: (at) => accepted[at]!.entry.dn,
-      absent: await inBatches(goneIds, (ids) =>
-        scope.db.selectFrom('users').selectAll().where('id', 'in', ids).execute(),
-      ),
+      absent: linked.filter(({ subject }) => !presentIds.has(subject)),
     },
   );
 

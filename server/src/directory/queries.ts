@@ -36,32 +36,14 @@ export const presentPerson = (row: Pick<UserRow, Exclude<keyof Person, 'photoUrl
 export const presentUser = (row: UserRow): User =>
   Object.assign(presentPerson(row), { authUid: row.id, roles: rolesOf(row) });
 
-const REFS_PER_QUERY = 64;
+const REFS_PER_QUERY = 128;
 
-/** A query for each of a few list lengths, so that none is built while serving. A shorter list is padded. */
-const refQueries = [1, 4, 16, REFS_PER_QUERY].map((length) => ({
-  length,
-  run: precompile((db, ids: Record<string, string>) =>
-    db
-      .selectFrom('users')
-      .select(['id', 'name', 'photoFileId', 'isExternal', 'status'])
-      .where(
-        'id',
-        'in',
-        Array.from({ length }, (_, at) => sql.val(ids[at]!)),
-      ),
-  ),
-}));
+const refsWithIds = precompile((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('users').select(['id', 'name', 'photoFileId', 'isExternal', 'status']).where('id', 'in', ids),
+);
 
-export function findPeopleByIds(db: Db, ids: string[]) {
-  function load(batch: string[]) {
-    const { length, run } = refQueries.find((query) => query.length >= batch.length)!;
-    const padded: Record<string, string> = {};
-    for (let at = 0; at < length; at++) padded[at] = batch[at] ?? batch[0]!;
-    return run(db, padded);
-  }
-  return inBatches(ids, load, REFS_PER_QUERY);
-}
+export const findPeopleByIds = (db: Db, ids: string[]) =>
+  inBatches(ids, (batch) => refsWithIds(db, { ids: batch }), REFS_PER_QUERY);
 
 /** Loads the people that a page of records names, and returns a look-up by id. People are never deleted. */
 export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Promise<(id: string) => PersonRef> {

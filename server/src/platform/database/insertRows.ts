@@ -12,11 +12,11 @@ type Flat<Row> = { [Column in keyof Row]: Value };
  * lengths are powers of two, so only a few statements are ever built and prepared.
  */
 export function precompileForRows<Row extends Flat<Row>>(build: (db: Db, rows: Row[]) => Compilable) {
-  const statements = new Map<number, (db: Db, values: Record<number, Value>) => Promise<unknown>>();
+  const statements = new Map<number, (db: Db, values: Record<string, Value>) => Promise<unknown>>();
   let knownColumns: (keyof Row)[] | undefined;
 
   const statementFor = (columns: (keyof Row)[], length: number) =>
-    precompile((db, values: Record<number, Value>) => {
+    precompile((db, values: Record<string, Value>) => {
       const rowAt = (at: number) => columns.map((column, place) => [column, values[at * columns.length + place]]);
       return build(
         db,
@@ -31,7 +31,7 @@ export function precompileForRows<Row extends Flat<Row>>(build: (db: Db, rows: R
       if (!statements.has(length)) statements.set(length, statementFor(columns, length));
       const values: Value[] = [];
       for (const end = at + length; at < end; at++) for (const column of columns) values.push(rows[at]![column]);
-      await statements.get(length)!(db, values);
+      await statements.get(length)!(db, values as never);
     }
   };
 }

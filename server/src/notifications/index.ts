@@ -6,6 +6,7 @@ import { audienceMailJob, personalMailJob } from './unseenMail';
 
 export { notify, notifyAudience, rewordNotifications, withdrawNotifications } from './notify';
 export { audiencesOf } from './queries';
+export { cancelMail } from './unseenMail';
 
 export const notifications: Feature = {
   migrations,

@@ -50,7 +50,7 @@ export const migrations: Migrations = {
       where: '"read" = 0',
       name: 'notifications_unread',
     });
-    await createIndex(db, 'notifications', ['targetId']);
+    await createIndex(db, 'notifications', ['targetId', 'userId']);
     await createIndex(db, 'notifications', ['mailAt'], { where: '"mailAt" is not null' });
     await createTable(
       db,

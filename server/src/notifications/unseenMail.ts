@@ -1,6 +1,6 @@
 import { audienceStream } from '@muster/contract';
 import { sql } from 'kysely';
-import { appLink, batchesOf, newId, queueMail, schedule, type Job, type Tx } from '../platform';
+import { appLink, batchesOf, canMail, newId, queueMail, schedule, type Job, type Tx } from '../platform';
 import { audiencesOf } from './queries';
 import type { NotificationRow } from './tables';
 
@@ -77,6 +77,17 @@ async function mailUnseen(tx: Tx, userIds: string[]): Promise<void> {
     const theirs = unseen.filter((row) => row.userId === id && !isOff(row.kind));
     if (theirs.length > 0 && !isOff('mail')) await queueMail(tx, composeMail(tx, email, theirs));
   }
+}
+
+/** Leaves these notifications unread, but no longer waiting to be e-mailed. */
+export async function cancelMail(tx: Tx, about: Pick<NotificationRow, 'kind' | 'targetId'> & { userId?: string }) {
+  if (!canMail(tx)) return;
+  await tx.db
+    .updateTable('notifications')
+    .set({ mailAt: null })
+    .where((row) => row.and(about))
+    .where('mailAt', 'is not', null)
+    .execute();
 }
 
 /** Two runs at once could split one person's notifications between two messages. */

@@ -6,7 +6,7 @@ import { holdFiles } from './attachments';
 import { wantedSteps, withFields, type FieldChanges } from './fields';
 import { changedAspects, changedUnseen, editConflict, timeOfChange, wasApplied, type Basis } from './origin';
 import { insertTask, saveTask } from './save';
-import { blankTask, editSeries, setSeriesStopped, startSeries } from './series';
+import { blankTask, editSeries, resumeSeries, startSeries, stopSeries } from './series';
 import type { TaskRow } from './tables';
 
 type NewTask = RouteRequest<typeof taskRoutes.create>['body'];
@@ -85,7 +85,7 @@ export async function updateTask(
 export async function deleteTask(tx: Tx, actor: Actor, id: string, scope?: SeriesScope): Promise<void> {
   const task = await accessTask(tx, actor, id);
   if (!task.can.delete) throw forbidden('Only the person who created a task can delete it.');
-  if (task.seriesId && scope === 'series') await setSeriesStopped(tx, task.seriesId, true);
+  if (task.seriesId && scope === 'series') await stopSeries(tx, actor, task);
   await saveTask(tx, task, { shelf: 'deleted' }, { actor, notes: [{ field: 'deleted', from: null, to: 'deleted' }] });
 }
 
@@ -93,7 +93,7 @@ export async function restoreTask(tx: Tx, actor: Actor, id: string): Promise<Tas
   const task = await lockTask(tx, id);
   if (task.creatorId !== actor.id) throw notFound('task');
   if (task.shelf !== 'deleted') return task;
-  if (task.seriesId) await setSeriesStopped(tx, task.seriesId, false);
+  if (task.seriesId) await resumeSeries(tx, actor, task);
   return saveTask(
     tx,
     task,

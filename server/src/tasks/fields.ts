@@ -62,12 +62,17 @@ export function wantedSteps(task: TaskRow, { checklist = [], baseChecklist }: Fi
   return mergeSteps(baseChecklist ?? current, mine, current);
 }
 
+/** These steps as a task's checklist, each with the tick that it has there. */
+export function checklistWith(task: TaskRow, steps: Step[]): string {
+  const ticked = new Set(stepsOf(task).flatMap((step) => (step.done ? step.id : [])));
+  return JSON.stringify(steps.map((step) => ({ ...step, done: ticked.has(step.id) })));
+}
+
 function checklistColumn(task: TaskRow, changes: FieldChanges) {
   if (!changes.checklist) return {};
-  const ticked = new Set(stepsOf(task).flatMap((step) => (step.done ? step.id : [])));
   const { steps } = wantedSteps(task, changes);
   if (steps.length > MAX_CHECKLIST_ITEMS) throw invalid(`Use at most ${MAX_CHECKLIST_ITEMS} steps.`, 'checklist');
-  return { checklist: JSON.stringify(steps.map((step) => ({ ...step, done: ticked.has(step.id) }))) };
+  return { checklist: checklistWith(task, steps) };
 }
 
 function checkRepeat(task: TaskRow, { repeat: named }: FieldChanges): void {

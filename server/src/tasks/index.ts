@@ -1,6 +1,7 @@
 import type { Feature } from '../platform';
 import { discardFilesJob, discardFilesOfDeleted, maySeeFilesOf } from './attachments';
 import { membershipListeners } from './holders';
+import { assignmentJob } from './notices';
 import { taskFeed } from './present';
 import { moveTimers, snoozeJob, timerJob } from './reminders';
 import { routes } from './routes';
@@ -23,7 +24,7 @@ export { setStatus } from './working';
 export const tasks: Feature = {
   migrations,
   routes: [...routes, ...templateRoutes],
-  jobs: [timerJob, snoozeJob, progressJob, discardFilesJob],
+  jobs: [assignmentJob, timerJob, snoozeJob, progressJob, discardFilesJob],
   listeners: [moveTimers, advanceWhenFinished, discardFilesOfDeleted, ...membershipListeners],
   feeds: { 'task:update': taskFeed },
   fileHolders: { task: maySeeFilesOf },

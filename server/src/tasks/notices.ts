@@ -1,16 +1,19 @@
 import type { TaskAspect } from '@muster/contract';
 import { activeMemberIds } from '../chat';
-import { notify, withdrawNotifications } from '../notifications';
-import type { Actor, Tx } from '../platform';
-import { viewersAmong } from './access';
-import { isClosed, partsOf, pendingAssignees } from './parts';
+import { cancelMail, notify, withdrawNotifications } from '../notifications';
+import { schedule, type Actor, type Job, type Tx } from '../platform';
+import { lockTask, viewersAmong } from './access';
+import { holdersKey, isClosed, partsOf, pendingAssignees } from './parts';
 import type { TaskRow } from './tables';
 
+const TOLD_PER_TURN = 500;
+
+type Doer = Pick<Actor, 'id' | 'name'>;
 type Extras = Partial<Parameters<typeof notify>[2]>;
 
 export async function tellAbout(
   tx: Tx,
-  actor: Actor | null,
+  actor: Doer | null,
   userIds: string[],
   task: TaskRow,
   title: string,
@@ -30,12 +33,34 @@ export async function tellAbout(
   });
 }
 
-export async function tellOfAssignment(tx: Tx, actor: Actor | null, task: TaskRow, userIds?: string[]) {
+export function tellOfAssignment(tx: Tx, actor: Doer | null, task: TaskRow, userIds: string[]) {
   const whom = task.groupMode === 'anyone' && !task.assigneeUserId ? 'your team' : 'you';
   const title = actor ? `${actor.name} assigned ${whom} a task` : `A new task for ${whom}`;
-  const assignees = userIds ?? (task.assigneeUserId ? [task.assigneeUserId] : await pendingAssignees(tx, task));
-  await tellAbout(tx, actor, assignees, task, title, { mailIfUnseen: true });
+  return tellAbout(tx, actor, userIds, task, title, { mailIfUnseen: true });
 }
+
+/** A large group is told in turns, so that neither the answer nor other people's writes wait for all of it. */
+export async function tellAssignees(tx: Tx, actor: Doer | null, task: TaskRow, after = ''): Promise<void> {
+  if (task.assigneeUserId) return tellOfAssignment(tx, actor, task, [task.assigneeUserId]);
+  const userIds = await pendingAssignees(tx, task, { after, size: TOLD_PER_TURN });
+  await tellOfAssignment(tx, actor, task, userIds);
+  if (userIds.length < TOLD_PER_TURN) return;
+  const payload = {
+    taskId: task.id,
+    holders: holdersKey(task),
+    actor: actor && { id: actor.id, name: actor.name },
+    after: userIds.at(-1)!,
+  };
+  await schedule(tx, assignmentJob, { key: task.id, payload });
+}
+
+export const assignmentJob: Job<{ taskId: string; holders: string; actor: Doer | null; after: string }> = {
+  kind: 'taskAssignment',
+  async run(tx, { taskId, holders, actor, after }) {
+    const task = await lockTask(tx, taskId);
+    if (holdersKey(task) === holders) await tellAssignees(tx, actor, task, after);
+  },
+};
 
 async function tellOfReassignment(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow) {
   const name = actor?.name ?? 'Muster';
@@ -47,7 +72,7 @@ async function tellOfReassignment(tx: Tx, actor: Actor | null, before: TaskRow, 
     await tellAbout(tx, actor, await viewersAmong(tx, after, others), after, `${name} ${verb} a task`);
     if (!holderId) return;
   }
-  await tellOfAssignment(tx, actor, after);
+  await tellAssignees(tx, actor, after);
 }
 
 async function tellOfStatus(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow) {
@@ -86,6 +111,13 @@ export async function tellOfChange(
     const involved = [after.creatorId, ...(await pendingAssignees(tx, after))];
     await tellAbout(tx, actor, involved, after, `${actor.name} rescheduled a task`);
   }
+}
+
+/** Nobody needs an e-mail about a task that is finished, or that they have worked on. */
+export async function spareMail(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow): Promise<void> {
+  const about = { kind: 'task', targetId: after.id } as const;
+  if (before.shelf === 'unfinished' && after.shelf !== 'unfinished') await cancelMail(tx, about);
+  else if (actor) await cancelMail(tx, { ...about, userId: actor.id });
 }
 
 /** Takes a task's notifications from those who can no longer open it. */

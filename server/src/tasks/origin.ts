@@ -1,5 +1,6 @@
 import { DAY, type ChangeOrigin, type TaskAspect, type TaskConflict } from '@muster/contract';
 import { isRetry, Refusal, type Actor, type Tx } from '../platform';
+import { holdersKey } from './parts';
 import { presentTask, stepsOf } from './present';
 import type { TaskRow } from './tables';
 
@@ -27,7 +28,7 @@ export async function wasApplied({ db }: Tx, actor: Actor, origin?: ChangeOrigin
 const VALUE_OF: Record<TaskAspect, (task: TaskRow) => unknown> = {
   title: (task) => task.title,
   description: (task) => task.description,
-  assignee: (task) => `${task.assigneeUserId} ${task.assigneeGroupId} ${task.groupMode}`,
+  assignee: holdersKey,
   due: (task) => `${task.dueAt} ${task.dueDate}`,
   priority: (task) => task.priority,
   repeat: (task) => task.repeat,
@@ -65,5 +66,6 @@ export function changedUnseen(record: { stamps: string }, aspect: TaskAspect, { 
 
 export async function editConflict(tx: Tx, actor: Actor, task: TaskRow, conflicts: TaskAspect[]) {
   const details: TaskConflict = { task: await presentTask(tx, actor.id, task), conflicts };
-  return new Refusal(409, 'editConflict', `Someone else has changed the ${conflicts.join(' and ')}.`, { details });
+  const names = conflicts.map((aspect) => (aspect === 'due' ? 'due date' : aspect));
+  return new Refusal(409, 'editConflict', `Someone else has changed the ${names.join(' and ')}.`, { details });
 }

@@ -1,6 +1,5 @@
 import { isUnfinished } from '@muster/contract';
 import { sql } from 'kysely';
-import { activeMemberIds } from '../chat';
 import { batchesOf, precompile, type Scope, type Tx } from '../platform';
 import { activeMembersOf } from './access';
 import type { Shelf, TaskPartRow, TaskRow } from './tables';
@@ -11,6 +10,7 @@ export const isClosed = (task: TaskRow) => task.completedBy !== null;
 export const partsOf = ({ db }: Scope, taskId: string) => db.selectFrom('taskParts').where('taskId', '=', taskId);
 export const updateParts = ({ db }: Tx, taskId: string) => db.updateTable('taskParts').where('taskId', '=', taskId);
 
+export const holdersKey = (task: TaskRow) => `${task.assigneeUserId} ${task.assigneeGroupId} ${task.groupMode}`;
 const holderOf = (task: TaskRow) => task.assigneeUserId ?? task.assigneeGroupId!;
 const mirrored = ({ status, shelf, dueAt, dueDate, completedAt }: TaskRow) => ({
   status,
@@ -55,9 +55,23 @@ export async function countParts(tx: Tx, taskId: string) {
   };
 }
 
+/** Gives a part to each of these members who has none, and says how many that was. */
+async function addParts(tx: Tx, task: TaskRow, members = activeMembersOf(tx, task.assigneeGroupId!)) {
+  const columns = Object.entries(newPart(task));
+  const { numInsertedOrUpdatedRows } = await tx.db
+    .insertInto('taskParts')
+    .columns(['holderId', ...(columns.map(([column]) => column) as (keyof TaskPartRow)[])])
+    .expression(members.select('userId').select(columns.map(([column, value]) => sql.val(value).as(column))))
+    .onConflict((stored) => stored.doNothing())
+    .executeTakeFirstOrThrow();
+  return Number(numInsertedOrUpdatedRows);
+}
+
+const lockMembers = (tx: Tx, task: TaskRow) => tx.lock(`conversation:${task.assigneeGroupId}`);
+
 /** Makes the people who count the same as the group's active members. `among` narrows it to those who may differ. */
 export async function matchMembers(tx: Tx, task: TaskRow, among?: string[]) {
-  await tx.lock(`conversation:${task.assigneeGroupId}`);
+  await lockMembers(tx, task);
   for (const userIds of among ? batchesOf(among) : [undefined]) {
     let members = activeMembersOf(tx, task.assigneeGroupId!);
     let parts = updateParts(tx, task.id);
@@ -74,13 +88,7 @@ export async function matchMembers(tx: Tx, task: TaskRow, among?: string[]) {
       .where('standing', '=', 'left')
       .where('holderId', 'in', memberIds)
       .execute();
-    const columns = Object.entries(newPart(task));
-    await tx.db
-      .insertInto('taskParts')
-      .columns(['holderId', ...(columns.map(([column]) => column) as (keyof TaskPartRow)[])])
-      .expression(memberIds.select(columns.map(([column, value]) => sql.val(value).as(column))))
-      .onConflict((stored) => stored.doNothing())
-      .execute();
+    await addParts(tx, task, members);
   }
   return countParts(tx, task.id);
 }
@@ -121,10 +129,7 @@ const insertPart = precompile((db, part: { [Column in keyof TaskPartRow]: TaskPa
 
 /** Brings a task's parts in line with it, and returns the task with what follows from them. */
 export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow): Promise<TaskRow> {
-  const sameHolders =
-    before?.groupMode === after.groupMode &&
-    before.assigneeGroupId === after.assigneeGroupId &&
-    before.assigneeUserId === after.assigneeUserId;
+  const sameHolders = before !== null && holdersKey(before) === holdersKey(after);
   if (before && !sameHolders) await tx.db.deleteFrom('taskParts').where('taskId', '=', after.id).execute();
 
   if (after.groupMode !== 'everyone') {
@@ -133,9 +138,11 @@ export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow)
     return { ...after, partsDone: 0, partsTotal: 0 };
   }
 
-  let task = sameHolders ? await withDerivedStatus(tx, after) : after;
+  if (!sameHolders) await lockMembers(tx, after);
+  const counted = sameHolders ? after : { ...after, partsDone: 0, partsTotal: await addParts(tx, after) };
+  let task = await withDerivedStatus(tx, counted);
   // Membership is followed only while a task is open, so one that opens again catches up.
-  if (!sameHolders || (task.shelf === 'unfinished' && before.shelf !== 'unfinished')) {
+  if (sameHolders && task.shelf === 'unfinished' && before.shelf !== 'unfinished') {
     task = await withDerivedStatus(tx, { ...task, ...(await matchMembers(tx, task)) });
   }
   const layout = (row: TaskRow) => `${row.dueAt} ${row.dueDate} ${isClosed(row)} ${row.shelf === 'deleted'}`;
@@ -143,16 +150,22 @@ export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow)
   return task;
 }
 
-/** The active people who still have this task to do. */
-export async function pendingAssignees(scope: Scope, task: TaskRow): Promise<string[]> {
-  if (task.groupMode === 'anyone' && !task.assigneeUserId) {
-    return task.shelf === 'unfinished' ? activeMemberIds(scope, task.assigneeGroupId!) : [];
-  }
-  const parts = await partsOf(scope, task.id)
-    .innerJoin('users', 'users.id', 'taskParts.holderId')
-    .select('holderId')
-    .where('shelf', '=', 'unfinished')
-    .where('users.status', '=', 'active')
+/** The active people who still have this task to do, or a page of them. */
+export async function pendingAssignees(scope: Scope, task: TaskRow, page?: { after: string; size: number }) {
+  if (task.shelf !== 'unfinished') return [];
+  const people =
+    task.groupMode === 'anyone' && !task.assigneeUserId
+      ? activeMembersOf(scope, task.assigneeGroupId!).select('userId').as('people')
+      : partsOf(scope, task.id)
+          .innerJoin('users', 'users.id', 'taskParts.holderId')
+          .select('holderId as userId')
+          .where('shelf', '=', 'unfinished')
+          .where('users.status', '=', 'active')
+          .as('people');
+  const rows = await scope.db
+    .selectFrom(people)
+    .select('userId')
+    .$if(page !== undefined, (all) => all.where('userId', '>', page!.after).orderBy('userId').limit(page!.size))
     .execute();
-  return parts.map((part) => part.holderId);
+  return rows.map((row) => row.userId);
 }

@@ -1,4 +1,4 @@
-import { DAY } from '@muster/contract';
+import { DAY, isUnfinished, viewerStatus } from '@muster/contract';
 import { conflict, invalid, isoTime, schedule, unschedule } from '../platform';
 import type { Actor, Job, Scope, Tx } from '../platform';
 import { accessTask, groupsOf, lockTask, viewersAmong } from './access';
@@ -53,17 +53,24 @@ export const moveTimers = taskSaved.listen(async (tx, { before, after }) => {
   await schedule(tx, timerJob, { key: after.id, runAt, payload: { taskId: after.id, tellOverdue: !isPast } });
 });
 
+async function isWaitingFor(scope: Scope, task: TaskRow, userId: string): Promise<boolean> {
+  const seen = await presentTask(scope, userId, task);
+  return task.shelf === 'unfinished' && seen.isMine && isUnfinished(viewerStatus(seen));
+}
+
 export const snoozeJob: Job<{ taskId: string; userId: string }> = {
   kind: 'taskSnooze',
   async run(tx, { taskId, userId }) {
     const task = await lockTask(tx, taskId);
+    // With the snooze gone, the task's own reminder still comes if it is yet to.
     const snooze = await tx.db
-      .selectFrom('taskSnoozes')
-      .select('until')
+      .deleteFrom('taskSnoozes')
       .where((row) => row.and({ taskId, userId }))
+      .returning('until')
       .executeTakeFirst();
-    if (snooze && (await pendingAssignees(tx, task)).includes(userId))
-      await remind(tx, task, [userId], 'Task reminder');
+    if (!snooze || !(await isWaitingFor(tx, task, userId))) return;
+    await remind(tx, task, [userId], 'Task reminder');
+    await announceTo(tx, userId, task);
   },
 };
 
@@ -72,8 +79,7 @@ export async function snoozeReminder(tx: Tx, actor: Actor, taskId: string, time:
   const until = Date.parse(time);
   if (until <= tx.now() || until > tx.now() + MAX_SNOOZE_MS)
     throw invalid('Choose a time in the next 30 days.', 'until');
-  const { isMine } = await presentTask(tx, actor.id, task);
-  if (!isMine || (task.part ?? task).shelf !== 'unfinished') throw conflict('This task is not waiting for you.');
+  if (!(await isWaitingFor(tx, task, actor.id))) throw conflict('This task is not waiting for you.');
   const key = { taskId, userId: actor.id };
   await tx.db
     .insertInto('taskSnoozes')

@@ -4,7 +4,7 @@ import type { Actor, Job, Tx } from '../platform';
 import { lockTask, rolesIn, type SeenTask } from './access';
 import { reminderTime } from './calendar';
 import { describeChanges } from './history';
-import { tellOfAssignment, tellOfChange, withdrawFromOutsiders } from './notices';
+import { spareMail, tellAssignees, tellOfChange, withdrawFromOutsiders } from './notices';
 import { changedAspects, stamped, timeOfChange } from './origin';
 import { alignParts } from './parts';
 import { shelfFor, type TaskEntryRow, type TaskRow } from './tables';
@@ -42,7 +42,7 @@ export async function insertTask(tx: Tx, actor: Actor | null, draft: TaskRow): P
   );
   await insertRow(tx.db, { ...task });
   await announce(tx, task);
-  await tellOfAssignment(tx, actor, task);
+  await tellAssignees(tx, actor, task);
   await taskSaved.fire(tx, { before: null, after: task });
   return task;
 }
@@ -120,6 +120,7 @@ export async function saveTask(tx: Tx, before: TaskRow, changes: Partial<SeenTas
     await announce(tx, before, after);
   }
   await withdrawFromOutsiders(tx, before, after);
+  await spareMail(tx, actor, before, after);
   if (!change.quiet) await tellOfChange(tx, actor, before, after, aspects);
   await taskSaved.fire(tx, { before, after });
   return after;

@@ -1,7 +1,8 @@
 import { DEFAULT_REMINDER_MINUTES } from '@muster/contract';
-import { flag, newId, type Actor, type Tx } from '../platform';
+import { newId, type Actor, type Tx } from '../platform';
 import { lockTask, rolesIn } from './access';
 import { nextDue } from './calendar';
+import { checklistWith } from './fields';
 import { repeatOf, stepsOf } from './present';
 import { insertTask, saveTask, taskSaved } from './save';
 import { NO_DUE, type TaskRow } from './tables';
@@ -54,6 +55,8 @@ async function lockSeries(tx: Tx, id: string) {
   return { ...series, pattern: JSON.parse(series.pattern) as Pattern };
 }
 
+type Series = Awaited<ReturnType<typeof lockSeries>>;
+
 const updateSeries = ({ db }: Tx, id: string) => db.updateTable('taskSeries').where('id', '=', id);
 
 /** Makes a task the first occurrence of a new series, and returns the series' id. */
@@ -62,15 +65,33 @@ export async function startSeries(tx: Tx, task: TaskRow): Promise<string> {
   const pattern = JSON.stringify(pick(task, [...ASSIGNEE, ...DUE, ...CONTENT]));
   await tx.db
     .insertInto('taskSeries')
-    .values({ id, pattern, stopped: 0, latestTaskId: task.id, latestSlot: task.dueAt })
+    .values({ id, pattern, stoppedBy: null, latestTaskId: task.id, latestSlot: task.dueAt })
     .execute();
   return id;
 }
 
-export const setSeriesStopped = (tx: Tx, id: string, stopped: boolean) =>
-  updateSeries(tx, id)
-    .set({ stopped: flag(stopped) })
-    .execute();
+/** Changes the occurrence that has followed this one, if there is one and it is still to do. */
+async function changeLatest(tx: Tx, actor: Actor, series: Series, task: TaskRow, changes: Partial<Pattern>) {
+  if (series.latestTaskId === task.id || Object.keys(changes).length === 0) return;
+  const latest = await lockTask(tx, series.latestTaskId);
+  if (latest.shelf !== 'unfinished') return;
+  const checklist = checklistWith(latest, stepsOf({ ...latest, ...changes }));
+  await saveTask(tx, latest, { ...changes, checklist }, { actor });
+  if (changes.dueAt) await updateSeries(tx, series.id).set({ latestSlot: changes.dueAt }).execute();
+}
+
+export async function stopSeries(tx: Tx, actor: Actor, deleted: TaskRow): Promise<void> {
+  const series = await lockSeries(tx, deleted.seriesId!);
+  await updateSeries(tx, series.id).set({ stoppedBy: deleted.id }).execute();
+  await changeLatest(tx, actor, series, deleted, { repeat: null });
+}
+
+export async function resumeSeries(tx: Tx, actor: Actor, restored: TaskRow): Promise<void> {
+  const series = await lockSeries(tx, restored.seriesId!);
+  if (series.stoppedBy !== restored.id) return;
+  await updateSeries(tx, series.id).set({ stoppedBy: null }).execute();
+  await changeLatest(tx, actor, series, restored, { repeat: series.pattern.repeat });
+}
 
 /** Carries an edit over to the occurrences to come. A change of the repeat itself always concerns them. */
 export async function editSeries(tx: Tx, actor: Actor, before: TaskRow, after: TaskRow, wholeSeries: boolean) {
@@ -83,21 +104,16 @@ export async function editSeries(tx: Tx, actor: Actor, before: TaskRow, after: T
   const [was, is] = [repeatOf(before), repeatOf(after)];
   const newRhythm = is && (was?.every !== is.every || (was.interval ?? 1) !== (is.interval ?? 1));
   const anchor = is && (newRhythm || (wholeSeries && DUE.some(differs))) ? pick(after, DUE) : undefined;
-  const isLatest = series.latestTaskId === after.id;
+  const pattern = { ...series.pattern, ...shared, ...anchor };
   await updateSeries(tx, series.id)
     .set({
-      pattern: JSON.stringify({ ...series.pattern, ...shared, ...anchor }),
-      latestSlot: anchor && isLatest ? after.dueAt : series.latestSlot,
-      stopped: differs('repeat') ? 0 : series.stopped,
+      pattern: JSON.stringify(pattern),
+      latestSlot: anchor && series.latestTaskId === after.id ? after.dueAt : series.latestSlot,
+      stoppedBy: differs('repeat') ? null : series.stoppedBy,
     })
     .execute();
-  if (isLatest || Object.keys(shared).length === 0) return;
-
-  const latest = await lockTask(tx, series.latestTaskId);
-  if (latest.shelf !== 'unfinished') return;
-  const ticked = new Set(stepsOf(latest).flatMap((step) => (step.done ? step.id : [])));
-  const steps = stepsOf({ ...latest, ...shared }).map((step) => ({ ...step, done: ticked.has(step.id) }));
-  await saveTask(tx, latest, { ...shared, checklist: JSON.stringify(steps) }, { actor });
+  const moved = is && (anchor || differs('repeat')) ? nextDue(pattern, is, Math.max(after.dueAt, tx.now())) : null;
+  await changeLatest(tx, actor, series, after, { ...shared, ...moved });
 }
 
 /** Whoever the series names, unless they have gone: then its group, whoever took over the last one, or its creator. */
@@ -118,9 +134,9 @@ async function nextAssignee(tx: Tx, pattern: Pattern, last: TaskRow): Promise<st
 /** Creates the occurrence after this one, unless it exists. Those missed in the meantime are skipped. */
 export async function advanceSeries(tx: Tx, task: TaskRow): Promise<void> {
   if (!task.seriesId) return;
-  const { id: seriesId, pattern, stopped, latestTaskId, latestSlot } = await lockSeries(tx, task.seriesId);
+  const { id: seriesId, pattern, stoppedBy, latestTaskId, latestSlot } = await lockSeries(tx, task.seriesId);
   const repeat = repeatOf(pattern);
-  if (stopped || !repeat || latestTaskId !== task.id) return;
+  if (stoppedBy || !repeat || latestTaskId !== task.id) return;
   const due = nextDue(pattern, repeat, Math.max(latestSlot, tx.now()));
   if (!due) return;
   const id = newId();
@@ -136,5 +152,6 @@ export async function advanceSeries(tx: Tx, task: TaskRow): Promise<void> {
 }
 
 export const advanceWhenFinished = taskSaved.listen(async (tx, { before, after }) => {
-  if (before?.shelf === 'unfinished' && after.shelf !== 'unfinished') await advanceSeries(tx, after);
+  if (!before || after.shelf === 'unfinished') return;
+  if (before.shelf === 'unfinished' || before.repeat !== after.repeat) await advanceSeries(tx, after);
 });

@@ -84,7 +84,8 @@ export interface TaskSeriesRow {
   id: string;
   /** The JSON of the columns that each occurrence starts from. Its due time anchors the schedule. */
   pattern: string;
-  stopped: Flag;
+  /** The occurrence whose deletion stopped the series. Restoring it resumes the series. */
+  stoppedBy: string | null;
   latestTaskId: string;
   /** When the schedule had the latest occurrence due, wherever it has been moved since. */
   latestSlot: number;
@@ -191,7 +192,7 @@ export const migrations: Migrations = {
     await createTable(db, 'taskSeries', {
       id: text,
       pattern: text,
-      stopped: integer,
+      stoppedBy: 'ctext',
       latestTaskId: text,
       latestSlot: time,
     });

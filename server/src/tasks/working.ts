@@ -1,4 +1,5 @@
 import { isUnfinished, type ChangeOrigin, type FieldChange, type TaskStatus } from '@muster/contract';
+import { loadPersonRefs } from '../directory';
 import { conflict, forbidden, notFound, type Actor, type Tx } from '../platform';
 import { accessTask, type SeenTask } from './access';
 import { changedTogether, changedUnseen, editConflict, stamped, timeOfChange, wasApplied, type Basis } from './origin';
@@ -7,10 +8,14 @@ import { stepsOf } from './present';
 import { saveTask } from './save';
 import { shelfFor, type TaskPartRow, type TaskRow } from './tables';
 
-const NOT_AN_ASSIGNEE = 'Only the creator of a task and those it is assigned to can do this.';
+/** Whoever worked offline on a task that has since gone to another member learns who has it. */
+async function notTheirs(tx: Tx, { assigneeUserId: holderId }: TaskRow) {
+  if (!holderId) return forbidden('You have no part in this task.');
+  const { name } = (await loadPersonRefs(tx, [holderId]))(holderId);
+  return forbidden(`${name} has this task, so only they and its creator can do this.`);
+}
 
 function ownPart(task: SeenTask): TaskPartRow {
-  if (!task.can.changeStatus) throw forbidden('You have no part in this task.');
   if (isClosed(task))
     throw conflict(`This task has been ${task.status === 'done' ? 'closed' : 'cancelled'}.`, 'closed');
   return task.part!;
@@ -21,7 +26,7 @@ const storePart = (tx: Tx, part: TaskPartRow, changes: Partial<TaskPartRow>) =>
 
 async function setPartStatus(tx: Tx, actor: Actor, task: SeenTask, status: TaskStatus, basis: Basis) {
   if (status === 'cancelled') throw forbidden('Only the creator can cancel this task, and only for everyone.');
-  if (task.part?.standing === 'counted' && task.part.status === status) return task;
+  if (task.part!.status === status) return task;
   const part = ownPart(task);
   if (changedUnseen(part, 'status', basis)) throw await editConflict(tx, actor, task, ['status']);
   const { origin } = basis;
@@ -53,13 +58,15 @@ export async function setStatus(
 ): Promise<TaskRow> {
   const task = await accessTask(tx, actor, id);
   if (await wasApplied(tx, actor, basis.origin)) return task;
+  const isForAll = task.groupMode === 'everyone' && scope === 'task';
+  if (!isForAll && !task.can.changeStatus) throw await notTheirs(tx, task);
   if (task.groupMode === 'everyone') {
-    if (scope === 'mine') return setPartStatus(tx, actor, task, status, basis);
+    if (!isForAll) return setPartStatus(tx, actor, task, status, basis);
     if (!task.can.close) throw forbidden('Only the creator can close or cancel this task for everyone.');
     if (isUnfinished(status) && task.status === 'done' && !isClosed(task)) {
       throw conflict('Everyone has finished this task.');
     }
-  } else if (!task.can.changeStatus) throw forbidden(NOT_AN_ASSIGNEE);
+  }
   if (task.status === status) return task;
   if (changedUnseen(task, 'status', basis)) throw await editConflict(tx, actor, task, ['status']);
   return saveTask(
@@ -78,7 +85,7 @@ export async function tickStep(
 ): Promise<TaskRow> {
   const task = await accessTask(tx, actor, id);
   if (await wasApplied(tx, actor, origin)) return task;
-  if (!task.can.changeStatus) throw forbidden(NOT_AN_ASSIGNEE);
+  if (!task.can.changeStatus) throw await notTheirs(tx, task);
   const steps = stepsOf(task);
   const step = steps.find((candidate) => candidate.id === itemId);
   if (!step) throw notFound('step');

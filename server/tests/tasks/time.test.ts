@@ -154,3 +154,39 @@ test('assignments that stay unseen are mailed in one message', async () => {
     .toMatchObject([{ to: wei.email, text: expect.stringContaining('Count radios') }]);
   expect(box.messages[0].text).toContain('Order gloves');
 });
+
+test('no mail tells of a task that its assignee has worked on, or that is over', async () => {
+  const box = await mailbox();
+  const { server, ana, wei } = await depot({ env: box.env });
+  const assign = (title) => create(ana, { title, assigneeUserId: wei.id });
+  await move(wei, await assign('Started'), 'inProgress');
+  await move(ana, await assign('Called off'), 'cancelled');
+  await edit(ana, await assign('Untouched'), { priority: 'high' });
+  await server.advance(12 * MINUTE);
+  await expect.poll(() => box.messages).toMatchObject([{ to: wei.email, subject: 'Ana Ribeiro assigned you a task' }]);
+  expect(box.messages[0].text).toContain('Untouched');
+});
+
+test("a snooze that ends early does not take the place of the task's own reminder", async () => {
+  const { server, ana } = await depot({ startAt });
+  const task = await create(ana, { dueAt: NOON });
+  await ana.call(taskRoutes.snooze, { params: task, body: { until: '2027-01-04T09:00:00Z' } });
+  await server.advance(HOUR);
+  expect((await read(ana, task)).remindAt).toBe(task.remindAt);
+  await server.advance(2 * HOUR);
+  expect(await timed(ana)).toEqual(['Task reminder', DUE_SOON]);
+});
+
+test('changing or stopping a series from an overdue occurrence reaches the one that has followed it', async () => {
+  const { server, ana } = await depot({ startAt });
+  const first = await create(ana, { dueAt: NOON, repeat: { every: 'day' } });
+  await server.advance(5 * HOUR);
+  await edit(ana, first, { dueAt: '2027-01-04T12:30:00Z', scope: 'series' });
+  const [, second] = await tasksOf(ana);
+  expect(second.dueAt).toBe('2027-01-05T12:30:00.000Z');
+  await ana.call(taskRoutes.remove, { params: first, query: { scope: 'series' } });
+  expect(await tasksOf(ana)).toMatchObject([{ id: second.id, repeat: null }]);
+  await ana.call(taskRoutes.restore, { params: first });
+  await move(ana, second, 'done');
+  expect(await tasksOf(ana)).toMatchObject([{ id: first.id }, { dueAt: '2027-01-06T12:30:00.000Z' }]);
+});

@@ -144,7 +144,7 @@ export const timelineEntrySchema = z.object({
 });
 export type TimelineEntry = z.output<typeof timelineEntrySchema>;
 
-export const stepsSchema = z
+const stepsSchema = z
   .array(z.object({ id: idSchema.optional(), text: textSchema(1, MAX_STEP_LENGTH) }))
   .max(MAX_CHECKLIST_ITEMS, `Use at most ${MAX_CHECKLIST_ITEMS} steps`);
 

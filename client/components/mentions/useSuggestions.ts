@@ -2,6 +2,7 @@ import { chatRoutes, directoryRoutes, type Person, type PersonRef } from '@muste
 import { useAnswer } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
+import { startsWords } from '@/utils/names';
 
 const MAX_SUGGESTIONS = 5;
 
@@ -10,13 +11,6 @@ export interface Mentionable {
   groupId?: string | null;
   people?: PersonRef[];
 }
-
-const wordsOf = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .split(/[\s-]+/);
 
 /** People whose name fits what was typed after "@". Without `typed` there are none, and nothing is fetched. */
 export function useSuggestions(
@@ -43,7 +37,5 @@ export function useSuggestions(
   // The server's matching is the richer, but its answer may be to earlier letters.
   const answer = groupId ? members : directory;
   const isAnswered = asks && q === typed.trim() && !answer.isPlaceholderData;
-  const fits = ({ name }: PersonRef) =>
-    wordsOf(typed).every((start) => wordsOf(name).some((word) => word.startsWith(start)));
-  return found.filter((person) => person.id !== me.id && (isAnswered || fits(person))).slice(0, MAX_SUGGESTIONS);
+  return found.filter((person) => person.id !== me.id && (isAnswered || startsWords(typed, person.name))).slice(0, MAX_SUGGESTIONS);
 }

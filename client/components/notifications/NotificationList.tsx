@@ -8,6 +8,7 @@ import { openPath } from '@/hooks/useOpen';
 import { api } from '@/services/api';
 import { isOffline } from '@/stores/connection';
 import { formatRecent } from '@/utils/dates';
+import { AllowNotifications } from './AllowNotifications';
 import { KIND_ICONS } from './kinds';
 
 export function NotificationList() {
@@ -24,6 +25,7 @@ export function NotificationList() {
         </PageHeader>
       }
     >
+      <AllowNotifications className="mx-4 mb-2 max-w-[728px]" />
       <PagedList
         query={notifications}
         items={notifications.items}

@@ -1,13 +1,11 @@
 import { NOTIFICATION_SWITCHES, notificationRoutes, type NotificationSwitches as Switches } from '@muster/contract';
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { Button, Card, Loaded, SectionLabel, SwitchRow } from '@/components/ui';
+import { Card, Loaded, SectionLabel, SwitchRow } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
 import { api } from '@/services/api';
 import { storeAnswer } from '@/services/offline/cache';
-import { tray } from '@/services/push/tray';
-import { toast } from '@/services/toast';
+import { AllowNotifications } from './AllowNotifications';
 import { SWITCH_WORDING } from './kinds';
 
 export function NotificationSwitches() {
@@ -15,19 +13,11 @@ export function NotificationSwitches() {
   const change = useAction(async (body: Partial<Switches>) =>
     storeAnswer(notificationRoutes.switches, {}, await api(notificationRoutes.setSwitches, { body })),
   );
-  const permission = useQuery({ queryKey: ['trayPermission'], queryFn: tray.isAllowed, staleTime: 0 });
-  const allow = useAction(async () => {
-    if (!(await tray.askPermission()))
-      toast.problem('Notifications are blocked. Allow them in your browser’s or phone’s settings.');
-    await permission.refetch();
-  });
   return (
     <>
       <SectionLabel>Notify me about</SectionLabel>
       <Card>
-        {permission.data === false && (
-          <Button icon="notifications-none" label="Show notifications on this device" onPress={allow.run} />
-        )}
+        <AllowNotifications />
         <Loaded query={switches}>
           {(current) => (
             <View>

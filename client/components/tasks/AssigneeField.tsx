@@ -6,10 +6,8 @@ import { Avatar, Chip, FieldFrame, PagedList, PickerField, Row, SearchField, Seg
 import { usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';
-import { recentAssignees, type Assignee } from '@/services/tasks/draft';
+import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
 import { countOf } from '@/utils/text';
-
-const refOf = ({ id, name, photoUrl, isExternal }: PersonRef) => ({ id, name, photoUrl, isExternal });
 
 export function GroupChoices({ onChoose }: { onChoose(group: { id: string; name: string }): void }) {
   const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
@@ -49,7 +47,7 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
       {kind === 'group' ? (
         <GroupChoices onChoose={(group) => choose({ group: { ...group, mode: 'anyone' } })} />
       ) : (
-        <PeopleSearch rowFor={(person) => ({ onPress: () => choose({ person: refOf(person) }) })}>
+        <PeopleSearch rowFor={(person) => ({ onPress: () => choose({ person: personRefOf(person) }) })}>
           <View className="flex-row flex-wrap gap-x-2 px-4">
             <Chip icon="person-outline" label="Me" onPress={() => choose({})} />
             {recentAssignees.read()?.map((person) => (
@@ -80,7 +78,7 @@ function MemberChoices({ groupId, onChoose }: { groupId: string; onChoose(person
             title={person.name}
             subtitle={person.title}
             leading={<Avatar of={person} />}
-            onPress={() => onChoose(refOf(person))}
+            onPress={() => onChoose(personRefOf(person))}
           />
         )}
       />

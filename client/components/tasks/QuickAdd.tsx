@@ -21,6 +21,7 @@ export function QuickAdd() {
   const [submission, setSubmission] = useState<'asked' | 'refused'>();
   const { open } = useOpen();
   const due = dueLabel(dueFields(draft.due), useNow());
+  const { group } = draft.assignee;
   const close = () => setCorrecting(undefined);
   const titleProblem = taskFieldsSchema.shape.title.safeParse(draft.title).error?.issues[0]?.message;
   const problem = unsettledName ? `Choose who “@${unsettledName}” is.` : titleProblem && `Title: ${titleProblem}`;
@@ -31,7 +32,8 @@ export function QuickAdd() {
     setSubmission(problem ? 'refused' : undefined);
     if (problem) return;
     const id = queueNewTask(draft);
-    toast.done('Task added', { label: 'Open', onPress: () => open(`/tasks/${id}`) });
+    const isOwn = !draft.assignee.person && !draft.assignee.group;
+    toast.done(isOwn ? 'Task added' : `Assigned to ${assigneeLabel(draft.assignee)}`, { label: 'Open', onPress: () => open(`/tasks/${id}`) });
     type('');
   }, [submission, isWorking, problem, draft, open, type]);
 
@@ -67,6 +69,16 @@ export function QuickAdd() {
             label={unsettledName ? `Who is @${unsettledName}?` : assigneeLabel(draft.assignee)}
             onPress={() => setCorrecting('assignee')}
           />
+          {group && (
+            <Chip
+              icon="groups"
+              label="Everyone does it"
+              selected={group.mode === 'everyone'}
+              onPress={() =>
+                correct({ assignee: { group: { ...group, mode: group.mode === 'anyone' ? 'everyone' : 'anyone' } } })
+              }
+            />
+          )}
           <Chip
             icon="outlined-flag"
             label={PRIORITY_LABELS[draft.priority]}

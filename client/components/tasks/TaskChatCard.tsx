@@ -4,18 +4,16 @@ import { Icon, ProgressBar, Tag, Text, Touchable } from '@/components/ui';
 import { useTask } from '@/hooks/tasks/useTask';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/hooks/useOpen';
-import { ApiFailure } from '@/services/api';
-import { StatusButtons } from './TaskActions';
+import { StatusButtons } from './StatusButtons';
 import { isLateForViewer } from './TaskFacts';
 import { dueLabel, progressLabel, STATUS_LABELS } from './wording';
 
 const FRAME = 'mt-1 w-80 max-w-full gap-2 rounded-xl border border-hairline bg-base p-3';
 
 export function TaskChatCard({ taskId }: { taskId: string }) {
-  const { data: task, error } = useTask(taskId);
+  const { data: task, error, isGone } = useTask(taskId);
   const now = useNow();
-  const isGone = error instanceof ApiFailure && error.code === 'notFound';
-  if (!task || isGone) {
+  if (!task) {
     const absence = isGone
       ? 'This task was deleted or moved.'
       : error

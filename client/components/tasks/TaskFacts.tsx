@@ -1,4 +1,4 @@
-import { isOverdue, viewerStatus, type Task } from '@muster/contract';
+import { isOverdue, isUnfinished, viewerStatus, type Task } from '@muster/contract';
 import { View } from 'react-native';
 import { Icon, Text, type IconName, type Tone } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
@@ -44,12 +44,12 @@ export function TaskFacts({ task }: { task: Task }) {
         <Fact icon="outlined-flag" label="Priority" value={PRIORITY_LABELS[task.priority]} />
       )}
       <Fact icon="person-outline" label="From" value={task.creator.name} />
-      <Fact
+      {(!myStatus || !isUnfinished(status)) && (<Fact
         icon="timelapse"
         label="Status"
         tone={status === 'done' ? 'success' : 'ink'}
         value={joinDetails(STATUS_LABELS[status], completedAt && formatMoment(completedAt, now))}
-      />
+      />)}
       {myStatus && (
         <Fact
           icon="task-alt"

@@ -12,7 +12,8 @@ import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { queueEdit } from '@/services/tasks/changes';
-import { fieldsOf, handedDraft, namesOf, queueNewTask, type TaskDraft } from '@/services/tasks/draft';
+import { fieldsOf, firstDayOf, handedDraft, namesOf, queueNewTask, type TaskDraft } from '@/services/tasks/draft';
+import { askToConfirm } from '@/stores/prompts';
 import { dayOf } from '@/utils/dates';
 import { AssigneeField } from './AssigneeField';
 import { ChecklistField, PriorityField } from './ContentFields';
@@ -24,6 +25,13 @@ const draftSchema = taskFieldsSchema.refine(
   ({ repeat, dueAt, dueDate }) => !repeat?.until || repeat.until >= (dueDate ?? dayOf(dueAt!)),
   { path: ['repeat'], error: 'The repeat ends before the task is due' },
 );
+
+const LOSING_PARTS = {
+  title: 'Change who does this task?',
+  message: 'Each member’s status and ticks will be lost.',
+  action: 'Change it',
+  destructive: true,
+};
 
 interface Props {
   start: TaskDraft;
@@ -69,6 +77,10 @@ export function TaskForm({ messageId, isHandedOver, ...props }: Props) {
   }, [savedId, task]);
 
   const { values: draft, set } = form;
+  async function save() {
+    const losesParts = task?.groupMode === 'everyone' && 'groupMode' in fieldsOf(draft, start);
+    if (!losesParts || (await askToConfirm(LOSING_PARTS))) form.submit();
+  }
   const editsAll = !task || task.can.edit;
   const hasErrors = Object.keys(form.errors).length > 0;
   return (
@@ -100,7 +112,7 @@ export function TaskForm({ messageId, isHandedOver, ...props }: Props) {
             <RepeatField
               value={draft.repeat}
               error={form.errors.repeat}
-              onChange={(repeat) => set({ repeat, due: { ...draft.due, day: draft.due.day ?? today } })}
+              onChange={(repeat) => set({ repeat, due: { ...draft.due, day: draft.due.day ?? (repeat && firstDayOf(repeat, today)) } })}
             />
             <PriorityField value={draft.priority} onChange={(priority) => set({ priority })} />
             <ChecklistField steps={draft.checklist} onChange={(checklist) => set({ checklist })} />
@@ -112,23 +124,21 @@ export function TaskForm({ messageId, isHandedOver, ...props }: Props) {
             <AttachButton uploads={uploads} label="Attach a file" />
           </FieldFrame>
         )}
-        {task?.repeat && draft.repeat && (
-          <FieldFrame label="Apply changes to">
-            <Segmented
-              label="Apply changes to"
-              options={{ task: 'This task only', series: 'This and future ones' }}
-              value={scope}
-              onChange={setScope}
-            />
-          </FieldFrame>
-        )}
       </ScrollBody>
       <View
         className={`w-full max-w-[720px] gap-2 pt-2 ${wide ? 'px-6' : 'px-4'}`}
         style={{ paddingBottom: 12 + bottom }}
       >
+        {task?.repeat && draft.repeat && (
+          <Segmented
+            label="Apply changes to"
+            options={{ task: 'This task only', series: 'This and future ones' }}
+            value={scope}
+            onChange={setScope}
+          />
+        )}
         <Notice text={form.problem ?? (hasErrors ? 'Check the marked fields.' : null)} />
-        <Button label={task ? 'Save' : 'Create task'} busy={uploads.isBusy || !!savedId} onPress={form.submit} />
+        <Button label={task ? 'Save' : 'Create task'} busy={uploads.isBusy || !!savedId} onPress={save} />
       </View>
     </>
   );

@@ -1,45 +1,31 @@
-import { messagePath, type Task } from '@muster/contract';
+import { messagePath } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { RichText } from '@/components/mentions';
 import { WhoHasDoneIt } from '@/components/taskTracking/WhoHasDoneIt';
-import { Button, Checkbox, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Tag, Text } from '@/components/ui';
+import { Button, Loaded, PageHeader, Screen, ScrollBody, Tag, Text } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useTask } from '@/hooks/tasks/useTask';
 import { openPath } from '@/hooks/useOpen';
-import { queueChange } from '@/services/tasks/changes';
-import { isOffline } from '@/stores/connection';
-import { isClosedEarly, StatusButtons, TaskMenu } from './TaskActions';
+import { useOutbox } from '@/services/offline/outbox';
+import { waitingChanges } from '@/services/tasks/changes';
+import { useConnection } from '@/stores/connection';
+import { Checklist } from './Checklist';
+import { StatusButtons } from './StatusButtons';
 import { TaskFacts } from './TaskFacts';
 import { TaskFiles } from './TaskFiles';
+import { TaskMenu } from './TaskMenu';
 import { CommentComposer, TaskTimeline } from './TaskTimeline';
-import { UnsavedChanges } from './UnsavedChanges';
+import { UnsavedChanges, useUnsaved } from './UnsavedChanges';
 
 /** Long enough for a new comment to take its place. */
 const LAYOUT_MS = 100;
 
-function Checklist({ task }: { task: Task }) {
-  const { checklist } = task;
-  if (checklist.length === 0) return null;
-  return (
-    <View>
-      <SectionLabel>
-        {task.myStatus ? 'My checklist' : 'Checklist'} · {checklist.filter((step) => step.done).length} of{' '}
-        {checklist.length}
-      </SectionLabel>
-      {checklist.map(({ id: itemId, text, done }) => (
-        <Checkbox
-          key={itemId}
-          strikes
-          label={text}
-          checked={done}
-          disabled={!task.can.changeStatus || isClosedEarly(task)}
-          onChange={(checked) => queueChange(task, { type: 'tick', itemId, done: checked })}
-        />
-      ))}
-    </View>
-  );
+function WaitingTag({ taskId }: { taskId: string }) {
+  const isWaiting = useOutbox(({ entries }) => waitingChanges(entries).has(taskId));
+  const isOffline = useConnection(({ state }) => state === 'offline');
+  return isWaiting && isOffline && <Tag label="Waiting to send" />;
 }
 
 export function TaskPage() {
@@ -48,16 +34,16 @@ export function TaskPage() {
   const { changes, isUnsent } = query;
   const body = useRef<ScrollView>(null);
   useMarkSeen([id]);
-  const waitingTag = changes.length > 0 && isOffline() && <Tag label="Waiting to send" />;
+  const hasUnsaved = useUnsaved(id).length > 0;
   return (
     <Screen
       header={
-        <PageHeader back="/tasks" besideList leading={waitingTag}>
+        <PageHeader back="/tasks" besideList leading={<WaitingTag taskId={id} />}>
           {query.data && <TaskMenu key={id} task={query.data} />}
         </PageHeader>
       }
     >
-      <Loaded query={query}>
+      {!query.data && hasUnsaved ? (<ScrollBody><UnsavedChanges taskId={id} /></ScrollBody>) : (<Loaded query={query}>
         {(task) => (
           <View key={task.id} className="flex-1">
             <ScrollBody ref={body}>
@@ -85,7 +71,7 @@ export function TaskPage() {
             <CommentComposer task={task} onSent={() => setTimeout(() => body.current?.scrollToEnd(), LAYOUT_MS)} />
           </View>
         )}
-      </Loaded>
+      </Loaded>)}
     </Screen>
   );
 }

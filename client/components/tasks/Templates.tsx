@@ -11,6 +11,7 @@ import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
 import { filledSteps, type TaskDraft } from '@/services/tasks/draft';
 import { toast } from '@/services/toast';
+import { askToConfirm } from '@/stores/prompts';
 import { countOf, joinDetails } from '@/utils/text';
 import { GroupChoices } from './AssigneeField';
 import { ChecklistField, PriorityField } from './ContentFields';
@@ -44,7 +45,8 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
       finish('Template saved');
     },
   });
-  const remove = useAction(async (id: string) => {
+  const remove = useAction(async ({ id, title }: TaskTemplate) => {
+    if (!(await askToConfirm({ title: `Delete the template “${title}”?`, action: 'Delete', destructive: true }))) return;
     await api(taskTemplateRoutes.remove, { params: { id } });
     finish('Template deleted');
   });
@@ -58,17 +60,13 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
         onPress={() => setSharing(true)}
         onClear={() => form.set({ group: null })}
       />
-      {stored && (
-        <>
           <TextField multiline label="Template description" {...form.field('description')} />
           <PriorityField value={form.values.priority} onChange={(priority) => form.set({ priority })} />
           <ChecklistField steps={form.values.checklist} onChange={(checklist) => form.set({ checklist })} />
-        </>
-      )}
       <Notice text={form.problem} />
       <Button label="Save template" busy={form.isPending} onPress={form.submit} />
       {stored && (
-        <Button kind="caution" label="Delete template" busy={remove.isPending} onPress={() => remove.run(stored.id)} />
+        <Button kind="caution" label="Delete template" busy={remove.isPending} onPress={() => remove.run(stored)} />
       )}
       {isSharing && (
         <Sheet tall title="Share with" onClose={() => setSharing(false)}>
@@ -84,6 +82,12 @@ export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(cont
   const [edited, setEdited] = useState<TaskTemplate>();
   const templates = usePages(taskTemplateRoutes.list, { query: {} }, { keep: true, alwaysFresh: true });
   const close = () => setOpen(undefined);
+  async function choose(template: TaskTemplate) {
+    close();
+    const isBlank = !draft.title.trim() && !draft.description.trim() && filledSteps(draft.checklist).length === 0;
+    const question = { title: 'Replace the title, description and checklist?', action: 'Replace', destructive: true };
+    if (isBlank || (await askToConfirm(question))) onUse(contentOf(template));
+  }
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button kind="secondary" icon="library-books" label="Use a template" onPress={() => setOpen('list')} />
@@ -119,7 +123,7 @@ export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(cont
                     />
                   )
                 }
-                onPress={() => (onUse(contentOf(item)), close())}
+                onPress={() => choose(item)}
               />
             )}
           />

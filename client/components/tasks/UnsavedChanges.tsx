@@ -2,12 +2,14 @@ import type { Task, TaskAspect } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button, Card, Icon, Sheet, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { discardEntry, retryEntry, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
-import { conflictIn, settleConflict, taskOutbox } from '@/services/tasks/changes';
+import { taskOutbox } from '@/services/tasks/changes';
+import { conflictIn, settleConflict } from '@/services/tasks/clashes';
 import { draftOf, handedDraft } from '@/services/tasks/draft';
 import { drawChanges, type TaskChange } from '@/services/tasks/pending';
 import { toast } from '@/services/toast';
@@ -15,6 +17,13 @@ import { countOf } from '@/utils/text';
 import { assigneeLabel, dueLabel, PRIORITY_LABELS, reminderLabel, repeatLabel, STATUS_LABELS } from './wording';
 
 type Entry = OutboxEntry<TaskChange>;
+
+export const useUnsaved = (taskId?: string) =>
+  useOutbox(
+    useShallow(({ entries }) =>
+      taskOutbox.among(entries).filter(({ problem, payload }) => problem && (!taskId || payload.taskId === taskId)),
+    ),
+  );
 
 const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange) => string | null> = {
   title: (task) => task.title,
@@ -65,11 +74,14 @@ function Refusal({ entry }: { entry: Entry }) {
   const me = useMe();
   const { open } = useOpen();
   const text = typedText(entry.payload);
-  const unsentTask = drawChanges(undefined, [entry.payload], me);
+  // What was done to a task that could not be created was refused with it.
+  const ofTask = useUnsaved(entry.payload.taskId);
+  const together = entry.payload.type === 'create' ? ofTask : [entry];
+  const unsentTask = drawChanges(undefined, together.map(({ payload }) => payload), me);
   function edit(task: Task) {
     handedDraft.write(draftOf(task));
     open(`/tasks/new?draft=${task.id}`);
-    discardEntry(entry);
+    together.filter(({ payload }) => payload.type !== 'comment').forEach(discardEntry);
   }
   const copy = () => setStringAsync(text).then(() => toast.done('Copied'), toast.problem);
   return (
@@ -80,7 +92,7 @@ function Refusal({ entry }: { entry: Entry }) {
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button kind="secondary" label="Try again" onPress={() => retryEntry(entry)} />
+        <Button kind="secondary" label="Try again" onPress={() => together.forEach(retryEntry)} />
         {unsentTask && <Button kind="secondary" label="Edit" onPress={() => edit(unsentTask)} />}
         {!!text && <Button kind="secondary" label="Copy text" onPress={copy} />}
         <Button kind="caution" label="Discard" onPress={() => discardEntry(entry)} />
@@ -98,11 +110,6 @@ const SUBJECTS: Record<TaskChange['type'], string> = {
   delete: 'Deleting',
   restore: 'Restoring',
 };
-
-const useUnsaved = (taskId?: string) =>
-  taskOutbox
-    .among(useOutbox((outbox) => outbox.entries))
-    .filter(({ problem, payload }) => problem && (!taskId || payload.taskId === taskId));
 
 /** Changes that the server refused or that clash with someone else's, each with its ways forward. */
 export function UnsavedChanges({ taskId }: { taskId?: string }) {

@@ -16,6 +16,7 @@ async function show(message: PushMessage) {
   if (await tray.isAllowed()) await tray.show(message);
   // An alert must not depend on a permission that many never give.
   else if (message.isAlert) toast.problem(`Alert: ${message.title}`);
+  else if (message.isReminder) toast.done(`Reminder: ${message.body}`, { label: 'Open', onPress: () => openPath(message.link) });
 }
 
 /** Shows what the gateway receives in the system's tray, and opens the target of a tap. */
@@ -38,9 +39,6 @@ export function usePush(gateway: PushGateway): void {
     // A browser only asks after a click, which Settings offers.
     if (Platform.OS !== 'web') void tray.askPermission();
     const stops = [gateway.onReceive((message) => void show(message).catch(() => {})), tray.onTap(openPath)];
-    return () => {
-      stops.forEach((stop) => stop());
-      void tray.clear();
-    };
+    return () => stops.forEach((stop) => stop());
   }, [gateway]);
 }

@@ -1,12 +1,22 @@
 import type { Task } from '@muster/contract';
-import { useMemo } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useMe } from '@/hooks/useMe';
 import { useOutbox } from '@/services/offline/outbox';
-import { waitingChanges } from '@/services/tasks/changes';
+import { taskOutbox, waitingChanges } from '@/services/tasks/changes';
 import { drawChanges } from '@/services/tasks/pending';
 
 export function useWaitingChanges() {
-  const entries = useOutbox((outbox) => outbox.entries);
+  const [entries, setEntries] = useState(useOutbox.getState().entries);
+  useEffect(() => {
+    function follow() {
+      const latest = useOutbox.getState().entries;
+      // The step that was ticked is drawn first, and the lists that only count it afterwards.
+      if (taskOutbox.among(latest).at(-1)?.payload.type === 'tick') startTransition(() => setEntries(latest));
+      else setEntries(latest);
+    }
+    follow();
+    return useOutbox.subscribe(follow);
+  }, []);
   return useMemo(() => waitingChanges(entries), [entries]);
 }
 

@@ -1,49 +1,18 @@
-import { chatRoutes, directoryRoutes, MIN_SEARCH_LENGTH } from '@muster/contract';
 import { useEffect, useState } from 'react';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useDraft } from '@/hooks/useDraft';
 import { useNow } from '@/hooks/useNow';
-import { chatTitle } from '@/services/chat/chatCache';
-import { BLANK_DRAFT, recentAssignees, type Assignee, type TaskDraft } from '@/services/tasks/draft';
+import { BLANK_DRAFT, type TaskDraft } from '@/services/tasks/draft';
 import { loadDateReader, understand, type DateReader } from '@/services/tasks/quickAdd';
-
 import { useConnection } from '@/stores/connection';
+import { useCandidates } from './useCandidates';
 
-const MAX_CANDIDATES = 5;
+type Corrections = Partial<Pick<TaskDraft, 'due' | 'assignee' | 'priority'>>;
 
-const hasWordStarting = (name: string, start: string) =>
-  name
-    .split(/\s+/)
-    .some((word) => word.slice(0, start.length).localeCompare(start, 'en', { sensitivity: 'base' }) === 0);
-
-/** Who "@name" may mean. Among thousands of namesakes, someone recently assigned to is meant. */
-function useCandidates(name = '') {
-  const q = useDebounced(name).slice(0, 100);
-  const enabled = q.length >= MIN_SEARCH_LENGTH;
-  const found = useAnswer(directoryRoutes.search, { query: { q, size: MAX_CANDIDATES } }, { enabled });
-  const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true }).items;
-  const recent = name ? (recentAssignees.read() ?? []).filter((person) => hasWordStarting(person.name, name)) : [];
-  const people = recent.length > 0 ? recent : (q === name && found.data?.items) || [];
-  const candidates: Assignee[] = [
-    ...people.map(({ id, name, photoUrl, isExternal }) => ({ person: { id, name, photoUrl, isExternal } })),
-    ...groups
-      .filter((group) => name && hasWordStarting(chatTitle(group), name))
-      .map((group) => ({ group: { id: group.id, name: chatTitle(group), mode: 'anyone' as const } })),
-  ];
-  const isSearching = name !== '' && recent.length === 0 && (q !== name || found.isFetching);
-  return { candidates: candidates.slice(0, MAX_CANDIDATES), isSearching };
-}
-
-/** The typed line, what was understood from it, and the corrections made to that. */
-export function useQuickAdd() {
-  const [text, setText] = useDraft('quickAdd');
-  const [corrections, setCorrections] = useState<Partial<TaskDraft>>({});
-  const [notADate, setNotADate] = useState<string>();
+/** Loaded ahead of need, since a browser cannot fetch it once the connection is gone. Undefined while loading. */
+function useDateReader() {
   const [reader, setReader] = useState<{ read?: DateReader }>();
   const isOnline = useConnection(({ state }) => state === 'online');
   const canRead = reader?.read !== undefined;
-  // Loaded ahead of need, since a browser cannot fetch it once the connection is gone.
   useEffect(() => {
     if (!canRead)
       void loadDateReader().then(
@@ -51,24 +20,40 @@ export function useQuickAdd() {
         () => setReader({}),
       );
   }, [canRead, isOnline]);
+  return reader;
+}
 
-  const { title, due, dueText, name, priority } = understand(text, reader?.read, new Date(useNow()), notADate);
-  const { candidates, isSearching } = useCandidates(name);
+/** The typed line, what was understood from it, and the corrections made to that. */
+export function useQuickAdd() {
+  const [text, setText] = useDraft('quickAdd');
+  const [corrections, setCorrections] = useState<Corrections>({});
+  const [notADate, setNotADate] = useState<string>();
+  const reader = useDateReader();
+  const reading = { readDates: reader?.read, now: new Date(useNow()), notADate };
+
+  const [short, full] = [understand(text, reading), understand(text, { ...reading, fullName: true })];
+  const [byShort, byFull] = [useCandidates(short.name), useCandidates(full.name)];
+  const [understood, { candidates, isSearching }] = byFull.candidates.length > 0 ? [full, byFull] : [short, byShort];
   const assignee = corrections.assignee ?? (candidates.length === 1 && !isSearching ? candidates[0] : undefined);
   const draft: TaskDraft = {
     ...BLANK_DRAFT,
-    title,
-    due: due ?? BLANK_DRAFT.due,
-    priority: priority ?? BLANK_DRAFT.priority,
+    title: understood.title,
+    due: corrections.due ?? understood.due ?? BLANK_DRAFT.due,
+    priority: corrections.priority ?? understood.priority ?? BLANK_DRAFT.priority,
     assignee: assignee ?? {},
-    ...corrections,
   };
 
+  /** A correction lasts until the words that it corrected are changed. */
   function type(next: string) {
     setText(next);
-    if (next) return;
-    setCorrections({});
-    setNotADate(undefined);
+    if (!next) setNotADate(undefined);
+    const retyped = understand(next, reading);
+    const keeps = (part: 'dueText' | 'name' | 'priority') => next !== '' && retyped[part] === short[part];
+    setCorrections({
+      due: keeps('dueText') ? corrections.due : undefined,
+      assignee: keeps('name') ? corrections.assignee : undefined,
+      priority: keeps('priority') ? corrections.priority : undefined,
+    });
   }
 
   return {
@@ -77,10 +62,10 @@ export function useQuickAdd() {
     draft,
     candidates,
     /** Set while "@name" has not come down to one person or group. */
-    unsettledName: assignee ? undefined : name,
-    isWorking: !reader || (!assignee && isSearching),
-    correct(changes: Partial<TaskDraft>) {
-      if (changes.due?.day === null) setNotADate(dueText);
+    unsettledName: assignee ? undefined : understood.name,
+    isWorking: !reader || (!corrections.assignee && (byShort.isSearching || byFull.isSearching)),
+    correct(changes: Corrections) {
+      if (changes.due?.day === null) setNotADate(understood.dueText ?? notADate);
       setCorrections({ ...corrections, ...changes });
     },
   };

@@ -1,15 +1,27 @@
 import { taskRoutes } from '@muster/contract';
+import { useShallow } from 'zustand/react/shallow';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useMe } from '@/hooks/useMe';
+import { ApiFailure } from '@/services/api';
+import { useOutbox } from '@/services/offline/outbox';
+import { waitingChanges } from '@/services/tasks/changes';
+import { drawChanges, type TaskChange } from '@/services/tasks/pending';
 import { cachedTask } from '@/services/tasks/taskCache';
-import { drawChanges } from '@/services/tasks/pending';
-import { useWaitingChanges } from './usePendingTasks';
 
-/** One task with its waiting changes drawn. `isUnsent` says that the server does not have it yet. */
+/** Those of a task's waiting changes that the caller draws. Others do not make it draw again. */
+export const useChangesTo = (id: string, isDrawn: (change: TaskChange) => boolean) =>
+  useOutbox(useShallow(({ entries }) => waitingChanges(entries).get(id)?.filter(isDrawn) ?? []));
+
+/**
+ * One task with its waiting changes drawn, except ticks, which the checklist draws by itself.
+ * `isUnsent` says that the server does not have the task yet.
+ */
 export function useTask(id: string) {
   const me = useMe();
-  const changes = useWaitingChanges().get(id) ?? [];
+  const changes = useChangesTo(id, ({ type }) => type !== 'tick');
   const isUnsent = changes.some(({ type }) => type === 'create');
   const { data, error, refetch } = useAnswer(taskRoutes.get, { params: { id } }, { keep: true, enabled: !isUnsent });
-  return { data: drawChanges(data ?? cachedTask(id), changes, me), error, refetch, changes, isUnsent };
+  const isGone = !isUnsent && error instanceof ApiFailure && error.code === 'notFound';
+  const task = isGone ? undefined : drawChanges(cachedTask(id, data), changes, me);
+  return { data: task, error: isUnsent ? null : error, refetch, changes, isUnsent, isGone };
 }

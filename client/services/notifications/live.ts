@@ -2,6 +2,7 @@ import { MAX_UNREAD_COUNTED, notificationRoutes, type Notification, type Removed
 import { editAnswer, editItems, refetch } from '@/services/offline/cache';
 import { tray } from '@/services/push/tray';
 import { onServerEvent } from '@/services/realtime/events';
+import { useSession } from '@/stores/session';
 import { isWanted } from './switches';
 
 const newestFirst = (a: Notification, b: Notification) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
@@ -37,4 +38,9 @@ onServerEvent('notification:update', applyNotification);
 onServerEvent('notification:reset', () => {
   for (const route of [notificationRoutes.list, notificationRoutes.unread, notificationRoutes.switches])
     void refetch(route);
+});
+
+// Not when the screens close: Android closes them with the app, and the reminders must outlast that.
+useSession.subscribe(({ user }, before) => {
+  if (before.user && user?.id !== before.user.id) void tray.clear();
 });

@@ -1,8 +1,10 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { ApiFailure, messageOf } from '@/services/api';
 import { aloneAmongTabs, onChangeInOtherTab } from '@/services/storage/deviceStore';
 import { storedKeys, storedValue } from '@/services/storage/storedValue';
+import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
 
 const PREFIX = 'outbox:';
@@ -27,13 +29,17 @@ export const useOutbox = create<{ entries: OutboxEntry[] }>(() => ({ entries: []
 
 const senders = new Map<string, (payload: never) => Promise<unknown>>();
 
+const isOnline = () => useConnection.getState().state === 'online';
+
 export function reloadOutbox(): OutboxEntry[] {
-  const entries = storedKeys(PREFIX)
+  const stored = storedKeys(PREFIX)
     .sort()
     .flatMap((key) => storedValue<OutboxEntry>(key).read() ?? [])
     // A newer release in another tab sends its own.
     .filter((entry) => entry.format <= FORMAT);
-  if (JSON.stringify(entries) !== JSON.stringify(useOutbox.getState().entries)) useOutbox.setState({ entries });
+  // Unchanged entries stay the same objects, so that only what a change concerns is drawn again.
+  const entries = replaceEqualDeep(useOutbox.getState().entries, stored);
+  if (entries !== useOutbox.getState().entries) useOutbox.setState({ entries });
   return entries;
 }
 
@@ -64,12 +70,12 @@ async function attempt(entry: OutboxEntry): Promise<void> {
     const problem = givesUp ? { ...failure?.body, code: failure?.code ?? 'unknown', message: messageOf(error) } : null;
     const endsWithSession = failure?.code === 'sessionExpired';
     if (storedValue(entry.key).read() && !endsWithSession) save({ ...entry, failures, problem });
-    if (!givesUp) await new Promise((resolve) => setTimeout(resolve, RETRY_WAIT_MS * Math.max(1, failures)));
+    if (!givesUp && isOnline()) await new Promise((resolve) => setTimeout(resolve, RETRY_WAIT_MS * Math.max(1, failures)));
   }
 }
 
 async function drain() {
-  while (useConnection.getState().state === 'online') {
+  while (isOnline()) {
     const next = reloadOutbox().find((entry) => !entry.problem);
     if (!next) return;
     await attempt(next);
@@ -80,7 +86,7 @@ let flushing = Promise.resolve();
 
 /** Sends what waits, one at a time and in order. */
 export function flushOutbox(): void {
-  flushing = flushing.then(() => aloneAmongTabs('outbox', drain));
+  flushing = flushing.then(() => aloneAmongTabs('outbox', drain)).catch(toast.problem);
 }
 
 /** Declares a kind of change that can wait. `send` must be safe to repeat, and puts the answer in the cache. */

@@ -7,6 +7,8 @@ export interface PushMessage {
   link: string;
   /** Alerts have a channel of their own, so silencing the others leaves them audible. */
   isAlert: boolean;
+  /** A reminder is of use only at its time, so without the tray it is shown in the app. */
+  isReminder?: boolean;
 }
 
 export interface PushGateway {
@@ -23,6 +25,7 @@ export interface Tray {
   show(message: PushMessage): Promise<void>;
   /** Takes one message away, if it is showing. */
   dismiss(id: string): Promise<void>;
+  /** Takes all away, those that are scheduled too. */
   clear(): Promise<void>;
   /** Also reports the tap that started the app. Returns how to stop. */
   onTap(open: (link: string) => void): () => void;

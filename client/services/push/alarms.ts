@@ -3,7 +3,7 @@ import type { PushMessage } from './PushGateway';
 import { notificationFor } from './tray';
 
 /** Notifications that the system shows at a set time, whether or not the app is running. */
-export interface Alarms {
+interface Alarms {
   set(message: PushMessage, at: number): Promise<void>;
   pendingIds(): Promise<string[]>;
   cancel(id: string): Promise<void>;

@@ -15,8 +15,9 @@ export const socketGateway: PushGateway = {
     const stopNotifications = onServerEvent('notification:new', (notification) => {
       if ('removed' in notification || notification.read || !isWanted(notification) || isShownByDevice(notification))
         return;
-      const { id, title, body, link, kind, targetId } = notification;
-      if (!isMessageOnScreen(targetId, link)) handler({ id, title, body, link, isAlert: kind === 'alert' });
+      const { id, title, body, link, kind, targetId, targetType } = notification;
+      if (isMessageOnScreen(targetId, link)) return;
+      handler({ id, title, body, link, isAlert: kind === 'alert', isReminder: targetType === 'taskReminder' });
     });
     return () => {
       stopMessages();

@@ -1,9 +1,8 @@
-import { mergeSteps, MINUTE, TASK_ASPECTS, taskRoutes } from '@muster/contract';
-import type { Removed, Task, TaskConflict, TaskStatus } from '@muster/contract';
+import { MINUTE, taskRoutes, type Removed, type Task, type TaskStatus } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { api, ApiFailure } from '@/services/api';
 import { editItems } from '@/services/offline/cache';
-import { discardEntry, outboxKind, retryEntry, type OutboxEntry } from '@/services/offline/outbox';
+import { outboxKind, type OutboxEntry } from '@/services/offline/outbox';
 import { storedValue } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
@@ -98,21 +97,4 @@ export const queueEdit = (task: Task, fields: Fields, options: EditOptions = {})
 export function queueDelete(task: Task, scope?: 'task' | 'series'): void {
   queueChange(task, { type: 'delete', scope });
   toast.done('Task deleted', { label: 'Undo', onPress: () => queueChange(task, { type: 'restore' }) });
-}
-
-export const conflictIn = ({ problem }: OutboxEntry) =>
-  problem?.code === 'editConflict' ? (problem as typeof problem & TaskConflict) : undefined;
-
-/** Settles a clash. Whichever side is kept, the rest of the change is still sent. */
-export function settleConflict(entry: OutboxEntry<TaskChange>, keep: 'mine' | 'theirs'): void {
-  const { task, conflicts } = conflictIn(entry)!;
-  const change = { ...entry.payload, baseVersion: task.version };
-  if (keep === 'mine') return retryEntry({ ...entry, payload: change });
-  if (change.type !== 'edit') return discardEntry(entry);
-  const lost: string[] = conflicts.flatMap((aspect) => TASK_ASPECTS[aspect]);
-  const fields: Fields = Object.fromEntries(Object.entries(change.fields).filter(([field]) => !lost.includes(field)));
-  if (change.fields.checklist && change.baseChecklist) {
-    fields.checklist = mergeSteps(change.baseChecklist, task.checklist, change.fields.checklist).steps;
-  }
-  retryEntry({ ...entry, payload: { ...change, fields, baseChecklist: task.checklist } });
 }

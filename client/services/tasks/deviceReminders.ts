@@ -20,9 +20,9 @@ interface Reminder {
   at: string;
 }
 
-const fromServer = storedValue<Reminder[]>('tasks:reminders');
+const fromServer = storedValue<Reminder[]>('cache:taskReminders');
 /** The alarms that were set. `matched` marks one whose twin from the server has been held back. */
-const scheduled = storedValue<(Reminder & { matched?: boolean })[]>('tasks:alarms');
+const scheduled = storedValue<(Reminder & { matched?: boolean })[]>('session:taskAlarms');
 const alarmId = ({ taskId, at }: Reminder) => `${PREFIX}${taskId}:${at}`;
 
 /** Whether this is a reminder that the phone's own alarm shows. */
@@ -60,6 +60,8 @@ async function alignAlarms(device: NonNullable<typeof alarms>): Promise<void> {
   const keptIds = new Set([...spent, ...wanted].map(alarmId));
   for (const id of pendingIds) if (!keptIds.has(id)) await device.cancel(id);
   for (const reminder of wanted) {
+    // Signing out cancels all alarms, and none may follow.
+    if (!useSession.getState().user) return;
     const id = alarmId(reminder);
     if (pendingIds.includes(id) && known.some((old) => alarmId(old) === id && old.title === reminder.title)) continue;
     const message = {

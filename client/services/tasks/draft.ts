@@ -2,7 +2,7 @@ import { DEFAULT_REMINDER_MINUTES } from '@muster/contract';
 import type { GroupMode, PersonRef, Repeat, Step, Task, TaskPriority } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { storedValue } from '@/services/storage/storedValue';
-import { dayOf, deviceTimeZone, localMoment, timeOf } from '@/utils/dates';
+import { addDays, dayOf, deviceTimeZone, localMoment, timeOf } from '@/utils/dates';
 import { queueChange } from './changes';
 import type { Fields, Names } from './pending';
 
@@ -63,6 +63,12 @@ export const dueFields = ({ day, time }: Due) => ({
   timeZone: deviceTimeZone(),
 });
 
+/** The first day from this one on that a repeat falls on. */
+export function firstDayOf({ weekdays = [] }: Repeat, from: string): string {
+  const waits = weekdays.map((weekday) => (weekday + 7 - localMoment(from).getDay()) % 7);
+  return waits.length > 0 ? addDays(from, Math.min(...waits)) : from;
+}
+
 export const filledSteps = (steps: Step[]) =>
   steps.map(({ id, text }) => ({ id, text: text.trim() })).filter(({ text }) => text);
 
@@ -81,10 +87,12 @@ export function fieldsOf(draft: TaskDraft, start?: TaskDraft): Fields {
   return Object.assign({}, ...fieldsByKey(draft).filter((fields) => !unchanged.has(JSON.stringify(fields))));
 }
 
+export const personRefOf = ({ id, name, photoUrl, isExternal }: PersonRef) => ({ id, name, photoUrl, isExternal });
+
 export const namesOf = ({ person, group }: Assignee): Names => ({ assignee: person, groupName: group?.name });
 
 /** Offered first, and the only people who can be chosen without a connection. */
-export const recentAssignees = storedValue<PersonRef[]>('tasks:recentAssignees');
+export const recentAssignees = storedValue<PersonRef[]>('session:recentAssignees');
 
 export function queueNewTask(draft: TaskDraft, extras: { fileIds?: string[]; messageId?: string } = {}): string {
   const task = { id: randomUUID(), title: draft.title.trim() };
@@ -97,4 +105,4 @@ export function queueNewTask(draft: TaskDraft, extras: { fileIds?: string[]; mes
 }
 
 /** What the editor starts from when another screen has begun a task. */
-export const handedDraft = storedValue<TaskDraft>('tasks:handedDraft');
+export const handedDraft = storedValue<TaskDraft>('draft:handedTask');

@@ -4,6 +4,7 @@ import { useOutbox } from '@/services/offline/outbox';
 import { onServerEvent } from '@/services/realtime/events';
 import { useConnection } from '@/stores/connection';
 import { taskOutbox } from './changes';
+import { dropOutdatedClash } from './clashes';
 import { alignAlarmsSoon } from './deviceReminders';
 import { onTaskStored, storeTask } from './taskCache';
 
@@ -18,6 +19,8 @@ onServerEvent('conversation:update', (chat) => {
   }
   alignAlarmsSoon();
 });
+
+useOutbox.subscribe(({ entries }) => dropOutdatedClash(entries));
 
 onTaskStored(alignAlarmsSoon);
 useConnection.subscribe(({ state }) => state === 'online' && alignAlarmsSoon());

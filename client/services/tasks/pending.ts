@@ -130,8 +130,11 @@ function blankTask({ taskId, origin }: TaskChange, me: PersonRef): Task {
 function withChange(task: Task | undefined, change: TaskChange, me: PersonRef): Task | undefined {
   if (change.type === 'create') return task ?? withFields(blankTask(change, me), change.fields, change, me);
   if (!task) return undefined;
-  if (change.type === 'edit') return withFields(task, change.fields, change, me);
-  if (change.type === 'status') return withStatus(task, change);
+  if (change.type === 'edit' || change.type === 'status') {
+    const drawn = change.type === 'edit' ? withFields(task, change.fields, change, me) : withStatus(task, change);
+    // It may hide a newer value, which a further change must not replace unseen.
+    return { ...drawn, version: Math.min(task.version, change.baseVersion) };
+  }
   if (change.type !== 'tick') return task;
   const { itemId, done } = change;
   return { ...task, checklist: task.checklist.map((step) => (step.id === itemId ? { ...step, done } : step)) };

@@ -12,7 +12,7 @@ export async function loadDateReader(): Promise<DateReader> {
   return (text, now) => (monthComesFirst ? casual : GB).parse(text, now, { forwardDate: true });
 }
 
-export interface Understood {
+interface Understood {
   title: string;
   due?: Due;
   /** The words that were read as the due date. */
@@ -23,20 +23,32 @@ export interface Understood {
 }
 
 const PRIORITY = /(?:^|\s)!(high|normal|low)(?=\s|$)/i;
-const NAME = /(?:^|\s)@([\p{L}\p{M}\p{N}'’.-]+)/u;
+const WORD = "[\\p{L}\\p{M}\\p{N}'’.-]+";
+const FIRST_NAME = new RegExp(`(?:^|\\s)@(${WORD})`, 'u');
+const FULL_NAME = new RegExp(`(?:^|\\s)@(${WORD} ${WORD})`, 'u');
 
-/** Reads "Order gloves Friday 3pm @ana !high". Words in `keepText` are not a date, whatever they look like. */
-export function understand(text: string, readDates: DateReader | undefined, now: Date, keepText?: string): Understood {
+interface Reading {
+  readDates?: DateReader;
+  now: Date;
+  /** Words that are not a date, whatever they look like. */
+  notADate?: string;
+  /** Takes the two words after "@" as the name. */
+  fullName?: boolean;
+}
+
+/** Reads "Order gloves Friday 3pm @ana !high". */
+export function understand(text: string, { readDates, now, notADate, fullName }: Reading): Understood {
+  const namePattern = fullName ? FULL_NAME : FIRST_NAME;
   const priority = PRIORITY.exec(text)?.[1]?.toLowerCase() as TaskPriority | undefined;
-  const name = NAME.exec(text)?.[1];
-  const rest = text.replace(PRIORITY, '').replace(NAME, '');
+  const name = namePattern.exec(text)?.[1];
+  const rest = text.replace(namePattern, '').replace(PRIORITY, '');
   const tidy = (title: string) => title.replace(/\s+/g, ' ').trim();
 
   // "May" or "morning" alone is more likely part of the title than a due date.
   const found = readDates?.(rest, now)
     .filter(({ start }) => (['day', 'weekday', 'hour'] as const).some((part) => start.isCertain(part)))
     .at(-1);
-  if (!found || found.text === keepText) return { title: tidy(rest), name, priority };
+  if (!found || found.text === notADate) return { title: tidy(rest), name, priority };
   const lead = rest.slice(0, found.index).replace(/\b(?:by|on|at|due|before)\s*$/i, '');
   const moment = found.start.date();
   return {

@@ -10,8 +10,10 @@ export const onTaskStored = (listener: (task: Task | Removed) => void) => void l
 /** Lets a task be opened offline from a list that holds it. */
 export const registerTaskFinder = (find: (id: string) => Task | undefined) => void finders.add(find);
 
-export function cachedTask(id: string): Task | undefined {
-  const own = queryClient.getQueryData<Task>(keyOf(taskRoutes.get, { params: { id } }));
+const ownCopy = (id: string) => queryClient.getQueryData<Task>(keyOf(taskRoutes.get, { params: { id } }));
+
+/** The newest copy on this device. */
+export function cachedTask(id: string, own = ownCopy(id)): Task | undefined {
   const copies = [own, ...[...finders].map((find) => find(id))].filter((task) => task !== undefined);
   return copies.sort((one, other) => other.version - one.version)[0];
 }
@@ -22,7 +24,7 @@ export function storeTask(task: Task | Removed): void {
     forget(taskRoutes.get, input);
     forget(taskRoutes.timeline, input);
   } else {
-    const known = queryClient.getQueryData<Task>(keyOf(taskRoutes.get, input));
+    const known = ownCopy(task.id);
     if (known && known.version > task.version) return;
     storeAnswer(taskRoutes.get, input, task);
     if (known?.version !== task.version) void refetch(taskRoutes.timeline, input);

@@ -10,15 +10,13 @@ import { advanceWhenFinished } from './series';
 import { migrations } from './tables';
 import { templateRoutes } from './templates';
 
-export { accessTask, groupsOf, lockTask, visibleTasks } from './access';
+export { accessTask, lockTask } from './access';
 export { createTask, updateTask } from './editing';
-export { claimTask } from './holders';
 export { tellAbout } from './notices';
 export { pendingAssignees } from './parts';
 export { presentTasks } from './present';
 export { saveTask, taskSaved } from './save';
-export { NO_DUE, shelfFor, type Shelf, type TaskPartRow, type TaskRow } from './tables';
-export { addComment } from './timeline';
+export { NO_DUE, shelfFor, type TaskRow } from './tables';
 export { setStatus } from './working';
 
 export const tasks: Feature = {

@@ -16,7 +16,7 @@ interface Viewer {
   snoozedUntil?: number;
 }
 
-export async function loadGroupNames({ db }: Scope, ids: (string | null)[]) {
+async function loadGroupNames({ db }: Scope, ids: (string | null)[]) {
   const groups = await inBatches([...new Set(ids.filter((id) => id !== null))], (batch) =>
     db.selectFrom('conversations').select(['id', 'name']).where('id', 'in', batch).execute(),
   );

@@ -47,7 +47,7 @@ export async function insertTask(tx: Tx, actor: Actor | null, draft: TaskRow): P
   return task;
 }
 
-export interface Change {
+interface Change {
   /** Null when Muster acts by itself. */
   actor: Actor | null;
   origin?: ChangeOrigin;

@@ -80,7 +80,7 @@ export interface TaskEntryRow {
   createdAt: number;
 }
 
-export interface TaskSeriesRow {
+interface TaskSeriesRow {
   id: string;
   /** The JSON of the columns that each occurrence starts from. Its due time anchors the schedule. */
   pattern: string;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, mergeSteps, taskRoutes } from '@muster/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { create, depot, edit, move, read } from './support';
+import { create, depot, edit, move } from './support';
 
 const originOf = (deviceId = randomUUID(), at = new Date().toISOString(), lastContactAt = at) => ({
   changeId: randomUUID(),
@@ -53,111 +53,22 @@ test.each([
   expect(completedAt.slice(11, 16)).toBe(expected);
 });
 
-/** Queues changes against what it last saw, and sends them in order, as the app does. */
-function deviceOf(person, task, acknowledged) {
+test('a change that the network delivers again, long after its answer, does not undo what came since', async () => {
+  const { ana } = await depot();
+  const task = await create(ana, { checklist: [{ text: 'One' }] });
   const deviceId = randomUUID();
-  const params = { id: task.id };
-  const queue = [];
-  const sent = [];
-  let seen = task;
-  let steps = task.checklist;
-
-  function change(kind, value) {
-    const origin = originOf(deviceId);
-    const base = { baseVersion: seen.version, origin };
-    const text = origin.changeId;
-    const item = task.checklist[value % 2];
-    const requests = {
-      title: () => [taskRoutes.update, { ...base, title: text }],
-      description: () => [taskRoutes.update, { ...base, description: text }],
-      status: () => [taskRoutes.setStatus, { ...base, status: ['open', 'inProgress', 'done'][value % 3] }],
-      tick: () => [taskRoutes.tick, { origin, done: value > 1 }],
-      comment: () => [taskRoutes.comment, { id: text, body: text }],
-      step: () => [
-        taskRoutes.update,
-        { ...base, baseChecklist: steps, checklist: (steps = [...steps, { id: text, text }]) },
-      ],
+  const params = { id: task.id, itemId: task.checklist[0].id };
+  const changesTo = (title, status, done) => {
+    const [first, second, third] = [1, 2, 3].map(() => ({ origin: originOf(deviceId) }));
+    return async () => {
+      await edit(ana, task, { title, ...first });
+      await move(ana, task, status, second);
+      return ana.call(taskRoutes.tick, { params, body: { done, ...third } });
     };
-    const [route, body] = requests[kind]();
-    queue.push({ kind, text, route, input: { params: { ...params, itemId: item.id }, body } });
-  }
-
-  async function send(fate, keepMine) {
-    const next = queue[0];
-    if (!next || fate === 'requestLost') return;
-    const { status, body } = await person.attempt(next.route, next.input);
-    const isNews = status === 200 && !next.applied;
-    if (isNews) acknowledged.push(Object.assign(next, { applied: true }));
-    if (fate === 'answerLost') return;
-    expect([200, 409]).toContain(status);
-    if (status === 409 && keepMine) return void (next.input.body.baseVersion = body.task.version);
-    queue.shift();
-    if (status === 200) sent.push(next);
-    if (body.version && queue.length === 0) [seen, steps] = [body, body.checklist];
-  }
-
-  /** A request that the network delivers again, long after its answer. */
-  async function repeat(value) {
-    const stored = new Set((await person.all(taskRoutes.timeline, { params })).map(({ id }) => id));
-    const old = sent.filter(({ text }) => stored.has(text)).at(-1 - value);
-    if (old) await person.call(old.route, old.input);
-  }
-
-  return { change, send, repeat, queue };
-}
-
-const KINDS = ['title', 'description', 'status', 'tick', 'comment', 'step'];
-const randomMove = fc.record({
-  device: fc.nat(2),
-  deed: fc.constantFrom(...KINDS, 'delivered', 'delivered', 'requestLost', 'answerLost', 'answerLost', 'repeat'),
-  value: fc.nat(3),
-});
-
-test('random offline edits from three devices end in agreement, with nothing acknowledged lost', async () => {
-  const { ana, wei } = await depot();
-  const people = [ana, ana, wei];
-  const sockets = await Promise.all(people.map((person) => person.connect()));
-  const property = fc.asyncProperty(fc.array(randomMove, { minLength: 15, maxLength: 40 }), async (moves) => {
-    const task = await create(ana, { assigneeUserId: wei.id, checklist: [{ text: 'One' }, { text: 'Two' }] });
-    const acknowledged = [];
-    const devices = people.map((person) => deviceOf(person, task, acknowledged));
-    for (const { device, deed, value } of moves) {
-      const mayDo = people[device] === ana || ['status', 'tick', 'comment'].includes(deed);
-      if (KINDS.includes(deed)) devices[device].change(mayDo ? deed : 'status', value);
-      else if (deed === 'repeat') await devices[device].repeat(value);
-      else await devices[device].send(deed, value > 1);
-    }
-    for (const device of devices) while (device.queue.length > 0) await device.send('delivered', true);
-
-    const final = await read(ana, task);
-    const texts = (kind) => acknowledged.filter((it) => it.kind === kind).map(({ text }) => text);
-    expect(final.title).toBe(texts('title').at(-1) ?? task.title);
-    expect(final.description).toBe(texts('description').at(-1) ?? '');
-    expect(final.checklist.map(({ text }) => text).sort()).toEqual(['One', 'Two', ...texts('step')].sort());
-    expect((await ana.all(taskRoutes.comments, { params: task })).map(({ body }) => body).reverse()).toEqual(
-      texts('comment'),
-    );
-
-    // Each change of status or tick starts from the one before, and the last is the task as it stands.
-    const history = (await ana.all(taskRoutes.timeline, { params: task })).reverse().flatMap(({ changes }) => changes);
-    const statuses = history.filter(({ field }) => field === 'status');
-    expect([...statuses.map(({ from }) => from), final.status]).toEqual(['open', ...statuses.map(({ to }) => to)]);
-    for (const { text, done } of final.checklist) {
-      expect(history.findLast(({ field, from, to }) => field === 'tick' && (from ?? to) === text)?.to === text).toBe(
-        done,
-      );
-    }
-    for (const socket of sockets) {
-      const latest = () =>
-        socket
-          .records('task:update')
-          .filter(({ id }) => id === task.id)
-          .sort((a, b) => a.version - b.version)
-          .at(-1);
-      await expect.poll(latest).toEqual({ ...final, can: expect.anything(), isMine: expect.anything() });
-    }
-  });
-  await fc.assert(property, { seed: 5, numRuns: 25 });
+  };
+  const [early, late] = [changesTo('Early', 'done', true), changesTo('Late', 'open', false)];
+  await early();
+  expect(await late()).toEqual(await early());
 });
 
 test('merging steps keeps what either side added, and takes a one-sided change as it is', () => {

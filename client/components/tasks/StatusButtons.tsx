@@ -1,0 +1,68 @@
+import { isUnfinished, taskRoutes, viewerStatus, type Task, type TaskStatus } from '@muster/contract';
+import { View } from 'react-native';
+import { Button } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { api } from '@/services/api';
+import { queueStatus } from '@/services/tasks/changes';
+import { storeTask } from '@/services/tasks/taskCache';
+
+const MOVES: Record<TaskStatus, Partial<Record<TaskStatus, string>>> = {
+  open: { inProgress: 'Start', done: 'Mark done' },
+  inProgress: { open: 'Pause', done: 'Mark done' },
+  done: { open: 'Reopen' },
+  cancelled: { open: 'Reopen' },
+};
+
+/** Whether the creator has ended an `everyone` task before all had done it. */
+export const isClosedEarly = ({ status, progress }: Task) =>
+  progress !== null && (status === 'cancelled' || (status === 'done' && progress.done < progress.total));
+
+/** The next steps for the viewer. `brief` leaves out all but claiming and finishing. */
+export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) {
+  const hold = useAction(async (route: typeof taskRoutes.claim | typeof taskRoutes.release) =>
+    storeTask(await api(route, { params: { id: task.id } })),
+  );
+  const isOpen = isUnfinished(task.status);
+  const mayMove = task.can.changeStatus && !isClosedEarly(task) && (!brief || task.isMine);
+  const moves = Object.entries(mayMove ? MOVES[viewerStatus(task)] : {}).filter(([to]) => !brief || to === 'done');
+  return (
+    <View className="flex-row flex-wrap gap-2 web:empty:hidden">
+      {isOpen && task.can.claim && (
+        <Button
+          kind="secondary"
+          label="Claim"
+          className="grow"
+          busy={hold.isPending}
+          onPress={() => hold.run(taskRoutes.claim)}
+        />
+      )}
+      {isOpen && task.can.release && !brief && (
+        <Button
+          kind="secondary"
+          label="Release"
+          className="grow"
+          busy={hold.isPending}
+          onPress={() => hold.run(taskRoutes.release)}
+        />
+      )}
+      {moves.map(([status, label]) => (
+        <Button
+          key={status}
+          kind={status === 'done' ? 'primary' : 'secondary'}
+          label={task.myStatus && status === 'done' ? 'Mark my part done' : label}
+          className="grow"
+          onPress={() => queueStatus(task, status as TaskStatus)}
+        />
+      ))}
+      {task.can.close && isClosedEarly(task) && !brief && (
+        <Button
+          kind="secondary"
+          label="Reopen for everyone"
+          className="grow"
+          onPress={() => queueStatus(task, 'open', 'task')}
+        />
+      )}
+    </View>
+  );
+}
+

@@ -1,0 +1,34 @@
+import { chatRoutes, directoryRoutes, MIN_SEARCH_LENGTH } from '@muster/contract';
+import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useDebounced } from '@/hooks/useDebounced';
+import { chatTitle } from '@/services/chat/chatCache';
+import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
+import { foldedWords, startsWords } from '@/utils/names';
+
+const MAX_CANDIDATES = 5;
+
+/**
+ * Who "@name" may mean. Among thousands of namesakes, someone recently assigned to is meant. A second word must be
+ * the whole of one in their name, or "@ana do the rota" would find Ana Dobson.
+ */
+export function useCandidates(name = '') {
+  const q = useDebounced(name).slice(0, 100);
+  const enabled = q.length >= MIN_SEARCH_LENGTH;
+  const found = useAnswer(directoryRoutes.search, { query: { q, size: MAX_CANDIDATES } }, { enabled });
+  const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true }).items;
+  if (!name) return { candidates: [], isSearching: false };
+
+  const [first = '', second = ''] = name.split(' ');
+  const hasSecond = (other: string) => foldedWords(second).every((word) => !word || foldedWords(other).includes(word));
+  const fits = (other: string) => hasSecond(other) && startsWords(first, other);
+  const recent = (recentAssignees.read() ?? []).filter((person) => fits(person.name));
+  const people = recent.length > 0 ? recent : (q === name && found.data?.items) || [];
+  const candidates: Assignee[] = [
+    ...groups
+      .filter((group) => fits(chatTitle(group)))
+      .map((group) => ({ group: { id: group.id, name: chatTitle(group), mode: 'anyone' as const } })),
+    ...people.filter((person) => hasSecond(person.name)).map((person) => ({ person: personRefOf(person) })),
+  ];
+  const isSearching = recent.length === 0 && (q !== name.slice(0, 100) || found.isFetching);
+  return { candidates: candidates.slice(0, MAX_CANDIDATES), isSearching };
+}

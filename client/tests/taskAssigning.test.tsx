@@ -126,10 +126,12 @@ test('random offline edits from three devices end in agreement, with nothing los
       const text = randomUUID();
       typed.push({ device, deed, text, saw: [shown[deed]] });
       if (deed === 'status') queueStatus(shown, ['open', 'inProgress', 'done', 'cancelled'][value]);
-      else if (deed === 'tick') queueChange(shown, { type: 'tick', itemId: task.checklist[value % 2].id, done: value > 1 });
+      else if (deed === 'tick')
+        queueChange(shown, { type: 'tick', itemId: task.checklist[value % 2].id, done: value > 1 });
       else if (deed === 'comment') queueChange(shown, { type: 'comment', body: text, mentioned: [] });
       else if (deed !== 'step') queueEdit(shown, { [deed]: text });
-      else queueEdit(shown, { checklist: [...shown.checklist, { id: text, text }] }, { baseChecklist: shown.checklist });
+      else
+        queueEdit(shown, { checklist: [...shown.checklist, { id: text, text }] }, { baseChecklist: shown.checklist });
     }
 
     function settle(device, keep) {
@@ -166,19 +168,32 @@ test('random offline edits from three devices end in agreement, with nothing los
     const timeline = (await lena.call(taskRoutes.timeline, { params: task, query: ALL })).items.reverse();
     const changesOf = (wanted) => timeline.flatMap(({ changes }) => changes).filter(({ field }) => field === wanted);
     const textsOf = (wanted) => typed.filter(({ deed }) => deed === wanted);
-    const sorted = (items, key) => items.map((item) => item[key]).filter(Boolean).sort();
+    const sorted = (items, key) =>
+      items
+        .map((item) => item[key])
+        .filter(Boolean)
+        .sort();
     expect(sorted(timeline, 'body')).toEqual(sorted(textsOf('comment'), 'text'));
     expect(sorted(final.checklist, 'text')).toEqual(sorted([...task.checklist, ...textsOf('step')], 'text'));
     for (const field of ['title', 'description', 'status']) {
       const changes = changesOf(field);
-      expect([...changes.map(({ from }) => from ?? ''), final[field]]).toEqual([task[field], ...changes.map(({ to }) => to)]);
+      expect([...changes.map(({ from }) => from ?? ''), final[field]]).toEqual([
+        task[field],
+        ...changes.map(({ to }) => to),
+      ]);
     }
     for (const field of ['title', 'description']) {
       const [texts, changes] = [textsOf(field), changesOf(field)];
       expect(new Set(sorted(changes, 'to')).size).toBe(changes.length);
       for (const { from, to } of changes) {
         const { device, saw } = texts.find(({ text }) => text === to);
-        expect([...saw, ...sorted(texts.filter((it) => it.device === device), 'text')]).toContain(from ?? '');
+        expect([
+          ...saw,
+          ...sorted(
+            texts.filter((it) => it.device === device),
+            'text',
+          ),
+        ]).toContain(from ?? '');
       }
       for (const device of devices) {
         const last = texts.findLast((it) => it.device === device);
@@ -192,7 +207,11 @@ test('random offline edits from three devices end in agreement, with nothing los
 
   const property = fc.asyncProperty(fc.array(randomMove, { minLength: 30, maxLength: 45 }), run);
   await fc
-    .assert(property, { seed: Number(process.env.SEED ?? 5), numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true })
+    .assert(property, {
+      seed: Number(process.env.SEED ?? 5),
+      numRuns: Number(process.env.RUNS ?? 12),
+      endOnFailure: true,
+    })
     .finally(() => devices.forEach((device) => device.close()));
 });
 
@@ -208,5 +227,7 @@ test.each([
   ],
   ['Morning checks in bay 3', { title: 'Morning checks in bay 3' }],
 ])('quick add reads “%s”', async (text, expected) => {
-  expect(understand(text, { readDates: await loadDateReader(), now: new Date(2027, 0, 6, 10) })).toMatchObject(expected);
+  expect(understand(text, { readDates: await loadDateReader(), now: new Date(2027, 0, 6, 10) })).toMatchObject(
+    expected,
+  );
 });

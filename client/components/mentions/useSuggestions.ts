@@ -37,5 +37,7 @@ export function useSuggestions(
   // The server's matching is the richer, but its answer may be to earlier letters.
   const answer = groupId ? members : directory;
   const isAnswered = asks && q === typed.trim() && !answer.isPlaceholderData;
-  return found.filter((person) => person.id !== me.id && (isAnswered || startsWords(typed, person.name))).slice(0, MAX_SUGGESTIONS);
+  return found
+    .filter((person) => person.id !== me.id && (isAnswered || startsWords(typed, person.name)))
+    .slice(0, MAX_SUGGESTIONS);
 }

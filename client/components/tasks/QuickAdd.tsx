@@ -33,7 +33,10 @@ export function QuickAdd() {
     if (problem) return;
     const id = queueNewTask(draft);
     const isOwn = !draft.assignee.person && !draft.assignee.group;
-    toast.done(isOwn ? 'Task added' : `Assigned to ${assigneeLabel(draft.assignee)}`, { label: 'Open', onPress: () => open(`/tasks/${id}`) });
+    toast.done(isOwn ? 'Task added' : `Assigned to ${assigneeLabel(draft.assignee)}`, {
+      label: 'Open',
+      onPress: () => open(`/tasks/${id}`),
+    });
     type('');
   }, [submission, isWorking, problem, draft, open, type]);
 

@@ -65,4 +65,3 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
     </View>
   );
 }
-

@@ -44,12 +44,14 @@ export function TaskFacts({ task }: { task: Task }) {
         <Fact icon="outlined-flag" label="Priority" value={PRIORITY_LABELS[task.priority]} />
       )}
       <Fact icon="person-outline" label="From" value={task.creator.name} />
-      {(!myStatus || !isUnfinished(status)) && (<Fact
-        icon="timelapse"
-        label="Status"
-        tone={status === 'done' ? 'success' : 'ink'}
-        value={joinDetails(STATUS_LABELS[status], completedAt && formatMoment(completedAt, now))}
-      />)}
+      {(!myStatus || !isUnfinished(status)) && (
+        <Fact
+          icon="timelapse"
+          label="Status"
+          tone={status === 'done' ? 'success' : 'ink'}
+          value={joinDetails(STATUS_LABELS[status], completedAt && formatMoment(completedAt, now))}
+        />
+      )}
       {myStatus && (
         <Fact
           icon="task-alt"

@@ -112,7 +112,9 @@ export function TaskForm({ messageId, isHandedOver, ...props }: Props) {
             <RepeatField
               value={draft.repeat}
               error={form.errors.repeat}
-              onChange={(repeat) => set({ repeat, due: { ...draft.due, day: draft.due.day ?? (repeat && firstDayOf(repeat, today)) } })}
+              onChange={(repeat) =>
+                set({ repeat, due: { ...draft.due, day: draft.due.day ?? (repeat && firstDayOf(repeat, today)) } })
+              }
             />
             <PriorityField value={draft.priority} onChange={(priority) => set({ priority })} />
             <ChecklistField steps={draft.checklist} onChange={(checklist) => set({ checklist })} />

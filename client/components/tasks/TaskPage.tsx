@@ -43,35 +43,41 @@ export function TaskPage() {
         </PageHeader>
       }
     >
-      {!query.data && hasUnsaved ? (<ScrollBody><UnsavedChanges taskId={id} /></ScrollBody>) : (<Loaded query={query}>
-        {(task) => (
-          <View key={task.id} className="flex-1">
-            <ScrollBody ref={body}>
-              <Text role="heading" size="title" selectable>
-                {task.title}
-              </Text>
-              <UnsavedChanges taskId={id} />
-              <TaskFacts task={task} />
-              <StatusButtons task={task} />
-              {!!task.description && <RichText text={task.description} />}
-              {task.source && (
-                <Button
-                  kind="secondary"
-                  icon="chat-bubble-outline"
-                  label="See the message"
-                  className="self-start"
-                  onPress={() => openPath(messagePath(task.source!))}
-                />
-              )}
-              <Checklist task={task} />
-              <WhoHasDoneIt task={task} />
-              {!isUnsent && <TaskFiles task={task} />}
-              <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent} />
-            </ScrollBody>
-            <CommentComposer task={task} onSent={() => setTimeout(() => body.current?.scrollToEnd(), LAYOUT_MS)} />
-          </View>
-        )}
-      </Loaded>)}
+      {!query.data && hasUnsaved ? (
+        <ScrollBody>
+          <UnsavedChanges taskId={id} />
+        </ScrollBody>
+      ) : (
+        <Loaded query={query}>
+          {(task) => (
+            <View key={task.id} className="flex-1">
+              <ScrollBody ref={body}>
+                <Text role="heading" size="title" selectable>
+                  {task.title}
+                </Text>
+                <UnsavedChanges taskId={id} />
+                <TaskFacts task={task} />
+                <StatusButtons task={task} />
+                {!!task.description && <RichText text={task.description} />}
+                {task.source && (
+                  <Button
+                    kind="secondary"
+                    icon="chat-bubble-outline"
+                    label="See the message"
+                    className="self-start"
+                    onPress={() => openPath(messagePath(task.source!))}
+                  />
+                )}
+                <Checklist task={task} />
+                <WhoHasDoneIt task={task} />
+                {!isUnsent && <TaskFiles task={task} />}
+                <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent} />
+              </ScrollBody>
+              <CommentComposer task={task} onSent={() => setTimeout(() => body.current?.scrollToEnd(), LAYOUT_MS)} />
+            </View>
+          )}
+        </Loaded>
+      )}
     </Screen>
   );
 }

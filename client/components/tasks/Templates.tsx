@@ -46,7 +46,8 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
     },
   });
   const remove = useAction(async ({ id, title }: TaskTemplate) => {
-    if (!(await askToConfirm({ title: `Delete the template “${title}”?`, action: 'Delete', destructive: true }))) return;
+    if (!(await askToConfirm({ title: `Delete the template “${title}”?`, action: 'Delete', destructive: true })))
+      return;
     await api(taskTemplateRoutes.remove, { params: { id } });
     finish('Template deleted');
   });
@@ -60,9 +61,9 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
         onPress={() => setSharing(true)}
         onClear={() => form.set({ group: null })}
       />
-          <TextField multiline label="Template description" {...form.field('description')} />
-          <PriorityField value={form.values.priority} onChange={(priority) => form.set({ priority })} />
-          <ChecklistField steps={form.values.checklist} onChange={(checklist) => form.set({ checklist })} />
+      <TextField multiline label="Template description" {...form.field('description')} />
+      <PriorityField value={form.values.priority} onChange={(priority) => form.set({ priority })} />
+      <ChecklistField steps={form.values.checklist} onChange={(checklist) => form.set({ checklist })} />
       <Notice text={form.problem} />
       <Button label="Save template" busy={form.isPending} onPress={form.submit} />
       {stored && (

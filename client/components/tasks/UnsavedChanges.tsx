@@ -77,7 +77,11 @@ function Refusal({ entry }: { entry: Entry }) {
   // What was done to a task that could not be created was refused with it.
   const ofTask = useUnsaved(entry.payload.taskId);
   const together = entry.payload.type === 'create' ? ofTask : [entry];
-  const unsentTask = drawChanges(undefined, together.map(({ payload }) => payload), me);
+  const unsentTask = drawChanges(
+    undefined,
+    together.map(({ payload }) => payload),
+    me,
+  );
   function edit(task: Task) {
     handedDraft.write(draftOf(task));
     open(`/tasks/new?draft=${task.id}`);

@@ -70,7 +70,8 @@ async function attempt(entry: OutboxEntry): Promise<void> {
     const problem = givesUp ? { ...failure?.body, code: failure?.code ?? 'unknown', message: messageOf(error) } : null;
     const endsWithSession = failure?.code === 'sessionExpired';
     if (storedValue(entry.key).read() && !endsWithSession) save({ ...entry, failures, problem });
-    if (!givesUp && isOnline()) await new Promise((resolve) => setTimeout(resolve, RETRY_WAIT_MS * Math.max(1, failures)));
+    if (!givesUp && isOnline())
+      await new Promise((resolve) => setTimeout(resolve, RETRY_WAIT_MS * Math.max(1, failures)));
   }
 }
 

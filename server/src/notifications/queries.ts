@@ -106,18 +106,12 @@ export async function readSwitches({ db }: Scope, actor: Actor): Promise<Notific
   return Object.fromEntries(switches);
 }
 
-const silencers = (db: Db, name: NotificationSwitch) =>
-  db.selectFrom('silencedKinds').select('userId').where('kind', '=', name);
-const selectSilence = precompile((db, { userId, name }: { userId: string; name: NotificationSwitch }) =>
-  silencers(db, name).where('userId', '=', userId),
+const selectSilenced = precompile((db, { userIds, name }: { userIds: string[]; name: NotificationSwitch }) =>
+  db.selectFrom('silencedKinds').select('userId').where('kind', '=', name).where('userId', 'in', userIds),
 );
 
 /** Who among these people has turned a switch off. */
 export async function whoSilenced({ db }: Scope, userIds: string[], name: NotificationSwitch) {
-  const rows = await inBatches(userIds, (ids) =>
-    ids.length === 1
-      ? selectSilence(db, { userId: ids[0]!, name })
-      : silencers(db, name).where('userId', 'in', ids).execute(),
-  );
+  const rows = await inBatches(userIds, (ids) => selectSilenced(db, { userIds: ids, name }));
   return new Set(rows.map((row) => row.userId));
 }

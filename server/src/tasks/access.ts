@@ -1,5 +1,5 @@
 import { taskAbilities, type Task, type TaskStanding } from '@muster/contract';
-import { inBatches, notFound, type Actor, type Scope } from '../platform';
+import { inBatches, notFound, precompile, type Actor, type Scope } from '../platform';
 import type { TaskPartRow, TaskRow } from './tables';
 
 export const groupsOf = ({ db }: Scope, userId: string) =>
@@ -19,18 +19,20 @@ export const visibleTasks = (scope: Scope, userId: string) =>
       ]),
     );
 
-export const activeMembersOf = ({ db }: Scope, groupId: string) =>
+export const activeMembersOf = ({ db }: Pick<Scope, 'db'>, groupId: string) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .where('conversationId', '=', groupId)
     .where('users.status', '=', 'active');
 
+const selectRoles = precompile((db, { groupId, userIds }: { groupId: string; userIds: string[] }) =>
+  activeMembersOf({ db }, groupId).select(['userId', 'role']).where('userId', 'in', userIds),
+);
+
 /** The role of each of these people who is an active member of the group. */
-export async function rolesIn(scope: Scope, groupId: string | null, userIds: string[]) {
-  const members = await inBatches(groupId ? userIds : [], (ids) =>
-    activeMembersOf(scope, groupId!).select(['userId', 'role']).where('userId', 'in', ids).execute(),
-  );
+export async function rolesIn({ db }: Scope, groupId: string | null, userIds: string[]) {
+  const members = groupId ? await inBatches(userIds, (ids) => selectRoles(db, { groupId, userIds: ids })) : [];
   return new Map(members.map(({ userId, role }) => [userId, role]));
 }
 
@@ -43,12 +45,12 @@ export async function viewersAmong(scope: Scope, task: TaskRow, userIds: string[
   return userIds.filter((userId) => maySee(task, userId, roles.has(userId)));
 }
 
-export const findPart = ({ db }: Scope, taskId: string, holderId: string) =>
-  db
-    .selectFrom('taskParts')
-    .selectAll()
-    .where((part) => part.and({ taskId, holderId }))
-    .executeTakeFirst();
+export const selectParts = precompile((db, { taskIds, userIds }: { taskIds: string[]; userIds: string[] }) =>
+  db.selectFrom('taskParts').selectAll().where('taskId', 'in', taskIds).where('holderId', 'in', userIds),
+);
+
+export const findPart = async ({ db }: Scope, taskId: string, holderId: string): Promise<TaskPartRow | undefined> =>
+  (await selectParts(db, { taskIds: [taskId], userIds: [holderId] }))[0];
 
 export const standingOf = (userId: string, role?: TaskStanding['role'], part?: TaskPartRow): TaskStanding => ({
   userId,
@@ -56,10 +58,12 @@ export const standingOf = (userId: string, role?: TaskStanding['role'], part?: T
   hasPart: part?.standing === 'counted',
 });
 
+const selectTask = precompile((db, { id }: { id: string }) => db.selectFrom('tasks').selectAll().where('id', '=', id));
+
 /** Loads a task, deleted or not, with no check of who asks. */
 export async function lockTask(scope: Scope, id: string): Promise<TaskRow> {
   await scope.lock(`task:${id}`);
-  const task = await scope.db.selectFrom('tasks').selectAll().where('id', '=', id).executeTakeFirst();
+  const [task] = await selectTask(scope.db, { id });
   if (!task) throw notFound('task');
   return task;
 }

@@ -12,12 +12,15 @@ export const updateParts = ({ db }: Tx, taskId: string) => db.updateTable('taskP
 
 export const holdersKey = (task: TaskRow) => `${task.assigneeUserId} ${task.assigneeGroupId} ${task.groupMode}`;
 const holderOf = (task: TaskRow) => task.assigneeUserId ?? task.assigneeGroupId!;
-const mirrored = ({ status, shelf, dueAt, dueDate, completedAt }: TaskRow) => ({
+const mirrored = ({ status, shelf, dueAt, dueDate, completedAt, title, priority, createdAt }: TaskRow) => ({
   status,
   shelf,
   dueAt,
   dueDate,
   completedAt,
+  title,
+  priority,
+  createdAt,
 });
 
 const newPart = (task: TaskRow): Omit<TaskPartRow, 'holderId'> => ({
@@ -29,6 +32,9 @@ const newPart = (task: TaskRow): Omit<TaskPartRow, 'holderId'> => ({
   dueAt: task.dueAt,
   dueDate: task.dueDate,
   completedAt: null,
+  title: null,
+  priority: null,
+  createdAt: null,
   ticks: '[]',
   stamps: '{}',
 });
@@ -122,6 +128,9 @@ const insertPart = precompile((db, part: { [Column in keyof TaskPartRow]: TaskPa
     dueAt: part.dueAt,
     dueDate: part.dueDate,
     completedAt: part.completedAt,
+    title: part.title,
+    priority: part.priority,
+    createdAt: part.createdAt,
     ticks: part.ticks,
     stamps: part.stamps,
   }),
@@ -135,7 +144,7 @@ export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow)
   if (after.groupMode !== 'everyone') {
     if (!sameHolders) await insertPart(tx.db, { ...newPart(after), holderId: holderOf(after), ...mirrored(after) });
     else await updateParts(tx, after.id).set(mirrored(after)).where('standing', '=', 'counted').execute();
-    return { ...after, partsDone: 0, partsTotal: 0 };
+    return before?.groupMode === 'everyone' ? { ...after, partsDone: 0, partsTotal: 0 } : after;
   }
 
   if (!sameHolders) await lockMembers(tx, after);

@@ -1,8 +1,8 @@
 import { isAssignee, taskAbilities } from '@muster/contract';
-import type { ChecklistItem, PersonRef, Removed, Task, TaskStanding, TaskStatus } from '@muster/contract';
+import type { ChecklistItem, Removed, Task, TaskStanding, TaskStatus } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { inBatches, isoTime, optionalIsoTime, type Feed, type Scope } from '../platform';
-import { maySee, rolesIn, standingOf, visibleTasks } from './access';
+import { inBatches, isoTime, optionalIsoTime, precompile, type Db, type Feed, type Scope } from '../platform';
+import { lockTask, maySee, rolesIn, selectParts, standingOf, visibleTasks } from './access';
 import { NO_DUE, type TaskPartRow, type TaskRow } from './tables';
 
 export const stepsOf = (task: Pick<TaskRow, 'checklist'>): ChecklistItem[] => JSON.parse(task.checklist);
@@ -16,18 +16,28 @@ interface Viewer {
   snoozedUntil?: number;
 }
 
-async function loadGroupNames({ db }: Scope, ids: (string | null)[]) {
-  const groups = await inBatches([...new Set(ids.filter((id) => id !== null))], (batch) =>
-    db.selectFrom('conversations').select(['id', 'name']).where('id', 'in', batch).execute(),
-  );
-  const names = new Map<string | null, string | null>(groups.map(({ id, name }) => [id, name]));
-  return (id: string | null) => names.get(id) ?? null;
-}
+const selectGroups = precompile((db, { ids, userId }: { ids: string[]; userId: string }) =>
+  db
+    .selectFrom('conversations')
+    .leftJoin('memberships', (join) => join.onRef('conversationId', '=', 'id').on('userId', '=', userId))
+    .select(['id', 'name', 'role'])
+    .where('id', 'in', ids),
+);
 
-export async function loadNames(scope: Scope, rows: TaskRow[]) {
-  const people = rows.flatMap((row) => [row.creatorId, row.assigneeUserId]);
-  const groups = rows.map((row) => row.assigneeGroupId);
-  return { person: await loadPersonRefs(scope, people), group: await loadGroupNames(scope, groups) };
+/** The people and groups that these tasks name, and one viewer's role in each group. */
+export async function loadNames(scope: Scope, rows: TaskRow[], userId = '') {
+  const personIds = rows.flatMap((row) => [row.creatorId, row.assigneeUserId]);
+  const groupIds = [...new Set(rows.flatMap((row) => row.assigneeGroupId ?? []))];
+  const [person, groups] = await Promise.all([
+    loadPersonRefs(scope, personIds),
+    inBatches(groupIds, (ids) => selectGroups(scope.db, { ids, userId })),
+  ]);
+  const groupById = new Map<string | null, (typeof groups)[number]>(groups.map((group) => [group.id, group]));
+  return {
+    person,
+    group: (id: string | null) => groupById.get(id)?.name ?? null,
+    roleIn: (id: string | null) => groupById.get(id)?.role,
+  };
 }
 
 function partStatus(part?: TaskPartRow): TaskStatus | null {
@@ -35,72 +45,80 @@ function partStatus(part?: TaskPartRow): TaskStatus | null {
   return part.standing === 'excused' ? 'cancelled' : part.status;
 }
 
-function present(
-  row: TaskRow,
-  names: { person(id: string): PersonRef; group(id: string | null): string | null },
-  { userId, role, part, snoozedUntil }: Viewer,
-): Task {
-  const forEveryone = row.groupMode === 'everyone';
+/** What is the same for every viewer, and so is worked out once for a whole group. */
+const common = (row: TaskRow, names: Awaited<ReturnType<typeof loadNames>>) => ({
+  id: row.id,
+  title: row.title,
+  description: row.description,
+  creatorId: row.creatorId,
+  creator: names.person(row.creatorId),
+  assigneeUserId: row.assigneeUserId,
+  assignee: row.assigneeUserId ? names.person(row.assigneeUserId) : null,
+  assigneeGroupId: row.assigneeGroupId,
+  groupName: names.group(row.assigneeGroupId),
+  groupMode: row.groupMode,
+  dueAt: row.dueAt === NO_DUE ? null : isoTime(row.dueAt),
+  dueDate: row.dueDate,
+  timeZone: row.timeZone,
+  priority: row.priority,
+  status: row.status,
+  completedAt: optionalIsoTime(row.completedAt),
+  progress: row.groupMode === 'everyone' ? { done: row.partsDone, total: row.partsTotal } : null,
+  checklist: stepsOf(row),
+  attachments: attachmentsOn(row),
+  repeat: repeatOf(row),
+  seriesId: row.seriesId,
+  reminderMinutes: row.reminderMinutes,
+  remindAt: optionalIsoTime(row.remindAt),
+  source: row.source ? (JSON.parse(row.source) as Task['source']) : null,
+  commentCount: row.commentCount,
+  version: row.version,
+  createdAt: isoTime(row.createdAt),
+  updatedAt: isoTime(row.updatedAt),
+});
+
+/** Turns `task`, which it changes, into what this viewer sees. */
+function forViewer(task: ReturnType<typeof common>, row: TaskRow, { userId, role, part, snoozedUntil }: Viewer): Task {
   const standing = standingOf(userId, role, part);
   const isMine = isAssignee(row, standing);
-  const ticks: string[] = JSON.parse(part?.ticks ?? '[]');
-  const isPending = isMine && (part ?? row).shelf === 'unfinished';
-  return {
-    id: row.id,
-    title: row.title,
-    description: row.description,
-    creatorId: row.creatorId,
-    creator: names.person(row.creatorId),
-    assigneeUserId: row.assigneeUserId,
-    assignee: row.assigneeUserId ? names.person(row.assigneeUserId) : null,
-    assigneeGroupId: row.assigneeGroupId,
-    groupName: names.group(row.assigneeGroupId),
-    groupMode: row.groupMode,
-    dueAt: row.dueAt === NO_DUE ? null : isoTime(row.dueAt),
-    dueDate: row.dueDate,
-    timeZone: row.timeZone,
-    priority: row.priority,
-    status: row.status,
-    completedAt: optionalIsoTime(row.completedAt),
-    progress: forEveryone ? { done: row.partsDone, total: row.partsTotal } : null,
-    myStatus: partStatus(part),
-    isMine,
-    checklist: forEveryone ? stepsOf(row).map((step) => ({ ...step, done: ticks.includes(step.id) })) : stepsOf(row),
-    attachments: attachmentsOn(row),
-    repeat: repeatOf(row),
-    seriesId: row.seriesId,
-    reminderMinutes: row.reminderMinutes,
-    remindAt: isPending ? optionalIsoTime(snoozedUntil ?? row.remindAt) : null,
-    source: JSON.parse(row.source ?? 'null'),
-    commentCount: row.commentCount,
-    version: row.version,
-    createdAt: isoTime(row.createdAt),
-    updatedAt: isoTime(row.updatedAt),
-    can: taskAbilities(row, standing),
-  };
+  if (row.groupMode === 'everyone') {
+    const ticks: string[] = JSON.parse(part?.ticks ?? '[]');
+    task.checklist = task.checklist.map(({ id, text }) => ({ id, text, done: ticks.includes(id) }));
+  }
+  if (!isMine || (part ?? row).shelf !== 'unfinished') task.remindAt = null;
+  else if (snoozedUntil) task.remindAt = isoTime(snoozedUntil);
+  return Object.assign(task, { myStatus: partStatus(part), isMine, can: taskAbilities(row, standing) });
 }
+
+const selectSnoozes = precompile((db, { taskIds, userIds }: { taskIds: string[]; userIds: string[] }) =>
+  db.selectFrom('taskSnoozes').selectAll().where('taskId', 'in', taskIds).where('userId', 'in', userIds),
+);
 
 /** Members' parts and snoozes, for one person on many tasks or many people on one. */
 async function loadOwnState({ db }: Scope, rows: TaskRow[], userIds: string[]) {
-  const each = <Row>(tasks: TaskRow[], query: (taskIds: string[], people: string[]) => Promise<Row[]>) =>
+  const each = <Row>(
+    select: (db: Db, ids: { taskIds: string[]; userIds: string[] }) => Promise<Row[]>,
+    tasks: TaskRow[],
+  ) =>
     inBatches(
       tasks.map(({ id }) => id),
-      (taskIds) => inBatches(userIds, (people) => query(taskIds, people)),
+      (taskIds) => inBatches(userIds, (some) => select(db, { taskIds, userIds: some })),
     );
-  const parts = await each(
-    rows.filter((row) => row.groupMode === 'everyone'),
-    (taskIds, people) =>
-      db.selectFrom('taskParts').selectAll().where('taskId', 'in', taskIds).where('holderId', 'in', people).execute(),
-  );
-  const snoozes = await each(
-    rows.filter((row) => row.hasSnoozes),
-    (taskIds, people) =>
-      db.selectFrom('taskSnoozes').selectAll().where('taskId', 'in', taskIds).where('userId', 'in', people).execute(),
-  );
+  const [parts, snoozes] = await Promise.all([
+    each(
+      selectParts,
+      rows.filter((row) => row.groupMode === 'everyone'),
+    ),
+    each(
+      selectSnoozes,
+      rows.filter((row) => row.hasSnoozes),
+    ),
+  ]);
   const partOf = new Map(parts.map((part) => [part.taskId + part.holderId, part]));
   const snoozeOf = new Map(snoozes.map(({ taskId, userId, until }) => [taskId + userId, until]));
-  return ({ id }: TaskRow, userId: string) => ({
+  return ({ id }: TaskRow, userId: string, role: Viewer['role']): Viewer => ({
     userId,
+    role,
     part: partOf.get(id + userId),
     snoozedUntil: snoozeOf.get(id + userId),
   });
@@ -108,19 +126,12 @@ async function loadOwnState({ db }: Scope, rows: TaskRow[], userIds: string[]) {
 
 /** For rows that the viewer is known to see. */
 export async function presentTasks(scope: Scope, viewerId: string, rows: TaskRow[]): Promise<Task[]> {
-  const names = await loadNames(scope, rows);
-  const ownState = await loadOwnState(scope, rows, [viewerId]);
-  const memberships = await inBatches([...new Set(rows.flatMap((row) => row.assigneeGroupId ?? []))], (ids) =>
-    scope.db
-      .selectFrom('memberships')
-      .select(['conversationId', 'role'])
-      .where('userId', '=', viewerId)
-      .where('conversationId', 'in', ids)
-      .execute(),
-  );
-  const roles = new Map(memberships.map(({ conversationId, role }) => [conversationId, role]));
+  const [names, ownState] = await Promise.all([
+    loadNames(scope, rows, viewerId),
+    loadOwnState(scope, rows, [viewerId]),
+  ]);
   return rows.map((row) =>
-    present(row, names, { ...ownState(row, viewerId), role: roles.get(row.assigneeGroupId ?? '') }),
+    forViewer(common(row, names), row, ownState(row, viewerId, names.roleIn(row.assigneeGroupId))),
   );
 }
 
@@ -134,15 +145,18 @@ export const taskFeed: Feed<Task | Removed> = {
     return ids.map((id) => found.get(id) ?? { id, removed: true });
   },
   async loadForEach(scope, id, userIds) {
-    const row = await scope.db.selectFrom('tasks').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-    const names = await loadNames(scope, [row]);
-    const ownState = await loadOwnState(scope, [row], userIds);
-    const roles = await rolesIn(scope, row.assigneeGroupId, userIds);
+    const row = await lockTask(scope, id);
+    const [names, ownState, roles] = await Promise.all([
+      loadNames(scope, [row]),
+      loadOwnState(scope, [row], userIds),
+      rolesIn(scope, row.assigneeGroupId, userIds),
+    ]);
+    const task = common(row, names);
     return new Map(
       userIds.map((userId) => [
         userId,
         maySee(row, userId, roles.has(userId))
-          ? present(row, names, { ...ownState(row, userId), role: roles.get(userId) })
+          ? forViewer({ ...task }, row, ownState(row, userId, roles.get(userId)))
           : { id, removed: true },
       ]),
     );

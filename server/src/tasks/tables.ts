@@ -60,6 +60,10 @@ export interface TaskPartRow {
   dueAt: number;
   dueDate: string | null;
   completedAt: number | null;
+  /** These three are copied from a task with one holder, so that lists sort without reading it. */
+  title: string | null;
+  priority: TaskPriority | null;
+  createdAt: number | null;
   /** A JSON list of the steps that this member has ticked. */
   ticks: string;
   stamps: string;
@@ -151,9 +155,10 @@ export const migrations: Migrations = {
       createdAt: time,
       updatedAt: time,
     });
-    // The columns after the id let lists be counted from the index alone.
-    const listed = ['shelf', 'dueAt', 'id', 'dueDate', 'assigneeUserId', 'groupMode'];
-    await createIndex(db, 'tasks', ['creatorId', ...listed], { name: 'tasks_byCreator' });
+    // The columns after the id let lists be counted and sorted from the index alone.
+    const sorted = ['status', 'priority', 'createdAt', 'title'];
+    const listed = ['shelf', 'dueAt', 'id', 'dueDate', 'assigneeUserId', 'groupMode', ...sorted];
+    await createIndex(db, 'tasks', ['creatorId', ...listed, 'assigneeGroupId'], { name: 'tasks_byCreator' });
     await createIndex(db, 'tasks', ['assigneeGroupId', ...listed], {
       name: 'tasks_byGroup',
       where: '"assigneeGroupId" is not null',
@@ -171,12 +176,17 @@ export const migrations: Migrations = {
         dueAt: time,
         dueDate: 'ctext',
         completedAt: 'bigint',
+        title: 'ctext',
+        priority: 'ctext',
+        createdAt: 'bigint',
         ticks: text,
         stamps: text,
       },
       ['taskId', 'holderId'],
     );
-    await createIndex(db, 'taskParts', ['holderId', 'shelf', 'dueAt', 'taskId', 'dueDate']);
+    await createIndex(db, 'taskParts', ['holderId', 'shelf', 'dueAt', 'taskId', 'dueDate', ...sorted], {
+      name: 'taskParts_byHolder',
+    });
     await createTable(db, 'taskEntries', {
       id: text,
       taskId: text,

@@ -102,7 +102,11 @@ test("a task for 5,000 members reaches each, and others' progress arrives togeth
   await Promise.all([move(ana, task, 'done'), move(wei, task, 'done')]);
   await server.advance(3 * SECOND);
   await expect.poll(() => live.records('task:update')[0]?.progress).toEqual({ done: 2, total: 5000 });
-  const told = await server.ctx.db.selectFrom('notifications').select('userId').where('targetId', '=', task.id).execute();
+  const told = await server.ctx.db
+    .selectFrom('notifications')
+    .select('userId')
+    .where('targetId', '=', task.id)
+    .execute();
   expect([told.length, new Set(told.map(({ userId }) => userId)).size]).toEqual([4999, 4999]);
   expect([await noticesOf(maya), await noticesOf(wei)]).toEqual([[], ['Maya Okafor assigned you a task']]);
 });

@@ -33,7 +33,11 @@ test('with two server processes, each reminder, overdue notice and next occurren
       return served;
     }),
   );
-  const dueJobs = yesterday.ctx.db.selectFrom('jobs').select('key').where('kind', '=', 'taskTimer').where('runAt', '<', now);
+  const dueJobs = yesterday.ctx.db
+    .selectFrom('jobs')
+    .select('key')
+    .where('kind', '=', 'taskTimer')
+    .where('runAt', '<', now);
   await expect.poll(() => dueJobs.execute(), { timeout: 30_000 }).toEqual([]);
 
   await yesterday.advance(DAY);

@@ -100,7 +100,7 @@ export async function upcomingReminders(scope: Scope, actor: Actor) {
     .leftJoin('taskSnoozes', (join) =>
       join.onRef('taskSnoozes.taskId', '=', 'tasks.id').on('taskSnoozes.userId', '=', actor.id),
     )
-    .select((row) => ['tasks.id as taskId', 'title', row.fn.coalesce('until', 'remindAt').as('at')])
+    .select((row) => ['tasks.id as taskId', 'tasks.title', row.fn.coalesce('until', 'remindAt').as('at')])
     .where('holderId', 'in', [actor.id, ...groupIds])
     .where('taskParts.shelf', '=', 'unfinished')
     .where((row) => row(row.fn.coalesce('until', 'remindAt'), '>', scope.now()))

@@ -1,6 +1,6 @@
 import { batchesOf, newId, type Tx } from '../platform';
 
-export interface AuditEntry {
+interface AuditEntry {
   /** Dotted, such as `account.disabled`. */
   action: string;
   actorId: string | null;

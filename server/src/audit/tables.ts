@@ -1,6 +1,7 @@
 import { createIndex, createTable, type Migrations } from '../platform';
+import { makeAppendOnly } from '../platform/database/appendOnly';
 
-export interface AuditRow {
+interface AuditRow {
   id: string;
   createdAt: number;
   action: string;
@@ -33,5 +34,6 @@ export const migrations: Migrations = {
     for (const filter of ['subjectId', 'actorId', 'area', 'action']) {
       await createIndex(db, 'auditEvents', [filter, 'createdAt', 'id']);
     }
+    await makeAppendOnly(db, 'auditEvents');
   },
 };

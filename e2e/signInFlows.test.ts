@@ -1,23 +1,37 @@
 import { accountAdminRoutes, DAY, MINUTE } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { codeFor, login, NEW_PASSWORD, onDevice, serverWithMail, statusOf } from '../server/tests/accounts/support';
+import { createPeople } from '../server/src/directory';
+import {
+  codeFor,
+  enrolled,
+  login,
+  NEW_PASSWORD,
+  onDevice,
+  serverWithMail,
+  statusOf,
+} from '../server/tests/accounts/support';
+import { createGroup } from '../server/tests/support/groups';
 import { PASSWORD } from '../server/tests/support/testServer';
 import { checkpoint, enterCredentials, field, openPage, press, see, seeNo } from './support/browser';
-import { signedInPage, visible, webServer } from './support/browser';
+import { goTo, signedInPage, snapshot, visible, webServer } from './support/browser';
+import { storedOnDevice, write } from './support/chat';
 
 const NO_CHATS = 'No chats yet — find a colleague in Directory.';
 const shown = (page, id) => visible(page.getByTestId(id)).textContent();
 const linkIn = ({ text }) => /\/app(\/reset\S+)/.exec(text)[1];
+/** What a password manager goes by. */
+const fieldsOfForm = (page) =>
+  visible(page.locator('form input')).evaluateAll((inputs) => inputs.map((it) => `${it.type} ${it.autocomplete}`));
 
-async function enrol(server, page) {
+async function enrol(server, page, stop = checkpoint) {
   const secret = (await shown(page, 'authenticator-key')).replaceAll(' ', '');
-  await field(page, 'Code').fill(codeFor(server, secret));
-  await checkpoint(page, 'signin-enrol');
+  await stop(page, 'signin-enrol');
+  await field(page, 'Code').fill(await codeFor(server, secret));
   await press(page, 'Turn on');
   const codes = (await shown(page, 'recovery-codes')).split('\n');
-  await checkpoint(page, 'signin-recovery-codes');
+  await stop(page, 'signin-recovery-codes');
   await press(page, 'I have saved them');
-  return codes;
+  return { secret, codes };
 }
 
 test('a contractor gets in with a slip, enrols, and later resets a forgotten password', async () => {
@@ -43,14 +57,18 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   const sam = await openPage(server, 'phone', '/sign-in#email=sam%40partner.test');
   await field(sam, 'Password').fill(temporary);
   await checkpoint(sam, 'signin-slip');
+  expect(await fieldsOfForm(sam)).toEqual(['email username', 'password current-password']);
   await press(sam, 'Sign in');
   await field(sam, 'New password').fill('password12345678');
   await see(sam, /commonly used/);
   await checkpoint(sam, 'signin-choose');
+  expect(await fieldsOfForm(sam)).toEqual(['email username', 'password new-password']);
+  await press(sam, 'Show password');
+  expect(await fieldsOfForm(sam)).toContain('text new-password');
   await field(sam, 'New password').fill(PASSWORD);
   await see(sam, 'This is a good password.');
   await press(sam, 'Save and continue');
-  const [recoveryCode] = await enrol(server, sam);
+  const [recoveryCode] = (await enrol(server, sam)).codes;
   await see(sam, NO_CHATS);
 
   const later = await openPage(server, 'phone');
@@ -64,7 +82,8 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   await press(later, 'Save and sign in');
   await press(later, 'Use a recovery code');
   await field(later, 'Recovery code').fill(recoveryCode);
-  await press(later, 'Continue');
+  await snapshot(later, 'signin-code');
+  await field(later, 'Recovery code').press('Enter');
   await see(later, NO_CHATS);
   await see(sam, 'You were signed out. Sign in again.');
   await sam.goto(`/app${linkIn(mail)}`);
@@ -88,13 +107,32 @@ test('the Security screen asks for the password again, and a sponsor extends fro
   await seeNo(page, 'Muster on iPhone');
   expect(await statusOf(server, phone)).toBe(401);
   await press(page, 'Set up authenticator');
-  await enrol(server, page);
+  const { secret, codes } = await enrol(server, page, snapshot);
   await see(page, 'Authenticator app is on');
   await press(page, 'Change password');
   await field(page, 'Current password').fill(PASSWORD);
   await field(page, 'New password').fill(NEW_PASSWORD);
+  await press(page, 'Use a recovery code');
+  await field(page, 'Recovery code').fill(codes[0]);
+  await snapshot(page, 'signin-change');
   await press(page, 'Save password');
   await see(page, /^Password changed/);
+  await server.advance(16 * MINUTE);
+  await press(page, 'New recovery codes');
+  await press(page, 'Replace');
+  await field(page, 'Password').fill(NEW_PASSWORD);
+  await field(page, 'Code').waitFor();
+  await checkpoint(page, 'signin-confirm');
+  await field(page, 'Code').fill(await codeFor(server, secret));
+  await press(page, 'Confirm');
+  expect(await shown(page, 'recovery-codes')).not.toContain(codes[1]);
+  await press(page, 'I have saved them');
+  await see(page, '10 recovery codes left.');
+  await snapshot(page, 'signin-security-on');
+  await press(page, 'Turn off');
+  await see(page, 'Turn off the second factor?');
+  await press(page, 'Turn off');
+  await see(page, 'Authenticator app is off');
   await page.goto('/app/notifications');
   await press(page, /Access for Sam Idowu ends soon/);
   await see(page, 'New end date');
@@ -135,6 +173,84 @@ test('an admin unlocks, invites, extends and revokes, and finds it all in the au
   expect((await (await download.createReadStream()).toArray()).join('').match(/signIn\.failed/g)).toHaveLength(6);
 });
 
+test('an admin resets a second factor, replaces a sponsor, invites in bulk and signs everyone out', async () => {
+  const { server, mailTo } = await serverWithMail(webServer);
+  const [maya, ana, wei] = [await server.admin(), await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
+  const sam = await server.person('Sam Idowu', {
+    isExternal: true,
+    sponsorId: ana.id,
+    expiresAt: server.now() + 30 * DAY,
+  });
+  const newcomers = ['Noor', 'Tomas'].map((name) => ({ name, email: `${name.toLowerCase()}@example.test` }));
+  await server.ctx.write((tx) => createPeople(tx, newcomers));
+  await enrolled(server, sam);
+  await maya.call(accountAdminRoutes.update, { params: ana, body: { status: 'disabled' } });
+
+  const page = await signedInPage(server, maya, 'desktop', '/notifications');
+  await press(page, /Sponsor Ana Ribeiro has left/);
+  await see(page, 'Their sponsor, Ana Ribeiro, has left.');
+  await snapshot(page, 'signin-sponsor-left');
+  await press(page, /^Sponsor: /);
+  await page.keyboard.type('wei');
+  await press(page, /Wei Chen/);
+  await see(page, 'Sponsor changed');
+  await seeNo(page, /has left\.$/);
+  await press(page, 'Reset second factor');
+  await press(page, 'Reset');
+  await see(page, 'Say how you checked who is asking');
+  await press(page, /^In person/, 'radio');
+  await checkpoint(page, 'signin-reset-factor');
+  await press(page, 'Reset');
+  await see(page, /identity checked: In person/);
+  expect((await login(server, sam.email)).body.step).toBeUndefined();
+
+  await page.goto('/app/admin/people');
+  for (const { name } of newcomers) await press(page, `Select ${name}`, 'checkbox');
+  await press(page, 'Actions');
+  await press(page, 'Invite or issue passwords', 'menuitem');
+  await press(page, 'Send invitations');
+  await see(page, 'Invited 2 people.');
+  await snapshot(page, 'signin-bulk-invited');
+  await press(page, 'Done');
+  for (const { email } of newcomers)
+    expect(await mailTo(email)).toMatchObject([{ text: expect.stringContaining('#token=') }]);
+
+  const elsewhere = (await login(server, wei.email)).body;
+  await page.goto('/app/admin/sign-in-policy');
+  await press(page, 'Sign everyone out');
+  await press(page.getByRole('dialog'), 'Sign out');
+  await see(page, 'Everyone else is signed out');
+  expect(await statusOf(server, elsewhere)).toBe(401);
+});
+
+test('unsent work outlasts an expired sign-in, is warned of at sign-out, and the next person sees none of it', async () => {
+  const server = await webServer();
+  const [maya, ana, wei] = [await server.admin(), await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
+  const group = await createGroup(ana, [maya]);
+  const page = await signedInPage(server, ana, 'desktop', `/chats/${group.id}`);
+  await field(page, /^Message/).waitFor();
+  await page.context().setOffline(true);
+  await write(page, 'Written before expiry');
+  await maya.call(accountAdminRoutes.signOutEveryone);
+  await page.context().setOffline(false);
+  await see(page, 'Your sign-in has expired. Sign in again.');
+  await enterCredentials(page, ana.email);
+  await see(page, /Written before expiry/);
+  await press(page, new RegExp(group.name));
+  await field(page, /^Message/).waitFor();
+
+  await page.context().setOffline(true);
+  await write(page, 'Never sent');
+  await press(page.getByRole('navigation'), 'Sign out');
+  await see(page, '1 unsent item on this device will be lost.');
+  await snapshot(page, 'signin-unsent');
+  await press(page, 'Sign out anyway');
+  await expect.poll(() => storedOnDevice(page)).not.toMatch(/Ana|Never sent|expiry|device:key/);
+  await page.context().setOffline(false);
+  await enterCredentials(page, wei.email);
+  await see(page, NO_CHATS);
+});
+
 test('a shared computer keeps nothing, and signs out when idle', async () => {
   const server = await webServer();
   const ana = await server.person('Ana Ribeiro');
@@ -153,18 +269,38 @@ test('a shared computer keeps nothing, and signs out when idle', async () => {
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(/Ana|cache:/);
 });
 
-test('without SMTP a request reaches the admin, who prints slips in bulk', async () => {
+test('without SMTP a request reaches the helpdesk, who can do little else, and an admin prints slips in bulk', async () => {
   const server = await webServer();
   const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
-  const page = await openPage(server, 'desktop', '/forgot');
+  const desk = await server.person('Hal Desk', { roles: ['helpdesk'] });
+  const page = await openPage(server, 'phone', '/forgot');
   await field(page, 'E-mail').fill(ana.email);
   await press(page, 'Send request');
   await see(page, /Ask an admin for your temporary password/);
+  await snapshot(page, 'signin-forgot');
   await server.advance();
-  const admin = await signedInPage(server, maya, 'desktop', `/admin/people/${ana.id}`);
-  await see(admin, /^Asked for a new password/);
-  await admin.goto('/app/admin/people');
-  await press(admin, 'Select Ana Ribeiro', 'checkbox');
+  await press(page, 'Back to sign in');
+  await enterCredentials(page, desk.email);
+  await goTo(page, 'Admin');
+  await snapshot(page, 'signin-helpdesk-home');
+  await press(page, /^People/);
+  await press(page, /Ana Ribeiro/);
+  await see(page, /^Asked for a new password/);
+  await checkpoint(page, 'signin-helpdesk');
+  await seeNo(page, /Revoke|Disable|Edit profile|Audit/);
+  await press(page, 'Dismiss request');
+  await seeNo(page, /^Asked for a new password/);
+  await press(page, 'Issue temporary password');
+  await press(page, 'Issue');
+  expect((await login(server, ana.email, await shown(page, 'temporary-password'))).body.step).toBe('newPassword');
+  await snapshot(page, 'signin-helpdesk-issued');
+  await press(page, 'Back');
+  await press(page, /Maya Okafor/);
+  await see(page, /^Only a directory admin can/);
+  await seeNo(page, 'Issue temporary password');
+
+  const admin = await signedInPage(server, maya, 'desktop', '/admin/people');
+  await press(admin, 'Select Hal Desk', 'checkbox');
   await press(admin, 'Actions');
   await press(admin, 'Invite or issue passwords', 'menuitem');
   await press(admin, /^Include people/, 'checkbox');
@@ -172,5 +308,5 @@ test('without SMTP a request reaches the admin, who prints slips in bulk', async
   await see(admin, 'Print 1 slip');
   await checkpoint(admin, 'signin-bulk');
   const password = await visible(admin.getByText(/^(\w{4}-){3}\w{4}$/)).textContent();
-  expect((await login(server, ana.email, password)).body.step).toBe('newPassword');
+  expect((await login(server, desk.email, password)).body.step).toBe('newPassword');
 });

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { accountAdminRoutes, authRoutes } from '@muster/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
+import { router } from 'expo-router';
+import { getItemAsync } from 'expo-secure-store';
 import { simpleParser } from 'mailparser';
 import { AppState } from 'react-native';
 import { SMTPServer } from 'smtp-server';
@@ -24,7 +26,7 @@ const smtp = new SMTPServer({
   authOptional: true,
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
-  onData: (stream, _session, done) => simpleParser(stream).then(({ text }) => (mails.push(text), done())),
+  onData: (stream, _session, done) => simpleParser(stream).then((mail) => (mails.push(mail), done())),
 });
 beforeAll(async () => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
@@ -32,6 +34,12 @@ beforeAll(async () => {
 });
 const server = realServer(env);
 afterAll(() => new Promise((resolve) => smtp.close(resolve)));
+
+async function linkFor(email) {
+  const textsTo = () => mails.flatMap(({ to, text }) => (to.text === email ? text : [])).join('\n');
+  await waitFor(() => expect(textsTo()).toContain('#token='));
+  return /\/app(\/reset\S+)/.exec(textsTo())[1];
+}
 
 const personalKeys = () => deviceStore.getAllKeys().filter((key) => !key.startsWith('device:'));
 
@@ -65,51 +73,86 @@ test('a mailed link resets a forgotten password', async () => {
   launch('/forgot');
   await type('E-mail', email);
   await press('Send link');
-  await waitFor(() => expect(mails.join()).toContain('#token='));
+  const link = await linkFor(email);
   screen.unmount();
-  launch(/\/app(\/reset\S+)/.exec(mails.join('\n'))[1]);
+  launch(link);
   await type('New password', 'harbour velvet acorn thunder');
   await press('Save and sign in');
   await see(NO_CHATS);
 });
 
-test('the lock covers the app until the owner is back, and a second factor is asked for', async () => {
-  const wei = await server.person('Wei Chen');
-  await launchSignedIn(server, wei, '/settings/security');
-  await press(/^Lock Muster/, 'switch');
-  await screen.findByRole('switch', { checked: true });
-  authenticateAsync.mockResolvedValueOnce({ success: false });
-  for (const state of ['background', 'active']) {
+async function moveApp(...states) {
+  for (const state of states) {
     const watchers = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
     await act(async () => watchers.forEach(([, watcher]) => watcher(state)));
   }
+}
+
+/** The server's clock is real, so a code may run out on its way. The person then enters the next. */
+async function enrolWith(secret) {
+  const { TOTP } = require('../../node_modules/otpauth/dist/otpauth.node.cjs');
+  await type('Code', new TOTP({ secret }).generate());
+  await press('Turn on');
+  await see(/just expired|shown only now/);
+  if (screen.queryByText(/just expired/)) await enrolWith(secret);
+}
+
+test('the lock covers the app until the owner is back, and warns of unsent work before signing out', async () => {
+  await launchSignedIn(server, await server.person('Lena Berg'), '/settings/security');
+  await press(/^Lock Muster/, 'switch');
+  await screen.findByRole('switch', { checked: true });
+  authenticateAsync.mockResolvedValueOnce({ success: false });
+  await moveApp('inactive', 'background', 'active');
   await see('Muster is locked');
   await press('Unlock');
   await seeNo('Muster is locked');
 
+  deviceStore.set('draft:chat', '"Half a thought"');
+  authenticateAsync.mockResolvedValueOnce({ success: false });
+  await moveApp('background', 'active');
+  await press('Sign out');
+  await see('Your drafts on this device will be lost.');
+  await press('Sign out anyway');
+  await see('Forgot password');
+  expect([personalKeys(), await getItemAsync('refreshToken')]).toEqual([[], null]);
+});
+
+test('an invited person adds a second factor, signs another device out, and is asked for a code', async () => {
+  const body = { name: 'Wei Chen', email: 'wei@example.test' };
+  await server.admin.call(accountAdminRoutes.createInvited, { body });
+  chooseServer(server.url);
+  launch(await linkFor(body.email));
+  await see('Welcome, Wei Chen.');
+  await type('New password', PASSWORD);
+  await press('Save and sign in');
+  await see(NO_CHATS);
+  await server.admin.call(authRoutes.login, { body: { email: body.email, password: PASSWORD } });
+  act(() => router.push('/settings/security'));
+  await press('Sign out Unknown device');
+  await seeNo('Unknown device');
+
   await press('Set up authenticator');
-  const secret = (await screen.findByTestId('authenticator-key')).props.children.replaceAll(' ', '');
-  const { TOTP } = require('../../node_modules/otpauth/dist/otpauth.node.cjs');
-  await type('Code', new TOTP({ secret }).generate());
-  await press('Turn on');
-  const [code] = (await screen.findByTestId('recovery-codes')).props.children.split('\n');
+  await enrolWith((await screen.findByTestId('authenticator-key')).props.children.replaceAll(' ', ''));
+  const [code] = screen.getByTestId('recovery-codes').props.children.split('\n');
   await press('I have saved them');
   act(() => endSession());
-  await enterCredentials(wei.email);
-  await type('Code', code);
+  await enterCredentials(body.email);
+  await press('Use a recovery code');
+  await type('Recovery code', code);
   await press('Continue');
   await see(NO_CHATS);
 });
 
-test('an expired sign-in keeps unsent work for the same person only', async () => {
+test('an expired sign-in keeps unsent work and the lock for the same person only', async () => {
   const [tomas, noor] = [await server.person('Tomas Lind'), await server.person('Noor Haddad')];
   const signIn = async ({ email }) =>
     beginSession(await server.admin.call(authRoutes.login, { body: { email, password: PASSWORD } }));
   await signIn(tomas);
   deviceStore.set('draft:chat', '"Half a thought"');
+  deviceStore.set('session:appLock', 'true');
   endSession('sessionExpired');
   await signIn(tomas);
-  expect(personalKeys()).toContain('draft:chat');
+  expect(personalKeys()).toEqual(expect.arrayContaining(['draft:chat', 'session:appLock']));
   endSession('sessionExpired');
   await signIn(noor);
   expect(personalKeys()).not.toContain('draft:chat');

@@ -16,6 +16,14 @@ export const MAX_BULK_CREDENTIALS = 50;
 export const CREDENTIAL_STATES = ['none', 'invited', 'active', 'expiring', 'expired', 'locked', 'disabled'] as const;
 export type CredentialState = (typeof CREDENTIAL_STATES)[number];
 
+/** How an admin can make sure who is asking, before removing a second factor. */
+export const IDENTITY_CHECKS = {
+  inPerson: 'In person, with photo ID',
+  video: 'On a video call, with photo ID',
+  vouched: 'Their manager or sponsor met them and vouched',
+};
+export type IdentityCheck = keyof typeof IDENTITY_CHECKS;
+
 const accountFields = profileFields.extend({
   isExternal: z.boolean().optional(),
   roles: z.array(z.enum(ROLES)).max(ROLES.length).optional(),
@@ -30,6 +38,7 @@ export const accountSchema = userSchema.extend({
   expiresAt: instantSchema.nullable(),
   company: z.string(),
   sponsor: personRefSchema.nullable(),
+  sponsorHasLeft: z.boolean(),
   signInMethod: signInMethodSchema,
   lastSignInAt: instantSchema.nullable(),
   employeeId: z.string().nullable(),
@@ -134,8 +143,11 @@ export const accountAdminRoutes = defineRoutes({
   resetSecondFactor: {
     method: 'DELETE',
     path: '/admin/users/:id/second-factor',
-    summary: "Removes the second factor and ends the person's sign-ins",
+    summary: "Removes the second factor and ends the person's sign-ins. How their identity was checked is logged",
     ...forAdmins,
+    query: z.object({
+      checked: z.enum(Object.keys(IDENTITY_CHECKS) as IdentityCheck[], 'Say how you checked who is asking'),
+    }),
   },
   devices: {
     method: 'GET',

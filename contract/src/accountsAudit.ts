@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, pageOf, pageQuery } from './common';
-import { ADMINS_ONLY } from './directory';
+import { ADMINS_ONLY, personRefSchema } from './directory';
 import { defineRoutes } from './route';
 
+const partySchema = personRefSchema.omit({ photoUrl: true }).nullable();
 const auditEventSchema = z.object({
   id: idSchema,
   createdAt: instantSchema,
   action: z.string(),
-  actor: z.object({ id: idSchema, name: z.string() }).nullable(),
-  subject: z.object({ id: idSchema, name: z.string() }).nullable(),
+  actor: partySchema,
+  subject: partySchema,
   details: z.record(z.string(), z.unknown()),
 });
 export type AuditEvent = z.output<typeof auditEventSchema>;

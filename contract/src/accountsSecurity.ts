@@ -17,6 +17,7 @@ const deviceSchema = z.object({
 export type SignedInDevice = z.output<typeof deviceSchema>;
 export const deviceListSchema = z.object({ items: z.array(deviceSchema) });
 
+const codeIfEnrolled = oneTimeCodeSchema.optional();
 const recoveryCodesSchema = z.object({ recoveryCodes: z.array(z.string()) });
 
 export const securityRoutes = defineRoutes({
@@ -33,14 +34,14 @@ export const securityRoutes = defineRoutes({
   confirm: {
     method: 'POST',
     path: '/me/confirm',
-    summary: 'Gives the password again, after a 403 `confirmPassword`',
-    body: z.object({ password: typedPasswordSchema }),
+    summary: 'Proves identity again after a 403 `confirmPassword`, and retires the access token',
+    body: z.object({ password: typedPasswordSchema, code: codeIfEnrolled }),
   },
   changePassword: {
     method: 'POST',
     path: '/me/password',
     summary: 'Changes the password and ends all other sign-ins',
-    body: z.object({ currentPassword: typedPasswordSchema, newPassword: newPasswordSchema }),
+    body: z.object({ currentPassword: typedPasswordSchema, newPassword: newPasswordSchema, code: codeIfEnrolled }),
   },
   beginEnrolment: {
     method: 'POST',

@@ -2,7 +2,7 @@ import { accountAdminRoutes as routes, type Account, type CredentialState } from
 import { useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { TemporaryPasswordCard } from '@/components/admin/TemporaryPasswordCard';
-import { Button, Card, Notice, SectionLabel, Sheet, Text } from '@/components/ui';
+import { Button, Card, Notice, SectionLabel, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -11,8 +11,8 @@ import { toast } from '@/services/toast';
 import { askToConfirm, type Question } from '@/stores/prompts';
 import { dayOf, formatDate, formatMoment } from '@/utils/dates';
 import { AccountActivity } from './AccountActivity';
+import { EndDateSheet, NewSponsorChoice, ResetSecondFactorSheet } from './accountChanges';
 import { CredentialTag } from './credentialStates';
-import { ExtensionForm } from './ExtensionForm';
 import { refetchAdminData, useCanMail } from './shared';
 
 const METHODS = { password: 'a Muster password', ldap: 'their work password', oidc: 'single sign-on' };
@@ -27,7 +27,7 @@ function explain({ credentialState, expiresAt, signInMethod, hasSecondFactor, ca
     active: usual,
     expiring: usual,
     expired: can.issue || !end ? 'The invitation or temporary password ran out unused.' : `Access ended on ${end}.`,
-    locked: 'Must wait after too many failed sign-ins.',
+    locked: 'Locked out after too many failed sign-ins.',
     disabled: 'Cannot sign in.',
   };
   return byState[credentialState];
@@ -53,7 +53,8 @@ function Credentials({ account }: { account: Account }) {
   const { id, name, email, can, resetRequestedAt, expiresAt } = account;
   const input = { params: { id } };
   const [password, setPassword] = useState<string>();
-  const [isExtending, setExtending] = useState(false);
+  const [sheet, setSheet] = useState<'endDate' | 'secondFactor'>();
+  const closeSheet = () => setSheet(undefined);
   const [now, canMail, isOwn] = [useNow(), useCanMail(), useMe().id === id];
   const issues = can.issue && !isOwn;
   const manages = can.manage && !isOwn && account.credentialState !== 'disabled';
@@ -63,11 +64,6 @@ function Credentials({ account }: { account: Account }) {
     action,
     destructive,
   });
-  async function extend(body: { expiresAt: string }) {
-    await api(routes.update, { ...input, body });
-    setExtending(false);
-    await refetchAdminData();
-  }
   return (
     <>
       <SectionLabel>Sign-in</SectionLabel>
@@ -78,6 +74,7 @@ function Credentials({ account }: { account: Account }) {
           `Asked for a new password: ${formatMoment(resetRequestedAt, now)}. Check that it was them.`
         }
       />
+      {manages && account.sponsorHasLeft && <NewSponsorChoice account={account} />}
       <Card>
         <View className="flex-row items-center gap-2">
           <CredentialTag state={account.credentialState} />
@@ -85,7 +82,7 @@ function Credentials({ account }: { account: Account }) {
             {explain(account)}
           </Text>
         </View>
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row flex-wrap gap-3 web:empty:hidden">
           {can.unlock && account.credentialState === 'locked' && (
             <Change
               kind="primary"
@@ -114,20 +111,20 @@ function Credentials({ account }: { account: Account }) {
           {issues && !!resetRequestedAt && (
             <Change label="Dismiss request" perform={() => api(routes.dismissResetRequest, input)} />
           )}
-          {manages && !!expiresAt && (
-            <Button kind="secondary" icon="event" label="Extend" onPress={() => setExtending(true)} />
+          {manages && (!!expiresAt || account.isExternal) && (
+            <Button
+              kind="secondary"
+              icon="event"
+              label={expiresAt ? 'Extend' : 'Set end date'}
+              onPress={() => setSheet('endDate')}
+            />
           )}
           {manages && account.hasSecondFactor && (
-            <Change
+            <Button
+              kind="secondary"
+              icon="phonelink-erase"
               label="Reset second factor"
-              done="Second factor reset"
-              question={ask(
-                'Reset the second factor?',
-                'their authenticator and recovery codes stop working',
-                'Reset',
-                true,
-              )}
-              perform={() => api(routes.resetSecondFactor, input)}
+              onPress={() => setSheet('secondFactor')}
             />
           )}
           {manages && account.signInMethod === 'password' && (
@@ -141,12 +138,13 @@ function Credentials({ account }: { account: Account }) {
           )}
         </View>
       </Card>
+      <Notice
+        kind="info"
+        text={can.unlock || isOwn ? null : 'Only a directory admin can help someone who has a role.'}
+      />
       {!!password && <TemporaryPasswordCard name={name} email={email} password={password} />}
-      {isExtending && (
-        <Sheet title={`Extend access for ${name}`} onClose={() => setExtending(false)}>
-          <ExtensionForm expiresAt={expiresAt} onExtend={extend} />
-        </Sheet>
-      )}
+      {sheet === 'endDate' && <EndDateSheet account={account} onClose={closeSheet} />}
+      {sheet === 'secondFactor' && <ResetSecondFactorSheet account={account} onClose={closeSheet} />}
     </>
   );
 }

@@ -92,6 +92,7 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
         />
       )}
       <Outcomes outcomes={outcomes} />
+      {outcomes.length === userIds.length && <Button kind="secondary" label="Done" onPress={close} />}
     </Sheet>
   );
 }

@@ -25,7 +25,7 @@ export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
       error: 'Choose today or a later day',
     }),
     toInput: ({ expiresAt: day }) => ({ expiresAt: latest && day === usualEnd ? latest : endOfDay(day) }),
-    onSubmit: (body) => onExtend(body).then(() => toast.done('Access extended')),
+    onSubmit: (body) => onExtend(body).then(() => toast.done(expiresAt ? 'Access extended' : 'End date saved')),
   });
   return (
     <>
@@ -37,7 +37,7 @@ export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
         onChange={(day) => form.set({ expiresAt: day ?? usualEnd })}
       />
       <Notice text={form.problem} />
-      <Button label="Extend access" busy={form.isPending} onPress={form.submit} />
+      <Button label={expiresAt ? 'Extend access' : 'Save end date'} busy={form.isPending} onPress={form.submit} />
     </>
   );
 }

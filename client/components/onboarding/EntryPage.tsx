@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, type IconName } from '@/components/ui';
 import { KeyboardRoom } from '@/components/ui/KeyboardRoom';
 import { serverAddress } from '@/services/api/serverAddress';
+import { AutofillGroup } from './AutofillGroup';
 
 function ConnectionNote({ address }: { address: string }) {
   const { protocol, host, hostname } = new URL(address);
@@ -24,7 +25,7 @@ interface Props {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The frame of every screen before sign-in. */
@@ -50,7 +51,7 @@ export function EntryPage({ title, subtitle, icon = 'how-to-reg', children }: Pr
                 {subtitle}
               </Text>
             </View>
-            {children}
+            <AutofillGroup>{children}</AutofillGroup>
           </View>
           {!!address && <ConnectionNote address={address} />}
         </ScrollView>

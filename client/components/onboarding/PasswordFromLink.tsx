@@ -10,7 +10,7 @@ import { toast } from '@/services/toast';
 import { useSession } from '@/stores/session';
 import { EntryPage } from './EntryPage';
 import { EmailField, NewPasswordField } from './fields';
-import { SharedComputerChoice } from './SignInFlow';
+import { SharedComputerChoice } from './SharedComputerChoice';
 import { SignInSteps, type OnAnswer } from './SignInSteps';
 import { useLinkValue } from './useLinkValue';
 

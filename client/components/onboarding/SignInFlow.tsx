@@ -1,8 +1,8 @@
-import { authRoutes, MINUTE, SHARED_COMPUTER_IDLE_MS } from '@muster/contract';
+import { authRoutes } from '@muster/contract';
 import { Redirect, router } from 'expo-router';
-import { useState } from 'react';
-import { Linking } from 'react-native';
-import { Button, Checkbox, Notice } from '@/components/ui';
+import { useRef } from 'react';
+import { Linking, type TextInput } from 'react-native';
+import { Button, Notice } from '@/components/ui';
 import { SingleSignOnButton } from '@/components/workCredentials/SingleSignOnButton';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useForm } from '@/hooks/useForm';
@@ -10,26 +10,12 @@ import { useWide } from '@/hooks/useWide';
 import { api } from '@/services/api';
 import { canChooseServer, serverAddress } from '@/services/api/serverAddress';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
-import { isSharedComputer, setSharedComputer } from '@/services/storage/deviceStore';
 import { useSession } from '@/stores/session';
 import { EntryPage } from './EntryPage';
 import { CurrentPasswordField, EmailField } from './fields';
+import { SharedComputerChoice } from './SharedComputerChoice';
 import { SignInSteps, type OnAnswer } from './SignInSteps';
 import { useLinkValue } from './useLinkValue';
-
-export function SharedComputerChoice() {
-  const [isShared, setShared] = useState(isSharedComputer);
-  if (CLIENT_KIND !== 'web') return null;
-  const minutes = SHARED_COMPUTER_IDLE_MS / MINUTE;
-  return (
-    <Checkbox
-      label="This is a shared computer"
-      detail={isShared ? `You are signed out when you close the tab, or after ${minutes} idle minutes.` : undefined}
-      checked={isShared}
-      onChange={(checked) => (setSharedComputer(checked), setShared(checked))}
-    />
-  );
-}
 
 function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAnswer: OnAnswer }) {
   const organisation = useAnswer(authRoutes.organisation, {}, { alwaysFresh: true }).data;
@@ -41,6 +27,7 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
     onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.email),
   });
   const { email } = form.values;
+  const password = useRef<TextInput>(null);
   const openApp = () => Linking.openURL(`muster://sign-in?${new URLSearchParams({ server: serverAddress()!, email })}`);
   return (
     <EntryPage title="Sign in" subtitle={organisation && `to ${organisation.name}`}>
@@ -50,8 +37,18 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
           text="This server has no admin yet. Open the one-time link that it printed when it started."
         />
       )}
-      <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
-      <CurrentPasswordField {...form.field('password')} onSubmitEditing={form.submit} />
+      <EmailField
+        returnKeyType="next"
+        submitBehavior="submit"
+        {...form.field('email')}
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <CurrentPasswordField
+        ref={password}
+        returnKeyType="go"
+        {...form.field('password')}
+        onSubmitEditing={form.submit}
+      />
       <SharedComputerChoice />
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
       <Button label="Sign in" busy={form.isPending} onPress={form.submit} />

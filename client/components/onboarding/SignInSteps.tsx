@@ -7,7 +7,7 @@ import { api } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { beginSession } from '@/services/session/session';
 import { EntryPage } from './EntryPage';
-import { CodeField, EmailField, NewPasswordField } from './fields';
+import { AnyCodeField, EmailField, NewPasswordField } from './fields';
 
 export type OnAnswer = (answer: SignInAnswer, email?: string) => Promise<void>;
 
@@ -37,31 +37,12 @@ function NewPasswordStep({ email, proceed, children }: StepProps & { email: stri
 }
 
 function CodeStep({ proceed, children }: StepProps) {
-  const [isRecovery, setRecovery] = useState(false);
   const form = useForm({ initial: { code: '' }, schema: codeSchema, onSubmit: proceed });
   return (
-    <EntryPage
-      icon="phonelink-lock"
-      title="Enter your code"
-      subtitle={
-        isRecovery
-          ? 'Each recovery code works once. If you have none, ask an admin.'
-          : 'Your authenticator app shows it.'
-      }
-    >
-      <CodeField
-        autoFocus
-        {...(isRecovery && { label: 'Recovery code', inputMode: 'text' })}
-        {...form.field('code')}
-        onSubmitEditing={form.submit}
-      />
+    <EntryPage icon="phonelink-lock" title="Enter your code" subtitle="Your account has a second factor.">
+      <AnyCodeField autoFocus {...form.field('code')} onSubmitEditing={form.submit} />
       <Notice text={form.problem} />
       <Button label="Continue" busy={form.isPending} onPress={form.submit} />
-      <Button
-        kind="plain"
-        label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
-        onPress={() => setRecovery(!isRecovery)}
-      />
       {children}
     </EntryPage>
   );

@@ -1,8 +1,8 @@
 import { authRoutes, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, passwordLength } from '@muster/contract';
 import { useQuery } from '@tanstack/react-query';
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
-import { PasswordField, Text, TextField, type Tone } from '@/components/ui';
+import { Button, PasswordField, Text, TextField, type Tone } from '@/components/ui';
 import { useDebounced } from '@/hooks/useDebounced';
 import { api } from '@/services/api';
 import { countOf } from '@/utils/text';
@@ -36,6 +36,25 @@ export function CodeField(props: Props) {
       autoCorrect={false}
       {...props}
     />
+  );
+}
+
+/** A recovery code has letters, so it needs another keypad. */
+export function AnyCodeField(props: Props) {
+  const [isRecovery, setRecovery] = useState(false);
+  const kind: Props = isRecovery
+    ? { label: 'Recovery code', inputMode: 'text', hint: 'Each works once. If you have none left, ask an admin.' }
+    : { hint: 'Six digits, from your authenticator app.' };
+  return (
+    <View>
+      <CodeField {...kind} {...props} />
+      <Button
+        kind="plain"
+        label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
+        className="-mr-4 self-end"
+        onPress={() => setRecovery(!isRecovery)}
+      />
+    </View>
   );
 }
 

@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
-import { AppState, Modal } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, Keyboard, Modal, Platform } from 'react-native';
 import { EntryPage } from '@/components/onboarding/EntryPage';
-import { signOutWithWarning } from '@/components/settings/signOutWithWarning';
-import { Button, SectionLabel, SwitchRow } from '@/components/ui';
+import { unsentWarning } from '@/components/settings/signOutWithWarning';
+import { Button, Notice, SectionLabel, SwitchRow } from '@/components/ui';
+import { TopLayer } from '@/components/ui/TopLayer';
 import { hasScreenLock, proveOwner } from '@/services/session/biometrics';
+import { signOut } from '@/services/session/session';
 import { storedValue } from '@/services/storage/storedValue';
 import { PaletteScope } from '@/theme';
 
@@ -32,33 +34,60 @@ export function AppLockSwitch() {
   );
 }
 
+/** iOS does not show a `Modal` while another is open, so a sheet that was left open would keep the lock away. */
+function AboveEverything({ children }: { children: ReactNode }) {
+  const content = <PaletteScope>{children}</PaletteScope>;
+  return Platform.OS === 'ios' ? (
+    <TopLayer modal>{content}</TopLayer>
+  ) : (
+    <Modal statusBarTranslucent navigationBarTranslucent>
+      {content}
+    </Modal>
+  );
+}
+
+/** The warning is in the page, since a dialog would open beneath it. */
+function LockScreen({ onUnlock }: { onUnlock(): void }) {
+  const [warning, setWarning] = useState<string | null>(null);
+  function leave() {
+    const unsent = unsentWarning();
+    if (unsent && !warning) setWarning(unsent);
+    else void signOut();
+  }
+  return (
+    <EntryPage icon="fingerprint" title="Muster is locked">
+      <Button label="Unlock" onPress={onUnlock} />
+      <Notice text={warning} />
+      <Button kind={warning ? 'caution' : 'plain'} label={warning ? 'Sign out anyway' : 'Sign out'} onPress={leave} />
+    </EntryPage>
+  );
+}
+
 /** Covers the app from its start, and from when it goes to the background, until the phone's owner is back. */
 export function AppLock() {
   const [isLocked, setLocked] = useState(() => storedChoice.read() ?? false);
   const [isInFront, setInFront] = useState(true);
+  const [isInSwitcher, setInSwitcher] = useState(false);
   const unlock = () => proveOwner().then((isOwner) => isOwner && setLocked(false));
 
   useEffect(() => {
-    // The system's own prompt makes the app `inactive`, which must not count as leaving it.
+    // `inactive` is the app switcher, which takes a picture, but also any prompt of the system's: it hides without locking.
     const watcher = AppState.addEventListener('change', (state) => {
+      const isOn = storedChoice.read() ?? false;
+      setInSwitcher(isOn && state === 'inactive');
       if (state !== 'inactive') setInFront(state === 'active');
-      if (state === 'background' && storedChoice.read()) setLocked(true);
+      if (state === 'background' && isOn) setLocked(true);
     });
     return () => watcher.remove();
   }, []);
   useEffect(() => {
-    if (isLocked && isInFront) void unlock();
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    if (isInFront) void unlock();
   }, [isLocked, isInFront]);
 
-  if (!isLocked) return null;
+  if (!isLocked && !isInSwitcher) return null;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent>
-      <PaletteScope>
-        <EntryPage icon="fingerprint" title="Muster is locked">
-          <Button label="Unlock" onPress={unlock} />
-          <Button kind="plain" label="Sign out" onPress={signOutWithWarning} />
-        </EntryPage>
-      </PaletteScope>
-    </Modal>
+    <AboveEverything>{isLocked ? <LockScreen onUnlock={unlock} /> : <EntryPage title="Muster" />}</AboveEverything>
   );
 }

@@ -1,5 +1,6 @@
-import type { AuditEvent } from '@muster/contract';
+import type { AuditEvent, Role } from '@muster/contract';
 import { View } from 'react-native';
+import { ROLE_WORDING } from '@/components/directory/roles';
 import { Text } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/utils/dates';
@@ -9,6 +10,9 @@ const TITLES: Record<string, string | undefined> = {
   'signIn.succeeded': 'Signed in',
   'signIn.signedOut': 'Signed out',
   'signIn.tokenReplayed': 'Sign-in ended after a replayed token',
+  'signIn.ended': 'Devices signed out',
+  'signIn.endedForEveryone': 'Everyone signed out',
+  'signIn.confirmationFailed': 'Failed to confirm identity',
   'credentials.issued': 'Temporary password issued',
   'credentials.invited': 'Invitation sent',
   'credentials.unlocked': 'Account unlocked',
@@ -28,16 +32,20 @@ const inWords = (name: string) =>
 const titleOf = (action: string) => TITLES[action] ?? inWords(action).replace(/^./, (first) => first.toUpperCase());
 
 function spell(value: unknown, now: number): string {
-  if (Array.isArray(value)) return value.map((item) => spell(item, now)).join(', ') || 'none';
+  if (Array.isArray(value))
+    return value.map((item) => ROLE_WORDING[item as Role]?.label ?? spell(item, now)).join(', ') || 'none';
   if (value === null || value === '') return 'none';
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
   if (typeof value === 'object') return JSON.stringify(value);
   return /^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(String(value)) ? formatMoment(String(value), now) : String(value);
 }
 
+const nameOf = (party: AuditEvent['actor']) => party && `${party.name}${party.isExternal ? ' (External)' : ''}`;
+
 export function AuditEntry({ event, className = '' }: { event: AuditEvent; className?: string }) {
   const now = useNow();
   const { action, actor, subject } = event;
-  const people = joinDetails(subject?.name, actor && actor.id !== subject?.id && `by ${actor.name}`);
+  const people = joinDetails(nameOf(subject), actor && actor.id !== subject?.id && `by ${nameOf(actor)}`);
   const details = Object.entries(event.details).map(([name, value]) => `${inWords(name)}: ${spell(value, now)}`);
   return (
     <View className={className}>

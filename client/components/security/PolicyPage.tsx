@@ -44,6 +44,7 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
     toast.done('Everyone else is signed out');
   });
   const { secondFactor } = form.values;
+  const idleDays = Number(form.values.idleHours) / 24;
   return (
     <ScrollBody>
       <SectionLabel>Second factor</SectionLabel>
@@ -57,14 +58,23 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
         {EFFECTS[secondFactor]}
         {secondFactor !== 'optional' && ' Those without one sign in again within 15 minutes, and add it then.'}
       </Text>
-      <SectionLabel>How long a sign-in lasts</SectionLabel>
+      <SectionLabel className="pt-4">How long a sign-in lasts</SectionLabel>
       <TextField
         label="Hours without use"
         inputMode="numeric"
-        hint="336 hours are 14 days."
+        hint={
+          idleDays >= 2
+            ? `${Number.isInteger(idleDays) ? 'That is' : 'About'} ${Math.round(idleDays)} days.`
+            : undefined
+        }
         {...form.field('idleHours')}
       />
-      <TextField label="Days in all" inputMode="numeric" {...form.field('totalDays')} />
+      <TextField
+        label="Days in all"
+        inputMode="numeric"
+        hint="Then even a device in daily use signs in again."
+        {...form.field('totalDays')}
+      />
       <Notice text={form.problem} />
       <Button label="Save policy" busy={form.isPending} onPress={form.submit} />
       <SectionLabel className="pt-4">After an incident</SectionLabel>

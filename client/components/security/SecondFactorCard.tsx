@@ -5,6 +5,7 @@ import { Button, Card, Sheet, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
+import { toast } from '@/services/toast';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
 import { EnrolmentForm, RecoveryCodes } from './enrolment';
@@ -28,6 +29,7 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
     if (!(await askToConfirm({ title: 'Turn off the second factor?', message, action: 'Turn off', destructive: true })))
       return;
     await api(securityRoutes.turnOffSecondFactor, {});
+    toast.done('Second factor turned off');
     await close();
   });
   return (

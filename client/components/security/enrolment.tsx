@@ -28,7 +28,8 @@ export function EnrolmentForm({ enrolment: { uri, secret }, onSubmit }: Enrolmen
   return (
     <>
       <Text tone="muted">
-        Scan this with an authenticator app, or give it the key. Then enter the code that it shows.
+        Scan this with any authenticator app, such as Microsoft or Google Authenticator, or give it the key. Then enter
+        the six digits that it shows.
       </Text>
       <QrCode text={uri} label="QR code for an authenticator app" />
       <Text testID="authenticator-key" selectable size="detail" weight="medium" className="text-center">

@@ -1,7 +1,9 @@
 import { securityRoutes } from '@muster/contract';
 import { useEffect } from 'react';
-import { CurrentPasswordField, EmailField, NewPasswordField } from '@/components/onboarding/fields';
+import { AutofillGroup } from '@/components/onboarding/AutofillGroup';
+import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from '@/components/onboarding/fields';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useForm } from '@/hooks/useForm';
 import { useMe } from '@/hooks/useMe';
 import { api } from '@/services/api';
@@ -9,11 +11,19 @@ import { useConfirmation } from '@/services/api/confirmation';
 import { refetch } from '@/services/offline/cache';
 import { toast } from '@/services/toast';
 
+/** Proving who you are takes a code too, if signing in does. */
+const useHasSecondFactor = () => useAnswer(securityRoutes.summary, {}, { alwaysFresh: true }).data?.secondFactor.isOn;
+const withoutEmptyCode = <Values extends { code: string }>(values: Values) => ({
+  ...values,
+  code: values.code || undefined,
+});
+
 export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
-  const me = useMe();
+  const [me, hasSecondFactor] = [useMe(), useHasSecondFactor()];
   const form = useForm({
-    initial: { currentPassword: '', newPassword: '' },
+    initial: { currentPassword: '', newPassword: '', code: '' },
     schema: securityRoutes.changePassword.body,
+    toInput: withoutEmptyCode,
     async onSubmit(body) {
       await api(securityRoutes.changePassword, { body });
       toast.done('Password changed. Your other devices were signed out.');
@@ -23,9 +33,12 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
   });
   return (
     <Sheet title="Change password" onClose={onClose}>
-      <EmailField readOnly value={me.email} />
-      <CurrentPasswordField autoFocus label="Current password" {...form.field('currentPassword')} />
-      <NewPasswordField owner={me} {...form.field('newPassword')} onSubmitEditing={form.submit} />
+      <AutofillGroup>
+        <EmailField readOnly value={me.email} />
+        <CurrentPasswordField autoFocus label="Current password" {...form.field('currentPassword')} />
+        <NewPasswordField owner={me} {...form.field('newPassword')} onSubmitEditing={form.submit} />
+      </AutofillGroup>
+      {hasSecondFactor && <AnyCodeField {...form.field('code')} onSubmitEditing={form.submit} />}
       <Notice text={form.problem} />
       <Button label="Save password" busy={form.isPending} onPress={form.submit} />
     </Sheet>
@@ -33,15 +46,18 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
 }
 
 function ConfirmSheet({ answer }: { answer(isConfirmed: boolean): void }) {
+  const hasSecondFactor = useHasSecondFactor();
   const form = useForm({
-    initial: { password: '' },
+    initial: { password: '', code: '' },
     schema: securityRoutes.confirm.body,
+    toInput: withoutEmptyCode,
     onSubmit: (body) => api(securityRoutes.confirm, { body }).then(() => answer(true)),
   });
   return (
-    <Sheet title="Confirm that it is you" onClose={() => answer(false)}>
-      <Text tone="muted">Enter your password again to make this change.</Text>
+    <Sheet interrupts title="Confirm that it is you" onClose={() => answer(false)}>
+      <Text tone="muted">This change affects security. You will not be asked again for a quarter of an hour.</Text>
       <CurrentPasswordField autoFocus {...form.field('password')} onSubmitEditing={form.submit} />
+      {hasSecondFactor && <AnyCodeField {...form.field('code')} onSubmitEditing={form.submit} />}
       <Notice text={form.problem} />
       <Button label="Confirm" busy={form.isPending} onPress={form.submit} />
     </Sheet>

@@ -7,7 +7,7 @@ import { serverAddress } from './serverAddress';
 const TIMEOUT_MS = 15_000;
 const RETRY_WAITS_MS = [400, 1200];
 
-export const http = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+const http = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
 
 function asFailure(error: unknown): unknown {
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;

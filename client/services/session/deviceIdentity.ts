@@ -4,6 +4,8 @@ import { isSharedComputer } from '@/services/storage/deviceStore';
 import { storedValue } from '@/services/storage/storedValue';
 import { deviceName } from './deviceName';
 
+const DEVICE_KEY = 'device:key';
+
 /** A random secret that is made on first use and kept under this key. */
 export function keptSecret(key: string): string {
   const stored = storedValue<string>(key);
@@ -12,7 +14,9 @@ export function keptSecret(key: string): string {
   return secret;
 }
 
+export const forgetDeviceKey = storedValue(DEVICE_KEY).remove;
+
 export function deviceHeaders() {
-  const device = { key: keptSecret('device:key'), name: deviceName(), shared: isSharedComputer() ? '1' : '0' };
+  const device = { key: keptSecret(DEVICE_KEY), name: deviceName(), shared: isSharedComputer() ? '1' : '0' };
   return { [DEVICE_HEADER]: new URLSearchParams(device).toString() };
 }

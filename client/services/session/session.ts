@@ -4,8 +4,8 @@ import { request } from '@/services/api/request';
 import { aloneAmongTabs, isSharedComputer, onChangeInOtherTab } from '@/services/storage/deviceStore';
 import { markWiped, removeStored, storedValue } from '@/services/storage/storedValue';
 import { storedUser, useSession } from '@/stores/session';
-import { keptSecret } from './deviceIdentity';
-import { keepRefreshToken, readRefreshToken } from './refreshToken';
+import { forgetDeviceKey, keptSecret } from './deviceIdentity';
+import { CLIENT_KIND, keepRefreshToken, readRefreshToken } from './refreshToken';
 
 const ENDING_MESSAGES: Record<string, string | undefined> = {
   disabled: 'This account is disabled. Ask your administrator.',
@@ -19,6 +19,8 @@ const storedOwner = storedValue<string>('session:owner');
 
 /** Names a refresh until its answer arrives, so that asking again after a lost answer is not taken for theft. */
 const ATTEMPT_KEY = 'session:refreshAttempt';
+
+const OUTLASTS_EXPIRY = /^(outbox|draft):|^session:(owner|appLock)$/;
 
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
@@ -46,9 +48,8 @@ export function endSession(code?: string): void {
   if (!useSession.getState().user) return;
   accessToken = undefined;
   useSession.setState({ user: null, endedBecause: (code && ENDING_MESSAGES[code]) ?? null });
-  const isUnsentWork = (key: string) => /^(outbox|draft):|^session:owner$/.test(key);
   const keepsUnsentWork = code === 'sessionExpired' && !isSharedComputer();
-  removeStored((key) => isPersonal(key) && !(keepsUnsentWork && isUnsentWork(key)));
+  removeStored((key) => isPersonal(key) && !(keepsUnsentWork && OUTLASTS_EXPIRY.test(key)));
   markWiped(!keepsUnsentWork);
   void keepRefreshToken(undefined);
 }
@@ -80,8 +81,10 @@ export async function obtainAccessToken(rejected?: string): Promise<string> {
 export async function signOut(reason?: 'idle'): Promise<void> {
   const refreshToken = await readRefreshToken();
   endSession(reason);
-  // Offline, the device forgets the sign-in and the server lets it expire.
-  await request(authRoutes.logout, { body: { refreshToken } }).catch(() => {});
+  await request(authRoutes.logout, { body: { refreshToken } }).catch(() => {
+    // Only the server can remove a browser's cookie. Without the key it opens nothing, and the server lets it expire.
+    if (CLIENT_KIND === 'web' && !useSession.getState().user) forgetDeviceKey();
+  });
 }
 
 onChangeInOtherTab(() => {

@@ -4,12 +4,22 @@ import { forbidden, notSignedIn, precompile, Refusal, type Actor, type Authentic
 import type { SessionRow } from './tables';
 import { readToken } from './tokens';
 
+declare module '../platform/context' {
+  interface Actor {
+    /** The browser must then store nothing that it is sent. */
+    isOnSharedComputer?: boolean;
+  }
+}
+
 const RECENT_MS = 15 * MINUTE;
 
 type Standing = Pick<UserRow, 'status' | 'expiresAt'>;
 
 export const isActive = (scope: Scope, user: Standing) =>
   user.status === 'active' && (user.expiresAt ?? Infinity) > scope.now();
+
+/** An imported external user, for whom nobody has vouched yet. */
+export const awaitsSponsor = (user: UserRow) => !!user.isExternal && !user.sponsorId && user.lastSignInAt === null;
 
 export const accountDisabled = () => forbidden('This account is disabled. Ask your administrator.', 'disabled');
 
@@ -29,31 +39,39 @@ const findSession = precompile((db, { sessionId }: { sessionId: string }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['userId', 'name', 'department', 'roles', 'status', 'users.expiresAt', 'endedAt'])
-    .select('sessions.expiresAt as sessionExpiresAt')
+    .select(['userId', 'name', 'department', 'roles', 'status', 'users.expiresAt'])
+    .select(['endedAt', 'confirmedAt', 'isShared', 'sessions.expiresAt as sessionExpiresAt'])
     .where('sessions.id', '=', sessionId),
 );
 
-async function bySession(scope: Scope, sessionId: string): Promise<Actor> {
+const tokenExpired = () => notSignedIn('The access token has expired.', 'tokenExpired');
+
+/** Names the last proof of identity too, so that a token stolen earlier gains nothing from the next proof. */
+export const accessSubject = ({ id, confirmedAt }: Pick<SessionRow, 'id' | 'confirmedAt'>) => `${id}:${confirmedAt}`;
+
+async function loadActor(scope: Scope, subject: string): Promise<Actor> {
+  const [sessionId = '', confirmedAt] = subject.split(':');
   const [row] = await findSession(scope.db, { sessionId });
   if (!row) throw notSignedIn();
   requireActive(scope, row);
   requireLive(scope, { endedAt: row.endedAt, expiresAt: row.sessionExpiresAt });
-  return { id: row.userId, sessionId, name: row.name, department: row.department, roles: rolesOf(row) };
+  if (confirmedAt && Number(confirmedAt) !== row.confirmedAt) throw tokenExpired();
+  const { userId: id, name, department } = row;
+  return { id, sessionId, name, department, roles: rolesOf(row), isOnSharedComputer: row.isShared === 1 };
 }
 
 export const authenticator: Authenticator = {
-  bySession,
+  bySession: loadActor,
   async byToken(scope, token, purpose) {
     const claim = readToken(scope, purpose, token);
     if (!claim) throw notSignedIn();
-    const actor = await bySession(scope, claim.subject);
-    if (claim.expired) throw notSignedIn('The access token has expired.', 'tokenExpired');
+    const actor = await loadActor(scope, claim.subject);
+    if (claim.expired) throw tokenExpired();
     return actor;
   },
 };
 
-/** Guards what someone at an unattended screen must not do. The client asks for the password and tries again. */
+/** Guards what someone at an unattended screen must not do. The client asks for proof and tries again. */
 export async function requireRecentAuth(scope: Scope, actor: Actor): Promise<void> {
   const { confirmedAt, signInMethod } = await scope.db
     .selectFrom('sessions')
@@ -64,7 +82,7 @@ export async function requireRecentAuth(scope: Scope, actor: Actor): Promise<voi
   if (scope.now() - confirmedAt <= RECENT_MS) return;
   throw signInMethod === 'oidc'
     ? forbidden('For this change, sign out and sign in again first.', 'signInAgain')
-    : new Refusal(403, 'confirmPassword', 'Enter your password again to make this change.');
+    : new Refusal(403, 'confirmPassword', 'Confirm that it is you to make this change.');
 }
 
 export const isAdmin = (actor: Pick<Actor, 'roles'>) => actor.roles.includes('directoryAdmin');

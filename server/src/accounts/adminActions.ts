@@ -42,6 +42,21 @@ const asColumns = ({ isExternal, roles, expiresAt, employeeId, ...profile }: Acc
 
 const rolesKey = (roles: string) => rolesOf({ roles }).sort().join();
 
+export const usualTerm = (tx: Tx, actor: Actor) => ({ expiresAt: tx.now() + TERM_DAYS * DAY, sponsorId: actor.id });
+
+/** Someone who becomes external gets a term, and someone who joins the staff loses theirs, unless the change says otherwise. */
+function withTerm(tx: Tx, actor: Actor, columns: Columns, before?: UserRow): Columns {
+  const { isExternal, expiresAt, sponsorId } = columns;
+  if (isExternal === undefined || isExternal === (before?.isExternal ?? 0)) return columns;
+  if (!isExternal) return { ...columns, expiresAt: expiresAt ?? null, sponsorId: sponsorId ?? null };
+  const usual = usualTerm(tx, actor);
+  return {
+    ...columns,
+    expiresAt: expiresAt === undefined ? (before?.expiresAt ?? usual.expiresAt) : expiresAt,
+    sponsorId: sponsorId ?? before?.sponsorId ?? usual.sponsorId,
+  };
+}
+
 async function requireValid(tx: Tx, columns: Columns, before?: UserRow) {
   for (const [column, what] of [
     ['email', 'address'],
@@ -69,12 +84,8 @@ export async function createAccount(tx: Tx, actor: Actor, { id, ...account }: Ne
     return earlier;
   }
   if (account.roles?.length) await requireRecentAuth(tx, actor);
-  const columns = asColumns(account);
+  const columns = withTerm(tx, actor, asColumns(account));
   await requireValid(tx, columns);
-  if (account.isExternal) {
-    if (columns.expiresAt === undefined) columns.expiresAt = tx.now() + TERM_DAYS * DAY;
-    columns.sponsorId ??= actor.id;
-  }
   const { email, name, roles = [] } = account;
   const user = (await createPeople(tx, [{ ...columns, id, email, name, createdBy: actor.id }]))[0]!;
   const entry = { actorId: actor.id, subjectId: user.id };
@@ -100,8 +111,13 @@ function statusAfter(tx: Tx, before: UserRow, { status, expiresAt = before.expir
 async function recordChanges(tx: Tx, actor: Actor, before: UserRow, after: UserRow) {
   const record = (action: string, details = {}) =>
     recordAudit(tx, { action, actorId: actor.id, subjectId: after.id, details });
+  async function inWords(column: (typeof PROFILE_COLUMNS)[number]) {
+    if (column === 'isExternal') return ['external', after.isExternal === 1];
+    if (column === 'sponsorId') return ['sponsor', after.sponsorId && (await accessPerson(tx, after.sponsorId)).email];
+    return [column, after[column]];
+  }
   const changed = PROFILE_COLUMNS.filter((column) => before[column] !== after[column]);
-  if (changed.length > 0) await record('account.changed', Object.fromEntries(changed.map((it) => [it, after[it]])));
+  if (changed.length > 0) await record('account.changed', Object.fromEntries(await Promise.all(changed.map(inWords))));
   if (before.status !== after.status) await record(after.status === 'active' ? 'account.enabled' : 'account.disabled');
   if (before.expiresAt !== after.expiresAt) {
     await record('account.endDateChanged', {
@@ -117,7 +133,7 @@ async function recordChanges(tx: Tx, actor: Actor, before: UserRow, after: UserR
 export async function updateAccount(tx: Tx, actor: Actor, id: string, changes: AccountChanges): Promise<UserRow> {
   await tx.lock('admins');
   const before = await accessPerson(tx, id);
-  const columns = asColumns(changes);
+  const columns = withTerm(tx, actor, asColumns(changes), before);
   const movesAddress = !!columns.email && columns.email !== before.email;
   // Reset links go to the address, so whoever can change it can take the account.
   if (movesAddress || rolesKey(columns.roles ?? before.roles) !== rolesKey(before.roles)) {
@@ -137,8 +153,7 @@ export async function updateAccount(tx: Tx, actor: Actor, id: string, changes: A
 }
 
 /** Call it after a change. An admin with an end date does not count, since nobody would be left after it. */
-export async function requireSomeAdmin(tx: Tx): Promise<void> {
-  await tx.lock('admins');
+async function requireSomeAdmin(tx: Tx): Promise<void> {
   const admin = await tx.db
     .selectFrom('users')
     .select('id')

@@ -1,4 +1,4 @@
-import { accountAdminRoutes as api } from '@muster/contract';
+import { accountAdminRoutes as api, IDENTITY_CHECKS } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, type UserRow } from '../directory';
 import { onRoute, type Actor, type Scope, type Tx } from '../platform';
@@ -17,8 +17,8 @@ import { closeSessions, endSessions } from './sessions';
 
 const present = async (scope: Scope, actor: Actor, user: UserRow) => (await presentAccounts(scope, actor, [user]))[0]!;
 
-const record = (tx: Tx, actor: Actor, action: string, subjectId?: string) =>
-  recordAudit(tx, { action, actorId: actor.id, subjectId });
+const record = (tx: Tx, actor: Actor, action: string, subjectId?: string, details = {}) =>
+  recordAudit(tx, { action, actorId: actor.id, subjectId, details });
 
 export const adminRoutes = [
   onRoute(api.get, async ({ ctx, actor, params }) => present(ctx, actor, await accessPerson(ctx, params.id))),
@@ -46,7 +46,9 @@ export const adminRoutes = [
 
   onRoute(api.issueCredentials, async ({ ctx, actor, params }) => {
     const { password, hash } = await newTemporaryPassword();
-    await ctx.write(async (tx) => reissue(tx, actor, await accessToIssue(tx, actor, params.id), hash));
+    await ctx.write(async (tx) =>
+      reissue(tx, actor, await accessToIssue(tx, actor, params.id, { takesOver: true }), hash),
+    );
     return { temporaryPassword: password };
   }),
 
@@ -82,14 +84,14 @@ export const adminRoutes = [
     }),
   ),
 
-  onRoute(api.resetSecondFactor, ({ ctx, actor, params }) =>
+  onRoute(api.resetSecondFactor, ({ ctx, actor, params, query }) =>
     ctx.write(async (tx) => {
       await requireRecentAuth(tx, actor);
       const user = await accessPerson(tx, params.id);
       await removeSecondFactor(tx, user.id);
       await forgetFailures(tx, user.id, { includingCodes: true });
       await endSessions(tx, { userId: user.id });
-      await record(tx, actor, 'secondFactor.reset', user.id);
+      await record(tx, actor, 'secondFactor.reset', user.id, { identityChecked: IDENTITY_CHECKS[query.checked] });
       await tell(tx, user, { title: `${actor.name} reset your second factor`, body: IF_UNEXPECTED });
     }),
   ),
@@ -124,7 +126,7 @@ export const adminRoutes = [
       const secondFactor = keepsFactorRule ? (await policySetting.read(tx)).secondFactor : body.secondFactor;
       await policySetting.write(tx, { ...body, secondFactor });
       await shortenSessions(tx, body);
-      await recordAudit(tx, { action: 'policy.changed', actorId: actor.id, details: body });
+      await record(tx, actor, 'policy.changed', undefined, body);
       return body;
     }),
   ),

@@ -1,6 +1,7 @@
 import { DAY, SECOND, type SignInAnswer, type SignedIn } from '@muster/contract';
 import type { FastifyReply } from 'fastify';
-import { FILES_COOKIE, type Scope } from '../platform';
+import { FILES_COOKIE, type Refusal, type Scope } from '../platform';
+import { throwIfRefusal } from './failures';
 import type { Grant } from './sessions';
 import { signToken } from './tokens';
 
@@ -30,8 +31,10 @@ export interface SignInCall {
   body: { client?: string };
 }
 
-export const answerWith = (scope: Scope, { reply, body }: SignInCall, outcome: SignInOutcome): SignInAnswer =>
-  'step' in outcome ? outcome : handOver(scope, reply, outcome, body.client === 'web');
+export function answerWith(scope: Scope, { reply, body }: SignInCall, result: SignInOutcome | Refusal): SignInAnswer {
+  const outcome = throwIfRefusal(result);
+  return 'step' in outcome ? outcome : handOver(scope, reply, outcome, body.client === 'web');
+}
 
 export function clearCookies(scope: Scope, reply: FastifyReply): void {
   reply.clearCookie(REFRESH_COOKIE, options(scope, '/auth')).clearCookie(FILES_COOKIE, options(scope, '/files'));

@@ -3,13 +3,14 @@ import { recordAudit } from '../audit';
 import { accessPerson, holdsRole, peopleDisabled, updatePerson, type UserRow } from '../directory';
 import { batchesOf, inBatches, schedule, type Job, type Tx } from '../platform';
 import { isActive } from './access';
-import { spellMoment, tell } from './notices';
+import { spellMoment, tell, type Notice } from './notices';
 import { dropPendingAccess } from './passwords';
 import { closeSessions } from './sessions';
 
 const LOOK_AHEAD_MS = MINUTE;
 /** Per transaction. What is left over is due at once. */
 const ACCOUNTS_PER_RUN = 100;
+const NAMES_PER_NOTICE = 10;
 
 const endingAccounts = ({ db }: Tx, by: number) =>
   db.selectFrom('users').selectAll().where('status', '=', 'active').where('expiresAt', '<=', by).orderBy('expiresAt');
@@ -21,6 +22,16 @@ async function endAccount(tx: Tx, id: string) {
   await recordAudit(tx, { action: 'account.expired', actorId: null, subjectId: id });
 }
 
+async function tellAdmins(tx: Tx, notice: Notice) {
+  const admins = await tx.db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('status', '=', 'active')
+    .where(holdsRole('directoryAdmin'))
+    .execute();
+  for (const admin of admins) await tell(tx, admin, notice);
+}
+
 async function giveNotice(tx: Tx, user: UserRow, expiresAt: number) {
   await tx.db.insertInto('endNotices').values({ userId: user.id, expiresAt }).execute();
   const found = user.sponsorId ? await accessPerson(tx, user.sponsorId) : null;
@@ -28,13 +39,17 @@ async function giveNotice(tx: Tx, user: UserRow, expiresAt: number) {
   const ends = `It ends on ${spellMoment(expiresAt)}.`;
   const body = `${ends} If you need longer, ask ${sponsor?.name ?? 'your administrator'}.`;
   await tell(tx, user, { title: 'Your access ends soon', body });
-  if (!sponsor) return;
-  await tell(tx, sponsor, {
-    title: `Access for ${user.name} ends soon`,
-    body: `${ends} As their sponsor, you can extend it.`,
-    link: `/settings/sponsored/${user.id}`,
-    about: user.id,
-  });
+  const subject = { title: `Access for ${user.name} ends soon`, about: user.id };
+  if (sponsor) {
+    const link = `/settings/sponsored/${user.id}`;
+    await tell(tx, sponsor, { ...subject, body: `${ends} As their sponsor, you can extend it.`, link });
+  } else if (user.isExternal) {
+    await tellAdmins(tx, {
+      ...subject,
+      body: `${ends} They have no sponsor to extend it.`,
+      link: `/admin/people/${user.id}`,
+    });
+  }
 }
 
 /** Requests check the dates themselves. This closes sockets, tells other features and gives notice. */
@@ -107,20 +122,15 @@ async function reportLostSponsors(tx: Tx, userIds: string[]) {
   );
   const [first] = orphans;
   if (!first) return;
-  const admins = await tx.db
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where('status', '=', 'active')
-    .where(holdsRole('directoryAdmin'))
-    .execute();
   const sponsors = new Set(orphans.map(({ sponsorName }) => sponsorName));
-  const notice = {
+  const names = orphans.slice(0, NAMES_PER_NOTICE).map(({ name }) => name);
+  if (orphans.length > names.length) names.push(`${orphans.length - names.length} more`);
+  await tellAdmins(tx, {
     title: sponsors.size === 1 ? `Sponsor ${first.sponsorName} has left` : `${sponsors.size} sponsors have left`,
-    body: `Choose a new sponsor for ${orphans.map(({ name }) => name).join(', ')}.`,
-    link: `/admin/people/${first.id}`,
+    body: `Choose a new sponsor for ${new Intl.ListFormat('en-GB').format(names)}.`,
+    link: orphans.length === 1 ? `/admin/people/${first.id}` : '/admin/people?standing=sponsorLeft',
     about: first.id,
-  };
-  for (const admin of admins) await tell(tx, admin, notice);
+  });
 }
 
 /** Their sign-ins and links end too, so that enabling the account again does not revive a lost device. */

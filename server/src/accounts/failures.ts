@@ -6,6 +6,10 @@ import { hasSignedInOn, type Device } from './devices';
 const FIRST_SLOWED_FAILURE = 5;
 const FIRST_WAIT_MS = 30 * SECOND;
 const LONGEST_WAIT_MS = HOUR;
+/** NIST SP 800-63B's cap on failures in a row. It takes days to reach, and then only an unlock or a reset helps. */
+const MOST_FAILURES = 100;
+const LOCK_MS = 365 * DAY;
+const REMEMBER_MS = 30 * DAY;
 const FAILURES_PER_NETWORK = 200;
 const NETWORK_WINDOW_MS = 5 * MINUTE;
 
@@ -26,7 +30,8 @@ export function networkOf(address: string): string {
 
 /** A device that the person already uses has a count of its own, which no stranger can raise. */
 export async function passwordCounters(scope: Scope, email: string, userId: string | null, device: Device) {
-  return userId && device.hasKey && (await hasSignedInOn(scope, userId, device))
+  // An unknown address costs the same look-up.
+  return device.hasKey && (await hasSignedInOn(scope, userId ?? '', device))
     ? { own: `device:${userId}:${device.hash}`, userId, network: null }
     : { own: `account:${email}`, userId, network: `network:${networkOf(device.address)}` };
 }
@@ -46,8 +51,15 @@ const countsOf = (scope: Scope, { own, network }: Counters) => findCounts(scope.
 
 function describeWait(ms: number) {
   const seconds = Math.ceil(ms / SECOND);
+  if (ms > DAY) return { seconds, text: 'Ask your helpdesk to unlock the account.' };
   const [amount, unit] = seconds < 60 ? [seconds, 'second'] : [Math.ceil(seconds / 60), 'minute'];
   return { seconds, text: `Try again in ${amount} ${unit}${amount === 1 ? '' : 's'}.` };
+}
+
+function waitAfter(failures: number): number {
+  if (failures >= MOST_FAILURES) return LOCK_MS;
+  if (failures < FIRST_SLOWED_FAILURE) return 0;
+  return Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (failures - FIRST_SLOWED_FAILURE));
 }
 
 export async function requireNoWait(scope: Scope, counters: Counters) {
@@ -73,10 +85,10 @@ export async function settleAttempt(tx: Tx, counters: Counters, failure: Refusal
   }
 
   const count = (own?.count ?? 0) + 1;
-  const waitMs =
-    count < FIRST_SLOWED_FAILURE ? 0 : Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (count - FIRST_SLOWED_FAILURE));
+  const waitMs = waitAfter(count);
   const waitUntil = waitMs && tx.now() + waitMs;
-  const rows = [{ key: counters.own, userId: counters.userId, count, waitUntil, forgetAt: tx.now() + DAY }];
+  const forgetAt = tx.now() + Math.max(waitMs, REMEMBER_MS);
+  const rows = [{ key: counters.own, userId: counters.userId, count, waitUntil, forgetAt }];
   if (counters.network) {
     const [count, forgetAt] = [(network?.count ?? 0) + 1, network?.forgetAt ?? tx.now() + NETWORK_WINDOW_MS];
     const waitUntil = count < FAILURES_PER_NETWORK ? 0 : forgetAt;

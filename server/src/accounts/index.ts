@@ -10,12 +10,12 @@ import { sponsorHandlers } from './sponsors';
 import { migrations } from './tables';
 
 export { authenticator, requireActive, requireRecentAuth } from './access';
-export { requireSomeAdmin, updateAccount } from './adminActions';
+export { updateAccount } from './adminActions';
 export { hashPassword, temporaryPassword } from './hashing';
 export { requireStrong } from './passwordRules';
 export { setPassword, setSignInMethod } from './passwords';
 export { organisationSetting } from './policy';
-export { countCredentials, hasCredentialState, hasResetRequest, presentAccounts } from './queries';
+export { credentialState, hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from './queries';
 export { endSessions, startSession } from './sessions';
 export { createOrRecoverAdmin, setupLink } from './setup';
 export { finishSignIn } from './signIn';

@@ -2,8 +2,9 @@ import { DAY, ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
 import type { accountAdminRoutes, IssueOutcome, RouteRequest } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, rolesOf, type UserRow } from '../directory';
-import { canMail, conflict, Refusal, type Actor, type Context, type Scope, type Tx } from '../platform';
-import { accessToAssist, isActive, requireRecentAuth } from './access';
+import { canMail, conflict, isoTime, Refusal, type Actor, type Context, type Scope, type Tx } from '../platform';
+import { accessToAssist, awaitsSponsor, isActive, requireRecentAuth } from './access';
+import { updateAccount, usualTerm } from './adminActions';
 import { hashPassword, temporaryPassword } from './hashing';
 import { IF_UNEXPECTED, tell } from './notices';
 import { dropPendingAccess, passwordOf, setPassword } from './passwords';
@@ -14,15 +15,29 @@ export async function newTemporaryPassword() {
   return { password, hash: await hashPassword(password) };
 }
 
-export async function accessToIssue(scope: Scope, actor: Actor, id: string): Promise<UserRow> {
+/** `takesOver` is for a password that the issuer gets to see, which would open an account that is in use. */
+export async function accessToIssue(
+  scope: Scope,
+  actor: Actor,
+  id: string,
+  { takesOver = false } = {},
+): Promise<UserRow> {
   const user = await accessToAssist(scope, actor, id);
   if (user.signInMethod !== 'password') throw conflict('This person signs in with their work account.');
   if (!isActive(scope, user)) throw conflict('This account is disabled or has ended.');
-  if (rolesOf(user).length > 0) await requireRecentAuth(scope, actor);
+  const isInUse = (await passwordOf(scope, id))?.temporaryUntil === null;
+  if (rolesOf(user).length > 0 || (isInUse && takesOver)) await requireRecentAuth(scope, actor);
   return user;
 }
 
+async function sponsorIfNeeded(tx: Tx, actor: Actor, user: UserRow) {
+  if (!awaitsSponsor(user)) return;
+  const { sponsorId, expiresAt } = usualTerm(tx, actor);
+  await updateAccount(tx, actor, user.id, { sponsorId, expiresAt: isoTime(user.expiresAt ?? expiresAt) });
+}
+
 export async function issueTemporaryPassword(tx: Tx, actor: Actor, user: UserRow, hash: string): Promise<void> {
+  await sponsorIfNeeded(tx, actor, user);
   await setPassword(tx, user.id, hash, { temporaryUntil: tx.now() + ISSUED_CREDENTIAL_DAYS * DAY });
   await recordAudit(tx, { action: 'credentials.issued', actorId: actor.id, subjectId: user.id });
 }
@@ -33,13 +48,14 @@ export async function reissue(tx: Tx, actor: Actor, user: UserRow, hash: string)
   await tell(tx, user, { title: `${actor.name} issued you a temporary password`, body: IF_UNEXPECTED });
 }
 
-export function requireMail(scope: Scope): void {
+function requireMail(scope: Scope): void {
   if (!canMail(scope)) throw conflict('This server cannot send mail. Issue a temporary password instead.', 'noMail');
 }
 
 /** Earlier links and a temporary password stop working. A password of the person's own lasts until they use the link. */
 export async function invite(tx: Tx, actor: Actor, user: UserRow): Promise<void> {
   requireMail(tx);
+  await sponsorIfNeeded(tx, actor, user);
   await dropPendingAccess(tx, [user.id]);
   await tx.db.deleteFrom('passwords').where('userId', '=', user.id).where('temporaryUntil', 'is not', null).execute();
   await mailInvitation(tx, user, actor.name);
@@ -51,7 +67,7 @@ type BulkRequest = RouteRequest<typeof accountAdminRoutes.issueInBulk>['body'];
 async function issueToOne(tx: Tx, actor: Actor, id: string, replace: boolean, hash?: string): Promise<string | null> {
   if (id === actor.id) return 'This is your own account.';
   try {
-    const user = await accessToIssue(tx, actor, id);
+    const user = await accessToIssue(tx, actor, id, { takesOver: replace && !!hash });
     if (!replace && (await passwordOf(tx, id))?.temporaryUntil === null) return 'This person already has a password.';
     await (hash ? reissue(tx, actor, user, hash) : invite(tx, actor, user));
     return null;

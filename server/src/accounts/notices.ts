@@ -2,10 +2,10 @@ import type { UserRow } from '../directory';
 import { notify } from '../notifications';
 import { appLink, queueMail, type Tx } from '../platform';
 
-export const SECURITY_SCREEN = '/settings/security';
+const SECURITY_SCREEN = '/settings/security';
 export const IF_UNEXPECTED = 'If you did not expect this, tell your administrator at once.';
 
-interface Notice {
+export interface Notice {
   title: string;
   body: string;
   link?: string;

@@ -12,24 +12,39 @@ import { requireStrong } from './passwordRules';
 import { setPassword, tryPassword } from './passwords';
 import { needsSecondFactor, readPolicy } from './policy';
 import { countRecoveryCodes, enrol, offerEnrolment, removeSecondFactor } from './secondFactor';
-import { replaceRecoveryCodes, secondFactorOf } from './secondFactor';
+import { replaceRecoveryCodes, secondFactorOf, tryCode } from './secondFactor';
 import { endSessions } from './sessions';
 import { accessTicket } from './signIn';
 
 const recordOwn = (tx: Tx, { id }: Actor, action: string) => recordAudit(tx, { action, actorId: id, subjectId: id });
 
-/** Checks the signed-in person's password, and does `then` in the same transaction if it is right. */
-async function confirm(ctx: Context, actor: Actor, password: string, field: string, then?: (tx: Tx) => Promise<void>) {
+interface Proof {
+  password: string;
+  /** Where a wrong password is reported. */
+  field: string;
+  code?: string;
+}
+
+/** Asks as much as signing in does, and does `then` in the same transaction if all of it is right. */
+async function confirm(
+  ctx: Context,
+  actor: Actor,
+  { password, field, code }: Proof,
+  then: (tx: Tx) => Promise<unknown>,
+) {
+  const needsCode = !!(await secondFactorOf(ctx, actor.id));
+  if (needsCode && !code) throw invalid('Enter the code from your authenticator app.', 'code');
   const attempt = { user: await accessPerson(ctx, actor.id), password, counters: confirmationCounters(actor.id) };
   const outcome = await tryPassword(ctx, attempt, async (tx, isRight) => {
-    const failure = isRight ? null : invalid('That is not your password.', field);
-    const refusal = await settleAttempt(tx, attempt.counters, failure);
-    if (refusal) {
-      await recordOwn(tx, actor, 'signIn.confirmationFailed');
-      return refusal;
-    }
-    await tx.db.updateTable('sessions').set({ confirmedAt: tx.now() }).where('id', '=', actor.sessionId).execute();
-    return then?.(tx);
+    const user = await accessPerson(tx, actor.id);
+    let refusal = await settleAttempt(
+      tx,
+      attempt.counters,
+      isRight ? null : invalid('That is not your password.', field),
+    );
+    if (needsCode) refusal ??= await tryCode(tx, user, code!, (problem) => invalid(problem, 'code'));
+    await (refusal ? recordOwn(tx, actor, 'signIn.confirmationFailed') : then(tx));
+    return refusal;
   });
   throwIfRefusal(outcome);
 }
@@ -54,14 +69,19 @@ export const ownSecurityRoutes = [
     };
   }),
 
-  onRoute(securityRoutes.confirm, ({ ctx, actor, body }) => confirm(ctx, actor, body.password, 'password')),
+  onRoute(securityRoutes.confirm, ({ ctx, actor, body }) =>
+    confirm(ctx, actor, { ...body, field: 'password' }, (tx) =>
+      tx.db.updateTable('sessions').set({ confirmedAt: tx.now() }).where('id', '=', actor.sessionId).execute(),
+    ),
+  ),
 
   onRoute(securityRoutes.changePassword, async ({ ctx, actor, body }) => {
     const user = await accessPerson(ctx, actor.id);
     if (user.signInMethod !== 'password') throw conflict('Your work password cannot be changed in Muster.');
     await requireStrong(ctx, body.newPassword, user);
     const hash = await hashPassword(body.newPassword);
-    await confirm(ctx, actor, body.currentPassword, 'currentPassword', async (tx) => {
+    const proof = { password: body.currentPassword, field: 'currentPassword', code: body.code };
+    await confirm(ctx, actor, proof, async (tx) => {
       await setPassword(tx, user.id, hash, { keepSession: actor.sessionId });
       await recordOwn(tx, actor, 'password.changed');
       const body = `Your other devices were signed out. ${IF_UNEXPECTED}`;
@@ -69,7 +89,9 @@ export const ownSecurityRoutes = [
     });
   }),
 
-  onRoute(securityRoutes.beginEnrolment, ({ ctx, actor }) => afterRecentAuth(ctx, actor, offerEnrolment)),
+  onRoute(securityRoutes.beginEnrolment, ({ ctx, actor }) =>
+    afterRecentAuth(ctx, actor, (tx, user) => offerEnrolment(tx, user, 'ownEnrolment')),
+  ),
 
   onRoute(securityRoutes.enrol, ({ ctx, actor, body }) =>
     ctx.write(async (tx) => {

@@ -41,7 +41,8 @@ export function tryPassword<Result>(
   const inDirectory = user?.signInMethod === 'ldap';
   async function attempt() {
     await requireNoWait(ctx, counters);
-    const stored = user?.signInMethod === 'password' ? await passwordOf(ctx, user.id) : undefined;
+    // An unknown address costs the same look-up and the same hash.
+    const stored = await passwordOf(ctx, user?.signInMethod === 'password' ? user.id : '');
     const matches = await matchesHash(stored?.hash, password);
     const isRight = inDirectory ? !!(await workSignInOf(ctx)?.checkPassword(ctx, user, password)) : matches;
     return ctx.write(async (tx) => {

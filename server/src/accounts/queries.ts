@@ -1,11 +1,13 @@
-import { CREDENTIAL_STATES, DAY, END_NOTICE_DAYS, type Account, type CredentialState } from '@muster/contract';
+import { DAY, END_NOTICE_DAYS, type Account, type CredentialState } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { loadPersonRefs, presentUser, type UserRow } from '../directory';
 import { inBatches, optionalIsoTime, type Actor, type Scope } from '../platform';
 import { isActive, isAdmin, mayAssist } from './access';
 
+const noticeHorizon = (scope: Scope) => sql.lit(scope.now() + END_NOTICE_DAYS * DAY);
+
 /** One expression over `users` serves the filter, the counts and each record, so the three always agree. */
-function credentialState(scope: Scope) {
+export function credentialState(scope: Scope) {
   const now = sql.lit(scope.now());
   const issuedUntil = sql`coalesce(
     (select max("expiresAt") from "passwordLinks" where "userId" = users.id and "isInvitation" = 1),
@@ -17,26 +19,27 @@ function credentialState(scope: Scope) {
     when users."signInMethod" = 'password'
       and not exists (select 1 from passwords where "userId" = users.id and "temporaryUntil" is null)
       then case when ${issuedUntil} is null then 'none' when ${issuedUntil} > ${now} then 'invited' else 'expired' end
-    when users."expiresAt" <= ${sql.lit(scope.now() + END_NOTICE_DAYS * DAY)} then 'expiring'
+    when users."expiresAt" <= ${noticeHorizon(scope)} then 'expiring'
     else 'active' end`;
 }
 
+/** Conditions that an index serves and that everyone in a rare state meets, so that finding them reads few people. */
+function candidatesFor(scope: Scope, state: CredentialState) {
+  const now = sql.lit(scope.now());
+  if (state === 'locked') return sql`users.id in (select "userId" from "signInFailures" where "waitUntil" > ${now})`;
+  if (state === 'expiring') return sql`users."expiresAt" between ${now} and ${noticeHorizon(scope)}`;
+  if (state !== 'invited') return sql`true`;
+  return sql`users.id in (select "userId" from "passwordLinks" where "isInvitation" = 1 and "expiresAt" > ${now}
+    union all select "userId" from passwords where "temporaryUntil" > ${now})`;
+}
+
 export const hasCredentialState = (scope: Scope, state: CredentialState) =>
-  sql<SqlBool>`${credentialState(scope)} = ${state}`;
+  sql<SqlBool>`(${candidatesFor(scope, state)} and ${credentialState(scope)} = ${state})`;
 
 export const hasResetRequest = sql<SqlBool>`users.id in (select "userId" from "resetRequests")`;
 
-export async function countCredentials(scope: Scope): Promise<Record<CredentialState | 'resetRequests', number>> {
-  const count = sql<number>`count(*)`.as('count');
-  const rows = await scope.db
-    .selectFrom('users')
-    .select([credentialState(scope).as('state'), count])
-    .groupBy('state')
-    .execute();
-  const requests = await scope.db.selectFrom('resetRequests').select(count).executeTakeFirstOrThrow();
-  const counts = CREDENTIAL_STATES.map((state) => [state, rows.find((row) => row.state === state)?.count ?? 0]);
-  return { ...Object.fromEntries(counts), resetRequests: requests.count };
-}
+export const hasLostSponsor = sql<SqlBool>`(users."sponsorId" is not null and users.status = 'active' and exists (
+  select 1 from users as sponsor where sponsor.id = users."sponsorId" and sponsor.status = 'disabled'))`;
 
 export async function presentAccounts(scope: Scope, actor: Actor, users: UserRow[]): Promise<Account[]> {
   const rows = await inBatches(users, (batch) =>
@@ -44,6 +47,8 @@ export async function presentAccounts(scope: Scope, actor: Actor, users: UserRow
       .selectFrom('users')
       .leftJoin('secondFactors as factor', 'factor.userId', 'users.id')
       .leftJoin('resetRequests as request', 'request.userId', 'users.id')
+      .leftJoin('users as sponsor', 'sponsor.id', 'users.sponsorId')
+      .select('sponsor.status as sponsorStatus')
       .select(['users.id', credentialState(scope).as('state'), 'factor.lastPeriod', 'request.createdAt as requestedAt'])
       .where(
         'users.id',
@@ -58,13 +63,14 @@ export async function presentAccounts(scope: Scope, actor: Actor, users: UserRow
     users.map(({ sponsorId }) => sponsorId),
   );
   return users.map((user) => {
-    const { state, lastPeriod, requestedAt } = standings.get(user.id)!;
+    const { state, lastPeriod, requestedAt, sponsorStatus } = standings.get(user.id)!;
     const assists = mayAssist(actor, user);
     return {
       ...presentUser(user),
       expiresAt: optionalIsoTime(user.expiresAt),
       company: user.company,
       sponsor: user.sponsorId ? personRef(user.sponsorId) : null,
+      sponsorHasLeft: sponsorStatus === 'disabled',
       signInMethod: user.signInMethod,
       lastSignInAt: optionalIsoTime(user.lastSignInAt),
       employeeId: user.employeeId,

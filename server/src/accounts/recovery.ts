@@ -3,7 +3,7 @@ import { recordAudit } from '../audit';
 import { accessPerson, type UserRow } from '../directory';
 import { appLink, canMail, flag, hashToken, queueMail, randomToken, Refusal } from '../platform';
 import type { Context, Job, Scope, Tx } from '../platform';
-import { isActive } from './access';
+import { awaitsSponsor, isActive } from './access';
 import { hashPassword } from './hashing';
 import { IF_UNEXPECTED, tell } from './notices';
 import { requireStrong } from './passwordRules';
@@ -61,7 +61,7 @@ export const forgottenPasswordJob: Job<string> = {
       .execute();
     if (earlier.length >= MAX_RESET_MAILS) return;
     await recordAudit(tx, { action: 'password.resetRequested', actorId: null, subjectId: user.id });
-    if (canMail(tx)) {
+    if (canMail(tx) && !awaitsSponsor(user)) {
       const text = `${await resetInstructions(tx, user)}\n\nIf you did not ask for this, you can ignore it.`;
       await queueMail(tx, { to: user.email, subject: 'Reset your Muster password', text });
     } else if (user.signInMethod === 'password') {

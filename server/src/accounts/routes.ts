@@ -44,7 +44,7 @@ export const routes = [
     const device = deviceOf(request);
     if (newPassword) return answerWith(ctx, call, await replaceTemporaryPassword(ctx, ticket, newPassword, device));
     if (!code) throw invalid('Give a code or a new password.');
-    return answerWith(ctx, call, throwIfRefusal(await ctx.write((tx) => giveCode(tx, ticket, code, device))));
+    return answerWith(ctx, call, await ctx.write((tx) => giveCode(tx, ticket, code, device)));
   }),
 
   onRoute(authRoutes.refresh, async ({ ctx, body, request, reply }) => {

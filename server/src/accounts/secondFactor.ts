@@ -2,7 +2,8 @@ import { MINUTE, SECOND, type Enrolment } from '@muster/contract';
 import { Secret, TOTP } from 'otpauth';
 import { recordAudit } from '../audit';
 import type { UserRow } from '../directory';
-import { hashToken, invalid, precompile, randomToken, type Scope, type Tx } from '../platform';
+import { hashToken, invalid, precompile, randomToken, type Refusal, type Scope, type Tx } from '../platform';
+import { codeCounters, requireNoWait, settleAttempt } from './failures';
 import { readableSecret } from './hashing';
 import { IF_UNEXPECTED, tell } from './notices';
 import { organisationSetting } from './policy';
@@ -21,13 +22,18 @@ const findFactor = precompile((db, { userId }: { userId: string }) =>
 );
 export const secondFactorOf = async ({ db }: Scope, userId: string) => (await findFactor(db, { userId }))[0];
 
-/** The period that a code belongs to, allowing for a clock that is one period out. */
-function periodOf(scope: Scope, sealedSecret: string, code: string): number | null {
-  if (!/^\d{6}$/.test(plain(code))) return null;
-  const timestamp = scope.now();
+const WRONG = 'That code is wrong or has been used.';
+const EXPIRED = 'That code has just expired. Enter the one that the app shows now.';
+
+const periodNow = (scope: Scope) => Math.floor(scope.now() / PERIOD_MS);
+
+/** A code lasts its own 30 seconds and no longer. One that has just run out is recognised only to say so. */
+function problemWith(scope: Scope, sealedSecret: string, code: string): string | null {
+  if (!/^\d{6}$/.test(plain(code))) return WRONG;
   const totp = new TOTP({ secret: scope.secrets.unseal(sealedSecret) });
-  const drift = totp.validate({ token: plain(code), timestamp, window: 1 });
-  return drift === null ? null : Math.floor(timestamp / PERIOD_MS) + drift;
+  const drift = totp.validate({ token: plain(code), timestamp: scope.now(), window: 1 });
+  if (drift === 0) return null;
+  return drift === -1 ? EXPIRED : WRONG;
 }
 
 export async function issueTicket(tx: Tx, userId: string, step: TicketRow['step'], secret: string | null = null) {
@@ -39,11 +45,11 @@ export async function issueTicket(tx: Tx, userId: string, step: TicketRow['step'
   return ticket;
 }
 
-export async function offerEnrolment(tx: Tx, user: UserRow): Promise<Enrolment> {
+export async function offerEnrolment(tx: Tx, user: UserRow, step: 'enrol' | 'ownEnrolment'): Promise<Enrolment> {
   const { name } = await organisationSetting.read(tx);
   const totp = new TOTP({ issuer: name.replaceAll(':', ' '), label: user.email, secret: new Secret({ size: 20 }) });
   const secret = totp.secret.base32;
-  return { ticket: await issueTicket(tx, user.id, 'enrol', tx.secrets.seal(secret)), secret, uri: totp.toString() };
+  return { ticket: await issueTicket(tx, user.id, step, tx.secrets.seal(secret)), secret, uri: totp.toString() };
 }
 
 export async function replaceRecoveryCodes({ db }: Tx, userId: string): Promise<string[]> {
@@ -64,10 +70,15 @@ export async function removeSecondFactor({ db }: Tx, userId: string): Promise<vo
 
 /** Keeps the offered secret once the app has shown that it holds it, and returns the recovery codes. */
 export async function enrol(tx: Tx, user: UserRow, secret: string, code: string): Promise<string[]> {
-  const lastPeriod = periodOf(tx, secret, code);
-  if (lastPeriod === null) throw invalid('That code is not right. Enter the one that the app shows now.', 'code');
+  const problem = problemWith(tx, secret, code);
+  if (problem === WRONG)
+    throw invalid("That code is not right. Check that your phone's clock is set automatically.", 'code');
+  if (problem) throw invalid(problem, 'code');
   await removeSecondFactor(tx, user.id);
-  await tx.db.insertInto('secondFactors').values({ userId: user.id, secret, lastPeriod }).execute();
+  await tx.db
+    .insertInto('secondFactors')
+    .values({ userId: user.id, secret, lastPeriod: periodNow(tx) })
+    .execute();
   await recordAudit(tx, { action: 'secondFactor.enrolled', actorId: user.id, subjectId: user.id });
   await tell(tx, user, { title: 'An authenticator app was added to your account', body: IF_UNEXPECTED });
   return replaceRecoveryCodes(tx, user.id);
@@ -77,15 +88,7 @@ export async function countRecoveryCodes({ db }: Scope, userId: string): Promise
   return (await db.selectFrom('recoveryCodes').select('codeHash').where('userId', '=', userId).execute()).length;
 }
 
-/** Uses up a code of either kind, and says whether it was good. The caller holds the person's lock. */
-export async function spendCode(tx: Tx, user: UserRow, code: string): Promise<boolean> {
-  const factor = await secondFactorOf(tx, user.id);
-  if (!factor) return false;
-  const lastPeriod = periodOf(tx, factor.secret, code);
-  if (lastPeriod !== null && lastPeriod > factor.lastPeriod) {
-    await tx.db.updateTable('secondFactors').set({ lastPeriod }).where('userId', '=', user.id).execute();
-    return true;
-  }
+async function spendRecoveryCode(tx: Tx, user: UserRow, code: string): Promise<boolean> {
   const spent = await tx.db
     .deleteFrom('recoveryCodes')
     .where((row) => row.and({ userId: user.id, codeHash: hashToken(plain(code)) }))
@@ -96,4 +99,29 @@ export async function spendCode(tx: Tx, user: UserRow, code: string): Promise<bo
   const body = `You have ${await countRecoveryCodes(tx, user.id)} left. ${IF_UNEXPECTED}`;
   await tell(tx, user, { title: 'One of your recovery codes was used', body });
   return true;
+}
+
+/** Uses up a code of either kind, or says what is wrong with it. */
+async function spendCode(tx: Tx, user: UserRow, code: string): Promise<string | null> {
+  if (await spendRecoveryCode(tx, user, code)) return null;
+  const factor = await secondFactorOf(tx, user.id);
+  if (!factor) return WRONG;
+  const [problem, lastPeriod] = [problemWith(tx, factor.secret, code), periodNow(tx)];
+  if (problem) return problem;
+  if (lastPeriod <= factor.lastPeriod) return 'That code has been used. Wait for the app to show the next one.';
+  await tx.db.updateTable('secondFactors').set({ lastPeriod }).where('userId', '=', user.id).execute();
+  return null;
+}
+
+/** Checks a code that follows a right password, and counts a wrong one. The caller holds the person's lock. */
+export async function tryCode(tx: Tx, user: UserRow, code: string, refuse: (problem: string) => Refusal) {
+  const counters = codeCounters(user.id);
+  await requireNoWait(tx, counters);
+  const problem = await spendCode(tx, user, code);
+  const refusal = await settleAttempt(tx, counters, problem ? refuse(problem) : null);
+  if (refusal?.extra.retryAfterSeconds) {
+    const body = 'Your password was given, then several wrong codes. If this was not you, change your password.';
+    await tell(tx, user, { title: 'Someone may know your password', body });
+  }
+  return refusal;
 }

@@ -4,8 +4,9 @@ import { recordAudit } from '../audit';
 import { accessPerson, presentUser, type UserRow } from '../directory';
 import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom } from '../platform';
 import type { Refusal, Scope, Tables, Tx } from '../platform';
-import { requireActive, requireLive, sessionExpired } from './access';
+import { accessSubject, requireActive, requireLive, sessionExpired } from './access';
 import { UNNAMED_DEVICE, type Device } from './devices';
+import { tell } from './notices';
 import { endOfSession, needsSecondFactor, readPolicy } from './policy';
 import { secondFactorOf } from './secondFactor';
 import type { SessionRow } from './tables';
@@ -14,11 +15,14 @@ import { signToken } from './tokens';
 const ACCESS_LIFETIME_MS = 15 * MINUTE;
 const ROTATION_GRACE_MS = 30 * SECOND;
 
-export type Grant = SignedIn & { refreshToken: string; session: Pick<SessionRow, 'id' | 'isShared' | 'expiresAt'> };
+export type Grant = SignedIn & {
+  refreshToken: string;
+  session: Pick<SessionRow, 'id' | 'isShared' | 'expiresAt' | 'confirmedAt'>;
+};
 
 const grant = (scope: Scope, user: UserRow, session: Grant['session'], refreshToken: string): Grant => ({
   session,
-  accessToken: signToken(scope, 'access', session.id, ACCESS_LIFETIME_MS),
+  accessToken: signToken(scope, 'access', accessSubject(session), ACCESS_LIFETIME_MS),
   refreshToken,
   user: presentUser(user),
 });
@@ -35,7 +39,7 @@ export async function startSession(tx: Tx, user: UserRow, device = UNNAMED_DEVIC
     id,
     userId: user.id,
     refreshHash: hashToken(refreshToken),
-    deviceHash: device.hash,
+    deviceHash: device.hasKey ? device.hash : '',
     deviceName: device.name,
     address: device.address,
     ...times,
@@ -60,8 +64,8 @@ export async function refreshSession(
   attempt?: string,
 ): Promise<Grant | Refusal> {
   const session = await sessionOf(tx, token);
-  // The key dies with a shared computer's tab, so the cookie that outlives it is of no use to the next person.
-  if (!session || (session.isShared && session.deviceHash !== device.hash)) throw notSignedIn();
+  // A browser that drops its key, as a shared computer's tab does on closing, leaves a cookie that opens nothing.
+  if (!session || (session.deviceHash && session.deviceHash !== device.hash)) throw notSignedIn();
   const { id, userId } = session;
   const user = await accessPerson(tx, userId);
   requireActive(tx, user);
@@ -76,6 +80,8 @@ export async function refreshSession(
     await endSessions(tx, { id });
     const details = { device: session.deviceName, address: device.address };
     await recordAudit(tx, { action: 'signIn.tokenReplayed', actorId: null, subjectId: userId, details });
+    const body = `Its sign-in may have been copied to ${device.address}. Check your devices.`;
+    await tell(tx, user, { title: `${session.deviceName} was signed out to protect you`, body });
     return notSignedIn();
   }
 

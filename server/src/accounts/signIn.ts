@@ -1,21 +1,21 @@
 import type { SignInAnswer, SignInPolicy } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { recordAudit } from '../audit';
-import { accessPerson, type UserRow } from '../directory';
+import { accessPerson, markSignedIn, type UserRow } from '../directory';
 import { hashToken, invalid, notSignedIn, precompile, Refusal, type Context, type Scope, type Tx } from '../platform';
 import { accountDisabled, isActive, requireActive } from './access';
 import { answerWith, type SignInCall, type SignInOutcome } from './cookies';
 import { deviceOf, rememberDevice, type Device } from './devices';
-import { codeCounters, passwordCounters, requireNoWait, settleAttempt, throwIfRefusal } from './failures';
+import { passwordCounters, settleAttempt } from './failures';
 import { hashPassword, matchesHash } from './hashing';
 import { requireStrong } from './passwordRules';
 import { passwordOf, setPassword, tryPassword } from './passwords';
 import { needsSecondFactor, readPolicy } from './policy';
-import { enrol, issueTicket, offerEnrolment, secondFactorOf, spendCode } from './secondFactor';
+import { enrol, issueTicket, offerEnrolment, secondFactorOf, tryCode } from './secondFactor';
 import { startSession } from './sessions';
 
 const wrongCredentials = () => notSignedIn('Wrong e-mail or password.', 'wrongCredentials');
-const wrongCode = () => notSignedIn('That code is wrong or has been used.', 'wrongCode');
+const wrongCode = (problem: string) => notSignedIn(problem, 'wrongCode');
 const lapsedPassword = () =>
   notSignedIn('This temporary password has expired. Ask your administrator for a new one.', 'passwordExpired');
 
@@ -23,10 +23,6 @@ const findByEmail = precompile((db, { email }: { email: string }) =>
   db.selectFrom('users').selectAll().where('email', '=', email),
 );
 export const userWithEmail = async ({ db }: Scope, email: string) => (await findByEmail(db, { email }))[0];
-
-const markSignedIn = precompile((db, { id, at }: { id: string; at: number }) =>
-  db.updateTable('users').set({ lastSignInAt: at }).where('id', '=', id),
-);
 
 const origin = ({ name, address }: Device) => ({ device: name, address });
 
@@ -36,7 +32,7 @@ const recordFailure = (tx: Tx, subjectId: string | undefined, device: Device, de
 async function admit(tx: Tx, user: UserRow, device: Device, policy?: SignInPolicy) {
   const details = { method: user.signInMethod, ...origin(device) };
   await rememberDevice(tx, user, device);
-  await markSignedIn(tx.db, { id: user.id, at: tx.now() });
+  await markSignedIn(tx, user);
   await recordAudit(tx, { action: 'signIn.succeeded', actorId: user.id, subjectId: user.id, details });
   return startSession(tx, user, device, policy);
 }
@@ -44,39 +40,44 @@ async function admit(tx: Tx, user: UserRow, device: Device, policy?: SignInPolic
 /**
  * What follows a proven identity, in order: the code, replacing a temporary password, enrolment, the session.
  * The code comes first, so that whoever holds a temporary password alone can change nothing.
+ * A refusal is returned, so that its audit entry commits.
  */
-export async function nextStep(tx: Tx, user: UserRow, device: Device, gaveCode = false): Promise<SignInOutcome> {
-  requireActive(tx, user);
+export async function nextStep(
+  tx: Tx,
+  user: UserRow,
+  device: Device,
+  gaveCode = false,
+): Promise<SignInOutcome | Refusal> {
+  if (!isActive(tx, user)) {
+    await recordFailure(tx, user.id, device, { reason: 'disabled' });
+    return accountDisabled();
+  }
   const temporaryUntil = (await passwordOf(tx, user.id))?.temporaryUntil ?? null;
-  if (temporaryUntil !== null && temporaryUntil <= tx.now()) throw lapsedPassword();
+  if (temporaryUntil !== null && temporaryUntil <= tx.now()) {
+    await recordFailure(tx, user.id, device, { reason: 'temporary password expired' });
+    return lapsedPassword();
+  }
   const hasFactor = !!(await secondFactorOf(tx, user.id));
   if (hasFactor && !gaveCode) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code') };
   if (temporaryUntil !== null) return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword') };
   const policy = await readPolicy(tx);
-  if (!hasFactor && needsSecondFactor(policy, user)) return { step: 'enrol', ...(await offerEnrolment(tx, user)) };
+  if (!hasFactor && needsSecondFactor(policy, user))
+    return { step: 'enrol', ...(await offerEnrolment(tx, user, 'enrol')) };
   return admit(tx, user, device, policy);
 }
 
-export async function signIn(ctx: Context, email: string, password: string, device: Device): Promise<SignInOutcome> {
+export async function signIn(ctx: Context, email: string, password: string, device: Device) {
   const found = await userWithEmail(ctx, email);
   const counters = await passwordCounters(ctx, email, found?.id ?? null, device);
-  const outcome = await tryPassword(ctx, { user: found, password, counters }, async (tx, isRight) => {
+  return tryPassword(ctx, { user: found, password, counters }, async (tx, isRight) => {
     const refusal = await settleAttempt(tx, counters, isRight ? null : wrongCredentials());
     if (refusal) {
-      await recordFailure(
-        tx,
-        found?.id,
-        device,
-        found ? { reason: 'wrong password' } : { reason: 'no account', email },
-      );
+      const details = found ? { reason: 'wrong password' } : { reason: 'no account', email };
+      await recordFailure(tx, found?.id, device, details);
       return refusal;
     }
-    const user = await accessPerson(tx, found!.id);
-    if (isActive(tx, user)) return nextStep(tx, user, device);
-    await recordFailure(tx, user.id, device, { reason: 'disabled' });
-    return accountDisabled();
+    return nextStep(tx, await accessPerson(tx, found!.id), device);
   });
-  return throwIfRefusal(outcome);
 }
 
 /** Finishes the sign-in of someone whose identity was proven elsewhere, and gives the answer of `/auth/login`. */
@@ -124,13 +125,13 @@ export async function replaceTemporaryPassword(ctx: Context, token: string, newP
 export async function giveCode(tx: Tx, token: string, code: string, device: Device): Promise<SignInOutcome | Refusal> {
   const { step, secret, user, tokenHash } = await accessTicket(tx, token);
   if (step === 'newPassword') throw invalid('This step needs a new password.', 'newPassword');
+  // Made inside a sign-in that may have been ended since, so it must not start another.
+  if (step === 'ownEnrolment') throw notSignedIn();
   if (secret) {
     const recoveryCodes = await enrol(tx, user, secret, code);
     return { ...(await admit(tx, user, device)), recoveryCodes };
   }
-  const counters = codeCounters(user.id);
-  await requireNoWait(tx, counters);
-  const refusal = await settleAttempt(tx, counters, (await spendCode(tx, user, code)) ? null : wrongCode());
+  const refusal = await tryCode(tx, user, code, wrongCode);
   if (refusal) {
     await recordFailure(tx, user.id, device, { reason: 'wrong code' });
     return refusal;

@@ -9,8 +9,9 @@ export interface SessionRow {
   /** The client's name for the last rotation. Repeating it proves a lost answer rather than a stolen token. */
   attemptHash: string | null;
   rotatedAt: number;
-  /** When the password was last given. */
+  /** When the person last proved who they are. */
   confirmedAt: number;
+  /** Of the device's key, which every refresh must then show. Empty for a client that has none. */
   deviceHash: string;
   deviceName: string;
   address: string;
@@ -20,12 +21,12 @@ export interface SessionRow {
   endedAt: number | null;
 }
 
-/** A sign-in whose password was right and that still has a step to go. */
+/** A sign-in whose password was right and that still has a step to go, or an enrolment by someone signed in. */
 export interface TicketRow {
   tokenHash: string;
   userId: string;
-  step: 'code' | 'newPassword' | 'enrol';
-  /** Sealed. The authenticator secret that an `enrol` step offers. */
+  step: 'code' | 'newPassword' | 'enrol' | 'ownEnrolment';
+  /** Sealed. The authenticator secret that an enrolment offers. */
   secret: string | null;
   expiresAt: number;
 }
@@ -83,6 +84,8 @@ export const migrations: Migrations = {
     for (const table of ['sessions', 'passwordLinks', 'signInTickets', 'signInFailures']) {
       await createIndex(db, table, ['userId']);
     }
+    await createIndex(db, 'passwords', ['temporaryUntil'], { where: '"temporaryUntil" is not null' });
+    await createIndex(db, 'signInFailures', ['waitUntil']);
     await createIndex(db, 'sessions', ['expiresAt'], { where: '"endedAt" is null' });
     await createIndex(db, 'users', ['expiresAt'], { name: 'users_ending', where: '"expiresAt" is not null' });
     await createIndex(db, 'users', ['sponsorId'], { name: 'users_sponsored', where: '"sponsorId" is not null' });

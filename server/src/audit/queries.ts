@@ -1,5 +1,5 @@
 import type { AuditEvent, AuditFilter, PageQuery } from '@muster/contract';
-import { eachItem, fetchPage, isoTime, type Scope } from '../platform';
+import { eachItem, fetchPage, isoTime, type Flag, type Scope } from '../platform';
 
 const EXPORT_PAGE_SIZE = 1000;
 
@@ -9,8 +9,12 @@ function fetchEvents({ db }: Scope, { action, personId, from, before, ...page }:
     .leftJoin('users as actor', 'actor.id', 'actorId')
     .leftJoin('users as subject', 'subject.id', 'subjectId')
     .selectAll('auditEvents')
-    .select(['actor.name as actorName', 'actor.email as actorEmail'])
-    .select(['subject.name as subjectName', 'subject.email as subjectEmail']);
+    .select(['actor.name as actorName', 'actor.email as actorEmail', 'actor.isExternal as actorIsExternal'])
+    .select([
+      'subject.name as subjectName',
+      'subject.email as subjectEmail',
+      'subject.isExternal as subjectIsExternal',
+    ]);
   if (action) events = events.where(action.includes('.') ? 'action' : 'area', '=', action);
   if (personId) events = events.where((event) => event.or({ actorId: personId, subjectId: personId }));
   if (from) events = events.where('auditEvents.createdAt', '>=', Date.parse(from));
@@ -22,7 +26,8 @@ function fetchEvents({ db }: Scope, { action, personId, from, before, ...page }:
   );
 }
 
-const named = (id: string | null, name: string | null) => (id && name ? { id, name } : null);
+const named = (id: string | null, name: string | null, isExternal: Flag | null) =>
+  id && name ? { id, name, isExternal: isExternal === 1 } : null;
 
 export async function listEvents(scope: Scope, query: AuditFilter & PageQuery) {
   const { items, next } = await fetchEvents(scope, query);
@@ -32,8 +37,8 @@ export async function listEvents(scope: Scope, query: AuditFilter & PageQuery) {
       id: row.id,
       createdAt: isoTime(row.createdAt),
       action: row.action,
-      actor: named(row.actorId, row.actorName),
-      subject: named(row.subjectId, row.subjectName),
+      actor: named(row.actorId, row.actorName, row.actorIsExternal),
+      subject: named(row.subjectId, row.subjectName, row.subjectIsExternal),
       details: JSON.parse(row.details),
     })),
   };

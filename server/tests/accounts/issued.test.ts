@@ -1,14 +1,19 @@
 import { accountAdminRoutes as admin, auditRoutes, authRoutes, DAY, notificationRoutes } from '@muster/contract';
-import { sponsorRoutes } from '@muster/contract';
+import { consoleRoutes, NOTIFICATION_SWITCHES, sponsorRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { countCredentials } from '../../src/accounts';
+import { createPeople } from '../../src/directory';
 import { testServer } from '../support/testServer';
-import { login, NEW_PASSWORD, serverWithMail, tokenIn } from './support';
+import { login, NEW_PASSWORD, serverWithMail, titlesFor, tokenIn } from './support';
 
 const SAM = { email: 'sam@partner.test', name: 'Sam Idowu', isExternal: true };
 const inDays = (server, days) => new Date(server.now() + days * DAY).toISOString();
-const stateOf = async (maya, params) => (await maya.call(admin.get, { params })).credentialState;
-const titlesFor = async (person) => (await person.call(notificationRoutes.list)).items.map(({ title }) => title);
+
+/** Someone's credential state, by which the console's filter must find them too. */
+async function stateOf(maya, params) {
+  const standing = (await maya.call(admin.get, { params })).credentialState;
+  expect((await maya.all(consoleRoutes.people, { query: { standing } })).map(({ id }) => id)).toContain(params.id);
+  return standing;
+}
 
 test('an external user gets 90 days and a sponsor, and a temporary password lasts 7', async () => {
   const server = await testServer();
@@ -18,7 +23,7 @@ test('an external user gets 90 days and a sponsor, and a temporary password last
   expect((Date.parse(user.expiresAt) - server.now()) / DAY).toBeCloseTo(90);
   await server.advance(7 * DAY);
   expect((await login(server, SAM.email, temporaryPassword)).body.code).toBe('passwordExpired');
-  expect(await countCredentials(server.ctx)).toMatchObject({ active: 1, expired: 1, invited: 0 });
+  expect(await stateOf(maya, user)).toBe('expired');
 });
 
 test('an invitation sets a first password, and a newer one replaces it', async () => {
@@ -44,6 +49,38 @@ test('issuing in bulk leaves out those who have a password or cannot get one', a
   expect((await login(server, SAM.email, items[0].temporaryPassword)).body.step).toBe('newPassword');
   expect((await login(server, ana.email)).status).toBe(200);
   expect((await maya.attempt(admin.issueInBulk, { body: { ...body, delivery: 'invitation' } })).status).toBe(409);
+});
+
+test('invitations in bulk reach each person with a link of their own', async () => {
+  const { server, box, mailTo } = await serverWithMail();
+  const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const imported = await server.ctx.write((tx) =>
+    createPeople(
+      tx,
+      ['wei', 'noor'].map((name) => ({ name, email: `${name}@example.test` })),
+    ),
+  );
+  const userIds = [...imported, ana].map(({ id }) => id);
+  const { items } = await maya.call(admin.issueInBulk, { body: { userIds, delivery: 'invitation' } });
+  expect(items.map(({ problem }) => problem)).toEqual([null, null, 'This person already has a password.']);
+  for (const person of imported) {
+    const token = tokenIn((await mailTo(person.email))[0]);
+    expect((await server.anonymous.call(authRoutes.link, { body: { token } })).email).toBe(person.email);
+    expect(await stateOf(maya, person)).toBe('invited');
+  }
+  expect(box.messages).toHaveLength(2);
+});
+
+test('becoming external brings an end date and a sponsor, and joining the staff lifts them', async () => {
+  const server = await testServer();
+  const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const external = await maya.call(admin.update, { params: ana, body: { isExternal: true } });
+  expect([external.sponsor.id, Math.round((Date.parse(external.expiresAt) - server.now()) / DAY)]).toEqual([
+    maya.id,
+    90,
+  ]);
+  const staff = await maya.call(admin.update, { params: ana, body: { isExternal: false } });
+  expect(staff).toMatchObject({ sponsor: null, expiresAt: null });
 });
 
 test('sponsor and user get notice, the end date disables, and the sponsor extends until a revocation', async () => {
@@ -82,12 +119,26 @@ test('an end date closes sockets by itself, on time', async () => {
   await expect.poll(() => live.records('session:end'), { timeout: 10_000 }).toEqual([{ code: 'disabled' }]);
 });
 
-test('admins are told when a sponsor leaves', async () => {
+test('admins are told when a sponsor leaves, and then of the end date in their place', async () => {
   const server = await testServer();
   const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
-  await maya.call(admin.create, { body: { ...SAM, sponsorId: ana.id } });
+  const { user } = await maya.call(admin.create, { body: { ...SAM, sponsorId: ana.id } });
   await maya.call(admin.update, { params: ana, body: { status: 'disabled' } });
   expect(await titlesFor(maya)).toEqual(['Sponsor Ana Ribeiro has left']);
+  expect((await maya.call(admin.get, { params: user })).sponsorHasLeft).toBe(true);
+  await server.advance(84 * DAY);
+  expect(await titlesFor(maya)).toContain('Access for Sam Idowu ends soon');
+});
+
+test('security notices cannot be silenced', async () => {
+  const { server, mailTo } = await serverWithMail();
+  const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const allOff = Object.fromEntries(NOTIFICATION_SWITCHES.map((kind) => [kind, false]));
+  await ana.call(notificationRoutes.setSwitches, { body: allOff });
+  expect((await ana.attempt(notificationRoutes.setSwitches, { body: { account: false } })).status).toBe(400);
+  await maya.call(admin.unlock, { params: ana });
+  expect(await titlesFor(ana)).toEqual(['Maya Okafor unlocked your account']);
+  expect(await mailTo(ana.email)).toHaveLength(1);
 });
 
 test('the helpdesk unlocks and reissues for people without roles, and nothing else', async () => {
@@ -117,6 +168,19 @@ test('two admins cannot remove each other at once', async () => {
   const demote = (by, params) => by.attempt(admin.update, { params, body: { roles: [] } });
   const both = await Promise.all([demote(maya, noor), demote(noor, maya)]);
   expect(both.filter(({ status }) => status === 200)).toHaveLength(1);
+});
+
+test('the store refuses to change or delete an audit entry', async () => {
+  const server = await testServer();
+  const maya = await server.admin();
+  await login(server, maya.email, 'wrong');
+  for (const change of [
+    (db) => db.updateTable('auditEvents').set({ action: 'x' }),
+    (db) => db.deleteFrom('auditEvents'),
+  ]) {
+    await expect(server.ctx.write(({ db }) => change(db).execute())).rejects.toThrow('append-only');
+  }
+  expect((await maya.call(auditRoutes.list)).items).toMatchObject([{ action: 'signIn.failed' }]);
 });
 
 test('the audit log can be filtered and exported', async () => {

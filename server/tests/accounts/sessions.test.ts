@@ -1,12 +1,14 @@
 import { accountAdminRoutes, authRoutes, DAY, HOUR, MINUTE, securityRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { networkOf } from '../../src/accounts/failures';
+import { signToken } from '../../src/accounts/tokens';
 import { PASSWORD, testServer } from '../support/testServer';
-import { login, onDevice, refresh, serverWithMail, statusOf } from './support';
+import { login, onDevice, refresh, serverWithMail, statusOf, titlesFor } from './support';
 
 test('a replayed refresh token ends that sign-in only, and a made-up one ends nothing', async () => {
   const server = await testServer();
-  const { email } = await server.person('Ana Ribeiro');
+  const ana = await server.person('Ana Ribeiro');
+  const { email } = ana;
   const [first, other] = [(await login(server, email)).body, (await login(server, email)).body];
   const second = (await refresh(server, first.refreshToken)).body;
   const third = (await refresh(server, second.refreshToken)).body;
@@ -15,6 +17,18 @@ test('a replayed refresh token ends that sign-in only, and a made-up one ends no
   expect(await statusOf(server, third)).toBe(200);
   expect((await refresh(server, first.refreshToken)).status).toBe(401);
   expect([await statusOf(server, third), await statusOf(server, other)]).toEqual([401, 200]);
+  expect(await titlesFor(ana)).toEqual(['Unknown device was signed out to protect you']);
+});
+
+test('a refresh token is random, stored hashed, and useless without the key of its device', async () => {
+  const server = await testServer();
+  const laptop = onDevice('Laptop');
+  const { refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email, PASSWORD, laptop)).body;
+  const [, secret] = refreshToken.split('.');
+  expect(Buffer.from(secret, 'base64url')).toHaveLength(32);
+  expect(JSON.stringify(await server.ctx.db.selectFrom('sessions').selectAll().execute())).not.toContain(secret);
+  expect((await refresh(server, refreshToken, {}, onDevice('Thief'))).status).toBe(401);
+  expect((await refresh(server, refreshToken, {}, laptop)).status).toBe(200);
 });
 
 test('a lost answer can be asked for again long after the grace', async () => {
@@ -26,11 +40,13 @@ test('a lost answer can be asked for again long after the grace', async () => {
   expect((await refresh(server, refreshToken, attempt)).body.refreshToken).toBe(lost.refreshToken);
 });
 
-test('an altered access token, or a token of another kind, opens nothing', async () => {
+test('an altered access token, or a token of another kind or server, opens nothing', async () => {
   const server = await testServer();
   const { accessToken, refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email)).body;
   const [id, expiry, signature] = accessToken.split('.');
-  for (const accessToken of [`${id}.${Number(expiry) + 1}.${signature}`, `${id}.${expiry}.`, refreshToken]) {
+  const altered = [`${id}.${Number(expiry) + 1}.${signature}`, `${id}.${expiry}.`];
+  const ofAnotherServer = signToken((await testServer()).ctx, 'access', id, HOUR);
+  for (const accessToken of [...altered, refreshToken, signToken(server.ctx, 'files', id, HOUR), ofAnotherServer]) {
     expect(await statusOf(server, { accessToken })).toBe(401);
   }
 });
@@ -96,6 +112,34 @@ test('failures slow down from the fifth, alike for unknown addresses, but not on
   expect((await login(server, email, 'wrong')).body.message).toContain('Try again in 1 minute.');
   await server.advance(DAY);
   expect((await login(server, email)).status).toBe(200);
+});
+
+test('a hundred failures in a row lock a password until it is unlocked, apart from on a device already in use', async () => {
+  const server = await testServer();
+  const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
+  await login(server, ana.email, PASSWORD, onDevice('Laptop'));
+  await login(server, ana.email, 'wrong');
+  await server.ctx.write(({ db }) => db.updateTable('signInFailures').set({ count: 99 }).execute());
+  await server.advance(2 * DAY);
+  await login(server, ana.email, 'wrong');
+  await server.advance(60 * DAY);
+  expect((await login(server, ana.email)).body.message).toMatch(/Ask your helpdesk/);
+  expect((await login(server, ana.email, PASSWORD, onDevice('Laptop'))).status).toBe(200);
+  await maya.call(accountAdminRoutes.unlock, { params: ana });
+  expect((await login(server, ana.email)).status).toBe(200);
+});
+
+test("an admin ends one of a person's sign-ins, or all of them", async () => {
+  const server = await testServer();
+  const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
+  const signIn = async (name) => (await login(server, ana.email, PASSWORD, onDevice(name))).body;
+  const [laptop, phone] = [await signIn('Laptop'), await signIn('Phone')];
+  const { items } = await maya.call(accountAdminRoutes.devices, { params: ana });
+  const sessionId = items.find(({ name }) => name === 'Phone').id;
+  await maya.call(accountAdminRoutes.signOut, { params: ana, query: { sessionId } });
+  expect([await statusOf(server, phone), await statusOf(server, laptop)]).toEqual([401, 200]);
+  await maya.call(accountAdminRoutes.signOut, { params: ana });
+  expect(await statusOf(server, laptop)).toBe(401);
 });
 
 test.each([

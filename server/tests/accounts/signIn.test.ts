@@ -1,10 +1,12 @@
 import { accountAdminRoutes, authRoutes, HOUR, MINUTE } from '@muster/contract';
-import { expect, test } from 'vitest';
+import { verify } from '@node-rs/argon2';
+import { DefaultQueryExecutor } from 'kysely';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { setupLink } from '../../src/accounts';
 import { PASSWORD, testServer } from '../support/testServer';
+import { login, onDevice } from './support';
 
-const login = (server, email, password = PASSWORD, more = {}) =>
-  server.anonymous.attempt(authRoutes.login, { body: { email, password, ...more } });
+vi.mock('@node-rs/argon2', { spy: true });
 
 test('the set-up link works once', async () => {
   const server = await testServer();
@@ -44,7 +46,37 @@ test('disabling holds from the next request, closes sockets, and is revealed onl
   expect(live.records('session:end')).toEqual([{ code: 'disabled' }]);
   expect((await login(server, ana.email)).status).toBe(403);
   expect((await login(server, ana.email, 'wrong')).body).toEqual((await login(server, 'nobody@example.test')).body);
-  expect((await maya.attempt(accountAdminRoutes.update, { params: maya, body: { roles: [] } })).status).toBe(409);
+});
+
+test('the last active admin cannot be demoted, disabled, revoked or given an end date', async () => {
+  const maya = await (await testServer()).admin();
+  for (const body of [{ roles: [] }, { status: 'disabled' }, { expiresAt: '2099-01-01T00:00:00.000Z' }]) {
+    expect((await maya.attempt(accountAdminRoutes.update, { params: maya, body })).body.code).toBe('lastAdmin');
+  }
+  expect((await maya.attempt(accountAdminRoutes.revoke, { params: maya })).body.code).toBe('lastAdmin');
+});
+
+test('an unknown address costs the same queries and the same hash as a wrong password', async () => {
+  const server = await testServer();
+  const [ana, sam] = [await server.person('Ana Ribeiro'), await server.person('Sam Idowu', { status: 'disabled' })];
+  await server.advance();
+  const queries = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
+  onTestFinished(() => queries.mockRestore());
+  async function workFor(email) {
+    [queries, verify].forEach((spy) => spy.mockClear());
+    const { body } = await login(server, email, 'not the password', onDevice('Stranger'));
+    const ofSignIn = /"(users|passwords|knownDevices|signInFailures|auditEvents)"/;
+    return {
+      body,
+      queries: queries.mock.calls.map(([{ sql }]) => sql).filter((sql) => ofSignIn.test(sql)),
+      hashCosts: verify.mock.calls.map(([hash]) => hash.split('$').slice(1, 4).join(' ')),
+    };
+  }
+  const known = await workFor(ana.email);
+  expect(known.hashCosts).toEqual(['argon2id v=19 m=19456,t=2,p=1']);
+  expect(known.queries.length).toBeGreaterThan(4);
+  expect(await workFor('nobody@example.test')).toEqual(known);
+  expect(await workFor(sam.email)).toEqual(known);
 });
 
 test('refresh tokens rotate, and two tabs refreshing at once both stay signed in', async () => {
@@ -61,9 +93,8 @@ test('refresh tokens rotate, and two tabs refreshing at once both stay signed in
 
 test('a browser gets its refresh token only as an HttpOnly cookie, and signing out ends it', async () => {
   const server = await testServer();
-  const { body, headers } = await login(server, (await server.person('Ana Ribeiro')).email, PASSWORD, {
-    client: 'web',
-  });
+  const credentials = { email: (await server.person('Ana Ribeiro')).email, password: PASSWORD, client: 'web' };
+  const { body, headers } = await server.anonymous.attempt(authRoutes.login, { body: credentials });
   const cookie = headers.getSetCookie().find((it) => it.startsWith('muster_refresh'));
   expect([body.refreshToken, cookie]).toEqual([undefined, expect.stringMatching(/HttpOnly; SameSite=Strict/)]);
   await server.anonymous.call(authRoutes.logout, { body: {}, headers: { cookie: cookie.split(';')[0] } });

@@ -16,7 +16,7 @@ import { createGroup } from '../support/groups';
 import { mailbox } from '../support/mailbox';
 import { startMixedWrites } from '../support/mixedWrites';
 import { createDatabase, startPostgres } from '../support/postgres';
-import { end, serveProcess } from '../support/processes';
+import { end } from '../support/processes';
 import { startS3 } from '../support/s3';
 
 const say = (live, group, body) => live.send(chatCommands.send, { conversationId: group.id, clientId: body, body });

@@ -8,6 +8,8 @@ const patient = {
   hookTimeout: 60_000,
   expect: { requireAssertions: true, poll: { timeout: 10_000, interval: 20 } },
 };
+// Loading the server takes longer than most files' tests, so a worker keeps it between files.
+const onServer = { ...patient, isolate: false, unstubEnvs: true };
 const postgres = { globalSetup: 'server/tests/support/postgres.ts' };
 
 export default defineConfig({
@@ -15,13 +17,13 @@ export default defineConfig({
     projects: [
       {
         test: {
-          ...patient,
+          ...onServer,
           name: 'unit',
           include: ['contract/tests/**/*.test.ts', SERVER_TESTS],
           exclude: [SERVICE_TESTS],
         },
       },
-      { test: { ...patient, ...postgres, name: 'postgres', include: [SERVER_TESTS], exclude: [SERVICE_TESTS] } },
+      { test: { ...onServer, ...postgres, name: 'postgres', include: [SERVER_TESTS], exclude: [SERVICE_TESTS] } },
       { test: { ...patient, ...postgres, name: 'services', include: [SERVICE_TESTS] } },
       // Real media and a busy machine can outlast a wait. The report marks a journey that needed its second try.
       {

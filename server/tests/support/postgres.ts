@@ -4,14 +4,20 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync }
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { pino } from 'pino';
+import { allMigrations } from '../../src/context';
+import { migrate } from '../../src/platform/database/migrations';
+import { openPostgres } from '../../src/platform/database/postgres';
 import { freePort } from './ports';
 
+/** A template with every table made, since copying it is quicker than migrating. */
+export const MIGRATED = 'migrated';
 const DEBIAN_HOME = '/usr/lib/postgresql';
 const program = (name) =>
   existsSync(DEBIAN_HOME) ? join(DEBIAN_HOME, readdirSync(DEBIAN_HOME).sort().at(-1), 'bin', name) : name;
 
 /** A private PostgreSQL on loopback. Its locale is not C, so a query that depends on one shows up. */
-export async function startPostgres(settings = { fsync: 'off' }) {
+export async function startPostgres(settings = { fsync: 'off', full_page_writes: 'off' }) {
   const folder = mkdtempSync(join(tmpdir(), 'muster-postgres-'));
   // PostgreSQL refuses to run as root.
   const [uid, gid] =
@@ -56,18 +62,22 @@ export async function startPostgres(settings = { fsync: 'off' }) {
   };
 }
 
-/** Returns the URL of a new, empty database. */
-export async function createDatabase(serverUrl) {
-  const name = `muster_${randomUUID().replaceAll('-', '')}`;
+/** Returns the URL of a new database, which is empty unless it copies a template. */
+export async function createDatabase(
+  serverUrl,
+  { name = `muster_${randomUUID().replaceAll('-', '')}`, template = 'template1' } = {},
+) {
   const client = new pg.Client(serverUrl);
   await client.connect();
-  await client.query(`create database ${name}`);
+  await client.query(`create database ${name} template ${template}`);
   await client.end();
   return new URL(name, serverUrl).href;
 }
 
 export default async function setup(project) {
   const postgres = await startPostgres();
+  const template = await openPostgres(await createDatabase(postgres.url, { name: MIGRATED }), pino());
+  await migrate(template, allMigrations).finally(template.close);
   project.provide('postgresUrl', postgres.url);
   return postgres.stop;
 }

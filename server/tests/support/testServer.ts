@@ -8,7 +8,7 @@ import { createPeople } from '../../src/directory';
 import { readConfig } from '../../src/platform/config';
 import { startServer } from '../../src/server';
 import { apiClient } from './apiClient';
-import { createDatabase } from './postgres';
+import { createDatabase, MIGRATED } from './postgres';
 
 export const PASSWORD = 'lantern orbit pickle meadow';
 let passwordHash;
@@ -20,11 +20,11 @@ export function scratchFolder() {
 }
 
 /** Settings for an empty store, on PostgreSQL when the suite runs there. */
-export async function emptyStore() {
+export async function emptyStore(template = undefined) {
   const postgresUrl = inject('postgresUrl');
   return {
     MUSTER_DATA_DIR: scratchFolder(),
-    MUSTER_DATABASE_URL: postgresUrl && (await createDatabase(postgresUrl)),
+    MUSTER_DATABASE_URL: postgresUrl && (await createDatabase(postgresUrl, { template })),
     MUSTER_PORT: '0',
     MUSTER_LOG_LEVEL: 'error',
     MUSTER_RATE_FACTOR: '100',
@@ -33,7 +33,7 @@ export async function emptyStore() {
 
 /** A real server on loopback with a clock that the test can move. It stops when the test ends. */
 export async function testServer({ env = {}, webFolder = undefined, startAt = undefined } = {}) {
-  const settings = { ...(await emptyStore()), ...env };
+  const settings = { ...(await emptyStore(MIGRATED)), ...env };
   let offset = startAt ? Date.parse(startAt) - Date.now() : 0;
   const now = () => Date.now() + offset;
   const start = () => startServer(readConfig(settings), { now, webFolder });

@@ -1,12 +1,24 @@
-import { chatRoutes, DAY, HOUR, notificationRoutes, taskRoutes } from '@muster/contract';
+import { chatRoutes, DAY, HOUR, MINUTE, notificationRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { say } from '../server/tests/chat/support';
 import { createGroup } from '../server/tests/support/groups';
+import { mailbox } from '../server/tests/support/mailbox';
 import { create, edit, read, tasksOf } from '../server/tests/tasks/support';
-import { checkpoint, control, field, press, see, seeNo, signedInPage, text, webServer } from './support/browser';
+import {
+  checkpoint,
+  control,
+  field,
+  press,
+  see,
+  seeNo,
+  signedInPage,
+  snapshot,
+  text,
+  webServer,
+} from './support/browser';
 
-async function depot() {
-  const server = await webServer();
+async function depot(options = {}) {
+  const server = await webServer(options);
   const [maya, ana] = [await server.person('Maya Okafor'), await server.person('Ana Ribeiro')];
   return { server, maya, ana, group: await createGroup(maya, [ana]) };
 }
@@ -76,9 +88,6 @@ test('a repeating task for everyone is written, kept as a template, and done par
 
   const anas = await signedInPage(server, ana, 'phone', `/tasks/${task.id}`);
   await press(anas, 'Watch the video', 'checkbox');
-  await press(anas, 'Snooze reminder');
-  await press(anas, 'In 1 hour', 'menuitem');
-  await see(anas, /^Next reminder/);
   await checkpoint(anas, 'task-everyone');
   await attach(anas, 'certificate.txt');
   await field(anas, 'Add a comment').pressSequentially('Thanks @may');
@@ -90,22 +99,47 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await see(mayas, 'certificate.txt');
   expect(await control(mayas, 'Watch the video', 'checkbox').isChecked()).toBe(false);
   expect((await maya.all(notificationRoutes.list)).map(({ kind }) => kind)).toContain('mention');
-  await checkpoint(mayas, 'task-everyone');
-  await option(mayas, 'Close for everyone');
-  await expect.poll(() => tasksOf(ana)).toMatchObject([{ seriesId: task.seriesId, myStatus: 'open' }]);
+  await press(mayas, 'Remove plan.txt');
+  await press(mayas, 'Remove');
+  await seeNo(anas, 'plan.txt');
 
+  await press(mayas, 'Edit task');
+  await field(mayas, 'Title').fill('Weekly fire-safety refresher');
+  await press(mayas, 'This and future ones', 'tab');
+  await press(mayas, 'Save');
+  await press(mayas, 'Excuse Maya Okafor');
+  await see(anas, '1 of 1 done');
+  await press(mayas, /^Weekly fire-safety refresher/);
+  await see(mayas, '0 of 2 done');
+  await option(mayas, 'Stop repeating');
+  await option(mayas, 'Close for everyone');
+  await see(mayas, 'Reopen for everyone');
+  await expect.poll(() => tasksOf(ana)).toEqual([]);
+
+  await press(mayas, 'New task');
+  await press(mayas, 'Use a template');
+  await press(mayas, /^Edit template/);
+  await field(mayas, 'Step 2').last().fill('Walk to your exit');
+  await press(mayas, 'Save template');
+  await seeNo(mayas, 'Edit template');
   await anas.goto('/app/tasks/new');
   await press(anas, 'Use a template');
   await checkpoint(anas, 'task-templates');
   await press(anas, /^Complete fire-safety refresher/);
-  expect(await field(anas, 'Step 1').inputValue()).toBe('Watch the video');
-  await checkpoint(anas, 'task-editor');
+  await expect.poll(() => field(anas, 'Step 2').inputValue()).toBe('Walk to your exit');
 });
 
 test('quick add assigns from one line, the task is handed back, and deleting it can be undone', async () => {
   const { server, maya, ana } = await depot();
+  await server.person('Ana Dobson');
   const mayas = await signedInPage(server, maya, 'phone', '/tasks');
-  await field(mayas, 'Add a task').fill('Order gloves Friday 3pm @ana !high');
+  await field(mayas, 'Add a task').fill('@ana do the rota');
+  await control(mayas, 'Who is @ana?').waitFor();
+  await press(mayas, 'Ana Dobson');
+  await field(mayas, 'Add a task').fill('Read the notice @north depot');
+  await press(mayas, 'Everyone does it');
+  await control(mayas, 'Everyone in North Depot').waitFor();
+  await field(mayas, 'Add a task').fill('Order gloves Friday 3pm @ana ribeiro !high');
   await control(mayas, /15:00$/).waitFor();
   await control(mayas, 'Ana Ribeiro').waitFor();
   await checkpoint(mayas, 'task-quick-add');
@@ -127,36 +161,99 @@ test('quick add assigns from one line, the task is handed back, and deleting it 
   await expect.poll(() => tasksOf(maya)).toEqual([]);
   await press(mayas, 'Undo');
   await expect.poll(() => tasksOf(maya)).toMatchObject([{ id: task.id }]);
-  await mayas.goto(`/app/tasks/new?assigneeUserId=${ana.id}`);
-  await control(mayas, 'Assign to: Ana Ribeiro').waitFor();
+  await anas.goto(`/app/directory/${maya.id}`);
+  await press(anas, 'Assign task');
+  await control(anas, 'Assign to: Maya Okafor').waitFor();
 });
 
-test('a message becomes a group task, whose card in the chat is claimed and stays live', async () => {
+test("a message becomes a group task, which is claimed, released, and given out by the group's admin", async () => {
   const { server, maya, ana, group } = await depot();
-  await say(await ana.connect(), group, 'The bay lights are out');
+  await say(await maya.connect(), group, 'The bay lights are out\nSpare bulbs are in the cage');
   const path = `/chats/${group.id}`;
-  const [mayas, anas] = await Promise.all([
-    signedInPage(server, maya, 'desktop', path),
-    signedInPage(server, ana, 'phone', path),
+  const [anas, mayas] = await Promise.all([
+    signedInPage(server, ana, 'desktop', path),
+    signedInPage(server, maya, 'phone', path),
   ]);
-  await text(mayas, 'The bay lights are out').last().click({ button: 'right' });
-  await press(mayas, /task/i, 'menuitem');
-  await control(mayas, 'Assign to: North Depot').waitFor();
-  await press(mayas, 'Create task');
-  await see(anas, 'Unclaimed');
-  await checkpoint(anas, 'task-chat-card');
-  await press(anas, 'Claim');
-  await see(mayas, 'Ana Ribeiro (North Depot)');
-  await press(mayas, 'See the message');
-  await mayas.waitForURL(/messageId=/);
-  await press(anas, 'Mark done');
-  await see(mayas, 'Done');
+  await text(anas, /^The bay lights are out/)
+    .last()
+    .click({ button: 'right' });
+  await press(anas, 'Make a task', 'menuitem');
+  await control(anas, 'Assign to: North Depot').waitFor();
+  await press(anas, 'Create task');
+  await see(mayas, 'Unclaimed');
+  await checkpoint(mayas, 'task-chat-card');
+  await press(mayas, 'Claim');
+  await see(anas, 'Maya Okafor (North Depot)');
+  await press(mayas, /^The bay lights are out.*Open/);
+  await press(mayas, 'Release');
+  await see(anas, 'Anyone in North Depot');
 
-  const [task] = await tasksOf(maya, { filter: 'team', status: 'done' });
-  await anas.goto(`/app/tasks/${task.id}`);
-  await see(anas, 'Reopen');
-  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
-  await see(anas, 'Not available');
+  await press(mayas, 'Edit task');
+  await press(mayas, /^Give to/);
+  await press(mayas, /^Ana Ribeiro/);
+  await press(mayas, /^Due: /);
+  await press(mayas, 'Tomorrow');
+  await snapshot(mayas, 'task-editor-admin');
+  expect(await field(mayas, 'Title').count()).toBe(0);
+  await press(mayas, 'Save');
+  await see(anas, 'Ana Ribeiro (North Depot)');
+  await see(anas, /^Maya Okafor changed the assignee .*, set the due date to Tomorrow/);
+
+  await option(anas, 'Duplicate');
+  await field(anas, 'Title').fill('The yard lights are out');
+  await press(anas, 'Create task');
+  await expect
+    .poll(() => tasksOf(ana))
+    .toMatchObject([
+      { title: 'The bay lights are out', source: { conversationId: group.id } },
+      { title: 'The yard lights are out', description: expect.stringContaining('Spare bulbs'), dueAt: null },
+    ]);
+  await press(anas, /^The bay lights are out/);
+  await press(anas, 'See the message');
+  await anas.waitForURL(/messageId=/);
+  await control(anas, 'Mark done').nth(1).waitFor();
+  await control(anas, 'Mark done').first().click();
+  await see(mayas, /^Done · /);
+
+  await maya.call(chatRoutes.setRole, { params: { id: group.id, userId: ana.id }, body: { role: 'admin' } });
+  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: maya.id } });
+  await see(mayas, 'Not available');
+});
+
+test('a reminder arrives and is snoozed, and an unseen overdue notice is mailed unless that is switched off', async () => {
+  const box = await mailbox();
+  const { server, maya, ana } = await depot({ env: box.env });
+  const [mayas, anas] = await Promise.all([
+    signedInPage(server, maya, 'desktop', '/settings'),
+    signedInPage(server, ana, 'phone', '/tasks'),
+  ]);
+  await press(mayas, /^E-mail what I miss/, 'switch');
+  await expect.poll(() => maya.call(notificationRoutes.switches)).toMatchObject({ mail: false });
+  const dueAt = new Date(server.now() + 62 * MINUTE).toISOString();
+  await create(maya, { title: 'Lock the gate', assigneeUserId: ana.id, dueAt });
+  await see(anas, 'Lock the gate');
+  await server.advance(3 * MINUTE);
+  await see(anas, 'Reminder: Lock the gate');
+  await snapshot(anas, 'task-reminder');
+  await press(anas, 'Open');
+  await press(anas, 'Snooze reminder');
+  await press(anas, 'In 15 minutes', 'menuitem');
+  await see(anas, /^Next reminder/);
+  await expect.poll(() => ana.call(notificationRoutes.unread)).toMatchObject({ count: 0 });
+  await press(anas, 'Back');
+  await press(anas, /^Notifications/);
+  await server.advance(15 * MINUTE);
+  await see(anas, 'Task reminder');
+  await server.advance(45 * MINUTE);
+  await see(anas, 'A task is overdue');
+  await snapshot(anas, 'task-notices');
+  await server.advance(11 * MINUTE);
+  await expect.poll(() => box.messages).toMatchObject([{ to: ana.email, subject: 'A task is overdue' }]);
+  await press(mayas, /^Chats/, 'link');
+  await press(mayas, /^Notifications/);
+  await press(mayas, /^A task is overdue/);
+  await see(mayas, 'Mark done');
+  expect(box.messages).toHaveLength(1);
 });
 
 test('offline changes show at once and merge; a clash is chosen, and a refusal keeps its text', async () => {
@@ -208,6 +305,44 @@ test('offline changes show at once and merge; a clash is chosen, and a refusal k
   await press(anas, 'Discard');
   await seeNo(anas, /not saved/);
   expect(await tasksOf(ana)).toMatchObject([{ title: 'Buy batteries' }]);
+});
+
+test('an edit outlasts a dropped connection, "Keep theirs" keeps the rest of it, and a refused task is mended', async () => {
+  const { server, maya, ana, group } = await depot();
+  const task = await create(ana, { title: 'Count radios', assigneeGroupId: group.id, dueDate: '2099-03-01' });
+  const anas = await signedInPage(server, ana, 'phone', '/tasks');
+  await press(anas, /^Count radios/);
+  await press(anas, 'Edit task');
+  await field(anas, 'Description').fill('The spares too');
+  await anas.context().setOffline(true);
+  await see(anas, /^Offline/);
+  await press(anas, /^Due: /);
+  await press(anas, 'Today');
+  await press(anas, 'Save');
+  await see(anas, 'Waiting to send');
+  await edit(maya, task, { dueDate: '2099-04-01' });
+  await anas.context().setOffline(false);
+  await see(anas, 'Someone else has changed the due date.');
+  await snapshot(anas, 'task-clash');
+  await press(anas, 'Keep theirs');
+  await expect.poll(() => read(maya, task)).toMatchObject({ description: 'The spares too', dueDate: '2099-04-01' });
+
+  await anas.context().setOffline(true);
+  await see(anas, /^Offline/);
+  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
+  await option(anas, 'Duplicate');
+  await field(anas, 'Title').fill('Count torches');
+  await press(anas, 'Create task');
+  await press(anas, 'Start');
+  await anas.context().setOffline(false);
+  await see(anas, 'The new task “Count torches” was not saved');
+  await snapshot(anas, 'task-refused');
+  await press(anas, 'Edit');
+  await press(anas, 'Assign to: North Depot');
+  await press(anas, 'Me');
+  await press(anas, 'Create task');
+  await expect.poll(() => tasksOf(ana)).toMatchObject([{ title: 'Count torches', description: 'The spares too' }]);
+  await seeNo(anas, /not saved/);
 });
 
 test('a day is the same date everywhere, a task turns overdue by itself, and one edit never lands in another', async () => {

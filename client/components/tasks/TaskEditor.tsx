@@ -1,13 +1,14 @@
-import { chatRoutes, directoryRoutes, MAX_TASK_TITLE_LENGTH } from '@muster/contract';
+import { chatRoutes, directoryRoutes, excerptOf, MAX_TASK_TITLE_LENGTH } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { Loaded, PageHeader, Screen, Spinner } from '@/components/ui';
 import { useTask } from '@/hooks/tasks/useTask';
 import { useAnswer } from '@/hooks/useAnswer';
 import { cachedChat, chatTitle } from '@/services/chat/chatCache';
+import { cachedItems } from '@/services/offline/cache';
 import { BLANK_DRAFT, draftOf, handedDraft, type TaskDraft } from '@/services/tasks/draft';
 import { TaskForm } from './TaskForm';
 
-type Opening = Partial<Record<'title' | 'messageId' | 'conversationId' | 'assigneeUserId' | 'draft', string>>;
+type Opening = Partial<Record<'messageId' | 'conversationId' | 'assigneeUserId' | 'draft', string>>;
 
 /** A message's first line is the title, and a message that says more is the description too. */
 function wordsFrom(text: string): Partial<TaskDraft> {
@@ -20,23 +21,26 @@ function wordsFrom(text: string): Partial<TaskDraft> {
 
 export function NewTask() {
   const opening = useLocalSearchParams<Opening>();
-  const { title = '', messageId, conversationId = '', assigneeUserId = '' } = opening;
+  const { messageId, conversationId = '', assigneeUserId = '' } = opening;
   const person = useAnswer(directoryRoutes.person, { params: { id: assigneeUserId } }, { enabled: !!assigneeUserId });
   const fetched = useAnswer(
     chatRoutes.get,
     { params: { id: conversationId } },
     { keep: true, enabled: !!conversationId },
   );
+  const loaded = messageId ? cachedItems(chatRoutes.messages).find(({ id }) => id === messageId) : undefined;
+  const asked = useAnswer(chatRoutes.message, { params: { id: messageId ?? '' } }, { enabled: !!messageId && !loaded });
+  const message = loaded ?? asked.data;
   const chat = fetched.data ?? cachedChat(conversationId);
   const group = chat?.kind === 'group' ? { id: chat.id, name: chatTitle(chat), mode: 'anyone' as const } : null;
   const start = (opening.draft && handedDraft.read()) || {
     ...BLANK_DRAFT,
-    ...wordsFrom(title),
+    ...wordsFrom(message ? message.body || excerptOf(message) : ''),
     assignee: { person: person.data, group },
   };
   return (
     <Screen header={<PageHeader title="New task" back="/tasks" besideList />}>
-      {person.isLoading || (fetched.isLoading && !chat) ? (
+      {person.isLoading || asked.isLoading || (fetched.isLoading && !chat) ? (
         <Spinner />
       ) : (
         <TaskForm key={JSON.stringify(opening)} start={start} messageId={messageId} isHandedOver={!!opening.draft} />

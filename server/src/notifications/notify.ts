@@ -1,16 +1,5 @@
 import { MINUTE, personStream, type Notification, type Removed } from '@muster/contract';
-import { sql } from 'kysely';
-import {
-  batchesOf,
-  canMail,
-  inBatches,
-  newId,
-  precompile,
-  publish,
-  publishToPeople,
-  schedule,
-  type Tx,
-} from '../platform';
+import { canMail, inBatches, newId, publish, publishToPeople, rowInserter, schedule, type Tx } from '../platform';
 import { presentNotification, whoSilenced } from './queries';
 import type { NotificationRow } from './tables';
 import { audienceMailJob, personalMailJob } from './unseenMail';
@@ -38,24 +27,11 @@ const commonColumns = (tx: Tx, content: Content): CommonColumns => ({
   mailAt: content.mailIfUnseen && canMail(tx) ? tx.now() + UNSEEN_AFTER_MS : null,
 });
 
-const insertOne = precompile((db, row: { [Column in keyof NotificationRow]: NotificationRow[Column] }) => {
-  const { id, userId, kind, targetType, targetId, containerId, title, body, link, read, createdAt, mailAt } = row;
-  return db
-    .insertInto('notifications')
-    .values({ id, userId, kind, targetType, targetId, containerId, title, body, link, read, createdAt, mailAt });
-});
+const insertNotifications = rowInserter('notifications');
 
-/** Stores the first row and has the database copy it, so that each further person costs two bound values. */
 async function insertFor({ db }: Tx, recipients: string[], common: CommonColumns): Promise<NotificationRow[]> {
-  const rows = recipients.map((userId) => ({ ...common, id: newId(), userId }));
-  const [first, ...others] = rows;
-  if (first) await insertOne(db, first);
-  const columns = sql.join(Object.keys(common).map((column) => sql.id(column)));
-  for (const batch of batchesOf(others)) {
-    await sql`insert into notifications (id, "userId", ${columns})
-      select column1, column2, ${columns} from notifications, (values ${sql.join(batch.map(({ id, userId }) => sql`(${id}, ${userId})`))}) as copies
-      where id = ${first!.id}`.execute(db);
-  }
+  const rows = recipients.map((userId) => ({ id: newId(), userId, ...common }));
+  await insertNotifications(db, rows);
   return rows;
 }
 

@@ -1,6 +1,6 @@
 import { isUnfinished } from '@muster/contract';
 import { sql } from 'kysely';
-import { batchesOf, precompile, type Scope, type Tx } from '../platform';
+import { batchesOf, rowInserter, type Scope, type Tx } from '../platform';
 import { activeMembersOf } from './access';
 import type { Shelf, TaskPartRow, TaskRow } from './tables';
 
@@ -117,24 +117,7 @@ async function withDerivedStatus(tx: Tx, task: TaskRow): Promise<TaskRow> {
   return { ...task, status: 'done', shelf: 'done', completedAt };
 }
 
-const insertPart = precompile((db, part: { [Column in keyof TaskPartRow]: TaskPartRow[Column] }) =>
-  db.insertInto('taskParts').values({
-    taskId: part.taskId,
-    holderId: part.holderId,
-    groupId: part.groupId,
-    standing: part.standing,
-    status: part.status,
-    shelf: part.shelf,
-    dueAt: part.dueAt,
-    dueDate: part.dueDate,
-    completedAt: part.completedAt,
-    title: part.title,
-    priority: part.priority,
-    createdAt: part.createdAt,
-    ticks: part.ticks,
-    stamps: part.stamps,
-  }),
-);
+const insertParts = rowInserter('taskParts');
 
 /** Brings a task's parts in line with it, and returns the task with what follows from them. */
 export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow): Promise<TaskRow> {
@@ -142,7 +125,7 @@ export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow)
   if (before && !sameHolders) await tx.db.deleteFrom('taskParts').where('taskId', '=', after.id).execute();
 
   if (after.groupMode !== 'everyone') {
-    if (!sameHolders) await insertPart(tx.db, { ...newPart(after), holderId: holderOf(after), ...mirrored(after) });
+    if (!sameHolders) await insertParts(tx.db, [{ ...newPart(after), holderId: holderOf(after), ...mirrored(after) }]);
     else await updateParts(tx, after.id).set(mirrored(after)).where('standing', '=', 'counted').execute();
     return before?.groupMode === 'everyone' ? { ...after, partsDone: 0, partsTotal: 0 } : after;
   }

@@ -1,5 +1,5 @@
 import { conversationStream, personStream, SECOND, type ChangeOrigin, type FieldChange } from '@muster/contract';
-import { defineHook, newId, precompile, publishPerViewer, schedule } from '../platform';
+import { defineHook, newId, publishPerViewer, rowInserter, schedule } from '../platform';
 import type { Actor, Job, Tx } from '../platform';
 import { lockTask, rolesIn, type SeenTask } from './access';
 import { reminderTime } from './calendar';
@@ -33,14 +33,12 @@ export const progressJob: Job<string> = {
   run: async (tx, taskId) => announce(tx, await lockTask(tx, taskId)),
 };
 
-let insertRow: ((db: Tx['db'], row: Record<string, string | number | null>) => Promise<unknown>) | undefined;
+const insertTasks = rowInserter('tasks');
+const insertEntries = rowInserter('taskEntries');
 
 export async function insertTask(tx: Tx, actor: Actor | null, draft: TaskRow): Promise<TaskRow> {
   const task = await alignParts(tx, null, { ...draft, remindAt: reminderTime(draft, draft.reminderMinutes) });
-  insertRow ??= precompile((db, row) =>
-    db.insertInto('tasks').values(Object.fromEntries(Object.keys(task).map((key) => [key, row[key]])) as never),
-  );
-  await insertRow(tx.db, { ...task });
+  await insertTasks(tx.db, [task]);
   await announce(tx, task);
   await tellAssignees(tx, actor, task);
   await taskSaved.fire(tx, { before: null, after: task });
@@ -109,7 +107,7 @@ export async function saveTask(tx: Tx, before: TaskRow, changes: Partial<SeenTas
       createdAt: timeOfChange(tx, origin, after.createdAt),
       ...change.entry,
     };
-    await tx.db.insertInto('taskEntries').values(entry).execute();
+    await insertEntries(tx.db, [entry]);
   }
 
   if (change.partOf && aspects.length === 0 && after.partsTotal > MAX_PARTS_SENT_AT_ONCE) {

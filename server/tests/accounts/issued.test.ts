@@ -11,7 +11,8 @@ const inDays = (server, days) => new Date(server.now() + days * DAY).toISOString
 /** Someone's credential state, by which the console's filter must find them too. */
 async function stateOf(maya, params) {
   const standing = (await maya.call(admin.get, { params })).credentialState;
-  expect((await maya.all(consoleRoutes.people, { query: { standing } })).map(({ id }) => id)).toContain(params.id);
+  const query = standing === 'active' ? { status: standing } : { standing };
+  expect((await maya.all(consoleRoutes.people, { query })).map(({ id }) => id)).toContain(params.id);
   return standing;
 }
 

@@ -1,12 +1,21 @@
 import { accountAdminRoutes, authRoutes, HOUR, MINUTE } from '@muster/contract';
 import { verify } from '@node-rs/argon2';
-import { DefaultQueryExecutor } from 'kysely';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { setupLink } from '../../src/accounts';
 import { PASSWORD, testServer } from '../support/testServer';
 import { login, onDevice } from './support';
 
 vi.mock('@node-rs/argon2', { spy: true });
+
+const statements = vi.hoisted(() => []);
+vi.mock('../../src/platform/database/kyselyOver', async (load) => {
+  const real = await load();
+  const noting = (run) => (statement, onRows) => (statements.push(statement.sql), run(statement, onRows));
+  return {
+    ...real,
+    kyselyOver: (it) => real.kyselyOver({ ...it, run: noting(it.run), runAhead: noting(it.runAhead) }),
+  };
+});
 
 test('the set-up link works once', async () => {
   const server = await testServer();
@@ -60,15 +69,14 @@ test('an unknown address costs the same queries and the same hash as a wrong pas
   const server = await testServer();
   const [ana, sam] = [await server.person('Ana Ribeiro'), await server.person('Sam Idowu', { status: 'disabled' })];
   await server.advance();
-  const queries = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
-  onTestFinished(() => queries.mockRestore());
   async function workFor(email) {
-    [queries, verify].forEach((spy) => spy.mockClear());
+    statements.length = 0;
+    verify.mockClear();
     const { body } = await login(server, email, 'not the password', onDevice('Stranger'));
     const ofSignIn = /"(users|passwords|knownDevices|signInFailures|auditEvents)"/;
     return {
       body,
-      queries: queries.mock.calls.map(([{ sql }]) => sql).filter((sql) => ofSignIn.test(sql)),
+      queries: statements.filter((sql) => ofSignIn.test(sql)),
       hashCosts: verify.mock.calls.map(([hash]) => hash.split('$').slice(1, 4).join(' ')),
     };
   }

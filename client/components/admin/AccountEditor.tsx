@@ -9,6 +9,7 @@ import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { saveAccount } from '@/services/directory/saveAccount';
 import { toast } from '@/services/toast';
+import { DepartmentField, EmployeeIdField } from './fields';
 
 export function AccountEditor({ account, onSaved }: { account: Account; onSaved(): void }) {
   const { name, email, title, department, company, isExternal, roles, sponsor } = account;
@@ -51,13 +52,8 @@ export function AccountEditor({ account, onSaved }: { account: Account; onSaved(
       <TextField label="Name" {...form.field('name')} />
       <EmailField autoComplete="off" {...form.field('email')} />
       <TextField label="Job title" {...form.field('title')} />
-      <TextField label="Department" {...form.field('department')} />
-      <TextField
-        label="Employee ID"
-        hint="An import finds the person by this, even if their address changes."
-        autoCapitalize="none"
-        {...form.field('employeeId')}
-      />
+      <DepartmentField {...form.field('department')} />
+      <EmployeeIdField {...form.field('employeeId')} />
       <SwitchRow
         label="External"
         detail="A contractor or partner"

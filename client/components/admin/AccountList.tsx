@@ -10,8 +10,7 @@ import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useHasRole } from '@/hooks/useMe';
 import { useWide } from '@/hooks/useWide';
-import { api } from '@/services/api';
-import { saveText } from '@/services/files/transfer';
+import { saveCsv } from '@/services/files/csv';
 import { countOf } from '@/utils/text';
 import { AccountRow, ColumnHeadings, TickBox } from './AccountRow';
 import { BulkActions } from './BulkActions';
@@ -19,11 +18,7 @@ import { PeopleFilters } from './PeopleFilters';
 
 function HeaderButtons({ filter }: { filter: PeopleFilter }) {
   const add = () => router.push('/admin/people/new');
-  const download = useAction(async () => {
-    const csv = await api(consoleRoutes.exportPeople, { query: filter }, { responseType: 'text', timeout: 0 });
-    // Decoding dropped the mark by which Excel knows UTF-8.
-    await saveText('people.csv', `\ufeff${String(csv).replace(/^\ufeff/, '')}`);
-  });
+  const download = useAction(() => saveCsv(consoleRoutes.exportPeople, { query: filter }, 'people.csv'));
   return useWide() ? (
     <View className="flex-row gap-2 pr-4">
       <Button kind="secondary" label="Export CSV" busy={download.isPending} onPress={download.run} />

@@ -1,10 +1,10 @@
-import { usePathname } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Icon, Row, Screen, SectionLabel, type IconName } from '@/components/ui';
 import { useHasRole } from '@/hooks/useMe';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
+import { usePath } from '@/stores/path';
 
 type Page = { path: string; title: string; icon: IconName };
 
@@ -26,7 +26,7 @@ const ADMIN_PAGES: Record<string, Page[]> = {
 
 export function AdminMenu() {
   const { open, isOpen } = useOpen();
-  const [wide, pathname] = [useWide(), usePathname()];
+  const [wide, isAtRoot] = [useWide(), usePath(({ path }) => path === '/admin')];
   const sections = useHasRole('directoryAdmin') ? ADMIN_PAGES : { Directory: [PEOPLE] };
   return (
     <Screen list header={<TabHeader title="Admin" />}>
@@ -39,7 +39,7 @@ export function AdminMenu() {
                 key={path}
                 title={title}
                 leading={<Icon name={icon} colour="link" />}
-                current={isOpen(path) || (path === '/admin/overview' && wide && pathname === '/admin')}
+                current={isOpen(path) || (path === '/admin/overview' && wide && isAtRoot)}
                 onPress={() => open(path)}
               />
             ))}

@@ -2,12 +2,13 @@ import { consoleRoutes, MAX_PEOPLE_PER_CHANGE, ROLES, type PeopleChange, type Ro
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ROLE_WORDING } from '@/components/directory/roles';
-import { Button, Chip, Notice, ProgressBar, Sheet, Text, TextField } from '@/components/ui';
+import { Button, Chip, Notice, ProgressBar, Sheet, Text } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
 import { refetchPeople } from '@/services/directory/refetchPeople';
 import { toast } from '@/services/toast';
 import { countOf } from '@/utils/text';
+import { DepartmentField } from './fields';
 
 const MAX_SKIPPED_SHOWN = 20;
 
@@ -75,12 +76,7 @@ export function BulkChangeSheet({ action, userIds, onDone, onClose }: Props) {
     <Sheet title={label} onClose={() => form.isPending || onClose()}>
       {WORDING[action].note && <Text tone="muted">{WORDING[action].note}</Text>}
       {action === 'move' && (
-        <TextField
-          autoFocus
-          label="Department"
-          hint="Leave it empty for no department."
-          {...form.field('department')}
-        />
+        <DepartmentField autoFocus hint="Leave it empty for no department." {...form.field('department')} />
       )}
       {(action === 'grant' || action === 'revoke') && (
         <View>

@@ -30,8 +30,12 @@ export function ImportLines({ preview, fileName, onReviewed }: Props) {
   const counts = { ...preview, problems: preview.problems.length };
   const kind = [chosen, ...MOST_PRESSING_FIRST].find((it) => it && counts[it]) ?? 'unchanged';
 
+  const reviews = new Map(preview.reviews.map((review) => [review.line, review]));
+  // Only the first problems are shown, and a review cannot be done from the download.
+  const problems = [...preview.problems].sort((a, b) => Number(reviews.has(b.line)) - Number(reviews.has(a.line)));
+
   function reviewButton({ line }: LineProblem) {
-    const review = preview.reviews.find((it) => it.line === line);
+    const review = reviews.get(line);
     return review && <Button kind="secondary" label="Review" onPress={() => setReviewed(review)} />;
   }
 
@@ -54,7 +58,7 @@ export function ImportLines({ preview, fileName, onReviewed }: Props) {
         )}
       </View>
       {kind === 'problems' ? (
-        <LineProblems problems={preview.problems} fileName={fileName} actionFor={reviewButton} />
+        <LineProblems problems={problems} fileName={fileName} actionFor={reviewButton} />
       ) : (
         <View>
           {preview.lines[kind].map(({ line, name, email, notes }) => (

@@ -22,6 +22,7 @@ import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
 import { api } from '@/services/api';
 import { addDays, dayOf } from '@/utils/dates';
+import { DepartmentField, EmployeeIdField } from './fields';
 import { TemporaryPasswordCard } from './TemporaryPasswordCard';
 
 const newAccountSchema = accountAdminRoutes.create.body.extend({
@@ -35,12 +36,14 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
   const usualEnd = addDays(dayOf(useNow()), TERM_DAYS);
   const form = useForm({
     initial: {
-      ...{ id: useNewId(), name: '', email: '', title: '', department: '' },
+      ...{ id: useNewId(), name: '', email: '', title: '', department: '', employeeId: '' },
       ...{ isExternal: false, company: '', sponsorId: useMe() as PersonRef, expiresAt: usualEnd },
     },
     schema: newAccountSchema,
-    toInput: ({ company, sponsorId, expiresAt, ...person }) =>
-      person.isExternal ? { ...person, company, sponsorId: sponsorId.id, expiresAt: endOfDay(expiresAt) } : person,
+    toInput: ({ company, sponsorId, expiresAt, employeeId, ...person }) =>
+      person.isExternal
+        ? { ...person, company, sponsorId: sponsorId.id, expiresAt: endOfDay(expiresAt) }
+        : { ...person, employeeId },
     async onSubmit(body) {
       const created = await api(invites ? accountAdminRoutes.createInvited : accountAdminRoutes.create, { body });
       void refetchAdminData();
@@ -69,7 +72,8 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
       <TextField label="Name" {...form.field('name')} />
       <EmailField autoComplete="off" {...form.field('email')} />
       <TextField label="Job title" {...form.field('title')} />
-      <TextField label="Department" {...form.field('department')} />
+      <DepartmentField {...form.field('department')} />
+      {!values.isExternal && <EmployeeIdField {...form.field('employeeId')} />}
       <SwitchRow
         label="External"
         detail="A contractor or partner"

@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { serverAddress } from '@/services/api/serverAddress';
 import { currentAccessToken, obtainAccessToken } from '@/services/session/session';
+import { useSession } from '@/stores/session';
 import type { PickedFile } from './pick';
 
 /** React Native's FormData streams a part of this shape from disk. */
@@ -12,7 +13,18 @@ export const imageSource = (url: string): { uri: string; headers?: Record<string
   headers: { authorization: `Bearer ${currentAccessToken()}` },
 });
 
-const scratchFile = (name: string) => new File(Paths.cache, name.replace(/[/\\]/g, '_'));
+const scratchFolder = () => new Directory(Paths.cache, 'handed-over');
+
+function scratchFile(name: string) {
+  const folder = scratchFolder();
+  folder.create({ idempotent: true });
+  return new File(folder, name.replace(/[/\\]/g, '_'));
+}
+
+// The share sheet may read a file long after it has closed, so the copies stay until their owner signs out.
+useSession.subscribe(({ user }, before) => {
+  if (before.user && !user && scratchFolder().exists) scratchFolder().delete();
+});
 
 /** Hands a stored file to the system: the share sheet on a phone, a download in a browser. */
 export async function openAttachment({ url, name }: { url: string; name: string }): Promise<void> {

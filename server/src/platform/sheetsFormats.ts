@@ -52,7 +52,10 @@ async function workbookGrids(bytes: Buffer): Promise<Grid[]> {
     import('read-excel-file/universal'),
   ]);
   const unreadable = () =>
-    invalid('This file is a zip archive or a damaged workbook. Save the list as XLSX or CSV.', 'file');
+    invalid(
+      'This file is a zip archive, an ODS or XLSB file, or a damaged workbook. Save the list as XLSX or CSV.',
+      'file',
+    );
   let unzippedBytes = 0;
   try {
     unzipSync(bytes, { filter: ({ originalSize }) => ((unzippedBytes += originalSize), false) });
@@ -61,7 +64,10 @@ async function workbookGrids(bytes: Buffer): Promise<Grid[]> {
   }
   if (unzippedBytes > MAX_FILE_BYTES) throw tooLarge('This workbook is over 50 MB once unzipped. Save it as CSV.');
   const sheets = await readWorkbook(new Blob([new Uint8Array(bytes)])).catch(() => Promise.reject(unreadable()));
-  return sheets.map(({ data }) => ({ scan: (visit) => data.every((row, at) => visit(row.map(cellText), at + 1)) }));
+  // A sheet that holds only a chart has no data.
+  return sheets.map(({ data = [] }) => ({
+    scan: (visit) => data.every((row, at) => visit(row.map(cellText), at + 1)),
+  }));
 }
 
 export const isZipped = (bytes: Buffer) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';

@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES } from '@muster/contract';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -165,6 +165,13 @@ test('lines keep their numbers past values that span lines, and an unquoted sepa
     rows: [{ line: 2 }, { line: 5, cells: { email: 'c', name: '007' } }],
     problems: [{ line: 4, message: expect.stringMatching(/more cells than headings/) }],
   });
+});
+
+test('a sheet that holds only a chart is passed over', async () => {
+  const parts = unzipSync(await workbook([['chart']], [['email'], ['a']]));
+  const links = 'xl/_rels/workbook.xml.rels';
+  parts[links] = strToU8(strFromU8(parts[links]).replace('relationships/worksheet', 'relationships/chartsheet'));
+  expect((await read(zipSync(parts))).rows).toMatchObject([{ cells: { email: 'a' } }]);
 });
 
 test("a workbook's dates become ISO text", async () => {

@@ -98,6 +98,23 @@ test('an answer works once, in time, only for the client that started it, and af
   expect((await finish(late)).body.code).toBe('ssoStale');
 });
 
+test('an ID token with a bad signature is refused', async () => {
+  const { server, provider, signIn } = await withProvider({ ana: { employee_id: 'E1' } });
+  const ana = await server.person('Ana Ribeiro', { employeeId: 'E1' });
+  expect((await signIn('ana')).user.id).toBe(ana.id);
+  provider.publishAnotherKey();
+  expect((await signIn('ana')).code).toBe('ssoDown');
+});
+
+test('the provider must have checked the person recently', async () => {
+  const { server, signIn } = await withProvider({ ana: { employee_id: 'E1' } });
+  await server.person('Ana Ribeiro', { employeeId: 'E1' });
+  expect(new URL((await server.anonymous.call(ssoRoutes.start)).url).searchParams.get('max_age')).toBe('300');
+  // The provider's clock stays behind, so its sign-in looks that old.
+  await server.advance(10 * MINUTE);
+  expect((await signIn('ana')).code).toBe('ssoNotRecent');
+});
+
 test('a refusal, a wrong setting and an outage each say what they are', async () => {
   const { server, provider, maya, visit, finish } = await withProvider({});
   const failureWith = async (changes) =>

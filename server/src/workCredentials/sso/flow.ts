@@ -1,9 +1,12 @@
-import { MINUTE, SSO_APP_LINK, type SsoSettings } from '@muster/contract';
+import { MINUTE, SECOND, SSO_APP_LINK, type SsoSettings } from '@muster/contract';
 import * as oidc from 'openid-client';
 import { appLink, conflict, notSignedIn, randomToken, Refusal, type Context, type Scope } from '../../platform';
 import { discover, explainProviderFault, redirectUri, ssoSetting } from './provider';
 
 const ATTEMPT_LIFETIME_MS = 15 * MINUTE;
+/** A new sign-in counts as recent proof of who is there, so an older one at the provider will not do. */
+const MAX_PROVIDER_SIGN_IN_AGE_MS = 5 * MINUTE;
+const CLOCK_TOLERANCE_MS = MINUTE;
 const PHONE_STATE = 'phone.';
 
 /**
@@ -60,6 +63,7 @@ export async function startAttempt(ctx: Context, isWeb: boolean) {
     nonce: checks.expectedNonce,
     code_challenge: await oidc.calculatePKCECodeChallenge(checks.pkceCodeVerifier),
     code_challenge_method: 'S256',
+    max_age: String(MAX_PROVIDER_SIGN_IN_AGE_MS / SECOND),
   });
   const attempt: Attempt = { issuer: settings.issuer, expiresAt: ctx.now() + ATTEMPT_LIFETIME_MS, checks };
   return { url: url.href, attempt: ctx.secrets.seal(JSON.stringify(attempt)) };
@@ -90,6 +94,10 @@ export async function verifyAnswer(ctx: Context, sealedAttempt: string, answer: 
   const tokens = await oidc.authorizationCodeGrant(provider, answered, checks).catch(refuse);
   // With a nonce to expect, the grant fails unless there is a valid ID token.
   const idToken = tokens.claims()!;
+  const earliest = expiresAt - ATTEMPT_LIFETIME_MS - MAX_PROVIDER_SIGN_IN_AGE_MS - CLOCK_TOLERANCE_MS;
+  if ((idToken.auth_time ?? Infinity) * SECOND < earliest) {
+    throw notSignedIn(`Sign out of ${settings.label}, then try again.`, 'ssoNotRecent');
+  }
   return {
     settings,
     issuer: idToken.iss,

@@ -16,7 +16,7 @@ export function discover({ settings, secret }: Connection<SsoSettings>) {
   return oidc.discovery(issuer, settings.clientId, undefined, authenticate(secret), {
     timeout: TIMEOUT_MS / SECOND,
     // The settings allow http on loopback only.
-    execute: issuer.protocol === 'http:' ? [oidc.allowInsecureRequests] : [],
+    execute: [oidc.enableNonRepudiationChecks, ...(issuer.protocol === 'http:' ? [oidc.allowInsecureRequests] : [])],
   });
 }
 

@@ -4,7 +4,11 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import Provider from 'oidc-provider';
 
-const signingKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({ format: 'jwk' });
+const newKey = (half) => ({
+  ...generateKeyPairSync('rsa', { modulusLength: 2048 })[half].export({ format: 'jwk' }),
+  kid: 'one',
+});
+const signingKey = newKey('privateKey');
 
 /** The library's own development pages load a font from the internet. */
 const LOGIN_PAGE = `<!doctype html><html lang="en"><title>Northwind ID</title><form method="post">
@@ -39,9 +43,12 @@ export async function startIdentityProvider(musterUrl, people, onFinished) {
     await provider.interactionFinished(request, response, { login: { accountId }, consent });
   }
   const serve = provider.callback();
-  http.on('request', (request, response) =>
-    (request.url.startsWith('/interaction/') ? interact : serve)(request, response),
-  );
+  let otherKeys;
+  http.on('request', (request, response) => {
+    if (otherKeys && request.url === '/jwks')
+      return response.setHeader('content-type', 'application/json').end(otherKeys);
+    return (request.url.startsWith('/interaction/') ? interact : serve)(request, response);
+  });
 
   function stop() {
     http.close();
@@ -50,6 +57,7 @@ export async function startIdentityProvider(musterUrl, people, onFinished) {
   onFinished(stop);
   return {
     stop,
+    publishAnotherKey: () => void (otherKeys = JSON.stringify({ keys: [newKey('publicKey')] })),
     settings: {
       enabled: true,
       label: 'Northwind ID',

@@ -7,6 +7,8 @@ module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.tsx', './theme/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // On a touch screen a hover colour would stay after the tap.
+  future: { hoverOnlyWhenSupported: true },
   // Each weight is a font file of its own, so weights are chosen by family.
   corePlugins: { fontWeight: false },
   theme: {

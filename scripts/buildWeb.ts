@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
@@ -12,12 +13,23 @@ execSync(`npx expo export --platform web --output-dir ../${FOLDER}`, {
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
 
-const compressible = (await readdir(FOLDER, { recursive: true })).filter((name) => /\.(js|css|html|ttf)$/.test(name));
+const exported = (await readdir(FOLDER, { recursive: true })).sort();
+
+// These files are named by their content, so the worker changes, and browsers replace it, whenever one of them does.
+const files = exported
+  .filter((name) => /^(_expo|assets).*\.(js|css|ttf)$/.test(name))
+  .map((name) => `/app/${name.replaceAll(sep, '/')}`);
+const id = createHash('sha256').update(files.join()).digest('hex');
+const worker = join(FOLDER, 'worker.js');
+await writeFile(worker, `const RELEASE = ${JSON.stringify({ id, files })};\n${await readFile(worker, 'utf8')}`);
+
 await Promise.all(
-  compressible.map(async (name) => {
-    const file = join(FOLDER, name);
-    const bytes = await readFile(file);
-    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
-    await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
-  }),
+  exported
+    .filter((name) => /\.(js|css|html|ttf)$/.test(name))
+    .map(async (name) => {
+      const file = join(FOLDER, name);
+      const bytes = await readFile(file);
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+      await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+    }),
 );

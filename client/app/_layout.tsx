@@ -12,6 +12,8 @@ import { queryClient } from '@/services/offline/cache';
 import { PaletteScope, usePalette, useScheme } from '@/theme';
 import { fontFiles } from '@/theme/fonts';
 
+export { CrashPage as ErrorBoundary } from '@/components/shell/CrashPage';
+
 export default function MusterRoot() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const isDark = useScheme() === 'dark';

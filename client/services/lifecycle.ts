@@ -7,6 +7,7 @@ import '@/services/hubs/live';
 import '@/services/notifications/live';
 import '@/services/tasks/live';
 import '@/services/taskTracking/live';
+import { keepAppFiles } from '@/services/offline/appFiles';
 import { persistCache } from '@/services/offline/cachePersistence';
 import { flushOutbox, reloadOutbox, useOutbox } from '@/services/offline/outbox';
 import { connectSocket } from '@/services/realtime/socket';
@@ -31,3 +32,4 @@ function followSession() {
 useSession.subscribe(followSession);
 useConnection.subscribe(({ state }) => state === 'online' && flushOutbox());
 followSession();
+keepAppFiles();

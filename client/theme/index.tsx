@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import { useColorScheme, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useAppearance } from '@/stores/appearance';
 import { palettes } from './palette';
 
@@ -7,12 +7,8 @@ export { avatarColour, type ColourName } from './palette';
 
 const variables = { light: vars(palettes.light), dark: vars(palettes.dark) };
 
-export function useScheme(): 'light' | 'dark' {
-  const system = useColorScheme();
-  const chosen = useAppearance((state) => state.scheme);
-  if (chosen !== 'system') return chosen;
-  return system === 'dark' ? 'dark' : 'light';
-}
+export const useScheme = () =>
+  useAppearance(({ scheme, system }) => ((scheme === 'system' ? system : scheme) === 'dark' ? 'dark' : 'light'));
 
 /** For props that take a colour value. Everything else uses class names. */
 export const usePalette = () => palettes[useScheme()];

@@ -7,6 +7,7 @@ import { contentOf, EMPTY_DRAFT, MentionComposer, useMentionDraft } from '@/comp
 import { useUploads } from '@/hooks/files/useUploads';
 import { useDraft } from '@/hooks/useDraft';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useAtDesk } from '@/hooks/useWide';
 import { topicName } from '@/services/chat/chatCache';
 import { messageOutbox } from '@/services/chat/messageOutbox';
 import { ComposerQuote } from './Quote';
@@ -38,6 +39,7 @@ export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref 
   const [draft, setDraft] = useMentionDraft(draftName);
   const uploads = useDraftUploads(`${draftName}:files`);
   const { attachments } = uploads;
+  const isAtDesk = useAtDesk();
   const original = reply?.original;
 
   function send() {
@@ -59,6 +61,7 @@ export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref 
   return (
     <MentionComposer
       ref={ref}
+      autoFocus={isAtDesk}
       {...mentionableIn(chat)}
       draft={draft}
       onChange={setDraft}

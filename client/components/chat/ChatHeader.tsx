@@ -1,11 +1,16 @@
 import type { Chat } from '@muster/contract';
 import { router } from 'expo-router';
 import { ChatCallButtons } from '@/components/calls/ChatCallButtons';
+import { ExternalBadge } from '@/components/directory/PersonRow';
 import { IconButton, PageHeader } from '@/components/ui';
 import { useMute } from '@/hooks/chat/useMute';
+import { openPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { chatTitle } from '@/services/chat/chatCache';
 import { ChatAvatar } from './ChatAvatar';
+
+const openDetails = ({ id, peer }: Chat) =>
+  peer ? openPath(`/directory/${peer.id}`) : router.push(`/chats/${id}/members`);
 
 function ChatButtons({ chat }: { chat: Chat }) {
   const setMuted = useMute(chat);
@@ -22,9 +27,7 @@ function ChatButtons({ chat }: { chat: Chat }) {
           onPress={() => setMuted(!chat.muted)}
         />
       )}
-      {isGroup && (
-        <IconButton name="people-outline" label="Members" onPress={() => router.push(`/chats/${chat.id}/members`)} />
-      )}
+      {isGroup && <IconButton name="people-outline" label="Members" onPress={() => openDetails(chat)} />}
     </>
   );
 }
@@ -37,6 +40,8 @@ export function ChatHeader({ chat }: { chat: Chat | undefined }) {
       back="/chats"
       title={chat && chatTitle(chat)}
       leading={chat && <ChatAvatar chat={chat} size={32} />}
+      titleExtra={chat && <ExternalBadge person={chat.peer} />}
+      onTitlePress={chat && (() => openDetails(chat))}
     >
       {chat && <ChatButtons chat={chat} />}
     </PageHeader>

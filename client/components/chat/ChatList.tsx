@@ -1,10 +1,10 @@
-import { chatRoutes, excerptOf, type Chat } from '@muster/contract';
+import { excerptOf, type Chat } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { ActionMenu, CountBadge, Icon, IconButton, PagedList, Row, Screen, SearchField, Text } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useChatSearch } from '@/hooks/chat/useChatSearch';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -30,7 +30,7 @@ export function ChatList() {
   const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
   const q = useDebounced(typed.trim());
-  const chats = usePages(chatRoutes.list, { query: q ? { q } : {} }, { keep: !q, holdPrevious: true });
+  const chats = useChatSearch(q);
   const directory = { label: 'Open Directory', onPress: () => openPath('/directory') };
 
   return (

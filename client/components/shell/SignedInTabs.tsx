@@ -1,24 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Tabs, usePathname } from 'expo-router';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CallLayer } from '@/components/calls/CallLayer';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { usePush } from '@/hooks/notifications/usePush';
 import { useWide } from '@/hooks/useWide';
 import { socketGateway } from '@/services/push/socketGateway';
-import { usePath } from '@/stores/path';
 import { MainNavigation } from './MainNavigation';
+import { PathFollower } from './PathFollower';
 
 /** On the web the navigator only covers inactive tabs, which would leave them within the keyboard's reach. */
 function OnlyWhenFocused({ children }: { children: ReactNode }) {
   return <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>{children}</View>;
-}
-
-function PathFollower() {
-  const path = usePathname();
-  useLayoutEffect(() => usePath.setState({ path }), [path]);
-  return null;
 }
 
 export function SignedInTabs() {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWide } from '@/hooks/useWide';
+import { useAtDesk } from '@/hooks/useWide';
 import { usePalette } from '@/theme';
 import { IconButton } from './Icon';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ interface Props extends Pick<TextInputProps, 'onSelectionChange' | 'onKeyPress' 
 export function Composer({ onSend, maxLength, ready, leading, children, onKeyPress, ...input }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const entersSend = useWide() && Platform.OS === 'web';
+  const entersSend = useAtDesk();
   const [isFocused, setFocused] = useState(false);
   // Pasted text is never cut short: it stays, and cannot be sent until it fits.
   const excess = input.value.trim().length - maxLength;

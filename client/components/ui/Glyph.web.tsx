@@ -1,7 +1,6 @@
 import { FontDisplay, loadAsync } from 'expo-font';
 import type { IconProps } from './Icon';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- an asset
 const uri = require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf');
 // This only reports a font that is slow to arrive, which the browser still uses once it has.
 loadAsync({ MaterialIcons: { uri, display: FontDisplay.BLOCK } }).catch(() => {});

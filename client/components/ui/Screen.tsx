@@ -7,6 +7,7 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './Icon';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ScreenProps {
   header: ReactNode;
@@ -36,27 +37,51 @@ interface HeaderProps {
   /** The screen opens straight from a list or the rail, so on a wide screen it needs no Back. */
   besideList?: boolean;
   leading?: ReactNode;
+  /** Beside the title, such as the External badge. */
+  titleExtra?: ReactNode;
+  /** Makes the title a link to more about what it names. */
+  onTitlePress?(): void;
   /** The grey ground of a chat's header. */
   tinted?: boolean;
   /** Buttons at the right. */
   children?: ReactNode;
 }
 
-export function PageHeader({ title, back, besideList, leading, tinted, children }: HeaderProps) {
+export function PageHeader({
+  title,
+  back,
+  besideList,
+  leading,
+  titleExtra,
+  onTitlePress,
+  tinted,
+  children,
+}: HeaderProps) {
   const { top } = useSafeAreaInsets();
   const showsBack = !(useWide() && besideList);
+  const layout = 'min-h-11 flex-1 flex-row items-center gap-3 pr-1';
+  const heading = (
+    <>
+      {leading}
+      {!!title && (
+        <Text role="heading" size={tinted ? 'row' : 'header'} numberOfLines={1} className="shrink">
+          {title}
+        </Text>
+      )}
+      {titleExtra}
+    </>
+  );
   return (
     <View className={tinted ? 'bg-field' : ''} style={{ paddingTop: top }}>
       <View className={`min-h-[60px] flex-row items-center pr-2 ${showsBack ? 'pl-1' : 'pl-6'}`}>
         {showsBack && <IconButton name="arrow-back" label="Back" onPress={() => goBack(back)} />}
-        <View className="flex-1 flex-row items-center gap-3 pr-1">
-          {leading}
-          {!!title && (
-            <Text role="heading" size={tinted ? 'row' : 'header'} numberOfLines={1} className="shrink">
-              {title}
-            </Text>
-          )}
-        </View>
+        {onTitlePress ? (
+          <Touchable role="link" onPress={onTitlePress} className={layout}>
+            {heading}
+          </Touchable>
+        ) : (
+          <View className={layout}>{heading}</View>
+        )}
         {children}
       </View>
     </View>

@@ -37,7 +37,7 @@ export function persistCache(): () => void {
   for (const { key, saved } of restored.sort((a, b) => a.saved.savedAt - b.saved.savedAt)) {
     // Shown at once, but stale, so it is fetched again when it comes on screen.
     queryClient.setQueryData(saved.queryKey, saved.data, { updatedAt: 1 });
-    sizes.set(key, JSON.stringify(saved).length);
+    sizes.set(key, storedValue(key).size());
   }
 
   function drop(key: string) {
@@ -54,9 +54,9 @@ export function persistCache(): () => void {
       const kept = isPaged(data)
         ? { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams.slice(0, SAVED_PAGES) }
         : data;
-      const saved: SavedQuery = { queryKey: query.queryKey, data: kept, savedAt: Date.now() };
-      storedValue(keyFor(query)).write(saved);
-      sizes.set(keyFor(query), JSON.stringify(saved).length);
+      const stored = storedValue<SavedQuery>(keyFor(query));
+      stored.write({ queryKey: query.queryKey, data: kept, savedAt: Date.now() });
+      sizes.set(keyFor(query), stored.size());
     }
     unsaved.clear();
     let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
@@ -67,12 +67,15 @@ export function persistCache(): () => void {
     }
   }
 
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (!query.meta?.keep && !sizes.has(keyFor(query))) return;
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const { type, query } = event;
+    const isSaved = sizes.has(keyFor(query));
+    if (!query.meta?.keep && !isSaved) return;
+    const hasNewData = event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
     if (type === 'removed') {
       unsaved.delete(query);
       drop(keyFor(query));
-    } else if (type === 'updated' || type === 'observerAdded') {
+    } else if (hasNewData || (type === 'observerAdded' && !isSaved)) {
       unsaved.add(query);
       timer ??= setTimeout(save, SAVE_DELAY_MS);
     }

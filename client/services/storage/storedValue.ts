@@ -25,6 +25,8 @@ export function storedValue<Value>(key: string) {
         if (!key.startsWith('cache:')) deviceStore.set(key, text);
       }
     },
+    /** In characters. */
+    size: () => deviceStore.getString(key)?.length ?? 0,
     remove: () => void deviceStore.remove(key),
   };
 }

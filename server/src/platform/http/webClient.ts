@@ -17,6 +17,8 @@ export async function serveWebClient(app: FastifyInstance, folder: string): Prom
       // These folders hold files named by their content.
       const isLasting = /^(_expo|assets)\//.test(wanted);
       const isFile = isLasting || /^[\w-]+\.(ico|js|json|png)$/.test(wanted);
+      // Without this the worker would cover `/app/`, but not `/app`.
+      if (wanted === 'worker.js') reply.header('service-worker-allowed', '/app');
       return reply
         .header('cache-control', isLasting ? 'public, max-age=31536000, immutable' : 'no-cache')
         .header('vary', 'accept-encoding')

@@ -1,0 +1,23 @@
+import { toast } from '@/services/toast';
+import { useConnection } from '@/stores/connection';
+
+/** Has `public/worker.js` keep the app's files, and offers a reload once the server has a newer release. */
+export function keepAppFiles(): void {
+  // Browsers offer workers only over HTTPS and on loopback.
+  const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+  if (!workers || __DEV__) return;
+
+  const runningScript = new URL(document.scripts[0]!.src).pathname;
+  workers.onmessage = ({ data: files }: MessageEvent<string[]>) => {
+    if (!files.includes(runningScript))
+      toast.done('Muster has been updated', { label: 'Reload', onPress: () => location.reload() });
+  };
+  // An upgrade drops the socket, so each connection is a time to look. A failed look is repeated at the next.
+  useConnection.subscribe(({ state }, before) => {
+    if (state !== 'online' || before.state === 'online') return;
+    workers
+      .register('/app/worker.js', { scope: '/app' })
+      .then((registration) => registration.update())
+      .catch(() => {});
+  });
+}

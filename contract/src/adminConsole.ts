@@ -16,7 +16,9 @@ const peopleFilterSchema = z.object({
   role: z.enum(ROLES).optional(),
   signInMethod: accountSchema.shape.signInMethod.optional(),
   /** Where the person stands with signing in. */
-  standing: z.enum(['neverSignedIn', 'resetRequested', 'none', 'invited', 'locked', 'expiring', 'expired']).optional(),
+  standing: z
+    .enum(['neverSignedIn', 'resetRequested', 'sponsorLeft', 'none', 'invited', 'locked', 'expiring', 'expired'])
+    .optional(),
 });
 export type PeopleFilter = z.output<typeof peopleFilterSchema>;
 
@@ -28,6 +30,7 @@ export const OVERVIEW_FILTERS = {
   disabled: { status: 'disabled' },
   resetRequested: { standing: 'resetRequested' },
   locked: { standing: 'locked' },
+  sponsorLeft: { standing: 'sponsorLeft' },
   invited: { standing: 'invited' },
   expiring: { standing: 'expiring' },
 } as const satisfies Record<string, Partial<PeopleFilter>>;

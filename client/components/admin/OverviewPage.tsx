@@ -17,12 +17,13 @@ const SECTIONS: Record<string, Partial<Record<OverviewCount, string>>> = {
   'Needs attention': {
     resetRequested: 'Reset requests',
     locked: 'Locked out',
+    sponsorLeft: 'Sponsor has left',
     invited: 'Pending invitations',
     expiring: 'About to expire',
   },
   People: { active: 'Active', external: 'External', neverSignedIn: 'Never signed in', disabled: 'Disabled' },
 };
-const URGENT: OverviewCount[] = ['resetRequested', 'locked'];
+const URGENT: OverviewCount[] = ['resetRequested', 'locked', 'sponsorLeft'];
 
 function LastImportCard({ lastImport }: Pick<Overview, 'lastImport'>) {
   const [now, { open }] = [useNow(), useOpen()];

@@ -14,6 +14,7 @@ export const STANDING_LABELS: Record<NonNullable<PeopleFilter['standing']>, stri
   none,
   invited,
   resetRequested: 'Asked for a reset',
+  sponsorLeft: 'Sponsor has left',
   locked,
   expiring,
   expired,

@@ -1,36 +1,42 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Account, PeopleFilter } from '@muster/contract';
+import type { PeopleFilter } from '@muster/contract';
 import type { FastifyReply } from 'fastify';
-import { csvDownload, eachItem, type Actor, type Scope } from '../platform';
-import { listAccounts } from './queries';
+import { sql, type InferResult } from 'kysely';
+import { credentialState } from '../accounts';
+import { rolesOf } from '../directory';
+import { csvDownload, eachItem, fetchPage, optionalIsoTime, type Scope } from '../platform';
+import { BY_NAME, matching } from './queries';
 
-const ROWS_PER_TURN = 300;
+const ROWS_PER_TURN = 500;
+
+const exported = (scope: Scope, filter: PeopleFilter) =>
+  matching(scope, filter)
+    .select(['id', 'sortName', 'email', 'name', 'title', 'department', 'employeeId', 'status', 'isExternal'])
+    .select(['company', 'expiresAt', 'roles', 'signInMethod', 'lastSignInAt', credentialState(scope).as('state')])
+    .select(sql<string | null>`(select name from users as sponsor where sponsor.id = users."sponsorId")`.as('sponsor'));
 
 /** The first headings are ones that an import recognises. */
-const COLUMNS: Record<string, (account: Account) => string | null | undefined> = {
-  'E-mail': (account) => account.email,
-  Name: (account) => account.name,
-  'Job title': (account) => account.title,
-  Department: (account) => account.department,
-  'Employee ID': (account) => account.employeeId,
-  Status: (account) => account.status,
-  External: (account) => (account.isExternal ? 'yes' : 'no'),
-  Company: (account) => account.company,
-  Sponsor: (account) => account.sponsor?.name,
-  'End date': (account) => account.expiresAt,
-  Roles: (account) => account.roles.join(' '),
-  'Sign-in method': (account) => account.signInMethod,
-  Credentials: (account) => account.credentialState,
-  'Last sign-in': (account) => account.lastSignInAt,
+const COLUMNS: Record<string, (user: InferResult<ReturnType<typeof exported>>[number]) => string | null> = {
+  'E-mail': (user) => user.email,
+  Name: (user) => user.name,
+  'Job title': (user) => user.title,
+  Department: (user) => user.department,
+  'Employee ID': (user) => user.employeeId,
+  Status: (user) => user.status,
+  External: (user) => (user.isExternal ? 'yes' : 'no'),
+  Company: (user) => user.company,
+  Sponsor: (user) => user.sponsor,
+  'End date': (user) => optionalIsoTime(user.expiresAt),
+  Roles: (user) => rolesOf(user).join(' '),
+  'Sign-in method': (user) => user.signInMethod,
+  Credentials: (user) => user.state,
+  'Last sign-in': (user) => optionalIsoTime(user.lastSignInAt),
 };
 
-export function exportAccounts(scope: Scope, actor: Actor, filter: PeopleFilter, reply: FastifyReply) {
+export function exportAccounts(scope: Scope, filter: PeopleFilter, reply: FastifyReply) {
+  const [people, cells] = [exported(scope, filter), Object.values(COLUMNS)];
   async function pageAt(cursor?: string) {
-    await nextTurn();
-    return listAccounts(scope, actor, { ...filter, cursor, limit: ROWS_PER_TURN });
+    const { items, next } = await fetchPage(people, BY_NAME, { cursor, limit: ROWS_PER_TURN });
+    return { items: items.map((user) => cells.map((cellOf) => cellOf(user))), next };
   }
-  async function* rows() {
-    for await (const account of eachItem(pageAt)) yield Object.values(COLUMNS).map((cellOf) => cellOf(account));
-  }
-  return csvDownload(reply, 'people.csv', Object.keys(COLUMNS), rows());
+  return csvDownload(reply, 'people.csv', Object.keys(COLUMNS), eachItem(pageAt));
 }

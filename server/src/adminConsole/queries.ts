@@ -1,5 +1,5 @@
 import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, type PageQuery, type PeopleFilter } from '@muster/contract';
-import { hasCredentialState, hasResetRequest, presentAccounts } from '../accounts';
+import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from '../accounts';
 import { afterPrefix, countPeople, describeLatestImport, holdsRole, matchesName } from '../directory';
 import { fetchPage, flag, invalid, type Actor, type Scope } from '../platform';
 
@@ -15,11 +15,14 @@ export function matching(scope: Scope, { q, department, kind, status, role, sign
   }
   if (standing === 'neverSignedIn') return people.where('lastSignInAt', 'is', null).where('status', '=', 'active');
   if (standing === 'resetRequested') return people.where(hasResetRequest);
+  if (standing === 'sponsorLeft') return people.where(hasLostSponsor);
   return standing ? people.where(hasCredentialState(scope, standing)) : people;
 }
 
+export const BY_NAME = { by: { sortName: 'text', id: 'text' } } as const;
+
 export async function listAccounts(scope: Scope, actor: Actor, query: PageQuery & PeopleFilter) {
-  const page = await fetchPage(matching(scope, query).selectAll(), { by: { sortName: 'text', id: 'text' } }, query);
+  const page = await fetchPage(matching(scope, query).selectAll(), BY_NAME, query);
   return { ...page, items: await presentAccounts(scope, actor, page.items) };
 }
 

@@ -4,7 +4,7 @@ import { accessPerson } from './access';
 import { recountPeople } from './headCounts';
 import { isIndexedApart, reindexNames } from './nameIndex';
 import { searchColumns } from './nameSearch';
-import { presentUser } from './queries';
+import { presentPersonRef, presentUser } from './queries';
 import type { UserRow } from './tables';
 
 /** These people have just been disabled, by whatever cause. */
@@ -15,6 +15,9 @@ export const peopleEnabled = defineHook<{ userIds: string[] }>();
 
 /** These people have just been given another address, by whatever cause. */
 export const addressesChanged = defineHook<{ userIds: string[] }>();
+
+/** Someone's name, photo or External badge has just changed, so whatever names people may be out of date. */
+export const peopleRelabelled = defineHook<void>();
 
 export type PersonChanges = Partial<Omit<UserRow, 'id' | 'sortName' | 'nameParts' | 'disabledAt' | 'createdAt'>>;
 export type NewPerson = PersonChanges & { id?: string; email: string; name: string };
@@ -98,6 +101,9 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   );
   const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
   await publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
+  if (pairs.some(({ before, after }) => !isDeepStrictEqual(presentPersonRef(before), presentPersonRef(after)))) {
+    await peopleRelabelled.fire(tx);
+  }
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);

@@ -13,6 +13,7 @@ export {
   markSignedIn,
   peopleDisabled,
   peopleEnabled,
+  peopleRelabelled,
   updatePeople,
   updatePerson,
 } from './actions';

@@ -13,7 +13,7 @@ export const routes = [
       const file = await accessFile(ctx, actor, params.fileId);
       const etag = `"${file.id}"`;
       // The browser may keep the bytes, but asks each time, so that lost access holds at once.
-      reply.headers({ etag, 'cache-control': 'private, no-cache' });
+      reply.headers({ etag, 'cache-control': actor.isOnSharedComputer ? 'no-store' : 'private, no-cache' });
       if (request.headers['if-none-match'] === etag) return void reply.status(304);
       const bytes = await ctx.storage.get(file.id);
       const shown = isShowableImage(file.mime);

@@ -7,8 +7,12 @@ async function organisation() {
   const tools = await withAdmin();
   const { server } = tools;
   const ana = await server.person('Ana Ribeiro', { department: 'Finance', employeeId: 'E7', roles: ['helpdesk'] });
-  const sam = await server.person('Sam Idowu', { isExternal: true, expiresAt: server.now() + 3 * DAY });
   const wei = await server.person('Wei Chen', { department: 'Finance', status: 'disabled', signInMethod: 'ldap' });
+  const sam = await server.person('Sam Idowu', {
+    isExternal: true,
+    sponsorId: wei.id,
+    expiresAt: server.now() + 3 * DAY,
+  });
   for (const { email } of [ana, tools.maya])
     await server.anonymous.call(authRoutes.login, { body: { email, password: PASSWORD } });
   return { ...tools, ana, sam, wei };
@@ -28,6 +32,7 @@ test('each filter narrows the table, its count and its ids alike', async () => {
     [{ signInMethod: 'ldap' }, [wei]],
     [{ standing: 'neverSignedIn' }, [sam]],
     [{ standing: 'neverSignedIn', status: 'disabled' }, []],
+    [{ standing: 'sponsorLeft' }, [sam]],
     [{ standing: 'expiring' }, [sam]],
     [{ standing: 'resetRequested' }, []],
   ];
@@ -44,7 +49,7 @@ test('each filter narrows the table, its count and its ids alike', async () => {
   expect(await maya.call(consoleRoutes.overview)).toEqual({
     counts: {
       ...{ active: 3, external: 1, disabled: 1, neverSignedIn: 1 },
-      ...{ resetRequested: 0, invited: 0, expiring: 1, locked: 0 },
+      ...{ resetRequested: 0, invited: 0, expiring: 1, locked: 0, sponsorLeft: 1 },
     },
     lastImport: null,
   });
@@ -58,6 +63,7 @@ test('an export runs no formula, and importing it changes nothing', async () => 
   await server.person('Zoë "Z" Müller', { title: '=1+1', department: 'Sales; North, East' });
   const csv = await maya.call(consoleRoutes.exportPeople);
   expect(csv).toContain("'=1+1");
+  expect(csv).toMatch(/Sam Idowu,,,,active,yes,,Wei Chen,\d{4}-[^,]+Z,,password,expiring,\r\n/);
   expect(await load(csv, { wholeList: true })).toEqual({
     created: 0,
     updated: 0,

@@ -49,11 +49,22 @@ export async function presentMessages(scope: Scope, rows: SentMessage[]): Promis
 
 export const presentMessage = async (scope: Scope, row: SentMessage) => (await presentMessages(scope, [row]))[0]!;
 
+/** Membership is checked apart from the messages, or PostgreSQL would read the whole topic and sort it. */
 const selectHistory = precompilePage(
   (db: Db, { userId, conversationId, topicId }: Record<'userId' | 'conversationId' | 'topicId', string>) =>
-    visibleMessages({ db }, userId)
-      .where('memberships.conversationId', '=', conversationId)
-      .where('topicId', '=', topicId),
+    sentMessages(db)
+      .where('topicId', '=', topicId)
+      .where(({ exists }) =>
+        exists(
+          db
+            .selectFrom('topics')
+            .innerJoin('memberships', 'memberships.conversationId', 'topics.conversationId')
+            .select('topics.id')
+            .where('topics.id', '=', topicId)
+            .where('topics.conversationId', '=', conversationId)
+            .where('userId', '=', userId),
+        ),
+      ),
   { by: { seq: 'number' }, direction: 'desc' },
 );
 

@@ -2,6 +2,7 @@ import { conversationStream } from '@muster/contract';
 import type { Feature } from '../platform';
 import { conversationIdsOf, findMessage } from './access';
 import { conversationFeed } from './conversationQueries';
+import { dropKeptPages } from './history';
 import { listeners } from './memberActions';
 import { messageFeed } from './messageQueries';
 import { readMarkFeed } from './readMarks';
@@ -18,7 +19,7 @@ export const chat: Feature = {
   migrations,
   routes,
   commands,
-  listeners,
+  listeners: [...listeners, dropKeptPages],
   feeds: {
     'conversation:update': conversationFeed,
     'message:new': messageFeed,

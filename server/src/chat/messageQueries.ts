@@ -1,8 +1,7 @@
-import { excerptOf, type Message, type PageQuery } from '@muster/contract';
+import { excerptOf, type Message } from '@muster/contract';
 import { loadPersonRefs, presentPersonRef } from '../directory';
-import { inBatches, isoTime, optionalIsoTime, precompile, precompilePage } from '../platform';
-import type { Actor, Db, Feed, Scope } from '../platform';
-import { accessConversation, accessTopic, namedTopicId, sentMessages, visibleMessages } from './access';
+import { inBatches, isoTime, optionalIsoTime, precompile, type Feed, type Scope } from '../platform';
+import { namedTopicId, sentMessages, visibleMessages } from './access';
 import type { SentMessage } from './tables';
 
 const senderOf = ({ senderId, name, photoFileId, isExternal }: SentMessage) =>
@@ -48,38 +47,6 @@ export async function presentMessages(scope: Scope, rows: SentMessage[]): Promis
 }
 
 export const presentMessage = async (scope: Scope, row: SentMessage) => (await presentMessages(scope, [row]))[0]!;
-
-/** Membership is checked apart from the messages, or PostgreSQL would read the whole topic and sort it. */
-const selectHistory = precompilePage(
-  (db: Db, { userId, conversationId, topicId }: Record<'userId' | 'conversationId' | 'topicId', string>) =>
-    sentMessages(db)
-      .where('topicId', '=', topicId)
-      .where(({ exists }) =>
-        exists(
-          db
-            .selectFrom('topics')
-            .innerJoin('memberships', 'memberships.conversationId', 'topics.conversationId')
-            .select('topics.id')
-            .where('topics.id', '=', topicId)
-            .where('topics.conversationId', '=', conversationId)
-            .where('userId', '=', userId),
-        ),
-      ),
-  { by: { seq: 'number' }, direction: 'desc' },
-);
-
-export async function listMessages(
-  scope: Scope,
-  actor: Actor,
-  conversationId: string,
-  query: PageQuery & { topicId?: string },
-) {
-  const topicId = query.topicId ?? conversationId;
-  const { items, next } = await selectHistory(scope.db, { userId: actor.id, conversationId, topicId }, query);
-  // Only members get rows, so it is just an empty page that may be a refusal instead.
-  if (items.length === 0) await accessTopic(scope, await accessConversation(scope, actor, conversationId), topicId);
-  return { items: await presentMessages(scope, items), next };
-}
 
 export const messageFeed: Feed<Message> = {
   async load(scope, actor, ids) {

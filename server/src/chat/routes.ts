@@ -3,9 +3,10 @@ import { onCommand, onRoute, type Actor, type Scope } from '../platform';
 import { accessConversation, accessMessage } from './access';
 import { createGroup, openDirectChat, setMuted } from './conversationActions';
 import { listConversations, listMembers, listTopics, presentConversations } from './conversationQueries';
+import { readHistory } from './history';
 import { addMembers, removeMember, setRole } from './memberActions';
 import { eraseMessage, editMessage } from './messageActions';
-import { listMessages, presentMessage } from './messageQueries';
+import { presentMessage } from './messageQueries';
 import { markRead } from './readMarks';
 import { sendMessage } from './sending';
 import { archiveTopic, createTopic } from './topicActions';
@@ -34,7 +35,7 @@ export const routes = [
   onRoute(chatRoutes.removeMember, ({ ctx, actor, params }) =>
     ctx.write((tx) => removeMember(tx, actor, params.id, params.userId)),
   ),
-  onRoute(chatRoutes.messages, ({ ctx, actor, params, query }) => listMessages(ctx, actor, params.id, query)),
+  onRoute(chatRoutes.messages, ({ ctx, actor, params, query }) => readHistory(ctx, actor, params.id, query)),
   onRoute(chatRoutes.setMuted, async ({ ctx, actor, params, body }) => {
     await ctx.write((tx) => setMuted(tx, actor, params.id, body.muted));
     return showConversation(ctx, actor, params.id);

@@ -20,4 +20,5 @@ export * from './sheets';
 export { csvDownload, eachItem } from './csv';
 export { onCommand } from './sockets/commands';
 export { hint, sessionRoom } from './sockets/signals';
+export { counterOf, raiseCounter } from './streams';
 export { publish, publishPerViewer, publishPerViewerToPeople, publishToPeople, type Feed } from './streams';

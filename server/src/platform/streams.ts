@@ -1,8 +1,9 @@
 import { DAY, HOUR, personStream } from '@muster/contract';
 import type { CatchUp, Cursors, ServerEventName, ServerEvents, StreamPosition } from '@muster/contract';
 import type { Actor, Scope, Tx } from './context';
+import { precompileForRows, rowInserter } from './database/insertRows';
 import { precompile } from './database/precompile';
-import { batchesOf, inBatches } from './database/store';
+import { inBatches, type Db } from './database/store';
 import { REPEAT_KEY, schedule, type Job } from './jobs';
 
 const CHANGE_LIFETIME_MS = 14 * DAY;
@@ -24,18 +25,29 @@ export type Feeds = { [Event in ServerEventName]?: Feed<ServerEvents[Event]> };
 export const feedOf = ({ features }: Scope, event: string): Feed<unknown> | undefined =>
   features.map((feature) => feature.feeds?.[event as ServerEventName]).find(Boolean);
 
-const raiseCounters = (db: Scope['db'], ids: string[]) =>
+const raising = (db: Db, streams: { stream: string }[]) =>
   db
     .insertInto('streams')
-    .values(ids.map((id) => ({ id, seq: 1 })))
-    .onConflict((stored) => stored.column('id').doUpdateSet((row) => ({ seq: row('streams.seq', '+', 1) })))
-    .returning(['id as stream', 'seq']);
+    .values(streams.map(({ stream }) => ({ id: stream, seq: 1 })))
+    .onConflict((stored) => stored.column('id').doUpdateSet((row) => ({ seq: row('streams.seq', '+', 1) })));
 
-const raiseCounter = precompile((db, { stream }: { stream: string }) => raiseCounters(db, [stream]));
+const raiseOne = precompile((db, { stream }: { stream: string }) => raising(db, [{ stream }]).returning('seq'));
+const raiseMany = precompileForRows(raising);
+const insertChanges = rowInserter('changes');
+
+/** A counter without events, for telling cheaply whether something has changed. */
+export const raiseCounter = (tx: Tx, name: string) => raiseMany(tx.db, [{ stream: name }]);
+export const counterOf = (db: Db, name: string) => db.selectFrom('streams').select('seq').where('streams.id', '=', name);
+
+const selectHeads = precompile((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('streams').select(['id as stream', 'seq']).where('id', 'in', ids),
+);
+const headsOf = (db: Db, streams: string[]) => inBatches(streams, (ids) => selectHeads(db, { ids }));
+
 const insertChange = precompile((db, change: { stream: string; event: string; id: string; at: number }) =>
   db.insertInto('changes').values({
     stream: change.stream,
-    seq: db.selectFrom('streams').select('seq').where('id', '=', change.stream),
+    seq: counterOf(db, change.stream),
     event: change.event,
     recordId: change.id,
     createdAt: change.at,
@@ -48,7 +60,7 @@ const insertChange = precompile((db, change: { stream: string; event: string; id
  */
 async function append(tx: Tx, stream: string, event: string, id: string): Promise<StreamPosition> {
   const position = { stream, seq: 0 };
-  raiseCounter.ahead(tx.db, { stream }, ([raised]) => (position.seq = raised!.seq));
+  raiseOne.ahead(tx.db, { stream }, ([raised]) => (position.seq = raised!.seq));
   await insertChange(tx.db, { stream, event, id, at: tx.now() });
   return position;
 }
@@ -79,11 +91,12 @@ async function appendForPeople(tx: Tx, event: string, recordIdByUser: Map<string
     for (const stream of streams) positions.push(await append(tx, stream, event, recordIds.get(stream)!));
     return positions;
   }
-  const positions = await inBatches(streams, (batch) => raiseCounters(tx.db, batch).execute());
-  for (const batch of batchesOf(positions)) {
-    const changes = batch.map((at) => ({ ...at, event, recordId: recordIds.get(at.stream)!, createdAt: tx.now() }));
-    await tx.db.insertInto('changes').values(changes).execute();
-  }
+  await raiseMany(tx.db, streams.map((stream) => ({ stream })));
+  const positions = await headsOf(tx.db, streams);
+  await insertChanges(
+    tx.db,
+    positions.map(({ stream, seq }) => ({ stream, seq, event, recordId: recordIds.get(stream)!, createdAt: tx.now() })),
+  );
   return positions;
 }
 
@@ -111,10 +124,6 @@ export async function streamsOf(scope: Scope, actor: Actor): Promise<string[]> {
   return [personStream(actor.id), ...followed.flat()];
 }
 
-const selectHeads = precompile((db, { ids }: { ids: string[] }) =>
-  db.selectFrom('streams').selectAll().where('id', 'in', ids),
-);
-
 const selectChanges = precompile((db, { stream, first, last }: { stream: string; first: number; last: number }) =>
   db
     .selectFrom('changes')
@@ -127,8 +136,7 @@ const selectChanges = precompile((db, { stream, first, last }: { stream: string;
 export async function catchUp(scope: Scope, actor: Actor, known: Cursors): Promise<CatchUp> {
   const streams = await streamsOf(scope, actor);
   const cursors: Cursors = Object.fromEntries(streams.map((stream) => [stream, 0]));
-  const heads = await inBatches(streams, (ids) => selectHeads(scope.db, { ids }));
-  for (const { id, seq } of heads) cursors[id] = seq;
+  for (const { stream, seq } of await headsOf(scope.db, streams)) cursors[stream] = seq;
 
   const reset: string[] = [];
   const changedIds = new Map<string, Set<string>>();

@@ -90,6 +90,7 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
           reply,
         } as never);
         if (answer === undefined && reply.statusCode === 200) reply.status(204);
+        if (route.response && Buffer.isBuffer(answer)) reply.type('application/json; charset=utf-8');
         return reply.send(answer);
       },
     });

@@ -1,4 +1,4 @@
-import { chatCommands, chatRoutes, fileRoutes, notificationRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatCommands, chatRoutes, fileRoutes, notificationRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createGroup } from '../support/groups';
 import { depot, draftFor, say } from './support';
@@ -122,4 +122,21 @@ test('a message that is empty, too long, or borrows from elsewhere is refused an
     seq: 1,
     attachments: [weisFile],
   });
+});
+
+test('the latest page is never stale, and is refused to someone who has left', async () => {
+  const { server, ana, wei, sam, group, anaLive } = await depot();
+  const latest = async () => (await wei.call(chatRoutes.messages, { params: group })).items;
+  expect(await latest()).toEqual([]);
+  const message = await say(anaLive, group, 'Bay 3');
+  expect([await latest(), await latest()]).toEqual([[message], [message]]);
+  await ana.call(chatRoutes.editMessage, { params: message, body: { body: 'Bay 4' } });
+  expect(await latest()).toMatchObject([{ body: 'Bay 4' }]);
+  await (await server.admin()).call(accountAdminRoutes.update, { params: ana, body: { name: 'Ana Costa' } });
+  expect(await latest()).toMatchObject([{ sender: { name: 'Ana Costa' } }]);
+
+  const own = await createGroup(sam, []);
+  expect((await sam.attempt(chatRoutes.messages, { params: own, query: { topicId: group.id } })).status).toBe(404);
+  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+  await expect(latest()).rejects.toMatchObject({ status: 404 });
 });

@@ -14,11 +14,10 @@ import { createRequestLimits } from './platform/rateLimits';
 import { connectRedis } from './platform/redis';
 import { pruneAccessChangesJob } from './platform/sockets/accessChanges';
 import { attachSockets } from './platform/sockets/server';
-import { pruneChangesJob } from './platform/streams';
 
 /** How long requests under way get to finish when the server stops. */
 const DRAIN_MS = 10_000;
-const PLATFORM_JOBS = [mailJob, pruneChangesJob, pruneAccessChangesJob];
+const PLATFORM_JOBS = [mailJob, pruneAccessChangesJob];
 
 function explainListenError(error: NodeJS.ErrnoException, { host, port }: Config): never {
   if (error.code === 'EADDRINUSE') throw new OperatorError(`Port ${port} is in use. Free it, or set MUSTER_PORT.`);

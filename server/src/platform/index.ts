@@ -1,5 +1,6 @@
 /** Ids sort by creation time, which keeps new rows together at the end of an index. */
 export { v7 as newId } from 'uuid';
+export { counterOf, raiseCounter } from './changeLog';
 export { readSettings, type Config } from './config';
 export type { Actor, Context, Scope, Tx } from './context';
 export { createIndex, createTable, type Migrations } from './database/migrations';
@@ -20,5 +21,4 @@ export * from './sheets';
 export { csvDownload, eachItem } from './csv';
 export { onCommand } from './sockets/commands';
 export { hint, sessionRoom } from './sockets/signals';
-export { counterOf, raiseCounter } from './streams';
 export { publish, publishPerViewer, publishPerViewerToPeople, publishToPeople, type Feed } from './streams';

@@ -10,8 +10,6 @@ const MAX_ATTEMPTS = 12;
 const TRANSACTIONS_AT_ONCE = 50;
 /** Mail relays commonly allow only a few connections from one sender. */
 const OUTSIDE_AT_ONCE = 3;
-/** The key of a repeating job's one stored run. */
-export const REPEAT_KEY = 'repeat';
 
 /** Stored timed work. It survives restarts, and one process claims each run. */
 export type Job<Payload> = {
@@ -111,7 +109,7 @@ async function execute(ctx: Context, job: Job<never>, stored: StoredRun): Promis
 export async function startJobs(ctx: Context, jobs: Job<never>[]) {
   await ctx.write(async (tx) => {
     for (const job of jobs.filter(({ everyMs }) => everyMs)) {
-      await schedule(tx, job, { key: REPEAT_KEY, payload: null as never, keepEarlier: true });
+      await schedule(tx, job, { key: 'repeat', payload: null as never, keepEarlier: true });
     }
   });
   let stopped = false;

@@ -4,7 +4,7 @@ declare module './database/store' {
   interface Tables {
     settings: { name: string; value: string };
     streams: { id: string; seq: number };
-    changes: { stream: string; seq: number; event: string; recordId: string; createdAt: number };
+    changes: { stream: string; slot: number; seq: number; event: string; recordId: string };
     accessChanges: { id: string; origin: string; createdAt: number; rooms: string };
     jobs: { kind: string; key: string; runAt: number; payload: string; attempts: number };
   }
@@ -19,14 +19,13 @@ export const platformMigrations: Migrations = {
       'changes',
       {
         stream: 'ctext not null',
+        slot: 'integer not null',
         seq: 'bigint not null',
         event: 'ctext not null',
         recordId: 'ctext not null',
-        createdAt: 'bigint not null',
       },
-      ['stream', 'seq'],
+      ['stream', 'slot'],
     );
-    await createIndex(db, 'changes', ['createdAt']);
     await createTable(
       db,
       'jobs',

@@ -1,4 +1,4 @@
-import { chatCommands, chatRoutes, HOUR } from '@muster/contract';
+import { chatCommands, chatRoutes, HOUR, conversationStream } from '@muster/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createGroup } from '../support/groups';
@@ -45,6 +45,18 @@ test('edits and deletions made during a disconnect arrive on reconnecting', asyn
     { id: first.id, body: 'Gate 2' },
     { id: second.id, deleted: true, body: '' },
   ]);
+});
+
+test('a catch-up replays the last 200 changes of a busy chat, and past that asks for a fresh fetch', async () => {
+  const { wei, group, anaLive, weiLive } = await depot();
+  weiLive.socket.disconnect();
+  await Promise.all(Array.from({ length: 250 }, (_, at) => say(anaLive, group, `Line ${at + 1}`)));
+  const stream = conversationStream(group.id);
+  const { cursors } = (await wei.connect()).follower;
+  const behind = (missed) => wei.connect({ ...cursors, [stream]: cursors[stream] - missed });
+  const replayed = (await behind(200)).records('message:new').map(({ seq }) => seq);
+  expect(replayed).toEqual(Array.from({ length: 200 }, (_, at) => at + 51));
+  expect(await behind(201)).toMatchObject({ reset: [stream], received: [] });
 });
 
 test('messages sent at the same moment get one order, without gaps', async () => {

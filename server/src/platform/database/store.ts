@@ -4,7 +4,8 @@ import type { Kysely } from 'kysely';
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface Tables {}
 
-export type Db = Kysely<Tables>;
+/** Builds and runs queries. Transactions come from `Store.transact`. */
+export type Db = Omit<Kysely<Tables>, 'transaction' | 'startTransaction' | 'connection'>;
 
 /** Both engines store a boolean as 0 or 1, a time as milliseconds since 1970, and JSON as text. */
 export type Flag = 0 | 1;

@@ -23,7 +23,9 @@ export interface RouteHandler {
 /** Binds a route of the contract to its code. A JSON answer may come already encoded; another is bytes or text. */
 export const onRoute = <R extends Route>(
   route: R,
-  run: (call: RouteCall<R>) => Promise<R extends { response: unknown } ? RouteAnswer<R> | Buffer : void | string | Readable>,
+  run: (
+    call: RouteCall<R>,
+  ) => Promise<R extends { response: unknown } ? RouteAnswer<R> | Buffer : void | string | Readable>,
   options: Pick<RouteHandler, 'filesCookie'> = {},
 ): RouteHandler => ({ route, run, ...options });
 

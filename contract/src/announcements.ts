@@ -3,7 +3,6 @@ import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from
 import { personRefSchema } from './directory';
 import { defineRoutes } from './route';
 
-const ANNOUNCERS_ONLY = ['announcer'] as const;
 const prioritySchema = z.enum(['normal', 'alert']);
 
 export const announcementSchema = z.object({
@@ -48,21 +47,11 @@ export const announcementRoutes = defineRoutes({
     params: idParams,
     response: announcementSchema,
   },
-  audiences: {
-    method: 'GET',
-    path: '/announcement-audiences',
-    summary: 'The number of active people, in all and in each department',
-    access: ANNOUNCERS_ONLY,
-    response: z.object({
-      everyone: z.number(),
-      departments: z.array(z.object({ name: z.string(), size: z.number() })),
-    }),
-  },
   create: {
     method: 'POST',
     path: '/announcements',
     summary: 'Publishes an announcement',
-    access: ANNOUNCERS_ONLY,
+    access: ['announcer'],
     body: newAnnouncementSchema,
     response: announcementSchema,
   },

@@ -11,11 +11,8 @@ import { formatRecent } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { AlertLabel } from './AlertLabel';
 
-function FeedCard({
-  announcement: { id, title, body, priority, author, publishedAt },
-}: {
-  announcement: Announcement;
-}) {
+function FeedCard({ announcement }: { announcement: Announcement }) {
+  const { id, title, body, priority, author, publishedAt } = announcement;
   const now = useNow();
   const { open, isOpen } = useOpen();
   const path = `/announcements/${id}`;
@@ -31,7 +28,7 @@ function FeedCard({
         <Text size="row">{title}</Text>
         <Text numberOfLines={3}>{body}</Text>
         <Text size="detail" tone="muted" numberOfLines={1}>
-          {joinDetails(author.name, formatRecent(publishedAt, now))}
+          {joinDetails(formatRecent(publishedAt, now), author.name)}
         </Text>
       </Touchable>
     </View>

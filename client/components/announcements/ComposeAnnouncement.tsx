@@ -1,11 +1,10 @@
-import { announcementRoutes, newAnnouncementSchema, type Announcement, type RouteAnswer } from '@muster/contract';
+import { announcementRoutes, directoryRoutes, newAnnouncementSchema, type Announcement } from '@muster/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
 import {
   Button,
   FieldFrame,
-  Loaded,
   Notice,
   PageHeader,
   Screen,
@@ -35,7 +34,17 @@ const toDepartments = newAnnouncementSchema.refine(({ audience }) => audience.le
   message: 'Choose at least one department',
 });
 
-function ComposeForm({ sizes }: { sizes: RouteAnswer<typeof announcementRoutes.audiences> }) {
+/** How many people are in these departments or, without any, in the directory. Unknown numbers do not hold up an alert. */
+function useRecipients(departments?: string[]): string {
+  const everyone = useAnswer(directoryRoutes.search, { query: { size: 1 } }, { alwaysFresh: true }).data?.total;
+  const sizes = useAnswer(directoryRoutes.departments, {}, { alwaysFresh: true }).data?.items;
+  const count = departments
+    ? sizes?.reduce((sum, { name, size }) => sum + (departments.includes(name) ? size : 0), 0)
+    : everyone;
+  return count === undefined ? (departments?.join(', ') ?? 'everyone') : countOf(count, 'person', 'people');
+}
+
+function ComposeForm() {
   const [reach, setReach] = useState<keyof typeof REACHES>('everyone');
   const isToAll = reach === 'everyone';
   const form = useForm({
@@ -61,8 +70,7 @@ function ComposeForm({ sizes }: { sizes: RouteAnswer<typeof announcementRoutes.a
     },
   });
   const { title, body, audience, priority } = form.values;
-  const chosenSize = sizes.departments.reduce((sum, { name, size }) => sum + (audience.includes(name) ? size : 0), 0);
-  const recipients: string = countOf(isToAll ? sizes.everyone : chosenSize, 'person', 'people');
+  const recipients = useRecipients(isToAll ? undefined : audience);
   useLeaveGuard(title + body !== '' && !form.isPending && !form.result);
 
   return (
@@ -89,10 +97,9 @@ function ComposeForm({ sizes }: { sizes: RouteAnswer<typeof announcementRoutes.a
 }
 
 export function ComposeAnnouncement() {
-  const sizes = useAnswer(announcementRoutes.audiences, {}, { alwaysFresh: true });
   return (
     <Screen header={<PageHeader title="Compose" back="/announcements" besideList />}>
-      <Loaded query={sizes}>{(loaded) => <ComposeForm sizes={loaded} />}</Loaded>
+      <ComposeForm />
     </Screen>
   );
 }

@@ -1,16 +1,14 @@
 import { audienceStream, personStream, type Announcement, type newAnnouncementSchema } from '@muster/contract';
 import type { z } from 'zod';
 import { recordAudit } from '../audit';
+import { listDepartments } from '../directory';
 import { audiencesOf, notifyAudience } from '../notifications';
-import { inBatches, invalid, isRetry, newId, publish, type Actor, type Tx } from '../platform';
+import { invalid, isRetry, newId, publish, type Actor, type Tx } from '../platform';
 import { accessAnnouncement } from './queries';
 
 /** A misspelt department would otherwise make an alert go to nobody, unnoticed. */
-async function requireDepartments({ db }: Tx, names: string[]) {
-  const found = await inBatches(names, (batch) =>
-    db.selectFrom('users').select('department').distinct().where('department', 'in', batch).execute(),
-  );
-  const known = new Set(found.map((row) => row.department));
+async function requireDepartments(tx: Tx, names: string[]) {
+  const known = new Set((await listDepartments(tx)).map(({ name }) => name));
   const unknown = names.find((name) => !known.has(name));
   if (unknown) throw invalid(`Nobody is in a department called ${unknown}.`, 'audience');
 }
@@ -25,7 +23,7 @@ export async function publishAnnouncement(
   if (isRetry(actor, existing?.authorId)) return accessAnnouncement(tx, actor, id);
 
   const audience = [...new Set(draft.audience)].sort();
-  await requireDepartments(tx, audience);
+  if (audience.length > 0) await requireDepartments(tx, audience);
   const streams = audience.length > 0 ? audience.map((department) => audienceStream(department)) : [audienceStream()];
   const readers = [...streams, personStream(actor.id)];
   await tx.db

@@ -50,13 +50,3 @@ export async function accessAnnouncement(scope: Scope, actor: Actor, id: string)
   if (!announcement) throw notFound('announcement');
   return announcement;
 }
-
-export async function measureAudiences({ db }: Scope) {
-  const sizes = await db
-    .selectFrom('users')
-    .select((row) => ['department as name', row.fn.countAll<number>().as('size')])
-    .where('status', '=', 'active')
-    .groupBy('department')
-    .execute();
-  return { everyone: sizes.reduce((sum, { size }) => sum + size, 0), departments: sizes.filter(({ name }) => name) };
-}

@@ -9,7 +9,7 @@ export const PUBLIC = lines(`
 
 /** These need a role, although their path is not under /admin. */
 export const BY_ROLE = lines(`
-  GET /announcement-audiences, POST /announcements, POST /hubs, PUT /posts/:id/pin, DELETE /posts/:id/pin
+  POST /announcements, POST /hubs, PUT /posts/:id/pin, DELETE /posts/:id/pin
 `);
 
 /** Any signed-in person may call these: they reach only the caller's own records, or what is open to all. */

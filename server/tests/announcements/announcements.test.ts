@@ -30,10 +30,6 @@ test('only announcers publish, and only the audience and the author can read', a
     .toEqual([[payroll, drill], [payroll, drill], [drill]]);
   expect((await sam.attempt(announcementRoutes.get, { params: payroll })).status).toBe(404);
   expect([await sam.all(notificationRoutes.list), lives[2].records('notification:new')]).toEqual([[], []]);
-  expect(await ana.call(announcementRoutes.audiences)).toEqual({
-    everyone: 3,
-    departments: expect.arrayContaining([{ name: 'Finance', size: 1 }]),
-  });
 });
 
 test('an alert is stored once for everyone, passes muted chats, and is read by each person separately', async () => {

@@ -2,16 +2,14 @@ import { chatRoutes } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { online } from '../server/tests/calls/callers';
 import { createGroup } from '../server/tests/support/groups';
-import { checkpoint, press, see, seeNo, webServer } from './support/browser';
-import { callerPage, expectMedia, expectReleased } from './support/calls';
+import { checkpoint, press, see, seeNo, snapshot, webServer } from './support/browser';
+import { callerPage, drivers, expectMedia, expectReleased, people, THUMBNAIL } from './support/calls';
 import { startCoturn, startJanus } from './support/mediaServers';
 import { encodeClip, syntheticCaller } from './support/syntheticCaller';
 
-const people = (server, ...names) => Promise.all(names.map((name) => server.person(name)));
-
 test('a conference through Janus carries media, outlasts its restart, and cuts off a removed member', async () => {
   const janus = await startJanus(onTestFinished);
-  const server = await webServer({ env: janus.env });
+  const server = await webServer({ env: { ...janus.env, MUSTER_LOG_LEVEL: 'silent' } });
   const [ana, ben, cem] = await people(server, 'Ana Ribeiro', 'Ben Adler', 'Cem Kaya');
   const group = await createGroup(ana, [ben, cem]);
   const pages = await Promise.all(
@@ -39,10 +37,10 @@ test('a conference through Janus carries media, outlasts its restart, and cuts o
 
 test('in a large conference each person receives nine others, and whoever speaks is among them', async () => {
   const server = await webServer({ env: (await startJanus(onTestFinished)).env });
-  const [host, ...rest] = await people(server, ...Array.from({ length: 12 }, (_, n) => `Driver ${n + 10}`));
+  const [host, ...rest] = await drivers(server, 12);
   const group = await createGroup(host, rest);
   const page = await callerPage(server, host, 'desktop', `/chats/${group.id}`);
-  const clip = await page.evaluate(encodeClip);
+  const clip = await page.evaluate(encodeClip, THUMBNAIL);
   const guests = await Promise.all(rest.map(online));
   await press(page, 'Conference video call');
   await expect.poll(() => guests[0].heard('call:ring')).toHaveLength(1);
@@ -50,7 +48,7 @@ test('in a large conference each person receives nine others, and whoever speaks
   onTestFinished(() => callers.forEach((caller) => caller.close()));
   for (const { live } of guests) callers.push(await syntheticCaller(live, guests[0].heard('call:ring')[0], clip));
   await expectMedia(page, { audio: 0, video: 9 });
-  await checkpoint(page, 'call-large');
+  await snapshot(page, 'call-large');
 
   const hasTile = ({ name }) => page.getByLabel(`Video of ${name}`).count();
   const unseen = (await Promise.all(rest.map(hasTile))).indexOf(0);

@@ -9,13 +9,15 @@ export const MAX_CALL_SIZE = 50;
 /** Without a media server, each person uploads their picture once for every other. */
 export const MAX_DIRECT_CALL_SIZE = 8;
 export const MAX_VIDEOS = 9;
+export const CALL_MOVED = 'The call moved to another device.';
 
 const kindSchema = z.enum(['voice', 'video']);
 export type CallKind = z.output<typeof kindSchema>;
 
 const attendeeSchema = z.object({
   person: personRefSchema,
-  status: z.enum(['ringing', 'joined', 'left', 'declined', 'missed', 'busy', 'lost', 'removed']),
+  status: z.enum(['ringing', 'joined', 'left', 'declined', 'missed', 'busy', 'noRoom', 'lost', 'removed']),
+  joinedAt: instantSchema.nullable(),
   muted: z.boolean(),
   camera: z.boolean(),
   /** Names this person's present media connections. It changes each time that they connect. */
@@ -113,10 +115,13 @@ export const callCommands = defineCommands({
   decline: { event: 'call:decline', payload: aboutCall, response: callSchema },
   leave: { event: 'call:leave', payload: aboutCall, response: callSchema },
   invite: { event: 'call:invite', payload: aboutCall.extend({ userIds: inviteesSchema }), response: callSchema },
-  /** Gives this socket a new line, and names the links on which it must make an offer. */
+  /**
+   * Gives this socket a new line, and names the links on which it must make an offer. `joinedAt` is when this device
+   * joined: it is refused if the person has since joined on another.
+   */
   connect: {
     event: 'call:connect',
-    payload: aboutCall.extend(devicesSchema.shape),
+    payload: aboutCall.extend({ ...devicesSchema.shape, joinedAt: instantSchema.nullish() }),
     response: z.object({ call: callSchema, line: idSchema, links: z.array(linkSchema), iceServers: iceServersSchema }),
   },
   signal: { event: 'call:signal', payload: aboutCall.extend({ link: linkSchema, ...negotiationSchema.shape }) },

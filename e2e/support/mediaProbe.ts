@@ -1,5 +1,8 @@
-/** Runs in a page, and gives it `window.media`. `denied` lists the devices that the person refuses. */
-export function watchMedia({ denied = [], relayOnly = false }) {
+/**
+ * Runs in a page, and gives it `window.media`. `denied` lists the devices that the person refuses, and `picture`
+ * replaces the size that the app asks of the camera.
+ */
+export function watchMedia({ denied = [], relayOnly = false, picture = undefined }) {
   const connections = [];
   const tracks = [];
   const open = () => connections.filter(({ signalingState }) => signalingState !== 'closed');
@@ -16,21 +19,30 @@ export function watchMedia({ denied = [], relayOnly = false }) {
   const capture = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = async (constraints) => {
     if (denied.some((kind) => constraints[kind])) throw new DOMException('Permission denied', 'NotAllowedError');
-    const stream = await capture(constraints);
+    await window.media.permission;
+    // The filters for speech cost much, and may take the fake microphone's beep for noise.
+    const audio = constraints.audio && { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
+    const stream = await capture({ audio, video: constraints.video && (picture ?? constraints.video) });
     tracks.push(...stream.getTracks());
     return stream;
   };
 
   window.media = {
     inbound,
-    /** The fake microphone beeps twice a second. */
-    async flowing() {
-      const before = await inbound();
-      await new Promise((resolve) => setTimeout(resolve, 1200));
-      const after = await inbound();
-      const growing = (field) =>
-        after.filter((now) => now[field] > before.find(({ ssrc }) => ssrc === now.ssrc)?.[field]).length;
-      return { audio: growing('totalAudioEnergy'), video: growing('framesDecoded') };
+    /** While this promise is pending, the person is still being asked for the microphone. */
+    permission: undefined,
+    /** Counts the streams that deliver: for one of the fake microphone's beeps, and longer while fewer than `wanted` do. */
+    async flowing(wanted) {
+      const [before, start] = [await inbound(), performance.now()];
+      for (;;) {
+        await new Promise((resolve) => setTimeout(resolve, 200));
+        const after = await inbound();
+        const growing = (field) =>
+          after.filter((now) => now[field] > (before.find(({ id }) => id === now.id)?.[field] ?? 0)).length;
+        const found = { audio: growing('totalAudioEnergy'), video: growing('framesDecoded') };
+        const isShort = found.audio < wanted.audio || found.video < wanted.video;
+        if (performance.now() - start > (isShort ? 5000 : 600)) return found;
+      }
     },
     /** The type of the local candidate that each connection uses. */
     routes: async () =>

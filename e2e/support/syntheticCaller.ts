@@ -3,15 +3,16 @@ import { callCommands } from '@muster/contract';
 import { Audio, PeerConnection, Video } from 'node-datachannel';
 
 const [OPUS, VP8] = [111, 96];
+const TICK_MS = 20;
 const AUDIO_LEVEL = 1;
 const RTP_PAYLOAD_BYTES = 1100;
 /** 20 ms of Opus silence. Janus reads how loud it is from the header alone. */
 const SILENCE = Buffer.from([0xf8, 0xff, 0xfe]);
 
-/** Runs in a page: two seconds of real VP8 at 640 × 360, beginning with a key frame. */
-export async function encodeClip() {
+/** Runs in a page: two seconds of real VP8, beginning with a key frame. */
+export async function encodeClip({ width, height, frameRate }) {
   const frames = [];
-  const canvas = new OffscreenCanvas(640, 360);
+  const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d');
   const encoder = new VideoEncoder({
     output(chunk) {
@@ -23,23 +24,23 @@ export async function encodeClip() {
   });
   encoder.configure({
     codec: 'vp8',
-    width: 640,
-    height: 360,
+    width,
+    height,
     bitrate: 400_000,
-    framerate: 25,
+    framerate: frameRate,
     latencyMode: 'realtime',
   });
-  for (let index = 0; index < 50; index++) {
+  for (let index = 0; index < 2 * frameRate; index++) {
     for (let spot = 0; spot < 60; spot++) {
       pen.fillStyle = `hsl(${(spot * 37 + index * 7) % 360} 50% 50%)`;
-      pen.fillRect((spot * 97 + index * 13) % 640, (spot * 53 + index * 5) % 360, 70, 50);
+      pen.fillRect((spot * 97 + index * 13) % width, (spot * 53 + index * 5) % height, 70, 50);
     }
-    const frame = new VideoFrame(canvas, { timestamp: index * 40_000 });
+    const frame = new VideoFrame(canvas, { timestamp: (index * 1e6) / frameRate });
     encoder.encode(frame, { keyFrame: index === 0 });
     frame.close();
     await encoder.flush();
   }
-  return frames;
+  return { frames, frameRate };
 }
 
 function rtpSender(connection, media, payloadType) {
@@ -59,7 +60,8 @@ function rtpSender(connection, media, payloadType) {
 
 /** Joins a call through Janus as the app does, sends `clip` in a loop, and receives what it is offered. */
 export async function syntheticCaller(live, callId, clip) {
-  const frames = clip.map((bytes) => Buffer.from(bytes));
+  const frames = clip.frames.map((bytes) => Buffer.from(bytes));
+  const ticksPerFrame = 1000 / TICK_MS / clip.frameRate;
   const links = {
     sendonly: new PeerConnection('up', { iceServers: [] }),
     recvonly: new PeerConnection('down', { iceServers: [] }),
@@ -95,13 +97,13 @@ export async function syntheticCaller(live, callId, clip) {
   const timer = setInterval(() => {
     const level = Buffer.from([0xbe, 0xde, 0, 1, AUDIO_LEVEL << 4, caller.isSpeaking ? 20 : 127, 0, 0]);
     sendAudio(++tick * 960, [level, SILENCE], { hasExtension: true });
-    if (tick % 2) return;
-    const frame = frames[(tick / 2) % frames.length];
+    if (tick % ticksPerFrame) return;
+    const frame = frames[(tick / ticksPerFrame) % frames.length];
     for (let at = 0; at < frame.length; at += RTP_PAYLOAD_BYTES) {
       const parts = [Buffer.from([at === 0 ? 0x10 : 0]), frame.subarray(at, at + RTP_PAYLOAD_BYTES)];
       sendVideo(tick * 1800, parts, { marker: at + RTP_PAYLOAD_BYTES >= frame.length });
     }
-  }, 20);
+  }, TICK_MS);
 
   function close() {
     clearInterval(timer);

@@ -1,4 +1,4 @@
-import { isOnCall, MAX_CALL_SIZE, type Call } from '@muster/contract';
+import { isOnCall, MAX_CALL_SIZE, type Call, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
@@ -6,7 +6,7 @@ import { IconButton, Notice, Text } from '@/components/ui';
 import { KeyboardRoom } from '@/components/ui/KeyboardRoom';
 import { useCallDuration } from '@/hooks/calls/useCallDuration';
 import { useMe } from '@/hooks/useMe';
-import { addParticipants, leaveCall, toggleCamera, toggleMute, toggleSpeaker } from '@/services/calls/callActions';
+import { addParticipants, leaveCall, showNotice, toggleCamera, toggleMute, toggleSpeaker } from '@/services/calls/callActions';
 import { callTitle, kindLabel } from '@/services/calls/wording';
 import { useCallStore } from '@/stores/call';
 import { countOf, joinDetails } from '@/utils/text';
@@ -30,6 +30,12 @@ function Progress({ call }: { call: Call }) {
 }
 
 function AddParticipants({ call, onClose }: { call: Call; onClose(): void }) {
+  const onCall = call.attendees.filter(isOnCall);
+  function isNew({ id, name }: PersonRef) {
+    const isHere = onCall.some(({ person }) => person.id === id);
+    if (isHere) showNotice(`${name} is already in this call.`);
+    return !isHere;
+  }
   return (
     <KeyboardRoom>
       <View className="w-full max-w-[460px] flex-1 self-center overflow-hidden rounded-[20px] bg-base">
@@ -40,8 +46,8 @@ function AddParticipants({ call, onClose }: { call: Call; onClose(): void }) {
           <IconButton name="close" label="Close" colour="muted" onPress={onClose} />
         </View>
         <RingChoice
-          most={MAX_CALL_SIZE - call.attendees.filter(isOnCall).length}
-          picker={(choice) => <PeoplePicker {...choice} />}
+          most={MAX_CALL_SIZE - onCall.length}
+          picker={({ chosen, onChange }) => <PeoplePicker chosen={chosen} onChange={(people) => onChange(people.filter(isNew))} />}
           onRing={(userIds) => {
             void addParticipants(call.id, userIds);
             onClose();

@@ -1,18 +1,15 @@
 import type { Call } from '@muster/contract';
-import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Avatar, Text } from '@/components/ui';
+import { useRinging } from '@/hooks/calls/useRinging';
 import { acceptCall, declineCall } from '@/services/calls/callActions';
-import { device } from '@/services/calls/device';
-import { countOf } from '@/utils/text';
+import { callersOf } from '@/services/calls/wording';
 import { RoundButton } from './RoundButton';
 
 export function RingScreen({ call }: { call: Call }) {
-  useEffect(() => device.ring(), []);
-  const present = call.attendees.filter(({ status }) => status === 'joined').map(({ person }) => person);
-  const caller = present.find(({ id }) => id === call.startedBy) ?? present[0]!;
-  const callers = present.length > 1 ? `${caller.name} and ${countOf(present.length - 1, 'other')}` : caller.name;
+  useRinging(call);
+  const { caller, names: callers } = callersOf(call);
   return (
     <>
       <ScrollView contentContainerClassName="grow items-center justify-center gap-3 p-6">

@@ -15,18 +15,17 @@ interface Props {
   /** Makes it a switch. */
   isOn?: boolean;
   look?: 'accept' | 'hangUp';
-  className?: string;
 }
 
 /** 72 across, or less where five must share a narrow phone. */
-export function RoundButton({ label, icon, onPress, isOn, look, className = '' }: Props) {
+export function RoundButton({ label, icon, onPress, isOn, look }: Props) {
   const { ground, icon: colour } = LOOKS[look ?? (isOn ? 'on' : 'off')];
   return (
     <Touchable
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       onPress={() => onPress()}
-      className={`w-[72px] shrink items-center gap-1.5 web:hover:opacity-90 ${className}`}
+      className="w-[72px] shrink items-center gap-1.5 web:hover:opacity-90"
     >
       <View className={`aspect-square w-full items-center justify-center rounded-full ${ground}`}>
         <Icon name={icon} size={28} colour={colour} />

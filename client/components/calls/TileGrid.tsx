@@ -10,6 +10,8 @@ import { TrackView } from './TrackView';
 
 function Tile({ attendee, media, isSmall }: { attendee: Attendee; media?: RemoteMedia; isSmall: boolean }) {
   const { person, status, muted, camera } = attendee;
+  // Filling a wide tile with a phone's upright picture would cut off most of the face.
+  const fit = useWide() ? 'contain' : 'cover';
   const waiting = status === 'ringing' ? 'Ringing…' : !media?.isConnected && 'Connecting…';
   return (
     <View className="flex-1 items-center justify-center gap-2 overflow-hidden rounded-xl bg-field">
@@ -19,7 +21,7 @@ function Tile({ attendee, media, isSmall }: { attendee: Attendee; media?: Remote
           {waiting}
         </Text>
       )}
-      {!waiting && camera && media?.video && <TrackView track={media.video} label={`Video of ${person.name}`} />}
+      {!waiting && camera && media?.video && <TrackView fit={fit} track={media.video} label={`Video of ${person.name}`} />}
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-lg bg-base px-2 py-1">
           {muted && (

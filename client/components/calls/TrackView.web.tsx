@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { TrackViewProps } from './TrackView';
 
-export function TrackView({ track, label, isOwn }: TrackViewProps) {
+export function TrackView({ track, label, isOwn, fit = 'cover' }: TrackViewProps) {
   const video = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     video.current!.srcObject = new MediaStream([track]);
@@ -18,7 +18,8 @@ export function TrackView({ track, label, isOwn }: TrackViewProps) {
         inset: 0,
         width: '100%',
         height: '100%',
-        objectFit: 'cover',
+        objectFit: fit,
+        background: 'black',
         transform: isOwn ? 'scaleX(-1)' : undefined,
       }}
     />

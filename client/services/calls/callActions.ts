@@ -21,7 +21,7 @@ let noticeTimer: ReturnType<typeof setTimeout> | undefined;
 
 export const mediaOf = (callId = getState().call?.id) => (callId === getState().call?.id ? media : undefined);
 
-function showNotice(notice: string) {
+export function showNotice(notice: string) {
   clearTimeout(noticeTimer);
   setState({ notice });
   noticeTimer = setTimeout(() => setState({ notice: null }), NOTICE_MS);
@@ -85,10 +85,12 @@ async function join(kind: CallKind, ask: () => Promise<Call>): Promise<void> {
     setState({ isJoining: false });
     return toast.problem(error);
   }
-  media = createCallMedia(call.id, microphone, {
+  media = createCallMedia({ callId: call.id, joinedAt: ownPlace(call, myId())?.joinedAt }, microphone, {
     onCall: followCall,
     onFailure(problem) {
-      leaveCall();
+      // Leaving would hang up the device that has the call now.
+      if (problem instanceof ApiFailure && problem.code === 'callMoved') tearDown();
+      else leaveCall();
       toast.problem(problem);
     },
   });

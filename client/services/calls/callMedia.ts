@@ -4,10 +4,16 @@ import { sendCommand } from '@/services/realtime/socket';
 import { useCallStore, type RemoteMedia } from '@/stores/call';
 import { device } from './device';
 import { openLink, type PeerLink } from './peerLink';
+import { CONNECTION_LOST } from './wording';
 
 const RETRY_MS = 2000;
 /** Longer than the server keeps a silent person in a call. */
 const GIVE_UP_MS = 60_000;
+
+interface Place {
+  callId: string;
+  joinedAt?: string | null;
+}
 
 interface Listeners {
   onCall(call: Call): void;
@@ -17,7 +23,7 @@ interface Listeners {
 export type CallMedia = ReturnType<typeof createCallMedia>;
 
 /** Keeps open the links that the server names for one call, whether they lead to people or to a media server. */
-export function createCallMedia(callId: string, microphone: MediaStreamTrack, { onCall, onFailure }: Listeners) {
+export function createCallMedia({ callId, joinedAt }: Place, microphone: MediaStreamTrack, { onCall, onFailure }: Listeners) {
   const links = new Map<string, PeerLink>();
   let line: string | undefined;
   let iceServers: IceServers = [];
@@ -78,7 +84,7 @@ export function createCallMedia(callId: string, microphone: MediaStreamTrack, { 
   function reconnectSoon() {
     if (isStopped) return;
     useCallStore.setState({ isReconnecting: true });
-    giveUpTimer ??= setTimeout(() => onFailure('The call ended because the connection was lost.'), GIVE_UP_MS);
+    giveUpTimer ??= setTimeout(() => onFailure(CONNECTION_LOST), GIVE_UP_MS);
     retryTimer ??= setTimeout(connect, RETRY_MS);
   }
 
@@ -94,7 +100,7 @@ export function createCallMedia(callId: string, microphone: MediaStreamTrack, { 
     retryTimer = undefined;
     if (early || isStopped) return;
     const waiting: CallSignal[] = (early = []);
-    const answer = await sendCommand(callCommands.connect, devices()).catch((error: ApiFailure) => error);
+    const answer = await sendCommand(callCommands.connect, { ...devices(), joinedAt }).catch((error: ApiFailure) => error);
     early = undefined;
     if (isStopped) return;
     if (answer instanceof ApiFailure) {

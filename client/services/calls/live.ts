@@ -17,6 +17,18 @@ function followRing(call: Call) {
   }));
 }
 
+function refreshRings() {
+  const known = useCallStore.getState().rings;
+  sendCommand(callCommands.ringing, {}).then(
+    (calls) => {
+      known.forEach(({ id }) => calls.some((call) => call.id === id) || dropRing(id));
+      calls.forEach(followRing);
+    },
+    // The socket has gone again, and its return asks again.
+    () => {},
+  );
+}
+
 onServerEvent('call:ring', followRing);
 onServerEvent('call:update', (call) => {
   followRing(call);
@@ -38,12 +50,10 @@ useConnection.subscribe(({ state }, before) => {
     return mediaOf()?.reconnectSoon();
   }
   void mediaOf()?.connect();
-  sendCommand(callCommands.ringing, {}).then(
-    (calls) => calls.forEach(followRing),
-    // The socket has gone again, and its return asks again.
-    () => {},
-  );
+  refreshRings();
 });
+// The news that a ring has ended may have been lost between servers.
+onServerEvent('sync:needed', () => useCallStore.getState().rings.length > 0 && refreshRings());
 
 useSession.subscribe(({ user }) => user || leaveCall());
 device.onClosing(leaveCall);

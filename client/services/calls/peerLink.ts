@@ -2,7 +2,7 @@ import type { CallLink, CallSignal, IceServers, Negotiation } from '@muster/cont
 import { device } from './device';
 
 const KINDS = ['audio', 'video'] as const;
-export type OwnTracks = Record<(typeof KINDS)[number], MediaStreamTrack | null>;
+type OwnTracks = Record<(typeof KINDS)[number], MediaStreamTrack | null>;
 
 interface Surroundings {
   ownTracks(): OwnTracks;

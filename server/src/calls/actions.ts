@@ -13,8 +13,11 @@ import { callCapacity, usesJanus } from './settings';
 import type { AttendeeRow, CallRow } from './tables';
 import { schedulePing, scheduleRingOut } from './timers';
 
+const hasRoom = (tx: Tx, others: AttendeeRow[]) =>
+  others.filter(({ status }) => status === 'joined').length < callCapacity(tx);
+
 function requireRoom(tx: Tx, others: AttendeeRow[]) {
-  if (others.filter(({ status }) => status === 'joined').length < callCapacity(tx)) return;
+  if (hasRoom(tx, others)) return;
   const reason = usesJanus(tx) ? '' : ' until your administrator adds a media server';
   throw conflict(`This call is full. Calls hold up to ${callCapacity(tx)} people${reason}.`, 'callFull');
 }
@@ -122,7 +125,10 @@ export async function acceptCall(tx: Tx, actor: Actor, callId: string, socketId:
 /** Declining on one device does not hang up a call that another has answered. */
 export async function hangUp(tx: Tx, actor: Actor, callId: string, how: 'decline' | 'leave'): Promise<Call> {
   const place = await accessCall(tx, actor, callId);
-  if (place.status === 'ringing') await dismiss(tx, [place], 'declined');
+  if (place.status === 'ringing') {
+    // The app declines for someone who was refused by a full call, and the others should learn the real reason.
+    await dismiss(tx, [place], hasRoom(tx, await attendeesOf(tx, callId)) ? 'declined' : 'noRoom');
+  }
   if (place.status === 'joined' && how === 'leave') await dismiss(tx, [place], 'left');
   return loadCall(tx, callId);
 }

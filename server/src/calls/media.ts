@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { callCommands, CallLink } from '@muster/contract';
+import { CALL_MOVED, type callCommands, type CallLink } from '@muster/contract';
 import type { z } from 'zod';
-import { flag, hint, type Actor, type Context, type Tx } from '../platform';
+import { conflict, flag, hint, type Actor, type Context, type Tx } from '../platform';
 import { accessJoinedCall, findAttendee, notInCall } from './access';
 import { hangUpLine } from './janus/cleanUp';
 import { openSeat, seatOn } from './janus/seats';
@@ -16,12 +16,13 @@ type Payload<Name extends keyof typeof callCommands> = z.output<(typeof callComm
 export async function connectMedia(
   ctx: Context,
   actor: Actor,
-  { callId, muted, camera }: Payload<'connect'>,
+  { callId, joinedAt, muted, camera }: Payload<'connect'>,
   socketId: string,
 ) {
   const line = randomUUID();
   const call = await ctx.write(async (tx) => {
     const place = await accessJoinedCall(tx, actor, callId);
+    if (joinedAt && Date.parse(joinedAt) !== place.joinedAt) throw conflict(CALL_MOVED, 'callMoved');
     await hangUpLine(tx, await loadCallRow(tx, callId), place);
     await updateAttendee(tx, place, { socketId, line, unansweredPings: 0, muted: flag(muted), camera: flag(camera) });
     return settleCall(tx, callId);

@@ -43,9 +43,10 @@ export async function loadCall(scope: Scope, id: string): Promise<Call> {
     participants: attendees
       .filter(({ status, joinedAt }) => (call.endedAt === null ? status === 'joined' : joinedAt !== null))
       .map(({ userId }) => userId),
-    attendees: attendees.map(({ userId, status, muted, camera, line }) => ({
+    attendees: attendees.map(({ userId, status, joinedAt, muted, camera, line }) => ({
       person: refOf(userId),
       status,
+      joinedAt: optionalIsoTime(joinedAt),
       muted: Boolean(muted),
       camera: Boolean(camera),
       line,

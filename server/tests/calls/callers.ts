@@ -19,7 +19,7 @@ export async function online(person) {
     alive: about(callCommands.alive),
     signal: about(callCommands.signal),
     invite: (call, people) => about(callCommands.invite)(call, { userIds: people.map(({ id }) => id) }),
-    connectMedia: (call) => about(callCommands.connect)(call, { muted: false, camera: false }),
+    connectMedia: (call, rest = {}) => about(callCommands.connect)(call, { muted: false, camera: false, ...rest }),
     fetchCall: (call) => person.call(callRoutes.get, { params: call }),
     heard: (event) => live.records(event).map(({ id }) => id),
     missedCalls: async () => (await person.all(notificationRoutes.list)).filter(({ kind }) => kind === 'call'),

@@ -71,11 +71,14 @@ test('one device answers, and the other can neither take the call nor decline it
   expect((await laptop.decline(call)).state).toBe('active');
 });
 
-test('calling the same chat from a second device moves the call there', async () => {
-  const { ben, chat, call } = await talking();
+test('calling the same chat from a second device moves the call there, and the first cannot take it back', async () => {
+  const { server, ben, chat, call } = await talking();
+  await server.advance(SECOND);
   expect(await (await online(ben)).start(chat)).toMatchObject({ id: call.id, state: 'active' });
   await expect.poll(() => ben.heard('call:end')).toEqual([call.id]);
   await refused(ben.alive(call), 'notInCall');
+  const { joinedAt } = call.attendees.find(({ person }) => person.id === ben.id);
+  await refused(ben.connectMedia(call, { joinedAt }), 'callMoved');
 });
 
 test('a busy person is not rung, and gets a missed call', async () => {
@@ -165,7 +168,7 @@ test('without a media server, the ninth is told why, and can join once someone l
     expect.stringMatching(/up to 8 people.*media server/),
   ]);
   const ninth = rest[answers.findIndex(({ status }) => status === 'rejected')];
-  await ninth.decline(call);
+  expect(statusOf(await ninth.decline(call), ninth)).toBe('noRoom');
   await host.leave(call);
   expect(await ninth.start(group)).toMatchObject({ id: call.id, participants: { length: 8 } });
 });

@@ -1,4 +1,4 @@
-import { formRoutes, STARTER_FORMS, submissionRoutes } from '@muster/contract';
+import { formRoutes, notificationRoutes, STARTER_FORMS, submissionRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { BOTH_SIZES, checkpoint, control, field, press, see, signedInPage, webServer } from './support/browser';
 
@@ -63,8 +63,10 @@ test.each(BOTH_SIZES)('acceptance 9: a leave form is built, corrected, approved 
 test('a claim survives going offline, a reload and a draft, and reads the same in another time zone', async () => {
   const server = await webServer();
   const [ana, wei] = [await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
+  const { title, fields } = STARTER_FORMS[1];
+  const paidOn = { key: 'paid', label: 'Paid on', type: 'date', required: true };
   const form = await wei.call(formRoutes.create, {
-    body: { ...STARTER_FORMS[1], steps: [wei.id], sharedWith: [ana.id] },
+    body: { title, fields: [...fields, paidOn], steps: [wei.id], sharedWith: [ana.id] },
   });
   const auckland = { locale: 'de-DE', timezoneId: 'Pacific/Auckland' };
   const page = await signedInPage(server, ana, 'phone', `/forms/${form.id}`, auckland);
@@ -72,6 +74,7 @@ test('a claim survives going offline, a reload and a draft, and reads the same i
   await field(page, 'Amount').fill('1.250');
   await pickDay(page, 'Travel dates, start', / 15\. /);
   await pickDay(page, 'Travel dates, end', / 16\. /);
+  await pickDay(page, 'Paid on', / 17\. /);
   await press(page, 'Attach a file');
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'File', 'menuitem');
@@ -99,9 +102,11 @@ test('a claim survives going offline, a reload and a draft, and reads the same i
     timezoneId: 'America/Vancouver',
   });
   await see(west, /^15 \w+ \d+ – 16 /);
+  await see(west, /^17 \w+ \d+$/);
   await control(west, 'Download taxi.txt').waitFor();
   await press(west, 'To approve', 'tab');
   await checkpoint(west, 'form-claim');
+  await expect.poll(async () => (await wei.call(notificationRoutes.unread)).count).toBe(0);
 
   await press(page, 'Withdraw submission');
   await press(page, 'Withdraw');

@@ -1,6 +1,6 @@
-import { hubRoutes, postRoutes } from '@muster/contract';
+import { DAY, hubRoutes, postRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { BOTH_SIZES, checkpoint, field, press, see, seeNo, signedInPage, text, webServer } from './support/browser';
+import { BOTH_SIZES, checkpoint, control, field, press, see, seeNo, signedInPage, text, webServer } from './support/browser';
 
 const QUESTION = 'Which gloves last longest at −25 °C?';
 
@@ -43,11 +43,16 @@ test.each(BOTH_SIZES)('acceptance 12: a reply notifies the author, and that open
   await checkpoint(page, 'hub-post');
 });
 
-test('a long thread opens from a link, shows a sent reply, and pages back to its first', async () => {
-  const server = await webServer();
+test('a long thread opens from a link and pages back, a closed survey takes no vote, and a hub is unfollowed', async () => {
+  const server = await webServer({ startAt: new Date(Date.now() - 2 * DAY).toISOString() });
   const author = await server.person('María José Fernández de la Cruz-Papadopoulos', { roles: ['moderator'] });
   const name = 'Health, safety and wellbeing at the northern depots';
   const hub = await author.call(hubRoutes.create, { body: { name } });
+  const closesAt = new Date(server.now() + DAY).toISOString();
+  const survey = { type: 'survey', body: 'Which vest?', options: ['Orange', 'Yellow'], closesAt };
+  const closed = await author.call(postRoutes.create, { params: hub, body: survey });
+  await author.call(postRoutes.vote, { params: closed, body: { optionIndex: 1 } });
+  await server.advance(2 * DAY);
   const post = await author.call(postRoutes.create, { params: hub, body: { type: 'content', body: 'W'.repeat(150) } });
   for (let at = 1; at <= 55; at++) await author.call(postRoutes.reply, { params: post, body: { body: `Point ${at}` } });
   const page = await signedInPage(server, author, 'phone', `/hubs/${hub.id}/posts/${post.id}`);
@@ -61,7 +66,15 @@ test('a long thread opens from a link, shows a sent reply, and pages back to its
     .toBeLessThan(760);
   await press(page, name);
   await see(page, '1 follower');
+  await see(page, /^1 vote · Closed: Yesterday/);
+  await see(page, 'Yellow · Your vote');
+  await see(page, '1 · 100%');
+  expect(await control(page, /^Orange/, 'radio').count()).toBe(0);
   await checkpoint(page, 'hub-long-name');
+  await press(page, 'Unfollow');
+  await see(page, '0 followers');
+  await press(page, 'Back');
+  await see(page, 'You follow no hubs yet');
 });
 
 test('a moderator makes a hub and a survey, votes, and pins and removes a post', async () => {
@@ -83,7 +96,7 @@ test('a moderator makes a hub and a survey, votes, and pins and removes a post',
   await press(page, 'In a week');
   await checkpoint(page, 'hub-new-survey');
   await press(page, 'Post');
-  await see(page, /^0 votes · Closes .*23:59 · Vote to see the results/);
+  await see(page, /^0 votes · Closes: .*23:59 · Vote to see the results/);
 
   const [hub] = await ana.all(hubRoutes.list);
   const [survey] = await ana.all(postRoutes.list, { params: hub });

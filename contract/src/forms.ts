@@ -9,7 +9,7 @@ export * from './formsFields';
 export * from './formsStarters';
 
 export const MAX_APPROVERS = 10;
-export const MAX_FORM_SHARES = 500;
+const MAX_FORM_SHARES = 500;
 export const SHARED_WITH_ALL = 'all';
 
 /** Splits `sharedWith`, which mixes people's ids, department names and "all". */

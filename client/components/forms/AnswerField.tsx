@@ -100,6 +100,7 @@ export function AnswerField({ field, entry, errors, onChange, ...upload }: Props
           label={labelWith(`, ${edge}`)}
           error={frame.error ?? errors[`${field.key}.${edge}`]}
           value={range[edge] ?? null}
+          opensAt={range.start}
           onChange={(day) => onChange({ ...range, [edge]: day ?? undefined })}
         />
       ));

@@ -5,7 +5,7 @@ import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
 import { Button, Notice, PickerField, SectionLabel, Sheet, SwitchRow } from '@/components/ui';
 
-export interface Sharing {
+interface Sharing {
   everyone: boolean;
   people: PersonRef[];
   departments: string[];

@@ -15,7 +15,7 @@ interface Step {
   comment?: string | null;
 }
 
-function stepOf({ history, submitterId, waitingFor, state }: Submission, person: PersonRef): Step {
+function stepOf({ history, submitterId, waitingFor, state, can }: Submission, person: PersonRef): Step {
   const event = history.find(({ approverId }) => approverId === person.id);
   if (event) return { person, ...event, ...SUBMISSION_STATES[event.decision] };
   if (person.id === submitterId) return { person, label: 'Skipped, as the submitter' };
@@ -23,7 +23,7 @@ function stepOf({ history, submitterId, waitingFor, state }: Submission, person:
     return { person, label: state === 'pending' ? 'Not asked yet' : 'No decision needed' };
   return waitingFor.isDisabled
     ? { person, label: 'Account disabled', tone: 'danger' }
-    : { person, label: 'Deciding now', tone: 'link' };
+    : { person, label: can.decide ? 'Your turn' : 'Deciding now', tone: 'link' };
 }
 
 export function SubmissionHistory({ submission }: { submission: Submission }) {

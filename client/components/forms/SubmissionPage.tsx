@@ -16,6 +16,7 @@ import {
   Tag,
   Text,
 } from '@/components/ui';
+import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
 import { goBack } from '@/hooks/useOpen';
@@ -42,6 +43,7 @@ function GivenAnswer({ submission, field }: { submission: Submission; field: Fie
 
 function SentSubmission({ submission }: { submission: Submission }) {
   const { id, title, state, fields, waitingFor, can } = submission;
+  useMarkSeen([id]);
   const withdraw = useAction(async () => {
     const message = 'Nobody will be able to approve it afterwards.';
     if (await askToConfirm({ title: 'Withdraw this submission?', message, action: 'Withdraw', destructive: true }))

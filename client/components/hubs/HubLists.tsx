@@ -9,23 +9,18 @@ import { useOpen } from '@/hooks/useOpen';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
 import { FollowButton } from './FollowButton';
+import { HubSummary } from './HubSummary';
 
 const TABS = { followed: 'Followed', all: 'Discover' };
 
-function DiscoverCard({ hub, onOpen }: { hub: Hub; onOpen(): void }) {
+function DiscoverCard({ hub }: { hub: Hub }) {
+  const { open, isOpen } = useOpen();
+  const path = `/hubs/${hub.id}`;
   return (
-    <Card role="group" aria-label={hub.name} className="mx-4 mb-2.5">
+    <Card role="group" aria-label={hub.name} className={`mx-4 mb-2.5 border-2 ${isOpen(path) ? 'border-accent' : 'border-transparent'}`}>
       <View className="flex-row items-center gap-3">
-        <Touchable onPress={onOpen} className="flex-1 flex-row items-center gap-3">
-          <Avatar group of={hub} />
-          <View className="flex-1">
-            <Text size="row" numberOfLines={2}>
-              {hub.name}
-            </Text>
-            <Text size="detail" tone="muted">
-              {countOf(hub.followerCount, 'follower')}
-            </Text>
-          </View>
+        <Touchable aria-current={isOpen(path) || undefined} onPress={() => open(path)} className="flex-1 flex-row items-center gap-3">
+          <HubSummary hub={hub} />
         </Touchable>
         <FollowButton key={hub.id} hub={hub} />
       </View>
@@ -78,7 +73,7 @@ export function HubLists() {
         }
         renderItem={({ item: hub }) =>
           filter === 'all' ? (
-            <DiscoverCard hub={hub} onOpen={() => open(`/hubs/${hub.id}`)} />
+            <DiscoverCard hub={hub} />
           ) : (
             <Row
               title={hub.name}

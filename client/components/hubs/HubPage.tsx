@@ -3,10 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  Avatar,
+  Button,
   Card,
   Icon,
-  IconButton,
   Loaded,
   PagedList,
   PageHeader,
@@ -20,6 +19,7 @@ import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
 import { Column } from './Column';
 import { FollowButton } from './FollowButton';
+import { HubSummary } from './HubSummary';
 import { PostHeading } from './PostHeading';
 import { Survey } from './Survey';
 
@@ -49,15 +49,7 @@ function HubIntroduction({ hub }: { hub: Hub }) {
   return (
     <Column className="gap-3 pb-4">
       <View className="flex-row items-center gap-3">
-        <Avatar group of={hub} size={56} />
-        <View className="flex-1">
-          <Text role="heading" size="title">
-            {hub.name}
-          </Text>
-          <Text size="detail" tone="muted">
-            {countOf(hub.followerCount, 'follower')}
-          </Text>
-        </View>
+        <HubSummary isHeading hub={hub} />
         <FollowButton hub={hub} />
       </View>
       {!!hub.description && <Text tone="muted">{hub.description}</Text>}
@@ -77,7 +69,7 @@ export function HubPage() {
     <Screen
       header={
         <PageHeader back="/hubs" besideList>
-          {hubQuery.data && <IconButton name="add" label="New post" onPress={write} />}
+          {hubQuery.data && <Button kind="plain" icon="add" label="New post" onPress={write} />}
         </PageHeader>
       }
     >

@@ -58,6 +58,7 @@ export function NewPostPage() {
               error={form.errors.closesAt}
               onChange={(day) => form.set({ closesAt: day })}
             />
+            <Notice kind="info" text="Only people who vote see the results, and that includes you." />
           </>
         )}
         <Notice text={form.problem} />

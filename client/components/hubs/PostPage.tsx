@@ -5,6 +5,7 @@ import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { RichText } from '@/components/mentions';
 import { Avatar, Button, Card, Loaded, PageHeader, Screen, SectionLabel, Text, Touchable } from '@/components/ui';
+import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
@@ -36,6 +37,7 @@ function Discussion({ post }: { post: Post }) {
   const list = useRef<FlashListRef<PostReply>>(null);
   const replies = useRenewedWhileWatched(usePages(postRoutes.replies, { params: { id: post.id }, query: {} }, FRESH));
   const oldestFirst = useMemo(() => [...replies.items].reverse(), [replies.items]);
+  useMarkSeen([post.id]);
   return (
     <>
       <FlashList

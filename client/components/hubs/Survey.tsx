@@ -10,17 +10,18 @@ import { countOf, joinDetails } from '@/utils/text';
 interface OptionProps {
   label: string;
   isMine: boolean;
+  isClosed: boolean;
   result?: { count: number; percent: number };
 }
 
-function OptionBar({ label, isMine, result }: OptionProps) {
+function OptionBar({ label, isMine, isClosed, result }: OptionProps) {
   return (
     <>
-      <Icon name={isMine ? 'radio-button-checked' : 'radio-button-unchecked'} colour={isMine ? 'link' : 'muted'} />
+      {!isClosed && <Icon name={isMine ? 'radio-button-checked' : 'radio-button-unchecked'} colour={isMine ? 'link' : 'muted'} />}
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-end gap-3">
           <Text weight={isMine ? 'medium' : 'regular'} className="flex-1">
-            {label}
+            {joinDetails(label, isClosed && isMine && 'Your vote')}
           </Text>
           {result && (
             <Text size="detail" tone="muted">
@@ -49,16 +50,15 @@ export function Survey({ post, now }: { post: Post; now: number }) {
     : results
       ? 'You can change your vote'
       : 'Vote to see the results';
-  const layout = 'min-h-11 flex-row items-center gap-3 py-1.5';
   return (
     <View className="gap-1">
       <View role={isClosed ? undefined : 'radiogroup'} aria-label={isClosed ? undefined : 'Your vote'}>
         {options?.map((label, at) => {
           const count = results?.[at];
           const result = count === undefined ? undefined : { count, percent: Math.round((100 * count) / voteCount) };
-          const bar = <OptionBar label={label} isMine={at === myVote} result={result} />;
+          const bar = <OptionBar label={label} isMine={at === myVote} isClosed={isClosed} result={result} />;
           return isClosed ? (
-            <View key={label} className={layout}>
+            <View key={label} className="flex-row py-1.5">
               {bar}
             </View>
           ) : (
@@ -67,7 +67,7 @@ export function Survey({ post, now }: { post: Post; now: number }) {
               role="radio"
               aria-checked={at === myVote}
               onPress={() => !vote.isPending && vote.run(at)}
-              className={layout}
+              className="min-h-11 flex-row items-center gap-3 py-1.5"
             >
               {bar}
             </Touchable>
@@ -77,7 +77,7 @@ export function Survey({ post, now }: { post: Post; now: number }) {
       <Text size="detail" tone="muted">
         {joinDetails(
           countOf(voteCount, 'vote'),
-          closesAt && `${isClosed ? 'Closed' : 'Closes'} ${formatMoment(closesAt, now)}`,
+          closesAt && `${isClosed ? 'Closed' : 'Closes'}: ${formatMoment(closesAt, now)}`,
           advice,
         )}
       </Text>

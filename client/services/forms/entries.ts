@@ -4,7 +4,7 @@ import { asTypedNumber, readTypedNumber } from './numbers';
 
 /** An answer as its control holds it: a number is still text, and files are whole records. */
 export type Entry = string | DateRange | Attachment[];
-export type Entries = Record<string, Entry | undefined>;
+type Entries = Record<string, Entry | undefined>;
 
 export function entryIn({ answers, attachments }: Submission, { key }: FieldDef): Entry | undefined {
   const answer = answers[key];

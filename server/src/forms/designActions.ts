@@ -1,5 +1,5 @@
 import { readSharing, type FormDesign } from '@muster/contract';
-import { foldName, loadPersonRefs, requireActivePeople } from '../directory';
+import { loadPersonRefs, requireActivePeople, sortKeyOf } from '../directory';
 import { flag, forbidden, invalid, isRetry, newId, type Actor, type Tx } from '../platform';
 import { accessForm, audiencesIn } from './access';
 import type { FormRow, LoadedForm } from './tables';
@@ -13,8 +13,7 @@ async function writeVersion(tx: Tx, identity: Identity, design: FormDesign): Pro
     throw invalid('One of these people is not in the directory.', 'sharedWith');
 
   const { id: formId, ownerId, version, active } = identity;
-  // Folding can lengthen text many times over, and an index entry has a size limit.
-  const sortTitle = [...foldName(design.title)].slice(0, 120).join('');
+  const sortTitle = sortKeyOf(design.title);
   const form: FormRow = { ...identity, sortTitle, sharedWith: JSON.stringify(design.sharedWith) };
   const content = { title: design.title, fields: JSON.stringify(design.fields), steps: JSON.stringify(design.steps) };
   const audiences = audiencesIn([ownerId, ...(active ? design.sharedWith : [])]);

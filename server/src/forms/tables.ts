@@ -12,7 +12,7 @@ export interface FormRow {
 }
 
 /** Never changed once written. `fields` and `steps` are JSON lists. */
-export interface FormVersionRow {
+interface FormVersionRow {
   formId: string;
   version: number;
   title: string;

@@ -1,4 +1,4 @@
-import { foldName } from '../directory';
+import { sortKeyOf } from '../directory';
 import { isRetry, newId, type Actor, type Tx } from '../platform';
 import { accessHub } from './access';
 import type { HubRow } from './tables';
@@ -32,11 +32,9 @@ export async function createHub(
 ): Promise<HubRow> {
   const existing = await tx.db.selectFrom('hubs').selectAll().where('id', '=', id).executeTakeFirst();
   if (existing && isRetry(actor, existing.creatorId)) return existing;
-  // Folding can lengthen text many times over, and an index entry has a size limit.
-  const sortName = [...foldName(name)].slice(0, 80).join('');
   await tx.db
     .insertInto('hubs')
-    .values({ id, name, sortName, description, creatorId: actor.id, followerCount: 0 })
+    .values({ id, name, sortName: sortKeyOf(name), description, creatorId: actor.id, followerCount: 0 })
     .execute();
   return setFollowing(tx, actor, id, true);
 }

@@ -1,11 +1,11 @@
 # Two Muster servers on 127.0.0.1:8081 and 8082, for nginx.conf to stand in front of.
-# Put the variables marked `?` in a .env file beside this one, with long random values for the secrets.
+# Put the variables marked `?` in a .env file beside this one. Make each secret with `openssl rand -hex 32`:
+# some become part of a URL.
 # Media needs the host's network, so Muster shares it and reaches everything on loopback.
 name: muster
 
 x-muster: &muster
   build: ..
-  image: muster
   network_mode: host
   restart: unless-stopped
   stop_grace_period: 20s
@@ -29,7 +29,7 @@ x-settings: &settings
   MUSTER_MAIL_FROM: ${MUSTER_MAIL_FROM:-}
   MUSTER_JANUS_URL: ws://127.0.0.1:8188
   MUSTER_JANUS_SECRET: ${JANUS_SECRET:?}
-  MUSTER_TURN_URL: turn:${DOMAIN:?}:3478
+  MUSTER_TURN_URL: turn:${DOMAIN:?}:3478,turn:${DOMAIN:?}:3478?transport=tcp
   MUSTER_TURN_SECRET: ${TURN_SECRET:?}
 
 x-media: &media
@@ -38,7 +38,6 @@ x-media: &media
       FROM debian:bookworm-slim
       RUN apt-get update && apt-get install -y --no-install-recommends janus coturn
       USER nobody
-  image: muster-media
   network_mode: host
   restart: unless-stopped
 

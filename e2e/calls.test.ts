@@ -21,7 +21,9 @@ test('acceptance 6: a video call is accepted, both see video, and it outlasts a 
   await checkpoint(b, 'call-incoming');
   await press(b, 'Accept');
   await Promise.all([a, b].map((page) => expectMedia(page, { audio: 1, video: 1 })));
-  await expect.poll(() => Promise.all([isPlaying(a, 'Video of Ben Adler'), isPlaying(b, 'Video of Ana Ribeiro')])).toEqual([true, true]);
+  await expect
+    .poll(() => Promise.all([isPlaying(a, 'Video of Ben Adler'), isPlaying(b, 'Video of Ana Ribeiro')]))
+    .toEqual([true, true]);
   await snapshot(a, 'call-video');
   await checkpoint(b, 'call-video');
 
@@ -131,7 +133,9 @@ test('calls that cross, find someone busy, move between devices or are full each
   await friend.leave(elsewhere);
 
   const pushes = await recordPushes(page);
-  await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true }));
+  await page.evaluate(() =>
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true }),
+  );
   const answered = await friend.start(chat);
   await see(page, 'Incoming voice call');
   await expect.poll(pushes).toEqual(['Incoming voice call: Driver 11']);

@@ -1,6 +1,17 @@
 import { DAY, hubRoutes, postRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { BOTH_SIZES, checkpoint, control, field, press, see, seeNo, signedInPage, text, webServer } from './support/browser';
+import {
+  BOTH_SIZES,
+  checkpoint,
+  control,
+  field,
+  press,
+  see,
+  seeNo,
+  signedInPage,
+  text,
+  webServer,
+} from './support/browser';
 
 const QUESTION = 'Which gloves last longest at −25 °C?';
 

@@ -37,9 +37,10 @@ export function watchMedia({ denied = [], relayOnly = false, picture = undefined
       for (;;) {
         await new Promise((resolve) => setTimeout(resolve, 200));
         const after = await inbound();
-        const growing = (field) =>
-          after.filter((now) => now[field] > (before.find(({ id }) => id === now.id)?.[field] ?? 0)).length;
-        const found = { audio: growing('totalAudioEnergy'), video: growing('framesDecoded') };
+        const growing = (field, least) =>
+          after.filter((now) => now[field] > (before.find(({ id }) => id === now.id)?.[field] ?? 0) + least).length;
+        // Decoded silence is not quite zero.
+        const found = { audio: growing('totalAudioEnergy', 1e-3), video: growing('framesDecoded', 0) };
         const isShort = found.audio < wanted.audio || found.video < wanted.video;
         if (performance.now() - start > (isShort ? 5000 : 600)) return found;
       }

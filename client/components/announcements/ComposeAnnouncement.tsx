@@ -2,16 +2,7 @@ import { announcementRoutes, directoryRoutes, newAnnouncementSchema, type Announ
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
-import {
-  Button,
-  FieldFrame,
-  Notice,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  Segmented,
-  TextField,
-} from '@/components/ui';
+import { Button, FieldFrame, Notice, PageHeader, Screen, ScrollBody, Segmented, TextField } from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

@@ -6,7 +6,14 @@ import { IconButton, Notice, Text } from '@/components/ui';
 import { KeyboardRoom } from '@/components/ui/KeyboardRoom';
 import { useCallDuration } from '@/hooks/calls/useCallDuration';
 import { useMe } from '@/hooks/useMe';
-import { addParticipants, leaveCall, showNotice, toggleCamera, toggleMute, toggleSpeaker } from '@/services/calls/callActions';
+import {
+  addParticipants,
+  leaveCall,
+  showNotice,
+  toggleCamera,
+  toggleMute,
+  toggleSpeaker,
+} from '@/services/calls/callActions';
 import { callTitle, kindLabel } from '@/services/calls/wording';
 import { useCallStore } from '@/stores/call';
 import { countOf, joinDetails } from '@/utils/text';
@@ -47,7 +54,9 @@ function AddParticipants({ call, onClose }: { call: Call; onClose(): void }) {
         </View>
         <RingChoice
           most={MAX_CALL_SIZE - onCall.length}
-          picker={({ chosen, onChange }) => <PeoplePicker chosen={chosen} onChange={(people) => onChange(people.filter(isNew))} />}
+          picker={({ chosen, onChange }) => (
+            <PeoplePicker chosen={chosen} onChange={(people) => onChange(people.filter(isNew))} />
+          )}
           onRing={(userIds) => {
             void addParticipants(call.id, userIds);
             onClose();

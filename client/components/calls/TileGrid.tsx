@@ -21,7 +21,9 @@ function Tile({ attendee, media, isSmall }: { attendee: Attendee; media?: Remote
           {waiting}
         </Text>
       )}
-      {!waiting && camera && media?.video && <TrackView fit={fit} track={media.video} label={`Video of ${person.name}`} />}
+      {!waiting && camera && media?.video && (
+        <TrackView fit={fit} track={media.video} label={`Video of ${person.name}`} />
+      )}
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-lg bg-base px-2 py-1">
           {muted && (

@@ -17,9 +17,17 @@ function DiscoverCard({ hub }: { hub: Hub }) {
   const { open, isOpen } = useOpen();
   const path = `/hubs/${hub.id}`;
   return (
-    <Card role="group" aria-label={hub.name} className={`mx-4 mb-2.5 border-2 ${isOpen(path) ? 'border-accent' : 'border-transparent'}`}>
+    <Card
+      role="group"
+      aria-label={hub.name}
+      className={`mx-4 mb-2.5 border-2 ${isOpen(path) ? 'border-accent' : 'border-transparent'}`}
+    >
       <View className="flex-row items-center gap-3">
-        <Touchable aria-current={isOpen(path) || undefined} onPress={() => open(path)} className="flex-1 flex-row items-center gap-3">
+        <Touchable
+          aria-current={isOpen(path) || undefined}
+          onPress={() => open(path)}
+          className="flex-1 flex-row items-center gap-3"
+        >
           <HubSummary hub={hub} />
         </Touchable>
         <FollowButton key={hub.id} hub={hub} />

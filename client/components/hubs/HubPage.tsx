@@ -2,17 +2,7 @@ import { hubRoutes, postRoutes, type Hub, type Post } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Button,
-  Card,
-  Icon,
-  Loaded,
-  PagedList,
-  PageHeader,
-  Screen,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { Button, Card, Icon, Loaded, PagedList, PageHeader, Screen, Text, Touchable } from '@/components/ui';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';

@@ -17,7 +17,9 @@ interface OptionProps {
 function OptionBar({ label, isMine, isClosed, result }: OptionProps) {
   return (
     <>
-      {!isClosed && <Icon name={isMine ? 'radio-button-checked' : 'radio-button-unchecked'} colour={isMine ? 'link' : 'muted'} />}
+      {!isClosed && (
+        <Icon name={isMine ? 'radio-button-checked' : 'radio-button-unchecked'} colour={isMine ? 'link' : 'muted'} />
+      )}
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-end gap-3">
           <Text weight={isMine ? 'medium' : 'regular'} className="flex-1">

@@ -23,7 +23,11 @@ interface Listeners {
 export type CallMedia = ReturnType<typeof createCallMedia>;
 
 /** Keeps open the links that the server names for one call, whether they lead to people or to a media server. */
-export function createCallMedia({ callId, joinedAt }: Place, microphone: MediaStreamTrack, { onCall, onFailure }: Listeners) {
+export function createCallMedia(
+  { callId, joinedAt }: Place,
+  microphone: MediaStreamTrack,
+  { onCall, onFailure }: Listeners,
+) {
   const links = new Map<string, PeerLink>();
   let line: string | undefined;
   let iceServers: IceServers = [];
@@ -100,7 +104,9 @@ export function createCallMedia({ callId, joinedAt }: Place, microphone: MediaSt
     retryTimer = undefined;
     if (early || isStopped) return;
     const waiting: CallSignal[] = (early = []);
-    const answer = await sendCommand(callCommands.connect, { ...devices(), joinedAt }).catch((error: ApiFailure) => error);
+    const answer = await sendCommand(callCommands.connect, { ...devices(), joinedAt }).catch(
+      (error: ApiFailure) => error,
+    );
     early = undefined;
     if (isStopped) return;
     if (answer instanceof ApiFailure) {

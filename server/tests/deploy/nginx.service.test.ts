@@ -50,7 +50,9 @@ test('the nginx example carries sockets, the largest file and the address of the
   const url = `https://127.0.0.1:${port}`;
   const redis = await startRedis();
   onTestFinished(redis.stop);
-  const home = await testServer({ env: { MUSTER_REDIS_URL: redis.url, MUSTER_PUBLIC_URL: url, MUSTER_TRUST_PROXY: '127.0.0.1' } });
+  const home = await testServer({
+    env: { MUSTER_REDIS_URL: redis.url, MUSTER_PUBLIC_URL: url, MUSTER_TRUST_PROXY: '127.0.0.1' },
+  });
   const others = await Promise.all([startMuster(home.settings), startMuster(home.settings)]);
   const ca = await startNginx(port, others);
   const dispatcher = new Agent({ connect: { ca }, localAddress: CLIENT_ADDRESS });

@@ -12,6 +12,7 @@ export * from './taskTrackingViews';
 export const TRACKED_WEEKS = 8;
 export const MAX_BULK_TASKS = MAX_PAGE_SIZE;
 export const MAX_IMPORTED_TASKS = 2000;
+export const TITLES_PER_DAY = 3;
 
 const count = z.number();
 
@@ -19,6 +20,10 @@ const trackingScope = zonedViewSchema
   .pick({ groupId: true, timeZone: true })
   .extend({ filter: z.enum(['created', 'team']).default('created') });
 export type TrackingScope = z.output<typeof trackingScope>;
+
+/** `titles` are those of the day's first tasks. */
+const dueDaySchema = z.object({ day: calendarDateSchema, due: count, overdue: count, titles: z.array(z.string()) });
+export type DueDay = z.output<typeof dueDaySchema>;
 
 const figuresSchema = z.object({
   open: count,
@@ -112,9 +117,9 @@ export const trackingRoutes = defineRoutes({
   month: {
     method: 'GET',
     path: '/tasks/month',
-    summary: 'How many tasks of a view are due on each day of a month',
+    summary: 'What a view has due on each day of a month',
     query: zonedViewSchema.extend({ month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Use YYYY-MM') }),
-    response: z.array(z.object({ day: calendarDateSchema, due: count, overdue: count })),
+    response: z.array(dueDaySchema),
   },
   exportView: { method: 'GET', path: '/tasks/export.csv', summary: 'A view as CSV', query: zonedViewSchema },
   changeMany: {

@@ -35,4 +35,6 @@ export type ZonedView = z.output<typeof zonedViewSchema>;
 
 export const showsFinished = ({ status }: Pick<TaskView, 'status'>) => status === 'done' || status === 'cancelled';
 
+export const sortOf = ({ sort, status }: TaskView) => sort ?? (status === 'done' ? 'finished' : 'due');
+
 export const PRIORITY_RANKS = { high: 0, normal: 1, low: 2 } as const;

@@ -1,7 +1,9 @@
-import { taskFieldsSchema, type BulkChange } from '@muster/contract';
+import { taskFieldsSchema, type BulkChange, type TaskStatus } from '@muster/contract';
 import { DateTime } from 'luxon';
 import { parseOrRefuse, Refusal, type Actor, type Context, type Tx } from '../platform';
 import { accessTask, NO_DUE, setStatus, updateTask, type TaskRow } from '../tasks';
+
+type SeenTask = Awaited<ReturnType<typeof accessTask>>;
 
 const dueSchema = taskFieldsSchema.pick({ dueAt: true, dueDate: true, timeZone: true });
 
@@ -13,9 +15,13 @@ function movedTo(task: TaskRow, dueDate: string | null, timeZone: string) {
   return { dueAt: DateTime.fromISO(dueDate, { zone: timeZone }).set({ hour, minute }).toISO(), timeZone };
 }
 
+/** On an `everyone` task its creator means the whole, where the change could not be about their own part. */
+const statusScope = ({ can, completedBy }: SeenTask, status: TaskStatus) =>
+  can.close && (status === 'cancelled' || !can.changeStatus || completedBy !== null) ? 'task' : 'mine';
+
 async function changeOne(tx: Tx, actor: Actor, id: string, change: BulkChange) {
   const task = await accessTask(tx, actor, id);
-  if ('status' in change) return setStatus(tx, actor, id, change.status);
+  if ('status' in change) return setStatus(tx, actor, id, change.status, { scope: statusScope(task, change.status) });
   if ('dueDate' in change)
     return updateTask(tx, actor, id, parseOrRefuse(dueSchema, movedTo(task, change.dueDate, change.timeZone)));
   const scope = task.seriesId ? change.scope : undefined;

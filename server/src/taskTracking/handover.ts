@@ -1,26 +1,8 @@
-import type { PageQuery } from '@muster/contract';
-import { recordAudit } from '../audit';
 import { membersLeft } from '../chat';
-import { loadPersonRefs, peopleDisabled, requireActivePeople } from '../directory';
-import { notify } from '../notifications';
-import { conflict, fetchPage, inBatches, notFound, type Actor, type Context, type Scope, type Tx } from '../platform';
+import { peopleDisabled } from '../directory';
+import { inBatches, type Tx } from '../platform';
 import { lockTask, saveTask, type TaskRow } from '../tasks';
-
-const TRANSFERS_PER_WRITE = 100;
-const HANDOVER_PAGE = '/tasks/handover';
-
-const tasksOf = (count: number) => (count === 1 ? '1 task' : `${count} tasks`);
-
-const tell = (tx: Tx, userId: string, title: string, body: string, link: string) =>
-  notify(tx, [userId], {
-    kind: 'task',
-    actorId: null,
-    targetType: 'taskHandover',
-    targetId: userId,
-    title,
-    body,
-    link,
-  });
+import { HANDOVER_PAGE, tasksOf, tell } from './handoverNotices';
 
 /** One notification for each creator who is still here, however many of their tasks are concerned. */
 async function tellCreators(tx: Tx, tasks: TaskRow[], what: (count: number) => string, link: string) {
@@ -91,30 +73,6 @@ export const handOverOnLeaving = membersLeft.listen(async (tx, { conversationId,
   await askForAssignees(tx, await leaveGroups(tx, claimed, [conversationId], 'Its holder left the group.'));
 });
 
-const unfinishedFrom = ({ db }: Scope) => db.selectFrom('tasks').where('shelf', '=', 'unfinished');
-
-async function tellAdmins(tx: Tx, userIds: string[]) {
-  const left = await inBatches(userIds, (ids) =>
-    unfinishedFrom(tx).select('id').where('creatorId', 'in', ids).execute(),
-  );
-  if (left.length === 0) return;
-  const admins = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('roles', 'like', '%"directoryAdmin"%')
-    .where('status', '=', 'active')
-    .execute();
-  for (const { id } of admins) {
-    await tell(
-      tx,
-      id,
-      'Tasks need a successor',
-      `Someone who has left created ${tasksOf(left.length)} that nobody now owns.`,
-      HANDOVER_PAGE,
-    );
-  }
-}
-
 export const handOverOnDisabling = peopleDisabled.listen(async (tx, { userIds }) => {
   const held = await heldBy(tx, userIds);
   const groups = await inBatches(userIds, (ids) =>
@@ -127,71 +85,5 @@ export const handOverOnDisabling = peopleDisabled.listen(async (tx, { userIds })
     "Its holder's account was disabled.",
   );
   await askForAssignees(tx, [...held.filter((task) => !task.assigneeGroupId), ...deserted]);
-  await tellAdmins(tx, userIds);
 });
 
-export async function listLeavers(scope: Scope, { userId, ...page }: PageQuery & { userId?: string }) {
-  let leavers = scope.db
-    .selectFrom('users')
-    .select(['id', 'sortName'])
-    .select((user) =>
-      user
-        .selectFrom('tasks')
-        .select((task) => task.fn.countAll<number>().as('count'))
-        .whereRef('creatorId', '=', 'users.id')
-        .where('shelf', '=', 'unfinished')
-        .as('unfinished'),
-    )
-    .where('status', '=', 'disabled');
-  if (userId) leavers = leavers.where('id', '=', userId);
-  const withTasks = scope.db.selectFrom(leavers.as('leavers')).selectAll().where('unfinished', '>', 0);
-  const { items, next } = await fetchPage(withTasks, { by: { sortName: 'text', id: 'text' } }, page);
-  const person = await loadPersonRefs(
-    scope,
-    items.map(({ id }) => id),
-  );
-  return { items: items.map(({ id, unfinished }) => ({ id, person: person(id), unfinished: unfinished! })), next };
-}
-
-async function transferSome(tx: Tx, actor: Actor, leaverId: string, successorId: string): Promise<number> {
-  const leaver = await tx.db.selectFrom('users').select('status').where('id', '=', leaverId).executeTakeFirst();
-  if (!leaver) throw notFound('person');
-  // Otherwise an admin could read anyone's tasks by transferring them.
-  if (leaver.status !== 'disabled') throw conflict("Only a disabled person's tasks can be transferred.");
-  await requireActivePeople(tx, [successorId], 'successorId');
-  await tx.lock(`taskTransfer:${leaverId}`);
-  const tasks = await unfinishedFrom(tx)
-    .select('id')
-    .where('creatorId', '=', leaverId)
-    .limit(TRANSFERS_PER_WRITE)
-    .execute();
-  for (const { id } of tasks) {
-    const task = await lockTask(tx, id);
-    const assigneeUserId = task.assigneeUserId === leaverId ? successorId : task.assigneeUserId;
-    await saveTask(tx, task, { creatorId: successorId, assigneeUserId }, { actor, quiet: true });
-  }
-  if (tasks.length > 0) {
-    await recordAudit(tx, {
-      action: 'tasks.transferred',
-      actorId: actor.id,
-      subjectId: leaverId,
-      details: { successorId, count: tasks.length },
-    });
-  }
-  return tasks.length;
-}
-
-/** The successor becomes the creator, and also takes over what the leaver was doing for themselves. */
-export async function transferTasks(ctx: Context, actor: Actor, leaverId: string, successorId: string) {
-  let transferred = 0;
-  for (let moved = TRANSFERS_PER_WRITE; moved === TRANSFERS_PER_WRITE; transferred += moved) {
-    moved = await ctx.write((tx) => transferSome(tx, actor, leaverId, successorId));
-  }
-  if (transferred > 0) {
-    const title = `${actor.name} transferred ${tasksOf(transferred)} to you`;
-    await ctx.write((tx) =>
-      tell(tx, successorId, title, 'Their creator has left. They are under Created by me.', '/tasks?filter=created'),
-    );
-  }
-  return { transferred };
-}

@@ -1,37 +1,62 @@
-import { PRIORITY_RANKS, showsFinished } from '@muster/contract';
-import type { Page, PageQuery, RouteAnswer, Task, TaskSection, trackingRoutes, ZonedView } from '@muster/contract';
+import { pageQuery, PRIORITY_RANKS, showsFinished, sortOf, taskFilterSchema, TITLES_PER_DAY } from '@muster/contract';
+import type { DueDay, Page, PageQuery, RouteAnswer, Task, TaskSection } from '@muster/contract';
+import type { trackingRoutes, ZonedView } from '@muster/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
-import { fetchPage, inBatches, isoTime, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, precompile, precompilePage, type Db, type Scope } from '../platform';
 import { NO_DUE, presentTasks, type TaskRow } from '../tasks';
 import { countWhere, moment, queryView } from './views';
 
-type Item = ReturnType<typeof queryView>['item'];
+const USUAL_PAGE_SIZE = pageQuery.parse({}).limit;
 
-const priorityRank = sql`case task.priority ${sql.join(
-  Object.entries(PRIORITY_RANKS).map(([priority, rank]) => sql`when ${sql.lit(priority)} then ${sql.lit(rank)}`),
-  sql` `,
-)} end`;
+const rankOf = (priority: RawBuilder<unknown>) =>
+  sql`case ${priority} ${sql.join(
+    Object.entries(PRIORITY_RANKS).map(([name, rank]) => sql`when ${sql.lit(name)} then ${sql.lit(rank)}`),
+    sql` `,
+  )} end`;
 
 interface Order {
-  keys(item: Item): Record<string, RawBuilder<unknown>>;
+  keys(columns: ReturnType<typeof queryView>): Record<string, RawBuilder<unknown>>;
   direction?: 'desc';
-  withTask?: true;
 }
 
-const ORDERS: Record<NonNullable<ZonedView['sort']> | 'finished', Order> = {
-  due: { keys: (item) => ({ dueAt: item('dueAt') }) },
-  priority: { keys: (item) => ({ rank: priorityRank, dueAt: item('dueAt') }), withTask: true },
-  title: { keys: () => ({ title: sql`lower(task.title)` }), withTask: true },
-  newest: { keys: () => ({ createdAt: sql`task."createdAt"` }), direction: 'desc', withTask: true },
-  finished: { keys: (item) => ({ completedAt: item('completedAt') }), direction: 'desc' },
+const ORDERS: Record<ReturnType<typeof sortOf>, Order> = {
+  due: { keys: ({ item }) => ({ dueAt: item('dueAt') }) },
+  priority: { keys: ({ item, fact }) => ({ rank: rankOf(fact('priority')), dueAt: item('dueAt') }) },
+  title: { keys: ({ fact }) => ({ title: sql`lower(${fact('title')})` }) },
+  newest: { keys: ({ fact }) => ({ createdAt: fact('createdAt') }), direction: 'desc' },
+  finished: { keys: ({ item }) => ({ completedAt: item('completedAt') }), direction: 'desc' },
 };
+
+/** The top of each list as it first opens, which is most of what is ever asked for, in one prepared query. */
+const OPENING_PAGES = new Map(
+  taskFilterSchema.options.map((filter) => [
+    filter,
+    precompilePage(
+      (db: Db, { viewerId }: { viewerId: string }) => {
+        const { id, item, from } = queryView(viewerId, { filter, timeZone: 'UTC' }, 0);
+        const top = sql<string>`(select ${id} ${from} order by ${item('dueAt')}, ${id} limit ${sql.lit(USUAL_PAGE_SIZE + 1)})`;
+        return db.selectFrom('tasks').selectAll().where('id', 'in', top);
+      },
+      { by: { dueAt: 'number', id: 'text' } },
+    ),
+  ]),
+);
+
+const isOpeningPage = ({ filter: _filter, timeZone: _zone, limit, ...narrowing }: ZonedView & PageQuery) =>
+  limit === USUAL_PAGE_SIZE && !Object.values(narrowing).some(Boolean);
+
+const selectTasks = precompile((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('tasks').selectAll().where('id', 'in', ids),
+);
 
 /** Pages through the ids first, which an index can often give alone, and then reads only those tasks. */
 export async function pageOfRows(scope: Scope, viewerId: string, view: ZonedView & PageQuery): Promise<Page<TaskRow>> {
-  const order = ORDERS[view.sort ?? (view.status === 'done' ? 'finished' : 'due')];
-  const { id, item, from } = queryView(scope, viewerId, view, order);
-  const keys = Object.entries({ ...order.keys(item), id });
+  if (isOpeningPage(view)) return OPENING_PAGES.get(view.filter)!(scope.db, { viewerId }, view);
+  const order = ORDERS[sortOf(view)];
+  const source = queryView(viewerId, view, scope.now());
+  const { id, item, from } = source;
+  const keys = Object.entries({ ...order.keys(source), id });
   const columns = sql.join(keys.map(([name, key]) => sql`${key} as ${sql.id(name)}`));
   // Always true of done tasks, but the index of finishing times is used only if the query says so.
   const finishedOnly = order === ORDERS.finished ? sql`and ${item('completedAt')} is not null` : sql``;
@@ -43,9 +68,7 @@ export async function pageOfRows(scope: Scope, viewerId: string, view: ZonedView
   );
   const { items, next } = await fetchPage(keyed, { by, direction: order.direction }, view);
   const ids = items.map((key) => key.id);
-  const rows = await inBatches(ids, (batch) =>
-    scope.db.selectFrom('tasks').selectAll().where('id', 'in', batch).execute(),
-  );
+  const rows = await inBatches(ids, (batch) => selectTasks(scope.db, { ids: batch }));
   const byId = new Map(rows.map((row) => [row.id, row]));
   return { items: ids.map((taskId) => byId.get(taskId)!), next };
 }
@@ -60,7 +83,7 @@ export async function countSections(
   viewerId: string,
   view: ZonedView,
 ): Promise<RouteAnswer<typeof trackingRoutes.counts>> {
-  const { item, from } = queryView(scope, viewerId, view);
+  const { item, from } = queryView(viewerId, view, scope.now());
   const dueAt = item('dueAt');
   const now = moment(scope.now());
   const today = DateTime.fromMillis(scope.now(), { zone: view.timeZone }).endOf('day');
@@ -82,22 +105,35 @@ export async function countSections(
   };
 }
 
-export async function countDays(scope: Scope, viewerId: string, { month, ...view }: ZonedView & { month: string }) {
+export async function listDueDays(
+  scope: Scope,
+  viewerId: string,
+  { month, ...view }: ZonedView & { month: string },
+): Promise<DueDay[]> {
   const first = DateTime.fromISO(`${month}-01`, { zone: view.timeZone });
   const days = Array.from({ length: first.daysInMonth! }, (_, at) => first.plus({ days: at }));
   const [dueFrom, dueTo] = [days[0]!.toISODate()!, days.at(-1)!.toISODate()!];
-  const { item, from } = queryView(scope, viewerId, {
+  const inMonth = {
     ...view,
     dueFrom: view.dueFrom && view.dueFrom > dueFrom ? view.dueFrom : dueFrom,
     dueTo: view.dueTo && view.dueTo < dueTo ? view.dueTo : dueTo,
-  });
+  };
+  const { id, item, fact, from } = queryView(viewerId, inMonth, scope.now());
   const localDay = sql.join(
     days.map((day) => sql`when ${item('dueAt')} <= ${day.endOf('day').toMillis()} then ${day.toISODate()}`),
     sql` `,
   );
-  const overdue = showsFinished(view) ? sql`0` : countWhere(sql`${item('dueAt')} < ${scope.now()}`);
-  const { rows } = await sql<{ day: string; due: number; overdue: number }>`
-    select coalesce(${item('dueDate')}, case ${localDay} end) as "day", count(*) as due, ${overdue} as overdue
-    ${from} group by 1 order by 1`.execute(scope.db);
-  return rows;
+  const overdueBefore = showsFinished(view) ? 0 : scope.now();
+  const { rows } = await sql<Omit<DueDay, 'titles'> & { title: string }>`
+    select "day", due, overdue, title from (
+      select "day", title, row_number() over whole as place, count(*) over whole as due,
+        ${countWhere(sql`"dueAt" < ${overdueBefore}`)} over whole as overdue
+      from (select coalesce(${item('dueDate')}, case ${localDay} end) as "day", ${id} as id,
+        ${item('dueAt')} as "dueAt", ${fact('title')} as title ${from}) as dated
+      window whole as (partition by "day" order by "dueAt", id rows between unbounded preceding and unbounded following)
+    ) as placed where place <= ${sql.lit(TITLES_PER_DAY)} order by "day", place`.execute(scope.db);
+  const byDay = new Map<string, DueDay>();
+  for (const { title, ...day } of rows)
+    byDay.set(day.day, { ...day, titles: [...(byDay.get(day.day)?.titles ?? []), title] });
+  return [...byDay.values()];
 }

@@ -5,9 +5,9 @@ import { changeMany } from './bulk';
 import { createFeed, renderFeed, revokeFeed } from './calendarFeed';
 import { exportParts, exportView } from './exports';
 import { countFigures, listWorkloads } from './figures';
-import { listLeavers, transferTasks } from './handover';
 import { importTasks } from './importTasks';
-import { countDays, countSections, listTasks } from './lists';
+import { listLeavers, transferTasks } from './leavers';
+import { countSections, listDueDays, listTasks } from './lists';
 import { accessEveryoneTask, listParts, nextNudgeAt, nudge } from './parts';
 import { readPreferences } from './preferences';
 import { setSummary } from './summary';
@@ -25,7 +25,7 @@ async function changePreferences(ctx: Context, actor: Actor, change: (tx: Tx, us
 export const routes = [
   onRoute(trackingRoutes.list, ({ ctx, actor, query }) => listTasks(ctx, actor.id, query)),
   onRoute(trackingRoutes.counts, ({ ctx, actor, query }) => countSections(ctx, actor.id, query)),
-  onRoute(trackingRoutes.month, ({ ctx, actor, query }) => countDays(ctx, actor.id, query)),
+  onRoute(trackingRoutes.month, ({ ctx, actor, query }) => listDueDays(ctx, actor.id, query)),
   onRoute(trackingRoutes.exportView, async ({ ctx, actor, query, reply }) => exportView(ctx, reply, actor.id, query)),
   onRoute(trackingRoutes.changeMany, ({ ctx, actor, body }) => changeMany(ctx, actor, body.ids, body.change)),
   onRoute(trackingRoutes.importTasks, async ({ ctx, actor, query, request }) =>

@@ -14,6 +14,8 @@ declare module '../platform/database/store' {
     /** A task's words, once for its creator, its assignee and its group, so that a search reads only the viewer's. */
     taskWords: { ownerId: string; taskId: string; words: string };
     taskNudges: { taskId: string; sentAt: number };
+    /** People who had created unfinished tasks while disabled, so that admins need not look through every leaver. */
+    taskLeavers: { userId: string };
     taskPreferences: TaskPreferencesRow;
   }
 }
@@ -25,6 +27,7 @@ export const migrations: Migrations = {
   async 'taskTracking/1'(db) {
     await createTable(db, 'taskWords', { ownerId: text, taskId: text, words: text }, ['ownerId', 'taskId', 'words']);
     await createTable(db, 'taskNudges', { taskId: text, sentAt: 'bigint not null' }, ['taskId']);
+    await createTable(db, 'taskLeavers', { userId: text }, ['userId']);
     await createTable(
       db,
       'taskPreferences',

@@ -1,7 +1,6 @@
 import { DAY, showsFinished, type ZonedView } from '@muster/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { DateTime } from 'luxon';
-import type { Scope } from '../platform';
 import { NO_DUE, shelfFor } from '../tasks';
 import { matchesWords } from './search';
 
@@ -35,14 +34,17 @@ const LEFT_WITHOUT_ANYONE = sql`(
 
 /**
  * The tasks of a view, with nothing selected yet. `item` names what carries the status and the times: one person's
- * part where the view is about a person, and otherwise the task. `tasks` is joined only if something needs it.
+ * part where the view is about a person, and otherwise the task. `fact` names what is the same for everyone. Most views
+ * are answered from one index, since a person's tasks lie scattered through the table.
  */
-export function queryView(scope: Scope, viewerId: string, view: ZonedView, { withTask = false } = {}) {
+export function queryView(viewerId: string, view: ZonedView, now: number) {
   const { filter, personId, status, timeZone } = view;
   const holderId = filter === 'assigned' || personId === 'nobody' || personId === 'departed' ? undefined : personId;
   const byPart = filter === 'assigned' || holderId !== undefined;
   const item = (column: string) => sql.ref<number>(`${byPart ? 'part' : 'task'}.${column}`);
   const id = sql.ref<string>(byPart ? 'part.taskId' : 'task.id');
+  const fact = (column: 'title' | 'priority' | 'createdAt') =>
+    byPart ? sql`coalesce(${item(column)}, (select ${sql.id(column)} from tasks where id = ${id}))` : item(column);
   const owners = ownersOf(viewerId, view);
   const shelf = shelfFor(status ?? 'open');
   const [dueAt, dueDate, completedAt] = [item('dueAt'), item('dueDate'), item('completedAt')];
@@ -62,16 +64,16 @@ export function queryView(scope: Scope, viewerId: string, view: ZonedView, { wit
       personId === 'nobody' &&
       sql`task."groupMode" = 'anyone' and task."assigneeUserId" is null`,
     filter !== 'assigned' && personId === 'departed' && LEFT_WITHOUT_ANYONE,
-    view.priority && sql`task.priority = ${view.priority}`,
   ].filter(Boolean);
   const onItem = [
     byPart && sql`part."holderId" in ${holderId ? sql`(${holderId})` : owners}`,
     // What someone finished before they left a group is off their own lists, but still counts for the group.
     holderId && showsFinished(view)
       ? sql`part.shelf in (${shelf}, 'deleted') and (part.shelf = ${shelf} or (task.shelf || '' = ${shelf} and task."assigneeUserId" = ${holderId}))`
-      : sql`${item('shelf')} = ${shelf}`,
+      : sql`${item('shelf')} = ${sql.lit(shelf)}`,
     status && !showsFinished(view) && sql`${item('status')} = ${status}`,
-    view.due === 'overdue' && sql`${dueAt} < ${scope.now()}`,
+    view.priority && sql`${fact('priority')} = ${view.priority}`,
+    view.due === 'overdue' && sql`${dueAt} < ${now}`,
     view.due === 'none' && sql`${dueAt} = ${sql.lit(NO_DUE)}`,
     view.dueFrom && dueBound(view.dueFrom, '>='),
     view.dueTo && dueBound(view.dueTo, '<='),
@@ -82,10 +84,10 @@ export function queryView(scope: Scope, viewerId: string, view: ZonedView, { wit
   ].filter(Boolean);
 
   // SQLite reads a cross join in the order written.
-  const joined = byPart && (withTask || onTask.length > 0);
+  const joined = byPart && onTask.length > 0;
   const source = byPart
     ? sql`"taskParts" as part ${joined ? sql`cross join tasks as task` : sql``}`
     : sql`tasks as task`;
   const conditions = [...(joined ? [sql`task.id = part."taskId"`] : []), ...onItem, ...onTask];
-  return { id, item, from: sql`from ${source} where ${sql.join(conditions, sql` and `)}` };
+  return { id, item, fact, from: sql`from ${source} where ${sql.join(conditions, sql` and `)}` };
 }

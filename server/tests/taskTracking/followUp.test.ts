@@ -150,3 +150,27 @@ test('when someone is disabled no task is stranded, repeats included', async () 
     .execute();
   expect(audit).toMatchObject([{ actorId: admin.id, subjectId: ana.id }]);
 });
+
+test('an account that expires is handed over, and so is a task of its making that is reopened later', async () => {
+  const { server, maya, wei, group } = await depot();
+  const admin = await server.admin('Ida Admin');
+  const guest = await server.person('Jo Contractor');
+  await maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [guest.id] } });
+  await create(maya, 'Direct', { assigneeUserId: guest.id });
+  await create(maya, 'Claimed', { assigneeGroupId: group.id, assigneeUserId: guest.id });
+  const delegated = await finish(wei, await create(guest, 'From Jo', { assigneeUserId: wei.id }));
+  const expiresAt = new Date(server.now() + HOUR).toISOString();
+  await admin.call(accountAdminRoutes.update, { params: guest, body: { expiresAt } });
+
+  await server.advance(2 * HOUR);
+  expect(await titles(maya, { filter: 'created', personId: 'departed' })).toEqual(['Direct']);
+  expect(await titles(wei)).toEqual(['Claimed']);
+  expect(await notices(maya, /needs a new assignee|went back/)).toHaveLength(2);
+  expect(await admin.all(trackingRoutes.leavers)).toEqual([]);
+
+  await finish(wei, delegated, 'open');
+  expect(await admin.all(trackingRoutes.leavers)).toMatchObject([{ id: guest.id, unfinished: 1 }]);
+  expect(await notices(admin, /successor/)).toHaveLength(1);
+  await admin.call(accountAdminRoutes.update, { params: guest, body: { status: 'active', expiresAt: null } });
+  expect(await admin.all(trackingRoutes.leavers)).toEqual([]);
+});

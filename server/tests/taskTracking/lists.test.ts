@@ -51,8 +51,8 @@ test("sections follow the viewer's day, and an all-day task keeps its date", asy
   expect(await titles(ana, { due: 'overdue' })).toEqual(['20:00 in New York']);
   expect(await titles(ana, { due: 'none' })).toEqual(['some day']);
   expect(await ana.call(trackingRoutes.month, { query: { ...auckland, month: '2030-01' } })).toEqual([
-    { day: '2030-01-10', due: 2, overdue: 1 },
-    { day: '2030-01-17', due: 1, overdue: 0 },
+    { day: '2030-01-10', due: 2, overdue: 1, titles: ['20:00 in New York', 'the 10th'] },
+    { day: '2030-01-17', due: 1, overdue: 0, titles: ['the 17th'] },
   ]);
 });
 
@@ -78,15 +78,15 @@ test('search reads titles and descriptions as they are now, whatever the case or
 });
 
 test('every order pages through all tasks once', async () => {
-  const { server, ana } = await depot();
+  const { server, ana, group } = await depot();
   const made = [];
-  for (const [title, priority, dueDate] of [
+  for (const [title, priority, dueDate, assignee] of [
     ['b', 'low', '2030-02-01'],
     ['C', 'high'],
-    ['a', 'normal', '2030-02-03'],
+    ['a', 'normal', '2030-02-03', { assigneeGroupId: group.id, groupMode: 'everyone' }],
     ['d', 'high', '2030-02-02'],
   ]) {
-    made.push(await create(ana, title, { priority, dueDate }));
+    made.push(await create(ana, title, { priority, dueDate, ...assignee }));
     await server.advance(1000);
   }
   for (const filter of ['assigned', 'created']) {
@@ -99,8 +99,31 @@ test('every order pages through all tasks once', async () => {
     ]);
   }
   expect(await titles(ana, { priority: 'high' })).toEqual(['d', 'C']);
+  await ana.call(taskRoutes.update, { params: made[3], body: { title: 'A', priority: 'low', baseVersion: 1 } });
+  expect([await titles(ana, { priority: 'low' }), (await titles(ana, { sort: 'title' })).at(-1)]).toEqual([['b', 'A'], 'C']);
   for (const task of made.slice(0, 3)) await server.advance(1000).then(() => finish(ana, task));
   expect(await titles(ana, { status: 'done' })).toEqual(['a', 'C', 'b']);
+});
+
+test('the opening page of each list leads on to the next', async () => {
+  const { ana, group } = await depot();
+  const dueDate = (at) => (at % 3 ? `2030-02-0${at % 3}` : undefined);
+  await Promise.all(
+    Array.from({ length: 55 }, (_, at) => create(ana, `Task ${at}`, { assigneeGroupId: group.id, dueDate: dueDate(at) })),
+  );
+  for (const filter of ['assigned', 'created', 'team']) {
+    const inOnePage = await titles(ana, { filter, limit: 100 });
+    expect([inOnePage.length, await titles(ana, { filter, limit: undefined })]).toEqual([55, inOnePage]);
+  }
+});
+
+test('its creator cancels and reopens the whole of an everyone task among many', async () => {
+  const { maya, ana, group } = await depot();
+  const { id } = await create(maya, 'Refresher', { assigneeGroupId: group.id, groupMode: 'everyone' });
+  const change = async (person, status) =>
+    (await person.call(trackingRoutes.changeMany, { body: { ids: [id], change: { status } } })).refused.length;
+  expect([await change(ana, 'cancelled'), await change(maya, 'cancelled'), await titles(ana)]).toEqual([1, 0, []]);
+  expect([await change(maya, 'open'), await change(maya, 'done'), await titles(ana)]).toEqual([0, 0, ['Refresher']]);
 });
 
 test('a change to many applies where it may, names the rest, and keeps the time of day', async () => {

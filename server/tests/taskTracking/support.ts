@@ -3,7 +3,7 @@ import { createGroup } from '../support/groups';
 import { testServer } from '../support/testServer';
 
 /** A Wednesday. */
-export const START = '2030-01-09T12:00:00Z';
+const START = '2030-01-09T12:00:00Z';
 
 /** Maya leads Ana and Wei in a group; Sam is outside it. */
 export async function depot({ startAt = START, ...options } = {}) {

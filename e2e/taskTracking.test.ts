@@ -1,12 +1,25 @@
 import { readFileSync } from 'node:fs';
-import { accountAdminRoutes, DAY, taskRoutes, trackingRoutes } from '@muster/contract';
+import { accountAdminRoutes, DAY, MINUTE, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { create, finish } from '../server/tests/taskTracking/support';
+import writeWorkbook from 'write-excel-file/node';
+import { create, finish, titles } from '../server/tests/taskTracking/support';
 import { createGroup } from '../server/tests/support/groups';
-import { checkpoint, control, field, goTo, press, see, seeNo, signedInPage, webServer } from './support/browser';
+import {
+  checkpoint,
+  control,
+  field,
+  goTo,
+  press,
+  see,
+  seeNo,
+  signedInPage,
+  SIZES,
+  text,
+  webServer,
+} from './support/browser';
 
 const inDays = (days) => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
-const IN_UTC = { timezoneId: 'UTC' };
+const IN_UTC = { timezoneId: 'UTC', hasTouch: true };
 const row = (page, title) => control(page, new RegExp(`^${title},`));
 const statusOf = (person, params) =>
   expect.poll(async () => (await person.call(taskRoutes.get, { params })).status, { timeout: 10_000 });
@@ -36,6 +49,21 @@ async function drag(page, from, { x, y }) {
   await page.mouse.up();
 }
 
+async function dragByFinger(page, from, to) {
+  const box = await from.boundingBox();
+  const start = { x: box.x + 30, y: box.y + 15 };
+  const end = { ...start, ...to };
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await Promise.all([
+    touch('touchStart', start),
+    ...[0.2, 0.4, 0.7, 1].map((part) =>
+      touch('touchMove', { x: start.x + (end.x - start.x) * part, y: start.y + (end.y - start.y) * part }),
+    ),
+    touch('touchEnd'),
+  ]);
+}
+
 async function downloaded(page, name, role) {
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, name, role)]);
   return readFileSync(await download.path(), 'utf8');
@@ -56,7 +84,7 @@ test('on a phone: sections, ticking, swiping, searching, changing many, the cale
   await statusOf(maya, log).toBe('open');
   await create(maya, 'Order gloves', { assigneeUserId: ana.id });
   await see(page, 'No date · 1');
-  await drag(page, row(page, 'Order gloves'), { x: 300 });
+  await dragByFinger(page, row(page, 'Order gloves'), { x: 300 });
   await seeNo(page, 'No date · 1');
   await press(page, 'Done');
   await see(page, 'Order gloves');
@@ -96,8 +124,13 @@ test('on a phone: sections, ticking, swiping, searching, changing many, the cale
   await page.context().setOffline(true);
   await press(page, 'Finish Count spare radios', 'checkbox');
   await seeNo(page, 'No date · 1');
+  await press(page, 'Search tasks');
+  await field(page, 'Search tasks').fill('INDUCT');
+  await see(page, 'Only tasks saved on this device are shown.');
   await see(page, 'Book induction room');
+  await seeNo(page, 'Overdue · 1');
   await page.context().setOffline(false);
+  await seeNo(page, 'Only tasks saved on this device are shown.');
   await statusOf(ana, radios).toBe('done');
 });
 
@@ -138,9 +171,19 @@ test('on a phone: who has not done it, the tracking page, the summary and the fe
   await control(page, 'Copy address').scrollIntoViewIfNeeded();
   await checkpoint(page, 'task-settings');
   expect((await maya.call(trackingRoutes.preferences)).summary).toEqual({ time: '07:30', timeZone: 'UTC' });
+  const feed = server.url + new URL(await text(page, /tasks\.ics$/).innerText()).pathname;
+  expect(await (await fetch(feed)).text()).toContain('SUMMARY:Book induction room');
   await press(page, /^Calendar feed/, 'switch');
   await press(page, 'Revoke');
   await seeNo(page, /tasks\.ics$/);
+  expect((await fetch(feed)).status).toBe(404);
+
+  await server.advance(DAY);
+  await page.goto('/app/chats');
+  await press(page, /^Notifications/);
+  await press(page, /Your tasks: 1 (due today|overdue)/);
+  await page.waitForURL(/\/tasks\?filter=assigned/);
+  await see(page, 'Complete fire-safety refresher');
 });
 
 test('on a desktop: keys, the board, export, import and handover', async () => {
@@ -164,30 +207,53 @@ test('on a desktop: keys, the board, export, import and handover', async () => {
   await row(column('Done'), 'Book induction room').and(page.locator(':focus')).waitFor();
   await page.keyboard.press('ArrowLeft');
   await statusOf(maya, room).toBe('inProgress');
+
+  await page.setViewportSize({ width: 1000, height: 800 });
+  await seeNo(page, 'To do');
+  const open = await column('Open').boundingBox();
+  await dragByFinger(page, row(column('In progress'), 'Book induction room'), { x: open.x + 100 });
+  await statusOf(maya, room).toBe('open');
+  await row(column('Open'), 'Book induction room').click();
+  await see(page, 'To do');
+  await press(page, 'Back');
+  await press(page, 'Filter and sort');
+  await press(page, /^Assigned to/);
+  await press(page, 'Unclaimed');
+  await press(page, 'Show tasks');
+  await see(page, 'Open · 1');
+  await press(page, 'Remove Unclaimed');
+  await page.setViewportSize(SIZES.desktop);
+
   await press(page, 'Calendar', 'tab');
-  await see(page, '1 due');
+  await control(page, /1 due, 0 overdue/)
+    .getByText('Complete fire-safety refresher')
+    .waitFor();
   await checkpoint(page, 'task-calendar');
-  expect(await downloaded(page, 'Export CSV')).toMatch(/^\uFEFFTitle,Status[^]*Book induction room,In progress/);
+  expect(await downloaded(page, 'Export CSV')).toMatch(/^\uFEFFTitle,Status[^]*Book induction room,Open/);
 
   await press(page, 'More for this list');
   await press(page, 'Import tasks', 'menuitem');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
-  const lines = [
-    'Task;E-mail;Due;Steps',
-    `Order gloves;${ana.email};03/04/2031;Count|Call`,
-    `Order boots;${ana.email};;`,
-    'Lost;x@example.test;;',
+  const data = [
+    ['Task', 'E-mail', 'Due', 'Steps'],
+    ['Order gloves', ana.email, '03/04/2031', 'Count|Call'],
+    ['Order boots', ana.email, { value: new Date('2031-01-02'), format: 'mm/dd/yyyy' }],
+    ['Lost', 'x@example.test'],
   ];
-  await chooser.setFiles({ name: 'week.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+  const buffer = await writeWorkbook([{ sheet: 'Week', data }]).toBuffer();
+  await chooser.setFiles({ name: 'week.xlsx', mimeType: 'application/octet-stream', buffer });
   await see(page, /Does the day or the month come first/);
   await press(page, /^Day first/);
   await see(page, 'Ana Ribeiro · 3 Apr 2031 · 2 steps');
+  await see(page, 'Ana Ribeiro · 2 Jan 2031');
   await see(page, /Nobody active has/);
   await checkpoint(page, 'task-import');
   await press(page, 'Create 2 tasks');
   await see(page, /^2 tasks created/);
 
-  await maya.call(accountAdminRoutes.update, { params: ana, body: { status: 'disabled' } });
+  const expiresAt = new Date(server.now() + MINUTE).toISOString();
+  await maya.call(accountAdminRoutes.update, { params: ana, body: { expiresAt } });
+  await server.advance(2 * MINUTE);
   await press(page, '2 tasks need a new assignee');
   await press(page, 'Select all to reassign');
   await checkpoint(page, 'task-handover');
@@ -206,17 +272,26 @@ test('on a desktop: keys, the board, export, import and handover', async () => {
   expect(page.url()).toContain('/chats');
 });
 
-test('a long list shows true counts and loads as it scrolls', async () => {
+test('a long list shows true counts, is changed as a whole, and loads as it scrolls', async () => {
   const server = await webServer();
   const ana = await server.person('Ana Ribeiro');
-  await Promise.all(Array.from({ length: 130 }, (_, at) => create(ana, `Task ${at}`, { dueDate: inDays(at - 120) })));
+  await Promise.all(Array.from({ length: 110 }, (_, at) => create(ana, `Task ${at}`, { dueDate: inDays(at - 100) })));
   const page = await signedInPage(server, ana, 'phone', '/tasks', IN_UTC);
-  await see(page, 'Overdue · 120');
+  await see(page, 'Overdue · 100');
   await press(page, 'Finish Task 0', 'checkbox');
-  await see(page, 'Overdue · 119');
+  await see(page, 'Overdue · 99');
+  await row(page, 'Task 1').click({ button: 'right' });
+  await press(page, 'Select all');
+  await press(page, 'Select Task 1', 'checkbox');
+  await see(page, '108 selected');
+  await press(page, 'Status');
+  await press(page, 'In progress', 'menuitem');
+  await press(page, 'Change');
+  await see(page, '108 tasks changed');
+  expect(await titles(ana, { status: 'open' })).toEqual(['Task 1']);
   await page.mouse.move(200, 500);
   await expect
-    .poll(() => page.mouse.wheel(0, 1500).then(() => row(page, 'Task 129').count()), { timeout: 20_000 })
+    .poll(() => page.mouse.wheel(0, 1500).then(() => row(page, 'Task 109').count()), { timeout: 20_000 })
     .toBe(1);
   expect(await row(page, 'Task \\d+').count()).toBeLessThan(60);
 });

@@ -7,15 +7,18 @@ import { changeView, useTaskView } from '@/services/taskTracking/viewStore';
 import { dayOf, formatDate } from '@/utils/dates';
 import { SECTION_LABELS, SORT_LABELS } from './wording';
 
-/** Everything that narrows the view, so that a remembered filter never hides tasks unnoticed. */
-export function ActiveFilters({ withSearch }: { withSearch?: boolean }) {
+/**
+ * Everything that narrows the view, so that a remembered filter never hides tasks unnoticed. The list shows its search
+ * and Done by itself, and an `overview` has the group as its title.
+ */
+export function ActiveFilters({ overview }: { overview?: boolean }) {
   const view = useTaskView();
   const names = useViewNames(view);
   const labels: Record<Exclude<keyof TaskView, 'filter'>, string | false | undefined> = {
-    q: withSearch && view.q && `“${view.q}”`,
-    groupId: names.group,
+    q: overview && view.q && `“${view.q}”`,
+    groupId: !overview && names.group,
     personId: names.person && (view.filter === 'assigned' ? `From ${names.person}` : names.person),
-    status: view.status && view.status !== 'done' && STATUS_LABELS[view.status],
+    status: view.status && (overview || view.status !== 'done') && STATUS_LABELS[view.status],
     priority: view.priority && `${PRIORITY_LABELS[view.priority]} priority`,
     due: view.due && SECTION_LABELS[view.due],
     dueFrom: view.dueFrom && `Due from ${formatDate(view.dueFrom)}`,

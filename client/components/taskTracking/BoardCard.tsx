@@ -1,6 +1,7 @@
 import type { Task, TaskStatus } from '@muster/contract';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
+import { create } from 'zustand';
 import { STATUS_LABELS } from '@/components/tasks/wording';
 import { ActionMenu, Avatar, IconButton, Text, Touchable } from '@/components/ui';
 import { useSideDrag, type DragPoint } from '@/hooks/taskTracking/useSideDrag';
@@ -11,13 +12,15 @@ import { STATUS_ICONS } from './wording';
 export const COLUMNS: TaskStatus[] = ['open', 'inProgress', 'done'];
 const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
+/** The card being dragged. It is kept out of the board's state, so that moving it draws nothing else. */
+export const useCarried = create<{ task: Task; over?: TaskStatus; left: number; top: number } | null>(() => null);
+
 export interface BoardControls {
   /** The card last moved by keyboard, which keeps the focus in its new column. */
   focusedId?: string;
-  draggedId?: string;
   canMove(task: Task): boolean;
   move(task: Task, status?: TaskStatus): void;
-  drag(task: Task, at: DragPoint): void;
+  carry(task: Task, at: DragPoint): void;
   drop(task: Task, at?: DragPoint): void;
 }
 
@@ -35,9 +38,10 @@ export function BoardCard({
   const [showsMenu, setShowsMenu] = useState(false);
   const drag = useSideDrag({
     enabled: movable,
-    onMove: (at) => controls.drag(task, at),
+    onMove: (at) => controls.carry(task, at),
     onEnd: (at) => controls.drop(task, at),
   });
+  const isCarried = useCarried((carried) => carried?.task.id === task.id);
   const card = useRef<View>(null);
   const takesFocus = controls.focusedId === task.id;
   useEffect(() => {
@@ -51,7 +55,7 @@ export function BoardCard({
   return (
     <View
       {...drag.props}
-      className={`mx-2 mb-2 flex-row rounded-xl bg-base web:touch-pan-y web:select-none ${controls.draggedId === task.id ? 'opacity-40' : ''}`}
+      className={`mx-2 mb-2 flex-row rounded-xl bg-base web:touch-pan-y web:select-none ${isCarried ? 'opacity-40' : ''}`}
     >
       <Touchable
         {...keyboard}
@@ -65,7 +69,7 @@ export function BoardCard({
         <View className="flex-row items-center gap-2">
           {task.assignee && <Avatar of={task.assignee} size={22} />}
           <View className="flex-1">
-            <TaskFacts {...facts} hidesStatus />
+            <TaskFacts {...facts} column={STATUS_LABELS[status]} />
           </View>
         </View>
       </Touchable>

@@ -1,18 +1,22 @@
-import type { BulkChange, Task, TaskStatus } from '@muster/contract';
+import type { BulkChange, TaskStatus } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { STATUS_LABELS } from '@/components/tasks/wording';
 import { ActionMenu, Button, IconButton, MonthGrid, Sheet, Text } from '@/components/ui';
 import type { Selection } from '@/hooks/taskTracking/useSelection';
+import type { ViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useAction } from '@/hooks/useAction';
 import { useNow } from '@/hooks/useNow';
-import { changeTasks, type RefusedTask } from '@/services/taskTracking/bulk';
+import { changeTasks, fetchWholeView, type RefusedTask } from '@/services/taskTracking/bulk';
 import { zoned } from '@/services/taskTracking/viewStore';
 import { toast } from '@/services/toast';
+import { askToConfirm } from '@/stores/prompts';
 import { dayOf } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 import { GroupSheet, PersonSheet } from './pickers';
 import { STATUS_ICONS } from './wording';
+
+const REFUSALS_LISTED = 100;
 
 function DueSheet({ onChoose, onClose }: { onChoose(day: string | null): void; onClose(): void }) {
   const [month, setMonth] = useState(dayOf(useNow()).slice(0, 7));
@@ -33,7 +37,7 @@ interface Report {
 function ReportSheet({ changed, refused, onClose }: Report & { onClose(): void }) {
   return (
     <Sheet title={`${changed.toLocaleString()} changed, ${refused.length.toLocaleString()} refused`} onClose={onClose}>
-      {refused.map(({ task, message }) => (
+      {refused.slice(0, REFUSALS_LISTED).map(({ task, message }) => (
         <View key={task.id}>
           <Text weight="medium">{task.title}</Text>
           <Text size="detail" tone="danger">
@@ -41,6 +45,11 @@ function ReportSheet({ changed, refused, onClose }: Report & { onClose(): void }
           </Text>
         </View>
       ))}
+      {refused.length > REFUSALS_LISTED && (
+        <Text tone="muted">
+          And {(refused.length - REFUSALS_LISTED).toLocaleString()} more. They all stay selected.
+        </Text>
+      )}
       <Button label="OK" onPress={onClose} />
     </Sheet>
   );
@@ -48,18 +57,27 @@ function ReportSheet({ changed, refused, onClose }: Report & { onClose(): void }
 
 interface Props {
   selection: Selection;
-  all: Task[];
+  list: ViewTasks;
   /** Whether a new assignee also gets a repeating task's later occurrences. */
   scope?: 'series';
 }
 
 /** Changes the selected tasks together. Those that refuse are listed, and stay selected. */
-export function BulkBar({ selection, all, scope }: Props) {
+export function BulkBar({ selection, list, scope }: Props) {
   const [sheet, setSheet] = useState<'status' | 'due' | 'assignee' | 'person' | 'group'>();
   const [report, setReport] = useState<Report>();
   const close = () => setSheet(undefined);
-  const { tasks } = selection;
+  const picked = list.tasks.filter(selection.has);
+  const unloaded = selection.hasUnloaded ? list.total - list.tasks.length : 0;
+  const count = picked.length + unloaded;
   const apply = useAction(async (change: BulkChange) => {
+    const question = {
+      title: `Change ${countOf(count, 'task')}?`,
+      message: 'This includes tasks further down the list, and has no Undo.',
+      action: 'Change',
+    };
+    if (unloaded > 0 && !(await askToConfirm(question))) return;
+    const tasks = unloaded > 0 ? (await fetchWholeView(list.view)).filter(selection.has) : picked;
     const refused = await changeTasks(tasks, change);
     if (refused.length === 0) {
       selection.end();
@@ -68,21 +86,20 @@ export function BulkBar({ selection, all, scope }: Props) {
     selection.choose(refused.map(({ task }) => task));
     setReport({ changed: tasks.length - refused.length, refused });
   });
-  if (!selection.isActive) return null;
 
-  const hasAll = tasks.length === all.length;
-  const opener = { kind: 'secondary', className: 'grow', disabled: tasks.length === 0 || apply.isPending } as const;
+  const hasAll = count === list.total;
+  const opener = { kind: 'secondary', className: 'grow', disabled: count === 0 || apply.isPending } as const;
   return (
     <View role="toolbar" aria-label="Selected tasks" className="border-t border-hairline bg-base pb-3">
       <View className="flex-row items-center pl-1.5">
         <IconButton name="close" label="Stop selecting" onPress={selection.end} />
         <Text weight="medium" aria-live="polite" className="flex-1">
-          {apply.isPending ? 'Changing…' : `${tasks.length.toLocaleString()} selected`}
+          {apply.isPending ? 'Changing…' : `${count.toLocaleString()} selected`}
         </Text>
         <Button
           kind="plain"
           label={hasAll ? 'Select none' : 'Select all'}
-          onPress={() => selection.choose(hasAll ? [] : all)}
+          onPress={() => (hasAll ? selection.choose([]) : selection.chooseAll())}
         />
       </View>
       <View className="flex-row flex-wrap gap-2 px-4">

@@ -1,5 +1,5 @@
-import { trackingRoutes } from '@muster/contract';
-import { useState } from 'react';
+import { trackingRoutes, type DueDay } from '@muster/contract';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, MonthGrid, Text } from '@/components/ui';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
@@ -9,18 +9,37 @@ import { useWide } from '@/hooks/useWide';
 import { useTaskView, zoned } from '@/services/taskTracking/viewStore';
 import { dayOf, formatDay } from '@/utils/dates';
 import { cappedCount } from '@/utils/text';
-import { ActiveFilters } from './ActiveFilters';
 import { OverviewScreen } from './OverviewScreen';
 import { TaskRows } from './TaskRows';
 
-function DayMark({ due = 0, overdue = 0 }) {
-  const wide = useWide();
+function DayCount({ due = 0, overdue = 0 }: Partial<DueDay>) {
   return (
-    <View className={`flex-row items-start gap-0.5 ${wide ? 'min-h-7' : 'min-h-3.5'}`}>
-      {overdue > 0 && <Icon name="error" size={wide ? 16 : 12} colour="danger" />}
+    <View className="min-h-3.5 flex-row items-start gap-0.5">
+      {overdue > 0 && <Icon name="error" size={12} colour="danger" />}
       {due > 0 && (
-        <Text size={wide ? 'detail' : 'label'} weight="medium" tone={overdue > 0 ? 'danger' : 'link'}>
+        <Text size="label" tone={overdue > 0 ? 'danger' : 'link'}>
           {cappedCount(due)} due
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function DayTitles({ due = 0, overdue = 0, titles = [] }: Partial<DueDay>) {
+  const shown = titles.slice(0, due > titles.length ? -1 : undefined);
+  return (
+    <View className="min-h-11 w-full gap-0.5 px-0.5">
+      {shown.map((title, at) => (
+        <View key={at} className="flex-row items-center gap-1 rounded bg-base px-1.5 py-0.5">
+          {at < overdue && <Icon name="error" size={12} colour="danger" />}
+          <Text size="label" tone={at < overdue ? 'danger' : 'ink'} numberOfLines={1} className="flex-1">
+            {title}
+          </Text>
+        </View>
+      ))}
+      {due > shown.length && (
+        <Text size="label" tone={overdue > shown.length ? 'danger' : 'link'} className="px-1.5 py-0.5">
+          {(due - shown.length).toLocaleString()} more
         </Text>
       )}
     </View>
@@ -38,9 +57,9 @@ export function Calendar() {
     { keep: true, alwaysFresh: true },
   ).data;
   const isInRange = day >= (view.dueFrom ?? day) && day <= (view.dueTo ?? day);
-  const dayView = { ...view, dueFrom: day, dueTo: day };
-  const list = useViewTasks(dayView);
+  const list = useViewTasks(useMemo(() => ({ ...view, dueFrom: day, dueTo: day }), [view, day]));
   const markOf = (each: string) => marks?.find((mark) => mark.day === each);
+  const DayMark = wide ? DayTitles : DayCount;
   const header = (
     <View className={`gap-3 ${wide ? 'px-4' : 'px-2'}`}>
       <Card className="px-1 py-1">
@@ -60,10 +79,8 @@ export function Calendar() {
   );
   return (
     <OverviewScreen page="calendar" view={view}>
-      {!wide && <ActiveFilters withSearch />}
       <View className={`flex-1 ${wide ? 'px-2' : ''}`}>
         <TaskRows
-          view={dayView}
           // The month stays on show while a day's tasks load.
           list={{ ...list, tasks: isInRange ? list.tasks : [], query: { ...list.query, data: [] } }}
           header={header}

@@ -1,7 +1,8 @@
+import { sortOf } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PRIORITY_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
-import { Button, DateField, PickerField, Sheet } from '@/components/ui';
+import { Button, Chip, DateField, PickerField, Sheet } from '@/components/ui';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
 import { changeView, showView, useTaskView } from '@/services/taskTracking/viewStore';
 import { Choices, GroupSheet, PersonSheet } from './pickers';
@@ -13,6 +14,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   const [picking, setPicking] = useState<'person' | 'group'>();
   const personLabel = view.filter === 'assigned' ? 'From' : 'Assigned to';
   const stopPicking = () => setPicking(undefined);
+  const usualSort = sortOf({ ...view, sort: undefined });
   const { overdue, none } = SECTION_LABELS;
   return (
     <Sheet title="Filter and sort" onClose={onClose}>
@@ -29,7 +31,12 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
           value={view.priority}
           onChange={(priority) => changeView({ priority })}
         />
-        <Choices label="Sort by" options={SORT_LABELS} value={view.sort} onChange={(sort) => changeView({ sort })} />
+        <Choices
+          label="Sort by"
+          options={SORT_LABELS}
+          value={view.sort ?? (usualSort === 'due' ? 'due' : undefined)}
+          onChange={(sort) => changeView({ sort: sort === usualSort ? undefined : sort })}
+        />
         <Choices label="Due" options={{ overdue, none }} value={view.due} onChange={(due) => changeView({ due })} />
       </View>
       <View className="flex-row gap-3">
@@ -81,7 +88,17 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         <Button label="Show tasks" className="flex-1" onPress={onClose} />
       </View>
       {picking === 'person' && (
-        <PersonSheet title={personLabel} onChoose={({ id }) => changeView({ personId: id })} onClose={stopPicking} />
+        <PersonSheet title={personLabel} onChoose={({ id }) => changeView({ personId: id })} onClose={stopPicking}>
+          {view.filter !== 'assigned' && (
+            <View className="flex-row px-4">
+              <Chip
+                icon="people-outline"
+                label="Unclaimed"
+                onPress={() => (stopPicking(), changeView({ personId: 'nobody' }))}
+              />
+            </View>
+          )}
+        </PersonSheet>
       )}
       {picking === 'group' && (
         <GroupSheet title="Group" onChoose={(groupId) => changeView({ groupId })} onClose={stopPicking} />

@@ -1,40 +1,18 @@
-import { trackingRoutes, type TaskView } from '@muster/contract';
+import { trackingRoutes } from '@muster/contract';
 import { View } from 'react-native';
-import { Button, Icon, PageHeader, Screen, SectionLabel, Text, Touchable } from '@/components/ui';
+import { Button, PageHeader, Screen, SectionLabel, Text } from '@/components/ui';
 import { useSelection } from '@/hooks/taskTracking/useSelection';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { usePages } from '@/hooks/useAnswer';
 import { useHasRole } from '@/hooks/useMe';
-import { useOpen } from '@/hooks/useOpen';
-import { countOf } from '@/utils/text';
 import { BulkBar } from './BulkBar';
+import { STRANDED } from './HandoverNotice';
 import { TaskRows } from './TaskRows';
 import { LeaverCard } from './TransferTasks';
 
-const STRANDED: TaskView = { filter: 'created', personId: 'departed' };
-
-/** Stays above the list for as long as any of the person's tasks has nobody to do it. */
-export function HandoverNotice() {
-  const { total } = useViewTasks(STRANDED);
-  const { open } = useOpen();
-  if (total === 0) return null;
-  return (
-    <Touchable
-      onPress={() => open('/tasks/handover')}
-      className="mx-4 mb-1 min-h-11 flex-row items-center gap-2 rounded-xl bg-amber px-3"
-    >
-      <Icon name="person-off" size={20} colour="black" />
-      <Text weight="medium" tone="black" className="flex-1">
-        {countOf(total, 'task needs', 'tasks need')} a new assignee
-      </Text>
-      <Icon name="chevron-right" size={20} colour="black" />
-    </Touchable>
-  );
-}
-
 export function Handover() {
   const list = useViewTasks(STRANDED);
-  const selection = useSelection(list.tasks);
+  const selection = useSelection(STRANDED);
   const leavers = usePages(
     trackingRoutes.leavers,
     { query: { limit: 10 } },
@@ -52,7 +30,7 @@ export function Handover() {
           <Text tone="muted">
             You assigned these to someone whose account is now disabled, or to a group that is now empty.
           </Text>
-          <Button label="Select all to reassign" className="self-start" onPress={() => selection.choose(list.tasks)} />
+          <Button label="Select all to reassign" className="self-start" onPress={selection.chooseAll} />
         </>
       )}
     </View>
@@ -61,14 +39,13 @@ export function Handover() {
     <Screen header={<PageHeader title="Handover" back="/tasks" besideList />}>
       <View className="max-w-[720px] flex-1 web:min-[900px]:px-2">
         <TaskRows
-          view={STRANDED}
           list={list}
           selection={selection}
           header={header}
           empty={{ icon: 'task-alt', title: 'None of your tasks needs a new assignee' }}
         />
       </View>
-      <BulkBar selection={selection} all={list.tasks} scope="series" />
+      {selection.isActive && <BulkBar selection={selection} list={list} scope="series" />}
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ import { useAction } from '@/hooks/useAction';
 import { useWide } from '@/hooks/useWide';
 import { exportView } from '@/services/taskTracking/exports';
 import { showView } from '@/services/taskTracking/viewStore';
+import { ActiveFilters } from './ActiveFilters';
+import { FilterSheet } from './FilterSheet';
 import { GroupSheet } from './pickers';
 import { FILTER_LABELS } from './wording';
 
@@ -31,6 +33,9 @@ export function OverviewScreen({ page, view, children }: Props) {
   const [wide, hasList] = [useWide(), useRoomForList()];
   const { group } = useViewNames(view);
   const [isChoosing, setChoosing] = useState(false);
+  const [isFiltering, setFiltering] = useState(false);
+  // Beside the list, the list's own filters are on show. The tracking page has none.
+  const hasFilters = page !== 'tracking' && !(wide && hasList);
   const download = useAction(() => exportView(view));
   const title =
     view.filter === 'team'
@@ -61,8 +66,9 @@ export function OverviewScreen({ page, view, children }: Props) {
     <Screen
       header={
         <PageHeader back="/tasks" besideList={hasList} leading={chooser}>
+          {hasFilters && <IconButton name="filter-list" label="Filter and sort" onPress={() => setFiltering(true)} />}
           {wide ? (
-            <View className="flex-row items-center gap-3 py-4 pr-4">
+            <View className="flex-row items-center gap-3 py-4 pl-1 pr-4">
               {pages}
               <Button kind="secondary" label="Export CSV" busy={download.isPending} onPress={download.run} />
             </View>
@@ -73,7 +79,9 @@ export function OverviewScreen({ page, view, children }: Props) {
       }
     >
       {!wide && <View className="px-4 pb-3">{pages}</View>}
+      {hasFilters && <ActiveFilters overview />}
       {children}
+      {isFiltering && <FilterSheet onClose={() => setFiltering(false)} />}
       {isChoosing && (
         <GroupSheet
           title="Whose tasks"

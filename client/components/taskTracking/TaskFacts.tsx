@@ -2,7 +2,8 @@ import { isOverdue, type Task, type TaskStatus } from '@muster/contract';
 import { View } from 'react-native';
 import { dueLabel, repeatLabel, STATUS_LABELS } from '@/components/tasks/wording';
 import { Icon, Tag, Text } from '@/components/ui';
-import { dayOf, formatClock } from '@/utils/dates';
+import { isLateAt } from '@/services/taskTracking/viewRules';
+import { dayOf, formatClock, formatMoment } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 
 /** The one thing most worth knowing besides the due time and the status. */
@@ -19,14 +20,17 @@ interface Props {
   task: Task;
   status: TaskStatus;
   now: number;
-  /** On a board the column says it. */
-  hidesStatus?: boolean;
+  /** The heading of a board's column, which is not said again. */
+  column?: string;
 }
 
 function factsOf({ task, status, now }: Props) {
   const isTimedToday = !task.dueDate && !!task.dueAt && dayOf(task.dueAt) === dayOf(now);
+  // A member's own part was finished at another time than the whole.
+  const doneAt = status === 'done' && !task.myStatus && task.completedAt;
   return {
-    due: isTimedToday ? formatClock(task.dueAt!) : dueLabel(task, now),
+    when: doneAt ? formatMoment(doneAt, now) : isTimedToday ? formatClock(task.dueAt!) : dueLabel(task, now),
+    state: doneAt && isLateAt(doneAt, task) ? 'Done late' : STATUS_LABELS[status],
     isLate: isOverdue({ dueAt: task.dueAt, status }, now),
     fact: mainFact(task),
   };
@@ -34,24 +38,22 @@ function factsOf({ task, status, now }: Props) {
 
 /** What a screen reader says for a row, including what colour and icons show. */
 export function spokenTask(props: Props): string {
-  const { task, status } = props;
-  const { due, isLate, fact } = factsOf(props);
+  const { task } = props;
+  const { when, state, isLate, fact } = factsOf(props);
   const priority = task.priority === 'high' && 'high priority';
-  return [task.title, isLate && 'overdue', due, STATUS_LABELS[status], priority, fact, task.assignee?.name]
-    .filter(Boolean)
-    .join(', ');
+  return [task.title, isLate && 'overdue', when, state, priority, fact, task.assignee?.name].filter(Boolean).join(', ');
 }
 
 export function TaskFacts(props: Props) {
-  const { due, isLate, fact } = factsOf(props);
+  const { when, state, isLate, fact } = factsOf(props);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
-      {!!due && (
+      {!!when && (
         <Text size="detail" weight={isLate ? 'medium' : 'regular'} tone={isLate ? 'danger' : 'muted'}>
-          {due}
+          {when}
         </Text>
       )}
-      {!props.hidesStatus && <Tag label={STATUS_LABELS[props.status]} />}
+      {state !== props.column && <Tag label={state} />}
       {props.task.priority === 'high' && <Icon name="flag" size={16} colour="danger" />}
       {!!fact && (
         <Text size="detail" tone="muted" numberOfLines={1} className="shrink">

@@ -1,77 +1,94 @@
-import type { Task } from '@muster/contract';
-import { usePathname } from 'expo-router';
+import type { Task, TaskView } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { QuickAdd } from '@/components/tasks/QuickAdd';
 import { IconButton, Screen, Segmented } from '@/components/ui';
 import { useKeys } from '@/hooks/taskTracking/useKeys';
-import { useSelection } from '@/hooks/taskTracking/useSelection';
+import { useSelection, type Selection } from '@/hooks/taskTracking/useSelection';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useOpen } from '@/hooks/useOpen';
-import { useWide } from '@/hooks/useWide';
 import { changeView, showView, useTaskView } from '@/services/taskTracking/viewStore';
 import { ActiveFilters } from './ActiveFilters';
 import { BulkBar } from './BulkBar';
-import { HandoverNotice } from './Handover';
+import { HandoverNotice } from './HandoverNotice';
 import { ListToolbar, TaskSearch } from './ListToolbar';
+import { canTick, toggleDone } from './quickChanges';
 import { ShortcutSheet } from './ShortcutSheet';
-import { linesOf, TaskRows } from './TaskRows';
+import { linesOf, TaskRows, type EmptyState } from './TaskRows';
 import { FILTER_LABELS } from './wording';
-import { toggleDone } from './quickChanges';
 
-const EMPTY = {
+const NOTHING_TO_DO = {
   assigned: { title: 'Nothing to do', message: 'Tasks that you are given, or give yourself, appear here.' },
   created: { title: 'You have no tasks out', message: 'Tasks that you assign appear here until they are done.' },
   team: { title: 'No team tasks', message: 'Tasks assigned to your groups appear here.' },
 };
 
+function emptyState({ filter, sort, ...narrowing }: TaskView, create: () => void): EmptyState {
+  const narrowedBy = Object.keys(narrowing).length;
+  if (narrowedBy === 0)
+    return {
+      icon: 'check-circle-outline',
+      ...NOTHING_TO_DO[filter],
+      action: { label: 'Create a task', onPress: create },
+    };
+  const action = { label: 'Show all to do', onPress: () => showView({ filter, sort }) };
+  return narrowedBy === 1 && narrowing.status === 'done'
+    ? { icon: 'check-circle-outline', title: 'Nothing is done yet', action }
+    : { icon: 'search-off', title: 'No tasks match', action };
+}
+
+/** All that follows the tasks themselves, so that a change to one draws nothing above it again. */
+function ViewedTasks({ view, selection }: { view: TaskView; selection: Selection }) {
+  const list = useViewTasks(view);
+  const { open, isOpen } = useOpen();
+  const openTask = (task?: Task) => task && open(`/tasks/${task.id}`);
+  const current = list.tasks.find(({ id }) => isOpen(`/tasks/${id}`));
+  function neighbour(step: 1 | -1) {
+    const inOrder = linesOf(list).filter((line) => typeof line !== 'string');
+    return inOrder[inOrder.indexOf(current!) + step];
+  }
+  useKeys({
+    j: () => openTask(neighbour(1)),
+    k: () => openTask(neighbour(-1)),
+    x: () => current && selection.toggle(current),
+    e() {
+      if (!current || !canTick(current)) return;
+      toggleDone(current);
+      openTask(neighbour(1) ?? neighbour(-1));
+    },
+  });
+  return (
+    <>
+      <TaskRows
+        list={list}
+        empty={emptyState(view, () => open('/tasks/new'))}
+        selection={selection}
+        currentId={current?.id}
+        onOpen={openTask}
+      />
+      {selection.isActive && <BulkBar selection={selection} list={list} />}
+    </>
+  );
+}
+
 export function TaskList() {
   const view = useTaskView();
-  const list = useViewTasks(view);
-  const selection = useSelection(list.tasks);
+  const selection = useSelection(view);
   const { open } = useOpen();
-  const [wide, pathname] = [useWide(), usePathname()];
   const [opensSearch, setOpensSearch] = useState(false);
   const [showsShortcuts, setShowsShortcuts] = useState(false);
   const isSearching = opensSearch || !!view.q;
-
   const create = () => open('/tasks/new');
-  const openTask = (task?: Task) => task && open(`/tasks/${task.id}`);
-  const inOrder = linesOf(view, list).filter((line) => typeof line !== 'string');
-  const at = inOrder.findIndex(({ id }) => wide && pathname === `/tasks/${id}`);
-  const current = inOrder[at];
   useKeys({
     n: create,
     '/': () => setOpensSearch(true),
-    j: () => openTask(inOrder[at + 1]),
-    k: () => openTask(inOrder[at - 1]),
-    x: () => current && selection.toggle(current),
-    e() {
-      if (!current?.can.changeStatus) return;
-      toggleDone(current);
-      openTask(inOrder[at + 1] ?? inOrder[at - 1]);
-    },
     b: () => open('/tasks/board'),
     c: () => open('/tasks/calendar'),
     t: () => open('/tasks/tracking'),
     '?': () => setShowsShortcuts(true),
     Escape: selection.end,
   });
-
-  const { filter, sort, ...narrowing } = view;
-  const empty =
-    Object.keys(narrowing).length > 0
-      ? ({
-          icon: 'search-off',
-          title: 'No tasks match',
-          action: { label: 'Show all to do', onPress: () => showView({ filter, sort }) },
-        } as const)
-      : ({
-          icon: 'check-circle-outline',
-          ...EMPTY[filter],
-          action: { label: 'Create a task', onPress: create },
-        } as const);
   return (
     <Screen
       list
@@ -85,8 +102,8 @@ export function TaskList() {
         <Segmented
           label="Tasks to show"
           options={FILTER_LABELS}
-          value={filter}
-          onChange={(next) => changeView({ filter: next, personId: undefined })}
+          value={view.filter}
+          onChange={(filter) => changeView({ filter, personId: undefined })}
         />
         {isSearching && <TaskSearch autoFocus={opensSearch} onClose={() => setOpensSearch(false)} />}
         {/* Hidden rather than removed, to keep what was typed. */}
@@ -101,16 +118,7 @@ export function TaskList() {
       />
       <ActiveFilters />
       <HandoverNotice />
-      <TaskRows
-        key={JSON.stringify(view)}
-        view={view}
-        list={list}
-        empty={empty}
-        selection={selection}
-        currentId={current?.id}
-        onOpen={openTask}
-      />
-      <BulkBar selection={selection} all={list.tasks} />
+      <ViewedTasks key={JSON.stringify(view)} view={view} selection={selection} />
       {showsShortcuts && <ShortcutSheet onClose={() => setShowsShortcuts(false)} />}
     </Screen>
   );

@@ -1,41 +1,47 @@
-import { viewerStatus, type Task, type TaskView } from '@muster/contract';
-import { useState } from 'react';
+import { viewerStatus, type Task, type TaskFilter } from '@muster/contract';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
 import { useSideDrag } from '@/hooks/taskTracking/useSideDrag';
 import { statusIn } from '@/services/taskTracking/viewRules';
 import { spokenTask, TaskFacts } from './TaskFacts';
 import { STATUS_ICONS } from './wording';
-import { toggleDone } from './quickChanges';
+import { canTick, toggleDone } from './quickChanges';
 
 const SWIPE_DISTANCE = 96;
 
 interface Props {
   task: Task;
-  view: TaskView;
+  filter: TaskFilter;
   now: number;
   /** Its detail is open beside the list. */
   current: boolean;
   /** Undefined unless tasks are being selected. */
   selected?: boolean;
-  onOpen(): void;
-  onSelect?(): void;
+  onOpen(task: Task): void;
+  onSelect?(task: Task): void;
 }
 
-export function TaskRow({ task, view, now, current, selected, onOpen, onSelect }: Props) {
+/** Whose face a row shows: who is to do it or, among one's own tasks, who gave it. */
+function faceOf(task: Task, filter: TaskFilter) {
+  if (filter !== 'assigned') return task.assignee;
+  return task.can.edit || task.can.claim ? null : task.creator;
+}
+
+export const TaskRow = memo(function TaskRow({ task, filter, now, current, selected, onOpen, onSelect }: Props) {
   const [offset, setOffset] = useState(0);
   const isSelecting = selected !== undefined;
   const mine = viewerStatus(task);
   const swipe = useSideDrag({
-    enabled: task.can.changeStatus && !isSelecting,
+    enabled: canTick(task) && !isSelecting,
     onMove: ({ dx }) => setOffset(Math.max(0, dx)),
     onEnd(point) {
       setOffset(0);
       if (point && point.dx >= SWIPE_DISTANCE) toggleDone(task);
     },
   });
-  const facts = { task, now, status: statusIn(view, task) };
-  const face = view.filter !== 'assigned' ? task.assignee : task.can.edit ? null : task.creator;
+  const facts = { task, now, status: statusIn(filter, task) };
+  const face = faceOf(task, filter);
   const ground = current || selected ? 'bg-field' : offset > 0 ? 'bg-card' : 'web:hover:bg-card';
   return (
     <View {...swipe.props} className="overflow-hidden web:touch-pan-y web:select-none">
@@ -52,8 +58,8 @@ export function TaskRow({ task, view, now, current, selected, onOpen, onSelect }
           role="checkbox"
           aria-label={`${isSelecting ? 'Select' : 'Finish'} ${task.title}`}
           aria-checked={selected ?? mine === 'done'}
-          disabled={!isSelecting && !task.can.changeStatus}
-          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.() : toggleDone(task)))}
+          disabled={!isSelecting && !canTick(task)}
+          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.(task) : toggleDone(task)))}
           className="h-12 w-11 items-center justify-center"
         >
           {isSelecting ? (
@@ -65,8 +71,8 @@ export function TaskRow({ task, view, now, current, selected, onOpen, onSelect }
         <Touchable
           aria-label={spokenTask(facts)}
           aria-current={current || undefined}
-          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.() : onOpen()))}
-          onLongPress={onSelect}
+          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.(task) : onOpen(task)))}
+          onLongPress={onSelect && (() => onSelect(task))}
           className="min-h-12 flex-1 flex-row items-center gap-3 py-2.5 pl-0.5 pr-4"
         >
           <View className="flex-1">
@@ -80,4 +86,4 @@ export function TaskRow({ task, view, now, current, selected, onOpen, onSelect }
       </View>
     </View>
   );
-}
+});

@@ -1,37 +1,43 @@
-import { showsFinished, TASK_SECTIONS, type Task, type TaskView } from '@muster/contract';
+import { showsFinished, sortOf, TASK_SECTIONS, type Task } from '@muster/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { STATUS_LABELS } from '@/components/tasks/wording';
-import { PagedList, SectionLabel } from '@/components/ui';
+import { PagedList, SectionLabel, Text } from '@/components/ui';
 import type { Selection } from '@/hooks/taskTracking/useSelection';
 import type { ViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { openPath } from '@/hooks/useOpen';
-import { sectionOf } from '@/services/taskTracking/viewRules';
+import { sectionsAt } from '@/services/taskTracking/viewRules';
 import { TaskRow } from './TaskRow';
 import { SECTION_LABELS } from './wording';
 
 /** A heading or a task. */
 type Line = string | Task;
 
-export function linesOf(view: TaskView, { tasks, counts, total, now }: ViewTasks): Line[] {
+export function linesOf({ view, tasks, counts, total, now }: ViewTasks): Line[] {
   const section = (label: string, count: number, members: Task[]) =>
     members.length > 0 ? [`${label} · ${count.toLocaleString()}`, ...members] : [];
-  if (showsFinished(view) || (view.sort ?? 'due') !== 'due')
+  if (showsFinished(view) || sortOf(view) !== 'due')
     return section(view.status ? STATUS_LABELS[view.status] : 'To do', total, tasks);
-  const sections = tasks.map((task) => sectionOf(task, now));
-  return TASK_SECTIONS.flatMap((name) =>
-    section(
-      SECTION_LABELS[name],
-      counts[name],
-      tasks.filter((_, at) => sections[at] === name),
+  const sections = tasks.map(sectionsAt(now));
+  return ([] as Line[]).concat(
+    ...TASK_SECTIONS.map((name) =>
+      section(
+        SECTION_LABELS[name],
+        counts[name],
+        tasks.filter((_, at) => sections[at] === name),
+      ),
     ),
   );
 }
 
+const keyOf = (line: Line) => (typeof line === 'string' ? line.split(' · ')[0]! : line.id);
+const kindOf = (line: Line) => typeof line;
+
+export type EmptyState = ComponentProps<typeof PagedList>['empty'];
+
 interface Props {
-  view: TaskView;
   list: ViewTasks;
-  empty: ComponentProps<typeof PagedList>['empty'];
+  empty: EmptyState;
   selection?: Selection;
   /** The task whose detail is open beside the list. */
   currentId?: string;
@@ -41,52 +47,61 @@ interface Props {
   onOpen?(task: Task): void;
 }
 
-export function TaskRows({
-  view,
-  list,
-  empty,
-  selection,
-  currentId,
-  header,
-  plain,
-  onOpen = ({ id }) => openPath(`/tasks/${id}`),
-}: Props) {
-  const lines: Line[] = plain ? list.tasks : linesOf(view, list);
+export function TaskRows({ list, empty, selection, currentId, header, plain, onOpen }: Props) {
+  const lines: Line[] = plain ? list.tasks : linesOf(list);
   const scroller = useRef<FlashListRef<Line>>(null);
   const revealedId = useRef<string>(undefined);
   useEffect(() => {
     if (revealedId.current === currentId) return;
     revealedId.current = currentId;
-    const index = lines.findIndex((line) => typeof line !== 'string' && line.id === currentId);
+    const index = lines.findIndex((line) => keyOf(line) === currentId);
     const shown = index >= 0 && scroller.current?.computeVisibleIndices();
     if (shown && (index < shown.startIndex || index >= shown.endIndex))
       void scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
+
+  // Rows keep one function, so that only those whose task changed are drawn again.
+  const latestOnOpen = useRef(onOpen);
+  useEffect(() => {
+    latestOnOpen.current = onOpen;
+  });
+  const open = useCallback(
+    (task: Task) => (latestOnOpen.current ? latestOnOpen.current(task) : openPath(`/tasks/${task.id}`)),
+    [],
+  );
+
   return (
-    <PagedList
-      {...{ ref: scroller }}
-      query={list.query}
-      items={lines}
-      empty={empty}
-      ListHeaderComponent={header}
-      onEndReachedThreshold={2}
-      keyExtractor={(line) => (typeof line === 'string' ? line.split(' · ')[0]! : line.id)}
-      getItemType={(line) => typeof line}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <SectionLabel className="px-4 pb-1 pt-3">{item}</SectionLabel>
-        ) : (
-          <TaskRow
-            task={item}
-            view={view}
-            now={list.now}
-            current={item.id === currentId}
-            selected={selection?.has(item)}
-            onOpen={() => onOpen(item)}
-            onSelect={selection && (() => selection.toggle(item))}
-          />
-        )
-      }
-    />
+    <>
+      {list.isPartial && lines.length > 0 && (
+        <Text size="detail" tone="muted" className="px-4 pt-1">
+          Only tasks saved on this device are shown.
+        </Text>
+      )}
+      <PagedList
+        {...{ ref: scroller }}
+        query={list.query}
+        items={lines}
+        empty={empty}
+        ListHeaderComponent={header}
+        onEndReachedThreshold={2}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <SectionLabel className="px-4 pb-1 pt-3">{item}</SectionLabel>
+          ) : (
+            <TaskRow
+              task={item}
+              filter={list.view.filter}
+              now={list.now}
+              current={item.id === currentId}
+              selected={selection?.has(item)}
+              onOpen={open}
+              onSelect={selection?.toggle}
+            />
+          )
+        }
+      />
+    </>
   );
 }

@@ -21,7 +21,6 @@ function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; 
   return (
     <Sheet tall title={title} onClose={onClose}>
       <TaskRows
-        view={view}
         list={list}
         empty={{ icon: 'check-circle-outline', title: 'No tasks' }}
         onOpen={({ id }) => (onClose(), openPath(`/tasks/${id}`))}

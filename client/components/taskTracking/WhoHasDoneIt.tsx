@@ -20,9 +20,10 @@ import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
 import { api } from '@/services/api';
+import { saveCsv } from '@/services/files/csv';
 import { refetch } from '@/services/offline/cache';
 import { storeTask } from '@/services/tasks/live';
-import { saveCsv } from '@/services/taskTracking/exports';
+import { isLateAt } from '@/services/taskTracking/viewRules';
 import { zoned } from '@/services/taskTracking/viewStore';
 import { toast } from '@/services/toast';
 import { dayOf, formatMoment, formatClock } from '@/utils/dates';
@@ -33,6 +34,7 @@ const STATES = {
   open: { label: 'Not started', tone: 'muted' },
   inProgress: { label: 'In progress', tone: 'link' },
   done: { label: 'Done', tone: 'success' },
+  late: { label: 'Done late', tone: 'danger' },
   cancelled: { label: 'Cancelled', tone: 'muted' },
   excused: { label: 'Excused', tone: 'muted' },
 } as const;
@@ -45,11 +47,16 @@ const FILTERS: [string, PartFilter['state']][] = [
 
 function PartRow({ task, part: { person, state, completedAt }, now }: { task: Task; part: TaskPart; now: number }) {
   const isExcused = state === 'excused';
-  const excuse = useAction(async () =>
-    storeTask(
-      await api(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused: !isExcused } }),
-    ),
-  );
+  const setExcused = async (excused: boolean) =>
+    storeTask(await api(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused } }));
+  const excuse = useAction(async () => {
+    await setExcused(!isExcused);
+    toast.done(`${person.name} ${isExcused ? 'counts again' : 'is excused'}`, {
+      label: 'Undo',
+      onPress: () => void setExcused(isExcused).catch(toast.problem),
+    });
+  });
+  const { label, tone } = STATES[completedAt && isLateAt(completedAt, task) ? 'late' : state];
   const when =
     completedAt && (dayOf(completedAt) === dayOf(now) ? formatClock(completedAt) : formatMoment(completedAt, now));
   return (
@@ -58,8 +65,8 @@ function PartRow({ task, part: { person, state, completedAt }, now }: { task: Ta
       <Text numberOfLines={2} className="flex-1">
         {person.name}
       </Text>
-      <Text size="detail" tone={STATES[state].tone}>
-        {[STATES[state].label, when].filter(Boolean).join(' ')}
+      <Text size="detail" tone={tone}>
+        {[label, when].filter(Boolean).join(' ')}
       </Text>
       {task.can.manage && state !== 'done' && (isExcused || isUnfinished(task.status)) && (
         <View className="-mx-2.5">
@@ -147,7 +154,7 @@ function Roll({ task, done, total }: { task: Task; done: number; total: number }
           <RemindButton task={task} count={othersLeft} now={now} />
         )}
       </View>
-      <ProgressBar fraction={done / total} label={summary} />
+      <ProgressBar fraction={done / Math.max(1, total)} label={summary} />
       <View>
         <Loaded query={first}>
           {({ items }) => items.map((part) => <PartRow key={part.id} task={task} part={part} now={now} />)}

@@ -1,5 +1,5 @@
 import { chatRoutes, type PersonRef } from '@muster/contract';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChatAvatar } from '@/components/chat/ChatAvatar';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
@@ -13,9 +13,10 @@ interface SheetProps<Choice> {
   onClose(): void;
 }
 
-export function PersonSheet({ title, onChoose, onClose }: SheetProps<PersonRef>) {
+export function PersonSheet({ title, children, onChoose, onClose }: PropsWithChildren<SheetProps<PersonRef>>) {
   return (
     <Sheet tall title={title} onClose={onClose}>
+      {children}
       <PeopleSearch autoFocus rowFor={(person) => ({ onPress: () => (onClose(), onChoose(person)) })} />
     </Sheet>
   );

@@ -13,4 +13,6 @@ export function moveTask(task: Task, status: TaskStatus, scope: 'mine' | 'task' 
   });
 }
 
+export const canTick = (task: Task) => task.can.changeStatus && viewerStatus(task) !== 'cancelled';
+
 export const toggleDone = (task: Task) => moveTask(task, viewerStatus(task) === 'done' ? 'open' : 'done');

@@ -1,10 +1,23 @@
-import { MAX_BULK_TASKS, trackingRoutes, type BulkChange, type Task } from '@muster/contract';
+import { MAX_BULK_TASKS, MAX_PAGE_SIZE, trackingRoutes } from '@muster/contract';
+import type { BulkChange, Task, TaskView } from '@muster/contract';
 import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
+import { zoned } from './viewStore';
 
 export interface RefusedTask {
   task: Task;
   message: string;
+}
+
+export async function fetchWholeView(view: TaskView): Promise<Task[]> {
+  const tasks: Task[] = [];
+  let cursor: string | undefined;
+  do {
+    const { items, next } = await api(trackingRoutes.list, { query: zoned({ ...view, cursor, limit: MAX_PAGE_SIZE }) });
+    tasks.push(...items);
+    cursor = next ?? undefined;
+  } while (cursor);
+  return tasks;
 }
 
 export async function changeTasks(tasks: Task[], change: BulkChange): Promise<RefusedTask[]> {

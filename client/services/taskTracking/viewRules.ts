@@ -1,53 +1,96 @@
-import { isUnfinished, PRIORITY_RANKS, viewerStatus } from '@muster/contract';
-import type { Task, TaskSection, TaskView } from '@muster/contract';
-import { addDays, dayOf } from '@/utils/dates';
+import { isUnfinished, PRIORITY_RANKS, sortOf, viewerStatus } from '@muster/contract';
+import type { Task, TaskFilter, TaskSection, TaskView } from '@muster/contract';
+import { addDays, dayOf, localMoment } from '@/utils/dates';
 
 /** Among a person's own tasks, their part of an `everyone` task is what counts. */
-export const statusIn = ({ filter }: TaskView, task: Task) =>
-  filter === 'assigned' ? viewerStatus(task) : task.status;
+export const statusIn = (filter: TaskFilter, task: Task) => (filter === 'assigned' ? viewerStatus(task) : task.status);
 
-const dueTime = ({ dueAt }: Task) => (dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER);
-const dueDay = ({ dueAt, dueDate }: Task) => dueDate ?? (dueAt && dayOf(dueAt));
+/** Sorts tasks into sections by comparing text alone, since a list may hold thousands. */
+export function sectionsAt(now: number): (task: Task) => TaskSection {
+  const moment = new Date(now).toISOString();
+  function dueBefore(days: number) {
+    const day = addDays(dayOf(now), days);
+    const start = localMoment(day).toISOString();
+    return ({ dueAt, dueDate }: Task) => (dueDate ? dueDate < day : dueAt! < start);
+  }
+  const [isToday, isThisWeek] = [dueBefore(1), dueBefore(8)];
+  return (task) => {
+    if (!task.dueAt) return 'none';
+    if (task.dueAt < moment) return 'overdue';
+    return isToday(task) ? 'today' : isThisWeek(task) ? 'week' : 'later';
+  };
+}
 
-export function sectionOf(task: Task, now: number): TaskSection {
-  const [day, today] = [dueDay(task), dayOf(now)];
-  if (!day) return 'none';
-  if (dueTime(task) < now) return 'overdue';
-  return day <= today ? 'today' : day <= addDays(today, 7) ? 'week' : 'later';
+export const isLateAt = (finishedAt: string, { dueAt }: Task) => !!dueAt && finishedAt > dueAt;
+
+function fitsPerson(task: Task, { filter, personId }: TaskView): boolean | undefined {
+  if (!personId) return true;
+  if (filter === 'assigned') return task.creatorId === personId;
+  if (personId === 'nobody') return task.groupMode === 'anyone' && !task.assigneeUserId;
+  return personId === 'departed' || task.groupMode === 'everyone' ? undefined : task.assigneeUserId === personId;
+}
+
+function fitsFinish(task: Task, { finishedFrom, finishedBefore, timing }: TaskView, isAboutPart: boolean) {
+  if (!finishedFrom && !finishedBefore && !timing) return true;
+  if (isAboutPart) return undefined;
+  const at = task.completedAt;
+  return (
+    !!at &&
+    (!finishedFrom || Date.parse(at) >= Date.parse(finishedFrom)) &&
+    (!finishedBefore || Date.parse(at) < Date.parse(finishedBefore)) &&
+    (!timing || isLateAt(at, task) === (timing === 'late'))
+  );
 }
 
 /** Whether a task belongs in a view, or undefined where only the server can tell. */
 export function fitsView(task: Task, view: TaskView, viewerId: string, now: number): boolean | undefined {
-  const [status, day] = [statusIn(view, task), dueDay(task)];
+  const status = statusIn(view.filter, task);
+  const day = task.dueDate ?? (task.dueAt && dayOf(task.dueAt));
   const isOwn = {
     assigned: task.isMine || !!task.myStatus,
     created: task.creatorId === viewerId,
     team: !!task.assigneeGroupId,
   };
-  const isAboutAnotherPart = view.filter !== 'assigned' && !!view.personId && task.groupMode === 'everyone';
-  const fits =
-    isOwn[view.filter] &&
-    (isAboutAnotherPart || (view.status ? status === view.status : isUnfinished(status))) &&
-    (!view.priority || task.priority === view.priority) &&
-    (!view.groupId || task.assigneeGroupId === view.groupId) &&
-    (!view.due || sectionOf(task, now) === view.due) &&
-    (!view.dueFrom || (!!day && day >= view.dueFrom)) &&
-    (!view.dueTo || (!!day && day <= view.dueTo));
-  return (
-    fits && (view.q || view.personId || view.timing || view.finishedFrom || view.finishedBefore ? undefined : true)
-  );
+  const isAboutPart = task.groupMode === 'everyone' && (view.filter === 'assigned' || !!view.personId);
+  const isAboutAnotherPart = isAboutPart && view.filter !== 'assigned';
+  const answers = [
+    isOwn[view.filter],
+    isAboutAnotherPart || (view.status ? status === view.status : isUnfinished(status)),
+    !view.priority || task.priority === view.priority,
+    !view.groupId || task.assigneeGroupId === view.groupId,
+    !view.due || sectionsAt(now)(task) === view.due,
+    !view.dueFrom || (!!day && day >= view.dueFrom),
+    !view.dueTo || (!!day && day <= view.dueTo),
+    fitsPerson(task, view),
+    fitsFinish(task, view, isAboutPart),
+    view.q ? undefined : true,
+  ];
+  return answers.includes(false) ? false : answers.includes(undefined) ? undefined : true;
 }
 
-const ascending = <Key>(a: Key, b: Key) => (a < b ? -1 : a > b ? 1 : 0);
-const finishedAt = (task: Task) => task.completedAt ?? task.updatedAt;
+type Order = (a: Task, b: Task) => number;
 
-const ORDERS: Record<NonNullable<TaskView['sort']> | 'finished', (a: Task, b: Task) => number> = {
-  due: (a, b) => dueTime(a) - dueTime(b),
-  priority: (a, b) => PRIORITY_RANKS[a.priority] - PRIORITY_RANKS[b.priority] || dueTime(a) - dueTime(b),
-  title: (a, b) => ascending(a.title.toLowerCase(), b.title.toLowerCase()),
-  newest: (a, b) => ascending(b.createdAt, a.createdAt),
-  finished: (a, b) => ascending(finishedAt(b), finishedAt(a)),
+const ascending = <Key>(a: Key, b: Key) => (a < b ? -1 : a > b ? 1 : 0);
+const by =
+  (...keys: ((task: Task) => string | number)[]): Order =>
+  (a, b) =>
+    keys.reduce((order, key) => order || ascending(key(a), key(b)), 0) || ascending(a.id, b.id);
+const reversed =
+  (order: Order): Order =>
+  (a, b) =>
+    order(b, a);
+const dueTime = ({ dueAt }: Task) => dueAt ?? 'never';
+
+const ORDERS: Record<ReturnType<typeof sortOf>, Order> = {
+  due: by(dueTime),
+  priority: by(({ priority }) => PRIORITY_RANKS[priority], dueTime),
+  // The databases lower only these letters.
+  title: by(({ title }) => title.replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase())),
+  newest: reversed(by(({ createdAt }) => createdAt)),
+  finished: reversed(by((task) => task.completedAt ?? task.updatedAt)),
 };
+
+export const orderOf = (view: TaskView) => ORDERS[sortOf(view)];
 
 /** Puts a changed task where the server would. One that belongs past the loaded pages is left for its page. */
 export function placed(
@@ -60,8 +103,7 @@ export function placed(
   if (fits === undefined) return tasks.map((other) => (other.id === task.id ? task : other));
   const others = tasks.filter(({ id }) => id !== task.id);
   if (!fits) return others;
-  const order = ORDERS[view.sort ?? (view.status === 'done' ? 'finished' : 'due')];
-  const precedes = (other: Task) => (order(task, other) || ascending(task.id, other.id)) <= 0;
+  const precedes = (other: Task) => orderOf(view)(task, other) <= 0;
   const at = others.findIndex(precedes);
   if (at >= 0) return [...others.slice(0, at), task, ...others.slice(at)];
   return complete || tasks.some(precedes) ? [...others, task] : others;

@@ -1,5 +1,6 @@
 import { taskViewSchema, type TaskView } from '@muster/contract';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { storedValue } from '@/services/storage/storedValue';
 import { useSession } from '@/stores/session';
 import { deviceTimeZone } from '@/utils/dates';
@@ -14,6 +15,7 @@ export const useTaskView = create<TaskView>(remembered);
 
 export function showView(view: TaskView): void {
   const given = Object.fromEntries(Object.entries(view).filter(([, value]) => value)) as TaskView;
+  if (shallow(given, useTaskView.getState())) return;
   stored.write(given);
   useTaskView.setState(given, true);
 }

@@ -86,4 +86,3 @@ export const handOverOnDisabling = peopleDisabled.listen(async (tx, { userIds })
   );
   await askForAssignees(tx, [...held.filter((task) => !task.assigneeGroupId), ...deserted]);
 });
-

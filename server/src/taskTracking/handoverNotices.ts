@@ -15,4 +15,3 @@ export const tell = (tx: Tx, userId: string, title: string, body: string, link: 
     body,
     link,
   });
-

@@ -35,11 +35,15 @@ export const leaverListeners = [
     const left = await inBatches(userIds, (ids) =>
       unfinishedFrom(tx).select('creatorId').where('creatorId', 'in', ids).execute(),
     );
-    await askForSuccessors(tx, left.map((task) => task.creatorId));
+    await askForSuccessors(
+      tx,
+      left.map((task) => task.creatorId),
+    );
   }),
   taskSaved.listen(async (tx, { before, after }) => {
     const isReopened = before && before.shelf !== 'unfinished' && after.shelf === 'unfinished';
-    if (isReopened && (await statusOf(tx, after.creatorId)) === 'disabled') await askForSuccessors(tx, [after.creatorId]);
+    if (isReopened && (await statusOf(tx, after.creatorId)) === 'disabled')
+      await askForSuccessors(tx, [after.creatorId]);
   }),
 ];
 
@@ -52,7 +56,12 @@ export async function listLeavers(scope: Scope, { userId, ...page }: PageQuery &
     .selectFrom('taskLeavers')
     .select((leaver) => [
       'userId as id',
-      leaver.selectFrom('users').select('sortName').whereRef('id', '=', 'userId').where('status', '=', 'disabled').as('sortName'),
+      leaver
+        .selectFrom('users')
+        .select('sortName')
+        .whereRef('id', '=', 'userId')
+        .where('status', '=', 'disabled')
+        .as('sortName'),
       leaver
         .selectFrom('tasks')
         .select((task) => task.fn.countAll<number>().as('count'))
@@ -91,7 +100,8 @@ async function transferSome(tx: Tx, actor: Actor, leaverId: string, successorId:
     const assigneeUserId = task.assigneeUserId === leaverId ? successorId : task.assigneeUserId;
     await saveTask(tx, task, { creatorId: successorId, assigneeUserId }, { actor, quiet: true });
   }
-  if (tasks.length < TRANSFERS_PER_WRITE) await tx.db.deleteFrom('taskLeavers').where('userId', '=', leaverId).execute();
+  if (tasks.length < TRANSFERS_PER_WRITE)
+    await tx.db.deleteFrom('taskLeavers').where('userId', '=', leaverId).execute();
   if (tasks.length > 0) {
     await recordAudit(tx, {
       action: 'tasks.transferred',

@@ -100,7 +100,10 @@ test('every order pages through all tasks once', async () => {
   }
   expect(await titles(ana, { priority: 'high' })).toEqual(['d', 'C']);
   await ana.call(taskRoutes.update, { params: made[3], body: { title: 'A', priority: 'low', baseVersion: 1 } });
-  expect([await titles(ana, { priority: 'low' }), (await titles(ana, { sort: 'title' })).at(-1)]).toEqual([['b', 'A'], 'C']);
+  expect([await titles(ana, { priority: 'low' }), (await titles(ana, { sort: 'title' })).at(-1)]).toEqual([
+    ['b', 'A'],
+    'C',
+  ]);
   for (const task of made.slice(0, 3)) await server.advance(1000).then(() => finish(ana, task));
   expect(await titles(ana, { status: 'done' })).toEqual(['a', 'C', 'b']);
 });
@@ -109,7 +112,9 @@ test('the opening page of each list leads on to the next', async () => {
   const { ana, group } = await depot();
   const dueDate = (at) => (at % 3 ? `2030-02-0${at % 3}` : undefined);
   await Promise.all(
-    Array.from({ length: 55 }, (_, at) => create(ana, `Task ${at}`, { assigneeGroupId: group.id, dueDate: dueDate(at) })),
+    Array.from({ length: 55 }, (_, at) =>
+      create(ana, `Task ${at}`, { assigneeGroupId: group.id, dueDate: dueDate(at) }),
+    ),
   );
   for (const filter of ['assigned', 'created', 'team']) {
     const inOnePage = await titles(ana, { filter, limit: 100 });

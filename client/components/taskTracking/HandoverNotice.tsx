@@ -1,0 +1,26 @@
+import type { TaskView } from '@muster/contract';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
+import { useOpen } from '@/hooks/useOpen';
+import { countOf } from '@/utils/text';
+
+export const STRANDED: TaskView = { filter: 'created', personId: 'departed' };
+
+/** Stays above the list for as long as any of the person's tasks has nobody to do it. */
+export function HandoverNotice() {
+  const { total } = useViewTasks(STRANDED);
+  const { open } = useOpen();
+  if (total === 0) return null;
+  return (
+    <Touchable
+      onPress={() => open('/tasks/handover')}
+      className="mx-4 mb-1 min-h-11 flex-row items-center gap-2 rounded-xl bg-amber px-3"
+    >
+      <Icon name="person-off" size={20} colour="black" />
+      <Text weight="medium" tone="black" className="flex-1">
+        {countOf(total, 'task needs', 'tasks need')} a new assignee
+      </Text>
+      <Icon name="chevron-right" size={20} colour="black" />
+    </Touchable>
+  );
+}

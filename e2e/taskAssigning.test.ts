@@ -333,9 +333,10 @@ test('an edit outlasts a dropped connection, "Keep theirs" keeps the rest of it,
   await option(anas, 'Duplicate');
   await field(anas, 'Title').fill('Count torches');
   await press(anas, 'Create task');
-  await press(anas, 'Start');
+  await press(anas, 'Mark done');
   await anas.context().setOffline(false);
   await see(anas, 'The new task “Count torches” was not saved');
+  await see(anas, 'You are not a member of this group.');
   await snapshot(anas, 'task-refused');
   await press(anas, 'Edit');
   await press(anas, 'Assign to: North Depot');

@@ -24,7 +24,9 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
   );
   const isOpen = isUnfinished(task.status);
   const mayMove = task.can.changeStatus && !isClosedEarly(task) && (!brief || task.isMine);
-  const moves = Object.entries(mayMove ? MOVES[viewerStatus(task)] : {}).filter(([to]) => !brief || to === 'done');
+  // Work on an unclaimed task starts by claiming it, so that the others see who is on it.
+  const isOffered = (to: string) => to === 'done' || !(brief || (to === 'inProgress' && task.can.claim));
+  const moves = Object.entries(mayMove ? MOVES[viewerStatus(task)] : {}).filter(([to]) => isOffered(to));
   return (
     <View className="flex-row flex-wrap gap-2 web:empty:hidden">
       {isOpen && task.can.claim && (

@@ -18,12 +18,21 @@ import { assigneeLabel, dueLabel, PRIORITY_LABELS, reminderLabel, repeatLabel, S
 
 type Entry = OutboxEntry<TaskChange>;
 
-export const useUnsaved = (taskId?: string) =>
+const useGivenUp = (taskId?: string) =>
   useOutbox(
     useShallow(({ entries }) =>
       taskOutbox.among(entries).filter(({ problem, payload }) => problem && (!taskId || payload.taskId === taskId)),
     ),
   );
+
+/** What was done to a task that could not be created shares its fate. A comment has text of its own to keep. */
+const goesWith = ({ payload: change }: Entry, { payload: other }: Entry) =>
+  other.type === 'create' && other.taskId === change.taskId && change.type !== 'create' && change.type !== 'comment';
+
+export function useUnsaved(taskId?: string): Entry[] {
+  const entries = useGivenUp(taskId);
+  return entries.filter((entry) => !entries.some((other) => goesWith(entry, other)));
+}
 
 const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange) => string | null> = {
   title: (task) => task.title,
@@ -73,19 +82,15 @@ function typedText(change: TaskChange): string {
 function Refusal({ entry }: { entry: Entry }) {
   const me = useMe();
   const { open } = useOpen();
-  const text = typedText(entry.payload);
-  // What was done to a task that could not be created was refused with it.
-  const ofTask = useUnsaved(entry.payload.taskId);
-  const together = entry.payload.type === 'create' ? ofTask : [entry];
-  const unsentTask = drawChanges(
-    undefined,
-    together.map(({ payload }) => payload),
-    me,
-  );
+  const together = [entry, ...useGivenUp(entry.payload.taskId).filter((other) => goesWith(other, entry))];
+  const changes = together.map(({ payload }) => payload);
+  const text = changes.map(typedText).filter(Boolean).join('\n');
+  const unsentTask = drawChanges(undefined, changes, me);
+  const discard = () => together.forEach(discardEntry);
   function edit(task: Task) {
     handedDraft.write(draftOf(task));
     open(`/tasks/new?draft=${task.id}`);
-    together.filter(({ payload }) => payload.type !== 'comment').forEach(discardEntry);
+    discard();
   }
   const copy = () => setStringAsync(text).then(() => toast.done('Copied'), toast.problem);
   return (
@@ -99,7 +104,7 @@ function Refusal({ entry }: { entry: Entry }) {
         <Button kind="secondary" label="Try again" onPress={() => together.forEach(retryEntry)} />
         {unsentTask && <Button kind="secondary" label="Edit" onPress={() => edit(unsentTask)} />}
         {!!text && <Button kind="secondary" label="Copy text" onPress={copy} />}
-        <Button kind="caution" label="Discard" onPress={() => discardEntry(entry)} />
+        <Button kind="caution" label="Discard" onPress={discard} />
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import { taskAbilities, type Task, type TaskStanding } from '@muster/contract';
-import { inBatches, notFound, precompile, type Actor, type Scope } from '../platform';
+import { accessConversation } from '../chat';
+import { inBatches, invalid, notFound, precompile, Refusal, type Actor, type Scope } from '../platform';
 import type { TaskPartRow, TaskRow } from './tables';
 
 export const groupsOf = ({ db }: Scope, userId: string) =>
@@ -34,6 +35,15 @@ const selectRoles = precompile((db, { groupId, userIds }: { groupId: string; use
 export async function rolesIn({ db }: Scope, groupId: string | null, userIds: string[]) {
   const members = groupId ? await inBatches(userIds, (ids) => selectRoles(db, { groupId, userIds: ids })) : [];
   return new Map(members.map(({ userId, role }) => [userId, role]));
+}
+
+/** Only a member gives a group a task or a template. */
+export async function requireOwnGroup(scope: Scope, actor: Actor, groupId: string, field: string): Promise<void> {
+  const chat = await accessConversation(scope, actor, groupId).catch((error) => {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(404, 'notFound', 'You are not a member of this group.');
+  });
+  if (chat.kind !== 'group') throw invalid('This chat is not a group.', field);
 }
 
 export const maySee = (task: TaskRow, userId: string, isMember: boolean) =>

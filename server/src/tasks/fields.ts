@@ -1,8 +1,7 @@
 import { MAX_CHECKLIST_ITEMS, mergeSteps, type Step, type TaskFields } from '@muster/contract';
-import { accessConversation } from '../chat';
 import { requireActivePeople } from '../directory';
 import { invalid, newId, type Actor, type Tx } from '../platform';
-import { rolesIn } from './access';
+import { requireOwnGroup, rolesIn } from './access';
 import { endOfDay, lastMomentOf } from './calendar';
 import { repeatOf, stepsOf } from './present';
 import { NO_DUE, type TaskRow } from './tables';
@@ -25,9 +24,7 @@ async function assigneeColumns(tx: Tx, actor: Actor, task: TaskRow, changes: Fie
   }
 
   const staysInGroup = groupId === task.assigneeGroupId;
-  if (!staysInGroup && (await accessConversation(tx, actor, groupId)).kind !== 'group') {
-    throw invalid('This chat is not a group.', 'assigneeGroupId');
-  }
+  if (!staysInGroup) await requireOwnGroup(tx, actor, groupId, 'assigneeGroupId');
   const groupMode = namedMode ?? (staysInGroup && !userId ? task.groupMode : 'anyone');
   if (!userId) {
     const keepsHolder = userId === undefined && staysInGroup && groupMode === 'anyone';

@@ -1,8 +1,7 @@
 import { MAX_TASK_TEMPLATES, taskTemplateRoutes, type RouteRequest, type TaskTemplate } from '@muster/contract';
-import { accessConversation } from '../chat';
-import { conflict, fetchPage, forbidden, invalid, isRetry, newId, notFound, onRoute } from '../platform';
+import { conflict, fetchPage, forbidden, isRetry, newId, notFound, onRoute } from '../platform';
 import type { Actor, Scope, Tx } from '../platform';
-import { groupsOf } from './access';
+import { groupsOf, requireOwnGroup } from './access';
 import type { TaskTemplateRow } from './tables';
 
 type Draft = RouteRequest<typeof taskTemplateRoutes.replace>['body'];
@@ -42,9 +41,7 @@ async function accessOwnTemplate(tx: Tx, actor: Actor, id: string): Promise<Task
 }
 
 async function columnsFor(tx: Tx, actor: Actor, id: string, draft: Draft) {
-  if (draft.groupId && (await accessConversation(tx, actor, draft.groupId)).kind !== 'group') {
-    throw invalid('This chat is not a group.', 'groupId');
-  }
+  if (draft.groupId) await requireOwnGroup(tx, actor, draft.groupId, 'groupId');
   const audienceId = draft.groupId ?? actor.id;
   const { count } = await tx.db
     .selectFrom('taskTemplates')

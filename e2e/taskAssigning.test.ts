@@ -57,7 +57,7 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await press(mayas, 'In a week');
   await control(mayas, 'Time: 19:00').waitFor();
   await press(mayas, /^Repeat: /);
-  await press(mayas, 'Wed');
+  await press(mayas, 'Wednesday');
   await checkpoint(mayas, 'task-repeat');
   await press(mayas, 'Set repeat');
   await press(mayas, /^Reminder: /);
@@ -127,6 +127,9 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await checkpoint(anas, 'task-templates');
   await press(anas, /^Complete fire-safety refresher/);
   await expect.poll(() => field(anas, 'Step 2').inputValue()).toBe('Walk to your exit');
+  await press(anas, 'Move or remove step 1');
+  await press(anas, 'Move step 1 down', 'menuitem');
+  await expect.poll(() => field(anas, 'Step 1').inputValue()).toBe('Walk to your exit');
 });
 
 test('quick add assigns from one line, the task is handed back, and deleting it can be undone', async () => {

@@ -9,6 +9,8 @@ import { chatTitle } from '@/services/chat/chatCache';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
 import { countOf } from '@/utils/text';
 
+const RECENT_SHOWN = 8;
+
 export function GroupChoices({ onChoose }: { onChoose(group: { id: string; name: string }): void }) {
   const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
   return (
@@ -50,7 +52,7 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
         <PeopleSearch rowFor={(person) => ({ onPress: () => choose({ person: personRefOf(person) }) })}>
           <View className="flex-row flex-wrap gap-x-2 px-4">
             <Chip icon="person-outline" label="Me" onPress={() => choose({})} />
-            {recentAssignees.read()?.map((person) => (
+            {recentAssignees.read()?.slice(0, RECENT_SHOWN).map((person) => (
               <Chip key={person.id} icon="history" label={person.name} onPress={() => choose({ person })} />
             ))}
           </View>

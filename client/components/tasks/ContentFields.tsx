@@ -2,7 +2,8 @@ import { MAX_CHECKLIST_ITEMS, MAX_STEP_LENGTH, type Step, type TaskPriority } fr
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, FieldFrame, IconButton, SearchField, Segmented } from '@/components/ui';
+import { ActionMenu, Button, FieldFrame, IconButton, SearchField, Segmented } from '@/components/ui';
+import { useWide } from '@/hooks/useWide';
 import { PRIORITY_LABELS } from './wording';
 
 export function PriorityField({ value, onChange }: { value: TaskPriority; onChange(priority: TaskPriority): void }) {
@@ -10,6 +11,32 @@ export function PriorityField({ value, onChange }: { value: TaskPriority; onChan
     <FieldFrame label="Priority">
       <Segmented label="Priority" options={PRIORITY_LABELS} value={value} onChange={onChange} />
     </FieldFrame>
+  );
+}
+
+/** On a phone they share a menu, which leaves the row to the step's text. */
+function StepButtons(props: { number: number; isLast: boolean; onMove(by: number): void; onRemove(): void }) {
+  const { number, isLast, onMove, onRemove } = props;
+  const [isOpen, setOpen] = useState(false);
+  const wide = useWide();
+  const actions = [
+    { icon: 'arrow-upward', label: `Move step ${number} up`, disabled: number === 1, onPress: () => onMove(-1) },
+    { icon: 'arrow-downward', label: `Move step ${number} down`, disabled: isLast, onPress: () => onMove(1) },
+    { icon: 'close', label: `Remove step ${number}`, disabled: false, onPress: onRemove },
+  ] as const;
+  const look = { size: 20, colour: 'muted' } as const;
+  if (wide) return actions.map(({ icon, ...action }) => <IconButton key={icon} name={icon} {...look} {...action} />);
+  return (
+    <>
+      <IconButton {...look} name="more-vert" label={`Move or remove step ${number}`} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <ActionMenu
+          title={`Step ${number}`}
+          items={actions.filter(({ disabled }) => !disabled)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -30,46 +57,28 @@ export function ChecklistField({ steps, onChange }: { steps: Step[]; onChange(st
     : undefined;
   return (
     <FieldFrame label="Checklist" error={error}>
-      {steps.map((step, at) => {
-        const name = `step ${at + 1}`;
-        const button = { size: 20, colour: 'muted' } as const;
-        return (
-          <View key={step.id} className="flex-row items-center">
-            <View className="flex-1">
-              <SearchField
-                autoCorrect
-                icon="check-box-outline-blank"
-                label={`Step ${at + 1}`}
-                returnKeyType="next"
-                autoFocus={step.id === addedId}
-                value={step.text}
-                onChangeText={(text) => onChange(placing({ ...step, text }, at))}
-                onSubmitEditing={() => hasRoom && step.text.trim() && addAt(at + 1)}
-              />
-            </View>
-            <IconButton
-              {...button}
-              name="arrow-upward"
-              label={`Move ${name} up`}
-              disabled={at === 0}
-              onPress={() => onChange(placing(step, at - 1))}
-            />
-            <IconButton
-              {...button}
-              name="arrow-downward"
-              label={`Move ${name} down`}
-              disabled={at === steps.length - 1}
-              onPress={() => onChange(placing(step, at + 1))}
-            />
-            <IconButton
-              {...button}
-              name="close"
-              label={`Remove ${name}`}
-              onPress={() => onChange(steps.filter((other) => other !== step))}
+      {steps.map((step, at) => (
+        <View key={step.id} className="flex-row items-center">
+          <View className="flex-1">
+            <SearchField
+              autoCorrect
+              icon="check-box-outline-blank"
+              label={`Step ${at + 1}`}
+              returnKeyType="next"
+              autoFocus={step.id === addedId}
+              value={step.text}
+              onChangeText={(text) => onChange(placing({ ...step, text }, at))}
+              onSubmitEditing={() => hasRoom && step.text.trim() && addAt(at + 1)}
             />
           </View>
-        );
-      })}
+          <StepButtons
+            number={at + 1}
+            isLast={at === steps.length - 1}
+            onMove={(by) => onChange(placing(step, at + by))}
+            onRemove={() => onChange(steps.filter((other) => other !== step))}
+          />
+        </View>
+      ))}
       {hasRoom && (
         <Button
           kind="secondary"

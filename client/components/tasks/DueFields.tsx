@@ -1,10 +1,11 @@
 import { MINUTES_PER_DAY } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ActionMenu, Button, DateField, FieldFrame, PickerField, Sheet, Text, Touchable } from '@/components/ui';
+import { ActionMenu, Button, DateField, FieldFrame, PickerField, Sheet } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import type { Due } from '@/services/tasks/draft';
 import { dayOf, formatClock, localMoment } from '@/utils/dates';
+import { GridChoice } from './GridChoice';
 import { reminderLabel } from './wording';
 
 const numbers = (count: number, step: number) =>
@@ -15,17 +16,16 @@ const MINUTES = numbers(12, 5);
 function NumberGrid(props: { label: string; choices: string[]; value: string; onChange(value: string): void }) {
   return (
     <FieldFrame label={props.label}>
-      <View className="flex-row flex-wrap">
+      <View className="flex-row flex-wrap gap-1">
         {props.choices.map((choice) => (
-          <Touchable
+          <GridChoice
             key={choice}
-            aria-label={`${props.label} ${choice}`}
-            aria-pressed={choice === props.value}
+            text={choice}
+            label={`${props.label} ${choice}`}
+            selected={choice === props.value}
             onPress={() => props.onChange(choice)}
-            className={`min-h-11 w-1/6 items-center justify-center rounded-xl ${choice === props.value ? 'bg-filled' : ''}`}
-          >
-            <Text tone={choice === props.value ? 'white' : 'ink'}>{choice}</Text>
-          </Touchable>
+            className="grow basis-[15%]"
+          />
         ))}
       </View>
     </FieldFrame>

@@ -11,14 +11,15 @@ import { toast } from '@/services/toast';
 import { AssigneeSheet } from './AssigneeField';
 import { PriorityField } from './ContentFields';
 import { DueFields } from './DueFields';
+import { RepeatField } from './RepeatField';
 import { UnsavedChangesButton } from './UnsavedChanges';
-import { assigneeLabel, dueLabel, PRIORITY_LABELS } from './wording';
+import { assigneeLabel, dueLabel, PRIORITY_LABELS, repeatLabel } from './wording';
 
 /** One line that makes a task. What it understood shows as chips, and a chip opens its correction. */
 export function QuickAdd() {
-  const { text, type, draft, candidates, unsettledName, isWorking, correct } = useQuickAdd();
   const [correcting, setCorrecting] = useState<'due' | 'assignee' | 'priority'>();
   const [submission, setSubmission] = useState<'asked' | 'refused'>();
+  const { text, type, draft, candidates, unsettledName, isWorking, correct } = useQuickAdd(submission !== undefined);
   const { open } = useOpen();
   const due = dueLabel(dueFields(draft.due), useNow());
   const { group } = draft.assignee;
@@ -32,8 +33,8 @@ export function QuickAdd() {
     setSubmission(problem ? 'refused' : undefined);
     if (problem) return;
     const id = queueNewTask(draft);
-    const isOwn = !draft.assignee.person && !draft.assignee.group;
-    toast.done(isOwn ? 'Task added' : `Assigned to ${assigneeLabel(draft.assignee)}`, {
+    const whom = draft.assignee.person ?? draft.assignee.group;
+    toast.done(whom ? `Assigned to ${whom.name}` : 'Task added', {
       label: 'Open',
       onPress: () => open(`/tasks/${id}`),
     });
@@ -67,6 +68,7 @@ export function QuickAdd() {
       {text !== '' && (
         <View className="flex-row flex-wrap gap-x-2">
           <Chip icon="event" label={due ?? 'No date'} onPress={() => setCorrecting('due')} />
+          {draft.repeat && <Chip icon="repeat" label={repeatLabel(draft.repeat)} onPress={() => setCorrecting('due')} />}
           <Chip
             icon="person-outline"
             label={unsettledName ? `Who is @${unsettledName}?` : assigneeLabel(draft.assignee)}
@@ -92,11 +94,11 @@ export function QuickAdd() {
       )}
       {!!unsettledName && (
         <View className="flex-row flex-wrap gap-x-2">
-          {candidates.map((assignee) => (
+          {candidates.map(({ label, assignee }) => (
             <Chip
               key={(assignee.person ?? assignee.group)!.id}
               icon="alternate-email"
-              label={assigneeLabel(assignee)}
+              label={label}
               onPress={() => correct({ assignee })}
             />
           ))}
@@ -112,6 +114,7 @@ export function QuickAdd() {
       {correcting === 'due' && (
         <Sheet title="When is it due?" onClose={close}>
           <DueFields value={draft.due} onChange={(next) => correct({ due: next })} />
+          {!!draft.due.day && <RepeatField value={draft.repeat} onChange={(repeat) => correct({ repeat })} />}
           <Button label="Done" onPress={close} />
         </Sheet>
       )}

@@ -1,8 +1,9 @@
 import { repeatSchema, type Repeat } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, DateField, FieldFrame, PickerField, Segmented, Sheet, TextField } from '@/components/ui';
+import { Button, DateField, FieldFrame, PickerField, Segmented, Sheet, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
+import { GridChoice } from './GridChoice';
 import { repeatLabel, weekdayName } from './wording';
 
 const PERIODS = { day: 'Daily', week: 'Weekly', month: 'Monthly', year: 'Yearly' };
@@ -36,11 +37,11 @@ function RepeatForm({ start, onDone }: { start: Repeat; onDone(repeat: Repeat): 
           label="On"
           hint={weekdays.length === 0 ? 'With none chosen, the weekday that it is due.' : undefined}
         >
-          <View className="flex-row flex-wrap gap-x-1.5">
+          <View className="flex-row gap-1">
             {WEEKDAYS.map((day) => (
-              <Chip
+              <GridChoice
                 key={day}
-                label={weekdayName(day, 'short')}
+ text={weekdayName(day, 'short')} label={weekdayName(day, 'long')} className="flex-1"
                 selected={weekdays.includes(day)}
                 onPress={() => toggle(day)}
               />

@@ -37,7 +37,7 @@ export function TaskChatCard({ taskId }: { taskId: string }) {
             size={20}
             colour={status === 'done' ? 'success' : 'link'}
           />
-          <Text weight="medium" className="flex-1">
+          <Text weight="medium" className="min-w-0 flex-1">
             {task.title}
           </Text>
         </View>

@@ -14,7 +14,7 @@ function Fact({ icon, label, value, tone }: { icon: IconName; label: string; val
       <Text tone="muted" className="min-w-20">
         {label}
       </Text>
-      <Text tone={tone} className="flex-1">
+      <Text tone={tone} className="min-w-0 flex-1">
         {value}
       </Text>
     </View>

@@ -1,9 +1,10 @@
-import { chatRoutes, directoryRoutes, MIN_SEARCH_LENGTH } from '@muster/contract';
+import { chatRoutes, directoryRoutes, MIN_SEARCH_LENGTH, type Person, type PersonRef } from '@muster/contract';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
 import { foldedWords, startsWords } from '@/utils/names';
+import { joinDetails } from '@/utils/text';
 
 const MAX_CANDIDATES = 5;
 
@@ -11,8 +12,9 @@ const MAX_CANDIDATES = 5;
  * Who "@name" may mean. Among thousands of namesakes, someone recently assigned to is meant. A second word must be
  * the whole of one in their name, or "@ana do the rota" would find Ana Dobson.
  */
-export function useCandidates(name = '') {
-  const q = useDebounced(name).slice(0, 100);
+export function useCandidates(isUrgent: boolean, name = '') {
+  const settled = useDebounced(name);
+  const q = (isUrgent ? name : settled).slice(0, 100);
   const enabled = q.length >= MIN_SEARCH_LENGTH;
   const found = useAnswer(directoryRoutes.search, { query: { q, size: MAX_CANDIDATES } }, { enabled });
   const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true }).items;
@@ -22,12 +24,15 @@ export function useCandidates(name = '') {
   const hasSecond = (other: string) => foldedWords(second).every((word) => !word || foldedWords(other).includes(word));
   const fits = (other: string) => hasSecond(other) && startsWords(first, other);
   const recent = (recentAssignees.read() ?? []).filter((person) => fits(person.name));
-  const people = recent.length > 0 ? recent : (q === name && found.data?.items) || [];
-  const candidates: Assignee[] = [
+  const people: (PersonRef & Partial<Person>)[] = recent.length > 0 ? recent : (q === name && found.data?.items) || [];
+  const candidates: { label: string; assignee: Assignee }[] = [
     ...groups
-      .filter((group) => fits(chatTitle(group)))
-      .map((group) => ({ group: { id: group.id, name: chatTitle(group), mode: 'anyone' as const } })),
-    ...people.filter((person) => hasSecond(person.name)).map((person) => ({ person: personRefOf(person) })),
+      .map((group) => ({ id: group.id, name: chatTitle(group), mode: 'anyone' as const }))
+      .filter((group) => fits(group.name))
+      .map((group) => ({ label: group.name, assignee: { group } })),
+    ...people
+      .filter((person) => hasSecond(person.name))
+      .map((person) => ({ label: joinDetails(person.name, person.department), assignee: { person: personRefOf(person) } })),
   ];
   const isSearching = recent.length === 0 && (q !== name.slice(0, 100) || found.isFetching);
   return { candidates: candidates.slice(0, MAX_CANDIDATES), isSearching };

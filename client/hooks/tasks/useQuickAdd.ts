@@ -6,7 +6,7 @@ import { loadDateReader, understand, type DateReader } from '@/services/tasks/qu
 import { useConnection } from '@/stores/connection';
 import { useCandidates } from './useCandidates';
 
-type Corrections = Partial<Pick<TaskDraft, 'due' | 'assignee' | 'priority'>>;
+type Corrections = Partial<Pick<TaskDraft, 'due' | 'repeat' | 'assignee' | 'priority'>>;
 
 /** Loaded ahead of need, since a browser cannot fetch it once the connection is gone. Undefined while loading. */
 function useDateReader() {
@@ -24,7 +24,7 @@ function useDateReader() {
 }
 
 /** The typed line, what was understood from it, and the corrections made to that. */
-export function useQuickAdd() {
+export function useQuickAdd(isSubmitted: boolean) {
   const [text, setText] = useDraft('quickAdd');
   const [corrections, setCorrections] = useState<Corrections>({});
   const [notADate, setNotADate] = useState<string>();
@@ -32,13 +32,15 @@ export function useQuickAdd() {
   const reading = { readDates: reader?.read, now: new Date(useNow()), notADate };
 
   const [short, full] = [understand(text, reading), understand(text, { ...reading, fullName: true })];
-  const [byShort, byFull] = [useCandidates(short.name), useCandidates(full.name)];
+  const [byShort, byFull] = [useCandidates(isSubmitted, short.name), useCandidates(isSubmitted, full.name)];
   const [understood, { candidates, isSearching }] = byFull.candidates.length > 0 ? [full, byFull] : [short, byShort];
-  const assignee = corrections.assignee ?? (candidates.length === 1 && !isSearching ? candidates[0] : undefined);
+  const assignee = corrections.assignee ?? (candidates.length === 1 && !isSearching ? candidates[0]!.assignee : undefined);
+  const { due = understood.due ?? BLANK_DRAFT.due, repeat = understood.repeat ?? null } = corrections;
   const draft: TaskDraft = {
     ...BLANK_DRAFT,
     title: understood.title,
-    due: corrections.due ?? understood.due ?? BLANK_DRAFT.due,
+    due,
+    repeat: due.day ? repeat : null,
     priority: corrections.priority ?? understood.priority ?? BLANK_DRAFT.priority,
     assignee: assignee ?? {},
   };
@@ -51,6 +53,7 @@ export function useQuickAdd() {
     const keeps = (part: 'dueText' | 'name' | 'priority') => next !== '' && retyped[part] === short[part];
     setCorrections({
       due: keeps('dueText') ? corrections.due : undefined,
+      repeat: keeps('dueText') ? corrections.repeat : undefined,
       assignee: keeps('name') ? corrections.assignee : undefined,
       priority: keeps('priority') ? corrections.priority : undefined,
     });

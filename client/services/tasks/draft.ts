@@ -6,7 +6,7 @@ import { addDays, dayOf, deviceTimeZone, localMoment, timeOf } from '@/utils/dat
 import { queueChange } from './changes';
 import type { Fields, Names } from './pending';
 
-const MAX_RECENT = 8;
+const MAX_RECENT = 40;
 
 /** With neither a person nor a group, the task is the author's own. */
 export interface Assignee {

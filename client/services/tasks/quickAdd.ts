@@ -1,8 +1,8 @@
-import type { TaskPriority } from '@muster/contract';
+import type { Repeat, TaskPriority } from '@muster/contract';
 import type { ParsedResult } from 'chrono-node';
 import { dayOf, timeOf } from '@/utils/dates';
 import { loadChrono } from './chrono';
-import type { Due } from './draft';
+import { firstDayOf, type Due } from './draft';
 
 export type DateReader = (text: string, now: Date) => ParsedResult[];
 
@@ -15,7 +15,8 @@ export async function loadDateReader(): Promise<DateReader> {
 interface Understood {
   title: string;
   due?: Due;
-  /** The words that were read as the due date. */
+  repeat?: Repeat;
+  /** The words that were read as the due date and the repeat. */
   dueText?: string;
   /** What followed "@". */
   name?: string;
@@ -23,6 +24,13 @@ interface Understood {
 }
 
 const PRIORITY = /(?:^|\s)!(high|normal|low)(?=\s|$)/i;
+const RHYTHM = /\bevery (weekday\b|day\b|week\b|month\b|year\b|(?=(?:mon|tues|wednes|thurs|fri|satur|sun)day\b))/i;
+const REPEATS: Record<string, Repeat | undefined> = {
+  day: { every: 'day' },
+  weekday: { every: 'week', weekdays: [1, 2, 3, 4, 5] },
+  month: { every: 'month' },
+  year: { every: 'year' },
+};
 const WORD = "[\\p{L}\\p{M}\\p{N}'’.-]+";
 const FIRST_NAME = new RegExp(`(?:^|\\s)@(${WORD})`, 'u');
 const FULL_NAME = new RegExp(`(?:^|\\s)@(${WORD} ${WORD})`, 'u');
@@ -42,19 +50,27 @@ export function understand(text: string, { readDates, now, notADate, fullName }:
   const priority = PRIORITY.exec(text)?.[1]?.toLowerCase() as TaskPriority | undefined;
   const name = namePattern.exec(text)?.[1];
   const rest = text.replace(namePattern, '').replace(PRIORITY, '');
+  const rhythm = RHYTHM.exec(rest);
+  const period = rhythm?.[1]!.toLowerCase();
+  // In "every Monday" the weekday stays, to be read as the first due day.
+  const dated = rest.replace(RHYTHM, '');
   const tidy = (title: string) => title.replace(/\s+/g, ' ').trim();
 
   // "May" or "morning" alone is more likely part of the title than a due date.
-  const found = readDates?.(rest, now)
+  const found = readDates?.(dated, now)
     .filter(({ start }) => (['day', 'weekday', 'hour'] as const).some((part) => start.isCertain(part)))
     .at(-1);
-  if (!found || found.text === notADate) return { title: tidy(rest), name, priority };
-  const lead = rest.slice(0, found.index).replace(/\b(?:by|on|at|due|before)\s*$/i, '');
-  const moment = found.start.date();
+  const dueText = [rhythm?.[0], found?.text].join('');
+  if (!dueText || dueText === notADate) return { title: tidy(rest), name, priority };
+  const repeat = period === undefined ? undefined : (REPEATS[period] ?? { every: 'week' });
+  const moment = found?.start.date() ?? now;
+  const day = repeat ? firstDayOf(repeat, dayOf(moment)) : dayOf(moment);
+  const lead = dated.slice(0, found?.index).replace(/\b(?:by|on|at|due|before|from)\s*$/i, '');
   return {
-    title: tidy(lead + rest.slice(found.index + found.text.length)),
-    due: { day: dayOf(moment), time: found.start.isCertain('hour') ? timeOf(moment) : null },
-    dueText: found.text,
+    title: tidy(found ? lead + dated.slice(found.index + found.text.length) : dated),
+    due: { day, time: found?.start.isCertain('hour') ? timeOf(moment) : null },
+    repeat,
+    dueText,
     name,
     priority,
   };

@@ -52,9 +52,12 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
         <PeopleSearch rowFor={(person) => ({ onPress: () => choose({ person: personRefOf(person) }) })}>
           <View className="flex-row flex-wrap gap-x-2 px-4">
             <Chip icon="person-outline" label="Me" onPress={() => choose({})} />
-            {recentAssignees.read()?.slice(0, RECENT_SHOWN).map((person) => (
-              <Chip key={person.id} icon="history" label={person.name} onPress={() => choose({ person })} />
-            ))}
+            {recentAssignees
+              .read()
+              ?.slice(0, RECENT_SHOWN)
+              .map((person) => (
+                <Chip key={person.id} icon="history" label={person.name} onPress={() => choose({ person })} />
+              ))}
           </View>
         </PeopleSearch>
       )}

@@ -68,7 +68,9 @@ export function QuickAdd() {
       {text !== '' && (
         <View className="flex-row flex-wrap gap-x-2">
           <Chip icon="event" label={due ?? 'No date'} onPress={() => setCorrecting('due')} />
-          {draft.repeat && <Chip icon="repeat" label={repeatLabel(draft.repeat)} onPress={() => setCorrecting('due')} />}
+          {draft.repeat && (
+            <Chip icon="repeat" label={repeatLabel(draft.repeat)} onPress={() => setCorrecting('due')} />
+          )}
           <Chip
             icon="person-outline"
             label={unsettledName ? `Who is @${unsettledName}?` : assigneeLabel(draft.assignee)}

@@ -41,7 +41,9 @@ function RepeatForm({ start, onDone }: { start: Repeat; onDone(repeat: Repeat): 
             {WEEKDAYS.map((day) => (
               <GridChoice
                 key={day}
- text={weekdayName(day, 'short')} label={weekdayName(day, 'long')} className="flex-1"
+                text={weekdayName(day, 'short')}
+                label={weekdayName(day, 'long')}
+                className="flex-1"
                 selected={weekdays.includes(day)}
                 onPress={() => toggle(day)}
               />

@@ -7,6 +7,7 @@ import { WhoHasDoneIt } from '@/components/taskTracking/WhoHasDoneIt';
 import { Button, Loaded, PageHeader, Screen, ScrollBody, Tag, Text } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useTask } from '@/hooks/tasks/useTask';
+import { useIsOverOverview } from '@/hooks/taskTracking/useIsOverOverview';
 import { openPath } from '@/hooks/useOpen';
 import { useOutbox } from '@/services/offline/outbox';
 import { waitingChanges } from '@/services/tasks/changes';
@@ -33,12 +34,13 @@ export function TaskPage() {
   const query = useTask(id);
   const { changes, isUnsent } = query;
   const body = useRef<ScrollView>(null);
+  const besideList = !useIsOverOverview();
   useMarkSeen([id]);
   const hasUnsaved = useUnsaved(id).length > 0;
   return (
     <Screen
       header={
-        <PageHeader back="/tasks" besideList leading={<WaitingTag taskId={id} />}>
+        <PageHeader back="/tasks" besideList={besideList} leading={<WaitingTag taskId={id} />}>
           {query.data && <TaskMenu key={id} task={query.data} />}
         </PageHeader>
       }

@@ -32,7 +32,10 @@ export function useCandidates(isUrgent: boolean, name = '') {
       .map((group) => ({ label: group.name, assignee: { group } })),
     ...people
       .filter((person) => hasSecond(person.name))
-      .map((person) => ({ label: joinDetails(person.name, person.department), assignee: { person: personRefOf(person) } })),
+      .map((person) => ({
+        label: joinDetails(person.name, person.department),
+        assignee: { person: personRefOf(person) },
+      })),
   ];
   const isSearching = recent.length === 0 && (q !== name.slice(0, 100) || found.isFetching);
   return { candidates: candidates.slice(0, MAX_CANDIDATES), isSearching };

@@ -34,7 +34,8 @@ export function useQuickAdd(isSubmitted: boolean) {
   const [short, full] = [understand(text, reading), understand(text, { ...reading, fullName: true })];
   const [byShort, byFull] = [useCandidates(isSubmitted, short.name), useCandidates(isSubmitted, full.name)];
   const [understood, { candidates, isSearching }] = byFull.candidates.length > 0 ? [full, byFull] : [short, byShort];
-  const assignee = corrections.assignee ?? (candidates.length === 1 && !isSearching ? candidates[0]!.assignee : undefined);
+  const assignee =
+    corrections.assignee ?? (candidates.length === 1 && !isSearching ? candidates[0]!.assignee : undefined);
   const { due = understood.due ?? BLANK_DRAFT.due, repeat = understood.repeat ?? null } = corrections;
   const draft: TaskDraft = {
     ...BLANK_DRAFT,

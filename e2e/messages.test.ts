@@ -39,7 +39,7 @@ test.each(BOTH_SIZES)('people mention, reply, edit, copy and delete (%s)', async
 
   await wei.call(chatRoutes.deleteMessage, { params: question });
   await act(page, 'Gate 2', 'Make a task');
-  await page.waitForURL(/tasks\/new\?messageId=.*title=Gate(%20|\+)2/);
+  await expect.poll(() => field(page, 'Title').inputValue(), { timeout: 20_000 }).toBe('Gate 2');
   await page.goto(`/app${path}`);
   await expect.poll(() => text(page, 'Message deleted').count()).toBe(2);
   await act(page, 'Gate 2', 'Delete');
@@ -142,6 +142,7 @@ test('unsent messages survive a restart in order, and three failures ask for a r
   link.state = 'faulty';
   await write(page, 'Three');
   await see(page, 'failed – tap to retry');
+  await see(page, 'A message was not sent');
   await checkpoint(page, 'failed');
   link.state = 'up';
   await press(page, /failed – tap to retry/);

@@ -5,14 +5,19 @@ import { useWide } from './useWide';
 /** Opens a path with its tab's list beneath it, so that Back leads somewhere even after a deep link. */
 export const openPath = (path: string) => router.navigate(path, { withAnchor: true });
 
+function replaceDetail(path: string) {
+  const [, section, detail] = usePath.getState().path.split('/');
+  if (detail && path.startsWith(`/${section}/`)) router.replace(path);
+  else openPath(path);
+}
+
 /** For the rows of a list. Beside the list, a row replaces the open detail instead of stacking on it. */
 export function useOpen() {
   const wide = useWide();
   const besideList = usePath(({ path }) => (wide ? path : ''));
-  const [, section, detail] = besideList.split('/');
   return {
     isOpen: (path: string) => besideList === path || besideList.startsWith(`${path}/`),
-    open: (path: string) => (detail && path.startsWith(`/${section}/`) ? router.replace(path) : openPath(path)),
+    open: wide ? replaceDetail : openPath,
   };
 }
 

@@ -1,7 +1,6 @@
 import type { Chat } from '@muster/contract';
 import { router } from 'expo-router';
 import { ChatCallButtons } from '@/components/calls/ChatCallButtons';
-import { ExternalBadge } from '@/components/directory/PersonRow';
 import { IconButton, PageHeader } from '@/components/ui';
 import { useMute } from '@/hooks/chat/useMute';
 import { openPath } from '@/hooks/useOpen';
@@ -40,7 +39,7 @@ export function ChatHeader({ chat }: { chat: Chat | undefined }) {
       back="/chats"
       title={chat && chatTitle(chat)}
       leading={chat && <ChatAvatar chat={chat} size={32} />}
-      titleExtra={chat && <ExternalBadge person={chat.peer} />}
+      subtitle={chat?.peer?.isExternal ? 'External' : undefined}
       onTitlePress={chat && (() => openDetails(chat))}
     >
       {chat && <ChatButtons chat={chat} />}

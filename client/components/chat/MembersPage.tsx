@@ -6,6 +6,7 @@ import { PersonRow } from '@/components/directory/PersonRow';
 import {
   ActionMenu,
   Button,
+  ColumnBody,
   IconButton,
   Loaded,
   PagedList,
@@ -64,18 +65,25 @@ function MemberList({ group }: { group: Chat }) {
   });
 
   return (
-    <>
-      <View className="gap-3 px-4 pb-2">
+    <ColumnBody>
+      <View className="gap-3 px-4 py-2">
         <SwitchRow
           label="Mute this chat"
           detail="Mentions, replies and alerts still notify you"
           checked={group.muted}
           onChange={setMuted}
         />
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           {group.can.manage && (
             <Button icon="person-add-alt" label="Add members" className="grow" onPress={() => setAdding(true)} />
           )}
+          <Button
+            kind="secondary"
+            icon="task-alt"
+            label="Group tasks"
+            className="grow"
+            onPress={() => openPath(`/tasks/tracking?filter=team&groupId=${group.id}`)}
+          />
           {group.can.leave && (
             <Button kind="caution" icon="logout" label="Leave group" className="grow" onPress={() => remove.run(me)} />
           )}
@@ -120,7 +128,7 @@ function MemberList({ group }: { group: Chat }) {
           ]}
         />
       )}
-    </>
+    </ColumnBody>
   );
 }
 
@@ -130,7 +138,11 @@ export function MembersPage() {
   return (
     <Screen
       header={
-        <PageHeader back={`/chats/${id}`} title={query.data ? countOf(query.data.memberCount, 'member') : 'Members'} />
+        <PageHeader
+          back={`/chats/${id}`}
+          subtitle={query.data?.name ?? undefined}
+          title={query.data ? countOf(query.data.memberCount, 'member') : 'Members'}
+        />
       }
     >
       <Loaded query={query}>{(group) => <MemberList group={group} />}</Loaded>

@@ -5,7 +5,7 @@ import { ExternalBadge } from '@/components/directory/PersonRow';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { RichText } from '@/components/mentions';
 import { TaskChatCard } from '@/components/tasks/TaskChatCard';
-import { Avatar, Holdable, IconButton, Text, Touchable } from '@/components/ui';
+import { Avatar, Holdable, Icon, Text, Touchable } from '@/components/ui';
 import type { ShownMessage } from '@/hooks/chat/useChatHistory';
 import { retryEntry, type OutboxEntry } from '@/services/offline/outbox';
 import { formatClock } from '@/utils/dates';
@@ -86,9 +86,13 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
         )}
       </View>
       {Platform.OS === 'web' && !deleted && (
-        <View className="absolute right-2 top-0 rounded-full bg-field opacity-0 focus-within:opacity-100 group-hover:opacity-100">
-          <IconButton name="more-horiz" label="Message actions" colour="muted" onPress={openMenu} />
-        </View>
+        <Touchable
+          aria-label="Message actions"
+          onPress={openMenu}
+          className="absolute right-2 top-0 h-11 w-11 items-center justify-center rounded-full bg-field opacity-0 focus:opacity-100 group-hover:opacity-100"
+        >
+          <Icon name="more-horiz" />
+        </Touchable>
       )}
     </Holdable>
   );

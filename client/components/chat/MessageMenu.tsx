@@ -1,4 +1,4 @@
-import { chatRoutes, excerptOf, type Message } from '@muster/contract';
+import { chatRoutes, type Message } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { ActionMenu, type MenuItem } from '@/components/ui';
 import type { ShownMessage } from '@/hooks/chat/useChatHistory';
@@ -9,8 +9,6 @@ import { storeRevision } from '@/services/chat/chatCache';
 import { discardEntry } from '@/services/offline/outbox';
 import { toast } from '@/services/toast';
 import { askToConfirm } from '@/stores/prompts';
-
-const TASK_TITLE_LENGTH = 120;
 
 async function askToDelete({ id }: Message) {
   const question = {
@@ -23,15 +21,8 @@ async function askToDelete({ id }: Message) {
     await api(chatRoutes.deleteMessage, { params: { id } }).then(storeRevision, toast.problem);
 }
 
-function makeTask(message: Message) {
-  // Cutting may split an emoji, whose first half cannot go in an address.
-  const title = excerptOf(message)
-    .slice(0, TASK_TITLE_LENGTH)
-    .replace(/[\ud800-\udbff]$/, '');
-  openPath(
-    `/tasks/new?messageId=${message.id}&conversationId=${message.conversationId}&title=${encodeURIComponent(title)}`,
-  );
-}
+const makeTask = ({ id, conversationId }: Message) =>
+  openPath(`/tasks/new?messageId=${id}&conversationId=${conversationId}`);
 
 interface Props {
   message: ShownMessage;

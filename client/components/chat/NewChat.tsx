@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
-import { PageHeader, Screen } from '@/components/ui';
+import { ColumnBody, PageHeader, Screen } from '@/components/ui';
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 
 export function NewChat() {
   const directChat = useOpenDirectChat(router.replace);
   return (
     <Screen header={<PageHeader title="New chat" back="/chats" besideList />}>
-      <PeopleSearch autoFocus rowFor={({ id }) => ({ onPress: () => directChat.run(id) })} />
+      <ColumnBody>
+        <PeopleSearch autoFocus rowFor={({ id }) => ({ onPress: () => directChat.run(id) })} />
+      </ColumnBody>
     </Screen>
   );
 }

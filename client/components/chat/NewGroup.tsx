@@ -2,7 +2,7 @@ import { chatRoutes, newGroupSchema, type PersonRef } from '@muster/contract';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
-import { Button, Notice, PageHeader, Screen, SectionLabel, TextField } from '@/components/ui';
+import { Button, ColumnBody, Notice, PageHeader, Screen, SectionLabel, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
@@ -34,13 +34,15 @@ export function NewGroup() {
         </PageHeader>
       }
     >
-      <View className="gap-4 px-4 pb-2">
-        <TextField label="Group name" {...form.field('name')} />
-        <TextField label="First topic (optional)" {...form.field('firstTopic')} />
-        <Notice text={form.problem} />
-        <SectionLabel>Members</SectionLabel>
-      </View>
-      <PeoplePicker chosen={form.values.members} onChange={(members) => form.set({ members })} />
+      <ColumnBody>
+        <View className="gap-4 px-4 pb-2">
+          <TextField label="Group name" {...form.field('name')} />
+          <TextField label="First topic (optional)" {...form.field('firstTopic')} />
+          <Notice text={form.problem} />
+          <SectionLabel>Members</SectionLabel>
+        </View>
+        <PeoplePicker chosen={form.values.members} onChange={(members) => form.set({ members })} />
+      </ColumnBody>
     </Screen>
   );
 }

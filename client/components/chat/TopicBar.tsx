@@ -10,6 +10,10 @@ import { NewTopicSheet, TopicsSheet } from './TopicSheets';
 const LEAD_IN = 48;
 const ALWAYS_IN_VIEW = 240;
 
+function reveal(bar: ScrollView | null, offset: number | undefined) {
+  if (offset !== undefined) bar?.scrollTo({ x: offset < ALWAYS_IN_VIEW ? 0 : offset - LEAD_IN });
+}
+
 export function TopicBar({ group, topicId }: { group: Chat; topicId: string | null }) {
   const bar = useRef<ScrollView>(null);
   const [sheet, setSheet] = useState<'new' | 'all'>();
@@ -18,11 +22,12 @@ export function TopicBar({ group, topicId }: { group: Chat; topicId: string | nu
   const shown = group.topics.filter(({ id, archived }) => !archived || id === topicId || unreadIn(id) > 0);
 
   // A link, or the list of all topics, can choose a pill that is out of view.
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const offset = offsets[topicId ?? GENERAL];
-  useEffect(() => {
-    if (offset !== undefined) bar.current?.scrollTo({ x: offset < ALWAYS_IN_VIEW ? 0 : offset - LEAD_IN });
-  }, [offset]);
+  const offsets = useRef(new Map<string | null, number>());
+  useEffect(() => reveal(bar.current, offsets.current.get(topicId)), [topicId]);
+  function place(id: string | null, offset: number) {
+    offsets.current.set(id, offset);
+    if (id === topicId) reveal(bar.current, offset);
+  }
 
   function open(id: string | null) {
     setSheet(undefined);
@@ -40,10 +45,7 @@ export function TopicBar({ group, topicId }: { group: Chat; topicId: string | nu
         contentContainerClassName="gap-2 py-1 pl-4 pr-2"
       >
         {[{ id: null, name: GENERAL, archived: false }, ...shown].map(({ id, name, archived }) => (
-          <View
-            key={id ?? GENERAL}
-            onLayout={({ nativeEvent: { layout } }) => setOffsets((all) => ({ ...all, [id ?? GENERAL]: layout.x }))}
-          >
+          <View key={id ?? GENERAL} onLayout={({ nativeEvent: { layout } }) => place(id, layout.x)}>
             <Chip
               label={name}
               icon={archived ? 'inventory-2' : undefined}
@@ -59,7 +61,7 @@ export function TopicBar({ group, topicId }: { group: Chat; topicId: string | nu
         <IconButton name="format-list-bulleted" label="All topics" colour="muted" onPress={() => setSheet('all')} />
       )}
       {sheet === 'new' && <NewTopicSheet {...sheetProps} />}
-      {sheet === 'all' && <TopicsSheet {...sheetProps} />}
+      {sheet === 'all' && <TopicsSheet {...sheetProps} onNew={() => setSheet('new')} />}
     </View>
   );
 }

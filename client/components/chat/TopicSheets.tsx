@@ -1,4 +1,4 @@
-import { chatRoutes, countUnread, type Chat, type Topic } from '@muster/contract';
+import { chatRoutes, countUnread, GENERAL, type Chat, type Topic } from '@muster/contract';
 import { View } from 'react-native';
 import { Button, CountBadge, IconButton, Notice, Row, Sheet, Tag, TextField } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
@@ -9,7 +9,7 @@ import { readMarkOf } from '@/services/chat/chatCache';
 
 interface Props {
   group: Chat;
-  onOpen(topicId: string): void;
+  onOpen(topicId: string | null): void;
   onClose(): void;
 }
 
@@ -28,14 +28,16 @@ export function NewTopicSheet({ group, onOpen, onClose }: Props) {
   );
 }
 
-/** Every named topic, the archived ones last. Admins archive and restore here. */
-export function TopicsSheet({ group, onOpen, onClose }: Props) {
+/** Every topic, the archived ones last. Admins archive and restore here. */
+export function TopicsSheet({ group, onOpen, onNew, onClose }: Props & { onNew(): void }) {
   const toggle = useAction(({ id: topicId, archived }: Topic) =>
     api(chatRoutes.archiveTopic, { params: { id: group.id, topicId }, body: { archived: !archived } }),
   );
+  const unreadIn = (topicId: string | null) => <CountBadge count={countUnread([readMarkOf(group, topicId)])} />;
   return (
     <Sheet title="Topics" onClose={onClose}>
       <View className="-mx-4">
+        <Row title={GENERAL} trailing={unreadIn(null)} onPress={() => onOpen(null)} />
         {[...group.topics]
           .sort((a, b) => Number(a.archived) - Number(b.archived))
           .map((topic) => (
@@ -43,7 +45,7 @@ export function TopicsSheet({ group, onOpen, onClose }: Props) {
               key={topic.id}
               title={topic.name}
               titleExtra={topic.archived && <Tag label="Archived" />}
-              trailing={<CountBadge count={countUnread([readMarkOf(group, topic.id)])} />}
+              trailing={unreadIn(topic.id)}
               action={
                 group.can.manage && (
                   <IconButton
@@ -58,6 +60,7 @@ export function TopicsSheet({ group, onOpen, onClose }: Props) {
             />
           ))}
       </View>
+      {group.can.manage && <Button kind="secondary" icon="add" label="New topic" onPress={onNew} />}
     </Sheet>
   );
 }

@@ -29,7 +29,9 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
   const original = useMessageById(replyToId, history.items);
   const [chosen, setChosen] = useState<ShownMessage>();
   const [edited, setEdited] = useState<Message>();
-  const isArchived = chat.topics.some(({ id, archived }) => id === topicId && archived);
+  const topic = chat.topics.find(({ id }) => id === topicId);
+  const isArchived = !!topic?.archived;
+  const isUnknown = topicId !== null && !topic;
 
   function reply({ id }: Message) {
     setReplyToId(id);
@@ -49,7 +51,7 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
               This topic is archived. It can be read but not written in.
             </Text>
           </View>
-        ) : (
+        ) : isUnknown ? null : (
           <ChatComposer
             ref={input}
             chat={chat}

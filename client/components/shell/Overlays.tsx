@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toastify from 'toastify-react-native';
-import { Button, Icon, Sheet, Text } from '@/components/ui';
+import { Button, Icon, IconButton, Sheet, Text } from '@/components/ui';
 import { TopLayer } from '@/components/ui/TopLayer';
 import type { ToastAction } from '@/services/toast';
 import { usePrompts } from '@/stores/prompts';
@@ -13,6 +13,12 @@ interface ToastContent {
   hide?(): void;
 }
 
+const ICONS = {
+  success: { name: 'check-circle-outline', colour: 'success' },
+  info: { name: 'notifications-none', colour: 'link' },
+  error: { name: 'error-outline', colour: 'danger' },
+} as const;
+
 function drawToast({ type, text1, props, hide }: ToastContent) {
   const action = props?.action;
   return (
@@ -20,18 +26,15 @@ function drawToast({ type, text1, props, hide }: ToastContent) {
       role="alert"
       className="mx-4 web:pointer-events-auto min-h-12 max-w-[480px] flex-row items-center gap-2 rounded-xl border border-track bg-base pl-3 pr-1"
     >
-      <Icon
-        name={type === 'error' ? 'error-outline' : 'check-circle-outline'}
-        size={20}
-        colour={type === 'error' ? 'danger' : 'success'}
-      />
+      <Icon size={20} {...ICONS[type as keyof typeof ICONS]} />
       <Text className="shrink py-2 pr-3">{text1}</Text>
       {action && <Button kind="plain" label={action.label} onPress={() => (hide?.(), action.onPress())} />}
+      {type === 'info' && <IconButton name="close" size={20} colour="muted" label="Dismiss" onPress={() => hide?.()} />}
     </View>
   );
 }
 
-const TOASTS = { success: drawToast, error: drawToast };
+const TOASTS = { success: drawToast, info: drawToast, error: drawToast };
 
 /** Toasts and confirmation dialogs, above every screen. */
 export function Overlays() {

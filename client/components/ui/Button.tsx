@@ -6,9 +6,9 @@ import { Touchable } from './Touchable';
 
 const KINDS = {
   primary: { ground: 'bg-filled', tone: 'white' },
-  secondary: { ground: 'bg-field', tone: 'ink' },
+  secondary: { ground: 'border border-track bg-field', tone: 'ink' },
   destructive: { ground: 'bg-destructive', tone: 'white' },
-  caution: { ground: 'bg-field', tone: 'danger' },
+  caution: { ground: 'border border-track bg-field', tone: 'danger' },
   plain: { ground: '', tone: 'link' },
 } as const;
 

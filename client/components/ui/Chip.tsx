@@ -22,7 +22,7 @@ export function Chip({ label, onPress, selected, icon, removes, count = 0 }: Chi
       onPress={() => onPress()}
       aria-label={removes ? `Remove ${label}` : undefined}
       aria-pressed={selected}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-72 justify-center"
     >
       <View
         className={`min-h-8 flex-row items-center gap-1.5 rounded-full px-3.5 ${selected ? 'bg-filled' : 'bg-field'}`}

@@ -22,6 +22,13 @@ interface Props extends Pick<TextInputProps, 'onSelectionChange' | 'onKeyPress' 
   ref?: Ref<TextInput>;
 }
 
+/** A longer placeholder would wrap on a phone, and make the empty field taller. */
+const PLACEHOLDER_FITS = 28;
+const shortened = (text: string) => {
+  const characters = [...text];
+  return characters.length > PLACEHOLDER_FITS ? `${characters.slice(0, PLACEHOLDER_FITS - 1).join('')}…` : text;
+};
+
 /** The pill at the foot of a chat or a thread of comments. With a keyboard, Enter sends and Shift+Enter breaks the line. */
 export function Composer({ onSend, maxLength, ready, leading, children, onKeyPress, ...input }: Props) {
   const palette = usePalette();
@@ -59,6 +66,7 @@ export function Composer({ onSend, maxLength, ready, leading, children, onKeyPre
           onBlur={() => setFocused(false)}
           {...(Platform.OS === 'web' && { rows: 1 })}
           {...input}
+          placeholder={entersSend ? input.placeholder : shortened(input.placeholder)}
           className={`max-h-36 min-h-11 min-w-0 flex-1 rounded-[20px] border bg-base px-4 py-2.5 font-regular text-input text-ink web:outline-none web:[field-sizing:content] ${isFocused ? 'border-accent' : 'border-transparent'}`}
         />
         <IconButton name="send" label="Send" colour="link" disabled={!canSend} onPress={onSend} />

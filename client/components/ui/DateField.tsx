@@ -31,7 +31,9 @@ export function MonthGrid({ month, onMonth, selected, onSelect, renderMark, desc
   const today = dayOf(useNow());
   const first = `${month}-01`;
   const start = addDays(first, -((localMoment(first).getDay() + 6) % 7));
-  const weeks = [0, 1, 2, 3, 4, 5].map((week) => SEVEN.map((day) => addDays(start, week * 7 + day)));
+  const sixWeeks = [0, 1, 2, 3, 4, 5].map((week) => SEVEN.map((day) => addDays(start, week * 7 + day)));
+  // In a sheet the height stays the same, so that the arrows do not move from under the finger.
+  const weeks = renderMark ? sixWeeks.filter((week) => week.some((day) => day.startsWith(month))) : sixWeeks;
   return (
     <View>
       <View className="flex-row items-center">

@@ -23,7 +23,7 @@ export function Screen({ header, list, children }: ScreenProps) {
     <View className={`flex-1 ${wide && !list ? 'bg-base' : 'bg-page'}`}>
       <KeyboardRoom>
         {header}
-        {!wide && <ConnectionBanner />}
+        {!wide && <ConnectionBanner className="mb-2" />}
         {children}
       </KeyboardRoom>
     </View>
@@ -37,8 +37,8 @@ interface HeaderProps {
   /** The screen opens straight from a list or the rail, so on a wide screen it needs no Back. */
   besideList?: boolean;
   leading?: ReactNode;
-  /** Beside the title, such as the External badge. */
-  titleExtra?: ReactNode;
+  /** A small line under the title. */
+  subtitle?: string;
   /** Makes the title a link to more about what it names. */
   onTitlePress?(): void;
   /** The grey ground of a chat's header. */
@@ -52,7 +52,7 @@ export function PageHeader({
   back,
   besideList,
   leading,
-  titleExtra,
+  subtitle,
   onTitlePress,
   tinted,
   children,
@@ -64,11 +64,17 @@ export function PageHeader({
     <>
       {leading}
       {!!title && (
-        <Text role="heading" size={tinted ? 'row' : 'header'} numberOfLines={1} className="shrink">
-          {title}
-        </Text>
+        <View className="shrink">
+          <Text role="heading" size={tinted ? 'row' : 'header'} numberOfLines={1}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text size="detail" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
       )}
-      {titleExtra}
     </>
   );
   return (
@@ -86,6 +92,11 @@ export function PageHeader({
       </View>
     </View>
   );
+}
+
+/** Fills a screen with content that holds a list of its own, in a column of readable width. */
+export function ColumnBody({ children }: { children: ReactNode }) {
+  return <View className={`w-full max-w-[720px] flex-1 ${useWide() ? 'px-2' : ''}`}>{children}</View>;
 }
 
 /** Scrolling content with the standard margins, in a column of readable width unless it is `full`. */

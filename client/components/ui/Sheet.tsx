@@ -32,7 +32,7 @@ function Layer({ title, onClose, interrupts, children }: Props) {
 export function Sheet({ title, onClose, tall, interrupts, children }: Props) {
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
-  const shape = wide ? 'w-[460px] rounded-[20px]' : 'rounded-t-[20px]';
+  const shape = wide ? 'w-[460px] rounded-[20px] border' : 'rounded-t-[20px] border-t';
   return (
     <Layer title={title} onClose={onClose} interrupts={interrupts}>
       <PaletteScope>
@@ -44,7 +44,7 @@ export function Sheet({ title, onClose, tall, interrupts, children }: Props) {
               onResponderRelease={onClose}
             />
             <View
-              className={`max-h-[88%] overflow-hidden bg-base ${shape} ${tall ? 'h-[680px]' : ''}`}
+              className={`max-h-[88%] overflow-hidden border-hairline bg-base ${shape} ${tall ? 'h-[680px]' : ''}`}
               style={{ paddingBottom: wide ? 0 : bottom }}
             >
               {!wide && <View className="mt-2 h-1 w-9 self-center rounded-full bg-track" />}

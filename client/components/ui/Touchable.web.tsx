@@ -51,7 +51,7 @@ export function Touchable({ className = '', role = 'button', onPress, onLongPres
 
 export function Holdable({ className = '', onLongPress, children }: HoldableProps) {
   return (
-    <div {...longPress(onLongPress)} className={`box ${className}`}>
+    <div {...longPress(onLongPress)} className={`box [@media(pointer:coarse)]:select-none ${className}`}>
       {children}
     </div>
   );

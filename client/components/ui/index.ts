@@ -12,7 +12,7 @@ export { PagedList } from './PagedList';
 export { Loaded, Placeholder, Spinner } from './Placeholder';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
-export { PageHeader, Screen, ScrollBody } from './Screen';
+export { ColumnBody, PageHeader, Screen, ScrollBody } from './Screen';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { Text, type Tone } from './Text';

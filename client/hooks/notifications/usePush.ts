@@ -17,7 +17,7 @@ async function show(message: PushMessage) {
   // An alert must not depend on a permission that many never give.
   else if (message.isAlert) toast.problem(`Alert: ${message.title}`);
   else if (message.isReminder)
-    toast.done(`Reminder: ${message.body}`, { label: 'Open', onPress: () => openPath(message.link) });
+    toast.notice(`Reminder: ${message.body}`, { label: 'Open', onPress: () => openPath(message.link) });
 }
 
 /** Shows what the gateway receives in the system's tray, and opens the target of a tap. */

@@ -84,7 +84,13 @@ services:
 
   coturn:
     <<: *media
-    command: ['turnserver', '-c', '/config/turnserver.conf', '--static-auth-secret=${TURN_SECRET:?}']
+    command:
+      - turnserver
+      - -c
+      - /config/turnserver.conf
+      - --static-auth-secret=${TURN_SECRET:?}
+      - --db=/tmp/turndb
+      - --pidfile=/tmp/turnserver.pid
     volumes:
       - ./coturn:/config:ro
 

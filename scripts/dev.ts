@@ -19,6 +19,8 @@ const children = [
   run(['../node_modules/expo/bin/cli', 'start', '--localhost', '--port', String(METRO_PORT)], 'client', {
     EXPO_OFFLINE: 1,
     EXPO_NO_TELEMETRY: 1,
+    // Otherwise Expo downloads a debugger, offline or not.
+    EXPO_UNSTABLE_HEADLESS: 1,
   }),
 ];
 process.on('exit', () => children.forEach((child) => child.kill()));

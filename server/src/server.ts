@@ -7,8 +7,8 @@ import { claimDataFolder, prepareDataFolder } from './platform/dataFolder';
 import { OperatorError } from './platform/errors';
 import { createHttpServer } from './platform/http/server';
 import { serveWebClient } from './platform/http/webClient';
-import { startJobs } from './platform/jobs';
-import { mailJob } from './platform/mail';
+import { startJobs } from './platform/jobRunner';
+import { closeMail, mailJobs } from './platform/mail';
 import { createMetrics } from './platform/metrics';
 import { createRequestLimits } from './platform/rateLimits';
 import { connectRedis } from './platform/redis';
@@ -17,7 +17,7 @@ import { attachSockets } from './platform/sockets/server';
 
 /** How long requests under way get to finish when the server stops. */
 const DRAIN_MS = 10_000;
-const PLATFORM_JOBS = [mailJob, pruneAccessChangesJob];
+const PLATFORM_JOBS = [...mailJobs, pruneAccessChangesJob];
 
 function explainListenError(error: NodeJS.ErrnoException, { host, port }: Config): never {
   if (error.code === 'EADDRINUSE') throw new OperatorError(`Port ${port} is in use. Free it, or set MUSTER_PORT.`);
@@ -40,20 +40,25 @@ export async function startServer(config: Config, { now, webFolder }: { now?: ()
     const redis = config.redisUrl ? await connectRedis(ctx) : undefined;
     cleanUps.push(() => redis?.disconnect());
 
-    const metrics = config.metricsToken ? await createMetrics(ctx) : undefined;
+    const metrics = config.metricsToken ? await createMetrics() : undefined;
     const parts = { authenticator, redis, metrics, limits: createRequestLimits(config, redis) };
     const http = await createHttpServer(ctx, parts);
     if (webFolder) await serveWebClient(http, webFolder);
     const sockets = await attachSockets(http.server, ctx, parts);
     cleanUps.push(sockets.stopRelay);
     const jobs = await startJobs(ctx, [...PLATFORM_JOBS, ...features.flatMap((feature) => feature.jobs ?? [])]);
-    cleanUps.push(jobs.stop, async () => {
-      const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);
-      const idleSweep = setInterval(() => http.server.closeIdleConnections(), 50);
-      await Promise.all([http.close(), sockets.drain()]);
-      clearTimeout(deadline);
-      clearInterval(idleSweep);
-    });
+    metrics?.watchTimedWorkWith(jobs.delayMs);
+    cleanUps.push(
+      () => closeMail(config),
+      jobs.stop,
+      async () => {
+        const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);
+        const idleSweep = setInterval(() => http.server.closeIdleConnections(), 50);
+        await Promise.all([http.close(), sockets.drain()]);
+        clearTimeout(deadline);
+        clearInterval(idleSweep);
+      },
+    );
 
     await http
       .listen({ host: config.host, port: config.port, backlog: 4096 })

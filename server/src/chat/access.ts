@@ -1,7 +1,7 @@
 import type { MemberRole } from '@muster/contract';
 import { sql } from 'kysely';
 import { forbidden, notFound, precompile, type Actor, type Db, type Flag, type Scope } from '../platform';
-import type { ConversationRow, SentMessage, TopicRow } from './tables';
+import type { ConversationRow, SentMessage } from './tables';
 
 export type JoinedConversation = ConversationRow & { userId: string; role: MemberRole; joinedAt: number; muted: Flag };
 
@@ -44,20 +44,6 @@ export async function accessManagedGroup(scope: Scope, actor: Actor, id: string)
   const group = await accessConversation(scope, actor, id);
   if (!abilitiesIn(group).manage) throw forbidden("Only a group's admins can do this.");
   return group;
-}
-
-const selectTopic = precompile((db, { id }: { id: string }) =>
-  db.selectFrom('topics').selectAll().where('id', '=', id),
-);
-
-export async function accessTopic(
-  { db }: Scope,
-  conversation: JoinedConversation,
-  id?: string | null,
-): Promise<TopicRow> {
-  const [topic] = await selectTopic(db, { id: id ?? conversation.id });
-  if (topic?.conversationId !== conversation.id) throw notFound('topic');
-  return topic;
 }
 
 export const sentMessages = (db: Db) =>

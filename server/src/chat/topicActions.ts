@@ -1,6 +1,6 @@
 import { MAX_TOPICS, type Topic } from '@muster/contract';
 import { conflict, flag, invalid, newId, notFound, type Actor, type Tx } from '../platform';
-import { accessManagedGroup, accessTopic } from './access';
+import { accessManagedGroup } from './access';
 import { presentTopic } from './conversationQueries';
 import { publishChat } from './memberActions';
 import type { TopicRow } from './tables';
@@ -41,13 +41,15 @@ export async function archiveTopic(
   { id, topicId }: { id: string; topicId: string },
   archived: boolean,
 ): Promise<Topic> {
-  const topic = await accessTopic(tx, await accessManagedGroup(tx, actor, id), topicId);
-  if (topic.id === id) throw notFound('topic');
-  await tx.db
+  await accessManagedGroup(tx, actor, id);
+  const topic = await tx.db
     .updateTable('topics')
     .set({ archived: flag(archived) })
-    .where('id', '=', topicId)
-    .execute();
+    .where((row) => row.and({ id: topicId, conversationId: id }))
+    .where('id', '!=', id)
+    .returningAll()
+    .executeTakeFirst();
+  if (!topic) throw notFound('topic');
   await publishChat(tx, id);
-  return { ...presentTopic(topic), archived };
+  return presentTopic(topic);
 }

@@ -26,7 +26,7 @@ const settingsSchema = z.object({
     .default('info'),
 });
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 export type Config = ReturnType<typeof readConfig>;
 
 /** Reads `MUSTER_…` settings; an empty one counts as unset. Features use it for settings of their own. */

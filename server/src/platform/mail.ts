@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { Transporter } from 'nodemailer';
+import type { Config } from './config';
 import type { Scope, Tx } from './context';
 import { schedule, type Job } from './jobs';
 
@@ -14,21 +16,36 @@ export const canMail = ({ config }: Scope) => config.smtpUrl !== undefined;
 /** A link into the web client, for a path such as `/tasks/…`. */
 export const appLink = ({ config }: Scope, path: string) => `${config.publicUrl}/app${path}`;
 
-export const mailJob: Job<string> = {
-  kind: 'mail',
-  async perform({ config, secrets }, sealed) {
-    const { createTransport } = await import('nodemailer');
-    const { to, subject, text }: Mail = JSON.parse(secrets.unseal(sealed));
-    await createTransport(config.smtpUrl).sendMail({
-      from: config.mailFrom,
-      to: { name: '', address: to },
-      subject,
-      text,
-    });
-  },
-};
+const transports = new WeakMap<Config, Promise<Transporter>>();
 
-/** Sends after commit, with retries. It is stored sealed because it may hold a sign-in link. Without SMTP it is dropped. */
-export async function queueMail(tx: Tx, mail: Mail): Promise<void> {
-  if (canMail(tx)) await schedule(tx, mailJob, { key: randomUUID(), payload: tx.secrets.seal(JSON.stringify(mail)) });
+/** Connections are kept, since opening one takes longer than sending a mail. */
+function transportFor(config: Config): Promise<Transporter> {
+  if (!transports.has(config)) {
+    const opened = import('nodemailer').then(({ createTransport }) =>
+      createTransport({ url: config.smtpUrl, pool: true }),
+    );
+    transports.set(config, opened);
+  }
+  return transports.get(config)!;
+}
+
+export const closeMail = async (config: Config) => (await transports.get(config))?.close();
+
+async function send({ config, secrets }: Scope, sealed: string) {
+  const { to, subject, text }: Mail = JSON.parse(secrets.unseal(sealed));
+  await (await transportFor(config)).sendMail({ from: config.mailFrom, to: { name: '', address: to }, subject, text });
+}
+
+const mailJob: Job<string> = { kind: 'mail', perform: send };
+const awaitedMailJob: Job<string> = { kind: 'awaitedMail', perform: send };
+export const mailJobs = [mailJob, awaitedMailJob];
+
+/**
+ * Sends after commit, with retries. It is stored sealed because it may hold a sign-in link. Without SMTP it is dropped.
+ * Mail that someone is waiting for passes any that is queued, such as thousands of invitations.
+ */
+export async function queueMail(tx: Tx, mail: Mail, { isAwaited = false } = {}): Promise<void> {
+  if (!canMail(tx)) return;
+  const payload = tx.secrets.seal(JSON.stringify(mail));
+  await schedule(tx, isAwaited ? awaitedMailJob : mailJob, { key: randomUUID(), payload });
 }

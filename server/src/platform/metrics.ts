@@ -1,10 +1,8 @@
-import type { Context } from './context';
-
 const BUCKETS = [0.001, 0.005, 0.025, 0.1, 0.5, 2.5];
 
 export type Metrics = Awaited<ReturnType<typeof createMetrics>>;
 
-export async function createMetrics(ctx: Context) {
+export async function createMetrics() {
   const { collectDefaultMetrics, Gauge, Histogram, Registry } = await import('prom-client');
   const register = new Registry();
   const registers = [register];
@@ -23,10 +21,6 @@ export async function createMetrics(ctx: Context) {
 
   const requests = duration('muster_request_seconds', 'Time to answer an HTTP request', ['method', 'route', 'status']);
   const events = duration('muster_event_seconds', 'Time to answer a socket event', ['event']);
-  gauge('muster_timed_work_delay_seconds', 'How long the oldest due job has waited', async () => {
-    const oldest = await ctx.db.selectFrom('jobs').select('runAt').orderBy('runAt').limit(1).executeTakeFirst();
-    return Math.max(0, ctx.now() - (oldest?.runAt ?? Infinity)) / 1000;
-  });
 
   return {
     contentType: register.contentType,
@@ -35,5 +29,11 @@ export async function createMetrics(ctx: Context) {
       requests.observe(labels, ms / 1000),
     timeEvent: (event: string) => events.startTimer({ event }),
     countSocketsWith: (count: () => number) => void gauge('muster_sockets', 'Connected sockets', count),
+    watchTimedWorkWith: (delayMs: () => Promise<number>) =>
+      void gauge(
+        'muster_timed_work_delay_seconds',
+        'How long the oldest due job has waited',
+        async () => (await delayMs()) / 1000,
+      ),
   };
 }

@@ -6,7 +6,7 @@ declare module './database/store' {
     streams: { id: string; seq: number };
     changes: { stream: string; slot: number; seq: number; event: string; recordId: string };
     accessChanges: { id: string; origin: string; createdAt: number; rooms: string };
-    jobs: { kind: string; key: string; runAt: number; payload: string; attempts: number };
+    jobs: { kind: string; key: string; lane: string; runAt: number; payload: string; attempts: number };
   }
 }
 
@@ -32,13 +32,14 @@ export const platformMigrations: Migrations = {
       {
         kind: 'ctext not null',
         key: 'ctext not null',
+        lane: 'ctext not null',
         runAt: 'bigint not null',
         payload: 'ctext not null',
         attempts: 'integer not null',
       },
       ['kind', 'key'],
     );
-    await createIndex(db, 'jobs', ['runAt']);
+    await createIndex(db, 'jobs', ['lane', 'runAt']);
     await createTable(db, 'accessChanges', {
       id: 'ctext not null',
       origin: 'ctext not null',

@@ -94,5 +94,7 @@ test('metrics are off by default, and need their token', async () => {
   const scrape = (server, bearer) => fetch(`${server.url}/metrics`, { headers: { authorization: `Bearer ${bearer}` } });
   expect([(await scrape(plain, token)).status, (await scrape(measured, 'guess')).status]).toEqual([404, 401]);
   await (await measured.person('Ana')).connect();
-  expect(await (await scrape(measured, token)).text()).toContain('\nmuster_sockets 1\n');
+  const report = await (await scrape(measured, token)).text();
+  expect(report).toContain('\nmuster_sockets 1\n');
+  expect(report).toMatch(/\nmuster_timed_work_delay_seconds [\d.]+\n/);
 });

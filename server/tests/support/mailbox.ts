@@ -5,11 +5,14 @@ import { onTestFinished } from 'vitest';
 
 /** A real SMTP listener on loopback. Pass `env` to `testServer`. While `refusing` is set, it turns mail away. */
 export async function mailbox() {
-  const box = { messages: [], refusing: false, env: {} };
+  const box = { messages: [], connections: 0, refusing: false, env: {} };
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    // Otherwise closing waits for the connections that the server keeps.
+    closeTimeout: 1,
+    onConnect: (_session, done) => done(void box.connections++),
     onMailFrom: (_address, _session, done) =>
       done(box.refusing ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null),
     async onData(stream, { envelope }, done) {

@@ -7,6 +7,8 @@ import type { Signal } from './signals';
 
 const HEARTBEAT_MS = SECOND;
 const SILENCE_MS = 4 * SECOND;
+/** On a busy server, signals gather for this long and share one message. */
+const GATHER_MS = 10;
 
 interface Envelope {
   from: string;
@@ -31,16 +33,18 @@ export async function startRelay(
   const channel = `muster:${ctx.secrets.sign('relay', '')}`;
   const peers = new Map<string, { number: number; heardAt: number }>();
   let sent = 0;
+  let sentAt = 0;
   let waiting: Signal[] = [];
 
   function flush(isLast?: boolean) {
     const envelope: Envelope = { from: self, number: ++sent, signals: waiting, isLast };
     waiting = [];
+    sentAt = performance.now();
     return publisher.publish(channel, JSON.stringify(envelope)).catch(() => {});
   }
 
   function forward(signals: Signal[]) {
-    if (waiting.length === 0) setImmediate(flush);
+    if (waiting.length === 0) setTimeout(flush, Math.max(0, sentAt + GATHER_MS - performance.now()));
     for (const signal of signals) waiting.push(signal);
   }
 

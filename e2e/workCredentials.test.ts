@@ -4,7 +4,7 @@ import { WORK_PASSWORD } from '../server/tests/workCredentials/support/directory
 import { startIdentityProvider } from '../server/tests/workCredentials/support/identityProvider';
 import { crowd, dnOf, mailOf, startOpenLdap } from '../server/tests/workCredentials/support/openLdap';
 import { checkpoint, control, enterCredentials, field, openPage, press, see } from './support/browser';
-import { signedInPage, webServer } from './support/browser';
+import { signedInPage, SIZES, webServer } from './support/browser';
 
 const ANA = { cn: 'Ana Ribeiro', employeeNumber: 'E1', ou: 'Finance' };
 
@@ -16,7 +16,8 @@ test('an admin connects a directory, previews and schedules the sync, and staff 
   const ldap = await startOpenLdap([ANA, { cn: 'Ben Tanaka' }, ...crowd(3)], onTestFinished);
   const server = await webServer();
   const maya = await server.admin();
-  await server.person('Ben Tanaka');
+  const ben = await server.person('Ben Tanaka');
+  await server.person('Wei Chen', { email: mailOf('Worker 1'), status: 'disabled' });
   const page = await signedInPage(server, maya, 'desktop', '/admin/work-credentials');
   await fillIn(page, {
     'Server address': ldap.settings.url,
@@ -39,15 +40,26 @@ test('an admin connects a directory, previews and schedules the sync, and staff 
   await press(page, 'Preview sync');
   await see(page, /Review whether this is the same person/);
   await checkpoint(page, 'ldap-preview');
-  await press(page, 'Same person');
+  const entryOf = (name) => page.getByRole('listitem').filter({ hasText: name });
+  await press(entryOf('Ben Tanaka'), 'Same person');
   await press(page, 'Link');
-  await see(page, 'Changes 1');
+  await control(page, 'Changes: 1').waitFor();
+  await press(entryOf('Worker 1'), 'Someone new');
+  await press(page, 'Give the address');
+  await control(page, 'Joiners: 4').waitFor();
   await press(page, 'Apply this sync');
   await see(page, '4 joiners · 1 change · 0 leavers');
   await press(page, 'Hourly', 'tab');
   await expect.poll(async () => (await maya.call(ldapRoutes.syncStatus)).everyHours).toBe(1);
 
-  await page.setViewportSize({ width: 390, height: 844 });
+  await press(page, 'People');
+  await press(page, new RegExp(ben.name));
+  await see(page, /Linked to the work directory/);
+  await press(page, 'Overview');
+  await see(page, '4 joiners · 1 change · 0 leavers');
+  await press(page, 'Open sync');
+
+  await page.setViewportSize(SIZES.phone);
   await ldap.remove(dnOf('Worker 0'));
   await press(page, 'Preview sync');
   await see(page, /would disable 1 of 5/);

@@ -32,6 +32,12 @@ function HeaderButtons({ filter }: { filter: PeopleFilter }) {
   );
 }
 
+/** A change can take selected people out of the filter, so more may be selected than are listed. */
+function describeList(selected: number, listed = 0): string {
+  if (selected === 0) return listed > 0 ? countOf(listed, 'person', 'people') : '';
+  return `${selected.toLocaleString()}${selected <= listed ? ` of ${listed.toLocaleString()}` : ''} selected`;
+}
+
 export function AccountList() {
   const [wide, isAdmin] = [useWide(), useHasRole('directoryAdmin')];
   const hasColumns = useRoomy();
@@ -65,18 +71,15 @@ export function AccountList() {
       <View
         className={`min-h-14 flex-row items-center ${wide ? 'pr-6' : 'pr-4'} ${isAdmin ? (hasColumns ? 'pl-4' : 'pl-1.5') : wide ? 'pl-6' : 'pl-4'}`}
       >
-        {isAdmin && !!total && (
+        {isAdmin && (!!total || count > 0) && (
           <TickBox
             label="Select everyone listed"
-            checked={count > 0 && (count >= total || 'mixed')}
+            checked={count > 0 && (count >= (total ?? 0) || 'mixed')}
             onChange={count > 0 ? selection.clear : selection.selectAll}
           />
         )}
         <Text role="status" tone="muted" className="flex-1">
-          {!!total &&
-            (count > 0
-              ? `${count.toLocaleString()} of ${total.toLocaleString()} selected`
-              : countOf(total, 'person', 'people'))}
+          {describeList(count, total)}
         </Text>
         {count > 0 && <BulkActions userIds={[...selection.ids]} onDone={selection.clear} />}
       </View>

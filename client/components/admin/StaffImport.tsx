@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { LineProblems } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
-import { Button, Notice, PageHeader, ProgressBar, Screen, ScrollBody, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, Notice, PageHeader, ProgressBar, Screen, ScrollBody, SwitchRow, Text } from '@/components/ui';
 import { useSheetPreview } from '@/hooks/files/useSheetPreview';
 import { useAction } from '@/hooks/useAction';
 import { useOpen } from '@/hooks/useOpen';
@@ -16,14 +16,17 @@ import { countOf } from '@/utils/text';
 import { ImportLines } from './ImportLines';
 import { describeImport } from './wording';
 
-function LoadingProgress() {
+function LoadingProgress({ fileName }: { fileName: string }) {
   const [fraction, setFraction] = useState(0);
   useEffect(() => onServerEvent('import:progress', ({ done, total }) => setFraction(done / total)), []);
   return (
-    <View className="gap-2">
+    <Card>
+      <Text weight="medium">{fileName}</Text>
       <ProgressBar fraction={fraction} label="Importing" />
-      <Text tone="muted">{fraction ? `Importing… ${Math.round(fraction * 100)}%` : 'Checking the file…'}</Text>
-    </View>
+      <Text tone="muted">
+        {fraction ? `Importing… ${Math.round(fraction * 100)}%. It goes on if you leave.` : 'Checking the file…'}
+      </Text>
+    </Card>
   );
 }
 
@@ -34,7 +37,7 @@ function Outcome({ report, fileName, onRestart }: { report: ImportReport; fileNa
       <Notice kind="success" text={`Imported ${fileName}: ${describeImport(report)}.`} />
       {report.created > 0 && (
         <Text tone="muted">
-          New people cannot sign in yet. Select them in People to invite them or issue passwords.
+          New people have no password yet. Unless they will use their work sign-in, select them in People to invite them or issue passwords.
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
@@ -97,7 +100,7 @@ export function StaffImport() {
         <Outcome report={report} fileName={file.name} onRestart={restart} />
       ) : load.isPending ? (
         <ScrollBody>
-          <LoadingProgress />
+          <LoadingProgress fileName={file!.name} />
         </ScrollBody>
       ) : (
         <>

@@ -1,10 +1,10 @@
 import { ldapRoutes, type SyncCounts, type SyncStatus } from '@muster/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Icon, SectionLabel, Text } from '@/components/ui';
+import { Button, Card, Icon, Text } from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
-import { openPath } from '@/hooks/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { formatMoment } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 
@@ -26,7 +26,7 @@ export function LastSyncSummary({ last, children }: Pick<SyncStatus, 'last'> & {
   const now = useNow();
   return (
     <Card>
-      <SectionLabel>Last sync</SectionLabel>
+      <Text size="row">Last sync</Text>
       {last ? (
         <View className="flex-row gap-3">
           <Icon name={OUTCOMES[last.outcome].icon} colour={OUTCOMES[last.outcome].colour} />
@@ -36,21 +36,27 @@ export function LastSyncSummary({ last, children }: Pick<SyncStatus, 'last'> & {
           </View>
         </View>
       ) : (
-        <Text tone="muted">The directory has not been synced yet.</Text>
+        <Text tone="muted">No directory has been synced yet.</Text>
       )}
       {children}
     </Card>
   );
 }
 
-/** For the admin overview. It draws nothing where no directory is connected. */
 export function LastSyncCard() {
+  const { open } = useOpen();
   const status = useAnswer(ldapRoutes.syncStatus, {}, { alwaysFresh: true }).data;
-  if (!status?.enabled) return null;
+  if (!status) return null;
   return (
     <LastSyncSummary last={status.last}>
-      {status.everyHours === 0 && <Text tone="muted">It does not run by itself.</Text>}
-      <Button kind="secondary" label="Open sync" onPress={() => openPath('/admin/work-credentials')} />
+      {status.enabled && status.everyHours === 0 && <Text tone="muted">It does not run by itself.</Text>}
+      <Button
+        kind="secondary"
+        icon="sync"
+        label={status.enabled ? 'Open sync' : 'Connect LDAP or Active Directory'}
+        className="self-start"
+        onPress={() => open('/admin/work-credentials')}
+      />
     </LastSyncSummary>
   );
 }

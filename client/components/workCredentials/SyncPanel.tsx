@@ -49,20 +49,26 @@ function PreviewAndApply() {
   }
   const { data } = preview;
   const error = preview.error ?? apply.error;
-  const canApply = data && data.counts.found > 0;
+  const problem = <Notice text={error && messageOf(error)} />;
   return (
     <>
-      <Notice text={data?.warning} />
-      <Notice text={error && messageOf(error)} />
-      {canApply && <Button label="Apply this sync" busy={apply.isPending} onPress={() => apply.mutate(data)} />}
       <Button
-        kind={canApply ? 'secondary' : 'primary'}
+        kind={data ? 'secondary' : 'primary'}
         label={data ? 'Preview again' : 'Preview sync'}
         busy={preview.isPending}
         disabled={apply.isPending}
         onPress={look}
       />
-      {data && <SyncPreviewList preview={data} onReviewed={look} />}
+      {!data && problem}
+      {data && (
+        <SyncPreviewList preview={data} onReviewed={look}>
+          <Notice text={data.warning} />
+          {problem}
+          {data.counts.found > 0 && (
+            <Button label="Apply this sync" busy={apply.isPending} onPress={() => apply.mutate(data)} />
+          )}
+        </SyncPreviewList>
+      )}
     </>
   );
 }

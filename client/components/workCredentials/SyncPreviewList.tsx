@@ -1,15 +1,17 @@
-import { ldapRoutes, type PreviewedEntry, type SyncPreview } from '@muster/contract';
-import { useState } from 'react';
+import { consoleRoutes, ldapRoutes, type PreviewedEntry, type SyncPreview } from '@muster/contract';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, SectionLabel, Text } from '@/components/ui';
+import { Figure } from '@/components/admin/Figure';
+import { Button, SectionLabel, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { openPath } from '@/hooks/useOpen';
 import { api } from '@/services/api';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf, joinDetails } from '@/utils/text';
 
-const KINDS = { problems: 'Problems', leavers: 'Leavers', joiners: 'Joiners', changes: 'Changes' };
+const KINDS = { joiners: 'Joiners', changes: 'Changes', leavers: 'Leavers', problems: 'Problems' };
 type Kind = keyof typeof KINDS;
+const MOST_PRESSING_FIRST: Kind[] = ['leavers', 'problems', 'changes', 'joiners'];
 
 const MEANINGS: Record<Kind, string> = {
   problems: 'These entries are left out. The rest of the sync goes ahead.',
@@ -18,66 +20,80 @@ const MEANINGS: Record<Kind, string> = {
   changes: 'These accounts are updated.',
 };
 
-function Entry({ name, email, note, review, onReviewed }: PreviewedEntry & { onReviewed(): void }) {
-  const link = useAction(async ({ name: holder, ...body }: NonNullable<typeof review>) => {
+type ReviewProps = Required<Omit<PreviewedEntry, 'note'>> & { onReviewed(): void };
+
+function ReviewButtons({ name, email, review, onReviewed }: ReviewProps) {
+  const { entryId, userId, name: holder } = review;
+  const link = useAction(async () => {
     const message = `The directory's ${name} gets this account, with its chats and tasks. Any Muster password is erased.`;
     if (!(await askToConfirm({ title: `Link to the account of ${holder}?`, message, action: 'Link' }))) return;
-    await api(ldapRoutes.link, { body });
+    await api(ldapRoutes.link, { body: { entryId, userId } });
+    onReviewed();
+  });
+  const release = useAction(async () => {
+    const message = `The account of ${holder} is disabled and keeps its history. The sync then gives ${email} to a new, empty account.`;
+    const question = { title: 'Give the address to someone new?', message, action: 'Give the address' };
+    if (!(await askToConfirm({ ...question, destructive: true }))) return;
+    await api(consoleRoutes.reviewAddress, { params: { id: userId }, body: { decision: 'newPerson', email } });
     onReviewed();
   });
   return (
-    <View role="listitem" className="gap-0.5">
-      <Text weight="medium">{name}</Text>
-      <Text size="detail" tone="muted">
-        {joinDetails(!note.includes(email) && email, note)}
-      </Text>
-      {review && (
-        <>
-          <Text size="detail" tone="muted">
-            If they are different people, change the address or employee ID of the existing account.
-          </Text>
-          <View className="flex-row flex-wrap gap-2 pt-1">
-            <Button kind="secondary" label="Same person" busy={link.isPending} onPress={() => link.run(review)} />
-            <Button kind="plain" label="Open account" onPress={() => openPath(`/admin/people/${review.userId}`)} />
-          </View>
-        </>
+    <View className="flex-row flex-wrap gap-2 pt-1">
+      <Button kind="secondary" label="Same person" busy={link.isPending} onPress={() => link.run()} />
+      {review.holdsAddress && (
+        <Button kind="secondary" label="Someone new" busy={release.isPending} onPress={() => release.run()} />
       )}
+      <Button kind="plain" label="Open account" onPress={() => openPath(`/admin/people/${userId}`)} />
     </View>
   );
 }
 
-export function SyncPreviewList({ preview, onReviewed }: { preview: SyncPreview; onReviewed(): void }) {
-  const { counts, entries } = preview;
-  const kinds = (Object.keys(KINDS) as Kind[]).filter((kind) => counts[kind] > 0);
+interface Props {
+  preview: SyncPreview;
+  onReviewed(): void;
+  /** Between the counts and the people. */
+  children: ReactNode;
+}
+
+export function SyncPreviewList({ preview: { counts, entries }, onReviewed, children }: Props) {
   const [chosen, choose] = useState<Kind>();
-  const kind = chosen ?? kinds[0];
+  const kind = chosen ?? MOST_PRESSING_FIRST.find((each) => counts[each] > 0);
   const unlisted = kind ? counts[kind] - entries[kind].length : 0;
   return (
     <View className="gap-3">
       <SectionLabel className="pt-2">Preview</SectionLabel>
       <Text>
-        {countOf(counts.found, 'person', 'people')} in the directory, {counts.unchanged.toLocaleString('en')} unchanged.{' '}
+        {countOf(counts.found, 'person', 'people')} in the directory, {counts.unchanged.toLocaleString()} unchanged.{' '}
         {kind ? 'Nothing has been changed yet.' : 'There is nothing to change.'}
       </Text>
+      <View className="flex-row flex-wrap gap-2">
+        {(Object.keys(KINDS) as Kind[]).map((each) => (
+          <Figure
+            key={each}
+            label={KINDS[each]}
+            count={counts[each]}
+            warns={each === 'problems' || each === 'leavers'}
+            selected={each === kind}
+            onPress={counts[each] > 0 ? () => choose(each) : undefined}
+          />
+        ))}
+      </View>
+      {children}
       {kind && (
         <>
-          <View className="flex-row flex-wrap gap-x-2">
-            {kinds.map((each) => (
-              <Chip
-                key={each}
-                label={`${KINDS[each]} ${counts[each].toLocaleString('en')}`}
-                selected={each === kind}
-                onPress={() => choose(each)}
-              />
-            ))}
-          </View>
           <Text tone="muted">{MEANINGS[kind]}</Text>
-          <View role="list" className="gap-3">
-            {entries[kind].map((entry, at) => (
-              <Entry key={`${kind} ${at}`} {...entry} onReviewed={onReviewed} />
+          <View role="list">
+            {entries[kind].map(({ name, email, note, review }, at) => (
+              <View key={`${kind} ${at}`} role="listitem" className="gap-0.5 border-t border-hairline py-2">
+                <Text weight="medium">{name}</Text>
+                <Text size="detail" tone="muted">
+                  {joinDetails(!note.includes(email) && email, note)}
+                </Text>
+                {review && <ReviewButtons {...{ name, email, review, onReviewed }} />}
+              </View>
             ))}
           </View>
-          {unlisted > 0 && <Text tone="muted">And {unlisted.toLocaleString('en')} more.</Text>}
+          {unlisted > 0 && <Text tone="muted">And {unlisted.toLocaleString()} more.</Text>}
         </>
       )}
     </View>

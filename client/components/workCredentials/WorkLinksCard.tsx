@@ -1,9 +1,9 @@
-import { accountAdminRoutes, workCredentialRoutes } from '@muster/contract';
+import { workCredentialRoutes } from '@muster/contract';
 import { Button, Card, SectionLabel, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
 import { api } from '@/services/api';
-import { refetch } from '@/services/offline/cache';
+import { refetchPeople } from '@/services/directory/refetchPeople';
 import { askToConfirm } from '@/stores/prompts';
 import { dayOf, formatDate } from '@/utils/dates';
 
@@ -18,18 +18,19 @@ export function WorkLinksCard({ userId }: { userId: string }) {
       'They are signed out, and need a new password from you. If the account still matches, the next sync or work sign-in links it again.';
     if (!(await askToConfirm({ title: 'Unlink this account?', message, action: 'Unlink', destructive: true }))) return;
     await api(workCredentialRoutes.unlink, { params });
-    await Promise.all([refetch(workCredentialRoutes.links), refetch(accountAdminRoutes.get)]);
+    refetchPeople();
   });
   if (!links?.length) return null;
   return (
-    <Card>
+    <>
       <SectionLabel>Work credentials</SectionLabel>
+    <Card>
       {links.map(({ provider, linkedAt }) => (
         <Text key={provider}>
           Linked to {PROVIDERS[provider]} on {formatDate(dayOf(linkedAt))}
         </Text>
       ))}
-      <Button kind="caution" label="Unlink" busy={unlink.isPending} onPress={() => unlink.run()} />
-    </Card>
+      <Button kind="caution" label="Unlink" className="self-start" busy={unlink.isPending} onPress={() => unlink.run()} />
+    </Card></>
   );
 }

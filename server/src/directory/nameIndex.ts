@@ -1,4 +1,5 @@
 import { flag, precompile, rowInserter, type Tx } from '../platform';
+import { startBitsOf } from './nameSearch';
 import { storedCount } from './storedCounts';
 import type { NamePartRow, UserRow } from './tables';
 
@@ -10,10 +11,12 @@ function sharedStart(a: string, b: string): number {
 
 function rowsOf(user: UserRow): NamePartRow[] {
   const parts = [...new Set(user.nameParts.split(' '))].filter(Boolean).sort();
+  const startBits = startBitsOf(parts);
   return parts.map((part, at) => ({
     part,
     sortName: user.sortName,
     userId: user.id,
+    startBits,
     overlap: sharedStart(part, parts[at - 1] ?? ''),
     isActive: flag(user.status === 'active'),
     allParts: user.nameParts,

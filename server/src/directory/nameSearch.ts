@@ -51,6 +51,13 @@ const clipped = (text: string, length: number) => (text.length > length ? [...te
 /** Orders text without regard to case or accents, and fits in an index. */
 export const sortKeyOf = (text: string) => clipped(foldName(text), MAX_FOLDED_LENGTH);
 
+/**
+ * A bit for the first two letters of each word. A name lacks a word unless it has that word's bit, which is much quicker
+ * to check than its text.
+ */
+export const startBitsOf = (words: string[]) =>
+  words.reduce((bits, word) => (word.length < 2 ? bits : bits | (1 << (word.charCodeAt(0) * 7 + word.charCodeAt(1)) % 31)), 0);
+
 export const searchColumns = (name: string) => ({
   sortName: sortKeyOf(name),
   nameParts: clipped(

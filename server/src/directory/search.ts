@@ -2,7 +2,7 @@ import type { directoryRoutes, RouteRequest } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { precompile, type Db, type Scope } from '../platform';
 import { countPeople } from './headCounts';
-import { afterPrefix, foldName, wordsOf } from './nameSearch';
+import { afterPrefix, foldName, startBitsOf, wordsOf } from './nameSearch';
 import { PERSON_COLUMNS, presentPerson } from './queries';
 
 type Search = RouteRequest<typeof directoryRoutes.search>['query'];
@@ -18,9 +18,10 @@ const prefixOf = (word: string, within: string): Prefix => ({
 });
 
 /** Each active person with a part that starts with the prefix, once, however many of their parts do. */
-const partsStarting = (db: Db, prefix: Prefix) =>
+const partsStarting = (db: Db, prefix: Prefix, startBits?: number) =>
   db
     .selectFrom('nameParts')
+    .$if(startBits !== undefined, (parts) => parts.where(sql<SqlBool>`("startBits" & ${startBits}) = ${startBits}`))
     .where('part', '>=', prefix.from)
     .where('part', '<', prefix.to)
     .where('overlap', '<', prefix.length)
@@ -58,8 +59,8 @@ async function findByWord(db: Db, prefix: Prefix, slice: Slice) {
   return { rows, total };
 }
 
-/** `words` holds a pattern for the start of each other word (`start0`…) and for each whole word (`whole0`…). */
-type Phrase = Prefix & Slice & { name: string } & Record<`${'start' | 'whole'}${number}`, string>;
+/** With a pattern for the start of each other word (`start0`…) and for each whole word (`whole0`…). */
+type Phrase = Prefix & Slice & { name: string; startBits: number } & Record<`${'start' | 'whole'}${number}`, string>;
 
 /** Walks the people who have the rarest word once, and checks the other words on each. */
 const phraseQuery = (wordCount: number) =>
@@ -67,7 +68,7 @@ const phraseQuery = (wordCount: number) =>
     const places = [...Array(wordCount).keys()];
     const wholeWords = places.map((at) => sql`"allParts" || ' ' like ${values[`whole${at}`]}`);
     const rank = sql`case when "sortName" = ${values.name} then 0 when ${sql.join(wholeWords, sql` and `)} then 1 else 2 end`;
-    const page = partsStarting(db, values)
+    const page = partsStarting(db, values, values.startBits)
       .where((row) => row.and(places.slice(1).map((at) => row('allParts', 'like', values[`start${at}`]!))))
       .select((row) => ['userId', 'sortName', rank.as('rank'), row.fn.countAll<number>().over().as('total')])
       .orderBy('rank')
@@ -88,7 +89,7 @@ const phraseQueries: ReturnType<typeof phraseQuery>[] = [];
 async function findByWords(db: Db, words: string[], { q, department = '' }: Search, slice: Slice) {
   const sizes = await Promise.all(words.map((word) => countStarting(db, prefixOf(word, ''))));
   const rarestFirst = words.toSorted((a, b) => sizes[words.indexOf(a)]! - sizes[words.indexOf(b)]!);
-  const phrase: Phrase = Object.assign(prefixOf(rarestFirst[0]!, department), slice, { name: foldName(q) });
+  const phrase: Phrase = Object.assign(prefixOf(rarestFirst[0]!, department), slice, { name: foldName(q), startBits: startBitsOf(words) });
   rarestFirst.forEach((word, at) => {
     phrase[`start${at}`] = `% ${word}%`;
     phrase[`whole${at}`] = `% ${word} %`;

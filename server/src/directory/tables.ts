@@ -34,6 +34,7 @@ export interface NamePartRow {
   part: string;
   sortName: string;
   userId: string;
+  startBits: number;
   /** How much of its start this part shares with the person's previous one, which a shorter prefix finds instead. */
   overlap: number;
   isActive: Flag;
@@ -86,7 +87,8 @@ export const migrations: Migrations = {
       createdBy: 'ctext',
       createdAt: 'bigint not null',
     });
-    await createIndex(db, 'users', ['sortName', 'id', 'status']);
+    // With these, the admin's filters pass over people without reading their rows.
+    await createIndex(db, 'users', ['sortName', 'id', 'status', 'isExternal', 'signInMethod']);
     await createIndex(db, 'users', ['department', 'status', 'sortName', 'id']);
     await createIndex(db, 'users', ['roles'], { where: "roles != '[]'" });
 
@@ -94,6 +96,7 @@ export const migrations: Migrations = {
       part: 'ctext not null',
       sortName: 'ctext not null',
       userId: 'ctext not null',
+      startBits: 'integer not null',
       overlap: 'integer not null',
       isActive: 'integer not null',
       allParts: 'ctext not null',

@@ -106,7 +106,8 @@ test.each([
   await ldap.add(newcomer);
   expect((await sync()).counts).toMatchObject({ ...NOTHING, leavers: 1, problems: 1 });
   expect((await login(ana)).status).toBe(401);
-  expect((await preview()).entries.problems[0].review.userId).toBe((await stored(ana)).id);
+  const holdsAddress = !newcomer.mail;
+  expect((await preview()).entries.problems[0].review).toMatchObject({ userId: (await stored(ana)).id, holdsAddress });
 });
 
 test('the schedule starts after a preview, and stops to ask above 10% or when it finds nobody', async () => {

@@ -40,7 +40,7 @@ const problemWith = ({ name, dn, email, id }: LdapPerson, note: string, holder?:
   name: name || dn,
   email,
   note,
-  ...(holder && { review: { entryId: id, userId: holder.id, name: holder.name } }),
+  ...(holder && { review: { entryId: id, userId: holder.id, name: holder.name, holdsAddress: holder.email === email.trim().toLowerCase() } }),
 });
 
 /** Sets apart the entries that may not reach the rules shared with imports. */
@@ -145,6 +145,8 @@ export async function planSync(scope: Scope, connection: LdapConnection, actorId
     else if (outcome.kind === 'unchanged' && isSettled) unchanged++;
     else list('changes', describeChange(outcome, !!staff.userId, signInMethod));
   }
+  // A preview shows only the first problems, and these can be settled there.
+  problems.sort((a, b) => Number(!a.review) - Number(!b.review));
   // Existing accounts change their method when they are linked, which also erases their password.
   for (const { kind, fields } of changes) if (kind === 'create') fields.signInMethod = signInMethod;
   const counts: SyncCounts = {

@@ -43,17 +43,17 @@ async function applyNextBatch(tx: Tx) {
 
 export interface Pacing {
   onProgress?(done: number, total: number): void;
-  /** A wait after each batch, in which a server in another process can write. */
+  /** A wait after each batch, in which other requests can run to their end. */
   pauseMs?: number;
 }
 
 /** Applies whatever is left of the import that was accepted last. */
-export async function finishImport(ctx: Context, { onProgress, pauseMs }: Pacing = {}): Promise<void> {
+export async function finishImport(ctx: Context, { onProgress, pauseMs = 2 }: Pacing = {}): Promise<void> {
   if ((await describeLatestImport(ctx))?.isComplete !== false) return;
   try {
     for (let step = await ctx.write(applyNextBatch); step; step = await ctx.write(applyNextBatch)) {
       onProgress?.(step.done, step.total);
-      if (pauseMs) await sleep(pauseMs);
+      await sleep(pauseMs);
     }
   } catch (err) {
     ctx.log.error({ err }, 'cannot finish the last import');

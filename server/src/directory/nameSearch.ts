@@ -56,7 +56,10 @@ export const sortKeyOf = (text: string) => clipped(foldName(text), MAX_FOLDED_LE
  * to check than its text.
  */
 export const startBitsOf = (words: string[]) =>
-  words.reduce((bits, word) => (word.length < 2 ? bits : bits | (1 << (word.charCodeAt(0) * 7 + word.charCodeAt(1)) % 31)), 0);
+  words.reduce(
+    (bits, word) => (word.length < 2 ? bits : bits | (1 << ((word.charCodeAt(0) * 7 + word.charCodeAt(1)) % 31))),
+    0,
+  );
 
 export const searchColumns = (name: string) => ({
   sortName: sortKeyOf(name),

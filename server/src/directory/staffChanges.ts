@@ -17,16 +17,16 @@ export type StaffChange =
 export const disabling = (id: string): StaffChange => ({ kind: 'update', id, fields: { status: 'disabled' } });
 
 /** Little enough work for one transaction to hold the store, and the event loop, only briefly. */
-const BATCH_WEIGHT = 500;
+const BATCH_WEIGHT = 400;
 /** An edit is also audited and sent to the person, and other features act on a change of status. */
 const weightOf = ({ kind, fields }: StaffChange) => (kind === 'create' ? 1 : fields.status ? 5 : 2);
 
-export function batchesOfChanges(changes: StaffChange[]): StaffChange[][] {
+export function batchesOfChanges(changes: StaffChange[], maxWeight = BATCH_WEIGHT): StaffChange[][] {
   const batches: StaffChange[][] = [];
   let weight = Infinity;
   for (const change of changes) {
     weight += weightOf(change);
-    if (weight > BATCH_WEIGHT) {
+    if (weight > maxWeight) {
       batches.push([]);
       weight = weightOf(change);
     }

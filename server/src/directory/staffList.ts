@@ -111,7 +111,7 @@ export async function readStaffList(bytes: Buffer, chosen?: ColumnChoices) {
   /** Everyone whom a line names, good or not: a mistake on someone's line does not make them absent. */
   const mentioned = new Set<string>();
   const unsplitLines = problems.map(({ line }) => line);
-  for await (const batch of inTurns(rows, 1000)) {
+  for await (const batch of inTurns(rows)) {
     for (const { line, cells } of batch) {
       mentioned.add(addressIn(cells.email!).toLowerCase());
       if (cells.employeeId) mentioned.add(cells.employeeId);

@@ -10,7 +10,8 @@ import { DirectoryFault, refuseDirectoryFault } from './connection';
 import { ldapAuthority, ldapSetting, requireDirectory, syncScopeOf, type LdapConnection } from './settings';
 import { planSync, type SyncPlan } from './syncPlan';
 
-const LINKS_PER_TRANSACTION = 200;
+/** Fewer than in an import, since each is also linked and audited. */
+const PEOPLE_PER_TRANSACTION = 200;
 
 const syncStateSchema = z.object({
   everyHours: everyHoursSchema.default(0),
@@ -99,7 +100,7 @@ async function apply(ctx: Context, { connection, plan, generation }: Planned, ac
     });
     return linkAccounts(tx, { ...ldapAuthority(settings), method: settings.signInMethod, actorId }, links);
   };
-  for (const batch of batchesOfChanges(plan.changes)) {
+  for (const batch of batchesOfChanges(plan.changes, PEOPLE_PER_TRANSACTION)) {
     await ctx.write(async (tx) => {
       await advance(tx, generation + 1);
       const written = await applyStaffChanges(tx, batch, { source: 'sync', actorId });
@@ -110,7 +111,7 @@ async function apply(ctx: Context, { connection, plan, generation }: Planned, ac
     });
   }
   const onlyLinked = [...plan.newLinks.keys()].filter((id) => !planned.has(id));
-  for (const batch of batchesOf(onlyLinked, LINKS_PER_TRANSACTION)) await ctx.write((tx) => link(tx, batch));
+  for (const batch of batchesOf(onlyLinked, PEOPLE_PER_TRANSACTION)) await ctx.write((tx) => link(tx, batch));
 
   const approvedScope = syncScopeOf(settings);
   return ctx.write(async (tx) => {

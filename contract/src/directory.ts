@@ -52,7 +52,7 @@ export const directoryRoutes = defineRoutes({
   search: {
     method: 'GET',
     path: '/directory',
-    summary: 'Finds active people by the start of any part of their name; without q, lists everyone',
+    summary: 'Finds active people by the start of any part of their name, or by address; without q, lists everyone',
     query: z.object({
       q: textSchema(0, 100).default(''),
       department: profileFields.shape.department,

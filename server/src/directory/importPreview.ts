@@ -1,8 +1,15 @@
 import { PREVIEWED_LINES, STAFF_FIELDS, type ImportPreview } from '@muster/contract';
+import type { PersonChanges } from './actions';
 import type { StaffList } from './staffList';
 import type { planStaff, StaffEntry, StaffOutcome } from './staffPlan';
+import type { UserRow } from './tables';
 
 const SHOWN_FIELDS = ['name', 'email', 'title', 'department', 'employeeId'] as const;
+
+export const describeEdits = (before: UserRow, fields: PersonChanges) =>
+  SHOWN_FIELDS.filter((field) => fields[field] !== undefined).map(
+    (field) => `${STAFF_FIELDS[field]}: ${before[field] || 'none'} → ${fields[field] || 'none'}`,
+  );
 
 function notesOn(entry: StaffEntry, outcome: Extract<StaffOutcome, { id: string }>): string[] {
   if (outcome.kind === 'created') {
@@ -10,9 +17,7 @@ function notesOn(entry: StaffEntry, outcome: Extract<StaffOutcome, { id: string 
     return [entry.title, entry.department, ...marks].filter((note): note is string => !!note);
   }
   const { before, fields } = outcome;
-  const notes = SHOWN_FIELDS.filter((field) => field in fields).map(
-    (field) => `${STAFF_FIELDS[field]}: ${before[field] || 'none'} → ${fields[field] || 'none'}`,
-  );
+  const notes = describeEdits(before, fields);
   if (fields.status) return [...notes, fields.status === 'active' ? 'Enabled again' : 'Disabled'];
   if (!entry.status || entry.status === before.status) return notes;
   return [

@@ -18,6 +18,7 @@ export {
   updatePerson,
 } from './actions';
 export { countPeople, listDepartments } from './headCounts';
+export { describeEdits } from './importPreview';
 export { describeLatestImport } from './importQueue';
 export { importStaff } from './importStaff';
 export { afterPrefix, foldName, matchesName, sortKeyOf, wordsOf } from './nameSearch';

@@ -38,23 +38,37 @@ async function findByWords(db: Db, words: string[], { q, department }: Search, s
   return { rows, total: first?.total ?? 0 };
 }
 
-async function listEveryone(scope: Scope, department: string | undefined, { limit, offset }: Slice) {
-  const listed = { status: 'active', department } as const;
-  const rows = await scope.db
-    .selectFrom('users')
-    .where((user) => user.and(listed))
+const activeIn = (department?: string) => ({ status: 'active', department: department || undefined }) as const;
+
+const activePeople = ({ db }: Scope, { department }: Search) =>
+  db.selectFrom('users').where((user) => user.and(activeIn(department)));
+
+async function listEveryone(scope: Scope, search: Search, { limit, offset }: Slice) {
+  const rows = await activePeople(scope, search)
     .select(PERSON_COLUMNS)
     .orderBy('sortName')
     .orderBy('id')
     .limit(bound(limit))
     .offset(bound(offset))
     .execute();
-  return { rows, total: await countPeople(scope, listed) };
+  return { rows, total: await countPeople(scope, activeIn(search.department)) };
+}
+
+/** An address tells apart people with the same name. Few start alike once the @ has been typed. */
+async function findByAddress(scope: Scope, search: Search, { limit, offset }: Slice) {
+  const start = search.q.toLowerCase();
+  const rows = await activePeople(scope, search)
+    .select(PERSON_COLUMNS)
+    .where((user) => user.between('email', start, afterPrefix(start)))
+    .orderBy('email')
+    .execute();
+  return { rows: rows.slice(offset, offset + limit), total: rows.length };
 }
 
 function find(scope: Scope, search: Search) {
   const slice = { limit: search.size, offset: (search.page - 1) * search.size };
-  if (search.q === '') return listEveryone(scope, search.department || undefined, slice);
+  if (search.q === '') return listEveryone(scope, search, slice);
+  if (/^[^\s@]+@\S*$/.test(search.q)) return findByAddress(scope, search, slice);
   const words = [...new Set(wordsOf(search.q))];
   if (words.length === 0) return { rows: [], total: 0 };
   if (words.length > 1) return findByWords(scope.db, words, search, slice);

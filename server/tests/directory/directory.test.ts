@@ -36,6 +36,8 @@ test('search matches the start of any part of a name, in any order, case, accent
     "o'bri": [3],
     'jones luk': [4],
     太郎: [5],
+    'P1@example.': [1],
+    '@ana': [0],
     '%%': [],
     'ana x': [],
   };

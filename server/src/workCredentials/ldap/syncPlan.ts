@@ -1,6 +1,6 @@
 import { employeeIdSchema, MAX_LEAVER_PERCENT, profileFields, STAFF_FIELDS } from '@muster/contract';
 import type { PreviewedEntry, SyncCounts, SyncPreview } from '@muster/contract';
-import { planStaff, type StaffEntry, type StaffOutcome, type UserRow } from '../../directory';
+import { describeEdits, planStaff, type StaffEntry, type StaffOutcome, type UserRow } from '../../directory';
 import { eachItem, fetchPage, inTurns, type Scope } from '../../platform';
 import { staysLocal } from '../links';
 import { SYNC_TIMEOUT_MS, withDirectory } from './connection';
@@ -86,13 +86,10 @@ function describeChange(
   isLinked: boolean,
   method: string,
 ): string {
-  const edits = (['name', 'email', 'title', 'department', 'employeeId'] as const)
-    .filter((field) => fields[field] !== undefined)
-    .map((field) => `${STAFF_FIELDS[field]}: ${before[field] || 'none'} → ${fields[field] || 'none'}`);
   const signIn = isLinked
     ? before.signInMethod !== method && 'Signs in another way'
     : `Linked${before.signInMethod === 'password' ? '; any Muster password is erased' : ''}`;
-  return [signIn, fields.status && 'Enabled again', ...edits].filter(Boolean).join(' · ');
+  return [signIn, fields.status && 'Enabled again', ...describeEdits(before, fields)].filter(Boolean).join(' · ');
 }
 
 function warningFor({ found, leavers }: SyncCounts, linkedCount: number): string | null {

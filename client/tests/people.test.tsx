@@ -1,7 +1,27 @@
 import { accountAdminRoutes } from '@muster/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '@/services/session/session';
 import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
+
+/** Stands in for the phone's storage: the text of each file, by path. */
+const mockFiles = new Map();
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+    }
+    contents = () => [...mockFiles.keys()].filter((path) => path.startsWith(this.uri));
+    get exists() {
+      return this.contents().length > 0;
+    }
+    create() {}
+    write = (text) => mockFiles.set(this.uri, text);
+    delete = () => this.contents().forEach((path) => mockFiles.delete(path));
+  }
+  return { Directory: Entry, File: Entry, Paths: { cache: { uri: 'cache' } } };
+});
+jest.mock('expo-sharing', () => ({ shareAsync: async () => {} }));
 
 const server = realServer();
 const update = ({ id }, body) => server.admin.call(accountAdminRoutes.update, { params: { id }, body });
@@ -25,12 +45,14 @@ test('the directory narrows to a department, and a change to the profile arrives
   await see('Site Manager');
 });
 
-test('an admin finds a person, edits them and disables them', async () => {
+test('an admin finds, exports, edits and disables a person, and the export goes at sign-out', async () => {
   const [kai, sam] = [await server.person('Kai Novak'), await server.person('Sam Idowu')];
   await update(kai, { roles: ['directoryAdmin'] });
   await launchSignedIn(server, kai, '/admin/people');
   await type('Name, address or employee ID', 'idowu');
   await see('1 person');
+  await press('Export CSV');
+  await waitFor(() => expect([...mockFiles.values()]).toEqual([expect.stringMatching(/^\ufeffE-mail.*Sam Idowu/s)]));
   await press(/Sam Idowu/);
   await press('Edit profile and roles');
   await type('Job title', 'Mechanic');
@@ -43,4 +65,6 @@ test('an admin finds a person, edits them and disables them', async () => {
     title: 'Mechanic',
     status: 'disabled',
   });
+  await act(() => signOut());
+  expect(mockFiles.size).toBe(0);
 });

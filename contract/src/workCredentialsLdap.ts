@@ -115,7 +115,9 @@ const previewedEntrySchema = z.object({
   email: z.string(),
   note: z.string(),
   /** An account that may be this person's, for an admin to judge. */
-  review: z.object({ entryId: entryIdSchema, userId: idSchema, name: z.string(), holdsAddress: z.boolean() }).optional(),
+  review: z
+    .object({ entryId: entryIdSchema, userId: idSchema, name: z.string(), holdsAddress: z.boolean() })
+    .optional(),
 });
 export type PreviewedEntry = z.output<typeof previewedEntrySchema>;
 

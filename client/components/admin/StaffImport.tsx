@@ -37,7 +37,8 @@ function Outcome({ report, fileName, onRestart }: { report: ImportReport; fileNa
       <Notice kind="success" text={`Imported ${fileName}: ${describeImport(report)}.`} />
       {report.created > 0 && (
         <Text tone="muted">
-          New people have no password yet. Unless they will use their work sign-in, select them in People to invite them or issue passwords.
+          New people have no password yet. Unless they will use their work sign-in, select them in People to invite them
+          or issue passwords.
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">

@@ -24,13 +24,20 @@ export function WorkLinksCard({ userId }: { userId: string }) {
   return (
     <>
       <SectionLabel>Work credentials</SectionLabel>
-    <Card>
-      {links.map(({ provider, linkedAt }) => (
-        <Text key={provider}>
-          Linked to {PROVIDERS[provider]} on {formatDate(dayOf(linkedAt))}
-        </Text>
-      ))}
-      <Button kind="caution" label="Unlink" className="self-start" busy={unlink.isPending} onPress={() => unlink.run()} />
-    </Card></>
+      <Card>
+        {links.map(({ provider, linkedAt }) => (
+          <Text key={provider}>
+            Linked to {PROVIDERS[provider]} on {formatDate(dayOf(linkedAt))}
+          </Text>
+        ))}
+        <Button
+          kind="caution"
+          label="Unlink"
+          className="self-start"
+          busy={unlink.isPending}
+          onPress={() => unlink.run()}
+        />
+      </Card>
+    </>
   );
 }

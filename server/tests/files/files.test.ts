@@ -23,7 +23,8 @@ test('a shared computer is told not to keep a file', async () => {
   const ana = await server.person('Ana Ribeiro');
   const params = await ana.call(fileRoutes.upload, { file: { name: 'Payslip.txt', content: 'Private' } });
   const { accessToken } = (await login(server, ana.email, PASSWORD, onDevice('Kiosk', { shared: '1' }))).body;
-  const caching = async (client) => (await client.attempt(fileRoutes.download, { params })).headers.get('cache-control');
+  const caching = async (client) =>
+    (await client.attempt(fileRoutes.download, { params })).headers.get('cache-control');
   expect([await caching(ana), await caching(server.withToken(accessToken))]).toEqual(['private, no-cache', 'no-store']);
 });
 

@@ -40,7 +40,14 @@ const problemWith = ({ name, dn, email, id }: LdapPerson, note: string, holder?:
   name: name || dn,
   email,
   note,
-  ...(holder && { review: { entryId: id, userId: holder.id, name: holder.name, holdsAddress: holder.email === email.trim().toLowerCase() } }),
+  ...(holder && {
+    review: {
+      entryId: id,
+      userId: holder.id,
+      name: holder.name,
+      holdsAddress: holder.email === email.trim().toLowerCase(),
+    },
+  }),
 });
 
 /** Sets apart the entries that may not reach the rules shared with imports. */

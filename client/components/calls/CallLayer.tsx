@@ -11,7 +11,7 @@ export function CallLayer() {
   if (!call && !ring) return null;
   return (
     <CallSurface label={call ? 'Call' : 'Incoming call'}>
-      {call ? <CallRoom call={call} /> : ring && <RingScreen call={ring} />}
+      {call ? <CallRoom call={call} /> : ring && <RingScreen key={ring.id} call={ring} />}
     </CallSurface>
   );
 }

@@ -2,12 +2,22 @@ import { hubRoutes, postRoutes, type Hub, type Post } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Card, Icon, Loaded, PagedList, PageHeader, Screen, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ColumnBody,
+  Icon,
+  Loaded,
+  PagedList,
+  PageHeader,
+  Screen,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
-import { Column } from './Column';
 import { FollowButton } from './FollowButton';
 import { HubSummary } from './HubSummary';
 import { PostHeading } from './PostHeading';
@@ -16,7 +26,7 @@ import { Survey } from './Survey';
 function PostCard({ post, now }: { post: Post; now: number }) {
   const open = () => router.push(`/hubs/${post.hubId}/posts/${post.id}`);
   return (
-    <Column className="pb-2.5">
+    <View className="px-4 pb-2.5">
       <Card>
         {/* The list reuses rows, and an open menu must not pass to another post. */}
         <PostHeading key={post.id} post={post} now={now} />
@@ -31,19 +41,19 @@ function PostCard({ post, now }: { post: Post; now: number }) {
           </Text>
         </Touchable>
       </Card>
-    </Column>
+    </View>
   );
 }
 
 function HubIntroduction({ hub }: { hub: Hub }) {
   return (
-    <Column className="gap-3 pb-4">
+    <View className="px-4 gap-3 pb-4">
       <View className="flex-row items-center gap-3">
         <HubSummary isHeading hub={hub} />
         <FollowButton hub={hub} />
       </View>
       {!!hub.description && <Text tone="muted">{hub.description}</Text>}
-    </Column>
+    </View>
   );
 }
 
@@ -65,21 +75,23 @@ export function HubPage() {
     >
       <Loaded query={hubQuery}>
         {(hub) => (
-          <PagedList
-            query={posts}
-            items={posts.items}
-            keyExtractor={(post) => post.id}
-            getItemType={(post) => post.type}
-            contentContainerStyle={{ paddingBottom: 16 + bottom }}
-            ListHeaderComponent={<HubIntroduction hub={hub} />}
-            empty={{
-              icon: 'forum',
-              title: 'No posts yet',
-              message: 'Ask a question, run a survey or share an idea.',
-              action: { label: 'Write a post', onPress: write },
-            }}
-            renderItem={({ item }) => <PostCard post={item} now={now} />}
-          />
+          <ColumnBody>
+            <PagedList
+              query={posts}
+              items={posts.items}
+              keyExtractor={(post) => post.id}
+              getItemType={(post) => post.type}
+              contentContainerStyle={{ paddingBottom: 16 + bottom }}
+              ListHeaderComponent={<HubIntroduction hub={hub} />}
+              empty={{
+                icon: 'forum',
+                title: 'No posts yet',
+                message: 'Ask a question, run a survey or share an idea.',
+                action: { label: 'Write a post', onPress: write },
+              }}
+              renderItem={({ item }) => <PostCard post={item} now={now} />}
+            />
+          </ColumnBody>
         )}
       </Loaded>
     </Screen>

@@ -4,14 +4,24 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { RichText } from '@/components/mentions';
-import { Avatar, Button, Card, Loaded, PageHeader, Screen, SectionLabel, Text, Touchable } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  ColumnBody,
+  Loaded,
+  PageHeader,
+  Screen,
+  SectionLabel,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
 import { Byline } from './Byline';
-import { Column } from './Column';
 import { PostHeading } from './PostHeading';
 import { ReplyComposer } from './ReplyComposer';
 import { Survey } from './Survey';
@@ -22,13 +32,13 @@ const showHub = (hubId: string) => router.dismissTo(`/hubs/${hubId}`);
 
 function ReplyRow({ reply, now }: { reply: PostReply; now: number }) {
   return (
-    <Column className="flex-row gap-3 py-2">
+    <View className="px-4 flex-row gap-3 py-2">
       <Avatar of={reply.author} size={40} />
       <View className="flex-1 gap-0.5">
         <Byline of={reply} now={now} />
         <RichText selectable text={reply.body} />
       </View>
-    </Column>
+    </View>
   );
 }
 
@@ -40,42 +50,44 @@ function Discussion({ post }: { post: Post }) {
   useMarkSeen([post.id]);
   return (
     <>
-      <FlashList
-        ref={list}
-        data={oldestFirst}
-        keyExtractor={(reply) => reply.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: 16 }}
-        renderItem={({ item }) => <ReplyRow reply={item} now={now} />}
-        ListHeaderComponent={
-          <Column className="gap-4 pb-2">
-            <Card>
-              <PostHeading post={post} now={now} onRemoved={() => showHub(post.hubId)} />
-              <RichText selectable text={post.body} />
-              {post.options && <Survey post={post} now={now} />}
-            </Card>
-            <SectionLabel>
-              {post.replyCount > 0 ? countOf(post.replyCount, 'reply', 'replies') : 'Replies'}
-            </SectionLabel>
-            {replies.hasNextPage && (
-              <Button
-                kind="secondary"
-                label="Show earlier replies"
-                busy={replies.isFetchingNextPage}
-                onPress={replies.fetchNextPage}
-              />
-            )}
-          </Column>
-        }
-        ListEmptyComponent={
-          <Column>
-            <Loaded query={replies}>
-              {() => <Text tone="muted">No replies yet. Write the first one below.</Text>}
-            </Loaded>
-          </Column>
-        }
-      />
+      <ColumnBody>
+        <FlashList
+          ref={list}
+          data={oldestFirst}
+          keyExtractor={(reply) => reply.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: 16 }}
+          renderItem={({ item }) => <ReplyRow reply={item} now={now} />}
+          ListHeaderComponent={
+            <View className="px-4 gap-4 pb-2">
+              <Card>
+                <PostHeading post={post} now={now} onRemoved={() => showHub(post.hubId)} />
+                <RichText selectable text={post.body} />
+                {post.options && <Survey post={post} now={now} />}
+              </Card>
+              <SectionLabel>
+                {post.replyCount > 0 ? countOf(post.replyCount, 'reply', 'replies') : 'Replies'}
+              </SectionLabel>
+              {replies.hasNextPage && (
+                <Button
+                  kind="secondary"
+                  label="Show earlier replies"
+                  busy={replies.isFetchingNextPage}
+                  onPress={replies.fetchNextPage}
+                />
+              )}
+            </View>
+          }
+          ListEmptyComponent={
+            <View className="px-4">
+              <Loaded query={replies}>
+                {() => <Text tone="muted">No replies yet. Write the first one below.</Text>}
+              </Loaded>
+            </View>
+          }
+        />
+      </ColumnBody>
       <ReplyComposer postId={post.id} onSent={() => setTimeout(() => list.current?.scrollToEnd())} />
     </>
   );

@@ -31,9 +31,9 @@ function OptionBar({ label, isMine, isClosed, result }: OptionProps) {
             </Text>
           )}
         </View>
-        {result && (
+        {(result || isClosed) && (
           <View className="h-2 overflow-hidden rounded-full bg-track">
-            <View className="h-full rounded-full bg-accent" style={{ width: `${result.percent}%` }} />
+            <View className="h-full rounded-full bg-accent" style={{ width: `${result?.percent ?? 0}%` }} />
           </View>
         )}
       </View>

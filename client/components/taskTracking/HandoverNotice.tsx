@@ -1,13 +1,14 @@
-import type { TaskView } from '@muster/contract';
+import { trackingRoutes, type TaskView } from '@muster/contract';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
+import { usePages } from '@/hooks/useAnswer';
 import { useOpen } from '@/hooks/useOpen';
+import { zoned } from '@/services/taskTracking/viewStore';
 import { countOf } from '@/utils/text';
 
 export const STRANDED: TaskView = { filter: 'created', personId: 'departed' };
 
-/** Stays above the list for as long as any of the person's tasks has nobody to do it. */
-export function HandoverNotice() {
+function StrandedCount() {
   const { total } = useViewTasks(STRANDED);
   const { open } = useOpen();
   if (total === 0) return null;
@@ -23,4 +24,10 @@ export function HandoverNotice() {
       <Icon name="chevron-right" size={20} colour="black" />
     </Touchable>
   );
+}
+
+/** Stays above the list for as long as any of the person's tasks has nobody to do it. */
+export function HandoverNotice() {
+  const { items } = usePages(trackingRoutes.list, { query: zoned(STRANDED) }, { keep: true });
+  return items.length > 0 && <StrandedCount />;
 }

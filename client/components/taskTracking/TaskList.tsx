@@ -1,5 +1,5 @@
 import type { Task, TaskView } from '@muster/contract';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { QuickAdd } from '@/components/tasks/QuickAdd';
@@ -42,7 +42,7 @@ function emptyState({ filter, sort, ...narrowing }: TaskView, create: () => void
 function ViewedTasks({ view, selection }: { view: TaskView; selection: Selection }) {
   const list = useViewTasks(view);
   const { open, isOpen } = useOpen();
-  const openTask = (task?: Task) => task && open(`/tasks/${task.id}`);
+  const openTask = useCallback((task?: Task) => task && open(`/tasks/${task.id}`), [open]);
   const current = list.tasks.find(({ id }) => isOpen(`/tasks/${id}`));
   function neighbour(step: 1 | -1) {
     const inOrder = linesOf(list).filter((line) => typeof line !== 'string');

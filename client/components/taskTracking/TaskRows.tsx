@@ -1,6 +1,6 @@
 import { showsFinished, sortOf, TASK_SECTIONS, type Task } from '@muster/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { STATUS_LABELS } from '@/components/tasks/wording';
 import { PagedList, SectionLabel, Text } from '@/components/ui';
 import type { Selection } from '@/hooks/taskTracking/useSelection';
@@ -31,6 +31,7 @@ export function linesOf({ view, tasks, counts, total, now }: ViewTasks): Line[] 
 }
 
 const keyOf = (line: Line) => (typeof line === 'string' ? line.split(' · ')[0]! : line.id);
+const openTask = ({ id }: Task) => openPath(`/tasks/${id}`);
 const kindOf = (line: Line) => typeof line;
 
 export type EmptyState = ComponentProps<typeof PagedList>['empty'];
@@ -47,7 +48,7 @@ interface Props {
   onOpen?(task: Task): void;
 }
 
-export function TaskRows({ list, empty, selection, currentId, header, plain, onOpen }: Props) {
+export function TaskRows({ list, empty, selection, currentId, header, plain, onOpen = openTask }: Props) {
   const lines: Line[] = plain ? list.tasks : linesOf(list);
   const scroller = useRef<FlashListRef<Line>>(null);
   const revealedId = useRef<string>(undefined);
@@ -59,16 +60,6 @@ export function TaskRows({ list, empty, selection, currentId, header, plain, onO
     if (shown && (index < shown.startIndex || index >= shown.endIndex))
       void scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
-
-  // Rows keep one function, so that only those whose task changed are drawn again.
-  const latestOnOpen = useRef(onOpen);
-  useEffect(() => {
-    latestOnOpen.current = onOpen;
-  });
-  const open = useCallback(
-    (task: Task) => (latestOnOpen.current ? latestOnOpen.current(task) : openPath(`/tasks/${task.id}`)),
-    [],
-  );
 
   return (
     <>
@@ -96,7 +87,7 @@ export function TaskRows({ list, empty, selection, currentId, header, plain, onO
               now={list.now}
               current={item.id === currentId}
               selected={selection?.has(item)}
-              onOpen={open}
+              onOpen={onOpen}
               onSelect={selection?.toggle}
             />
           )

@@ -1,4 +1,11 @@
-import { TASK_SECTIONS, trackingRoutes, type Task, type TaskSection, type TaskView } from '@muster/contract';
+import {
+  TASK_SECTIONS,
+  trackingRoutes,
+  type Task,
+  type TaskSection,
+  type TaskView,
+  type ZonedView,
+} from '@muster/contract';
 import { useEffect, useMemo } from 'react';
 import { usePendingTasks, useWaitingChanges } from '@/hooks/tasks/usePendingTasks';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
@@ -20,8 +27,8 @@ function tally(tasks: Task[], now: number): Record<TaskSection, number> {
 }
 
 /** The server's counts, which only a list with further pages needs. They lapse when a task falls due or the day ends. */
-function useServerCounts(view: TaskView, enabled: boolean, now: number) {
-  const { data, refetch } = useAnswer(trackingRoutes.counts, { query: zoned(view) }, { keep: !view.q, enabled });
+function useServerCounts(view: ZonedView, enabled: boolean, now: number) {
+  const { data, refetch } = useAnswer(trackingRoutes.counts, { query: view }, { keep: !view.q, enabled });
   const hasLapsed = enabled && !!data && Date.parse(data.validUntil) < now;
   useEffect(() => {
     if (hasLapsed) void refetch();
@@ -32,27 +39,29 @@ function useServerCounts(view: TaskView, enabled: boolean, now: number) {
 function useWithWaitingChanges(stored: Task[], view: TaskView, complete: boolean, now: number): Task[] {
   const viewerId = useMe().id;
   const waiting = useWaitingChanges();
-  const pending = usePendingTasks(stored);
   // A waiting change can also bring a task here from another list, as from one column of the board to the next.
-  const elsewhere = useMemo(
-    () => [...waiting.keys()].flatMap((id) => (stored.some((task) => task.id === id) ? [] : (cachedTask(id) ?? []))),
-    [waiting, stored],
-  );
-  const arriving = usePendingTasks(elsewhere).tasks;
-  return useMemo(
-    () =>
-      [...pending.tasks.filter(({ id }) => waiting.has(id)), ...pending.created, ...arriving].reduce(
-        (list, task) => placed(list, task, fitsView(task, view, viewerId, now), view, complete),
-        pending.tasks,
-      ),
-    [pending, arriving, waiting, view, viewerId, now, complete],
-  );
+  const touched = useMemo(() => {
+    const here = new Map(stored.filter(({ id }) => waiting.has(id)).map((task) => [task.id, task]));
+    return [...waiting.keys()].flatMap((id) => here.get(id) ?? cachedTask(id) ?? []);
+  }, [waiting, stored]);
+  const pending = usePendingTasks(touched);
+  return useMemo(() => {
+    const staying = [...pending.tasks, ...pending.created]
+      .map((task) => ({ task, fits: fitsView(task, view, viewerId, now) }))
+      .filter(({ fits }) => fits !== false);
+    const stayingIds = new Set(staying.map(({ task }) => task.id));
+    return staying.reduce(
+      (list, { task, fits }) => placed(list, task, fits, view, complete),
+      stored.filter(({ id }) => !waiting.has(id) || stayingIds.has(id)),
+    );
+  }, [stored, pending, waiting, view, viewerId, now, complete]);
 }
 
 /** A view's loaded tasks with unsent changes drawn over them, and true counts however few pages are loaded. */
 export function useViewTasks(view: TaskView) {
   const [now, viewerId] = [useNow(), useMe().id];
-  const query = usePages(trackingRoutes.list, { query: zoned(view) }, { keep: !view.q });
+  const zonedView = useMemo(() => zoned(view), [view]);
+  const query = usePages(trackingRoutes.list, { query: zonedView }, { keep: !view.q });
   const { items, hasNextPage } = query;
   const isPartial = useConnection(({ state }) => state === 'offline' && !query.data);
   const stored = useMemo(
@@ -62,7 +71,7 @@ export function useViewTasks(view: TaskView) {
   const tasks = useWithWaitingChanges(stored, view, !hasNextPage, now);
 
   const counts = tally(tasks, now);
-  const serverCounts = useServerCounts(view, hasNextPage, now);
+  const serverCounts = useServerCounts(zonedView, hasNextPage, now);
   if (serverCounts) {
     const loaded = tally(items, now);
     for (const section of TASK_SECTIONS) counts[section] += Math.max(0, serverCounts[section] - loaded[section]);

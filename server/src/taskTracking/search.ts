@@ -29,14 +29,15 @@ export const indexWords = taskSaved.listen(async ({ db }, { before, after }) => 
   for (const row of wordRowsOf(after)) await insertWords(db, row);
 });
 
+/** `is true` makes both engines collect the ids once. As a join, PostgreSQL may look for them again for every task. */
+export const isAmong = (taskId: Expression<string>, ids: Expression<unknown>) => sql`(${taskId} in (${ids})) is true`;
+
 /** Each word typed is found in the title or the description, whatever its case or accents. */
 export function matchesWords(taskId: Expression<string>, owners: Expression<unknown>, typed: string) {
   const terms = distinctWords(typed).slice(0, MAX_TERMS);
   if (terms.length === 0) return sql<SqlBool>`1 = 0`;
-  // `is true` makes both engines collect the matches once. As a join, PostgreSQL may search again for every task.
-  const found = terms.map(
-    (term) =>
-      sql`(${taskId} in (select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`})) is true`,
+  const found = terms.map((term) =>
+    isAmong(taskId, sql`select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`}`),
   );
   return sql<SqlBool>`(${sql.join(found, sql` and `)})`;
 }

@@ -2,7 +2,7 @@ import { DAY, showsFinished, type ZonedView } from '@muster/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { DateTime } from 'luxon';
 import { NO_DUE, shelfFor } from '../tasks';
-import { matchesWords } from './search';
+import { isAmong, matchesWords } from './search';
 
 /** An all-day task ends in its own zone, which is less than this from the viewer's. */
 const ZONE_SPREAD = 2 * DAY;
@@ -56,9 +56,12 @@ export function queryView(viewerId: string, view: ZonedView, now: number) {
       and coalesce(${dueDate} ${sql.raw(side)} ${day}, ${dueAt} ${sql.raw(side)} ${edge.toMillis()})`;
   }
 
+  const scope =
+    filter === 'assigned' ? view.groupId && inScope(viewerId, { ...view, filter: 'team' }) : inScope(viewerId, view);
+  // Unfinished tasks are few enough to collect from the scope's index. Finished ones pile up, so each is looked up.
+  const collectsScope = byPart && !showsFinished(view);
   const onTask = [
-    filter !== 'assigned' && inScope(viewerId, view),
-    filter === 'assigned' && view.groupId && sql`task."assigneeGroupId" || '' = ${view.groupId}`,
+    !collectsScope && scope,
     filter === 'assigned' && personId && sql`task."creatorId" || '' = ${personId}`,
     filter !== 'assigned' &&
       personId === 'nobody' &&
@@ -80,6 +83,9 @@ export function queryView(viewerId: string, view: ZonedView, now: number) {
     view.finishedFrom && sql`${completedAt} >= ${Date.parse(view.finishedFrom)}`,
     view.finishedBefore && sql`${completedAt} < ${Date.parse(view.finishedBefore)}`,
     view.timing && sql`${completedAt} ${sql.raw(view.timing === 'late' ? '>' : '<=')} ${dueAt}`,
+    collectsScope &&
+      scope &&
+      isAmong(id, sql`select id from tasks as task where ${scope} and task.shelf = 'unfinished'`),
     view.q && matchesWords(id, owners, view.q),
   ].filter(Boolean);
 

@@ -38,7 +38,7 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   const { server, mailTo } = await serverWithMail(webServer);
   const admin = await signedInPage(server, await server.admin(), 'desktop', '/admin/people/new');
   await field(admin, 'Name').fill('Sam <b>Idowu');
-  await field(admin, 'E-mail').fill('sam@partner.test');
+  await field(admin, 'E-mail').fill('sam+depot@partner.test');
   await press(admin, /^External/, 'switch');
   await field(admin, 'Company').fill('Idowu Cooling');
   await press(admin, 'Temporary password', 'tab');
@@ -54,7 +54,7 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   await see(admin, 'Policy saved');
   await checkpoint(admin, 'signin-policy');
 
-  const sam = await openPage(server, 'phone', '/sign-in#email=sam%40partner.test');
+  const sam = await openPage(server, 'phone', '/sign-in#email=sam%2Bdepot%40partner.test');
   await field(sam, 'Password').fill(temporary);
   await checkpoint(sam, 'signin-slip');
   expect(await fieldsOfForm(sam)).toEqual(['email username', 'password current-password']);
@@ -72,11 +72,11 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   await see(sam, NO_CHATS);
 
   const later = await openPage(server, 'phone');
-  await field(later, 'E-mail').fill('sam@partner.test');
+  await field(later, 'E-mail').fill('sam+depot@partner.test');
   await press(later, 'Forgot password');
   await press(later, 'Send link');
   await see(later, /a link is on its way/);
-  const mail = (await mailTo('sam@partner.test')).find(({ subject }) => subject.startsWith('Reset'));
+  const mail = (await mailTo('sam+depot@partner.test')).find(({ subject }) => subject.startsWith('Reset'));
   await later.goto(`/app${linkIn(mail)}`);
   await field(later, 'New password').fill(NEW_PASSWORD);
   await press(later, 'Save and sign in');

@@ -52,7 +52,7 @@ test('a release build refuses plain HTTP', async () => {
 });
 
 test("a slip's link fills in the server and address, and disabling wipes the phone", async () => {
-  const body = { name: 'Sam Idowu', email: 'sam@partner.test', isExternal: true };
+  const body = { name: 'Sam Idowu', email: 'sam+depot@partner.test', isExternal: true };
   const { user, temporaryPassword } = await server.admin.call(accountAdminRoutes.create, { body });
   launch(`/sign-in?${new URLSearchParams({ server: server.url, email: body.email })}`);
   await press('Continue');

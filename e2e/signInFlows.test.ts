@@ -38,7 +38,7 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   const { server, mailTo } = await serverWithMail(webServer);
   const admin = await signedInPage(server, await server.admin(), 'desktop', '/admin/people/new');
   await field(admin, 'Name').fill('Sam <b>Idowu');
-  await field(admin, 'E-mail').fill('sam+depot@partner.test');
+  await field(admin, 'E-mail').fill('sam+r&d@partner.test');
   await press(admin, /^External/, 'switch');
   await field(admin, 'Company').fill('Idowu Cooling');
   await press(admin, 'Temporary password', 'tab');
@@ -54,10 +54,16 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   await see(admin, 'Policy saved');
   await checkpoint(admin, 'signin-policy');
 
-  const sam = await openPage(server, 'phone', '/sign-in#email=sam%2Bdepot%40partner.test');
+  const sam = await openPage(server, 'phone', '/sign-in#email=sam%2Br%26d%40partner.test');
   await field(sam, 'Password').fill(temporary);
   await checkpoint(sam, 'signin-slip');
   expect(await fieldsOfForm(sam)).toEqual(['email username', 'password current-password']);
+  await press(sam, 'Sign in');
+  await field(sam, 'New password').fill(PASSWORD);
+  await server.advance(16 * MINUTE);
+  await press(sam, 'Save and continue');
+  await see(sam, 'That step took too long. Sign in again.');
+  await field(sam, 'Password').fill(temporary);
   await press(sam, 'Sign in');
   await field(sam, 'New password').fill('password12345678');
   await see(sam, /commonly used/);
@@ -72,11 +78,11 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   await see(sam, NO_CHATS);
 
   const later = await openPage(server, 'phone');
-  await field(later, 'E-mail').fill('sam+depot@partner.test');
+  await field(later, 'E-mail').fill('sam+r&d@partner.test');
   await press(later, 'Forgot password');
   await press(later, 'Send link');
   await see(later, /a link is on its way/);
-  const mail = (await mailTo('sam+depot@partner.test')).find(({ subject }) => subject.startsWith('Reset'));
+  const mail = (await mailTo('sam+r&d@partner.test')).find(({ subject }) => subject.startsWith('Reset'));
   await later.goto(`/app${linkIn(mail)}`);
   await field(later, 'New password').fill(NEW_PASSWORD);
   await press(later, 'Save and sign in');
@@ -174,14 +180,14 @@ test('an admin unlocks, invites, extends and revokes, and finds it all in the au
 });
 
 test('an admin resets a second factor, replaces a sponsor, invites in bulk and signs everyone out', async () => {
-  const { server, mailTo } = await serverWithMail(webServer);
+  const { server, box } = await serverWithMail(webServer);
   const [maya, ana, wei] = [await server.admin(), await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
   const sam = await server.person('Sam Idowu', {
     isExternal: true,
     sponsorId: ana.id,
     expiresAt: server.now() + 30 * DAY,
   });
-  const newcomers = ['Noor', 'Tomas'].map((name) => ({ name, email: `${name.toLowerCase()}@example.test` }));
+  const newcomers = Array.from({ length: 51 }, (_, at) => ({ name: `Starter ${at}`, email: `new${at}@example.test` }));
   await server.ctx.write((tx) => createPeople(tx, newcomers));
   await enrolled(server, sam);
   await maya.call(accountAdminRoutes.update, { params: ana, body: { status: 'disabled' } });
@@ -205,15 +211,17 @@ test('an admin resets a second factor, replaces a sponsor, invites in bulk and s
   expect((await login(server, sam.email)).body.step).toBeUndefined();
 
   await page.goto('/app/admin/people');
-  for (const { name } of newcomers) await press(page, `Select ${name}`, 'checkbox');
+  await press(page, 'Select everyone listed', 'checkbox');
+  await see(page, '55 of 55 selected');
   await press(page, 'Actions');
   await press(page, 'Invite or issue passwords', 'menuitem');
   await press(page, 'Send invitations');
-  await see(page, 'Invited 2 people.');
+  await see(page, 'Invited 51 people.');
   await snapshot(page, 'signin-bulk-invited');
   await press(page, 'Done');
-  for (const { email } of newcomers)
-    expect(await mailTo(email)).toMatchObject([{ text: expect.stringContaining('#token=') }]);
+  await server.advance();
+  const invited = box.messages.filter(({ text }) => text.includes('#token=')).map(({ to }) => to);
+  expect(invited.sort()).toEqual(newcomers.map(({ email }) => email).sort());
 
   const elsewhere = (await login(server, wei.email)).body;
   await page.goto('/app/admin/sign-in-policy');

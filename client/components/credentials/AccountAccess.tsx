@@ -7,13 +7,14 @@ import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { api } from '@/services/api';
+import { refetchPeople } from '@/services/directory/refetchPeople';
 import { toast } from '@/services/toast';
 import { askToConfirm, type Question } from '@/stores/prompts';
 import { dayOf, formatDate, formatMoment } from '@/utils/dates';
 import { AccountActivity } from './AccountActivity';
 import { EndDateSheet, NewSponsorChoice, ResetSecondFactorSheet } from './accountChanges';
 import { CredentialTag } from './credentialStates';
-import { refetchAdminData, useCanMail } from './shared';
+import { useCanMail } from './shared';
 
 const METHODS = { password: 'a Muster password', ldap: 'their work password', oidc: 'single sign-on' };
 
@@ -44,7 +45,7 @@ function Change({ question, perform, done, ...button }: ChangeProps) {
     if (question && !(await askToConfirm(question))) return;
     await perform();
     if (done) toast.done(done);
-    await refetchAdminData();
+    refetchPeople();
   });
   return <Button kind="secondary" {...button} busy={change.isPending} onPress={change.run} />;
 }

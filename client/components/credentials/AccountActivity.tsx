@@ -6,14 +6,14 @@ import { Button, Card, Loaded, SectionLabel, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { api } from '@/services/api';
-import { refetchAdminData } from './shared';
+import { refetchPeople } from '@/services/directory/refetchPeople';
 
 /** Someone's devices and latest audit entries, for admins. */
 export function AccountActivity({ account: { id, name } }: { account: Account }) {
   const devices = useAnswer(accountAdminRoutes.devices, { params: { id } }, { alwaysFresh: true });
   const trail = usePages(auditRoutes.list, { query: { personId: id, limit: 5 } }, { alwaysFresh: true });
   const signOut = useAction((sessionId: string | undefined) =>
-    api(accountAdminRoutes.signOut, { params: { id }, query: { sessionId } }).finally(refetchAdminData),
+    api(accountAdminRoutes.signOut, { params: { id }, query: { sessionId } }).finally(refetchPeople),
   );
   const openLog = () => router.push({ pathname: '/admin/audit', params: { personId: id, name } });
   return (

@@ -1,12 +1,13 @@
 import { accountAdminRoutes, MAX_BULK_CREDENTIALS, type IssueOutcome } from '@muster/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Checkbox, Notice, Sheet, Text } from '@/components/ui';
+import { Button, Card, Checkbox, Notice, ProgressBar, Sheet, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
+import { refetchPeople } from '@/services/directory/refetchPeople';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
-import { DeliveryChoice, refetchAdminData, useCanMail, type Delivery } from './shared';
+import { DeliveryChoice, useCanMail, type Delivery } from './shared';
 import { printSlips } from './slips';
 
 const MAX_LISTED = 100;
@@ -17,9 +18,10 @@ function Outcomes({ outcomes }: { outcomes: IssueOutcome[] }) {
   if (listed.length === 0) return null;
   return (
     <Card>
-      {listed.slice(0, MAX_LISTED).map(({ id, name, problem, temporaryPassword }) => (
+      {listed.slice(0, MAX_LISTED).map(({ id, name, email, problem, temporaryPassword }) => (
         <View key={id}>
           <Text weight="medium">{name}</Text>
+          <Text size="detail" tone="muted">{email}</Text>
           <Text selectable tone={problem ? 'danger' : 'ink'}>
             {problem ? `Left out. ${problem}` : temporaryPassword}
           </Text>
@@ -38,14 +40,18 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
   const [outcomes, setOutcomes] = useState<IssueOutcome[]>([]);
   const [isPrinted, setPrinted] = useState(false);
 
-  // After a failure it carries on from where it stopped, so the passwords that are shown stay good.
+  const isPaused = useRef(false);
+
+  // After a failure or a pause it carries on from where it stopped, so the passwords that are shown stay good.
   const issue = useAction(async () => {
-    for (let at = outcomes.length; at < userIds.length; at += MAX_BULK_CREDENTIALS) {
+    isPaused.current = false;
+    for (let at = outcomes.length; at < userIds.length && !isPaused.current; at += MAX_BULK_CREDENTIALS) {
       const body = { userIds: userIds.slice(at, at + MAX_BULK_CREDENTIALS), delivery, replace };
       const { items } = await api(accountAdminRoutes.issueInBulk, { body });
       setOutcomes((earlier) => [...earlier, ...items]);
+      setPrinted(false);
     }
-    await refetchAdminData();
+    refetchPeople();
   });
   const slips = outcomes.flatMap(({ temporaryPassword: password, ...person }) =>
     password ? { ...person, password } : [],
@@ -54,13 +60,15 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
   const summary =
     delivery === 'invitation' ? `Invited ${reached}.` : `Issued passwords to ${reached}. They are shown only now.`;
 
+  const pause = () => void (isPaused.current = true);
   async function close() {
     const question = {
       title: 'Close without printing?',
       message: 'The passwords cannot be shown again.',
       action: 'Close',
     };
-    if (!issue.isPending && (slips.length === 0 || isPrinted || (await askToConfirm(question)))) onClose();
+    if (issue.isPending) pause();
+    else if (slips.length === 0 || isPrinted || (await askToConfirm(question))) onClose();
   }
   return (
     <Sheet title={`Credentials for ${people(userIds.length)}`} onClose={close}>
@@ -76,6 +84,12 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
         </>
       ) : (
         <Notice kind="success" text={summary} />
+      )}
+      {issue.isPending && userIds.length > MAX_BULK_CREDENTIALS && (
+        <>
+          <ProgressBar label="People done" fraction={outcomes.length / userIds.length} />
+          <Button kind="secondary" label="Pause" onPress={pause} />
+        </>
       )}
       {outcomes.length < userIds.length && (
         <Button

@@ -10,9 +10,9 @@ import { Button, Card, FieldFrame, Icon, Notice, Sheet, Text, Touchable } from '
 import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
+import { refetchPeople } from '@/services/directory/refetchPeople';
 import { toast } from '@/services/toast';
 import { ExtensionForm } from './ExtensionForm';
-import { refetchAdminData } from './shared';
 import { SponsorField } from './SponsorField';
 
 interface SheetProps {
@@ -21,7 +21,7 @@ interface SheetProps {
 }
 
 const update = ({ id }: Account, body: RouteInput<typeof routes.update>['body']) =>
-  api(routes.update, { params: { id }, body }).then(refetchAdminData);
+  api(routes.update, { params: { id }, body }).then(refetchPeople);
 
 export function NewSponsorChoice({ account }: { account: Account }) {
   const choose = useAction((sponsorId: string) =>
@@ -57,7 +57,7 @@ export function ResetSecondFactorSheet({ account: { id, name }, onClose }: Sheet
       await api(routes.resetSecondFactor, { params: { id }, query });
       toast.done('Second factor reset');
       onClose();
-      await refetchAdminData();
+      refetchPeople();
     },
   });
   return (

@@ -36,6 +36,7 @@ export function EntryPage({ title, subtitle, icon = 'how-to-reg', children }: Pr
     <View className="flex-1 bg-page">
       <KeyboardRoom>
         <ScrollView
+          key={title}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, paddingTop: top + 24, paddingBottom: bottom + 24 }}
         >

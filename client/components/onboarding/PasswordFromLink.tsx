@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Button, Loaded, Notice } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { api, ApiFailure } from '@/services/api';
+import { api, hasCode } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { signOut } from '@/services/session/session';
 import { toast } from '@/services/toast';
@@ -53,7 +53,7 @@ function LinkStep({ token, onAnswer }: Props) {
     queryFn: () => api(authRoutes.link, { body: { token } }),
     gcTime: 0,
   });
-  if (link.error instanceof ApiFailure && link.error.code === 'linkExpired') {
+  if (hasCode(link.error, 'linkExpired')) {
     return (
       <EntryPage icon="link-off" title="This link no longer works" subtitle="It has been used, or it has expired.">
         <Button label="Get a new link" onPress={() => router.replace('/forgot')} />

@@ -3,9 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { codeSchema, EnrolmentForm, RecoveryCodes } from '@/components/security/enrolment';
 import { Button, Notice } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { api } from '@/services/api';
+import { api, hasCode } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { beginSession } from '@/services/session/session';
+import { toast } from '@/services/toast';
 import { EntryPage } from './EntryPage';
 import { AnyCodeField, EmailField, NewPasswordField } from './fields';
 
@@ -79,9 +80,14 @@ export function SignInSteps({ children, onSignedIn, onCancel }: Props) {
     );
   }
 
-  const proceed: StepProps['proceed'] = async (proof) =>
-    onAnswer(await api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }));
-  const back = <Button kind="plain" label="Back to sign in" onPress={() => (setAnswer(undefined), onCancel?.())} />;
+  const startAgain = () => (setAnswer(undefined), onCancel?.());
+  const proceed: StepProps['proceed'] = (proof) =>
+    api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }).then(onAnswer, (error) => {
+      if (!hasCode(error, 'ticketExpired')) throw error;
+      toast.problem(error);
+      startAgain();
+    });
+  const back = <Button kind="plain" label="Back to sign in" onPress={startAgain} />;
   if (answer.step === 'enrol') {
     return (
       <EntryPage icon="phonelink-lock" title="Add a second factor" subtitle="Your organisation requires one.">

@@ -7,8 +7,7 @@ import { Button, Chip, DateField, PagedList, PageHeader, Screen } from '@/compon
 import { useAction } from '@/hooks/useAction';
 import { usePages } from '@/hooks/useAnswer';
 import { useWide } from '@/hooks/useWide';
-import { api } from '@/services/api';
-import { saveText } from '@/services/files/transfer';
+import { saveCsv } from '@/services/files/csv';
 import { addDays, localMoment } from '@/utils/dates';
 import { AuditEntry } from './AuditEntry';
 
@@ -40,11 +39,7 @@ export function AuditLog() {
     before: until ? localMoment(addDays(until, 1)).toISOString() : undefined,
   };
   const events = usePages(auditRoutes.list, { query }, { alwaysFresh: true, holdPrevious: true });
-  const download = useAction(async () => {
-    const csv: unknown = await api(auditRoutes.export, { query }, { responseType: 'text', timeout: 0 });
-    // Reading the answer as text dropped the mark by which Excel knows UTF-8.
-    await saveText('audit-log.csv', `\uFEFF${csv}`);
-  });
+  const download = useAction(() => saveCsv(auditRoutes.export, { query }, 'audit-log.csv'));
   const header = (
     <PageHeader title="Audit log" back="/admin" besideList>
       <Button kind="plain" icon="download" label="Export CSV" busy={download.isPending} onPress={download.run} />

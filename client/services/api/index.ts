@@ -7,7 +7,7 @@ import { request } from './request';
 
 export { ApiFailure, messageOf } from './failure';
 
-const hasCode = (error: unknown, code: string) => error instanceof ApiFailure && error.code === code;
+export const hasCode = (error: unknown, code: string) => error instanceof ApiFailure && error.code === code;
 
 /** Calls a route as the signed-in person. It renews their token, or asks for their password, when the server wants it. */
 export async function api<R extends Route>(

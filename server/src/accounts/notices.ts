@@ -17,7 +17,7 @@ export interface Notice {
 export async function tell(tx: Tx, user: Pick<UserRow, 'id' | 'email'>, notice: Notice): Promise<void> {
   const { title, body, link = SECURITY_SCREEN, about: targetId = user.id } = notice;
   await notify(tx, [user.id], { kind: 'account', targetType: 'account', targetId, title, body, link, actorId: null });
-  await queueMail(tx, { to: user.email, subject: title, text: `${body}\n\n${appLink(tx, link)}\n` });
+  await queueMail(tx, { to: user.email, subject: title, text: `${title}.\n\n${body}\n\n${appLink(tx, link)}\n` });
 }
 
 /** The server does not know the reader's time zone, so it names its own. */

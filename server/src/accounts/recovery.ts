@@ -5,7 +5,7 @@ import { appLink, canMail, flag, hashToken, queueMail, randomToken, Refusal } fr
 import type { Context, Job, Scope, Tx } from '../platform';
 import { awaitsSponsor, isActive } from './access';
 import { hashPassword } from './hashing';
-import { IF_UNEXPECTED, tell } from './notices';
+import { IF_UNEXPECTED, spellMoment, tell } from './notices';
 import { requireStrong } from './passwordRules';
 import { passwordOf, setPassword, workSignInOf } from './passwords';
 import { organisationSetting } from './policy';
@@ -30,9 +30,10 @@ export async function mailInvitation(tx: Tx, user: UserRow, inviter: string): Pr
   const { name } = await organisationSetting.read(tx);
   const paragraphs = [
     `Hello ${user.name},`,
-    `${inviter} has invited you to ${name} on Muster. Choose your password here:`,
+    `${inviter} has invited you to join ${name}. Choose your Muster password here:`,
     await createLink(tx, user.id, true),
     `The link works once, for ${ISSUED_CREDENTIAL_DAYS} days. You then sign in as ${user.email}.`,
+    ...(user.expiresAt ? [`Your access lasts until ${spellMoment(user.expiresAt)}.`] : []),
     `The phone app asks for the server address, which is ${tx.config.publicUrl}`,
   ];
   await queueMail(tx, { to: user.email, subject: `Your invitation to ${name}`, text: paragraphs.join('\n\n') });

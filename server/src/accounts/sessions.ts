@@ -2,7 +2,7 @@ import { MINUTE, SECOND, type SignedIn, type SignInPolicy } from '@muster/contra
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../audit';
 import { accessPerson, presentUser, type UserRow } from '../directory';
-import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom } from '../platform';
+import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, rowInserter, sessionRoom } from '../platform';
 import type { Refusal, Scope, Tables, Tx } from '../platform';
 import { accessSubject, requireActive, requireLive, sessionExpired } from './access';
 import { UNNAMED_DEVICE, type Device } from './devices';
@@ -31,6 +31,8 @@ const grant = (scope: Scope, user: UserRow, session: Grant['session'], refreshTo
 const refreshTokenFor = ({ secrets }: Scope, sessionId: string, secret: string) =>
   `${sessionId}.${secret}.${secrets.sign('refreshToken', `${sessionId}.${secret}`)}`;
 
+const insertSessions = rowInserter('sessions');
+
 export async function startSession(tx: Tx, user: UserRow, device = UNNAMED_DEVICE, policy?: SignInPolicy) {
   const id = newId();
   const refreshToken = refreshTokenFor(tx, id, randomToken());
@@ -39,13 +41,16 @@ export async function startSession(tx: Tx, user: UserRow, device = UNNAMED_DEVIC
     id,
     userId: user.id,
     refreshHash: hashToken(refreshToken),
+    previousHash: null,
+    attemptHash: null,
     deviceHash: device.hasKey ? device.hash : '',
     deviceName: device.name,
     address: device.address,
     ...times,
     expiresAt: endOfSession(policy ?? (await readPolicy(tx)), times),
+    endedAt: null,
   };
-  await tx.db.insertInto('sessions').values(session).execute();
+  await insertSessions(tx.db, [session]);
   return grant(tx, user, session, refreshToken);
 }
 

@@ -100,7 +100,7 @@ export async function accessTicket(scope: Scope, token: string) {
   const ticket = await query.executeTakeFirst();
   const user = ticket && (await accessPerson(scope, ticket.userId));
   if (!ticket || !user || !(await query.executeTakeFirst())) {
-    throw notSignedIn('This step took too long. Start again.', 'ticketExpired');
+    throw notSignedIn('That step took too long. Sign in again.', 'ticketExpired');
   }
   requireActive(scope, user);
   return { ...ticket, user };

@@ -1,4 +1,4 @@
-import { batchesOf, newId, type Tx } from '../platform';
+import { newId, rowInserter, type Tx } from '../platform';
 
 interface AuditEntry {
   /** Dotted, such as `account.disabled`. */
@@ -9,9 +9,12 @@ interface AuditEntry {
   details?: Record<string, unknown>;
 }
 
-export async function recordAudit(tx: Tx, entries: AuditEntry | AuditEntry[]): Promise<void> {
-  for (const batch of batchesOf([entries].flat())) {
-    const rows = batch.map(({ action, actorId, subjectId = null, details = {} }) => ({
+const insertEvents = rowInserter('auditEvents');
+
+export const recordAudit = (tx: Tx, entries: AuditEntry | AuditEntry[]): Promise<void> =>
+  insertEvents(
+    tx.db,
+    [entries].flat().map(({ action, actorId, subjectId = null, details = {} }) => ({
       id: newId(),
       createdAt: tx.now(),
       action,
@@ -19,7 +22,5 @@ export async function recordAudit(tx: Tx, entries: AuditEntry | AuditEntry[]): P
       actorId,
       subjectId,
       details: JSON.stringify(details),
-    }));
-    await tx.db.insertInto('auditEvents').values(rows).execute();
-  }
-}
+    })),
+  );

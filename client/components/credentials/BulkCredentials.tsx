@@ -21,7 +21,9 @@ function Outcomes({ outcomes }: { outcomes: IssueOutcome[] }) {
       {listed.slice(0, MAX_LISTED).map(({ id, name, email, problem, temporaryPassword }) => (
         <View key={id}>
           <Text weight="medium">{name}</Text>
-          <Text size="detail" tone="muted">{email}</Text>
+          <Text size="detail" tone="muted">
+            {email}
+          </Text>
           <Text selectable tone={problem ? 'danger' : 'ink'}>
             {problem ? `Left out. ${problem}` : temporaryPassword}
           </Text>

@@ -82,11 +82,14 @@ export function SignInSteps({ children, onSignedIn, onCancel }: Props) {
 
   const startAgain = () => (setAnswer(undefined), onCancel?.());
   const proceed: StepProps['proceed'] = (proof) =>
-    api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }).then(onAnswer, (error) => {
-      if (!hasCode(error, 'ticketExpired')) throw error;
-      toast.problem(error);
-      startAgain();
-    });
+    api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }).then(
+      onAnswer,
+      (error) => {
+        if (!hasCode(error, 'ticketExpired')) throw error;
+        toast.problem(error);
+        startAgain();
+      },
+    );
   const back = <Button kind="plain" label="Back to sign in" onPress={startAgain} />;
   if (answer.step === 'enrol') {
     return (

@@ -29,11 +29,12 @@ async function onFreeThread<Result>(work: () => Promise<Result>): Promise<Result
 export const hashPassword = (password: string) => onFreeThread(() => hash(password.normalize('NFKC'), COST));
 
 let decoy: Promise<string> | undefined;
+export const decoyHash = () => (decoy ??= hash(randomToken(), COST));
 
 /** Takes as long without a stored hash as with one, so the time taken does not reveal who has an account. */
 export async function matchesHash(storedHash: string | undefined, password: string): Promise<boolean> {
-  const decoyHash = await (decoy ??= hash(randomToken(), COST));
-  return onFreeThread(() => verify(storedHash ?? decoyHash, password.normalize('NFKC')));
+  const standIn = await decoyHash();
+  return onFreeThread(() => verify(storedHash ?? standIn, password.normalize('NFKC')));
 }
 
 /** Groups of four characters, each group worth almost 20 bits. */

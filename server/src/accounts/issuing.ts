@@ -53,12 +53,12 @@ function requireMail(scope: Scope): void {
 }
 
 /** Earlier links and a temporary password stop working. A password of the person's own lasts until they use the link. */
-export async function invite(tx: Tx, actor: Actor, user: UserRow): Promise<void> {
+export async function invite(tx: Tx, actor: Actor, user: UserRow, { inBulk = false } = {}): Promise<void> {
   requireMail(tx);
   await sponsorIfNeeded(tx, actor, user);
   await dropPendingAccess(tx, [user.id]);
   await tx.db.deleteFrom('passwords').where('userId', '=', user.id).where('temporaryUntil', 'is not', null).execute();
-  await mailInvitation(tx, user, actor.name);
+  await mailInvitation(tx, user, actor.name, !inBulk);
   await recordAudit(tx, { action: 'credentials.invited', actorId: actor.id, subjectId: user.id });
 }
 
@@ -69,7 +69,7 @@ async function issueToOne(tx: Tx, actor: Actor, id: string, replace: boolean, ha
   try {
     const user = await accessToIssue(tx, actor, id, { takesOver: replace && !!hash });
     if (!replace && (await passwordOf(tx, id))?.temporaryUntil === null) return 'This person already has a password.';
-    await (hash ? reissue(tx, actor, user, hash) : invite(tx, actor, user));
+    await (hash ? reissue(tx, actor, user, hash) : invite(tx, actor, user, { inBulk: true }));
     return null;
   } catch (error) {
     if (error instanceof Refusal && error.code !== 'confirmPassword') return error.message;

@@ -26,7 +26,7 @@ async function createLink(tx: Tx, userId: string, isInvitation: boolean): Promis
   return appLink(tx, `/reset#token=${token}`);
 }
 
-export async function mailInvitation(tx: Tx, user: UserRow, inviter: string): Promise<void> {
+export async function mailInvitation(tx: Tx, user: UserRow, inviter: string, isAwaited: boolean): Promise<void> {
   const { name } = await organisationSetting.read(tx);
   const paragraphs = [
     `Hello ${user.name},`,
@@ -36,7 +36,11 @@ export async function mailInvitation(tx: Tx, user: UserRow, inviter: string): Pr
     ...(user.expiresAt ? [`Your access lasts until ${spellMoment(user.expiresAt)}.`] : []),
     `The phone app asks for the server address, which is ${tx.config.publicUrl}`,
   ];
-  await queueMail(tx, { to: user.email, subject: `Your invitation to ${name}`, text: paragraphs.join('\n\n') });
+  await queueMail(
+    tx,
+    { to: user.email, subject: `Your invitation to ${name}`, text: paragraphs.join('\n\n') },
+    { isAwaited },
+  );
 }
 
 async function resetInstructions(tx: Tx, user: UserRow): Promise<string> {
@@ -64,7 +68,7 @@ export const forgottenPasswordJob: Job<string> = {
     await recordAudit(tx, { action: 'password.resetRequested', actorId: null, subjectId: user.id });
     if (canMail(tx) && !awaitsSponsor(user)) {
       const text = `${await resetInstructions(tx, user)}\n\nIf you did not ask for this, you can ignore it.`;
-      await queueMail(tx, { to: user.email, subject: 'Reset your Muster password', text });
+      await queueMail(tx, { to: user.email, subject: 'Reset your Muster password', text }, { isAwaited: true });
     } else if (user.signInMethod === 'password') {
       await tx.db
         .insertInto('resetRequests')

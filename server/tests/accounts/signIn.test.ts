@@ -1,21 +1,40 @@
+import { readFileSync } from 'node:fs';
 import { accountAdminRoutes, authRoutes, HOUR, MINUTE } from '@muster/contract';
-import { verify } from '@node-rs/argon2';
-import { expect, test, vi } from 'vitest';
+import { DefaultQueryExecutor } from 'kysely';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { setupLink } from '../../src/accounts';
+import * as hashing from '../../src/accounts/hashing';
+import { runnerOf } from '../../src/platform/database/kyselyOver';
 import { PASSWORD, testServer } from '../support/testServer';
 import { login, onDevice } from './support';
 
-vi.mock('@node-rs/argon2', { spy: true });
-
-const statements = vi.hoisted(() => []);
-vi.mock('../../src/platform/database/kyselyOver', async (load) => {
-  const real = await load();
-  const noting = (run) => (statement, onRows) => (statements.push(statement.sql), run(statement, onRows));
-  return {
-    ...real,
-    kyselyOver: (it) => real.kyselyOver({ ...it, run: noting(it.run), runAhead: noting(it.runAhead) }),
-  };
-});
+/** The SQL that the server runs, and the cost of each hash that it checks, during `action`. */
+async function workDuring({ ctx }, action) {
+  const statements = [];
+  const check = vi.spyOn(hashing, 'matchesHash');
+  const spies = [check];
+  function note(owner, method) {
+    if (vi.isMockFunction(owner[method])) return;
+    const real = owner[method];
+    const noting = function (statement, ...rest) {
+      statements.push(statement.sql);
+      return real.call(this, statement, ...rest);
+    };
+    spies.push(vi.spyOn(owner, method).mockImplementation(noting));
+  }
+  const watch = (db) => (['run', 'runAhead'].forEach((method) => note(runnerOf(db), method)), db);
+  watch(ctx.db);
+  note(DefaultQueryExecutor.prototype, 'executeQuery');
+  const transact = ctx.store.transact.bind(ctx.store);
+  spies.push(vi.spyOn(ctx.store, 'transact').mockImplementation((write) => transact((db) => write(watch(db)))));
+  onTestFinished(() => spies.forEach((spy) => spy.mockRestore()));
+  await action();
+  const decoy = await hashing.decoyHash();
+  const hashCosts = check.mock.calls.map(([hash = decoy]) => hash.split('$').slice(1, 4).join(' '));
+  spies.forEach((spy) => spy.mockRestore());
+  const ofSignIn = /"(users|passwords|knownDevices|signInFailures|auditEvents)"/;
+  return { hashCosts, statements: statements.filter((sql) => ofSignIn.test(sql)) };
+}
 
 test('the set-up link works once', async () => {
   const server = await testServer();
@@ -69,20 +88,10 @@ test('an unknown address costs the same queries and the same hash as a wrong pas
   const server = await testServer();
   const [ana, sam] = [await server.person('Ana Ribeiro'), await server.person('Sam Idowu', { status: 'disabled' })];
   await server.advance();
-  async function workFor(email) {
-    statements.length = 0;
-    verify.mockClear();
-    const { body } = await login(server, email, 'not the password', onDevice('Stranger'));
-    const ofSignIn = /"(users|passwords|knownDevices|signInFailures|auditEvents)"/;
-    return {
-      body,
-      queries: statements.filter((sql) => ofSignIn.test(sql)),
-      hashCosts: verify.mock.calls.map(([hash]) => hash.split('$').slice(1, 4).join(' ')),
-    };
-  }
+  const refuse = (email) => login(server, email, 'not the password', onDevice('Stranger'));
+  const workFor = (email) => workDuring(server, () => refuse(email));
   const known = await workFor(ana.email);
-  expect(known.hashCosts).toEqual(['argon2id v=19 m=19456,t=2,p=1']);
-  expect(known.queries.length).toBeGreaterThan(4);
+  expect([known.hashCosts, known.statements.length > 4]).toEqual([['argon2id v=19 m=19456,t=2,p=1'], true]);
   expect(await workFor('nobody@example.test')).toEqual(known);
   expect(await workFor(sam.email)).toEqual(known);
 });
@@ -107,4 +116,14 @@ test('a browser gets its refresh token only as an HttpOnly cookie, and signing o
   expect([body.refreshToken, cookie]).toEqual([undefined, expect.stringMatching(/HttpOnly; SameSite=Strict/)]);
   await server.anonymous.call(authRoutes.logout, { body: {}, headers: { cookie: cookie.split(';')[0] } });
   expect((await server.withToken(body.accessToken).attempt(authRoutes.me)).status).toBe(401);
+});
+
+test('every test that docs/security.md cites exists', () => {
+  const citations = [...readFileSync('docs/security.md', 'utf8').matchAll(/`([\w/]+)` ("[^"]+"(?:, "[^"]+")*)/g)];
+  expect(citations.length).toBeGreaterThan(20);
+  const missing = citations.flatMap(([, file, names]) => {
+    const source = readFileSync(`${file.includes('/') ? '' : 'server/tests/accounts/'}${file}.test.ts`, 'utf8');
+    return JSON.parse(`[${names}]`).filter((name) => !new RegExp(`['"]${name}`).test(source));
+  });
+  expect(missing).toEqual([]);
 });

@@ -24,6 +24,7 @@ export { importStaff } from './importStaff';
 export { afterPrefix, foldName, matchesName, sortKeyOf, wordsOf } from './nameSearch';
 export { holdsRole, loadPersonRefs, presentPerson, presentPersonRef, presentUser, rolesOf } from './queries';
 export { applyStaffChanges, batchesOfChanges } from './staffChanges';
+export { addressIn, wordOf } from './staffList';
 export { planStaff, type StaffEntry, type StaffOutcome } from './staffPlan';
 export type { UserRow } from './tables';
 

@@ -40,7 +40,8 @@ const lineFields = profileFields
   .partial({ name: true })
   .extend({ employeeId: employeeIdSchema.optional() });
 
-const wordOf = (cell: string) =>
+/** A keyword without its case, spaces or a closing full stop. */
+export const wordOf = (cell: string) =>
   cell
     .normalize('NFKC')
     .toLowerCase()
@@ -52,7 +53,7 @@ const oneLine = (cell?: string) =>
     .trim();
 
 /** Outlook copies an address as `Ana <ana@example.com>`, Exchange as `SMTP:ana@…`, and Word curls its apostrophe. */
-const addressIn = (cell: string) =>
+export const addressIn = (cell: string) =>
   (/<([^<>]*)>$/.exec(cell)?.[1] ?? cell)
     .normalize('NFKC')
     .replace(/[‘’]/g, "'")

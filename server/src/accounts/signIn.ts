@@ -52,16 +52,19 @@ export async function nextStep(
     await recordFailure(tx, user.id, device, { reason: 'disabled' });
     return accountDisabled();
   }
-  const temporaryUntil = (await passwordOf(tx, user.id))?.temporaryUntil ?? null;
+  const [password, factor, policy] = await Promise.all([
+    passwordOf(tx, user.id),
+    secondFactorOf(tx, user.id),
+    readPolicy(tx),
+  ]);
+  const temporaryUntil = password?.temporaryUntil ?? null;
   if (temporaryUntil !== null && temporaryUntil <= tx.now()) {
     await recordFailure(tx, user.id, device, { reason: 'temporary password expired' });
     return lapsedPassword();
   }
-  const hasFactor = !!(await secondFactorOf(tx, user.id));
-  if (hasFactor && !gaveCode) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code') };
+  if (factor && !gaveCode) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code') };
   if (temporaryUntil !== null) return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword') };
-  const policy = await readPolicy(tx);
-  if (!hasFactor && needsSecondFactor(policy, user))
+  if (!factor && needsSecondFactor(policy, user))
     return { step: 'enrol', ...(await offerEnrolment(tx, user, 'enrol')) };
   return admit(tx, user, device, policy);
 }

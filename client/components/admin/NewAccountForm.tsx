@@ -1,6 +1,6 @@
 import { accountAdminRoutes, instantSchema, TERM_DAYS, textSchema, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { DeliveryChoice, endOfDay, refetchAdminData, useCanMail, type Delivery } from '@/components/credentials/shared';
+import { DeliveryChoice, endOfDay, useCanMail, type Delivery } from '@/components/credentials/shared';
 import { SponsorField } from '@/components/credentials/SponsorField';
 import { EmailField } from '@/components/onboarding/fields';
 import {
@@ -21,6 +21,7 @@ import { useNewId } from '@/hooks/useNewId';
 import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
 import { api } from '@/services/api';
+import { refetchPeople } from '@/services/directory/refetchPeople';
 import { addDays, dayOf } from '@/utils/dates';
 import { DepartmentField, EmployeeIdField } from './fields';
 import { TemporaryPasswordCard } from './TemporaryPasswordCard';
@@ -46,7 +47,7 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
         : { ...person, employeeId },
     async onSubmit(body) {
       const created = await api(invites ? accountAdminRoutes.createInvited : accountAdminRoutes.create, { body });
-      void refetchAdminData();
+      refetchPeople();
       return created;
     },
   });

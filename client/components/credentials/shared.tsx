@@ -1,16 +1,11 @@
 import { authRoutes } from '@muster/contract';
 import { Segmented, Text } from '@/components/ui';
 import { useAnswer } from '@/hooks/useAnswer';
-import { queryClient } from '@/services/offline/cache';
 import { localMoment } from '@/utils/dates';
 
 export type Delivery = 'invitation' | 'password';
 
 export const useCanMail = () => useAnswer(authRoutes.organisation, {}).data?.canMail ?? false;
-
-/** One change shows in the account, the table, the overview and the audit log. */
-export const refetchAdminData = () =>
-  queryClient.invalidateQueries({ predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/admin') });
 
 /** Access lasts through its last day, on this device's clock. */
 export const endOfDay = (day: string) => localMoment(day, '23:59').toISOString();

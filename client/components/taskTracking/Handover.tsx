@@ -27,6 +27,7 @@ export function Handover() {
       {leavers.hasNextPage && <Button kind="plain" label="Show more people" onPress={leavers.fetchNextPage} />}
       {list.total > 0 && (
         <>
+          <SectionLabel className={leavers.items.length > 0 ? 'pt-3' : ''}>Nobody to do them</SectionLabel>
           <Text tone="muted">
             You assigned these to someone whose account is now disabled, or to a group that is now empty.
           </Text>

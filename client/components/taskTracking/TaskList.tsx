@@ -15,7 +15,7 @@ import { HandoverNotice } from './HandoverNotice';
 import { ListToolbar, TaskSearch } from './ListToolbar';
 import { canTick, toggleDone } from './quickChanges';
 import { ShortcutSheet } from './ShortcutSheet';
-import { linesOf, TaskRows, type EmptyState } from './TaskRows';
+import { linesOf, TaskRows, type WhenEmpty } from './TaskRows';
 import { FILTER_LABELS } from './wording';
 
 const NOTHING_TO_DO = {
@@ -24,7 +24,7 @@ const NOTHING_TO_DO = {
   team: { title: 'No team tasks', message: 'Tasks assigned to your groups appear here.' },
 };
 
-function emptyState({ filter, sort, ...narrowing }: TaskView, create: () => void): EmptyState {
+function whenEmpty({ filter, sort, ...narrowing }: TaskView, create: () => void): WhenEmpty {
   const narrowedBy = Object.keys(narrowing).length;
   if (narrowedBy === 0)
     return {
@@ -62,7 +62,7 @@ function ViewedTasks({ view, selection }: { view: TaskView; selection: Selection
     <>
       <TaskRows
         list={list}
-        empty={emptyState(view, () => open('/tasks/new'))}
+        empty={whenEmpty(view, () => open('/tasks/new'))}
         selection={selection}
         currentId={current?.id}
         onOpen={openTask}

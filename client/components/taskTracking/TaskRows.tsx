@@ -34,11 +34,11 @@ const keyOf = (line: Line) => (typeof line === 'string' ? line.split(' · ')[0]!
 const openTask = ({ id }: Task) => openPath(`/tasks/${id}`);
 const kindOf = (line: Line) => typeof line;
 
-export type EmptyState = ComponentProps<typeof PagedList>['empty'];
+export type WhenEmpty = ComponentProps<typeof PagedList>['empty'];
 
 interface Props {
   list: ViewTasks;
-  empty: EmptyState;
+  empty: WhenEmpty;
   selection?: Selection;
   /** The task whose detail is open beside the list. */
   currentId?: string;

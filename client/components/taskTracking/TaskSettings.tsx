@@ -84,7 +84,7 @@ function CalendarFeed({ feedUrl }: Preferences) {
         onChange={change.run}
       />
       {!!feedUrl && (
-        <Card>
+        <View className="gap-2 pb-2">
           <Text selectable size="detail" className="web:break-all">
             {feedUrl}
           </Text>
@@ -98,7 +98,7 @@ function CalendarFeed({ feedUrl }: Preferences) {
             className="self-start"
             onPress={() => copy.run(feedUrl)}
           />
-        </Card>
+        </View>
       )}
     </>
   );
@@ -111,10 +111,10 @@ export function TaskSettings() {
       <SectionLabel>Tasks</SectionLabel>
       <Loaded query={preferences}>
         {(data) => (
-          <View className="gap-2">
+          <Card className="py-2">
             <DailySummary {...data} />
             <CalendarFeed {...data} />
-          </View>
+          </Card>
         )}
       </Loaded>
     </>

@@ -6,6 +6,7 @@ import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
 import { openPath } from '@/hooks/useOpen';
+import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { useWide } from '@/hooks/useWide';
 import { exportView } from '@/services/taskTracking/exports';
 import { useTaskView, zoned } from '@/services/taskTracking/viewStore';
@@ -77,6 +78,8 @@ export function TrackingPage() {
   const { filter, groupId } = useTaskView();
   const scope = { filter: filter === 'team' ? filter : ('created' as const), groupId };
   const figures = useAnswer(trackingRoutes.figures, { query: zoned(scope) }, { keep: true, alwaysFresh: true });
+  // Tasks become overdue without any event.
+  useRenewedWhileWatched(figures);
   const [behind, setBehind] = useState<{ title: string; view: TaskView }>();
   const open: OpenTasks = (title, narrowing) => setBehind({ title, view: { ...scope, ...narrowing } });
   return (

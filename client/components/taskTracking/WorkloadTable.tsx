@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Icon, Loaded, Text, Touchable } from '@/components/ui';
 import { usePages } from '@/hooks/useAnswer';
+import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { useWide } from '@/hooks/useWide';
 import { onTimeRate, type OpenTasks } from './wording';
 
@@ -77,6 +78,7 @@ function WorkloadRow({
 
 export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; since: string; onOpen: OpenTasks }) {
   const loads = usePages(trackingRoutes.workloads, { query: scope }, { keep: true, alwaysFresh: true });
+  useRenewedWhileWatched(loads);
   const headings = ['Person', 'Open', 'Overdue', 'On time'].map((heading) => (
     <Text key={heading} size="detail" weight="medium" tone="muted">
       {heading}

@@ -62,7 +62,12 @@ export function useViewTasks(view: TaskView) {
   const [now, viewerId] = [useNow(), useMe().id];
   const zonedView = useMemo(() => zoned(view), [view]);
   const query = usePages(trackingRoutes.list, { query: zonedView }, { keep: !view.q });
-  const { items, hasNextPage } = query;
+  const { items, hasNextPage, refetch } = query;
+  // Tasks become overdue without any event.
+  const hasLapsed = view.due === 'overdue' && !!query.data && query.dataUpdatedAt < now;
+  useEffect(() => {
+    if (hasLapsed) void refetch({ cancelRefetch: false });
+  }, [hasLapsed, now, refetch]);
   const isPartial = useConnection(({ state }) => state === 'offline' && !query.data);
   const stored = useMemo(
     () => (isPartial ? savedTasksIn(view, viewerId, now) : items),

@@ -1,4 +1,4 @@
-import { isUnfinished, MAX_PAGE_SIZE, viewerStatus } from '@muster/contract';
+import { isUnfinished, viewerStatus } from '@muster/contract';
 import type { PartFilter, Task, TaskPart, ZonedView } from '@muster/contract';
 import type { FastifyReply } from 'fastify';
 import { DateTime } from 'luxon';
@@ -6,6 +6,10 @@ import { appLink, csvDownload, eachItem, inBatches, type Scope } from '../platfo
 import type { TaskRow } from '../tasks';
 import { listTasks } from './lists';
 import { pageOfParts } from './parts';
+
+/** Rows are sorted anew for each page, so the pages are large. */
+const TASKS_PER_READ = 500;
+const PARTS_PER_READ = 2500;
 
 const STATES: Record<TaskPart['state'], string> = {
   open: 'Open',
@@ -22,14 +26,14 @@ const yesOrNo = (value: boolean) => (value ? 'Yes' : 'No');
 
 export function exportView(scope: Scope, reply: FastifyReply, viewerId: string, view: ZonedView) {
   const statusOf = (task: Task) => (view.filter === 'assigned' ? viewerStatus(task) : task.status);
-  const columns: Record<string, (task: Task & { email?: string }) => string | null | undefined> = {
+  const columns: Record<string, (task: Task, email?: string) => string | null | undefined> = {
     Title: (task) => task.title,
     Status: (task) => STATES[statusOf(task)],
     Priority: (task) => task.priority,
     Due: (task) => task.dueDate ?? localTime(task.dueAt, view.timeZone),
     Overdue: (task) => yesOrNo(isUnfinished(statusOf(task)) && !!task.dueAt && Date.parse(task.dueAt) < scope.now()),
     Assignee: (task) => task.assignee?.name,
-    'Assignee e-mail': (task) => task.email,
+    'Assignee e-mail': (_, email) => email,
     Group: (task) => task.groupName,
     Progress: ({ progress }) => progress && `${progress.done} of ${progress.total}`,
     'Created by': (task) => task.creator.name,
@@ -41,24 +45,19 @@ export function exportView(scope: Scope, reply: FastifyReply, viewerId: string, 
   };
 
   async function pageWithEmails(cursor?: string) {
-    const { items, next } = await listTasks(scope, viewerId, { ...view, cursor, limit: MAX_PAGE_SIZE });
+    const { items, next } = await listTasks(scope, viewerId, { ...view, cursor, limit: TASKS_PER_READ });
     const people = await inBatches(
       items.flatMap((task) => task.assigneeUserId ?? []),
       (ids) => scope.db.selectFrom('users').select(['id', 'email']).where('id', 'in', ids).execute(),
     );
     const emails = new Map<string | null, string>(people.map(({ id, email }) => [id, email]));
     return {
-      items: items.map((task) =>
-        Object.values(columns).map((cell) => cell({ ...task, email: emails.get(task.assigneeUserId) })),
-      ),
+      items: items.map((task) => Object.values(columns).map((cell) => cell(task, emails.get(task.assigneeUserId)))),
       next,
     };
   }
   return csvDownload(reply, 'tasks.csv', Object.keys(columns), eachItem(pageWithEmails));
 }
-
-/** Parts are sorted anew for each page, so the pages are large. */
-const PARTS_PER_READ = 2500;
 
 export function exportParts(
   scope: Scope,

@@ -97,7 +97,7 @@ test('the calendar feed shows due tasks until it is revoked or its owner is disa
 });
 
 test("a leaver's claimed tasks return to the group, and the tasks of an emptied group go to their creator", async () => {
-  const { maya, ana, wei, sam, group } = await depot();
+  const { server, maya, ana, wei, sam, group } = await depot();
   const params = await create(maya, 'Claimed', { assigneeGroupId: group.id });
   await ana.call(taskRoutes.claim, { params });
   await finish(ana, params, 'inProgress');
@@ -111,6 +111,11 @@ test("a leaver's claimed tasks return to the group, and the tasks of an emptied 
     await person.call(chatRoutes.removeMember, { params: { id: pair.id, userId: person.id } });
   expect(await titles(maya, { filter: 'created', personId: 'departed' })).toEqual(['Deserted']);
   expect(await notices(maya, /1 task needs a new assignee/)).toHaveLength(1);
+
+  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: maya.id } });
+  await disable(await server.admin('Ida Admin'), wei);
+  expect((await titles(maya, { filter: 'created', personId: 'departed' })).sort()).toEqual(['Claimed', 'Deserted']);
+  expect(await notices(maya, /1 task needs a new assignee/)).toHaveLength(2);
 });
 
 test('when someone is disabled no task is stranded, repeats included', async () => {

@@ -5,7 +5,7 @@ import { realServer } from './support/realServer';
 
 const server = realServer();
 
-test('a lead ticks a task, undoes it, sees who has not done one, and opens the tasks behind a figure', async () => {
+test('a lead ticks a task, undoes it, changes several, sees who has not done one, and opens the tasks behind a figure', async () => {
   const [lead, ana] = [await server.person('Tomas Lind'), await server.person('Ana Ribeiro')];
   const group = await lead.call(chatRoutes.create, {
     body: { kind: 'group', name: 'North Depot', memberIds: [ana.id] },
@@ -24,6 +24,14 @@ test('a lead ticks a task, undoes it, sees who has not done one, and opens the t
   await expectStatus('done');
   await press('Undo');
   await expectStatus('open');
+
+  await press('More for this list');
+  await press('Select tasks', 'menuitem');
+  await press('Select all');
+  await press('Status');
+  await press('In progress', 'menuitem');
+  await see('2 tasks changed');
+  await expectStatus('inProgress');
 
   await press(/^Refresher,/);
   await see('Ana Ribeiro');

@@ -54,8 +54,8 @@ export function ListToolbar({
   const download = useAction(exportView);
   const close = () => setSheet(undefined);
   return (
-    <View className="flex-row flex-wrap items-center pl-4 pr-2">
-      <View className="grow flex-row gap-2">
+    <View className="flex-row flex-wrap items-center pl-4 pr-1">
+      <View className="grow flex-row gap-1.5">
         <Chip label="To do" selected={!showsFinished(view)} onPress={() => changeView({ status: undefined })} />
         <Chip label="Done" selected={view.status === 'done'} onPress={() => changeView({ status: 'done' })} />
       </View>

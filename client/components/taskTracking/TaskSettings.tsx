@@ -84,7 +84,7 @@ function CalendarFeed({ feedUrl }: Preferences) {
         onChange={change.run}
       />
       {!!feedUrl && (
-        <View className="gap-2 pb-2">
+        <View className="gap-2">
           <Text selectable size="detail" className="web:break-all">
             {feedUrl}
           </Text>
@@ -111,7 +111,7 @@ export function TaskSettings() {
       <SectionLabel>Tasks</SectionLabel>
       <Loaded query={preferences}>
         {(data) => (
-          <Card className="py-2">
+          <Card>
             <DailySummary {...data} />
             <CalendarFeed {...data} />
           </Card>

@@ -20,20 +20,22 @@ export function WeeklyChart({ weeks, onOpen }: { weeks: TrackingFigures['weeks']
         <Text role="heading" aria-level={2} size="row" className="grow">
           Completed each week
         </Text>
-        {TIMINGS.map(({ timing, label, ground }) => (
-          <Touchable
-            key={timing}
-            onPress={() =>
-              onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', finishedFrom: weeks[0]!.from, timing })
-            }
-            className="min-h-11 min-w-11 flex-row items-center gap-1"
-          >
-            <View className={`h-2.5 w-2.5 ${ground}`} />
-            <Text size="detail" tone="muted">
-              {label}
-            </Text>
-          </Touchable>
-        ))}
+        <View className="flex-row gap-3">
+          {TIMINGS.map(({ timing, label, ground }) => (
+            <Touchable
+              key={timing}
+              onPress={() =>
+                onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', finishedFrom: weeks[0]!.from, timing })
+              }
+              className="min-h-11 min-w-11 flex-row items-center gap-1"
+            >
+              <View className={`h-2.5 w-2.5 ${ground}`} />
+              <Text size="detail" tone="muted">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
       </View>
       <View className="-mx-2 flex-row">
         {weeks.map(({ day, from, onTime, late }, at) => {

@@ -1,11 +1,13 @@
-import { trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
-import { cachedItems, editItems, forget, keyOf, queryClient, refetch } from '@/services/offline/cache';
+import { HOUR, trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
+import { cachedItems, editItems, forget, keyOf, refetch } from '@/services/offline/cache';
 import { onServerEvent } from '@/services/realtime/events';
 import { onTaskStored, registerTaskFinder } from '@/services/tasks/live';
 import { useSession } from '@/stores/session';
 import { fitsView, placed } from './viewRules';
 
 const REFETCH_WAIT_MS = 400;
+/** Long enough to allow for a device's clock. */
+const NEWCOMER_MS = HOUR;
 const COUNTED = [trackingRoutes.counts, trackingRoutes.month, trackingRoutes.figures, trackingRoutes.workloads];
 
 const waiting = new Set<string>();
@@ -17,7 +19,7 @@ function refetchSoon(route: Route, input: object = {}) {
   waiting.add(key);
   setTimeout(() => {
     waiting.delete(key);
-    void queryClient.invalidateQueries({ queryKey: keyOf(route, input) });
+    void refetch(route, input);
   }, REFETCH_WAIT_MS);
 }
 
@@ -43,9 +45,11 @@ onTaskStored(storeInLists);
 registerTaskFinder((id) => cachedItems(trackingRoutes.list).find((task) => task.id === id));
 
 onServerEvent('conversation:update', (chat) => {
-  if (!('removed' in chat)) return;
-  editItems(trackingRoutes.list, {}, (tasks) => tasks.filter((task) => task.assigneeGroupId !== chat.id));
-  [trackingRoutes.list, ...COUNTED].forEach((route) => void refetch(route));
+  const hasLeft = 'removed' in chat;
+  if (hasLeft) editItems(trackingRoutes.list, {}, (tasks) => tasks.filter((task) => task.assigneeGroupId !== chat.id));
+  // No event brings a newcomer the tasks that the group already had.
+  const hasJoined = !hasLeft && chat.kind === 'group' && Date.now() - Date.parse(chat.joinedAt) < NEWCOMER_MS;
+  if (hasLeft || hasJoined) [trackingRoutes.list, ...COUNTED].forEach((route) => refetchSoon(route));
 });
 
 onServerEvent('notification:new', (notification) => {

@@ -1,10 +1,22 @@
 import { startTransition, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
+import type { StreamRow } from '@/hooks/chat/useChatHistory';
 import type { ScrollerProps } from './MessageScroller';
 
-/** No message is lower than this, and the header and composer take at least `CHROME` of the window. */
-const LEAST_ROW_HEIGHT = 60;
-const CHROME = 120;
+/** Sizes in pixels, on the small side, so that a screenful errs towards too many rows. */
+const LEAST = { headerAndComposer: 120, dayRow: 34, messageRow: 60, line: 20, character: 6.5, besideText: 84 };
+
+/** How many of the last rows it takes to fill the window. */
+function countScreenful(rows: StreamRow[]): number {
+  const { width, height } = Dimensions.get('window');
+  let count = 0;
+  for (let room = height - LEAST.headerAndComposer; room > 0 && count < rows.length; count++) {
+    const { message } = rows.at(-1 - count)!;
+    const moreLines = Math.floor(((message?.body.length ?? 0) * LEAST.character) / (width - LEAST.besideText));
+    room -= message ? LEAST.messageRow + moreLines * LEAST.line : LEAST.dayRow;
+  }
+  return count;
+}
 
 /**
  * A reversed column scrolls from its end, so the browser itself starts there and holds still when rows are added above.
@@ -16,19 +28,18 @@ export function MessageScroller({ rows, renderRow, header, target, onNearStart, 
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scroller.current?.scrollTo({ top: 0 }) }), []);
 
   // One screenful is painted first, and the rest follows without holding it up.
-  const [screenful] = useState(() => Math.ceil((Dimensions.get('window').height - CHROME) / LEAST_ROW_HEIGHT));
   const [isFilled, setFilled] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setFilled(true)));
+    const frame = requestAnimationFrame(() => setTimeout(() => startTransition(() => setFilled(true))));
     return () => cancelAnimationFrame(frame);
   }, []);
-  const shown = isFilled || target ? rows : rows.slice(-screenful);
+  const shown = isFilled || target ? rows : rows.slice(-countScreenful(rows));
 
   useEffect(() => void targetRow.current?.scrollIntoView({ block: 'center' }), [target]);
 
   function report({ scrollTop, scrollHeight, clientHeight }: HTMLElement) {
     const fromEnd = -scrollTop;
-    onNearEnd(fromEnd < LEAST_ROW_HEIGHT);
+    onNearEnd(fromEnd < LEAST.messageRow);
     if (isFilled && scrollHeight - fromEnd < 2 * clientHeight) onNearStart();
   }
 

@@ -1,8 +1,20 @@
 import { chatRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { say } from '../server/tests/chat/support';
+import { createGroup } from '../server/tests/support/groups';
 import { depot, write } from './support/chat';
-import { BOTH_SIZES, checkpoint, field, goTo, press, see, seeNo, signedInPage, webServer } from './support/browser';
+import {
+  BOTH_SIZES,
+  checkpoint,
+  field,
+  goTo,
+  press,
+  see,
+  seeNo,
+  signedInPage,
+  text,
+  webServer,
+} from './support/browser';
 
 test.each(BOTH_SIZES)('acceptance 2: Message opens a direct chat, and the same one again (%s)', async (size) => {
   const server = await webServer();
@@ -94,6 +106,30 @@ test.each(BOTH_SIZES)(
     expect(await wei.all(chatRoutes.messages, { params: group })).toMatchObject([{ body: 'Bay 3 is clear' }]);
   },
 );
+
+test('the list keeps its place while a chat is open, and shows what arrived meanwhile', async () => {
+  const { server, ana, wei, group } = await depot();
+  for (let crew = 1; crew <= 30; crew++) await createGroup(ana, [wei], `Crew ${crew}`);
+  const page = await signedInPage(server, ana, 'phone');
+  await see(page, 'Crew 30');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 5000);
+  const topOf = async (name) => (await text(page, name).boundingBox()).y;
+  await expect.poll(() => topOf('North Depot'), { timeout: 20_000 }).toBeLessThan(740);
+  const before = await topOf('Crew 3');
+  await press(page, /^Crew 3 /);
+  await see(page, 'Write the first one below.');
+  await press(page, 'Back');
+  await expect.poll(() => topOf('Crew 3'), { timeout: 20_000 }).toBe(before);
+
+  await goTo(page, 'Tasks');
+  await say(await wei.connect(), group, 'Gate is open');
+  await expect.poll(() => page.title()).toBe('(1) Tasks · Muster');
+  await goTo(page, 'Chats');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -5000);
+  await see(page, 'Wei: Gate is open');
+});
 
 test('an admin creates a group, adds people by address, promotes one and leaves', async () => {
   const server = await webServer();

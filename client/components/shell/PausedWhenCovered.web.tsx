@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense, use, useEffect, useState, type ReactNode } from 'react';
 
-/** Long enough for the covering screen to have been drawn, and for this one to have learnt that it is covered. */
-const PAUSE_AFTER_MS = 200;
 const NEVER = new Promise<never>(() => {});
 
 const Gate = ({ isShut, children }: { isShut: boolean; children: ReactNode }) => (isShut ? use(NEVER) : children);
@@ -12,10 +10,8 @@ export function PausedWhenCovered({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   const [isPaused, setPaused] = useState(false);
   if (isFocused && isPaused) setPaused(false);
-  useEffect(() => {
-    const timer = isFocused ? undefined : setTimeout(() => setPaused(true), PAUSE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [isFocused]);
+  // After the screen has learnt that it is covered, and before a list finds that it has no size and loses its place.
+  useEffect(() => setPaused(!isFocused), [isFocused]);
   return (
     <Suspense>
       <Gate isShut={isPaused}>{children}</Gate>

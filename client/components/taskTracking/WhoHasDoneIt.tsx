@@ -3,7 +3,6 @@ import type { PartFilter, Task, TaskPart } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
-  Avatar,
   Button,
   Card,
   Chip,
@@ -28,6 +27,7 @@ import { zoned } from '@/services/taskTracking/viewStore';
 import { toast } from '@/services/toast';
 import { dayOf, formatMoment, formatClock } from '@/utils/dates';
 import { countOf } from '@/utils/text';
+import { PersonName } from './PersonName';
 
 const SHOWN_IN_CARD = 5;
 const STATES = {
@@ -61,10 +61,7 @@ function PartRow({ task, part: { person, state, completedAt }, now }: { task: Ta
     completedAt && (dayOf(completedAt) === dayOf(now) ? formatClock(completedAt) : formatMoment(completedAt, now));
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      <Avatar of={person} size={28} />
-      <Text numberOfLines={2} className="flex-1">
-        {person.name}
-      </Text>
+      <PersonName person={person} />
       <Text size="detail" tone={tone}>
         {[label, when].filter(Boolean).join(' ')}
       </Text>

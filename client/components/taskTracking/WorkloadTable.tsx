@@ -1,10 +1,11 @@
 import { trackingRoutes, type TaskView, type TrackingScope, type Workload } from '@muster/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Card, Icon, Loaded, Text, Touchable } from '@/components/ui';
+import { Button, Card, Icon, Loaded, Text, Touchable } from '@/components/ui';
 import { usePages } from '@/hooks/useAnswer';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { useWide } from '@/hooks/useWide';
+import { PersonName } from './PersonName';
 import { onTimeRate, type OpenTasks } from './wording';
 
 function Columns({
@@ -50,12 +51,10 @@ function WorkloadRow({
       </Touchable>
     );
   }
-  const who = (
+  const who = person ? <PersonName person={person} /> : (
     <>
-      {person ? <Avatar of={person} size={28} /> : <Icon name="people-outline" size={28} />}
-      <Text numberOfLines={2} className="shrink">
-        {name}
-      </Text>
+      <Icon name="people-outline" size={28} />
+      <Text className="shrink">{name}</Text>
     </>
   );
   const bar = wide && (

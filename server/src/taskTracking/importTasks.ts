@@ -1,6 +1,7 @@
 import { MAX_IMPORTED_TASKS, messagesByField, taskFieldsSchema } from '@muster/contract';
 import type { DateOrder, RouteRequest, TaskFields, TaskImport, TaskPriority, trackingRoutes } from '@muster/contract';
 import { v5 as derivedId, NIL } from 'uuid';
+import { addressIn, wordOf } from '../directory';
 import { batchesOf, inBatches, inTurns, newId, readSheet, Refusal } from '../platform';
 import type { Actor, Context, SheetRow } from '../platform';
 import { createTask } from '../tasks';
@@ -10,6 +11,7 @@ const SAMPLE_SIZE = 10;
 const TASKS_PER_COMMIT = 25;
 /** Longer text in a date or a priority is certainly a mistake, and is not worth parsing or repeating. */
 const MAX_VALUE_LENGTH = 80;
+const MAX_ADDRESS_LENGTH = 400;
 
 const COLUMNS = {
   title: ['title', 'tasktitle', 'taskname', 'task', 'subject', 'summary', 'name'],
@@ -30,12 +32,7 @@ const PRIORITIES = new Map<string, TaskPriority>([
 /** Undoes the apostrophe with which an export keeps a cell from running as a formula. */
 const unescaped = (text = '') => text.replace(/^'(?=[=+\-@])/, '');
 const brief = (text = '') => text.slice(0, MAX_VALUE_LENGTH);
-/** Also reads `Ana Ribeiro <ana@example.com>` and `mailto:` links. */
-const emailIn = (text = '') =>
-  text
-    .slice(0, 400)
-    .toLowerCase()
-    .replace(/^[^<]*<|^mailto:|>$/g, '');
+const emailIn = (text = '') => addressIn(text.slice(0, MAX_ADDRESS_LENGTH)).toLowerCase();
 
 function stepsIn(text: string) {
   return text
@@ -54,7 +51,7 @@ function readRow(
   if (!assigneeUserId) return `Nobody active has the e-mail address “${brief(cells.assignee)}”.`;
   const due = cells.due ? readDue(brief(cells.due), order, timeZone) : {};
   if (!due) return `“${brief(cells.due)}” is not a date. Write it like 2030-01-31 or 31 Jan 2030 17:00.`;
-  const priority = PRIORITIES.get(brief(cells.priority).toLowerCase());
+  const priority = PRIORITIES.get(wordOf(brief(cells.priority)));
   if (!priority) return `“${brief(cells.priority)}” is not a priority. Use low, normal or high.`;
   const { data, error } = taskFieldsSchema.safeParse({
     title: unescaped(cells.title).replace(/\s+/g, ' '),

@@ -13,7 +13,7 @@ test('a file is previewed, then loaded once, and each bad line is named', async 
     'Week 2;;;;',
     '',
     'TASK NAME;Assigned to;Due date;Priority;Checklist',
-    `Order\u00a0gloves;Ana Ribeiro <${ana.email.toUpperCase()}>;14.01.2030 17:00;HIGH;"Count;Call the supplier"`,
+    `Order\u00a0gloves;Ana Ribeiro <${ana.email.toUpperCase()}>;14.01.2030 17:00;ＨＩＧＨ.;"Count;Call the supplier"`,
     ';;;;',
     'Sweep;;02.03.2030;;',
     'Nobody;gone@example.test;;;',

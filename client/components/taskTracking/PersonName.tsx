@@ -1,0 +1,19 @@
+import type { PersonRef } from '@muster/contract';
+import { View } from 'react-native';
+import { ExternalBadge } from '@/components/directory/PersonRow';
+import { Avatar, Text } from '@/components/ui';
+
+/** The first cell of a row about one person. */
+export function PersonName({ person }: { person: PersonRef }) {
+  return (
+    <>
+      <Avatar of={person} size={28} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1">
+        <Text numberOfLines={2} className="shrink">
+          {person.name}
+        </Text>
+        <ExternalBadge person={person} />
+      </View>
+    </>
+  );
+}

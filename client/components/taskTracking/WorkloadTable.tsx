@@ -51,7 +51,9 @@ function WorkloadRow({
       </Touchable>
     );
   }
-  const who = person ? <PersonName person={person} /> : (
+  const who = person ? (
+    <PersonName person={person} />
+  ) : (
     <>
       <Icon name="people-outline" size={28} />
       <Text className="shrink">{name}</Text>

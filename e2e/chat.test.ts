@@ -31,6 +31,7 @@ test.each(BOTH_SIZES)('acceptance 2: Message opens a direct chat, and the same o
   const person = page.url();
   await press(page, 'Message');
   await field(page, /^Message/).waitFor();
+  await page.waitForURL(/\/app\/chats\/[\w-]+$/);
   const chat = page.url();
   await page.goto(person);
   await press(page, 'Message');

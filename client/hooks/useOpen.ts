@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { usePath } from '@/stores/path';
 import { useWide } from './useWide';
 
+const currentSegments = () => usePath.getState().path.split('/').slice(1);
+const isInThisTab = (path: string) => path.startsWith(`/${currentSegments()[0]}/`);
+
 /** Opens a path with its tab's list beneath it, so that Back leads somewhere even after a deep link. */
-export const openPath = (path: string) => router.navigate(path, { withAnchor: true });
+export const openPath = (path: string) => router.navigate(path, { withAnchor: !isInThisTab(path) });
 
 function replaceDetail(path: string) {
-  const [, section, detail] = usePath.getState().path.split('/');
-  if (detail && path.startsWith(`/${section}/`)) router.replace(path);
+  if (currentSegments().length > 1 && isInThisTab(path)) router.replace(path);
   else openPath(path);
 }
 

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { useUnreadChatCount } from '@/hooks/chat/useUnreadChatCount';
@@ -12,6 +12,12 @@ const PRODUCT = 'Muster';
 export function PathFollower() {
   const path = usePathname();
   useLayoutEffect(() => usePath.setState({ path }), [path]);
+
+  // `withAnchor` leaves this behind in the address, which people copy.
+  const { initial } = useGlobalSearchParams();
+  useEffect(() => {
+    if (initial !== undefined && Platform.OS === 'web') router.setParams({ initial: undefined });
+  }, [initial, path]);
 
   const unread = useUnreadChatCount();
   const place = useDestinations().find(({ name }) => name === path.split('/')[1])?.label;

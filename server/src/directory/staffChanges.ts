@@ -1,5 +1,5 @@
 import { recordAudit } from '../audit';
-import { inBatches, type Scope, type Tx } from '../platform';
+import { inBatches, precompile, type Scope, type Tx } from '../platform';
 import { createPeople, updatePeople, type NewPerson, type PersonChanges } from './actions';
 import { holdsRole } from './queries';
 import type { UserRow } from './tables';
@@ -35,10 +35,16 @@ export function batchesOfChanges(changes: StaffChange[], maxWeight = BATCH_WEIGH
   return batches;
 }
 
-export const peopleBy = ({ db }: Scope, column: 'id' | 'email' | 'employeeId', values: (string | null | undefined)[]) =>
+const VALUES_PER_QUERY = 512;
+const findBy = (column: 'id' | 'email' | 'employeeId') =>
+  precompile((db, { values }: { values: string[] }) => db.selectFrom('users').selectAll().where(column, 'in', values));
+const FINDERS = { id: findBy('id'), email: findBy('email'), employeeId: findBy('employeeId') };
+
+export const peopleBy = ({ db }: Scope, column: keyof typeof FINDERS, wanted: (string | null | undefined)[]) =>
   inBatches(
-    values.filter((value): value is string => !!value),
-    (batch) => db.selectFrom('users').selectAll().where(column, 'in', batch).execute(),
+    wanted.filter((value): value is string => !!value),
+    (values) => FINDERS[column](db, { values }),
+    VALUES_PER_QUERY,
   );
 
 /** Who must stay active although a list would disable them: the acting admin, and the admins if none would be left. */

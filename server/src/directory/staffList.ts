@@ -42,6 +42,7 @@ const lineFields = profileFields
 
 /** A keyword without its case, spaces or a closing full stop. */
 export const wordOf = (cell: string) =>
+  cell &&
   cell
     .normalize('NFKC')
     .toLowerCase()
@@ -112,7 +113,7 @@ export async function readStaffList(bytes: Buffer, chosen?: ColumnChoices) {
   /** Everyone whom a line names, good or not: a mistake on someone's line does not make them absent. */
   const mentioned = new Set<string>();
   const unsplitLines = problems.map(({ line }) => line);
-  for await (const batch of inTurns(rows)) {
+  for await (const batch of inTurns(rows, 1000)) {
     for (const { line, cells } of batch) {
       mentioned.add(addressIn(cells.email!).toLowerCase());
       if (cells.employeeId) mentioned.add(cells.employeeId);

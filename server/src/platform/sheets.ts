@@ -10,6 +10,8 @@ export { inTurns };
 const MAX_BYTES_READ_HERE = 16 * 1024;
 const MAX_READERS = 4;
 const READER_MEMORY_MB = 1024;
+/** Most of what a reader makes lives to its end, so collecting garbage often is wasted work. */
+const READER_NURSERY_MB = 192;
 const READER_TIME_MS = 60_000;
 
 /** For each field, the headings that mean it, best first, in lower case and without spaces, accents or punctuation. */
@@ -45,7 +47,10 @@ export type ReaderAnswer =
   (Omit<Sheet, 'rows'> & { pieces: string[] }) | { refusal: Pick<Refusal, 'status' | 'code' | 'message' | 'extra'> };
 
 function startReader(workerData: SheetRequest & { bytes: Uint8Array }) {
-  const options = { workerData, resourceLimits: { maxOldGenerationSizeMb: READER_MEMORY_MB } };
+  const options = {
+    workerData,
+    resourceLimits: { maxOldGenerationSizeMb: READER_MEMORY_MB, maxYoungGenerationSizeMb: READER_NURSERY_MB },
+  };
   if (!import.meta.url.endsWith('.ts')) return new Worker(new URL('./sheets.worker.js', import.meta.url), options);
   // Run from source, a worker does not inherit the TypeScript loader.
   const source = JSON.stringify(new URL('./sheets.worker.ts', import.meta.url));

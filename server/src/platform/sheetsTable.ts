@@ -15,12 +15,10 @@ const plainHeading = (heading: string) =>
     .replace(/\[.*|\(.*?\)|[^\p{L}\p{N}]/gu, '');
 
 /** Undoes what programs add so that Excel shows a value as text: `="007"` and `'+44`. */
-const plainCell = (cell = '') =>
-  cell
-    .replace(/[\u200b\ufeff]/g, '')
-    .trim()
-    .replace(/^="(.*)"$/, '$1')
-    .replace(/^'(?=[=+\-@])/, '');
+function plainCell(cell = '') {
+  const text = cell.replace(/[\u200b\ufeff]/g, '').trim();
+  return text[0] === '=' || text[0] === "'" ? text.replace(/^="(.*)"$/, '$1').replace(/^'(?=[=+\-@])/, '') : text;
+}
 
 const isFilled = (cell: string) => cell.trim() !== '';
 /** A table copied from a chat or a wiki comes between two of these. */
@@ -79,7 +77,8 @@ export async function readTable(bytes: Buffer, request: SheetRequest): Promise<S
 
   const places = Object.entries(layout.columns).flatMap(([field, at]) => (at === null ? [] : [{ field, at }]));
   const namesField = (cells: string[], { field, at }: (typeof places)[number]) =>
-    cells[at] === header.cells[at] || columns[field]!.includes(plainHeading(cells[at] ?? ''));
+    cells[at] === header.cells[at] ||
+    (!cells[at]?.includes('@') && columns[field]!.includes(plainHeading(cells[at] ?? '')));
   /** Some HR systems write a second header, and reports repeat theirs on every page. */
   const isHeader = (cells: string[]) =>
     namesField(cells, { field: key.field, at: layout.columns[key.field]! }) &&

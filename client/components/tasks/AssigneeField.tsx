@@ -8,6 +8,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
 import { countOf } from '@/utils/text';
+import { personLabel } from './wording';
 
 const RECENT_SHOWN = 8;
 
@@ -56,7 +57,7 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
               .read()
               ?.slice(0, RECENT_SHOWN)
               .map((person) => (
-                <Chip key={person.id} icon="history" label={person.name} onPress={() => choose({ person })} />
+                <Chip key={person.id} icon="history" label={personLabel(person)} onPress={() => choose({ person })} />
               ))}
           </View>
         </PeopleSearch>
@@ -80,7 +81,7 @@ function MemberChoices({ groupId, onChoose }: { groupId: string; onChoose(person
         empty={{ icon: 'person-search', title: 'No member matches', message: 'Try the start of a name.' }}
         renderItem={({ item: { person } }) => (
           <Row
-            title={person.name}
+            title={personLabel(person)}
             subtitle={person.title}
             leading={<Avatar of={person} />}
             onPress={() => onChoose(personRefOf(person))}
@@ -105,13 +106,14 @@ interface Props {
 
 export function AssigneeField({ value: { person, group }, onChange, withinGroup }: Props) {
   const [picking, setPicking] = useState<'assignee' | 'member'>();
+  const chosen = person && personLabel(person);
   const close = () => setPicking(undefined);
   return (
     <>
       {!withinGroup && (
         <PickerField
           label="Assign to"
-          value={group?.name ?? person?.name}
+          value={group?.name ?? chosen}
           placeholder="Me"
           onPress={() => setPicking('assignee')}
           onClear={() => onChange({})}
@@ -130,7 +132,7 @@ export function AssigneeField({ value: { person, group }, onChange, withinGroup 
       {group?.mode === 'anyone' && (
         <PickerField
           label="Give to"
-          value={person?.name}
+          value={chosen}
           placeholder="Whoever claims it"
           onPress={() => setPicking('member')}
           onClear={() => onChange({ group })}

@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/hooks/useOpen';
 import { StatusButtons } from './StatusButtons';
 import { isLateForViewer } from './TaskFacts';
-import { dueLabel, progressLabel, STATUS_LABELS } from './wording';
+import { dueLabel, personLabel, progressLabel, STATUS_LABELS } from './wording';
 
 const FRAME = 'mt-1 w-80 max-w-full gap-2 rounded-xl border border-hairline bg-base p-3';
 
@@ -50,7 +50,7 @@ export function TaskChatCard({ taskId }: { taskId: string }) {
           )}
           <Tag label={STATUS_LABELS[status]} />
           <Text size="detail" tone="muted">
-            {progress ? progressLabel(progress) : (task.assignee?.name ?? 'Unclaimed')}
+            {progress ? progressLabel(progress) : task.assignee ? personLabel(task.assignee) : 'Unclaimed'}
           </Text>
         </View>
       </Touchable>

@@ -5,7 +5,7 @@ import { useNow } from '@/hooks/useNow';
 import { draftOf } from '@/services/tasks/draft';
 import { formatMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
-import { assigneeLabel, dueLabel, PRIORITY_LABELS, repeatLabel, STATUS_LABELS } from './wording';
+import { assigneeLabel, dueLabel, personLabel, PRIORITY_LABELS, repeatLabel, STATUS_LABELS } from './wording';
 
 function Fact({ icon, label, value, tone }: { icon: IconName; label: string; value: string; tone?: Tone }) {
   return (
@@ -43,7 +43,7 @@ export function TaskFacts({ task }: { task: Task }) {
       {task.priority !== 'normal' && (
         <Fact icon="outlined-flag" label="Priority" value={PRIORITY_LABELS[task.priority]} />
       )}
-      <Fact icon="person-outline" label="From" value={task.creator.name} />
+      <Fact icon="person-outline" label="From" value={personLabel(task.creator)} />
       {(!myStatus || !isUnfinished(status)) && (
         <Fact
           icon="timelapse"

@@ -11,6 +11,7 @@ import { BLANK_DRAFT, draftOf, handedDraft } from '@/services/tasks/draft';
 import { storeTask } from '@/services/tasks/taskCache';
 import { toast } from '@/services/toast';
 import { addDays, dayOf, formatMoment, localMoment } from '@/utils/dates';
+import { closeUnlessDirty } from './closeUnlessDirty';
 import { TemplateSheet } from './Templates';
 
 function HandBackSheet({ task, onClose }: { task: Task; onClose(): void }) {
@@ -25,7 +26,7 @@ function HandBackSheet({ task, onClose }: { task: Task; onClose(): void }) {
     },
   });
   return (
-    <Sheet title="Hand this task back" onClose={onClose}>
+    <Sheet title="Hand this task back" onClose={closeUnlessDirty(form, onClose)}>
       <Text tone="muted">It returns to {task.groupName ?? task.creator.name}, with your reason.</Text>
       <TextField multiline autoFocus label="Reason" {...form.field('reason')} />
       <Notice text={form.problem} />

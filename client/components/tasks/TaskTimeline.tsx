@@ -1,6 +1,7 @@
 import { MAX_COMMENT_LENGTH, taskRoutes, type Task, type TimelineEntry } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { ExternalBadge } from '@/components/directory/PersonRow';
 import { contentOf, EMPTY_DRAFT, MentionComposer, RichText, useMentionDraft } from '@/components/mentions';
 import { Avatar, Button, Chip, Icon, Notice, SectionLabel, Text } from '@/components/ui';
 import { usePages } from '@/hooks/useAnswer';
@@ -18,6 +19,7 @@ function CommentRow({ entry: { actor, body, mentioned }, when }: { entry: Timeli
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text weight="medium">{actor!.name}</Text>
+          <ExternalBadge person={actor!} />
           <Text size="detail" tone="muted">
             {when}
           </Text>

@@ -14,6 +14,7 @@ import { toast } from '@/services/toast';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf, joinDetails } from '@/utils/text';
 import { GroupChoices } from './AssigneeField';
+import { closeUnlessDirty } from './closeUnlessDirty';
 import { ChecklistField, PriorityField } from './ContentFields';
 
 type Content = Pick<TaskDraft, 'title' | 'description' | 'priority' | 'checklist'>;
@@ -52,7 +53,7 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
     finish('Template deleted');
   });
   return (
-    <Sheet title={stored ? 'Edit template' : 'Save as a template'} onClose={onClose}>
+    <Sheet title={stored ? 'Edit template' : 'Save as a template'} onClose={closeUnlessDirty(form, onClose)}>
       <TextField label="Template title" {...form.field('title')} />
       <PickerField
         label="Share with"

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '@muster/contract';
-import type { FieldChange, Repeat, Task, TaskPriority, TaskStatus } from '@muster/contract';
+import type { FieldChange, PersonRef, Repeat, Task, TaskPriority, TaskStatus } from '@muster/contract';
 import type { Assignee } from '@/services/tasks/draft';
 import { addDays, formatDate, formatDay, formatMoment, localMoment } from '@/utils/dates';
 import { countOf } from '@/utils/text';
@@ -17,9 +17,11 @@ export function dueLabel({ dueAt, dueDate }: Pick<Task, 'dueAt' | 'dueDate'>, no
   return dueDate ? formatDay(dueDate, now) : dueAt && formatMoment(dueAt, now);
 }
 
+export const personLabel = ({ name, isExternal }: PersonRef) => (isExternal ? `${name} (External)` : name);
+
 export function assigneeLabel({ person, group }: Assignee): string {
-  if (!group) return person?.name ?? 'Me';
-  if (person) return `${person.name} (${group.name})`;
+  if (!group) return person ? personLabel(person) : 'Me';
+  if (person) return `${personLabel(person)} (${group.name})`;
   return `${group.mode === 'everyone' ? 'Everyone' : 'Anyone'} in ${group.name}`;
 }
 

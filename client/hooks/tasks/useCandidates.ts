@@ -33,7 +33,7 @@ export function useCandidates(isUrgent: boolean, name = '') {
     ...people
       .filter((person) => hasSecond(person.name))
       .map((person) => ({
-        label: joinDetails(person.name, person.department),
+        label: joinDetails(person.name, person.isExternal && 'External', person.department),
         assignee: { person: personRefOf(person) },
       })),
   ];

@@ -1,5 +1,6 @@
 import { announcementRoutes, type Announcement } from '@muster/contract';
 import { View } from 'react-native';
+import { Byline } from '@/components/directory/Byline';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { IconButton, PagedList, Screen, Text, Touchable } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
@@ -7,8 +8,6 @@ import { usePages } from '@/hooks/useAnswer';
 import { useHasRole } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
-import { formatRecent } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 import { AlertLabel } from './AlertLabel';
 
 function FeedCard({ announcement }: { announcement: Announcement }) {
@@ -27,9 +26,7 @@ function FeedCard({ announcement }: { announcement: Announcement }) {
         {isAlert && <AlertLabel />}
         <Text size="row">{title}</Text>
         <Text numberOfLines={3}>{body}</Text>
-        <Text size="detail" tone="muted" numberOfLines={1}>
-          {joinDetails(formatRecent(publishedAt, now), author.name)}
-        </Text>
+        <Byline of={{ author, createdAt: publishedAt }} now={now} />
       </Touchable>
     </View>
   );

@@ -1,6 +1,7 @@
 import { announcementRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
+import { ExternalBadge } from '@/components/directory/PersonRow';
 import { RichText } from '@/components/mentions';
 import { Avatar, Loaded, PageHeader, Screen, ScrollBody, Text } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
@@ -30,7 +31,12 @@ export function AnnouncementPage() {
             <View className="flex-row gap-3">
               <Avatar of={author} size={40} />
               <View className="flex-1">
-                <Text weight="medium">{author.name}</Text>
+                <View className="flex-row flex-wrap items-center gap-x-2">
+                  <Text weight="medium" className="shrink">
+                    {author.name}
+                  </Text>
+                  <ExternalBadge person={author} />
+                </View>
                 <Text size="detail" tone="muted">
                   {joinDetails(formatMoment(publishedAt, now), `To ${audience.join(', ') || 'everyone'}`)}
                 </Text>

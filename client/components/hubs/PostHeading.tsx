@@ -7,7 +7,7 @@ import { api } from '@/services/api';
 import { dropPost, storePost } from '@/services/hubs/live';
 import { askToConfirm } from '@/stores/prompts';
 import { joinDetails } from '@/utils/text';
-import { Byline } from './Byline';
+import { Byline } from '@/components/directory/Byline';
 import { POST_TYPE_LABELS } from './wording';
 
 /** Who posted and when, with the menu for pinning and removing. */

@@ -21,7 +21,7 @@ import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
-import { Byline } from './Byline';
+import { Byline } from '@/components/directory/Byline';
 import { PostHeading } from './PostHeading';
 import { ReplyComposer } from './ReplyComposer';
 import { Survey } from './Survey';

@@ -1,8 +1,8 @@
 import type { PersonRef } from '@muster/contract';
 import { View } from 'react-native';
-import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Text } from '@/components/ui';
 import { formatRecent } from '@/utils/dates';
+import { ExternalBadge } from './PersonRow';
 
 export function Byline({ of, now }: { of: { author: PersonRef; createdAt: string }; now: number }) {
   return (

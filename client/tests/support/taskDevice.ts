@@ -4,15 +4,15 @@ import { waitFor } from '@testing-library/react-native';
 const until = (isSo) => waitFor(() => expect(isSo()).toBe(true), { interval: 5 });
 
 /** A copy of the app's services, with a store, a cache and a socket of its own. */
-function loadServices() {
+function loadServices(adapter) {
   let services;
   jest.isolateModules(() => {
+    require('axios').defaults.adapter = adapter;
     require('@/services/tasks/live');
     services = Object.assign(
       { axios: require('axios'), QueryObserver: require('@tanstack/react-query').QueryObserver },
       ...[
         'services/api',
-        'services/api/request',
         'services/api/serverAddress',
         'services/offline/cache',
         'services/offline/outbox',
@@ -34,7 +34,7 @@ function loadServices() {
  * `answerLost` also take it offline, and `doubled` delivers the request twice.
  */
 export async function taskDevice(server, person) {
-  const app = loadServices();
+  const app = loadServices(overFailingNetwork);
   const entries = () => app.useOutbox.getState().entries;
   const fates = [];
   let disconnect;
@@ -45,15 +45,16 @@ export async function taskDevice(server, person) {
     disconnect = undefined;
   }
 
-  const deliver = app.axios.getAdapter('http');
-  app.http.defaults.adapter = async (config) => {
+  async function overFailingNetwork(config) {
+    const deliver = app.axios.getAdapter('http');
     const fate = config.method === 'get' ? undefined : fates.shift();
     if (disconnect && !fate) return deliver(config);
     if (fate === 'doubled') return (await Promise.all([deliver(config), deliver(config)]))[1];
     if (fate === 'answerLost') await deliver(config).catch(() => {});
     goOffline();
     throw new app.axios.AxiosError('Lost', 'ERR_NETWORK', config);
-  };
+  }
+
   app.chooseServer(server.url);
   await app.beginSession({ user: person, accessToken: person.accessToken });
 

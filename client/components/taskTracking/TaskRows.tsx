@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { STATUS_LABELS } from '@/components/tasks/wording';
 import { PagedList, SectionLabel, Text } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import type { Selection } from '@/hooks/taskTracking/useSelection';
 import type { ViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { openPath } from '@/hooks/useOpen';
@@ -75,6 +76,7 @@ export function TaskRows({ list, empty, selection, currentId, header, plain, onO
         empty={empty}
         ListHeaderComponent={header}
         onEndReachedThreshold={2}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={({ item }) =>

@@ -4,7 +4,6 @@ import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { STATUS_LABELS } from '@/components/tasks/wording';
 import { PagedList, SectionLabel, Text } from '@/components/ui';
-import { ListCell } from '@/components/ui/ListCell';
 import type { DragPoint } from '@/hooks/taskTracking/useSideDrag';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useWide } from '@/hooks/useWide';
@@ -31,7 +30,6 @@ function Column({ view, status, controls }: { view: TaskView; status: TaskStatus
       <PagedList
         query={query}
         items={tasks}
-        CellRendererComponent={ListCell}
         keyExtractor={(task) => task.id}
         empty={{ icon: STATUS_ICONS[status], title: 'No tasks', message: 'Drag a card here.' }}
         renderItem={({ item }) => <BoardCard task={item} status={status} now={now} controls={controls} />}

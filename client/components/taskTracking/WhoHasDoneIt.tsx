@@ -14,7 +14,6 @@ import {
   Sheet,
   Text,
 } from '@/components/ui';
-import { ListCell } from '@/components/ui/ListCell';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -106,7 +105,6 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
         query={parts}
         items={parts.items}
         tabIndex={0}
-        CellRendererComponent={ListCell}
         keyExtractor={(part) => part.id}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         empty={{ icon: 'person-search', title: 'Nobody here' }}

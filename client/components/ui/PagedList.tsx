@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { ListCell } from './ListCell';
 import { Loaded, Placeholder, Spinner, type Fetched, type PlaceholderProps } from './Placeholder';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -22,6 +23,7 @@ export function PagedList<Item>({ query, items, empty, ...list }: Props<Item>) {
         ) : (
           <FlashList
             data={items}
+            CellRendererComponent={ListCell}
             keyboardShouldPersistTaps="handled"
             // Holding the position would hide rows that arrive at the top.
             maintainVisibleContentPosition={{ disabled: true }}

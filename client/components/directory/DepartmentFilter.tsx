@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, Icon, Loaded, Placeholder, Row, SearchField, Sheet, Text } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import { useAnswer } from '@/hooks/useAnswer';
 
 interface Props {
@@ -21,6 +22,7 @@ function DepartmentList({ value, onChange }: Props) {
       <Loaded query={useAnswer(directoryRoutes.departments, {})}>
         {({ items }) => (
           <FlashList
+            CellRendererComponent={ListCell}
             data={items.filter(({ name }) => name.toLowerCase().includes(wanted))}
             keyExtractor={({ name }) => name}
             keyboardShouldPersistTaps="handled"

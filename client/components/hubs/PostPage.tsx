@@ -16,6 +16,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useAnswer, usePages } from '@/hooks/useAnswer';
 import { useNow } from '@/hooks/useNow';
@@ -53,6 +54,7 @@ function Discussion({ post }: { post: Post }) {
       <ColumnBody>
         <FlashList
           ref={list}
+          CellRendererComponent={ListCell}
           data={oldestFirst}
           keyExtractor={(reply) => reply.id}
           keyboardShouldPersistTaps="handled"

@@ -162,6 +162,7 @@ test('confirming takes the code too, and retires the tokens from before', async 
   expect((await ana.renew()).refreshToken).not.toBe(before.refreshToken);
   await ana.call(securityRoutes.changePassword, { body: { ...change, code: await codeFor(server, secret) } });
   await ana.call(securityRoutes.turnOffSecondFactor);
+  await server.advance(MINUTE);
   expect((await refresh(server, before.refreshToken)).status).toBe(401);
 });
 

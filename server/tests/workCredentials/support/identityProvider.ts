@@ -4,10 +4,9 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import Provider from 'oidc-provider';
 
-const newKey = (half) => ({
-  ...generateKeyPairSync('rsa', { modulusLength: 2048 })[half].export({ format: 'jwk' }),
-  kid: 'one',
-});
+// Node 20 can deadlock when `export` is called on a key that it has just generated.
+const AS_JWK = { publicKeyEncoding: { format: 'jwk' }, privateKeyEncoding: { format: 'jwk' } };
+const newKey = (half) => ({ ...generateKeyPairSync('rsa', { modulusLength: 2048, ...AS_JWK })[half], kid: 'one' });
 const signingKey = newKey('privateKey');
 
 /** The library's own development pages load a font from the internet. */

@@ -1,19 +1,13 @@
-import { trackingRoutes, type Task, type TaskView } from '@muster/contract';
+import { foldText, trackingRoutes, type Task, type TaskView } from '@muster/contract';
 import { cachedItems } from '@/services/offline/cache';
 import { fitsView, orderOf } from './viewRules';
-
-const plain = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 /** What the lists on this device hold of a view, for one that cannot be fetched. */
 export function savedTasksIn({ q = '', ...view }: TaskView, viewerId: string, now: number): Task[] {
   const oldestFirst = cachedItems(trackingRoutes.list).sort((a, b) => a.version - b.version);
-  const words = plain(q).split(/\s+/);
+  const words = foldText(q).split(/\s+/);
   function hasWords({ title, description }: Task) {
-    const text = plain(`${title} ${description}`);
+    const text = foldText(`${title} ${description}`);
     return words.every((word) => text.includes(word));
   }
   return [...new Map(oldestFirst.map((task) => [task.id, task])).values()]

@@ -1,4 +1,4 @@
-import { isUnfinished, PRIORITY_RANKS, sortOf, viewerStatus } from '@muster/contract';
+import { isUnfinished, PRIORITY_RANKS, sortKeyOf, sortOf, viewerStatus } from '@muster/contract';
 import type { Task, TaskFilter, TaskSection, TaskView } from '@muster/contract';
 import { addDays, dayOf, localMoment } from '@/utils/dates';
 
@@ -84,8 +84,7 @@ const dueTime = ({ dueAt }: Task) => dueAt ?? 'never';
 const ORDERS: Record<ReturnType<typeof sortOf>, Order> = {
   due: by(dueTime),
   priority: by(({ priority }) => PRIORITY_RANKS[priority], dueTime),
-  // The databases lower only these letters.
-  title: by(({ title }) => title.replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase())),
+  title: by(({ title }) => sortKeyOf(title)),
   newest: reversed(by(({ createdAt }) => createdAt)),
   finished: reversed(by((task) => task.completedAt ?? task.updatedAt)),
 };

@@ -1,4 +1,5 @@
 import {
+  foldText,
   countUnread,
   type Chat,
   type chatRoutes,
@@ -7,7 +8,7 @@ import {
   type RouteRequest,
   type Topic,
 } from '@muster/contract';
-import { foldName, loadPersonRefs, matchesName, presentPerson } from '../directory';
+import { loadPersonRefs, matchesName, presentPerson } from '../directory';
 import { fetchPage, inBatches, isoTime, precompile, precompilePage } from '../platform';
 import type { Actor, Db, Feed, Scope } from '../platform';
 import {
@@ -135,7 +136,7 @@ export async function listConversations(scope: Scope, actor: Actor, query: ListQ
 async function idsMatching(scope: Scope, actor: Actor, typed: string): Promise<string[]> {
   const mine = await conversationsOf(scope.db, { userId: actor.id }).execute();
   const person = await loadPersonRefs(scope, mine.map(peerIdOf));
-  const matching = mine.filter((row) => foldName(row.name ?? person(peerIdOf(row)!).name).includes(foldName(typed)));
+  const matching = mine.filter((row) => foldText(row.name ?? person(peerIdOf(row)!).name).includes(foldText(typed)));
   // The empty id keeps `in (…)` valid when nothing matches.
   return ['', ...matching.map((row) => row.id)];
 }

@@ -21,7 +21,7 @@ export { countPeople, listDepartments } from './headCounts';
 export { describeEdits } from './importPreview';
 export { describeLatestImport } from './importQueue';
 export { importStaff } from './importStaff';
-export { afterPrefix, foldName, matchesName, sortKeyOf, wordsOf } from './nameSearch';
+export { afterPrefix, matchesName, wordsOf } from './nameSearch';
 export { holdsRole, loadPersonRefs, presentPerson, presentPersonRef, presentUser, rolesOf } from './queries';
 export { applyStaffChanges, batchesOfChanges } from './staffChanges';
 export { addressIn, wordOf } from './staffList';

@@ -1,38 +1,16 @@
+import { clipped, foldText, sortKeyOf } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ł: 'l',
-  ı: 'i',
-  ς: 'σ',
-};
 const SCRIPT_WITHOUT_SPACES =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 /** Keeps a row of the index within what PostgreSQL can store, since some characters fold into many. */
-const MAX_FOLDED_LENGTH = 120;
+const MAX_PART_LENGTH = 120;
 const MAX_PARTS_LENGTH = 360;
 
 /** Sorts after all text that starts with the prefix. */
 export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;
 
-export const foldName = (name: string) =>
-  /^[ -~]*$/.test(name)
-    ? name.toLowerCase()
-    : name
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
-        .replace(/[ßæœøđðþłıς]/g, (letter) => PLAIN_LETTERS[letter]!)
-        .normalize('NFC');
-
-export const wordsOf = (text: string) => foldName(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+export const wordsOf = (text: string) => foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 const tailsOf = (word: string) => [...word].map((_, at, characters) => characters.slice(at).join(''));
 
 /** "Seán O'Brien" gives sean, o, brien and obrien. A name without spaces can be entered at any character. */
@@ -45,11 +23,6 @@ function partsOfName(name: string): string[] {
   const unspaced = tailsOf(words.filter((word) => SCRIPT_WITHOUT_SPACES.test(word)).join(''));
   return [...new Set([...words, ...joined, ...unspaced])].filter(Boolean);
 }
-
-const clipped = (text: string, length: number) => (text.length > length ? [...text].slice(0, length).join('') : text);
-
-/** Orders text without regard to case or accents, and fits in an index. */
-export const sortKeyOf = (text: string) => clipped(foldName(text), MAX_FOLDED_LENGTH);
 
 /**
  * A bit for the first two letters of each word. A name lacks a word unless it has that word's bit, which is much quicker
@@ -65,7 +38,7 @@ export const searchColumns = (name: string) => ({
   sortName: sortKeyOf(name),
   nameParts: clipped(
     ` ${partsOfName(name)
-      .map((part) => clipped(part, MAX_FOLDED_LENGTH))
+      .map((part) => clipped(part, MAX_PART_LENGTH))
       .join(' ')}`,
     MAX_PARTS_LENGTH,
   ),

@@ -1,7 +1,7 @@
-import type { directoryRoutes, RouteRequest } from '@muster/contract';
+import { foldText, type directoryRoutes, type RouteRequest } from '@muster/contract';
 import type { Db, Scope } from '../platform';
 import { countPeople } from './headCounts';
-import { afterPrefix, foldName, startBitsOf, wordsOf } from './nameSearch';
+import { afterPrefix, startBitsOf, wordsOf } from './nameSearch';
 import { PERSON_COLUMNS, presentPerson } from './queries';
 import { bound, countStarting, pageOfPhrase, pageOfWord, type Phrase, type Prefix, type Slice } from './searchQueries';
 
@@ -24,7 +24,7 @@ async function findByWords(db: Db, words: string[], { q, department }: Search, s
   if (sizes.includes(0)) return { rows: [], total: 0 };
   const rarestFirst = words.toSorted((a, b) => sizes[words.indexOf(a)]! - sizes[words.indexOf(b)]!);
   const phrase: Phrase = Object.assign(prefixOf(rarestFirst[0]!, department), slice, {
-    name: foldName(q),
+    name: foldText(q),
     wordCount: words.length,
     startBits: startBitsOf(words),
   });

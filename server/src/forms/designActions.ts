@@ -1,5 +1,5 @@
-import { readSharing, type FormDesign } from '@muster/contract';
-import { loadPersonRefs, requireActivePeople, sortKeyOf } from '../directory';
+import { sortKeyOf, readSharing, type FormDesign } from '@muster/contract';
+import { loadPersonRefs, requireActivePeople } from '../directory';
 import { flag, forbidden, invalid, isRetry, newId, type Actor, type Tx } from '../platform';
 import { accessForm, audiencesIn } from './access';
 import type { FormRow, LoadedForm } from './tables';

@@ -1,4 +1,4 @@
-import { sortKeyOf } from '../directory';
+import { sortKeyOf } from '@muster/contract';
 import { isRetry, newId, type Actor, type Tx } from '../platform';
 import { accessHub } from './access';
 import type { HubRow } from './tables';

@@ -330,10 +330,12 @@ test('an edit outlasts a dropped connection, "Keep theirs" keeps the rest of it,
   await press(anas, 'Keep theirs');
   await expect.poll(() => read(maya, task)).toMatchObject({ description: 'The spares too', dueDate: '2099-04-01' });
 
+  await option(anas, 'Duplicate');
+  await attach(anas, 'torches.txt');
+  await control(anas, 'Create task').click({ trial: true });
   await anas.context().setOffline(true);
   await see(anas, /^Offline/);
   await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
-  await option(anas, 'Duplicate');
   await field(anas, 'Title').fill('Count torches');
   await press(anas, 'Create task');
   await press(anas, 'Mark done');
@@ -345,7 +347,9 @@ test('an edit outlasts a dropped connection, "Keep theirs" keeps the rest of it,
   await press(anas, 'Assign to: North Depot');
   await press(anas, 'Me');
   await press(anas, 'Create task');
-  await expect.poll(() => tasksOf(ana)).toMatchObject([{ title: 'Count torches', description: 'The spares too' }]);
+  await expect
+    .poll(() => tasksOf(ana))
+    .toMatchObject([{ title: 'Count torches', description: 'The spares too', attachments: [{ name: 'torches.txt' }] }]);
   await seeNo(anas, /not saved/);
 });
 

@@ -42,7 +42,7 @@ export function QuickAdd() {
   }, [submission, isWorking, problem, draft, open, type]);
 
   function continueInEditor() {
-    handedDraft.write(draft);
+    handedDraft.write({ draft });
     open(`/tasks/new?draft=${randomUUID()}`);
     type('');
   }

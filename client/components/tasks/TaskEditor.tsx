@@ -21,7 +21,8 @@ function wordsFrom(text: string): Partial<TaskDraft> {
 
 export function NewTask() {
   const opening = useLocalSearchParams<Opening>();
-  const { messageId, conversationId = '', assigneeUserId = '' } = opening;
+  const handed = opening.draft ? handedDraft.read() : undefined;
+  const { messageId = handed?.messageId, conversationId = '', assigneeUserId = '' } = opening;
   const person = useAnswer(directoryRoutes.person, { params: { id: assigneeUserId } }, { enabled: !!assigneeUserId });
   const fetched = useAnswer(
     chatRoutes.get,
@@ -33,7 +34,7 @@ export function NewTask() {
   const message = loaded ?? asked.data;
   const chat = fetched.data ?? cachedChat(conversationId);
   const group = chat?.kind === 'group' ? { id: chat.id, name: chatTitle(chat), mode: 'anyone' as const } : null;
-  const start = (opening.draft && handedDraft.read()) || {
+  const start = handed?.draft ?? {
     ...BLANK_DRAFT,
     ...wordsFrom(message ? message.body || excerptOf(message) : ''),
     assignee: { person: person.data, group },
@@ -43,7 +44,13 @@ export function NewTask() {
       {person.isLoading || asked.isLoading || (fetched.isLoading && !chat) ? (
         <Spinner />
       ) : (
-        <TaskForm key={JSON.stringify(opening)} start={start} messageId={messageId} isHandedOver={!!opening.draft} />
+        <TaskForm
+          key={JSON.stringify(opening)}
+          start={start}
+          attachments={handed?.attachments}
+          messageId={message?.id}
+          isHandedOver={!!opening.draft}
+        />
       )}
     </Screen>
   );

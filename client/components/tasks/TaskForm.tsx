@@ -13,6 +13,7 @@ import { goBack } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { queueEdit } from '@/services/tasks/changes';
 import { fieldsOf, firstDayOf, handedDraft, namesOf, queueNewTask, type TaskDraft } from '@/services/tasks/draft';
+import type { Belongings } from '@/services/tasks/pending';
 import { askToConfirm } from '@/stores/prompts';
 import { dayOf } from '@/utils/dates';
 import { AssigneeField } from './AssigneeField';
@@ -33,22 +34,20 @@ const LOSING_PARTS = {
   destructive: true,
 };
 
-interface Props {
+interface Props extends Belongings {
   start: TaskDraft;
   /** The task being edited. */
   task?: Task;
-  /** The chat message that a new task links back to. */
-  messageId?: string;
   /** The start holds text that was typed elsewhere, and that leaving would lose. */
   isHandedOver?: boolean;
 }
 
-export function TaskForm({ messageId, isHandedOver, ...props }: Props) {
+export function TaskForm({ attachments, messageId, isHandedOver, ...props }: Props) {
   // Changes that arrive while the form is open must not become its starting point, or they would be overwritten unseen.
   const [{ start, task }] = useState(props);
   const [scope, setScope] = useState<'task' | 'series'>('task');
   const today = dayOf(useNow());
-  const uploads = useUploads();
+  const uploads = useUploads(attachments);
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
   const form = useForm({
@@ -56,7 +55,7 @@ export function TaskForm({ messageId, isHandedOver, ...props }: Props) {
     schema: draftSchema,
     toInput: (draft) => fieldsOf(draft),
     async onSubmit(): Promise<string> {
-      if (!task) return queueNewTask(form.values, { fileIds: uploads.fileIds, messageId });
+      if (!task) return queueNewTask(form.values, { attachments: uploads.attachments, messageId });
       const fields = fieldsOf(form.values, start);
       const options = {
         scope,

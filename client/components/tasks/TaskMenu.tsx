@@ -61,7 +61,7 @@ export function TaskMenu({ task }: { task: Task }) {
     toast.done('It no longer repeats', { label: 'Undo', onPress: () => queueEdit(task, { repeat: task.repeat }) });
   }
   function duplicate() {
-    handedDraft.write({ ...draftOf(task), due: BLANK_DRAFT.due, repeat: null });
+    handedDraft.write({ draft: { ...draftOf(task), due: BLANK_DRAFT.due, repeat: null } });
     router.push(`/tasks/new?draft=${id}`);
   }
   return (

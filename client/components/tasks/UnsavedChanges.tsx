@@ -88,7 +88,8 @@ function Refusal({ entry }: { entry: Entry }) {
   const unsentTask = drawChanges(undefined, changes, me);
   const discard = () => together.forEach(discardEntry);
   function edit(task: Task) {
-    handedDraft.write(draftOf(task));
+    const { attachments, messageId } = changes.find((change) => change.type === 'create')!;
+    handedDraft.write({ draft: draftOf(task), attachments, messageId });
     open(`/tasks/new?draft=${task.id}`);
     discard();
   }

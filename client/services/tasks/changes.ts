@@ -34,8 +34,11 @@ async function request(change: TaskChange): Promise<Task | Removed | void> {
   const params = { id: change.taskId };
   const origin = { ...change.origin, sentAt: timeNow() };
   switch (change.type) {
-    case 'create':
-      return api(taskRoutes.create, { body: { ...change.fields, ...params, origin } });
+    case 'create': {
+      const { fields, attachments, messageId } = change;
+      const fileIds = attachments?.map(({ fileId }) => fileId);
+      return api(taskRoutes.create, { body: { ...fields, ...params, fileIds, messageId, origin } });
+    }
     case 'edit': {
       const { fields, baseVersion, baseChecklist, scope } = change;
       return api(taskRoutes.update, { params, body: { ...fields, baseVersion, baseChecklist, scope, origin } });

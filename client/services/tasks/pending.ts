@@ -9,7 +9,7 @@ import {
   MINUTE,
   MINUTES_PER_DAY,
 } from '@muster/contract';
-import type { ChangeOrigin, PersonRef, Step, Task, TaskFields, TaskStatus } from '@muster/contract';
+import type { Attachment, ChangeOrigin, PersonRef, Step, Task, TaskFields, TaskStatus } from '@muster/contract';
 import { addDays, deviceTimeZone, localMoment } from '@/utils/dates';
 
 export type Fields = Partial<Omit<TaskFields, 'checklist'>> & { checklist?: Step[] };
@@ -23,8 +23,15 @@ export interface EditOptions {
   scope?: 'task' | 'series';
 }
 
+/** What only a new task can be given. */
+export interface Belongings {
+  attachments?: Attachment[];
+  /** The chat message that it links back to. */
+  messageId?: string;
+}
+
 export type TaskAction =
-  | { type: 'create'; fields: Fields & { title: string; fileIds?: string[]; messageId?: string }; names: Names }
+  | ({ type: 'create'; fields: Fields & { title: string }; names: Names } & Belongings)
   | ({ type: 'edit'; fields: Fields; baseVersion: number } & EditOptions)
   | { type: 'status'; status: TaskStatus; scope: 'mine' | 'task'; baseVersion: number }
   | { type: 'tick'; itemId: string; done: boolean }

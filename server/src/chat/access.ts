@@ -62,8 +62,11 @@ const selectMessage = precompile((db, { userId, id }: { userId: string; id: stri
   visibleMessages({ db }, userId).where('messages.id', '=', id),
 );
 
-export const findMessage = async ({ db }: Scope, actor: Actor, id: string): Promise<SentMessage | undefined> =>
-  (await selectMessage(db, { userId: actor.id, id }))[0];
+export const findMessage = async (
+  { db }: Scope,
+  actor: Pick<Actor, 'id'>,
+  id: string,
+): Promise<SentMessage | undefined> => (await selectMessage(db, { userId: actor.id, id }))[0];
 
 /** A message is as visible as its chat. */
 export async function accessMessage(scope: Scope, actor: Actor, id: string): Promise<SentMessage> {

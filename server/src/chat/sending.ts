@@ -61,7 +61,12 @@ export function requireContent(body: string, fileCount: number): void {
   if (body === '' && fileCount === 0) throw invalid('Write something or attach a file.', 'body');
 }
 
-export async function sendMessage(tx: Tx, actor: Actor, draft: Draft, taskId: string | null = null): Promise<Message> {
+export async function sendMessage(
+  tx: Tx,
+  actor: Pick<Actor, 'id'>,
+  draft: Draft,
+  taskId: string | null = null,
+): Promise<Message> {
   const { conversationId, clientId, body, replyToId = null, fileIds = [] } = draft;
   const address = { senderId: actor.id, conversationId, topicId: draft.topicId ?? conversationId, clientId };
   await lockConversation(tx, conversationId);
@@ -122,7 +127,7 @@ export async function sendMessage(tx: Tx, actor: Actor, draft: Draft, taskId: st
 /** Shows a task's card in a group, once however often it is called. An archived or unknown topic gives way to General. */
 export async function postTaskMessage(
   tx: Tx,
-  actor: Actor,
+  senderId: string,
   { taskId, conversationId, topicId, body }: Pick<Draft, 'conversationId' | 'topicId' | 'body'> & { taskId: string },
 ): Promise<Message> {
   await lockConversation(tx, conversationId);
@@ -131,5 +136,10 @@ export async function postTaskMessage(
     .select('id')
     .where((topic) => topic.and({ id: topicId ?? conversationId, conversationId, archived: 0 }))
     .executeTakeFirst();
-  return sendMessage(tx, actor, { conversationId, topicId: openTopic?.id, body, clientId: `task:${taskId}` }, taskId);
+  return sendMessage(
+    tx,
+    { id: senderId },
+    { conversationId, topicId: openTopic?.id, body, clientId: `task:${taskId}` },
+    taskId,
+  );
 }

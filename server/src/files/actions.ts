@@ -48,7 +48,12 @@ export async function storeUpload(ctx: Context, actor: Actor, upload: { name: st
 }
 
 /** Gives the actor's loose uploads to a record. Files that the record already holds pass unchanged. */
-export async function attachFiles(tx: Tx, actor: Actor, holder: Holder, fileIds: string[]): Promise<Attachment[]> {
+export async function attachFiles(
+  tx: Tx,
+  actor: Pick<Actor, 'id'>,
+  holder: Holder,
+  fileIds: string[],
+): Promise<Attachment[]> {
   if (fileIds.length === 0) return [];
   const held = { holderType: holder.type, holderId: holder.id };
   const rows = await tx.db

@@ -1,7 +1,7 @@
 import { taskFieldsSchema, type BulkChange, type TaskStatus } from '@muster/contract';
 import { DateTime } from 'luxon';
 import { parseOrRefuse, Refusal, type Actor, type Context, type Tx } from '../platform';
-import { accessTask, NO_DUE, setStatus, updateTask, type TaskRow } from '../tasks';
+import { accessTask, NO_DUE, setStatus, updateTask, withDigest, type TaskRow } from '../tasks';
 
 type SeenTask = Awaited<ReturnType<typeof accessTask>>;
 
@@ -31,13 +31,15 @@ async function changeOne(tx: Tx, actor: Actor, id: string, change: BulkChange) {
 /** Each task has a transaction of its own, so that one refusal leaves the others changed. */
 export async function changeMany(ctx: Context, actor: Actor, ids: string[], change: BulkChange) {
   const refused: { id: string; message: string }[] = [];
-  for (const id of new Set(ids)) {
-    try {
-      await ctx.write((tx) => changeOne(tx, actor, id, change));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      refused.push({ id, message: error.message });
+  await withDigest(ctx, async (write) => {
+    for (const id of new Set(ids)) {
+      try {
+        await write((tx) => changeOne(tx, actor, id, change));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        refused.push({ id, message: error.message });
+      }
     }
-  }
+  });
   return { refused };
 }

@@ -4,7 +4,7 @@ import { v5 as derivedId, NIL } from 'uuid';
 import { addressIn, wordOf } from '../directory';
 import { batchesOf, inBatches, inTurns, newId, readSheet, Refusal } from '../platform';
 import type { Actor, Context, SheetRow } from '../platform';
-import { createTask } from '../tasks';
+import { createTask, withDigest } from '../tasks';
 import { dateOrderOf, readDue } from './importDates';
 
 const SAMPLE_SIZE = 10;
@@ -107,16 +107,19 @@ export async function importTasks(
   }
 
   let created = tasks.length;
-  async function create({ line, fields }: (typeof tasks)[number]) {
+  async function create(write: Context['write'], { line, fields }: (typeof tasks)[number]) {
     try {
-      await ctx.write((tx) => createTask(tx, actor, { ...fields, id: derivedId(`${actor.id} ${id} ${line}`, NIL) }));
+      await write((tx) => createTask(tx, actor, { ...fields, id: derivedId(`${actor.id} ${id} ${line}`, NIL) }));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       created--;
       problems.push({ line, message: error.message });
     }
   }
-  if (!dryRun) for (const batch of batchesOf(tasks, TASKS_PER_COMMIT)) await Promise.all(batch.map(create));
+  await withDigest(ctx, async (write) => {
+    for (const batch of batchesOf(dryRun ? [] : tasks, TASKS_PER_COMMIT))
+      await Promise.all(batch.map((task) => create(write, task)));
+  });
 
   return {
     created,

@@ -23,7 +23,7 @@ interface Order {
 const ORDERS: Record<ReturnType<typeof sortOf>, Order> = {
   due: { keys: ({ item }) => ({ dueAt: item('dueAt') }) },
   priority: { keys: ({ item, fact }) => ({ rank: rankOf(fact('priority')), dueAt: item('dueAt') }) },
-  title: { keys: ({ fact }) => ({ title: sql`lower(${fact('title')})` }) },
+  title: { keys: ({ fact }) => ({ title: fact('sortTitle') }) },
   newest: { keys: ({ fact }) => ({ createdAt: fact('createdAt') }), direction: 'desc' },
   finished: { keys: ({ item }) => ({ completedAt: item('completedAt') }), direction: 'desc' },
 };
@@ -118,18 +118,18 @@ export async function listDueDays(
     dueFrom: view.dueFrom && view.dueFrom > dueFrom ? view.dueFrom : dueFrom,
     dueTo: view.dueTo && view.dueTo < dueTo ? view.dueTo : dueTo,
   };
-  const { id, item, fact, from } = queryView(viewerId, inMonth, scope.now());
+  const { id, item, from } = queryView(viewerId, inMonth, scope.now());
   const localDay = sql.join(
     days.map((day) => sql`when ${item('dueAt')} <= ${day.endOf('day').toMillis()} then ${day.toISODate()}`),
     sql` `,
   );
   const overdueBefore = showsFinished(view) ? 0 : scope.now();
   const { rows } = await sql<Omit<DueDay, 'titles'> & { title: string }>`
-    select "day", due, overdue, title from (
-      select "day", title, row_number() over whole as place, count(*) over whole as due,
+    select "day", due, overdue, (select title from tasks where tasks.id = placed.id) as title from (
+      select "day", id, row_number() over whole as place, count(*) over whole as due,
         ${countWhere(sql`"dueAt" < ${overdueBefore}`)} over whole as overdue
       from (select coalesce(${item('dueDate')}, case ${localDay} end) as "day", ${id} as id,
-        ${item('dueAt')} as "dueAt", ${fact('title')} as title ${from}) as dated
+        ${item('dueAt')} as "dueAt" ${from}) as dated
       window whole as (partition by "day" order by "dueAt", id rows between unbounded preceding and unbounded following)
     ) as placed where place <= ${sql.lit(TITLES_PER_DAY)} order by "day", place`.execute(scope.db);
   const byDay = new Map<string, DueDay>();

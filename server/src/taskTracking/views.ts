@@ -43,7 +43,7 @@ export function queryView(viewerId: string, view: ZonedView, now: number) {
   const byPart = filter === 'assigned' || holderId !== undefined;
   const item = (column: string) => sql.ref<number>(`${byPart ? 'part' : 'task'}.${column}`);
   const id = sql.ref<string>(byPart ? 'part.taskId' : 'task.id');
-  const fact = (column: 'title' | 'priority' | 'createdAt') =>
+  const fact = (column: 'sortTitle' | 'priority' | 'createdAt') =>
     byPart ? sql`coalesce(${item(column)}, (select ${sql.id(column)} from tasks where id = ${id}))` : item(column);
   const owners = ownersOf(viewerId, view);
   const shelf = shelfFor(status ?? 'open');

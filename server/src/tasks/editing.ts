@@ -1,8 +1,9 @@
 import { TASK_ASPECTS, type RouteRequest, type taskRoutes } from '@muster/contract';
-import { accessMessage, postTaskMessage } from '../chat';
+import { accessMessage } from '../chat';
 import { forbidden, isRetry, newId, notFound, precompile, type Actor, type Tx } from '../platform';
 import { accessTask, lockTask } from './access';
 import { holdFiles } from './attachments';
+import { showInChat } from './chatCard';
 import { wantedSteps, withFields, type FieldChanges } from './fields';
 import { changedAspects, changedUnseen, editConflict, timeOfChange, wasApplied, type Basis } from './origin';
 import { insertTask, saveTask } from './save';
@@ -26,19 +27,13 @@ export async function createTask(tx: Tx, actor: Actor, wanted: NewTask): Promise
   if (message)
     task.source = JSON.stringify({ id: message.id, conversationId: message.conversationId, topicId: message.topicId });
   const stored = await insertTask(tx, actor, task);
-  await showInChat(tx, actor, stored, message?.conversationId === task.assigneeGroupId ? message.topicId : undefined);
+  await showInChat(
+    tx,
+    actor.id,
+    stored,
+    message?.conversationId === task.assigneeGroupId ? message.topicId : undefined,
+  );
   return stored;
-}
-
-/** The card reads the task when it is drawn, so the message holds nothing that an edit would outdate. */
-async function showInChat(tx: Tx, actor: Actor, { id, assigneeGroupId }: TaskRow, topicId?: string): Promise<void> {
-  if (!assigneeGroupId) return;
-  await postTaskMessage(tx, actor, {
-    taskId: id,
-    conversationId: assigneeGroupId,
-    topicId,
-    body: 'Made a task for the group',
-  });
 }
 
 const MANAGED_FIELDS: readonly string[] = [...TASK_ASPECTS.assignee, ...TASK_ASPECTS.due];
@@ -77,7 +72,7 @@ export async function updateTask(
   if (wanted.seriesId) await editSeries(tx, actor, before, wanted, changes.scope === 'series');
   else if (wanted.repeat) wanted.seriesId = await startSeries(tx, wanted);
   const after = await saveTask(tx, before, wanted, { actor, origin });
-  if (after.assigneeGroupId !== before.assigneeGroupId) await showInChat(tx, actor, after);
+  if (after.assigneeGroupId !== before.assigneeGroupId) await showInChat(tx, actor.id, after);
   return after;
 }
 

@@ -11,6 +11,7 @@ import { migrations } from './tables';
 import { templateRoutes } from './templates';
 
 export { accessTask, lockTask } from './access';
+export { withDigest } from './digest';
 export { createTask, updateTask } from './editing';
 export { tellAbout } from './notices';
 export { pendingAssignees } from './parts';

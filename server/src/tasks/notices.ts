@@ -1,15 +1,16 @@
 import type { TaskAspect } from '@muster/contract';
 import { activeMemberIds } from '../chat';
-import { cancelMail, notify, withdrawNotifications } from '../notifications';
+import { cancelMail, withdrawNotifications } from '../notifications';
 import { schedule, type Actor, type Job, type Tx } from '../platform';
 import { lockTask, viewersAmong } from './access';
+import { notifyOfTask } from './digest';
 import { holdersKey, isClosed, partsOf, pendingAssignees } from './parts';
 import type { TaskRow } from './tables';
 
 const TOLD_PER_TURN = 500;
 
 type Doer = Pick<Actor, 'id' | 'name'>;
-type Extras = Partial<Parameters<typeof notify>[2]>;
+type Extras = Partial<Parameters<typeof notifyOfTask>[2]>;
 
 export async function tellAbout(
   tx: Tx,
@@ -20,7 +21,7 @@ export async function tellAbout(
   extras: Extras = {},
 ): Promise<void> {
   if (userIds.every((userId) => userId === actor?.id)) return;
-  await notify(tx, userIds, {
+  await notifyOfTask(tx, userIds, {
     kind: 'task',
     actorId: actor?.id ?? null,
     targetType: 'task',
@@ -62,6 +63,12 @@ export const assignmentJob: Job<{ taskId: string; holders: string; actor: Doer |
   },
 };
 
+/** They may no longer be able to open the task, so it is named as they knew it and the link leads to their list. */
+async function tellFormerHolder(tx: Tx, actor: Actor | null, before: TaskRow, what: string) {
+  if (!actor || !before.assigneeUserId || before.shelf !== 'unfinished') return;
+  await tellAbout(tx, actor, [before.assigneeUserId], before, `${actor.name} ${what}`, { link: '/tasks' });
+}
+
 async function tellOfReassignment(tx: Tx, actor: Actor | null, before: TaskRow, after: TaskRow) {
   const name = actor?.name ?? 'Muster';
   const staysInGroup = before.assigneeGroupId !== null && before.assigneeGroupId === after.assigneeGroupId;
@@ -71,6 +78,8 @@ async function tellOfReassignment(tx: Tx, actor: Actor | null, before: TaskRow, 
     const others = [after.creatorId, before.assigneeUserId ?? after.creatorId].filter((id) => id !== holderId);
     await tellAbout(tx, actor, await viewersAmong(tx, after, others), after, `${name} ${verb} a task`);
     if (!holderId) return;
+  } else if (before.assigneeUserId !== after.assigneeUserId && !staysInGroup) {
+    await tellFormerHolder(tx, actor, before, 'gave a task of yours to someone else');
   }
   await tellAssignees(tx, actor, after);
 }
@@ -105,6 +114,11 @@ export async function tellOfChange(
   after: TaskRow,
   aspects: TaskAspect[],
 ) {
+  if (after.shelf === 'deleted') return tellFormerHolder(tx, actor, before, 'deleted a task of yours');
+  if (before.shelf === 'deleted') {
+    const holders = after.assigneeUserId ? await pendingAssignees(tx, after) : [];
+    return tellAbout(tx, actor, holders, after, `${actor?.name} restored a task of yours`);
+  }
   if (aspects.includes('status') && before.shelf !== after.shelf) return tellOfStatus(tx, actor, before, after);
   if (aspects.includes('assignee')) return tellOfReassignment(tx, actor, before, after);
   if (actor && aspects.includes('due') && after.shelf === 'unfinished') {
@@ -122,7 +136,7 @@ export async function spareMail(tx: Tx, actor: Actor | null, before: TaskRow, af
 
 /** Takes a task's notifications from those who can no longer open it. */
 export async function withdrawFromOutsiders(tx: Tx, before: TaskRow, after: TaskRow): Promise<void> {
-  if (after.shelf === 'deleted') return withdrawNotifications(tx, { targetId: after.id });
+  if (after.shelf === 'deleted' || before.shelf === 'deleted') return withdrawNotifications(tx, { targetId: after.id });
   const audience = (task: TaskRow) => `${task.creatorId} ${task.assigneeGroupId ?? task.assigneeUserId}`;
   if (audience(before) === audience(after)) return;
   const formerly = before.assigneeGroupId

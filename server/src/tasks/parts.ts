@@ -12,13 +12,13 @@ export const updateParts = ({ db }: Tx, taskId: string) => db.updateTable('taskP
 
 export const holdersKey = (task: TaskRow) => `${task.assigneeUserId} ${task.assigneeGroupId} ${task.groupMode}`;
 const holderOf = (task: TaskRow) => task.assigneeUserId ?? task.assigneeGroupId!;
-const mirrored = ({ status, shelf, dueAt, dueDate, completedAt, title, priority, createdAt }: TaskRow) => ({
+const mirrored = ({ status, shelf, dueAt, dueDate, completedAt, sortTitle, priority, createdAt }: TaskRow) => ({
   status,
   shelf,
   dueAt,
   dueDate,
   completedAt,
-  title,
+  sortTitle,
   priority,
   createdAt,
 });
@@ -32,7 +32,7 @@ const newPart = (task: TaskRow): Omit<TaskPartRow, 'holderId'> => ({
   dueAt: task.dueAt,
   dueDate: task.dueDate,
   completedAt: null,
-  title: null,
+  sortTitle: null,
   priority: null,
   createdAt: null,
   ticks: '[]',

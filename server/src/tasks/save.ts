@@ -1,4 +1,11 @@
-import { conversationStream, personStream, SECOND, type ChangeOrigin, type FieldChange } from '@muster/contract';
+import {
+  conversationStream,
+  personStream,
+  SECOND,
+  sortKeyOf,
+  type ChangeOrigin,
+  type FieldChange,
+} from '@muster/contract';
 import { defineHook, newId, publishPerViewer, rowInserter, schedule } from '../platform';
 import type { Actor, Job, Tx } from '../platform';
 import { lockTask, rolesIn, type SeenTask } from './access';
@@ -36,8 +43,13 @@ export const progressJob: Job<string> = {
 const insertTasks = rowInserter('tasks');
 const insertEntries = rowInserter('taskEntries');
 
+const followingFrom = (task: TaskRow) => ({
+  sortTitle: sortKeyOf(task.title),
+  remindAt: reminderTime(task, task.reminderMinutes),
+});
+
 export async function insertTask(tx: Tx, actor: Actor | null, draft: TaskRow): Promise<TaskRow> {
-  const task = await alignParts(tx, null, { ...draft, remindAt: reminderTime(draft, draft.reminderMinutes) });
+  const task = await alignParts(tx, null, { ...draft, ...followingFrom(draft) });
   await insertTasks(tx.db, [task]);
   await announce(tx, task);
   await tellAssignees(tx, actor, task);
@@ -76,7 +88,7 @@ function withDerivedColumns(tx: Tx, before: TaskRow, task: TaskRow, { actor, ori
     ...task,
     ...(task.status !== before.status && completion),
     shelf: task.shelf === 'deleted' ? 'deleted' : shelf,
-    remindAt: reminderTime(task, task.reminderMinutes),
+    ...followingFrom(task),
     version: before.version + 1,
     updatedAt: tx.now(),
   };

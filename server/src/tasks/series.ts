@@ -2,6 +2,7 @@ import { DEFAULT_REMINDER_MINUTES } from '@muster/contract';
 import { newId, type Actor, type Tx } from '../platform';
 import { lockTask, rolesIn } from './access';
 import { nextDue } from './calendar';
+import { showInChat } from './chatCard';
 import { checklistWith } from './fields';
 import { repeatOf, stepsOf } from './present';
 import { insertTask, saveTask, taskSaved } from './save';
@@ -10,6 +11,7 @@ import { NO_DUE, type TaskRow } from './tables';
 export const blankTask = (id: string, creatorId: string, createdAt: number): TaskRow => ({
   id,
   title: '',
+  sortTitle: '',
   description: '',
   creatorId,
   assigneeUserId: creatorId,
@@ -141,7 +143,7 @@ export async function advanceSeries(tx: Tx, task: TaskRow): Promise<void> {
   if (!due) return;
   const id = newId();
   await updateSeries(tx, seriesId).set({ latestTaskId: id, latestSlot: due.dueAt }).execute();
-  await insertTask(tx, null, {
+  const next = await insertTask(tx, null, {
     ...blankTask(id, task.creatorId, tx.now()),
     ...pattern,
     ...due,
@@ -149,6 +151,8 @@ export async function advanceSeries(tx: Tx, task: TaskRow): Promise<void> {
     assigneeUserId: await nextAssignee(tx, pattern, task),
     checklist: JSON.stringify(stepsOf(pattern).map((step) => ({ ...step, done: false }))),
   });
+  // The card is a message of the creator's, who may have left the group.
+  if ((await rolesIn(tx, next.assigneeGroupId, [next.creatorId])).size > 0) await showInChat(tx, next.creatorId, next);
 }
 
 export const advanceWhenFinished = taskSaved.listen(async (tx, { before, after }) => {

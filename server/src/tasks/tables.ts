@@ -11,6 +11,7 @@ export const shelfFor = (status: TaskStatus): Shelf => (isUnfinished(status) ? '
 export interface TaskRow {
   id: string;
   title: string;
+  sortTitle: string;
   description: string;
   creatorId: string;
   assigneeUserId: string | null;
@@ -61,7 +62,7 @@ export interface TaskPartRow {
   dueDate: string | null;
   completedAt: number | null;
   /** These three are copied from a task with one holder, so that lists sort without reading it. */
-  title: string | null;
+  sortTitle: string | null;
   priority: TaskPriority | null;
   createdAt: number | null;
   /** A JSON list of the steps that this member has ticked. */
@@ -126,6 +127,7 @@ export const migrations: Migrations = {
     await createTable(db, 'tasks', {
       id: text,
       title: text,
+      sortTitle: text,
       description: text,
       creatorId: text,
       assigneeUserId: 'ctext',
@@ -156,7 +158,7 @@ export const migrations: Migrations = {
       updatedAt: time,
     });
     // The columns after the id let lists be counted and sorted from the index alone.
-    const sorted = ['status', 'priority', 'createdAt', 'title'];
+    const sorted = ['status', 'priority', 'createdAt', 'sortTitle'];
     const listed = ['shelf', 'dueAt', 'id', 'dueDate', 'assigneeUserId', 'groupMode', ...sorted];
     await createIndex(db, 'tasks', ['creatorId', ...listed, 'assigneeGroupId'], { name: 'tasks_byCreator' });
     await createIndex(db, 'tasks', ['assigneeGroupId', ...listed], {
@@ -176,7 +178,7 @@ export const migrations: Migrations = {
         dueAt: time,
         dueDate: 'ctext',
         completedAt: 'bigint',
-        title: 'ctext',
+        sortTitle: 'ctext',
         priority: 'ctext',
         createdAt: 'bigint',
         ticks: text,

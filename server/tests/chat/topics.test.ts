@@ -91,7 +91,7 @@ test("a task's card is posted once, and leaves what its creator has not read unr
   const { server, ana, group, weiLive } = await depot();
   await say(weiLive, group, 'Not seen yet');
   const card = { taskId: randomUUID(), conversationId: group.id, body: 'Made a task' };
-  const post = () => server.ctx.write((tx) => postTaskMessage(tx, ana, card));
+  const post = () => server.ctx.write((tx) => postTaskMessage(tx, ana.id, card));
   expect(await post()).toEqual(await post());
   expect(await ana.call(chatRoutes.get, { params: group })).toMatchObject({
     lastMessage: { taskId: card.taskId },

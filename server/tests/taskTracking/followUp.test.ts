@@ -49,6 +49,20 @@ test('an everyone task lists who has done it, and reminds the others at most onc
   expect([(await notices(wei, /reminds/)).length, (await notices(ana, /reminds/)).length]).toEqual([2, 0]);
 });
 
+test('an import or a change of many tasks notifies each person once', async () => {
+  const { maya, ana, wei, sam } = await depot();
+  const content = `title,assignee\nSweep,${ana.email}\nMop,${ana.email}\nDust,${ana.email}\nLock up,${wei.email}`;
+  await maya.call(trackingRoutes.importTasks, { file: { name: 'tasks.csv', content } });
+  const ids = (await ana.all(trackingRoutes.list)).map(({ id }) => id);
+  expect(await notices(ana, /task/)).toMatchObject([{ title: 'Maya Okafor assigned you 3 tasks', link: '/tasks' }]);
+  expect((await notices(ana, /task/))[0].body.split(', ').sort()).toEqual(['Dust', 'Mop', 'Sweep']);
+  expect(await notices(wei, /task/)).toMatchObject([{ title: 'Maya Okafor assigned you a task', body: 'Lock up' }]);
+
+  await maya.call(trackingRoutes.changeMany, { body: { ids: ids.slice(1), change: { assigneeUserId: sam.id } } });
+  expect(await notices(sam, /task/)).toMatchObject([{ title: 'Maya Okafor assigned you 2 tasks' }]);
+  expect(await notices(ana, /gave/)).toMatchObject([{ title: 'Maya Okafor gave 2 tasks of yours to someone else' }]);
+});
+
 test('the daily summary keeps its local time over a clock change, and downtime brings only one', async () => {
   const { server, ana } = await depot({ startAt: '2030-03-30T07:30:00Z' });
   await ana.call(trackingRoutes.setSummary, { body: { summary: { time: '08:00', timeZone: 'Europe/London' } } });

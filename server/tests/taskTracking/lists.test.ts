@@ -82,7 +82,7 @@ test('every order pages through all tasks once', async () => {
   const made = [];
   for (const [title, priority, dueDate, assignee] of [
     ['b', 'low', '2030-02-01'],
-    ['C', 'high'],
+    ['Ç', 'high'],
     ['a', 'normal', '2030-02-03', { assigneeGroupId: group.id, groupMode: 'everyone' }],
     ['d', 'high', '2030-02-02'],
   ]) {
@@ -92,20 +92,20 @@ test('every order pages through all tasks once', async () => {
   for (const filter of ['assigned', 'created']) {
     const order = async (sort) => (await titles(ana, { filter, sort })).join('');
     expect([await order('due'), await order('priority'), await order('title'), await order('newest')]).toEqual([
-      'bdaC',
-      'dCab',
-      'abCd',
-      'daCb',
+      'bdaÇ',
+      'dÇab',
+      'abÇd',
+      'daÇb',
     ]);
   }
-  expect(await titles(ana, { priority: 'high' })).toEqual(['d', 'C']);
+  expect(await titles(ana, { priority: 'high' })).toEqual(['d', 'Ç']);
   await ana.call(taskRoutes.update, { params: made[3], body: { title: 'A', priority: 'low', baseVersion: 1 } });
   expect([await titles(ana, { priority: 'low' }), (await titles(ana, { sort: 'title' })).at(-1)]).toEqual([
     ['b', 'A'],
-    'C',
+    'Ç',
   ]);
   for (const task of made.slice(0, 3)) await server.advance(1000).then(() => finish(ana, task));
-  expect(await titles(ana, { status: 'done' })).toEqual(['a', 'C', 'b']);
+  expect(await titles(ana, { status: 'done' })).toEqual(['a', 'Ç', 'b']);
 });
 
 test('the opening page of each list leads on to the next', async () => {

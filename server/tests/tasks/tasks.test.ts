@@ -99,6 +99,26 @@ test('a task that is handed back returns with its reason, and leaves the assigne
   expect(await noticesOf(wei)).toEqual([]);
 });
 
+test('whoever had a task to do is told that it was taken away or deleted, in the words that they knew', async () => {
+  const { ana, wei, sam } = await depot();
+  const task = await edit(ana, await create(ana, { assigneeUserId: wei.id }), {
+    title: 'Private',
+    assigneeUserId: sam.id,
+  });
+  expect(await wei.all(notificationRoutes.list)).toMatchObject([
+    { title: 'Ana Ribeiro gave a task of yours to someone else', body: 'Order gloves', link: '/tasks' },
+  ]);
+  await ana.call(taskRoutes.remove, { params: task });
+  expect(await noticesOf(sam)).toEqual(['Ana Ribeiro deleted a task of yours']);
+  await ana.call(taskRoutes.restore, { params: task });
+  expect(await sam.all(notificationRoutes.list)).toMatchObject([
+    { title: 'Ana Ribeiro restored a task of yours', link: `/tasks/${task.id}` },
+  ]);
+  await move(sam, task, 'done');
+  await ana.call(taskRoutes.remove, { params: task });
+  expect(await noticesOf(sam)).toEqual([]);
+});
+
 test('comments and changes share a timeline, and a mention reaches only those who see the task', async () => {
   const { maya, ana, wei, sam, group } = await depot();
   const task = await create(ana, { assigneeGroupId: group.id });

@@ -1,9 +1,10 @@
-import { chatRoutes, DAY, HOUR, MINUTE, notificationRoutes, taskRoutes } from '@muster/contract';
+import { chatRoutes, DAY, HOUR, MINUTE, notificationRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
+import { createPeople } from '../server/src/directory';
 import { say } from '../server/tests/chat/support';
 import { createGroup } from '../server/tests/support/groups';
 import { mailbox } from '../server/tests/support/mailbox';
-import { create, edit, read, tasksOf } from '../server/tests/tasks/support';
+import { create, edit, move, read, tasksOf } from '../server/tests/tasks/support';
 import {
   checkpoint,
   control,
@@ -130,6 +131,29 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await press(anas, 'Move or remove step 1');
   await press(anas, 'Move step 1 down', 'menuitem');
   await expect.poll(() => field(anas, 'Step 1').inputValue()).toBe('Walk to your exit');
+});
+
+test('in a large group, the progress of others is drawn without asking for the counts again', async () => {
+  const { server, maya, ana, group } = await depot();
+  const crowd = Array.from({ length: 60 }, (_, at) => ({
+    name: `P ${at}`,
+    email: `p${at}@example.test`,
+    department: 'Picking',
+  }));
+  await server.ctx.write((tx) => createPeople(tx, crowd));
+  await maya.call(chatRoutes.addMembers, { params: group, body: { departments: ['Picking'] } });
+  const task = await create(maya, { assigneeGroupId: group.id, groupMode: 'everyone' });
+  const anas = await signedInPage(server, ana, 'desktop', `/tasks/${task.id}`);
+  await see(anas, /0 of 62/);
+  await anas.waitForTimeout(1500);
+  const asked = [];
+  anas.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await move(maya, task, 'done');
+  await server.advance(MINUTE);
+  await see(anas, /1 of 62/);
+  await seeNo(anas, /0 of 62/);
+  await see(anas, /^Maya Okafor .*their part/);
+  expect(asked).not.toContain(trackingRoutes.counts.path);
 });
 
 test('quick add assigns from one line, the task is handed back, and deleting it can be undone', async () => {

@@ -12,6 +12,8 @@ export * from './tasksRules';
 declare module './events' {
   interface ServerEvents {
     'task:update': Task | Removed;
+    /** Other members' work on a large `everyone` task, which changes nothing else about it. */
+    'task:progress': Pick<Task, 'id' | 'version' | 'progress'>;
   }
 }
 

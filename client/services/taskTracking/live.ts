@@ -1,11 +1,12 @@
-import { HOUR, trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
-import { cachedItems, editItems, forget, keyOf, refetch } from '@/services/offline/cache';
+import { HOUR, taskRoutes, trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
+import { cachedItems, editAnswer, editItems, forget, keyOf, refetch } from '@/services/offline/cache';
 import { onServerEvent } from '@/services/realtime/events';
 import { onTaskStored, registerTaskFinder } from '@/services/tasks/live';
 import { useSession } from '@/stores/session';
 import { fitsView, placed } from './viewRules';
 
 const REFETCH_WAIT_MS = 400;
+const SPREAD_MS_PER_MEMBER = 2;
 /** Long enough to allow for a device's clock. */
 const NEWCOMER_MS = HOUR;
 const COUNTED = [trackingRoutes.counts, trackingRoutes.month, trackingRoutes.figures, trackingRoutes.workloads];
@@ -13,14 +14,17 @@ const COUNTED = [trackingRoutes.counts, trackingRoutes.month, trackingRoutes.fig
 const waiting = new Set<string>();
 
 /** A burst of changes, such as an import, costs one request. */
-function refetchSoon(route: Route, input: object = {}) {
-  const key = JSON.stringify(keyOf(route, input));
+function refetchSoon(route: Route, input: object = {}, spreadMs = 0) {
+  const key = JSON.stringify([keyOf(route, input), spreadMs]);
   if (waiting.has(key)) return;
   waiting.add(key);
-  setTimeout(() => {
-    waiting.delete(key);
-    void refetch(route, input);
-  }, REFETCH_WAIT_MS);
+  setTimeout(
+    () => {
+      waiting.delete(key);
+      void refetch(route, input);
+    },
+    REFETCH_WAIT_MS + Math.random() * spreadMs,
+  );
 }
 
 /** Most lists are edited in place, so that a change seen by 5,000 people is not followed by 5,000 requests. */
@@ -35,7 +39,10 @@ function storeInLists(task: Task | Removed): void {
     if (fits === undefined) refetchSoon(trackingRoutes.list, input);
     return placed(tasks, task, fits, view, complete);
   });
-  COUNTED.forEach((route) => refetchSoon(route));
+  // A new task reaches all of its members at once, so they take turns to ask for their counts.
+  const isNews = !('removed' in task) && task.version === 1 && task.creatorId !== viewerId;
+  const spreadMs = isNews ? (task.progress?.total ?? 0) * SPREAD_MS_PER_MEMBER : 0;
+  COUNTED.forEach((route) => refetchSoon(route, {}, spreadMs));
   const about = { params: { id: task.id } };
   if ('removed' in task) forget(trackingRoutes.parts, about);
   else if (task.progress) refetchSoon(trackingRoutes.parts, about);
@@ -43,6 +50,16 @@ function storeInLists(task: Task | Removed): void {
 
 onTaskStored(storeInLists);
 registerTaskFinder((id) => cachedItems(trackingRoutes.list).find((task) => task.id === id));
+
+// The counts are left alone: every member's tab badge would ask for them each time.
+onServerEvent('task:progress', ({ id, version, progress }) => {
+  const advanced = (task: Task) => (task.id === id && task.version < version ? { ...task, progress } : task);
+  const about = { params: { id } };
+  editAnswer(taskRoutes.get, about, advanced);
+  editItems(trackingRoutes.list, {}, (tasks) => tasks.map(advanced));
+  [taskRoutes.timeline, trackingRoutes.parts].forEach((route) => refetchSoon(route, about));
+  refetchSoon(trackingRoutes.workloads);
+});
 
 onServerEvent('conversation:update', (chat) => {
   const hasLeft = 'removed' in chat;

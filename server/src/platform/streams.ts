@@ -9,7 +9,7 @@ const MAX_CHANGES_PER_CATCH_UP = 2000;
 export interface Feed<Payload> {
   /** These records as the person sees them now. One that they may not see is left out, or marked removed. */
   load(scope: Scope, actor: Actor, ids: string[]): Promise<Payload[]>;
-  /** One record as each of these people sees it. Needed for `publishPerViewer`. */
+  /** One record as each of these people sees it. Needed for `publishPerViewer`. An object that several share is encoded once. */
   loadForEach?(scope: Scope, id: string, userIds: string[]): Promise<Map<string, Payload>>;
 }
 export type Feeds = { [Event in ServerEventName]?: Feed<ServerEvents[Event]> };

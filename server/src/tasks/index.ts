@@ -2,7 +2,7 @@ import type { Feature } from '../platform';
 import { discardFilesJob, discardFilesOfDeleted, maySeeFilesOf } from './attachments';
 import { membershipListeners } from './holders';
 import { assignmentJob } from './notices';
-import { taskFeed } from './present';
+import { progressFeed, taskFeed } from './present';
 import { moveTimers, snoozeJob, timerJob } from './reminders';
 import { routes } from './routes';
 import { progressJob } from './save';
@@ -25,6 +25,6 @@ export const tasks: Feature = {
   routes: [...routes, ...templateRoutes],
   jobs: [assignmentJob, timerJob, snoozeJob, progressJob, discardFilesJob],
   listeners: [moveTimers, advanceWhenFinished, discardFilesOfDeleted, ...membershipListeners],
-  feeds: { 'task:update': taskFeed },
+  feeds: { 'task:update': taskFeed, 'task:progress': progressFeed },
   fileHolders: { task: maySeeFilesOf },
 };

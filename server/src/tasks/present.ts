@@ -1,7 +1,8 @@
 import { isAssignee, taskAbilities } from '@muster/contract';
-import type { ChecklistItem, Removed, Task, TaskStanding, TaskStatus } from '@muster/contract';
+import type { ChecklistItem, Removed, ServerEvents, Task, TaskStanding, TaskStatus } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { inBatches, isoTime, optionalIsoTime, precompile, type Db, type Feed, type Scope } from '../platform';
+import { inBatches, isoTime, optionalIsoTime, precompile } from '../platform';
+import type { Actor, Db, Feed, Scope } from '../platform';
 import { lockTask, maySee, rolesIn, selectParts, standingOf, visibleTasks } from './access';
 import { NO_DUE, type TaskPartRow, type TaskRow } from './tables';
 
@@ -45,6 +46,11 @@ function partStatus(part?: TaskPartRow): TaskStatus | null {
   return part.standing === 'excused' ? 'cancelled' : part.status;
 }
 
+const progressOf = (row: TaskRow) =>
+  row.groupMode === 'everyone' ? { done: row.partsDone, total: row.partsTotal } : null;
+
+export const presentProgress = (row: TaskRow) => ({ id: row.id, version: row.version, progress: progressOf(row) });
+
 /** What is the same for every viewer, and so is worked out once for a whole group. */
 const common = (row: TaskRow, names: Awaited<ReturnType<typeof loadNames>>) => ({
   id: row.id,
@@ -63,7 +69,7 @@ const common = (row: TaskRow, names: Awaited<ReturnType<typeof loadNames>>) => (
   priority: row.priority,
   status: row.status,
   completedAt: optionalIsoTime(row.completedAt),
-  progress: row.groupMode === 'everyone' ? { done: row.partsDone, total: row.partsTotal } : null,
+  progress: progressOf(row),
   checklist: stepsOf(row),
   attachments: attachmentsOn(row),
   repeat: repeatOf(row),
@@ -138,9 +144,22 @@ export async function presentTasks(scope: Scope, viewerId: string, rows: TaskRow
 export const presentTask = async (scope: Scope, viewerId: string, row: TaskRow) =>
   (await presentTasks(scope, viewerId, [row]))[0]!;
 
+const visibleAmong = (scope: Scope, actor: Actor, ids: string[]) =>
+  inBatches(ids, (batch) => visibleTasks(scope, actor.id).where('id', 'in', batch).execute());
+
+export const progressFeed: Feed<ServerEvents['task:progress']> = {
+  load: async (scope, actor, ids) => (await visibleAmong(scope, actor, ids)).map(presentProgress),
+};
+
+/** The same for viewers who see the task alike. Its creator and its holder are each like nobody else. */
+const likeness = (row: TaskRow, { userId, role, part, snoozedUntil }: Viewer) =>
+  userId === row.creatorId || userId === row.assigneeUserId
+    ? userId
+    : `${role} ${snoozedUntil} ${part?.standing} ${part?.status} ${part?.shelf} ${part?.ticks}`;
+
 export const taskFeed: Feed<Task | Removed> = {
   async load(scope, actor, ids) {
-    const rows = await inBatches(ids, (batch) => visibleTasks(scope, actor.id).where('id', 'in', batch).execute());
+    const rows = await visibleAmong(scope, actor, ids);
     const found = new Map((await presentTasks(scope, actor.id, rows)).map((task) => [task.id, task]));
     return ids.map((id) => found.get(id) ?? { id, removed: true });
   },
@@ -152,13 +171,13 @@ export const taskFeed: Feed<Task | Removed> = {
       rolesIn(scope, row.assigneeGroupId, userIds),
     ]);
     const task = common(row, names);
-    return new Map(
-      userIds.map((userId) => [
-        userId,
-        maySee(row, userId, roles.has(userId))
-          ? forViewer({ ...task }, row, ownState(row, userId, roles.get(userId)))
-          : { id, removed: true },
-      ]),
-    );
+    const shared = new Map<string, Task>();
+    function seenBy(userId: string): Task | Removed {
+      if (!maySee(row, userId, roles.has(userId))) return { id, removed: true };
+      const viewer = ownState(row, userId, roles.get(userId));
+      const key = likeness(row, viewer);
+      return shared.get(key) ?? shared.set(key, forViewer({ ...task }, row, viewer)).get(key)!;
+    }
+    return new Map(userIds.map((userId) => [userId, seenBy(userId)]));
   },
 };

@@ -6,7 +6,7 @@ import {
   type ChangeOrigin,
   type FieldChange,
 } from '@muster/contract';
-import { defineHook, newId, publishPerViewer, rowInserter, schedule } from '../platform';
+import { defineHook, newId, publish, publishPerViewer, rowInserter, schedule } from '../platform';
 import type { Actor, Job, Tx } from '../platform';
 import { lockTask, rolesIn, type SeenTask } from './access';
 import { reminderTime } from './calendar';
@@ -14,6 +14,7 @@ import { describeChanges } from './history';
 import { spareMail, tellAssignees, tellOfChange, withdrawFromOutsiders } from './notices';
 import { changedAspects, stamped, timeOfChange } from './origin';
 import { alignParts } from './parts';
+import { presentProgress } from './present';
 import { shelfFor, type TaskEntryRow, type TaskRow } from './tables';
 
 /** In a larger group, members' progress reaches the others at most once in the interval. */
@@ -23,13 +24,17 @@ const PROGRESS_INTERVAL_MS = 2 * SECOND;
 /** Fired in the transaction, after a task and its parts have been stored. `before` is null for a new task. */
 export const taskSaved = defineHook<{ before: TaskRow | null; after: TaskRow }>();
 
-/** Reaches everyone who sees, or saw, any of these versions of a task. */
-async function announce(tx: Tx, ...versions: TaskRow[]): Promise<void> {
+/** These reach everyone who sees, or saw, any of these versions of a task. */
+function streamsOf(...versions: TaskRow[]): Set<string> {
   const streams = versions.flatMap(({ creatorId, assigneeGroupId, assigneeUserId }) => [
     personStream(creatorId),
     assigneeGroupId ? conversationStream(assigneeGroupId) : personStream(assigneeUserId!),
   ]);
-  for (const stream of new Set(streams.sort())) await publishPerViewer(tx, stream, 'task:update', versions[0]!.id);
+  return new Set(streams.sort());
+}
+
+async function announce(tx: Tx, ...versions: TaskRow[]): Promise<void> {
+  for (const stream of streamsOf(...versions)) await publishPerViewer(tx, stream, 'task:update', versions[0]!.id);
 }
 
 export const announceTo = (tx: Tx, userId: string, task: TaskRow) =>
@@ -37,7 +42,10 @@ export const announceTo = (tx: Tx, userId: string, task: TaskRow) =>
 
 export const progressJob: Job<string> = {
   kind: 'taskProgress',
-  run: async (tx, taskId) => announce(tx, await lockTask(tx, taskId)),
+  async run(tx, taskId) {
+    const task = await lockTask(tx, taskId);
+    for (const stream of streamsOf(task)) await publish(tx, stream, 'task:progress', presentProgress(task));
+  },
 };
 
 const insertTasks = rowInserter('tasks');

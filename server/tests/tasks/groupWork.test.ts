@@ -51,6 +51,19 @@ test('each member has their own status and ticks, and the creator is told once, 
   });
 });
 
+test('members who differ in role, status or ticks are each sent their own view of a change', async () => {
+  const { server, maya, ana, wei, sam, group } = await depot();
+  const others = await Promise.all(['Zoë Müller', 'Kim Park'].map((name) => server.person(name)));
+  await maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [sam, ...others].map(({ id }) => id) } });
+  const task = await create(ana, { ...forEveryone(group), checklist: [{ text: 'Read it' }] });
+  await Promise.all([move(wei, task, 'done'), tick(sam, task, 0)]);
+  const members = [maya, ana, wei, sam, ...others];
+  const sockets = await Promise.all(members.map((member) => member.connect()));
+  await edit(ana, task, { title: 'Order boots' });
+  const views = await Promise.all(members.map((member) => read(member, task)));
+  await expect.poll(() => sockets.map((live) => live.records('task:update').at(-1))).toEqual(views);
+});
+
 test('joiners get a part; leavers, the disabled and the excused stop counting', async () => {
   const { maya, ana, wei, sam, group } = await depot();
   const task = await create(ana, forEveryone(group));
@@ -101,7 +114,8 @@ test("a task for 5,000 members reaches each, and others' progress arrives togeth
   const live = await maya.connect();
   await Promise.all([move(ana, task, 'done'), move(wei, task, 'done')]);
   await server.advance(3 * SECOND);
-  await expect.poll(() => live.records('task:update')[0]?.progress).toEqual({ done: 2, total: 5000 });
+  await expect.poll(() => live.records('task:progress')[0]?.progress).toEqual({ done: 2, total: 5000 });
+  expect(live.records('task:update')).toEqual([]);
   const told = await server.ctx.db
     .selectFrom('notifications')
     .select('userId')

@@ -62,10 +62,12 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
     if (viewers.size === 0) return;
     const records = await feedOf(ctx, event)!.loadForEach!(ctx, id, [...viewers]);
     for (const position of positions) {
+      const socketsByRecord = new Map<unknown, Socket[]>();
       for (const socket of socketsIn([position.stream])) {
         const record = records.get(dataOf(socket).actor.id);
-        if (record) broadcast([socket], event, record, position);
+        if (record) (socketsByRecord.get(record) ?? socketsByRecord.set(record, []).get(record)!).push(socket);
       }
+      for (const [record, alike] of socketsByRecord) broadcast(alike, event, record, position);
     }
   }
 

@@ -1,34 +1,21 @@
 import { HOUR, taskRoutes, trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
 import { cachedItems, editAnswer, editItems, forget, keyOf, refetch } from '@/services/offline/cache';
 import { onServerEvent } from '@/services/realtime/events';
+import { runWithin } from '@/services/runWithin';
 import { onTaskStored, registerTaskFinder } from '@/services/tasks/live';
 import { useSession } from '@/stores/session';
 import { fitsView, placed } from './viewRules';
 
 const REFETCH_WAIT_MS = 400;
-const SPREAD_MS_PER_MEMBER = 2;
 /** Long enough to allow for a device's clock. */
 const NEWCOMER_MS = HOUR;
 const COUNTED = [trackingRoutes.counts, trackingRoutes.month, trackingRoutes.figures, trackingRoutes.workloads];
 
-const waiting = new Set<string>();
-
-/** A burst of changes, such as an import, costs one request. */
-function refetchSoon(route: Route, input: object = {}, spreadMs = 0) {
-  const key = JSON.stringify([keyOf(route, input), spreadMs]);
-  if (waiting.has(key)) return;
-  waiting.add(key);
-  setTimeout(
-    () => {
-      waiting.delete(key);
-      void refetch(route, input);
-    },
-    REFETCH_WAIT_MS + Math.random() * spreadMs,
-  );
-}
+const refetchSoon = (route: Route, input: object = {}, turnMs = 0) =>
+  runWithin(REFETCH_WAIT_MS + turnMs, JSON.stringify(keyOf(route, input)), () => void refetch(route, input));
 
 /** Most lists are edited in place, so that a change seen by 5,000 people is not followed by 5,000 requests. */
-function storeInLists(task: Task | Removed): void {
+function storeInLists(task: Task | Removed, turnMs: number): void {
   const viewerId = useSession.getState().user?.id;
   if (!viewerId) return;
   editItems(trackingRoutes.list, {}, (tasks, { input, complete }) => {
@@ -36,13 +23,10 @@ function storeInLists(task: Task | Removed): void {
     if (tasks.some(({ id, version }) => id === task.id && version > task.version)) return tasks;
     const view = input.query as TaskView;
     const fits = fitsView(task, view, viewerId, Date.now());
-    if (fits === undefined) refetchSoon(trackingRoutes.list, input);
+    if (fits === undefined) refetchSoon(trackingRoutes.list, input, turnMs);
     return placed(tasks, task, fits, view, complete);
   });
-  // A new task reaches all of its members at once, so they take turns to ask for their counts.
-  const isNews = !('removed' in task) && task.version === 1 && task.creatorId !== viewerId;
-  const spreadMs = isNews ? (task.progress?.total ?? 0) * SPREAD_MS_PER_MEMBER : 0;
-  COUNTED.forEach((route) => refetchSoon(route, {}, spreadMs));
+  COUNTED.forEach((route) => refetchSoon(route, {}, turnMs));
   const about = { params: { id: task.id } };
   if ('removed' in task) forget(trackingRoutes.parts, about);
   else if (task.progress) refetchSoon(trackingRoutes.parts, about);

@@ -3,6 +3,7 @@ import { api } from '@/services/api';
 import { isSwitchedOn } from '@/services/notifications/switches';
 import { useOutbox } from '@/services/offline/outbox';
 import { alarms } from '@/services/push/alarms';
+import { runWithin } from '@/services/runWithin';
 import { storedValue } from '@/services/storage/storedValue';
 import { useSession } from '@/stores/session';
 import { waitingChanges } from './changes';
@@ -75,15 +76,13 @@ async function alignAlarms(device: NonNullable<typeof alarms>): Promise<void> {
   }
 }
 
-let timer: ReturnType<typeof setTimeout> | undefined;
 let aligning = Promise.resolve();
 
-/** A burst of changes costs one request. If the system refuses an alarm, the server's reminder is shown instead. */
-export function alignAlarmsSoon(): void {
+/** If the system refuses an alarm, the server's reminder is shown instead. */
+export function alignAlarmsSoon(turnMs = 0): void {
   const device = alarms;
   if (!device) return;
-  timer ??= setTimeout(() => {
-    timer = undefined;
+  runWithin(SETTLE_MS + turnMs, 'taskAlarms', () => {
     if (useSession.getState().user) aligning = aligning.then(() => alignAlarms(device)).catch(scheduled.remove);
-  }, SETTLE_MS);
+  });
 }

@@ -1,6 +1,6 @@
 import { taskAbilities, type Task, type TaskStanding } from '@muster/contract';
 import { accessConversation } from '../chat';
-import { inBatches, invalid, notFound, precompile, Refusal, type Actor, type Scope } from '../platform';
+import { invalid, notFound, precompile, Refusal, type Actor, type Scope } from '../platform';
 import type { TaskPartRow, TaskRow } from './tables';
 
 export const groupsOf = ({ db }: Scope, userId: string) =>
@@ -31,9 +31,17 @@ const selectRoles = precompile((db, { groupId, userIds }: { groupId: string; use
   activeMembersOf({ db }, groupId).select(['userId', 'role']).where('userId', 'in', userIds),
 );
 
-/** The role of each of these people who is an active member of the group. */
+/** Past this many people, reading a whole group's rows is quicker than naming them. */
+export const MAX_NAMED_MEMBERS = 500;
+
+/** The role of each of these people who is an active member of the group. It may hold other members too. */
 export async function rolesIn({ db }: Scope, groupId: string | null, userIds: string[]) {
-  const members = groupId ? await inBatches(userIds, (ids) => selectRoles(db, { groupId, userIds: ids })) : [];
+  const members =
+    !groupId || userIds.length === 0
+      ? []
+      : userIds.length > MAX_NAMED_MEMBERS
+        ? await activeMembersOf({ db }, groupId).select(['userId', 'role']).execute()
+        : await selectRoles(db, { groupId, userIds });
   return new Map(members.map(({ userId, role }) => [userId, role]));
 }
 

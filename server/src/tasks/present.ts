@@ -3,7 +3,8 @@ import type { ChecklistItem, Removed, ServerEvents, Task, TaskStanding, TaskStat
 import { loadPersonRefs } from '../directory';
 import { inBatches, isoTime, optionalIsoTime, precompile } from '../platform';
 import type { Actor, Db, Feed, Scope } from '../platform';
-import { lockTask, maySee, rolesIn, selectParts, standingOf, visibleTasks } from './access';
+import { lockTask, MAX_NAMED_MEMBERS, maySee, rolesIn, selectParts, standingOf, visibleTasks } from './access';
+import { partsOf } from './parts';
 import { NO_DUE, type TaskPartRow, type TaskRow } from './tables';
 
 export const stepsOf = (task: Pick<TaskRow, 'checklist'>): ChecklistItem[] => JSON.parse(task.checklist);
@@ -101,20 +102,20 @@ const selectSnoozes = precompile((db, { taskIds, userIds }: { taskIds: string[];
 );
 
 /** Members' parts and snoozes, for one person on many tasks or many people on one. */
-async function loadOwnState({ db }: Scope, rows: TaskRow[], userIds: string[]) {
+async function loadOwnState(scope: Scope, rows: TaskRow[], userIds: string[]) {
   const each = <Row>(
     select: (db: Db, ids: { taskIds: string[]; userIds: string[] }) => Promise<Row[]>,
     tasks: TaskRow[],
   ) =>
     inBatches(
       tasks.map(({ id }) => id),
-      (taskIds) => inBatches(userIds, (some) => select(db, { taskIds, userIds: some })),
+      (taskIds) => inBatches(userIds, (some) => select(scope.db, { taskIds, userIds: some })),
     );
+  const forEveryone = rows.filter((row) => row.groupMode === 'everyone');
   const [parts, snoozes] = await Promise.all([
-    each(
-      selectParts,
-      rows.filter((row) => row.groupMode === 'everyone'),
-    ),
+    userIds.length > MAX_NAMED_MEMBERS
+      ? inBatches(forEveryone, ([task]) => partsOf(scope, task!.id).selectAll().execute(), 1)
+      : each(selectParts, forEveryone),
     each(
       selectSnoozes,
       rows.filter((row) => row.hasSnoozes),

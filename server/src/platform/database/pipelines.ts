@@ -4,6 +4,8 @@ import type { Statement } from './kyselyOver';
 const MAX_PREPARED = 600;
 /** Queries with more values are batches, whose text differs each time. */
 const MAX_PREPARED_VALUES = 60;
+/** Past this, the database gets on with what there is while the rest is being built. */
+const MAX_GATHERED_BYTES = 8192;
 const READ_CONNECTIONS = 4;
 /** A connection that has not answered for this long is on a slow query, so further reads avoid it. */
 const STALLED_MS = 10;
@@ -12,6 +14,8 @@ const names = new Map<string, string>();
 
 /** A named statement is parsed and planned once per connection. */
 function nameFor({ sql, parameters: { length }, isHot }: Statement) {
+  // Only a plan made for the values hashes a long list. One for any values may compare each row with all of it.
+  if (length > MAX_PREPARED_VALUES && sql.startsWith('select')) return undefined;
   const isWorthIt = isHot
     ? names.size < 2 * MAX_PREPARED
     : length > 0 && length <= MAX_PREPARED_VALUES && names.size < MAX_PREPARED;
@@ -25,6 +29,9 @@ export function send(client: pg.PoolClient, statement: Statement): Promise<pg.Qu
   if (stream.writableCorked === 0) {
     stream.cork();
     setImmediate(() => stream.uncork());
+  } else if (stream.writableLength > MAX_GATHERED_BYTES) {
+    stream.uncork();
+    stream.cork();
   }
   return new Promise((resolve, reject) => {
     // Given a configuration object instead, pg would copy it property by property.

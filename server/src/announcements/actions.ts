@@ -46,7 +46,7 @@ export async function publishAnnouncement(
 
   const announcement = await accessAnnouncement(tx, actor, id);
   const reachesAuthor = audiencesOf(actor).some((stream) => streams.includes(stream));
-  for (const stream of reachesAuthor ? streams : readers) await publish(tx, stream, 'announcement:new', announcement);
+  for (const stream of reachesAuthor ? streams : readers) publish(tx, stream, 'announcement:new', announcement);
   if (priority === 'alert') {
     await notifyAudience(tx, streams, {
       kind: 'alert',

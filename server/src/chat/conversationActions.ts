@@ -60,5 +60,5 @@ export async function setMuted(tx: Tx, actor: Actor, conversationId: string, mut
     .set({ muted: flag(muted) })
     .where((row) => row.and({ conversationId, userId: actor.id }))
     .execute();
-  await publishPerViewer(tx, personStream(actor.id), 'conversation:update', conversationId);
+  publishPerViewer(tx, personStream(actor.id), 'conversation:update', conversationId);
 }

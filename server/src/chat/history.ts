@@ -11,7 +11,7 @@ const MAX_KEPT_PAGE_BYTES = 64 * 1024;
 /** Counts changes to how any person is shown beside a message. */
 const LABELS = 'personLabels';
 
-export const dropKeptPages = peopleRelabelled.listen((tx) => raiseCounter(tx, LABELS));
+export const dropKeptPages = peopleRelabelled.listen(async (tx) => raiseCounter(tx, LABELS));
 
 /** Only a member gets a row. Its two counters change with everything that a page shows. */
 const selectStanding = precompile((db, place: Record<'userId' | 'conversationId' | 'topicId' | 'stream', string>) =>

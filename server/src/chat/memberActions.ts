@@ -72,9 +72,9 @@ export async function admitMembers(
   if (size > MAX_GROUP_SIZE)
     throw invalid(`A group can have up to 5,000 members. This would make ${size.toLocaleString('en')}.`);
   await markHistoryRead(tx, conversationId, userIds);
-  await publishChat(tx, conversationId);
+  publishChat(tx, conversationId);
   tx.signal({ type: 'join', stream: conversationStream(conversationId), userIds });
-  await publishPerViewerToPeople(tx, userIds, 'conversation:update', conversationId);
+  publishPerViewerToPeople(tx, userIds, 'conversation:update', conversationId);
   await membersJoined.fire(tx, { conversationId, userIds });
   return userIds.length;
 }
@@ -122,14 +122,14 @@ async function settleGroup(tx: Tx, id: string): Promise<void> {
     if (eldest) await storeRole(tx, id, eldest.userId, 'admin');
   }
   await recount(tx, id);
-  await publishChat(tx, id);
+  publishChat(tx, id);
 }
 
 export async function setRole(tx: Tx, actor: Actor, id: string, userId: string, role: MemberRole): Promise<void> {
   await accessManagedGroup(tx, actor, id);
   if (!(await storeRole(tx, id, userId, role))) throw notFound('member');
   if (!(await hasAdmin(tx, id))) throw conflict('Make someone else an admin first.', 'lastAdmin');
-  await publishChat(tx, id);
+  publishChat(tx, id);
 }
 
 export async function removeMember(tx: Tx, actor: Actor, conversationId: string, userId: string): Promise<void> {
@@ -143,7 +143,7 @@ export async function removeMember(tx: Tx, actor: Actor, conversationId: string,
   if (removed.length === 0) return;
   const userIds = [userId];
   tx.signal({ type: 'leave', stream: conversationStream(conversationId), userIds });
-  await publishPerViewerToPeople(tx, userIds, 'conversation:update', conversationId);
+  publishPerViewerToPeople(tx, userIds, 'conversation:update', conversationId);
   await withdrawNotifications(tx, { containerId: conversationId, userIds });
   await settleGroup(tx, conversationId);
   await membersLeft.fire(tx, { conversationId, userIds });

@@ -11,7 +11,7 @@ import type { MessageRow, SentMessage } from './tables';
 async function revise(tx: Tx, row: SentMessage, changes: Partial<MessageRow>): Promise<Message> {
   await tx.db.updateTable('messages').set(changes).where('id', '=', row.id).execute();
   const message = await presentMessage(tx, { ...row, ...changes });
-  await publish(tx, conversationStream(row.conversationId), 'message:update', message);
+  publish(tx, conversationStream(row.conversationId), 'message:update', message);
   return message;
 }
 

@@ -108,7 +108,7 @@ export async function sendMessage(
     await moveReadMark(tx.db, { userId: actor.id, topicId: row.topicId, seq: row.seq, readAt: row.createdAt });
   }
   const message = await presentMessage(tx, row);
-  await publish(tx, conversationStream(conversationId), 'message:new', message);
+  publish(tx, conversationStream(conversationId), 'message:new', message);
 
   const { mentions, quote } = message;
   if (mentions.length > 0) await notifyOfMessage(tx, 'mention', mentions, message, destination.groupName);

@@ -31,7 +31,7 @@ export async function createTopic(
     throw invalid(`This group already has ${namesake.archived ? 'an archived' : 'a'} topic with this name.`, 'name');
   if (topics.length > MAX_TOPICS) throw invalid(`A group can have up to ${MAX_TOPICS} topics.`, 'name');
   const topic = await insertTopic(tx, { id, conversationId, name });
-  await publishChat(tx, conversationId);
+  publishChat(tx, conversationId);
   return presentTopic(topic);
 }
 
@@ -50,6 +50,6 @@ export async function archiveTopic(
     .returningAll()
     .executeTakeFirst();
   if (!topic) throw notFound('topic');
-  await publishChat(tx, id);
+  publishChat(tx, id);
   return presentTopic(topic);
 }

@@ -100,7 +100,7 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
     pairs.map(({ after }) => after),
   );
   const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
-  await publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
+  publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
   if (pairs.some(({ before, after }) => !isDeepStrictEqual(presentPersonRef(before), presentPersonRef(after)))) {
     await peopleRelabelled.fire(tx);
   }

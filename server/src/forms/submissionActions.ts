@@ -19,7 +19,7 @@ async function store(tx: Tx, before: LoadedSubmission, changes: Partial<Submissi
     .values(row)
     .onConflict((stored) => stored.column('id').doUpdateSet({ ...changes, updatedAt: row.updatedAt }))
     .execute();
-  await publishToPeople(tx, 'submission:update', new Map(viewersOf(after).map((userId) => [userId, { id: row.id }])));
+  publishToPeople(tx, 'submission:update', new Map(viewersOf(after).map((userId) => [userId, { id: row.id }])));
   return after;
 }
 

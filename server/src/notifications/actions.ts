@@ -26,12 +26,7 @@ export async function markRead(tx: Tx, actor: Actor, ids?: string[]): Promise<vo
     return publishReset(tx, actor);
   }
   for (const row of [...shared, ...(await markOwn.where('id', 'in', ids).returningAll().execute())]) {
-    await publish(
-      tx,
-      personStream(actor.id),
-      'notification:update',
-      presentNotification({ ...row, read: 1 }, actor.id),
-    );
+    publish(tx, personStream(actor.id), 'notification:update', presentNotification({ ...row, read: 1 }, actor.id));
   }
 }
 
@@ -44,7 +39,7 @@ export async function setSwitches(tx: Tx, actor: Actor, switches: Partial<Notifi
       .execute();
     if (!switches[kind]) await tx.db.insertInto('silencedKinds').values(silence).execute();
   }
-  await publishReset(tx, actor);
+  publishReset(tx, actor);
 }
 
 export async function registerDevice({ db }: Tx, actor: Actor, device: { token: string; platform: string }) {

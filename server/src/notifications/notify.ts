@@ -47,27 +47,23 @@ export async function notify(tx: Tx, userIds: string[], content: Content & { act
   const [first] = rows;
   if (!first) return;
   const shown = presentNotification(first, first.userId);
-  if (rows.length === 1) await publish(tx, personStream(first.userId), 'notification:new', shown);
+  if (rows.length === 1) publish(tx, personStream(first.userId), 'notification:new', shown);
   else
-    await publishToPeople(
-      tx,
-      'notification:new',
-      new Map(rows.map(({ id, userId }) => [userId, { ...shown, id, userId }])),
-    );
+    publishToPeople(tx, 'notification:new', new Map(rows.map(({ id, userId }) => [userId, { ...shown, id, userId }])));
   if (first.mailAt) await schedule(tx, personalMailJob, { key: first.id, runAt: first.mailAt, payload: null });
 }
 
 /** Tells everyone on these audience streams, with one row and one event for each stream. */
 export async function notifyAudience(tx: Tx, streams: string[], content: Content): Promise<void> {
   for (const row of await insertFor(tx, streams, commonColumns(tx, content))) {
-    await publish(tx, row.userId, 'notification:new', presentNotification(row, null));
+    publish(tx, row.userId, 'notification:new', presentNotification(row, null));
     if (row.mailAt)
       await schedule(tx, audienceMailJob, { key: row.id, runAt: row.mailAt, payload: { id: row.id, afterUserId: '' } });
   }
 }
 
 /** One publication holds one record a person, so someone with several changes takes several rounds. */
-async function publishChanges(tx: Tx, changes: [userId: string, record: Notification | Removed][]) {
+function publishChanges(tx: Tx, changes: [userId: string, record: Notification | Removed][]) {
   const rounds: Map<string, Notification | Removed>[] = [];
   const counts = new Map<string, number>();
   for (const [userId, record] of changes) {
@@ -75,7 +71,7 @@ async function publishChanges(tx: Tx, changes: [userId: string, record: Notifica
     counts.set(userId, round + 1);
     (rounds[round] ??= new Map()).set(userId, record);
   }
-  for (const round of rounds) await publishToPeople(tx, 'notification:update', round);
+  for (const round of rounds) publishToPeople(tx, 'notification:update', round);
 }
 
 /** Keeps the text of notifications in step with an edited record. */
@@ -86,7 +82,7 @@ export async function rewordNotifications(tx: Tx, targetId: string, body: string
     .where('targetId', '=', targetId)
     .returningAll()
     .execute();
-  await publishChanges(
+  publishChanges(
     tx,
     rows.map((row) => [row.userId, presentNotification(row, row.userId)]),
   );
@@ -104,7 +100,7 @@ export async function withdrawNotifications(
   const removed = await (userIds
     ? inBatches(userIds, (ids) => matching.where('userId', 'in', ids).execute())
     : matching.execute());
-  await publishChanges(
+  publishChanges(
     tx,
     removed.map(({ id, userId }) => [userId, { id, removed: true }]),
   );

@@ -20,7 +20,7 @@ const raiseOne = precompile((db, { name }: { name: string }) => raising(db, [{ n
 const raiseMany = precompileForRows(raising);
 
 /** A counter without events, for telling cheaply whether something has changed. */
-export const raiseCounter = (tx: Tx, name: string) => raiseMany(tx.db, [{ name }]);
+export const raiseCounter = (tx: Tx, name: string) => tx.beforeCommit(() => raiseMany(tx.db, [{ name }]));
 export const counterOf = (db: Db, name: string) =>
   db.selectFrom('streams').select('seq').where('streams.id', '=', name);
 
@@ -51,30 +51,35 @@ const storeAtHead = precompile((db, { stream, event, recordId }: Record<'stream'
  * The counter's row stays locked until commit, which is what puts a stream's events in commit order.
  * The position's number is filled in by then, so nothing waits for it.
  */
-export async function append(tx: Tx, stream: string, event: string, recordId: string): Promise<StreamPosition> {
+export function append(tx: Tx, stream: string, event: string, recordId: string): StreamPosition {
   const position = { stream, seq: 0 };
-  raiseOne.ahead(tx.db, { name: stream }, ([raised]) => (position.seq = raised!.seq));
-  await storeAtHead(tx.db, { stream, event, recordId });
+  tx.beforeCommit(() => {
+    raiseOne.ahead(tx.db, { name: stream }, ([raised]) => (position.seq = raised!.seq));
+    return storeAtHead(tx.db, { stream, event, recordId });
+  });
   return position;
 }
 
-export async function appendToMany(tx: Tx, event: string, recordIdByStream: Map<string, string>) {
+export function appendToMany(tx: Tx, event: string, recordIdByStream: Map<string, string>): StreamPosition[] {
   // Always in the same order, so that two transactions cannot each hold a counter that the other needs.
   const streams = [...recordIdByStream.keys()].sort();
   const recordIn = (stream: string) => recordIdByStream.get(stream)!;
-  if (streams.length <= FEW) {
-    const positions: StreamPosition[] = [];
-    for (const stream of streams) positions.push(await append(tx, stream, event, recordIn(stream)));
-    return positions;
-  }
-  const counters = streams.map((name) => ({ name }));
-  await raiseMany(tx.db, counters);
-  const positions = await headsOf(tx.db, streams);
-  await storeMany(
-    tx.db,
-    positions.map(({ stream, seq }) => ({ stream, slot: seq % CHANGES_KEPT, seq, event, recordId: recordIn(stream) })),
-  );
-  return positions;
+  if (streams.length <= FEW) return streams.map((stream) => append(tx, stream, event, recordIn(stream)));
+
+  const positions = new Map(streams.map((stream) => [stream, { stream, seq: 0 }]));
+  tx.beforeCommit(async () => {
+    await raiseMany(
+      tx.db,
+      streams.map((name) => ({ name })),
+    );
+    const heads = await headsOf(tx.db, streams);
+    for (const { stream, seq } of heads) positions.get(stream)!.seq = seq;
+    await storeMany(
+      tx.db,
+      heads.map(({ stream, seq }) => ({ stream, slot: seq % CHANGES_KEPT, seq, event, recordId: recordIn(stream) })),
+    );
+  });
+  return [...positions.values()];
 }
 
 export const changesBetween = precompile(

@@ -32,6 +32,8 @@ export interface Scope {
 export interface Tx extends Scope {
   /** Sent to sockets once the transaction has committed, and never otherwise. */
   signal(signal: Signal): void;
+  /** Puts a write off to the end, in order, so that the rows which it locks are held as briefly as can be. */
+  beforeCommit(step: () => Promise<unknown>): void;
   afterCommit(effect: () => void): void;
 }
 
@@ -61,6 +63,7 @@ export function createContext(parts: Parts): Context {
     async write(work) {
       const { result, signals, effects } = await store.transact(async (db) => {
         const signals: Signal[] = [];
+        const lastSteps: (() => Promise<unknown>)[] = [];
         const effects: (() => void)[] = [];
         const startedAt = parts.now();
         const result = await work({
@@ -71,8 +74,10 @@ export function createContext(parts: Parts): Context {
           now: () => startedAt,
           lock: (name) => store.lock(db, name),
           signal: (signal) => void signals.push(signal),
+          beforeCommit: (step) => void lastSteps.push(step),
           afterCommit: (effect) => void effects.push(effect),
         });
+        for (const step of lastSteps) await step();
         await storeAccessChanges(db, signals, processId, parts.now());
         return { result, signals, effects };
       });

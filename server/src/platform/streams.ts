@@ -20,39 +20,39 @@ export const feedOf = ({ features }: Scope, event: string): Feed<unknown> | unde
 type Identified<Event extends ServerEventName> = ServerEvents[Event] & { id: string };
 
 /** Stores an event and, after commit, sends the same record to everyone who follows the stream. */
-export async function publish<Event extends ServerEventName>(
+export function publish<Event extends ServerEventName>(
   tx: Tx,
   stream: string,
   event: Event,
   record: Identified<Event>,
-): Promise<void> {
-  tx.signal({ type: 'event', event, record, position: await append(tx, stream, event, record.id) });
+): void {
+  tx.signal({ type: 'event', event, record, position: append(tx, stream, event, record.id) });
 }
 
 /** As `publish`, for a record that differs by viewer: the event's feed loads it for whoever is connected. */
-export async function publishPerViewer(tx: Tx, stream: string, event: ServerEventName, id: string): Promise<void> {
-  tx.signal({ type: 'perViewer', event, id, positions: [await append(tx, stream, event, id)] });
+export function publishPerViewer(tx: Tx, stream: string, event: ServerEventName, id: string): void {
+  tx.signal({ type: 'perViewer', event, id, positions: [append(tx, stream, event, id)] });
 }
 
 const appendForPeople = (tx: Tx, event: string, recordIdByUser: Map<string, string>) =>
   appendToMany(tx, event, new Map([...recordIdByUser].map(([userId, id]) => [personStream(userId), id])));
 
 /** `publish` on many people's own streams, each with a record of their own. */
-export async function publishToPeople<Event extends ServerEventName>(
+export function publishToPeople<Event extends ServerEventName>(
   tx: Tx,
   event: Event,
   recordByUser: Map<string, Identified<Event>>,
-): Promise<void> {
+): void {
   const entries = [...recordByUser];
   const records = new Map(entries.map(([userId, record]) => [personStream(userId), record]));
-  for (const position of await appendForPeople(tx, event, new Map(entries.map(([userId, { id }]) => [userId, id])))) {
+  for (const position of appendForPeople(tx, event, new Map(entries.map(([userId, { id }]) => [userId, id])))) {
     tx.signal({ type: 'event', event, record: records.get(position.stream), position });
   }
 }
 
 /** `publishPerViewer` on many people's own streams. */
-export async function publishPerViewerToPeople(tx: Tx, userIds: string[], event: ServerEventName, id: string) {
-  const positions = await appendForPeople(tx, event, new Map(userIds.map((userId) => [userId, id])));
+export function publishPerViewerToPeople(tx: Tx, userIds: string[], event: ServerEventName, id: string) {
+  const positions = appendForPeople(tx, event, new Map(userIds.map((userId) => [userId, id])));
   if (positions.length > 0) tx.signal({ type: 'perViewer', event, id, positions });
 }
 

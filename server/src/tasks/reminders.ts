@@ -70,7 +70,7 @@ export const snoozeJob: Job<{ taskId: string; userId: string }> = {
       .executeTakeFirst();
     if (!snooze || !(await isWaitingFor(tx, task, userId))) return;
     await remind(tx, task, [userId], 'Task reminder');
-    await announceTo(tx, userId, task);
+    announceTo(tx, userId, task);
   },
 };
 
@@ -88,7 +88,7 @@ export async function snoozeReminder(tx: Tx, actor: Actor, taskId: string, time:
     .execute();
   await tx.db.updateTable('tasks').set({ hasSnoozes: 1 }).where('id', '=', taskId).execute();
   await schedule(tx, snoozeJob, { key: `${taskId} ${actor.id}`, runAt: until, payload: key });
-  await announceTo(tx, actor.id, task);
+  announceTo(tx, actor.id, task);
   return { ...task, hasSnoozes: 1 };
 }
 

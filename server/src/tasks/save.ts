@@ -33,8 +33,8 @@ function streamsOf(...versions: TaskRow[]): Set<string> {
   return new Set(streams.sort());
 }
 
-async function announce(tx: Tx, ...versions: TaskRow[]): Promise<void> {
-  for (const stream of streamsOf(...versions)) await publishPerViewer(tx, stream, 'task:update', versions[0]!.id);
+function announce(tx: Tx, ...versions: TaskRow[]): void {
+  for (const stream of streamsOf(...versions)) publishPerViewer(tx, stream, 'task:update', versions[0]!.id);
 }
 
 export const announceTo = (tx: Tx, userId: string, task: TaskRow) =>
@@ -44,7 +44,7 @@ export const progressJob: Job<string> = {
   kind: 'taskProgress',
   async run(tx, taskId) {
     const task = await lockTask(tx, taskId);
-    for (const stream of streamsOf(task)) await publish(tx, stream, 'task:progress', presentProgress(task));
+    for (const stream of streamsOf(task)) publish(tx, stream, 'task:progress', presentProgress(task));
   },
 };
 
@@ -59,7 +59,7 @@ const followingFrom = (task: TaskRow) => ({
 export async function insertTask(tx: Tx, actor: Actor | null, draft: TaskRow): Promise<TaskRow> {
   const task = await alignParts(tx, null, { ...draft, ...followingFrom(draft) });
   await insertTasks(tx.db, [task]);
-  await announce(tx, task);
+  announce(tx, task);
   await tellAssignees(tx, actor, task);
   await taskSaved.fire(tx, { before: null, after: task });
   return task;
@@ -131,11 +131,11 @@ export async function saveTask(tx: Tx, before: TaskRow, changes: Partial<SeenTas
   }
 
   if (change.partOf && aspects.length === 0 && after.partsTotal > MAX_PARTS_SENT_AT_ONCE) {
-    await announceTo(tx, change.partOf, after);
+    announceTo(tx, change.partOf, after);
     const runAt = tx.now() + PROGRESS_INTERVAL_MS;
     await schedule(tx, progressJob, { key: after.id, payload: after.id, runAt, keepEarlier: true });
   } else {
-    await announce(tx, before, after);
+    announce(tx, before, after);
   }
   await withdrawFromOutsiders(tx, before, after);
   await spareMail(tx, actor, before, after);

@@ -29,6 +29,6 @@ export const migrations: Migrations = {
       },
       ['userId', 'provider'],
     );
-    await createIndex(db, 'workLinks', ['provider', 'authority', 'subject'], { unique: true });
+    await createIndex(db, 'workLinks', ['subject', 'provider', 'authority'], { unique: true });
   },
 };

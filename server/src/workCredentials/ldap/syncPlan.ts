@@ -11,15 +11,17 @@ const entrySchema = profileFields.extend({ employeeId: employeeIdSchema.optional
 
 /** Every account, with its entry's id if it is linked. */
 async function loadAccounts({ db }: Scope, { settings }: LdapConnection) {
+  // As a join, PostgreSQL compares every person with every link until it has noticed that a sync has added them.
   const everyone = db
     .selectFrom('users')
-    .leftJoin('workLinks', (link) =>
-      link
-        .onRef('workLinks.userId', '=', 'users.id')
-        .on('provider', '=', 'ldap')
-        .on('authority', '=', ldapAuthority(settings).authority),
-    )
-    .select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal', 'roles', 'signInMethod', 'subject']);
+    .select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal', 'roles', 'signInMethod'])
+    .select(({ selectFrom }) =>
+      selectFrom('workLinks')
+        .select('subject')
+        .whereRef('workLinks.userId', '=', 'users.id')
+        .where((link) => link.and(ldapAuthority(settings)))
+        .as('subject'),
+    );
   const accounts = [];
   const pageAt = (cursor?: string) => fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: 2000 });
   for await (const account of eachItem(pageAt)) accounts.push(account);

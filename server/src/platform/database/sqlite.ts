@@ -15,17 +15,42 @@ const DIALECT: Omit<Dialect, 'createDriver'> = {
   createIntrospector: (db) => new SqliteIntrospector(db),
 };
 
+type Prepared = (parameters: readonly unknown[]) => { rows: unknown[]; numAffectedRows?: bigint };
+
+/** Rows come as lists and are named here, which takes half the time that better-sqlite3 needs to make objects. */
+function reading(statement: Database.Statement<unknown[], unknown[]>): Prepared {
+  let names: string[] = [];
+  let blank: Record<string, unknown>;
+  function named(values: unknown[]) {
+    // SQLite prepares a `select *` again by itself when a migration has added a column.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let at = 0; at < values.length; at++) row[names[at]!] = values[at];
+    return row;
+  }
+  statement.raw();
+  return (parameters) => ({ rows: statement.all(parameters).map(named) });
+}
+
+function prepare(database: Database.Database, sql: string): Prepared {
+  const statement = database.prepare<unknown[], unknown[]>(sql);
+  if (statement.reader) return reading(statement);
+  return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+}
+
 /** Kysely's own driver prepares every query anew and queues reads behind an open transaction. */
 function over(database: Database.Database): Db {
-  const statements = new Map<string, Database.Statement>();
+  const statements = new Map<string, Prepared>();
   function runNow({ sql, parameters }: Statement) {
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
-      statements.set(sql, (statement = database.prepare(sql)));
+      statements.set(sql, (statement = prepare(database, sql)));
     }
-    if (statement.reader) return { rows: statement.all(parameters) };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    return statement(parameters);
   }
   return kyselyOver({
     dialect: DIALECT,

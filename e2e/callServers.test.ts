@@ -59,9 +59,12 @@ test('in a large conference each person receives nine others, and whoever speaks
   await checkpoint(page, 'call-large');
 
   // This client ignores the end of its call, so it is the server that must take it out of the room.
-  await host.call(chatRoutes.removeMember, { params: { id: group.id, userId: rest[unseen].id } });
-  const listener = callers.at(unseen - 1);
-  await expect.poll(() => [listener.sources.size, listener.sources.has(rest[unseen].id)]).toEqual([9, false]);
+  const userId = rest[unseen].id;
+  const receivedBy = (caller) => caller.listen().then((ids) => [ids.length, ids.includes(userId)]);
+  await expect.poll(() => receivedBy(callers.at(unseen - 1))).toEqual([9, true]);
+  await host.call(chatRoutes.removeMember, { params: { id: group.id, userId } });
+  await expect.poll(() => receivedBy(callers.at(unseen - 1))).toEqual([9, false]);
+  await expect.poll(callers[unseen].listen).toEqual([]);
 });
 
 test('a call that can only be relayed goes through coturn', async () => {

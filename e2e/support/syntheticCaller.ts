@@ -1,9 +1,11 @@
 import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { callCommands } from '@muster/contract';
 import { Audio, PeerConnection, Video } from 'node-datachannel';
 
 const [OPUS, VP8] = [111, 96];
 const TICK_MS = 20;
+const LISTEN_MS = 500;
 const AUDIO_LEVEL = 1;
 const RTP_PAYLOAD_BYTES = 1100;
 /** 20 ms of Opus silence. Janus reads how loud it is from the header alone. */
@@ -67,13 +69,14 @@ export async function syntheticCaller(live, callId, clip) {
     recvonly: new PeerConnection('down', { iceServers: [] }),
   };
   const isConnected = () => Object.values(links).every((link) => link.state() === 'connected');
-  const caller = { isSpeaking: false, sources: new Set(), isConnected, close };
+  const caller = { isSpeaking: false, isConnected, listen, close };
   const tracks = [];
+  let personByMid = {};
   let tick = 0;
 
   // Janus learns this side's address from its connectivity checks, so no candidates are sent.
   live.socket.on('call:signal', ({ link, description, sources }) => {
-    if (sources) caller.sources = new Set(Object.values(sources));
+    personByMid = sources ?? personByMid;
     links[link.flow].onLocalDescription((sdp, type) => describe(link, sdp, type));
     links[link.flow].setRemoteDescription(description.sdp, description.type);
   });
@@ -104,6 +107,14 @@ export async function syntheticCaller(live, callId, clip) {
       sendVideo(tick * 1800, parts, { marker: at + RTP_PAYLOAD_BYTES >= frame.length });
     }
   }, TICK_MS);
+
+  /** The people whose packets arrive. The last offer cannot tell, since Janus makes no new one after a kick. */
+  async function listen() {
+    const people = new Set();
+    for (const track of tracks) track.onMessage(() => people.add(personByMid[track.mid()]));
+    await sleep(LISTEN_MS);
+    return [...people];
+  }
 
   function close() {
     clearInterval(timer);

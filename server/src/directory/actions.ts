@@ -2,9 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { defineHook, inBatches, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
 import { recountPeople } from './headCounts';
+import { dropKeptSearches } from './keptSearches';
 import { isIndexedApart, reindexNames } from './nameIndex';
 import { searchColumns } from './nameSearch';
-import { presentPersonRef, presentUser } from './queries';
+import { presentPerson, presentPersonRef, presentUser } from './queries';
 import type { UserRow } from './tables';
 
 /** These people have just been disabled, by whatever cause. */
@@ -62,6 +63,7 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
   await insertUsers(tx.db, users);
   await reindexNames(tx, [], users);
   await recountPeople(tx.db, [], users);
+  if (users.length > 0) dropKeptSearches(tx);
   return users;
 }
 
@@ -101,9 +103,10 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   );
   const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
-  if (pairs.some(({ before, after }) => !isDeepStrictEqual(presentPersonRef(before), presentPersonRef(after)))) {
-    await peopleRelabelled.fire(tx);
-  }
+  const showsIn = (present: (user: UserRow) => object) =>
+    pairs.some(({ before, after }) => !isDeepStrictEqual(present(before), present(after)));
+  if (showsIn(presentPerson)) dropKeptSearches(tx);
+  if (showsIn(presentPersonRef)) await peopleRelabelled.fire(tx);
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);

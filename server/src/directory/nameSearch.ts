@@ -5,7 +5,7 @@ const SCRIPT_WITHOUT_SPACES =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 /** Keeps a row of the index within what PostgreSQL can store, since some characters fold into many. */
 const MAX_PART_LENGTH = 120;
-const MAX_PARTS_LENGTH = 360;
+const MAX_PARTS_LENGTH = 280;
 
 /** Sorts after all text that starts with the prefix. */
 export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;

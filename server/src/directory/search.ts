@@ -5,7 +5,7 @@ import { afterPrefix, startBitsOf, wordsOf } from './nameSearch';
 import { PERSON_COLUMNS, presentPerson } from './queries';
 import { bound, countStarting, pageOfPhrase, pageOfWord, type Phrase, type Prefix, type Slice } from './searchQueries';
 
-type Search = RouteRequest<typeof directoryRoutes.search>['query'];
+export type Search = RouteRequest<typeof directoryRoutes.search>['query'];
 
 const prefixOf = (word: string, within = ''): Prefix => ({
   from: word,

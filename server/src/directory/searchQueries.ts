@@ -1,5 +1,5 @@
 import { DIRECTORY_PAGE_SIZE } from '@muster/contract';
-import { sql, type Compilable, type SqlBool } from 'kysely';
+import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
 import { precompile, type Db } from '../platform';
 import { PERSON_COLUMNS } from './queries';
 
@@ -23,6 +23,9 @@ export const countStarting = async (db: Db, prefix: Prefix) => (await storedCoun
 
 /** SQLite prepares a statement again for each new value of a bare `limit ?`. */
 export const bound = (value: number) => sql<number>`cast(${value} as integer)`;
+
+/** Hides a value from PostgreSQL's planner, which would otherwise keep making the same plan for each call. */
+const unseen = <Value>(value: Value | Expression<Value>) => sql<Value>`(select ${value})`;
 
 /** What the SQL itself depends on. PostgreSQL plans a statement anew on every call if these are left to its values. */
 interface Shape {
@@ -53,9 +56,11 @@ function byShape<Values extends Prefix & Slice & { wordCount?: number }, Row>(
 const partsStarting = (db: Db, values: Prefix & Slice, shape: Shape, ...conditions: SqlCondition[]) =>
   db
     .selectFrom('nameParts')
-    .where((row) => row.and([...conditions, row('part', '>=', values.from), row('part', '<', values.to)]))
+    .where((row) =>
+      row.and([...conditions, row('part', '>=', unseen(values.from)), row('part', '<', unseen(values.to))]),
+    )
     .$if(shape.isInDepartment, (parts) => parts.where('nameParts.department', '=', values.within))
-    .where('overlap', '<', values.length)
+    .where('overlap', '<', unseen(bound(values.length)))
     .where('isActive', '=', sql.lit(1))
     .$call((parts) =>
       shape.isUsualPage

@@ -102,7 +102,7 @@ export const migrations: Migrations = {
       allParts: 'ctext not null',
       department: 'ctext not null',
     };
-    await createTable(db, 'nameParts', nameParts, ['part', 'sortName', 'userId']);
+    await createTable(db, 'nameParts', nameParts, ['part', 'sortName', 'userId'], { scanned: true });
     const [text, whole] = ['ctext not null', 'integer not null'];
     for (const [table, key] of Object.entries<Record<string, string>>({
       namePartCounts: { within: text, part: text, overlap: whole },

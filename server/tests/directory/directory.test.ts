@@ -1,8 +1,9 @@
 import { directoryRoutes, fileRoutes } from '@muster/contract';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
-import { createPeople, updatePeople } from '../../src/directory';
+import { expect, onTestFinished, test } from 'vitest';
+import { openContext } from '../../src/context';
+import { createPeople, updatePeople, updatePerson } from '../../src/directory';
 import { withAdmin } from './support';
 
 async function directoryOf(names) {
@@ -44,6 +45,14 @@ test('search matches the start of any part of a name, in any order, case, accent
   for (const [q, places] of Object.entries(expected)) expect(await found(q), q).toEqual(places.map((at) => names[at]));
 });
 
+test('the longest name and department, in the widest characters, are stored and found', async () => {
+  const { server, search } = await withAdmin();
+  const rareHan = fc.noBias(fc.integer({ min: 0x20000, max: 0x2a6df }));
+  const [name, department] = [1, 2].map((seed) => String.fromCodePoint(...fc.sample(rareHan, { seed, numRuns: 120 })));
+  await server.ctx.write((tx) => createPeople(tx, [{ name, department, email: 'long@example.test' }]));
+  expect((await search({ q: name.slice(0, 8) })).items).toMatchObject([{ name, department }]);
+});
+
 test('exact matches come first', async () => {
   const found = await directoryOf(['Abe Leeson', 'Zed Lee', 'Anabel Lee', 'Ana Lee', 'Ada Ana Lee', 'Lee']);
   expect(await found('ana lee')).toEqual(['Ana Lee', 'Ada Ana Lee', 'Anabel Lee']);
@@ -81,6 +90,31 @@ test('after any changes, the pages of a search hold each active match once, and 
     const pages = await Promise.all([1, 2, 3, 4].map((page) => search({ ...query, page, size: 16 })));
     expect(pages.flatMap(({ items }) => items.map(({ id }) => id)).sort()).toEqual(matches.map(({ id }) => id).sort());
     expect(pages.map(({ total }) => total)).toEqual(Array(4).fill(matches.length));
+  }
+});
+
+test('a repeated search shows each change at once, also one made by another process', async () => {
+  const { server, search } = await withAdmin();
+  const other = await openContext(server.ctx.config);
+  onTestFinished(() => other.store.close());
+  async function expectFound(people) {
+    for (let round = 0; round < 3; round++)
+      expect(await search({ q: 'ana' })).toMatchObject({ items: people, total: people.length });
+  }
+  await expectFound([]);
+  let [ana] = await other.write((tx) => createPeople(tx, [{ name: 'Ana Ribeiro', email: 'ana@example.test' }]));
+  await expectFound([{ id: ana.id }]);
+  for (const changes of [
+    { title: 'Driver' },
+    { department: 'Sales' },
+    { name: 'Ana Costa' },
+    { email: 'costa@example.test' },
+    { isExternal: 1 },
+    { status: 'disabled' },
+    { status: 'active' },
+  ]) {
+    ana = await other.write((tx) => updatePerson(tx, ana, changes));
+    await expectFound(ana.status === 'active' ? [{ ...changes, isExternal: ana.isExternal === 1 }] : []);
   }
 });
 

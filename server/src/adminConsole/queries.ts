@@ -9,9 +9,13 @@ export function matching(scope: Scope, { q, department, kind, status, role, sign
   let people = scope.db.selectFrom('users').where((user) => user.and({ department, isExternal, status, signInMethod }));
   if (role) people = people.where(holdsRole(role));
   if (q) {
-    people = people.where((user) =>
-      user.or([matchesName(q), user.between('email', address, afterPrefix(address)), user('employeeId', '=', q)]),
-    );
+    // Each of these has an index, whereas `or` makes PostgreSQL read everyone.
+    const ids = scope.db.selectFrom('users').select('id');
+    const found = ids
+      .where(matchesName(q))
+      .unionAll(ids.where((user) => user.between('email', address, afterPrefix(address))))
+      .unionAll(ids.where('employeeId', '=', q));
+    people = people.where('users.id', 'in', found);
   }
   if (standing === 'neverSignedIn') return people.where('lastSignInAt', 'is', null).where('status', '=', 'active');
   if (standing === 'resetRequested') return people.where(hasResetRequest);

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { defineHook, inBatches, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
 import { recountPeople } from './headCounts';
-import { dropKeptSearches } from './keptSearches';
+import { dropKeptPeople } from './keptPeople';
 import { isIndexedApart, reindexNames } from './nameIndex';
 import { searchColumns } from './nameSearch';
 import { presentPerson, presentPersonRef, presentUser } from './queries';
@@ -63,7 +63,6 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
   await insertUsers(tx.db, users);
   await reindexNames(tx, [], users);
   await recountPeople(tx.db, [], users);
-  if (users.length > 0) dropKeptSearches(tx);
   return users;
 }
 
@@ -105,7 +104,7 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
   const showsIn = (present: (user: UserRow) => object) =>
     pairs.some(({ before, after }) => !isDeepStrictEqual(present(before), present(after)));
-  if (showsIn(presentPerson)) dropKeptSearches(tx);
+  if (showsIn(presentPerson)) dropKeptPeople(tx);
   if (showsIn(presentPersonRef)) await peopleRelabelled.fire(tx);
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });

@@ -23,7 +23,7 @@ export const PERSON_COLUMNS = [
   'isExternal',
   'email',
   'title',
-  'users.department',
+  'department',
   'status',
 ] as const;
 

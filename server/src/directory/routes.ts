@@ -5,14 +5,14 @@ import { hint, onRoute, sessionRoom, uploadedFile } from '../platform';
 import { accessPerson } from './access';
 import { listDepartments } from './headCounts';
 import { importStaff, previewImport } from './importStaff';
-import { answerSearch } from './keptSearches';
 import { setPhoto } from './photos';
 import { presentPerson } from './queries';
+import { searchDirectory } from './search';
 
 const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedFile(request)).bytes);
 
 export const routes = [
-  onRoute(directoryRoutes.search, ({ ctx, query }) => answerSearch(ctx, query)),
+  onRoute(directoryRoutes.search, ({ ctx, query }) => searchDirectory(ctx, query)),
   onRoute(directoryRoutes.person, async ({ ctx, params }) => presentPerson(await accessPerson(ctx, params.id))),
   onRoute(directoryRoutes.departments, async ({ ctx }) => ({ items: await listDepartments(ctx) })),
 

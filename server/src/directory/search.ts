@@ -1,11 +1,11 @@
 import { foldText, type directoryRoutes, type RouteRequest } from '@muster/contract';
-import type { Db, Scope } from '../platform';
+import type { Context, Db, Scope } from '../platform';
 import { countPeople } from './headCounts';
+import { encodePeople } from './keptPeople';
 import { afterPrefix, startBitsOf, wordsOf } from './nameSearch';
-import { PERSON_COLUMNS, presentPerson } from './queries';
 import { bound, countStarting, pageOfPhrase, pageOfWord, type Phrase, type Prefix, type Slice } from './searchQueries';
 
-export type Search = RouteRequest<typeof directoryRoutes.search>['query'];
+type Search = RouteRequest<typeof directoryRoutes.search>['query'];
 
 const prefixOf = (word: string, within = ''): Prefix => ({
   from: word,
@@ -45,7 +45,7 @@ const activePeople = ({ db }: Scope, { department }: Search) =>
 
 async function listEveryone(scope: Scope, search: Search, { limit, offset }: Slice) {
   const rows = await activePeople(scope, search)
-    .select(PERSON_COLUMNS)
+    .select('id')
     .orderBy('sortName')
     .orderBy('id')
     .limit(bound(limit))
@@ -58,7 +58,7 @@ async function listEveryone(scope: Scope, search: Search, { limit, offset }: Sli
 async function findByAddress(scope: Scope, search: Search, { limit, offset }: Slice) {
   const start = search.q.toLowerCase();
   const rows = await activePeople(scope, search)
-    .select(PERSON_COLUMNS)
+    .select('id')
     .where((user) => user.between('email', start, afterPrefix(start)))
     .orderBy('email')
     .execute();
@@ -75,7 +75,8 @@ function find(scope: Scope, search: Search) {
   return findByWord(scope.db, prefixOf(words[0]!, search.department), slice);
 }
 
-export async function searchDirectory(scope: Scope, search: Search) {
-  const { rows, total } = await find(scope, search);
-  return { items: rows.map(presentPerson), total };
+export async function searchDirectory(ctx: Context, search: Search): Promise<Buffer> {
+  const { rows, total } = await find(ctx, search);
+  const ids = rows.map(({ id }) => id);
+  return Buffer.from(`{"items":${await encodePeople(ctx, ids)},"total":${total}}`);
 }

@@ -1,7 +1,6 @@
 import { DIRECTORY_PAGE_SIZE } from '@muster/contract';
 import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
 import { precompile, type Db } from '../platform';
-import { PERSON_COLUMNS } from './queries';
 
 /** `within` is a department, or '' for the whole organisation. */
 export type Prefix = { from: string; to: string; length: number; within: string };
@@ -59,7 +58,7 @@ const partsStarting = (db: Db, values: Prefix & Slice, shape: Shape, ...conditio
     .where((row) =>
       row.and([...conditions, row('part', '>=', unseen(values.from)), row('part', '<', unseen(values.to))]),
     )
-    .$if(shape.isInDepartment, (parts) => parts.where('nameParts.department', '=', values.within))
+    .$if(shape.isInDepartment, (parts) => parts.where('department', '=', values.within))
     .where('overlap', '<', unseen(bound(values.length)))
     .where('isActive', '=', sql.lit(1))
     .$call((parts) =>
@@ -71,12 +70,7 @@ type SqlCondition = ReturnType<typeof sql<SqlBool>>;
 
 /** The index is in result order: whole words come before longer ones, then names in order. */
 export const pageOfWord = byShape((db, values: Prefix & Slice, shape) =>
-  partsStarting(db, values, shape)
-    .innerJoin('users', 'users.id', 'userId')
-    .select(PERSON_COLUMNS)
-    .orderBy('part')
-    .orderBy('nameParts.sortName')
-    .orderBy('userId'),
+  partsStarting(db, values, shape).select('userId as id').orderBy('part').orderBy('sortName').orderBy('userId'),
 );
 
 /** Walks the people who have the rarest word once, and checks the other words on each. */
@@ -86,16 +80,9 @@ export const pageOfPhrase = byShape((db, values: Phrase, shape) => {
   const hasOtherWords = places.slice(1).map((at) => sql<SqlBool>`"allParts" like ${values[`start${at}`]}`);
   const wholeWords = places.map((at) => sql`"allParts" || ' ' like ${values[`whole${at}`]}`);
   const rank = sql`case when "sortName" = ${values.name} then 0 when ${sql.join(wholeWords, sql` and `)} then 1 else 2 end`;
-  const page = partsStarting(db, values, shape, mayHaveWords, ...hasOtherWords)
-    .select((row) => ['userId', 'sortName', rank.as('rank'), row.fn.countAll<number>().over().as('total')])
-    .orderBy('rank')
+  return partsStarting(db, values, shape, mayHaveWords, ...hasOtherWords)
+    .select((row) => ['userId as id', row.fn.countAll<number>().over().as('total')])
+    .orderBy(rank)
     .orderBy('sortName')
-    .orderBy('userId');
-  return db
-    .selectFrom(page.as('page'))
-    .innerJoin('users', 'users.id', 'userId')
-    .select([...PERSON_COLUMNS, 'total'])
-    .orderBy('rank')
-    .orderBy('page.sortName')
     .orderBy('userId');
 });

@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { defineHook, inBatches, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
 import { recountPeople } from './headCounts';
-import { dropKeptPeople } from './keptPeople';
 import { isIndexedApart, reindexNames } from './nameIndex';
 import { searchColumns } from './nameSearch';
 import { presentPerson, presentPersonRef, presentUser } from './queries';
+import { dropKeptAnswers } from './searchAnswers';
 import type { UserRow } from './tables';
 
 /** These people have just been disabled, by whatever cause. */
@@ -63,6 +63,7 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
   await insertUsers(tx.db, users);
   await reindexNames(tx, [], users);
   await recountPeople(tx.db, [], users);
+  if (users.length > 0) dropKeptAnswers(tx);
   return users;
 }
 
@@ -104,7 +105,7 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
   const showsIn = (present: (user: UserRow) => object) =>
     pairs.some(({ before, after }) => !isDeepStrictEqual(present(before), present(after)));
-  if (showsIn(presentPerson)) dropKeptPeople(tx);
+  if (showsIn(presentPerson)) dropKeptAnswers(tx);
   if (showsIn(presentPersonRef)) await peopleRelabelled.fire(tx);
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });

@@ -1,11 +1,10 @@
 import { foldText, type directoryRoutes, type RouteRequest } from '@muster/contract';
-import type { Context, Db, Scope } from '../platform';
+import type { Db, Scope } from '../platform';
 import { countPeople } from './headCounts';
-import { encodePeople } from './keptPeople';
 import { afterPrefix, startBitsOf, wordsOf } from './nameSearch';
 import { bound, countStarting, pageOfPhrase, pageOfWord, type Phrase, type Prefix, type Slice } from './searchQueries';
 
-type Search = RouteRequest<typeof directoryRoutes.search>['query'];
+export type Search = RouteRequest<typeof directoryRoutes.search>['query'];
 
 const prefixOf = (word: string, within = ''): Prefix => ({
   from: word,
@@ -65,7 +64,8 @@ async function findByAddress(scope: Scope, search: Search, { limit, offset }: Sl
   return { rows: rows.slice(offset, offset + limit), total: rows.length };
 }
 
-function find(scope: Scope, search: Search) {
+/** The ids on one page, and how many people match in all. */
+export function searchDirectory(scope: Scope, search: Search) {
   const slice = { limit: search.size, offset: (search.page - 1) * search.size };
   if (search.q === '') return listEveryone(scope, search, slice);
   if (/^[^\s@]+@\S*$/.test(search.q)) return findByAddress(scope, search, slice);
@@ -73,10 +73,4 @@ function find(scope: Scope, search: Search) {
   if (words.length === 0) return { rows: [], total: 0 };
   if (words.length > 1) return findByWords(scope.db, words, search, slice);
   return findByWord(scope.db, prefixOf(words[0]!, search.department), slice);
-}
-
-export async function searchDirectory(ctx: Context, search: Search): Promise<Buffer> {
-  const { rows, total } = await find(ctx, search);
-  const ids = rows.map(({ id }) => id);
-  return Buffer.from(`{"items":${await encodePeople(ctx, ids)},"total":${total}}`);
 }

@@ -363,10 +363,13 @@ test('an edit outlasts a dropped connection, "Keep theirs" keeps the rest of it,
   await field(anas, 'Title').fill('Count torches');
   await press(anas, 'Create task');
   await press(anas, 'Mark done');
+  const followUpRefused = anas.waitForResponse(/\/status$/);
   await anas.context().setOffline(false);
   await see(anas, 'The new task “Count torches” was not saved');
   await see(anas, 'You are not a member of this group.');
-  await snapshot(anas, 'task-refused');
+  await followUpRefused;
+  await checkpoint(anas, 'task-refused');
+  expect(await anas.getByText('does not exist').count()).toBe(0);
   await press(anas, 'Edit');
   await press(anas, 'Assign to: North Depot');
   await press(anas, 'Me');

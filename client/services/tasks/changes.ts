@@ -2,7 +2,7 @@ import { MINUTE, taskRoutes, type Removed, type Task, type TaskStatus } from '@m
 import { randomUUID } from 'expo-crypto';
 import { api, ApiFailure } from '@/services/api';
 import { editItems } from '@/services/offline/cache';
-import { outboxKind, type OutboxEntry } from '@/services/offline/outbox';
+import { outboxKind, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
 import { storedValue } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
@@ -64,12 +64,19 @@ async function request(change: TaskChange): Promise<Task | Removed | void> {
   }
 }
 
+/** The reason for that refusal has been shown, and "does not exist" would only hide it. */
+const followsRefusedCreation = ({ taskId }: TaskChange): boolean =>
+  taskOutbox
+    .among(useOutbox.getState().entries)
+    .some(({ payload, problem }) => problem && payload.type === 'create' && payload.taskId === taskId);
+
 export const taskOutbox = outboxKind<TaskChange>('task', async (change) => {
   try {
     const answer = await request(change);
     if (answer) storeTask(answer);
   } catch (error) {
-    if (error instanceof ApiFailure && !error.isTemporary) toast.problem(`“${change.title}”: ${error.message}`);
+    if (error instanceof ApiFailure && !error.isTemporary && !followsRefusedCreation(change))
+      toast.problem(`“${change.title}”: ${error.message}`);
     throw error;
   }
 });

@@ -9,6 +9,8 @@ export async function connectRedis({ config, log }: Context): Promise<Redis> {
     lazyConnect: true,
     enableOfflineQueue: false,
     enableAutoPipelining: true,
+    // ioredis leaves a failure of its own resubscribing unhandled, which ends the process.
+    autoResubscribe: false,
     commandTimeout: 2000,
     retryStrategy: () => 500,
   });

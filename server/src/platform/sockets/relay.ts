@@ -49,7 +49,9 @@ export async function startRelay(
   }
 
   const subscriber = await connectRedis(ctx);
-  subscriber.on('ready', onLoss).on('message', (_, text) => {
+  // After a time-out Redis either still takes the subscription or drops the connection, which leads back here.
+  subscriber.on('ready', () => void subscriber.subscribe(channel).then(onLoss, onLoss));
+  subscriber.on('message', (_, text) => {
     const { from, number, signals, isLast }: Envelope = JSON.parse(text);
     if (from === self) return;
     if (number !== (peers.get(from)?.number ?? 0) + 1) onLoss();

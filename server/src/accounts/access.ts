@@ -1,5 +1,5 @@
 import { MINUTE } from '@muster/contract';
-import { accessPerson, rolesOf, type UserRow } from '../directory';
+import { accessPerson, rolesOf, rosterRevision, type UserRow } from '../directory';
 import { forbidden, notSignedIn, precompile, Refusal, type Actor, type Authenticator, type Scope } from '../platform';
 import type { SessionRow } from './tables';
 import { readToken } from './tokens';
@@ -41,6 +41,7 @@ const findSession = precompile((db, { sessionId }: { sessionId: string }) =>
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['userId', 'name', 'department', 'roles', 'status', 'users.expiresAt'])
     .select(['endedAt', 'confirmedAt', 'isShared', 'sessions.expiresAt as sessionExpiresAt'])
+    .select(rosterRevision(db).as('rosterRevision'))
     .where('sessions.id', '=', sessionId),
 );
 
@@ -57,7 +58,16 @@ async function loadActor(scope: Scope, subject: string): Promise<Actor> {
   requireLive(scope, { endedAt: row.endedAt, expiresAt: row.sessionExpiresAt });
   if (confirmedAt && Number(confirmedAt) !== row.confirmedAt) throw tokenExpired();
   const { userId: id, name, department } = row;
-  return { id, sessionId, name, department, roles: rolesOf(row), isOnSharedComputer: row.isShared === 1 };
+  const isOnSharedComputer = row.isShared === 1;
+  return {
+    id,
+    sessionId,
+    name,
+    department,
+    roles: rolesOf(row),
+    isOnSharedComputer,
+    rosterRevision: row.rosterRevision ?? 0,
+  };
 }
 
 export const authenticator: Authenticator = {

@@ -3,19 +3,21 @@ import type { FastifyReply } from 'fastify';
 import { sql, type InferResult } from 'kysely';
 import { credentialState } from '../accounts';
 import { rolesOf } from '../directory';
-import { csvDownload, eachItem, fetchPage, optionalIsoTime, type Scope } from '../platform';
+import { csvDownload, eachItem, fetchPage, optionalIsoTime, type Context } from '../platform';
 import { BY_NAME, matching } from './queries';
 
 const ROWS_PER_TURN = 500;
 
-const exported = (scope: Scope, filter: PeopleFilter) =>
-  matching(scope, filter)
+const exported = async (ctx: Context, filter: PeopleFilter) =>
+  (await matching(ctx, filter))
     .select(['id', 'sortName', 'email', 'name', 'title', 'department', 'employeeId', 'status', 'isExternal'])
-    .select(['company', 'expiresAt', 'roles', 'signInMethod', 'lastSignInAt', credentialState(scope).as('state')])
+    .select(['company', 'expiresAt', 'roles', 'signInMethod', 'lastSignInAt', credentialState(ctx).as('state')])
     .select(sql<string | null>`(select name from users as sponsor where sponsor.id = users."sponsorId")`.as('sponsor'));
 
+type Exported = InferResult<Awaited<ReturnType<typeof exported>>>[number];
+
 /** The first headings are ones that an import recognises. */
-const COLUMNS: Record<string, (user: InferResult<ReturnType<typeof exported>>[number]) => string | null> = {
+const COLUMNS: Record<string, (user: Exported) => string | null> = {
   'E-mail': (user) => user.email,
   Name: (user) => user.name,
   'Job title': (user) => user.title,
@@ -32,8 +34,8 @@ const COLUMNS: Record<string, (user: InferResult<ReturnType<typeof exported>>[nu
   'Last sign-in': (user) => optionalIsoTime(user.lastSignInAt),
 };
 
-export function exportAccounts(scope: Scope, filter: PeopleFilter, reply: FastifyReply) {
-  const [people, cells] = [exported(scope, filter), Object.values(COLUMNS)];
+export async function exportAccounts(ctx: Context, filter: PeopleFilter, reply: FastifyReply) {
+  const [people, cells] = [await exported(ctx, filter), Object.values(COLUMNS)];
   async function pageAt(cursor?: string) {
     const { items, next } = await fetchPage(people, BY_NAME, { cursor, limit: ROWS_PER_TURN });
     return { items: items.map((user) => cells.map((cellOf) => cellOf(user))), next };

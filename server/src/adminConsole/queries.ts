@@ -1,18 +1,21 @@
 import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, type PageQuery, type PeopleFilter } from '@muster/contract';
 import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from '../accounts';
-import { afterPrefix, countPeople, describeLatestImport, holdsRole, matchesName } from '../directory';
-import { fetchPage, flag, invalid, type Actor, type Scope } from '../platform';
+import { afterPrefix, countPeople, describeLatestImport, findIdsByName, holdsRole } from '../directory';
+import { fetchPage, flag, invalid, isAmong, type Actor, type Context } from '../platform';
 
-export function matching(scope: Scope, { q, department, kind, status, role, signInMethod, standing }: PeopleFilter) {
+export async function matching(
+  ctx: Context,
+  { q, department, kind, status, role, signInMethod, standing }: PeopleFilter,
+) {
   const address = q.toLowerCase();
   const isExternal = kind && flag(kind === 'external');
-  let people = scope.db.selectFrom('users').where((user) => user.and({ department, isExternal, status, signInMethod }));
+  let people = ctx.db.selectFrom('users').where((user) => user.and({ department, isExternal, status, signInMethod }));
   if (role) people = people.where(holdsRole(role));
   if (q) {
     // Each of these has an index, whereas `or` makes PostgreSQL read everyone.
-    const ids = scope.db.selectFrom('users').select('id');
+    const ids = ctx.db.selectFrom('users').select('id');
     const found = ids
-      .where(matchesName(q))
+      .where(isAmong(ctx.db, 'id', await findIdsByName(ctx, q)))
       .unionAll(ids.where((user) => user.between('email', address, afterPrefix(address))))
       .unionAll(ids.where('employeeId', '=', q));
     people = people.where('users.id', 'in', found);
@@ -20,29 +23,31 @@ export function matching(scope: Scope, { q, department, kind, status, role, sign
   if (standing === 'neverSignedIn') return people.where('lastSignInAt', 'is', null).where('status', '=', 'active');
   if (standing === 'resetRequested') return people.where(hasResetRequest);
   if (standing === 'sponsorLeft') return people.where(hasLostSponsor);
-  return standing ? people.where(hasCredentialState(scope, standing)) : people;
+  return standing ? people.where(hasCredentialState(ctx, standing)) : people;
 }
 
 export const BY_NAME = { by: { sortName: 'text', id: 'text' } } as const;
 
-export async function listAccounts(scope: Scope, actor: Actor, query: PageQuery & PeopleFilter) {
-  const page = await fetchPage(matching(scope, query).selectAll(), BY_NAME, query);
-  return { ...page, items: await presentAccounts(scope, actor, page.items) };
+export async function listAccounts(ctx: Context, actor: Actor, query: PageQuery & PeopleFilter) {
+  const page = await fetchPage((await matching(ctx, query)).selectAll(), BY_NAME, query);
+  return { ...page, items: await presentAccounts(ctx, actor, page.items) };
 }
 
-export async function countAccounts(scope: Scope, filter: PeopleFilter): Promise<number> {
+export async function countAccounts(ctx: Context, filter: PeopleFilter): Promise<number> {
   const { q, role, signInMethod, standing, department, kind, status } = filter;
   if (q || role || signInMethod || (standing && standing !== 'neverSignedIn')) {
-    const counted = matching(scope, filter).select((row) => row.fn.countAll<number>().as('total'));
+    const counted = (await matching(ctx, filter)).select((row) => row.fn.countAll<number>().as('total'));
     return (await counted.executeTakeFirstOrThrow()).total;
   }
   if (standing && status === 'disabled') return 0;
   const isExternal = kind && flag(kind === 'external');
-  return countPeople(scope, { department, isExternal, status, ...(standing && { status: 'active', hasSignedIn: 0 }) });
+  return countPeople(ctx, { department, isExternal, status, ...(standing && { status: 'active', hasSignedIn: 0 }) });
 }
 
-export async function listAccountIds(scope: Scope, filter: PeopleFilter): Promise<string[]> {
-  const rows = await matching(scope, filter)
+export async function listAccountIds(ctx: Context, filter: PeopleFilter): Promise<string[]> {
+  const rows = await (
+    await matching(ctx, filter)
+  )
     .select('id')
     .orderBy('sortName')
     .limit(MAX_PEOPLE_SELECTED + 1)
@@ -53,10 +58,10 @@ export async function listAccountIds(scope: Scope, filter: PeopleFilter): Promis
   return rows.map(({ id }) => id);
 }
 
-export async function loadOverview(scope: Scope) {
+export async function loadOverview(ctx: Context) {
   const counts = Object.entries(OVERVIEW_FILTERS).map(async ([name, filter]) => [
     name,
-    await countAccounts(scope, { q: '', ...filter }),
+    await countAccounts(ctx, { q: '', ...filter }),
   ]);
-  return { counts: Object.fromEntries(await Promise.all(counts)), lastImport: await describeLatestImport(scope) };
+  return { counts: Object.fromEntries(await Promise.all(counts)), lastImport: await describeLatestImport(ctx) };
 }

@@ -2,10 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { defineHook, inBatches, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
 import { recountPeople } from './headCounts';
-import { isIndexedApart, reindexNames } from './nameIndex';
 import { searchColumns } from './nameSearch';
 import { presentPerson, presentPersonRef, presentUser } from './queries';
-import { dropKeptAnswers } from './searchAnswers';
+import { logRosterChange } from './roster';
 import type { UserRow } from './tables';
 
 /** These people have just been disabled, by whatever cause. */
@@ -61,9 +60,11 @@ const insertUsers = rowInserter('users');
 export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow[]> {
   const users = people.map((person) => newUser(tx, person));
   await insertUsers(tx.db, users);
-  await reindexNames(tx, [], users);
   await recountPeople(tx.db, [], users);
-  if (users.length > 0) dropKeptAnswers(tx);
+  logRosterChange(
+    tx,
+    users.map(({ id }) => id),
+  );
   return users;
 }
 
@@ -91,11 +92,10 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
       written.set(row.id, row);
   }
   const pairs = updates.map(({ before }) => ({ before, after: written.get(before.id) ?? before }));
-  const where = (test: (before: UserRow, after: UserRow) => boolean, side: 'before' | 'after' = 'after') =>
-    pairs.filter(({ before, after }) => test(before, after)).map((pair) => pair[side]);
+  const where = (test: (before: UserRow, after: UserRow) => boolean) =>
+    pairs.filter(({ before, after }) => test(before, after)).map(({ after }) => after);
   const idsWhere = (test: Parameters<typeof where>[0]) => where(test).map(({ id }) => id);
 
-  await reindexNames(tx, where(isIndexedApart, 'before'), where(isIndexedApart));
   await recountPeople(
     tx.db,
     pairs.map(({ before }) => before),
@@ -103,10 +103,10 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   );
   const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
-  const showsIn = (present: (user: UserRow) => object) =>
-    pairs.some(({ before, after }) => !isDeepStrictEqual(present(before), present(after)));
-  if (showsIn(presentPerson)) dropKeptAnswers(tx);
-  if (showsIn(presentPersonRef)) await peopleRelabelled.fire(tx);
+  const changedIn = (present: (user: UserRow) => object) =>
+    idsWhere((was, is) => !isDeepStrictEqual(present(was), present(is)));
+  logRosterChange(tx, changedIn(presentPerson));
+  if (changedIn(presentPersonRef).length > 0) await peopleRelabelled.fire(tx);
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);

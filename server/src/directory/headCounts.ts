@@ -1,13 +1,36 @@
-import { flag, type Scope, type Tables } from '../platform';
-import { storedCount } from './storedCounts';
+import { flag, precompileForRows, type Db, type Scope, type Tables } from '../platform';
 import type { UserRow } from './tables';
 
-export const recountPeople = storedCount(
-  'peopleCounts',
-  ({ department, status, isExternal, lastSignInAt }: UserRow) => [
-    { department, status, isExternal, hasSignedIn: flag(lastSignInAt !== null) },
-  ],
+const addToCounts = precompileForRows<Tables['peopleCounts']>((db, counts) =>
+  db
+    .insertInto('peopleCounts')
+    .values(counts)
+    .onConflict((stored) =>
+      stored
+        .columns(['status', 'department', 'isExternal', 'hasSignedIn'])
+        .doUpdateSet((row) => ({ size: row('peopleCounts.size', '+', row.ref('excluded.size')) })),
+    ),
 );
+
+/** Replaces people as they were with people as they are, in the stored counts. */
+export function recountPeople(db: Db, before: UserRow[], after: UserRow[]): Promise<void> {
+  const changes = new Map<string, Tables['peopleCounts']>();
+  function count({ department, status, isExternal, lastSignInAt }: UserRow, step: number) {
+    const hasSignedIn = flag(lastSignInAt !== null);
+    const key = `${status} ${isExternal} ${hasSignedIn} ${department}`;
+    const change = changes.get(key);
+    if (change) change.size += step;
+    else changes.set(key, { department, status, isExternal, hasSignedIn, size: step });
+  }
+  for (const user of before) count(user, -1);
+  for (const user of after) count(user, 1);
+  // In order of key, so that two transactions take the rows in the same order.
+  const inOrder = [...changes.keys()].sort().map((key) => changes.get(key)!);
+  return addToCounts(
+    db,
+    inOrder.filter(({ size }) => size !== 0),
+  );
+}
 
 /** How many people have these values, without reading them. */
 export async function countPeople({ db }: Scope, having: Partial<Omit<Tables['peopleCounts'], 'size'>>) {

@@ -3,7 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 
 const SCRIPT_WITHOUT_SPACES =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
-/** Keeps a row of the index within what PostgreSQL can store, since some characters fold into many. */
+/** Some characters fold into many, and a name without spaces has a part for each character. */
 const MAX_PART_LENGTH = 120;
 const MAX_PARTS_LENGTH = 280;
 
@@ -11,6 +11,7 @@ const MAX_PARTS_LENGTH = 280;
 export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;
 
 export const wordsOf = (text: string) => foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+export const distinctWordsOf = (text: string) => [...new Set(wordsOf(text))];
 const tailsOf = (word: string) => [...word].map((_, at, characters) => characters.slice(at).join(''));
 
 /** "Seán O'Brien" gives sean, o, brien and obrien. A name without spaces can be entered at any character. */
@@ -24,16 +25,6 @@ function partsOfName(name: string): string[] {
   return [...new Set([...words, ...joined, ...unspaced])].filter(Boolean);
 }
 
-/**
- * A bit for the first two letters of each word. A name lacks a word unless it has that word's bit, which is much quicker
- * to check than its text.
- */
-export const startBitsOf = (words: string[]) =>
-  words.reduce(
-    (bits, word) => (word.length < 2 ? bits : bits | (1 << ((word.charCodeAt(0) * 7 + word.charCodeAt(1)) % 31))),
-    0,
-  );
-
 export const searchColumns = (name: string) => ({
   sortName: sortKeyOf(name),
   nameParts: clipped(
@@ -44,13 +35,11 @@ export const searchColumns = (name: string) => ({
   ),
 });
 
-/** A condition on `users`: each word typed starts some part of the name. Text without words matches nobody. */
+/**
+ * A condition on a few `users`, such as a group's members: each word typed starts some part of the name. Text without
+ * words matches nobody. To search everyone, use `findIdsByName`.
+ */
 export function matchesName(typed: string) {
-  const [longest, ...others] = [...new Set(wordsOf(typed))].sort((a, b) => b.length - a.length);
-  if (!longest) return sql<SqlBool>`1 = 0`;
-  const conditions = [
-    sql`users.id in (select "userId" from "nameParts" where part >= ${longest} and part < ${afterPrefix(longest)})`,
-    ...others.map((word) => sql`users."nameParts" like ${`% ${word}%`}`),
-  ];
-  return sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
+  const conditions = distinctWordsOf(typed).map((word) => sql`users."nameParts" like ${`% ${word}%`}`);
+  return conditions.length > 0 ? sql<SqlBool>`(${sql.join(conditions, sql` and `)})` : sql<SqlBool>`1 = 0`;
 }

@@ -7,12 +7,12 @@ import { listDepartments } from './headCounts';
 import { importStaff, previewImport } from './importStaff';
 import { setPhoto } from './photos';
 import { presentPerson } from './queries';
-import { answerSearch } from './searchAnswers';
+import { searchDirectory } from './search';
 
 const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedFile(request)).bytes);
 
 export const routes = [
-  onRoute(directoryRoutes.search, ({ ctx, query }) => answerSearch(ctx, query)),
+  onRoute(directoryRoutes.search, ({ ctx, actor, query }) => searchDirectory(ctx, actor, query)),
   onRoute(directoryRoutes.person, async ({ ctx, params }) => presentPerson(await accessPerson(ctx, params.id))),
   onRoute(directoryRoutes.departments, async ({ ctx }) => ({ items: await listDepartments(ctx) })),
 

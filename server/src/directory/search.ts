@@ -1,76 +1,53 @@
-import { foldText, type directoryRoutes, type RouteRequest } from '@muster/contract';
-import type { Db, Scope } from '../platform';
+import type { directoryRoutes, RouteRequest } from '@muster/contract';
+import type { Actor, Context, Scope } from '../platform';
 import { countPeople } from './headCounts';
-import { afterPrefix, startBitsOf, wordsOf } from './nameSearch';
-import { bound, countStarting, pageOfPhrase, pageOfWord, type Phrase, type Prefix, type Slice } from './searchQueries';
+import { afterPrefix } from './nameSearch';
+import { PERSON_COLUMNS, presentPerson } from './queries';
+import { currentRoster } from './roster';
 
-export type Search = RouteRequest<typeof directoryRoutes.search>['query'];
+type Search = RouteRequest<typeof directoryRoutes.search>['query'];
 
-const prefixOf = (word: string, within = ''): Prefix => ({
-  from: word,
-  to: afterPrefix(word),
-  length: word.length,
-  within,
-});
-
-async function findByWord(db: Db, prefix: Prefix, slice: Slice) {
-  const [rows, total] = await Promise.all([pageOfWord(db, Object.assign(slice, prefix)), countStarting(db, prefix)]);
-  return { rows, total };
-}
-
-async function findByWords(db: Db, words: string[], { q, department }: Search, slice: Slice) {
-  const sizes = await Promise.all(words.map((word) => countStarting(db, prefixOf(word, department))));
-  if (sizes.includes(0)) return { rows: [], total: 0 };
-  const rarestFirst = words.toSorted((a, b) => sizes[words.indexOf(a)]! - sizes[words.indexOf(b)]!);
-  const phrase: Phrase = Object.assign(prefixOf(rarestFirst[0]!, department), slice, {
-    name: foldText(q),
-    wordCount: words.length,
-    startBits: startBitsOf(words),
-  });
-  rarestFirst.forEach((word, at) => {
-    phrase[`start${at}`] = `% ${word}%`;
-    phrase[`whole${at}`] = `% ${word} %`;
-  });
-  const rows = await pageOfPhrase(db, phrase);
-  // A page past the end has no row to carry the total.
-  const [first] = rows.length > 0 || slice.offset === 0 ? rows : await pageOfPhrase(db, { ...phrase, offset: 0 });
-  return { rows, total: first?.total ?? 0 };
-}
+const pageOf = <Item>(all: Item[], { page, size }: Search) => all.slice((page - 1) * size, page * size);
 
 const activeIn = (department?: string) => ({ status: 'active', department: department || undefined }) as const;
 
 const activePeople = ({ db }: Scope, { department }: Search) =>
-  db.selectFrom('users').where((user) => user.and(activeIn(department)));
+  db
+    .selectFrom('users')
+    .select(PERSON_COLUMNS)
+    .where((user) => user.and(activeIn(department)));
 
-async function listEveryone(scope: Scope, search: Search, { limit, offset }: Slice) {
-  const rows = await activePeople(scope, search)
-    .select('id')
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(bound(limit))
-    .offset(bound(offset))
-    .execute();
-  return { rows, total: await countPeople(scope, activeIn(search.department)) };
+async function listEveryone(scope: Scope, search: Search) {
+  const inOrder = activePeople(scope, search).orderBy('sortName').orderBy('id');
+  const page = inOrder.limit(search.size).offset((search.page - 1) * search.size);
+  const [rows, total] = await Promise.all([page.execute(), countPeople(scope, activeIn(search.department))]);
+  return { items: rows.map(presentPerson), total };
 }
 
 /** An address tells apart people with the same name. Few start alike once the @ has been typed. */
-async function findByAddress(scope: Scope, search: Search, { limit, offset }: Slice) {
+async function findByAddress(scope: Scope, search: Search) {
   const start = search.q.toLowerCase();
   const rows = await activePeople(scope, search)
-    .select('id')
     .where((user) => user.between('email', start, afterPrefix(start)))
     .orderBy('email')
     .execute();
-  return { rows: rows.slice(offset, offset + limit), total: rows.length };
+  return { items: pageOf(rows, search).map(presentPerson), total: rows.length };
 }
 
-/** The ids on one page, and how many people match in all. */
-export function searchDirectory(scope: Scope, search: Search) {
-  const slice = { limit: search.size, offset: (search.page - 1) * search.size };
-  if (search.q === '') return listEveryone(scope, search, slice);
-  if (/^[^\s@]+@\S*$/.test(search.q)) return findByAddress(scope, search, slice);
-  const words = [...new Set(wordsOf(search.q))];
-  if (words.length === 0) return { rows: [], total: 0 };
-  if (words.length > 1) return findByWords(scope.db, words, search, slice);
-  return findByWord(scope.db, prefixOf(words[0]!, search.department), slice);
+async function findByName(ctx: Context, actor: Actor, search: Search): Promise<Buffer> {
+  const named = (await currentRoster(ctx, actor.rosterRevision)).active.find(search.q);
+  const found = search.department ? named.filter(({ department }) => department === search.department) : named;
+  const items = pageOf(found, search).map(({ json }) => json);
+  return Buffer.from(`{"items":[${items.join()}],"total":${found.length}}`, 'latin1');
+}
+
+export function searchDirectory(ctx: Context, actor: Actor, search: Search) {
+  if (search.q === '') return listEveryone(ctx, search);
+  return /^[^\s@]+@\S*$/.test(search.q) ? findByAddress(ctx, search) : findByName(ctx, actor, search);
+}
+
+/** Everyone whose name matches, disabled people too. */
+export async function findIdsByName(ctx: Context, typed: string): Promise<string[]> {
+  const { active, disabled } = await currentRoster(ctx);
+  return [...active.find(typed), ...disabled.find(typed)].map(({ id }) => id);
 }

@@ -29,25 +29,9 @@ export interface UserRow {
   createdAt: number;
 }
 
-/** The search index: a row for each part of each name. */
-export interface NamePartRow {
-  part: string;
-  sortName: string;
-  userId: string;
-  startBits: number;
-  /** How much of its start this part shares with the person's previous one, which a shorter prefix finds instead. */
-  overlap: number;
-  isActive: Flag;
-  allParts: string;
-  department: string;
-}
-
 declare module '../platform/database/store' {
   interface Tables {
     users: UserRow;
-    nameParts: NamePartRow;
-    /** How many active people have each part, within a department or, for '', in all. */
-    namePartCounts: { within: string; part: string; overlap: number; size: number };
     peopleCounts: Pick<UserRow, 'department' | 'status' | 'isExternal'> & { hasSignedIn: Flag; size: number };
     imports: {
       number: number;
@@ -92,24 +76,9 @@ export const migrations: Migrations = {
     await createIndex(db, 'users', ['department', 'status', 'sortName', 'id']);
     await createIndex(db, 'users', ['roles'], { where: "roles != '[]'" });
 
-    const nameParts = {
-      part: 'ctext not null',
-      sortName: 'ctext not null',
-      userId: 'ctext not null',
-      startBits: 'integer not null',
-      overlap: 'integer not null',
-      isActive: 'integer not null',
-      allParts: 'ctext not null',
-      department: 'ctext not null',
-    };
-    await createTable(db, 'nameParts', nameParts, ['part', 'sortName', 'userId'], { scanned: true });
     const [text, whole] = ['ctext not null', 'integer not null'];
-    for (const [table, key] of Object.entries<Record<string, string>>({
-      namePartCounts: { within: text, part: text, overlap: whole },
-      peopleCounts: { status: text, department: text, isExternal: whole, hasSignedIn: whole },
-    })) {
-      await createTable(db, table, { ...key, size: whole }, Object.keys(key));
-    }
+    const counted = { status: text, department: text, isExternal: whole, hasSignedIn: whole };
+    await createTable(db, 'peopleCounts', { ...counted, size: whole }, Object.keys(counted));
 
     await createTable(
       db,

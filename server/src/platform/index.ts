@@ -1,11 +1,12 @@
 /** Ids sort by creation time, which keeps new rows together at the end of an index. */
 export { v7 as newId } from 'uuid';
-export { counterOf, raiseCounter } from './changeLog';
+export { append, changesBetween, counterOf, raiseCounter } from './changeLog';
 export { readSettings, type Config } from './config';
 export type { Actor, Context, Scope, Tx } from './context';
 export { createIndex, createTable, type Migrations } from './database/migrations';
 export { fetchPage, precompilePage } from './database/paging';
 export { precompileForRows, rowInserter } from './database/insertRows';
+export { isAmong } from './database/isAmong';
 export { precompile } from './database/precompile';
 export * from './database/store';
 export * from './errors';

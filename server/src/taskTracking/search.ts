@@ -1,5 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { wordsOf } from '../directory';
+import { distinctWordsOf } from '../directory';
 import { precompile } from '../platform';
 import { taskSaved, type TaskRow } from '../tasks';
 
@@ -7,14 +7,13 @@ const MAX_TERMS = 8;
 /** Pieces end between words where they can, and fit PostgreSQL's limit on an index entry. */
 const PIECES = /.{1,500}(?= |$)|.{500}/gu;
 
-const distinctWords = (text: string) => [...new Set(wordsOf(text))];
 const ownersOf = (task: TaskRow) => [
   ...new Set([task.creatorId, task.assigneeUserId, task.assigneeGroupId].flatMap((id) => id ?? [])),
 ];
 const searchedIn = (task: TaskRow) => [...ownersOf(task), task.title, task.description].join('\0');
 
 function wordRowsOf(task: TaskRow) {
-  const pieces = new Set(distinctWords(`${task.title} ${task.description}`).join(' ').match(PIECES));
+  const pieces = new Set(distinctWordsOf(`${task.title} ${task.description}`).join(' ').match(PIECES));
   return ownersOf(task).flatMap((ownerId) => [...pieces].map((words) => ({ ownerId, taskId: task.id, words })));
 }
 
@@ -34,7 +33,7 @@ export const isAmong = (taskId: Expression<string>, ids: Expression<unknown>) =>
 
 /** Each word typed is found in the title or the description, whatever its case or accents. */
 export function matchesWords(taskId: Expression<string>, owners: Expression<unknown>, typed: string) {
-  const terms = distinctWords(typed).slice(0, MAX_TERMS);
+  const terms = distinctWordsOf(typed).slice(0, MAX_TERMS);
   if (terms.length === 0) return sql<SqlBool>`1 = 0`;
   const found = terms.map((term) =>
     isAmong(taskId, sql`select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`}`),

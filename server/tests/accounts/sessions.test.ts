@@ -1,4 +1,4 @@
-import { accountAdminRoutes, authRoutes, DAY, HOUR, MINUTE, securityRoutes } from '@muster/contract';
+import { accountAdminRoutes, authRoutes, DAY, fileRoutes, HOUR, MINUTE, securityRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { networkOf } from '../../src/accounts/failures';
 import { signToken } from '../../src/accounts/tokens';
@@ -166,4 +166,21 @@ test('an IPv6 network is its /64', () => {
     '2001:db8:0:0',
     '2001:db8:0:1',
   ]);
+});
+
+test('a token that has worked still serves only its own purpose, unaltered and until it expires', async () => {
+  const server = await testServer();
+  const ana = await server.person('Ana Ribeiro');
+  const { fileId } = await ana.call(fileRoutes.upload, { file: { name: 'note.txt', content: 'Gate 4' } });
+  const signIn = { body: { email: ana.email, password: PASSWORD, client: 'web' } };
+  const { body, headers } = await server.anonymous.attempt(authRoutes.login, signIn);
+  const filesToken = decodeURIComponent(/muster_files=([^;]*)/.exec(headers.get('set-cookie'))[1]);
+  const download = async (headers) => (await fetch(`${server.url}/files/${fileId}`, { headers })).status;
+  const asBearer = (token) => download({ authorization: `Bearer ${token}` });
+  const asCookie = (token) => download({ cookie: `muster_files=${token}` });
+  expect([await asBearer(body.accessToken), await asCookie(filesToken)]).toEqual([200, 200]);
+  expect([await asBearer(filesToken), await asCookie(body.accessToken)]).toEqual([401, 401]);
+  expect(await asBearer(`${body.accessToken}.more`)).toBe(401);
+  await server.advance(HOUR);
+  expect(await asBearer(body.accessToken)).toBe(401);
 });

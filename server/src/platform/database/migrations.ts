@@ -1,6 +1,6 @@
-import { sql, SqliteAdapter } from 'kysely';
+import { sql } from 'kysely';
 import { OperatorError } from '../errors';
-import type { Db, Store } from './store';
+import { isSqlite, type Db, type Store } from './store';
 
 /** A feature's migrations by name. They run in the order written, and a released one is never edited. */
 export type Migrations = Record<string, (db: Db) => Promise<void>>;
@@ -16,21 +16,12 @@ const columnList = (columns: string[]) => sql.join(columns.map((column) => sql.i
 /**
  * Columns use the types `ctext`, `integer` and `bigint`. `ctext` is text that sorts by its bytes on both engines,
  * so an index gives the same order, and serves prefix ranges, whatever the database's locale.
- * `scanned` is for long ranges of the key: PostgreSQL then keeps whole rows in its index, up to 2,704 bytes each.
  */
-export async function createTable(
-  db: Db,
-  name: string,
-  columns: Record<string, string>,
-  primaryKey = ['id'],
-  { scanned = false } = {},
-) {
+export async function createTable(db: Db, name: string, columns: Record<string, string>, primaryKey = ['id']) {
   const definitions = Object.entries(columns).map(([column, type]) => sql`${sql.id(column)} ${sql.raw(type)}`);
-  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
   // Rows with a compound key are small and read in ranges, so SQLite can keep them in the key's own tree.
-  const layout = sql.raw(isSqlite && primaryKey.length > 1 ? 'without rowid' : '');
-  const rest = columnList(Object.keys(columns).filter((column) => !primaryKey.includes(column)));
-  const key = sql`primary key (${columnList(primaryKey)}) ${scanned && !isSqlite ? sql`include (${rest})` : sql``}`;
+  const layout = sql.raw(isSqlite(db) && primaryKey.length > 1 ? 'without rowid' : '');
+  const key = sql`primary key (${columnList(primaryKey)})`;
   await sql`create table ${sql.id(name)} (${sql.join(definitions)}, ${key}) ${layout}`.execute(db);
 }
 

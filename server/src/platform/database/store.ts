@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { SqliteAdapter, type Kysely } from 'kysely';
 
 /** Every table, by name. Each feature's `tables.ts` adds its own. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -6,6 +6,8 @@ export interface Tables {}
 
 /** Builds and runs queries. Transactions come from `Store.transact`. */
 export type Db = Omit<Kysely<Tables>, 'transaction' | 'startTransaction' | 'connection'>;
+
+export const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 /** Both engines store a boolean as 0 or 1, a time as milliseconds since 1970, and JSON as text. */
 export type Flag = 0 | 1;

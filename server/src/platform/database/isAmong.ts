@@ -1,0 +1,9 @@
+import { sql, type SqlBool } from 'kysely';
+import { isSqlite, type Db } from './store';
+
+/** `in (…)` for a list of text of any length, which is bound as one value. */
+export function isAmong(db: Db, column: string, values: string[]) {
+  const list = JSON.stringify(values);
+  const rows = isSqlite(db) ? sql`json_each(${list})` : sql`json_array_elements_text(${list})`;
+  return sql<SqlBool>`${sql.ref(column)} in (select value from ${rows})`;
+}

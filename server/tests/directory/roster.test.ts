@@ -1,0 +1,114 @@
+import { consoleRoutes } from '@muster/contract';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { openContext } from '../../src/context';
+import { createPeople, updatePeople, updatePerson } from '../../src/directory';
+import { CHANGES_KEPT } from '../../src/platform/changeLog';
+import { withAdmin } from './support';
+
+async function withOtherProcess(options) {
+  const { server, maya, search } = await withAdmin(options);
+  const other = await openContext(server.ctx.config);
+  onTestFinished(() => other.store.close());
+  let added = 0;
+  const add = async (name) =>
+    (await other.write((tx) => createPeople(tx, [{ name, email: `p${added++}@example.test` }])))[0];
+  const names = async (q) => (await search({ q, size: 100 })).items.map(({ name }) => name);
+  return { other, maya, search, add, names };
+}
+
+test('a repeated search shows each change at once, also one made by another process', async () => {
+  const { other, search } = await withOtherProcess();
+  async function expectFound(people) {
+    for (let round = 0; round < 3; round++)
+      expect(await search({ q: 'ana' })).toMatchObject({ items: people, total: people.length });
+  }
+  await expectFound([]);
+  let [ana] = await other.write((tx) => createPeople(tx, [{ name: 'Ana Ribeiro', email: 'ana@example.test' }]));
+  await expectFound([{ id: ana.id }]);
+  for (const changes of [
+    { title: 'Driver' },
+    { department: 'Sales' },
+    { name: 'Ana Costa' },
+    { email: 'costa@example.test' },
+    { isExternal: 1 },
+    { status: 'disabled' },
+    { status: 'active' },
+  ]) {
+    ana = await other.write((tx) => updatePerson(tx, ana, changes));
+    await expectFound(ana.status === 'active' ? [{ ...changes, isExternal: ana.isExternal === 1 }] : []);
+  }
+});
+
+test('searches between rounds of changes find whom the store holds, for staff and for admins', async () => {
+  const { other, maya, search, add } = await withOtherProcess();
+  const word = fc.string({ unit: fc.constantFrom('b', 'c', 'ж'), minLength: 1, maxLength: 3 });
+  const phrase = fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' '));
+  const edit = fc.record(
+    { name: phrase, title: word, status: fc.constantFrom('active', 'disabled') },
+    { requiredKeys: [] },
+  );
+  let people = [];
+  for (const name of fc.sample(phrase, { seed: 1, numRuns: 20 })) people.push(await add(name));
+  const idsOf = (list) => list.map(({ id }) => id).sort();
+  const cardsOf = (list) => list.map(({ id, name, title }) => `${id} ${name} ${title}`).sort();
+  for (let seed = 0; seed < 12; seed++) {
+    const edits = fc.sample(edit, { seed, numRuns: people.length });
+    people = await other.write((tx) =>
+      updatePeople(
+        tx,
+        people.map((before, at) => ({ before, changes: { ...edits[at] } })),
+      ),
+    );
+    for (const q of fc.sample(phrase, { seed, numRuns: seed % 4 })) {
+      const matches = people.filter(({ name }) => q.split(' ').every((start) => ` ${name}`.includes(` ${start}`)));
+      expect(cardsOf((await search({ q })).items), q).toEqual(
+        cardsOf(matches.filter(({ status }) => status === 'active')),
+      );
+      expect(idsOf(await maya.all(consoleRoutes.people, { query: { q } })), q).toEqual(idsOf(matches));
+    }
+  }
+});
+
+test('each of many people who are added at once is found as soon as their own change is in', async () => {
+  const { add, names } = await withOtherProcess();
+  const addAndFind = async (_, lane) => {
+    for (const letter of 'abcdefgh') {
+      const { name } = await add(`Ana ${letter}${lane}`);
+      expect(await names(name)).toEqual([name]);
+    }
+  };
+  await Promise.all(Array.from({ length: 8 }, addAndFind));
+});
+
+test('a server that has missed more changes than the log keeps still finds everyone', async () => {
+  const { search, add } = await withOtherProcess();
+  let total = 0;
+  for (const missed of [1, CHANGES_KEPT - 1, CHANGES_KEPT, CHANGES_KEPT + 1]) {
+    await Promise.all(Array.from({ length: missed }, () => add('Ana Ribeiro')));
+    expect((await search({ q: 'ana' })).total).toBe((total += missed));
+  }
+});
+
+test.each([0, 2])('a change that the database has lost is not shown, %i changes later', async (later) => {
+  const { other, add, names } = await withOtherProcess();
+  const lost = await add('Ana Lost');
+  expect(await names('ana')).toEqual(['Ana Lost']);
+  await other.write(async ({ db }) => {
+    await db.deleteFrom('users').where('id', '=', lost.id).execute();
+    await sql`update streams set seq = seq - 1 where id = 'directory'`.execute(db);
+  });
+  for (let at = 0; at < later; at++) await add('Ana Kept');
+  expect(await names('ana')).toEqual(Array(later).fill('Ana Kept'));
+});
+
+test('a search that cannot read a change fails, and the next one has it', async () => {
+  const { other, add, names } = await withOtherProcess({ env: { MUSTER_LOG_LEVEL: 'silent' } });
+  const rename = (from, to) => other.write(({ db }) => db.schema.alterTable(from).renameTo(to).execute());
+  await add('Ana Ribeiro');
+  await rename('changes', 'away');
+  await expect(names('ana')).rejects.toThrow();
+  await rename('away', 'changes');
+  expect(await names('ana')).toEqual(['Ana Ribeiro']);
+});

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from './common';
+import { MAX_ATTACHMENTS } from './fileLimits';
 import { defineRoutes } from './route';
 
 export * from './filesSheets';
-
-export const MAX_FILE_BYTES = 50 * 1024 * 1024;
-export const MAX_ATTACHMENTS = 10;
-export const FILE_TOO_LARGE = 'Files can be up to 50 MB.';
 
 export const attachmentSchema = z.object({
   fileId: idSchema,

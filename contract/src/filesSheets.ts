@@ -1,7 +1,5 @@
 import { z } from 'zod';
-
-export const MAX_SHEET_ROWS = 500_000;
-export const MAX_SHEET_COLUMNS = 1000;
+import { MAX_SHEET_COLUMNS } from './fileLimits';
 
 /** For each field, the place of its column counted from 0, or null to read it from none. */
 const columnChoicesSchema = z.record(z.string().max(40), z.int().min(0).max(MAX_SHEET_COLUMNS).nullable());

@@ -1,5 +1,6 @@
 export * from './common';
 export * from './events';
+export * from './fileLimits';
 export * from './folding';
 export * from './route';
 export * from './streamFollower';

@@ -1,9 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
-import { defineHook, inBatches, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
+import { batchesOf, defineHook, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
 import { recountPeople } from './headCounts';
 import { searchColumns } from './nameSearch';
-import { presentPerson, presentPersonRef, presentUser } from './queries';
+import { peopleBy, presentPerson, presentPersonRef, presentUser } from './queries';
 import { logRosterChange } from './roster';
 import type { UserRow } from './tables';
 
@@ -68,6 +67,34 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
   return users;
 }
 
+const updateOf = (columns: string[]) =>
+  precompile((db, values: Partial<UserRow> & { ids: string[] }) =>
+    db
+      .updateTable('users')
+      .set(Object.fromEntries(columns.map((column) => [column, values[column as keyof UserRow]])))
+      .where('id', 'in', values.ids),
+  );
+const updatesByColumns = new Map<string, ReturnType<typeof updateOf>>();
+
+async function setColumns({ db }: Tx, userIds: string[], values: Partial<UserRow>) {
+  const columns = Object.entries(values)
+    .flatMap(([column, value]) => (value === undefined ? [] : column))
+    .sort();
+  const key = columns.join();
+  if (!updatesByColumns.has(key)) updatesByColumns.set(key, updateOf(columns));
+  for (const ids of batchesOf(userIds)) await updatesByColumns.get(key)!(db, { ...values, ids });
+}
+
+/** Whether a change shows in a record, which must be flat. */
+const showsIn =
+  <Shown extends object>(present: (user: UserRow) => Shown) =>
+  (before: UserRow, after: UserRow) => {
+    const [was, is] = [present(before), present(after)];
+    for (const field in was) if (was[field] !== is[field]) return true;
+    return false;
+  };
+const [showsInCard, showsInLabel] = [showsIn(presentPerson), showsIn(presentPersonRef)];
+
 /** A field left undefined stays as it is. Disabling counts as an admin's unless `disabledBy` says otherwise. */
 export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: PersonChanges }[]): Promise<UserRow[]> {
   // People who get the same changes share a statement. The groups keep the order in which they first appear.
@@ -77,20 +104,16 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
     if (!alike.has(key)) alike.set(key, { changes, ids: [] });
     alike.get(key)!.ids.push(before.id);
   }
-  const written = new Map<string, UserRow>();
-  for (const [key, { changes, ids }] of alike) {
-    if (key === '{}') continue;
-    const update = tx.db
-      .updateTable('users')
-      .set({
-        ...changes,
-        ...(changes.name !== undefined && searchColumns(changes.name)),
-        ...(changes.status && disabledColumns(tx, changes)),
-      })
-      .returningAll();
-    for (const row of await inBatches(ids, (batch) => update.where('id', 'in', batch).execute()))
-      written.set(row.id, row);
+  alike.delete('{}');
+  for (const { changes, ids } of alike.values()) {
+    await setColumns(tx, ids, {
+      ...changes,
+      ...(changes.name !== undefined && searchColumns(changes.name)),
+      ...(changes.status && disabledColumns(tx, changes)),
+    });
   }
+  const writtenIds = [...alike.values()].flatMap(({ ids }) => ids);
+  const written = new Map((await peopleBy(tx, 'id', writtenIds)).map((user) => [user.id, user]));
   const pairs = updates.map(({ before }) => ({ before, after: written.get(before.id) ?? before }));
   const where = (test: (before: UserRow, after: UserRow) => boolean) =>
     pairs.filter(({ before, after }) => test(before, after)).map(({ after }) => after);
@@ -101,12 +124,10 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
     pairs.map(({ before }) => before),
     pairs.map(({ after }) => after),
   );
-  const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
+  const edited = where((was, is) => is.status === 'active' && (showsInCard(was, is) || was.roles !== is.roles));
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
-  const changedIn = (present: (user: UserRow) => object) =>
-    idsWhere((was, is) => !isDeepStrictEqual(present(was), present(is)));
-  logRosterChange(tx, changedIn(presentPerson));
-  if (changedIn(presentPersonRef).length > 0) await peopleRelabelled.fire(tx);
+  logRosterChange(tx, idsWhere(showsInCard));
+  if (where(showsInLabel).length > 0) await peopleRelabelled.fire(tx);
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);

@@ -37,12 +37,12 @@ export class NameIndex<Person extends Named> {
     parts.forEach((part, at) => {
       const overlap = sharedStart(part, parts[at - 1] ?? '');
       if (!this.shelves.has(part[0]!)) this.shelves.set(part[0]!, new NameShelf());
-      this.shelves.get(part[0]!)!.add({ part, overlap, initials, person });
+      this.shelves.get(part[0]!)!.add(part, person, { overlap, initials });
     });
   }
 
   remove(person: Person): void {
-    for (const part of partsOf(person)) this.shelves.get(part[0]!)!.remove(person);
+    for (const part of partsOf(person)) this.shelves.get(part[0]!)!.remove(part, person);
   }
 
   /** Everyone with a part that starts with each word typed, once each, best first. */

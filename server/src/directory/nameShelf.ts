@@ -2,70 +2,86 @@ import type { UserRow } from './tables';
 
 export type Named = Pick<UserRow, 'id' | 'sortName' | 'nameParts'>;
 
-interface Entry<Person> {
-  part: string;
+interface Marks {
   /** How much of its start this part shares with the person's previous one, which a shorter word finds instead. */
   overlap: number;
   initials: number;
-  person: Person;
 }
 
 const compare = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
 export const byName = (a: Named, b: Named) => compare(a.sortName, b.sortName) || compare(a.id, b.id);
 
-/** The parts of names that start with one character. A change costs little, since it is put in order when next read. */
+type Key = { part: string; person: Named };
+const byKey = (a: Key, b: Key) => compare(a.part, b.part) || byName(a.person, b.person);
+
+/** The parts of names that start with one character, by part and then by name. */
 export class NameShelf<Person extends Named> {
-  private entries: Entry<Person>[] = [];
-  private readonly removed = new Set<Person>();
-  private inOrder?: ReturnType<NameShelf<Person>['sorted']>;
+  // Columns are several times quicker to pass over than objects.
+  private parts: string[] = [];
+  private people: Person[] = [];
+  private overlaps: number[] = [];
+  private initials: number[] = [];
+  /** These are merged in when the shelf is next read. One without marks is a removal. */
+  private readonly changes: { part: string; person: Person; marks: Marks | null }[] = [];
 
-  add(entry: Entry<Person>): void {
-    this.entries.push(entry);
-    this.inOrder = undefined;
+  add(part: string, person: Person, marks: Marks): void {
+    this.changes.push({ part, person, marks });
   }
 
-  remove(person: Person): void {
-    this.removed.add(person);
-    this.inOrder = undefined;
+  remove(part: string, person: Person): void {
+    this.changes.push({ part, person, marks: null });
   }
 
-  /** The parts that start with a word. Their people come once each, by part and then by name. */
+  /** The parts that start with a word. Their people come once each. */
   startingWith(word: string) {
-    const { parts, starts, overlaps, initials, people } = (this.inOrder ??= this.sorted());
-    function firstNot(isBefore: (part: string) => boolean): number {
-      let [low, high] = [0, parts.length];
-      while (low < high) {
-        const middle = (low + high) >>> 1;
-        if (isBefore(parts[middle]!)) low = middle + 1;
-        else high = middle;
-      }
-      return starts[low] ?? people.length;
-    }
-    const from = firstNot((part) => part < word);
-    const to = firstNot((part) => part < word || part.startsWith(word));
-    function peopleWith(wantedInitials: number): Person[] {
+    if (this.changes.length > 0) this.mergeChanges();
+    const { parts, people, overlaps, initials } = this;
+    const from = this.firstNot((at) => parts[at]! < word);
+    const to = this.firstNot((at) => at < from || parts[at]!.startsWith(word));
+    function peopleWith(wanted: Marks['initials']): Person[] {
       const found: Person[] = [];
-      const { length } = word;
       for (let at = from; at < to; at++) {
-        if ((initials[at]! & wantedInitials) === wantedInitials && overlaps[at]! < length) found.push(people[at]!);
+        if ((initials[at]! & wanted) === wanted && overlaps[at]! < word.length) found.push(people[at]!);
       }
       return found;
     }
     return { size: to - from, peopleWith };
   }
 
-  /** Gives the entries as columns, which are several times quicker to pass over than objects. */
-  private sorted() {
-    const entries = this.entries.filter(({ person }) => !this.removed.has(person));
-    this.entries = entries.sort((a, b) => compare(a.part, b.part) || byName(a.person, b.person));
-    this.removed.clear();
-    const starts = [...entries.keys()].filter((at) => at === 0 || entries[at]!.part !== entries[at - 1]!.part);
-    return {
-      parts: starts.map((at) => entries[at]!.part),
-      starts,
-      overlaps: entries.map(({ overlap }) => overlap),
-      initials: entries.map(({ initials }) => initials),
-      people: entries.map(({ person }) => person),
-    };
+  private firstNot(isBefore: (at: number) => boolean): number {
+    let [low, high] = [0, this.parts.length];
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (isBefore(middle)) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  private push(part: string, person: Person, overlap: number, initials: number): void {
+    // Equal parts share one string.
+    this.parts.push(part === this.parts.at(-1) ? this.parts.at(-1)! : part);
+    this.people.push(person);
+    this.overlaps.push(overlap);
+    this.initials.push(initials);
+  }
+
+  private mergeChanges(): void {
+    const { parts, people, overlaps, initials } = this;
+    const merged = new NameShelf<Person>();
+    let next = 0;
+    function keepUpTo(end: number) {
+      for (; next < end; next++) merged.push(parts[next]!, people[next]!, overlaps[next]!, initials[next]!);
+    }
+    // The sort is stable, so of several changes to one entry, the last is the latest.
+    this.changes.sort(byKey).forEach((change, at, changes) => {
+      if (at + 1 < changes.length && byKey(change, changes[at + 1]!) === 0) return;
+      const orderAt = (place: number) => byKey({ part: parts[place]!, person: people[place]! }, change);
+      keepUpTo(this.firstNot((place) => orderAt(place) < 0));
+      if (next < parts.length && orderAt(next) === 0) next++;
+      if (change.marks) merged.push(change.part, change.person, change.marks.overlap, change.marks.initials);
+    });
+    keepUpTo(parts.length);
+    Object.assign(this, merged);
   }
 }

@@ -36,6 +36,18 @@ export const presentPerson = (row: Pick<UserRow, Exclude<keyof Person, 'photoUrl
 export const presentUser = (row: UserRow): User =>
   Object.assign(presentPerson(row), { authUid: row.id, roles: rolesOf(row) });
 
+const VALUES_PER_QUERY = 512;
+const findBy = (column: 'id' | 'email' | 'employeeId') =>
+  precompile((db, { values }: { values: string[] }) => db.selectFrom('users').selectAll().where(column, 'in', values));
+const FINDERS = { id: findBy('id'), email: findBy('email'), employeeId: findBy('employeeId') };
+
+export const peopleBy = ({ db }: Scope, column: keyof typeof FINDERS, wanted: (string | null | undefined)[]) =>
+  inBatches(
+    wanted.filter((value): value is string => !!value),
+    (values) => FINDERS[column](db, { values }),
+    VALUES_PER_QUERY,
+  );
+
 const REFS_PER_QUERY = 128;
 
 const refsWithIds = precompile((db, { ids }: { ids: string[] }) =>

@@ -1,7 +1,7 @@
 import { recordAudit } from '../audit';
-import { inBatches, precompile, type Scope, type Tx } from '../platform';
+import type { Scope, Tx } from '../platform';
 import { createPeople, updatePeople, type NewPerson, type PersonChanges } from './actions';
-import { holdsRole } from './queries';
+import { holdsRole, peopleBy } from './queries';
 import type { UserRow } from './tables';
 
 export interface StaffSource {
@@ -35,18 +35,6 @@ export function batchesOfChanges(changes: StaffChange[], maxWeight = BATCH_WEIGH
   return batches;
 }
 
-const VALUES_PER_QUERY = 512;
-const findBy = (column: 'id' | 'email' | 'employeeId') =>
-  precompile((db, { values }: { values: string[] }) => db.selectFrom('users').selectAll().where(column, 'in', values));
-const FINDERS = { id: findBy('id'), email: findBy('email'), employeeId: findBy('employeeId') };
-
-export const peopleBy = ({ db }: Scope, column: keyof typeof FINDERS, wanted: (string | null | undefined)[]) =>
-  inBatches(
-    wanted.filter((value): value is string => !!value),
-    (values) => FINDERS[column](db, { values }),
-    VALUES_PER_QUERY,
-  );
-
 /** Who must stay active although a list would disable them: the acting admin, and the admins if none would be left. */
 export async function sparedAmong({ db }: Scope, leavingIds: string[], actorId: string | null): Promise<Set<string>> {
   const leaving = new Set(leavingIds);
@@ -67,18 +55,22 @@ export const mayEnable = (user: UserRow, { source }: StaffSource) => user.disabl
 
 /** Who holds each address and employee id that these changes want. */
 async function loadClaims(tx: Tx, changes: StaffChange[]) {
-  const holders = new Map<string, string>();
-  const columns = ['email', 'employeeId'] as const;
-  for (const column of columns) {
-    const wanted = changes.map(({ fields }) => fields[column]);
-    for (const user of await peopleBy(tx, column, wanted)) holders.set(`${column} ${user[column]}`, user.id);
-  }
+  const claims = await Promise.all(
+    (['email', 'employeeId'] as const).map(async (column) => {
+      const found = await peopleBy(
+        tx,
+        column,
+        changes.map(({ fields }) => fields[column]),
+      );
+      return { column, holders: new Map(found.map((user) => [user[column], user.id])) };
+    }),
+  );
   return function claim({ id, fields }: StaffChange, before?: UserRow): boolean {
-    const wanted = columns.filter((column) => fields[column]);
-    if (wanted.some((column) => (holders.get(`${column} ${fields[column]}`) ?? id) !== id)) return false;
-    for (const column of wanted) {
-      if (before) holders.delete(`${column} ${before[column]}`);
-      holders.set(`${column} ${fields[column]}`, id);
+    const wanted = claims.filter(({ column }) => fields[column]);
+    if (wanted.some(({ column, holders }) => (holders.get(fields[column]!) ?? id) !== id)) return false;
+    for (const { column, holders } of wanted) {
+      if (before) holders.delete(before[column]);
+      holders.set(fields[column]!, id);
     }
     return true;
   };
@@ -89,9 +81,8 @@ async function loadClaims(tx: Tx, changes: StaffChange[]) {
  * What an admin has done since the plan was made stands: a change that now clashes with it is left out.
  */
 export async function applyStaffChanges(tx: Tx, changes: StaffChange[], from: StaffSource): Promise<UserRow[]> {
-  await tx.lock('admins');
   const updatedIds = changes.flatMap(({ kind, id }) => (kind === 'update' ? id : []));
-  for (const id of [...updatedIds].sort()) await tx.lock(`person:${id}`);
+  await tx.lock('admins', ...updatedIds.toSorted().map((id) => `person:${id}`));
   const stored = new Map((await peopleBy(tx, 'id', updatedIds)).map((user) => [user.id, user]));
   const leavingIds = changes.flatMap(({ kind, id, fields }) =>
     kind === 'update' && fields.status === 'disabled' ? id : [],

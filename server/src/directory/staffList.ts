@@ -71,9 +71,9 @@ function nameIn({ name, firstName, lastName }: SheetRow<StaffField>['cells']) {
 }
 
 /** The line as an entry, or what is wrong with it. */
-function entryOf(cells: SheetRow<StaffField>['cells']): StaffEntry | string {
+function entryOf(cells: SheetRow<StaffField>['cells'], email: string): StaffEntry | string {
   const written = {
-    email: addressIn(cells.email!),
+    email,
     name: oneLine(nameIn(cells)),
     title: oneLine(cells.title),
     department: oneLine(cells.department),
@@ -94,11 +94,10 @@ function entryOf(cells: SheetRow<StaffField>['cells']): StaffEntry | string {
     return `Suspended ${quoted(cells.suspended!)}: Use "yes" or "no".`;
   }
   const isDisabled = DISABLED.has(status) || YES.includes(suspended);
-  return {
-    ...parsed.data,
+  return Object.assign(parsed.data, {
     status: isDisabled ? 'disabled' : status || suspended ? 'active' : undefined,
     isExternal: EXTERNAL.has(wordOf(cells.external ?? '')),
-  };
+  } as const);
 }
 
 export async function readStaffList(bytes: Buffer, chosen?: ColumnChoices) {
@@ -113,11 +112,12 @@ export async function readStaffList(bytes: Buffer, chosen?: ColumnChoices) {
   /** Everyone whom a line names, good or not: a mistake on someone's line does not make them absent. */
   const mentioned = new Set<string>();
   const unsplitLines = problems.map(({ line }) => line);
-  for await (const batch of inTurns(rows, 1000)) {
+  for await (const batch of inTurns(rows)) {
     for (const { line, cells } of batch) {
-      mentioned.add(addressIn(cells.email!).toLowerCase());
+      const email = addressIn(cells.email!);
+      mentioned.add(email.toLowerCase());
       if (cells.employeeId) mentioned.add(cells.employeeId);
-      const entry = entryOf(cells);
+      const entry = entryOf(cells, email);
       if (typeof entry === 'string') {
         problems.push({ line, message: entry });
       } else {

@@ -1,14 +1,16 @@
 import { DAY } from '@muster/contract';
-import { flag, inTurns, newId, type Scope } from '../platform';
+import { flag, groupInTurns, inTurns, newId, type Scope } from '../platform';
 import type { PersonChanges } from './actions';
 import { wordsOf } from './nameSearch';
-import { rolesOf } from './queries';
-import { disabling, mayEnable, peopleBy, sparedAmong, type StaffChange, type StaffSource } from './staffChanges';
+import { peopleBy, rolesOf } from './queries';
+import { disabling, mayEnable, sparedAmong, type StaffChange, type StaffSource } from './staffChanges';
 import type { UserRow } from './tables';
 
 /** For this long, the same name at the same address is taken to be the same person coming back. */
 const RETURN_BY_ADDRESS_MS = 30 * DAY;
-const SORTED_TOGETHER = 30_000;
+/** This much of an id is shared by accounts made in the same millisecond. */
+const ID_MOMENT_LENGTH = 13;
+const LOOKED_UP_TOGETHER = 512;
 const COMPARED_FIELDS = ['email', 'name', 'title', 'department', 'employeeId', 'signInMethod'] as const;
 
 /** A person as an outside list has them, already valid. A field left undefined stays as it is. */
@@ -48,7 +50,7 @@ async function loadKnown(scope: Scope, entries: StaffEntry[]) {
     email: new Map<string, UserRow>(),
     employeeId: new Map<string, UserRow>(),
   };
-  for await (const batch of inTurns(entries)) {
+  for await (const batch of inTurns(entries, LOOKED_UP_TOGETHER)) {
     for (const [column, field] of [
       ['email', 'email'],
       ['id', 'userId'],
@@ -103,7 +105,8 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   /** Entries whose address is held by an account that a later entry may yet move away. */
   const waitingFor = new Map<string, number>();
   const identify = (entry: StaffEntry) => known.id.get(entry.userId!) ?? known.employeeId.get(entry.employeeId!);
-  const identified = new Set(entries.map((entry) => identify(entry)?.id));
+  const identified = new Set<string | undefined>();
+  for await (const batch of inTurns(entries)) for (const entry of batch) identified.add(identify(entry)?.id);
 
   function decide(entry: StaffEntry): StaffOutcome {
     const [same, holder] = [identify(entry), known.email.get(entry.email)];
@@ -147,7 +150,7 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
     for (const key of keys) firstWith.set(key, at);
   }
 
-  for await (const batch of inTurns([...entries.keys()], 2000)) {
+  for await (const batch of inTurns([...entries.keys()])) {
     for (const at of batch) {
       const message = repeatIn(entries[at]!, at);
       if (message) outcomes[at] = { kind: 'problem', message };
@@ -157,10 +160,10 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
 
   const leaving = outcomes.flatMap((it) => (it.kind === 'updated' && it.fields.status === 'disabled' ? it.id : []));
   const spared = await sparedAmong(scope, leaving.concat(rules.absent.map(({ id }) => id)), rules.actorId);
-  const changes: StaffChange[] = [];
+  const moves: StaffChange[] = [];
   const joiners: number[] = [];
   const edits: StaffChange[] = [];
-  for await (const batch of inTurns(accepted, 2000)) {
+  for await (const batch of inTurns(accepted)) {
     for (const at of batch) {
       const outcome = outcomes[at]!;
       if (outcome.kind === 'created') joiners.push(at);
@@ -168,30 +171,27 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
       if (spared.has(outcome.id)) delete outcome.fields.status;
       if (Object.keys(outcome.fields).length === 0) outcome.kind = 'unchanged';
       // New addresses go first and keep their order, since one may wait for another to be given up.
-      else (outcome.fields.email ? changes : edits).push({ kind: 'update', id: outcome.id, fields: outcome.fields });
+      else (outcome.fields.email ? moves : edits).push({ kind: 'update', id: outcome.id, fields: outcome.fields });
     }
   }
-  // Sorted, the people of one batch share pages of the store, which makes its commit much smaller.
-  for await (const run of inTurns(edits, SORTED_TOGETHER)) changes.push(...run.sort((a, b) => (a.id < b.id ? -1 : 1)));
-  for await (const run of inTurns(joiners, SORTED_TOGETHER)) {
-    run.sort((a, b) => (entries[a]!.name! < entries[b]!.name! ? -1 : 1));
-    for await (const batch of inTurns(run, 2000)) {
-      for (const at of batch) {
-        const { name, email, title, department, employeeId, status, signInMethod, isExternal = false } = entries[at]!;
-        const fields = {
-          name: name!,
-          email,
-          title,
-          department,
-          employeeId,
-          status,
-          signInMethod,
-          isExternal: flag(isExternal),
-        };
-        const id = newId();
-        outcomes[at] = { kind: 'created', id };
-        changes.push({ kind: 'create', id, fields });
-      }
+  // Grouped, the people of one batch share pages of the store, which makes its commit much smaller.
+  const changes = moves.concat(await groupInTurns(edits, ({ id }) => id.slice(0, ID_MOMENT_LENGTH)));
+  for await (const batch of inTurns(await groupInTurns(joiners, (at) => entries[at]!.name!.slice(0, 3)))) {
+    for (const at of batch) {
+      const { name, email, title, department, employeeId, status, signInMethod, isExternal = false } = entries[at]!;
+      const fields = {
+        name: name!,
+        email,
+        title,
+        department,
+        employeeId,
+        status,
+        signInMethod,
+        isExternal: flag(isExternal),
+      };
+      const id = newId();
+      outcomes[at] = { kind: 'created', id };
+      changes.push({ kind: 'create', id, fields });
     }
   }
   const absent = rules.absent.filter(({ id }) => !spared.has(id));

@@ -25,8 +25,8 @@ export interface Scope {
   config: Config;
   secrets: Secrets;
   features: Feature[];
-  /** In a transaction, waits for others that locked the same name. Outside one it does nothing. */
-  lock(name: string): Promise<void>;
+  /** In a transaction, waits for others that locked any of these names. Outside one it does nothing. */
+  lock(...names: string[]): Promise<void>;
 }
 
 export interface Tx extends Scope {
@@ -72,7 +72,7 @@ export function createContext(parts: Parts): Context {
           secrets,
           features,
           now: () => startedAt,
-          lock: (name) => store.lock(db, name),
+          lock: (...names) => store.lock(db, ...names),
           signal: (signal) => void signals.push(signal),
           beforeCommit: (step) => void lastSteps.push(step),
           afterCommit: (effect) => void effects.push(effect),

@@ -23,3 +23,4 @@ export { csvDownload, eachItem } from './csv';
 export { onCommand } from './sockets/commands';
 export { hint, sessionRoom } from './sockets/signals';
 export { publish, publishPerViewer, publishPerViewerToPeople, publishToPeople, type Feed } from './streams';
+export * from './turns';

@@ -4,8 +4,6 @@ import type { ColumnChoices, LineProblem, SheetLayout } from '@muster/contract';
 import { invalid, Refusal, tooLarge, tooMany } from './errors';
 import { inTurns } from './turns';
 
-export { inTurns };
-
 /** Text up to this size takes less time to read than a thread takes to start. */
 const MAX_BYTES_READ_HERE = 16 * 1024;
 const MAX_READERS = 4;

@@ -161,7 +161,7 @@ test('a failure up to the first batch loads nobody', async () => {
 test('a later batch that fails is reported, and tried again for as long as it takes', async () => {
   const { server, maya, attempt, search } = await withAdmin({ env: { MUSTER_LOG_LEVEL: 'silent' } });
   const isComplete = async () => (await maya.call(consoleRoutes.overview)).lastImport.isComplete;
-  const mend = await breakStoreFor(server, 'p99@example.test');
+  const mend = await breakStoreFor(server, `p${TWO_BATCHES - 1}@example.test`);
   expect((await attempt(manyPeople(TWO_BATCHES))).body.code).toBe('importIncomplete');
   expect((await attempt(manyPeople(1), { dryRun: true })).body.code).toBe('importIncomplete');
   for (let failures = 0; failures < 15; failures++) await server.advance(HOUR);

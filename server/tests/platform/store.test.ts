@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { authRoutes, fileRoutes } from '@muster/contract';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
@@ -77,6 +78,26 @@ test('a migration is atomic and follows a copy of the embedded store, and a newe
 
   await migrate(ctx.store, { ...allMigrations, 'later/1': addTable });
   await expect(openContext(readConfig(env))).rejects.toThrow(/newer release/);
+});
+
+test('a transaction that locks several names holds each of them to its end', async () => {
+  const ctx = await opened(await emptyStore());
+  const names = ['first', 'with "quotes", {braces} and \\', 'last'];
+  const steps = [];
+  const holding = (locked, work) =>
+    ctx.write(async (tx) => {
+      await tx.lock(...locked);
+      await sql`select 1`.execute(tx.db);
+      await work();
+    });
+  let others;
+  await holding(names, async () => {
+    others = names.map((name) => holding([name], () => steps.push('other')));
+    await sleep(200);
+    steps.push('holder');
+  });
+  await Promise.all(others);
+  expect(steps).toEqual(['holder', 'other', 'other', 'other']);
 });
 
 test('the data folder is private, and a store is not opened with another key', async () => {

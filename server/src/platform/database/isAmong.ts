@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
-import { isSqlite, type Db } from './store';
+import { isSqlite } from './kyselyOver';
+import type { Db } from './store';
 
 /** `in (…)` for a list of text of any length, which is bound as one value. */
 export function isAmong(db: Db, column: string, values: string[]) {

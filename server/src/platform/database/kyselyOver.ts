@@ -1,4 +1,4 @@
-import { Kysely, type DatabaseConnection, type Dialect, type Driver } from 'kysely';
+import { Kysely, SqliteAdapter, type DatabaseConnection, type Dialect, type Driver } from 'kysely';
 import type { Db, Tables } from './store';
 
 export interface Statement {
@@ -18,6 +18,7 @@ export interface Runner {
 
 const runners = new WeakMap<Db, Runner>();
 export const runnerOf = (db: Db) => runners.get(db)!;
+export const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 function unsupported(): never {
   throw new Error('Use Store.transact, and page instead of streaming');

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { OperatorError } from '../errors';
-import { isSqlite, type Db, type Store } from './store';
+import { isSqlite } from './kyselyOver';
+import type { Db, Store } from './store';
 
 /** A feature's migrations by name. They run in the order written, and a released one is never edited. */
 export type Migrations = Record<string, (db: Db) => Promise<void>>;

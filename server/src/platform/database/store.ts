@@ -1,4 +1,4 @@
-import { SqliteAdapter, type Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 
 /** Every table, by name. Each feature's `tables.ts` adds its own. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -6,8 +6,6 @@ export interface Tables {}
 
 /** Builds and runs queries. Transactions come from `Store.transact`. */
 export type Db = Omit<Kysely<Tables>, 'transaction' | 'startTransaction' | 'connection'>;
-
-export const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 /** Both engines store a boolean as 0 or 1, a time as milliseconds since 1970, and JSON as text. */
 export type Flag = 0 | 1;
@@ -29,8 +27,8 @@ export interface Store {
   db: Db;
   /** Resolves once the work is durable. The work may run more than once, so it must only touch the database. */
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
-  /** Makes other transactions that lock the same name wait until this one ends. */
-  lock(db: Db, name: string): Promise<void>;
+  /** Makes other transactions that lock any of these names wait until this one ends. They are taken in order. */
+  lock(db: Db, ...names: string[]): Promise<void>;
   snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** Keeps a copy of the embedded store beside it. PostgreSQL's copies are its operator's to make. */
   keepCopy(label: string): Promise<void>;

@@ -9,21 +9,23 @@ export function signToken(scope: Scope, purpose: string, subject: string, lifeti
   return `${claim}.${scope.secrets.sign(purpose, claim)}`;
 }
 
-function verify({ secrets }: Scope, purpose: string, token: string) {
-  const [subject = '', expiresAt, signature = '', ...rest] = token.split('.');
-  if (rest.length > 0 || !isSameSecret(signature, secrets.sign(purpose, `${subject}.${expiresAt}`))) return undefined;
-  return { purpose, subject, expiresAt: Number(expiresAt) };
-}
+type Claim = { purpose: string; subject: string; expiresAt: number };
 
 /** A device sends the same token with each request, and a signature that was right stays right. */
-const verifiedByKey = new WeakMap<Scope['secrets'], LruMap<ReturnType<typeof verify>>>();
+const verifiedByKey = new WeakMap<Scope['secrets'], LruMap<Claim>>();
+
+function verify({ secrets }: Scope, purpose: string, given: string): Claim | undefined {
+  // Kept as it is, a piece of a header would keep the whole header in memory.
+  const token = structuredClone(given);
+  const [subject = '', expiresAt, signature = '', ...rest] = token.split('.');
+  if (rest.length > 0 || !isSameSecret(signature, secrets.sign(purpose, `${subject}.${expiresAt}`))) return undefined;
+  const claim = { purpose, subject, expiresAt: Number(expiresAt) };
+  if (!verifiedByKey.has(secrets)) verifiedByKey.set(secrets, new LruMap(TOKENS_KEPT));
+  verifiedByKey.get(secrets)!.set(token, claim);
+  return claim;
+}
 
 export function readToken(scope: Scope, purpose: string, token: string): { subject: string; expired: boolean } | null {
-  if (!verifiedByKey.has(scope.secrets)) verifiedByKey.set(scope.secrets, new LruMap(TOKENS_KEPT));
-  const verified = verifiedByKey.get(scope.secrets)!;
-  const kept = verified.get(token);
-  const claim = kept ?? verify(scope, purpose, token);
-  if (claim?.purpose !== purpose) return null;
-  if (!kept) verified.set(token, claim);
-  return { subject: claim.subject, expired: claim.expiresAt <= scope.now() };
+  const claim = verifiedByKey.get(scope.secrets)?.get(token) ?? verify(scope, purpose, token);
+  return claim?.purpose === purpose ? { subject: claim.subject, expired: claim.expiresAt <= scope.now() } : null;
 }

@@ -1,9 +1,19 @@
 import { foldText } from '@muster/contract';
 import { distinctWordsOf } from './nameSearch';
-import { byName, NameShelf, type Named } from './nameShelf';
+import { byName, NameShelf, type Matches, type Named, type Range } from './nameShelf';
 
-/** A name lacks a word unless it has that word's bit, which is much quicker to check than its text. */
-const initialsOf = (words: string[]) => words.reduce((bits, word) => bits | (1 << (word.charCodeAt(0) % 30)), 0);
+/** The most that fit a small integer, which an array holds unboxed. */
+const BITS = 30;
+
+/** A name lacks a word unless it has the bits for its first letter and first two, which is much quicker to check than text. */
+function startBitsOf(words: string[]): number {
+  let bits = 0;
+  for (const word of words) {
+    bits |= 1 << (word.charCodeAt(0) % BITS);
+    if (word.length > 1) bits |= 1 << ((word.charCodeAt(0) * 7 + word.charCodeAt(1)) % BITS);
+  }
+  return bits;
+}
 
 const partsOf = ({ nameParts }: Named) => [...new Set(nameParts.split(' '))].filter(Boolean).sort();
 
@@ -27,17 +37,19 @@ function rankByPhrase<Person extends Named>(candidates: Person[], words: string[
   return exact.sort(byName).concat(whole.sort(byName), others.sort(byName));
 }
 
+const sizeOf = ({ from, to }: Range) => to - from;
+
 /** Finds people by the start of any part of their name. */
 export class NameIndex<Person extends Named> {
   private readonly shelves = new Map<string, NameShelf<Person>>();
 
   add(person: Person): void {
     const parts = partsOf(person);
-    const initials = initialsOf(parts);
+    const startBits = startBitsOf(parts);
     parts.forEach((part, at) => {
       const overlap = sharedStart(part, parts[at - 1] ?? '');
       if (!this.shelves.has(part[0]!)) this.shelves.set(part[0]!, new NameShelf());
-      this.shelves.get(part[0]!)!.add(part, person, { overlap, initials });
+      this.shelves.get(part[0]!)!.add(part, person, { overlap, startBits });
     });
   }
 
@@ -45,13 +57,18 @@ export class NameIndex<Person extends Named> {
     for (const part of partsOf(person)) this.shelves.get(part[0]!)!.remove(part, person);
   }
 
-  /** Everyone with a part that starts with each word typed, once each, best first. */
-  find(typed: string): Person[] {
+  /** Counts everyone with a part that starts with each word typed, and gives at least the best `limit` in order. */
+  find(typed: string, limit = Infinity): Matches<Person> {
     const words = distinctWordsOf(typed);
-    const ranges = words.map((word) => this.shelves.get(word[0]!)?.startingWith(word));
-    if (words.length === 0 || ranges.includes(undefined)) return [];
-    const rarest = ranges.reduce((best, range) => (range!.size < best!.size ? range : best))!;
-    const candidates = rarest.peopleWith(initialsOf(words));
-    return words.length === 1 ? candidates : rankByPhrase(candidates, words, foldText(typed));
+    if (words.length === 0 || !words.every((word) => this.shelves.has(word[0]!))) return { first: [], total: 0 };
+    const { shelf, range } = words
+      .map((word) => {
+        const shelf = this.shelves.get(word[0]!)!;
+        return { shelf, range: shelf.rangeOf(word) };
+      })
+      .reduce((rarest, other) => (sizeOf(other.range) < sizeOf(rarest.range) ? other : rarest));
+    if (words.length === 1) return shelf.peopleIn(range, 0, limit);
+    const first = rankByPhrase(shelf.peopleIn(range, startBitsOf(words), Infinity).first, words, foldText(typed));
+    return { first, total: first.length };
   }
 }

@@ -5,8 +5,11 @@ export type Named = Pick<UserRow, 'id' | 'sortName' | 'nameParts'>;
 interface Marks {
   /** How much of its start this part shares with the person's previous one, which a shorter word finds instead. */
   overlap: number;
-  initials: number;
+  startBits: number;
 }
+
+export type Range = { from: number; to: number; wordLength: number };
+export type Matches<Person> = { first: Person[]; total: number };
 
 const compare = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
 export const byName = (a: Named, b: Named) => compare(a.sortName, b.sortName) || compare(a.id, b.id);
@@ -20,7 +23,7 @@ export class NameShelf<Person extends Named> {
   private parts: string[] = [];
   private people: Person[] = [];
   private overlaps: number[] = [];
-  private initials: number[] = [];
+  private startBits: number[] = [];
   /** These are merged in when the shelf is next read. One without marks is a removal. */
   private readonly changes: { part: string; person: Person; marks: Marks | null }[] = [];
 
@@ -32,20 +35,24 @@ export class NameShelf<Person extends Named> {
     this.changes.push({ part, person, marks: null });
   }
 
-  /** The parts that start with a word. Their people come once each. */
-  startingWith(word: string) {
+  /** Where the parts that start with a word are, until the next change. */
+  rangeOf(word: string): Range {
     if (this.changes.length > 0) this.mergeChanges();
-    const { parts, people, overlaps, initials } = this;
-    const from = this.firstNot((at) => parts[at]! < word);
-    const to = this.firstNot((at) => at < from || parts[at]!.startsWith(word));
-    function peopleWith(wanted: Marks['initials']): Person[] {
-      const found: Person[] = [];
-      for (let at = from; at < to; at++) {
-        if ((initials[at]! & wanted) === wanted && overlaps[at]! < word.length) found.push(people[at]!);
-      }
-      return found;
+    const from = this.firstNot((at) => this.parts[at]! < word);
+    const to = this.firstNot((at) => at < from || this.parts[at]!.startsWith(word));
+    return { from, to, wordLength: word.length };
+  }
+
+  /** The people in a range who have these bits, once each. */
+  peopleIn({ from, to, wordLength }: Range, wanted: Marks['startBits'], limit: number): Matches<Person> {
+    const { people, overlaps, startBits } = this;
+    const first: Person[] = [];
+    let total = 0;
+    for (let at = from; at < to; at++) {
+      if ((startBits[at]! & wanted) === wanted && overlaps[at]! < wordLength && total++ < limit)
+        first.push(people[at]!);
     }
-    return { size: to - from, peopleWith };
+    return { first, total };
   }
 
   private firstNot(isBefore: (at: number) => boolean): number {
@@ -58,20 +65,20 @@ export class NameShelf<Person extends Named> {
     return low;
   }
 
-  private push(part: string, person: Person, overlap: number, initials: number): void {
+  private push(part: string, person: Person, overlap: number, startBits: number): void {
     // Equal parts share one string.
     this.parts.push(part === this.parts.at(-1) ? this.parts.at(-1)! : part);
     this.people.push(person);
     this.overlaps.push(overlap);
-    this.initials.push(initials);
+    this.startBits.push(startBits);
   }
 
   private mergeChanges(): void {
-    const { parts, people, overlaps, initials } = this;
+    const { parts, people, overlaps, startBits } = this;
     const merged = new NameShelf<Person>();
     let next = 0;
     function keepUpTo(end: number) {
-      for (; next < end; next++) merged.push(parts[next]!, people[next]!, overlaps[next]!, initials[next]!);
+      for (; next < end; next++) merged.push(parts[next]!, people[next]!, overlaps[next]!, startBits[next]!);
     }
     // The sort is stable, so of several changes to one entry, the last is the latest.
     this.changes.sort(byKey).forEach((change, at, changes) => {
@@ -79,7 +86,7 @@ export class NameShelf<Person extends Named> {
       const orderAt = (place: number) => byKey({ part: parts[place]!, person: people[place]! }, change);
       keepUpTo(this.firstNot((place) => orderAt(place) < 0));
       if (next < parts.length && orderAt(next) === 0) next++;
-      if (change.marks) merged.push(change.part, change.person, change.marks.overlap, change.marks.initials);
+      if (change.marks) merged.push(change.part, change.person, change.marks.overlap, change.marks.startBits);
     });
     keepUpTo(parts.length);
     Object.assign(this, merged);

@@ -35,10 +35,15 @@ async function findByAddress(scope: Scope, search: Search) {
 }
 
 async function findByName(ctx: Context, actor: Actor, search: Search): Promise<Buffer> {
-  const named = (await currentRoster(ctx, actor.rosterRevision)).active.find(search.q);
-  const found = search.department ? named.filter(({ department }) => department === search.department) : named;
-  const items = pageOf(found, search).map(({ json }) => json);
-  return Buffer.from(`{"items":[${items.join()}],"total":${found.length}}`, 'latin1');
+  const { q, department, page, size } = search;
+  const { active } = await currentRoster(ctx, actor.rosterRevision);
+  let { first, total } = active.find(q, department ? Infinity : page * size);
+  if (department) {
+    first = first.filter((person) => person.department === department);
+    total = first.length;
+  }
+  const items = pageOf(first, search).map(({ json }) => json);
+  return Buffer.from(`{"items":[${items.join()}],"total":${total}}`, 'latin1');
 }
 
 export function searchDirectory(ctx: Context, actor: Actor, search: Search) {
@@ -49,5 +54,5 @@ export function searchDirectory(ctx: Context, actor: Actor, search: Search) {
 /** Everyone whose name matches, disabled people too. */
 export async function findIdsByName(ctx: Context, typed: string): Promise<string[]> {
   const { active, disabled } = await currentRoster(ctx);
-  return [...active.find(typed), ...disabled.find(typed)].map(({ id }) => id);
+  return [active, disabled].flatMap((index) => index.find(typed).first.map(({ id }) => id));
 }

@@ -12,6 +12,11 @@ import { applyStaffChanges, batchesOfChanges, type StaffChange } from './staffCh
  * others are applied, by whichever process is running, and tried again after any failure until none is left.
  */
 
+/** SQLite works on the event loop, so it takes less at a time, and then leaves other requests time to end. */
+export const IMPORT_PACE = {
+  sqlite: { batchWeight: 512, pauseMs: 1 },
+  postgres: { batchWeight: 1024, pauseMs: 0 },
+};
 const BATCHES_STORED_TOGETHER = 4;
 const TAKE_OVER_AFTER_MS = 10 * SECOND;
 
@@ -61,12 +66,12 @@ export interface Pacing {
 }
 
 /** Applies whatever is left of the import that was accepted last. */
-export async function finishImport(ctx: Context, { onProgress, pauseMs = 2 }: Pacing = {}): Promise<void> {
+export async function finishImport(ctx: Context, { onProgress, pauseMs }: Pacing = {}): Promise<void> {
   if ((await describeLatestImport(ctx))?.isComplete !== false) return;
   try {
     for (let step = await ctx.write(applyNextBatch); step; step = await ctx.write(applyNextBatch)) {
       onProgress?.(step.done, step.total);
-      await sleep(pauseMs);
+      await sleep(pauseMs ?? IMPORT_PACE[ctx.store.engine].pauseMs);
     }
   } catch (err) {
     ctx.log.error({ err }, 'cannot finish the last import');
@@ -114,7 +119,7 @@ async function accept(tx: Tx, id: string, batchCount: number, { counts, actorId,
 /** Says whether the changes were accepted. They are not if another import came first, and a failure loads none. */
 export async function acceptImport(ctx: Context, acceptance: Acceptance): Promise<boolean> {
   const importId = newId();
-  const batches = batchesOfChanges(acceptance.changes);
+  const batches = batchesOfChanges(acceptance.changes, IMPORT_PACE[ctx.store.engine].batchWeight);
   for (const group of batchesOf([...batches.entries()], BATCHES_STORED_TOGETHER)) {
     const storedAt = ctx.now();
     const rows = group.map(([position, batch]) => ({ importId, position, storedAt, changes: JSON.stringify(batch) }));

@@ -16,12 +16,10 @@ export type StaffChange =
 
 export const disabling = (id: string): StaffChange => ({ kind: 'update', id, fields: { status: 'disabled' } });
 
-/** Little enough work for one transaction to hold the store, and the event loop, only briefly. */
-const BATCH_WEIGHT = 400;
 /** An edit is also audited and sent to the person, and other features act on a change of status. */
 const weightOf = ({ kind, fields }: StaffChange) => (kind === 'create' ? 1 : fields.status ? 5 : 2);
 
-export function batchesOfChanges(changes: StaffChange[], maxWeight = BATCH_WEIGHT): StaffChange[][] {
+export function batchesOfChanges(changes: StaffChange[], maxWeight: number): StaffChange[][] {
   const batches: StaffChange[][] = [];
   let weight = Infinity;
   for (const change of changes) {

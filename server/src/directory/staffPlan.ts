@@ -1,8 +1,9 @@
 import { DAY } from '@muster/contract';
 import { flag, groupInTurns, inTurns, newId, type Scope } from '../platform';
 import type { PersonChanges } from './actions';
+import { loadKnown } from './knownPeople';
 import { wordsOf } from './nameSearch';
-import { peopleBy, rolesOf } from './queries';
+import { rolesOf } from './queries';
 import { disabling, mayEnable, sparedAmong, type StaffChange, type StaffSource } from './staffChanges';
 import type { UserRow } from './tables';
 
@@ -10,7 +11,6 @@ import type { UserRow } from './tables';
 const RETURN_BY_ADDRESS_MS = 30 * DAY;
 /** This much of an id is shared by accounts made in the same millisecond. */
 const ID_MOMENT_LENGTH = 13;
-const LOOKED_UP_TOGETHER = 512;
 const COMPARED_FIELDS = ['email', 'name', 'title', 'department', 'employeeId', 'signInMethod'] as const;
 
 /** A person as an outside list has them, already valid. A field left undefined stays as it is. */
@@ -43,29 +43,6 @@ interface StaffRules extends StaffSource {
 const nameKey = (name: string) => wordsOf(name).sort().join(' ');
 /** Excel drops the leading zeros of a number. */
 const idKey = (employeeId: string) => employeeId.replace(/^0+/, '').toLowerCase();
-
-async function loadKnown(scope: Scope, entries: StaffEntry[]) {
-  const known = {
-    id: new Map<string, UserRow>(),
-    email: new Map<string, UserRow>(),
-    employeeId: new Map<string, UserRow>(),
-  };
-  for await (const batch of inTurns(entries, LOOKED_UP_TOGETHER)) {
-    for (const [column, field] of [
-      ['email', 'email'],
-      ['id', 'userId'],
-      ['employeeId', 'employeeId'],
-    ] as const) {
-      const wanted = batch.map((entry) => entry[field]).filter((value) => !known[column].has(value!));
-      for (const user of await peopleBy(scope, column, wanted)) {
-        known.id.set(user.id, user);
-        known.email.set(user.email, user);
-        if (user.employeeId) known.employeeId.set(user.employeeId, user);
-      }
-    }
-  }
-  return known;
-}
 
 /** Why the account at an entry's address may be someone else's, if it may. */
 function doubtAbout(holder: UserRow, entry: StaffEntry, rules: StaffRules, now: number): string | undefined {

@@ -6,13 +6,14 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openContext } from '../../src/context';
 import { applyStaffChanges, countPeople, planStaff, updatePerson } from '../../src/directory';
+import { IMPORT_PACE } from '../../src/directory/importQueue';
 import { readConfig } from '../../src/platform/config';
 import { muster } from '../support/cli';
 import { end } from '../support/processes';
 import { scratchFolder } from '../support/testServer';
 import { withAdmin } from './support';
 
-const TWO_BATCHES = 405;
+const twoBatches = ({ ctx }) => IMPORT_PACE[ctx.store.engine].batchWeight + 5;
 const manyPeople = (count) => [
   'email,name',
   ...Array.from({ length: count }, (_, at) => `p${at}@example.test,Person ${at}`),
@@ -57,6 +58,30 @@ test('an employee id keeps the account through a new address, which frees the ol
   expect(await load(file)).toEqual({ created: 1, updated: 2, unchanged: 0, problems: [] });
   expect([(await stored('b@example.test')).id, (await stored('c@example.test')).id]).toEqual([ana.id, bo.id]);
   expect(await load(file.map((line) => line.replace(/^00/, '')))).toMatchObject({ unchanged: 3, problems: [] });
+});
+
+test.each([0, 50])('lines find their accounts among %i other people', async (others) => {
+  const { load, preview } = await withAdmin();
+  const header = 'email,name,employee id';
+  await load([
+    header,
+    'ana@example.test,Ana,1',
+    'wei@example.test,Wei,2',
+    'sam@example.test,Sam,3',
+    ...manyPeople(others).slice(1),
+  ]);
+  const lines = [
+    'costa@example.test,Ana,1',
+    'wei@example.test,Wei,',
+    'sam@example.test,Sam,4',
+    'new@example.test,New,5',
+  ];
+  expect(await preview([header, ...lines])).toMatchObject({
+    updated: 1,
+    unchanged: 1,
+    reviews: [{ line: 4 }],
+    created: 1,
+  });
 });
 
 test("an import undoes its own disabling, and never an admin's", async () => {
@@ -150,7 +175,7 @@ async function breakStoreFor({ ctx }, email) {
 test('a failure up to the first batch loads nobody', async () => {
   const { server, maya, attempt, search } = await withAdmin({ env: { MUSTER_LOG_LEVEL: 'silent' } });
   const mend = await breakStoreFor(server, 'p0@example.test');
-  expect((await attempt(manyPeople(TWO_BATCHES))).status).toBe(500);
+  expect((await attempt(manyPeople(twoBatches(server)))).status).toBe(500);
   await mend();
   await server.restart(DAY);
   await server.advance();
@@ -161,20 +186,20 @@ test('a failure up to the first batch loads nobody', async () => {
 test('a later batch that fails is reported, and tried again for as long as it takes', async () => {
   const { server, maya, attempt, search } = await withAdmin({ env: { MUSTER_LOG_LEVEL: 'silent' } });
   const isComplete = async () => (await maya.call(consoleRoutes.overview)).lastImport.isComplete;
-  const mend = await breakStoreFor(server, `p${TWO_BATCHES - 1}@example.test`);
-  expect((await attempt(manyPeople(TWO_BATCHES))).body.code).toBe('importIncomplete');
+  const mend = await breakStoreFor(server, `p${twoBatches(server) - 1}@example.test`);
+  expect((await attempt(manyPeople(twoBatches(server)))).body.code).toBe('importIncomplete');
   expect((await attempt(manyPeople(1), { dryRun: true })).body.code).toBe('importIncomplete');
   for (let failures = 0; failures < 15; failures++) await server.advance(HOUR);
   expect(await isComplete()).toBe(false);
   await mend();
   await server.advance(MINUTE);
-  expect([await isComplete(), (await search({ q: 'person' })).total]).toEqual([true, TWO_BATCHES]);
+  expect([await isComplete(), (await search({ q: 'person' })).total]).toEqual([true, twoBatches(server)]);
 });
 
 test('an import that is killed halfway is complete before the server serves again', async () => {
   const { server, search } = await withAdmin();
   const path = join(scratchFolder(), 'staff.csv');
-  writeFileSync(path, manyPeople(2400).join('\n'));
+  writeFileSync(path, manyPeople(4000).join('\n'));
   await server.stop();
   const ctx = await openContext(readConfig(server.settings));
   onTestFinished(() => ctx.store.close());
@@ -185,14 +210,14 @@ test('an import that is killed halfway is complete before the server serves agai
   await expect.poll(loaded, { interval: 1, timeout: 50_000 }).toBeGreaterThan(0);
   await end(command);
   await server.restart();
-  expect((await search({ q: 'person' })).total).toBe(2400);
+  expect((await search({ q: 'person' })).total).toBe(4000);
 });
 
 test('two imports at once create each person once, and the admin sees progress', async () => {
-  const { maya, load } = await withAdmin();
+  const { server, maya, load } = await withAdmin();
   const socket = await maya.connect();
-  const reports = await Promise.all([load(manyPeople(TWO_BATCHES)), load(manyPeople(TWO_BATCHES))]);
-  expect(reports.map(({ created }) => created).sort()).toEqual([0, TWO_BATCHES]);
+  const reports = await Promise.all([load(manyPeople(twoBatches(server))), load(manyPeople(twoBatches(server)))]);
+  expect(reports.map(({ created }) => created).sort()).toEqual([0, twoBatches(server)]);
   await expect.poll(() => socket.records('import:progress')[0]).toEqual({ done: 2, total: 2 });
 });
 

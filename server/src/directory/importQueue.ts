@@ -14,7 +14,7 @@ import { applyStaffChanges, batchesOfChanges, type StaffChange } from './staffCh
 
 /** SQLite works on the event loop, so it takes less at a time, and then leaves other requests time to end. */
 export const IMPORT_PACE = {
-  sqlite: { batchWeight: 512, pauseMs: 1 },
+  sqlite: { batchWeight: 512, pauseMs: 2 },
   postgres: { batchWeight: 1024, pauseMs: 0 },
 };
 const BATCHES_STORED_TOGETHER = 4;

@@ -3,9 +3,9 @@ import { batchesOf } from './database/store';
 
 /** Hands out batches, letting other requests run between them. On SQLite, awaiting a query lets nothing else run. */
 export async function* inTurns<Item>(items: readonly Item[], size = 256): AsyncGenerator<Item[]> {
-  for (const batch of batchesOf(items, size)) {
+  for (const [at, batch] of batchesOf(items, size).entries()) {
+    if (at > 0) await nextTurn();
     yield batch;
-    await nextTurn();
   }
 }
 

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { generatePerson } from '../server/src/demo/people';
+import { seededRandom } from '../server/src/demo/random';
 import {
   checkpoint,
   control,
@@ -68,6 +70,32 @@ test('an admin remaps, reviews and imports the whole staff list', async () => {
   await press(page, 'Open People');
   await see(page, '3 people');
   await checkpoint(page, 'people');
+});
+
+test('an admin loads 28,000 people with progress, and staff find them at once', async () => {
+  const server = await webServer();
+  const random = seededRandom(1);
+  const people = Array.from({ length: 28_000 }, (_, number) => generatePerson(random, number));
+  const rows = [
+    ['email', 'name', 'title', 'department'],
+    ...people.map((it) => [it.email, it.name, it.title, it.department]),
+  ];
+  const matches = `${people.filter(({ name }) => /^Zoë.* M[uü]/.test(name)).length} people`;
+  const admin = await signedInPage(server, await server.admin(), 'desktop', '/admin/import');
+  const phone = await signedInPage(server, await server.person('Wei Chen'), 'phone', '/directory');
+
+  await chooseFile(admin, 'Choose a file', 'staff.csv', 'text/csv', Buffer.from(rows.join('\n')));
+  await press(admin, 'Import 28,000 changes');
+  await admin.locator('[role=progressbar][aria-valuenow]:not([aria-valuenow="0"])').waitFor();
+  await see(admin, /28,000 created/);
+
+  await field(phone, 'Search by name').fill('mu zoe');
+  await see(phone, matches);
+  await checkpoint(phone, 'directory-search');
+  await press(admin, 'Open People');
+  await field(admin, 'Name, address or employee ID').fill('mu zoe');
+  await see(admin, matches);
+  await checkpoint(admin, 'people-search');
 });
 
 test('an admin filters, changes and exports people, and the person sees it at once', async () => {

@@ -45,9 +45,8 @@ export async function countAccounts(ctx: Context, filter: PeopleFilter): Promise
 }
 
 export async function listAccountIds(ctx: Context, filter: PeopleFilter): Promise<string[]> {
-  const rows = await (
-    await matching(ctx, filter)
-  )
+  const people = await matching(ctx, filter);
+  const rows = await people
     .select('id')
     .orderBy('sortName')
     .limit(MAX_PEOPLE_SELECTED + 1)

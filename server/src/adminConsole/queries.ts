@@ -1,7 +1,7 @@
 import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, type PageQuery, type PeopleFilter } from '@muster/contract';
 import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from '../accounts';
 import { afterPrefix, countPeople, describeLatestImport, findIdsByName, holdsRole } from '../directory';
-import { fetchPage, flag, invalid, isAmong, type Actor, type Context } from '../platform';
+import { fetchPage, flag, invalid, isInList, type Actor, type Context } from '../platform';
 
 export async function matching(
   ctx: Context,
@@ -15,7 +15,7 @@ export async function matching(
     // Each of these has an index, whereas `or` makes PostgreSQL read everyone.
     const ids = ctx.db.selectFrom('users').select('id');
     const found = ids
-      .where(isAmong(ctx.db, 'id', await findIdsByName(ctx, q)))
+      .where(isInList(ctx.db, 'id', await findIdsByName(ctx, q)))
       .unionAll(ids.where((user) => user.between('email', address, afterPrefix(address))))
       .unionAll(ids.where('employeeId', '=', q));
     people = people.where('users.id', 'in', found);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { batchesOf, defineHook, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
 import { recountPeople } from './headCounts';
@@ -85,15 +86,14 @@ async function setColumns({ db }: Tx, userIds: string[], values: Partial<UserRow
   for (const ids of batchesOf(userIds)) await updatesByColumns.get(key)!(db, { ...values, ids });
 }
 
-/** Whether a change shows in a record, which must be flat. */
+/** Whether a change shows in a record. Comparing field by field is quicker than comparing records. */
 const showsIn =
   <Shown extends object>(present: (user: UserRow) => Shown) =>
   (before: UserRow, after: UserRow) => {
     const [was, is] = [present(before), present(after)];
-    for (const field in was) if (was[field] !== is[field]) return true;
+    for (const field in was) if (!isDeepStrictEqual(was[field], is[field])) return true;
     return false;
   };
-const [showsInCard, showsInLabel] = [showsIn(presentPerson), showsIn(presentPersonRef)];
 
 /** A field left undefined stays as it is. Disabling counts as an admin's unless `disabledBy` says otherwise. */
 export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: PersonChanges }[]): Promise<UserRow[]> {
@@ -124,10 +124,10 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
     pairs.map(({ before }) => before),
     pairs.map(({ after }) => after),
   );
-  const edited = where((was, is) => is.status === 'active' && (showsInCard(was, is) || was.roles !== is.roles));
+  const edited = where(showsIn(presentUser)).filter(({ status }) => status === 'active');
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
-  logRosterChange(tx, idsWhere(showsInCard));
-  if (where(showsInLabel).length > 0) await peopleRelabelled.fire(tx);
+  logRosterChange(tx, idsWhere(showsIn(presentPerson)));
+  if (where(showsIn(presentPersonRef)).length > 0) await peopleRelabelled.fire(tx);
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);

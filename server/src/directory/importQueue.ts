@@ -23,13 +23,11 @@ const TAKE_OVER_AFTER_MS = 10 * SECOND;
 export const latestImport = ({ db }: Scope) =>
   db.selectFrom('imports').selectAll().orderBy('number', 'desc').limit(1).executeTakeFirst();
 
-const batchesLeft = ({ db }: Scope, importId: string) =>
-  db.selectFrom('importBatches').where('importId', '=', importId).orderBy('position').limit(1);
-
 export async function describeLatestImport(scope: Scope) {
   const latest = await latestImport(scope);
   if (!latest) return null;
-  const isComplete = !(await batchesLeft(scope, latest.id).select('position').executeTakeFirst());
+  const batchesLeft = scope.db.selectFrom('importBatches').select('position').where('importId', '=', latest.id);
+  const isComplete = !(await batchesLeft.limit(1).executeTakeFirst());
   return { ...(JSON.parse(latest.counts) as Acceptance['counts']), at: isoTime(latest.createdAt), isComplete };
 }
 

@@ -1,5 +1,5 @@
 import type { ColumnChoices, ImportPreview, ImportReport } from '@muster/contract';
-import { conflict, eachItem, fetchPage, invalid, type Context, type Scope } from '../platform';
+import { conflict, eachRow, invalid, type Context, type Scope } from '../platform';
 import { presentPreview } from './importPreview';
 import { acceptImport, finishImport, latestImport, type Pacing } from './importQueue';
 import { readStaffList, type StaffList } from './staffList';
@@ -22,7 +22,7 @@ async function absentFrom({ db }: Scope, { mentioned, unsplitLines, entries }: S
     throw invalid('No line of this file can be loaded, so it is not the whole staff list.', 'file');
   const absent: Leaver[] = [];
   const everyone = db.selectFrom('users').select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal']);
-  for await (const user of eachItem((cursor) => fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: 2000 }))) {
+  for await (const user of eachRow(everyone, 2000)) {
     const isStaff = user.status === 'active' && !user.isExternal;
     if (isStaff && !mentioned.has(user.email) && !mentioned.has(user.employeeId!)) absent.push(user);
   }

@@ -1,4 +1,4 @@
-import { eachItem, fetchPage, inTurns, type Scope } from '../platform';
+import { eachRow, inTurns, type Scope } from '../platform';
 import { countPeople } from './headCounts';
 import { peopleBy } from './queries';
 import type { UserRow } from './tables';
@@ -26,8 +26,7 @@ export async function loadKnown(scope: Scope, entries: { email: string; userId?:
   // For a list about as long as the directory, reading everyone in order is quicker than looking each up.
   if ((await countPeople(scope, {})) < 1.5 * entries.length) {
     const everyone = scope.db.selectFrom('users').selectAll();
-    const pageAt = (cursor?: string) => fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: READ_TOGETHER });
-    for await (const user of eachItem(pageAt)) add(user);
+    for await (const user of eachRow(everyone, READ_TOGETHER)) add(user);
     return known;
   }
   for await (const batch of inTurns(entries, READ_TOGETHER)) {

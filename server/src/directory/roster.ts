@@ -1,4 +1,4 @@
-import { append, batchesOf, changesBetween, counterOf, eachItem, fetchPage, inTurns } from '../platform';
+import { append, batchesOf, changesBetween, counterOf, eachRow, inTurns } from '../platform';
 import { newId, precompile, type Context, type Db, type Tx } from '../platform';
 import { NameIndex } from './nameIndex';
 import { PERSON_COLUMNS, presentPerson } from './queries';
@@ -66,8 +66,7 @@ interface Copy {
 async function loadEveryone(db: Db, revision: number): Promise<Copy> {
   const [lastEntry] = await readLog(db, revision, revision);
   const [roster, everyone] = [new Roster(), db.selectFrom('users').select(COLUMNS)];
-  const pageAt = (cursor?: string) => fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: PEOPLE_PER_TURN });
-  for await (const row of eachItem(pageAt)) roster.put(row);
+  for await (const row of eachRow(everyone, PEOPLE_PER_TURN)) roster.put(row);
   return { roster, revision, lastEntry };
 }
 

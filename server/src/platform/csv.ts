@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import contentDisposition from 'content-disposition';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { FastifyReply } from 'fastify';
@@ -27,13 +26,4 @@ export function csvDownload(
     yield start + stringify(chunk, FORMAT);
   }
   return Readable.from(chunks(), { objectMode: false });
-}
-
-/** Every item of a paged query, a page at a time, letting other requests run between pages. */
-export async function* eachItem<Item>(pageAt: (cursor?: string) => Promise<{ items: Item[]; next: string | null }>) {
-  for (let cursor: string | null | undefined; cursor !== null; await nextTurn()) {
-    const page: Awaited<ReturnType<typeof pageAt>> = await pageAt(cursor);
-    for (const item of page.items) yield item;
-    cursor = page.next;
-  }
 }

@@ -1,11 +1,12 @@
-import { sql, SqliteAdapter } from 'kysely';
+import { sql } from 'kysely';
+import { isSqlite } from './kyselyOver';
 import type { Db } from './store';
 
 /** Makes the store refuse to change or delete a table's rows. A store without people is exempt, since a restore empties it. */
 export async function makeAppendOnly(db: Db, table: string): Promise<void> {
   const [name, message] = [sql.id(table), sql.lit(`${table} is append-only`)];
   const hasPeople = sql`exists (select 1 from users)`;
-  if (db.getExecutor().adapter instanceof SqliteAdapter) {
+  if (isSqlite(db)) {
     for (const change of ['update', 'delete']) {
       await sql`create trigger ${sql.id(`${table}_no_${change}`)} before ${sql.raw(change)} on ${name} when ${hasPeople}
         begin select raise(abort, ${message}); end`.execute(db);

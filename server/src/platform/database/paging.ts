@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Page, PageQuery } from '@muster/contract';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
@@ -78,3 +79,18 @@ export function precompilePage<Values extends Bindings, Schema, From extends key
     return asPage(rows as Row[], ordering, limit);
   };
 }
+
+/** Every item of a paged query, a page at a time, letting other requests run between pages. */
+export async function* eachItem<Item>(pageAt: (cursor?: string) => Promise<{ items: Item[]; next: string | null }>) {
+  for (let cursor: string | null | undefined; cursor !== null; await nextTurn()) {
+    const page: Awaited<ReturnType<typeof pageAt>> = await pageAt(cursor);
+    for (const item of page.items) yield item;
+    cursor = page.next;
+  }
+}
+
+/** Every row of a query that selects `id`, `limit` to a turn. */
+export const eachRow = <Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  limit: number,
+) => eachItem((cursor) => fetchPage(query, { by: { id: 'text' } }, { cursor, limit }));

@@ -1,7 +1,7 @@
 import { employeeIdSchema, MAX_LEAVER_PERCENT, profileFields, STAFF_FIELDS } from '@muster/contract';
 import type { PreviewedEntry, SyncCounts, SyncPreview } from '@muster/contract';
 import { describeEdits, planStaff, type StaffEntry, type StaffOutcome, type UserRow } from '../../directory';
-import { eachItem, fetchPage, inTurns, type Scope } from '../../platform';
+import { eachRow, inTurns, type Scope } from '../../platform';
 import { staysLocal } from '../links';
 import { SYNC_TIMEOUT_MS, withDirectory } from './connection';
 import { findByIds, findPeople, type LdapPerson } from './entries';
@@ -23,8 +23,7 @@ async function loadAccounts({ db }: Scope, { settings }: LdapConnection) {
         .as('subject'),
     );
   const accounts = [];
-  const pageAt = (cursor?: string) => fetchPage(everyone, { by: { id: 'text' } }, { cursor, limit: 2000 });
-  for await (const account of eachItem(pageAt)) accounts.push(account);
+  for await (const account of eachRow(everyone, 2000)) accounts.push(account);
   return accounts;
 }
 type Account = Awaited<ReturnType<typeof loadAccounts>>[number];

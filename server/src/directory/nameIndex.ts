@@ -1,6 +1,6 @@
 import { foldText } from '@muster/contract';
 import { distinctWordsOf } from './nameSearch';
-import { byName, NameShelf, type Matches, type Named, type Range } from './nameShelf';
+import { ANY_DEPARTMENT, byName, NameShelf, type Matches, type Named, type Range } from './nameShelf';
 
 /** The most that fit a small integer, which an array holds unboxed. */
 const BITS = 30;
@@ -42,14 +42,17 @@ const sizeOf = ({ from, to }: Range) => to - from;
 /** Finds people by the start of any part of their name. */
 export class NameIndex<Person extends Named> {
   private readonly shelves = new Map<string, NameShelf<Person>>();
+  private readonly departmentNumbers = new Map<string, number>();
 
   add(person: Person): void {
     const parts = partsOf(person);
     const startBits = startBitsOf(parts);
+    const department = this.departmentNumbers.get(person.department) ?? this.departmentNumbers.size;
+    this.departmentNumbers.set(person.department, department);
     parts.forEach((part, at) => {
       const overlap = sharedStart(part, parts[at - 1] ?? '');
       if (!this.shelves.has(part[0]!)) this.shelves.set(part[0]!, new NameShelf());
-      this.shelves.get(part[0]!)!.add(part, person, { overlap, startBits });
+      this.shelves.get(part[0]!)!.add(part, person, { overlap, startBits, department });
     });
   }
 
@@ -58,17 +61,20 @@ export class NameIndex<Person extends Named> {
   }
 
   /** Counts everyone with a part that starts with each word typed, and gives at least the best `limit` in order. */
-  find(typed: string, limit = Infinity): Matches<Person> {
+  find(typed: string, limit = Infinity, within?: Named['department']): Matches<Person> {
     const words = distinctWordsOf(typed);
-    if (words.length === 0 || !words.every((word) => this.shelves.has(word[0]!))) return { first: [], total: 0 };
+    const department = within ? this.departmentNumbers.get(within) : ANY_DEPARTMENT;
+    const hasShelves = words.length > 0 && words.every((word) => this.shelves.has(word[0]!));
+    if (!hasShelves || department === undefined) return { first: [], total: 0 };
     const { shelf, range } = words
       .map((word) => {
         const shelf = this.shelves.get(word[0]!)!;
         return { shelf, range: shelf.rangeOf(word) };
       })
       .reduce((rarest, other) => (sizeOf(other.range) < sizeOf(rarest.range) ? other : rarest));
-    if (words.length === 1) return shelf.peopleIn(range, 0, limit);
-    const first = rankByPhrase(shelf.peopleIn(range, startBitsOf(words), Infinity).first, words, foldText(typed));
+    if (words.length === 1) return shelf.peopleIn(range, 0, department, limit);
+    const candidates = shelf.peopleIn(range, startBitsOf(words), department, Infinity).first;
+    const first = rankByPhrase(candidates, words, foldText(typed));
     return { first, total: first.length };
   }
 }

@@ -1,12 +1,16 @@
 import type { UserRow } from './tables';
 
-export type Named = Pick<UserRow, 'id' | 'sortName' | 'nameParts'>;
+export type Named = Pick<UserRow, 'id' | 'sortName' | 'nameParts' | 'department'>;
 
 interface Marks {
   /** How much of its start this part shares with the person's previous one, which a shorter word finds instead. */
   overlap: number;
   startBits: number;
+  /** The number that the index has given it. */
+  department: number;
 }
+
+export const ANY_DEPARTMENT = -1;
 
 export type Range = { from: number; to: number; wordLength: number };
 export type Matches<Person> = { first: Person[]; total: number };
@@ -24,6 +28,7 @@ export class NameShelf<Person extends Named> {
   private people: Person[] = [];
   private overlaps: number[] = [];
   private startBits: number[] = [];
+  private departments: number[] = [];
   /** These are merged in when the shelf is next read. One without marks is a removal. */
   private readonly changes: { part: string; person: Person; marks: Marks | null }[] = [];
 
@@ -43,14 +48,15 @@ export class NameShelf<Person extends Named> {
     return { from, to, wordLength: word.length };
   }
 
-  /** The people in a range who have these bits, once each. */
-  peopleIn({ from, to, wordLength }: Range, wanted: Marks['startBits'], limit: number): Matches<Person> {
-    const { people, overlaps, startBits } = this;
+  /** The people in a range who have these bits and this department, once each. */
+  peopleIn({ from, to, wordLength }: Range, bits: number, department: number, limit: number): Matches<Person> {
+    const { people, overlaps, startBits, departments } = this;
     const first: Person[] = [];
     let total = 0;
     for (let at = from; at < to; at++) {
-      if ((startBits[at]! & wanted) === wanted && overlaps[at]! < wordLength && total++ < limit)
-        first.push(people[at]!);
+      if ((startBits[at]! & bits) !== bits || overlaps[at]! >= wordLength) continue;
+      if (department !== ANY_DEPARTMENT && departments[at] !== department) continue;
+      if (total++ < limit) first.push(people[at]!);
     }
     return { first, total };
   }
@@ -65,20 +71,22 @@ export class NameShelf<Person extends Named> {
     return low;
   }
 
-  private push(part: string, person: Person, overlap: number, startBits: number): void {
+  private push(part: string, person: Person, overlap: number, startBits: number, department: number): void {
     // Equal parts share one string.
     this.parts.push(part === this.parts.at(-1) ? this.parts.at(-1)! : part);
     this.people.push(person);
     this.overlaps.push(overlap);
     this.startBits.push(startBits);
+    this.departments.push(department);
   }
 
   private mergeChanges(): void {
-    const { parts, people, overlaps, startBits } = this;
+    const { parts, people, overlaps, startBits, departments } = this;
     const merged = new NameShelf<Person>();
     let next = 0;
     function keepUpTo(end: number) {
-      for (; next < end; next++) merged.push(parts[next]!, people[next]!, overlaps[next]!, startBits[next]!);
+      for (; next < end; next++)
+        merged.push(parts[next]!, people[next]!, overlaps[next]!, startBits[next]!, departments[next]!);
     }
     // The sort is stable, so of several changes to one entry, the last is the latest.
     this.changes.sort(byKey).forEach((change, at, changes) => {
@@ -86,7 +94,8 @@ export class NameShelf<Person extends Named> {
       const orderAt = (place: number) => byKey({ part: parts[place]!, person: people[place]! }, change);
       keepUpTo(this.firstNot((place) => orderAt(place) < 0));
       if (next < parts.length && orderAt(next) === 0) next++;
-      if (change.marks) merged.push(change.part, change.person, change.marks.overlap, change.marks.startBits);
+      const { part, person, marks } = change;
+      if (marks) merged.push(part, person, marks.overlap, marks.startBits, marks.department);
     });
     keepUpTo(parts.length);
     Object.assign(this, merged);

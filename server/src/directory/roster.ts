@@ -34,7 +34,11 @@ class Roster {
     const json = Buffer.from(JSON.stringify(presentPerson(row))).toString('latin1');
     const person = { id, sortName, nameParts, department, status, json };
     const before = this.byId.get(id);
-    const staysInPlace = before?.sortName === sortName && before.nameParts === nameParts && before.status === status;
+    const staysInPlace =
+      before?.sortName === sortName &&
+      before.nameParts === nameParts &&
+      before.department === department &&
+      before.status === status;
     if (staysInPlace) return void Object.assign(before, person);
     if (before) this[before.status].remove(before);
     this[status].add(person);

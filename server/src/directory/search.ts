@@ -37,11 +37,7 @@ async function findByAddress(scope: Scope, search: Search) {
 async function findByName(ctx: Context, actor: Actor, search: Search): Promise<Buffer> {
   const { q, department, page, size } = search;
   const { active } = await currentRoster(ctx, actor.rosterRevision);
-  let { first, total } = active.find(q, department ? Infinity : page * size);
-  if (department) {
-    first = first.filter((person) => person.department === department);
-    total = first.length;
-  }
+  const { first, total } = active.find(q, page * size, department);
   const items = pageOf(first, search).map(({ json }) => json);
   return Buffer.from(`{"items":[${items.join()}],"total":${total}}`, 'latin1');
 }

@@ -71,6 +71,18 @@ test('searches between rounds of changes find whom the store holds, for staff an
   }
 });
 
+test('a search within a department follows someone who moves', async () => {
+  const { other, search, add } = await withOtherProcess();
+  const totals = () =>
+    Promise.all(['Sales', 'Finance', ''].map(async (department) => (await search({ q: 'ana', department })).total));
+  let ana = await add('Ana Ribeiro');
+  expect(await totals()).toEqual([0, 0, 1]);
+  ana = await other.write((tx) => updatePerson(tx, ana, { department: 'Sales' }));
+  expect(await totals()).toEqual([1, 0, 1]);
+  await other.write((tx) => updatePerson(tx, ana, { department: 'Finance' }));
+  expect(await totals()).toEqual([0, 1, 1]);
+});
+
 test('each of many people who are added at once is found as soon as their own change is in', async () => {
   const { add, names } = await withOtherProcess();
   const addAndFind = async (_, lane) => {

@@ -5,7 +5,7 @@ import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const NOT_FEATURES = ['platform', 'cli', 'demo'];
+const NOT_FEATURES = ['platform', 'cli', 'demo', 'migrations'];
 const features = readdirSync(`${import.meta.dirname}/server/src`, { withFileTypes: true })
   .filter((entry) => entry.isDirectory() && !NOT_FEATURES.includes(entry.name))
   .map((entry) => entry.name)

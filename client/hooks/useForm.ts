@@ -2,7 +2,7 @@ import { messagesByField } from '@muster/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { ApiFailure, messageOf } from '@/services/api';
+import { ApiError, messageOf } from '@/services/api';
 
 interface FormOptions<Values, Schema extends z.ZodType, Result> {
   initial: Values;
@@ -21,7 +21,7 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const mutation = useMutation({
     mutationFn: (valid: z.output<Schema>) => options.onSubmit(valid),
-    onError: (error) => setErrors(error instanceof ApiFailure ? error.fields : {}),
+    onError: (error) => setErrors(error instanceof ApiError ? error.fields : {}),
   });
 
   function set(changes: Partial<Values>) {

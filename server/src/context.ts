@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { features } from './features';
+import { allMigrations } from './migrations';
 import type { Config } from './platform/config';
 import { createContext, type Context } from './platform/context';
-import { migrate, type Migrations } from './platform/database/migrations';
+import { migrate } from './platform/database/migrations';
 import { openPostgres } from './platform/database/postgres';
 import { openSqlite } from './platform/database/sqlite';
 import { prepareDataFolder, STORE_FILE } from './platform/dataFolder';
@@ -11,13 +12,6 @@ import { requireSameKey } from './platform/keyCheck';
 import { createLogger } from './platform/log';
 import { loadSecrets } from './platform/secrets';
 import { openStorage } from './platform/storage';
-import { platformMigrations } from './platform/tables';
-
-export const allMigrations: Migrations = Object.assign(
-  {},
-  platformMigrations,
-  ...features.map((feature) => feature.migrations),
-);
 
 export const openStore = async (config: Config, log: Logger) =>
   config.databaseUrl ? openPostgres(config.databaseUrl, log) : openSqlite(join(config.dataDir, STORE_FILE));

@@ -14,7 +14,7 @@ import { taskTracking } from './taskTracking';
 import { tasks } from './tasks';
 import { workCredentials } from './workCredentials';
 
-/** In dependency order, which is also the order in which their tables are created. */
+/** In dependency order, which is also the order in which their listeners run. */
 export const features: Feature[] = [
   audit,
   files,

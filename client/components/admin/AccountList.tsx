@@ -6,7 +6,7 @@ import { Button, IconButton, PagedList, PageHeader, Screen, SearchField, Text } 
 import { usePeopleSelection } from '@/hooks/directory/usePeopleSelection';
 import { useRoomy } from '@/hooks/directory/useRoomy';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useHasRole } from '@/hooks/useMe';
 import { useWide } from '@/hooks/useWide';
@@ -46,8 +46,8 @@ export function AccountList() {
   const { q: _, ...chosen } = consoleRoutes.countPeople.query.safeParse(useLocalSearchParams()).data ?? {};
   const filter: PeopleFilter = { ...chosen, q: useDebounced(typed.trim()) };
   const options = { holdPrevious: true, alwaysFresh: true };
-  const accounts = usePages(consoleRoutes.people, { query: filter }, options);
-  const total = useAnswer(consoleRoutes.countPeople, { query: filter }, options).data?.total;
+  const accounts = useApiPages(consoleRoutes.people, { query: filter }, options);
+  const total = useApiQuery(consoleRoutes.countPeople, { query: filter }, options).data?.total;
   const selection = usePeopleSelection(filter);
   const count = selection.ids.size;
 

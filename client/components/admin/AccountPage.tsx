@@ -10,7 +10,7 @@ import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody } from '@/compon
 import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
 import { useRoomy } from '@/hooks/directory/useRoomy';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { refetchPeople } from '@/services/directory/refetchPeople';
 import { saveAccount } from '@/services/directory/saveAccount';
 import { askToConfirm } from '@/stores/prompts';
@@ -80,7 +80,7 @@ export function AccountPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen header={<PageHeader title="Account" back="/admin/people" />}>
-      <Loaded query={useAnswer(accountAdminRoutes.get, { params: { id } }, { alwaysFresh: true })}>
+      <Loaded query={useApiQuery(accountAdminRoutes.get, { params: { id } }, { alwaysFresh: true })}>
         {(account) => <AccountDetails key={account.id} account={account} />}
       </Loaded>
     </Screen>

@@ -2,7 +2,7 @@ import { accountAdminRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { Loaded, PageHeader, Screen } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { goBack } from '@/hooks/useOpen';
 import { AccountEditor } from './AccountEditor';
 
@@ -12,7 +12,7 @@ export function EditAccountPage() {
   const leave = useCallback(() => goBack(back), [back]);
   return (
     <Screen header={<PageHeader title="Edit profile and roles" back={back} />}>
-      <Loaded query={useAnswer(accountAdminRoutes.get, { params: { id } })}>
+      <Loaded query={useApiQuery(accountAdminRoutes.get, { params: { id } })}>
         {(account) => <AccountEditor key={account.id} account={account} onSaved={leave} />}
       </Loaded>
     </Screen>

@@ -1,6 +1,6 @@
 import { authRoutes, consoleRoutes } from '@muster/contract';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, TextField } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { api } from '@/services/api';
@@ -35,7 +35,7 @@ function NameForm({ name }: { name: string }) {
 export function OrganisationPage() {
   return (
     <Screen header={<PageHeader title="Organisation" back="/admin" besideList />}>
-      <Loaded query={useAnswer(authRoutes.organisation, {})}>{({ name }) => <NameForm name={name} />}</Loaded>
+      <Loaded query={useApiQuery(authRoutes.organisation, {})}>{({ name }) => <NameForm name={name} />}</Loaded>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
 import { LastSyncCard } from '@/components/workCredentials/LastSyncCard';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { formatMoment } from '@/utils/dates';
@@ -52,7 +52,7 @@ function LastImportCard({ lastImport }: Pick<Overview, 'lastImport'>) {
 export function OverviewPage() {
   return (
     <Screen header={<PageHeader title="Overview" back="/admin" besideList />}>
-      <Loaded query={useAnswer(consoleRoutes.overview, {}, { alwaysFresh: true })}>
+      <Loaded query={useApiQuery(consoleRoutes.overview, {}, { alwaysFresh: true })}>
         {({ counts, lastImport }) => (
           <ScrollBody full>
             {Object.entries(SECTIONS).map(([section, labels]) => (

@@ -2,7 +2,7 @@ import { directoryRoutes } from '@muster/contract';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Chip, TextField } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'>;
 
@@ -10,7 +10,7 @@ const MAX_SUGGESTED = 4;
 
 /** Offers the departments that exist, since another spelling makes another department. */
 export function DepartmentField(props: Props) {
-  const names = useAnswer(directoryRoutes.departments, {}).data?.items.map(({ name }) => name) ?? [];
+  const names = useApiQuery(directoryRoutes.departments, {}).data?.items.map(({ name }) => name) ?? [];
   const typed = props.value?.trim() ?? '';
   const isUnknown = typed !== '' && !names.includes(typed);
   const similar = isUnknown ? names.filter((name) => name.toLowerCase().includes(typed.toLowerCase())) : [];

@@ -4,7 +4,7 @@ import { Byline } from '@/components/directory/Byline';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { IconButton, PagedList, Screen, Text, Touchable } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
@@ -34,7 +34,7 @@ function FeedCard({ announcement }: { announcement: Announcement }) {
 
 export function AnnouncementFeed() {
   const { open } = useOpen();
-  const feed = usePages(announcementRoutes.list, { query: {} }, { keep: true });
+  const feed = useApiPages(announcementRoutes.list, { query: {} }, { keep: true });
   const compose = useHasRole('announcer') ? { label: 'Compose', onPress: () => open('/announcements/new') } : undefined;
   useMarkSeen(feed.items.map(({ id }) => id));
   return (

@@ -5,7 +5,7 @@ import { ExternalBadge } from '@/components/directory/PersonRow';
 import { RichText } from '@/components/mentions';
 import { Avatar, Loaded, PageHeader, Screen, ScrollBody, Text } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { cachedItems } from '@/services/offline/cache';
 import { formatMoment } from '@/utils/dates';
@@ -17,7 +17,7 @@ export function AnnouncementPage() {
   const now = useNow();
   // An announcement never changes, so the feed's copy serves, offline too.
   const inFeed = cachedItems(announcementRoutes.list).find((announcement) => announcement.id === id);
-  const query = useAnswer(announcementRoutes.get, { params: { id } }, { keep: true, enabled: !inFeed });
+  const query = useApiQuery(announcementRoutes.get, { params: { id } }, { keep: true, enabled: !inFeed });
   useMarkSeen([id]);
   return (
     <Screen header={<PageHeader title="Announcement" back="/announcements" besideList />}>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
 import { Button, FieldFrame, Notice, PageHeader, Screen, ScrollBody, Segmented, TextField } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
@@ -27,8 +27,8 @@ const toDepartments = newAnnouncementSchema.refine(({ audience }) => audience.le
 
 /** How many people are in these departments or, without any, in the directory. Unknown numbers do not hold up an alert. */
 function useRecipients(departments?: string[]): string {
-  const everyone = useAnswer(directoryRoutes.search, { query: { size: 1 } }, { alwaysFresh: true }).data?.total;
-  const sizes = useAnswer(directoryRoutes.departments, {}, { alwaysFresh: true }).data?.items;
+  const everyone = useApiQuery(directoryRoutes.search, { query: { size: 1 } }, { alwaysFresh: true }).data?.total;
+  const sizes = useApiQuery(directoryRoutes.departments, {}, { alwaysFresh: true }).data?.items;
   const count = departments
     ? sizes?.reduce((sum, { name, size }) => sum + (departments.includes(name) ? size : 0), 0)
     : everyone;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { PersonRow } from '@/components/directory/PersonRow';
 import { Icon, PagedList, SearchField } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
 import type { Choice } from './RingChoice';
@@ -13,7 +13,7 @@ export function MemberPicker({ groupId, chosen, onChange }: Choice & { groupId: 
   const me = useMe();
   const [typed, setTyped] = useState('');
   const input = { params: { id: groupId }, query: { q: useDebounced(typed) } };
-  const members = usePages(chatRoutes.members, input, { holdPrevious: true });
+  const members = useApiPages(chatRoutes.members, input, { holdPrevious: true });
   return (
     <View className="flex-1">
       <View className="px-4 pb-2">

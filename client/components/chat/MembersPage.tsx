@@ -19,7 +19,7 @@ import {
 import { useChat } from '@/hooks/chat/useChat';
 import { useMute } from '@/hooks/chat/useMute';
 import { useAction } from '@/hooks/useAction';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
@@ -34,7 +34,7 @@ function MemberList({ group }: { group: Chat }) {
   const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
   const [managed, setManaged] = useState<Member>();
-  const members = usePages(
+  const members = useApiPages(
     chatRoutes.members,
     { params: { id: group.id }, query: { q: useDebounced(typed) } },
     { holdPrevious: true },

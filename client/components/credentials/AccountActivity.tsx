@@ -4,14 +4,14 @@ import { AuditEntry } from '@/components/security/AuditEntry';
 import { DeviceList } from '@/components/security/DeviceList';
 import { Button, Card, Loaded, SectionLabel, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
 import { refetchPeople } from '@/services/directory/refetchPeople';
 
 /** Someone's devices and latest audit entries, for admins. */
 export function AccountActivity({ account: { id, name } }: { account: Account }) {
-  const devices = useAnswer(accountAdminRoutes.devices, { params: { id } }, { alwaysFresh: true });
-  const trail = usePages(auditRoutes.list, { query: { personId: id, limit: 5 } }, { alwaysFresh: true });
+  const devices = useApiQuery(accountAdminRoutes.devices, { params: { id } }, { alwaysFresh: true });
+  const trail = useApiPages(auditRoutes.list, { query: { personId: id, limit: 5 } }, { alwaysFresh: true });
   const signOut = useAction((sessionId: string | undefined) =>
     api(accountAdminRoutes.signOut, { params: { id }, query: { sessionId } }).finally(refetchPeople),
   );

@@ -1,11 +1,11 @@
 import { authRoutes } from '@muster/contract';
 import { Segmented, Text } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { localMoment } from '@/utils/dates';
 
 export type Delivery = 'invitation' | 'password';
 
-export const useCanMail = () => useAnswer(authRoutes.organisation, {}).data?.canMail ?? false;
+export const useCanMail = () => useApiQuery(authRoutes.organisation, {}).data?.canMail ?? false;
 
 /** Access lasts through its last day, on this device's clock. */
 export const endOfDay = (day: string) => localMoment(day, '23:59').toISOString();

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Avatar, Loaded, Notice, PagedList, PageHeader, Row, Screen, ScrollBody } from '@/components/ui';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { api } from '@/services/api';
 import { refetch, storeAnswer } from '@/services/offline/cache';
@@ -27,7 +27,7 @@ function SponsoredRow({ person, onPress }: { person: Sponsored; onPress?(): void
 }
 
 export function SponsoredList() {
-  const people = usePages(sponsorRoutes.list, { query: {} }, { alwaysFresh: true });
+  const people = useApiPages(sponsorRoutes.list, { query: {} }, { alwaysFresh: true });
   return (
     <Screen header={<PageHeader title="People you sponsor" back="/settings" />}>
       <PagedList
@@ -54,7 +54,7 @@ export function SponsoredPage() {
   }
   return (
     <Screen header={<PageHeader title="Sponsored access" back="/settings/sponsored" />}>
-      <Loaded query={useAnswer(sponsorRoutes.get, input, { alwaysFresh: true })}>
+      <Loaded query={useApiQuery(sponsorRoutes.get, input, { alwaysFresh: true })}>
         {(person) => (
           <ScrollBody>
             <View className="rounded-xl bg-card">

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, Icon, Loaded, Placeholder, Row, SearchField, Sheet, Text } from '@/components/ui';
 import { ListCell } from '@/components/ui/ListCell';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 
 interface Props {
   value: string | undefined;
@@ -19,7 +19,7 @@ function DepartmentList({ value, onChange }: Props) {
       <View className="px-4 pb-2">
         <SearchField placeholder="Search departments" value={typed} onChangeText={setTyped} />
       </View>
-      <Loaded query={useAnswer(directoryRoutes.departments, {})}>
+      <Loaded query={useApiQuery(directoryRoutes.departments, {})}>
         {({ items }) => (
           <FlashList
             CellRendererComponent={ListCell}

@@ -2,13 +2,13 @@ import { directoryRoutes } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Checkbox, Loaded, SearchField, Text } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { countOf } from '@/utils/text';
 
 const MAX_SHOWN = 30;
 
 export function DepartmentPicker({ chosen, onChange }: { chosen: string[]; onChange(departments: string[]): void }) {
-  const departments = useAnswer(directoryRoutes.departments, {});
+  const departments = useApiQuery(directoryRoutes.departments, {});
   const [typed, setTyped] = useState('');
   const matches = (name: string) => chosen.includes(name) || name.toLowerCase().includes(typed.trim().toLowerCase());
   return (

@@ -1,7 +1,7 @@
 import { directoryRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { IconButton, Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
 import { PersonActions } from './PersonActions';
@@ -19,7 +19,7 @@ export function PersonPage() {
   );
   return (
     <Screen header={header}>
-      <Loaded query={useAnswer(directoryRoutes.person, { params: { id } })}>
+      <Loaded query={useApiQuery(directoryRoutes.person, { params: { id } })}>
         {(person) => (
           <ScrollBody>
             <PersonSummary person={person}>

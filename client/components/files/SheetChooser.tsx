@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button, Card, Icon, Notice, PickerField, Row, SectionLabel, Sheet, Text } from '@/components/ui';
 import type { SheetPreview } from '@/hooks/files/useSheetPreview';
 import { useWide } from '@/hooks/useWide';
-import { ApiFailure, messageOf } from '@/services/api';
+import { ApiError, messageOf } from '@/services/api';
 import { usePalette } from '@/theme';
 import { formatSize } from '@/utils/text';
 
@@ -87,7 +87,7 @@ export function SheetChooser({ sheet, fields }: Props) {
         <Button kind="plain" label="Change file" onPress={sheet.choose} />
       </View>
       {!!error && <Notice text={messageOf(error)} />}
-      {error instanceof ApiFailure && error.isTemporary && (
+      {error instanceof ApiError && error.isTemporary && (
         <Button kind="secondary" label="Retry" className="self-start" onPress={sheet.refresh} />
       )}
       {layout && (

@@ -1,12 +1,12 @@
 import { formRoutes } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { IconButton, Loaded, PageHeader, Placeholder, Screen } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { AnswerSheet } from './AnswerSheet';
 
 export function FillPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useAnswer(formRoutes.get, { params: { id } }, { keep: true, alwaysFresh: true });
+  const query = useApiQuery(formRoutes.get, { params: { id } }, { keep: true, alwaysFresh: true });
   const edit = { label: 'Edit form', onPress: () => router.push(`/forms/${id}/edit`) };
   return (
     <Screen

@@ -14,7 +14,7 @@ import {
   SwitchRow,
   TextField,
 } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
@@ -103,7 +103,7 @@ export function EditFormPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen header={<PageHeader title="Edit form" back={`/forms/${id}`} />}>
-      <Loaded query={useAnswer(formRoutes.get, { params: { id } })}>
+      <Loaded query={useApiQuery(formRoutes.get, { params: { id } })}>
         {(template) =>
           template.can.edit ? (
             <Builder key={template.id} template={template} />

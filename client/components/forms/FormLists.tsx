@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Avatar, Icon, IconButton, PagedList, Row, Screen, Segmented, Tag, Text } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
@@ -25,7 +25,7 @@ const formTile = (
 
 function FormsToFill() {
   const { open, isOpen } = useOpen();
-  const forms = useRenewedWhileWatched(usePages(formRoutes.list, { query: {} }, { keep: true, alwaysFresh: true }));
+  const forms = useRenewedWhileWatched(useApiPages(formRoutes.list, { query: {} }, { keep: true, alwaysFresh: true }));
   return (
     <PagedList
       query={forms}
@@ -73,7 +73,7 @@ function Submissions({ filter }: { filter: keyof typeof NO_SUBMISSIONS }) {
   const now = useNow();
   const { open, isOpen } = useOpen();
   const submissions = useRenewedWhileWatched(
-    usePages(submissionRoutes.list, { query: { filter } }, { keep: true, alwaysFresh: true }),
+    useApiPages(submissionRoutes.list, { query: { filter } }, { keep: true, alwaysFresh: true }),
   );
   return (
     <PagedList

@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { goBack } from '@/hooks/useOpen';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { api } from '@/services/api';
@@ -95,7 +95,7 @@ export function SubmissionPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   // No event says that an approver's account was disabled.
   const query = useRenewedWhileWatched(
-    useAnswer(submissionRoutes.get, { params: { id } }, { keep: true, alwaysFresh: true }),
+    useApiQuery(submissionRoutes.get, { params: { id } }, { keep: true, alwaysFresh: true }),
   );
   const draft = query.data?.state === 'draft' ? query.data : undefined;
   const discard = useAction(async (discarded: Submission) => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Avatar, Card, IconButton, PagedList, Row, Screen, Segmented, Text, Touchable } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';
 import { useOpen } from '@/hooks/useOpen';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
@@ -46,7 +46,7 @@ export function HubLists() {
   const isModerator = useHasRole('moderator');
   const [filter, setFilter] = useState<keyof typeof TABS>('followed');
   const hubs = useRenewedWhileWatched(
-    usePages(hubRoutes.list, { query: { filter } }, { keep: true, alwaysFresh: true }),
+    useApiPages(hubRoutes.list, { query: { filter } }, { keep: true, alwaysFresh: true }),
   );
   const create = () => open('/hubs/new');
   return (

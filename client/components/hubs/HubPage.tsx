@@ -14,7 +14,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
@@ -62,8 +62,8 @@ export function HubPage() {
   const now = useNow();
   const { bottom } = useSafeAreaInsets();
   const fresh = { keep: true, alwaysFresh: true };
-  const hubQuery = useAnswer(hubRoutes.get, { params: { id } }, fresh);
-  const posts = useRenewedWhileWatched(usePages(postRoutes.list, { params: { id }, query: {} }, fresh));
+  const hubQuery = useApiQuery(hubRoutes.get, { params: { id } }, fresh);
+  const posts = useRenewedWhileWatched(useApiPages(postRoutes.list, { params: { id }, query: {} }, fresh));
   const write = () => router.push(`/hubs/${id}/new`);
   return (
     <Screen

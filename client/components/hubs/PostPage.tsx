@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { ListCell } from '@/components/ui/ListCell';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
@@ -46,7 +46,9 @@ function ReplyRow({ reply, now }: { reply: PostReply; now: number }) {
 function Discussion({ post }: { post: Post }) {
   const now = useNow();
   const list = useRef<FlashListRef<PostReply>>(null);
-  const replies = useRenewedWhileWatched(usePages(postRoutes.replies, { params: { id: post.id }, query: {} }, FRESH));
+  const replies = useRenewedWhileWatched(
+    useApiPages(postRoutes.replies, { params: { id: post.id }, query: {} }, FRESH),
+  );
   const oldestFirst = useMemo(() => [...replies.items].reverse(), [replies.items]);
   useMarkSeen([post.id]);
   return (
@@ -97,8 +99,8 @@ function Discussion({ post }: { post: Post }) {
 
 export function PostPage() {
   const { id: hubId, postId } = useLocalSearchParams<{ id: string; postId: string }>();
-  const hub = useAnswer(hubRoutes.get, { params: { id: hubId } }, { keep: true }).data;
-  const query = useRenewedWhileWatched(useAnswer(postRoutes.get, { params: { id: postId } }, FRESH));
+  const hub = useApiQuery(hubRoutes.get, { params: { id: hubId } }, { keep: true }).data;
+  const query = useRenewedWhileWatched(useApiQuery(postRoutes.get, { params: { id: postId } }, FRESH));
   const hubLink = hub && (
     <Touchable onPress={() => showHub(hubId)} className="min-h-11 shrink flex-row items-center gap-3">
       <Avatar group of={hub} size={32} />

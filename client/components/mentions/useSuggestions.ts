@@ -1,5 +1,5 @@
 import { chatRoutes, directoryRoutes, type Person, type PersonRef } from '@muster/contract';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
 import { startsWords } from '@/utils/names';
@@ -22,12 +22,12 @@ export function useSuggestions(
   const asks = typed !== undefined && !people;
   // One more than is shown, since the writer is left out.
   const limit = MAX_SUGGESTIONS + 1;
-  const members = useAnswer(
+  const members = useApiQuery(
     chatRoutes.members,
     { params: { id: groupId ?? '' }, query: { q, limit } },
     { enabled: asks && !!groupId, holdPrevious: true },
   );
-  const directory = useAnswer(
+  const directory = useApiQuery(
     directoryRoutes.search,
     { query: { q, size: limit } },
     { enabled: asks && !groupId, holdPrevious: true },

@@ -2,7 +2,7 @@ import { notificationRoutes } from '@muster/contract';
 import { View } from 'react-native';
 import { Button, Icon, PagedList, PageHeader, Screen, Text, Touchable } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/hooks/useOpen';
 import { api } from '@/services/api';
@@ -13,7 +13,7 @@ import { KIND_ICONS } from './kinds';
 
 export function NotificationList() {
   const now = useNow();
-  const notifications = usePages(notificationRoutes.list, { query: {} }, { keep: true });
+  const notifications = useApiPages(notificationRoutes.list, { query: {} }, { keep: true });
   const markRead = useAction((ids: string[] | undefined) => api(notificationRoutes.markRead, { body: { ids } }));
   return (
     <Screen

@@ -2,14 +2,14 @@ import { NOTIFICATION_SWITCHES, notificationRoutes, type NotificationSwitches as
 import { View } from 'react-native';
 import { Card, Loaded, SectionLabel, SwitchRow } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
 import { storeAnswer } from '@/services/offline/cache';
 import { AllowNotifications } from './AllowNotifications';
 import { SWITCH_WORDING } from './kinds';
 
 export function NotificationSwitches() {
-  const switches = useAnswer(notificationRoutes.switches, {}, { keep: true, alwaysFresh: true });
+  const switches = useApiQuery(notificationRoutes.switches, {}, { keep: true, alwaysFresh: true });
   const change = useAction(async (body: Partial<Switches>) =>
     storeAnswer(notificationRoutes.switches, {}, await api(notificationRoutes.setSwitches, { body })),
   );

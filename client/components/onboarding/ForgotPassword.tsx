@@ -1,6 +1,6 @@
 import { authRoutes } from '@muster/contract';
 import { Button, Loaded, Notice } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { goBack } from '@/hooks/useOpen';
 import { api } from '@/services/api';
@@ -20,7 +20,7 @@ const BY_ADMIN = {
 };
 
 export function ForgotPassword() {
-  const organisation = useAnswer(authRoutes.organisation, {});
+  const organisation = useApiQuery(authRoutes.organisation, {});
   const wording = organisation.data?.canMail ? BY_MAIL : BY_ADMIN;
   const form = useForm({
     initial: { email: useLinkValue('email') },

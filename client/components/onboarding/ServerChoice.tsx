@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { z } from 'zod';
 import { Button, Notice, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { api, ApiFailure } from '@/services/api';
+import { api, ApiError } from '@/services/api';
 import { chooseServer, serverAddress } from '@/services/api/serverAddress';
 import { EntryPage } from './EntryPage';
 import { useLinkValue } from './useLinkValue';
@@ -29,7 +29,7 @@ export function ServerChoice() {
     async onSubmit({ address }) {
       const answer = await api(authRoutes.organisation, {}, { baseURL: address }).catch(() => undefined);
       if (!authRoutes.organisation.response.safeParse(answer).success) {
-        throw new ApiFailure({
+        throw new ApiError({
           code: 'noServer',
           message: 'No Muster server answered there. Check the address and your connection.',
         });

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { Linking, type TextInput } from 'react-native';
 import { Button, Notice } from '@/components/ui';
 import { SingleSignOnButton } from '@/components/workCredentials/SingleSignOnButton';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useWide } from '@/hooks/useWide';
 import { api } from '@/services/api';
@@ -18,7 +18,7 @@ import { SignInSteps, type OnAnswer } from './SignInSteps';
 import { useLinkValue } from './useLinkValue';
 
 function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAnswer: OnAnswer }) {
-  const organisation = useAnswer(authRoutes.organisation, {}, { alwaysFresh: true }).data;
+  const organisation = useApiQuery(authRoutes.organisation, {}, { alwaysFresh: true }).data;
   const endedBecause = useSession((state) => state.endedBecause);
   const offersApp = !useWide() && CLIENT_KIND === 'web' && linkedEmail !== '';
   const form = useForm({

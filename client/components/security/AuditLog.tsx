@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { PersonField } from '@/components/credentials/SponsorField';
 import { Button, Chip, DateField, PagedList, PageHeader, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useWide } from '@/hooks/useWide';
 import { saveCsv } from '@/services/files/csv';
 import { addDays, localMoment } from '@/utils/dates';
@@ -38,7 +38,7 @@ export function AuditLog() {
     from: from ? localMoment(from).toISOString() : undefined,
     before: until ? localMoment(addDays(until, 1)).toISOString() : undefined,
   };
-  const events = usePages(auditRoutes.list, { query }, { alwaysFresh: true, holdPrevious: true });
+  const events = useApiPages(auditRoutes.list, { query }, { alwaysFresh: true, holdPrevious: true });
   const download = useAction(() => saveCsv(auditRoutes.export, { query }, 'audit-log.csv'));
   const header = (
     <PageHeader title="Audit log" back="/admin" besideList>

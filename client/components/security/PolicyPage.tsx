@@ -12,7 +12,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { api } from '@/services/api';
@@ -86,7 +86,7 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
 export function PolicyPage() {
   return (
     <Screen header={<PageHeader title="Sign-in policy" back="/admin" besideList />}>
-      <Loaded query={useAnswer(accountAdminRoutes.policy, {})}>{(policy) => <PolicyForm policy={policy} />}</Loaded>
+      <Loaded query={useApiQuery(accountAdminRoutes.policy, {})}>{(policy) => <PolicyForm policy={policy} />}</Loaded>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { securityRoutes } from '@muster/contract';
 import { useState } from 'react';
 import { Button, Card, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
 import { dayOf, formatDate } from '@/utils/dates';
@@ -12,7 +12,7 @@ import { ChangePasswordSheet } from './passwordSheets';
 import { SecondFactorCard } from './SecondFactorCard';
 
 function OwnDevices() {
-  const devices = useAnswer(securityRoutes.devices, {}, { alwaysFresh: true });
+  const devices = useApiQuery(securityRoutes.devices, {}, { alwaysFresh: true });
   const signOut = useAction(async (id: string | null) => {
     await (id ? api(securityRoutes.signOutDevice, { params: { id } }) : api(securityRoutes.signOutOthers, {})).finally(
       () => refetch(securityRoutes.devices),
@@ -41,7 +41,7 @@ export function SecurityPage() {
   const [isChanging, setChanging] = useState(false);
   return (
     <Screen header={<PageHeader title="Security" back="/settings" />}>
-      <Loaded query={useAnswer(securityRoutes.summary, {}, { alwaysFresh: true })}>
+      <Loaded query={useApiQuery(securityRoutes.summary, {}, { alwaysFresh: true })}>
         {({ signInMethod, expiresAt, secondFactor }) => (
           <ScrollBody>
             <Notice kind="info" text={expiresAt && `Your access ends on ${formatDate(dayOf(expiresAt))}.`} />

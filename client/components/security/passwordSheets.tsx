@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AutofillGroup } from '@/components/onboarding/AutofillGroup';
 import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from '@/components/onboarding/fields';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useMe } from '@/hooks/useMe';
 import { api } from '@/services/api';
@@ -12,7 +12,7 @@ import { refetch } from '@/services/offline/cache';
 import { toast } from '@/services/toast';
 
 /** Proving who you are takes a code too, if signing in does. */
-const useHasSecondFactor = () => useAnswer(securityRoutes.summary, {}, { alwaysFresh: true }).data?.secondFactor.isOn;
+const useHasSecondFactor = () => useApiQuery(securityRoutes.summary, {}, { alwaysFresh: true }).data?.secondFactor.isOn;
 const withoutEmptyCode = <Values extends { code: string }>(values: Values) => ({
   ...values,
   code: values.code || undefined,

@@ -2,7 +2,7 @@ import { sponsorRoutes } from '@muster/contract';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Icon, Row, type IconName } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 
 function Link({ path, icon, ...text }: { path: string; icon: IconName; title: string; subtitle: string }) {
   return (
@@ -16,7 +16,7 @@ function Link({ path, icon, ...text }: { path: string; icon: IconName; title: st
 }
 
 export function AccountLinks() {
-  const sponsors = usePages(sponsorRoutes.list, { query: {} }).items.length > 0;
+  const sponsors = useApiPages(sponsorRoutes.list, { query: {} }).items.length > 0;
   return (
     <View className="overflow-hidden rounded-xl bg-card">
       <Link path="/settings/security" icon="shield" title="Security" subtitle="Password, second factor, devices" />

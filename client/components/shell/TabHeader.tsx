@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, CountBadge, IconButton, Text, Touchable } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
 
 /** The person's avatar, the tab's title, the notifications bell and the tab's own buttons. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
   const { top } = useSafeAreaInsets();
-  const unread = useAnswer(notificationRoutes.unread, {}, { keep: true }).data?.count ?? 0;
+  const unread = useApiQuery(notificationRoutes.unread, {}, { keep: true }).data?.count ?? 0;
   return (
     <View style={{ paddingTop: top }}>
       <View className="min-h-[60px] flex-row items-center px-2.5">

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, MonthGrid, Text } from '@/components/ui';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useWide } from '@/hooks/useWide';
 import { useTaskView, zoned } from '@/services/taskTracking/viewStore';
@@ -51,7 +51,7 @@ export function Calendar() {
   const [now, wide] = [useNow(), useWide()];
   const [day, setDay] = useState(dayOf(now));
   const month = day.slice(0, 7);
-  const marks = useAnswer(
+  const marks = useApiQuery(
     trackingRoutes.month,
     { query: zoned({ ...view, month }) },
     { keep: true, alwaysFresh: true },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, PageHeader, Screen, SectionLabel, Text } from '@/components/ui';
 import { useSelection } from '@/hooks/taskTracking/useSelection';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';
 import { BulkBar } from './BulkBar';
 import { STRANDED } from './HandoverNotice';
@@ -13,7 +13,7 @@ import { LeaverCard } from './TransferTasks';
 export function Handover() {
   const list = useViewTasks(STRANDED);
   const selection = useSelection(STRANDED);
-  const leavers = usePages(
+  const leavers = useApiPages(
     trackingRoutes.leavers,
     { query: { limit: 10 } },
     { enabled: useHasRole('directoryAdmin'), alwaysFresh: true },

@@ -1,7 +1,7 @@
 import { trackingRoutes, type TaskView } from '@muster/contract';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useOpen } from '@/hooks/useOpen';
 import { zoned } from '@/services/taskTracking/viewStore';
 import { countOf } from '@/utils/text';
@@ -28,6 +28,6 @@ function StrandedCount() {
 
 /** Stays above the list for as long as any of the person's tasks has nobody to do it. */
 export function HandoverNotice() {
-  const { items } = usePages(trackingRoutes.list, { query: zoned(STRANDED) }, { keep: true });
+  const { items } = useApiPages(trackingRoutes.list, { query: zoned(STRANDED) }, { keep: true });
   return items.length > 0 && <StrandedCount />;
 }

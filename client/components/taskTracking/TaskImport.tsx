@@ -8,7 +8,7 @@ import { PRIORITY_LABELS } from '@/components/tasks/wording';
 import { Button, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
 import { useSheetPreview } from '@/hooks/files/useSheetPreview';
 import { useAction } from '@/hooks/useAction';
-import { ApiFailure } from '@/services/api';
+import { ApiError } from '@/services/api';
 import type { PickedFile } from '@/services/files/pick';
 import { uploadTo } from '@/services/files/upload';
 import { refetch } from '@/services/offline/cache';
@@ -74,7 +74,7 @@ export function TaskImport() {
     return { ...report, fileName: chosen.name };
   });
   const done = !file && load.result;
-  const asksOrder = !!orderFor(file) || (error instanceof ApiFailure && error.code === 'ambiguousDates');
+  const asksOrder = !!orderFor(file) || (error instanceof ApiError && error.code === 'ambiguousDates');
   return (
     <Screen header={<PageHeader title="Import tasks" back="/tasks" besideList />}>
       <ScrollBody>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Chip, Loaded, PickerField, SectionLabel, Sheet, SwitchRow, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
 import { storeAnswer } from '@/services/offline/cache';
 import { zoned } from '@/services/taskTracking/viewStore';
@@ -105,7 +105,7 @@ function CalendarFeed({ feedUrl }: Preferences) {
 }
 
 export function TaskSettings() {
-  const preferences = useAnswer(trackingRoutes.preferences, {}, { alwaysFresh: true });
+  const preferences = useApiQuery(trackingRoutes.preferences, {}, { alwaysFresh: true });
   return (
     <>
       <SectionLabel>Tasks</SectionLabel>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Loaded, ScrollBody, Sheet, Text, Touchable } from '@/components/ui';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { openPath } from '@/hooks/useOpen';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { useWide } from '@/hooks/useWide';
@@ -77,7 +77,7 @@ function Tiles({ figures: { open, overdue, weeks }, onOpen }: { figures: Trackin
 export function TrackingPage() {
   const { filter, groupId } = useTaskView();
   const scope = { filter: filter === 'team' ? filter : ('created' as const), groupId };
-  const figures = useAnswer(trackingRoutes.figures, { query: zoned(scope) }, { keep: true, alwaysFresh: true });
+  const figures = useApiQuery(trackingRoutes.figures, { query: zoned(scope) }, { keep: true, alwaysFresh: true });
   // Tasks become overdue without any event.
   useRenewedWhileWatched(figures);
   const [behind, setBehind] = useState<{ title: string; view: TaskView }>();

@@ -2,7 +2,7 @@ import { trackingRoutes, type Person, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
 import { Button, Card, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';
 import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
@@ -50,7 +50,7 @@ export function LeaverCard({ person, unfinished }: { person: PersonRef; unfinish
 /** For a person's admin page. It draws nothing unless they are disabled and left unfinished tasks. */
 export function TransferTasks({ person }: { person: Pick<Person, 'id' | 'status'> }) {
   const enabled = useHasRole('directoryAdmin') && person.status === 'disabled';
-  const leaver = useAnswer(trackingRoutes.leavers, { query: { userId: person.id } }, { enabled, alwaysFresh: true })
+  const leaver = useApiQuery(trackingRoutes.leavers, { query: { userId: person.id } }, { enabled, alwaysFresh: true })
     .data?.items[0];
   return enabled && leaver ? <LeaverCard {...leaver} /> : null;
 }

@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
 import { api } from '@/services/api';
@@ -87,7 +87,7 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
   const [typed, setTyped] = useState('');
   const params = { id: task.id };
   const query = { state, q: useDebounced(typed.trim()) || undefined };
-  const parts = usePages(trackingRoutes.parts, { params, query }, { holdPrevious: true, alwaysFresh: true });
+  const parts = useApiPages(trackingRoutes.parts, { params, query }, { holdPrevious: true, alwaysFresh: true });
   const download = useAction(() =>
     saveCsv(trackingRoutes.exportParts, { params, query: zoned(query) }, 'who-has-done-it.csv'),
   );
@@ -117,7 +117,7 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
 
 function RemindButton({ task, count, now }: { task: Task; count: number; now: number }) {
   const input = { params: { id: task.id } };
-  const next = useAnswer(trackingRoutes.nextNudge, input, { alwaysFresh: true }).data?.at;
+  const next = useApiQuery(trackingRoutes.nextNudge, input, { alwaysFresh: true }).data?.at;
   const remind = useAction(async () => {
     const { reminded } = await api(trackingRoutes.nudge, input).finally(() => refetch(trackingRoutes.nextNudge, input));
     toast.done(`Reminded ${countOf(reminded, 'person', 'people')}`);
@@ -134,7 +134,7 @@ function RemindButton({ task, count, now }: { task: Task; count: number; now: nu
 function Roll({ task, done, total }: { task: Task; done: number; total: number }) {
   const now = useNow();
   const [showsAll, setShowsAll] = useState(false);
-  const first = useAnswer(
+  const first = useApiQuery(
     trackingRoutes.parts,
     { params: { id: task.id }, query: { limit: SHOWN_IN_CARD } },
     { keep: true, alwaysFresh: true },

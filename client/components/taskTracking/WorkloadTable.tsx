@@ -2,7 +2,7 @@ import { trackingRoutes, type TaskView, type TrackingScope, type Workload } from
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Icon, Loaded, Text, Touchable } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { useWide } from '@/hooks/useWide';
 import { PersonName } from './PersonName';
@@ -78,7 +78,7 @@ function WorkloadRow({
 }
 
 export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; since: string; onOpen: OpenTasks }) {
-  const loads = usePages(trackingRoutes.workloads, { query: scope }, { keep: true, alwaysFresh: true });
+  const loads = useApiPages(trackingRoutes.workloads, { query: scope }, { keep: true, alwaysFresh: true });
   useRenewedWhileWatched(loads);
   const headings = ['Person', 'Open', 'Overdue', 'On time'].map((heading) => (
     <Text key={heading} size="detail" weight="medium" tone="muted">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ChatAvatar } from '@/components/chat/ChatAvatar';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
 import { Chip, FieldFrame, PagedList, Row, Sheet } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { countOf } from '@/utils/text';
 
 interface SheetProps<Choice> {
@@ -23,7 +23,7 @@ export function PersonSheet({ title, children, onChoose, onClose }: PropsWithChi
 }
 
 export function GroupSheet({ title, header, onChoose, onClose }: SheetProps<string> & { header?: ReactElement }) {
-  const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
+  const groups = useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
   return (
     <Sheet tall title={title} onClose={onClose}>
       <PagedList

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
 import { Avatar, Chip, FieldFrame, PagedList, PickerField, Row, SearchField, Segmented, Sheet } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
@@ -13,7 +13,7 @@ import { personLabel } from './wording';
 const RECENT_SHOWN = 8;
 
 export function GroupChoices({ onChoose }: { onChoose(group: { id: string; name: string }): void }) {
-  const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
+  const groups = useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
   return (
     <PagedList
       query={groups}
@@ -69,7 +69,7 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
 function MemberChoices({ groupId, onChoose }: { groupId: string; onChoose(person: PersonRef): void }) {
   const [typed, setTyped] = useState('');
   const input = { params: { id: groupId }, query: { q: useDebounced(typed.trim()) } };
-  const members = usePages(chatRoutes.members, input, { holdPrevious: true });
+  const members = useApiPages(chatRoutes.members, input, { holdPrevious: true });
   return (
     <>
       <View className="px-4 pb-2">

@@ -2,7 +2,7 @@ import { chatRoutes, directoryRoutes, excerptOf, MAX_TASK_TITLE_LENGTH } from '@
 import { useLocalSearchParams } from 'expo-router';
 import { Loaded, PageHeader, Screen, Spinner } from '@/components/ui';
 import { useTask } from '@/hooks/tasks/useTask';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { cachedChat, chatTitle } from '@/services/chat/chatCache';
 import { cachedItems } from '@/services/offline/cache';
 import { BLANK_DRAFT, draftOf, handedDraft, type TaskDraft } from '@/services/tasks/draft';
@@ -23,14 +23,18 @@ export function NewTask() {
   const opening = useLocalSearchParams<Opening>();
   const handed = opening.draft ? handedDraft.read() : undefined;
   const { messageId = handed?.messageId, conversationId = '', assigneeUserId = '' } = opening;
-  const person = useAnswer(directoryRoutes.person, { params: { id: assigneeUserId } }, { enabled: !!assigneeUserId });
-  const fetched = useAnswer(
+  const person = useApiQuery(directoryRoutes.person, { params: { id: assigneeUserId } }, { enabled: !!assigneeUserId });
+  const fetched = useApiQuery(
     chatRoutes.get,
     { params: { id: conversationId } },
     { keep: true, enabled: !!conversationId },
   );
   const loaded = messageId ? cachedItems(chatRoutes.messages).find(({ id }) => id === messageId) : undefined;
-  const asked = useAnswer(chatRoutes.message, { params: { id: messageId ?? '' } }, { enabled: !!messageId && !loaded });
+  const asked = useApiQuery(
+    chatRoutes.message,
+    { params: { id: messageId ?? '' } },
+    { enabled: !!messageId && !loaded },
+  );
   const message = loaded ?? asked.data;
   const chat = fetched.data ?? cachedChat(conversationId);
   const group = chat?.kind === 'group' ? { id: chat.id, name: chatTitle(chat), mode: 'anyone' as const } : null;

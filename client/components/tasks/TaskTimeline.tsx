@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { contentOf, EMPTY_DRAFT, MentionComposer, RichText, useMentionDraft } from '@/components/mentions';
 import { Avatar, Button, Chip, Icon, Notice, SectionLabel, Text } from '@/components/ui';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { queueChange } from '@/services/tasks/changes';
@@ -52,7 +52,7 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
   const now = useNow();
   const [only, setOnly] = useState<'comments'>();
   const input = { params: { id: task.id }, query: { only } };
-  const timeline = usePages(taskRoutes.timeline, input, { keep: true, enabled: !isUnsent });
+  const timeline = useApiPages(taskRoutes.timeline, input, { keep: true, enabled: !isUnsent });
   const unsent = waiting.flatMap((change): TimelineEntry[] => {
     const { changeId: id, at: createdAt } = change.origin;
     if (change.type !== 'comment' || timeline.items.some((entry) => entry.id === id)) return [];

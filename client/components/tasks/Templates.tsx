@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, IconButton, Notice, PagedList, PickerField, Row, Sheet, TextField } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useNewId } from '@/hooks/useNewId';
 import { api } from '@/services/api';
@@ -82,7 +82,7 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
 export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(content: Content): void }) {
   const [open, setOpen] = useState<'list' | 'save'>();
   const [edited, setEdited] = useState<TaskTemplate>();
-  const templates = usePages(taskTemplateRoutes.list, { query: {} }, { keep: true, alwaysFresh: true });
+  const templates = useApiPages(taskTemplateRoutes.list, { query: {} }, { keep: true, alwaysFresh: true });
   const close = () => setOpen(undefined);
   async function choose(template: TaskTemplate) {
     close();

@@ -79,7 +79,7 @@ function typedText(change: TaskChange): string {
   return [title, description, ...checklist.map(({ text }) => `• ${text}`)].filter(Boolean).join('\n');
 }
 
-function Refusal({ entry }: { entry: Entry }) {
+function ApiError({ entry }: { entry: Entry }) {
   const me = useMe();
   const { open } = useOpen();
   const together = [entry, ...useGivenUp(entry.payload.taskId).filter((other) => goesWith(other, entry))];
@@ -134,7 +134,7 @@ export function UnsavedChanges({ taskId }: { taskId?: string }) {
           <Text tone="muted">{entry.problem!.message}</Text>
         </View>
       </View>
-      {conflictIn(entry) ? <Clash entry={entry} /> : <Refusal entry={entry} />}
+      {conflictIn(entry) ? <Clash entry={entry} /> : <ApiError entry={entry} />}
     </Card>
   ));
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { ApiFailure, messageOf } from '@/services/api';
+import { ApiError, messageOf } from '@/services/api';
 import { usePalette } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -48,7 +48,7 @@ export interface Fetched<Data> {
 /** Draws a query's loading and error states, and its data once there is some. Cached data outlasts a lost connection. */
 export function Loaded<Data>({ query, children }: { query: Fetched<Data>; children(data: Data): ReactNode }) {
   const { data, error, refetch } = query;
-  if (error instanceof ApiFailure && ['notFound', 'forbidden', 'invalid'].includes(error.code)) {
+  if (error instanceof ApiError && ['notFound', 'forbidden', 'invalid'].includes(error.code)) {
     return (
       <Placeholder
         icon="block"

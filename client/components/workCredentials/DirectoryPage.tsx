@@ -2,7 +2,7 @@ import { ldapRoutes, type LdapSettings } from '@muster/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Loaded, PageHeader, Screen, ScrollBody, Segmented } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { DirectoryForm } from './DirectoryForm';
 import { SyncPanel } from './SyncPanel';
 
@@ -21,7 +21,7 @@ function DirectoryTabs({ settings }: { settings: LdapSettings | null }) {
 }
 
 export function DirectoryPage() {
-  const query = useAnswer(ldapRoutes.settings, {}, { alwaysFresh: true });
+  const query = useApiQuery(ldapRoutes.settings, {}, { alwaysFresh: true });
   return (
     <Screen header={<PageHeader title="LDAP directory" back="/admin" besideList />}>
       <Loaded query={query}>{({ settings }) => <DirectoryTabs settings={settings} />}</Loaded>

@@ -2,7 +2,7 @@ import { ldapRoutes, type SyncCounts, type SyncStatus } from '@muster/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Icon, Text } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { formatMoment } from '@/utils/dates';
@@ -45,7 +45,7 @@ export function LastSyncSummary({ last, children }: Pick<SyncStatus, 'last'> & {
 
 export function LastSyncCard() {
   const { open } = useOpen();
-  const status = useAnswer(ldapRoutes.syncStatus, {}, { alwaysFresh: true }).data;
+  const status = useApiQuery(ldapRoutes.syncStatus, {}, { alwaysFresh: true }).data;
   if (!status) return null;
   return (
     <LastSyncSummary last={status.last}>

@@ -2,13 +2,13 @@ import { ssoRoutes, type SignInAnswer } from '@muster/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Button, Notice } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { messageOf } from '@/services/api';
 import { takeReturnedVisit, type Returned } from '@/services/workCredentials/providerVisit';
 import { signInWithProvider } from '@/services/workCredentials/singleSignOn';
 
 export function SingleSignOnButton({ onAnswer }: { onAnswer(answer: SignInAnswer): Promise<void> }) {
-  const label = useAnswer(ssoRoutes.offer, {}, { alwaysFresh: true }).data?.label;
+  const label = useApiQuery(ssoRoutes.offer, {}, { alwaysFresh: true }).data?.label;
   const { mutate, isPending, error } = useMutation({
     async mutationFn(returned?: Returned) {
       const answer = await signInWithProvider(returned);

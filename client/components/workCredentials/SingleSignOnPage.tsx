@@ -14,7 +14,7 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
 import { storeAnswer } from '@/services/offline/cache';
 import { toast } from '@/services/toast';
@@ -100,7 +100,7 @@ function SingleSignOnForm({ settings, redirectUri }: { settings: SsoSettings | n
 }
 
 export function SingleSignOnPage() {
-  const query = useAnswer(ssoRoutes.settings, {}, { alwaysFresh: true });
+  const query = useApiQuery(ssoRoutes.settings, {}, { alwaysFresh: true });
   return (
     <Screen header={<PageHeader title="Single sign-on" back="/admin" besideList />}>
       <Loaded query={query}>{(answer) => <SingleSignOnForm {...answer} />}</Loaded>

@@ -2,7 +2,7 @@ import { ldapRoutes, MINUTE, type SyncPreview, type SyncStatus } from '@muster/c
 import { useMutation } from '@tanstack/react-query';
 import { Button, FieldFrame, Loaded, Notice, Placeholder, Segmented, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { api, messageOf } from '@/services/api';
 import { queryClient, storeAnswer } from '@/services/offline/cache';
 import { toast } from '@/services/toast';
@@ -74,7 +74,7 @@ function PreviewAndApply() {
 }
 
 export function SyncPanel({ onSetUp }: { onSetUp(): void }) {
-  const query = useAnswer(ldapRoutes.syncStatus, {}, { alwaysFresh: true });
+  const query = useApiQuery(ldapRoutes.syncStatus, {}, { alwaysFresh: true });
   return (
     <Loaded query={query}>
       {(status) =>

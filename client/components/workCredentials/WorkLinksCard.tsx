@@ -1,7 +1,7 @@
 import { workCredentialRoutes } from '@muster/contract';
 import { Button, Card, SectionLabel, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
 import { refetchPeople } from '@/services/directory/refetchPeople';
 import { askToConfirm } from '@/stores/prompts';
@@ -12,7 +12,7 @@ const PROVIDERS = { ldap: 'the work directory', oidc: 'single sign-on' };
 /** For a person's admin page. It draws nothing for an account that is not linked. */
 export function WorkLinksCard({ userId }: { userId: string }) {
   const params = { id: userId };
-  const links = useAnswer(workCredentialRoutes.links, { params }, { alwaysFresh: true }).data?.items;
+  const links = useApiQuery(workCredentialRoutes.links, { params }, { alwaysFresh: true }).data?.items;
   const unlink = useAction(async () => {
     const message =
       'They are signed out, and need a new password from you. If the account still matches, the next sync or work sign-in links it again.';

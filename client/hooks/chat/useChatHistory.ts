@@ -1,6 +1,6 @@
 import { chatRoutes, excerptOf, type Message } from '@muster/contract';
 import { useEffect, useMemo } from 'react';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { messagesInput, trimHistory } from '@/services/chat/chatCache';
 import { messageOutbox, type UnsentMessage } from '@/services/chat/messageOutbox';
@@ -32,7 +32,7 @@ export type ChatHistory = ReturnType<typeof useChatHistory>;
 /** A topic's messages, and the rows that show them: oldest first, followed by the person's own unsent ones. */
 export function useChatHistory(conversationId: string, topicId: string | null) {
   const me = useMe();
-  const query = usePages(chatRoutes.messages, messagesInput(conversationId, topicId), { keep: true });
+  const query = useApiPages(chatRoutes.messages, messagesInput(conversationId, topicId), { keep: true });
   const entries = useOutbox((state) => state.entries);
   const { items } = query;
   useEffect(() => () => trimHistory(conversationId, topicId), [conversationId, topicId]);

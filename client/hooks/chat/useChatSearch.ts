@@ -1,5 +1,5 @@
 import { chatRoutes } from '@muster/contract';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 import { chatTitle } from '@/services/chat/chatCache';
 import { useConnection } from '@/stores/connection';
 
@@ -9,7 +9,7 @@ const folded = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').t
 export function useChatSearch(q: string) {
   const searchesDevice = useConnection(({ state }) => state === 'offline' && q !== '');
   const query = q && !searchesDevice ? { q } : {};
-  const chats = usePages(chatRoutes.list, { query }, { keep: !query.q, holdPrevious: true });
+  const chats = useApiPages(chatRoutes.list, { query }, { keep: !query.q, holdPrevious: true });
   if (!searchesDevice) return chats;
   const items = chats.items.filter((chat) => folded(chatTitle(chat)).includes(folded(q)));
   return { ...chats, items, hasNextPage: false };

@@ -1,6 +1,7 @@
 import { chatRoutes } from '@muster/contract';
-import { usePages } from '@/hooks/useAnswer';
+import { useApiPages } from '@/hooks/useApiQuery';
 
 export const useUnreadChatCount = () =>
-  usePages(chatRoutes.list, { query: {} }, { keep: true }).items.filter((chat) => chat.unreadCount > 0 && !chat.muted)
-    .length;
+  useApiPages(chatRoutes.list, { query: {} }, { keep: true }).items.filter(
+    (chat) => chat.unreadCount > 0 && !chat.muted,
+  ).length;

@@ -1,14 +1,14 @@
 import { sheetLayoutSchema, type ColumnChoices, type SheetLayout } from '@muster/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ApiFailure } from '@/services/api';
+import { ApiError } from '@/services/api';
 import { pickDocument, type PickedFile } from '@/services/files/pick';
 import { toast } from '@/services/toast';
 
 export type SheetPreview = ReturnType<typeof useSheetPreview>;
 
 const layoutIn = (error: unknown) =>
-  error instanceof ApiFailure && 'layout' in error.body ? sheetLayoutSchema.parse(error.body.layout) : undefined;
+  error instanceof ApiError && 'layout' in error.body ? sheetLayoutSchema.parse(error.body.layout) : undefined;
 
 /** A chosen spreadsheet and the server's preview of it, fetched again when its columns or the `options` change. */
 export function useSheetPreview<Preview extends { layout: SheetLayout }>(

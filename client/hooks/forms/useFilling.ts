@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useNewId } from '@/hooks/useNewId';
-import { api, ApiFailure, messageOf } from '@/services/api';
+import { api, ApiError, messageOf } from '@/services/api';
 import { answersFrom, unsentEntries, type Entry } from '@/services/forms/entries';
 import { storeSubmission } from '@/services/forms/live';
 import { refetch } from '@/services/offline/cache';
@@ -40,7 +40,7 @@ export function useFilling({ templateId, templateVersion, fields, draft }: Filli
       if (!draft) router.replace(`/forms/submissions/${submission.id}`);
     },
     onError(error) {
-      const code = error instanceof ApiFailure && error.code;
+      const code = error instanceof ApiError && error.code;
       if (code !== 'formChanged') return setProblem(code === 'noConnection' ? NEEDS_CONNECTION : messageOf(error));
       toast.problem(error);
       void refetch(formRoutes.get, { params: { id: templateId } });

@@ -1,6 +1,6 @@
 import { notificationRoutes } from '@muster/contract';
 import { useEffect } from 'react';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useIsWatched } from '@/hooks/useIsWatched';
 import { api } from '@/services/api';
 import { useConnection } from '@/stores/connection';
@@ -9,7 +9,7 @@ import { useConnection } from '@/stores/connection';
 export function useMarkSeen(targetIds: string[]): void {
   const isWatched = useIsWatched();
   const isOnline = useConnection(({ state }) => state === 'online');
-  const unread = useAnswer(notificationRoutes.unread, {}, { keep: true }).data?.items ?? [];
+  const unread = useApiQuery(notificationRoutes.unread, {}, { keep: true }).data?.items ?? [];
   const shown = new Set(targetIds);
   const seen = unread.flatMap(({ id, targetId }) => (shown.has(targetId) ? id : [])).join();
   useEffect(() => {

@@ -2,7 +2,7 @@ import { notificationRoutes } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { openPath } from '@/hooks/useOpen';
 import type { PushGateway, PushMessage } from '@/services/push/PushGateway';
 import { tray } from '@/services/push/tray';
@@ -24,7 +24,7 @@ async function show(message: PushMessage) {
 export function usePush(gateway: PushGateway): void {
   const isOnline = useConnection(({ state }) => state === 'online');
   // Kept at hand for the gateway, which applies them to alerts and messages.
-  useAnswer(notificationRoutes.switches, {}, { keep: true });
+  useApiQuery(notificationRoutes.switches, {}, { keep: true });
 
   useEffect(() => {
     if (!isOnline || storedToken.read()) return;

@@ -8,7 +8,7 @@ import {
 } from '@muster/contract';
 import { useEffect, useMemo } from 'react';
 import { usePendingTasks, useWaitingChanges } from '@/hooks/tasks/usePendingTasks';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { cachedTask } from '@/services/tasks/taskCache';
@@ -28,7 +28,7 @@ function tally(tasks: Task[], now: number): Record<TaskSection, number> {
 
 /** The server's counts, which only a list with further pages needs. They lapse when a task falls due or the day ends. */
 function useServerCounts(view: ZonedView, enabled: boolean, now: number) {
-  const { data, refetch } = useAnswer(trackingRoutes.counts, { query: view }, { keep: !view.q, enabled });
+  const { data, refetch } = useApiQuery(trackingRoutes.counts, { query: view }, { keep: !view.q, enabled });
   const hasLapsed = enabled && !!data && Date.parse(data.validUntil) < now;
   useEffect(() => {
     if (hasLapsed) void refetch();
@@ -61,7 +61,7 @@ function useWithWaitingChanges(stored: Task[], view: TaskView, complete: boolean
 export function useViewTasks(view: TaskView) {
   const [now, viewerId] = [useNow(), useMe().id];
   const zonedView = useMemo(() => zoned(view), [view]);
-  const query = usePages(trackingRoutes.list, { query: zonedView }, { keep: !view.q });
+  const query = useApiPages(trackingRoutes.list, { query: zonedView }, { keep: !view.q });
   const { items, hasNextPage, refetch } = query;
   // Tasks become overdue without any event.
   const hasLapsed = view.due === 'overdue' && !!query.data && query.dataUpdatedAt < now;

@@ -1,5 +1,5 @@
 import { chatRoutes, directoryRoutes, MIN_SEARCH_LENGTH, type Person, type PersonRef } from '@muster/contract';
-import { useAnswer, usePages } from '@/hooks/useAnswer';
+import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
@@ -16,8 +16,8 @@ export function useCandidates(isUrgent: boolean, name = '') {
   const settled = useDebounced(name);
   const q = (isUrgent ? name : settled).slice(0, 100);
   const enabled = q.length >= MIN_SEARCH_LENGTH;
-  const found = useAnswer(directoryRoutes.search, { query: { q, size: MAX_CANDIDATES } }, { enabled });
-  const groups = usePages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true }).items;
+  const found = useApiQuery(directoryRoutes.search, { query: { q, size: MAX_CANDIDATES } }, { enabled });
+  const groups = useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true }).items;
   if (!name) return { candidates: [], isSearching: false };
 
   const [first = '', second = ''] = name.split(' ');

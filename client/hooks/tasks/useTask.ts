@@ -1,8 +1,8 @@
 import { taskRoutes } from '@muster/contract';
 import { useShallow } from 'zustand/react/shallow';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
-import { ApiFailure } from '@/services/api';
+import { ApiError } from '@/services/api';
 import { useOutbox } from '@/services/offline/outbox';
 import { waitingChanges } from '@/services/tasks/changes';
 import { drawChanges, type TaskChange } from '@/services/tasks/pending';
@@ -20,8 +20,8 @@ export function useTask(id: string) {
   const me = useMe();
   const changes = useChangesTo(id, ({ type }) => type !== 'tick');
   const isUnsent = changes.some(({ type }) => type === 'create');
-  const { data, error, refetch } = useAnswer(taskRoutes.get, { params: { id } }, { keep: true, enabled: !isUnsent });
-  const isGone = !isUnsent && error instanceof ApiFailure && error.code === 'notFound';
+  const { data, error, refetch } = useApiQuery(taskRoutes.get, { params: { id } }, { keep: true, enabled: !isUnsent });
+  const isGone = !isUnsent && error instanceof ApiError && error.code === 'notFound';
   const task = isGone ? undefined : drawChanges(cachedTask(id, data), changes, me);
   return { data: task, error: isUnsent ? null : error, refetch, changes, isUnsent, isGone };
 }

@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@muster/contract';
 
-export class ApiFailure extends Error {
+export class ApiError extends Error {
   readonly code: string;
   readonly fields: Record<string, string>;
 
@@ -19,8 +19,8 @@ export class ApiFailure extends Error {
   }
 }
 
-export const noConnection = () => new ApiFailure({ code: 'noConnection', message: 'No connection' });
-export const timedOut = () => new ApiFailure({ code: 'timeout', message: 'The server took too long to answer.' });
+export const noConnection = () => new ApiError({ code: 'noConnection', message: 'No connection' });
+export const timedOut = () => new ApiError({ code: 'timeout', message: 'The server took too long to answer.' });
 
 export const messageOf = (error: unknown) =>
-  error instanceof ApiFailure ? error.message : 'Something went wrong. Try again.';
+  error instanceof ApiError ? error.message : 'Something went wrong. Try again.';

@@ -2,12 +2,12 @@ import type { Route, RouteAnswer, RouteInput } from '@muster/contract';
 import type { AxiosRequestConfig } from 'axios';
 import { endSessionIfRefused, obtainAccessToken } from '@/services/session/session';
 import { askForPassword } from './confirmation';
-import { ApiFailure } from './failure';
+import { ApiError } from './failure';
 import { request } from './request';
 
-export { ApiFailure, messageOf } from './failure';
+export { ApiError, messageOf } from './failure';
 
-export const hasCode = (error: unknown, code: string) => error instanceof ApiFailure && error.code === code;
+export const hasCode = (error: unknown, code: string) => error instanceof ApiError && error.code === code;
 
 /** Calls a route as the signed-in person. It renews their token, or asks for their password, when the server wants it. */
 export async function api<R extends Route>(

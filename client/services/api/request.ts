@@ -1,7 +1,7 @@
 import { errorSchema, fillPath, type Route, type RouteAnswer, type RouteInput } from '@muster/contract';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { deviceHeaders } from '@/services/session/deviceIdentity';
-import { ApiFailure, noConnection, timedOut } from './failure';
+import { ApiError, noConnection, timedOut } from './failure';
 import { serverAddress } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;
@@ -15,7 +15,7 @@ function asFailure(error: unknown): unknown {
   const answer = errorSchema.loose().safeParse(error.response.data);
   // An answer of another shape comes from a proxy in front of the server.
   const code = error.response.status >= 500 ? 'serverFault' : 'refused';
-  return new ApiFailure(answer.data ?? { code, message: `The server answered with error ${error.response.status}.` });
+  return new ApiError(answer.data ?? { code, message: `The server answered with error ${error.response.status}.` });
 }
 
 /** One call of a route. A 5xx or a time-out is retried twice, with backoff. */
@@ -44,7 +44,7 @@ export async function request<R extends Route>(
     } catch (error) {
       const failure = asFailure(error);
       const wait = RETRY_WAITS_MS[attempt];
-      if (!(failure instanceof ApiFailure && ['timeout', 'serverFault'].includes(failure.code)) || !wait) throw failure;
+      if (!(failure instanceof ApiError && ['timeout', 'serverFault'].includes(failure.code)) || !wait) throw failure;
       await new Promise((resolve) => setTimeout(resolve, wait));
     }
   }

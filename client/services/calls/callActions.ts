@@ -1,5 +1,5 @@
 import { callCommands, chatRoutes, type Call, type CallKind } from '@muster/contract';
-import { api, ApiFailure, messageOf } from '@/services/api';
+import { api, ApiError, messageOf } from '@/services/api';
 import { sendCommand } from '@/services/realtime/socket';
 import { toast } from '@/services/toast';
 import { outOfCall, useCallStore } from '@/stores/call';
@@ -89,7 +89,7 @@ async function join(kind: CallKind, ask: () => Promise<Call>): Promise<void> {
     onCall: followCall,
     onFailure(problem) {
       // Leaving would hang up the device that has the call now.
-      if (problem instanceof ApiFailure && problem.code === 'callMoved') tearDown();
+      if (problem instanceof ApiError && problem.code === 'callMoved') tearDown();
       else leaveCall();
       toast.problem(problem);
     },
@@ -124,7 +124,7 @@ export function declineCall(callId: string) {
 
 export const acceptCall = ({ id: callId, kind }: Call) =>
   join(kind, () =>
-    sendCommand(callCommands.accept, { callId }).catch((error: ApiFailure) => {
+    sendCommand(callCommands.accept, { callId }).catch((error: ApiError) => {
       if (!error.isTemporary) declineCall(callId);
       throw error;
     }),

@@ -1,5 +1,5 @@
 import { callCommands, type Call, type CallLink, type CallSignal, type IceServers } from '@muster/contract';
-import { ApiFailure } from '@/services/api/failure';
+import { ApiError } from '@/services/api/failure';
 import { sendCommand } from '@/services/realtime/socket';
 import { useCallStore, type RemoteMedia } from '@/stores/call';
 import { device } from './device';
@@ -105,11 +105,11 @@ export function createCallMedia(
     if (early || isStopped) return;
     const waiting: CallSignal[] = (early = []);
     const answer = await sendCommand(callCommands.connect, { ...devices(), joinedAt }).catch(
-      (error: ApiFailure) => error,
+      (error: ApiError) => error,
     );
     early = undefined;
     if (isStopped) return;
-    if (answer instanceof ApiFailure) {
+    if (answer instanceof ApiError) {
       return answer.isTemporary || (line && answer.code === 'mediaServer') ? reconnectSoon() : onFailure(answer);
     }
     clearTimers();

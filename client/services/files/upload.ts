@@ -1,5 +1,5 @@
 import { FILE_TOO_LARGE, MAX_FILE_BYTES, type Route, type RouteInput } from '@muster/contract';
-import { api, ApiFailure } from '@/services/api';
+import { api, ApiError } from '@/services/api';
 import type { PickedFile } from './pick';
 import { asFormPart } from './transfer';
 
@@ -14,7 +14,7 @@ export async function uploadTo<R extends Route>(
   file: PickedFile,
   { onProgress, signal }: UploadOptions = {},
 ) {
-  if ((file.size ?? 0) > MAX_FILE_BYTES) throw new ApiFailure({ code: 'tooLarge', message: FILE_TOO_LARGE });
+  if ((file.size ?? 0) > MAX_FILE_BYTES) throw new ApiError({ code: 'tooLarge', message: FILE_TOO_LARGE });
   const data = new FormData();
   data.append('file', await asFormPart(file), file.name);
   return api(route, input, {

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { ApiFailure, messageOf } from '@/services/api';
+import { ApiError, messageOf } from '@/services/api';
 import { aloneAmongTabs, onChangeInOtherTab } from '@/services/storage/deviceStore';
 import { storedKeys, storedValue } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
@@ -63,7 +63,7 @@ async function attempt(entry: OutboxEntry): Promise<void> {
     await senders.get(entry.kind)!(entry.payload as never);
     discardEntry(entry);
   } catch (error) {
-    const failure = error instanceof ApiFailure ? error : undefined;
+    const failure = error instanceof ApiError ? error : undefined;
     // Waiting for a connection is not a failure.
     const failures = entry.failures + (failure?.code === 'noConnection' ? 0 : 1);
     const givesUp = !failure?.isTemporary || failures >= MAX_FAILURES;

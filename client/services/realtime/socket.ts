@@ -2,7 +2,7 @@ import { StreamFollower, syncCommands } from '@muster/contract';
 import type { Acknowledgement, Command, CommandAnswer, Cursors, ErrorBody, StreamPosition } from '@muster/contract';
 import { io, type Socket } from 'socket.io-client';
 import type { z } from 'zod';
-import { ApiFailure, noConnection, timedOut } from '@/services/api/failure';
+import { ApiError, noConnection, timedOut } from '@/services/api/failure';
 import { serverAddress } from '@/services/api/serverAddress';
 import { queryClient } from '@/services/offline/cache';
 import { endSession, endSessionIfRefused, obtainAccessToken } from '@/services/session/session';
@@ -30,7 +30,7 @@ export async function sendCommand<C extends Command>(
     .emitWithAck(command.event, payload)
     .catch(() => Promise.reject(sender.connected ? timedOut() : noConnection()));
   if (answer.ok) return answer.data;
-  const failure = new ApiFailure(answer.error);
+  const failure = new ApiError(answer.error);
   endSessionIfRefused(failure);
   throw failure;
 }

@@ -1,5 +1,5 @@
 import { authRoutes, type SignedIn } from '@muster/contract';
-import { ApiFailure } from '@/services/api/failure';
+import { ApiError } from '@/services/api/failure';
 import { request } from '@/services/api/request';
 import { aloneAmongTabs, isSharedComputer, onChangeInOtherTab } from '@/services/storage/deviceStore';
 import { markWiped, removeStored, storedValue } from '@/services/storage/storedValue';
@@ -55,7 +55,7 @@ export function endSession(code?: string): void {
 }
 
 export function endSessionIfRefused(error: unknown): void {
-  if (error instanceof ApiFailure && error.code in ENDING_MESSAGES) endSession(error.code);
+  if (error instanceof ApiError && error.code in ENDING_MESSAGES) endSession(error.code);
 }
 
 async function refresh(): Promise<string> {

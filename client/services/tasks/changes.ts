@@ -1,6 +1,6 @@
 import { MINUTE, taskRoutes, type Removed, type Task, type TaskStatus } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
-import { api, ApiFailure } from '@/services/api';
+import { api, ApiError } from '@/services/api';
 import { editItems } from '@/services/offline/cache';
 import { outboxKind, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
 import { storedValue } from '@/services/storage/storedValue';
@@ -58,7 +58,7 @@ async function request(change: TaskChange): Promise<Task | Removed | void> {
       return api(taskRoutes.restore, { params });
     case 'delete':
       await api(taskRoutes.remove, { params, query: { scope: change.scope } }).catch((error) => {
-        if (!(error instanceof ApiFailure && error.code === 'notFound')) throw error;
+        if (!(error instanceof ApiError && error.code === 'notFound')) throw error;
       });
       return { ...params, removed: true };
   }
@@ -75,7 +75,7 @@ export const taskOutbox = outboxKind<TaskChange>('task', async (change) => {
     const answer = await request(change);
     if (answer) storeTask(answer);
   } catch (error) {
-    if (error instanceof ApiFailure && !error.isTemporary && !followsRefusedCreation(change))
+    if (error instanceof ApiError && !error.isTemporary && !followsRefusedCreation(change))
       toast.problem(`“${change.title}”: ${error.message}`);
     throw error;
   }

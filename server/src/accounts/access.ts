@@ -1,11 +1,19 @@
 import { MINUTE } from '@muster/contract';
 import { accessPerson, rolesOf, rosterRevision, type UserRow } from '../directory';
-import { forbidden, notSignedIn, precompile, Refusal, type Actor, type Authenticator, type Scope } from '../platform';
+import {
+  forbidden,
+  notSignedIn,
+  precompile,
+  ApiError,
+  type UserActor,
+  type Authenticator,
+  type Scope,
+} from '../platform';
 import type { SessionRow } from './tables';
 import { readToken } from './tokens';
 
 declare module '../platform/context' {
-  interface Actor {
+  interface UserActor {
     /** The browser must then store nothing that it is sent. */
     isOnSharedComputer?: boolean;
   }
@@ -50,7 +58,7 @@ const tokenExpired = () => notSignedIn('The access token has expired.', 'tokenEx
 /** Names the last proof of identity too, so that a token stolen earlier gains nothing from the next proof. */
 export const accessSubject = ({ id, confirmedAt }: Pick<SessionRow, 'id' | 'confirmedAt'>) => `${id}:${confirmedAt}`;
 
-async function loadActor(scope: Scope, subject: string): Promise<Actor> {
+async function loadActor(scope: Scope, subject: string): Promise<UserActor> {
   const [sessionId = '', confirmedAt] = subject.split(':');
   const [row] = await findSession(scope.db, { sessionId });
   if (!row) throw notSignedIn();
@@ -60,6 +68,7 @@ async function loadActor(scope: Scope, subject: string): Promise<Actor> {
   const { userId: id, name, department } = row;
   const isOnSharedComputer = row.isShared === 1;
   return {
+    kind: 'user',
     id,
     sessionId,
     name,
@@ -82,7 +91,7 @@ export const authenticator: Authenticator = {
 };
 
 /** Guards what someone at an unattended screen must not do. The client asks for proof and tries again. */
-export async function requireRecentAuth(scope: Scope, actor: Actor): Promise<void> {
+export async function requireRecentAuth(scope: Scope, actor: UserActor): Promise<void> {
   const { confirmedAt, signInMethod } = await scope.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -92,16 +101,16 @@ export async function requireRecentAuth(scope: Scope, actor: Actor): Promise<voi
   if (scope.now() - confirmedAt <= RECENT_MS) return;
   throw signInMethod === 'oidc'
     ? forbidden('For this change, sign out and sign in again first.', 'signInAgain')
-    : new Refusal(403, 'confirmPassword', 'Confirm that it is you to make this change.');
+    : new ApiError(403, 'confirmPassword', 'Confirm that it is you to make this change.');
 }
 
-export const isAdmin = (actor: Pick<Actor, 'roles'>) => actor.roles.includes('directoryAdmin');
+export const isAdmin = (actor: Pick<UserActor, 'roles'>) => actor.roles.includes('directoryAdmin');
 
 /** The helpdesk must not be able to take over an account that can do more than its own. */
-export const mayAssist = (actor: Actor, user: UserRow) => isAdmin(actor) || rolesOf(user).length === 0;
+export const mayAssist = (actor: UserActor, user: UserRow) => isAdmin(actor) || rolesOf(user).length === 0;
 
 /** Loads someone whom an admin or the helpdesk wants to unlock or give credentials. */
-export async function accessToAssist(scope: Scope, actor: Actor, id: string): Promise<UserRow> {
+export async function accessToAssist(scope: Scope, actor: UserActor, id: string): Promise<UserRow> {
   const user = await accessPerson(scope, id);
   if (!mayAssist(actor, user)) throw forbidden('Only a directory admin can do this for someone with a role.');
   return user;

@@ -8,8 +8,8 @@ import {
   isRetry,
   optionalIsoTime,
   queueMail,
-  Refusal,
-  type Actor,
+  ApiError,
+  type UserActor,
   type Tx,
 } from '../platform';
 import { isActive, requireRecentAuth } from './access';
@@ -42,10 +42,10 @@ const asColumns = ({ isExternal, roles, expiresAt, employeeId, ...profile }: Acc
 
 const rolesKey = (roles: string) => rolesOf({ roles }).sort().join();
 
-export const usualTerm = (tx: Tx, actor: Actor) => ({ expiresAt: tx.now() + TERM_DAYS * DAY, sponsorId: actor.id });
+export const usualTerm = (tx: Tx, actor: UserActor) => ({ expiresAt: tx.now() + TERM_DAYS * DAY, sponsorId: actor.id });
 
 /** Someone who becomes external gets a term, and someone who joins the staff loses theirs, unless the change says otherwise. */
-function withTerm(tx: Tx, actor: Actor, columns: Columns, before?: UserRow): Columns {
+function withTerm(tx: Tx, actor: UserActor, columns: Columns, before?: UserRow): Columns {
   const { isExternal, expiresAt, sponsorId } = columns;
   if (isExternal === undefined || isExternal === (before?.isExternal ?? 0)) return columns;
   if (!isExternal) return { ...columns, expiresAt: expiresAt ?? null, sponsorId: sponsorId ?? null };
@@ -66,7 +66,7 @@ async function requireValid(tx: Tx, columns: Columns, before?: UserRow) {
     if (!value || value === before?.[column]) continue;
     const holder = await tx.db.selectFrom('users').select('name').where(column, '=', value).executeTakeFirst();
     const message = `${holder?.name} already has this ${what}.`;
-    if (holder) throw new Refusal(409, `${column}Taken`, message, { fields: { [column]: message } });
+    if (holder) throw new ApiError(409, `${column}Taken`, message, { fields: { [column]: message } });
   }
   const { sponsorId } = columns;
   if (!sponsorId || sponsorId === before?.sponsorId) return;
@@ -76,7 +76,7 @@ async function requireValid(tx: Tx, columns: Columns, before?: UserRow) {
   }
 }
 
-export async function createAccount(tx: Tx, actor: Actor, { id, ...account }: NewAccount): Promise<UserRow> {
+export async function createAccount(tx: Tx, actor: UserActor, { id, ...account }: NewAccount): Promise<UserRow> {
   const earlier = id && (await tx.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst());
   if (earlier && isRetry(actor, earlier.createdBy)) {
     const hasOwnPassword = (await passwordOf(tx, earlier.id))?.temporaryUntil === null;
@@ -108,7 +108,7 @@ function statusAfter(tx: Tx, before: UserRow, { status, expiresAt = before.expir
   return {};
 }
 
-async function recordChanges(tx: Tx, actor: Actor, before: UserRow, after: UserRow) {
+async function recordChanges(tx: Tx, actor: UserActor, before: UserRow, after: UserRow) {
   const record = (action: string, details = {}) =>
     recordAudit(tx, { action, actorId: actor.id, subjectId: after.id, details });
   async function inWords(column: (typeof PROFILE_COLUMNS)[number]) {
@@ -130,7 +130,7 @@ async function recordChanges(tx: Tx, actor: Actor, before: UserRow, after: UserR
   }
 }
 
-export async function updateAccount(tx: Tx, actor: Actor, id: string, changes: AccountChanges): Promise<UserRow> {
+export async function updateAccount(tx: Tx, actor: UserActor, id: string, changes: AccountChanges): Promise<UserRow> {
   await tx.lock('admins');
   const before = await accessPerson(tx, id);
   const columns = withTerm(tx, actor, asColumns(changes), before);

@@ -1,7 +1,7 @@
 import { accountAdminRoutes as api, IDENTITY_CHECKS } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, type UserRow } from '../directory';
-import { onRoute, type Actor, type Scope, type Tx } from '../platform';
+import { onRoute, type UserActor, type Scope, type Tx } from '../platform';
 import { accessToAssist, requireRecentAuth } from './access';
 import { createAccount, updateAccount } from './adminActions';
 import { listDevices } from './devices';
@@ -15,9 +15,10 @@ import { presentAccounts } from './queries';
 import { removeSecondFactor } from './secondFactor';
 import { closeSessions, endSessions } from './sessions';
 
-const present = async (scope: Scope, actor: Actor, user: UserRow) => (await presentAccounts(scope, actor, [user]))[0]!;
+const present = async (scope: Scope, actor: UserActor, user: UserRow) =>
+  (await presentAccounts(scope, actor, [user]))[0]!;
 
-const record = (tx: Tx, actor: Actor, action: string, subjectId?: string, details = {}) =>
+const record = (tx: Tx, actor: UserActor, action: string, subjectId?: string, details = {}) =>
   recordAudit(tx, { action, actorId: actor.id, subjectId, details });
 
 export const adminRoutes = [

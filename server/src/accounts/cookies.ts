@@ -1,6 +1,6 @@
 import { DAY, SECOND, type SignInAnswer, type SignedIn } from '@muster/contract';
 import type { FastifyReply } from 'fastify';
-import { FILES_COOKIE, type Refusal, type Scope } from '../platform';
+import { FILES_COOKIE, type ApiError, type Scope } from '../platform';
 import { throwIfRefusal } from './failures';
 import type { Grant } from './sessions';
 import { signToken } from './tokens';
@@ -31,7 +31,7 @@ export interface SignInCall {
   body: { client?: string };
 }
 
-export function answerWith(scope: Scope, { reply, body }: SignInCall, result: SignInOutcome | Refusal): SignInAnswer {
+export function answerWith(scope: Scope, { reply, body }: SignInCall, result: SignInOutcome | ApiError): SignInAnswer {
   const outcome = throwIfRefusal(result);
   return 'step' in outcome ? outcome : handOver(scope, reply, outcome, body.client === 'web');
 }

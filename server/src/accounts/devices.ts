@@ -1,7 +1,7 @@
 import { DEVICE_HEADER, type SignedInDevice } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import type { UserRow } from '../directory';
-import { hashToken, isoTime, precompile, type Actor, type Scope, type Tx } from '../platform';
+import { hashToken, isoTime, precompile, type UserActor, type Scope, type Tx } from '../platform';
 import { tell } from './notices';
 
 const MIN_KEY_LENGTH = 16;
@@ -61,7 +61,11 @@ export async function rememberDevice(tx: Tx, user: UserRow, device: Device): Pro
   await saveKnown(tx.db, { userId: user.id, deviceHash: device.hash, lastSignInAt: tx.now() });
 }
 
-export async function listDevices(scope: Scope, actor: Actor, userId: string): Promise<{ items: SignedInDevice[] }> {
+export async function listDevices(
+  scope: Scope,
+  actor: UserActor,
+  userId: string,
+): Promise<{ items: SignedInDevice[] }> {
   const sessions = await scope.db
     .selectFrom('sessions')
     .selectAll()

@@ -22,7 +22,7 @@ async function endAccount(tx: Tx, id: string) {
   await recordAudit(tx, { action: 'account.expired', actorId: null, subjectId: id });
 }
 
-async function tellAdmins(tx: Tx, notice: Notice) {
+async function notifyAdmins(tx: Tx, notice: Notice) {
   const admins = await tx.db
     .selectFrom('users')
     .select(['id', 'email'])
@@ -44,7 +44,7 @@ async function giveNotice(tx: Tx, user: UserRow, expiresAt: number) {
     const link = `/settings/sponsored/${user.id}`;
     await tell(tx, sponsor, { ...subject, body: `${ends} As their sponsor, you can extend it.`, link });
   } else if (user.isExternal) {
-    await tellAdmins(tx, {
+    await notifyAdmins(tx, {
       ...subject,
       body: `${ends} They have no sponsor to extend it.`,
       link: `/admin/people/${user.id}`,
@@ -125,7 +125,7 @@ async function reportLostSponsors(tx: Tx, userIds: string[]) {
   const sponsors = new Set(orphans.map(({ sponsorName }) => sponsorName));
   const names = orphans.slice(0, NAMES_PER_NOTICE).map(({ name }) => name);
   if (orphans.length > names.length) names.push(`${orphans.length - names.length} more`);
-  await tellAdmins(tx, {
+  await notifyAdmins(tx, {
     title: sponsors.size === 1 ? `Sponsor ${first.sponsorName} has left` : `${sponsors.size} sponsors have left`,
     body: `Choose a new sponsor for ${new Intl.ListFormat('en-GB').format(names)}.`,
     link: orphans.length === 1 ? `/admin/people/${first.id}` : '/admin/people?standing=sponsorLeft',

@@ -1,6 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { DAY, HOUR, MINUTE, SECOND } from '@muster/contract';
-import { precompile, Refusal, tooMany, type Scope, type Tx } from '../platform';
+import { precompile, ApiError, tooMany, type Scope, type Tx } from '../platform';
 import { hasSignedInOn, type Device } from './devices';
 
 const FIRST_SLOWED_FAILURE = 5;
@@ -74,7 +74,7 @@ export async function requireNoWait(scope: Scope, counters: Counters) {
  * Settles an attempt under a lock, so that guesses sent at once get no more answers than guesses sent in turn.
  * A failure's refusal is returned, not thrown, since the transaction that counts it must commit.
  */
-export async function settleAttempt(tx: Tx, counters: Counters, failure: Refusal | null): Promise<Refusal | null> {
+export async function settleAttempt(tx: Tx, counters: Counters, failure: ApiError | null): Promise<ApiError | null> {
   await tx.lock(`failures:${counters.own}`);
   if (failure && counters.network) await tx.lock(`failures:${counters.network}`);
   const counts = await requireNoWait(tx, counters);
@@ -103,13 +103,13 @@ export async function settleAttempt(tx: Tx, counters: Counters, failure: Refusal
   }
   if (waitMs === 0) return failure;
   const wait = describeWait(waitMs);
-  return new Refusal(failure.status, failure.code, `${failure.message} ${wait.text}`, {
+  return new ApiError(failure.status, failure.code, `${failure.message} ${wait.text}`, {
     retryAfterSeconds: wait.seconds,
   });
 }
 
-export function throwIfRefusal<Result>(outcome: Result | Refusal): Result {
-  if (outcome instanceof Refusal) throw outcome;
+export function throwIfRefusal<Result>(outcome: Result | ApiError): Result {
+  if (outcome instanceof ApiError) throw outcome;
   return outcome;
 }
 

@@ -7,7 +7,6 @@ import { refuseForwardedTrial } from './policy';
 import { forgottenPasswordJob } from './recovery';
 import { routes } from './routes';
 import { sponsorHandlers } from './sponsors';
-import { migrations } from './tables';
 
 export { authenticator, requireActive, requireRecentAuth } from './access';
 export { updateAccount } from './adminActions';
@@ -21,7 +20,6 @@ export { createOrRecoverAdmin, setupLink } from './setup';
 export { finishSignIn } from './signIn';
 
 export const accounts: Feature = {
-  migrations,
   routes: [...routes, ...ownSecurityRoutes, ...adminRoutes, ...sponsorHandlers],
   jobs: [endingsJob, forgottenPasswordJob, pruneSignInsJob],
   listeners: [shutOutDisabled, dropLinksToOldAddresses],

@@ -2,7 +2,7 @@ import { DAY, ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
 import type { accountAdminRoutes, IssueOutcome, RouteRequest } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, rolesOf, type UserRow } from '../directory';
-import { canMail, conflict, isoTime, Refusal, type Actor, type Context, type Scope, type Tx } from '../platform';
+import { canMail, conflict, isoTime, ApiError, type UserActor, type Context, type Scope, type Tx } from '../platform';
 import { accessToAssist, awaitsSponsor, isActive, requireRecentAuth } from './access';
 import { updateAccount, usualTerm } from './adminActions';
 import { hashPassword, temporaryPassword } from './hashing';
@@ -18,7 +18,7 @@ export async function newTemporaryPassword() {
 /** `takesOver` is for a password that the issuer gets to see, which would open an account that is in use. */
 export async function accessToIssue(
   scope: Scope,
-  actor: Actor,
+  actor: UserActor,
   id: string,
   { takesOver = false } = {},
 ): Promise<UserRow> {
@@ -30,20 +30,20 @@ export async function accessToIssue(
   return user;
 }
 
-async function sponsorIfNeeded(tx: Tx, actor: Actor, user: UserRow) {
+async function sponsorIfNeeded(tx: Tx, actor: UserActor, user: UserRow) {
   if (!awaitsSponsor(user)) return;
   const { sponsorId, expiresAt } = usualTerm(tx, actor);
   await updateAccount(tx, actor, user.id, { sponsorId, expiresAt: isoTime(user.expiresAt ?? expiresAt) });
 }
 
-export async function issueTemporaryPassword(tx: Tx, actor: Actor, user: UserRow, hash: string): Promise<void> {
+export async function issueTemporaryPassword(tx: Tx, actor: UserActor, user: UserRow, hash: string): Promise<void> {
   await sponsorIfNeeded(tx, actor, user);
   await setPassword(tx, user.id, hash, { temporaryUntil: tx.now() + ISSUED_CREDENTIAL_DAYS * DAY });
   await recordAudit(tx, { action: 'credentials.issued', actorId: actor.id, subjectId: user.id });
 }
 
 /** For an account that existed before, whose owner must learn that someone else now knows its password. */
-export async function reissue(tx: Tx, actor: Actor, user: UserRow, hash: string): Promise<void> {
+export async function reissue(tx: Tx, actor: UserActor, user: UserRow, hash: string): Promise<void> {
   await issueTemporaryPassword(tx, actor, user, hash);
   await tell(tx, user, { title: `${actor.name} issued you a temporary password`, body: IF_UNEXPECTED });
 }
@@ -53,7 +53,7 @@ function requireMail(scope: Scope): void {
 }
 
 /** Earlier links and a temporary password stop working. A password of the person's own lasts until they use the link. */
-export async function invite(tx: Tx, actor: Actor, user: UserRow, { inBulk = false } = {}): Promise<void> {
+export async function invite(tx: Tx, actor: UserActor, user: UserRow, { inBulk = false } = {}): Promise<void> {
   requireMail(tx);
   await sponsorIfNeeded(tx, actor, user);
   await dropPendingAccess(tx, [user.id]);
@@ -64,7 +64,13 @@ export async function invite(tx: Tx, actor: Actor, user: UserRow, { inBulk = fal
 
 type BulkRequest = RouteRequest<typeof accountAdminRoutes.issueInBulk>['body'];
 
-async function issueToOne(tx: Tx, actor: Actor, id: string, replace: boolean, hash?: string): Promise<string | null> {
+async function issueToOne(
+  tx: Tx,
+  actor: UserActor,
+  id: string,
+  replace: boolean,
+  hash?: string,
+): Promise<string | null> {
   if (id === actor.id) return 'This is your own account.';
   try {
     const user = await accessToIssue(tx, actor, id, { takesOver: replace && !!hash });
@@ -72,12 +78,12 @@ async function issueToOne(tx: Tx, actor: Actor, id: string, replace: boolean, ha
     await (hash ? reissue(tx, actor, user, hash) : invite(tx, actor, user, { inBulk: true }));
     return null;
   } catch (error) {
-    if (error instanceof Refusal && error.code !== 'confirmPassword') return error.message;
+    if (error instanceof ApiError && error.code !== 'confirmPassword') return error.message;
     throw error;
   }
 }
 
-export async function issueInBulk(ctx: Context, actor: Actor, { userIds, delivery, replace }: BulkRequest) {
+export async function issueInBulk(ctx: Context, actor: UserActor, { userIds, delivery, replace }: BulkRequest) {
   if (delivery === 'invitation') requireMail(ctx);
   const ids = [...new Set(userIds)];
   const secrets = delivery === 'password' ? await Promise.all(ids.map(newTemporaryPassword)) : [];

@@ -2,7 +2,7 @@ import { securityRoutes } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, type UserRow } from '../directory';
 import { conflict, forbidden, invalid, notFound, onRoute, optionalIsoTime } from '../platform';
-import type { Actor, Context, Tx } from '../platform';
+import type { UserActor, Context, Tx } from '../platform';
 import { requireRecentAuth } from './access';
 import { listDevices } from './devices';
 import { confirmationCounters, settleAttempt, throwIfRefusal } from './failures';
@@ -16,7 +16,8 @@ import { replaceRecoveryCodes, secondFactorOf, tryCode } from './secondFactor';
 import { endSessions } from './sessions';
 import { accessTicket } from './signIn';
 
-const recordOwn = (tx: Tx, { id }: Actor, action: string) => recordAudit(tx, { action, actorId: id, subjectId: id });
+const recordOwn = (tx: Tx, { id }: UserActor, action: string) =>
+  recordAudit(tx, { action, actorId: id, subjectId: id });
 
 interface Proof {
   password: string;
@@ -28,7 +29,7 @@ interface Proof {
 /** Asks as much as signing in does, and does `then` in the same transaction if all of it is right. */
 async function confirm(
   ctx: Context,
-  actor: Actor,
+  actor: UserActor,
   { password, field, code }: Proof,
   then: (tx: Tx) => Promise<unknown>,
 ) {
@@ -49,7 +50,7 @@ async function confirm(
   throwIfRefusal(outcome);
 }
 
-const afterRecentAuth = <Result>(ctx: Context, actor: Actor, change: (tx: Tx, user: UserRow) => Promise<Result>) =>
+const afterRecentAuth = <Result>(ctx: Context, actor: UserActor, change: (tx: Tx, user: UserRow) => Promise<Result>) =>
   ctx.write(async (tx) => {
     await requireRecentAuth(tx, actor);
     return change(tx, await accessPerson(tx, actor.id));

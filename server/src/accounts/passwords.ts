@@ -9,7 +9,7 @@ declare module '../platform/feature' {
   interface Feature {
     /** For accounts whose password the organisation's own directory keeps. */
     workSignIn?: {
-      /** A `Refusal` that it throws reaches the person, and is not counted as a failure. */
+      /** A `ApiError` that it throws reaches the person, and is not counted as a failure. */
       checkPassword(ctx: Context, user: UserRow, password: string): Promise<boolean>;
       passwordHelp(scope: Scope): Promise<string | null>;
     };

@@ -1,7 +1,7 @@
 import { DAY, END_NOTICE_DAYS, type Account, type CredentialState } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { loadPersonRefs, presentUser, type UserRow } from '../directory';
-import { inBatches, optionalIsoTime, type Actor, type Scope } from '../platform';
+import { inBatches, optionalIsoTime, type UserActor, type Scope } from '../platform';
 import { isActive, isAdmin, mayAssist } from './access';
 
 const noticeHorizon = (scope: Scope) => sql.lit(scope.now() + END_NOTICE_DAYS * DAY);
@@ -41,7 +41,7 @@ export const hasResetRequest = sql<SqlBool>`users.id in (select "userId" from "r
 export const hasLostSponsor = sql<SqlBool>`(users."sponsorId" is not null and users.status = 'active' and exists (
   select 1 from users as sponsor where sponsor.id = users."sponsorId" and sponsor.status = 'disabled'))`;
 
-export async function presentAccounts(scope: Scope, actor: Actor, users: UserRow[]): Promise<Account[]> {
+export async function presentAccounts(scope: Scope, actor: UserActor, users: UserRow[]): Promise<Account[]> {
   const rows = await inBatches(users, (batch) =>
     scope.db
       .selectFrom('users')

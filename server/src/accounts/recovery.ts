@@ -1,7 +1,7 @@
 import { DAY, ISSUED_CREDENTIAL_DAYS, MINUTE } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, type UserRow } from '../directory';
-import { appLink, canMail, flag, hashToken, queueMail, randomToken, Refusal } from '../platform';
+import { appLink, canMail, flag, hashToken, queueMail, randomToken, ApiError } from '../platform';
 import type { Context, Job, Scope, Tx } from '../platform';
 import { awaitsSponsor, isActive } from './access';
 import { hashPassword } from './hashing';
@@ -89,7 +89,7 @@ export async function accessLink(scope: Scope, token: string) {
   const link = await query.executeTakeFirst();
   const user = link && (await accessPerson(scope, link.userId));
   if (!link || !user || !isActive(scope, user) || !(await query.executeTakeFirst())) {
-    throw new Refusal(400, 'linkExpired', 'This link has been used or has expired.');
+    throw new ApiError(400, 'linkExpired', 'This link has been used or has expired.');
   }
   return { user, isInvitation: link.isInvitation === 1 };
 }

@@ -2,7 +2,7 @@ import { MINUTE, SECOND, type Enrolment } from '@muster/contract';
 import { Secret, TOTP } from 'otpauth';
 import { recordAudit } from '../audit';
 import type { UserRow } from '../directory';
-import { hashToken, invalid, precompile, randomToken, type Refusal, type Scope, type Tx } from '../platform';
+import { hashToken, invalid, precompile, randomToken, type ApiError, type Scope, type Tx } from '../platform';
 import { codeCounters, requireNoWait, settleAttempt } from './failures';
 import { readableSecret } from './hashing';
 import { IF_UNEXPECTED, tell } from './notices';
@@ -114,7 +114,7 @@ async function spendCode(tx: Tx, user: UserRow, code: string): Promise<string | 
 }
 
 /** Checks a code that follows a right password, and counts a wrong one. The caller holds the person's lock. */
-export async function tryCode(tx: Tx, user: UserRow, code: string, refuse: (problem: string) => Refusal) {
+export async function tryCode(tx: Tx, user: UserRow, code: string, refuse: (problem: string) => ApiError) {
   const counters = codeCounters(user.id);
   await requireNoWait(tx, counters);
   const problem = await spendCode(tx, user, code);

@@ -3,7 +3,7 @@ import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../audit';
 import { accessPerson, presentUser, type UserRow } from '../directory';
 import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, rowInserter, sessionRoom } from '../platform';
-import type { Refusal, Scope, Tables, Tx } from '../platform';
+import type { ApiError, Scope, Tables, Tx } from '../platform';
 import { accessSubject, requireActive, requireLive, sessionExpired } from './access';
 import { UNNAMED_DEVICE, type Device } from './devices';
 import { tell } from './notices';
@@ -67,7 +67,7 @@ export async function refreshSession(
   token: string,
   device: Device,
   attempt?: string,
-): Promise<Grant | Refusal> {
+): Promise<Grant | ApiError> {
   const session = await sessionOf(tx, token);
   // A browser that drops its key, as a shared computer's tab does on closing, leaves a cookie that opens nothing.
   if (!session || (session.deviceHash && session.deviceHash !== device.hash)) throw notSignedIn();

@@ -2,7 +2,7 @@ import type { SignInAnswer, SignInPolicy } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { recordAudit } from '../audit';
 import { accessPerson, markSignedIn, type UserRow } from '../directory';
-import { hashToken, invalid, notSignedIn, precompile, Refusal, type Context, type Scope, type Tx } from '../platform';
+import { hashToken, invalid, notSignedIn, precompile, ApiError, type Context, type Scope, type Tx } from '../platform';
 import { accountDisabled, isActive, requireActive } from './access';
 import { answerWith, type SignInCall, type SignInOutcome } from './cookies';
 import { deviceOf, rememberDevice, type Device } from './devices';
@@ -47,7 +47,7 @@ export async function nextStep(
   user: UserRow,
   device: Device,
   gaveCode = false,
-): Promise<SignInOutcome | Refusal> {
+): Promise<SignInOutcome | ApiError> {
   if (!isActive(tx, user)) {
     await recordFailure(tx, user.id, device, { reason: 'disabled' });
     return accountDisabled();
@@ -125,7 +125,7 @@ export async function replaceTemporaryPassword(ctx: Context, token: string, newP
   });
 }
 
-export async function giveCode(tx: Tx, token: string, code: string, device: Device): Promise<SignInOutcome | Refusal> {
+export async function giveCode(tx: Tx, token: string, code: string, device: Device): Promise<SignInOutcome | ApiError> {
   const { step, secret, user, tokenHash } = await accessTicket(tx, token);
   if (step === 'newPassword') throw invalid('This step needs a new password.', 'newPassword');
   // Made inside a sign-in that may have been ended since, so it must not start another.

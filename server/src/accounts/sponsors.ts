@@ -1,6 +1,15 @@
 import { DAY, END_NOTICE_DAYS, sponsorRoutes, TERM_DAYS, type Sponsored } from '@muster/contract';
 import { accessPerson, presentPersonRef, type UserRow } from '../directory';
-import { fetchPage, forbidden, invalid, notFound, onRoute, optionalIsoTime, type Actor, type Scope } from '../platform';
+import {
+  fetchPage,
+  forbidden,
+  invalid,
+  notFound,
+  onRoute,
+  optionalIsoTime,
+  type UserActor,
+  type Scope,
+} from '../platform';
 import { updateAccount } from './adminActions';
 import { spellMoment, tell } from './notices';
 
@@ -23,7 +32,7 @@ function presentSponsored(scope: Scope, user: UserRow): Sponsored {
   };
 }
 
-async function accessSponsored(scope: Scope, actor: Actor, id: string): Promise<UserRow> {
+async function accessSponsored(scope: Scope, actor: UserActor, id: string): Promise<UserRow> {
   const user = await accessPerson(scope, id);
   if (user.sponsorId !== actor.id) throw notFound('person');
   return user;

@@ -2,7 +2,7 @@ import type { PeopleChange, consoleRoutes, RouteAnswer, RouteRequest } from '@mu
 import { organisationSetting, updateAccount } from '../accounts';
 import { recordAudit } from '../audit';
 import { accessPerson, rolesOf, updatePerson, type UserRow } from '../directory';
-import { batchesOf, conflict, invalid, Refusal, type Actor, type Context, type Tx } from '../platform';
+import { batchesOf, conflict, invalid, ApiError, type UserActor, type Context, type Tx } from '../platform';
 
 const PEOPLE_PER_TRANSACTION = 25;
 
@@ -25,7 +25,7 @@ function changesFor(user: UserRow, change: PeopleChange): Parameters<typeof upda
   }
 }
 
-async function changeBatch(tx: Tx, actor: Actor, userIds: string[], change: PeopleChange): Promise<Outcome> {
+async function changeBatch(tx: Tx, actor: UserActor, userIds: string[], change: PeopleChange): Promise<Outcome> {
   await tx.lock('admins');
   const outcome: Outcome = { changed: 0, skipped: [] };
   const locksOut = change.action === 'disable' || (change.action === 'revoke' && change.role === 'directoryAdmin');
@@ -43,7 +43,7 @@ async function changeBatch(tx: Tx, actor: Actor, userIds: string[], change: Peop
       outcome.changed++;
     } catch (error) {
       // A change that is invalid for one person is refused before anything is written.
-      if (!(error instanceof Refusal && error.status === 400)) throw error;
+      if (!(error instanceof ApiError && error.status === 400)) throw error;
       skip(error.message);
     }
   }
@@ -52,7 +52,7 @@ async function changeBatch(tx: Tx, actor: Actor, userIds: string[], change: Peop
 
 export async function changePeople(
   ctx: Context,
-  actor: Actor,
+  actor: UserActor,
   userIds: string[],
   change: PeopleChange,
 ): Promise<Outcome> {
@@ -71,7 +71,12 @@ export async function changePeople(
 
 type Review = RouteRequest<typeof consoleRoutes.reviewAddress>['body'];
 
-export async function reviewAddress(tx: Tx, actor: Actor, holderId: string, { decision, email, employeeId }: Review) {
+export async function reviewAddress(
+  tx: Tx,
+  actor: UserActor,
+  holderId: string,
+  { decision, email, employeeId }: Review,
+) {
   await tx.lock('admins');
   const holder = await accessPerson(tx, holderId);
   // RFC 2606 reserves `.invalid`, so no mail can reach anyone there.
@@ -89,7 +94,7 @@ export async function reviewAddress(tx: Tx, actor: Actor, holderId: string, { de
   await recordAudit(tx, { action: 'account.changed', actorId: actor.id, subjectId: holder.id, details });
 }
 
-export async function renameOrganisation(tx: Tx, actor: Actor, name: string): Promise<void> {
+export async function renameOrganisation(tx: Tx, actor: UserActor, name: string): Promise<void> {
   await organisationSetting.write(tx, { ...(await organisationSetting.read(tx)), name });
   await recordAudit(tx, { action: 'organisation.renamed', actorId: actor.id, details: { name } });
 }

@@ -1,7 +1,7 @@
 import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, type PageQuery, type PeopleFilter } from '@muster/contract';
 import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from '../accounts';
 import { afterPrefix, countPeople, describeLatestImport, findIdsByName, holdsRole } from '../directory';
-import { fetchPage, flag, invalid, isInList, type Actor, type Context } from '../platform';
+import { fetchPage, flag, invalid, isInList, type UserActor, type Context } from '../platform';
 
 export async function matching(
   ctx: Context,
@@ -28,7 +28,7 @@ export async function matching(
 
 export const BY_NAME = { by: { sortName: 'text', id: 'text' } } as const;
 
-export async function listAccounts(ctx: Context, actor: Actor, query: PageQuery & PeopleFilter) {
+export async function listAccounts(ctx: Context, actor: UserActor, query: PageQuery & PeopleFilter) {
   const page = await fetchPage((await matching(ctx, query)).selectAll(), BY_NAME, query);
   return { ...page, items: await presentAccounts(ctx, actor, page.items) };
 }

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { recordAudit } from '../audit';
 import { listDepartments } from '../directory';
 import { audiencesOf, notifyAudience } from '../notifications';
-import { invalid, isRetry, newId, publish, type Actor, type Tx } from '../platform';
+import { invalid, isRetry, newId, publish, type UserActor, type Tx } from '../platform';
 import { accessAnnouncement } from './queries';
 
 /** A misspelt department would otherwise make an alert go to nobody, unnoticed. */
@@ -15,7 +15,7 @@ async function requireDepartments(tx: Tx, names: string[]) {
 
 export async function publishAnnouncement(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   draft: z.output<typeof newAnnouncementSchema>,
 ): Promise<Announcement> {
   const { id = newId(), title, body, priority } = draft;

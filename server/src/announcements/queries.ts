@@ -1,10 +1,10 @@
 import { personStream, type Announcement, type PageQuery } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { audiencesOf } from '../notifications';
-import { fetchPage, inBatches, isoTime, notFound, type Actor, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, notFound, type UserActor, type Scope } from '../platform';
 import type { AnnouncementRow } from './tables';
 
-const readableBy = ({ db }: Scope, actor: Actor) =>
+const readableBy = ({ db }: Scope, actor: UserActor) =>
   db
     .selectFrom('announcements')
     .selectAll()
@@ -30,7 +30,7 @@ async function presentAnnouncements(scope: Scope, rows: AnnouncementRow[]): Prom
   }));
 }
 
-export async function listAnnouncements(scope: Scope, actor: Actor, query: PageQuery) {
+export async function listAnnouncements(scope: Scope, actor: UserActor, query: PageQuery) {
   const page = await fetchPage(
     readableBy(scope, actor),
     { by: { publishedAt: 'number', id: 'text' }, direction: 'desc' },
@@ -39,13 +39,13 @@ export async function listAnnouncements(scope: Scope, actor: Actor, query: PageQ
   return { ...page, items: await presentAnnouncements(scope, page.items) };
 }
 
-export const loadAnnouncements = async (scope: Scope, actor: Actor, ids: string[]) =>
+export const loadAnnouncements = async (scope: Scope, actor: UserActor, ids: string[]) =>
   presentAnnouncements(
     scope,
     await inBatches(ids, (batch) => readableBy(scope, actor).where('id', 'in', batch).execute()),
   );
 
-export async function accessAnnouncement(scope: Scope, actor: Actor, id: string): Promise<Announcement> {
+export async function accessAnnouncement(scope: Scope, actor: UserActor, id: string): Promise<Announcement> {
   const [announcement] = await loadAnnouncements(scope, actor, [id]);
   if (!announcement) throw notFound('announcement');
   return announcement;

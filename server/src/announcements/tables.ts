@@ -1,5 +1,4 @@
 import type { Announcement } from '@muster/contract';
-import { createIndex, createTable, type Migrations } from '../platform';
 
 export interface AnnouncementRow {
   id: string;
@@ -19,24 +18,3 @@ declare module '../platform/database/store' {
     announcementReaders: { announcementId: string; stream: string };
   }
 }
-
-export const migrations: Migrations = {
-  async 'announcements/1'(db) {
-    await createTable(db, 'announcements', {
-      id: 'ctext not null',
-      authorId: 'ctext not null references users (id)',
-      title: 'ctext not null',
-      body: 'ctext not null',
-      audience: 'ctext not null',
-      priority: 'ctext not null',
-      publishedAt: 'bigint not null',
-    });
-    await createIndex(db, 'announcements', ['publishedAt', 'id']);
-    await createTable(
-      db,
-      'announcementReaders',
-      { announcementId: 'ctext not null references announcements (id)', stream: 'ctext not null' },
-      ['announcementId', 'stream'],
-    );
-  },
-};

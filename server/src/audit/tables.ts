@@ -1,6 +1,3 @@
-import { createIndex, createTable, type Migrations } from '../platform';
-import { makeAppendOnly } from '../platform/database/appendOnly';
-
 interface AuditRow {
   id: string;
   createdAt: number;
@@ -19,21 +16,4 @@ declare module '../platform/database/store' {
   }
 }
 
-export const migrations: Migrations = {
-  async 'audit/1'(db) {
-    await createTable(db, 'auditEvents', {
-      id: 'ctext not null',
-      createdAt: 'bigint not null',
-      action: 'ctext not null',
-      area: 'ctext not null',
-      actorId: 'ctext',
-      subjectId: 'ctext',
-      details: 'ctext not null',
-    });
-    await createIndex(db, 'auditEvents', ['createdAt', 'id']);
-    for (const filter of ['subjectId', 'actorId', 'area', 'action']) {
-      await createIndex(db, 'auditEvents', [filter, 'createdAt', 'id']);
-    }
-    await makeAppendOnly(db, 'auditEvents');
-  },
-};
+export {};

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { sql, type Kysely } from 'kysely';
-import { allMigrations, openStore } from '../context';
+import { openStore } from '../context';
+import { allMigrations } from '../migrations';
 import { batchesOf, OperatorError, type Config, type Db, type Store } from '../platform';
 import { applyMigrations, migrate } from '../platform/database/migrations';
 import { claimDataFolder, prepareDataFolder } from '../platform/dataFolder';

@@ -3,7 +3,7 @@ import { isOnCall, MAX_CALL_SIZE, personStream, type Call, type callCommands } f
 import type { z } from 'zod';
 import { accessConversation, activeMemberIds, membersLeft } from '../chat';
 import { peopleDisabled, requireActivePeople } from '../directory';
-import { conflict, hint, invalid, isRetry, newId, type Actor, type Tx } from '../platform';
+import { conflict, hint, invalid, isRetry, newId, type UserActor, type Tx } from '../platform';
 import { accessCall, accessJoinedCall, findAttendee, lockCalls } from './access';
 import { hangUpLine } from './janus/cleanUp';
 import { notifyMissed } from './missed';
@@ -23,7 +23,7 @@ function requireRoom(tx: Tx, others: AttendeeRow[]) {
 }
 
 /** A person is in one call, on one device: joining takes them out of any other. */
-async function join(tx: Tx, actor: Actor, call: CallRow, socketId: string): Promise<void> {
+async function join(tx: Tx, actor: UserActor, call: CallRow, socketId: string): Promise<void> {
   const others = (await attendeesOf(tx, call.id)).filter(({ userId }) => userId !== actor.id);
   requireRoom(tx, others);
   const [earlier] = await placesOf(tx, [actor.id], ['joined']);
@@ -39,7 +39,7 @@ async function join(tx: Tx, actor: Actor, call: CallRow, socketId: string): Prom
 }
 
 /** Someone who is in another call is not rung, and is told of it as a missed call. */
-async function ring(tx: Tx, actor: Actor, row: CallRow, userIds: string[]): Promise<Call> {
+async function ring(tx: Tx, actor: UserActor, row: CallRow, userIds: string[]): Promise<Call> {
   const busy = (await placesOf(tx, userIds, ['joined'])).map(({ userId }) => userId);
   const free = userIds.filter((id) => !busy.includes(id));
   const place = { callId: row.id, rungBy: actor.id };
@@ -57,14 +57,14 @@ async function ring(tx: Tx, actor: Actor, row: CallRow, userIds: string[]): Prom
 }
 
 /** Any member may join a group's call. In a direct chat, the other person may by now be talking to someone else. */
-async function findCallToJoin(tx: Tx, actor: Actor, conversation: { id: string; kind: string }) {
+async function findCallToJoin(tx: Tx, actor: UserActor, conversation: { id: string; kind: string }) {
   for (const call of await liveCallsIn(tx, conversation.id)) {
     const place = await findAttendee(tx, call.id, actor.id);
     if (conversation.kind === 'group' || (place && isOnCall(place))) return call;
   }
 }
 
-async function chooseWhomToRing(tx: Tx, actor: Actor, conversationId: string, chosen?: string[]) {
+async function chooseWhomToRing(tx: Tx, actor: UserActor, conversationId: string, chosen?: string[]) {
   const members = new Set(await activeMemberIds(tx, conversationId));
   if (chosen?.some((id) => !members.has(id))) throw invalid('One of these people is not in this chat.', 'userIds');
   const userIds = [...new Set(chosen ?? members)].filter((id) => id !== actor.id);
@@ -77,7 +77,7 @@ async function chooseWhomToRing(tx: Tx, actor: Actor, conversationId: string, ch
 
 export async function placeCall(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   { id = newId(), conversationId, kind, userIds }: z.output<typeof callCommands.start.payload>,
   socketId: string,
 ): Promise<Call> {
@@ -112,7 +112,7 @@ export async function placeCall(
   return ring(tx, actor, call, invitees);
 }
 
-export async function acceptCall(tx: Tx, actor: Actor, callId: string, socketId: string): Promise<Call> {
+export async function acceptCall(tx: Tx, actor: UserActor, callId: string, socketId: string): Promise<Call> {
   const place = await accessCall(tx, actor, callId);
   if (!isOnCall(place)) throw conflict('This call is no longer ringing.', 'callOver');
   if (place.status === 'joined' && place.socketId !== socketId) {
@@ -123,7 +123,7 @@ export async function acceptCall(tx: Tx, actor: Actor, callId: string, socketId:
 }
 
 /** Declining on one device does not hang up a call that another has answered. */
-export async function hangUp(tx: Tx, actor: Actor, callId: string, how: 'decline' | 'leave'): Promise<Call> {
+export async function hangUp(tx: Tx, actor: UserActor, callId: string, how: 'decline' | 'leave'): Promise<Call> {
   const place = await accessCall(tx, actor, callId);
   if (place.status === 'ringing') {
     // The app declines for someone who was refused by a full call, and the others should learn the real reason.
@@ -133,7 +133,7 @@ export async function hangUp(tx: Tx, actor: Actor, callId: string, how: 'decline
   return loadCall(tx, callId);
 }
 
-async function invite(tx: Tx, actor: Actor, callId: string, userIds: string[]): Promise<Call> {
+async function invite(tx: Tx, actor: UserActor, callId: string, userIds: string[]): Promise<Call> {
   const present = (await attendeesOf(tx, callId)).filter(isOnCall);
   const invitees = [...new Set(userIds)].filter((id) => !present.some(({ userId }) => userId === id));
   if (present.length + invitees.length > MAX_CALL_SIZE) {
@@ -143,7 +143,7 @@ async function invite(tx: Tx, actor: Actor, callId: string, userIds: string[]): 
 }
 
 /** Anyone in the directory can be added, also from outside the chat. */
-export async function addToCall(tx: Tx, actor: Actor, callId: string, userIds: string[]): Promise<Call> {
+export async function addToCall(tx: Tx, actor: UserActor, callId: string, userIds: string[]): Promise<Call> {
   await accessJoinedCall(tx, actor, callId);
   await requireActivePeople(tx, userIds, 'userIds');
   requireRoom(tx, await attendeesOf(tx, callId));

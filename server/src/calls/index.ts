@@ -4,11 +4,9 @@ import { cleanUpJob } from './janus/cleanUp';
 import { closeSessions } from './janus/gateway';
 import { commands, routes } from './routes';
 import { callSettings } from './settings';
-import { migrations } from './tables';
 import { pingJob, ringOutJob } from './timers';
 
 export const calls: Feature = {
-  migrations,
   routes,
   commands,
   jobs: [ringOutJob, pingJob, cleanUpJob],

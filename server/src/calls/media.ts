@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CALL_MOVED, type callCommands, type CallLink } from '@muster/contract';
 import type { z } from 'zod';
-import { conflict, flag, hint, type Actor, type Context, type Tx } from '../platform';
+import { conflict, flag, hint, type UserActor, type Context, type Tx } from '../platform';
 import { accessJoinedCall, findAttendee, notInCall } from './access';
 import { hangUpLine } from './janus/cleanUp';
 import { openSeat, seatOn } from './janus/seats';
@@ -15,7 +15,7 @@ type Payload<Name extends keyof typeof callCommands> = z.output<(typeof callComm
 /** Whoever connects last makes the offers, so two offers never cross. */
 export async function connectMedia(
   ctx: Context,
-  actor: Actor,
+  actor: UserActor,
   { callId, joinedAt, muted, camera }: Payload<'connect'>,
   socketId: string,
 ) {
@@ -46,7 +46,7 @@ export async function connectMedia(
 /** A signal for a line that has since been replaced is dropped. */
 export async function passSignal(
   ctx: Context,
-  actor: Actor,
+  actor: UserActor,
   { callId, link, ...negotiation }: Payload<'signal'>,
   socketId: string,
 ) {
@@ -61,7 +61,7 @@ export async function passSignal(
 
 export async function setDevices(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   { callId, muted, camera }: Payload<'setDevices'>,
   socketId: string,
 ) {

@@ -1,5 +1,5 @@
 import type { Attendee, Call } from '@muster/contract';
-import { createIndex, createTable, type Flag, type Migrations } from '../platform';
+import type { Flag } from '../platform';
 
 export interface CallRow {
   id: string;
@@ -35,41 +35,3 @@ declare module '../platform/database/store' {
     callAttendees: AttendeeRow;
   }
 }
-
-export const migrations: Migrations = {
-  async 'calls/1'(db) {
-    const user = 'ctext not null references users (id)';
-    await createTable(db, 'calls', {
-      id: 'ctext not null',
-      conversationId: 'ctext not null references conversations (id)',
-      roomName: 'ctext not null',
-      kind: 'ctext not null',
-      startedBy: user,
-      state: 'ctext not null',
-      startedAt: 'bigint not null',
-      answeredAt: 'bigint',
-      endedAt: 'bigint',
-      version: 'integer not null',
-    });
-    await createIndex(db, 'calls', ['conversationId', 'endedAt']);
-    await createTable(
-      db,
-      'callAttendees',
-      {
-        callId: 'ctext not null references calls (id)',
-        userId: user,
-        status: 'ctext not null',
-        rungBy: user,
-        rungAt: 'bigint not null',
-        joinedAt: 'bigint',
-        socketId: 'ctext',
-        line: 'ctext',
-        unansweredPings: 'integer not null',
-        muted: 'integer not null',
-        camera: 'integer not null',
-      },
-      ['callId', 'userId'],
-    );
-    await createIndex(db, 'callAttendees', ['userId', 'status']);
-  },
-};

@@ -1,6 +1,6 @@
 import type { MemberRole } from '@muster/contract';
 import { sql } from 'kysely';
-import { forbidden, notFound, precompile, type Actor, type Db, type Flag, type Scope } from '../platform';
+import { forbidden, notFound, precompile, type UserActor, type Db, type Flag, type Scope } from '../platform';
 import type { ConversationRow, SentMessage } from './tables';
 
 export type JoinedConversation = ConversationRow & { userId: string; role: MemberRole; joinedAt: number; muted: Flag };
@@ -33,14 +33,14 @@ export const abilitiesIn = ({ kind, role }: JoinedConversation) => ({
 });
 
 /** Only members see a conversation. In a transaction, its membership cannot change until commit. */
-export async function accessConversation(scope: Scope, actor: Actor, id: string): Promise<JoinedConversation> {
+export async function accessConversation(scope: Scope, actor: UserActor, id: string): Promise<JoinedConversation> {
   await lockConversation(scope, id);
   const [conversation] = await selectJoined(scope.db, { userId: actor.id, id });
   if (!conversation) throw notFound('chat');
   return conversation;
 }
 
-export async function accessManagedGroup(scope: Scope, actor: Actor, id: string): Promise<JoinedConversation> {
+export async function accessManagedGroup(scope: Scope, actor: UserActor, id: string): Promise<JoinedConversation> {
   const group = await accessConversation(scope, actor, id);
   if (!abilitiesIn(group).manage) throw forbidden("Only a group's admins can do this.");
   return group;
@@ -64,19 +64,19 @@ const selectMessage = precompile((db, { userId, id }: { userId: string; id: stri
 
 export const findMessage = async (
   { db }: Scope,
-  actor: Pick<Actor, 'id'>,
+  actor: Pick<UserActor, 'id'>,
   id: string,
 ): Promise<SentMessage | undefined> => (await selectMessage(db, { userId: actor.id, id }))[0];
 
 /** A message is as visible as its chat. */
-export async function accessMessage(scope: Scope, actor: Actor, id: string): Promise<SentMessage> {
+export async function accessMessage(scope: Scope, actor: UserActor, id: string): Promise<SentMessage> {
   const message = await findMessage(scope, actor, id);
   if (!message) throw notFound('message');
   return message;
 }
 
 /** In a transaction, the message stays as loaded until commit. */
-export async function accessOwnMessage(scope: Scope, actor: Actor, id: string) {
+export async function accessOwnMessage(scope: Scope, actor: UserActor, id: string) {
   const conversation = await accessConversation(scope, actor, (await accessMessage(scope, actor, id)).conversationId);
   const message = await accessMessage(scope, actor, id);
   if (message.senderId !== actor.id) throw forbidden('You can change only your own messages.');
@@ -87,7 +87,7 @@ const selectMemberships = precompile((db, { userId }: { userId: string }) =>
   db.selectFrom('memberships').select('conversationId').where('userId', '=', userId),
 );
 
-export const conversationIdsOf = async ({ db }: Scope, actor: Actor) =>
+export const conversationIdsOf = async ({ db }: Scope, actor: UserActor) =>
   (await selectMemberships(db, { userId: actor.id })).map((row) => row.conversationId);
 
 export const activeMembers = ({ db }: Scope, conversationId: string) =>

@@ -1,7 +1,7 @@
 import { GENERAL, personStream, type newGroupSchema } from '@muster/contract';
 import type { z } from 'zod';
 import { requireActivePeople } from '../directory';
-import { flag, isRetry, newId, publishPerViewer, type Actor, type Tx } from '../platform';
+import { flag, isRetry, newId, publishPerViewer, type UserActor, type Tx } from '../platform';
 import { accessConversation } from './access';
 import { admitMembers } from './memberActions';
 import type { ConversationRow } from './tables';
@@ -9,7 +9,7 @@ import { insertTopic } from './topicActions';
 
 async function insertConversation(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   fields: Pick<ConversationRow, 'id' | 'kind' | 'name' | 'pair'>,
 ) {
   const row = {
@@ -25,7 +25,7 @@ async function insertConversation(
 }
 
 /** Returns the id of the pair's one direct chat, creating it the first time. */
-export async function openDirectChat(tx: Tx, actor: Actor, userId: string): Promise<string> {
+export async function openDirectChat(tx: Tx, actor: UserActor, userId: string): Promise<string> {
   const pair = [actor.id, userId].sort().join(' ');
   const existing = await tx.db.selectFrom('conversations').select('id').where('pair', '=', pair).executeTakeFirst();
   if (existing) return existing.id;
@@ -36,7 +36,7 @@ export async function openDirectChat(tx: Tx, actor: Actor, userId: string): Prom
   return id;
 }
 
-export async function createGroup(tx: Tx, actor: Actor, group: z.output<typeof newGroupSchema>): Promise<string> {
+export async function createGroup(tx: Tx, actor: UserActor, group: z.output<typeof newGroupSchema>): Promise<string> {
   const { id = newId(), name, memberIds, firstTopic } = group;
   // General takes its group's id, so looking among topics finds every id that is taken.
   const existing = await tx.db
@@ -53,7 +53,7 @@ export async function createGroup(tx: Tx, actor: Actor, group: z.output<typeof n
   return id;
 }
 
-export async function setMuted(tx: Tx, actor: Actor, conversationId: string, muted: boolean): Promise<void> {
+export async function setMuted(tx: Tx, actor: UserActor, conversationId: string, muted: boolean): Promise<void> {
   await accessConversation(tx, actor, conversationId);
   await tx.db
     .updateTable('memberships')

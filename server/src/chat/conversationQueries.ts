@@ -10,7 +10,7 @@ import {
 } from '@muster/contract';
 import { loadPersonRefs, matchesName, presentPerson } from '../directory';
 import { fetchPage, inBatches, isoTime, precompile, precompilePage } from '../platform';
-import type { Actor, Db, Feed, Scope } from '../platform';
+import type { UserActor, Db, Feed, Scope } from '../platform';
 import {
   abilitiesIn,
   activeMembers,
@@ -117,7 +117,7 @@ const conversationsOf = (db: Db, { userId }: { userId: string }) =>
   joinedConversations({ db }).where('memberships.userId', '=', userId);
 const selectAllMine = precompilePage(conversationsOf, MOST_RECENT_FIRST);
 
-async function selectFiltered(scope: Scope, actor: Actor, query: ListQuery) {
+async function selectFiltered(scope: Scope, actor: UserActor, query: ListQuery) {
   const { kind, q } = query;
   let mine = conversationsOf(scope.db, { userId: actor.id });
   if (kind) mine = mine.where('kind', '=', kind);
@@ -125,7 +125,7 @@ async function selectFiltered(scope: Scope, actor: Actor, query: ListQuery) {
   return fetchPage(mine, MOST_RECENT_FIRST, query);
 }
 
-export async function listConversations(scope: Scope, actor: Actor, query: ListQuery) {
+export async function listConversations(scope: Scope, actor: UserActor, query: ListQuery) {
   const page = await (query.kind || query.q
     ? selectFiltered(scope, actor, query)
     : selectAllMine(scope.db, { userId: actor.id }, query));
@@ -133,7 +133,7 @@ export async function listConversations(scope: Scope, actor: Actor, query: ListQ
 }
 
 /** Names are compared here because the two engines fold case differently. */
-async function idsMatching(scope: Scope, actor: Actor, typed: string): Promise<string[]> {
+async function idsMatching(scope: Scope, actor: UserActor, typed: string): Promise<string[]> {
   const mine = await conversationsOf(scope.db, { userId: actor.id }).execute();
   const person = await loadPersonRefs(scope, mine.map(peerIdOf));
   const matching = mine.filter((row) => foldText(row.name ?? person(peerIdOf(row)!).name).includes(foldText(typed)));

@@ -2,7 +2,7 @@ import { conversationStream, type PageQuery } from '@muster/contract';
 import { LruMap } from 'toad-cache';
 import { peopleRelabelled } from '../directory';
 import { counterOf, notFound, precompile, precompilePage, raiseCounter } from '../platform';
-import type { Actor, Context, Db, Scope } from '../platform';
+import type { UserActor, Context, Db, Scope } from '../platform';
 import { sentMessages } from './access';
 import { presentMessages } from './messageQueries';
 
@@ -43,7 +43,7 @@ const latestPages = new LruMap<{ version: string; json: Buffer }>(PAGES_KEPT);
  */
 export async function readHistory(
   ctx: Context,
-  actor: Actor,
+  actor: UserActor,
   conversationId: string,
   query: PageQuery & { topicId?: string },
 ): Promise<Buffer> {

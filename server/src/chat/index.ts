@@ -7,7 +7,6 @@ import { listeners } from './memberActions';
 import { messageFeed } from './messageQueries';
 import { readMarkFeed } from './readMarks';
 import { commands, routes } from './routes';
-import { migrations } from './tables';
 
 export { accessConversation, accessMessage, activeMemberIds } from './access';
 export { createGroup, openDirectChat } from './conversationActions';
@@ -16,7 +15,6 @@ export { postTaskMessage, sendMessage } from './sending';
 export { createTopic } from './topicActions';
 
 export const chat: Feature = {
-  migrations,
   routes,
   commands,
   listeners: [...listeners, dropKeptPages],

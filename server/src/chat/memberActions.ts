@@ -3,7 +3,7 @@ import type { chatRoutes, MemberRole, RouteRequest } from '@muster/contract';
 import { peopleDisabled, peopleEnabled, requireActivePeople } from '../directory';
 import { withdrawNotifications } from '../notifications';
 import { batchesOf, conflict, defineHook, forbidden, inBatches, invalid, notFound } from '../platform';
-import { publishPerViewer, publishPerViewerToPeople, type Actor, type Tx } from '../platform';
+import { publishPerViewer, publishPerViewerToPeople, type UserActor, type Tx } from '../platform';
 import { abilitiesIn, accessConversation, accessManagedGroup, activeMembers, joinedConversations } from './access';
 import { lastSeqOfTopic, lockConversation } from './access';
 
@@ -81,7 +81,7 @@ export async function admitMembers(
 
 export async function addMembers(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   id: string,
   wanted: RouteRequest<typeof chatRoutes.addMembers>['body'],
 ) {
@@ -125,14 +125,14 @@ async function settleGroup(tx: Tx, id: string): Promise<void> {
   publishChat(tx, id);
 }
 
-export async function setRole(tx: Tx, actor: Actor, id: string, userId: string, role: MemberRole): Promise<void> {
+export async function setRole(tx: Tx, actor: UserActor, id: string, userId: string, role: MemberRole): Promise<void> {
   await accessManagedGroup(tx, actor, id);
   if (!(await storeRole(tx, id, userId, role))) throw notFound('member');
   if (!(await hasAdmin(tx, id))) throw conflict('Make someone else an admin first.', 'lastAdmin');
   publishChat(tx, id);
 }
 
-export async function removeMember(tx: Tx, actor: Actor, conversationId: string, userId: string): Promise<void> {
+export async function removeMember(tx: Tx, actor: UserActor, conversationId: string, userId: string): Promise<void> {
   const can = abilitiesIn(await accessConversation(tx, actor, conversationId));
   if (!(userId === actor.id ? can.leave : can.manage)) throw forbidden("Only a group's admins can remove its members.");
   const removed = await tx.db

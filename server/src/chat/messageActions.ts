@@ -1,7 +1,7 @@
 import { conversationStream, excerptOf, type chatRoutes, type Message, type RouteRequest } from '@muster/contract';
 import { detachFiles } from '../files';
 import { rewordNotifications, withdrawNotifications } from '../notifications';
-import { conflict, publish, type Actor, type Tx } from '../platform';
+import { conflict, publish, type UserActor, type Tx } from '../platform';
 import { accessOwnMessage } from './access';
 import { membersAmong, notifyOfMessage } from './messageNotices';
 import { presentMessage } from './messageQueries';
@@ -17,7 +17,7 @@ async function revise(tx: Tx, row: SentMessage, changes: Partial<MessageRow>): P
 
 export async function editMessage(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   id: string,
   edit: RouteRequest<typeof chatRoutes.editMessage>['body'],
 ): Promise<Message> {
@@ -43,7 +43,7 @@ export async function editMessage(
 }
 
 /** The row stays as a marker, which keeps its place in the topic and stops a late retry from bringing it back. */
-export async function eraseMessage(tx: Tx, actor: Actor, id: string): Promise<Message> {
+export async function eraseMessage(tx: Tx, actor: UserActor, id: string): Promise<Message> {
   const { message } = await accessOwnMessage(tx, actor, id);
   if (message.deleted) return presentMessage(tx, message);
   await detachFiles(tx, { type: 'message', id });

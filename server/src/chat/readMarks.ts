@@ -1,7 +1,7 @@
 import { personStream, type ReadMark } from '@muster/contract';
 import { sql, type OnConflictBuilder } from 'kysely';
 import { inBatches, isoTime, notFound, precompile, publish } from '../platform';
-import type { Actor, Feed, Tables, Tx } from '../platform';
+import type { UserActor, Feed, Tables, Tx } from '../platform';
 import { accessMessage, namedTopicId, visibleMessages } from './access';
 
 type ReadMarkRow = Tables['readMarks'];
@@ -42,7 +42,7 @@ const presentReadMark = (conversationId: string, { topicId, seq, readAt }: Omit<
   readAt: isoTime(readAt),
 });
 
-export async function markRead(tx: Tx, actor: Actor, read: Pick<Reading, 'conversationId' | 'messageId'>) {
+export async function markRead(tx: Tx, actor: UserActor, read: Pick<Reading, 'conversationId' | 'messageId'>) {
   const { conversationId, messageId } = read;
   const [moved] = await moveToMessage(tx.db, { userId: actor.id, conversationId, messageId, readAt: tx.now() });
   if (moved) return publish(tx, personStream(actor.id), 'readMark:update', presentReadMark(conversationId, moved));

@@ -1,5 +1,5 @@
 import { chatCommands, chatRoutes } from '@muster/contract';
-import { onCommand, onRoute, type Actor, type Scope } from '../platform';
+import { onCommand, onRoute, type UserActor, type Scope } from '../platform';
 import { accessConversation, accessMessage } from './access';
 import { createGroup, openDirectChat, setMuted } from './conversationActions';
 import { listConversations, listMembers, listTopics, presentConversations } from './conversationQueries';
@@ -11,7 +11,7 @@ import { markRead } from './readMarks';
 import { sendMessage } from './sending';
 import { archiveTopic, createTopic } from './topicActions';
 
-const showConversation = async (scope: Scope, actor: Actor, id: string) =>
+const showConversation = async (scope: Scope, actor: UserActor, id: string) =>
   (await presentConversations(scope, [await accessConversation(scope, actor, id)]))[0]!;
 
 export const routes = [

@@ -1,7 +1,7 @@
 import { conversationStream, isReadBySending, type chatCommands, type Message } from '@muster/contract';
 import type { z } from 'zod';
 import { attachFiles } from '../files';
-import { conflict, invalid, newId, notFound, precompile, publish, type Actor, type Tx } from '../platform';
+import { conflict, invalid, newId, notFound, precompile, publish, type UserActor, type Tx } from '../platform';
 import { findMessage, lastSeqOfTopic, lockConversation } from './access';
 import { membersAmong, notifyOfMessage } from './messageNotices';
 import { presentMessage } from './messageQueries';
@@ -63,7 +63,7 @@ export function requireContent(body: string, fileCount: number): void {
 
 export async function sendMessage(
   tx: Tx,
-  actor: Pick<Actor, 'id'>,
+  actor: Pick<UserActor, 'id'>,
   draft: Draft,
   taskId: string | null = null,
 ): Promise<Message> {

@@ -1,5 +1,5 @@
 import { MAX_TOPICS, type Topic } from '@muster/contract';
-import { conflict, flag, invalid, newId, notFound, type Actor, type Tx } from '../platform';
+import { conflict, flag, invalid, newId, notFound, type UserActor, type Tx } from '../platform';
 import { accessManagedGroup } from './access';
 import { presentTopic } from './conversationQueries';
 import { publishChat } from './memberActions';
@@ -13,7 +13,7 @@ export async function insertTopic(tx: Tx, topic: Pick<TopicRow, 'id' | 'conversa
 
 export async function createTopic(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   conversationId: string,
   { id = newId(), name }: { id?: string; name: string },
 ): Promise<Topic> {
@@ -37,7 +37,7 @@ export async function createTopic(
 
 export async function archiveTopic(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   { id, topicId }: { id: string; topicId: string },
   archived: boolean,
 ): Promise<Topic> {

@@ -2,14 +2,14 @@ import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { newPasswordSchema, profileFields } from '@muster/contract';
 import { createOrRecoverAdmin, hashPassword, requireStrong } from '../accounts';
-import { parseOrRefuse } from '../platform';
+import { parseInput } from '../platform';
 import { withContext } from './withContext';
 
 export async function createAdmin(options: { email: string; name: string }): Promise<void> {
   const typed = process.stdin.isTTY
     ? await askPassword({ message: 'Password' })
     : (await text(process.stdin)).replace(/\r?\n$/, '');
-  const { email, name, password } = parseOrRefuse(profileFields.extend({ password: newPasswordSchema }), {
+  const { email, name, password } = parseInput(profileFields.extend({ password: newPasswordSchema }), {
     ...options,
     password: typed,
   });

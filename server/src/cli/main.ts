@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
-import { OperatorError, Refusal } from '../platform/errors';
+import { OperatorError, ApiError } from '../platform/errors';
 import { createAdmin } from './admin';
 import { backUpTo, restoreFrom } from './backup';
 import { demo } from './demo';
@@ -52,7 +52,7 @@ process.umask(0o077);
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
+  if (!(error instanceof OperatorError || error instanceof ApiError)) throw error;
   console.error(`muster: ${error.message}`);
   process.exitCode = 1;
 }

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND, type ImportReport } from '@muster/contract';
 import { sql } from 'kysely';
 import { recordAudit } from '../audit';
-import { batchesOf, isoTime, newId, precompile, Refusal, rowInserter, schedule } from '../platform';
+import { batchesOf, isoTime, newId, precompile, ApiError, rowInserter, schedule } from '../platform';
 import type { Context, Job, Scope, Tx } from '../platform';
 import { applyStaffChanges, batchesOfChanges, type StaffChange } from './staffChanges';
 
@@ -74,7 +74,7 @@ export async function finishImport(ctx: Context, { onProgress, pauseMs }: Pacing
   } catch (err) {
     ctx.log.error({ err }, 'cannot finish the last import');
     const message = 'An import was accepted but is not complete yet. The server keeps trying; its log has the cause.';
-    throw new Refusal(503, 'importIncomplete', message);
+    throw new ApiError(503, 'importIncomplete', message);
   }
 }
 

@@ -5,7 +5,6 @@ import { PHOTO_HOLDER } from './photos';
 import { presentUser } from './queries';
 import { currentRoster } from './roster';
 import { routes } from './routes';
-import { migrations } from './tables';
 
 export { accessPerson, requireActivePeople } from './access';
 export {
@@ -32,7 +31,6 @@ export { planStaff, type StaffEntry, type StaffOutcome } from './staffPlan';
 export type { UserRow } from './tables';
 
 export const directory: Feature = {
-  migrations,
   routes,
   jobs: [finishImportJob],
   feeds: { 'me:update': { load: async (scope, actor) => [presentUser(await accessPerson(scope, actor.id))] } },

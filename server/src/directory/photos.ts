@@ -1,13 +1,13 @@
 import { recordAudit } from '../audit';
 import { attachFiles, detachFiles, storeSquarePhoto } from '../files';
-import { forbidden, type Actor, type Context } from '../platform';
+import { forbidden, type UserActor, type Context } from '../platform';
 import { accessPerson } from './access';
 import { updatePerson } from './actions';
 
 export const PHOTO_HOLDER = 'photo';
 
 /** Sets a person's photo from one of the actor's uploads, or removes it. */
-export async function setPhoto(ctx: Context, actor: Actor, userId: string, uploadId: string | null) {
+export async function setPhoto(ctx: Context, actor: UserActor, userId: string, uploadId: string | null) {
   await accessPerson(ctx, userId);
   if (userId !== actor.id && !actor.roles.includes('directoryAdmin'))
     throw forbidden('You can change only your own photo.');

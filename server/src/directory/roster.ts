@@ -10,7 +10,7 @@ import type { UserRow } from './tables';
  */
 
 declare module '../platform/context' {
-  interface Actor {
+  interface UserActor {
     rosterRevision?: number;
   }
 }

@@ -1,5 +1,5 @@
 import type { directoryRoutes, RouteRequest } from '@muster/contract';
-import type { Actor, Context, Scope } from '../platform';
+import type { UserActor, Context, Scope } from '../platform';
 import { countPeople } from './headCounts';
 import { afterPrefix } from './nameSearch';
 import { PERSON_COLUMNS, presentPerson } from './queries';
@@ -34,7 +34,7 @@ async function findByAddress(scope: Scope, search: Search) {
   return { items: pageOf(rows, search).map(presentPerson), total: rows.length };
 }
 
-async function findByName(ctx: Context, actor: Actor, search: Search): Promise<Buffer> {
+async function findByName(ctx: Context, actor: UserActor, search: Search): Promise<Buffer> {
   const { q, department, page, size } = search;
   const { active } = await currentRoster(ctx, actor.rosterRevision);
   const { first, total } = active.find(q, page * size, department);
@@ -42,7 +42,7 @@ async function findByName(ctx: Context, actor: Actor, search: Search): Promise<B
   return Buffer.from(`{"items":[${items.join()}],"total":${total}}`, 'latin1');
 }
 
-export function searchDirectory(ctx: Context, actor: Actor, search: Search) {
+export function searchDirectory(ctx: Context, actor: UserActor, search: Search) {
   if (search.q === '') return listEveryone(ctx, search);
   return /^[^\s@]+@\S*$/.test(search.q) ? findByAddress(ctx, search) : findByName(ctx, actor, search);
 }

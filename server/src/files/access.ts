@@ -1,8 +1,8 @@
-import { notFound, type Actor, type Scope } from '../platform';
+import { notFound, type UserActor, type Scope } from '../platform';
 import type { FileRow } from './tables';
 
 /** A loose file belongs to its uploader. An attached one is as visible as the record that holds it. */
-export async function accessFile(scope: Scope, actor: Actor, id: string): Promise<FileRow> {
+export async function accessFile(scope: Scope, actor: UserActor, id: string): Promise<FileRow> {
   const file = await scope.db.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirst();
   if (!file) throw notFound('file');
   const { holderType, holderId } = file;

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { DAY, HOUR, type Attachment } from '@muster/contract';
 import { fileTypeFromBuffer } from 'file-type';
-import { invalid, newId, type Actor, type Context, type Job, type Tx } from '../platform';
+import { invalid, newId, type UserActor, type Context, type Job, type Tx } from '../platform';
 import { presentAttachment } from './queries';
 
 const LOOSE_FILE_LIFETIME_MS = 7 * DAY;
@@ -13,7 +13,11 @@ interface Holder {
   id: string;
 }
 
-export async function storeUpload(ctx: Context, actor: Actor, upload: { name: string; bytes: AsyncIterable<Buffer> }) {
+export async function storeUpload(
+  ctx: Context,
+  actor: UserActor,
+  upload: { name: string; bytes: AsyncIterable<Buffer> },
+) {
   const id = newId();
   const head: Buffer[] = [];
   let size = 0;
@@ -50,7 +54,7 @@ export async function storeUpload(ctx: Context, actor: Actor, upload: { name: st
 /** Gives the actor's loose uploads to a record. Files that the record already holds pass unchanged. */
 export async function attachFiles(
   tx: Tx,
-  actor: Pick<Actor, 'id'>,
+  actor: Pick<UserActor, 'id'>,
   holder: Holder,
   fileIds: string[],
 ): Promise<Attachment[]> {

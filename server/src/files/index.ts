@@ -1,10 +1,9 @@
 import type { Feature } from '../platform';
 import { sweepJob } from './actions';
 import { routes } from './routes';
-import { migrations } from './tables';
 
 export { attachFiles, detachFiles } from './actions';
 export { storeSquarePhoto } from './photos';
 export { attachmentsOf, fileUrl } from './queries';
 
-export const files: Feature = { migrations, routes, jobs: [sweepJob] };
+export const files: Feature = { routes, jobs: [sweepJob] };

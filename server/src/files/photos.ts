@@ -1,14 +1,14 @@
 import { buffer } from 'node:stream/consumers';
 import { Readable } from 'node:stream';
 import { isShowableImage } from '@muster/contract';
-import { invalid, type Actor, type Context } from '../platform';
+import { invalid, type UserActor, type Context } from '../platform';
 import { storeUpload } from './actions';
 
 const PHOTO_EDGE = 384;
 const MAX_PIXELS = 64_000_000;
 
 /** Stores a small square copy of one of the actor's loose uploads, without its metadata, and returns the copy's id. */
-export async function storeSquarePhoto(ctx: Context, actor: Actor, uploadId: string): Promise<string> {
+export async function storeSquarePhoto(ctx: Context, actor: UserActor, uploadId: string): Promise<string> {
   const upload = await ctx.db
     .selectFrom('files')
     .select('mime')

@@ -1,5 +1,5 @@
 import { readSharing, SHARED_WITH_ALL } from '@muster/contract';
-import { notFound, type Actor, type Scope } from '../platform';
+import { notFound, type UserActor, type Scope } from '../platform';
 import type { LoadedForm, LoadedSubmission } from './tables';
 
 /** Each entry of `sharedWith` as it is stored in `formAudiences`. */
@@ -9,7 +9,11 @@ export function audiencesIn(sharedWith: string[]): string[] {
   return [...new Set(everyone ? [SHARED_WITH_ALL] : named)];
 }
 
-export const audiencesOf = (actor: Actor) => [SHARED_WITH_ALL, `person:${actor.id}`, `department:${actor.department}`];
+export const audiencesOf = (actor: UserActor) => [
+  SHARED_WITH_ALL,
+  `person:${actor.id}`,
+  `department:${actor.department}`,
+];
 
 export const approverIdsOf = ({ steps }: { steps: string }): string[] => JSON.parse(steps);
 
@@ -33,7 +37,7 @@ export const submissionsWithDesign = ({ db }: Scope) =>
     .where('state', '!=', 'discarded');
 
 /** A form is seen by its owner and, while it is active, by those it is shared with. It takes no lock: versions never change. */
-export async function accessForm(scope: Scope, actor: Actor, id: string): Promise<LoadedForm> {
+export async function accessForm(scope: Scope, actor: UserActor, id: string): Promise<LoadedForm> {
   const shares = scope.db
     .selectFrom('formAudiences')
     .select('formId')
@@ -52,12 +56,16 @@ export const viewersOf = (submission: LoadedSubmission) => [
   ...new Set([submission.submitterId, ...(submission.submittedAt === null ? [] : approverIdsOf(submission))]),
 ];
 
-export async function findSubmission(scope: Scope, actor: Actor, id: string): Promise<LoadedSubmission | undefined> {
+export async function findSubmission(
+  scope: Scope,
+  actor: UserActor,
+  id: string,
+): Promise<LoadedSubmission | undefined> {
   const submission = await submissionsWithDesign(scope).where('id', '=', id).executeTakeFirst();
   return submission && viewersOf(submission).includes(actor.id) ? submission : undefined;
 }
 
-export async function accessSubmission(scope: Scope, actor: Actor, id: string): Promise<LoadedSubmission> {
+export async function accessSubmission(scope: Scope, actor: UserActor, id: string): Promise<LoadedSubmission> {
   await scope.lock(`submission:${id}`);
   const submission = await findSubmission(scope, actor, id);
   if (!submission) throw notFound('submission');

@@ -1,6 +1,6 @@
 import { sortKeyOf, readSharing, type FormDesign } from '@muster/contract';
 import { loadPersonRefs, requireActivePeople } from '../directory';
-import { flag, forbidden, invalid, isRetry, newId, type Actor, type Tx } from '../platform';
+import { flag, forbidden, invalid, isRetry, newId, type UserActor, type Tx } from '../platform';
 import { accessForm, audiencesIn } from './access';
 import type { FormRow, LoadedForm } from './tables';
 
@@ -34,13 +34,13 @@ async function writeVersion(tx: Tx, identity: Identity, design: FormDesign): Pro
   return { ...form, ...content };
 }
 
-export async function createForm(tx: Tx, actor: Actor, { id = newId(), ...design }: FormDesign & { id?: string }) {
+export async function createForm(tx: Tx, actor: UserActor, { id = newId(), ...design }: FormDesign & { id?: string }) {
   const existing = await tx.db.selectFrom('forms').select('ownerId').where('id', '=', id).executeTakeFirst();
   if (isRetry(actor, existing?.ownerId)) return accessForm(tx, actor, id);
   return writeVersion(tx, { id, ownerId: actor.id, version: 1, active: flag(design.active ?? true) }, design);
 }
 
-export async function updateForm(tx: Tx, actor: Actor, id: string, design: FormDesign) {
+export async function updateForm(tx: Tx, actor: UserActor, id: string, design: FormDesign) {
   await tx.lock(`form:${id}`);
   const { ownerId, version, active } = await accessForm(tx, actor, id);
   if (ownerId !== actor.id) throw forbidden('Only the person who designed a form can edit it.');

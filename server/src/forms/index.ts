@@ -1,13 +1,11 @@
 import type { Feature } from '../platform';
 import { findSubmission } from './access';
 import { routes } from './routes';
-import { migrations } from './tables';
 
 export { createForm } from './designActions';
 export { decideSubmission, saveSubmission } from './submissionActions';
 
 export const forms: Feature = {
-  migrations,
   routes,
   feeds: { 'submission:update': { load: async (_scope, _actor, ids) => ids.map((id) => ({ id })) } },
   fileHolders: { submission: async (scope, actor, id) => (await findSubmission(scope, actor, id)) !== undefined },

@@ -2,11 +2,11 @@ import { readSharing } from '@muster/contract';
 import type { FormTemplate, ListedForm, ListedSubmission, PageQuery, PersonRef, Submission } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { attachmentsOf } from '../files';
-import { fetchPage, inBatches, isoTime, optionalIsoTime, type Actor, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, optionalIsoTime, type UserActor, type Scope } from '../platform';
 import { approverIdsOf, audiencesOf, formsWithDesign, submissionsWithDesign } from './access';
 import type { LoadedForm, LoadedSubmission } from './tables';
 
-const asListedForm = (actor: Actor, { sortTitle, ...form }: LoadedForm, owner: PersonRef): ListedForm => ({
+const asListedForm = (actor: UserActor, { sortTitle, ...form }: LoadedForm, owner: PersonRef): ListedForm => ({
   ...form,
   owner,
   fields: JSON.parse(form.fields),
@@ -16,7 +16,7 @@ const asListedForm = (actor: Actor, { sortTitle, ...form }: LoadedForm, owner: P
   can: { edit: form.ownerId === actor.id },
 });
 
-export async function presentForm(scope: Scope, actor: Actor, form: LoadedForm): Promise<FormTemplate> {
+export async function presentForm(scope: Scope, actor: UserActor, form: LoadedForm): Promise<FormTemplate> {
   const { userIds } = readSharing(JSON.parse(form.sharedWith));
   const person = await loadPersonRefs(scope, [form.ownerId, ...approverIdsOf(form), ...userIds]);
   const listed = asListedForm(actor, form, person(form.ownerId));
@@ -24,7 +24,7 @@ export async function presentForm(scope: Scope, actor: Actor, form: LoadedForm):
 }
 
 /** Reads one page of each of the person's audiences from the index, and makes the page from those. */
-export async function listForms(scope: Scope, actor: Actor, query: PageQuery) {
+export async function listForms(scope: Scope, actor: UserActor, query: PageQuery) {
   const candidates = await Promise.all(
     audiencesOf(actor).map((audience) =>
       fetchPage(
@@ -45,7 +45,11 @@ export async function listForms(scope: Scope, actor: Actor, query: PageQuery) {
   return { items: items.map((form) => asListedForm(actor, form, person(form.ownerId))), next };
 }
 
-async function asListedSubmissions(scope: Scope, actor: Actor, rows: LoadedSubmission[]): Promise<ListedSubmission[]> {
+async function asListedSubmissions(
+  scope: Scope,
+  actor: UserActor,
+  rows: LoadedSubmission[],
+): Promise<ListedSubmission[]> {
   const awaited = [...new Set(rows.flatMap((row) => row.waitingForId ?? []))];
   const person = await loadPersonRefs(scope, [...awaited, ...rows.map((row) => row.submitterId)]);
   const disabled = await inBatches(awaited, (ids) =>
@@ -65,7 +69,7 @@ async function asListedSubmissions(scope: Scope, actor: Actor, rows: LoadedSubmi
   }));
 }
 
-export async function presentSubmission(scope: Scope, actor: Actor, row: LoadedSubmission): Promise<Submission> {
+export async function presentSubmission(scope: Scope, actor: UserActor, row: LoadedSubmission): Promise<Submission> {
   const approverIds = approverIdsOf(row);
   return {
     ...(await asListedSubmissions(scope, actor, [row]))[0]!,
@@ -75,7 +79,11 @@ export async function presentSubmission(scope: Scope, actor: Actor, row: LoadedS
   };
 }
 
-export async function listSubmissions(scope: Scope, actor: Actor, query: PageQuery & { filter: 'mine' | 'toApprove' }) {
+export async function listSubmissions(
+  scope: Scope,
+  actor: UserActor,
+  query: PageQuery & { filter: 'mine' | 'toApprove' },
+) {
   const isMine = query.filter === 'mine';
   const page = await fetchPage(
     submissionsWithDesign(scope).where(isMine ? 'submitterId' : 'waitingForId', '=', actor.id),

@@ -2,8 +2,8 @@ import { answersSchema, messagesByField } from '@muster/contract';
 import type { Answers, ApprovalEvent, FieldDef, RouteRequest, submissionRoutes } from '@muster/contract';
 import { attachFiles, detachFiles } from '../files';
 import { notify, withdrawNotifications } from '../notifications';
-import { conflict, forbidden, invalid, isoTime, isRetry, newId, publishToPeople, Refusal } from '../platform';
-import type { Actor, Tx } from '../platform';
+import { conflict, forbidden, invalid, isoTime, isRetry, newId, publishToPeople, ApiError } from '../platform';
+import type { UserActor, Tx } from '../platform';
 import { accessForm, accessSubmission, approverIdsOf, viewersOf } from './access';
 import type { LoadedSubmission, SubmissionRow } from './tables';
 
@@ -53,18 +53,18 @@ function checkAnswers(fields: FieldDef[], { answers, draft }: Body<'save'>): Ans
   const { path, message } = parsed.error.issues[0]!;
   const label = fields.find(({ key }) => key === path[0])?.label ?? 'Answers';
   const problems = Object.entries(messagesByField(parsed.error));
-  throw new Refusal(400, 'invalid', `${label}: ${message}`, {
+  throw new ApiError(400, 'invalid', `${label}: ${message}`, {
     fields: Object.fromEntries(problems.map(([at, problem]) => [at ? `answers.${at}` : 'answers', problem])),
   });
 }
 
-async function accessOpenForm(tx: Tx, actor: Actor, id: string) {
+async function accessOpenForm(tx: Tx, actor: UserActor, id: string) {
   const form = await accessForm(tx, actor, id);
   if (!form.active) throw conflict('This form no longer takes submissions.');
   return form;
 }
 
-async function startDraft(tx: Tx, actor: Actor, id: string, body: Body<'save'>): Promise<LoadedSubmission> {
+async function startDraft(tx: Tx, actor: UserActor, id: string, body: Body<'save'>): Promise<LoadedSubmission> {
   const { version, title, fields, steps } = await accessOpenForm(tx, actor, body.templateId);
   if ((body.templateVersion ?? version) !== version)
     throw conflict('This form has just been changed. Check your answers and try again.', 'formChanged');
@@ -86,7 +86,7 @@ async function startDraft(tx: Tx, actor: Actor, id: string, body: Body<'save'>):
   };
 }
 
-export async function saveSubmission(tx: Tx, actor: Actor, body: Body<'save'>): Promise<LoadedSubmission> {
+export async function saveSubmission(tx: Tx, actor: UserActor, body: Body<'save'>): Promise<LoadedSubmission> {
   const { id = newId() } = body;
   await tx.lock(`submission:${id}`);
   const existing = await tx.db.selectFrom('submissions').select('submitterId').where('id', '=', id).executeTakeFirst();
@@ -112,7 +112,7 @@ export async function saveSubmission(tx: Tx, actor: Actor, body: Body<'save'>): 
   return submission;
 }
 
-export async function discardDraft(tx: Tx, actor: Actor, id: string): Promise<void> {
+export async function discardDraft(tx: Tx, actor: UserActor, id: string): Promise<void> {
   const draft = await accessSubmission(tx, actor, id);
   if (draft.submitterId !== actor.id) throw forbidden('Only its submitter can delete a draft.');
   if (draft.state !== 'draft') throw conflict('This has been submitted, so it cannot be deleted.');
@@ -125,7 +125,7 @@ function requirePending({ state }: LoadedSubmission): void {
   if (state !== 'pending') throw conflict(`This submission has already been ${state}.`);
 }
 
-export async function decideSubmission(tx: Tx, actor: Actor, id: string, { decision, comment }: Body<'decide'>) {
+export async function decideSubmission(tx: Tx, actor: UserActor, id: string, { decision, comment }: Body<'decide'>) {
   const before = await accessSubmission(tx, actor, id);
   if (before.submitterId === actor.id) throw forbidden('You cannot decide on your own submission.');
   requirePending(before);
@@ -142,7 +142,7 @@ export async function decideSubmission(tx: Tx, actor: Actor, id: string, { decis
   return after;
 }
 
-export async function withdrawSubmission(tx: Tx, actor: Actor, id: string): Promise<LoadedSubmission> {
+export async function withdrawSubmission(tx: Tx, actor: UserActor, id: string): Promise<LoadedSubmission> {
   const submission = await accessSubmission(tx, actor, id);
   if (submission.submitterId !== actor.id) throw forbidden('Only its submitter can withdraw a submission.');
   requirePending(submission);

@@ -1,5 +1,5 @@
 import type { Post } from '@muster/contract';
-import { notFound, type Actor, type Scope } from '../platform';
+import { notFound, type UserActor, type Scope } from '../platform';
 import type { HubRow, PostRow } from './tables';
 
 /** Hubs are open to everyone who is signed in. They are never deleted, so no lock is needed. */
@@ -19,7 +19,7 @@ export async function accessPost(scope: Scope, id: string): Promise<PostRow> {
 }
 
 /** The role covers every hub, so that none is left untended when its creator leaves. */
-export function abilitiesOn(post: PostRow, actor: Actor): Post['can'] {
+export function abilitiesOn(post: PostRow, actor: UserActor): Post['can'] {
   const isModerator = actor.roles.includes('moderator');
   return { pin: isModerator, remove: isModerator || post.authorId === actor.id };
 }

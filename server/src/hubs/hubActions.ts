@@ -1,9 +1,9 @@
 import { sortKeyOf } from '@muster/contract';
-import { isRetry, newId, type Actor, type Tx } from '../platform';
+import { isRetry, newId, type UserActor, type Tx } from '../platform';
 import { accessHub } from './access';
 import type { HubRow } from './tables';
 
-export async function setFollowing(tx: Tx, actor: Actor, hubId: string, following: boolean): Promise<HubRow> {
+export async function setFollowing(tx: Tx, actor: UserActor, hubId: string, following: boolean): Promise<HubRow> {
   const hub = await accessHub(tx, hubId);
   const follow = { userId: actor.id, hubId };
   const changed = following
@@ -27,7 +27,7 @@ export async function setFollowing(tx: Tx, actor: Actor, hubId: string, followin
 
 export async function createHub(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   { id = newId(), name, description }: { id?: string; name: string; description: string },
 ): Promise<HubRow> {
   const existing = await tx.db.selectFrom('hubs').selectAll().where('id', '=', id).executeTakeFirst();

@@ -1,8 +1,7 @@
 import type { Feature } from '../platform';
 import { routes } from './routes';
-import { migrations } from './tables';
 
 export { createHub, setFollowing } from './hubActions';
 export { castVote, createPost, replyToPost, setPinned } from './postActions';
 
-export const hubs: Feature = { migrations, routes };
+export const hubs: Feature = { routes };

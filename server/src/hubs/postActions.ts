@@ -1,6 +1,6 @@
 import { DAY, type NewPost } from '@muster/contract';
 import { notify, withdrawNotifications } from '../notifications';
-import { conflict, flag, forbidden, invalid, isRetry, newId, type Actor, type Tx } from '../platform';
+import { conflict, flag, forbidden, invalid, isRetry, newId, type UserActor, type Tx } from '../platform';
 import { abilitiesOn, accessHub, accessPost } from './access';
 import type { PostReplyRow, PostRow } from './tables';
 
@@ -18,7 +18,7 @@ function closingTime(tx: Tx, closesAt: string): number {
   return time;
 }
 
-export async function createPost(tx: Tx, actor: Actor, hubId: string, input: NewPost): Promise<PostRow> {
+export async function createPost(tx: Tx, actor: UserActor, hubId: string, input: NewPost): Promise<PostRow> {
   const { id = newId(), type, body, options, closesAt } = input;
   await accessHub(tx, hubId);
   const existing = await tx.db.selectFrom('posts').select('authorId').where('id', '=', id).executeTakeFirst();
@@ -44,7 +44,7 @@ export async function createPost(tx: Tx, actor: Actor, hubId: string, input: New
 export const setPinned = async (tx: Tx, id: string, pinned: boolean) =>
   change(tx, await accessPost(tx, id), { pinned: flag(pinned) });
 
-export async function removePost(tx: Tx, actor: Actor, id: string): Promise<void> {
+export async function removePost(tx: Tx, actor: UserActor, id: string): Promise<void> {
   const post = await accessPost(tx, id);
   if (!abilitiesOn(post, actor).remove) throw forbidden('Only a moderator or its author can remove a post.');
   await change(tx, post, { removed: 1, body: '', options: null, tally: null });
@@ -53,7 +53,7 @@ export async function removePost(tx: Tx, actor: Actor, id: string): Promise<void
   await withdrawNotifications(tx, { targetId: id });
 }
 
-export async function castVote(tx: Tx, actor: Actor, postId: string, optionIndex: number): Promise<PostRow> {
+export async function castVote(tx: Tx, actor: UserActor, postId: string, optionIndex: number): Promise<PostRow> {
   const post = await accessPost(tx, postId);
   if (post.tally === null) throw invalid('This post is not a survey.');
   const tally: number[] = JSON.parse(post.tally);
@@ -76,7 +76,7 @@ export async function castVote(tx: Tx, actor: Actor, postId: string, optionIndex
 
 export async function replyToPost(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   postId: string,
   { id = newId(), body }: { id?: string; body: string },
 ): Promise<PostReplyRow> {

@@ -1,10 +1,10 @@
 import type { Hub, PageQuery, Post, PostReply } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { fetchPage, inBatches, isoTime, optionalIsoTime, type Actor, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, optionalIsoTime, type UserActor, type Scope } from '../platform';
 import { abilitiesOn, standingPosts } from './access';
 import type { HubRow, PostReplyRow, PostRow } from './tables';
 
-const followsOf = ({ db }: Scope, actor: Actor) =>
+const followsOf = ({ db }: Scope, actor: UserActor) =>
   db.selectFrom('hubFollows').select('hubId').where('userId', '=', actor.id);
 
 const loadAuthors = (scope: Scope, rows: { authorId: string }[]) =>
@@ -13,7 +13,7 @@ const loadAuthors = (scope: Scope, rows: { authorId: string }[]) =>
     rows.map((row) => row.authorId),
   );
 
-export async function presentHubs(scope: Scope, actor: Actor, rows: HubRow[]): Promise<Hub[]> {
+export async function presentHubs(scope: Scope, actor: UserActor, rows: HubRow[]): Promise<Hub[]> {
   const ids = rows.map((row) => row.id);
   const follows = await inBatches(ids, (batch) => followsOf(scope, actor).where('hubId', 'in', batch).execute());
   const followed = new Set(follows.map(({ hubId }) => hubId));
@@ -24,7 +24,7 @@ export async function presentHubs(scope: Scope, actor: Actor, rows: HubRow[]): P
   }));
 }
 
-export async function listHubs(scope: Scope, actor: Actor, query: PageQuery & { filter: 'all' | 'followed' }) {
+export async function listHubs(scope: Scope, actor: UserActor, query: PageQuery & { filter: 'all' | 'followed' }) {
   const hubs = scope.db
     .selectFrom('hubs')
     .selectAll()
@@ -33,7 +33,7 @@ export async function listHubs(scope: Scope, actor: Actor, query: PageQuery & { 
   return { ...page, items: await presentHubs(scope, actor, page.items) };
 }
 
-export async function presentPosts(scope: Scope, actor: Actor, rows: PostRow[]): Promise<Post[]> {
+export async function presentPosts(scope: Scope, actor: UserActor, rows: PostRow[]): Promise<Post[]> {
   const author = await loadAuthors(scope, rows);
   const surveyIds = rows.filter((row) => row.type === 'survey').map((row) => row.id);
   const votes = await inBatches(surveyIds, (ids) =>
@@ -58,7 +58,7 @@ export async function presentPosts(scope: Scope, actor: Actor, rows: PostRow[]):
   });
 }
 
-export async function listPosts(scope: Scope, actor: Actor, hub: HubRow, query: PageQuery) {
+export async function listPosts(scope: Scope, actor: UserActor, hub: HubRow, query: PageQuery) {
   const page = await fetchPage(
     standingPosts(scope).where('hubId', '=', hub.id),
     { by: { pinned: 'number', createdAt: 'number', id: 'text' }, direction: 'desc' },

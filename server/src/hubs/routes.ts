@@ -1,14 +1,14 @@
 import { hubRoutes, postRoutes } from '@muster/contract';
-import { onRoute, type Actor, type Context } from '../platform';
+import { onRoute, type UserActor, type Context } from '../platform';
 import { accessHub, accessPost } from './access';
 import { createHub, setFollowing } from './hubActions';
 import { castVote, createPost, removePost, replyToPost, setPinned } from './postActions';
 import { listHubs, listPosts, listReplies, presentHubs, presentPosts, presentReplies } from './queries';
 import type { HubRow, PostRow } from './tables';
 
-const showHub = async (ctx: Context, actor: Actor, hub: Promise<HubRow>) =>
+const showHub = async (ctx: Context, actor: UserActor, hub: Promise<HubRow>) =>
   (await presentHubs(ctx, actor, [await hub]))[0]!;
-const showPost = async (ctx: Context, actor: Actor, post: Promise<PostRow>) =>
+const showPost = async (ctx: Context, actor: UserActor, post: Promise<PostRow>) =>
   (await presentPosts(ctx, actor, [await post]))[0]!;
 
 export const routes = [

@@ -1,11 +1,11 @@
 import { NOTIFICATION_SWITCHES, personStream, type NotificationSwitches } from '@muster/contract';
-import { batchesOf, publish, type Actor, type Tx } from '../platform';
+import { batchesOf, publish, type UserActor, type Tx } from '../platform';
 import { presentNotification, unreadShared } from './queries';
 
-const publishReset = (tx: Tx, { id }: Actor) => publish(tx, personStream(id), 'notification:reset', { id });
+const publishReset = (tx: Tx, { id }: UserActor) => publish(tx, personStream(id), 'notification:reset', { id });
 
 /** Marks these notifications read, or all of them. */
-export async function markRead(tx: Tx, actor: Actor, ids?: string[]): Promise<void> {
+export async function markRead(tx: Tx, actor: UserActor, ids?: string[]): Promise<void> {
   const shared = await unreadShared(tx, actor)
     .$if(ids !== undefined, (all) => all.where('id', 'in', ids!))
     .execute();
@@ -30,7 +30,7 @@ export async function markRead(tx: Tx, actor: Actor, ids?: string[]): Promise<vo
   }
 }
 
-export async function setSwitches(tx: Tx, actor: Actor, switches: Partial<NotificationSwitches>) {
+export async function setSwitches(tx: Tx, actor: UserActor, switches: Partial<NotificationSwitches>) {
   for (const kind of NOTIFICATION_SWITCHES.filter((name) => name in switches)) {
     const silence = { userId: actor.id, kind };
     await tx.db
@@ -42,7 +42,7 @@ export async function setSwitches(tx: Tx, actor: Actor, switches: Partial<Notifi
   publishReset(tx, actor);
 }
 
-export async function registerDevice({ db }: Tx, actor: Actor, device: { token: string; platform: string }) {
+export async function registerDevice({ db }: Tx, actor: UserActor, device: { token: string; platform: string }) {
   await db
     .insertInto('deviceTokens')
     .values({ sessionId: actor.sessionId, userId: actor.id, ...device })

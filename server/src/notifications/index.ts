@@ -1,7 +1,6 @@
 import type { Feature } from '../platform';
 import { audiencesOf, loadNotifications } from './queries';
 import { routes } from './routes';
-import { migrations } from './tables';
 import { audienceMailJob, personalMailJob } from './unseenMail';
 
 export { notify, notifyAudience, rewordNotifications, withdrawNotifications } from './notify';
@@ -9,7 +8,6 @@ export { audiencesOf } from './queries';
 export { cancelMail } from './unseenMail';
 
 export const notifications: Feature = {
-  migrations,
   routes,
   jobs: [personalMailJob, audienceMailJob],
   feeds: {

@@ -1,7 +1,7 @@
 import { audienceStream, MAX_UNREAD_COUNTED, NOTIFICATION_SWITCHES } from '@muster/contract';
 import type { Notification, NotificationSwitch, NotificationSwitches, PageQuery } from '@muster/contract';
 import { sql } from 'kysely';
-import { fetchPage, inBatches, isoTime, precompile, type Actor, type Db, type Flag, type Scope } from '../platform';
+import { fetchPage, inBatches, isoTime, precompile, type UserActor, type Db, type Flag, type Scope } from '../platform';
 import type { NotificationRow } from './tables';
 
 const SHOWN = ['id', 'kind', 'targetType', 'targetId', 'title', 'body', 'link', 'createdAt'] as const;
@@ -25,7 +25,7 @@ export const audiencesOf = ({ department }: { department: string }) => [
 ];
 
 type Reader = { userId: string; department: string };
-const asReader = (actor: Actor): Reader => ({ userId: actor.id, department: audienceStream(actor.department) });
+const asReader = (actor: UserActor): Reader => ({ userId: actor.id, department: audienceStream(actor.department) });
 
 /** What a person's audiences have been told since their account was made, in the kinds that they have switched on. */
 const sharedWith = (db: Db, { userId, department }: Reader) =>
@@ -63,7 +63,7 @@ const inboxOf = (db: Db, reader: Reader) =>
       .as('inbox'),
   );
 
-export async function listNotifications({ db }: Scope, actor: Actor, query: PageQuery) {
+export async function listNotifications({ db }: Scope, actor: UserActor, query: PageQuery) {
   const page = await fetchPage(
     inboxOf(db, asReader(actor)).selectAll(),
     { by: { createdAt: 'number', id: 'text' }, direction: 'desc' },
@@ -72,7 +72,7 @@ export async function listNotifications({ db }: Scope, actor: Actor, query: Page
   return { ...page, items: page.items.map((row) => presentNotification(row, actor.id)) };
 }
 
-export async function loadNotifications({ db }: Scope, actor: Actor, ids: string[]) {
+export async function loadNotifications({ db }: Scope, actor: UserActor, ids: string[]) {
   const rows = await inBatches(ids, (batch) =>
     inboxOf(db, asReader(actor)).selectAll().where('id', 'in', batch).execute(),
   );
@@ -89,18 +89,18 @@ const selectUnread = precompile((db, reader: Reader) =>
     .limit(sql.lit(MAX_UNREAD_COUNTED)),
 );
 
-export async function listUnread({ db }: Scope, actor: Actor) {
+export async function listUnread({ db }: Scope, actor: UserActor) {
   const rows = await selectUnread(db, asReader(actor));
   return { count: rows.length, items: rows.map(({ id, targetId }) => ({ id, targetId })) };
 }
 
-export const unreadShared = ({ db }: Scope, actor: Actor) =>
+export const unreadShared = ({ db }: Scope, actor: UserActor) =>
   db
     .selectFrom(sharedWith(db, asReader(actor)).as('shared'))
     .selectAll()
     .where('read', '=', 0);
 
-export async function readSwitches({ db }: Scope, actor: Actor): Promise<NotificationSwitches> {
+export async function readSwitches({ db }: Scope, actor: UserActor): Promise<NotificationSwitches> {
   const silenced = await db.selectFrom('silencedKinds').select('kind').where('userId', '=', actor.id).execute();
   const switches = NOTIFICATION_SWITCHES.map((name) => [name, !silenced.some((row) => row.kind === name)]);
   return Object.fromEntries(switches);

@@ -10,13 +10,28 @@ import type { Signal } from './sockets/signals';
 import type { FileStorage } from './storage';
 
 /** The signed-in person behind a request, as the database has them now. */
-export interface Actor {
+export interface UserActor {
+  kind: 'user';
   id: string;
   sessionId: string;
   name: string;
   department: string;
   roles: Role[];
 }
+
+/** Another system, which calls with an API token. */
+export interface TokenActor {
+  kind: 'token';
+  id: string;
+  name: string;
+  scopes: string[];
+}
+
+/** Muster itself, as in timed work and on the command line. */
+export const SYSTEM = { kind: 'system', id: null } as const;
+
+/** Whoever a change is made by. */
+export type Actor = UserActor | TokenActor | typeof SYSTEM;
 
 /** What a read needs. Both `Context` and `Tx` are one. */
 export interface Scope {

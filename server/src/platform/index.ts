@@ -2,8 +2,7 @@
 export { v7 as newId } from 'uuid';
 export { append, changesBetween, counterOf, raiseCounter } from './changeLog';
 export { readSettings, type Config } from './config';
-export type { Actor, Context, Scope, Tx } from './context';
-export { createIndex, createTable, type Migrations } from './database/migrations';
+export { SYSTEM, type Actor, type Context, type Scope, type TokenActor, type Tx, type UserActor } from './context';
 export { eachItem, eachRow, fetchPage, precompilePage } from './database/paging';
 export { precompileForRows, rowInserter } from './database/insertRows';
 export { isInList } from './database/isInList';

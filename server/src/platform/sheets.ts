@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { ColumnChoices, LineProblem, SheetLayout } from '@muster/contract';
-import { invalid, Refusal, tooLarge, tooMany } from './errors';
+import { invalid, ApiError, tooLarge, tooMany } from './errors';
 import { inTurns } from './turns';
 
 /** Text up to this size takes less time to read than a thread takes to start. */
@@ -42,7 +42,7 @@ export interface Sheet<Field extends string = string> {
 
 /** Rows cross from the worker as pieces of JSON, so that taking them in can be spread over turns. */
 export type ReaderAnswer =
-  (Omit<Sheet, 'rows'> & { pieces: string[] }) | { refusal: Pick<Refusal, 'status' | 'code' | 'message' | 'extra'> };
+  (Omit<Sheet, 'rows'> & { pieces: string[] }) | { refusal: Pick<ApiError, 'status' | 'code' | 'message' | 'extra'> };
 
 function startReader(workerData: SheetRequest & { bytes: Uint8Array }) {
   const options = {
@@ -82,7 +82,7 @@ export async function readSheet<Field extends string>(
     })) as [ReaderAnswer];
   if ('refusal' in answer) {
     const { status, code, message, extra } = answer.refusal;
-    throw new Refusal(status, code, message, extra);
+    throw new ApiError(status, code, message, extra);
   }
   const rows: SheetRow<Field>[] = [];
   for await (const [piece] of inTurns(answer.pieces, 1)) rows.push(...JSON.parse(piece!));

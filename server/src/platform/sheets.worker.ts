@@ -1,6 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { batchesOf } from './database/store';
-import { Refusal } from './errors';
+import { ApiError } from './errors';
 import type { ReaderAnswer, SheetRequest } from './sheets';
 import { readTable } from './sheetsTable';
 
@@ -11,7 +11,7 @@ async function answer({ bytes, ...request }: SheetRequest & { bytes: Uint8Array 
     const { rows, ...sheet } = await readTable(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), request);
     return { ...sheet, pieces: batchesOf(rows, ROWS_PER_PIECE).map((piece) => JSON.stringify(piece)) };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof ApiError)) throw error;
     return { refusal: { ...error, message: error.message } };
   }
 }

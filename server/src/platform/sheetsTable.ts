@@ -1,5 +1,5 @@
 import { MAX_SHEET_COLUMNS, MAX_SHEET_ROWS, type SheetLayout } from '@muster/contract';
-import { invalid, Refusal, tooLarge } from './errors';
+import { invalid, ApiError, tooLarge } from './errors';
 import type { Sheet, SheetRequest } from './sheets';
 import { gridsOf, type Grid } from './sheetsFormats';
 
@@ -51,7 +51,7 @@ function findHeader(grids: Grid[], request: SheetRequest) {
   return best;
 }
 
-async function keyMissing(bytes: Buffer, layout: SheetLayout, label: string): Promise<Refusal> {
+async function keyMissing(bytes: Buffer, layout: SheetLayout, label: string): Promise<ApiError> {
   const { ext } = (await (await import('file-type')).fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
   if (ext && ext !== 'xlsx') {
     const kind = ext === 'cfb' ? 'an old Excel file (XLS), or one with a password' : `a ${ext.toUpperCase()} file`;
@@ -60,7 +60,7 @@ async function keyMissing(bytes: Buffer, layout: SheetLayout, label: string): Pr
   const found = layout.headings.filter(isFilled).slice(0, 8).join(', ');
   if (/\p{Cc}/u.test(found.replace(/\s/g, ''))) return invalid('This file is not a CSV, TSV or XLSX file.', 'file');
   const message = `This file has no header with a column for the ${label}. Its first row has: ${found}.`;
-  return new Refusal(400, 'columnMissing', message, { fields: { file: message }, details: { layout } });
+  return new ApiError(400, 'columnMissing', message, { fields: { file: message }, details: { layout } });
 }
 
 export async function readTable(bytes: Buffer, request: SheetRequest): Promise<Sheet> {

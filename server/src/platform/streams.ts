@@ -1,14 +1,14 @@
 import { personStream } from '@muster/contract';
 import type { CatchUp, Cursors, ServerEventName, ServerEvents } from '@muster/contract';
 import { append, appendToMany, CHANGES_KEPT, changesBetween, headsOf } from './changeLog';
-import type { Actor, Scope, Tx } from './context';
+import type { UserActor, Scope, Tx } from './context';
 
 /** Past this a client is better served by fetching what it shows than by replaying. */
 const MAX_CHANGES_PER_CATCH_UP = 2000;
 
 export interface Feed<Payload> {
   /** These records as the person sees them now. One that they may not see is left out, or marked removed. */
-  load(scope: Scope, actor: Actor, ids: string[]): Promise<Payload[]>;
+  load(scope: Scope, actor: UserActor, ids: string[]): Promise<Payload[]>;
   /** One record as each of these people sees it. Needed for `publishPerViewer`. An object that several share is encoded once. */
   loadForEach?(scope: Scope, id: string, userIds: string[]): Promise<Map<string, Payload>>;
 }
@@ -56,12 +56,12 @@ export function publishPerViewerToPeople(tx: Tx, userIds: string[], event: Serve
   if (positions.length > 0) tx.signal({ type: 'perViewer', event, id, positions });
 }
 
-export async function streamsOf(scope: Scope, actor: Actor): Promise<string[]> {
+export async function streamsOf(scope: Scope, actor: UserActor): Promise<string[]> {
   const followed = await Promise.all(scope.features.map((feature) => feature.streamsOf?.(scope, actor) ?? []));
   return [personStream(actor.id), ...followed.flat()];
 }
 
-export async function catchUp(scope: Scope, actor: Actor, known: Cursors): Promise<CatchUp> {
+export async function catchUp(scope: Scope, actor: UserActor, known: Cursors): Promise<CatchUp> {
   const streams = await streamsOf(scope, actor);
   const cursors: Cursors = Object.fromEntries(streams.map((stream) => [stream, 0]));
   for (const { stream, seq } of await headsOf(scope.db, streams)) cursors[stream] = seq;

@@ -1,5 +1,3 @@
-import { createIndex, createTable, type Migrations } from './database/migrations';
-
 declare module './database/store' {
   interface Tables {
     settings: { name: string; value: string };
@@ -10,42 +8,4 @@ declare module './database/store' {
   }
 }
 
-export const platformMigrations: Migrations = {
-  async 'platform/1'(db) {
-    await createTable(db, 'settings', { name: 'ctext not null', value: 'ctext not null' }, ['name']);
-    await createTable(db, 'streams', { id: 'ctext not null', seq: 'bigint not null' });
-    await createTable(
-      db,
-      'changes',
-      {
-        stream: 'ctext not null',
-        slot: 'integer not null',
-        seq: 'bigint not null',
-        event: 'ctext not null',
-        recordId: 'ctext not null',
-      },
-      ['stream', 'slot'],
-    );
-    await createTable(
-      db,
-      'jobs',
-      {
-        kind: 'ctext not null',
-        key: 'ctext not null',
-        lane: 'ctext not null',
-        runAt: 'bigint not null',
-        payload: 'ctext not null',
-        attempts: 'integer not null',
-      },
-      ['kind', 'key'],
-    );
-    await createIndex(db, 'jobs', ['lane', 'runAt']);
-    await createTable(db, 'accessChanges', {
-      id: 'ctext not null',
-      origin: 'ctext not null',
-      createdAt: 'bigint not null',
-      rooms: 'ctext not null',
-    });
-    await createIndex(db, 'accessChanges', ['createdAt']);
-  },
-};
+export {};

@@ -1,6 +1,6 @@
 import { taskFieldsSchema, type BulkChange, type TaskStatus } from '@muster/contract';
 import { DateTime } from 'luxon';
-import { parseOrRefuse, Refusal, type Actor, type Context, type Tx } from '../platform';
+import { parseInput, ApiError, type UserActor, type Context, type Tx } from '../platform';
 import { accessTask, NO_DUE, setStatus, updateTask, withDigest, type TaskRow } from '../tasks';
 
 type SeenTask = Awaited<ReturnType<typeof accessTask>>;
@@ -19,24 +19,24 @@ function movedTo(task: TaskRow, dueDate: string | null, timeZone: string) {
 const statusScope = ({ can, completedBy }: SeenTask, status: TaskStatus) =>
   can.close && (status === 'cancelled' || !can.changeStatus || completedBy !== null) ? 'task' : 'mine';
 
-async function changeOne(tx: Tx, actor: Actor, id: string, change: BulkChange) {
+async function changeOne(tx: Tx, actor: UserActor, id: string, change: BulkChange) {
   const task = await accessTask(tx, actor, id);
   if ('status' in change) return setStatus(tx, actor, id, change.status, { scope: statusScope(task, change.status) });
   if ('dueDate' in change)
-    return updateTask(tx, actor, id, parseOrRefuse(dueSchema, movedTo(task, change.dueDate, change.timeZone)));
+    return updateTask(tx, actor, id, parseInput(dueSchema, movedTo(task, change.dueDate, change.timeZone)));
   const scope = task.seriesId ? change.scope : undefined;
   return updateTask(tx, actor, id, { assigneeUserId: null, ...change, scope });
 }
 
 /** Each task has a transaction of its own, so that one refusal leaves the others changed. */
-export async function changeMany(ctx: Context, actor: Actor, ids: string[], change: BulkChange) {
+export async function changeMany(ctx: Context, actor: UserActor, ids: string[], change: BulkChange) {
   const refused: { id: string; message: string }[] = [];
   await withDigest(ctx, async (write) => {
     for (const id of new Set(ids)) {
       try {
         await write((tx) => changeOne(tx, actor, id, change));
       } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
+        if (!(error instanceof ApiError)) throw error;
         refused.push({ id, message: error.message });
       }
     }

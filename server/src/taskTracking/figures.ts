@@ -4,13 +4,13 @@ import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import { accessConversation } from '../chat';
 import { loadPersonRefs } from '../directory';
-import { fetchPage, isoTime, type Actor, type Scope } from '../platform';
+import { fetchPage, isoTime, type UserActor, type Scope } from '../platform';
 import { countWhere, inScope } from './views';
 
 const UNCLAIMED = '';
 
 /** Which tasks are tracked, and the Mondays on which the viewer's last weeks began. */
-async function accessTracked(scope: Scope, actor: Actor, tracked: TrackingScope) {
+async function accessTracked(scope: Scope, actor: UserActor, tracked: TrackingScope) {
   if (tracked.filter === 'team' && tracked.groupId) await accessConversation(scope, actor, tracked.groupId);
   const thisWeek = DateTime.fromMillis(scope.now(), { zone: tracked.timeZone }).startOf('week');
   const mondays = Array.from({ length: TRACKED_WEEKS }, (_, at) => thisWeek.minus({ weeks: TRACKED_WEEKS - 1 - at }));
@@ -25,7 +25,7 @@ async function accessTracked(scope: Scope, actor: Actor, tracked: TrackingScope)
   };
 }
 
-export async function countFigures(scope: Scope, actor: Actor, tracked: TrackingScope): Promise<TrackingFigures> {
+export async function countFigures(scope: Scope, actor: UserActor, tracked: TrackingScope): Promise<TrackingFigures> {
   const { mondays, unfinished, done } = await accessTracked(scope, actor, tracked);
   const week = sql.join(
     mondays.map((monday, at) => sql`when "completedAt" >= ${monday.toMillis()} then ${sql.lit(at)}`).reverse(),
@@ -52,7 +52,7 @@ export async function countFigures(scope: Scope, actor: Actor, tracked: Tracking
 /** An `everyone` task counts once for each of its members, by their own part. */
 export async function listWorkloads(
   scope: Scope,
-  actor: Actor,
+  actor: UserActor,
   query: TrackingScope & PageQuery,
 ): Promise<Page<Workload>> {
   const { since, tasks, unfinished, done } = await accessTracked(scope, actor, query);

@@ -5,7 +5,7 @@ import { lockTask, saveTask, type TaskRow } from '../tasks';
 import { HANDOVER_PAGE, tasksOf, tell } from './handoverNotices';
 
 /** One notification for each creator who is still here, however many of their tasks are concerned. */
-async function tellCreators(tx: Tx, tasks: TaskRow[], what: (count: number) => string, link: string) {
+async function notifyCreators(tx: Tx, tasks: TaskRow[], what: (count: number) => string, link: string) {
   const titles = new Map<string, string[]>();
   for (const { creatorId, title } of tasks)
     (titles.get(creatorId) ?? titles.set(creatorId, []).get(creatorId)!).push(title);
@@ -17,7 +17,7 @@ async function tellCreators(tx: Tx, tasks: TaskRow[], what: (count: number) => s
 }
 
 const askForAssignees = (tx: Tx, tasks: TaskRow[]) =>
-  tellCreators(
+  notifyCreators(
     tx,
     tasks,
     (count) => `${tasksOf(count)} ${count === 1 ? 'needs' : 'need'} a new assignee`,
@@ -59,7 +59,7 @@ async function leaveGroups(tx: Tx, claimed: TaskRow[], groupIds: string[], reaso
       .execute(),
   );
   const emptyGroups = new Set(deserted.map((task) => task.assigneeGroupId));
-  await tellCreators(
+  await notifyCreators(
     tx,
     returned.filter((task) => !emptyGroups.has(task.assigneeGroupId)),
     (count) => `${tasksOf(count)} went back to the group, because someone left`,

@@ -1,7 +1,7 @@
 import type { DateOrder, SheetLayout } from '@muster/contract';
 import { strict } from 'chrono-node/en';
 import { DateTime } from 'luxon';
-import { Refusal } from '../platform';
+import { ApiError } from '../platform';
 
 /** 8/1/2027, 08.01.27 or 8-1-2027, perhaps with a time after it. */
 const YEAR_LAST = /^(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d{2})\b/;
@@ -22,7 +22,7 @@ export function dateOrderOf(dates: { line: number; text: string }[], layout: She
   if (dayFirst !== monthFirst) return dayFirst ? 'dayFirst' : 'monthFirst';
   const doubtful = numeric.find(({ first, second }) => first !== second && (dayFirst || Math.max(first, second) <= 12));
   if (!doubtful) return 'dayFirst';
-  throw new Refusal(
+  throw new ApiError(
     400,
     'ambiguousDates',
     `Line ${doubtful.line} has the date “${doubtful.text}”. Does the day or the month come first in this file?`,

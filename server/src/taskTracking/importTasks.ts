@@ -2,8 +2,8 @@ import { MAX_IMPORTED_TASKS, messagesByField, taskFieldsSchema } from '@muster/c
 import type { DateOrder, RouteRequest, TaskFields, TaskImport, TaskPriority, trackingRoutes } from '@muster/contract';
 import { v5 as derivedId, NIL } from 'uuid';
 import { addressIn, wordOf } from '../directory';
-import { batchesOf, inBatches, inTurns, newId, readSheet, Refusal } from '../platform';
-import type { Actor, Context, SheetRow } from '../platform';
+import { batchesOf, inBatches, inTurns, newId, readSheet, ApiError } from '../platform';
+import type { UserActor, Context, SheetRow } from '../platform';
 import { createTask, withDigest } from '../tasks';
 import { dateOrderOf, readDue } from './importDates';
 
@@ -69,7 +69,7 @@ function readRow(
 
 export async function importTasks(
   ctx: Context,
-  actor: Actor,
+  actor: UserActor,
   bytes: Buffer,
   { id = newId(), dryRun, dateOrder, timeZone, columns }: RouteRequest<typeof trackingRoutes.importTasks>['query'],
 ): Promise<TaskImport> {
@@ -111,7 +111,7 @@ export async function importTasks(
     try {
       await write((tx) => createTask(tx, actor, { ...fields, id: derivedId(`${actor.id} ${id} ${line}`, NIL) }));
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof ApiError)) throw error;
       created--;
       problems.push({ line, message: error.message });
     }

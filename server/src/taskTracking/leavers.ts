@@ -2,7 +2,7 @@ import type { PageQuery } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { holdsRole, loadPersonRefs, peopleDisabled, requireActivePeople } from '../directory';
 import { batchesOf, conflict, fetchPage, inBatches, notFound } from '../platform';
-import type { Actor, Context, Scope, Tx } from '../platform';
+import type { UserActor, Context, Scope, Tx } from '../platform';
 import { lockTask, saveTask, taskSaved } from '../tasks';
 import { HANDOVER_PAGE, tasksOf, tell } from './handoverNotices';
 
@@ -83,7 +83,7 @@ export async function listLeavers(scope: Scope, { userId, ...page }: PageQuery &
   return { items: items.map(({ id, unfinished }) => ({ id, person: person(id), unfinished: unfinished! })), next };
 }
 
-async function transferSome(tx: Tx, actor: Actor, leaverId: string, successorId: string): Promise<number> {
+async function transferSome(tx: Tx, actor: UserActor, leaverId: string, successorId: string): Promise<number> {
   const status = await statusOf(tx, leaverId);
   if (!status) throw notFound('person');
   // Otherwise an admin could read anyone's tasks by transferring them.
@@ -114,7 +114,7 @@ async function transferSome(tx: Tx, actor: Actor, leaverId: string, successorId:
 }
 
 /** The successor becomes the creator, and also takes over what the leaver was doing for themselves. */
-export async function transferTasks(ctx: Context, actor: Actor, leaverId: string, successorId: string) {
+export async function transferTasks(ctx: Context, actor: UserActor, leaverId: string, successorId: string) {
   let transferred = 0;
   for (let moved = TRANSFERS_PER_WRITE; moved === TRANSFERS_PER_WRITE; transferred += moved) {
     moved = await ctx.write((tx) => transferSome(tx, actor, leaverId, successorId));

@@ -2,12 +2,12 @@ import { HOUR, isUnfinished, SECOND, type PageQuery, type PartFilter, type TaskP
 import { sql } from 'kysely';
 import { loadPersonRefs, matchesName } from '../directory';
 import { conflict, fetchPage, forbidden, invalid, optionalIsoTime, tooMany } from '../platform';
-import type { Actor, Scope, Tx } from '../platform';
-import { accessTask, pendingAssignees, tellAbout, type TaskRow } from '../tasks';
+import type { UserActor, Scope, Tx } from '../platform';
+import { accessTask, pendingAssignees, notifyAboutTask, type TaskRow } from '../tasks';
 
 const NUDGE_INTERVAL = HOUR;
 
-export async function accessEveryoneTask(scope: Scope, actor: Actor, id: string) {
+export async function accessEveryoneTask(scope: Scope, actor: UserActor, id: string) {
   const task = await accessTask(scope, actor, id);
   if (task.groupMode !== 'everyone') throw invalid('This task is not for everyone in a group.');
   return task;
@@ -59,7 +59,7 @@ export async function nextNudgeAt(scope: Scope, task: TaskRow): Promise<number |
   return last && last.sentAt + NUDGE_INTERVAL > scope.now() ? last.sentAt + NUDGE_INTERVAL : null;
 }
 
-export async function nudge(tx: Tx, actor: Actor, id: string): Promise<{ reminded: number }> {
+export async function nudge(tx: Tx, actor: UserActor, id: string): Promise<{ reminded: number }> {
   const task = await accessEveryoneTask(tx, actor, id);
   if (!task.can.manage) throw forbidden("Only the task's creator and the group's admins can send a reminder.");
   if (!isUnfinished(task.status)) throw conflict('This task is finished.');
@@ -72,6 +72,6 @@ export async function nudge(tx: Tx, actor: Actor, id: string): Promise<{ reminde
     .onConflict((stored) => stored.column('taskId').doUpdateSet({ sentAt }))
     .execute();
   const people = (await pendingAssignees(tx, task)).filter((userId) => userId !== actor.id);
-  await tellAbout(tx, actor, people, task, `${actor.name} reminds you of a task`);
+  await notifyAboutTask(tx, actor, people, task, `${actor.name} reminds you of a task`);
   return { reminded: people.length };
 }

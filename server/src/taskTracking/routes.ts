@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { fillPath, trackingRoutes } from '@muster/contract';
-import { onRoute, optionalIsoTime, uploadedFile, type Actor, type Context, type Tx } from '../platform';
+import { onRoute, optionalIsoTime, uploadedFile, type UserActor, type Context, type Tx } from '../platform';
 import { changeMany } from './bulk';
 import { createFeed, renderFeed, revokeFeed } from './calendarFeed';
 import { exportParts, exportView } from './exports';
@@ -12,12 +12,12 @@ import { accessEveryoneTask, listParts, nextNudgeAt, nudge } from './parts';
 import { readPreferences } from './preferences';
 import { setSummary } from './summary';
 
-async function showPreferences(ctx: Context, actor: Actor) {
+async function showPreferences(ctx: Context, actor: UserActor) {
   const { summary, feedToken } = await readPreferences(ctx, actor.id);
   return { summary, feedUrl: feedToken && ctx.config.publicUrl + fillPath(trackingRoutes.feed, { token: feedToken }) };
 }
 
-async function changePreferences(ctx: Context, actor: Actor, change: (tx: Tx, userId: string) => Promise<void>) {
+async function changePreferences(ctx: Context, actor: UserActor, change: (tx: Tx, userId: string) => Promise<void>) {
   await ctx.write((tx) => change(tx, actor.id));
   return showPreferences(ctx, actor);
 }

@@ -1,6 +1,6 @@
 import { taskAbilities, type Task, type TaskStanding } from '@muster/contract';
 import { accessConversation } from '../chat';
-import { invalid, notFound, precompile, Refusal, type Actor, type Scope } from '../platform';
+import { invalid, notFound, precompile, ApiError, type UserActor, type Scope } from '../platform';
 import type { TaskPartRow, TaskRow } from './tables';
 
 export const groupsOf = ({ db }: Scope, userId: string) =>
@@ -46,10 +46,10 @@ export async function rolesIn({ db }: Scope, groupId: string | null, userIds: st
 }
 
 /** Only a member gives a group a task or a template. */
-export async function requireOwnGroup(scope: Scope, actor: Actor, groupId: string, field: string): Promise<void> {
+export async function requireOwnGroup(scope: Scope, actor: UserActor, groupId: string, field: string): Promise<void> {
   const chat = await accessConversation(scope, actor, groupId).catch((error) => {
-    if (!(error instanceof Refusal)) throw error;
-    throw new Refusal(404, 'notFound', 'You are not a member of this group.');
+    if (!(error instanceof ApiError)) throw error;
+    throw new ApiError(404, 'notFound', 'You are not a member of this group.');
   });
   if (chat.kind !== 'group') throw invalid('This chat is not a group.', field);
 }
@@ -89,7 +89,7 @@ export async function lockTask(scope: Scope, id: string): Promise<TaskRow> {
 /** A task with what the actor may do to it, and their part if it is for everyone. */
 export type SeenTask = TaskRow & { can: Task['can']; part?: TaskPartRow };
 
-export async function accessTask(scope: Scope, actor: Actor, id: string): Promise<SeenTask> {
+export async function accessTask(scope: Scope, actor: UserActor, id: string): Promise<SeenTask> {
   const task = await lockTask(scope, id);
   const role = (await rolesIn(scope, task.assigneeGroupId, [actor.id])).get(actor.id);
   if (!maySee(task, actor.id, role !== undefined)) throw notFound('task');

@@ -1,6 +1,6 @@
 import { DAY, MAX_TASK_ATTACHMENTS, type FieldChange, type Task } from '@muster/contract';
 import { attachFiles, detachFiles } from '../files';
-import { forbidden, invalid, schedule, type Actor, type Job, type Scope, type Tx } from '../platform';
+import { forbidden, invalid, schedule, type UserActor, type Job, type Scope, type Tx } from '../platform';
 import { accessTask, lockTask, visibleTasks } from './access';
 import { attachmentsOn } from './present';
 import { saveTask, taskSaved } from './save';
@@ -10,14 +10,19 @@ const KEEP_FILES_OF_DELETED_MS = 7 * DAY;
 
 const holder = ({ id }: TaskRow) => ({ type: 'task', id });
 
-export const maySeeFilesOf = async (scope: Scope, actor: Actor, taskId: string) =>
+export const maySeeFilesOf = async (scope: Scope, actor: UserActor, taskId: string) =>
   (await visibleTasks(scope, actor.id).where('id', '=', taskId).executeTakeFirst()) !== undefined;
 
-export async function holdFiles(tx: Tx, actor: Actor, task: TaskRow, fileIds: string[]): Promise<Task['attachments']> {
+export async function holdFiles(
+  tx: Tx,
+  actor: UserActor,
+  task: TaskRow,
+  fileIds: string[],
+): Promise<Task['attachments']> {
   return (await attachFiles(tx, actor, holder(task), fileIds)).map((file) => ({ ...file, addedBy: actor.id }));
 }
 
-export async function addAttachments(tx: Tx, actor: Actor, id: string, fileIds: string[]): Promise<TaskRow> {
+export async function addAttachments(tx: Tx, actor: UserActor, id: string, fileIds: string[]): Promise<TaskRow> {
   const task = await accessTask(tx, actor, id);
   if (!task.can.attach) throw forbidden('Only the creator of a task and those it is assigned to can attach files.');
   const held = attachmentsOn(task);
@@ -31,7 +36,7 @@ export async function addAttachments(tx: Tx, actor: Actor, id: string, fileIds: 
   return saveTask(tx, task, { attachments: JSON.stringify([...held, ...added]) }, { actor, notes });
 }
 
-export async function removeAttachment(tx: Tx, actor: Actor, id: string, fileId: string): Promise<TaskRow> {
+export async function removeAttachment(tx: Tx, actor: UserActor, id: string, fileId: string): Promise<TaskRow> {
   const task = await accessTask(tx, actor, id);
   const file = attachmentsOn(task).find((it) => it.fileId === fileId);
   if (!file) return task;

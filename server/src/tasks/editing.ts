@@ -1,6 +1,6 @@
 import { TASK_ASPECTS, type RouteRequest, type taskRoutes } from '@muster/contract';
 import { accessMessage } from '../chat';
-import { forbidden, isRetry, newId, notFound, precompile, type Actor, type Tx } from '../platform';
+import { forbidden, isRetry, newId, notFound, precompile, type UserActor, type Tx } from '../platform';
 import { accessTask, lockTask } from './access';
 import { holdFiles } from './attachments';
 import { showInChat } from './chatCard';
@@ -17,7 +17,7 @@ const findCreator = precompile((db, { id }: { id: string }) =>
   db.selectFrom('tasks').select('creatorId').where('id', '=', id),
 );
 
-export async function createTask(tx: Tx, actor: Actor, wanted: NewTask): Promise<TaskRow> {
+export async function createTask(tx: Tx, actor: UserActor, wanted: NewTask): Promise<TaskRow> {
   const { id = newId(), fileIds = [], origin } = wanted;
   if (wanted.id && isRetry(actor, (await findCreator(tx.db, { id }))[0]?.creatorId)) return accessTask(tx, actor, id);
   const task = await withFields(tx, actor, blankTask(id, actor.id, timeOfChange(tx, origin)), wanted);
@@ -41,7 +41,7 @@ const EDITED_FIELDS = Object.values(TASK_ASPECTS).flat();
 
 export async function updateTask(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   id: string,
   changes: FieldChanges & Basis & { scope?: SeriesScope },
 ): Promise<TaskRow> {
@@ -77,14 +77,14 @@ export async function updateTask(
 }
 
 /** Deleting one occurrence of a series skips it: the next one appears. */
-export async function deleteTask(tx: Tx, actor: Actor, id: string, scope?: SeriesScope): Promise<void> {
+export async function deleteTask(tx: Tx, actor: UserActor, id: string, scope?: SeriesScope): Promise<void> {
   const task = await accessTask(tx, actor, id);
   if (!task.can.delete) throw forbidden('Only the person who created a task can delete it.');
   if (task.seriesId && scope === 'series') await stopSeries(tx, actor, task);
   await saveTask(tx, task, { shelf: 'deleted' }, { actor, notes: [{ field: 'deleted', from: null, to: 'deleted' }] });
 }
 
-export async function restoreTask(tx: Tx, actor: Actor, id: string): Promise<TaskRow> {
+export async function restoreTask(tx: Tx, actor: UserActor, id: string): Promise<TaskRow> {
   const task = await lockTask(tx, id);
   if (task.creatorId !== actor.id) throw notFound('task');
   if (task.shelf !== 'deleted') return task;

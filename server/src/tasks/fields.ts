@@ -1,6 +1,6 @@
 import { MAX_CHECKLIST_ITEMS, mergeSteps, type Step, type TaskFields } from '@muster/contract';
 import { requireActivePeople } from '../directory';
-import { invalid, newId, type Actor, type Tx } from '../platform';
+import { invalid, newId, type UserActor, type Tx } from '../platform';
 import { requireOwnGroup, rolesIn } from './access';
 import { endOfDay, lastMomentOf } from './calendar';
 import { repeatOf, stepsOf } from './present';
@@ -8,13 +8,13 @@ import { NO_DUE, type TaskRow } from './tables';
 
 export type FieldChanges = Partial<TaskFields> & { baseChecklist?: Step[] };
 
-async function personColumns(tx: Tx, actor: Actor, userId: string) {
+async function personColumns(tx: Tx, actor: UserActor, userId: string) {
   if (userId !== actor.id) await requireActivePeople(tx, [userId], 'assigneeUserId');
   return { assigneeUserId: userId, assigneeGroupId: null, groupMode: null };
 }
 
 /** Naming only a person keeps a task in its group if they are a member, and otherwise takes it out. */
-async function assigneeColumns(tx: Tx, actor: Actor, task: TaskRow, changes: FieldChanges) {
+async function assigneeColumns(tx: Tx, actor: UserActor, task: TaskRow, changes: FieldChanges) {
   const { assigneeUserId: userId, assigneeGroupId: namedGroupId, groupMode: namedMode } = changes;
   if (userId === undefined && namedGroupId === undefined && namedMode === undefined) return {};
   const groupId = namedGroupId === undefined ? task.assigneeGroupId : namedGroupId;
@@ -80,7 +80,7 @@ function checkRepeat(task: TaskRow, { repeat: named }: FieldChanges): void {
     throw invalid('The repeat ends before the task is due.', 'repeat');
 }
 
-export async function withFields(tx: Tx, actor: Actor, task: TaskRow, changes: FieldChanges): Promise<TaskRow> {
+export async function withFields(tx: Tx, actor: UserActor, task: TaskRow, changes: FieldChanges): Promise<TaskRow> {
   const { repeat, reminderMinutes = task.reminderMinutes } = changes;
   const changed = {
     ...task,

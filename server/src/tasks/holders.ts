@@ -1,13 +1,13 @@
 import { membersJoined, membersLeft } from '../chat';
 import { loadPersonRefs, peopleDisabled, peopleEnabled } from '../directory';
-import { batchesOf, conflict, forbidden, inBatches, notFound, type Actor, type Tx } from '../platform';
+import { batchesOf, conflict, forbidden, inBatches, notFound, type UserActor, type Tx } from '../platform';
 import { accessTask, findPart, lockTask } from './access';
-import { tellAbout, tellOfAssignment } from './notices';
+import { notifyAboutTask, notifyOfAssignment } from './notices';
 import { countParts, isClosed, matchMembers, updateParts } from './parts';
 import { saveTask } from './save';
 import { shelfFor, type TaskRow } from './tables';
 
-export async function claimTask(tx: Tx, actor: Actor, id: string): Promise<TaskRow> {
+export async function claimTask(tx: Tx, actor: UserActor, id: string): Promise<TaskRow> {
   const task = await accessTask(tx, actor, id);
   if (task.groupMode === 'anyone' && task.assigneeUserId) {
     if (task.assigneeUserId === actor.id) return task;
@@ -18,23 +18,23 @@ export async function claimTask(tx: Tx, actor: Actor, id: string): Promise<TaskR
   return saveTask(tx, task, { assigneeUserId: actor.id }, { actor });
 }
 
-export async function releaseTask(tx: Tx, actor: Actor, id: string): Promise<TaskRow> {
+export async function releaseTask(tx: Tx, actor: UserActor, id: string): Promise<TaskRow> {
   const task = await accessTask(tx, actor, id);
   if (task.can.claim) return task;
   if (!task.can.release) throw forbidden('Only the person who holds an unfinished group task can release it.');
   return saveTask(tx, task, { assigneeUserId: null, status: 'open' }, { actor });
 }
 
-export async function handBack(tx: Tx, actor: Actor, id: string, reason: string): Promise<void> {
+export async function handBack(tx: Tx, actor: UserActor, id: string, reason: string): Promise<void> {
   const task = await accessTask(tx, actor, id);
   if (!task.can.handBack) throw forbidden('Only the person that an unfinished task was given to can hand it back.');
   const assigneeUserId = task.assigneeGroupId ? null : task.creatorId;
   await saveTask(tx, task, { assigneeUserId, status: 'open' }, { actor, reason, quiet: true });
   const body = `${task.title}: ${reason}`;
-  await tellAbout(tx, actor, [task.creatorId], task, `${actor.name} handed a task back`, { body });
+  await notifyAboutTask(tx, actor, [task.creatorId], task, `${actor.name} handed a task back`, { body });
 }
 
-export async function excuseMember(tx: Tx, actor: Actor, id: string, userId: string, excused: boolean) {
+export async function excuseMember(tx: Tx, actor: UserActor, id: string, userId: string, excused: boolean) {
   const task = await accessTask(tx, actor, id);
   if (!task.can.manage) throw forbidden("Only a task's creator and its group's admins can excuse a member.");
   const part = task.groupMode === 'everyone' ? await findPart(tx, id, userId) : undefined;
@@ -47,7 +47,13 @@ export async function excuseMember(tx: Tx, actor: Actor, id: string, userId: str
     .execute();
   const { name } = (await loadPersonRefs(tx, [userId]))(userId);
   const note = { field: 'excused', from: excused ? null : name, to: excused ? name : null } as const;
-  await tellAbout(tx, actor, [userId], task, `${actor.name} ${excused ? 'excused you from' : 'assigned you'} a task`);
+  await notifyAboutTask(
+    tx,
+    actor,
+    [userId],
+    task,
+    `${actor.name} ${excused ? 'excused you from' : 'assigned you'} a task`,
+  );
   return saveTask(tx, task, await countParts(tx, id), { actor, notes: [note] });
 }
 
@@ -82,7 +88,7 @@ async function followPeople(tx: Tx, { userIds }: { userIds: string[] }): Promise
 export const membershipListeners = [
   membersJoined.listen(async (tx, { conversationId, userIds }) => {
     for (const task of await followMembers(tx, [conversationId], userIds))
-      await tellOfAssignment(tx, null, task, userIds);
+      await notifyOfAssignment(tx, null, task, userIds);
   }),
   membersLeft.listen(async (tx, { conversationId, userIds }) => {
     await followMembers(tx, [conversationId], userIds);

@@ -7,13 +7,12 @@ import { moveTimers, snoozeJob, timerJob } from './reminders';
 import { routes } from './routes';
 import { progressJob } from './save';
 import { advanceWhenFinished } from './series';
-import { migrations } from './tables';
 import { templateRoutes } from './templates';
 
 export { accessTask, lockTask } from './access';
 export { withDigest } from './digest';
 export { createTask, updateTask } from './editing';
-export { tellAbout } from './notices';
+export { notifyAboutTask } from './notices';
 export { pendingAssignees } from './parts';
 export { presentTasks } from './present';
 export { saveTask, taskSaved } from './save';
@@ -21,7 +20,6 @@ export { NO_DUE, shelfFor, type TaskRow } from './tables';
 export { setStatus } from './working';
 
 export const tasks: Feature = {
-  migrations,
   routes: [...routes, ...templateRoutes],
   jobs: [assignmentJob, timerJob, snoozeJob, progressJob, discardFilesJob],
   listeners: [moveTimers, advanceWhenFinished, discardFilesOfDeleted, ...membershipListeners],

@@ -1,5 +1,5 @@
 import { DAY, type ChangeOrigin, type TaskAspect, type TaskConflict } from '@muster/contract';
-import { isRetry, Refusal, type Actor, type Tx } from '../platform';
+import { isRetry, ApiError, type UserActor, type Tx } from '../platform';
 import { holdersKey } from './parts';
 import { presentTask, stepsOf } from './present';
 import type { TaskRow } from './tables';
@@ -15,7 +15,7 @@ export function timeOfChange(tx: Tx, origin: ChangeOrigin | undefined, notBefore
 }
 
 /** A change's id is that of its line in the timeline. */
-export async function wasApplied({ db }: Tx, actor: Actor, origin?: ChangeOrigin): Promise<boolean> {
+export async function wasApplied({ db }: Tx, actor: UserActor, origin?: ChangeOrigin): Promise<boolean> {
   if (!origin) return false;
   const entry = await db
     .selectFrom('taskEntries')
@@ -64,8 +64,8 @@ export function changedUnseen(record: { stamps: string }, aspect: TaskAspect, { 
   return !origin || stamp.deviceId !== origin.deviceId;
 }
 
-export async function editConflict(tx: Tx, actor: Actor, task: TaskRow, conflicts: TaskAspect[]) {
+export async function editConflict(tx: Tx, actor: UserActor, task: TaskRow, conflicts: TaskAspect[]) {
   const details: TaskConflict = { task: await presentTask(tx, actor.id, task), conflicts };
   const names = conflicts.map((aspect) => (aspect === 'due' ? 'due date' : aspect));
-  return new Refusal(409, 'editConflict', `Someone else has changed the ${names.join(' and ')}.`, { details });
+  return new ApiError(409, 'editConflict', `Someone else has changed the ${names.join(' and ')}.`, { details });
 }

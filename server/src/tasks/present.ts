@@ -2,7 +2,7 @@ import { isAssignee, taskAbilities } from '@muster/contract';
 import type { ChecklistItem, Removed, ServerEvents, Task, TaskStanding, TaskStatus } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { inBatches, isoTime, optionalIsoTime, precompile } from '../platform';
-import type { Actor, Db, Feed, Scope } from '../platform';
+import type { UserActor, Db, Feed, Scope } from '../platform';
 import { lockTask, MAX_NAMED_MEMBERS, maySee, rolesIn, selectParts, standingOf, visibleTasks } from './access';
 import { partsOf } from './parts';
 import { NO_DUE, type TaskPartRow, type TaskRow } from './tables';
@@ -145,7 +145,7 @@ export async function presentTasks(scope: Scope, viewerId: string, rows: TaskRow
 export const presentTask = async (scope: Scope, viewerId: string, row: TaskRow) =>
   (await presentTasks(scope, viewerId, [row]))[0]!;
 
-const visibleAmong = (scope: Scope, actor: Actor, ids: string[]) =>
+const visibleAmong = (scope: Scope, actor: UserActor, ids: string[]) =>
   inBatches(ids, (batch) => visibleTasks(scope, actor.id).where('id', 'in', batch).execute());
 
 export const progressFeed: Feed<ServerEvents['task:progress']> = {

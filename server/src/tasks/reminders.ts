@@ -1,8 +1,8 @@
 import { DAY, isUnfinished, viewerStatus } from '@muster/contract';
 import { conflict, invalid, isoTime, schedule, unschedule } from '../platform';
-import type { Actor, Job, Scope, Tx } from '../platform';
+import type { UserActor, Job, Scope, Tx } from '../platform';
 import { accessTask, groupsOf, lockTask, viewersAmong } from './access';
-import { tellAbout } from './notices';
+import { notifyAboutTask } from './notices';
 import { pendingAssignees } from './parts';
 import { presentTask } from './present';
 import { announceTo, taskSaved } from './save';
@@ -14,10 +14,10 @@ const MAX_SNOOZE_MS = 30 * DAY;
 const MAX_DEVICE_REMINDERS = 40;
 
 const remind = async (tx: Tx, task: TaskRow, userIds: string[], title: string) =>
-  tellAbout(tx, null, await viewersAmong(tx, task, userIds), task, title, { targetType: 'taskReminder' });
+  notifyAboutTask(tx, null, await viewersAmong(tx, task, userIds), task, title, { targetType: 'taskReminder' });
 
 /** One stored run for each task: first its reminder, then the moment that it falls due. */
-export const timerJob: Job<{ taskId: string; tellOverdue: boolean }> = {
+export const timerJob: Job<{ taskId: string; notifyOverdue: boolean }> = {
   kind: 'taskTimer',
   async run(tx, payload) {
     const task = await lockTask(tx, payload.taskId);
@@ -30,9 +30,9 @@ export const timerJob: Job<{ taskId: string; tellOverdue: boolean }> = {
       if (task.remindAt !== null && task.remindAt <= tx.now()) await remind(tx, task, awake, 'A task is due soon');
       return schedule(tx, timerJob, { key: task.id, runAt: task.dueAt + 1, payload });
     }
-    if (payload.tellOverdue) {
+    if (payload.notifyOverdue) {
       const involved = await viewersAmong(tx, task, [task.creatorId, ...pending]);
-      await tellAbout(tx, null, involved, task, 'A task is overdue', { mailIfUnseen: true });
+      await notifyAboutTask(tx, null, involved, task, 'A task is overdue', { mailIfUnseen: true });
     }
     await advanceSeries(tx, task);
   },
@@ -50,7 +50,7 @@ export const moveTimers = taskSaved.listen(async (tx, { before, after }) => {
   }
   const runAt = after.remindAt !== null && after.remindAt > tx.now() ? after.remindAt : after.dueAt + 1;
   // Whoever gives a task a time in the past knows that it is overdue.
-  await schedule(tx, timerJob, { key: after.id, runAt, payload: { taskId: after.id, tellOverdue: !isPast } });
+  await schedule(tx, timerJob, { key: after.id, runAt, payload: { taskId: after.id, notifyOverdue: !isPast } });
 });
 
 async function isWaitingFor(scope: Scope, task: TaskRow, userId: string): Promise<boolean> {
@@ -74,7 +74,7 @@ export const snoozeJob: Job<{ taskId: string; userId: string }> = {
   },
 };
 
-export async function snoozeReminder(tx: Tx, actor: Actor, taskId: string, time: string): Promise<TaskRow> {
+export async function snoozeReminder(tx: Tx, actor: UserActor, taskId: string, time: string): Promise<TaskRow> {
   const task = await accessTask(tx, actor, taskId);
   const until = Date.parse(time);
   if (until <= tx.now() || until > tx.now() + MAX_SNOOZE_MS)
@@ -92,7 +92,7 @@ export async function snoozeReminder(tx: Tx, actor: Actor, taskId: string, time:
   return { ...task, hasSnoozes: 1 };
 }
 
-export async function upcomingReminders(scope: Scope, actor: Actor) {
+export async function upcomingReminders(scope: Scope, actor: UserActor) {
   const groupIds = (await groupsOf(scope, actor.id).execute()).map((group) => group.conversationId);
   const rows = await scope.db
     .selectFrom('taskParts')

@@ -1,5 +1,5 @@
 import { taskRoutes, type Route, type RouteRequest } from '@muster/contract';
-import { onRoute, type Actor, type Context, type Tx } from '../platform';
+import { onRoute, type UserActor, type Context, type Tx } from '../platform';
 import { accessTask } from './access';
 import { addAttachments, removeAttachment } from './attachments';
 import { createTask, deleteTask, restoreTask, updateTask } from './editing';
@@ -13,10 +13,10 @@ import { setStatus, tickStep } from './working';
 /** A route that changes a task and answers with it. */
 const onChange = <R extends Route>(
   route: R,
-  change: (tx: Tx, actor: Actor, request: RouteRequest<R>) => Promise<TaskRow>,
+  change: (tx: Tx, actor: UserActor, request: RouteRequest<R>) => Promise<TaskRow>,
 ) => ({
   route,
-  run: (call: RouteRequest<R> & { ctx: Context; actor: Actor }) =>
+  run: (call: RouteRequest<R> & { ctx: Context; actor: UserActor }) =>
     call.ctx.write(async (tx) => presentTask(tx, call.actor.id, await change(tx, call.actor, call))),
 });
 

@@ -7,11 +7,11 @@ import {
   type FieldChange,
 } from '@muster/contract';
 import { defineHook, newId, publish, publishPerViewer, rowInserter, schedule } from '../platform';
-import type { Actor, Job, Tx } from '../platform';
+import type { UserActor, Job, Tx } from '../platform';
 import { lockTask, rolesIn, type SeenTask } from './access';
 import { reminderTime } from './calendar';
 import { describeChanges } from './history';
-import { spareMail, tellAssignees, tellOfChange, withdrawFromOutsiders } from './notices';
+import { cancelPendingEmail, notifyAssignees, notifyOfChange, withdrawFromOutsiders } from './notices';
 import { changedAspects, stamped, timeOfChange } from './origin';
 import { alignParts } from './parts';
 import { presentProgress } from './present';
@@ -56,18 +56,18 @@ const followingFrom = (task: TaskRow) => ({
   remindAt: reminderTime(task, task.reminderMinutes),
 });
 
-export async function insertTask(tx: Tx, actor: Actor | null, draft: TaskRow): Promise<TaskRow> {
+export async function insertTask(tx: Tx, actor: UserActor | null, draft: TaskRow): Promise<TaskRow> {
   const task = await alignParts(tx, null, { ...draft, ...followingFrom(draft) });
   await insertTasks(tx.db, [task]);
   announce(tx, task);
-  await tellAssignees(tx, actor, task);
+  await notifyAssignees(tx, actor, task);
   await taskSaved.fire(tx, { before: null, after: task });
   return task;
 }
 
 interface Change {
   /** Null when Muster acts by itself. */
-  actor: Actor | null;
+  actor: UserActor | null;
   origin?: ChangeOrigin;
   reason?: string;
   /** Notifies nobody. */
@@ -138,8 +138,8 @@ export async function saveTask(tx: Tx, before: TaskRow, changes: Partial<SeenTas
     announce(tx, before, after);
   }
   await withdrawFromOutsiders(tx, before, after);
-  await spareMail(tx, actor, before, after);
-  if (!change.quiet) await tellOfChange(tx, actor, before, after, aspects);
+  await cancelPendingEmail(tx, actor, before, after);
+  if (!change.quiet) await notifyOfChange(tx, actor, before, after, aspects);
   await taskSaved.fire(tx, { before, after });
   return after;
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_REMINDER_MINUTES } from '@muster/contract';
-import { newId, type Actor, type Tx } from '../platform';
+import { newId, type UserActor, type Tx } from '../platform';
 import { lockTask, rolesIn } from './access';
 import { nextDue } from './calendar';
 import { showInChat } from './chatCard';
@@ -73,7 +73,7 @@ export async function startSeries(tx: Tx, task: TaskRow): Promise<string> {
 }
 
 /** Changes the occurrence that has followed this one, if there is one and it is still to do. */
-async function changeLatest(tx: Tx, actor: Actor, series: Series, task: TaskRow, changes: Partial<Pattern>) {
+async function changeLatest(tx: Tx, actor: UserActor, series: Series, task: TaskRow, changes: Partial<Pattern>) {
   if (series.latestTaskId === task.id || Object.keys(changes).length === 0) return;
   const latest = await lockTask(tx, series.latestTaskId);
   if (latest.shelf !== 'unfinished') return;
@@ -82,13 +82,13 @@ async function changeLatest(tx: Tx, actor: Actor, series: Series, task: TaskRow,
   if (changes.dueAt) await updateSeries(tx, series.id).set({ latestSlot: changes.dueAt }).execute();
 }
 
-export async function stopSeries(tx: Tx, actor: Actor, deleted: TaskRow): Promise<void> {
+export async function stopSeries(tx: Tx, actor: UserActor, deleted: TaskRow): Promise<void> {
   const series = await lockSeries(tx, deleted.seriesId!);
   await updateSeries(tx, series.id).set({ stoppedBy: deleted.id }).execute();
   await changeLatest(tx, actor, series, deleted, { repeat: null });
 }
 
-export async function resumeSeries(tx: Tx, actor: Actor, restored: TaskRow): Promise<void> {
+export async function resumeSeries(tx: Tx, actor: UserActor, restored: TaskRow): Promise<void> {
   const series = await lockSeries(tx, restored.seriesId!);
   if (series.stoppedBy !== restored.id) return;
   await updateSeries(tx, series.id).set({ stoppedBy: null }).execute();
@@ -96,7 +96,7 @@ export async function resumeSeries(tx: Tx, actor: Actor, restored: TaskRow): Pro
 }
 
 /** Carries an edit over to the occurrences to come. A change of the repeat itself always concerns them. */
-export async function editSeries(tx: Tx, actor: Actor, before: TaskRow, after: TaskRow, wholeSeries: boolean) {
+export async function editSeries(tx: Tx, actor: UserActor, before: TaskRow, after: TaskRow, wholeSeries: boolean) {
   const series = await lockSeries(tx, after.seriesId!);
   const differs = (column: Column) => before[column] !== after[column];
   const shared = pick(after, [

@@ -1,12 +1,12 @@
 import { MAX_TASK_TEMPLATES, taskTemplateRoutes, type RouteRequest, type TaskTemplate } from '@muster/contract';
 import { conflict, fetchPage, forbidden, isRetry, newId, notFound, onRoute } from '../platform';
-import type { Actor, Scope, Tx } from '../platform';
+import type { UserActor, Scope, Tx } from '../platform';
 import { groupsOf, requireOwnGroup } from './access';
 import type { TaskTemplateRow } from './tables';
 
 type Draft = RouteRequest<typeof taskTemplateRoutes.replace>['body'];
 
-const visibleTemplates = (scope: Scope, actor: Actor) =>
+const visibleTemplates = (scope: Scope, actor: UserActor) =>
   scope.db
     .selectFrom('taskTemplates')
     .leftJoin('conversations', 'conversations.id', 'audienceId')
@@ -15,7 +15,7 @@ const visibleTemplates = (scope: Scope, actor: Actor) =>
     .select(['conversations.name as groupName', 'memberships.role'])
     .where((row) => row('audienceId', '=', actor.id).or('audienceId', 'in', groupsOf(scope, actor.id)));
 
-const present = (actor: Actor, row: TaskTemplateRow & { groupName: string | null; role: string | null }) =>
+const present = (actor: UserActor, row: TaskTemplateRow & { groupName: string | null; role: string | null }) =>
   ({
     id: row.id,
     title: row.title,
@@ -27,20 +27,20 @@ const present = (actor: Actor, row: TaskTemplateRow & { groupName: string | null
     can: { edit: row.ownerId === actor.id || row.role === 'admin' },
   }) satisfies TaskTemplate;
 
-async function accessTemplate(scope: Scope, actor: Actor, id: string): Promise<TaskTemplate> {
+async function accessTemplate(scope: Scope, actor: UserActor, id: string): Promise<TaskTemplate> {
   await scope.lock(`taskTemplate:${id}`);
   const row = await visibleTemplates(scope, actor).where('taskTemplates.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('template');
   return present(actor, row);
 }
 
-async function accessOwnTemplate(tx: Tx, actor: Actor, id: string): Promise<TaskTemplate> {
+async function accessOwnTemplate(tx: Tx, actor: UserActor, id: string): Promise<TaskTemplate> {
   const template = await accessTemplate(tx, actor, id);
   if (!template.can.edit) throw forbidden("Only a template's author and its group's admins can change it.");
   return template;
 }
 
-async function columnsFor(tx: Tx, actor: Actor, id: string, draft: Draft) {
+async function columnsFor(tx: Tx, actor: UserActor, id: string, draft: Draft) {
   if (draft.groupId) await requireOwnGroup(tx, actor, draft.groupId, 'groupId');
   const audienceId = draft.groupId ?? actor.id;
   const { count } = await tx.db

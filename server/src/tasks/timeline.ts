@@ -1,8 +1,8 @@
 import type { PageQuery, RouteRequest, TaskComment, taskRoutes, TimelineEntry } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { conflict, fetchPage, isoTime, isRetry, newId, type Actor, type Scope, type Tx } from '../platform';
+import { conflict, fetchPage, isoTime, isRetry, newId, type UserActor, type Scope, type Tx } from '../platform';
 import { accessTask, viewersAmong } from './access';
-import { tellAbout } from './notices';
+import { notifyAboutTask } from './notices';
 import { saveTask } from './save';
 import type { TaskEntryRow, TaskRow } from './tables';
 
@@ -30,7 +30,12 @@ export const asComment = (taskId: string, { id, actor, body, mentioned, createdA
   createdAt,
 });
 
-export async function listTimeline(scope: Scope, actor: Actor, taskId: string, query: PageQuery & { only?: string }) {
+export async function listTimeline(
+  scope: Scope,
+  actor: UserActor,
+  taskId: string,
+  query: PageQuery & { only?: string },
+) {
   await accessTask(scope, actor, taskId);
   const entries = scope.db
     .selectFrom('taskEntries')
@@ -44,7 +49,7 @@ export async function listTimeline(scope: Scope, actor: Actor, taskId: string, q
 }
 
 /** A comment reaches the creator, the holder and those who have commented, not a whole group. */
-async function tellOfComment(tx: Tx, actor: Actor, task: TaskRow, body: string, mentioned: string[]) {
+async function notifyOfComment(tx: Tx, actor: UserActor, task: TaskRow, body: string, mentioned: string[]) {
   const commenters = await tx.db
     .selectFrom('taskEntries')
     .select('actorId')
@@ -54,19 +59,26 @@ async function tellOfComment(tx: Tx, actor: Actor, task: TaskRow, body: string, 
     .execute();
   const involved = [task.creatorId, task.assigneeUserId, ...commenters.map((entry) => entry.actorId)];
   const others = involved.filter((id): id is string => id !== null && !mentioned.includes(id));
-  await tellAbout(tx, actor, mentioned, task, `${actor.name} mentioned you in ${task.title}`, {
+  await notifyAboutTask(tx, actor, mentioned, task, `${actor.name} mentioned you in ${task.title}`, {
     kind: 'mention',
     body,
     mailIfUnseen: true,
   });
-  await tellAbout(tx, actor, await viewersAmong(tx, task, others), task, `${actor.name} commented on ${task.title}`, {
-    body,
-  });
+  await notifyAboutTask(
+    tx,
+    actor,
+    await viewersAmong(tx, task, others),
+    task,
+    `${actor.name} commented on ${task.title}`,
+    {
+      body,
+    },
+  );
 }
 
 export async function addComment(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   taskId: string,
   { id = newId(), body, mentions = [] }: RouteRequest<typeof taskRoutes.comment>['body'],
 ): Promise<TaskComment> {
@@ -77,7 +89,7 @@ export async function addComment(
     const mentioned = await viewersAmong(tx, task, [...new Set(mentions)]);
     const entry = { id, kind: 'comment', body, mentions: JSON.stringify(mentioned) } as const;
     await saveTask(tx, task, { commentCount: task.commentCount + 1 }, { actor, entry });
-    await tellOfComment(tx, actor, task, body, mentioned);
+    await notifyOfComment(tx, actor, task, body, mentioned);
   } else if (existing?.taskId !== taskId || existing.kind !== 'comment') {
     throw conflict('This id is already in use.', 'idTaken');
   }

@@ -1,6 +1,6 @@
 import { isUnfinished, type ChangeOrigin, type FieldChange, type TaskStatus } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { conflict, forbidden, notFound, type Actor, type Tx } from '../platform';
+import { conflict, forbidden, notFound, type UserActor, type Tx } from '../platform';
 import { accessTask, type SeenTask } from './access';
 import { changedTogether, changedUnseen, editConflict, stamped, timeOfChange, wasApplied, type Basis } from './origin';
 import { isClosed, updateParts } from './parts';
@@ -24,7 +24,7 @@ function ownPart(task: SeenTask): TaskPartRow {
 const storePart = (tx: Tx, part: TaskPartRow, changes: Partial<TaskPartRow>) =>
   updateParts(tx, part.taskId).set(changes).where('holderId', '=', part.holderId).execute();
 
-async function setPartStatus(tx: Tx, actor: Actor, task: SeenTask, status: TaskStatus, basis: Basis) {
+async function setPartStatus(tx: Tx, actor: UserActor, task: SeenTask, status: TaskStatus, basis: Basis) {
   if (status === 'cancelled') throw forbidden('Only the creator can cancel this task, and only for everyone.');
   if (task.part!.status === status) return task;
   const part = ownPart(task);
@@ -42,7 +42,7 @@ async function setPartStatus(tx: Tx, actor: Actor, task: SeenTask, status: TaskS
 }
 
 /** Finishing an unclaimed task claims it, so that the work is credited. Reopening undoes that claim. */
-function holderAfter(task: SeenTask, actor: Actor, status: TaskStatus): string | null {
+function holderAfter(task: SeenTask, actor: UserActor, status: TaskStatus): string | null {
   if (status === 'done' && task.can.claim) return actor.id;
   const claimedByFinishing =
     task.groupMode === 'anyone' && task.status === 'done' && changedTogether(task, 'status', 'assignee');
@@ -51,7 +51,7 @@ function holderAfter(task: SeenTask, actor: Actor, status: TaskStatus): string |
 
 export async function setStatus(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   id: string,
   status: TaskStatus,
   { scope = 'mine', ...basis }: Basis & { scope?: 'mine' | 'task' } = {},
@@ -79,7 +79,7 @@ export async function setStatus(
 
 export async function tickStep(
   tx: Tx,
-  actor: Actor,
+  actor: UserActor,
   { id, itemId }: { id: string; itemId: string },
   { done, origin }: { done: boolean; origin?: ChangeOrigin },
 ): Promise<TaskRow> {

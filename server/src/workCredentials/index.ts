@@ -4,7 +4,6 @@ import { ldapSetting } from './ldap/settings';
 import { scheduledSyncJob } from './ldap/sync';
 import { routes } from './routes';
 import { ssoSetting } from './sso/provider';
-import { migrations } from './tables';
 
 async function passwordHelp(scope: Scope): Promise<string | null> {
   const inUse = [await ldapSetting.read(scope), await ssoSetting.read(scope)].filter((settings) => settings?.enabled);
@@ -13,7 +12,6 @@ async function passwordHelp(scope: Scope): Promise<string | null> {
 }
 
 export const workCredentials: Feature = {
-  migrations,
   routes,
   jobs: [scheduledSyncJob],
   workSignIn: { checkPassword, passwordHelp },

@@ -1,7 +1,7 @@
 import { endSessions, setSignInMethod } from '../accounts';
 import { recordAudit } from '../audit';
 import { accessPerson, rolesOf, type UserRow } from '../directory';
-import { conflict, isoTime, type Actor, type Scope, type Tx } from '../platform';
+import { conflict, isoTime, type UserActor, type Scope, type Tx } from '../platform';
 import type { WorkLinkRow } from './tables';
 
 type Authority = Pick<WorkLinkRow, 'provider' | 'authority'>;
@@ -52,7 +52,7 @@ export async function listLinks(scope: Scope, userId: string) {
   return links.map(({ provider, linkedAt }) => ({ provider, linkedAt: isoTime(linkedAt) }));
 }
 
-export async function unlinkAccount(tx: Tx, actor: Actor, userId: string): Promise<void> {
+export async function unlinkAccount(tx: Tx, actor: UserActor, userId: string): Promise<void> {
   await accessPerson(tx, userId);
   if (userId === actor.id) throw conflict('Ask another admin to unlink your own account.');
   const removed = await tx.db.deleteFrom('workLinks').where('userId', '=', userId).returning('provider').execute();

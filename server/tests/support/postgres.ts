@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
-import { allMigrations } from '../../src/context';
+import { allMigrations } from '../../src/migrations';
 import { migrate } from '../../src/platform/database/migrations';
 import { openPostgres } from '../../src/platform/database/postgres';
 import { freePort } from './ports';

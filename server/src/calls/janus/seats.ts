@@ -1,5 +1,5 @@
 import { MAX_CALL_SIZE, type CallLink, type CallSignal, type Negotiation } from '@muster/contract';
-import { hint, invalid, Refusal, type Context } from '../../platform';
+import { hint, invalid, ApiError, type Context } from '../../platform';
 import { sendNow } from '../sendNow';
 import { openSession } from './gateway';
 import { janusId, NO_SUCH_FEED, ROOM_EXISTS, tolerate, type RoomEvent } from './protocol';
@@ -121,6 +121,6 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
   } catch (err) {
     ctx.log.error({ err }, 'cannot join a room in Janus');
     close();
-    throw new Refusal(503, 'mediaServer', 'The media server is not answering. Try again, or tell your administrator.');
+    throw new ApiError(503, 'mediaServer', 'The media server is not answering. Try again, or tell your administrator.');
   }
 }

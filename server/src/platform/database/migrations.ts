@@ -3,7 +3,7 @@ import { OperatorError } from '../errors';
 import { isSqlite } from './kyselyOver';
 import type { Db, Store } from './store';
 
-/** A feature's migrations by name. They run in the order written, and a released one is never edited. */
+/** Migrations by name. They run in the order written, and a released one is never edited. */
 export type Migrations = Record<string, (db: Db) => Promise<void>>;
 
 declare module './store' {

@@ -1,14 +1,14 @@
 import type { Readable } from 'node:stream';
 import { FILE_TOO_LARGE, type Route, type RouteAnswer, type RouteRequest } from '@muster/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Actor, Context } from '../context';
+import type { UserActor, Context } from '../context';
 import { invalid, tooLarge } from '../errors';
 
 export const FILES_COOKIE = 'muster_files';
 
 type RouteCall<R extends Route> = RouteRequest<R> & {
   ctx: Context;
-  actor: R extends { access: 'public' } ? undefined : Actor;
+  actor: R extends { access: 'public' } ? undefined : UserActor;
   request: FastifyRequest;
   reply: FastifyReply;
 };

@@ -1,7 +1,7 @@
 import { platformRoutes } from '@muster/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { notSignedIn, Refusal } from '../errors';
+import { notSignedIn, ApiError } from '../errors';
 import type { Metrics } from '../metrics';
 import { isSameSecret } from '../secrets';
 import { onRoute } from './handlers';
@@ -14,7 +14,7 @@ export const probeHandlers = [
       .select('name')
       .limit(1)
       .execute()
-      .catch(() => Promise.reject(new Refusal(503, 'notReady', 'The database does not answer.')));
+      .catch(() => Promise.reject(new ApiError(503, 'notReady', 'The database does not answer.')));
     return { status: 'ok' as const };
   }),
 ];

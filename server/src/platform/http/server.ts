@@ -3,8 +3,8 @@ import multipart from '@fastify/multipart';
 import { MAX_FILE_BYTES, MAX_JSON_BYTES } from '@muster/contract';
 import fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { version } from '../../../../package.json';
-import type { Actor, Context } from '../context';
-import { asRefusal, forbidden, notFound, parseOrRefuse, Refusal, tooLarge } from '../errors';
+import type { UserActor, Context } from '../context';
+import { toApiError, forbidden, notFound, parseInput, ApiError, tooLarge } from '../errors';
 import type { Authenticator } from '../feature';
 import type { Metrics } from '../metrics';
 import type { RequestLimits } from '../rateLimits';
@@ -15,7 +15,7 @@ import { sendSecurityHeaders } from './securityHeaders';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    actor: Actor | undefined;
+    actor: UserActor | undefined;
   }
 }
 
@@ -35,16 +35,16 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
   });
   app.decorateRequest('actor');
 
-  function explain(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+  function explain(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
     // Fastify's own refusals, such as of malformed JSON, carry a status code.
     const status = (error as FastifyError).statusCode ?? 500;
     if (status === 413) return tooLarge('This request is too large.');
-    if (status < 500) return new Refusal(status, 'invalid', error.message);
+    if (status < 500) return new ApiError(status, 'invalid', error.message);
     // The route's pattern, not the URL, which may hold search text or a token.
-    return asRefusal(error, ctx.log, { method: request.method, route: request.routeOptions.url });
+    return toApiError(error, ctx.log, { method: request.method, route: request.routeOptions.url });
   }
 
-  function refuse(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+  function refuse(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) {
     const { status, body, extra } = explain(error, request);
     if (extra.retryAfterSeconds) reply.header('retry-after', extra.retryAfterSeconds);
     void reply.status(status).header('cache-control', 'no-store').type('application/json').send(body);
@@ -83,9 +83,9 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
         const answer = await handler.run({
           ctx,
           actor: request.actor,
-          params: route.params && parseOrRefuse(route.params, request.params),
-          query: route.query && parseOrRefuse(route.query, request.query),
-          body: route.body && parseOrRefuse(route.body, request.body ?? {}),
+          params: route.params && parseInput(route.params, request.params),
+          query: route.query && parseInput(route.query, request.query),
+          body: route.body && parseInput(route.body, request.body ?? {}),
           request,
           reply,
         } as never);

@@ -1,10 +1,10 @@
 import type { Command, CommandAnswer } from '@muster/contract';
 import type { z } from 'zod';
-import type { Actor, Context } from '../context';
+import type { UserActor, Context } from '../context';
 
 interface CommandCall<Payload> {
   ctx: Context;
-  actor: Actor;
+  actor: UserActor;
   payload: Payload;
   socketId: string;
 }

@@ -1,14 +1,14 @@
 import { personStream } from '@muster/contract';
 import type { Server, Socket } from 'socket.io';
-import type { Actor, Context } from '../context';
-import { Refusal } from '../errors';
+import type { UserActor, Context } from '../context';
+import { ApiError } from '../errors';
 import type { Authenticator } from '../feature';
 import { feedOf, streamsOf } from '../streams';
 import { broadcast } from './broadcast';
 import { sessionRoom, type Signal } from './signals';
 
 export interface SocketData {
-  actor: Actor;
+  actor: UserActor;
   /** Raised whenever this person's streams change, so that a list loaded meanwhile is known to be stale. */
   streamsVersion: number;
   streams: Set<string>;
@@ -48,7 +48,7 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
   }
 
   const loadStreams = (socket: Socket) =>
-    followCurrentStreams(socket).catch((error) => close(socket, error instanceof Refusal ? error.code : ''));
+    followCurrentStreams(socket).catch((error) => close(socket, error instanceof ApiError ? error.code : ''));
 
   function recheck(rooms: string[]) {
     for (const socket of socketsIn(rooms)) {

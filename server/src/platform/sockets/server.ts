@@ -3,7 +3,7 @@ import { MAX_JSON_BYTES, SECOND, syncCommands, type Acknowledgement } from '@mus
 import type { Redis } from 'ioredis';
 import { Server, type Socket } from 'socket.io';
 import type { Context } from '../context';
-import { asRefusal, parseOrRefuse, tooMany } from '../errors';
+import { toApiError, parseInput, tooMany } from '../errors';
 import type { Authenticator } from '../feature';
 import type { Metrics } from '../metrics';
 import type { RequestLimits } from '../rateLimits';
@@ -57,10 +57,10 @@ export async function attachSockets(http: HttpServer, ctx: Context, { authentica
     try {
       const actor = await authenticator.bySession(ctx, (socket.data as SocketData).actor.sessionId);
       await limits.countPerson(actor.id);
-      const payload = parseOrRefuse(schema, input) as never;
+      const payload = parseInput(schema, input) as never;
       return { ok: true, data: await handler.run({ ctx, actor, payload, socketId: socket.id }) };
     } catch (error) {
-      return { ok: false, error: asRefusal(error, ctx.log, { event }).body };
+      return { ok: false, error: toApiError(error, ctx.log, { event }).body };
     } finally {
       finish?.();
     }
@@ -78,7 +78,7 @@ export async function attachSockets(http: HttpServer, ctx: Context, { authentica
         next();
       },
       (error) => {
-        const { body } = asRefusal(error, ctx.log, { event: 'connect' });
+        const { body } = toApiError(error, ctx.log, { event: 'connect' });
         next(Object.assign(new Error(body.message), { data: body }));
       },
     );

@@ -1,6 +1,6 @@
 import { ResultCodeError } from 'ldapts';
 import type { UserRow } from '../../directory';
-import { forbidden, Refusal, type Context } from '../../platform';
+import { forbidden, ApiError, type Context } from '../../platform';
 import { findLink } from '../links';
 import { DirectoryFault, SIGN_IN_TIMEOUT_MS, withDirectory } from './connection';
 import { findByIds } from './entries';
@@ -57,7 +57,7 @@ export async function checkPassword(ctx: Context, user: UserRow, password: strin
     if (!(error instanceof DirectoryFault)) throw error;
     ctx.log.warn({ cause: error.message }, 'cannot check a work password');
     const message = 'Your work directory cannot be reached, so your password was not checked. Try again later.';
-    throw new Refusal(503, 'directoryDown', message);
+    throw new ApiError(503, 'directoryDown', message);
   });
   if (verdict === 'right' || verdict === 'wrong') return verdict === 'right';
   const [message, code] = REASONS[verdict];

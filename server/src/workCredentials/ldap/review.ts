@@ -1,6 +1,6 @@
 import { endSessions } from '../../accounts';
 import { accessPerson } from '../../directory';
-import { conflict, notFound, type Actor, type Context } from '../../platform';
+import { conflict, notFound, type UserActor, type Context } from '../../platform';
 import { findLink, linkAccounts, staysLocal } from '../links';
 import { refuseDirectoryFault, SIGN_IN_TIMEOUT_MS, withDirectory } from './connection';
 import { findByIds } from './entries';
@@ -9,7 +9,7 @@ import { ldapAuthority, requireDirectory } from './settings';
 /** An admin's word that an entry and an account are the same person. The next sync brings the profile in line. */
 export async function linkReviewed(
   ctx: Context,
-  actor: Actor,
+  actor: UserActor,
   { entryId, userId }: Record<'entryId' | 'userId', string>,
 ) {
   const connection = await requireDirectory(ctx);

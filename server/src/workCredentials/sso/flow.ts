@@ -1,6 +1,6 @@
 import { MINUTE, SECOND, SSO_APP_LINK, type SsoSettings } from '@muster/contract';
 import * as oidc from 'openid-client';
-import { appLink, conflict, notSignedIn, randomToken, Refusal, type Context, type Scope } from '../../platform';
+import { appLink, conflict, notSignedIn, randomToken, ApiError, type Context, type Scope } from '../../platform';
 import { discover, explainProviderFault, redirectUri, ssoSetting } from './provider';
 
 const ATTEMPT_LIFETIME_MS = 15 * MINUTE;
@@ -44,7 +44,7 @@ const refuseFor = (ctx: Context, settings: SsoSettings) => (error: unknown) => {
     throw notSignedIn(`${settings.label} did not sign you in. Try again, or ask your helpdesk.`, 'ssoDenied');
   }
   if (error instanceof oidc.ResponseBodyError && error.error === 'invalid_grant') throw startAgain();
-  throw new Refusal(503, 'ssoDown', `Signing in with ${settings.label} is not working now. Try again later.`);
+  throw new ApiError(503, 'ssoDown', `Signing in with ${settings.label} is not working now. Try again later.`);
 };
 
 export async function startAttempt(ctx: Context, isWeb: boolean) {

@@ -1,4 +1,0 @@
-export * from './accountsAdmin';
-export * from './accountsAudit';
-export * from './accountsSecurity';
-export * from './accountsSignIn';

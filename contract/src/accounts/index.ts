@@ -1,0 +1,3 @@
+export * from './admin';
+export * from './security';
+export * from './signIn';

@@ -1,0 +1,155 @@
+import { z } from 'zod';
+import { emailSchema, MINUTE, textSchema } from '../common';
+import { profileFields, userSchema } from '../directory';
+import { defineRoutes } from '../route';
+
+export const MIN_PASSWORD_LENGTH = 15;
+export const MAX_PASSWORD_LENGTH = 128;
+export const SHARED_COMPUTER_IDLE_MS = 15 * MINUTE;
+
+/**
+ * Optional on `/auth/…`, as a query string: `key` is a random secret that the device keeps, `name` is what the Security
+ * screen shows, and `shared=1` marks a shared computer.
+ */
+export const DEVICE_HEADER = 'muster-device';
+
+/** In code points after normalising, so that an emoji or an accented letter counts once. */
+export const passwordLength = (password: string) => [...password.normalize('NFKC')].length;
+
+export const typedPasswordSchema = z.string().min(1, 'Required').max(1024);
+export const newPasswordSchema = z
+  .string()
+  .max(1024, { error: `Use at most ${MAX_PASSWORD_LENGTH} characters`, abort: true })
+  .refine((it) => passwordLength(it) >= MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
+  .refine((it) => passwordLength(it) <= MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+/** From an authenticator app, or a recovery code. */
+export const oneTimeCodeSchema = textSchema(1, 64);
+export const tokenSchema = z.string().max(500);
+
+/** With `web`, the refresh token travels in an HttpOnly cookie and never reaches scripts. */
+const clientSchema = z.enum(['web', 'phone']).optional();
+
+export const signedInSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  user: userSchema,
+  /** Given once, when this sign-in enrolled a second factor. */
+  recoveryCodes: z.array(z.string()).optional(),
+});
+export type SignedIn = z.output<typeof signedInSchema>;
+
+export const enrolmentSchema = z.object({ ticket: z.string(), secret: z.string(), uri: z.string() });
+export type Enrolment = z.output<typeof enrolmentSchema>;
+
+export const signInAnswerSchema = z.union([
+  signedInSchema,
+  z.object({ step: z.enum(['newPassword', 'code']), ticket: z.string() }),
+  enrolmentSchema.extend({ step: z.literal('enrol') }),
+]);
+export type SignInAnswer = z.output<typeof signInAnswerSchema>;
+
+declare module '../events' {
+  interface ServerEvents {
+    /** The last event on a socket whose sign-in has ended. */
+    'session:end': { code: 'disabled' | 'signedOut' | 'sessionExpired' };
+  }
+}
+
+export const authRoutes = defineRoutes({
+  organisation: {
+    method: 'GET',
+    path: '/organisation',
+    summary: 'What the sign-in screens show',
+    access: 'public',
+    response: z.object({
+      name: z.string(),
+      needsSetup: z.boolean(),
+      canMail: z.boolean(),
+      /** Where staff turn about a forgotten work password. */
+      passwordHelp: z.string().nullable(),
+    }),
+  },
+  setup: {
+    method: 'POST',
+    path: '/auth/setup',
+    summary: 'Names the organisation and creates its first admin, with the token that the server printed',
+    access: 'public',
+    body: z.object({
+      token: tokenSchema,
+      organisation: textSchema(1, 80),
+      name: profileFields.shape.name,
+      email: emailSchema,
+      password: newPasswordSchema,
+      client: clientSchema,
+    }),
+    response: signInAnswerSchema,
+  },
+  login: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Signs in, or names the step that is still needed',
+    access: 'public',
+    body: z.object({ email: emailSchema, password: typedPasswordSchema, client: clientSchema }),
+    response: signInAnswerSchema,
+  },
+  continue: {
+    method: 'POST',
+    path: '/auth/continue',
+    summary: 'Completes a step of signing in, with a new password or a code',
+    access: 'public',
+    body: z.object({
+      ticket: tokenSchema,
+      newPassword: newPasswordSchema.optional(),
+      code: oneTimeCodeSchema.optional(),
+      client: clientSchema,
+    }),
+    response: signInAnswerSchema,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trades a refresh token for new tokens. Repeating a random `attempt` recovers a lost answer at any time',
+    access: 'public',
+    body: z.object({ refreshToken: tokenSchema.optional(), attempt: z.string().min(16).max(100).optional() }),
+    response: signedInSchema,
+  },
+  logout: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'Ends the sign-in that the refresh token belongs to',
+    access: 'public',
+    body: z.object({ refreshToken: tokenSchema.optional() }),
+  },
+  forgot: {
+    method: 'POST',
+    path: '/auth/forgot',
+    summary: 'Mails a reset link, or asks the admins. The answer is the same for any address',
+    access: 'public',
+    body: z.object({ email: emailSchema }),
+    status: 202,
+  },
+  link: {
+    method: 'POST',
+    path: '/auth/link',
+    summary: 'Says whose a mailed link is, without using it up',
+    access: 'public',
+    body: z.object({ token: tokenSchema }),
+    response: z.object({ email: z.string(), name: z.string(), isInvitation: z.boolean() }),
+  },
+  reset: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Sets a password with a mailed link, and ends all sign-ins',
+    access: 'public',
+    body: z.object({ token: tokenSchema, newPassword: newPasswordSchema }),
+  },
+  ratePassword: {
+    method: 'POST',
+    path: '/auth/password-check',
+    summary: 'Says why a password would be refused, while it is being typed',
+    access: 'public',
+    body: z.object({ password: newPasswordSchema, name: textSchema(0, 254), email: textSchema(0, 254) }),
+    response: z.object({ problem: z.string().nullable() }),
+  },
+  me: { method: 'GET', path: '/me', summary: 'The signed-in person', response: userSchema },
+});

@@ -1,0 +1,202 @@
+import { z } from 'zod';
+import { MAX_MESSAGE_LENGTH, mentionsSchema, messageSchema } from './messages';
+import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
+import { personRefSchema, personSchema } from '../directory';
+import { defineRoutes } from '../route';
+
+export * from './messages';
+
+export const MAX_GROUP_SIZE = 5000;
+export const MAX_TOPICS = 200;
+export const GENERAL = 'General';
+
+export const conversationStream = (conversationId: string) => `conversation:${conversationId}`;
+
+const topicSchema = z.object({ id: idSchema, conversationId: idSchema, name: z.string(), archived: z.boolean() });
+export type Topic = z.output<typeof topicSchema>;
+
+const memberRoleSchema = z.enum(['member', 'admin']);
+export type MemberRole = z.output<typeof memberRoleSchema>;
+
+export const conversationSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['direct', 'group']),
+  name: z.string().nullable(),
+  /** The other person in a direct chat. */
+  peer: personRefSchema.nullable(),
+  createdBy: idSchema,
+  createdAt: instantSchema,
+  archived: z.boolean(),
+  memberCount: z.number(),
+  /** The caller's own membership. */
+  role: memberRoleSchema,
+  joinedAt: instantSchema,
+  lastReadAt: instantSchema,
+  muted: z.boolean(),
+  /** Named topics, oldest first. */
+  topics: z.array(topicSchema),
+  unreadCount: z.number(),
+  lastMessage: messageSchema.nullable(),
+  /** How far each topic has got and how far the caller has read. General's `topicId` is null. */
+  readMarks: z.array(z.object({ topicId: idSchema.nullable(), lastSeq: z.number(), readSeq: z.number() })),
+  can: z.object({ manage: z.boolean(), leave: z.boolean() }),
+});
+export type Chat = z.output<typeof conversationSchema>;
+
+export const countUnread = (marks: Chat['readMarks']) =>
+  marks.reduce((sum, mark) => sum + mark.lastSeq - mark.readSeq, 0);
+
+export const memberSchema = z.object({
+  conversationId: idSchema,
+  userId: idSchema,
+  person: personSchema,
+  role: memberRoleSchema,
+  joinedAt: instantSchema,
+});
+export type Member = z.output<typeof memberSchema>;
+
+const memberIdsSchema = z.array(idSchema).max(MAX_GROUP_SIZE, 'A group can have up to 5,000 members');
+const memberParams = idParams.extend({ userId: idSchema });
+
+const topicNameSchema = textSchema(1, 40).refine(
+  (name) => name.toLowerCase() !== GENERAL.toLowerCase(),
+  'Every group already has General',
+);
+
+export const newGroupSchema = z.object({
+  id: idSchema.optional(),
+  kind: z.literal('group'),
+  name: textSchema(1, 80),
+  memberIds: memberIdsSchema,
+  firstTopic: topicNameSchema.nullish(),
+});
+
+/** How far the caller has read in one topic, sent to each of their devices. */
+export interface ReadMark {
+  /** The topic's id, or for General the chat's. */
+  id: string;
+  conversationId: string;
+  topicId: string | null;
+  readSeq: number;
+  readAt: string;
+}
+
+declare module '../events' {
+  interface ServerEvents {
+    'conversation:update': Chat | Removed;
+    'readMark:update': ReadMark;
+  }
+}
+
+export const chatRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/conversations',
+    summary: "The caller's chats, most recently active first",
+    query: pageQuery.extend({ kind: conversationSchema.shape.kind.optional(), q: textSchema(0, 80).optional() }),
+    response: pageOf(conversationSchema),
+  },
+  get: {
+    method: 'GET',
+    path: '/conversations/:id',
+    summary: 'One chat',
+    params: idParams,
+    response: conversationSchema,
+  },
+  create: {
+    method: 'POST',
+    path: '/conversations',
+    summary: 'Opens the direct chat with a person, or creates a group',
+    body: z.discriminatedUnion('kind', [z.object({ kind: z.literal('direct'), userId: idSchema }), newGroupSchema]),
+    response: conversationSchema,
+  },
+  members: {
+    method: 'GET',
+    path: '/conversations/:id/members',
+    summary: 'Members, longest-standing first',
+    params: idParams,
+    query: pageQuery.extend({ q: textSchema(0, 100).default('') }),
+    response: pageOf(memberSchema),
+  },
+  addMembers: {
+    method: 'POST',
+    path: '/conversations/:id/members',
+    summary: 'Adds people by id, department or address',
+    params: idParams,
+    body: z.object({
+      userIds: memberIdsSchema.default([]),
+      departments: z.array(textSchema(1, 120)).max(100).default([]),
+      emails: z.array(textSchema(1, 254).toLowerCase()).max(MAX_GROUP_SIZE).default([]),
+    }),
+    response: z.object({ added: z.number(), unknownEmails: z.array(z.string()) }),
+  },
+  setRole: {
+    method: 'PATCH',
+    path: '/conversations/:id/members/:userId',
+    summary: 'Makes a member an admin, or an admin a member',
+    params: memberParams,
+    body: z.object({ role: memberRoleSchema }),
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/conversations/:id/members/:userId',
+    summary: 'Removes a member, or leaves',
+    params: memberParams,
+  },
+  setMuted: {
+    method: 'PATCH',
+    path: '/conversations/:id',
+    summary: 'Mutes or unmutes a chat for the caller',
+    params: idParams,
+    body: z.object({ muted: z.boolean() }),
+    response: conversationSchema,
+  },
+  topics: {
+    method: 'GET',
+    path: '/conversations/:id/topics',
+    summary: 'Named topics, oldest first, archived ones included',
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(topicSchema),
+  },
+  createTopic: {
+    method: 'POST',
+    path: '/conversations/:id/topics',
+    summary: 'Adds a topic to a group',
+    params: idParams,
+    body: z.object({ id: idSchema.optional(), name: topicNameSchema }),
+    response: topicSchema,
+  },
+  archiveTopic: {
+    method: 'PATCH',
+    path: '/conversations/:id/topics/:topicId',
+    summary: 'Archives or restores a topic',
+    params: idParams.extend({ topicId: idSchema }),
+    body: z.object({ archived: z.boolean() }),
+    response: topicSchema,
+  },
+  messages: {
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    summary: 'Messages, newest first; General without topicId',
+    params: idParams,
+    query: pageQuery.extend({ topicId: idSchema.optional() }),
+    response: pageOf(messageSchema),
+  },
+  message: { method: 'GET', path: '/messages/:id', summary: 'One message', params: idParams, response: messageSchema },
+  editMessage: {
+    method: 'PATCH',
+    path: '/messages/:id',
+    summary: "Changes the text of the caller's own message. Without mentions, they stay as they were",
+    params: idParams,
+    body: z.object({ body: textSchema(0, MAX_MESSAGE_LENGTH), mentions: mentionsSchema.optional() }),
+    response: messageSchema,
+  },
+  deleteMessage: {
+    method: 'DELETE',
+    path: '/messages/:id',
+    summary: "Erases the text and files of the caller's own message",
+    params: idParams,
+    response: messageSchema,
+  },
+});

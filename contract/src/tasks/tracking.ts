@@ -1,0 +1,239 @@
+import { z } from 'zod';
+import { calendarDateSchema, idParams, idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery } from '../common';
+import { textSchema, timeZoneSchema } from '../common';
+import { ADMINS_ONLY, personRefSchema } from '../directory';
+import { columnsParameter, lineProblemSchema, sheetLayoutSchema } from '../files/sheets';
+import { defineRoutes } from '../route';
+import { taskPrioritySchema, taskSchema, taskStatusSchema } from './routes';
+import { TASK_SECTIONS, zonedViewSchema } from './views';
+
+export * from './views';
+
+export const TRACKED_WEEKS = 8;
+export const MAX_BULK_TASKS = MAX_PAGE_SIZE;
+export const MAX_IMPORTED_TASKS = 2000;
+export const TITLES_PER_DAY = 3;
+
+const count = z.number();
+
+const trackingScope = zonedViewSchema
+  .pick({ groupId: true, timeZone: true })
+  .extend({ filter: z.enum(['created', 'team']).default('created') });
+export type TrackingScope = z.output<typeof trackingScope>;
+
+/** `titles` are those of the day's first tasks. */
+const dueDaySchema = z.object({ day: calendarDateSchema, due: count, overdue: count, titles: z.array(z.string()) });
+export type DueDay = z.output<typeof dueDaySchema>;
+
+const figuresSchema = z.object({
+  open: count,
+  overdue: count,
+  /** From Monday on the viewer's calendar. The last is this week. */
+  weeks: z.array(z.object({ day: calendarDateSchema, from: instantSchema, onTime: count, late: count })),
+});
+export type TrackingFigures = z.output<typeof figuresSchema>;
+
+/** Without a person, the tasks that nobody has claimed. */
+const workloadSchema = z.object({
+  person: personRefSchema.nullable(),
+  open: count,
+  overdue: count,
+  onTime: count,
+  late: count,
+});
+export type Workload = z.output<typeof workloadSchema>;
+
+const partStateSchema = z.enum([...taskStatusSchema.options, 'excused']);
+const partSchema = z.object({
+  id: idSchema,
+  person: personRefSchema,
+  state: partStateSchema,
+  completedAt: instantSchema.nullable(),
+});
+export type TaskPart = z.output<typeof partSchema>;
+
+const partFilter = z.object({
+  state: z.enum(['notDone', 'done', 'excused']).optional(),
+  q: textSchema(0, 100).optional(),
+});
+export type PartFilter = z.output<typeof partFilter>;
+
+const bulkChangeSchema = z.union([
+  z.strictObject({ status: taskStatusSchema }),
+  /** A task that is due at a time keeps that time on the new day. */
+  z.strictObject({ dueDate: calendarDateSchema.nullable(), timeZone: timeZoneSchema }),
+  z.strictObject({ assigneeUserId: idSchema, scope: z.enum(['task', 'series']).optional() }),
+  z.strictObject({ assigneeGroupId: idSchema, scope: z.enum(['task', 'series']).optional() }),
+]);
+export type BulkChange = z.output<typeof bulkChangeSchema>;
+
+const summarySchema = z.object({
+  time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time such as 08:00'),
+  timeZone: timeZoneSchema,
+});
+export type DailySummary = z.output<typeof summarySchema>;
+
+const preferencesSchema = z.object({ summary: summarySchema.nullable(), feedUrl: z.string().nullable() });
+
+const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);
+export type DateOrder = z.output<typeof dateOrderSchema>;
+
+const taskImportSchema = z.object({
+  created: count,
+  problems: z.array(lineProblemSchema),
+  layout: sheetLayoutSchema,
+  /** The first tasks, as they were understood. */
+  sample: z.array(
+    z.object({
+      line: count,
+      title: z.string(),
+      assignee: z.string(),
+      dueDate: calendarDateSchema.nullable(),
+      dueAt: instantSchema.nullable(),
+      priority: taskPrioritySchema,
+      steps: count,
+    }),
+  ),
+});
+export type TaskImport = z.output<typeof taskImportSchema>;
+
+const leaverSchema = z.object({ id: idSchema, person: personRefSchema, unfinished: count });
+
+export const trackingRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/tasks',
+    summary: 'The tasks in a view; without status, the open and in-progress ones',
+    query: zonedViewSchema.extend(pageQuery.shape),
+    response: pageOf(taskSchema),
+  },
+  counts: {
+    method: 'GET',
+    path: '/tasks/counts',
+    summary: 'How many tasks of a view are in each section, and when that next changes by itself',
+    query: zonedViewSchema,
+    response: z.object({ sections: z.record(z.enum(TASK_SECTIONS), count), validUntil: instantSchema }),
+  },
+  month: {
+    method: 'GET',
+    path: '/tasks/month',
+    summary: 'What a view has due on each day of a month',
+    query: zonedViewSchema.extend({ month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Use YYYY-MM') }),
+    response: z.array(dueDaySchema),
+  },
+  exportView: { method: 'GET', path: '/tasks/export.csv', summary: 'A view as CSV', query: zonedViewSchema },
+  changeMany: {
+    method: 'POST',
+    path: '/tasks/changes',
+    summary: 'Makes one change to many tasks, and names those that refused it',
+    body: z.object({ ids: z.array(idSchema).min(1).max(MAX_BULK_TASKS), change: bulkChangeSchema }),
+    response: z.object({ refused: z.array(z.object({ id: idSchema, message: z.string() })) }),
+  },
+  figures: {
+    method: 'GET',
+    path: '/tasks/tracking',
+    summary: "Figures for a group, for the caller's groups, or for what the caller created",
+    query: trackingScope,
+    response: figuresSchema,
+  },
+  workloads: {
+    method: 'GET',
+    path: '/tasks/tracking/people',
+    summary: 'The same tasks by person, the most overdue first',
+    query: trackingScope.extend(pageQuery.shape),
+    response: pageOf(workloadSchema),
+  },
+  parts: {
+    method: 'GET',
+    path: '/tasks/:id/people',
+    summary: "Each person's state on an everyone task, those not done first",
+    params: idParams,
+    query: partFilter.extend(pageQuery.shape),
+    response: pageOf(partSchema),
+  },
+  exportParts: {
+    method: 'GET',
+    path: '/tasks/:id/people.csv',
+    summary: "Each person's state on an everyone task, as CSV",
+    params: idParams,
+    query: partFilter.extend({ timeZone: zonedViewSchema.shape.timeZone }),
+  },
+  nextNudge: {
+    method: 'GET',
+    path: '/tasks/:id/remind',
+    summary: 'When those not done can next be reminded; null means now',
+    params: idParams,
+    response: z.object({ at: instantSchema.nullable() }),
+  },
+  nudge: {
+    method: 'POST',
+    path: '/tasks/:id/remind',
+    summary: 'Reminds those who have not done an everyone task, at most once an hour',
+    params: idParams,
+    response: z.object({ reminded: count }),
+  },
+  importTasks: {
+    method: 'POST',
+    path: '/tasks/imports',
+    summary: 'Creates tasks from a CSV or XLSX file; 400 ambiguousDates asks for dateOrder',
+    upload: true,
+    query: z.object({
+      /** Makes the import idempotent. */
+      id: idSchema.optional(),
+      dryRun: z.stringbool().default(false),
+      columns: columnsParameter,
+      dateOrder: dateOrderSchema.optional(),
+      timeZone: zonedViewSchema.shape.timeZone,
+    }),
+    response: taskImportSchema,
+  },
+  preferences: {
+    method: 'GET',
+    path: '/me/task-preferences',
+    summary: "The caller's daily summary and calendar feed",
+    response: preferencesSchema,
+  },
+  setSummary: {
+    method: 'PUT',
+    path: '/me/task-summary',
+    summary: 'Sets the local time of the daily summary, or switches it off',
+    body: z.object({ summary: summarySchema.nullable() }),
+    response: preferencesSchema,
+  },
+  createFeed: {
+    method: 'PUT',
+    path: '/me/task-feed',
+    summary: 'Makes a private calendar address, unless there is one',
+    response: preferencesSchema,
+  },
+  revokeFeed: {
+    method: 'DELETE',
+    path: '/me/task-feed',
+    summary: 'Revokes the calendar address',
+    response: preferencesSchema,
+  },
+  feed: {
+    method: 'GET',
+    path: '/task-feeds/:token/tasks.ics',
+    summary: "A person's due tasks as iCalendar, for whoever holds the address",
+    access: 'public',
+    params: z.object({ token: textSchema(1, 100) }),
+  },
+  leavers: {
+    method: 'GET',
+    path: '/admin/task-leavers',
+    summary: 'Disabled people who created tasks that are still unfinished',
+    access: ADMINS_ONLY,
+    query: pageQuery.extend({ userId: idSchema.optional() }),
+    response: pageOf(leaverSchema),
+  },
+  transfer: {
+    method: 'POST',
+    path: '/admin/users/:id/task-transfer',
+    summary: 'Gives the unfinished tasks that a disabled person created to a successor',
+    access: ADMINS_ONLY,
+    params: idParams,
+    body: z.object({ successorId: idSchema }),
+    response: z.object({ transferred: count }),
+  },
+});

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { calendarDateSchema, idSchema, instantSchema, textSchema, timeZoneSchema } from '../common';
+import { taskFilterSchema, taskPrioritySchema, taskStatusSchema } from './routes';
+
+export const TASK_SECTIONS = ['overdue', 'today', 'week', 'later', 'none'] as const;
+export type TaskSection = (typeof TASK_SECTIONS)[number];
+
+/** What a list, a board, a calendar or an export shows. */
+export const taskViewSchema = z.object({
+  filter: taskFilterSchema.default('assigned'),
+  /** Omitted means open and in progress. */
+  status: taskStatusSchema.optional(),
+  q: textSchema(0, 100).optional(),
+  priority: taskPrioritySchema.optional(),
+  groupId: idSchema.optional(),
+  /**
+   * Under `assigned`, who the task is from. Elsewhere, who is to do it, and then `status` is that of their own part.
+   * `nobody` is an unclaimed task; `departed` is one whose assignee was disabled, or whose group is empty.
+   */
+  personId: z.union([idSchema, z.enum(['nobody', 'departed'])]).optional(),
+  due: z.enum(['overdue', 'none']).optional(),
+  /** Days on the viewer's calendar, both included. */
+  dueFrom: calendarDateSchema.optional(),
+  dueTo: calendarDateSchema.optional(),
+  finishedFrom: instantSchema.optional(),
+  finishedBefore: instantSchema.optional(),
+  timing: z.enum(['onTime', 'late']).optional(),
+  /** Omitted means by due time or, for finished tasks, the latest first. */
+  sort: z.enum(['due', 'priority', 'title', 'newest']).optional(),
+});
+export type TaskView = z.output<typeof taskViewSchema>;
+
+export const zonedViewSchema = taskViewSchema.extend({ timeZone: timeZoneSchema.default('UTC') });
+export type ZonedView = z.output<typeof zonedViewSchema>;
+
+export const showsFinished = ({ status }: Pick<TaskView, 'status'>) => status === 'done' || status === 'cancelled';
+
+export const sortOf = ({ sort, status }: TaskView) => sort ?? (status === 'done' ? 'finished' : 'due');
+
+export const PRIORITY_RANKS = { high: 0, normal: 1, low: 2 } as const;

@@ -1,0 +1,7 @@
+import type { Migrations } from '../platform/database/migrations';
+import { format1 } from './format1';
+
+/** Every store runs these in this order, so a fresh store and an upgraded one end alike. Add new ones at the end. */
+export const allMigrations: Migrations = {
+  ...format1,
+};

@@ -1,5 +1,5 @@
 import { Toast } from 'toastify-react-native';
-import { messageOf } from '@/services/api/failure';
+import { messageOf } from '@/services/http/errors';
 
 export interface ToastAction {
   label: string;

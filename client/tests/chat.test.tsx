@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { caretAfterEdit, contentOf, nameBeingTyped, piecesOf, withMention } from '@/services/chat/richText';
-import { socketGateway } from '@/services/push/socketGateway';
+import { socketGateway } from '@/services/lifecycle/socketGateway';
 import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
 

@@ -1,6 +1,6 @@
 import { platformRoutes } from '@muster/contract';
 import { AxiosError } from 'axios';
-import { request } from '@/services/api/request';
+import { request } from '@/services/http/request';
 
 /** A fake axios adapter, for answers that a working server does not give. */
 function answering(...outcomes) {

@@ -7,7 +7,7 @@ import { getItemAsync } from 'expo-secure-store';
 import { simpleParser } from 'mailparser';
 import { AppState } from 'react-native';
 import { SMTPServer } from 'smtp-server';
-import { chooseServer } from '@/services/api/serverAddress';
+import { chooseServer } from '@/services/http/serverAddress';
 import { beginSession, endSession } from '@/services/session/session';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { enterCredentials, launch, launchSignedIn, press, see, seeNo, type } from './support/app';

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import { SSO_APP_LINK, ssoRoutes } from '@muster/contract';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { redirectSystemPath } from '@/app/+native-intent';
-import { chooseServer } from '@/services/api/serverAddress';
+import { chooseServer } from '@/services/http/serverAddress';
 import { readRefreshToken } from '@/services/session/refreshToken';
 import { launch, press, see } from './support/app';
 import { realServer } from './support/realServer';

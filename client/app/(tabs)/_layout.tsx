@@ -1,5 +1,6 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useEffect, useState } from 'react';
+import { CallLayer } from '@/components/calls/CallLayer';
 import { AppLock } from '@/components/security/AppLock';
 import { PasswordPrompt } from '@/components/security/passwordSheets';
 import { SignedInTabs } from '@/components/shell/SignedInTabs';
@@ -22,6 +23,7 @@ export default function AfterSignIn() {
   return (
     <Fragment key={userId}>
       <SignedInTabs />
+      <CallLayer />
       <PasswordPrompt />
       <AppLock />
     </Fragment>

@@ -1,10 +1,9 @@
 import { accountAdminRoutes, ROLES, type Account } from '@muster/contract';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { SponsorField } from '@/components/credentials/SponsorField';
 import { ROLE_WORDING } from '@/components/directory/roles';
 import { EmailField } from '@/components/onboarding/fields';
-import { Button, Checkbox, Notice, ScrollBody, SectionLabel, SwitchRow, TextField } from '@/components/ui';
+import { Button, Checkbox, Notice, ScrollBody, SectionLabel, SwitchRow, TextField, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { saveAccount } from '@/services/directory/saveAccount';
@@ -47,7 +46,10 @@ export function AccountEditor({ account, onSaved }: { account: Account; onSaved(
   return (
     <ScrollBody>
       {account.signInMethod === 'ldap' && (
-        <Notice kind="info" text="This account is linked to the work directory, so a sync may replace these details." />
+        <Notice
+          variant="info"
+          text="This account is linked to the work directory, so a sync may replace these details."
+        />
       )}
       <TextField label="Name" {...form.field('name')} />
       <EmailField autoComplete="off" {...form.field('email')} />
@@ -80,7 +82,7 @@ export function AccountEditor({ account, onSaved }: { account: Account; onSaved(
         ))}
       </View>
       <Notice text={form.problem} />
-      <Button label="Save" busy={form.isPending} onPress={form.submit} />
+      <Button label="Save" loading={form.isPending} onPress={form.submit} />
     </ScrollBody>
   );
 }

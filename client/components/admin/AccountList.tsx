@@ -1,8 +1,7 @@
 import { consoleRoutes, type PeopleFilter } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, IconButton, PagedList, PageHeader, Screen, SearchField, Text } from '@/components/ui';
+import { Button, IconButton, PagedList, PageHeader, Screen, SearchField, Text, View } from '@/components/ui';
 import { usePeopleSelection } from '@/hooks/directory/usePeopleSelection';
 import { useRoomy } from '@/hooks/directory/useRoomy';
 import { useAction } from '@/hooks/useAction';
@@ -21,7 +20,7 @@ function HeaderButtons({ filter }: { filter: PeopleFilter }) {
   const download = useAction(() => saveCsv(consoleRoutes.exportPeople, { query: filter }, 'people.csv'));
   return useWide() ? (
     <View className="flex-row gap-2 pr-4">
-      <Button kind="secondary" label="Export CSV" busy={download.isPending} onPress={download.run} />
+      <Button variant="secondary" label="Export CSV" loading={download.isPending} onPress={download.run} />
       <Button icon="add" label="Add person" onPress={add} />
     </View>
   ) : (

@@ -1,12 +1,11 @@
 import { accountAdminRoutes, type Account } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { AccountAccess } from '@/components/credentials/AccountAccess';
 import { PersonSummary } from '@/components/directory/PersonSummary';
 import { PhotoButtons } from '@/components/directory/PhotoButtons';
 import { describeRoles } from '@/components/directory/roles';
 import { TransferTasks } from '@/components/taskTracking/TransferTasks';
-import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody } from '@/components/ui';
+import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, View } from '@/components/ui';
 import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
 import { useRoomy } from '@/hooks/directory/useRoomy';
 import { useAction } from '@/hooks/useAction';
@@ -31,9 +30,14 @@ function StatusButton({ account }: { account: Account }) {
       disable.run();
   }
   return account.status === 'active' ? (
-    <Button kind="caution" label="Disable account" busy={disable.isPending} onPress={() => void askToDisable()} />
+    <Button
+      variant="dangerOutline"
+      label="Disable account"
+      loading={disable.isPending}
+      onPress={() => void askToDisable()}
+    />
   ) : (
-    <Button kind="secondary" label="Enable account" busy={enable.isPending} onPress={enable.run} />
+    <Button variant="secondary" label="Enable account" loading={enable.isPending} onPress={enable.run} />
   );
 }
 
@@ -56,7 +60,7 @@ function AccountDetails({ account }: { account: Account }) {
           {can.manage && (
             <View className="gap-2">
               <Button
-                kind="secondary"
+                variant="secondary"
                 icon="edit"
                 label="Edit profile and roles"
                 onPress={() => router.push(`/admin/people/${account.id}/edit`)}
@@ -66,7 +70,7 @@ function AccountDetails({ account }: { account: Account }) {
           )}
         </View>
         <View className={`gap-4 ${hasColumns ? 'max-w-[720px] flex-1' : ''}`}>
-          <Notice kind="info" text={disabledBy && DISABLED_BECAUSE[disabledBy]} />
+          <Notice variant="info" text={disabledBy && DISABLED_BECAUSE[disabledBy]} />
           <TransferTasks person={account} />
           {can.manage && <WorkLinksCard userId={account.id} />}
           <AccountAccess account={account} />

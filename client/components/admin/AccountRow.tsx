@@ -1,9 +1,8 @@
 import type { Account } from '@muster/contract';
-import { View } from 'react-native';
 import { CredentialTag } from '@/components/credentials/credentialStates';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { describeRoles } from '@/components/directory/roles';
-import { Avatar, Icon, Tag, Text, Touchable } from '@/components/ui';
+import { Avatar, Icon, Tag, Text, Touchable, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { dayOf, formatDay } from '@/utils/dates';
 import { METHOD_LABELS } from './wording';
@@ -26,7 +25,7 @@ export function TickBox({ label, checked, onChange }: { label: string; checked: 
       onPress={() => onChange()}
       className="h-11 w-11 items-center justify-center"
     >
-      <Icon name={icon} colour={checked ? 'link' : 'muted'} />
+      <Icon name={icon} color={checked ? 'link' : 'muted'} />
     </Touchable>
   );
 }

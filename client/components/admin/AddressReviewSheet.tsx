@@ -39,7 +39,7 @@ export function AddressReviewSheet({ review, onDone, onClose }: Props) {
       <Button label="Someone new" disabled={decide.isPending} onPress={() => decide.run('newPerson')} />
       <Text tone="muted">The same person gets the account back, with all its chats and tasks.</Text>
       <Button
-        kind="secondary"
+        variant="secondary"
         label="The same person"
         disabled={decide.isPending}
         onPress={() => decide.run('samePerson')}

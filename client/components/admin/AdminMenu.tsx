@@ -1,6 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Icon, Row, Screen, SectionLabel, type IconName } from '@/components/ui';
+import { Icon, Row, Screen, SectionLabel, View, type IconName } from '@/components/ui';
 import { useHasRole } from '@/hooks/useMe';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
@@ -38,8 +38,8 @@ export function AdminMenu() {
               <Row
                 key={path}
                 title={title}
-                leading={<Icon name={icon} colour="link" />}
-                current={isOpen(path) || (path === '/admin/overview' && wide && isAtRoot)}
+                leading={<Icon name={icon} color="link" />}
+                selected={isOpen(path) || (path === '/admin/overview' && wide && isAtRoot)}
                 onPress={() => open(path)}
               />
             ))}

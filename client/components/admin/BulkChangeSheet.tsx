@@ -1,8 +1,7 @@
 import { consoleRoutes, MAX_PEOPLE_PER_CHANGE, ROLES, type PeopleChange, type Role } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { ROLE_WORDING } from '@/components/directory/roles';
-import { Button, Chip, Notice, ProgressBar, Sheet, Text } from '@/components/ui';
+import { Button, Chip, Notice, ProgressBar, Sheet, Text, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
 import { refetchPeople } from '@/services/directory/refetchPeople';
@@ -98,9 +97,9 @@ export function BulkChangeSheet({ action, userIds, onDone, onClose }: Props) {
       )}
       <Notice text={form.problem} />
       <Button
-        kind={action === 'disable' ? 'destructive' : 'primary'}
+        variant={action === 'disable' ? 'danger' : 'primary'}
         label={label}
-        busy={form.isPending}
+        loading={form.isPending}
         onPress={form.submit}
       />
     </Sheet>

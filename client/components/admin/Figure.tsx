@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, View } from '@/components/ui';
 
 interface Props {
   label: string;

@@ -1,8 +1,7 @@
 import type { AddressReview, ImportPreview, LineProblem } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { LineProblems, NumberedLine } from '@/components/files/LineProblems';
-import { Button, SectionLabel, Text } from '@/components/ui';
+import { Button, SectionLabel, Text, View } from '@/components/ui';
 import { joinDetails } from '@/utils/text';
 import { AddressReviewSheet } from './AddressReviewSheet';
 import { Figure } from './Figure';
@@ -36,7 +35,7 @@ export function ImportLines({ preview, fileName, onReviewed }: Props) {
 
   function reviewButton({ line }: LineProblem) {
     const review = reviews.get(line);
-    return review && <Button kind="secondary" label="Review" onPress={() => setReviewed(review)} />;
+    return review && <Button variant="secondary" label="Review" onPress={() => setReviewed(review)} />;
   }
 
   return (

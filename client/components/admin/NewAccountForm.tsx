@@ -61,10 +61,10 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
         {'temporaryPassword' in result ? (
           <TemporaryPasswordCard name={name} email={email} password={result.temporaryPassword as string} />
         ) : (
-          <Notice kind="success" text={`An invitation is on its way to ${email}.`} />
+          <Notice variant="success" text={`An invitation is on its way to ${email}.`} />
         )}
         <Button label="Done" onPress={() => goBack('/admin/people')} />
-        <Button kind="plain" label="Add another person" onPress={onAnother} />
+        <Button variant="ghost" label="Add another person" onPress={onAnother} />
       </ScrollBody>
     );
   }
@@ -103,7 +103,7 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
       <Notice text={form.problem} />
       <Button
         label={invites ? 'Create and invite' : 'Create and issue password'}
-        busy={form.isPending}
+        loading={form.isPending}
         onPress={form.submit}
       />
     </ScrollBody>

@@ -27,7 +27,7 @@ function NameForm({ name }: { name: string }) {
         {...form.field('name')}
       />
       <Notice text={form.problem} />
-      <Button label="Save" className="self-start" busy={form.isPending} onPress={form.submit} />
+      <Button label="Save" className="self-start" loading={form.isPending} onPress={form.submit} />
     </ScrollBody>
   );
 }

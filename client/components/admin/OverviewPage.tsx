@@ -1,8 +1,18 @@
 import { consoleRoutes, OVERVIEW_FILTERS, type OverviewCount, type RouteAnswer } from '@muster/contract';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Loaded,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Text,
+  View,
+} from '@/components/ui';
 import { LastSyncCard } from '@/components/workCredentials/LastSyncCard';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
@@ -36,10 +46,10 @@ function LastImportCard({ lastImport }: Pick<Overview, 'lastImport'>) {
           : 'No staff list has been loaded yet.'}
       </Text>
       {lastImport?.isComplete === false && (
-        <Notice kind="info" text="This import is still loading. It goes on by itself until it is complete." />
+        <Notice variant="info" text="This import is still loading. It goes on by itself until it is complete." />
       )}
       <Button
-        kind={lastImport ? 'secondary' : 'primary'}
+        variant={lastImport ? 'secondary' : 'primary'}
         icon="upload-file"
         label="Import a file"
         className="self-start"

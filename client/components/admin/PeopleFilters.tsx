@@ -1,10 +1,11 @@
 import { ROLES, type PeopleFilter, type Role } from '@muster/contract';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { DepartmentFilter } from '@/components/directory/DepartmentFilter';
 import { ROLE_WORDING } from '@/components/directory/roles';
 import { useWide } from '@/hooks/useWide';
 import { ChoiceChip } from './ChoiceChip';
 import { METHOD_LABELS, STANDING_LABELS } from './wording';
+import { View } from '@/components/ui';
 
 const ROLE_LABELS = Object.fromEntries(ROLES.map((role) => [role, ROLE_WORDING[role].label])) as Record<Role, string>;
 

@@ -1,9 +1,19 @@
 import { directoryRoutes, STAFF_FIELDS, type ImportPreview, type ImportReport } from '@muster/contract';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { LineProblems } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
-import { Button, Card, Notice, PageHeader, ProgressBar, Screen, ScrollBody, SwitchRow, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Notice,
+  PageHeader,
+  ProgressBar,
+  Screen,
+  ScrollBody,
+  SwitchRow,
+  Text,
+  View,
+} from '@/components/ui';
 import { useSheetPreview } from '@/hooks/files/useSheetPreview';
 import { useAction } from '@/hooks/useAction';
 import { useOpen } from '@/hooks/useOpen';
@@ -34,7 +44,7 @@ function Outcome({ report, fileName, onRestart }: { report: ImportReport; fileNa
   const { open } = useOpen();
   return (
     <ScrollBody>
-      <Notice kind="success" text={`Imported ${fileName}: ${describeImport(report)}.`} />
+      <Notice variant="success" text={`Imported ${fileName}: ${describeImport(report)}.`} />
       {report.created > 0 && (
         <Text tone="muted">
           New people have no password yet. Unless they will use their work sign-in, select them in People to invite them
@@ -46,7 +56,7 @@ function Outcome({ report, fileName, onRestart }: { report: ImportReport; fileNa
           label="Open People"
           onPress={() => open(report.created > 0 ? '/admin/people?standing=none' : '/admin/people')}
         />
-        <Button kind="secondary" label="Import another file" onPress={onRestart} />
+        <Button variant="secondary" label="Import another file" onPress={onRestart} />
       </View>
       <LineProblems problems={report.problems} fileName={fileName} />
     </ScrollBody>

@@ -1,8 +1,7 @@
 import { ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
-import { View } from 'react-native';
 import { printSlips, type Slip } from '@/components/credentials/slips';
 import { CopyButton } from '@/components/security/enrolment';
-import { Button, Card, Text } from '@/components/ui';
+import { Button, Card, Text, View } from '@/components/ui';
 
 export function TemporaryPasswordCard({ email, password, name = email }: Omit<Slip, 'name'> & { name?: string }) {
   return (
@@ -16,7 +15,7 @@ export function TemporaryPasswordCard({ email, password, name = email }: Omit<Sl
       <View className="flex-row flex-wrap gap-3">
         <CopyButton text={password} />
         <Button
-          kind="secondary"
+          variant="secondary"
           icon="print"
           label="Print slip"
           className="grow"

@@ -1,7 +1,6 @@
 import { directoryRoutes } from '@muster/contract';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
-import { Chip, TextField } from '@/components/ui';
+import { Chip, TextField, View } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'>;

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, View } from '@/components/ui';
 
 export function AlertLabel() {
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon name="warning" size={18} colour="danger" />
+      <Icon name="warning" size={18} color="danger" />
       <Text size="detail" weight="bold" tone="danger">
         Alert
       </Text>

@@ -1,8 +1,7 @@
 import { announcementRoutes, type Announcement } from '@muster/contract';
-import { View } from 'react-native';
 import { Byline } from '@/components/directory/Byline';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { IconButton, PagedList, Screen, Text, Touchable } from '@/components/ui';
+import { IconButton, PagedList, Screen, Text, Touchable, View } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';

@@ -1,9 +1,8 @@
 import { announcementRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { RichText } from '@/components/mentions';
-import { Avatar, Loaded, PageHeader, Screen, ScrollBody, Text } from '@/components/ui';
+import { Avatar, Loaded, PageHeader, Screen, ScrollBody, Text, View } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';

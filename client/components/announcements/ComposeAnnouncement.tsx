@@ -80,9 +80,9 @@ function ComposeForm() {
         <Segmented label="Audience" options={REACHES} value={reach} onChange={setReach} />
         {!isToAll && <DepartmentPicker chosen={audience} onChange={(chosen) => form.set({ audience: chosen })} />}
       </FieldFrame>
-      <Notice kind="info" text={`Goes to ${recipients}`} />
+      <Notice variant="info" text={`Goes to ${recipients}`} />
       <Notice text={form.problem} />
-      <Button label="Publish" icon="campaign" busy={form.isPending} onPress={form.submit} />
+      <Button label="Publish" icon="campaign" loading={form.isPending} onPress={form.submit} />
     </ScrollBody>
   );
 }

@@ -1,8 +1,7 @@
 import { isOnCall, MAX_CALL_SIZE, type Call, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
-import { IconButton, Notice, Text } from '@/components/ui';
+import { IconButton, Notice, Text, View } from '@/components/ui';
 import { KeyboardRoom } from '@/components/ui/KeyboardRoom';
 import { useCallDuration } from '@/hooks/calls/useCallDuration';
 import { useMe } from '@/hooks/useMe';
@@ -50,7 +49,7 @@ function AddParticipants({ call, onClose }: { call: Call; onClose(): void }) {
           <Text role="heading" size="row" className="flex-1">
             Add participants
           </Text>
-          <IconButton name="close" label="Close" colour="muted" onPress={onClose} />
+          <IconButton name="close" label="Close" color="muted" onPress={onClose} />
         </View>
         <RingChoice
           most={MAX_CALL_SIZE - onCall.length}

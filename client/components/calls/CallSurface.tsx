@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, View } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { PaletteScope } from '@/theme';
+import { View } from '@/components/ui';
 
 /** Above everything, open sheets included. iOS cannot present a modal beside another, so there it is an overlay. */
 export function CallSurface({ label, children }: { label: string; children: ReactNode }) {

@@ -1,8 +1,7 @@
 import { chatRoutes } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PersonRow } from '@/components/directory/PersonRow';
-import { Icon, PagedList, SearchField } from '@/components/ui';
+import { Icon, PagedList, SearchField, View } from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
@@ -33,10 +32,7 @@ export function MemberPicker({ groupId, chosen, onChange }: Choice & { groupId: 
               role="checkbox"
               aria-checked={isChosen}
               trailing={
-                <Icon
-                  name={isChosen ? 'check-circle' : 'radio-button-unchecked'}
-                  colour={isChosen ? 'link' : 'muted'}
-                />
+                <Icon name={isChosen ? 'check-circle' : 'radio-button-unchecked'} color={isChosen ? 'link' : 'muted'} />
               }
               onPress={() => onChange(isChosen ? rest : [...chosen, item])}
             />

@@ -12,7 +12,7 @@ export function PersonCallButtons({ person }: { person: Person }) {
   return (['voice', 'video'] as const).map((kind) => (
     <Button
       key={kind}
-      kind="secondary"
+      variant="secondary"
       icon={kind === 'video' ? 'videocam' : 'call'}
       label={kindLabel({ kind })}
       className="grow"

@@ -1,7 +1,6 @@
 import type { PersonRef } from '@muster/contract';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, View } from '@/components/ui';
 import { countOf } from '@/utils/text';
 
 export interface Choice {

@@ -1,7 +1,7 @@
 import type { Call } from '@muster/contract';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, Text, View } from '@/components/ui';
 import { useRinging } from '@/hooks/calls/useRinging';
 import { acceptCall, declineCall } from '@/services/calls/callActions';
 import { callersOf } from '@/services/calls/wording';

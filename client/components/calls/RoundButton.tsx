@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Icon, Text, Touchable, View, type IconName } from '@/components/ui';
 
 const LOOKS = {
   off: { ground: 'bg-field', icon: 'ink' },
@@ -28,7 +27,7 @@ export function RoundButton({ label, icon, onPress, isOn, look }: Props) {
       className="w-[72px] shrink items-center gap-1.5 web:hover:opacity-90"
     >
       <View className={`aspect-square w-full items-center justify-center rounded-full ${ground}`}>
-        <Icon name={icon} size={28} colour={colour} />
+        <Icon name={icon} size={28} color={colour} />
       </View>
       <Text size="label" tone="muted" className="text-center">
         {label}

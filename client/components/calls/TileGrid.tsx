@@ -1,7 +1,7 @@
 import { isOnCall, MAX_VIDEOS, type Attendee, type Call } from '@muster/contract';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { Avatar, Icon, Text } from '@/components/ui';
+import { Avatar, Icon, Text, View } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useWide } from '@/hooks/useWide';
 import { othersIn } from '@/services/calls/wording';
@@ -28,7 +28,7 @@ function Tile({ attendee, media, isSmall }: { attendee: Attendee; media?: Remote
         <View className="shrink flex-row items-center gap-1 rounded-lg bg-base px-2 py-1">
           {muted && (
             <View role="img" accessible aria-label={`${person.name} is muted`}>
-              <Icon name="mic-off" size={16} colour="danger" />
+              <Icon name="mic-off" size={16} color="danger" />
             </View>
           )}
           <Text size="detail" numberOfLines={1} className="shrink">

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { webrtc, type NativeTrack } from '@/services/calls/device';
+import { View } from '@/components/ui';
 
 export interface TrackViewProps {
   track: MediaStreamTrack;

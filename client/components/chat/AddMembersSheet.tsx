@@ -1,9 +1,9 @@
 import { chatRoutes, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
-import { Button, Notice, Segmented, Sheet, TextField } from '@/components/ui';
+import { Button, Notice, Segmented, Sheet, TextField, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
 import { toast } from '@/services/toast';
@@ -64,7 +64,7 @@ export function AddMembersSheet({ groupId, onClose }: { groupId: string; onClose
         <Button
           label="Add"
           disabled={people.length + departments.length + addressesIn(pasted).length === 0}
-          busy={form.isPending}
+          loading={form.isPending}
           onPress={form.submit}
         />
       </View>

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { ActionMenu, IconButton, PagedList, Screen, SearchField } from '@/components/ui';
+import { ActionMenu, IconButton, PagedList, Screen, SearchField, View } from '@/components/ui';
 import { useChatSearch } from '@/hooks/chat/useChatSearch';
 import { useDebounced } from '@/hooks/useDebounced';
 import { openPath, useOpen } from '@/hooks/useOpen';

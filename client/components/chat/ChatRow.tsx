@@ -1,8 +1,7 @@
 import { excerptOf, type Chat } from '@muster/contract';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { CountBadge, Icon, Row, Text } from '@/components/ui';
+import { CountBadge, Icon, Row, Text, View } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { chatTitle, topicName } from '@/services/chat/chatCache';
@@ -67,7 +66,7 @@ export const ChatRow = memo(function ChatRow({ chat, current, onOpen }: Props) {
           </View>
         </View>
       }
-      current={current}
+      selected={current}
       onPress={() => onOpen(`/chats/${chat.id}`)}
     />
   );

@@ -1,8 +1,8 @@
 import type { Message } from '@muster/contract';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
-import { IconButton, SectionLabel } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { IconButton, SectionLabel, View } from '@/components/ui';
 import type { ChatHistory, ShownMessage } from '@/hooks/chat/useChatHistory';
 import { useMessageById } from '@/hooks/chat/useMessageById';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
@@ -43,7 +43,7 @@ export function EarlierMessage({ id, conversationId, history, ...actions }: Prop
         <IconButton
           name="close"
           size={20}
-          colour="muted"
+          color="muted"
           label="Close earlier message"
           onPress={() => router.setParams({ messageId: undefined })}
         />

@@ -1,7 +1,6 @@
 import { chatRoutes, type Chat, type Member } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PersonRow } from '@/components/directory/PersonRow';
 import {
   ActionMenu,
@@ -15,6 +14,7 @@ import {
   SearchField,
   SwitchRow,
   Tag,
+  View,
 } from '@/components/ui';
 import { useChat } from '@/hooks/chat/useChat';
 import { useMute } from '@/hooks/chat/useMute';
@@ -78,14 +78,20 @@ function MemberList({ group }: { group: Chat }) {
             <Button icon="person-add-alt" label="Add members" className="grow" onPress={() => setAdding(true)} />
           )}
           <Button
-            kind="secondary"
+            variant="secondary"
             icon="task-alt"
             label="Group tasks"
             className="grow"
             onPress={() => openPath(`/tasks/tracking?filter=team&groupId=${group.id}`)}
           />
           {group.can.leave && (
-            <Button kind="caution" icon="logout" label="Leave group" className="grow" onPress={() => remove.run(me)} />
+            <Button
+              variant="dangerOutline"
+              icon="logout"
+              label="Leave group"
+              className="grow"
+              onPress={() => remove.run(me)}
+            />
           )}
         </View>
         <SearchField placeholder="Search members" value={typed} onChangeText={setTyped} />

@@ -1,11 +1,11 @@
 import { MESSAGE_DELETED } from '@muster/contract';
 import { memo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { RichText } from '@/components/mentions';
 import { TaskChatCard } from '@/components/tasks/TaskChatCard';
-import { Avatar, Holdable, Icon, Text, Touchable } from '@/components/ui';
+import { Avatar, Holdable, Icon, Text, Touchable, View } from '@/components/ui';
 import type { ShownMessage } from '@/hooks/chat/useChatHistory';
 import { retryEntry, type OutboxEntry } from '@/services/offline/outbox';
 import { formatClock } from '@/utils/dates';

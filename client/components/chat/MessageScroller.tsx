@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { type NativeScrollEvent } from 'react-native';
 import type { StreamRow } from '@/hooks/chat/useChatHistory';
+import { View } from '@/components/ui';
 
 export interface ScrollerHandle {
   scrollToEnd(): void;

@@ -1,8 +1,7 @@
 import type { Chat } from '@muster/contract';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { Button, IconButton, Loaded, Placeholder, Text } from '@/components/ui';
+import { Button, IconButton, Loaded, Placeholder, Text, View } from '@/components/ui';
 import type { ChatHistory, ShownMessage } from '@/hooks/chat/useChatHistory';
 import { useMarkRead } from '@/hooks/chat/useMarkRead';
 import { useNow } from '@/hooks/useNow';
@@ -79,9 +78,9 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
           <View className="h-12 justify-center">
             {hasNextPage && (
               <Button
-                kind="plain"
+                variant="ghost"
                 label={isFetchNextPageError ? 'Earlier messages did not load. Retry' : 'Earlier messages'}
-                busy={isFetchingNextPage}
+                loading={isFetchingNextPage}
                 onPress={loadEarlier}
               />
             )}
@@ -96,7 +95,7 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
           <IconButton
             name="arrow-downward"
             label="Go to latest"
-            colour="link"
+            color="link"
             onPress={() => scroller.current?.scrollToEnd()}
           />
         </View>

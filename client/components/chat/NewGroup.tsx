@@ -1,8 +1,7 @@
 import { chatRoutes, newGroupSchema, type PersonRef } from '@muster/contract';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
-import { Button, ColumnBody, Notice, PageHeader, Screen, SectionLabel, TextField } from '@/components/ui';
+import { Button, ColumnBody, Notice, PageHeader, Screen, SectionLabel, TextField, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNewId } from '@/hooks/useNewId';
@@ -30,7 +29,7 @@ export function NewGroup() {
     <Screen
       header={
         <PageHeader title="New group" back="/chats" besideList>
-          <Button label="Create" busy={form.isPending} onPress={form.submit} className="mr-2" />
+          <Button label="Create" loading={form.isPending} onPress={form.submit} className="mr-2" />
         </PageHeader>
       }
     >

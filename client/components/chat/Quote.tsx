@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { IconButton, Text } from '@/components/ui';
+import { IconButton, Text, View } from '@/components/ui';
 
 interface QuoteProps {
   heading: string;
@@ -28,7 +27,7 @@ export function ComposerQuote({
   return (
     <View className="flex-row items-center pb-1 pl-3">
       <Quote {...quote} />
-      <IconButton name="close" size={20} colour="muted" label={cancelLabel} onPress={onCancel} />
+      <IconButton name="close" size={20} color="muted" label={cancelLabel} onPress={onCancel} />
     </View>
   );
 }

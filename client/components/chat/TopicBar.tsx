@@ -1,8 +1,8 @@
 import { countUnread, GENERAL, type Chat } from '@muster/contract';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Chip, IconButton } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { Chip, IconButton, View } from '@/components/ui';
 import { readMarkOf } from '@/services/chat/chatCache';
 import { NewTopicSheet, TopicsSheet } from './TopicSheets';
 
@@ -58,7 +58,7 @@ export function TopicBar({ group, topicId }: { group: Chat; topicId: string | nu
         {group.can.manage && <Chip icon="add" label="New topic" onPress={() => setSheet('new')} />}
       </ScrollView>
       {group.topics.length > 0 && (
-        <IconButton name="format-list-bulleted" label="All topics" colour="muted" onPress={() => setSheet('all')} />
+        <IconButton name="format-list-bulleted" label="All topics" color="muted" onPress={() => setSheet('all')} />
       )}
       {sheet === 'new' && <NewTopicSheet {...sheetProps} />}
       {sheet === 'all' && <TopicsSheet {...sheetProps} onNew={() => setSheet('new')} />}

@@ -1,6 +1,5 @@
 import { chatRoutes, countUnread, GENERAL, type Chat, type Topic } from '@muster/contract';
-import { View } from 'react-native';
-import { Button, CountBadge, IconButton, Notice, Row, Sheet, Tag, TextField } from '@/components/ui';
+import { Button, CountBadge, IconButton, Notice, Row, Sheet, Tag, TextField, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { useNewId } from '@/hooks/useNewId';
@@ -23,7 +22,7 @@ export function NewTopicSheet({ group, onOpen, onClose }: Props) {
     <Sheet title="New topic" onClose={onClose}>
       <TextField autoFocus label="Topic name" onSubmitEditing={form.submit} {...form.field('name')} />
       <Notice text={form.problem} />
-      <Button label="Create topic" busy={form.isPending} onPress={form.submit} />
+      <Button label="Create topic" loading={form.isPending} onPress={form.submit} />
     </Sheet>
   );
 }
@@ -51,7 +50,7 @@ export function TopicsSheet({ group, onOpen, onNew, onClose }: Props & { onNew()
                   <IconButton
                     name={topic.archived ? 'restore' : 'archive'}
                     label={`${topic.archived ? 'Restore' : 'Archive'} ${topic.name}`}
-                    colour="muted"
+                    color="muted"
                     onPress={() => toggle.run(topic)}
                   />
                 )
@@ -60,7 +59,7 @@ export function TopicsSheet({ group, onOpen, onNew, onClose }: Props & { onNew()
             />
           ))}
       </View>
-      {group.can.manage && <Button kind="secondary" icon="add" label="New topic" onPress={onNew} />}
+      {group.can.manage && <Button variant="secondary" icon="add" label="New topic" onPress={onNew} />}
     </Sheet>
   );
 }

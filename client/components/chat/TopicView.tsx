@@ -1,8 +1,8 @@
 import type { Chat, Message } from '@muster/contract';
 import { useRef, useState } from 'react';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { useChatHistory, type ShownMessage } from '@/hooks/chat/useChatHistory';
 import { useMessageById } from '@/hooks/chat/useMessageById';
 import { useDraft } from '@/hooks/useDraft';

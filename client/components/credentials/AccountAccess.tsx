@@ -1,8 +1,7 @@
 import { accountAdminRoutes as routes, type Account, type CredentialState } from '@muster/contract';
 import { useState, type ComponentProps } from 'react';
-import { View } from 'react-native';
 import { TemporaryPasswordCard } from '@/components/admin/TemporaryPasswordCard';
-import { Button, Card, Notice, SectionLabel, Text } from '@/components/ui';
+import { Button, Card, Notice, SectionLabel, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -47,7 +46,7 @@ function Change({ question, perform, done, ...button }: ChangeProps) {
     if (done) toast.done(done);
     refetchPeople();
   });
-  return <Button kind="secondary" {...button} busy={change.isPending} onPress={change.run} />;
+  return <Button variant="secondary" {...button} loading={change.isPending} onPress={change.run} />;
 }
 
 function Credentials({ account }: { account: Account }) {
@@ -69,7 +68,7 @@ function Credentials({ account }: { account: Account }) {
     <>
       <SectionLabel>Sign-in</SectionLabel>
       <Notice
-        kind="info"
+        variant="info"
         text={
           resetRequestedAt &&
           `Asked for a new password: ${formatMoment(resetRequestedAt, now)}. Check that it was them.`
@@ -86,7 +85,7 @@ function Credentials({ account }: { account: Account }) {
         <View className="flex-row flex-wrap gap-3 web:empty:hidden">
           {can.unlock && account.credentialState === 'locked' && (
             <Change
-              kind="primary"
+              variant="primary"
               icon="lock-open"
               label="Unlock"
               done="Unlocked"
@@ -114,7 +113,7 @@ function Credentials({ account }: { account: Account }) {
           )}
           {manages && (!!expiresAt || account.isExternal) && (
             <Button
-              kind="secondary"
+              variant="secondary"
               icon="event"
               label={expiresAt ? 'Extend' : 'Set end date'}
               onPress={() => setSheet('endDate')}
@@ -122,7 +121,7 @@ function Credentials({ account }: { account: Account }) {
           )}
           {manages && account.hasSecondFactor && (
             <Button
-              kind="secondary"
+              variant="secondary"
               icon="phonelink-erase"
               label="Reset second factor"
               onPress={() => setSheet('secondFactor')}
@@ -130,7 +129,7 @@ function Credentials({ account }: { account: Account }) {
           )}
           {manages && account.signInMethod === 'password' && (
             <Change
-              kind="caution"
+              variant="dangerOutline"
               label="Revoke credentials"
               done="Credentials revoked"
               question={ask('Revoke credentials?', 'the account is disabled and its password erased', 'Revoke', true)}
@@ -140,7 +139,7 @@ function Credentials({ account }: { account: Account }) {
         </View>
       </Card>
       <Notice
-        kind="info"
+        variant="info"
         text={can.unlock || isOwn ? null : 'Only a directory admin can help someone who has a role.'}
       />
       {!!password && <TemporaryPasswordCard name={name} email={email} password={password} />}

@@ -24,7 +24,7 @@ export function AccountActivity({ account: { id, name } }: { account: Account })
           <>
             <DeviceList devices={items} onSignOut={signOut.run} />
             {items.length > 1 && (
-              <Button kind="caution" label="Sign out everywhere" onPress={() => signOut.run(undefined)} />
+              <Button variant="dangerOutline" label="Sign out everywhere" onPress={() => signOut.run(undefined)} />
             )}
           </>
         )}
@@ -37,7 +37,7 @@ export function AccountActivity({ account: { id, name } }: { account: Account })
             {trail.items.map((event) => (
               <AuditEntry key={event.id} event={event} />
             ))}
-            {trail.hasNextPage && <Button kind="plain" label="Show all" onPress={openLog} />}
+            {trail.hasNextPage && <Button variant="ghost" label="Show all" onPress={openLog} />}
           </Card>
         )}
       </Loaded>

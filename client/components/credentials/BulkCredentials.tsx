@@ -1,7 +1,6 @@
 import { accountAdminRoutes, MAX_BULK_CREDENTIALS, type IssueOutcome } from '@muster/contract';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Checkbox, Notice, ProgressBar, Sheet, Text } from '@/components/ui';
+import { Button, Card, Checkbox, Notice, ProgressBar, Sheet, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { refetchPeople } from '@/services/directory/refetchPeople';
@@ -85,18 +84,18 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
           />
         </>
       ) : (
-        <Notice kind="success" text={summary} />
+        <Notice variant="success" text={summary} />
       )}
       {issue.isPending && userIds.length > MAX_BULK_CREDENTIALS && (
         <>
           <ProgressBar label="People done" fraction={outcomes.length / userIds.length} />
-          <Button kind="secondary" label="Pause" onPress={pause} />
+          <Button variant="secondary" label="Pause" onPress={pause} />
         </>
       )}
       {outcomes.length < userIds.length && (
         <Button
           label={outcomes.length > 0 ? 'Continue' : delivery === 'invitation' ? 'Send invitations' : 'Issue passwords'}
-          busy={issue.isPending}
+          loading={issue.isPending}
           onPress={issue.run}
         />
       )}
@@ -108,7 +107,7 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
         />
       )}
       <Outcomes outcomes={outcomes} />
-      {outcomes.length === userIds.length && <Button kind="secondary" label="Done" onPress={close} />}
+      {outcomes.length === userIds.length && <Button variant="secondary" label="Done" onPress={close} />}
     </Sheet>
   );
 }

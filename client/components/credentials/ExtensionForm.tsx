@@ -37,7 +37,7 @@ export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
         onChange={(day) => form.set({ expiresAt: day ?? usualEnd })}
       />
       <Notice text={form.problem} />
-      <Button label={expiresAt ? 'Extend access' : 'Save end date'} busy={form.isPending} onPress={form.submit} />
+      <Button label={expiresAt ? 'Extend access' : 'Save end date'} loading={form.isPending} onPress={form.submit} />
     </>
   );
 }

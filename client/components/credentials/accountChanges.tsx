@@ -5,8 +5,7 @@ import {
   type IdentityCheck,
   type RouteInput,
 } from '@muster/contract';
-import { View } from 'react-native';
-import { Button, Card, FieldFrame, Icon, Notice, Sheet, Text, Touchable } from '@/components/ui';
+import { Button, Card, FieldFrame, Icon, Notice, Sheet, Text, Touchable, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
@@ -43,7 +42,7 @@ export function EndDateSheet({ account, onClose }: SheetProps) {
     <Sheet title={`End date for ${account.name}`} onClose={onClose}>
       <ExtensionForm expiresAt={account.expiresAt} onExtend={(body) => update(account, body).then(onClose)} />
       {!account.isExternal && (
-        <Button kind="plain" label="Remove the end date" busy={remove.isPending} onPress={remove.run} />
+        <Button variant="ghost" label="Remove the end date" loading={remove.isPending} onPress={remove.run} />
       )}
     </Sheet>
   );
@@ -80,7 +79,7 @@ export function ResetSecondFactorSheet({ account: { id, name }, onClose }: Sheet
               >
                 <Icon
                   name={isChosen ? 'radio-button-checked' : 'radio-button-unchecked'}
-                  colour={isChosen ? 'link' : 'muted'}
+                  color={isChosen ? 'link' : 'muted'}
                 />
                 <Text className="flex-1">{IDENTITY_CHECKS[check]}</Text>
               </Touchable>
@@ -89,7 +88,7 @@ export function ResetSecondFactorSheet({ account: { id, name }, onClose }: Sheet
         </View>
       </FieldFrame>
       <Notice text={form.problem} />
-      <Button kind="destructive" label="Reset" busy={form.isPending} onPress={form.submit} />
+      <Button variant="danger" label="Reset" loading={form.isPending} onPress={form.submit} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
 import { qrShape } from '@/components/security/qrShape';
-import { serverAddress } from '@/services/api/serverAddress';
+import { serverAddress } from '@/services/http/serverAddress';
 import { toast } from '@/services/toast';
 import { addDays, dayOf, formatDate } from '@/utils/dates';
 import { printPage } from './printPage';

@@ -1,8 +1,7 @@
 import { END_NOTICE_DAYS, sponsorRoutes, type Sponsored } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { Avatar, Loaded, Notice, PagedList, PageHeader, Row, Screen, ScrollBody } from '@/components/ui';
+import { Avatar, Loaded, Notice, PagedList, PageHeader, Row, Screen, ScrollBody, View } from '@/components/ui';
 import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { api } from '@/services/api';
@@ -69,7 +68,7 @@ export function SponsoredPage() {
               />
             ) : (
               <Notice
-                kind="info"
+                variant="info"
                 text={
                   person.isRevoked
                     ? 'This access was revoked. Only a directory admin can restore it.'

@@ -1,6 +1,5 @@
 import type { PersonRef } from '@muster/contract';
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { formatRecent } from '@/utils/dates';
 import { ExternalBadge } from './PersonRow';
 

@@ -1,8 +1,7 @@
 import { directoryRoutes } from '@muster/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Chip, Icon, Loaded, Placeholder, Row, SearchField, Sheet, Text } from '@/components/ui';
+import { Chip, Icon, Loaded, Placeholder, Row, SearchField, Sheet, Text, View } from '@/components/ui';
 import { ListCell } from '@/components/ui/ListCell';
 import { useApiQuery } from '@/hooks/useApiQuery';
 
@@ -34,7 +33,7 @@ function DepartmentList({ value, onChange }: Props) {
             renderItem={({ item: { name, size } }) => (
               <Row
                 title={name}
-                titleExtra={name === value && <Icon name="check" size={20} colour="link" />}
+                titleExtra={name === value && <Icon name="check" size={20} color="link" />}
                 trailing={<Text tone="muted">{size.toLocaleString()}</Text>}
                 onPress={() => onChange(name)}
               />

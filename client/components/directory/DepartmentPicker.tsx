@@ -1,7 +1,6 @@
 import { directoryRoutes } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Checkbox, Loaded, SearchField, Text } from '@/components/ui';
+import { Checkbox, Loaded, SearchField, Text, View } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { countOf } from '@/utils/text';
 

@@ -12,7 +12,7 @@ export function OwnProfile() {
         <PersonSummary person={me} moreFields={{ Roles: describeRoles(me.roles) }}>
           <PhotoButtons person={me} />
         </PersonSummary>
-        <Notice kind="info" text="A directory admin can correct these details." />
+        <Notice variant="info" text="A directory admin can correct these details." />
       </ScrollBody>
     </Screen>
   );

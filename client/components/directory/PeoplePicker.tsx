@@ -14,10 +14,7 @@ export function PeoplePicker({ chosen, onChange }: { chosen: PersonRef[]; onChan
         role: 'checkbox',
         'aria-checked': has(person),
         trailing: (
-          <Icon
-            name={has(person) ? 'check-circle' : 'radio-button-unchecked'}
-            colour={has(person) ? 'link' : 'muted'}
-          />
+          <Icon name={has(person) ? 'check-circle' : 'radio-button-unchecked'} color={has(person) ? 'link' : 'muted'} />
         ),
         onPress: () => toggle(person),
       })}
@@ -29,7 +26,7 @@ export function PeoplePicker({ chosen, onChange }: { chosen: PersonRef[]; onChan
         keyboardShouldPersistTaps="handled"
       >
         {chosen.map((person) => (
-          <Chip key={person.id} removes label={person.name} onPress={() => toggle(person)} />
+          <Chip key={person.id} removable label={person.name} onPress={() => toggle(person)} />
         ))}
       </ScrollView>
     </PeopleSearch>

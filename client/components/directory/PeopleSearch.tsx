@@ -1,7 +1,6 @@
 import type { Person } from '@muster/contract';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { PagedList, SearchField, Text } from '@/components/ui';
+import { PagedList, SearchField, Text, View } from '@/components/ui';
 import { usePeopleSearch } from '@/hooks/directory/usePeopleSearch';
 import { countOf } from '@/utils/text';
 import { DepartmentFilter } from './DepartmentFilter';

@@ -1,7 +1,6 @@
 import type { Person } from '@muster/contract';
-import { View } from 'react-native';
 import { PersonCallButtons } from '@/components/calls/PersonCallButtons';
-import { Button } from '@/components/ui';
+import { Button, View } from '@/components/ui';
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import { openPath } from '@/hooks/useOpen';
 
@@ -13,12 +12,12 @@ export function PersonActions({ person }: { person: Person }) {
         icon="chat-bubble-outline"
         label="Message"
         className="grow"
-        busy={directChat.isPending}
+        loading={directChat.isPending}
         onPress={() => directChat.run(person.id)}
       />
       <PersonCallButtons person={person} />
       <Button
-        kind="secondary"
+        variant="secondary"
         icon="add-task"
         label="Assign task"
         className="grow"

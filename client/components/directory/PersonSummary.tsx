@@ -1,7 +1,6 @@
 import type { Person } from '@muster/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar, Card, Tag, Text } from '@/components/ui';
+import { Avatar, Card, Tag, Text, View } from '@/components/ui';
 import { ExternalBadge } from './PersonRow';
 
 interface Props {

@@ -1,6 +1,5 @@
 import { directoryRoutes, fileRoutes, type Person } from '@muster/contract';
-import { View } from 'react-native';
-import { Button } from '@/components/ui';
+import { Button, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { storePerson } from '@/services/directory/live';
@@ -22,14 +21,19 @@ export function PhotoButtons({ person, onChanged }: { person: Person; onChanged?
   return (
     <View className="flex-row flex-wrap justify-center gap-2">
       <Button
-        kind="secondary"
+        variant="secondary"
         icon="photo-camera"
         label={person.photoUrl ? 'Change photo' : 'Add photo'}
-        busy={save.isPending}
+        loading={save.isPending}
         onPress={choose.run}
       />
       {person.photoUrl && (
-        <Button kind="caution" label="Remove photo" disabled={save.isPending} onPress={() => save.run(undefined)} />
+        <Button
+          variant="dangerOutline"
+          label="Remove photo"
+          disabled={save.isPending}
+          onPress={() => save.run(undefined)}
+        />
       )}
     </View>
   );

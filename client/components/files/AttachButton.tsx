@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ActionMenu, Button, Icon, IconButton, ProgressBar, Text } from '@/components/ui';
+import { ActionMenu, Button, Icon, IconButton, ProgressBar, Text, View } from '@/components/ui';
 import type { Uploads } from '@/hooks/files/useUploads';
 
 /** Offers a photo or a file. With a `label` it is a full button, and otherwise a paper clip. */
@@ -10,9 +9,9 @@ export function AttachButton({ uploads, label }: { uploads: Uploads; label?: str
   return (
     <>
       {label ? (
-        <Button kind="secondary" icon="attach-file" label={label} onPress={choose} className="self-start" />
+        <Button variant="secondary" icon="attach-file" label={label} onPress={choose} className="self-start" />
       ) : (
-        <IconButton name="attach-file" label="Attach" colour="muted" onPress={choose} />
+        <IconButton name="attach-file" label="Attach" color="muted" onPress={choose} />
       )}
       {isChoosing && (
         <ActionMenu
@@ -42,7 +41,7 @@ export function UploadList({ uploads }: { uploads: Uploads }) {
       <IconButton
         name="close"
         size={20}
-        colour="muted"
+        color="muted"
         label={`Remove ${upload.name}`}
         onPress={() => uploads.remove(upload)}
       />

@@ -1,9 +1,9 @@
 import { isShowableImage, type Attachment } from '@muster/contract';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { Icon, IconButton, Text, Touchable, View } from '@/components/ui';
 import { imageSource, openAttachment } from '@/services/files/transfer';
 import { toast } from '@/services/toast';
 import { formatSize } from '@/utils/text';
@@ -16,11 +16,11 @@ function PhotoViewer({ photo, onClose }: { photo: Attachment; onClose(): void })
     <Modal aria-label={photo.name} onRequestClose={onClose}>
       <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
         <View className="flex-row items-center gap-2 p-2">
-          <IconButton name="close" label="Close" colour="white" onPress={onClose} />
+          <IconButton name="close" label="Close" color="white" onPress={onClose} />
           <Text tone="white" numberOfLines={1} className="flex-1">
             {photo.name}
           </Text>
-          <IconButton name="download" label="Save" colour="white" onPress={() => save(photo)} />
+          <IconButton name="download" label="Save" color="white" onPress={() => save(photo)} />
         </View>
         <Image
           source={imageSource(photo.url)}
@@ -63,7 +63,7 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
             onPress={() => save(file)}
             className="w-72 max-w-full flex-row items-center gap-3 rounded-xl bg-card p-3"
           >
-            <Icon name="insert-drive-file" size={28} colour="link" />
+            <Icon name="insert-drive-file" size={28} color="link" />
             <View className="flex-1">
               <Text weight="medium" numberOfLines={1}>
                 {file.name}

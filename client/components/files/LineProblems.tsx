@@ -1,7 +1,6 @@
 import type { LineProblem } from '@muster/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Button, Text, View } from '@/components/ui';
 import { saveText } from '@/services/files/transfer';
 import { toast } from '@/services/toast';
 import { countOf } from '@/utils/text';
@@ -55,7 +54,7 @@ export function LineProblems({ problems, fileName, actionFor }: Props) {
           {countOf(problems.length, 'problem')}
           {problems.length > MAX_SHOWN && `; the first ${MAX_SHOWN} are shown`}. A line with a problem is not loaded.
         </Text>
-        <Button kind="secondary" icon="download" label="Download problems" onPress={download} />
+        <Button variant="secondary" icon="download" label="Download problems" onPress={download} />
       </View>
       {problems.slice(0, MAX_SHOWN).map((problem, at) => (
         <NumberedLine key={at} line={problem.line} action={actionFor?.(problem)}>

@@ -1,7 +1,7 @@
 import type { SheetLayout } from '@muster/contract';
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { Button, Card, Icon, Notice, PickerField, Row, SectionLabel, Sheet, Text } from '@/components/ui';
+import { ActivityIndicator } from 'react-native';
+import { Button, Card, Icon, Notice, PickerField, Row, SectionLabel, Sheet, Text, View } from '@/components/ui';
 import type { SheetPreview } from '@/hooks/files/useSheetPreview';
 import { useWide } from '@/hooks/useWide';
 import { ApiError, messageOf } from '@/services/api';
@@ -42,7 +42,7 @@ function ColumnFields({ sheet, fields, layout }: Props & { layout: SheetLayout }
                 role="radio"
                 aria-checked={place === layout.columns[choosing]}
                 title={headingAt(place) ?? NO_COLUMN}
-                trailing={place === layout.columns[choosing] && <Icon name="check" colour="link" />}
+                trailing={place === layout.columns[choosing] && <Icon name="check" color="link" />}
                 onPress={() => (sheet.remap(choosing, place), setChoosing(undefined))}
               />
             ))}
@@ -74,7 +74,7 @@ export function SheetChooser({ sheet, fields }: Props) {
         {sheet.isBusy ? (
           <ActivityIndicator aria-label="Reading the file" color={accent} size={24} />
         ) : (
-          <Icon name="table-chart" colour="link" />
+          <Icon name="table-chart" color="link" />
         )}
         <View className="flex-1">
           <Text weight="medium" numberOfLines={1}>
@@ -84,11 +84,11 @@ export function SheetChooser({ sheet, fields }: Props) {
             {sheet.isBusy ? 'Reading…' : formatSize(file.size ?? 0)}
           </Text>
         </View>
-        <Button kind="plain" label="Change file" onPress={sheet.choose} />
+        <Button variant="ghost" label="Change file" onPress={sheet.choose} />
       </View>
       {!!error && <Notice text={messageOf(error)} />}
       {error instanceof ApiError && error.isTemporary && (
-        <Button kind="secondary" label="Retry" className="self-start" onPress={sheet.refresh} />
+        <Button variant="secondary" label="Retry" className="self-start" onPress={sheet.refresh} />
       )}
       {layout && (
         <View className="gap-2">

@@ -1,8 +1,8 @@
 import type { Attachment, DateRange, FieldDef } from '@muster/contract';
 import { useEffect, useState } from 'react';
-import { Platform, View, type TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
-import { DateField, FieldFrame, Icon, PickerField, Sheet, Text, TextField, Touchable } from '@/components/ui';
+import { DateField, FieldFrame, Icon, PickerField, Sheet, Text, TextField, Touchable, View } from '@/components/ui';
 import { useUploads } from '@/hooks/files/useUploads';
 import type { Entry } from '@/services/forms/entries';
 
@@ -37,7 +37,7 @@ function ChoiceField({ options, onChange, ...frame }: Control<string> & { option
                 className="min-h-11 flex-row items-center gap-3 py-1"
               >
                 {option === frame.value ? (
-                  <Icon name="radio-button-checked" colour="link" />
+                  <Icon name="radio-button-checked" color="link" />
                 ) : (
                   <Icon name="radio-button-unchecked" />
                 )}

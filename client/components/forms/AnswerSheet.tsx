@@ -1,7 +1,6 @@
 import type { PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, Notice, ScrollBody, Text } from '@/components/ui';
+import { Button, Notice, ScrollBody, Text, View } from '@/components/ui';
 import { useFilling, type FillingOptions } from '@/hooks/forms/useFilling';
 import { useMe } from '@/hooks/useMe';
 import { AnswerField } from './AnswerField';
@@ -39,18 +38,18 @@ export function AnswerSheet({ title, approvers, ...form }: FillingOptions & { ti
       <Notice text={filling.problem} />
       <View className="flex-row gap-2 pt-2">
         <Button
-          kind="secondary"
+          variant="secondary"
           label="Save draft"
           className="flex-1"
           disabled={isUploading}
-          busy={filling.isSavingDraft}
+          loading={filling.isSavingDraft}
           onPress={filling.saveDraft}
         />
         <Button
           label="Submit"
           className="flex-1"
           disabled={isUploading}
-          busy={filling.isSubmitting}
+          loading={filling.isSubmitting}
           onPress={filling.submit}
         />
       </View>

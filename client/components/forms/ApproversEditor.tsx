@@ -1,9 +1,8 @@
 import { MAX_APPROVERS, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { Avatar, Button, Notice, SectionLabel, Sheet, Text } from '@/components/ui';
+import { Avatar, Button, Notice, SectionLabel, Sheet, Text, View } from '@/components/ui';
 import { OrderButtons } from './OrderButtons';
 
 interface Props {
@@ -36,7 +35,7 @@ export function ApproversEditor({ approvers, error, onChange }: Props) {
       <Notice text={error} />
       {approvers.length < MAX_APPROVERS && (
         <Button
-          kind="secondary"
+          variant="secondary"
           icon="add"
           label="Add an approver"
           className="self-start"

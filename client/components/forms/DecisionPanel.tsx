@@ -1,7 +1,6 @@
 import { messagesByField, submissionRoutes, type ApprovalEvent } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, TextField } from '@/components/ui';
+import { Button, TextField, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
 import { api } from '@/services/api';
@@ -29,7 +28,7 @@ export function DecisionPanel({ id }: { id: string }) {
         onChangeText={(text) => (setComment(text), setError(undefined))}
       />
       <View className="flex-row gap-2">
-        <Button {...shared} kind="caution" label="Reject" onPress={() => decide.run('rejected')} />
+        <Button {...shared} variant="dangerOutline" label="Reject" onPress={() => decide.run('rejected')} />
         <Button {...shared} label="Approve" onPress={() => decide.run('approved')} />
       </View>
     </View>

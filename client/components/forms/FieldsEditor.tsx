@@ -1,8 +1,18 @@
 import { FIELD_TYPES, MAX_CHOICE_OPTIONS, MAX_FORM_FIELDS, type FieldDef, type FieldType } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ActionMenu, Button, Card, Icon, Notice, SectionLabel, SwitchRow, Text, TextField } from '@/components/ui';
+import {
+  ActionMenu,
+  Button,
+  Card,
+  Icon,
+  Notice,
+  SectionLabel,
+  SwitchRow,
+  Text,
+  TextField,
+  View,
+} from '@/components/ui';
 import { OptionsEditor } from './OptionsEditor';
 import { OrderButtons } from './OrderButtons';
 import { FIELD_KINDS } from './wording';
@@ -29,7 +39,7 @@ function FieldCard({ fields, at, errors, onChange }: Props & { at: number }) {
   return (
     <Card role="group" aria-label={`Field ${at + 1}`}>
       <View className="-my-2 -mr-2 flex-row items-center gap-2">
-        <Icon name={kind.icon} size={20} colour="link" />
+        <Icon name={kind.icon} size={20} color="link" />
         <Text weight="medium" className="flex-1">
           {kind.label}
         </Text>
@@ -70,7 +80,7 @@ export function FieldsEditor(props: Props) {
       <Notice text={errors.fields} />
       {fields.length < MAX_FORM_FIELDS && (
         <Button
-          kind="secondary"
+          variant="secondary"
           icon="add"
           label="Add a field"
           className="self-start"

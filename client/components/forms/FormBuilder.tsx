@@ -1,6 +1,5 @@
 import { formRoutes, readSharing, SHARED_WITH_ALL, STARTER_FORMS, type FormTemplate } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import {
   Button,
   Chip,
@@ -13,6 +12,7 @@ import {
   ScrollBody,
   SwitchRow,
   TextField,
+  View,
 } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
@@ -57,7 +57,9 @@ function Builder({ template }: { template?: FormTemplate }) {
   const { values, errors } = form;
   return (
     <ScrollBody>
-      {template && <Notice kind="info" text="Saving makes a new version. Submissions already started keep theirs." />}
+      {template && (
+        <Notice variant="info" text="Saving makes a new version. Submissions already started keep theirs." />
+      )}
       {!template && values.fields.length === 0 && (
         <FieldFrame label="Start from a common form, or build your own below">
           <View className="flex-row flex-wrap gap-x-2">
@@ -86,7 +88,7 @@ function Builder({ template }: { template?: FormTemplate }) {
         />
       )}
       <Notice text={form.problem ?? (Object.keys(errors).length > 0 ? 'Check the parts marked above.' : null)} />
-      <Button label={template ? 'Save' : 'Create form'} busy={form.isPending} onPress={form.submit} />
+      <Button label={template ? 'Save' : 'Create form'} loading={form.isPending} onPress={form.submit} />
     </ScrollBody>
   );
 }

@@ -1,9 +1,8 @@
 import { formRoutes, submissionRoutes, type ListedSubmission } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Avatar, Icon, IconButton, PagedList, Row, Screen, Segmented, Tag, Text } from '@/components/ui';
+import { Avatar, Icon, IconButton, PagedList, Row, Screen, Segmented, Tag, Text, View } from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
@@ -19,7 +18,7 @@ const NO_SUBMISSIONS = {
 
 const formTile = (
   <View className="h-12 w-12 items-center justify-center rounded-xl bg-field">
-    <Icon name="description" colour="link" />
+    <Icon name="description" color="link" />
   </View>
 );
 
@@ -42,7 +41,7 @@ function FormsToFill() {
           titleExtra={!form.active && <Tag label="Closed" />}
           subtitle={form.can.edit ? 'Your form' : `From ${form.owner.name}`}
           leading={formTile}
-          current={isOpen(`/forms/${form.id}`)}
+          selected={isOpen(`/forms/${form.id}`)}
           onPress={() => open(`/forms/${form.id}`)}
         />
       )}
@@ -91,7 +90,7 @@ function Submissions({ filter }: { filter: keyof typeof NO_SUBMISSIONS }) {
               {formatRecent(item.updatedAt, now)}
             </Text>
           }
-          current={isOpen(`/forms/submissions/${item.id}`)}
+          selected={isOpen(`/forms/submissions/${item.id}`)}
           onPress={() => open(`/forms/submissions/${item.id}`)}
         />
       )}

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Button, IconButton, Notice, TextField } from '@/components/ui';
+import { Button, IconButton, Notice, TextField, View } from '@/components/ui';
 
 interface Props {
   options: string[];
@@ -28,7 +27,7 @@ export function OptionsEditor({ options, min, max, onChange, errors, path }: Pro
               <IconButton
                 name="close"
                 size={20}
-                colour="muted"
+                color="muted"
                 label={`Remove option ${at + 1}`}
                 onPress={() => onChange(options.filter((_, place) => place !== at))}
               />
@@ -39,7 +38,7 @@ export function OptionsEditor({ options, min, max, onChange, errors, path }: Pro
       {!hasOptionError && <Notice text={errors[path]} />}
       {options.length < max && (
         <Button
-          kind="secondary"
+          variant="secondary"
           icon="add"
           label="Add an option"
           className="self-start"

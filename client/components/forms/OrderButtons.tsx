@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { IconButton } from '@/components/ui';
+import { IconButton, View } from '@/components/ui';
 
 interface Props<Item> {
   items: Item[];
@@ -13,7 +12,7 @@ interface Props<Item> {
 export function OrderButtons<Item>({ items, at, name, onChange }: Props<Item>) {
   const others = items.filter((_, place) => place !== at);
   const moveTo = (place: number) => onChange([...others.slice(0, place), items[at]!, ...others.slice(place)]);
-  const look = { size: 20, colour: 'muted' } as const;
+  const look = { size: 20, color: 'muted' } as const;
   return (
     <View className="flex-row">
       <IconButton

@@ -1,9 +1,8 @@
 import type { PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
-import { Button, Notice, PickerField, SectionLabel, Sheet, SwitchRow } from '@/components/ui';
+import { Button, Notice, PickerField, SectionLabel, Sheet, SwitchRow, View } from '@/components/ui';
 
 interface Sharing {
   everyone: boolean;

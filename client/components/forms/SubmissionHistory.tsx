@@ -1,7 +1,6 @@
 import type { PersonRef, Submission } from '@muster/contract';
-import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { Avatar, SectionLabel, Text, type Tone } from '@/components/ui';
+import { Avatar, SectionLabel, Text, View, type Tone } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';

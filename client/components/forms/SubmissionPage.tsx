@@ -1,6 +1,5 @@
 import { submissionRoutes, type FieldDef, type Submission } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { RichText } from '@/components/mentions';
 import {
@@ -15,6 +14,7 @@ import {
   ScrollBody,
   Tag,
   Text,
+  View,
 } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useAction } from '@/hooks/useAction';
@@ -80,10 +80,10 @@ function SentSubmission({ submission }: { submission: Submission }) {
       {can.decide && <DecisionPanel id={id} />}
       {can.withdraw && (
         <Button
-          kind="caution"
+          variant="dangerOutline"
           label="Withdraw submission"
           className="mt-2"
-          busy={withdraw.isPending}
+          loading={withdraw.isPending}
           onPress={withdraw.run}
         />
       )}

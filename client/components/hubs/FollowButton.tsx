@@ -10,7 +10,7 @@ export function FollowButton({ hub }: { hub: Hub }) {
   );
   return (
     <Button
-      kind={hub.following ? 'secondary' : 'primary'}
+      variant={hub.following ? 'secondary' : 'primary'}
       label={hub.following ? 'Unfollow' : 'Follow'}
       disabled={toggle.isPending}
       onPress={toggle.run}

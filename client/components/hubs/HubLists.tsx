@@ -1,8 +1,7 @@
 import { hubRoutes, type Hub } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Avatar, Card, IconButton, PagedList, Row, Screen, Segmented, Text, Touchable } from '@/components/ui';
+import { Avatar, Card, IconButton, PagedList, Row, Screen, Segmented, Text, Touchable, View } from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';
 import { useOpen } from '@/hooks/useOpen';
@@ -87,7 +86,7 @@ export function HubLists() {
               title={hub.name}
               subtitle={hub.description || countOf(hub.followerCount, 'follower')}
               leading={<Avatar group of={hub} />}
-              current={isOpen(`/hubs/${hub.id}`)}
+              selected={isOpen(`/hubs/${hub.id}`)}
               onPress={() => open(`/hubs/${hub.id}`)}
             />
           )

@@ -1,6 +1,5 @@
 import { hubRoutes, postRoutes, type Hub, type Post } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
@@ -13,6 +12,7 @@ import {
   Screen,
   Text,
   Touchable,
+  View,
 } from '@/components/ui';
 import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
@@ -35,7 +35,7 @@ function PostCard({ post, now }: { post: Post; now: number }) {
         </Touchable>
         {post.options && <Survey post={post} now={now} />}
         <Touchable onPress={open} className="-mb-3 min-h-11 flex-row items-center gap-2">
-          <Icon name="chat-bubble-outline" size={18} colour="link" />
+          <Icon name="chat-bubble-outline" size={18} color="link" />
           <Text size="detail" weight="medium" tone="link">
             {post.replyCount > 0 ? countOf(post.replyCount, 'reply', 'replies') : 'Reply'}
           </Text>
@@ -69,7 +69,7 @@ export function HubPage() {
     <Screen
       header={
         <PageHeader back="/hubs" besideList>
-          {hubQuery.data && <Button kind="plain" icon="add" label="New post" onPress={write} />}
+          {hubQuery.data && <Button variant="ghost" icon="add" label="New post" onPress={write} />}
         </PageHeader>
       }
     >

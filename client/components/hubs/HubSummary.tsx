@@ -1,6 +1,5 @@
 import type { Hub } from '@muster/contract';
-import { View } from 'react-native';
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, Text, View } from '@/components/ui';
 import { countOf } from '@/utils/text';
 
 /** A hub's picture, name and number of followers, for a row. With `isHeading` it tops the hub's own page. */

@@ -29,7 +29,7 @@ export function NewHubPage() {
           {...form.field('description')}
         />
         <Notice text={form.problem} />
-        <Button label="Create hub" busy={form.isPending} onPress={form.submit} />
+        <Button label="Create hub" loading={form.isPending} onPress={form.submit} />
       </ScrollBody>
     </Screen>
   );

@@ -58,11 +58,11 @@ export function NewPostPage() {
               error={form.errors.closesAt}
               onChange={(day) => form.set({ closesAt: day })}
             />
-            <Notice kind="info" text="Only people who vote see the results, and that includes you." />
+            <Notice variant="info" text="Only people who vote see the results, and that includes you." />
           </>
         )}
         <Notice text={form.problem} />
-        <Button label="Post" busy={form.isPending} onPress={form.submit} />
+        <Button label="Post" loading={form.isPending} onPress={form.submit} />
       </ScrollBody>
     </Screen>
   );

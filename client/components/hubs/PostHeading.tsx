@@ -1,7 +1,6 @@
 import { postRoutes, type Post } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ActionMenu, Avatar, Icon, IconButton, Text } from '@/components/ui';
+import { ActionMenu, Avatar, Icon, IconButton, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { dropPost, storePost } from '@/services/hubs/live';
@@ -28,7 +27,7 @@ export function PostHeading({ post, now, onRemoved }: { post: Post; now: number;
       <View className="flex-1">
         <Byline of={post} now={now} />
         <View className="flex-row items-center gap-1">
-          {post.pinned && <Icon name="push-pin" size={14} colour="link" />}
+          {post.pinned && <Icon name="push-pin" size={14} color="link" />}
           <Text size="detail" tone={post.pinned ? 'link' : 'muted'}>
             {joinDetails(post.pinned && 'Pinned', POST_TYPE_LABELS[post.type])}
           </Text>
@@ -36,7 +35,7 @@ export function PostHeading({ post, now, onRemoved }: { post: Post; now: number;
       </View>
       {post.can.remove && (
         <View className="-my-1 -mr-2">
-          <IconButton name="more-horiz" label="Post actions" colour="muted" onPress={() => setMenuOpen(true)} />
+          <IconButton name="more-horiz" label="Post actions" color="muted" onPress={() => setMenuOpen(true)} />
         </View>
       )}
       {isMenuOpen && (

@@ -2,7 +2,6 @@ import { hubRoutes, postRoutes, type Post, type PostReply } from '@muster/contra
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef } from 'react';
-import { View } from 'react-native';
 import { RichText } from '@/components/mentions';
 import {
   Avatar,
@@ -15,6 +14,7 @@ import {
   SectionLabel,
   Text,
   Touchable,
+  View,
 } from '@/components/ui';
 import { ListCell } from '@/components/ui/ListCell';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
@@ -75,9 +75,9 @@ function Discussion({ post }: { post: Post }) {
               </SectionLabel>
               {replies.hasNextPage && (
                 <Button
-                  kind="secondary"
+                  variant="secondary"
                   label="Show earlier replies"
-                  busy={replies.isFetchingNextPage}
+                  loading={replies.isFetchingNextPage}
                   onPress={replies.fetchNextPage}
                 />
               )}

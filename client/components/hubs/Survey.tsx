@@ -1,6 +1,5 @@
 import { postRoutes, type Post } from '@muster/contract';
-import { View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { storePost } from '@/services/hubs/live';
@@ -18,7 +17,7 @@ function OptionBar({ label, isMine, isClosed, result }: OptionProps) {
   return (
     <>
       {!isClosed && (
-        <Icon name={isMine ? 'radio-button-checked' : 'radio-button-unchecked'} colour={isMine ? 'link' : 'muted'} />
+        <Icon name={isMine ? 'radio-button-checked' : 'radio-button-unchecked'} color={isMine ? 'link' : 'muted'} />
       )}
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-end gap-3">

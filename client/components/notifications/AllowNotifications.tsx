@@ -15,7 +15,7 @@ export function AllowNotifications({ className }: { className?: string }) {
   if (permission.data !== false) return null;
   return (
     <Button
-      kind="secondary"
+      variant="secondary"
       icon="notifications-none"
       label="Show notifications on this device"
       className={className}

@@ -1,6 +1,5 @@
 import { notificationRoutes } from '@muster/contract';
-import { View } from 'react-native';
-import { Button, Icon, PagedList, PageHeader, Screen, Text, Touchable } from '@/components/ui';
+import { Button, Icon, PagedList, PageHeader, Screen, Text, Touchable, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
@@ -20,7 +19,7 @@ export function NotificationList() {
       header={
         <PageHeader title="Notifications" back="/chats">
           {notifications.items.some((item) => !item.read) && (
-            <Button kind="plain" label="Mark all read" onPress={() => markRead.run(undefined)} />
+            <Button variant="ghost" label="Mark all read" onPress={() => markRead.run(undefined)} />
           )}
         </PageHeader>
       }
@@ -44,7 +43,7 @@ export function NotificationList() {
             className="max-w-[760px] flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-card"
           >
             <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
-              <Icon name={KIND_ICONS[item.kind]} size={20} colour={item.kind === 'alert' ? 'danger' : 'link'} />
+              <Icon name={KIND_ICONS[item.kind]} size={20} color={item.kind === 'alert' ? 'danger' : 'link'} />
             </View>
             <View className="flex-1">
               <Text weight={item.read ? 'regular' : 'bold'}>{item.title}</Text>

@@ -1,6 +1,5 @@
 import { NOTIFICATION_SWITCHES, notificationRoutes, type NotificationSwitches as Switches } from '@muster/contract';
-import { View } from 'react-native';
-import { Card, Loaded, SectionLabel, SwitchRow } from '@/components/ui';
+import { Card, Loaded, SectionLabel, SwitchRow, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';

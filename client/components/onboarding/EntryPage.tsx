@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text, type IconName } from '@/components/ui';
+import { Icon, Text, View, type IconName } from '@/components/ui';
 import { KeyboardRoom } from '@/components/ui/KeyboardRoom';
-import { serverAddress } from '@/services/api/serverAddress';
+import { serverAddress } from '@/services/http/serverAddress';
 import { AutofillGroup } from './AutofillGroup';
 
 function ConnectionNote({ address }: { address: string }) {
@@ -43,7 +43,7 @@ export function EntryPage({ title, subtitle, icon = 'how-to-reg', children }: Pr
           <View className="w-full max-w-[420px] grow justify-center gap-4 self-center px-6 pb-12">
             <View className="items-center gap-2 pb-4">
               <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-filled">
-                <Icon name={icon} size={40} colour="white" />
+                <Icon name={icon} size={40} color="white" />
               </View>
               <Text role="heading" size="display" className="text-center">
                 {title}

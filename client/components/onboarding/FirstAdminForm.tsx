@@ -29,7 +29,7 @@ function SetupStep({ onAnswer }: { onAnswer: OnAnswer }) {
         onSubmitEditing={form.submit}
       />
       <Notice text={form.problem} />
-      <Button label="Create admin" busy={form.isPending} onPress={form.submit} />
+      <Button label="Create admin" loading={form.isPending} onPress={form.submit} />
     </EntryPage>
   );
 }

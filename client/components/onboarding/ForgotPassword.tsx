@@ -32,20 +32,20 @@ export function ForgotPassword() {
       <Loaded query={organisation}>
         {({ passwordHelp }) => (
           <>
-            <Notice kind="info" text={passwordHelp} />
+            <Notice variant="info" text={passwordHelp} />
             {form.result ? (
-              <Notice kind="success" text={wording.done} />
+              <Notice variant="success" text={wording.done} />
             ) : (
               <>
                 <EmailField autoFocus {...form.field('email')} onSubmitEditing={form.submit} />
                 <Notice text={form.problem} />
-                <Button label={wording.action} busy={form.isPending} onPress={form.submit} />
+                <Button label={wording.action} loading={form.isPending} onPress={form.submit} />
               </>
             )}
           </>
         )}
       </Loaded>
-      <Button kind="plain" label="Back to sign in" onPress={() => goBack('/sign-in')} />
+      <Button variant="ghost" label="Back to sign in" onPress={() => goBack('/sign-in')} />
     </EntryPage>
   );
 }

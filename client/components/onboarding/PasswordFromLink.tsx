@@ -42,7 +42,7 @@ function ChoiceForm({ token, link, onAnswer }: Props & { link: RouteAnswer<typeo
       <NewPasswordField autoFocus owner={link} {...form.field('newPassword')} onSubmitEditing={form.submit} />
       {!isSignedIn && <SharedComputerChoice />}
       <Notice text={form.problem} />
-      <Button label="Save and sign in" busy={form.isPending} onPress={form.submit} />
+      <Button label="Save and sign in" loading={form.isPending} onPress={form.submit} />
     </>
   );
 }
@@ -57,7 +57,7 @@ function LinkStep({ token, onAnswer }: Props) {
     return (
       <EntryPage icon="link-off" title="This link no longer works" subtitle="It has been used, or it has expired.">
         <Button label="Get a new link" onPress={() => router.replace('/forgot')} />
-        <Button kind="plain" label="Back to sign in" onPress={toSignIn} />
+        <Button variant="ghost" label="Back to sign in" onPress={toSignIn} />
       </EntryPage>
     );
   }

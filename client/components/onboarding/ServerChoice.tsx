@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Button, Notice, TextField } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { api, ApiError } from '@/services/api';
-import { chooseServer, serverAddress } from '@/services/api/serverAddress';
+import { chooseServer, serverAddress } from '@/services/http/serverAddress';
 import { EntryPage } from './EntryPage';
 import { useLinkValue } from './useLinkValue';
 
@@ -50,7 +50,7 @@ export function ServerChoice() {
         onSubmitEditing={form.submit}
       />
       <Notice text={form.problem} />
-      <Button label="Continue" busy={form.isPending} onPress={form.submit} />
+      <Button label="Continue" loading={form.isPending} onPress={form.submit} />
     </EntryPage>
   );
 }

@@ -8,7 +8,7 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useWide } from '@/hooks/useWide';
 import { api } from '@/services/api';
-import { canChooseServer, serverAddress } from '@/services/api/serverAddress';
+import { canChooseServer, serverAddress } from '@/services/http/serverAddress';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { useSession } from '@/stores/session';
 import { EntryPage } from './EntryPage';
@@ -33,7 +33,7 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
     <EntryPage title="Sign in" subtitle={organisation && `to ${organisation.name}`}>
       {organisation?.needsSetup && (
         <Notice
-          kind="info"
+          variant="info"
           text="This server has no admin yet. Open the one-time link that it printed when it started."
         />
       )}
@@ -51,15 +51,15 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
       />
       <SharedComputerChoice />
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
-      <Button label="Sign in" busy={form.isPending} onPress={form.submit} />
+      <Button label="Sign in" loading={form.isPending} onPress={form.submit} />
       <SingleSignOnButton onAnswer={onAnswer} />
       <Button
-        kind="plain"
+        variant="ghost"
         label="Forgot password"
         onPress={() => router.push(`/forgot#${new URLSearchParams({ email })}`)}
       />
-      {offersApp && <Button kind="plain" label="Open in the phone app" onPress={openApp} />}
-      {canChooseServer && <Button kind="plain" label="Change server" onPress={() => router.replace('/server')} />}
+      {offersApp && <Button variant="ghost" label="Open in the phone app" onPress={openApp} />}
+      {canChooseServer && <Button variant="ghost" label="Change server" onPress={() => router.replace('/server')} />}
     </EntryPage>
   );
 }

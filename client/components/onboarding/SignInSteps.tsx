@@ -31,7 +31,7 @@ function NewPasswordStep({ email, proceed, children }: StepProps & { email: stri
         onSubmitEditing={form.submit}
       />
       <Notice text={form.problem} />
-      <Button label="Save and continue" busy={form.isPending} onPress={form.submit} />
+      <Button label="Save and continue" loading={form.isPending} onPress={form.submit} />
       {children}
     </EntryPage>
   );
@@ -43,7 +43,7 @@ function CodeStep({ proceed, children }: StepProps) {
     <EntryPage icon="phonelink-lock" title="Enter your code" subtitle="Your account has a second factor.">
       <AnyCodeField autoFocus {...form.field('code')} onSubmitEditing={form.submit} />
       <Notice text={form.problem} />
-      <Button label="Continue" busy={form.isPending} onPress={form.submit} />
+      <Button label="Continue" loading={form.isPending} onPress={form.submit} />
       {children}
     </EntryPage>
   );
@@ -90,7 +90,7 @@ export function SignInSteps({ children, onSignedIn, onCancel }: Props) {
         startAgain();
       },
     );
-  const back = <Button kind="plain" label="Back to sign in" onPress={startAgain} />;
+  const back = <Button variant="ghost" label="Back to sign in" onPress={startAgain} />;
   if (answer.step === 'enrol') {
     return (
       <EntryPage icon="phonelink-lock" title="Add a second factor" subtitle="Your organisation requires one.">

@@ -1,8 +1,7 @@
 import { authRoutes, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, passwordLength } from '@muster/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ComponentProps } from 'react';
-import { View } from 'react-native';
-import { Button, PasswordField, Text, TextField, type Tone } from '@/components/ui';
+import { Button, PasswordField, Text, TextField, View, type Tone } from '@/components/ui';
 import { useDebounced } from '@/hooks/useDebounced';
 import { api } from '@/services/api';
 import { countOf } from '@/utils/text';
@@ -49,7 +48,7 @@ export function AnyCodeField(props: Props) {
     <View>
       <CodeField {...kind} {...props} />
       <Button
-        kind="plain"
+        variant="ghost"
         label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
         className="-mr-4 self-end"
         onPress={() => setRecovery(!isRecovery)}

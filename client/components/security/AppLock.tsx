@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, Keyboard, Modal, Platform } from 'react-native';
 import { EntryPage } from '@/components/onboarding/EntryPage';
-import { unsentWarning } from '@/components/settings/signOutWithWarning';
+import { unsentWarning } from '@/components/shell/signOutWithWarning';
 import { Button, Notice, SectionLabel, SwitchRow } from '@/components/ui';
 import { TopLayer } from '@/components/ui/TopLayer';
 import { hasScreenLock, proveOwner } from '@/services/session/biometrics';
@@ -58,7 +58,11 @@ function LockScreen({ onUnlock }: { onUnlock(): void }) {
     <EntryPage icon="fingerprint" title="Muster is locked">
       <Button label="Unlock" onPress={onUnlock} />
       <Notice text={warning} />
-      <Button kind={warning ? 'caution' : 'plain'} label={warning ? 'Sign out anyway' : 'Sign out'} onPress={leave} />
+      <Button
+        variant={warning ? 'dangerOutline' : 'ghost'}
+        label={warning ? 'Sign out anyway' : 'Sign out'}
+        onPress={leave}
+      />
     </EntryPage>
   );
 }

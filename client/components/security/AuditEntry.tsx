@@ -1,7 +1,6 @@
 import type { AuditEvent, Role } from '@muster/contract';
-import { View } from 'react-native';
 import { ROLE_WORDING } from '@/components/directory/roles';
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';

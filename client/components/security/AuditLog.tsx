@@ -1,9 +1,9 @@
 import { auditRoutes, type AuditFilter } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { PersonField } from '@/components/credentials/SponsorField';
-import { Button, Chip, DateField, PagedList, PageHeader, Screen } from '@/components/ui';
+import { Button, Chip, DateField, PagedList, PageHeader, Screen, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useWide } from '@/hooks/useWide';
@@ -42,7 +42,7 @@ export function AuditLog() {
   const download = useAction(() => saveCsv(auditRoutes.export, { query }, 'audit-log.csv'));
   const header = (
     <PageHeader title="Audit log" back="/admin" besideList>
-      <Button kind="plain" icon="download" label="Export CSV" busy={download.isPending} onPress={download.run} />
+      <Button variant="ghost" icon="download" label="Export CSV" loading={download.isPending} onPress={download.run} />
     </PageHeader>
   );
   return (

@@ -1,6 +1,5 @@
 import type { SignedInDevice } from '@muster/contract';
-import { View } from 'react-native';
-import { Card, Icon, IconButton, Tag, Text } from '@/components/ui';
+import { Card, Icon, IconButton, Tag, Text, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -22,7 +21,7 @@ export function DeviceList({ devices, onSignOut }: { devices: SignedInDevice[]; 
           {isCurrent ? (
             <Tag label="This device" tone="link" />
           ) : (
-            <IconButton name="logout" colour="danger" label={`Sign out ${name}`} onPress={() => onSignOut(id)} />
+            <IconButton name="logout" color="danger" label={`Sign out ${name}`} onPress={() => onSignOut(id)} />
           )}
         </View>
       ))}

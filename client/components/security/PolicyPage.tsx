@@ -76,9 +76,14 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
         {...form.field('totalDays')}
       />
       <Notice text={form.problem} />
-      <Button label="Save policy" busy={form.isPending} onPress={form.submit} />
+      <Button label="Save policy" loading={form.isPending} onPress={form.submit} />
       <SectionLabel className="pt-4">After an incident</SectionLabel>
-      <Button kind="caution" label="Sign everyone out" busy={signOutEveryone.isPending} onPress={signOutEveryone.run} />
+      <Button
+        variant="dangerOutline"
+        label="Sign everyone out"
+        loading={signOutEveryone.isPending}
+        onPress={signOutEveryone.run}
+      />
     </ScrollBody>
   );
 }

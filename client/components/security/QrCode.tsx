@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { qrShape } from './qrShape';
 import { Path, Svg } from './svg';
+import { View } from '@/components/ui';
 
 export function QrCode({ text, label }: { text: string; label: string }) {
   const { viewBox, path } = useMemo(() => qrShape(text), [text]);

@@ -1,7 +1,6 @@
 import { securityRoutes, type Enrolment, type RouteAnswer } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Sheet, Text } from '@/components/ui';
+import { Button, Card, Sheet, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
@@ -45,14 +44,16 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
       </Text>
       <View className="flex-row flex-wrap gap-3">
         <Button
-          kind={isOn ? 'secondary' : 'primary'}
+          variant={isOn ? 'secondary' : 'primary'}
           label={isOn ? 'Move to another app' : 'Set up authenticator'}
-          busy={begin.isPending}
+          loading={begin.isPending}
           onPress={begin.run}
         />
-        {isOn && <Button kind="secondary" label="New recovery codes" busy={renew.isPending} onPress={renew.run} />}
+        {isOn && (
+          <Button variant="secondary" label="New recovery codes" loading={renew.isPending} onPress={renew.run} />
+        )}
         {isOn && !isRequired && (
-          <Button kind="caution" label="Turn off" busy={turnOff.isPending} onPress={turnOff.run} />
+          <Button variant="dangerOutline" label="Turn off" loading={turnOff.isPending} onPress={turnOff.run} />
         )}
       </View>
       {shown && (

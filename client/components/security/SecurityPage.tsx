@@ -25,9 +25,9 @@ function OwnDevices() {
           <DeviceList devices={items} onSignOut={signOut.run} />
           {items.length > 1 && (
             <Button
-              kind="caution"
+              variant="dangerOutline"
               label="Sign out all other devices"
-              busy={signOut.isPending}
+              loading={signOut.isPending}
               onPress={() => signOut.run(null)}
             />
           )}
@@ -44,7 +44,7 @@ export function SecurityPage() {
       <Loaded query={useApiQuery(securityRoutes.summary, {}, { alwaysFresh: true })}>
         {({ signInMethod, expiresAt, secondFactor }) => (
           <ScrollBody>
-            <Notice kind="info" text={expiresAt && `Your access ends on ${formatDate(dayOf(expiresAt))}.`} />
+            <Notice variant="info" text={expiresAt && `Your access ends on ${formatDate(dayOf(expiresAt))}.`} />
             <SectionLabel>Password</SectionLabel>
             <Card>
               <Text tone="muted">
@@ -54,7 +54,7 @@ export function SecurityPage() {
               </Text>
               {signInMethod === 'password' && (
                 <Button
-                  kind="secondary"
+                  variant="secondary"
                   label="Change password"
                   className="self-start"
                   onPress={() => setChanging(true)}

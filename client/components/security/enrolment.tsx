@@ -1,8 +1,8 @@
 import { securityRoutes, type Enrolment } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { CodeField } from '@/components/onboarding/fields';
-import { Button, Card, Notice, Text } from '@/components/ui';
+import { Button, Card, Notice, Text, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useWide } from '@/hooks/useWide';
 import { saveText } from '@/services/files/transfer';
@@ -13,7 +13,7 @@ export const codeSchema = securityRoutes.enrol.body.pick({ code: true });
 
 export function CopyButton({ text, label = 'Copy' }: { text: string; label?: string }) {
   const copy = () => setStringAsync(text).then(() => toast.done('Copied'));
-  return <Button kind="secondary" icon="content-copy" label={label} className="grow" onPress={copy} />;
+  return <Button variant="secondary" icon="content-copy" label={label} className="grow" onPress={copy} />;
 }
 
 interface EnrolmentProps {
@@ -37,11 +37,11 @@ export function EnrolmentForm({ enrolment: { uri, secret }, onSubmit }: Enrolmen
       </Text>
       <View className="flex-row flex-wrap gap-3">
         <CopyButton text={secret} label="Copy key" />
-        {!wide && <Button kind="secondary" icon="open-in-new" label="Open app" className="grow" onPress={openApp} />}
+        {!wide && <Button variant="secondary" icon="open-in-new" label="Open app" className="grow" onPress={openApp} />}
       </View>
       <CodeField {...form.field('code')} onSubmitEditing={form.submit} />
       <Notice text={form.problem} />
-      <Button label="Turn on" busy={form.isPending} onPress={form.submit} />
+      <Button label="Turn on" loading={form.isPending} onPress={form.submit} />
     </>
   );
 }
@@ -59,7 +59,7 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
       </Card>
       <View className="flex-row flex-wrap gap-3">
         <CopyButton text={text} />
-        <Button kind="secondary" icon="download" label="Save as file" className="grow" onPress={save} />
+        <Button variant="secondary" icon="download" label="Save as file" className="grow" onPress={save} />
       </View>
       <Button label="I have saved them" onPress={onDone} />
     </>

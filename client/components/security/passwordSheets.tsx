@@ -40,7 +40,7 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
       </AutofillGroup>
       {hasSecondFactor && <AnyCodeField {...form.field('code')} onSubmitEditing={form.submit} />}
       <Notice text={form.problem} />
-      <Button label="Save password" busy={form.isPending} onPress={form.submit} />
+      <Button label="Save password" loading={form.isPending} onPress={form.submit} />
     </Sheet>
   );
 }
@@ -59,7 +59,7 @@ function ConfirmSheet({ answer }: { answer(isConfirmed: boolean): void }) {
       <CurrentPasswordField autoFocus {...form.field('password')} onSubmitEditing={form.submit} />
       {hasSecondFactor && <AnyCodeField {...form.field('code')} onSubmitEditing={form.submit} />}
       <Notice text={form.problem} />
-      <Button label="Confirm" busy={form.isPending} onPress={form.submit} />
+      <Button label="Confirm" loading={form.isPending} onPress={form.submit} />
     </Sheet>
   );
 }

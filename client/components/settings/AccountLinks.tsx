@@ -1,7 +1,6 @@
 import { sponsorRoutes } from '@muster/contract';
 import { router } from 'expo-router';
-import { View } from 'react-native';
-import { Icon, Row, type IconName } from '@/components/ui';
+import { Icon, Row, View, type IconName } from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 
 function Link({ path, icon, ...text }: { path: string; icon: IconName; title: string; subtitle: string }) {

@@ -3,7 +3,7 @@ import { NotificationSwitches } from '@/components/notifications/NotificationSwi
 import { Button, PageHeader, Screen, ScrollBody, SectionLabel, Segmented } from '@/components/ui';
 import { chooseScheme, useAppearance } from '@/stores/appearance';
 import { AccountLinks } from './AccountLinks';
-import { signOutWithWarning } from './signOutWithWarning';
+import { signOutWithWarning } from '@/components/shell/signOutWithWarning';
 
 export function SettingsPage() {
   const scheme = useAppearance((state) => state.scheme);
@@ -22,7 +22,7 @@ export function SettingsPage() {
           onChange={chooseScheme}
         />
 
-        <Button kind="caution" icon="logout" label="Sign out" onPress={signOutWithWarning} />
+        <Button variant="dangerOutline" icon="logout" label="Sign out" onPress={signOutWithWarning} />
       </ScrollBody>
     </Screen>
   );

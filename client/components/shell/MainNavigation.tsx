@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { router, usePathname } from 'expo-router';
-import { ScrollView, View } from 'react-native';
-import { signOutWithWarning } from '@/components/settings/signOutWithWarning';
-import { CountBadge, Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { useTabBadges } from '@/hooks/useTabBadges';
+import { ScrollView } from 'react-native';
+import { signOutWithWarning } from './signOutWithWarning';
+import { CountBadge, Icon, Text, Touchable, View, type IconName } from '@/components/ui';
+import { useTabBadges } from '@/hooks/shell/useTabBadges';
 import { useWide } from '@/hooks/useWide';
 import { MORE, useDestinations, type Destination } from './destinations';
 
@@ -26,7 +26,7 @@ function Item({ label, icon, isCurrent, count = 0, ...touchable }: ItemProps) {
       className={`min-h-14 items-center justify-center gap-1 ${useWide() ? 'py-2.5 web:hover:bg-card' : 'flex-1'}`}
     >
       <View>
-        <Icon name={icon} size={26} colour={tone} />
+        <Icon name={icon} size={26} color={tone} />
         <View className="absolute -top-1 left-4">
           <CountBadge count={count} />
         </View>

@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { signOutWithWarning } from '@/components/settings/signOutWithWarning';
+import { signOutWithWarning } from './signOutWithWarning';
 import { Icon, Row, Screen } from '@/components/ui';
 import { openPath } from '@/hooks/useOpen';
 import { useDestinations } from './destinations';
@@ -14,12 +14,12 @@ export function MoreList() {
           <Row
             key={name}
             title={label}
-            leading={<Icon name={icon} colour="link" />}
+            leading={<Icon name={icon} color="link" />}
             trailing={<Icon name="chevron-right" />}
             onPress={() => openPath(`/${name}`)}
           />
         ))}
-        <Row title="Sign out" leading={<Icon name="logout" colour="danger" />} onPress={signOutWithWarning} />
+        <Row title="Sign out" leading={<Icon name="logout" color="danger" />} onPress={signOutWithWarning} />
       </ScrollView>
     </Screen>
   );

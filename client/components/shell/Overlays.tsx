@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toastify from 'toastify-react-native';
-import { Button, Icon, IconButton, Sheet, Text } from '@/components/ui';
+import { Button, Icon, IconButton, Sheet, Text, View } from '@/components/ui';
 import { TopLayer } from '@/components/ui/TopLayer';
 import type { ToastAction } from '@/services/toast';
 import { usePrompts } from '@/stores/prompts';
@@ -14,9 +13,9 @@ interface ToastContent {
 }
 
 const ICONS = {
-  success: { name: 'check-circle-outline', colour: 'success' },
-  info: { name: 'notifications-none', colour: 'link' },
-  error: { name: 'error-outline', colour: 'danger' },
+  success: { name: 'check-circle-outline', color: 'success' },
+  info: { name: 'notifications-none', color: 'link' },
+  error: { name: 'error-outline', color: 'danger' },
 } as const;
 
 function drawToast({ type, text1, props, hide }: ToastContent) {
@@ -28,8 +27,8 @@ function drawToast({ type, text1, props, hide }: ToastContent) {
     >
       <Icon size={20} {...ICONS[type as keyof typeof ICONS]} />
       <Text className="shrink py-2 pr-3">{text1}</Text>
-      {action && <Button kind="plain" label={action.label} onPress={() => (hide?.(), action.onPress())} />}
-      {type === 'info' && <IconButton name="close" size={20} colour="muted" label="Dismiss" onPress={() => hide?.()} />}
+      {action && <Button variant="ghost" label={action.label} onPress={() => (hide?.(), action.onPress())} />}
+      {type === 'info' && <IconButton name="close" size={20} color="muted" label="Dismiss" onPress={() => hide?.()} />}
     </View>
   );
 }
@@ -49,9 +48,9 @@ export function Overlays() {
         <Sheet interrupts title={question.title} onClose={() => question.answer(false)}>
           {!!question.message && <Text tone="muted">{question.message}</Text>}
           <View className="flex-row gap-3">
-            <Button kind="secondary" label="Cancel" className="flex-1" onPress={() => question.answer(false)} />
+            <Button variant="secondary" label="Cancel" className="flex-1" onPress={() => question.answer(false)} />
             <Button
-              kind={question.destructive ? 'destructive' : 'primary'}
+              variant={question.destructive ? 'danger' : 'primary'}
               label={question.action}
               className="flex-1"
               onPress={() => question.answer(true)}

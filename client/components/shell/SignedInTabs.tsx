@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { CallLayer } from '@/components/calls/CallLayer';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { usePush } from '@/hooks/notifications/usePush';
 import { useWide } from '@/hooks/useWide';
-import { socketGateway } from '@/services/push/socketGateway';
+import { socketGateway } from '@/services/lifecycle/socketGateway';
 import { MainNavigation } from './MainNavigation';
 import { PathFollower } from './PathFollower';
+import { View } from '@/components/ui';
 
 /** On the web the navigator only covers inactive tabs, which would leave them within the keyboard's reach. */
 function OnlyWhenFocused({ children }: { children: ReactNode }) {
@@ -27,7 +26,6 @@ export function SignedInTabs() {
         screenLayout={({ children }) => <OnlyWhenFocused>{children}</OnlyWhenFocused>}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       />
-      <CallLayer />
       <PathFollower />
     </View>
   );

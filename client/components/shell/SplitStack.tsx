@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Placeholder, type IconName } from '@/components/ui';
+import { Placeholder, View, type IconName } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { PausedWhenCovered } from './PausedWhenCovered';
 

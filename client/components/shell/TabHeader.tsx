@@ -1,8 +1,7 @@
 import { notificationRoutes } from '@muster/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, CountBadge, IconButton, Text, Touchable } from '@/components/ui';
+import { Avatar, CountBadge, IconButton, Text, Touchable, View } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';

@@ -1,7 +1,6 @@
 import type { TaskView } from '@muster/contract';
-import { View } from 'react-native';
 import { PRIORITY_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
-import { Chip } from '@/components/ui';
+import { Chip, View } from '@/components/ui';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
 import { changeView, useTaskView } from '@/services/taskTracking/viewStore';
 import { dayOf, formatDate } from '@/utils/dates';
@@ -32,7 +31,7 @@ export function ActiveFilters({ overview }: { overview?: boolean }) {
     <View className="flex-row flex-wrap gap-x-2 px-4">
       {Object.entries(labels).map(
         ([field, label]) =>
-          !!label && <Chip key={field} removes label={label} onPress={() => changeView({ [field]: undefined })} />,
+          !!label && <Chip key={field} removable label={label} onPress={() => changeView({ [field]: undefined })} />,
       )}
     </View>
   );

@@ -74,7 +74,7 @@ export function BoardCard({
         </View>
       </Touchable>
       {movable && (
-        <IconButton name="more-horiz" colour="muted" label={`Move ${task.title}`} onPress={() => setShowsMenu(true)} />
+        <IconButton name="more-horiz" color="muted" label={`Move ${task.title}`} onPress={() => setShowsMenu(true)} />
       )}
       {showsMenu && (
         <ActionMenu

@@ -1,8 +1,7 @@
 import type { BulkChange, TaskStatus } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { STATUS_LABELS } from '@/components/tasks/wording';
-import { ActionMenu, Button, IconButton, MonthGrid, Sheet, Text } from '@/components/ui';
+import { ActionMenu, Button, IconButton, MonthGrid, Sheet, Text, View } from '@/components/ui';
 import type { Selection } from '@/hooks/taskTracking/useSelection';
 import type { ViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useAction } from '@/hooks/useAction';
@@ -24,7 +23,7 @@ function DueSheet({ onChoose, onClose }: { onChoose(day: string | null): void; o
   return (
     <Sheet title="New due date" onClose={onClose}>
       <MonthGrid month={month} onMonth={setMonth} onSelect={choose} />
-      <Button kind="secondary" label="No due date" onPress={() => choose(null)} />
+      <Button variant="secondary" label="No due date" onPress={() => choose(null)} />
     </Sheet>
   );
 }
@@ -97,7 +96,7 @@ export function BulkBar({ selection, list, scope }: Props) {
           {apply.isPending ? 'Changing…' : `${count.toLocaleString()} selected`}
         </Text>
         <Button
-          kind="plain"
+          variant="ghost"
           label={hasAll ? 'Select none' : 'Select all'}
           onPress={() => (hasAll ? selection.choose([]) : selection.chooseAll())}
         />

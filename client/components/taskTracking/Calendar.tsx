@@ -1,7 +1,6 @@
 import { trackingRoutes, type DueDay } from '@muster/contract';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { Card, Icon, MonthGrid, Text } from '@/components/ui';
+import { Card, Icon, MonthGrid, Text, View } from '@/components/ui';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
@@ -15,7 +14,7 @@ import { TaskRows } from './TaskRows';
 function DayCount({ due = 0, overdue = 0 }: Partial<DueDay>) {
   return (
     <View className="min-h-3.5 flex-row items-start gap-0.5">
-      {overdue > 0 && <Icon name="error" size={12} colour="danger" />}
+      {overdue > 0 && <Icon name="error" size={12} color="danger" />}
       {due > 0 && (
         <Text size="label" tone={overdue > 0 ? 'danger' : 'link'}>
           {cappedCount(due)} due
@@ -31,7 +30,7 @@ function DayTitles({ due = 0, overdue = 0, titles = [] }: Partial<DueDay>) {
     <View className="min-h-11 w-full gap-0.5 px-0.5">
       {shown.map((title, at) => (
         <View key={at} className="flex-row items-center gap-1 rounded bg-base px-1.5 py-0.5">
-          {at < overdue && <Icon name="error" size={12} colour="danger" />}
+          {at < overdue && <Icon name="error" size={12} color="danger" />}
           <Text size="label" tone={at < overdue ? 'danger' : 'ink'} numberOfLines={1} className="flex-1">
             {title}
           </Text>

@@ -1,8 +1,7 @@
 import { sortOf } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PRIORITY_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
-import { Button, Chip, DateField, PickerField, Sheet } from '@/components/ui';
+import { Button, Chip, DateField, PickerField, Sheet, View } from '@/components/ui';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
 import { changeView, showView, useTaskView } from '@/services/taskTracking/viewStore';
 import { Choices, GroupSheet, PersonSheet } from './pickers';
@@ -80,7 +79,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
       </View>
       <View className="flex-row gap-3 pt-1">
         <Button
-          kind="secondary"
+          variant="secondary"
           label="Reset"
           className="flex-1"
           onPress={() => showView({ filter: view.filter, q: view.q })}

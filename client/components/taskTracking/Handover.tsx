@@ -1,6 +1,5 @@
 import { trackingRoutes } from '@muster/contract';
-import { View } from 'react-native';
-import { Button, PageHeader, Screen, SectionLabel, Text } from '@/components/ui';
+import { Button, PageHeader, Screen, SectionLabel, Text, View } from '@/components/ui';
 import { useSelection } from '@/hooks/taskTracking/useSelection';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useApiPages } from '@/hooks/useApiQuery';
@@ -24,7 +23,7 @@ export function Handover() {
       {leavers.items.map((leaver) => (
         <LeaverCard key={leaver.id} {...leaver} />
       ))}
-      {leavers.hasNextPage && <Button kind="plain" label="Show more people" onPress={leavers.fetchNextPage} />}
+      {leavers.hasNextPage && <Button variant="ghost" label="Show more people" onPress={leavers.fetchNextPage} />}
       {list.total > 0 && (
         <>
           <SectionLabel className={leavers.items.length > 0 ? 'pt-3' : ''}>Nobody to do them</SectionLabel>

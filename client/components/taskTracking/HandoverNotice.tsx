@@ -17,11 +17,11 @@ function StrandedCount() {
       onPress={() => open('/tasks/handover')}
       className="mx-4 mb-1 min-h-11 flex-row items-center gap-2 rounded-xl bg-amber px-3"
     >
-      <Icon name="person-off" size={20} colour="black" />
+      <Icon name="person-off" size={20} color="black" />
       <Text weight="medium" tone="black" className="flex-1">
         {countOf(total, 'task needs', 'tasks need')} a new assignee
       </Text>
-      <Icon name="chevron-right" size={20} colour="black" />
+      <Icon name="chevron-right" size={20} color="black" />
     </Touchable>
   );
 }

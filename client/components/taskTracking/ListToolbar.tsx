@@ -1,7 +1,7 @@
 import { showsFinished } from '@muster/contract';
 import { useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
-import { ActionMenu, Chip, IconButton, SearchField } from '@/components/ui';
+import { Platform } from 'react-native';
+import { ActionMenu, Chip, IconButton, SearchField, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useOpen } from '@/hooks/useOpen';
@@ -33,7 +33,7 @@ export function TaskSearch({ autoFocus, onClose }: { autoFocus: boolean; onClose
       value={typed}
       onChangeText={setTyped}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
-      trailing={<IconButton name="close" size={20} colour="muted" label="Close search" onPress={close} />}
+      trailing={<IconButton name="close" size={20} color="muted" label="Close search" onPress={close} />}
     />
   );
 }
@@ -59,10 +59,10 @@ export function ListToolbar({
         <Chip label="To do" selected={!showsFinished(view)} onPress={() => changeView({ status: undefined })} />
         <Chip label="Done" selected={view.status === 'done'} onPress={() => changeView({ status: 'done' })} />
       </View>
-      <IconButton name="search" colour="muted" label="Search tasks" onPress={onSearch} />
-      <IconButton name="filter-list" colour="muted" label="Filter and sort" onPress={() => setSheet('filter')} />
-      <IconButton name="bar-chart" colour="muted" label="Tracking" onPress={() => open('/tasks/tracking')} />
-      <IconButton name="more-horiz" colour="muted" label="More for this list" onPress={() => setSheet('more')} />
+      <IconButton name="search" color="muted" label="Search tasks" onPress={onSearch} />
+      <IconButton name="filter-list" color="muted" label="Filter and sort" onPress={() => setSheet('filter')} />
+      <IconButton name="bar-chart" color="muted" label="Tracking" onPress={() => open('/tasks/tracking')} />
+      <IconButton name="more-horiz" color="muted" label="More for this list" onPress={() => setSheet('more')} />
       {sheet === 'filter' && <FilterSheet onClose={close} />}
       {sheet === 'more' && (
         <ActionMenu

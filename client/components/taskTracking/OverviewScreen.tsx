@@ -1,8 +1,7 @@
 import type { TaskView } from '@muster/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Icon, IconButton, PageHeader, Row, Screen, Segmented, Text, Touchable } from '@/components/ui';
+import { Button, Icon, IconButton, PageHeader, Row, Screen, Segmented, Text, Touchable, View } from '@/components/ui';
 import { useRoomForList } from '@/hooks/taskTracking/useRoomForList';
 import { useViewInUrl } from '@/hooks/taskTracking/useViewInUrl';
 import { useViewNames } from '@/hooks/taskTracking/useViewNames';
@@ -70,7 +69,7 @@ export function OverviewScreen({ page, view, children }: Props) {
           {wide ? (
             <View className="flex-row items-center gap-3 py-4 pl-1 pr-4">
               {pages}
-              <Button kind="secondary" label="Export CSV" busy={download.isPending} onPress={download.run} />
+              <Button variant="secondary" label="Export CSV" loading={download.isPending} onPress={download.run} />
             </View>
           ) : (
             <IconButton name="download" label="Export CSV" disabled={download.isPending} onPress={download.run} />

@@ -1,7 +1,6 @@
 import type { PersonRef } from '@muster/contract';
-import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, Text, View } from '@/components/ui';
 
 /** The first cell of a row about one person. */
 export function PersonName({ person }: { person: PersonRef }) {

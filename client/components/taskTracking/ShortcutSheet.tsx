@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Sheet, SwitchRow, Tag, Text } from '@/components/ui';
+import { Sheet, SwitchRow, Tag, Text, View } from '@/components/ui';
 import { shortcutsOff } from '@/hooks/taskTracking/useKeys';
 
 const SHORTCUTS = {

@@ -1,7 +1,6 @@
 import { isOverdue, type Task, type TaskStatus } from '@muster/contract';
-import { View } from 'react-native';
 import { dueLabel, repeatLabel, STATUS_LABELS } from '@/components/tasks/wording';
-import { Icon, Tag, Text } from '@/components/ui';
+import { Icon, Tag, Text, View } from '@/components/ui';
 import { isLateAt } from '@/services/taskTracking/viewRules';
 import { dayOf, formatClock, formatMoment } from '@/utils/dates';
 import { countOf } from '@/utils/text';
@@ -54,7 +53,7 @@ export function TaskFacts(props: Props) {
         </Text>
       )}
       {state !== props.column && <Tag label={state} />}
-      {props.task.priority === 'high' && <Icon name="flag" size={16} colour="danger" />}
+      {props.task.priority === 'high' && <Icon name="flag" size={16} color="danger" />}
       {!!fact && (
         <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
           {fact}

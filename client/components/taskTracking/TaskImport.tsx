@@ -1,11 +1,10 @@
 import { MAX_IMPORTED_TASKS, trackingRoutes, type DateOrder, type TaskImport as Report } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { LineProblems, NumberedLine } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
 import { PRIORITY_LABELS } from '@/components/tasks/wording';
-import { Button, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
+import { Button, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text, View } from '@/components/ui';
 import { useSheetPreview } from '@/hooks/files/useSheetPreview';
 import { useAction } from '@/hooks/useAction';
 import { ApiError } from '@/services/api';
@@ -80,7 +79,10 @@ export function TaskImport() {
       <ScrollBody>
         {done ? (
           <>
-            <Notice kind="success" text={`${countOf(done.created, 'task')} created. Find them under Created by me.`} />
+            <Notice
+              variant="success"
+              text={`${countOf(done.created, 'task')} created. Find them under Created by me.`}
+            />
             <LineProblems {...done} />
           </>
         ) : (
@@ -106,7 +108,7 @@ export function TaskImport() {
               label={preview.created > 0 ? `Create ${countOf(preview.created, 'task')}` : 'Nothing to create'}
               className="self-start"
               disabled={preview.created === 0 || sheet.isBusy}
-              busy={load.isPending}
+              loading={load.isPending}
               onPress={() => load.run(file)}
             />
             <LineProblems problems={preview.problems} fileName={file.name} />

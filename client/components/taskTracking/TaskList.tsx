@@ -1,9 +1,8 @@
 import type { Task, TaskView } from '@muster/contract';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { QuickAdd } from '@/components/tasks/QuickAdd';
-import { IconButton, Screen, Segmented } from '@/components/ui';
+import { IconButton, Screen, Segmented, View } from '@/components/ui';
 import { useKeys } from '@/hooks/taskTracking/useKeys';
 import { useSelection, type Selection } from '@/hooks/taskTracking/useSelection';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';

@@ -1,7 +1,6 @@
 import { viewerStatus, type Task, type TaskFilter } from '@muster/contract';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
-import { Avatar, Icon, Text, Touchable } from '@/components/ui';
+import { Avatar, Icon, Text, Touchable, View } from '@/components/ui';
 import { useSideDrag } from '@/hooks/taskTracking/useSideDrag';
 import { statusIn } from '@/services/taskTracking/viewRules';
 import { spokenTask, TaskFacts } from './TaskFacts';
@@ -50,7 +49,7 @@ export const TaskRow = memo(function TaskRow({ task, filter, now, current, selec
           style={{ width: offset }}
           className={`absolute inset-y-0 items-center justify-center ${offset >= SWIPE_DISTANCE ? 'bg-filled' : 'bg-track'}`}
         >
-          <Icon name={mine === 'done' ? 'undo' : 'check'} colour={offset >= SWIPE_DISTANCE ? 'white' : 'ink'} />
+          <Icon name={mine === 'done' ? 'undo' : 'check'} color={offset >= SWIPE_DISTANCE ? 'white' : 'ink'} />
         </View>
       )}
       <View className={`flex-row items-center pl-1.5 ${ground}`} style={{ transform: [{ translateX: offset }] }}>
@@ -63,9 +62,9 @@ export const TaskRow = memo(function TaskRow({ task, filter, now, current, selec
           className="h-12 w-11 items-center justify-center"
         >
           {isSelecting ? (
-            <Icon name={selected ? 'check-box' : 'check-box-outline-blank'} colour={selected ? 'link' : 'muted'} />
+            <Icon name={selected ? 'check-box' : 'check-box-outline-blank'} color={selected ? 'link' : 'muted'} />
           ) : (
-            <Icon name={STATUS_ICONS[mine]} colour={mine === 'open' || mine === 'cancelled' ? 'muted' : 'link'} />
+            <Icon name={STATUS_ICONS[mine]} color={mine === 'open' || mine === 'cancelled' ? 'muted' : 'link'} />
           )}
         </Touchable>
         <Touchable

@@ -1,8 +1,7 @@
 import { trackingRoutes, type RouteAnswer } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Chip, Loaded, PickerField, SectionLabel, Sheet, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, Chip, Loaded, PickerField, SectionLabel, Sheet, SwitchRow, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
@@ -92,7 +91,7 @@ function CalendarFeed({ feedUrl }: Preferences) {
             Subscribe to this address in your calendar. Anyone who has it can read the titles of your tasks.
           </Text>
           <Button
-            kind="secondary"
+            variant="secondary"
             icon="content-copy"
             label="Copy address"
             className="self-start"

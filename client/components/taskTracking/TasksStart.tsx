@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Button, Placeholder } from '@/components/ui';
+import { Button, Placeholder, View } from '@/components/ui';
 import { useViewInUrl } from '@/hooks/taskTracking/useViewInUrl';
 import { openPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
@@ -15,9 +14,14 @@ export function TasksStart() {
         <Placeholder icon="check-circle-outline" title="Choose a task" message="Or see them all at a glance." />
       </View>
       <View className="flex-row flex-wrap justify-center gap-3 px-4">
-        <Button kind="secondary" icon="view-kanban" label="Board" onPress={() => openPath('/tasks/board')} />
-        <Button kind="secondary" icon="calendar-month" label="Calendar" onPress={() => openPath('/tasks/calendar')} />
-        <Button kind="secondary" icon="bar-chart" label="Tracking" onPress={() => openPath('/tasks/tracking')} />
+        <Button variant="secondary" icon="view-kanban" label="Board" onPress={() => openPath('/tasks/board')} />
+        <Button
+          variant="secondary"
+          icon="calendar-month"
+          label="Calendar"
+          onPress={() => openPath('/tasks/calendar')}
+        />
+        <Button variant="secondary" icon="bar-chart" label="Tracking" onPress={() => openPath('/tasks/tracking')} />
       </View>
     </View>
   );

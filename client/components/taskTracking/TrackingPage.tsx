@@ -1,7 +1,6 @@
 import { TRACKED_WEEKS, trackingRoutes, type TaskView, type TrackingFigures } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, Loaded, ScrollBody, Sheet, Text, Touchable } from '@/components/ui';
+import { Button, Loaded, ScrollBody, Sheet, Text, Touchable, View } from '@/components/ui';
 import { useViewTasks } from '@/hooks/taskTracking/useViewTasks';
 import { useAction } from '@/hooks/useAction';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -28,10 +27,10 @@ function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; 
       />
       {list.total > 0 && (
         <Button
-          kind="secondary"
+          variant="secondary"
           label="Export these"
           className="m-4"
-          busy={download.isPending}
+          loading={download.isPending}
           onPress={download.run}
         />
       )}

@@ -37,7 +37,7 @@ export function LeaverCard({ person, unfinished }: { person: PersonRef; unfinish
         icon="move-down"
         label="Transfer to a successor"
         className="self-start"
-        busy={transfer.isPending}
+        loading={transfer.isPending}
         onPress={() => setChoosing(true)}
       />
       {isChoosing && (

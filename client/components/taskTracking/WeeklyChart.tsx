@@ -1,6 +1,5 @@
 import type { TrackingFigures } from '@muster/contract';
-import { View } from 'react-native';
-import { Card, Text, Touchable } from '@/components/ui';
+import { Card, Text, Touchable, View } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { localMoment } from '@/utils/dates';
 import type { OpenTasks } from './wording';

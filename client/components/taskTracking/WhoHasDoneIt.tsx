@@ -1,7 +1,6 @@
 import { isUnfinished, taskRoutes, trackingRoutes } from '@muster/contract';
 import type { PartFilter, Task, TaskPart } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -13,6 +12,7 @@ import {
   SearchField,
   Sheet,
   Text,
+  View,
 } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
@@ -70,7 +70,7 @@ function PartRow({ task, part: { person, state, completedAt }, now }: { task: Ta
           <IconButton
             name={isExcused ? 'person-add-alt' : 'person-off'}
             size={20}
-            colour="muted"
+            color="muted"
             label={isExcused ? `Count ${person.name} again` : `Excuse ${person.name}`}
             disabled={excuse.isPending}
             onPress={excuse.run}
@@ -110,7 +110,13 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
         empty={{ icon: 'person-search', title: 'Nobody here' }}
         renderItem={({ item }) => <PartRow task={task} part={item} now={now} />}
       />
-      <Button kind="secondary" label="Export CSV" className="m-4" busy={download.isPending} onPress={download.run} />
+      <Button
+        variant="secondary"
+        label="Export CSV"
+        className="m-4"
+        loading={download.isPending}
+        onPress={download.run}
+      />
     </Sheet>
   );
 }
@@ -123,7 +129,7 @@ function RemindButton({ task, count, now }: { task: Task; count: number; now: nu
     toast.done(`Reminded ${countOf(reminded, 'person', 'people')}`);
   });
   if (!next || Date.parse(next) <= now)
-    return <Button label={`Remind ${count.toLocaleString()}`} busy={remind.isPending} onPress={remind.run} />;
+    return <Button label={`Remind ${count.toLocaleString()}`} loading={remind.isPending} onPress={remind.run} />;
   return (
     <Text size="detail" tone="muted" className="shrink text-right">
       Reminded. Again from {formatClock(next)}
@@ -157,7 +163,7 @@ function Roll({ task, done, total }: { task: Task; done: number; total: number }
           {({ items }) => items.map((part) => <PartRow key={part.id} task={task} part={part} now={now} />)}
         </Loaded>
         <Button
-          kind="plain"
+          variant="ghost"
           label={`Show all ${total.toLocaleString()}`}
           className="-ml-4 self-start"
           onPress={() => setShowsAll(true)}

@@ -1,7 +1,6 @@
 import { trackingRoutes, type TaskView, type TrackingScope, type Workload } from '@muster/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Icon, Loaded, Text, Touchable } from '@/components/ui';
+import { Button, Card, Icon, Loaded, Text, Touchable, View } from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { useWide } from '@/hooks/useWide';
@@ -99,9 +98,9 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; since: 
               ))}
               {loads.hasNextPage && (
                 <Button
-                  kind="plain"
+                  variant="ghost"
                   label="Show more people"
-                  busy={loads.isFetchingNextPage}
+                  loading={loads.isFetchingNextPage}
                   onPress={loads.fetchNextPage}
                 />
               )}

@@ -1,9 +1,8 @@
 import { chatRoutes, type PersonRef } from '@muster/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
 import { ChatAvatar } from '@/components/chat/ChatAvatar';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
-import { Chip, FieldFrame, PagedList, Row, Sheet } from '@/components/ui';
+import { Chip, FieldFrame, PagedList, Row, Sheet, View } from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { countOf } from '@/utils/text';
 

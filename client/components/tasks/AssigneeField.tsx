@@ -1,8 +1,18 @@
 import { chatRoutes, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
-import { Avatar, Chip, FieldFrame, PagedList, PickerField, Row, SearchField, Segmented, Sheet } from '@/components/ui';
+import {
+  Avatar,
+  Chip,
+  FieldFrame,
+  PagedList,
+  PickerField,
+  Row,
+  SearchField,
+  Segmented,
+  Sheet,
+  View,
+} from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';

@@ -1,7 +1,6 @@
 import type { ChecklistItem, Task } from '@muster/contract';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Checkbox, SectionLabel } from '@/components/ui';
+import { Checkbox, SectionLabel, View } from '@/components/ui';
 import { useChangesTo } from '@/hooks/tasks/useTask';
 import { useMe } from '@/hooks/useMe';
 import { queueChange } from '@/services/tasks/changes';
@@ -11,7 +10,7 @@ import { isClosedEarly } from './StatusButtons';
 const StepBox = memo(function StepBox({ task, id, text, done }: ChecklistItem & { task: Task }) {
   return (
     <Checkbox
-      strikes
+      strikeThrough
       label={text}
       checked={done}
       disabled={!task.can.changeStatus || isClosedEarly(task)}

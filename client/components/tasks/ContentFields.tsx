@@ -1,8 +1,7 @@
 import { MAX_CHECKLIST_ITEMS, MAX_STEP_LENGTH, type Step, type TaskPriority } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ActionMenu, Button, FieldFrame, IconButton, SearchField, Segmented } from '@/components/ui';
+import { ActionMenu, Button, FieldFrame, IconButton, SearchField, Segmented, View } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { PRIORITY_LABELS } from './wording';
 
@@ -24,7 +23,7 @@ function StepButtons(props: { number: number; isLast: boolean; onMove(by: number
     { icon: 'arrow-downward', label: `Move step ${number} down`, disabled: isLast, onPress: () => onMove(1) },
     { icon: 'close', label: `Remove step ${number}`, disabled: false, onPress: onRemove },
   ] as const;
-  const look = { size: 20, colour: 'muted' } as const;
+  const look = { size: 20, color: 'muted' } as const;
   if (wide) return actions.map(({ icon, ...action }) => <IconButton key={icon} name={icon} {...look} {...action} />);
   return (
     <>
@@ -81,7 +80,7 @@ export function ChecklistField({ steps, onChange }: { steps: Step[]; onChange(st
       ))}
       {hasRoom && (
         <Button
-          kind="secondary"
+          variant="secondary"
           icon="add"
           label="Add a step"
           className="self-start"

@@ -1,7 +1,6 @@
 import { MINUTES_PER_DAY } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ActionMenu, Button, DateField, FieldFrame, PickerField, Sheet } from '@/components/ui';
+import { ActionMenu, Button, DateField, FieldFrame, PickerField, Sheet, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import type { Due } from '@/services/tasks/draft';
 import { dayOf, formatClock, localMoment } from '@/utils/dates';

@@ -1,8 +1,7 @@
 import { taskFieldsSchema } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { Button, Chip, IconButton, SearchField, Sheet, Text } from '@/components/ui';
+import { Button, Chip, IconButton, SearchField, Sheet, Text, View } from '@/components/ui';
 import { useQuickAdd } from '@/hooks/tasks/useQuickAdd';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
@@ -62,7 +61,7 @@ export function QuickAdd() {
         onChangeText={(next) => (type(next), setSubmission(undefined))}
         onSubmitEditing={submit}
         trailing={
-          text ? <IconButton name="send" size={20} colour="link" label="Save task" onPress={submit} /> : undefined
+          text ? <IconButton name="send" size={20} color="link" label="Save task" onPress={submit} /> : undefined
         }
       />
       {text !== '' && (

@@ -1,7 +1,6 @@
 import { repeatSchema, type Repeat } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, DateField, FieldFrame, PickerField, Segmented, Sheet, TextField } from '@/components/ui';
+import { Button, DateField, FieldFrame, PickerField, Segmented, Sheet, TextField, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { GridChoice } from './GridChoice';
 import { repeatLabel, weekdayName } from './wording';

@@ -1,6 +1,5 @@
 import { isUnfinished, taskRoutes, viewerStatus, type Task, type TaskStatus } from '@muster/contract';
-import { View } from 'react-native';
-import { Button } from '@/components/ui';
+import { Button, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 import { queueStatus } from '@/services/tasks/changes';
@@ -31,26 +30,26 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
     <View className="flex-row flex-wrap gap-2 web:empty:hidden">
       {isOpen && task.can.claim && (
         <Button
-          kind="secondary"
+          variant="secondary"
           label="Claim"
           className="grow"
-          busy={hold.isPending}
+          loading={hold.isPending}
           onPress={() => hold.run(taskRoutes.claim)}
         />
       )}
       {isOpen && task.can.release && !brief && (
         <Button
-          kind="secondary"
+          variant="secondary"
           label="Release"
           className="grow"
-          busy={hold.isPending}
+          loading={hold.isPending}
           onPress={() => hold.run(taskRoutes.release)}
         />
       )}
       {moves.map(([status, label]) => (
         <Button
           key={status}
-          kind={status === 'done' ? 'primary' : 'secondary'}
+          variant={status === 'done' ? 'primary' : 'secondary'}
           label={task.myStatus && status === 'done' ? 'Mark my part done' : label}
           className="grow"
           onPress={() => queueStatus(task, status as TaskStatus)}
@@ -58,7 +57,7 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
       ))}
       {task.can.close && isClosedEarly(task) && !brief && (
         <Button
-          kind="secondary"
+          variant="secondary"
           label="Reopen for everyone"
           className="grow"
           onPress={() => queueStatus(task, 'open', 'task')}

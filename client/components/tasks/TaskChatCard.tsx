@@ -1,6 +1,5 @@
 import { viewerStatus } from '@muster/contract';
-import { View } from 'react-native';
-import { Icon, ProgressBar, Tag, Text, Touchable } from '@/components/ui';
+import { Icon, ProgressBar, Tag, Text, Touchable, View } from '@/components/ui';
 import { useTask } from '@/hooks/tasks/useTask';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/hooks/useOpen';
@@ -35,7 +34,7 @@ export function TaskChatCard({ taskId }: { taskId: string }) {
           <Icon
             name={status === 'done' ? 'check-circle' : 'task-alt'}
             size={20}
-            colour={status === 'done' ? 'success' : 'link'}
+            color={status === 'done' ? 'success' : 'link'}
           />
           <Text weight="medium" className="min-w-0 flex-1">
             {task.title}

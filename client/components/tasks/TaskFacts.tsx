@@ -1,6 +1,5 @@
 import { isOverdue, isUnfinished, viewerStatus, type Task } from '@muster/contract';
-import { View } from 'react-native';
-import { Icon, Text, type IconName, type Tone } from '@/components/ui';
+import { Icon, Text, View, type IconName, type Tone } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { draftOf } from '@/services/tasks/draft';
 import { formatMoment } from '@/utils/dates';

@@ -1,10 +1,9 @@
 import { taskRoutes, type Attachment, type Task } from '@muster/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
 import { AttachmentList } from '@/components/files/AttachmentList';
-import { Button, IconButton, Notice, SectionLabel } from '@/components/ui';
+import { Button, IconButton, Notice, SectionLabel, View } from '@/components/ui';
 import { useUploads, type Upload } from '@/hooks/files/useUploads';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
@@ -52,7 +51,7 @@ export function TaskFiles({ task }: { task: Task }) {
               <IconButton
                 name="delete-outline"
                 size={20}
-                colour="muted"
+                color="muted"
                 label={`Remove ${file.name}`}
                 onPress={() => detach.run(file)}
               />
@@ -64,7 +63,7 @@ export function TaskFiles({ task }: { task: Task }) {
       {error && uploaded && (
         <>
           <Notice text={messageOf(error)} />
-          <Button kind="secondary" label="Retry" className="self-start" onPress={() => attach(uploaded)} />
+          <Button variant="secondary" label="Retry" className="self-start" onPress={() => attach(uploaded)} />
         </>
       )}
       {task.can.attach && <AttachButton uploads={uploads} label="Attach a file" />}

@@ -1,10 +1,9 @@
 import { taskFieldsSchema, type Task } from '@muster/contract';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
-import { Button, FieldFrame, Notice, ScrollBody, Segmented, Text, TextField } from '@/components/ui';
+import { Button, FieldFrame, Notice, ScrollBody, Segmented, Text, TextField, View } from '@/components/ui';
 import { useUploads } from '@/hooks/files/useUploads';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -139,7 +138,7 @@ export function TaskForm({ attachments, messageId, isHandedOver, ...props }: Pro
           />
         )}
         <Notice text={form.problem ?? (hasErrors ? 'Check the marked fields.' : null)} />
-        <Button label={task ? 'Save' : 'Create task'} busy={uploads.isBusy || !!savedId} onPress={save} />
+        <Button label={task ? 'Save' : 'Create task'} loading={uploads.isBusy || !!savedId} onPress={save} />
       </View>
     </>
   );

@@ -30,7 +30,7 @@ function HandBackSheet({ task, onClose }: { task: Task; onClose(): void }) {
       <Text tone="muted">It returns to {task.groupName ?? task.creator.name}, with your reason.</Text>
       <TextField multiline autoFocus label="Reason" {...form.field('reason')} />
       <Notice text={form.problem} />
-      <Button label="Hand back" busy={form.isPending} onPress={form.submit} />
+      <Button label="Hand back" loading={form.isPending} onPress={form.submit} />
     </Sheet>
   );
 }

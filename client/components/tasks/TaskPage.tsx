@@ -1,10 +1,10 @@
 import { messagePath } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { type ScrollView } from 'react-native';
 import { RichText } from '@/components/mentions';
 import { WhoHasDoneIt } from '@/components/taskTracking/WhoHasDoneIt';
-import { Button, Loaded, PageHeader, Screen, ScrollBody, Tag, Text } from '@/components/ui';
+import { Button, Loaded, PageHeader, Screen, ScrollBody, Tag, Text, View } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useTask } from '@/hooks/tasks/useTask';
 import { useIsOverOverview } from '@/hooks/taskTracking/useIsOverOverview';
@@ -63,7 +63,7 @@ export function TaskPage() {
                 {!!task.description && <RichText text={task.description} />}
                 {task.source && (
                   <Button
-                    kind="secondary"
+                    variant="secondary"
                     icon="chat-bubble-outline"
                     label="See the message"
                     className="self-start"

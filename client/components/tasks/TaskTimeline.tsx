@@ -1,9 +1,8 @@
 import { MAX_COMMENT_LENGTH, taskRoutes, type Task, type TimelineEntry } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { contentOf, EMPTY_DRAFT, MentionComposer, RichText, useMentionDraft } from '@/components/mentions';
-import { Avatar, Button, Chip, Icon, Notice, SectionLabel, Text } from '@/components/ui';
+import { Avatar, Button, Chip, Icon, Notice, SectionLabel, Text, View } from '@/components/ui';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -69,11 +68,16 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
         />
       </View>
       {timeline.hasNextPage ? (
-        <Button kind="plain" label="Show earlier" busy={timeline.isFetchingNextPage} onPress={timeline.fetchNextPage} />
+        <Button
+          variant="ghost"
+          label="Show earlier"
+          loading={timeline.isFetchingNextPage}
+          onPress={timeline.fetchNextPage}
+        />
       ) : (
         <ChangeRow text={`Created · ${formatMoment(task.createdAt, now)}`} />
       )}
-      {timeline.isError && !timeline.data && <Notice kind="info" text="Earlier activity could not be loaded." />}
+      {timeline.isError && !timeline.data && <Notice variant="info" text="Earlier activity could not be loaded." />}
       {[...timeline.items].reverse().map((entry) => {
         const when = formatMoment(entry.createdAt, now);
         if (entry.changes.length === 0) return <CommentRow key={entry.id} entry={entry} when={when} />;

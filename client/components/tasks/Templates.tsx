@@ -1,8 +1,7 @@
 import { taskTemplateRoutes, templateFieldsSchema, type TaskTemplate } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, Icon, IconButton, Notice, PagedList, PickerField, Row, Sheet, TextField } from '@/components/ui';
+import { Button, Icon, IconButton, Notice, PagedList, PickerField, Row, Sheet, TextField, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
@@ -66,9 +65,14 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
       <PriorityField value={form.values.priority} onChange={(priority) => form.set({ priority })} />
       <ChecklistField steps={form.values.checklist} onChange={(checklist) => form.set({ checklist })} />
       <Notice text={form.problem} />
-      <Button label="Save template" busy={form.isPending} onPress={form.submit} />
+      <Button label="Save template" loading={form.isPending} onPress={form.submit} />
       {stored && (
-        <Button kind="caution" label="Delete template" busy={remove.isPending} onPress={() => remove.run(stored)} />
+        <Button
+          variant="dangerOutline"
+          label="Delete template"
+          loading={remove.isPending}
+          onPress={() => remove.run(stored)}
+        />
       )}
       {isSharing && (
         <Sheet tall title="Share with" onClose={() => setSharing(false)}>
@@ -92,9 +96,9 @@ export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(cont
   }
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button kind="secondary" icon="library-books" label="Use a template" onPress={() => setOpen('list')} />
+      <Button variant="secondary" icon="library-books" label="Use a template" onPress={() => setOpen('list')} />
       {templateFieldsSchema.shape.title.safeParse(draft.title).success && (
-        <Button kind="plain" label="Save as a template" onPress={() => setOpen('save')} />
+        <Button variant="ghost" label="Save as a template" onPress={() => setOpen('save')} />
       )}
       {open === 'save' && <TemplateSheet start={draft} onClose={close} />}
       {open === 'list' && (
@@ -119,7 +123,7 @@ export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(cont
                   item.can.edit && (
                     <IconButton
                       name="edit"
-                      colour="muted"
+                      color="muted"
                       label={`Edit template ${item.title}`}
                       onPress={() => setEdited(item)}
                     />

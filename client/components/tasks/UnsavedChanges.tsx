@@ -1,9 +1,8 @@
 import type { Task, TaskAspect } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Button, Card, Icon, Sheet, Text } from '@/components/ui';
+import { Button, Card, Icon, Sheet, Text, View } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
@@ -65,7 +64,7 @@ function Clash({ entry }: { entry: Entry }) {
               </Text>
             ))}
           </View>
-          <Button kind="secondary" label={`Keep ${side}`} onPress={() => settleConflict(entry, side)} />
+          <Button variant="secondary" label={`Keep ${side}`} onPress={() => settleConflict(entry, side)} />
         </View>
       ))}
     </View>
@@ -102,10 +101,10 @@ function ApiError({ entry }: { entry: Entry }) {
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button kind="secondary" label="Try again" onPress={() => together.forEach(retryEntry)} />
-        {unsentTask && <Button kind="secondary" label="Edit" onPress={() => edit(unsentTask)} />}
-        {!!text && <Button kind="secondary" label="Copy text" onPress={copy} />}
-        <Button kind="caution" label="Discard" onPress={discard} />
+        <Button variant="secondary" label="Try again" onPress={() => together.forEach(retryEntry)} />
+        {unsentTask && <Button variant="secondary" label="Edit" onPress={() => edit(unsentTask)} />}
+        {!!text && <Button variant="secondary" label="Copy text" onPress={copy} />}
+        <Button variant="dangerOutline" label="Discard" onPress={discard} />
       </View>
     </>
   );
@@ -126,7 +125,7 @@ export function UnsavedChanges({ taskId }: { taskId?: string }) {
   return useUnsaved(taskId).map((entry) => (
     <Card key={entry.key}>
       <View role="alert" className="flex-row gap-2">
-        <Icon name="error-outline" size={20} colour="danger" />
+        <Icon name="error-outline" size={20} color="danger" />
         <View className="flex-1">
           <Text weight="medium">
             {SUBJECTS[entry.payload.type]} “{entry.payload.title}” was not saved
@@ -144,7 +143,7 @@ function UnsavedSheetButton({ count }: { count: number }) {
   return (
     <>
       <Button
-        kind="caution"
+        variant="dangerOutline"
         icon="error-outline"
         className="mt-2"
         label={`${countOf(count, 'change')} not saved`}

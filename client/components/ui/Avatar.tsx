@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
 import { imageSource } from '@/services/files/transfer';
 import { avatarColour } from '@/theme';
 import { initialsOf } from '@/utils/text';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   of: { id: string; name: string; photoUrl?: string | null };

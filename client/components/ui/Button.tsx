@@ -4,39 +4,39 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const KINDS = {
+const VARIANTS = {
   primary: { ground: 'bg-filled', tone: 'white' },
   secondary: { ground: 'border border-track bg-field', tone: 'ink' },
-  destructive: { ground: 'bg-destructive', tone: 'white' },
-  caution: { ground: 'border border-track bg-field', tone: 'danger' },
-  plain: { ground: '', tone: 'link' },
+  danger: { ground: 'bg-destructive', tone: 'white' },
+  dangerOutline: { ground: 'border border-track bg-field', tone: 'danger' },
+  ghost: { ground: '', tone: 'link' },
 } as const;
 
 interface Props {
   label: string;
   onPress(): void;
-  kind?: keyof typeof KINDS;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
-  busy?: boolean;
+  loading?: boolean;
   disabled?: boolean;
   className?: string;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, busy, disabled, className = '' }: Props) {
-  const { ground, tone } = KINDS[kind];
+export function Button({ label, onPress, variant = 'primary', icon, loading, disabled, className = '' }: Props) {
+  const { ground, tone } = VARIANTS[variant];
   const palette = usePalette();
   return (
     <Touchable
       onPress={() => onPress()}
-      disabled={disabled || busy}
-      aria-busy={busy}
+      disabled={disabled || loading}
+      aria-busy={loading}
       className={`min-h-[46px] flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 web:hover:brightness-95 ${ground} ${className}`}
     >
-      {busy ? (
+      {loading ? (
         <ActivityIndicator aria-hidden color={tone === 'white' ? 'white' : palette[tone]} />
       ) : (
-        icon && <Icon name={icon} size={20} colour={tone} />
+        icon && <Icon name={icon} size={20} color={tone} />
       )}
       <Text weight="medium" tone={tone} className="shrink text-center">
         {label}

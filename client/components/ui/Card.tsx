@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 export function Card({ className = '', ...props }: ViewProps) {
   return <View {...props} className={`gap-3 rounded-xl bg-card p-4 ${className}`} />;
@@ -16,18 +17,18 @@ export function SectionLabel({ children, className = '' }: { children: ReactNode
 }
 
 const NOTICES = {
-  problem: { icon: 'error-outline', tone: 'danger' },
+  error: { icon: 'error-outline', tone: 'danger' },
   success: { icon: 'check-circle-outline', tone: 'success' },
   info: { icon: 'info-outline', tone: 'muted' },
 } as const;
 
 /** A message in the page. Without text it draws nothing. */
-export function Notice({ kind = 'problem', text }: { kind?: keyof typeof NOTICES; text?: string | null }) {
+export function Notice({ variant = 'error', text }: { variant?: keyof typeof NOTICES; text?: string | null }) {
   if (!text) return null;
-  const { icon, tone } = NOTICES[kind];
+  const { icon, tone } = NOTICES[variant];
   return (
-    <View role={kind === 'problem' ? 'alert' : 'status'} className="flex-row gap-2 rounded-xl bg-card p-3">
-      <Icon name={icon} size={20} colour={tone} />
+    <View role={variant === 'error' ? 'alert' : 'status'} className="flex-row gap-2 rounded-xl bg-card p-3">
+      <Icon name={icon} size={20} color={tone} />
       <Text tone={tone} className="flex-1">
         {text}
       </Text>

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props {
   label: string;
@@ -26,8 +26,14 @@ function Caption({ label, detail, struck }: { label: string; detail?: string; st
   );
 }
 
-/** `strikes` draws a line through the label once it is ticked, as on a checklist. */
-export function Checkbox({ checked, onChange, disabled, strikes, ...caption }: Props & { strikes?: boolean }) {
+/** `strikeThrough` draws a line through the label once it is ticked, as on a checklist. */
+export function Checkbox({
+  checked,
+  onChange,
+  disabled,
+  strikeThrough,
+  ...caption
+}: Props & { strikeThrough?: boolean }) {
   return (
     <Touchable
       role="checkbox"
@@ -36,8 +42,8 @@ export function Checkbox({ checked, onChange, disabled, strikes, ...caption }: P
       onPress={() => onChange(!checked)}
       className="min-h-11 flex-row items-center gap-3 py-1"
     >
-      <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} colour={checked ? 'link' : 'muted'} />
-      <Caption {...caption} struck={strikes && checked} />
+      <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} color={checked ? 'link' : 'muted'} />
+      <Caption {...caption} struck={strikeThrough && checked} />
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { cappedCount } from '@/utils/text';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface ChipProps {
   label: string;
@@ -10,29 +10,29 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   /** Shows a cross: pressing it takes the item away. */
-  removes?: boolean;
+  removable?: boolean;
   count?: number;
 }
 
 /** A pill for topics, filters and chosen items. */
-export function Chip({ label, onPress, selected, icon, removes, count = 0 }: ChipProps) {
+export function Chip({ label, onPress, selected, icon, removable, count = 0 }: ChipProps) {
   const tone = selected ? 'white' : 'ink';
   return (
     <Touchable
       onPress={() => onPress()}
-      aria-label={removes ? `Remove ${label}` : undefined}
+      aria-label={removable ? `Remove ${label}` : undefined}
       aria-pressed={selected}
       className="min-h-11 max-w-72 justify-center"
     >
       <View
         className={`min-h-8 flex-row items-center gap-1.5 rounded-full px-3.5 ${selected ? 'bg-filled' : 'bg-field'}`}
       >
-        {icon && <Icon name={icon} size={16} colour={tone} />}
+        {icon && <Icon name={icon} size={16} color={tone} />}
         <Text size="detail" weight="medium" tone={tone} numberOfLines={1} className="shrink">
           {label}
         </Text>
         <CountBadge count={count} />
-        {removes && <Icon name="close" size={16} colour={tone} />}
+        {removable && <Icon name="close" size={16} color={tone} />}
       </View>
     </Touchable>
   );

@@ -1,10 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAtDesk } from '@/hooks/useWide';
 import { usePalette } from '@/theme';
 import { IconButton } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props extends Pick<TextInputProps, 'onSelectionChange' | 'onKeyPress' | 'autoFocus'> {
   value: string;
@@ -69,7 +70,7 @@ export function Composer({ onSend, maxLength, ready, leading, children, onKeyPre
           placeholder={entersSend ? input.placeholder : shortened(input.placeholder)}
           className={`max-h-36 min-h-11 min-w-0 flex-1 rounded-[20px] border bg-base px-4 py-2.5 font-regular text-input text-ink web:outline-none web:[field-sizing:content] ${isFocused ? 'border-accent' : 'border-transparent'}`}
         />
-        <IconButton name="send" label="Send" colour="link" disabled={!canSend} onPress={onSend} />
+        <IconButton name="send" label="Send" color="link" disabled={!canSend} onPress={onSend} />
       </View>
     </View>
   );

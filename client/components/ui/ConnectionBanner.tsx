@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useOutbox } from '@/services/offline/outbox';
 import { useConnection } from '@/stores/connection';
 import { joinDetails } from '@/utils/text';
 import { Text } from './Text';
+import { View } from './View';
 
 export function ConnectionBanner({ className = '' }: { className?: string }) {
   const isOffline = useConnection(({ state }) => state === 'offline');

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { addDays, dayOf, formatDate, localMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -9,6 +8,7 @@ import { IconButton } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 const SEVEN = [0, 1, 2, 3, 4, 5, 6];
 const spell = (day: string, options: Intl.DateTimeFormatOptions) =>

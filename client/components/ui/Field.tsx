@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme';
 import { Icon, IconButton, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface FrameProps {
   label: string;
@@ -67,7 +68,7 @@ export function PasswordField(props: FrameProps & InputProps) {
     <IconButton
       name={isShown ? 'visibility-off' : 'visibility'}
       label={isShown ? 'Hide password' : 'Show password'}
-      colour="muted"
+      color="muted"
       onPress={() => setShown(!isShown)}
     />
   );
@@ -115,7 +116,7 @@ export function PickerField({ value, placeholder, icon = 'expand-more', onPress,
           <Icon name={icon} size={20} />
         </Touchable>
         {!!value && onClear && (
-          <IconButton name="close" size={20} colour="muted" label={`Clear ${frame.label}`} onPress={onClear} />
+          <IconButton name="close" size={20} color="muted" label={`Clear ${frame.label}`} onPress={onClear} />
         )}
       </View>
     </FieldFrame>

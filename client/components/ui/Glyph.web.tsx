@@ -6,7 +6,7 @@ const uri = require('@expo/vector-icons/build/vendor/react-native-vector-icons/F
 loadAsync({ MaterialIcons: { uri, display: FontDisplay.BLOCK } }).catch(() => {});
 
 /** Drawn by the font's ligatures, which saves sending the table of 2,000 names. */
-export function Glyph({ name, size, colour }: Required<IconProps>) {
-  const style = { fontSize: size, color: `var(--${colour}, ${colour})` };
+export function Glyph({ name, size, color }: Required<IconProps>) {
+  const style = { fontSize: size, color: `var(--${color}, ${color})` };
   return <div aria-hidden className="glyph" data-name={name.replaceAll('-', '_')} style={style} />;
 }

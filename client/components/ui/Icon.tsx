@@ -1,21 +1,21 @@
 import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ColourName } from '@/theme';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
 
 export interface IconProps {
   name: IconName;
   size?: number;
-  colour?: ColourName | 'white' | 'black';
+  color?: ColourName | 'white' | 'black';
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 24, colour = 'muted' }: IconProps) {
-  return <Glyph name={name} size={size} colour={colour} />;
+export function Icon({ name, size = 24, color = 'muted' }: IconProps) {
+  return <Glyph name={name} size={size} color={color} />;
 }
 
 interface IconButtonProps extends IconProps {
@@ -26,7 +26,7 @@ interface IconButtonProps extends IconProps {
   badge?: ReactNode;
 }
 
-export function IconButton({ label, onPress, disabled, badge, colour = 'ink', ...icon }: IconButtonProps) {
+export function IconButton({ label, onPress, disabled, badge, color = 'ink', ...icon }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
@@ -34,7 +34,7 @@ export function IconButton({ label, onPress, disabled, badge, colour = 'ink', ..
       disabled={disabled}
       className="h-11 w-11 items-center justify-center rounded-full web:hover:bg-hairline"
     >
-      <Icon {...icon} colour={colour} />
+      <Icon {...icon} color={color} />
       {badge && <View className="absolute right-0 top-0.5">{badge}</View>}
     </Touchable>
   );

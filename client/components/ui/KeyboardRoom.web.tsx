@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './View';
 
 /** A browser makes room for its keyboard by itself. */
 export function KeyboardRoom({ children }: { children: ReactNode }) {

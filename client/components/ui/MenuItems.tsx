@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 export interface MenuItem {
   label: string;
@@ -29,7 +29,7 @@ export function MenuItems({ items, onClose }: Omit<MenuProps, 'title'>) {
               onPress={() => (onClose(), item.onPress())}
               className="min-h-12 flex-row items-center gap-4 rounded-xl px-2 web:hover:bg-card"
             >
-              <Icon name={item.icon} colour={item.destructive ? 'danger' : 'muted'} />
+              <Icon name={item.icon} color={item.destructive ? 'danger' : 'muted'} />
               <Text size="row" weight="regular" tone={item.destructive ? 'danger' : 'ink'} className="flex-1">
                 {item.label}
               </Text>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { ApiError, messageOf } from '@/services/api';
 import { usePalette } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface PlaceholderProps {
   icon: IconName;

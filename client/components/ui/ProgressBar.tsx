@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from './View';
 
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
   const percent = Math.round(Math.min(1, fraction || 0) * 100);

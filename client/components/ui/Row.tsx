@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { View } from './View';
 
 interface Props extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'onLongPress'> {
   title: string;
@@ -13,11 +13,21 @@ interface Props extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-lab
   /** A control of its own at the end, outside the row's pressable area. */
   action?: ReactNode;
   /** Marks the row whose detail is open beside the list. */
-  current?: boolean;
+  selected?: boolean;
   onPress?(): void;
 }
 
-export function Row({ title, titleExtra, subtitle, leading, trailing, action, current, onPress, ...pressable }: Props) {
+export function Row({
+  title,
+  titleExtra,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  selected,
+  onPress,
+  ...pressable
+}: Props) {
   const layout = 'min-h-12 flex-1 flex-row items-center gap-3 px-4 py-2.5';
   const content = (
     <>
@@ -42,10 +52,10 @@ export function Row({ title, titleExtra, subtitle, leading, trailing, action, cu
   );
   return (
     <View
-      className={`flex-row items-center ${action ? 'pr-2' : ''} ${current ? 'bg-field' : onPress ? 'web:hover:bg-card' : ''}`}
+      className={`flex-row items-center ${action ? 'pr-2' : ''} ${selected ? 'bg-field' : onPress ? 'web:hover:bg-card' : ''}`}
     >
       {onPress ? (
-        <Touchable {...pressable} aria-current={current || undefined} onPress={() => onPress()} className={layout}>
+        <Touchable {...pressable} aria-current={selected || undefined} onPress={() => onPress()} className={layout}>
           {content}
         </Touchable>
       ) : (

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
@@ -8,6 +8,7 @@ import { IconButton } from './Icon';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface ScreenProps {
   header: ReactNode;

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props<Value extends string> {
   label: string;

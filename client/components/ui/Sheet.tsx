@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
 import { PaletteScope } from '@/theme';
@@ -7,6 +7,7 @@ import { IconButton } from './Icon';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Text } from './Text';
 import { TopLayer } from './TopLayer';
+import { View } from './View';
 
 interface Props {
   title: string;
@@ -52,7 +53,7 @@ export function Sheet({ title, onClose, tall, interrupts, children }: Props) {
                 <Text role="heading" size="row" numberOfLines={2} className="flex-1">
                   {title}
                 </Text>
-                <IconButton name="close" label="Close" colour="muted" onPress={onClose} />
+                <IconButton name="close" label="Close" color="muted" onPress={onClose} />
               </View>
               {tall ? (
                 children

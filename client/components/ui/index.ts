@@ -17,3 +17,4 @@ export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { Text, type Tone } from './Text';
 export { Holdable, Touchable } from './Touchable';
+export { View } from './View';

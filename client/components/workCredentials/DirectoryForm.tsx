@@ -1,6 +1,5 @@
 import { LDAP_PRESETS, ldapRoutes, type LdapAttributes, type LdapSettings } from '@muster/contract';
-import { View } from 'react-native';
-import { Chip, FieldFrame, SectionLabel, Segmented, SwitchRow } from '@/components/ui';
+import { Chip, FieldFrame, SectionLabel, Segmented, SwitchRow, View } from '@/components/ui';
 import { api } from '@/services/api';
 import { refetch, storeAnswer } from '@/services/offline/cache';
 import { ExactField, PasswordHelpField, SecretField, useConnectionForm } from './connectionForm';

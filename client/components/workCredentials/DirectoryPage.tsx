@@ -1,7 +1,6 @@
 import { ldapRoutes, type LdapSettings } from '@muster/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Loaded, PageHeader, Screen, ScrollBody, Segmented } from '@/components/ui';
+import { Loaded, PageHeader, Screen, ScrollBody, Segmented, View } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { DirectoryForm } from './DirectoryForm';
 import { SyncPanel } from './SyncPanel';

@@ -1,7 +1,6 @@
 import { ldapRoutes, type SyncCounts, type SyncStatus } from '@muster/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Icon, Text } from '@/components/ui';
+import { Button, Card, Icon, Text, View } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
@@ -9,9 +8,9 @@ import { formatMoment } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 
 const OUTCOMES = {
-  done: { title: 'Synced', icon: 'check-circle-outline', colour: 'success' },
-  held: { title: 'Stopped for your review', icon: 'pause-circle-outline', colour: 'danger' },
-  failed: { title: 'Failed', icon: 'error-outline', colour: 'danger' },
+  done: { title: 'Synced', icon: 'check-circle-outline', color: 'success' },
+  held: { title: 'Stopped for your review', icon: 'pause-circle-outline', color: 'danger' },
+  failed: { title: 'Failed', icon: 'error-outline', color: 'danger' },
 } as const;
 
 const describe = ({ joiners, changes, leavers, problems }: SyncCounts) =>
@@ -29,7 +28,7 @@ export function LastSyncSummary({ last, children }: Pick<SyncStatus, 'last'> & {
       <Text size="row">Last sync</Text>
       {last ? (
         <View className="flex-row gap-3">
-          <Icon name={OUTCOMES[last.outcome].icon} colour={OUTCOMES[last.outcome].colour} />
+          <Icon name={OUTCOMES[last.outcome].icon} color={OUTCOMES[last.outcome].color} />
           <View className="flex-1">
             <Text weight="medium">{joinDetails(OUTCOMES[last.outcome].title, formatMoment(last.at, now))}</Text>
             <Text tone="muted">{last.message ?? (last.counts && describe(last.counts))}</Text>
@@ -51,7 +50,7 @@ export function LastSyncCard() {
     <LastSyncSummary last={status.last}>
       {status.enabled && status.everyHours === 0 && <Text tone="muted">It does not run by itself.</Text>}
       <Button
-        kind="secondary"
+        variant="secondary"
         icon="sync"
         label={status.enabled ? 'Open sync' : 'Connect LDAP or Active Directory'}
         className="self-start"

@@ -24,10 +24,10 @@ export function SingleSignOnButton({ onAnswer }: { onAnswer(answer: SignInAnswer
     <>
       {!!label && (
         <Button
-          kind="secondary"
+          variant="secondary"
           icon="business"
           label={`Continue with ${label}`}
-          busy={isPending}
+          loading={isPending}
           onPress={() => mutate(undefined)}
         />
       )}

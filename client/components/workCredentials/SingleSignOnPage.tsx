@@ -1,6 +1,5 @@
 import { ssoRoutes, type SsoSettings } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
-import { View } from 'react-native';
 import {
   FieldFrame,
   IconButton,
@@ -13,6 +12,7 @@ import {
   SwitchRow,
   Text,
   TextField,
+  View,
 } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { api } from '@/services/api';
@@ -65,7 +65,7 @@ function SingleSignOnForm({ settings, redirectUri }: { settings: SsoSettings | n
           <Text selectable className="flex-1 py-2">
             {redirectUri}
           </Text>
-          <IconButton name="content-copy" size={20} colour="muted" label="Copy redirect URI" onPress={copy} />
+          <IconButton name="content-copy" size={20} color="muted" label="Copy redirect URI" onPress={copy} />
         </View>
       </FieldFrame>
       <ExactField label="Issuer" inputMode="url" placeholder="https://login.example.com" {...field('issuer')} />

@@ -53,9 +53,9 @@ function PreviewAndApply() {
   return (
     <>
       <Button
-        kind={data ? 'secondary' : 'primary'}
+        variant={data ? 'secondary' : 'primary'}
         label={data ? 'Preview again' : 'Preview sync'}
-        busy={preview.isPending}
+        loading={preview.isPending}
         disabled={apply.isPending}
         onPress={look}
       />
@@ -65,7 +65,7 @@ function PreviewAndApply() {
           <Notice text={data.warning} />
           {problem}
           {data.counts.found > 0 && (
-            <Button label="Apply this sync" busy={apply.isPending} onPress={() => apply.mutate(data)} />
+            <Button label="Apply this sync" loading={apply.isPending} onPress={() => apply.mutate(data)} />
           )}
         </SyncPreviewList>
       )}

@@ -1,8 +1,7 @@
 import { consoleRoutes, ldapRoutes, type PreviewedEntry, type SyncPreview } from '@muster/contract';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Figure } from '@/components/admin/Figure';
-import { Button, SectionLabel, Text } from '@/components/ui';
+import { Button, SectionLabel, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { openPath } from '@/hooks/useOpen';
 import { api } from '@/services/api';
@@ -39,11 +38,11 @@ function ReviewButtons({ name, email, review, onReviewed }: ReviewProps) {
   });
   return (
     <View className="flex-row flex-wrap gap-2 pt-1">
-      <Button kind="secondary" label="Same person" busy={link.isPending} onPress={() => link.run()} />
+      <Button variant="secondary" label="Same person" loading={link.isPending} onPress={() => link.run()} />
       {review.holdsAddress && (
-        <Button kind="secondary" label="Someone new" busy={release.isPending} onPress={() => release.run()} />
+        <Button variant="secondary" label="Someone new" loading={release.isPending} onPress={() => release.run()} />
       )}
-      <Button kind="plain" label="Open account" onPress={() => openPath(`/admin/people/${userId}`)} />
+      <Button variant="ghost" label="Open account" onPress={() => openPath(`/admin/people/${userId}`)} />
     </View>
   );
 }

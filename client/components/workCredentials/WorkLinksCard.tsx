@@ -31,10 +31,10 @@ export function WorkLinksCard({ userId }: { userId: string }) {
           </Text>
         ))}
         <Button
-          kind="caution"
+          variant="dangerOutline"
           label="Unlink"
           className="self-start"
-          busy={unlink.isPending}
+          loading={unlink.isPending}
           onPress={() => unlink.run()}
         />
       </Card>

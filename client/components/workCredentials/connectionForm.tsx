@@ -1,8 +1,7 @@
 import type { ConnectionTest } from '@muster/contract';
 import { useRef, useState, type ComponentProps } from 'react';
-import { View } from 'react-native';
 import type { z } from 'zod';
-import { Button, Card, Icon, Notice, PasswordField, Text, TextField } from '@/components/ui';
+import { Button, Card, Icon, Notice, PasswordField, Text, TextField, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { toast } from '@/services/toast';
@@ -40,7 +39,7 @@ export function useConnectionForm<Values extends object, Schema extends z.ZodTyp
   useLeaveGuard(hasChanges);
 
   const press = (chosen: 'test' | 'save') => ({
-    busy: form.isPending && pressed === chosen,
+    loading: form.isPending && pressed === chosen,
     onPress() {
       setPressed((intent.current = chosen));
       form.submit();
@@ -52,7 +51,7 @@ export function useConnectionForm<Values extends object, Schema extends z.ZodTyp
       {tested?.values === form.values && <TestResult {...tested.result} />}
       <Notice text={form.problem ?? (hasErrors ? 'Check the fields marked above.' : null)} />
       <View className="flex-row gap-3">
-        <Button kind="secondary" label="Test connection" className="flex-1" {...press('test')} />
+        <Button variant="secondary" label="Test connection" className="flex-1" {...press('test')} />
         <Button label="Save" className="flex-1" {...press('save')} />
       </View>
     </>
@@ -70,7 +69,7 @@ function TestResult({ passed, failure }: ConnectionTest) {
             <Icon
               name={failed ? 'error-outline' : 'check-circle-outline'}
               size={20}
-              colour={failed ? 'danger' : 'success'}
+              color={failed ? 'danger' : 'success'}
             />
             <Text tone={failed ? 'danger' : 'ink'} className="flex-1">
               {step}

@@ -2,10 +2,10 @@ import type { Route, RouteAnswer, RouteInput } from '@muster/contract';
 import type { AxiosRequestConfig } from 'axios';
 import { endSessionIfRefused, obtainAccessToken } from '@/services/session/session';
 import { askForPassword } from './confirmation';
-import { ApiError } from './failure';
-import { request } from './request';
+import { ApiError } from '@/services/http/errors';
+import { request } from '@/services/http/request';
 
-export { ApiError, messageOf } from './failure';
+export { ApiError, messageOf } from '@/services/http/errors';
 
 export const hasCode = (error: unknown, code: string) => error instanceof ApiError && error.code === code;
 

@@ -1,5 +1,5 @@
 import { callCommands, type Call, type CallLink, type CallSignal, type IceServers } from '@muster/contract';
-import { ApiError } from '@/services/api/failure';
+import { ApiError } from '@/services/http/errors';
 import { sendCommand } from '@/services/realtime/socket';
 import { useCallStore, type RemoteMedia } from '@/stores/call';
 import { device } from './device';

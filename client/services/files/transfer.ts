@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { serverAddress } from '@/services/api/serverAddress';
+import { serverAddress } from '@/services/http/serverAddress';
 import { currentAccessToken, obtainAccessToken } from '@/services/session/session';
 import { useSession } from '@/stores/session';
 import type { PickedFile } from './pick';

@@ -1,10 +1,10 @@
 import { authRoutes, type SignedIn } from '@muster/contract';
-import { ApiError } from '@/services/api/failure';
-import { request } from '@/services/api/request';
+import { ApiError } from '@/services/http/errors';
+import { request } from '@/services/http/request';
 import { aloneAmongTabs, isSharedComputer, onChangeInOtherTab } from '@/services/storage/deviceStore';
 import { markWiped, removeStored, storedValue } from '@/services/storage/storedValue';
 import { storedUser, useSession } from '@/stores/session';
-import { forgetDeviceKey, keptSecret } from './deviceIdentity';
+import { forgetDeviceKey, keptSecret } from '@/services/http/deviceIdentity';
 import { CLIENT_KIND, keepRefreshToken, readRefreshToken } from './refreshToken';
 
 const ENDING_MESSAGES: Record<string, string | undefined> = {

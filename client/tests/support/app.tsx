@@ -3,7 +3,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Dimensions } from 'react-native';
-import { chooseServer } from '@/services/api/serverAddress';
+import { chooseServer } from '@/services/http/serverAddress';
 import { endSession } from '@/services/session/session';
 import { PASSWORD } from './realServer';
 

@@ -1,7 +1,7 @@
 import { errorSchema, fillPath, type Route, type RouteAnswer, type RouteInput } from '@muster/contract';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
-import { deviceHeaders } from '@/services/session/deviceIdentity';
-import { ApiError, noConnection, timedOut } from './failure';
+import { deviceHeaders } from './deviceIdentity';
+import { ApiError, noConnection, timedOut } from './errors';
 import { serverAddress } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;

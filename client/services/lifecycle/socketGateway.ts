@@ -5,7 +5,7 @@ import { isMessageOnScreen, onMessagePush } from '@/services/chat/messagePush';
 import { isWanted } from '@/services/notifications/switches';
 import { onServerEvent } from '@/services/realtime/events';
 import { isShownByDevice } from '@/services/tasks/deviceReminders';
-import type { PushGateway } from './PushGateway';
+import type { PushGateway } from '@/services/push/PushGateway';
 
 /** Push without a vendor: the socket delivers, so it works while the app is running. */
 export const socketGateway: PushGateway = {

@@ -6,6 +6,7 @@ const SERVICE_TESTS = 'server/tests/**/*.service.test.ts';
 const patient = {
   testTimeout: 60_000,
   hookTimeout: 60_000,
+  experimental: { fsModuleCache: true },
   expect: { requireAssertions: true, poll: { timeout: 10_000, interval: 20 } },
 };
 // Loading the server takes longer than most files' tests, so a worker keeps it between files.

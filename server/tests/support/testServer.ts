@@ -3,15 +3,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE } from '@muster/contract';
 import { inject, onTestFinished } from 'vitest';
-import { hashPassword, setPassword, startSession } from '../../src/accounts';
-import { createPeople } from '../../src/directory';
+import { startSession } from '../../src/accounts';
 import { readConfig } from '../../src/platform/config';
 import { startServer } from '../../src/server';
 import { apiClient } from './apiClient';
+import { createPerson } from './people';
 import { createDatabase, MIGRATED } from './postgres';
 
-export const PASSWORD = 'lantern orbit pickle meadow';
-let passwordHash;
+export { PASSWORD } from './people';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'muster-test-'));
@@ -43,20 +42,8 @@ export async function testServer({ env = {}, webFolder = undefined, startAt = un
   const { url } = running;
 
   /** Someone who can sign in with PASSWORD. Their client signs in again by itself when the clock has moved far. */
-  async function person(name, { roles = [], isExternal = false, ...fields } = {}) {
-    const email = `${name
-      .normalize('NFKD')
-      .toLowerCase()
-      .replaceAll(' ', '.')
-      .replace(/[^\w.]/g, '')}@example.test`;
-    const hash = (passwordHash ??= await hashPassword(PASSWORD));
-    const user = await running.ctx.write(async (tx) => {
-      const [row] = await createPeople(tx, [
-        { name, email, roles: JSON.stringify(roles), isExternal: Number(isExternal), ...fields },
-      ]);
-      await setPassword(tx, row.id, hash);
-      return row;
-    });
+  async function person(name, fields = {}) {
+    const user = await createPerson(running.ctx, name, fields);
     let grant;
     let renewAt = 0;
     function token() {

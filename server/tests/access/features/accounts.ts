@@ -1,0 +1,35 @@
+import { accountAdminRoutes, DAY, securityRoutes } from '@muster/contract';
+import { login, onDevice } from '../../accounts/support';
+import { PASSWORD } from '../../support/testServer';
+import { on } from '../world';
+
+export const PUBLIC = `
+  GET /organisation, POST /auth/setup, POST /auth/login, POST /auth/continue, POST /auth/refresh, POST /auth/logout
+  GET /auth/sso, POST /auth/sso/start, GET /auth/sso/callback, POST /auth/sso/finish
+  POST /auth/forgot, POST /auth/link, POST /auth/reset, POST /auth/password-check
+`;
+
+export const OPEN = `
+  GET /me, GET /me/security, POST /me/confirm, POST /me/password, GET /me/sessions, DELETE /me/sessions, GET /sponsored
+  POST /me/second-factor/enrolment, POST /me/second-factor, DELETE /me/second-factor, POST /me/second-factor/recovery-codes
+`;
+
+export async function privateCalls({ server, owner, colleague, nextMonth }) {
+  const { user: sponsored } = await owner.call(accountAdminRoutes.create, {
+    body: {
+      name: 'Con Tractor',
+      email: 'con@example.test',
+      isExternal: true,
+      company: 'Acme',
+      sponsorId: owner.id,
+      expiresAt: new Date(server.now() + 3 * DAY).toISOString(),
+    },
+  });
+  await login(server, colleague.email, PASSWORD, onDevice('Phone'));
+  const phone = (await colleague.call(securityRoutes.devices)).items.find(({ name }) => name === 'Phone');
+  return {
+    'GET /sponsored/:id': on(sponsored),
+    'POST /sponsored/:id/extension': on(sponsored, { expiresAt: nextMonth }),
+    'DELETE /me/sessions/:id': { ...on(phone), by: colleague },
+  };
+}

@@ -4,7 +4,8 @@ import { recordAudit } from '../audit';
 import { listDepartments } from '../directory';
 import { audiencesOf, notifyAudience } from '../notifications';
 import { invalid, isRetry, newId, publish, type UserActor, type Tx } from '../platform';
-import { accessAnnouncement } from './queries';
+import { accessAnnouncement } from './access';
+import { presentAnnouncement } from './presenters';
 
 /** A misspelt department would otherwise make an alert go to nobody, unnoticed. */
 async function requireDepartments(tx: Tx, names: string[]) {
@@ -20,7 +21,7 @@ export async function publishAnnouncement(
 ): Promise<Announcement> {
   const { id = newId(), title, body, priority } = draft;
   const existing = await tx.db.selectFrom('announcements').select('authorId').where('id', '=', id).executeTakeFirst();
-  if (isRetry(actor, existing?.authorId)) return accessAnnouncement(tx, actor, id);
+  if (isRetry(actor, existing?.authorId)) return presentAnnouncement(tx, await accessAnnouncement(tx, actor, id));
 
   const audience = [...new Set(draft.audience)].sort();
   if (audience.length > 0) await requireDepartments(tx, audience);
@@ -44,7 +45,7 @@ export async function publishAnnouncement(
     .execute();
   await recordAudit(tx, { action: 'announcement.published', actorId: actor.id, details: { id, priority, audience } });
 
-  const announcement = await accessAnnouncement(tx, actor, id);
+  const announcement = await presentAnnouncement(tx, await accessAnnouncement(tx, actor, id));
   const reachesAuthor = audiencesOf(actor).some((stream) => streams.includes(stream));
   for (const stream of reachesAuthor ? streams : readers) publish(tx, stream, 'announcement:new', announcement);
   if (priority === 'alert') {

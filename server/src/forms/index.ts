@@ -2,8 +2,8 @@ import type { Feature } from '../platform';
 import { findSubmission } from './access';
 import { routes } from './routes';
 
-export { createForm } from './designActions';
-export { decideSubmission, saveSubmission } from './submissionActions';
+export { createForm } from './actions/forms';
+export { decideSubmission, saveSubmission } from './actions/submissions';
 
 export const forms: Feature = {
   routes,

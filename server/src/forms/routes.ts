@@ -1,9 +1,10 @@
 import { formRoutes, submissionRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
 import { accessForm, accessSubmission } from './access';
-import { createForm, updateForm } from './designActions';
-import { listForms, listSubmissions, presentForm, presentSubmission } from './queries';
-import { decideSubmission, discardDraft, saveSubmission, withdrawSubmission } from './submissionActions';
+import { createForm, updateForm } from './actions/forms';
+import { presentForm, presentSubmission } from './presenters';
+import { listForms, listSubmissions } from './queries';
+import { decideSubmission, discardDraft, saveSubmission, withdrawSubmission } from './actions/submissions';
 
 export const routes = [
   onRoute(formRoutes.list, ({ ctx, actor, query }) => listForms(ctx, actor, query)),

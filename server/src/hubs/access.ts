@@ -9,17 +9,20 @@ export async function accessHub({ db }: Scope, id: string): Promise<HubRow> {
   return hub;
 }
 
-export const standingPosts = ({ db }: Scope) => db.selectFrom('posts').selectAll().where('removed', '=', 0);
+export const followedHubIds = ({ db }: Scope, actor: UserActor) =>
+  db.selectFrom('hubFollows').select('hubId').where('userId', '=', actor.id);
+
+export const visiblePosts = ({ db }: Scope) => db.selectFrom('posts').selectAll().where('removed', '=', 0);
 
 export async function accessPost(scope: Scope, id: string): Promise<PostRow> {
   await scope.lock(`post:${id}`);
-  const post = await standingPosts(scope).where('id', '=', id).executeTakeFirst();
+  const post = await visiblePosts(scope).where('id', '=', id).executeTakeFirst();
   if (!post) throw notFound('post');
   return post;
 }
 
-/** The role covers every hub, so that none is left untended when its creator leaves. */
-export function abilitiesOn(post: PostRow, actor: UserActor): Post['can'] {
+/** A moderator moderates every hub, so a hub still has one after its creator leaves. */
+export function postPermissions(post: PostRow, actor: UserActor): Post['can'] {
   const isModerator = actor.roles.includes('moderator');
   return { pin: isModerator, remove: isModerator || post.authorId === actor.id };
 }

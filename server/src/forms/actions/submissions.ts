@@ -1,17 +1,21 @@
 import { answersSchema, messagesByField } from '@muster/contract';
 import type { Answers, ApprovalEvent, FieldDef, RouteRequest, submissionRoutes } from '@muster/contract';
-import { attachFiles, detachFiles } from '../files';
-import { notify, withdrawNotifications } from '../notifications';
-import { conflict, forbidden, invalid, isoTime, isRetry, newId, publishToPeople, ApiError } from '../platform';
-import type { UserActor, Tx } from '../platform';
-import { accessForm, accessSubmission, approverIdsOf, viewersOf } from './access';
-import type { LoadedSubmission, SubmissionRow } from './tables';
+import { attachFiles, detachFiles } from '../../files';
+import { notify, withdrawNotifications } from '../../notifications';
+import { conflict, forbidden, invalid, isoTime, isRetry, newId, publishToPeople, ApiError } from '../../platform';
+import type { UserActor, Tx } from '../../platform';
+import { accessForm, accessSubmission, approverIdsOf, viewersOf } from '../access';
+import type { LoadedSubmission, SubmissionRow } from '../tables';
 
 type Body<Name extends 'save' | 'decide'> = RouteRequest<(typeof submissionRoutes)[Name]>['body'];
 
-const asHolder = (id: string) => ({ type: 'submission', id });
+const fileOwner = (id: string) => ({ type: 'submission', id });
 
-async function store(tx: Tx, before: LoadedSubmission, changes: Partial<SubmissionRow>): Promise<LoadedSubmission> {
+async function updateSubmission(
+  tx: Tx,
+  before: LoadedSubmission,
+  changes: Partial<SubmissionRow>,
+): Promise<LoadedSubmission> {
   const after = { ...before, ...changes, updatedAt: tx.now() };
   const { title, fields, steps, ...row } = after;
   await tx.db
@@ -23,7 +27,7 @@ async function store(tx: Tx, before: LoadedSubmission, changes: Partial<Submissi
   return after;
 }
 
-const tell = (tx: Tx, userId: string, submission: LoadedSubmission, title: string) =>
+const notifyAbout = (tx: Tx, userId: string, submission: LoadedSubmission, title: string) =>
   notify(tx, [userId], {
     kind: 'approval',
     actorId: null,
@@ -34,14 +38,14 @@ const tell = (tx: Tx, userId: string, submission: LoadedSubmission, title: strin
     link: `/forms/submissions/${submission.id}`,
   });
 
-async function askApprover(tx: Tx, submission: LoadedSubmission): Promise<void> {
+async function notifyApprover(tx: Tx, submission: LoadedSubmission): Promise<void> {
   const submitter = tx.db.selectFrom('users').select('name').where('id', '=', submission.submitterId);
   const { name } = await submitter.executeTakeFirstOrThrow();
-  await tell(tx, submission.waitingForId!, submission, `${name} asks for your approval`);
+  await notifyAbout(tx, submission.waitingForId!, submission, `${name} asks for your approval`);
 }
 
 /** The first step, from this one on, that is not the submitter's own. */
-function turnFrom(submission: LoadedSubmission, from: number) {
+function nextStep(submission: LoadedSubmission, from: number) {
   const approverIds = approverIdsOf(submission);
   const currentStep = approverIds[from] === submission.submitterId ? from + 1 : from;
   return { currentStep, waitingForId: approverIds[currentStep] ?? null };
@@ -99,16 +103,16 @@ export async function saveSubmission(tx: Tx, actor: UserActor, body: Body<'save'
   const fields: FieldDef[] = JSON.parse(draft.fields);
   const checked = checkAnswers(fields, body);
   const fileIds = fields.flatMap(({ key, type }) => (type === 'attachment' && (checked[key] as string[])) || []);
-  await attachFiles(tx, actor, asHolder(id), fileIds);
-  if (isKnown) await detachFiles(tx, asHolder(id), fileIds);
+  await attachFiles(tx, actor, fileOwner(id), fileIds);
+  if (isKnown) await detachFiles(tx, fileOwner(id), fileIds);
   const answers = JSON.stringify(checked);
-  if (body.draft) return store(tx, draft, { answers });
+  if (body.draft) return updateSubmission(tx, draft, { answers });
 
-  const turn = turnFrom(draft, 0);
-  if (!turn.waitingForId)
+  const step = nextStep(draft, 0);
+  if (!step.waitingForId)
     throw invalid('You are the only approver of this form, and you cannot approve your own submission.');
-  const submission = await store(tx, draft, { answers, ...turn, state: 'pending', submittedAt: tx.now() });
-  await askApprover(tx, submission);
+  const submission = await updateSubmission(tx, draft, { answers, ...step, state: 'pending', submittedAt: tx.now() });
+  await notifyApprover(tx, submission);
   return submission;
 }
 
@@ -116,8 +120,8 @@ export async function discardDraft(tx: Tx, actor: UserActor, id: string): Promis
   const draft = await accessSubmission(tx, actor, id);
   if (draft.submitterId !== actor.id) throw forbidden('Only its submitter can delete a draft.');
   if (draft.state !== 'draft') throw conflict('This has been submitted, so it cannot be deleted.');
-  await detachFiles(tx, asHolder(id));
-  await store(tx, draft, { state: 'discarded', answers: '{}' });
+  await detachFiles(tx, fileOwner(id));
+  await updateSubmission(tx, draft, { state: 'discarded', answers: '{}' });
 }
 
 function requirePending({ state }: LoadedSubmission): void {
@@ -134,11 +138,11 @@ export async function decideSubmission(tx: Tx, actor: UserActor, id: string, { d
   if (before.waitingForId !== actor.id) throw forbidden('An earlier approver has yet to decide.');
 
   history.push({ approverId: actor.id, decision, comment: comment || null, at: isoTime(tx.now()) });
-  const turn = decision === 'approved' ? turnFrom(before, before.currentStep + 1) : { waitingForId: null };
-  const state = turn.waitingForId ? 'pending' : decision;
-  const after = await store(tx, before, { ...turn, state, history: JSON.stringify(history) });
-  if (state === 'pending') await askApprover(tx, after);
-  else await tell(tx, after.submitterId, after, `${actor.name} ${decision} your submission`);
+  const step = decision === 'approved' ? nextStep(before, before.currentStep + 1) : { waitingForId: null };
+  const state = step.waitingForId ? 'pending' : decision;
+  const after = await updateSubmission(tx, before, { ...step, state, history: JSON.stringify(history) });
+  if (state === 'pending') await notifyApprover(tx, after);
+  else await notifyAbout(tx, after.submitterId, after, `${actor.name} ${decision} your submission`);
   return after;
 }
 
@@ -147,5 +151,5 @@ export async function withdrawSubmission(tx: Tx, actor: UserActor, id: string): 
   if (submission.submitterId !== actor.id) throw forbidden('Only its submitter can withdraw a submission.');
   requirePending(submission);
   await withdrawNotifications(tx, { targetId: id, userIds: [submission.waitingForId!] });
-  return store(tx, submission, { state: 'withdrawn', waitingForId: null });
+  return updateSubmission(tx, submission, { state: 'withdrawn', waitingForId: null });
 }

@@ -1,7 +1,7 @@
 import { sortKeyOf } from '@muster/contract';
-import { isRetry, newId, type UserActor, type Tx } from '../platform';
-import { accessHub } from './access';
-import type { HubRow } from './tables';
+import { isRetry, newId, type UserActor, type Tx } from '../../platform';
+import { accessHub } from '../access';
+import type { HubRow } from '../tables';
 
 export async function setFollowing(tx: Tx, actor: UserActor, hubId: string, following: boolean): Promise<HubRow> {
   const hub = await accessHub(tx, hubId);

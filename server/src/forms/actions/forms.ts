@@ -1,8 +1,8 @@
 import { sortKeyOf, readSharing, type FormDesign } from '@muster/contract';
-import { loadPersonRefs, requireActivePeople } from '../directory';
-import { flag, forbidden, invalid, isRetry, newId, type UserActor, type Tx } from '../platform';
-import { accessForm, audiencesIn } from './access';
-import type { FormRow, LoadedForm } from './tables';
+import { loadPersonRefs, requireActivePeople } from '../../directory';
+import { flag, forbidden, invalid, isRetry, newId, type UserActor, type Tx } from '../../platform';
+import { accessForm, audiencesIn } from '../access';
+import type { FormRow, LoadedForm } from '../tables';
 
 type Identity = Pick<FormRow, 'id' | 'ownerId' | 'version' | 'active'>;
 

@@ -1,12 +1,12 @@
 import { DAY, type NewPost } from '@muster/contract';
-import { notify, withdrawNotifications } from '../notifications';
-import { conflict, flag, forbidden, invalid, isRetry, newId, type UserActor, type Tx } from '../platform';
-import { abilitiesOn, accessHub, accessPost } from './access';
-import type { PostReplyRow, PostRow } from './tables';
+import { notify, withdrawNotifications } from '../../notifications';
+import { conflict, flag, forbidden, invalid, isRetry, newId, type UserActor, type Tx } from '../../platform';
+import { postPermissions, accessHub, accessPost } from '../access';
+import type { PostReplyRow, PostRow } from '../tables';
 
 const LONGEST_SURVEY_MS = 100 * 365 * DAY;
 
-async function change(tx: Tx, post: PostRow, changes: Partial<PostRow>): Promise<PostRow> {
+async function updatePost(tx: Tx, post: PostRow, changes: Partial<PostRow>): Promise<PostRow> {
   await tx.db.updateTable('posts').set(changes).where('id', '=', post.id).execute();
   return { ...post, ...changes };
 }
@@ -42,12 +42,12 @@ export async function createPost(tx: Tx, actor: UserActor, hubId: string, input:
 }
 
 export const setPinned = async (tx: Tx, id: string, pinned: boolean) =>
-  change(tx, await accessPost(tx, id), { pinned: flag(pinned) });
+  updatePost(tx, await accessPost(tx, id), { pinned: flag(pinned) });
 
 export async function removePost(tx: Tx, actor: UserActor, id: string): Promise<void> {
   const post = await accessPost(tx, id);
-  if (!abilitiesOn(post, actor).remove) throw forbidden('Only a moderator or its author can remove a post.');
-  await change(tx, post, { removed: 1, body: '', options: null, tally: null });
+  if (!postPermissions(post, actor).remove) throw forbidden('Only a moderator or its author can remove a post.');
+  await updatePost(tx, post, { removed: 1, body: '', options: null, tally: null });
   await tx.db.deleteFrom('postReplies').where('postId', '=', id).execute();
   await tx.db.deleteFrom('votes').where('postId', '=', id).execute();
   await withdrawNotifications(tx, { targetId: id });
@@ -71,7 +71,7 @@ export async function castVote(tx: Tx, actor: UserActor, postId: string, optionI
     .execute();
   if (earlier) tally[earlier.optionIndex]!--;
   tally[optionIndex]!++;
-  return change(tx, post, { tally: JSON.stringify(tally) });
+  return updatePost(tx, post, { tally: JSON.stringify(tally) });
 }
 
 export async function replyToPost(
@@ -85,7 +85,7 @@ export async function replyToPost(
   if (existing && isRetry(actor, existing.authorId)) return existing;
   const reply = { id, postId, authorId: actor.id, body, createdAt: tx.now() };
   await tx.db.insertInto('postReplies').values(reply).execute();
-  await change(tx, post, { replyCount: post.replyCount + 1 });
+  await updatePost(tx, post, { replyCount: post.replyCount + 1 });
   await notify(tx, [post.authorId], {
     kind: 'reply',
     actorId: actor.id,

@@ -142,7 +142,7 @@ test('random offline edits from three devices end in agreement, with nothing los
       const own = typed.find(({ text }) => text === entry.payload.fields?.[field]);
       own?.saw.push(entry.problem.task[field]);
       if (own && keep === 'theirs') own.isGivenUp = true;
-      device.app.settleConflict(entry, keep);
+      device.app.resolveConflict(entry, keep);
     }
 
     for (const { at, deed, value } of moves) {

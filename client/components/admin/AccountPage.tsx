@@ -4,7 +4,7 @@ import { AccountAccess } from '@/components/credentials/AccountAccess';
 import { PersonSummary } from '@/components/directory/PersonSummary';
 import { PhotoButtons } from '@/components/directory/PhotoButtons';
 import { describeRoles } from '@/components/directory/roles';
-import { TransferTasks } from '@/components/taskTracking/TransferTasks';
+import { TransferTasks } from '@/components/tasks/tracking/TransferTasks';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, View } from '@/components/ui';
 import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
 import { useRoomy } from '@/hooks/directory/useRoomy';

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { RichText } from '@/components/mentions';
-import { TaskChatCard } from '@/components/tasks/TaskChatCard';
+import { TaskChatCard } from '@/components/tasks/detail/TaskChatCard';
 import { Avatar, Holdable, Icon, Text, Touchable, View } from '@/components/ui';
 import type { ShownMessage } from '@/hooks/chat/useChatHistory';
 import { retryEntry, type OutboxEntry } from '@/services/offline/outbox';

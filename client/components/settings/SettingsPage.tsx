@@ -1,4 +1,4 @@
-import { TaskSettings } from '@/components/taskTracking/TaskSettings';
+import { TaskSettings } from '@/components/tasks/TaskSettings';
 import { NotificationSwitches } from '@/components/notifications/NotificationSwitches';
 import { Button, PageHeader, Screen, ScrollBody, SectionLabel, Segmented } from '@/components/ui';
 import { chooseScheme, useAppearance } from '@/stores/appearance';

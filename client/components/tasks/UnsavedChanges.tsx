@@ -8,16 +8,16 @@ import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { discardEntry, retryEntry, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
 import { taskOutbox } from '@/services/tasks/changes';
-import { conflictIn, settleConflict } from '@/services/tasks/clashes';
-import { draftOf, handedDraft } from '@/services/tasks/draft';
-import { drawChanges, type TaskChange } from '@/services/tasks/pending';
+import { conflictIn, resolveConflict } from '@/services/tasks/conflicts';
+import { draftOf, prefilledDraft } from '@/services/tasks/draft';
+import { applyChanges, type TaskChange } from '@/services/tasks/pending';
 import { toast } from '@/services/toast';
 import { countOf } from '@/utils/text';
 import { assigneeLabel, dueLabel, PRIORITY_LABELS, reminderLabel, repeatLabel, STATUS_LABELS } from './wording';
 
 type Entry = OutboxEntry<TaskChange>;
 
-const useGivenUp = (taskId?: string) =>
+const useFailedEntries = (taskId?: string) =>
   useOutbox(
     useShallow(({ entries }) =>
       taskOutbox.among(entries).filter(({ problem, payload }) => problem && (!taskId || payload.taskId === taskId)),
@@ -29,7 +29,7 @@ const goesWith = ({ payload: change }: Entry, { payload: other }: Entry) =>
   other.type === 'create' && other.taskId === change.taskId && change.type !== 'create' && change.type !== 'comment';
 
 export function useUnsaved(taskId?: string): Entry[] {
-  const entries = useGivenUp(taskId);
+  const entries = useFailedEntries(taskId);
   return entries.filter((entry) => !entries.some((other) => goesWith(entry, other)));
 }
 
@@ -46,10 +46,10 @@ const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange)
     STATUS_LABELS[('scope' in change && change.scope === 'mine' && task.myStatus) || task.status],
 };
 
-function Clash({ entry }: { entry: Entry }) {
+function ConflictChoice({ entry }: { entry: Entry }) {
   const { task, conflicts } = conflictIn(entry)!;
   const now = useNow();
-  const sides = { theirs: task, mine: drawChanges(task, [entry.payload], useMe())! };
+  const sides = { theirs: task, mine: applyChanges(task, [entry.payload], useMe())! };
   return (
     <View className="flex-row flex-wrap gap-2">
       {(['theirs', 'mine'] as const).map((side) => (
@@ -64,7 +64,7 @@ function Clash({ entry }: { entry: Entry }) {
               </Text>
             ))}
           </View>
-          <Button variant="secondary" label={`Keep ${side}`} onPress={() => settleConflict(entry, side)} />
+          <Button variant="secondary" label={`Keep ${side}`} onPress={() => resolveConflict(entry, side)} />
         </View>
       ))}
     </View>
@@ -78,17 +78,17 @@ function typedText(change: TaskChange): string {
   return [title, description, ...checklist.map(({ text }) => `• ${text}`)].filter(Boolean).join('\n');
 }
 
-function ApiError({ entry }: { entry: Entry }) {
+function RefusedChange({ entry }: { entry: Entry }) {
   const me = useMe();
   const { open } = useOpen();
-  const together = [entry, ...useGivenUp(entry.payload.taskId).filter((other) => goesWith(other, entry))];
+  const together = [entry, ...useFailedEntries(entry.payload.taskId).filter((other) => goesWith(other, entry))];
   const changes = together.map(({ payload }) => payload);
   const text = changes.map(typedText).filter(Boolean).join('\n');
-  const unsentTask = drawChanges(undefined, changes, me);
+  const unsentTask = applyChanges(undefined, changes, me);
   const discard = () => together.forEach(discardEntry);
   function edit(task: Task) {
     const { attachments, messageId } = changes.find((change) => change.type === 'create')!;
-    handedDraft.write({ draft: draftOf(task), attachments, messageId });
+    prefilledDraft.write({ draft: draftOf(task), attachments, messageId });
     open(`/tasks/new?draft=${task.id}`);
     discard();
   }
@@ -133,7 +133,7 @@ export function UnsavedChanges({ taskId }: { taskId?: string }) {
           <Text tone="muted">{entry.problem!.message}</Text>
         </View>
       </View>
-      {conflictIn(entry) ? <Clash entry={entry} /> : <ApiError entry={entry} />}
+      {conflictIn(entry) ? <ConflictChoice entry={entry} /> : <RefusedChange entry={entry} />}
     </Card>
   ));
 }

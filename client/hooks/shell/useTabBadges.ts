@@ -1,5 +1,5 @@
 import { useUnreadChatCount } from '@/hooks/chat/useUnreadChatCount';
-import { useDueTaskCount } from '@/hooks/taskTracking/useDueTaskCount';
+import { useDueTaskCount } from '@/hooks/tasks/useDueTaskCount';
 
 /** The number on each tab, by destination name. */
 export const useTabBadges = (): Record<string, number> => ({ chats: useUnreadChatCount(), tasks: useDueTaskCount() });

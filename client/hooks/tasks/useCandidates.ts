@@ -1,5 +1,5 @@
 import { chatRoutes, directoryRoutes, MIN_SEARCH_LENGTH, type Person, type PersonRef } from '@muster/contract';
-import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
+import { useApiPages, useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';

@@ -3,7 +3,7 @@ import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useMe } from '@/hooks/useMe';
 import { useOutbox } from '@/services/offline/outbox';
 import { taskOutbox, waitingChanges } from '@/services/tasks/changes';
-import { drawChanges } from '@/services/tasks/pending';
+import { applyChanges } from '@/services/tasks/pending';
 
 export function useWaitingChanges() {
   const [entries, setEntries] = useState(useOutbox.getState().entries);
@@ -28,9 +28,9 @@ export function usePendingTasks(stored: Task[]): { tasks: Task[]; created: Task[
     if (waiting.size === 0) return { tasks: stored, created: [] };
     const storedIds = new Set(stored.map(({ id }) => id));
     return {
-      tasks: stored.flatMap((task) => drawChanges(task, waiting.get(task.id) ?? [], me) ?? []),
+      tasks: stored.flatMap((task) => applyChanges(task, waiting.get(task.id) ?? [], me) ?? []),
       created: [...waiting].flatMap(
-        ([id, changes]) => (!storedIds.has(id) && drawChanges(undefined, changes, me)) || [],
+        ([id, changes]) => (!storedIds.has(id) && applyChanges(undefined, changes, me)) || [],
       ),
     };
   }, [stored, waiting, me]);

@@ -5,7 +5,7 @@ import { useMe } from '@/hooks/useMe';
 import { ApiError } from '@/services/api';
 import { useOutbox } from '@/services/offline/outbox';
 import { waitingChanges } from '@/services/tasks/changes';
-import { drawChanges, type TaskChange } from '@/services/tasks/pending';
+import { applyChanges, type TaskChange } from '@/services/tasks/pending';
 import { cachedTask } from '@/services/tasks/taskCache';
 
 /** Those of a task's waiting changes that the caller draws. Others do not make it draw again. */
@@ -22,6 +22,6 @@ export function useTask(id: string) {
   const isUnsent = changes.some(({ type }) => type === 'create');
   const { data, error, refetch } = useApiQuery(taskRoutes.get, { params: { id } }, { keep: true, enabled: !isUnsent });
   const isGone = !isUnsent && error instanceof ApiError && error.code === 'notFound';
-  const task = isGone ? undefined : drawChanges(cachedTask(id, data), changes, me);
+  const task = isGone ? undefined : applyChanges(cachedTask(id, data), changes, me);
   return { data: task, error: isUnsent ? null : error, refetch, changes, isUnsent, isGone };
 }

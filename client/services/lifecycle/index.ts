@@ -6,7 +6,6 @@ import '@/services/forms/live';
 import '@/services/hubs/live';
 import '@/services/notifications/live';
 import '@/services/tasks/live';
-import '@/services/taskTracking/live';
 import { keepAppFiles } from '@/services/offline/appFiles';
 import { persistCache } from '@/services/offline/cachePersistence';
 import { flushOutbox, reloadOutbox, useOutbox } from '@/services/offline/outbox';

@@ -6,8 +6,8 @@ import { outboxKind, useOutbox, type OutboxEntry } from '@/services/offline/outb
 import { storedValue } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
-import { storeTask } from './taskCache';
 import type { EditOptions, Fields, TaskAction, TaskChange } from './pending';
+import { storeTask } from './taskCache';
 
 const storedDeviceId = storedValue<string>('device:taskOrigin');
 const lastContact = storedValue<string>('device:lastContact');

@@ -7,8 +7,8 @@ import { runWithin } from '@/services/runWithin';
 import { storedValue } from '@/services/storage/storedValue';
 import { useSession } from '@/stores/session';
 import { waitingChanges } from './changes';
+import { applyChanges } from './pending';
 import { cachedTask } from './taskCache';
-import { drawChanges } from './pending';
 
 const PREFIX = 'taskReminder:';
 const SETTLE_MS = SECOND;
@@ -41,14 +41,14 @@ function wantedReminders(): Reminder[] {
   if (!me || !isSwitchedOn('task')) return [];
   const byTask = new Map((fromServer.read() ?? []).map((reminder) => [reminder.taskId, reminder]));
   for (const [taskId, changes] of waitingChanges(useOutbox.getState().entries)) {
-    const task = drawChanges(cachedTask(taskId), changes, me);
+    const task = applyChanges(cachedTask(taskId), changes, me);
     if (task?.remindAt) byTask.set(taskId, { taskId, title: task.title, at: task.remindAt });
     else byTask.delete(taskId);
   }
   return [...byTask.values()].filter(({ at }) => Date.parse(at) > Date.now());
 }
 
-async function alignAlarms(device: NonNullable<typeof alarms>): Promise<void> {
+async function syncAlarms(device: NonNullable<typeof alarms>): Promise<void> {
   // Without a connection, the last known list stands.
   await api(taskRoutes.reminders, {}).then(fromServer.write, () => {});
   const pendingIds = (await device.pendingIds()).filter((id) => id.startsWith(PREFIX));
@@ -76,13 +76,13 @@ async function alignAlarms(device: NonNullable<typeof alarms>): Promise<void> {
   }
 }
 
-let aligning = Promise.resolve();
+let syncing = Promise.resolve();
 
 /** If the system refuses an alarm, the server's reminder is shown instead. */
-export function alignAlarmsSoon(turnMs = 0): void {
+export function syncAlarmsSoon(delayMs = 0): void {
   const device = alarms;
   if (!device) return;
-  runWithin(SETTLE_MS + turnMs, 'taskAlarms', () => {
-    if (useSession.getState().user) aligning = aligning.then(() => alignAlarms(device)).catch(scheduled.remove);
+  runWithin(SETTLE_MS + delayMs, 'taskAlarms', () => {
+    if (useSession.getState().user) syncing = syncing.then(() => syncAlarms(device)).catch(scheduled.remove);
   });
 }

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { storedValue } from '@/services/storage/storedValue';
 import { addDays, dayOf, deviceTimeZone, localMoment, timeOf } from '@/utils/dates';
 import { queueChange } from './changes';
-import type { Belongings, Fields, Names } from './pending';
+import type { Fields, Names, NewTaskLinks } from './pending';
 
 const MAX_RECENT = 40;
 
@@ -94,10 +94,10 @@ export const namesOf = ({ person, group }: Assignee): Names => ({ assignee: pers
 /** Offered first, and the only people who can be chosen without a connection. */
 export const recentAssignees = storedValue<PersonRef[]>('session:recentAssignees');
 
-export function queueNewTask(draft: TaskDraft, belongings: Belongings = {}): string {
+export function queueNewTask(draft: TaskDraft, links: NewTaskLinks = {}): string {
   const task = { id: randomUUID(), title: draft.title.trim() };
   const fields = { ...fieldsOf(draft), title: task.title };
-  queueChange(task, { type: 'create', fields, names: namesOf(draft.assignee), ...belongings });
+  queueChange(task, { type: 'create', fields, names: namesOf(draft.assignee), ...links });
   const { person } = draft.assignee;
   const others = (recentAssignees.read() ?? []).filter(({ id }) => id !== person?.id);
   if (person) recentAssignees.write([person, ...others].slice(0, MAX_RECENT));
@@ -105,4 +105,4 @@ export function queueNewTask(draft: TaskDraft, belongings: Belongings = {}): str
 }
 
 /** What the editor starts from when another screen has begun a task. */
-export const handedDraft = storedValue<{ draft: TaskDraft } & Belongings>('draft:handedTask');
+export const prefilledDraft = storedValue<{ draft: TaskDraft } & NewTaskLinks>('draft:handedTask');

@@ -1,13 +1,13 @@
 import {
   ALL_DAY_REMINDER_HOUR,
-  taskAbilities,
-  viewerStatus,
   DEFAULT_REMINDER_MINUTES,
   isAssignee,
   isUnfinished,
   mergeSteps,
   MINUTE,
   MINUTES_PER_DAY,
+  taskAbilities,
+  viewerStatus,
 } from '@muster/contract';
 import type { Attachment, ChangeOrigin, PersonRef, Step, Task, TaskFields, TaskStatus } from '@muster/contract';
 import { addDays, deviceTimeZone, localMoment } from '@/utils/dates';
@@ -24,14 +24,14 @@ export interface EditOptions {
 }
 
 /** What only a new task can be given. */
-export interface Belongings {
+export interface NewTaskLinks {
   attachments?: Attachment[];
   /** The chat message that it links back to. */
   messageId?: string;
 }
 
 export type TaskAction =
-  | ({ type: 'create'; fields: Fields & { title: string }; names: Names } & Belongings)
+  | ({ type: 'create'; fields: Fields & { title: string }; names: Names } & NewTaskLinks)
   | ({ type: 'edit'; fields: Fields; baseVersion: number } & EditOptions)
   | { type: 'status'; status: TaskStatus; scope: 'mine' | 'task'; baseVersion: number }
   | { type: 'tick'; itemId: string; done: boolean }
@@ -148,7 +148,7 @@ function withChange(task: Task | undefined, change: TaskChange, me: PersonRef): 
 }
 
 /** A task as it will be once its waiting changes have been sent, or undefined if it will not exist. */
-export function drawChanges(stored: Task | undefined, changes: TaskChange[], me: PersonRef): Task | undefined {
+export function applyChanges(stored: Task | undefined, changes: TaskChange[], me: PersonRef): Task | undefined {
   const lastWord = changes.filter(({ type }) => type === 'delete' || type === 'restore').at(-1);
   if (lastWord?.type === 'delete') return undefined;
   return changes.reduce((task, change) => withChange(task, change, me), stored);

@@ -1,36 +1,54 @@
-import { taskRoutes, type Removed, type Task } from '@muster/contract';
-import { forget, keyOf, queryClient, refetch, storeAnswer } from '@/services/offline/cache';
+import { taskRoutes, trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
+import { cachedItems, editItems, forget, keyOf, queryClient, refetch, storeAnswer } from '@/services/offline/cache';
+import { runWithin } from '@/services/runWithin';
+import { useSession } from '@/stores/session';
+import { fitsView, withTaskPlaced } from './viewRules';
 
-/** `turnMs` is how long to put off any request that the change calls for. */
-type Listener = (task: Task | Removed, turnMs: number) => void;
+const REFETCH_WAIT_MS = 400;
+export const COUNT_ROUTES = [
+  trackingRoutes.counts,
+  trackingRoutes.month,
+  trackingRoutes.figures,
+  trackingRoutes.workloads,
+];
 
-const listeners = new Set<Listener>();
-const finders = new Set<(id: string) => Task | undefined>();
+export const refetchSoon = (route: Route, input: object = {}, delayMs = 0) =>
+  runWithin(REFETCH_WAIT_MS + delayMs, JSON.stringify(keyOf(route, input)), () => void refetch(route, input));
 
-/** Hears of every task that arrives, by event or as the answer to a change. */
-export const onTaskStored = (listener: Listener) => void listeners.add(listener);
+const detailCopy = (id: string) => queryClient.getQueryData<Task>(keyOf(taskRoutes.get, { params: { id } }));
 
-/** Lets a task be opened offline from a list that holds it. */
-export const registerTaskFinder = (find: (id: string) => Task | undefined) => void finders.add(find);
-
-const ownCopy = (id: string) => queryClient.getQueryData<Task>(keyOf(taskRoutes.get, { params: { id } }));
-
-/** The newest copy on this device. */
-export function cachedTask(id: string, own = ownCopy(id)): Task | undefined {
-  const copies = [own, ...[...finders].map((find) => find(id))].filter((task) => task !== undefined);
-  return copies.sort((one, other) => other.version - one.version)[0];
+/** The newest copy on this device. One from a list lets a task be opened offline. */
+export function cachedTask(id: string, detail = detailCopy(id)): Task | undefined {
+  const listed = cachedItems(trackingRoutes.list).find((task) => task.id === id);
+  return listed && (!detail || listed.version > detail.version) ? listed : detail;
 }
 
-export function storeTask(task: Task | Removed, turnMs = 0): void {
+/** Lists are edited in place, so that a change seen by 5,000 people is not followed by 5,000 requests. */
+function storeInLists(task: Task | Removed, delayMs: number): void {
+  const viewerId = useSession.getState().user?.id;
+  if (!viewerId) return;
+  editItems(trackingRoutes.list, {}, (tasks, { input, complete }) => {
+    if ('removed' in task) return tasks.filter(({ id }) => id !== task.id);
+    if (tasks.some(({ id, version }) => id === task.id && version > task.version)) return tasks;
+    const view = input.query as TaskView;
+    const fits = fitsView(task, view, viewerId, Date.now());
+    if (fits === undefined) refetchSoon(trackingRoutes.list, input, delayMs);
+    return withTaskPlaced(tasks, task, fits, view, complete);
+  });
+  COUNT_ROUTES.forEach((route) => refetchSoon(route, {}, delayMs));
+}
+
+/** Stores a task from an event or an answer. `delayMs` postpones the requests that this causes. */
+export function storeTask(task: Task | Removed, delayMs = 0): void {
   const input = { params: { id: task.id } };
   if ('removed' in task) {
-    forget(taskRoutes.get, input);
-    forget(taskRoutes.timeline, input);
+    [taskRoutes.get, taskRoutes.timeline, trackingRoutes.parts].forEach((route) => forget(route, input));
   } else {
-    const known = ownCopy(task.id);
+    const known = detailCopy(task.id);
     if (known && known.version > task.version) return;
     storeAnswer(taskRoutes.get, input, task);
     if (known?.version !== task.version) void refetch(taskRoutes.timeline, input);
+    if (task.progress) refetchSoon(trackingRoutes.parts, input);
   }
-  listeners.forEach((listener) => listener(task, turnMs));
+  storeInLists(task, delayMs);
 }

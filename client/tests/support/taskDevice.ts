@@ -19,7 +19,7 @@ function loadServices(adapter) {
         'services/realtime/socket',
         'services/session/session',
         'services/tasks/changes',
-        'services/tasks/clashes',
+        'services/tasks/conflicts',
         'services/tasks/pending',
         'services/tasks/taskCache',
         'stores/connection',
@@ -84,7 +84,7 @@ export async function taskDevice(server, person) {
       unwatch = new app.QueryObserver(app.queryClient, query).subscribe(() => {});
       await until(() => app.cachedTask(id) !== undefined);
     },
-    shown: ({ id }) => app.drawChanges(app.cachedTask(id), app.waitingChanges(entries()).get(id) ?? [], person),
+    shown: ({ id }) => app.applyChanges(app.cachedTask(id), app.waitingChanges(entries()).get(id) ?? [], person),
     close() {
       goOffline();
       unwatch?.();

@@ -1,6 +1,6 @@
-import { TaskList } from '@/components/taskTracking/TaskList';
+import { TaskList } from '@/components/tasks/list/TaskList';
 import { SplitStack } from '@/components/shell/SplitStack';
-import { useRoomForList } from '@/hooks/taskTracking/useRoomForList';
+import { useRoomForList } from '@/hooks/tasks/useRoomForList';
 
 export const unstable_settings = { anchor: 'index' };
 

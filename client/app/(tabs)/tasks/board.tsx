@@ -1,1 +1,1 @@
-export { Board as default } from '@/components/taskTracking/Board';
+export { Board as default } from '@/components/tasks/tracking/Board';

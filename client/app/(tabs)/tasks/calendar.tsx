@@ -1,1 +1,1 @@
-export { Calendar as default } from '@/components/taskTracking/Calendar';
+export { Calendar as default } from '@/components/tasks/tracking/Calendar';

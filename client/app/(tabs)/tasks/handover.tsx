@@ -1,1 +1,1 @@
-export { Handover as default } from '@/components/taskTracking/Handover';
+export { Handover as default } from '@/components/tasks/tracking/Handover';

@@ -1,1 +1,1 @@
-export { TaskImport as default } from '@/components/taskTracking/TaskImport';
+export { TaskImport as default } from '@/components/tasks/TaskImport';

@@ -1,1 +1,1 @@
-export { TasksStart as default } from '@/components/taskTracking/TasksStart';
+export { TasksStart as default } from '@/components/tasks/list/TasksStart';

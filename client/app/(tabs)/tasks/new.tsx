@@ -1,1 +1,1 @@
-export { NewTask as default } from '@/components/tasks/TaskEditor';
+export { NewTask as default } from '@/components/tasks/editor/TaskEditor';

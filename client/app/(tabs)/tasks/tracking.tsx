@@ -1,1 +1,1 @@
-export { TrackingPage as default } from '@/components/taskTracking/TrackingPage';
+export { TrackingPage as default } from '@/components/tasks/tracking/TrackingPage';

@@ -1,1 +1,1 @@
-export { EditTask as default } from '@/components/tasks/TaskEditor';
+export { EditTask as default } from '@/components/tasks/editor/TaskEditor';

@@ -1,1 +1,1 @@
-export { TaskPage as default } from '@/components/tasks/TaskPage';
+export { TaskPage as default } from '@/components/tasks/detail/TaskPage';

@@ -1,0 +1,159 @@
+import { chatRoutes, type PersonRef } from '@muster/contract';
+import { useState } from 'react';
+import { PeopleSearch } from '@/components/directory/PeopleSearch';
+import { personLabel } from '@/components/tasks/wording';
+import {
+  Avatar,
+  Chip,
+  FieldFrame,
+  PagedList,
+  PickerField,
+  Row,
+  SearchField,
+  Segmented,
+  Sheet,
+  View,
+} from '@/components/ui';
+import { useApiPages } from '@/hooks/useApiQuery';
+import { useDebounced } from '@/hooks/useDebounced';
+import { chatTitle } from '@/services/chat/chatCache';
+import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
+import { countOf } from '@/utils/text';
+
+const RECENT_SHOWN = 8;
+
+export function GroupChoices({ onChoose }: { onChoose(group: { id: string; name: string }): void }) {
+  const groups = useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
+  return (
+    <PagedList
+      query={groups}
+      items={groups.items}
+      empty={{ icon: 'people-outline', title: 'You are in no groups', message: 'Create one under Chats.' }}
+      renderItem={({ item }) => {
+        const group = { id: item.id, name: chatTitle(item) };
+        return (
+          <Row
+            title={group.name}
+            subtitle={countOf(item.memberCount, 'member')}
+            leading={<Avatar group of={group} />}
+            onPress={() => onChoose(group)}
+          />
+        );
+      }}
+    />
+  );
+}
+
+export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assignee): void; onClose(): void }) {
+  const [kind, setKind] = useState<'person' | 'group'>('person');
+  const choose = (assignee: Assignee) => (onChoose(assignee), onClose());
+  return (
+    <Sheet tall title="Assign to" onClose={onClose}>
+      <View className="px-4 pb-3">
+        <Segmented
+          label="Assign to"
+          options={{ person: 'A person', group: 'A group' }}
+          value={kind}
+          onChange={setKind}
+        />
+      </View>
+      {kind === 'group' ? (
+        <GroupChoices onChoose={(group) => choose({ group: { ...group, mode: 'anyone' } })} />
+      ) : (
+        <PeopleSearch rowFor={(person) => ({ onPress: () => choose({ person: personRefOf(person) }) })}>
+          <View className="flex-row flex-wrap gap-x-2 px-4">
+            <Chip icon="person-outline" label="Me" onPress={() => choose({})} />
+            {recentAssignees
+              .read()
+              ?.slice(0, RECENT_SHOWN)
+              .map((person) => (
+                <Chip key={person.id} icon="history" label={personLabel(person)} onPress={() => choose({ person })} />
+              ))}
+          </View>
+        </PeopleSearch>
+      )}
+    </Sheet>
+  );
+}
+
+function MemberChoices({ groupId, onChoose }: { groupId: string; onChoose(person: PersonRef): void }) {
+  const [typed, setTyped] = useState('');
+  const input = { params: { id: groupId }, query: { q: useDebounced(typed.trim()) } };
+  const members = useApiPages(chatRoutes.members, input, { holdPrevious: true });
+  return (
+    <>
+      <View className="px-4 pb-2">
+        <SearchField placeholder="Search members" maxLength={100} value={typed} onChangeText={setTyped} />
+      </View>
+      <PagedList
+        query={members}
+        items={members.items}
+        empty={{ icon: 'person-search', title: 'No member matches', message: 'Try the start of a name.' }}
+        renderItem={({ item: { person } }) => (
+          <Row
+            title={personLabel(person)}
+            subtitle={person.title}
+            leading={<Avatar of={person} />}
+            onPress={() => onChoose(personRefOf(person))}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const MODE_HINTS = {
+  anyone: 'One member does it, and the whole group sees it.',
+  everyone: 'Each member does it, and you see who has.',
+};
+
+interface Props {
+  value: Assignee;
+  onChange(assignee: Assignee): void;
+  /** Offers only the choice of a member, as a group's admin has. */
+  withinGroup?: boolean;
+}
+
+export function AssigneeField({ value: { person, group }, onChange, withinGroup }: Props) {
+  const [picking, setPicking] = useState<'assignee' | 'member'>();
+  const chosen = person && personLabel(person);
+  const close = () => setPicking(undefined);
+  return (
+    <>
+      {!withinGroup && (
+        <PickerField
+          label="Assign to"
+          value={group?.name ?? chosen}
+          placeholder="Me"
+          onPress={() => setPicking('assignee')}
+          onClear={() => onChange({})}
+        />
+      )}
+      {group && !withinGroup && (
+        <FieldFrame label="Who does it" hint={MODE_HINTS[group.mode]}>
+          <Segmented
+            label="Who does it"
+            options={{ anyone: 'Anyone', everyone: 'Everyone' }}
+            value={group.mode}
+            onChange={(mode) => mode !== group.mode && onChange({ group: { ...group, mode } })}
+          />
+        </FieldFrame>
+      )}
+      {group?.mode === 'anyone' && (
+        <PickerField
+          label="Give to"
+          value={chosen}
+          placeholder="Whoever claims it"
+          onPress={() => setPicking('member')}
+          onClear={() => onChange({ group })}
+        />
+      )}
+      {picking === 'assignee' && <AssigneeSheet onChoose={onChange} onClose={close} />}
+      {picking === 'member' && group && (
+        <Sheet tall title={`Members of ${group.name}`} onClose={close}>
+          <MemberChoices groupId={group.id} onChoose={(member) => (onChange({ group, person: member }), close())} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,143 @@
+import type { BulkChange, TaskStatus } from '@muster/contract';
+import { useState } from 'react';
+import { GroupSheet, PersonSheet } from '@/components/tasks/pickers';
+import { STATUS_ICONS, STATUS_LABELS } from '@/components/tasks/wording';
+import { ActionMenu, Button, IconButton, MonthGrid, Sheet, Text, View } from '@/components/ui';
+import type { Selection } from '@/hooks/tasks/useSelection';
+import type { ViewTasks } from '@/hooks/tasks/useViewTasks';
+import { useAction } from '@/hooks/useAction';
+import { useNow } from '@/hooks/useNow';
+import { changeTasks, fetchWholeView, type RefusedTask } from '@/services/tasks/bulk';
+import { withTimeZone } from '@/services/tasks/viewStore';
+import { toast } from '@/services/toast';
+import { askToConfirm } from '@/stores/prompts';
+import { dayOf } from '@/utils/dates';
+import { countOf } from '@/utils/text';
+
+const REFUSALS_LISTED = 100;
+
+function DueSheet({ onChoose, onClose }: { onChoose(day: string | null): void; onClose(): void }) {
+  const [month, setMonth] = useState(dayOf(useNow()).slice(0, 7));
+  const choose = (day: string | null) => (onClose(), onChoose(day));
+  return (
+    <Sheet title="New due date" onClose={onClose}>
+      <MonthGrid month={month} onMonth={setMonth} onSelect={choose} />
+      <Button variant="secondary" label="No due date" onPress={() => choose(null)} />
+    </Sheet>
+  );
+}
+
+interface Report {
+  changed: number;
+  refused: RefusedTask[];
+}
+
+function ReportSheet({ changed, refused, onClose }: Report & { onClose(): void }) {
+  return (
+    <Sheet title={`${changed.toLocaleString()} changed, ${refused.length.toLocaleString()} refused`} onClose={onClose}>
+      {refused.slice(0, REFUSALS_LISTED).map(({ task, message }) => (
+        <View key={task.id}>
+          <Text weight="medium">{task.title}</Text>
+          <Text size="detail" tone="danger">
+            {message}
+          </Text>
+        </View>
+      ))}
+      {refused.length > REFUSALS_LISTED && (
+        <Text tone="muted">
+          And {(refused.length - REFUSALS_LISTED).toLocaleString()} more. They all stay selected.
+        </Text>
+      )}
+      <Button label="OK" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+interface Props {
+  selection: Selection;
+  list: ViewTasks;
+  /** Whether a new assignee also gets a repeating task's later occurrences. */
+  scope?: 'series';
+}
+
+/** Changes the selected tasks together. Those that refuse are listed, and stay selected. */
+export function BulkBar({ selection, list, scope }: Props) {
+  const [sheet, setSheet] = useState<'status' | 'due' | 'assignee' | 'person' | 'group'>();
+  const [report, setReport] = useState<Report>();
+  const close = () => setSheet(undefined);
+  const picked = list.tasks.filter(selection.has);
+  const unloaded = selection.hasUnloaded ? list.total - list.tasks.length : 0;
+  const count = picked.length + unloaded;
+  const apply = useAction(async (change: BulkChange) => {
+    const question = {
+      title: `Change ${countOf(count, 'task')}?`,
+      message: 'This includes tasks further down the list, and has no Undo.',
+      action: 'Change',
+    };
+    if (unloaded > 0 && !(await askToConfirm(question))) return;
+    const tasks = unloaded > 0 ? (await fetchWholeView(list.view)).filter(selection.has) : picked;
+    const refused = await changeTasks(tasks, change);
+    if (refused.length === 0) {
+      selection.end();
+      return toast.done(`${countOf(tasks.length, 'task')} changed`);
+    }
+    selection.choose(refused.map(({ task }) => task));
+    setReport({ changed: tasks.length - refused.length, refused });
+  });
+
+  const hasAll = count === list.total;
+  const opener = { kind: 'secondary', className: 'grow', disabled: count === 0 || apply.isPending } as const;
+  return (
+    <View role="toolbar" aria-label="Selected tasks" className="border-t border-hairline bg-base pb-3">
+      <View className="flex-row items-center pl-1.5">
+        <IconButton name="close" label="Stop selecting" onPress={selection.end} />
+        <Text weight="medium" aria-live="polite" className="flex-1">
+          {apply.isPending ? 'Changing…' : `${count.toLocaleString()} selected`}
+        </Text>
+        <Button
+          variant="ghost"
+          label={hasAll ? 'Select none' : 'Select all'}
+          onPress={() => (hasAll ? selection.choose([]) : selection.chooseAll())}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2 px-4">
+        <Button {...opener} label="Status" onPress={() => setSheet('status')} />
+        <Button {...opener} label="Due date" onPress={() => setSheet('due')} />
+        <Button {...opener} label="Reassign" onPress={() => setSheet('assignee')} />
+      </View>
+      {sheet === 'status' && (
+        <ActionMenu
+          title="New status"
+          onClose={close}
+          items={(Object.keys(STATUS_LABELS) as TaskStatus[]).map((status) => ({
+            label: STATUS_LABELS[status],
+            icon: STATUS_ICONS[status],
+            onPress: () => apply.run({ status }),
+          }))}
+        />
+      )}
+      {sheet === 'due' && <DueSheet onChoose={(dueDate) => apply.run(withTimeZone({ dueDate }))} onClose={close} />}
+      {sheet === 'assignee' && (
+        <ActionMenu
+          title="Reassign to"
+          onClose={close}
+          items={[
+            { label: 'A person', icon: 'person-outline', onPress: () => setSheet('person') },
+            { label: 'A group', icon: 'people-outline', onPress: () => setSheet('group') },
+          ]}
+        />
+      )}
+      {sheet === 'person' && (
+        <PersonSheet
+          title="Reassign to"
+          onChoose={({ id }) => apply.run({ assigneeUserId: id, scope })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'group' && (
+        <GroupSheet title="Reassign to" onChoose={(id) => apply.run({ assigneeGroupId: id, scope })} onClose={close} />
+      )}
+      {report && <ReportSheet {...report} onClose={() => setReport(undefined)} />}
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { TRACKED_WEEKS, trackingRoutes, type TaskView, type TrackingFigures } from '@muster/contract';
+import { useState } from 'react';
+import { TaskRows } from '@/components/tasks/list/TaskRows';
+import { onTimeRate, type OpenTasks } from '@/components/tasks/wording';
+import { Button, Loaded, ScrollBody, Sheet, Text, Touchable, View } from '@/components/ui';
+import { useViewTasks } from '@/hooks/tasks/useViewTasks';
+import { useAction } from '@/hooks/useAction';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { openPath } from '@/hooks/useOpen';
+import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
+import { useWide } from '@/hooks/useWide';
+import { exportView } from '@/services/tasks/exports';
+import { useTaskView, withTimeZone } from '@/services/tasks/viewStore';
+import { OverviewScreen } from './OverviewScreen';
+import { WeeklyChart } from './WeeklyChart';
+import { WorkloadTable } from './WorkloadTable';
+
+function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; onClose(): void }) {
+  const list = useViewTasks(view);
+  const download = useAction(() => exportView(view));
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <TaskRows
+        list={list}
+        empty={{ icon: 'check-circle-outline', title: 'No tasks' }}
+        onOpen={({ id }) => (onClose(), openPath(`/tasks/${id}`))}
+      />
+      {list.total > 0 && (
+        <Button
+          variant="secondary"
+          label="Export these"
+          className="m-4"
+          loading={download.isPending}
+          onPress={download.run}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function Tiles({ figures: { open, overdue, weeks }, onOpen }: { figures: TrackingFigures; onOpen: OpenTasks }) {
+  const wide = useWide();
+  const sum = (timing: 'onTime' | 'late') => weeks.reduce((total, week) => total + week[timing], 0);
+  const thisWeek = weeks.at(-1)!;
+  const tiles: [string, string | number, Partial<TaskView>][] = [
+    ['Open', open, {}],
+    ['Overdue', overdue, { due: 'overdue' }],
+    ['Done this week', thisWeek.onTime + thisWeek.late, { status: 'done', finishedFrom: thisWeek.from }],
+    [
+      `On time, last ${TRACKED_WEEKS} weeks`,
+      onTimeRate(sum('onTime'), sum('late')),
+      { status: 'done', finishedFrom: weeks[0]!.from, timing: 'onTime' },
+    ],
+  ];
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {tiles.map(([label, value, narrowing]) => (
+        <Touchable
+          key={label}
+          aria-label={`${label}: ${value}`}
+          onPress={() => onOpen(label, narrowing)}
+          className={`grow rounded-xl bg-card p-3.5 web:hover:bg-field ${wide ? 'basis-1/5' : 'basis-2/5'}`}
+        >
+          <Text size="display" tone={narrowing.due && overdue > 0 ? 'danger' : 'ink'}>
+            {value.toLocaleString()}
+          </Text>
+          <Text size="detail" tone="muted">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function TrackingPage() {
+  const { filter, groupId } = useTaskView();
+  const scope = { filter: filter === 'team' ? filter : ('created' as const), groupId };
+  const figures = useApiQuery(
+    trackingRoutes.figures,
+    { query: withTimeZone(scope) },
+    { keep: true, alwaysFresh: true },
+  );
+  // Tasks become overdue without any event.
+  useRenewedWhileWatched(figures);
+  const [behind, setBehind] = useState<{ title: string; view: TaskView }>();
+  const open: OpenTasks = (title, narrowing) => setBehind({ title, view: { ...scope, ...narrowing } });
+  return (
+    <OverviewScreen page="tracking" view={scope}>
+      <Loaded query={figures}>
+        {(data) => (
+          <ScrollBody full>
+            <Tiles figures={data} onOpen={open} />
+            <WeeklyChart weeks={data.weeks} onOpen={open} />
+            <WorkloadTable scope={withTimeZone(scope)} since={data.weeks[0]!.from} onOpen={open} />
+          </ScrollBody>
+        )}
+      </Loaded>
+      {behind && <TasksBehind {...behind} onClose={() => setBehind(undefined)} />}
+    </OverviewScreen>
+  );
+}

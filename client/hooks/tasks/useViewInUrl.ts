@@ -1,0 +1,26 @@
+import { taskViewSchema } from '@muster/contract';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { showView, useTaskView } from '@/services/tasks/viewStore';
+
+const FIELDS = Object.keys(taskViewSchema.shape);
+const fieldsOf = (source: object = {}) =>
+  Object.fromEntries(FIELDS.map((name) => [name, source[name as keyof object]]));
+
+/** A link that names a view opens it; after that the address follows the view. */
+export function useViewInUrl(): void {
+  const view = useTaskView();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const address = JSON.stringify(fieldsOf(useRoute().params));
+  const lastAddress = useRef('{}');
+  useEffect(() => {
+    if (!isFocused) return;
+    const isNewLink = address !== lastAddress.current && address !== '{}';
+    const linked = isNewLink ? taskViewSchema.safeParse(JSON.parse(address)).data : undefined;
+    if (linked) showView(linked);
+    const fields = fieldsOf(useTaskView.getState());
+    lastAddress.current = JSON.stringify(fields);
+    if (lastAddress.current !== address) navigation.setParams(fields as never);
+  }, [address, view, isFocused, navigation]);
+}

@@ -1,9 +1,9 @@
-import { announcementRoutes, type Announcement } from '@muster/contract';
+import type { Announcement } from '@muster/contract';
 import { Byline } from '@/components/directory/Byline';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { IconButton, PagedList, Screen, Text, Touchable, View } from '@/components/ui';
+import { useAnnouncements } from '@/hooks/announcements/useAnnouncements';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
-import { useApiPages } from '@/hooks/useApiQuery';
 import { useHasRole } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
@@ -33,7 +33,7 @@ function FeedCard({ announcement }: { announcement: Announcement }) {
 
 export function AnnouncementFeed() {
   const { open } = useOpen();
-  const feed = useApiPages(announcementRoutes.list, { query: {} }, { keep: true });
+  const feed = useAnnouncements();
   const compose = useHasRole('announcer') ? { label: 'Compose', onPress: () => open('/announcements/new') } : undefined;
   useMarkSeen(feed.items.map(({ id }) => id));
   return (

@@ -1,12 +1,10 @@
-import { announcementRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { RichText } from '@/components/mentions';
 import { Avatar, Loaded, PageHeader, Screen, ScrollBody, Text, View } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/announcements/useAnnouncement';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
-import { cachedItems } from '@/services/offline/cache';
 import { formatMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { AlertLabel } from './AlertLabel';
@@ -14,13 +12,11 @@ import { AlertLabel } from './AlertLabel';
 export function AnnouncementPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
-  // An announcement never changes, so the feed's copy serves, offline too.
-  const inFeed = cachedItems(announcementRoutes.list).find((announcement) => announcement.id === id);
-  const query = useApiQuery(announcementRoutes.get, { params: { id } }, { keep: true, enabled: !inFeed });
+  const query = useAnnouncement(id);
   useMarkSeen([id]);
   return (
     <Screen header={<PageHeader title="Announcement" back="/announcements" besideList />}>
-      <Loaded query={{ ...query, data: inFeed ?? query.data }}>
+      <Loaded query={query}>
         {({ title, body, priority, author, audience, publishedAt }) => (
           <ScrollBody>
             {priority === 'alert' && <AlertLabel />}

@@ -1,9 +1,7 @@
-import { chatRoutes } from '@muster/contract';
 import { useState } from 'react';
 import { PersonRow } from '@/components/directory/PersonRow';
 import { Icon, PagedList, SearchField, View } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useMembers } from '@/hooks/groups/useMembers';
 import { useMe } from '@/hooks/useMe';
 import type { Choice } from './RingChoice';
 
@@ -11,8 +9,7 @@ import type { Choice } from './RingChoice';
 export function MemberPicker({ groupId, chosen, onChange }: Choice & { groupId: string }) {
   const me = useMe();
   const [typed, setTyped] = useState('');
-  const input = { params: { id: groupId }, query: { q: useDebounced(typed) } };
-  const members = useApiPages(chatRoutes.members, input, { holdPrevious: true });
+  const members = useMembers(groupId, typed);
   return (
     <View className="flex-1">
       <View className="px-4 pb-2">

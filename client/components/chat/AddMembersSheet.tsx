@@ -1,41 +1,15 @@
-import { chatRoutes, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
 import { Button, Notice, Segmented, Sheet, TextField, View } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
-import { api } from '@/services/api';
-import { toast } from '@/services/toast';
-import { countOf } from '@/utils/text';
+import { addressesIn, useAddMembers } from '@/hooks/groups/useAddMembers';
 
 const SOURCES = { people: 'People', departments: 'Departments', addresses: 'Addresses' };
 
-/** Finds the addresses in anything pasted: a column of a sheet, or a mail's "To" line with names. */
-const addressesIn = (text: string) => text.split(/[\s<>,;"]+/).filter((word) => word.includes('@'));
-
 export function AddMembersSheet({ groupId, onClose }: { groupId: string; onClose(): void }) {
   const [source, setSource] = useState<keyof typeof SOURCES>('people');
-  const form = useForm({
-    initial: { people: [] as PersonRef[], departments: [] as string[], pasted: '' },
-    schema: chatRoutes.addMembers.body,
-    toInput: ({ people, departments, pasted }) => ({
-      userIds: people.map(({ id }) => id),
-      departments,
-      emails: addressesIn(pasted),
-    }),
-    async onSubmit(body) {
-      const { added, unknownEmails } = await api(chatRoutes.addMembers, { params: { id: groupId }, body });
-      const summary = `${countOf(added, 'person', 'people')} added`;
-      if (unknownEmails.length > 0) {
-        setSource('addresses');
-        form.set({ people: [], departments: [], pasted: unknownEmails.join('\n') });
-        return `${summary}. The addresses above are not in the directory.`;
-      }
-      toast.done(summary);
-      onClose();
-    },
-  });
+  const form = useAddMembers(groupId, { onDone: onClose, onUnknownAddresses: () => setSource('addresses') });
   const { people, departments, pasted } = form.values;
   return (
     <Sheet tall title="Add members" onClose={onClose}>

@@ -1,5 +1,5 @@
-import { chatRoutes, type Chat, type Member } from '@muster/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { Chat, Member } from '@muster/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { PersonRow } from '@/components/directory/PersonRow';
 import {
@@ -18,13 +18,11 @@ import {
 } from '@/components/ui';
 import { useChat } from '@/hooks/chat/useChat';
 import { useMute } from '@/hooks/chat/useMute';
-import { useAction } from '@/hooks/useAction';
-import { useApiPages } from '@/hooks/useApiQuery';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useMembers } from '@/hooks/groups/useMembers';
+import { useRemoveMember } from '@/hooks/groups/useRemoveMember';
+import { useToggleAdmin } from '@/hooks/groups/useToggleAdmin';
 import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
-import { api } from '@/services/api';
-import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
 import { AddMembersSheet } from './AddMembersSheet';
 
@@ -34,35 +32,9 @@ function MemberList({ group }: { group: Chat }) {
   const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
   const [managed, setManaged] = useState<Member>();
-  const members = useApiPages(
-    chatRoutes.members,
-    { params: { id: group.id }, query: { q: useDebounced(typed) } },
-    { holdPrevious: true },
-  );
-
-  const switchRole = useAction(({ person, role }: Member) =>
-    api(chatRoutes.setRole, {
-      params: { id: group.id, userId: person.id },
-      body: { role: role === 'admin' ? 'member' : 'admin' },
-    }),
-  );
-  const remove = useAction(async (person: { id: string; name: string }) => {
-    const isLeaving = person.id === me.id;
-    const question = isLeaving
-      ? {
-          title: `Leave ${group.name}?`,
-          message: 'You lose its messages and tasks until an admin adds you again.',
-          action: 'Leave',
-        }
-      : {
-          title: `Remove ${person.name}?`,
-          message: 'They lose this group’s messages and tasks at once.',
-          action: 'Remove',
-        };
-    if (!(await askToConfirm({ ...question, destructive: true }))) return;
-    await api(chatRoutes.removeMember, { params: { id: group.id, userId: person.id } });
-    if (isLeaving) router.dismissTo('/chats');
-  });
+  const members = useMembers(group.id, typed);
+  const toggleAdmin = useToggleAdmin(group.id);
+  const remove = useRemoveMember(group);
 
   return (
     <ColumnBody>
@@ -123,7 +95,7 @@ function MemberList({ group }: { group: Chat }) {
             {
               label: managed.role === 'admin' ? 'Remove admin role' : 'Make admin',
               icon: 'admin-panel-settings',
-              onPress: () => switchRole.run(managed),
+              onPress: () => toggleAdmin.run(managed),
             },
             {
               label: 'Remove from group',

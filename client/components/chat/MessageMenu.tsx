@@ -1,25 +1,12 @@
-import { chatRoutes, type Message } from '@muster/contract';
+import type { Message } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { ActionMenu, type MenuItem } from '@/components/ui';
 import type { ShownMessage } from '@/hooks/chat/useChatHistory';
+import { useDeleteMessage } from '@/hooks/chat/useDeleteMessage';
 import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
-import { api } from '@/services/api';
-import { storeRevision } from '@/services/chat/chatCache';
 import { discardEntry } from '@/services/offline/outbox';
 import { toast } from '@/services/toast';
-import { askToConfirm } from '@/stores/prompts';
-
-async function askToDelete({ id }: Message) {
-  const question = {
-    title: 'Delete this message?',
-    message: 'Its text and files are removed for everyone.',
-    action: 'Delete',
-    destructive: true,
-  };
-  if (await askToConfirm(question))
-    await api(chatRoutes.deleteMessage, { params: { id } }).then(storeRevision, toast.problem);
-}
 
 const makeTask = ({ id, conversationId }: Message) =>
   openPath(`/tasks/new?messageId=${id}&conversationId=${conversationId}`);
@@ -33,6 +20,7 @@ interface Props {
 
 export function MessageMenu({ message, onReply, onEdit, onClose }: Props) {
   const isOwn = useMe().id === message.sender.id;
+  const remove = useDeleteMessage();
   const copy: MenuItem | false = message.body !== '' && {
     label: 'Copy',
     icon: 'content-copy',
@@ -58,7 +46,7 @@ export function MessageMenu({ message, onReply, onEdit, onClose }: Props) {
                 label: 'Delete',
                 icon: 'delete-outline',
                 destructive: true,
-                onPress: () => void askToDelete(message),
+                onPress: () => remove.run(message.id),
               },
             ]
       }

@@ -1,29 +1,10 @@
-import { chatRoutes, newGroupSchema, type PersonRef } from '@muster/contract';
-import { router } from 'expo-router';
 import { PeoplePicker } from '@/components/directory/PeoplePicker';
 import { Button, ColumnBody, Notice, PageHeader, Screen, SectionLabel, TextField, View } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useCreateGroup } from '@/hooks/chat/useCreateGroup';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNewId } from '@/hooks/useNewId';
-import { api } from '@/services/api';
-import { storeChat } from '@/services/chat/chatCache';
 
 export function NewGroup() {
-  const form = useForm({
-    initial: { id: useNewId(), name: '', firstTopic: '', members: [] as PersonRef[] },
-    schema: newGroupSchema,
-    toInput: ({ members, firstTopic, ...group }) => ({
-      ...group,
-      firstTopic: firstTopic.trim() || null,
-      kind: 'group',
-      memberIds: members.map(({ id }) => id),
-    }),
-    async onSubmit(body) {
-      const group = await api(chatRoutes.create, { body });
-      storeChat(group);
-      router.replace(`/chats/${group.id}`);
-    },
-  });
+  const form = useCreateGroup();
   useLeaveGuard(form.isDirty);
   return (
     <Screen

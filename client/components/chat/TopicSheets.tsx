@@ -1,9 +1,7 @@
-import { chatRoutes, countUnread, GENERAL, type Chat, type Topic } from '@muster/contract';
+import { countUnread, GENERAL, type Chat, type Topic } from '@muster/contract';
 import { Button, CountBadge, IconButton, Notice, Row, Sheet, Tag, TextField, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useForm } from '@/hooks/useForm';
-import { useNewId } from '@/hooks/useNewId';
-import { api } from '@/services/api';
+import { useCreateTopic } from '@/hooks/chat/useCreateTopic';
+import { useToggleTopicArchived } from '@/hooks/chat/useToggleTopicArchived';
 import { readMarkOf } from '@/services/chat/chatCache';
 
 interface Props {
@@ -13,11 +11,7 @@ interface Props {
 }
 
 export function NewTopicSheet({ group, onOpen, onClose }: Props) {
-  const form = useForm({
-    initial: { id: useNewId(), name: '' },
-    schema: chatRoutes.createTopic.body,
-    onSubmit: async (body) => onOpen((await api(chatRoutes.createTopic, { params: { id: group.id }, body })).id),
-  });
+  const form = useCreateTopic(group.id, onOpen);
   return (
     <Sheet title="New topic" onClose={onClose}>
       <TextField autoFocus label="Topic name" onSubmitEditing={form.submit} {...form.field('name')} />
@@ -29,9 +23,7 @@ export function NewTopicSheet({ group, onOpen, onClose }: Props) {
 
 /** Every topic, the archived ones last. Admins archive and restore here. */
 export function TopicsSheet({ group, onOpen, onNew, onClose }: Props & { onNew(): void }) {
-  const toggle = useAction(({ id: topicId, archived }: Topic) =>
-    api(chatRoutes.archiveTopic, { params: { id: group.id, topicId }, body: { archived: !archived } }),
-  );
+  const toggle = useToggleTopicArchived(group.id);
   const unreadIn = (topicId: string | null) => <CountBadge count={countUnread([readMarkOf(group, topicId)])} />;
   return (
     <Sheet title="Topics" onClose={onClose}>

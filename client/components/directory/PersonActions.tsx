@@ -1,8 +1,8 @@
 import type { Person } from '@muster/contract';
-import { PersonCallButtons } from '@/components/calls/PersonCallButtons';
 import { Button, View } from '@/components/ui';
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import { openPath } from '@/hooks/useOpen';
+import { PersonCallButtons } from './PersonCallButtons';
 
 export function PersonActions({ person }: { person: Person }) {
   const directChat = useOpenDirectChat();

@@ -1,14 +1,14 @@
 import type { PersonRef } from '@muster/contract';
 import { useState } from 'react';
 import { Button, Notice, ScrollBody, Text, View } from '@/components/ui';
-import { useFilling, type FillingOptions } from '@/hooks/forms/useFilling';
+import { useSubmitForm, type FormToFill } from '@/hooks/forms/useSubmitForm';
 import { useMe } from '@/hooks/useMe';
 import { AnswerField } from './AnswerField';
 
 /** A form to fill in, new or from a draft. */
-export function AnswerSheet({ title, approvers, ...form }: FillingOptions & { title: string; approvers: PersonRef[] }) {
+export function AnswerSheet({ title, approvers, ...form }: FormToFill & { title: string; approvers: PersonRef[] }) {
   const me = useMe();
-  const filling = useFilling(form);
+  const answers = useSubmitForm(form);
   const [uploading, setUploading] = useState<Record<string, boolean>>({});
   const isUploading = Object.values(uploading).includes(true);
   const names = approvers.filter(({ id }) => id !== me.id).map(({ name }) => name);
@@ -28,29 +28,29 @@ export function AnswerSheet({ title, approvers, ...form }: FillingOptions & { ti
         <AnswerField
           key={field.key}
           field={field}
-          entry={filling.entries[field.key]}
-          errors={filling.errors}
-          onChange={(entry) => filling.enter(field.key, entry)}
+          entry={answers.entries[field.key]}
+          errors={answers.errors}
+          onChange={(entry) => answers.enter(field.key, entry)}
           isBusy={uploading[field.key] ?? false}
           onBusy={(isBusy) => setUploading((all) => ({ ...all, [field.key]: isBusy }))}
         />
       ))}
-      <Notice text={filling.problem} />
+      <Notice text={answers.problem} />
       <View className="flex-row gap-2 pt-2">
         <Button
           variant="secondary"
           label="Save draft"
           className="flex-1"
           disabled={isUploading}
-          loading={filling.isSavingDraft}
-          onPress={filling.saveDraft}
+          loading={answers.isSavingDraft}
+          onPress={answers.saveDraft}
         />
         <Button
           label="Submit"
           className="flex-1"
           disabled={isUploading}
-          loading={filling.isSubmitting}
-          onPress={filling.submit}
+          loading={answers.isSubmitting}
+          onPress={answers.submit}
         />
       </View>
     </ScrollBody>

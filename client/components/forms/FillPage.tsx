@@ -1,12 +1,11 @@
-import { formRoutes } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { IconButton, Loaded, PageHeader, Placeholder, Screen } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useFormTemplate } from '@/hooks/forms/useFormTemplate';
 import { AnswerSheet } from './AnswerSheet';
 
 export function FillPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(formRoutes.get, { params: { id } }, { keep: true, alwaysFresh: true });
+  const query = useFormTemplate(id);
   const edit = { label: 'Edit form', onPress: () => router.push(`/forms/${id}/edit`) };
   return (
     <Screen

@@ -1,5 +1,5 @@
-import { formRoutes, readSharing, SHARED_WITH_ALL, STARTER_FORMS, type FormTemplate } from '@muster/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { STARTER_FORMS, type FormTemplate } from '@muster/contract';
+import { useLocalSearchParams } from 'expo-router';
 import {
   Button,
   Chip,
@@ -14,45 +14,15 @@ import {
   TextField,
   View,
 } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useForm } from '@/hooks/useForm';
+import { useFormTemplate } from '@/hooks/forms/useFormTemplate';
+import { useSaveFormTemplate } from '@/hooks/forms/useSaveFormTemplate';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNewId } from '@/hooks/useNewId';
-import { goBack } from '@/hooks/useOpen';
-import { api } from '@/services/api';
-import { storeForm } from '@/services/forms/live';
 import { ApproversEditor } from './ApproversEditor';
 import { FieldsEditor } from './FieldsEditor';
 import { SharingEditor } from './SharingEditor';
 
 function Builder({ template }: { template?: FormTemplate }) {
-  const newId = useNewId();
-  const { everyone, departments } = readSharing(template?.sharedWith ?? []);
-  const form = useForm({
-    initial: {
-      title: template?.title ?? '',
-      fields: template?.fields ?? [],
-      steps: template?.approvers ?? [],
-      sharedWith: { everyone, departments, people: template?.sharedPeople ?? [] },
-      active: template?.active ?? true,
-    },
-    schema: formRoutes.update.body,
-    toInput: ({ steps, sharedWith, ...rest }) => ({
-      ...rest,
-      steps: steps.map(({ id }) => id),
-      sharedWith: sharedWith.everyone
-        ? [SHARED_WITH_ALL]
-        : [...sharedWith.departments, ...sharedWith.people.map(({ id }) => id)],
-    }),
-    async onSubmit(body) {
-      if (template) {
-        storeForm(await api(formRoutes.update, { params: { id: template.id }, body }));
-        return goBack(`/forms/${template.id}`);
-      }
-      storeForm(await api(formRoutes.create, { body: { ...body, id: newId } }));
-      router.replace(`/forms/${newId}`);
-    },
-  });
+  const form = useSaveFormTemplate(template);
   useLeaveGuard(form.isDirty);
   const { values, errors } = form;
   return (
@@ -105,7 +75,7 @@ export function EditFormPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen header={<PageHeader title="Edit form" back={`/forms/${id}`} />}>
-      <Loaded query={useApiQuery(formRoutes.get, { params: { id } })}>
+      <Loaded query={useFormTemplate(id)}>
         {(template) =>
           template.can.edit ? (
             <Builder key={template.id} template={template} />

@@ -1,12 +1,12 @@
-import { formRoutes, submissionRoutes, type ListedSubmission } from '@muster/contract';
+import type { ListedSubmission } from '@muster/contract';
 import { useState } from 'react';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Avatar, Icon, IconButton, PagedList, Row, Screen, Segmented, Tag, Text, View } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
+import { useFormTemplates } from '@/hooks/forms/useFormTemplates';
+import { useSubmissions } from '@/hooks/forms/useSubmissions';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
-import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { formatRecent } from '@/utils/dates';
 import { SUBMISSION_STATES } from './wording';
 
@@ -24,7 +24,7 @@ const formTile = (
 
 function FormsToFill() {
   const { open, isOpen } = useOpen();
-  const forms = useRenewedWhileWatched(useApiPages(formRoutes.list, { query: {} }, { keep: true, alwaysFresh: true }));
+  const forms = useFormTemplates();
   return (
     <PagedList
       query={forms}
@@ -49,7 +49,7 @@ function FormsToFill() {
   );
 }
 
-function Standing({ submission: { state, waitingFor, submitter, can } }: { submission: ListedSubmission }) {
+function SubmissionStatus({ submission: { state, waitingFor, submitter, can } }: { submission: ListedSubmission }) {
   const isStuck = waitingFor?.isDisabled;
   const wait = waitingFor && (isStuck ? 'Approver’s account is disabled' : `With ${waitingFor.name}`);
   return (
@@ -71,9 +71,7 @@ function Standing({ submission: { state, waitingFor, submitter, can } }: { submi
 function Submissions({ filter }: { filter: keyof typeof NO_SUBMISSIONS }) {
   const now = useNow();
   const { open, isOpen } = useOpen();
-  const submissions = useRenewedWhileWatched(
-    useApiPages(submissionRoutes.list, { query: { filter } }, { keep: true, alwaysFresh: true }),
-  );
+  const submissions = useSubmissions(filter);
   return (
     <PagedList
       query={submissions}
@@ -83,7 +81,7 @@ function Submissions({ filter }: { filter: keyof typeof NO_SUBMISSIONS }) {
       renderItem={({ item }) => (
         <Row
           title={item.title}
-          subtitle={<Standing submission={item} />}
+          subtitle={<SubmissionStatus submission={item} />}
           leading={filter === 'mine' ? formTile : <Avatar of={item.submitter} />}
           trailing={
             <Text size="detail" tone="muted">

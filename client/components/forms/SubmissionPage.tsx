@@ -1,4 +1,4 @@
-import { submissionRoutes, type FieldDef, type Submission } from '@muster/contract';
+import type { FieldDef, Submission } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { RichText } from '@/components/mentions';
@@ -16,16 +16,11 @@ import {
   Text,
   View,
 } from '@/components/ui';
+import { useDeleteDraft } from '@/hooks/forms/useDeleteDraft';
+import { useSubmission } from '@/hooks/forms/useSubmission';
+import { useWithdrawSubmission } from '@/hooks/forms/useWithdrawSubmission';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { goBack } from '@/hooks/useOpen';
-import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
-import { api } from '@/services/api';
-import { entryIn, unsentEntries } from '@/services/forms/entries';
-import { storeSubmission } from '@/services/forms/live';
-import { refetch } from '@/services/offline/cache';
-import { askToConfirm } from '@/stores/prompts';
+import { entryIn } from '@/services/forms/entries';
 import { formatDate } from '@/utils/dates';
 import { AnswerSheet } from './AnswerSheet';
 import { DecisionPanel } from './DecisionPanel';
@@ -44,11 +39,7 @@ function GivenAnswer({ submission, field }: { submission: Submission; field: Fie
 function SentSubmission({ submission }: { submission: Submission }) {
   const { id, title, state, fields, waitingFor, can } = submission;
   useMarkSeen([id]);
-  const withdraw = useAction(async () => {
-    const message = 'Nobody will be able to approve it afterwards.';
-    if (await askToConfirm({ title: 'Withdraw this submission?', message, action: 'Withdraw', destructive: true }))
-      storeSubmission(await api(submissionRoutes.withdraw, { params: { id } }));
-  });
+  const withdraw = useWithdrawSubmission(id);
   return (
     <ScrollBody>
       <View className="gap-2">
@@ -93,18 +84,9 @@ function SentSubmission({ submission }: { submission: Submission }) {
 
 export function SubmissionPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // No event says that an approver's account was disabled.
-  const query = useRenewedWhileWatched(
-    useApiQuery(submissionRoutes.get, { params: { id } }, { keep: true, alwaysFresh: true }),
-  );
+  const query = useSubmission(id);
   const draft = query.data?.state === 'draft' ? query.data : undefined;
-  const discard = useAction(async (discarded: Submission) => {
-    if (!(await askToConfirm({ title: 'Delete this draft?', action: 'Delete', destructive: true }))) return;
-    await api(submissionRoutes.discard, { params: { id } });
-    unsentEntries(discarded.templateId, discarded.fields, discarded).remove();
-    void refetch(submissionRoutes.list);
-    goBack('/forms');
-  });
+  const discard = useDeleteDraft();
   return (
     <Screen
       header={

@@ -1,13 +1,9 @@
-import { hubRoutes, type Hub } from '@muster/contract';
+import type { Hub } from '@muster/contract';
 import { Button } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
-import { storeHub } from '@/services/hubs/live';
+import { useToggleFollow } from '@/hooks/hubs/useToggleFollow';
 
 export function FollowButton({ hub }: { hub: Hub }) {
-  const toggle = useAction(async () =>
-    storeHub(await api(hub.following ? hubRoutes.unfollow : hubRoutes.follow, { params: { id: hub.id } })),
-  );
+  const toggle = useToggleFollow(hub);
   return (
     <Button
       variant={hub.following ? 'secondary' : 'primary'}

@@ -1,11 +1,10 @@
-import { hubRoutes, type Hub } from '@muster/contract';
+import type { Hub } from '@muster/contract';
 import { useState } from 'react';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Avatar, Card, IconButton, PagedList, Row, Screen, Segmented, Text, Touchable, View } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
+import { useHubs } from '@/hooks/hubs/useHubs';
 import { useHasRole } from '@/hooks/useMe';
 import { useOpen } from '@/hooks/useOpen';
-import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
 import { FollowButton } from './FollowButton';
 import { HubSummary } from './HubSummary';
@@ -44,9 +43,7 @@ export function HubLists() {
   const { open, isOpen } = useOpen();
   const isModerator = useHasRole('moderator');
   const [filter, setFilter] = useState<keyof typeof TABS>('followed');
-  const hubs = useRenewedWhileWatched(
-    useApiPages(hubRoutes.list, { query: { filter } }, { keep: true, alwaysFresh: true }),
-  );
+  const hubs = useHubs(filter);
   const create = () => open('/hubs/new');
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { hubRoutes, postRoutes, type Hub, type Post } from '@muster/contract';
+import type { Hub, Post } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -14,9 +14,9 @@ import {
   Touchable,
   View,
 } from '@/components/ui';
-import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
+import { useHub } from '@/hooks/hubs/useHub';
+import { usePosts } from '@/hooks/hubs/usePosts';
 import { useNow } from '@/hooks/useNow';
-import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
 import { FollowButton } from './FollowButton';
 import { HubSummary } from './HubSummary';
@@ -61,9 +61,8 @@ export function HubPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
   const { bottom } = useSafeAreaInsets();
-  const fresh = { keep: true, alwaysFresh: true };
-  const hubQuery = useApiQuery(hubRoutes.get, { params: { id } }, fresh);
-  const posts = useRenewedWhileWatched(useApiPages(postRoutes.list, { params: { id }, query: {} }, fresh));
+  const hubQuery = useHub(id);
+  const posts = usePosts(id);
   const write = () => router.push(`/hubs/${id}/new`);
   return (
     <Screen

@@ -1,22 +1,9 @@
-import { hubRoutes } from '@muster/contract';
-import { router } from 'expo-router';
 import { Button, Notice, PageHeader, Screen, ScrollBody, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useCreateHub } from '@/hooks/hubs/useCreateHub';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNewId } from '@/hooks/useNewId';
-import { api } from '@/services/api';
-import { storeHub } from '@/services/hubs/live';
 
 export function NewHubPage() {
-  const id = useNewId();
-  const form = useForm({
-    initial: { name: '', description: '' },
-    schema: hubRoutes.create.body,
-    async onSubmit(body) {
-      storeHub(await api(hubRoutes.create, { body: { ...body, id } }));
-      router.replace(`/hubs/${id}`);
-    },
-  });
+  const form = useCreateHub();
   useLeaveGuard(form.isDirty);
   return (
     <Screen header={<PageHeader title="New hub" back="/hubs" besideList />}>

@@ -1,32 +1,16 @@
-import { MAX_SURVEY_OPTIONS, MIN_SURVEY_OPTIONS, postRoutes, type Post } from '@muster/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { MAX_SURVEY_OPTIONS, MIN_SURVEY_OPTIONS, type Post } from '@muster/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { OptionsEditor } from '@/components/forms/OptionsEditor';
 import { Button, DateField, Notice, PageHeader, Screen, ScrollBody, Segmented, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useCreatePost } from '@/hooks/hubs/useCreatePost';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNewId } from '@/hooks/useNewId';
-import { api } from '@/services/api';
-import { storePost } from '@/services/hubs/live';
-import { addDays, localMoment } from '@/utils/dates';
 import { POST_TYPE_LABELS } from './wording';
 
 const BODY_LABELS = { question: 'Your question', survey: 'What are people voting on?', content: 'What to share' };
 
-const lastMomentOf = (day: string) => new Date(localMoment(addDays(day, 1)).getTime() - 1).toISOString();
-
 export function NewPostPage() {
   const { id: hubId } = useLocalSearchParams<{ id: string }>();
-  const id = useNewId();
-  const form = useForm({
-    initial: { type: 'question' as Post['type'], body: '', options: ['', ''], closesAt: null as string | null },
-    schema: postRoutes.create.body,
-    toInput: ({ options, closesAt, ...post }) =>
-      post.type === 'survey' ? { ...post, options, closesAt: closesAt && lastMomentOf(closesAt) } : post,
-    async onSubmit(post) {
-      storePost(await api(postRoutes.create, { params: { id: hubId }, body: { ...post, id } }));
-      router.replace(`/hubs/${hubId}/posts/${id}`);
-    },
-  });
+  const form = useCreatePost(hubId);
   const { type, body, options, closesAt } = form.values;
   useLeaveGuard(form.isDirty && [body, ...options].some(Boolean));
   return (

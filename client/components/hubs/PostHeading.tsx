@@ -1,10 +1,8 @@
-import { postRoutes, type Post } from '@muster/contract';
+import type { Post } from '@muster/contract';
 import { useState } from 'react';
 import { ActionMenu, Avatar, Icon, IconButton, Text, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
-import { dropPost, storePost } from '@/services/hubs/live';
-import { askToConfirm } from '@/stores/prompts';
+import { useRemovePost } from '@/hooks/hubs/useRemovePost';
+import { useTogglePin } from '@/hooks/hubs/useTogglePin';
 import { joinDetails } from '@/utils/text';
 import { Byline } from '@/components/directory/Byline';
 import { POST_TYPE_LABELS } from './wording';
@@ -12,15 +10,8 @@ import { POST_TYPE_LABELS } from './wording';
 /** Who posted and when, with the menu for pinning and removing. */
 export function PostHeading({ post, now, onRemoved }: { post: Post; now: number; onRemoved?(): void }) {
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const input = { params: { id: post.id } };
-  const pin = useAction(async () => storePost(await api(post.pinned ? postRoutes.unpin : postRoutes.pin, input)));
-  const remove = useAction(async (removed: Post) => {
-    const message = 'Its replies and votes are removed too.';
-    if (!(await askToConfirm({ title: 'Remove this post?', message, action: 'Remove', destructive: true }))) return;
-    await api(postRoutes.remove, input);
-    dropPost(removed);
-    onRemoved?.();
-  });
+  const pin = useTogglePin(post);
+  const remove = useRemovePost(onRemoved);
   return (
     <View className="flex-row items-center gap-3">
       <Avatar of={post.author} size={40} />

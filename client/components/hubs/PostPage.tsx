@@ -1,4 +1,4 @@
-import { hubRoutes, postRoutes, type Post, type PostReply } from '@muster/contract';
+import type { Post, PostReply } from '@muster/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef } from 'react';
@@ -17,17 +17,16 @@ import {
   View,
 } from '@/components/ui';
 import { ListCell } from '@/components/ui/ListCell';
+import { useHub } from '@/hooks/hubs/useHub';
+import { usePost } from '@/hooks/hubs/usePost';
+import { useReplies } from '@/hooks/hubs/useReplies';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
-import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
-import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { countOf } from '@/utils/text';
 import { Byline } from '@/components/directory/Byline';
 import { PostHeading } from './PostHeading';
 import { ReplyComposer } from './ReplyComposer';
 import { Survey } from './Survey';
-
-const FRESH = { keep: true, alwaysFresh: true };
 
 const showHub = (hubId: string) => router.dismissTo(`/hubs/${hubId}`);
 
@@ -46,9 +45,7 @@ function ReplyRow({ reply, now }: { reply: PostReply; now: number }) {
 function Discussion({ post }: { post: Post }) {
   const now = useNow();
   const list = useRef<FlashListRef<PostReply>>(null);
-  const replies = useRenewedWhileWatched(
-    useApiPages(postRoutes.replies, { params: { id: post.id }, query: {} }, FRESH),
-  );
+  const replies = useReplies(post.id);
   const oldestFirst = useMemo(() => [...replies.items].reverse(), [replies.items]);
   useMarkSeen([post.id]);
   return (
@@ -99,8 +96,8 @@ function Discussion({ post }: { post: Post }) {
 
 export function PostPage() {
   const { id: hubId, postId } = useLocalSearchParams<{ id: string; postId: string }>();
-  const hub = useApiQuery(hubRoutes.get, { params: { id: hubId } }, { keep: true }).data;
-  const query = useRenewedWhileWatched(useApiQuery(postRoutes.get, { params: { id: postId } }, FRESH));
+  const hub = useHub(hubId).data;
+  const query = usePost(postId);
   const hubLink = hub && (
     <Touchable onPress={() => showHub(hubId)} className="min-h-11 shrink flex-row items-center gap-3">
       <Avatar group of={hub} size={32} />

@@ -1,8 +1,6 @@
-import { postRoutes, type Post } from '@muster/contract';
+import type { Post } from '@muster/contract';
 import { Icon, Text, Touchable, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
-import { storePost } from '@/services/hubs/live';
+import { useVote } from '@/hooks/hubs/useVote';
 import { formatMoment } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 
@@ -43,9 +41,7 @@ function OptionBar({ label, isMine, isClosed, result }: OptionProps) {
 export function Survey({ post, now }: { post: Post; now: number }) {
   const { id, options, results, myVote, voteCount, closesAt } = post;
   const isClosed = closesAt !== null && Date.parse(closesAt) <= now;
-  const vote = useAction(async (optionIndex: number) =>
-    storePost(await api(postRoutes.vote, { params: { id }, body: { optionIndex } })),
-  );
+  const vote = useVote(id);
   const advice = isClosed
     ? !results && 'Results are for those who voted'
     : results

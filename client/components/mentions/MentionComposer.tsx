@@ -2,8 +2,8 @@ import { useImperativeHandle, useRef, useState, type ComponentProps } from 'reac
 import { Platform, ScrollView, type TextInput, type TextInputProps } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Avatar, Composer, Text, Touchable } from '@/components/ui';
+import { useMentionSuggestions, type Mentionable } from '@/hooks/chat/useMentionSuggestions';
 import { caretAfterEdit, nameBeingTyped, withMention, type MentionDraft, type Named } from '@/services/chat/richText';
-import { useSuggestions, type Mentionable } from './useSuggestions';
 
 interface Props extends Omit<ComponentProps<typeof Composer>, 'value' | 'onChangeText'>, Mentionable {
   draft: MentionDraft;
@@ -16,7 +16,7 @@ export function MentionComposer({ draft, onChange, groupId, people, children, on
   useImperativeHandle(ref, () => input.current!, []);
   const [lastEdit, setLastEdit] = useState<{ text: string; caret: number; place: number }>();
   const typing = lastEdit?.text === draft.text ? lastEdit : undefined;
-  const suggestions = useSuggestions(typing && nameBeingTyped(draft.text, typing.caret), { groupId, people });
+  const suggestions = useMentionSuggestions(typing && nameBeingTyped(draft.text, typing.caret), { groupId, people });
   const active = suggestions.at((typing?.place ?? 0) % suggestions.length);
 
   function type(text: string) {

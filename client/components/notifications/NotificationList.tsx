@@ -1,10 +1,8 @@
-import { notificationRoutes } from '@muster/contract';
 import { Button, Icon, PagedList, PageHeader, Screen, Text, Touchable, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiPages } from '@/hooks/useApiQuery';
+import { useMarkNotificationsRead } from '@/hooks/notifications/useMarkNotificationsRead';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/hooks/useOpen';
-import { api } from '@/services/api';
 import { isOffline } from '@/stores/connection';
 import { formatRecent } from '@/utils/dates';
 import { AllowNotifications } from './AllowNotifications';
@@ -12,8 +10,8 @@ import { KIND_ICONS } from './kinds';
 
 export function NotificationList() {
   const now = useNow();
-  const notifications = useApiPages(notificationRoutes.list, { query: {} }, { keep: true });
-  const markRead = useAction((ids: string[] | undefined) => api(notificationRoutes.markRead, { body: { ids } }));
+  const notifications = useNotifications();
+  const markRead = useMarkNotificationsRead();
   return (
     <Screen
       header={

@@ -1,17 +1,11 @@
-import { NOTIFICATION_SWITCHES, notificationRoutes, type NotificationSwitches as Switches } from '@muster/contract';
+import { NOTIFICATION_SWITCHES } from '@muster/contract';
 import { Card, Loaded, SectionLabel, SwitchRow, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { api } from '@/services/api';
-import { storeAnswer } from '@/services/offline/cache';
+import { useNotificationSwitches } from '@/hooks/notifications/useNotificationSwitches';
 import { AllowNotifications } from './AllowNotifications';
 import { SWITCH_WORDING } from './kinds';
 
 export function NotificationSwitches() {
-  const switches = useApiQuery(notificationRoutes.switches, {}, { keep: true, alwaysFresh: true });
-  const change = useAction(async (body: Partial<Switches>) =>
-    storeAnswer(notificationRoutes.switches, {}, await api(notificationRoutes.setSwitches, { body })),
-  );
+  const { switches, change } = useNotificationSwitches();
   return (
     <>
       <SectionLabel>Notify me about</SectionLabel>

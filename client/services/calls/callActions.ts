@@ -8,7 +8,7 @@ import { useSession } from '@/stores/session';
 import { createCallMedia, type CallMedia } from './callMedia';
 import { captureCamera, captureMicrophone, promptForMicrophone } from './capture';
 import { device } from './device';
-import { othersIn, ownPlace, whyAbsent, whyOver } from './wording';
+import { othersIn, findAttendee, whyAbsent, whyOver } from './wording';
 
 const NOTICE_MS = 6000;
 const NO_CAMERA = 'The camera is not available, so you are on voice only.';
@@ -50,7 +50,7 @@ export function closeCall(call: Call) {
   if (!mediaOf(call.id)) return;
   tearDown();
   const reason = whyOver(call, myId());
-  if (call.answeredAt && ownPlace(call, myId())?.status === 'left') toast.done(reason);
+  if (call.answeredAt && findAttendee(call, myId())?.status === 'left') toast.done(reason);
   else toast.problem(reason);
 }
 
@@ -58,8 +58,10 @@ export function closeCall(call: Call) {
 export function followCall(call: Call) {
   const known = getState().call;
   if (known?.id !== call.id || known.version > call.version) return;
-  if (ownPlace(call, myId())?.status !== 'joined') return closeCall(call);
-  const changed = othersIn(call, myId()).filter(({ person, status }) => ownPlace(known, person.id)?.status !== status);
+  if (findAttendee(call, myId())?.status !== 'joined') return closeCall(call);
+  const changed = othersIn(call, myId()).filter(
+    ({ person, status }) => findAttendee(known, person.id)?.status !== status,
+  );
   const [absence, ...more] = changed.flatMap((attendee) => whyAbsent(attendee) ?? []);
   if (absence) showNotice(more.length > 0 ? `${more.length + 1} people did not join.` : absence);
   setState({ call });
@@ -85,7 +87,7 @@ async function join(kind: CallKind, ask: () => Promise<Call>): Promise<void> {
     setState({ isJoining: false });
     return toast.problem(error);
   }
-  media = createCallMedia({ callId: call.id, joinedAt: ownPlace(call, myId())?.joinedAt }, microphone, {
+  media = createCallMedia({ callId: call.id, joinedAt: findAttendee(call, myId())?.joinedAt }, microphone, {
     onCall: followCall,
     onFailure(problem) {
       // Leaving would hang up the device that has the call now.

@@ -6,10 +6,10 @@ import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { closeCall, dropRing, followCall, leaveCall, mediaOf } from './callActions';
 import { device } from './device';
-import { ownPlace } from './wording';
+import { findAttendee } from './wording';
 
 function followRing(call: Call) {
-  if (ownPlace(call, useSession.getState().user?.id)?.status !== 'ringing') return dropRing(call.id);
+  if (findAttendee(call, useSession.getState().user?.id)?.status !== 'ringing') return dropRing(call.id);
   useCallStore.setState(({ rings }) => ({
     rings: rings.some(({ id }) => id === call.id)
       ? rings.map((ring) => (ring.id === call.id ? call : ring))

@@ -3,7 +3,7 @@ import { countOf } from '@/utils/text';
 
 export const CONNECTION_LOST = 'The call ended because the connection was lost.';
 
-export const ownPlace = (call: Call, myId?: string) => call.attendees.find(({ person }) => person.id === myId);
+export const findAttendee = (call: Call, userId?: string) => call.attendees.find(({ person }) => person.id === userId);
 export const othersIn = (call: Call, myId?: string) => call.attendees.filter(({ person }) => person.id !== myId);
 
 export const kindLabel = ({ kind }: Pick<Call, 'kind'>) => (kind === 'video' ? 'Video call' : 'Voice call');
@@ -37,7 +37,7 @@ export function whyAbsent({ person, status }: Attendee): string | undefined {
 
 /** Why a call is over for someone who did not hang up. */
 export function whyOver(call: Call, myId?: string): string {
-  const status = ownPlace(call, myId)?.status;
+  const status = findAttendee(call, myId)?.status;
   if (status === 'joined') return CALL_MOVED;
   if (status === 'removed') return 'You were removed from the call.';
   if (status === 'lost') return CONNECTION_LOST;

@@ -127,7 +127,7 @@ export function storeMessage(message: Message): void {
 }
 
 /** Applies an edit or a deletion wherever the message shows: the history, quotes of it and the chat's preview. */
-export function storeRevision(revised: Message): void {
+export function storeMessageUpdate(revised: Message): void {
   function revise(message: Message): Message {
     if (message.id === revised.id) return laterVersion(message, revised);
     return message.replyToId === revised.id

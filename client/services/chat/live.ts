@@ -12,12 +12,12 @@ import {
   storeChat,
   storeMessage,
   storeReadMark,
-  storeRevision,
+  storeMessageUpdate,
 } from './chatCache';
 import { messageOutbox } from './messageOutbox';
 
 /** Removes all that this device holds of a chat that the person has left or been removed from. */
-function loseChat(id: string) {
+function removeChatFromDevice(id: string) {
   const unsent = messageOutbox.among(reloadOutbox()).filter(({ payload }) => payload.conversationId === id);
   if (unsent.length > 0)
     toast.problem(`Your messages were not sent: you are no longer in ${cachedChat(id)?.name ?? 'the group'}.`);
@@ -34,12 +34,12 @@ function dismissIfRead(id: string) {
 onServerEvent('message:new', storeMessage);
 
 onServerEvent('message:update', (message) => {
-  storeRevision(message);
+  storeMessageUpdate(message);
   if (message.deleted) void tray.dismiss(message.conversationId);
 });
 
 onServerEvent('conversation:update', (chat) => {
-  if ('removed' in chat) return loseChat(chat.id);
+  if ('removed' in chat) return removeChatFromDevice(chat.id);
   storeChat(chat);
   dismissIfRead(chat.id);
   void refetch(chatRoutes.members, { params: { id: chat.id } });
@@ -52,5 +52,5 @@ onServerEvent('readMark:update', (mark) => {
 
 onServerEvent('stream:lost', ({ stream }) => {
   const [kind, id] = stream.split(':');
-  if (kind === 'conversation' && id) loseChat(id);
+  if (kind === 'conversation' && id) removeChatFromDevice(id);
 });

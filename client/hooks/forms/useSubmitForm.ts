@@ -13,7 +13,7 @@ import { isOffline } from '@/stores/connection';
 
 const NEEDS_CONNECTION = 'Sending a form needs a connection. Your answers are kept on this device.';
 
-export interface FillingOptions {
+export interface FormToFill {
   templateId: string;
   templateVersion: number;
   fields: FieldDef[];
@@ -21,7 +21,7 @@ export interface FillingOptions {
 }
 
 /** The answers on screen, and sending them as a submission or a draft. */
-export function useFilling({ templateId, templateVersion, fields, draft }: FillingOptions) {
+export function useSubmitForm({ templateId, templateVersion, fields, draft }: FormToFill) {
   const newId = useNewId();
   const unsent = unsentEntries(templateId, fields, draft);
   const [entries, setEntries] = useState(unsent.read);

@@ -13,7 +13,7 @@ export interface Mentionable {
 }
 
 /** People whose name fits what was typed after "@". Without `typed` there are none, and nothing is fetched. */
-export function useSuggestions(
+export function useMentionSuggestions(
   typed: string | undefined,
   { groupId, people }: Mentionable,
 ): (PersonRef & Partial<Person>)[] {

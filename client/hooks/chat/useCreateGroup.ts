@@ -1,0 +1,23 @@
+import { chatRoutes, newGroupSchema, type PersonRef } from '@muster/contract';
+import { router } from 'expo-router';
+import { useForm } from '@/hooks/useForm';
+import { useNewId } from '@/hooks/useNewId';
+import { api } from '@/services/api';
+import { storeChat } from '@/services/chat/chatCache';
+
+export const useCreateGroup = () =>
+  useForm({
+    initial: { id: useNewId(), name: '', firstTopic: '', members: [] as PersonRef[] },
+    schema: newGroupSchema,
+    toInput: ({ members, firstTopic, ...group }) => ({
+      ...group,
+      firstTopic: firstTopic.trim() || null,
+      kind: 'group',
+      memberIds: members.map(({ id }) => id),
+    }),
+    async onSubmit(body) {
+      const group = await api(chatRoutes.create, { body });
+      storeChat(group);
+      router.replace(`/chats/${group.id}`);
+    },
+  });

@@ -1,16 +1,8 @@
-import { MAX_IMPORTED_TASKS, trackingRoutes, type DateOrder, type TaskImport as Report } from '@muster/contract';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { MAX_IMPORTED_TASKS, type TaskImport as Report } from '@muster/contract';
 import { LineProblems, NumberedLine } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
 import { Button, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text, View } from '@/components/ui';
-import { useSheetPreview } from '@/hooks/files/useSheetPreview';
-import { useAction } from '@/hooks/useAction';
-import { ApiError } from '@/services/api';
-import type { PickedFile } from '@/services/files/pick';
-import { uploadTo } from '@/services/files/upload';
-import { refetch } from '@/services/offline/cache';
-import { showView, withTimeZone } from '@/services/tasks/viewStore';
+import { useImportTasks } from '@/hooks/tasks/useImportTasks';
 import { dayOf, formatClock, formatDate } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 import { Choices } from './pickers';
@@ -25,10 +17,6 @@ const FIELDS = {
   description: 'Description',
 };
 const DATE_ORDERS = { dayFirst: 'Day first: 31/01', monthFirst: 'Month first: 01/31' };
-
-/** One for each chosen file, so that trying again after a lost answer creates nothing twice. */
-const importIds = new WeakMap<PickedFile, string>();
-const idFor = (file: PickedFile) => importIds.get(file) ?? importIds.set(file, randomUUID()).get(file);
 
 function Sample({ sample, created }: Report) {
   return (
@@ -54,26 +42,9 @@ function Sample({ sample, created }: Report) {
 }
 
 export function TaskImport() {
-  // An answer holds only for the file that it was asked about.
-  const [answer, setAnswer] = useState<{ uri: string; order?: DateOrder }>();
-  const orderFor = (file?: PickedFile) => (answer?.uri === file?.uri ? answer?.order : undefined);
-  const send = (file: PickedFile, columns: string | undefined, dryRun: boolean) =>
-    uploadTo(
-      trackingRoutes.importTasks,
-      { query: withTimeZone({ id: idFor(file), columns, dryRun: String(dryRun), dateOrder: orderFor(file) }) },
-      file,
-    );
-  const sheet = useSheetPreview(answer, (file, columns) => send(file, columns, true));
-  const { file, preview, error } = sheet;
-  const load = useAction(async (chosen: PickedFile) => {
-    const report = await send(chosen, sheet.columns, false);
-    sheet.clear();
-    showView({ filter: 'created' });
-    await refetch(trackingRoutes.list);
-    return { ...report, fileName: chosen.name };
-  });
+  const { sheet, load, dateOrder, asksOrder, setDateOrder } = useImportTasks();
+  const { file, preview } = sheet;
   const done = !file && load.result;
-  const asksOrder = !!orderFor(file) || (error instanceof ApiError && error.code === 'ambiguousDates');
   return (
     <Screen header={<PageHeader title="Import tasks" back="/tasks" besideList />}>
       <ScrollBody>
@@ -94,12 +65,7 @@ export function TaskImport() {
         )}
         <SheetChooser sheet={sheet} fields={FIELDS} />
         {file && asksOrder && (
-          <Choices
-            label="Dates in this file"
-            options={DATE_ORDERS}
-            value={orderFor(file)}
-            onChange={(order) => setAnswer({ uri: file.uri, order })}
-          />
+          <Choices label="Dates in this file" options={DATE_ORDERS} value={dateOrder} onChange={setDateOrder} />
         )}
         {file && preview && (
           <>

@@ -1,17 +1,11 @@
-import { trackingRoutes, type RouteAnswer } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Button, Card, Chip, Loaded, PickerField, SectionLabel, Sheet, SwitchRow, Text, View } from '@/components/ui';
+import { useSetCalendarFeed, useSetDailySummary, useTaskPreferences } from '@/hooks/tasks/useTaskPreferences';
+import type { TaskPreferences } from '@/hooks/tasks/useTaskPreferences';
 import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { api } from '@/services/api';
-import { storeAnswer } from '@/services/offline/cache';
-import { withTimeZone } from '@/services/tasks/viewStore';
 import { toast } from '@/services/toast';
-import { askToConfirm } from '@/stores/prompts';
 import { deviceTimeZone, formatClock, localMoment } from '@/utils/dates';
-
-type Preferences = RouteAnswer<typeof trackingRoutes.preferences>;
 
 const USUAL_TIME = '08:00';
 const HALF_HOURS = Array.from(
@@ -19,21 +13,21 @@ const HALF_HOURS = Array.from(
   (_, at) => `${String(Math.floor(at / 2)).padStart(2, '0')}:${at % 2 ? '30' : '00'}`,
 );
 const spell = (time: string) => formatClock(localMoment('2000-01-01', time).getTime());
-const store = (preferences: Preferences) => storeAnswer(trackingRoutes.preferences, {}, preferences);
 
-function DailySummary({ summary }: Preferences) {
+function DailySummary({ summary }: TaskPreferences) {
   const [isChoosing, setChoosing] = useState(false);
-  const save = useAction(async (time: string | null) => {
+  const setSummary = useSetDailySummary();
+  function save(time: string | null) {
     setChoosing(false);
-    store(await api(trackingRoutes.setSummary, { body: { summary: time === null ? null : withTimeZone({ time }) } }));
-  });
+    setSummary.run(time);
+  }
   return (
     <>
       <SwitchRow
         label="Daily summary"
         detail="One notification with what is due and overdue"
         checked={!!summary}
-        onChange={(on) => save.run(on ? USUAL_TIME : null)}
+        onChange={(on) => save(on ? USUAL_TIME : null)}
       />
       {summary && (
         <PickerField
@@ -53,7 +47,7 @@ function DailySummary({ summary }: Preferences) {
         <Sheet title="Summary time" onClose={() => setChoosing(false)}>
           <View className="flex-row flex-wrap gap-x-2">
             {HALF_HOURS.map((time) => (
-              <Chip key={time} label={spell(time)} selected={time === summary?.time} onPress={() => save.run(time)} />
+              <Chip key={time} label={spell(time)} selected={time === summary?.time} onPress={() => save(time)} />
             ))}
           </View>
         </Sheet>
@@ -62,17 +56,8 @@ function DailySummary({ summary }: Preferences) {
   );
 }
 
-function CalendarFeed({ feedUrl }: Preferences) {
-  const change = useAction(async (on: boolean) => {
-    const question = {
-      title: 'Revoke this address?',
-      message: 'Calendars that use it will stop updating.',
-      action: 'Revoke',
-      destructive: true,
-    };
-    if (on || (await askToConfirm(question)))
-      store(await api(on ? trackingRoutes.createFeed : trackingRoutes.revokeFeed, {}));
-  });
+function CalendarFeed({ feedUrl }: TaskPreferences) {
+  const change = useSetCalendarFeed();
   const copy = useAction((url: string) => setStringAsync(url).then(() => toast.done('Address copied')));
   return (
     <>
@@ -104,7 +89,7 @@ function CalendarFeed({ feedUrl }: Preferences) {
 }
 
 export function TaskSettings() {
-  const preferences = useApiQuery(trackingRoutes.preferences, {}, { alwaysFresh: true });
+  const preferences = useTaskPreferences();
   return (
     <>
       <SectionLabel>Tasks</SectionLabel>

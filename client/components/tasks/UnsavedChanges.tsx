@@ -24,7 +24,7 @@ const useFailedEntries = (taskId?: string) =>
     ),
   );
 
-/** What was done to a task that could not be created shares its fate. A comment has text of its own to keep. */
+/** Changes to a task that could not be created are retried or discarded with it. Comments are listed separately. */
 const goesWith = ({ payload: change }: Entry, { payload: other }: Entry) =>
   other.type === 'create' && other.taskId === change.taskId && change.type !== 'create' && change.type !== 'comment';
 

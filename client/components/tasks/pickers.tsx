@@ -1,9 +1,8 @@
-import { chatRoutes, type PersonRef } from '@muster/contract';
+import type { PersonRef } from '@muster/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ChatAvatar } from '@/components/chat/ChatAvatar';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
-import { Chip, FieldFrame, PagedList, Row, Sheet, View } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
+import { Avatar, Chip, FieldFrame, PagedList, Row, Sheet, View } from '@/components/ui';
+import { useMyGroups } from '@/hooks/tasks/useMyGroups';
 import { countOf } from '@/utils/text';
 
 interface SheetProps<Choice> {
@@ -21,24 +20,35 @@ export function PersonSheet({ title, children, onChoose, onClose }: PropsWithChi
   );
 }
 
-export function GroupSheet({ title, header, onChoose, onClose }: SheetProps<string> & { header?: ReactElement }) {
-  const groups = useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
+type GroupRef = { id: string; name: string };
+
+export function GroupChoices({ header, onChoose }: { header?: ReactElement; onChoose(group: GroupRef): void }) {
+  const groups = useMyGroups();
+  return (
+    <PagedList
+      query={groups}
+      items={groups.items}
+      ListHeaderComponent={header}
+      empty={{ icon: 'people-outline', title: 'You are in no groups', message: 'Create one under Chats.' }}
+      renderItem={({ item }) => {
+        const group = { id: item.id, name: item.name ?? '' };
+        return (
+          <Row
+            title={group.name}
+            subtitle={countOf(item.memberCount, 'member')}
+            leading={<Avatar group of={group} />}
+            onPress={() => onChoose(group)}
+          />
+        );
+      }}
+    />
+  );
+}
+
+export function GroupSheet({ title, header, onChoose, onClose }: SheetProps<GroupRef> & { header?: ReactElement }) {
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <PagedList
-        query={groups}
-        items={groups.items}
-        ListHeaderComponent={header}
-        empty={{ icon: 'people-outline', title: 'You are in no groups' }}
-        renderItem={({ item }) => (
-          <Row
-            title={item.name ?? ''}
-            subtitle={countOf(item.memberCount, 'member')}
-            leading={<ChatAvatar chat={item} />}
-            onPress={() => (onClose(), onChoose(item.id))}
-          />
-        )}
-      />
+      <GroupChoices header={header} onChoose={(group) => (onClose(), onChoose(group))} />
     </Sheet>
   );
 }

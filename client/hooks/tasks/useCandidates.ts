@@ -1,10 +1,11 @@
-import { chatRoutes, directoryRoutes, MIN_SEARCH_LENGTH, type Person, type PersonRef } from '@muster/contract';
-import { useApiPages, useApiQuery } from '@/hooks/useApiQuery';
+import { directoryRoutes, MIN_SEARCH_LENGTH, type Person, type PersonRef } from '@muster/contract';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { chatTitle } from '@/services/chat/chatCache';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
 import { foldedWords, startsWords } from '@/utils/names';
 import { joinDetails } from '@/utils/text';
+import { useMyGroups } from './useMyGroups';
 
 const MAX_CANDIDATES = 5;
 
@@ -17,7 +18,7 @@ export function useCandidates(isUrgent: boolean, name = '') {
   const q = (isUrgent ? name : settled).slice(0, 100);
   const enabled = q.length >= MIN_SEARCH_LENGTH;
   const found = useApiQuery(directoryRoutes.search, { query: { q, size: MAX_CANDIDATES } }, { enabled });
-  const groups = useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true }).items;
+  const groups = useMyGroups().items;
   if (!name) return { candidates: [], isSearching: false };
 
   const [first = '', second = ''] = name.split(' ');

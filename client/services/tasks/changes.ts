@@ -64,7 +64,7 @@ async function request(change: TaskChange): Promise<Task | Removed | void> {
   }
 }
 
-/** The reason for that refusal has been shown, and "does not exist" would only hide it. */
+/** If creating the task failed, that error has been shown, and "does not exist" would only hide it. */
 const followsRefusedCreation = ({ taskId }: TaskChange): boolean =>
   taskOutbox
     .among(useOutbox.getState().entries)

@@ -11,7 +11,7 @@ function fieldsWithout(fields: Fields, aspects: TaskAspect[]): Fields {
   return Object.fromEntries(Object.entries(fields).filter(([field]) => !lost.includes(field)));
 }
 
-/** Settles a clash. Whichever side is kept, the rest of the change is still sent. */
+/** Resolves a conflict. Whichever side is kept, the rest of the change is still sent. */
 export function resolveConflict(entry: OutboxEntry<TaskChange>, keep: 'mine' | 'theirs'): void {
   const { task, conflicts } = conflictIn(entry)!;
   const change = { ...entry.payload, baseVersion: task.version };

@@ -22,7 +22,7 @@ interface Reminder {
 }
 
 const fromServer = storedValue<Reminder[]>('cache:taskReminders');
-/** The alarms that were set. `matched` marks one whose twin from the server has been held back. */
+/** The alarms that were set. `matched` means that the server's notification for it was suppressed. */
 const scheduled = storedValue<(Reminder & { matched?: boolean })[]>('session:taskAlarms');
 const alarmId = ({ taskId, at }: Reminder) => `${PREFIX}${taskId}:${at}`;
 

@@ -64,8 +64,8 @@ function withAssignee(task: Task, fields: Fields, names: Names, me: PersonRef): 
     progress: null,
   };
   const role = assigneeGroupId && (task.can.manage ? 'admin' : 'member');
-  const standing = { userId: me.id, role: role || null, hasPart: groupMode === 'everyone' } as const;
-  return { ...moved, isMine: isAssignee(moved, standing), can: taskAbilities(moved, standing) };
+  const relation = { userId: me.id, role: role || null, hasPart: groupMode === 'everyone' } as const;
+  return { ...moved, isMine: isAssignee(moved, relation), can: taskAbilities(moved, relation) };
 }
 
 function withFields(task: Task, fields: Fields, { names = {}, baseChecklist }: EditOptions, me: PersonRef): Task {
@@ -149,7 +149,7 @@ function withChange(task: Task | undefined, change: TaskChange, me: PersonRef): 
 
 /** A task as it will be once its waiting changes have been sent, or undefined if it will not exist. */
 export function applyChanges(stored: Task | undefined, changes: TaskChange[], me: PersonRef): Task | undefined {
-  const lastWord = changes.filter(({ type }) => type === 'delete' || type === 'restore').at(-1);
-  if (lastWord?.type === 'delete') return undefined;
+  const lastDeletion = changes.filter(({ type }) => type === 'delete' || type === 'restore').at(-1);
+  if (lastDeletion?.type === 'delete') return undefined;
   return changes.reduce((task, change) => withChange(task, change, me), stored);
 }

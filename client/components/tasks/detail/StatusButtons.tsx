@@ -1,9 +1,7 @@
-import { isUnfinished, taskRoutes, viewerStatus, type Task, type TaskStatus } from '@muster/contract';
+import { isUnfinished, viewerStatus, type Task, type TaskStatus } from '@muster/contract';
 import { Button, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
+import { useClaimTask } from '@/hooks/tasks/useClaimTask';
 import { queueStatus } from '@/services/tasks/changes';
-import { storeTask } from '@/services/tasks/taskCache';
 
 const MOVES: Record<TaskStatus, Partial<Record<TaskStatus, string>>> = {
   open: { inProgress: 'Start', done: 'Mark done' },
@@ -18,9 +16,7 @@ export const isClosedEarly = ({ status, progress }: Task) =>
 
 /** The next steps for the viewer. `brief` leaves out all but claiming and finishing. */
 export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) {
-  const hold = useAction(async (route: typeof taskRoutes.claim | typeof taskRoutes.release) =>
-    storeTask(await api(route, { params: { id: task.id } })),
-  );
+  const claim = useClaimTask(task);
   const isOpen = isUnfinished(task.status);
   const mayMove = task.can.changeStatus && !isClosedEarly(task) && (!brief || task.isMine);
   // Work on an unclaimed task starts by claiming it, so that the others see who is on it.
@@ -33,8 +29,8 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
           variant="secondary"
           label="Claim"
           className="grow"
-          loading={hold.isPending}
-          onPress={() => hold.run(taskRoutes.claim)}
+          loading={claim.isPending}
+          onPress={() => claim.run('claim')}
         />
       )}
       {isOpen && task.can.release && !brief && (
@@ -42,8 +38,8 @@ export function StatusButtons({ task, brief }: { task: Task; brief?: boolean }) 
           variant="secondary"
           label="Release"
           className="grow"
-          loading={hold.isPending}
-          onPress={() => hold.run(taskRoutes.release)}
+          loading={claim.isPending}
+          onPress={() => claim.run('release')}
         />
       )}
       {moves.map(([status, label]) => (

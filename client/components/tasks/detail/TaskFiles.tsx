@@ -1,41 +1,16 @@
-import { taskRoutes, type Attachment, type Task } from '@muster/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { Task } from '@muster/contract';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { Button, IconButton, Notice, SectionLabel, View } from '@/components/ui';
-import { useUploads, type Upload } from '@/hooks/files/useUploads';
-import { useAction } from '@/hooks/useAction';
+import { useAttachFiles } from '@/hooks/tasks/useAttachFiles';
+import { useDetachFile } from '@/hooks/tasks/useDetachFile';
 import { useMe } from '@/hooks/useMe';
-import { api, messageOf } from '@/services/api';
-import { storeTask } from '@/services/tasks/taskCache';
-import { askToConfirm } from '@/stores/prompts';
+import { messageOf } from '@/services/api';
 
 export function TaskFiles({ task }: { task: Task }) {
   const me = useMe();
-  const uploads = useUploads();
-  const {
-    mutate: attach,
-    status,
-    error,
-    variables,
-  } = useMutation({
-    async mutationFn(upload: Upload) {
-      storeTask(
-        await api(taskRoutes.attach, { params: { id: task.id }, body: { fileIds: [upload.attachment!.fileId] } }),
-      );
-      uploads.remove(upload);
-    },
-  });
-  const detach = useAction(async ({ fileId, name }: Attachment) => {
-    const question = { title: `Remove ${name}?`, message: 'It is deleted for everyone.', action: 'Remove' };
-    if (await askToConfirm({ ...question, destructive: true }))
-      storeTask(await api(taskRoutes.detach, { params: { id: task.id, fileId } }));
-  });
-  const uploaded = uploads.items.find((upload) => upload.attachment);
-  const isUntried = uploaded && uploaded !== variables && status !== 'pending';
-  useEffect(() => void (isUntried && attach(uploaded)), [isUntried, uploaded, attach]);
-
+  const { uploads, error, retry } = useAttachFiles(task);
+  const detach = useDetachFile(task);
   const mayRemove = (file: Task['attachments'][number]) => task.can.edit || file.addedBy === me.id;
   if (task.attachments.length === 0 && !task.can.attach) return null;
   return (
@@ -60,10 +35,10 @@ export function TaskFiles({ task }: { task: Task }) {
         ))}
       </View>
       <UploadList uploads={uploads} />
-      {error && uploaded && (
+      {error && (
         <>
           <Notice text={messageOf(error)} />
-          <Button variant="secondary" label="Retry" className="self-start" onPress={() => attach(uploaded)} />
+          <Button variant="secondary" label="Retry" className="self-start" onPress={retry} />
         </>
       )}
       {task.can.attach && <AttachButton uploads={uploads} label="Attach a file" />}

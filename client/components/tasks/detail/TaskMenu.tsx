@@ -1,30 +1,19 @@
-import { HOUR, isUnfinished, MINUTE, taskRoutes, viewerStatus, type Task } from '@muster/contract';
+import { HOUR, isUnfinished, MINUTE, viewerStatus, type Task } from '@muster/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { closeUnlessDirty } from '@/components/tasks/closeUnlessDirty';
 import { TemplateSheet } from '@/components/tasks/editor/Templates';
 import { ActionMenu, Button, IconButton, Notice, Sheet, Text, TextField } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useForm } from '@/hooks/useForm';
+import { useHandBackTask } from '@/hooks/tasks/useHandBackTask';
+import { useSnoozeTask } from '@/hooks/tasks/useSnoozeTask';
 import { goBack } from '@/hooks/useOpen';
-import { api } from '@/services/api';
 import { queueDelete, queueEdit, queueStatus } from '@/services/tasks/changes';
 import { BLANK_DRAFT, draftOf, prefilledDraft } from '@/services/tasks/draft';
-import { storeTask } from '@/services/tasks/taskCache';
 import { toast } from '@/services/toast';
-import { addDays, dayOf, formatMoment, localMoment } from '@/utils/dates';
+import { addDays, dayOf, localMoment } from '@/utils/dates';
 
 function HandBackSheet({ task, onClose }: { task: Task; onClose(): void }) {
-  const form = useForm({
-    initial: { reason: '' },
-    schema: taskRoutes.handBack.body,
-    async onSubmit(body) {
-      await api(taskRoutes.handBack, { params: { id: task.id }, body });
-      toast.done('Handed back');
-      onClose();
-      if (!task.assigneeGroupId) goBack('/tasks');
-    },
-  });
+  const form = useHandBackTask(task, onClose);
   return (
     <Sheet title="Hand this task back" onClose={closeUnlessDirty(form, onClose)}>
       <Text tone="muted">It returns to {task.groupName ?? task.creator.name}, with your reason.</Text>
@@ -47,11 +36,7 @@ export function TaskMenu({ task }: { task: Task }) {
   const closer = (name: typeof open) => () => setOpen((current) => (current === name ? undefined : current));
   const { can, id } = task;
   const isOpen = isUnfinished(task.status);
-  const snooze = useAction(async (choice: string) => {
-    const until = new Date(SNOOZES[choice]!(Date.now())).toISOString();
-    storeTask(await api(taskRoutes.snooze, { params: { id }, body: { until } }));
-    toast.done(`Next reminder: ${formatMoment(until, Date.now())}`);
-  });
+  const snooze = useSnoozeTask(task);
   function remove(scope: 'task' | 'series') {
     goBack('/tasks');
     queueDelete(task, scope);
@@ -117,7 +102,11 @@ export function TaskMenu({ task }: { task: Task }) {
         <ActionMenu
           title="Remind me"
           onClose={closer('snooze')}
-          items={Object.keys(SNOOZES).map((label) => ({ label, icon: 'snooze', onPress: () => snooze.run(label) }))}
+          items={Object.keys(SNOOZES).map((label) => ({
+            label,
+            icon: 'snooze',
+            onPress: () => snooze.run(SNOOZES[label]!(Date.now())),
+          }))}
         />
       )}
       {open === 'handBack' && <HandBackSheet task={task} onClose={closer('handBack')} />}

@@ -1,10 +1,10 @@
-import { MAX_COMMENT_LENGTH, taskRoutes, type Task, type TimelineEntry } from '@muster/contract';
+import { MAX_COMMENT_LENGTH, type Task, type TimelineEntry } from '@muster/contract';
 import { useState } from 'react';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { contentOf, EMPTY_DRAFT, MentionComposer, RichText, useMentionDraft } from '@/components/mentions';
 import { changeLabel } from '@/components/tasks/wording';
 import { Avatar, Button, Chip, Icon, Notice, SectionLabel, Text, View } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
+import { useTimeline } from '@/hooks/tasks/useTimeline';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { queueChange } from '@/services/tasks/changes';
@@ -50,8 +50,7 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
   const me = useMe();
   const now = useNow();
   const [only, setOnly] = useState<'comments'>();
-  const input = { params: { id: task.id }, query: { only } };
-  const timeline = useApiPages(taskRoutes.timeline, input, { keep: true, enabled: !isUnsent });
+  const timeline = useTimeline(task.id, only, !isUnsent);
   const unsent = waiting.flatMap((change): TimelineEntry[] => {
     const { changeId: id, at: createdAt } = change.origin;
     if (change.type !== 'comment' || timeline.items.some((entry) => entry.id === id)) return [];

@@ -1,4 +1,4 @@
-import { isUnfinished, taskRoutes, trackingRoutes, type PartFilter, type Task, type TaskPart } from '@muster/contract';
+import { isUnfinished, type PartFilter, type Task, type TaskPart } from '@muster/contract';
 import { useState } from 'react';
 import { PersonName } from '@/components/tasks/PersonName';
 import {
@@ -14,21 +14,14 @@ import {
   Text,
   View,
 } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiPages, useApiQuery } from '@/hooks/useApiQuery';
+import { useExcuseMember } from '@/hooks/tasks/useExcuseMember';
+import { useExportParts, useFirstParts, useParts } from '@/hooks/tasks/useParts';
+import { useRemindMembers } from '@/hooks/tasks/useRemindMembers';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
-import { api } from '@/services/api';
-import { saveCsv } from '@/services/files/csv';
-import { refetch } from '@/services/offline/cache';
-import { storeTask } from '@/services/tasks/taskCache';
 import { isLateAt } from '@/services/tasks/viewRules';
-import { withTimeZone } from '@/services/tasks/viewStore';
-import { toast } from '@/services/toast';
 import { dayOf, formatClock, formatMoment } from '@/utils/dates';
-import { countOf } from '@/utils/text';
 
-const SHOWN_IN_CARD = 5;
 const STATES = {
   open: { label: 'Not started', tone: 'muted' },
   inProgress: { label: 'In progress', tone: 'link' },
@@ -46,15 +39,7 @@ const FILTERS: [string, PartFilter['state']][] = [
 
 function PartRow({ task, part: { person, state, completedAt }, now }: { task: Task; part: TaskPart; now: number }) {
   const isExcused = state === 'excused';
-  const setExcused = async (excused: boolean) =>
-    storeTask(await api(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused } }));
-  const excuse = useAction(async () => {
-    await setExcused(!isExcused);
-    toast.done(`${person.name} ${isExcused ? 'counts again' : 'is excused'}`, {
-      label: 'Undo',
-      onPress: () => void setExcused(isExcused).catch(toast.problem),
-    });
-  });
+  const excuse = useExcuseMember(task, person);
   const { label, tone } = STATES[completedAt && isLateAt(completedAt, task) ? 'late' : state];
   const when =
     completedAt && (dayOf(completedAt) === dayOf(now) ? formatClock(completedAt) : formatMoment(completedAt, now));
@@ -72,7 +57,7 @@ function PartRow({ task, part: { person, state, completedAt }, now }: { task: Ta
             color="muted"
             label={isExcused ? `Count ${person.name} again` : `Excuse ${person.name}`}
             disabled={excuse.isPending}
-            onPress={excuse.run}
+            onPress={() => excuse.run(!isExcused)}
           />
         </View>
       )}
@@ -84,12 +69,9 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
   const now = useNow();
   const [state, setState] = useState<PartFilter['state']>();
   const [typed, setTyped] = useState('');
-  const params = { id: task.id };
   const query = { state, q: useDebounced(typed.trim()) || undefined };
-  const parts = useApiPages(trackingRoutes.parts, { params, query }, { holdPrevious: true, alwaysFresh: true });
-  const download = useAction(() =>
-    saveCsv(trackingRoutes.exportParts, { params, query: withTimeZone(query) }, 'who-has-done-it.csv'),
-  );
+  const parts = useParts(task, query);
+  const download = useExportParts(task, query);
   return (
     <Sheet tall title="Who has done it" onClose={onClose}>
       <View className="px-4">
@@ -121,12 +103,7 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
 }
 
 function RemindButton({ task, count, now }: { task: Task; count: number; now: number }) {
-  const input = { params: { id: task.id } };
-  const next = useApiQuery(trackingRoutes.nextNudge, input, { alwaysFresh: true }).data?.at;
-  const remind = useAction(async () => {
-    const { reminded } = await api(trackingRoutes.nudge, input).finally(() => refetch(trackingRoutes.nextNudge, input));
-    toast.done(`Reminded ${countOf(reminded, 'person', 'people')}`);
-  });
+  const { nextAt: next, ...remind } = useRemindMembers(task);
   if (!next || Date.parse(next) <= now)
     return <Button label={`Remind ${count.toLocaleString()}`} loading={remind.isPending} onPress={remind.run} />;
   return (
@@ -136,14 +113,10 @@ function RemindButton({ task, count, now }: { task: Task; count: number; now: nu
   );
 }
 
-function Roll({ task, done, total }: { task: Task; done: number; total: number }) {
+function ProgressCard({ task, done, total }: { task: Task; done: number; total: number }) {
   const now = useNow();
   const [showsAll, setShowsAll] = useState(false);
-  const first = useApiQuery(
-    trackingRoutes.parts,
-    { params: { id: task.id }, query: { limit: SHOWN_IN_CARD } },
-    { keep: true, alwaysFresh: true },
-  );
+  const first = useFirstParts(task);
   const othersLeft = total - done - (task.myStatus && isUnfinished(task.myStatus) ? 1 : 0);
   const summary = `${done.toLocaleString()} of ${total.toLocaleString()} done`;
   return (
@@ -174,4 +147,5 @@ function Roll({ task, done, total }: { task: Task; done: number; total: number }
 }
 
 /** Each member's state on an `everyone` task, those not done first. For any other task it draws nothing. */
-export const WhoHasDoneIt = ({ task }: { task: Task }) => task.progress && <Roll task={task} {...task.progress} />;
+export const WhoHasDoneIt = ({ task }: { task: Task }) =>
+  task.progress && <ProgressCard task={task} {...task.progress} />;

@@ -1,6 +1,7 @@
-import { chatRoutes, type PersonRef } from '@muster/contract';
+import type { PersonRef } from '@muster/contract';
 import { useState } from 'react';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
+import { GroupChoices } from '@/components/tasks/pickers';
 import { personLabel } from '@/components/tasks/wording';
 import {
   Avatar,
@@ -14,35 +15,10 @@ import {
   Sheet,
   View,
 } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
-import { useDebounced } from '@/hooks/useDebounced';
-import { chatTitle } from '@/services/chat/chatCache';
+import { useMemberSearch } from '@/hooks/tasks/useMemberSearch';
 import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
-import { countOf } from '@/utils/text';
 
 const RECENT_SHOWN = 8;
-
-export function GroupChoices({ onChoose }: { onChoose(group: { id: string; name: string }): void }) {
-  const groups = useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
-  return (
-    <PagedList
-      query={groups}
-      items={groups.items}
-      empty={{ icon: 'people-outline', title: 'You are in no groups', message: 'Create one under Chats.' }}
-      renderItem={({ item }) => {
-        const group = { id: item.id, name: chatTitle(item) };
-        return (
-          <Row
-            title={group.name}
-            subtitle={countOf(item.memberCount, 'member')}
-            leading={<Avatar group of={group} />}
-            onPress={() => onChoose(group)}
-          />
-        );
-      }}
-    />
-  );
-}
 
 export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assignee): void; onClose(): void }) {
   const [kind, setKind] = useState<'person' | 'group'>('person');
@@ -78,8 +54,7 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
 
 function MemberChoices({ groupId, onChoose }: { groupId: string; onChoose(person: PersonRef): void }) {
   const [typed, setTyped] = useState('');
-  const input = { params: { id: groupId }, query: { q: useDebounced(typed.trim()) } };
-  const members = useApiPages(chatRoutes.members, input, { holdPrevious: true });
+  const members = useMemberSearch(groupId, typed);
   return (
     <>
       <View className="px-4 pb-2">

@@ -1,56 +1,21 @@
-import { taskTemplateRoutes, templateFieldsSchema, type TaskTemplate } from '@muster/contract';
-import { randomUUID } from 'expo-crypto';
+import { templateFieldsSchema, type TaskTemplate } from '@muster/contract';
 import { useState } from 'react';
 import { closeUnlessDirty } from '@/components/tasks/closeUnlessDirty';
+import { GroupSheet } from '@/components/tasks/pickers';
 import { Button, Icon, IconButton, Notice, PagedList, PickerField, Row, Sheet, TextField, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiPages } from '@/hooks/useApiQuery';
-import { useForm } from '@/hooks/useForm';
-import { useNewId } from '@/hooks/useNewId';
-import { api } from '@/services/api';
-import { refetch } from '@/services/offline/cache';
+import { templateContentOf, useDeleteTemplate, useSaveTemplate, useTemplates } from '@/hooks/tasks/useTemplates';
+import type { TemplateContent } from '@/hooks/tasks/useTemplates';
 import { filledSteps, type TaskDraft } from '@/services/tasks/draft';
-import { toast } from '@/services/toast';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf, joinDetails } from '@/utils/text';
-import { GroupChoices } from './AssigneeField';
 import { ChecklistField, PriorityField } from './ContentFields';
 
-type Content = Pick<TaskDraft, 'title' | 'description' | 'priority' | 'checklist'>;
-
-const contentOf = ({ title, description, priority, checklist }: Content | TaskTemplate): Content => ({
-  title,
-  description,
-  priority,
-  checklist: checklist.map(({ text }) => ({ id: randomUUID(), text })),
-});
-
 /** Saves a draft as a template, or changes or deletes a stored one. */
-export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplate; onClose(): void }) {
-  const newId = useNewId();
+export function TemplateSheet({ start, onClose }: { start: TemplateContent | TaskTemplate; onClose(): void }) {
   const stored = 'id' in start ? start : undefined;
   const [isSharing, setSharing] = useState(false);
-  function finish(outcome: string) {
-    void refetch(taskTemplateRoutes.list);
-    toast.done(outcome);
-    onClose();
-  }
-  const form = useForm({
-    initial: { ...contentOf(start), group: stored?.groupId ? { id: stored.groupId, name: stored.groupName! } : null },
-    schema: taskTemplateRoutes.replace.body,
-    toInput: (values) => ({ ...values, checklist: filledSteps(values.checklist), groupId: values.group?.id }),
-    async onSubmit(body) {
-      if (stored) await api(taskTemplateRoutes.replace, { params: { id: stored.id }, body });
-      else await api(taskTemplateRoutes.create, { body: { ...body, id: newId } });
-      finish('Template saved');
-    },
-  });
-  const remove = useAction(async ({ id, title }: TaskTemplate) => {
-    if (!(await askToConfirm({ title: `Delete the template “${title}”?`, action: 'Delete', destructive: true })))
-      return;
-    await api(taskTemplateRoutes.remove, { params: { id } });
-    finish('Template deleted');
-  });
+  const form = useSaveTemplate(start, onClose);
+  const remove = useDeleteTemplate(onClose);
   return (
     <Sheet title={stored ? 'Edit template' : 'Save as a template'} onClose={closeUnlessDirty(form, onClose)}>
       <TextField label="Template title" {...form.field('title')} />
@@ -75,24 +40,22 @@ export function TemplateSheet({ start, onClose }: { start: Content | TaskTemplat
         />
       )}
       {isSharing && (
-        <Sheet tall title="Share with" onClose={() => setSharing(false)}>
-          <GroupChoices onChoose={(group) => (form.set({ group }), setSharing(false))} />
-        </Sheet>
+        <GroupSheet title="Share with" onChoose={(group) => form.set({ group })} onClose={() => setSharing(false)} />
       )}
     </Sheet>
   );
 }
 
-export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(content: Content): void }) {
+export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(content: TemplateContent): void }) {
   const [open, setOpen] = useState<'list' | 'save'>();
   const [edited, setEdited] = useState<TaskTemplate>();
-  const templates = useApiPages(taskTemplateRoutes.list, { query: {} }, { keep: true, alwaysFresh: true });
+  const templates = useTemplates();
   const close = () => setOpen(undefined);
   async function choose(template: TaskTemplate) {
     close();
     const isBlank = !draft.title.trim() && !draft.description.trim() && filledSteps(draft.checklist).length === 0;
     const question = { title: 'Replace the title, description and checklist?', action: 'Replace', destructive: true };
-    if (isBlank || (await askToConfirm(question))) onUse(contentOf(template));
+    if (isBlank || (await askToConfirm(question))) onUse(templateContentOf(template));
   }
   return (
     <View className="flex-row flex-wrap gap-2">

@@ -1,18 +1,14 @@
-import type { BulkChange, TaskStatus } from '@muster/contract';
+import type { TaskStatus } from '@muster/contract';
 import { useState } from 'react';
 import { GroupSheet, PersonSheet } from '@/components/tasks/pickers';
 import { STATUS_ICONS, STATUS_LABELS } from '@/components/tasks/wording';
 import { ActionMenu, Button, IconButton, MonthGrid, Sheet, Text, View } from '@/components/ui';
+import { useBulkChange, type BulkReport } from '@/hooks/tasks/useBulkChange';
 import type { Selection } from '@/hooks/tasks/useSelection';
 import type { ViewTasks } from '@/hooks/tasks/useViewTasks';
-import { useAction } from '@/hooks/useAction';
 import { useNow } from '@/hooks/useNow';
-import { changeTasks, fetchWholeView, type RefusedTask } from '@/services/tasks/bulk';
 import { withTimeZone } from '@/services/tasks/viewStore';
-import { toast } from '@/services/toast';
-import { askToConfirm } from '@/stores/prompts';
 import { dayOf } from '@/utils/dates';
-import { countOf } from '@/utils/text';
 
 const REFUSALS_LISTED = 100;
 
@@ -27,12 +23,7 @@ function DueSheet({ onChoose, onClose }: { onChoose(day: string | null): void; o
   );
 }
 
-interface Report {
-  changed: number;
-  refused: RefusedTask[];
-}
-
-function ReportSheet({ changed, refused, onClose }: Report & { onClose(): void }) {
+function ReportSheet({ changed, refused, onClose }: BulkReport & { onClose(): void }) {
   return (
     <Sheet title={`${changed.toLocaleString()} changed, ${refused.length.toLocaleString()} refused`} onClose={onClose}>
       {refused.slice(0, REFUSALS_LISTED).map(({ task, message }) => (
@@ -60,30 +51,10 @@ interface Props {
   scope?: 'series';
 }
 
-/** Changes the selected tasks together. Those that refuse are listed, and stay selected. */
 export function BulkBar({ selection, list, scope }: Props) {
   const [sheet, setSheet] = useState<'status' | 'due' | 'assignee' | 'person' | 'group'>();
-  const [report, setReport] = useState<Report>();
+  const { count, apply, report, closeReport } = useBulkChange(selection, list);
   const close = () => setSheet(undefined);
-  const picked = list.tasks.filter(selection.has);
-  const unloaded = selection.hasUnloaded ? list.total - list.tasks.length : 0;
-  const count = picked.length + unloaded;
-  const apply = useAction(async (change: BulkChange) => {
-    const question = {
-      title: `Change ${countOf(count, 'task')}?`,
-      message: 'This includes tasks further down the list, and has no Undo.',
-      action: 'Change',
-    };
-    if (unloaded > 0 && !(await askToConfirm(question))) return;
-    const tasks = unloaded > 0 ? (await fetchWholeView(list.view)).filter(selection.has) : picked;
-    const refused = await changeTasks(tasks, change);
-    if (refused.length === 0) {
-      selection.end();
-      return toast.done(`${countOf(tasks.length, 'task')} changed`);
-    }
-    selection.choose(refused.map(({ task }) => task));
-    setReport({ changed: tasks.length - refused.length, refused });
-  });
 
   const hasAll = count === list.total;
   const opener = { kind: 'secondary', className: 'grow', disabled: count === 0 || apply.isPending } as const;
@@ -135,9 +106,13 @@ export function BulkBar({ selection, list, scope }: Props) {
         />
       )}
       {sheet === 'group' && (
-        <GroupSheet title="Reassign to" onChoose={(id) => apply.run({ assigneeGroupId: id, scope })} onClose={close} />
+        <GroupSheet
+          title="Reassign to"
+          onChoose={({ id }) => apply.run({ assigneeGroupId: id, scope })}
+          onClose={close}
+        />
       )}
-      {report && <ReportSheet {...report} onClose={() => setReport(undefined)} />}
+      {report && <ReportSheet {...report} onClose={closeReport} />}
     </View>
   );
 }

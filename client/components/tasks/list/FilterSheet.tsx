@@ -99,7 +99,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         </PersonSheet>
       )}
       {picking === 'group' && (
-        <GroupSheet title="Group" onChoose={(groupId) => changeView({ groupId })} onClose={stopPicking} />
+        <GroupSheet title="Group" onChoose={({ id }) => changeView({ groupId: id })} onClose={stopPicking} />
       )}
     </Sheet>
   );

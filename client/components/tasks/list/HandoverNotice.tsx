@@ -1,12 +1,8 @@
-import { trackingRoutes, type TaskView } from '@muster/contract';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { HANDOVER_VIEW, useNeedsHandover } from '@/hooks/tasks/useHandover';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
-import { useApiPages } from '@/hooks/useApiQuery';
 import { useOpen } from '@/hooks/useOpen';
-import { withTimeZone } from '@/services/tasks/viewStore';
 import { countOf } from '@/utils/text';
-
-export const HANDOVER_VIEW: TaskView = { filter: 'created', personId: 'departed' };
 
 function HandoverCount() {
   const { total } = useViewTasks(HANDOVER_VIEW);
@@ -27,7 +23,4 @@ function HandoverCount() {
 }
 
 /** Stays above the list for as long as any of the person's tasks has nobody to do it. */
-export function HandoverNotice() {
-  const { items } = useApiPages(trackingRoutes.list, { query: withTimeZone(HANDOVER_VIEW) }, { keep: true });
-  return items.length > 0 && <HandoverCount />;
-}
+export const HandoverNotice = () => useNeedsHandover() && <HandoverCount />;

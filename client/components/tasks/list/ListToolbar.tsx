@@ -2,11 +2,10 @@ import { showsFinished } from '@muster/contract';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { ActionMenu, Chip, IconButton, SearchField, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { useExportTasks } from '@/hooks/tasks/useExportTasks';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
-import { exportView } from '@/services/tasks/exports';
 import { changeView, useTaskView } from '@/services/tasks/viewStore';
 import { FilterSheet } from './FilterSheet';
 
@@ -51,7 +50,7 @@ export function ListToolbar({
   const { open } = useOpen();
   const wide = useWide();
   const [sheet, setSheet] = useState<'filter' | 'more'>();
-  const download = useAction(exportView);
+  const download = useExportTasks(view);
   const close = () => setSheet(undefined);
   return (
     <View className="flex-row flex-wrap items-center pl-4 pr-1">
@@ -72,7 +71,7 @@ export function ListToolbar({
             { label: 'Select tasks', icon: 'checklist', onPress: onSelect },
             wide && { label: 'Board', icon: 'view-kanban', onPress: () => open('/tasks/board') },
             { label: 'Calendar', icon: 'calendar-month', onPress: () => open('/tasks/calendar') },
-            { label: 'Export CSV', icon: 'download', onPress: () => download.run(view) },
+            { label: 'Export CSV', icon: 'download', onPress: download.run },
             { label: 'Import tasks', icon: 'upload-file', onPress: () => open('/tasks/import') },
             wide && Platform.OS === 'web' && { label: 'Keyboard shortcuts', icon: 'keyboard', onPress: onShortcuts },
           ]}

@@ -37,7 +37,7 @@ function whenEmpty({ filter, sort, ...narrowing }: TaskView, create: () => void)
     : { icon: 'search-off', title: 'No tasks match', action };
 }
 
-/** All that follows the tasks themselves, so that a change to one draws nothing above it again. */
+/** Separate from the header, so that a change to a task does not render the header again. */
 function ViewedTasks({ view, selection }: { view: TaskView; selection: Selection }) {
   const list = useViewTasks(view);
   const { open, isOpen } = useOpen();

@@ -1,12 +1,12 @@
-import { trackingRoutes, type DueDay } from '@muster/contract';
+import type { DueDay } from '@muster/contract';
 import { useMemo, useState } from 'react';
 import { TaskRows } from '@/components/tasks/list/TaskRows';
 import { Card, Icon, MonthGrid, Text, View } from '@/components/ui';
+import { useDueDays } from '@/hooks/tasks/useDueDays';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useWide } from '@/hooks/useWide';
-import { useTaskView, withTimeZone } from '@/services/tasks/viewStore';
+import { useTaskView } from '@/services/tasks/viewStore';
 import { dayOf, formatDay } from '@/utils/dates';
 import { cappedCount } from '@/utils/text';
 import { OverviewScreen } from './OverviewScreen';
@@ -50,11 +50,7 @@ export function Calendar() {
   const [now, wide] = [useNow(), useWide()];
   const [day, setDay] = useState(dayOf(now));
   const month = day.slice(0, 7);
-  const marks = useApiQuery(
-    trackingRoutes.month,
-    { query: withTimeZone({ ...view, month }) },
-    { keep: true, alwaysFresh: true },
-  ).data;
+  const marks = useDueDays(view, month);
   const isInRange = day >= (view.dueFrom ?? day) && day <= (view.dueTo ?? day);
   const list = useViewTasks(useMemo(() => ({ ...view, dueFrom: day, dueTo: day }), [view, day]));
   const markOf = (each: string) => marks?.find((mark) => mark.day === each);

@@ -1,22 +1,15 @@
-import { trackingRoutes } from '@muster/contract';
 import { BulkBar } from '@/components/tasks/list/BulkBar';
-import { HANDOVER_VIEW } from '@/components/tasks/list/HandoverNotice';
 import { TaskRows } from '@/components/tasks/list/TaskRows';
 import { Button, PageHeader, Screen, SectionLabel, Text, View } from '@/components/ui';
+import { HANDOVER_VIEW, useLeavers } from '@/hooks/tasks/useHandover';
 import { useSelection } from '@/hooks/tasks/useSelection';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
-import { useApiPages } from '@/hooks/useApiQuery';
-import { useHasRole } from '@/hooks/useMe';
 import { LeaverCard } from './TransferTasks';
 
 export function Handover() {
   const list = useViewTasks(HANDOVER_VIEW);
   const selection = useSelection(HANDOVER_VIEW);
-  const leavers = useApiPages(
-    trackingRoutes.leavers,
-    { query: { limit: 10 } },
-    { enabled: useHasRole('directoryAdmin'), alwaysFresh: true },
-  );
+  const leavers = useLeavers();
   const header = (
     <View className="gap-3 px-4 pb-1">
       {leavers.items.length > 0 && <SectionLabel>Created by people who have left</SectionLabel>}

@@ -6,12 +6,11 @@ import { FilterSheet } from '@/components/tasks/list/FilterSheet';
 import { GroupSheet } from '@/components/tasks/pickers';
 import { FILTER_LABELS } from '@/components/tasks/wording';
 import { Button, Icon, IconButton, PageHeader, Row, Screen, Segmented, Text, Touchable, View } from '@/components/ui';
+import { useExportTasks } from '@/hooks/tasks/useExportTasks';
 import { useRoomForList } from '@/hooks/tasks/useRoomForList';
 import { useViewInUrl } from '@/hooks/tasks/useViewInUrl';
 import { useViewNames } from '@/hooks/tasks/useViewNames';
-import { useAction } from '@/hooks/useAction';
 import { useWide } from '@/hooks/useWide';
-import { exportView } from '@/services/tasks/exports';
 import { showView } from '@/services/tasks/viewStore';
 
 const SCOPE_LABELS = { ...FILTER_LABELS, team: 'All my groups' };
@@ -35,7 +34,7 @@ export function OverviewScreen({ page, view, children }: Props) {
   const [isFiltering, setFiltering] = useState(false);
   // Beside the list, the list's own filters are on show. The tracking page has none.
   const hasFilters = page !== 'tracking' && !(wide && hasList);
-  const download = useAction(() => exportView(view));
+  const download = useExportTasks(view);
   const title =
     view.filter === 'team'
       ? group || SCOPE_LABELS.team
@@ -84,7 +83,7 @@ export function OverviewScreen({ page, view, children }: Props) {
       {isChoosing && (
         <GroupSheet
           title="Whose tasks"
-          onChoose={(groupId) => showView({ filter: 'team', groupId })}
+          onChoose={({ id }) => showView({ filter: 'team', groupId: id })}
           onClose={() => setChoosing(false)}
           header={
             <>

@@ -1,15 +1,13 @@
-import { TRACKED_WEEKS, trackingRoutes, type TaskView, type TrackingFigures } from '@muster/contract';
+import { TRACKED_WEEKS, type TaskView, type TrackingFigures } from '@muster/contract';
 import { useState } from 'react';
 import { TaskRows } from '@/components/tasks/list/TaskRows';
 import { onTimeRate, type OpenTasks } from '@/components/tasks/wording';
 import { Button, Loaded, ScrollBody, Sheet, Text, Touchable, View } from '@/components/ui';
+import { useExportTasks } from '@/hooks/tasks/useExportTasks';
+import { useTrackingFigures } from '@/hooks/tasks/useTracking';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { openPath } from '@/hooks/useOpen';
-import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 import { useWide } from '@/hooks/useWide';
-import { exportView } from '@/services/tasks/exports';
 import { useTaskView, withTimeZone } from '@/services/tasks/viewStore';
 import { OverviewScreen } from './OverviewScreen';
 import { WeeklyChart } from './WeeklyChart';
@@ -17,7 +15,7 @@ import { WorkloadTable } from './WorkloadTable';
 
 function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; onClose(): void }) {
   const list = useViewTasks(view);
-  const download = useAction(() => exportView(view));
+  const download = useExportTasks(view);
   return (
     <Sheet tall title={title} onClose={onClose}>
       <TaskRows
@@ -76,13 +74,7 @@ function Tiles({ figures: { open, overdue, weeks }, onOpen }: { figures: Trackin
 export function TrackingPage() {
   const { filter, groupId } = useTaskView();
   const scope = { filter: filter === 'team' ? filter : ('created' as const), groupId };
-  const figures = useApiQuery(
-    trackingRoutes.figures,
-    { query: withTimeZone(scope) },
-    { keep: true, alwaysFresh: true },
-  );
-  // Tasks become overdue without any event.
-  useRenewedWhileWatched(figures);
+  const figures = useTrackingFigures(withTimeZone(scope));
   const [behind, setBehind] = useState<{ title: string; view: TaskView }>();
   const open: OpenTasks = (title, narrowing) => setBehind({ title, view: { ...scope, ...narrowing } });
   return (

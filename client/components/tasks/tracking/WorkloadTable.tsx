@@ -1,10 +1,9 @@
-import { trackingRoutes, type TaskView, type TrackingScope, type Workload } from '@muster/contract';
+import type { TaskView, TrackingScope, Workload } from '@muster/contract';
 import type { ReactNode } from 'react';
 import { PersonName } from '@/components/tasks/PersonName';
 import { onTimeRate, type OpenTasks } from '@/components/tasks/wording';
 import { Button, Card, Icon, Loaded, Text, Touchable, View } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
-import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
+import { useWorkloads } from '@/hooks/tasks/useTracking';
 import { useWide } from '@/hooks/useWide';
 
 function Columns({
@@ -77,8 +76,7 @@ function WorkloadRow({
 }
 
 export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; since: string; onOpen: OpenTasks }) {
-  const loads = useApiPages(trackingRoutes.workloads, { query: scope }, { keep: true, alwaysFresh: true });
-  useRenewedWhileWatched(loads);
+  const loads = useWorkloads(scope);
   const headings = ['Person', 'Open', 'Overdue', 'On time'].map((heading) => (
     <Text key={heading} size="detail" weight="medium" tone="muted">
       {heading}

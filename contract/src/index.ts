@@ -13,6 +13,7 @@ export * from './chat';
 export * from './directory';
 export * from './files';
 export * from './forms';
+export * from './groups';
 export * from './hubs';
 export * from './notifications';
 export * from './tasks';

@@ -7,6 +7,7 @@ import { chat } from './chat';
 import { directory } from './directory';
 import { files } from './files';
 import { forms } from './forms';
+import { groups } from './groups';
 import { hubs } from './hubs';
 import { notifications } from './notifications';
 import type { Feature } from './platform';
@@ -23,6 +24,7 @@ export const features: Feature[] = [
   accounts,
   workCredentials,
   adminConsole,
+  groups,
   chat,
   announcements,
   tasks,

@@ -1,22 +1,17 @@
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH, mentionsSchema, messageSchema } from './messages';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
-import { personRefSchema, personSchema } from '../directory';
+import { personRefSchema } from '../directory';
+import { MAX_GROUP_SIZE, memberIdsSchema, memberRoleSchema, memberSchema } from '../groups';
 import { defineRoutes } from '../route';
 
 export * from './messages';
 
-export const MAX_GROUP_SIZE = 5000;
 export const MAX_TOPICS = 200;
 export const GENERAL = 'General';
 
-export const conversationStream = (conversationId: string) => `conversation:${conversationId}`;
-
 const topicSchema = z.object({ id: idSchema, conversationId: idSchema, name: z.string(), archived: z.boolean() });
 export type Topic = z.output<typeof topicSchema>;
-
-const memberRoleSchema = z.enum(['member', 'admin']);
-export type MemberRole = z.output<typeof memberRoleSchema>;
 
 export const conversationSchema = z.object({
   id: idSchema,
@@ -46,16 +41,6 @@ export type Chat = z.output<typeof conversationSchema>;
 export const countUnread = (marks: Chat['readMarks']) =>
   marks.reduce((sum, mark) => sum + mark.lastSeq - mark.readSeq, 0);
 
-export const memberSchema = z.object({
-  conversationId: idSchema,
-  userId: idSchema,
-  person: personSchema,
-  role: memberRoleSchema,
-  joinedAt: instantSchema,
-});
-export type Member = z.output<typeof memberSchema>;
-
-const memberIdsSchema = z.array(idSchema).max(MAX_GROUP_SIZE, 'A group can have up to 5,000 members');
 const memberParams = idParams.extend({ userId: idSchema });
 
 const topicNameSchema = textSchema(1, 40).refine(

@@ -1,18 +1,18 @@
 import type { Feature } from '../platform';
-import { dropDisabled, dropFormerMembers } from './actions';
 import { cleanUpJob } from './janus/cleanUp';
 import { closeSessions } from './janus/gateway';
+import { listeners } from './listeners';
 import { commands, routes } from './routes';
 import { callSettings } from './settings';
-import { pingJob, ringOutJob } from './timers';
+import { pingJob, ringOutJob } from './jobs';
 
 export const calls: Feature = {
   routes,
   commands,
   jobs: [ringOutJob, pingJob, cleanUpJob],
-  listeners: [dropDisabled, dropFormerMembers],
+  listeners,
   async start(ctx) {
-    // A wrong setting stops the start, not the first call.
+    // Check the settings now, so that a wrong one fails at startup instead of on the first call.
     callSettings(ctx);
     return async () => closeSessions(ctx);
   },

@@ -1,10 +1,11 @@
 import { callCommands, callRoutes } from '@muster/contract';
 import { onCommand, onRoute } from '../platform';
 import { accessCall, accessJoinedCall } from './access';
-import { acceptCall, addToCall, hangUp, placeCall } from './actions';
-import { connectMedia, passSignal, setDevices } from './media';
-import { loadCall, placesOf } from './queries';
-import { updateAttendee } from './roster';
+import { acceptCall, addToCall, hangUp, startCall } from './actions/calls';
+import { connectMedia, relaySignal, setDevices } from './actions/media';
+import { loadCall } from './presenters';
+import { findAttendees } from './queries';
+import { updateAttendee } from './actions/attendees';
 import { iceServersFor } from './settings';
 
 export const routes = [
@@ -15,7 +16,7 @@ export const routes = [
 
 export const commands = [
   onCommand(callCommands.start, ({ ctx, actor, payload, socketId }) =>
-    ctx.write((tx) => placeCall(tx, actor, payload, socketId)),
+    ctx.write((tx) => startCall(tx, actor, payload, socketId)),
   ),
   onCommand(callCommands.accept, ({ ctx, actor, payload, socketId }) =>
     ctx.write((tx) => acceptCall(tx, actor, payload.callId, socketId)),
@@ -30,16 +31,16 @@ export const commands = [
     ctx.write((tx) => addToCall(tx, actor, payload.callId, payload.userIds)),
   ),
   onCommand(callCommands.connect, ({ ctx, actor, payload, socketId }) => connectMedia(ctx, actor, payload, socketId)),
-  onCommand(callCommands.signal, ({ ctx, actor, payload, socketId }) => passSignal(ctx, actor, payload, socketId)),
+  onCommand(callCommands.signal, ({ ctx, actor, payload, socketId }) => relaySignal(ctx, actor, payload, socketId)),
   onCommand(callCommands.setDevices, ({ ctx, actor, payload, socketId }) =>
     ctx.write((tx) => setDevices(tx, actor, payload, socketId)),
   ),
   onCommand(callCommands.alive, async ({ ctx, actor, payload: { callId }, socketId }) => {
-    const place = await accessJoinedCall(ctx, actor, callId, socketId);
-    await ctx.write((tx) => updateAttendee(tx, place, { unansweredPings: 0 }));
+    const attendee = await accessJoinedCall(ctx, actor, callId, socketId);
+    await ctx.write((tx) => updateAttendee(tx, attendee, { unansweredPings: 0 }));
     return { call: await loadCall(ctx, callId), iceServers: iceServersFor(ctx, actor.id) };
   }),
   onCommand(callCommands.ringing, async ({ ctx, actor }) =>
-    Promise.all((await placesOf(ctx, [actor.id], ['ringing'])).map(({ callId }) => loadCall(ctx, callId))),
+    Promise.all((await findAttendees(ctx, [actor.id], ['ringing'])).map(({ callId }) => loadCall(ctx, callId))),
   ),
 ];

@@ -1,23 +1,19 @@
-import { conversationStream } from '@muster/contract';
 import type { Feature } from '../platform';
-import { conversationIdsOf, findMessage } from './access';
-import { conversationFeed } from './conversationQueries';
-import { dropKeptPages } from './history';
-import { listeners } from './memberActions';
-import { messageFeed } from './messageQueries';
-import { readMarkFeed } from './readMarks';
+import { listeners } from './listeners';
+import { conversationFeed, messageFeed, readMarkFeed } from './queries/feeds';
+import { findMessage } from './queries/records';
 import { commands, routes } from './routes';
 
-export { accessConversation, accessMessage, activeMemberIds } from './access';
-export { createGroup, openDirectChat } from './conversationActions';
-export { membersJoined, membersLeft } from './memberActions';
-export { postTaskMessage, sendMessage } from './sending';
-export { createTopic } from './topicActions';
+export { accessGroup as accessConversation, activeMemberIds, membersJoined, membersLeft } from '../groups';
+export { accessMessage } from './access';
+export { createGroupChat, openDirectChat } from './actions/conversations';
+export { postTaskMessage, sendMessage } from './actions/send';
+export { createTopic } from './actions/topics';
 
 export const chat: Feature = {
   routes,
   commands,
-  listeners: [...listeners, dropKeptPages],
+  listeners,
   feeds: {
     'conversation:update': conversationFeed,
     'message:new': messageFeed,
@@ -25,5 +21,4 @@ export const chat: Feature = {
     'readMark:update': readMarkFeed,
   },
   fileHolders: { message: async (scope, actor, id) => (await findMessage(scope, actor, id)) !== undefined },
-  streamsOf: async (scope, actor) => (await conversationIdsOf(scope, actor)).map(conversationStream),
 };

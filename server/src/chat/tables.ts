@@ -1,21 +1,5 @@
-import type { MemberRole } from '@muster/contract';
-import type { Generated } from 'kysely';
 import type { UserRow } from '../directory';
 import type { Flag } from '../platform';
-
-export interface ConversationRow {
-  id: string;
-  kind: 'direct' | 'group';
-  name: string | null;
-  /** For a direct chat, its two people's ids in order. Being unique, it keeps each pair to one chat. */
-  pair: string | null;
-  createdBy: string;
-  createdAt: number;
-  archived: Flag;
-  memberCount: number;
-  lastMessageId: string | null;
-  activeAt: number;
-}
 
 /** General is stored as a topic too, under its conversation's id. */
 export interface TopicRow {
@@ -44,13 +28,10 @@ export interface MessageRow {
   deleted: Flag;
 }
 
-/** A message with its sender, who is loaded in the same query. */
-export type SentMessage = MessageRow & Pick<UserRow, 'name' | 'photoFileId' | 'isExternal'>;
+export type MessageWithSender = MessageRow & Pick<UserRow, 'name' | 'photoFileId' | 'isExternal'>;
 
 declare module '../platform/database/store' {
   interface Tables {
-    conversations: ConversationRow;
-    memberships: { conversationId: string; userId: string; role: MemberRole; joinedAt: number; muted: Generated<Flag> };
     topics: TopicRow;
     readMarks: { userId: string; topicId: string; seq: number; readAt: number };
     messages: MessageRow;

@@ -6,7 +6,7 @@ import { janusId, NO_SUCH_FEED, NO_SUCH_ROOM, tolerate } from './protocol';
 
 type CleanUp = { request: 'destroy'; room: number } | { request: 'kick'; room: number; id: number };
 
-/** Any process can run it: Janus tells the one that holds the seat. */
+/** Any process can run it: Janus notifies the process that holds the participant's session. */
 export const cleanUpJob: Job<CleanUp> = {
   kind: 'calls.janusCleanUp',
   async perform(ctx, request) {

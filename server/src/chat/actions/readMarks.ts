@@ -1,8 +1,9 @@
-import { personStream, type ReadMark } from '@muster/contract';
+import { personStream } from '@muster/contract';
 import { sql, type OnConflictBuilder } from 'kysely';
-import { inBatches, isoTime, notFound, precompile, publish } from '../platform';
-import type { UserActor, Feed, Tables, Tx } from '../platform';
-import { accessMessage, namedTopicId, visibleMessages } from './access';
+import { batchesOf, notFound, precompile, publish, type Tables, type Tx, type UserActor } from '../../platform';
+import { accessMessage } from '../access';
+import { presentReadMark } from '../presenters';
+import { lastSeqOfTopic, visibleMessages } from '../queries/records';
 
 type ReadMarkRow = Tables['readMarks'];
 
@@ -34,14 +35,6 @@ const moveToMessage = precompile((db, { userId, conversationId, messageId, readA
     .returning(['topicId', 'seq', 'readAt']),
 );
 
-const presentReadMark = (conversationId: string, { topicId, seq, readAt }: Omit<ReadMarkRow, 'userId'>): ReadMark => ({
-  id: topicId,
-  conversationId,
-  topicId: namedTopicId({ conversationId, topicId }),
-  readSeq: seq,
-  readAt: isoTime(readAt),
-});
-
 export async function markRead(tx: Tx, actor: UserActor, read: Pick<Reading, 'conversationId' | 'messageId'>) {
   const { conversationId, messageId } = read;
   const [moved] = await moveToMessage(tx.db, { userId: actor.id, conversationId, messageId, readAt: tx.now() });
@@ -49,17 +42,21 @@ export async function markRead(tx: Tx, actor: UserActor, read: Pick<Reading, 'co
   if ((await accessMessage(tx, actor, messageId)).conversationId !== conversationId) throw notFound('message');
 }
 
-export const readMarkFeed: Feed<ReadMark> = {
-  async load({ db }, actor, topicIds) {
-    const mine = db
-      .selectFrom('readMarks')
-      .innerJoin('topics', 'topics.id', 'readMarks.topicId')
-      .innerJoin('memberships', (join) =>
-        join.onRef('memberships.conversationId', '=', 'topics.conversationId').on('memberships.userId', '=', actor.id),
-      )
-      .select(['topics.conversationId', 'topicId', 'seq', 'readAt'])
-      .where('readMarks.userId', '=', actor.id);
-    const rows = await inBatches(topicIds, (ids) => mine.where('topicId', 'in', ids).execute());
-    return rows.map((row) => presentReadMark(row.conversationId, row));
-  },
-};
+/** Newcomers can read all that came before, but it does not count as unread. */
+export async function markHistoryRead(tx: Tx, conversationId: string, userIds: string[]) {
+  const topics = await tx.db
+    .selectFrom('topics')
+    .select(['id', lastSeqOfTopic])
+    .where('conversationId', '=', conversationId)
+    .execute();
+  for (const { id: topicId, lastSeq: seq } of topics.filter((topic) => topic.lastSeq > 0)) {
+    const mark = { seq, readAt: tx.now() };
+    for (const batch of batchesOf(userIds)) {
+      await tx.db
+        .insertInto('readMarks')
+        .values(batch.map((userId) => ({ userId, topicId, ...mark })))
+        .onConflict((stored) => stored.columns(['userId', 'topicId']).doUpdateSet(mark))
+        .execute();
+    }
+  }
+}

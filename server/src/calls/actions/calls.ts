@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { isOnCall, MAX_CALL_SIZE, personStream, type Call, type callCommands } from '@muster/contract';
 import type { z } from 'zod';
-import { accessConversation, activeMemberIds, membersLeft } from '../chat';
-import { peopleDisabled, requireActivePeople } from '../directory';
-import { conflict, hint, invalid, isRetry, newId, type UserActor, type Tx } from '../platform';
-import { accessCall, accessJoinedCall, findAttendee, lockCalls } from './access';
-import { hangUpLine } from './janus/cleanUp';
-import { notifyMissed } from './missed';
-import { attendeesOf, liveCallsIn, loadCall, loadCallRow, placesOf } from './queries';
-import { dismiss, putAttendees, settleCall } from './roster';
-import { callCapacity, usesJanus } from './settings';
-import type { AttendeeRow, CallRow } from './tables';
-import { schedulePing, scheduleRingOut } from './timers';
+import { accessGroup, activeMemberIds } from '../../groups';
+import { requireActivePeople } from '../../directory';
+import { conflict, hint, invalid, isRetry, newId, type UserActor, type Tx } from '../../platform';
+import { accessCall, accessJoinedCall, findAttendee, lockCalls } from '../access';
+import { hangUpLine } from '../janus/cleanUp';
+import { notifyMissed } from './notify';
+import { loadCall } from '../presenters';
+import { attendeesOf, liveCallsIn, loadCallRow, findAttendees } from '../queries';
+import { removeAttendees, upsertAttendees, updateCallState } from './attendees';
+import { callCapacity, usesJanus } from '../settings';
+import type { AttendeeRow, CallRow } from '../tables';
+import { schedulePing, scheduleRingOut } from '../jobs';
 
 const hasRoom = (tx: Tx, others: AttendeeRow[]) =>
   others.filter(({ status }) => status === 'joined').length < callCapacity(tx);
@@ -26,32 +27,32 @@ function requireRoom(tx: Tx, others: AttendeeRow[]) {
 async function join(tx: Tx, actor: UserActor, call: CallRow, socketId: string): Promise<void> {
   const others = (await attendeesOf(tx, call.id)).filter(({ userId }) => userId !== actor.id);
   requireRoom(tx, others);
-  const [earlier] = await placesOf(tx, [actor.id], ['joined']);
+  const [earlier] = await findAttendees(tx, [actor.id], ['joined']);
   if (earlier?.callId === call.id) {
     if (earlier.socketId === socketId) return;
     await hangUpLine(tx, call, earlier);
     tx.signal(hint([earlier.socketId!], 'call:end', await loadCall(tx, call.id)));
   } else if (earlier) {
-    await dismiss(tx, [earlier], 'left');
+    await removeAttendees(tx, [earlier], 'left');
   }
-  const place = { callId: call.id, status: 'joined', rungBy: actor.id, joinedAt: tx.now(), socketId } as const;
-  await putAttendees(tx, place, [actor.id]);
+  const attendee = { callId: call.id, status: 'joined', rungBy: actor.id, joinedAt: tx.now(), socketId } as const;
+  await upsertAttendees(tx, attendee, [actor.id]);
 }
 
 /** Someone who is in another call is not rung, and is told of it as a missed call. */
 async function ring(tx: Tx, actor: UserActor, row: CallRow, userIds: string[]): Promise<Call> {
-  const busy = (await placesOf(tx, userIds, ['joined'])).map(({ userId }) => userId);
+  const busy = (await findAttendees(tx, userIds, ['joined'])).map(({ userId }) => userId);
   const free = userIds.filter((id) => !busy.includes(id));
-  const place = { callId: row.id, rungBy: actor.id };
-  await putAttendees(tx, { ...place, status: 'ringing' }, free);
-  await putAttendees(tx, { ...place, status: 'busy' }, busy);
+  const attendee = { callId: row.id, rungBy: actor.id };
+  await upsertAttendees(tx, { ...attendee, status: 'ringing' }, free);
+  await upsertAttendees(tx, { ...attendee, status: 'busy' }, busy);
   await notifyMissed(
     tx,
     row,
-    busy.map((userId) => ({ ...place, userId })),
+    busy.map((userId) => ({ ...attendee, userId })),
   );
   await scheduleRingOut(tx, row.id);
-  const call = await settleCall(tx, row.id);
+  const call = await updateCallState(tx, row.id);
   tx.signal(hint(free.map(personStream), 'call:ring', call));
   return call;
 }
@@ -59,8 +60,8 @@ async function ring(tx: Tx, actor: UserActor, row: CallRow, userIds: string[]): 
 /** Any member may join a group's call. In a direct chat, the other person may by now be talking to someone else. */
 async function findCallToJoin(tx: Tx, actor: UserActor, conversation: { id: string; kind: string }) {
   for (const call of await liveCallsIn(tx, conversation.id)) {
-    const place = await findAttendee(tx, call.id, actor.id);
-    if (conversation.kind === 'group' || (place && isOnCall(place))) return call;
+    const attendee = await findAttendee(tx, call.id, actor.id);
+    if (conversation.kind === 'group' || (attendee && isOnCall(attendee))) return call;
   }
 }
 
@@ -75,13 +76,13 @@ async function chooseWhomToRing(tx: Tx, actor: UserActor, conversationId: string
   return userIds;
 }
 
-export async function placeCall(
+export async function startCall(
   tx: Tx,
   actor: UserActor,
   { id = newId(), conversationId, kind, userIds }: z.output<typeof callCommands.start.payload>,
   socketId: string,
 ): Promise<Call> {
-  const conversation = await accessConversation(tx, actor, conversationId);
+  const conversation = await accessGroup(tx, actor, conversationId);
   await lockCalls(tx);
   const existing = await tx.db.selectFrom('calls').select('startedBy').where('id', '=', id).executeTakeFirst();
   if (isRetry(actor, existing?.startedBy)) return loadCall(tx, (await accessCall(tx, actor, id)).callId);
@@ -89,7 +90,7 @@ export async function placeCall(
   const live = await findCallToJoin(tx, actor, conversation);
   if (live) {
     await join(tx, actor, live, socketId);
-    if (!userIds) return settleCall(tx, live.id);
+    if (!userIds) return updateCallState(tx, live.id);
     return invite(tx, actor, live.id, await chooseWhomToRing(tx, actor, conversationId, userIds));
   }
   const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
@@ -113,23 +114,23 @@ export async function placeCall(
 }
 
 export async function acceptCall(tx: Tx, actor: UserActor, callId: string, socketId: string): Promise<Call> {
-  const place = await accessCall(tx, actor, callId);
-  if (!isOnCall(place)) throw conflict('This call is no longer ringing.', 'callOver');
-  if (place.status === 'joined' && place.socketId !== socketId) {
+  const attendee = await accessCall(tx, actor, callId);
+  if (!isOnCall(attendee)) throw conflict('This call is no longer ringing.', 'callOver');
+  if (attendee.status === 'joined' && attendee.socketId !== socketId) {
     throw conflict('You answered this call on another device.', 'answeredElsewhere');
   }
   await join(tx, actor, await loadCallRow(tx, callId), socketId);
-  return settleCall(tx, callId);
+  return updateCallState(tx, callId);
 }
 
 /** Declining on one device does not hang up a call that another has answered. */
 export async function hangUp(tx: Tx, actor: UserActor, callId: string, how: 'decline' | 'leave'): Promise<Call> {
-  const place = await accessCall(tx, actor, callId);
-  if (place.status === 'ringing') {
+  const attendee = await accessCall(tx, actor, callId);
+  if (attendee.status === 'ringing') {
     // The app declines for someone who was refused by a full call, and the others should learn the real reason.
-    await dismiss(tx, [place], hasRoom(tx, await attendeesOf(tx, callId)) ? 'declined' : 'noRoom');
+    await removeAttendees(tx, [attendee], hasRoom(tx, await attendeesOf(tx, callId)) ? 'declined' : 'noRoom');
   }
-  if (place.status === 'joined' && how === 'leave') await dismiss(tx, [place], 'left');
+  if (attendee.status === 'joined' && how === 'leave') await removeAttendees(tx, [attendee], 'left');
   return loadCall(tx, callId);
 }
 
@@ -149,16 +150,3 @@ export async function addToCall(tx: Tx, actor: UserActor, callId: string, userId
   requireRoom(tx, await attendeesOf(tx, callId));
   return invite(tx, actor, callId, userIds);
 }
-
-export const dropDisabled = peopleDisabled.listen(async (tx, { userIds }) => {
-  await lockCalls(tx);
-  await dismiss(tx, await placesOf(tx, userIds), 'removed');
-});
-
-export const dropFormerMembers = membersLeft.listen(async (tx, { conversationId, userIds }) => {
-  await lockCalls(tx);
-  for (const call of await liveCallsIn(tx, conversationId)) {
-    const former = (await attendeesOf(tx, call.id)).filter(({ userId }) => userIds.includes(userId));
-    await dismiss(tx, former, 'removed');
-  }
-});

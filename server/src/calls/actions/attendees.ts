@@ -1,21 +1,22 @@
 import { isOnCall, personStream, type Attendee, type Call } from '@muster/contract';
-import { hint, type Tx } from '../platform';
-import { closeRoom, hangUpLine } from './janus/cleanUp';
-import { notifyMissed } from './missed';
-import { attendeesOf, loadCall, loadCallRow } from './queries';
-import type { AttendeeRow, CallRow } from './tables';
+import { hint, type Tx } from '../../platform';
+import { closeRoom, hangUpLine } from '../janus/cleanUp';
+import { notifyMissed } from './notify';
+import { loadCall } from '../presenters';
+import { attendeesOf, loadCallRow } from '../queries';
+import type { AttendeeRow, CallRow } from '../tables';
 
 export const updateAttendee = ({ db }: Tx, { callId, userId }: AttendeeRow, changes: Partial<AttendeeRow>) =>
   db.updateTable('callAttendees').set(changes).where('callId', '=', callId).where('userId', '=', userId).execute();
 
-/** Writes a place in a call afresh, also over an earlier one of the same person. */
-export async function putAttendees(
+/** Adds people to a call, replacing any earlier row of theirs in it. */
+export async function upsertAttendees(
   tx: Tx,
-  place: Pick<AttendeeRow, 'callId' | 'status' | 'rungBy'> & Partial<AttendeeRow>,
+  attendee: Pick<AttendeeRow, 'callId' | 'status' | 'rungBy'> & Partial<AttendeeRow>,
   userIds: string[],
 ) {
   if (userIds.length === 0) return;
-  const columns = { rungAt: tx.now(), line: null, unansweredPings: 0, muted: 0, camera: 0, ...place } as const;
+  const columns = { rungAt: tx.now(), line: null, unansweredPings: 0, muted: 0, camera: 0, ...attendee } as const;
   await tx.db
     .insertInto('callAttendees')
     .values(userIds.map((userId) => ({ ...columns, userId })))
@@ -23,7 +24,7 @@ export async function putAttendees(
     .execute();
 }
 
-async function takeOut(tx: Tx, call: CallRow, attendees: AttendeeRow[], status: Attendee['status']) {
+async function disconnect(tx: Tx, call: CallRow, attendees: AttendeeRow[], status: Attendee['status']) {
   for (const attendee of attendees) {
     await updateAttendee(tx, attendee, { status, socketId: null, line: null });
     await hangUpLine(tx, call, attendee);
@@ -38,10 +39,10 @@ function finalState(call: CallRow, attendees: AttendeeRow[]): Call['state'] {
 }
 
 /**
- * Follows every change to a call: moves it to the state that its attendees now give it, and tells them.
- * `goneIds` are the people whom the change took out.
+ * Call after every change: derives the call's state from its attendees, and sends it to them.
+ * `goneIds` are the people whom the change removed.
  */
-export async function settleCall(tx: Tx, callId: string, goneIds: string[] = []): Promise<Call> {
+export async function updateCallState(tx: Tx, callId: string, goneIds: string[] = []): Promise<Call> {
   const row = await loadCallRow(tx, callId);
   const attendees = await attendeesOf(tx, callId);
   const joined = attendees.filter(({ status }) => status === 'joined');
@@ -49,8 +50,8 @@ export async function settleCall(tx: Tx, callId: string, goneIds: string[] = [])
   const isOver = joined.length === 0 || joined.length + ringing.length === 1;
   let changes: Partial<CallRow> = {};
   if (isOver) {
-    await takeOut(tx, row, joined, 'left');
-    await takeOut(tx, row, ringing, 'missed');
+    await disconnect(tx, row, joined, 'left');
+    await disconnect(tx, row, ringing, 'missed');
     await closeRoom(tx, row);
     changes = { state: finalState(row, attendees), endedAt: tx.now() };
   } else if (joined.length > 1 && row.state === 'ringing') {
@@ -70,11 +71,11 @@ export async function settleCall(tx: Tx, callId: string, goneIds: string[] = [])
 }
 
 /** Takes people out of the calls that they are in or being rung for. */
-export async function dismiss(tx: Tx, attendees: AttendeeRow[], status: Attendee['status']): Promise<void> {
+export async function removeAttendees(tx: Tx, attendees: AttendeeRow[], status: Attendee['status']): Promise<void> {
   for (const callId of new Set(attendees.map((attendee) => attendee.callId))) {
     const gone = attendees.filter((attendee) => attendee.callId === callId);
-    await takeOut(tx, await loadCallRow(tx, callId), gone, status);
-    await settleCall(
+    await disconnect(tx, await loadCallRow(tx, callId), gone, status);
+    await updateCallState(
       tx,
       callId,
       gone.map(({ userId }) => userId),

@@ -1,9 +1,9 @@
 import { MAX_TOPICS, type Topic } from '@muster/contract';
-import { conflict, flag, invalid, newId, notFound, type UserActor, type Tx } from '../platform';
-import { accessManagedGroup } from './access';
-import { presentTopic } from './conversationQueries';
-import { publishChat } from './memberActions';
-import type { TopicRow } from './tables';
+import { accessManagedGroup } from '../../groups';
+import { conflict, flag, invalid, newId, notFound, type Tx, type UserActor } from '../../platform';
+import { presentTopic } from '../presenters';
+import type { TopicRow } from '../tables';
+import { publishConversation } from './notify';
 
 export async function insertTopic(tx: Tx, topic: Pick<TopicRow, 'id' | 'conversationId' | 'name'>): Promise<TopicRow> {
   const row = { ...topic, archived: 0, createdAt: tx.now() } as const;
@@ -26,12 +26,12 @@ export async function createTopic(
   const existing = topics.find((topic) => topic.id === id);
   if (existing?.conversationId === conversationId && id !== conversationId) return presentTopic(existing);
   if (existing) throw conflict('This id is already in use.', 'idTaken');
-  const namesake = topics.find((topic) => topic.name.toLowerCase() === name.toLowerCase());
-  if (namesake)
-    throw invalid(`This group already has ${namesake.archived ? 'an archived' : 'a'} topic with this name.`, 'name');
+  const sameName = topics.find((topic) => topic.name.toLowerCase() === name.toLowerCase());
+  if (sameName)
+    throw invalid(`This group already has ${sameName.archived ? 'an archived' : 'a'} topic with this name.`, 'name');
   if (topics.length > MAX_TOPICS) throw invalid(`A group can have up to ${MAX_TOPICS} topics.`, 'name');
   const topic = await insertTopic(tx, { id, conversationId, name });
-  publishChat(tx, conversationId);
+  publishConversation(tx, conversationId);
   return presentTopic(topic);
 }
 
@@ -50,6 +50,6 @@ export async function archiveTopic(
     .returningAll()
     .executeTakeFirst();
   if (!topic) throw notFound('topic');
-  publishChat(tx, id);
+  publishConversation(tx, id);
   return presentTopic(topic);
 }

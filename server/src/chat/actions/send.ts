@@ -1,12 +1,13 @@
 import { conversationStream, isReadBySending, type chatCommands, type Message } from '@muster/contract';
 import type { z } from 'zod';
-import { attachFiles } from '../files';
-import { conflict, invalid, newId, notFound, precompile, publish, type UserActor, type Tx } from '../platform';
-import { findMessage, lastSeqOfTopic, lockConversation } from './access';
-import { membersAmong, notifyOfMessage } from './messageNotices';
-import { presentMessage } from './messageQueries';
+import { attachFiles } from '../../files';
+import { lockGroups, membersAmong } from '../../groups';
+import { conflict, invalid, newId, notFound, precompile, publish, type Tx, type UserActor } from '../../platform';
+import { presentMessage } from '../presenters';
+import { findMessage, lastSeqOfTopic } from '../queries/records';
+import type { MessageRow, MessageWithSender } from '../tables';
+import { notifyOfMessage } from './notify';
 import { moveReadMark } from './readMarks';
-import type { MessageRow, SentMessage } from './tables';
 
 type Draft = z.output<typeof chatCommands.send.payload>;
 
@@ -69,7 +70,7 @@ export async function sendMessage(
 ): Promise<Message> {
   const { conversationId, clientId, body, replyToId = null, fileIds = [] } = draft;
   const address = { senderId: actor.id, conversationId, topicId: draft.topicId ?? conversationId, clientId };
-  await lockConversation(tx, conversationId);
+  await lockGroups(tx, conversationId);
   const [destination] = await selectDestination(tx.db, address);
   if (!destination) throw notFound('chat');
   if (destination.sentBeforeId) return presentMessage(tx, (await findMessage(tx, actor, destination.sentBeforeId))!);
@@ -82,7 +83,7 @@ export async function sendMessage(
 
   const id = newId();
   const { name, photoFileId, isExternal } = destination;
-  const row: SentMessage = {
+  const row: MessageWithSender = {
     id,
     conversationId,
     topicId: address.topicId,
@@ -94,6 +95,7 @@ export async function sendMessage(
     seq: destination.lastSeq + 1,
     body,
     attachments: JSON.stringify(await attachFiles(tx, actor, { type: 'message', id }, fileIds)),
+    // Mentions of non-members are dropped, not refused: someone may leave while a message waits in the outbox.
     mentions: JSON.stringify(await membersAmong(tx, conversationId, draft.mentions ?? [])),
     replyToId,
     taskId,
@@ -124,13 +126,13 @@ export async function sendMessage(
   return message;
 }
 
-/** Shows a task's card in a group, once however often it is called. An archived or unknown topic gives way to General. */
+/** Shows a task's card in a group, once however often it is called. It goes to General if the topic is archived or unknown. */
 export async function postTaskMessage(
   tx: Tx,
   senderId: string,
   { taskId, conversationId, topicId, body }: Pick<Draft, 'conversationId' | 'topicId' | 'body'> & { taskId: string },
 ): Promise<Message> {
-  await lockConversation(tx, conversationId);
+  await lockGroups(tx, conversationId);
   const openTopic = await tx.db
     .selectFrom('topics')
     .select('id')

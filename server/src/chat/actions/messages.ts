@@ -1,14 +1,15 @@
 import { conversationStream, excerptOf, type chatRoutes, type Message, type RouteRequest } from '@muster/contract';
-import { detachFiles } from '../files';
-import { rewordNotifications, withdrawNotifications } from '../notifications';
-import { conflict, publish, type UserActor, type Tx } from '../platform';
-import { accessOwnMessage } from './access';
-import { membersAmong, notifyOfMessage } from './messageNotices';
-import { presentMessage } from './messageQueries';
-import { requireContent } from './sending';
-import type { MessageRow, SentMessage } from './tables';
+import { detachFiles } from '../../files';
+import { membersAmong } from '../../groups';
+import { rewordNotifications, withdrawNotifications } from '../../notifications';
+import { conflict, publish, type Tx, type UserActor } from '../../platform';
+import { accessOwnMessage } from '../access';
+import { presentMessage } from '../presenters';
+import type { MessageRow, MessageWithSender } from '../tables';
+import { notifyOfMessage } from './notify';
+import { requireContent } from './send';
 
-async function revise(tx: Tx, row: SentMessage, changes: Partial<MessageRow>): Promise<Message> {
+async function updateMessage(tx: Tx, row: MessageWithSender, changes: Partial<MessageRow>): Promise<Message> {
   await tx.db.updateTable('messages').set(changes).where('id', '=', row.id).execute();
   const message = await presentMessage(tx, { ...row, ...changes });
   publish(tx, conversationStream(row.conversationId), 'message:update', message);
@@ -30,7 +31,7 @@ export async function editMessage(
   if (changes.body === row.body && changes.mentions === row.mentions) return before;
 
   // Clients keep the version with the later time, so each edit must have one.
-  const message = await revise(tx, row, {
+  const message = await updateMessage(tx, row, {
     ...changes,
     editedAt: Math.max(tx.now(), (row.editedAt ?? row.createdAt) + 1),
   });
@@ -43,12 +44,12 @@ export async function editMessage(
 }
 
 /** The row stays as a marker, which keeps its place in the topic and stops a late retry from bringing it back. */
-export async function eraseMessage(tx: Tx, actor: UserActor, id: string): Promise<Message> {
+export async function deleteMessage(tx: Tx, actor: UserActor, id: string): Promise<Message> {
   const { message } = await accessOwnMessage(tx, actor, id);
   if (message.deleted) return presentMessage(tx, message);
   await detachFiles(tx, { type: 'message', id });
   await withdrawNotifications(tx, { targetId: id });
-  return revise(tx, message, {
+  return updateMessage(tx, message, {
     deleted: 1,
     body: '',
     attachments: '[]',

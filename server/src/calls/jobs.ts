@@ -2,7 +2,7 @@ import { RING_MS, SECOND } from '@muster/contract';
 import { hint, schedule, type Job, type Tx } from '../platform';
 import { lockCalls } from './access';
 import { attendeesOf } from './queries';
-import { dismiss } from './roster';
+import { removeAttendees } from './actions/attendees';
 import type { AttendeeRow } from './tables';
 
 const PING_MS = 10 * SECOND;
@@ -12,7 +12,7 @@ export const ringOutJob: Job<string> = {
   async run(tx, callId) {
     await lockCalls(tx);
     const isRungOut = ({ status, rungAt }: AttendeeRow) => status === 'ringing' && rungAt + RING_MS <= tx.now();
-    await dismiss(tx, (await attendeesOf(tx, callId)).filter(isRungOut), 'missed');
+    await removeAttendees(tx, (await attendeesOf(tx, callId)).filter(isRungOut), 'missed');
   },
 };
 
@@ -28,7 +28,7 @@ export const pingJob: Job<string> = {
     await lockCalls(tx);
     const joined = (await attendeesOf(tx, callId)).filter(({ status }) => status === 'joined');
     if (joined.length === 0) return;
-    await dismiss(tx, joined.filter(isLost), 'lost');
+    await removeAttendees(tx, joined.filter(isLost), 'lost');
     const pinged = await tx.db
       .updateTable('callAttendees')
       .set((row) => ({ unansweredPings: row('unansweredPings', '+', 1) }))

@@ -7,7 +7,7 @@ import { Stage } from './stage';
 
 const ROOM_SETTINGS = {
   is_private: true,
-  // Muster counts the people. A reconnecting one holds two places for a moment.
+  // Muster counts the people. A reconnecting one is in the room twice for a moment.
   publishers: 2 * MAX_CALL_SIZE,
   // Ties a subscription to its publisher, so that a kick ends both.
   require_pvtid: true,
@@ -18,7 +18,7 @@ const ROOM_SETTINGS = {
   audio_level_average: 50,
 };
 
-interface Occupant {
+interface JoinRequest {
   callId: string;
   roomName: string;
   userId: string;
@@ -26,14 +26,14 @@ interface Occupant {
   socketId: string;
 }
 
-interface Seat {
+interface Participant {
   negotiate(flow: CallLink['flow'], negotiation: Negotiation): Promise<void>;
   close(): void;
 }
 
-/** By line. Only the process that holds the person's socket needs their seat: a new socket gets a new line. */
-const seats = new Map<string, Seat>();
-export const seatOn = (line: string) => seats.get(line);
+/** By line. Only the process that holds the person's socket needs their participant: a new socket gets a new line. */
+const participants = new Map<string, Participant>();
+export const findParticipant = (line: string) => participants.get(line);
 
 const sourcesOf = (streams: RoomEvent['streams'] = []) =>
   Object.fromEntries(
@@ -41,7 +41,10 @@ const sourcesOf = (streams: RoomEvent['streams'] = []) =>
   );
 
 /** Joins the call's room for one person, with a handle that publishes their media and one that follows the stage. */
-export async function openSeat(ctx: Context, { callId, roomName, userId, line, socketId }: Occupant): Promise<Seat> {
+export async function joinRoom(
+  ctx: Context,
+  { callId, roomName, userId, line, socketId }: JoinRequest,
+): Promise<Participant> {
   const room = janusId(roomName);
   const stage = new Stage();
   let session: Awaited<ReturnType<typeof openSession>> | undefined;
@@ -51,7 +54,7 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
 
   function close() {
     session?.close();
-    if (seats.delete(line)) sendNow(ctx, hint([socketId], 'call:reconnect', { line }));
+    if (participants.delete(line)) sendNow(ctx, hint([socketId], 'call:reconnect', { line }));
   }
 
   const send = (flow: CallLink['flow'], signal: Omit<CallSignal, 'link'>) =>
@@ -89,10 +92,10 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
       if (event.videoroom.endsWith('talking')) stage.setSpeaking(event.id!, event.videoroom === 'talking');
       restaging = restaging
         .then(restage)
-        // The news that the feed has gone is on its way, and brings another try.
+        // Janus is about to report that the feed has gone, which triggers another try.
         .catch(tolerate(NO_SUCH_FEED))
         .catch((err) => {
-          if (seats.has(line)) ctx.log.warn({ err }, 'Janus did not change a subscription');
+          if (participants.has(line)) ctx.log.warn({ err }, 'Janus did not change a subscription');
           close();
         });
     });
@@ -101,7 +104,7 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
     });
 
     await publisher.ask({ request: 'create', room, ...ROOM_SETTINGS }).catch(tolerate(ROOM_EXISTS));
-    const seat: Seat = {
+    const participant: Participant = {
       close,
       async negotiate(flow, { description, candidate }) {
         const [handle, request] = flow === 'sendonly' ? [publisher, 'configure'] : [subscriber, 'start'];
@@ -115,9 +118,9 @@ export async function openSeat(ctx: Context, { callId, roomName, userId, line, s
       },
     };
     // The first offer to the subscriber may be answered before the join is.
-    seats.set(line, seat);
+    participants.set(line, participant);
     await publisher.ask({ request: 'join', ptype: 'publisher', room, id: janusId(line), display: userId });
-    return seat;
+    return participant;
   } catch (err) {
     ctx.log.error({ err }, 'cannot join a room in Janus');
     close();

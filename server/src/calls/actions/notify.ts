@@ -1,21 +1,15 @@
-import { notify } from '../notifications';
-import type { Tx } from '../platform';
-import type { AttendeeRow, CallRow } from './tables';
+import { loadGroups, membersAmong } from '../../groups';
+import { notify } from '../../notifications';
+import type { Tx } from '../../platform';
+import type { AttendeeRow, CallRow } from '../tables';
 
 /** The notification opens the chat or, for a guest from outside it, the person who rang. */
 export async function notifyMissed(tx: Tx, call: CallRow, missed: Pick<AttendeeRow, 'userId' | 'rungBy'>[]) {
   for (const callerId of new Set(missed.map(({ rungBy }) => rungBy))) {
     const userIds = missed.filter(({ rungBy }) => rungBy === callerId).map(({ userId }) => userId);
     const caller = await tx.db.selectFrom('users').select('name').where('id', '=', callerId).executeTakeFirstOrThrow();
-    const members = await tx.db
-      .selectFrom('memberships')
-      .innerJoin('conversations', 'conversations.id', 'memberships.conversationId')
-      .select(['memberships.userId', 'conversations.name as groupName'])
-      .where('memberships.conversationId', '=', call.conversationId)
-      .where('memberships.userId', 'in', userIds)
-      .execute();
-    const memberIds = members.map(({ userId }) => userId);
-    const groupName = members[0]?.groupName;
+    const memberIds = await membersAmong(tx, call.conversationId, userIds);
+    const groupName = (await loadGroups(tx, [call.conversationId])).get(call.conversationId)!.name;
     const content = {
       kind: 'call',
       targetType: 'call',

@@ -1,0 +1,25 @@
+import { forbidden, notFound, type Scope, type UserActor } from '../platform';
+import { findJoinedGroup } from './queries';
+import type { JoinedGroup } from './tables';
+
+/** Holds membership still until commit. To avoid deadlocks, lock groups before tasks and calls. */
+export const lockGroups = (scope: Scope, ...ids: string[]) => scope.lock(...ids.map((id) => `conversation:${id}`));
+
+export const groupAbilities = ({ kind, role }: JoinedGroup) => ({
+  manage: kind === 'group' && role === 'admin',
+  leave: kind === 'group',
+});
+
+/** Only members see a group. */
+export async function accessGroup(scope: Scope, actor: UserActor, id: string): Promise<JoinedGroup> {
+  await lockGroups(scope, id);
+  const group = await findJoinedGroup(scope, actor.id, id);
+  if (!group) throw notFound('chat');
+  return group;
+}
+
+export async function accessManagedGroup(scope: Scope, actor: UserActor, id: string): Promise<JoinedGroup> {
+  const group = await accessGroup(scope, actor, id);
+  if (!groupAbilities(group).manage) throw forbidden("Only a group's admins can do this.");
+  return group;
+}

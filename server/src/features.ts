@@ -11,7 +11,6 @@ import { groups } from './groups';
 import { hubs } from './hubs';
 import { notifications } from './notifications';
 import type { Feature } from './platform';
-import { taskTracking } from './taskTracking';
 import { tasks } from './tasks';
 import { workCredentials } from './workCredentials';
 
@@ -28,7 +27,6 @@ export const features: Feature[] = [
   chat,
   announcements,
   tasks,
-  taskTracking,
   forms,
   hubs,
   calls,

@@ -61,7 +61,7 @@ export function mergeSteps(base: Step[], mine: Step[], theirs: Step[]): { steps:
   };
 }
 
-export interface TaskStanding {
+export interface TaskViewer {
   userId: string;
   /** In the task's group. */
   role: 'member' | 'admin' | null;
@@ -71,27 +71,27 @@ export interface TaskStanding {
 
 type Ownership = Pick<Task, 'creatorId' | 'assigneeUserId' | 'groupMode' | 'status'>;
 
-export function isAssignee(task: Ownership, { userId, role, hasPart }: TaskStanding): boolean {
+export function isAssignee(task: Ownership, { userId, role, hasPart }: TaskViewer): boolean {
   if (task.groupMode === 'everyone') return hasPart;
   return task.assigneeUserId ? task.assigneeUserId === userId : role !== null;
 }
 
 /** The table of roles and actions, for someone who can see the task. */
-export function taskAbilities(task: Ownership, standing: TaskStanding): Task['can'] {
-  const isCreator = task.creatorId === standing.userId;
+export function taskAbilities(task: Ownership, viewer: TaskViewer): Task['can'] {
+  const isCreator = task.creatorId === viewer.userId;
   const forEveryone = task.groupMode === 'everyone';
   const unfinished = isUnfinished(task.status);
-  const holdsIt = task.assigneeUserId === standing.userId;
-  const assigned = isAssignee(task, standing);
+  const isNamedAssignee = task.assigneeUserId === viewer.userId;
+  const assigned = isAssignee(task, viewer);
   return {
     edit: isCreator,
     delete: isCreator,
-    manage: isCreator || standing.role === 'admin',
+    manage: isCreator || viewer.role === 'admin',
     changeStatus: assigned || (isCreator && !forEveryone),
     close: isCreator && forEveryone,
     attach: assigned || isCreator,
-    claim: unfinished && task.groupMode === 'anyone' && !task.assigneeUserId && standing.role !== null,
-    release: unfinished && task.groupMode === 'anyone' && holdsIt,
-    handBack: unfinished && holdsIt && !isCreator,
+    claim: unfinished && task.groupMode === 'anyone' && !task.assigneeUserId && viewer.role !== null,
+    release: unfinished && task.groupMode === 'anyone' && isNamedAssignee,
+    handBack: unfinished && isNamedAssignee && !isCreator,
   };
 }

@@ -1,24 +1,10 @@
-import { taskAbilities, type Task, type TaskStanding } from '@muster/contract';
+import { taskAbilities, type Task, type TaskViewer } from '@muster/contract';
 import { accessConversation } from '../chat';
-import { invalid, notFound, precompile, ApiError, type UserActor, type Scope } from '../platform';
+import { ApiError, inBatches, invalid, notFound, precompile, type Scope, type UserActor } from '../platform';
 import type { TaskPartRow, TaskRow } from './tables';
 
 export const groupsOf = ({ db }: Scope, userId: string) =>
   db.selectFrom('memberships').select('conversationId').where('userId', '=', userId);
-
-/** A task is seen by its creator, its assignee and the members of its group. */
-export const visibleTasks = (scope: Scope, userId: string) =>
-  scope.db
-    .selectFrom('tasks')
-    .selectAll('tasks')
-    .where('tasks.shelf', '!=', 'deleted')
-    .where((task) =>
-      task.or([
-        task('creatorId', '=', userId),
-        task('assigneeUserId', '=', userId).and('assigneeGroupId', 'is', null),
-        task('assigneeGroupId', 'in', groupsOf(scope, userId)),
-      ]),
-    );
 
 export const activeMembersOf = ({ db }: Pick<Scope, 'db'>, groupId: string) =>
   db
@@ -54,8 +40,9 @@ export async function requireOwnGroup(scope: Scope, actor: UserActor, groupId: s
   if (chat.kind !== 'group') throw invalid('This chat is not a group.', field);
 }
 
+/** The one rule of who sees a task: its creator, and its assignee or the members of its group. */
 export const maySee = (task: TaskRow, userId: string, isMember: boolean) =>
-  task.shelf !== 'deleted' &&
+  task.listState !== 'deleted' &&
   (task.creatorId === userId || (task.assigneeGroupId ? isMember : task.assigneeUserId === userId));
 
 export async function viewersAmong(scope: Scope, task: TaskRow, userIds: string[]): Promise<string[]> {
@@ -64,35 +51,36 @@ export async function viewersAmong(scope: Scope, task: TaskRow, userIds: string[
 }
 
 export const selectParts = precompile((db, { taskIds, userIds }: { taskIds: string[]; userIds: string[] }) =>
-  db.selectFrom('taskParts').selectAll().where('taskId', 'in', taskIds).where('holderId', 'in', userIds),
+  db.selectFrom('taskParts').selectAll().where('taskId', 'in', taskIds).where('assigneeId', 'in', userIds),
 );
 
-export const findPart = async ({ db }: Scope, taskId: string, holderId: string): Promise<TaskPartRow | undefined> =>
-  (await selectParts(db, { taskIds: [taskId], userIds: [holderId] }))[0];
+export const findPart = async ({ db }: Scope, taskId: string, assigneeId: string): Promise<TaskPartRow | undefined> =>
+  (await selectParts(db, { taskIds: [taskId], userIds: [assigneeId] }))[0];
 
-export const standingOf = (userId: string, role?: TaskStanding['role'], part?: TaskPartRow): TaskStanding => ({
+export const viewerOf = (userId: string, role?: TaskViewer['role'], part?: TaskPartRow): TaskViewer => ({
   userId,
   role: role ?? null,
-  hasPart: part?.standing === 'counted',
+  hasPart: part?.participation === 'counted',
 });
 
-const selectTask = precompile((db, { id }: { id: string }) => db.selectFrom('tasks').selectAll().where('id', '=', id));
+export const loadTasks = ({ db }: Scope, ids: string[]) =>
+  inBatches(ids, (batch) => db.selectFrom('tasks').selectAll().where('id', 'in', batch).execute());
 
 /** Loads a task, deleted or not, with no check of who asks. */
 export async function lockTask(scope: Scope, id: string): Promise<TaskRow> {
   await scope.lock(`task:${id}`);
-  const [task] = await selectTask(scope.db, { id });
+  const [task] = await loadTasks(scope, [id]);
   if (!task) throw notFound('task');
   return task;
 }
 
 /** A task with what the actor may do to it, and their part if it is for everyone. */
-export type SeenTask = TaskRow & { can: Task['can']; part?: TaskPartRow };
+export type AccessedTask = TaskRow & { can: Task['can']; part?: TaskPartRow };
 
-export async function accessTask(scope: Scope, actor: UserActor, id: string): Promise<SeenTask> {
+export async function accessTask(scope: Scope, actor: UserActor, id: string): Promise<AccessedTask> {
   const task = await lockTask(scope, id);
   const role = (await rolesIn(scope, task.assigneeGroupId, [actor.id])).get(actor.id);
   if (!maySee(task, actor.id, role !== undefined)) throw notFound('task');
   const part = task.groupMode === 'everyone' ? await findPart(scope, id, actor.id) : undefined;
-  return { ...task, part, can: taskAbilities(task, standingOf(actor.id, role, part)) };
+  return { ...task, part, can: taskAbilities(task, viewerOf(actor.id, role, part)) };
 }

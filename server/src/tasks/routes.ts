@@ -1,14 +1,14 @@
 import { taskRoutes, type Route, type RouteRequest } from '@muster/contract';
-import { onRoute, type UserActor, type Context, type Tx } from '../platform';
+import { onRoute, type Context, type Tx, type UserActor } from '../platform';
 import { accessTask } from './access';
-import { addAttachments, removeAttachment } from './attachments';
-import { createTask, deleteTask, restoreTask, updateTask } from './editing';
-import { claimTask, excuseMember, handBack, releaseTask } from './holders';
-import { presentTask } from './present';
-import { snoozeReminder, upcomingReminders } from './reminders';
+import { claimTask, excuseMember, handBack, releaseTask } from './actions/assigning';
+import { addAttachments, removeAttachment } from './actions/attachments';
+import { createTask, deleteTask, restoreTask, updateTask } from './actions/editing';
+import { setStatus, tickStep } from './actions/working';
+import { snoozeReminder, upcomingReminders } from './notices/reminders';
+import { presentTask } from './presenters';
 import type { TaskRow } from './tables';
 import { addComment, asComment, listTimeline } from './timeline';
-import { setStatus, tickStep } from './working';
 
 /** A route that changes a task and answers with it. */
 const onChange = <R extends Route>(

@@ -5,8 +5,8 @@ import type { Flag } from '../platform';
 export const NO_DUE = Number.MAX_SAFE_INTEGER;
 
 /** Which list something is on. A deleted task stays as a marker, so that a late retry cannot bring it back. */
-export type Shelf = 'unfinished' | 'done' | 'cancelled' | 'deleted';
-export const shelfFor = (status: TaskStatus): Shelf => (isUnfinished(status) ? 'unfinished' : status);
+export type ListState = 'unfinished' | 'done' | 'cancelled' | 'deleted';
+export const listStateOf = (status: TaskStatus): ListState => (isUnfinished(status) ? 'unfinished' : status);
 
 export interface TaskRow {
   id: string;
@@ -22,14 +22,14 @@ export interface TaskRow {
   timeZone: string;
   priority: TaskPriority;
   status: TaskStatus;
-  shelf: Shelf;
+  listState: ListState;
   /** When it was done or cancelled. */
   completedAt: number | null;
   /** Null on an `everyone` task that became done because all of its parts did. */
   completedBy: string | null;
   partsDone: number;
   partsTotal: number;
-  /** `checklist`, `attachments`, `repeat`, `source` and `stamps` are JSON. */
+  /** `checklist`, `attachments`, `repeat`, `source` and `fieldVersions` are JSON. */
   checklist: string;
   attachments: string;
   repeat: string | null;
@@ -41,7 +41,7 @@ export interface TaskRow {
   commentCount: number;
   version: number;
   /** For each aspect, the version and the device that last changed it. */
-  stamps: string;
+  fieldVersions: string;
   createdAt: number;
   updatedAt: number;
 }
@@ -52,22 +52,22 @@ export interface TaskRow {
  */
 export interface TaskPartRow {
   taskId: string;
-  holderId: string;
+  assigneeId: string;
   groupId: string | null;
-  standing: 'counted' | 'excused' | 'left';
+  participation: 'counted' | 'excused' | 'left';
   status: TaskStatus;
-  /** `cancelled` if excused, or unfinished when the whole was closed; `deleted` if the holder has left. */
-  shelf: Shelf;
+  /** `cancelled` if excused, or unfinished when the whole was closed; `deleted` if the assignee has left. */
+  listState: ListState;
   dueAt: number;
   dueDate: string | null;
   completedAt: number | null;
-  /** These three are copied from a task with one holder, so that lists sort without reading it. */
+  /** These three are copied from a task with one assignee, so that lists sort without reading it. */
   sortTitle: string | null;
   priority: TaskPriority | null;
   createdAt: number | null;
   /** A JSON list of the steps that this member has ticked. */
   ticks: string;
-  stamps: string;
+  fieldVersions: string;
 }
 
 export interface TaskEntryRow {
@@ -107,6 +107,15 @@ export interface TaskTemplateRow {
   checklist: string;
 }
 
+export interface TaskPreferencesRow {
+  userId: string;
+  /** The JSON of a `DailySummary`. */
+  summary: string | null;
+  /** The feed's token, hashed to look it up and sealed to show it again. */
+  feedHash: string | null;
+  feedSealed: string | null;
+}
+
 declare module '../platform/database/store' {
   interface Tables {
     tasks: TaskRow;
@@ -115,5 +124,11 @@ declare module '../platform/database/store' {
     taskSeries: TaskSeriesRow;
     taskSnoozes: { taskId: string; userId: string; until: number };
     taskTemplates: TaskTemplateRow;
+    /** A task's words, once for its creator, its assignee and its group, so that a search reads only the viewer's. */
+    taskWords: { ownerId: string; taskId: string; words: string };
+    taskNudges: { taskId: string; sentAt: number };
+    /** People who had created unfinished tasks while disabled, so that admins need not look through every leaver. */
+    taskLeavers: { userId: string };
+    taskPreferences: TaskPreferencesRow;
   }
 }

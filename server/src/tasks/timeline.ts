@@ -1,9 +1,9 @@
 import type { PageQuery, RouteRequest, TaskComment, taskRoutes, TimelineEntry } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { conflict, fetchPage, isoTime, isRetry, newId, type UserActor, type Scope, type Tx } from '../platform';
+import { conflict, fetchPage, isoTime, isRetry, newId, type Scope, type Tx, type UserActor } from '../platform';
 import { accessTask, viewersAmong } from './access';
-import { notifyAboutTask } from './notices';
-import { saveTask } from './save';
+import { saveTask } from './actions/save';
+import { notifyAboutTask } from './notices/changes';
 import type { TaskEntryRow, TaskRow } from './tables';
 
 const mentionsIn = (row: TaskEntryRow): string[] => JSON.parse(row.mentions);
@@ -48,7 +48,7 @@ export async function listTimeline(
   return { ...page, items: await presentEntries(scope, page.items) };
 }
 
-/** A comment reaches the creator, the holder and those who have commented, not a whole group. */
+/** A comment reaches the creator, the assignee and those who have commented, not a whole group. */
 async function notifyOfComment(tx: Tx, actor: UserActor, task: TaskRow, body: string, mentioned: string[]) {
   const commenters = await tx.db
     .selectFrom('taskEntries')

@@ -1,16 +1,9 @@
 import { MINUTE } from '@muster/contract';
-import { accessPerson, rolesOf, rosterRevision, type UserRow } from '../directory';
-import {
-  forbidden,
-  notSignedIn,
-  precompile,
-  ApiError,
-  type UserActor,
-  type Authenticator,
-  type Scope,
-} from '../platform';
+import { accessPerson, rolesOf, type UserRow } from '../directory';
+import { forbidden, notSignedIn, precompile, type UserActor, type Authenticator, type Scope } from '../platform';
+import { methodOf } from './methods';
 import type { SessionRow } from './tables';
-import { readToken } from './tokens';
+import { readToken } from './sessions/tokens';
 
 declare module '../platform/context' {
   interface UserActor {
@@ -21,9 +14,9 @@ declare module '../platform/context' {
 
 const RECENT_MS = 15 * MINUTE;
 
-type Standing = Pick<UserRow, 'status' | 'expiresAt'>;
+type AccountStatus = Pick<UserRow, 'status' | 'expiresAt'>;
 
-export const isActive = (scope: Scope, user: Standing) =>
+export const isActive = (scope: Scope, user: AccountStatus) =>
   user.status === 'active' && (user.expiresAt ?? Infinity) > scope.now();
 
 /** An imported external user, for whom nobody has vouched yet. */
@@ -31,13 +24,13 @@ export const awaitsSponsor = (user: UserRow) => !!user.isExternal && !user.spons
 
 export const accountDisabled = () => forbidden('This account is disabled. Ask your administrator.', 'disabled');
 
-export function requireActive(scope: Scope, user: Standing): void {
+export function requireActive(scope: Scope, user: AccountStatus): void {
   if (!isActive(scope, user)) throw accountDisabled();
 }
 
 export const sessionExpired = () => notSignedIn('Your sign-in has expired.', 'sessionExpired');
 
-/** Running out is told apart from being ended, because the device then keeps the person's unsent work. */
+/** An expired sign-in has its own error code, because the device then keeps the person's unsent work. */
 export function requireLive(scope: Scope, { expiresAt, endedAt }: Pick<SessionRow, 'expiresAt' | 'endedAt'>): void {
   if (endedAt !== null && endedAt < expiresAt) throw notSignedIn();
   if (endedAt !== null || expiresAt <= scope.now()) throw sessionExpired();
@@ -49,14 +42,10 @@ const findSession = precompile((db, { sessionId }: { sessionId: string }) =>
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['userId', 'name', 'department', 'roles', 'status', 'users.expiresAt'])
     .select(['endedAt', 'confirmedAt', 'isShared', 'sessions.expiresAt as sessionExpiresAt'])
-    .select(rosterRevision(db).as('rosterRevision'))
     .where('sessions.id', '=', sessionId),
 );
 
 const tokenExpired = () => notSignedIn('The access token has expired.', 'tokenExpired');
-
-/** Names the last proof of identity too, so that a token stolen earlier gains nothing from the next proof. */
-export const accessSubject = ({ id, confirmedAt }: Pick<SessionRow, 'id' | 'confirmedAt'>) => `${id}:${confirmedAt}`;
 
 async function loadActor(scope: Scope, subject: string): Promise<UserActor> {
   const [sessionId = '', confirmedAt] = subject.split(':');
@@ -75,15 +64,15 @@ async function loadActor(scope: Scope, subject: string): Promise<UserActor> {
     department,
     roles: rolesOf(row),
     isOnSharedComputer,
-    rosterRevision: row.rosterRevision ?? 0,
   };
 }
 
 export const authenticator: Authenticator = {
   bySession: loadActor,
   async byToken(scope, token, purpose) {
-    const claim = readToken(scope, purpose, token);
-    if (!claim) throw notSignedIn();
+    const claim = await readToken(scope, purpose, token);
+    // A device whose token cannot be read, as after an upgrade, asks for another rather than erase itself.
+    if (!claim) throw token ? tokenExpired() : notSignedIn();
     const actor = await loadActor(scope, claim.subject);
     if (claim.expired) throw tokenExpired();
     return actor;
@@ -99,9 +88,9 @@ export async function requireRecentAuth(scope: Scope, actor: UserActor): Promise
     .where('sessions.id', '=', actor.sessionId)
     .executeTakeFirstOrThrow();
   if (scope.now() - confirmedAt <= RECENT_MS) return;
-  throw signInMethod === 'oidc'
-    ? forbidden('For this change, sign out and sign in again first.', 'signInAgain')
-    : new ApiError(403, 'confirmPassword', 'Confirm that it is you to make this change.');
+  throw methodOf(scope, { signInMethod }).checkPassword
+    ? forbidden('Confirm that it is you to make this change.', 'confirmPassword')
+    : forbidden('For this change, sign out and sign in again first.', 'signInAgain');
 }
 
 export const isAdmin = (actor: Pick<UserActor, 'roles'>) => actor.roles.includes('directoryAdmin');

@@ -1,7 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { DAY, HOUR, MINUTE, SECOND } from '@muster/contract';
-import { precompile, ApiError, tooMany, type Scope, type Tx } from '../platform';
-import { hasSignedInOn, type Device } from './devices';
+import { ApiError, tooMany, type Scope, type Tx } from '../platform';
+import { hasSignedInOn, type Device } from './sessions/devices';
 
 const FIRST_SLOWED_FAILURE = 5;
 const FIRST_WAIT_MS = 30 * SECOND;
@@ -40,14 +40,13 @@ export async function passwordCounters(scope: Scope, email: string, userId: stri
 export const codeCounters = (userId: string): Counters => ({ own: `code:${userId}`, userId, network: null });
 export const confirmationCounters = (userId: string): Counters => ({ own: `confirm:${userId}`, userId, network: null });
 
-const findCounts = precompile((db, keys: { own: string; network: string | null; now: number }) =>
-  db
+const countsOf = (scope: Scope, { own, network }: Counters) =>
+  scope.db
     .selectFrom('signInFailures')
     .selectAll()
-    .where((row) => row.or([row('key', '=', keys.own), row('key', '=', keys.network as string)]))
-    .where('forgetAt', '>', keys.now),
-);
-const countsOf = (scope: Scope, { own, network }: Counters) => findCounts(scope.db, { own, network, now: scope.now() });
+    .where('key', 'in', [own, network ?? own])
+    .where('forgetAt', '>', scope.now())
+    .execute();
 
 function describeWait(ms: number) {
   const seconds = Math.ceil(ms / SECOND);
@@ -72,7 +71,7 @@ export async function requireNoWait(scope: Scope, counters: Counters) {
 
 /**
  * Settles an attempt under a lock, so that guesses sent at once get no more answers than guesses sent in turn.
- * A failure's refusal is returned, not thrown, since the transaction that counts it must commit.
+ * A failure's error is returned, not thrown, since the transaction that counts it must commit.
  */
 export async function settleAttempt(tx: Tx, counters: Counters, failure: ApiError | null): Promise<ApiError | null> {
   await tx.lock(`failures:${counters.own}`);
@@ -108,7 +107,7 @@ export async function settleAttempt(tx: Tx, counters: Counters, failure: ApiErro
   });
 }
 
-export function throwIfRefusal<Result>(outcome: Result | ApiError): Result {
+export function throwIfError<Result>(outcome: Result | ApiError): Result {
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
 }

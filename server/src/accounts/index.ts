@@ -1,28 +1,32 @@
 import type { Feature } from '../platform';
-import { adminRoutes } from './adminRoutes';
-import { checkEndings, endingsJob, pruneSignInsJob, shutOutDisabled } from './endings';
-import { ownSecurityRoutes } from './ownSecurity';
-import { dropLinksToOldAddresses } from './passwords';
+import { dropLinksToOldAddresses } from './actions/credentials';
+import { forgottenPasswordJob } from './actions/recovery';
+import { endDisabledSessions, expiryJob, pruneSignInsJob, scheduleExpiryCheck } from './jobs';
+import { passwordMethod } from './methods/password';
 import { refuseForwardedTrial } from './policy';
-import { forgottenPasswordJob } from './recovery';
-import { routes } from './routes';
-import { sponsorHandlers } from './sponsors';
+import { adminHandlers } from './routes/admin';
+import { securityHandlers } from './routes/security';
+import { signInHandlers } from './routes/signIn';
+import { sponsorHandlers } from './routes/sponsors';
 
 export { authenticator, requireActive, requireRecentAuth } from './access';
-export { updateAccount } from './adminActions';
-export { hashPassword, temporaryPassword } from './hashing';
-export { requireStrong } from './passwordRules';
-export { setPassword, setSignInMethod } from './passwords';
+export { updateAccount } from './actions/accounts';
+export { setPassword, setSignInMethod } from './actions/credentials';
+export { createOrRecoverAdmin, setupLink } from './actions/setup';
+export { finishSignIn } from './actions/signIn';
+export type { SignInMethod } from './methods';
+export { hashPassword, temporaryPassword } from './methods/password/hashing';
+export { requireStrong } from './methods/password/rules';
 export { organisationSetting } from './policy';
-export { credentialState, hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from './queries';
-export { endSessions, startSession } from './sessions';
-export { createOrRecoverAdmin, setupLink } from './setup';
-export { finishSignIn } from './signIn';
+export { presentAccounts } from './presenters';
+export { credentialState, hasCredentialState, hasLostSponsor, hasResetRequest } from './queries';
+export { endSessions, startSession } from './sessions/sessions';
 
 export const accounts: Feature = {
-  routes: [...routes, ...ownSecurityRoutes, ...adminRoutes, ...sponsorHandlers],
-  jobs: [endingsJob, forgottenPasswordJob, pruneSignInsJob],
-  listeners: [shutOutDisabled, dropLinksToOldAddresses],
+  routes: [...signInHandlers, ...securityHandlers, ...adminHandlers, ...sponsorHandlers],
+  jobs: [expiryJob, forgottenPasswordJob, pruneSignInsJob],
+  listeners: [endDisabledSessions, dropLinksToOldAddresses],
+  signInMethods: [passwordMethod],
   screenRequest: refuseForwardedTrial,
-  start: (ctx) => ctx.write((tx) => checkEndings(tx)),
+  start: (ctx) => ctx.write((tx) => scheduleExpiryCheck(tx)),
 };

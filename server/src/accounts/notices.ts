@@ -14,12 +14,12 @@ export interface Notice {
 }
 
 /** In the app and by mail, since whoever took over an account could hide the first from its owner. */
-export async function tell(tx: Tx, user: Pick<UserRow, 'id' | 'email'>, notice: Notice): Promise<void> {
+export async function notifyAccount(tx: Tx, user: Pick<UserRow, 'id' | 'email'>, notice: Notice): Promise<void> {
   const { title, body, link = SECURITY_SCREEN, about: targetId = user.id } = notice;
   await notify(tx, [user.id], { kind: 'account', targetType: 'account', targetId, title, body, link, actorId: null });
   await queueMail(tx, { to: user.email, subject: title, text: `${title}.\n\n${body}\n\n${appLink(tx, link)}\n` });
 }
 
 /** The server does not know the reader's time zone, so it names its own. */
-export const spellMoment = (time: number) =>
+export const formatMoment = (time: number) =>
   `${new Date(time).toLocaleString('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone: 'UTC' })} UTC`;

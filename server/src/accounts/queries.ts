@@ -1,8 +1,6 @@
-import { DAY, END_NOTICE_DAYS, type Account, type CredentialState } from '@muster/contract';
+import { DAY, END_NOTICE_DAYS, type CredentialState } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
-import { loadPersonRefs, presentUser, type UserRow } from '../directory';
-import { inBatches, optionalIsoTime, type UserActor, type Scope } from '../platform';
-import { isActive, isAdmin, mayAssist } from './access';
+import type { Scope } from '../platform';
 
 const noticeHorizon = (scope: Scope) => sql.lit(scope.now() + END_NOTICE_DAYS * DAY);
 
@@ -40,49 +38,3 @@ export const hasResetRequest = sql<SqlBool>`users.id in (select "userId" from "r
 
 export const hasLostSponsor = sql<SqlBool>`(users."sponsorId" is not null and users.status = 'active' and exists (
   select 1 from users as sponsor where sponsor.id = users."sponsorId" and sponsor.status = 'disabled'))`;
-
-export async function presentAccounts(scope: Scope, actor: UserActor, users: UserRow[]): Promise<Account[]> {
-  const rows = await inBatches(users, (batch) =>
-    scope.db
-      .selectFrom('users')
-      .leftJoin('secondFactors as factor', 'factor.userId', 'users.id')
-      .leftJoin('resetRequests as request', 'request.userId', 'users.id')
-      .leftJoin('users as sponsor', 'sponsor.id', 'users.sponsorId')
-      .select('sponsor.status as sponsorStatus')
-      .select(['users.id', credentialState(scope).as('state'), 'factor.lastPeriod', 'request.createdAt as requestedAt'])
-      .where(
-        'users.id',
-        'in',
-        batch.map(({ id }) => id),
-      )
-      .execute(),
-  );
-  const standings = new Map(rows.map((row) => [row.id, row]));
-  const personRef = await loadPersonRefs(
-    scope,
-    users.map(({ sponsorId }) => sponsorId),
-  );
-  return users.map((user) => {
-    const { state, lastPeriod, requestedAt, sponsorStatus } = standings.get(user.id)!;
-    const assists = mayAssist(actor, user);
-    return {
-      ...presentUser(user),
-      expiresAt: optionalIsoTime(user.expiresAt),
-      company: user.company,
-      sponsor: user.sponsorId ? personRef(user.sponsorId) : null,
-      sponsorHasLeft: sponsorStatus === 'disabled',
-      signInMethod: user.signInMethod,
-      lastSignInAt: optionalIsoTime(user.lastSignInAt),
-      employeeId: user.employeeId,
-      disabledBy: user.disabledBy,
-      credentialState: state,
-      hasSecondFactor: lastPeriod !== null,
-      resetRequestedAt: optionalIsoTime(requestedAt),
-      can: {
-        issue: assists && user.signInMethod === 'password' && isActive(scope, user),
-        unlock: assists,
-        manage: isAdmin(actor),
-      },
-    };
-  });
-}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { SignInMethod } from '../accounts';
 import { recordAudit } from '../audit';
 import { accessPerson } from '../directory';
 import { conflict, defineSetting, invalid, type Scope, type Tx } from '../platform';
@@ -12,7 +13,7 @@ export interface Connection<Settings> {
  * Settings for one of the organisation's own systems, with a sealed secret. The secret is only ever sent to the
  * destination that it was typed for, so an admin cannot read it by pointing the settings at a server of their own.
  */
-export function connectionSetting<Settings extends { enabled: boolean }>(
+export function connectionSetting<Settings extends { enabled: boolean; passwordHelp: string }>(
   name: 'ldap' | 'oidc',
   secretField: string,
   destinationOf: (settings: Settings) => string,
@@ -35,6 +36,12 @@ export function connectionSetting<Settings extends { enabled: boolean }>(
 
   return {
     complete,
+    /** The part of a sign-in method that follows from its settings. */
+    method: {
+      name,
+      isEnabled: async (scope) => !!(await stored.read(scope)).settings?.enabled,
+      passwordHelp: async (scope) => (await stored.read(scope)).settings?.passwordHelp,
+    } satisfies SignInMethod,
     read: async (scope: Scope) => (await stored.read(scope)).settings ?? null,
     async whenEnabled(scope: Scope): Promise<Connection<Settings> | undefined> {
       const { settings, sealed } = await stored.read(scope);

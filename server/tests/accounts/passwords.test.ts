@@ -4,7 +4,7 @@ import { inspect } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 import { accountAdminRoutes, authRoutes, DAY, MINUTE, passwordLength, securityRoutes } from '@muster/contract';
 import { expect, test, vi } from 'vitest';
-import { passwordProblem } from '../../src/accounts/passwordRules';
+import { passwordProblem } from '../../src/accounts/methods/password/rules';
 import { createPeople } from '../../src/directory';
 import { PASSWORD, testServer } from '../support/testServer';
 import { enrolled, login, NEW_PASSWORD, serverWithMail, statusOf, tokenIn } from './support';

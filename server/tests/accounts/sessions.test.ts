@@ -1,7 +1,8 @@
 import { accountAdminRoutes, authRoutes, DAY, fileRoutes, HOUR, MINUTE, securityRoutes } from '@muster/contract';
+import { base64url, decodeJwt, UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { networkOf } from '../../src/accounts/failures';
-import { signToken } from '../../src/accounts/tokens';
+import { signToken } from '../../src/accounts/sessions/tokens';
 import { PASSWORD, testServer } from '../support/testServer';
 import { login, onDevice, refresh, serverWithMail, statusOf, titlesFor } from './support';
 
@@ -43,12 +44,26 @@ test('a lost answer can be asked for again long after the grace', async () => {
 test('an altered access token, or a token of another kind or server, opens nothing', async () => {
   const server = await testServer();
   const { accessToken, refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email)).body;
-  const [id, expiry, signature] = accessToken.split('.');
-  const altered = [`${id}.${Number(expiry) + 1}.${signature}`, `${id}.${expiry}.`];
-  const ofAnotherServer = signToken((await testServer()).ctx, 'access', id, HOUR);
-  for (const accessToken of [...altered, refreshToken, signToken(server.ctx, 'files', id, HOUR), ofAnotherServer]) {
+  const [header, payload, signature] = accessToken.split('.');
+  const claims = decodeJwt(accessToken);
+  const later = base64url.encode(JSON.stringify({ ...claims, exp: claims.exp + 1 }));
+  const altered = [`${header}.${later}.${signature}`, `${header}.${payload}.`, new UnsecuredJWT(claims).encode()];
+  const ofAnotherServer = await signToken((await testServer()).ctx, 'access', claims.sub, HOUR);
+  const forFiles = [HOUR, -HOUR].map((lifetime) => signToken(server.ctx, 'files', claims.sub, lifetime));
+  for (const accessToken of [...altered, refreshToken, ...(await Promise.all(forFiles)), ofAnotherServer]) {
     expect(await statusOf(server, { accessToken })).toBe(401);
   }
+});
+
+test('a device that was signed in to 0.1.0 is told to refresh, and its refresh token works', async () => {
+  const server = await testServer();
+  const { refreshToken } = (await login(server, (await server.person('Ana Ribeiro')).email)).body;
+  const [id, secret] = refreshToken.split('.');
+  const asReleased = (purpose, claim) => `${claim}.${server.ctx.secrets.sign(purpose, claim)}`;
+  const old = server.withToken(asReleased('access', `${id}:${server.now()}.${server.now() + HOUR}`));
+  expect((await old.attempt(authRoutes.me)).body.code).toBe('tokenExpired');
+  const renewed = await refresh(server, asReleased('refreshToken', `${id}.${secret}`));
+  expect(await statusOf(server, renewed.body)).toBe(200);
 });
 
 test('sign-ins end when idle and in total, and a socket outlives its access token', async () => {

@@ -3,7 +3,7 @@ import { accountAdminRoutes, authRoutes, HOUR, MINUTE } from '@muster/contract';
 import { DefaultQueryExecutor } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { setupLink } from '../../src/accounts';
-import * as hashing from '../../src/accounts/hashing';
+import * as hashing from '../../src/accounts/methods/password/hashing';
 import { runnerOf } from '../../src/platform/database/kyselyOver';
 import { PASSWORD, testServer } from '../support/testServer';
 import { login, onDevice } from './support';

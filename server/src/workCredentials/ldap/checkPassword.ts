@@ -1,4 +1,5 @@
 import { ResultCodeError } from 'ldapts';
+import type { SignInMethod } from '../../accounts';
 import type { UserRow } from '../../directory';
 import { forbidden, ApiError, type Context } from '../../platform';
 import { findLink } from '../links';
@@ -50,7 +51,7 @@ async function askDirectory(ctx: Context, userId: string, password: string): Pro
 }
 
 /** Finds the person's entry by its stable id and binds as it. Nothing about the password is kept. */
-export async function checkPassword(ctx: Context, user: UserRow, password: string): Promise<boolean> {
+async function isRightPassword(ctx: Context, user: UserRow, password: string): Promise<boolean> {
   // A directory takes an empty password as an anonymous bind, and may stop reading one at a NUL.
   if (!password || password.includes('\0')) return false;
   const verdict = await askDirectory(ctx, user.id, password).catch((error: unknown) => {
@@ -63,3 +64,12 @@ export async function checkPassword(ctx: Context, user: UserRow, password: strin
   const [message, code] = REASONS[verdict];
   throw forbidden(message, code);
 }
+
+export const ldapMethod: SignInMethod = {
+  ...ldapSetting.method,
+  countsFailures: true,
+  async checkPassword(ctx, user, password) {
+    const isRight = await isRightPassword(ctx, user, password);
+    return async () => isRight;
+  },
+};

@@ -8,6 +8,8 @@ const TIMEOUT_MS = 6 * SECOND;
 
 export const ssoSetting = connectionSetting<SsoSettings>('oidc', 'clientSecret', ({ issuer }) => issuer);
 
+export const oidcMethod = ssoSetting.method;
+
 export const redirectUri = ({ config }: Scope) => `${config.publicUrl}${ssoRoutes.callback.path}`;
 
 export function discover({ settings, secret }: Connection<SsoSettings>) {

@@ -1,19 +1,26 @@
 import { accountAdminRoutes as api, IDENTITY_CHECKS } from '@muster/contract';
-import { recordAudit } from '../audit';
-import { accessPerson, type UserRow } from '../directory';
-import { onRoute, type UserActor, type Scope, type Tx } from '../platform';
-import { accessToAssist, requireRecentAuth } from './access';
-import { createAccount, updateAccount } from './adminActions';
-import { listDevices } from './devices';
-import { shortenSessions } from './endings';
-import { forgetFailures } from './failures';
-import { accessToIssue, invite, issueInBulk, issueTemporaryPassword, newTemporaryPassword, reissue } from './issuing';
-import { IF_UNEXPECTED, tell } from './notices';
-import { dropPendingAccess } from './passwords';
-import { policySetting, readPolicy } from './policy';
-import { presentAccounts } from './queries';
-import { removeSecondFactor } from './secondFactor';
-import { closeSessions, endSessions } from './sessions';
+import { recordAudit } from '../../audit';
+import { accessPerson, type UserRow } from '../../directory';
+import { onRoute, type UserActor, type Scope, type Tx } from '../../platform';
+import { accessToAssist, requireRecentAuth } from '../access';
+import { createAccount, updateAccount } from '../actions/accounts';
+import { listDevices } from '../sessions/devices';
+import { shortenSessions } from '../jobs';
+import { forgetFailures } from '../failures';
+import {
+  accessToIssue,
+  invite,
+  issueInBulk,
+  issueTemporaryPassword,
+  newTemporaryPassword,
+  reissue,
+} from '../actions/issuing';
+import { IF_UNEXPECTED, notifyAccount } from '../notices';
+import { dropPendingAccess } from '../actions/credentials';
+import { policySetting, readPolicy } from '../policy';
+import { presentAccounts } from '../presenters';
+import { removeSecondFactor } from '../methods/authenticator';
+import { closeSessions, endSessions } from '../sessions/sessions';
 
 const present = async (scope: Scope, actor: UserActor, user: UserRow) =>
   (await presentAccounts(scope, actor, [user]))[0]!;
@@ -21,7 +28,7 @@ const present = async (scope: Scope, actor: UserActor, user: UserRow) =>
 const record = (tx: Tx, actor: UserActor, action: string, subjectId?: string, details = {}) =>
   recordAudit(tx, { action, actorId: actor.id, subjectId, details });
 
-export const adminRoutes = [
+export const adminHandlers = [
   onRoute(api.get, async ({ ctx, actor, params }) => present(ctx, actor, await accessPerson(ctx, params.id))),
 
   onRoute(api.create, async ({ ctx, actor, body }) => {
@@ -73,7 +80,7 @@ export const adminRoutes = [
       const user = await accessToAssist(tx, actor, params.id);
       await forgetFailures(tx, user.id, { includingCodes: true });
       await record(tx, actor, 'credentials.unlocked', user.id);
-      await tell(tx, user, { title: `${actor.name} unlocked your account`, body: IF_UNEXPECTED });
+      await notifyAccount(tx, user, { title: `${actor.name} unlocked your account`, body: IF_UNEXPECTED });
     }),
   ),
 
@@ -93,7 +100,7 @@ export const adminRoutes = [
       await forgetFailures(tx, user.id, { includingCodes: true });
       await endSessions(tx, { userId: user.id });
       await record(tx, actor, 'secondFactor.reset', user.id, { identityChecked: IDENTITY_CHECKS[query.checked] });
-      await tell(tx, user, { title: `${actor.name} reset your second factor`, body: IF_UNEXPECTED });
+      await notifyAccount(tx, user, { title: `${actor.name} reset your second factor`, body: IF_UNEXPECTED });
     }),
   ),
 

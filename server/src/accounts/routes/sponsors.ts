@@ -1,5 +1,5 @@
 import { DAY, END_NOTICE_DAYS, sponsorRoutes, TERM_DAYS, type Sponsored } from '@muster/contract';
-import { accessPerson, presentPersonRef, type UserRow } from '../directory';
+import { accessPerson, presentPersonRef, type UserRow } from '../../directory';
 import {
   fetchPage,
   forbidden,
@@ -9,9 +9,9 @@ import {
   optionalIsoTime,
   type UserActor,
   type Scope,
-} from '../platform';
-import { updateAccount } from './adminActions';
-import { spellMoment, tell } from './notices';
+} from '../../platform';
+import { updateAccount } from '../actions/accounts';
+import { formatMoment, notifyAccount } from '../notices';
 
 const isRevoked = (user: UserRow) => user.status === 'disabled' && user.disabledBy !== 'expiry';
 
@@ -61,9 +61,9 @@ export const sponsorHandlers = [
         throw invalid(`Choose a later date, up to ${TERM_DAYS} days on.`, 'expiresAt');
       }
       const extended = await updateAccount(tx, actor, user.id, body);
-      await tell(tx, user, {
+      await notifyAccount(tx, user, {
         title: `${actor.name} extended your access`,
-        body: `It now ends on ${spellMoment(wanted)}.`,
+        body: `It now ends on ${formatMoment(wanted)}.`,
       });
       return presentSponsored(tx, extended);
     }),

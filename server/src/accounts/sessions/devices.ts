@@ -1,8 +1,8 @@
 import { DEVICE_HEADER, type SignedInDevice } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
-import type { UserRow } from '../directory';
-import { hashToken, isoTime, precompile, type UserActor, type Scope, type Tx } from '../platform';
-import { tell } from './notices';
+import type { UserRow } from '../../directory';
+import { hashToken, isoTime, type UserActor, type Scope, type Tx } from '../../platform';
+import { notifyAccount } from '../notices';
 
 const MIN_KEY_LENGTH = 16;
 
@@ -32,33 +32,26 @@ export function deviceOf({ headers, ip }: FastifyRequest): Device {
   };
 }
 
-const findKnown = precompile((db, key: { userId: string; deviceHash: string }) =>
-  db
+export const hasSignedInOn = async ({ db }: Scope, userId: string, device: Device) =>
+  !!(await db
     .selectFrom('knownDevices')
     .select('userId')
-    .where('userId', '=', key.userId)
-    .where('deviceHash', '=', key.deviceHash),
-);
-
-export const hasSignedInOn = async ({ db }: Scope, userId: string, device: Device) =>
-  (await findKnown(db, { userId, deviceHash: device.hash })).length > 0;
-
-const saveKnown = precompile((db, row: { userId: string; deviceHash: string; lastSignInAt: number }) =>
-  db
-    .insertInto('knownDevices')
-    .values({ userId: row.userId, deviceHash: row.deviceHash, lastSignInAt: row.lastSignInAt })
-    .onConflict((known) => known.columns(['userId', 'deviceHash']).doUpdateSet({ lastSignInAt: row.lastSignInAt })),
-);
+    .where((row) => row.and({ userId, deviceHash: device.hash }))
+    .executeTakeFirst());
 
 /** Announces a device that is new to someone who has signed in before. */
 export async function rememberDevice(tx: Tx, user: UserRow, device: Device): Promise<void> {
   if (user.lastSignInAt !== null && !(await hasSignedInOn(tx, user.id, device))) {
-    await tell(tx, user, {
+    await notifyAccount(tx, user, {
       title: 'New sign-in to your account',
       body: `${device.name}, from ${device.address}. If this was not you, sign it out and change your password.`,
     });
   }
-  await saveKnown(tx.db, { userId: user.id, deviceHash: device.hash, lastSignInAt: tx.now() });
+  await tx.db
+    .insertInto('knownDevices')
+    .values({ userId: user.id, deviceHash: device.hash, lastSignInAt: tx.now() })
+    .onConflict((known) => known.columns(['userId', 'deviceHash']).doUpdateSet({ lastSignInAt: tx.now() }))
+    .execute();
 }
 
 export async function listDevices(

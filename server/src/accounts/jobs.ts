@@ -3,9 +3,9 @@ import { recordAudit } from '../audit';
 import { accessPerson, holdsRole, peopleDisabled, updatePerson, type UserRow } from '../directory';
 import { batchesOf, inBatches, schedule, type Job, type Tx } from '../platform';
 import { isActive } from './access';
-import { spellMoment, tell, type Notice } from './notices';
-import { dropPendingAccess } from './passwords';
-import { closeSessions } from './sessions';
+import { formatMoment, notifyAccount, type Notice } from './notices';
+import { dropPendingAccess } from './actions/credentials';
+import { closeSessions } from './sessions/sessions';
 
 const LOOK_AHEAD_MS = MINUTE;
 /** Per transaction. What is left over is due at once. */
@@ -29,20 +29,20 @@ async function notifyAdmins(tx: Tx, notice: Notice) {
     .where('status', '=', 'active')
     .where(holdsRole('directoryAdmin'))
     .execute();
-  for (const admin of admins) await tell(tx, admin, notice);
+  for (const admin of admins) await notifyAccount(tx, admin, notice);
 }
 
-async function giveNotice(tx: Tx, user: UserRow, expiresAt: number) {
+async function notifyOfEndDate(tx: Tx, user: UserRow, expiresAt: number) {
   await tx.db.insertInto('endNotices').values({ userId: user.id, expiresAt }).execute();
   const found = user.sponsorId ? await accessPerson(tx, user.sponsorId) : null;
   const sponsor = found && isActive(tx, found) ? found : null;
-  const ends = `It ends on ${spellMoment(expiresAt)}.`;
+  const ends = `It ends on ${formatMoment(expiresAt)}.`;
   const body = `${ends} If you need longer, ask ${sponsor?.name ?? 'your administrator'}.`;
-  await tell(tx, user, { title: 'Your access ends soon', body });
+  await notifyAccount(tx, user, { title: 'Your access ends soon', body });
   const subject = { title: `Access for ${user.name} ends soon`, about: user.id };
   if (sponsor) {
     const link = `/settings/sponsored/${user.id}`;
-    await tell(tx, sponsor, { ...subject, body: `${ends} As their sponsor, you can extend it.`, link });
+    await notifyAccount(tx, sponsor, { ...subject, body: `${ends} As their sponsor, you can extend it.`, link });
   } else if (user.isExternal) {
     await notifyAdmins(tx, {
       ...subject,
@@ -53,14 +53,14 @@ async function giveNotice(tx: Tx, user: UserRow, expiresAt: number) {
 }
 
 /** Requests check the dates themselves. This closes sockets, tells other features and gives notice. */
-export const endingsJob: Job<null> = {
+export const expiryJob: Job<null> = {
   kind: 'endings',
   async run(tx) {
     await tx.lock('endings');
     await closeSessions(tx, (row) => row('expiresAt', '<=', tx.now()), 'sessionExpired');
     for (const { id } of await endingAccounts(tx, tx.now()).limit(ACCOUNTS_PER_RUN).execute()) await endAccount(tx, id);
 
-    const untold = await endingAccounts(tx, tx.now() + END_NOTICE_DAYS * DAY)
+    const unnotified = await endingAccounts(tx, tx.now() + END_NOTICE_DAYS * DAY)
       .where('expiresAt', '>', tx.now())
       .where(({ not, exists, selectFrom }) =>
         not(
@@ -74,9 +74,9 @@ export const endingsJob: Job<null> = {
       )
       .limit(ACCOUNTS_PER_RUN)
       .execute();
-    for (const user of untold) await giveNotice(tx, user, user.expiresAt!);
+    for (const user of unnotified) await notifyOfEndDate(tx, user, user.expiresAt!);
 
-    const horizon = tx.now() + (untold.length === ACCOUNTS_PER_RUN ? 0 : LOOK_AHEAD_MS);
+    const horizon = tx.now() + (unnotified.length === ACCOUNTS_PER_RUN ? 0 : LOOK_AHEAD_MS);
     const upcoming = [
       await endingAccounts(tx, horizon).limit(1).executeTakeFirst(),
       await tx.db
@@ -87,12 +87,12 @@ export const endingsJob: Job<null> = {
         .limit(1)
         .executeTakeFirst(),
     ];
-    await checkEndings(tx, Math.min(horizon, ...upcoming.map((next) => next?.expiresAt ?? Infinity)));
+    await scheduleExpiryCheck(tx, Math.min(horizon, ...upcoming.map((next) => next?.expiresAt ?? Infinity)));
   },
 };
 
-export const checkEndings = (tx: Tx, runAt = tx.now()) =>
-  schedule(tx, endingsJob, { key: 'next', runAt, payload: null });
+export const scheduleExpiryCheck = (tx: Tx, runAt = tx.now()) =>
+  schedule(tx, expiryJob, { key: 'next', runAt, payload: null });
 
 /** Applies shorter lifetimes to the sign-ins that exist. Longer ones apply from each sign-in's next refresh. */
 export async function shortenSessions(tx: Tx, { idleHours, totalDays }: SignInPolicy): Promise<void> {
@@ -107,7 +107,7 @@ export async function shortenSessions(tx: Tx, { idleHours, totalDays }: SignInPo
       .where('expiresAt', '>', (row) => row(since, '+', lifetimeMs))
       .execute();
   }
-  await checkEndings(tx);
+  await scheduleExpiryCheck(tx);
 }
 
 async function reportLostSponsors(tx: Tx, userIds: string[]) {
@@ -134,7 +134,7 @@ async function reportLostSponsors(tx: Tx, userIds: string[]) {
 }
 
 /** Their sign-ins and links end too, so that enabling the account again does not revive a lost device. */
-export const shutOutDisabled = peopleDisabled.listen(async (tx, { userIds }) => {
+export const endDisabledSessions = peopleDisabled.listen(async (tx, { userIds }) => {
   tx.signal({ type: 'close', rooms: userIds.map(personStream), code: 'disabled' });
   for (const batch of batchesOf(userIds)) {
     await closeSessions(tx, (row) => row('userId', 'in', batch), 'disabled');

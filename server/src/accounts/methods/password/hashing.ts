@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { randomToken, tooMany } from '../platform';
+import { randomToken, tooMany } from '../../../platform';
 
 /** argon2id, the library's default algorithm, at OWASP's recommended cost. */
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -33,8 +33,8 @@ export const decoyHash = () => (decoy ??= hash(randomToken(), COST));
 
 /** Takes as long without a stored hash as with one, so the time taken does not reveal who has an account. */
 export async function matchesHash(storedHash: string | undefined, password: string): Promise<boolean> {
-  const standIn = await decoyHash();
-  return onFreeThread(() => verify(storedHash ?? standIn, password.normalize('NFKC')));
+  const fallback = await decoyHash();
+  return onFreeThread(() => verify(storedHash ?? fallback, password.normalize('NFKC')));
 }
 
 /** Groups of four characters, each group worth almost 20 bits. */

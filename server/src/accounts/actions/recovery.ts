@@ -1,14 +1,16 @@
 import { DAY, ISSUED_CREDENTIAL_DAYS, MINUTE } from '@muster/contract';
-import { recordAudit } from '../audit';
-import { accessPerson, type UserRow } from '../directory';
-import { appLink, canMail, flag, hashToken, queueMail, randomToken, ApiError } from '../platform';
-import type { Context, Job, Scope, Tx } from '../platform';
-import { awaitsSponsor, isActive } from './access';
-import { hashPassword } from './hashing';
-import { IF_UNEXPECTED, spellMoment, tell } from './notices';
-import { requireStrong } from './passwordRules';
-import { passwordOf, setPassword, workSignInOf } from './passwords';
-import { organisationSetting } from './policy';
+import { recordAudit } from '../../audit';
+import { accessPerson, type UserRow } from '../../directory';
+import { appLink, canMail, flag, hashToken, queueMail, randomToken, ApiError } from '../../platform';
+import type { Context, Job, Scope, Tx } from '../../platform';
+import { awaitsSponsor, isActive } from '../access';
+import { hashPassword } from '../methods/password/hashing';
+import { IF_UNEXPECTED, formatMoment, notifyAccount } from '../notices';
+import { requireStrong } from '../methods/password/rules';
+import { DEFAULT_PASSWORD_HELP, workPasswordHelp } from '../methods';
+import { passwordOf } from '../methods/password';
+import { setPassword } from './credentials';
+import { organisationSetting } from '../policy';
 import { userWithEmail } from './signIn';
 
 const RESET_MINUTES = 30;
@@ -33,7 +35,7 @@ export async function mailInvitation(tx: Tx, user: UserRow, inviter: string, isA
     `${inviter} has invited you to join ${name}. Choose your Muster password here:`,
     await createLink(tx, user.id, true),
     `The link works once, for ${ISSUED_CREDENTIAL_DAYS} days. You then sign in as ${user.email}.`,
-    ...(user.expiresAt ? [`Your access lasts until ${spellMoment(user.expiresAt)}.`] : []),
+    ...(user.expiresAt ? [`Your access lasts until ${formatMoment(user.expiresAt)}.`] : []),
     `The phone app asks for the server address, which is ${tx.config.publicUrl}`,
   ];
   await queueMail(
@@ -45,7 +47,7 @@ export async function mailInvitation(tx: Tx, user: UserRow, inviter: string, isA
 
 async function resetInstructions(tx: Tx, user: UserRow): Promise<string> {
   if (user.signInMethod !== 'password') {
-    const help = (await workSignInOf(tx)?.passwordHelp(tx)) ?? 'Ask your IT helpdesk to reset it.';
+    const help = (await workPasswordHelp(tx)) ?? DEFAULT_PASSWORD_HELP;
     return `You sign in with your work account, whose password Muster cannot change. ${help}`;
   }
   const link = await createLink(tx, user.id, false);
@@ -104,6 +106,9 @@ export async function resetPassword(ctx: Context, token: string, newPassword: st
     const action = hadPassword ? 'password.reset' : 'password.chosen';
     await recordAudit(tx, { action, actorId: user.id, subjectId: user.id });
     if (!hadPassword) return;
-    await tell(tx, user, { title: 'Your password was reset', body: `Every device was signed out. ${IF_UNEXPECTED}` });
+    await notifyAccount(tx, user, {
+      title: 'Your password was reset',
+      body: `Every device was signed out. ${IF_UNEXPECTED}`,
+    });
   });
 }

@@ -1,20 +1,21 @@
 import { securityRoutes } from '@muster/contract';
-import { recordAudit } from '../audit';
-import { accessPerson, type UserRow } from '../directory';
-import { conflict, forbidden, invalid, notFound, onRoute, optionalIsoTime } from '../platform';
-import type { UserActor, Context, Tx } from '../platform';
-import { requireRecentAuth } from './access';
-import { listDevices } from './devices';
-import { confirmationCounters, settleAttempt, throwIfRefusal } from './failures';
-import { hashPassword } from './hashing';
-import { IF_UNEXPECTED, tell } from './notices';
-import { requireStrong } from './passwordRules';
-import { setPassword, tryPassword } from './passwords';
-import { needsSecondFactor, readPolicy } from './policy';
-import { countRecoveryCodes, enrol, offerEnrolment, removeSecondFactor } from './secondFactor';
-import { replaceRecoveryCodes, secondFactorOf, tryCode } from './secondFactor';
-import { endSessions } from './sessions';
-import { accessTicket } from './signIn';
+import { recordAudit } from '../../audit';
+import { accessPerson, type UserRow } from '../../directory';
+import { conflict, forbidden, invalid, notFound, onRoute, optionalIsoTime } from '../../platform';
+import type { UserActor, Context, Tx } from '../../platform';
+import { requireRecentAuth } from '../access';
+import { listDevices } from '../sessions/devices';
+import { confirmationCounters, settleAttempt, throwIfError } from '../failures';
+import { hashPassword } from '../methods/password/hashing';
+import { IF_UNEXPECTED, notifyAccount } from '../notices';
+import { requireStrong } from '../methods/password/rules';
+import { tryPassword } from '../methods/tryPassword';
+import { setPassword } from '../actions/credentials';
+import { needsSecondFactor, readPolicy } from '../policy';
+import { countRecoveryCodes, enrol, offerEnrolment, removeSecondFactor } from '../methods/authenticator';
+import { replaceRecoveryCodes, secondFactorOf, tryCode } from '../methods/authenticator';
+import { endSessions } from '../sessions/sessions';
+import { accessTicket } from '../actions/signIn';
 
 const recordOwn = (tx: Tx, { id }: UserActor, action: string) =>
   recordAudit(tx, { action, actorId: id, subjectId: id });
@@ -38,16 +39,16 @@ async function confirm(
   const attempt = { user: await accessPerson(ctx, actor.id), password, counters: confirmationCounters(actor.id) };
   const outcome = await tryPassword(ctx, attempt, async (tx, isRight) => {
     const user = await accessPerson(tx, actor.id);
-    let refusal = await settleAttempt(
+    let error = await settleAttempt(
       tx,
       attempt.counters,
       isRight ? null : invalid('That is not your password.', field),
     );
-    if (needsCode) refusal ??= await tryCode(tx, user, code!, (problem) => invalid(problem, 'code'));
-    await (refusal ? recordOwn(tx, actor, 'signIn.confirmationFailed') : then(tx));
-    return refusal;
+    if (needsCode) error ??= await tryCode(tx, user, code!, (problem) => invalid(problem, 'code'));
+    await (error ? recordOwn(tx, actor, 'signIn.confirmationFailed') : then(tx));
+    return error;
   });
-  throwIfRefusal(outcome);
+  throwIfError(outcome);
 }
 
 const afterRecentAuth = <Result>(ctx: Context, actor: UserActor, change: (tx: Tx, user: UserRow) => Promise<Result>) =>
@@ -56,7 +57,7 @@ const afterRecentAuth = <Result>(ctx: Context, actor: UserActor, change: (tx: Tx
     return change(tx, await accessPerson(tx, actor.id));
   });
 
-export const ownSecurityRoutes = [
+export const securityHandlers = [
   onRoute(securityRoutes.summary, async ({ ctx, actor }) => {
     const user = await accessPerson(ctx, actor.id);
     return {
@@ -86,7 +87,7 @@ export const ownSecurityRoutes = [
       await setPassword(tx, user.id, hash, { keepSession: actor.sessionId });
       await recordOwn(tx, actor, 'password.changed');
       const body = `Your other devices were signed out. ${IF_UNEXPECTED}`;
-      await tell(tx, user, { title: 'Your password was changed', body });
+      await notifyAccount(tx, user, { title: 'Your password was changed', body });
     });
   }),
 
@@ -108,7 +109,7 @@ export const ownSecurityRoutes = [
       if (!(await secondFactorOf(tx, user.id))) return;
       await removeSecondFactor(tx, user.id);
       await recordOwn(tx, actor, 'secondFactor.removed');
-      await tell(tx, user, { title: 'Your second factor was turned off', body: IF_UNEXPECTED });
+      await notifyAccount(tx, user, { title: 'Your second factor was turned off', body: IF_UNEXPECTED });
     }),
   ),
 
@@ -116,7 +117,7 @@ export const ownSecurityRoutes = [
     afterRecentAuth(ctx, actor, async (tx, user) => {
       if (!(await secondFactorOf(tx, user.id))) throw conflict('Set up an authenticator app first.');
       await recordOwn(tx, actor, 'secondFactor.recoveryCodesRenewed');
-      await tell(tx, user, { title: 'Your recovery codes were replaced', body: IF_UNEXPECTED });
+      await notifyAccount(tx, user, { title: 'Your recovery codes were replaced', body: IF_UNEXPECTED });
       return { recoveryCodes: await replaceRecoveryCodes(tx, user.id) };
     }),
   ),

@@ -1,13 +1,23 @@
 import { DAY, ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
 import type { accountAdminRoutes, IssueOutcome, RouteRequest } from '@muster/contract';
-import { recordAudit } from '../audit';
-import { accessPerson, rolesOf, type UserRow } from '../directory';
-import { canMail, conflict, isoTime, ApiError, type UserActor, type Context, type Scope, type Tx } from '../platform';
-import { accessToAssist, awaitsSponsor, isActive, requireRecentAuth } from './access';
-import { updateAccount, usualTerm } from './adminActions';
-import { hashPassword, temporaryPassword } from './hashing';
-import { IF_UNEXPECTED, tell } from './notices';
-import { dropPendingAccess, passwordOf, setPassword } from './passwords';
+import { recordAudit } from '../../audit';
+import { accessPerson, rolesOf, type UserRow } from '../../directory';
+import {
+  canMail,
+  conflict,
+  isoTime,
+  ApiError,
+  type UserActor,
+  type Context,
+  type Scope,
+  type Tx,
+} from '../../platform';
+import { accessToAssist, awaitsSponsor, isActive, requireRecentAuth } from '../access';
+import { updateAccount, usualTerm } from './accounts';
+import { hashPassword, temporaryPassword } from '../methods/password/hashing';
+import { IF_UNEXPECTED, notifyAccount } from '../notices';
+import { passwordOf } from '../methods/password';
+import { dropPendingAccess, setPassword } from './credentials';
 import { mailInvitation } from './recovery';
 
 export async function newTemporaryPassword() {
@@ -45,7 +55,7 @@ export async function issueTemporaryPassword(tx: Tx, actor: UserActor, user: Use
 /** For an account that existed before, whose owner must learn that someone else now knows its password. */
 export async function reissue(tx: Tx, actor: UserActor, user: UserRow, hash: string): Promise<void> {
   await issueTemporaryPassword(tx, actor, user, hash);
-  await tell(tx, user, { title: `${actor.name} issued you a temporary password`, body: IF_UNEXPECTED });
+  await notifyAccount(tx, user, { title: `${actor.name} issued you a temporary password`, body: IF_UNEXPECTED });
 }
 
 function requireMail(scope: Scope): void {

@@ -1,28 +1,28 @@
 import type { SignInAnswer, SignInPolicy } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
-import { recordAudit } from '../audit';
-import { accessPerson, markSignedIn, type UserRow } from '../directory';
-import { hashToken, invalid, notSignedIn, precompile, ApiError, type Context, type Scope, type Tx } from '../platform';
-import { accountDisabled, isActive, requireActive } from './access';
-import { answerWith, type SignInCall, type SignInOutcome } from './cookies';
-import { deviceOf, rememberDevice, type Device } from './devices';
-import { passwordCounters, settleAttempt } from './failures';
-import { hashPassword, matchesHash } from './hashing';
-import { requireStrong } from './passwordRules';
-import { passwordOf, setPassword, tryPassword } from './passwords';
-import { needsSecondFactor, readPolicy } from './policy';
-import { enrol, issueTicket, offerEnrolment, secondFactorOf, tryCode } from './secondFactor';
-import { startSession } from './sessions';
+import { recordAudit } from '../../audit';
+import { accessPerson, markSignedIn, type UserRow } from '../../directory';
+import { hashToken, invalid, notSignedIn, ApiError, type Context, type Scope, type Tx } from '../../platform';
+import { accountDisabled, isActive, requireActive } from '../access';
+import { presentSignIn, type SignInCall, type SignInOutcome } from '../sessions/cookies';
+import { deviceOf, rememberDevice, type Device } from '../sessions/devices';
+import { passwordCounters, settleAttempt } from '../failures';
+import { hashPassword, matchesHash } from '../methods/password/hashing';
+import { requireStrong } from '../methods/password/rules';
+import { passwordOf } from '../methods/password';
+import { tryPassword } from '../methods/tryPassword';
+import { setPassword } from './credentials';
+import { needsSecondFactor, readPolicy } from '../policy';
+import { enrol, issueTicket, offerEnrolment, secondFactorOf, tryCode } from '../methods/authenticator';
+import { createSession } from '../sessions/sessions';
 
 const wrongCredentials = () => notSignedIn('Wrong e-mail or password.', 'wrongCredentials');
 const wrongCode = (problem: string) => notSignedIn(problem, 'wrongCode');
 const lapsedPassword = () =>
   notSignedIn('This temporary password has expired. Ask your administrator for a new one.', 'passwordExpired');
 
-const findByEmail = precompile((db, { email }: { email: string }) =>
-  db.selectFrom('users').selectAll().where('email', '=', email),
-);
-export const userWithEmail = async ({ db }: Scope, email: string) => (await findByEmail(db, { email }))[0];
+export const userWithEmail = ({ db }: Scope, email: string) =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 
 const origin = ({ name, address }: Device) => ({ device: name, address });
 
@@ -34,13 +34,13 @@ async function admit(tx: Tx, user: UserRow, device: Device, policy?: SignInPolic
   await rememberDevice(tx, user, device);
   await markSignedIn(tx, user);
   await recordAudit(tx, { action: 'signIn.succeeded', actorId: user.id, subjectId: user.id, details });
-  return startSession(tx, user, device, policy);
+  return createSession(tx, user, device, policy);
 }
 
 /**
  * What follows a proven identity, in order: the code, replacing a temporary password, enrolment, the session.
  * The code comes first, so that whoever holds a temporary password alone can change nothing.
- * A refusal is returned, so that its audit entry commits.
+ * An error is returned rather than thrown, so that its audit entry commits.
  */
 export async function nextStep(
   tx: Tx,
@@ -73,11 +73,11 @@ export async function signIn(ctx: Context, email: string, password: string, devi
   const found = await userWithEmail(ctx, email);
   const counters = await passwordCounters(ctx, email, found?.id ?? null, device);
   return tryPassword(ctx, { user: found, password, counters }, async (tx, isRight) => {
-    const refusal = await settleAttempt(tx, counters, isRight ? null : wrongCredentials());
-    if (refusal) {
+    const error = await settleAttempt(tx, counters, isRight ? null : wrongCredentials());
+    if (error) {
       const details = found ? { reason: 'wrong password' } : { reason: 'no account', email };
       await recordFailure(tx, found?.id, device, details);
-      return refusal;
+      return error;
     }
     return nextStep(tx, await accessPerson(tx, found!.id), device);
   });
@@ -90,7 +90,7 @@ export async function finishSignIn(
   userId: string,
 ): Promise<SignInAnswer> {
   const outcome = await ctx.write(async (tx) => nextStep(tx, await accessPerson(tx, userId), deviceOf(call.request)));
-  return answerWith(ctx, call, outcome);
+  return presentSignIn(ctx, call, outcome);
 }
 
 /** Loads a ticket under its owner's lock, so that it cannot be spent twice. */
@@ -125,7 +125,12 @@ export async function replaceTemporaryPassword(ctx: Context, token: string, newP
   });
 }
 
-export async function giveCode(tx: Tx, token: string, code: string, device: Device): Promise<SignInOutcome | ApiError> {
+export async function submitCode(
+  tx: Tx,
+  token: string,
+  code: string,
+  device: Device,
+): Promise<SignInOutcome | ApiError> {
   const { step, secret, user, tokenHash } = await accessTicket(tx, token);
   if (step === 'newPassword') throw invalid('This step needs a new password.', 'newPassword');
   // Made inside a sign-in that may have been ended since, so it must not start another.
@@ -134,10 +139,10 @@ export async function giveCode(tx: Tx, token: string, code: string, device: Devi
     const recoveryCodes = await enrol(tx, user, secret, code);
     return { ...(await admit(tx, user, device)), recoveryCodes };
   }
-  const refusal = await tryCode(tx, user, code, wrongCode);
-  if (refusal) {
+  const error = await tryCode(tx, user, code, wrongCode);
+  if (error) {
     await recordFailure(tx, user.id, device, { reason: 'wrong code' });
-    return refusal;
+    return error;
   }
   await tx.db.deleteFrom('signInTickets').where('tokenHash', '=', tokenHash).execute();
   return nextStep(tx, user, device, true);

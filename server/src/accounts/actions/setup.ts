@@ -1,16 +1,16 @@
 import { DAY } from '@muster/contract';
-import { recordAudit } from '../audit';
-import { createPeople, rolesOf, updatePerson } from '../directory';
-import { appLink, forbidden, type Context, type Scope, type Tx } from '../platform';
-import type { Device } from './devices';
-import { forgetFailures } from './failures';
-import { hashPassword } from './hashing';
-import { requireStrong } from './passwordRules';
-import { setPassword } from './passwords';
-import { organisationSetting } from './policy';
-import { removeSecondFactor } from './secondFactor';
+import { recordAudit } from '../../audit';
+import { createPeople, rolesOf, updatePerson } from '../../directory';
+import { appLink, forbidden, type Context, type Scope, type Tx } from '../../platform';
+import type { Device } from '../sessions/devices';
+import { forgetFailures } from '../failures';
+import { hashPassword } from '../methods/password/hashing';
+import { requireStrong } from '../methods/password/rules';
+import { setPassword } from './credentials';
+import { organisationSetting } from '../policy';
+import { removeSecondFactor } from '../methods/authenticator';
 import { nextStep, userWithEmail } from './signIn';
-import { readToken, signToken } from './tokens';
+import { readToken, signToken } from '../sessions/tokens';
 
 /** Someone who signs in with work credentials has no password here, but has signed in. */
 export const needsSetup = async ({ db }: Scope) =>
@@ -19,7 +19,7 @@ export const needsSetup = async ({ db }: Scope) =>
 
 /** While nobody can sign in, a link that creates the first admin. The token is in the fragment, out of any proxy's log. */
 export const setupLink = async (scope: Scope) =>
-  (await needsSetup(scope)) ? appLink(scope, `/setup#token=${signToken(scope, 'setup', 'first', DAY)}`) : null;
+  (await needsSetup(scope)) ? appLink(scope, `/setup#token=${await signToken(scope, 'setup', 'first', DAY)}`) : null;
 
 /** Clears everything that could keep an existing account out. */
 export async function createOrRecoverAdmin(
@@ -47,7 +47,7 @@ export async function completeSetup(
   device: Device,
 ) {
   const spent = () => forbidden('This set-up link has been used or has expired. Restart the server for a new one.');
-  if (readToken(ctx, 'setup', form.token)?.expired !== false) throw spent();
+  if ((await readToken(ctx, 'setup', form.token))?.expired !== false) throw spent();
   await requireStrong(ctx, form.password, form, 'password');
   const hash = await hashPassword(form.password);
   return ctx.write(async (tx) => {

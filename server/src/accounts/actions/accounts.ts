@@ -1,6 +1,6 @@
 import { DAY, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
-import { recordAudit } from '../audit';
-import { accessPerson, holdsRole, createPeople, rolesOf, updatePerson, type UserRow } from '../directory';
+import { recordAudit } from '../../audit';
+import { accessPerson, holdsRole, createPeople, rolesOf, updatePerson, type UserRow } from '../../directory';
 import {
   conflict,
   flag,
@@ -11,11 +11,11 @@ import {
   ApiError,
   type UserActor,
   type Tx,
-} from '../platform';
-import { isActive, requireRecentAuth } from './access';
-import { checkEndings } from './endings';
-import { IF_UNEXPECTED, tell } from './notices';
-import { passwordOf } from './passwords';
+} from '../../platform';
+import { isActive, requireRecentAuth } from '../access';
+import { scheduleExpiryCheck } from '../jobs';
+import { IF_UNEXPECTED, notifyAccount } from '../notices';
+import { passwordOf } from '../methods/password';
 
 type NewAccount = RouteRequest<typeof accountAdminRoutes.create>['body'];
 type AccountChanges = RouteRequest<typeof accountAdminRoutes.update>['body'];
@@ -64,9 +64,9 @@ async function requireValid(tx: Tx, columns: Columns, before?: UserRow) {
   ] as const) {
     const value = columns[column];
     if (!value || value === before?.[column]) continue;
-    const holder = await tx.db.selectFrom('users').select('name').where(column, '=', value).executeTakeFirst();
-    const message = `${holder?.name} already has this ${what}.`;
-    if (holder) throw new ApiError(409, `${column}Taken`, message, { fields: { [column]: message } });
+    const owner = await tx.db.selectFrom('users').select('name').where(column, '=', value).executeTakeFirst();
+    const message = `${owner?.name} already has this ${what}.`;
+    if (owner) throw new ApiError(409, `${column}Taken`, message, { fields: { [column]: message } });
   }
   const { sponsorId } = columns;
   if (!sponsorId || sponsorId === before?.sponsorId) return;
@@ -91,7 +91,7 @@ export async function createAccount(tx: Tx, actor: UserActor, { id, ...account }
   const entry = { actorId: actor.id, subjectId: user.id };
   await recordAudit(tx, { ...entry, action: 'account.created', details: { email } });
   if (roles.length > 0) await recordAudit(tx, { ...entry, action: 'role.changed', details: { from: [], to: roles } });
-  if (user.expiresAt !== null) await checkEndings(tx);
+  if (user.expiresAt !== null) await scheduleExpiryCheck(tx);
   return user;
 }
 
@@ -143,10 +143,10 @@ export async function updateAccount(tx: Tx, actor: UserActor, id: string, change
   const after = await updatePerson(tx, before, { ...columns, ...statusAfter(tx, before, columns) });
   if (rolesOf(before).includes('directoryAdmin')) await requireSomeAdmin(tx);
   await recordChanges(tx, actor, before, after);
-  if (after.expiresAt !== before.expiresAt) await checkEndings(tx);
+  if (after.expiresAt !== before.expiresAt) await scheduleExpiryCheck(tx);
   if (movesAddress) {
     const notice = { title: 'Your sign-in address was changed', body: `It is now ${after.email}. ${IF_UNEXPECTED}` };
-    await tell(tx, after, notice);
+    await notifyAccount(tx, after, notice);
     await queueMail(tx, { to: before.email, subject: notice.title, text: notice.body });
   }
   return after;

@@ -1,28 +1,27 @@
-import { MINUTE, SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
+import { SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
-import { recordAudit } from '../audit';
-import { accessPerson, presentUser, type UserRow } from '../directory';
-import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, rowInserter, sessionRoom } from '../platform';
-import type { ApiError, Scope, Tables, Tx } from '../platform';
-import { accessSubject, requireActive, requireLive, sessionExpired } from './access';
+import { recordAudit } from '../../audit';
+import { accessPerson, presentUser, type UserRow } from '../../directory';
+import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom } from '../../platform';
+import type { ApiError, Scope, Tables, Tx } from '../../platform';
+import { requireActive, requireLive, sessionExpired } from '../access';
 import { UNNAMED_DEVICE, type Device } from './devices';
-import { tell } from './notices';
-import { endOfSession, needsSecondFactor, readPolicy } from './policy';
-import { secondFactorOf } from './secondFactor';
-import type { SessionRow } from './tables';
-import { signToken } from './tokens';
+import { notifyAccount } from '../notices';
+import { endOfSession, needsSecondFactor, readPolicy } from '../policy';
+import { secondFactorOf } from '../methods/authenticator';
+import type { SessionRow } from '../tables';
+import { signAccessToken } from './tokens';
 
-const ACCESS_LIFETIME_MS = 15 * MINUTE;
 const ROTATION_GRACE_MS = 30 * SECOND;
 
-export type Grant = SignedIn & {
+/** What a sign-in or a refresh gives. Its access token is signed after the commit. */
+export type Grant = Omit<SignedIn, 'accessToken'> & {
   refreshToken: string;
   session: Pick<SessionRow, 'id' | 'isShared' | 'expiresAt' | 'confirmedAt'>;
 };
 
-const grant = (scope: Scope, user: UserRow, session: Grant['session'], refreshToken: string): Grant => ({
+const grant = (user: UserRow, session: Grant['session'], refreshToken: string): Grant => ({
   session,
-  accessToken: signToken(scope, 'access', accessSubject(session), ACCESS_LIFETIME_MS),
   refreshToken,
   user: presentUser(user),
 });
@@ -31,9 +30,7 @@ const grant = (scope: Scope, user: UserRow, session: Grant['session'], refreshTo
 const refreshTokenFor = ({ secrets }: Scope, sessionId: string, secret: string) =>
   `${sessionId}.${secret}.${secrets.sign('refreshToken', `${sessionId}.${secret}`)}`;
 
-const insertSessions = rowInserter('sessions');
-
-export async function startSession(tx: Tx, user: UserRow, device = UNNAMED_DEVICE, policy?: SignInPolicy) {
+export async function createSession(tx: Tx, user: UserRow, device: Device, policy?: SignInPolicy) {
   const id = newId();
   const refreshToken = refreshTokenFor(tx, id, randomToken());
   const times = { createdAt: tx.now(), rotatedAt: tx.now(), confirmedAt: tx.now(), isShared: flag(device.isShared) };
@@ -50,8 +47,14 @@ export async function startSession(tx: Tx, user: UserRow, device = UNNAMED_DEVIC
     expiresAt: endOfSession(policy ?? (await readPolicy(tx)), times),
     endedAt: null,
   };
-  await insertSessions(tx.db, [session]);
-  return grant(tx, user, session, refreshToken);
+  await tx.db.insertInto('sessions').values(session).execute();
+  return grant(user, session, refreshToken);
+}
+
+/** Signs someone in without proof, for tools that hold the store and its key. */
+export async function startSession(tx: Tx, user: UserRow) {
+  const { session, refreshToken } = await createSession(tx, user, UNNAMED_DEVICE);
+  return { refreshToken, accessToken: await signAccessToken(tx, session) };
 }
 
 async function sessionOf(tx: Tx, refreshToken: string) {
@@ -61,7 +64,7 @@ async function sessionOf(tx: Tx, refreshToken: string) {
   return tx.db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** A refusal that ends the sign-in is returned, so that the ending commits. */
+/** An error that ends the sign-in is returned rather than thrown, so that the ending commits. */
 export async function refreshSession(
   tx: Tx,
   token: string,
@@ -86,7 +89,7 @@ export async function refreshSession(
     const details = { device: session.deviceName, address: device.address };
     await recordAudit(tx, { action: 'signIn.tokenReplayed', actorId: null, subjectId: userId, details });
     const body = `Its sign-in may have been copied to ${device.address}. Check your devices.`;
-    await tell(tx, user, { title: `${session.deviceName} was signed out to protect you`, body });
+    await notifyAccount(tx, user, { title: `${session.deviceName} was signed out to protect you`, body });
     return notSignedIn();
   }
 
@@ -98,7 +101,7 @@ export async function refreshSession(
 
   // Derived from the old token, so that two tabs refreshing at once get the same new one.
   const next = refreshTokenFor(tx, id, tx.secrets.sign('rotation', token));
-  if (isRepeat) return grant(tx, user, session, next);
+  if (isRepeat) return grant(user, session, next);
   const rotation = { refreshHash: hashToken(next), previousHash: given, attemptHash, rotatedAt: tx.now() };
   const expiresAt = endOfSession(policy, { ...session, ...rotation });
   await tx.db
@@ -106,7 +109,7 @@ export async function refreshSession(
     .set({ ...rotation, expiresAt, address: device.address })
     .where('id', '=', id)
     .execute();
-  return grant(tx, user, { ...session, expiresAt }, next);
+  return grant(user, { ...session, expiresAt }, next);
 }
 
 type SessionFilter = (row: ExpressionBuilder<Tables, 'sessions'>) => ExpressionWrapper<Tables, 'sessions', SqlBool>;

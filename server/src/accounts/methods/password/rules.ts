@@ -3,8 +3,8 @@ import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { MIN_PASSWORD_LENGTH } from '@muster/contract';
-import { invalid, type Scope } from '../platform';
-import { organisationSetting } from './policy';
+import { invalid, type Scope } from '../../../platform';
+import { organisationSetting } from '../../policy';
 
 /** zxcvbn's score for a hundred million guesses. */
 const MIN_SCORE = 3;

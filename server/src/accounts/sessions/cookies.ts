@@ -1,9 +1,9 @@
 import { DAY, SECOND, type SignInAnswer, type SignedIn } from '@muster/contract';
 import type { FastifyReply } from 'fastify';
-import { FILES_COOKIE, type ApiError, type Scope } from '../platform';
-import { throwIfRefusal } from './failures';
+import { FILES_COOKIE, type ApiError, type Scope } from '../../platform';
+import { throwIfError } from '../failures';
 import type { Grant } from './sessions';
-import { signToken } from './tokens';
+import { signAccessToken, signToken } from './tokens';
 
 export const REFRESH_COOKIE = 'muster_refresh';
 /** Cookies outlast their sign-in, so that the server can still say that it expired. */
@@ -15,12 +15,18 @@ const options = (scope: Scope, path: string) =>
   ({ path, httpOnly: true, sameSite: 'strict', secure: scope.config.publicUrl.startsWith('https:') }) as const;
 
 /** A browser gets its refresh token as a cookie that scripts cannot read; other clients get it in the answer. */
-export function handOver(scope: Scope, reply: FastifyReply, grant: Grant, isWeb: boolean): SignedIn {
-  const { session, refreshToken, ...signedIn } = grant;
+export async function deliverTokens(
+  scope: Scope,
+  reply: FastifyReply,
+  grant: Grant,
+  isWeb: boolean,
+): Promise<SignedIn> {
+  const { session, refreshToken, ...rest } = grant;
+  const signedIn = { ...rest, accessToken: await signAccessToken(scope, session) };
   if (!isWeb) return { ...signedIn, refreshToken };
   const lifetimeMs = session.expiresAt - scope.now();
   const maxAge = session.isShared ? undefined : Math.round((lifetimeMs + LINGER_MS) / SECOND);
-  const filesToken = signToken(scope, 'files', session.id, lifetimeMs);
+  const filesToken = await signToken(scope, 'files', session.id, lifetimeMs);
   reply.setCookie(REFRESH_COOKIE, refreshToken, { ...options(scope, '/auth'), maxAge });
   reply.setCookie(FILES_COOKIE, filesToken, { ...options(scope, '/files'), maxAge });
   return signedIn;
@@ -31,9 +37,13 @@ export interface SignInCall {
   body: { client?: string };
 }
 
-export function answerWith(scope: Scope, { reply, body }: SignInCall, result: SignInOutcome | ApiError): SignInAnswer {
-  const outcome = throwIfRefusal(result);
-  return 'step' in outcome ? outcome : handOver(scope, reply, outcome, body.client === 'web');
+export async function presentSignIn(
+  scope: Scope,
+  { reply, body }: SignInCall,
+  result: SignInOutcome | ApiError,
+): Promise<SignInAnswer> {
+  const outcome = throwIfError(result);
+  return 'step' in outcome ? outcome : deliverTokens(scope, reply, outcome, body.client === 'web');
 }
 
 export function clearCookies(scope: Scope, reply: FastifyReply): void {

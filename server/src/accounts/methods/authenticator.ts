@@ -1,13 +1,13 @@
 import { MINUTE, SECOND, type Enrolment } from '@muster/contract';
 import { Secret, TOTP } from 'otpauth';
-import { recordAudit } from '../audit';
-import type { UserRow } from '../directory';
-import { hashToken, invalid, precompile, randomToken, type ApiError, type Scope, type Tx } from '../platform';
-import { codeCounters, requireNoWait, settleAttempt } from './failures';
-import { readableSecret } from './hashing';
-import { IF_UNEXPECTED, tell } from './notices';
-import { organisationSetting } from './policy';
-import type { TicketRow } from './tables';
+import { recordAudit } from '../../audit';
+import type { UserRow } from '../../directory';
+import { hashToken, invalid, randomToken, type ApiError, type Scope, type Tx } from '../../platform';
+import { codeCounters, requireNoWait, settleAttempt } from '../failures';
+import { readableSecret } from './password/hashing';
+import { IF_UNEXPECTED, notifyAccount } from '../notices';
+import { organisationSetting } from '../policy';
+import type { TicketRow } from '../tables';
 
 const PERIOD_MS = 30 * SECOND;
 const TICKET_LIFETIME_MS = 15 * MINUTE;
@@ -17,10 +17,8 @@ const RECOVERY_CODE_GROUPS = 6;
 
 const plain = (code: string) => code.toLowerCase().replace(/[\s-]/g, '');
 
-const findFactor = precompile((db, { userId }: { userId: string }) =>
-  db.selectFrom('secondFactors').selectAll().where('userId', '=', userId),
-);
-export const secondFactorOf = async ({ db }: Scope, userId: string) => (await findFactor(db, { userId }))[0];
+export const secondFactorOf = ({ db }: Scope, userId: string) =>
+  db.selectFrom('secondFactors').selectAll().where('userId', '=', userId).executeTakeFirst();
 
 const WRONG = 'That code is wrong or has been used.';
 const EXPIRED = 'That code has just expired. Enter the one that the app shows now.';
@@ -80,7 +78,7 @@ export async function enrol(tx: Tx, user: UserRow, secret: string, code: string)
     .values({ userId: user.id, secret, lastPeriod: periodNow(tx) })
     .execute();
   await recordAudit(tx, { action: 'secondFactor.enrolled', actorId: user.id, subjectId: user.id });
-  await tell(tx, user, { title: 'An authenticator app was added to your account', body: IF_UNEXPECTED });
+  await notifyAccount(tx, user, { title: 'An authenticator app was added to your account', body: IF_UNEXPECTED });
   return replaceRecoveryCodes(tx, user.id);
 }
 
@@ -97,7 +95,7 @@ async function spendRecoveryCode(tx: Tx, user: UserRow, code: string): Promise<b
   if (!spent) return false;
   await recordAudit(tx, { action: 'secondFactor.recoveryCodeUsed', actorId: user.id, subjectId: user.id });
   const body = `You have ${await countRecoveryCodes(tx, user.id)} left. ${IF_UNEXPECTED}`;
-  await tell(tx, user, { title: 'One of your recovery codes was used', body });
+  await notifyAccount(tx, user, { title: 'One of your recovery codes was used', body });
   return true;
 }
 
@@ -118,10 +116,10 @@ export async function tryCode(tx: Tx, user: UserRow, code: string, refuse: (prob
   const counters = codeCounters(user.id);
   await requireNoWait(tx, counters);
   const problem = await spendCode(tx, user, code);
-  const refusal = await settleAttempt(tx, counters, problem ? refuse(problem) : null);
-  if (refusal?.extra.retryAfterSeconds) {
+  const error = await settleAttempt(tx, counters, problem ? refuse(problem) : null);
+  if (error?.extra.retryAfterSeconds) {
     const body = 'Your password was given, then several wrong codes. If this was not you, change your password.';
-    await tell(tx, user, { title: 'Someone may know your password', body });
+    await notifyAccount(tx, user, { title: 'Someone may know your password', body });
   }
-  return refusal;
+  return error;
 }

@@ -7,7 +7,7 @@ import { claimDataFolder, prepareDataFolder } from './platform/dataFolder';
 import { OperatorError } from './platform/errors';
 import { createHttpServer } from './platform/http/server';
 import { serveWebClient } from './platform/http/webClient';
-import { startJobs } from './platform/jobRunner';
+import { startJobs } from './platform/jobs/runner';
 import { closeMail, mailJobs } from './platform/mail';
 import { createMetrics } from './platform/metrics';
 import { createRequestLimits } from './platform/rateLimits';

@@ -43,8 +43,9 @@ const nameOf = (party: AuditEvent['actor']) => party && `${party.name}${party.is
 
 export function AuditEntry({ event, className = '' }: { event: AuditEvent; className?: string }) {
   const now = useNow();
-  const { action, actor, subject } = event;
-  const people = joinDetails(nameOf(subject), actor && actor.id !== subject?.id && `by ${nameOf(actor)}`);
+  const { action, actor, tokenName, subject } = event;
+  const by = tokenName ? `${tokenName} (API token)` : actor?.id !== subject?.id && nameOf(actor);
+  const people = joinDetails(nameOf(subject), by && `by ${by}`);
   const details = Object.entries(event.details).map(([name, value]) => `${inWords(name)}: ${spell(value, now)}`);
   return (
     <View className={className}>

@@ -9,6 +9,8 @@ const auditEventSchema = z.object({
   createdAt: instantSchema,
   action: z.string(),
   actor: partySchema,
+  /** The name of the API token that did it, in which case `actor` is null. */
+  tokenName: z.string().nullable(),
   subject: partySchema,
   details: z.record(z.string(), z.unknown()),
 });

@@ -1,25 +1,25 @@
-import { newId, rowInserter, type Tx } from '../platform';
+import { newId, rowInserter, SYSTEM, type ActorRef, type Tx } from '../platform';
 
-interface AuditEntry {
+type AuditEntry = {
   /** Dotted, such as `account.disabled`. */
   action: string;
-  actorId: string | null;
   subjectId?: string;
   /** Never a secret or a message's text. */
   details?: Record<string, unknown>;
-}
+} & ({ actor: ActorRef; actorId?: never } | { actor?: never; actorId: string | null });
 
 const insertEvents = rowInserter('auditEvents');
 
 export const recordAudit = (tx: Tx, entries: AuditEntry | AuditEntry[]): Promise<void> =>
   insertEvents(
     tx.db,
-    [entries].flat().map(({ action, actorId, subjectId = null, details = {} }) => ({
+    [entries].flat().map(({ action, actor = SYSTEM, actorId, subjectId = null, details = {} }) => ({
       id: newId(),
       createdAt: tx.now(),
       action,
       area: action.split('.')[0]!,
-      actorId,
+      actorId: actorId ?? actor.id,
+      tokenName: actor.kind === 'token' ? actor.name : null,
       subjectId,
       details: JSON.stringify(details),
     })),

@@ -1,5 +1,6 @@
-import type { AuditEvent, AuditFilter, PageQuery } from '@muster/contract';
-import { eachItem, fetchPage, isoTime, type Flag, type Scope } from '../platform';
+import type { AuditFilter, PageQuery } from '@muster/contract';
+import { eachItem, fetchPage, type Scope } from '../platform';
+import { presentEvent, presentExportRow } from './presenters';
 
 const EXPORT_PAGE_SIZE = 1000;
 
@@ -26,29 +27,15 @@ function fetchEvents({ db }: Scope, { action, personId, from, before, ...page }:
   );
 }
 
-const named = (id: string | null, name: string | null, isExternal: Flag | null) =>
-  id && name ? { id, name, isExternal: isExternal === 1 } : null;
+export type NamedAuditRow = Awaited<ReturnType<typeof fetchEvents>>['items'][number];
 
 export async function listEvents(scope: Scope, query: AuditFilter & PageQuery) {
   const { items, next } = await fetchEvents(scope, query);
-  return {
-    next,
-    items: items.map((row): AuditEvent => ({
-      id: row.id,
-      createdAt: isoTime(row.createdAt),
-      action: row.action,
-      actor: named(row.actorId, row.actorName, row.actorIsExternal),
-      subject: named(row.subjectId, row.subjectName, row.subjectIsExternal),
-      details: JSON.parse(row.details),
-    })),
-  };
+  return { items: items.map(presentEvent), next };
 }
-
-export const EXPORT_HEADER = ['Time', 'Action', 'By', 'By (e-mail)', 'Account', 'Account (e-mail)', 'Details'];
 
 export async function* exportRows(scope: Scope, filter: AuditFilter) {
   for await (const row of eachItem((cursor) => fetchEvents(scope, { ...filter, cursor, limit: EXPORT_PAGE_SIZE }))) {
-    const { action, actorName, actorEmail, subjectName, subjectEmail, details } = row;
-    yield [isoTime(row.createdAt), action, actorName, actorEmail, subjectName, subjectEmail, details];
+    yield presentExportRow(row);
   }
 }

@@ -1,6 +1,7 @@
 import { auditRoutes } from '@muster/contract';
 import { csvDownload, onRoute } from '../platform';
-import { EXPORT_HEADER, exportRows, listEvents } from './queries';
+import { EXPORT_HEADER } from './presenters';
+import { exportRows, listEvents } from './queries';
 
 export const routes = [
   onRoute(auditRoutes.list, ({ ctx, query }) => listEvents(ctx, query)),

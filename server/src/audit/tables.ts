@@ -4,8 +4,10 @@ interface AuditRow {
   action: string;
   /** The action's first part. */
   area: string;
-  /** Null for the command line, timed work and failed sign-ins. */
+  /** A person or an API token. Null for the command line, timed work and failed sign-ins. */
   actorId: string | null;
+  /** The token's name at the time, which outlasts the token. */
+  tokenName: string | null;
   subjectId: string | null;
   details: string;
 }

@@ -13,7 +13,7 @@ const addToCounts = precompileForRows<Tables['peopleCounts']>((db, counts) =>
 );
 
 /** Replaces people as they were with people as they are, in the stored counts. */
-export function recountPeople(db: Db, before: UserRow[], after: UserRow[]): Promise<void> {
+export async function recountPeople(db: Db, before: UserRow[], after: UserRow[]): Promise<void> {
   const changes = new Map<string, Tables['peopleCounts']>();
   function count({ department, status, isExternal, lastSignInAt }: UserRow, step: number) {
     const hasSignedIn = flag(lastSignInAt !== null);
@@ -26,7 +26,7 @@ export function recountPeople(db: Db, before: UserRow[], after: UserRow[]): Prom
   for (const user of after) count(user, 1);
   // In order of key, so that two transactions take the rows in the same order.
   const inOrder = [...changes.keys()].sort().map((key) => changes.get(key)!);
-  return addToCounts(
+  await addToCounts(
     db,
     inOrder.filter(({ size }) => size !== 0),
   );

@@ -1,9 +1,13 @@
 import type { Migrations } from '../platform/database/migrations';
+import { audit2 } from './audit2';
 import { format1 } from './format1';
 import { tasks2 } from './tasks2';
+import { platform2 } from './platform2';
 
 /** Every store runs these in this order, so a fresh store and an upgraded one end alike. Add new ones at the end. */
 export const allMigrations: Migrations = {
   ...format1,
   'tasks/2': tasks2,
+  'platform/2': platform2,
+  'audit/2': audit2,
 };

@@ -1,15 +1,16 @@
 import type { Feature } from '../platform';
+import { notifyJob, withdrawJob } from './actions/notify';
 import { audiencesOf, loadNotifications } from './queries';
 import { routes } from './routes';
-import { audienceMailJob, personalMailJob } from './unseenMail';
+import { audienceMailJob, personalMailJob } from './jobs';
 
-export { notify, notifyAudience, rewordNotifications, withdrawNotifications } from './notify';
+export { notify, notifyAudience, rewordNotifications, withdrawNotifications } from './actions/notify';
 export { audiencesOf } from './queries';
-export { cancelMail } from './unseenMail';
+export { cancelMail } from './jobs';
 
 export const notifications: Feature = {
   routes,
-  jobs: [personalMailJob, audienceMailJob],
+  jobs: [notifyJob, withdrawJob, personalMailJob, audienceMailJob],
   feeds: {
     'notification:new': { load: loadNotifications },
     'notification:update': { load: loadNotifications },

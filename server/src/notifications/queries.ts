@@ -1,24 +1,10 @@
 import { audienceStream, MAX_UNREAD_COUNTED, NOTIFICATION_SWITCHES } from '@muster/contract';
 import type { Notification, NotificationSwitch, NotificationSwitches, PageQuery } from '@muster/contract';
 import { sql } from 'kysely';
-import { fetchPage, inBatches, isoTime, precompile, type UserActor, type Db, type Flag, type Scope } from '../platform';
-import type { NotificationRow } from './tables';
+import { fetchPage, inBatches, precompile, type UserActor, type Db, type Flag, type Scope } from '../platform';
+import { presentNotification } from './presenters';
 
 const SHOWN = ['id', 'kind', 'targetType', 'targetId', 'title', 'body', 'link', 'createdAt'] as const;
-type ShownRow = Pick<NotificationRow, (typeof SHOWN)[number] | 'read'>;
-
-export const presentNotification = (row: ShownRow, userId: string | null): Notification => ({
-  id: row.id,
-  userId,
-  kind: row.kind,
-  targetType: row.targetType,
-  targetId: row.targetId,
-  title: row.title,
-  body: row.body,
-  link: row.link,
-  read: row.read === 1,
-  createdAt: isoTime(row.createdAt),
-});
 
 export const audiencesOf = ({ department }: { department: string }) => [
   ...new Set([audienceStream(), audienceStream(department)]),
@@ -80,17 +66,14 @@ export async function loadNotifications({ db }: Scope, actor: UserActor, ids: st
   return ids.map((id) => found.get(id) ?? { id, removed: true as const });
 }
 
-const selectUnread = precompile((db, reader: Reader) =>
-  inboxOf(db, reader)
+export async function listUnread({ db }: Scope, actor: UserActor) {
+  const rows = await inboxOf(db, asReader(actor))
     .select(['id', 'targetId', 'createdAt'])
     .where('read', '=', sql.lit(0))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(sql.lit(MAX_UNREAD_COUNTED)),
-);
-
-export async function listUnread({ db }: Scope, actor: UserActor) {
-  const rows = await selectUnread(db, asReader(actor));
+    .limit(sql.lit(MAX_UNREAD_COUNTED))
+    .execute();
   return { count: rows.length, items: rows.map(({ id, targetId }) => ({ id, targetId })) };
 }
 
@@ -106,6 +89,7 @@ export async function readSwitches({ db }: Scope, actor: UserActor): Promise<Not
   return Object.fromEntries(switches);
 }
 
+// Precompiled because creating a task notifies its assignee.
 const selectSilenced = precompile((db, { userIds, name }: { userIds: string[]; name: NotificationSwitch }) =>
   db.selectFrom('silencedKinds').select('userId').where('kind', '=', name).where('userId', 'in', userIds),
 );

@@ -1,6 +1,6 @@
 import { notificationRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
-import { markRead, registerDevice, setSwitches } from './actions';
+import { markRead, registerDevice, setSwitches } from './actions/inbox';
 import { listNotifications, listUnread, readSwitches } from './queries';
 
 export const routes = [

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Role } from '@muster/contract';
+import type { Role, StreamPosition } from '@muster/contract';
 import type { Logger } from 'pino';
+import { storeChanges, type PendingChange } from './changeLog';
 import type { Config } from './config';
 import type { Db, Store } from './database/store';
 import type { Feature } from './feature';
@@ -28,10 +29,13 @@ export interface TokenActor {
 }
 
 /** Muster itself, as in timed work and on the command line. */
-export const SYSTEM = { kind: 'system', id: null } as const;
+export const SYSTEM = { kind: 'system', id: null, name: 'Muster' } as const;
 
 /** Whoever a change is made by. */
 export type Actor = UserActor | TokenActor | typeof SYSTEM;
+
+/** Enough of an actor to put on record. A person needs no sign-in for it, as while they are signing in. */
+export type ActorRef = Pick<UserActor, 'kind' | 'id'> | Omit<TokenActor, 'scopes'> | typeof SYSTEM;
 
 /** What a read needs. Both `Context` and `Tx` are one. */
 export interface Scope {
@@ -47,6 +51,8 @@ export interface Scope {
 export interface Tx extends Scope {
   /** Sent to sockets once the transaction has committed, and never otherwise. */
   signal(signal: Signal): void;
+  /** Adds to a stream's log. The position has its number once the transaction has committed. */
+  logChange(stream: string, event: string, recordId: string): StreamPosition;
   /** Puts a write off to the end, in order, so that the rows which it locks are held as briefly as can be. */
   beforeCommit(step: () => Promise<unknown>): void;
   afterCommit(effect: () => void): void;
@@ -78,6 +84,7 @@ export function createContext(parts: Parts): Context {
     async write(work) {
       const { result, signals, effects } = await store.transact(async (db) => {
         const signals: Signal[] = [];
+        const changes: PendingChange[] = [];
         const lastSteps: (() => Promise<unknown>)[] = [];
         const effects: (() => void)[] = [];
         const startedAt = parts.now();
@@ -89,11 +96,17 @@ export function createContext(parts: Parts): Context {
           now: () => startedAt,
           lock: (...names) => store.lock(db, ...names),
           signal: (signal) => void signals.push(signal),
+          logChange(stream, event, recordId) {
+            const position = { stream, seq: 0 };
+            changes.push({ position, event, recordId });
+            return position;
+          },
           beforeCommit: (step) => void lastSteps.push(step),
           afterCommit: (effect) => void effects.push(effect),
         });
         for (const step of lastSteps) await step();
         await storeAccessChanges(db, signals, processId, parts.now());
+        await storeChanges(db, changes);
         return { result, signals, effects };
       });
       if (signals.length > 0) signalListeners.forEach((listener) => listener(signals));

@@ -2,7 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { UserActor, Context, Scope } from './context';
 import type { HookListener } from './hooks';
 import type { RouteHandler } from './http/handlers';
-import type { Job } from './jobs';
+import type { Job } from './jobs/schedule';
 import type { CommandHandler } from './sockets/commands';
 import type { Feeds } from './streams';
 

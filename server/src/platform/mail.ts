@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transporter } from 'nodemailer';
 import type { Config } from './config';
 import type { Scope, Tx } from './context';
-import { schedule, type Job } from './jobs';
+import { schedule, type Job } from './jobs/schedule';
 
 /** Plain text only, so what people typed cannot become markup. */
 interface Mail {

@@ -1,6 +1,6 @@
 import { personStream } from '@muster/contract';
 import type { CatchUp, Cursors, ServerEventName, ServerEvents } from '@muster/contract';
-import { append, appendToMany, CHANGES_KEPT, changesBetween, headsOf } from './changeLog';
+import { CHANGES_KEPT, changesBetween, headsOf } from './changeLog';
 import type { UserActor, Scope, Tx } from './context';
 
 /** Past this a client is better served by fetching what it shows than by replaying. */
@@ -26,16 +26,13 @@ export function publish<Event extends ServerEventName>(
   event: Event,
   record: Identified<Event>,
 ): void {
-  tx.signal({ type: 'event', event, record, position: append(tx, stream, event, record.id) });
+  tx.signal({ type: 'event', event, record, position: tx.logChange(stream, event, record.id) });
 }
 
 /** As `publish`, for a record that differs by viewer: the event's feed loads it for whoever is connected. */
 export function publishPerViewer(tx: Tx, stream: string, event: ServerEventName, id: string): void {
-  tx.signal({ type: 'perViewer', event, id, positions: [append(tx, stream, event, id)] });
+  tx.signal({ type: 'perViewer', event, id, positions: [tx.logChange(stream, event, id)] });
 }
-
-const appendForPeople = (tx: Tx, event: string, recordIdByUser: Map<string, string>) =>
-  appendToMany(tx, event, new Map([...recordIdByUser].map(([userId, id]) => [personStream(userId), id])));
 
 /** `publish` on many people's own streams, each with a record of their own. */
 export function publishToPeople<Event extends ServerEventName>(
@@ -43,16 +40,12 @@ export function publishToPeople<Event extends ServerEventName>(
   event: Event,
   recordByUser: Map<string, Identified<Event>>,
 ): void {
-  const entries = [...recordByUser];
-  const records = new Map(entries.map(([userId, record]) => [personStream(userId), record]));
-  for (const position of appendForPeople(tx, event, new Map(entries.map(([userId, { id }]) => [userId, id])))) {
-    tx.signal({ type: 'event', event, record: records.get(position.stream), position });
-  }
+  for (const [userId, record] of recordByUser) publish(tx, personStream(userId), event, record);
 }
 
 /** `publishPerViewer` on many people's own streams. */
 export function publishPerViewerToPeople(tx: Tx, userIds: string[], event: ServerEventName, id: string) {
-  const positions = appendForPeople(tx, event, new Map(userIds.map((userId) => [userId, id])));
+  const positions = [...new Set(userIds)].map((userId) => tx.logChange(personStream(userId), event, id));
   if (positions.length > 0) tx.signal({ type: 'perViewer', event, id, positions });
 }
 

@@ -4,7 +4,26 @@ declare module './database/store' {
     streams: { id: string; seq: number };
     changes: { stream: string; slot: number; seq: number; event: string; recordId: string };
     accessChanges: { id: string; origin: string; createdAt: number; rooms: string };
-    jobs: { kind: string; key: string; lane: string; runAt: number; payload: string; attempts: number };
+    jobs: {
+      kind: string;
+      key: string;
+      queue: string;
+      runAt: number;
+      payload: string;
+      /** New with every change of the row, so that only one process can claim a run. */
+      version: string;
+      /** Failures since the last success. */
+      attempts: number;
+      lastError: string | null;
+      /** The person whom the work is for. */
+      subjectId: string | null;
+      /** Where a batch job goes on, and how many of its items are done. */
+      cursor: string;
+      done: number;
+      total: number | null;
+    };
+    /** What a list job has yet to do. `remaining` counts the batches after this one. */
+    jobBatches: { kind: string; key: string; position: number; remaining: number; items: string };
   }
 }
 

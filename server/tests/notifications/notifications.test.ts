@@ -116,6 +116,7 @@ test('a crowd larger than one batch is notified and e-mailed once each', async (
   }));
   const crowd = await server.ctx.write((tx) => createPeople(tx, newcomers));
   await tell(server, crowd, 'For all');
+  await server.advance();
   const rows = await server.ctx.db.selectFrom('notifications').select(['userId', 'title']).orderBy('userId').execute();
   expect(rows).toEqual(
     crowd

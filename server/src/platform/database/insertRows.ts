@@ -11,8 +11,10 @@ type Flat<Row> = { [Column in keyof Row]: Value };
  * `precompile` for a statement over any number of rows, which must all have the same columns. Rows go in runs whose
  * lengths are powers of two, so only a few statements are ever built and prepared.
  */
-export function precompileForRows<Row extends Flat<Row>>(build: (db: Db, rows: Row[]) => Compilable) {
-  const statements = new Map<number, (db: Db, values: Record<string, Value>) => Promise<unknown>>();
+export function precompileForRows<Row extends Flat<Row>, Result = unknown>(
+  build: (db: Db, rows: Row[]) => Compilable<Result>,
+) {
+  const statements = new Map<number, (db: Db, values: Record<string, Value>) => Promise<Result[]>>();
   let knownColumns: (keyof Row)[] | undefined;
 
   const statementFor = (columns: (keyof Row)[], length: number) =>
@@ -24,21 +26,22 @@ export function precompileForRows<Row extends Flat<Row>>(build: (db: Db, rows: R
       );
     });
 
-  return async (db: Db, rows: readonly Row[]): Promise<void> => {
+  return async (db: Db, rows: readonly Row[]): Promise<Result[]> => {
+    const results: Result[] = [];
     for (let at = 0; at < rows.length;) {
       const columns = (knownColumns ??= Object.keys(rows[0]!) as (keyof Row)[]);
       const length = Math.min(MAX_ROWS_PER_STATEMENT, 2 ** Math.floor(Math.log2(rows.length - at)));
       if (!statements.has(length)) statements.set(length, statementFor(columns, length));
       const values: Value[] = [];
       for (const end = at + length; at < end; at++) for (const column of columns) values.push(rows[at]![column]);
-      await statements.get(length)!(db, values as never);
+      results.push(...(await statements.get(length)!(db, values as never)));
     }
+    return results;
   };
 }
 
 /** Makes a fast insert of whole rows. Call it once, at the top of a module. */
-export const rowInserter = <Table extends keyof Tables>(table: Table) =>
-  precompileForRows<Record<string, Value>>((db, rows) => db.insertInto(table).values(rows as never)) as unknown as (
-    db: Db,
-    rows: readonly Tables[Table][],
-  ) => Promise<void>;
+export function rowInserter<Table extends keyof Tables>(table: Table) {
+  const insert = precompileForRows((db, rows: Record<string, Value>[]) => db.insertInto(table).values(rows as never));
+  return async (db: Db, rows: readonly Tables[Table][]): Promise<void> => void (await insert(db, rows as never));
+}

@@ -5,15 +5,13 @@ export interface Statement {
   sql: string;
   parameters: readonly unknown[];
   /** Its text is known to come again, so it is worth preparing whatever its size. */
-  isHot?: boolean;
+  isPrecompiled?: boolean;
 }
 
-/** How an engine runs statements, in its own faster way than Kysely's drivers. */
+/** How an engine runs statements. Kysely's own drivers would prepare each one anew. */
 export interface Runner {
   dialect: Omit<Dialect, 'createDriver'>;
   run(statement: Statement): Promise<{ rows: unknown[]; numAffectedRows?: bigint }>;
-  /** Runs a write in its turn without being waited for. A failure fails the transaction; `onRows` precedes its commit. */
-  runAhead(statement: Statement, onRows?: (rows: unknown[]) => void): void;
 }
 
 const runners = new WeakMap<Db, Runner>();

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { Page, PageQuery } from '@muster/contract';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
@@ -82,14 +82,14 @@ export function precompilePage<Values extends Bindings, Schema, From extends key
 
 /** Every item of a paged query, a page at a time, letting other requests run between pages. */
 export async function* eachItem<Item>(pageAt: (cursor?: string) => Promise<{ items: Item[]; next: string | null }>) {
-  for (let cursor: string | null | undefined; cursor !== null; await nextTurn()) {
+  for (let cursor: string | null | undefined; cursor !== null; await setImmediate()) {
     const page: Awaited<ReturnType<typeof pageAt>> = await pageAt(cursor);
     for (const item of page.items) yield item;
     cursor = page.next;
   }
 }
 
-/** Every row of a query that selects `id`, `limit` to a turn. */
+/** Every row of a query that selects `id`, `limit` at a time. */
 export const eachRow = <Schema, From extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, From, Row>,
   limit: number,

@@ -20,52 +20,36 @@ class Slot {
 
 const paddedLength = ({ length }: readonly unknown[]) => 2 ** Math.ceil(Math.log2(length));
 
-interface Compiled extends Statement {
-  hasAnswer: boolean;
-}
-
 /**
  * Builds a hot query's SQL once instead of on every call. The builder gets placeholders, not values, so it may only
  * pass them on to be bound: single ones anywhere, and lists, never empty, to `in`.
- * A write that returns no rows is not waited for, which saves a round trip.
+ * Use it only on the paths that docs/architecture.md lists.
  */
 export function precompile<Values extends Bindings, Row>(build: (db: Db, values: Values) => Compilable<Row>) {
-  const variants = new Map<Runner['dialect'], Map<string, Compiled>>();
+  const variants = new Map<Runner['dialect'], Map<string, Statement>>();
   let listNames: string[] | undefined;
 
-  function compile(db: Db, values: Values): Compiled {
+  function compile(db: Db, values: Values): Statement {
     const slotFor = (_: Values, name: string) => {
       const value = values[name];
       return Array.isArray(value)
         ? Array.from({ length: paddedLength(value) }, (_, index) => new Slot(name, index))
         : new Slot(name);
     };
-    const { sql, parameters, query } = build(db, new Proxy({} as Values, { get: slotFor })).compile();
-    const isWrite = ['InsertQueryNode', 'UpdateQueryNode', 'DeleteQueryNode'].includes(query.kind);
-    return { sql, parameters, hasAnswer: !isWrite || Boolean('returning' in query && query.returning) };
+    return build(db, new Proxy({} as Values, { get: slotFor })).compile();
   }
 
-  function bind(db: Db, { dialect }: Runner, values: Values): Compiled {
+  function bind(db: Db, { dialect }: Runner, values: Values): Statement {
     listNames ??= Object.keys(values).filter((name) => Array.isArray(values[name]));
     const shape = listNames.map((name) => paddedLength(values[name] as Value[])).join();
     const byShape = variants.get(dialect) ?? variants.set(dialect, new Map()).get(dialect)!;
-    const { sql, parameters, hasAnswer } = byShape.get(shape) ?? byShape.set(shape, compile(db, values)).get(shape)!;
+    const { sql, parameters } = byShape.get(shape) ?? byShape.set(shape, compile(db, values)).get(shape)!;
     const bound = parameters.map((value) => (value instanceof Slot ? value.read(values) : value));
-    return { sql, parameters: bound, hasAnswer, isHot: true };
+    return { sql, parameters: bound, isPrecompiled: true };
   }
 
-  async function run(db: Db, values: Values): Promise<Row[]> {
+  return async (db: Db, values: Values): Promise<Row[]> => {
     const runner = runnerOf(db);
-    const statement = bind(db, runner, values);
-    if (statement.hasAnswer) return (await runner.run(statement)).rows as Row[];
-    runner.runAhead(statement);
-    return [];
-  }
-
-  /** For a write whose rows are needed only once the transaction has committed. */
-  run.ahead = (db: Db, values: Values, onRows: (rows: Row[]) => void): void => {
-    const runner = runnerOf(db);
-    runner.runAhead(bind(db, runner, values), onRows as (rows: unknown[]) => void);
+    return (await runner.run(bind(db, runner, values))).rows as Row[];
   };
-  return run;
 }

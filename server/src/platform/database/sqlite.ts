@@ -1,11 +1,12 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type Dialect } from 'kysely';
-import { kyselyOver, type Statement } from './kyselyOver';
+import { kyselyOver } from './kyselyOver';
 import { SNAPSHOT_BATCH_SIZE, type Db, type Store } from './store';
 
 const STATEMENT_CACHE_SIZE = 1000;
-const MAX_WRITES_PER_COMMIT = 200;
+/** Nothing else runs during a commit's writes, so it takes no more of them after this long. */
+const MAX_COMMIT_MS = 25;
 const CACHE_KIB = 32 * 1024;
 const BUSY_RETRY_MS = 10;
 
@@ -15,49 +16,16 @@ const DIALECT: Omit<Dialect, 'createDriver'> = {
   createIntrospector: (db) => new SqliteIntrospector(db),
 };
 
-type Prepared = (parameters: readonly unknown[]) => { rows: unknown[]; numAffectedRows?: bigint };
-
-/** Rows come as lists and are named here, which takes half the time that better-sqlite3 needs to make objects. */
-function reading(statement: Database.Statement<unknown[], unknown[]>): Prepared {
-  let names: string[] = [];
-  let blank: Record<string, unknown>;
-  function named(values: unknown[]) {
-    // SQLite prepares a `select *` again by itself when a migration has added a column.
-    if (values.length !== names.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
-    const row = { ...blank };
-    for (let at = 0; at < values.length; at++) row[names[at]!] = values[at];
-    return row;
-  }
-  statement.raw();
-  return (parameters) => ({ rows: statement.all(parameters).map(named) });
-}
-
-function prepare(database: Database.Database, sql: string): Prepared {
-  const statement = database.prepare<unknown[], unknown[]>(sql);
-  if (statement.reader) return reading(statement);
-  return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
-}
-
 /** Kysely's own driver prepares every query anew and queues reads behind an open transaction. */
 function over(database: Database.Database): Db {
-  const statements = new Map<string, Prepared>();
-  function runNow({ sql, parameters }: Statement) {
-    let statement = statements.get(sql);
-    if (!statement) {
-      if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
-      statements.set(sql, (statement = prepare(database, sql)));
-    }
-    return statement(parameters);
-  }
+  const statements = new Map<string, Database.Statement>();
   return kyselyOver({
     dialect: DIALECT,
-    run: async (statement) => runNow(statement),
-    runAhead(statement, onRows) {
-      const { rows } = runNow(statement);
-      onRows?.(rows);
+    async run({ sql, parameters }) {
+      if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
+      const statement = statements.get(sql) ?? statements.set(sql, database.prepare(sql)).get(sql)!;
+      if (statement.reader) return { rows: statement.all(parameters) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
     },
   });
 }
@@ -77,10 +45,7 @@ export function openSqlite(file: string): Store {
   writer.pragma('busy_timeout = 0');
   writer.pragma('wal_autocheckpoint = 4000');
   const reader = new Database(file, { readonly: true });
-  for (const connection of [writer, reader]) {
-    connection.pragma(`cache_size = -${CACHE_KIB}`);
-    connection.pragma('temp_store = MEMORY');
-  }
+  for (const connection of [writer, reader]) connection.pragma(`cache_size = -${CACHE_KIB}`);
   // Any commit empties a reader's own cache, whereas mapped pages stay.
   reader.pragma(`mmap_size = ${2 ** 31}`);
   const writeDb = over(writer);
@@ -101,10 +66,12 @@ export function openSqlite(file: string): Store {
   }
 
   /** Concurrent writes share one fsync; a savepoint keeps each one's failure to itself. */
-  async function commitTogether(writes: QueuedWrite[]) {
+  async function commitTogether() {
+    const writes = queue.splice(0, 1);
     const outcomes: (() => void)[] = [];
     try {
       await begin();
+      const deadline = performance.now() + MAX_COMMIT_MS;
       for (const write of writes) {
         savepoint.run();
         try {
@@ -117,6 +84,7 @@ export function openSqlite(file: string): Store {
           writer.exec('rollback to one; release one');
           outcomes.push(() => write.reject(error));
         }
+        if (performance.now() < deadline) writes.push(...queue.splice(0, 1));
       }
       writer.exec('commit');
     } catch (error) {
@@ -128,8 +96,8 @@ export function openSqlite(file: string): Store {
 
   async function drain() {
     while (queue.length > 0) {
-      await nextTurn();
-      await commitTogether(queue.splice(0, MAX_WRITES_PER_COMMIT));
+      await setImmediate();
+      await commitTogether();
     }
     draining = undefined;
   }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE, personStream } from '@muster/contract';
 import type { Context } from '../context';
 import type { Db } from '../database/store';
-import type { Job } from '../jobs';
+import type { Job } from '../jobs/schedule';
 import type { Signal } from './signals';
 
 const POLL_MS = 500;

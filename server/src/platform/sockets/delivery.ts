@@ -1,11 +1,13 @@
-import { personStream } from '@muster/contract';
+import { personStream, type StreamPosition } from '@muster/contract';
 import type { Server, Socket } from 'socket.io';
 import type { UserActor, Context } from '../context';
 import { ApiError } from '../errors';
 import type { Authenticator } from '../feature';
 import { feedOf, streamsOf } from '../streams';
-import { broadcast } from './broadcast';
+import { inTurns } from '../turns';
 import { sessionRoom, type Signal } from './signals';
+
+const SOCKETS_PER_BATCH = 1000;
 
 export interface SocketData {
   actor: UserActor;
@@ -57,6 +59,20 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
     }
   }
 
+  /** Sends to a large audience in batches, between which requests are served and some sockets may lose the stream. */
+  async function sendInBatches(audience: Socket[], event: string, record: unknown, position: StreamPosition) {
+    for await (const batch of inTurns(audience, SOCKETS_PER_BATCH)) {
+      const ids = batch.filter((socket) => socket.rooms.has(position.stream)).map(({ id }) => id);
+      if (ids.length > 0) io.to(ids).emit(event, record, position);
+    }
+  }
+
+  function sendToStream({ event, record, position }: Extract<Signal, { type: 'event' }>) {
+    const size = adapter.rooms.get(position.stream)?.size ?? 0;
+    if (size > SOCKETS_PER_BATCH) void sendInBatches(socketsIn([position.stream]), event, record, position);
+    else if (size > 0) io.to(position.stream).emit(event, record, position);
+  }
+
   async function sendPerViewer({ event, id, positions }: Extract<Signal, { type: 'perViewer' }>) {
     const viewers = new Set(socketsIn(positions.map(({ stream }) => stream)).map((socket) => dataOf(socket).actor.id));
     if (viewers.size === 0) return;
@@ -67,19 +83,19 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
         const record = records.get(dataOf(socket).actor.id);
         if (record) (socketsByRecord.get(record) ?? socketsByRecord.set(record, []).get(record)!).push(socket);
       }
-      for (const [record, alike] of socketsByRecord) broadcast(alike, event, record, position);
+      for (const [record, alike] of socketsByRecord) await sendInBatches(alike, event, record, position);
     }
   }
 
   function carryOut(signal: Signal): unknown {
     switch (signal.type) {
       case 'event':
-        return broadcast(socketsIn([signal.position.stream]), signal.event, signal.record, signal.position);
+        return sendToStream(signal);
       case 'perViewer':
         return sendPerViewer(signal).catch((err) => ctx.log.error({ err, event: signal.event }, 'event not sent'));
       case 'hint':
         // To Socket.IO, no rooms means everyone.
-        return signal.rooms.length > 0 && io.local.to(signal.rooms).emit(signal.event, signal.record);
+        return signal.rooms.length > 0 && io.to(signal.rooms).emit(signal.event, signal.record);
       case 'close':
         return socketsIn(signal.rooms).forEach((socket) => close(socket, signal.code));
       case 'refollow':

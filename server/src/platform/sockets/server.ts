@@ -16,6 +16,8 @@ import { startRelay } from './relay';
 /** Under the 60 s after which proxies commonly drop a silent connection. Pings to 28,000 sockets add up. */
 const PING_INTERVAL_MS = 50 * SECOND;
 const MAX_WAITING_EVENTS = 1000;
+/** A client this far behind is dropped, and catches up when it returns. */
+const MAX_UNSENT_CHARACTERS = 8 * 1024 * 1024;
 /** Clients are asked to catch up at no more than about this rate. */
 const CATCH_UPS_PER_SECOND = 500;
 
@@ -25,6 +27,15 @@ export const commandHandlers = (ctx: Context) => [
   syncHandler,
   ...ctx.features.flatMap((feature) => feature.commands ?? []),
 ];
+
+function dropIfFarBehind({ conn }: Socket) {
+  let unsent = 0;
+  conn.on('drain', () => (unsent = 0));
+  conn.on('packetCreate', ({ data }: { data?: string }) => {
+    if (unsent > MAX_UNSENT_CHARACTERS) conn.close(true);
+    unsent += data?.length ?? 0;
+  });
+}
 
 interface Parts {
   authenticator: Authenticator;
@@ -85,6 +96,7 @@ export async function attachSockets(http: HttpServer, ctx: Context, { authentica
   });
 
   io.on('connection', (socket) => {
+    dropIfFarBehind(socket);
     // One at a time, so that a client's messages are stored in the order sent.
     let previous: Promise<unknown> = track(loadStreams(socket));
     let waiting = 0;

@@ -1,6 +1,7 @@
 import { NOTIFICATION_SWITCHES, personStream, type NotificationSwitches } from '@muster/contract';
-import { batchesOf, publish, type UserActor, type Tx } from '../platform';
-import { presentNotification, unreadShared } from './queries';
+import { batchesOf, publish, type UserActor, type Tx } from '../../platform';
+import { presentNotification } from '../presenters';
+import { unreadShared } from '../queries';
 
 const publishReset = (tx: Tx, { id }: UserActor) => publish(tx, personStream(id), 'notification:reset', { id });
 

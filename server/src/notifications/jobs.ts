@@ -4,7 +4,7 @@ import { appLink, batchesOf, canMail, newId, queueMail, schedule, type Job, type
 import { audiencesOf } from './queries';
 import type { NotificationRow } from './tables';
 
-/** Each run is a transaction, so a large audience is mailed in turns between which other writes get through. */
+/** Each run is a transaction, so a large audience is mailed in batches between which other writes get through. */
 const PEOPLE_PER_RUN = 100;
 const MAX_LISTED = 20;
 const AUDIENCE_PREFIX = audienceStream();
@@ -91,12 +91,14 @@ export async function cancelMail(tx: Tx, about: Pick<NotificationRow, 'kind' | '
 }
 
 /** Two runs at once could split one person's notifications between two messages. */
-const takeTurn = (tx: Tx) => tx.lock('unseenMail');
+const lockUnseenMail = (tx: Tx) => tx.lock('unseenMail');
 
 export const personalMailJob: Job<null> = {
   kind: 'mailUnseen',
+  label: 'Preparing mail about unseen notifications',
+  priority: 'bulk',
   async run(tx) {
-    await takeTurn(tx);
+    await lockUnseenMail(tx);
     const due = await tx.db
       .selectFrom('notifications')
       .select('userId')
@@ -112,8 +114,10 @@ export const personalMailJob: Job<null> = {
 
 export const audienceMailJob: Job<{ id: string; afterUserId: string }> = {
   kind: 'mailUnseenAlert',
+  label: 'Preparing mail about an unseen alert',
+  priority: 'bulk',
   async run(tx, { id, afterUserId }) {
-    await takeTurn(tx);
+    await lockUnseenMail(tx);
     const shared = await tx.db
       .selectFrom('notifications')
       .select('userId as stream')

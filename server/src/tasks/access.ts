@@ -1,43 +1,14 @@
 import { taskAbilities, type Task, type TaskViewer } from '@muster/contract';
-import { accessConversation } from '../chat';
+import { findJoinedGroup, lockGroups, rolesIn } from '../groups';
 import { ApiError, inBatches, invalid, notFound, precompile, type Scope, type UserActor } from '../platform';
 import type { TaskPartRow, TaskRow } from './tables';
 
-export const groupsOf = ({ db }: Scope, userId: string) =>
-  db.selectFrom('memberships').select('conversationId').where('userId', '=', userId);
-
-export const activeMembersOf = ({ db }: Pick<Scope, 'db'>, groupId: string) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .where('conversationId', '=', groupId)
-    .where('users.status', '=', 'active');
-
-const selectRoles = precompile((db, { groupId, userIds }: { groupId: string; userIds: string[] }) =>
-  activeMembersOf({ db }, groupId).select(['userId', 'role']).where('userId', 'in', userIds),
-);
-
-/** Past this many people, reading a whole group's rows is quicker than naming them. */
-export const MAX_NAMED_MEMBERS = 500;
-
-/** The role of each of these people who is an active member of the group. It may hold other members too. */
-export async function rolesIn({ db }: Scope, groupId: string | null, userIds: string[]) {
-  const members =
-    !groupId || userIds.length === 0
-      ? []
-      : userIds.length > MAX_NAMED_MEMBERS
-        ? await activeMembersOf({ db }, groupId).select(['userId', 'role']).execute()
-        : await selectRoles(db, { groupId, userIds });
-  return new Map(members.map(({ userId, role }) => [userId, role]));
-}
-
 /** Only a member gives a group a task or a template. */
 export async function requireOwnGroup(scope: Scope, actor: UserActor, groupId: string, field: string): Promise<void> {
-  const chat = await accessConversation(scope, actor, groupId).catch((error) => {
-    if (!(error instanceof ApiError)) throw error;
-    throw new ApiError(404, 'notFound', 'You are not a member of this group.');
-  });
-  if (chat.kind !== 'group') throw invalid('This chat is not a group.', field);
+  await lockGroups(scope, groupId);
+  const group = await findJoinedGroup(scope, actor.id, groupId);
+  if (!group) throw new ApiError(404, 'notFound', 'You are not a member of this group.');
+  if (group.kind !== 'group') throw invalid('This chat is not a group.', field);
 }
 
 /** The one rule of who sees a task: its creator, and its assignee or the members of its group. */
@@ -66,11 +37,15 @@ export const viewerOf = (userId: string, role?: TaskViewer['role'], part?: TaskP
 export const loadTasks = ({ db }: Scope, ids: string[]) =>
   inBatches(ids, (batch) => db.selectFrom('tasks').selectAll().where('id', 'in', batch).execute());
 
-/** Loads a task, deleted or not, with no check of who asks. */
+/** Locks a task's group and then the task, and loads it, deleted or not, with no check of who asks. */
 export async function lockTask(scope: Scope, id: string): Promise<TaskRow> {
+  const [unlocked] = await loadTasks(scope, [id]);
+  if (!unlocked) throw notFound('task');
+  if (unlocked.assigneeGroupId) await lockGroups(scope, unlocked.assigneeGroupId);
   await scope.lock(`task:${id}`);
-  const [task] = await loadTasks(scope, [id]);
-  if (!task) throw notFound('task');
+  const task = (await loadTasks(scope, [id]))[0]!;
+  if (task.assigneeGroupId && task.assigneeGroupId !== unlocked.assigneeGroupId)
+    await lockGroups(scope, task.assigneeGroupId);
   return task;
 }
 

@@ -1,10 +1,9 @@
 import { isAssignee, taskAbilities } from '@muster/contract';
 import type { ChecklistItem, Removed, ServerEvents, Task, TaskStatus, TaskViewer } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { inBatches, isoTime, optionalIsoTime, precompile } from '../platform';
-import type { Db, Feed, Scope, UserActor } from '../platform';
-import { loadTasks, lockTask, MAX_NAMED_MEMBERS, maySee, rolesIn, selectParts, viewerOf } from './access';
-import { partsOf } from './actions/parts';
+import { loadGroups, rolesIn } from '../groups';
+import { inBatches, isoTime, optionalIsoTime, type Db, type Feed, type Scope, type UserActor } from '../platform';
+import { loadTasks, lockTask, maySee, selectParts, viewerOf } from './access';
 import { NO_DUE, type TaskPartRow, type TaskRow } from './tables';
 
 export const stepsOf = (task: Pick<TaskRow, 'checklist'>): ChecklistItem[] => JSON.parse(task.checklist);
@@ -18,27 +17,15 @@ interface Viewer {
   snoozedUntil?: number;
 }
 
-const selectGroups = precompile((db, { ids, userId }: { ids: string[]; userId: string }) =>
-  db
-    .selectFrom('conversations')
-    .leftJoin('memberships', (join) => join.onRef('conversationId', '=', 'id').on('userId', '=', userId))
-    .select(['id', 'name', 'role'])
-    .where('id', 'in', ids),
-);
-
 /** The people and groups that these tasks name, and one viewer's role in each group. */
 export async function loadNames(scope: Scope, rows: TaskRow[], userId = '') {
   const personIds = rows.flatMap((row) => [row.creatorId, row.assigneeUserId]);
-  const groupIds = [...new Set(rows.flatMap((row) => row.assigneeGroupId ?? []))];
-  const [person, groups] = await Promise.all([
-    loadPersonRefs(scope, personIds),
-    inBatches(groupIds, (ids) => selectGroups(scope.db, { ids, userId })),
-  ]);
-  const groupById = new Map<string | null, (typeof groups)[number]>(groups.map((group) => [group.id, group]));
+  const groupIds = rows.flatMap((row) => row.assigneeGroupId ?? []);
+  const [person, groups] = await Promise.all([loadPersonRefs(scope, personIds), loadGroups(scope, groupIds, userId)]);
   return {
     person,
-    group: (id: string | null) => groupById.get(id)?.name ?? null,
-    roleIn: (id: string | null) => groupById.get(id)?.role,
+    group: (id: string | null) => groups.get(id ?? '')?.name ?? null,
+    roleIn: (id: string | null) => groups.get(id ?? '')?.role,
   };
 }
 
@@ -112,9 +99,7 @@ async function loadOwnState(scope: Scope, rows: TaskRow[], userIds: string[]) {
     );
   const forEveryone = rows.filter((row) => row.groupMode === 'everyone');
   const [parts, snoozes] = await Promise.all([
-    userIds.length > MAX_NAMED_MEMBERS
-      ? inBatches(forEveryone, ([task]) => partsOf(scope, task!.id).selectAll().execute(), 1)
-      : each(selectParts, forEveryone),
+    each(selectParts, forEveryone),
     each(
       selectSnoozes,
       rows.filter((row) => row.hasSnoozes),

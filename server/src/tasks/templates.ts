@@ -1,7 +1,8 @@
 import { MAX_TASK_TEMPLATES, taskTemplateRoutes, type RouteRequest, type TaskTemplate } from '@muster/contract';
+import { groupIdsOf } from '../groups';
 import { conflict, fetchPage, forbidden, isRetry, newId, notFound, onRoute } from '../platform';
-import type { UserActor, Scope, Tx } from '../platform';
-import { groupsOf, requireOwnGroup } from './access';
+import type { Scope, Tx, UserActor } from '../platform';
+import { requireOwnGroup } from './access';
 import type { TaskTemplateRow } from './tables';
 
 type Draft = RouteRequest<typeof taskTemplateRoutes.replace>['body'];
@@ -13,7 +14,7 @@ const visibleTemplates = (scope: Scope, actor: UserActor) =>
     .leftJoin('memberships', (join) => join.onRef('conversationId', '=', 'audienceId').on('userId', '=', actor.id))
     .selectAll('taskTemplates')
     .select(['conversations.name as groupName', 'memberships.role'])
-    .where((row) => row('audienceId', '=', actor.id).or('audienceId', 'in', groupsOf(scope, actor.id)));
+    .where((row) => row('audienceId', '=', actor.id).or('audienceId', 'in', groupIdsOf(scope, actor.id)));
 
 const present = (actor: UserActor, row: TaskTemplateRow & { groupName: string | null; role: string | null }) =>
   ({

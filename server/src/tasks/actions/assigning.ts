@@ -1,5 +1,5 @@
-import { membersJoined, membersLeft } from '../../chat';
 import { loadPersonRefs, peopleDisabled, peopleEnabled } from '../../directory';
+import { groupIdsOfPeople, membersJoined, membersLeft } from '../../groups';
 import { batchesOf, conflict, forbidden, inBatches, notFound, type Tx, type UserActor } from '../../platform';
 import { accessTask, findPart, lockTask } from '../access';
 import { notifyAboutTask, notifyOfAssignment } from '../notices/changes';
@@ -83,19 +83,15 @@ async function followMembers(tx: Tx, groupIds: string[], userIds: string[]): Pro
 }
 
 async function followPeople(tx: Tx, { userIds }: { userIds: string[] }): Promise<void> {
-  const groups = await inBatches(userIds, (ids) =>
-    tx.db.selectFrom('memberships').select('conversationId').distinct().where('userId', 'in', ids).execute(),
-  );
-  await followMembers(tx, [...new Set(groups.map((group) => group.conversationId))], userIds);
+  await followMembers(tx, await groupIdsOfPeople(tx, userIds), userIds);
 }
 
 export const membershipListeners = [
-  membersJoined.listen(async (tx, { conversationId, userIds }) => {
-    for (const task of await followMembers(tx, [conversationId], userIds))
-      await notifyOfAssignment(tx, null, task, userIds);
+  membersJoined.listen(async (tx, { groupId, userIds }) => {
+    for (const task of await followMembers(tx, [groupId], userIds)) await notifyOfAssignment(tx, null, task, userIds);
   }),
-  membersLeft.listen(async (tx, { conversationId, userIds }) => {
-    await followMembers(tx, [conversationId], userIds);
+  membersLeft.listen(async (tx, { groupId, userIds }) => {
+    await followMembers(tx, [groupId], userIds);
     // Finished work stays on record, but leaves the lists of someone who can no longer open it.
     for (const batch of batchesOf(userIds)) {
       await tx.db
@@ -103,7 +99,7 @@ export const membershipListeners = [
         .set({ participation: 'left', listState: 'deleted' })
         .where('assigneeId', 'in', batch)
         .where('listState', '!=', 'unfinished')
-        .where('groupId', '=', conversationId)
+        .where('groupId', '=', groupId)
         .execute();
     }
   }),

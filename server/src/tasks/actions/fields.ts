@@ -1,7 +1,8 @@
 import { MAX_CHECKLIST_ITEMS, mergeSteps, type Step, type TaskFields } from '@muster/contract';
 import { requireActivePeople } from '../../directory';
+import { rolesIn } from '../../groups';
 import { invalid, newId, type Tx, type UserActor } from '../../platform';
-import { requireOwnGroup, rolesIn } from '../access';
+import { requireOwnGroup } from '../access';
 import { repeatOf, stepsOf } from '../presenters';
 import { endOfDay, lastMomentOf } from '../series/schedule';
 import { NO_DUE, type TaskRow } from '../tables';

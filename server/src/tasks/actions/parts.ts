@@ -1,7 +1,7 @@
 import { isUnfinished } from '@muster/contract';
 import { sql } from 'kysely';
+import { activeMembers } from '../../groups';
 import { batchesOf, rowInserter, type Scope, type Tx } from '../../platform';
-import { activeMembersOf } from '../access';
 import type { ListState, TaskPartRow, TaskRow } from '../tables';
 
 /** Whether the creator has closed or cancelled the whole of an `everyone` task. */
@@ -62,7 +62,7 @@ export async function countParts(tx: Tx, taskId: string) {
 }
 
 /** Gives a part to each of these members who has none, and says how many that was. */
-async function addParts(tx: Tx, task: TaskRow, members = activeMembersOf(tx, task.assigneeGroupId!)) {
+async function addParts(tx: Tx, task: TaskRow, members = activeMembers(tx, task.assigneeGroupId!)) {
   const columns = Object.entries(newPart(task));
   const { numInsertedOrUpdatedRows } = await tx.db
     .insertInto('taskParts')
@@ -73,13 +73,10 @@ async function addParts(tx: Tx, task: TaskRow, members = activeMembersOf(tx, tas
   return Number(numInsertedOrUpdatedRows);
 }
 
-const lockMembers = (tx: Tx, task: TaskRow) => tx.lock(`conversation:${task.assigneeGroupId}`);
-
 /** Makes the people who count the same as the group's active members. `among` narrows it to those who may differ. */
 export async function matchMembers(tx: Tx, task: TaskRow, among?: string[]) {
-  await lockMembers(tx, task);
   for (const userIds of among ? batchesOf(among) : [undefined]) {
-    let members = activeMembersOf(tx, task.assigneeGroupId!);
+    let members = activeMembers(tx, task.assigneeGroupId!);
     let parts = updateParts(tx, task.id);
     if (userIds) [members, parts] = [members.where('userId', 'in', userIds), parts.where('assigneeId', 'in', userIds)];
     const memberIds = members.select('userId');
@@ -131,7 +128,6 @@ export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow)
     return before?.groupMode === 'everyone' ? { ...after, partsDone: 0, partsTotal: 0 } : after;
   }
 
-  if (!sameAssignment) await lockMembers(tx, after);
   const counted = sameAssignment ? after : { ...after, partsDone: 0, partsTotal: await addParts(tx, after) };
   let task = await withDerivedStatus(tx, counted);
   // Membership is followed only while a task is open, so one that opens again catches up.
@@ -148,7 +144,7 @@ export async function pendingAssignees(scope: Scope, task: TaskRow, page?: { aft
   if (task.listState !== 'unfinished') return [];
   const people =
     task.groupMode === 'anyone' && !task.assigneeUserId
-      ? activeMembersOf(scope, task.assigneeGroupId!).select('userId').as('people')
+      ? activeMembers(scope, task.assigneeGroupId!).select('userId').as('people')
       : partsOf(scope, task.id)
           .innerJoin('users', 'users.id', 'taskParts.assigneeId')
           .select('assigneeId as userId')

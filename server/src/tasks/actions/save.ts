@@ -1,8 +1,9 @@
 import { conversationStream, personStream, SECOND, sortKeyOf } from '@muster/contract';
 import type { ChangeOrigin, FieldChange } from '@muster/contract';
+import { rolesIn } from '../../groups';
 import { defineHook, newId, publish, publishPerViewer, rowInserter, schedule } from '../../platform';
 import type { Job, Tx, UserActor } from '../../platform';
-import { lockTask, rolesIn, type AccessedTask } from '../access';
+import { lockTask, type AccessedTask } from '../access';
 import { cancelPendingEmail, notifyAssignees, notifyOfChange, withdrawFromOutsiders } from '../notices/changes';
 import { presentProgress } from '../presenters';
 import { reminderTime } from '../series/schedule';

@@ -1,5 +1,5 @@
-import { membersLeft } from '../../chat';
 import { peopleDisabled } from '../../directory';
+import { emptyGroupIds, groupIdsOfPeople, membersLeft } from '../../groups';
 import { inBatches, type Tx } from '../../platform';
 import { lockTask } from '../access';
 import { saveTask } from '../actions/save';
@@ -52,11 +52,7 @@ async function leaveGroups(tx: Tx, claimed: TaskRow[], groupIds: string[], reaso
     tx.db
       .selectFrom('tasks')
       .selectAll()
-      .where(
-        'assigneeGroupId',
-        'in',
-        tx.db.selectFrom('conversations').select('id').where('id', 'in', ids).where('memberCount', '=', 0),
-      )
+      .where('assigneeGroupId', 'in', emptyGroupIds(tx).where('conversations.id', 'in', ids))
       .where('listState', '=', 'unfinished')
       .execute(),
   );
@@ -70,20 +66,17 @@ async function leaveGroups(tx: Tx, claimed: TaskRow[], groupIds: string[], reaso
   return ofEmptyGroups;
 }
 
-export const handOverOnLeaving = membersLeft.listen(async (tx, { conversationId, userIds }) => {
-  const claimed = (await tasksAssignedTo(tx, userIds)).filter((task) => task.assigneeGroupId === conversationId);
-  await askForAssignees(tx, await leaveGroups(tx, claimed, [conversationId], 'Its holder left the group.'));
+export const handOverOnLeaving = membersLeft.listen(async (tx, { groupId, userIds }) => {
+  const claimed = (await tasksAssignedTo(tx, userIds)).filter((task) => task.assigneeGroupId === groupId);
+  await askForAssignees(tx, await leaveGroups(tx, claimed, [groupId], 'Its holder left the group.'));
 });
 
 export const handOverOnDisabling = peopleDisabled.listen(async (tx, { userIds }) => {
   const held = await tasksAssignedTo(tx, userIds);
-  const groups = await inBatches(userIds, (ids) =>
-    tx.db.selectFrom('memberships').select('conversationId').distinct().where('userId', 'in', ids).execute(),
-  );
   const ofEmptyGroups = await leaveGroups(
     tx,
     held.filter((task) => task.assigneeGroupId),
-    [...new Set(groups.map((group) => group.conversationId))],
+    await groupIdsOfPeople(tx, userIds),
     "Its holder's account was disabled.",
   );
   await askForAssignees(tx, [...held.filter((task) => !task.assigneeGroupId), ...ofEmptyGroups]);

@@ -1,5 +1,5 @@
 import type { TaskAspect } from '@muster/contract';
-import { activeMemberIds } from '../../chat';
+import { activeMemberIds } from '../../groups';
 import { cancelMail, withdrawNotifications } from '../../notifications';
 import { schedule, type Job, type Tx, type UserActor } from '../../platform';
 import { lockTask, viewersAmong } from '../access';

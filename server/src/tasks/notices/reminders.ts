@@ -1,7 +1,8 @@
 import { DAY, isUnfinished, viewerStatus } from '@muster/contract';
+import { groupIdsOf } from '../../groups';
 import { conflict, invalid, isoTime, schedule, unschedule } from '../../platform';
 import type { Job, Scope, Tx, UserActor } from '../../platform';
-import { accessTask, groupsOf, lockTask, viewersAmong } from '../access';
+import { accessTask, lockTask, viewersAmong } from '../access';
 import { pendingAssignees } from '../actions/parts';
 import { publishTaskTo, taskSaved } from '../actions/save';
 import { presentTask } from '../presenters';
@@ -93,7 +94,7 @@ export async function snoozeReminder(tx: Tx, actor: UserActor, taskId: string, t
 }
 
 export async function upcomingReminders(scope: Scope, actor: UserActor) {
-  const groupIds = (await groupsOf(scope, actor.id).execute()).map((group) => group.conversationId);
+  const groupIds = (await groupIdsOf(scope, actor.id).execute()).map((group) => group.conversationId);
   const rows = await scope.db
     .selectFrom('taskParts')
     .innerJoin('tasks', 'tasks.id', 'taskParts.taskId')

@@ -1,6 +1,7 @@
 import { DEFAULT_REMINDER_MINUTES } from '@muster/contract';
+import { rolesIn } from '../../groups';
 import { newId, type Tx, type UserActor } from '../../platform';
-import { lockTask, rolesIn } from '../access';
+import { lockTask } from '../access';
 import { showInChat } from '../actions/chatCard';
 import { checklistWith } from '../actions/fields';
 import { insertTask, saveTask, taskSaved } from '../actions/save';

@@ -2,8 +2,8 @@ import { TRACKED_WEEKS } from '@muster/contract';
 import type { Page, PageQuery, TrackingFigures, TrackingScope, Workload } from '@muster/contract';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
-import { accessConversation } from '../../chat';
 import { loadPersonRefs } from '../../directory';
+import { accessGroup } from '../../groups';
 import { fetchPage, isoTime, type Scope, type UserActor } from '../../platform';
 import { countWhere, inScope } from './views';
 
@@ -11,7 +11,7 @@ const UNCLAIMED = '';
 
 /** Which tasks are tracked, and the Mondays on which the viewer's last weeks began. */
 async function accessTracked(scope: Scope, actor: UserActor, tracked: TrackingScope) {
-  if (tracked.filter === 'team' && tracked.groupId) await accessConversation(scope, actor, tracked.groupId);
+  if (tracked.filter === 'team' && tracked.groupId) await accessGroup(scope, actor, tracked.groupId);
   const thisWeek = DateTime.fromMillis(scope.now(), { zone: tracked.timeZone }).startOf('week');
   const mondays = Array.from({ length: TRACKED_WEEKS }, (_, at) => thisWeek.minus({ weeks: TRACKED_WEEKS - 1 - at }));
   const since = mondays[0]!.toMillis();

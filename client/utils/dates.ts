@@ -49,3 +49,6 @@ export function formatRecent(moment: string, now: number): string {
   if (age <= 0) return formatClock(moment);
   return age > 1 && age < 7 ? weekday(new Date(moment)) : formatDay(dayOf(moment), now);
 }
+
+/** A term lasts through its last day, on this device's clock. */
+export const endOfDay = (day: string) => localMoment(day, '23:59').toISOString();

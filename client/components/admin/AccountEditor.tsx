@@ -1,8 +1,8 @@
 import { accountAdminRoutes, ROLES, type Account } from '@muster/contract';
 import { useEffect, useState } from 'react';
-import { SponsorField } from '@/components/credentials/SponsorField';
+import { SponsorField } from '@/components/directory/SponsorField';
 import { ROLE_WORDING } from '@/components/directory/roles';
-import { EmailField } from '@/components/onboarding/fields';
+import { EmailField } from '@/components/security/fields';
 import { Button, Checkbox, Notice, ScrollBody, SectionLabel, SwitchRow, TextField, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

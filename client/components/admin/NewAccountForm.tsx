@@ -1,19 +1,12 @@
 import { accountAdminRoutes, instantSchema, TERM_DAYS, textSchema, type PersonRef } from '@muster/contract';
 import { useState } from 'react';
-import { DeliveryChoice, endOfDay, useCanMail, type Delivery } from '@/components/credentials/shared';
-import { SponsorField } from '@/components/credentials/SponsorField';
-import { EmailField } from '@/components/onboarding/fields';
-import {
-  Button,
-  DateField,
-  Notice,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  SectionLabel,
-  SwitchRow,
-  TextField,
-} from '@/components/ui';
+import { DeliveryChoice } from '@/components/credentials/DeliveryChoice';
+import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
+import { SponsorField } from '@/components/directory/SponsorField';
+import { EmailField } from '@/components/security/fields';
+import { Button, DateField, Notice, PageHeader, Screen, ScrollBody, SectionLabel, SwitchRow, TextField } from '@/components/ui';
+import type { Delivery } from '@/hooks/credentials/useIssueInBulk';
+import { useCanMail } from '@/hooks/security/useOrganisation';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
@@ -22,9 +15,8 @@ import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
 import { api } from '@/services/api';
 import { refetchPeople } from '@/services/directory/refetchPeople';
-import { addDays, dayOf } from '@/utils/dates';
+import { addDays, dayOf, endOfDay } from '@/utils/dates';
 import { DepartmentField, EmployeeIdField } from './fields';
-import { TemporaryPasswordCard } from './TemporaryPasswordCard';
 
 const newAccountSchema = accountAdminRoutes.create.body.extend({
   company: textSchema(1, 120).optional(),

@@ -1,19 +1,15 @@
-import { accountAdminRoutes as routes, type Account, type CredentialState } from '@muster/contract';
+import type { Account, CredentialState } from '@muster/contract';
 import { useState, type ComponentProps } from 'react';
-import { TemporaryPasswordCard } from '@/components/admin/TemporaryPasswordCard';
+import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
 import { Button, Card, Notice, SectionLabel, Text, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { useDismissResetRequest, useIssuePassword, useRevokeCredentials, useSendInvitation, useUnlockAccount } from '@/hooks/credentials/useCredentialActions';
+import { useCanMail } from '@/hooks/security/useOrganisation';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
-import { api } from '@/services/api';
-import { refetchPeople } from '@/services/directory/refetchPeople';
-import { toast } from '@/services/toast';
-import { askToConfirm, type Question } from '@/stores/prompts';
 import { dayOf, formatDate, formatMoment } from '@/utils/dates';
 import { AccountActivity } from './AccountActivity';
 import { EndDateSheet, NewSponsorChoice, ResetSecondFactorSheet } from './accountChanges';
 import { CredentialTag } from './credentialStates';
-import { useCanMail } from './shared';
 
 const METHODS = { password: 'a Muster password', ldap: 'their work password', oidc: 'single sign-on' };
 
@@ -33,37 +29,25 @@ function explain({ credentialState, expiresAt, signInMethod, hasSecondFactor, ca
   return byState[credentialState];
 }
 
-type ChangeProps = Omit<ComponentProps<typeof Button>, 'onPress'> & {
-  question?: Question;
-  perform(): Promise<unknown>;
-  done?: string;
-};
+type ActionProps = Omit<ComponentProps<typeof Button>, 'onPress'> & { action: { run(): void; isPending: boolean } };
 
-function Change({ question, perform, done, ...button }: ChangeProps) {
-  const change = useAction(async () => {
-    if (question && !(await askToConfirm(question))) return;
-    await perform();
-    if (done) toast.done(done);
-    refetchPeople();
-  });
-  return <Button variant="secondary" {...button} loading={change.isPending} onPress={change.run} />;
+function ActionButton({ action, ...button }: ActionProps) {
+  return <Button variant="secondary" {...button} loading={action.isPending} onPress={() => action.run()} />;
 }
 
 function Credentials({ account }: { account: Account }) {
   const { id, name, email, can, resetRequestedAt, expiresAt } = account;
-  const input = { params: { id } };
   const [password, setPassword] = useState<string>();
   const [sheet, setSheet] = useState<'endDate' | 'secondFactor'>();
   const closeSheet = () => setSheet(undefined);
   const [now, canMail, isOwn] = [useNow(), useCanMail(), useMe().id === id];
   const issues = can.issue && !isOwn;
   const manages = can.manage && !isOwn && account.credentialState !== 'disabled';
-  const ask = (title: string, effect: string, action: string, destructive = false) => ({
-    title,
-    message: `${name} is signed out everywhere, and ${effect}.`,
-    action,
-    destructive,
-  });
+  const unlock = useUnlockAccount(account);
+  const invite = useSendInvitation(account);
+  const issue = useIssuePassword(account, setPassword);
+  const dismiss = useDismissResetRequest(account);
+  const revoke = useRevokeCredentials(account, () => setPassword(undefined));
   return (
     <>
       <SectionLabel>Sign-in</SectionLabel>
@@ -84,32 +68,23 @@ function Credentials({ account }: { account: Account }) {
         </View>
         <View className="flex-row flex-wrap gap-3 web:empty:hidden">
           {can.unlock && account.credentialState === 'locked' && (
-            <Change
+            <ActionButton
               variant="primary"
               icon="lock-open"
-              label="Unlock"
-              done="Unlocked"
-              perform={() => api(routes.unlock, input)}
-            />
+              label="Unlock" action={unlock} />
           )}
           {issues && canMail && (
-            <Change
+            <ActionButton
               icon="mail-outline"
-              label="Send invitation"
-              done={`Invitation sent to ${email}`}
-              perform={() => api(routes.invite, input)}
-            />
+              label="Send invitation" action={invite} />
           )}
           {issues && (
-            <Change
+            <ActionButton
               icon="key"
-              label="Issue temporary password"
-              question={ask('Issue a temporary password?', 'any earlier password stops working', 'Issue')}
-              perform={async () => setPassword((await api(routes.issueCredentials, input)).temporaryPassword)}
-            />
+              label="Issue temporary password" action={issue} />
           )}
           {issues && !!resetRequestedAt && (
-            <Change label="Dismiss request" perform={() => api(routes.dismissResetRequest, input)} />
+            <ActionButton label="Dismiss request" action={dismiss} />
           )}
           {manages && (!!expiresAt || account.isExternal) && (
             <Button
@@ -128,13 +103,9 @@ function Credentials({ account }: { account: Account }) {
             />
           )}
           {manages && account.signInMethod === 'password' && (
-            <Change
+            <ActionButton
               variant="dangerOutline"
-              label="Revoke credentials"
-              done="Credentials revoked"
-              question={ask('Revoke credentials?', 'the account is disabled and its password erased', 'Revoke', true)}
-              perform={() => api(routes.revoke, input).then(() => setPassword(undefined))}
-            />
+              label="Revoke credentials" action={revoke} />
           )}
         </View>
       </Card>

@@ -1,20 +1,15 @@
-import { accountAdminRoutes, auditRoutes, type Account } from '@muster/contract';
+import type { Account } from '@muster/contract';
 import { router } from 'expo-router';
 import { AuditEntry } from '@/components/security/AuditEntry';
 import { DeviceList } from '@/components/security/DeviceList';
 import { Button, Card, Loaded, SectionLabel, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
-import { api } from '@/services/api';
-import { refetchPeople } from '@/services/directory/refetchPeople';
+import { useAccountDevices, useSignOutAccount } from '@/hooks/credentials/useAccountDevices';
+import { useAuditLog } from '@/hooks/security/useAuditLog';
 
 /** Someone's devices and latest audit entries, for admins. */
 export function AccountActivity({ account: { id, name } }: { account: Account }) {
-  const devices = useApiQuery(accountAdminRoutes.devices, { params: { id } }, { alwaysFresh: true });
-  const trail = useApiPages(auditRoutes.list, { query: { personId: id, limit: 5 } }, { alwaysFresh: true });
-  const signOut = useAction((sessionId: string | undefined) =>
-    api(accountAdminRoutes.signOut, { params: { id }, query: { sessionId } }).finally(refetchPeople),
-  );
+  const [devices, signOut] = [useAccountDevices(id), useSignOutAccount(id)];
+  const trail = useAuditLog({ personId: id, limit: 5 });
   const openLog = () => router.push({ pathname: '/admin/audit', params: { personId: id, name } });
   return (
     <>

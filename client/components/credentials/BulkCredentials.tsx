@@ -1,12 +1,11 @@
-import { accountAdminRoutes, MAX_BULK_CREDENTIALS, type IssueOutcome } from '@muster/contract';
-import { useRef, useState } from 'react';
+import { MAX_BULK_CREDENTIALS, type IssueOutcome } from '@muster/contract';
+import { useState } from 'react';
 import { Button, Card, Checkbox, Notice, ProgressBar, Sheet, Text, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
-import { refetchPeople } from '@/services/directory/refetchPeople';
+import { useIssueInBulk, type Delivery } from '@/hooks/credentials/useIssueInBulk';
+import { useCanMail } from '@/hooks/security/useOrganisation';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
-import { DeliveryChoice, useCanMail, type Delivery } from './shared';
+import { DeliveryChoice } from './DeliveryChoice';
 import { printSlips } from './slips';
 
 const MAX_LISTED = 100;
@@ -38,22 +37,8 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
   const [wanted, setWanted] = useState<Delivery>('invitation');
   const delivery = useCanMail() ? wanted : 'password';
   const [replace, setReplace] = useState(false);
-  const [outcomes, setOutcomes] = useState<IssueOutcome[]>([]);
-  const [isPrinted, setPrinted] = useState(false);
-
-  const isPaused = useRef(false);
-
-  // After a failure or a pause it carries on from where it stopped, so the passwords that are shown stay good.
-  const issue = useAction(async () => {
-    isPaused.current = false;
-    for (let at = outcomes.length; at < userIds.length && !isPaused.current; at += MAX_BULK_CREDENTIALS) {
-      const body = { userIds: userIds.slice(at, at + MAX_BULK_CREDENTIALS), delivery, replace };
-      const { items } = await api(accountAdminRoutes.issueInBulk, { body });
-      setOutcomes((earlier) => [...earlier, ...items]);
-      setPrinted(false);
-    }
-    refetchPeople();
-  });
+  const { outcomes, issue, pause } = useIssueInBulk(userIds, { delivery, replace });
+  const [printedCount, setPrintedCount] = useState(0);
   const slips = outcomes.flatMap(({ temporaryPassword: password, ...person }) =>
     password ? { ...person, password } : [],
   );
@@ -61,7 +46,6 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
   const summary =
     delivery === 'invitation' ? `Invited ${reached}.` : `Issued passwords to ${reached}. They are shown only now.`;
 
-  const pause = () => void (isPaused.current = true);
   async function close() {
     const question = {
       title: 'Close without printing?',
@@ -69,7 +53,7 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
       action: 'Close',
     };
     if (issue.isPending) pause();
-    else if (slips.length === 0 || isPrinted || (await askToConfirm(question))) onClose();
+    else if (slips.length === printedCount || (await askToConfirm(question))) onClose();
   }
   return (
     <Sheet title={`Credentials for ${people(userIds.length)}`} onClose={close}>
@@ -103,7 +87,7 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
         <Button
           icon="print"
           label={`Print ${countOf(slips.length, 'slip')}`}
-          onPress={() => (setPrinted(true), printSlips(slips))}
+          onPress={() => (setPrintedCount(slips.length), printSlips(slips))}
         />
       )}
       <Outcomes outcomes={outcomes} />

@@ -3,8 +3,7 @@ import { Button, DateField, Notice } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useNow } from '@/hooks/useNow';
 import { toast } from '@/services/toast';
-import { addDays, dayOf, daysBetween } from '@/utils/dates';
-import { endOfDay } from './shared';
+import { addDays, dayOf, daysBetween, endOfDay } from '@/utils/dates';
 
 interface Props {
   expiresAt: string | null;

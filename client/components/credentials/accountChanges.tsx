@@ -1,31 +1,18 @@
-import {
-  accountAdminRoutes as routes,
-  IDENTITY_CHECKS,
-  type Account,
-  type IdentityCheck,
-  type RouteInput,
-} from '@muster/contract';
+import { IDENTITY_CHECKS, type Account, type IdentityCheck } from '@muster/contract';
+import { SponsorField } from '@/components/directory/SponsorField';
 import { Button, Card, FieldFrame, Icon, Notice, Sheet, Text, Touchable, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useForm } from '@/hooks/useForm';
-import { api } from '@/services/api';
-import { refetchPeople } from '@/services/directory/refetchPeople';
-import { toast } from '@/services/toast';
+import { useChangeSponsor } from '@/hooks/credentials/useChangeSponsor';
+import { useEndDate } from '@/hooks/credentials/useEndDate';
+import { useResetSecondFactor } from '@/hooks/credentials/useResetSecondFactor';
 import { ExtensionForm } from './ExtensionForm';
-import { SponsorField } from './SponsorField';
 
 interface SheetProps {
   account: Account;
   onClose(): void;
 }
 
-const update = ({ id }: Account, body: RouteInput<typeof routes.update>['body']) =>
-  api(routes.update, { params: { id }, body }).then(refetchPeople);
-
 export function NewSponsorChoice({ account }: { account: Account }) {
-  const choose = useAction((sponsorId: string) =>
-    update(account, { sponsorId }).then(() => toast.done('Sponsor changed')),
-  );
+  const choose = useChangeSponsor(account.id);
   return (
     <Card>
       <Text weight="medium" tone="danger">
@@ -37,10 +24,10 @@ export function NewSponsorChoice({ account }: { account: Account }) {
 }
 
 export function EndDateSheet({ account, onClose }: SheetProps) {
-  const remove = useAction(() => update(account, { expiresAt: null }).then(onClose));
+  const { save, remove } = useEndDate(account.id, onClose);
   return (
     <Sheet title={`End date for ${account.name}`} onClose={onClose}>
-      <ExtensionForm expiresAt={account.expiresAt} onExtend={(body) => update(account, body).then(onClose)} />
+      <ExtensionForm expiresAt={account.expiresAt} onExtend={save} />
       {!account.isExternal && (
         <Button variant="ghost" label="Remove the end date" loading={remove.isPending} onPress={remove.run} />
       )}
@@ -49,16 +36,7 @@ export function EndDateSheet({ account, onClose }: SheetProps) {
 }
 
 export function ResetSecondFactorSheet({ account: { id, name }, onClose }: SheetProps) {
-  const form = useForm({
-    initial: { checked: null as IdentityCheck | null },
-    schema: routes.resetSecondFactor.query,
-    async onSubmit(query) {
-      await api(routes.resetSecondFactor, { params: { id }, query });
-      toast.done('Second factor reset');
-      onClose();
-      refetchPeople();
-    },
-  });
+  const form = useResetSecondFactor(id, onClose);
   return (
     <Sheet title="Reset the second factor?" onClose={onClose}>
       <Text tone="muted">

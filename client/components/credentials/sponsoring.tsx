@@ -1,11 +1,9 @@
-import { END_NOTICE_DAYS, sponsorRoutes, type Sponsored } from '@muster/contract';
+import { END_NOTICE_DAYS, type Sponsored } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Avatar, Loaded, Notice, PagedList, PageHeader, Row, Screen, ScrollBody, View } from '@/components/ui';
-import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
+import { useExtendSponsored, useSponsoredPeople, useSponsoredPerson } from '@/hooks/credentials/useSponsored';
 import { useNow } from '@/hooks/useNow';
-import { api } from '@/services/api';
-import { refetch, storeAnswer } from '@/services/offline/cache';
 import { dayOf, formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { ExtensionForm } from './ExtensionForm';
@@ -26,7 +24,7 @@ function SponsoredRow({ person, onPress }: { person: Sponsored; onPress?(): void
 }
 
 export function SponsoredList() {
-  const people = useApiPages(sponsorRoutes.list, { query: {} }, { alwaysFresh: true });
+  const people = useSponsoredPeople({ alwaysFresh: true });
   return (
     <Screen header={<PageHeader title="People you sponsor" back="/settings" />}>
       <PagedList
@@ -46,14 +44,11 @@ export function SponsoredList() {
 }
 
 export function SponsoredPage() {
-  const input = { params: { id: useLocalSearchParams<{ id: string }>().id } };
-  async function extend(body: { expiresAt: string }) {
-    storeAnswer(sponsorRoutes.get, input, await api(sponsorRoutes.extend, { ...input, body }));
-    await refetch(sponsorRoutes.list);
-  }
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const extend = useExtendSponsored(id);
   return (
     <Screen header={<PageHeader title="Sponsored access" back="/settings/sponsored" />}>
-      <Loaded query={useApiQuery(sponsorRoutes.get, input, { alwaysFresh: true })}>
+      <Loaded query={useSponsoredPerson(id)}>
         {(person) => (
           <ScrollBody>
             <View className="rounded-xl bg-card">

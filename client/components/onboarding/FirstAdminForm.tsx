@@ -1,22 +1,15 @@
-import { authRoutes } from '@muster/contract';
 import { router } from 'expo-router';
+import { EntryPage } from '@/components/security/EntryPage';
+import { EmailField, NewPasswordField } from '@/components/security/fields';
 import { Button, Notice, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
-import { api } from '@/services/api';
-import { CLIENT_KIND } from '@/services/session/refreshToken';
-import { EntryPage } from './EntryPage';
-import { EmailField, NewPasswordField } from './fields';
-import { SignInSteps, type OnAnswer } from './SignInSteps';
-import { useLinkValue } from './useLinkValue';
+import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
+import { useSetUp } from '@/hooks/onboarding/useSetUp';
+import type { OnAnswer } from '@/hooks/onboarding/useSignInSteps';
+import { SignInSteps } from './SignInSteps';
 
 function SetupStep({ onAnswer }: { onAnswer: OnAnswer }) {
   const token = useLinkValue('token');
-  const form = useForm({
-    initial: { organisation: '', name: '', email: '', password: '' },
-    schema: authRoutes.setup.body,
-    toInput: (values) => ({ ...values, token, client: CLIENT_KIND }),
-    onSubmit: async (body) => onAnswer(await api(authRoutes.setup, { body })),
-  });
+  const form = useSetUp(token, onAnswer);
   return (
     <EntryPage title="Set up Muster" subtitle="Name your organisation and create its first admin.">
       <TextField label="Organisation" autoComplete="organization" {...form.field('organisation')} />

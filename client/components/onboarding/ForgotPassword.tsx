@@ -1,12 +1,10 @@
-import { authRoutes } from '@muster/contract';
+import { EntryPage } from '@/components/security/EntryPage';
+import { EmailField } from '@/components/security/fields';
 import { Button, Loaded, Notice } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useForm } from '@/hooks/useForm';
+import { useForgotPassword } from '@/hooks/onboarding/useForgotPassword';
+import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
+import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { goBack } from '@/hooks/useOpen';
-import { api } from '@/services/api';
-import { EntryPage } from './EntryPage';
-import { EmailField } from './fields';
-import { useLinkValue } from './useLinkValue';
 
 const BY_MAIL = {
   prompt: 'Get a link to choose a new password, or your first one.',
@@ -20,13 +18,9 @@ const BY_ADMIN = {
 };
 
 export function ForgotPassword() {
-  const organisation = useApiQuery(authRoutes.organisation, {});
+  const organisation = useOrganisation();
   const wording = organisation.data?.canMail ? BY_MAIL : BY_ADMIN;
-  const form = useForm({
-    initial: { email: useLinkValue('email') },
-    schema: authRoutes.forgot.body,
-    onSubmit: (body) => api(authRoutes.forgot, { body }).then(() => true),
-  });
+  const form = useForgotPassword(useLinkValue('email'));
   return (
     <EntryPage icon="key" title="Forgot password" subtitle={organisation.data && !form.result ? wording.prompt : ''}>
       <Loaded query={organisation}>

@@ -1,18 +1,16 @@
 import { authRoutes, type RouteAnswer } from '@muster/contract';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { EntryPage } from '@/components/security/EntryPage';
+import { EmailField, NewPasswordField } from '@/components/security/fields';
 import { Button, Loaded, Notice } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
-import { api, hasCode } from '@/services/api';
-import { CLIENT_KIND } from '@/services/session/refreshToken';
-import { signOut } from '@/services/session/session';
-import { toast } from '@/services/toast';
+import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
+import { useMailedLink } from '@/hooks/onboarding/useMailedLink';
+import { useResetPassword } from '@/hooks/onboarding/useResetPassword';
+import type { OnAnswer } from '@/hooks/onboarding/useSignInSteps';
+import { hasCode } from '@/services/api';
 import { useSession } from '@/stores/session';
-import { EntryPage } from './EntryPage';
-import { EmailField, NewPasswordField } from './fields';
 import { SharedComputerChoice } from './SharedComputerChoice';
-import { SignInSteps, type OnAnswer } from './SignInSteps';
-import { useLinkValue } from './useLinkValue';
+import { SignInSteps } from './SignInSteps';
 
 const toSignIn = () => router.replace('/sign-in');
 
@@ -23,19 +21,7 @@ interface Props {
 
 function ChoiceForm({ token, link, onAnswer }: Props & { link: RouteAnswer<typeof authRoutes.link> }) {
   const isSignedIn = useSession((state) => state.user !== null);
-  const form = useForm({
-    initial: { token, newPassword: '' },
-    schema: authRoutes.reset.body,
-    async onSubmit(body) {
-      await api(authRoutes.reset, { body });
-      if (isSignedIn) await signOut();
-      const credentials = { email: link.email, password: body.newPassword, client: CLIENT_KIND };
-      await api(authRoutes.login, { body: credentials }).then(onAnswer, () => {
-        toast.done('Your password is saved. Sign in with it.');
-        toSignIn();
-      });
-    },
-  });
+  const form = useResetPassword(token, link.email, onAnswer);
   return (
     <>
       <EmailField readOnly value={link.email} />
@@ -48,11 +34,7 @@ function ChoiceForm({ token, link, onAnswer }: Props & { link: RouteAnswer<typeo
 }
 
 function LinkStep({ token, onAnswer }: Props) {
-  const link = useQuery({
-    queryKey: [authRoutes.link.path, token],
-    queryFn: () => api(authRoutes.link, { body: { token } }),
-    gcTime: 0,
-  });
+  const link = useMailedLink(token);
   if (hasCode(link.error, 'linkExpired')) {
     return (
       <EntryPage icon="link-off" title="This link no longer works" subtitle="It has been used, or it has expired.">

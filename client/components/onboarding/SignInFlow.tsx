@@ -1,31 +1,26 @@
-import { authRoutes } from '@muster/contract';
 import { Redirect, router } from 'expo-router';
 import { useRef } from 'react';
 import { Linking, type TextInput } from 'react-native';
+import { EntryPage } from '@/components/security/EntryPage';
+import { CurrentPasswordField, EmailField } from '@/components/security/fields';
 import { Button, Notice } from '@/components/ui';
 import { SingleSignOnButton } from '@/components/workCredentials/SingleSignOnButton';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useForm } from '@/hooks/useForm';
+import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
+import { useSignIn } from '@/hooks/onboarding/useSignIn';
+import type { OnAnswer } from '@/hooks/onboarding/useSignInSteps';
+import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { useWide } from '@/hooks/useWide';
-import { api } from '@/services/api';
 import { canChooseServer, serverAddress } from '@/services/http/serverAddress';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { useSession } from '@/stores/session';
-import { EntryPage } from './EntryPage';
-import { CurrentPasswordField, EmailField } from './fields';
 import { SharedComputerChoice } from './SharedComputerChoice';
-import { SignInSteps, type OnAnswer } from './SignInSteps';
-import { useLinkValue } from './useLinkValue';
+import { SignInSteps } from './SignInSteps';
 
 function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAnswer: OnAnswer }) {
-  const organisation = useApiQuery(authRoutes.organisation, {}, { alwaysFresh: true }).data;
+  const organisation = useOrganisation({ alwaysFresh: true }).data;
   const endedBecause = useSession((state) => state.endedBecause);
   const offersApp = !useWide() && CLIENT_KIND === 'web' && linkedEmail !== '';
-  const form = useForm({
-    initial: { email: linkedEmail, password: '', client: CLIENT_KIND },
-    schema: authRoutes.login.body,
-    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.email),
-  });
+  const form = useSignIn(linkedEmail, onAnswer);
   const { email } = form.values;
   const password = useRef<TextInput>(null);
   const openApp = () => Linking.openURL(`muster://sign-in?${new URLSearchParams({ server: serverAddress()!, email })}`);

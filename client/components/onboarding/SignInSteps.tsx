@@ -1,19 +1,14 @@
-import { authRoutes, type SignInAnswer } from '@muster/contract';
-import { useState, type ReactNode } from 'react';
+import { authRoutes } from '@muster/contract';
+import type { ReactNode } from 'react';
 import { codeSchema, EnrolmentForm, RecoveryCodes } from '@/components/security/enrolment';
+import { EntryPage } from '@/components/security/EntryPage';
+import { AnyCodeField, EmailField, NewPasswordField } from '@/components/security/fields';
 import { Button, Notice } from '@/components/ui';
+import { useSignInSteps, type OnAnswer, type Proceed, type SignInCallbacks } from '@/hooks/onboarding/useSignInSteps';
 import { useForm } from '@/hooks/useForm';
-import { api, hasCode } from '@/services/api';
-import { CLIENT_KIND } from '@/services/session/refreshToken';
-import { beginSession } from '@/services/session/session';
-import { toast } from '@/services/toast';
-import { EntryPage } from './EntryPage';
-import { AnyCodeField, EmailField, NewPasswordField } from './fields';
-
-export type OnAnswer = (answer: SignInAnswer, email?: string) => Promise<void>;
 
 interface StepProps {
-  proceed(proof: { code?: string; newPassword?: string }): Promise<void>;
+  proceed: Proceed;
   children: ReactNode;
 }
 
@@ -49,25 +44,14 @@ function CodeStep({ proceed, children }: StepProps) {
   );
 }
 
-interface Props {
+interface Props extends SignInCallbacks {
   /** The form that starts the sign-in. */
   children(onAnswer: OnAnswer): ReactNode;
-  onSignedIn?(): void;
-  onCancel?(): void;
 }
 
 /** Takes over from any first form until the server has no further step. */
-export function SignInSteps({ children, onSignedIn, onCancel }: Props) {
-  const [answer, setAnswer] = useState<SignInAnswer>();
-  const [email, setEmail] = useState('');
-
-  const onAnswer: OnAnswer = async (next, typedEmail) => {
-    if (typedEmail) setEmail(typedEmail);
-    if ('step' in next || next.recoveryCodes) return setAnswer(next);
-    await beginSession(next);
-    onSignedIn?.();
-  };
-
+export function SignInSteps({ children, ...callbacks }: Props) {
+  const { answer, email, onAnswer, proceed, startAgain } = useSignInSteps(callbacks);
   if (!answer) return children(onAnswer);
   if (!('step' in answer)) {
     return (
@@ -80,16 +64,6 @@ export function SignInSteps({ children, onSignedIn, onCancel }: Props) {
     );
   }
 
-  const startAgain = () => (setAnswer(undefined), onCancel?.());
-  const proceed: StepProps['proceed'] = (proof) =>
-    api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }).then(
-      onAnswer,
-      (error) => {
-        if (!hasCode(error, 'ticketExpired')) throw error;
-        toast.problem(error);
-        startAgain();
-      },
-    );
   const back = <Button variant="ghost" label="Back to sign in" onPress={startAgain} />;
   if (answer.step === 'enrol') {
     return (

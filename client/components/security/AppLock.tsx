@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, Keyboard, Modal, Platform } from 'react-native';
-import { EntryPage } from '@/components/onboarding/EntryPage';
+import { EntryPage } from '@/components/security/EntryPage';
 import { unsentWarning } from '@/components/shell/signOutWithWarning';
 import { Button, Notice, SectionLabel, SwitchRow } from '@/components/ui';
 import { TopLayer } from '@/components/ui/TopLayer';

@@ -1,13 +1,11 @@
-import { auditRoutes, type AuditFilter } from '@muster/contract';
+import type { AuditFilter } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { PersonField } from '@/components/credentials/SponsorField';
+import { PersonField } from '@/components/directory/SponsorField';
 import { Button, Chip, DateField, PagedList, PageHeader, Screen, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiPages } from '@/hooks/useApiQuery';
+import { useAuditLog, useExportAuditLog } from '@/hooks/security/useAuditLog';
 import { useWide } from '@/hooks/useWide';
-import { saveCsv } from '@/services/files/csv';
 import { addDays, localMoment } from '@/utils/dates';
 import { AuditEntry } from './AuditEntry';
 
@@ -38,8 +36,7 @@ export function AuditLog() {
     from: from ? localMoment(from).toISOString() : undefined,
     before: until ? localMoment(addDays(until, 1)).toISOString() : undefined,
   };
-  const events = useApiPages(auditRoutes.list, { query }, { alwaysFresh: true, holdPrevious: true });
-  const download = useAction(() => saveCsv(auditRoutes.export, { query }, 'audit-log.csv'));
+  const [events, download] = [useAuditLog(query), useExportAuditLog(query)];
   const header = (
     <PageHeader title="Audit log" back="/admin" besideList>
       <Button variant="ghost" icon="download" label="Export CSV" loading={download.isPending} onPress={download.run} />

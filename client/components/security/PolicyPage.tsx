@@ -1,24 +1,9 @@
-import { accountAdminRoutes, signInPolicySchema, type SignInPolicy } from '@muster/contract';
-import {
-  Button,
-  Loaded,
-  Notice,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  SectionLabel,
-  Segmented,
-  Text,
-  TextField,
-} from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useForm } from '@/hooks/useForm';
+import type { SignInPolicy } from '@muster/contract';
+import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Segmented, Text, TextField } from '@/components/ui';
+import { useSavePolicy } from '@/hooks/security/useSavePolicy';
+import { useSignInPolicy } from '@/hooks/security/useSignInPolicy';
+import { useSignOutEveryone } from '@/hooks/security/useSignOutEveryone';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { api } from '@/services/api';
-import { storeAnswer } from '@/services/offline/cache';
-import { toast } from '@/services/toast';
-import { askToConfirm } from '@/stores/prompts';
 
 const EFFECTS = {
   optional: 'Anyone may add an authenticator app. Nobody has to.',
@@ -27,22 +12,9 @@ const EFFECTS = {
 };
 
 function PolicyForm({ policy }: { policy: SignInPolicy }) {
-  const form = useForm({
-    initial: { ...policy, idleHours: String(policy.idleHours), totalDays: String(policy.totalDays) },
-    schema: signInPolicySchema,
-    toInput: (values) => ({ ...values, idleHours: Number(values.idleHours), totalDays: Number(values.totalDays) }),
-    async onSubmit(body) {
-      storeAnswer(accountAdminRoutes.policy, {}, await api(accountAdminRoutes.setPolicy, { body }));
-      toast.done('Policy saved');
-    },
-  });
+  const form = useSavePolicy(policy);
   useLeaveGuard(form.isDirty);
-  const signOutEveryone = useAction(async () => {
-    const message = 'Every device but this one has to sign in again. Unsent work is kept.';
-    if (!(await askToConfirm({ title: 'Sign everyone out?', message, action: 'Sign out', destructive: true }))) return;
-    await api(accountAdminRoutes.signOutEveryone, {});
-    toast.done('Everyone else is signed out');
-  });
+  const signOutEveryone = useSignOutEveryone();
   const { secondFactor } = form.values;
   const idleDays = Number(form.values.idleHours) / 24;
   return (
@@ -91,7 +63,7 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
 export function PolicyPage() {
   return (
     <Screen header={<PageHeader title="Sign-in policy" back="/admin" besideList />}>
-      <Loaded query={useApiQuery(accountAdminRoutes.policy, {})}>{(policy) => <PolicyForm policy={policy} />}</Loaded>
+      <Loaded query={useSignInPolicy()}>{(policy) => <PolicyForm policy={policy} />}</Loaded>
     </Screen>
   );
 }

@@ -1,36 +1,15 @@
-import { securityRoutes, type Enrolment, type RouteAnswer } from '@muster/contract';
-import { useState } from 'react';
+import { securityRoutes, type RouteAnswer } from '@muster/contract';
 import { Button, Card, Sheet, Text, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
-import { refetch } from '@/services/offline/cache';
-import { toast } from '@/services/toast';
-import { askToConfirm } from '@/stores/prompts';
+import { useAuthenticatorSetup } from '@/hooks/security/useAuthenticatorSetup';
+import { useTurnOffAuthenticator } from '@/hooks/security/useTurnOffAuthenticator';
 import { countOf } from '@/utils/text';
 import { EnrolmentForm, RecoveryCodes } from './enrolment';
 
 type Props = RouteAnswer<typeof securityRoutes.summary>['secondFactor'];
 
 export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props) {
-  const [shown, show] = useState<Enrolment | { recoveryCodes: string[] }>();
-  const close = () => (show(undefined), refetch(securityRoutes.summary));
-  const begin = useAction(async () => show(await api(securityRoutes.beginEnrolment, {})));
-  const renew = useAction(async () => {
-    const question = {
-      title: 'Replace your recovery codes?',
-      message: 'The old ones stop working.',
-      action: 'Replace',
-    };
-    if (await askToConfirm(question)) show(await api(securityRoutes.renewRecoveryCodes, {}));
-  });
-  const turnOff = useAction(async () => {
-    const message = 'Your password alone will then open your account.';
-    if (!(await askToConfirm({ title: 'Turn off the second factor?', message, action: 'Turn off', destructive: true })))
-      return;
-    await api(securityRoutes.turnOffSecondFactor, {});
-    toast.done('Second factor turned off');
-    await close();
-  });
+  const { shown, close, begin, enrol, renew } = useAuthenticatorSetup();
+  const turnOff = useTurnOffAuthenticator();
   return (
     <Card>
       <Text weight="medium" tone={isOn ? 'success' : 'ink'}>
@@ -61,7 +40,7 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
           {'ticket' in shown ? (
             <EnrolmentForm
               enrolment={shown}
-              onSubmit={({ code }) => api(securityRoutes.enrol, { body: { ticket: shown.ticket, code } }).then(show)}
+              onSubmit={({ code }) => enrol(shown.ticket, code)}
             />
           ) : (
             <RecoveryCodes codes={shown.recoveryCodes} onDone={close} />

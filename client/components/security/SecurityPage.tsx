@@ -1,10 +1,7 @@
-import { securityRoutes } from '@muster/contract';
 import { useState } from 'react';
 import { Button, Card, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { api } from '@/services/api';
-import { refetch } from '@/services/offline/cache';
+import { useOwnDevices, useSignOutDevice } from '@/hooks/security/useOwnDevices';
+import { useSecuritySummary } from '@/hooks/security/useSecuritySummary';
 import { dayOf, formatDate } from '@/utils/dates';
 import { AppLockSwitch } from './AppLock';
 import { DeviceList } from './DeviceList';
@@ -12,12 +9,7 @@ import { ChangePasswordSheet } from './passwordSheets';
 import { SecondFactorCard } from './SecondFactorCard';
 
 function OwnDevices() {
-  const devices = useApiQuery(securityRoutes.devices, {}, { alwaysFresh: true });
-  const signOut = useAction(async (id: string | null) => {
-    await (id ? api(securityRoutes.signOutDevice, { params: { id } }) : api(securityRoutes.signOutOthers, {})).finally(
-      () => refetch(securityRoutes.devices),
-    );
-  });
+  const [devices, signOut] = [useOwnDevices(), useSignOutDevice()];
   return (
     <Loaded query={devices}>
       {({ items }) => (
@@ -41,7 +33,7 @@ export function SecurityPage() {
   const [isChanging, setChanging] = useState(false);
   return (
     <Screen header={<PageHeader title="Security" back="/settings" />}>
-      <Loaded query={useApiQuery(securityRoutes.summary, {}, { alwaysFresh: true })}>
+      <Loaded query={useSecuritySummary()}>
         {({ signInMethod, expiresAt, secondFactor }) => (
           <ScrollBody>
             <Notice variant="info" text={expiresAt && `Your access ends on ${formatDate(dayOf(expiresAt))}.`} />

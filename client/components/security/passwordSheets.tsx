@@ -1,36 +1,19 @@
-import { securityRoutes } from '@muster/contract';
 import { useEffect } from 'react';
-import { AutofillGroup } from '@/components/onboarding/AutofillGroup';
-import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from '@/components/onboarding/fields';
+import { AutofillGroup } from '@/components/security/AutofillGroup';
+import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from '@/components/security/fields';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useForm } from '@/hooks/useForm';
+import { useChangePassword } from '@/hooks/security/useChangePassword';
+import { useConfirmIdentity } from '@/hooks/security/useConfirmIdentity';
+import { useSecuritySummary } from '@/hooks/security/useSecuritySummary';
 import { useMe } from '@/hooks/useMe';
-import { api } from '@/services/api';
 import { useConfirmation } from '@/services/api/confirmation';
-import { refetch } from '@/services/offline/cache';
-import { toast } from '@/services/toast';
 
 /** Proving who you are takes a code too, if signing in does. */
-const useHasSecondFactor = () => useApiQuery(securityRoutes.summary, {}, { alwaysFresh: true }).data?.secondFactor.isOn;
-const withoutEmptyCode = <Values extends { code: string }>(values: Values) => ({
-  ...values,
-  code: values.code || undefined,
-});
+const useHasSecondFactor = () => useSecuritySummary().data?.secondFactor.isOn;
 
 export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
   const [me, hasSecondFactor] = [useMe(), useHasSecondFactor()];
-  const form = useForm({
-    initial: { currentPassword: '', newPassword: '', code: '' },
-    schema: securityRoutes.changePassword.body,
-    toInput: withoutEmptyCode,
-    async onSubmit(body) {
-      await api(securityRoutes.changePassword, { body });
-      toast.done('Password changed. Your other devices were signed out.');
-      onClose();
-      await refetch(securityRoutes.devices);
-    },
-  });
+  const form = useChangePassword(onClose);
   return (
     <Sheet title="Change password" onClose={onClose}>
       <AutofillGroup>
@@ -47,12 +30,7 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
 
 function ConfirmSheet({ answer }: { answer(isConfirmed: boolean): void }) {
   const hasSecondFactor = useHasSecondFactor();
-  const form = useForm({
-    initial: { password: '', code: '' },
-    schema: securityRoutes.confirm.body,
-    toInput: withoutEmptyCode,
-    onSubmit: (body) => api(securityRoutes.confirm, { body }).then(() => answer(true)),
-  });
+  const form = useConfirmIdentity(() => answer(true));
   return (
     <Sheet interrupts title="Confirm that it is you" onClose={() => answer(false)}>
       <Text tone="muted">This change affects security. You will not be asked again for a quarter of an hour.</Text>

@@ -1,7 +1,6 @@
-import { sponsorRoutes } from '@muster/contract';
 import { router } from 'expo-router';
 import { Icon, Row, View, type IconName } from '@/components/ui';
-import { useApiPages } from '@/hooks/useApiQuery';
+import { useSponsoredPeople } from '@/hooks/credentials/useSponsored';
 
 function Link({ path, icon, ...text }: { path: string; icon: IconName; title: string; subtitle: string }) {
   return (
@@ -15,7 +14,7 @@ function Link({ path, icon, ...text }: { path: string; icon: IconName; title: st
 }
 
 export function AccountLinks() {
-  const sponsors = useApiPages(sponsorRoutes.list, { query: {} }).items.length > 0;
+  const sponsors = useSponsoredPeople().items.length > 0;
   return (
     <View className="overflow-hidden rounded-xl bg-card">
       <Link path="/settings/security" icon="shield" title="Security" subtitle="Password, second factor, devices" />

@@ -1,7 +1,6 @@
 import { LDAP_PRESETS, ldapRoutes, type LdapAttributes, type LdapSettings } from '@muster/contract';
 import { Chip, FieldFrame, SectionLabel, Segmented, SwitchRow, View } from '@/components/ui';
-import { api } from '@/services/api';
-import { refetch, storeAnswer } from '@/services/offline/cache';
+import { useLdapConnection } from '@/hooks/workCredentials/useLdapSettings';
 import { ExactField, PasswordHelpField, SecretField, useConnectionForm } from './connectionForm';
 
 const PRESET_NAMES = { activeDirectory: 'Active Directory', openLdap: 'OpenLDAP', freeIpa: 'FreeIPA' };
@@ -32,12 +31,7 @@ export function DirectoryForm({ settings, onTurnedOn }: { settings: LdapSettings
     initial: { ...(settings ?? FIRST_SETTINGS), bindPassword: '' },
     schema: ldapRoutes.save.body,
     secretField: 'bindPassword',
-    test: (body) => api(ldapRoutes.test, { body }, { timeout: 30_000 }),
-    async save(body) {
-      storeAnswer(ldapRoutes.settings, {}, await api(ldapRoutes.save, { body }));
-      await refetch(ldapRoutes.syncStatus);
-      if (body.enabled && !settings?.enabled) onTurnedOn();
-    },
+    ...useLdapConnection(settings, onTurnedOn),
   });
   return (
     <>

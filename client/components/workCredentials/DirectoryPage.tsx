@@ -1,7 +1,7 @@
-import { ldapRoutes, type LdapSettings } from '@muster/contract';
+import type { LdapSettings } from '@muster/contract';
 import { useState } from 'react';
 import { Loaded, PageHeader, Screen, ScrollBody, Segmented, View } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useLdapSettings } from '@/hooks/workCredentials/useLdapSettings';
 import { DirectoryForm } from './DirectoryForm';
 import { SyncPanel } from './SyncPanel';
 
@@ -20,7 +20,7 @@ function DirectoryTabs({ settings }: { settings: LdapSettings | null }) {
 }
 
 export function DirectoryPage() {
-  const query = useApiQuery(ldapRoutes.settings, {}, { alwaysFresh: true });
+  const query = useLdapSettings();
   return (
     <Screen header={<PageHeader title="LDAP directory" back="/admin" besideList />}>
       <Loaded query={query}>{({ settings }) => <DirectoryTabs settings={settings} />}</Loaded>

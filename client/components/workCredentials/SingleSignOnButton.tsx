@@ -1,25 +1,10 @@
-import { ssoRoutes, type SignInAnswer } from '@muster/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { SignInAnswer } from '@muster/contract';
 import { Button, Notice } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useSingleSignOn } from '@/hooks/workCredentials/useSingleSignOn';
 import { messageOf } from '@/services/api';
-import { takeReturnedVisit, type Returned } from '@/services/workCredentials/providerVisit';
-import { signInWithProvider } from '@/services/workCredentials/singleSignOn';
 
 export function SingleSignOnButton({ onAnswer }: { onAnswer(answer: SignInAnswer): Promise<void> }) {
-  const label = useApiQuery(ssoRoutes.offer, {}, { alwaysFresh: true }).data?.label;
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn(returned?: Returned) {
-      const answer = await signInWithProvider(returned);
-      if (answer) await onAnswer(answer);
-    },
-  });
-  useEffect(() => {
-    const returned = takeReturnedVisit();
-    if (returned) mutate(returned);
-  }, [mutate]);
-
+  const { label, start, isPending, error } = useSingleSignOn(onAnswer);
   return (
     <>
       {!!label && (
@@ -28,7 +13,7 @@ export function SingleSignOnButton({ onAnswer }: { onAnswer(answer: SignInAnswer
           icon="business"
           label={`Continue with ${label}`}
           loading={isPending}
-          onPress={() => mutate(undefined)}
+          onPress={start}
         />
       )}
       <Notice text={error && messageOf(error)} />

@@ -1,22 +1,7 @@
 import { ssoRoutes, type SsoSettings } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
-import {
-  FieldFrame,
-  IconButton,
-  Loaded,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  SectionLabel,
-  Segmented,
-  SwitchRow,
-  Text,
-  TextField,
-  View,
-} from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { api } from '@/services/api';
-import { storeAnswer } from '@/services/offline/cache';
+import { FieldFrame, IconButton, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Segmented, SwitchRow, Text, TextField, View } from '@/components/ui';
+import { useSsoConnection, useSsoSettings } from '@/hooks/workCredentials/useSsoSettings';
 import { toast } from '@/services/toast';
 import { ExactField, PasswordHelpField, SecretField, useConnectionForm } from './connectionForm';
 
@@ -37,8 +22,7 @@ function SingleSignOnForm({ settings, redirectUri }: { settings: SsoSettings | n
     initial: { ...(settings ?? FIRST_SETTINGS), clientSecret: '' },
     schema: ssoRoutes.save.body,
     secretField: 'clientSecret',
-    test: (body) => api(ssoRoutes.test, { body }),
-    save: async (body) => storeAnswer(ssoRoutes.settings, {}, await api(ssoRoutes.save, { body })),
+    ...useSsoConnection(),
   });
   const copy = () => setStringAsync(redirectUri).then(() => toast.done('Copied'), toast.problem);
   return (
@@ -100,7 +84,7 @@ function SingleSignOnForm({ settings, redirectUri }: { settings: SsoSettings | n
 }
 
 export function SingleSignOnPage() {
-  const query = useApiQuery(ssoRoutes.settings, {}, { alwaysFresh: true });
+  const query = useSsoSettings();
   return (
     <Screen header={<PageHeader title="Single sign-on" back="/admin" besideList />}>
       <Loaded query={query}>{(answer) => <SingleSignOnForm {...answer} />}</Loaded>

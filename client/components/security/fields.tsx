@@ -1,16 +1,9 @@
-import { authRoutes, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, passwordLength } from '@muster/contract';
-import { useQuery } from '@tanstack/react-query';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@muster/contract';
 import { useState, type ComponentProps } from 'react';
-import { Button, PasswordField, Text, TextField, View, type Tone } from '@/components/ui';
-import { useDebounced } from '@/hooks/useDebounced';
-import { api } from '@/services/api';
-import { countOf } from '@/utils/text';
+import { Button, PasswordField, Text, TextField, View } from '@/components/ui';
+import { usePasswordVerdict, type PasswordOwner } from '@/hooks/security/usePasswordVerdict';
 
 type Props = Partial<ComponentProps<typeof TextField>>;
-interface Owner {
-  name: string;
-  email: string;
-}
 
 export function EmailField(props: Props) {
   return (
@@ -61,26 +54,8 @@ export function CurrentPasswordField(props: Props) {
   return <PasswordField label="Password" autoComplete="current-password" {...props} />;
 }
 
-function useVerdict(typed: string, { name, email }: Owner): [Tone, string] {
-  const password = useDebounced(typed, 300);
-  const body = { password, name, email };
-  const { data } = useQuery({
-    queryKey: [authRoutes.ratePassword.path, body],
-    queryFn: () => api(authRoutes.ratePassword, { body }),
-    enabled: authRoutes.ratePassword.body.safeParse(body).success,
-    gcTime: 0,
-  });
-  const length = passwordLength(typed);
-  if (length === 0) return ['muted', `At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`];
-  if (length < MIN_PASSWORD_LENGTH)
-    return ['muted', `${countOf(MIN_PASSWORD_LENGTH - length, 'more character')} to go.`];
-  if (length > MAX_PASSWORD_LENGTH) return ['danger', `Use at most ${MAX_PASSWORD_LENGTH} characters.`];
-  if (!data || password !== typed) return ['muted', 'Long enough.'];
-  return data.problem ? ['danger', data.problem] : ['success', 'This is a good password.'];
-}
-
-export function NewPasswordField({ owner, ...props }: Props & { owner: Owner }) {
-  const [tone, verdict] = useVerdict(props.value ?? '', owner);
+export function NewPasswordField({ owner, ...props }: Props & { owner: PasswordOwner }) {
+  const [tone, verdict] = usePasswordVerdict(props.value ?? '', owner);
   return (
     <View className="gap-1">
       <PasswordField

@@ -1,14 +1,6 @@
-import { authRoutes } from '@muster/contract';
 import { Segmented, Text } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { localMoment } from '@/utils/dates';
-
-export type Delivery = 'invitation' | 'password';
-
-export const useCanMail = () => useApiQuery(authRoutes.organisation, {}).data?.canMail ?? false;
-
-/** Access lasts through its last day, on this device's clock. */
-export const endOfDay = (day: string) => localMoment(day, '23:59').toISOString();
+import type { Delivery } from '@/hooks/credentials/useIssueInBulk';
+import { useCanMail } from '@/hooks/security/useOrganisation';
 
 export function DeliveryChoice({ value, onChange }: { value: Delivery; onChange(delivery: Delivery): void }) {
   const options = { invitation: 'E-mail an invitation', password: 'Temporary password' };

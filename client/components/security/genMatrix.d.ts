@@ -1,3 +1,0 @@
-declare module 'react-native-qrcode-svg/src/genMatrix' {
-  export default function genMatrix(text: string, errorCorrection: 'M'): number[][];
-}

@@ -1,0 +1,13 @@
+import { authRoutes } from '@muster/contract';
+import { useForm } from '@/hooks/useForm';
+import { api } from '@/services/api';
+import { CLIENT_KIND } from '@/services/session/refreshToken';
+import type { OnAnswer } from './useSignInSteps';
+
+export function useSignIn(linkedEmail: string, onAnswer: OnAnswer) {
+  return useForm({
+    initial: { email: linkedEmail, password: '', client: CLIENT_KIND },
+    schema: authRoutes.login.body,
+    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.email),
+  });
+}

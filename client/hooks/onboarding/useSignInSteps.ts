@@ -1,0 +1,45 @@
+import { authRoutes, type SignInAnswer } from '@muster/contract';
+import { useState } from 'react';
+import { api, hasCode } from '@/services/api';
+import { CLIENT_KIND } from '@/services/session/refreshToken';
+import { beginSession } from '@/services/session/session';
+import { toast } from '@/services/toast';
+
+export type OnAnswer = (answer: SignInAnswer, email?: string) => Promise<void>;
+export type Proceed = (proof: { code?: string; newPassword?: string }) => Promise<void>;
+
+export interface SignInCallbacks {
+  onSignedIn?(): void;
+  onCancel?(): void;
+}
+
+/** Follows the server's answers until it has no further step, then begins the session. */
+export function useSignInSteps({ onSignedIn, onCancel }: SignInCallbacks) {
+  const [answer, setAnswer] = useState<SignInAnswer>();
+  const [email, setEmail] = useState('');
+
+  const onAnswer: OnAnswer = async (next, typedEmail) => {
+    if (typedEmail) setEmail(typedEmail);
+    if ('step' in next || next.recoveryCodes) return setAnswer(next);
+    await beginSession(next);
+    onSignedIn?.();
+  };
+
+  function startAgain() {
+    setAnswer(undefined);
+    onCancel?.();
+  }
+
+  const proceed: Proceed = async (proof) => {
+    if (!answer || !('step' in answer)) return;
+    try {
+      await onAnswer(await api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }));
+    } catch (error) {
+      if (!hasCode(error, 'ticketExpired')) throw error;
+      toast.problem(error);
+      startAgain();
+    }
+  };
+
+  return { answer, email, onAnswer, proceed, startAgain };
+}

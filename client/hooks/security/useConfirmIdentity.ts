@@ -1,0 +1,12 @@
+import { securityRoutes } from '@muster/contract';
+import { useForm } from '@/hooks/useForm';
+import { api } from '@/services/api';
+
+export function useConfirmIdentity(onDone: () => void) {
+  return useForm({
+    initial: { password: '', code: '' },
+    schema: securityRoutes.confirm.body,
+    toInput: (values) => ({ ...values, code: values.code || undefined }),
+    onSubmit: (body) => api(securityRoutes.confirm, { body }).then(onDone),
+  });
+}

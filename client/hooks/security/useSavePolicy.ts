@@ -1,0 +1,17 @@
+import { accountAdminRoutes, signInPolicySchema, type SignInPolicy } from '@muster/contract';
+import { useForm } from '@/hooks/useForm';
+import { api } from '@/services/api';
+import { storeAnswer } from '@/services/offline/cache';
+import { toast } from '@/services/toast';
+
+export function useSavePolicy(policy: SignInPolicy) {
+  return useForm({
+    initial: { ...policy, idleHours: String(policy.idleHours), totalDays: String(policy.totalDays) },
+    schema: signInPolicySchema,
+    toInput: (values) => ({ ...values, idleHours: Number(values.idleHours), totalDays: Number(values.totalDays) }),
+    async onSubmit(body) {
+      storeAnswer(accountAdminRoutes.policy, {}, await api(accountAdminRoutes.setPolicy, { body }));
+      toast.done('Policy saved');
+    },
+  });
+}

@@ -1,0 +1,15 @@
+import { securityRoutes } from '@muster/contract';
+import { useAction } from '@/hooks/useAction';
+import { api } from '@/services/api';
+import { refetch } from '@/services/offline/cache';
+import { toast } from '@/services/toast';
+import { askToConfirm } from '@/stores/prompts';
+
+export const useTurnOffAuthenticator = () =>
+  useAction(async () => {
+    const question = { title: 'Turn off the second factor?', message: 'Your password alone will then open your account.' };
+    if (!(await askToConfirm({ ...question, action: 'Turn off', destructive: true }))) return;
+    await api(securityRoutes.turnOffSecondFactor, {});
+    toast.done('Second factor turned off');
+    await refetch(securityRoutes.summary);
+  });

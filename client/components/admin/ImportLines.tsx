@@ -1,10 +1,9 @@
 import type { AddressReview, ImportPreview, LineProblem } from '@muster/contract';
 import { useState } from 'react';
 import { LineProblems, NumberedLine } from '@/components/files/LineProblems';
-import { Button, SectionLabel, Text, View } from '@/components/ui';
+import { Button, Figure, SectionLabel, Text, View } from '@/components/ui';
 import { joinDetails } from '@/utils/text';
 import { AddressReviewSheet } from './AddressReviewSheet';
-import { Figure } from './Figure';
 
 const LABELS = {
   created: 'To create',

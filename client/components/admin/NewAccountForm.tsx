@@ -4,7 +4,17 @@ import { DeliveryChoice } from '@/components/credentials/DeliveryChoice';
 import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
 import { SponsorField } from '@/components/directory/SponsorField';
 import { EmailField } from '@/components/security/fields';
-import { Button, DateField, Notice, PageHeader, Screen, ScrollBody, SectionLabel, SwitchRow, TextField } from '@/components/ui';
+import {
+  Button,
+  DateField,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
 import type { Delivery } from '@/hooks/credentials/useIssueInBulk';
 import { useCanMail } from '@/hooks/security/useOrganisation';
 import { useForm } from '@/hooks/useForm';

@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import {
   Button,
   Card,
+  Figure,
   Loaded,
   Notice,
   PageHeader,
@@ -18,7 +19,6 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { formatMoment } from '@/utils/dates';
-import { Figure } from './Figure';
 import { describeImport } from './wording';
 
 type Overview = RouteAnswer<typeof consoleRoutes.overview>;

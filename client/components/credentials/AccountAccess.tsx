@@ -1,8 +1,14 @@
 import type { Account, CredentialState } from '@muster/contract';
 import { useState, type ComponentProps } from 'react';
-import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
+import { TemporaryPasswordCard } from './TemporaryPasswordCard';
 import { Button, Card, Notice, SectionLabel, Text, View } from '@/components/ui';
-import { useDismissResetRequest, useIssuePassword, useRevokeCredentials, useSendInvitation, useUnlockAccount } from '@/hooks/credentials/useCredentialActions';
+import {
+  useDismissResetRequest,
+  useIssuePassword,
+  useRevokeCredentials,
+  useSendInvitation,
+  useUnlockAccount,
+} from '@/hooks/credentials/useCredentialActions';
 import { useCanMail } from '@/hooks/security/useOrganisation';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
@@ -68,24 +74,11 @@ function Credentials({ account }: { account: Account }) {
         </View>
         <View className="flex-row flex-wrap gap-3 web:empty:hidden">
           {can.unlock && account.credentialState === 'locked' && (
-            <ActionButton
-              variant="primary"
-              icon="lock-open"
-              label="Unlock" action={unlock} />
+            <ActionButton variant="primary" icon="lock-open" label="Unlock" action={unlock} />
           )}
-          {issues && canMail && (
-            <ActionButton
-              icon="mail-outline"
-              label="Send invitation" action={invite} />
-          )}
-          {issues && (
-            <ActionButton
-              icon="key"
-              label="Issue temporary password" action={issue} />
-          )}
-          {issues && !!resetRequestedAt && (
-            <ActionButton label="Dismiss request" action={dismiss} />
-          )}
+          {issues && canMail && <ActionButton icon="mail-outline" label="Send invitation" action={invite} />}
+          {issues && <ActionButton icon="key" label="Issue temporary password" action={issue} />}
+          {issues && !!resetRequestedAt && <ActionButton label="Dismiss request" action={dismiss} />}
           {manages && (!!expiresAt || account.isExternal) && (
             <Button
               variant="secondary"
@@ -103,9 +96,7 @@ function Credentials({ account }: { account: Account }) {
             />
           )}
           {manages && account.signInMethod === 'password' && (
-            <ActionButton
-              variant="dangerOutline"
-              label="Revoke credentials" action={revoke} />
+            <ActionButton variant="dangerOutline" label="Revoke credentials" action={revoke} />
           )}
         </View>
       </Card>

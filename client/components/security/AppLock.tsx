@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, Keyboard, Modal, Platform } from 'react-native';
-import { EntryPage } from '@/components/security/EntryPage';
 import { unsentWarning } from '@/components/shell/signOutWithWarning';
 import { Button, Notice, SectionLabel, SwitchRow } from '@/components/ui';
 import { TopLayer } from '@/components/ui/TopLayer';
@@ -8,6 +7,7 @@ import { hasScreenLock, proveOwner } from '@/services/session/biometrics';
 import { signOut } from '@/services/session/session';
 import { storedValue } from '@/services/storage/storedValue';
 import { PaletteScope } from '@/theme';
+import { EntryPage } from './EntryPage';
 
 const storedChoice = storedValue<boolean>('session:appLock');
 

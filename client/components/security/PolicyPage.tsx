@@ -1,5 +1,16 @@
 import type { SignInPolicy } from '@muster/contract';
-import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Segmented, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  Loaded,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Segmented,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useSavePolicy } from '@/hooks/security/useSavePolicy';
 import { useSignInPolicy } from '@/hooks/security/useSignInPolicy';
 import { useSignOutEveryone } from '@/hooks/security/useSignOutEveryone';

@@ -38,10 +38,7 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
       {shown && (
         <Sheet title={'ticket' in shown ? 'Set up authenticator' : 'Save your recovery codes'} onClose={close}>
           {'ticket' in shown ? (
-            <EnrolmentForm
-              enrolment={shown}
-              onSubmit={({ code }) => enrol(shown.ticket, code)}
-            />
+            <EnrolmentForm enrolment={shown} onSubmit={({ code }) => enrol(shown.ticket, code)} />
           ) : (
             <RecoveryCodes codes={shown.recoveryCodes} onDone={close} />
           )}

@@ -1,7 +1,7 @@
 import { securityRoutes, type Enrolment } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { CodeField } from '@/components/security/fields';
+import { CodeField } from './fields';
 import { Button, Card, Notice, Text, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useWide } from '@/hooks/useWide';

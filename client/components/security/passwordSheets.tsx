@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AutofillGroup } from '@/components/security/AutofillGroup';
-import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from '@/components/security/fields';
+import { AutofillGroup } from './AutofillGroup';
+import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from './fields';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useChangePassword } from '@/hooks/security/useChangePassword';
 import { useConfirmIdentity } from '@/hooks/security/useConfirmIdentity';

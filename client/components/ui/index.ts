@@ -7,6 +7,7 @@ export { Chip, CountBadge, Tag } from './Chip';
 export { Composer } from './Composer';
 export { DateField, MonthGrid } from './DateField';
 export { FieldFrame, PasswordField, PickerField, SearchField, TextField } from './Field';
+export { Figure } from './Figure';
 export { Icon, IconButton, type IconName } from './Icon';
 export { PagedList } from './PagedList';
 export { Loaded, Placeholder, Spinner } from './Placeholder';

@@ -1,6 +1,19 @@
 import { ssoRoutes, type SsoSettings } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
-import { FieldFrame, IconButton, Loaded, PageHeader, Screen, ScrollBody, SectionLabel, Segmented, SwitchRow, Text, TextField, View } from '@/components/ui';
+import {
+  FieldFrame,
+  IconButton,
+  Loaded,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Segmented,
+  SwitchRow,
+  Text,
+  TextField,
+  View,
+} from '@/components/ui';
 import { useSsoConnection, useSsoSettings } from '@/hooks/workCredentials/useSsoSettings';
 import { toast } from '@/services/toast';
 import { ExactField, PasswordHelpField, SecretField, useConnectionForm } from './connectionForm';

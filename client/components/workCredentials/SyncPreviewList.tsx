@@ -1,7 +1,6 @@
 import { consoleRoutes, ldapRoutes, type PreviewedEntry, type SyncPreview } from '@muster/contract';
 import { useState, type ReactNode } from 'react';
-import { Figure } from '@/components/admin/Figure';
-import { Button, SectionLabel, Text, View } from '@/components/ui';
+import { Button, Figure, SectionLabel, Text, View } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { openPath } from '@/hooks/useOpen';
 import { api } from '@/services/api';

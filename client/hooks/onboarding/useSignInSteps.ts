@@ -33,7 +33,9 @@ export function useSignInSteps({ onSignedIn, onCancel }: SignInCallbacks) {
   const proceed: Proceed = async (proof) => {
     if (!answer || !('step' in answer)) return;
     try {
-      await onAnswer(await api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }));
+      await onAnswer(
+        await api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }),
+      );
     } catch (error) {
       if (!hasCode(error, 'ticketExpired')) throw error;
       toast.problem(error);

@@ -13,7 +13,11 @@ export function useAuthenticatorSetup() {
     begin: useAction(async () => show(await api(securityRoutes.beginEnrolment, {}))),
     enrol: async (ticket: string, code: string) => show(await api(securityRoutes.enrol, { body: { ticket, code } })),
     renew: useAction(async () => {
-      const question = { title: 'Replace your recovery codes?', message: 'The old ones stop working.', action: 'Replace' };
+      const question = {
+        title: 'Replace your recovery codes?',
+        message: 'The old ones stop working.',
+        action: 'Replace',
+      };
       if (await askToConfirm(question)) show(await api(securityRoutes.renewRecoveryCodes, {}));
     }),
     close() {

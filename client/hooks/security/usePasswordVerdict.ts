@@ -10,7 +10,10 @@ export interface PasswordOwner {
 }
 
 /** What to say of a new password while it is typed, and in which tone. */
-export function usePasswordVerdict(typed: string, { name, email }: PasswordOwner): ['muted' | 'danger' | 'success', string] {
+export function usePasswordVerdict(
+  typed: string,
+  { name, email }: PasswordOwner,
+): ['muted' | 'danger' | 'success', string] {
   const password = useDebounced(typed, 300);
   const body = { password, name, email };
   const { data } = useQuery({
@@ -27,4 +30,3 @@ export function usePasswordVerdict(typed: string, { name, email }: PasswordOwner
   if (!data || password !== typed) return ['muted', 'Long enough.'];
   return data.problem ? ['danger', data.problem] : ['success', 'This is a good password.'];
 }
-

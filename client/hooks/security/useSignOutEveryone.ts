@@ -4,7 +4,8 @@ import { api } from '@/services/api';
 import { toast } from '@/services/toast';
 import { askToConfirm } from '@/stores/prompts';
 
-export const useSignOutEveryone = () => useAction(async () => {
+export const useSignOutEveryone = () =>
+  useAction(async () => {
     const message = 'Every device but this one has to sign in again. Unsent work is kept.';
     if (!(await askToConfirm({ title: 'Sign everyone out?', message, action: 'Sign out', destructive: true }))) return;
     await api(accountAdminRoutes.signOutEveryone, {});

@@ -7,7 +7,10 @@ import { askToConfirm } from '@/stores/prompts';
 
 export const useTurnOffAuthenticator = () =>
   useAction(async () => {
-    const question = { title: 'Turn off the second factor?', message: 'Your password alone will then open your account.' };
+    const question = {
+      title: 'Turn off the second factor?',
+      message: 'Your password alone will then open your account.',
+    };
     if (!(await askToConfirm({ ...question, action: 'Turn off', destructive: true }))) return;
     await api(securityRoutes.turnOffSecondFactor, {});
     toast.done('Second factor turned off');

@@ -104,3 +104,6 @@ export async function accessToAssist(scope: Scope, actor: UserActor, id: string)
   if (!mayAssist(actor, user)) throw forbidden('Only a directory admin can do this for someone with a role.');
   return user;
 }
+
+/** Someone as the actor of an audit entry, while they have no sign-in yet. */
+export const userRef = (id: string) => ({ kind: 'user', id }) as const;

@@ -1,10 +1,10 @@
 import { DAY, END_NOTICE_DAYS, HOUR, MINUTE, personStream, type SignInPolicy } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, holdsRole, peopleDisabled, updatePerson, type UserRow } from '../directory';
-import { batchesOf, inBatches, schedule, type Job, type Tx } from '../platform';
+import { batchesOf, inBatches, schedule, SYSTEM, type Job, type Tx } from '../platform';
 import { isActive } from './access';
-import { formatMoment, notifyAccount, type Notice } from './notices';
 import { dropPendingAccess } from './actions/credentials';
+import { formatMoment, notifyAccount, type Notice } from './notices';
 import { closeSessions } from './sessions/sessions';
 
 const LOOK_AHEAD_MS = MINUTE;
@@ -19,7 +19,7 @@ async function endAccount(tx: Tx, id: string) {
   const user = await accessPerson(tx, id);
   if (user.status === 'disabled' || isActive(tx, user)) return;
   await updatePerson(tx, user, { status: 'disabled', disabledBy: 'expiry' });
-  await recordAudit(tx, { action: 'account.expired', actorId: null, subjectId: id });
+  await recordAudit(tx, { action: 'account.expired', actor: SYSTEM, subjectId: id });
 }
 
 async function notifyAdmins(tx: Tx, notice: Notice) {

@@ -1,6 +1,6 @@
 import type { UserRow } from '../directory';
 import { notify } from '../notifications';
-import { appLink, queueMail, type Tx } from '../platform';
+import { appLink, queueMail, SYSTEM, type Tx } from '../platform';
 
 const SECURITY_SCREEN = '/settings/security';
 export const IF_UNEXPECTED = 'If you did not expect this, tell your administrator at once.';
@@ -16,7 +16,7 @@ export interface Notice {
 /** In the app and by mail, since whoever took over an account could hide the first from its owner. */
 export async function notifyAccount(tx: Tx, user: Pick<UserRow, 'id' | 'email'>, notice: Notice): Promise<void> {
   const { title, body, link = SECURITY_SCREEN, about: targetId = user.id } = notice;
-  await notify(tx, [user.id], { kind: 'account', targetType: 'account', targetId, title, body, link, actorId: null });
+  await notify(tx, [user.id], { kind: 'account', targetType: 'account', targetId, title, body, link, actor: SYSTEM });
   await queueMail(tx, { to: user.email, subject: title, text: `${title}.\n\n${body}\n\n${appLink(tx, link)}\n` });
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { SignInMethod } from '../accounts';
 import { recordAudit } from '../audit';
 import { accessPerson } from '../directory';
-import { conflict, defineSetting, invalid, type Scope, type Tx } from '../platform';
+import { conflict, defineSetting, invalid, type Scope, type Tx, type UserActor } from '../platform';
 
 export interface Connection<Settings> {
   settings: Settings;
@@ -47,15 +47,15 @@ export function connectionSetting<Settings extends { enabled: boolean; passwordH
       const { settings, sealed } = await stored.read(scope);
       return settings?.enabled ? { settings, secret: scope.secrets.unseal(sealed) } : undefined;
     },
-    async save(tx: Tx, actorId: string, settings: Settings, typed?: string): Promise<void> {
+    async save(tx: Tx, actor: UserActor, settings: Settings, typed?: string): Promise<void> {
       await tx.lock(`setting:${name}`);
-      if (!settings.enabled && (await accessPerson(tx, actorId)).signInMethod === name) {
+      if (!settings.enabled && (await accessPerson(tx, actor.id)).signInMethod === name) {
         throw conflict('You sign in this way yourself. Turn it off as an admin who has a Muster password.');
       }
       const { secret } = await complete(tx, settings, typed);
       await stored.write(tx, { settings, sealed: tx.secrets.seal(secret) });
       const details = { enabled: settings.enabled, server: destinationOf(settings), secretChanged: !!typed };
-      await recordAudit(tx, { action: `settings.${name}`, actorId, details });
+      await recordAudit(tx, { action: `settings.${name}`, actor, details });
     },
   };
 }

@@ -59,5 +59,5 @@ export async function unlinkAccount(tx: Tx, actor: UserActor, userId: string): P
   if (removed.length === 0) return;
   await endSessions(tx, { userId });
   await setSignInMethod(tx, [userId], 'password');
-  await recordAudit(tx, { action: 'credentials.unlinked', actorId: actor.id, subjectId: userId });
+  await recordAudit(tx, { action: 'credentials.unlinked', actor, subjectId: userId });
 }

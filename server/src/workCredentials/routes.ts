@@ -25,7 +25,7 @@ const directoryRoutes = [
   onRoute(ldapRoutes.save, async ({ ctx, actor, body: { bindPassword, ...settings } }) => {
     requireUsable(settings);
     await requireRecentAuth(ctx, actor);
-    await ctx.write((tx) => ldapSetting.save(tx, actor.id, settings, bindPassword));
+    await ctx.write((tx) => ldapSetting.save(tx, actor, settings, bindPassword));
     return { settings };
   }),
 
@@ -59,7 +59,7 @@ const singleSignOnRoutes = [
 
   onRoute(ssoRoutes.save, async ({ ctx, actor, body: { clientSecret, ...settings } }) => {
     await requireRecentAuth(ctx, actor);
-    await ctx.write((tx) => ssoSetting.save(tx, actor.id, settings, clientSecret));
+    await ctx.write((tx) => ssoSetting.save(tx, actor, settings, clientSecret));
     return { settings, redirectUri: redirectUri(ctx) };
   }),
 

@@ -88,7 +88,7 @@ export async function createAccount(tx: Tx, actor: UserActor, { id, ...account }
   await requireValid(tx, columns);
   const { email, name, roles = [] } = account;
   const user = (await createPeople(tx, [{ ...columns, id, email, name, createdBy: actor.id }]))[0]!;
-  const entry = { actorId: actor.id, subjectId: user.id };
+  const entry = { actor, subjectId: user.id };
   await recordAudit(tx, { ...entry, action: 'account.created', details: { email } });
   if (roles.length > 0) await recordAudit(tx, { ...entry, action: 'role.changed', details: { from: [], to: roles } });
   if (user.expiresAt !== null) await scheduleExpiryCheck(tx);
@@ -109,8 +109,7 @@ function statusAfter(tx: Tx, before: UserRow, { status, expiresAt = before.expir
 }
 
 async function recordChanges(tx: Tx, actor: UserActor, before: UserRow, after: UserRow) {
-  const record = (action: string, details = {}) =>
-    recordAudit(tx, { action, actorId: actor.id, subjectId: after.id, details });
+  const record = (action: string, details = {}) => recordAudit(tx, { action, actor, subjectId: after.id, details });
   async function inWords(column: (typeof PROFILE_COLUMNS)[number]) {
     if (column === 'isExternal') return ['external', after.isExternal === 1];
     if (column === 'sponsorId') return ['sponsor', after.sponsorId && (await accessPerson(tx, after.sponsorId)).email];

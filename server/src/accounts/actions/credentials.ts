@@ -1,6 +1,6 @@
 import { recordAudit } from '../../audit';
 import { addressesChanged, type UserRow } from '../../directory';
-import { batchesOf, type Tx } from '../../platform';
+import { batchesOf, SYSTEM, type Tx } from '../../platform';
 import { forgetFailures } from '../failures';
 import { closeSessions, endSessions } from '../sessions/sessions';
 
@@ -50,7 +50,7 @@ export async function setSignInMethod(tx: Tx, userIds: string[], method: UserRow
     await closeSessions(tx, (row) => row('userId', 'in', ids), 'sessionExpired');
     await recordAudit(
       tx,
-      ids.map((subjectId) => ({ action: 'credentials.methodChanged', actorId: null, subjectId, details: { method } })),
+      ids.map((subjectId) => ({ action: 'credentials.methodChanged', actor: SYSTEM, subjectId, details: { method } })),
     );
   }
 }

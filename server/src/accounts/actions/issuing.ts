@@ -49,7 +49,7 @@ async function sponsorIfNeeded(tx: Tx, actor: UserActor, user: UserRow) {
 export async function issueTemporaryPassword(tx: Tx, actor: UserActor, user: UserRow, hash: string): Promise<void> {
   await sponsorIfNeeded(tx, actor, user);
   await setPassword(tx, user.id, hash, { temporaryUntil: tx.now() + ISSUED_CREDENTIAL_DAYS * DAY });
-  await recordAudit(tx, { action: 'credentials.issued', actorId: actor.id, subjectId: user.id });
+  await recordAudit(tx, { action: 'credentials.issued', actor, subjectId: user.id });
 }
 
 /** For an account that existed before, whose owner must learn that someone else now knows its password. */
@@ -69,7 +69,7 @@ export async function invite(tx: Tx, actor: UserActor, user: UserRow, { inBulk =
   await dropPendingAccess(tx, [user.id]);
   await tx.db.deleteFrom('passwords').where('userId', '=', user.id).where('temporaryUntil', 'is not', null).execute();
   await mailInvitation(tx, user, actor.name, !inBulk);
-  await recordAudit(tx, { action: 'credentials.invited', actorId: actor.id, subjectId: user.id });
+  await recordAudit(tx, { action: 'credentials.invited', actor, subjectId: user.id });
 }
 
 type BulkRequest = RouteRequest<typeof accountAdminRoutes.issueInBulk>['body'];

@@ -1,16 +1,28 @@
 import { DAY, ISSUED_CREDENTIAL_DAYS, MINUTE } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import { appLink, canMail, flag, hashToken, queueMail, randomToken, ApiError } from '../../platform';
-import type { Context, Job, Scope, Tx } from '../../platform';
-import { awaitsSponsor, isActive } from '../access';
-import { hashPassword } from '../methods/password/hashing';
-import { IF_UNEXPECTED, formatMoment, notifyAccount } from '../notices';
-import { requireStrong } from '../methods/password/rules';
+import {
+  ApiError,
+  appLink,
+  canMail,
+  flag,
+  hashToken,
+  queueMail,
+  randomToken,
+  SYSTEM,
+  type Context,
+  type Job,
+  type Scope,
+  type Tx,
+} from '../../platform';
+import { awaitsSponsor, isActive, userRef } from '../access';
 import { DEFAULT_PASSWORD_HELP, workPasswordHelp } from '../methods';
 import { passwordOf } from '../methods/password';
-import { setPassword } from './credentials';
+import { hashPassword } from '../methods/password/hashing';
+import { requireStrong } from '../methods/password/rules';
+import { formatMoment, IF_UNEXPECTED, notifyAccount } from '../notices';
 import { organisationSetting } from '../policy';
+import { setPassword } from './credentials';
 import { userWithEmail } from './signIn';
 
 const RESET_MINUTES = 30;
@@ -67,7 +79,7 @@ export const forgottenPasswordJob: Job<string> = {
       .where('createdAt', '>', tx.now() - RESET_MINUTES * MINUTE)
       .execute();
     if (earlier.length >= MAX_RESET_MAILS) return;
-    await recordAudit(tx, { action: 'password.resetRequested', actorId: null, subjectId: user.id });
+    await recordAudit(tx, { action: 'password.resetRequested', actor: SYSTEM, subjectId: user.id });
     if (canMail(tx) && !awaitsSponsor(user)) {
       const text = `${await resetInstructions(tx, user)}\n\nIf you did not ask for this, you can ignore it.`;
       await queueMail(tx, { to: user.email, subject: 'Reset your Muster password', text }, { isAwaited: true });
@@ -104,7 +116,7 @@ export async function resetPassword(ctx: Context, token: string, newPassword: st
     const hadPassword = !!(await passwordOf(tx, user.id));
     await setPassword(tx, user.id, hash);
     const action = hadPassword ? 'password.reset' : 'password.chosen';
-    await recordAudit(tx, { action, actorId: user.id, subjectId: user.id });
+    await recordAudit(tx, { action, actor: userRef(user.id), subjectId: user.id });
     if (!hadPassword) return;
     await notifyAccount(tx, user, {
       title: 'Your password was reset',

@@ -1,16 +1,16 @@
 import { DAY } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { createPeople, rolesOf, updatePerson } from '../../directory';
-import { appLink, forbidden, type Context, type Scope, type Tx } from '../../platform';
-import type { Device } from '../sessions/devices';
+import { appLink, forbidden, SYSTEM, type Context, type Scope, type Tx } from '../../platform';
 import { forgetFailures } from '../failures';
+import { removeSecondFactor } from '../methods/authenticator';
 import { hashPassword } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
-import { setPassword } from './credentials';
 import { organisationSetting } from '../policy';
-import { removeSecondFactor } from '../methods/authenticator';
-import { nextStep, userWithEmail } from './signIn';
+import type { Device } from '../sessions/devices';
 import { readToken, signToken } from '../sessions/tokens';
+import { setPassword } from './credentials';
+import { nextStep, userWithEmail } from './signIn';
 
 /** Someone who signs in with work credentials has no password here, but has signed in. */
 export const needsSetup = async ({ db }: Scope) =>
@@ -37,7 +37,7 @@ export async function createOrRecoverAdmin(
   await forgetFailures(tx, admin.id, { includingCodes: true });
   await tx.db.deleteFrom('signInFailures').where('userId', 'is', null).execute();
   const action = existing ? 'role.adminRecovered' : 'role.adminCreated';
-  await recordAudit(tx, { action, actorId: null, subjectId: admin.id });
+  await recordAudit(tx, { action, actor: SYSTEM, subjectId: admin.id });
   return admin;
 }
 

@@ -2,19 +2,19 @@ import type { SignInAnswer, SignInPolicy } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { recordAudit } from '../../audit';
 import { accessPerson, markSignedIn, type UserRow } from '../../directory';
-import { hashToken, invalid, notSignedIn, ApiError, type Context, type Scope, type Tx } from '../../platform';
-import { accountDisabled, isActive, requireActive } from '../access';
-import { presentSignIn, type SignInCall, type SignInOutcome } from '../sessions/cookies';
-import { deviceOf, rememberDevice, type Device } from '../sessions/devices';
+import { ApiError, hashToken, invalid, notSignedIn, SYSTEM, type Context, type Scope, type Tx } from '../../platform';
+import { accountDisabled, isActive, requireActive, userRef } from '../access';
 import { passwordCounters, settleAttempt } from '../failures';
+import { enrol, issueTicket, offerEnrolment, secondFactorOf, tryCode } from '../methods/authenticator';
+import { passwordOf } from '../methods/password';
 import { hashPassword, matchesHash } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
-import { passwordOf } from '../methods/password';
 import { tryPassword } from '../methods/tryPassword';
-import { setPassword } from './credentials';
 import { needsSecondFactor, readPolicy } from '../policy';
-import { enrol, issueTicket, offerEnrolment, secondFactorOf, tryCode } from '../methods/authenticator';
+import { presentSignIn, type SignInCall, type SignInOutcome } from '../sessions/cookies';
+import { deviceOf, rememberDevice, type Device } from '../sessions/devices';
 import { createSession } from '../sessions/sessions';
+import { setPassword } from './credentials';
 
 const wrongCredentials = () => notSignedIn('Wrong e-mail or password.', 'wrongCredentials');
 const wrongCode = (problem: string) => notSignedIn(problem, 'wrongCode');
@@ -27,13 +27,13 @@ export const userWithEmail = ({ db }: Scope, email: string) =>
 const origin = ({ name, address }: Device) => ({ device: name, address });
 
 const recordFailure = (tx: Tx, subjectId: string | undefined, device: Device, details: object) =>
-  recordAudit(tx, { action: 'signIn.failed', actorId: null, subjectId, details: { ...details, ...origin(device) } });
+  recordAudit(tx, { action: 'signIn.failed', actor: SYSTEM, subjectId, details: { ...details, ...origin(device) } });
 
 async function admit(tx: Tx, user: UserRow, device: Device, policy?: SignInPolicy) {
   const details = { method: user.signInMethod, ...origin(device) };
   await rememberDevice(tx, user, device);
   await markSignedIn(tx, user);
-  await recordAudit(tx, { action: 'signIn.succeeded', actorId: user.id, subjectId: user.id, details });
+  await recordAudit(tx, { action: 'signIn.succeeded', actor: userRef(user.id), subjectId: user.id, details });
   return createSession(tx, user, device, policy);
 }
 
@@ -120,7 +120,7 @@ export async function replaceTemporaryPassword(ctx: Context, token: string, newP
   return ctx.write(async (tx) => {
     const { user } = await accessTicket(tx, token);
     await setPassword(tx, user.id, hash);
-    await recordAudit(tx, { action: 'password.chosen', actorId: user.id, subjectId: user.id });
+    await recordAudit(tx, { action: 'password.chosen', actor: userRef(user.id), subjectId: user.id });
     return nextStep(tx, user, device, true);
   });
 }

@@ -3,11 +3,12 @@ import { Secret, TOTP } from 'otpauth';
 import { recordAudit } from '../../audit';
 import type { UserRow } from '../../directory';
 import { hashToken, invalid, randomToken, type ApiError, type Scope, type Tx } from '../../platform';
+import { userRef } from '../access';
 import { codeCounters, requireNoWait, settleAttempt } from '../failures';
-import { readableSecret } from './password/hashing';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { organisationSetting } from '../policy';
 import type { TicketRow } from '../tables';
+import { readableSecret } from './password/hashing';
 
 const PERIOD_MS = 30 * SECOND;
 const TICKET_LIFETIME_MS = 15 * MINUTE;
@@ -77,7 +78,7 @@ export async function enrol(tx: Tx, user: UserRow, secret: string, code: string)
     .insertInto('secondFactors')
     .values({ userId: user.id, secret, lastPeriod: periodNow(tx) })
     .execute();
-  await recordAudit(tx, { action: 'secondFactor.enrolled', actorId: user.id, subjectId: user.id });
+  await recordAudit(tx, { action: 'secondFactor.enrolled', actor: userRef(user.id), subjectId: user.id });
   await notifyAccount(tx, user, { title: 'An authenticator app was added to your account', body: IF_UNEXPECTED });
   return replaceRecoveryCodes(tx, user.id);
 }
@@ -93,7 +94,7 @@ async function spendRecoveryCode(tx: Tx, user: UserRow, code: string): Promise<b
     .returning('userId')
     .executeTakeFirst();
   if (!spent) return false;
-  await recordAudit(tx, { action: 'secondFactor.recoveryCodeUsed', actorId: user.id, subjectId: user.id });
+  await recordAudit(tx, { action: 'secondFactor.recoveryCodeUsed', actor: userRef(user.id), subjectId: user.id });
   const body = `You have ${await countRecoveryCodes(tx, user.id)} left. ${IF_UNEXPECTED}`;
   await notifyAccount(tx, user, { title: 'One of your recovery codes was used', body });
   return true;

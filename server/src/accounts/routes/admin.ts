@@ -26,7 +26,7 @@ const present = async (scope: Scope, actor: UserActor, user: UserRow) =>
   (await presentAccounts(scope, actor, [user]))[0]!;
 
 const record = (tx: Tx, actor: UserActor, action: string, subjectId?: string, details = {}) =>
-  recordAudit(tx, { action, actorId: actor.id, subjectId, details });
+  recordAudit(tx, { action, actor, subjectId, details });
 
 export const adminHandlers = [
   onRoute(api.get, async ({ ctx, actor, params }) => present(ctx, actor, await accessPerson(ctx, params.id))),

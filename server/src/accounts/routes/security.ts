@@ -17,8 +17,7 @@ import { replaceRecoveryCodes, secondFactorOf, tryCode } from '../methods/authen
 import { endSessions } from '../sessions/sessions';
 import { accessTicket } from '../actions/signIn';
 
-const recordOwn = (tx: Tx, { id }: UserActor, action: string) =>
-  recordAudit(tx, { action, actorId: id, subjectId: id });
+const recordOwn = (tx: Tx, actor: UserActor, action: string) => recordAudit(tx, { action, actor, subjectId: actor.id });
 
 interface Proof {
   password: string;

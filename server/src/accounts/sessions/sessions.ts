@@ -2,14 +2,26 @@ import { SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../../audit';
 import { accessPerson, presentUser, type UserRow } from '../../directory';
-import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom } from '../../platform';
-import type { ApiError, Scope, Tables, Tx } from '../../platform';
-import { requireActive, requireLive, sessionExpired } from '../access';
-import { UNNAMED_DEVICE, type Device } from './devices';
+import {
+  flag,
+  hashToken,
+  isSameSecret,
+  newId,
+  notSignedIn,
+  randomToken,
+  sessionRoom,
+  SYSTEM,
+  type ApiError,
+  type Scope,
+  type Tables,
+  type Tx,
+} from '../../platform';
+import { requireActive, requireLive, sessionExpired, userRef } from '../access';
+import { secondFactorOf } from '../methods/authenticator';
 import { notifyAccount } from '../notices';
 import { endOfSession, needsSecondFactor, readPolicy } from '../policy';
-import { secondFactorOf } from '../methods/authenticator';
 import type { SessionRow } from '../tables';
+import { UNNAMED_DEVICE, type Device } from './devices';
 import { signAccessToken } from './tokens';
 
 const ROTATION_GRACE_MS = 30 * SECOND;
@@ -87,7 +99,7 @@ export async function refreshSession(
   if (given !== session.refreshHash && !isRepeat) {
     await endSessions(tx, { id });
     const details = { device: session.deviceName, address: device.address };
-    await recordAudit(tx, { action: 'signIn.tokenReplayed', actorId: null, subjectId: userId, details });
+    await recordAudit(tx, { action: 'signIn.tokenReplayed', actor: SYSTEM, subjectId: userId, details });
     const body = `Its sign-in may have been copied to ${device.address}. Check your devices.`;
     await notifyAccount(tx, user, { title: `${session.deviceName} was signed out to protect you`, body });
     return notSignedIn();
@@ -138,5 +150,5 @@ export async function signOut(tx: Tx, refreshToken: string): Promise<void> {
   const session = await sessionOf(tx, refreshToken);
   if (!session || !(await endSessions(tx, { id: session.id }))) return;
   const { userId, deviceName: device } = session;
-  await recordAudit(tx, { action: 'signIn.signedOut', actorId: userId, subjectId: userId, details: { device } });
+  await recordAudit(tx, { action: 'signIn.signedOut', actor: userRef(userId), subjectId: userId, details: { device } });
 }

@@ -2,7 +2,7 @@ import { emailSchema, employeeIdSchema } from '@muster/contract';
 import { requireActive } from '../../accounts';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import { forbidden, type Context, type Tx } from '../../platform';
+import { forbidden, SYSTEM, type Context, type Tx } from '../../platform';
 import { findLink, linkAccounts, staysLocal } from '../links';
 import type { Identity } from './flow';
 
@@ -41,7 +41,7 @@ export async function accountOf(ctx: Context, identity: Identity): Promise<strin
   const outcome = await ctx.write(async (tx) => {
     async function refuse(reason: keyof typeof REFUSALS, subjectId?: string) {
       const details = { reason, method: 'oidc', ...claimed };
-      await recordAudit(tx, { action: 'signIn.failed', actorId: null, subjectId, details });
+      await recordAudit(tx, { action: 'signIn.failed', actor: SYSTEM, subjectId, details });
       return forbidden(REFUSALS[reason], 'ssoNoAccount');
     }
     const userId = (await findLink(tx, { ...issuer, subject }))?.userId ?? (await claimedAccount(tx, claimed))?.id;

@@ -1,4 +1,6 @@
-import { Text, Touchable, View } from '@/components/ui';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props {
   label: string;

@@ -20,6 +20,9 @@ export const fileIdsSchema = z.array(idSchema).max(MAX_ATTACHMENTS, `Attach at m
 /** Types that a browser draws without running anything. Every other file is only ever downloaded. */
 export const isShowableImage = (mime: string) => ['image/jpeg', 'image/png', 'image/gif', 'image/webp'].includes(mime);
 
+/** Where a picture's copy of at most 480 pixels is served. */
+export const thumbnailUrl = ({ url }: Pick<Attachment, 'url'>) => `${url}?size=thumbnail`;
+
 export const fileRoutes = defineRoutes({
   upload: {
     method: 'POST',
@@ -33,5 +36,6 @@ export const fileRoutes = defineRoutes({
     path: '/files/:fileId',
     summary: 'The bytes of a file, for someone who may see the record that holds it',
     params: z.object({ fileId: idSchema }),
+    query: z.object({ size: z.literal('thumbnail').optional() }),
   },
 });

@@ -1,16 +1,18 @@
-import type { Context } from '../platform';
+import { batchesOf, type Context } from '../platform';
 import type { Snapshot } from '../platform/database/store';
-import { FORMAT, writeArchive, type Entry } from './archive';
+import { FORMAT, writeArchive } from './archive';
+import type { Entry } from './entries';
 
-async function* fileEntries(ctx: Context, fileId: string, missing: string[]): AsyncGenerator<Entry> {
-  const bytes = await ctx.storage.get(fileId).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ENOENT' && error.name !== 'NoSuchKey') throw error;
-    missing.push(fileId);
-  });
-  if (!bytes) return;
-  for await (const chunk of bytes)
-    yield { type: 'bytes', fileId, base64: (chunk as Buffer).toString('base64'), isLast: false };
-  yield { type: 'bytes', fileId, base64: '', isLast: true };
+const FILES_AT_ONCE = 8;
+
+async function* fileEntries({ storage }: Context, fileIds: string[], missing: string[]): AsyncGenerator<Entry> {
+  for (const batch of batchesOf(fileIds, FILES_AT_ONCE)) {
+    const files = await Promise.all(batch.map(async (fileId) => ({ fileId, bytes: await storage.read(fileId) })));
+    for (const { fileId, bytes } of files) {
+      if (bytes) yield { type: 'file', fileId, bytes };
+      else missing.push(fileId);
+    }
+  }
 }
 
 /** Writes the store as of one moment, with its files and key. Returns the ids of files whose bytes were gone. */
@@ -19,15 +21,15 @@ export async function backUp(ctx: Context, file: string): Promise<string[]> {
   const missing: string[] = [];
 
   async function* entries(snapshot: Snapshot): AsyncGenerator<Entry> {
-    yield { type: 'muster', format: FORMAT, migrations, key: ctx.secrets.key };
+    yield { type: 'header', format: FORMAT, migrations, key: ctx.secrets.key };
     for (const table of snapshot.tables.filter((name) => name !== 'migrations')) {
       for await (const rows of snapshot.rowsOf(table)) {
         yield { type: 'rows', table, rows };
         if (table !== 'files') continue;
-        for (const { id, uploaderId } of rows) if (uploaderId) yield* fileEntries(ctx, id as string, missing);
+        const keptIds = rows.filter(({ uploaderId }) => uploaderId).map(({ id }) => id as string);
+        yield* fileEntries(ctx, keptIds, missing);
       }
     }
-    yield { type: 'end' };
   }
 
   await ctx.store.snapshot((snapshot) => writeArchive(file, entries(snapshot)));

@@ -9,13 +9,16 @@ import { createLogger } from '../platform/log';
 import { replaceKey } from '../platform/secrets';
 import { openStorage, type FileStorage } from '../platform/storage';
 import { FORMAT, readArchive } from './archive';
+import { withForeignKeysDeferred } from './foreignKeys';
+
+const FILES_AT_ONCE = 16;
 
 /** Reads the whole archive before anything is touched. */
 async function inspect(file: string) {
   let header;
   const tables = new Set<string>();
   for await (const entry of readArchive(file)) {
-    if (entry.type === 'muster') header = entry;
+    if (entry.type === 'header') header = entry;
     if (entry.type === 'rows') tables.add(entry.table);
   }
   if (!header) throw new OperatorError(`${file} is not a Muster backup.`);
@@ -40,18 +43,19 @@ async function requireEmpty(store: Store, migrations: string[]) {
 
 async function load(db: Db, storage: FileStorage, file: string, stored: string[]) {
   const anyTable = db as unknown as Kysely<Record<string, Record<string, unknown>>>;
-  let chunks: Buffer[] = [];
+  const waiting: { fileId: string; bytes: Buffer }[] = [];
+  // Each file waits for the disk, so several are written together.
+  async function storeWaiting() {
+    stored.push(...waiting.map(({ fileId }) => fileId));
+    await Promise.all(waiting.splice(0).map(({ fileId, bytes }) => storage.put(fileId, Readable.from([bytes]))));
+  }
   for await (const entry of readArchive(file)) {
     if (entry.type === 'rows') {
       for (const rows of batchesOf(entry.rows, 250)) await anyTable.insertInto(entry.table).values(rows).execute();
-    } else if (entry.type === 'bytes') {
-      chunks.push(Buffer.from(entry.base64, 'base64'));
-      if (!entry.isLast) continue;
-      await storage.put(entry.fileId, Readable.from(chunks));
-      stored.push(entry.fileId);
-      chunks = [];
     }
+    if (entry.type === 'file' && waiting.push(entry) === FILES_AT_ONCE) await storeWaiting();
   }
+  await storeWaiting();
 }
 
 /** Loads a backup into an empty store of either engine, as its release wrote it, and then migrates it to this one. */
@@ -73,8 +77,10 @@ export async function restore(config: Config, file: string): Promise<void> {
     await store
       .transact(async (db) => {
         await applyMigrations(store, db, Object.fromEntries(itsMigrations));
-        for (const table of [...backup.tables].reverse()) await sql`delete from ${sql.id(table)}`.execute(db);
-        await load(db, storage, file, stored);
+        await withForeignKeysDeferred(store, db, async () => {
+          for (const table of [...backup.tables].reverse()) await sql`delete from ${sql.id(table)}`.execute(db);
+          await load(db, storage, file, stored);
+        });
         replaceKey(config.dataDir, backup.key);
       })
       .catch(async (error) => {

@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
-import { DAY, HOUR, type Attachment } from '@muster/contract';
+import { DAY, type Attachment } from '@muster/contract';
 import { fileTypeFromBuffer } from 'file-type';
-import { invalid, newId, type UserActor, type Context, type Job, type Tx } from '../platform';
+import { invalid, newId, type UserActor, type Context, type Tx } from '../platform';
+import { requireAllowance, spendAllowance } from './allowance';
 import { presentAttachment } from './queries';
 
 const LOOSE_FILE_LIFETIME_MS = 7 * DAY;
@@ -18,6 +19,7 @@ export async function storeUpload(
   actor: UserActor,
   upload: { name: string; bytes: AsyncIterable<Buffer> },
 ) {
+  await requireAllowance(ctx, actor.id);
   const id = newId();
   const head: Buffer[] = [];
   let size = 0;
@@ -43,7 +45,10 @@ export async function storeUpload(
       createdAt: ctx.now(),
       sweepAt: ctx.now() + LOOSE_FILE_LIFETIME_MS,
     };
-    await ctx.write((tx) => tx.db.insertInto('files').values(file).execute());
+    await ctx.write(async (tx) => {
+      await spendAllowance(tx, actor.id, size);
+      await tx.db.insertInto('files').values(file).execute();
+    });
     return presentAttachment(file);
   } catch (error) {
     await ctx.storage.remove(id);
@@ -82,18 +87,3 @@ export async function detachFiles(tx: Tx, holder: Holder, keep: string[] = []): 
     .$if(keep.length > 0, (query) => query.where('id', 'not in', keep))
     .execute();
 }
-
-export const sweepJob: Job<null> = {
-  kind: 'sweepFiles',
-  everyMs: HOUR,
-  async perform(ctx) {
-    // Disowned first, so that a file cannot be attached while its bytes are being removed.
-    const swept = await ctx.write((tx) =>
-      tx.db.updateTable('files').set({ uploaderId: null }).where('sweepAt', '<=', tx.now()).returning('id').execute(),
-    );
-    for (const { id } of swept) {
-      await ctx.storage.remove(id);
-      await ctx.write((tx) => tx.db.deleteFrom('files').where('id', '=', id).execute());
-    }
-  },
-};

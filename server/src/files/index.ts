@@ -1,5 +1,5 @@
 import type { Feature } from '../platform';
-import { sweepJob } from './actions';
+import { sweepJob } from './jobs';
 import { routes } from './routes';
 
 export { attachFiles, detachFiles } from './actions';

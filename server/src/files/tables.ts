@@ -15,5 +15,7 @@ export interface FileRow {
 declare module '../platform/database/store' {
   interface Tables {
     files: FileRow;
+    /** What each person uploaded on the last day on which they did. Days are counted from 1970, in UTC. */
+    uploadTotals: { userId: string; day: number; bytes: number };
   }
 }

@@ -3,6 +3,7 @@ import { audit2 } from './audit2';
 import { format1 } from './format1';
 import { tasks2 } from './tasks2';
 import { platform2 } from './platform2';
+import { addUploadTotals } from './uploadTotals';
 
 /** Every store runs these in this order, so a fresh store and an upgraded one end alike. Add new ones at the end. */
 export const allMigrations: Migrations = {
@@ -10,4 +11,5 @@ export const allMigrations: Migrations = {
   'tasks/2': tasks2,
   'platform/2': platform2,
   'audit/2': audit2,
+  'files/2': addUploadTotals,
 };

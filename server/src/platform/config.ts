@@ -13,7 +13,10 @@ const settingsSchema = z.object({
   MUSTER_DATABASE_URL: urlWith(/^postgres(ql)?$/, 'postgres://muster@db/muster').optional(),
   MUSTER_REDIS_URL: urlWith(/^rediss?$/, 'redis://cache:6379').optional(),
   MUSTER_S3_URL: urlWith(/^https?$/, 'https://KEY:SECRET@s3.example.com/bucket')
-    .regex(/^[^/]+\/\/.+:.+@[^/]+\/[^/?]+\/?(\?|$)/, 'must hold a key, a secret and a bucket')
+    .regex(
+      /^[^/]+\/\/(.+:.+@)?[^/@]+\/[^/?]+\/?(\?|$)/,
+      'must name a bucket, and give a key with its secret or neither',
+    )
     .optional(),
   MUSTER_SECRET_KEY: z.string().min(32, 'must be at least 32 random characters').optional(),
   MUSTER_METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters').optional(),

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
-import contentDisposition from 'content-disposition';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { FastifyReply } from 'fastify';
+import { dispositionOf } from './http/disposition';
 
 type Cell = string | number | null | undefined;
 
@@ -15,7 +15,7 @@ export function csvDownload(
   header: string[],
   rows: AsyncIterable<Cell[]> | Cell[][],
 ): Readable {
-  reply.type('text/csv; charset=utf-8').header('content-disposition', contentDisposition(name));
+  reply.type('text/csv; charset=utf-8').header('content-disposition', dispositionOf(name));
   async function* chunks() {
     let [start, chunk]: [string, Cell[][]] = ['\ufeff', [header]];
     for await (const row of rows) {

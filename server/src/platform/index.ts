@@ -12,6 +12,7 @@ export * from './database/store';
 export * from './errors';
 export type { Authenticator, Feature } from './feature';
 export { defineHook } from './hooks';
+export { dispositionOf } from './http/disposition';
 export { FILES_COOKIE, onRoute, uploadedFile } from './http/handlers';
 export { isRetry } from './idempotency';
 export { defineBatchJob, defineListJob } from './jobs/batches';

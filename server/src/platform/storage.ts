@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -7,11 +8,18 @@ import { DAY } from '@muster/contract';
 import type { Config } from './config';
 import { FILES_FOLDER } from './dataFolder';
 
-/** The bytes of uploaded files, by file id. */
+/** Both ends are included. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** The bytes of uploaded files, by file id. Reading one that is missing gives undefined. */
 export interface FileStorage {
   /** Resolves once the bytes are durable. A failure leaves nothing behind. */
   put(id: string, bytes: Readable): Promise<void>;
-  get(id: string): Promise<Readable>;
+  stream(id: string, range?: ByteRange): Promise<Readable | undefined>;
+  read(id: string): Promise<Buffer | undefined>;
   remove(id: string): Promise<void>;
 }
 
@@ -23,6 +31,8 @@ async function clearUnfinished(incoming: string, isShared: boolean) {
   }
 }
 
+const unlessMissing = (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? undefined : Promise.reject(error));
+
 async function folderStorage(folder: string, isShared: boolean): Promise<FileStorage> {
   const incoming = join(folder, 'incoming');
   await mkdir(incoming, { recursive: true, mode: 0o700 });
@@ -31,7 +41,7 @@ async function folderStorage(folder: string, isShared: boolean): Promise<FileSto
   const pathOf = (id: string) => join(folder, id.slice(-2), id);
   return {
     async put(id, bytes) {
-      const unfinished = join(incoming, id);
+      const unfinished = join(incoming, randomUUID());
       try {
         await pipeline(bytes, createWriteStream(unfinished, { mode: 0o600, flush: true }));
         await mkdir(dirname(pathOf(id)), { recursive: true, mode: 0o700 });
@@ -41,7 +51,8 @@ async function folderStorage(folder: string, isShared: boolean): Promise<FileSto
         await rm(unfinished, { force: true });
       }
     },
-    get: async (id) => (await open(pathOf(id))).createReadStream(),
+    stream: async (id, range) => (await open(pathOf(id)).catch(unlessMissing))?.createReadStream(range),
+    read: (id) => readFile(pathOf(id)).catch(unlessMissing),
     remove: (id) => rm(pathOf(id), { force: true }),
   };
 }

@@ -10,6 +10,7 @@ import { allMigrations } from '../../src/migrations';
 import { seedOrganisation } from '../../src/demo';
 import { readConfig } from '../../src/platform/config';
 import { migrate } from '../../src/platform/database/migrations';
+import { STORES_FOLDER } from '../fixtures/keptStore';
 import { muster } from '../support/cli';
 import { dump } from '../support/dump';
 import { emptyStore, scratchFolder, testServer } from '../support/testServer';
@@ -47,14 +48,23 @@ test('a backup made while serving brings back every row, file and sign-in, from 
 
 test('a damaged archive, or a store that is not empty, is refused untouched', async () => {
   const server = await testServer();
-  await server.person('Ana Ribeiro');
+  const ana = await server.person('Ana Ribeiro');
+  await ana.call(fileRoutes.upload, { file: { name: 'notes.txt', content: 'Words in the file' } });
   const archive = join(scratchFolder(), 'backup');
   await backUp(server.ctx, archive);
   await server.stop();
-  const bytes = readFileSync(archive);
-  const flipped = Buffer.from(bytes).fill(bytes.at(-6) ^ 1, bytes.length - 6, bytes.length - 5);
+  const [bytes, released] = [readFileSync(archive), readFileSync(join(STORES_FOLDER, '0.1.0.muster'))];
+  const flipped = (whole, at) => Buffer.from(whole).fill(whole[at] ^ 1, at, at + 1);
+  const damages = [
+    bytes.subarray(0, -30),
+    bytes.subarray(0, bytes.lastIndexOf('checksum')),
+    flipped(bytes, bytes.indexOf('in the file')),
+    flipped(bytes, bytes.indexOf('"key":') + 10),
+    released.subarray(0, -30),
+    flipped(released, released.length - 6),
+  ];
   const MUSTER_DATA_DIR = join(scratchFolder(), 'new');
-  for (const damaged of [bytes.subarray(0, -30), flipped, Buffer.from('not an archive'), Buffer.alloc(0)]) {
+  for (const damaged of [...damages, Buffer.from('not an archive'), Buffer.alloc(0)]) {
     writeFileSync(`${archive}.bad`, damaged);
     await expect(restore(readConfig({ MUSTER_DATA_DIR }), `${archive}.bad`)).rejects.toThrow(/damaged/);
   }

@@ -25,7 +25,7 @@ export const onRoute = <R extends Route>(
   route: R,
   run: (
     call: RouteCall<R>,
-  ) => Promise<R extends { response: unknown } ? RouteAnswer<R> | Buffer : void | string | Readable>,
+  ) => Promise<R extends { response: unknown } ? RouteAnswer<R> | Buffer : void | string | Buffer | Readable>,
   options: Pick<RouteHandler, 'filesCookie'> = {},
 ): RouteHandler => ({ route, run, ...options });
 

@@ -1,4 +1,4 @@
-import { chatRoutes } from '@muster/contract';
+import { groupRoutes } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { online } from '../server/tests/calls/callers';
 import { createGroup } from '../server/tests/support/groups';
@@ -23,7 +23,7 @@ test('a conference through Janus carries media, outlasts its restart, and cuts o
   await press(b, 'Camera', 'switch');
   await Promise.all([expectMedia(a, { audio: 2, video: 1 }), expectMedia(c, { audio: 2, video: 2 })]);
 
-  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: cem.id } });
+  await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: cem.id } });
   await see(c, 'You were removed from the call.');
   await expectReleased(c);
   await expectMedia(a, { audio: 1, video: 1 });
@@ -62,7 +62,7 @@ test('in a large conference each person receives nine others, and whoever speaks
   const userId = rest[unseen].id;
   const receivedBy = (caller) => caller.listen().then((ids) => [ids.length, ids.includes(userId)]);
   await expect.poll(() => receivedBy(callers.at(unseen - 1))).toEqual([9, true]);
-  await host.call(chatRoutes.removeMember, { params: { id: group.id, userId } });
+  await host.call(groupRoutes.removeMember, { params: { id: group.id, userId } });
   await expect.poll(() => receivedBy(callers.at(unseen - 1))).toEqual([9, false]);
   await expect.poll(callers[unseen].listen).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { chatRoutes } from '@muster/contract';
+import { chatRoutes, groupRoutes } from '@muster/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { say } from '../server/tests/chat/support';
@@ -74,7 +74,7 @@ test('a photo is compressed and a file shows as a card, and a removed member kee
 
   await field(page, /^Message/).fill('Confidential draft');
   await expect.poll(() => storedOnDevice(page)).toContain('rota.txt');
-  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+  await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
   await see(page, 'Not available');
   await expect.poll(() => storedOnDevice(page)).not.toMatch(/Confidential|rota.txt|North Depot/);
 });

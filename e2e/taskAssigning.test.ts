@@ -1,4 +1,4 @@
-import { chatRoutes, MINUTE, notificationRoutes, trackingRoutes } from '@muster/contract';
+import { groupRoutes, MINUTE, notificationRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createPeople } from '../server/src/directory';
 import { say } from '../server/tests/chat/support';
@@ -106,7 +106,7 @@ test('in a large group, the progress of others is drawn without asking for the c
     department: 'Picking',
   }));
   await server.ctx.write((tx) => createPeople(tx, crowd));
-  await maya.call(chatRoutes.addMembers, { params: group, body: { departments: ['Picking'] } });
+  await maya.call(groupRoutes.addMembers, { params: group, body: { departments: ['Picking'] } });
   const task = await create(maya, { assigneeGroupId: group.id, groupMode: 'everyone' });
   const anas = await signedInPage(server, ana, 'desktop', `/tasks/${task.id}`);
   await see(anas, /0 of 62/);
@@ -207,7 +207,7 @@ test("a message becomes a group task, which is claimed, released, and given out 
   await control(anas, 'Mark done').first().click();
   await see(mayas, /^Done · /);
 
-  await maya.call(chatRoutes.setRole, { params: { id: group.id, userId: ana.id }, body: { role: 'admin' } });
-  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: maya.id } });
+  await maya.call(groupRoutes.setRole, { params: { id: group.id, userId: ana.id }, body: { role: 'admin' } });
+  await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: maya.id } });
   await see(mayas, 'Not available');
 });

@@ -1,4 +1,4 @@
-import { chatRoutes, DAY, taskRoutes } from '@muster/contract';
+import { DAY, groupRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { create, edit, read, tasksOf } from '../server/tests/tasks/support';
 import { checkpoint, control, field, press, see, seeNo, signedInPage, snapshot, text } from './support/browser';
@@ -80,7 +80,7 @@ test('an edit outlasts a dropped connection, "Keep theirs" keeps the rest of it,
   await control(anas, 'Create task').click({ trial: true });
   await anas.context().setOffline(true);
   await see(anas, /^Offline/);
-  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
+  await maya.call(groupRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
   await field(anas, 'Title').fill('Count torches');
   await press(anas, 'Create task');
   await press(anas, 'Mark done');

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { accountAdminRoutes, chatRoutes, DAY, MINUTE, taskRoutes, trackingRoutes } from '@muster/contract';
+import { accountAdminRoutes, DAY, groupRoutes, MINUTE, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { create, finish, titles } from '../server/tests/taskTracking/support';
@@ -92,9 +92,9 @@ test('on a phone: sections, ticking, swiping, searching, changing many, the cale
 
   const night = await createGroup(maya, [], 'Night shift');
   await create(maya, 'Lock the gate', { assigneeGroupId: night.id });
-  await maya.call(chatRoutes.addMembers, { params: night, body: { userIds: [ana.id] } });
+  await maya.call(groupRoutes.addMembers, { params: night, body: { userIds: [ana.id] } });
   await see(page, 'Lock the gate');
-  await maya.call(chatRoutes.removeMember, { params: { id: night.id, userId: ana.id } });
+  await maya.call(groupRoutes.removeMember, { params: { id: night.id, userId: ana.id } });
   await seeNo(page, 'Lock the gate');
 
   await press(page, 'Search tasks');

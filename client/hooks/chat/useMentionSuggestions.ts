@@ -1,4 +1,4 @@
-import { chatRoutes, directoryRoutes, type Person, type PersonRef } from '@muster/contract';
+import { directoryRoutes, groupRoutes, type Person, type PersonRef } from '@muster/contract';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useMe } from '@/hooks/useMe';
@@ -23,7 +23,7 @@ export function useMentionSuggestions(
   // One more than is shown, since the writer is left out.
   const limit = MAX_SUGGESTIONS + 1;
   const members = useApiQuery(
-    chatRoutes.members,
+    groupRoutes.members,
     { params: { id: groupId ?? '' }, query: { q, limit } },
     { enabled: asks && !!groupId, holdPrevious: true },
   );

@@ -1,4 +1,4 @@
-import { chatRoutes, type PersonRef } from '@muster/contract';
+import { groupRoutes, type PersonRef } from '@muster/contract';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
 import { toast } from '@/services/toast';
@@ -10,14 +10,14 @@ export const addressesIn = (text: string) => text.split(/[\s<>,;"]+/).filter((wo
 export function useAddMembers(groupId: string, events: { onDone(): void; onUnknownAddresses(): void }) {
   const form = useForm({
     initial: { people: [] as PersonRef[], departments: [] as string[], pasted: '' },
-    schema: chatRoutes.addMembers.body,
+    schema: groupRoutes.addMembers.body,
     toInput: ({ people, departments, pasted }) => ({
       userIds: people.map(({ id }) => id),
       departments,
       emails: addressesIn(pasted),
     }),
     async onSubmit(body) {
-      const { added, unknownEmails } = await api(chatRoutes.addMembers, { params: { id: groupId }, body });
+      const { added, unknownEmails } = await api(groupRoutes.addMembers, { params: { id: groupId }, body });
       const summary = `${countOf(added, 'person', 'people')} added`;
       if (unknownEmails.length > 0) {
         events.onUnknownAddresses();

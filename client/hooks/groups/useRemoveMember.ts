@@ -1,4 +1,4 @@
-import { chatRoutes, type Chat } from '@muster/contract';
+import { groupRoutes, type Chat } from '@muster/contract';
 import { router } from 'expo-router';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
@@ -22,7 +22,7 @@ export function useRemoveMember(group: Chat) {
           action: 'Remove',
         };
     if (!(await askToConfirm({ ...question, destructive: true }))) return;
-    await api(chatRoutes.removeMember, { params: { id: group.id, userId: person.id } });
+    await api(groupRoutes.removeMember, { params: { id: group.id, userId: person.id } });
     if (isLeaving) router.dismissTo('/chats');
   });
 }

@@ -1,10 +1,10 @@
-import { chatRoutes, type Member } from '@muster/contract';
+import { groupRoutes, type Member } from '@muster/contract';
 import { useAction } from '@/hooks/useAction';
 import { api } from '@/services/api';
 
 export const useToggleAdmin = (groupId: string) =>
   useAction(({ person, role }: Member) =>
-    api(chatRoutes.setRole, {
+    api(groupRoutes.setRole, {
       params: { id: groupId, userId: person.id },
       body: { role: role === 'admin' ? 'member' : 'admin' },
     }),

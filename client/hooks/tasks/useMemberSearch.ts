@@ -1,8 +1,8 @@
-import { chatRoutes } from '@muster/contract';
+import { groupRoutes } from '@muster/contract';
 import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 
 export function useMemberSearch(groupId: string, typed: string) {
   const input = { params: { id: groupId }, query: { q: useDebounced(typed.trim()) } };
-  return useApiPages(chatRoutes.members, input, { holdPrevious: true });
+  return useApiPages(groupRoutes.members, input, { holdPrevious: true });
 }

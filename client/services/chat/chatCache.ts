@@ -3,6 +3,7 @@ import {
   countUnread,
   excerptOf,
   GENERAL,
+  groupRoutes,
   isReadBySending,
   type Chat,
   type Message,
@@ -90,7 +91,7 @@ function editChat(id: string, change: (chat: Chat) => Chat) {
 
 export function forgetChat(id: string): void {
   editItems(chatRoutes.list, {}, (chats) => chats.filter((chat) => chat.id !== id));
-  for (const route of [chatRoutes.get, chatRoutes.messages, chatRoutes.members]) forget(route, { params: { id } });
+  for (const route of [chatRoutes.get, chatRoutes.messages, groupRoutes.members]) forget(route, { params: { id } });
   forget(chatRoutes.message);
 }
 

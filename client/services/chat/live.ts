@@ -1,4 +1,4 @@
-import { chatRoutes } from '@muster/contract';
+import { groupRoutes } from '@muster/contract';
 import { refetch } from '@/services/offline/cache';
 import { discardEntry, reloadOutbox } from '@/services/offline/outbox';
 import { tray } from '@/services/push/tray';
@@ -42,7 +42,7 @@ onServerEvent('conversation:update', (chat) => {
   if ('removed' in chat) return removeChatFromDevice(chat.id);
   storeChat(chat);
   dismissIfRead(chat.id);
-  void refetch(chatRoutes.members, { params: { id: chat.id } });
+  void refetch(groupRoutes.members, { params: { id: chat.id } });
 });
 
 onServerEvent('readMark:update', (mark) => {

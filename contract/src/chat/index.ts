@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH, mentionsSchema, messageSchema } from './messages';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
 import { personRefSchema } from '../directory';
-import { MAX_GROUP_SIZE, memberIdsSchema, memberRoleSchema, memberSchema } from '../groups';
+import { memberIdsSchema, memberRoleSchema } from '../groups';
 import { defineRoutes } from '../route';
 
 export * from './messages';
@@ -40,8 +40,6 @@ export type Chat = z.output<typeof conversationSchema>;
 
 export const countUnread = (marks: Chat['readMarks']) =>
   marks.reduce((sum, mark) => sum + mark.lastSeq - mark.readSeq, 0);
-
-const memberParams = idParams.extend({ userId: idSchema });
 
 const topicNameSchema = textSchema(1, 40).refine(
   (name) => name.toLowerCase() !== GENERAL.toLowerCase(),
@@ -94,39 +92,6 @@ export const chatRoutes = defineRoutes({
     summary: 'Opens the direct chat with a person, or creates a group',
     body: z.discriminatedUnion('kind', [z.object({ kind: z.literal('direct'), userId: idSchema }), newGroupSchema]),
     response: conversationSchema,
-  },
-  members: {
-    method: 'GET',
-    path: '/conversations/:id/members',
-    summary: 'Members, longest-standing first',
-    params: idParams,
-    query: pageQuery.extend({ q: textSchema(0, 100).default('') }),
-    response: pageOf(memberSchema),
-  },
-  addMembers: {
-    method: 'POST',
-    path: '/conversations/:id/members',
-    summary: 'Adds people by id, department or address',
-    params: idParams,
-    body: z.object({
-      userIds: memberIdsSchema.default([]),
-      departments: z.array(textSchema(1, 120)).max(100).default([]),
-      emails: z.array(textSchema(1, 254).toLowerCase()).max(MAX_GROUP_SIZE).default([]),
-    }),
-    response: z.object({ added: z.number(), unknownEmails: z.array(z.string()) }),
-  },
-  setRole: {
-    method: 'PATCH',
-    path: '/conversations/:id/members/:userId',
-    summary: 'Makes a member an admin, or an admin a member',
-    params: memberParams,
-    body: z.object({ role: memberRoleSchema }),
-  },
-  removeMember: {
-    method: 'DELETE',
-    path: '/conversations/:id/members/:userId',
-    summary: 'Removes a member, or leaves',
-    params: memberParams,
   },
   setMuted: {
     method: 'PATCH',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../common';
+import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { personSchema } from '../directory';
+import { defineRoutes } from '../route';
 
 export const MAX_GROUP_SIZE = 5000;
 
@@ -20,3 +21,40 @@ export const memberSchema = z.object({
 export type Member = z.output<typeof memberSchema>;
 
 export const memberIdsSchema = z.array(idSchema).max(MAX_GROUP_SIZE, 'A group can have up to 5,000 members');
+const memberParams = idParams.extend({ userId: idSchema });
+
+export const groupRoutes = defineRoutes({
+  members: {
+    method: 'GET',
+    path: '/conversations/:id/members',
+    summary: 'Members, longest-standing first',
+    params: idParams,
+    query: pageQuery.extend({ q: textSchema(0, 100).default('') }),
+    response: pageOf(memberSchema),
+  },
+  addMembers: {
+    method: 'POST',
+    path: '/conversations/:id/members',
+    summary: 'Adds people by id, department or address',
+    params: idParams,
+    body: z.object({
+      userIds: memberIdsSchema.default([]),
+      departments: z.array(textSchema(1, 120)).max(100).default([]),
+      emails: z.array(textSchema(1, 254).toLowerCase()).max(MAX_GROUP_SIZE).default([]),
+    }),
+    response: z.object({ added: z.number(), unknownEmails: z.array(z.string()) }),
+  },
+  setRole: {
+    method: 'PATCH',
+    path: '/conversations/:id/members/:userId',
+    summary: 'Makes a member an admin, or an admin a member',
+    params: memberParams,
+    body: z.object({ role: memberRoleSchema }),
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/conversations/:id/members/:userId',
+    summary: 'Removes a member, or leaves',
+    params: memberParams,
+  },
+});

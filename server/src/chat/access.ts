@@ -1,22 +1,17 @@
 import { accessGroup } from '../groups';
-import { forbidden, notFound, precompile, type Scope, type UserActor } from '../platform';
+import { forbidden, notFound, type Scope, type UserActor } from '../platform';
 import { findMessage } from './queries/records';
 import type { MessageWithSender } from './tables';
 
-const selectTopic = precompile((db, ids: Record<'userId' | 'conversationId' | 'topicId', string>) =>
-  db
-    .selectFrom('memberships')
-    .leftJoin('topics', (join) =>
-      join.on('topics.id', '=', ids.topicId).onRef('topics.conversationId', '=', 'memberships.conversationId'),
-    )
-    .select('topics.id')
-    .where('userId', '=', ids.userId)
-    .where('memberships.conversationId', '=', ids.conversationId),
-);
-
 /** Returns the topic's stored id. Without `topicId`, the topic is General. */
 export async function accessTopic({ db }: Scope, actor: UserActor, conversationId: string, topicId = conversationId) {
-  const [topic] = await selectTopic(db, { userId: actor.id, conversationId, topicId });
+  const topic = await db
+    .selectFrom('memberships')
+    .leftJoin('topics', (join) => join.on('topics.id', '=', topicId).on('topics.conversationId', '=', conversationId))
+    .select('topics.id')
+    .where('userId', '=', actor.id)
+    .where('memberships.conversationId', '=', conversationId)
+    .executeTakeFirst();
   if (!topic?.id) throw notFound(topic ? 'topic' : 'chat');
   return topic.id;
 }

@@ -4,7 +4,6 @@ import { conversationFeed, messageFeed, readMarkFeed } from './queries/feeds';
 import { findMessage } from './queries/records';
 import { commands, routes } from './routes';
 
-export { accessGroup as accessConversation, activeMemberIds, membersJoined, membersLeft } from '../groups';
 export { accessMessage } from './access';
 export { createGroupChat, openDirectChat } from './actions/conversations';
 export { postTaskMessage, sendMessage } from './actions/send';

@@ -17,7 +17,7 @@ const quoteOf = (row: MessageWithSender): Message['quote'] => ({
   excerpt: excerptOf({ body: row.body, attachments: JSON.parse(row.attachments), deleted: row.deleted === 1 }),
 });
 
-export async function premessagesWithSender(scope: Scope, rows: MessageWithSender[]): Promise<Message[]> {
+export async function presentMessages(scope: Scope, rows: MessageWithSender[]): Promise<Message[]> {
   const mentions: string[][] = rows.map((row) => JSON.parse(row.mentions));
   const repliedTo = rows.map((row) => row.replyToId);
   const [originals, person] = await Promise.all([
@@ -46,8 +46,7 @@ export async function premessagesWithSender(scope: Scope, rows: MessageWithSende
   }));
 }
 
-export const presentMessage = async (scope: Scope, row: MessageWithSender) =>
-  (await premessagesWithSender(scope, [row]))[0]!;
+export const presentMessage = async (scope: Scope, row: MessageWithSender) => (await presentMessages(scope, [row]))[0]!;
 
 export const presentTopic = ({ id, conversationId, name, archived }: TopicRow): Topic => ({
   id,
@@ -74,7 +73,7 @@ export const peerIdOf = ({ pair, userId }: JoinedGroup) =>
 export async function presentConversations(scope: Scope, rows: JoinedGroup[]): Promise<Chat[]> {
   const lastIds = rows.map((row) => row.lastMessageId);
   const [latest, person, progressOf] = await Promise.all([
-    messagesById(scope, lastIds).then((lastRows) => premessagesWithSender(scope, lastRows)),
+    messagesById(scope, lastIds).then((lastRows) => presentMessages(scope, lastRows)),
     loadPersonRefs(scope, rows.map(peerIdOf)),
     loadReadProgress(scope, rows),
   ]);

@@ -1,5 +1,5 @@
 import { conversationStream, MAX_GROUP_SIZE } from '@muster/contract';
-import type { chatRoutes, MemberRole, RouteRequest } from '@muster/contract';
+import type { groupRoutes, MemberRole, RouteRequest } from '@muster/contract';
 import { requireActivePeople } from '../directory';
 import { withdrawNotifications } from '../notifications';
 import { conflict, flag, forbidden, inBatches, invalid, notFound, type Tx, type UserActor } from '../platform';
@@ -56,7 +56,7 @@ export async function addMembers(
     throw invalid(`A group can have up to 5,000 members. This would make ${size.toLocaleString('en')}.`);
   }
   tx.signal({ type: 'join', stream: conversationStream(groupId), userIds });
-  await membersJoined.fire(tx, { groupId, conversationId: groupId, userIds, actor });
+  await membersJoined.fire(tx, { groupId, userIds, actor });
   return userIds;
 }
 
@@ -65,7 +65,7 @@ export async function addMatchingPeople(
   tx: Tx,
   actor: UserActor,
   groupId: string,
-  wanted: RouteRequest<typeof chatRoutes.addMembers>['body'],
+  wanted: RouteRequest<typeof groupRoutes.addMembers>['body'],
 ) {
   await accessManagedGroup(tx, actor, groupId);
   await requireActivePeople(tx, wanted.userIds, 'userIds');
@@ -100,7 +100,7 @@ export async function removeMembers(
   await withdrawNotifications(tx, { containerId: groupId, userIds });
   await ensureAdmin(tx, groupId);
   await refreshGroup(tx, groupId);
-  await membersLeft.fire(tx, { groupId, conversationId: groupId, userIds, actor });
+  await membersLeft.fire(tx, { groupId, userIds, actor });
   return userIds;
 }
 

@@ -2,7 +2,6 @@ import { defineHook, type UserActor } from '../platform';
 
 export interface MembershipChange {
   groupId: string;
-  conversationId: string;
   userIds: string[];
   /** Absent when Muster itself made the change. */
   actor?: UserActor;

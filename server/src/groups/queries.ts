@@ -13,12 +13,8 @@ export const joinedGroups = ({ db }: Reader) =>
     .selectAll('conversations')
     .select(['memberships.userId', 'memberships.role', 'memberships.joinedAt', 'memberships.muted']);
 
-const selectJoinedGroup = precompile((db, { userId, id }: { userId: string; id: string }) =>
-  joinedGroups({ db }).where('memberships.userId', '=', userId).where('memberships.conversationId', '=', id),
-);
-
-export const findJoinedGroup = async ({ db }: Reader, userId: string, id: string): Promise<JoinedGroup | undefined> =>
-  (await selectJoinedGroup(db, { userId, id }))[0];
+export const findJoinedGroup = (scope: Reader, userId: string, id: string): Promise<JoinedGroup | undefined> =>
+  joinedGroups(scope).where('userId', '=', userId).where('conversationId', '=', id).executeTakeFirst();
 
 /** By id. `role` is the viewer's, or null if they are not a member. */
 export async function loadGroups({ db }: Reader, ids: string[], viewerId = '') {

@@ -1,4 +1,4 @@
-import { accountAdminRoutes, authRoutes, chatRoutes, ROLES, trackingRoutes } from '@muster/contract';
+import { accountAdminRoutes, authRoutes, groupRoutes, ROLES, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { commandHandlers } from '../../src/platform/sockets/server';
 import { dump } from '../support/dump';
@@ -12,7 +12,7 @@ async function setting() {
   const { owner, outsider, removed, disabled, group, socketOf } = world;
   const calls = await privateCalls(world);
   await Promise.all([outsider, removed, disabled].map((person) => person.token()));
-  await owner.call(chatRoutes.removeMember, { params: { id: group.id, userId: removed.id } });
+  await owner.call(groupRoutes.removeMember, { params: { id: group.id, userId: removed.id } });
   await owner.call(accountAdminRoutes.update, { params: disabled, body: { status: 'disabled' } });
   const email = 'new@example.test';
   const { temporaryPassword: password } = await owner.call(accountAdminRoutes.create, {

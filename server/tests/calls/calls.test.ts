@@ -1,5 +1,5 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { accountAdminRoutes, callCommands, chatRoutes, HOUR, RING_MS, SECOND } from '@muster/contract';
+import { accountAdminRoutes, callCommands, chatRoutes, groupRoutes, HOUR, RING_MS, SECOND } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createGroup } from '../support/groups';
 import { testServer } from '../support/testServer';
@@ -190,7 +190,7 @@ test('removed and disabled people are dropped', async () => {
   const group = await createGroup(ana, [ben, cem]);
   const call = await ana.start(group);
   await Promise.all([ben.accept(call), cem.accept(call)]);
-  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: ben.id } });
+  await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: ben.id } });
   await expect.poll(() => ben.heard('call:end')).toEqual([call.id]);
   for (const attempt of [ben.connectMedia(call), ben.start(group)]) await refused(attempt, 'notFound');
   await (await server.admin()).call(accountAdminRoutes.update, { params: cem, body: { status: 'disabled' } });

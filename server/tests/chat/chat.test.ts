@@ -1,4 +1,4 @@
-import { chatCommands, chatRoutes } from '@muster/contract';
+import { chatCommands, chatRoutes, groupRoutes } from '@muster/contract';
 
 import { expect, test } from 'vitest';
 import { updatePerson } from '../../src/directory';
@@ -29,7 +29,7 @@ test('a resent message is stored once, arrives live, and counts as unread until 
 test('admins add by department and address, a removed member loses access, and the eldest takes over', async () => {
   const { ana, wei, sam } = await threePeople();
   const group = await createGroup(ana, []);
-  const add = (who, body) => who.attempt(chatRoutes.addMembers, { params: group, body });
+  const add = (who, body) => who.attempt(groupRoutes.addMembers, { params: group, body });
   expect((await add(ana, { departments: ['Finance'] })).body.added).toBe(1);
   expect((await add(wei, { userIds: [sam.id] })).status).toBe(403);
   expect((await add(ana, { emails: [sam.email.toUpperCase(), 'x@example.test'] })).body).toEqual({
@@ -38,16 +38,16 @@ test('admins add by department and address, a removed member loses access, and t
   });
 
   const anaLive = await ana.connect();
-  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
+  await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
   await say(await wei.connect(), group, 'After she left');
   expect((await anaLive.catchUp()).lost).toEqual([`conversation:${group.id}`]);
   expect(anaLive.received).toEqual([{ event: 'conversation:update', record: { id: group.id, removed: true } }]);
-  expect((await wei.all(chatRoutes.members, { params: group })).map(({ person, role }) => [person.name, role])).toEqual(
-    [
-      ['Wei Chen', 'admin'],
-      ['Sam Idowu', 'member'],
-    ],
-  );
+  expect(
+    (await wei.all(groupRoutes.members, { params: group })).map(({ person, role }) => [person.name, role]),
+  ).toEqual([
+    ['Wei Chen', 'admin'],
+    ['Sam Idowu', 'member'],
+  ]);
 });
 
 test('a disabled admin hands over and stops counting, and counts again once enabled', async () => {

@@ -1,4 +1,11 @@
-import { accountAdminRoutes, chatCommands, chatRoutes, fileRoutes, notificationRoutes } from '@muster/contract';
+import {
+  accountAdminRoutes,
+  chatCommands,
+  chatRoutes,
+  fileRoutes,
+  groupRoutes,
+  notificationRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createGroup } from '../support/groups';
 import { depot, draftFor, say } from './support';
@@ -13,7 +20,7 @@ test('a late joiner reads all earlier messages and their files, none of them unr
   const sent = [await say(anaLive, group, '', { fileIds: [file.fileId] })];
   while (sent.length < 20) sent.unshift(await say(anaLive, group, `Line ${sent.length}`));
   expect(await download(sam, file)).toBe(404);
-  await ana.call(chatRoutes.addMembers, { params: group, body: { userIds: [sam.id] } });
+  await ana.call(groupRoutes.addMembers, { params: group, body: { userIds: [sam.id] } });
   expect(await sam.all(chatRoutes.messages, { params: group, query: { limit: 7 } })).toEqual(sent);
   expect([sent.at(-1).attachments, await download(sam, file)]).toEqual([[file], 200]);
   expect(await sam.all(chatRoutes.list)).toMatchObject([{ unreadCount: 0 }]);
@@ -28,7 +35,7 @@ test('a removed member loses the messages, events, files and notifications at on
   const held = await inboxOf(wei);
   expect(held.map(({ kind }) => kind)).toEqual(['mention', 'reply']);
 
-  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+  await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
   await say(anaLive, group, 'Secret @Wei Chen', { mentions: [wei.id], replyToId: own.id });
   await say(anaLive, group, 'Secret too', { replyToId: own.id });
   await weiLive.catchUp();
@@ -73,7 +80,7 @@ test('deleting removes the text and files from history, preview, quotes and noti
 
 test('an edit rewords, adds and withdraws mentions, and only its sender may make it', async () => {
   const { ana, wei, sam, group, anaLive } = await depot();
-  await ana.call(chatRoutes.addMembers, { params: group, body: { userIds: [sam.id] } });
+  await ana.call(groupRoutes.addMembers, { params: group, body: { userIds: [sam.id] } });
   const message = await say(anaLive, group, 'Gate 1', { mentions: [wei.id, wei.id, ana.id] });
   const edit = (who, body) => who.attempt(chatRoutes.editMessage, { params: message, body });
   expect([(await edit(wei, { body: 'Mine' })).status, (await edit(ana, { body: ' ' })).status]).toEqual([403, 400]);
@@ -137,6 +144,6 @@ test('the latest page is never stale, and is refused to someone who has left', a
 
   const own = await createGroup(sam, []);
   expect((await sam.attempt(chatRoutes.messages, { params: own, query: { topicId: group.id } })).status).toBe(404);
-  await ana.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+  await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
   await expect(latest()).rejects.toMatchObject({ status: 404 });
 });

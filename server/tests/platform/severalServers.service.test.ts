@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import {
   accountAdminRoutes,
   chatCommands,
-  chatRoutes,
   fileRoutes,
+  groupRoutes,
   MAX_FILE_BYTES,
   platformRoutes,
   taskRoutes,
@@ -65,7 +65,7 @@ test('while Redis is away access is still taken away, and afterwards clients are
     [ana, wei, sam].map((person) => via(person, others[0]).connect()),
   );
   await redis.stop();
-  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+  await maya.call(groupRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
   await maya.call(accountAdminRoutes.update, { params: sam, body: { status: 'disabled' } });
   await expect.poll(() => samLive.records('session:end')).toEqual([{ code: 'disabled' }]);
   const leaked = [];

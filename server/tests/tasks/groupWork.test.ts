@@ -1,4 +1,4 @@
-import { accountAdminRoutes, chatRoutes, SECOND, taskRoutes } from '@muster/contract';
+import { accountAdminRoutes, groupRoutes, SECOND, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { createPeople } from '../../src/directory';
 import { create, depot, edit, move, noticesOf, outcome, read, tasksOf, tick } from './support';
@@ -54,7 +54,7 @@ test('each member has their own status and ticks, and the creator is told once, 
 test('members who differ in role, status or ticks are each sent their own view of a change', async () => {
   const { server, maya, ana, wei, sam, group } = await depot();
   const others = await Promise.all(['Zoë Müller', 'Kim Park'].map((name) => server.person(name)));
-  await maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [sam, ...others].map(({ id }) => id) } });
+  await maya.call(groupRoutes.addMembers, { params: group, body: { userIds: [sam, ...others].map(({ id }) => id) } });
   const task = await create(ana, { ...forEveryone(group), checklist: [{ text: 'Read it' }] });
   await Promise.all([move(wei, task, 'done'), tick(sam, task, 0)]);
   const members = [maya, ana, wei, sam, ...others];
@@ -68,13 +68,13 @@ test('joiners get a part; leavers, the disabled and the excused stop counting', 
   const { maya, ana, wei, sam, group } = await depot();
   const task = await create(ana, forEveryone(group));
   const progress = async () => Object.values((await read(ana, task)).progress).join('/');
-  const join = (person) => maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [person.id] } });
+  const join = (person) => maya.call(groupRoutes.addMembers, { params: group, body: { userIds: [person.id] } });
   const excuse = (who, person, excused) =>
     who.call(taskRoutes.excuse, { params: { id: task.id, userId: person.id }, body: { excused } });
   await move(wei, task, 'done');
   await join(sam);
   expect([await progress(), await tasksOf(sam)]).toMatchObject(['1/4', [{ id: task.id }]]);
-  await wei.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+  await wei.call(groupRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
   expect([await progress(), await tasksOf(wei, { status: 'done' })]).toEqual(['0/3', []]);
   await join(wei);
   expect(await progress()).toBe('1/4');
@@ -94,7 +94,7 @@ test('a task that the creator closes leaves all lists, and catches up with the g
   const task = await create(maya, forEveryone(group));
   await move(maya, task, 'cancelled', { scope: 'task' });
   expect([await tasksOf(ana), await outcome(move(ana, task, 'done'))]).toEqual([[], 409]);
-  await maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [sam.id] } });
+  await maya.call(groupRoutes.addMembers, { params: group, body: { userIds: [sam.id] } });
   expect((await read(sam, task)).myStatus).toBeNull();
   await move(maya, task, 'open', { scope: 'task' });
   await edit(maya, task, { dueDate: '2099-01-01' });
@@ -109,7 +109,7 @@ test("a task for 5,000 members reaches each, and others' progress arrives togeth
     department: 'Picking',
   }));
   await server.ctx.write((tx) => createPeople(tx, crowd));
-  await maya.call(chatRoutes.addMembers, { params: group, body: { departments: ['Picking'] } });
+  await maya.call(groupRoutes.addMembers, { params: group, body: { departments: ['Picking'] } });
   const task = await create(maya, forEveryone(group));
   const live = await maya.connect();
   await Promise.all([move(ana, task, 'done'), move(wei, task, 'done')]);

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { chatRoutes, DAY, fileRoutes, notificationRoutes, taskRoutes, taskTemplateRoutes } from '@muster/contract';
+import {
+  chatRoutes,
+  DAY,
+  fileRoutes,
+  groupRoutes,
+  notificationRoutes,
+  taskRoutes,
+  taskTemplateRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { say } from '../chat/support';
 import { create, depot, edit, move, noticesOf, outcome, read, tasksOf, tick } from './support';
@@ -23,7 +31,7 @@ test('an assignee is told, and finishes the task while the creator watches', asy
 test('each role can do what the manual says, and no more', async () => {
   const { server, maya, ana, wei, sam, group } = await depot();
   const kim = await server.person('Kim Lee');
-  await maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [kim.id] } });
+  await maya.call(groupRoutes.addMembers, { params: group, body: { userIds: [kim.id] } });
   const roles = { creator: ana, holder: wei, admin: maya, member: kim, outsider: sam };
   const actions = {
     see: [read, [200, 200, 200, 200, 404]],

@@ -1,4 +1,4 @@
-import { chatRoutes, DAY, HOUR, isOverdue, MINUTE, taskRoutes } from '@muster/contract';
+import { chatRoutes, DAY, groupRoutes, HOUR, isOverdue, MINUTE, taskRoutes } from '@muster/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { mailbox } from '../support/mailbox';
 import { create, depot, edit, move, noticesOf, read, tasksOf, tick } from './support';
@@ -83,7 +83,7 @@ test('each occurrence has a card in its group, and the series outlasts its creat
   await move(wei, first, 'done');
   const [second] = await tasksOf(wei);
   expect(await cards()).toEqual([second.id, first.id]);
-  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
+  await maya.call(groupRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
   await move(wei, second, 'done');
   expect([(await tasksOf(wei)).length, (await cards()).length]).toEqual([1, 2]);
 });
@@ -149,7 +149,7 @@ test('no reminder goes to someone who has lost access or done their part', async
   const { server, maya, ana, wei, group } = await depot({ startAt });
   const task = await create(maya, { assigneeGroupId: group.id, groupMode: 'everyone', dueAt: NOON });
   await wei.call(taskRoutes.snooze, { params: task, body: { until: '2027-01-04T10:00:00Z' } });
-  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+  await maya.call(groupRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
   await move(ana, task, 'done');
   await server.advance(3 * HOUR);
   await server.advance(HOUR);

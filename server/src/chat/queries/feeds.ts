@@ -1,13 +1,13 @@
 import type { Chat, Message, ReadMark, Removed } from '@muster/contract';
 import { joinedGroups } from '../../groups';
 import { inBatches, type Feed } from '../../platform';
-import { presentConversations, premessagesWithSender, presentReadMark } from '../presenters';
+import { presentConversations, presentMessages, presentReadMark } from '../presenters';
 import { conversationsOf } from './lists';
 import { visibleMessages } from './records';
 
 export const conversationFeed: Feed<Chat | Removed> = {
   async load(scope, actor, ids) {
-    const mine = conversationsOf(scope.db, { userId: actor.id });
+    const mine = conversationsOf(scope, actor.id);
     const rows = await inBatches(ids, (batch) => mine.where('memberships.conversationId', 'in', batch).execute());
     const chats = new Map((await presentConversations(scope, rows)).map((chat) => [chat.id, chat]));
     return ids.map((id) => chats.get(id) ?? { id, removed: true });
@@ -27,7 +27,7 @@ export const messageFeed: Feed<Message> = {
     const rows = await inBatches(ids, (batch) =>
       visibleMessages(scope, actor.id).where('messages.id', 'in', batch).execute(),
     );
-    return premessagesWithSender(
+    return presentMessages(
       scope,
       rows.sort((a, b) => a.createdAt - b.createdAt || a.seq - b.seq),
     );

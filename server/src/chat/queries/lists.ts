@@ -1,35 +1,30 @@
 import { foldText, type chatRoutes, type PageQuery, type RouteRequest } from '@muster/contract';
 import { loadPersonRefs } from '../../directory';
 import { joinedGroups, type JoinedGroup } from '../../groups';
-import { fetchPage, precompilePage, type Db, type Scope, type UserActor } from '../../platform';
-import { peerIdOf, presentConversations, premessagesWithSender, presentTopic } from '../presenters';
+import { fetchPage, type Scope, type UserActor } from '../../platform';
+import { peerIdOf, presentConversations, presentMessages, presentTopic } from '../presenters';
 import { messagesWithSender } from './records';
 
 type ListQuery = RouteRequest<typeof chatRoutes.list>['query'];
 
-const MOST_RECENT_FIRST = { by: { activeAt: 'number', 'conversations.id': 'text' }, direction: 'desc' } as const;
-export const conversationsOf = (db: Db, { userId }: { userId: string }) =>
-  joinedGroups({ db }).where('memberships.userId', '=', userId);
-const selectAllMine = precompilePage(conversationsOf, MOST_RECENT_FIRST);
-
-async function selectFiltered(scope: Scope, actor: UserActor, query: ListQuery) {
-  const { kind, q } = query;
-  let mine = conversationsOf(scope.db, { userId: actor.id });
-  if (kind) mine = mine.where('kind', '=', kind);
-  if (q) mine = mine.where('conversations.id', 'in', await idsMatching(scope, actor, q));
-  return fetchPage(mine, MOST_RECENT_FIRST, query);
-}
+export const conversationsOf = (scope: Scope, userId: string) =>
+  joinedGroups(scope).where('memberships.userId', '=', userId);
 
 export async function listConversations(scope: Scope, actor: UserActor, query: ListQuery) {
-  const page = await (query.kind || query.q
-    ? selectFiltered(scope, actor, query)
-    : selectAllMine(scope.db, { userId: actor.id }, query));
+  let mine = conversationsOf(scope, actor.id);
+  if (query.kind) mine = mine.where('kind', '=', query.kind);
+  if (query.q) mine = mine.where('conversations.id', 'in', await idsMatching(scope, actor, query.q));
+  const page = await fetchPage(
+    mine,
+    { by: { activeAt: 'number', 'conversations.id': 'text' }, direction: 'desc' },
+    query,
+  );
   return { ...page, items: await presentConversations(scope, page.items) };
 }
 
 /** Names are compared here because the two engines fold case differently. */
 async function idsMatching(scope: Scope, actor: UserActor, typed: string): Promise<string[]> {
-  const mine = await conversationsOf(scope.db, { userId: actor.id }).execute();
+  const mine = await conversationsOf(scope, actor.id).execute();
   const person = await loadPersonRefs(scope, mine.map(peerIdOf));
   const matching = mine.filter((row) => foldText(row.name ?? person(peerIdOf(row)!).name).includes(foldText(typed)));
   // The empty id keeps `in (…)` valid when nothing matches.
@@ -42,12 +37,8 @@ export async function listTopics({ db }: Scope, { id }: JoinedGroup, query: Page
   return { ...page, items: page.items.map(presentTopic) };
 }
 
-const selectMessages = precompilePage(
-  (db: Db, { topicId }: { topicId: string }) => messagesWithSender(db).where('topicId', '=', topicId),
-  { by: { seq: 'number' }, direction: 'desc' },
-);
-
 export async function listMessages(scope: Scope, topicId: string, query: PageQuery) {
-  const page = await selectMessages(scope.db, { topicId }, query);
-  return { ...page, items: await premessagesWithSender(scope, page.items) };
+  const messages = messagesWithSender(scope.db).where('topicId', '=', topicId);
+  const page = await fetchPage(messages, { by: { seq: 'number' }, direction: 'desc' }, query);
+  return { ...page, items: await presentMessages(scope, page.items) };
 }

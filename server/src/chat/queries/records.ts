@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { inBatches, precompile, type Db, type Scope, type UserActor } from '../../platform';
+import { inBatches, type Db, type Scope, type UserActor } from '../../platform';
 import type { JoinedGroup } from '../../groups';
 import type { MessageWithSender } from '../tables';
 
@@ -20,48 +20,43 @@ export const visibleMessages = ({ db }: Pick<Scope, 'db'>, userId: string) =>
     .innerJoin('memberships', 'memberships.conversationId', 'messages.conversationId')
     .where('memberships.userId', '=', userId);
 
-const selectMessage = precompile((db, { userId, id }: { userId: string; id: string }) =>
-  visibleMessages({ db }, userId).where('messages.id', '=', id),
-);
-
-export const findMessage = async (
-  { db }: Scope,
+export const findMessage = (
+  scope: Scope,
   actor: Pick<UserActor, 'id'>,
   id: string,
-): Promise<MessageWithSender | undefined> => (await selectMessage(db, { userId: actor.id, id }))[0];
-
-const selectById = precompile((db, { ids }: { ids: string[] }) =>
-  messagesWithSender(db).where('messages.id', 'in', ids),
-);
+): Promise<MessageWithSender | undefined> =>
+  visibleMessages(scope, actor.id).where('messages.id', '=', id).executeTakeFirst();
 
 export const messagesById = ({ db }: Scope, ids: (string | null)[]): Promise<MessageWithSender[]> =>
-  inBatches([...new Set(ids.filter((id) => id !== null))], (batch) => selectById(db, { ids: batch }));
+  inBatches([...new Set(ids.filter((id) => id !== null))], (batch) =>
+    messagesWithSender(db).where('messages.id', 'in', batch).execute(),
+  );
 
-const selectTopics = precompile((db, { ids }: { ids: string[] }) =>
+const selectTopics = (db: Db, ids: string[]) =>
   db
     .selectFrom('topics')
     .selectAll()
     .select(lastSeqOfTopic)
     .where('conversationId', 'in', ids)
     .orderBy('createdAt')
-    .orderBy('id'),
-);
+    .orderBy('id')
+    .execute();
 
-const selectMarks = precompile((db, { userIds, ids }: { userIds: string[]; ids: string[] }) =>
+const selectMarks = (db: Db, userIds: string[], ids: string[]) =>
   db
     .selectFrom('readMarks')
     .selectAll()
     .where('userId', 'in', userIds)
-    .where('topicId', 'in', db.selectFrom('topics').select('id').where('conversationId', 'in', ids)),
-);
+    .where('topicId', 'in', db.selectFrom('topics').select('id').where('conversationId', 'in', ids))
+    .execute();
 
 const distinct = (rows: JoinedGroup[], column: 'id' | 'userId') => [...new Set(rows.map((row) => row[column]))];
 
 /** Returns a function that gives a conversation's topics, each with that member's read mark. */
 export async function loadReadProgress({ db }: Scope, rows: JoinedGroup[]) {
   const [topics, marks] = await Promise.all([
-    inBatches(distinct(rows, 'id'), (ids) => selectTopics(db, { ids })),
-    inBatches(rows, (batch) => selectMarks(db, { userIds: distinct(batch, 'userId'), ids: distinct(batch, 'id') })),
+    inBatches(distinct(rows, 'id'), (ids) => selectTopics(db, ids)),
+    inBatches(rows, (batch) => selectMarks(db, distinct(batch, 'userId'), distinct(batch, 'id'))),
   ]);
   const markOf = new Map(marks.map((mark) => [mark.userId + mark.topicId, mark]));
   const topicsOf = new Map(rows.map((row) => [row.id, [] as typeof topics]));

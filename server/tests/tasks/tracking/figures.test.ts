@@ -1,4 +1,4 @@
-import { chatRoutes, HOUR, isUnfinished, taskRoutes, trackingRoutes, viewerStatus } from '@muster/contract';
+import { groupRoutes, HOUR, isUnfinished, taskRoutes, trackingRoutes, viewerStatus } from '@muster/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createGroup } from '../../support/groups';
@@ -103,7 +103,7 @@ test('every figure equals a naive recount, and opens that many tasks', { timeout
       const { server, maya, ana, wei, sam, group } = await depot();
       const groups = [group, await createGroup(sam, [maya], 'South Depot')];
       const made = await play({ server, people: [maya, ana, wei, sam], groups }, steps);
-      await wei.call(chatRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
+      await wei.call(groupRoutes.removeMember, { params: { id: group.id, userId: wei.id } });
       await server.advance(HOUR / 2);
       const mondays = mondaysBefore(server.now(), timeZone);
 

@@ -1,7 +1,7 @@
 import {
   accountAdminRoutes,
-  chatRoutes,
   DAY,
+  groupRoutes,
   HOUR,
   MINUTE,
   notificationRoutes,
@@ -115,18 +115,18 @@ test("a leaver's claimed tasks return to the group, and the tasks of an emptied 
   const params = await create(maya, 'Claimed', { assigneeGroupId: group.id });
   await ana.call(taskRoutes.claim, { params });
   await finish(ana, params, 'inProgress');
-  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
+  await maya.call(groupRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
   expect([await titles(ana), await titles(wei, { status: 'open' })]).toEqual([[], ['Claimed']]);
   expect(await notices(maya, /went back/)).toMatchObject([{ body: 'Claimed' }]);
 
   const pair = await createGroup(maya, [sam], 'Pair');
   await create(maya, 'Deserted', { assigneeGroupId: pair.id });
   for (const person of [maya, sam])
-    await person.call(chatRoutes.removeMember, { params: { id: pair.id, userId: person.id } });
+    await person.call(groupRoutes.removeMember, { params: { id: pair.id, userId: person.id } });
   expect(await titles(maya, { filter: 'created', personId: 'departed' })).toEqual(['Deserted']);
   expect(await notices(maya, /1 task needs a new assignee/)).toHaveLength(1);
 
-  await maya.call(chatRoutes.removeMember, { params: { id: group.id, userId: maya.id } });
+  await maya.call(groupRoutes.removeMember, { params: { id: group.id, userId: maya.id } });
   await disable(await server.admin('Ida Admin'), wei);
   expect((await titles(maya, { filter: 'created', personId: 'departed' })).sort()).toEqual(['Claimed', 'Deserted']);
   expect(await notices(maya, /1 task needs a new assignee/)).toHaveLength(2);
@@ -174,7 +174,7 @@ test('an account that expires is handed over, and so is a task of its making tha
   const { server, maya, wei, group } = await depot();
   const admin = await server.admin('Ida Admin');
   const guest = await server.person('Jo Contractor');
-  await maya.call(chatRoutes.addMembers, { params: group, body: { userIds: [guest.id] } });
+  await maya.call(groupRoutes.addMembers, { params: group, body: { userIds: [guest.id] } });
   await create(maya, 'Direct', { assigneeUserId: guest.id });
   await create(maya, 'Claimed', { assigneeGroupId: group.id, assigneeUserId: guest.id });
   const delegated = await finish(wei, await create(guest, 'From Jo', { assigneeUserId: wei.id }));

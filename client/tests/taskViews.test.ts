@@ -1,6 +1,15 @@
-import { chatRoutes, DAY, HOUR, TASK_SECTIONS, taskRoutes, trackingRoutes } from '@muster/contract';
+import {
+  chatRoutes,
+  DAY,
+  fitsView,
+  HOUR,
+  orderOf,
+  sectionsAt,
+  TASK_SECTIONS,
+  taskRoutes,
+  trackingRoutes,
+} from '@muster/contract';
 import fc from 'fast-check';
-import { fitsView, orderOf, sectionsAt } from '@/services/tasks/viewRules';
 import { addDays, dayOf, deviceTimeZone } from '@/utils/dates';
 import { realServer } from './support/realServer';
 
@@ -68,13 +77,13 @@ test('the device puts a task in the same views, order and sections as the server
   async function agrees(viewer, view) {
     const query = { ...view, timeZone };
     const { items } = await viewer.call(trackingRoutes.list, { query: { ...query, limit: 100 } });
-    const fits = (task) => fitsView(task, view, viewer.id, Date.now());
+    const fits = (task) => fitsView(task, view, { viewerId: viewer.id, now: Date.now(), dayOf });
     const decided = visible.get(viewer).filter((task) => fits(task) !== undefined);
     const idsOf = (tasks) => tasks.map(({ id }) => id);
     const listed = idsOf(items).filter((id) => idsOf(decided).includes(id));
     expect(idsOf(decided.filter(fits).sort(orderOf(view)))).toEqual(listed);
     const { sections } = await viewer.call(trackingRoutes.counts, { query });
-    const drawn = items.map(sectionsAt(Date.now()));
+    const drawn = items.map(sectionsAt({ now: Date.now(), dayOf }));
     for (const name of TASK_SECTIONS) expect(drawn.filter((section) => section === name)).toHaveLength(sections[name]);
     listedInAll += listed.length;
   }

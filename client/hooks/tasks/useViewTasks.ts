@@ -1,21 +1,21 @@
-import { TASK_SECTIONS, trackingRoutes } from '@muster/contract';
+import { fitsView, sectionsAt, TASK_SECTIONS, trackingRoutes } from '@muster/contract';
 import type { Task, TaskSection, TaskView, ZonedView } from '@muster/contract';
 import { useEffect, useMemo } from 'react';
 import { useApiPages, useApiQuery } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { savedTasksIn } from '@/services/tasks/savedTasks';
-import { cachedTask } from '@/services/tasks/taskCache';
-import { fitsView, sectionsAt, withTaskPlaced } from '@/services/tasks/viewRules';
+import { cachedTask, withTaskPlaced } from '@/services/tasks/taskCache';
 import { withTimeZone } from '@/services/tasks/viewStore';
 import { useConnection } from '@/stores/connection';
+import { dayOf } from '@/utils/dates';
 import { usePendingTasks, useWaitingChanges } from './usePendingTasks';
 
 export type ViewTasks = ReturnType<typeof useViewTasks>;
 
 function tally(tasks: Task[], now: number): Record<TaskSection, number> {
   const counts = { overdue: 0, today: 0, week: 0, later: 0, none: 0 };
-  const sectionOf = sectionsAt(now);
+  const sectionOf = sectionsAt({ now, dayOf });
   for (const task of tasks) counts[sectionOf(task)]++;
   return counts;
 }
@@ -41,7 +41,7 @@ function useWithWaitingChanges(stored: Task[], view: TaskView, complete: boolean
   const pending = usePendingTasks(touched);
   return useMemo(() => {
     const staying = [...pending.tasks, ...pending.created]
-      .map((task) => ({ task, fits: fitsView(task, view, viewerId, now) }))
+      .map((task) => ({ task, fits: fitsView(task, view, { viewerId, now, dayOf }) }))
       .filter(({ fits }) => fits !== false);
     const stayingIds = new Set(staying.map(({ task }) => task.id));
     return staying.reduce(

@@ -1,6 +1,6 @@
-import { foldText, trackingRoutes, type Task, type TaskView } from '@muster/contract';
+import { fitsView, foldText, orderOf, trackingRoutes, type Task, type TaskView } from '@muster/contract';
 import { cachedItems } from '@/services/offline/cache';
-import { fitsView, orderOf } from './viewRules';
+import { dayOf } from '@/utils/dates';
 
 /** What the lists on this device hold of a view, for one that cannot be fetched. */
 export function savedTasksIn({ q = '', ...view }: TaskView, viewerId: string, now: number): Task[] {
@@ -11,6 +11,6 @@ export function savedTasksIn({ q = '', ...view }: TaskView, viewerId: string, no
     return words.every((word) => text.includes(word));
   }
   return [...new Map(oldestFirst.map((task) => [task.id, task])).values()]
-    .filter((task) => fitsView(task, view, viewerId, now) && (!q || hasWords(task)))
+    .filter((task) => fitsView(task, view, { viewerId, now, dayOf }) && (!q || hasWords(task)))
     .sort(orderOf(view));
 }

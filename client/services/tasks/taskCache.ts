@@ -1,8 +1,9 @@
-import { taskRoutes, trackingRoutes, type Removed, type Route, type Task, type TaskView } from '@muster/contract';
+import { fitsView, orderOf, taskRoutes, trackingRoutes } from '@muster/contract';
+import type { Removed, Route, Task, TaskView } from '@muster/contract';
 import { cachedItems, editItems, forget, keyOf, queryClient, refetch, storeAnswer } from '@/services/offline/cache';
 import { runWithin } from '@/services/runWithin';
 import { useSession } from '@/stores/session';
-import { fitsView, withTaskPlaced } from './viewRules';
+import { dayOf } from '@/utils/dates';
 
 const REFETCH_WAIT_MS = 400;
 export const COUNT_ROUTES = [
@@ -23,6 +24,23 @@ export function cachedTask(id: string, detail = detailCopy(id)): Task | undefine
   return listed && (!detail || listed.version > detail.version) ? listed : detail;
 }
 
+/** Puts a changed task where the server would. One that belongs past the loaded pages is left for its page. */
+export function withTaskPlaced(
+  tasks: Task[],
+  task: Task,
+  fits: boolean | undefined,
+  view: TaskView,
+  complete: boolean,
+): Task[] {
+  if (fits === undefined) return tasks.map((other) => (other.id === task.id ? task : other));
+  const others = tasks.filter(({ id }) => id !== task.id);
+  if (!fits) return others;
+  const precedes = (other: Task) => orderOf(view)(task, other) <= 0;
+  const at = others.findIndex(precedes);
+  if (at >= 0) return [...others.slice(0, at), task, ...others.slice(at)];
+  return complete || tasks.some(precedes) ? [...others, task] : others;
+}
+
 /** Lists are edited in place, so that a change seen by 5,000 people is not followed by 5,000 requests. */
 function storeInLists(task: Task | Removed, delayMs: number): void {
   const viewerId = useSession.getState().user?.id;
@@ -31,7 +49,7 @@ function storeInLists(task: Task | Removed, delayMs: number): void {
     if ('removed' in task) return tasks.filter(({ id }) => id !== task.id);
     if (tasks.some(({ id, version }) => id === task.id && version > task.version)) return tasks;
     const view = input.query as TaskView;
-    const fits = fitsView(task, view, viewerId, Date.now());
+    const fits = fitsView(task, view, { viewerId, now: Date.now(), dayOf });
     if (fits === undefined) refetchSoon(trackingRoutes.list, input, delayMs);
     return withTaskPlaced(tasks, task, fits, view, complete);
   });

@@ -13,7 +13,7 @@ function loadServices(adapter) {
       { axios: require('axios'), QueryObserver: require('@tanstack/react-query').QueryObserver },
       ...[
         'services/api',
-        'services/api/serverAddress',
+        'services/http/serverAddress',
         'services/offline/cache',
         'services/offline/outbox',
         'services/realtime/socket',

@@ -1,4 +1,4 @@
-import { isUnfinished, type PartFilter, type Task, type TaskPart } from '@muster/contract';
+import { isLateAt, isUnfinished, type PartFilter, type Task, type TaskPart } from '@muster/contract';
 import { useState } from 'react';
 import { PersonName } from '@/components/tasks/PersonName';
 import {
@@ -19,7 +19,6 @@ import { useExportParts, useFirstParts, useParts } from '@/hooks/tasks/useParts'
 import { useRemindMembers } from '@/hooks/tasks/useRemindMembers';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
-import { isLateAt } from '@/services/tasks/viewRules';
 import { dayOf, formatClock, formatMoment } from '@/utils/dates';
 
 const STATES = {

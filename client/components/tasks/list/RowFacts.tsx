@@ -1,7 +1,6 @@
-import { isOverdue, type Task, type TaskStatus } from '@muster/contract';
+import { isLateAt, isOverdue, type Task, type TaskStatus } from '@muster/contract';
 import { dueLabel, repeatLabel, STATUS_LABELS } from '@/components/tasks/wording';
 import { Icon, Tag, Text, View } from '@/components/ui';
-import { isLateAt } from '@/services/tasks/viewRules';
 import { dayOf, formatClock, formatMoment } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 

@@ -1,9 +1,8 @@
-import { viewerStatus, type Task, type TaskFilter } from '@muster/contract';
+import { statusIn, viewerStatus, type Task, type TaskFilter } from '@muster/contract';
 import { memo, useState } from 'react';
 import { STATUS_ICONS } from '@/components/tasks/wording';
 import { Avatar, Icon, Text, Touchable, View } from '@/components/ui';
 import { useSideDrag } from '@/hooks/tasks/useSideDrag';
-import { statusIn } from '@/services/tasks/viewRules';
 import { canTick, toggleDone } from './quickChanges';
 import { RowFacts, taskAccessibilityLabel } from './RowFacts';
 

@@ -1,4 +1,4 @@
-import { showsFinished, sortOf, TASK_SECTIONS, type Task } from '@muster/contract';
+import { sectionsAt, showsFinished, sortOf, TASK_SECTIONS, type Task } from '@muster/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { SECTION_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
@@ -7,7 +7,7 @@ import { ListCell } from '@/components/ui/ListCell';
 import type { Selection } from '@/hooks/tasks/useSelection';
 import type { ViewTasks } from '@/hooks/tasks/useViewTasks';
 import { openPath } from '@/hooks/useOpen';
-import { sectionsAt } from '@/services/tasks/viewRules';
+import { dayOf } from '@/utils/dates';
 import { TaskRow } from './TaskRow';
 
 /** A heading or a task. */
@@ -18,7 +18,7 @@ export function linesOf({ view, tasks, counts, total, now }: ViewTasks): Line[] 
     members.length > 0 ? [`${label} · ${count.toLocaleString()}`, ...members] : [];
   if (showsFinished(view) || sortOf(view) !== 'due')
     return section(view.status ? STATUS_LABELS[view.status] : 'To do', total, tasks);
-  const sections = tasks.map(sectionsAt(now));
+  const sections = tasks.map(sectionsAt({ now, dayOf }));
   return ([] as Line[]).concat(
     ...TASK_SECTIONS.map((name) =>
       section(

@@ -1,4 +1,4 @@
-import type { Task, TaskStatus, TaskView } from '@muster/contract';
+import { statusIn, type Task, type TaskStatus, type TaskView } from '@muster/contract';
 import { Redirect } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,6 @@ import { PagedList, SectionLabel, Text } from '@/components/ui';
 import type { DragPoint } from '@/hooks/tasks/useSideDrag';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
 import { useWide } from '@/hooks/useWide';
-import { statusIn } from '@/services/tasks/viewRules';
 import { useTaskView } from '@/services/tasks/viewStore';
 import { BoardCard, COLUMNS, useDraggedCard, type BoardControls } from './BoardCard';
 import { OverviewScreen } from './OverviewScreen';

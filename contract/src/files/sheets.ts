@@ -19,7 +19,7 @@ export const columnsParameter = z
   .pipe(columnChoicesSchema)
   .optional();
 
-/** How a sheet was read. A refusal with the code `columnMissing` carries one as `layout`. */
+/** How a sheet was read. An error with the code `columnMissing` carries one as `layout`. */
 export const sheetLayoutSchema = z.object({ headings: z.array(z.string()), columns: columnChoicesSchema });
 export type SheetLayout = z.output<typeof sheetLayoutSchema>;
 

@@ -8,13 +8,13 @@ import { BY_NAME, matching } from './queries';
 
 const ROWS_PER_TURN = 500;
 
-const exported = async (ctx: Context, filter: PeopleFilter) =>
-  (await matching(ctx, filter))
+const exported = (ctx: Context, filter: PeopleFilter) =>
+  matching(ctx, filter)
     .select(['id', 'sortName', 'email', 'name', 'title', 'department', 'employeeId', 'status', 'isExternal'])
     .select(['company', 'expiresAt', 'roles', 'signInMethod', 'lastSignInAt', credentialState(ctx).as('state')])
     .select(sql<string | null>`(select name from users as sponsor where sponsor.id = users."sponsorId")`.as('sponsor'));
 
-type Exported = InferResult<Awaited<ReturnType<typeof exported>>>[number];
+type Exported = InferResult<ReturnType<typeof exported>>[number];
 
 /** The first headings are ones that an import recognises. */
 const COLUMNS: Record<string, (user: Exported) => string | null> = {
@@ -35,7 +35,7 @@ const COLUMNS: Record<string, (user: Exported) => string | null> = {
 };
 
 export async function exportAccounts(ctx: Context, filter: PeopleFilter, reply: FastifyReply) {
-  const [people, cells] = [await exported(ctx, filter), Object.values(COLUMNS)];
+  const [people, cells] = [exported(ctx, filter), Object.values(COLUMNS)];
   async function pageAt(cursor?: string) {
     const { items, next } = await fetchPage(people, BY_NAME, { cursor, limit: ROWS_PER_TURN });
     return { items: items.map((user) => cells.map((cellOf) => cellOf(user))), next };

@@ -1,9 +1,9 @@
 import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, type PageQuery, type PeopleFilter } from '@muster/contract';
 import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from '../accounts';
-import { afterPrefix, countPeople, describeLatestImport, findIdsByName, holdsRole } from '../directory';
-import { fetchPage, flag, invalid, isInList, type UserActor, type Context } from '../platform';
+import { afterPrefix, countPeople, describeLatestImport, holdsRole, nameMatches } from '../directory';
+import { fetchPage, flag, invalid, type UserActor, type Context } from '../platform';
 
-export async function matching(
+export function matching(
   ctx: Context,
   { q, department, kind, status, role, signInMethod, standing }: PeopleFilter,
 ) {
@@ -14,8 +14,8 @@ export async function matching(
   if (q) {
     // Each of these has an index, whereas `or` makes PostgreSQL read everyone.
     const ids = ctx.db.selectFrom('users').select('id');
-    const found = ids
-      .where(isInList(ctx.db, 'id', await findIdsByName(ctx, q)))
+    const found = nameMatches(ctx.db, q)
+      .select('userId as id')
       .unionAll(ids.where((user) => user.between('email', address, afterPrefix(address))))
       .unionAll(ids.where('employeeId', '=', q));
     people = people.where('users.id', 'in', found);
@@ -29,14 +29,14 @@ export async function matching(
 export const BY_NAME = { by: { sortName: 'text', id: 'text' } } as const;
 
 export async function listAccounts(ctx: Context, actor: UserActor, query: PageQuery & PeopleFilter) {
-  const page = await fetchPage((await matching(ctx, query)).selectAll(), BY_NAME, query);
+  const page = await fetchPage(matching(ctx, query).selectAll(), BY_NAME, query);
   return { ...page, items: await presentAccounts(ctx, actor, page.items) };
 }
 
 export async function countAccounts(ctx: Context, filter: PeopleFilter): Promise<number> {
   const { q, role, signInMethod, standing, department, kind, status } = filter;
   if (q || role || signInMethod || (standing && standing !== 'neverSignedIn')) {
-    const counted = (await matching(ctx, filter)).select((row) => row.fn.countAll<number>().as('total'));
+    const counted = matching(ctx, filter).select((row) => row.fn.countAll<number>().as('total'));
     return (await counted.executeTakeFirstOrThrow()).total;
   }
   if (standing && status === 'disabled') return 0;
@@ -45,8 +45,7 @@ export async function countAccounts(ctx: Context, filter: PeopleFilter): Promise
 }
 
 export async function listAccountIds(ctx: Context, filter: PeopleFilter): Promise<string[]> {
-  const people = await matching(ctx, filter);
-  const rows = await people
+  const rows = await matching(ctx, filter)
     .select('id')
     .orderBy('sortName')
     .limit(MAX_PEOPLE_SELECTED + 1)

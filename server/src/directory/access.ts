@@ -1,13 +1,11 @@
-import { invalid, notFound, precompile, type Scope } from '../platform';
+import { invalid, notFound, type Scope } from '../platform';
 import { findPeopleByIds } from './queries';
 import type { UserRow } from './tables';
-
-const findPerson = precompile((db, { id }: { id: string }) => db.selectFrom('users').selectAll().where('id', '=', id));
 
 /** Every signed-in person may see every other, disabled people included, since their messages remain. */
 export async function accessPerson(scope: Scope, id: string): Promise<UserRow> {
   await scope.lock(`person:${id}`);
-  const [user] = await findPerson(scope.db, { id });
+  const user = await scope.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
   if (!user) throw notFound('person');
   return user;
 }

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { batchesOf, defineHook, newId, precompile, publishToPeople, rowInserter, type Tx } from '../platform';
+import { batchesOf, defineHook, newId, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
-import { recountPeople } from './headCounts';
-import { searchColumns } from './nameSearch';
-import { peopleBy, presentPerson, presentPersonRef, presentUser } from './queries';
-import { logRosterChange } from './roster';
+import { recountPeople } from './counts';
+import { INDEXED_COLUMNS, indexNames, reindexNames } from './nameIndex';
+import { searchColumns } from './names';
+import { presentUser } from './presenters';
+import { peopleBy } from './queries';
 import type { UserRow } from './tables';
 
 /** These people have just been disabled, by whatever cause. */
@@ -61,39 +62,9 @@ export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow
   const users = people.map((person) => newUser(tx, person));
   await insertUsers(tx.db, users);
   await recountPeople(tx.db, [], users);
-  logRosterChange(
-    tx,
-    users.map(({ id }) => id),
-  );
+  await indexNames(tx.db, users);
   return users;
 }
-
-const updateOf = (columns: string[]) =>
-  precompile((db, values: Partial<UserRow> & { ids: string[] }) =>
-    db
-      .updateTable('users')
-      .set(Object.fromEntries(columns.map((column) => [column, values[column as keyof UserRow]])))
-      .where('id', 'in', values.ids),
-  );
-const updatesByColumns = new Map<string, ReturnType<typeof updateOf>>();
-
-async function setColumns({ db }: Tx, userIds: string[], values: Partial<UserRow>) {
-  const columns = Object.entries(values)
-    .flatMap(([column, value]) => (value === undefined ? [] : column))
-    .sort();
-  const key = columns.join();
-  if (!updatesByColumns.has(key)) updatesByColumns.set(key, updateOf(columns));
-  for (const ids of batchesOf(userIds)) await updatesByColumns.get(key)!(db, { ...values, ids });
-}
-
-/** Whether a change shows in a record. Comparing field by field is quicker than comparing records. */
-const showsIn =
-  <Shown extends object>(present: (user: UserRow) => Shown) =>
-  (before: UserRow, after: UserRow) => {
-    const [was, is] = [present(before), present(after)];
-    for (const field in was) if (!isDeepStrictEqual(was[field], is[field])) return true;
-    return false;
-  };
 
 /** A field left undefined stays as it is. Disabling counts as an admin's unless `disabledBy` says otherwise. */
 export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: PersonChanges }[]): Promise<UserRow[]> {
@@ -106,11 +77,12 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   }
   alike.delete('{}');
   for (const { changes, ids } of alike.values()) {
-    await setColumns(tx, ids, {
+    const columns = {
       ...changes,
       ...(changes.name !== undefined && searchColumns(changes.name)),
       ...(changes.status && disabledColumns(tx, changes)),
-    });
+    };
+    for (const batch of batchesOf(ids)) await tx.db.updateTable('users').set(columns).where('id', 'in', batch).execute();
   }
   const writtenIds = [...alike.values()].flatMap(({ ids }) => ids);
   const written = new Map((await peopleBy(tx, 'id', writtenIds)).map((user) => [user.id, user]));
@@ -124,10 +96,10 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
     pairs.map(({ before }) => before),
     pairs.map(({ after }) => after),
   );
-  const edited = where(showsIn(presentUser)).filter(({ status }) => status === 'active');
+  const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
-  logRosterChange(tx, idsWhere(showsIn(presentPerson)));
-  if (where(showsIn(presentPersonRef)).length > 0) await peopleRelabelled.fire(tx);
+  await reindexNames(tx.db, where((was, is) => INDEXED_COLUMNS.some((column) => was[column] !== is[column])));
+  if (where((was, is) => was.name !== is.name).length > 0) await peopleRelabelled.fire(tx);
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);
@@ -142,12 +114,8 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
 export const updatePerson = async (tx: Tx, before: UserRow, changes: PersonChanges): Promise<UserRow> =>
   (await updatePeople(tx, [{ before, changes }]))[0]!;
 
-const setLastSignIn = precompile((db, { id, at }: { id: string; at: number }) =>
-  db.updateTable('users').set({ lastSignInAt: at }).where('id', '=', id),
-);
-
 export async function markSignedIn(tx: Tx, { id, lastSignInAt }: Pick<UserRow, 'id' | 'lastSignInAt'>): Promise<void> {
   // Only the first sign-in changes the stored counts.
   if (lastSignInAt === null) await updatePerson(tx, await accessPerson(tx, id), { lastSignInAt: tx.now() });
-  else await setLastSignIn(tx.db, { id, at: tx.now() });
+  else await tx.db.updateTable('users').set({ lastSignInAt: tx.now() }).where('id', '=', id).execute();
 }

@@ -1,9 +1,8 @@
 import type { Feature } from '../platform';
 import { accessPerson } from './access';
-import { finishImportJob, keepFinishingImport } from './importQueue';
+import { finishImportJob, keepFinishingImport } from './import/queue';
 import { PHOTO_HOLDER } from './photos';
-import { presentUser } from './queries';
-import { currentRoster } from './roster';
+import { presentUser } from './presenters';
 import { routes } from './routes';
 
 export { accessPerson, requireActivePeople } from './access';
@@ -17,17 +16,17 @@ export {
   updatePeople,
   updatePerson,
 } from './actions';
-export { countPeople, listDepartments } from './headCounts';
-export { describeEdits } from './importPreview';
-export { describeLatestImport } from './importQueue';
-export { importStaff } from './importStaff';
-export { afterPrefix, distinctWordsOf, matchesName } from './nameSearch';
-export { holdsRole, loadPersonRefs, presentPerson, presentPersonRef, presentUser, rolesOf } from './queries';
-export { rosterRevision } from './roster';
-export { findIdsByName } from './search';
-export { applyStaffChanges, batchesOfChanges } from './staffChanges';
-export { addressIn, wordOf } from './staffList';
-export { planStaff, type StaffEntry, type StaffOutcome } from './staffPlan';
+export { countPeople, listDepartments } from './counts';
+export { describeEdits } from './import/preview';
+export { describeLatestImport } from './import/queue';
+export { importStaff } from './import/importStaff';
+export { afterPrefix, distinctWordsOf, matchesName } from './names';
+export { nameMatches } from './nameIndex';
+export { loadPersonRefs, presentPerson, presentPersonRef, presentUser } from './presenters';
+export { holdsRole, rolesOf } from './queries';
+export { applyStaffChanges, batchesOfChanges } from './import/changes';
+export { addressIn, wordOf } from './import/staffFile';
+export { planStaff, type StaffEntry, type StaffOutcome } from './import/plan';
 export type { UserRow } from './tables';
 
 export const directory: Feature = {
@@ -35,9 +34,6 @@ export const directory: Feature = {
   jobs: [finishImportJob],
   feeds: { 'me:update': { load: async (scope, actor) => [presentUser(await accessPerson(scope, actor.id))] } },
   fileHolders: { [PHOTO_HOLDER]: async () => true },
-  async start(ctx) {
-    // Nobody is served half of an import that a crash interrupted.
-    await keepFinishingImport(ctx);
-    await currentRoster(ctx);
-  },
+  // Nobody is served half of an import that a crash interrupted.
+  start: keepFinishingImport,
 };

@@ -3,16 +3,16 @@ import { directoryRoutes } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { hint, onRoute, sessionRoom, uploadedFile } from '../platform';
 import { accessPerson } from './access';
-import { listDepartments } from './headCounts';
-import { importStaff, previewImport } from './importStaff';
+import { listDepartments } from './counts';
+import { importStaff, previewImport } from './import/importStaff';
 import { setPhoto } from './photos';
-import { presentPerson } from './queries';
+import { presentPerson } from './presenters';
 import { searchDirectory } from './search';
 
 const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedFile(request)).bytes);
 
 export const routes = [
-  onRoute(directoryRoutes.search, ({ ctx, actor, query }) => searchDirectory(ctx, actor, query)),
+  onRoute(directoryRoutes.search, ({ ctx, query }) => searchDirectory(ctx, query)),
   onRoute(directoryRoutes.person, async ({ ctx, params }) => presentPerson(await accessPerson(ctx, params.id))),
   onRoute(directoryRoutes.departments, async ({ ctx }) => ({ items: await listDepartments(ctx) })),
 

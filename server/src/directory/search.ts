@@ -1,27 +1,27 @@
-import type { directoryRoutes, RouteRequest } from '@muster/contract';
-import type { UserActor, Context, Scope } from '../platform';
-import { countPeople } from './headCounts';
-import { afterPrefix } from './nameSearch';
-import { PERSON_COLUMNS, presentPerson } from './queries';
-import { currentRoster } from './roster';
+import { sortKeyOf, type directoryRoutes, type RouteRequest } from '@muster/contract';
+import { sql } from 'kysely';
+import type { Scope } from '../platform';
+import { countPeople } from './counts';
+import { nameMatches } from './nameIndex';
+import { afterPrefix, distinctWordsOf } from './names';
+import { presentPerson } from './presenters';
+import { peopleBy } from './queries';
 
 type Search = RouteRequest<typeof directoryRoutes.search>['query'];
 
-const pageOf = <Item>(all: Item[], { page, size }: Search) => all.slice((page - 1) * size, page * size);
+const filterOf = ({ department }: Search) => ({ status: 'active', department: department || undefined }) as const;
+const offsetOf = ({ page, size }: Search) => (page - 1) * size;
 
-const activeIn = (department?: string) => ({ status: 'active', department: department || undefined }) as const;
-
-const activePeople = ({ db }: Scope, { department }: Search) =>
+const activePeople = ({ db }: Scope, search: Search) =>
   db
     .selectFrom('users')
-    .select(PERSON_COLUMNS)
-    .where((user) => user.and(activeIn(department)));
+    .selectAll()
+    .where((user) => user.and(filterOf(search)));
 
 async function listEveryone(scope: Scope, search: Search) {
-  const inOrder = activePeople(scope, search).orderBy('sortName').orderBy('id');
-  const page = inOrder.limit(search.size).offset((search.page - 1) * search.size);
-  const [rows, total] = await Promise.all([page.execute(), countPeople(scope, activeIn(search.department))]);
-  return { items: rows.map(presentPerson), total };
+  const page = activePeople(scope, search).orderBy('sortName').orderBy('id').limit(search.size).offset(offsetOf(search));
+  const [rows, total] = await Promise.all([page.execute(), countPeople(scope, filterOf(search))]);
+  return { rows, total };
 }
 
 /** An address tells apart people with the same name. Few start alike once the @ has been typed. */
@@ -31,24 +31,31 @@ async function findByAddress(scope: Scope, search: Search) {
     .where((user) => user.between('email', start, afterPrefix(start)))
     .orderBy('email')
     .execute();
-  return { items: pageOf(rows, search).map(presentPerson), total: rows.length };
+  return { rows: rows.slice(offsetOf(search), offsetOf(search) + search.size), total: rows.length };
 }
 
-async function findByName(ctx: Context, actor: UserActor, search: Search): Promise<Buffer> {
-  const { q, department, page, size } = search;
-  const { active } = await currentRoster(ctx, actor.rosterRevision);
-  const { first, total } = active.find(q, page * size, department);
-  const items = pageOf(first, search).map(({ json }) => json);
-  return Buffer.from(`{"items":[${items.join()}],"total":${total}}`, 'latin1');
+/** Whole words come before longer ones. For several words, the exact name comes first of all. */
+function rankOf(typed: string) {
+  const words = distinctWordsOf(typed);
+  if (words.length < 2) return sql.ref('part');
+  const isWhole = words.map((word) => sql`"nameParts" || ' ' like ${`% ${word} %`}`);
+  return sql`case when "sortName" = ${sortKeyOf(typed)} then 0 when ${sql.join(isWhole, sql` and `)} then 1 else 2 end`;
 }
 
-export function searchDirectory(ctx: Context, actor: UserActor, search: Search) {
-  if (search.q === '') return listEveryone(ctx, search);
-  return /^[^\s@]+@\S*$/.test(search.q) ? findByAddress(ctx, search) : findByName(ctx, actor, search);
+async function findByName(scope: Scope, search: Search) {
+  const matches = nameMatches(scope.db, search.q).where((row) => row.and(filterOf(search)));
+  const inOrder = matches.select('userId').orderBy(rankOf(search.q)).orderBy('sortName').orderBy('userId');
+  const [page, { total }] = await Promise.all([
+    inOrder.limit(search.size).offset(offsetOf(search)).execute(),
+    matches.select((row) => row.fn.countAll<number>().as('total')).executeTakeFirstOrThrow(),
+  ]);
+  const ids = page.map(({ userId }) => userId);
+  const rows = await peopleBy(scope, 'id', ids);
+  return { rows: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)), total };
 }
 
-/** Everyone whose name matches, disabled people too. */
-export async function findIdsByName(ctx: Context, typed: string): Promise<string[]> {
-  const { active, disabled } = await currentRoster(ctx);
-  return [active, disabled].flatMap((index) => index.find(typed).first.map(({ id }) => id));
+export async function searchDirectory(scope: Scope, search: Search) {
+  const find = search.q === '' ? listEveryone : /^[^\s@]+@\S*$/.test(search.q) ? findByAddress : findByName;
+  const { rows, total } = await find(scope, search);
+  return { items: rows.map(presentPerson), total };
 }

@@ -32,6 +32,13 @@ export interface UserRow {
 declare module '../platform/database/store' {
   interface Tables {
     users: UserRow;
+    /** A row for each searchable part of each name, with the columns that a search filters and sorts by. */
+    nameIndex: Pick<UserRow, 'sortName' | 'nameParts' | 'status' | 'department'> & {
+      userId: string;
+      part: string;
+      /** How much of its start this part shares with the person's previous one, so that "an" finds Ana Andersen once. */
+      overlap: number;
+    };
     peopleCounts: Pick<UserRow, 'department' | 'status' | 'isExternal'> & { hasSignedIn: Flag; size: number };
     imports: {
       number: number;

@@ -1,5 +1,6 @@
 import type { Migrations } from '../platform/database/migrations';
 import { audit2 } from './audit2';
+import { directory2 } from './directory2';
 import { format1 } from './format1';
 import { tasks2 } from './tasks2';
 import { platform2 } from './platform2';
@@ -12,4 +13,5 @@ export const allMigrations: Migrations = {
   'platform/2': platform2,
   'audit/2': audit2,
   'files/2': addUploadTotals,
+  'directory/2': directory2,
 };

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openContext } from '../../src/context';
 import { applyStaffChanges, countPeople, planStaff, updatePerson } from '../../src/directory';
-import { IMPORT_PACE } from '../../src/directory/importQueue';
+import { IMPORT_PACE } from '../../src/directory/import/queue';
 import { readConfig } from '../../src/platform/config';
 import { muster } from '../support/cli';
 import { end } from '../support/processes';

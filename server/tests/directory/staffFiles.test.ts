@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { readTable } from '../../src/platform/sheetsTable';
+import { readTable } from '../../src/platform/sheets/table';
 import { withAdmin } from './support';
 
 const PEOPLE = [
@@ -153,6 +153,20 @@ test.each([
   ['an open quotation mark', () => 'email,name\na@x.test,"Ana\nb@x.test,Bo\n', /^Line 2: A quotation mark/],
 ])('%s is refused with the cause', async (_, make, cause) => {
   await expect(read(make())).rejects.toThrow(cause);
+});
+
+test.each([
+  ['windows-1250', ['Łukasz Wąs', 'Małgorzata Żak']],
+  ['windows-1251', ['Ольга Петрова', 'Иван Соколов']],
+  ['windows-1252', ['Zoë Müller', 'José Núñez']],
+  ['shift_jis', ['田中太郎', '佐藤花子']],
+  ['utf8', ['Łukasz Wąs', '田中太郎']],
+])('names saved as %s are read, also after thousands of plain lines', async (encoding, names) => {
+  for (const plainLines of [0, 9000]) {
+    const lines = [...Array(plainLines).fill('Pat Plain'), ...names].map((name) => `someone@example.test,${name}`);
+    const { rows } = await read(iconv.encode(['email,name', ...lines].join('\r\n'), encoding));
+    expect(rows.slice(-2).map(({ cells }) => cells.name)).toEqual(names);
+  }
 });
 
 test('rows past the limit are refused', async () => {

@@ -1,8 +1,8 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { batchesOf } from './database/store';
-import { ApiError } from './errors';
-import type { ReaderAnswer, SheetRequest } from './sheets';
-import { readTable } from './sheetsTable';
+import { batchesOf } from '../database/store';
+import { ApiError } from '../errors';
+import type { ReaderAnswer, SheetRequest } from '.';
+import { readTable } from './table';
 
 const ROWS_PER_PIECE = 2000;
 
@@ -12,7 +12,7 @@ async function answer({ bytes, ...request }: SheetRequest & { bytes: Uint8Array 
     return { ...sheet, pieces: batchesOf(rows, ROWS_PER_PIECE).map((piece) => JSON.stringify(piece)) };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    return { refusal: { ...error, message: error.message } };
+    return { error: { ...error, message: error.message } };
   }
 }
 

@@ -1,16 +1,5 @@
-import { flag, precompileForRows, type Db, type Scope, type Tables } from '../platform';
+import { batchesOf, flag, type Db, type Scope, type Tables } from '../platform';
 import type { UserRow } from './tables';
-
-const addToCounts = precompileForRows<Tables['peopleCounts']>((db, counts) =>
-  db
-    .insertInto('peopleCounts')
-    .values(counts)
-    .onConflict((stored) =>
-      stored
-        .columns(['status', 'department', 'isExternal', 'hasSignedIn'])
-        .doUpdateSet((row) => ({ size: row('peopleCounts.size', '+', row.ref('excluded.size')) })),
-    ),
-);
 
 /** Replaces people as they were with people as they are, in the stored counts. */
 export async function recountPeople(db: Db, before: UserRow[], after: UserRow[]): Promise<void> {
@@ -26,10 +15,17 @@ export async function recountPeople(db: Db, before: UserRow[], after: UserRow[])
   for (const user of after) count(user, 1);
   // In order of key, so that two transactions take the rows in the same order.
   const inOrder = [...changes.keys()].sort().map((key) => changes.get(key)!);
-  await addToCounts(
-    db,
-    inOrder.filter(({ size }) => size !== 0),
-  );
+  for (const counts of batchesOf(inOrder.filter(({ size }) => size !== 0))) {
+    await db
+      .insertInto('peopleCounts')
+      .values(counts)
+      .onConflict((stored) =>
+        stored
+          .columns(['status', 'department', 'isExternal', 'hasSignedIn'])
+          .doUpdateSet((row) => ({ size: row('peopleCounts.size', '+', row.ref('excluded.size')) })),
+      )
+      .execute();
+  }
 }
 
 /** How many people have these values, without reading them. */

@@ -1,8 +1,8 @@
 import { PREVIEWED_LINES, STAFF_FIELDS, type ImportPreview } from '@muster/contract';
-import type { PersonChanges } from './actions';
-import type { StaffList } from './staffList';
-import type { planStaff, StaffEntry, StaffOutcome } from './staffPlan';
-import type { UserRow } from './tables';
+import type { PersonChanges } from '../actions';
+import type { StaffList } from './staffFile';
+import type { planStaff, StaffEntry, StaffOutcome } from './plan';
+import type { UserRow } from '../tables';
 
 const SHOWN_FIELDS = ['name', 'email', 'title', 'department', 'employeeId'] as const;
 

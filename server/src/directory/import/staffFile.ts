@@ -1,7 +1,7 @@
 import { employeeIdSchema, messagesByField, profileFields, STAFF_FIELDS } from '@muster/contract';
 import type { ColumnChoices, StaffField } from '@muster/contract';
-import { inTurns, invalid, readSheet, type SheetColumns, type SheetRow } from '../platform';
-import type { StaffEntry } from './staffPlan';
+import { inTurns, invalid, readSheet, type SheetColumns, type SheetRow } from '../../platform';
+import type { StaffEntry } from './plan';
 
 const names = (text: string) => text.split(/\s+/);
 

@@ -1,9 +1,9 @@
 import { isUtf8 } from 'node:buffer';
 import { MAX_FILE_BYTES } from '@muster/contract';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
-import { invalid, tooLarge } from './errors';
+import { invalid, tooLarge } from '../errors';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -16,10 +16,21 @@ export interface Grid {
 
 const QUOTE_FLAW = 'A quotation mark is not closed, or a quotation mark inside a quoted value is not doubled.';
 
+/** What Excel and PowerShell write when they do not write UTF-8. */
+const OTHER_ENCODINGS = [
+  ...['UTF-16', 'UTF-16LE', 'SHIFT_JIS', 'GB18030', 'Big5', 'EUC-KR'],
+  ...[1250, 1251, 1252, 1253, 1254, 1255, 1256, 1257].map((page) => `windows-${page}`),
+];
+
+function encodingOf(bytes: Buffer): string {
+  if (isUtf8(bytes)) return 'utf8';
+  // The detector reads only 200 KB, and a long list may have its first accent later. An even offset suits UTF-16.
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - 1000) & ~1;
+  return detect(bytes.subarray(start), { detectEncodings: OTHER_ENCODINGS }).encoding ?? 'latin1';
+}
+
 function textGrids(bytes: Buffer): Grid[] {
-  const encoding = isUtf8(bytes) ? 'utf8' : (chardet.detect(bytes) ?? '');
-  if (!iconv.encodingExists(encoding)) throw invalid('This file is not readable text. Save it as CSV UTF-8.', 'file');
-  const text = iconv.decode(bytes, encoding).replace(/\r+\n?/g, '\n');
+  const text = iconv.decode(bytes, encodingOf(bytes)).replace(/\r+\n?/g, '\n');
   return SEPARATORS.map((separator) => ({
     separator,
     scan(visit) {

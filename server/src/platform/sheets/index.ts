@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { ColumnChoices, LineProblem, SheetLayout } from '@muster/contract';
-import { invalid, ApiError, tooLarge, tooMany } from './errors';
-import { inTurns } from './turns';
+import { invalid, ApiError, tooLarge, tooMany } from '../errors';
+import { inTurns } from '../turns';
 
 /** Text up to this size takes less time to read than a thread takes to start. */
 const MAX_BYTES_READ_HERE = 16 * 1024;
@@ -17,7 +17,7 @@ export type SheetColumns<Field extends string> = Record<Field, string[]>;
 
 export interface SheetRequest<Field extends string = string> {
   columns: SheetColumns<Field>;
-  /** The field that the file must have, and what to call it in a refusal. */
+  /** The field that the file must have, and what to call it in an error. */
   key: { field: NoInfer<Field>; label: string };
   /** Overrides what the headings say. */
   chosen?: ColumnChoices;
@@ -40,9 +40,9 @@ export interface Sheet<Field extends string = string> {
   problems: LineProblem[];
 }
 
-/** Rows cross from the worker as pieces of JSON, so that taking them in can be spread over turns. */
+/** Rows cross from the worker as pieces of JSON, so that other requests can run while they are parsed. */
 export type ReaderAnswer =
-  (Omit<Sheet, 'rows'> & { pieces: string[] }) | { refusal: Pick<ApiError, 'status' | 'code' | 'message' | 'extra'> };
+  (Omit<Sheet, 'rows'> & { pieces: string[] }) | { error: Pick<ApiError, 'status' | 'code' | 'message' | 'extra'> };
 
 function startReader(workerData: SheetRequest & { bytes: Uint8Array }) {
   const options = {
@@ -65,7 +65,7 @@ export async function readSheet<Field extends string>(
 ): Promise<Sheet<Field>> {
   if (bytes.length === 0) throw invalid('This file is empty.', 'file');
   if (bytes.length <= MAX_BYTES_READ_HERE) {
-    const [{ isZipped }, { readTable }] = await Promise.all([import('./sheetsFormats'), import('./sheetsTable')]);
+    const [{ isZipped }, { readTable }] = await Promise.all([import('./formats'), import('./table')]);
     if (!isZipped(bytes)) return readTable(bytes, request) as Promise<Sheet<Field>>;
   }
   if (readers >= MAX_READERS) throw tooMany('Other files are being read. Try again in a moment.', 5);
@@ -80,8 +80,8 @@ export async function readSheet<Field extends string>(
       readers--;
       void reader.terminate();
     })) as [ReaderAnswer];
-  if ('refusal' in answer) {
-    const { status, code, message, extra } = answer.refusal;
+  if ('error' in answer) {
+    const { status, code, message, extra } = answer.error;
     throw new ApiError(status, code, message, extra);
   }
   const rows: SheetRow<Field>[] = [];

@@ -1,8 +1,8 @@
-import { recordAudit } from '../audit';
-import type { Scope, Tx } from '../platform';
-import { createPeople, updatePeople, type NewPerson, type PersonChanges } from './actions';
-import { holdsRole, peopleBy } from './queries';
-import type { UserRow } from './tables';
+import { recordAudit } from '../../audit';
+import type { Scope, Tx } from '../../platform';
+import { createPeople, updatePeople, type NewPerson, type PersonChanges } from '../actions';
+import { holdsRole, peopleBy } from '../queries';
+import type { UserRow } from '../tables';
 
 export interface StaffSource {
   source: 'import' | 'sync';

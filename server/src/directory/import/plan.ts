@@ -1,11 +1,11 @@
 import { DAY } from '@muster/contract';
-import { flag, groupInTurns, inTurns, newId, type Scope } from '../platform';
-import type { PersonChanges } from './actions';
+import { flag, groupInTurns, inTurns, newId, type Scope } from '../../platform';
+import type { PersonChanges } from '../actions';
 import { loadKnown } from './knownPeople';
-import { wordsOf } from './nameSearch';
-import { rolesOf } from './queries';
-import { disabling, mayEnable, sparedAmong, type StaffChange, type StaffSource } from './staffChanges';
-import type { UserRow } from './tables';
+import { wordsOf } from '../names';
+import { rolesOf } from '../queries';
+import { disabling, mayEnable, sparedAmong, type StaffChange, type StaffSource } from './changes';
+import type { UserRow } from '../tables';
 
 /** For this long, the same name at the same address is taken to be the same person coming back. */
 const RETURN_BY_ADDRESS_MS = 30 * DAY;

@@ -1,10 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND, type ImportReport } from '@muster/contract';
-import { sql } from 'kysely';
-import { recordAudit } from '../audit';
-import { batchesOf, isoTime, newId, precompile, ApiError, rowInserter, schedule } from '../platform';
-import type { Context, Job, Scope, Tx } from '../platform';
-import { applyStaffChanges, batchesOfChanges, type StaffChange } from './staffChanges';
+import { recordAudit } from '../../audit';
+import { batchesOf, isoTime, newId, ApiError, rowInserter, schedule } from '../../platform';
+import type { Context, Job, Scope, Tx } from '../../platform';
+import { applyStaffChanges, batchesOfChanges, type StaffChange } from './changes';
 
 /*
  * One transaction for a whole list would hold up every other write on SQLite. So the changes are first stored,
@@ -31,30 +30,16 @@ export async function describeLatestImport(scope: Scope) {
   return { ...(JSON.parse(latest.counts) as Acceptance['counts']), at: isoTime(latest.createdAt), isComplete };
 }
 
-const selectNextBatch = precompile((db) =>
-  db
-    .selectFrom('imports')
-    .innerJoin('importBatches', 'importId', 'id')
-    .select(['importId', 'position', 'changes', 'actorId', 'batchCount'])
-    .where(
-      'number',
-      '=',
-      db.selectFrom('imports').select((row) => row.fn.max('number').as('latest')),
-    )
-    .orderBy('position')
-    .limit(sql.lit(1)),
-);
-const deleteBatch = precompile((db, batch: { importId: string; position: number }) =>
-  db.deleteFrom('importBatches').where('importId', '=', batch.importId).where('position', '=', batch.position),
-);
-
 async function applyNextBatch(tx: Tx) {
   await tx.lock('import');
-  const [batch] = await selectNextBatch(tx.db, {});
+  const latest = await latestImport(tx);
+  if (!latest) return undefined;
+  const waiting = tx.db.selectFrom('importBatches').selectAll().where('importId', '=', latest.id);
+  const batch = await waiting.orderBy('position').limit(1).executeTakeFirst();
   if (!batch) return undefined;
-  await applyStaffChanges(tx, JSON.parse(batch.changes), { source: 'import', actorId: batch.actorId });
-  await deleteBatch(tx.db, batch);
-  return { done: batch.position + 1, total: batch.batchCount };
+  await applyStaffChanges(tx, JSON.parse(batch.changes), { source: 'import', actorId: latest.actorId });
+  await tx.db.deleteFrom('importBatches').where('importId', '=', latest.id).where('position', '=', batch.position).execute();
+  return { done: batch.position + 1, total: latest.batchCount };
 }
 
 export interface Pacing {

@@ -1,9 +1,9 @@
 import type { ColumnChoices, ImportPreview, ImportReport } from '@muster/contract';
-import { conflict, eachRow, invalid, type Context, type Scope } from '../platform';
-import { presentPreview } from './importPreview';
-import { acceptImport, finishImport, latestImport, type Pacing } from './importQueue';
-import { readStaffList, type StaffList } from './staffList';
-import { planStaff, type Leaver } from './staffPlan';
+import { conflict, eachRow, invalid, type Context, type Scope } from '../../platform';
+import { presentPreview } from './preview';
+import { acceptImport, finishImport, latestImport, type Pacing } from './queue';
+import { readStaffList, type StaffList } from './staffFile';
+import { planStaff, type Leaver } from './plan';
 
 interface ListOptions {
   actorId: string | null;

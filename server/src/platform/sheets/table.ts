@@ -1,7 +1,7 @@
 import { MAX_SHEET_COLUMNS, MAX_SHEET_ROWS, type SheetLayout } from '@muster/contract';
-import { invalid, ApiError, tooLarge } from './errors';
-import type { Sheet, SheetRequest } from './sheets';
-import { gridsOf, type Grid } from './sheetsFormats';
+import { invalid, ApiError, tooLarge } from '../errors';
+import type { Sheet, SheetRequest } from '.';
+import { gridsOf, type Grid } from './formats';
 
 const HEADER_SEARCH_ROWS = 50;
 const MAX_HEADING_LENGTH = 100;

@@ -1,7 +1,7 @@
-import { eachRow, inTurns, type Scope } from '../platform';
-import { countPeople } from './headCounts';
-import { peopleBy } from './queries';
-import type { UserRow } from './tables';
+import { eachRow, inTurns, type Scope } from '../../platform';
+import { countPeople } from '../counts';
+import { peopleBy } from '../queries';
+import type { UserRow } from '../tables';
 
 const READ_TOGETHER = 512;
 const LOOK_UPS = [

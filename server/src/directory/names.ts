@@ -37,9 +37,9 @@ export const searchColumns = (name: string) => ({
 
 /**
  * A condition on a few `users`, such as a group's members: each word typed starts some part of the name. Text without
- * words matches nobody. To search everyone, use `findIdsByName`.
+ * words matches nobody. To search everyone, use `nameMatches`.
  */
-export function matchesName(typed: string) {
-  const conditions = distinctWordsOf(typed).map((word) => sql`users."nameParts" like ${`% ${word}%`}`);
+export function matchesName(typed: string, table: 'users' | 'nameIndex' = 'users') {
+  const conditions = distinctWordsOf(typed).map((word) => sql`${sql.id(table, 'nameParts')} like ${`% ${word}%`}`);
   return conditions.length > 0 ? sql<SqlBool>`(${sql.join(conditions, sql` and `)})` : sql<SqlBool>`1 = 0`;
 }

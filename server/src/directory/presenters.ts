@@ -1,0 +1,26 @@
+import type { Person, PersonRef, User } from '@muster/contract';
+import { fileUrl } from '../files';
+import type { Scope } from '../platform';
+import { findPeopleByIds, rolesOf } from './queries';
+import type { UserRow } from './tables';
+
+export const presentPersonRef = (row: Pick<UserRow, 'id' | 'name' | 'photoFileId' | 'isExternal'>): PersonRef => ({
+  id: row.id,
+  name: row.name,
+  photoUrl: row.photoFileId && fileUrl(row.photoFileId),
+  isExternal: row.isExternal === 1,
+});
+
+export function presentPerson(row: Pick<UserRow, Exclude<keyof Person, 'photoUrl'> | 'photoFileId'>): Person {
+  const { email, title, department, status } = row;
+  return { ...presentPersonRef(row), email, title, department, status };
+}
+
+export const presentUser = (row: UserRow): User => ({ ...presentPerson(row), authUid: row.id, roles: rolesOf(row) });
+
+/** Loads the people that a page of records names, and returns a look-up by id. People are never deleted. */
+export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Promise<(id: string) => PersonRef> {
+  const wanted = [...new Set(ids)].filter((id) => id !== null);
+  const refs = new Map((await findPeopleByIds(db, wanted)).map((row) => [row.id, presentPersonRef(row)]));
+  return (id) => refs.get(id)!;
+}

@@ -1,40 +1,16 @@
-import { accountAdminRoutes, ROLES, type Account } from '@muster/contract';
-import { useEffect, useState } from 'react';
+import { ROLES, type Account } from '@muster/contract';
+import { useEffect } from 'react';
 import { SponsorField } from '@/components/directory/SponsorField';
 import { ROLE_WORDING } from '@/components/directory/roles';
 import { EmailField } from '@/components/security/fields';
 import { Button, Checkbox, Notice, ScrollBody, SectionLabel, SwitchRow, TextField, View } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useEditAccount } from '@/hooks/admin/useEditAccount';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { saveAccount } from '@/services/directory/saveAccount';
 import { toast } from '@/services/toast';
 import { DepartmentField, EmployeeIdField } from './fields';
 
 export function AccountEditor({ account, onSaved }: { account: Account; onSaved(): void }) {
-  const { name, email, title, department, company, isExternal, roles, sponsor } = account;
-  const [initial] = useState({
-    name,
-    email,
-    title,
-    department,
-    company,
-    isExternal,
-    roles,
-    sponsor,
-    employeeId: account.employeeId ?? '',
-  });
-  const form = useForm({
-    initial,
-    schema: accountAdminRoutes.update.body,
-    // Only what was edited is sent, so that another admin's change to the rest stands.
-    toInput: (values) => ({
-      ...Object.fromEntries(
-        Object.entries(values).filter(([field, value]) => value !== initial[field as keyof typeof initial]),
-      ),
-      sponsorId: values.sponsor === initial.sponsor ? undefined : values.sponsor?.id,
-    }),
-    onSubmit: (changes) => saveAccount(account.id, changes),
-  });
+  const form = useEditAccount(account);
   const { values, result } = form;
   useLeaveGuard(form.isDirty);
   useEffect(() => {

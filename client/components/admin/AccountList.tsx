@@ -2,14 +2,13 @@ import { consoleRoutes, type PeopleFilter } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Button, IconButton, PagedList, PageHeader, Screen, SearchField, Text, View } from '@/components/ui';
-import { usePeopleSelection } from '@/hooks/directory/usePeopleSelection';
-import { useRoomy } from '@/hooks/directory/useRoomy';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery, useApiPages } from '@/hooks/useApiQuery';
+import { useAccounts } from '@/hooks/admin/useAccounts';
+import { useExportAccounts } from '@/hooks/admin/useExportAccounts';
+import { usePeopleSelection } from '@/hooks/admin/usePeopleSelection';
+import { useRoomy } from '@/hooks/admin/useRoomy';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useHasRole } from '@/hooks/useMe';
 import { useWide } from '@/hooks/useWide';
-import { saveCsv } from '@/services/files/csv';
 import { countOf } from '@/utils/text';
 import { AccountRow, ColumnHeadings, TickBox } from './AccountRow';
 import { BulkActions } from './BulkActions';
@@ -17,7 +16,7 @@ import { PeopleFilters } from './PeopleFilters';
 
 function HeaderButtons({ filter }: { filter: PeopleFilter }) {
   const add = () => router.push('/admin/people/new');
-  const download = useAction(() => saveCsv(consoleRoutes.exportPeople, { query: filter }, 'people.csv'));
+  const download = useExportAccounts(filter);
   return useWide() ? (
     <View className="flex-row gap-2 pr-4">
       <Button variant="secondary" label="Export CSV" loading={download.isPending} onPress={download.run} />
@@ -44,9 +43,7 @@ export function AccountList() {
   // The filters are in the address, so that the overview can link to them.
   const { q: _, ...chosen } = consoleRoutes.countPeople.query.safeParse(useLocalSearchParams()).data ?? {};
   const filter: PeopleFilter = { ...chosen, q: useDebounced(typed.trim()) };
-  const options = { holdPrevious: true, alwaysFresh: true };
-  const accounts = useApiPages(consoleRoutes.people, { query: filter }, options);
-  const total = useApiQuery(consoleRoutes.countPeople, { query: filter }, options).data?.total;
+  const { accounts, total } = useAccounts(filter);
   const selection = usePeopleSelection(filter);
   const count = selection.ids.size;
 

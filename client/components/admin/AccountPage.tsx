@@ -1,4 +1,4 @@
-import { accountAdminRoutes, type Account } from '@muster/contract';
+import { type Account } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { AccountAccess } from '@/components/credentials/AccountAccess';
 import { PersonSummary } from '@/components/directory/PersonSummary';
@@ -7,11 +7,9 @@ import { describeRoles } from '@/components/directory/roles';
 import { TransferTasks } from '@/components/tasks/tracking/TransferTasks';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, View } from '@/components/ui';
 import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
-import { useRoomy } from '@/hooks/directory/useRoomy';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { refetchPeople } from '@/services/directory/refetchPeople';
-import { saveAccount } from '@/services/directory/saveAccount';
+import { useAccount } from '@/hooks/admin/useAccount';
+import { useRoomy } from '@/hooks/admin/useRoomy';
+import { useSetAccountStatus } from '@/hooks/admin/useSetAccountStatus';
 import { askToConfirm } from '@/stores/prompts';
 
 const DISABLED_BECAUSE: Record<NonNullable<Account['disabledBy']>, string> = {
@@ -22,22 +20,21 @@ const DISABLED_BECAUSE: Record<NonNullable<Account['disabledBy']>, string> = {
 };
 
 function StatusButton({ account }: { account: Account }) {
-  const enable = useAction(() => saveAccount(account.id, { status: 'active' }));
-  const disable = useAction(() => saveAccount(account.id, { status: 'disabled' }));
+  const setStatus = useSetAccountStatus(account.id);
   async function askToDisable() {
     const message = 'They are signed out everywhere and leave the directory. Their messages and tasks stay.';
     if (await askToConfirm({ title: `Disable ${account.name}?`, message, action: 'Disable', destructive: true }))
-      disable.run();
+      setStatus.run('disabled');
   }
   return account.status === 'active' ? (
     <Button
       variant="dangerOutline"
       label="Disable account"
-      loading={disable.isPending}
+      loading={setStatus.isPending}
       onPress={() => void askToDisable()}
     />
   ) : (
-    <Button variant="secondary" label="Enable account" loading={enable.isPending} onPress={enable.run} />
+    <Button variant="secondary" label="Enable account" loading={setStatus.isPending} onPress={() => setStatus.run('active')} />
   );
 }
 
@@ -55,7 +52,7 @@ function AccountDetails({ account }: { account: Account }) {
       <View className={hasColumns ? 'flex-row items-start gap-6' : 'gap-4'}>
         <View className={`gap-4 ${hasColumns ? 'w-[340px]' : ''}`}>
           <PersonSummary person={account} moreFields={moreFields}>
-            {can.manage && <PhotoButtons person={account} onChanged={refetchPeople} />}
+            {can.manage && <PhotoButtons person={account} />}
           </PersonSummary>
           {can.manage && (
             <View className="gap-2">
@@ -84,7 +81,7 @@ export function AccountPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen header={<PageHeader title="Account" back="/admin/people" />}>
-      <Loaded query={useApiQuery(accountAdminRoutes.get, { params: { id } }, { alwaysFresh: true })}>
+      <Loaded query={useAccount(id)}>
         {(account) => <AccountDetails key={account.id} account={account} />}
       </Loaded>
     </Screen>

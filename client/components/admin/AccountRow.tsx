@@ -12,7 +12,7 @@ const COLUMNS = {
   department: 'flex-[3]',
   roles: 'flex-[2.5]',
   signIn: 'flex-[2.5]',
-  standing: 'w-36',
+  state: 'w-36',
 };
 
 export function TickBox({ label, checked, onChange }: { label: string; checked: boolean | 'mixed'; onChange(): void }) {
@@ -36,7 +36,7 @@ export function ColumnHeadings({ indented }: { indented: boolean }) {
     department: 'Department',
     roles: 'Roles',
     signIn: 'Last sign-in',
-    standing: 'Status',
+    state: 'Status',
   };
   return (
     <View
@@ -75,7 +75,7 @@ interface Props {
 
 export function AccountRow({ account, hasColumns, selection, onPress }: Props) {
   const now = useNow();
-  const standing = account.resetRequestedAt ? (
+  const state = account.resetRequestedAt ? (
     <Tag label="Asked for a reset" tone="danger" />
   ) : (
     <CredentialTag state={account.credentialState} />
@@ -110,10 +110,10 @@ export function AccountRow({ account, hasColumns, selection, onPress }: Props) {
             <Cell top={account.department} bottom={account.title} className={COLUMNS.department} />
             <Cell top={describeRoles(account.roles)} className={COLUMNS.roles} />
             <Cell top={lastSignIn} bottom={METHOD_LABELS[account.signInMethod]} className={COLUMNS.signIn} />
-            <View className={`items-start ${COLUMNS.standing}`}>{standing}</View>
+            <View className={`items-start ${COLUMNS.state}`}>{state}</View>
           </>
         ) : (
-          (account.resetRequestedAt || account.credentialState !== 'active') && standing
+          (account.resetRequestedAt || account.credentialState !== 'active') && state
         )}
       </Touchable>
     </View>

@@ -1,8 +1,6 @@
-import { consoleRoutes, type AddressReview } from '@muster/contract';
+import { type AddressReview } from '@muster/contract';
 import { Button, Card, SectionLabel, Sheet, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
-import { refetchPeople } from '@/services/directory/refetchPeople';
+import { useReviewAddress } from '@/hooks/directory/useReviewAddress';
 import { joinDetails } from '@/utils/text';
 
 interface Props {
@@ -18,9 +16,7 @@ const describe = ({ name, employeeId }: { name: string; employeeId: string | nul
 /** Asks whether the person on a list is the one who already has their address. */
 export function AddressReviewSheet({ review, onDone, onClose }: Props) {
   const { holder, email, employeeId } = review;
-  const decide = useAction(async (decision: 'samePerson' | 'newPerson') => {
-    await api(consoleRoutes.reviewAddress, { params: { id: holder.id }, body: { decision, email, employeeId } });
-    refetchPeople();
+  const decide = useReviewAddress(holder.id, () => {
     onDone();
     onClose();
   });
@@ -36,13 +32,13 @@ export function AddressReviewSheet({ review, onDone, onClose }: Props) {
         Someone new gets an empty account. The old one keeps its history,{' '}
         {holder.isActive ? 'is disabled' : 'stays disabled'} and gives up the address.
       </Text>
-      <Button label="Someone new" disabled={decide.isPending} onPress={() => decide.run('newPerson')} />
+      <Button label="Someone new" disabled={decide.isPending} onPress={() => decide.run({ decision: 'newPerson', email, employeeId })} />
       <Text tone="muted">The same person gets the account back, with all its chats and tasks.</Text>
       <Button
         variant="secondary"
         label="The same person"
         disabled={decide.isPending}
-        onPress={() => decide.run('samePerson')}
+        onPress={() => decide.run({ decision: 'samePerson', email, employeeId })}
       />
     </Sheet>
   );

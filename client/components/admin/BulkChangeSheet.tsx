@@ -1,11 +1,7 @@
-import { consoleRoutes, MAX_PEOPLE_PER_CHANGE, ROLES, type PeopleChange, type Role } from '@muster/contract';
-import { useState } from 'react';
+import { MAX_PEOPLE_PER_CHANGE, ROLES, type PeopleChange } from '@muster/contract';
 import { ROLE_WORDING } from '@/components/directory/roles';
 import { Button, Chip, Notice, ProgressBar, Sheet, Text, View } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
-import { api } from '@/services/api';
-import { refetchPeople } from '@/services/directory/refetchPeople';
-import { toast } from '@/services/toast';
+import { useChangePeople } from '@/hooks/admin/useChangePeople';
 import { countOf } from '@/utils/text';
 import { DepartmentField } from './fields';
 
@@ -30,33 +26,8 @@ interface Props {
 }
 
 export function BulkChangeSheet({ action, userIds, onDone, onClose }: Props) {
-  const [done, setDone] = useState(0);
   const label = `${WORDING[action].verb} ${countOf(userIds.length, 'person', 'people')}`;
-  const form = useForm({
-    initial: { action, department: '', role: 'announcer' as Role },
-    schema: consoleRoutes.changePeople.body.shape.change,
-    async onSubmit(change) {
-      const answers = [];
-      try {
-        for (let at = 0; at < userIds.length; at += MAX_PEOPLE_PER_CHANGE) {
-          setDone(at);
-          const body = { userIds: userIds.slice(at, at + MAX_PEOPLE_PER_CHANGE), change };
-          answers.push(await api(consoleRoutes.changePeople, { body }));
-        }
-      } finally {
-        refetchPeople();
-      }
-      const summary = `${countOf(
-        answers.reduce((sum, { changed }) => sum + changed, 0),
-        'person',
-        'people',
-      )} changed`;
-      const skipped = answers.flatMap((answer) => answer.skipped);
-      if (skipped.length > 0) return { summary, skipped };
-      toast.done(summary);
-      onDone();
-    },
-  });
+  const form = useChangePeople(action, userIds, onDone);
 
   if (form.result) {
     const { summary, skipped } = form.result;
@@ -93,7 +64,7 @@ export function BulkChangeSheet({ action, userIds, onDone, onClose }: Props) {
         </View>
       )}
       {form.isPending && userIds.length > MAX_PEOPLE_PER_CHANGE && (
-        <ProgressBar fraction={done / userIds.length} label={label} />
+        <ProgressBar fraction={form.progress} label={label} />
       )}
       <Notice text={form.problem} />
       <Button

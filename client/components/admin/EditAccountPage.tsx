@@ -1,8 +1,7 @@
-import { accountAdminRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { Loaded, PageHeader, Screen } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAccount } from '@/hooks/admin/useAccount';
 import { goBack } from '@/hooks/useOpen';
 import { AccountEditor } from './AccountEditor';
 
@@ -12,7 +11,7 @@ export function EditAccountPage() {
   const leave = useCallback(() => goBack(back), [back]);
   return (
     <Screen header={<PageHeader title="Edit profile and roles" back={back} />}>
-      <Loaded query={useApiQuery(accountAdminRoutes.get, { params: { id } })}>
+      <Loaded query={useAccount(id)}>
         {(account) => <AccountEditor key={account.id} account={account} onSaved={leave} />}
       </Loaded>
     </Screen>

@@ -15,6 +15,7 @@ import {
   SwitchRow,
   TextField,
 } from '@/components/ui';
+import { useCreateAccount } from '@/hooks/admin/useCreateAccount';
 import type { Delivery } from '@/hooks/credentials/useIssueInBulk';
 import { useCanMail } from '@/hooks/security/useOrganisation';
 import { useForm } from '@/hooks/useForm';
@@ -23,8 +24,6 @@ import { useMe } from '@/hooks/useMe';
 import { useNewId } from '@/hooks/useNewId';
 import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
-import { api } from '@/services/api';
-import { refetchPeople } from '@/services/directory/refetchPeople';
 import { addDays, dayOf, endOfDay } from '@/utils/dates';
 import { DepartmentField, EmployeeIdField } from './fields';
 
@@ -47,11 +46,7 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
       person.isExternal
         ? { ...person, company, sponsorId: sponsorId.id, expiresAt: endOfDay(expiresAt) }
         : { ...person, employeeId },
-    async onSubmit(body) {
-      const created = await api(invites ? accountAdminRoutes.createInvited : accountAdminRoutes.create, { body });
-      refetchPeople();
-      return created;
-    },
+    onSubmit: useCreateAccount(invites),
   });
   useLeaveGuard(form.isDirty);
   const { values, errors, result } = form;

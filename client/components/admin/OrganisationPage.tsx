@@ -1,22 +1,10 @@
-import { authRoutes, consoleRoutes } from '@muster/contract';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, TextField } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useForm } from '@/hooks/useForm';
+import { useOrganisationSettings } from '@/hooks/admin/useOrganisationSettings';
+import { useRenameOrganisation } from '@/hooks/admin/useRenameOrganisation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { api } from '@/services/api';
-import { refetch } from '@/services/offline/cache';
-import { toast } from '@/services/toast';
 
 function NameForm({ name }: { name: string }) {
-  const form = useForm({
-    initial: { name },
-    schema: consoleRoutes.renameOrganisation.body,
-    async onSubmit(body) {
-      await api(consoleRoutes.renameOrganisation, { body });
-      await refetch(authRoutes.organisation);
-      toast.done('Saved');
-    },
-  });
+  const form = useRenameOrganisation(name);
   useLeaveGuard(form.values.name.trim() !== name);
   return (
     <ScrollBody>
@@ -35,7 +23,7 @@ function NameForm({ name }: { name: string }) {
 export function OrganisationPage() {
   return (
     <Screen header={<PageHeader title="Organisation" back="/admin" besideList />}>
-      <Loaded query={useApiQuery(authRoutes.organisation, {})}>{({ name }) => <NameForm name={name} />}</Loaded>
+      <Loaded query={useOrganisationSettings()}>{({ name }) => <NameForm name={name} />}</Loaded>
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import {
   View,
 } from '@/components/ui';
 import { LastSyncCard } from '@/components/workCredentials/LastSyncCard';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useOverview } from '@/hooks/admin/useOverview';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { formatMoment } from '@/utils/dates';
@@ -62,7 +62,7 @@ function LastImportCard({ lastImport }: Pick<Overview, 'lastImport'>) {
 export function OverviewPage() {
   return (
     <Screen header={<PageHeader title="Overview" back="/admin" besideList />}>
-      <Loaded query={useApiQuery(consoleRoutes.overview, {}, { alwaysFresh: true })}>
+      <Loaded query={useOverview()}>
         {({ counts, lastImport }) => (
           <ScrollBody full>
             {Object.entries(SECTIONS).map(([section, labels]) => (

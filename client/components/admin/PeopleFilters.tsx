@@ -4,7 +4,7 @@ import { DepartmentFilter } from '@/components/directory/DepartmentFilter';
 import { ROLE_WORDING } from '@/components/directory/roles';
 import { useWide } from '@/hooks/useWide';
 import { ChoiceChip } from './ChoiceChip';
-import { METHOD_LABELS, STANDING_LABELS } from './wording';
+import { METHOD_LABELS, CREDENTIAL_FILTER_LABELS } from './wording';
 import { View } from '@/components/ui';
 
 const ROLE_LABELS = Object.fromEntries(ROLES.map((role) => [role, ROLE_WORDING[role].label])) as Record<Role, string>;
@@ -22,7 +22,7 @@ export function PeopleFilters({
   });
   const chips = (
     <>
-      <ChoiceChip label="Credentials" options={STANDING_LABELS} {...bind('standing')} />
+      <ChoiceChip label="Credentials" options={CREDENTIAL_FILTER_LABELS} {...bind('standing')} />
       <DepartmentFilter {...bind('department')} />
       <ChoiceChip label="Status" options={{ active: 'Active', disabled: 'Disabled' }} {...bind('status')} />
       <ChoiceChip label="Staff or external" options={{ staff: 'Staff', external: 'External' }} {...bind('kind')} />

@@ -1,5 +1,4 @@
-import { directoryRoutes, STAFF_FIELDS, type ImportPreview, type ImportReport } from '@muster/contract';
-import { useEffect, useState } from 'react';
+import { STAFF_FIELDS, type ImportPreview, type ImportReport } from '@muster/contract';
 import { LineProblems } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
 import {
@@ -14,21 +13,15 @@ import {
   Text,
   View,
 } from '@/components/ui';
-import { useSheetPreview } from '@/hooks/files/useSheetPreview';
-import { useAction } from '@/hooks/useAction';
+import { useStaffImport } from '@/hooks/admin/useStaffImport';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
-import { refetchPeople } from '@/services/directory/refetchPeople';
-import { uploadTo } from '@/services/files/upload';
-import { onServerEvent } from '@/services/realtime/events';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
 import { ImportLines } from './ImportLines';
 import { describeImport } from './wording';
 
-function LoadingProgress({ fileName }: { fileName: string }) {
-  const [fraction, setFraction] = useState(0);
-  useEffect(() => onServerEvent('import:progress', ({ done, total }) => setFraction(done / total)), []);
+function LoadingProgress({ fileName, fraction }: { fileName: string; fraction: number }) {
   return (
     <Card>
       <Text weight="medium">{fileName}</Text>
@@ -77,33 +70,10 @@ function confirmDisabling({ absent = 0, disabledByStatus }: ImportPreview) {
 }
 
 export function StaffImport() {
-  const [isWholeList, setWholeList] = useState(false);
-  const [report, setReport] = useState<ImportReport>();
+  const { sheet, isWholeList, setWholeList, load, progress, report, restart } = useStaffImport();
   const wide = useWide();
-  const wholeList = String(isWholeList);
-  const sheet = useSheetPreview(wholeList, (file, columns) =>
-    uploadTo(directoryRoutes.previewImport, { query: { columns, wholeList } }, file),
-  );
   const { file, preview } = sheet;
   const changeCount = preview ? preview.created + preview.updated + (preview.absent ?? 0) : 0;
-
-  const load = useAction(async () => {
-    const query = { columns: sheet.columns, wholeList, confirmAbsent: preview!.absent };
-    try {
-      setReport(await uploadTo(directoryRoutes.importStaff, { query }, file!));
-    } catch (error) {
-      sheet.refresh();
-      throw error;
-    } finally {
-      refetchPeople();
-    }
-  });
-
-  function restart() {
-    sheet.clear();
-    setWholeList(false);
-    setReport(undefined);
-  }
 
   return (
     <Screen header={<PageHeader title="Import staff" back="/admin" besideList />}>
@@ -111,7 +81,7 @@ export function StaffImport() {
         <Outcome report={report} fileName={file.name} onRestart={restart} />
       ) : load.isPending ? (
         <ScrollBody>
-          <LoadingProgress fileName={file!.name} />
+          <LoadingProgress fileName={file!.name} fraction={progress} />
         </ScrollBody>
       ) : (
         <>

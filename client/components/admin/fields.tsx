@@ -1,7 +1,6 @@
-import { directoryRoutes } from '@muster/contract';
 import type { ComponentProps } from 'react';
 import { Chip, TextField, View } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useDepartments } from '@/hooks/directory/useDepartments';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'>;
 
@@ -9,7 +8,7 @@ const MAX_SUGGESTED = 4;
 
 /** Offers the departments that exist, since another spelling makes another department. */
 export function DepartmentField(props: Props) {
-  const names = useApiQuery(directoryRoutes.departments, {}).data?.items.map(({ name }) => name) ?? [];
+  const names = useDepartments().data?.items.map(({ name }) => name) ?? [];
   const typed = props.value?.trim() ?? '';
   const isUnknown = typed !== '' && !names.includes(typed);
   const similar = isUnknown ? names.filter((name) => name.toLowerCase().includes(typed.toLowerCase())) : [];

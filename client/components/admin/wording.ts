@@ -9,7 +9,7 @@ export const METHOD_LABELS: Record<Account['signInMethod'], string> = {
 
 const { none, invited, expiring, expired, locked } = STATE_LABELS;
 
-export const STANDING_LABELS: Record<NonNullable<PeopleFilter['standing']>, string> = {
+export const CREDENTIAL_FILTER_LABELS: Record<NonNullable<PeopleFilter['standing']>, string> = {
   neverSignedIn: 'Never signed in',
   none,
   invited,

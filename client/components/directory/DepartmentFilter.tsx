@@ -1,9 +1,8 @@
-import { directoryRoutes } from '@muster/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Chip, Icon, Loaded, Placeholder, Row, SearchField, Sheet, Text, View } from '@/components/ui';
 import { ListCell } from '@/components/ui/ListCell';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useDepartments } from '@/hooks/directory/useDepartments';
 
 interface Props {
   value: string | undefined;
@@ -18,7 +17,7 @@ function DepartmentList({ value, onChange }: Props) {
       <View className="px-4 pb-2">
         <SearchField placeholder="Search departments" value={typed} onChangeText={setTyped} />
       </View>
-      <Loaded query={useApiQuery(directoryRoutes.departments, {})}>
+      <Loaded query={useDepartments()}>
         {({ items }) => (
           <FlashList
             CellRendererComponent={ListCell}

@@ -1,13 +1,12 @@
-import { directoryRoutes } from '@muster/contract';
 import { useState } from 'react';
 import { Checkbox, Loaded, SearchField, Text, View } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useDepartments } from '@/hooks/directory/useDepartments';
 import { countOf } from '@/utils/text';
 
 const MAX_SHOWN = 30;
 
 export function DepartmentPicker({ chosen, onChange }: { chosen: string[]; onChange(departments: string[]): void }) {
-  const departments = useApiQuery(directoryRoutes.departments, {});
+  const departments = useDepartments();
   const [typed, setTyped] = useState('');
   const matches = (name: string) => chosen.includes(name) || name.toLowerCase().includes(typed.trim().toLowerCase());
   return (

@@ -1,7 +1,6 @@
-import { directoryRoutes } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { IconButton, Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { usePerson } from '@/hooks/directory/usePerson';
 import { useHasRole } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
 import { PersonActions } from './PersonActions';
@@ -19,7 +18,7 @@ export function PersonPage() {
   );
   return (
     <Screen header={header}>
-      <Loaded query={useApiQuery(directoryRoutes.person, { params: { id } })}>
+      <Loaded query={usePerson(id)}>
         {(person) => (
           <ScrollBody>
             <PersonSummary person={person}>

@@ -1,19 +1,13 @@
-import { directoryRoutes, fileRoutes, type Person } from '@muster/contract';
+import { type Person } from '@muster/contract';
 import { Button, View } from '@/components/ui';
+import { useSetPhoto } from '@/hooks/directory/useSetPhoto';
 import { useAction } from '@/hooks/useAction';
-import { api } from '@/services/api';
-import { storePerson } from '@/services/directory/live';
-import { pickPhoto, type PickedFile } from '@/services/files/pick';
-import { uploadTo } from '@/services/files/upload';
+import { pickPhoto } from '@/services/files/pick';
 
 const UPLOADED_EDGE = 1024;
 
-export function PhotoButtons({ person, onChanged }: { person: Person; onChanged?(): void }) {
-  const save = useAction(async (file: PickedFile | undefined) => {
-    const fileId = file ? (await uploadTo(fileRoutes.upload, {}, file)).fileId : null;
-    storePerson(await api(directoryRoutes.setPhoto, { params: { id: person.id }, body: { fileId } }));
-    onChanged?.();
-  });
+export function PhotoButtons({ person }: { person: Person }) {
+  const save = useSetPhoto(person.id);
   const choose = useAction(async () => {
     const file = await pickPhoto(UPLOADED_EDGE);
     if (file) save.run(file);

@@ -1,9 +1,9 @@
-import { ldapRoutes, type SyncCounts, type SyncStatus } from '@muster/contract';
+import { type SyncCounts, type SyncStatus } from '@muster/contract';
 import type { ReactNode } from 'react';
 import { Button, Card, Icon, Text, View } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
+import { useSyncStatus } from '@/hooks/workCredentials/useSyncStatus';
 import { formatMoment } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 
@@ -44,7 +44,7 @@ export function LastSyncSummary({ last, children }: Pick<SyncStatus, 'last'> & {
 
 export function LastSyncCard() {
   const { open } = useOpen();
-  const status = useApiQuery(ldapRoutes.syncStatus, {}, { alwaysFresh: true }).data;
+  const status = useSyncStatus().data;
   if (!status) return null;
   return (
     <LastSyncSummary last={status.last}>

@@ -1,24 +1,16 @@
-import { ldapRoutes, MINUTE, type SyncPreview, type SyncStatus } from '@muster/contract';
-import { useMutation } from '@tanstack/react-query';
+import { type SyncStatus } from '@muster/contract';
 import { Button, FieldFrame, Loaded, Notice, Placeholder, Segmented, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { api, messageOf } from '@/services/api';
-import { queryClient, storeAnswer } from '@/services/offline/cache';
-import { toast } from '@/services/toast';
-import { askToConfirm } from '@/stores/prompts';
-import { countOf } from '@/utils/text';
+import { useScheduleSync } from '@/hooks/workCredentials/useScheduleSync';
+import { useSync } from '@/hooks/workCredentials/useSync';
+import { useSyncStatus } from '@/hooks/workCredentials/useSyncStatus';
+import { messageOf } from '@/services/api';
 import { LastSyncSummary } from './LastSyncCard';
 import { SyncPreviewList } from './SyncPreviewList';
 
-const PATIENT = { timeout: 10 * MINUTE };
 const INTERVALS = { 0: 'Off', 1: 'Hourly', 6: 'Every 6 hours', 24: 'Daily' };
 
 function Schedule({ everyHours, canSchedule }: SyncStatus) {
-  const change = useAction(async (hours: string) => {
-    const body = { everyHours: Number(hours) as SyncStatus['everyHours'] };
-    storeAnswer(ldapRoutes.syncStatus, {}, await api(ldapRoutes.schedule, { body }));
-  });
+  const change = useScheduleSync();
   if (!canSchedule) {
     return <Text tone="muted">Apply one preview with these settings. After that, the sync can run by itself.</Text>;
   }
@@ -30,23 +22,7 @@ function Schedule({ everyHours, canSchedule }: SyncStatus) {
 }
 
 function PreviewAndApply() {
-  const preview = useMutation({ mutationFn: () => api(ldapRoutes.preview, {}, PATIENT) });
-  const apply = useMutation({
-    async mutationFn({ ticket, warning, counts }: SyncPreview) {
-      const action = `Disable ${countOf(counts.leavers, 'person', 'people')}`;
-      if (warning && !(await askToConfirm({ title: `${action}?`, message: warning, action, destructive: true })))
-        return;
-      await api(ldapRoutes.sync, { body: { ticket, confirmed: !!warning } }, PATIENT);
-      // A sync changes people wherever they are shown.
-      await queryClient.invalidateQueries();
-      preview.reset();
-      toast.done('Sync finished');
-    },
-  });
-  function look() {
-    apply.reset();
-    preview.mutate();
-  }
+  const { preview, apply, loadPreview } = useSync();
   const { data } = preview;
   const error = preview.error ?? apply.error;
   const problem = <Notice text={error && messageOf(error)} />;
@@ -57,11 +33,11 @@ function PreviewAndApply() {
         label={data ? 'Preview again' : 'Preview sync'}
         loading={preview.isPending}
         disabled={apply.isPending}
-        onPress={look}
+        onPress={loadPreview}
       />
       {!data && problem}
       {data && (
-        <SyncPreviewList preview={data} onReviewed={look}>
+        <SyncPreviewList preview={data} onReviewed={loadPreview}>
           <Notice text={data.warning} />
           {problem}
           {data.counts.found > 0 && (
@@ -74,7 +50,7 @@ function PreviewAndApply() {
 }
 
 export function SyncPanel({ onSetUp }: { onSetUp(): void }) {
-  const query = useApiQuery(ldapRoutes.syncStatus, {}, { alwaysFresh: true });
+  const query = useSyncStatus();
   return (
     <Loaded query={query}>
       {(status) =>

@@ -1,9 +1,9 @@
-import { consoleRoutes, ldapRoutes, type PreviewedEntry, type SyncPreview } from '@muster/contract';
+import { type PreviewedEntry, type SyncPreview } from '@muster/contract';
 import { useState, type ReactNode } from 'react';
 import { Button, Figure, SectionLabel, Text, View } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { useReviewAddress } from '@/hooks/directory/useReviewAddress';
 import { openPath } from '@/hooks/useOpen';
-import { api } from '@/services/api';
+import { useLinkEntry } from '@/hooks/workCredentials/useLinkEntry';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf, joinDetails } from '@/utils/text';
 
@@ -22,24 +22,23 @@ type ReviewProps = Required<Omit<PreviewedEntry, 'note'>> & { onReviewed(): void
 
 function ReviewButtons({ name, email, review, onReviewed }: ReviewProps) {
   const { entryId, userId, name: holder } = review;
-  const link = useAction(async () => {
+  const [link, release] = [useLinkEntry(onReviewed), useReviewAddress(userId, onReviewed)];
+  async function askToLink() {
     const message = `The directory's ${name} gets this account, with its chats and tasks. Any Muster password is erased.`;
     if (!(await askToConfirm({ title: `Link to the account of ${holder}?`, message, action: 'Link' }))) return;
-    await api(ldapRoutes.link, { body: { entryId, userId } });
-    onReviewed();
-  });
-  const release = useAction(async () => {
+    link.run({ entryId, userId });
+  }
+  async function askToRelease() {
     const message = `The account of ${holder} is disabled and keeps its history. The sync then gives ${email} to a new, empty account.`;
     const question = { title: 'Give the address to someone new?', message, action: 'Give the address' };
     if (!(await askToConfirm({ ...question, destructive: true }))) return;
-    await api(consoleRoutes.reviewAddress, { params: { id: userId }, body: { decision: 'newPerson', email } });
-    onReviewed();
-  });
+    release.run({ decision: 'newPerson', email });
+  }
   return (
     <View className="flex-row flex-wrap gap-2 pt-1">
-      <Button variant="secondary" label="Same person" loading={link.isPending} onPress={() => link.run()} />
+      <Button variant="secondary" label="Same person" loading={link.isPending} onPress={askToLink} />
       {review.holdsAddress && (
-        <Button variant="secondary" label="Someone new" loading={release.isPending} onPress={() => release.run()} />
+        <Button variant="secondary" label="Someone new" loading={release.isPending} onPress={askToRelease} />
       )}
       <Button variant="ghost" label="Open account" onPress={() => openPath(`/admin/people/${userId}`)} />
     </View>

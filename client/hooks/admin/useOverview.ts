@@ -1,0 +1,4 @@
+import { consoleRoutes } from '@muster/contract';
+import { useApiQuery } from '@/hooks/useApiQuery';
+
+export const useOverview = () => useApiQuery(consoleRoutes.overview, {}, { alwaysFresh: true });

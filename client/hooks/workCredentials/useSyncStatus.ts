@@ -1,0 +1,4 @@
+import { ldapRoutes } from '@muster/contract';
+import { useApiQuery } from '@/hooks/useApiQuery';
+
+export const useSyncStatus = () => useApiQuery(ldapRoutes.syncStatus, {}, { alwaysFresh: true });

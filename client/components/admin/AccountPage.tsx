@@ -34,7 +34,12 @@ function StatusButton({ account }: { account: Account }) {
       onPress={() => void askToDisable()}
     />
   ) : (
-    <Button variant="secondary" label="Enable account" loading={setStatus.isPending} onPress={() => setStatus.run('active')} />
+    <Button
+      variant="secondary"
+      label="Enable account"
+      loading={setStatus.isPending}
+      onPress={() => setStatus.run('active')}
+    />
   );
 }
 
@@ -81,9 +86,7 @@ export function AccountPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen header={<PageHeader title="Account" back="/admin/people" />}>
-      <Loaded query={useAccount(id)}>
-        {(account) => <AccountDetails key={account.id} account={account} />}
-      </Loaded>
+      <Loaded query={useAccount(id)}>{(account) => <AccountDetails key={account.id} account={account} />}</Loaded>
     </Screen>
   );
 }

@@ -32,7 +32,11 @@ export function AddressReviewSheet({ review, onDone, onClose }: Props) {
         Someone new gets an empty account. The old one keeps its history,{' '}
         {holder.isActive ? 'is disabled' : 'stays disabled'} and gives up the address.
       </Text>
-      <Button label="Someone new" disabled={decide.isPending} onPress={() => decide.run({ decision: 'newPerson', email, employeeId })} />
+      <Button
+        label="Someone new"
+        disabled={decide.isPending}
+        onPress={() => decide.run({ decision: 'newPerson', email, employeeId })}
+      />
       <Text tone="muted">The same person gets the account back, with all its chats and tasks.</Text>
       <Button
         variant="secondary"

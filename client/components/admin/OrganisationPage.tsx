@@ -1,6 +1,6 @@
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, TextField } from '@/components/ui';
-import { useOrganisationSettings } from '@/hooks/admin/useOrganisationSettings';
 import { useRenameOrganisation } from '@/hooks/admin/useRenameOrganisation';
+import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 function NameForm({ name }: { name: string }) {
@@ -23,7 +23,7 @@ function NameForm({ name }: { name: string }) {
 export function OrganisationPage() {
   return (
     <Screen header={<PageHeader title="Organisation" back="/admin" besideList />}>
-      <Loaded query={useOrganisationSettings()}>{({ name }) => <NameForm name={name} />}</Loaded>
+      <Loaded query={useOrganisation()}>{({ name }) => <NameForm name={name} />}</Loaded>
     </Screen>
   );
 }

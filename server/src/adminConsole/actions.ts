@@ -91,10 +91,10 @@ export async function reviewAddress(
   // Not through `updateAccount`, whose notice of the new address would go to the newcomer.
   await updatePerson(tx, await updateAccount(tx, actor, holder.id, { status: 'disabled' }), { email: formerAddress });
   const details = { email: formerAddress, releasedAddress: email };
-  await recordAudit(tx, { action: 'account.changed', actorId: actor.id, subjectId: holder.id, details });
+  await recordAudit(tx, { action: 'account.changed', actor, subjectId: holder.id, details });
 }
 
 export async function renameOrganisation(tx: Tx, actor: UserActor, name: string): Promise<void> {
   await organisationSetting.write(tx, { ...(await organisationSetting.read(tx)), name });
-  await recordAudit(tx, { action: 'organisation.renamed', actorId: actor.id, details: { name } });
+  await recordAudit(tx, { action: 'organisation.renamed', actor, details: { name } });
 }

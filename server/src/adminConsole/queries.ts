@@ -3,10 +3,7 @@ import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } 
 import { afterPrefix, countPeople, describeLatestImport, holdsRole, nameMatches } from '../directory';
 import { fetchPage, flag, invalid, type UserActor, type Context } from '../platform';
 
-export function matching(
-  ctx: Context,
-  { q, department, kind, status, role, signInMethod, standing }: PeopleFilter,
-) {
+export function matching(ctx: Context, { q, department, kind, status, role, signInMethod, standing }: PeopleFilter) {
   const address = q.toLowerCase();
   const isExternal = kind && flag(kind === 'external');
   let people = ctx.db.selectFrom('users').where((user) => user.and({ department, isExternal, status, signInMethod }));

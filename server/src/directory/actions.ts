@@ -17,9 +17,6 @@ export const peopleEnabled = defineHook<{ userIds: string[] }>();
 /** These people have just been given another address, by whatever cause. */
 export const addressesChanged = defineHook<{ userIds: string[] }>();
 
-/** Someone's name, photo or External badge has just changed, so whatever names people may be out of date. */
-export const peopleRelabelled = defineHook<void>();
-
 export type PersonChanges = Partial<Omit<UserRow, 'id' | 'sortName' | 'nameParts' | 'disabledAt' | 'createdAt'>>;
 export type NewPerson = PersonChanges & { id?: string; email: string; name: string };
 
@@ -82,7 +79,8 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
       ...(changes.name !== undefined && searchColumns(changes.name)),
       ...(changes.status && disabledColumns(tx, changes)),
     };
-    for (const batch of batchesOf(ids)) await tx.db.updateTable('users').set(columns).where('id', 'in', batch).execute();
+    for (const batch of batchesOf(ids))
+      await tx.db.updateTable('users').set(columns).where('id', 'in', batch).execute();
   }
   const writtenIds = [...alike.values()].flatMap(({ ids }) => ids);
   const written = new Map((await peopleBy(tx, 'id', writtenIds)).map((user) => [user.id, user]));
@@ -98,8 +96,10 @@ export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: 
   );
   const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
   publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
-  await reindexNames(tx.db, where((was, is) => INDEXED_COLUMNS.some((column) => was[column] !== is[column])));
-  if (where((was, is) => was.name !== is.name).length > 0) await peopleRelabelled.fire(tx);
+  await reindexNames(
+    tx.db,
+    where((was, is) => INDEXED_COLUMNS.some((column) => was[column] !== is[column])),
+  );
   const moved = idsWhere((was, is) => was.department !== is.department);
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   const readdressed = idsWhere((was, is) => was.email !== is.email);

@@ -12,7 +12,6 @@ export {
   markSignedIn,
   peopleDisabled,
   peopleEnabled,
-  peopleRelabelled,
   updatePeople,
   updatePerson,
 } from './actions';

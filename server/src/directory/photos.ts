@@ -19,7 +19,7 @@ export async function setPhoto(ctx: Context, actor: UserActor, userId: string, u
     if (photoFileId) await attachFiles(tx, actor, holder, [photoFileId]);
     if (userId !== actor.id) {
       const details = { photo: photoFileId ? 'set' : 'removed' };
-      await recordAudit(tx, { action: 'account.changed', actorId: actor.id, subjectId: userId, details });
+      await recordAudit(tx, { action: 'account.changed', actor, subjectId: userId, details });
     }
     return updatePerson(tx, before, { photoFileId });
   });

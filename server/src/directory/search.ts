@@ -19,7 +19,11 @@ const activePeople = ({ db }: Scope, search: Search) =>
     .where((user) => user.and(filterOf(search)));
 
 async function listEveryone(scope: Scope, search: Search) {
-  const page = activePeople(scope, search).orderBy('sortName').orderBy('id').limit(search.size).offset(offsetOf(search));
+  const page = activePeople(scope, search)
+    .orderBy('sortName')
+    .orderBy('id')
+    .limit(search.size)
+    .offset(offsetOf(search));
   const [rows, total] = await Promise.all([page.execute(), countPeople(scope, filterOf(search))]);
   return { rows, total };
 }

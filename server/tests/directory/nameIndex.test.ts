@@ -91,4 +91,3 @@ test('each of many people who are added at once is found as soon as their own ch
   };
   await Promise.all(Array.from({ length: 8 }, addAndFind));
 });
-

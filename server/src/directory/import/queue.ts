@@ -38,7 +38,11 @@ async function applyNextBatch(tx: Tx) {
   const batch = await waiting.orderBy('position').limit(1).executeTakeFirst();
   if (!batch) return undefined;
   await applyStaffChanges(tx, JSON.parse(batch.changes), { source: 'import', actorId: latest.actorId });
-  await tx.db.deleteFrom('importBatches').where('importId', '=', latest.id).where('position', '=', batch.position).execute();
+  await tx.db
+    .deleteFrom('importBatches')
+    .where('importId', '=', latest.id)
+    .where('position', '=', batch.position)
+    .execute();
   return { done: batch.position + 1, total: latest.batchCount };
 }
 

@@ -24,9 +24,10 @@ const OTHER_ENCODINGS = [
 
 function encodingOf(bytes: Buffer): string {
   if (isUtf8(bytes)) return 'utf8';
-  // The detector reads only 200 KB, and a long list may have its first accent later. An even offset suits UTF-16.
-  const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - 1000) & ~1;
-  return detect(bytes.subarray(start), { detectEncodings: OTHER_ENCODINGS }).encoding ?? 'latin1';
+  // The detector reads only 200 KB, and a long list may have its first accent later.
+  const lines = bytes.toString('latin1').split(/[\r\n]/);
+  const sample = lines.filter((line) => /[\x80-\xff]/.test(line)).join('\n');
+  return detect(Buffer.from(sample, 'latin1'), { detectEncodings: OTHER_ENCODINGS }).encoding ?? 'latin1';
 }
 
 function textGrids(bytes: Buffer): Grid[] {

@@ -43,7 +43,7 @@ export async function publishAnnouncement(
     .insertInto('announcementReaders')
     .values(readers.map((stream) => ({ announcementId: id, stream })))
     .execute();
-  await recordAudit(tx, { action: 'announcement.published', actorId: actor.id, details: { id, priority, audience } });
+  await recordAudit(tx, { action: 'announcement.published', actor, details: { id, priority, audience } });
 
   const announcement = await presentAnnouncement(tx, await accessAnnouncement(tx, actor, id));
   const reachesAuthor = audiencesOf(actor).some((stream) => streams.includes(stream));

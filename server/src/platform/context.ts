@@ -53,8 +53,6 @@ export interface Tx extends Scope {
   signal(signal: Signal): void;
   /** Adds to a stream's log. The position has its number once the transaction has committed. */
   logChange(stream: string, event: string, recordId: string): StreamPosition;
-  /** Puts a write off to the end, in order, so that the rows which it locks are held as briefly as can be. */
-  beforeCommit(step: () => Promise<unknown>): void;
   afterCommit(effect: () => void): void;
 }
 
@@ -85,7 +83,6 @@ export function createContext(parts: Parts): Context {
       const { result, signals, effects } = await store.transact(async (db) => {
         const signals: Signal[] = [];
         const changes: PendingChange[] = [];
-        const lastSteps: (() => Promise<unknown>)[] = [];
         const effects: (() => void)[] = [];
         const startedAt = parts.now();
         const result = await work({
@@ -101,10 +98,8 @@ export function createContext(parts: Parts): Context {
             changes.push({ position, event, recordId });
             return position;
           },
-          beforeCommit: (step) => void lastSteps.push(step),
           afterCommit: (effect) => void effects.push(effect),
         });
-        for (const step of lastSteps) await step();
         await storeAccessChanges(db, signals, processId, parts.now());
         await storeChanges(db, changes);
         return { result, signals, effects };

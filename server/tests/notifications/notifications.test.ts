@@ -9,7 +9,6 @@ import { mailbox } from '../support/mailbox';
 function tell(server, people, title, fields = {}) {
   const content = {
     kind: 'task',
-    actorId: null,
     targetType: 'task',
     targetId: randomUUID(),
     title,
@@ -34,7 +33,7 @@ const setSwitches = (who, body) => who.attempt(notificationRoutes.setSwitches, {
 test('own notifications and alerts make one list, newest first, without what the person caused', async () => {
   const { server, ana, wei } = await threePeople();
   for (const round of [1, 2]) {
-    await tell(server, [ana, wei, wei], `Task ${round}`, { actorId: ana.id });
+    await tell(server, [ana, wei, wei], `Task ${round}`, { actor: { kind: 'user', id: ana.id } });
     await alert(ana, `Alert ${round}`, round === 1 ? [] : ['Finance']);
   }
   expect([await titlesFor(wei), await titlesFor(ana)]).toEqual([

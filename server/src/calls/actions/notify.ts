@@ -14,7 +14,7 @@ export async function notifyMissed(tx: Tx, call: CallRow, missed: Pick<AttendeeR
       kind: 'call',
       targetType: 'call',
       targetId: call.id,
-      actorId: callerId,
+      actor: { kind: 'user' as const, id: callerId },
       title: `Missed ${call.kind} call`,
       body: `From ${caller.name}`,
     } as const;

@@ -16,7 +16,7 @@ export const notifyOfMessage = (
 ) =>
   notify(tx, userIds, {
     kind,
-    actorId: message.senderId,
+    actor: { kind: 'user', id: message.senderId },
     targetType: 'message',
     targetId: message.id,
     containerId: message.conversationId,

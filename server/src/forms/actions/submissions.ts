@@ -30,7 +30,6 @@ async function updateSubmission(
 const notifyAbout = (tx: Tx, userId: string, submission: LoadedSubmission, title: string) =>
   notify(tx, [userId], {
     kind: 'approval',
-    actorId: null,
     targetType: 'submission',
     targetId: submission.id,
     title,

@@ -88,7 +88,7 @@ export async function replyToPost(
   await updatePost(tx, post, { replyCount: post.replyCount + 1 });
   await notify(tx, [post.authorId], {
     kind: 'reply',
-    actorId: actor.id,
+    actor,
     targetType: 'post',
     targetId: postId,
     title: `${actor.name} replied to your ${post.type === 'content' ? 'post' : post.type}`,

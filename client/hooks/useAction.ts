@@ -1,11 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { toast } from '@/services/toast';
+import { useGuardedMutation } from './useGuardedMutation';
 
 /** A change made by a button. A failure shows as a toast. */
 export function useAction<Input = void, Result = unknown>(perform: (input: Input) => Promise<Result>) {
-  const { mutate, isPending, data } = useMutation({
-    mutationFn: (input: Input) => perform(input),
-    onError: toast.problem,
-  });
-  return { run: (input: Input) => mutate(input), isPending, result: data };
+  const { mutate, isPending, data } = useGuardedMutation(perform, toast.problem);
+  return { run: mutate, isPending, result: data };
 }

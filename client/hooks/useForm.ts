@@ -1,8 +1,8 @@
 import { messagesByField } from '@muster/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { ApiError, messageOf } from '@/services/api';
+import { useGuardedMutation } from './useGuardedMutation';
 
 interface FormOptions<Values, Schema extends z.ZodType, Result> {
   initial: Values;
@@ -19,10 +19,7 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
   const [initial] = useState(options.initial);
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
-  const mutation = useMutation({
-    mutationFn: (valid: z.output<Schema>) => options.onSubmit(valid),
-    onError: (error) => setErrors(error instanceof ApiError ? error.fields : {}),
-  });
+  const mutation = useGuardedMutation(options.onSubmit, (error) => setErrors(error instanceof ApiError ? error.fields : {}));
 
   function set(changes: Partial<Values>) {
     setValues((current) => ({ ...current, ...changes }));

@@ -1,4 +1,4 @@
-/* What React Native Web gives a View and a Text, for the bare elements of `webJsx`. `:where` lets any class win. */
+/* What React Native Web gives a View and a Text, for the plain elements of components/ui. `:where` lets any class win. */
 :where(.box) {
   position: relative;
   z-index: 0;

@@ -1,3 +1,3 @@
-import * as pages from './pages';
+import { lazyPages } from '@/components/shell/lazyPages';
 
-export const adminPage = (name: keyof typeof pages) => pages[name];
+export const adminPage = lazyPages('admin', () => import('./pages'));

@@ -3,6 +3,7 @@ import { Modal, useWindowDimensions } from 'react-native';
 import { useWide } from '@/hooks/useWide';
 import { PaletteScope } from '@/theme';
 import { MenuItems, type MenuProps } from './MenuItems';
+import { isSecondTap } from './secondTap';
 import { Sheet } from './Sheet';
 
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
@@ -32,7 +33,7 @@ function Popover({ title, items, onClose }: MenuProps) {
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <PaletteScope>
-        <div className="flex-1" onClick={onClose} onContextMenu={(event) => (event.preventDefault(), onClose())} />
+        <div className="flex-1" onClick={({ pageX, pageY }) => isSecondTap(pageX, pageY) || onClose()} onContextMenu={(event) => (event.preventDefault(), onClose())} />
         <div
           onKeyDown={moveFocus}
           style={place}

@@ -22,16 +22,18 @@ interface IconButtonProps extends IconProps {
   label: string;
   onPress(): void;
   disabled?: boolean;
+  repeatable?: boolean;
   /** Drawn over the corner. */
   badge?: ReactNode;
 }
 
-export function IconButton({ label, onPress, disabled, badge, color = 'ink', ...icon }: IconButtonProps) {
+export function IconButton({ label, onPress, disabled, repeatable, badge, color = 'ink', ...icon }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      repeatable={repeatable}
       className="h-11 w-11 items-center justify-center rounded-full web:hover:bg-hairline"
     >
       <Icon {...icon} color={color} />

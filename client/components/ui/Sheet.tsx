@@ -5,6 +5,7 @@ import { useWide } from '@/hooks/useWide';
 import { PaletteScope } from '@/theme';
 import { IconButton } from './Icon';
 import { KeyboardRoom } from './KeyboardRoom';
+import { isSecondTap } from './secondTap';
 import { Text } from './Text';
 import { TopLayer } from './TopLayer';
 import { View } from './View';
@@ -42,7 +43,7 @@ export function Sheet({ title, onClose, tall, interrupts, children }: Props) {
             <View
               className="absolute inset-0 bg-black/50"
               onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
+              onResponderRelease={({ nativeEvent }) => isSecondTap(nativeEvent.pageX, nativeEvent.pageY) || onClose()}
             />
             <View
               className={`max-h-[88%] overflow-hidden border-hairline bg-base ${shape} ${tall ? 'h-[680px]' : ''}`}

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
+import { BaseText } from './BaseText';
 
 const SIZES = {
   display: 'text-display',
@@ -38,5 +39,5 @@ interface Props extends TextProps {
 }
 
 export function Text({ size = 'body', weight = USUAL_WEIGHT[size], tone = 'ink', className = '', ...props }: Props) {
-  return <NativeText {...props} className={`${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`} />;
+  return <BaseText {...props} className={`${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`} />;
 }

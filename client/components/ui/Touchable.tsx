@@ -1,5 +1,6 @@
 import type { AriaAttributes, ReactNode } from 'react';
 import { Pressable, type AccessibilityProps } from 'react-native';
+import { isSecondTap } from './secondTap';
 
 export interface HoldableProps {
   onLongPress?(): void;
@@ -10,14 +11,17 @@ export interface HoldableProps {
 export interface TouchableProps extends HoldableProps, AccessibilityProps, Pick<AriaAttributes, 'aria-current'> {
   onPress(): void;
   disabled?: boolean;
+  /** Meant to be pressed in quick succession, as a digit or an arrow is. */
+  repeatable?: boolean;
 }
 
-/** A pressable that shows it was pressed. */
-export function Touchable({ className = '', role = 'button', ...props }: TouchableProps) {
+/** A pressable that shows it was pressed, and ignores the second half of a double tap. */
+export function Touchable({ className = '', role = 'button', onPress, repeatable, ...props }: TouchableProps) {
   return (
     <Pressable
       role={role}
       {...props}
+      onPress={(event) => (repeatable || !isSecondTap(event?.nativeEvent.pageX, event?.nativeEvent.pageY)) && onPress()}
       className={`active:opacity-60 ${props.disabled ? 'opacity-50' : ''} ${className}`}
     />
   );

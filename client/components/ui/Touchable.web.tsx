@@ -1,8 +1,13 @@
 import type { ButtonHTMLAttributes, DOMAttributes } from 'react';
+import { forgetLastTap, isSecondTap } from './secondTap';
 import type { HoldableProps, TouchableProps } from './Touchable';
 
 const HOLD_MS = 500;
 const SLOP = 10;
+
+// Two clicks with typing between them are not a double click.
+window.addEventListener('input', forgetLastTap, true);
+window.addEventListener('keydown', forgetLastTap, true);
 
 /** There is one pointer to hold with, so the state is shared. */
 let hold: { x: number; y: number; timer?: ReturnType<typeof setTimeout>; isLong?: boolean } | undefined;
@@ -36,14 +41,17 @@ function longPress(onLongPress: (() => void) | undefined): DOMAttributes<HTMLEle
 }
 
 /** The browser's own button, which needs no script to be focused, pressed by keyboard or shown as pressed. */
-export function Touchable({ className = '', role = 'button', onPress, onLongPress, ...props }: TouchableProps) {
+export function Touchable({ className = '', role = 'button', onPress, onLongPress, repeatable, ...props }: TouchableProps) {
   return (
     <button
       type="button"
       role={role}
       {...(props as ButtonHTMLAttributes<HTMLButtonElement>)}
       {...longPress(onLongPress)}
-      onClick={(event) => (event.stopPropagation(), onPress())}
+      onClick={(event) => {
+event.stopPropagation();
+if (repeatable || event.detail === 0 || !isSecondTap(event.pageX, event.pageY)) onPress();
+}}
       className={`box touch-manipulation select-none ${props.disabled ? 'opacity-50' : 'active:opacity-60'} ${className}`}
     />
   );

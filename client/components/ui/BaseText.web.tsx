@@ -1,0 +1,17 @@
+import type { HTMLAttributes } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { suitsDiv } from './plainElement';
+
+export function BaseText(props: TextProps) {
+  // A browser scales and selects all text by itself.
+  const { className = '', numberOfLines = 0, selectable, allowFontScaling, maxFontSizeMultiplier, ...rest } = props;
+  if (numberOfLines > 1 || !suitsDiv(rest)) return <Text {...props} />;
+  return (
+    <div
+      dir="auto"
+      aria-level={rest.role === 'heading' ? 1 : undefined}
+      {...(rest as HTMLAttributes<HTMLDivElement>)}
+      className={`words ${numberOfLines ? 'one-line' : ''} ${className}`}
+    />
+  );
+}

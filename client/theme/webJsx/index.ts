@@ -1,2 +1,0 @@
-// The compiler calls this instead of `jsx` where a key follows spread props.
-export { createElement } from 'nativewind';

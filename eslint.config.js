@@ -6,18 +6,47 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const NOT_FEATURES = ['platform', 'cli', 'demo', 'migrations'];
-const features = readdirSync(`${import.meta.dirname}/server/src`, { withFileTypes: true })
-  .filter((entry) => entry.isDirectory() && !NOT_FEATURES.includes(entry.name))
-  .map((entry) => entry.name)
+const foldersIn = (path) =>
+  readdirSync(`${import.meta.dirname}/${path}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+const features = foldersIn('server/src')
+  .filter((name) => !NOT_FEATURES.includes(name))
   .join('|');
 
 const forbidImports = (files, ...patterns) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { patterns: patterns.map(([regex, message]) => ({ regex, message })) }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: patterns.map(([regex, message, importNames]) => ({ regex, message, ...(importNames && { importNames }) })) }] },
 });
 const noClient = ['(^|/)client(/|$)', 'The server and the client share only the contract.'];
 const noServer = ['(^@muster|\\.\\.)/server(/|$)', 'The server and the client share only the contract.'];
 const byIndex = [`\\.\\./(${features})/`, "Reach another feature through that feature's index."];
+
+const noReact = ['^(react$|@/(components|hooks)/)', 'Services know nothing of React.'];
+const noComponents = ['^@/components/', 'Hooks know no components.'];
+const useHook = 'Components draw. Fetch and change data in a hook under hooks/<feature>/.';
+const noData = ['^@tanstack/|^@/services/(http/request|offline/cache)$|^@/hooks/useApiQuery$', useHook];
+const noApi = ['^@/services/api$', useHook, ['api']];
+
+/** The client's folders, lowest first. Each imports only those before it, so there is no cycle between them. */
+const CLIENT_LAYERS = {
+  services:
+    'storage http session api offline realtime files push directory notifications groups sites calls workCredentials ' +
+    'chat tasks forms hubs announcements lifecycle',
+  hooks:
+    'files directory mentions notifications groups sites calls security workCredentials onboarding credentials ' +
+    'chat tasks forms hubs announcements settings admin shell',
+  components:
+    'ui shell files directory mentions notifications groups sites calls security workCredentials onboarding credentials ' +
+    'tasks chat forms hubs announcements settings admin',
+};
+const layerZones = Object.entries(CLIENT_LAYERS).flatMap(([kind, order]) => {
+  const listed = order.split(' ');
+  // A folder that is not listed yet counts as the highest.
+  const folders = [...new Set([...listed, ...foldersIn(`client/${kind}`)])].map((name) => `client/${kind}/${name}`);
+  const message = 'That folder is a higher layer: see CLIENT_LAYERS in eslint.config.js.';
+  return folders.slice(0, -1).map((target, at) => ({ target, from: folders.slice(at + 1), message }));
+});
 
 export default defineConfig(
   globalIgnores([
@@ -61,9 +90,19 @@ export default defineConfig(
   forbidImports(['contract/src/**'], noClient, noServer),
   forbidImports(['server/src/**'], noClient, byIndex),
   forbidImports(['server/src/platform/**'], noClient, [`\\.\\./(${features})(/|$)`, 'The platform knows no feature.']),
-  forbidImports(['client/{app,components,hooks,stores,theme,utils}/**'], noServer),
-  forbidImports(['client/services/**'], noServer, [
-    '^(react$|@/(components|hooks)/)',
-    'Services know nothing of React.',
+  forbidImports(['client/{app,components}/**'], noServer, noData, noApi),
+  // The root provides the cache to every hook.
+  forbidImports(['client/app/_layout.tsx'], noServer),
+  forbidImports(['client/hooks/**'], noServer, noComponents),
+  forbidImports(['client/hooks/*.ts'], noServer, noComponents, ['^(@/hooks|\\.)/\\w+/', 'Shared hooks know no feature.']),
+  forbidImports(['client/services/**'], noServer, noReact),
+  forbidImports(['client/{stores,theme,utils}/**'], noServer, [
+    '^@/(components|hooks|services/(?!storage/))',
+    'These lie beneath everything but storage.',
   ]),
+  {
+    files: ['client/{components,hooks,services}/**'],
+    settings: { 'import/resolver': { typescript: { project: 'client/tsconfig.json' } } },
+    rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }] },
+  },
 );

@@ -1,14 +1,17 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { usePath } from '@/stores/path';
 import { useWide } from './useWide';
+
+/** An address within the app, which the compiler checks against the files under `app/`. */
+export type AppPath = Extract<Href, string>;
 
 const currentSegments = () => usePath.getState().path.split('/').slice(1);
 const isInThisTab = (path: string) => path.startsWith(`/${currentSegments()[0]}/`);
 
 /** Opens a path with its tab's list beneath it, so that Back leads somewhere even after a deep link. */
-export const openPath = (path: string) => router.navigate(path, { withAnchor: !isInThisTab(path) });
+export const openPath = (path: AppPath) => router.navigate(path, { withAnchor: !isInThisTab(path) });
 
-function replaceDetail(path: string) {
+function replaceDetail(path: AppPath) {
   if (currentSegments().length > 1 && isInThisTab(path)) router.replace(path);
   else openPath(path);
 }
@@ -23,7 +26,7 @@ export function useOpen() {
   };
 }
 
-export function goBack(fallback: string): void {
+export function goBack(fallback: AppPath): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }

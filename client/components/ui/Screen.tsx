@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '@/hooks/useOpen';
+import { goBack, type AppPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './Icon';
@@ -34,7 +34,7 @@ export function Screen({ header, list, children }: ScreenProps) {
 interface HeaderProps {
   title?: string;
   /** Where Back leads after a deep link. */
-  back: string;
+  back: AppPath;
   /** The screen opens straight from a list or the rail, so on a wide screen it needs no Back. */
   besideList?: boolean;
   leading?: ReactNode;

@@ -11,6 +11,9 @@ const isInThisTab = (path: string) => path.startsWith(`/${currentSegments()[0]}/
 /** Opens a path with its tab's list beneath it, so that Back leads somewhere even after a deep link. */
 export const openPath = (path: AppPath) => router.navigate(path, { withAnchor: !isInThisTab(path) });
 
+/** For a link that the server wrote, which the compiler cannot check. */
+export const openLink = (link: string) => openPath(link as AppPath);
+
 function replaceDetail(path: AppPath) {
   if (currentSegments().length > 1 && isInThisTab(path)) router.replace(path);
   else openPath(path);

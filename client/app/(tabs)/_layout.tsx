@@ -1,4 +1,4 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, useUnstableGlobalHref, type Href } from 'expo-router';
 import { Fragment, useEffect, useState } from 'react';
 import { CallLayer } from '@/components/calls/CallLayer';
 import { AppLock } from '@/components/security/AppLock';
@@ -9,7 +9,7 @@ import { useIntendedPath } from '@/stores/intendedPath';
 import { useSession } from '@/stores/session';
 
 function ToSignIn({ thenReturn }: { thenReturn: boolean }) {
-  const [href] = useState(useUnstableGlobalHref());
+  const [href] = useState(useUnstableGlobalHref() as Href);
   useEffect(() => useIntendedPath.setState({ path: thenReturn ? href : null }), [thenReturn, href]);
   return <Redirect href="/sign-in" />;
 }

@@ -7,7 +7,7 @@ import { AccountEditor } from './AccountEditor';
 
 export function EditAccountPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const back = `/admin/people/${id}`;
+  const back = `/admin/people/${id}` as const;
   const leave = useCallback(() => goBack(back), [back]);
   return (
     <Screen header={<PageHeader title="Edit profile and roles" back={back} />}>

@@ -13,7 +13,7 @@ function FeedCard({ announcement }: { announcement: Announcement }) {
   const { id, title, body, priority, author, publishedAt } = announcement;
   const now = useNow();
   const { open, isOpen } = useOpen();
-  const path = `/announcements/${id}`;
+  const path = `/announcements/${id}` as const;
   const isAlert = priority === 'alert';
   return (
     <View className="px-4 pb-3">

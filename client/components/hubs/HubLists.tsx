@@ -13,7 +13,7 @@ const TABS = { followed: 'Followed', all: 'Discover' };
 
 function DiscoverCard({ hub }: { hub: Hub }) {
   const { open, isOpen } = useOpen();
-  const path = `/hubs/${hub.id}`;
+  const path = `/hubs/${hub.id}` as const;
   return (
     <Card
       role="group"

@@ -2,7 +2,7 @@ import { Button, Icon, PagedList, PageHeader, Screen, Text, Touchable, View } fr
 import { useMarkNotificationsRead } from '@/hooks/notifications/useMarkNotificationsRead';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
 import { useNow } from '@/hooks/useNow';
-import { openPath } from '@/hooks/useOpen';
+import { openLink } from '@/hooks/useOpen';
 import { isOffline } from '@/stores/connection';
 import { formatRecent } from '@/utils/dates';
 import { AllowNotifications } from './AllowNotifications';
@@ -36,7 +36,7 @@ export function NotificationList() {
           <Touchable
             onPress={() => {
               if (!item.read && !isOffline()) markRead.run([item.id]);
-              openPath(item.link);
+              openLink(item.link);
             }}
             className="max-w-[760px] flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-card"
           >

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { Icon, Row, View, type IconName } from '@/components/ui';
 import { useSponsoredPeople } from '@/hooks/credentials/useSponsored';
 
-function Link({ path, icon, ...text }: { path: string; icon: IconName; title: string; subtitle: string }) {
+function Link({ path, icon, ...text }: { path: Href; icon: IconName; title: string; subtitle: string }) {
   return (
     <Row
       {...text}

@@ -4,7 +4,7 @@ import { useMe } from '@/hooks/useMe';
 
 export interface Destination {
   /** The folder under `app/(tabs)`. */
-  name: string;
+  name: 'chats' | 'tasks' | 'forms' | 'hubs' | 'directory' | 'announcements' | 'admin' | 'profile' | 'settings' | 'more';
   label: string;
   icon: IconName;
   activeIcon?: IconName;

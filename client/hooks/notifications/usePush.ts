@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { openPath } from '@/hooks/useOpen';
+import { openLink } from '@/hooks/useOpen';
 import type { PushGateway, PushMessage } from '@/services/push/PushGateway';
 import { tray } from '@/services/push/tray';
 import { storedValue } from '@/services/storage/storedValue';
@@ -17,7 +17,7 @@ async function show(message: PushMessage) {
   // An alert must not depend on a permission that many never give.
   else if (message.isAlert) toast.problem(`Alert: ${message.title}`);
   else if (message.isReminder)
-    toast.notice(`Reminder: ${message.body}`, { label: 'Open', onPress: () => openPath(message.link) });
+    toast.notice(`Reminder: ${message.body}`, { label: 'Open', onPress: () => openLink(message.link) });
 }
 
 /** Shows what the gateway receives in the system's tray, and opens the target of a tap. */
@@ -39,7 +39,7 @@ export function usePush(gateway: PushGateway): void {
   useEffect(() => {
     // A browser only asks after a click, which Settings offers.
     if (Platform.OS !== 'web') void tray.askPermission();
-    const stops = [gateway.onReceive((message) => void show(message).catch(() => {})), tray.onTap(openPath)];
+    const stops = [gateway.onReceive((message) => void show(message).catch(() => {})), tray.onTap(openLink)];
     return () => stops.forEach((stop) => stop());
   }, [gateway]);
 }

@@ -2,11 +2,11 @@ import { ScrollView } from 'react-native';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Icon, Row, Screen, SectionLabel, View, type IconName } from '@/components/ui';
 import { useHasRole } from '@/hooks/useMe';
-import { useOpen } from '@/hooks/useOpen';
+import { useOpen, type AppPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { usePath } from '@/stores/path';
 
-type Page = { path: string; title: string; icon: IconName };
+type Page = { path: AppPath; title: string; icon: IconName };
 
 const PEOPLE: Page = { path: '/admin/people', title: 'People', icon: 'people-outline' };
 const ADMIN_PAGES: Record<string, Page[]> = {

@@ -45,7 +45,7 @@ export function excerptOf({ body, attachments, deleted }: Pick<Message, 'body' |
 
 /** The path in the app that opens a message in its chat and topic. */
 export const messagePath = ({ id, conversationId, topicId }: Pick<Message, 'id' | 'conversationId' | 'topicId'>) =>
-  `/chats/${conversationId}?${topicId ? `topicId=${topicId}&` : ''}messageId=${id}`;
+  `/chats/${conversationId}?${topicId ? `topicId=${topicId}&` : ''}messageId=${id}` as const;
 
 /** Writing in a topic reads it. A task's card is posted from elsewhere, so it leaves unread messages unread. */
 export const isReadBySending = ({ seq, taskId }: Pick<Message, 'seq' | 'taskId'>, readSeq: number) =>

@@ -1,1 +1,3 @@
-export { NewHubPage as default } from '@/components/hubs/NewHubPage';
+import { hubsPage } from '@/components/hubs/lazyPage';
+
+export default hubsPage('NewHubPage');

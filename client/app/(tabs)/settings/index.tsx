@@ -1,1 +1,3 @@
-export { SettingsPage as default } from '@/components/settings/SettingsPage';
+import { settingsPage } from '@/components/settings/lazyPage';
+
+export default settingsPage('SettingsPage');

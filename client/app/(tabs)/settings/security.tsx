@@ -1,1 +1,3 @@
-export { SecurityPage as default } from '@/components/security/SecurityPage';
+import { settingsPage } from '@/components/settings/lazyPage';
+
+export default settingsPage('SecurityPage');

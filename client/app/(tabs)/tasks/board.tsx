@@ -1,1 +1,3 @@
-export { Board as default } from '@/components/tasks/tracking/Board';
+import { trackingPage } from '@/components/tasks/tracking/lazyPage';
+
+export default trackingPage('Board');

@@ -1,1 +1,3 @@
-export { Calendar as default } from '@/components/tasks/tracking/Calendar';
+import { trackingPage } from '@/components/tasks/tracking/lazyPage';
+
+export default trackingPage('Calendar');

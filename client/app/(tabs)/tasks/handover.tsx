@@ -1,1 +1,3 @@
-export { Handover as default } from '@/components/tasks/tracking/Handover';
+import { trackingPage } from '@/components/tasks/tracking/lazyPage';
+
+export default trackingPage('Handover');

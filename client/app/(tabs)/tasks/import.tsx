@@ -1,1 +1,3 @@
-export { TaskImport as default } from '@/components/tasks/TaskImport';
+import { trackingPage } from '@/components/tasks/tracking/lazyPage';
+
+export default trackingPage('TaskImport');

@@ -1,1 +1,3 @@
-export { TrackingPage as default } from '@/components/tasks/tracking/TrackingPage';
+import { trackingPage } from '@/components/tasks/tracking/lazyPage';
+
+export default trackingPage('TrackingPage');

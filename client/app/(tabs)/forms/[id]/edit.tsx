@@ -1,1 +1,3 @@
-export { EditFormPage as default } from '@/components/forms/FormBuilder';
+import { formsPage } from '@/components/forms/lazyPage';
+
+export default formsPage('EditFormPage');

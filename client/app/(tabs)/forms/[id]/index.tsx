@@ -1,1 +1,3 @@
-export { FillPage as default } from '@/components/forms/FillPage';
+import { formsPage } from '@/components/forms/lazyPage';
+
+export default formsPage('FillPage');

@@ -1,1 +1,3 @@
-export { SubmissionPage as default } from '@/components/forms/SubmissionPage';
+import { formsPage } from '@/components/forms/lazyPage';
+
+export default formsPage('SubmissionPage');

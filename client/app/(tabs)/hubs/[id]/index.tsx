@@ -1,1 +1,3 @@
-export { HubPage as default } from '@/components/hubs/HubPage';
+import { hubsPage } from '@/components/hubs/lazyPage';
+
+export default hubsPage('HubPage');

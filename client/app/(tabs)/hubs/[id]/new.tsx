@@ -1,1 +1,3 @@
-export { NewPostPage as default } from '@/components/hubs/NewPostPage';
+import { hubsPage } from '@/components/hubs/lazyPage';
+
+export default hubsPage('NewPostPage');

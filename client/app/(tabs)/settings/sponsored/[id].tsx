@@ -1,1 +1,3 @@
-export { SponsoredPage as default } from '@/components/credentials/sponsoring';
+import { settingsPage } from '@/components/settings/lazyPage';
+
+export default settingsPage('SponsoredPage');

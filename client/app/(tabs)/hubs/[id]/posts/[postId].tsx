@@ -1,1 +1,3 @@
-export { PostPage as default } from '@/components/hubs/PostPage';
+import { hubsPage } from '@/components/hubs/lazyPage';
+
+export default hubsPage('PostPage');

@@ -16,7 +16,18 @@ const features = foldersIn('server/src')
 
 const forbidImports = (files, ...patterns) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { patterns: patterns.map(([regex, message, importNames]) => ({ regex, message, ...(importNames && { importNames }) })) }] },
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: patterns.map(([regex, message, importNames]) => ({
+          regex,
+          message,
+          ...(importNames && { importNames }),
+        })),
+      },
+    ],
+  },
 });
 const noClient = ['(^|/)client(/|$)', 'The server and the client share only the contract.'];
 const noServer = ['(^@muster|\\.\\.)/server(/|$)', 'The server and the client share only the contract.'];
@@ -94,7 +105,10 @@ export default defineConfig(
   // The root provides the cache to every hook.
   forbidImports(['client/app/_layout.tsx'], noServer),
   forbidImports(['client/hooks/**'], noServer, noComponents),
-  forbidImports(['client/hooks/*.ts'], noServer, noComponents, ['^(@/hooks|\\.)/\\w+/', 'Shared hooks know no feature.']),
+  forbidImports(['client/hooks/*.ts'], noServer, noComponents, [
+    '^(@/hooks|\\.)/\\w+/',
+    'Shared hooks know no feature.',
+  ]),
   forbidImports(['client/services/**'], noServer, noReact),
   forbidImports(['client/{stores,theme,utils}/**'], noServer, [
     '^@/(components|hooks|services/(?!storage/))',

@@ -19,7 +19,9 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
   const [initial] = useState(options.initial);
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
-  const mutation = useGuardedMutation(options.onSubmit, (error) => setErrors(error instanceof ApiError ? error.fields : {}));
+  const mutation = useGuardedMutation(options.onSubmit, (error) =>
+    setErrors(error instanceof ApiError ? error.fields : {}),
+  );
 
   function set(changes: Partial<Values>) {
     setValues((current) => ({ ...current, ...changes }));

@@ -1,4 +1,4 @@
-import { countUnread, GENERAL, type Chat, type Topic } from '@muster/contract';
+import { countUnread, GENERAL, type Chat } from '@muster/contract';
 import { Button, CountBadge, IconButton, Notice, Row, Sheet, Tag, TextField, View } from '@/components/ui';
 import { useCreateTopic } from '@/hooks/chat/useCreateTopic';
 import { useToggleTopicArchived } from '@/hooks/chat/useToggleTopicArchived';

@@ -1,4 +1,4 @@
-import { MAX_SURVEY_OPTIONS, MIN_SURVEY_OPTIONS, type Post } from '@muster/contract';
+import { MAX_SURVEY_OPTIONS, MIN_SURVEY_OPTIONS } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { OptionsEditor } from '@/components/forms/OptionsEditor';
 import { Button, DateField, Notice, PageHeader, Screen, ScrollBody, Segmented, TextField } from '@/components/ui';

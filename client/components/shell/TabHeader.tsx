@@ -1,15 +1,14 @@
-import { notificationRoutes } from '@muster/contract';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, CountBadge, IconButton, Text, Touchable, View } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useUnreadNotificationCount } from '@/hooks/shell/useUnreadNotificationCount';
 import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
 
 /** The person's avatar, the tab's title, the notifications bell and the tab's own buttons. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
   const { top } = useSafeAreaInsets();
-  const unread = useApiQuery(notificationRoutes.unread, {}, { keep: true }).data?.count ?? 0;
+  const unread = useUnreadNotificationCount();
   return (
     <View style={{ paddingTop: top }}>
       <View className="min-h-[60px] flex-row items-center px-2.5">

@@ -4,7 +4,8 @@ import { useMe } from '@/hooks/useMe';
 
 export interface Destination {
   /** The folder under `app/(tabs)`. */
-  name: 'chats' | 'tasks' | 'forms' | 'hubs' | 'directory' | 'announcements' | 'admin' | 'profile' | 'settings' | 'more';
+  name:
+    'chats' | 'tasks' | 'forms' | 'hubs' | 'directory' | 'announcements' | 'admin' | 'profile' | 'settings' | 'more';
   label: string;
   icon: IconName;
   activeIcon?: IconName;

@@ -33,7 +33,11 @@ function Popover({ title, items, onClose }: MenuProps) {
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <PaletteScope>
-        <div className="flex-1" onClick={({ pageX, pageY }) => isSecondTap(pageX, pageY) || onClose()} onContextMenu={(event) => (event.preventDefault(), onClose())} />
+        <div
+          className="flex-1"
+          onClick={({ pageX, pageY }) => isSecondTap(pageX, pageY) || onClose()}
+          onContextMenu={(event) => (event.preventDefault(), onClose())}
+        />
         <div
           onKeyDown={moveFocus}
           style={place}

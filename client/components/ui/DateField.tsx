@@ -39,13 +39,19 @@ export function MonthGrid({ month, onMonth, selected, onSelect, renderMark, desc
       <View className="flex-row items-center">
         <IconButton
           name="chevron-left"
-          label="Previous month" repeatable
+          label="Previous month"
+          repeatable
           onPress={() => onMonth(addDays(first, -1).slice(0, 7))}
         />
         <Text size="row" aria-live="polite" className="flex-1 text-center">
           {spell(first, { month: 'long', year: 'numeric' })}
         </Text>
-        <IconButton name="chevron-right" label="Next month" repeatable onPress={() => onMonth(addDays(first, 31).slice(0, 7))} />
+        <IconButton
+          name="chevron-right"
+          label="Next month"
+          repeatable
+          onPress={() => onMonth(addDays(first, 31).slice(0, 7))}
+        />
       </View>
       <View aria-hidden className="flex-row py-1">
         {SEVEN.map((day) => (

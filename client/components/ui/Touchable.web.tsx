@@ -41,7 +41,14 @@ function longPress(onLongPress: (() => void) | undefined): DOMAttributes<HTMLEle
 }
 
 /** The browser's own button, which needs no script to be focused, pressed by keyboard or shown as pressed. */
-export function Touchable({ className = '', role = 'button', onPress, onLongPress, repeatable, ...props }: TouchableProps) {
+export function Touchable({
+  className = '',
+  role = 'button',
+  onPress,
+  onLongPress,
+  repeatable,
+  ...props
+}: TouchableProps) {
   return (
     <button
       type="button"
@@ -49,9 +56,9 @@ export function Touchable({ className = '', role = 'button', onPress, onLongPres
       {...(props as ButtonHTMLAttributes<HTMLButtonElement>)}
       {...longPress(onLongPress)}
       onClick={(event) => {
-event.stopPropagation();
-if (repeatable || event.detail === 0 || !isSecondTap(event.pageX, event.pageY)) onPress();
-}}
+        event.stopPropagation();
+        if (repeatable || event.detail === 0 || !isSecondTap(event.pageX, event.pageY)) onPress();
+      }}
       className={`box touch-manipulation select-none ${props.disabled ? 'opacity-50' : 'active:opacity-60'} ${className}`}
     />
   );

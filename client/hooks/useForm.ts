@@ -1,8 +1,17 @@
-import { messagesByField } from '@muster/contract';
+import { messagesByField, type EditBase } from '@muster/contract';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { ApiError, messageOf } from '@/services/api';
+import { ApiError, hasCode } from '@/services/api';
+import { explainFailure, storedValuesIn } from '@/services/api/conflicts';
 import { useGuardedMutation } from './useGuardedMutation';
+
+interface Attempt {
+  /** For a create. It stays the same across retries, so nothing is made twice. */
+  id: string;
+  /** For an edit: the input as it was when the form opened or was last saved. */
+  base: EditBase;
+}
 
 interface FormOptions<Values, Schema extends z.ZodType, Result> {
   initial: Values;
@@ -10,7 +19,7 @@ interface FormOptions<Values, Schema extends z.ZodType, Result> {
   schema: Schema;
   /** Turns what is on screen into the schema's input, where the two differ. */
   toInput?(values: Values): unknown;
-  onSubmit(valid: z.output<Schema>): Promise<Result>;
+  onSubmit(valid: z.output<Schema>, attempt: Attempt): Promise<Result>;
 }
 
 export function useForm<Values extends object, Schema extends z.ZodType, Result>(
@@ -19,9 +28,23 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
   const [initial] = useState(options.initial);
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
-  const mutation = useGuardedMutation(options.onSubmit, (error) =>
-    setErrors(error instanceof ApiError ? error.fields : {}),
-  );
+  const inputOf = (from: Values) => (options.toInput ? options.toInput(from) : from);
+  const [id, setId] = useState(randomUUID);
+  const [saved, setSaved] = useState<EditBase>({});
+
+  async function send(valid: z.output<Schema>) {
+    const opened = inputOf(initial);
+    const base = { ...((options.schema.safeParse(opened).data ?? opened) as EditBase), ...saved };
+    const result = await options.onSubmit(valid, { id, base });
+    setSaved({ ...saved, ...(valid as EditBase) });
+    return result;
+  }
+  // The person has now been told of the conflict, so sending again goes through.
+  const mutation = useGuardedMutation(send, (error) => {
+    setErrors(error instanceof ApiError ? error.fields : {});
+    if (hasCode(error, 'alreadySent')) setId(randomUUID());
+    if (hasCode(error, 'staleEdit')) setSaved({ ...saved, ...storedValuesIn(error) });
+  });
 
   function set(changes: Partial<Values>) {
     setValues((current) => ({ ...current, ...changes }));
@@ -33,13 +56,15 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
 
   function submit() {
     if (mutation.isPending) return;
-    const parsed = options.schema.safeParse(options.toInput ? options.toInput(values) : values);
+    const parsed = options.schema.safeParse(inputOf(values));
     setErrors(parsed.error ? messagesByField(parsed.error) : {});
     if (parsed.success) mutation.mutate(parsed.data);
   }
 
-  const isShownAtField = Object.keys(errors).some((path) => path.split('.')[0]! in values);
-  const unplaced = mutation.error ? messageOf(mutation.error) : Object.values(errors)[0];
+  // Not every control shows an error, and a stale edit can concern any of them.
+  const isShownAtField =
+    !hasCode(mutation.error, 'staleEdit') && Object.keys(errors).some((path) => path.split('.')[0]! in values);
+  const unplaced = mutation.error ? explainFailure(mutation.error) : Object.values(errors)[0];
   return {
     values,
     errors,

@@ -7,8 +7,9 @@ import {
   STARTER_FORMS,
   submissionRoutes,
 } from '@muster/contract';
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { readTypedNumber } from '@/services/forms/numbers';
+import { queryClient } from '@/services/offline/cache';
 import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
 
@@ -57,8 +58,15 @@ test('a leave request is built from its starter, corrected, submitted, and withd
   await press(/^Type of leave:/);
   await press('Annual', 'radio');
   await pickDay('Dates, end', 'Tomorrow');
-  await server.admin.call(accountAdminRoutes.update, { params: wei, body: { status: 'disabled' } });
+  const setStatus = (status) => server.admin.call(accountAdminRoutes.update, { params: wei, body: { status } });
+  await setStatus('disabled');
   await press('Submit');
+  await see(/would go to Wei Chen, whose account is disabled/);
+  await setStatus('active');
+  await press('Submit');
+  await see('Pending');
+  await setStatus('disabled');
+  await act(() => queryClient.invalidateQueries());
   await see(/waiting for Wei Chen, whose account is disabled/);
   await press('Withdraw submission');
   await press('Withdraw');
@@ -145,11 +153,14 @@ test('a hub is followed, a survey is posted and voted on, and a reply arrives as
   await press(/^Six/, 'radio');
   await see('1 · 100%');
   const [post] = (await lena.call(postRoutes.list, { params: hub })).items;
-  await lena.call(postRoutes.reply, { params: post, body: { body: 'Six, please' } });
+  const reply = await lena.call(postRoutes.reply, { params: post, body: { body: 'Six, please' } });
   await see('Six, please');
-  const data = expect.objectContaining({ link: `/hubs/${hub.id}/posts/${post.id}` });
+  const data = expect.objectContaining({ link: `/hubs/${hub.id}/posts/${post.id}?replyId=${reply.id}` });
   await waitFor(() => expect(notifee.displayNotification).toHaveBeenCalledWith(expect.objectContaining({ data })));
   await type('Write a reply', 'Noted');
   await press('Send');
   await see('2 replies');
+  await press('Remove reply by Tomas Lind');
+  await press('Remove');
+  await see('1 reply');
 });

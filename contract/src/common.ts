@@ -64,6 +64,20 @@ export const errorSchema = z.object({
 });
 export type ErrorBody = z.output<typeof errorSchema>;
 
+/** For the body of an edit, as `base`. */
+export const baseSchema = z
+  .record(z.string(), z.unknown())
+  .optional()
+  .describe(
+    'The fields as they were when editing began. Changes made since are then kept, or the answer is 409 staleEdit',
+  );
+export type EditBase = Record<string, unknown>;
+
+/** What a 409 `staleEdit` adds: the stored values of the fields that both sides changed. */
+export interface StaleEdit {
+  current: EditBase;
+}
+
 /** Sent in place of a record that is gone, or that the receiver may no longer see. */
 export interface Removed {
   id: string;

@@ -9,6 +9,8 @@ export interface Route {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Posting an id again changes its record, so the handler decides what counts as a retry. */
+  upsert?: true;
   /** The request is multipart, with one part named `file`. */
   upload?: true;
   /** Omitted means no JSON answer: 204, or bytes. */

@@ -32,8 +32,12 @@ export class StreamFollower {
       const answer = await ask(this.cursors);
       const lost = Object.keys(this.cursors).filter((stream) => !(stream in answer.cursors));
       this.cursors = answer.cursors;
+      // The answer has no events for a stream that is reset, such as a new chat's, so those that came live are kept.
+      const notReplayed = this.held
+        .filter(({ stream, seq }) => answer.reset.includes(stream) && seq <= answer.cursors[stream]!)
+        .sort((a, b) => a.seq - b.seq);
       this.held = this.held.filter((held) => !heldBefore.has(held));
-      for (const { event, record } of answer.events) this.apply(event, record);
+      for (const { event, record } of [...notReplayed, ...answer.events]) this.apply(event, record);
       return { reset: answer.reset, lost };
     } finally {
       this.paused = false;

@@ -1,13 +1,16 @@
 import type { Announcement } from '@muster/contract';
+import { useState } from 'react';
 import { Byline } from '@/components/directory/Byline';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { IconButton, PagedList, Screen, Text, Touchable, View } from '@/components/ui';
 import { useAnnouncements } from '@/hooks/announcements/useAnnouncements';
-import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
+import { useMarkAnnouncementsRead } from '@/hooks/announcements/useMarkAnnouncementsRead';
 import { useHasRole } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { AlertLabel } from './AlertLabel';
+
+const MOSTLY_VISIBLE = { itemVisiblePercentThreshold: 60 };
 
 function FeedCard({ announcement }: { announcement: Announcement }) {
   const { id, title, body, priority, author, publishedAt } = announcement;
@@ -35,7 +38,8 @@ export function AnnouncementFeed() {
   const { open } = useOpen();
   const feed = useAnnouncements();
   const compose = useHasRole('announcer') ? { label: 'Compose', onPress: () => open('/announcements/new') } : undefined;
-  useMarkSeen(feed.items.map(({ id }) => id));
+  const [idsOnScreen, setIdsOnScreen] = useState<string[]>([]);
+  useMarkAnnouncementsRead(idsOnScreen);
   return (
     <Screen
       list
@@ -45,6 +49,8 @@ export function AnnouncementFeed() {
         query={feed}
         items={feed.items}
         keyExtractor={({ id }) => id}
+        viewabilityConfig={MOSTLY_VISIBLE}
+        onViewableItemsChanged={({ viewableItems }) => setIdsOnScreen(viewableItems.map(({ item }) => item.id))}
         empty={{
           icon: 'campaign',
           title: 'No announcements yet',

@@ -3,7 +3,7 @@ import { ExternalBadge } from '@/components/directory/PersonRow';
 import { RichText } from '@/components/mentions';
 import { Avatar, Loaded, PageHeader, Screen, ScrollBody, Text, View } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/announcements/useAnnouncement';
-import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
+import { useMarkAnnouncementsRead } from '@/hooks/announcements/useMarkAnnouncementsRead';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -13,7 +13,7 @@ export function AnnouncementPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
   const query = useAnnouncement(id);
-  useMarkSeen([id]);
+  useMarkAnnouncementsRead(query.data ? [id] : []);
   return (
     <Screen header={<PageHeader title="Announcement" back="/announcements" besideList />}>
       <Loaded query={query}>

@@ -1,7 +1,8 @@
 import type { PersonRef } from '@muster/contract';
 import { useState } from 'react';
 import { Button, Notice, ScrollBody, Text, View } from '@/components/ui';
-import { useSubmitForm, type FormToFill } from '@/hooks/forms/useSubmitForm';
+import type { FormToFill } from '@/hooks/forms/useAnswers';
+import { useSubmitForm } from '@/hooks/forms/useSubmitForm';
 import { useMe } from '@/hooks/useMe';
 import { AnswerField } from './AnswerField';
 
@@ -26,7 +27,8 @@ export function AnswerSheet({ title, approvers, ...form }: FormToFill & { title:
       </View>
       {form.fields.map((field) => (
         <AnswerField
-          key={field.key}
+          // A list of files keeps its own state, so it starts afresh when the draft's files change.
+          key={field.type === 'attachment' ? `${field.key}:${form.draft?.answers[field.key]}` : field.key}
           field={field}
           entry={answers.entries[field.key]}
           errors={answers.errors}
@@ -36,21 +38,28 @@ export function AnswerSheet({ title, approvers, ...form }: FormToFill & { title:
         />
       ))}
       <Notice text={answers.problem} />
+      {answers.canMove && (
+        <Button
+          variant="secondary"
+          label="Copy my answers to the current form"
+          onPress={() => answers.send('moveToCurrentVersion')}
+        />
+      )}
       <View className="flex-row gap-2 pt-2">
         <Button
           variant="secondary"
           label="Save draft"
           className="flex-1"
           disabled={isUploading}
-          loading={answers.isSavingDraft}
-          onPress={answers.saveDraft}
+          loading={answers.sending === 'saveDraft'}
+          onPress={() => answers.send('saveDraft')}
         />
         <Button
           label="Submit"
           className="flex-1"
           disabled={isUploading}
-          loading={answers.isSubmitting}
-          onPress={answers.submit}
+          loading={answers.sending === 'submit'}
+          onPress={() => answers.send('submit')}
         />
       </View>
     </ScrollBody>

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { IconButton, Loaded, PageHeader, Placeholder, Screen } from '@/components/ui';
 import { useFormTemplate } from '@/hooks/forms/useFormTemplate';
+import { hasCode } from '@/services/api';
 import { AnswerSheet } from './AnswerSheet';
 
 export function FillPage() {
@@ -15,27 +16,31 @@ export function FillPage() {
         </PageHeader>
       }
     >
-      <Loaded query={query}>
-        {({ id: templateId, version, title, fields, approvers, active }) =>
-          active ? (
-            <AnswerSheet
-              key={`${templateId}:${version}`}
-              templateId={templateId}
-              templateVersion={version}
-              title={title}
-              fields={fields}
-              approvers={approvers}
-            />
-          ) : (
-            <Placeholder
-              icon="lock-outline"
-              title={`“${title}” is closed`}
-              message="Edit it to open it again."
-              action={edit}
-            />
-          )
-        }
-      </Loaded>
+      {hasCode(query.error, 'formClosed') ? (
+        <Placeholder icon="lock-outline" title="This form is closed" message="It takes no more submissions." />
+      ) : (
+        <Loaded query={query}>
+          {({ id: templateId, version, title, fields, approvers, active }) =>
+            active ? (
+              <AnswerSheet
+                key={`${templateId}:${version}`}
+                templateId={templateId}
+                templateVersion={version}
+                title={title}
+                fields={fields}
+                approvers={approvers}
+              />
+            ) : (
+              <Placeholder
+                icon="lock-outline"
+                title={`“${title}” is closed`}
+                message="Edit it to open it again."
+                action={edit}
+              />
+            )
+          }
+        </Loaded>
+      )}
     </Screen>
   );
 }

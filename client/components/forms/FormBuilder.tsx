@@ -52,7 +52,7 @@ function Builder({ template }: { template?: FormTemplate }) {
       {template && (
         <SwitchRow
           label="Open for submissions"
-          detail="A closed form is seen only by you. Pending submissions carry on."
+          detail="A closed form is listed only for you. Pending submissions carry on."
           checked={values.active}
           onChange={(active) => form.set({ active })}
         />
@@ -73,9 +73,12 @@ export function NewFormPage() {
 
 export function EditFormPage() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useFormTemplate(id);
+  // The editor keeps what it starts with, so it waits for the current version. Offline, the saved copy serves.
+  const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
     <Screen header={<PageHeader title="Edit form" back={`/forms/${id}`} />}>
-      <Loaded query={useFormTemplate(id)}>
+      <Loaded query={{ ...query, data }}>
         {(template) =>
           template.can.edit ? (
             <Builder key={template.id} template={template} />

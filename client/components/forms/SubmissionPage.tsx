@@ -98,7 +98,7 @@ export function SubmissionPage() {
       <Loaded query={query}>
         {(submission) =>
           draft ? (
-            <AnswerSheet key={`${id}:${draft.updatedAt}`} {...draft} draft={draft} />
+            <AnswerSheet key={`${id}:${draft.templateVersion}`} {...draft} draft={draft} />
           ) : (
             <SentSubmission key={id} submission={submission} />
           )

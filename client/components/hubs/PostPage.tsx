@@ -1,13 +1,14 @@
 import type { Post, PostReply } from '@muster/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { RichText } from '@/components/mentions';
 import {
   Avatar,
   Button,
   Card,
   ColumnBody,
+  IconButton,
   Loaded,
   PageHeader,
   Screen,
@@ -19,6 +20,7 @@ import {
 import { ListCell } from '@/components/ui/ListCell';
 import { useHub } from '@/hooks/hubs/useHub';
 import { usePost } from '@/hooks/hubs/usePost';
+import { useRemoveReply } from '@/hooks/hubs/useRemoveReply';
 import { useReplies } from '@/hooks/hubs/useReplies';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useNow } from '@/hooks/useNow';
@@ -30,23 +32,42 @@ import { Survey } from './Survey';
 
 const showHub = (hubId: string) => router.dismissTo(`/hubs/${hubId}`);
 
-function ReplyRow({ reply, now }: { reply: PostReply; now: number }) {
+function ReplyRow({ reply, now, isLinked }: { reply: PostReply; now: number; isLinked: boolean }) {
+  const remove = useRemoveReply();
   return (
-    <View className="px-4 flex-row gap-3 py-2">
+    <View className={`flex-row gap-3 px-4 py-2 ${isLinked ? 'bg-field' : ''}`}>
       <Avatar of={reply.author} size={40} />
       <View className="flex-1 gap-0.5">
         <Byline of={reply} now={now} />
         <RichText selectable text={reply.body} />
       </View>
+      {/* A reply that the device saved before the upgrade has no `can`. */}
+      {reply.can?.remove && (
+        <IconButton
+          name="delete-outline"
+          size={20}
+          color="muted"
+          label={`Remove reply by ${reply.author.name}`}
+          onPress={() => remove.run(reply)}
+        />
+      )}
     </View>
   );
 }
 
-function Discussion({ post }: { post: Post }) {
+function Discussion({ post, linkedId }: { post: Post; linkedId?: string }) {
   const now = useNow();
   const list = useRef<FlashListRef<PostReply>>(null);
-  const replies = useReplies(post.id);
+  const replies = useReplies(post.id, linkedId);
   const oldestFirst = useMemo(() => [...replies.items].reverse(), [replies.items]);
+  const [isLaidOut, setLaidOut] = useState(false);
+  const linkedAt = oldestFirst.findIndex(({ id }) => id === linkedId);
+  const hasScrolledTo = useRef<string>(undefined);
+  useEffect(() => {
+    if (!isLaidOut || linkedAt < 0 || hasScrolledTo.current === linkedId) return;
+    hasScrolledTo.current = linkedId;
+    void list.current?.scrollToIndex({ index: linkedAt, viewPosition: 0.5 });
+  }, [isLaidOut, linkedAt, linkedId]);
   useMarkSeen([post.id]);
   return (
     <>
@@ -59,7 +80,8 @@ function Discussion({ post }: { post: Post }) {
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: 16 }}
-          renderItem={({ item }) => <ReplyRow reply={item} now={now} />}
+          renderItem={({ item }) => <ReplyRow reply={item} now={now} isLinked={item.id === linkedId} />}
+          onLoad={() => setLaidOut(true)}
           ListHeaderComponent={
             <View className="px-4 gap-4 pb-2">
               <Card>
@@ -95,7 +117,7 @@ function Discussion({ post }: { post: Post }) {
 }
 
 export function PostPage() {
-  const { id: hubId, postId } = useLocalSearchParams<{ id: string; postId: string }>();
+  const { id: hubId, postId, replyId } = useLocalSearchParams<{ id: string; postId: string; replyId?: string }>();
   const hub = useHub(hubId).data;
   const query = usePost(postId);
   const hubLink = hub && (
@@ -108,7 +130,7 @@ export function PostPage() {
   );
   return (
     <Screen header={<PageHeader back={`/hubs/${hubId}`} leading={hubLink} />}>
-      <Loaded query={query}>{(post) => <Discussion key={post.id} post={post} />}</Loaded>
+      <Loaded query={query}>{(post) => <Discussion key={post.id} post={post} linkedId={replyId} />}</Loaded>
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { announcementRoutes, directoryRoutes, newAnnouncementSchema, type Announ
 import { router } from 'expo-router';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
-import { useNewId } from '@/hooks/useNewId';
 import { storeAnnouncement } from '@/services/announcements/live';
 import { api } from '@/services/api';
 import { askToConfirm } from '@/stores/prompts';
@@ -27,7 +26,6 @@ function useRecipients(departments?: string[]): string {
 export function usePublishAnnouncement(isToAll: boolean) {
   const form = useForm({
     initial: {
-      id: useNewId(),
       title: '',
       body: '',
       audience: [] as string[],
@@ -35,14 +33,14 @@ export function usePublishAnnouncement(isToAll: boolean) {
     },
     schema: isToAll ? newAnnouncementSchema : toDepartments,
     toInput: (values) => (isToAll ? { ...values, audience: [] } : values),
-    async onSubmit(body): Promise<boolean> {
+    async onSubmit(body, { id }): Promise<boolean> {
       const question = {
         title: `Send this ${body.priority === 'alert' ? 'alert' : 'announcement'} to ${recipients}?`,
         message: 'It cannot be changed or taken back.',
         action: 'Send',
       };
       if (!(await askToConfirm(question))) return false;
-      storeAnnouncement(await api(announcementRoutes.create, { body }));
+      storeAnnouncement(await api(announcementRoutes.create, { body: { ...body, id } }));
       router.dismissTo('/announcements');
       return true;
     },

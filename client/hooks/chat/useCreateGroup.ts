@@ -1,13 +1,12 @@
 import { chatRoutes, newGroupSchema, type PersonRef } from '@muster/contract';
 import { router } from 'expo-router';
 import { useForm } from '@/hooks/useForm';
-import { useNewId } from '@/hooks/useNewId';
 import { api } from '@/services/api';
 import { storeChat } from '@/services/chat/chatCache';
 
 export const useCreateGroup = () =>
   useForm({
-    initial: { id: useNewId(), name: '', firstTopic: '', members: [] as PersonRef[] },
+    initial: { name: '', firstTopic: '', members: [] as PersonRef[] },
     schema: newGroupSchema,
     toInput: ({ members, firstTopic, ...group }) => ({
       ...group,
@@ -15,8 +14,8 @@ export const useCreateGroup = () =>
       kind: 'group',
       memberIds: members.map(({ id }) => id),
     }),
-    async onSubmit(body) {
-      const group = await api(chatRoutes.create, { body });
+    async onSubmit(body, { id }) {
+      const group = await api(chatRoutes.create, { body: { ...body, id } });
       storeChat(group);
       router.replace(`/chats/${group.id}`);
     },

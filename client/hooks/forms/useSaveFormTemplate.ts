@@ -1,14 +1,12 @@
 import { formRoutes, readSharing, SHARED_WITH_ALL, type FormTemplate } from '@muster/contract';
 import { router } from 'expo-router';
 import { useForm } from '@/hooks/useForm';
-import { useNewId } from '@/hooks/useNewId';
 import { goBack } from '@/hooks/useOpen';
 import { api } from '@/services/api';
 import { storeForm } from '@/services/forms/live';
 
 /** Creates a form or, given one, saves its next version. */
 export function useSaveFormTemplate(template?: FormTemplate) {
-  const newId = useNewId();
   const { everyone, departments } = readSharing(template?.sharedWith ?? []);
   return useForm({
     initial: {
@@ -26,13 +24,13 @@ export function useSaveFormTemplate(template?: FormTemplate) {
         ? [SHARED_WITH_ALL]
         : [...sharedWith.departments, ...sharedWith.people.map(({ id }) => id)],
     }),
-    async onSubmit(body) {
+    async onSubmit(body, { id, base }) {
       if (template) {
-        storeForm(await api(formRoutes.update, { params: { id: template.id }, body }));
+        storeForm(await api(formRoutes.update, { params: { id: template.id }, body: { ...body, base } }));
         return goBack(`/forms/${template.id}`);
       }
-      storeForm(await api(formRoutes.create, { body: { ...body, id: newId } }));
-      router.replace(`/forms/${newId}`);
+      storeForm(await api(formRoutes.create, { body: { ...body, id } }));
+      router.replace(`/forms/${id}`);
     },
   });
 }

@@ -1,78 +1,86 @@
-import { answersSchema, formRoutes, messagesByField, submissionRoutes } from '@muster/contract';
-import type { Answers, FieldDef, Submission } from '@muster/contract';
-import { useMutation } from '@tanstack/react-query';
+import { formRoutes, submissionRoutes, answersSchema, messagesByField, type Answers } from '@muster/contract';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
-import { useNewId } from '@/hooks/useNewId';
-import { api, ApiError, messageOf } from '@/services/api';
-import { answersFrom, unsentEntries, type Entry } from '@/services/forms/entries';
+import { useState } from 'react';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { api, ApiError, hasCode } from '@/services/api';
+import { explainFailure, storedValuesIn } from '@/services/api/conflicts';
+import { answersFitting, answersFrom, type Entry } from '@/services/forms/entries';
 import { storeSubmission } from '@/services/forms/live';
 import { refetch } from '@/services/offline/cache';
 import { toast } from '@/services/toast';
 import { isOffline } from '@/stores/connection';
+import { useAnswers, type FormToFill } from './useAnswers';
 
 const NEEDS_CONNECTION = 'Sending a form needs a connection. Your answers are kept on this device.';
 
-export interface FormToFill {
-  templateId: string;
-  templateVersion: number;
-  fields: FieldDef[];
-  draft?: Submission;
-}
+type Intent = 'submit' | 'saveDraft' | 'moveToCurrentVersion';
 
-/** The answers on screen, and sending them as a submission or a draft. */
-export function useSubmitForm({ templateId, templateVersion, fields, draft }: FormToFill) {
-  const newId = useNewId();
-  const unsent = unsentEntries(templateId, fields, draft);
-  const [entries, setEntries] = useState(unsent.read);
-  // Uploads in two fields can end before the next render.
-  const latest = useRef(entries);
+/** The server names an answer "answers.key". */
+const byAnswerKey = <Value>(byPath: Record<string, Value>) =>
+  Object.fromEntries(Object.entries(byPath).map(([path, value]) => [path.replace(/^answers\./, ''), value]));
+
+/** Sends the answers on screen as a submission or a draft. */
+export function useSubmitForm(form: FormToFill) {
+  const { templateId, templateVersion, fields, draft } = form;
+  const { id, entries, base, enter, rebase, renewId, markSaved } = useAnswers(form);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const [problem, setProblem] = useState<string>();
 
-  const sending = useMutation({
-    mutationFn: (content: { answers: Answers; draft: boolean }) =>
-      api(submissionRoutes.save, { body: { id: draft?.id ?? newId, templateId, templateVersion, ...content } }),
-    onSuccess(submission) {
-      unsent.remove();
-      storeSubmission(submission);
-      if (submission.state === 'draft') toast.done('Draft saved in My submissions');
-      if (!draft) router.replace(`/forms/submissions/${submission.id}`);
-    },
-    onError(error) {
-      const code = error instanceof ApiError && error.code;
-      if (code !== 'formChanged') return setProblem(code === 'noConnection' ? NEEDS_CONNECTION : messageOf(error));
-      toast.problem(error);
-      void refetch(formRoutes.get, { params: { id: templateId } });
-    },
-  });
-
-  function enter(key: string, entry?: Entry) {
-    latest.current = { ...latest.current, [key]: entry };
-    setEntries(latest.current);
-    unsent.write(latest.current);
-    setErrors((all) => Object.fromEntries(Object.entries(all).filter(([path]) => path.split('.')[0] !== key)));
-    setProblem(undefined);
+  async function inCurrentVersion(answers: Answers) {
+    const current = await api(formRoutes.get, { params: { id: templateId } });
+    return {
+      templateVersion: current.version,
+      answers: answersFitting(answers, fields, current.fields),
+      base: undefined,
+    };
   }
 
-  function send(isDraft: boolean) {
-    if (sending.isPending) return;
-    const parsed = answersSchema(fields, { isDraft }).safeParse(answersFrom(fields, entries));
+  async function save({ intent, answers }: { intent: Intent; answers: Answers }) {
+    const body = { id, templateId, templateVersion, answers, base, draft: intent !== 'submit' };
+    const moved = intent === 'moveToCurrentVersion' && (await inCurrentVersion(answers));
+    const submission = await api(submissionRoutes.save, { body: { ...body, ...moved } });
+    storeSubmission(submission);
+    markSaved();
+    if (moved) toast.done('Your answers are in the current form. Check them, then submit.');
+    else if (submission.state === 'draft') toast.done('Draft saved in My submissions');
+    if (!draft) router.replace(`/forms/submissions/${submission.id}`);
+  }
+
+  const saving = useGuardedMutation(save, (error) => {
+    if (hasCode(error, 'formChanged') || hasCode(error, 'formClosed'))
+      void refetch(formRoutes.get, { params: { id: templateId } });
+    // These two take the sheet off the screen.
+    if (hasCode(error, 'formChanged') || (draft && hasCode(error, 'alreadySent'))) return toast.problem(error);
+    // The kept id may also be that of a draft that has since been deleted.
+    if (hasCode(error, 'alreadySent') || hasCode(error, 'notFound')) renewId();
+    rebase(byAnswerKey(storedValuesIn(error)));
+    if (error instanceof ApiError) setErrors(byAnswerKey(error.fields));
+    setProblem(hasCode(error, 'noConnection') ? NEEDS_CONNECTION : explainFailure(error));
+  });
+
+  function send(intent: Intent) {
+    if (saving.isPending) return;
+    const parsed = answersSchema(fields, { isDraft: intent !== 'submit' }).safeParse(answersFrom(fields, entries));
     setErrors(parsed.error ? messagesByField(parsed.error) : {});
     if (!parsed.success) return setProblem('Check the answers marked above.');
     if (isOffline()) return setProblem(NEEDS_CONNECTION);
     setProblem(undefined);
-    sending.mutate({ answers: parsed.data, draft: isDraft });
+    saving.mutate({ intent, answers: parsed.data });
   }
 
   return {
     entries,
     errors,
     problem,
-    enter,
-    submit: () => send(false),
-    saveDraft: () => send(true),
-    isSubmitting: sending.isPending && !sending.variables.draft,
-    isSavingDraft: sending.isPending && sending.variables.draft,
+    send,
+    sending: saving.isPending ? saving.variables.intent : undefined,
+    /** The draft's approver is disabled, and the form has a newer version. */
+    canMove:
+      saving.error instanceof ApiError && 'hasNewerVersion' in saving.error.body && !!saving.error.body.hasNewerVersion,
+    enter(key: string, entry?: Entry) {
+      enter(key, entry);
+      setErrors((all) => Object.fromEntries(Object.entries(all).filter(([path]) => path.split('.')[0] !== key)));
+      setProblem(undefined);
+    },
   };
 }

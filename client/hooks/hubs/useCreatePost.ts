@@ -1,7 +1,6 @@
 import { postRoutes, type Post } from '@muster/contract';
 import { router } from 'expo-router';
 import { useForm } from '@/hooks/useForm';
-import { useNewId } from '@/hooks/useNewId';
 import { api } from '@/services/api';
 import { storePost } from '@/services/hubs/live';
 import { addDays, localMoment } from '@/utils/dates';
@@ -9,13 +8,12 @@ import { addDays, localMoment } from '@/utils/dates';
 const lastMomentOf = (day: string) => new Date(localMoment(addDays(day, 1)).getTime() - 1).toISOString();
 
 export function useCreatePost(hubId: string) {
-  const id = useNewId();
   return useForm({
     initial: { type: 'question' as Post['type'], body: '', options: ['', ''], closesAt: null as string | null },
     schema: postRoutes.create.body,
     toInput: ({ options, closesAt, ...post }) =>
       post.type === 'survey' ? { ...post, options, closesAt: closesAt && lastMomentOf(closesAt) } : post,
-    async onSubmit(post) {
+    async onSubmit(post, { id }) {
       storePost(await api(postRoutes.create, { params: { id: hubId }, body: { ...post, id } }));
       router.replace(`/hubs/${hubId}/posts/${id}`);
     },

@@ -1,7 +1,8 @@
 import { announcementRoutes, audienceStream } from '@muster/contract';
 import type { Announcement } from '@muster/contract';
-import { editItems, forget } from '@/services/offline/cache';
+import { editAnswer, editItems, forget } from '@/services/offline/cache';
 import { onServerEvent } from '@/services/realtime/events';
+import { useSession } from '@/stores/session';
 
 export function storeAnnouncement(announcement: Announcement): void {
   editItems(announcementRoutes.list, {}, (items) =>
@@ -11,10 +12,21 @@ export function storeAnnouncement(announcement: Announcement): void {
   );
 }
 
-onServerEvent('announcement:new', storeAnnouncement);
+function setUnread(id: string, isUnread: boolean) {
+  editAnswer(announcementRoutes.unread, {}, ({ ids }) => ({
+    ids: [...(isUnread ? [id] : []), ...ids.filter((other) => other !== id)],
+  }));
+}
+
+onServerEvent('announcement:new', (announcement) => {
+  storeAnnouncement(announcement);
+  if (announcement.authorId !== useSession.getState().user?.id) setUnread(announcement.id, true);
+});
+onServerEvent('announcement:read', ({ id }) => setUnread(id, false));
 
 onServerEvent('stream:lost', ({ stream }) => {
   if (!stream.startsWith(audienceStream())) return;
   forget(announcementRoutes.list);
   forget(announcementRoutes.get);
+  forget(announcementRoutes.unread);
 });

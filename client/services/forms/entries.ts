@@ -1,4 +1,6 @@
-import type { Attachment, DateRange, FieldDef, Submission } from '@muster/contract';
+import { answersSchema } from '@muster/contract';
+import type { Answers, Attachment, DateRange, EditBase, FieldDef, Submission } from '@muster/contract';
+import { randomUUID } from 'expo-crypto';
 import { storedValue } from '@/services/storage/storedValue';
 import { asTypedNumber, readTypedNumber } from './numbers';
 
@@ -22,22 +24,38 @@ function answerFrom({ type }: FieldDef, entry?: Entry) {
 export const answersFrom = (fields: FieldDef[], entries: Entries) =>
   Object.fromEntries(fields.map((field) => [field.key, answerFrom(field, entries[field.key])]));
 
-/** What was typed and not yet sent, kept on the device. It gives way to a draft that was saved since. */
-export function unsentEntries(templateId: string, fields: FieldDef[], draft?: Submission) {
-  const stored = storedValue<{ over?: string; fields: FieldDef[]; entries: Entries }>(
-    `draft:form:${draft?.id ?? templateId}`,
+const hasSameField = (fields: FieldDef[], field: FieldDef) =>
+  fields.some(({ key, type }) => key === field.key && type === field.type);
+
+/** The answers that fit another version of the form. */
+export function answersFitting(answers: Answers, from: FieldDef[], to: FieldDef[]): Answers {
+  const fitting = to.filter(
+    (field) =>
+      hasSameField(from, field) &&
+      answersSchema([field], { isDraft: true }).safeParse({ [field.key]: answers[field.key] }).success,
   );
+  return Object.fromEntries(Object.entries(answers).filter(([key]) => fitting.some((field) => field.key === key)));
+}
+
+/** What was typed and not yet sent. */
+export interface Unsent {
+  /** The id of a new submission. Sending again after a lost answer, even after a restart, makes no second one. */
+  id: string;
+  /** Only the answers that were touched here, so that the rest follow a draft that is saved elsewhere. Null is a cleared one. */
+  entries: Record<string, Entry | null>;
+  /** The draft's answers that those entries started from. */
+  base: EditBase;
+}
+
+export function unsentEntries(templateId: string, fields: FieldDef[], draft?: Submission) {
+  const stored = storedValue<Partial<Unsent> & { fields: FieldDef[] }>(`draft:form:${draft?.id ?? templateId}`);
   return {
-    read(): Entries {
-      const kept = stored.read();
-      const entryFor = (field: FieldDef) => {
-        if (!kept || kept.over !== draft?.updatedAt) return draft && entryIn(draft, field);
-        const stillFits = kept.fields.some(({ key, type }) => key === field.key && type === field.type);
-        return stillFits ? kept.entries[field.key] : undefined;
-      };
-      return Object.fromEntries(fields.map((field) => [field.key, entryFor(field)]));
+    read(): Unsent {
+      const { id = randomUUID(), entries = {}, base = {}, fields: typedIn = [] } = stored.read() ?? {};
+      const kept = fields.filter((field) => field.key in entries && hasSameField(typedIn, field));
+      return { id, base, entries: Object.fromEntries(kept.map(({ key }) => [key, entries[key]!])) };
     },
-    write: (entries: Entries) => stored.write({ over: draft?.updatedAt, fields, entries }),
+    write: (unsent: Unsent) => stored.write({ ...unsent, fields }),
     remove: stored.remove,
   };
 }

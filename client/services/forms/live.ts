@@ -10,9 +10,11 @@ export function storeForm(form: FormTemplate): void {
 export function storeSubmission(submission: Submission): void {
   storeAnswer(submissionRoutes.get, { params: { id: submission.id } }, submission);
   void refetch(submissionRoutes.list);
+  void refetch(submissionRoutes.approvalCount);
 }
 
 onServerEvent('submission:update', ({ id }) => {
   void refetch(submissionRoutes.get, { params: { id } });
   void refetch(submissionRoutes.list);
+  void refetch(submissionRoutes.approvalCount);
 });

@@ -16,5 +16,9 @@ export function readTypedNumber(typed: string, separator = decimalSeparator()): 
   return isExact && /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : undefined;
 }
 
+/** A fraction gets at least two decimals, since it is most often an amount of money. */
 export const asTypedNumber = (value: number) =>
-  value.toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 }).replace('.', decimalSeparator());
+  value
+    .toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 })
+    .replace(/\.\d$/, '$&0')
+    .replace('.', decimalSeparator());

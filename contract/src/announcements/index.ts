@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
+import { idParams, idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery, textSchema } from '../common';
 import { personRefSchema } from '../directory';
 import { defineRoutes } from '../route';
 
@@ -29,6 +29,8 @@ export const newAnnouncementSchema = z.object({
 declare module '../events' {
   interface ServerEvents {
     'announcement:new': Announcement;
+    /** The receiver has read it, on this device or another. */
+    'announcement:read': { id: string };
   }
 }
 
@@ -39,6 +41,18 @@ export const announcementRoutes = defineRoutes({
     summary: "Announcements to everyone, to the caller's department or by the caller, newest first",
     query: pageQuery,
     response: pageOf(announcementSchema),
+  },
+  unread: {
+    method: 'GET',
+    path: '/announcements/unread',
+    summary: 'The ids of up to 100 announcements of the last 30 days that the caller has not read',
+    response: z.object({ ids: z.array(idSchema) }),
+  },
+  markRead: {
+    method: 'POST',
+    path: '/announcements/read',
+    summary: 'Marks announcements read',
+    body: z.object({ ids: z.array(idSchema).min(1).max(MAX_PAGE_SIZE) }),
   },
   get: {
     method: 'GET',

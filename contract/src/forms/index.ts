@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
-import { personRefSchema } from '../directory';
+import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
+import { ADMINS_ONLY, personRefSchema } from '../directory';
 import { attachmentSchema } from '../files';
 import { fieldListSchema, hasNoRepeats, storedAnswersSchema } from './fields';
 import { defineRoutes } from '../route';
@@ -121,8 +121,25 @@ export const formRoutes = defineRoutes({
     path: '/forms/:id',
     summary: 'Makes a new version of a form, for its owner',
     params: idParams,
-    body: designSchema,
+    body: designSchema.extend({ base: baseSchema }),
     response: formTemplateSchema,
+  },
+  ownedBy: {
+    method: 'GET',
+    path: '/admin/users/:id/forms',
+    summary: 'How many forms a person owns',
+    access: ADMINS_ONLY,
+    params: idParams,
+    response: z.object({ count: z.number() }),
+  },
+  transfer: {
+    method: 'POST',
+    path: '/admin/users/:id/form-transfer',
+    summary: "Gives a disabled person's forms to a successor",
+    access: ADMINS_ONLY,
+    params: idParams,
+    body: z.object({ successorId: idSchema }),
+    response: z.object({ transferred: z.number() }),
   },
 });
 
@@ -133,6 +150,12 @@ export const submissionRoutes = defineRoutes({
     summary: "The caller's own submissions, latest change first, or those that wait for the caller, longest wait first",
     query: pageQuery.extend({ filter: z.enum(['mine', 'toApprove']).default('mine') }),
     response: pageOf(listedSubmissionSchema),
+  },
+  approvalCount: {
+    method: 'GET',
+    path: '/submissions/to-approve/count',
+    summary: 'How many submissions wait for the caller',
+    response: z.object({ count: z.number() }),
   },
   get: {
     method: 'GET',
@@ -145,13 +168,16 @@ export const submissionRoutes = defineRoutes({
     method: 'POST',
     path: '/submissions',
     summary: "Submits a form or saves a draft. With a draft's id, it replaces that draft's answers",
+    upsert: true,
     body: z.object({
       id: idSchema.optional(),
       templateId: idSchema,
-      /** The version that was filled in. A new submission is refused if the form has changed since. */
+      /** The version that was filled in. It must be the current one or a draft's own; a draft moves to the current one. */
       templateVersion: z.int().optional(),
       answers: z.record(z.string(), z.unknown()),
       draft: z.boolean().optional(),
+      /** A draft's answers by key. */
+      base: baseSchema,
     }),
     response: submissionSchema,
   },

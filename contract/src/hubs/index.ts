@@ -48,6 +48,7 @@ const postReplySchema = z.object({
   author: personRefSchema,
   body: z.string(),
   createdAt: instantSchema,
+  can: z.object({ remove: z.boolean() }),
 });
 export type PostReply = z.output<typeof postReplySchema>;
 
@@ -134,5 +135,11 @@ export const postRoutes = defineRoutes({
     params: idParams,
     body: z.object({ id: idSchema.optional(), body: textSchema(1, MAX_REPLY_LENGTH) }),
     response: postReplySchema,
+  },
+  removeReply: {
+    method: 'DELETE',
+    path: '/replies/:id',
+    summary: 'Removes a reply, for a moderator or its author',
+    params: idParams,
   },
 });

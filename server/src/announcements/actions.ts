@@ -4,7 +4,7 @@ import { recordAudit } from '../audit';
 import { listDepartments } from '../directory';
 import { audiencesOf, notifyAudience } from '../notifications';
 import { invalid, isRetry, newId, publish, type UserActor, type Tx } from '../platform';
-import { accessAnnouncement } from './access';
+import { accessAnnouncement, visibleAnnouncements } from './access';
 import { presentAnnouncement } from './presenters';
 
 /** A misspelt department would otherwise make an alert go to nobody, unnoticed. */
@@ -60,4 +60,16 @@ export async function publishAnnouncement(
     });
   }
   return announcement;
+}
+
+export async function markAnnouncementsRead(tx: Tx, actor: UserActor, ids: string[]): Promise<void> {
+  const visible = await visibleAnnouncements(tx, actor).clearSelect().select('id').where('id', 'in', ids).execute();
+  if (visible.length === 0) return;
+  const marked = await tx.db
+    .insertInto('announcementReadMarks')
+    .values(visible.map(({ id }) => ({ userId: actor.id, announcementId: id })))
+    .onConflict((stored) => stored.doNothing())
+    .returning('announcementId as id')
+    .execute();
+  for (const { id } of marked) publish(tx, personStream(actor.id), 'announcement:read', { id });
 }

@@ -6,5 +6,8 @@ export { publishAnnouncement } from './actions';
 
 export const announcements: Feature = {
   routes,
-  feeds: { 'announcement:new': { load: loadAnnouncements } },
+  feeds: {
+    'announcement:new': { load: loadAnnouncements },
+    'announcement:read': { load: async (_scope, _actor, ids) => ids.map((id) => ({ id })) },
+  },
 };

@@ -16,5 +16,6 @@ declare module '../platform/database/store' {
     announcements: AnnouncementRow;
     /** Who may read it: the followers of its audiences' streams, and of its author's. */
     announcementReaders: { announcementId: string; stream: string };
+    announcementReadMarks: { userId: string; announcementId: string };
   }
 }

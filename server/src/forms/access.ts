@@ -1,5 +1,5 @@
 import { readSharing, SHARED_WITH_ALL } from '@muster/contract';
-import { notFound, type UserActor, type Scope } from '../platform';
+import { conflict, forbidden, notFound, type Scope, type UserActor } from '../platform';
 import type { LoadedForm, LoadedSubmission } from './tables';
 
 /** Each entry of `sharedWith` as it is stored in `formAudiences`. */
@@ -36,18 +36,26 @@ export const submissionsWithDesign = ({ db }: Scope) =>
     .select(['title', 'fields', 'steps'])
     .where('state', '!=', 'discarded');
 
-/** A form is seen by its owner and, while it is active, by those it is shared with. It takes no lock: versions never change. */
+/** Finds closed forms too, for those they are shared with. It takes no lock: versions never change. */
+async function accessSharedForm(scope: Scope, actor: UserActor, id: string): Promise<LoadedForm> {
+  const form = await formsWithDesign(scope).where('id', '=', id).executeTakeFirst();
+  const audiences = form ? audiencesIn([form.ownerId, ...JSON.parse(form.sharedWith)]) : [];
+  if (!form || !audiencesOf(actor).some((audience) => audiences.includes(audience))) throw notFound('form');
+  return form;
+}
+
+const FORM_CLOSED = 'This form is closed, and takes no more submissions.';
+
+/** A form is seen by its owner and, while it is open, by those it is shared with. */
 export async function accessForm(scope: Scope, actor: UserActor, id: string): Promise<LoadedForm> {
-  const shares = scope.db
-    .selectFrom('formAudiences')
-    .select('formId')
-    .where('formId', '=', id)
-    .where('audience', 'in', audiencesOf(actor));
-  const form = await formsWithDesign(scope)
-    .where('id', '=', id)
-    .where((row) => row.exists(shares))
-    .executeTakeFirst();
-  if (!form) throw notFound('form');
+  const form = await accessSharedForm(scope, actor, id);
+  if (!form.active && form.ownerId !== actor.id) throw forbidden(FORM_CLOSED, 'formClosed');
+  return form;
+}
+
+export async function accessOpenForm(scope: Scope, actor: UserActor, id: string): Promise<LoadedForm> {
+  const form = await accessSharedForm(scope, actor, id);
+  if (!form.active) throw conflict(FORM_CLOSED, 'formClosed');
   return form;
 }
 

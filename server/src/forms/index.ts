@@ -3,7 +3,8 @@ import { findSubmission } from './access';
 import { routes } from './routes';
 
 export { createForm } from './actions/forms';
-export { decideSubmission, saveSubmission } from './actions/submissions';
+export { decideSubmission } from './actions/approvals';
+export { saveSubmission } from './actions/submissions';
 
 export const forms: Feature = {
   routes,

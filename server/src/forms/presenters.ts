@@ -6,6 +6,14 @@ import { inBatches, isoTime, optionalIsoTime, type UserActor, type Scope } from 
 import { approverIdsOf } from './access';
 import type { LoadedForm, LoadedSubmission } from './tables';
 
+export const designOf = (form: Omit<LoadedForm, 'sortTitle'>) => ({
+  title: form.title,
+  fields: JSON.parse(form.fields),
+  steps: approverIdsOf(form),
+  sharedWith: JSON.parse(form.sharedWith),
+  active: form.active === 1,
+});
+
 export const presentListedForm = (
   actor: UserActor,
   { sortTitle, ...form }: LoadedForm,
@@ -13,10 +21,7 @@ export const presentListedForm = (
 ): ListedForm => ({
   ...form,
   owner,
-  fields: JSON.parse(form.fields),
-  steps: approverIdsOf(form),
-  sharedWith: JSON.parse(form.sharedWith),
-  active: form.active === 1,
+  ...designOf(form),
   can: { edit: form.ownerId === actor.id },
 });
 

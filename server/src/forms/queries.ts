@@ -39,3 +39,17 @@ export async function listSubmissions(
   );
   return { ...page, items: await presentListedSubmissions(scope, actor, page.items) };
 }
+
+export const countFormsOf = ({ db }: Scope, ownerId: string) =>
+  db
+    .selectFrom('forms')
+    .select((row) => row.fn.countAll<number>().as('count'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+
+export const countApprovals = ({ db }: Scope, actor: UserActor) =>
+  db
+    .selectFrom('submissions')
+    .select((row) => row.fn.countAll<number>().as('count'))
+    .where('waitingForId', '=', actor.id)
+    .executeTakeFirstOrThrow();

@@ -1,10 +1,11 @@
 import { formRoutes, submissionRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
 import { accessForm, accessSubmission } from './access';
-import { createForm, updateForm } from './actions/forms';
+import { decideSubmission, withdrawSubmission } from './actions/approvals';
+import { createForm, transferForms, updateForm } from './actions/forms';
 import { presentForm, presentSubmission } from './presenters';
-import { listForms, listSubmissions } from './queries';
-import { decideSubmission, discardDraft, saveSubmission, withdrawSubmission } from './actions/submissions';
+import { countApprovals, countFormsOf, listForms, listSubmissions } from './queries';
+import { discardDraft, saveSubmission } from './actions/submissions';
 
 export const routes = [
   onRoute(formRoutes.list, ({ ctx, actor, query }) => listForms(ctx, actor, query)),
@@ -17,6 +18,11 @@ export const routes = [
   onRoute(formRoutes.update, async ({ ctx, actor, params, body }) =>
     presentForm(ctx, actor, await ctx.write((tx) => updateForm(tx, actor, params.id, body))),
   ),
+  onRoute(formRoutes.ownedBy, ({ ctx, params }) => countFormsOf(ctx, params.id)),
+  onRoute(formRoutes.transfer, async ({ ctx, actor, params, body }) => ({
+    transferred: await ctx.write((tx) => transferForms(tx, actor, params.id, body.successorId)),
+  })),
+  onRoute(submissionRoutes.approvalCount, ({ ctx, actor }) => countApprovals(ctx, actor)),
   onRoute(submissionRoutes.list, ({ ctx, actor, query }) => listSubmissions(ctx, actor, query)),
   onRoute(submissionRoutes.get, async ({ ctx, actor, params }) =>
     presentSubmission(ctx, actor, await accessSubmission(ctx, actor, params.id)),

@@ -1,6 +1,6 @@
 import type { Post } from '@muster/contract';
 import { notFound, type UserActor, type Scope } from '../platform';
-import type { HubRow, PostRow } from './tables';
+import type { HubRow, PostReplyRow, PostRow } from './tables';
 
 /** Hubs are open to everyone who is signed in. They are never deleted, so no lock is needed. */
 export async function accessHub({ db }: Scope, id: string): Promise<HubRow> {
@@ -21,8 +21,17 @@ export async function accessPost(scope: Scope, id: string): Promise<PostRow> {
   return post;
 }
 
+/** Takes the lock of the reply's post. A reply that has been removed is found too. */
+export async function accessReply(scope: Scope, id: string): Promise<{ reply: PostReplyRow; post: PostRow }> {
+  const stored = scope.db.selectFrom('postReplies').selectAll().where('id', '=', id);
+  const unlocked = await stored.executeTakeFirst();
+  if (!unlocked) throw notFound('reply');
+  const post = await accessPost(scope, unlocked.postId);
+  return { post, reply: await stored.executeTakeFirstOrThrow() };
+}
+
 /** A moderator moderates every hub, so a hub still has one after its creator leaves. */
-export function postPermissions(post: PostRow, actor: UserActor): Post['can'] {
+export function postPermissions(post: { authorId: string }, actor: UserActor): Post['can'] {
   const isModerator = actor.roles.includes('moderator');
   return { pin: isModerator, remove: isModerator || post.authorId === actor.id };
 }

@@ -46,9 +46,14 @@ export async function presentPosts(scope: Scope, actor: UserActor, rows: PostRow
   });
 }
 
-export async function presentReplies(scope: Scope, rows: PostReplyRow[]): Promise<PostReply[]> {
+export async function presentReplies(scope: Scope, actor: UserActor, rows: PostReplyRow[]): Promise<PostReply[]> {
   const author = await loadAuthors(scope, rows);
-  return rows.map((row) => ({ ...row, author: author(row.authorId), createdAt: isoTime(row.createdAt) }));
+  return rows.map(({ removed, ...row }) => ({
+    ...row,
+    author: author(row.authorId),
+    createdAt: isoTime(row.createdAt),
+    can: { remove: postPermissions(row, actor).remove },
+  }));
 }
 
 export const presentHub = async (scope: Scope, actor: UserActor, row: HubRow) =>

@@ -22,8 +22,8 @@ export async function listPosts(scope: Scope, actor: UserActor, hub: HubRow, que
   return { ...page, items: await presentPosts(scope, actor, page.items) };
 }
 
-export async function listReplies(scope: Scope, post: PostRow, query: PageQuery) {
-  const replies = scope.db.selectFrom('postReplies').selectAll().where('postId', '=', post.id);
+export async function listReplies(scope: Scope, actor: UserActor, post: PostRow, query: PageQuery) {
+  const replies = scope.db.selectFrom('postReplies').selectAll().where('postId', '=', post.id).where('removed', '=', 0);
   const page = await fetchPage(replies, { by: { createdAt: 'number', id: 'text' }, direction: 'desc' }, query);
-  return { ...page, items: await presentReplies(scope, page.items) };
+  return { ...page, items: await presentReplies(scope, actor, page.items) };
 }

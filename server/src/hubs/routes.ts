@@ -2,7 +2,7 @@ import { hubRoutes, postRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
 import { accessHub, accessPost } from './access';
 import { createHub, setFollowing } from './actions/hubs';
-import { castVote, createPost, removePost, replyToPost, setPinned } from './actions/posts';
+import { castVote, createPost, removePost, removeReply, replyToPost, setPinned } from './actions/posts';
 import { presentHub, presentPost, presentReplies } from './presenters';
 import { listHubs, listPosts, listReplies } from './queries';
 
@@ -33,11 +33,12 @@ export const routes = [
   onRoute(postRoutes.vote, async ({ ctx, actor, params, body }) =>
     presentPost(ctx, actor, await ctx.write((tx) => castVote(tx, actor, params.id, body.optionIndex))),
   ),
-  onRoute(postRoutes.replies, async ({ ctx, params, query }) =>
-    listReplies(ctx, await accessPost(ctx, params.id), query),
+  onRoute(postRoutes.replies, async ({ ctx, actor, params, query }) =>
+    listReplies(ctx, actor, await accessPost(ctx, params.id), query),
   ),
   onRoute(postRoutes.reply, async ({ ctx, actor, params, body }) => {
     const reply = await ctx.write((tx) => replyToPost(tx, actor, params.id, body));
-    return (await presentReplies(ctx, [reply]))[0]!;
+    return (await presentReplies(ctx, actor, [reply]))[0]!;
   }),
+  onRoute(postRoutes.removeReply, ({ ctx, actor, params }) => ctx.write((tx) => removeReply(tx, actor, params.id))),
 ];

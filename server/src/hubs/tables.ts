@@ -32,6 +32,8 @@ export interface PostReplyRow {
   postId: string;
   authorId: string;
   body: string;
+  /** A marker, as for a post. */
+  removed: Flag;
   createdAt: number;
 }
 

@@ -1,7 +1,10 @@
 import type { Migrations } from '../platform/database/migrations';
+import { announcements2 } from './announcements2';
 import { audit2 } from './audit2';
 import { directory2 } from './directory2';
 import { format1 } from './format1';
+import { hubs2 } from './hubs2';
+import { idempotency2 } from './idempotency2';
 import { tasks2 } from './tasks2';
 import { platform2 } from './platform2';
 import { addUploadTotals } from './uploadTotals';
@@ -14,4 +17,7 @@ export const allMigrations: Migrations = {
   'audit/2': audit2,
   'files/2': addUploadTotals,
   'directory/2': directory2,
+  'idempotency/2': idempotency2,
+  'hubs/2': hubs2,
+  'announcements/2': announcements2,
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { announcementRoutes, chatRoutes, notificationRoutes } from '@muster/contract';
+import { announcementRoutes, chatRoutes, DAY, notificationRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { updatePerson } from '../../src/directory';
 import { depot, threePeople } from '../chat/support';
@@ -80,4 +80,17 @@ test('a change of department moves a connected person to the other audience', as
     .poll(() => weiLive.records('announcement:new').map(({ title }) => title))
     .toEqual(['Old', 'Operations only']);
   expect([await titlesFor(wei), await wei.all(notificationRoutes.list)]).toEqual([['Operations only'], []]);
+});
+
+test('an announcement is unread for its audience until each reads it, for up to 30 days', async () => {
+  const { server, ana, wei, sam } = await threePeople();
+  const [toAll, toFinance] = [await announce(ana), await announce(ana, { audience: ['Finance'] })];
+  await server.advance(1000);
+  const [live, newcomer] = [await wei.connect(), await server.person('Olga Novak')];
+  const unread = async (who) => (await who.call(announcementRoutes.unread)).ids;
+  await wei.call(announcementRoutes.markRead, { body: { ids: [toAll.id] } });
+  expect(await Promise.all([ana, wei, sam, newcomer].map(unread))).toEqual([[], [toFinance.id], [toAll.id], []]);
+  await expect.poll(() => live.records('announcement:read')).toEqual([{ id: toAll.id }]);
+  await server.advance(30 * DAY);
+  expect(await unread(sam)).toEqual([]);
 });

@@ -51,7 +51,8 @@ test('a draft may be unfinished, is private, and is checked in full when it is s
   expect(taken.status).toBe(409);
   expect((await trySubmit(form, { id: draft.id, answers })).status).toBe(400);
   expect(await submit(form, { id: draft.id, answers: VALID })).toMatchObject({ id: draft.id, state: 'pending' });
-  expect(await submit(form, { id: draft.id, draft: true, answers })).toMatchObject({
+  expect((await trySubmit(form, { id: draft.id, draft: true, answers })).body.code).toBe('alreadySent');
+  expect(await submit(form, { id: draft.id, draft: true, answers: VALID })).toMatchObject({
     state: 'pending',
     answers: VALID,
   });

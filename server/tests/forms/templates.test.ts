@@ -26,7 +26,11 @@ test('a form that is switched off is seen only by its owner, and takes no submis
   await edit(form, { active: false });
   expect(await edit(form, { title: 'Old form' })).toMatchObject({ active: false, version: 3 });
   expect([await titlesFor(ana), await titlesFor(olga)]).toEqual([[], ['Old form']]);
-  expect((await trySubmit(form, { id: draft.id })).status).toBe(404);
+  expect(await trySubmit(form, { id: draft.id })).toMatchObject({ status: 409, body: { code: 'formClosed' } });
+  expect(await ana.attempt(formRoutes.get, { params: form })).toMatchObject({
+    status: 403,
+    body: { code: 'formClosed' },
+  });
   const own = await olga.attempt(submissionRoutes.save, { body: { templateId: form.id, answers: { dates: WEEK } } });
   expect(own.status).toBe(409);
 });

@@ -63,7 +63,9 @@ test("a reply notifies the post's author once, and their own reply does not", as
   await ana.call(postRoutes.reply, { params: question, body: { body: 'Thanks' } });
   await expect
     .poll(() => live.records('notification:new'))
-    .toMatchObject([{ kind: 'reply', targetId: question.id, link: `/hubs/${hub.id}/posts/${question.id}` }]);
+    .toMatchObject([
+      { kind: 'reply', targetId: question.id, link: `/hubs/${hub.id}/posts/${question.id}?replyId=${body.id}` },
+    ]);
   expect(await ana.all(notificationRoutes.list)).toHaveLength(1);
   expect(await wei.all(postRoutes.replies, { params: question })).toMatchObject([{ body: 'Thanks' }, body]);
   expect((await wei.call(postRoutes.get, { params: question })).replyCount).toBe(2);
@@ -107,4 +109,24 @@ test('each person has one vote, which they can change until the survey closes', 
   await server.advance(DAY);
   expect([(await vote(wei, survey, 0)).status, (await vote(maya, survey, 0)).status]).toEqual([409, 409]);
   expect(await wei.call(postRoutes.get, { params: survey })).toMatchObject({ results: [0, 2], myVote: 1 });
+});
+
+test('its author or a moderator removes a reply, with its notification, and a late retry does not bring it back', async () => {
+  const { maya, ana, wei, post } = await community();
+  const params = await post();
+  const body = { id: randomUUID(), body: 'Nitrile' };
+  const first = await wei.call(postRoutes.reply, { params, body });
+  const second = await wei.call(postRoutes.reply, { params, body: { body: 'Or leather' } });
+  await wei.call(postRoutes.reply, { params, body: { body: 'Stays' } });
+  const remove = async (who, reply) => (await who.attempt(postRoutes.removeReply, { params: reply })).status;
+  expect([
+    await remove(ana, first),
+    await remove(wei, first),
+    await remove(wei, first),
+    await remove(maya, second),
+  ]).toEqual([403, 204, 204, 204]);
+  expect((await wei.attempt(postRoutes.reply, { params, body })).status).toBe(404);
+  expect(await ana.all(postRoutes.replies, { params })).toMatchObject([{ body: 'Stays', can: { remove: false } }]);
+  expect(await ana.call(postRoutes.get, { params })).toMatchObject({ replyCount: 1 });
+  expect(await ana.all(notificationRoutes.list)).toMatchObject([{ body: 'Stays' }]);
 });

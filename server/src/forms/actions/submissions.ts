@@ -1,56 +1,27 @@
 import { answersSchema, messagesByField } from '@muster/contract';
-import type { Answers, ApprovalEvent, FieldDef, RouteRequest, submissionRoutes } from '@muster/contract';
+import type { Answers, EditBase, FieldDef, RouteRequest, submissionRoutes } from '@muster/contract';
 import { attachFiles, detachFiles } from '../../files';
-import { notify, withdrawNotifications } from '../../notifications';
-import { conflict, forbidden, invalid, isoTime, isRetry, newId, publishToPeople, ApiError } from '../../platform';
+import {
+  alreadySent,
+  ApiError,
+  canonicalJson,
+  conflict,
+  forbidden,
+  invalid,
+  isRetry,
+  mergeEdit,
+  newId,
+} from '../../platform';
 import type { UserActor, Tx } from '../../platform';
-import { accessForm, accessSubmission, approverIdsOf, viewersOf } from '../access';
-import type { LoadedSubmission, SubmissionRow } from '../tables';
+import { accessOpenForm, accessSubmission, approverIdsOf } from '../access';
+import type { LoadedSubmission } from '../tables';
+import { nextStep, notifyApprover, updateSubmission } from './approvals';
 
-type Body<Name extends 'save' | 'decide'> = RouteRequest<(typeof submissionRoutes)[Name]>['body'];
+type SaveBody = RouteRequest<typeof submissionRoutes.save>['body'];
 
 const fileOwner = (id: string) => ({ type: 'submission', id });
 
-async function updateSubmission(
-  tx: Tx,
-  before: LoadedSubmission,
-  changes: Partial<SubmissionRow>,
-): Promise<LoadedSubmission> {
-  const after = { ...before, ...changes, updatedAt: tx.now() };
-  const { title, fields, steps, ...row } = after;
-  await tx.db
-    .insertInto('submissions')
-    .values(row)
-    .onConflict((stored) => stored.column('id').doUpdateSet({ ...changes, updatedAt: row.updatedAt }))
-    .execute();
-  publishToPeople(tx, 'submission:update', new Map(viewersOf(after).map((userId) => [userId, { id: row.id }])));
-  return after;
-}
-
-const notifyAbout = (tx: Tx, userId: string, submission: LoadedSubmission, title: string) =>
-  notify(tx, [userId], {
-    kind: 'approval',
-    targetType: 'submission',
-    targetId: submission.id,
-    title,
-    body: submission.title,
-    link: `/forms/submissions/${submission.id}`,
-  });
-
-async function notifyApprover(tx: Tx, submission: LoadedSubmission): Promise<void> {
-  const submitter = tx.db.selectFrom('users').select('name').where('id', '=', submission.submitterId);
-  const { name } = await submitter.executeTakeFirstOrThrow();
-  await notifyAbout(tx, submission.waitingForId!, submission, `${name} asks for your approval`);
-}
-
-/** The first step, from this one on, that is not the submitter's own. */
-function nextStep(submission: LoadedSubmission, from: number) {
-  const approverIds = approverIdsOf(submission);
-  const currentStep = approverIds[from] === submission.submitterId ? from + 1 : from;
-  return { currentStep, waitingForId: approverIds[currentStep] ?? null };
-}
-
-function checkAnswers(fields: FieldDef[], { answers, draft }: Body<'save'>): Answers {
+function checkAnswers(fields: FieldDef[], { answers, draft }: SaveBody): Answers {
   const parsed = answersSchema(fields, { isDraft: draft }).safeParse(answers);
   if (parsed.success) return parsed.data;
   const { path, message } = parsed.error.issues[0]!;
@@ -61,23 +32,49 @@ function checkAnswers(fields: FieldDef[], { answers, draft }: Body<'save'>): Ans
   });
 }
 
-async function accessOpenForm(tx: Tx, actor: UserActor, id: string) {
-  const form = await accessForm(tx, actor, id);
-  if (!form.active) throw conflict('This form no longer takes submissions.');
-  return form;
-}
-
-async function startDraft(tx: Tx, actor: UserActor, id: string, body: Body<'save'>): Promise<LoadedSubmission> {
+async function currentDesign(tx: Tx, actor: UserActor, body: SaveBody) {
   const { version, title, fields, steps } = await accessOpenForm(tx, actor, body.templateId);
   if ((body.templateVersion ?? version) !== version)
     throw conflict('This form has just been changed. Check your answers and try again.', 'formChanged');
+  return { templateVersion: version, title, fields, steps };
+}
+
+/** Keeps what another device has saved in the draft since this one loaded it. */
+function mergeAnswers(draft: LoadedSubmission, fields: FieldDef[], sent: Answers, base?: EditBase): Answers {
+  const everyField = (answers: EditBase) =>
+    Object.fromEntries(fields.map(({ key }) => [`answers.${key}`, answers[key] ?? null]));
+  const merged: EditBase = mergeEdit(everyField(JSON.parse(draft.answers)), {
+    ...everyField(sent),
+    base: base && everyField(base),
+  });
+  return Object.fromEntries(
+    fields.map(({ key }) => [key, merged[`answers.${key}`]]).filter(([, answer]) => answer !== null),
+  );
+}
+
+/** A submission would wait for ever at the step of someone who is disabled. */
+async function requireActiveApprovers(tx: Tx, actor: UserActor, draft: LoadedSubmission): Promise<void> {
+  const form = await accessOpenForm(tx, actor, draft.templateId);
+  const disabled = await tx.db
+    .selectFrom('users')
+    .select('name')
+    .where('id', 'in', approverIdsOf(draft))
+    .where('status', '=', 'disabled')
+    .executeTakeFirst();
+  if (!disabled) return;
+  const hasNewerVersion = form.version > draft.templateVersion;
+  const advice = hasNewerVersion
+    ? 'The form has been changed since you began this draft.'
+    : 'Ask the owner of the form to name another approver.';
+  const message = `This would go to ${disabled.name}, whose account is disabled. ${advice}`;
+  throw new ApiError(409, 'approverDisabled', message, { details: { hasNewerVersion } });
+}
+
+async function startDraft(tx: Tx, actor: UserActor, id: string, body: SaveBody): Promise<LoadedSubmission> {
   return {
     id,
     templateId: body.templateId,
-    templateVersion: version,
-    title,
-    fields,
-    steps,
+    ...(await currentDesign(tx, actor, body)),
     submitterId: actor.id,
     answers: '{}',
     state: 'draft',
@@ -89,18 +86,25 @@ async function startDraft(tx: Tx, actor: UserActor, id: string, body: Body<'save
   };
 }
 
-export async function saveSubmission(tx: Tx, actor: UserActor, body: Body<'save'>): Promise<LoadedSubmission> {
+export async function saveSubmission(tx: Tx, actor: UserActor, body: SaveBody): Promise<LoadedSubmission> {
   const { id = newId() } = body;
   await tx.lock(`submission:${id}`);
   const existing = await tx.db.selectFrom('submissions').select('submitterId').where('id', '=', id).executeTakeFirst();
   const isKnown = isRetry(actor, existing?.submitterId);
-  const draft = isKnown ? await accessSubmission(tx, actor, id) : await startDraft(tx, actor, id, body);
-  if (draft.templateId !== body.templateId) throw conflict('This id is already in use.', 'idTaken');
-  if (draft.state !== 'draft') return draft;
-  if (isKnown && !body.draft) await accessOpenForm(tx, actor, draft.templateId);
+  const stored = isKnown ? await accessSubmission(tx, actor, id) : await startDraft(tx, actor, id, body);
+  if (stored.templateId !== body.templateId) throw conflict('This id is already in use.', 'idTaken');
+  if (stored.state !== 'draft') {
+    const sent = answersSchema(JSON.parse(stored.fields), { isDraft: true }).safeParse(body.answers).data;
+    if (canonicalJson(sent) !== canonicalJson(JSON.parse(stored.answers))) throw alreadySent();
+    return stored;
+  }
+  const keepsVersion = (body.templateVersion ?? stored.templateVersion) === stored.templateVersion;
+  const draft = keepsVersion ? stored : { ...stored, ...(await currentDesign(tx, actor, body)) };
+  if (!body.draft) await requireActiveApprovers(tx, actor, draft);
 
   const fields: FieldDef[] = JSON.parse(draft.fields);
-  const checked = checkAnswers(fields, body);
+  const merged = mergeAnswers(draft, fields, checkAnswers(fields, body), body.base);
+  const checked = checkAnswers(fields, { ...body, answers: merged });
   const fileIds = fields.flatMap(({ key, type }) => (type === 'attachment' && (checked[key] as string[])) || []);
   await attachFiles(tx, actor, fileOwner(id), fileIds);
   if (isKnown) await detachFiles(tx, fileOwner(id), fileIds);
@@ -121,34 +125,4 @@ export async function discardDraft(tx: Tx, actor: UserActor, id: string): Promis
   if (draft.state !== 'draft') throw conflict('This has been submitted, so it cannot be deleted.');
   await detachFiles(tx, fileOwner(id));
   await updateSubmission(tx, draft, { state: 'discarded', answers: '{}' });
-}
-
-function requirePending({ state }: LoadedSubmission): void {
-  if (state === 'draft') throw conflict('This is still a draft.');
-  if (state !== 'pending') throw conflict(`This submission has already been ${state}.`);
-}
-
-export async function decideSubmission(tx: Tx, actor: UserActor, id: string, { decision, comment }: Body<'decide'>) {
-  const before = await accessSubmission(tx, actor, id);
-  if (before.submitterId === actor.id) throw forbidden('You cannot decide on your own submission.');
-  requirePending(before);
-  const history: ApprovalEvent[] = JSON.parse(before.history);
-  if (history.some(({ approverId }) => approverId === actor.id)) throw conflict('You have already approved this.');
-  if (before.waitingForId !== actor.id) throw forbidden('An earlier approver has yet to decide.');
-
-  history.push({ approverId: actor.id, decision, comment: comment || null, at: isoTime(tx.now()) });
-  const step = decision === 'approved' ? nextStep(before, before.currentStep + 1) : { waitingForId: null };
-  const state = step.waitingForId ? 'pending' : decision;
-  const after = await updateSubmission(tx, before, { ...step, state, history: JSON.stringify(history) });
-  if (state === 'pending') await notifyApprover(tx, after);
-  else await notifyAbout(tx, after.submitterId, after, `${actor.name} ${decision} your submission`);
-  return after;
-}
-
-export async function withdrawSubmission(tx: Tx, actor: UserActor, id: string): Promise<LoadedSubmission> {
-  const submission = await accessSubmission(tx, actor, id);
-  if (submission.submitterId !== actor.id) throw forbidden('Only its submitter can withdraw a submission.');
-  requirePending(submission);
-  await withdrawNotifications(tx, { targetId: id, userIds: [submission.waitingForId!] });
-  return updateSubmission(tx, submission, { state: 'withdrawn', waitingForId: null });
 }

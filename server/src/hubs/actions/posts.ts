@@ -1,7 +1,7 @@
 import { DAY, type NewPost } from '@muster/contract';
 import { notify, withdrawNotifications } from '../../notifications';
-import { conflict, flag, forbidden, invalid, isRetry, newId, type UserActor, type Tx } from '../../platform';
-import { postPermissions, accessHub, accessPost } from '../access';
+import { conflict, flag, forbidden, invalid, isRetry, newId, notFound, type Tx, type UserActor } from '../../platform';
+import { accessHub, accessPost, accessReply, postPermissions } from '../access';
 import type { PostReplyRow, PostRow } from '../tables';
 
 const LONGEST_SURVEY_MS = 100 * 365 * DAY;
@@ -82,8 +82,11 @@ export async function replyToPost(
 ): Promise<PostReplyRow> {
   const post = await accessPost(tx, postId);
   const existing = await tx.db.selectFrom('postReplies').selectAll().where('id', '=', id).executeTakeFirst();
-  if (existing && isRetry(actor, existing.authorId)) return existing;
-  const reply = { id, postId, authorId: actor.id, body, createdAt: tx.now() };
+  if (existing && isRetry(actor, existing.authorId)) {
+    if (existing.removed) throw notFound('reply');
+    return existing;
+  }
+  const reply: PostReplyRow = { id, postId, authorId: actor.id, body, removed: 0, createdAt: tx.now() };
   await tx.db.insertInto('postReplies').values(reply).execute();
   await updatePost(tx, post, { replyCount: post.replyCount + 1 });
   await notify(tx, [post.authorId], {
@@ -91,9 +94,19 @@ export async function replyToPost(
     actor,
     targetType: 'post',
     targetId: postId,
+    containerId: id,
     title: `${actor.name} replied to your ${post.type === 'content' ? 'post' : post.type}`,
     body,
-    link: `/hubs/${post.hubId}/posts/${postId}`,
+    link: `/hubs/${post.hubId}/posts/${postId}?replyId=${id}`,
   });
   return reply;
+}
+
+export async function removeReply(tx: Tx, actor: UserActor, id: string): Promise<void> {
+  const { reply, post } = await accessReply(tx, id);
+  if (!postPermissions(reply, actor).remove) throw forbidden('Only a moderator or its author can remove a reply.');
+  if (reply.removed) return;
+  await tx.db.updateTable('postReplies').set({ removed: 1, body: '' }).where('id', '=', id).execute();
+  await updatePost(tx, post, { replyCount: post.replyCount - 1 });
+  await withdrawNotifications(tx, { containerId: id, userIds: [post.authorId] });
 }

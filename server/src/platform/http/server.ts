@@ -6,6 +6,7 @@ import { version } from '../../../../package.json';
 import type { UserActor, Context } from '../context';
 import { toApiError, forbidden, notFound, parseInput, ApiError, tooLarge } from '../errors';
 import type { Authenticator } from '../feature';
+import { withRetryCheck } from '../idempotency';
 import type { Metrics } from '../metrics';
 import type { RequestLimits } from '../rateLimits';
 import { FILES_COOKIE, type RouteHandler } from './handlers';
@@ -80,15 +81,15 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
       onRequest: (request) => admit(handler, request),
       async handler(request, reply) {
         reply.header('cache-control', 'no-store').status(route.status ?? 200);
-        const answer = await handler.run({
-          ctx,
+        const call = {
           actor: request.actor,
           params: route.params && parseInput(route.params, request.params),
           query: route.query && parseInput(route.query, request.query),
           body: route.body && parseInput(route.body, request.body ?? {}),
           request,
           reply,
-        } as never);
+        };
+        const answer = await handler.run({ ...call, ctx: withRetryCheck(ctx, route, call) } as never);
         if (answer === undefined && reply.statusCode === 200) reply.status(204);
         if (route.response && Buffer.isBuffer(answer)) reply.type('application/json; charset=utf-8');
         return reply.send(answer);

@@ -1,7 +1,7 @@
 import { formRoutes, submissionRoutes } from '@muster/contract';
 import { on } from '../world';
 
-export const OPEN = 'GET /forms, POST /forms, GET /submissions';
+export const OPEN = 'GET /forms, POST /forms, GET /submissions, GET /submissions/to-approve/count';
 
 export async function privateCalls({ owner, colleague }) {
   const form = {

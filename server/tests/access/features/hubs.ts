@@ -11,6 +11,10 @@ export const OPEN = `
 export async function privateCalls({ owner }) {
   const hub = await owner.call(hubRoutes.create, { body: { name: 'Open to all', description: '' } });
   const post = await owner.call(postRoutes.create, on(hub, { type: 'survey', body: 'Tea?', options: ['Yes', 'No'] }));
+  const reply = await owner.call(postRoutes.reply, on(post, { body: 'Coffee' }));
   // Posts are visible to all, so the answer is "not allowed" rather than "not found".
-  return { 'DELETE /posts/:id': { ...on(post), outsiderGets: 403 } };
+  return {
+    'DELETE /replies/:id': { ...on(reply), outsiderGets: 403 },
+    'DELETE /posts/:id': { ...on(post), outsiderGets: 403 },
+  };
 }

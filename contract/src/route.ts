@@ -13,6 +13,8 @@ export interface Route {
   upsert?: true;
   /** The request is multipart, with one part named `file`. */
   upload?: true;
+  /** The body may also come as a URL-encoded form, where a protocol asks for that. */
+  form?: true;
   /** Omitted means no JSON answer: 204, or bytes. */
   response?: z.ZodType;
   status?: number;

@@ -45,7 +45,7 @@ export const accountSchema = userSchema.extend({
   disabledBy: z.enum(['admin', 'import', 'sync', 'expiry']).nullable(),
   credentialState: z.enum(CREDENTIAL_STATES),
   hasSecondFactor: z.boolean(),
-  /** When they asked for a new password on a server that cannot send mail. */
+  /** When they asked for a new password that could not be mailed to them. */
   resetRequestedAt: instantSchema.nullable(),
   can: z.object({ issue: z.boolean(), unlock: z.boolean(), manage: z.boolean() }),
 });

@@ -6,15 +6,18 @@ import { defineRoutes } from '../route';
 export const MIN_PASSWORD_LENGTH = 15;
 export const MAX_PASSWORD_LENGTH = 128;
 export const SHARED_COMPUTER_IDLE_MS = 15 * MINUTE;
+export const RESET_LINK_MINUTES = 30;
 
 /**
  * Optional on `/auth/…`, as a query string: `key` is a random secret that the device keeps, `name` is what the Security
- * screen shows, and `shared=1` marks a shared computer.
+ * screen shows, `zone` is its time zone, `shared=1` marks a shared computer, and `tab` is a random name for the page there.
  */
 export const DEVICE_HEADER = 'muster-device';
 
 /** In code points after normalising, so that an emoji or an accented letter counts once. */
 export const passwordLength = (password: string) => [...password.normalize('NFKC')].length;
+
+export const SAME_PASSWORD = 'Choose a password other than your current one.';
 
 export const typedPasswordSchema = z.string().min(1, 'Required').max(1024);
 export const newPasswordSchema = z
@@ -120,13 +123,22 @@ export const authRoutes = defineRoutes({
     access: 'public',
     body: z.object({ refreshToken: tokenSchema.optional() }),
   },
+  closeTab: {
+    method: 'POST',
+    path: '/auth/close-tab',
+    summary: "Reports that a shared computer's tab is closing. The sign-in ends soon after its last tab does",
+    access: 'public',
+    body: z.object({ tab: z.string().max(64) }),
+  },
   forgot: {
     method: 'POST',
     path: '/auth/forgot',
-    summary: 'Mails a reset link, or asks the admins. The answer is the same for any address',
+    summary: 'Mails a reset link, or asks whoever can help. The answer is the same whether or not the account exists',
     access: 'public',
     body: z.object({ email: emailSchema }),
     status: 202,
+    /** Set when this was asked too often, so that nothing was sent. */
+    response: z.object({ retryInMinutes: z.number().nullable() }),
   },
   link: {
     method: 'POST',
@@ -148,7 +160,12 @@ export const authRoutes = defineRoutes({
     path: '/auth/password-check',
     summary: 'Says why a password would be refused, while it is being typed',
     access: 'public',
-    body: z.object({ password: newPasswordSchema, name: textSchema(0, 254), email: textSchema(0, 254) }),
+    body: z.object({ password: newPasswordSchema, name: textSchema(0, 254).default(''), email: textSchema(0, 254).default(''),
+      organisation: textSchema(0, 254).optional(),
+      /** The ticket or the mailed link's token that will save it, which says whose it is. */
+      ticket: tokenSchema.optional(),
+      token: tokenSchema.optional(),
+    }),
     response: z.object({ problem: z.string().nullable() }),
   },
   me: { method: 'GET', path: '/me', summary: 'The signed-in person', response: userSchema },

@@ -17,6 +17,18 @@ export const workCredentialRoutes = defineRoutes({
       items: z.array(z.object({ provider: z.enum(['ldap', 'oidc']), linkedAt: instantSchema })),
     }),
   },
+  lockouts: {
+    method: 'GET',
+    path: '/admin/work-credentials/lockouts',
+    summary: 'How many people would lose their way in if these settings were saved',
+    access: ADMINS_ONLY,
+    query: z.object({ ldap: z.enum(['off', 'ldap', 'oidc']).optional(), sso: z.enum(['off', 'on']).optional() }),
+    response: z.object({
+      people: z.number(),
+      /** Whether synced people would newly depend on single sign-on while it is off. */
+      lacksProvider: z.boolean(),
+    }),
+  },
   unlink: {
     method: 'DELETE',
     path: '/admin/users/:id/links',

@@ -84,6 +84,14 @@ export const ssoRoutes = defineRoutes({
     query: z.object({ state: z.string().max(500).default('') }),
     status: 303,
   },
+  logout: {
+    method: 'POST',
+    path: '/auth/sso/logout',
+    summary: "OpenID Connect back-channel logout: ends the sign-ins that the provider's token names",
+    access: 'public',
+    form: true,
+    body: z.object({ logout_token: z.string().max(16_000) }),
+  },
   finish: {
     method: 'POST',
     path: '/auth/sso/finish',

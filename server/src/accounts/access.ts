@@ -1,14 +1,16 @@
 import { MINUTE } from '@muster/contract';
 import { accessPerson, rolesOf, type UserRow } from '../directory';
-import { forbidden, notSignedIn, precompile, type UserActor, type Authenticator, type Scope } from '../platform';
-import { methodOf } from './methods';
-import type { SessionRow } from './tables';
+import { forbidden, notSignedIn, precompile, type Authenticator, type Scope, type UserActor } from '../platform';
+import { methodOf, type Proof } from './methods';
 import { readToken } from './sessions/tokens';
+import type { SessionRow } from './tables';
 
 declare module '../platform/context' {
   interface UserActor {
     /** The browser must then store nothing that it is sent. */
     isOnSharedComputer?: boolean;
+    /** How this sign-in was made. */
+    signedInWith?: Proof['method'];
   }
 }
 
@@ -21,6 +23,13 @@ export const isActive = (scope: Scope, user: AccountStatus) =>
 
 /** An imported external user, for whom nobody has vouched yet. */
 export const awaitsSponsor = (user: UserRow) => !!user.isExternal && !user.sponsorId && user.lastSignInAt === null;
+
+export const isRevoked = (user: UserRow) => user.status === 'disabled' && user.disabledBy !== 'expiry';
+
+export async function sponsorWhoCanExtend(scope: Scope, user: UserRow): Promise<UserRow | null> {
+  const sponsor = user.sponsorId && !isRevoked(user) ? await accessPerson(scope, user.sponsorId) : null;
+  return sponsor && isActive(scope, sponsor) ? sponsor : null;
+}
 
 export const accountDisabled = () => forbidden('This account is disabled. Ask your administrator.', 'disabled');
 
@@ -41,7 +50,7 @@ const findSession = precompile((db, { sessionId }: { sessionId: string }) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['userId', 'name', 'department', 'roles', 'status', 'users.expiresAt'])
-    .select(['endedAt', 'confirmedAt', 'isShared', 'sessions.expiresAt as sessionExpiresAt'])
+    .select(['endedAt', 'confirmedAt', 'isShared', 'method', 'sessions.expiresAt as sessionExpiresAt'])
     .where('sessions.id', '=', sessionId),
 );
 
@@ -64,6 +73,7 @@ async function loadActor(scope: Scope, subject: string): Promise<UserActor> {
     department,
     roles: rolesOf(row),
     isOnSharedComputer,
+    signedInWith: row.method,
   };
 }
 
@@ -88,9 +98,14 @@ export async function requireRecentAuth(scope: Scope, actor: UserActor): Promise
     .where('sessions.id', '=', actor.sessionId)
     .executeTakeFirstOrThrow();
   if (scope.now() - confirmedAt <= RECENT_MS) return;
-  throw methodOf(scope, { signInMethod }).checkPassword
-    ? forbidden('Confirm that it is you to make this change.', 'confirmPassword')
-    : forbidden('For this change, sign out and sign in again first.', 'signInAgain');
+  if (methodOf(scope, { signInMethod }).checkPassword) {
+    throw forbidden('Confirm that it is you to make this change.', 'confirmPassword');
+  }
+  const advice =
+    confirmedAt === 0
+      ? 'Your provider does not say when it last checked you, so this change needs a sign-in with a second factor. Ask your administrator.'
+      : 'For this change, sign out and sign in again first.';
+  throw forbidden(advice, 'signInAgain');
 }
 
 export const isAdmin = (actor: Pick<UserActor, 'roles'>) => actor.roles.includes('directoryAdmin');

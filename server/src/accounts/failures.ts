@@ -1,6 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { DAY, HOUR, MINUTE, SECOND } from '@muster/contract';
-import { ApiError, tooMany, type Scope, type Tx } from '../platform';
+import { ApiError, tooMany, type Scope, type Tables, type Tx } from '../platform';
 import { hasSignedInOn, type Device } from './sessions/devices';
 
 const FIRST_SLOWED_FAILURE = 5;
@@ -40,13 +40,40 @@ export async function passwordCounters(scope: Scope, email: string, userId: stri
 export const codeCounters = (userId: string): Counters => ({ own: `code:${userId}`, userId, network: null });
 export const confirmationCounters = (userId: string): Counters => ({ own: `confirm:${userId}`, userId, network: null });
 
-const countsOf = (scope: Scope, { own, network }: Counters) =>
+const countOf = (scope: Scope, key: string) =>
   scope.db
     .selectFrom('signInFailures')
     .selectAll()
-    .where('key', 'in', [own, network ?? own])
+    .where('key', '=', key)
     .where('forgetAt', '>', scope.now())
+    .executeTakeFirst();
+
+async function saveCount({ db }: Tx, row: Tables['signInFailures']) {
+  await db
+    .insertInto('signInFailures')
+    .values(row)
+    .onConflict((stored) => stored.column('key').doUpdateSet(row))
     .execute();
+}
+
+/** A network's failures are kept apart by account, so that the right password can take its own back. */
+const networkKey = ({ network, own }: Counters) => `${network} ${own}`;
+const unlockedKey = (userId: string | null) => `unlocked:${userId}`;
+
+/** Until when the network must wait. Someone who has just slipped once, or was just unlocked, may still try. */
+async function networkWaitUntil(scope: Scope, counters: Counters): Promise<number> {
+  if (!counters.network) return 0;
+  const { failures, until } = await scope.db
+    .selectFrom('signInFailures')
+    .select(({ fn }) => [fn.sum('count').as('failures'), fn.min('forgetAt').as('until')])
+    .where('key', '>', `${counters.network} `)
+    .where('key', '<', `${counters.network}!`)
+    .where('forgetAt', '>', scope.now())
+    .executeTakeFirstOrThrow();
+  if (Number(failures) < FAILURES_PER_NETWORK) return 0;
+  const hasSlippedOnce = (await countOf(scope, networkKey(counters)))?.count === 1;
+  return hasSlippedOnce || (await countOf(scope, unlockedKey(counters.userId))) ? 0 : Number(until);
+}
 
 function describeWait(ms: number) {
   const seconds = Math.ceil(ms / SECOND);
@@ -62,11 +89,20 @@ function waitAfter(failures: number): number {
 }
 
 export async function requireNoWait(scope: Scope, counters: Counters) {
-  const counts = await countsOf(scope, counters);
-  const remaining = Math.max(0, ...counts.map(({ waitUntil }) => waitUntil - scope.now()));
-  if (remaining === 0) return counts;
-  const wait = describeWait(remaining);
-  throw tooMany(`Too many failed attempts. ${wait.text}`, wait.seconds);
+  const own = await countOf(scope, counters.own);
+  const ownUntil = own?.waitUntil ?? 0;
+  const until = Math.max(ownUntil, await networkWaitUntil(scope, counters));
+  if (until <= scope.now()) return own;
+  const wait = describeWait(until - scope.now());
+  throw tooMany(`Too many failed attempts${until > ownUntil ? ' from your network' : ''}. ${wait.text}`, wait.seconds);
+}
+
+/** Adds one to a count that lasts `windowMs` from its first. */
+export async function countWithin(tx: Tx, key: string, windowMs: number, userId: string | null = null) {
+  const earlier = await countOf(tx, key);
+  const row = { key, userId, count: (earlier?.count ?? 0) + 1, waitUntil: 0, forgetAt: earlier?.forgetAt ?? tx.now() + windowMs };
+  await saveCount(tx, row);
+  return row;
 }
 
 /**
@@ -76,10 +112,9 @@ export async function requireNoWait(scope: Scope, counters: Counters) {
 export async function settleAttempt(tx: Tx, counters: Counters, failure: ApiError | null): Promise<ApiError | null> {
   await tx.lock(`failures:${counters.own}`);
   if (failure && counters.network) await tx.lock(`failures:${counters.network}`);
-  const counts = await requireNoWait(tx, counters);
-  const [own, network] = [counters.own, counters.network].map((key) => counts.find((row) => row.key === key));
+  const own = await requireNoWait(tx, counters);
   if (!failure) {
-    if (own) await tx.db.deleteFrom('signInFailures').where('key', '=', own.key).execute();
+    if (own) await tx.db.deleteFrom('signInFailures').where('key', 'in', [own.key, networkKey(counters)]).execute();
     return null;
   }
 
@@ -87,19 +122,8 @@ export async function settleAttempt(tx: Tx, counters: Counters, failure: ApiErro
   const waitMs = waitAfter(count);
   const waitUntil = waitMs && tx.now() + waitMs;
   const forgetAt = tx.now() + Math.max(waitMs, REMEMBER_MS);
-  const rows = [{ key: counters.own, userId: counters.userId, count, waitUntil, forgetAt }];
-  if (counters.network) {
-    const [count, forgetAt] = [(network?.count ?? 0) + 1, network?.forgetAt ?? tx.now() + NETWORK_WINDOW_MS];
-    const waitUntil = count < FAILURES_PER_NETWORK ? 0 : forgetAt;
-    rows.push({ key: counters.network, userId: null, count, waitUntil, forgetAt });
-  }
-  for (const row of rows) {
-    await tx.db
-      .insertInto('signInFailures')
-      .values(row)
-      .onConflict((stored) => stored.column('key').doUpdateSet(row))
-      .execute();
-  }
+  await saveCount(tx, { key: counters.own, userId: counters.userId, count, waitUntil, forgetAt });
+  if (counters.network) await countWithin(tx, networkKey(counters), NETWORK_WINDOW_MS, counters.userId);
   if (waitMs === 0) return failure;
   const wait = describeWait(waitMs);
   return new ApiError(failure.status, failure.code, `${failure.message} ${wait.text}`, {
@@ -119,4 +143,10 @@ export async function forgetFailures({ db }: Tx, userId: string, { includingCode
     .where('userId', '=', userId)
     .$if(!includingCodes, (all) => all.where('key', '!=', codeCounters(userId).own))
     .execute();
+}
+
+/** Also lets the person in for a while from a network that is being slowed. */
+export async function unlockAccount(tx: Tx, userId: string): Promise<void> {
+  await forgetFailures(tx, userId, { includingCodes: true });
+  await countWithin(tx, unlockedKey(userId), HOUR, userId);
 }

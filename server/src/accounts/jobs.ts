@@ -1,10 +1,11 @@
 import { DAY, END_NOTICE_DAYS, HOUR, MINUTE, personStream, type SignInPolicy } from '@muster/contract';
 import { recordAudit } from '../audit';
-import { accessPerson, holdsRole, peopleDisabled, updatePerson, type UserRow } from '../directory';
+import { accessPerson, peopleDisabled, updatePerson, type UserRow } from '../directory';
 import { batchesOf, inBatches, schedule, SYSTEM, type Job, type Tx } from '../platform';
-import { isActive } from './access';
+import { isActive, sponsorWhoCanExtend } from './access';
 import { dropPendingAccess } from './actions/credentials';
 import { formatMoment, notifyAccount, type Notice } from './notices';
+import { activeWithRole } from './queries';
 import { closeSessions } from './sessions/sessions';
 
 const LOOK_AHEAD_MS = MINUTE;
@@ -23,30 +24,24 @@ async function endAccount(tx: Tx, id: string) {
 }
 
 async function notifyAdmins(tx: Tx, notice: Notice) {
-  const admins = await tx.db
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where('status', '=', 'active')
-    .where(holdsRole('directoryAdmin'))
-    .execute();
-  for (const admin of admins) await notifyAccount(tx, admin, notice);
+  for (const admin of await activeWithRole(tx, 'directoryAdmin')) await notifyAccount(tx, admin, notice);
 }
 
 async function notifyOfEndDate(tx: Tx, user: UserRow, expiresAt: number) {
   await tx.db.insertInto('endNotices').values({ userId: user.id, expiresAt }).execute();
-  const found = user.sponsorId ? await accessPerson(tx, user.sponsorId) : null;
-  const sponsor = found && isActive(tx, found) ? found : null;
-  const ends = `It ends on ${formatMoment(expiresAt)}.`;
-  const body = `${ends} If you need longer, ask ${sponsor?.name ?? 'your administrator'}.`;
+  const sponsor = await sponsorWhoCanExtend(tx, user);
+  const ends = async (readerId: string | null) =>
+    `It ends on ${await formatMoment(tx, expiresAt, readerId, user.sponsorId, user.createdBy)}.`;
+  const body = `${await ends(user.id)} If you need longer, ask ${sponsor?.name ?? 'your administrator'}.`;
   await notifyAccount(tx, user, { title: 'Your access ends soon', body });
   const subject = { title: `Access for ${user.name} ends soon`, about: user.id };
   if (sponsor) {
     const link = `/settings/sponsored/${user.id}`;
-    await notifyAccount(tx, sponsor, { ...subject, body: `${ends} As their sponsor, you can extend it.`, link });
+    await notifyAccount(tx, sponsor, { ...subject, body: `${await ends(sponsor.id)} As their sponsor, you can extend it.`, link });
   } else if (user.isExternal) {
     await notifyAdmins(tx, {
       ...subject,
-      body: `${ends} They have no sponsor to extend it.`,
+      body: `${await ends(null)} They have no sponsor to extend it.`,
       link: `/admin/people/${user.id}`,
     });
   }
@@ -55,6 +50,7 @@ async function notifyOfEndDate(tx: Tx, user: UserRow, expiresAt: number) {
 /** Requests check the dates themselves. This closes sockets, tells other features and gives notice. */
 export const expiryJob: Job<null> = {
   kind: 'endings',
+  label: 'Ending expired sign-ins and accounts',
   async run(tx) {
     await tx.lock('endings');
     await closeSessions(tx, (row) => row('expiresAt', '<=', tx.now()), 'sessionExpired');
@@ -145,6 +141,7 @@ export const endDisabledSessions = peopleDisabled.listen(async (tx, { userIds })
 
 export const pruneSignInsJob: Job<null> = {
   kind: 'pruneSignIns',
+  label: 'Clearing old sign-ins',
   everyMs: HOUR,
   async run({ db, now }) {
     await db

@@ -1,12 +1,13 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { ADMINS_AND_HELPDESK, DAY, HOUR, SHARED_COMPUTER_IDLE_MS, signInPolicySchema } from '@muster/contract';
-import type { SignInPolicy } from '@muster/contract';
+import { ADMINS_AND_HELPDESK, DAY, HOUR, SECOND, SHARED_COMPUTER_IDLE_MS, signInPolicySchema, type SignInPolicy } from '@muster/contract';
 import { z } from 'zod';
 import { rolesOf, type UserRow } from '../directory';
 import { defineSetting, forbidden, type Config, type Scope } from '../platform';
 import type { SessionRow } from './tables';
 
 const SHARED_COMPUTER_TOTAL_MS = 12 * HOUR;
+/** How long a shared computer's last tab may be away, since a reload looks like closing at first. */
+const RELOAD_MS = 15 * SECOND;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
 const FORWARDING_HEADERS = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-real-ip'];
 
@@ -36,9 +37,9 @@ export const needsSecondFactor = ({ secondFactor }: SignInPolicy, user: UserRow)
   secondFactor === 'everyone' ||
   (secondFactor === 'admins' && ADMINS_AND_HELPDESK.some((role) => rolesOf(user).includes(role)));
 
-export function endOfSession(policy: SignInPolicy, session: Pick<SessionRow, 'createdAt' | 'rotatedAt' | 'isShared'>) {
+export function endOfSession(policy: SignInPolicy, session: Pick<SessionRow, 'createdAt' | 'rotatedAt' | 'isShared' | 'closedAt'>) {
   const [idle, total] = session.isShared
     ? [SHARED_COMPUTER_IDLE_MS, SHARED_COMPUTER_TOTAL_MS]
     : [policy.idleHours * HOUR, policy.totalDays * DAY];
-  return Math.min(session.rotatedAt + idle, session.createdAt + total);
+  return Math.min(session.rotatedAt + idle, session.createdAt + total, (session.closedAt ?? Infinity) + RELOAD_MS);
 }

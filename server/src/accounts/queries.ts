@@ -1,5 +1,6 @@
-import { DAY, END_NOTICE_DAYS, type CredentialState } from '@muster/contract';
+import { DAY, END_NOTICE_DAYS, type CredentialState, type Role } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
+import { holdsRole } from '../directory';
 import type { Scope } from '../platform';
 
 const noticeHorizon = (scope: Scope) => sql.lit(scope.now() + END_NOTICE_DAYS * DAY);
@@ -38,3 +39,6 @@ export const hasResetRequest = sql<SqlBool>`users.id in (select "userId" from "r
 
 export const hasLostSponsor = sql<SqlBool>`(users."sponsorId" is not null and users.status = 'active' and exists (
   select 1 from users as sponsor where sponsor.id = users."sponsorId" and sponsor.status = 'disabled'))`;
+
+export const activeWithRole = ({ db }: Scope, role: Role) =>
+  db.selectFrom('users').select(['id', 'email']).where('status', '=', 'active').where(holdsRole(role)).execute();

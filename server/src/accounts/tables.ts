@@ -1,4 +1,5 @@
 import type { Flag } from '../platform';
+import type { Proof } from './methods';
 
 export interface SessionRow {
   id: string;
@@ -9,13 +10,21 @@ export interface SessionRow {
   /** The client's name for the last rotation. Repeating it proves a lost answer rather than a stolen token. */
   attemptHash: string | null;
   rotatedAt: number;
-  /** When the person last proved who they are. */
+  /** When the person last proved who they are, or 0 if that is not known. */
   confirmedAt: number;
   /** Of the device's key, which every refresh must then show. Empty for a client that has none. */
   deviceHash: string;
   deviceName: string;
   address: string;
   isShared: Flag;
+  /** How the person signed in. */
+  method: Proof['method'];
+  providerSession: string | null;
+  timeZone: string | null;
+  /** On a shared computer, a JSON list of each tab's name and whether it is open. */
+  tabs: string;
+  /** When the last of those tabs closed. */
+  closedAt: number | null;
   createdAt: number;
   expiresAt: number;
   endedAt: number | null;
@@ -28,13 +37,15 @@ export interface TicketRow {
   step: 'code' | 'newPassword' | 'enrol' | 'ownEnrolment';
   /** Sealed. The authenticator secret that an enrolment offers. */
   secret: string | null;
+  /** A `Proof` as JSON. */
+  proof: string | null;
   expiresAt: number;
 }
 
 declare module '../platform/database/store' {
   interface Tables {
-    /** A password with `temporaryUntil` opens only the step that replaces it. */
-    passwords: { userId: string; hash: string; temporaryUntil: number | null };
+    /** A password with `temporaryUntil` opens only the step that replaces it. `requestHash` names the request that set it. */
+    passwords: { userId: string; hash: string; temporaryUntil: number | null; requestHash: string | null };
     passwordLinks: { tokenHash: string; userId: string; isInvitation: Flag; expiresAt: number };
     resetRequests: { userId: string; createdAt: number };
     /** `lastPeriod` is the 30-second period of the last code used: no code up to it works again. */

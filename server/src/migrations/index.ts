@@ -1,5 +1,6 @@
 import type { Migrations } from '../platform/database/migrations';
 import { announcements2 } from './announcements2';
+import { accounts2 } from './accounts2';
 import { audit2 } from './audit2';
 import { directory2 } from './directory2';
 import { format1 } from './format1';
@@ -20,4 +21,5 @@ export const allMigrations: Migrations = {
   'idempotency/2': idempotency2,
   'hubs/2': hubs2,
   'announcements/2': announcements2,
+  'accounts/2': accounts2,
 };

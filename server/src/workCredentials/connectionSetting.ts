@@ -14,7 +14,7 @@ export interface Connection<Settings> {
  * destination that it was typed for, so an admin cannot read it by pointing the settings at a server of their own.
  */
 export function connectionSetting<Settings extends { enabled: boolean; passwordHelp: string }>(
-  name: 'ldap' | 'oidc',
+  { name, label }: { name: 'ldap' | 'oidc'; label: string },
   secretField: string,
   destinationOf: (settings: Settings) => string,
 ) {
@@ -39,6 +39,7 @@ export function connectionSetting<Settings extends { enabled: boolean; passwordH
     /** The part of a sign-in method that follows from its settings. */
     method: {
       name,
+      label,
       isEnabled: async (scope) => !!(await stored.read(scope)).settings?.enabled,
       passwordHelp: async (scope) => (await stored.read(scope)).settings?.passwordHelp,
     } satisfies SignInMethod,

@@ -1,6 +1,8 @@
 /** Says in an admin's words why a connection to one of the organisation's systems failed. */
 export function explainNetworkFault(error: unknown, host: string): string {
-  const { code = '', message, name, cause } = error as NodeJS.ErrnoException;
+  const { message, name, cause } = error as Error;
+  // A time-out's code is a number.
+  const code = String((error as NodeJS.ErrnoException).code ?? '');
   if (cause instanceof Error) return explainNetworkFault(cause, host);
   if (code === 'ENOTFOUND' || code === 'EAI_AGAIN') return `The name in ${host} was not found. Check its spelling.`;
   if (code === 'ECONNREFUSED') return `${host} refused the connection. Check the port and that the server runs.`;

@@ -6,12 +6,16 @@ import { ldapSetting, requireUsable } from './ldap/settings';
 import { previewSync, scheduleSync, syncNow, syncStatus } from './ldap/sync';
 import { testDirectory } from './ldap/testConnection';
 import { listLinks, unlinkAccount } from './links';
+import { countLockouts } from './lockouts';
 import { accountOf } from './sso/account';
 import { returnAddress, startAttempt, verifyAnswer } from './sso/flow';
+import { logOutFromProvider } from './sso/logout';
 import { redirectUri, ssoSetting, testProvider } from './sso/provider';
 
 const linkRoutes = [
   onRoute(workCredentialRoutes.links, async ({ ctx, params }) => ({ items: await listLinks(ctx, params.id) })),
+
+  onRoute(workCredentialRoutes.lockouts, ({ ctx, query }) => countLockouts(ctx, query)),
 
   onRoute(workCredentialRoutes.unlink, async ({ ctx, actor, params }) => {
     await requireRecentAuth(ctx, actor);
@@ -80,8 +84,10 @@ const singleSignOnRoutes = [
 
   onRoute(ssoRoutes.finish, async ({ ctx, ...call }) => {
     const identity = await verifyAnswer(ctx, call.body.attempt, call.body.answer);
-    return finishSignIn(ctx, call, await accountOf(ctx, identity));
+    return finishSignIn(ctx, call, await accountOf(ctx, identity), identity.proof);
   }),
+
+  onRoute(ssoRoutes.logout, ({ ctx, body }) => logOutFromProvider(ctx, body.logout_token)),
 ];
 
 export const routes = [...linkRoutes, ...directoryRoutes, ...singleSignOnRoutes];

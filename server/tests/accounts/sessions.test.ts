@@ -175,6 +175,28 @@ test.each([
   expect((await login(server, email, PASSWORD, { 'x-forwarded-for': '203.0.113.10' })).status).toBe(elsewhere);
 });
 
+test('a slip that the right password follows does not count against the network, and Unlock lets one person in', async () => {
+  const server = await testServer();
+  const [maya, ben] = [await server.admin(), await server.person('Ben Tanaka')];
+  const staff = await Promise.all(['Ana', 'Wei', 'Ida'].map((name) => server.person(name)));
+  await login(server, 'first@example.test', 'wrong');
+  await server.ctx.write(({ db }) => db.updateTable('signInFailures').set({ count: 198 }).execute());
+  for (const { email } of staff) {
+    expect([(await login(server, email, 'slip')).status, (await login(server, email)).status]).toEqual([401, 200]);
+  }
+  // Two slips at once fill the count, and each is still put right.
+  for (const { email } of staff.slice(0, 2)) await login(server, email, 'slip');
+  expect((await login(server, ben.email)).body.message).toMatch(/from your network/);
+  for (const { email } of staff.slice(0, 2)) expect((await login(server, email)).status).toBe(200);
+
+  for (const name of ['second', 'third']) await login(server, `${name}@example.test`, 'guess');
+  expect((await login(server, ben.email)).status).toBe(429);
+  await maya.call(accountAdminRoutes.unlock, { params: ben });
+  expect([(await login(server, ben.email)).status, (await login(server, staff[2].email)).status]).toEqual([200, 429]);
+  await server.advance(5 * 60_000);
+  expect((await login(server, staff[2].email)).status).toBe(200);
+});
+
 test('an IPv6 network is its /64', () => {
   expect(['2001:db8::1', '2001:db8:0:0:a:b:c:d', '2001:db8:0:1::'].map(networkOf)).toEqual([
     '2001:db8:0:0',

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { authRoutes, ldapRoutes } from '@muster/contract';
+import { authRoutes, ldapRoutes, workCredentialRoutes } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { PASSWORD } from '../support/testServer';
 import { WORK_PASSWORD } from './support/directoryProcess';
@@ -55,10 +55,13 @@ test('someone who is moved still signs in, and someone out of scope does not, be
 test('with "single sign-on only", the work password is not accepted', async () => {
   const { ldap, maya, sync, login, stored } = await withOpenLdap([ANA]);
   await sync();
+  for (const change of ['off', 'oidc']) {
+    expect((await maya.call(workCredentialRoutes.lockouts, { query: { ldap: change } })).people).toBe(1);
+  }
   await maya.call(ldapRoutes.save, { body: { ...ldap.settings, signInMethod: 'oidc' } });
   expect((await sync()).counts.changes).toBe(1);
   expect((await stored(ana)).signInMethod).toBe('oidc');
-  expect((await login(ana)).status).toBe(401);
+  expect((await login(ana)).body.code).toBe('methodOff');
 });
 
 test('"Test connection" names what is wrong', async () => {

@@ -1,11 +1,14 @@
-import { accountAdminRoutes, authRoutes, MINUTE, ssoRoutes, workCredentialRoutes } from '@muster/contract';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { accountAdminRoutes, auditRoutes, authRoutes, MINUTE, securityRoutes, ssoRoutes, workCredentialRoutes } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
+import { enrolled, codeFor, proceed, statusOf } from '../accounts/support';
 import { PASSWORD, testServer } from '../support/testServer';
 import { startIdentityProvider, visitProvider } from './support/identityProvider';
 
-async function withProvider(people, changes = {}) {
+async function withProvider(people, changes = {}, options = {}) {
   const server = await testServer();
-  const provider = await startIdentityProvider(server.url, people, onTestFinished);
+  const provider = await startIdentityProvider(server.url, people, onTestFinished, options);
   const maya = await server.admin();
   await maya.call(ssoRoutes.save, { body: { ...provider.settings, ...changes } });
   async function visit(form, client = undefined) {
@@ -130,4 +133,74 @@ test('a refusal, a wrong setting and an outage each say what they are', async ()
   await maya.call(ssoRoutes.save, { body: { ...provider.settings, enabled: false } });
   expect(await server.anonymous.call(ssoRoutes.offer)).toEqual({ label: null });
   expect((await server.anonymous.attempt(ssoRoutes.start)).body.code).toBe('ssoOff');
+});
+
+test('a provider that sends no auth_time gives no fresh proof, unless a second factor follows', async () => {
+  const people = { ana: { employee_id: 'E1' }, wei: { employee_id: 'E2' } };
+  const { server, maya, signIn } = await withProvider(people, {}, { omitsAuthTime: true });
+  await server.person('Ana Ribeiro', { employeeId: 'E1' });
+  const ana = server.withToken((await signIn('ana')).accessToken);
+  expect((await ana.attempt(securityRoutes.beginEnrolment)).body.message).toMatch(/does not say when/);
+
+  const wei = await server.person('Wei Chen', { employeeId: 'E2', signInMethod: 'ldap' });
+  const { secret } = await enrolled(server, wei);
+  const step = await signIn('wei');
+  const { accessToken } = (await proceed(server, step, { code: await codeFor(server, secret) })).body;
+  expect((await server.withToken(accessToken).attempt(securityRoutes.renewRecoveryCodes)).status).toBe(200);
+  const { items } = await maya.call(auditRoutes.list, { query: { personId: wei.id, action: 'signIn.succeeded' } });
+  expect(items.map(({ details }) => details.method)).toEqual(['oidc']);
+});
+
+test("back-channel logout ends the sign-ins that the provider's token names, and nothing else does", async () => {
+  const { server, provider, signIn } = await withProvider({ ana: { employee_id: 'E1' }, wei: { employee_id: 'E2' } });
+  await server.person('Ana Ribeiro', { employeeId: 'E1' });
+  await server.person('Wei Chen', { employeeId: 'E2' });
+  const signIns = [await signIn('ana'), await signIn('ana'), await signIn('wei')];
+  const statuses = () => Promise.all(signIns.map((signedIn) => statusOf(server, signedIn)));
+  const post = async (path, form) =>
+    (await fetch(`${server.url}${path}`, { method: 'POST', body: new URLSearchParams(form) })).status;
+  const events = { 'http://schemas.openid.net/event/backchannel-logout': {} };
+  const logOut = async (claims) => post(ssoRoutes.logout.path, { logout_token: await provider.sign({ events, ...claims }) });
+
+  const longAgo = Math.round(server.now() / 1000) - 3600;
+  for (const wrong of [{ events: {} }, { nonce: 'n' }, { aud: 'other' }, { iss: 'other' }, { iat: longAgo }, { sub: undefined }]) {
+    expect(await logOut({ sub: 'ana', ...wrong })).toBe(400);
+  }
+  expect(await statuses()).toEqual([200, 200, 200]);
+  expect(await logOut({ sub: 'ana', sid: provider.sids[0] })).toBe(204);
+  expect(await statuses()).toEqual([401, 200, 200]);
+  await logOut({ sub: 'ana' });
+  expect(await statuses()).toEqual([401, 401, 200]);
+  provider.publishAnotherKey();
+  expect(await logOut({ sub: 'wei' })).toBe(400);
+  expect(await post(authRoutes.login.path, { email: 'maya.okafor@example.test', password: PASSWORD })).toBe(415);
+});
+
+test('turning a method off counts who loses their way in, and they are told why', async () => {
+  const { server, provider, maya, signIn, login } = await withProvider({ ana: { employee_id: 'E1' } });
+  const ana = await server.person('Ana Ribeiro', { employeeId: 'E1' });
+  await server.person('Dan Left', { signInMethod: 'oidc', status: 'disabled' });
+  await signIn('ana');
+  const lockouts = (query) => maya.call(workCredentialRoutes.lockouts, { query });
+  expect(await lockouts({ sso: 'off' })).toEqual({ people: 1, lacksProvider: false });
+  expect(await lockouts({ ldap: 'oidc' })).toEqual({ people: 0, lacksProvider: false });
+  await maya.call(ssoRoutes.save, { body: { ...provider.settings, enabled: false } });
+  expect(await lockouts({ ldap: 'oidc' })).toEqual({ people: 0, lacksProvider: true });
+  expect((await login(ana)).body.message).toBe('You sign in with single sign-on, which is turned off. Ask your administrator.');
+});
+
+test("a provider that hangs is named, and an issuer of Entra's form is asked for the application's own keys", async () => {
+  const asked = [];
+  const silent = createServer((request) => asked.push(request.url)).listen(0, '127.0.0.1');
+  await once(silent, 'listening');
+  onTestFinished(() => (silent.close(), silent.closeAllConnections()));
+  const tenant = `/${crypto.randomUUID()}/v2.0`;
+  const issuer = `http://127.0.0.1:${silent.address().port}${tenant}`;
+  const { server, provider, maya } = await withProvider({}, { issuer });
+  const [tested, started] = await Promise.all([
+    maya.call(ssoRoutes.test, { body: { ...provider.settings, issuer } }),
+    server.anonymous.attempt(ssoRoutes.start),
+  ]);
+  expect([tested.failure, started.body.code]).toEqual([expect.stringMatching(/did not answer in time/), 'ssoDown']);
+  expect(asked).toEqual(Array(2).fill(`${tenant}/.well-known/openid-configuration?appid=muster`));
 });

@@ -1,6 +1,6 @@
 import { recordAudit } from '../../audit';
 import { addressesChanged, type UserRow } from '../../directory';
-import { batchesOf, SYSTEM, type Tx } from '../../platform';
+import { ApiError, batchesOf, hashToken, SYSTEM, type Scope, type Tx } from '../../platform';
 import { forgetFailures } from '../failures';
 import { closeSessions, endSessions } from '../sessions/sessions';
 
@@ -16,17 +16,34 @@ export const dropLinksToOldAddresses = addressesChanged.listen(async (tx, { user
   for (const batch of batchesOf(userIds)) await dropPendingAccess(tx, batch);
 });
 
+interface PasswordOptions {
+  temporaryUntil?: number | null;
+  keepSession?: string;
+  /** The ticket, link or id that sets it, by which a repeat of the request is recognised. */
+  request?: string;
+}
+
+export const passwordSetBy = ({ db }: Scope, request: string) =>
+  db.selectFrom('passwords').selectAll().where('requestHash', '=', hashToken(request)).executeTakeFirst();
+
+/** A used ticket or link that comes again may mean that the first answer was lost, so say what happened. */
+export async function refuseIfSaved(scope: Scope, request: string, code: string, status: number): Promise<void> {
+  if (!(await passwordSetBy(scope, request))) return;
+  throw new ApiError(status, code, 'Your new password has been saved. Sign in with it.', { details: { isSaved: true } });
+}
+
 /** Replaces a password, and ends what the old one had opened apart from `keepSession`. */
 export async function setPassword(
   tx: Tx,
   userId: string,
   hash: string,
-  { temporaryUntil = null, keepSession }: { temporaryUntil?: number | null; keepSession?: string } = {},
+  { temporaryUntil = null, keepSession, request }: PasswordOptions = {},
 ) {
+  const columns = { hash, temporaryUntil, requestHash: request ? hashToken(request) : null };
   await tx.db
     .insertInto('passwords')
-    .values({ userId, hash, temporaryUntil })
-    .onConflict((stored) => stored.column('userId').doUpdateSet({ hash, temporaryUntil }))
+    .values({ userId, ...columns })
+    .onConflict((stored) => stored.column('userId').doUpdateSet(columns))
     .execute();
   await dropPendingAccess(tx, [userId]);
   await forgetFailures(tx, userId);

@@ -2,7 +2,7 @@ import { DAY } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { createPeople, rolesOf, updatePerson } from '../../directory';
 import { appLink, forbidden, SYSTEM, type Context, type Scope, type Tx } from '../../platform';
-import { forgetFailures } from '../failures';
+import { unlockAccount } from '../failures';
 import { removeSecondFactor } from '../methods/authenticator';
 import { hashPassword } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
@@ -34,7 +34,7 @@ export async function createOrRecoverAdmin(
     : (await createPeople(tx, [{ email, name, roles }]))[0]!;
   await setPassword(tx, admin.id, hash);
   await removeSecondFactor(tx, admin.id);
-  await forgetFailures(tx, admin.id, { includingCodes: true });
+  await unlockAccount(tx, admin.id);
   await tx.db.deleteFrom('signInFailures').where('userId', 'is', null).execute();
   const action = existing ? 'role.adminRecovered' : 'role.adminCreated';
   await recordAudit(tx, { action, actor: SYSTEM, subjectId: admin.id });
@@ -46,14 +46,17 @@ export async function completeSetup(
   form: { token: string; organisation: string; name: string; email: string; password: string },
   device: Device,
 ) {
-  const spent = () => forbidden('This set-up link has been used or has expired. Restart the server for a new one.');
-  if ((await readToken(ctx, 'setup', form.token))?.expired !== false) throw spent();
+  const spent = () => forbidden('Muster is already set up, so this link no longer works. Sign in instead.', 'alreadySetUp');
+  if (!(await needsSetup(ctx))) throw spent();
+  if ((await readToken(ctx, 'setup', form.token))?.expired !== false) {
+    throw forbidden('This set-up link is incomplete or has expired. Restart the server for a new one.');
+  }
   await requireStrong(ctx, form.password, form, 'password');
   const hash = await hashPassword(form.password);
   return ctx.write(async (tx) => {
     await tx.lock('setup');
     if (!(await needsSetup(tx))) throw spent();
     await organisationSetting.write(tx, { name: form.organisation });
-    return nextStep(tx, await createOrRecoverAdmin(tx, { ...form, hash }), device);
+    return nextStep(tx, await createOrRecoverAdmin(tx, { ...form, hash }), device, { method: 'password', isFresh: true });
   });
 }

@@ -2,19 +2,21 @@ import type { SignInAnswer, SignInPolicy } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { recordAudit } from '../../audit';
 import { accessPerson, markSignedIn, type UserRow } from '../../directory';
-import { ApiError, hashToken, invalid, notSignedIn, SYSTEM, type Context, type Scope, type Tx } from '../../platform';
-import { accountDisabled, isActive, requireActive, userRef } from '../access';
+import { ApiError, forbidden, invalid, notSignedIn, SYSTEM, type Context, type Scope, type Tx } from '../../platform';
+import { accountDisabled, isActive, sponsorWhoCanExtend, userRef } from '../access';
 import { passwordCounters, settleAttempt } from '../failures';
-import { enrol, issueTicket, offerEnrolment, secondFactorOf, tryCode } from '../methods/authenticator';
+import type { Proof } from '../methods';
+import { enrol, offerEnrolment, secondFactorOf, tryCode } from '../methods/authenticator';
 import { passwordOf } from '../methods/password';
-import { hashPassword, matchesHash } from '../methods/password/hashing';
-import { requireStrong } from '../methods/password/rules';
+import { hashPassword } from '../methods/password/hashing';
+import { requireReplacement } from '../methods/password/rules';
 import { tryPassword } from '../methods/tryPassword';
 import { needsSecondFactor, readPolicy } from '../policy';
 import { presentSignIn, type SignInCall, type SignInOutcome } from '../sessions/cookies';
 import { deviceOf, rememberDevice, type Device } from '../sessions/devices';
 import { createSession } from '../sessions/sessions';
-import { setPassword } from './credentials';
+import { accessTicket, issueTicket } from '../sessions/tickets';
+import { refuseIfSaved, setPassword } from './credentials';
 
 const wrongCredentials = () => notSignedIn('Wrong e-mail or password.', 'wrongCredentials');
 const wrongCode = (problem: string) => notSignedIn(problem, 'wrongCode');
@@ -29,12 +31,17 @@ const origin = ({ name, address }: Device) => ({ device: name, address });
 const recordFailure = (tx: Tx, subjectId: string | undefined, device: Device, details: object) =>
   recordAudit(tx, { action: 'signIn.failed', actor: SYSTEM, subjectId, details: { ...details, ...origin(device) } });
 
-async function admit(tx: Tx, user: UserRow, device: Device, policy?: SignInPolicy) {
-  const details = { method: user.signInMethod, ...origin(device) };
+async function explainInactive(tx: Tx, user: UserRow): Promise<ApiError> {
+  const sponsor = await sponsorWhoCanExtend(tx, user);
+  return sponsor ? forbidden(`Your access has ended. Ask your sponsor, ${sponsor.name}, to extend it.`, 'disabled') : accountDisabled();
+}
+
+async function admit(tx: Tx, user: UserRow, device: Device, proof: Proof, policy?: SignInPolicy) {
+  const details = { method: proof.method, ...origin(device) };
   await rememberDevice(tx, user, device);
   await markSignedIn(tx, user);
   await recordAudit(tx, { action: 'signIn.succeeded', actor: userRef(user.id), subjectId: user.id, details });
-  return createSession(tx, user, device, policy);
+  return createSession(tx, user, device, proof, policy);
 }
 
 /**
@@ -46,27 +53,27 @@ export async function nextStep(
   tx: Tx,
   user: UserRow,
   device: Device,
-  gaveCode = false,
+  proof: Proof,
 ): Promise<SignInOutcome | ApiError> {
   if (!isActive(tx, user)) {
     await recordFailure(tx, user.id, device, { reason: 'disabled' });
-    return accountDisabled();
+    return explainInactive(tx, user);
   }
   const [password, factor, policy] = await Promise.all([
     passwordOf(tx, user.id),
     secondFactorOf(tx, user.id),
     readPolicy(tx),
   ]);
-  const temporaryUntil = password?.temporaryUntil ?? null;
+  const temporaryUntil = proof.method === 'password' ? (password?.temporaryUntil ?? null) : null;
   if (temporaryUntil !== null && temporaryUntil <= tx.now()) {
     await recordFailure(tx, user.id, device, { reason: 'temporary password expired' });
     return lapsedPassword();
   }
-  if (factor && !gaveCode) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code') };
-  if (temporaryUntil !== null) return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword') };
+  if (factor && !proof.hasSecondFactor) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code', proof) };
+  if (temporaryUntil !== null) return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword', proof) };
   if (!factor && needsSecondFactor(policy, user))
-    return { step: 'enrol', ...(await offerEnrolment(tx, user, 'enrol')) };
-  return admit(tx, user, device, policy);
+    return { step: 'enrol', ...(await offerEnrolment(tx, user, proof)) };
+  return admit(tx, user, device, proof, policy);
 }
 
 export async function signIn(ctx: Context, email: string, password: string, device: Device) {
@@ -79,7 +86,8 @@ export async function signIn(ctx: Context, email: string, password: string, devi
       await recordFailure(tx, found?.id, device, details);
       return error;
     }
-    return nextStep(tx, await accessPerson(tx, found!.id), device);
+    const user = await accessPerson(tx, found!.id);
+    return nextStep(tx, user, device, { method: user.signInMethod, isFresh: true });
   });
 }
 
@@ -88,40 +96,23 @@ export async function finishSignIn(
   ctx: Context,
   call: SignInCall & { request: FastifyRequest },
   userId: string,
+  proof: Proof,
 ): Promise<SignInAnswer> {
-  const outcome = await ctx.write(async (tx) => nextStep(tx, await accessPerson(tx, userId), deviceOf(call.request)));
+  const outcome = await ctx.write(async (tx) => nextStep(tx, await accessPerson(tx, userId), deviceOf(call.request), proof));
   return presentSignIn(ctx, call, outcome);
 }
 
-/** Loads a ticket under its owner's lock, so that it cannot be spent twice. */
-export async function accessTicket(scope: Scope, token: string) {
-  const query = scope.db
-    .selectFrom('signInTickets')
-    .selectAll()
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', scope.now());
-  const ticket = await query.executeTakeFirst();
-  const user = ticket && (await accessPerson(scope, ticket.userId));
-  if (!ticket || !user || !(await query.executeTakeFirst())) {
-    throw notSignedIn('That step took too long. Sign in again.', 'ticketExpired');
-  }
-  requireActive(scope, user);
-  return { ...ticket, user };
-}
-
 export async function replaceTemporaryPassword(ctx: Context, token: string, newPassword: string, device: Device) {
-  const { step, user } = await accessTicket(ctx, token);
+  await refuseIfSaved(ctx, token, 'ticketExpired', 401);
+  const { step, user, proof } = await accessTicket(ctx, token);
   if (step !== 'newPassword') throw invalid('This step needs a code.', 'code');
-  await requireStrong(ctx, newPassword, user);
-  if (await matchesHash((await passwordOf(ctx, user.id))?.hash, newPassword)) {
-    throw invalid('Choose a password other than the temporary one.', 'newPassword');
-  }
+  await requireReplacement(ctx, newPassword, user);
   const hash = await hashPassword(newPassword);
   return ctx.write(async (tx) => {
     const { user } = await accessTicket(tx, token);
-    await setPassword(tx, user.id, hash);
+    await setPassword(tx, user.id, hash, { request: token });
     await recordAudit(tx, { action: 'password.chosen', actor: userRef(user.id), subjectId: user.id });
-    return nextStep(tx, user, device, true);
+    return nextStep(tx, user, device, proof);
   });
 }
 
@@ -131,13 +122,13 @@ export async function submitCode(
   code: string,
   device: Device,
 ): Promise<SignInOutcome | ApiError> {
-  const { step, secret, user, tokenHash } = await accessTicket(tx, token);
+  const { step, secret, user, tokenHash, proof } = await accessTicket(tx, token);
   if (step === 'newPassword') throw invalid('This step needs a new password.', 'newPassword');
   // Made inside a sign-in that may have been ended since, so it must not start another.
   if (step === 'ownEnrolment') throw notSignedIn();
   if (secret) {
     const recoveryCodes = await enrol(tx, user, secret, code);
-    return { ...(await admit(tx, user, device)), recoveryCodes };
+    return { ...(await admit(tx, user, device, proof)), recoveryCodes };
   }
   const error = await tryCode(tx, user, code, wrongCode);
   if (error) {
@@ -145,5 +136,5 @@ export async function submitCode(
     return error;
   }
   await tx.db.deleteFrom('signInTickets').where('tokenHash', '=', tokenHash).execute();
-  return nextStep(tx, user, device, true);
+  return nextStep(tx, user, device, { ...proof, hasSecondFactor: true });
 }

@@ -1,17 +1,17 @@
-import { MINUTE, SECOND, type Enrolment } from '@muster/contract';
+import { SECOND, type Enrolment } from '@muster/contract';
 import { Secret, TOTP } from 'otpauth';
 import { recordAudit } from '../../audit';
 import type { UserRow } from '../../directory';
-import { hashToken, invalid, randomToken, type ApiError, type Scope, type Tx } from '../../platform';
+import { hashToken, invalid, type ApiError, type Scope, type Tx } from '../../platform';
 import { userRef } from '../access';
 import { codeCounters, requireNoWait, settleAttempt } from '../failures';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { organisationSetting } from '../policy';
-import type { TicketRow } from '../tables';
+import { issueTicket } from '../sessions/tickets';
+import type { Proof } from './index';
 import { readableSecret } from './password/hashing';
 
 const PERIOD_MS = 30 * SECOND;
-const TICKET_LIFETIME_MS = 15 * MINUTE;
 const RECOVERY_CODES = 10;
 /** Over 117 bits, which is enough for a fast hash to protect. */
 const RECOVERY_CODE_GROUPS = 6;
@@ -22,33 +22,22 @@ export const secondFactorOf = ({ db }: Scope, userId: string) =>
   db.selectFrom('secondFactors').selectAll().where('userId', '=', userId).executeTakeFirst();
 
 const WRONG = 'That code is wrong or has been used.';
-const EXPIRED = 'That code has just expired. Enter the one that the app shows now.';
 
-const periodNow = (scope: Scope) => Math.floor(scope.now() / PERIOD_MS);
-
-/** A code lasts its own 30 seconds and no longer. One that has just run out is recognised only to say so. */
-function problemWith(scope: Scope, sealedSecret: string, code: string): string | null {
-  if (!/^\d{6}$/.test(plain(code))) return WRONG;
+/** The 30-second period that a code belongs to. RFC 6238 allows one either way, for slow typing and wrong clocks. */
+function periodOf(scope: Scope, sealedSecret: string, code: string): number | null {
+  if (!/^\d{6}$/.test(plain(code))) return null;
   const totp = new TOTP({ secret: scope.secrets.unseal(sealedSecret) });
   const drift = totp.validate({ token: plain(code), timestamp: scope.now(), window: 1 });
-  if (drift === 0) return null;
-  return drift === -1 ? EXPIRED : WRONG;
+  return drift === null ? null : Math.floor(scope.now() / PERIOD_MS) + drift;
 }
 
-export async function issueTicket(tx: Tx, userId: string, step: TicketRow['step'], secret: string | null = null) {
-  const ticket = randomToken();
-  await tx.db
-    .insertInto('signInTickets')
-    .values({ tokenHash: hashToken(ticket), userId, step, secret, expiresAt: tx.now() + TICKET_LIFETIME_MS })
-    .execute();
-  return ticket;
-}
-
-export async function offerEnrolment(tx: Tx, user: UserRow, step: 'enrol' | 'ownEnrolment'): Promise<Enrolment> {
+/** As a step of signing in, or without a `proof` for someone who is signed in. */
+export async function offerEnrolment(tx: Tx, user: UserRow, proof?: Proof): Promise<Enrolment> {
   const { name } = await organisationSetting.read(tx);
   const totp = new TOTP({ issuer: name.replaceAll(':', ' '), label: user.email, secret: new Secret({ size: 20 }) });
   const secret = totp.secret.base32;
-  return { ticket: await issueTicket(tx, user.id, step, tx.secrets.seal(secret)), secret, uri: totp.toString() };
+  const ticket = await issueTicket(tx, user.id, proof ? 'enrol' : 'ownEnrolment', proof, tx.secrets.seal(secret));
+  return { ticket, secret, uri: totp.toString() };
 }
 
 export async function replaceRecoveryCodes({ db }: Tx, userId: string): Promise<string[]> {
@@ -69,14 +58,14 @@ export async function removeSecondFactor({ db }: Tx, userId: string): Promise<vo
 
 /** Keeps the offered secret once the app has shown that it holds it, and returns the recovery codes. */
 export async function enrol(tx: Tx, user: UserRow, secret: string, code: string): Promise<string[]> {
-  const problem = problemWith(tx, secret, code);
-  if (problem === WRONG)
+  const lastPeriod = periodOf(tx, secret, code);
+  if (lastPeriod === null) {
     throw invalid("That code is not right. Check that your phone's clock is set automatically.", 'code');
-  if (problem) throw invalid(problem, 'code');
+  }
   await removeSecondFactor(tx, user.id);
   await tx.db
     .insertInto('secondFactors')
-    .values({ userId: user.id, secret, lastPeriod: periodNow(tx) })
+    .values({ userId: user.id, secret, lastPeriod })
     .execute();
   await recordAudit(tx, { action: 'secondFactor.enrolled', actor: userRef(user.id), subjectId: user.id });
   await notifyAccount(tx, user, { title: 'An authenticator app was added to your account', body: IF_UNEXPECTED });
@@ -105,8 +94,8 @@ async function spendCode(tx: Tx, user: UserRow, code: string): Promise<string | 
   if (await spendRecoveryCode(tx, user, code)) return null;
   const factor = await secondFactorOf(tx, user.id);
   if (!factor) return WRONG;
-  const [problem, lastPeriod] = [problemWith(tx, factor.secret, code), periodNow(tx)];
-  if (problem) return problem;
+  const lastPeriod = periodOf(tx, factor.secret, code);
+  if (lastPeriod === null) return WRONG;
   if (lastPeriod <= factor.lastPeriod) return 'That code has been used. Wait for the app to show the next one.';
   await tx.db.updateTable('secondFactors').set({ lastPeriod }).where('userId', '=', user.id).execute();
   return null;

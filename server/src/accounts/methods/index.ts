@@ -4,9 +4,21 @@ import type { Context, Scope, Tx } from '../../platform';
 /** Says, inside the transaction that acts on it, whether the password was right and still is. */
 export type PasswordVerdict = (tx: Tx) => Promise<boolean>;
 
+/** How someone has just shown who they are. It is kept through each further step of the sign-in. */
+export interface Proof {
+  method: SignInMethod['name'];
+  /** False when nothing says how long ago the person was checked. Sensitive changes then need more. */
+  isFresh: boolean;
+  hasSecondFactor?: boolean;
+  /** The provider's name for its own session, by which it can end this one. */
+  providerSession?: string;
+}
+
 /** One way of proving who you are. A feature offers its own in `signInMethods`. */
 export interface SignInMethod {
   name: UserRow['signInMethod'];
+  /** As it reads in a sentence, such as "single sign-on". */
+  label: string;
   isEnabled(scope: Scope): Promise<boolean>;
   /** For a method that takes a password. An `ApiError` that it throws reaches the person, and is no failed attempt. */
   checkPassword?(ctx: Context, user: UserRow, password: string): Promise<PasswordVerdict>;

@@ -1,5 +1,5 @@
 import type { UserRow } from '../../directory';
-import type { Context, Tx } from '../../platform';
+import { forbidden, type Context, type Tx } from '../../platform';
 import { requireNoWait, type Counters } from '../failures';
 import { methodOf } from './index';
 import { passwordMethod, passwordOf } from './password';
@@ -22,6 +22,9 @@ export function tryPassword<Result>(
   const method = user && methodOf(ctx, user);
   async function attempt() {
     await requireNoWait(ctx, counters);
+    if (method && !(await method.isEnabled(ctx))) {
+      throw forbidden(`You sign in with ${method.label}, which is turned off. Ask your administrator.`, 'methodOff');
+    }
     // Every attempt costs one look-up and one hash, so its time does not reveal who has an account.
     if (method !== passwordMethod) await matchesHash((await passwordOf(ctx, ''))?.hash, password);
     const verdict = await method?.checkPassword?.(ctx, user!, password);

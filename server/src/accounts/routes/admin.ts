@@ -1,25 +1,18 @@
 import { accountAdminRoutes as api, IDENTITY_CHECKS } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import { onRoute, type UserActor, type Scope, type Tx } from '../../platform';
+import { onRoute, type Scope, type Tx, type UserActor } from '../../platform';
 import { accessToAssist, requireRecentAuth } from '../access';
 import { createAccount, updateAccount } from '../actions/accounts';
-import { listDevices } from '../sessions/devices';
-import { shortenSessions } from '../jobs';
-import { forgetFailures } from '../failures';
-import {
-  accessToIssue,
-  invite,
-  issueInBulk,
-  issueTemporaryPassword,
-  newTemporaryPassword,
-  reissue,
-} from '../actions/issuing';
-import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { dropPendingAccess } from '../actions/credentials';
+import { accessToIssue, invite, issueInBulk, issueTemporaryPassword, newTemporaryPassword, reissue } from '../actions/issuing';
+import { forgetFailures, unlockAccount } from '../failures';
+import { shortenSessions } from '../jobs';
+import { removeSecondFactor } from '../methods/authenticator';
+import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { policySetting, readPolicy } from '../policy';
 import { presentAccounts } from '../presenters';
-import { removeSecondFactor } from '../methods/authenticator';
+import { listDevices } from '../sessions/devices';
 import { closeSessions, endSessions } from '../sessions/sessions';
 
 const present = async (scope: Scope, actor: UserActor, user: UserRow) =>
@@ -78,7 +71,7 @@ export const adminHandlers = [
   onRoute(api.unlock, ({ ctx, actor, params }) =>
     ctx.write(async (tx) => {
       const user = await accessToAssist(tx, actor, params.id);
-      await forgetFailures(tx, user.id, { includingCodes: true });
+      await unlockAccount(tx, user.id);
       await record(tx, actor, 'credentials.unlocked', user.id);
       await notifyAccount(tx, user, { title: `${actor.name} unlocked your account`, body: IF_UNEXPECTED });
     }),

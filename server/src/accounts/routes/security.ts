@@ -1,25 +1,23 @@
-import { securityRoutes } from '@muster/contract';
+import { SAME_PASSWORD, securityRoutes } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import { conflict, forbidden, invalid, notFound, onRoute, optionalIsoTime } from '../../platform';
-import type { UserActor, Context, Tx } from '../../platform';
+import { conflict, forbidden, invalid, notFound, onRoute, optionalIsoTime, type Context, type Tx, type UserActor } from '../../platform';
 import { requireRecentAuth } from '../access';
-import { listDevices } from '../sessions/devices';
+import { passwordSetBy, setPassword } from '../actions/credentials';
 import { confirmationCounters, settleAttempt, throwIfError } from '../failures';
+import { countRecoveryCodes, enrol, offerEnrolment, removeSecondFactor, replaceRecoveryCodes, secondFactorOf, tryCode } from '../methods/authenticator';
 import { hashPassword } from '../methods/password/hashing';
-import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { requireStrong } from '../methods/password/rules';
 import { tryPassword } from '../methods/tryPassword';
-import { setPassword } from '../actions/credentials';
+import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { needsSecondFactor, readPolicy } from '../policy';
-import { countRecoveryCodes, enrol, offerEnrolment, removeSecondFactor } from '../methods/authenticator';
-import { replaceRecoveryCodes, secondFactorOf, tryCode } from '../methods/authenticator';
+import { listDevices } from '../sessions/devices';
 import { endSessions } from '../sessions/sessions';
-import { accessTicket } from '../actions/signIn';
+import { accessTicket } from '../sessions/tickets';
 
 const recordOwn = (tx: Tx, actor: UserActor, action: string) => recordAudit(tx, { action, actor, subjectId: actor.id });
 
-interface Proof {
+interface Confirmation {
   password: string;
   /** Where a wrong password is reported. */
   field: string;
@@ -30,7 +28,7 @@ interface Proof {
 async function confirm(
   ctx: Context,
   actor: UserActor,
-  { password, field, code }: Proof,
+  { password, field, code }: Confirmation,
   then: (tx: Tx) => Promise<unknown>,
 ) {
   const needsCode = !!(await secondFactorOf(ctx, actor.id));
@@ -79,11 +77,14 @@ export const securityHandlers = [
   onRoute(securityRoutes.changePassword, async ({ ctx, actor, body }) => {
     const user = await accessPerson(ctx, actor.id);
     if (user.signInMethod !== 'password') throw conflict('Your work password cannot be changed in Muster.');
+    const request = body.attempt && `${actor.sessionId}:${body.attempt}`;
+    if (request && (await passwordSetBy(ctx, request))) throw conflict('Your first try was saved, so the new password that you entered then works.', 'passwordSaved');
+    if (body.newPassword.normalize('NFKC') === body.currentPassword.normalize('NFKC')) throw invalid(SAME_PASSWORD, 'newPassword');
     await requireStrong(ctx, body.newPassword, user);
     const hash = await hashPassword(body.newPassword);
     const proof = { password: body.currentPassword, field: 'currentPassword', code: body.code };
     await confirm(ctx, actor, proof, async (tx) => {
-      await setPassword(tx, user.id, hash, { keepSession: actor.sessionId });
+      await setPassword(tx, user.id, hash, { keepSession: actor.sessionId, request });
       await recordOwn(tx, actor, 'password.changed');
       const body = `Your other devices were signed out. ${IF_UNEXPECTED}`;
       await notifyAccount(tx, user, { title: 'Your password was changed', body });
@@ -91,7 +92,7 @@ export const securityHandlers = [
   }),
 
   onRoute(securityRoutes.beginEnrolment, ({ ctx, actor }) =>
-    afterRecentAuth(ctx, actor, (tx, user) => offerEnrolment(tx, user, 'ownEnrolment')),
+    afterRecentAuth(ctx, actor, (tx, user) => offerEnrolment(tx, user)),
   ),
 
   onRoute(securityRoutes.enrol, ({ ctx, actor, body }) =>

@@ -2,17 +2,20 @@ import { authRoutes } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { accessPerson, presentUser } from '../../directory';
-import { canMail, hashToken, invalid, onRoute, schedule, tooMany, type Context } from '../../platform';
-import { presentSignIn, clearCookies, deliverTokens, REFRESH_COOKIE } from '../sessions/cookies';
-import { deviceOf } from '../sessions/devices';
-import { networkOf, throwIfError } from '../failures';
-import { passwordProblem } from '../methods/password/rules';
-import { workPasswordHelp } from '../methods';
-import { organisationSetting } from '../policy';
-import { accessLink, forgottenPasswordJob, resetPassword } from '../actions/recovery';
-import { refreshSession, signOut } from '../sessions/sessions';
+import { canMail, invalid, onRoute, tooMany, type Context } from '../../platform';
+import { requestReset } from '../actions/forgottenPassword';
+import { accessLink, resetPassword } from '../actions/recovery';
 import { completeSetup, needsSetup } from '../actions/setup';
-import { submitCode, replaceTemporaryPassword, signIn } from '../actions/signIn';
+import { replaceTemporaryPassword, signIn, submitCode } from '../actions/signIn';
+import { networkOf, throwIfError } from '../failures';
+import { scheduleExpiryCheck } from '../jobs';
+import { workPasswordHelp } from '../methods';
+import { passwordProblem, replacementProblem } from '../methods/password/rules';
+import { organisationSetting } from '../policy';
+import { clearCookies, deliverTokens, presentSignIn, REFRESH_COOKIE } from '../sessions/cookies';
+import { deviceOf } from '../sessions/devices';
+import { closeTab, refreshSession, signOut } from '../sessions/sessions';
+import { accessTicket } from '../sessions/tickets';
 
 const perNetwork = new RateLimiterMemory({ points: 200, duration: 10 });
 
@@ -58,9 +61,15 @@ export const signInHandlers = [
     clearCookies(ctx, reply);
   }),
 
+  onRoute(authRoutes.closeTab, ({ ctx, body, request }) =>
+    ctx.write(async (tx) => {
+      if (await closeTab(tx, request.cookies[REFRESH_COOKIE] ?? '', body.tab)) await scheduleExpiryCheck(tx);
+    }),
+  ),
+
   onRoute(authRoutes.forgot, async ({ ctx, body: { email }, request }) => {
     await limitAnonymous(ctx, request);
-    await ctx.write((tx) => schedule(tx, forgottenPasswordJob, { key: hashToken(email), payload: email }));
+    return ctx.write((tx) => requestReset(tx, email));
   }),
 
   onRoute(authRoutes.link, async ({ ctx, body }) => {
@@ -72,7 +81,11 @@ export const signInHandlers = [
 
   onRoute(authRoutes.ratePassword, async ({ ctx, body, request }) => {
     await limitAnonymous(ctx, request);
-    return { problem: await passwordProblem(ctx, body.password, body) };
+    const { password, ticket, token } = body;
+    const step = ticket ? await accessTicket(ctx, ticket) : undefined;
+    // Only whoever may replace a password learns whether it is this one.
+    const user = step?.step === 'newPassword' ? step.user : token && (await accessLink(ctx, token)).user;
+    return { problem: await (user ? replacementProblem(ctx, password, user) : passwordProblem(ctx, password, body)) };
   }),
 
   onRoute(authRoutes.me, async ({ ctx, actor }) => presentUser(await accessPerson(ctx, actor.id))),

@@ -1,19 +1,9 @@
 import { DAY, END_NOTICE_DAYS, sponsorRoutes, TERM_DAYS, type Sponsored } from '@muster/contract';
 import { accessPerson, presentPersonRef, type UserRow } from '../../directory';
-import {
-  fetchPage,
-  forbidden,
-  invalid,
-  notFound,
-  onRoute,
-  optionalIsoTime,
-  type UserActor,
-  type Scope,
-} from '../../platform';
+import { fetchPage, forbidden, invalid, notFound, onRoute, optionalIsoTime, type Scope, type UserActor } from '../../platform';
+import { isRevoked } from '../access';
 import { updateAccount } from '../actions/accounts';
 import { formatMoment, notifyAccount } from '../notices';
-
-const isRevoked = (user: UserRow) => user.status === 'disabled' && user.disabledBy !== 'expiry';
 
 /** Only in the last week, or extensions could be stacked into years at one sitting. */
 function latestExtension(scope: Scope, user: UserRow): number | null {
@@ -63,7 +53,7 @@ export const sponsorHandlers = [
       const extended = await updateAccount(tx, actor, user.id, body);
       await notifyAccount(tx, user, {
         title: `${actor.name} extended your access`,
-        body: `It now ends on ${formatMoment(wanted)}.`,
+        body: `It now ends on ${await formatMoment(tx, wanted, user.id, actor.id)}.`,
       });
       return presentSponsored(tx, extended);
     }),

@@ -1,7 +1,7 @@
-import { DEVICE_HEADER, type SignedInDevice } from '@muster/contract';
+import { DEVICE_HEADER, timeZoneSchema, type SignedInDevice } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import type { UserRow } from '../../directory';
-import { hashToken, isoTime, type UserActor, type Scope, type Tx } from '../../platform';
+import { hashToken, isoTime, type Scope, type Tx, type UserActor } from '../../platform';
 import { notifyAccount } from '../notices';
 
 const MIN_KEY_LENGTH = 16;
@@ -13,6 +13,9 @@ export interface Device {
   name: string;
   address: string;
   isShared: boolean;
+  /** The page that is asking, on a shared computer. */
+  tab?: string;
+  timeZone?: string;
 }
 
 export const UNNAMED_DEVICE: Device = { hash: '', hasKey: false, name: 'Unknown device', address: '', isShared: false };
@@ -29,6 +32,8 @@ export function deviceOf({ headers, ip }: FastifyRequest): Device {
     name: [...(name?.trim() || UNNAMED_DEVICE.name)].slice(0, 60).join(''),
     address: ip.replace(/^::ffff:/, '').slice(0, 45),
     isShared: said.get('shared') === '1',
+    tab: said.get('tab')?.slice(0, 64),
+    timeZone: timeZoneSchema.safeParse(said.get('zone')).data,
   };
 }
 

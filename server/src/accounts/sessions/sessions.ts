@@ -2,26 +2,15 @@ import { SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../../audit';
 import { accessPerson, presentUser, type UserRow } from '../../directory';
-import {
-  flag,
-  hashToken,
-  isSameSecret,
-  newId,
-  notSignedIn,
-  randomToken,
-  sessionRoom,
-  SYSTEM,
-  type ApiError,
-  type Scope,
-  type Tables,
-  type Tx,
-} from '../../platform';
+import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom, SYSTEM, type ApiError, type Scope, type Tables, type Tx } from '../../platform';
 import { requireActive, requireLive, sessionExpired, userRef } from '../access';
+import type { Proof } from '../methods';
 import { secondFactorOf } from '../methods/authenticator';
 import { notifyAccount } from '../notices';
 import { endOfSession, needsSecondFactor, readPolicy } from '../policy';
 import type { SessionRow } from '../tables';
 import { UNNAMED_DEVICE, type Device } from './devices';
+import { withTab } from './tabs';
 import { signAccessToken } from './tokens';
 
 const ROTATION_GRACE_MS = 30 * SECOND;
@@ -42,10 +31,10 @@ const grant = (user: UserRow, session: Grant['session'], refreshToken: string): 
 const refreshTokenFor = ({ secrets }: Scope, sessionId: string, secret: string) =>
   `${sessionId}.${secret}.${secrets.sign('refreshToken', `${sessionId}.${secret}`)}`;
 
-export async function createSession(tx: Tx, user: UserRow, device: Device, policy?: SignInPolicy) {
+export async function createSession(tx: Tx, user: UserRow, device: Device, proof: Proof, policy?: SignInPolicy) {
   const id = newId();
   const refreshToken = refreshTokenFor(tx, id, randomToken());
-  const times = { createdAt: tx.now(), rotatedAt: tx.now(), confirmedAt: tx.now(), isShared: flag(device.isShared) };
+  const times = { createdAt: tx.now(), rotatedAt: tx.now(), closedAt: null, isShared: flag(device.isShared) };
   const session = {
     id,
     userId: user.id,
@@ -55,6 +44,11 @@ export async function createSession(tx: Tx, user: UserRow, device: Device, polic
     deviceHash: device.hasKey ? device.hash : '',
     deviceName: device.name,
     address: device.address,
+    method: proof.method,
+    providerSession: proof.providerSession ?? null,
+    timeZone: device.timeZone ?? null,
+    tabs: JSON.stringify(device.isShared && device.tab ? [[device.tab, true]] : []),
+    confirmedAt: proof.isFresh || proof.hasSecondFactor ? tx.now() : 0,
     ...times,
     expiresAt: endOfSession(policy ?? (await readPolicy(tx)), times),
     endedAt: null,
@@ -65,7 +59,7 @@ export async function createSession(tx: Tx, user: UserRow, device: Device, polic
 
 /** Signs someone in without proof, for tools that hold the store and its key. */
 export async function startSession(tx: Tx, user: UserRow) {
-  const { session, refreshToken } = await createSession(tx, user, UNNAMED_DEVICE);
+  const { session, refreshToken } = await createSession(tx, user, UNNAMED_DEVICE, { method: user.signInMethod, isFresh: true });
   return { refreshToken, accessToken: await signAccessToken(tx, session) };
 }
 
@@ -84,7 +78,7 @@ export async function refreshSession(
   attempt?: string,
 ): Promise<Grant | ApiError> {
   const session = await sessionOf(tx, token);
-  // A browser that drops its key, as a shared computer's tab does on closing, leaves a cookie that opens nothing.
+  // A browser that drops its key, as it does on signing out offline, leaves a cookie that opens nothing.
   if (!session || (session.deviceHash && session.deviceHash !== device.hash)) throw notSignedIn();
   const { id, userId } = session;
   const user = await accessPerson(tx, userId);
@@ -113,12 +107,16 @@ export async function refreshSession(
 
   // Derived from the old token, so that two tabs refreshing at once get the same new one.
   const next = refreshTokenFor(tx, id, tx.secrets.sign('rotation', token));
-  if (isRepeat) return grant(user, session, next);
-  const rotation = { refreshHash: hashToken(next), previousHash: given, attemptHash, rotatedAt: tx.now() };
-  const expiresAt = endOfSession(policy, { ...session, ...rotation });
+  const changes = {
+    ...(!isRepeat && { refreshHash: hashToken(next), previousHash: given, attemptHash, rotatedAt: tx.now() }),
+    ...(session.isShared && device.tab && withTab(session, [device.tab, true], tx.now())),
+    address: device.address,
+    timeZone: device.timeZone ?? session.timeZone,
+  };
+  const expiresAt = endOfSession(policy, { ...session, ...changes });
   await tx.db
     .updateTable('sessions')
-    .set({ ...rotation, expiresAt, address: device.address })
+    .set({ ...changes, expiresAt })
     .where('id', '=', id)
     .execute();
   return grant(user, { ...session, expiresAt }, next);
@@ -151,4 +149,18 @@ export async function signOut(tx: Tx, refreshToken: string): Promise<void> {
   if (!session || !(await endSessions(tx, { id: session.id }))) return;
   const { userId, deviceName: device } = session;
   await recordAudit(tx, { action: 'signIn.signedOut', actor: userRef(userId), subjectId: userId, details: { device } });
+}
+
+/** Says whether that was the sign-in's last open tab. */
+export async function closeTab(tx: Tx, refreshToken: string, tab: string): Promise<boolean> {
+  const session = await sessionOf(tx, refreshToken);
+  if (!session?.isShared || session.endedAt !== null) return false;
+  const changes = withTab(session, [tab, false], tx.now());
+  const expiresAt = Math.min(session.expiresAt, endOfSession(await readPolicy(tx), { ...session, ...changes }));
+  await tx.db
+    .updateTable('sessions')
+    .set({ ...changes, expiresAt })
+    .where('id', '=', session.id)
+    .execute();
+  return changes.closedAt !== null;
 }

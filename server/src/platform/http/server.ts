@@ -9,6 +9,7 @@ import type { Authenticator } from '../feature';
 import { withRetryCheck } from '../idempotency';
 import type { Metrics } from '../metrics';
 import type { RequestLimits } from '../rateLimits';
+import { acceptFormBodies } from './formBodies';
 import { FILES_COOKIE, type RouteHandler } from './handlers';
 import { describeApi } from './openapi';
 import { probeHandlers, serveMetrics } from './probes';
@@ -69,6 +70,7 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound('address'), request, reply));
   sendSecurityHeaders(app);
+  acceptFormBodies(app, handlers.map(({ route }) => route));
   if (metrics) serveMetrics(app, ctx, metrics);
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 } });

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND, SSO_APP_LINK, type SsoSettings } from '@muster/contract';
 import * as oidc from 'openid-client';
-import { appLink, conflict, notSignedIn, randomToken, ApiError, type Context, type Scope } from '../../platform';
+import type { Proof } from '../../accounts';
+import { ApiError, appLink, conflict, hashToken, notSignedIn, randomToken, type Context, type Scope } from '../../platform';
 import { discover, explainProviderFault, redirectUri, ssoSetting } from './provider';
 
 const ATTEMPT_LIFETIME_MS = 15 * MINUTE;
@@ -25,20 +26,24 @@ export interface Identity {
   settings: SsoSettings;
   issuer: string;
   subject: string;
+  proof: Proof;
   /** Includes those of the userinfo endpoint, which costs a request and matters only for the first link. */
   claims(): Promise<Record<string, unknown>>;
 }
 
 const startAgain = () => notSignedIn('This sign-in took too long or was started elsewhere. Try again.', 'ssoStale');
 
-async function requireEnabled(scope: Scope) {
+/** A provider's session ids are unique only among its own. */
+export const providerSessionKey = (issuer: string, sid: string) => hashToken(JSON.stringify([issuer, sid]));
+
+export async function requireEnabled(scope: Scope) {
   const connection = await ssoSetting.whenEnabled(scope);
   if (!connection) throw conflict('Single sign-on is not turned on.', 'ssoOff');
   return connection;
 }
 
 /** The cause goes to the log, since the person signing in can do nothing about it. */
-const refuseFor = (ctx: Context, settings: SsoSettings) => (error: unknown) => {
+export const refuseFor = (ctx: Context, settings: SsoSettings) => (error: unknown) => {
   ctx.log.warn({ cause: explainProviderFault(error, settings) }, 'single sign-on failed');
   if (error instanceof oidc.AuthorizationResponseError) {
     throw notSignedIn(`${settings.label} did not sign you in. Try again, or ask your helpdesk.`, 'ssoDenied');
@@ -102,6 +107,11 @@ export async function verifyAnswer(ctx: Context, sealedAttempt: string, answer: 
     settings,
     issuer: idToken.iss,
     subject: idToken.sub,
+    proof: {
+      method: 'oidc',
+      isFresh: idToken.auth_time !== undefined,
+      providerSession: typeof idToken.sid === 'string' ? providerSessionKey(idToken.iss, idToken.sid) : undefined,
+    },
     async claims() {
       const isComplete = [settings.employeeIdClaim, settings.emailClaim].every((name) => !name || name in idToken);
       if (isComplete || !provider.serverMetadata().userinfo_endpoint) return idToken;

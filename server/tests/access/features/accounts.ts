@@ -6,7 +6,7 @@ import { on } from '../world';
 export const PUBLIC = `
   GET /organisation, POST /auth/setup, POST /auth/login, POST /auth/continue, POST /auth/refresh, POST /auth/logout
   GET /auth/sso, POST /auth/sso/start, GET /auth/sso/callback, POST /auth/sso/finish
-  POST /auth/forgot, POST /auth/link, POST /auth/reset, POST /auth/password-check
+  POST /auth/forgot, POST /auth/link, POST /auth/reset, POST /auth/password-check, POST /auth/close-tab, POST /auth/sso/logout
 `;
 
 export const OPEN = `

@@ -2,6 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { importJWK, SignJWT } from 'jose';
 import Provider from 'oidc-provider';
 
 // Node 20 can deadlock when `export` is called on a key that it has just generated.
@@ -14,18 +15,19 @@ const LOGIN_PAGE = `<!doctype html><html lang="en"><title>Northwind ID</title><f
 <label>Account <input name="account"></label><button>Log in</button><button name="deny" value="1">Cancel</button></form>`;
 
 /** A real oidc-provider on loopback that requires PKCE. `people` maps each subject to its claims, and may be edited. */
-export async function startIdentityProvider(musterUrl, people, onFinished) {
+export async function startIdentityProvider(musterUrl, people, onFinished, { omitsAuthTime = false } = {}) {
   const http = createServer().listen(0, '127.0.0.1');
   await once(http, 'listening');
   const issuer = `http://127.0.0.1:${http.address().port}`;
   const [clientId, clientSecret] = ['muster', 'the client secret'];
   const provider = new Provider(issuer, {
-    clients: [{ client_id: clientId, client_secret: clientSecret, redirect_uris: [`${musterUrl}/auth/sso/callback`] }],
+    clients: [{ client_id: clientId, client_secret: clientSecret, redirect_uris: [`${musterUrl}/auth/sso/callback`],
+      backchannel_logout_uri: `${musterUrl}/auth/sso/logout`, backchannel_logout_session_required: true }],
     jwks: { keys: [signingKey] },
     cookies: { keys: ['cookie key of the test provider'] },
     pkce: { required: () => true },
     claims: { email: ['email', 'email_verified'], profile: ['name', 'employee_id'] },
-    features: { devInteractions: { enabled: false } },
+    features: { devInteractions: { enabled: false }, backchannelLogout: { enabled: true } },
     ttl: { Interaction: 600, Session: 600, Grant: 600, AccessToken: 600, IdToken: 600 },
     findAccount: (_, sub) => ({ accountId: sub, claims: () => ({ sub, ...people[sub] }) }),
     renderError: (context, answer) => void (context.body = answer),
@@ -41,9 +43,13 @@ export async function startIdentityProvider(musterUrl, people, onFinished) {
     const consent = { grantId: await grant.save() };
     await provider.interactionFinished(request, response, { login: { accountId }, consent });
   }
+  const sids = [];
+  provider.on('authorization_code.saved', ({ sid }) => sids.push(sid));
   const serve = provider.callback();
   let otherKeys;
   http.on('request', (request, response) => {
+    // Like Google, which ignores `max_age`.
+    if (omitsAuthTime) request.url = request.url.replace(/&max_age=\d+/, '');
     if (otherKeys && request.url === '/jwks')
       return response.setHeader('content-type', 'application/json').end(otherKeys);
     return (request.url.startsWith('/interaction/') ? interact : serve)(request, response);
@@ -56,6 +62,14 @@ export async function startIdentityProvider(musterUrl, people, onFinished) {
   onFinished(stop);
   return {
     stop,
+    /** A token with the provider's own signature. */
+    sign: async (claims) =>
+      new SignJWT({ iss: issuer, aud: clientId, jti: crypto.randomUUID(), ...claims })
+        .setProtectedHeader({ alg: 'RS256', kid: signingKey.kid, typ: 'logout+jwt' })
+        .setIssuedAt(claims.iat)
+        .sign(await importJWK(signingKey, 'RS256')),
+    /** The provider's name for each session that it has opened for Muster. */
+    sids,
     publishAnotherKey: () => void (otherKeys = JSON.stringify({ keys: [newKey('publicKey')] })),
     settings: {
       enabled: true,

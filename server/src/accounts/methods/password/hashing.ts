@@ -43,4 +43,10 @@ export function readableSecret(groups: number): string {
   return Array.from({ length: groups }, group).join('-');
 }
 
+/** Forgives the spaces and capitals that pasting, or a phone's keyboard, adds to such a secret. */
+export function tidySecret(typed: string): string {
+  const tidied = typed.replace(/[\s\p{Cf}]/gu, '').toLowerCase();
+  return /^\w{4}(-\w{4})+$/.test(tidied) ? tidied : typed;
+}
+
 export const temporaryPassword = () => readableSecret(4);

@@ -2,9 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
-import { MIN_PASSWORD_LENGTH } from '@muster/contract';
+import { MIN_PASSWORD_LENGTH, SAME_PASSWORD } from '@muster/contract';
+import type { UserRow } from '../../../directory';
 import { invalid, type Scope } from '../../../platform';
 import { organisationSetting } from '../../policy';
+import { matchesHash, tidySecret } from './hashing';
+import { passwordOf } from './index';
 
 /** zxcvbn's score for a hundred million guesses. */
 const MIN_SCORE = 3;
@@ -66,4 +69,18 @@ export async function passwordProblem(scope: Scope, password: string, owner: Own
 export async function requireStrong(scope: Scope, password: string, owner: Owner, field = 'newPassword') {
   const problem = await passwordProblem(scope, password, owner);
   if (problem) throw invalid(problem, field);
+}
+
+/** For someone who has, or may have, a password already. */
+export async function replacementProblem(scope: Scope, password: string, user: UserRow): Promise<string | null> {
+  const stored = await passwordOf(scope, user.id);
+  if (stored && (await matchesHash(stored.hash, stored.temporaryUntil ? tidySecret(password) : password))) {
+    return stored.temporaryUntil ? 'Choose a password other than the temporary one.' : SAME_PASSWORD;
+  }
+  return passwordProblem(scope, password, user);
+}
+
+export async function requireReplacement(scope: Scope, password: string, user: UserRow): Promise<void> {
+  const problem = await replacementProblem(scope, password, user);
+  if (problem) throw invalid(problem, 'newPassword');
 }

@@ -1,16 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { askToConfirm } from '@/stores/prompts';
+import { askToConfirm, type Question } from '@/stores/prompts';
 import { useSession } from '@/stores/session';
 
+const DISCARD: Question = { title: 'Discard your changes?', action: 'Discard', destructive: true };
+
 /** Asks before a screen with unsaved changes is closed, or its browser tab closed or reloaded. */
-export function useLeaveGuard(hasChanges: boolean): void {
+export function useLeaveGuard(hasChanges: boolean, question = DISCARD): void {
   const navigation = useNavigation();
   const isSignedIn = useSession((state) => state.user !== null);
-  const isGuarded = hasChanges && isSignedIn;
+  const [wasSignedIn] = useState(isSignedIn);
+  // Signing in or out leaves the screen whatever the answer.
+  const isGuarded = hasChanges && isSignedIn === wasSignedIn;
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (await askToConfirm({ title: 'Discard your changes?', action: 'Discard', destructive: true }))
+    if (await askToConfirm(question))
       navigation.dispatch(data.action);
   });
   useEffect(() => {

@@ -17,7 +17,7 @@ function ToSignIn({ thenReturn }: { thenReturn: boolean }) {
 export default function AfterSignIn() {
   const userId = useSession((state) => state.user?.id);
   // Only a link followed while signed out is kept: the next person must not land where the last one left off.
-  const [arrivedSignedOut] = useState(!userId);
+  const [arrivedSignedOut] = useState(!userId && !useSession.getState().endedBecause);
   useEffect(() => (userId ? watchActivity() : undefined), [userId]);
   if (!userId) return <ToSignIn thenReturn={arrivedSignedOut} />;
   return (

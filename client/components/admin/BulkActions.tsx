@@ -27,7 +27,7 @@ export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone(): 
         />
       )}
       {action === 'credentials' ? (
-        <BulkCredentials userIds={userIds} onClose={close} />
+        <BulkCredentials userIds={userIds} onDone={onDone} onClose={close} />
       ) : (
         action && <BulkChangeSheet action={action} userIds={userIds} onDone={onDone} onClose={close} />
       )}

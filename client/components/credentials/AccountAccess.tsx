@@ -73,12 +73,12 @@ function Credentials({ account }: { account: Account }) {
           </Text>
         </View>
         <View className="flex-row flex-wrap gap-3 web:empty:hidden">
-          {can.unlock && account.credentialState === 'locked' && (
-            <ActionButton variant="primary" icon="lock-open" label="Unlock" action={unlock} />
+          {can.unlock && !isOwn && ['locked', 'active', 'expiring', 'invited'].includes(account.credentialState) && (
+            <ActionButton variant={account.credentialState === 'locked' ? 'primary' : 'secondary'} icon="lock-open" label="Unlock" action={unlock} />
           )}
           {issues && canMail && <ActionButton icon="mail-outline" label="Send invitation" action={invite} />}
           {issues && <ActionButton icon="key" label="Issue temporary password" action={issue} />}
-          {issues && !!resetRequestedAt && <ActionButton label="Dismiss request" action={dismiss} />}
+          {can.unlock && !!resetRequestedAt && <ActionButton label="Dismiss request" action={dismiss} />}
           {manages && (!!expiresAt || account.isExternal) && (
             <Button
               variant="secondary"

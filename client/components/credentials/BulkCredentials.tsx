@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { Button, Card, Checkbox, Notice, ProgressBar, Sheet, Text, View } from '@/components/ui';
 import { useIssueInBulk, type Delivery } from '@/hooks/credentials/useIssueInBulk';
 import { useCanMail } from '@/hooks/security/useOrganisation';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
 import { DeliveryChoice } from './DeliveryChoice';
 import { printSlips } from './slips';
 
 const MAX_LISTED = 100;
+const UNPRINTED = { title: 'Close without printing?', message: 'The passwords cannot be shown again.', action: 'Close' };
 const people = (count: number) => countOf(count, 'person', 'people');
 
 function Outcomes({ outcomes }: { outcomes: IssueOutcome[] }) {
@@ -32,7 +34,13 @@ function Outcomes({ outcomes }: { outcomes: IssueOutcome[] }) {
   );
 }
 
-export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[]; onClose(): void }) {
+interface Props {
+  userIds: string[];
+  onDone(): void;
+  onClose(): void;
+}
+
+export function BulkCredentials({ userIds: chosen, onDone, onClose }: Props) {
   const [userIds] = useState(() => [...new Set(chosen)]);
   const [wanted, setWanted] = useState<Delivery>('invitation');
   const delivery = useCanMail() ? wanted : 'password';
@@ -46,14 +54,15 @@ export function BulkCredentials({ userIds: chosen, onClose }: { userIds: string[
   const summary =
     delivery === 'invitation' ? `Invited ${reached}.` : `Issued passwords to ${reached}. They are shown only now.`;
 
+  const hasUnprinted = slips.length > printedCount;
+  useLeaveGuard(hasUnprinted || issue.isPending, UNPRINTED);
+
   async function close() {
-    const question = {
-      title: 'Close without printing?',
-      message: 'The passwords cannot be shown again.',
-      action: 'Close',
-    };
-    if (issue.isPending) pause();
-    else if (slips.length === printedCount || (await askToConfirm(question))) onClose();
+    if (issue.isPending) return pause();
+    if (hasUnprinted && !(await askToConfirm(UNPRINTED))) return;
+    onClose();
+    // They may have left the filtered list, and a second issue would cancel their slips.
+    if (outcomes.length > 0) onDone();
   }
   return (
     <Sheet title={`Credentials for ${people(userIds.length)}`} onClose={close}>

@@ -3,13 +3,20 @@ import { Button, DateField, Notice } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useNow } from '@/hooks/useNow';
 import { toast } from '@/services/toast';
-import { addDays, dayOf, daysBetween, endOfDay } from '@/utils/dates';
+import { addDays, dayOf, daysBetween, endOfDay, formatDate } from '@/utils/dates';
 
 interface Props {
   expiresAt: string | null;
   /** A sponsor's limit. */
   latest?: string;
   onExtend(body: { expiresAt: string }): Promise<unknown>;
+}
+
+function wordingFor(before: string | null, after: string) {
+  if (!before || dayOf(before) === dayOf(after)) return { action: 'Save end date', done: 'End date saved' };
+  return dayOf(after) > dayOf(before)
+    ? { action: 'Extend access', done: 'Access extended' }
+    : { action: 'End access earlier', done: `Access now ends earlier, on ${formatDate(dayOf(after))}` };
 }
 
 export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
@@ -24,19 +31,20 @@ export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
       error: 'Choose today or a later day',
     }),
     toInput: ({ expiresAt: day }) => ({ expiresAt: latest && day === usualEnd ? latest : endOfDay(day) }),
-    onSubmit: (body) => onExtend(body).then(() => toast.done(expiresAt ? 'Access extended' : 'End date saved')),
+    onSubmit: (body) => onExtend(body).then(() => toast.done(wordingFor(expiresAt, body.expiresAt).done)),
   });
+  const wording = wordingFor(expiresAt, endOfDay(form.values.expiresAt));
   return (
     <>
       <DateField
         label="New end date"
-        shortcuts={{ '30 more days': daysLeft + 30, '90 more days': daysBetween(today, usualEnd) }}
+        shortcuts={{ ...(!latest && { 'In 7 days': 7 }), '30 more days': daysLeft + 30, '90 more days': daysBetween(today, usualEnd) }}
         value={form.values.expiresAt}
         error={form.errors.expiresAt}
         onChange={(day) => form.set({ expiresAt: day ?? usualEnd })}
       />
       <Notice text={form.problem} />
-      <Button label={expiresAt ? 'Extend access' : 'Save end date'} loading={form.isPending} onPress={form.submit} />
+      <Button label={latest ? 'Extend access' : wording.action} loading={form.isPending} onPress={form.submit} />
     </>
   );
 }

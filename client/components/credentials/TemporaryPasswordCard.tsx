@@ -1,9 +1,15 @@
 import { ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
+import { useState } from 'react';
 import { printSlips, type Slip } from '@/components/credentials/slips';
 import { CopyButton } from '@/components/security/enrolment';
 import { Button, Card, Text, View } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+
+const UNKEPT = { title: 'Leave without the password?', message: 'It was not printed or copied, and cannot be shown again.', action: 'Leave' };
 
 export function TemporaryPasswordCard({ email, password, name = email }: Omit<Slip, 'name'> & { name?: string }) {
+  const [kept, setKept] = useState<string>();
+  useLeaveGuard(kept !== password, UNKEPT);
   return (
     <Card className="border border-accent">
       <Text tone="muted">
@@ -13,13 +19,13 @@ export function TemporaryPasswordCard({ email, password, name = email }: Omit<Sl
         {password}
       </Text>
       <View className="flex-row flex-wrap gap-3">
-        <CopyButton text={password} />
+        <CopyButton text={password} onCopied={() => setKept(password)} />
         <Button
           variant="secondary"
           icon="print"
           label="Print slip"
           className="grow"
-          onPress={() => printSlips([{ name, email, password }])}
+          onPress={() => (setKept(password), printSlips([{ name, email, password }]))}
         />
       </View>
     </Card>

@@ -5,11 +5,21 @@ import { Button, Notice, TextField } from '@/components/ui';
 import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
 import { useSetUp } from '@/hooks/onboarding/useSetUp';
 import type { OnAnswer } from '@/hooks/onboarding/useSignInSteps';
+import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { SignInSteps } from './SignInSteps';
 
 function SetupStep({ onAnswer }: { onAnswer: OnAnswer }) {
   const token = useLinkValue('token');
   const form = useSetUp(token, onAnswer);
+  const organisation = useOrganisation({ alwaysFresh: true }).data;
+  if (organisation?.needsSetup === false && !form.isPending) {
+    return (
+      <EntryPage icon="link-off" title="Muster is already set up" subtitle="This link worked only once.">
+        <Button label="Go to sign in" onPress={() => router.replace('/sign-in')} />
+        <Notice variant="info" text="If no admin can sign in, run “muster admin create” on the server." />
+      </EntryPage>
+    );
+  }
   return (
     <EntryPage title="Set up Muster" subtitle="Name your organisation and create its first admin.">
       <TextField label="Organisation" autoComplete="organization" {...form.field('organisation')} />
@@ -17,7 +27,7 @@ function SetupStep({ onAnswer }: { onAnswer: OnAnswer }) {
       <EmailField {...form.field('email')} />
       <NewPasswordField
         label="Password"
-        owner={form.values}
+        owner={{ name: form.values.name, email: form.values.email, organisation: form.values.organisation }}
         {...form.field('password')}
         onSubmitEditing={form.submit}
       />

@@ -1,3 +1,4 @@
+import { RESET_LINK_MINUTES } from '@muster/contract';
 import { EntryPage } from '@/components/security/EntryPage';
 import { EmailField } from '@/components/security/fields';
 import { Button, Loaded, Notice } from '@/components/ui';
@@ -5,16 +6,17 @@ import { useForgotPassword } from '@/hooks/onboarding/useForgotPassword';
 import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
 import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { goBack } from '@/hooks/useOpen';
+import { countOf } from '@/utils/text';
 
 const BY_MAIL = {
   prompt: 'Get a link to choose a new password, or your first one.',
   action: 'Send link',
-  done: 'If that address has an account, a link is on its way. It works once, for 30 minutes.',
+  done: `If that account has an e-mail address, a message is on its way. Its link works once, for ${RESET_LINK_MINUTES} minutes. If none comes, ask your site lead or the helpdesk.`,
 };
 const BY_ADMIN = {
-  prompt: 'Ask an admin for a temporary password. You can send the request from here.',
+  prompt: 'Ask for a temporary password. You can send the request from here.',
   action: 'Send request',
-  done: 'If that address has an account, the admins now see your request. Ask an admin for your temporary password.',
+  done: 'If that account exists, your request has gone to the people who can help. Ask your site lead or the helpdesk for your temporary password.',
 };
 
 export function ForgotPassword() {
@@ -27,7 +29,9 @@ export function ForgotPassword() {
         {({ passwordHelp }) => (
           <>
             <Notice variant="info" text={passwordHelp} />
-            {form.result ? (
+            {form.result?.retryInMinutes ? (
+              <Notice text={`Nothing was sent, because you have asked several times. Your earlier request still stands, or try again in ${countOf(form.result.retryInMinutes, 'minute')}.`} />
+            ) : form.result ? (
               <Notice variant="success" text={wording.done} />
             ) : (
               <>

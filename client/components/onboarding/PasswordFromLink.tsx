@@ -2,6 +2,7 @@ import { authRoutes, type RouteAnswer } from '@muster/contract';
 import { router } from 'expo-router';
 import { EntryPage } from '@/components/security/EntryPage';
 import { EmailField, NewPasswordField } from '@/components/security/fields';
+import { confirmSignOut } from '@/components/shell/signOutWithWarning';
 import { Button, Loaded, Notice } from '@/components/ui';
 import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
 import { useMailedLink } from '@/hooks/onboarding/useMailedLink';
@@ -21,11 +22,11 @@ interface Props {
 
 function ChoiceForm({ token, link, onAnswer }: Props & { link: RouteAnswer<typeof authRoutes.link> }) {
   const isSignedIn = useSession((state) => state.user !== null);
-  const form = useResetPassword(token, link.email, onAnswer);
+  const form = useResetPassword({ token, email: link.email, onAnswer, confirmSignOut });
   return (
     <>
       <EmailField readOnly value={link.email} />
-      <NewPasswordField autoFocus owner={link} {...form.field('newPassword')} onSubmitEditing={form.submit} />
+      <NewPasswordField autoFocus owner={{ token }} {...form.field('newPassword')} onSubmitEditing={form.submit} />
       {!isSignedIn && <SharedComputerChoice />}
       <Notice text={form.problem} />
       <Button label="Save and sign in" loading={form.isPending} onPress={form.submit} />
@@ -37,7 +38,7 @@ function LinkStep({ token, onAnswer }: Props) {
   const link = useMailedLink(token);
   if (hasCode(link.error, 'linkExpired')) {
     return (
-      <EntryPage icon="link-off" title="This link no longer works" subtitle="It has been used, or it has expired.">
+      <EntryPage icon="link-off" title="This link no longer works" subtitle="It has been used, or it has expired. If you saved a password with it, sign in with that.">
         <Button label="Get a new link" onPress={() => router.replace('/forgot')} />
         <Button variant="ghost" label="Back to sign in" onPress={toSignIn} />
       </EntryPage>

@@ -47,7 +47,7 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
       <SharedComputerChoice />
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
       <Button label="Sign in" loading={form.isPending} onPress={form.submit} />
-      <SingleSignOnButton onAnswer={onAnswer} />
+      <SingleSignOnButton onAnswer={onAnswer} passwordFailed={!!form.problem?.startsWith('Wrong')} />
       <Button
         variant="ghost"
         label="Forgot password"

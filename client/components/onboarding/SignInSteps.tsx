@@ -14,14 +14,14 @@ interface StepProps {
 
 const proofSchema = authRoutes.continue.body.pick({ newPassword: true });
 
-function NewPasswordStep({ email, proceed, children }: StepProps & { email: string }) {
+function NewPasswordStep({ email, ticket, proceed, children }: StepProps & { email: string; ticket: string }) {
   const form = useForm({ initial: { newPassword: '' }, schema: proofSchema, onSubmit: proceed });
   return (
     <EntryPage icon="key" title="Choose your password" subtitle="It replaces the temporary one.">
       <EmailField readOnly value={email} />
       <NewPasswordField
         autoFocus
-        owner={{ name: '', email }}
+        owner={{ ticket }}
         {...form.field('newPassword')}
         onSubmitEditing={form.submit}
       />
@@ -75,7 +75,7 @@ export function SignInSteps({ children, ...callbacks }: Props) {
   }
   if (answer.step === 'code') return <CodeStep proceed={proceed}>{back}</CodeStep>;
   return (
-    <NewPasswordStep email={email} proceed={proceed}>
+    <NewPasswordStep email={email} ticket={answer.ticket} proceed={proceed}>
       {back}
     </NewPasswordStep>
   );

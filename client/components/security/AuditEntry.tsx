@@ -10,6 +10,7 @@ const TITLES: Record<string, string | undefined> = {
   'signIn.signedOut': 'Signed out',
   'signIn.tokenReplayed': 'Sign-in ended after a replayed token',
   'signIn.ended': 'Devices signed out',
+  'signIn.endedByProvider': 'Signed out by the single sign-on provider',
   'signIn.endedForEveryone': 'Everyone signed out',
   'signIn.confirmationFailed': 'Failed to confirm identity',
   'credentials.issued': 'Temporary password issued',

@@ -3,7 +3,7 @@ import { Button, Card, Sheet, Text, View } from '@/components/ui';
 import { useAuthenticatorSetup } from '@/hooks/security/useAuthenticatorSetup';
 import { useTurnOffAuthenticator } from '@/hooks/security/useTurnOffAuthenticator';
 import { countOf } from '@/utils/text';
-import { EnrolmentForm, RecoveryCodes } from './enrolment';
+import { EnrolmentForm, RecoveryCodesSheet } from './enrolment';
 
 type Props = RouteAnswer<typeof securityRoutes.summary>['secondFactor'];
 
@@ -35,15 +35,12 @@ export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props)
           <Button variant="dangerOutline" label="Turn off" loading={turnOff.isPending} onPress={turnOff.run} />
         )}
       </View>
-      {shown && (
-        <Sheet title={'ticket' in shown ? 'Set up authenticator' : 'Save your recovery codes'} onClose={close}>
-          {'ticket' in shown ? (
-            <EnrolmentForm enrolment={shown} onSubmit={({ code }) => enrol(shown.ticket, code)} />
-          ) : (
-            <RecoveryCodes codes={shown.recoveryCodes} onDone={close} />
-          )}
+      {shown && 'ticket' in shown && (
+        <Sheet title="Set up authenticator" onClose={close}>
+          <EnrolmentForm enrolment={shown} onSubmit={({ code }) => enrol(shown.ticket, code)} />
         </Sheet>
       )}
+      {shown && 'recoveryCodes' in shown && <RecoveryCodesSheet codes={shown.recoveryCodes} onClose={close} />}
     </Card>
   );
 }

@@ -1,18 +1,20 @@
 import { securityRoutes, type Enrolment } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { CodeField } from './fields';
-import { Button, Card, Notice, Text, View } from '@/components/ui';
+import { Button, Card, Notice, Sheet, Text, View } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useWide } from '@/hooks/useWide';
 import { saveText } from '@/services/files/transfer';
 import { toast } from '@/services/toast';
+import { askToConfirm } from '@/stores/prompts';
+import { CodeField } from './fields';
 import { QrCode } from './QrCode';
 
 export const codeSchema = securityRoutes.enrol.body.pick({ code: true });
 
-export function CopyButton({ text, label = 'Copy' }: { text: string; label?: string }) {
-  const copy = () => setStringAsync(text).then(() => toast.done('Copied'));
+export function CopyButton({ text, label = 'Copy', onCopied }: { text: string; label?: string; onCopied?(): void }) {
+  const copy = () => setStringAsync(text).then(() => (toast.done('Copied'), onCopied?.()));
   return <Button variant="secondary" icon="content-copy" label={label} className="grow" onPress={copy} />;
 }
 
@@ -46,7 +48,14 @@ export function EnrolmentForm({ enrolment: { uri, secret }, onSubmit }: Enrolmen
   );
 }
 
+const UNSAVED_CODES = {
+  title: 'Leave without saving your recovery codes?',
+  message: 'They cannot be shown again.',
+  action: 'Leave',
+};
+
 export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): void }) {
+  useLeaveGuard(true, UNSAVED_CODES);
   const text = codes.join('\n');
   const save = () => saveText('muster-recovery-codes.txt', text).catch(toast.problem);
   return (
@@ -63,5 +72,13 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
       </View>
       <Button label="I have saved them" onPress={onDone} />
     </>
+  );
+}
+
+export function RecoveryCodesSheet({ codes, onClose }: { codes: string[]; onClose(): void }) {
+  return (
+    <Sheet title="Save your recovery codes" onClose={async () => (await askToConfirm(UNSAVED_CODES)) && onClose()}>
+      <RecoveryCodes codes={codes} onDone={onClose} />
+    </Sheet>
   );
 }

@@ -12,9 +12,12 @@ export function unsentWarning(): string | null {
   return `${countOf(unsent, 'unsent item')}${hasDrafts ? ' and your drafts' : ''} on this device will be lost.`;
 }
 
-export async function signOutWithWarning(): Promise<void> {
+/** Asks only if something would be lost. */
+export async function confirmSignOut(title = 'Sign out?'): Promise<boolean> {
   const message = unsentWarning();
-  if (!message || (await askToConfirm({ title: 'Sign out?', message, action: 'Sign out anyway', destructive: true }))) {
-    await signOut();
-  }
+  return !message || askToConfirm({ title, message, action: 'Sign out anyway', destructive: true });
+}
+
+export async function signOutWithWarning(): Promise<void> {
+  if (await confirmSignOut()) await signOut();
 }

@@ -11,6 +11,7 @@ interface Options<Values, Schema extends z.ZodType> {
   schema: Schema;
   secretField: keyof Values & string;
   test(body: z.output<Schema>): Promise<ConnectionTest>;
+  confirm(body: z.output<Schema>): Promise<boolean>;
   save(body: z.output<Schema>): Promise<unknown>;
 }
 
@@ -28,6 +29,7 @@ export function useConnectionForm<Values extends object, Schema extends z.ZodTyp
     async onSubmit(body): Promise<void> {
       const values: Values = form.values;
       if (intent.current === 'test') return setTested({ values, result: await options.test(body) });
+      if (!(await options.confirm(body))) return;
       await options.save(body);
       const noSecret = { [secretField]: '' } as Partial<Values>;
       form.set(noSecret);

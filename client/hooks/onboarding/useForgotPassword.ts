@@ -6,6 +6,6 @@ export function useForgotPassword(email: string) {
   return useForm({
     initial: { email },
     schema: authRoutes.forgot.body,
-    onSubmit: (body) => api(authRoutes.forgot, { body }).then(() => true),
+    onSubmit: (body) => api(authRoutes.forgot, { body }),
   });
 }

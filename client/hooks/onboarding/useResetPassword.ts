@@ -2,24 +2,31 @@ import { authRoutes } from '@muster/contract';
 import { router } from 'expo-router';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
-import { CLIENT_KIND } from '@/services/session/refreshToken';
+import { explainLostAnswer, wasSavedBefore } from '@/services/session/savingPassword';
 import { signOut } from '@/services/session/session';
-import { toast } from '@/services/toast';
 import { useSession } from '@/stores/session';
+import { signInWithSaved } from './signInWithSaved';
 import type { OnAnswer } from './useSignInSteps';
 
-export function useResetPassword(token: string, email: string, onAnswer: OnAnswer) {
+interface Options {
+  token: string;
+  email: string;
+  onAnswer: OnAnswer;
+  /** Whoever is signed in on this device is signed out, and may have unsent work. */
+  confirmSignOut(title: string): Promise<boolean>;
+}
+
+export function useResetPassword({ token, email, onAnswer, confirmSignOut }: Options) {
   return useForm({
     initial: { token, newPassword: '' },
     schema: authRoutes.reset.body,
     async onSubmit(body) {
-      await api(authRoutes.reset, { body });
-      if (useSession.getState().user) await signOut();
-      const credentials = { email, password: body.newPassword, client: CLIENT_KIND };
-      await api(authRoutes.login, { body: credentials }).then(onAnswer, () => {
-        toast.done('Your password is saved. Sign in with it.');
-        router.replace('/sign-in');
-      });
+      const { user } = useSession.getState();
+      if (user && !(await confirmSignOut(`Sign ${user.name} out?`))) return;
+      await api(authRoutes.reset, { body }).catch((error) => wasSavedBefore(error) || explainLostAnswer(error));
+      if (user) await signOut();
+      const answer = await signInWithSaved(email, body.newPassword);
+      await (answer ? onAnswer(answer) : router.replace('/sign-in'));
     },
   });
 }

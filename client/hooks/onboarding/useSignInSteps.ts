@@ -2,8 +2,10 @@ import { authRoutes, type SignInAnswer } from '@muster/contract';
 import { useState } from 'react';
 import { api, hasCode } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
+import { explainLostAnswer, wasSavedBefore } from '@/services/session/savingPassword';
 import { beginSession } from '@/services/session/session';
 import { toast } from '@/services/toast';
+import { signInWithSaved } from './signInWithSaved';
 
 export type OnAnswer = (answer: SignInAnswer, email?: string) => Promise<void>;
 export type Proceed = (proof: { code?: string; newPassword?: string }) => Promise<void>;
@@ -37,7 +39,11 @@ export function useSignInSteps({ onSignedIn, onCancel }: SignInCallbacks) {
         await api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }),
       );
     } catch (error) {
-      if (!hasCode(error, 'ticketExpired')) throw error;
+      if (proof.newPassword && wasSavedBefore(error)) {
+        const next = await signInWithSaved(email, proof.newPassword);
+        return next ? onAnswer(next) : startAgain();
+      }
+      if (!hasCode(error, 'ticketExpired')) throw proof.newPassword ? explainLostAnswer(error) : error;
       toast.problem(error);
       startAgain();
     }

@@ -6,10 +6,15 @@ import { deviceName } from './deviceName';
 
 const DEVICE_KEY = 'device:key';
 
+export const randomSecret = () => Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+/** Names this load of the page, so that the server knows when a shared computer's last tab has closed. */
+export const TAB = randomSecret();
+
 /** A random secret that is made on first use and kept under this key. */
 export function keptSecret(key: string): string {
   const stored = storedValue<string>(key);
-  const secret = stored.read() ?? Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const secret = stored.read() ?? randomSecret();
   stored.write(secret);
   return secret;
 }
@@ -17,6 +22,6 @@ export function keptSecret(key: string): string {
 export const forgetDeviceKey = storedValue(DEVICE_KEY).remove;
 
 export function deviceHeaders() {
-  const device = { key: keptSecret(DEVICE_KEY), name: deviceName(), shared: isSharedComputer() ? '1' : '0' };
+  const device = { key: keptSecret(DEVICE_KEY), name: deviceName(), zone: Intl.DateTimeFormat().resolvedOptions().timeZone, ...(isSharedComputer() && { shared: '1', tab: TAB }) };
   return { [DEVICE_HEADER]: new URLSearchParams(device).toString() };
 }

@@ -10,6 +10,7 @@ import { keepAppFiles } from '@/services/offline/appFiles';
 import { persistCache } from '@/services/offline/cachePersistence';
 import { flushOutbox, reloadOutbox, useOutbox } from '@/services/offline/outbox';
 import { connectSocket } from '@/services/realtime/socket';
+import { followSharedSignIn } from '@/services/session/sharedTabs';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 
@@ -31,4 +32,5 @@ function followSession() {
 useSession.subscribe(followSession);
 useConnection.subscribe(({ state }) => state === 'online' && flushOutbox());
 followSession();
+followSharedSignIn();
 keepAppFiles();

@@ -7,8 +7,9 @@ import { storedUser, useSession } from '@/stores/session';
 import { forgetDeviceKey, keptSecret } from '@/services/http/deviceIdentity';
 import { CLIENT_KIND, keepRefreshToken, readRefreshToken } from './refreshToken';
 
-const ENDING_MESSAGES: Record<string, string | undefined> = {
+export const ENDING_MESSAGES: Record<string, string | undefined> = {
   disabled: 'This account is disabled. Ask your administrator.',
+  accessEnded: 'Your access has ended. Your sponsor can extend it, unless an administrator revoked it.',
   sessionExpired: 'Your sign-in has expired. Sign in again.',
   idle: 'You were signed out because this computer was left unused.',
   signedOut: 'You were signed out. Sign in again.',
@@ -43,11 +44,17 @@ export async function beginSession({ user, ...tokens }: SignedIn): Promise<void>
   useSession.setState({ user, endedBecause: null });
 }
 
-/** Forgets the sign-in on this device. `code` is the server's reason, if it was the one to end it. */
-export function endSession(code?: string): void {
-  if (!useSession.getState().user) return;
+/** Shows the sign-in screen, and leaves what is stored alone. */
+export function leaveSession(code?: string): void {
   accessToken = undefined;
   useSession.setState({ user: null, endedBecause: (code && ENDING_MESSAGES[code]) ?? null });
+}
+
+/** Forgets the sign-in on this device. `code` is the server's reason, if it was the one to end it. */
+export function endSession(code?: string): void {
+  const { user } = useSession.getState();
+  if (!user) return;
+  leaveSession(code === 'disabled' && user.isExternal ? 'accessEnded' : code);
   const keepsUnsentWork = code === 'sessionExpired' && !isSharedComputer();
   removeStored((key) => isPersonal(key) && !(keepsUnsentWork && OUTLASTS_EXPIRY.test(key)));
   markWiped(!keepsUnsentWork);
@@ -58,10 +65,12 @@ export function endSessionIfRefused(error: unknown): void {
   if (error instanceof ApiError && error.code in ENDING_MESSAGES) endSession(error.code);
 }
 
+export const requestTokens = async () =>
+  request(authRoutes.refresh, { body: { refreshToken: await readRefreshToken(), attempt: keptSecret(ATTEMPT_KEY) } });
+
 async function refresh(): Promise<string> {
   try {
-    const body = { refreshToken: await readRefreshToken(), attempt: keptSecret(ATTEMPT_KEY) };
-    const signedIn = await request(authRoutes.refresh, { body });
+    const signedIn = await requestTokens();
     // A sign-out during the request stands.
     if (useSession.getState().user) await beginSession(signedIn);
     return signedIn.accessToken;
@@ -88,6 +97,7 @@ export async function signOut(reason?: 'idle'): Promise<void> {
 }
 
 onChangeInOtherTab(() => {
+  if (isSharedComputer()) return;
   const user = storedUser.read() ?? null;
   if (user?.id === useSession.getState().user?.id) return;
   accessToken = undefined;

@@ -17,9 +17,10 @@ function storeKey(): string {
 export const deviceStore = createMMKV({ id: 'muster', encryptionKey: storeKey(), encryptionType: 'AES-256' });
 
 /** A phone runs one copy of the app, so nothing else writes to the store or competes for work. */
-export function onChangeInOtherTab(_listener: () => void): void {}
+export const onChangeInOtherTab = (_listener: () => void) => () => {};
 export const aloneAmongTabs = <Result>(_name: string, work: () => Promise<Result>) => work();
 
 /** Only a browser can be marked as shared. */
 export const isSharedComputer = () => false;
+export function clearTabStore(): void {}
 export function setSharedComputer(_isShared: boolean): void {}

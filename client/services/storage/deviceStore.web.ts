@@ -7,28 +7,37 @@ const forThisTab = {
   getString: (key: string) => sessionStorage.getItem(key) ?? undefined,
   set: (key: string, text: string) => sessionStorage.setItem(key, text),
   remove: (key: string) => sessionStorage.removeItem(key),
-  getAllKeys: () => Object.keys(sessionStorage),
 };
 
-export const isSharedComputer = () => sessionStorage.getItem(SHARED_MARK) !== null;
+const isDeviceKey = (key: string) => key.startsWith('device:');
+/** Keys under `muster:` belong to a sign-in that is under way. */
+const keysOfTab = () => Object.keys(sessionStorage).filter((key) => !key.startsWith('muster:'));
 
-/** On a shared computer everything is kept in the tab's own storage, which goes when the tab does. */
+/** It holds for every tab, and for the next person. */
+export const isSharedComputer = () => lasting.getString(SHARED_MARK) !== undefined;
+
 export function setSharedComputer(isShared: boolean): void {
-  if (isShared) sessionStorage.setItem(SHARED_MARK, 'true');
-  else sessionStorage.removeItem(SHARED_MARK);
+  if (isShared) lasting.set(SHARED_MARK, 'true');
+  else lasting.remove(SHARED_MARK);
 }
 
-const current = () => (isSharedComputer() ? forThisTab : lasting);
+export const clearTabStore = () => keysOfTab().forEach(forThisTab.remove);
+
+/** On a shared computer a person's data is kept in the tab's own storage, which no later tab can read. */
+const storeOf = (key: string) => (isSharedComputer() && !isDeviceKey(key) ? forThisTab : lasting);
 
 export const deviceStore = {
-  getString: (key: string) => current().getString(key),
-  set: (key: string, text: string) => current().set(key, text),
-  remove: (key: string) => current().remove(key),
-  getAllKeys: () => current().getAllKeys(),
+  getString: (key: string) => storeOf(key).getString(key),
+  set: (key: string, text: string) => storeOf(key).set(key, text),
+  remove: (key: string) => storeOf(key).remove(key),
+  getAllKeys: () =>
+    isSharedComputer() ? [...keysOfTab(), ...lasting.getAllKeys().filter(isDeviceKey)] : lasting.getAllKeys(),
 };
 
-export function onChangeInOtherTab(listener: () => void): void {
+/** Returns how to stop. */
+export function onChangeInOtherTab(listener: () => void): () => void {
   window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
 }
 
 /** Browsers offer locks only over HTTPS and on loopback. Elsewhere tabs may repeat a request, which is harmless. */

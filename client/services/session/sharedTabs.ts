@@ -1,0 +1,2 @@
+/** Only a browser has tabs. */
+export function followSharedSignIn(): void {}

@@ -28,7 +28,8 @@ test('a tab that is closed and restored a minute later shows nothing, though a r
   await page.reload();
   await expect.poll(() => field(page, /^Message/).inputValue()).toBe('Half a thought');
   await server.advance(MINUTE);
-  const sharedSignIns = async () => (await ana.call(securityRoutes.devices)).items.filter(({ name }) => /shared/.test(name));
+  const sharedSignIns = async () =>
+    (await ana.call(securityRoutes.devices)).items.filter(({ name }) => /shared/.test(name));
   expect(await sharedSignIns()).toHaveLength(1);
   expect(await stored(page, 'localStorage')).not.toMatch(new RegExp(`Ana|Half|${group.id}`));
   expect((await page.context().cookies()).map(({ expires }) => expires)).toEqual([-1, -1]);

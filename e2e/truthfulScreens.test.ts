@@ -4,7 +4,17 @@ import { createPeople } from '../server/src/directory';
 import { login, NEW_PASSWORD, serverWithMail, tokenIn } from '../server/tests/accounts/support';
 import { createGroup } from '../server/tests/support/groups';
 import { startIdentityProvider } from '../server/tests/workCredentials/support/identityProvider';
-import { enterCredentials, field, openPage, press, see, seeNo, signedInPage, snapshot, webServer } from './support/browser';
+import {
+  enterCredentials,
+  field,
+  openPage,
+  press,
+  see,
+  seeNo,
+  signedInPage,
+  snapshot,
+  webServer,
+} from './support/browser';
 
 /** The next such request reaches the server, and its answer is lost. */
 const loseAnswer = (page, path) =>

@@ -14,8 +14,7 @@ export function useLeaveGuard(hasChanges: boolean, question = DISCARD): void {
   // Signing in or out leaves the screen whatever the answer.
   const isGuarded = hasChanges && isSignedIn === wasSignedIn;
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (await askToConfirm(question))
-      navigation.dispatch(data.action);
+    if (await askToConfirm(question)) navigation.dispatch(data.action);
   });
   useEffect(() => {
     if (!isGuarded || Platform.OS !== 'web') return;

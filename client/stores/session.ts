@@ -14,4 +14,8 @@ interface SessionState {
   isResuming: boolean;
 }
 
-export const useSession = create<SessionState>(() => ({ user: isSharedComputer() ? null : (storedUser.read() ?? null), endedBecause: null, isResuming: false }));
+export const useSession = create<SessionState>(() => ({
+  user: isSharedComputer() ? null : (storedUser.read() ?? null),
+  endedBecause: null,
+  isResuming: false,
+}));

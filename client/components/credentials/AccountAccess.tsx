@@ -74,7 +74,12 @@ function Credentials({ account }: { account: Account }) {
         </View>
         <View className="flex-row flex-wrap gap-3 web:empty:hidden">
           {can.unlock && !isOwn && ['locked', 'active', 'expiring', 'invited'].includes(account.credentialState) && (
-            <ActionButton variant={account.credentialState === 'locked' ? 'primary' : 'secondary'} icon="lock-open" label="Unlock" action={unlock} />
+            <ActionButton
+              variant={account.credentialState === 'locked' ? 'primary' : 'secondary'}
+              icon="lock-open"
+              label="Unlock"
+              action={unlock}
+            />
           )}
           {issues && canMail && <ActionButton icon="mail-outline" label="Send invitation" action={invite} />}
           {issues && <ActionButton icon="key" label="Issue temporary password" action={issue} />}

@@ -10,7 +10,11 @@ import { DeliveryChoice } from './DeliveryChoice';
 import { printSlips } from './slips';
 
 const MAX_LISTED = 100;
-const UNPRINTED = { title: 'Close without printing?', message: 'The passwords cannot be shown again.', action: 'Close' };
+const UNPRINTED = {
+  title: 'Close without printing?',
+  message: 'The passwords cannot be shown again.',
+  action: 'Close',
+};
 const people = (count: number) => countOf(count, 'person', 'people');
 
 function Outcomes({ outcomes }: { outcomes: IssueOutcome[] }) {

@@ -38,7 +38,11 @@ export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
     <>
       <DateField
         label="New end date"
-        shortcuts={{ ...(!latest && { 'In 7 days': 7 }), '30 more days': daysLeft + 30, '90 more days': daysBetween(today, usualEnd) }}
+        shortcuts={{
+          ...(!latest && { 'In 7 days': 7 }),
+          '30 more days': daysLeft + 30,
+          '90 more days': daysBetween(today, usualEnd),
+        }}
         value={form.values.expiresAt}
         error={form.errors.expiresAt}
         onChange={(day) => form.set({ expiresAt: day ?? usualEnd })}

@@ -5,7 +5,11 @@ import { CopyButton } from '@/components/security/enrolment';
 import { Button, Card, Text, View } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
-const UNKEPT = { title: 'Leave without the password?', message: 'It was not printed or copied, and cannot be shown again.', action: 'Leave' };
+const UNKEPT = {
+  title: 'Leave without the password?',
+  message: 'It was not printed or copied, and cannot be shown again.',
+  action: 'Leave',
+};
 
 export function TemporaryPasswordCard({ email, password, name = email }: Omit<Slip, 'name'> & { name?: string }) {
   const [kept, setKept] = useState<string>();

@@ -30,7 +30,9 @@ export function ForgotPassword() {
           <>
             <Notice variant="info" text={passwordHelp} />
             {form.result?.retryInMinutes ? (
-              <Notice text={`Nothing was sent, because you have asked several times. Your earlier request still stands, or try again in ${countOf(form.result.retryInMinutes, 'minute')}.`} />
+              <Notice
+                text={`Nothing was sent, because you have asked several times. Your earlier request still stands, or try again in ${countOf(form.result.retryInMinutes, 'minute')}.`}
+              />
             ) : form.result ? (
               <Notice variant="success" text={wording.done} />
             ) : (

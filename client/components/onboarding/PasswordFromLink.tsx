@@ -38,7 +38,11 @@ function LinkStep({ token, onAnswer }: Props) {
   const link = useMailedLink(token);
   if (hasCode(link.error, 'linkExpired')) {
     return (
-      <EntryPage icon="link-off" title="This link no longer works" subtitle="It has been used, or it has expired. If you saved a password with it, sign in with that.">
+      <EntryPage
+        icon="link-off"
+        title="This link no longer works"
+        subtitle="It has been used, or it has expired. If you saved a password with it, sign in with that."
+      >
         <Button label="Get a new link" onPress={() => router.replace('/forgot')} />
         <Button variant="ghost" label="Back to sign in" onPress={toSignIn} />
       </EntryPage>

@@ -12,7 +12,9 @@ export function SharedComputerChoice() {
   return (
     <Checkbox
       label="This is a shared computer"
-      detail={isShared ? `You are signed out when you close the last tab, or after ${minutes} idle minutes.` : undefined}
+      detail={
+        isShared ? `You are signed out when you close the last tab, or after ${minutes} idle minutes.` : undefined
+      }
       checked={isShared}
       onChange={(checked) => (setSharedComputer(checked), setShared(checked))}
     />

@@ -19,12 +19,7 @@ function NewPasswordStep({ email, ticket, proceed, children }: StepProps & { ema
   return (
     <EntryPage icon="key" title="Choose your password" subtitle="It replaces the temporary one.">
       <EmailField readOnly value={email} />
-      <NewPasswordField
-        autoFocus
-        owner={{ ticket }}
-        {...form.field('newPassword')}
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField autoFocus owner={{ ticket }} {...form.field('newPassword')} onSubmitEditing={form.submit} />
       <Notice text={form.problem} />
       <Button label="Save and continue" loading={form.isPending} onPress={form.submit} />
       {children}

@@ -19,7 +19,11 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
       <AutofillGroup>
         <EmailField readOnly value={me.email} />
         <CurrentPasswordField autoFocus label="Current password" {...form.field('currentPassword')} />
-        <NewPasswordField owner={{ name: me.name, email: me.email ?? '', current: form.values.currentPassword }} {...form.field('newPassword')} onSubmitEditing={form.submit} />
+        <NewPasswordField
+          owner={{ name: me.name, email: me.email ?? '', current: form.values.currentPassword }}
+          {...form.field('newPassword')}
+          onSubmitEditing={form.submit}
+        />
       </AutofillGroup>
       {hasSecondFactor && <AnyCodeField {...form.field('code')} onSubmitEditing={form.submit} />}
       <Notice text={form.problem} />

@@ -13,7 +13,14 @@ export function SingleSignOnButton({ onAnswer, passwordFailed }: Props) {
   const { label, start, isPending, error } = useSingleSignOn(onAnswer);
   return (
     <>
-      <Notice variant="info" text={label && passwordFailed ? `If you use ${label} at work, you may have no password here. Continue with it instead.` : null} />
+      <Notice
+        variant="info"
+        text={
+          label && passwordFailed
+            ? `If you use ${label} at work, you may have no password here. Continue with it instead.`
+            : null
+        }
+      />
       {!!label && (
         <Button
           variant="secondary"

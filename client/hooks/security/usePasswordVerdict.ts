@@ -1,4 +1,11 @@
-import { authRoutes, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, passwordLength, SAME_PASSWORD, type RouteInput } from '@muster/contract';
+import {
+  authRoutes,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  passwordLength,
+  SAME_PASSWORD,
+  type RouteInput,
+} from '@muster/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/useDebounced';
 import { api } from '@/services/api';

@@ -4,7 +4,9 @@ import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
 
 /** Asks before settings are saved that would leave people with no way to sign in. */
-export async function confirmLockouts(query: RouteInput<typeof workCredentialRoutes.lockouts>['query']): Promise<boolean> {
+export async function confirmLockouts(
+  query: RouteInput<typeof workCredentialRoutes.lockouts>['query'],
+): Promise<boolean> {
   const { people, lacksProvider } = await api(workCredentialRoutes.lockouts, { query });
   if (people === 0 && !lacksProvider) return true;
   return askToConfirm({

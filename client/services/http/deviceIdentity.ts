@@ -22,6 +22,11 @@ export function keptSecret(key: string): string {
 export const forgetDeviceKey = storedValue(DEVICE_KEY).remove;
 
 export function deviceHeaders() {
-  const device = { key: keptSecret(DEVICE_KEY), name: deviceName(), zone: Intl.DateTimeFormat().resolvedOptions().timeZone, ...(isSharedComputer() && { shared: '1', tab: TAB }) };
+  const device = {
+    key: keptSecret(DEVICE_KEY),
+    name: deviceName(),
+    zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ...(isSharedComputer() && { shared: '1', tab: TAB }),
+  };
   return { [DEVICE_HEADER]: new URLSearchParams(device).toString() };
 }

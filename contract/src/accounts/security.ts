@@ -41,8 +41,13 @@ export const securityRoutes = defineRoutes({
     method: 'POST',
     path: '/me/password',
     summary: 'Changes the password and ends all other sign-ins',
-    body: z.object({ /** The same for each try, so that one whose answer was lost is recognised. */
- attempt: idSchema.optional(), currentPassword: typedPasswordSchema, newPassword: newPasswordSchema, code: codeIfEnrolled }),
+    body: z.object({
+      /** The same for each try, so that one whose answer was lost is recognised. */
+      attempt: idSchema.optional(),
+      currentPassword: typedPasswordSchema,
+      newPassword: newPasswordSchema,
+      code: codeIfEnrolled,
+    }),
   },
   beginEnrolment: {
     method: 'POST',

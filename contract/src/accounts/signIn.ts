@@ -160,7 +160,10 @@ export const authRoutes = defineRoutes({
     path: '/auth/password-check',
     summary: 'Says why a password would be refused, while it is being typed',
     access: 'public',
-    body: z.object({ password: newPasswordSchema, name: textSchema(0, 254).default(''), email: textSchema(0, 254).default(''),
+    body: z.object({
+      password: newPasswordSchema,
+      name: textSchema(0, 254).default(''),
+      email: textSchema(0, 254).default(''),
       organisation: textSchema(0, 254).optional(),
       /** The ticket or the mailed link's token that will save it, which says whose it is. */
       ticket: tokenSchema.optional(),

@@ -100,7 +100,13 @@ export async function requireNoWait(scope: Scope, counters: Counters) {
 /** Adds one to a count that lasts `windowMs` from its first. */
 export async function countWithin(tx: Tx, key: string, windowMs: number, userId: string | null = null) {
   const earlier = await countOf(tx, key);
-  const row = { key, userId, count: (earlier?.count ?? 0) + 1, waitUntil: 0, forgetAt: earlier?.forgetAt ?? tx.now() + windowMs };
+  const row = {
+    key,
+    userId,
+    count: (earlier?.count ?? 0) + 1,
+    waitUntil: 0,
+    forgetAt: earlier?.forgetAt ?? tx.now() + windowMs,
+  };
   await saveCount(tx, row);
   return row;
 }
@@ -114,7 +120,11 @@ export async function settleAttempt(tx: Tx, counters: Counters, failure: ApiErro
   if (failure && counters.network) await tx.lock(`failures:${counters.network}`);
   const own = await requireNoWait(tx, counters);
   if (!failure) {
-    if (own) await tx.db.deleteFrom('signInFailures').where('key', 'in', [own.key, networkKey(counters)]).execute();
+    if (own)
+      await tx.db
+        .deleteFrom('signInFailures')
+        .where('key', 'in', [own.key, networkKey(counters)])
+        .execute();
     return null;
   }
 

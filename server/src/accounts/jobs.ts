@@ -37,7 +37,11 @@ async function notifyOfEndDate(tx: Tx, user: UserRow, expiresAt: number) {
   const subject = { title: `Access for ${user.name} ends soon`, about: user.id };
   if (sponsor) {
     const link = `/settings/sponsored/${user.id}`;
-    await notifyAccount(tx, sponsor, { ...subject, body: `${await ends(sponsor.id)} As their sponsor, you can extend it.`, link });
+    await notifyAccount(tx, sponsor, {
+      ...subject,
+      body: `${await ends(sponsor.id)} As their sponsor, you can extend it.`,
+      link,
+    });
   } else if (user.isExternal) {
     await notifyAdmins(tx, {
       ...subject,

@@ -24,7 +24,10 @@ export async function notifyAccount(tx: Tx, user: Pick<UserRow, 'id' | 'email'>,
 export async function formatMoment({ db }: Scope, time: number, ...readerIds: (string | null)[]): Promise<string> {
   let timeZone;
   for (const userId of readerIds) {
-    const sessions = db.selectFrom('sessions').select('timeZone').where('userId', '=', userId ?? '');
+    const sessions = db
+      .selectFrom('sessions')
+      .select('timeZone')
+      .where('userId', '=', userId ?? '');
     const latest = sessions.where('timeZone', 'is not', null).orderBy('rotatedAt', 'desc').limit(1);
     timeZone ??= (await latest.executeTakeFirst())?.timeZone;
   }

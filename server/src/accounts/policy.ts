@@ -1,5 +1,13 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { ADMINS_AND_HELPDESK, DAY, HOUR, SECOND, SHARED_COMPUTER_IDLE_MS, signInPolicySchema, type SignInPolicy } from '@muster/contract';
+import {
+  ADMINS_AND_HELPDESK,
+  DAY,
+  HOUR,
+  SECOND,
+  SHARED_COMPUTER_IDLE_MS,
+  signInPolicySchema,
+  type SignInPolicy,
+} from '@muster/contract';
 import { z } from 'zod';
 import { rolesOf, type UserRow } from '../directory';
 import { defineSetting, forbidden, type Config, type Scope } from '../platform';
@@ -37,7 +45,10 @@ export const needsSecondFactor = ({ secondFactor }: SignInPolicy, user: UserRow)
   secondFactor === 'everyone' ||
   (secondFactor === 'admins' && ADMINS_AND_HELPDESK.some((role) => rolesOf(user).includes(role)));
 
-export function endOfSession(policy: SignInPolicy, session: Pick<SessionRow, 'createdAt' | 'rotatedAt' | 'isShared' | 'closedAt'>) {
+export function endOfSession(
+  policy: SignInPolicy,
+  session: Pick<SessionRow, 'createdAt' | 'rotatedAt' | 'isShared' | 'closedAt'>,
+) {
   const [idle, total] = session.isShared
     ? [SHARED_COMPUTER_IDLE_MS, SHARED_COMPUTER_TOTAL_MS]
     : [policy.idleHours * HOUR, policy.totalDays * DAY];

@@ -14,7 +14,9 @@ export async function accounts2(db: Db) {
   ] as const) {
     await sql`alter table ${sql.id(table)} add column ${sql.id(column)} ${sql.raw(type)}`.execute(db);
   }
-  await sql`update sessions set method = (select "signInMethod" from users where users.id = sessions."userId")`.execute(db);
+  await sql`update sessions set method = (select "signInMethod" from users where users.id = sessions."userId")`.execute(
+    db,
+  );
   await createIndex(db, 'sessions', ['providerSession'], { where: '"providerSession" is not null' });
   await createIndex(db, 'passwords', ['requestHash'], { where: '"requestHash" is not null' });
 }

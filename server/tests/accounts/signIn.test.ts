@@ -22,7 +22,7 @@ async function workDuring({ ctx }, action) {
     };
     spies.push(vi.spyOn(owner, method).mockImplementation(noting));
   }
-  const watch = (db) => (['run', 'runAhead'].forEach((method) => note(runnerOf(db), method)), db);
+  const watch = (db) => (note(runnerOf(db), 'run'), db);
   watch(ctx.db);
   note(DefaultQueryExecutor.prototype, 'executeQuery');
   const transact = ctx.store.transact.bind(ctx.store);

@@ -12,7 +12,10 @@ test('without mail, a request from linked staff reaches the helpdesk, and one fr
   const wei = await server.person('Wei Chen', { signInMethod: 'ldap' });
   for (const { email } of [wei, wei, hal]) await forgot(server, email).then(() => server.advance());
   expect((await hal.call(accountAdminRoutes.get, { params: wei })).resetRequestedAt).toEqual(expect.any(String));
-  expect([await titlesFor(hal), await titlesFor(maya)]).toEqual([['Wei Chen cannot sign in'], ['Hal Desk cannot sign in']]);
+  expect([await titlesFor(hal), await titlesFor(maya)]).toEqual([
+    ['Wei Chen cannot sign in'],
+    ['Hal Desk cannot sign in'],
+  ]);
 });
 
 test('a fourth request says that nothing was sent, alike for an unknown address', async () => {
@@ -38,7 +41,10 @@ test('a pasted temporary password works, the check agrees with Save, and a repea
   const step = (await login(server, body.email, ` ${temporaryPassword.toUpperCase()}\u00a0`)).body;
   for (const password of [body.name, temporaryPassword, `${temporaryPassword} `]) {
     const refused = await proceed(server, step, { newPassword: password });
-    expect([refused.status, await verdict(server, { password, ticket: step.ticket })]).toEqual([400, refused.body.message]);
+    expect([refused.status, await verdict(server, { password, ticket: step.ticket })]).toEqual([
+      400,
+      refused.body.message,
+    ]);
   }
   expect((await proceed(server, step, { newPassword: NEW_PASSWORD })).status).toBe(200);
   expect((await proceed(server, step, { newPassword: PASSWORD })).body.isSaved).toBe(true);
@@ -63,7 +69,9 @@ test('the current password is refused as the new one, and a repeated change or r
 });
 
 test("an end date is given in the reader's time zone, and past it the contractor is sent to the sponsor", async () => {
-  const { server, mailTo } = await serverWithMail((options) => testServer({ ...options, startAt: '2031-01-01T12:00Z' }));
+  const { server, mailTo } = await serverWithMail((options) =>
+    testServer({ ...options, startAt: '2031-01-01T12:00Z' }),
+  );
   const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
   const expiresAt = Date.parse('2031-01-15T07:59Z');
   const sam = await server.person('Sam Idowu', { isExternal: true, sponsorId: ana.id, expiresAt });

@@ -1,6 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { accountAdminRoutes, auditRoutes, authRoutes, MINUTE, securityRoutes, ssoRoutes, workCredentialRoutes } from '@muster/contract';
+import {
+  accountAdminRoutes,
+  auditRoutes,
+  authRoutes,
+  MINUTE,
+  securityRoutes,
+  ssoRoutes,
+  workCredentialRoutes,
+} from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { enrolled, codeFor, proceed, statusOf } from '../accounts/support';
 import { PASSWORD, testServer } from '../support/testServer';
@@ -160,10 +168,18 @@ test("back-channel logout ends the sign-ins that the provider's token names, and
   const post = async (path, form) =>
     (await fetch(`${server.url}${path}`, { method: 'POST', body: new URLSearchParams(form) })).status;
   const events = { 'http://schemas.openid.net/event/backchannel-logout': {} };
-  const logOut = async (claims) => post(ssoRoutes.logout.path, { logout_token: await provider.sign({ events, ...claims }) });
+  const logOut = async (claims) =>
+    post(ssoRoutes.logout.path, { logout_token: await provider.sign({ events, ...claims }) });
 
   const longAgo = Math.round(server.now() / 1000) - 3600;
-  for (const wrong of [{ events: {} }, { nonce: 'n' }, { aud: 'other' }, { iss: 'other' }, { iat: longAgo }, { sub: undefined }]) {
+  for (const wrong of [
+    { events: {} },
+    { nonce: 'n' },
+    { aud: 'other' },
+    { iss: 'other' },
+    { iat: longAgo },
+    { sub: undefined },
+  ]) {
     expect(await logOut({ sub: 'ana', ...wrong })).toBe(400);
   }
   expect(await statuses()).toEqual([200, 200, 200]);
@@ -186,7 +202,9 @@ test('turning a method off counts who loses their way in, and they are told why'
   expect(await lockouts({ ldap: 'oidc' })).toEqual({ people: 0, lacksProvider: false });
   await maya.call(ssoRoutes.save, { body: { ...provider.settings, enabled: false } });
   expect(await lockouts({ ldap: 'oidc' })).toEqual({ people: 0, lacksProvider: true });
-  expect((await login(ana)).body.message).toBe('You sign in with single sign-on, which is turned off. Ask your administrator.');
+  expect((await login(ana)).body.message).toBe(
+    'You sign in with single sign-on, which is turned off. Ask your administrator.',
+  );
 });
 
 test("a provider that hangs is named, and an issuer of Entra's form is asked for the application's own keys", async () => {

@@ -29,7 +29,9 @@ export const passwordSetBy = ({ db }: Scope, request: string) =>
 /** A used ticket or link that comes again may mean that the first answer was lost, so say what happened. */
 export async function refuseIfSaved(scope: Scope, request: string, code: string, status: number): Promise<void> {
   if (!(await passwordSetBy(scope, request))) return;
-  throw new ApiError(status, code, 'Your new password has been saved. Sign in with it.', { details: { isSaved: true } });
+  throw new ApiError(status, code, 'Your new password has been saved. Sign in with it.', {
+    details: { isSaved: true },
+  });
 }
 
 /** Replaces a password, and ends what the old one had opened apart from `keepSession`. */

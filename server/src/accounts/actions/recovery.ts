@@ -1,7 +1,17 @@
 import { DAY, ISSUED_CREDENTIAL_DAYS, MINUTE, RESET_LINK_MINUTES } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import { ApiError, appLink, flag, hashToken, queueMail, randomToken, type Context, type Scope, type Tx } from '../../platform';
+import {
+  ApiError,
+  appLink,
+  flag,
+  hashToken,
+  queueMail,
+  randomToken,
+  type Context,
+  type Scope,
+  type Tx,
+} from '../../platform';
 import { isActive, userRef } from '../access';
 import { passwordOf } from '../methods/password';
 import { hashPassword } from '../methods/password/hashing';
@@ -28,7 +38,9 @@ export async function mailInvitation(tx: Tx, user: UserRow, inviter: string, isA
     `${inviter} has invited you to join ${name}. Choose your Muster password here:`,
     await createLink(tx, user.id, true),
     `The link works once, for ${ISSUED_CREDENTIAL_DAYS} days. You then sign in as ${user.email}.`,
-    ...(user.expiresAt ? [`Your access lasts until ${await formatMoment(tx, user.expiresAt, user.id, user.sponsorId, user.createdBy)}.`] : []),
+    ...(user.expiresAt
+      ? [`Your access lasts until ${await formatMoment(tx, user.expiresAt, user.id, user.sponsorId, user.createdBy)}.`]
+      : []),
     `The phone app asks for the server address, which is ${tx.config.publicUrl}`,
   ];
   await queueMail(

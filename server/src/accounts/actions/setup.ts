@@ -46,7 +46,8 @@ export async function completeSetup(
   form: { token: string; organisation: string; name: string; email: string; password: string },
   device: Device,
 ) {
-  const spent = () => forbidden('Muster is already set up, so this link no longer works. Sign in instead.', 'alreadySetUp');
+  const spent = () =>
+    forbidden('Muster is already set up, so this link no longer works. Sign in instead.', 'alreadySetUp');
   if (!(await needsSetup(ctx))) throw spent();
   if ((await readToken(ctx, 'setup', form.token))?.expired !== false) {
     throw forbidden('This set-up link is incomplete or has expired. Restart the server for a new one.');
@@ -57,6 +58,9 @@ export async function completeSetup(
     await tx.lock('setup');
     if (!(await needsSetup(tx))) throw spent();
     await organisationSetting.write(tx, { name: form.organisation });
-    return nextStep(tx, await createOrRecoverAdmin(tx, { ...form, hash }), device, { method: 'password', isFresh: true });
+    return nextStep(tx, await createOrRecoverAdmin(tx, { ...form, hash }), device, {
+      method: 'password',
+      isFresh: true,
+    });
   });
 }

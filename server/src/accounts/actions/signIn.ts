@@ -33,7 +33,9 @@ const recordFailure = (tx: Tx, subjectId: string | undefined, device: Device, de
 
 async function explainInactive(tx: Tx, user: UserRow): Promise<ApiError> {
   const sponsor = await sponsorWhoCanExtend(tx, user);
-  return sponsor ? forbidden(`Your access has ended. Ask your sponsor, ${sponsor.name}, to extend it.`, 'disabled') : accountDisabled();
+  return sponsor
+    ? forbidden(`Your access has ended. Ask your sponsor, ${sponsor.name}, to extend it.`, 'disabled')
+    : accountDisabled();
 }
 
 async function admit(tx: Tx, user: UserRow, device: Device, proof: Proof, policy?: SignInPolicy) {
@@ -49,12 +51,7 @@ async function admit(tx: Tx, user: UserRow, device: Device, proof: Proof, policy
  * The code comes first, so that whoever holds a temporary password alone can change nothing.
  * An error is returned rather than thrown, so that its audit entry commits.
  */
-export async function nextStep(
-  tx: Tx,
-  user: UserRow,
-  device: Device,
-  proof: Proof,
-): Promise<SignInOutcome | ApiError> {
+export async function nextStep(tx: Tx, user: UserRow, device: Device, proof: Proof): Promise<SignInOutcome | ApiError> {
   if (!isActive(tx, user)) {
     await recordFailure(tx, user.id, device, { reason: 'disabled' });
     return explainInactive(tx, user);
@@ -70,9 +67,9 @@ export async function nextStep(
     return lapsedPassword();
   }
   if (factor && !proof.hasSecondFactor) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code', proof) };
-  if (temporaryUntil !== null) return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword', proof) };
-  if (!factor && needsSecondFactor(policy, user))
-    return { step: 'enrol', ...(await offerEnrolment(tx, user, proof)) };
+  if (temporaryUntil !== null)
+    return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword', proof) };
+  if (!factor && needsSecondFactor(policy, user)) return { step: 'enrol', ...(await offerEnrolment(tx, user, proof)) };
   return admit(tx, user, device, proof, policy);
 }
 
@@ -98,7 +95,9 @@ export async function finishSignIn(
   userId: string,
   proof: Proof,
 ): Promise<SignInAnswer> {
-  const outcome = await ctx.write(async (tx) => nextStep(tx, await accessPerson(tx, userId), deviceOf(call.request), proof));
+  const outcome = await ctx.write(async (tx) =>
+    nextStep(tx, await accessPerson(tx, userId), deviceOf(call.request), proof),
+  );
   return presentSignIn(ctx, call, outcome);
 }
 

@@ -63,10 +63,7 @@ export async function enrol(tx: Tx, user: UserRow, secret: string, code: string)
     throw invalid("That code is not right. Check that your phone's clock is set automatically.", 'code');
   }
   await removeSecondFactor(tx, user.id);
-  await tx.db
-    .insertInto('secondFactors')
-    .values({ userId: user.id, secret, lastPeriod })
-    .execute();
+  await tx.db.insertInto('secondFactors').values({ userId: user.id, secret, lastPeriod }).execute();
   await recordAudit(tx, { action: 'secondFactor.enrolled', actor: userRef(user.id), subjectId: user.id });
   await notifyAccount(tx, user, { title: 'An authenticator app was added to your account', body: IF_UNEXPECTED });
   return replaceRecoveryCodes(tx, user.id);

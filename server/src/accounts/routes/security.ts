@@ -1,11 +1,29 @@
 import { SAME_PASSWORD, securityRoutes } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import { conflict, forbidden, invalid, notFound, onRoute, optionalIsoTime, type Context, type Tx, type UserActor } from '../../platform';
+import {
+  conflict,
+  forbidden,
+  invalid,
+  notFound,
+  onRoute,
+  optionalIsoTime,
+  type Context,
+  type Tx,
+  type UserActor,
+} from '../../platform';
 import { requireRecentAuth } from '../access';
 import { passwordSetBy, setPassword } from '../actions/credentials';
 import { confirmationCounters, settleAttempt, throwIfError } from '../failures';
-import { countRecoveryCodes, enrol, offerEnrolment, removeSecondFactor, replaceRecoveryCodes, secondFactorOf, tryCode } from '../methods/authenticator';
+import {
+  countRecoveryCodes,
+  enrol,
+  offerEnrolment,
+  removeSecondFactor,
+  replaceRecoveryCodes,
+  secondFactorOf,
+  tryCode,
+} from '../methods/authenticator';
 import { hashPassword } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
 import { tryPassword } from '../methods/tryPassword';
@@ -78,8 +96,10 @@ export const securityHandlers = [
     const user = await accessPerson(ctx, actor.id);
     if (user.signInMethod !== 'password') throw conflict('Your work password cannot be changed in Muster.');
     const request = body.attempt && `${actor.sessionId}:${body.attempt}`;
-    if (request && (await passwordSetBy(ctx, request))) throw conflict('Your first try was saved, so the new password that you entered then works.', 'passwordSaved');
-    if (body.newPassword.normalize('NFKC') === body.currentPassword.normalize('NFKC')) throw invalid(SAME_PASSWORD, 'newPassword');
+    if (request && (await passwordSetBy(ctx, request)))
+      throw conflict('Your first try was saved, so the new password that you entered then works.', 'passwordSaved');
+    if (body.newPassword.normalize('NFKC') === body.currentPassword.normalize('NFKC'))
+      throw invalid(SAME_PASSWORD, 'newPassword');
     await requireStrong(ctx, body.newPassword, user);
     const hash = await hashPassword(body.newPassword);
     const proof = { password: body.currentPassword, field: 'currentPassword', code: body.code };

@@ -1,6 +1,15 @@
 import { DAY, END_NOTICE_DAYS, sponsorRoutes, TERM_DAYS, type Sponsored } from '@muster/contract';
 import { accessPerson, presentPersonRef, type UserRow } from '../../directory';
-import { fetchPage, forbidden, invalid, notFound, onRoute, optionalIsoTime, type Scope, type UserActor } from '../../platform';
+import {
+  fetchPage,
+  forbidden,
+  invalid,
+  notFound,
+  onRoute,
+  optionalIsoTime,
+  type Scope,
+  type UserActor,
+} from '../../platform';
 import { isRevoked } from '../access';
 import { updateAccount } from '../actions/accounts';
 import { formatMoment, notifyAccount } from '../notices';

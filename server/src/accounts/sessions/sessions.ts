@@ -2,7 +2,20 @@ import { SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../../audit';
 import { accessPerson, presentUser, type UserRow } from '../../directory';
-import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom, SYSTEM, type ApiError, type Scope, type Tables, type Tx } from '../../platform';
+import {
+  flag,
+  hashToken,
+  isSameSecret,
+  newId,
+  notSignedIn,
+  randomToken,
+  sessionRoom,
+  SYSTEM,
+  type ApiError,
+  type Scope,
+  type Tables,
+  type Tx,
+} from '../../platform';
 import { requireActive, requireLive, sessionExpired, userRef } from '../access';
 import type { Proof } from '../methods';
 import { secondFactorOf } from '../methods/authenticator';
@@ -59,7 +72,10 @@ export async function createSession(tx: Tx, user: UserRow, device: Device, proof
 
 /** Signs someone in without proof, for tools that hold the store and its key. */
 export async function startSession(tx: Tx, user: UserRow) {
-  const { session, refreshToken } = await createSession(tx, user, UNNAMED_DEVICE, { method: user.signInMethod, isFresh: true });
+  const { session, refreshToken } = await createSession(tx, user, UNNAMED_DEVICE, {
+    method: user.signInMethod,
+    isFresh: true,
+  });
   return { refreshToken, accessToken: await signAccessToken(tx, session) };
 }
 

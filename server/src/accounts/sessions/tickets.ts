@@ -40,4 +40,3 @@ export async function accessTicket(scope: Scope, token: string) {
   const proof: Proof = ticket.proof ? JSON.parse(ticket.proof) : { method: user.signInMethod, isFresh: true };
   return { ...ticket, user, proof };
 }
-

@@ -16,7 +16,8 @@ function parameters(place: 'path' | 'query', shape?: z.ZodObject) {
 }
 
 function requestBody({ body, upload, form }: Route) {
-  if (body && form) return { required: true, content: { 'application/x-www-form-urlencoded': { schema: jsonSchema(body, 'input') } } };
+  if (body && form)
+    return { required: true, content: { 'application/x-www-form-urlencoded': { schema: jsonSchema(body, 'input') } } };
   if (body) return { required: true, content: jsonContent(jsonSchema(body, 'input')) };
   if (!upload) return undefined;
   const schema = { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } };

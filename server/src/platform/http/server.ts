@@ -70,7 +70,10 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound('address'), request, reply));
   sendSecurityHeaders(app);
-  acceptFormBodies(app, handlers.map(({ route }) => route));
+  acceptFormBodies(
+    app,
+    handlers.map(({ route }) => route),
+  );
   if (metrics) serveMetrics(app, ctx, metrics);
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 } });

@@ -6,9 +6,12 @@ import { connectionSetting, type Connection } from '../connectionSetting';
 
 export type LdapConnection = Connection<LdapSettings>;
 
-export const ldapSetting = connectionSetting<LdapSettings>({ name: 'ldap', label: 'your work password' }, 'bindPassword', ({ url, caCertificate }) =>
-  // Trusting another authority lets another machine answer to the same name.
-  caCertificate ? `${url} (CA ${hashToken(caCertificate).slice(0, 22)})` : url,
+export const ldapSetting = connectionSetting<LdapSettings>(
+  { name: 'ldap', label: 'your work password' },
+  'bindPassword',
+  ({ url, caCertificate }) =>
+    // Trusting another authority lets another machine answer to the same name.
+    caCertificate ? `${url} (CA ${hashToken(caCertificate).slice(0, 22)})` : url,
 );
 
 export async function requireDirectory(scope: Scope): Promise<LdapConnection> {

@@ -1,7 +1,16 @@
 import { MINUTE, SECOND, SSO_APP_LINK, type SsoSettings } from '@muster/contract';
 import * as oidc from 'openid-client';
 import type { Proof } from '../../accounts';
-import { ApiError, appLink, conflict, hashToken, notSignedIn, randomToken, type Context, type Scope } from '../../platform';
+import {
+  ApiError,
+  appLink,
+  conflict,
+  hashToken,
+  notSignedIn,
+  randomToken,
+  type Context,
+  type Scope,
+} from '../../platform';
 import { discover, explainProviderFault, redirectUri, ssoSetting } from './provider';
 
 const ATTEMPT_LIFETIME_MS = 15 * MINUTE;

@@ -17,7 +17,10 @@ const logoutClaimsSchema = z
   .object({
     iss: z.string(),
     iat: z.number(),
-    sub: z.string().regex(/^[^\0]+$/).optional(),
+    sub: z
+      .string()
+      .regex(/^[^\0]+$/)
+      .optional(),
     sid: z.string().optional(),
     nonce: z.never().optional(),
     events: z.object({ [LOGOUT_EVENT]: z.object({}) }),

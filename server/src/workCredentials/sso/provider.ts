@@ -7,7 +7,11 @@ import { explainNetworkFault } from '../networkFaults';
 
 const TIMEOUT_MS = 6 * SECOND;
 
-export const ssoSetting = connectionSetting<SsoSettings>({ name: 'oidc', label: 'single sign-on' }, 'clientSecret', ({ issuer }) => issuer);
+export const ssoSetting = connectionSetting<SsoSettings>(
+  { name: 'oidc', label: 'single sign-on' },
+  'clientSecret',
+  ({ issuer }) => issuer,
+);
 
 export const oidcMethod = ssoSetting.method;
 

@@ -21,8 +21,15 @@ export async function startIdentityProvider(musterUrl, people, onFinished, { omi
   const issuer = `http://127.0.0.1:${http.address().port}`;
   const [clientId, clientSecret] = ['muster', 'the client secret'];
   const provider = new Provider(issuer, {
-    clients: [{ client_id: clientId, client_secret: clientSecret, redirect_uris: [`${musterUrl}/auth/sso/callback`],
-      backchannel_logout_uri: `${musterUrl}/auth/sso/logout`, backchannel_logout_session_required: true }],
+    clients: [
+      {
+        client_id: clientId,
+        client_secret: clientSecret,
+        redirect_uris: [`${musterUrl}/auth/sso/callback`],
+        backchannel_logout_uri: `${musterUrl}/auth/sso/logout`,
+        backchannel_logout_session_required: true,
+      },
+    ],
     jwks: { keys: [signingKey] },
     cookies: { keys: ['cookie key of the test provider'] },
     pkce: { required: () => true },

@@ -8,7 +8,7 @@ import {
   submissionRoutes,
 } from '@muster/contract';
 import { act, waitFor } from '@testing-library/react-native';
-import { readTypedNumber } from '@/services/forms/numbers';
+import { readTypedNumber } from '@/utils/numbers';
 import { queryClient } from '@/services/offline/cache';
 import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';

@@ -52,3 +52,7 @@ export function formatRecent(moment: string, now: number): string {
 
 /** A term lasts through its last day, on this device's clock. */
 export const endOfDay = (day: string) => localMoment(day, '23:59').toISOString();
+
+/** The time alone today, and otherwise the day too. */
+export const formatWhen = (moment: string, now: number) =>
+  dayOf(moment) === dayOf(now) ? formatClock(moment) : formatMoment(moment, now);

@@ -2,22 +2,32 @@ import { useState } from 'react';
 import { ActionMenu, Button, Icon, IconButton, ProgressBar, Text, View } from '@/components/ui';
 import type { Uploads } from '@/hooks/files/useUploads';
 
-/** Offers a photo or a file. With a `label` it is a full button, and otherwise a paper clip. */
-export function AttachButton({ uploads, label }: { uploads: Uploads; label?: string }) {
+/** Offers a photo or a file. With a `label` it is a full button, and otherwise a paper clip and a camera. */
+export function AttachButton({ uploads, label, variant }: { uploads: Uploads; label?: string; variant?: 'link' }) {
   const [isChoosing, setChoosing] = useState(false);
   const choose = () => setChoosing(true);
   return (
     <>
       {label ? (
-        <Button variant="secondary" icon="attach-file" label={label} onPress={choose} className="self-start" />
+        <Button
+          variant={variant ? 'ghost' : 'secondary'}
+          icon="attach-file"
+          label={label}
+          onPress={choose}
+          className={variant ? '-my-2 -ml-4 self-start' : 'self-start'}
+        />
       ) : (
-        <IconButton name="attach-file" label="Attach" color="muted" onPress={choose} />
+        <View className="flex-row">
+          <IconButton name="attach-file" label="Attach" color="muted" onPress={choose} />
+          <IconButton name="photo-camera" label="Take photo" color="muted" onPress={() => uploads.add('camera')} />
+        </View>
       )}
       {isChoosing && (
         <ActionMenu
           title="Attach"
           onClose={() => setChoosing(false)}
           items={[
+            !!label && { label: 'Take photo', icon: 'photo-camera', onPress: () => uploads.add('camera') },
             { label: 'Photo', icon: 'photo', onPress: () => uploads.add('photo') },
             { label: 'File', icon: 'insert-drive-file', onPress: () => uploads.add('file') },
           ]}

@@ -1,61 +1,20 @@
 import { isShowableImage, type Attachment } from '@muster/contract';
-import { Image } from 'expo-image';
-import { useState } from 'react';
-import { Modal } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, IconButton, Text, Touchable, View } from '@/components/ui';
-import { imageSource, openAttachment } from '@/services/files/transfer';
+import { Icon, Text, Touchable, View } from '@/components/ui';
+import { openAttachment } from '@/services/files/transfer';
 import { toast } from '@/services/toast';
 import { formatSize } from '@/utils/text';
+import { Photo } from './Photo';
 
 const save = (attachment: Attachment) => openAttachment(attachment).catch(toast.problem);
 
-function PhotoViewer({ photo, onClose }: { photo: Attachment; onClose(): void }) {
-  const { top, bottom } = useSafeAreaInsets();
-  return (
-    <Modal aria-label={photo.name} onRequestClose={onClose}>
-      <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
-        <View className="flex-row items-center gap-2 p-2">
-          <IconButton name="close" label="Close" color="white" onPress={onClose} />
-          <Text tone="white" numberOfLines={1} className="flex-1">
-            {photo.name}
-          </Text>
-          <IconButton name="download" label="Save" color="white" onPress={() => save(photo)} />
-        </View>
-        <Image
-          source={imageSource(photo.url)}
-          cachePolicy="memory"
-          contentFit="contain"
-          accessibilityLabel={photo.name}
-          style={{ flex: 1 }}
-        />
-      </View>
-    </Modal>
-  );
-}
-
 /** Photos as thumbnails that open a viewer, and other files as cards. */
 export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
-  const [viewed, setViewed] = useState<Attachment>();
   if (attachments.length === 0) return null;
   return (
     <View className="flex-row flex-wrap items-start gap-2">
       {attachments.map((file) =>
         isShowableImage(file.mime) ? (
-          <Touchable
-            key={file.fileId}
-            aria-label={`View ${file.name}`}
-            onPress={() => setViewed(file)}
-            className="overflow-hidden rounded-xl bg-card"
-          >
-            <Image
-              source={imageSource(file.url)}
-              recyclingKey={file.fileId}
-              cachePolicy="memory"
-              accessibilityLabel=""
-              style={{ width: 220, height: 160 }}
-            />
-          </Touchable>
+          <Photo key={file.fileId} photo={file} width={220} height={160} />
         ) : (
           <Touchable
             key={file.fileId}
@@ -76,7 +35,6 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
           </Touchable>
         ),
       )}
-      {viewed && <PhotoViewer photo={viewed} onClose={() => setViewed(undefined)} />}
     </View>
   );
 }

@@ -1,17 +1,10 @@
 import type { Attachment, DateRange, FieldDef } from '@muster/contract';
 import { useEffect, useState } from 'react';
-import { Platform, type TextInputProps } from 'react-native';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
 import { DateField, FieldFrame, Icon, PickerField, Sheet, Text, TextField, Touchable, View } from '@/components/ui';
 import { useUploads } from '@/hooks/files/useUploads';
 import type { Entry } from '@/services/forms/entries';
-
-// The decimal pad of an iPhone has no minus sign.
-const NUMBER_KEYS = Platform.select<TextInputProps>({
-  ios: { keyboardType: 'numbers-and-punctuation' },
-  android: { keyboardType: 'numeric' },
-  default: { inputMode: 'decimal' },
-});
+import { NUMBER_KEYS } from '@/utils/numbers';
 
 interface Control<Value> {
   label: string;

@@ -31,7 +31,8 @@ export function FieldFrame({ label, error, hint, children }: FrameProps & { chil
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput>; leading?: ReactNode; trailing?: ReactNode };
 
-function FilledInput({ leading, trailing, invalid, ...input }: InputProps & { invalid?: boolean }) {
+/** A field with no label of its own. */
+export function FilledInput({ leading, trailing, invalid, ...input }: InputProps & { invalid?: boolean }) {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const border = invalid ? 'border-danger' : isFocused ? 'border-accent' : 'border-transparent';

@@ -6,7 +6,7 @@ export { Checkbox, SwitchRow } from './Checkbox';
 export { Chip, CountBadge, Tag } from './Chip';
 export { Composer } from './Composer';
 export { DateField, MonthGrid } from './DateField';
-export { FieldFrame, PasswordField, PickerField, SearchField, TextField } from './Field';
+export { FieldFrame, FilledInput, PasswordField, PickerField, SearchField, TextField } from './Field';
 export { Figure } from './Figure';
 export { Icon, IconButton, type IconName } from './Icon';
 export { PagedList } from './PagedList';

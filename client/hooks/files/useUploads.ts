@@ -1,7 +1,7 @@
 import { fileRoutes, MAX_ATTACHMENTS, type Attachment } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { pickDocument, pickPhoto } from '@/services/files/pick';
+import { PICKERS, type FileSource } from '@/services/files/pick';
 import { uploadTo } from '@/services/files/upload';
 import { toast } from '@/services/toast';
 
@@ -27,14 +27,14 @@ export function useUploads(initial: Attachment[] = []) {
   const [items, setItems] = useState(() => initial.map(finished));
   const drop = (key: string) => setItems((all) => all.filter((item) => item.key !== key));
 
-  async function add(source: 'photo' | 'file') {
+  async function add(source: FileSource) {
     if (items.length >= MAX_ATTACHMENTS) return toast.problem(`Attach at most ${MAX_ATTACHMENTS} files.`);
     const key = randomUUID();
     const controller = new AbortController();
     const update = (changes: Partial<Upload>) =>
       setItems((all) => all.map((item) => (item.key === key ? { ...item, ...changes } : item)));
     try {
-      const file = await (source === 'photo' ? pickPhoto() : pickDocument());
+      const file = await PICKERS[source]();
       if (!file) return;
       setItems((all) => [...all, { key, name: file.name, progress: 0, cancel: () => controller.abort() }]);
       const options = { signal: controller.signal, onProgress: (progress: number) => update({ progress }) };

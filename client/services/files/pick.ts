@@ -1,6 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  CameraType,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { ApiError } from '@/services/api';
 
 const MAX_PHOTO_EDGE = 2048;
 
@@ -20,10 +27,27 @@ export async function pickDocument(): Promise<PickedFile | undefined> {
   );
 }
 
-/** The photo is scaled down and saved as a new JPEG, which also drops its location. */
 export async function pickPhoto(maxEdge = MAX_PHOTO_EDGE): Promise<PickedFile | undefined> {
   const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
-  if (!asset) return undefined;
+  return asset && compressPhoto(asset, maxEdge);
+}
+
+/** A browser without a camera of its own offers a file instead. */
+export async function takePhoto(): Promise<PickedFile | undefined> {
+  if (!(await requestCameraPermissionsAsync()).granted)
+    throw new ApiError({
+      code: 'forbidden',
+      message: 'Muster may not use the camera. Allow it in this device’s settings.',
+    });
+  const asset = (await launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back })).assets?.[0];
+  return asset && compressPhoto(asset, MAX_PHOTO_EDGE);
+}
+
+export const PICKERS = { camera: takePhoto, photo: () => pickPhoto(), file: pickDocument };
+export type FileSource = keyof typeof PICKERS;
+
+/** The photo is scaled down and saved as a new JPEG, which also drops its location. */
+async function compressPhoto(asset: ImagePickerAsset, maxEdge: number): Promise<PickedFile> {
   const image = ImageManipulator.manipulate(asset.uri);
   const scale = maxEdge / Math.max(asset.width, asset.height);
   if (scale < 1) image.resize({ width: Math.round(asset.width * scale), height: Math.round(asset.height * scale) });

@@ -2,7 +2,7 @@ import { answersSchema } from '@muster/contract';
 import type { Answers, Attachment, DateRange, EditBase, FieldDef, Submission } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { storedValue } from '@/services/storage/storedValue';
-import { asTypedNumber, readTypedNumber } from './numbers';
+import { asTypedNumber, readTypedNumber } from '@/utils/numbers';
 
 /** An answer as its control holds it: a number is still text, and files are whole records. */
 export type Entry = string | DateRange | Attachment[];

@@ -1,4 +1,12 @@
 import { getLocales } from 'expo-localization';
+import { Platform, type TextInputProps } from 'react-native';
+
+/** The decimal pad of an iPhone has no minus sign, in the app or in Safari. */
+export const NUMBER_KEYS = Platform.select<TextInputProps>({
+  ios: { keyboardType: 'numbers-and-punctuation' },
+  android: { keyboardType: 'numeric' },
+  default: { inputMode: /iPhone/.test(globalThis.navigator?.userAgent ?? '') ? 'text' : 'decimal' },
+});
 
 /** Past this a number would be stored as a slightly different one. */
 const EXACT_DIGITS = 15;
@@ -11,7 +19,7 @@ const decimalSeparator = () => getLocales()[0]?.decimalSeparator ?? '.';
  */
 export function readTypedNumber(typed: string, separator = decimalSeparator()): number | undefined {
   if (separator !== '.' && /\d\.\d{3}\s*$/.test(typed)) return undefined;
-  const plain = typed.trim().replace(separator, '.');
+  const plain = typed.trim().replace(separator, '.').replace('−', '-');
   const isExact = plain.replace(/\D/g, '').length <= EXACT_DIGITS;
   return isExact && /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : undefined;
 }

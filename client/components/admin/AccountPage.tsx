@@ -16,6 +16,7 @@ const DISABLED_BECAUSE: Record<NonNullable<Account['disabledBy']>, string> = {
   admin: 'An admin disabled this account. No import or sync will enable it.',
   import: 'An import disabled this account. A later one can enable it.',
   sync: 'A sync disabled this account. A later one can enable it.',
+  scim: 'Your identity provider disabled this account, and can enable it.',
   expiry: 'This account has passed its end date.',
 };
 

@@ -52,11 +52,11 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
   const { values, errors, result } = form;
 
   if (result) {
-    const { name, email } = result.user;
+    const { email } = result.user;
     return (
       <ScrollBody>
         {'temporaryPassword' in result ? (
-          <TemporaryPasswordCard name={name} email={email} password={result.temporaryPassword as string} />
+          <TemporaryPasswordCard person={result.user} password={result.temporaryPassword as string} />
         ) : (
           <Notice variant="success" text={`An invitation is on its way to ${email}.`} />
         )}

@@ -42,7 +42,7 @@ function ActionButton({ action, ...button }: ActionProps) {
 }
 
 function Credentials({ account }: { account: Account }) {
-  const { id, name, email, can, resetRequestedAt, expiresAt } = account;
+  const { id, name, can, resetRequestedAt, expiresAt } = account;
   const [password, setPassword] = useState<string>();
   const [sheet, setSheet] = useState<'endDate' | 'secondFactor'>();
   const closeSheet = () => setSheet(undefined);
@@ -109,7 +109,7 @@ function Credentials({ account }: { account: Account }) {
         variant="info"
         text={can.unlock || isOwn ? null : 'Only a directory admin can help someone who has a role.'}
       />
-      {!!password && <TemporaryPasswordCard name={name} email={email} password={password} />}
+      {!!password && <TemporaryPasswordCard person={account} password={password} />}
       {sheet === 'endDate' && <EndDateSheet account={account} onClose={closeSheet} />}
       {sheet === 'secondFactor' && <ResetSecondFactorSheet account={account} onClose={closeSheet} />}
     </>

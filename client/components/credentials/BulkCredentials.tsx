@@ -22,11 +22,11 @@ function Outcomes({ outcomes }: { outcomes: IssueOutcome[] }) {
   if (listed.length === 0) return null;
   return (
     <Card>
-      {listed.slice(0, MAX_LISTED).map(({ id, name, email, problem, temporaryPassword }) => (
+      {listed.slice(0, MAX_LISTED).map(({ id, name, email, username, problem, temporaryPassword }) => (
         <View key={id}>
           <Text weight="medium">{name}</Text>
           <Text size="detail" tone="muted">
-            {email}
+            {email ?? username}
           </Text>
           <Text selectable tone={problem ? 'danger' : 'ink'}>
             {problem ? `Left out. ${problem}` : temporaryPassword}

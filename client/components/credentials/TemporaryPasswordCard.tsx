@@ -1,4 +1,4 @@
-import { ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
+import { ISSUED_CREDENTIAL_DAYS, signInNameOf } from '@muster/contract';
 import { useState } from 'react';
 import { printSlips, type Slip } from '@/components/credentials/slips';
 import { CopyButton } from '@/components/security/enrolment';
@@ -11,13 +11,13 @@ const UNKEPT = {
   action: 'Leave',
 };
 
-export function TemporaryPasswordCard({ email, password, name = email }: Omit<Slip, 'name'> & { name?: string }) {
+export function TemporaryPasswordCard({ person, password }: { person: Omit<Slip, 'password'>; password: string }) {
   const [kept, setKept] = useState<string>();
   useLeaveGuard(kept !== password, UNKEPT);
   return (
     <Card className="border border-accent">
       <Text tone="muted">
-        Temporary password for {email}. It is shown only now, and lasts {ISSUED_CREDENTIAL_DAYS} days.
+        Temporary password for {signInNameOf(person)}. It is shown only now, and lasts {ISSUED_CREDENTIAL_DAYS} days.
       </Text>
       <Text testID="temporary-password" selectable size="title">
         {password}
@@ -29,7 +29,7 @@ export function TemporaryPasswordCard({ email, password, name = email }: Omit<Sl
           icon="print"
           label="Print slip"
           className="grow"
-          onPress={() => (setKept(password), printSlips([{ name, email, password }]))}
+          onPress={() => (setKept(password), printSlips([{ ...person, password }]))}
         />
       </View>
     </Card>

@@ -1,4 +1,4 @@
-import { ISSUED_CREDENTIAL_DAYS } from '@muster/contract';
+import { ISSUED_CREDENTIAL_DAYS, signInNameOf } from '@muster/contract';
 import { qrShape } from '@/components/security/qrShape';
 import { serverAddress } from '@/services/http/serverAddress';
 import { toast } from '@/services/toast';
@@ -7,7 +7,8 @@ import { printPage } from './printPage';
 
 export interface Slip {
   name: string;
-  email: string;
+  email: string | null;
+  username: string | null;
   password: string;
 }
 
@@ -17,13 +18,14 @@ const STYLE = `body{font:14px/1.5 sans-serif;color:#000}h1{font-size:18px;margin
 
 const asText = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
-function drawSlip({ name, email, password }: Slip): string {
+function drawSlip({ name, password, ...person }: Slip): string {
+  const signInName = signInNameOf(person);
   // The password is not in the code, so it reaches no camera roll or browser history.
-  const { viewBox, path } = qrShape(`${serverAddress()}/app/sign-in#${new URLSearchParams({ email })}`);
+  const { viewBox, path } = qrShape(`${serverAddress()}/app/sign-in#${new URLSearchParams({ email: signInName })}`);
   return `<section><svg viewBox="${viewBox}"><path d="${path}"/></svg><div>
     <h1>Muster sign-in for ${asText(name)}</h1>
     <p>Scan the code, or go to <b>${asText(serverAddress()!)}</b></p>
-    <p>E-mail: <b>${asText(email)}</b><br>Temporary password: <code>${password}</code></p>
+    <p>${person.email ? 'E-mail' : 'Username'}: <b>${asText(signInName)}</b><br>Temporary password: <code>${password}</code></p>
     <p>Use it before ${formatDate(addDays(dayOf(Date.now()), ISSUED_CREDENTIAL_DAYS))}. You then choose your own.</p>
   </div></section>`;
 }

@@ -1,3 +1,4 @@
+import { signInNameOf } from '@muster/contract';
 import { useEffect } from 'react';
 import { AutofillGroup } from './AutofillGroup';
 import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from './fields';
@@ -17,10 +18,10 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title="Change password" onClose={onClose}>
       <AutofillGroup>
-        <EmailField readOnly value={me.email} />
+        <EmailField readOnly value={signInNameOf(me)} />
         <CurrentPasswordField autoFocus label="Current password" {...form.field('currentPassword')} />
         <NewPasswordField
-          owner={{ name: me.name, email: me.email ?? '', current: form.values.currentPassword }}
+          owner={{ name: me.name, email: signInNameOf(me), current: form.values.currentPassword }}
           {...form.field('newPassword')}
           onSubmitEditing={form.submit}
         />

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { deviceListSchema, signInMethodSchema } from './security';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
-import { ADMINS_ONLY, personRefSchema, profileFields, ROLES, userSchema } from '../directory';
+import { ADMINS_ONLY, personRefSchema, profileFields, ROLES, usernameSchema, userSchema } from '../directory';
 import { defineRoutes } from '../route';
 
 export const ADMINS_AND_HELPDESK = ['directoryAdmin', 'helpdesk'] as const;
@@ -25,6 +25,10 @@ export const IDENTITY_CHECKS = {
 export type IdentityCheck = keyof typeof IDENTITY_CHECKS;
 
 const accountFields = profileFields.extend({
+  email: profileFields.shape.email.nullable().optional(),
+  username: usernameSchema.nullable().optional(),
+  siteId: idSchema.nullable().optional(),
+  managerId: idSchema.nullable().optional(),
   isExternal: z.boolean().optional(),
   roles: z.array(z.enum(ROLES)).max(ROLES.length).optional(),
   expiresAt: instantSchema.nullable().optional(),
@@ -42,7 +46,10 @@ export const accountSchema = userSchema.extend({
   signInMethod: signInMethodSchema,
   lastSignInAt: instantSchema.nullable(),
   employeeId: z.string().nullable(),
-  disabledBy: z.enum(['admin', 'import', 'sync', 'expiry']).nullable(),
+  disabledBy: z.enum(['admin', 'import', 'sync', 'scim', 'expiry']).nullable(),
+  manager: personRefSchema.nullable(),
+  /** When the leaving date that a staff list gave will have passed. */
+  leavesAt: instantSchema.nullable(),
   credentialState: z.enum(CREDENTIAL_STATES),
   hasSecondFactor: z.boolean(),
   /** When they asked for a new password that could not be mailed to them. */
@@ -54,7 +61,8 @@ export type Account = z.output<typeof accountSchema>;
 const issueOutcomeSchema = z.object({
   id: idSchema,
   name: z.string(),
-  email: z.string(),
+  email: z.string().nullable(),
+  username: z.string().nullable(),
   temporaryPassword: z.string().nullable(),
   /** Why this person was left out. */
   problem: z.string().nullable(),

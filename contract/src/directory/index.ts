@@ -3,9 +3,10 @@ import { emailSchema, idParams, idSchema, textSchema } from '../common';
 import { importPreviewSchema, importReportSchema, staffListQuery } from './import';
 import { defineRoutes } from '../route';
 
+export * from './identifiers';
 export * from './import';
 
-export const ROLES = ['announcer', 'moderator', 'helpdesk', 'directoryAdmin'] as const;
+export const ROLES = ['announcer', 'publisher', 'moderator', 'helpdesk', 'directoryAdmin'] as const;
 export type Role = (typeof ROLES)[number];
 export const ADMINS_ONLY = ['directoryAdmin'] as const;
 
@@ -22,9 +23,13 @@ export const personRefSchema = z.object({
 export type PersonRef = z.output<typeof personRefSchema>;
 
 export const personSchema = personRefSchema.extend({
-  email: z.string(),
+  email: z.string().nullable(),
+  username: z.string().nullable(),
   title: z.string(),
   department: z.string(),
+  siteId: idSchema.nullable(),
+  siteName: z.string().nullable(),
+  managerId: idSchema.nullable(),
   status: z.enum(['active', 'disabled']),
 });
 export type Person = z.output<typeof personSchema>;
@@ -38,8 +43,6 @@ export const profileFields = z.object({
   title: textSchema(0, 160).optional(),
   department: textSchema(0, 120).optional(),
 });
-
-export const employeeIdSchema = textSchema(1, 64);
 
 declare module '../events' {
   interface ServerEvents {
@@ -56,12 +59,14 @@ export const directoryRoutes = defineRoutes({
     query: z.object({
       q: textSchema(0, 100).default(''),
       department: profileFields.shape.department,
+      siteId: idSchema.optional(),
+      managerId: idSchema.optional(),
       page: z.coerce.number<number>().int().min(1).max(100_000).default(1),
       size: z.coerce.number<number>().int().min(1).max(100).default(DIRECTORY_PAGE_SIZE),
     }),
     response: z.object({ items: z.array(personSchema), total: z.number() }),
   },
-  person: { method: 'GET', path: '/people/:id', summary: 'One person', params: idParams, response: personSchema },
+  person: { method: 'GET', path: '/people/:id', summary: 'One person', params: idParams, response: personSchema.extend({ manager: personRefSchema.nullable() }) },
   departments: {
     method: 'GET',
     path: '/departments',

@@ -23,7 +23,7 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
   const states = new Map(rows.map((row) => [row.id, row]));
   const personRef = await loadPersonRefs(
     scope,
-    users.map(({ sponsorId }) => sponsorId),
+    users.flatMap(({ sponsorId, managerId }) => [sponsorId, managerId]),
   );
   return users.map((user) => {
     const { state, lastPeriod, requestedAt, sponsorStatus } = states.get(user.id)!;
@@ -31,6 +31,8 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
     return {
       ...presentUser(user),
       expiresAt: optionalIsoTime(user.expiresAt),
+      manager: (user.managerId && personRef(user.managerId)) || null,
+      leavesAt: optionalIsoTime(user.leavesAt),
       company: user.company,
       sponsor: user.sponsorId ? personRef(user.sponsorId) : null,
       sponsorHasLeft: sponsorStatus === 'disabled',

@@ -1,114 +1,124 @@
 import { isDeepStrictEqual } from 'node:util';
-import { batchesOf, defineHook, newId, publishToPeople, rowInserter, type Tx } from '../platform';
+import { signInKeyOf } from '@muster/contract';
+import { batchesOf, newId, publishToPeople, rowInserter, type Tx } from '../platform';
 import { accessPerson } from './access';
 import { recountPeople } from './counts';
+import { addressesChanged, peopleChanged, peopleDisabled, peopleEnabled } from './hooks';
 import { INDEXED_COLUMNS, indexNames, reindexNames } from './nameIndex';
 import { searchColumns } from './names';
 import { presentUser } from './presenters';
 import { peopleBy } from './queries';
+import { loadSiteNames } from './sites';
 import type { UserRow } from './tables';
 
-/** These people have just been disabled, by whatever cause. */
-export const peopleDisabled = defineHook<{ userIds: string[] }>();
+type DerivedColumn = 'sortName' | 'nameParts' | 'usernameKey' | 'siteName' | 'disabledAt';
+/** A field left undefined stays as it is, except that an employee ID fills in a missing username. */
+export type PersonChanges = Partial<Omit<UserRow, 'id' | 'createdAt' | DerivedColumn>>;
+export type NewPerson = PersonChanges & { id?: string; name: string };
+export interface PersonUpdate {
+  before: UserRow;
+  changes: PersonChanges;
+}
 
-/** These people have just been enabled again, by whatever cause. */
-export const peopleEnabled = defineHook<{ userIds: string[] }>();
+const BLANK = {
+  ...{ email: null, username: null, usernameKey: null, employeeId: null, photoFileId: null },
+  ...{ title: '', department: '', siteId: null, siteName: null, managerId: null },
+  ...{ status: 'active', disabledBy: null, disabledAt: null, leavesAt: null, leavingSource: null },
+  ...{ roles: '[]', signInMethod: 'password', lastSignInAt: null, createdBy: null },
+  ...{ isExternal: 0, company: '', sponsorId: null, expiresAt: null },
+} satisfies Partial<UserRow>;
 
-/** These people have just been given another address, by whatever cause. */
-export const addressesChanged = defineHook<{ userIds: string[] }>();
+/** Turns changes into the columns to write. Disabling counts as an admin's unless `disabledBy` says otherwise. */
+async function columnsFor(tx: Tx, updates: { before?: UserRow; changes: PersonChanges }[]) {
+  const defaults = updates.map(({ before, changes }) =>
+    changes.username === undefined && !before?.username ? changes.employeeId : undefined,
+  );
+  const keys = defaults.map((employeeId) => employeeId && signInKeyOf(employeeId));
+  const owners = [...(await peopleBy(tx, 'usernameKey', keys)), ...(await peopleBy(tx, 'email', keys))];
+  const taken = new Set(owners.flatMap(({ email, usernameKey }) => [email, usernameKey]));
+  const siteIds = updates.map(({ changes }) => changes.siteId);
+  const siteNames = await loadSiteNames(tx, siteIds);
 
-export type PersonChanges = Partial<Omit<UserRow, 'id' | 'sortName' | 'nameParts' | 'disabledAt' | 'createdAt'>>;
-export type NewPerson = PersonChanges & { id?: string; email: string; name: string };
-
-const disabledColumns = (tx: Tx, { status, disabledBy }: PersonChanges) =>
-  status === 'disabled'
-    ? { disabledBy: disabledBy ?? 'admin', disabledAt: tx.now() }
-    : { disabledBy: null, disabledAt: null };
-
-function newUser(tx: Tx, person: NewPerson): UserRow {
-  const { sortName, nameParts } = searchColumns(person.name);
-  const { disabledBy, disabledAt } = disabledColumns(tx, person);
-  return {
-    id: person.id ?? newId(),
-    email: person.email,
-    name: person.name,
-    sortName,
-    nameParts,
-    title: person.title ?? '',
-    department: person.department ?? '',
-    photoFileId: null,
-    isExternal: person.isExternal ?? 0,
-    roles: person.roles ?? '[]',
-    status: person.status ?? 'active',
-    disabledBy,
-    disabledAt,
-    employeeId: person.employeeId ?? null,
-    signInMethod: person.signInMethod ?? 'password',
-    lastSignInAt: null,
-    company: person.company ?? '',
-    sponsorId: person.sponsorId ?? null,
-    expiresAt: person.expiresAt ?? null,
-    createdBy: person.createdBy ?? null,
-    createdAt: tx.now(),
-  };
+  return updates.map(({ before, changes }, at) => {
+    const { name, status, siteId } = changes;
+    const columns: Partial<UserRow> = Object.fromEntries(Object.entries(changes).filter(([, it]) => it !== undefined));
+    if (keys[at] && !taken.has(keys[at])) columns.username = defaults[at];
+    if (columns.username !== undefined) columns.usernameKey = columns.username && signInKeyOf(columns.username);
+    if (columns.usernameKey) taken.add(columns.usernameKey);
+    if (name !== undefined) Object.assign(columns, searchColumns(name));
+    if (siteId !== undefined) columns.siteName = siteNames.get(siteId) ?? null;
+    if (status) columns.disabledBy = status === 'disabled' ? (changes.disabledBy ?? 'admin') : null;
+    if (status) columns.disabledAt = status === 'disabled' ? tx.now() : null;
+    // A leaving date that has passed would disable them again at once.
+    if (status === 'active' && (before?.leavesAt ?? Infinity) <= tx.now()) columns.leavesAt ??= null;
+    return columns;
+  });
 }
 
 const insertUsers = rowInserter('users');
 
 export async function createPeople(tx: Tx, people: NewPerson[]): Promise<UserRow[]> {
-  const users = people.map((person) => newUser(tx, person));
+  const columns = await columnsFor(
+    tx,
+    people.map((changes) => ({ changes })),
+  );
+  const users = columns.map((given) => ({ id: newId(), ...BLANK, createdAt: tx.now(), ...given }) as UserRow);
   await insertUsers(tx.db, users);
   await recountPeople(tx.db, [], users);
   await indexNames(tx.db, users);
+  if (users.length > 0) await peopleChanged.fire(tx, { changes: users.map((after) => ({ before: null, after })) });
   return users;
 }
 
-/** A field left undefined stays as it is. Disabling counts as an admin's unless `disabledBy` says otherwise. */
-export async function updatePeople(tx: Tx, updates: { before: UserRow; changes: PersonChanges }[]): Promise<UserRow[]> {
-  // People who get the same changes share a statement. The groups keep the order in which they first appear.
-  const alike = new Map<string, { changes: PersonChanges; ids: string[] }>();
-  for (const { before, changes } of updates) {
-    const key = JSON.stringify(changes);
-    if (!alike.has(key)) alike.set(key, { changes, ids: [] });
-    alike.get(key)!.ids.push(before.id);
+/** People who get the same changes share a statement. Statements keep the order in which they first appear. */
+async function writeUpdates(tx: Tx, updates: PersonUpdate[]): Promise<Map<string, UserRow>> {
+  const statements = new Map<string, { columns: Partial<UserRow>; ids: string[] }>();
+  (await columnsFor(tx, updates)).forEach((columns, at) => {
+    const key = JSON.stringify(columns);
+    if (!statements.has(key)) statements.set(key, { columns, ids: [] });
+    statements.get(key)!.ids.push(updates[at]!.before.id);
+  });
+  statements.delete('{}');
+  const written = new Map<string, UserRow>();
+  for (const { columns, ids } of statements.values()) {
+    for (const batch of batchesOf(ids)) {
+      const users = await tx.db.updateTable('users').set(columns).where('id', 'in', batch).returningAll().execute();
+      for (const user of users) written.set(user.id, user);
+    }
   }
-  alike.delete('{}');
-  for (const { changes, ids } of alike.values()) {
-    const columns = {
-      ...changes,
-      ...(changes.name !== undefined && searchColumns(changes.name)),
-      ...(changes.status && disabledColumns(tx, changes)),
-    };
-    for (const batch of batchesOf(ids))
-      await tx.db.updateTable('users').set(columns).where('id', 'in', batch).execute();
-  }
-  const writtenIds = [...alike.values()].flatMap(({ ids }) => ids);
-  const written = new Map((await peopleBy(tx, 'id', writtenIds)).map((user) => [user.id, user]));
+  return written;
+}
+
+export async function updatePeople(tx: Tx, updates: PersonUpdate[]): Promise<UserRow[]> {
+  const written = await writeUpdates(tx, updates);
   const pairs = updates.map(({ before }) => ({ before, after: written.get(before.id) ?? before }));
-  const where = (test: (before: UserRow, after: UserRow) => boolean) =>
-    pairs.filter(({ before, after }) => test(before, after)).map(({ after }) => after);
-  const idsWhere = (test: Parameters<typeof where>[0]) => where(test).map(({ id }) => id);
+  const changedIn = (...columns: (keyof UserRow)[]) =>
+    pairs.filter(({ before, after }) => columns.some((column) => before[column] !== after[column]));
+  const rowsOf = (some: typeof pairs) => some.map(({ after }) => after);
+  const idsOf = (some: typeof pairs) => some.map(({ after }) => after.id);
 
   await recountPeople(
     tx.db,
     pairs.map(({ before }) => before),
-    pairs.map(({ after }) => after),
+    rowsOf(pairs),
   );
-  const edited = where((was, is) => is.status === 'active' && !isDeepStrictEqual(presentUser(was), presentUser(is)));
-  publishToPeople(tx, 'me:update', new Map(edited.map((user) => [user.id, presentUser(user)])));
-  await reindexNames(
-    tx.db,
-    where((was, is) => INDEXED_COLUMNS.some((column) => was[column] !== is[column])),
+  await reindexNames(tx.db, rowsOf(changedIn(...INDEXED_COLUMNS)));
+  const edited = pairs.filter(
+    ({ before, after }) => after.status === 'active' && !isDeepStrictEqual(presentUser(before), presentUser(after)),
   );
-  const moved = idsWhere((was, is) => was.department !== is.department);
+  publishToPeople(tx, 'me:update', new Map(rowsOf(edited).map((user) => [user.id, presentUser(user)])));
+  const moved = idsOf(changedIn('department'));
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
-  const readdressed = idsWhere((was, is) => was.email !== is.email);
-  if (readdressed.length > 0) await addressesChanged.fire(tx, { userIds: readdressed });
-  const disabled = idsWhere((was, is) => was.status === 'active' && is.status === 'disabled');
-  if (disabled.length > 0) await peopleDisabled.fire(tx, { userIds: disabled });
-  const enabled = idsWhere((was, is) => was.status === 'disabled' && is.status === 'active');
-  if (enabled.length > 0) await peopleEnabled.fire(tx, { userIds: enabled });
-  return pairs.map(({ after }) => after);
+  for (const [hook, some] of [
+    [addressesChanged, changedIn('email')],
+    [peopleDisabled, changedIn('status').filter(({ after }) => after.status === 'disabled')],
+    [peopleEnabled, changedIn('status').filter(({ after }) => after.status === 'active')],
+  ] as const) {
+    if (some.length > 0) await hook.fire(tx, { userIds: idsOf(some) });
+  }
+  const changes = changedIn('siteId', 'department', 'status', 'isExternal');
+  if (changes.length > 0) await peopleChanged.fire(tx, { changes });
+  return rowsOf(pairs);
 }
 
 export const updatePerson = async (tx: Tx, before: UserRow, changes: PersonChanges): Promise<UserRow> =>

@@ -6,15 +6,8 @@ import { presentUser } from './presenters';
 import { routes } from './routes';
 
 export { accessPerson, requireActivePeople } from './access';
-export {
-  addressesChanged,
-  createPeople,
-  markSignedIn,
-  peopleDisabled,
-  peopleEnabled,
-  updatePeople,
-  updatePerson,
-} from './actions';
+export { createPeople, markSignedIn, updatePeople, updatePerson } from './actions';
+export * from './hooks';
 export { countPeople, listDepartments } from './counts';
 export { describeEdits } from './import/preview';
 export { describeLatestImport } from './import/queue';
@@ -22,11 +15,13 @@ export { importStaff } from './import/importStaff';
 export { afterPrefix, distinctWordsOf, matchesName } from './names';
 export { nameMatches } from './nameIndex';
 export { loadPersonRefs, presentPerson, presentPersonRef, presentUser } from './presenters';
-export { holdsRole, rolesOf } from './queries';
+export { findBySignInName, hasEmployeeId, holdsRole, isProtected, protectedAmong, rolesOf } from './queries';
+export { findSitesByName, regionIdFor, renameSiteOfPeople, saveSites } from './sites';
 export { applyStaffChanges, batchesOfChanges } from './import/changes';
 export { addressIn, wordOf } from './import/staffFile';
 export { planStaff, type StaffEntry, type StaffOutcome } from './import/plan';
-export type { UserRow } from './tables';
+export type { RegionRow, SiteRow, UserRow } from './tables';
+export { requireSignInName, requireValidProfile } from './validation';
 
 export const directory: Feature = {
   routes,

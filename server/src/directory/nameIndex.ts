@@ -2,7 +2,7 @@ import { batchesOf, rowInserter, type Db, type Tables } from '../platform';
 import { afterPrefix, distinctWordsOf, matchesName } from './names';
 import type { UserRow } from './tables';
 
-export const INDEXED_COLUMNS = ['sortName', 'nameParts', 'status', 'department'] as const;
+export const INDEXED_COLUMNS = ['sortName', 'nameParts', 'status', 'department', 'siteId'] as const;
 
 function sharedPrefixLength(a: string, b = ''): number {
   let length = 0;
@@ -10,11 +10,11 @@ function sharedPrefixLength(a: string, b = ''): number {
   return length;
 }
 
-function indexRows({ id: userId, sortName, nameParts, status, department }: UserRow): Tables['nameIndex'][] {
+function indexRows({ id: userId, sortName, nameParts, status, department, siteId }: UserRow): Tables['nameIndex'][] {
   const parts = [...new Set(nameParts.split(' '))].filter(Boolean).sort();
   return parts.map((part, at) => {
     const overlap = sharedPrefixLength(part, parts[at - 1]);
-    return { userId, part, overlap, sortName, nameParts, status, department };
+    return { userId, part, overlap, sortName, nameParts, status, department, siteId };
   });
 }
 

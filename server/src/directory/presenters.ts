@@ -12,8 +12,8 @@ export const presentPersonRef = (row: Pick<UserRow, 'id' | 'name' | 'photoFileId
 });
 
 export function presentPerson(row: Pick<UserRow, Exclude<keyof Person, 'photoUrl'> | 'photoFileId'>): Person {
-  const { email, title, department, status } = row;
-  return { ...presentPersonRef(row), email, title, department, status };
+  const { email, username, title, department, siteId, siteName, managerId, status } = row;
+  return { ...presentPersonRef(row), email, username, title, department, siteId, siteName, managerId, status };
 }
 
 export const presentUser = (row: UserRow): User => ({ ...presentPerson(row), authUid: row.id, roles: rolesOf(row) });
@@ -23,4 +23,10 @@ export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Pro
   const wanted = [...new Set(ids)].filter((id) => id !== null);
   const refs = new Map((await findPeopleByIds(db, wanted)).map((row) => [row.id, presentPersonRef(row)]));
   return (id) => refs.get(id)!;
+}
+
+export async function presentProfile(scope: Scope, user: UserRow) {
+  const personRef = await loadPersonRefs(scope, [user.managerId]);
+  // While an import runs, the manager may be in a later batch.
+  return { ...presentPerson(user), manager: (user.managerId && personRef(user.managerId)) || null };
 }

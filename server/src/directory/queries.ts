@@ -1,4 +1,4 @@
-import type { Role } from '@muster/contract';
+import { employeeKeyOf, signInKeyOf, type Role } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { inBatches, precompile, type Db, type Scope } from '../platform';
 import type { UserRow } from './tables';
@@ -8,11 +8,52 @@ export const rolesOf = (row: Pick<UserRow, 'roles'>): Role[] => JSON.parse(row.r
 /** A condition on `users`. Its first half lets the index of role holders serve it. */
 export const holdsRole = (role: Role) => sql<SqlBool>`(users.roles != '[]' and users.roles like ${`%"${role}"%`})`;
 
-export const peopleBy = ({ db }: Scope, column: 'id' | 'email' | 'employeeId', wanted: (string | null | undefined)[]) =>
+const LOOK_UPS = {
+  id: sql`id`,
+  email: sql`email`,
+  employeeId: sql`"employeeId"`,
+  usernameKey: sql`"usernameKey"`,
+  /** `employeeKeyOf` in SQL, which has an index. */
+  employeeKey: sql`lower(ltrim("employeeId", '0'))`,
+};
+
+export const peopleBy = ({ db }: Scope, key: keyof typeof LOOK_UPS, wanted: (string | null | undefined)[]) =>
   inBatches(
-    wanted.filter((value): value is string => !!value),
-    (values) => db.selectFrom('users').selectAll().where(column, 'in', values).execute(),
+    wanted.filter((value) => typeof value === 'string'),
+    (values) => db.selectFrom('users').selectAll().where(LOOK_UPS[key], 'in', values).execute(),
   );
+
+/** A condition on `users`. A store from 0.1.0 may have several such people, as with 777 and 00777. */
+export const hasEmployeeId = (employeeId: string) => sql<SqlBool>`${LOOK_UPS.employeeKey} = ${employeeKeyOf(employeeId)}`;
+
+/** The person with this address or username. */
+export function findBySignInName({ db }: Scope, name: string): Promise<UserRow | undefined> {
+  const key = signInKeyOf(name);
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where((user) => user.or({ email: key, usernameKey: key }))
+    .executeTakeFirst();
+}
+
+/** Role holders and leads. Their accounts have power over others, so only an admin may do what could take one over. */
+export async function protectedAmong({ db }: Scope, users: Pick<UserRow, 'id' | 'roles'>[]): Promise<Set<string>> {
+  const leads = await inBatches(
+    users.map(({ id }) => id),
+    (ids) =>
+      db
+        .selectFrom('siteLeads')
+        .select('userId')
+        .where('userId', 'in', ids)
+        .unionAll(db.selectFrom('regionLeads').select('userId').where('userId', 'in', ids))
+        .execute(),
+  );
+  const roleHolders = users.filter((user) => rolesOf(user).length > 0);
+  return new Set([...leads.map(({ userId }) => userId), ...roleHolders.map(({ id }) => id)]);
+}
+
+export const isProtected = async (scope: Scope, user: Pick<UserRow, 'id' | 'roles'>) =>
+  (await protectedAmong(scope, [user])).size > 0;
 
 const REFS_PER_QUERY = 128;
 

@@ -6,14 +6,14 @@ import { accessPerson } from './access';
 import { listDepartments } from './counts';
 import { importStaff, previewImport } from './import/importStaff';
 import { setPhoto } from './photos';
-import { presentPerson } from './presenters';
+import { presentPerson, presentProfile } from './presenters';
 import { searchDirectory } from './search';
 
 const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedFile(request)).bytes);
 
 export const routes = [
   onRoute(directoryRoutes.search, ({ ctx, query }) => searchDirectory(ctx, query)),
-  onRoute(directoryRoutes.person, async ({ ctx, params }) => presentPerson(await accessPerson(ctx, params.id))),
+  onRoute(directoryRoutes.person, async ({ ctx, params }) => presentProfile(ctx, await accessPerson(ctx, params.id))),
   onRoute(directoryRoutes.departments, async ({ ctx }) => ({ items: await listDepartments(ctx) })),
 
   onRoute(directoryRoutes.setPhoto, async ({ ctx, actor, params, body }) =>

@@ -1,6 +1,6 @@
 import { sortKeyOf, type directoryRoutes, type RouteRequest } from '@muster/contract';
-import { sql } from 'kysely';
-import type { Scope } from '../platform';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Scope, Tables } from '../platform';
 import { countPeople } from './counts';
 import { nameMatches } from './nameIndex';
 import { afterPrefix, distinctWordsOf } from './names';
@@ -9,14 +9,18 @@ import { peopleBy } from './queries';
 
 type Search = RouteRequest<typeof directoryRoutes.search>['query'];
 
-const filterOf = ({ department }: Search) => ({ status: 'active', department: department || undefined }) as const;
+const filterOf = ({ department, siteId }: Search) =>
+  ({ status: 'active', department: department || undefined, siteId }) as const;
 const offsetOf = ({ page, size }: Search) => (page - 1) * size;
 
 const activePeople = ({ db }: Scope, search: Search) =>
   db
     .selectFrom('users')
     .selectAll()
-    .where((user) => user.and(filterOf(search)));
+    .where((user) => user.and({ ...filterOf(search), managerId: search.managerId }));
+
+const countOf = async (query: SelectQueryBuilder<Tables, 'users' | 'nameIndex', object>) =>
+  (await query.clearSelect().select(sql<number>`count(*)`.as('total')).executeTakeFirstOrThrow()).total;
 
 async function listEveryone(scope: Scope, search: Search) {
   const page = activePeople(scope, search)
@@ -24,7 +28,9 @@ async function listEveryone(scope: Scope, search: Search) {
     .orderBy('id')
     .limit(search.size)
     .offset(offsetOf(search));
-  const [rows, total] = await Promise.all([page.execute(), countPeople(scope, filterOf(search))]);
+  const { siteId, ...counted } = filterOf(search);
+  const counting = siteId || search.managerId ? countOf(activePeople(scope, search)) : countPeople(scope, counted);
+  const [rows, total] = await Promise.all([page.execute(), counting]);
   return { rows, total };
 }
 
@@ -47,11 +53,12 @@ function rankOf(typed: string) {
 }
 
 async function findByName(scope: Scope, search: Search) {
-  const matches = nameMatches(scope.db, search.q).where((row) => row.and(filterOf(search)));
+  let matches = nameMatches(scope.db, search.q).where((row) => row.and(filterOf(search)));
+  if (search.managerId) matches = matches.where('userId', 'in', activePeople(scope, search).clearSelect().select('id'));
   const inOrder = matches.select('userId').orderBy(rankOf(search.q)).orderBy('sortName').orderBy('userId');
-  const [page, { total }] = await Promise.all([
+  const [page, total] = await Promise.all([
     inOrder.limit(search.size).offset(offsetOf(search)).execute(),
-    matches.select((row) => row.fn.countAll<number>().as('total')).executeTakeFirstOrThrow(),
+    countOf(matches),
   ]);
   const ids = page.map(({ userId }) => userId);
   const rows = await peopleBy(scope, 'id', ids);

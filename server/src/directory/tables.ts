@@ -2,7 +2,10 @@ import type { Flag } from '../platform';
 
 export interface UserRow {
   id: string;
-  email: string;
+  email: string | null;
+  username: string | null;
+  /** `signInKeyOf(username)`, which is unique and is never another person's address. */
+  usernameKey: string | null;
   name: string;
   /** The name without case or accents, for sorting. */
   sortName: string;
@@ -10,14 +13,22 @@ export interface UserRow {
   nameParts: string;
   title: string;
   department: string;
+  siteId: string | null;
+  /** A copy, so that showing a person takes no join. */
+  siteName: string | null;
+  managerId: string | null;
   photoFileId: string | null;
   isExternal: Flag;
   /** A JSON list. */
   roles: string;
   status: 'active' | 'disabled';
-  /** What disabled the account. An import or a sync may undo only its own disabling. */
-  disabledBy: 'admin' | 'import' | 'sync' | 'expiry' | null;
+  /** What disabled the account. An import, a sync or SCIM may undo only its own disabling. */
+  disabledBy: 'admin' | 'import' | 'sync' | 'scim' | 'expiry' | null;
   disabledAt: number | null;
+  /** When the leaving date that a staff list gave will have passed. */
+  leavesAt: number | null;
+  /** Which kind of list gave it. Only that kind may put it off or remove it. */
+  leavingSource: 'import' | 'sync' | 'scim' | null;
   employeeId: string | null;
   signInMethod: 'password' | 'ldap' | 'oidc';
   lastSignInAt: number | null;
@@ -29,11 +40,31 @@ export interface UserRow {
   createdAt: number;
 }
 
+export interface RegionRow {
+  id: string;
+  name: string;
+  /** `siteKeyOf(name)`. */
+  nameKey: string;
+}
+
+export interface SiteRow extends RegionRow {
+  regionId: string | null;
+  timeZone: string | null;
+  closedAt: number | null;
+  createdAt: number;
+}
+
 declare module '../platform/database/store' {
   interface Tables {
     users: UserRow;
+    regions: RegionRow;
+    sites: SiteRow;
+    /** A staff list that still has a renamed site's old name finds the site through this. */
+    formerSiteNames: { nameKey: string; siteId: string };
+    siteLeads: { siteId: string; userId: string };
+    regionLeads: { regionId: string; userId: string };
     /** A row for each searchable part of each name, with the columns that a search filters and sorts by. */
-    nameIndex: Pick<UserRow, 'sortName' | 'nameParts' | 'status' | 'department'> & {
+    nameIndex: Pick<UserRow, 'sortName' | 'nameParts' | 'status' | 'department' | 'siteId'> & {
       userId: string;
       part: string;
       /** How much of its start this part shares with the person's previous one, so that "an" finds Ana Andersen once. */
@@ -44,6 +75,8 @@ declare module '../platform/database/store' {
       number: number;
       id: string;
       actorId: string | null;
+      /** Set if the actor is an API token. */
+      tokenName: string | null;
       createdAt: number;
       batchCount: number;
       counts: string;

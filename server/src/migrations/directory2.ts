@@ -6,7 +6,7 @@ import type { Db } from '../platform/database/store';
 export async function directory2(db: Db) {
   const text = 'ctext not null';
   const columns = { part: text, sortName: text, userId: text, overlap: 'integer not null' };
-  const filters = { status: text, department: text, nameParts: text };
+  const filters = { status: text, department: text, siteId: 'ctext', nameParts: text };
   await createTable(db, 'nameIndex', { ...columns, ...filters }, ['userId', 'part']);
 
   const users = db.selectFrom('users').select(['id', 'sortName', 'status', 'department', 'nameParts']);

@@ -3,6 +3,7 @@ import { announcements2 } from './announcements2';
 import { accounts2 } from './accounts2';
 import { audit2 } from './audit2';
 import { directory2 } from './directory2';
+import { directory3 } from './directory3';
 import { format1 } from './format1';
 import { hubs2 } from './hubs2';
 import { idempotency2 } from './idempotency2';
@@ -22,4 +23,5 @@ export const allMigrations: Migrations = {
   'hubs/2': hubs2,
   'announcements/2': announcements2,
   'accounts/2': accounts2,
+  'directory/3': directory3,
 };

@@ -75,7 +75,7 @@ async function mailUnseen(tx: Tx, userIds: string[]): Promise<void> {
   for (const { id, email } of people) {
     const isOff = (name: string) => silenced.some((row) => row.userId === id && row.kind === name);
     const theirs = unseen.filter((row) => row.userId === id && !isOff(row.kind));
-    if (theirs.length > 0 && !isOff('mail')) await queueMail(tx, composeMail(tx, email, theirs));
+    if (email && theirs.length > 0 && !isOff('mail')) await queueMail(tx, composeMail(tx, email, theirs));
   }
 }
 

@@ -6,7 +6,8 @@ import { schedule, type Job } from './jobs/schedule';
 
 /** Plain text only, so what people typed cannot become markup. */
 interface Mail {
-  to: string;
+  /** Mail for someone without an address is dropped. */
+  to: string | null;
   subject: string;
   text: string;
 }
@@ -33,7 +34,7 @@ export const closeMail = async (config: Config) => (await transports.get(config)
 
 async function send({ config, secrets }: Scope, sealed: string) {
   const { to, subject, text }: Mail = JSON.parse(secrets.unseal(sealed));
-  await (await transportFor(config)).sendMail({ from: config.mailFrom, to: { name: '', address: to }, subject, text });
+  await (await transportFor(config)).sendMail({ from: config.mailFrom, to: { name: '', address: to! }, subject, text });
 }
 
 const mailJob: Job<string> = { kind: 'mail', perform: send };
@@ -45,7 +46,7 @@ export const mailJobs = [mailJob, awaitedMailJob];
  * Mail that someone is waiting for passes any that is queued, such as thousands of invitations.
  */
 export async function queueMail(tx: Tx, mail: Mail, { isAwaited = false } = {}): Promise<void> {
-  if (!canMail(tx)) return;
+  if (!canMail(tx) || !mail.to) return;
   const payload = tx.secrets.seal(JSON.stringify(mail));
   await schedule(tx, isAwaited ? awaitedMailJob : mailJob, { key: randomUUID(), payload });
 }

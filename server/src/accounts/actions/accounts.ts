@@ -1,6 +1,6 @@
-import { DAY, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
+import { DAY, signInNameOf, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import { accessPerson, holdsRole, createPeople, rolesOf, updatePerson, type UserRow } from '../../directory';
+import { accessPerson, createPeople, holdsRole, requireSignInName, requireValidProfile, rolesOf, updatePerson, type UserRow } from '../../directory';
 import {
   conflict,
   flag,
@@ -8,7 +8,6 @@ import {
   isRetry,
   optionalIsoTime,
   queueMail,
-  ApiError,
   type UserActor,
   type Tx,
 } from '../../platform';
@@ -23,6 +22,7 @@ type Columns = ReturnType<typeof asColumns>;
 
 const PROFILE_COLUMNS = [
   'email',
+  'username',
   'name',
   'title',
   'department',
@@ -30,6 +30,8 @@ const PROFILE_COLUMNS = [
   'company',
   'sponsorId',
   'employeeId',
+  'siteName',
+  'managerId',
 ] as const;
 
 const asColumns = ({ isExternal, roles, expiresAt, employeeId, ...profile }: AccountChanges) => ({
@@ -58,16 +60,7 @@ function withTerm(tx: Tx, actor: UserActor, columns: Columns, before?: UserRow):
 }
 
 async function requireValid(tx: Tx, columns: Columns, before?: UserRow) {
-  for (const [column, what] of [
-    ['email', 'address'],
-    ['employeeId', 'employee number'],
-  ] as const) {
-    const value = columns[column];
-    if (!value || value === before?.[column]) continue;
-    const owner = await tx.db.selectFrom('users').select('name').where(column, '=', value).executeTakeFirst();
-    const message = `${owner?.name} already has this ${what}.`;
-    if (owner) throw new ApiError(409, `${column}Taken`, message, { fields: { [column]: message } });
-  }
+  await requireValidProfile(tx, columns, before);
   const { sponsorId } = columns;
   if (!sponsorId || sponsorId === before?.sponsorId) return;
   const sponsor = await tx.db.selectFrom('users').selectAll().where('id', '=', sponsorId).executeTakeFirst();
@@ -84,12 +77,14 @@ export async function createAccount(tx: Tx, actor: UserActor, { id, ...account }
     return earlier;
   }
   if (account.roles?.length) await requireRecentAuth(tx, actor);
+  await tx.lock('admins');
   const columns = withTerm(tx, actor, asColumns(account));
   await requireValid(tx, columns);
-  const { email, name, roles = [] } = account;
-  const user = (await createPeople(tx, [{ ...columns, id, email, name, createdBy: actor.id }]))[0]!;
+  const { name, roles = [] } = account;
+  const user = (await createPeople(tx, [{ ...columns, id, name, username: account.username ?? undefined, createdBy: actor.id }]))[0]!;
+  requireSignInName(user, true);
   const entry = { actor, subjectId: user.id };
-  await recordAudit(tx, { ...entry, action: 'account.created', details: { email } });
+  await recordAudit(tx, { ...entry, action: 'account.created', details: { email: user.email ?? undefined, username: user.username ?? undefined } });
   if (roles.length > 0) await recordAudit(tx, { ...entry, action: 'role.changed', details: { from: [], to: roles } });
   if (user.expiresAt !== null) await scheduleExpiryCheck(tx);
   return user;
@@ -112,7 +107,8 @@ async function recordChanges(tx: Tx, actor: UserActor, before: UserRow, after: U
   const record = (action: string, details = {}) => recordAudit(tx, { action, actor, subjectId: after.id, details });
   async function inWords(column: (typeof PROFILE_COLUMNS)[number]) {
     if (column === 'isExternal') return ['external', after.isExternal === 1];
-    if (column === 'sponsorId') return ['sponsor', after.sponsorId && (await accessPerson(tx, after.sponsorId)).email];
+    if (column === 'sponsorId') return ['sponsor', after.sponsorId && signInNameOf(await accessPerson(tx, after.sponsorId))];
+    if (column === 'managerId') return ['manager', after.managerId && (await accessPerson(tx, after.managerId)).name];
     return [column, after[column]];
   }
   const changed = PROFILE_COLUMNS.filter((column) => before[column] !== after[column]);
@@ -133,18 +129,19 @@ export async function updateAccount(tx: Tx, actor: UserActor, id: string, change
   await tx.lock('admins');
   const before = await accessPerson(tx, id);
   const columns = withTerm(tx, actor, asColumns(changes), before);
-  const movesAddress = !!columns.email && columns.email !== before.email;
+  const movesAddress = columns.email !== undefined && columns.email !== before.email;
   // Reset links go to the address, so whoever can change it can take the account.
   if (movesAddress || rolesKey(columns.roles ?? before.roles) !== rolesKey(before.roles)) {
     await requireRecentAuth(tx, actor);
   }
   await requireValid(tx, columns, before);
   const after = await updatePerson(tx, before, { ...columns, ...statusAfter(tx, before, columns) });
+  requireSignInName(after);
   if (rolesOf(before).includes('directoryAdmin')) await requireSomeAdmin(tx);
   await recordChanges(tx, actor, before, after);
   if (after.expiresAt !== before.expiresAt) await scheduleExpiryCheck(tx);
   if (movesAddress) {
-    const notice = { title: 'Your sign-in address was changed', body: `It is now ${after.email}. ${IF_UNEXPECTED}` };
+    const notice = { title: 'Your sign-in address was changed', body: `You now sign in as ${signInNameOf(after)}. ${IF_UNEXPECTED}` };
     await notifyAccount(tx, after, notice);
     await queueMail(tx, { to: before.email, subject: notice.title, text: notice.body });
   }

@@ -65,6 +65,7 @@ function requireMail(scope: Scope): void {
 /** Earlier links and a temporary password stop working. A password of the person's own lasts until they use the link. */
 export async function invite(tx: Tx, actor: UserActor, user: UserRow, { inBulk = false } = {}): Promise<void> {
   requireMail(tx);
+  if (!user.email) throw conflict('This person has no e-mail address. Issue a temporary password instead.', 'noAddress');
   await sponsorIfNeeded(tx, actor, user);
   await dropPendingAccess(tx, [user.id]);
   await tx.db.deleteFrom('passwords').where('userId', '=', user.id).where('temporaryUntil', 'is not', null).execute();
@@ -100,9 +101,9 @@ export async function issueInBulk(ctx: Context, actor: UserActor, { userIds, del
   return ctx.write(async (tx) => {
     const items: IssueOutcome[] = [];
     for (const [at, id] of ids.entries()) {
-      const { name, email } = await accessPerson(tx, id);
+      const { name, email, username } = await accessPerson(tx, id);
       const problem = await issueToOne(tx, actor, id, replace, secrets[at]?.hash);
-      items.push({ id, name, email, problem, temporaryPassword: (!problem && secrets[at]?.password) || null });
+      items.push({ id, name, email, username, problem, temporaryPassword: (!problem && secrets[at]?.password) || null });
     }
     return { items };
   });

@@ -1,4 +1,4 @@
-import { authRoutes } from '@muster/contract';
+import { authRoutes, signInNameOf } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { accessPerson, presentUser } from '../../directory';
@@ -74,7 +74,7 @@ export const signInHandlers = [
 
   onRoute(authRoutes.link, async ({ ctx, body }) => {
     const { user, isInvitation } = await accessLink(ctx, body.token);
-    return { email: user.email, name: user.name, isInvitation };
+    return { email: signInNameOf(user), name: user.name, isInvitation };
   }),
 
   onRoute(authRoutes.reset, ({ ctx, body }) => resetPassword(ctx, body.token, body.newPassword)),

@@ -24,7 +24,7 @@ async function absentFrom({ db }: Scope, { mentioned, unsplitLines, entries }: S
   const everyone = db.selectFrom('users').select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal']);
   for await (const user of eachRow(everyone, 2000)) {
     const isStaff = user.status === 'active' && !user.isExternal;
-    if (isStaff && !mentioned.has(user.email) && !mentioned.has(user.employeeId!)) absent.push(user);
+    if (isStaff && !mentioned.has(user.email!) && !mentioned.has(user.employeeId!)) absent.push(user);
   }
   return absent;
 }

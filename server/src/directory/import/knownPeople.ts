@@ -19,7 +19,7 @@ export async function loadKnown(scope: Scope, entries: { email: string; userId?:
   };
   function add(user: UserRow) {
     known.id.set(user.id, user);
-    known.email.set(user.email, user);
+    if (user.email) known.email.set(user.email, user);
     if (user.employeeId) known.employeeId.set(user.employeeId, user);
   }
 

@@ -114,8 +114,8 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
     if ('message' in outcome) return void waitingFor.set(entries[at]!.email, at);
     accepted.push(at);
     if (outcome.kind === 'created' || !outcome.fields.email) return undefined;
-    known.email.delete(outcome.before.email);
-    return waitingFor.get(outcome.before.email);
+    known.email.delete(outcome.before.email!);
+    return waitingFor.get(outcome.before.email!);
   }
 
   function repeatIn(entry: StaffEntry, at: number): string | undefined {

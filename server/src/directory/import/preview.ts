@@ -30,7 +30,7 @@ function notesOn(entry: StaffEntry, outcome: Extract<StaffOutcome, { id: string 
 export function presentPreview(list: StaffList, plan: Awaited<ReturnType<typeof planStaff>>) {
   const absent = plan.absent
     .slice(0, PREVIEWED_LINES)
-    .map(({ name, email }) => ({ line: null, name, email, notes: [] }));
+    .map(({ name, email }) => ({ line: null, name, email: email ?? '', notes: [] }));
   const lines: ImportPreview['lines'] = { created: [], updated: [], unchanged: [], absent };
   const reviews: ImportPreview['reviews'] = [];
   let disabledByStatus = 0;
@@ -39,7 +39,8 @@ export function presentPreview(list: StaffList, plan: Awaited<ReturnType<typeof 
     if (outcome.kind === 'problem') return;
     if (outcome.kind === 'updated' && outcome.fields.status === 'disabled') disabledByStatus++;
     if (outcome.kind === 'review') {
-      const { id, name, email, employeeId, status } = outcome.holder;
+      const { id, name, employeeId, status } = outcome.holder;
+      const { email } = entry;
       const holder = { id, name, email, employeeId, isActive: status === 'active' };
       if (reviews.length < PREVIEWED_LINES) {
         reviews.push({ line, name: entry.name ?? name, email, employeeId: entry.employeeId ?? null, holder });

@@ -50,7 +50,7 @@ export function exportView(scope: Scope, reply: FastifyReply, viewerId: string, 
       items.flatMap((task) => task.assigneeUserId ?? []),
       (ids) => scope.db.selectFrom('users').select(['id', 'email']).where('id', 'in', ids).execute(),
     );
-    const emails = new Map<string | null, string>(people.map(({ id, email }) => [id, email]));
+    const emails = new Map<string | null, string>(people.map(({ id, email }) => [id, email ?? '']));
     return {
       items: items.map((task) => Object.values(columns).map((cell) => cell(task, emails.get(task.assigneeUserId)))),
       next,

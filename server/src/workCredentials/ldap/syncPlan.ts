@@ -131,7 +131,7 @@ export async function planSync(scope: Scope, connection: LdapConnection, actorId
     },
   );
 
-  const leavers = absent.map(({ name, email }) => ({ name, email, note: '' }));
+  const leavers = absent.map(({ name, email }) => ({ name, email: email ?? '', note: '' }));
   const entries: SyncPreview['entries'] = { joiners: [], changes: [], leavers, problems };
   /** The entry's id for each account that is to be linked. */
   const newLinks = new Map<string, string>();

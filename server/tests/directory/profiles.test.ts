@@ -1,0 +1,52 @@
+import { accountAdminRoutes, directoryRoutes } from '@muster/contract';
+import { expect, test } from 'vitest';
+import { findBySignInName, saveSites } from '../../src/directory';
+import { withAdmin } from './support';
+
+test('a person needs an address, a username or an employee ID, which then serves as one', async () => {
+  const { server, maya, add, edit } = await withAdmin();
+  expect((await add({ name: 'Nobody' })).body.fields).toEqual({ email: expect.stringMatching(/username/) });
+  const omar = (await add({ name: 'Omar Said', employeeId: '00E102' })).body.user;
+  expect(omar).toMatchObject({ email: null, username: '00E102' });
+  for (const typed of ['00e102', 'E102 ']) expect((await findBySignInName(server.ctx, typed)).id).toBe(omar.id);
+  expect((await edit(omar, { username: null })).status).toBe(400);
+  expect((await maya.attempt(accountAdminRoutes.invite, { params: omar })).status).toBe(409);
+  expect((await edit(omar, { username: 'Ömer' })).body.username).toBe('Ömer');
+  expect((await findBySignInName(server.ctx, 'ÖMER')).id).toBe(omar.id);
+});
+
+test("a username is never another person's username or address, in any case", async () => {
+  const { maya, add } = await withAdmin();
+  await add({ name: 'Cal Brandt', username: 'Cal@Depot.test' });
+  await add({ name: 'Dee Okoro', username: '77' });
+  await add({ name: 'Eli Voss', employeeId: '00777' });
+  for (const [body, code] of [
+    [{ username: 'cal@depot.TEST' }, 'usernameTaken'],
+    [{ username: maya.email }, 'usernameTaken'],
+    [{ email: 'cal@depot.test' }, 'emailTaken'],
+    [{ email: 'new@depot.test', employeeId: '777' }, 'employeeIdTaken'],
+    [{ employeeId: '77' }, 'invalid'],
+  ]) {
+    expect((await add({ name: 'New', ...body })).body.code, JSON.stringify(body)).toBe(code);
+  }
+  expect((await add({ name: 'New', email: 'new@depot.test', employeeId: '77' })).body.user.username).toBeNull();
+});
+
+test('site and manager are set by an admin, shown, and filtered by', async () => {
+  const { server, maya, add, edit, search } = await withAdmin();
+  const [site] = (await server.ctx.write((tx) => saveSites(tx, [{ name: 'Leeds Depot' }]))).values();
+  const iris = (await add({ name: 'Iris Lund', username: 'iris', siteId: site.id, managerId: maya.id })).body.user;
+  const omar = (await add({ name: 'Omar Lund', username: 'omar', managerId: iris.id })).body.user;
+  expect(await maya.call(directoryRoutes.person, { params: iris })).toMatchObject({
+    siteName: 'Leeds Depot',
+    manager: { name: maya.name },
+  });
+  for (const q of ['', 'lund']) {
+    expect(await search({ q, siteId: site.id })).toMatchObject({ items: [{ id: iris.id }], total: 1 });
+    expect(await search({ q, managerId: iris.id })).toMatchObject({ items: [{ id: omar.id }], total: 1 });
+  }
+  for (const body of [{ managerId: omar.id }, { managerId: maya.id }, { siteId: omar.id }]) {
+    expect((await edit(maya, body)).status, JSON.stringify(body)).toBe(400);
+  }
+  expect((await edit(iris, { siteId: null })).body).toMatchObject({ siteId: null, siteName: null });
+});

@@ -66,7 +66,13 @@ export const directoryRoutes = defineRoutes({
     }),
     response: z.object({ items: z.array(personSchema), total: z.number() }),
   },
-  person: { method: 'GET', path: '/people/:id', summary: 'One person', params: idParams, response: personSchema.extend({ manager: personRefSchema.nullable() }) },
+  person: {
+    method: 'GET',
+    path: '/people/:id',
+    summary: 'One person',
+    params: idParams,
+    response: personSchema.extend({ manager: personRefSchema.nullable() }),
+  },
   departments: {
     method: 'GET',
     path: '/departments',

@@ -25,3 +25,6 @@ export type SheetLayout = z.output<typeof sheetLayoutSchema>;
 
 export const lineProblemSchema = z.object({ line: z.number(), message: z.string() });
 export type LineProblem = z.output<typeof lineProblemSchema>;
+
+export const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);
+export type DateOrder = z.output<typeof dateOrderSchema>;

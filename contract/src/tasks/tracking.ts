@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, idParams, idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery } from '../common';
 import { textSchema, timeZoneSchema } from '../common';
 import { ADMINS_ONLY, personRefSchema } from '../directory';
-import { columnsParameter, lineProblemSchema, sheetLayoutSchema } from '../files/sheets';
+import { columnsParameter, dateOrderSchema, lineProblemSchema, sheetLayoutSchema } from '../files/sheets';
 import { defineRoutes } from '../route';
 import { taskPrioritySchema, taskSchema, taskStatusSchema } from './routes';
 import { TASK_SECTIONS, zonedViewSchema } from './views';
@@ -74,9 +74,6 @@ const summarySchema = z.object({
 export type DailySummary = z.output<typeof summarySchema>;
 
 const preferencesSchema = z.object({ summary: summarySchema.nullable(), feedUrl: z.string().nullable() });
-
-const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);
-export type DateOrder = z.output<typeof dateOrderSchema>;
 
 const taskImportSchema = z.object({
   created: count,

@@ -24,7 +24,8 @@ export const peopleBy = ({ db }: Scope, key: keyof typeof LOOK_UPS, wanted: (str
   );
 
 /** A condition on `users`. A store from 0.1.0 may have several such people, as with 777 and 00777. */
-export const hasEmployeeId = (employeeId: string) => sql<SqlBool>`${LOOK_UPS.employeeKey} = ${employeeKeyOf(employeeId)}`;
+export const hasEmployeeId = (employeeId: string) =>
+  sql<SqlBool>`${LOOK_UPS.employeeKey} = ${employeeKeyOf(employeeId)}`;
 
 /** The person with this address or username. */
 export function findBySignInName({ db }: Scope, name: string): Promise<UserRow | undefined> {

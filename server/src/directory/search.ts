@@ -20,7 +20,12 @@ const activePeople = ({ db }: Scope, search: Search) =>
     .where((user) => user.and({ ...filterOf(search), managerId: search.managerId }));
 
 const countOf = async (query: SelectQueryBuilder<Tables, 'users' | 'nameIndex', object>) =>
-  (await query.clearSelect().select(sql<number>`count(*)`.as('total')).executeTakeFirstOrThrow()).total;
+  (
+    await query
+      .clearSelect()
+      .select(sql<number>`count(*)`.as('total'))
+      .executeTakeFirstOrThrow()
+  ).total;
 
 async function listEveryone(scope: Scope, search: Search) {
   const page = activePeople(scope, search)

@@ -12,7 +12,11 @@ function requireOwn(owner: UserRow | undefined, before: UserRow | undefined, fie
 async function requireManager(tx: Tx, managerId: string, userId?: string) {
   let [above] = await peopleBy(tx, 'id', [managerId]);
   if (above?.status !== 'active') throw invalid('The manager must be an active person in the directory.', 'managerId');
-  for (const seen = new Set<string>(); above && !seen.has(above.id); [above] = await peopleBy(tx, 'id', [above.managerId])) {
+  for (
+    const seen = new Set<string>();
+    above && !seen.has(above.id);
+    [above] = await peopleBy(tx, 'id', [above.managerId])
+  ) {
     if (above.id === userId) throw invalid('A person cannot report to themselves, even through others.', 'managerId');
     seen.add(above.id);
   }

@@ -22,6 +22,7 @@ export { appLink, canMail, queueMail } from './mail';
 export { hashToken, isSameSecret, randomToken } from './secrets';
 export { defineSetting } from './settings';
 export * from './sheets';
+export { dateOrderOf, readDate } from './sheets/dates';
 export { csvDownload } from './csv';
 export { onCommand } from './sockets/commands';
 export { hint, sessionRoom } from './sockets/signals';

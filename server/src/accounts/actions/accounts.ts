@@ -1,16 +1,16 @@
 import { DAY, signInNameOf, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import { accessPerson, createPeople, holdsRole, requireSignInName, requireValidProfile, rolesOf, updatePerson, type UserRow } from '../../directory';
 import {
-  conflict,
-  flag,
-  invalid,
-  isRetry,
-  optionalIsoTime,
-  queueMail,
-  type UserActor,
-  type Tx,
-} from '../../platform';
+  accessPerson,
+  createPeople,
+  holdsRole,
+  requireSignInName,
+  requireValidProfile,
+  rolesOf,
+  updatePerson,
+  type UserRow,
+} from '../../directory';
+import { conflict, flag, invalid, isRetry, optionalIsoTime, queueMail, type UserActor, type Tx } from '../../platform';
 import { isActive, requireRecentAuth } from '../access';
 import { scheduleExpiryCheck } from '../jobs';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
@@ -81,10 +81,16 @@ export async function createAccount(tx: Tx, actor: UserActor, { id, ...account }
   const columns = withTerm(tx, actor, asColumns(account));
   await requireValid(tx, columns);
   const { name, roles = [] } = account;
-  const user = (await createPeople(tx, [{ ...columns, id, name, username: account.username ?? undefined, createdBy: actor.id }]))[0]!;
+  const user = (
+    await createPeople(tx, [{ ...columns, id, name, username: account.username ?? undefined, createdBy: actor.id }])
+  )[0]!;
   requireSignInName(user, true);
   const entry = { actor, subjectId: user.id };
-  await recordAudit(tx, { ...entry, action: 'account.created', details: { email: user.email ?? undefined, username: user.username ?? undefined } });
+  await recordAudit(tx, {
+    ...entry,
+    action: 'account.created',
+    details: { email: user.email ?? undefined, username: user.username ?? undefined },
+  });
   if (roles.length > 0) await recordAudit(tx, { ...entry, action: 'role.changed', details: { from: [], to: roles } });
   if (user.expiresAt !== null) await scheduleExpiryCheck(tx);
   return user;
@@ -107,7 +113,8 @@ async function recordChanges(tx: Tx, actor: UserActor, before: UserRow, after: U
   const record = (action: string, details = {}) => recordAudit(tx, { action, actor, subjectId: after.id, details });
   async function inWords(column: (typeof PROFILE_COLUMNS)[number]) {
     if (column === 'isExternal') return ['external', after.isExternal === 1];
-    if (column === 'sponsorId') return ['sponsor', after.sponsorId && signInNameOf(await accessPerson(tx, after.sponsorId))];
+    if (column === 'sponsorId')
+      return ['sponsor', after.sponsorId && signInNameOf(await accessPerson(tx, after.sponsorId))];
     if (column === 'managerId') return ['manager', after.managerId && (await accessPerson(tx, after.managerId)).name];
     return [column, after[column]];
   }
@@ -141,7 +148,10 @@ export async function updateAccount(tx: Tx, actor: UserActor, id: string, change
   await recordChanges(tx, actor, before, after);
   if (after.expiresAt !== before.expiresAt) await scheduleExpiryCheck(tx);
   if (movesAddress) {
-    const notice = { title: 'Your sign-in address was changed', body: `You now sign in as ${signInNameOf(after)}. ${IF_UNEXPECTED}` };
+    const notice = {
+      title: 'Your sign-in address was changed',
+      body: `You now sign in as ${signInNameOf(after)}. ${IF_UNEXPECTED}`,
+    };
     await notifyAccount(tx, after, notice);
     await queueMail(tx, { to: before.email, subject: notice.title, text: notice.body });
   }

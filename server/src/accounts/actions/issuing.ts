@@ -65,7 +65,8 @@ function requireMail(scope: Scope): void {
 /** Earlier links and a temporary password stop working. A password of the person's own lasts until they use the link. */
 export async function invite(tx: Tx, actor: UserActor, user: UserRow, { inBulk = false } = {}): Promise<void> {
   requireMail(tx);
-  if (!user.email) throw conflict('This person has no e-mail address. Issue a temporary password instead.', 'noAddress');
+  if (!user.email)
+    throw conflict('This person has no e-mail address. Issue a temporary password instead.', 'noAddress');
   await sponsorIfNeeded(tx, actor, user);
   await dropPendingAccess(tx, [user.id]);
   await tx.db.deleteFrom('passwords').where('userId', '=', user.id).where('temporaryUntil', 'is not', null).execute();
@@ -103,7 +104,14 @@ export async function issueInBulk(ctx: Context, actor: UserActor, { userIds, del
     for (const [at, id] of ids.entries()) {
       const { name, email, username } = await accessPerson(tx, id);
       const problem = await issueToOne(tx, actor, id, replace, secrets[at]?.hash);
-      items.push({ id, name, email, username, problem, temporaryPassword: (!problem && secrets[at]?.password) || null });
+      items.push({
+        id,
+        name,
+        email,
+        username,
+        problem,
+        temporaryPassword: (!problem && secrets[at]?.password) || null,
+      });
     }
     return { items };
   });

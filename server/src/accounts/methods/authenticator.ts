@@ -34,7 +34,11 @@ function periodOf(scope: Scope, sealedSecret: string, code: string): number | nu
 /** As a step of signing in, or without a `proof` for someone who is signed in. */
 export async function offerEnrolment(tx: Tx, user: UserRow, proof?: Proof): Promise<Enrolment> {
   const { name } = await organisationSetting.read(tx);
-  const totp = new TOTP({ issuer: name.replaceAll(':', ' '), label: signInNameOf(user), secret: new Secret({ size: 20 }) });
+  const totp = new TOTP({
+    issuer: name.replaceAll(':', ' '),
+    label: signInNameOf(user),
+    secret: new Secret({ size: 20 }),
+  });
   const secret = totp.secret.base32;
   const ticket = await issueTicket(tx, user.id, proof ? 'enrol' : 'ownEnrolment', proof, tx.secrets.seal(secret));
   return { ticket, secret, uri: totp.toString() };

@@ -2,11 +2,10 @@ import { MAX_IMPORTED_TASKS, messagesByField, taskFieldsSchema } from '@muster/c
 import type { DateOrder, RouteRequest, TaskFields, TaskImport, TaskPriority, trackingRoutes } from '@muster/contract';
 import { NIL, v5 as derivedId } from 'uuid';
 import { addressIn, wordOf } from '../../directory';
-import { ApiError, batchesOf, inBatches, inTurns, newId, readSheet } from '../../platform';
+import { ApiError, batchesOf, dateOrderOf, inBatches, inTurns, newId, readDate, readSheet } from '../../platform';
 import type { Context, SheetRow, UserActor } from '../../platform';
 import { createTask } from '../actions/editing';
 import { withDigest } from '../notices/digest';
-import { dateOrderOf, readDue } from './importDates';
 
 const SAMPLE_SIZE = 10;
 const TASKS_PER_COMMIT = 25;
@@ -33,6 +32,11 @@ const PRIORITIES = new Map<string, TaskPriority>([
 /** Undoes the apostrophe with which an export keeps a cell from running as a formula. */
 const unescaped = (text = '') => text.replace(/^'(?=[=+\-@])/, '');
 const brief = (text = '') => text.slice(0, MAX_VALUE_LENGTH);
+function readDue(text: string, order: DateOrder, timeZone: string) {
+  const date = readDate(text, order, timeZone);
+  return date && ('day' in date ? { dueDate: date.day } : { dueAt: date.instant });
+}
+
 const emailIn = (text = '') => addressIn(text.slice(0, MAX_ADDRESS_LENGTH)).toLowerCase();
 
 function stepsIn(text: string) {

@@ -55,7 +55,9 @@ interface Owner {
 export async function passwordProblem(scope: Scope, password: string, owner: Owner): Promise<string | null> {
   const zxcvbn = await (estimator ??= loadEstimator());
   const organisation = owner.organisation ?? (await organisationSetting.read(scope)).name;
-  const ownWords = wordsOf(`${owner.name} ${owner.email ?? ''} ${owner.username ?? ''} ${organisation} muster`).filter((word) => word.length > 2);
+  const ownWords = wordsOf(`${owner.name} ${owner.email ?? ''} ${owner.username ?? ''} ${organisation} muster`).filter(
+    (word) => word.length > 2,
+  );
   const bare = wordsOf(password).join('');
   const rest = ownWords.sort((a, b) => b.length - a.length).reduce((left, word) => left.replaceAll(word, ''), bare);
   if (rest !== bare && zxcvbn.check(rest).score < MIN_SCORE) return REASONS.name;

@@ -1,7 +1,7 @@
 import type { DateOrder, SheetLayout } from '@muster/contract';
 import { strict } from 'chrono-node/en';
 import { DateTime } from 'luxon';
-import { ApiError } from '../../platform';
+import { ApiError } from '../errors';
 
 /** 8/1/2027, 08.01.27 or 8-1-2027, perhaps with a time after it. */
 const YEAR_LAST = /^(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d{2})\b/;
@@ -47,11 +47,11 @@ function withYearFirst(text: string, order: DateOrder): string {
 }
 
 /** Nothing, unless the whole text is one date with its year. Midnight is how a spreadsheet writes a whole day. */
-export function readDue(
+export function readDate(
   text: string,
   order: DateOrder,
   timeZone: string,
-): { dueDate: string } | { dueAt: string } | undefined {
+): { day: string } | { instant: string } | undefined {
   const spelled = withYearFirst(text.replace(/\s+/g, ' '), order);
   const [found] = strict.parse(spelled);
   if (found?.text !== spelled || found.end || !found.start.isCertain('year') || !found.start.isCertain('day'))
@@ -62,10 +62,9 @@ export function readDue(
   );
   // The parser swaps a day and a month that do not fit, which would hide a mistake.
   if (/^\d{4}\D/.test(spelled) && Number(spelled.split(/\D/)[1]) !== month) return undefined;
-  if (!start.isCertain('hour') || hour! + minute! === 0)
-    return { dueDate: DateTime.utc(year!, month!, day!).toISODate()! };
+  if (!start.isCertain('hour') || hour! + minute! === 0) return { day: DateTime.utc(year!, month!, day!).toISODate()! };
   const moment = start.isCertain('timezoneOffset')
     ? DateTime.fromJSDate(start.date())
     : DateTime.fromObject({ year, month, day, hour, minute }, { zone: timeZone });
-  return { dueAt: moment.toUTC().toISO()! };
+  return { instant: moment.toUTC().toISO()! };
 }

@@ -42,6 +42,7 @@ const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange)
   repeat: (task) => task.repeat && repeatLabel(task.repeat),
   reminder: (task) => reminderLabel(task.reminderMinutes, task.dueDate !== null),
   checklist: (task) => task.checklist.map(({ text }) => `• ${text}`).join('\n'),
+  checkedBy: (task) => task.checkedBy && (task.checkedBy === 'creator' ? 'Its creator' : "The group's admins"),
   status: (task, _, change) =>
     STATUS_LABELS[('scope' in change && change.scope === 'mine' && task.myStatus) || task.status],
 };

@@ -58,7 +58,7 @@ export const progressLabel = ({ done, total }: NonNullable<Task['progress']>) =>
   `${done.toLocaleString()} of ${total.toLocaleString()} done`;
 
 /** What someone did, to follow their name in the timeline. */
-export function changeLabel({ field, from, to }: FieldChange, now: number): string {
+export function changeLabel({ field, from, to, about }: FieldChange, now: number): string {
   const moved = (what: string, spell = (value: string) => value) => {
     if (from === null) return `set the ${what} to ${spell(to!)}`;
     return to === null
@@ -89,6 +89,12 @@ export function changeLabel({ field, from, to }: FieldChange, now: number): stri
       return moved(field, (value) => reminderLabel(Number(value), false));
     case 'step':
       return from === null ? `added the step ${quoted(to)}` : moved(field, quoted);
+    case 'answer':
+      return to === null ? `took back the answer to “${about}”` : `answered “${about}”: ${to}`;
+    case 'checkedBy':
+      return to === null ? 'stopped asking for a check' : 'asked for the work to be checked';
+    case 'review':
+      return to === 'accepted' ? 'accepted the work' : 'sent the work back';
     case 'stepOrder':
       return 'reordered the steps';
     case 'tick':

@@ -24,7 +24,8 @@ async function sendComment({ taskId, origin, body, mentioned }: TaskChange & { t
   const params = { id: taskId };
   const mentions = mentioned.map(({ id }) => id);
   const comment = await api(taskRoutes.comment, { params, body: { id: origin.changeId, body, mentions } });
-  const entry = { id: comment.id, actor: comment.author, body, mentioned, changes: [], createdAt: comment.createdAt };
+  const { attachments, createdAt } = comment;
+  const entry = { id: comment.id, actor: comment.author, body, mentioned, changes: [], attachments, createdAt };
   editItems(taskRoutes.timeline, { params }, (entries) =>
     entries.some(({ id }) => id === entry.id) ? entries : [entry, ...entries],
   );

@@ -7,6 +7,7 @@ import {
   MINUTE,
   MINUTES_PER_DAY,
   taskAbilities,
+  unanswered,
   viewerStatus,
 } from '@muster/contract';
 import type { Attachment, ChangeOrigin, PersonRef, Step, Task, TaskFields, TaskStatus } from '@muster/contract';
@@ -61,6 +62,7 @@ function withAssignee(task: Task, fields: Fields, names: Names, me: PersonRef): 
     assignee: assigneeUserId === me.id ? me : (names.assignee ?? null),
     groupName: assigneeGroupId ? (names.groupName ?? task.groupName) : null,
     myStatus: groupMode === 'everyone' ? 'open' : null,
+    part: null,
     progress: null,
   };
   const role = assigneeGroupId && (task.can.manage ? 'admin' : 'member');
@@ -75,8 +77,8 @@ function withFields(task: Task, fields: Fields, { names = {}, baseChecklist }: E
   if (fields.checklist) {
     const { steps } = mergeSteps(baseChecklist ?? task.checklist, fields.checklist, task.checklist);
     edited.checklist = steps.map((step) => ({
+      ...(task.checklist.find(({ id, kind }) => id === step.id && kind === step.kind) ?? unanswered(step)),
       ...step,
-      done: task.checklist.some((it) => it.id === step.id && it.done),
     }));
   }
   if (dueAt !== undefined || dueDate !== undefined) {
@@ -94,6 +96,7 @@ function withStatus(task: Task, { status, scope, origin }: TaskChange & { type: 
       ? {
           ...task,
           myStatus: status,
+          part: task.part && { ...task.part, status, completedAt: isUnfinished(status) ? null : origin.at },
           progress: task.progress && { ...task.progress, done: task.progress.done + gained },
         }
       : { ...task, status, completedAt: isUnfinished(status) ? null : origin.at };
@@ -118,6 +121,14 @@ function blankTask({ taskId, origin }: TaskChange, me: PersonRef): Task {
     completedAt: null,
     progress: null,
     myStatus: null,
+    part: null,
+    hasPeople: false,
+    cause: null,
+    review: null,
+    reason: null,
+    opensAt: null,
+    checkedBy: null,
+    publicationId: null,
     isMine: true,
     checklist: [],
     attachments: [],

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, textSchema, timeZoneSchema } from '../common';
 import { personRefSchema } from '../directory';
 import { attachmentSchema } from '../files';
+import { dueAtSchema, dueDateSchema, repeatSchema } from './repeats';
+import { checklistItemSchema, stepDefinitionSchema, stepsSchema } from './steps';
 
-export const MAX_CHECKLIST_ITEMS = 100;
 export const MAX_TASK_TITLE_LENGTH = 120;
-export const MAX_STEP_LENGTH = 300;
+export const MAX_REASON_LENGTH = 1000;
 export const MAX_COMMENT_LENGTH = 4000;
 export const ALL_DAY_REMINDER_HOUR = 9;
 export const MAX_TASK_ATTACHMENTS = 50;
@@ -25,31 +26,34 @@ export type TaskPriority = z.output<typeof taskPrioritySchema>;
 export const groupModeSchema = z.enum(['anyone', 'everyone']);
 export type GroupMode = z.output<typeof groupModeSchema>;
 
-const isPlausibleYear = (date: string) => date >= '1970' && date < '2200';
-const IMPLAUSIBLE_YEAR = 'Use a year from 1970 to 2199';
-const dueDateSchema = calendarDateSchema.refine(isPlausibleYear, IMPLAUSIBLE_YEAR);
-const dueAtSchema = instantSchema.refine(isPlausibleYear, IMPLAUSIBLE_YEAR);
+/** Why something is `cancelled` and counts as not done. Without one its creator cancelled it, and it counts nowhere. */
+export const cancelCauseSchema = z.enum(['couldNot', 'missed']);
+export type CancelCause = z.output<typeof cancelCauseSchema>;
 
-export const repeatSchema = z.object({
-  every: z.enum(['day', 'week', 'month', 'year']),
-  interval: z.int().min(1, 'Use 1 or more').max(365, 'Use at most 365').optional(),
-  /** 1 is Monday and 7 is Sunday; 0 is Sunday too. */
-  weekdays: z.array(z.int().min(0).max(7)).max(7).optional(),
-  /** The last day, or moment, at which an occurrence may be due. */
-  until: z.union([dueDateSchema, dueAtSchema]).optional(),
+export const checkedBySchema = z.enum(['creator', 'groupAdmins']);
+export type CheckedBy = z.output<typeof checkedBySchema>;
+
+export const reviewSchema = z.enum(['waiting', 'accepted', 'sentBack']);
+export type Review = z.output<typeof reviewSchema>;
+
+/** How far a task, or one person's part of it, has got. */
+export const workSchema = z.object({
+  status: taskStatusSchema,
+  completedAt: instantSchema.nullable(),
+  cause: cancelCauseSchema.nullable(),
+  review: reviewSchema.nullable(),
+  /** Why it could not be done, or was sent back. */
+  reason: z.object({ text: z.string(), by: personRefSchema, at: instantSchema }).nullable(),
 });
-export type Repeat = z.output<typeof repeatSchema>;
+export type Work = z.output<typeof workSchema>;
 
-const checklistItemSchema = z.object({ id: idSchema, text: z.string(), done: z.boolean() });
-export type ChecklistItem = z.output<typeof checklistItemSchema>;
-
-export const taskSchema = z.object({
+export const taskSchema = workSchema.extend({
   id: idSchema,
   title: z.string(),
   description: z.string(),
   creatorId: idSchema,
   creator: personRefSchema,
-  /** On a group task, the member who holds it. */
+  /** On a group task, the member who has claimed it or been given it. */
   assigneeUserId: idSchema.nullable(),
   assignee: personRefSchema.nullable(),
   assigneeGroupId: idSchema.nullable(),
@@ -59,22 +63,32 @@ export const taskSchema = z.object({
   dueDate: calendarDateSchema.nullable(),
   timeZone: z.string(),
   priority: taskPrioritySchema,
-  status: taskStatusSchema,
-  completedAt: instantSchema.nullable(),
-  /** On an `everyone` task. */
+  /** On an `everyone` task. Those who finished and then left still count. */
   progress: z.object({ done: z.number(), total: z.number() }).nullable(),
   /** The viewer's part of an `everyone` task. An excused part is `cancelled`. */
   myStatus: taskStatusSchema.nullable(),
+  /**
+   * The part that this record is about: the viewer's or, where a request names a person, theirs. It is set on an
+   * `everyone` task, and for someone who finished a task that was then reassigned. A part that was excused, or that
+   * counts nowhere because the creator closed or cancelled the task, is `cancelled` with no cause.
+   */
+  part: workSchema.extend({ userId: idSchema }).nullable(),
+  /** Whether it has a list of people: it is for everyone, or was worked on before it was reassigned. */
+  hasPeople: z.boolean(),
   /** Whether the viewer is one of those who are to do it. */
   isMine: z.boolean(),
-  /** On an `everyone` task the ticks are the viewer's own. */
+  /** On an `everyone` task the answers are those of `part`, and only that person and its managers see them. */
   checklist: z.array(checklistItemSchema),
   attachments: z.array(attachmentSchema.extend({ addedBy: idSchema })),
   repeat: repeatSchema.nullable(),
   seriesId: idSchema.nullable(),
+  /** It cannot be answered or finished before this. */
+  opensAt: instantSchema.nullable(),
+  checkedBy: checkedBySchema.nullable(),
+  publicationId: idSchema.nullable(),
   /** How long before it is due. An all-day task counts whole days, and reminds at 09:00. */
   reminderMinutes: z.number().nullable(),
-  /** When the viewer is reminded, a snooze included. */
+  /** When the viewer is reminded, a snooze included. It is later than asked for if that time had already passed. */
   remindAt: instantSchema.nullable(),
   /** The chat message that it was made from. */
   source: z.object({ id: idSchema, conversationId: idSchema, topicId: idSchema }).nullable(),
@@ -87,7 +101,7 @@ export const taskSchema = z.object({
     delete: z.boolean(),
     /** Reassign, reschedule, and excuse a member. */
     manage: z.boolean(),
-    /** Also tick. On an `everyone` task, for the viewer's own part. */
+    /** Also answer steps. On an `everyone` task, only where `part` is the viewer's own. */
     changeStatus: z.boolean(),
     /** Close, cancel or reopen the whole of an `everyone` task. */
     close: z.boolean(),
@@ -95,6 +109,8 @@ export const taskSchema = z.object({
     claim: z.boolean(),
     release: z.boolean(),
     handBack: z.boolean(),
+    /** Accept or send back the work shown: `part`, or else the task. */
+    review: z.boolean(),
   }),
 });
 export type Task = z.output<typeof taskSchema>;
@@ -105,6 +121,7 @@ export const taskCommentSchema = z.object({
   author: personRefSchema,
   body: z.string(),
   mentions: z.array(idSchema),
+  attachments: z.array(attachmentSchema),
   createdAt: instantSchema,
 });
 export type TaskComment = z.output<typeof taskCommentSchema>;
@@ -127,9 +144,18 @@ const fieldChangeSchema = z.object({
     'part',
     'excused',
     'deleted',
+    'answer',
+    'checkedBy',
+    'review',
   ]),
   from: z.string().nullable(),
   to: z.string().nullable(),
+  /** With `answer`, the step's wording as it was answered; with `review` of a part, the person's name. */
+  about: z.string().optional(),
+  /** With `answer`. */
+  outOfRange: z.boolean().optional(),
+  /** With a `status` or `part` that became `cancelled`. */
+  cause: cancelCauseSchema.optional(),
 });
 export type FieldChange = z.output<typeof fieldChangeSchema>;
 
@@ -140,13 +166,11 @@ export const timelineEntrySchema = z.object({
   body: z.string(),
   mentioned: z.array(personRefSchema.pick({ id: true, name: true })),
   changes: z.array(fieldChangeSchema),
+  /** A comment's files, or the photos that were given as an answer. */
+  attachments: z.array(attachmentSchema),
   createdAt: instantSchema,
 });
 export type TimelineEntry = z.output<typeof timelineEntrySchema>;
-
-const stepsSchema = z
-  .array(z.object({ id: idSchema.optional(), text: textSchema(1, MAX_STEP_LENGTH) }))
-  .max(MAX_CHECKLIST_ITEMS, `Use at most ${MAX_CHECKLIST_ITEMS} steps`);
 
 export const taskFieldsSchema = z.object({
   title: textSchema(1, MAX_TASK_TITLE_LENGTH),
@@ -165,6 +189,7 @@ export const taskFieldsSchema = z.object({
     .max(30 * MINUTES_PER_DAY)
     .nullish(),
   checklist: stepsSchema.optional(),
+  checkedBy: checkedBySchema.nullish(),
 });
 export type TaskFields = z.output<typeof taskFieldsSchema>;
 
@@ -173,6 +198,7 @@ export const templateFieldsSchema = taskFieldsSchema.pick({
   description: true,
   priority: true,
   checklist: true,
+  checkedBy: true,
 });
 
 export const taskTemplateSchema = z.object({
@@ -180,7 +206,8 @@ export const taskTemplateSchema = z.object({
   title: z.string(),
   description: z.string(),
   priority: taskPrioritySchema,
-  checklist: z.array(z.object({ text: z.string() })),
+  checklist: z.array(stepDefinitionSchema),
+  checkedBy: checkedBySchema.nullable(),
   /** The group that it is shared with. */
   groupId: idSchema.nullable(),
   groupName: z.string().nullable(),

@@ -4,10 +4,15 @@ import { textSchema, timeZoneSchema } from '../common';
 import { ADMINS_ONLY, personRefSchema } from '../directory';
 import { columnsParameter, dateOrderSchema, lineProblemSchema, sheetLayoutSchema } from '../files/sheets';
 import { defineRoutes } from '../route';
-import { taskPrioritySchema, taskSchema, taskStatusSchema } from './routes';
+import {
+  groupModeSchema,
+  MAX_REASON_LENGTH,
+  taskPrioritySchema,
+  taskSchema,
+  taskStatusSchema,
+  workSchema,
+} from './records';
 import { TASK_SECTIONS, zonedViewSchema } from './views';
-
-export * from './views';
 
 export const TRACKED_WEEKS = 8;
 export const MAX_BULK_TASKS = MAX_PAGE_SIZE;
@@ -25,7 +30,11 @@ export type TrackingScope = z.output<typeof trackingScope>;
 const dueDaySchema = z.object({ day: calendarDateSchema, due: count, overdue: count, titles: z.array(z.string()) });
 export type DueDay = z.output<typeof dueDaySchema>;
 
-const figuresSchema = z.object({
+/** `waiting` and `sentBack` are as of now, and the others are within the tracked weeks. */
+const outcomesSchema = z.object({ couldNot: count, missed: count, waiting: count, accepted: count, sentBack: count });
+export type Outcomes = z.output<typeof outcomesSchema>;
+
+const figuresSchema = outcomesSchema.extend({
   open: count,
   overdue: count,
   /** From Monday on the viewer's calendar. The last is this week. */
@@ -34,7 +43,7 @@ const figuresSchema = z.object({
 export type TrackingFigures = z.output<typeof figuresSchema>;
 
 /** Without a person, the tasks that nobody has claimed. */
-const workloadSchema = z.object({
+const workloadSchema = outcomesSchema.extend({
   person: personRefSchema.nullable(),
   open: count,
   overdue: count,
@@ -44,26 +53,35 @@ const workloadSchema = z.object({
 export type Workload = z.output<typeof workloadSchema>;
 
 const partStateSchema = z.enum([...taskStatusSchema.options, 'excused']);
-const partSchema = z.object({
+const partSchema = workSchema.omit({ status: true }).extend({
   id: idSchema,
   person: personRefSchema,
   state: partStateSchema,
-  completedAt: instantSchema.nullable(),
+  /** They have left the group or the organisation, or the task has been given to someone else. */
+  hasLeft: z.boolean(),
 });
 export type TaskPart = z.output<typeof partSchema>;
 
 const partFilter = z.object({
-  state: z.enum(['notDone', 'done', 'excused']).optional(),
+  state: z.enum(['notDone', 'done', 'excused', 'couldNot', 'waiting']).optional(),
   q: textSchema(0, 100).optional(),
 });
 export type PartFilter = z.output<typeof partFilter>;
 
+const seriesScope = z.enum(['task', 'series']).optional();
 const bulkChangeSchema = z.union([
-  z.strictObject({ status: taskStatusSchema }),
+  z.strictObject({
+    status: taskStatusSchema,
+    /** For `everyone` tasks, as when one is changed. */
+    scope: z.enum(['mine', 'task']).optional(),
+    /** The person whose view this is. A task on which the change would not be to their work is refused. */
+    personId: idSchema.optional(),
+    reason: textSchema(1, MAX_REASON_LENGTH).optional(),
+  }),
   /** A task that is due at a time keeps that time on the new day. */
-  z.strictObject({ dueDate: calendarDateSchema.nullable(), timeZone: timeZoneSchema }),
-  z.strictObject({ assigneeUserId: idSchema, scope: z.enum(['task', 'series']).optional() }),
-  z.strictObject({ assigneeGroupId: idSchema, scope: z.enum(['task', 'series']).optional() }),
+  z.strictObject({ dueDate: calendarDateSchema.nullable(), timeZone: timeZoneSchema, scope: seriesScope }),
+  z.strictObject({ assigneeUserId: idSchema, scope: seriesScope }),
+  z.strictObject({ assigneeGroupId: idSchema, groupMode: groupModeSchema.optional(), scope: seriesScope }),
 ]);
 export type BulkChange = z.output<typeof bulkChangeSchema>;
 
@@ -124,7 +142,11 @@ export const trackingRoutes = defineRoutes({
     path: '/tasks/changes',
     summary: 'Makes one change to many tasks, and names those that refused it',
     body: z.object({ ids: z.array(idSchema).min(1).max(MAX_BULK_TASKS), change: bulkChangeSchema }),
-    response: z.object({ refused: z.array(z.object({ id: idSchema, message: z.string() })) }),
+    response: z.object({
+      refused: z.array(z.object({ id: idSchema, message: z.string() })),
+      /** The `everyone` tasks of which only the caller's own part was changed, if there are any. */
+      ownPartOnly: z.array(idSchema).optional(),
+    }),
   },
   figures: {
     method: 'GET',
@@ -196,6 +218,12 @@ export const trackingRoutes = defineRoutes({
     summary: 'Sets the local time of the daily summary, or switches it off',
     body: z.object({ summary: summarySchema.nullable() }),
     response: preferencesSchema,
+  },
+  setTimeZone: {
+    method: 'PUT',
+    path: '/me/task-time-zone',
+    summary: 'Says where the caller is, so that all-day tasks remind them in their own morning',
+    body: z.object({ timeZone: timeZoneSchema }),
   },
   createFeed: {
     method: 'PUT',

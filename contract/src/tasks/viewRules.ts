@@ -1,8 +1,8 @@
-import { DAY } from '../common';
 import { sortKeyOf } from '../folding';
-import type { Task, TaskFilter } from './records';
+import type { Task, TaskFilter, Work } from './records';
+import { shiftDay } from './repeats';
 import { isUnfinished, viewerStatus } from './rules';
-import { PRIORITY_RANKS, sortOf, type TaskSection, type TaskView } from './views';
+import { personShownIn, PRIORITY_RANKS, sortOf, type TaskSection, type TaskView } from './views';
 
 /** The server's list queries as pure functions, so that a client can place a changed task without asking. */
 export interface ViewContext {
@@ -15,9 +15,13 @@ export interface ViewContext {
 /** In a person's own list, their part of an `everyone` task is what counts. */
 export const statusIn = (filter: TaskFilter, task: Task) => (filter === 'assigned' ? viewerStatus(task) : task.status);
 
+/** The state that a row shows: in a view of a person that person's part, and otherwise the task's own. */
+export const workIn = (view: Pick<TaskView, 'filter' | 'personId'>, task: Task): Work =>
+  (personShownIn(view, 'viewer') && task.part) || task;
+
 export function sectionsAt({ now, dayOf }: Omit<ViewContext, 'viewerId'>): (task: Task) => TaskSection {
   const [moment, today] = [new Date(now).toISOString(), dayOf(now)];
-  const weekEnd = new Date(Date.parse(today) + 7 * DAY).toISOString().slice(0, 10);
+  const weekEnd = shiftDay(today, 7);
   return ({ dueAt, dueDate }) => {
     if (!dueAt) return 'none';
     if (dueAt < moment) return 'overdue';
@@ -32,43 +36,44 @@ function fitsPerson(task: Task, { filter, personId }: TaskView): boolean | undef
   if (!personId) return true;
   if (filter === 'assigned') return task.creatorId === personId;
   if (personId === 'nobody') return task.groupMode === 'anyone' && !task.assigneeUserId;
-  return personId === 'departed' || task.groupMode === 'everyone' ? undefined : task.assigneeUserId === personId;
+  if (personId === 'departed') return undefined;
+  return task.assigneeUserId === personId || task.part?.userId === personId;
 }
 
-function fitsFinish(task: Task, { finishedFrom, finishedBefore, timing }: TaskView, isAboutPart: boolean) {
-  if (!finishedFrom && !finishedBefore && !timing) return true;
-  if (isAboutPart) return undefined;
-  const at = task.completedAt;
+function fitsWork(work: Work, task: Task, view: TaskView): boolean {
+  const { finishedFrom, finishedBefore, timing, cause, review } = view;
+  const at = work.completedAt;
+  const status = cause ? 'cancelled' : view.status;
+  const isCounted = work.status !== 'cancelled' || work.cause !== null;
   return (
-    !!at &&
-    (!finishedFrom || Date.parse(at) >= Date.parse(finishedFrom)) &&
-    (!finishedBefore || Date.parse(at) < Date.parse(finishedBefore)) &&
-    (!timing || isLateAt(at, task) === (timing === 'late'))
+    (status ? work.status === status : review ? isCounted : isUnfinished(work.status)) &&
+    (!cause || work.cause === cause) &&
+    (!review || work.review === review) &&
+    (!finishedFrom || (!!at && Date.parse(at) >= Date.parse(finishedFrom))) &&
+    (!finishedBefore || (!!at && Date.parse(at) < Date.parse(finishedBefore))) &&
+    (!timing || (!!at && isLateAt(at, task) === (timing === 'late')))
   );
 }
 
 /** Whether a task belongs in a view, or undefined where only the server can tell. */
 export function fitsView(task: Task, view: TaskView, context: ViewContext): boolean | undefined {
   const { viewerId, dayOf } = context;
-  const status = statusIn(view.filter, task);
   const day = task.dueDate ?? (task.dueAt && dayOf(task.dueAt));
-  const isOwn = {
-    assigned: task.isMine || !!task.myStatus,
-    created: task.creatorId === viewerId,
+  const isInScope = {
+    assigned: task.isMine || task.part?.userId === viewerId,
+    created: task.creatorId === viewerId && !task.publicationId,
     team: !!task.assigneeGroupId,
   };
-  const isAboutPart = task.groupMode === 'everyone' && (view.filter === 'assigned' || !!view.personId);
-  const isAboutAnotherPart = isAboutPart && view.filter !== 'assigned';
+  const personId = personShownIn(view, viewerId);
+  const lacksTheirPart = view.filter !== 'assigned' && !!personId && task.hasPeople && task.part?.userId !== personId;
   const answers = [
-    isOwn[view.filter],
-    isAboutAnotherPart || (view.status ? status === view.status : isUnfinished(status)),
+    isInScope[view.filter],
     !view.priority || task.priority === view.priority,
     !view.groupId || task.assigneeGroupId === view.groupId,
     !view.due || sectionsAt(context)(task) === view.due,
     !view.dueFrom || (!!day && day >= view.dueFrom),
     !view.dueTo || (!!day && day <= view.dueTo),
-    fitsPerson(task, view),
-    fitsFinish(task, view, isAboutPart),
+    ...(lacksTheirPart ? [undefined] : [fitsPerson(task, view), fitsWork(workIn(view, task), task, view)]),
     view.q ? undefined : true,
   ];
   return answers.includes(false) ? false : answers.includes(undefined) ? undefined : true;
@@ -87,12 +92,12 @@ const reversed =
     order(b, a);
 const dueTime = ({ dueAt }: Task) => dueAt ?? 'never';
 
-const ORDERS: Record<ReturnType<typeof sortOf>, Order> = {
-  due: by(dueTime),
-  priority: by(({ priority }) => PRIORITY_RANKS[priority], dueTime),
-  title: by(({ title }) => sortKeyOf(title)),
-  newest: reversed(by(({ createdAt }) => createdAt)),
-  finished: reversed(by((task) => task.completedAt ?? task.updatedAt)),
-};
-
-export const orderOf = (view: TaskView) => ORDERS[sortOf(view)];
+export function orderOf(view: TaskView): Order {
+  return {
+    due: by(dueTime),
+    priority: by(({ priority }) => PRIORITY_RANKS[priority], dueTime),
+    title: by(({ title }) => sortKeyOf(title)),
+    newest: reversed(by(({ createdAt }) => createdAt)),
+    finished: reversed(by((task) => workIn(view, task).completedAt ?? task.updatedAt)),
+  }[sortOf(view)];
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, textSchema, timeZoneSchema } from '../common';
-import { taskFilterSchema, taskPrioritySchema, taskStatusSchema } from './routes';
+import { cancelCauseSchema, reviewSchema, taskFilterSchema, taskPrioritySchema, taskStatusSchema } from './records';
 
 export const TASK_SECTIONS = ['overdue', 'today', 'week', 'later', 'none'] as const;
 export type TaskSection = (typeof TASK_SECTIONS)[number];
@@ -10,6 +10,10 @@ export const taskViewSchema = z.object({
   filter: taskFilterSchema.default('assigned'),
   /** Omitted means open and in progress. */
   status: taskStatusSchema.optional(),
+  /** Implies the status `cancelled`. */
+  cause: cancelCauseSchema.optional(),
+  /** Without `status`, whatever the status, except what its creator cancelled. */
+  review: reviewSchema.optional(),
   q: textSchema(0, 100).optional(),
   priority: taskPrioritySchema.optional(),
   groupId: idSchema.optional(),
@@ -33,7 +37,14 @@ export type TaskView = z.output<typeof taskViewSchema>;
 export const zonedViewSchema = taskViewSchema.extend({ timeZone: timeZoneSchema.default('UTC') });
 export type ZonedView = z.output<typeof zonedViewSchema>;
 
-export const showsFinished = ({ status }: Pick<TaskView, 'status'>) => status === 'done' || status === 'cancelled';
+export const showsFinished = ({ status, cause }: Pick<TaskView, 'status' | 'cause'>) =>
+  status === 'done' || status === 'cancelled' || cause !== undefined;
+
+/** The person whose parts a view shows, if it is about one. */
+export function personShownIn({ filter, personId }: Pick<TaskView, 'filter' | 'personId'>, viewerId: string) {
+  if (filter === 'assigned') return viewerId;
+  return personId === 'nobody' || personId === 'departed' ? undefined : personId;
+}
 
 export const sortOf = ({ sort, status }: TaskView) => sort ?? (status === 'done' ? 'finished' : 'due');
 

@@ -1,4 +1,4 @@
-import { isAssignee, taskAbilities } from '@muster/contract';
+import { isAssignee, taskAbilities, unanswered, viewerStatus } from '@muster/contract';
 import type { ChecklistItem, Removed, ServerEvents, Task, TaskStatus, TaskViewer } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { loadGroups, rolesIn } from '../groups';
@@ -58,7 +58,14 @@ const common = (row: TaskRow, names: Awaited<ReturnType<typeof loadNames>>) => (
   status: row.status,
   completedAt: optionalIsoTime(row.completedAt),
   progress: progressOf(row),
-  checklist: stepsOf(row),
+  checklist: stepsOf(row).map((step) => ({ ...unanswered(step), done: step.done })),
+  cause: null,
+  review: null,
+  reason: null,
+  opensAt: null,
+  checkedBy: null,
+  publicationId: null,
+  hasPeople: row.groupMode === 'everyone',
   attachments: attachmentsOn(row),
   repeat: repeatOf(row),
   seriesId: row.seriesId,
@@ -77,11 +84,24 @@ function forViewer(task: ReturnType<typeof common>, row: TaskRow, { userId, role
   const isMine = isAssignee(row, viewer);
   if (row.groupMode === 'everyone') {
     const ticks: string[] = JSON.parse(part?.ticks ?? '[]');
-    task.checklist = task.checklist.map(({ id, text }) => ({ id, text, done: ticks.includes(id) }));
+    task.checklist = task.checklist.map((step) => ({ ...step, done: ticks.includes(step.id) }));
   }
   if (!isMine || (part ?? row).listState !== 'unfinished') task.remindAt = null;
   else if (snoozedUntil) task.remindAt = isoTime(snoozedUntil);
-  return Object.assign(task, { myStatus: partStatus(part), isMine, can: taskAbilities(row, viewer) });
+  const myStatus = partStatus(part);
+  const work = {
+    userId,
+    completedAt: optionalIsoTime(part?.completedAt ?? null),
+    cause: null,
+    review: null,
+    reason: null,
+  };
+  return Object.assign(task, {
+    myStatus,
+    part: myStatus && { ...work, status: viewerStatus({ ...task, myStatus }) },
+    isMine,
+    can: taskAbilities(row, viewer),
+  });
 }
 
 const selectSnoozes = (db: Db, { taskIds, userIds }: { taskIds: string[]; userIds: string[] }) =>

@@ -1,4 +1,5 @@
-import { MAX_TASK_TEMPLATES, taskTemplateRoutes, type RouteRequest, type TaskTemplate } from '@muster/contract';
+import { definitionOf, MAX_TASK_TEMPLATES, taskTemplateRoutes } from '@muster/contract';
+import type { RouteRequest, TaskTemplate } from '@muster/contract';
 import { groupIdsOf } from '../groups';
 import { conflict, fetchPage, forbidden, isRetry, newId, notFound, onRoute } from '../platform';
 import type { Scope, Tx, UserActor } from '../platform';
@@ -22,7 +23,8 @@ const present = (actor: UserActor, row: TaskTemplateRow & { groupName: string | 
     title: row.title,
     description: row.description,
     priority: row.priority,
-    checklist: JSON.parse(row.checklist),
+    checklist: JSON.parse(row.checklist).map(definitionOf),
+    checkedBy: null,
     groupId: row.role ? row.audienceId : null,
     groupName: row.groupName,
     can: { edit: row.ownerId === actor.id || row.role === 'admin' },

@@ -1,6 +1,7 @@
 import type { PageQuery, RouteRequest, TaskComment, taskRoutes, TimelineEntry } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { conflict, fetchPage, isoTime, isRetry, newId, type Scope, type Tx, type UserActor } from '../platform';
+import { conflict, fetchPage, invalid, isoTime, isRetry, newId } from '../platform';
+import type { Scope, Tx, UserActor } from '../platform';
 import { accessTask, viewersAmong } from './access';
 import { saveTask } from './actions/save';
 import { notifyAboutTask } from './notices/changes';
@@ -17,6 +18,7 @@ async function presentEntries(scope: Scope, rows: TaskEntryRow[]): Promise<Timel
     body: row.body,
     mentioned: mentionsIn(row).map((id) => ({ id, name: person(id).name })),
     changes: JSON.parse(row.changes),
+    attachments: [],
     createdAt: isoTime(row.createdAt),
   }));
 }
@@ -27,6 +29,7 @@ export const asComment = (taskId: string, { id, actor, body, mentioned, createdA
   author: actor!,
   body,
   mentions: mentioned.map((person) => person.id),
+  attachments: [],
   createdAt,
 });
 
@@ -82,6 +85,7 @@ export async function addComment(
   taskId: string,
   { id = newId(), body, mentions = [] }: RouteRequest<typeof taskRoutes.comment>['body'],
 ): Promise<TaskComment> {
+  if (!body) throw invalid('Write a comment.', 'body');
   const task = await accessTask(tx, actor, taskId);
   const stored = tx.db.selectFrom('taskEntries').selectAll().where('id', '=', id);
   const existing = await stored.executeTakeFirst();

@@ -54,7 +54,7 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
   const unsent = waiting.flatMap((change): TimelineEntry[] => {
     const { changeId: id, at: createdAt } = change.origin;
     if (change.type !== 'comment' || timeline.items.some((entry) => entry.id === id)) return [];
-    return [{ id, actor: me, body: change.body, mentioned: change.mentioned, changes: [], createdAt }];
+    return [{ id, actor: me, body: change.body, mentioned: change.mentioned, changes: [], attachments: [], createdAt }];
   });
   return (
     <View className="gap-3">

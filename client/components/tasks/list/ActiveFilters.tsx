@@ -17,6 +17,8 @@ export function ActiveFilters({ overview }: { overview?: boolean }) {
     groupId: !overview && names.group,
     personId: names.person && (view.filter === 'assigned' ? `From ${names.person}` : names.person),
     status: view.status && (overview || view.status !== 'done') && STATUS_LABELS[view.status],
+    cause: view.cause && { couldNot: "Couldn't do it", missed: 'Missed' }[view.cause],
+    review: view.review && { waiting: 'Waiting for a check', accepted: 'Accepted', sentBack: 'Sent back' }[view.review],
     priority: view.priority && `${PRIORITY_LABELS[view.priority]} priority`,
     due: view.due && SECTION_LABELS[view.due],
     dueFrom: view.dueFrom && `Due from ${formatDate(view.dueFrom)}`,

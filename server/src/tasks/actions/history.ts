@@ -31,6 +31,7 @@ export async function describeChanges(tx: Tx, before: TaskRow, after: TaskRow, a
     priority: (task) => task.priority,
     repeat: (task) => task.repeat,
     reminder: (task) => task.reminderMinutes?.toString() ?? null,
+    checkedBy: () => null,
     status: (task) => task.status,
   };
   return [...aspects, ...(transferred ? (['creator'] as const) : [])].flatMap((field): FieldChange[] =>

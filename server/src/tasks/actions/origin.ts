@@ -34,6 +34,7 @@ const VALUE_OF: Record<TaskAspect, (task: TaskRow) => unknown> = {
   repeat: (task) => task.repeat,
   reminder: (task) => task.reminderMinutes,
   checklist: (task) => JSON.stringify(stepsOf(task), ['id', 'text']),
+  checkedBy: () => null,
   status: (task) => task.status,
 };
 

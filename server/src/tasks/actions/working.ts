@@ -82,7 +82,7 @@ export async function tickStep(
   tx: Tx,
   actor: UserActor,
   { id, itemId }: { id: string; itemId: string },
-  { done, origin }: { done: boolean; origin?: ChangeOrigin },
+  { done = false, origin }: { done?: boolean; origin?: ChangeOrigin },
 ): Promise<TaskRow> {
   const task = await accessTask(tx, actor, id);
   if (await wasApplied(tx, actor, origin)) return task;

@@ -8,6 +8,7 @@ import { fetchPage, isoTime, type Scope, type UserActor } from '../../platform';
 import { countWhere, inScope } from './views';
 
 const UNCLAIMED = '';
+const NO_OUTCOMES = { couldNot: 0, missed: 0, waiting: 0, accepted: 0, sentBack: 0 };
 
 /** Which tasks are tracked, and the Mondays on which the viewer's last weeks began. */
 async function accessTracked(scope: Scope, actor: UserActor, tracked: TrackingScope) {
@@ -41,6 +42,7 @@ export async function countFigures(scope: Scope, actor: UserActor, tracked: Trac
         ${countWhere(sql`"completedAt" > "dueAt"`)} as late ${done} group by 1`.execute(scope.db),
   ]);
   return {
+    ...NO_OUTCOMES,
     ...current.rows[0]!,
     weeks: mondays.map((monday, at) => {
       const { onTime = 0, late = 0 } = finished.rows.find((row) => row.week === at) ?? {};
@@ -79,7 +81,11 @@ export async function listWorkloads(
     items.map(({ id }) => id),
   );
   return {
-    items: items.map(({ id, ...counts }) => ({ person: id === UNCLAIMED ? null : person(id), ...counts })),
+    items: items.map(({ id, ...counts }) => ({
+      person: id === UNCLAIMED ? null : person(id),
+      ...NO_OUTCOMES,
+      ...counts,
+    })),
     next,
   };
 }

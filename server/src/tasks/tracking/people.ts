@@ -47,6 +47,10 @@ export async function listParts(scope: Scope, task: TaskRow, query: PartFilter &
   const parts = items.map(({ id, state, completedAt }): TaskPart => ({
     id,
     person: person(id),
+    cause: null,
+    review: null,
+    reason: null,
+    hasLeft: false,
     state,
     completedAt: state === 'done' ? optionalIsoTime(completedAt) : null,
   }));

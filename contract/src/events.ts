@@ -39,6 +39,8 @@ const catchUpSchema = z.object({
   events: z.array(z.object({ event: z.string(), record: z.unknown() })),
   /** Streams that are new to this client or too far ahead: their records must be fetched again. */
   reset: z.array(z.string()),
+  /** How long to wait before fetching them. It is above zero only while many clients are being reset. */
+  refetchInMs: z.number(),
 });
 export type CatchUp = z.output<typeof catchUpSchema>;
 

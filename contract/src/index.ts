@@ -8,6 +8,7 @@ export * from './accounts';
 export * from './adminConsole';
 export * from './announcements';
 export * from './audit';
+export * from './backgroundWork';
 export * from './calls';
 export * from './chat';
 export * from './directory';

@@ -25,7 +25,7 @@ export class StreamFollower {
   }
 
   /** Live events wait during a catch-up, whose answer could otherwise overwrite them with older records. */
-  async catchUp(ask: (cursors: Cursors) => Promise<CatchUp>): Promise<{ reset: string[]; lost: string[] }> {
+  async catchUp(ask: (cursors: Cursors) => Promise<CatchUp>): Promise<Pick<CatchUp, 'reset' | 'refetchInMs'> & { lost: string[] }> {
     const heldBefore = new Set(this.held);
     this.paused = true;
     try {
@@ -38,7 +38,7 @@ export class StreamFollower {
         .sort((a, b) => a.seq - b.seq);
       this.held = this.held.filter((held) => !heldBefore.has(held));
       for (const { event, record } of [...notReplayed, ...answer.events]) this.apply(event, record);
-      return { reset: answer.reset, lost };
+      return { reset: answer.reset, refetchInMs: answer.refetchInMs, lost };
     } finally {
       this.paused = false;
       this.release();

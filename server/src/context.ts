@@ -13,16 +13,26 @@ import { createLogger } from './platform/log';
 import { loadSecrets } from './platform/secrets';
 import { openStorage } from './platform/storage';
 
-export const openStore = async (config: Config, log: Logger) =>
-  config.databaseUrl ? openPostgres(config.databaseUrl, log) : openSqlite(join(config.dataDir, STORE_FILE));
+export const openStore = async (config: Config, log: Logger, queryTimeoutMs?: number) =>
+  config.databaseUrl ? openPostgres(config.databaseUrl, log, queryTimeoutMs) : openSqlite(join(config.dataDir, STORE_FILE));
 
-/** Opens and migrates the store. Close it with `ctx.store.close()`. `isAlone` says that the data folder is claimed. */
-export async function openContext(config: Config, { now = Date.now, isAlone = false } = {}): Promise<Context> {
+interface Options {
+  now?: () => number;
+  /** The data folder is claimed. */
+  isAlone?: boolean;
+  /** How long PostgreSQL may take to answer, once it is migrated. */
+  queryTimeoutMs?: number;
+}
+
+/** Migrates and opens the store. Close it with `ctx.store.close()`. */
+export async function openContext(config: Config, options: Options = {}): Promise<Context> {
+  const { now = Date.now, isAlone = false, queryTimeoutMs } = options;
   prepareDataFolder(config.dataDir);
   const log = createLogger(config);
-  const store = await openStore(config, log);
+  const untimed = await openStore(config, log);
+  await migrate(untimed, allMigrations).finally(untimed.close);
+  const store = await openStore(config, log, queryTimeoutMs);
   try {
-    await migrate(store, allMigrations);
     const storage = await openStorage(config, isAlone);
     const ctx = createContext({ config, log, store, storage, features, now, secrets: loadSecrets(config) });
     await requireSameKey(ctx);

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { adminConsole } from './adminConsole';
 import { announcements } from './announcements';
 import { audit } from './audit';
+import { backgroundWork } from './backgroundWork';
 import { calls } from './calls';
 import { chat } from './chat';
 import { directory } from './directory';
@@ -23,6 +24,7 @@ export const features: Feature[] = [
   accounts,
   workCredentials,
   adminConsole,
+  backgroundWork,
   groups,
   chat,
   announcements,

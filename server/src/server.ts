@@ -8,16 +8,15 @@ import { OperatorError } from './platform/errors';
 import { createHttpServer } from './platform/http/server';
 import { serveWebClient } from './platform/http/webClient';
 import { startJobs } from './platform/jobs/runner';
-import { closeMail, mailJobs } from './platform/mail';
 import { createMetrics } from './platform/metrics';
 import { createRequestLimits } from './platform/rateLimits';
 import { connectRedis } from './platform/redis';
-import { pruneAccessChangesJob } from './platform/sockets/accessChanges';
 import { attachSockets } from './platform/sockets/server';
 
 /** How long requests under way get to finish when the server stops. */
 const DRAIN_MS = 10_000;
-const PLATFORM_JOBS = [...mailJobs, pruneAccessChangesJob];
+/** After a fail-over, old connections may stay silent for many minutes. */
+const QUERY_TIMEOUT_MS = 15_000;
 
 function explainListenError(error: NodeJS.ErrnoException, { host, port }: Config): never {
   if (error.code === 'EADDRINUSE') throw new OperatorError(`Port ${port} is in use. Free it, or set MUSTER_PORT.`);
@@ -34,7 +33,7 @@ export async function startServer(config: Config, { now, webFolder }: { now?: ()
     prepareDataFolder(config.dataDir);
     const isAlone = !config.databaseUrl;
     if (isAlone) cleanUps.push(claimDataFolder(config.dataDir));
-    const ctx = await openContext(config, { now, isAlone });
+    const ctx = await openContext(config, { now, isAlone, queryTimeoutMs: QUERY_TIMEOUT_MS });
     cleanUps.push(() => ctx.store.close());
     for (const feature of features) cleanUps.push((await feature.start?.(ctx)) ?? (() => {}));
     const redis = config.redisUrl ? await connectRedis(ctx) : undefined;
@@ -46,10 +45,9 @@ export async function startServer(config: Config, { now, webFolder }: { now?: ()
     if (webFolder) await serveWebClient(http, webFolder);
     const sockets = await attachSockets(http.server, ctx, parts);
     cleanUps.push(sockets.stopRelay);
-    const jobs = await startJobs(ctx, [...PLATFORM_JOBS, ...features.flatMap((feature) => feature.jobs ?? [])]);
+    const jobs = await startJobs(ctx);
     metrics?.watchTimedWorkWith(jobs.delayMs);
     cleanUps.push(
-      () => closeMail(config),
       jobs.stop,
       async () => {
         const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);

@@ -11,6 +11,7 @@ import { useAccount } from '@/hooks/admin/useAccount';
 import { useRoomy } from '@/hooks/admin/useRoomy';
 import { useSetAccountStatus } from '@/hooks/admin/useSetAccountStatus';
 import { askToConfirm } from '@/stores/prompts';
+import { PersonBackgroundWork } from './backgroundWork/BackgroundWork';
 
 const DISABLED_BECAUSE: Record<NonNullable<Account['disabledBy']>, string> = {
   admin: 'An admin disabled this account. No import or sync will enable it.',
@@ -74,6 +75,7 @@ function AccountDetails({ account }: { account: Account }) {
         </View>
         <View className={`gap-4 ${hasColumns ? 'max-w-[720px] flex-1' : ''}`}>
           <Notice variant="info" text={disabledBy && DISABLED_BECAUSE[disabledBy]} />
+          <PersonBackgroundWork personId={account.id} />
           <TransferTasks person={account} />
           {can.manage && <WorkLinksCard userId={account.id} />}
           <AccountAccess account={account} />

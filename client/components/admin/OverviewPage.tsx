@@ -19,6 +19,7 @@ import { useOverview } from '@/hooks/admin/useOverview';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { formatMoment } from '@/utils/dates';
+import { BackgroundWork } from './backgroundWork/BackgroundWork';
 import { describeImport } from './wording';
 
 type Overview = RouteAnswer<typeof consoleRoutes.overview>;
@@ -84,6 +85,7 @@ export function OverviewPage() {
             <SectionLabel>Import and sync</SectionLabel>
             <LastImportCard lastImport={lastImport} />
             <LastSyncCard />
+            <BackgroundWork />
           </ScrollBody>
         )}
       </Loaded>

@@ -4,12 +4,12 @@ import { io, type Socket } from 'socket.io-client';
 import type { z } from 'zod';
 import { ApiError, noConnection, timedOut } from '@/services/http/errors';
 import { serverAddress } from '@/services/http/serverAddress';
-import { queryClient } from '@/services/offline/cache';
 import { endSession, endSessionIfRefused, obtainAccessToken } from '@/services/session/session';
 import { storedValue } from '@/services/storage/storedValue';
 import { useConnection } from '@/stores/connection';
 import { dispatchServerEvent, onServerEvent } from './events';
 import { onNetworkChange } from './network';
+import { refetchAfterCatchUp } from './resets';
 
 const ACK_TIMEOUT_MS = 10_000;
 /** Long enough for an event that merely overtook another, and for the cache to be saved before the cursors are. */
@@ -74,10 +74,9 @@ export function connectSocket(): () => void {
     if (catchingUp || !current.connected) return;
     catchingUp = true;
     try {
-      const { reset, lost } = await follower.catchUp((cursors) => sendCommand(syncCommands.catchUp, { cursors }));
+      const { reset, refetchInMs, lost } = await follower.catchUp((cursors) => sendCommand(syncCommands.catchUp, { cursors }));
       for (const stream of lost) dispatchServerEvent('stream:lost', { stream });
-      const predicate = ({ state }: { state: { status: string } }) => reset.length > 0 || state.status === 'error';
-      void queryClient.invalidateQueries({ predicate });
+      refetchAfterCatchUp(reset, refetchInMs);
       if (socket === current) settleSoon();
     } catch {
       // Reconnecting is the retry, with its backoff.

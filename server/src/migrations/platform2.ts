@@ -2,13 +2,14 @@ import { sql } from 'kysely';
 import { createIndex, createTable } from '../platform/database/migrations';
 import type { Db } from '../platform/database/store';
 
-/** Jobs get priorities, a cursor and the cause of their last failure. */
+/** Jobs get priorities, a cursor and the cause of their last failure, and mail is paced. */
 export async function platform2(db: Db) {
   await sql`drop index "jobs_lane_runAt"`.execute(db);
   await sql`alter table jobs rename column lane to queue`.execute(db);
   await sql`update jobs set queue = 'normal' where queue = 'transactions'`.execute(db);
   const added = {
     version: `ctext not null default ''`,
+    expiresAt: 'bigint',
     lastError: 'ctext',
     subjectId: 'ctext',
     cursor: `ctext not null default ''`,
@@ -33,4 +34,6 @@ export async function platform2(db: Db) {
     },
     ['kind', 'key', 'position'],
   );
+  await createTable(db, 'mailAttempts', { id: 'ctext not null', state: 'ctext not null', startedAt: 'bigint not null' });
+  await createIndex(db, 'mailAttempts', ['state', 'startedAt']);
 }

@@ -1,4 +1,4 @@
-import { audienceStream } from '@muster/contract';
+import { audienceStream, DAY } from '@muster/contract';
 import { sql } from 'kysely';
 import { appLink, batchesOf, canMail, newId, queueMail, schedule, type Job, type Tx } from '../platform';
 import { audiencesOf } from './queries';
@@ -6,6 +6,7 @@ import type { NotificationRow } from './tables';
 
 /** Each run is a transaction, so a large audience is mailed in batches between which other writes get through. */
 const PEOPLE_PER_RUN = 100;
+const USEFUL_MS = 3 * DAY;
 const MAX_LISTED = 20;
 const AUDIENCE_PREFIX = audienceStream();
 
@@ -75,7 +76,9 @@ async function mailUnseen(tx: Tx, userIds: string[]): Promise<void> {
   for (const { id, email } of people) {
     const isOff = (name: string) => silenced.some((row) => row.userId === id && row.kind === name);
     const theirs = unseen.filter((row) => row.userId === id && !isOff(row.kind));
-    if (email && theirs.length > 0 && !isOff('mail')) await queueMail(tx, composeMail(tx, email, theirs));
+    if (theirs.length === 0 || isOff('mail')) continue;
+    const purpose = theirs.some(({ kind }) => kind === 'alert') ? 'notice' : 'unseen';
+    await queueMail(tx, composeMail(tx, email, theirs), { purpose, userId: id, usefulUntil: tx.now() + USEFUL_MS });
   }
 }
 

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './errors';
+import { mailSettingsSchema } from './mail/settings';
 
 const urlWith = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be a URL such as ${example}` });
 const portError = 'must be a port number from 0 to 65535';
@@ -20,8 +21,6 @@ const settingsSchema = z.object({
     .optional(),
   MUSTER_SECRET_KEY: z.string().min(32, 'must be at least 32 random characters').optional(),
   MUSTER_METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters').optional(),
-  MUSTER_SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
-  MUSTER_MAIL_FROM: z.string().optional(),
   MUSTER_TRUST_PROXY: z.string().optional(),
   MUSTER_RATE_FACTOR: z.coerce.number('must be a number').positive('must be above 0').default(1),
   MUSTER_LOG_LEVEL: z
@@ -41,9 +40,6 @@ export function readSettings<Schema extends z.ZodObject>(schema: Schema, env: En
 
 export function readConfig(env: Environment) {
   const settings = readSettings(settingsSchema, env);
-  if (settings.MUSTER_SMTP_URL && !settings.MUSTER_MAIL_FROM) {
-    throw new OperatorError('MUSTER_MAIL_FROM must be set when MUSTER_SMTP_URL is.');
-  }
   return {
     env,
     dataDir: resolve(settings.MUSTER_DATA_DIR),
@@ -55,8 +51,7 @@ export function readConfig(env: Environment) {
     s3Url: settings.MUSTER_S3_URL,
     secretKey: settings.MUSTER_SECRET_KEY,
     metricsToken: settings.MUSTER_METRICS_TOKEN,
-    smtpUrl: settings.MUSTER_SMTP_URL,
-    mailFrom: settings.MUSTER_MAIL_FROM,
+    mail: readSettings(mailSettingsSchema, env),
     /** Addresses or ranges of the proxies whose forwarding headers count. */
     trustProxy: settings.MUSTER_TRUST_PROXY,
     rateFactor: settings.MUSTER_RATE_FACTOR,

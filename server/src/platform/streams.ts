@@ -1,10 +1,12 @@
-import { personStream } from '@muster/contract';
+import { MINUTE, personStream, SECOND } from '@muster/contract';
 import type { CatchUp, Cursors, ServerEventName, ServerEvents } from '@muster/contract';
 import { CHANGES_KEPT, changesBetween, headsOf } from './changeLog';
 import type { UserActor, Scope, Tx } from './context';
 
 /** Past this a client is better served by fetching what it shows than by replaying. */
 const MAX_CHANGES_PER_CATCH_UP = 2000;
+const REFETCHES_PER_SECOND = 100;
+const MAX_REFETCH_WAIT_MS = MINUTE;
 
 export interface Feed<Payload> {
   /** These records as the person sees them now. One that they may not see is left out, or marked removed. */
@@ -54,6 +56,17 @@ export async function streamsOf(scope: Scope, actor: UserActor): Promise<string[
   return [personStream(actor.id), ...followed.flat()];
 }
 
+let refetchesBookedUntil = 0;
+
+/** Gives each client that is reset a later moment to fetch than the one before, so a crowd does not come at once. */
+function reserveRefetch(): number {
+  const now = performance.now();
+  const waitMs = Math.max(0, refetchesBookedUntil - now);
+  if (waitMs > MAX_REFETCH_WAIT_MS) return Math.round(Math.random() * MAX_REFETCH_WAIT_MS);
+  refetchesBookedUntil = now + waitMs + SECOND / REFETCHES_PER_SECOND;
+  return Math.round(waitMs);
+}
+
 export async function catchUp(scope: Scope, actor: UserActor, known: Cursors): Promise<CatchUp> {
   const streams = await streamsOf(scope, actor);
   const cursors: Cursors = Object.fromEntries(streams.map((stream) => [stream, 0]));
@@ -85,5 +98,5 @@ export async function catchUp(scope: Scope, actor: UserActor, known: Cursors): P
     if (!feed) throw new Error(`No feature has a feed for ${event}`);
     for (const record of await feed.load(scope, actor, [...ids])) events.push({ event, record });
   }
-  return { cursors, events, reset };
+  return { cursors, events, reset, refetchInMs: reset.length > 0 ? reserveRefetch() : 0 };
 }

@@ -9,6 +9,8 @@ declare module './database/store' {
       key: string;
       queue: string;
       runAt: number;
+      /** After this it is no longer run, but listed as failed. */
+      expiresAt: number | null;
       payload: string;
       /** New with every change of the row, so that only one process can claim a run. */
       version: string;
@@ -22,6 +24,8 @@ declare module './database/store' {
       done: number;
       total: number | null;
     };
+    /** The last day's attempts to hand a mail to the relay, by which mail is paced. */
+    mailAttempts: { id: string; state: 'sending' | 'sent' | 'failed'; startedAt: number };
     /** What a list job has yet to do. `remaining` counts the batches after this one. */
     jobBatches: { kind: string; key: string; position: number; remaining: number; items: string };
   }

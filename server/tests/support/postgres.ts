@@ -17,12 +17,17 @@ const DEBIAN_HOME = '/usr/lib/postgresql';
 const program = (name) =>
   existsSync(DEBIAN_HOME) ? join(DEBIAN_HOME, readdirSync(DEBIAN_HOME).sort().at(-1), 'bin', name) : name;
 
+/** PostgreSQL refuses to run as root. */
+export function postgresUser() {
+  const [uid, gid] =
+    process.getuid() === 0 ? ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'nobody']))) : [];
+  return { uid, gid };
+}
+
 /** A private PostgreSQL on loopback. Its locale is not C, so a query that depends on one shows up. */
 export async function startPostgres(settings = { fsync: 'off', full_page_writes: 'off' }) {
   const folder = mkdtempSync(join(tmpdir(), 'muster-postgres-'));
-  // PostgreSQL refuses to run as root.
-  const [uid, gid] =
-    process.getuid() === 0 ? ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'nobody']))) : [];
+  const { uid, gid } = postgresUser();
   if (uid) chownSync(folder, uid, gid);
   const run = (name, ...args) =>
     execFileSync(program(name), ['-D', folder, ...args], { uid, gid, cwd: folder, stdio: 'ignore' });

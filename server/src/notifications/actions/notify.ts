@@ -112,6 +112,13 @@ export const withdrawJob = defineBatchJob<Withdrawal & { madeBy: number }>({
 
 /** Removes notifications about a record that is gone, or about a record or container that some people have lost. */
 export async function withdrawNotifications(tx: Tx, withdrawal: Withdrawal): Promise<void> {
+  const people = withdrawal.userIds && new Set(withdrawal.userIds);
+  await notifyJob.dropItems(
+    tx,
+    (pending) =>
+      'targetId' in withdrawal ? pending.targetId === withdrawal.targetId : pending.containerId === withdrawal.containerId,
+    (userId) => people?.has(userId) ?? true,
+  );
   const parts = withdrawal.userIds
     ? batchesOf(withdrawal.userIds, BATCH_SIZE).map((userIds) => ({ ...withdrawal, userIds }))
     : [withdrawal];

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { OperatorError } from '../errors';
 import { isSqlite } from './kyselyOver';
+import { explainMigrationError } from './postgresErrors';
 import type { Db, Store } from './store';
 
 /** Migrations by name. They run in the order written, and a released one is never edited. */
@@ -59,4 +60,4 @@ export async function applyMigrations(store: Store, db: Db, migrations: Migratio
 
 /** One transaction, so a failure leaves the store as it was, and servers that start together migrate once. */
 export const migrate = (store: Store, migrations: Migrations) =>
-  store.transact((db) => applyMigrations(store, db, migrations));
+  store.transact((db) => applyMigrations(store, db, migrations)).catch((error) => Promise.reject(explainMigrationError(error)));

@@ -2,16 +2,16 @@ import { createHash } from 'node:crypto';
 import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { OperatorError } from '../errors';
 import { kyselyOver, type Statement } from './kyselyOver';
+import { explainConnectionError, isBadConnection, isForeignStatement, isLostRace } from './postgresErrors';
 import { precompile } from './precompile';
 import { SNAPSHOT_BATCH_SIZE, type Db, type Store } from './store';
 
-const DEADLOCK = '40P01';
-const UNIQUE_VIOLATION = '23505';
 const MAX_ATTEMPTS = 5;
 const READ_CONNECTIONS = 6;
 const WRITE_CONNECTIONS = 10;
+/** Shorter than a query's time-out, so idle connections that a fail-over has silenced are gone when a busy one fails. */
+const IDLE_MS = 10_000;
 const MAX_PREPARED = 1000;
 /** A read with more values is planned each time, since only a plan made for the values hashes a long list. */
 const MAX_PREPARED_VALUES = 60;
@@ -30,33 +30,38 @@ const lockNames = precompile((db, { names }: { names: string }) =>
   ),
 );
 
-const hasCode = (error: unknown, codes: string[]) =>
-  error instanceof pg.DatabaseError && codes.includes(error.code ?? '');
+/** pg checks the certificate in these modes too, and would print ten lines to say so. */
+const withPlainSslMode = (url: string) =>
+  url.includes('uselibpqcompat=true') ? url : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)\b/, 'verify-full');
 
-function createPool(connectionString: string, max: number, log: Logger) {
+function createPool(options: pg.PoolConfig, log: Logger) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: 10_000, keepAlive: true });
+  const pool = new pg.Pool({ ...options, types, connectionTimeoutMillis: 10_000, idleTimeoutMillis: IDLE_MS, keepAlive: true });
   pool.on('error', (error) => log.warn({ reason: error.message }, 'database connection lost'));
   // A connection that drops while in use fails its query; unheard, the same error would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   return pool;
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<Store> {
+/** Keeps no state in a session, so it also works behind a pooler in transaction mode. */
+export async function openPostgres(url: string, log: Logger, queryTimeoutMs?: number): Promise<Store> {
+  const options = { connectionString: withPlainSslMode(url), query_timeout: queryTimeoutMs };
   // Separate pools, so that reads go on while every writer waits for a lock.
-  const readers = createPool(connectionString, READ_CONNECTIONS, log);
-  const writers = createPool(connectionString, WRITE_CONNECTIONS, log);
-  await readers.query('select 1').catch((error: Error) => {
-    throw new OperatorError(`Cannot use the database at MUSTER_DATABASE_URL: ${error.message}.`);
-  });
+  const readers = createPool({ ...options, max: READ_CONNECTIONS }, log);
+  const writers = createPool({ ...options, max: WRITE_CONNECTIONS }, log);
+  await readers.query('select 1').catch((error) => Promise.reject(explainConnectionError(error)));
+  // A transaction whose server has gone silent must not keep its locks.
+  const begin = queryTimeoutMs ? `begin; set local idle_in_transaction_session_timeout = ${queryTimeoutMs}` : 'begin';
 
   const preparedNames = new Map<string, string>();
+  let canPrepare = true;
 
-  /** A named statement is parsed and planned once on each connection. */
+  /** A named statement is planned once on each connection. The name is a hash, so it means the same to every server. */
   function preparedName({ sql, parameters: { length }, isPrecompiled }: Statement) {
-    if (length === 0 || (length > MAX_PREPARED_VALUES && (!isPrecompiled || sql.startsWith('select')))) return;
+    if (!canPrepare || length === 0) return;
+    if (length > MAX_PREPARED_VALUES && (!isPrecompiled || sql.startsWith('select'))) return;
     if (!preparedNames.has(sql) && preparedNames.size < MAX_PREPARED) {
       preparedNames.set(sql, createHash('sha256').update(sql).digest('base64url'));
     }
@@ -69,36 +74,46 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
   }
 
+  async function withRetries<Result>(work: () => Promise<Result>): Promise<Result> {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await work();
+      } catch (error) {
+        if (attempt === MAX_ATTEMPTS || !(isLostRace(error) || isForeignStatement(error))) throw error;
+        if (canPrepare && isForeignStatement(error)) {
+          canPrepare = false;
+          log.info('the database pooler keeps no prepared statements, so none are used');
+        }
+      }
+    }
+  }
+
   async function transaction<Result>(begin: string, work: (db: Db) => Promise<Result>): Promise<Result> {
     const client = await writers.connect();
+    let isBad = false;
+    const watched = <Answer>(query: Promise<Answer>) =>
+      query.catch((error) => {
+        isBad ||= isBadConnection(error);
+        throw error;
+      });
     try {
-      await client.query(begin);
-      const result = await work(kyselyOver({ dialect: DIALECT, run: (statement) => run(client, statement) }));
-      if ((await client.query('commit')).command !== 'COMMIT') throw new Error('The transaction was rolled back');
-      client.release();
+      await watched(client.query(begin));
+      const result = await work(kyselyOver({ dialect: DIALECT, run: (statement) => watched(run(client, statement)) }));
+      const { command } = await watched(client.query('commit'));
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
       return result;
     } catch (error) {
-      await client.query('rollback').then(
-        () => client.release(),
-        () => client.release(true),
-      );
+      if (!isBad) await client.query('rollback').catch(() => (isBad = true));
       throw error;
+    } finally {
+      client.release(isBad);
     }
   }
 
   return {
     engine: 'postgres',
-    db: kyselyOver({ dialect: DIALECT, run: (statement) => run(readers, statement) }),
-    async transact(work) {
-      for (let attempt = 1; ; attempt++) {
-        try {
-          return await transaction('begin', work);
-        } catch (error) {
-          // The loser of a race to create a record runs again and finds the winner's.
-          if (!hasCode(error, [DEADLOCK, UNIQUE_VIOLATION]) || attempt === MAX_ATTEMPTS) throw error;
-        }
-      }
-    },
+    db: kyselyOver({ dialect: DIALECT, run: (statement) => withRetries(() => run(readers, statement)) }),
+    transact: (work) => withRetries(() => transaction(begin, work)),
     lock: async (db, ...names) => void (await lockNames(db, { names: JSON.stringify(names) })),
     snapshot: (read) =>
       transaction('begin isolation level repeatable read', async (db) => {

@@ -1,4 +1,5 @@
-import { platformRoutes } from '@muster/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { platformRoutes, SECOND } from '@muster/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { notSignedIn, ApiError } from '../errors';
@@ -6,15 +7,20 @@ import type { Metrics } from '../metrics';
 import { isSameSecret } from '../secrets';
 import { onRoute } from './handlers';
 
+const READY_TIMEOUT_MS = 3 * SECOND;
+
 export const probeHandlers = [
   onRoute(platformRoutes.health, async () => ({ status: 'ok' as const })),
   onRoute(platformRoutes.ready, async ({ ctx }) => {
-    await ctx.db
+    const answered = ctx.db
       .selectFrom('migrations')
       .select('name')
       .limit(1)
       .execute()
-      .catch(() => Promise.reject(new ApiError(503, 'notReady', 'The database does not answer.')));
+      .then(() => true, () => false);
+    if (!(await Promise.race([answered, sleep(READY_TIMEOUT_MS, false, { ref: false })]))) {
+      throw new ApiError(503, 'notReady', 'The database does not answer.');
+    }
     return { status: 'ok' as const };
   }),
 ];

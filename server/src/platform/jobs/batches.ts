@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Scope, Tx } from '../context';
 import { rowInserter } from '../database/insertRows';
 import { batchesOf } from '../database/store';
-import { schedule, unschedule, type BatchResult, type JobSettings } from './schedule';
+import { lockJob, schedule, unschedule, type BatchResult, type JobSettings } from './schedule';
 
 interface Start<Payload> {
   payload: Payload;
@@ -75,7 +75,7 @@ export function defineListJob<Item, Payload = null>(definition: ListJobDefinitio
       // It was cancelled while this transaction waited.
       if (!batch) return null;
       const items: Item[] = JSON.parse(batch.items);
-      await runBatch(tx, items, payload);
+      if (items.length > 0) await runBatch(tx, items, payload);
       if (batch.remaining > 0) return { cursor: String(position + 1), done: items.length };
       await finish?.(tx, payload);
       return null;
@@ -105,5 +105,28 @@ export function defineListJob<Item, Payload = null>(definition: ListJobDefinitio
     await job.start(tx, { ...options, key, total: items.length });
   }
 
-  return { ...job, start, cancel };
+  /** Takes items out of the stored work whose payload matches, so that it never reaches them. */
+  async function dropItems(tx: Tx, matches: (payload: Payload) => boolean, isDropped: (item: Item) => boolean) {
+    const { kind } = job;
+    const runs = await tx.db.selectFrom('jobs').select(['key', 'payload']).where('kind', '=', kind).orderBy('key').execute();
+    for (const { key } of runs.filter(({ payload }) => matches(JSON.parse(payload)))) {
+      await lockJob(tx, { kind, key });
+      const batches = await tx.db
+        .selectFrom('jobBatches')
+        .select(['position', 'items'])
+        .where((row) => row.and({ kind, key }))
+        .execute();
+      for (const { position, items: before } of batches) {
+        const items = JSON.stringify((JSON.parse(before) as Item[]).filter((item) => !isDropped(item)));
+        if (items === before) continue;
+        await tx.db
+          .updateTable('jobBatches')
+          .set({ items })
+          .where((row) => row.and({ kind, key, position }))
+          .execute();
+      }
+    }
+  }
+
+  return { ...job, start, cancel, dropItems };
 }

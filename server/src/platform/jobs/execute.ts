@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, SECOND } from '@muster/contract';
 import type { Context, Tx } from '../context';
-import type { Job, JobRow } from './schedule';
+import { lockJob, NEVER, PermanentFailure, type Job, type JobRow } from './schedule';
 
-/** How long outside work may take before another process assumes that this one has died. */
 const LEASE_MS = 10 * MINUTE;
 const MAX_ERROR_LENGTH = 300;
 
@@ -29,7 +28,7 @@ async function claim({ db }: Tx, run: JobRow, changes: Partial<JobRow> | null): 
 
 /** The row is changed last, because a request that restarts the job may hold a lock that the batch needs. */
 async function runNextBatch(tx: Tx, job: Extract<Job<never>, { runBatch: unknown }>, run: JobRow) {
-  await tx.lock(`job:${run.kind}:${run.key}`);
+  await lockJob(tx, run);
   const isCurrent = await tx.db
     .selectFrom('jobs')
     .select('key')
@@ -42,30 +41,55 @@ async function runNextBatch(tx: Tx, job: Extract<Job<never>, { runBatch: unknown
   await claim(tx, run, moved && { ...moved, attempts: 0, lastError: null });
 }
 
-/** Carries out one due run. If it fails it stays stored, with its cause, and is tried again at least every hour. */
-export async function execute(ctx: Context, job: Job<never> | undefined, due: JobRow): Promise<void> {
+/** Rolls back the lease of a run that its job's pace holds back. */
+class HeldBack extends Error {}
+
+function retryAt(now: number, job: Job<never> | undefined, attempts: number): number {
+  const longestWait = job?.priority === 'urgent' ? MINUTE : HOUR;
+  return now + Math.min(longestWait, 5 * SECOND * 2 ** attempts);
+}
+
+/**
+ * Carries out one due run, and returns false if its job's pace held it back. A run that fails stays stored with its
+ * cause. It is tried again at least every hour, unless that cannot help.
+ */
+export async function execute(ctx: Context, job: Job<never> | undefined, due: JobRow, signal: AbortSignal) {
   let run = due;
   const afterSuccess = () => (job?.everyMs ? { runAt: ctx.now() + job.everyMs, attempts: 0, lastError: null } : null);
+
+  async function perform(job: Extract<Job<never>, { perform: unknown }>) {
+    const leased = await ctx.write(async (tx) => {
+      const claimed = await claim(tx, due, { runAt: tx.now() + (job.leaseMs ?? LEASE_MS), lastError: null });
+      if (claimed && job.reserve && !(await job.reserve(tx, claimed.version))) throw new HeldBack();
+      return claimed;
+    });
+    if (!leased) return;
+    run = leased;
+    await job.perform(ctx, JSON.parse(run.payload) as never, { runId: run.version, subjectId: run.subjectId, signal });
+    await ctx.write((tx) => claim(tx, run, afterSuccess()));
+  }
+
   try {
     // During an upgrade a newer server may have stored it, and will take it when it is retried.
     if (!job) throw new Error('This release has no such job.');
-    if ('runBatch' in job) return await ctx.write((tx) => runNextBatch(tx, job, run));
-    const payload = JSON.parse(run.payload) as never;
-    if ('run' in job) {
-      return await ctx.write(async (tx) => {
-        if (await claim(tx, run, afterSuccess())) await job.run(tx, payload);
+    if ((run.expiresAt ?? NEVER) <= ctx.now()) {
+      throw new PermanentFailure(`It was not done while it was still useful. ${run.lastError ?? ''}`.trim());
+    }
+    if ('perform' in job) await perform(job);
+    else if ('runBatch' in job) await ctx.write((tx) => runNextBatch(tx, job, run));
+    else {
+      await ctx.write(async (tx) => {
+        if (await claim(tx, run, afterSuccess())) await job.run(tx, JSON.parse(run.payload) as never);
       });
     }
-    const leased = await ctx.write((tx) => claim(tx, due, { runAt: tx.now() + LEASE_MS }));
-    if (!leased) return;
-    run = leased;
-    await job.perform(ctx, payload);
-    await ctx.write((tx) => claim(tx, run, afterSuccess()));
   } catch (error) {
+    if (error instanceof HeldBack) return false;
     const attempts = run.attempts + 1;
     ctx.log.error({ err: error, job: run.kind, attempts }, 'timed work failed');
-    const runAt = ctx.now() + Math.min(HOUR, 5 * SECOND * 2 ** attempts);
-    const lastError = String((error as Error).message).slice(0, MAX_ERROR_LENGTH);
+    const runAt = error instanceof PermanentFailure ? NEVER : retryAt(ctx.now(), job, attempts);
+    // A relay's answer can hold any bytes, and PostgreSQL stores no NUL.
+    const lastError = String((error as Error).message).replaceAll('\0', '').slice(0, MAX_ERROR_LENGTH);
     await ctx.write((tx) => claim(tx, run, { runAt, attempts, lastError }));
   }
+  return true;
 }

@@ -19,6 +19,20 @@ export interface JobSettings {
 /** Where the next batch starts and how many items this one did, or null after the last batch. */
 export type BatchResult = { cursor: string; done: number } | null;
 
+interface OutsideRun {
+  /** Differs for each attempt. */
+  runId: string;
+  subjectId: string | null;
+  /** Aborts when the server stops. */
+  signal: AbortSignal;
+}
+
+/** Thrown by a job when trying again would not help. The run then waits for an admin. */
+export class PermanentFailure extends Error {}
+
+/** The `runAt` of a run that waits for an admin. */
+export const NEVER = Number.MAX_SAFE_INTEGER;
+
 /** Stored work. It survives restarts, one process claims each run, and a run that throws is tried again. */
 export type Job<Payload> = JobSettings &
   (
@@ -32,7 +46,11 @@ export type Job<Payload> = JobSettings &
       }
     | {
         /** For work outside the database, such as mail. It runs at least once. */
-        perform(ctx: Context, payload: Payload): Promise<void>;
+        perform(ctx: Context, payload: Payload, run: OutsideRun): Promise<void>;
+        /** How long a run may take before another process assumes that this one has died. The default is 10 minutes. */
+        leaseMs?: number;
+        /** Paces the job. While it answers false, its runs wait, which does not count as a failure. */
+        reserve?(tx: Tx, runId: string): Promise<boolean>;
       }
   );
 
@@ -44,7 +62,7 @@ export const queueOf = (job: Job<never>) => ('perform' in job ? job.kind : (job.
 /** Emits a queue's name when this process has made work due in it. */
 export const wakeUps = new EventEmitter().setMaxListeners(0);
 
-const REPLACED = ['queue', 'runAt', 'payload', 'version', 'attempts', 'lastError', 'cursor', 'done', 'total'] as const;
+const REPLACED = ['queue', 'runAt', 'payload', 'version', 'expiresAt', 'attempts', 'lastError', 'cursor', 'done', 'total'] as const;
 
 // Precompiled because creating a task schedules its reminders.
 const upsertJobs = precompileForRows((db, rows: JobRow[]) =>
@@ -58,7 +76,7 @@ const upsertJobs = precompileForRows((db, rows: JobRow[]) =>
     ),
 );
 
-interface Run<Payload> extends Partial<Pick<JobRow, 'runAt' | 'subjectId' | 'cursor' | 'done' | 'total'>> {
+interface Run<Payload> extends Partial<Pick<JobRow, 'runAt' | 'expiresAt' | 'subjectId' | 'cursor' | 'done' | 'total'>> {
   key: string;
   payload: Payload;
   /** Leaves a run that is already stored under this key as it is. */
@@ -67,12 +85,13 @@ interface Run<Payload> extends Partial<Pick<JobRow, 'runAt' | 'subjectId' | 'cur
 
 /** One run is stored for each key, so scheduling again moves it. */
 export async function schedule<Payload>(tx: Tx, job: Job<Payload>, run: Run<Payload>): Promise<void> {
-  const { key, runAt = tx.now(), subjectId = null, cursor = '', done = 0, total = null } = run;
+  const { key, runAt = tx.now(), expiresAt = null, subjectId = null, cursor = '', done = 0, total = null } = run;
   const row: JobRow = {
     kind: job.kind,
     key,
     queue: queueOf(job),
     runAt,
+    expiresAt,
     payload: JSON.stringify(run.payload ?? null),
     version: randomUUID(),
     attempts: 0,
@@ -95,3 +114,19 @@ export async function schedule<Payload>(tx: Tx, job: Job<Payload>, run: Run<Payl
 export async function unschedule(tx: Tx, { kind }: Pick<JobSettings, 'kind'>, key: string): Promise<void> {
   await tx.db.deleteFrom('jobs').where('kind', '=', kind).where('key', '=', key).execute();
 }
+
+/** Makes failed runs due. One without an error is being tried at this moment, and is left alone. */
+export async function retryNow(tx: Tx, kind: string, keys: string[]): Promise<void> {
+  const runs = await tx.db
+    .updateTable('jobs')
+    .set({ runAt: tx.now(), attempts: 0, lastError: null, version: randomUUID() })
+    .where('kind', '=', kind)
+    .where('key', 'in', keys)
+    .where('lastError', 'is not', null)
+    .returning('queue')
+    .execute();
+  for (const queue of new Set(runs.map((run) => run.queue))) tx.afterCommit(() => wakeUps.emit(queue));
+}
+
+/** Waits for a batch that is under way. */
+export const lockJob = (tx: Tx, { kind, key }: Pick<JobRow, 'kind' | 'key'>) => tx.lock(`job:${kind}:${key}`);

@@ -62,6 +62,7 @@ export function watchAccessChanges(ctx: Context, recheck: (rooms: string[]) => v
 
 export const pruneAccessChangesJob: Job<null> = {
   kind: 'pruneAccessChanges',
+  label: 'Clearing old access changes',
   everyMs: 60 * MINUTE,
   async run(tx) {
     await tx.db

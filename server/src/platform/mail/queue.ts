@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@muster/contract';
+import { sql } from 'kysely';
+import type { Context, Scope, Tx } from '../context';
+import { batchesOf } from '../database/store';
+import { tooMany } from '../errors';
+import { defineHook } from '../hooks';
+import { schedule, type Job, type Priority } from '../jobs/schedule';
+import { endAttempt, MAX_ATTEMPT_MS, reserveAttempt } from './pacing';
+import { transmit, type Mail } from './transport';
+
+/** Under the time after which the apps give up on a request. */
+const TEST_TIMEOUT_MS = 12 * SECOND;
+
+type Purpose = 'reset' | 'invitation' | 'notice' | 'unseen';
+
+export const canMail = ({ config }: Scope) => config.mail.MUSTER_SMTP_URL !== undefined;
+
+/** A link into the web client, for a path such as `/tasks/…`. */
+export const appLink = ({ config }: Scope, path: string) => `${config.publicUrl}/app${path}`;
+
+/** The relay has accepted a mail for this person. */
+export const mailSent = defineHook<{ userId: string; purpose: Purpose }>();
+
+async function attempt(ctx: Context, id: string, mail: Mail, signal: AbortSignal, onSent?: (tx: Tx) => Promise<void>) {
+  await transmit(ctx.config, mail, signal).catch(async (error) => {
+    await ctx.write((tx) => endAttempt(tx, id, 'failed'));
+    throw error;
+  });
+  await ctx.write(async (tx) => {
+    await onSent?.(tx);
+    await endAttempt(tx, id, 'sent');
+  });
+}
+
+const mailJob = (kind: string, purpose: Purpose, priority: Priority, label: string): Job<string> => ({
+  kind,
+  label,
+  priority,
+  leaseMs: MAX_ATTEMPT_MS,
+  reserve: (tx, runId) => reserveAttempt(tx, runId, priority),
+  perform(ctx, sealed, { runId, subjectId: userId, signal }) {
+    const onSent = userId ? (tx: Tx) => mailSent.fire(tx, { userId, purpose }) : undefined;
+    return attempt(ctx, runId, JSON.parse(ctx.secrets.unseal(sealed)), signal, onSent);
+  },
+});
+
+const JOBS = {
+  reset: mailJob('awaitedMail', 'reset', 'urgent', 'Password reset mail'),
+  invitation: mailJob('invitationMail', 'invitation', 'urgent', 'Invitation'),
+  bulkInvitation: mailJob('bulkInvitationMail', 'invitation', 'bulk', 'Invitation sent in bulk'),
+  notice: mailJob('mail', 'notice', 'normal', 'Mailed notice'),
+  unseen: mailJob('unseenMail', 'unseen', 'bulk', 'Mail about unseen notifications'),
+};
+export const mailJobs = Object.values(JOBS);
+
+interface MailOptions {
+  purpose?: Purpose;
+  /** Whom it is for. Their page in the admin console shows it while it waits, and if it fails. */
+  userId?: string;
+  /** An invitation that someone is waiting for passes those that were sent in bulk. */
+  isAwaited?: boolean;
+  /** After this it is no longer sent, but listed as failed. */
+  usefulUntil?: number;
+}
+
+/**
+ * Sends after commit, with retries. It is stored sealed because it may hold a sign-in link.
+ * Without SMTP, or for someone who has no address, it does nothing.
+ */
+export async function queueMail(tx: Tx, mail: Omit<Mail, 'to'> & { to: string | null }, options: MailOptions = {}): Promise<void> {
+  if (!canMail(tx) || !mail.to) return;
+  const { isAwaited, purpose = isAwaited ? 'reset' : 'notice', userId, usefulUntil } = options;
+  const key = randomUUID();
+  // Every attempt has the same id, so a mailbox can drop the copy that follows a lost answer.
+  const messageId = `<${key}@${new URL(tx.config.publicUrl).hostname}>`;
+  const payload = tx.secrets.seal(JSON.stringify({ ...mail, messageId }));
+  const job = purpose === 'invitation' && !isAwaited ? JOBS.bulkInvitation : JOBS[purpose];
+  await schedule(tx, job, { key, payload, subjectId: userId, expiresAt: usefulUntil });
+}
+
+/** Cancels these people's unsent invitations and resets, whose links no longer work. */
+export async function cancelLinkMail({ db }: Tx, userIds: string[]): Promise<void> {
+  const kinds = [JOBS.reset, JOBS.invitation, JOBS.bulkInvitation].map(({ kind }) => kind);
+  for (const ids of batchesOf(userIds)) {
+    // The concatenation keeps the planner off the primary key, which would read all waiting mail.
+    await db.deleteFrom('jobs').where('subjectId', 'in', ids).where(sql<string>`kind || ''`, 'in', kinds).execute();
+  }
+}
+
+/** Sends at once and only once, for a test. Returns why it failed, or null. */
+export async function sendMailNow(ctx: Context, mail: Mail): Promise<string | null> {
+  const id = randomUUID();
+  if (!(await ctx.write((tx) => reserveAttempt(tx, id, 'urgent')))) {
+    throw tooMany('Muster has sent as much mail as its settings allow for now. Try again later.', 60);
+  }
+  const signal = AbortSignal.timeout(TEST_TIMEOUT_MS);
+  return attempt(ctx, id, mail, signal).then(
+    () => null,
+    (error: Error) => (signal.aborted ? 'The relay did not answer in time.' : error.message),
+  );
+}

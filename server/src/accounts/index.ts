@@ -1,5 +1,6 @@
 import type { Feature } from '../platform';
 import { dropLinksToOldAddresses } from './actions/credentials';
+import { startInvitationPeriod } from './actions/invitationSent';
 import { forgottenPasswordJob } from './actions/forgottenPassword';
 import { endDisabledSessions, expiryJob, pruneSignInsJob, scheduleExpiryCheck } from './jobs';
 import { passwordMethod } from './methods/password';
@@ -25,7 +26,7 @@ export { closeSessions, endSessions, startSession } from './sessions/sessions';
 export const accounts: Feature = {
   routes: [...signInHandlers, ...securityHandlers, ...adminHandlers, ...sponsorHandlers],
   jobs: [expiryJob, forgottenPasswordJob, pruneSignInsJob],
-  listeners: [endDisabledSessions, dropLinksToOldAddresses],
+  listeners: [startInvitationPeriod, endDisabledSessions, dropLinksToOldAddresses],
   signInMethods: [passwordMethod],
   screenRequest: refuseForwardedTrial,
   start: (ctx) => ctx.write((tx) => scheduleExpiryCheck(tx)),

@@ -1,14 +1,15 @@
 import { recordAudit } from '../../audit';
 import { addressesChanged, type UserRow } from '../../directory';
-import { ApiError, batchesOf, hashToken, SYSTEM, type Scope, type Tx } from '../../platform';
+import { ApiError, batchesOf, cancelLinkMail, hashToken, SYSTEM, type Scope, type Tx } from '../../platform';
 import { forgetFailures } from '../failures';
 import { closeSessions, endSessions } from '../sessions/sessions';
 
 /** Drops links, requests and half-finished sign-ins. */
-export async function dropPendingAccess({ db }: Tx, userIds: string[]): Promise<void> {
+export async function dropPendingAccess(tx: Tx, userIds: string[]): Promise<void> {
   for (const table of ['passwordLinks', 'resetRequests', 'signInTickets'] as const) {
-    await db.deleteFrom(table).where('userId', 'in', userIds).execute();
+    await tx.db.deleteFrom(table).where('userId', 'in', userIds).execute();
   }
+  await cancelLinkMail(tx, userIds);
 }
 
 /** The old address may be someone else's by now. */

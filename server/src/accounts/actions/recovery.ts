@@ -46,7 +46,7 @@ export async function mailInvitation(tx: Tx, user: UserRow, inviter: string, isA
   await queueMail(
     tx,
     { to: user.email, subject: `Your invitation to ${name}`, text: paragraphs.join('\n\n') },
-    { isAwaited },
+    { purpose: 'invitation', userId: user.id, isAwaited },
   );
 }
 

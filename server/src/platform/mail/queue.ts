@@ -70,7 +70,7 @@ interface MailOptions {
  */
 export async function queueMail(tx: Tx, mail: Omit<Mail, 'to'> & { to: string | null }, options: MailOptions = {}): Promise<void> {
   if (!canMail(tx) || !mail.to) return;
-  const { isAwaited, purpose = isAwaited ? 'reset' : 'notice', userId, usefulUntil } = options;
+  const { isAwaited, purpose = 'notice', userId, usefulUntil } = options;
   const key = randomUUID();
   // Every attempt has the same id, so a mailbox can drop the copy that follows a lost answer.
   const messageId = `<${key}@${new URL(tx.config.publicUrl).hostname}>`;

@@ -25,7 +25,9 @@ export class StreamFollower {
   }
 
   /** Live events wait during a catch-up, whose answer could otherwise overwrite them with older records. */
-  async catchUp(ask: (cursors: Cursors) => Promise<CatchUp>): Promise<Pick<CatchUp, 'reset' | 'refetchInMs'> & { lost: string[] }> {
+  async catchUp(
+    ask: (cursors: Cursors) => Promise<CatchUp>,
+  ): Promise<Pick<CatchUp, 'reset' | 'refetchInMs'> & { lost: string[] }> {
     const heldBefore = new Set(this.held);
     this.paused = true;
     try {

@@ -14,7 +14,9 @@ import { loadSecrets } from './platform/secrets';
 import { openStorage } from './platform/storage';
 
 export const openStore = async (config: Config, log: Logger, queryTimeoutMs?: number) =>
-  config.databaseUrl ? openPostgres(config.databaseUrl, log, queryTimeoutMs) : openSqlite(join(config.dataDir, STORE_FILE));
+  config.databaseUrl
+    ? openPostgres(config.databaseUrl, log, queryTimeoutMs)
+    : openSqlite(join(config.dataDir, STORE_FILE));
 
 interface Options {
   now?: () => number;

@@ -47,16 +47,13 @@ export async function startServer(config: Config, { now, webFolder }: { now?: ()
     cleanUps.push(sockets.stopRelay);
     const jobs = await startJobs(ctx);
     metrics?.watchTimedWorkWith(jobs.delayMs);
-    cleanUps.push(
-      jobs.stop,
-      async () => {
-        const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);
-        const idleSweep = setInterval(() => http.server.closeIdleConnections(), 50);
-        await Promise.all([http.close(), sockets.drain()]);
-        clearTimeout(deadline);
-        clearInterval(idleSweep);
-      },
-    );
+    cleanUps.push(jobs.stop, async () => {
+      const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);
+      const idleSweep = setInterval(() => http.server.closeIdleConnections(), 50);
+      await Promise.all([http.close(), sockets.drain()]);
+      clearTimeout(deadline);
+      clearInterval(idleSweep);
+    });
 
     await http
       .listen({ host: config.host, port: config.port, backlog: 4096 })

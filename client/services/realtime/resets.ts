@@ -4,7 +4,8 @@ import { queryClient } from '@/services/offline/cache';
 
 const FED_BY_AUDIENCES = /^\/(announcements|notifications)/;
 /** Named by what they leave alone, so that a new route is fetched again unless it is added here. */
-const NOT_FED_BY_GROUPS = /^\/(admin|announcements|auth|departments|directory|forms|hubs|notifications|posts|submissions)/;
+const NOT_FED_BY_GROUPS =
+  /^\/(admin|announcements|auth|departments|directory|forms|hubs|notifications|posts|submissions)/;
 
 /** Whether the events of this stream keep a cached answer current. */
 function isFedBy(stream: string, { queryKey }: Query): boolean {

@@ -74,7 +74,9 @@ export function connectSocket(): () => void {
     if (catchingUp || !current.connected) return;
     catchingUp = true;
     try {
-      const { reset, refetchInMs, lost } = await follower.catchUp((cursors) => sendCommand(syncCommands.catchUp, { cursors }));
+      const { reset, refetchInMs, lost } = await follower.catchUp((cursors) =>
+        sendCommand(syncCommands.catchUp, { cursors }),
+      );
       for (const stream of lost) dispatchServerEvent('stream:lost', { stream });
       refetchAfterCatchUp(reset, refetchInMs);
       if (socket === current) settleSoon();

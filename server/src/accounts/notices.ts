@@ -17,7 +17,11 @@ export interface Notice {
 export async function notifyAccount(tx: Tx, user: Pick<UserRow, 'id' | 'email'>, notice: Notice): Promise<void> {
   const { title, body, link = SECURITY_SCREEN, about: targetId = user.id } = notice;
   await notify(tx, [user.id], { kind: 'account', targetType: 'account', targetId, title, body, link, actor: SYSTEM });
-  await queueMail(tx, { to: user.email, subject: title, text: `${title}.\n\n${body}\n\n${appLink(tx, link)}\n` }, { userId: user.id });
+  await queueMail(
+    tx,
+    { to: user.email, subject: title, text: `${title}.\n\n${body}\n\n${appLink(tx, link)}\n` },
+    { userId: user.id },
+  );
 }
 
 /** In the time zone of the reader's latest device, or else of the next person's, so that it names the day that screens do. */

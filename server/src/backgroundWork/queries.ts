@@ -1,14 +1,17 @@
-import type { WorkSummary } from '@muster/contract';
+import { SECOND, type WorkSummary } from '@muster/contract';
 import { sql } from 'kysely';
 import { allJobs, canMail, NEVER, queueOf, type Scope } from '../platform';
 
 const MAX_CAUSES = 3;
+/** Work that has only just fallen due is not worth an admin's attention. */
+const USUAL_DELAY_MS = 5 * SECOND;
 
 const jobsOf = ({ db }: Scope, personId?: string) =>
   db.selectFrom('jobs').$if(personId !== undefined, (all) => all.where('jobs.subjectId', '=', personId!));
 
 /** A literal, so that the partial index serves it. */
-export const failingJobs = (scope: Scope, personId?: string) => jobsOf(scope, personId).where('attempts', '>', sql.lit(0));
+export const failingJobs = (scope: Scope, personId?: string) =>
+  jobsOf(scope, personId).where('attempts', '>', sql.lit(0));
 
 export const isUseful = ({ now }: Scope) => sql<boolean>`(jobs."expiresAt" is null or jobs."expiresAt" > ${now()})`;
 
@@ -50,7 +53,11 @@ async function summariseWaiting(scope: Scope, personId?: string) {
       fn.sum<number | null>('done').filterWhere('total', 'is not', null).as('done'),
       fn.sum<number | null>('total').as('total'),
     ])
-    .$if(personId === undefined, (all) => all.where('queue', 'in', queues))
+    .$if(personId === undefined, (all) =>
+      all
+        .where('queue', 'in', queues)
+        .where((row) => row('runAt', '<', scope.now() - USUAL_DELAY_MS).or('done', '>', 0)),
+    )
     .where('runAt', '<=', scope.now())
     .where('attempts', '=', 0)
     .groupBy('kind')

@@ -34,6 +34,10 @@ export async function platform2(db: Db) {
     },
     ['kind', 'key', 'position'],
   );
-  await createTable(db, 'mailAttempts', { id: 'ctext not null', state: 'ctext not null', startedAt: 'bigint not null' });
+  await createTable(db, 'mailAttempts', {
+    id: 'ctext not null',
+    state: 'ctext not null',
+    startedAt: 'bigint not null',
+  });
   await createIndex(db, 'mailAttempts', ['state', 'startedAt']);
 }

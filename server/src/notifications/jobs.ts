@@ -12,7 +12,7 @@ const AUDIENCE_PREFIX = audienceStream();
 
 const isShared = sql<boolean>`"userId" like ${sql.lit(`${AUDIENCE_PREFIX}%`)}`;
 
-function composeMail(tx: Tx, to: string, unseen: NotificationRow[]) {
+function composeMail(tx: Tx, to: string | null, unseen: NotificationRow[]) {
   const ranked = unseen.sort(
     (a, b) => Number(b.kind === 'alert') - Number(a.kind === 'alert') || a.createdAt - b.createdAt,
   );

@@ -86,7 +86,11 @@ test('a notification that is withdrawn while its batches wait reaches nobody who
     await withdrawNotifications(tx, { containerId, userIds: ids.slice(100, 500) });
   });
   await server.advance();
-  const rows = await server.ctx.db.selectFrom('notifications').select(['userId', 'targetId']).orderBy('userId').execute();
+  const rows = await server.ctx.db
+    .selectFrom('notifications')
+    .select(['userId', 'targetId'])
+    .orderBy('userId')
+    .execute();
   expect(rows).toEqual([...ids.slice(0, 100), ...ids.slice(500)].sort().map((userId) => ({ userId, targetId: kept })));
 });
 

@@ -41,39 +41,43 @@ async function listenOnLoopback(onConnection) {
   return server.address().port;
 }
 
-test('when a fail-over leaves every connection silent, it says so, times out and reconnects', { timeout: 90_000 }, async () => {
-  const url = new URL(await createDatabase(inject('postgresUrl'), { template: MIGRATED }));
-  const [databasePort, sockets] = [Number(url.port), []];
-  let isSilent = false;
-  url.port = await listenOnLoopback((client) => {
-    const pair = isSilent ? [client] : [client, connect(databasePort, '127.0.0.1')];
-    sockets.push(...pair.map((socket) => socket.on('error', () => {})));
-    if (!isSilent) client.pipe(pair[1]).pipe(client);
-  });
-  const server = await testServer({ env: { MUSTER_DATABASE_URL: url.href, MUSTER_LOG_LEVEL: 'silent' } });
-  onTestFinished(() => sockets.forEach((socket) => socket.destroy()));
-  const ana = await server.person('Ana');
-  const create = async () => (await ana.attempt(taskRoutes.create, { body: { title: 'Order gloves' } })).status;
-  const readiness = async () => (await server.anonymous.attempt(platformRoutes.ready)).status;
-  const [created] = await Promise.all(Array.from({ length: 10 }, create));
-  expect(created).toBeLessThan(300);
+test(
+  'when a fail-over leaves every connection silent, it says so, times out and reconnects',
+  { timeout: 90_000 },
+  async () => {
+    const url = new URL(await createDatabase(inject('postgresUrl'), { template: MIGRATED }));
+    const [databasePort, sockets] = [Number(url.port), []];
+    let isSilent = false;
+    url.port = await listenOnLoopback((client) => {
+      const pair = isSilent ? [client] : [client, connect(databasePort, '127.0.0.1')];
+      sockets.push(...pair.map((socket) => socket.on('error', () => {})));
+      if (!isSilent) client.pipe(pair[1]).pipe(client);
+    });
+    const server = await testServer({ env: { MUSTER_DATABASE_URL: url.href, MUSTER_LOG_LEVEL: 'silent' } });
+    onTestFinished(() => sockets.forEach((socket) => socket.destroy()));
+    const ana = await server.person('Ana');
+    const create = async () => (await ana.attempt(taskRoutes.create, { body: { title: 'Order gloves' } })).status;
+    const readiness = async () => (await server.anonymous.attempt(platformRoutes.ready)).status;
+    const [created] = await Promise.all(Array.from({ length: 10 }, create));
+    expect(created).toBeLessThan(300);
 
-  // The old connection of this transaction still holds its lock on the database's side.
-  const interrupted = server.ctx.write(async (tx) => {
-    await tx.lock('held');
-    isSilent = true;
-    for (const socket of sockets) socket.unpipe().pause();
-  });
-  const outcome = interrupted.catch((error) => error.message);
-  await expect.poll(() => isSilent).toBe(true);
-  const during = create();
-  expect(await readiness()).toBe(503);
-  isSilent = false;
-  expect([await during, await outcome]).toEqual([500, 'Query read timeout']);
-  await expect.poll(readiness, { timeout: 30_000 }).toBe(200);
-  await expect.poll(create, { timeout: 30_000 }).toBe(created);
-  await server.ctx.write((tx) => tx.lock('held'));
-});
+    // The old connection of this transaction still holds its lock on the database's side.
+    const interrupted = server.ctx.write(async (tx) => {
+      await tx.lock('held');
+      isSilent = true;
+      for (const socket of sockets) socket.unpipe().pause();
+    });
+    const outcome = interrupted.catch((error) => error.message);
+    await expect.poll(() => isSilent).toBe(true);
+    const during = create();
+    expect(await readiness()).toBe(503);
+    isSilent = false;
+    expect([await during, await outcome]).toEqual([500, 'Query read timeout']);
+    await expect.poll(readiness, { timeout: 30_000 }).toBe(200);
+    await expect.poll(create, { timeout: 30_000 }).toBe(created);
+    await server.ctx.write((tx) => tx.lock('held'));
+  },
+);
 
 test('a wrong sslmode and a role without rights each get one line', async () => {
   const url = new URL(await createDatabase(inject('postgresUrl')));
@@ -86,7 +90,12 @@ test('a wrong sslmode and a role without rights each get one line', async () => 
   const { uid, gid } = postgresUser();
   if (uid) for (const path of [folder, keyFile]) chownSync(path, uid, gid);
   chmodSync(keyFile, 0o600);
-  const secure = await startPostgres({ fsync: 'off', ssl: 'on', ssl_cert_file: certificateFile, ssl_key_file: keyFile });
+  const secure = await startPostgres({
+    fsync: 'off',
+    ssl: 'on',
+    ssl_cert_file: certificateFile,
+    ssl_key_file: keyFile,
+  });
   onTestFinished(secure.stop);
   expect(await refusal(`${secure.url}?sslmode=require`)).toMatch(/^muster: .*Add sslrootcert=FILE.*\n$/);
 

@@ -20,7 +20,10 @@ export function BackgroundWork() {
             {canMail ? (
               <TestMailCard />
             ) : (
-              <Notice variant="info" text="This server sends no mail. To turn it on, set MUSTER_SMTP_URL and restart it." />
+              <Notice
+                variant="info"
+                text="This server sends no mail. To turn it on, set MUSTER_SMTP_URL and restart it."
+              />
             )}
           </>
         )}

@@ -14,8 +14,18 @@ export function TestMailCard() {
         {...form.field('to')}
       />
       <Notice text={form.problem ?? (outcome?.problem && `It was not sent. ${outcome.problem}`)} />
-      <Notice variant="success" text={outcome?.problem === null ? `The relay accepted a mail for ${outcome.to}.` : null} />
-      <Button variant="secondary" icon="send" label="Send a test mail" className="self-start" loading={form.isPending} onPress={form.submit} />
+      <Notice
+        variant="success"
+        text={outcome?.problem === null ? `The relay accepted a mail for ${outcome.to}.` : null}
+      />
+      <Button
+        variant="secondary"
+        icon="send"
+        label="Send a test mail"
+        className="self-start"
+        loading={form.isPending}
+        onPress={form.submit}
+      />
     </Card>
   );
 }

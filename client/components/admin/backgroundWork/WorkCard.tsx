@@ -38,7 +38,8 @@ export function WorkCard({ work, personId }: { work: WorkSummary; personId?: str
   const dismiss = useResolveFailures({ kind, action: 'dismiss' }, personId);
   async function askToDismiss() {
     const message = `${label}: ${count.toLocaleString()} will be given up and taken off this list.`;
-    if (await askToConfirm({ title: 'Dismiss failed work?', message, action: 'Dismiss', destructive: true })) dismiss.run();
+    if (await askToConfirm({ title: 'Dismiss failed work?', message, action: 'Dismiss', destructive: true }))
+      dismiss.run();
   }
   return (
     <Card>
@@ -60,8 +61,23 @@ export function WorkCard({ work, personId }: { work: WorkSummary; personId?: str
           )}
           {(can.retry || can.dismiss) && (
             <View className="flex-row flex-wrap gap-2">
-              {can.retry && <Button variant="secondary" icon="refresh" label="Retry" loading={retry.isPending} onPress={() => retry.run()} />}
-              {can.dismiss && <Button variant="ghost" label="Dismiss" loading={dismiss.isPending} onPress={() => void askToDismiss()} />}
+              {can.retry && (
+                <Button
+                  variant="secondary"
+                  icon="refresh"
+                  label="Retry"
+                  loading={retry.isPending}
+                  onPress={() => retry.run()}
+                />
+              )}
+              {can.dismiss && (
+                <Button
+                  variant="ghost"
+                  label="Dismiss"
+                  loading={dismiss.isPending}
+                  onPress={() => void askToDismiss()}
+                />
+              )}
             </View>
           )}
         </View>

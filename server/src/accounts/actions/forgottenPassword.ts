@@ -76,7 +76,11 @@ export const forgottenPasswordJob: Job<string> = {
     await recordAudit(tx, { action: 'password.resetRequested', actor: SYSTEM, subjectId: user.id });
     if (!canMail(tx) || awaitsSponsor(user)) return askForHelp(tx, user);
     const text = `${await instructionsFor(tx, user)}\n\nIf you did not ask for this, you can ignore it.`;
-    await queueMail(tx, { to: user.email, subject: 'Reset your Muster password', text }, { purpose: 'reset', userId: user.id, usefulUntil: tx.now() + RESET_LINK_MINUTES * MINUTE });
+    await queueMail(
+      tx,
+      { to: user.email, subject: 'Reset your Muster password', text },
+      { purpose: 'reset', userId: user.id, usefulUntil: tx.now() + RESET_LINK_MINUTES * MINUTE },
+    );
   },
 };
 

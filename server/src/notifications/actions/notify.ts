@@ -116,7 +116,9 @@ export async function withdrawNotifications(tx: Tx, withdrawal: Withdrawal): Pro
   await notifyJob.dropItems(
     tx,
     (pending) =>
-      'targetId' in withdrawal ? pending.targetId === withdrawal.targetId : pending.containerId === withdrawal.containerId,
+      'targetId' in withdrawal
+        ? pending.targetId === withdrawal.targetId
+        : pending.containerId === withdrawal.containerId,
     (userId) => people?.has(userId) ?? true,
   );
   const parts = withdrawal.userIds

@@ -60,4 +60,6 @@ export async function applyMigrations(store: Store, db: Db, migrations: Migratio
 
 /** One transaction, so a failure leaves the store as it was, and servers that start together migrate once. */
 export const migrate = (store: Store, migrations: Migrations) =>
-  store.transact((db) => applyMigrations(store, db, migrations)).catch((error) => Promise.reject(explainMigrationError(error)));
+  store
+    .transact((db) => applyMigrations(store, db, migrations))
+    .catch((error) => Promise.reject(explainMigrationError(error)));

@@ -32,13 +32,22 @@ const lockNames = precompile((db, { names }: { names: string }) =>
 
 /** pg checks the certificate in these modes too, and would print ten lines to say so. */
 const withPlainSslMode = (url: string) =>
-  url.includes('uselibpqcompat=true') ? url : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)\b/, 'verify-full');
+  url.includes('uselibpqcompat=true')
+    ? url
+    : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)\b/, 'verify-full');
 
 function createPool(options: pg.PoolConfig, log: Logger) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ ...options, types, connectionTimeoutMillis: 10_000, idleTimeoutMillis: IDLE_MS, keepAlive: true });
+  const pool = new pg.Pool({
+    ...options,
+    types,
+    pipeline: true,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: IDLE_MS,
+    keepAlive: true,
+  });
   pool.on('error', (error) => log.warn({ reason: error.message }, 'database connection lost'));
   // A connection that drops while in use fails its query; unheard, the same error would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));

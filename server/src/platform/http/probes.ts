@@ -17,7 +17,10 @@ export const probeHandlers = [
       .select('name')
       .limit(1)
       .execute()
-      .then(() => true, () => false);
+      .then(
+        () => true,
+        () => false,
+      );
     if (!(await Promise.race([answered, sleep(READY_TIMEOUT_MS, false, { ref: false })]))) {
       throw new ApiError(503, 'notReady', 'The database does not answer.');
     }

@@ -108,7 +108,12 @@ export function defineListJob<Item, Payload = null>(definition: ListJobDefinitio
   /** Takes items out of the stored work whose payload matches, so that it never reaches them. */
   async function dropItems(tx: Tx, matches: (payload: Payload) => boolean, isDropped: (item: Item) => boolean) {
     const { kind } = job;
-    const runs = await tx.db.selectFrom('jobs').select(['key', 'payload']).where('kind', '=', kind).orderBy('key').execute();
+    const runs = await tx.db
+      .selectFrom('jobs')
+      .select(['key', 'payload'])
+      .where('kind', '=', kind)
+      .orderBy('key')
+      .execute();
     for (const { key } of runs.filter(({ payload }) => matches(JSON.parse(payload)))) {
       await lockJob(tx, { kind, key });
       const batches = await tx.db

@@ -88,7 +88,9 @@ export async function execute(ctx: Context, job: Job<never> | undefined, due: Jo
     ctx.log.error({ err: error, job: run.kind, attempts }, 'timed work failed');
     const runAt = error instanceof PermanentFailure ? NEVER : retryAt(ctx.now(), job, attempts);
     // A relay's answer can hold any bytes, and PostgreSQL stores no NUL.
-    const lastError = String((error as Error).message).replaceAll('\0', '').slice(0, MAX_ERROR_LENGTH);
+    const lastError = String((error as Error).message)
+      .replaceAll('\0', '')
+      .slice(0, MAX_ERROR_LENGTH);
     await ctx.write((tx) => claim(tx, run, { runAt, attempts, lastError }));
   }
   return true;

@@ -62,7 +62,18 @@ export const queueOf = (job: Job<never>) => ('perform' in job ? job.kind : (job.
 /** Emits a queue's name when this process has made work due in it. */
 export const wakeUps = new EventEmitter().setMaxListeners(0);
 
-const REPLACED = ['queue', 'runAt', 'payload', 'version', 'expiresAt', 'attempts', 'lastError', 'cursor', 'done', 'total'] as const;
+const REPLACED = [
+  'queue',
+  'runAt',
+  'payload',
+  'version',
+  'expiresAt',
+  'attempts',
+  'lastError',
+  'cursor',
+  'done',
+  'total',
+] as const;
 
 // Precompiled because creating a task schedules its reminders.
 const upsertJobs = precompileForRows((db, rows: JobRow[]) =>
@@ -76,7 +87,9 @@ const upsertJobs = precompileForRows((db, rows: JobRow[]) =>
     ),
 );
 
-interface Run<Payload> extends Partial<Pick<JobRow, 'runAt' | 'expiresAt' | 'subjectId' | 'cursor' | 'done' | 'total'>> {
+interface Run<Payload> extends Partial<
+  Pick<JobRow, 'runAt' | 'expiresAt' | 'subjectId' | 'cursor' | 'done' | 'total'>
+> {
   key: string;
   payload: Payload;
   /** Leaves a run that is already stored under this key as it is. */

@@ -68,7 +68,11 @@ interface MailOptions {
  * Sends after commit, with retries. It is stored sealed because it may hold a sign-in link.
  * Without SMTP, or for someone who has no address, it does nothing.
  */
-export async function queueMail(tx: Tx, mail: Omit<Mail, 'to'> & { to: string | null }, options: MailOptions = {}): Promise<void> {
+export async function queueMail(
+  tx: Tx,
+  mail: Omit<Mail, 'to'> & { to: string | null },
+  options: MailOptions = {},
+): Promise<void> {
   if (!canMail(tx) || !mail.to) return;
   const { isAwaited, purpose = 'notice', userId, usefulUntil } = options;
   const key = randomUUID();
@@ -84,7 +88,11 @@ export async function cancelLinkMail({ db }: Tx, userIds: string[]): Promise<voi
   const kinds = [JOBS.reset, JOBS.invitation, JOBS.bulkInvitation].map(({ kind }) => kind);
   for (const ids of batchesOf(userIds)) {
     // The concatenation keeps the planner off the primary key, which would read all waiting mail.
-    await db.deleteFrom('jobs').where('subjectId', 'in', ids).where(sql<string>`kind || ''`, 'in', kinds).execute();
+    await db
+      .deleteFrom('jobs')
+      .where('subjectId', 'in', ids)
+      .where(sql<string>`kind || ''`, 'in', kinds)
+      .execute();
   }
 }
 

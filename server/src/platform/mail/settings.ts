@@ -26,7 +26,8 @@ export const mailSettingsSchema = z
   })
   .superRefine((settings, { addIssue }) => {
     function require(name: keyof typeof settings, by: keyof typeof settings) {
-      if (settings[by] && !settings[name]) addIssue({ code: 'custom', path: [name], message: `must be set when ${by} is` });
+      if (settings[by] && !settings[name])
+        addIssue({ code: 'custom', path: [name], message: `must be set when ${by} is` });
     }
     require('MUSTER_MAIL_FROM', 'MUSTER_SMTP_URL');
     require('MUSTER_SMTP_OAUTH_TOKEN_URL', 'MUSTER_SMTP_OAUTH_CLIENT_ID');

@@ -24,7 +24,9 @@ async function fetchAccessToken(settings: MailSettings) {
     body: new URLSearchParams({
       client_id: settings.MUSTER_SMTP_OAUTH_CLIENT_ID!,
       client_secret: settings.MUSTER_SMTP_OAUTH_CLIENT_SECRET!,
-      ...(refreshToken ? { grant_type: 'refresh_token', refresh_token: refreshToken } : { grant_type: 'client_credentials' }),
+      ...(refreshToken
+        ? { grant_type: 'refresh_token', refresh_token: refreshToken }
+        : { grant_type: 'client_credentials' }),
       ...(scope && { scope }),
     }),
   });
@@ -40,7 +42,11 @@ async function openTransport(settings: MailSettings): Promise<Transporter> {
   const oauth = settings.MUSTER_SMTP_OAUTH_TOKEN_URL && {
     type: 'OAuth2' as const,
     user: decodeURIComponent(url.username),
-    provisionCallback: (_user: string, _renew: boolean, done: (error: Error | null, token: string, expiresAt: number) => void) =>
+    provisionCallback: (
+      _user: string,
+      _renew: boolean,
+      done: (error: Error | null, token: string, expiresAt: number) => void,
+    ) =>
       void fetchAccessToken(settings).then(
         ({ token, expiresAt }) => done(null, token, expiresAt),
         (error: Error) => done(new Error(`No OAuth 2 token was issued: ${error.message}`), '', 0),
@@ -79,6 +85,13 @@ export async function transmit(config: Config, mail: Mail & { messageId?: string
   if (!config.mail.MUSTER_SMTP_URL) throw new Error('MUSTER_SMTP_URL is not set.');
   if (!transports.has(config)) transports.set(config, openTransport(config.mail));
   const { to, subject, text, messageId } = mail;
-  const message = { from: config.mail.MUSTER_MAIL_FROM, to: { name: '', address: to }, subject, text, messageId, signal };
+  const message = {
+    from: config.mail.MUSTER_MAIL_FROM,
+    to: { name: '', address: to },
+    subject,
+    text,
+    messageId,
+    signal,
+  };
   await (await transports.get(config)!).sendMail(message).catch((error) => Promise.reject(explain(error)));
 }

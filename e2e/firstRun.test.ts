@@ -67,7 +67,7 @@ test('from an empty store to two imported people who chat and finish a task', as
   await press(wei, 'Notifications, 2 unread');
   await checkpoint(wei, 'notifications');
   await press(wei, /assigned you a task/);
-  await press(wei, 'Mark done');
+  await press(wei, 'Finish');
   await see(ana, 'Reopen');
   await checkpoint(ana, 'task');
   await checkpoint(wei, 'task');

@@ -46,7 +46,7 @@ test(
     await press(page, 'New task');
     await field(page, 'Title').fill('Order gloves');
     await press(page, 'Create task');
-    await press(page, 'Mark done');
+    await press(page, 'Finish');
     await see(page, 'Reopen');
     expect(failedRequests).toEqual([]);
   },

@@ -10,7 +10,7 @@ test('a repeating task for everyone is written, kept as a template, and done par
   const { server, maya, ana } = await depot();
   const mayas = await signedInPage(server, maya, 'desktop', '/tasks/new');
   await field(mayas, 'Title').fill('Complete fire-safety refresher');
-  await field(mayas, 'Description').fill('Takes about ten minutes.');
+  await field(mayas, 'Instructions').fill('Takes about ten minutes.');
   await press(mayas, 'Assign to: Me');
   await press(mayas, 'A group', 'tab');
   await press(mayas, /^North Depot/);
@@ -19,7 +19,6 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await press(mayas, 'Hour 19');
   await checkpoint(mayas, 'task-time');
   await press(mayas, 'Set 19:00');
-  await press(mayas, /^Due: /);
   await press(mayas, 'In a week');
   await control(mayas, 'Time: 19:00').waitFor();
   await press(mayas, /^Repeat: /);
@@ -56,10 +55,13 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await press(anas, 'Watch the video', 'checkbox');
   await checkpoint(anas, 'task-everyone');
   await attach(anas, 'certificate.txt');
+  await press(anas, 'Add a comment');
   await field(anas, 'Add a comment').pressSequentially('Thanks @may');
   await press(anas, /Maya Okafor/);
   await press(anas, 'Send');
-  await press(anas, 'Mark my part done');
+  await press(anas, 'Finish');
+  await see(anas, '“Find your exit” is not done.');
+  await press(anas, 'Finish anyway');
   await see(mayas, /1 of 2 done/);
   await see(mayas, /^Thanks @Maya Okafor/);
   await see(mayas, 'certificate.txt');
@@ -79,6 +81,7 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await see(mayas, '0 of 2 done');
   await option(mayas, 'Stop repeating');
   await option(mayas, 'Close for everyone');
+  await press(mayas, 'Close for everyone');
   await see(mayas, 'Reopen for everyone');
   await expect.poll(() => tasksOf(ana)).toEqual([]);
 
@@ -93,8 +96,8 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await checkpoint(anas, 'task-templates');
   await press(anas, /^Complete fire-safety refresher/);
   await expect.poll(() => field(anas, 'Step 2').inputValue()).toBe('Walk to your exit');
-  await press(anas, 'Move or remove step 1');
-  await press(anas, 'Move step 1 down', 'menuitem');
+  await field(anas, 'Step 1').click();
+  await press(anas, 'Move step 1 down');
   await expect.poll(() => field(anas, 'Step 1').inputValue()).toBe('Walk to your exit');
 });
 
@@ -148,7 +151,7 @@ test('quick add assigns from one line, the task is handed back, and deleting it 
   await field(anas, 'Reason').fill('I am on leave');
   await press(anas, 'Hand back');
   await see(mayas, 'I am on leave');
-  await see(mayas, /^Ana Ribeiro changed the assignee from Ana Ribeiro to Maya Okafor/);
+  await see(mayas, /^Ana Ribeiro gave this to Maya Okafor instead of Ana Ribeiro/);
   await option(mayas, 'Delete');
   await expect.poll(() => tasksOf(maya)).toEqual([]);
   await press(mayas, 'Undo');
@@ -175,21 +178,21 @@ test("a message becomes a group task, which is claimed, released, and given out 
   await see(mayas, 'Unclaimed');
   await checkpoint(mayas, 'task-chat-card');
   await press(mayas, 'Claim');
-  await see(anas, 'Maya Okafor (North Depot)');
+  await see(anas, 'for Maya Okafor ·');
   await press(mayas, /^The bay lights are out.*Open/);
-  await press(mayas, 'Release');
+  await option(mayas, 'Release');
+  await press(anas, /Details$/);
   await see(anas, 'Anyone in North Depot');
 
   await press(mayas, 'Edit task');
   await press(mayas, /^Give to/);
   await press(mayas, /^Ana Ribeiro/);
-  await press(mayas, /^Due: /);
   await press(mayas, 'Tomorrow');
   await snapshot(mayas, 'task-editor-admin');
   expect(await field(mayas, 'Title').count()).toBe(0);
   await press(mayas, 'Save');
   await see(anas, 'Ana Ribeiro (North Depot)');
-  await see(anas, /^Maya Okafor changed the assignee .*, set the due date to Tomorrow/);
+  await see(anas, /^Maya Okafor gave this to Ana Ribeiro.*, made this due Tomorrow/);
 
   await option(anas, 'Duplicate');
   await field(anas, 'Title').fill('The yard lights are out');
@@ -203,9 +206,9 @@ test("a message becomes a group task, which is claimed, released, and given out 
   await press(anas, /^The bay lights are out/);
   await press(anas, 'See the message');
   await anas.waitForURL(/messageId=/);
-  await control(anas, 'Mark done').nth(1).waitFor();
-  await control(anas, 'Mark done').first().click();
-  await see(mayas, /^Done · /);
+  await control(anas, 'Finish').nth(1).waitFor();
+  await control(anas, 'Finish').first().click();
+  await see(mayas, 'Done ·');
 
   await maya.call(groupRoutes.setRole, { params: { id: group.id, userId: ana.id }, body: { role: 'admin' } });
   await ana.call(groupRoutes.removeMember, { params: { id: group.id, userId: maya.id } });

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { mailbox } from '../server/tests/support/mailbox';
 import { create, edit, read } from '../server/tests/tasks/support';
 import { control, field, press, see, seeNo, signedInPage, snapshot, text } from './support/browser';
-import { depot } from './support/tasks';
+import { depot, option } from './support/tasks';
 
 test('a reminder arrives and is snoozed, and an unseen overdue notice is mailed unless that is switched off', async () => {
   const box = await mailbox();
@@ -21,7 +21,7 @@ test('a reminder arrives and is snoozed, and an unseen overdue notice is mailed 
   await see(anas, 'Reminder: Lock the gate');
   await snapshot(anas, 'task-reminder');
   await press(anas, 'Open');
-  await press(anas, 'Snooze reminder');
+  await option(anas, 'Snooze reminder…');
   await press(anas, 'In 15 minutes', 'menuitem');
   await see(anas, /^Next reminder/);
   await expect.poll(() => ana.call(notificationRoutes.unread)).toMatchObject({ count: 0 });
@@ -37,7 +37,7 @@ test('a reminder arrives and is snoozed, and an unseen overdue notice is mailed 
   await press(mayas, /^Chats/, 'link');
   await press(mayas, /^Notifications/);
   await press(mayas, /^A task is overdue/);
-  await see(mayas, 'Mark done');
+  await see(mayas, 'Finish');
   expect(box.messages).toHaveLength(1);
 });
 
@@ -54,7 +54,7 @@ test('a day is the same date everywhere, a task turns overdue by itself, and one
     signedInPage(server, maya, 'desktop', `/tasks/${allDay.id}`, { timezoneId: 'Pacific/Auckland' }),
     signedInPage(server, ana, 'phone', `/tasks/${allDay.id}`, { timezoneId: 'America/Los_Angeles' }),
   ]);
-  await Promise.all([mayas, anas].map((page) => see(page, '1 Mar 2099')));
+  await Promise.all([mayas, anas].map((page) => see(page, '1 Mar 2099 ·')));
 
   await press(mayas, 'Edit task');
   await field(mayas, 'Title').fill('Full stocktake');
@@ -77,8 +77,8 @@ test('a day is the same date everywhere, a task turns overdue by itself, and one
 
   await mayas.clock.install();
   await mayas.reload();
-  await see(mayas, 'Assigned');
-  await seeNo(mayas, / · Overdue$/);
+  await see(mayas, 'Details');
+  await seeNo(mayas, /, overdue ·$/);
   await mayas.clock.fastForward(2 * HOUR);
-  await see(mayas, / · Overdue$/);
+  await see(mayas, /, overdue ·$/);
 });

@@ -17,7 +17,7 @@ test.each(BOTH_SIZES)('acceptance 10: a task due yesterday is red under Assigned
   await press(page, new RegExp(` ${yesterday}`));
   await checkpoint(page, 'task-editor');
   await press(page, 'Create task');
-  await see(page, 'Mark done');
+  await see(page, 'Finish');
   if (size === 'phone') await press(page, 'Back');
   await see(page, 'Overdue · 1');
   expect(

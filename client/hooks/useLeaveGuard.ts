@@ -7,14 +7,16 @@ import { useSession } from '@/stores/session';
 const DISCARD: Question = { title: 'Discard your changes?', action: 'Discard', destructive: true };
 
 /** Asks before a screen with unsaved changes is closed, or its browser tab closed or reloaded. */
-export function useLeaveGuard(hasChanges: boolean, question = DISCARD): void {
+export function useLeaveGuard(hasChanges: boolean, question = DISCARD, onLeave?: () => void): void {
   const navigation = useNavigation();
   const isSignedIn = useSession((state) => state.user !== null);
   const [wasSignedIn] = useState(isSignedIn);
   // Signing in or out leaves the screen whatever the answer.
   const isGuarded = hasChanges && isSignedIn === wasSignedIn;
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (await askToConfirm(question)) navigation.dispatch(data.action);
+    if (!(await askToConfirm(question))) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
   useEffect(() => {
     if (!isGuarded || Platform.OS !== 'web') return;

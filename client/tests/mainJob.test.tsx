@@ -41,6 +41,6 @@ test('an assignment arrives as a notification, and the task can be finished', as
     ),
   );
   await press(/Order gloves/);
-  await press('Mark done');
+  await press('Finish');
   await waitFor(async () => expect((await server.admin.call(taskRoutes.get, { params: task })).status).toBe('done'));
 });

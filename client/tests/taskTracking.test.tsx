@@ -30,7 +30,7 @@ test('a lead ticks a task, undoes it, changes several, sees who has not done one
   await press('Select all');
   await press('Status');
   await press('In progress', 'menuitem');
-  await see('2 tasks changed');
+  await see('Changed 2 tasks');
   await expectStatus('inProgress');
 
   await press(/^Refresher,/);
@@ -39,7 +39,8 @@ test('a lead ticks a task, undoes it, changes several, sees who has not done one
   await see(/^Reminded\. Again from/);
   await press('Back');
 
-  await press('Tracking');
+  await press('More for this list');
+  await press('Tracking', 'menuitem');
   await press('Ana Ribeiro, open: 1');
   await see('Ana Ribeiro: open');
   await see('No date · 1');

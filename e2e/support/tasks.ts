@@ -20,6 +20,7 @@ export async function attach(page, name) {
 }
 
 export async function comment(page, body) {
+  await press(page, 'Add a comment');
   await field(page, 'Add a comment').fill(body);
   await press(page, 'Send');
 }

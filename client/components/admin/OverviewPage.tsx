@@ -1,6 +1,7 @@
 import { consoleRoutes, OVERVIEW_FILTERS, type OverviewCount, type RouteAnswer } from '@muster/contract';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
+import { LeaversTasks } from '@/components/tasks/tracking/TransferTasks';
 import {
   Button,
   Card,
@@ -82,6 +83,7 @@ export function OverviewPage() {
                 </View>
               </Fragment>
             ))}
+            <LeaversTasks />
             <SectionLabel>Import and sync</SectionLabel>
             <LastImportCard lastImport={lastImport} />
             <LastSyncCard />

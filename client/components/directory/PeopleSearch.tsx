@@ -1,7 +1,10 @@
 import type { Person } from '@muster/contract';
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { PagedList, SearchField, Text, View } from '@/components/ui';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { PagedList, SearchField, SectionLabel, Text, View } from '@/components/ui';
+import { useLikelyPeople } from '@/hooks/directory/useLikelyPeople';
 import { usePeopleSearch } from '@/hooks/directory/usePeopleSearch';
+import { rememberPerson } from '@/services/directory/recentPeople';
+import { startsWords } from '@/utils/names';
 import { countOf } from '@/utils/text';
 import { DepartmentFilter } from './DepartmentFilter';
 import { PersonRow } from './PersonRow';
@@ -14,13 +17,34 @@ interface Props {
   filters?: boolean;
   /** Between the search field and the results. */
   children?: ReactNode;
+  /** Before the first row, until something is typed. */
+  header?: ReactElement;
+}
+
+/** Headings and people. The likely people come first, also among the matches of a search, and need no connection. */
+function linesOf(likely: ReturnType<typeof useLikelyPeople>, found: Person[], q: string): (string | Person)[] {
+  const first = likely.flatMap(({ people }) => people).filter(({ name }) => !q || startsWords(q, name));
+  const others = found.filter(({ id }) => !first.some((person) => person.id === id));
+  if (q || first.length === 0) return [...first, ...others];
+  return [
+    ...likely.flatMap(({ heading, people }) => [heading, ...people]),
+    ...(others.length > 0 ? ['Everyone else'] : []),
+    ...others,
+  ];
 }
 
 /** The directory's search field and results, for the Directory itself and for every place that picks people. */
-export function PeopleSearch({ rowFor, autoFocus, filters, children }: Props) {
+export function PeopleSearch({ rowFor, autoFocus, filters, header, children }: Props) {
   const [typed, setTyped] = useState('');
   const [department, setDepartment] = useState<string>();
   const search = usePeopleSearch(typed, department);
+  const isPicker = !filters;
+  const likely = useLikelyPeople(isPicker);
+  const lines = linesOf(likely, search.items, search.q);
+  function rowOf(person: Person) {
+    const row = rowFor(person);
+    return isPicker ? { ...row, onPress: () => (rememberPerson(person), row.onPress?.()) } : row;
+  }
   return (
     <View className="flex-1">
       <View className={`px-4 ${filters ? '' : 'pb-2'}`}>
@@ -46,10 +70,18 @@ export function PeopleSearch({ rowFor, autoFocus, filters, children }: Props) {
       <PagedList
         // A new search starts at the top.
         key={`${search.q}/${department}`}
-        query={search}
-        items={search.items}
-        keyExtractor={(person) => person.id}
-        renderItem={({ item }) => <PersonRow person={item} {...rowFor(item)} />}
+        query={lines.length > 0 ? { ...search, data: lines } : search}
+        items={lines}
+        ListHeaderComponent={search.q ? undefined : header}
+        keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+        getItemType={(line) => typeof line}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <SectionLabel className="px-4 pb-1 pt-3">{item}</SectionLabel>
+          ) : (
+            <PersonRow person={item} {...rowOf(item)} />
+          )
+        }
         empty={{
           icon: 'person-search',
           title: search.q ? `Nobody matches “${search.q}”` : 'Nobody is in this department',

@@ -13,7 +13,7 @@ export function PersonRow({ person, ...row }: { person: Person } & Partial<Compo
     <Row
       title={person.name}
       titleExtra={<ExternalBadge person={person} />}
-      subtitle={joinDetails(person.title, person.department) || person.email}
+      subtitle={joinDetails(person.title, person.siteName ?? person.department) || person.email}
       leading={<Avatar of={person} />}
       {...row}
     />

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { router, usePathname } from 'expo-router';
 import { ScrollView } from 'react-native';
-import { signOutWithWarning } from './signOutWithWarning';
 import { CountBadge, Icon, Text, Touchable, View, type IconName } from '@/components/ui';
 import { useTabBadges } from '@/hooks/shell/useTabBadges';
 import { useWide } from '@/hooks/useWide';
 import { MORE, useDestinations, type Destination } from './destinations';
+import { signOutWithWarning } from './signOutWithWarning';
 
 interface ItemProps {
   role?: 'link';
@@ -27,7 +27,7 @@ function Item({ label, icon, isCurrent, count = 0, ...touchable }: ItemProps) {
     >
       <View>
         <Icon name={icon} size={26} color={tone} />
-        <View className="absolute -top-1 left-4">
+        <View className="absolute -top-1.5 left-[23px]">
           <CountBadge count={count} />
         </View>
       </View>

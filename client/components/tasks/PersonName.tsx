@@ -3,7 +3,7 @@ import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Avatar, Text, View } from '@/components/ui';
 
 /** The first cell of a row about one person. */
-export function PersonName({ person }: { person: PersonRef }) {
+export function PersonName({ person, detail }: { person: PersonRef; detail?: string }) {
   return (
     <>
       <Avatar of={person} size={28} />
@@ -12,6 +12,11 @@ export function PersonName({ person }: { person: PersonRef }) {
           {person.name}
         </Text>
         <ExternalBadge person={person} />
+        {!!detail && (
+          <Text size="detail" tone="muted" numberOfLines={2} className="w-full">
+            {detail}
+          </Text>
+        )}
       </View>
     </>
   );

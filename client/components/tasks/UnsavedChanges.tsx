@@ -1,37 +1,32 @@
-import type { Task, TaskAspect } from '@muster/contract';
+import type { ChecklistItem, Task, TaskAspect } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { AttachmentList } from '@/components/files/AttachmentList';
 import { Button, Card, Icon, Sheet, Text, View } from '@/components/ui';
+import { goesWith, useFailedEntries, useUnsaved } from '@/hooks/tasks/useUnsaved';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
-import { discardEntry, retryEntry, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
-import { taskOutbox } from '@/services/tasks/changes';
-import { conflictIn, resolveConflict } from '@/services/tasks/conflicts';
+import { discardEntry, retryEntry, type OutboxEntry } from '@/services/offline/outbox';
+import { WAITS_FOR_ANSWER } from '@/services/tasks/changes';
+import { conflictIn, keepAnswer, resolveConflict, rewordedStepIn } from '@/services/tasks/conflicts';
 import { draftOf, prefilledDraft } from '@/services/tasks/draft';
-import { applyChanges, type TaskChange } from '@/services/tasks/pending';
+import { applyChanges } from '@/services/tasks/pending';
+import { filesOf } from '@/services/tasks/requests';
+import type { TaskChange } from '@/services/tasks/taskChange';
 import { toast } from '@/services/toast';
 import { countOf } from '@/utils/text';
-import { assigneeLabel, dueLabel, PRIORITY_LABELS, reminderLabel, repeatLabel, STATUS_LABELS } from './wording';
+import {
+  assigneeLabel,
+  CHECKER_LABELS,
+  dueLabel,
+  PRIORITY_LABELS,
+  reminderLabel,
+  repeatLabel,
+  STATUS_LABELS,
+} from './wording';
 
 type Entry = OutboxEntry<TaskChange>;
-
-const useFailedEntries = (taskId?: string) =>
-  useOutbox(
-    useShallow(({ entries }) =>
-      taskOutbox.among(entries).filter(({ problem, payload }) => problem && (!taskId || payload.taskId === taskId)),
-    ),
-  );
-
-/** Changes to a task that could not be created are retried or discarded with it. Comments are listed separately. */
-const goesWith = ({ payload: change }: Entry, { payload: other }: Entry) =>
-  other.type === 'create' && other.taskId === change.taskId && change.type !== 'create' && change.type !== 'comment';
-
-export function useUnsaved(taskId?: string): Entry[] {
-  const entries = useFailedEntries(taskId);
-  return entries.filter((entry) => !entries.some((other) => goesWith(entry, other)));
-}
 
 const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange) => string | null> = {
   title: (task) => task.title,
@@ -42,7 +37,7 @@ const VALUE_OF: Record<TaskAspect, (task: Task, now: number, change: TaskChange)
   repeat: (task) => task.repeat && repeatLabel(task.repeat),
   reminder: (task) => reminderLabel(task.reminderMinutes, task.dueDate !== null),
   checklist: (task) => task.checklist.map(({ text }) => `• ${text}`).join('\n'),
-  checkedBy: (task) => task.checkedBy && (task.checkedBy === 'creator' ? 'Its creator' : "The group's admins"),
+  checkedBy: (task) => task.checkedBy && CHECKER_LABELS[task.checkedBy],
   status: (task, _, change) =>
     STATUS_LABELS[('scope' in change && change.scope === 'mine' && task.myStatus) || task.status],
 };
@@ -74,6 +69,8 @@ function ConflictChoice({ entry }: { entry: Entry }) {
 
 function typedText(change: TaskChange): string {
   if (change.type === 'comment') return change.body;
+  if (change.type === 'tick') return String(change.value ?? '');
+  if (change.type === 'status') return change.reason ?? '';
   if (change.type !== 'create' && change.type !== 'edit') return '';
   const { title, description, checklist = [] } = change.fields;
   return [title, description, ...checklist.map(({ text }) => `• ${text}`)].filter(Boolean).join('\n');
@@ -101,6 +98,7 @@ function RefusedChange({ entry }: { entry: Entry }) {
           {text}
         </Text>
       )}
+      <AttachmentList attachments={changes.flatMap(filesOf)} />
       <View className="flex-row flex-wrap gap-2">
         <Button variant="secondary" label="Try again" onPress={() => together.forEach(retryEntry)} />
         {unsentTask && <Button variant="secondary" label="Edit" onPress={() => edit(unsentTask)} />}
@@ -111,11 +109,40 @@ function RefusedChange({ entry }: { entry: Entry }) {
   );
 }
 
+function RewordedStep({ entry, step }: { entry: Entry; step: ChecklistItem }) {
+  const seenText = entry.payload.type === 'tick' && entry.payload.seenText;
+  return (
+    <>
+      <View className="gap-1 rounded-xl bg-base p-3">
+        <Text size="detail" tone="muted">
+          You answered
+        </Text>
+        <Text selectable>{[seenText, typedText(entry.payload)].filter(Boolean).join(': ')}</Text>
+        <AttachmentList attachments={filesOf(entry.payload)} />
+        <Text size="detail" tone="muted" className="pt-1">
+          It now reads
+        </Text>
+        <Text selectable>{step.text}</Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="secondary" label="My answer still holds" onPress={() => keepAnswer(entry)} />
+        <Button variant="dangerOutline" label="Discard it" onPress={() => discardEntry(entry)} />
+      </View>
+    </>
+  );
+}
+
+function Remedy({ entry }: { entry: Entry }) {
+  const step = rewordedStepIn(entry);
+  if (step) return <RewordedStep entry={entry} step={step} />;
+  return conflictIn(entry) ? <ConflictChoice entry={entry} /> : <RefusedChange entry={entry} />;
+}
+
 const SUBJECTS: Record<TaskChange['type'], string> = {
   create: 'The new task',
   edit: 'Your edit to',
   status: 'Your change of status on',
-  tick: 'Your tick on',
+  tick: 'Your answer on',
   comment: 'Your comment on',
   delete: 'Deleting',
   restore: 'Restoring',
@@ -123,6 +150,7 @@ const SUBJECTS: Record<TaskChange['type'], string> = {
 
 /** Changes that the server refused or that clash with someone else's, each with its ways forward. */
 export function UnsavedChanges({ taskId }: { taskId?: string }) {
+  const held = useFailedEntries(taskId).filter(({ problem }) => problem!.code === WAITS_FOR_ANSWER);
   return useUnsaved(taskId).map((entry) => (
     <Card key={entry.key}>
       <View role="alert" className="flex-row gap-2">
@@ -134,7 +162,12 @@ export function UnsavedChanges({ taskId }: { taskId?: string }) {
           <Text tone="muted">{entry.problem!.message}</Text>
         </View>
       </View>
-      {conflictIn(entry) ? <ConflictChoice entry={entry} /> : <RefusedChange entry={entry} />}
+      <Remedy entry={entry} />
+      {held.some(({ payload }) => payload.taskId === entry.payload.taskId) && entry.payload.type === 'tick' && (
+        <Text size="detail" tone="muted">
+          Your finish waits for this, and still counts from when you tapped it.
+        </Text>
+      )}
     </Card>
   ));
 }
@@ -146,7 +179,7 @@ function UnsavedSheetButton({ count }: { count: number }) {
       <Button
         variant="dangerOutline"
         icon="error-outline"
-        className="mt-2"
+        className="mx-4 mt-2.5"
         label={`${countOf(count, 'change')} not saved`}
         onPress={() => setOpen(true)}
       />

@@ -1,8 +1,9 @@
 import type { PersonRef } from '@muster/contract';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
-import { Avatar, Chip, FieldFrame, PagedList, Row, Sheet, View } from '@/components/ui';
-import { useMyGroups } from '@/hooks/tasks/useMyGroups';
+import { Avatar, Chip, FieldFrame, PagedList, Row, SearchField, Sheet, View } from '@/components/ui';
+import type { Choice } from '@/hooks/tasks/useChoice';
+import { useGroupSearch } from '@/hooks/tasks/useMyGroups';
 import { countOf } from '@/utils/text';
 
 interface SheetProps<Choice> {
@@ -23,25 +24,35 @@ export function PersonSheet({ title, children, onChoose, onClose }: PropsWithChi
 type GroupRef = { id: string; name: string };
 
 export function GroupChoices({ header, onChoose }: { header?: ReactElement; onChoose(group: GroupRef): void }) {
-  const groups = useMyGroups();
+  const [typed, setTyped] = useState('');
+  const groups = useGroupSearch(typed);
   return (
-    <PagedList
-      query={groups}
-      items={groups.items}
-      ListHeaderComponent={header}
-      empty={{ icon: 'people-outline', title: 'You are in no groups', message: 'Create one under Chats.' }}
-      renderItem={({ item }) => {
-        const group = { id: item.id, name: item.name ?? '' };
-        return (
-          <Row
-            title={group.name}
-            subtitle={countOf(item.memberCount, 'member')}
-            leading={<Avatar group of={group} />}
-            onPress={() => onChoose(group)}
-          />
-        );
-      }}
-    />
+    <>
+      <View className="px-4 pb-2">
+        <SearchField placeholder="Search groups" maxLength={100} value={typed} onChangeText={setTyped} />
+      </View>
+      <PagedList
+        query={groups}
+        items={groups.items}
+        ListHeaderComponent={typed ? undefined : header}
+        empty={
+          typed
+            ? { icon: 'search-off', title: 'None of your groups matches' }
+            : { icon: 'people-outline', title: 'You are in no groups', message: 'Create one under Chats.' }
+        }
+        renderItem={({ item }) => {
+          const group = { id: item.id, name: item.name ?? '' };
+          return (
+            <Row
+              title={group.name}
+              subtitle={countOf(item.memberCount, 'member')}
+              leading={<Avatar group of={group} />}
+              onPress={() => onChoose(group)}
+            />
+          );
+        }}
+      />
+    </>
   );
 }
 

@@ -1,17 +1,22 @@
-import { MINUTES_PER_DAY } from '@muster/contract';
+import { isLateAt, isUnfinished, MINUTES_PER_DAY } from '@muster/contract';
 import type {
-  FieldChange,
+  CancelCause,
+  CheckedBy,
   PersonRef,
   Repeat,
+  Review,
+  StepDefinition,
   Task,
   TaskFilter,
   TaskPriority,
   TaskSection,
   TaskStatus,
   TaskView,
+  Work,
 } from '@muster/contract';
 import type { Assignee } from '@/services/tasks/draft';
 import { addDays, formatDate, formatDay, formatMoment, localMoment } from '@/utils/dates';
+import { asTypedNumber } from '@/utils/numbers';
 import { countOf } from '@/utils/text';
 
 export const STATUS_LABELS: Record<TaskStatus, string> = {
@@ -20,6 +25,40 @@ export const STATUS_LABELS: Record<TaskStatus, string> = {
   done: 'Done',
   cancelled: 'Cancelled',
 };
+
+export const CAUSE_LABELS: Record<CancelCause, string> = { couldNot: 'Couldn’t do it', missed: 'Missed' };
+
+export const REVIEW_LABELS: Record<Review, string> = {
+  waiting: 'Waiting for a check',
+  accepted: 'Accepted',
+  sentBack: 'Sent back',
+};
+
+export const CHECKER_LABELS: Record<CheckedBy, string> = { creator: 'The creator', groupAdmins: 'The group’s admins' };
+
+/** The status in the words that say most about it. */
+export function workLabel({ status, cause, review, completedAt }: Work, task: Pick<Task, 'dueAt'>): string {
+  if (status === 'cancelled') return cause ? CAUSE_LABELS[cause] : STATUS_LABELS.cancelled;
+  const isLate = status === 'done' && !!completedAt && isLateAt(completedAt, task);
+  if (review) return isLate ? `${REVIEW_LABELS[review]}, late` : REVIEW_LABELS[review];
+  return isLate ? 'Done late' : STATUS_LABELS[status];
+}
+
+export const readingLabel = (value: number, unit: string | null) =>
+  [asTypedNumber(value), unit].filter(Boolean).join(' ');
+
+export function rangeLabel({ min, max, unit }: StepDefinition): string | null {
+  if (min === null) return max === null ? null : `At most ${readingLabel(max, unit)}`;
+  return max === null ? `At least ${readingLabel(min, unit)}` : `${asTypedNumber(min)} to ${readingLabel(max, unit)}`;
+}
+
+/** For a reading that is out of range. */
+export const excessLabel = ({ min, max, unit }: StepDefinition, value: number) =>
+  max !== null && value > max
+    ? `Above ${readingLabel(max, unit)}`
+    : min !== null && value < min
+      ? `Below ${readingLabel(min, unit)}`
+      : 'Out of range';
 
 export const PRIORITY_LABELS: Record<TaskPriority, string> = { low: 'Low', normal: 'Normal', high: 'High' };
 
@@ -35,14 +74,36 @@ export function assigneeLabel({ person, group }: Assignee): string {
   return `${group.mode === 'everyone' ? 'Everyone' : 'Anyone'} in ${group.name}`;
 }
 
+/** Where a task is from, or whom it is for. */
+export function originOf(task: Task, viewerId: string): (string | null | false)[] {
+  const { assignee, groupName, groupMode } = task;
+  const other = assignee && assignee.id !== viewerId && `for ${personLabel(assignee)}`;
+  if (groupName)
+    return [
+      groupName,
+      groupMode === 'everyone' ? 'everyone' : !assignee ? isUnfinished(task.status) && 'unclaimed' : other,
+    ];
+  return [other || (task.creatorId !== viewerId && `from ${personLabel(task.creator)}`)];
+}
+
 const A_SUNDAY = '2023-01-01';
 export const weekdayName = (day: number, weekday: 'short' | 'long') =>
   localMoment(addDays(A_SUNDAY, day)).toLocaleDateString(undefined, { weekday });
 
-export function repeatLabel({ every, interval = 1, weekdays = [], until }: Repeat): string {
+export const WEEK_LABELS = { '1': 'first', '2': 'second', '3': 'third', '4': 'fourth', '-1': 'last' };
+
+export function repeatLabel({
+  every,
+  interval = 1,
+  weekdays = [],
+  weekOfMonth,
+  lastDayOfMonth,
+  until,
+}: Repeat): string {
   const days = weekdays.map((day) => weekdayName(day, weekdays.length > 1 ? 'short' : 'long')).join(', ');
   const period = interval === 1 ? every : countOf(interval, every);
-  const rhythm = days && interval === 1 ? days : days ? `${period} on ${days}` : period;
+  const on = lastDayOfMonth ? 'the last day' : weekOfMonth ? `the ${WEEK_LABELS[weekOfMonth]} ${days}` : days;
+  const rhythm = !on ? period : every === 'week' && interval === 1 ? on : `${period} on ${on}`;
   return `Every ${rhythm}${until ? ` until ${formatDate(until.slice(0, 10))}` : ''}`;
 }
 
@@ -56,57 +117,6 @@ export function reminderLabel(minutes: number | null, isAllDay: boolean): string
 
 export const progressLabel = ({ done, total }: NonNullable<Task['progress']>) =>
   `${done.toLocaleString()} of ${total.toLocaleString()} done`;
-
-/** What someone did, to follow their name in the timeline. */
-export function changeLabel({ field, from, to, about }: FieldChange, now: number): string {
-  const moved = (what: string, spell = (value: string) => value) => {
-    if (from === null) return `set the ${what} to ${spell(to!)}`;
-    return to === null
-      ? `removed the ${what} (${spell(from)})`
-      : `changed the ${what} from ${spell(from)} to ${spell(to)}`;
-  };
-  const quoted = (text: string | null) => `“${text}”`;
-  const status = (value: string) => STATUS_LABELS[value as TaskStatus];
-  switch (field) {
-    case 'title':
-    case 'description':
-      return moved(field, quoted);
-    case 'creator':
-      return moved('owner');
-    case 'assignee':
-      return moved(field);
-    case 'due':
-      return moved('due date', (value) => (value.includes('T') ? formatMoment(value, now) : formatDay(value, now)));
-    case 'priority':
-      return moved(field, (value) => PRIORITY_LABELS[value as TaskPriority]);
-    case 'status':
-      return moved(field, status);
-    case 'part':
-      return `moved their part from ${status(from!)} to ${status(to!)}`;
-    case 'repeat':
-      return moved(field, (value) => quoted(repeatLabel(JSON.parse(value))));
-    case 'reminder':
-      return moved(field, (value) => reminderLabel(Number(value), false));
-    case 'step':
-      return from === null ? `added the step ${quoted(to)}` : moved(field, quoted);
-    case 'answer':
-      return to === null ? `took back the answer to “${about}”` : `answered “${about}”: ${to}`;
-    case 'checkedBy':
-      return to === null ? 'stopped asking for a check' : 'asked for the work to be checked';
-    case 'review':
-      return to === 'accepted' ? 'accepted the work' : 'sent the work back';
-    case 'stepOrder':
-      return 'reordered the steps';
-    case 'tick':
-      return to ? `ticked ${quoted(to)}` : `unticked ${quoted(from)}`;
-    case 'attachment':
-      return to ? `attached ${to}` : `removed ${from}`;
-    case 'excused':
-      return to ? `excused ${to}` : `counted ${from} in again`;
-    case 'deleted':
-      return to ? 'deleted the task' : 'restored the task';
-  }
-}
 
 export const FILTER_LABELS: Record<TaskFilter, string> = {
   assigned: 'Assigned to me',
@@ -129,13 +139,13 @@ export const SORT_LABELS: Record<NonNullable<TaskView['sort']>, string> = {
   newest: 'Newest',
 };
 
-/** A dash where nothing was finished. */
-export const onTimeRate = (onTime: number, late: number) =>
-  onTime + late === 0 ? '–' : `${Math.round((100 * onTime) / (onTime + late))}%`;
+/** What could not be done, or was missed, counts as not on time. A dash where nothing has ended. */
+export const onTimeRate = (onTime: number, others: number) =>
+  onTime + others === 0 ? '–' : `${Math.round((100 * onTime) / (onTime + others))}%`;
 
 export const STATUS_ICONS = {
   open: 'radio-button-unchecked',
-  inProgress: 'timelapse',
+  inProgress: 'contrast',
   done: 'check-circle',
   cancelled: 'block',
 } as const;

@@ -32,13 +32,19 @@ export function FieldFrame({ label, error, hint, children }: FrameProps & { chil
 type InputProps = TextInputProps & { ref?: Ref<TextInput>; leading?: ReactNode; trailing?: ReactNode };
 
 /** A field with no label of its own. */
-export function FilledInput({ leading, trailing, invalid, ...input }: InputProps & { invalid?: boolean }) {
+export function FilledInput({
+  leading,
+  trailing,
+  invalid,
+  pill,
+  ...input
+}: InputProps & { invalid?: boolean; pill?: boolean }) {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const border = invalid ? 'border-danger' : isFocused ? 'border-accent' : 'border-transparent';
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-xl border-2 bg-field pl-3 ${border} ${trailing ? '' : 'pr-3'}`}
+      className={`flex-row items-center gap-2 border-2 bg-field ${pill ? 'rounded-full pl-4' : 'rounded-xl pl-3'} ${border} ${trailing ? '' : 'pr-3'}`}
     >
       {leading}
       <TextInput
@@ -48,7 +54,7 @@ export function FilledInput({ leading, trailing, invalid, ...input }: InputProps
         {...input}
         onFocus={(event) => (setFocused(true), input.onFocus?.(event))}
         onBlur={(event) => (setFocused(false), input.onBlur?.(event))}
-        className={`min-w-0 flex-1 py-2.5 font-regular text-input text-ink web:outline-none ${input.multiline ? 'min-h-24' : leading ? 'min-h-10' : 'min-h-11'}`}
+        className={`min-w-0 flex-1 py-2.5 font-regular text-input text-ink web:outline-none ${input.multiline ? 'min-h-24' : leading || pill ? 'min-h-10' : 'min-h-11'}`}
       />
       {trailing}
     </View>

@@ -37,7 +37,7 @@ export function IconButton({ label, onPress, disabled, repeatable, badge, color 
       className="h-11 w-11 items-center justify-center rounded-full web:hover:bg-hairline"
     >
       <Icon {...icon} color={color} />
-      {badge && <View className="absolute right-0 top-0.5">{badge}</View>}
+      {badge && <View className="absolute -top-0.5 left-7">{badge}</View>}
     </Touchable>
   );
 }

@@ -34,10 +34,11 @@ export function useNewTaskStart(params: NewTaskParams) {
   const message = loaded ?? asked.data;
   const chat = fetched.data ?? cachedChat(conversationId);
   const group = chat?.kind === 'group' ? { id: chat.id, name: chatTitle(chat), mode: 'anyone' as const } : null;
-  const start = prefilled?.draft ?? {
+  const start = {
     ...BLANK_DRAFT,
     ...draftFromMessage(message ? message.body || excerptOf(message) : ''),
     assignee: { person: person.data, group },
+    ...prefilled?.draft,
   };
   const isLoading = person.isLoading || asked.isLoading || (fetched.isLoading && !chat);
   return { isLoading, start, attachments: prefilled?.attachments, messageId: message?.id };

@@ -1,11 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 import { usePath } from '@/stores/path';
 
-const OVERVIEWS = /^\/tasks\/(board|calendar|tracking)/;
+const FULL_WIDTH = /^\/tasks\/board/;
+const OVERVIEWS = /^\/tasks\/(calendar|tracking)/;
 const OVERVIEW_BESIDE_LIST_FROM = 1200;
 
-/** The board, the calendar and the tracking page need more width than a task, so the list gives way sooner. */
+/** The board takes the list's room. The calendar and the tracking page do so where there is not enough for both. */
 export function useRoomForList(): boolean {
   const { width } = useWindowDimensions();
-  return usePath(({ path }) => width >= OVERVIEW_BESIDE_LIST_FROM || !OVERVIEWS.test(path));
+  return usePath(({ path }) => !FULL_WIDTH.test(path) && (width >= OVERVIEW_BESIDE_LIST_FROM || !OVERVIEWS.test(path)));
 }

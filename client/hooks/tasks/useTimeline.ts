@@ -1,5 +1,6 @@
 import { taskRoutes } from '@muster/contract';
 import { useApiPages } from '@/hooks/useApiQuery';
 
-export const useTimeline = (id: string, only: 'comments' | undefined, enabled: boolean) =>
-  useApiPages(taskRoutes.timeline, { params: { id }, query: { only } }, { keep: true, enabled });
+/** With `userId`, it includes what that person answered. */
+export const useTimeline = (id: string, query: { only?: 'comments'; userId?: string }, enabled: boolean) =>
+  useApiPages(taskRoutes.timeline, { params: { id }, query }, { keep: true, enabled });

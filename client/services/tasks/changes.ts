@@ -1,13 +1,16 @@
-import { MINUTE, taskRoutes, type Removed, type Task, type TaskStatus } from '@muster/contract';
+import { MINUTE, taskRoutes } from '@muster/contract';
+import type { Attachment, ChecklistItem, Removed, Task, TaskComment, TaskStatus } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
-import { api, ApiError } from '@/services/api';
+import { api, ApiError, hasCode } from '@/services/api';
+import { uploadedIdOf, uploadHeldFiles, useUploadProgress } from '@/services/files/heldFiles';
 import { editItems } from '@/services/offline/cache';
-import { outboxKind, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
+import { discardEntry, outboxKind, useOutbox, type OutboxEntry } from '@/services/offline/outbox';
 import { storedValue } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
-import type { EditOptions, Fields, TaskAction, TaskChange } from './pending';
+import { filesOf, requestFor } from './requests';
 import { storeTask } from './taskCache';
+import type { EditOptions, Fields, StepAnswer, TaskAction, TaskChange } from './taskChange';
 
 const storedDeviceId = storedValue<string>('device:taskOrigin');
 const lastContact = storedValue<string>('device:lastContact');
@@ -20,63 +23,46 @@ useConnection.subscribe(({ state }, previous) => {
   if (state === 'online') contactTimer = setInterval(() => lastContact.write(timeNow()), MINUTE);
 });
 
-async function sendComment({ taskId, origin, body, mentioned }: TaskChange & { type: 'comment' }) {
-  const params = { id: taskId };
-  const mentions = mentioned.map(({ id }) => id);
-  const comment = await api(taskRoutes.comment, { params, body: { id: origin.changeId, body, mentions } });
-  const { attachments, createdAt } = comment;
-  const entry = { id: comment.id, actor: comment.author, body, mentioned, changes: [], attachments, createdAt };
-  editItems(taskRoutes.timeline, { params }, (entries) =>
-    entries.some(({ id }) => id === entry.id) ? entries : [entry, ...entries],
+function storeComment(
+  { taskId: id, mentioned }: TaskChange & { type: 'comment' },
+  { author, ...comment }: TaskComment,
+) {
+  const entry = { ...comment, actor: author, mentioned, changes: [] };
+  editItems(taskRoutes.timeline, { params: { id } }, (entries) =>
+    entries.some((other) => other.id === entry.id) ? entries : [entry, ...entries],
   );
 }
 
-async function request(change: TaskChange): Promise<Task | Removed | void> {
-  const params = { id: change.taskId };
-  const origin = { ...change.origin, sentAt: timeNow() };
-  switch (change.type) {
-    case 'create': {
-      const { fields, attachments, messageId } = change;
-      const fileIds = attachments?.map(({ fileId }) => fileId);
-      return api(taskRoutes.create, { body: { ...fields, ...params, fileIds, messageId, origin } });
-    }
-    case 'edit': {
-      const { fields, baseVersion, baseChecklist, scope } = change;
-      return api(taskRoutes.update, { params, body: { ...fields, baseVersion, baseChecklist, scope, origin } });
-    }
-    case 'status': {
-      const { status, scope, baseVersion } = change;
-      return api(taskRoutes.setStatus, { params, body: { status, scope, baseVersion, origin } });
-    }
-    case 'tick':
-      return api(taskRoutes.tick, {
-        params: { ...params, itemId: change.itemId },
-        body: { done: change.done, origin },
-      });
-    case 'comment':
-      return sendComment(change);
-    case 'restore':
-      return api(taskRoutes.restore, { params });
-    case 'delete':
-      await api(taskRoutes.remove, { params, query: { scope: change.scope } }).catch((error) => {
-        if (!(error instanceof ApiError && error.code === 'notFound')) throw error;
-      });
-      return { ...params, removed: true };
-  }
+async function send(change: TaskChange): Promise<void> {
+  await uploadHeldFiles(filesOf(change));
+  const { route, input } = requestFor(change);
+  const answer: unknown = await api(route, input).catch((error) => {
+    if (change.type !== 'delete' || !hasCode(error, 'notFound')) throw error;
+  });
+  if (change.type === 'comment') storeComment(change, answer as TaskComment);
+  else storeTask(change.type === 'delete' ? { id: change.taskId, removed: true } : (answer as Task | Removed));
 }
 
-/** If creating the task failed, that error has been shown, and "does not exist" would only hide it. */
-const followsRefusedCreation = ({ taskId }: TaskChange): boolean =>
-  taskOutbox
-    .among(useOutbox.getState().entries)
-    .some(({ payload, problem }) => problem && payload.type === 'create' && payload.taskId === taskId);
+/** Whether a change of this type, made earlier to the same task, was refused and waits for the person. */
+export function followsRefused(type: TaskChange['type'], { taskId, origin }: TaskChange): boolean {
+  const entries = taskOutbox.among(useOutbox.getState().entries);
+  const place = entries.findIndex(({ payload }) => payload.origin.changeId === origin.changeId);
+  return entries
+    .slice(0, place)
+    .some(({ payload, problem }) => problem && payload.type === type && payload.taskId === taskId);
+}
+
+/** The code of a finish that is held back until an earlier answer has been saved or discarded. */
+export const WAITS_FOR_ANSWER = 'waitsForAnswer';
 
 export const taskOutbox = outboxKind<TaskChange>('task', async (change) => {
+  if (change.type === 'status' && change.status === 'done' && followsRefused('tick', change))
+    throw new ApiError({ code: WAITS_FOR_ANSWER, message: 'It waits for an answer that was not saved.' });
   try {
-    const answer = await request(change);
-    if (answer) storeTask(answer);
+    await send(change);
   } catch (error) {
-    if (error instanceof ApiError && !error.isTemporary && !followsRefusedCreation(change))
+    // If creating the task failed, that error has been shown, and "does not exist" would only hide it.
+    if (error instanceof ApiError && !error.isTemporary && !followsRefused('create', change))
       toast.problem(`“${change.title}”: ${error.message}`);
     throw error;
   }
@@ -99,8 +85,21 @@ export function queueChange({ id, title }: Pick<Task, 'id' | 'title'>, action: T
   taskOutbox.enqueue({ ...action, taskId: id, title, origin });
 }
 
-export const queueStatus = (task: Task, status: TaskStatus, scope: 'mine' | 'task' = 'mine') =>
-  queueChange(task, { type: 'status', status, scope, baseVersion: task.version });
+export const queueStatus = (task: Task, status: TaskStatus, scope: 'mine' | 'task' = 'mine', reason?: string) =>
+  queueChange(task, { type: 'status', status, scope, reason, baseVersion: task.version });
+
+export const queueAnswer = (task: Task, step: ChecklistItem, answer: StepAnswer) =>
+  queueChange(task, { type: 'tick', itemId: step.id, seenText: step.text, ...answer });
+
+/** A photo that has not begun to leave the device is dropped there, so that it never goes on record. */
+export function queuePhotoRemoval(task: Task, step: ChecklistItem, photo: Attachment): void {
+  const isUnsent = !uploadedIdOf(photo) && useUploadProgress.getState()[photo.fileId] === undefined;
+  const adding = taskOutbox
+    .among(useOutbox.getState().entries)
+    .find(({ payload }) => filesOf(payload).some(({ fileId }) => fileId === photo.fileId));
+  if (isUnsent && adding) discardEntry(adding);
+  else queueAnswer(task, step, { removePhotos: [photo] });
+}
 
 export const queueEdit = (task: Task, fields: Fields, options: EditOptions = {}) =>
   queueChange(task, { type: 'edit', fields, baseVersion: task.version, ...options });

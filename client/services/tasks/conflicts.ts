@@ -1,7 +1,8 @@
-import { mergeSteps, TASK_ASPECTS, type TaskAspect, type TaskConflict } from '@muster/contract';
+import { mergeSteps, TASK_ASPECTS } from '@muster/contract';
+import type { ChecklistItem, Task, TaskAspect, TaskConflict } from '@muster/contract';
 import { discardEntry, retryEntry, type OutboxEntry } from '@/services/offline/outbox';
-import { taskOutbox } from './changes';
-import type { Fields, TaskChange } from './pending';
+import { followsRefused, taskOutbox, WAITS_FOR_ANSWER } from './changes';
+import type { Fields, TaskChange } from './taskChange';
 
 export const conflictIn = ({ problem }: OutboxEntry) =>
   problem?.code === 'editConflict' ? (problem as typeof problem & TaskConflict) : undefined;
@@ -45,4 +46,22 @@ export function dropOutdatedConflict(all: OutboxEntry[]): void {
     if (change.type !== 'edit') return discardEntry(entry);
     return retryEntry({ ...entry, payload: { ...change, fields: fieldsWithout(change.fields, outdated) } });
   }
+}
+
+/** The step as it reads now, if an answer was refused because the step had been reworded. */
+export function rewordedStepIn({ problem, payload }: OutboxEntry<TaskChange>): ChecklistItem | undefined {
+  if (problem?.code !== 'stepChanged' || payload.type !== 'tick') return undefined;
+  return (problem as typeof problem & { task: Task }).task.checklist.find(({ id }) => id === payload.itemId);
+}
+
+/** Saves an answer to a reworded step. The record keeps the wording that the person saw. */
+export const keepAnswer = (entry: OutboxEntry<TaskChange>) =>
+  entry.payload.type === 'tick' && retryEntry({ ...entry, payload: { ...entry.payload, despiteChange: true } });
+
+/** Sends a finish that was held back, once the answers before it have been retried or discarded. */
+export function releaseHeldFinish(all: OutboxEntry[]): void {
+  const entry = taskOutbox
+    .among(all)
+    .find(({ problem, payload }) => problem?.code === WAITS_FOR_ANSWER && !followsRefused('tick', payload));
+  if (entry) retryEntry(entry);
 }

@@ -1,10 +1,10 @@
-import { DEFAULT_REMINDER_MINUTES } from '@muster/contract';
-import type { GroupMode, PersonRef, Repeat, Step, Task, TaskPriority } from '@muster/contract';
+import { DEFAULT_REMINDER_MINUTES, definitionOf } from '@muster/contract';
+import type { CheckedBy, GroupMode, PersonRef, Repeat, Step, Task, TaskPriority } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { storedValue } from '@/services/storage/storedValue';
-import { addDays, dayOf, deviceTimeZone, localMoment, timeOf } from '@/utils/dates';
+import { dayOf, deviceTimeZone, localMoment, timeOf } from '@/utils/dates';
 import { queueChange } from './changes';
-import type { Fields, Names, NewTaskLinks } from './pending';
+import type { Fields, Names, NewTaskLinks } from './taskChange';
 
 const MAX_RECENT = 40;
 
@@ -29,6 +29,7 @@ export interface TaskDraft {
   repeat: Repeat | null;
   reminderMinutes: number | null;
   checklist: Step[];
+  checkedBy: CheckedBy | null;
 }
 
 export const BLANK_DRAFT: TaskDraft = {
@@ -40,7 +41,10 @@ export const BLANK_DRAFT: TaskDraft = {
   repeat: null,
   reminderMinutes: DEFAULT_REMINDER_MINUTES,
   checklist: [],
+  checkedBy: null,
 };
+
+const stepOf = (step: Step): Step => ({ id: step.id, ...definitionOf(step) });
 
 export function draftOf(task: Task): TaskDraft {
   const { title, description, priority, repeat, reminderMinutes, assigneeGroupId, dueAt, dueDate } = task;
@@ -53,7 +57,8 @@ export function draftOf(task: Task): TaskDraft {
     reminderMinutes,
     assignee: { person: task.assignee, group },
     due: dueAt && !dueDate ? { day: dayOf(dueAt), time: timeOf(dueAt) } : { day: dueDate, time: null },
-    checklist: task.checklist.map(({ id, text }) => ({ id, text })),
+    checklist: task.checklist.map(stepOf),
+    checkedBy: task.checkedBy,
   };
 }
 
@@ -63,14 +68,9 @@ export const dueFields = ({ day, time }: Due) => ({
   timeZone: deviceTimeZone(),
 });
 
-/** The first day from this one on that a repeat falls on. */
-export function firstDayOf({ weekdays = [] }: Repeat, from: string): string {
-  const waits = weekdays.map((weekday) => (weekday + 7 - localMoment(from).getDay()) % 7);
-  return waits.length > 0 ? addDays(from, Math.min(...waits)) : from;
-}
-
+/** An empty line is left out, unless it was made to ask for something. */
 export const filledSteps = (steps: Step[]) =>
-  steps.map(({ id, text }) => ({ id, text: text.trim() })).filter(({ text }) => text);
+  steps.map((step) => stepOf({ ...step, text: step.text.trim() })).filter(({ text, kind }) => text || kind !== 'tick');
 
 function fieldsByKey({ assignee: { person, group }, due, checklist, ...plain }: TaskDraft): Fields[] {
   return [
@@ -85,6 +85,29 @@ function fieldsByKey({ assignee: { person, group }, due, checklist, ...plain }: 
 export function fieldsOf(draft: TaskDraft, start?: TaskDraft): Fields {
   const unchanged = new Set(start ? fieldsByKey(start).map((fields) => JSON.stringify(fields)) : []);
   return Object.assign({}, ...fieldsByKey(draft).filter((fields) => !unchanged.has(JSON.stringify(fields))));
+}
+
+/**
+ * For "this and future ones", where what the editor shows must hold even if an earlier edit gave it to this occurrence
+ * alone. A member's claim is no part of that, nor a monthly date, which a short month may have moved.
+ */
+export function seriesFieldsOf(draft: TaskDraft, start: TaskDraft, editsAll: boolean): Fields {
+  const { assigneeUserId, assigneeGroupId, groupMode, dueAt, dueDate, timeZone, repeat, ...content } = fieldsOf(draft);
+  return {
+    ...(editsAll && content),
+    ...(editsAll && !(assigneeGroupId && assigneeUserId) && { assigneeUserId, assigneeGroupId, groupMode }),
+    ...((repeat?.every === 'day' || repeat?.every === 'week') && { dueAt, dueDate, timeZone }),
+    ...fieldsOf(draft, start),
+  };
+}
+
+/** A change of assignee, with the settings that follow from it. */
+export function reassigned({ repeat, checkedBy }: TaskDraft, assignee: Assignee, isNew: boolean): Partial<TaskDraft> {
+  return {
+    assignee,
+    repeat: repeat && isNew && assignee.group ? { ...repeat, closeMissed: repeat.closeMissed ?? true } : repeat,
+    checkedBy: checkedBy === 'groupAdmins' && !assignee.group ? 'creator' : checkedBy,
+  };
 }
 
 export const personRefOf = ({ id, name, photoUrl, isExternal }: PersonRef) => ({ id, name, photoUrl, isExternal });

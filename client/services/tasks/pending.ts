@@ -2,6 +2,7 @@ import {
   ALL_DAY_REMINDER_HOUR,
   DEFAULT_REMINDER_MINUTES,
   isAssignee,
+  isOutOfRange,
   isUnfinished,
   mergeSteps,
   MINUTE,
@@ -10,70 +11,71 @@ import {
   unanswered,
   viewerStatus,
 } from '@muster/contract';
-import type { Attachment, ChangeOrigin, PersonRef, Step, Task, TaskFields, TaskStatus } from '@muster/contract';
+import type { Attachment, ChecklistItem, PersonRef, Task, Work } from '@muster/contract';
+import { uploadedIdOf } from '@/services/files/heldFiles';
 import { addDays, deviceTimeZone, localMoment } from '@/utils/dates';
-
-export type Fields = Partial<Omit<TaskFields, 'checklist'>> & { checklist?: Step[] };
-
-/** How to draw an assignee before the server has answered. */
-export type Names = Partial<Pick<Task, 'assignee' | 'groupName'>>;
-
-export interface EditOptions {
-  names?: Names;
-  baseChecklist?: Step[];
-  scope?: 'task' | 'series';
-}
-
-/** What only a new task can be given. */
-export interface NewTaskLinks {
-  attachments?: Attachment[];
-  /** The chat message that it links back to. */
-  messageId?: string;
-}
-
-export type TaskAction =
-  | ({ type: 'create'; fields: Fields & { title: string }; names: Names } & NewTaskLinks)
-  | ({ type: 'edit'; fields: Fields; baseVersion: number } & EditOptions)
-  | { type: 'status'; status: TaskStatus; scope: 'mine' | 'task'; baseVersion: number }
-  | { type: 'tick'; itemId: string; done: boolean }
-  | { type: 'comment'; body: string; mentioned: { id: string; name: string }[] }
-  | { type: 'delete'; scope?: 'task' | 'series' }
-  | { type: 'restore' };
-
-export type TaskChange = TaskAction & { taskId: string; title: string; origin: ChangeOrigin };
+import type { EditOptions, Fields, Names, TaskChange } from './taskChange';
+import { showsOtherPart } from './work';
 
 function reminderOf({ dueAt, dueDate, reminderMinutes }: Task): string | null {
   if (!dueAt || reminderMinutes === null) return null;
-  if (!dueDate) return new Date(Date.parse(dueAt) - reminderMinutes * MINUTE).toISOString();
-  const morning = localMoment(addDays(dueDate, -Math.floor(reminderMinutes / MINUTES_PER_DAY)));
-  return new Date(morning.setHours(ALL_DAY_REMINDER_HOUR)).toISOString();
+  return new Date(reminderTime({ dueAt, dueDate }, reminderMinutes)).toISOString();
 }
+
+/** When a reminder falls on this device's clock. An all-day task counts whole days. */
+export function reminderTime({ dueAt, dueDate }: Pick<Task, 'dueAt' | 'dueDate'>, minutes: number): number {
+  if (!dueDate) return Date.parse(dueAt!) - minutes * MINUTE;
+  return localMoment(addDays(dueDate, -Math.floor(minutes / MINUTES_PER_DAY))).setHours(ALL_DAY_REMINDER_HOUR);
+}
+
+const NOT_STARTED: Work = { status: 'open', completedAt: null, cause: null, review: null, reason: null };
 
 function withAssignee(task: Task, fields: Fields, names: Names, me: PersonRef): Task {
   if (fields.assigneeUserId === undefined && fields.assigneeGroupId === undefined) return task;
   const { assigneeGroupId = task.assigneeGroupId } = fields;
   const assigneeUserId = fields.assigneeUserId ?? (assigneeGroupId ? null : me.id);
   const groupMode = assigneeGroupId ? (fields.groupMode ?? 'anyone') : null;
+  if (
+    assigneeUserId === task.assigneeUserId &&
+    assigneeGroupId === task.assigneeGroupId &&
+    groupMode === task.groupMode
+  )
+    return task;
+  const hasPart = groupMode === 'everyone';
   const moved: Task = {
     ...task,
+    ...(!isUnfinished(task.status) && NOT_STARTED),
     assigneeUserId,
     assigneeGroupId,
     groupMode,
     assignee: assigneeUserId === me.id ? me : (names.assignee ?? null),
     groupName: assigneeGroupId ? (names.groupName ?? task.groupName) : null,
-    myStatus: groupMode === 'everyone' ? 'open' : null,
-    part: null,
+    myStatus: hasPart ? 'open' : null,
+    part: hasPart ? { ...NOT_STARTED, userId: me.id } : null,
     progress: null,
   };
   const role = assigneeGroupId && (task.can.manage ? 'admin' : 'member');
-  const relation = { userId: me.id, role: role || null, hasPart: groupMode === 'everyone' } as const;
-  return { ...moved, isMine: isAssignee(moved, relation), can: taskAbilities(moved, relation) };
+  const viewer = { userId: me.id, role: role || null, hasPart } as const;
+  return { ...moved, isMine: isAssignee(moved, viewer), can: taskAbilities(moved, viewer) };
 }
 
 function withFields(task: Task, fields: Fields, { names = {}, baseChecklist }: EditOptions, me: PersonRef): Task {
-  const { title = task.title, description = task.description, priority = task.priority } = fields;
+  const {
+    title = task.title,
+    description = task.description,
+    priority = task.priority,
+    checkedBy = task.checkedBy,
+  } = fields;
   const { repeat = task.repeat, reminderMinutes = task.reminderMinutes, dueAt, dueDate } = fields;
-  const edited = { ...withAssignee(task, fields, names, me), title, description, priority, repeat, reminderMinutes };
+  const edited = {
+    ...withAssignee(task, fields, names, me),
+    title,
+    description,
+    priority,
+    repeat,
+    reminderMinutes,
+    checkedBy,
+  };
   if (fields.checklist) {
     const { steps } = mergeSteps(baseChecklist ?? task.checklist, fields.checklist, task.checklist);
     edited.checklist = steps.map((step) => ({
@@ -89,23 +91,56 @@ function withFields(task: Task, fields: Fields, { names = {}, baseChecklist }: E
   return { ...edited, remindAt: !edited.isMine ? null : retimed ? reminderOf(edited) : task.remindAt };
 }
 
-function withStatus(task: Task, { status, scope, origin }: TaskChange & { type: 'status' }): Task {
+function withStatus(
+  task: Task,
+  { status, scope, reason, origin }: TaskChange & { type: 'status' },
+  me: PersonRef,
+): Task {
+  const isChecked = task.checkedBy !== null && task.creatorId !== me.id;
+  const moved = (work: Work): Work => ({
+    status,
+    completedAt: isUnfinished(status) ? null : origin.at,
+    cause: status === 'cancelled' && reason ? 'couldNot' : null,
+    review: status === 'done' ? (isChecked ? 'waiting' : null) : work.review === 'sentBack' ? work.review : null,
+    reason: reason ? { text: reason, by: me, at: origin.at } : status === 'done' || work.cause ? null : work.reason,
+  });
   const gained = Number(status === 'done') - Number(task.myStatus === 'done');
-  const moved: Task =
+  const changed: Task =
     task.groupMode === 'everyone' && scope === 'mine'
       ? {
           ...task,
           myStatus: status,
-          part: task.part && { ...task.part, status, completedAt: isUnfinished(status) ? null : origin.at },
+          part: { ...moved(task.part ?? NOT_STARTED), userId: me.id },
           progress: task.progress && { ...task.progress, done: task.progress.done + gained },
         }
-      : { ...task, status, completedAt: isUnfinished(status) ? null : origin.at };
-  return isUnfinished(viewerStatus(moved)) ? moved : { ...moved, remindAt: null };
+      : { ...task, ...moved(task) };
+  return isUnfinished(viewerStatus(changed)) ? changed : { ...changed, remindAt: null };
+}
+
+function withAnswer(step: ChecklistItem, change: TaskChange & { type: 'tick' }, me: PersonRef): ChecklistItem {
+  const { done, value = null, addPhotos = [], removePhotos = [] } = change;
+  const idOf = (photo: Attachment) => uploadedIdOf(photo) ?? photo.fileId;
+  // The server's copy may already have a photo whose change is still in the outbox.
+  const replaced = [...addPhotos, ...removePhotos].map(idOf);
+  const attachments = [...step.attachments.filter((photo) => !replaced.includes(idOf(photo))), ...addPhotos];
+  if (!(done ?? (value !== null || attachments.length > 0))) return unanswered(step);
+  const outOfRange = typeof value === 'number' && isOutOfRange(step, value);
+  return {
+    ...step,
+    done: true,
+    value,
+    outOfRange,
+    attachments,
+    answeredBy: me,
+    answeredAt: change.origin.at,
+    answeredText: null,
+  };
 }
 
 function blankTask({ taskId, origin }: TaskChange, me: PersonRef): Task {
   const owned = { creatorId: me.id, assigneeUserId: me.id, groupMode: null, status: 'open' } as const;
   return {
+    ...NOT_STARTED,
     ...owned,
     id: taskId,
     title: '',
@@ -118,17 +153,13 @@ function blankTask({ taskId, origin }: TaskChange, me: PersonRef): Task {
     dueDate: null,
     timeZone: deviceTimeZone(),
     priority: 'normal',
-    completedAt: null,
-    progress: null,
-    myStatus: null,
     part: null,
     hasPeople: false,
-    cause: null,
-    review: null,
-    reason: null,
     opensAt: null,
     checkedBy: null,
     publicationId: null,
+    progress: null,
+    myStatus: null,
     isMine: true,
     checklist: [],
     attachments: [],
@@ -147,15 +178,18 @@ function blankTask({ taskId, origin }: TaskChange, me: PersonRef): Task {
 
 function withChange(task: Task | undefined, change: TaskChange, me: PersonRef): Task | undefined {
   if (change.type === 'create') return task ?? withFields(blankTask(change, me), change.fields, change, me);
-  if (!task) return undefined;
+  const isOwnWork = change.type === 'tick' || (change.type === 'status' && change.scope === 'mine');
+  if (!task || (isOwnWork && showsOtherPart(task, me.id))) return task;
   if (change.type === 'edit' || change.type === 'status') {
-    const drawn = change.type === 'edit' ? withFields(task, change.fields, change, me) : withStatus(task, change);
+    const changed = change.type === 'edit' ? withFields(task, change.fields, change, me) : withStatus(task, change, me);
     // It may hide a newer value, which a further change must not replace unseen.
-    return { ...drawn, version: Math.min(task.version, change.baseVersion) };
+    return { ...changed, version: Math.min(task.version, change.baseVersion) };
   }
   if (change.type !== 'tick') return task;
-  const { itemId, done } = change;
-  return { ...task, checklist: task.checklist.map((step) => (step.id === itemId ? { ...step, done } : step)) };
+  return {
+    ...task,
+    checklist: task.checklist.map((step) => (step.id === change.itemId ? withAnswer(step, change, me) : step)),
+  };
 }
 
 /** A task as it will be once its waiting changes have been sent, or undefined if it will not exist. */

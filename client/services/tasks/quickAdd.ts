@@ -1,8 +1,8 @@
-import type { Repeat, TaskPriority } from '@muster/contract';
+import { firstDayOf, type Repeat, type TaskPriority } from '@muster/contract';
 import type { ParsedResult } from 'chrono-node';
 import { dayOf, timeOf } from '@/utils/dates';
 import { loadChrono } from './chrono';
-import { firstDayOf, type Due } from './draft';
+import type { Due } from './draft';
 
 export type DateReader = (text: string, now: Date) => ParsedResult[];
 

@@ -1,10 +1,10 @@
-import { fitsView, foldText, orderOf, trackingRoutes, type Task, type TaskView } from '@muster/contract';
-import { cachedItems } from '@/services/offline/cache';
+import { fitsView, foldText, orderOf, type Task, type TaskView } from '@muster/contract';
 import { dayOf } from '@/utils/dates';
+import { listedTasks } from './taskCache';
 
 /** What the lists on this device hold of a view, for one that cannot be fetched. */
 export function savedTasksIn({ q = '', ...view }: TaskView, viewerId: string, now: number): Task[] {
-  const oldestFirst = cachedItems(trackingRoutes.list).sort((a, b) => a.version - b.version);
+  const oldestFirst = listedTasks().sort((a, b) => a.version - b.version);
   const words = foldText(q).split(/\s+/);
   function hasWords({ title, description }: Task) {
     const text = foldText(`${title} ${description}`);

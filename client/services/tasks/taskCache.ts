@@ -4,6 +4,7 @@ import { cachedItems, editItems, forget, keyOf, queryClient, refetch, storeAnswe
 import { runWithin } from '@/services/runWithin';
 import { useSession } from '@/stores/session';
 import { dayOf } from '@/utils/dates';
+import { showsOtherPart } from './work';
 
 const REFETCH_WAIT_MS = 400;
 export const COUNT_ROUTES = [
@@ -18,10 +19,16 @@ export const refetchSoon = (route: Route, input: object = {}, delayMs = 0) =>
 
 const detailCopy = (id: string) => queryClient.getQueryData<Task>(keyOf(taskRoutes.get, { params: { id } }));
 
+/** The tasks in this device's lists, without the copies that show somebody else's part. */
+export function listedTasks(): Task[] {
+  const viewerId = useSession.getState().user?.id ?? '';
+  return cachedItems(trackingRoutes.list).filter((task) => !showsOtherPart(task, viewerId));
+}
+
 /** The newest copy on this device. One from a list lets a task be opened offline. */
 export function cachedTask(id: string, detail = detailCopy(id)): Task | undefined {
-  const listed = cachedItems(trackingRoutes.list).find((task) => task.id === id);
-  return listed && (!detail || listed.version > detail.version) ? listed : detail;
+  const copies = listedTasks().filter((task) => task.id === id);
+  return copies.reduce((newest, copy) => (newest && newest.version >= copy.version ? newest : copy), detail);
 }
 
 /** Puts a changed task where the server would. One that belongs past the loaded pages is left for its page. */
@@ -32,7 +39,8 @@ export function withTaskPlaced(
   view: TaskView,
   complete: boolean,
 ): Task[] {
-  if (fits === undefined) return tasks.map((other) => (other.id === task.id ? task : other));
+  if (fits === undefined)
+    return tasks.map((other) => (other.id === task.id && other.part?.userId === task.part?.userId ? task : other));
   const others = tasks.filter(({ id }) => id !== task.id);
   if (!fits) return others;
   const precedes = (other: Task) => orderOf(view)(task, other) <= 0;
@@ -60,13 +68,15 @@ function storeInLists(task: Task | Removed, delayMs: number): void {
 export function storeTask(task: Task | Removed, delayMs = 0): void {
   const input = { params: { id: task.id } };
   if ('removed' in task) {
-    [taskRoutes.get, taskRoutes.timeline, trackingRoutes.parts].forEach((route) => forget(route, input));
+    [taskRoutes.get, taskRoutes.part, taskRoutes.timeline, trackingRoutes.parts].forEach((route) =>
+      forget(route, input),
+    );
   } else {
     const known = detailCopy(task.id);
     if (known && known.version > task.version) return;
     storeAnswer(taskRoutes.get, input, task);
     if (known?.version !== task.version) void refetch(taskRoutes.timeline, input);
-    if (task.progress) refetchSoon(trackingRoutes.parts, input);
+    if (task.hasPeople) [trackingRoutes.parts, taskRoutes.part].forEach((route) => refetchSoon(route, input));
   }
   storeInLists(task, delayMs);
 }

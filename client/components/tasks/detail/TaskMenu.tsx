@@ -1,28 +1,22 @@
 import { HOUR, isUnfinished, MINUTE, viewerStatus, type Task } from '@muster/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { closeUnlessDirty } from '@/components/tasks/closeUnlessDirty';
 import { TemplateSheet } from '@/components/tasks/editor/Templates';
-import { ActionMenu, Button, IconButton, Notice, Sheet, Text, TextField } from '@/components/ui';
+import { ReasonSheet } from '@/components/tasks/ReasonSheet';
+import { ActionMenu, Button, IconButton } from '@/components/ui';
+import { changeStatus, changeStatusWithUndo } from '@/hooks/tasks/statusActions';
+import { useClaimTask } from '@/hooks/tasks/useClaimTask';
 import { useHandBackTask } from '@/hooks/tasks/useHandBackTask';
 import { useSnoozeTask } from '@/hooks/tasks/useSnoozeTask';
+import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
 import { queueDelete, queueEdit, queueStatus } from '@/services/tasks/changes';
 import { BLANK_DRAFT, draftOf, prefilledDraft } from '@/services/tasks/draft';
+import { canWorkOn, opensLater, showsOtherPart } from '@/services/tasks/work';
 import { toast } from '@/services/toast';
 import { addDays, dayOf, localMoment } from '@/utils/dates';
-
-function HandBackSheet({ task, onClose }: { task: Task; onClose(): void }) {
-  const form = useHandBackTask(task, onClose);
-  return (
-    <Sheet title="Hand this task back" onClose={closeUnlessDirty(form, onClose)}>
-      <Text tone="muted">It returns to {task.groupName ?? task.creator.name}, with your reason.</Text>
-      <TextField multiline autoFocus label="Reason" {...form.field('reason')} />
-      <Notice text={form.problem} />
-      <Button label="Hand back" loading={form.isPending} onPress={form.submit} />
-    </Sheet>
-  );
-}
+import { CouldNotSheet } from './WorkBar';
 
 const SNOOZES: Record<string, (now: number) => number> = {
   'In 15 minutes': (now) => now + 15 * MINUTE,
@@ -32,11 +26,15 @@ const SNOOZES: Record<string, (now: number) => number> = {
 };
 
 export function TaskMenu({ task }: { task: Task }) {
-  const [open, setOpen] = useState<'menu' | 'snooze' | 'handBack' | 'template'>();
+  const [open, setOpen] = useState<'menu' | 'snooze' | 'handBack' | 'couldNot' | 'template'>();
   const closer = (name: typeof open) => () => setOpen((current) => (current === name ? undefined : current));
   const { can, id } = task;
   const isOpen = isUnfinished(task.status);
-  const snooze = useSnoozeTask(task);
+  const [snooze, claim, handBack] = [useSnoozeTask(task), useClaimTask(task), useHandBackTask(task)];
+  const [viewerId, now] = [useMe().id, useNow()];
+  const isToDo = task.isMine && canWorkOn(task) && isUnfinished(viewerStatus(task));
+  // Work on an unclaimed task starts by claiming it, so that the others see who is on it.
+  const canStart = canWorkOn(task) && viewerStatus(task) === 'open' && !can.claim && !opensLater(task, now);
   function remove(scope: 'task' | 'series') {
     goBack('/tasks');
     queueDelete(task, scope);
@@ -49,11 +47,10 @@ export function TaskMenu({ task }: { task: Task }) {
     prefilledDraft.write({ draft: { ...draftOf(task), due: BLANK_DRAFT.due, repeat: null } });
     router.push(`/tasks/new?draft=${id}`);
   }
+  if (showsOtherPart(task, viewerId)) return null;
   return (
     <>
-      {task.isMine && isUnfinished(viewerStatus(task)) && (
-        <IconButton name="snooze" label="Snooze reminder" onPress={() => setOpen('snooze')} />
-      )}
+      {canStart && <Button variant="ghost" label="Start" onPress={() => queueStatus(task, 'inProgress')} />}
       {can.manage && <IconButton name="edit" label="Edit task" onPress={() => router.push(`/tasks/${id}/edit`)} />}
       <IconButton name="more-vert" label="Task options" onPress={() => setOpen('menu')} />
       {open === 'menu' && (
@@ -61,6 +58,15 @@ export function TaskMenu({ task }: { task: Task }) {
           title={task.title}
           onClose={closer('menu')}
           items={[
+            canWorkOn(task) &&
+              viewerStatus(task) === 'inProgress' && {
+                label: 'Pause',
+                icon: 'pause',
+                onPress: () => queueStatus(task, 'open'),
+              },
+            isToDo && { label: 'Snooze reminder…', icon: 'snooze', onPress: () => setOpen('snooze') },
+            can.release && { label: 'Release', icon: 'people-outline', onPress: () => claim.run('release') },
+            isToDo && can.claim && { label: 'Can’t do it…', icon: 'block', onPress: () => setOpen('couldNot') },
             isOpen && can.handBack && { label: 'Hand back…', icon: 'undo', onPress: () => setOpen('handBack') },
             { label: 'Duplicate', icon: 'content-copy', onPress: duplicate },
             { label: 'Save as a template', icon: 'library-books', onPress: () => setOpen('template') },
@@ -74,13 +80,13 @@ export function TaskMenu({ task }: { task: Task }) {
               can.close && {
                 label: 'Close for everyone',
                 icon: 'done-all',
-                onPress: () => queueStatus(task, 'done', 'task'),
+                onPress: () => changeStatus(task, 'done', 'task'),
               },
             isOpen &&
-              (task.groupMode === 'everyone' ? can.close : can.changeStatus) && {
+              can.edit && {
                 label: 'Cancel task',
                 icon: 'block',
-                onPress: () => queueStatus(task, 'cancelled', 'task'),
+                onPress: () => changeStatusWithUndo(task, 'cancelled', 'task'),
               },
             can.delete && {
               label: task.repeat ? 'Delete this one' : 'Delete',
@@ -109,7 +115,21 @@ export function TaskMenu({ task }: { task: Task }) {
           }))}
         />
       )}
-      {open === 'handBack' && <HandBackSheet task={task} onClose={closer('handBack')} />}
+      {open === 'handBack' && (
+        <ReasonSheet
+          title="Hand this task back"
+          message={`It returns to ${task.groupName ?? task.creator.name}, with your reason.`}
+          action="Hand back"
+          onSubmit={handBack}
+          onClose={closer('handBack')}
+        />
+      )}
+      {open === 'couldNot' && (
+        <CouldNotSheet
+          onSubmit={(reason) => queueStatus(task, 'cancelled', 'mine', reason)}
+          onClose={closer('couldNot')}
+        />
+      )}
       {open === 'template' && <TemplateSheet start={draftOf(task)} onClose={closer('template')} />}
     </>
   );

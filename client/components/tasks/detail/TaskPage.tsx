@@ -1,24 +1,30 @@
-import { messagePath } from '@muster/contract';
-import { useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { messagePath, type Task } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
+import { View as NativeView, type ScrollView } from 'react-native';
 import { RichText } from '@/components/mentions';
-import { UnsavedChanges, useUnsaved } from '@/components/tasks/UnsavedChanges';
-import { Button, Loaded, PageHeader, Screen, ScrollBody, Tag, Text, View } from '@/components/ui';
+import { TextButton } from '@/components/tasks/TextButton';
+import { UnsavedChanges } from '@/components/tasks/UnsavedChanges';
+import { Loaded, PageHeader, Screen, ScrollBody, Tag, View } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { useIsOverOverview } from '@/hooks/tasks/useIsOverOverview';
 import { useTask } from '@/hooks/tasks/useTask';
-import { openPath } from '@/hooks/useOpen';
+import { useUnsaved } from '@/hooks/tasks/useUnsaved';
+import { useMe } from '@/hooks/useMe';
+import { openLink } from '@/hooks/useOpen';
 import { useOutbox } from '@/services/offline/outbox';
 import { waitingChanges } from '@/services/tasks/changes';
+import type { TaskChange } from '@/services/tasks/taskChange';
+import { showsOtherPart } from '@/services/tasks/work';
 import { useConnection } from '@/stores/connection';
-import { Checklist } from './Checklist';
-import { StatusButtons } from './StatusButtons';
-import { TaskFacts } from './TaskFacts';
+import { CommentComposer } from './CommentComposer';
+import { Steps } from './Steps';
 import { TaskFiles } from './TaskFiles';
 import { TaskMenu } from './TaskMenu';
-import { CommentComposer, TaskTimeline } from './TaskTimeline';
+import { TaskSummary } from './TaskSummary';
+import { TaskTimeline } from './TaskTimeline';
 import { WhoHasDoneIt } from './WhoHasDoneIt';
+import { WorkBar } from './WorkBar';
 
 /** Long enough for a new comment to take its place. */
 const LAYOUT_MS = 100;
@@ -29,12 +35,51 @@ function WaitingTag({ taskId }: { taskId: string }) {
   return isWaiting && isOffline && <Tag label="Waiting to send" />;
 }
 
+function TaskBody({ task, changes, isUnsent }: { task: Task; changes: TaskChange[]; isUnsent: boolean }) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<NativeView>(null);
+  const [isCommenting, setCommenting] = useState(false);
+  const isOthers = showsOtherPart(task, useMe().id);
+  const reveal = (target: NativeView) =>
+    content.current && target.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
+  const scrollToEnd = () => setTimeout(() => scroller.current?.scrollToEnd(), LAYOUT_MS);
+  return (
+    <>
+      <ScrollBody ref={scroller}>
+        <NativeView ref={content} collapsable={false}>
+          <View className="gap-4">
+            <TaskSummary task={task} />
+            <UnsavedChanges taskId={task.id} />
+            {!!task.description && <RichText text={task.description} />}
+            {task.source && <TextButton label="See the message" onPress={() => openLink(messagePath(task.source!))} />}
+            <Steps task={task} onReveal={reveal} />
+            {isOthers ? (
+              <TextButton label="See the whole task" onPress={() => router.push(`/tasks/${task.id}`)} />
+            ) : (
+              <WhoHasDoneIt task={task} />
+            )}
+            <TaskFiles task={task} isUnsent={isUnsent} />
+            <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent}>
+              {!isCommenting && (
+                <TextButton label="Add a comment" onPress={() => (setCommenting(true), scrollToEnd())} />
+              )}
+            </TaskTimeline>
+          </View>
+        </NativeView>
+      </ScrollBody>
+      {isCommenting ? (
+        <CommentComposer task={task} onClose={() => (setCommenting(false), scrollToEnd())} />
+      ) : (
+        <WorkBar task={task} />
+      )}
+    </>
+  );
+}
+
 export function TaskPage() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useTask(id);
-  const { changes, isUnsent } = query;
-  const body = useRef<ScrollView>(null);
-  const besideList = !useIsOverOverview();
+  const { id, userId } = useLocalSearchParams<{ id: string; userId?: string }>();
+  const query = useTask(id, userId);
+  const besideList = !useIsOverOverview() && !userId;
   useMarkSeen([id]);
   const hasUnsaved = useUnsaved(id).length > 0;
   return (
@@ -51,33 +96,7 @@ export function TaskPage() {
         </ScrollBody>
       ) : (
         <Loaded query={query}>
-          {(task) => (
-            <View key={task.id} className="flex-1">
-              <ScrollBody ref={body}>
-                <Text role="heading" size="title" selectable>
-                  {task.title}
-                </Text>
-                <UnsavedChanges taskId={id} />
-                <TaskFacts task={task} />
-                <StatusButtons task={task} />
-                {!!task.description && <RichText text={task.description} />}
-                {task.source && (
-                  <Button
-                    variant="secondary"
-                    icon="chat-bubble-outline"
-                    label="See the message"
-                    className="self-start"
-                    onPress={() => openPath(messagePath(task.source!))}
-                  />
-                )}
-                <Checklist task={task} />
-                <WhoHasDoneIt task={task} />
-                {!isUnsent && <TaskFiles task={task} />}
-                <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent} />
-              </ScrollBody>
-              <CommentComposer task={task} onSent={() => setTimeout(() => body.current?.scrollToEnd(), LAYOUT_MS)} />
-            </View>
-          )}
+          {(task) => <TaskBody key={`${id}:${userId}`} task={task} changes={query.changes} isUnsent={query.isUnsent} />}
         </Loaded>
       )}
     </Screen>

@@ -1,21 +1,27 @@
-import { MAX_COMMENT_LENGTH, type Task, type TimelineEntry } from '@muster/contract';
-import { useState } from 'react';
+import type { Task, TimelineEntry } from '@muster/contract';
+import { useState, type ReactNode } from 'react';
 import { ExternalBadge } from '@/components/directory/PersonRow';
-import { contentOf, EMPTY_DRAFT, MentionComposer, RichText, useMentionDraft } from '@/components/mentions';
-import { changeLabel } from '@/components/tasks/wording';
-import { Avatar, Button, Chip, Icon, Notice, SectionLabel, Text, View } from '@/components/ui';
+import { AttachmentList } from '@/components/files/AttachmentList';
+import { Photo } from '@/components/files/Photo';
+import { RichText } from '@/components/mentions';
+import { Avatar, Button, Chip, SectionLabel, Text, View } from '@/components/ui';
 import { useTimeline } from '@/hooks/tasks/useTimeline';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
-import { queueChange } from '@/services/tasks/changes';
-import type { TaskChange } from '@/services/tasks/pending';
-import { formatMoment } from '@/utils/dates';
+import { filesOf } from '@/services/tasks/requests';
+import type { TaskChange } from '@/services/tasks/taskChange';
+import { showsOtherPart } from '@/services/tasks/work';
+import { formatWhen } from '@/utils/dates';
+import { changeLabel } from './activityWording';
 
-function CommentRow({ entry: { actor, body, mentioned }, when }: { entry: TimelineEntry; when: string }) {
+/** Fewer entries than this need no filter. */
+const FILTER_FROM = 6;
+
+function CommentRow({ entry: { actor, body, mentioned, attachments }, when }: { entry: TimelineEntry; when: string }) {
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-3 py-1">
       <Avatar of={actor!} size={32} />
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text weight="medium">{actor!.name}</Text>
           <ExternalBadge person={actor!} />
@@ -23,48 +29,71 @@ function CommentRow({ entry: { actor, body, mentioned }, when }: { entry: Timeli
             {when}
           </Text>
         </View>
-        <RichText text={body} mentioned={mentioned} />
+        {!!body && <RichText text={body} mentioned={mentioned} />}
+        <AttachmentList attachments={attachments} />
       </View>
     </View>
   );
 }
 
-function ChangeRow({ text, reason }: { text: string; reason?: string }) {
+function ChangeRow({ entry, shownFileIds, now }: { entry: TimelineEntry; shownFileIds: string[]; now: number }) {
+  const changes = entry.changes.map((change) => changeLabel(change, entry, now)).join(', ');
   return (
-    <View className="flex-row gap-3">
-      <View className="w-8 items-center">
-        <Icon name="history" size={18} />
-      </View>
-      <View className="flex-1">
-        <Text size="detail" tone="muted">
-          {text}
-        </Text>
-        {!!reason && <Text selectable>{reason}</Text>}
-      </View>
+    <View className="gap-1">
+      <Text
+        size="detail"
+        tone="muted"
+      >{`${entry.actor?.name ?? 'Muster'} ${changes} · ${formatWhen(entry.createdAt, now)}`}</Text>
+      {!!entry.body && <Text selectable>{entry.body}</Text>}
+      {entry.attachments.map(
+        (photo) =>
+          !shownFileIds.includes(photo.fileId) && <Photo key={photo.fileId} photo={photo} width={64} height={64} />,
+      )}
     </View>
   );
+}
+
+interface Props {
+  task: Task;
+  waiting: TaskChange[];
+  isUnsent: boolean;
+  children: ReactNode;
 }
 
 /** Comments and changes, oldest first, ending with the comments that wait to be sent. */
-export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting: TaskChange[]; isUnsent: boolean }) {
-  const me = useMe();
-  const now = useNow();
+export function TaskTimeline({ task, waiting, isUnsent, children }: Props) {
+  const [me, now] = [useMe(), useNow()];
   const [only, setOnly] = useState<'comments'>();
-  const timeline = useTimeline(task.id, only, !isUnsent);
+  const userId = showsOtherPart(task, me.id) ? task.part!.userId : undefined;
+  const timeline = useTimeline(task.id, { only, userId }, !isUnsent);
   const unsent = waiting.flatMap((change): TimelineEntry[] => {
     const { changeId: id, at: createdAt } = change.origin;
     if (change.type !== 'comment' || timeline.items.some((entry) => entry.id === id)) return [];
-    return [{ id, actor: me, body: change.body, mentioned: change.mentioned, changes: [], attachments: [], createdAt }];
+    return [
+      {
+        id,
+        actor: me,
+        body: change.body,
+        mentioned: change.mentioned,
+        attachments: filesOf(change),
+        changes: [],
+        createdAt,
+      },
+    ];
   });
+  // A photo that is still a step's answer is on show above. Only earlier ones are drawn here.
+  const shownFileIds = task.checklist.flatMap((step) => step.attachments.map(({ fileId }) => fileId));
   return (
-    <View className="gap-3">
+    <View className="gap-2">
       <View className="flex-row items-center justify-between">
         <SectionLabel>Activity</SectionLabel>
-        <Chip
-          label="Comments only"
-          selected={only !== undefined}
-          onPress={() => setOnly(only ? undefined : 'comments')}
-        />
+        {(only || timeline.items.length >= FILTER_FROM) && (
+          <Chip
+            label="Comments only"
+            selected={only !== undefined}
+            onPress={() => setOnly(only ? undefined : 'comments')}
+          />
+        )}
       </View>
       {timeline.hasNextPage ? (
         <Button
@@ -74,41 +103,26 @@ export function TaskTimeline({ task, waiting, isUnsent }: { task: Task; waiting:
           onPress={timeline.fetchNextPage}
         />
       ) : (
-        <ChangeRow text={`Created · ${formatMoment(task.createdAt, now)}`} />
+        <Text size="detail" tone="muted">{`Created · ${formatWhen(task.createdAt, now)}`}</Text>
       )}
-      {timeline.isError && !timeline.data && <Notice variant="info" text="Earlier activity could not be loaded." />}
-      {[...timeline.items].reverse().map((entry) => {
-        const when = formatMoment(entry.createdAt, now);
-        if (entry.changes.length === 0) return <CommentRow key={entry.id} entry={entry} when={when} />;
-        const deeds = entry.changes.map((change) => changeLabel(change, now)).join(', ');
-        return (
-          <ChangeRow key={entry.id} text={`${entry.actor?.name ?? 'Muster'} ${deeds} · ${when}`} reason={entry.body} />
-        );
-      })}
+      {timeline.isError && !timeline.data && (
+        <Text size="detail" tone="muted">
+          Earlier activity could not be loaded.
+        </Text>
+      )}
+      {[...timeline.items]
+        .reverse()
+        .map((entry) =>
+          entry.changes.length === 0 ? (
+            <CommentRow key={entry.id} entry={entry} when={formatWhen(entry.createdAt, now)} />
+          ) : (
+            <ChangeRow key={entry.id} entry={entry} shownFileIds={shownFileIds} now={now} />
+          ),
+        )}
       {unsent.map((entry) => (
         <CommentRow key={entry.id} entry={entry} when="sending" />
       ))}
+      <View className="-mt-2">{children}</View>
     </View>
-  );
-}
-
-export function CommentComposer({ task, onSent }: { task: Task; onSent(): void }) {
-  const [draft, setDraft] = useMentionDraft(`task:${task.id}`);
-  const people = task.assignee && task.assignee.id !== task.creatorId ? [task.creator, task.assignee] : [task.creator];
-  function send() {
-    const { body, mentioned } = contentOf(draft);
-    queueChange(task, { type: 'comment', body, mentioned });
-    setDraft(EMPTY_DRAFT);
-    onSent();
-  }
-  return (
-    <MentionComposer
-      draft={draft}
-      onChange={setDraft}
-      {...(task.assigneeGroupId ? { groupId: task.assigneeGroupId } : { people })}
-      placeholder="Add a comment"
-      maxLength={MAX_COMMENT_LENGTH}
-      onSend={send}
-    />
   );
 }

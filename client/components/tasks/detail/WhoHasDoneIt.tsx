@@ -1,6 +1,8 @@
 import { isLateAt, isUnfinished, type PartFilter, type Task, type TaskPart } from '@muster/contract';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { PersonName } from '@/components/tasks/PersonName';
+import { CAUSE_LABELS, progressLabel, workLabel } from '@/components/tasks/wording';
 import {
   Button,
   Card,
@@ -12,43 +14,71 @@ import {
   SearchField,
   Sheet,
   Text,
+  Touchable,
   View,
 } from '@/components/ui';
+import type { Tone } from '@/components/ui';
 import { useExcuseMember } from '@/hooks/tasks/useExcuseMember';
 import { useExportParts, useFirstParts, useParts } from '@/hooks/tasks/useParts';
 import { useRemindMembers } from '@/hooks/tasks/useRemindMembers';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useNow } from '@/hooks/useNow';
-import { dayOf, formatClock, formatMoment } from '@/utils/dates';
+import { formatClock, formatWhen } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
-const STATES = {
-  open: { label: 'Not started', tone: 'muted' },
-  inProgress: { label: 'In progress', tone: 'link' },
-  done: { label: 'Done', tone: 'success' },
-  late: { label: 'Done late', tone: 'danger' },
-  cancelled: { label: 'Cancelled', tone: 'muted' },
-  excused: { label: 'Excused', tone: 'muted' },
-} as const;
 const FILTERS: [string, PartFilter['state']][] = [
   ['All', undefined],
   ['Not done', 'notDone'],
   ['Done', 'done'],
+  ['To check', 'waiting'],
+  [CAUSE_LABELS.couldNot, 'couldNot'],
   ['Excused', 'excused'],
 ];
 
-function PartRow({ task, part: { person, state, completedAt }, now }: { task: Task; part: TaskPart; now: number }) {
+function stateOf({ state, ...part }: TaskPart, task: Task): { label: string; tone: Tone } {
+  if (state === 'excused') return { label: 'Excused', tone: 'muted' };
+  const label = state === 'open' && !part.review ? 'Not started' : workLabel({ ...part, status: state }, task);
+  const isTrouble =
+    !!part.cause || part.review === 'sentBack' || (!!part.completedAt && isLateAt(part.completedAt, task));
+  return {
+    label,
+    tone: isTrouble
+      ? 'danger'
+      : state === 'inProgress' || part.review === 'waiting'
+        ? 'link'
+        : state === 'done'
+          ? 'success'
+          : 'muted',
+  };
+}
+
+function PartRow({ task, part, now, onLeave }: { task: Task; part: TaskPart; now: number; onLeave?(): void }) {
+  const { person, state, completedAt, hasLeft } = part;
   const isExcused = state === 'excused';
   const excuse = useExcuseMember(task, person);
-  const { label, tone } = STATES[completedAt && isLateAt(completedAt, task) ? 'late' : state];
-  const when =
-    completedAt && (dayOf(completedAt) === dayOf(now) ? formatClock(completedAt) : formatMoment(completedAt, now));
-  return (
-    <View className="min-h-11 flex-row items-center gap-3">
-      <PersonName person={person} />
-      <Text size="detail" tone={tone}>
-        {[label, when].filter(Boolean).join(' ')}
+  const { label, tone } = stateOf(part, task);
+  const layout = 'min-h-11 flex-1 flex-row items-center gap-3';
+  const content = (
+    <>
+      <PersonName person={person} detail={joinDetails(hasLeft && 'No longer on this task', part.reason?.text)} />
+      <Text size="detail" tone={tone} className="max-w-[45%] text-right">
+        {[label, state === 'done' && completedAt && formatWhen(completedAt, now)].filter(Boolean).join(' ')}
       </Text>
-      {task.can.manage && state !== 'done' && (isExcused || isUnfinished(task.status)) && (
+    </>
+  );
+  return (
+    <View className="flex-row items-center gap-3">
+      {task.can.manage && person.id !== task.part?.userId ? (
+        <Touchable
+          onPress={() => (onLeave?.(), router.push(`/tasks/${task.id}?userId=${person.id}`))}
+          className={layout}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {task.can.manage && !hasLeft && state !== 'done' && (isExcused || isUnfinished(task.status)) && (
         <View className="-mx-2.5">
           <IconButton
             name={isExcused ? 'person-add-alt' : 'person-off'}
@@ -76,7 +106,7 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
       <View className="px-4">
         <SearchField placeholder="Search by name" maxLength={100} value={typed} onChangeText={setTyped} />
         <View className="flex-row flex-wrap gap-x-2">
-          {FILTERS.map(([label, choice]) => (
+          {FILTERS.filter(([, choice]) => choice !== 'waiting' || task.checkedBy).map(([label, choice]) => (
             <Chip key={label} label={label} selected={choice === state} onPress={() => setState(choice)} />
           ))}
         </View>
@@ -88,7 +118,7 @@ function AllParts({ task, onClose }: { task: Task; onClose(): void }) {
         keyExtractor={(part) => part.id}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         empty={{ icon: 'person-search', title: 'Nobody here' }}
-        renderItem={({ item }) => <PartRow task={task} part={item} now={now} />}
+        renderItem={({ item }) => <PartRow task={task} part={item} now={now} onLeave={onClose} />}
       />
       <Button
         variant="secondary"
@@ -112,12 +142,13 @@ function RemindButton({ task, count, now }: { task: Task; count: number; now: nu
   );
 }
 
-function ProgressCard({ task, done, total }: { task: Task; done: number; total: number }) {
+function ProgressCard({ task }: { task: Task }) {
+  const { done = 0, total = 0 } = task.progress ?? {};
   const now = useNow();
   const [showsAll, setShowsAll] = useState(false);
   const first = useFirstParts(task);
   const othersLeft = total - done - (task.myStatus && isUnfinished(task.myStatus) ? 1 : 0);
-  const summary = `${done.toLocaleString()} of ${total.toLocaleString()} done`;
+  const summary = task.progress ? progressLabel(task.progress) : 'Before it was reassigned';
   return (
     <Card className="pb-1">
       <View className="flex-row items-center justify-between gap-3">
@@ -128,14 +159,14 @@ function ProgressCard({ task, done, total }: { task: Task; done: number; total: 
           <RemindButton task={task} count={othersLeft} now={now} />
         )}
       </View>
-      <ProgressBar fraction={done / Math.max(1, total)} label={summary} />
+      {task.progress && <ProgressBar fraction={done / total} label={summary} />}
       <View>
         <Loaded query={first}>
           {({ items }) => items.map((part) => <PartRow key={part.id} task={task} part={part} now={now} />)}
         </Loaded>
         <Button
           variant="ghost"
-          label={`Show all ${total.toLocaleString()}`}
+          label={task.progress ? `Show all ${total.toLocaleString()}` : 'Show all'}
           className="-ml-4 self-start"
           onPress={() => setShowsAll(true)}
         />
@@ -145,6 +176,5 @@ function ProgressCard({ task, done, total }: { task: Task; done: number; total: 
   );
 }
 
-/** Each member's state on an `everyone` task, those not done first. For any other task it draws nothing. */
-export const WhoHasDoneIt = ({ task }: { task: Task }) =>
-  task.progress && <ProgressCard task={task} {...task.progress} />;
+/** Each person's state, those not done first. It stays after the task is reassigned. */
+export const WhoHasDoneIt = ({ task }: { task: Task }) => task.hasPeople && <ProgressCard task={task} />;

@@ -3,28 +3,24 @@ import { useState } from 'react';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
 import { GroupChoices } from '@/components/tasks/pickers';
 import { personLabel } from '@/components/tasks/wording';
-import {
-  Avatar,
-  Chip,
-  FieldFrame,
-  PagedList,
-  PickerField,
-  Row,
-  SearchField,
-  Segmented,
-  Sheet,
-  View,
-} from '@/components/ui';
+import { Avatar, FieldFrame, PagedList, PickerField, Row, SearchField, Segmented, Sheet, View } from '@/components/ui';
 import { useMemberSearch } from '@/hooks/tasks/useMemberSearch';
-import { personRefOf, recentAssignees, type Assignee } from '@/services/tasks/draft';
+import { useMe } from '@/hooks/useMe';
+import { personRefOf, type Assignee } from '@/services/tasks/draft';
+import { joinDetails } from '@/utils/text';
 
-const RECENT_SHOWN = 8;
+interface SheetProps {
+  title?: string;
+  onChoose(assignee: Assignee): void;
+  onClose(): void;
+}
 
-export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assignee): void; onClose(): void }) {
+export function AssigneeSheet({ title = 'Assign to', onChoose, onClose }: SheetProps) {
+  const me = useMe();
   const [kind, setKind] = useState<'person' | 'group'>('person');
   const choose = (assignee: Assignee) => (onChoose(assignee), onClose());
   return (
-    <Sheet tall title="Assign to" onClose={onClose}>
+    <Sheet tall title={title} onClose={onClose}>
       <View className="px-4 pb-3">
         <Segmented
           label="Assign to"
@@ -36,17 +32,10 @@ export function AssigneeSheet({ onChoose, onClose }: { onChoose(assignee: Assign
       {kind === 'group' ? (
         <GroupChoices onChoose={(group) => choose({ group: { ...group, mode: 'anyone' } })} />
       ) : (
-        <PeopleSearch rowFor={(person) => ({ onPress: () => choose({ person: personRefOf(person) }) })}>
-          <View className="flex-row flex-wrap gap-x-2 px-4">
-            <Chip icon="person-outline" label="Me" onPress={() => choose({})} />
-            {recentAssignees
-              .read()
-              ?.slice(0, RECENT_SHOWN)
-              .map((person) => (
-                <Chip key={person.id} icon="history" label={personLabel(person)} onPress={() => choose({ person })} />
-              ))}
-          </View>
-        </PeopleSearch>
+        <PeopleSearch
+          header={<Row title="Me" leading={<Avatar of={me} />} aria-label="Me" onPress={() => choose({})} />}
+          rowFor={(person) => ({ onPress: () => choose({ person: personRefOf(person) }) })}
+        />
       )}
     </Sheet>
   );
@@ -67,7 +56,7 @@ function MemberChoices({ groupId, onChoose }: { groupId: string; onChoose(person
         renderItem={({ item: { person } }) => (
           <Row
             title={personLabel(person)}
-            subtitle={person.title}
+            subtitle={joinDetails(person.title, person.siteName)}
             leading={<Avatar of={person} />}
             onPress={() => onChoose(personRefOf(person))}
           />
@@ -98,10 +87,10 @@ export function AssigneeField({ value: { person, group }, onChange, withinGroup 
       {!withinGroup && (
         <PickerField
           label="Assign to"
-          value={group?.name ?? chosen}
+          value={group?.name ?? chosen ?? 'Me'}
           placeholder="Me"
           onPress={() => setPicking('assignee')}
-          onClear={() => onChange({})}
+          onClear={person || group ? () => onChange({}) : undefined}
         />
       )}
       {group && !withinGroup && (
@@ -117,10 +106,10 @@ export function AssigneeField({ value: { person, group }, onChange, withinGroup 
       {group?.mode === 'anyone' && (
         <PickerField
           label="Give to"
-          value={chosen}
+          value={chosen ?? 'Whoever claims it'}
           placeholder="Whoever claims it"
           onPress={() => setPicking('member')}
-          onClear={() => onChange({ group })}
+          onClear={person ? () => onChange({ group }) : undefined}
         />
       )}
       {picking === 'assignee' && <AssigneeSheet onChoose={onChange} onClose={close} />}

@@ -1,14 +1,16 @@
 import { MINUTES_PER_DAY } from '@muster/contract';
 import { useState } from 'react';
 import { reminderLabel } from '@/components/tasks/wording';
-import { ActionMenu, Button, DateField, FieldFrame, PickerField, Sheet, View } from '@/components/ui';
+import { ActionMenu, Button, Chip, DateField, FieldFrame, PickerField, Sheet, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import type { Due } from '@/services/tasks/draft';
-import { dayOf, formatClock, localMoment } from '@/utils/dates';
+import { dueFields, type Due } from '@/services/tasks/draft';
+import { reminderTime } from '@/services/tasks/pending';
+import { addDays, dayOf, formatClock, localMoment } from '@/utils/dates';
 import { GridChoice } from './GridChoice';
 
 const numbers = (count: number, step: number) =>
   Array.from({ length: count }, (_, at) => String(at * step).padStart(2, '0'));
+const SHORTCUTS = { Today: 0, Tomorrow: 1, 'In a week': 7 };
 const HOURS = numbers(24, 1);
 const MINUTES = numbers(12, 5);
 
@@ -38,25 +40,37 @@ export function DueFields({ value, onChange }: { value: Due; onChange(due: Due):
   const [hour = '', minute = ''] = picked?.split(':') ?? [];
   const spell = (time: string) => formatClock(localMoment(value.day ?? today, time).getTime());
   return (
-    <View className="flex-row flex-wrap gap-3">
-      <View className="grow basis-48">
-        <DateField
-          label="Due"
-          placeholder="No date"
-          shortcuts={{ Today: 0, Tomorrow: 1, 'In a week': 7 }}
-          value={value.day}
-          onChange={(day) => onChange({ day, time: day && value.time })}
-        />
+    <View>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow-[3] basis-44">
+          <DateField
+            label="Due"
+            placeholder="No date"
+            shortcuts={{}}
+            value={value.day}
+            onChange={(day) => onChange({ day, time: day && value.time })}
+          />
+        </View>
+        <View className="grow-[2] basis-36">
+          <PickerField
+            label="Time"
+            icon="schedule"
+            placeholder="All day"
+            value={value.time ? spell(value.time) : value.day && 'All day'}
+            onPress={() => setPicked(value.time ?? '17:00')}
+            onClear={value.time ? () => onChange({ ...value, time: null }) : undefined}
+          />
+        </View>
       </View>
-      <View className="grow basis-40">
-        <PickerField
-          label="Time"
-          icon="schedule"
-          placeholder="All day"
-          value={value.time && spell(value.time)}
-          onPress={() => setPicked(value.time ?? '17:00')}
-          onClear={() => onChange({ ...value, time: null })}
-        />
+      <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
+        {Object.entries(SHORTCUTS).map(([label, days]) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={value.day === addDays(today, days)}
+            onPress={() => onChange({ ...value, day: addDays(today, days) })}
+          />
+        ))}
       </View>
       {picked && (
         <Sheet title="Time" onClose={() => setPicked(undefined)}>
@@ -79,19 +93,26 @@ export function DueFields({ value, onChange }: { value: Due; onChange(due: Due):
 
 const IN_DAYS = [1, 2, 7].map((days) => days * MINUTES_PER_DAY);
 
-export function ReminderField(props: {
-  value: number | null;
-  isAllDay: boolean;
-  onChange(minutes: number | null): void;
-}) {
+function reminderHint(due: Due, minutes: number | null, now: number): string | undefined {
+  if (minutes === null) return undefined;
+  const isPast = (gap: number) => reminderTime(dueFields(due), gap) <= now;
+  if (isPast(0)) return 'That time has passed, so there will be no reminder.';
+  if (isPast(minutes)) return 'That time has passed, so the reminder comes closer to when it is due.';
+  return due.time ? undefined : 'At 09:00, wherever the person who has it to do is.';
+}
+
+export function ReminderField(props: { value: number | null; due: Due; onChange(minutes: number | null): void }) {
+  const isAllDay = !props.due.time;
+  const hint = reminderHint(props.due, props.value, useNow());
   const [isChoosing, setChoosing] = useState(false);
-  const choices = [...(props.isAllDay ? [60] : [5, 15, 60, 180]), ...IN_DAYS, null];
+  const choices = [...(isAllDay ? [60] : [5, 15, 60, 180]), ...IN_DAYS, null];
   return (
     <>
       <PickerField
         label="Reminder"
         placeholder=""
-        value={reminderLabel(props.value, props.isAllDay)}
+        hint={hint}
+        value={reminderLabel(props.value, isAllDay)}
         onPress={() => setChoosing(true)}
       />
       {isChoosing && (
@@ -99,7 +120,7 @@ export function ReminderField(props: {
           title="Reminder"
           onClose={() => setChoosing(false)}
           items={choices.map((minutes) => ({
-            label: reminderLabel(minutes, props.isAllDay),
+            label: reminderLabel(minutes, isAllDay),
             icon: minutes === null ? 'notifications-off' : 'notifications-none',
             onPress: () => props.onChange(minutes),
           }))}

@@ -1,72 +1,167 @@
-import { repeatSchema, type Repeat } from '@muster/contract';
+import { repeatSchema, weekdayOf, weekOfMonthOf, type Repeat } from '@muster/contract';
 import { useState } from 'react';
-import { repeatLabel, weekdayName } from '@/components/tasks/wording';
-import { Button, DateField, FieldFrame, PickerField, Segmented, Sheet, TextField, View } from '@/components/ui';
+import { repeatLabel, WEEK_LABELS, weekdayName } from '@/components/tasks/wording';
+import {
+  Button,
+  DateField,
+  FieldFrame,
+  PickerField,
+  Segmented,
+  Sheet,
+  SwitchRow,
+  TextField,
+  View,
+} from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
+import { useNow } from '@/hooks/useNow';
+import { dayOf } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 import { GridChoice } from './GridChoice';
 
 const PERIODS = { day: 'Daily', week: 'Weekly', month: 'Monthly', year: 'Yearly' };
+const MONTH_RULES = { date: 'Same date', weekday: 'A weekday', last: 'Last day' };
+const WEEKS = [1, 2, 3, 4, -1] as const;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-function RepeatForm({ start, onDone }: { start: Repeat; onDone(repeat: Repeat): void }) {
+function WeekdayChoices({ chosen, onPress }: { chosen: number[]; onPress(day: number): void }) {
+  return (
+    <View className="flex-row gap-1">
+      {WEEKDAYS.map((day) => (
+        <GridChoice
+          key={day}
+          text={weekdayName(day, 'short')}
+          label={weekdayName(day, 'long')}
+          className="flex-1"
+          selected={chosen.includes(day)}
+          onPress={() => onPress(day)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function RepeatForm({ start, day, onDone }: { start: Repeat; day: string; onDone(repeat: Repeat): void }) {
+  const startDays = start.weekdays?.map((weekday) => weekday || 7) ?? [];
   const form = useForm({
     initial: {
-      every: start.every,
+      ...start,
       interval: String(start.interval ?? 1),
-      weekdays: start.weekdays?.map((day) => day || 7) ?? [],
+      weekdays: start.every === 'week' ? startDays : [],
+      monthRule: (start.lastDayOfMonth ? 'last' : start.weekOfMonth ? 'weekday' : 'date') as keyof typeof MONTH_RULES,
+      weekOfMonth: start.weekOfMonth ?? weekOfMonthOf(day),
+      monthWeekday: (start.weekOfMonth && startDays[0]) || weekdayOf(day),
       until: start.until?.slice(0, 10) ?? null,
     },
     schema: repeatSchema,
-    toInput: ({ every, interval, weekdays, until }) => ({
+    toInput: ({
+      every,
+      interval,
+      weekdays,
+      monthRule,
+      weekOfMonth,
+      monthWeekday,
+      until,
+      closeMissed,
+      notBeforeDay,
+    }) => ({
       every,
       interval: Math.floor(Number(interval)) || 0,
-      weekdays: every === 'week' && weekdays.length > 0 ? weekdays : undefined,
+      ...(every === 'week' && weekdays.length > 0 && { weekdays }),
+      ...(every === 'month' && monthRule === 'weekday' && { weekOfMonth, weekdays: [monthWeekday] }),
+      ...(every === 'month' && monthRule === 'last' && { lastDayOfMonth: true }),
       until: until ?? undefined,
+      closeMissed,
+      notBeforeDay,
     }),
     onSubmit: async (repeat) => onDone(repeat),
   });
-  const { every, weekdays, until } = form.values;
-  const toggle = (day: number) =>
-    form.set({ weekdays: WEEKDAYS.filter((it) => weekdays.includes(it) !== (it === day)) });
+  const { values, set } = form;
+  const { every, weekdays, monthRule } = values;
+  const toggle = (weekday: number) =>
+    set({ weekdays: WEEKDAYS.filter((it) => weekdays.includes(it) !== (it === weekday)) });
   return (
     <>
-      <Segmented label="How often" options={PERIODS} value={every} onChange={(period) => form.set({ every: period })} />
+      <Segmented label="How often" options={PERIODS} value={every} onChange={(period) => set({ every: period })} />
       {every === 'week' && (
         <FieldFrame
           label="On"
           hint={weekdays.length === 0 ? 'With none chosen, the weekday that it is due.' : undefined}
         >
-          <View className="flex-row gap-1">
-            {WEEKDAYS.map((day) => (
-              <GridChoice
-                key={day}
-                text={weekdayName(day, 'short')}
-                label={weekdayName(day, 'long')}
-                className="flex-1"
-                selected={weekdays.includes(day)}
-                onPress={() => toggle(day)}
-              />
-            ))}
-          </View>
+          <WeekdayChoices chosen={weekdays} onPress={toggle} />
         </FieldFrame>
       )}
-      <TextField label={`Every how many ${every}s`} inputMode="numeric" maxLength={3} {...form.field('interval')} />
-      <DateField
-        label="Ends"
-        placeholder="Never"
-        shortcuts={{}}
-        error={form.errors.until}
-        value={until}
-        onChange={(day) => form.set({ until: day })}
+      {every === 'month' && (
+        <FieldFrame label="On">
+          <Segmented
+            label="Day of the month"
+            options={MONTH_RULES}
+            value={monthRule}
+            onChange={(rule) => set({ monthRule: rule })}
+          />
+          {monthRule === 'weekday' && (
+            <>
+              <View className="flex-row gap-1 pt-1">
+                {WEEKS.map((week) => (
+                  <GridChoice
+                    key={week}
+                    text={WEEK_LABELS[week]}
+                    label={`The ${WEEK_LABELS[week]}`}
+                    className="flex-1"
+                    selected={week === values.weekOfMonth}
+                    onPress={() => set({ weekOfMonth: week })}
+                  />
+                ))}
+              </View>
+              <WeekdayChoices chosen={[values.monthWeekday]} onPress={(monthWeekday) => set({ monthWeekday })} />
+            </>
+          )}
+        </FieldFrame>
+      )}
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <TextField label={`Every how many ${every}s`} inputMode="numeric" maxLength={3} {...form.field('interval')} />
+        </View>
+        <View className="flex-1">
+          <DateField
+            label="Ends"
+            placeholder="Never"
+            shortcuts={{}}
+            error={form.errors.until}
+            value={values.until}
+            onChange={(until) => set({ until })}
+          />
+        </View>
+      </View>
+      <SwitchRow
+        label="Close a missed one"
+        detail="When the next is due. It counts as not done."
+        checked={!!values.closeMissed}
+        onChange={(closeMissed) => set({ closeMissed })}
+      />
+      <SwitchRow
+        label="Only on its own day"
+        detail="It cannot be answered earlier."
+        checked={!!values.notBeforeDay}
+        onChange={(notBeforeDay) => set({ notBeforeDay })}
       />
       <Button label="Set repeat" onPress={form.submit} />
     </>
   );
 }
 
-export function RepeatField(props: { value: Repeat | null; error?: string; onChange(repeat: Repeat | null): void }) {
-  const { value, error, onChange } = props;
+interface Props {
+  value: Repeat | null;
+  /** The day on which the task is due. */
+  day?: string | null;
+  /** A group's missed occurrences are closed unless the person says otherwise. */
+  forGroup?: boolean;
+  error?: string;
+  onChange(repeat: Repeat | null): void;
+}
+
+export function RepeatField({ value, day, forGroup, error, onChange }: Props) {
   const [isOpen, setOpen] = useState(false);
+  const today = dayOf(useNow());
   return (
     <>
       <PickerField
@@ -74,13 +169,18 @@ export function RepeatField(props: { value: Repeat | null; error?: string; onCha
         icon="repeat"
         placeholder="Does not repeat"
         error={error}
+        hint={joinDetails(value?.closeMissed && 'A missed one is closed', value?.notBeforeDay && 'Only on its own day')}
         value={value && repeatLabel(value)}
         onPress={() => setOpen(true)}
         onClear={() => onChange(null)}
       />
       {isOpen && (
         <Sheet title="Repeat" onClose={() => setOpen(false)}>
-          <RepeatForm start={value ?? { every: 'week' }} onDone={(repeat) => (onChange(repeat), setOpen(false))} />
+          <RepeatForm
+            start={value ?? { every: 'week', closeMissed: forGroup || undefined }}
+            day={day ?? today}
+            onDone={(repeat) => (onChange(repeat), setOpen(false))}
+          />
         </Sheet>
       )}
     </>

@@ -7,10 +7,11 @@ import { TaskForm } from './TaskForm';
 
 export function NewTask() {
   const params = useLocalSearchParams<NewTaskParams>();
+  const source = Object.values(params).join() || undefined;
   const { isLoading, ...start } = useNewTaskStart(params);
   return (
     <Screen header={<PageHeader title="New task" back="/tasks" besideList />}>
-      {isLoading ? <Spinner /> : <TaskForm key={JSON.stringify(params)} {...start} isPrefilled={!!params.draft} />}
+      {isLoading ? <Spinner /> : <TaskForm key={source} {...start} source={source} isPrefilled={!!params.draft} />}
     </Screen>
   );
 }

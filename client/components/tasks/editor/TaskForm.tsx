@@ -1,121 +1,87 @@
-import { taskFieldsSchema, type Task } from '@muster/contract';
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { firstDayOf, type Repeat } from '@muster/contract';
+import { useState } from 'react';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
+import { ActionBar } from '@/components/tasks/ActionBar';
+import { TextButton } from '@/components/tasks/TextButton';
 import { Button, FieldFrame, Notice, ScrollBody, Segmented, Text, TextField, View } from '@/components/ui';
-import { useUploads } from '@/hooks/files/useUploads';
-import { useForm } from '@/hooks/useForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTaskForm, type TaskFormStart } from '@/hooks/tasks/useTaskForm';
+import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
-import { goBack } from '@/hooks/useOpen';
-import { useWide } from '@/hooks/useWide';
-import { queueEdit } from '@/services/tasks/changes';
-import { fieldsOf, firstDayOf, namesOf, prefilledDraft, queueNewTask, type TaskDraft } from '@/services/tasks/draft';
-import type { NewTaskLinks } from '@/services/tasks/pending';
-import { askToConfirm } from '@/stores/prompts';
+import { reassigned } from '@/services/tasks/draft';
+import { SERIES_SCOPES } from '@/services/tasks/questions';
 import { dayOf } from '@/utils/dates';
 import { AssigneeField } from './AssigneeField';
-import { ChecklistField, PriorityField } from './ContentFields';
+import { CheckerField, PriorityField } from './ContentFields';
 import { DueFields, ReminderField } from './DueFields';
 import { RepeatField } from './RepeatField';
-import { TemplateButtons } from './Templates';
+import { hasStepErrors, StepsField } from './StepsField';
+import { SaveAsTemplate, UseTemplate } from './Templates';
 
-const draftSchema = taskFieldsSchema.refine(
-  ({ repeat, dueAt, dueDate }) => !repeat?.until || repeat.until >= (dueDate ?? dayOf(dueAt!)),
-  { path: ['repeat'], error: 'The repeat ends before the task is due' },
-);
-
-const LOSING_PARTS = {
-  title: 'Change who does this task?',
-  message: 'Each member’s status and ticks will be lost.',
-  action: 'Change it',
-  destructive: true,
-};
-
-interface Props extends NewTaskLinks {
-  start: TaskDraft;
-  /** The task being edited. */
-  task?: Task;
-  /** The start holds text that was typed elsewhere, and that leaving would lose. */
-  isPrefilled?: boolean;
-}
-
-export function TaskForm({ attachments, messageId, isPrefilled, ...props }: Props) {
-  // Changes that arrive while the form is open must not become its starting point, or they would be overwritten unseen.
-  const [{ start, task }] = useState(props);
-  const [scope, setScope] = useState<'task' | 'series'>('task');
-  const today = dayOf(useNow());
-  const uploads = useUploads(attachments);
-  const wide = useWide();
-  const { bottom } = useSafeAreaInsets();
-  const form = useForm({
-    initial: start,
-    schema: draftSchema,
-    toInput: (draft) => fieldsOf(draft),
-    async onSubmit(): Promise<string> {
-      if (!task) return queueNewTask(form.values, { attachments: uploads.attachments, messageId });
-      const fields = fieldsOf(form.values, start);
-      const options = {
-        scope,
-        names: namesOf(form.values.assignee),
-        baseChecklist: fields.checklist && start.checklist,
-      };
-      if (Object.keys(fields).length > 0) queueEdit(task, fields, options);
-      return task.id;
-    },
-  });
-  const savedId = form.result;
-  useLeaveGuard(!savedId && (isPrefilled || form.isDirty || uploads.items.length > 0));
-  useEffect(() => {
-    if (!savedId) return;
-    prefilledDraft.remove();
-    if (task) goBack(`/tasks/${savedId}`);
-    else router.replace(`/tasks/${savedId}`);
-  }, [savedId, task]);
-
+function Fields({ onStartAgain, ...opened }: TaskFormStart & { onStartAgain(): void }) {
+  const { form, task, uploads, scope, setScope, isRestored, isSaving, forgetDraft, save } = useTaskForm(opened);
+  const [today, viewerId] = [dayOf(useNow()), useMe().id];
   const { values: draft, set } = form;
-  async function save() {
-    const losesParts = task?.groupMode === 'everyone' && 'groupMode' in fieldsOf(draft, start);
-    if (!losesParts || (await askToConfirm(LOSING_PARTS))) form.submit();
-  }
+  const { assignee, due } = draft;
   const editsAll = !task || task.can.edit;
+  const isForOthers = !!assignee.group || (!!assignee.person && assignee.person.id !== viewerId);
   const hasErrors = Object.keys(form.errors).length > 0;
+  const startOf = (repeat: Repeat | null) =>
+    repeat && !task ? firstDayOf(repeat, due.day ?? today) : (due.day ?? (repeat && firstDayOf(repeat, today)));
   return (
     <>
       <ScrollBody>
+        {isRestored && (
+          <View className="flex-row items-center gap-3 rounded-xl bg-card px-3">
+            <Text tone="muted" className="flex-1">
+              This is what you had written.
+            </Text>
+            <TextButton label="Start again" onPress={() => (forgetDraft(), onStartAgain())} />
+          </View>
+        )}
         {editsAll ? (
-          <>
-            {!task && <TemplateButtons draft={draft} onUse={set} />}
-            <TextField label="Title" autoFocus={!task} {...form.field('title')} />
-            <TextField multiline label="Description" {...form.field('description')} />
-          </>
+          <TextField label="Title" autoFocus={!task && !isRestored} {...form.field('title')} />
         ) : (
           <Text size="row">{draft.title}</Text>
         )}
-        <AssigneeField withinGroup={!editsAll} value={draft.assignee} onChange={(assignee) => set({ assignee })} />
+        <AssigneeField
+          withinGroup={!editsAll}
+          value={assignee}
+          onChange={(next) => set(reassigned(draft, next, !task))}
+        />
         <DueFields
-          value={draft.due}
-          onChange={(due) => set({ due, repeat: due.day || !editsAll ? draft.repeat : null })}
+          value={due}
+          onChange={(next) => set({ due: next, repeat: next.day || !editsAll ? draft.repeat : null })}
         />
         {editsAll && (
           <>
-            {!!draft.due.day && (
-              <ReminderField
-                value={draft.reminderMinutes}
-                isAllDay={!draft.due.time}
-                onChange={(reminderMinutes) => set({ reminderMinutes })}
+            <TextField multiline label="Instructions" {...form.field('description')} />
+            <StepsField
+              steps={draft.checklist}
+              error={hasStepErrors(form.errors)}
+              onChange={(checklist) => set({ checklist })}
+            />
+            {isForOthers && (
+              <CheckerField
+                value={draft.checkedBy}
+                hasGroup={!!assignee.group}
+                onChange={(checkedBy) => set({ checkedBy })}
               />
             )}
             <RepeatField
               value={draft.repeat}
+              day={due.day}
+              forGroup={!!assignee.group}
               error={form.errors.repeat}
-              onChange={(repeat) =>
-                set({ repeat, due: { ...draft.due, day: draft.due.day ?? (repeat && firstDayOf(repeat, today)) } })
-              }
+              onChange={(repeat) => set({ repeat, due: { ...due, day: startOf(repeat) } })}
             />
+            {!!due.day && (
+              <ReminderField
+                value={draft.reminderMinutes}
+                due={due}
+                onChange={(reminderMinutes) => set({ reminderMinutes })}
+              />
+            )}
             <PriorityField value={draft.priority} onChange={(priority) => set({ priority })} />
-            <ChecklistField steps={draft.checklist} onChange={(checklist) => set({ checklist })} />
           </>
         )}
         {!task && (
@@ -124,22 +90,39 @@ export function TaskForm({ attachments, messageId, isPrefilled, ...props }: Prop
             <AttachButton uploads={uploads} label="Attach a file" />
           </FieldFrame>
         )}
+        {!task && <SaveAsTemplate draft={draft} />}
       </ScrollBody>
-      <View
-        className={`w-full max-w-[720px] gap-2 pt-2 ${wide ? 'px-6' : 'px-4'}`}
-        style={{ paddingBottom: 12 + bottom }}
+      <ActionBar
+        hint={
+          <>
+            {task?.repeat && draft.repeat && (
+              <Segmented label="Apply changes to" options={SERIES_SCOPES} value={scope} onChange={setScope} />
+            )}
+            <Notice
+              text={
+                hasErrors
+                  ? hasStepErrors(form.errors)
+                    ? 'Check the marked steps.'
+                    : (form.problem ?? 'Check the marked fields.')
+                  : form.problem
+              }
+            />
+          </>
+        }
       >
-        {task?.repeat && draft.repeat && (
-          <Segmented
-            label="Apply changes to"
-            options={{ task: 'This task only', series: 'This and future ones' }}
-            value={scope}
-            onChange={setScope}
+        {!task && (
+          <UseTemplate
+            draft={draft}
+            onUse={(content) => set({ ...content, ...reassigned({ ...draft, ...content }, assignee, true) })}
           />
         )}
-        <Notice text={form.problem ?? (hasErrors ? 'Check the marked fields.' : null)} />
-        <Button label={task ? 'Save' : 'Create task'} loading={uploads.isBusy || !!savedId} onPress={save} />
-      </View>
+        <Button label={task ? 'Save' : 'Create task'} className="flex-[3]" loading={isSaving} onPress={save} />
+      </ActionBar>
     </>
   );
+}
+
+export function TaskForm(props: TaskFormStart) {
+  const [attempt, setAttempt] = useState(0);
+  return <Fields key={attempt} {...props} onStartAgain={() => setAttempt(attempt + 1)} />;
 }

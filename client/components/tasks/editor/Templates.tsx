@@ -2,13 +2,15 @@ import { templateFieldsSchema, type TaskTemplate } from '@muster/contract';
 import { useState } from 'react';
 import { closeUnlessDirty } from '@/components/tasks/closeUnlessDirty';
 import { GroupSheet } from '@/components/tasks/pickers';
-import { Button, Icon, IconButton, Notice, PagedList, PickerField, Row, Sheet, TextField, View } from '@/components/ui';
+import { TextButton } from '@/components/tasks/TextButton';
+import { Button, Icon, IconButton, Notice, PagedList, PickerField, Row, Sheet, TextField } from '@/components/ui';
 import { templateContentOf, useDeleteTemplate, useSaveTemplate, useTemplates } from '@/hooks/tasks/useTemplates';
 import type { TemplateContent } from '@/hooks/tasks/useTemplates';
 import { filledSteps, type TaskDraft } from '@/services/tasks/draft';
 import { askToConfirm } from '@/stores/prompts';
 import { countOf, joinDetails } from '@/utils/text';
-import { ChecklistField, PriorityField } from './ContentFields';
+import { CheckerField, PriorityField } from './ContentFields';
+import { hasStepErrors, StepsField } from './StepsField';
 
 /** Saves a draft as a template, or changes or deletes a stored one. */
 export function TemplateSheet({ start, onClose }: { start: TemplateContent | TaskTemplate; onClose(): void }) {
@@ -22,13 +24,18 @@ export function TemplateSheet({ start, onClose }: { start: TemplateContent | Tas
       <PickerField
         label="Share with"
         placeholder="Only me"
-        value={form.values.group?.name}
+        value={form.values.group?.name ?? 'Only me'}
         onPress={() => setSharing(true)}
-        onClear={() => form.set({ group: null })}
+        onClear={form.values.group ? () => form.set({ group: null }) : undefined}
       />
-      <TextField multiline label="Template description" {...form.field('description')} />
+      <TextField multiline label="Template instructions" {...form.field('description')} />
       <PriorityField value={form.values.priority} onChange={(priority) => form.set({ priority })} />
-      <ChecklistField steps={form.values.checklist} onChange={(checklist) => form.set({ checklist })} />
+      <StepsField
+        steps={form.values.checklist}
+        error={hasStepErrors(form.errors)}
+        onChange={(checklist) => form.set({ checklist })}
+      />
+      <CheckerField hasGroup value={form.values.checkedBy} onChange={(checkedBy) => form.set({ checkedBy })} />
       <Notice text={form.problem} />
       <Button label="Save template" loading={form.isPending} onPress={form.submit} />
       {stored && (
@@ -46,25 +53,32 @@ export function TemplateSheet({ start, onClose }: { start: TemplateContent | Tas
   );
 }
 
-export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(content: TemplateContent): void }) {
-  const [open, setOpen] = useState<'list' | 'save'>();
+export function SaveAsTemplate({ draft }: { draft: TaskDraft }) {
+  const [isOpen, setOpen] = useState(false);
+  if (!templateFieldsSchema.shape.title.safeParse(draft.title).success) return null;
+  return (
+    <>
+      <TextButton label="Save as a template" onPress={() => setOpen(true)} />
+      {isOpen && <TemplateSheet start={draft} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function UseTemplate({ draft, onUse }: { draft: TaskDraft; onUse(content: TemplateContent): void }) {
+  const [isOpen, setOpen] = useState(false);
   const [edited, setEdited] = useState<TaskTemplate>();
   const templates = useTemplates();
-  const close = () => setOpen(undefined);
+  const close = () => setOpen(false);
   async function choose(template: TaskTemplate) {
     close();
     const isBlank = !draft.title.trim() && !draft.description.trim() && filledSteps(draft.checklist).length === 0;
-    const question = { title: 'Replace the title, description and checklist?', action: 'Replace', destructive: true };
+    const question = { title: 'Replace the title, instructions and steps?', action: 'Replace', destructive: true };
     if (isBlank || (await askToConfirm(question))) onUse(templateContentOf(template));
   }
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button variant="secondary" icon="library-books" label="Use a template" onPress={() => setOpen('list')} />
-      {templateFieldsSchema.shape.title.safeParse(draft.title).success && (
-        <Button variant="ghost" label="Save as a template" onPress={() => setOpen('save')} />
-      )}
-      {open === 'save' && <TemplateSheet start={draft} onClose={close} />}
-      {open === 'list' && (
+    <>
+      <Button variant="secondary" label="Use a template" className="flex-[2]" onPress={() => setOpen(true)} />
+      {isOpen && (
         <Sheet tall title="Templates" onClose={close}>
           <PagedList
             query={templates}
@@ -99,6 +113,6 @@ export function TemplateButtons({ draft, onUse }: { draft: TaskDraft; onUse(cont
           {edited && <TemplateSheet start={edited} onClose={() => setEdited(undefined)} />}
         </Sheet>
       )}
-    </View>
+    </>
   );
 }

@@ -1,5 +1,12 @@
 import type { TaskView } from '@muster/contract';
-import { PRIORITY_LABELS, SECTION_LABELS, SORT_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
+import {
+  CAUSE_LABELS,
+  PRIORITY_LABELS,
+  REVIEW_LABELS,
+  SECTION_LABELS,
+  SORT_LABELS,
+  STATUS_LABELS,
+} from '@/components/tasks/wording';
 import { Chip, View } from '@/components/ui';
 import { useViewNames } from '@/hooks/tasks/useViewNames';
 import { changeView, useTaskView } from '@/services/tasks/viewStore';
@@ -7,7 +14,7 @@ import { dayOf, formatDate } from '@/utils/dates';
 
 /**
  * Everything that narrows the view, so that a remembered filter never hides tasks unnoticed. The list shows its search
- * and Done by itself, and an `overview` has the group as its title.
+ * by itself, and an `overview` has the group as its title.
  */
 export function ActiveFilters({ overview }: { overview?: boolean }) {
   const view = useTaskView();
@@ -16,9 +23,9 @@ export function ActiveFilters({ overview }: { overview?: boolean }) {
     q: overview && view.q && `“${view.q}”`,
     groupId: !overview && names.group,
     personId: names.person && (view.filter === 'assigned' ? `From ${names.person}` : names.person),
-    status: view.status && (overview || view.status !== 'done') && STATUS_LABELS[view.status],
-    cause: view.cause && { couldNot: "Couldn't do it", missed: 'Missed' }[view.cause],
-    review: view.review && { waiting: 'Waiting for a check', accepted: 'Accepted', sentBack: 'Sent back' }[view.review],
+    status: view.status && STATUS_LABELS[view.status],
+    cause: view.cause && CAUSE_LABELS[view.cause],
+    review: view.review && REVIEW_LABELS[view.review],
     priority: view.priority && `${PRIORITY_LABELS[view.priority]} priority`,
     due: view.due && SECTION_LABELS[view.due],
     dueFrom: view.dueFrom && `Due from ${formatDate(view.dueFrom)}`,

@@ -1,11 +1,13 @@
 import type { TaskStatus } from '@muster/contract';
 import { useState } from 'react';
-import { GroupSheet, PersonSheet } from '@/components/tasks/pickers';
+import { CouldNotSheet } from '@/components/tasks/detail/WorkBar';
+import { AssigneeSheet } from '@/components/tasks/editor/AssigneeField';
 import { STATUS_ICONS, STATUS_LABELS } from '@/components/tasks/wording';
 import { ActionMenu, Button, IconButton, MonthGrid, Sheet, Text, View } from '@/components/ui';
 import { useBulkChange, type BulkReport } from '@/hooks/tasks/useBulkChange';
 import type { Selection } from '@/hooks/tasks/useSelection';
 import type { ViewTasks } from '@/hooks/tasks/useViewTasks';
+import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { withTimeZone } from '@/services/tasks/viewStore';
 import { dayOf } from '@/utils/dates';
@@ -52,8 +54,9 @@ interface Props {
 }
 
 export function BulkBar({ selection, list, scope }: Props) {
-  const [sheet, setSheet] = useState<'status' | 'due' | 'assignee' | 'person' | 'group'>();
-  const { count, apply, report, closeReport } = useBulkChange(selection, list);
+  const [sheet, setSheet] = useState<'status' | 'due' | 'assignee' | 'couldNot'>();
+  const { count, apply, question, report, closeReport } = useBulkChange(selection, list);
+  const me = useMe();
   const close = () => setSheet(undefined);
 
   const hasAll = count === list.total;
@@ -79,38 +82,35 @@ export function BulkBar({ selection, list, scope }: Props) {
       {sheet === 'status' && (
         <ActionMenu
           title="New status"
-          onClose={close}
+          onClose={() => setSheet((open) => (open === 'status' ? undefined : open))}
           items={(Object.keys(STATUS_LABELS) as TaskStatus[]).map((status) => ({
-            label: STATUS_LABELS[status],
             icon: STATUS_ICONS[status],
-            onPress: () => apply.run({ status }),
+            ...(status === 'cancelled' && list.view.filter === 'assigned'
+              ? { label: 'Can’t do it…', onPress: () => setSheet('couldNot') }
+              : { label: STATUS_LABELS[status], onPress: () => apply.run({ status }) }),
           }))}
         />
       )}
       {sheet === 'due' && <DueSheet onChoose={(dueDate) => apply.run(withTimeZone({ dueDate }))} onClose={close} />}
+      {sheet === 'couldNot' && (
+        <CouldNotSheet onSubmit={(reason) => apply.run({ status: 'cancelled', reason })} onClose={close} />
+      )}
       {sheet === 'assignee' && (
-        <ActionMenu
+        <AssigneeSheet
           title="Reassign to"
-          onClose={close}
-          items={[
-            { label: 'A person', icon: 'person-outline', onPress: () => setSheet('person') },
-            { label: 'A group', icon: 'people-outline', onPress: () => setSheet('group') },
-          ]}
-        />
-      )}
-      {sheet === 'person' && (
-        <PersonSheet
-          title="Reassign to"
-          onChoose={({ id }) => apply.run({ assigneeUserId: id, scope })}
+          onChoose={({ person = me, group }) =>
+            apply.run(group ? { assigneeGroupId: group.id, scope } : { assigneeUserId: person!.id, scope })
+          }
           onClose={close}
         />
       )}
-      {sheet === 'group' && (
-        <GroupSheet
-          title="Reassign to"
-          onChoose={({ id }) => apply.run({ assigneeGroupId: id, scope })}
-          onClose={close}
-        />
+      {question && (
+        <Sheet title={question.title} onClose={() => question.answer()}>
+          {!!question.message && <Text tone="muted">{question.message}</Text>}
+          {Object.entries(question.options).map(([value, label]) => (
+            <Button key={value} variant="secondary" label={label} onPress={() => question.answer(value)} />
+          ))}
+        </Sheet>
       )}
       {report && <ReportSheet {...report} onClose={closeReport} />}
     </View>

@@ -1,7 +1,14 @@
-import { sortOf } from '@muster/contract';
+import { cancelCauseSchema, reviewSchema, sortOf } from '@muster/contract';
 import { useState } from 'react';
 import { Choices, GroupSheet, PersonSheet } from '@/components/tasks/pickers';
-import { PRIORITY_LABELS, SECTION_LABELS, SORT_LABELS, STATUS_LABELS } from '@/components/tasks/wording';
+import {
+  CAUSE_LABELS,
+  PRIORITY_LABELS,
+  REVIEW_LABELS,
+  SECTION_LABELS,
+  SORT_LABELS,
+  STATUS_LABELS,
+} from '@/components/tasks/wording';
 import { Button, Chip, DateField, PickerField, Sheet, View } from '@/components/ui';
 import { useViewNames } from '@/hooks/tasks/useViewNames';
 import { changeView, showView, useTaskView } from '@/services/tasks/viewStore';
@@ -21,7 +28,19 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
           label="Status"
           options={STATUS_LABELS}
           value={view.status}
-          onChange={(status) => changeView({ status })}
+          onChange={(status) => changeView({ status, cause: undefined, review: undefined })}
+        />
+        <Choices
+          label="Outcome"
+          options={{ ...REVIEW_LABELS, ...CAUSE_LABELS }}
+          value={view.cause ?? view.review}
+          onChange={(outcome) =>
+            changeView({
+              status: undefined,
+              cause: cancelCauseSchema.safeParse(outcome).data,
+              review: reviewSchema.safeParse(outcome).data,
+            })
+          }
         />
         <Choices
           label="Priority"

@@ -11,7 +11,7 @@ function HandoverCount() {
   return (
     <Touchable
       onPress={() => open('/tasks/handover')}
-      className="mx-4 mb-1 min-h-11 flex-row items-center gap-2 rounded-xl bg-amber px-3"
+      className="mx-4 mt-2.5 min-h-11 flex-row items-center gap-2 rounded-xl bg-amber px-3"
     >
       <Icon name="person-off" size={20} color="black" />
       <Text weight="medium" tone="black" className="flex-1">

@@ -1,7 +1,6 @@
-import { showsFinished } from '@muster/contract';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { ActionMenu, Chip, IconButton, SearchField, View } from '@/components/ui';
+import { ActionMenu, IconButton, SearchField } from '@/components/ui';
 import { useExportTasks } from '@/hooks/tasks/useExportTasks';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useOpen } from '@/hooks/useOpen';
@@ -37,15 +36,14 @@ export function TaskSearch({ autoFocus, onClose }: { autoFocus: boolean; onClose
   );
 }
 
-export function ListToolbar({
-  onSearch,
-  onSelect,
-  onShortcuts,
-}: {
+interface Props {
   onSearch(): void;
   onSelect(): void;
   onShortcuts(): void;
-}) {
+}
+
+/** The list's buttons in the header. */
+export function ListToolbar({ onSearch, onSelect, onShortcuts }: Props) {
   const view = useTaskView();
   const { open } = useOpen();
   const wide = useWide();
@@ -53,30 +51,31 @@ export function ListToolbar({
   const download = useExportTasks(view);
   const close = () => setSheet(undefined);
   return (
-    <View className="flex-row flex-wrap items-center pl-4 pr-1">
-      <View className="grow flex-row gap-1.5">
-        <Chip label="To do" selected={!showsFinished(view)} onPress={() => changeView({ status: undefined })} />
-        <Chip label="Done" selected={view.status === 'done'} onPress={() => changeView({ status: 'done' })} />
-      </View>
-      <IconButton name="search" color="muted" label="Search tasks" onPress={onSearch} />
-      <IconButton name="filter-list" color="muted" label="Filter and sort" onPress={() => setSheet('filter')} />
-      <IconButton name="bar-chart" color="muted" label="Tracking" onPress={() => open('/tasks/tracking')} />
-      <IconButton name="more-horiz" color="muted" label="More for this list" onPress={() => setSheet('more')} />
+    <>
+      <IconButton name="search" label="Search tasks" onPress={onSearch} />
+      <IconButton name="tune" label="Filter and sort" onPress={() => setSheet('filter')} />
+      <IconButton name="more-vert" label="More for this list" onPress={() => setSheet('more')} />
       {sheet === 'filter' && <FilterSheet onClose={close} />}
       {sheet === 'more' && (
         <ActionMenu
           title="Tasks"
           onClose={close}
           items={[
-            { label: 'Select tasks', icon: 'checklist', onPress: onSelect },
+            { label: 'Tracking', icon: 'bar-chart', onPress: () => open('/tasks/tracking') },
             wide && { label: 'Board', icon: 'view-kanban', onPress: () => open('/tasks/board') },
             { label: 'Calendar', icon: 'calendar-month', onPress: () => open('/tasks/calendar') },
+            view.status !== 'done' && {
+              label: 'Show finished',
+              icon: 'check-circle-outline',
+              onPress: () => changeView({ status: 'done' }),
+            },
+            { label: 'Select tasks', icon: 'checklist', onPress: onSelect },
             { label: 'Export CSV', icon: 'download', onPress: download.run },
             { label: 'Import tasks', icon: 'upload-file', onPress: () => open('/tasks/import') },
             wide && Platform.OS === 'web' && { label: 'Keyboard shortcuts', icon: 'keyboard', onPress: onShortcuts },
           ]}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -5,12 +5,12 @@ import { AssigneeSheet } from '@/components/tasks/editor/AssigneeField';
 import { PriorityField } from '@/components/tasks/editor/ContentFields';
 import { DueFields } from '@/components/tasks/editor/DueFields';
 import { RepeatField } from '@/components/tasks/editor/RepeatField';
-import { UnsavedChangesButton } from '@/components/tasks/UnsavedChanges';
 import { assigneeLabel, dueLabel, PRIORITY_LABELS, repeatLabel } from '@/components/tasks/wording';
-import { Button, Chip, IconButton, SearchField, Sheet, Text, View } from '@/components/ui';
+import { Button, Chip, FilledInput, Icon, Sheet, Text, Touchable, View } from '@/components/ui';
 import { useQuickAdd } from '@/hooks/tasks/useQuickAdd';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
 import { dueFields, prefilledDraft, queueNewTask } from '@/services/tasks/draft';
 import { toast } from '@/services/toast';
 
@@ -20,6 +20,7 @@ export function QuickAdd() {
   const [submission, setSubmission] = useState<'asked' | 'refused'>();
   const { text, type, draft, candidates, unsettledName, isWorking, correct } = useQuickAdd(submission !== undefined);
   const { open } = useOpen();
+  const wide = useWide();
   const due = dueLabel(dueFields(draft.due), useNow());
   const { group } = draft.assignee;
   const close = () => setCorrecting(undefined);
@@ -48,22 +49,32 @@ export function QuickAdd() {
 
   const submit = () => text.trim() && setSubmission('asked');
   return (
-    <View>
-      <SearchField
-        icon="add"
-        label="Add a task"
-        placeholder="Add a task: “Order gloves Friday 3pm”"
-        returnKeyType="done"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        maxLength={1000}
-        value={text}
-        onChangeText={(next) => (type(next), setSubmission(undefined))}
-        onSubmitEditing={submit}
-        trailing={
-          text ? <IconButton name="send" size={20} color="link" label="Save task" onPress={submit} /> : undefined
-        }
-      />
+    // At the foot of a phone, what was understood shows above the field.
+    <View className={wide ? '' : 'flex-col-reverse pb-2.5'}>
+      <View className="flex-row items-center gap-2.5">
+        <View className="flex-1">
+          <FilledInput
+            pill
+            aria-label="Add a task"
+            autoCorrect={false}
+            placeholder={wide ? 'Add a task: “Order gloves Friday”' : 'Add a task'}
+            returnKeyType="done"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            maxLength={1000}
+            value={text}
+            onChangeText={(next) => (type(next), setSubmission(undefined))}
+            onSubmitEditing={submit}
+          />
+        </View>
+        <Touchable
+          aria-label={text ? 'Save task' : 'New task'}
+          onPress={text ? submit : () => open('/tasks/new')}
+          className="h-11 w-11 items-center justify-center rounded-full bg-filled web:hover:brightness-95"
+        >
+          <Icon name={text ? 'arrow-upward' : 'add'} color="white" />
+        </Touchable>
+      </View>
       {text !== '' && (
         <View className="flex-row flex-wrap gap-x-2">
           <Chip icon="event" label={due ?? 'No date'} onPress={() => setCorrecting('due')} />
@@ -110,7 +121,6 @@ export function QuickAdd() {
           {problem}
         </Text>
       )}
-      <UnsavedChangesButton />
       {correcting === 'assignee' && <AssigneeSheet onChoose={(assignee) => correct({ assignee })} onClose={close} />}
       {correcting === 'due' && (
         <Sheet title="When is it due?" onClose={close}>

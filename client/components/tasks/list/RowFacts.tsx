@@ -1,63 +1,69 @@
-import { isLateAt, isOverdue, type Task, type TaskStatus } from '@muster/contract';
-import { dueLabel, repeatLabel, STATUS_LABELS } from '@/components/tasks/wording';
-import { Icon, Tag, Text, View } from '@/components/ui';
+import { isOverdue, isUnfinished, workIn, type Task, type TaskView, type Work } from '@muster/contract';
+import { dueLabel, originOf, progressLabel, repeatLabel, workLabel } from '@/components/tasks/wording';
+import { Icon, Text, View } from '@/components/ui';
 import { dayOf, formatClock, formatMoment } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 
-/** The one thing most worth knowing besides the due time and the status. */
-function mainFact(task: Task): string | null {
-  const { progress, checklist, repeat, commentCount } = task;
-  if (progress) return `${progress.done.toLocaleString()} of ${progress.total.toLocaleString()} done`;
-  if (task.can.claim) return 'Unclaimed';
-  if (checklist.length > 0) return `${checklist.filter(({ done }) => done).length}/${checklist.length} steps`;
-  if (repeat) return repeatLabel(repeat);
-  return commentCount > 0 ? countOf(commentCount, 'comment') : null;
-}
-
-interface Props {
+export interface RowFactsProps {
   task: Task;
-  status: TaskStatus;
+  view: TaskView;
+  viewerId: string;
   now: number;
   /** The heading of a board's column, which is not said again. */
   column?: string;
 }
 
-function factsOf({ task, status, now }: Props) {
+/** How far it has got, or failing that what else is worth knowing. */
+function progressOf(task: Task, { filter }: TaskView, work: Work): string | null {
+  const { progress, checklist, repeat, commentCount } = task;
+  if (progress && filter !== 'assigned' && work === task) return progressLabel(progress);
+  const done = checklist.filter((step) => step.done).length;
+  if (done > 0 && isUnfinished(work.status)) return `${done} of ${checklist.length}`;
+  if (repeat) return repeatLabel({ ...repeat, until: undefined }).replace('Every', 'every');
+  return commentCount > 0 ? countOf(commentCount, 'comment') : null;
+}
+
+function factsOf({ task, view, viewerId, now, column }: RowFactsProps) {
+  const work = workIn(view, task);
+  const state = workLabel(work, task);
   const isTimedToday = !task.dueDate && !!task.dueAt && dayOf(task.dueAt) === dayOf(now);
-  // A member's own part was finished at another time than the whole.
-  const doneAt = status === 'done' && !task.myStatus && task.completedAt;
+  const doneAt = work.status === 'done' && work.completedAt;
+  const isOpen = isUnfinished(work.status);
   return {
     when: doneAt ? formatMoment(doneAt, now) : isTimedToday ? formatClock(task.dueAt!) : dueLabel(task, now),
-    state: doneAt && isLateAt(doneAt, task) ? 'Done late' : STATUS_LABELS[status],
-    isLate: isOverdue({ dueAt: task.dueAt, status }, now),
-    fact: mainFact(task),
+    isLate: isOverdue({ dueAt: task.dueAt, status: work.status }, now),
+    rest: [state !== column && state, ...originOf(task, viewerId), progressOf(task, view, work)].filter(Boolean),
+    needsPhoto: isOpen && task.checklist.some(({ kind, done }) => kind === 'photo' && !done),
+    isOutOfRange: task.checklist.some(({ outOfRange }) => outOfRange),
   };
 }
 
 /** What a screen reader says for a row, including what colour and icons show. */
-export function taskAccessibilityLabel(props: Props): string {
-  const { task } = props;
-  const { when, state, isLate, fact } = factsOf(props);
-  const priority = task.priority === 'high' && 'high priority';
-  return [task.title, isLate && 'overdue', when, state, priority, fact, task.assignee?.name].filter(Boolean).join(', ');
+export function taskAccessibilityLabel(props: RowFactsProps): string {
+  const { when, isLate, rest, needsPhoto, isOutOfRange } = factsOf(props);
+  const marks = [
+    props.task.priority === 'high' && 'high priority',
+    needsPhoto && 'photo',
+    isOutOfRange && 'out of range',
+  ];
+  return [props.task.title, isLate && 'overdue', when, ...rest, ...marks].filter(Boolean).join(', ');
 }
 
-export function RowFacts(props: Props) {
-  const { when, state, isLate, fact } = factsOf(props);
+export function RowFacts(props: RowFactsProps) {
+  const { when, isLate, rest, needsPhoto, isOutOfRange } = factsOf(props);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
+    <View className="flex-row items-center gap-x-1 pt-0.5">
       {!!when && (
-        <Text size="detail" weight={isLate ? 'medium' : 'regular'} tone={isLate ? 'danger' : 'muted'}>
+        <Text size="detail" tone={isLate ? 'danger' : 'muted'}>
           {when}
         </Text>
       )}
-      {state !== props.column && <Tag label={state} />}
+      <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
+        {(when && rest.length > 0 ? '· ' : '') + rest.join(' · ')}
+      </Text>
+      {needsPhoto && <Icon name="photo-camera" size={15} />}
+      {isOutOfRange && <Icon name="warning" size={15} color="danger" />}
       {props.task.priority === 'high' && <Icon name="flag" size={16} color="danger" />}
-      {!!fact && (
-        <Text size="detail" tone="muted" numberOfLines={1} className="shrink">
-          {fact}
-        </Text>
-      )}
     </View>
   );
 }

@@ -1,19 +1,26 @@
-import type { Task, TaskView } from '@muster/contract';
+import { showsFinished, type Task, type TaskView } from '@muster/contract';
 import { useCallback, useState } from 'react';
 import { TabHeader } from '@/components/shell/TabHeader';
+import { TextButton } from '@/components/tasks/TextButton';
+import { UnsavedChangesButton } from '@/components/tasks/UnsavedChanges';
 import { FILTER_LABELS } from '@/components/tasks/wording';
-import { IconButton, Screen, Segmented, View } from '@/components/ui';
+import { Screen, Segmented, View } from '@/components/ui';
+import { toggleDone } from '@/hooks/tasks/statusActions';
 import { useKeys } from '@/hooks/tasks/useKeys';
 import { useSelection, type Selection } from '@/hooks/tasks/useSelection';
+import { useToCheckCount } from '@/hooks/tasks/useToCheck';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
+import { useMe } from '@/hooks/useMe';
 import { useOpen } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
 import { changeView, showView, useTaskView } from '@/services/tasks/viewStore';
+import { canToggleIn, taskPath } from '@/services/tasks/work';
 import { ActiveFilters } from './ActiveFilters';
 import { BulkBar } from './BulkBar';
 import { HandoverNotice } from './HandoverNotice';
+import { ListLink } from './ListLink';
 import { ListToolbar, TaskSearch } from './ListToolbar';
 import { QuickAdd } from './QuickAdd';
-import { canTick, toggleDone } from './quickChanges';
 import { ShortcutSheet } from './ShortcutSheet';
 import { linesOf, TaskRows, type WhenEmpty } from './TaskRows';
 
@@ -23,13 +30,15 @@ const NOTHING_TO_DO = {
   team: { title: 'No team tasks', message: 'Tasks assigned to your groups appear here.' },
 };
 
-function whenEmpty({ filter, sort, ...narrowing }: TaskView, create: () => void): WhenEmpty {
+const showFinished = () => changeView({ status: 'done' });
+
+function whenEmpty({ filter, sort, ...narrowing }: TaskView): WhenEmpty {
   const narrowedBy = Object.keys(narrowing).length;
   if (narrowedBy === 0)
     return {
       icon: 'check-circle-outline',
       ...NOTHING_TO_DO[filter],
-      action: { label: 'Create a task', onPress: create },
+      action: { label: 'Show finished', onPress: showFinished },
     };
   const action = { label: 'Show all to do', onPress: () => showView({ filter, sort }) };
   return narrowedBy === 1 && narrowing.status === 'done'
@@ -37,11 +46,35 @@ function whenEmpty({ filter, sort, ...narrowing }: TaskView, create: () => void)
     : { icon: 'search-off', title: 'No tasks match', action };
 }
 
+function ListFooter({ view }: { view: TaskView }) {
+  const { open } = useOpen();
+  return (
+    <View className="flex-row gap-6 px-4 py-2">
+      {showsFinished(view) ? (
+        <TextButton label="Show to do" onPress={() => changeView({ status: undefined, cause: undefined })} />
+      ) : (
+        <TextButton label="Show finished" onPress={showFinished} />
+      )}
+      {view.filter !== 'assigned' && <TextButton label="Tracking" onPress={() => open('/tasks/tracking')} />}
+    </View>
+  );
+}
+
+function ToCheckLink() {
+  const count = useToCheckCount();
+  return (
+    count > 0 && (
+      <ListLink icon="assignment-turned-in" label={`${count.toLocaleString()} to check`} path="/tasks/check" />
+    )
+  );
+}
+
 /** Separate from the header, so that a change to a task does not render the header again. */
 function ViewedTasks({ view, selection }: { view: TaskView; selection: Selection }) {
   const list = useViewTasks(view);
   const { open, isOpen } = useOpen();
-  const openTask = useCallback((task?: Task) => task && open(`/tasks/${task.id}`), [open]);
+  const viewerId = useMe().id;
+  const openTask = useCallback((task?: Task) => task && open(taskPath(task, viewerId)), [open, viewerId]);
   const current = list.tasks.find(({ id }) => isOpen(`/tasks/${id}`));
   function neighbour(step: 1 | -1) {
     const inOrder = linesOf(list).filter((line) => typeof line !== 'string');
@@ -51,20 +84,20 @@ function ViewedTasks({ view, selection }: { view: TaskView; selection: Selection
     j: () => openTask(neighbour(1)),
     k: () => openTask(neighbour(-1)),
     x: () => current && selection.toggle(current),
-    e() {
-      if (!current || !canTick(current)) return;
-      toggleDone(current);
-      openTask(neighbour(1) ?? neighbour(-1));
+    async e() {
+      const next = neighbour(1) ?? neighbour(-1);
+      if (current && canToggleIn(view, current, viewerId) && (await toggleDone(current, () => {}))) openTask(next);
     },
   });
   return (
     <>
       <TaskRows
         list={list}
-        empty={whenEmpty(view, () => open('/tasks/new'))}
+        empty={whenEmpty(view)}
         selection={selection}
         currentId={current?.id}
         onOpen={openTask}
+        footer={<ListFooter view={view} />}
       />
       {selection.isActive && <BulkBar selection={selection} list={list} />}
     </>
@@ -78,9 +111,9 @@ export function TaskList() {
   const [opensSearch, setOpensSearch] = useState(false);
   const [showsShortcuts, setShowsShortcuts] = useState(false);
   const isSearching = opensSearch || !!view.q;
-  const create = () => open('/tasks/new');
+  const wide = useWide();
   useKeys({
-    n: create,
+    n: () => open('/tasks/new'),
     '/': () => setOpensSearch(true),
     b: () => open('/tasks/board'),
     c: () => open('/tasks/calendar'),
@@ -88,16 +121,26 @@ export function TaskList() {
     '?': () => setShowsShortcuts(true),
     Escape: selection.end,
   });
+  // Hidden rather than removed, to keep what was typed.
+  const quickAdd = (
+    <View className={isSearching || (!wide && selection.isActive) ? 'hidden' : 'px-4 pt-2.5'}>
+      <QuickAdd />
+    </View>
+  );
   return (
     <Screen
       list
       header={
         <TabHeader title="Tasks">
-          <IconButton name="add" label="New task" onPress={create} />
+          <ListToolbar
+            onSearch={() => setOpensSearch(true)}
+            onSelect={() => selection.choose([])}
+            onShortcuts={() => setShowsShortcuts(true)}
+          />
         </TabHeader>
       }
     >
-      <View className="gap-2 px-4">
+      <View className="gap-2.5 px-4">
         <Segmented
           label="Tasks to show"
           options={FILTER_LABELS}
@@ -105,19 +148,14 @@ export function TaskList() {
           onChange={(filter) => changeView({ filter, personId: undefined })}
         />
         {isSearching && <TaskSearch autoFocus={opensSearch} onClose={() => setOpensSearch(false)} />}
-        {/* Hidden rather than removed, to keep what was typed. */}
-        <View style={isSearching && { display: 'none' }}>
-          <QuickAdd />
-        </View>
       </View>
-      <ListToolbar
-        onSearch={() => setOpensSearch(true)}
-        onSelect={() => selection.choose([])}
-        onShortcuts={() => setShowsShortcuts(true)}
-      />
+      {wide && quickAdd}
       <ActiveFilters />
+      <UnsavedChangesButton />
+      <ToCheckLink />
       <HandoverNotice />
       <ViewedTasks key={JSON.stringify(view)} view={view} selection={selection} />
+      {!wide && quickAdd}
       {showsShortcuts && <ShortcutSheet onClose={() => setShowsShortcuts(false)} />}
     </Screen>
   );

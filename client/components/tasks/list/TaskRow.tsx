@@ -1,16 +1,18 @@
-import { statusIn, viewerStatus, type Task, type TaskFilter } from '@muster/contract';
+import { workIn, type Task, type TaskView } from '@muster/contract';
 import { memo, useState } from 'react';
 import { STATUS_ICONS } from '@/components/tasks/wording';
 import { Avatar, Icon, Text, Touchable, View } from '@/components/ui';
+import { toggleDone } from '@/hooks/tasks/statusActions';
 import { useSideDrag } from '@/hooks/tasks/useSideDrag';
-import { canTick, toggleDone } from './quickChanges';
+import { canToggleIn } from '@/services/tasks/work';
 import { RowFacts, taskAccessibilityLabel } from './RowFacts';
 
 const SWIPE_DISTANCE = 96;
 
 interface Props {
   task: Task;
-  filter: TaskFilter;
+  view: TaskView;
+  viewerId: string;
   now: number;
   /** Its detail is open beside the list. */
   current: boolean;
@@ -20,26 +22,32 @@ interface Props {
   onSelect?(task: Task): void;
 }
 
-/** Whose face a row shows: who is to do it or, among one's own tasks, who gave it. */
-function faceOf(task: Task, filter: TaskFilter) {
-  if (filter !== 'assigned') return task.assignee;
-  return task.can.edit || task.can.claim ? null : task.creator;
-}
-
-export const TaskRow = memo(function TaskRow({ task, filter, now, current, selected, onOpen, onSelect }: Props) {
+export const TaskRow = memo(function TaskRow({
+  task,
+  view,
+  viewerId,
+  now,
+  current,
+  selected,
+  onOpen,
+  onSelect,
+}: Props) {
   const [offset, setOffset] = useState(0);
   const isSelecting = selected !== undefined;
-  const mine = viewerStatus(task);
+  const { status } = workIn(view, task);
+  const canToggle = canToggleIn(view, task, viewerId);
+  const toggle = () => toggleDone(task, () => onOpen(task));
   const swipe = useSideDrag({
-    enabled: canTick(task) && !isSelecting,
+    enabled: canToggle && !isSelecting,
     onMove: ({ dx }) => setOffset(Math.max(0, dx)),
     onEnd(point) {
       setOffset(0);
-      if (point && point.dx >= SWIPE_DISTANCE) toggleDone(task);
+      if (point && point.dx >= SWIPE_DISTANCE) void toggle();
     },
   });
-  const facts = { task, now, status: statusIn(filter, task) };
-  const face = faceOf(task, filter);
+  const facts = { task, view, viewerId, now };
+  // An avatar is always the other person who is to do it.
+  const face = task.assigneeUserId !== viewerId && workIn(view, task) === task && task.assignee;
   const ground = current || selected ? 'bg-field' : offset > 0 ? 'bg-card' : 'web:hover:bg-card';
   return (
     <View {...swipe.props} className="overflow-hidden web:touch-pan-y web:select-none">
@@ -48,22 +56,22 @@ export const TaskRow = memo(function TaskRow({ task, filter, now, current, selec
           style={{ width: offset }}
           className={`absolute inset-y-0 items-center justify-center ${offset >= SWIPE_DISTANCE ? 'bg-filled' : 'bg-track'}`}
         >
-          <Icon name={mine === 'done' ? 'undo' : 'check'} color={offset >= SWIPE_DISTANCE ? 'white' : 'ink'} />
+          <Icon name={status === 'done' ? 'undo' : 'check'} color={offset >= SWIPE_DISTANCE ? 'white' : 'ink'} />
         </View>
       )}
       <View className={`flex-row items-center pl-1.5 ${ground}`} style={{ transform: [{ translateX: offset }] }}>
         <Touchable
           role="checkbox"
           aria-label={`${isSelecting ? 'Select' : 'Finish'} ${task.title}`}
-          aria-checked={selected ?? mine === 'done'}
-          disabled={!isSelecting && !canTick(task)}
-          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.(task) : toggleDone(task)))}
+          aria-checked={selected ?? status === 'done'}
+          disabled={!isSelecting && !canToggle}
+          onPress={swipe.unlessDragged(() => (isSelecting ? onSelect?.(task) : toggle()))}
           className="h-12 w-11 items-center justify-center"
         >
           {isSelecting ? (
             <Icon name={selected ? 'check-box' : 'check-box-outline-blank'} color={selected ? 'link' : 'muted'} />
           ) : (
-            <Icon name={STATUS_ICONS[mine]} color={mine === 'open' || mine === 'cancelled' ? 'muted' : 'link'} />
+            <Icon name={STATUS_ICONS[status]} color={status === 'done' ? 'link' : 'muted'} />
           )}
         </Touchable>
         <Touchable

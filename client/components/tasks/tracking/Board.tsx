@@ -1,21 +1,25 @@
-import { statusIn, type Task, type TaskStatus, type TaskView } from '@muster/contract';
+import { workIn, type Task, type TaskStatus, type TaskView } from '@muster/contract';
 import { Redirect } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { moveTask } from '@/components/tasks/list/quickChanges';
 import { STATUS_ICONS, STATUS_LABELS } from '@/components/tasks/wording';
 import { PagedList, SectionLabel, Text } from '@/components/ui';
+import { changeStatusWithUndo } from '@/hooks/tasks/statusActions';
 import type { DragPoint } from '@/hooks/tasks/useSideDrag';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
+import { useMe } from '@/hooks/useMe';
 import { useWide } from '@/hooks/useWide';
 import { useTaskView } from '@/services/tasks/viewStore';
+import { statusScopeIn } from '@/services/tasks/work';
 import { BoardCard, COLUMNS, useDraggedCard, type BoardControls } from './BoardCard';
 import { OverviewScreen } from './OverviewScreen';
 
 const DRAGGED_WIDTH = 224;
 
 function Column({ view, status, controls }: { view: TaskView; status: TaskStatus; controls: BoardControls }) {
-  const { query, tasks, total, now } = useViewTasks(useMemo(() => ({ ...view, status }), [view, status]));
+  const { query, tasks, total, now } = useViewTasks(
+    useMemo(() => ({ ...view, status, cause: undefined }), [view, status]),
+  );
   const isTarget = useDraggedCard((dragged) => dragged?.over === status);
   const label = STATUS_LABELS[status];
   return (
@@ -30,7 +34,7 @@ function Column({ view, status, controls }: { view: TaskView; status: TaskStatus
         items={tasks}
         keyExtractor={(task) => task.id}
         empty={{ icon: STATUS_ICONS[status], title: 'No tasks', message: 'Drag a card here.' }}
-        renderItem={({ item }) => <BoardCard task={item} status={status} now={now} controls={controls} />}
+        renderItem={({ item }) => <BoardCard task={item} view={view} status={status} now={now} controls={controls} />}
       />
     </View>
   );
@@ -54,16 +58,16 @@ function DraggedCard() {
 
 export function Board() {
   const view = useTaskView();
+  const viewerId = useMe().id;
   const area = useRef<View>(null);
   const [frame, setFrame] = useState({ x: 0, y: 0, width: 1 });
   const [focusedId, setFocusedId] = useState<string>();
   if (!useWide()) return <Redirect href="/tasks" />;
 
-  // Outside a person's own list, the card of an everyone task stands for the whole.
-  const isWhole = (task: Task) => task.groupMode === 'everyone' && view.filter !== 'assigned';
   const columnAt = ({ x }: DragPoint) => COLUMNS[Math.floor(((x - frame.x) / frame.width) * COLUMNS.length)];
   function move(task: Task, status?: TaskStatus) {
-    if (status && status !== statusIn(view.filter, task)) moveTask(task, status, isWhole(task) ? 'task' : 'mine');
+    if (status && status !== workIn(view, task).status)
+      void changeStatusWithUndo(task, status, statusScopeIn(view, task, viewerId));
   }
   function drag(task: Task, at: DragPoint) {
     const left = Math.min(at.x - frame.x - DRAGGED_WIDTH / 2, frame.width - DRAGGED_WIDTH);
@@ -71,7 +75,7 @@ export function Board() {
   }
   const controls: BoardControls = {
     focusedId,
-    canMove: (task) => (isWhole(task) ? task.can.close : task.can.changeStatus),
+    canMove: (task) => statusScopeIn(view, task, viewerId) !== undefined,
     move: (task, status) => (setFocusedId(task.id), move(task, status)),
     drag,
     drop: (task, at) => (useDraggedCard.setState(null, true), move(task, at && columnAt(at))),

@@ -1,4 +1,4 @@
-import type { Task, TaskStatus } from '@muster/contract';
+import type { Task, TaskStatus, TaskView } from '@muster/contract';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { create } from 'zustand';
@@ -6,7 +6,9 @@ import { RowFacts, taskAccessibilityLabel } from '@/components/tasks/list/RowFac
 import { STATUS_ICONS, STATUS_LABELS } from '@/components/tasks/wording';
 import { ActionMenu, Avatar, IconButton, Text, Touchable } from '@/components/ui';
 import { useSideDrag, type DragPoint } from '@/hooks/tasks/useSideDrag';
+import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
+import { taskPath } from '@/services/tasks/work';
 
 export const COLUMNS: TaskStatus[] = ['open', 'inProgress', 'done'];
 const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
@@ -23,16 +25,17 @@ export interface BoardControls {
   drop(task: Task, at?: DragPoint): void;
 }
 
-export function BoardCard({
-  controls,
-  ...facts
-}: {
+interface Props {
   task: Task;
+  view: TaskView;
   status: TaskStatus;
   now: number;
   controls: BoardControls;
-}) {
-  const { task, status } = facts;
+}
+
+export function BoardCard({ task, view, status, now, controls }: Props) {
+  const viewerId = useMe().id;
+  const facts = { task, view, viewerId, now };
   const movable = controls.canMove(task);
   const [showsMenu, setShowsMenu] = useState(false);
   const drag = useSideDrag({
@@ -59,14 +62,14 @@ export function BoardCard({
       <Touchable
         {...keyboard}
         aria-label={taskAccessibilityLabel(facts)}
-        onPress={drag.unlessDragged(() => openPath(`/tasks/${task.id}`))}
+        onPress={drag.unlessDragged(() => openPath(taskPath(task, viewerId)))}
         className="flex-1 gap-1 rounded-xl p-3"
       >
         <Text weight="medium" numberOfLines={3}>
           {task.title}
         </Text>
         <View className="flex-row items-center gap-2">
-          {task.assignee && <Avatar of={task.assignee} size={22} />}
+          {task.assignee && task.assignee.id !== viewerId && <Avatar of={task.assignee} size={22} />}
           <View className="flex-1">
             <RowFacts {...facts} column={STATUS_LABELS[status]} />
           </View>

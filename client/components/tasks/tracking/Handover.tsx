@@ -1,25 +1,20 @@
 import { BulkBar } from '@/components/tasks/list/BulkBar';
 import { TaskRows } from '@/components/tasks/list/TaskRows';
 import { Button, PageHeader, Screen, SectionLabel, Text, View } from '@/components/ui';
-import { HANDOVER_VIEW, useLeavers } from '@/hooks/tasks/useHandover';
+import { HANDOVER_VIEW } from '@/hooks/tasks/useHandover';
 import { useSelection } from '@/hooks/tasks/useSelection';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
-import { LeaverCard } from './TransferTasks';
+import { LeaversTasks } from './TransferTasks';
 
 export function Handover() {
   const list = useViewTasks(HANDOVER_VIEW);
   const selection = useSelection(HANDOVER_VIEW);
-  const leavers = useLeavers();
   const header = (
     <View className="gap-3 px-4 pb-1">
-      {leavers.items.length > 0 && <SectionLabel>Created by people who have left</SectionLabel>}
-      {leavers.items.map((leaver) => (
-        <LeaverCard key={leaver.id} {...leaver} />
-      ))}
-      {leavers.hasNextPage && <Button variant="ghost" label="Show more people" onPress={leavers.fetchNextPage} />}
+      <LeaversTasks />
       {list.total > 0 && (
         <>
-          <SectionLabel className={leavers.items.length > 0 ? 'pt-3' : ''}>Nobody to do them</SectionLabel>
+          <SectionLabel>Nobody to do them</SectionLabel>
           <Text tone="muted">
             You assigned these to someone whose account is now disabled, or to a group that is now empty.
           </Text>

@@ -6,22 +6,25 @@ import { Button, Loaded, ScrollBody, Sheet, Text, Touchable, View } from '@/comp
 import { useExportTasks } from '@/hooks/tasks/useExportTasks';
 import { useTrackingFigures } from '@/hooks/tasks/useTracking';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
+import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { useTaskView, withTimeZone } from '@/services/tasks/viewStore';
+import { taskPath } from '@/services/tasks/work';
+import { outcomesOf } from './outcomes';
 import { OverviewScreen } from './OverviewScreen';
 import { WeeklyChart } from './WeeklyChart';
 import { WorkloadTable } from './WorkloadTable';
 
 function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; onClose(): void }) {
-  const list = useViewTasks(view);
+  const [list, viewerId] = [useViewTasks(view), useMe().id];
   const download = useExportTasks(view);
   return (
     <Sheet tall title={title} onClose={onClose}>
       <TaskRows
         list={list}
         empty={{ icon: 'check-circle-outline', title: 'No tasks' }}
-        onOpen={({ id }) => (onClose(), openPath(`/tasks/${id}`))}
+        onOpen={(task) => (onClose(), openPath(taskPath(task, viewerId)))}
       />
       {list.total > 0 && (
         <Button
@@ -36,7 +39,13 @@ function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; 
   );
 }
 
-function Tiles({ figures: { open, overdue, weeks }, onOpen }: { figures: TrackingFigures; onOpen: OpenTasks }) {
+function Tiles({
+  figures: { open, overdue, weeks, couldNot, missed },
+  onOpen,
+}: {
+  figures: TrackingFigures;
+  onOpen: OpenTasks;
+}) {
   const wide = useWide();
   const sum = (timing: 'onTime' | 'late') => weeks.reduce((total, week) => total + week[timing], 0);
   const thisWeek = weeks.at(-1)!;
@@ -46,7 +55,7 @@ function Tiles({ figures: { open, overdue, weeks }, onOpen }: { figures: Trackin
     ['Done this week', thisWeek.onTime + thisWeek.late, { status: 'done', finishedFrom: thisWeek.from }],
     [
       `On time, last ${TRACKED_WEEKS} weeks`,
-      onTimeRate(sum('onTime'), sum('late')),
+      onTimeRate(sum('onTime'), sum('late') + couldNot + missed),
       { status: 'done', finishedFrom: weeks[0]!.from, timing: 'onTime' },
     ],
   ];
@@ -71,6 +80,31 @@ function Tiles({ figures: { open, overdue, weeks }, onOpen }: { figures: Trackin
   );
 }
 
+/** Trouble first. An outcome that nothing has had is left out. */
+function OutcomeLinks({ figures, onOpen }: { figures: TrackingFigures; onOpen: OpenTasks }) {
+  const outcomes = outcomesOf(figures, figures.weeks[0]!.from);
+  if (outcomes.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {outcomes.map(({ label, count, isTrouble, view }) => (
+        <Touchable
+          key={label}
+          aria-label={`${label}: ${count}`}
+          onPress={() => onOpen(label, view)}
+          className="min-h-11 grow flex-row items-center gap-2 rounded-xl bg-card px-3.5 web:hover:bg-field"
+        >
+          <Text size="row" weight="bold" tone={isTrouble ? 'danger' : 'ink'}>
+            {count.toLocaleString()}
+          </Text>
+          <Text size="detail" tone="muted">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
 export function TrackingPage() {
   const { filter, groupId } = useTaskView();
   const scope = { filter: filter === 'team' ? filter : ('created' as const), groupId };
@@ -83,6 +117,7 @@ export function TrackingPage() {
         {(data) => (
           <ScrollBody full>
             <Tiles figures={data} onOpen={open} />
+            <OutcomeLinks figures={data} onOpen={open} />
             <WeeklyChart weeks={data.weeks} onOpen={open} />
             <WorkloadTable scope={withTimeZone(scope)} since={data.weeks[0]!.from} onOpen={open} />
           </ScrollBody>

@@ -1,7 +1,7 @@
 import type { Person, PersonRef } from '@muster/contract';
 import { useState } from 'react';
 import { PersonSheet } from '@/components/tasks/pickers';
-import { Button, Card, Text } from '@/components/ui';
+import { Button, Card, SectionLabel, Text } from '@/components/ui';
 import { useLeavers } from '@/hooks/tasks/useHandover';
 import { useTransferTasks } from '@/hooks/tasks/useTransferTasks';
 import { countOf } from '@/utils/text';
@@ -33,4 +33,19 @@ export function TransferTasks({ person }: { person: Pick<Person, 'id' | 'status'
   const enabled = person.status === 'disabled';
   const [leaver] = useLeavers(person.id, enabled).items;
   return enabled && leaver ? <LeaverCard {...leaver} /> : null;
+}
+
+/** For admins. It draws nothing unless disabled people have left unfinished tasks. */
+export function LeaversTasks() {
+  const leavers = useLeavers();
+  if (leavers.items.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>Tasks created by people who have left</SectionLabel>
+      {leavers.items.map((leaver) => (
+        <LeaverCard key={leaver.id} {...leaver} />
+      ))}
+      {leavers.hasNextPage && <Button variant="ghost" label="Show more people" onPress={leavers.fetchNextPage} />}
+    </>
+  );
 }

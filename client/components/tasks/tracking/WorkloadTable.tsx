@@ -5,6 +5,7 @@ import { onTimeRate, type OpenTasks } from '@/components/tasks/wording';
 import { Button, Card, Icon, Loaded, Text, Touchable, View } from '@/components/ui';
 import { useWorkloads } from '@/hooks/tasks/useTracking';
 import { useWide } from '@/hooks/useWide';
+import { outcomesOf } from './outcomes';
 
 function Columns({
   cells: [person, open, overdue, onTime],
@@ -24,16 +25,11 @@ function Columns({
   );
 }
 
-function WorkloadRow({
-  load: { person, open, overdue, onTime, late },
-  since,
-  onOpen,
-}: {
-  load: Workload;
-  since: string;
-  onOpen: OpenTasks;
-}) {
+function WorkloadRow({ load, since, onOpen }: { load: Workload; since: string; onOpen: OpenTasks }) {
   const wide = useWide();
+  const { person, open, overdue, onTime } = load;
+  const late = load.late + load.couldNot + load.missed;
+  const outcomes = outcomesOf(load, since).filter(({ view }) => view.review !== 'accepted');
   const name = person?.name ?? 'Unclaimed';
   function cell(label: string, value: string | number, narrowing: Partial<TaskView>, bar?: ReactNode) {
     return (
@@ -63,15 +59,33 @@ function WorkloadRow({
     </View>
   );
   return (
-    <Columns
-      className="border-t border-hairline"
-      cells={[
-        who,
-        cell('open', open, {}),
-        cell('overdue', overdue, { due: 'overdue' }),
-        cell('on time', onTimeRate(onTime, late), { status: 'done', finishedFrom: since, timing: 'onTime' }, bar),
-      ]}
-    />
+    <View className="border-t border-hairline">
+      <Columns
+        cells={[
+          who,
+          cell('open', open, {}),
+          cell('overdue', overdue, { due: 'overdue' }),
+          cell('on time', onTimeRate(onTime, late), { status: 'done', finishedFrom: since, timing: 'onTime' }, bar),
+        ]}
+      />
+      {outcomes.length > 0 && (
+        <View className={`-mt-2 flex-row flex-wrap gap-x-4 ${wide ? 'pl-12' : 'pl-10'}`}>
+          {outcomes.map(({ label, count, isTrouble, view }) => (
+            <Touchable
+              key={label}
+              aria-label={`${name}, ${label}: ${count}`}
+              onPress={() => onOpen(`${name}: ${label}`, { personId: person?.id ?? 'nobody', ...view })}
+              className="min-h-11 justify-center"
+            >
+              <Text
+                size="detail"
+                tone={isTrouble ? 'danger' : 'muted'}
+              >{`${count.toLocaleString()} ${label.toLowerCase()}`}</Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 

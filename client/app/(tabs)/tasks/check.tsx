@@ -1,0 +1,1 @@
+export { ToCheckPage as default } from '@/components/tasks/detail/ToCheckPage';

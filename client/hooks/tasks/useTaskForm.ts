@@ -1,0 +1,89 @@
+import { taskFieldsSchema, type Task } from '@muster/contract';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useUploads } from '@/hooks/files/useUploads';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { goBack } from '@/hooks/useOpen';
+import { storedValue } from '@/services/storage/storedValue';
+import { queueEdit } from '@/services/tasks/changes';
+import { fieldsOf, namesOf, prefilledDraft, queueNewTask, seriesFieldsOf } from '@/services/tasks/draft';
+import type { TaskDraft } from '@/services/tasks/draft';
+import { confirmReassigning } from '@/services/tasks/questions';
+import type { NewTaskLinks } from '@/services/tasks/taskChange';
+import { dayOf } from '@/utils/dates';
+
+const draftSchema = taskFieldsSchema.refine(
+  ({ repeat, dueAt, dueDate }) => !repeat?.until || repeat.until >= (dueDate ?? dayOf(dueAt!)),
+  { path: ['repeat'], error: 'The repeat ends before the task is due' },
+);
+
+export interface TaskFormStart extends NewTaskLinks {
+  start: TaskDraft;
+  /** The task being edited. */
+  task?: Task;
+  /** What opened the editor, where that was a message, a person or another screen's draft. */
+  source?: string;
+  /** The start holds text that was typed elsewhere, and that leaving would lose. */
+  isPrefilled?: boolean;
+}
+
+/** The editor's state. It is kept on the device until it is saved or discarded, so a restart loses nothing. */
+export function useTaskForm(given: TaskFormStart) {
+  const stored = storedValue<TaskFormStart & { values: TaskDraft }>(`draft:editor:${given.task?.id ?? 'new'}`);
+  const [restored] = useState(() => [stored.read()].find((kept) => !given.source || kept?.source === given.source));
+  // Changes that arrive while the form is open must not become its starting point, or they would be overwritten unseen.
+  const [opened] = useState(restored ?? given);
+  const { start, task, messageId } = opened;
+  const [scope, setScope] = useState<'task' | 'series'>('task');
+  const uploads = useUploads(opened.attachments);
+  const form = useForm({
+    initial: restored?.values ?? start,
+    schema: draftSchema,
+    toInput: (draft) => fieldsOf(draft),
+    async onSubmit(): Promise<string> {
+      const draft: TaskDraft = form.values;
+      if (!task) return queueNewTask(draft, { attachments: uploads.attachments, messageId });
+      const fields = scope === 'series' ? seriesFieldsOf(draft, start, task.can.edit) : fieldsOf(draft, start);
+      const options = { scope, names: namesOf(draft.assignee), baseChecklist: fields.checklist && start.checklist };
+      if (Object.keys(fields).length > 0) queueEdit(task, fields, options);
+      return task.id;
+    },
+  });
+  const savedId = form.result;
+  const isUnsaved = !savedId && (!!restored || !!opened.isPrefilled || form.isDirty || uploads.items.length > 0);
+  const isDiscarded = useRef(false);
+  function forgetDraft() {
+    isDiscarded.current = true;
+    stored.remove();
+  }
+  useLeaveGuard(isUnsaved, undefined, forgetDraft);
+  useEffect(() => {
+    if (isUnsaved && !isDiscarded.current)
+      stored.write({ ...opened, values: form.values, attachments: uploads.attachments });
+  });
+  const leave = useEffectEvent((id: string) => {
+    stored.remove();
+    prefilledDraft.remove();
+    if (task) goBack(`/tasks/${id}`);
+    else router.replace(`/tasks/${id}`);
+  });
+  useEffect(() => {
+    if (savedId) leave(savedId);
+  }, [savedId]);
+
+  return {
+    form,
+    task,
+    uploads,
+    scope,
+    setScope,
+    isRestored: !!restored,
+    isSaving: uploads.isBusy || !!savedId,
+    forgetDraft,
+    async save() {
+      const isReassigned = task && 'groupMode' in fieldsOf(form.values, start);
+      if (!isReassigned || (await confirmReassigning([task]))) form.submit();
+    },
+  };
+}

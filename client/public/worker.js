@@ -1,4 +1,5 @@
-// Keeps the web client's own files, so that it starts without a network. It never stores anything about a person.
+// Keeps the web client's own files, so that it starts without a network, and opens a tapped notification.
+// It never stores anything about a person.
 /* global RELEASE -- `{ id, files }`, put in front of this by scripts/buildWeb.ts */
 
 const PAGE = '/app/';
@@ -25,6 +26,16 @@ async function page(request) {
   return answer && answer.status < 500 ? answer : ((await kept(PAGE)) ?? fetching);
 }
 
+async function openTarget(notification) {
+  notification.close();
+  const { link } = notification.data;
+  const [tab] = await self.clients.matchAll({ type: 'window' });
+  if (!tab) return self.clients.openWindow(`/app${link}`);
+  tab.postMessage({ link });
+  await tab.focus();
+}
+
+self.addEventListener('notificationclick', (event) => event.waitUntil(openTarget(event.notification)));
 self.addEventListener('install', (event) => event.waitUntil(keepRelease()));
 self.addEventListener('activate', (event) => event.waitUntil(replaceOlderReleases()));
 self.addEventListener('fetch', (event) => {

@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { announcementRoutes, chatCommands, chatRoutes } from '@muster/contract';
+import { accountAdminRoutes, announcementRoutes, chatCommands, chatRoutes } from '@muster/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
@@ -95,6 +95,18 @@ test('a message reaches the tray and leaves it once read, and an alert passes a 
   await see(/To everyone$/);
 });
 
+test('a chat opens at its New line and is read once on screen, and a disabled colleague cannot be written to', async () => {
+  const [olga, kai] = [await server.person('Olga Novak'), await server.person('Kai Larsen')];
+  const chat = await olga.call(chatRoutes.create, { body: { kind: 'direct', userId: kai.id } });
+  await olga.send(chatCommands.send, { conversationId: chat.id, clientId: '1', body: 'My last day' });
+  await server.admin.call(accountAdminRoutes.update, { params: olga, body: { status: 'disabled' } });
+  await launchSignedIn(server, kai);
+  await press(/^Olga Novak/);
+  await see('New');
+  await see(/account is disabled, so they cannot get messages/);
+  await waitFor(async () => expect(await kai.call(chatRoutes.get, { params: chat })).toMatchObject({ unreadCount: 0 }));
+});
+
 test('any gateway can stand in, and the tap that starts the app opens its target after sign-in', async () => {
   const tomas = await server.person('Tomas Lind');
   const { group, say } = await groupOf('Yard', server.admin, [tomas]);
@@ -117,7 +129,9 @@ test.each([
   ['Go to https://example.test/a.', ['https://example.test/a']],
   ['(http://example.test/wiki/Bay_(dock)), then', ['http://example.test/wiki/Bay_(dock)']],
   ['"HTTPS://example.test/?a=1&b=@Ana"', ['HTTPS://example.test/?a=1&b=@Ana']],
-  ['javascript:alert(1) file:///etc/hosts https://', []],
+  ['[https://example.test/a] «https://example.test/b»', ['https://example.test/a', 'https://example.test/b']],
+['见https://example.test/路径。然后「https://intranet/x?a[]=1」', ['https://example.test/路径', 'https://intranet/x?a[]=1']],
+['javascript:alert(1) file:///etc/hosts https://', []],
 ])('the links in %s', (text, urls) => {
   const pieces = piecesOf(text, [{ id: '1', name: 'Ana' }]);
   expect([pieces.flatMap(({ url }) => url ?? []), pieces.map((piece) => piece.text).join('')]).toEqual([urls, text]);

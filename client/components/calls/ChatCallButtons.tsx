@@ -1,7 +1,8 @@
 import { MAX_CALL_SIZE, type CallKind, type Chat } from '@muster/contract';
 import { useState } from 'react';
 import { IconButton, Sheet } from '@/components/ui';
-import { callChat } from '@/services/calls/callActions';
+import { useOngoingCall } from '@/hooks/calls/useOngoingCall';
+import { callChat, joinGroupCall } from '@/services/calls/callActions';
 import { useCallStore } from '@/stores/call';
 import { MemberPicker } from './MemberPicker';
 import { RingChoice } from './RingChoice';
@@ -10,8 +11,13 @@ export function ChatCallButtons({ chat }: { chat: Chat }) {
   const isJoining = useCallStore((state) => state.isJoining);
   const [choosingFor, setChoosingFor] = useState<CallKind>();
   const isGroup = chat.kind === 'group';
-  const call = (kind: CallKind) => (chat.memberCount > MAX_CALL_SIZE ? setChoosingFor(kind) : callChat(chat.id, kind));
-  return (
+  const ongoing = useOngoingCall(chat);
+function call(kind: CallKind) {
+if (ongoing) void joinGroupCall(chat.id, kind);
+else if (chat.memberCount > MAX_CALL_SIZE) setChoosingFor(kind);
+else void callChat(chat.id, kind);
+}
+return (
     <>
       <IconButton
         name="call"

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { OngoingCallBar } from '@/components/calls/OngoingCallBar';
 import { Loaded, Screen } from '@/components/ui';
 import { useChat } from '@/hooks/chat/useChat';
 import { ChatHeader } from './ChatHeader';
@@ -19,7 +20,8 @@ export function ChatPage() {
         {(chat) => (
           <>
             {chat.kind === 'group' && <TopicBar group={chat} topicId={topicId} />}
-            <TopicView key={chat.id + topicId} chat={chat} topicId={topicId} linkedId={messageId} />
+            {chat.kind === 'group' && <OngoingCallBar group={chat} />}
+<TopicView key={chat.id + topicId} chat={chat} topicId={topicId} linkedId={messageId} />
           </>
         )}
       </Loaded>

@@ -45,6 +45,7 @@ interface Props {
 
 export const ChatRow = memo(function ChatRow({ chat, current, onOpen }: Props) {
   const now = useNow();
+const topicId = chat.lastMessage?.topicId;
   return (
     <Row
       title={chatTitle(chat)}
@@ -67,7 +68,7 @@ export const ChatRow = memo(function ChatRow({ chat, current, onOpen }: Props) {
         </View>
       }
       selected={current}
-      onPress={() => onOpen(`/chats/${chat.id}`)}
+      onPress={() => onOpen(topicId ? `/chats/${chat.id}?topicId=${topicId}` : `/chats/${chat.id}`)}
     />
   );
 });

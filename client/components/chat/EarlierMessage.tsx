@@ -23,7 +23,7 @@ interface Props extends Pick<Message, 'id' | 'conversationId'> {
 export function EarlierMessage({ id, conversationId, history, ...actions }: Props) {
   const now = useNow();
   const message = useMessageById(id, []);
-  useMarkSeen([id]);
+  useMarkSeen(message ? [id] : []);
 
   const { items, hasNextPage, isFetching, isError, fetchNextPage } = history;
   const [newest, oldest] = [items[0], items.at(-1)];

@@ -1,5 +1,5 @@
 import { excerptOf, MAX_MESSAGE_LENGTH, type Chat, type Message } from '@muster/contract';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { MentionComposer } from '@/components/mentions';
 import { useEditMessage } from '@/hooks/chat/useEditMessage';
@@ -10,14 +10,23 @@ import { ComposerQuote } from './Quote';
 export function EditComposer({ chat, message, onDone }: { chat: Chat; message: Message; onDone(): void }) {
   const input = useRef<TextInput>(null);
   const { draft, setDraft, save, finish } = useEditMessage(message, onDone);
-  // After the menu has closed and given focus back to its opener.
-  useEffect(() => void setTimeout(() => input.current?.focus()), []);
+  // Set only until the field has focus, since a controlled selection fights typing.
+const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({ start: draft.text.length, end: draft.text.length });
+useEffect(() => {
+// After the menu has closed and given focus back to its opener.
+const timer = setTimeout(() => {
+input.current?.focus();
+setSelection(undefined);
+});
+return () => clearTimeout(timer);
+}, []);
 
-  return (
+return (
     <MentionComposer
       ref={input}
       {...mentionableIn(chat)}
       draft={draft}
+selection={selection}
       onChange={setDraft}
       placeholder="Edit message"
       maxLength={MAX_MESSAGE_LENGTH}

@@ -15,7 +15,10 @@ export interface ScrollerProps {
   header: ReactElement;
   /** A row to bring to the middle, each time that this object changes. */
   target?: { key: string };
-  onNearStart(): void;
+  /** The row to open at, in place of the end. */
+startKey?: string;
+onVisible(keys: string[]): void;
+onNearStart(): void;
   onNearEnd(isNear: boolean): void;
   ref: Ref<ScrollerHandle>;
 }
@@ -26,6 +29,9 @@ const FROM_BOTTOM = {
   animateAutoScrollToBottom: false,
 };
 
+/** A row counts once it is whole on screen, or fills this much of it. */
+const ON_SCREEN = { viewAreaCoveragePercentThreshold: 10 };
+
 /** For 100 ms after its first layout, FlashList keeps returning to the position that it started at. */
 const SETTLE_MS = 150;
 
@@ -33,7 +39,7 @@ const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }
   contentSize.height - contentOffset.y < 1.5 * height;
 
 /** A list that starts at its end, and holds still when rows are added above. */
-export function MessageScroller({ rows, renderRow, header, target, onNearStart, onNearEnd, ref }: ScrollerProps) {
+export function MessageScroller({ rows, renderRow, header, target, startKey, onVisible, onNearStart, onNearEnd, ref }: ScrollerProps) {
   const list = useRef<FlashListRef<StreamRow>>(null);
   const [isLaidOut, setLaidOut] = useState(false);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => list.current?.scrollToEnd({ animated: false }) }), []);
@@ -48,9 +54,13 @@ export function MessageScroller({ rows, renderRow, header, target, onNearStart, 
     // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, [target, isLaidOut]);
 
-  return (
-    <FlashList
-      ref={list}
+  const startAt = rows.findIndex(({ key }) => key === startKey);
+return (<FlashList
+key={startKey}
+ref={list}
+initialScrollIndex={startAt < 0 ? undefined : startAt}
+viewabilityConfig={ON_SCREEN}
+onViewableItemsChanged={({ viewableItems }) => onVisible(viewableItems.map(({ key }) => key))}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.message ? 'message' : 'day')}

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { startTransition, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
 import type { StreamRow } from '@/hooks/chat/useChatHistory';
 import type { ScrollerProps } from './MessageScroller';
@@ -18,13 +18,44 @@ function countScreenful(rows: StreamRow[]): number {
   return count;
 }
 
+function reveal(list: HTMLElement | null, key: string | undefined, block: ScrollLogicalPosition) {
+  if (key) list?.querySelector(`[data-key="${CSS.escape(key)}"]`)?.scrollIntoView({ block });
+}
+
+/** Returns a ref for each row. A row is on screen once half of it is, or a few lines of a long one. */
+function useRowsOnScreen(onChange: (keys: string[]) => void) {
+  const report = useRef(onChange);
+  useEffect(() => void (report.current = onChange));
+  const [observe] = useState(() => {
+    const keys = new Set<string>();
+    const observer = new IntersectionObserver(
+      (entries) => {
+        for (const { target, intersectionRatio, intersectionRect } of entries) {
+          const isOnScreen = intersectionRatio >= 0.5 || intersectionRect.height >= LEAST.messageRow;
+          keys[isOnScreen ? 'add' : 'delete']((target as HTMLElement).dataset.key!);
+        }
+        report.current([...keys]);
+      },
+      { threshold: [0, 0.1, 0.25, 0.5] },
+    );
+    return (row: HTMLDivElement) => {
+      observer.observe(row);
+      return () => {
+        observer.unobserve(row);
+        keys.delete(row.dataset.key!);
+      };
+    };
+  });
+  return observe;
+}
+
 /**
  * A reversed column scrolls from its end, so the browser itself starts there and holds still when rows are added above.
  * FlashList would measure each row by script, and reuses rows out of order, which scrambles selecting and tabbing.
  */
-export function MessageScroller({ rows, renderRow, header, target, onNearStart, onNearEnd, ref }: ScrollerProps) {
+export function MessageScroller({ rows, renderRow, header, target, startKey, onVisible, onNearStart, onNearEnd, ref }: ScrollerProps) {
   const scroller = useRef<HTMLDivElement>(null);
-  const targetRow = useRef<HTMLDivElement>(null);
+  const observe = useRowsOnScreen(onVisible);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scroller.current?.scrollTo({ top: 0 }) }), []);
 
   // One screenful is painted first, and the rest follows without holding it up.
@@ -33,11 +64,14 @@ export function MessageScroller({ rows, renderRow, header, target, onNearStart, 
     const frame = requestAnimationFrame(() => setTimeout(() => startTransition(() => setFilled(true))));
     return () => cancelAnimationFrame(frame);
   }, []);
-  const shown = isFilled || target ? rows : rows.slice(-countScreenful(rows));
+  const screenful = isFilled || target ? rows : rows.slice(-countScreenful(rows));
+const shown = startKey && !screenful.some(({ key }) => key === startKey) ? rows : screenful;
 
-  useEffect(() => void targetRow.current?.scrollIntoView({ block: 'center' }), [target]);
+// Before painting, so that the end is never on screen by accident.
+useLayoutEffect(() => reveal(scroller.current, startKey, 'start'), [startKey]);
+useLayoutEffect(() => reveal(scroller.current, target?.key, 'center'), [target]);
 
-  function report({ scrollTop, scrollHeight, clientHeight }: HTMLElement) {
+function report({ scrollTop, scrollHeight, clientHeight }: HTMLElement) {
     const fromEnd = -scrollTop;
     onNearEnd(fromEnd < LEAST.messageRow);
     if (isFilled && scrollHeight - fromEnd < 2 * clientHeight) onNearStart();
@@ -57,7 +91,7 @@ export function MessageScroller({ rows, renderRow, header, target, onNearStart, 
         {/* The browser holds the topmost thing in view still, which must be a message. */}
         <div className="[overflow-anchor:none]">{shown.length === rows.length && header}</div>
         {shown.map((row) => (
-          <div key={row.key} ref={row.key === target?.key ? targetRow : undefined}>
+          <div key={row.key} data-key={row.key} ref={observe}>
             {renderRow(row)}
           </div>
         ))}

@@ -1,8 +1,9 @@
 import type { Chat } from '@muster/contract';
 import { router } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Button, IconButton, Loaded, Placeholder, Text, View } from '@/components/ui';
-import type { ChatHistory, ShownMessage } from '@/hooks/chat/useChatHistory';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { Button, IconButton, Loaded, Placeholder, Spinner, Text, View } from '@/components/ui';
+import type { ChatHistory, ShownMessage, StreamRow } from '@/hooks/chat/useChatHistory';
+import { useFirstUnread } from '@/hooks/chat/useFirstUnread';
 import { useMarkRead } from '@/hooks/chat/useMarkRead';
 import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/utils/dates';
@@ -22,6 +23,31 @@ function DayHeading({ day }: { day: string }) {
   );
 }
 
+function NewLine() {
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-1">
+      <View className="h-px flex-1 bg-danger" />
+      <Text size="detail" weight="medium" tone="danger">New</Text>
+    </View>
+  );
+}
+
+interface TrackerProps extends Pick<Props, 'chat' | 'topicId'> {
+  rows: StreamRow[];
+  isAtEnd: boolean;
+  /** Call it with the keys of the rows on screen. */
+  ref: Ref<(keys: string[]) => void>;
+}
+
+/** A component of its own, so that scrolling does not draw the messages again. */
+function ReadTracker({ chat, topicId, rows, isAtEnd, ref }: TrackerProps) {
+  const [keys, setKeys] = useState<string[]>([]);
+  useImperativeHandle(ref, () => setKeys, []);
+  const onScreen = rows.flatMap(({ key, message }) => (message && !message.unsent && keys.includes(key) ? message : []));
+  useMarkRead(chat, topicId, onScreen, isAtEnd);
+  return null;
+}
+
 interface Props {
   chat: Chat;
   topicId: string | null;
@@ -31,10 +57,12 @@ interface Props {
 }
 
 export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Props) {
-  const { rows, items, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = history;
+  const { rows, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = history;
   const scroller = useRef<ScrollerHandle>(null);
   const [isAtEnd, setAtEnd] = useState(true);
-  useMarkRead(chat, topicId, items, isAtEnd);
+  const tracker = useRef<(keys: string[]) => void>(null);
+const [wasOpenedByLink] = useState(!!linkedId);
+const { newKey, startKey, isSeeking } = useFirstUnread(chat, topicId, history, !wasOpenedByLink);
 
   const linkedKey = linkedId && rows.find(({ message }) => message?.id === linkedId)?.key;
   const [quoteTaps, setQuoteTaps] = useState(0);
@@ -50,7 +78,8 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
     if (justWritten) scroller.current?.scrollToEnd();
   }, [justWritten]);
 
-  if (rows.length === 0) {
+  if (isSeeking) return <Spinner />;
+if (rows.length === 0) {
     return (
       <Loaded query={history}>
         {() => <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." />}
@@ -63,12 +92,12 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
       {linkedId && !linkedKey && !history.isPending && (
         <EarlierMessage id={linkedId} conversationId={chat.id} history={history} onMenu={onMenu} onQuote={onQuote} />
       )}
-      <MessageScroller
-        ref={scroller}
+      <ReadTracker ref={tracker} chat={chat} topicId={topicId} rows={rows} isAtEnd={isAtEnd} />
+<MessageScroller ref={scroller}
         rows={rows}
         renderRow={(row) =>
           row.message ? (
-            <MessageLine message={row.message} isMarked={row.key === linkedKey} onMenu={onMenu} onQuote={onQuote} />
+            <>{row.key === newKey && <NewLine />}<MessageLine message={row.message} isMarked={row.key === linkedKey} onMenu={onMenu} onQuote={onQuote} /></>
           ) : (
             <DayHeading day={row.day} />
           )
@@ -87,6 +116,8 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
           </View>
         }
         target={target}
+startKey={startKey}
+onVisible={(keys) => tracker.current?.(keys)}
         onNearStart={() => !isFetchNextPageError && loadEarlier()}
         onNearEnd={setAtEnd}
       />

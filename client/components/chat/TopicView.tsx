@@ -30,7 +30,9 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
   const [chosen, setChosen] = useState<ShownMessage>();
   const [edited, setEdited] = useState<Message>();
   const topic = chat.topics.find(({ id }) => id === topicId);
-  const isArchived = !!topic?.archived;
+  const whyClosed = topic?.archived
+? 'This topic is archived. It can be read but not written in.'
+: chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
   const isUnknown = topicId !== null && !topic;
 
   function reply({ id }: Message) {
@@ -45,11 +47,9 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
       {edited && <EditComposer key={edited.id} chat={chat} message={edited} onDone={() => setEdited(undefined)} />}
       {/* Hidden rather than unmounted during an edit, so that an upload carries on. */}
       <View style={edited && { display: 'none' }}>
-        {isArchived ? (
+        {whyClosed ? (
           <View className="bg-field p-4" style={{ paddingBottom: 16 + bottom }}>
-            <Text tone="muted" className="text-center">
-              This topic is archived. It can be read but not written in.
-            </Text>
+            <Text tone="muted" className="text-center">{whyClosed}</Text>
           </View>
         ) : isUnknown ? null : (
           <ChatComposer
@@ -65,8 +65,8 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
       {chosen && (
         <MessageMenu
           message={chosen}
-          onReply={isArchived || edited ? undefined : reply}
-          onEdit={edited ? undefined : setEdited}
+          onReply={whyClosed || edited ? undefined : reply}
+          onEdit={topic?.archived || chosen.callId || edited ? undefined : setEdited}
           onClose={() => setChosen(undefined)}
         />
       )}

@@ -4,6 +4,7 @@ import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Avatar, Composer, Text, Touchable } from '@/components/ui';
 import { useMentionSuggestions, type Mentionable } from '@/hooks/chat/useMentionSuggestions';
 import { caretAfterEdit, nameBeingTyped, withMention, type MentionDraft, type Named } from '@/services/chat/richText';
+import { isComposingKey } from '@/utils/keys';
 
 interface Props extends Omit<ComponentProps<typeof Composer>, 'value' | 'onChangeText'>, Mentionable {
   draft: MentionDraft;
@@ -32,8 +33,9 @@ export function MentionComposer({ draft, onChange, groupId, people, children, on
 
   const handleKey: TextInputProps['onKeyPress'] = (event) => {
     if (!typing || !active || Platform.OS !== 'web') return onKeyPress?.(event);
-    const { key, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
-    if (isComposing) return;
+    const pressed = event.nativeEvent as unknown as KeyboardEvent;
+if (isComposingKey(pressed)) return;
+const { key } = pressed;
     if (key === 'ArrowDown' || key === 'ArrowUp')
       setLastEdit({ ...typing, place: typing.place + (key === 'ArrowDown' ? 1 : -1) });
     else if (key === 'Enter' || key === 'Tab') choose(active);

@@ -36,7 +36,7 @@ export function NotificationList() {
           <Touchable
             onPress={() => {
               if (!item.read && !isOffline()) markRead.run([item.id]);
-              openLink(item.link);
+              openLink(`${item.link}${item.link.includes('?') ? '&' : '?'}from=notifications`);
             }}
             className="max-w-[760px] flex-row items-center gap-3 px-4 py-2.5 web:hover:bg-card"
           >

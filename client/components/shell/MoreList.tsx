@@ -1,21 +1,22 @@
 import { ScrollView } from 'react-native';
+import { useTabBadges } from '@/hooks/shell/useTabBadges';
 import { signOutWithWarning } from './signOutWithWarning';
-import { Icon, Row, Screen } from '@/components/ui';
+import { CountBadge, Icon, Row, Screen, View } from '@/components/ui';
 import { openPath } from '@/hooks/useOpen';
 import { useDestinations } from './destinations';
 import { TabHeader } from './TabHeader';
 
 export function MoreList() {
   const destinations = useDestinations().filter(({ place }) => place === 'more');
-  return (
-    <Screen list header={<TabHeader title="More" />}>
+  const badges = useTabBadges();
+return (<Screen list header={<TabHeader title="More" />}>
       <ScrollView>
         {destinations.map(({ name, label, icon }) => (
           <Row
             key={name}
             title={label}
             leading={<Icon name={icon} color="link" />}
-            trailing={<Icon name="chevron-right" />}
+            trailing={<View className="flex-row items-center gap-1"><CountBadge count={badges[name] ?? 0} /><Icon name="chevron-right" /></View>}
             onPress={() => openPath(`/${name}`)}
           />
         ))}

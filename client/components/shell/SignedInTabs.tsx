@@ -5,7 +5,9 @@ import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { usePush } from '@/hooks/notifications/usePush';
 import { useWide } from '@/hooks/useWide';
 import { socketGateway } from '@/services/lifecycle/socketGateway';
+import { AlertBar } from './AlertBar';
 import { MainNavigation } from './MainNavigation';
+import { OfflineLists } from './OfflineLists';
 import { PathFollower } from './PathFollower';
 import { View } from '@/components/ui';
 
@@ -19,14 +21,17 @@ export function SignedInTabs() {
   usePush(socketGateway);
   return (
     <View className="flex-1">
-      {wide && <ConnectionBanner />}
+      <AlertBar>
+{wide && <ConnectionBanner />}
       <Tabs
         backBehavior="history"
         tabBar={(props) => <MainNavigation {...props} />}
         screenLayout={({ children }) => <OnlyWhenFocused>{children}</OnlyWhenFocused>}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       />
-      <PathFollower />
+      </AlertBar>
+<PathFollower />
+<OfflineLists />
     </View>
   );
 }

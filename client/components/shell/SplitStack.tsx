@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Placeholder, View, type IconName } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
@@ -6,6 +6,13 @@ import { PausedWhenCovered } from './PausedWhenCovered';
 
 const STACK_OPTIONS = { headerShown: false };
 const pausing = ({ children }: { children: ReactNode }) => <PausedWhenCovered>{children}</PausedWhenCovered>;
+
+/** A notification's target opens in its own tab, where Back by button, key or swipe would stop at that tab's list. */
+const returnToNotifications = ({ route }: { route: { params?: { from?: string } } }) => ({
+  beforeRemove({ data }: { data: { action: { type: string } } }) {
+    if (route.params?.from === 'notifications' && ['GO_BACK', 'POP'].includes(data.action.type)) router.navigate('/notifications');
+  },
+});
 
 /** A tab's layout: one stack on a phone, and from 900 px the list with the stack beside it. */
 export function SplitStack({ list, listWidth = 400 }: { list?: ReactNode; listWidth?: number }) {
@@ -18,7 +25,7 @@ export function SplitStack({ list, listWidth = 400 }: { list?: ReactNode; listWi
         </View>
       )}
       <View className="flex-1">
-        <Stack screenOptions={STACK_OPTIONS} screenLayout={pausing} />
+        <Stack screenOptions={STACK_OPTIONS} screenListeners={returnToNotifications} screenLayout={pausing} />
       </View>
     </View>
   );

@@ -3,11 +3,12 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAtDesk } from '@/hooks/useWide';
 import { usePalette } from '@/theme';
+import { isComposingKey } from '@/utils/keys';
 import { IconButton } from './Icon';
 import { Text } from './Text';
 import { View } from './View';
 
-interface Props extends Pick<TextInputProps, 'onSelectionChange' | 'onKeyPress' | 'autoFocus'> {
+interface Props extends Pick<TextInputProps, 'selection' | 'onKeyPress' | 'autoFocus'> {
   value: string;
   onChangeText(text: string): void;
   /** Also the field's label. */
@@ -42,8 +43,8 @@ export function Composer({ onSend, maxLength, ready, leading, children, onKeyPre
 
   const handleKey: TextInputProps['onKeyPress'] = (event) => {
     onKeyPress?.(event);
-    const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
-    if (!entersSend || key !== 'Enter' || shiftKey || isComposing || event.isDefaultPrevented()) return;
+    const pressed = event.nativeEvent as unknown as KeyboardEvent;
+    if (!entersSend || pressed.key !== 'Enter' || pressed.shiftKey || isComposingKey(pressed) || event.isDefaultPrevented()) return;
     event.preventDefault();
     if (canSend) onSend();
   };

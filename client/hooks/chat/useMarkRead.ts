@@ -1,28 +1,28 @@
 import { chatCommands, type Chat, type Message } from '@muster/contract';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useIsWatched } from '@/hooks/useIsWatched';
+import { useReportSeen } from '@/hooks/useReportSeen';
 import { readMarkOf } from '@/services/chat/chatCache';
 import { watchTopic } from '@/services/chat/messagePush';
 import { sendCommand } from '@/services/realtime/socket';
-import { useConnection } from '@/stores/connection';
 
-/** Marks a topic's messages and their notifications read, while its end is really on screen. */
-export function useMarkRead(chat: Chat, topicId: string | null, newestFirst: Message[], isAtEnd: boolean): void {
+/** While scrolling, only the place where it pauses is sent. */
+const SCROLL_PAUSE_MS = 200;
+
+/** Marks a topic read up to the last message on screen, and the notifications of just those messages. */
+export function useMarkRead(chat: Chat, topicId: string | null, onScreen: Message[], isAtEnd: boolean): void {
   const isReading = useIsWatched() && isAtEnd;
-  const isOnline = useConnection(({ state }) => state === 'online');
-  const [newest] = newestFirst;
-  const messageId = newest && newest.seq > readMarkOf(chat, topicId).readSeq ? newest.id : undefined;
   const conversationId = chat.id;
+  const { readSeq, lastSeq } = readMarkOf(chat, topicId);
+  const last = onScreen.at(-1);
+  const unreadId = last && last.seq > readSeq ? last.id : undefined;
+  const pausedAtId = useDebounced(unreadId, SCROLL_PAUSE_MS);
+  const isSettled = last?.seq === lastSeq || pausedAtId === unreadId;
 
-  useMarkSeen(isAtEnd ? newestFirst.map(({ id }) => id) : []);
-  useEffect(
-    () => (isReading ? watchTopic({ conversationId, topicId }) : undefined),
-    [conversationId, topicId, isReading],
-  );
-  useEffect(() => {
-    // A lost mark is sent again on reconnecting.
-    if (messageId && isReading && isOnline)
-      sendCommand(chatCommands.read, { conversationId, messageId }).catch(() => {});
-  }, [conversationId, messageId, isReading, isOnline]);
+  const sendRead = useCallback(([messageId]: string[]) => sendCommand(chatCommands.read, { conversationId, messageId: messageId! }), [conversationId]);
+  useReportSeen(unreadId && isSettled ? [unreadId] : [], sendRead);
+  useMarkSeen(onScreen.flatMap(({ id, callId }) => (callId ? [id, callId] : id)));
+  useEffect(() => (isReading ? watchTopic({ conversationId, topicId }) : undefined), [conversationId, topicId, isReading]);
 }

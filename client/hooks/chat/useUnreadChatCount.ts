@@ -1,7 +1,10 @@
-import { chatRoutes } from '@muster/contract';
+import { chatRoutes, MAX_PAGE_SIZE } from '@muster/contract';
 import { useApiPages } from '@/hooks/useApiQuery';
 
-export const useUnreadChatCount = () =>
-  useApiPages(chatRoutes.list, { query: {} }, { keep: true }).items.filter(
-    (chat) => chat.unreadCount > 0 && !chat.muted,
-  ).length;
+/** The list holds the chats that become unread; the second request finds those that lie beyond its loaded pages. */
+export function useUnreadChatCount(): number {
+  const listed = useApiPages(chatRoutes.list, { query: {} }, { keep: true });
+  const further = useApiPages(chatRoutes.list, { query: { unread: 'true', limit: MAX_PAGE_SIZE } }, { keep: true, enabled: listed.hasNextPage });
+  const chats = new Map([...(listed.hasNextPage ? further.items : []), ...listed.items].map((chat) => [chat.id, chat]));
+  return [...chats.values()].filter((chat) => chat.unreadCount > 0 && !chat.muted).length;
+}

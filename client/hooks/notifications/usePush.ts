@@ -14,8 +14,6 @@ const storedToken = storedValue<string>('session:pushToken');
 
 async function show(message: PushMessage) {
   if (await tray.isAllowed()) await tray.show(message);
-  // An alert must not depend on a permission that many never give.
-  else if (message.isAlert) toast.problem(`Alert: ${message.title}`);
   else if (message.isReminder)
     toast.notice(`Reminder: ${message.body}`, { label: 'Open', onPress: () => openLink(message.link) });
 }

@@ -109,6 +109,9 @@ async function join(kind: CallKind, ask: () => Promise<Call>): Promise<void> {
 export const callChat = (conversationId: string, kind: CallKind, userIds?: string[]) =>
   join(kind, () => sendCommand(callCommands.start, { conversationId, kind, userIds }));
 
+export const joinGroupCall = (conversationId: string, kind: CallKind) =>
+  join(kind, () => sendCommand(callCommands.start, { conversationId, kind, joinOnly: true }));
+
 export const callPerson = (userId: string, kind: CallKind) =>
   join(kind, async () => {
     const chat = await api(chatRoutes.create, { body: { kind: 'direct', userId } });

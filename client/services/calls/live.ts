@@ -1,4 +1,5 @@
-import { callCommands, type Call } from '@muster/contract';
+import { callCommands, callRoutes, type Call } from '@muster/contract';
+import { editAnswer } from '@/services/offline/cache';
 import { onServerEvent } from '@/services/realtime/events';
 import { sendCommand } from '@/services/realtime/socket';
 import { useCallStore } from '@/stores/call';
@@ -29,6 +30,7 @@ function refreshRings() {
   );
 }
 
+onServerEvent('call:ongoing', (ongoing) => editAnswer(callRoutes.ongoing, { params: { id: ongoing.id } }, () => ongoing));
 onServerEvent('call:ring', followRing);
 onServerEvent('call:update', (call) => {
   followRing(call);

@@ -1,14 +1,4 @@
-import {
-  chatRoutes,
-  countUnread,
-  excerptOf,
-  GENERAL,
-  groupRoutes,
-  isReadBySending,
-  type Chat,
-  type Message,
-  type ReadMark,
-} from '@muster/contract';
+import { chatRoutes, countUnread, excerptOf, GENERAL, groupRoutes, isReadBySending, type Chat, type Message, type Page, type ReadMark } from '@muster/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import {
   cachedItems,
@@ -29,7 +19,7 @@ export const chatTitle = (chat: Chat) => chat.name ?? chat.peer?.name ?? '';
 export const topicName = (chat: Chat, topicId: string | null) =>
   chat.topics.find(({ id }) => id === topicId)?.name ?? GENERAL;
 
-export const readMarkOf = (chat: Chat, topicId: string | null) =>
+export const readMarkOf = (chat: Chat, topicId: string | null): Chat['readMarks'][number] =>
   chat.readMarks.find((mark) => mark.topicId === topicId) ?? { topicId, lastSeq: 0, readSeq: 0 };
 
 export const messagesInput = (conversationId: string, topicId: string | null) => ({
@@ -62,9 +52,10 @@ function lastOf(known: Message | null, incoming: Message | null): Message | null
 /** A chat and its messages come on different streams, so either may be the newer. Marks only move forward. */
 function mergeChat(known: Chat | undefined, incoming: Chat): Chat {
   if (!known) return incoming;
-  const readMarks = incoming.readMarks.map(({ topicId, lastSeq, readSeq }) => {
+  const readMarks = incoming.readMarks.map(({ topicId, lastSeq, readSeq, deletedSeqs = [] }) => {
     const before = readMarkOf(known, topicId);
-    return { topicId, lastSeq: Math.max(lastSeq, before.lastSeq), readSeq: Math.max(readSeq, before.readSeq) };
+    return { topicId, lastSeq: Math.max(lastSeq, before.lastSeq), readSeq: Math.max(readSeq, before.readSeq),
+deletedSeqs: [...new Set([...deletedSeqs, ...(before.deletedSeqs ?? [])])].filter((seq) => seq > readSeq) };
   });
   return {
     ...incoming,
@@ -74,12 +65,16 @@ function mergeChat(known: Chat | undefined, incoming: Chat): Chat {
   };
 }
 
+/** As on the server: an empty direct chat is listed only for whoever opened it. */
+const isListed = ({ kind, lastMessage, createdBy }: Chat) =>
+  kind === 'group' || lastMessage !== null || createdBy === useSession.getState().user?.id;
+
 export function storeChat(incoming: Chat): void {
   const chat = mergeChat(cachedChat(incoming.id), incoming);
   storeAnswer(chatRoutes.get, { params: { id: chat.id } }, chat);
   editItems(chatRoutes.list, {}, (chats, { input: { query } }) => {
     const others = chats.filter(({ id }) => id !== chat.id);
-    const belongs = others.length < chats.length || (!query.q && (query.kind ?? chat.kind) === chat.kind);
+    const belongs = others.length < chats.length || (isListed(chat) && !query.q && (query.kind ?? chat.kind) === chat.kind);
     return belongs ? newestFirst([chat, ...others]) : chats;
   });
 }
@@ -104,8 +99,11 @@ function withMessage(chat: Chat, message: Message): Chat {
   const { readSeq } = readMarkOf(chat, message.topicId);
   const isRead = message.senderId === useSession.getState().user?.id && isReadBySending(message, readSeq);
   const mark = { topicId: message.topicId, lastSeq: message.seq, readSeq: isRead ? message.seq : readSeq };
-  return withMark(chat, mark, { lastMessage: message });
+  return withDeletion(withMark(chat, mark, { lastMessage: message }), message);
 }
+
+const withDeletion = (chat: Chat, { deleted, topicId, seq }: Message) =>
+  deleted ? withMark(chat, { ...readMarkOf(chat, topicId), deletedSeqs: [seq] }, {}) : chat;
 
 /** What was read exists, even if its own event has not come yet. */
 export const storeReadMark = ({ conversationId, topicId, readSeq, readAt }: ReadMark) =>
@@ -123,8 +121,8 @@ export function storeMessage(message: Message): void {
     return [laterVersion(known, message), ...messages.filter((other) => other !== known)].sort((a, b) => b.seq - a.seq);
   });
   editChat(message.conversationId, (chat) => withMessage(chat, message));
-  if (!cachedItems(chatRoutes.list, { query: {} }).some(({ id }) => id === message.conversationId))
-    void refetch(chatRoutes.list);
+  const list = queryClient.getQueryData<InfiniteData<Page<Chat>>>(keyOf(chatRoutes.list, { query: {} }));
+if (!list?.pages.some(({ items }) => items.some(({ id }) => id === message.conversationId))) void refetch(chatRoutes.list);
 }
 
 /** Applies an edit or a deletion wherever the message shows: the history, quotes of it and the chat's preview. */
@@ -137,7 +135,7 @@ export function storeMessageUpdate(revised: Message): void {
   }
   editHistory(revised, (messages) => messages.map(revise));
   editAnswer(chatRoutes.message, {}, revise);
-  editChat(revised.conversationId, (chat) => ({ ...chat, lastMessage: chat.lastMessage && revise(chat.lastMessage) }));
+  editChat(revised.conversationId, (chat) => withDeletion({ ...chat, lastMessage: chat.lastMessage && revise(chat.lastMessage) }, revised));
 }
 
 /** Lets go of history that was scrolled through, since a stale list is fetched again page by page. */

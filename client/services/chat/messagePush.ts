@@ -26,9 +26,10 @@ function isWorthPushing(message: Message): boolean {
   const myId = useSession.getState().user?.id;
   if (!myId || message.senderId === myId || message.deleted || isMessageOnScreen(message.id, messagePath(message)))
     return false;
-  // A mention or a reply has a notification of its own.
-  const kind = message.mentions.includes(myId) ? 'mention' : message.quote?.sender.id === myId && 'reply';
-  return !(kind && isSwitchedOn(kind));
+  // A mention, a reply or a missed call has a notification of its own.
+  const isMention = message.mentions.includes(myId) && isSwitchedOn('mention');
+  const isReply = message.quote?.sender.id === myId && isSwitchedOn('reply');
+  return !isMention && !isReply && !message.callId;
 }
 
 async function pushFor(message: Message): Promise<PushMessage | undefined> {

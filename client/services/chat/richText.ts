@@ -1,3 +1,5 @@
+import { find } from 'linkifyjs';
+
 export interface Named {
   id: string;
   name: string;
@@ -11,22 +13,32 @@ export interface MentionDraft {
 
 type TextPiece = { text: string; url?: string; personId?: string };
 
-const BRACKETED = String.raw`\([^\s<>()]*\)`;
-/** Closing punctuation belongs to the sentence, but a pair of brackets may belong to the address. */
-const WEB_ADDRESS = String.raw`\b[Hh][Tt][Tt][Pp][Ss]?://(?:[^\s<>()"]|${BRACKETED})*(?:[^\s<>()".,;:!?'”’]|${BRACKETED})`;
+/** The library takes these for part of an address: typographic quotes, "…", and the punctuation of Chinese and Japanese. */
+const ENDS_AN_ADDRESS = /[«»‹›‘-‟…、。〈-】〔-〛！（），：；？]/g;
+
+const webAddressesIn = (text: string) =>
+  find(text.replace(ENDS_AN_ADDRESS, ' '), 'url').filter(({ value }) => /^https?:\/\//i.test(value));
 
 const literal = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, String.raw`\$&`);
 
+function splitAtMentions(text: string, people: Named[]): TextPiece[] {
+  if (people.length === 0) return [{ text }];
+  // Longest first, so that "@Ana Ribeiro" is not taken for "@Ana".
+  const names = people.map(({ name }) => literal(name)).sort((a, b) => b.length - a.length);
+  return text
+    .split(new RegExp(String.raw`(@(?:${names.join('|')})(?!\w))`))
+    .map((piece, at) => ({ text: piece, personId: at % 2 === 1 ? people.find(({ name }) => `@${name}` === piece)?.id : undefined }));
+}
+
 /** Splits text into plain runs, http(s) addresses and mentions. Joined, the pieces are the text. */
 export function piecesOf(text: string, people: Named[]): TextPiece[] {
-  // Longest first, so that "@Ana Ribeiro" is not taken for "@Ana".
-  const longestFirst = [...people].sort((a, b) => b.name.length - a.name.length);
-  const patterns = [WEB_ADDRESS, ...longestFirst.map(({ name }) => String.raw`@${literal(name)}(?!\w)`)];
-  return text.split(new RegExp(`(${patterns.join('|')})`)).flatMap((piece, at): TextPiece[] => {
-    if (at % 2 === 0) return piece ? [{ text: piece }] : [];
-    const person = people.find(({ name }) => `@${name}` === piece);
-    return [person ? { text: piece, personId: person.id } : { text: piece, url: piece }];
-  });
+  const pieces: TextPiece[] = [];
+  let from = 0;
+  for (const { start, end, value } of text.includes('://') ? webAddressesIn(text) : []) {
+    pieces.push(...splitAtMentions(text.slice(from, start), people), { text: value, url: value });
+    from = end;
+  }
+  return [...pieces, ...splitAtMentions(text.slice(from), people)].filter((piece) => piece.text !== '');
 }
 
 /** What a draft sends. */

@@ -9,7 +9,7 @@ export function keepAppFiles(): void {
 
   const runningScript = new URL(document.scripts[0]!.src).pathname;
   workers.onmessage = ({ data: files }: MessageEvent<string[]>) => {
-    if (!files.includes(runningScript))
+    if (Array.isArray(files) && !files.includes(runningScript))
       toast.notice('Muster has been updated', { label: 'Reload', onPress: () => location.reload() });
   };
   // An upgrade drops the socket, so each connection is a time to look. A failed look is repeated at the next.

@@ -47,6 +47,10 @@ export const callSchema = z.object({
 });
 export type Call = z.output<typeof callSchema>;
 
+/** Whether a call is going on in a group. `id` is the group's. */
+const ongoingCallSchema = z.object({ id: idSchema, call: callSchema.pick({ id: true, kind: true }).nullable() });
+export type OngoingCall = z.output<typeof ongoingCallSchema>;
+
 /** One peer connection: to the person `peerId` or, without one, to the media server. */
 const linkSchema = z.object({
   /** It lasts while someone in the call holds this line. */
@@ -80,7 +84,9 @@ export type IceServers = z.output<typeof iceServersSchema>;
 
 declare module '../events' {
   interface ServerEvents {
-    'call:ring': Call;
+    /** Sent to every member of a group when a call there starts or ends. */
+'call:ongoing': OngoingCall;
+'call:ring': Call;
     'call:update': Call;
     /** The call is over for the receiver. Their own status in it says why. */
     'call:end': Call;
@@ -108,6 +114,8 @@ export const callCommands = defineCommands({
       conversationId: idSchema,
       kind: kindSchema,
       userIds: inviteesSchema.optional(),
+/** Refuses, rather than rings anyone, if the call has ended. */
+joinOnly: z.boolean().optional(),
     }),
     response: callSchema,
   },
@@ -136,6 +144,13 @@ export const callCommands = defineCommands({
 });
 
 export const callRoutes = defineRoutes({
+  ongoing: {
+    method: 'GET',
+    path: '/conversations/:id/call',
+    summary: 'The call that is going on in a group, if there is one',
+    params: idParams,
+    response: ongoingCallSchema,
+  },
   get: {
     method: 'GET',
     path: '/calls/:id',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH, mentionsSchema, messageSchema } from './messages';
-import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
+import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
 import { personRefSchema } from '../directory';
 import { memberIdsSchema, memberRoleSchema } from '../groups';
 import { defineRoutes } from '../route';
@@ -19,7 +19,9 @@ export const conversationSchema = z.object({
   name: z.string().nullable(),
   /** The other person in a direct chat. */
   peer: personRefSchema.nullable(),
-  createdBy: idSchema,
+  /** Whether that person's account is disabled, so that nothing can be sent to them. */
+peerDisabled: z.boolean(),
+createdBy: idSchema,
   createdAt: instantSchema,
   archived: z.boolean(),
   memberCount: z.number(),
@@ -33,13 +35,16 @@ export const conversationSchema = z.object({
   unreadCount: z.number(),
   lastMessage: messageSchema.nullable(),
   /** How far each topic has got and how far the caller has read. General's `topicId` is null. */
-  readMarks: z.array(z.object({ topicId: idSchema.nullable(), lastSeq: z.number(), readSeq: z.number() })),
+  readMarks: z.array(z.object({ topicId: idSchema.nullable(), lastSeq: z.number(), readSeq: z.number(),
+/** Deleted messages after `readSeq`, if there are any. They do not count as unread. */
+deletedSeqs: z.array(z.number()).optional() })),
   can: z.object({ manage: z.boolean(), leave: z.boolean() }),
 });
 export type Chat = z.output<typeof conversationSchema>;
 
 export const countUnread = (marks: Chat['readMarks']) =>
-  marks.reduce((sum, mark) => sum + mark.lastSeq - mark.readSeq, 0);
+  marks.reduce(
+(sum, { lastSeq, readSeq, deletedSeqs = [] }) => sum + lastSeq - readSeq - deletedSeqs.filter((seq) => seq > readSeq && seq <= lastSeq).length, 0);
 
 const topicNameSchema = textSchema(1, 40).refine(
   (name) => name.toLowerCase() !== GENERAL.toLowerCase(),
@@ -75,8 +80,10 @@ export const chatRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/conversations',
-    summary: "The caller's chats, most recently active first",
-    query: pageQuery.extend({ kind: conversationSchema.shape.kind.optional(), q: textSchema(0, 80).optional() }),
+    summary: "The caller's chats, most recently active first. An empty direct chat is listed only for whoever opened it",
+    query: pageQuery.extend({ kind: conversationSchema.shape.kind.optional(), q: textSchema(0, 80).optional(),
+/** Only the chats that have unread messages and are not muted. */
+unread: z.stringbool().optional() }),
     response: pageOf(conversationSchema),
   },
   get: {
@@ -139,7 +146,7 @@ export const chatRoutes = defineRoutes({
     path: '/messages/:id',
     summary: "Changes the text of the caller's own message. Without mentions, they stay as they were",
     params: idParams,
-    body: z.object({ body: textSchema(0, MAX_MESSAGE_LENGTH), mentions: mentionsSchema.optional() }),
+    body: z.object({ body: textSchema(0, MAX_MESSAGE_LENGTH), mentions: mentionsSchema.optional(), base: baseSchema }),
     response: messageSchema,
   },
   deleteMessage: {

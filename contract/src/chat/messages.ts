@@ -29,7 +29,9 @@ export const messageSchema = z.object({
   mentioned: z.array(personRefSchema),
   /** The task whose card is drawn under the message. */
   taskId: idSchema.nullable(),
-  clientId: z.string(),
+  /** The call that this message stands for, because someone missed it. */
+callId: idSchema.nullable(),
+clientId: z.string(),
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
   deleted: z.boolean(),
@@ -47,9 +49,9 @@ export function excerptOf({ body, attachments, deleted }: Pick<Message, 'body' |
 export const messagePath = ({ id, conversationId, topicId }: Pick<Message, 'id' | 'conversationId' | 'topicId'>) =>
   `/chats/${conversationId}?${topicId ? `topicId=${topicId}&` : ''}messageId=${id}` as const;
 
-/** Writing in a topic reads it. A task's card is posted from elsewhere, so it leaves unread messages unread. */
-export const isReadBySending = ({ seq, taskId }: Pick<Message, 'seq' | 'taskId'>, readSeq: number) =>
-  taskId === null || readSeq === seq - 1;
+/** Writing in a topic reads it. A task's card or a missed call is posted from elsewhere, so it leaves unread messages unread. */
+export const isReadBySending = ({ seq, taskId, callId }: Pick<Message, 'seq' | 'taskId' | 'callId'>, readSeq: number) =>
+  !(taskId || callId) || readSeq === seq - 1;
 
 declare module '../events' {
   interface ServerEvents {

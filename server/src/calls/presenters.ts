@@ -1,8 +1,8 @@
-import type { Call } from '@muster/contract';
+import type { Call, OngoingCall } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { loadGroups } from '../groups';
-import { isoTime, optionalIsoTime, type Scope } from '../platform';
-import { attendeesOf, loadCallRow } from './queries';
+import { isoTime, optionalIsoTime, type Scope, type UserActor } from '../platform';
+import { attendeesOf, liveCallsIn, loadCallRow } from './queries';
 
 export async function loadCall(scope: Scope, id: string): Promise<Call> {
   const call = await loadCallRow(scope, id);
@@ -30,4 +30,15 @@ export async function loadCall(scope: Scope, id: string): Promise<Call> {
       line,
     })),
   };
+}
+
+/** A direct chat's call is for those who were rung, so it is not shown. */
+export async function loadOngoingCalls(scope: Scope, actor: UserActor, groupIds: string[]): Promise<OngoingCall[]> {
+  const groups = [...(await loadGroups(scope, groupIds, actor.id)).values()].filter(({ role }) => role !== null);
+  return Promise.all(
+    groups.map(async ({ id, name }) => {
+      const [call] = name === null ? [] : await liveCallsIn(scope, id);
+      return { id, call: call ? { id: call.id, kind: call.kind } : null };
+    }),
+  );
 }

@@ -1,14 +1,19 @@
 import { callCommands, callRoutes } from '@muster/contract';
+import { accessGroup } from '../groups';
 import { onCommand, onRoute } from '../platform';
 import { accessCall, accessJoinedCall } from './access';
 import { acceptCall, addToCall, hangUp, startCall } from './actions/calls';
 import { connectMedia, relaySignal, setDevices } from './actions/media';
-import { loadCall } from './presenters';
+import { loadCall, loadOngoingCalls } from './presenters';
 import { findAttendees } from './queries';
 import { updateAttendee } from './actions/attendees';
 import { iceServersFor } from './settings';
 
 export const routes = [
+onRoute(callRoutes.ongoing, async ({ ctx, actor, params }) => {
+const { id } = await accessGroup(ctx, actor, params.id);
+return (await loadOngoingCalls(ctx, actor, [id]))[0] ?? { id, call: null };
+}),
   onRoute(callRoutes.get, async ({ ctx, actor, params }) =>
     loadCall(ctx, (await accessCall(ctx, actor, params.id)).callId),
   ),

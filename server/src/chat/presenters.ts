@@ -2,7 +2,7 @@ import { countUnread, excerptOf, type Chat, type Message, type ReadMark, type To
 import { loadPersonRefs, presentPersonRef } from '../directory';
 import { groupAbilities, type JoinedGroup } from '../groups';
 import { isoTime, optionalIsoTime, type Scope, type Tables } from '../platform';
-import { loadReadProgress, messagesById } from './queries/records';
+import { disabledAmong, loadReadProgress, messagesById } from './queries/records';
 import type { MessageWithSender, TopicRow } from './tables';
 
 /** To clients, General is the topic `null`. */
@@ -39,6 +39,7 @@ export async function presentMessages(scope: Scope, rows: MessageWithSender[]): 
     mentions: mentions[at]!,
     mentioned: mentions[at]!.map(person),
     taskId: row.taskId,
+callId: row.callId,
     clientId: row.clientId,
     createdAt: isoTime(row.createdAt),
     editedAt: optionalIsoTime(row.editedAt),
@@ -72,26 +73,29 @@ export const peerIdOf = ({ pair, userId }: JoinedGroup) =>
 /** Presents many conversations for one member, or one conversation for many. */
 export async function presentConversations(scope: Scope, rows: JoinedGroup[]): Promise<Chat[]> {
   const lastIds = rows.map((row) => row.lastMessageId);
-  const [latest, person, progressOf] = await Promise.all([
+  const [latest, person, disabled, progressOf] = await Promise.all([
     messagesById(scope, lastIds).then((lastRows) => presentMessages(scope, lastRows)),
     loadPersonRefs(scope, rows.map(peerIdOf)),
-    loadReadProgress(scope, rows),
+    disabledAmong(scope, rows.flatMap((row) => peerIdOf(row) ?? [])),
+loadReadProgress(scope, rows),
   ]);
   const lastMessages = new Map(latest.map((message) => [message.conversationId, message]));
   return rows.map((row) => {
     const peerId = peerIdOf(row);
     const progress = progressOf(row);
-    const readMarks = progress.map(({ topic, mark }) => ({
+    const readMarks = progress.map(({ topic, mark, deletedSeqs }) => ({
       topicId: namedTopicId({ conversationId: row.id, topicId: topic.id }),
       lastSeq: topic.lastSeq,
       readSeq: mark?.seq ?? 0,
+...(deletedSeqs.length > 0 && { deletedSeqs }),
     }));
     return {
       id: row.id,
       kind: row.kind,
       name: row.name,
       peer: peerId ? person(peerId) : null,
-      createdBy: row.createdBy,
+      peerDisabled: !!peerId && disabled.has(peerId),
+createdBy: row.createdBy,
       createdAt: isoTime(row.createdAt),
       archived: row.archived === 1,
       memberCount: row.memberCount,

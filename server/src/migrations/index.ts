@@ -2,6 +2,7 @@ import type { Migrations } from '../platform/database/migrations';
 import { announcements2 } from './announcements2';
 import { accounts2 } from './accounts2';
 import { audit2 } from './audit2';
+import { chat2 } from './chat2';
 import { directory2 } from './directory2';
 import { directory3 } from './directory3';
 import { format1 } from './format1';
@@ -24,4 +25,5 @@ export const allMigrations: Migrations = {
   'announcements/2': announcements2,
   'accounts/2': accounts2,
   'directory/3': directory3,
+  'chat/2': chat2,
 };

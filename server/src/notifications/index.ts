@@ -5,7 +5,7 @@ import { routes } from './routes';
 import { audienceMailJob, personalMailJob } from './jobs';
 
 export { notify, notifyAudience, rewordNotifications, withdrawNotifications } from './actions/notify';
-export { audiencesOf } from './queries';
+export { audiencesOf, whoSilenced } from './queries';
 export { cancelMail } from './jobs';
 
 export const notifications: Feature = {

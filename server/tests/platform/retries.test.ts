@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hubRoutes, postRoutes, ROLES, taskRoutes } from '@muster/contract';
+import { formRoutes, hubRoutes, postRoutes, ROLES, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { mergeEdit } from '../../src/platform';
 import { nameOf } from '../access/matrix';
@@ -16,7 +16,7 @@ async function creates(maya, ana) {
   const post = await maya.call(postRoutes.create, { params: hub, body: { type: 'content', body: 'Hello' } });
   const fields = [{ key: 'amount', label: 'Amount', type: 'number' }];
   const design = { title: 'Claim', fields, steps: [ana.id] };
-  const form = await maya.call({ method: 'POST', path: '/forms' }, { body: design });
+  const form = await maya.call(formRoutes.create, { body: design });
   return {
     'POST /admin/users': [{ body: { name: 'Wei', email: 'wei@example.test' } }, { name: 'Wei Chen' }],
     'POST /admin/invitations': [{ body: { name: 'Sam', email: 'sam@example.test' } }, { name: 'Sam Idowu' }],

@@ -1,7 +1,7 @@
 import { isOnCall, personStream, type Attendee, type Call } from '@muster/contract';
-import { hint, type Tx } from '../../platform';
+import { hint, schedule, type Tx } from '../../platform';
 import { closeRoom, hangUpLine } from '../janus/cleanUp';
-import { notifyMissed } from './notify';
+import { notifyMissed, postMissedCallJob, publishOngoing } from './notify';
 import { loadCall } from '../presenters';
 import { attendeesOf, loadCallRow } from '../queries';
 import type { AttendeeRow, CallRow } from '../tables';
@@ -53,6 +53,7 @@ export async function updateCallState(tx: Tx, callId: string, goneIds: string[] 
     await disconnect(tx, row, joined, 'left');
     await disconnect(tx, row, ringing, 'missed');
     await closeRoom(tx, row);
+await schedule(tx, postMissedCallJob, { key: callId, runAt: tx.now(), payload: callId });
     changes = { state: finalState(row, attendees), endedAt: tx.now() };
   } else if (joined.length > 1 && row.state === 'ringing') {
     changes = { state: 'active', answeredAt: tx.now() };
@@ -64,7 +65,8 @@ export async function updateCallState(tx: Tx, callId: string, goneIds: string[] 
     .execute();
 
   const call = await loadCall(tx, callId);
-  const streams = attendees.filter(isOnCall).map(({ userId }) => personStream(userId));
+  if (isOver && row.endedAt === null && call.groupName !== null) publishOngoing(tx, row.conversationId, null);
+const streams = attendees.filter(isOnCall).map(({ userId }) => personStream(userId));
   tx.signal(hint(streams, isOver ? 'call:end' : 'call:update', call));
   tx.signal(hint(goneIds.map(personStream), 'call:end', call));
   return call;

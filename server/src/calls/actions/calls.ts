@@ -3,10 +3,10 @@ import { isOnCall, MAX_CALL_SIZE, personStream, type Call, type callCommands } f
 import type { z } from 'zod';
 import { accessGroup, activeMemberIds } from '../../groups';
 import { requireActivePeople } from '../../directory';
-import { conflict, hint, invalid, isRetry, newId, type UserActor, type Tx } from '../../platform';
+import { alreadySent, conflict, hint, invalid, isRetry, newId, type Tx, type UserActor } from '../../platform';
 import { accessCall, accessJoinedCall, findAttendee, lockCalls } from '../access';
 import { hangUpLine } from '../janus/cleanUp';
-import { notifyMissed } from './notify';
+import { notifyMissed, publishOngoing } from './notify';
 import { loadCall } from '../presenters';
 import { attendeesOf, liveCallsIn, loadCallRow, findAttendees } from '../queries';
 import { removeAttendees, upsertAttendees, updateCallState } from './attendees';
@@ -79,13 +79,16 @@ async function chooseWhomToRing(tx: Tx, actor: UserActor, conversationId: string
 export async function startCall(
   tx: Tx,
   actor: UserActor,
-  { id = newId(), conversationId, kind, userIds }: z.output<typeof callCommands.start.payload>,
+  { id = newId(), conversationId, kind, userIds, joinOnly }: z.output<typeof callCommands.start.payload>,
   socketId: string,
 ): Promise<Call> {
   const conversation = await accessGroup(tx, actor, conversationId);
   await lockCalls(tx);
-  const existing = await tx.db.selectFrom('calls').select('startedBy').where('id', '=', id).executeTakeFirst();
-  if (isRetry(actor, existing?.startedBy)) return loadCall(tx, (await accessCall(tx, actor, id)).callId);
+  const existing = await tx.db.selectFrom('calls').selectAll().where('id', '=', id).executeTakeFirst();
+  if (existing && isRetry(actor, existing.startedBy)) {
+if (existing.conversationId !== conversationId || existing.kind !== kind) throw alreadySent();
+return loadCall(tx, (await accessCall(tx, actor, id)).callId);
+}
 
   const live = await findCallToJoin(tx, actor, conversation);
   if (live) {
@@ -93,7 +96,8 @@ export async function startCall(
     if (!userIds) return updateCallState(tx, live.id);
     return invite(tx, actor, live.id, await chooseWhomToRing(tx, actor, conversationId, userIds));
   }
-  const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
+  if (joinOnly) throw conflict('This call has ended.', 'callOver');
+const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
   const call = await tx.db
     .insertInto('calls')
     .values({
@@ -110,6 +114,7 @@ export async function startCall(
     .executeTakeFirstOrThrow();
   await join(tx, actor, call, socketId);
   await schedulePing(tx, id);
+if (conversation.kind === 'group') publishOngoing(tx, conversationId, { id, kind });
   return ring(tx, actor, call, invitees);
 }
 

@@ -2,12 +2,12 @@ import { conversationStream, excerptOf, type chatRoutes, type Message, type Rout
 import { detachFiles } from '../../files';
 import { membersAmong } from '../../groups';
 import { rewordNotifications, withdrawNotifications } from '../../notifications';
-import { conflict, publish, type Tx, type UserActor } from '../../platform';
+import { conflict, mergeEdit, publish, type Tx, type UserActor } from '../../platform';
 import { accessOwnMessage } from '../access';
 import { presentMessage } from '../presenters';
 import type { MessageRow, MessageWithSender } from '../tables';
 import { notifyOfMessage } from './notify';
-import { requireContent } from './send';
+import { requireContent, topicArchived } from './send';
 
 async function updateMessage(tx: Tx, row: MessageWithSender, changes: Partial<MessageRow>): Promise<Message> {
   await tx.db.updateTable('messages').set(changes).where('id', '=', row.id).execute();
@@ -25,7 +25,12 @@ export async function editMessage(
   const { conversation, message: row } = await accessOwnMessage(tx, actor, id);
   const before = await presentMessage(tx, row);
   if (before.deleted) throw conflict('This message has been deleted.', 'messageDeleted');
-  requireContent(edit.body, before.attachments.length);
+  if (before.callId) throw conflict('The record of a call cannot be edited.');
+const topic = await tx.db.selectFrom('topics').select('archived').where('id', '=', row.topicId).executeTakeFirstOrThrow();
+if (topic.archived) throw topicArchived();
+// Mentions belong to the text, so they stay too if this edit gives way to a newer one.
+if (mergeEdit({ body: row.body }, edit).body !== edit.body) return before;
+requireContent(edit.body, before.attachments.length);
   const mentions = edit.mentions ? await membersAmong(tx, conversation.id, edit.mentions) : before.mentions;
   const changes = { body: edit.body, mentions: JSON.stringify(mentions) };
   if (changes.body === row.body && changes.mentions === row.mentions) return before;

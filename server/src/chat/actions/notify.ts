@@ -1,5 +1,6 @@
 import { conversationStream, excerptOf, messagePath, type Message } from '@muster/contract';
-import { notify } from '../../notifications';
+import { membersAmong } from '../../groups';
+import { notify, whoSilenced } from '../../notifications';
 import { publishPerViewer, type Tx } from '../../platform';
 
 export const publishConversation = (tx: Tx, id: string) =>
@@ -25,3 +26,13 @@ export const notifyOfMessage = (
     link: messagePath(message),
     mailIfUnseen: kind === 'mention',
   });
+
+/** Someone who is both mentioned and replied to gets one notification, of a kind that they have switched on. */
+export async function notifyOfNewMessage(tx: Tx, message: Message, groupName: string | null): Promise<void> {
+  const { conversationId, mentions, quote } = message;
+  if (mentions.length > 0) await notifyOfMessage(tx, 'mention', mentions, message, groupName);
+  if (!quote) return;
+  const repliedTo = [quote.sender.id];
+  if (mentions.includes(quote.sender.id) && (await whoSilenced(tx, repliedTo, 'mention')).size === 0) return;
+  await notifyOfMessage(tx, 'reply', await membersAmong(tx, conversationId, repliedTo), message, groupName);
+}

@@ -2,11 +2,11 @@ import { conversationStream, isReadBySending, type chatCommands, type Message } 
 import type { z } from 'zod';
 import { attachFiles } from '../../files';
 import { lockGroups, membersAmong } from '../../groups';
-import { conflict, invalid, newId, notFound, precompile, publish, type Tx, type UserActor } from '../../platform';
+import { alreadySent, conflict, invalid, newId, notFound, precompile, publish, type Tx, type UserActor } from '../../platform';
 import { presentMessage } from '../presenters';
-import { findMessage, lastSeqOfTopic } from '../queries/records';
+import { findMessage, isPeerDisabled, lastSeqOfTopic } from '../queries/records';
 import type { MessageRow, MessageWithSender } from '../tables';
-import { notifyOfMessage } from './notify';
+import { notifyOfNewMessage } from './notify';
 import { moveReadMark } from './readMarks';
 
 type Draft = z.output<typeof chatCommands.send.payload>;
@@ -28,10 +28,12 @@ const selectDestination = precompile(
       .select([
         'conversations.name as groupName',
         'activeAt',
+
         'topics.archived as isArchived',
         'readMarks.seq as readSeq',
         lastSeqOfTopic,
-      ])
+isPeerDisabled,
+])
       .select(({ selectFrom }) =>
         selectFrom('messages')
           .select('messages.id')
@@ -46,11 +48,11 @@ const selectDestination = precompile(
 
 const insertMessage = precompile((db, row: { [Column in keyof MessageRow]: MessageRow[Column] }) => {
   const { id, conversationId, topicId, seq, senderId, clientId, createdAt } = row;
-  const { body, attachments, mentions, replyToId, taskId, editedAt, deleted } = row;
+  const { body, attachments, mentions, replyToId, taskId, callId, editedAt, deleted } = row;
   const place = { id, conversationId, topicId, seq, senderId, clientId, createdAt };
   return db
     .insertInto('messages')
-    .values({ ...place, body, attachments, mentions, replyToId, taskId, editedAt, deleted });
+    .values({ ...place, body, attachments, mentions, replyToId, taskId, callId, editedAt, deleted });
 });
 
 const setLastMessage = precompile(
@@ -58,25 +60,39 @@ const setLastMessage = precompile(
     db.updateTable('conversations').set({ lastMessageId: id, activeAt: createdAt }).where('id', '=', conversationId),
 );
 
+export const topicArchived = () => conflict('This topic has been archived.', 'topicArchived');
+
 export function requireContent(body: string, fileCount: number): void {
   if (body === '' && fileCount === 0) throw invalid('Write something or attach a file.', 'body');
+}
+
+/** What a message was first sent with is no longer known once it has been edited or deleted. */
+function differsFrom(stored: Message, { body, topicId, fileIds = [] }: Draft): boolean {
+  if (stored.editedAt || stored.deleted) return false;
+  const hasSameFiles = stored.attachments.map(({ fileId }) => fileId).sort().join() === [...new Set(fileIds)].sort().join();
+  return stored.body !== body || !hasSameFiles || (stored.topicId ?? stored.conversationId) !== (topicId ?? stored.conversationId);
 }
 
 export async function sendMessage(
   tx: Tx,
   actor: Pick<UserActor, 'id'>,
   draft: Draft,
-  taskId: string | null = null,
+  { taskId = null, callId = null }: Partial<Pick<MessageRow, 'taskId' | 'callId'>> = {},
 ): Promise<Message> {
   const { conversationId, clientId, body, replyToId = null, fileIds = [] } = draft;
   const address = { senderId: actor.id, conversationId, topicId: draft.topicId ?? conversationId, clientId };
   await lockGroups(tx, conversationId);
   const [destination] = await selectDestination(tx.db, address);
   if (!destination) throw notFound('chat');
-  if (destination.sentBeforeId) return presentMessage(tx, (await findMessage(tx, actor, destination.sentBeforeId))!);
+  if (destination.sentBeforeId) {
+const first = await presentMessage(tx, (await findMessage(tx, actor, destination.sentBeforeId))!);
+if (!taskId && !callId && differsFrom(first, draft)) throw alreadySent();
+return first;
+}
   if (destination.isArchived === null) throw notFound('topic');
-  if (destination.isArchived) throw conflict('This topic has been archived.', 'topicArchived');
-  requireContent(body, fileIds.length);
+  if (destination.isArchived) throw topicArchived();
+  if (destination.isPeerDisabled) throw conflict('This person’s account is disabled, so they cannot get messages.', 'recipientDisabled');
+requireContent(body, fileIds.length);
   if (replyToId && (await findMessage(tx, actor, replyToId))?.topicId !== address.topicId) {
     throw invalid('A reply goes in the same chat and topic as the message that it answers.', 'replyToId');
   }
@@ -98,8 +114,9 @@ export async function sendMessage(
     // Mentions of non-members are dropped, not refused: someone may leave while a message waits in the outbox.
     mentions: JSON.stringify(await membersAmong(tx, conversationId, draft.mentions ?? [])),
     replyToId,
-    taskId,
-    // Server processes' clocks may differ a little, and a reply must not seem older than its question.
+taskId,
+callId,
+// Server processes' clocks may differ a little, and a reply must not seem older than its question.
     createdAt: Math.max(tx.now(), destination.activeAt),
     editedAt: null,
     deleted: 0,
@@ -112,18 +129,8 @@ export async function sendMessage(
   const message = await presentMessage(tx, row);
   publish(tx, conversationStream(conversationId), 'message:new', message);
 
-  const { mentions, quote } = message;
-  if (mentions.length > 0) await notifyOfMessage(tx, 'mention', mentions, message, destination.groupName);
-  if (quote && !mentions.includes(quote.sender.id)) {
-    await notifyOfMessage(
-      tx,
-      'reply',
-      await membersAmong(tx, conversationId, [quote.sender.id]),
-      message,
-      destination.groupName,
-    );
-  }
-  return message;
+  await notifyOfNewMessage(tx, message, destination.groupName);
+return message;
 }
 
 /** Shows a task's card in a group, once however often it is called. It goes to General if the topic is archived or unknown. */
@@ -142,6 +149,6 @@ export async function postTaskMessage(
     tx,
     { id: senderId },
     { conversationId, topicId: openTopic?.id, body, clientId: `task:${taskId}` },
-    taskId,
+{ taskId },
   );
 }

@@ -1,4 +1,5 @@
 import { foldText, type chatRoutes, type PageQuery, type RouteRequest } from '@muster/contract';
+import { sql } from 'kysely';
 import { loadPersonRefs } from '../../directory';
 import { joinedGroups, type JoinedGroup } from '../../groups';
 import { fetchPage, type Scope, type UserActor } from '../../platform';
@@ -10,8 +11,16 @@ type ListQuery = RouteRequest<typeof chatRoutes.list>['query'];
 export const conversationsOf = (scope: Scope, userId: string) =>
   joinedGroups(scope).where('memberships.userId', '=', userId);
 
+const hasUnreadMessage = sql<boolean>`exists (
+  select 1 from topics where topics."conversationId" = conversations.id and (
+    select max(seq) from messages where "topicId" = topics.id and deleted = 0
+  ) > coalesce((select seq from "readMarks" where "userId" = memberships."userId" and "topicId" = topics.id), 0))`;
+
 export async function listConversations(scope: Scope, actor: UserActor, query: ListQuery) {
-  let mine = conversationsOf(scope, actor.id);
+  let mine = conversationsOf(scope, actor.id).where((chat) =>
+    chat('kind', '=', 'group').or('lastMessageId', 'is not', null).or('conversations.createdBy', '=', actor.id),
+  );
+  if (query.unread) mine = mine.where('muted', '=', 0).where(hasUnreadMessage);
   if (query.kind) mine = mine.where('kind', '=', query.kind);
   if (query.q) mine = mine.where('conversations.id', 'in', await idsMatching(scope, actor, query.q));
   const page = await fetchPage(

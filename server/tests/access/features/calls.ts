@@ -10,7 +10,8 @@ export async function privateCalls({ server, owner, colleague, group, socketOf }
   const call = await (await socketOf(owner)).send(callCommands.start, { conversationId: group.id, kind: 'voice' });
   const inCall = { callId: call.id };
   return {
-    'GET /calls/:id': on(call),
+    'GET /conversations/:id/call': on(group),
+'GET /calls/:id': on(call),
     'call:accept': { ...inCall, by: colleague },
     'call:invite': { ...inCall, userIds: [guest.id] },
     'call:decline': { ...inCall, by: guest },

@@ -79,6 +79,37 @@ test('a photo is compressed and a file shows as a card, and a removed member kee
   await expect.poll(() => storedOnDevice(page)).not.toMatch(/Confidential|rota.txt|North Depot/);
 });
 
+test('an upload outlasts a change of topic, a transparent picture turns white, and a broken one is explained', async () => {
+  const { server, ana, group, path } = await depot();
+  await ana.call(chatRoutes.createTopic, { params: group, body: { name: 'Rota' } });
+  const page = await signedInPage(server, ana, 'phone', path);
+  async function attach(name, buffer) {
+    await press(page, 'Attach');
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Photo', 'menuitem')]);
+    await chooser.setFiles({ name, mimeType: 'image/png', buffer });
+  }
+  await attach('broken.png', Buffer.from('not a picture'));
+  await see(page, /^This picture cannot be read/);
+
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/files', (route) => held.then(() => route.continue()));
+  await attach('logo.png', await sharp({ create: { width: 40, height: 40, channels: 4, background: '#0000' } }).png().toBuffer());
+  await control(page, 'Remove logo.jpg').waitFor();
+  await press(page, 'Rota');
+  await field(page, 'Message Rota').waitFor();
+  await seeNo(page, 'logo.jpg');
+  await Promise.all([page.waitForResponse('**/files'), release()]);
+  await press(page, 'General');
+  await see(page, 'logo.jpg');
+  await press(page, 'Send');
+  await control(page, 'View logo.jpg').waitFor();
+  await seeNo(page, 'sending');
+  const [{ url }] = (await ana.call(chatRoutes.get, { params: group })).lastMessage.attachments;
+  const picture = await fetch(server.url + url, { headers: { authorization: `Bearer ${await ana.token()}` } });
+  expect((await sharp(await picture.arrayBuffer()).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
 test('older history loads without moving the list, and links open messages near and far', async () => {
   const { server, ana, wei, group, path } = await depot();
   const live = await ana.connect();

@@ -6,7 +6,7 @@ import { say } from '../server/tests/chat/support';
 import { createGroup } from '../server/tests/support/groups';
 import { scratchFolder } from '../server/tests/support/testServer';
 import { field, goTo, press, see, seeNo, signedInPage, webServer } from './support/browser';
-import { storedOnDevice } from './support/chat';
+import { depot, storedOnDevice } from './support/chat';
 
 const keptFiles = (page) =>
   page.evaluate(async () => {
@@ -52,4 +52,29 @@ test('the web client starts without a network, keeps only its own files, and giv
   await page.context().setOffline(false);
   await see(page, 'Muster has been updated');
   expect(await keptFiles(page)).toEqual([['/app/']]);
+});
+
+test('with a service worker, notifications are shown through it, and a tap opens the target', async () => {
+  const { server, ana, wei, group } = await depot();
+  const page = await signedInPage(server, wei, 'phone', '/chats', { serviceWorkers: 'allow', permissions: ['notifications'] });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const [worker] = page.context().serviceWorkers();
+  // As on Android, where the constructor throws. Headless Chromium has no notification area, so the worker's is recorded.
+  await page.evaluate(() => {
+    window['Notification'] = class {
+      static permission = 'granted';
+      constructor() {
+        throw new TypeError('Illegal constructor');
+      }
+    };
+    ServiceWorkerRegistration.prototype.showNotification = async (title, { data }) => void (window['shown'] = { title, data });
+  });
+  await say(await ana.connect(), group, 'Bay 3 is clear');
+  await expect.poll(() => page.evaluate(() => window['shown']?.title), { timeout: 5000 }).toBe('North Depot');
+  const { data } = await page.evaluate(() => window['shown']);
+  await worker.evaluate((data) => {
+    const tap = { notification: { data, close() {} }, waitUntil: (work) => work.catch(() => {}) };
+    self.dispatchEvent(Object.assign(new Event('notificationclick'), tap));
+  }, data);
+  await field(page, 'Message General').waitFor();
 });

@@ -4,6 +4,7 @@ import { AccountAccess } from '@/components/credentials/AccountAccess';
 import { PersonSummary } from '@/components/directory/PersonSummary';
 import { PhotoButtons } from '@/components/directory/PhotoButtons';
 import { describeRoles } from '@/components/directory/roles';
+import { TransferForms } from '@/components/forms/TransferForms';
 import { TransferTasks } from '@/components/tasks/tracking/TransferTasks';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, View } from '@/components/ui';
 import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
@@ -77,6 +78,7 @@ function AccountDetails({ account }: { account: Account }) {
           <Notice variant="info" text={disabledBy && DISABLED_BECAUSE[disabledBy]} />
           <PersonBackgroundWork personId={account.id} />
           <TransferTasks person={account} />
+          {can.manage && account.status === 'disabled' && <TransferForms leaver={account} />}
           {can.manage && <WorkLinksCard userId={account.id} />}
           <AccountAccess account={account} />
         </View>

@@ -1,30 +1,16 @@
 import { excerptOf, MAX_MESSAGE_LENGTH, type Chat, type Message } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, type Ref } from 'react';
+import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { AttachButton, UploadList } from '@/components/files/AttachButton';
 import { contentOf, EMPTY_DRAFT, MentionComposer, useMentionDraft } from '@/components/mentions';
-import { useUploads } from '@/hooks/files/useUploads';
-import { useDraft } from '@/hooks/useDraft';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useDraftUploads } from '@/hooks/chat/useDraftUploads';
 import { useAtDesk } from '@/hooks/useWide';
 import { topicName } from '@/services/chat/chatCache';
 import { messageOutbox } from '@/services/chat/messageOutbox';
 import { ComposerQuote } from './Quote';
 
 export const mentionableIn = ({ id, peer }: Chat) => (peer ? { people: [peer] } : { groupId: id });
-
-/** Uploads that are kept with the draft once they have finished. */
-function useDraftUploads(name: string) {
-  const [stored, store] = useDraft(name);
-  const uploads = useUploads(stored ? JSON.parse(stored) : []);
-  const current = uploads.attachments.length > 0 ? JSON.stringify(uploads.attachments) : '';
-  useEffect(() => {
-    if (current !== stored) store(current);
-  });
-  useLeaveGuard(uploads.isBusy);
-  return uploads;
-}
 
 interface Props {
   chat: Chat;
@@ -38,7 +24,8 @@ interface Props {
 export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref }: Props) {
   const [draft, setDraft] = useMentionDraft(draftName);
   const uploads = useDraftUploads(`${draftName}:files`);
-  const { attachments } = uploads;
+  
+const { attachments } = uploads;
   const isAtDesk = useAtDesk();
   const original = reply?.original;
 

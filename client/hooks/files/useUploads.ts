@@ -13,9 +13,9 @@ export interface Upload {
   cancel?(): void;
 }
 
-export type Uploads = ReturnType<typeof useUploads>;
+export type Uploads = ReturnType<typeof uploadsOver>;
 
-const finished = (attachment: Attachment): Upload => ({
+export const finished = (attachment: Attachment): Upload => ({
   key: attachment.fileId,
   name: attachment.name,
   progress: 1,
@@ -25,7 +25,12 @@ const finished = (attachment: Attachment): Upload => ({
 /** Files being gathered for a record. Each is uploaded as soon as it is picked. */
 export function useUploads(initial: Attachment[] = []) {
   const [items, setItems] = useState(() => initial.map(finished));
-  const drop = (key: string) => setItems((all) => all.filter((item) => item.key !== key));
+return uploadsOver(items, setItems);
+}
+
+/** As `useUploads`, for a caller that holds the list itself. */
+export function uploadsOver(items: Upload[], setItems: (change: (all: Upload[]) => Upload[]) => void) {
+const drop = (key: string) => setItems((all) => all.filter((item) => item.key !== key));
 
   async function add(source: FileSource) {
     if (items.length >= MAX_ATTACHMENTS) return toast.problem(`Attach at most ${MAX_ATTACHMENTS} files.`);
@@ -56,6 +61,6 @@ export function useUploads(initial: Attachment[] = []) {
       upload.cancel?.();
       drop(upload.key);
     },
-    clear: () => setItems([]),
+    clear: () => setItems(() => []),
   };
 }

@@ -50,7 +50,9 @@ test('a correction after a lost answer is explained, and a reopened form is not 
   await see(page, '86.50');
   expect(await ana.all(submissionRoutes.list)).toHaveLength(1);
 
-  const hub = await (await server.person('Lena Park', { roles: ['moderator'] })).call(hubRoutes.create, { body: { name: 'Yard' } });
+  const hub = await (
+    await server.person('Lena Park', { roles: ['moderator'] })
+  ).call(hubRoutes.create, { body: { name: 'Yard' } });
   await page.goto(`/app/hubs/${hub.id}/new`);
   await loseNextAnswer(page, '**/posts');
   await field(page, 'Your question').fill('Five?');
@@ -71,7 +73,8 @@ test('forms survive a stale editor, a second device, a disabled approver and a l
   const saveDraft = (body) => ana.call(submissionRoutes.save, { body: { templateId: form.id, draft: true, ...body } });
   const { id } = await saveDraft({ answers: {} });
 
-  const page = await signedInPage(server, ana, 'desktop', `/forms/${form.id}/edit`);
+  const page = await signedInPage(server, ana, 'desktop', `/forms/${form.id}`);
+  await press(page, 'Edit form');
   await field(page, 'Title').fill('Travel');
   await ana.call(formRoutes.update, { params: form, body: { ...design, title: 'Journey', steps: [sam.id] } });
   await press(page, 'Save');
@@ -94,7 +97,9 @@ test('forms survive a stale editor, a second device, a disabled approver and a l
   await see(page, 'Goes to Sam Idowu for approval.');
   await press(page, 'Submit');
   await see(page, 'Pending');
-  expect(await sam.call(submissionRoutes.get, { params: { id } })).toMatchObject({ answers: { From: 'Leeds', To: 'York' } });
+  expect(await sam.call(submissionRoutes.get, { params: { id } })).toMatchObject({
+    answers: { From: 'Leeds', To: 'York' },
+  });
 
   await disable(ana);
   const admins = await signedInPage(server, admin, 'desktop', `/admin/people/${ana.id}`);

@@ -94,7 +94,12 @@ test('an upload outlasts a change of topic, a transparent picture turns white, a
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await page.route('**/files', (route) => held.then(() => route.continue()));
-  await attach('logo.png', await sharp({ create: { width: 40, height: 40, channels: 4, background: '#0000' } }).png().toBuffer());
+  await attach(
+    'logo.png',
+    await sharp({ create: { width: 40, height: 40, channels: 4, background: '#0000' } })
+      .png()
+      .toBuffer(),
+  );
   await control(page, 'Remove logo.jpg').waitFor();
   await press(page, 'Rota');
   await field(page, 'Message Rota').waitFor();

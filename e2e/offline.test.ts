@@ -56,7 +56,10 @@ test('the web client starts without a network, keeps only its own files, and giv
 
 test('with a service worker, notifications are shown through it, and a tap opens the target', async () => {
   const { server, ana, wei, group } = await depot();
-  const page = await signedInPage(server, wei, 'phone', '/chats', { serviceWorkers: 'allow', permissions: ['notifications'] });
+  const page = await signedInPage(server, wei, 'phone', '/chats', {
+    serviceWorkers: 'allow',
+    permissions: ['notifications'],
+  });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   const [worker] = page.context().serviceWorkers();
   // As on Android, where the constructor throws. Headless Chromium has no notification area, so the worker's is recorded.
@@ -67,7 +70,8 @@ test('with a service worker, notifications are shown through it, and a tap opens
         throw new TypeError('Illegal constructor');
       }
     };
-    ServiceWorkerRegistration.prototype.showNotification = async (title, { data }) => void (window['shown'] = { title, data });
+    ServiceWorkerRegistration.prototype.showNotification = async (title, { data }) =>
+      void (window['shown'] = { title, data });
   });
   await say(await ana.connect(), group, 'Bay 3 is clear');
   await expect.poll(() => page.evaluate(() => window['shown']?.title), { timeout: 5000 }).toBe('North Depot');

@@ -1,4 +1,13 @@
-import { announcementRoutes, callCommands, chatRoutes, groupRoutes, hubRoutes, notificationRoutes, postRoutes, taskRoutes } from '@muster/contract';
+import {
+  announcementRoutes,
+  callCommands,
+  chatRoutes,
+  groupRoutes,
+  hubRoutes,
+  notificationRoutes,
+  postRoutes,
+  taskRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { say } from '../server/tests/chat/support';
 import { createGroup } from '../server/tests/support/groups';
@@ -45,7 +54,8 @@ test('a chat opens at its New line in the previewed topic, and only what was on 
 
 test('an alert stays until it is opened, reads offline unopened, and is not read from under other notices', async () => {
   const { server, ana, wei } = await depot();
-  const announce = (title, priority) => ana.call(announcementRoutes.create, { body: { title, body: 'One\nTwo\nThree', priority } });
+  const announce = (title, priority) =>
+    ana.call(announcementRoutes.create, { body: { title, body: 'One\nTwo\nThree', priority } });
   await wei.call(taskRoutes.create, { body: { title: 'Count the radios' } });
   const page = await signedInPage(server, wei, 'phone');
   await expect.poll(() => storedOnDevice(page)).toMatch(/\/announcements\\"/);
@@ -89,7 +99,9 @@ test('a notification shows its reply, a call can be joined, and the composer res
   await page.goto(`/app${path}`);
   const composer = field(page, /^Message/);
   await composer.fill('Gate');
-  await composer.evaluate((input) => input.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', keyCode: 229, bubbles: true })));
+  await composer.evaluate((input) =>
+    input.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', keyCode: 229, bubbles: true })),
+  );
   await composer.pressSequentially(' 1');
   await composer.press('Enter');
   await see(page, 'Gate 1');

@@ -130,8 +130,11 @@ test.each([
   ['(http://example.test/wiki/Bay_(dock)), then', ['http://example.test/wiki/Bay_(dock)']],
   ['"HTTPS://example.test/?a=1&b=@Ana"', ['HTTPS://example.test/?a=1&b=@Ana']],
   ['[https://example.test/a] «https://example.test/b»', ['https://example.test/a', 'https://example.test/b']],
-['见https://example.test/路径。然后「https://intranet/x?a[]=1」', ['https://example.test/路径', 'https://intranet/x?a[]=1']],
-['javascript:alert(1) file:///etc/hosts https://', []],
+  [
+    '见https://example.test/路径。然后「https://intranet/x?a[]=1」',
+    ['https://example.test/路径', 'https://intranet/x?a[]=1'],
+  ],
+  ['javascript:alert(1) file:///etc/hosts https://', []],
 ])('the links in %s', (text, urls) => {
   const pieces = piecesOf(text, [{ id: '1', name: 'Ana' }]);
   expect([pieces.flatMap(({ url }) => url ?? []), pieces.map((piece) => piece.text).join('')]).toEqual([urls, text]);

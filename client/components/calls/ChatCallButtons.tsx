@@ -12,12 +12,12 @@ export function ChatCallButtons({ chat }: { chat: Chat }) {
   const [choosingFor, setChoosingFor] = useState<CallKind>();
   const isGroup = chat.kind === 'group';
   const ongoing = useOngoingCall(chat);
-function call(kind: CallKind) {
-if (ongoing) void joinGroupCall(chat.id, kind);
-else if (chat.memberCount > MAX_CALL_SIZE) setChoosingFor(kind);
-else void callChat(chat.id, kind);
-}
-return (
+  function call(kind: CallKind) {
+    if (ongoing) void joinGroupCall(chat.id, kind);
+    else if (chat.memberCount > MAX_CALL_SIZE) setChoosingFor(kind);
+    else void callChat(chat.id, kind);
+  }
+  return (
     <>
       <IconButton
         name="call"

@@ -12,7 +12,9 @@ export function OngoingCallBar({ group }: { group: Chat }) {
   return (
     <View className="mx-4 my-1 flex-row items-center gap-3 rounded-xl bg-card py-1.5 pl-3 pr-1.5">
       <Icon name={call.kind === 'video' ? 'videocam' : 'call'} color="success" />
-      <Text weight="medium" className="flex-1">{kindLabel(call)} in progress</Text>
+      <Text weight="medium" className="flex-1">
+        {kindLabel(call)} in progress
+      </Text>
       <Button label="Join" loading={isJoining} onPress={() => joinGroupCall(group.id, call.kind)} />
     </View>
   );

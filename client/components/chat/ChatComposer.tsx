@@ -24,8 +24,8 @@ interface Props {
 export function ChatComposer({ chat, topicId, draftName, reply, onReplyEnd, ref }: Props) {
   const [draft, setDraft] = useMentionDraft(draftName);
   const uploads = useDraftUploads(`${draftName}:files`);
-  
-const { attachments } = uploads;
+
+  const { attachments } = uploads;
   const isAtDesk = useAtDesk();
   const original = reply?.original;
 

@@ -21,7 +21,7 @@ export function ChatPage() {
           <>
             {chat.kind === 'group' && <TopicBar group={chat} topicId={topicId} />}
             {chat.kind === 'group' && <OngoingCallBar group={chat} />}
-<TopicView key={chat.id + topicId} chat={chat} topicId={topicId} linkedId={messageId} />
+            <TopicView key={chat.id + topicId} chat={chat} topicId={topicId} linkedId={messageId} />
           </>
         )}
       </Loaded>

@@ -45,7 +45,7 @@ interface Props {
 
 export const ChatRow = memo(function ChatRow({ chat, current, onOpen }: Props) {
   const now = useNow();
-const topicId = chat.lastMessage?.topicId;
+  const topicId = chat.lastMessage?.topicId;
   return (
     <Row
       title={chatTitle(chat)}

@@ -11,22 +11,25 @@ export function EditComposer({ chat, message, onDone }: { chat: Chat; message: M
   const input = useRef<TextInput>(null);
   const { draft, setDraft, save, finish } = useEditMessage(message, onDone);
   // Set only until the field has focus, since a controlled selection fights typing.
-const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({ start: draft.text.length, end: draft.text.length });
-useEffect(() => {
-// After the menu has closed and given focus back to its opener.
-const timer = setTimeout(() => {
-input.current?.focus();
-setSelection(undefined);
-});
-return () => clearTimeout(timer);
-}, []);
+  const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({
+    start: draft.text.length,
+    end: draft.text.length,
+  });
+  useEffect(() => {
+    // After the menu has closed and given focus back to its opener.
+    const timer = setTimeout(() => {
+      input.current?.focus();
+      setSelection(undefined);
+    });
+    return () => clearTimeout(timer);
+  }, []);
 
-return (
+  return (
     <MentionComposer
       ref={input}
       {...mentionableIn(chat)}
       draft={draft}
-selection={selection}
+      selection={selection}
       onChange={setDraft}
       placeholder="Edit message"
       maxLength={MAX_MESSAGE_LENGTH}

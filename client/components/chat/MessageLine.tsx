@@ -28,14 +28,16 @@ function Failure({ entry }: { entry: OutboxEntry }) {
 function Content({ message, onQuote }: Pick<Props, 'message' | 'onQuote'>) {
   const { body, mentioned, quote, replyToId, attachments, taskId, unsent } = message;
   if (message.callId) {
-return (
-<View className="flex-row items-center gap-2">
-<Icon name="call-end" size={18} />
-<Text tone="muted">{body}</Text>
-</View>
-);
-}
-return (<>{quote && (
+    return (
+      <View className="flex-row items-center gap-2">
+        <Icon name="call-end" size={18} />
+        <Text tone="muted">{body}</Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      {quote && (
         <Touchable onPress={() => onQuote(replyToId!)} className="min-h-11 flex-row items-center">
           <Quote heading={quote.sender.name} excerpt={quote.excerpt} />
         </Touchable>

@@ -16,9 +16,9 @@ export interface ScrollerProps {
   /** A row to bring to the middle, each time that this object changes. */
   target?: { key: string };
   /** The row to open at, in place of the end. */
-startKey?: string;
-onVisible(keys: string[]): void;
-onNearStart(): void;
+  startKey?: string;
+  onVisible(keys: string[]): void;
+  onNearStart(): void;
   onNearEnd(isNear: boolean): void;
   ref: Ref<ScrollerHandle>;
 }
@@ -39,7 +39,17 @@ const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }
   contentSize.height - contentOffset.y < 1.5 * height;
 
 /** A list that starts at its end, and holds still when rows are added above. */
-export function MessageScroller({ rows, renderRow, header, target, startKey, onVisible, onNearStart, onNearEnd, ref }: ScrollerProps) {
+export function MessageScroller({
+  rows,
+  renderRow,
+  header,
+  target,
+  startKey,
+  onVisible,
+  onNearStart,
+  onNearEnd,
+  ref,
+}: ScrollerProps) {
   const list = useRef<FlashListRef<StreamRow>>(null);
   const [isLaidOut, setLaidOut] = useState(false);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => list.current?.scrollToEnd({ animated: false }) }), []);
@@ -55,12 +65,13 @@ export function MessageScroller({ rows, renderRow, header, target, startKey, onV
   }, [target, isLaidOut]);
 
   const startAt = rows.findIndex(({ key }) => key === startKey);
-return (<FlashList
-key={startKey}
-ref={list}
-initialScrollIndex={startAt < 0 ? undefined : startAt}
-viewabilityConfig={ON_SCREEN}
-onViewableItemsChanged={({ viewableItems }) => onVisible(viewableItems.map(({ key }) => key))}
+  return (
+    <FlashList
+      key={startKey}
+      ref={list}
+      initialScrollIndex={startAt < 0 ? undefined : startAt}
+      viewabilityConfig={ON_SCREEN}
+      onViewableItemsChanged={({ viewableItems }) => onVisible(viewableItems.map(({ key }) => key))}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.message ? 'message' : 'day')}

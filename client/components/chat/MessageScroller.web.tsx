@@ -53,7 +53,17 @@ function useRowsOnScreen(onChange: (keys: string[]) => void) {
  * A reversed column scrolls from its end, so the browser itself starts there and holds still when rows are added above.
  * FlashList would measure each row by script, and reuses rows out of order, which scrambles selecting and tabbing.
  */
-export function MessageScroller({ rows, renderRow, header, target, startKey, onVisible, onNearStart, onNearEnd, ref }: ScrollerProps) {
+export function MessageScroller({
+  rows,
+  renderRow,
+  header,
+  target,
+  startKey,
+  onVisible,
+  onNearStart,
+  onNearEnd,
+  ref,
+}: ScrollerProps) {
   const scroller = useRef<HTMLDivElement>(null);
   const observe = useRowsOnScreen(onVisible);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scroller.current?.scrollTo({ top: 0 }) }), []);
@@ -65,13 +75,13 @@ export function MessageScroller({ rows, renderRow, header, target, startKey, onV
     return () => cancelAnimationFrame(frame);
   }, []);
   const screenful = isFilled || target ? rows : rows.slice(-countScreenful(rows));
-const shown = startKey && !screenful.some(({ key }) => key === startKey) ? rows : screenful;
+  const shown = startKey && !screenful.some(({ key }) => key === startKey) ? rows : screenful;
 
-// Before painting, so that the end is never on screen by accident.
-useLayoutEffect(() => reveal(scroller.current, startKey, 'start'), [startKey]);
-useLayoutEffect(() => reveal(scroller.current, target?.key, 'center'), [target]);
+  // Before painting, so that the end is never on screen by accident.
+  useLayoutEffect(() => reveal(scroller.current, startKey, 'start'), [startKey]);
+  useLayoutEffect(() => reveal(scroller.current, target?.key, 'center'), [target]);
 
-function report({ scrollTop, scrollHeight, clientHeight }: HTMLElement) {
+  function report({ scrollTop, scrollHeight, clientHeight }: HTMLElement) {
     const fromEnd = -scrollTop;
     onNearEnd(fromEnd < LEAST.messageRow);
     if (isFilled && scrollHeight - fromEnd < 2 * clientHeight) onNearStart();

@@ -27,7 +27,9 @@ function NewLine() {
   return (
     <View className="flex-row items-center gap-3 px-4 py-1">
       <View className="h-px flex-1 bg-danger" />
-      <Text size="detail" weight="medium" tone="danger">New</Text>
+      <Text size="detail" weight="medium" tone="danger">
+        New
+      </Text>
     </View>
   );
 }
@@ -43,7 +45,9 @@ interface TrackerProps extends Pick<Props, 'chat' | 'topicId'> {
 function ReadTracker({ chat, topicId, rows, isAtEnd, ref }: TrackerProps) {
   const [keys, setKeys] = useState<string[]>([]);
   useImperativeHandle(ref, () => setKeys, []);
-  const onScreen = rows.flatMap(({ key, message }) => (message && !message.unsent && keys.includes(key) ? message : []));
+  const onScreen = rows.flatMap(({ key, message }) =>
+    message && !message.unsent && keys.includes(key) ? message : [],
+  );
   useMarkRead(chat, topicId, onScreen, isAtEnd);
   return null;
 }
@@ -61,8 +65,8 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
   const scroller = useRef<ScrollerHandle>(null);
   const [isAtEnd, setAtEnd] = useState(true);
   const tracker = useRef<(keys: string[]) => void>(null);
-const [wasOpenedByLink] = useState(!!linkedId);
-const { newKey, startKey, isSeeking } = useFirstUnread(chat, topicId, history, !wasOpenedByLink);
+  const [wasOpenedByLink] = useState(!!linkedId);
+  const { newKey, startKey, isSeeking } = useFirstUnread(chat, topicId, history, !wasOpenedByLink);
 
   const linkedKey = linkedId && rows.find(({ message }) => message?.id === linkedId)?.key;
   const [quoteTaps, setQuoteTaps] = useState(0);
@@ -79,7 +83,7 @@ const { newKey, startKey, isSeeking } = useFirstUnread(chat, topicId, history, !
   }, [justWritten]);
 
   if (isSeeking) return <Spinner />;
-if (rows.length === 0) {
+  if (rows.length === 0) {
     return (
       <Loaded query={history}>
         {() => <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." />}
@@ -93,11 +97,15 @@ if (rows.length === 0) {
         <EarlierMessage id={linkedId} conversationId={chat.id} history={history} onMenu={onMenu} onQuote={onQuote} />
       )}
       <ReadTracker ref={tracker} chat={chat} topicId={topicId} rows={rows} isAtEnd={isAtEnd} />
-<MessageScroller ref={scroller}
+      <MessageScroller
+        ref={scroller}
         rows={rows}
         renderRow={(row) =>
           row.message ? (
-            <>{row.key === newKey && <NewLine />}<MessageLine message={row.message} isMarked={row.key === linkedKey} onMenu={onMenu} onQuote={onQuote} /></>
+            <>
+              {row.key === newKey && <NewLine />}
+              <MessageLine message={row.message} isMarked={row.key === linkedKey} onMenu={onMenu} onQuote={onQuote} />
+            </>
           ) : (
             <DayHeading day={row.day} />
           )
@@ -116,8 +124,8 @@ if (rows.length === 0) {
           </View>
         }
         target={target}
-startKey={startKey}
-onVisible={(keys) => tracker.current?.(keys)}
+        startKey={startKey}
+        onVisible={(keys) => tracker.current?.(keys)}
         onNearStart={() => !isFetchNextPageError && loadEarlier()}
         onNearEnd={setAtEnd}
       />

@@ -31,8 +31,8 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
   const [edited, setEdited] = useState<Message>();
   const topic = chat.topics.find(({ id }) => id === topicId);
   const whyClosed = topic?.archived
-? 'This topic is archived. It can be read but not written in.'
-: chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
+    ? 'This topic is archived. It can be read but not written in.'
+    : chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
   const isUnknown = topicId !== null && !topic;
 
   function reply({ id }: Message) {
@@ -49,7 +49,9 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
       <View style={edited && { display: 'none' }}>
         {whyClosed ? (
           <View className="bg-field p-4" style={{ paddingBottom: 16 + bottom }}>
-            <Text tone="muted" className="text-center">{whyClosed}</Text>
+            <Text tone="muted" className="text-center">
+              {whyClosed}
+            </Text>
           </View>
         ) : isUnknown ? null : (
           <ChatComposer

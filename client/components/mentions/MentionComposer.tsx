@@ -34,8 +34,8 @@ export function MentionComposer({ draft, onChange, groupId, people, children, on
   const handleKey: TextInputProps['onKeyPress'] = (event) => {
     if (!typing || !active || Platform.OS !== 'web') return onKeyPress?.(event);
     const pressed = event.nativeEvent as unknown as KeyboardEvent;
-if (isComposingKey(pressed)) return;
-const { key } = pressed;
+    if (isComposingKey(pressed)) return;
+    const { key } = pressed;
     if (key === 'ArrowDown' || key === 'ArrowUp')
       setLastEdit({ ...typing, place: typing.place + (key === 'ArrowDown' ? 1 : -1) });
     else if (key === 'Enter' || key === 'Tab') choose(active);

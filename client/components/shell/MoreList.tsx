@@ -9,14 +9,20 @@ import { TabHeader } from './TabHeader';
 export function MoreList() {
   const destinations = useDestinations().filter(({ place }) => place === 'more');
   const badges = useTabBadges();
-return (<Screen list header={<TabHeader title="More" />}>
+  return (
+    <Screen list header={<TabHeader title="More" />}>
       <ScrollView>
         {destinations.map(({ name, label, icon }) => (
           <Row
             key={name}
             title={label}
             leading={<Icon name={icon} color="link" />}
-            trailing={<View className="flex-row items-center gap-1"><CountBadge count={badges[name] ?? 0} /><Icon name="chevron-right" /></View>}
+            trailing={
+              <View className="flex-row items-center gap-1">
+                <CountBadge count={badges[name] ?? 0} />
+                <Icon name="chevron-right" />
+              </View>
+            }
             onPress={() => openPath(`/${name}`)}
           />
         ))}

@@ -22,16 +22,16 @@ export function SignedInTabs() {
   return (
     <View className="flex-1">
       <AlertBar>
-{wide && <ConnectionBanner />}
-      <Tabs
-        backBehavior="history"
-        tabBar={(props) => <MainNavigation {...props} />}
-        screenLayout={({ children }) => <OnlyWhenFocused>{children}</OnlyWhenFocused>}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      />
+        {wide && <ConnectionBanner />}
+        <Tabs
+          backBehavior="history"
+          tabBar={(props) => <MainNavigation {...props} />}
+          screenLayout={({ children }) => <OnlyWhenFocused>{children}</OnlyWhenFocused>}
+          screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        />
       </AlertBar>
-<PathFollower />
-<OfflineLists />
+      <PathFollower />
+      <OfflineLists />
     </View>
   );
 }

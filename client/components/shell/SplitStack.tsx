@@ -10,7 +10,8 @@ const pausing = ({ children }: { children: ReactNode }) => <PausedWhenCovered>{c
 /** A notification's target opens in its own tab, where Back by button, key or swipe would stop at that tab's list. */
 const returnToNotifications = ({ route }: { route: { params?: { from?: string } } }) => ({
   beforeRemove({ data }: { data: { action: { type: string } } }) {
-    if (route.params?.from === 'notifications' && ['GO_BACK', 'POP'].includes(data.action.type)) router.navigate('/notifications');
+    if (route.params?.from === 'notifications' && ['GO_BACK', 'POP'].includes(data.action.type))
+      router.navigate('/notifications');
   },
 });
 

@@ -44,7 +44,14 @@ export function Composer({ onSend, maxLength, ready, leading, children, onKeyPre
   const handleKey: TextInputProps['onKeyPress'] = (event) => {
     onKeyPress?.(event);
     const pressed = event.nativeEvent as unknown as KeyboardEvent;
-    if (!entersSend || pressed.key !== 'Enter' || pressed.shiftKey || isComposingKey(pressed) || event.isDefaultPrevented()) return;
+    if (
+      !entersSend ||
+      pressed.key !== 'Enter' ||
+      pressed.shiftKey ||
+      isComposingKey(pressed) ||
+      event.isDefaultPrevented()
+    )
+      return;
     event.preventDefault();
     if (canSend) onSend();
   };

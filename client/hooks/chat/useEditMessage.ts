@@ -14,18 +14,20 @@ export function useEditMessage({ id, conversationId, body, mentioned }: Message,
 
   const base = useRef<EditBase>({ body });
 
-function finish() {
+  function finish() {
     keep(EMPTY_DRAFT);
     onDone();
   }
   const save = useAction(async () => {
     const { body, mentions } = contentOf(draft);
     try {
-storeMessageUpdate(await api(chatRoutes.editMessage, { params: { id }, body: { body, mentions, base: base.current } }));
-} catch (error) {
-base.current = { ...base.current, ...storedValuesIn(error) };
-throw error;
-}
+      storeMessageUpdate(
+        await api(chatRoutes.editMessage, { params: { id }, body: { body, mentions, base: base.current } }),
+      );
+    } catch (error) {
+      base.current = { ...base.current, ...storedValuesIn(error) };
+      throw error;
+    }
     finish();
   });
   return { draft, setDraft: (next: MentionDraft) => (setDraft(next), keep(next)), save, finish };

@@ -20,7 +20,8 @@ export function useFirstUnread(chat: Chat, topicId: string | null, history: Chat
 
   const isBeyond = from !== undefined && hasNextPage && (items.at(-1)?.seq ?? 0) > from;
   const isSeeking = seeks && !startKey && isBeyond && items.length < MOST_TO_LOAD && !isError;
-  const row = from === undefined ? undefined : rows.find(({ message }) => (message?.seq ?? 0) >= from && !message?.deleted);
+  const row =
+    from === undefined ? undefined : rows.find(({ message }) => (message?.seq ?? 0) >= from && !message?.deleted);
   if (!isWatched && firstUnread !== undefined && firstUnread !== from) setPlace({ from: firstUnread });
   else if (seeks && !startKey && row && !isSeeking) setPlace({ from, startKey: row.key });
 

@@ -21,8 +21,14 @@ export function useMarkRead(chat: Chat, topicId: string | null, onScreen: Messag
   const pausedAtId = useDebounced(unreadId, SCROLL_PAUSE_MS);
   const isSettled = last?.seq === lastSeq || pausedAtId === unreadId;
 
-  const sendRead = useCallback(([messageId]: string[]) => sendCommand(chatCommands.read, { conversationId, messageId: messageId! }), [conversationId]);
+  const sendRead = useCallback(
+    ([messageId]: string[]) => sendCommand(chatCommands.read, { conversationId, messageId: messageId! }),
+    [conversationId],
+  );
   useReportSeen(unreadId && isSettled ? [unreadId] : [], sendRead);
   useMarkSeen(onScreen.flatMap(({ id, callId }) => (callId ? [id, callId] : id)));
-  useEffect(() => (isReading ? watchTopic({ conversationId, topicId }) : undefined), [conversationId, topicId, isReading]);
+  useEffect(
+    () => (isReading ? watchTopic({ conversationId, topicId }) : undefined),
+    [conversationId, topicId, isReading],
+  );
 }

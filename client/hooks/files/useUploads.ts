@@ -25,12 +25,12 @@ export const finished = (attachment: Attachment): Upload => ({
 /** Files being gathered for a record. Each is uploaded as soon as it is picked. */
 export function useUploads(initial: Attachment[] = []) {
   const [items, setItems] = useState(() => initial.map(finished));
-return uploadsOver(items, setItems);
+  return uploadsOver(items, setItems);
 }
 
 /** As `useUploads`, for a caller that holds the list itself. */
 export function uploadsOver(items: Upload[], setItems: (change: (all: Upload[]) => Upload[]) => void) {
-const drop = (key: string) => setItems((all) => all.filter((item) => item.key !== key));
+  const drop = (key: string) => setItems((all) => all.filter((item) => item.key !== key));
 
   async function add(source: FileSource) {
     if (items.length >= MAX_ATTACHMENTS) return toast.problem(`Attach at most ${MAX_ATTACHMENTS} files.`);

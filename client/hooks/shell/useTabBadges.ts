@@ -6,5 +6,11 @@ import { useDueTaskCount } from '@/hooks/tasks/useDueTaskCount';
 /** The number on each tab, by destination name. On a phone, announcements are under More. */
 export function useTabBadges(): Record<string, number> {
   const announcements = useUnreadAnnouncements().length;
-  return { chats: useUnreadChatCount(), tasks: useDueTaskCount(), forms: useApprovalCount(), announcements, more: announcements };
+  return {
+    chats: useUnreadChatCount(),
+    tasks: useDueTaskCount(),
+    forms: useApprovalCount(),
+    announcements,
+    more: announcements,
+  };
 }

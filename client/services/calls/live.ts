@@ -30,7 +30,9 @@ function refreshRings() {
   );
 }
 
-onServerEvent('call:ongoing', (ongoing) => editAnswer(callRoutes.ongoing, { params: { id: ongoing.id } }, () => ongoing));
+onServerEvent('call:ongoing', (ongoing) =>
+  editAnswer(callRoutes.ongoing, { params: { id: ongoing.id } }, () => ongoing),
+);
 onServerEvent('call:ring', followRing);
 onServerEvent('call:update', (call) => {
   followRing(call);

@@ -1,4 +1,15 @@
-import { chatRoutes, countUnread, excerptOf, GENERAL, groupRoutes, isReadBySending, type Chat, type Message, type Page, type ReadMark } from '@muster/contract';
+import {
+  chatRoutes,
+  countUnread,
+  excerptOf,
+  GENERAL,
+  groupRoutes,
+  isReadBySending,
+  type Chat,
+  type Message,
+  type Page,
+  type ReadMark,
+} from '@muster/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import {
   cachedItems,
@@ -54,8 +65,12 @@ function mergeChat(known: Chat | undefined, incoming: Chat): Chat {
   if (!known) return incoming;
   const readMarks = incoming.readMarks.map(({ topicId, lastSeq, readSeq, deletedSeqs = [] }) => {
     const before = readMarkOf(known, topicId);
-    return { topicId, lastSeq: Math.max(lastSeq, before.lastSeq), readSeq: Math.max(readSeq, before.readSeq),
-deletedSeqs: [...new Set([...deletedSeqs, ...(before.deletedSeqs ?? [])])].filter((seq) => seq > readSeq) };
+    return {
+      topicId,
+      lastSeq: Math.max(lastSeq, before.lastSeq),
+      readSeq: Math.max(readSeq, before.readSeq),
+      deletedSeqs: [...new Set([...deletedSeqs, ...(before.deletedSeqs ?? [])])].filter((seq) => seq > readSeq),
+    };
   });
   return {
     ...incoming,
@@ -74,7 +89,8 @@ export function storeChat(incoming: Chat): void {
   storeAnswer(chatRoutes.get, { params: { id: chat.id } }, chat);
   editItems(chatRoutes.list, {}, (chats, { input: { query } }) => {
     const others = chats.filter(({ id }) => id !== chat.id);
-    const belongs = others.length < chats.length || (isListed(chat) && !query.q && (query.kind ?? chat.kind) === chat.kind);
+    const belongs =
+      others.length < chats.length || (isListed(chat) && !query.q && (query.kind ?? chat.kind) === chat.kind);
     return belongs ? newestFirst([chat, ...others]) : chats;
   });
 }
@@ -122,7 +138,8 @@ export function storeMessage(message: Message): void {
   });
   editChat(message.conversationId, (chat) => withMessage(chat, message));
   const list = queryClient.getQueryData<InfiniteData<Page<Chat>>>(keyOf(chatRoutes.list, { query: {} }));
-if (!list?.pages.some(({ items }) => items.some(({ id }) => id === message.conversationId))) void refetch(chatRoutes.list);
+  if (!list?.pages.some(({ items }) => items.some(({ id }) => id === message.conversationId)))
+    void refetch(chatRoutes.list);
 }
 
 /** Applies an edit or a deletion wherever the message shows: the history, quotes of it and the chat's preview. */
@@ -135,7 +152,9 @@ export function storeMessageUpdate(revised: Message): void {
   }
   editHistory(revised, (messages) => messages.map(revise));
   editAnswer(chatRoutes.message, {}, revise);
-  editChat(revised.conversationId, (chat) => withDeletion({ ...chat, lastMessage: chat.lastMessage && revise(chat.lastMessage) }, revised));
+  editChat(revised.conversationId, (chat) =>
+    withDeletion({ ...chat, lastMessage: chat.lastMessage && revise(chat.lastMessage) }, revised),
+  );
 }
 
 /** Lets go of history that was scrolled through, since a stale list is fetched again page by page. */

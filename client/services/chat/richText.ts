@@ -27,7 +27,10 @@ function splitAtMentions(text: string, people: Named[]): TextPiece[] {
   const names = people.map(({ name }) => literal(name)).sort((a, b) => b.length - a.length);
   return text
     .split(new RegExp(String.raw`(@(?:${names.join('|')})(?!\w))`))
-    .map((piece, at) => ({ text: piece, personId: at % 2 === 1 ? people.find(({ name }) => `@${name}` === piece)?.id : undefined }));
+    .map((piece, at) => ({
+      text: piece,
+      personId: at % 2 === 1 ? people.find(({ name }) => `@${name}` === piece)?.id : undefined,
+    }));
 }
 
 /** Splits text into plain runs, http(s) addresses and mentions. Joined, the pieces are the text. */

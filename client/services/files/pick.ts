@@ -7,9 +7,11 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import type { ImagePickerAsset } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { ApiError } from '@/services/api';
 
 const MAX_PHOTO_EDGE = 2048;
+const MAY_BE_TRANSPARENT = ['image/png', 'image/webp', 'image/gif'];
 
 export interface PickedFile {
   uri: string;
@@ -46,11 +48,23 @@ export async function takePhoto(): Promise<PickedFile | undefined> {
 export const PICKERS = { camera: takePhoto, photo: () => pickPhoto(), file: pickDocument };
 export type FileSource = keyof typeof PICKERS;
 
-/** The photo is scaled down and saved as a new JPEG, which also drops its location. */
+/** The photo is scaled down and saved anew, which also drops its location. */
 async function compressPhoto(asset: ImagePickerAsset, maxEdge: number): Promise<PickedFile> {
-  const image = ImageManipulator.manipulate(asset.uri);
-  const scale = maxEdge / Math.max(asset.width, asset.height);
-  if (scale < 1) image.resize({ width: Math.round(asset.width * scale), height: Math.round(asset.height * scale) });
-  const { uri } = await (await image.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
-  return { uri, name: `${(asset.fileName ?? 'Photo').replace(/\.\w+$/, '')}.jpg`, mime: 'image/jpeg' };
+  const scale = Math.min(1, maxEdge / Math.max(asset.width, asset.height));
+  const size = { width: Math.round(asset.width * scale), height: Math.round(asset.height * scale) };
+  // JPEG turns transparency black. A browser can put white behind the picture; a phone cannot, so it keeps a PNG.
+  const staysPng = Platform.OS !== 'web' && MAY_BE_TRANSPARENT.includes(asset.mimeType ?? '');
+  const [format, extension] = staysPng ? [SaveFormat.PNG, 'png'] : [SaveFormat.JPEG, 'jpg'];
+  try {
+    const image = ImageManipulator.manipulate(asset.uri);
+    if (scale < 1) image.resize(size);
+    if (Platform.OS === 'web') image.extent({ ...size, backgroundColor: 'white' });
+    const { uri } = await (await image.renderAsync()).saveAsync({ format, compress: 0.8 });
+    return { uri, name: `${(asset.fileName ?? 'Photo').replace(/\.\w+$/, '')}.${extension}`, mime: `image/${format}` };
+  } catch {
+    throw new ApiError({
+      code: 'invalid',
+      message: 'This picture cannot be read. Save it as a JPEG or PNG and try again.',
+    });
+  }
 }

@@ -61,8 +61,8 @@ export function persistCache(): () => void {
     unsaved.clear();
     let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
     // What is in use goes last, since it may have been saved long ago and not have changed since.
-const inUse = new Set(total > BUDGET ? queryClient.getQueryCache().findAll({ type: 'active' }).map(keyFor) : []);
-for (const [key, size] of [...sizes].sort(([a], [b]) => Number(inUse.has(a)) - Number(inUse.has(b)))) {
+    const inUse = new Set(total > BUDGET ? queryClient.getQueryCache().findAll({ type: 'active' }).map(keyFor) : []);
+    for (const [key, size] of [...sizes].sort(([a], [b]) => Number(inUse.has(a)) - Number(inUse.has(b)))) {
       if (total <= BUDGET) break;
       total -= size;
       drop(key);

@@ -14,15 +14,15 @@ async function shownByWorker(tag?: string): Promise<Notification[]> {
 }
 
 export const tray: Tray = {
-isAllowed: async () => isSupported && Notification.permission === 'granted',
+  isAllowed: async () => isSupported && Notification.permission === 'granted',
   askPermission: async () => isSupported && (await Notification.requestPermission()) === 'granted',
   async show({ id, title, body, link, isAlert }) {
     if (!(await tray.isAllowed())) return;
     const options = { body, tag: id, requireInteraction: isAlert, data: { link } };
-// Android's browsers show a notification only through a service worker, which then also gets the tap.
-const registration = await workers?.getRegistration();
-if (registration?.active) return registration.showNotification(title, options);
-const notification = new Notification(title, options);
+    // Android's browsers show a notification only through a service worker, which then also gets the tap.
+    const registration = await workers?.getRegistration();
+    if (registration?.active) return registration.showNotification(title, options);
+    const notification = new Notification(title, options);
     shown.set(id, notification);
     notification.onclose = () => shown.get(id) === notification && shown.delete(id);
     notification.onclick = () => {
@@ -32,8 +32,8 @@ const notification = new Notification(title, options);
     };
   },
   dismiss: async (id) => [shown.get(id), ...(await shownByWorker(id))].forEach((notification) => notification?.close()),
-clear: async () => [...shown.values(), ...(await shownByWorker())].forEach((notification) => notification.close()),
-onTap(open) {
+  clear: async () => [...shown.values(), ...(await shownByWorker())].forEach((notification) => notification.close()),
+  onTap(open) {
     openLink = open;
     return () => (openLink = undefined);
   },

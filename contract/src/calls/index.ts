@@ -85,8 +85,8 @@ export type IceServers = z.output<typeof iceServersSchema>;
 declare module '../events' {
   interface ServerEvents {
     /** Sent to every member of a group when a call there starts or ends. */
-'call:ongoing': OngoingCall;
-'call:ring': Call;
+    'call:ongoing': OngoingCall;
+    'call:ring': Call;
     'call:update': Call;
     /** The call is over for the receiver. Their own status in it says why. */
     'call:end': Call;
@@ -114,8 +114,8 @@ export const callCommands = defineCommands({
       conversationId: idSchema,
       kind: kindSchema,
       userIds: inviteesSchema.optional(),
-/** Refuses, rather than rings anyone, if the call has ended. */
-joinOnly: z.boolean().optional(),
+      /** Refuses, rather than rings anyone, if the call has ended. */
+      joinOnly: z.boolean().optional(),
     }),
     response: callSchema,
   },

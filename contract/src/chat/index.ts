@@ -20,8 +20,8 @@ export const conversationSchema = z.object({
   /** The other person in a direct chat. */
   peer: personRefSchema.nullable(),
   /** Whether that person's account is disabled, so that nothing can be sent to them. */
-peerDisabled: z.boolean(),
-createdBy: idSchema,
+  peerDisabled: z.boolean(),
+  createdBy: idSchema,
   createdAt: instantSchema,
   archived: z.boolean(),
   memberCount: z.number(),
@@ -35,16 +35,25 @@ createdBy: idSchema,
   unreadCount: z.number(),
   lastMessage: messageSchema.nullable(),
   /** How far each topic has got and how far the caller has read. General's `topicId` is null. */
-  readMarks: z.array(z.object({ topicId: idSchema.nullable(), lastSeq: z.number(), readSeq: z.number(),
-/** Deleted messages after `readSeq`, if there are any. They do not count as unread. */
-deletedSeqs: z.array(z.number()).optional() })),
+  readMarks: z.array(
+    z.object({
+      topicId: idSchema.nullable(),
+      lastSeq: z.number(),
+      readSeq: z.number(),
+      /** Deleted messages after `readSeq`, if there are any. They do not count as unread. */
+      deletedSeqs: z.array(z.number()).optional(),
+    }),
+  ),
   can: z.object({ manage: z.boolean(), leave: z.boolean() }),
 });
 export type Chat = z.output<typeof conversationSchema>;
 
 export const countUnread = (marks: Chat['readMarks']) =>
   marks.reduce(
-(sum, { lastSeq, readSeq, deletedSeqs = [] }) => sum + lastSeq - readSeq - deletedSeqs.filter((seq) => seq > readSeq && seq <= lastSeq).length, 0);
+    (sum, { lastSeq, readSeq, deletedSeqs = [] }) =>
+      sum + lastSeq - readSeq - deletedSeqs.filter((seq) => seq > readSeq && seq <= lastSeq).length,
+    0,
+  );
 
 const topicNameSchema = textSchema(1, 40).refine(
   (name) => name.toLowerCase() !== GENERAL.toLowerCase(),
@@ -80,10 +89,14 @@ export const chatRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/conversations',
-    summary: "The caller's chats, most recently active first. An empty direct chat is listed only for whoever opened it",
-    query: pageQuery.extend({ kind: conversationSchema.shape.kind.optional(), q: textSchema(0, 80).optional(),
-/** Only the chats that have unread messages and are not muted. */
-unread: z.stringbool().optional() }),
+    summary:
+      "The caller's chats, most recently active first. An empty direct chat is listed only for whoever opened it",
+    query: pageQuery.extend({
+      kind: conversationSchema.shape.kind.optional(),
+      q: textSchema(0, 80).optional(),
+      /** Only the chats that have unread messages and are not muted. */
+      unread: z.stringbool().optional(),
+    }),
     response: pageOf(conversationSchema),
   },
   get: {

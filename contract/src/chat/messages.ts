@@ -30,8 +30,8 @@ export const messageSchema = z.object({
   /** The task whose card is drawn under the message. */
   taskId: idSchema.nullable(),
   /** The call that this message stands for, because someone missed it. */
-callId: idSchema.nullable(),
-clientId: z.string(),
+  callId: idSchema.nullable(),
+  clientId: z.string(),
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
   deleted: z.boolean(),

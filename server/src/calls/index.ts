@@ -12,7 +12,7 @@ export const calls: Feature = {
   routes,
   commands,
   jobs: [ringOutJob, pingJob, cleanUpJob, postMissedCallJob],
-feeds: { 'call:ongoing': { load: loadOngoingCalls } },
+  feeds: { 'call:ongoing': { load: loadOngoingCalls } },
   listeners,
   async start(ctx) {
     // Check the settings now, so that a wrong one fails at startup instead of on the first call.

@@ -9,6 +9,8 @@ const PING_MS = 10 * SECOND;
 
 export const ringOutJob: Job<string> = {
   kind: 'calls.ringOut',
+  label: 'Ending a call that nobody answers',
+  priority: 'urgent',
   async run(tx, callId) {
     await lockCalls(tx);
     const isRungOut = ({ status, rungAt }: AttendeeRow) => status === 'ringing' && rungAt + RING_MS <= tx.now();
@@ -24,6 +26,8 @@ const isLost = ({ unansweredPings, line }: AttendeeRow) => unansweredPings >= (l
 
 export const pingJob: Job<string> = {
   kind: 'calls.ping',
+  label: 'Checking who is still in a call',
+  priority: 'urgent',
   async run(tx, callId) {
     await lockCalls(tx);
     const joined = (await attendeesOf(tx, callId)).filter(({ status }) => status === 'joined');

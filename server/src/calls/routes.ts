@@ -10,10 +10,10 @@ import { updateAttendee } from './actions/attendees';
 import { iceServersFor } from './settings';
 
 export const routes = [
-onRoute(callRoutes.ongoing, async ({ ctx, actor, params }) => {
-const { id } = await accessGroup(ctx, actor, params.id);
-return (await loadOngoingCalls(ctx, actor, [id]))[0] ?? { id, call: null };
-}),
+  onRoute(callRoutes.ongoing, async ({ ctx, actor, params }) => {
+    const { id } = await accessGroup(ctx, actor, params.id);
+    return (await loadOngoingCalls(ctx, actor, [id]))[0] ?? { id, call: null };
+  }),
   onRoute(callRoutes.get, async ({ ctx, actor, params }) =>
     loadCall(ctx, (await accessCall(ctx, actor, params.id)).callId),
   ),

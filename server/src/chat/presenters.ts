@@ -39,7 +39,7 @@ export async function presentMessages(scope: Scope, rows: MessageWithSender[]): 
     mentions: mentions[at]!,
     mentioned: mentions[at]!.map(person),
     taskId: row.taskId,
-callId: row.callId,
+    callId: row.callId,
     clientId: row.clientId,
     createdAt: isoTime(row.createdAt),
     editedAt: optionalIsoTime(row.editedAt),
@@ -76,8 +76,11 @@ export async function presentConversations(scope: Scope, rows: JoinedGroup[]): P
   const [latest, person, disabled, progressOf] = await Promise.all([
     messagesById(scope, lastIds).then((lastRows) => presentMessages(scope, lastRows)),
     loadPersonRefs(scope, rows.map(peerIdOf)),
-    disabledAmong(scope, rows.flatMap((row) => peerIdOf(row) ?? [])),
-loadReadProgress(scope, rows),
+    disabledAmong(
+      scope,
+      rows.flatMap((row) => peerIdOf(row) ?? []),
+    ),
+    loadReadProgress(scope, rows),
   ]);
   const lastMessages = new Map(latest.map((message) => [message.conversationId, message]));
   return rows.map((row) => {
@@ -87,7 +90,7 @@ loadReadProgress(scope, rows),
       topicId: namedTopicId({ conversationId: row.id, topicId: topic.id }),
       lastSeq: topic.lastSeq,
       readSeq: mark?.seq ?? 0,
-...(deletedSeqs.length > 0 && { deletedSeqs }),
+      ...(deletedSeqs.length > 0 && { deletedSeqs }),
     }));
     return {
       id: row.id,
@@ -95,7 +98,7 @@ loadReadProgress(scope, rows),
       name: row.name,
       peer: peerId ? person(peerId) : null,
       peerDisabled: !!peerId && disabled.has(peerId),
-createdBy: row.createdBy,
+      createdBy: row.createdBy,
       createdAt: isoTime(row.createdAt),
       archived: row.archived === 1,
       memberCount: row.memberCount,

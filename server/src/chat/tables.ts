@@ -22,7 +22,7 @@ export interface MessageRow {
   mentions: string;
   replyToId: string | null;
   taskId: string | null;
-callId: string | null;
+  callId: string | null;
   clientId: string;
   createdAt: number;
   editedAt: number | null;

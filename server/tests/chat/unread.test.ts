@@ -44,7 +44,7 @@ test('a message to a disabled colleague is refused until they are back', async (
   await setStatus('disabled');
   await expect(say(live, chat, 'Hello')).rejects.toMatchObject({ code: 'recipientDisabled' });
   expect(await ana.call(chatRoutes.get, { params: chat })).toMatchObject({ peerDisabled: true });
-await setStatus('active');
+  await setStatus('active');
   expect(await say(live, chat, 'Hello')).toMatchObject({ seq: 1 });
 });
 
@@ -53,9 +53,12 @@ test('a corrected resend, a stale edit and an edit in an archived topic change n
   const topic = await ana.call(chatRoutes.createTopic, { params: group, body: { name: 'Gates' } });
   const draft = draftFor(group, 'Gate 3', { topicId: topic.id });
   const message = await anaLive.send(chatCommands.send, draft);
-  await expect(anaLive.send(chatCommands.send, { ...draft, body: 'Gate 4' })).rejects.toMatchObject({ code: 'alreadySent' });
+  await expect(anaLive.send(chatCommands.send, { ...draft, body: 'Gate 4' })).rejects.toMatchObject({
+    code: 'alreadySent',
+  });
 
-  const edit = async (body, base) => (await ana.attempt(chatRoutes.editMessage, { params: message, body: { body, base } })).body;
+  const edit = async (body, base) =>
+    (await ana.attempt(chatRoutes.editMessage, { params: message, body: { body, base } })).body;
   expect(await edit('Gate 5', { body: 'Gate 3' })).toMatchObject({ body: 'Gate 5' });
   expect(await edit('Gate 3', { body: 'Gate 3' })).toMatchObject({ body: 'Gate 5' });
   expect(await edit('Gate 6', { body: 'Gate 3' })).toMatchObject({ code: 'staleEdit' });

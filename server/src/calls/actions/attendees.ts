@@ -53,7 +53,7 @@ export async function updateCallState(tx: Tx, callId: string, goneIds: string[] 
     await disconnect(tx, row, joined, 'left');
     await disconnect(tx, row, ringing, 'missed');
     await closeRoom(tx, row);
-await schedule(tx, postMissedCallJob, { key: callId, runAt: tx.now(), payload: callId });
+    await schedule(tx, postMissedCallJob, { key: callId, runAt: tx.now(), payload: callId });
     changes = { state: finalState(row, attendees), endedAt: tx.now() };
   } else if (joined.length > 1 && row.state === 'ringing') {
     changes = { state: 'active', answeredAt: tx.now() };
@@ -66,7 +66,7 @@ await schedule(tx, postMissedCallJob, { key: callId, runAt: tx.now(), payload: c
 
   const call = await loadCall(tx, callId);
   if (isOver && row.endedAt === null && call.groupName !== null) publishOngoing(tx, row.conversationId, null);
-const streams = attendees.filter(isOnCall).map(({ userId }) => personStream(userId));
+  const streams = attendees.filter(isOnCall).map(({ userId }) => personStream(userId));
   tx.signal(hint(streams, isOver ? 'call:end' : 'call:update', call));
   tx.signal(hint(goneIds.map(personStream), 'call:end', call));
   return call;

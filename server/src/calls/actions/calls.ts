@@ -86,9 +86,9 @@ export async function startCall(
   await lockCalls(tx);
   const existing = await tx.db.selectFrom('calls').selectAll().where('id', '=', id).executeTakeFirst();
   if (existing && isRetry(actor, existing.startedBy)) {
-if (existing.conversationId !== conversationId || existing.kind !== kind) throw alreadySent();
-return loadCall(tx, (await accessCall(tx, actor, id)).callId);
-}
+    if (existing.conversationId !== conversationId || existing.kind !== kind) throw alreadySent();
+    return loadCall(tx, (await accessCall(tx, actor, id)).callId);
+  }
 
   const live = await findCallToJoin(tx, actor, conversation);
   if (live) {
@@ -97,7 +97,7 @@ return loadCall(tx, (await accessCall(tx, actor, id)).callId);
     return invite(tx, actor, live.id, await chooseWhomToRing(tx, actor, conversationId, userIds));
   }
   if (joinOnly) throw conflict('This call has ended.', 'callOver');
-const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
+  const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
   const call = await tx.db
     .insertInto('calls')
     .values({
@@ -114,7 +114,7 @@ const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
     .executeTakeFirstOrThrow();
   await join(tx, actor, call, socketId);
   await schedulePing(tx, id);
-if (conversation.kind === 'group') publishOngoing(tx, conversationId, { id, kind });
+  if (conversation.kind === 'group') publishOngoing(tx, conversationId, { id, kind });
   return ring(tx, actor, call, invitees);
 }
 

@@ -42,7 +42,9 @@ export const postMissedCallJob: Job<string> = {
   async run(tx, callId) {
     const { conversationId, startedBy, kind, answeredAt } = await loadCallRow(tx, callId);
     await lockGroups(tx, conversationId);
-    const missedIds = (await attendeesOf(tx, callId)).filter(({ status }) => ['missed', 'busy'].includes(status)).map(({ userId }) => userId);
+    const missedIds = (await attendeesOf(tx, callId))
+      .filter(({ status }) => ['missed', 'busy'].includes(status))
+      .map(({ userId }) => userId);
     const members = await membersAmong(tx, conversationId, [startedBy, ...missedIds]);
     if (!members.includes(startedBy) || members.length < 2) return;
     const body = answeredAt === null ? `Missed ${kind} call` : `The ${kind} call has ended`;

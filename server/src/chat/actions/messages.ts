@@ -26,11 +26,15 @@ export async function editMessage(
   const before = await presentMessage(tx, row);
   if (before.deleted) throw conflict('This message has been deleted.', 'messageDeleted');
   if (before.callId) throw conflict('The record of a call cannot be edited.');
-const topic = await tx.db.selectFrom('topics').select('archived').where('id', '=', row.topicId).executeTakeFirstOrThrow();
-if (topic.archived) throw topicArchived();
-// Mentions belong to the text, so they stay too if this edit gives way to a newer one.
-if (mergeEdit({ body: row.body }, edit).body !== edit.body) return before;
-requireContent(edit.body, before.attachments.length);
+  const topic = await tx.db
+    .selectFrom('topics')
+    .select('archived')
+    .where('id', '=', row.topicId)
+    .executeTakeFirstOrThrow();
+  if (topic.archived) throw topicArchived();
+  // Mentions belong to the text, so they stay too if this edit gives way to a newer one.
+  if (mergeEdit({ body: row.body }, edit).body !== edit.body) return before;
+  requireContent(edit.body, before.attachments.length);
   const mentions = edit.mentions ? await membersAmong(tx, conversation.id, edit.mentions) : before.mentions;
   const changes = { body: edit.body, mentions: JSON.stringify(mentions) };
   if (changes.body === row.body && changes.mentions === row.mentions) return before;

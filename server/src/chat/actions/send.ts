@@ -2,7 +2,17 @@ import { conversationStream, isReadBySending, type chatCommands, type Message } 
 import type { z } from 'zod';
 import { attachFiles } from '../../files';
 import { lockGroups, membersAmong } from '../../groups';
-import { alreadySent, conflict, invalid, newId, notFound, precompile, publish, type Tx, type UserActor } from '../../platform';
+import {
+  alreadySent,
+  conflict,
+  invalid,
+  newId,
+  notFound,
+  precompile,
+  publish,
+  type Tx,
+  type UserActor,
+} from '../../platform';
 import { presentMessage } from '../presenters';
 import { findMessage, isPeerDisabled, lastSeqOfTopic } from '../queries/records';
 import type { MessageRow, MessageWithSender } from '../tables';
@@ -32,8 +42,8 @@ const selectDestination = precompile(
         'topics.archived as isArchived',
         'readMarks.seq as readSeq',
         lastSeqOfTopic,
-isPeerDisabled,
-])
+        isPeerDisabled,
+      ])
       .select(({ selectFrom }) =>
         selectFrom('messages')
           .select('messages.id')
@@ -69,8 +79,16 @@ export function requireContent(body: string, fileCount: number): void {
 /** What a message was first sent with is no longer known once it has been edited or deleted. */
 function differsFrom(stored: Message, { body, topicId, fileIds = [] }: Draft): boolean {
   if (stored.editedAt || stored.deleted) return false;
-  const hasSameFiles = stored.attachments.map(({ fileId }) => fileId).sort().join() === [...new Set(fileIds)].sort().join();
-  return stored.body !== body || !hasSameFiles || (stored.topicId ?? stored.conversationId) !== (topicId ?? stored.conversationId);
+  const hasSameFiles =
+    stored.attachments
+      .map(({ fileId }) => fileId)
+      .sort()
+      .join() === [...new Set(fileIds)].sort().join();
+  return (
+    stored.body !== body ||
+    !hasSameFiles ||
+    (stored.topicId ?? stored.conversationId) !== (topicId ?? stored.conversationId)
+  );
 }
 
 export async function sendMessage(
@@ -85,14 +103,15 @@ export async function sendMessage(
   const [destination] = await selectDestination(tx.db, address);
   if (!destination) throw notFound('chat');
   if (destination.sentBeforeId) {
-const first = await presentMessage(tx, (await findMessage(tx, actor, destination.sentBeforeId))!);
-if (!taskId && !callId && differsFrom(first, draft)) throw alreadySent();
-return first;
-}
+    const first = await presentMessage(tx, (await findMessage(tx, actor, destination.sentBeforeId))!);
+    if (!taskId && !callId && differsFrom(first, draft)) throw alreadySent();
+    return first;
+  }
   if (destination.isArchived === null) throw notFound('topic');
   if (destination.isArchived) throw topicArchived();
-  if (destination.isPeerDisabled) throw conflict('This person’s account is disabled, so they cannot get messages.', 'recipientDisabled');
-requireContent(body, fileIds.length);
+  if (destination.isPeerDisabled)
+    throw conflict('This person’s account is disabled, so they cannot get messages.', 'recipientDisabled');
+  requireContent(body, fileIds.length);
   if (replyToId && (await findMessage(tx, actor, replyToId))?.topicId !== address.topicId) {
     throw invalid('A reply goes in the same chat and topic as the message that it answers.', 'replyToId');
   }
@@ -114,9 +133,9 @@ requireContent(body, fileIds.length);
     // Mentions of non-members are dropped, not refused: someone may leave while a message waits in the outbox.
     mentions: JSON.stringify(await membersAmong(tx, conversationId, draft.mentions ?? [])),
     replyToId,
-taskId,
-callId,
-// Server processes' clocks may differ a little, and a reply must not seem older than its question.
+    taskId,
+    callId,
+    // Server processes' clocks may differ a little, and a reply must not seem older than its question.
     createdAt: Math.max(tx.now(), destination.activeAt),
     editedAt: null,
     deleted: 0,
@@ -130,7 +149,7 @@ callId,
   publish(tx, conversationStream(conversationId), 'message:new', message);
 
   await notifyOfNewMessage(tx, message, destination.groupName);
-return message;
+  return message;
 }
 
 /** Shows a task's card in a group, once however often it is called. It goes to General if the topic is archived or unknown. */
@@ -149,6 +168,6 @@ export async function postTaskMessage(
     tx,
     { id: senderId },
     { conversationId, topicId: openTopic?.id, body, clientId: `task:${taskId}` },
-{ taskId },
+    { taskId },
   );
 }

@@ -63,7 +63,13 @@ async function loadDeletedSeqs(db: Db, after: [topicId: string, seq: number][]) 
       .selectFrom('messages')
       .select(['topicId', 'seq'])
       // Each branch repeats the literal, so that each can use the partial index.
-      .where((row) => row.or(batch.map(([topicId, seq]) => row('topicId', '=', topicId).and('seq', '>', seq).and('deleted', '=', sql.lit(1)))))
+      .where((row) =>
+        row.or(
+          batch.map(([topicId, seq]) =>
+            row('topicId', '=', topicId).and('seq', '>', seq).and('deleted', '=', sql.lit(1)),
+          ),
+        ),
+      )
       .execute();
     for (const { topicId, seq } of rows) seqs.get(topicId)!.push(seq);
   }
@@ -81,7 +87,7 @@ export async function loadReadProgress({ db }: Scope, rows: JoinedGroup[]) {
   const markOf = new Map(marks.map((mark) => [mark.userId + mark.topicId, mark]));
   const topicsOf = new Map(rows.map((row) => [row.id, [] as typeof topics]));
   for (const topic of topics) topicsOf.get(topic.conversationId)!.push(topic);
-  
+
   const leastRead = new Map<string, number>();
   for (const { id, userId } of rows) {
     for (const topic of topicsOf.get(id)!) {

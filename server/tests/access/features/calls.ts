@@ -11,7 +11,7 @@ export async function privateCalls({ server, owner, colleague, group, socketOf }
   const inCall = { callId: call.id };
   return {
     'GET /conversations/:id/call': on(group),
-'GET /calls/:id': on(call),
+    'GET /calls/:id': on(call),
     'call:accept': { ...inCall, by: colleague },
     'call:invite': { ...inCall, userIds: [guest.id] },
     'call:decline': { ...inCall, by: guest },

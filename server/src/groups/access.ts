@@ -1,14 +1,20 @@
-import { forbidden, notFound, type Scope, type UserActor } from '../platform';
+import { conflict, forbidden, notFound, type Scope, type UserActor } from '../platform';
 import { findJoinedGroup } from './queries';
-import type { JoinedGroup } from './tables';
+import type { GroupRow, JoinedGroup } from './tables';
 
 /** Holds membership still until commit. To avoid deadlocks, lock groups before tasks and calls. */
 export const lockGroups = (scope: Scope, ...ids: string[]) => scope.lock(...ids.map((id) => `conversation:${id}`));
 
-export const groupAbilities = ({ kind, role }: JoinedGroup) => ({
+export const groupAbilities = ({ kind, role, isSite, isSiteStaff }: JoinedGroup) => ({
   manage: kind === 'group' && role === 'admin',
-  leave: kind === 'group',
+  edit: kind === 'group' && role === 'admin' && !isSite,
+  leave: kind === 'group' && !isSiteStaff,
 });
+
+/** An archived group can be read, but takes nothing new. */
+export function requireOpenGroup({ archived }: Pick<GroupRow, 'archived'>): void {
+  if (archived) throw conflict('This group has been archived.', 'groupArchived');
+}
 
 /** Only members see a group. */
 export async function accessGroup(scope: Scope, actor: UserActor, id: string): Promise<JoinedGroup> {

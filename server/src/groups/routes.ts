@@ -1,8 +1,10 @@
 import { groupRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
 import { accessGroup } from './access';
-import { addMatchingPeople, removeMembers, setRole } from './actions';
-import { listMembers } from './queries';
+import { archiveGroupWithoutAdmin, editGroup } from './actions/groups';
+import { addMatchingPeople, removeMembers } from './actions/members';
+import { setRole } from './actions/roles';
+import { listGroupsWithoutAdmin, listMembers } from './queries';
 
 export const routes = [
   onRoute(groupRoutes.members, async ({ ctx, actor, params, query }) =>
@@ -17,4 +19,9 @@ export const routes = [
   onRoute(groupRoutes.removeMember, async ({ ctx, actor, params }) => {
     await ctx.write((tx) => removeMembers(tx, params.id, [params.userId], { actor }));
   }),
+  onRoute(groupRoutes.edit, ({ ctx, actor, params, body }) => ctx.write((tx) => editGroup(tx, actor, params.id, body))),
+  onRoute(groupRoutes.withoutAdmin, ({ ctx, query }) => listGroupsWithoutAdmin(ctx, query)),
+  onRoute(groupRoutes.archiveWithoutAdmin, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => archiveGroupWithoutAdmin(tx, actor, params.id, body.archived)),
+  ),
 ];

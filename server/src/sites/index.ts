@@ -1,0 +1,9 @@
+import type { Feature } from '../platform';
+import { listeners } from './listeners';
+import { routes } from './routes';
+
+export { accessLedSite } from './access';
+export { addRegionLeads, addSiteLeads } from './actions/leads';
+export { ledSiteIds, loadRegionLeads, loadSite, loadSiteLeads, openSites } from './queries';
+
+export const sites: Feature = { routes, listeners };

@@ -1,0 +1,1 @@
+export const OPEN = 'GET /sites, GET /regions';

@@ -1,1 +1,1 @@
-export { MembersPage as default } from '@/components/chat/MembersPage';
+export { MembersPage as default } from '@/components/groups/MembersPage';

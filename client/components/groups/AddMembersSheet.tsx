@@ -7,12 +7,12 @@ import { addressesIn, useAddMembers } from '@/hooks/groups/useAddMembers';
 
 const SOURCES = { people: 'People', departments: 'Departments', addresses: 'Addresses' };
 
-export function AddMembersSheet({ groupId, onClose }: { groupId: string; onClose(): void }) {
+export function AddMembersSheet({ title, groupId, onClose }: { title: string; groupId: string; onClose(): void }) {
   const [source, setSource] = useState<keyof typeof SOURCES>('people');
   const form = useAddMembers(groupId, { onDone: onClose, onUnknownAddresses: () => setSource('addresses') });
   const { people, departments, pasted } = form.values;
   return (
-    <Sheet tall title="Add members" onClose={onClose}>
+    <Sheet tall title={title} onClose={onClose}>
       <View className="px-4 pb-3">
         <Segmented label="Add by" options={SOURCES} value={source} onChange={setSource} />
       </View>

@@ -8,6 +8,7 @@ import {
   ColumnBody,
   IconButton,
   Loaded,
+  Notice,
   PagedList,
   PageHeader,
   Screen,
@@ -25,6 +26,21 @@ import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
 import { countOf } from '@/utils/text';
 import { AddMembersSheet } from './AddMembersSheet';
+import { GroupMenuButton } from './GroupMenuButton';
+
+function MemberTag({ group, member }: { group: Chat; member: Member }) {
+  if (member.role === 'admin') return <Tag label={group.isSite ? 'Lead' : 'Admin'} tone="link" />;
+  return member.isGuest ? <Tag label="Guest" /> : null;
+}
+
+/** A site's staff and leads are for a directory admin to change. */
+const canManage = (group: Chat, member: Member) =>
+  group.can.manage && (!group.isSite || (member.isGuest && member.role === 'member'));
+
+function noticeFor({ isSite, archived }: Chat) {
+  if (archived) return `${isSite ? 'This site is closed' : 'This group is archived'}. It can be read but not written in.`;
+  return isSite ? 'Everyone who works at this site is a member. Its leads can add guests.' : undefined;
+}
 
 function MemberList({ group }: { group: Chat }) {
   const me = useMe();
@@ -35,10 +51,12 @@ function MemberList({ group }: { group: Chat }) {
   const members = useMembers(group.id, typed);
   const toggleAdmin = useToggleAdmin(group.id);
   const remove = useRemoveMember(group);
+  const addLabel = group.isSite ? 'Add guests' : 'Add members';
 
   return (
     <ColumnBody>
       <View className="gap-3 px-4 py-2">
+        <Notice variant="info" text={noticeFor(group)} />
         <SwitchRow
           label="Mute this chat"
           detail="Mentions, replies and alerts still notify you"
@@ -46,8 +64,8 @@ function MemberList({ group }: { group: Chat }) {
           onChange={setMuted}
         />
         <View className="flex-row flex-wrap gap-3">
-          {group.can.manage && (
-            <Button icon="person-add-alt" label="Add members" className="grow" onPress={() => setAdding(true)} />
+          {group.can.manage && !group.archived && (
+            <Button icon="person-add-alt" label={addLabel} className="grow" onPress={() => setAdding(true)} />
           )}
           <Button
             variant="secondary"
@@ -76,9 +94,9 @@ function MemberList({ group }: { group: Chat }) {
         renderItem={({ item }) => (
           <PersonRow
             person={item.person}
-            trailing={item.role === 'admin' && <Tag label="Admin" tone="link" />}
+            trailing={<MemberTag group={group} member={item} />}
             action={
-              group.can.manage && (
+              canManage(group, item) && (
                 <IconButton name="more-horiz" label={`Manage ${item.person.name}`} onPress={() => setManaged(item)} />
               )
             }
@@ -86,13 +104,13 @@ function MemberList({ group }: { group: Chat }) {
           />
         )}
       />
-      {isAdding && <AddMembersSheet groupId={group.id} onClose={() => setAdding(false)} />}
+      {isAdding && <AddMembersSheet title={addLabel} groupId={group.id} onClose={() => setAdding(false)} />}
       {managed && (
         <ActionMenu
           title={managed.person.name}
           onClose={() => setManaged(undefined)}
           items={[
-            {
+            !group.isSite && {
               label: managed.role === 'admin' ? 'Remove admin role' : 'Make admin',
               icon: 'admin-panel-settings',
               onPress: () => toggleAdmin.run(managed),
@@ -120,7 +138,9 @@ export function MembersPage() {
           back={`/chats/${id}`}
           subtitle={query.data?.name ?? undefined}
           title={query.data ? countOf(query.data.memberCount, 'member') : 'Members'}
-        />
+        >
+{query.data?.can.edit && <GroupMenuButton group={query.data} />}
+</PageHeader>
       }
     >
       <Loaded query={query}>{(group) => <MemberList group={group} />}</Loaded>

@@ -13,7 +13,7 @@ export function GroupMenuButton({ group }: { group: Chat }) {
       {open === 'menu' && (
         <ActionMenu
           title={group.name ?? ''}
-          onClose={() => setOpen((now) => (now === 'menu' ? undefined : now))}
+          onClose={() => setOpen(undefined)}
           items={[
             { label: 'Rename group', icon: 'edit', onPress: () => setOpen('rename') },
             group.archived

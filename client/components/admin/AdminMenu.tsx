@@ -13,6 +13,7 @@ const ADMIN_PAGES: Record<string, Page[]> = {
   Directory: [
     { path: '/admin/overview', title: 'Overview', icon: 'space-dashboard' },
     PEOPLE,
+    { path: '/admin/sites', title: 'Sites and groups', icon: 'storefront' },
     { path: '/admin/import', title: 'Import staff', icon: 'upload-file' },
     { path: '/admin/audit', title: 'Audit log', icon: 'history' },
   ],

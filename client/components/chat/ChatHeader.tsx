@@ -18,7 +18,7 @@ function ChatButtons({ chat }: { chat: Chat }) {
   const hasRoomForMute = useWide() || !isGroup;
   return (
     <>
-      <ChatCallButtons chat={chat} />
+      {!chat.archived && <ChatCallButtons chat={chat} />}
       {hasRoomForMute && (
         <IconButton
           name={chat.muted ? 'volume-off' : 'volume-up'}
@@ -39,7 +39,7 @@ export function ChatHeader({ chat }: { chat: Chat | undefined }) {
       back="/chats"
       title={chat && chatTitle(chat)}
       leading={chat && <ChatAvatar chat={chat} size={32} />}
-      subtitle={chat?.peer?.isExternal ? 'External' : undefined}
+      subtitle={chat?.peer?.isExternal ? 'External' : chat?.archived ? 'Archived' : undefined}
       onTitlePress={chat && (() => openDetails(chat))}
     >
       {chat && <ChatButtons chat={chat} />}

@@ -55,7 +55,7 @@ export function TopicBar({ group, topicId }: { group: Chat; topicId: string | nu
             />
           </View>
         ))}
-        {group.can.manage && <Chip icon="add" label="New topic" onPress={() => setSheet('new')} />}
+        {group.can.manage && !group.archived && <Chip icon="add" label="New topic" onPress={() => setSheet('new')} />}
       </ScrollView>
       {group.topics.length > 0 && (
         <IconButton name="format-list-bulleted" label="All topics" color="muted" onPress={() => setSheet('all')} />

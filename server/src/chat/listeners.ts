@@ -9,7 +9,9 @@ export const listeners = [
   groupCreated.listen(async (tx, { groupId }) => {
     await insertTopic(tx, { id: groupId, conversationId: groupId, name: GENERAL });
   }),
-  groupChanged.listen(async (tx, { groupId }) => publishConversation(tx, groupId)),
+  groupChanged.listen(async (tx, { groupId, userIds }) =>
+    userIds ? publishPerViewerToPeople(tx, userIds, 'conversation:update', groupId) : publishConversation(tx, groupId),
+  ),
   membersJoined.listen(async (tx, { groupId, userIds }) => {
     await markHistoryRead(tx, groupId, userIds);
     publishPerViewerToPeople(tx, userIds, 'conversation:update', groupId);

@@ -1,6 +1,6 @@
 import { personStream } from '@muster/contract';
 import { sql, type OnConflictBuilder } from 'kysely';
-import { batchesOf, notFound, precompile, publish, type Tables, type Tx, type UserActor } from '../../platform';
+import { notFound, precompile, publish, type Tables, type Tx, type UserActor } from '../../platform';
 import { accessMessage } from '../access';
 import { presentReadMark } from '../presenters';
 import { lastSeqOfTopic, visibleMessages } from '../queries/records';
@@ -44,19 +44,17 @@ export async function markRead(tx: Tx, actor: UserActor, read: Pick<Reading, 'co
 
 /** Newcomers can read all that came before, but it does not count as unread. */
 export async function markHistoryRead(tx: Tx, conversationId: string, userIds: string[]) {
-  const topics = await tx.db
-    .selectFrom('topics')
-    .select(['id', lastSeqOfTopic])
+  const topics = tx.db.selectFrom('topics').select(['id', lastSeqOfTopic]).where('conversationId', '=', conversationId);
+  const marks = tx.db
+    .selectFrom('memberships')
+    .innerJoin(topics.as('topics'), (join) => join.on('lastSeq', '>', 0))
+    .select(['userId', 'topics.id', 'lastSeq', sql`cast(${tx.now()} as bigint)`.as('readAt')])
     .where('conversationId', '=', conversationId)
+    .where('userId', 'in', userIds);
+  await tx.db
+    .insertInto('readMarks')
+    .columns(['userId', 'topicId', 'seq', 'readAt'])
+    .expression(marks)
+    .onConflict(onlyForward)
     .execute();
-  for (const { id: topicId, lastSeq: seq } of topics.filter((topic) => topic.lastSeq > 0)) {
-    const mark = { seq, readAt: tx.now() };
-    for (const batch of batchesOf(userIds)) {
-      await tx.db
-        .insertInto('readMarks')
-        .values(batch.map((userId) => ({ userId, topicId, ...mark })))
-        .onConflict((stored) => stored.columns(['userId', 'topicId']).doUpdateSet(mark))
-        .execute();
-    }
-  }
 }

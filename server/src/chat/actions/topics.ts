@@ -1,5 +1,5 @@
 import { MAX_TOPICS, type Topic } from '@muster/contract';
-import { accessManagedGroup } from '../../groups';
+import { accessManagedGroup, requireOpenGroup } from '../../groups';
 import { conflict, flag, invalid, newId, notFound, type Tx, type UserActor } from '../../platform';
 import { presentTopic } from '../presenters';
 import type { TopicRow } from '../tables';
@@ -17,7 +17,7 @@ export async function createTopic(
   conversationId: string,
   { id = newId(), name }: { id?: string; name: string },
 ): Promise<Topic> {
-  await accessManagedGroup(tx, actor, conversationId);
+  requireOpenGroup(await accessManagedGroup(tx, actor, conversationId));
   const topics = await tx.db
     .selectFrom('topics')
     .selectAll()

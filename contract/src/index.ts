@@ -17,5 +17,6 @@ export * from './forms';
 export * from './groups';
 export * from './hubs';
 export * from './notifications';
+export * from './sites';
 export * from './tasks';
 export * from './workCredentials';

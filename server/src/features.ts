@@ -12,6 +12,7 @@ import { groups } from './groups';
 import { hubs } from './hubs';
 import { notifications } from './notifications';
 import type { Feature } from './platform';
+import { sites } from './sites';
 import { tasks } from './tasks';
 import { workCredentials } from './workCredentials';
 
@@ -27,6 +28,7 @@ export const features: Feature[] = [
   backgroundWork,
   groups,
   chat,
+  sites,
   announcements,
   tasks,
   forms,

@@ -2,6 +2,7 @@ import { consoleRoutes, OVERVIEW_FILTERS, type OverviewCount, type RouteAnswer }
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { LeaversTasks } from '@/components/tasks/tracking/TransferTasks';
+import { SiteFigures } from '@/components/sites/SiteFigures';
 import {
   Button,
   Card,
@@ -84,6 +85,7 @@ export function OverviewPage() {
               </Fragment>
             ))}
             <LeaversTasks />
+            <SiteFigures />
             <SectionLabel>Import and sync</SectionLabel>
             <LastImportCard lastImport={lastImport} />
             <LastSyncCard />

@@ -51,7 +51,9 @@ export function TopicsSheet({ group, onOpen, onNew, onClose }: Props & { onNew()
             />
           ))}
       </View>
-      {group.can.manage && !group.archived && <Button variant="secondary" icon="add" label="New topic" onPress={onNew} />}
+      {group.can.manage && !group.archived && (
+        <Button variant="secondary" icon="add" label="New topic" onPress={onNew} />
+      )}
     </Sheet>
   );
 }

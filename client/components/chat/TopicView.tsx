@@ -30,9 +30,10 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
   const [chosen, setChosen] = useState<ShownMessage>();
   const [edited, setEdited] = useState<Message>();
   const topic = chat.topics.find(({ id }) => id === topicId);
-  const whyClosed = topic?.archived
-    ? 'This topic is archived. It can be read but not written in.'
-    : chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
+  const whyClosed =
+    chat.archived || topic?.archived
+      ? `This ${chat.archived ? 'group' : 'topic'} is archived. It can be read but not written in.`
+      : chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
   const isUnknown = topicId !== null && !topic;
 
   function reply({ id }: Message) {

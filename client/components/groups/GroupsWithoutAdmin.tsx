@@ -9,8 +9,8 @@ export function GroupsWithoutAdmin() {
   return (
     <>
       <Text tone="muted" className="px-4 pb-2">
-        When a group’s last admin goes, its longest-standing member takes over. A group is listed here when nobody active
-        is left in it.
+        When a group’s last admin goes, its longest-standing member takes over. A group is listed here when nobody
+        active is left in it.
       </Text>
       <PagedList
         query={groups}

@@ -38,7 +38,8 @@ const canManage = (group: Chat, member: Member) =>
   group.can.manage && (!group.isSite || (member.isGuest && member.role === 'member'));
 
 function noticeFor({ isSite, archived }: Chat) {
-  if (archived) return `${isSite ? 'This site is closed' : 'This group is archived'}. It can be read but not written in.`;
+  if (archived)
+    return `${isSite ? 'This site is closed' : 'This group is archived'}. It can be read but not written in.`;
   return isSite ? 'Everyone who works at this site is a member. Its leads can add guests.' : undefined;
 }
 
@@ -139,8 +140,8 @@ export function MembersPage() {
           subtitle={query.data?.name ?? undefined}
           title={query.data ? countOf(query.data.memberCount, 'member') : 'Members'}
         >
-{query.data?.can.edit && <GroupMenuButton group={query.data} />}
-</PageHeader>
+          {query.data?.can.edit && <GroupMenuButton group={query.data} />}
+        </PageHeader>
       }
     >
       <Loaded query={query}>{(group) => <MemberList group={group} />}</Loaded>

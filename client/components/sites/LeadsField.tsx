@@ -12,7 +12,11 @@ interface Props {
 export function LeadsField({ leads, onChange, error }: Props) {
   const [isOpen, setOpen] = useState(false);
   return (
-    <FieldFrame label="Leads" error={error} hint="Leads are the admins of the site’s group. A lead who moves or leaves stops being one.">
+    <FieldFrame
+      label="Leads"
+      error={error}
+      hint="Leads are the admins of the site’s group. A lead who moves or leaves stops being one."
+    >
       <View className="flex-row flex-wrap gap-x-2">
         {leads.map((lead) => (
           <Chip key={lead.id} removable label={lead.name} onPress={() => onChange(leads.filter((it) => it !== lead))} />

@@ -11,8 +11,17 @@ export function SiteFigures() {
       <SectionLabel>Sites and groups</SectionLabel>
       <View className="flex-row flex-wrap gap-3">
         <Figure label="Sites" count={counts.open} onPress={() => router.push('/admin/sites')} />
-        <Figure warns label="Sites without a lead" count={counts.withoutLead} onPress={() => router.push('/admin/sites?state=withoutLead')} />
-        <Figure label="Groups without an admin" count={counts.groupsWithoutAdmin} onPress={() => router.push('/admin/sites?tab=groups')} />
+        <Figure
+          warns
+          label="Sites without a lead"
+          count={counts.withoutLead}
+          onPress={() => router.push('/admin/sites?state=withoutLead')}
+        />
+        <Figure
+          label="Groups without an admin"
+          count={counts.groupsWithoutAdmin}
+          onPress={() => router.push('/admin/sites?tab=groups')}
+        />
       </View>
     </>
   );

@@ -66,7 +66,11 @@ export function SiteList({ state, onStateChange }: { state: SiteState; onStateCh
         renderItem={({ item }) => <SiteRow site={item} />}
         empty={
           typed.trim()
-            ? { icon: 'search-off', title: 'No site matches', action: { label: 'Clear search', onPress: () => setTyped('') } }
+            ? {
+                icon: 'search-off',
+                title: 'No site matches',
+                action: { label: 'Clear search', onPress: () => setTyped('') },
+              }
             : EMPTY[state]
         }
       />

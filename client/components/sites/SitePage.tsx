@@ -64,7 +64,9 @@ function SiteForm({ site }: { site?: AdminSite }) {
         autoCorrect={false}
         {...form.field('timeZone')}
       />
-      {!timeZone && <Suggestions options={[deviceTimeZone()]} typed="" onChoose={(timeZone) => form.set({ timeZone })} />}
+      {!timeZone && (
+        <Suggestions options={[deviceTimeZone()]} typed="" onChoose={(timeZone) => form.set({ timeZone })} />
+      )}
       {site && !site.closed && (
         <LeadsField leads={leadIds} onChange={(leadIds) => form.set({ leadIds })} error={form.errors.leadIds} />
       )}

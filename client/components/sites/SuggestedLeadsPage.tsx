@@ -9,7 +9,15 @@ import { countOf, joinDetails } from '@/utils/text';
 
 const ONE_PAGE = { hasNextPage: false, isFetchingNextPage: false, fetchNextPage() {} };
 
-function SuggestionRow({ suggestion, checked, onPress }: { suggestion: SuggestedLead; checked: boolean; onPress(): void }) {
+function SuggestionRow({
+  suggestion,
+  checked,
+  onPress,
+}: {
+  suggestion: SuggestedLead;
+  checked: boolean;
+  onPress(): void;
+}) {
   const { person, siteName, reportCount } = suggestion;
   return (
     <Row
@@ -39,8 +47,8 @@ export function SuggestedLeadsPage() {
       <ColumnBody>
         {suggestions.length > 0 && (
           <Text tone="muted" className="px-4 pb-2">
-            These are the most senior managers at the sites that have no lead. A lead has power over other people’s work,
-            so untick anyone who should not be one.
+            These are the most senior managers at the sites that have no lead. A lead has power over other people’s
+            work, so untick anyone who should not be one.
           </Text>
         )}
         <PagedList
@@ -49,13 +57,21 @@ export function SuggestedLeadsPage() {
           extraData={skippedSiteIds}
           keyExtractor={({ siteId }) => siteId}
           renderItem={({ item }) => (
-            <SuggestionRow suggestion={item} checked={!skippedSiteIds.includes(item.siteId)} onPress={() => toggle(item.siteId)} />
+            <SuggestionRow
+              suggestion={item}
+              checked={!skippedSiteIds.includes(item.siteId)}
+              onPress={() => toggle(item.siteId)}
+            />
           )}
           empty={{
             icon: 'supervisor-account',
             title: 'Nobody left to suggest',
-            message: 'Suggestions come from the Manager column of your staff list. Choose other leads on each site’s page.',
-            action: { label: 'Show sites without a lead', onPress: () => router.dismissTo('/admin/sites?state=withoutLead') },
+            message:
+              'Suggestions come from the Manager column of your staff list. Choose other leads on each site’s page.',
+            action: {
+              label: 'Show sites without a lead',
+              onPress: () => router.dismissTo('/admin/sites?state=withoutLead'),
+            },
           }}
         />
         {suggestions.length > 0 && (

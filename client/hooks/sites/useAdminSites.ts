@@ -3,4 +3,8 @@ import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 
 export const useAdminSites = (search: string, state: SiteState) =>
-  useApiPages(siteAdminRoutes.list, { query: { q: useDebounced(search.trim()), state } }, { holdPrevious: true, alwaysFresh: true });
+  useApiPages(
+    siteAdminRoutes.list,
+    { query: { q: useDebounced(search.trim()), state } },
+    { holdPrevious: true, alwaysFresh: true },
+  );

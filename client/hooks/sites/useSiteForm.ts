@@ -23,7 +23,9 @@ export const useSiteForm = (site?: AdminSite) =>
       leadIds: leadIds.map(({ id }) => id).sort(),
     }),
     async onSubmit(body, { base }) {
-      const saved = await (site ? api(update, { params: { id: site.id }, body: { ...body, base } }) : api(create, { body }));
+      const saved = await (site
+        ? api(update, { params: { id: site.id }, body: { ...body, base } })
+        : api(create, { body }));
       await refetchSites();
       toast.done(site ? 'Saved' : `${saved.name} added`);
       return saved;

@@ -3,6 +3,7 @@ import '@/services/calls/live';
 import '@/services/chat/live';
 import '@/services/directory/live';
 import '@/services/forms/live';
+import '@/services/groups/live';
 import '@/services/hubs/live';
 import '@/services/notifications/live';
 import '@/services/tasks/live';

@@ -21,7 +21,9 @@ export const conversationSchema = z.object({
   peer: personRefSchema.nullable(),
   /** Whether that person's account is disabled, so that nothing can be sent to them. */
   peerDisabled: z.boolean(),
-  createdBy: idSchema,
+  /** A site's group, whose id is the site's. Nobody created it. */
+  isSite: z.boolean(),
+  createdBy: idSchema.nullable(),
   createdAt: instantSchema,
   archived: z.boolean(),
   memberCount: z.number(),
@@ -44,7 +46,7 @@ export const conversationSchema = z.object({
       deletedSeqs: z.array(z.number()).optional(),
     }),
   ),
-  can: z.object({ manage: z.boolean(), leave: z.boolean() }),
+  can: z.object({ manage: z.boolean(), edit: z.boolean(), leave: z.boolean() }),
 });
 export type Chat = z.output<typeof conversationSchema>;
 

@@ -3,8 +3,8 @@ import { baseSchema, idParams, idSchema, pageOf, pageQuery, textSchema, timeZone
 import { ADMINS_ONLY, personSchema } from '../directory';
 import { defineRoutes } from '../route';
 
+export const MAX_SITES = 5000;
 export const MAX_LEADS = 20;
-export const MAX_LEADS_PER_GRANT = 5000;
 
 const siteSchema = z.object({
   id: idSchema,
@@ -116,7 +116,9 @@ export const siteAdminRoutes = defineRoutes({
     summary: 'Renames, closes or reopens a site, or sets its region, time zone or leads',
     access: ADMINS_ONLY,
     params: idParams,
-    body: siteFields.partial().extend({ leadIds: leadIdsSchema.optional(), closed: z.boolean().optional(), base: baseSchema }),
+    body: siteFields
+      .partial()
+      .extend({ leadIds: leadIdsSchema.optional(), closed: z.boolean().optional(), base: baseSchema }),
     response: adminSiteSchema,
   },
   suggestedLeads: {
@@ -131,7 +133,7 @@ export const siteAdminRoutes = defineRoutes({
     path: '/admin/sites/suggested-leads',
     summary: 'Makes each person the lead of their own site, unless it has a lead by now or they have moved or left',
     access: ADMINS_ONLY,
-    body: z.object({ leads: z.array(z.object({ siteId: idSchema, userId: idSchema })).max(MAX_LEADS_PER_GRANT) }),
+    body: z.object({ leads: z.array(z.object({ siteId: idSchema, userId: idSchema })).max(MAX_SITES) }),
     response: z.object({ accepted: z.number(), skipped: z.number() }),
   },
   regions: {

@@ -98,6 +98,7 @@ export async function presentConversations(scope: Scope, rows: JoinedGroup[]): P
       name: row.name,
       peer: peerId ? person(peerId) : null,
       peerDisabled: !!peerId && disabled.has(peerId),
+      isSite: row.isSite === 1,
       createdBy: row.createdBy,
       createdAt: isoTime(row.createdAt),
       archived: row.archived === 1,

@@ -6,7 +6,7 @@ import { presentUser } from './presenters';
 import { routes } from './routes';
 
 export { accessPerson, requireActivePeople } from './access';
-export { createPeople, markSignedIn, updatePeople, updatePerson } from './actions';
+export { createPeople, markSignedIn, updatePeople, updatePerson, type NewPerson } from './actions';
 export * from './hooks';
 export { countPeople, listDepartments } from './counts';
 export { describeEdits } from './import/preview';

@@ -3,7 +3,10 @@ import { presentPerson, type UserRow } from '../directory';
 import { isoTime } from '../platform';
 import type { GroupRow, JoinedGroup } from './tables';
 
-export const presentMember = (group: GroupRow, row: UserRow & Pick<JoinedGroup, 'role' | 'joinedAt' | 'isSiteStaff'>): Member => ({
+export const presentMember = (
+  group: GroupRow,
+  row: UserRow & Pick<JoinedGroup, 'role' | 'joinedAt' | 'isSiteStaff'>,
+): Member => ({
   conversationId: group.id,
   userId: row.id,
   person: presentPerson(row),

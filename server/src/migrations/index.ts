@@ -6,6 +6,7 @@ import { chat2 } from './chat2';
 import { directory2 } from './directory2';
 import { directory3 } from './directory3';
 import { format1 } from './format1';
+import { groups2 } from './groups2';
 import { hubs2 } from './hubs2';
 import { idempotency2 } from './idempotency2';
 import { tasks2 } from './tasks2';
@@ -26,4 +27,5 @@ export const allMigrations: Migrations = {
   'accounts/2': accounts2,
   'directory/3': directory3,
   'chat/2': chat2,
+  'groups/2': groups2,
 };

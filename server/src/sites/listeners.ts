@@ -27,7 +27,8 @@ async function endLeadsOf(tx: Tx, people: Map<string, UserRow>): Promise<void> {
     .leftJoin('sites', 'sites.id', 'users.siteId')
     .select(['regions.id', 'regions.name', 'userId', 'sites.regionId as homeRegionId']);
   for (const lead of await inBatches(userIds, (ids) => regionLeads.where('userId', 'in', ids).execute())) {
-    if (hasLeft(people.get(lead.userId)!) || lead.homeRegionId !== lead.id) await endRegionLeads(tx, SYSTEM, lead, [lead.userId]);
+    if (hasLeft(people.get(lead.userId)!) || lead.homeRegionId !== lead.id)
+      await endRegionLeads(tx, SYSTEM, lead, [lead.userId]);
   }
 }
 

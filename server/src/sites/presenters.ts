@@ -21,7 +21,10 @@ export async function presentSites(scope: Scope, rows: LoadedSite[]): Promise<Si
   }));
 }
 
-export async function presentRegions(scope: Scope, rows: (RegionRow & { siteCount: number | null })[]): Promise<Region[]> {
+export async function presentRegions(
+  scope: Scope,
+  rows: (RegionRow & { siteCount: number | null })[],
+): Promise<Region[]> {
   const leadIds = await loadRegionLeads(
     scope,
     rows.map(({ id }) => id),

@@ -16,7 +16,9 @@ const mapPage = async <Row, Item>({ items, next }: Page<Row>, present: (rows: Ro
 
 export const routes = [
   onRoute(siteRoutes.list, async ({ ctx, actor, query }) =>
-    mapPage(await listSites(ctx, { ...query, ledBy: query.led ? actor.id : undefined }), (rows) => presentSites(ctx, rows)),
+    mapPage(await listSites(ctx, { ...query, ledBy: query.led ? actor.id : undefined }), (rows) =>
+      presentSites(ctx, rows),
+    ),
   ),
   onRoute(siteRoutes.regions, async ({ ctx, query }) =>
     mapPage(await listRegions(ctx, query), (rows) => presentRegions(ctx, rows)),

@@ -44,6 +44,8 @@ export async function suggestLeads(scope: Scope): Promise<SuggestedLead[]> {
   );
   return sites.flatMap(({ id: siteId, name: siteName }) => {
     const senior = seniorAt.get(siteId);
-    return senior ? { siteId, siteName, person: presentPerson(people.get(senior.id)!), reportCount: senior.reportCount } : [];
+    return senior
+      ? { siteId, siteName, person: presentPerson(people.get(senior.id)!), reportCount: senior.reportCount }
+      : [];
   });
 }

@@ -50,7 +50,10 @@ test('a large change holds from its commit, and reaches members afterwards as a 
   const [anaLive, weiLive] = [await ana.connect(), await wei.connect()];
   await say(anaLive, group, 'Before');
   const crowd = await server.ctx.write((tx) =>
-    createPeople(tx, Array.from({ length: 600 }, (_, at) => ({ name: `Worker ${at}` }))),
+    createPeople(
+      tx,
+      Array.from({ length: 600 }, (_, at) => ({ name: `Worker ${at}` })),
+    ),
   );
   const ids = crowd.map(({ id }) => id);
   await ana.call(groupRoutes.addMembers, { params: group, body: { userIds: [...ids, wei.id] } });
@@ -66,7 +69,10 @@ test('a large change holds from its commit, and reaches members afterwards as a 
   await say(anaLive, group, 'After');
   expect((await wei.attempt(chatRoutes.messages, { params: group })).status).toBe(404);
   await server.ctx.write((tx) =>
-    updatePeople(tx, crowd.map((before) => ({ before, changes: { status: 'disabled' } }))),
+    updatePeople(
+      tx,
+      crowd.map((before) => ({ before, changes: { status: 'disabled' } })),
+    ),
   );
   await server.advance();
   await expect.poll(() => weiLive.records('conversation:update').at(-1)).toEqual({ id: group.id, removed: true });

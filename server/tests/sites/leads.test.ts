@@ -1,4 +1,11 @@
-import { accountAdminRoutes, auditRoutes, chatRoutes, groupRoutes, siteAdminRoutes, siteRoutes } from '@muster/contract';
+import {
+  accountAdminRoutes,
+  auditRoutes,
+  chatRoutes,
+  groupRoutes,
+  siteAdminRoutes,
+  siteRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { membersOf, withSites } from './support';
 
@@ -32,7 +39,11 @@ test('a lead from another site is a guest for only as long as they lead', async 
   const [ana, dee] = [await staff('Ana', leeds), await staff('Dee', boston)];
   const leave = (who) => who.attempt(groupRoutes.removeMember, { params: { id: leeds.id, userId: dee.id } });
   const york = await addSite('York');
-  for (const end of [() => editSite(leeds, { leadIds: [ana.id] }), () => leave(dee), () => change(dee, { siteId: york.id })]) {
+  for (const end of [
+    () => editSite(leeds, { leadIds: [ana.id] }),
+    () => leave(dee),
+    () => change(dee, { siteId: york.id }),
+  ]) {
     await editSite(leeds, { leadIds: [ana.id, dee.id] });
     expect([(await leave(ana)).status, await ledBy(dee)]).toEqual([403, ['Leeds Depot']]);
     await end();
@@ -60,7 +71,10 @@ test('the most senior manager of each site is suggested, and only the pairs that
   const { maya, leeds, boston, staff, addSite, change, siteNow } = await withSites();
   await addSite('No Managers');
   const iris = await staff('Iris', leeds);
-  const [ana, dee] = [await staff('Ana', leeds, { managerId: iris.id }), await staff('Dee', boston, { managerId: iris.id })];
+  const [ana, dee] = [
+    await staff('Ana', leeds, { managerId: iris.id }),
+    await staff('Dee', boston, { managerId: iris.id }),
+  ];
   for (const name of ['Wei', 'Kim', 'Omar']) await staff(name, leeds, { managerId: ana.id });
   await staff('Cal', boston, { managerId: dee.id });
   await staff('Nobody Reports To Me', boston);

@@ -7,7 +7,8 @@ import { createGroup } from '../support/groups';
 import { membersOf, withSites } from './support';
 
 const remove = (who, { id }, person) => who.attempt(groupRoutes.removeMember, { params: { id, userId: person.id } });
-const add = (who, { id }, person) => who.attempt(groupRoutes.addMembers, { params: { id }, body: { userIds: [person.id] } });
+const add = (who, { id }, person) =>
+  who.attempt(groupRoutes.addMembers, { params: { id }, body: { userIds: [person.id] } });
 
 test('a joiner is in the group at once, and a mover loses the old one at once', async () => {
   const { server, leeds, boston, staff, change } = await withSites();
@@ -99,7 +100,10 @@ test('a renamed site keeps its group and its old name, and names are never share
 
   const base = { name: 'Boston Store', region: 'US East' };
   await editSite(boston, { ...base, region: 'New England', base });
-  expect((await editSite(boston, { ...base, name: 'Boston', base })).body).toMatchObject({ name: 'Boston', region: 'New England' });
+  expect((await editSite(boston, { ...base, name: 'Boston', base })).body).toMatchObject({
+    name: 'Boston',
+    region: 'New England',
+  });
   expect((await editSite(boston, { ...base, region: 'Atlantic', base })).body.code).toBe('staleEdit');
 
   const group = await createGroup(ana, [], 'York Depot');
@@ -116,7 +120,9 @@ test('closing a site archives its group and ends its leads, and reopening brings
   await say(live, leeds, 'Last day');
   expect((await editSite(leeds, { closed: true })).body).toMatchObject({ closed: true, leadIds: [] });
   expect((await live.attempt(chatCommands.send, draftFor(leeds, 'Anyone?'))).error.code).toBe('groupArchived');
-  expect(await ana.all(chatRoutes.list)).toMatchObject([{ archived: true, role: 'member', lastMessage: { body: 'Last day' } }]);
+  expect(await ana.all(chatRoutes.list)).toMatchObject([
+    { archived: true, role: 'member', lastMessage: { body: 'Last day' } },
+  ]);
   expect((await editSite(leeds, { leadIds: [ana.id] })).status).toBe(400);
   expect(await ana.all(siteRoutes.list)).toMatchObject([{ name: 'Boston Store' }]);
   expect(await maya.all(siteAdminRoutes.list, { query: { state: 'closed' } })).toMatchObject([{ id: leeds.id }]);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isOnCall, MAX_CALL_SIZE, personStream, type Call, type callCommands } from '@muster/contract';
 import type { z } from 'zod';
-import { accessGroup, activeMemberIds } from '../../groups';
+import { accessGroup, activeMemberIds, requireOpenGroup } from '../../groups';
 import { requireActivePeople } from '../../directory';
 import { alreadySent, conflict, hint, invalid, isRetry, newId, type Tx, type UserActor } from '../../platform';
 import { accessCall, accessJoinedCall, findAttendee, lockCalls } from '../access';
@@ -97,6 +97,7 @@ export async function startCall(
     return invite(tx, actor, live.id, await chooseWhomToRing(tx, actor, conversationId, userIds));
   }
   if (joinOnly) throw conflict('This call has ended.', 'callOver');
+  requireOpenGroup(conversation);
   const invitees = await chooseWhomToRing(tx, actor, conversationId, userIds);
   const call = await tx.db
     .insertInto('calls')

@@ -1,7 +1,7 @@
 import { conversationStream, isReadBySending, type chatCommands, type Message } from '@muster/contract';
 import type { z } from 'zod';
 import { attachFiles } from '../../files';
-import { lockGroups, membersAmong } from '../../groups';
+import { lockGroups, membersAmong, requireOpenGroup } from '../../groups';
 import {
   alreadySent,
   conflict,
@@ -37,6 +37,7 @@ const selectDestination = precompile(
       .select(['users.name', 'photoFileId', 'isExternal'])
       .select([
         'conversations.name as groupName',
+        'conversations.archived',
         'activeAt',
 
         'topics.archived as isArchived',
@@ -107,6 +108,8 @@ export async function sendMessage(
     if (!taskId && !callId && differsFrom(first, draft)) throw alreadySent();
     return first;
   }
+  // A call that was under way when the group was archived still leaves its line.
+  if (!taskId && !callId) requireOpenGroup(destination);
   if (destination.isArchived === null) throw notFound('topic');
   if (destination.isArchived) throw topicArchived();
   if (destination.isPeerDisabled)

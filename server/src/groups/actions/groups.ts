@@ -24,7 +24,11 @@ export async function createGroup(
   await groupCreated.fire(tx, { groupId: fields.id });
   const joined = await insertMemberships(
     tx,
-    userIds.map((userId) => ({ conversationId: fields.id, userId, role: adminIds.includes(userId) ? 'admin' : 'member' })),
+    userIds.map((userId) => ({
+      conversationId: fields.id,
+      userId,
+      role: adminIds.includes(userId) ? 'admin' : 'member',
+    })),
   );
   await finishChanges(tx, { joined });
 }
@@ -40,7 +44,12 @@ export async function updateGroup(tx: Tx, groupId: string, changes: { name?: str
   if (after.archived > before.archived) await groupArchived.fire(tx, { groupId });
 }
 
-export async function editGroup(tx: Tx, actor: UserActor, id: string, body: RouteRequest<typeof groupRoutes.edit>['body']) {
+export async function editGroup(
+  tx: Tx,
+  actor: UserActor,
+  id: string,
+  body: RouteRequest<typeof groupRoutes.edit>['body'],
+) {
   const { isSite, name, archived } = await accessManagedGroup(tx, actor, id);
   if (isSite) throw forbidden('A directory admin renames and closes sites.');
   await updateGroup(tx, id, mergeEdit({ name, archived: archived === 1 }, body));
@@ -53,7 +62,11 @@ export async function archiveGroupWithoutAdmin(tx: Tx, actor: UserActor, id: str
   if (!group) throw notFound('group');
   if (group.archived === flag(archived)) return;
   await updateGroup(tx, id, { archived });
-  await recordAudit(tx, { action: archived ? 'group.archived' : 'group.restored', actor, details: { group: group.name } });
+  await recordAudit(tx, {
+    action: archived ? 'group.archived' : 'group.restored',
+    actor,
+    details: { group: group.name },
+  });
 }
 
 export async function setMuted(tx: Tx, actor: UserActor, groupId: string, muted: boolean): Promise<void> {

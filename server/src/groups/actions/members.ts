@@ -57,7 +57,9 @@ async function requireRemovable(tx: Tx, actor: UserActor, groupId: string, userI
   const can = groupAbilities(group);
   const otherIds = userIds.filter((id) => id !== actor.id);
   if (userIds.includes(actor.id) && !can.leave) {
-    throw forbidden(group.isSite ? "You can mute your site's group, but not leave it." : 'A direct chat cannot be left.');
+    throw forbidden(
+      group.isSite ? "You can mute your site's group, but not leave it." : 'A direct chat cannot be left.',
+    );
   }
   if (otherIds.length > 0 && !can.manage) throw forbidden("Only a group's admins can remove its members.");
   if (!group.isSite) return;

@@ -5,12 +5,17 @@ import { groupChanged } from '../hooks';
 import { activeAdmins, activeMembers } from '../queries';
 import { publishMembers } from './publish';
 
-const hasAdmin = async (tx: Tx, groupId: string) => Boolean(await activeAdmins(tx, groupId).limit(1).executeTakeFirst());
+const hasAdmin = async (tx: Tx, groupId: string) =>
+  Boolean(await activeAdmins(tx, groupId).limit(1).executeTakeFirst());
 
 /** Checks nobody's authority. Returns those of these people who are members. */
 export async function storeRole(tx: Tx, groupId: string, candidateIds: string[], role: MemberRole): Promise<string[]> {
   await lockGroups(tx, groupId);
-  const update = tx.db.updateTable('memberships').set({ role }).where('conversationId', '=', groupId).returning('userId');
+  const update = tx.db
+    .updateTable('memberships')
+    .set({ role })
+    .where('conversationId', '=', groupId)
+    .returning('userId');
   const rows = await inBatches(candidateIds, (batch) => update.where('userId', 'in', batch).execute());
   const userIds = rows.map((row) => row.userId);
   if (userIds.length > 0) await groupChanged.fire(tx, { groupId, userIds });

@@ -3,7 +3,16 @@ import { requireRecentAuth } from '../../accounts';
 import { recordAudit } from '../../audit';
 import type { RegionRow, SiteRow, UserRow } from '../../directory';
 import { addMembers, lockGroups, publishMembers, removeMembers, storeRole } from '../../groups';
-import { inTurns, invalid, mergeEdit, notFound, type Actor, type Context, type Tx, type UserActor } from '../../platform';
+import {
+  inTurns,
+  invalid,
+  mergeEdit,
+  notFound,
+  type Actor,
+  type Context,
+  type Tx,
+  type UserActor,
+} from '../../platform';
 import { lockLeads } from '../access';
 import { loadPeople, loadRegionLeads, loadSiteLeads, sitesWithoutLead } from '../queries';
 

@@ -13,7 +13,8 @@ type Body<Name extends 'create' | 'update'> = RouteRequest<(typeof siteAdminRout
 const findSite = async (tx: Tx, name: string) => (await findSitesByName(tx, [name])).get(siteKeyOf(name));
 
 function nameTaken(name: string, owner: SiteRow) {
-  if (owner.nameKey !== siteKeyOf(name)) return invalid(`${owner.name} had this name, and staff lists still use it.`, 'name');
+  if (owner.nameKey !== siteKeyOf(name))
+    return invalid(`${owner.name} had this name, and staff lists still use it.`, 'name');
   return invalid(`${owner.closedAt === null ? 'Another' : 'A closed'} site has this name.`, 'name');
 }
 
@@ -35,7 +36,9 @@ export async function createSite(tx: Tx, actor: UserActor, body: Body<'create'>)
   if ((await sites.executeTakeFirstOrThrow()).count >= MAX_SITES) {
     throw invalid(`There can be up to ${MAX_SITES.toLocaleString('en')} sites.`);
   }
-  const [site] = (await saveSites(tx, [{ name, region: region ?? undefined, timeZone: timeZone ?? undefined }])).values();
+  const [site] = (
+    await saveSites(tx, [{ name, region: region ?? undefined, timeZone: timeZone ?? undefined }])
+  ).values();
   await recordAudit(tx, { action: 'site.created', actor, details: { site: name } });
   return site!.id;
 }
@@ -70,7 +73,11 @@ export async function updateSite(tx: Tx, actor: UserActor, id: string, body: Bod
   const after = await loadSite(tx, id);
   const changed = (['name', 'region', 'timeZone'] as const).filter((field) => after[field] !== before[field]);
   for (const field of changed) {
-    await recordAudit(tx, { action: 'site.changed', actor, details: { site: name, field, from: before[field], to: after[field] } });
+    await recordAudit(tx, {
+      action: 'site.changed',
+      actor,
+      details: { site: name, field, from: before[field], to: after[field] },
+    });
   }
   if (closed !== before.closed) {
     await recordAudit(tx, { action: closed ? 'site.closed' : 'site.reopened', actor, details: { site: name } });

@@ -60,7 +60,7 @@ test('tabs share one sign-in: use of any keeps it, and signing out or idling end
   await see(second, group.name);
   const third = await newTab();
   await see(third, group.name);
-  await third.close({ runBeforeUnload: true });
+  await Promise.all([third.waitForEvent('close'), third.close({ runBeforeUnload: true })]);
   await page.context().clock.install();
   async function pass(minutes) {
     await server.advance(minutes * MINUTE);

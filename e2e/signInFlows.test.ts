@@ -57,7 +57,7 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   const sam = await openPage(server, 'phone', '/sign-in#email=sam%2Br%26d%40partner.test');
   await field(sam, 'Password').fill(temporary);
   await checkpoint(sam, 'signin-slip');
-  expect(await fieldsOfForm(sam)).toEqual(['email username', 'password current-password']);
+  expect(await fieldsOfForm(sam)).toEqual(['text username webauthn', 'password current-password']);
   await press(sam, 'Sign in');
   await field(sam, 'New password').fill(PASSWORD);
   await server.advance(16 * MINUTE);
@@ -68,7 +68,7 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   await field(sam, 'New password').fill('password12345678');
   await see(sam, /commonly used/);
   await checkpoint(sam, 'signin-choose');
-  expect(await fieldsOfForm(sam)).toEqual(['email username', 'password new-password']);
+  expect(await fieldsOfForm(sam)).toEqual(['text username', 'password new-password']);
   await press(sam, 'Show password');
   expect(await fieldsOfForm(sam)).toContain('text new-password');
   await field(sam, 'New password').fill(PASSWORD);
@@ -78,7 +78,7 @@ test('a contractor gets in with a slip, enrols, and later resets a forgotten pas
   await see(sam, NO_CHATS);
 
   const later = await openPage(server, 'phone');
-  await field(later, 'E-mail').fill('sam+r&d@partner.test');
+  await field(later, 'E-mail or username').fill('sam+r&d@partner.test');
   await press(later, 'Forgot password');
   await press(later, 'Send link');
   await see(later, /a message is on its way/);
@@ -139,7 +139,7 @@ test('the Security screen asks for the password again, and a sponsor extends fro
   await see(page, '10 recovery codes left.');
   await snapshot(page, 'signin-security-on');
   await press(page, 'Turn off');
-  await see(page, 'Turn off the second factor?');
+  await see(page, 'Turn off the authenticator app?');
   await press(page, 'Turn off');
   await see(page, 'Authenticator app is off');
   await page.goto('/app/notifications');
@@ -267,7 +267,7 @@ test('without SMTP a request reaches the helpdesk, who can do little else, and a
   const [maya, ana] = [await server.admin(), await server.person('Ana Ribeiro')];
   const desk = await server.person('Hal Desk', { roles: ['helpdesk'] });
   const page = await openPage(server, 'phone', '/forgot');
-  await field(page, 'E-mail').fill(ana.email);
+  await field(page, 'E-mail or username').fill(ana.email);
   await press(page, 'Send request');
   await see(page, /the helpdesk for your temporary password/);
   await snapshot(page, 'signin-forgot');

@@ -7,6 +7,7 @@ import { startIdentityProvider } from '../server/tests/workCredentials/support/i
 import {
   enterCredentials,
   field,
+  goTo,
   openPage,
   press,
   see,
@@ -81,6 +82,8 @@ test('an admin is asked before losing passwords or locking people out, and told 
   await press(page, 'End access earlier');
   await see(page, /^Access now ends earlier/);
 
+  await page.goto('/app/chats');
+  await goTo(page, 'Admin');
   await press(page, /^People/);
   await press(page, 'Select Ana', 'checkbox');
   await press(page, 'Actions');

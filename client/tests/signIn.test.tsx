@@ -71,7 +71,7 @@ test('a mailed link resets a forgotten password', async () => {
   const { email } = await server.person('Ana Ribeiro');
   chooseServer(server.url);
   launch('/forgot');
-  await type('E-mail', email);
+  await type('E-mail or username', email);
   await press('Send link');
   const link = await linkFor(email);
   screen.unmount();

@@ -48,7 +48,7 @@ export const seeNo = (page, wanted) =>
   expect.poll(() => text(page, wanted).count(), { timeout: 20_000, message: `see no ${wanted}` }).toBe(0);
 
 export async function enterCredentials(page, email, password = PASSWORD) {
-  await field(page, 'E-mail').fill(email);
+  await field(page, 'E-mail or username').fill(email);
   await field(page, 'Password').fill(password);
   await press(page, 'Sign in');
 }

@@ -22,7 +22,7 @@ const METHODS = { password: 'a Muster password', ldap: 'their work password', oi
 function explain({ credentialState, expiresAt, signInMethod, hasSecondFactor, can }: Account): string {
   const end = expiresAt && formatDate(dayOf(expiresAt));
   const term = end ? ` Access ends on ${end}.` : '';
-  const usual = `Signs in with ${METHODS[signInMethod]}${hasSecondFactor ? ' and a code' : ''}.${term}`;
+  const usual = `Signs in with ${METHODS[signInMethod]}${hasSecondFactor ? ' and a second factor' : ''}.${term}`;
   const byState: Record<CredentialState, string> = {
     none: 'Has no way to sign in yet.',
     invited: `Has not chosen a password yet.${term}`,
@@ -81,7 +81,7 @@ function Credentials({ account }: { account: Account }) {
               action={unlock}
             />
           )}
-          {issues && canMail && <ActionButton icon="mail-outline" label="Send invitation" action={invite} />}
+          {issues && canMail && !!account.email && <ActionButton icon="mail-outline" label="Send invitation" action={invite} />}
           {issues && <ActionButton icon="key" label="Issue temporary password" action={issue} />}
           {can.unlock && !!resetRequestedAt && <ActionButton label="Dismiss request" action={dismiss} />}
           {manages && (!!expiresAt || account.isExternal) && (

@@ -1,6 +1,6 @@
 import { RESET_LINK_MINUTES } from '@muster/contract';
 import { EntryPage } from '@/components/security/EntryPage';
-import { EmailField } from '@/components/security/fields';
+import { SignInNameField } from '@/components/security/fields';
 import { Button, Loaded, Notice } from '@/components/ui';
 import { useForgotPassword } from '@/hooks/onboarding/useForgotPassword';
 import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
@@ -11,7 +11,7 @@ import { countOf } from '@/utils/text';
 const BY_MAIL = {
   prompt: 'Get a link to choose a new password, or your first one.',
   action: 'Send link',
-  done: `If that account has an e-mail address, a message is on its way. Its link works once, for ${RESET_LINK_MINUTES} minutes. If none comes, ask your site lead or the helpdesk.`,
+  done: `If that account has an e-mail address, a message is on its way. Its link works once, for ${RESET_LINK_MINUTES} minutes. If it has none, the request has gone to your site lead or the helpdesk.`,
 };
 const BY_ADMIN = {
   prompt: 'Ask for a temporary password. You can send the request from here.',
@@ -37,7 +37,7 @@ export function ForgotPassword() {
               <Notice variant="success" text={wording.done} />
             ) : (
               <>
-                <EmailField autoFocus {...form.field('email')} onSubmitEditing={form.submit} />
+                <SignInNameField autoFocus {...form.field('username')} onSubmitEditing={form.submit} />
                 <Notice text={form.problem} />
                 <Button label={wording.action} loading={form.isPending} onPress={form.submit} />
               </>

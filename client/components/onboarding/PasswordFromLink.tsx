@@ -1,7 +1,7 @@
 import { authRoutes, type RouteAnswer } from '@muster/contract';
 import { router } from 'expo-router';
 import { EntryPage } from '@/components/security/EntryPage';
-import { EmailField, NewPasswordField } from '@/components/security/fields';
+import { NewPasswordField, SignInNameField } from '@/components/security/fields';
 import { confirmSignOut } from '@/components/shell/signOutWithWarning';
 import { Button, Loaded, Notice } from '@/components/ui';
 import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
@@ -25,7 +25,7 @@ function ChoiceForm({ token, link, onAnswer }: Props & { link: RouteAnswer<typeo
   const form = useResetPassword({ token, email: link.email, onAnswer, confirmSignOut });
   return (
     <>
-      <EmailField readOnly value={link.email} />
+      <SignInNameField readOnly value={link.email} />
       <NewPasswordField autoFocus owner={{ token }} {...form.field('newPassword')} onSubmitEditing={form.submit} />
       {!isSignedIn && <SharedComputerChoice />}
       <Notice text={form.problem} />

@@ -2,15 +2,18 @@ import { Redirect, router } from 'expo-router';
 import { useRef } from 'react';
 import { Linking, type TextInput } from 'react-native';
 import { EntryPage } from '@/components/security/EntryPage';
-import { CurrentPasswordField, EmailField } from '@/components/security/fields';
+import { CurrentPasswordField, SignInNameField } from '@/components/security/fields';
+import { PasskeyButton } from '@/components/security/PasskeyButton';
 import { Button, Notice } from '@/components/ui';
 import { SingleSignOnButton } from '@/components/workCredentials/SingleSignOnButton';
 import { useLinkValue } from '@/hooks/onboarding/useLinkValue';
+import { usePasskeySignIn } from '@/hooks/onboarding/usePasskeySignIn';
 import { useSignIn } from '@/hooks/onboarding/useSignIn';
 import type { OnAnswer } from '@/hooks/onboarding/useSignInSteps';
 import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { useWide } from '@/hooks/useWide';
 import { canChooseServer, serverAddress } from '@/services/http/serverAddress';
+import { USERNAME_AUTOFILL } from '@/services/session/passkeyDevice';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { useSession } from '@/stores/session';
 import { SharedComputerChoice } from './SharedComputerChoice';
@@ -21,7 +24,8 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
   const endedBecause = useSession((state) => state.endedBecause);
   const offersApp = !useWide() && CLIENT_KIND === 'web' && linkedEmail !== '';
   const form = useSignIn(linkedEmail, onAnswer);
-  const { email } = form.values;
+  const email = form.values.username;
+  const passkey = usePasskeySignIn(onAnswer, { autofill: true });
   const password = useRef<TextInput>(null);
   const openApp = () => Linking.openURL(`muster://sign-in?${new URLSearchParams({ server: serverAddress()!, email })}`);
   return (
@@ -32,10 +36,11 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
           text="This server has no admin yet. Open the one-time link that it printed when it started."
         />
       )}
-      <EmailField
+      <SignInNameField
+        autoComplete={USERNAME_AUTOFILL}
         returnKeyType="next"
         submitBehavior="submit"
-        {...form.field('email')}
+        {...form.field('username')}
         onSubmitEditing={() => password.current?.focus()}
       />
       <CurrentPasswordField
@@ -47,6 +52,7 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
       <SharedComputerChoice />
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
       <Button label="Sign in" loading={form.isPending} onPress={form.submit} />
+      <PasskeyButton label="Sign in with a passkey" variant="secondary" action={passkey} />
       <SingleSignOnButton onAnswer={onAnswer} passwordFailed={!!form.problem?.startsWith('Wrong')} />
       <Button
         variant="ghost"

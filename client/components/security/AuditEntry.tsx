@@ -17,6 +17,8 @@ const TITLES: Record<string, string | undefined> = {
   'credentials.invited': 'Invitation sent',
   'credentials.unlocked': 'Account unlocked',
   'credentials.methodChanged': 'Sign-in method changed',
+  'secondFactor.passkeyAdded': 'Passkey added',
+  'secondFactor.passkeyRemoved': 'Passkey removed',
   'settings.ldap': 'LDAP settings changed',
   'settings.oidc': 'Single sign-on settings changed',
   'role.changed': 'Roles changed',

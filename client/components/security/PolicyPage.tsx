@@ -1,31 +1,22 @@
 import type { SignInPolicy } from '@muster/contract';
-import {
-  Button,
-  Loaded,
-  Notice,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  SectionLabel,
-  Segmented,
-  Text,
-  TextField,
-} from '@/components/ui';
+import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Segmented, SwitchRow, Text, TextField } from '@/components/ui';
+import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { useSavePolicy } from '@/hooks/security/useSavePolicy';
 import { useSignInPolicy } from '@/hooks/security/useSignInPolicy';
 import { useSignOutEveryone } from '@/hooks/security/useSignOutEveryone';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 const EFFECTS = {
-  optional: 'Anyone may add an authenticator app. Nobody has to.',
-  admins: 'Directory admins and the helpdesk need an authenticator app.',
-  everyone: 'Everyone needs an authenticator app.',
+  optional: 'Anyone may add a passkey or an authenticator app. Nobody has to.',
+  admins: 'Directory admins and the helpdesk need a passkey or an authenticator app.',
+  everyone: 'Everyone needs a passkey or an authenticator app.',
 };
 
 function PolicyForm({ policy }: { policy: SignInPolicy }) {
   const form = useSavePolicy(policy);
   useLeaveGuard(form.isDirty);
   const signOutEveryone = useSignOutEveryone();
+  const canCarryPasskeys = useOrganisation().data?.passkeys !== null;
   const { secondFactor } = form.values;
   const idleDays = Number(form.values.idleHours) / 24;
   return (
@@ -41,6 +32,16 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
         {EFFECTS[secondFactor]}
         {secondFactor !== 'optional' && ' Those without one sign in again within 15 minutes, and add it then.'}
       </Text>
+      {canCarryPasskeys ? (
+        <SwitchRow
+          label="Admins need a passkey"
+          detail="For directory admins and the helpdesk. A passkey cannot be phished, so a code from an app no longer stands in for it."
+          checked={form.values.adminsNeedPasskey}
+          onChange={(adminsNeedPasskey) => form.set({ adminsNeedPasskey })}
+        />
+      ) : (
+        <Notice variant="info" text="Passkeys are off, because MUSTER_PUBLIC_URL is not an https address with a host name." />
+      )}
       <SectionLabel className="pt-4">How long a sign-in lasts</SectionLabel>
       <TextField
         label="Hours without use"

@@ -7,31 +7,31 @@ import { EnrolmentForm, RecoveryCodesSheet } from './enrolment';
 
 type Props = RouteAnswer<typeof securityRoutes.summary>['secondFactor'];
 
-export function SecondFactorCard({ isOn, isRequired, recoveryCodesLeft }: Props) {
+export function SecondFactorCard({ isOn, hasApp, accepts, isRequired, recoveryCodesLeft }: Props) {
   const { shown, close, begin, enrol, renew } = useAuthenticatorSetup();
   const turnOff = useTurnOffAuthenticator();
   return (
     <Card>
-      <Text weight="medium" tone={isOn ? 'success' : 'ink'}>
-        {isOn ? 'Authenticator app is on' : 'Authenticator app is off'}
+      <Text weight="medium" tone={hasApp ? 'success' : 'ink'}>
+        {hasApp ? 'Authenticator app is on' : 'Authenticator app is off'}
       </Text>
       <Text tone="muted">
         {isOn
           ? `${countOf(recoveryCodesLeft, 'recovery code')} left.`
           : 'With a code from an app, a stolen password is not enough.'}
-        {isRequired && ' Your organisation requires it.'}
+        {isRequired && ' Your organisation requires a second factor.'}
       </Text>
       <View className="flex-row flex-wrap gap-3">
         <Button
           variant={isOn ? 'secondary' : 'primary'}
-          label={isOn ? 'Move to another app' : 'Set up authenticator'}
+          label={hasApp ? 'Move to another app' : 'Set up authenticator'}
           loading={begin.isPending}
           onPress={begin.run}
         />
         {isOn && (
           <Button variant="secondary" label="New recovery codes" loading={renew.isPending} onPress={renew.run} />
         )}
-        {isOn && !isRequired && (
+        {hasApp && (!isRequired || accepts.passkey) && (
           <Button variant="dangerOutline" label="Turn off" loading={turnOff.isPending} onPress={turnOff.run} />
         )}
       </View>

@@ -5,6 +5,7 @@ import { useSecuritySummary } from '@/hooks/security/useSecuritySummary';
 import { dayOf, formatDate } from '@/utils/dates';
 import { AppLockSwitch } from './AppLock';
 import { DeviceList } from './DeviceList';
+import { PasskeysCard } from './PasskeysCard';
 import { ChangePasswordSheet } from './passwordSheets';
 import { SecondFactorCard } from './SecondFactorCard';
 
@@ -53,6 +54,8 @@ export function SecurityPage() {
                 />
               )}
             </Card>
+            <SectionLabel>Passkeys</SectionLabel>
+            <PasskeysCard signsInAlone={signInMethod === 'password'} />
             <SectionLabel>Second factor</SectionLabel>
             <SecondFactorCard {...secondFactor} />
             <AppLockSwitch />

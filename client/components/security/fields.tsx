@@ -18,6 +18,8 @@ export function EmailField(props: Props) {
   );
 }
 
+export const SignInNameField = (props: Props) => <EmailField label="E-mail or username" inputMode="text" {...props} />;
+
 export function CodeField(props: Props) {
   return (
     <TextField
@@ -32,20 +34,21 @@ export function CodeField(props: Props) {
 }
 
 /** A recovery code has letters, so it needs another keypad. */
-export function AnyCodeField(props: Props) {
-  const [isRecovery, setRecovery] = useState(false);
+export function AnyCodeField({ hasApp, ...props }: Props & { hasApp: boolean }) {
+  const [wantsRecovery, setRecovery] = useState(false);
+  const isRecovery = wantsRecovery || !hasApp;
   const kind: Props = isRecovery
     ? { label: 'Recovery code', inputMode: 'text', hint: 'Each works once. If you have none left, ask an admin.' }
     : { hint: 'Six digits, from your authenticator app.' };
   return (
     <View>
       <CodeField {...kind} {...props} />
-      <Button
+      {hasApp && <Button
         variant="ghost"
         label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
         className="-mr-4 self-end"
         onPress={() => setRecovery(!isRecovery)}
-      />
+      />}
     </View>
   );
 }

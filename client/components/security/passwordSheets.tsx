@@ -1,24 +1,25 @@
 import { signInNameOf } from '@muster/contract';
-import { useEffect } from 'react';
-import { AutofillGroup } from './AutofillGroup';
-import { AnyCodeField, CurrentPasswordField, EmailField, NewPasswordField } from './fields';
+import { useEffect, useState } from 'react';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useChangePassword } from '@/hooks/security/useChangePassword';
-import { useConfirmIdentity } from '@/hooks/security/useConfirmIdentity';
+import { useConfirmIdentity, useConfirmWithPasskey } from '@/hooks/security/useConfirmIdentity';
+import { usePasskeySupport } from '@/hooks/security/usePasskeySupport';
 import { useSecuritySummary } from '@/hooks/security/useSecuritySummary';
 import { useMe } from '@/hooks/useMe';
 import { useConfirmation } from '@/services/api/confirmation';
-
-/** Proving who you are takes a code too, if signing in does. */
-const useHasSecondFactor = () => useSecuritySummary().data?.secondFactor.isOn;
+import { AutofillGroup } from './AutofillGroup';
+import { AnyCodeField, CurrentPasswordField, NewPasswordField, SignInNameField } from './fields';
+import { PasskeyButton } from './PasskeyButton';
 
 export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
-  const [me, hasSecondFactor] = [useMe(), useHasSecondFactor()];
-  const form = useChangePassword(onClose);
+  const [me, factors] = [useMe(), useSecuritySummary().data?.secondFactor];
+  const [prefersCode, setPrefersCode] = useState(false);
+  const usesPasskey = usePasskeySupport().isAvailable && !!factors?.accepts.passkey && !prefersCode;
+  const form = useChangePassword(onClose, usesPasskey);
   return (
     <Sheet title="Change password" onClose={onClose}>
       <AutofillGroup>
-        <EmailField readOnly value={signInNameOf(me)} />
+        <SignInNameField readOnly value={signInNameOf(me)} />
         <CurrentPasswordField autoFocus label="Current password" {...form.field('currentPassword')} />
         <NewPasswordField
           owner={{ name: me.name, email: signInNameOf(me), current: form.values.currentPassword }}
@@ -26,23 +27,34 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
           onSubmitEditing={form.submit}
         />
       </AutofillGroup>
-      {hasSecondFactor && <AnyCodeField {...form.field('code')} onSubmitEditing={form.submit} />}
+      {factors?.isOn && !usesPasskey && <AnyCodeField hasApp={factors.accepts.app} {...form.field('code')} onSubmitEditing={form.submit} />}
       <Notice text={form.problem} />
       <Button label="Save password" loading={form.isPending} onPress={form.submit} />
+      {usesPasskey && <Button variant="ghost" label="Use a code instead of my passkey" onPress={() => setPrefersCode(true)} />}
     </Sheet>
   );
 }
 
 function ConfirmSheet({ answer }: { answer(isConfirmed: boolean): void }) {
-  const hasSecondFactor = useHasSecondFactor();
+  const { secondFactor: factors, signInMethod } = useSecuritySummary().data ?? {};
   const form = useConfirmIdentity(() => answer(true));
+  const passkey = useConfirmWithPasskey(() => answer(true));
+  const hasPasskey = !!factors?.accepts.passkey;
+  const hasPassword = signInMethod !== 'oidc';
   return (
     <Sheet interrupts title="Confirm that it is you" onClose={() => answer(false)}>
       <Text tone="muted">This change affects security. You will not be asked again for a quarter of an hour.</Text>
-      <CurrentPasswordField autoFocus {...form.field('password')} onSubmitEditing={form.submit} />
-      {hasSecondFactor && <AnyCodeField {...form.field('code')} onSubmitEditing={form.submit} />}
-      <Notice text={form.problem} />
-      <Button label="Confirm" loading={form.isPending} onPress={form.submit} />
+      {hasPasskey && <PasskeyButton explains label="Confirm with a passkey" action={passkey} />}
+      {hasPassword ? (
+        <>
+          <CurrentPasswordField autoFocus={!hasPasskey} {...form.field('password')} onSubmitEditing={form.submit} />
+          {factors?.isOn && <AnyCodeField hasApp={factors.accepts.app} {...form.field('code')} onSubmitEditing={form.submit} />}
+          <Notice text={form.problem} />
+          <Button variant={hasPasskey ? 'secondary' : 'primary'} label="Confirm" loading={form.isPending} onPress={form.submit} />
+        </>
+      ) : (
+        <Text tone="muted">Or sign out, and sign in again.</Text>
+      )}
     </Sheet>
   );
 }

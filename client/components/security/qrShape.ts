@@ -1,10 +1,9 @@
-import { create } from 'qrcode';
-
 /** In modules, as the QR standard asks. */
 const QUIET_ZONE = 4;
 
 /** For both the screen and paper. */
-export function qrShape(text: string) {
+export async function qrShape(text: string) {
+  const { create } = await import('qrcode');
   const { size, data } = create(text, { errorCorrectionLevel: 'M' }).modules;
   const side = size + 2 * QUIET_ZONE;
   return {

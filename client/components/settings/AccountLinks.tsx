@@ -17,7 +17,7 @@ export function AccountLinks() {
   const sponsors = useSponsoredPeople().items.length > 0;
   return (
     <View className="overflow-hidden rounded-xl bg-card">
-      <Link path="/settings/security" icon="shield" title="Security" subtitle="Password, second factor, devices" />
+      <Link path="/settings/security" icon="shield" title="Security" subtitle="Password, passkeys, devices" />
       {sponsors && (
         <Link path="/settings/sponsored" icon="badge" title="People you sponsor" subtitle="End dates and extensions" />
       )}

@@ -2,9 +2,9 @@ import { authRoutes } from '@muster/contract';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
 
-export function useForgotPassword(email: string) {
+export function useForgotPassword(username: string) {
   return useForm({
-    initial: { email },
+    initial: { username },
     schema: authRoutes.forgot.body,
     onSubmit: (body) => api(authRoutes.forgot, { body }),
   });

@@ -4,10 +4,10 @@ import { api } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import type { OnAnswer } from './useSignInSteps';
 
-export function useSignIn(linkedEmail: string, onAnswer: OnAnswer) {
+export function useSignIn(linkedName: string, onAnswer: OnAnswer) {
   return useForm({
-    initial: { email: linkedEmail, password: '', client: CLIENT_KIND },
+    initial: { username: linkedName, password: '', client: CLIENT_KIND },
     schema: authRoutes.login.body,
-    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.email),
+    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.username),
   });
 }

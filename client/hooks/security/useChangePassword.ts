@@ -6,15 +6,17 @@ import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
 import { explainLostAnswer } from '@/services/session/savingPassword';
 import { toast } from '@/services/toast';
+import { askForPasskey } from './usePasskeySupport';
 
-export function useChangePassword(onDone: () => void) {
+export function useChangePassword(onDone: () => void, usesPasskey: boolean) {
   const [attempt] = useState(randomUUID);
   return useForm({
     initial: { currentPassword: '', newPassword: '', code: '' },
     schema: securityRoutes.changePassword.body,
     toInput: (values) => ({ ...values, code: values.code || undefined }),
     async onSubmit(body) {
-      await api(securityRoutes.changePassword, { body: { ...body, attempt } }).catch(explainLostAnswer);
+      const passkey = usesPasskey ? await askForPasskey() : undefined;
+      await api(securityRoutes.changePassword, { body: { ...body, attempt, passkey } }).catch(explainLostAnswer);
       toast.done('Password changed. Your other devices were signed out.');
       onDone();
       await refetch(securityRoutes.devices);

@@ -1,6 +1,7 @@
 import { securityRoutes } from '@muster/contract';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
+import { askForPasskey, usePasskeyAction } from './usePasskeySupport';
 
 export function useConfirmIdentity(onDone: () => void) {
   return useForm({
@@ -10,3 +11,6 @@ export function useConfirmIdentity(onDone: () => void) {
     onSubmit: (body) => api(securityRoutes.confirm, { body }).then(onDone),
   });
 }
+
+export const useConfirmWithPasskey = (onDone: () => void) =>
+  usePasskeyAction(async () => api(securityRoutes.confirm, { body: { passkey: await askForPasskey() } }).then(onDone));

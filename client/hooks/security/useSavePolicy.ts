@@ -9,8 +9,8 @@ export function useSavePolicy(policy: SignInPolicy) {
     initial: { ...policy, idleHours: String(policy.idleHours), totalDays: String(policy.totalDays) },
     schema: signInPolicySchema,
     toInput: (values) => ({ ...values, idleHours: Number(values.idleHours), totalDays: Number(values.totalDays) }),
-    async onSubmit(body) {
-      storeAnswer(accountAdminRoutes.policy, {}, await api(accountAdminRoutes.setPolicy, { body }));
+    async onSubmit(body, { base }) {
+      storeAnswer(accountAdminRoutes.policy, {}, await api(accountAdminRoutes.setPolicy, { body: { ...body, base } }));
       toast.done('Policy saved');
     },
   });

@@ -8,11 +8,11 @@ import { askToConfirm } from '@/stores/prompts';
 export const useTurnOffAuthenticator = () =>
   useAction(async () => {
     const question = {
-      title: 'Turn off the second factor?',
-      message: 'Your password alone will then open your account.',
+      title: 'Turn off the authenticator app?',
+      message: 'Unless you have a passkey, your password alone will then open your account.',
     };
     if (!(await askToConfirm({ ...question, action: 'Turn off', destructive: true }))) return;
     await api(securityRoutes.turnOffSecondFactor, {});
-    toast.done('Second factor turned off');
+    toast.done('Authenticator app turned off');
     await refetch(securityRoutes.summary);
   });

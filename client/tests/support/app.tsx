@@ -26,7 +26,7 @@ export const press = async (name, role = 'button') =>
 export const type = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 
 export async function enterCredentials(email, password = PASSWORD) {
-  await type('E-mail', email);
+  await type('E-mail or username', email);
   await type('Password', password);
   await press('Sign in');
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { deviceListSchema, signInMethodSchema } from './security';
-import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
+import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { ADMINS_ONLY, personRefSchema, profileFields, ROLES, usernameSchema, userSchema } from '../directory';
 import { defineRoutes } from '../route';
 
@@ -63,6 +63,7 @@ const issueOutcomeSchema = z.object({
   name: z.string(),
   email: z.string().nullable(),
   username: z.string().nullable(),
+  siteName: z.string().nullable(),
   temporaryPassword: z.string().nullable(),
   /** Why this person was left out. */
   problem: z.string().nullable(),
@@ -75,6 +76,8 @@ const wholeNumber = (min: number, max: number) => {
 };
 export const signInPolicySchema = z.object({
   secondFactor: z.enum(['optional', 'admins', 'everyone']),
+  /** Directory admins and the helpdesk need a passkey, and an authenticator's code does not stand in for it. */
+  adminsNeedPasskey: z.boolean(),
   idleHours: wholeNumber(1, 2160),
   totalDays: wholeNumber(1, 365),
 });
@@ -151,7 +154,7 @@ export const accountAdminRoutes = defineRoutes({
   resetSecondFactor: {
     method: 'DELETE',
     path: '/admin/users/:id/second-factor',
-    summary: "Removes the second factor and ends the person's sign-ins. How their identity was checked is logged",
+    summary: "Removes the authenticator and passkeys, and ends the person's sign-ins. How their identity was checked is logged",
     ...forAdmins,
     query: z.object({
       checked: z.enum(Object.keys(IDENTITY_CHECKS) as IdentityCheck[], 'Say how you checked who is asking'),
@@ -189,7 +192,8 @@ export const accountAdminRoutes = defineRoutes({
     path: '/admin/sign-in-policy',
     summary: 'Sets the policy, for existing sign-ins too',
     access: ADMINS_ONLY,
-    body: signInPolicySchema,
+    /** What is left out stays as it is. */
+    body: signInPolicySchema.partial().extend({ base: baseSchema }),
     response: signInPolicySchema,
   },
 });

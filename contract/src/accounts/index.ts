@@ -1,3 +1,5 @@
 export * from './admin';
+export * from './passkeys';
 export * from './security';
 export * from './signIn';
+export * from './webauthn';

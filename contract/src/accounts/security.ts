@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { enrolmentSchema, newPasswordSchema, oneTimeCodeSchema, tokenSchema } from './signIn';
-import { typedPasswordSchema } from './signIn';
+import { acceptedFactorsSchema, typedPasswordSchema } from './signIn';
+import { passkeyAssertionSchema } from './webauthn';
 import { idParams, idSchema, instantSchema } from '../common';
 import { defineRoutes } from '../route';
 
@@ -17,7 +18,8 @@ const deviceSchema = z.object({
 export type SignedInDevice = z.output<typeof deviceSchema>;
 export const deviceListSchema = z.object({ items: z.array(deviceSchema) });
 
-const codeIfEnrolled = oneTimeCodeSchema.optional();
+/** One of these is needed from someone who has a second factor. */
+const secondFactorFields = { code: oneTimeCodeSchema.optional(), passkey: passkeyAssertionSchema.optional() };
 const recoveryCodesSchema = z.object({ recoveryCodes: z.array(z.string()) });
 
 export const securityRoutes = defineRoutes({
@@ -28,14 +30,14 @@ export const securityRoutes = defineRoutes({
     response: z.object({
       signInMethod: signInMethodSchema,
       expiresAt: instantSchema.nullable(),
-      secondFactor: z.object({ isOn: z.boolean(), isRequired: z.boolean(), recoveryCodesLeft: z.number() }),
+      secondFactor: z.object({ isOn: z.boolean(), isRequired: z.boolean(), hasApp: z.boolean(), accepts: acceptedFactorsSchema, recoveryCodesLeft: z.number() }),
     }),
   },
   confirm: {
     method: 'POST',
     path: '/me/confirm',
-    summary: 'Proves identity again after a 403 `confirmPassword`, and retires the access token',
-    body: z.object({ password: typedPasswordSchema, code: codeIfEnrolled }),
+    summary: 'Proves identity again after a 403 `confirmPassword`, with a passkey or the password, and retires the access token',
+    body: z.object({ password: typedPasswordSchema.optional(), ...secondFactorFields }),
   },
   changePassword: {
     method: 'POST',
@@ -46,7 +48,7 @@ export const securityRoutes = defineRoutes({
       attempt: idSchema.optional(),
       currentPassword: typedPasswordSchema,
       newPassword: newPasswordSchema,
-      code: codeIfEnrolled,
+      ...secondFactorFields,
     }),
   },
   beginEnrolment: {
@@ -65,7 +67,7 @@ export const securityRoutes = defineRoutes({
   turnOffSecondFactor: {
     method: 'DELETE',
     path: '/me/second-factor',
-    summary: 'Turns the second factor off, unless the policy requires it',
+    summary: 'Removes the authenticator app, unless the policy needs it',
   },
   renewRecoveryCodes: {
     method: 'POST',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, MINUTE, textSchema } from '../common';
-import { profileFields, userSchema } from '../directory';
+import { profileFields, usernameSchema, userSchema } from '../directory';
 import { defineRoutes } from '../route';
 
 export const MIN_PASSWORD_LENGTH = 15;
@@ -30,7 +30,12 @@ export const oneTimeCodeSchema = textSchema(1, 64);
 export const tokenSchema = z.string().max(500);
 
 /** With `web`, the refresh token travels in an HttpOnly cookie and never reaches scripts. */
-const clientSchema = z.enum(['web', 'phone']).optional();
+export const clientSchema = z.enum(['web', 'phone']).optional();
+
+/** `username` takes an address too. */
+const signInNameFields = { email: emailSchema.optional(), username: usernameSchema.optional() };
+export const signInNameIn = ({ email, username }: { email?: string; username?: string }) => email ?? username ?? '';
+const NO_NAME = { path: ['email'], error: 'Give an e-mail address or a username' };
 
 export const signedInSchema = z.object({
   accessToken: z.string(),
@@ -44,9 +49,14 @@ export type SignedIn = z.output<typeof signedInSchema>;
 export const enrolmentSchema = z.object({ ticket: z.string(), secret: z.string(), uri: z.string() });
 export type Enrolment = z.output<typeof enrolmentSchema>;
 
+/** Which second factors someone can give now. A recovery code always works. */
+export const acceptedFactorsSchema = z.object({ app: z.boolean(), passkey: z.boolean() });
+export type AcceptedFactors = z.output<typeof acceptedFactorsSchema>;
+
 export const signInAnswerSchema = z.union([
   signedInSchema,
-  z.object({ step: z.enum(['newPassword', 'code']), ticket: z.string() }),
+  z.object({ step: z.enum(['newPassword', 'passkey']), ticket: z.string() }),
+  z.object({ step: z.literal('code'), ticket: z.string(), accepts: acceptedFactorsSchema }),
   enrolmentSchema.extend({ step: z.literal('enrol') }),
 ]);
 export type SignInAnswer = z.output<typeof signInAnswerSchema>;
@@ -70,6 +80,8 @@ export const authRoutes = defineRoutes({
       canMail: z.boolean(),
       /** Where staff turn about a forgotten work password. */
       passwordHelp: z.string().nullable(),
+      /** The web address and the phone apps at which passkeys work. Null if the public URL cannot carry them. */
+      passkeys: z.object({ origin: z.string(), ios: z.boolean(), android: z.boolean() }).nullable(),
     }),
   },
   setup: {
@@ -92,7 +104,7 @@ export const authRoutes = defineRoutes({
     path: '/auth/login',
     summary: 'Signs in, or names the step that is still needed',
     access: 'public',
-    body: z.object({ email: emailSchema, password: typedPasswordSchema, client: clientSchema }),
+    body: z.object({ ...signInNameFields, password: typedPasswordSchema, client: clientSchema }).refine(signInNameIn, NO_NAME),
     response: signInAnswerSchema,
   },
   continue: {
@@ -135,7 +147,7 @@ export const authRoutes = defineRoutes({
     path: '/auth/forgot',
     summary: 'Mails a reset link, or asks whoever can help. The answer is the same whether or not the account exists',
     access: 'public',
-    body: z.object({ email: emailSchema }),
+    body: z.object(signInNameFields).refine(signInNameIn, NO_NAME),
     status: 202,
     /** Set when this was asked too often, so that nothing was sent. */
     response: z.object({ retryInMinutes: z.number().nullable() }),

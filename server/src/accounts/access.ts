@@ -2,6 +2,8 @@ import { MINUTE } from '@muster/contract';
 import { accessPerson, rolesOf, type UserRow } from '../directory';
 import { forbidden, notSignedIn, precompile, type Authenticator, type Scope, type UserActor } from '../platform';
 import { methodOf, type Proof } from './methods';
+import { passkeysOf } from './methods/passkey';
+import { passkeyDomain } from './methods/passkey/relyingParty';
 import { readToken } from './sessions/tokens';
 import type { SessionRow } from './tables';
 
@@ -82,7 +84,7 @@ export const authenticator: Authenticator = {
   async byToken(scope, token, purpose) {
     const claim = await readToken(scope, purpose, token);
     // A device whose token cannot be read, as after an upgrade, asks for another rather than erase itself.
-    if (!claim) throw token ? tokenExpired() : notSignedIn();
+    if (!claim) throw token.includes('.') ? tokenExpired() : notSignedIn();
     const actor = await loadActor(scope, claim.subject);
     if (claim.expired) throw tokenExpired();
     return actor;
@@ -98,7 +100,8 @@ export async function requireRecentAuth(scope: Scope, actor: UserActor): Promise
     .where('sessions.id', '=', actor.sessionId)
     .executeTakeFirstOrThrow();
   if (scope.now() - confirmedAt <= RECENT_MS) return;
-  if (methodOf(scope, { signInMethod }).checkPassword) {
+  const hasPasskey = (await passkeysOf(scope, actor.id)).some(({ domain }) => domain === passkeyDomain(scope));
+  if (hasPasskey || methodOf(scope, { signInMethod }).checkPassword) {
     throw forbidden('Confirm that it is you to make this change.', 'confirmPassword');
   }
   const advice =

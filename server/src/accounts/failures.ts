@@ -1,5 +1,5 @@
 import { isIPv6 } from 'node:net';
-import { DAY, HOUR, MINUTE, SECOND } from '@muster/contract';
+import { DAY, HOUR, MINUTE, SECOND, signInKeyOf } from '@muster/contract';
 import { ApiError, tooMany, type Scope, type Tables, type Tx } from '../platform';
 import { hasSignedInOn, type Device } from './sessions/devices';
 
@@ -29,11 +29,11 @@ export function networkOf(address: string): string {
 }
 
 /** A device that the person already uses has a count of its own, which no stranger can raise. */
-export async function passwordCounters(scope: Scope, email: string, userId: string | null, device: Device) {
+export async function passwordCounters(scope: Scope, name: string, userId: string | null, device: Device) {
   // An unknown address costs the same look-up.
   return device.hasKey && (await hasSignedInOn(scope, userId ?? '', device))
     ? { own: `device:${userId}:${device.hash}`, userId, network: null }
-    : { own: `account:${email}`, userId, network: `network:${networkOf(device.address)}` };
+    : { own: `account:${signInKeyOf(name)}`, userId, network: `network:${networkOf(device.address)}` };
 }
 
 /** Apart from the password's count, which a right password clears. */

@@ -1,11 +1,14 @@
 import type { Feature } from '../platform';
 import { dropLinksToOldAddresses } from './actions/credentials';
-import { startInvitationPeriod } from './actions/invitationSent';
 import { forgottenPasswordJob } from './actions/forgottenPassword';
+import { startInvitationPeriod } from './actions/invitationSent';
 import { endDisabledSessions, expiryJob, pruneSignInsJob, scheduleExpiryCheck } from './jobs';
+import { passkeyMethod } from './methods/passkey';
+import { phoneApps } from './methods/passkey/relyingParty';
 import { passwordMethod } from './methods/password';
 import { refuseForwardedTrial } from './policy';
 import { adminHandlers } from './routes/admin';
+import { passkeyHandlers } from './routes/passkeys';
 import { securityHandlers } from './routes/security';
 import { signInHandlers } from './routes/signIn';
 import { sponsorHandlers } from './routes/sponsors';
@@ -24,10 +27,14 @@ export { credentialState, hasCredentialState, hasLostSponsor, hasResetRequest } 
 export { closeSessions, endSessions, startSession } from './sessions/sessions';
 
 export const accounts: Feature = {
-  routes: [...signInHandlers, ...securityHandlers, ...adminHandlers, ...sponsorHandlers],
+  routes: [...signInHandlers, ...securityHandlers, ...passkeyHandlers, ...adminHandlers, ...sponsorHandlers],
   jobs: [expiryJob, forgottenPasswordJob, pruneSignInsJob],
   listeners: [startInvitationPeriod, endDisabledSessions, dropLinksToOldAddresses],
-  signInMethods: [passwordMethod],
+  signInMethods: [passwordMethod, passkeyMethod],
   screenRequest: refuseForwardedTrial,
-  start: (ctx) => ctx.write((tx) => scheduleExpiryCheck(tx)),
+  async start(ctx) {
+    // A wrong setting stops the start, rather than each sign-in.
+    phoneApps(ctx);
+    await ctx.write((tx) => scheduleExpiryCheck(tx));
+  },
 };

@@ -157,6 +157,7 @@ export const pruneSignInsJob: Job<null> = {
       .where('lastSignInAt', '<', now() - 400 * DAY)
       .execute();
     await db.deleteFrom('signInFailures').where('forgetAt', '<', now()).execute();
+    await db.deleteFrom('spentChallenges').where('expiresAt', '<', now()).execute();
     await db.deleteFrom('signInTickets').where('expiresAt', '<', now()).execute();
     await db.deleteFrom('passwordLinks').where('isInvitation', '=', 0).where('expiresAt', '<', now()).execute();
   },

@@ -36,14 +36,17 @@ export async function readPolicy(scope: Scope): Promise<SignInPolicy> {
   const stored = await policySetting.read(scope);
   return {
     secondFactor: stored.secondFactor ?? (isLocalTrial(scope.config) ? 'optional' : 'admins'),
+    adminsNeedPasskey: stored.adminsNeedPasskey ?? false,
     idleHours: stored.idleHours ?? 14 * 24,
     totalDays: stored.totalDays ?? 30,
   };
 }
 
+export const isAdminOrHelpdesk = (user: UserRow) => ADMINS_AND_HELPDESK.some((role) => rolesOf(user).includes(role));
+
 export const needsSecondFactor = ({ secondFactor }: SignInPolicy, user: UserRow) =>
   secondFactor === 'everyone' ||
-  (secondFactor === 'admins' && ADMINS_AND_HELPDESK.some((role) => rolesOf(user).includes(role)));
+  (secondFactor === 'admins' && isAdminOrHelpdesk(user));
 
 export function endOfSession(
   policy: SignInPolicy,

@@ -1,8 +1,10 @@
-import type { Account } from '@muster/contract';
+import type { Account, Passkey } from '@muster/contract';
 import { loadPersonRefs, presentUser, type UserRow } from '../directory';
-import { inBatches, optionalIsoTime, type UserActor, type Scope } from '../platform';
+import { inBatches, isoTime, optionalIsoTime, type Scope, type UserActor } from '../platform';
 import { isActive, isAdmin, mayAssist } from './access';
+import { passkeyDomain } from './methods/passkey/relyingParty';
 import { credentialState } from './queries';
+import type { PasskeyRow } from './tables';
 
 export async function presentAccounts(scope: Scope, actor: UserActor, users: UserRow[]): Promise<Account[]> {
   const rows = await inBatches(users, (batch) =>
@@ -12,6 +14,7 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
       .leftJoin('resetRequests as request', 'request.userId', 'users.id')
       .leftJoin('users as sponsor', 'sponsor.id', 'users.sponsorId')
       .select('sponsor.status as sponsorStatus')
+      .select(({ exists, selectFrom }) => exists(selectFrom('passkeys').select('passkeys.id').whereRef('passkeys.userId', '=', 'users.id')).as('hasPasskey'))
       .select(['users.id', credentialState(scope).as('state'), 'factor.lastPeriod', 'request.createdAt as requestedAt'])
       .where(
         'users.id',
@@ -26,7 +29,7 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
     users.flatMap(({ sponsorId, managerId }) => [sponsorId, managerId]),
   );
   return users.map((user) => {
-    const { state, lastPeriod, requestedAt, sponsorStatus } = states.get(user.id)!;
+    const { state, lastPeriod, hasPasskey, requestedAt, sponsorStatus } = states.get(user.id)!;
     const assists = mayAssist(actor, user);
     return {
       ...presentUser(user),
@@ -41,7 +44,7 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
       employeeId: user.employeeId,
       disabledBy: user.disabledBy,
       credentialState: state,
-      hasSecondFactor: lastPeriod !== null,
+      hasSecondFactor: lastPeriod !== null || !!hasPasskey,
       resetRequestedAt: optionalIsoTime(requestedAt),
       can: {
         issue: assists && user.signInMethod === 'password' && isActive(scope, user),
@@ -51,3 +54,11 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
     };
   });
 }
+
+export const presentPasskey = (scope: Scope, { id, name, domain, createdAt, lastUsedAt }: PasskeyRow): Passkey => ({
+  id,
+  name,
+  createdAt: isoTime(createdAt),
+  lastUsedAt: optionalIsoTime(lastUsedAt),
+  formerDomain: domain === passkeyDomain(scope) ? null : domain,
+});

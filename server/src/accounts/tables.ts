@@ -34,12 +34,25 @@ export interface SessionRow {
 export interface TicketRow {
   tokenHash: string;
   userId: string;
-  step: 'code' | 'newPassword' | 'enrol' | 'ownEnrolment';
+  step: 'code' | 'newPassword' | 'enrol' | 'passkey' | 'ownEnrolment';
   /** Sealed. The authenticator secret that an enrolment offers. */
   secret: string | null;
   /** A `Proof` as JSON. */
   proof: string | null;
   expiresAt: number;
+}
+
+export interface PasskeyRow {
+  id: string;
+  userId: string;
+  name: string;
+  /** WebAuthn's relying party id. The passkey works at no other. */
+  domain: string;
+  credentialId: string;
+  publicKey: string;
+  counter: number;
+  createdAt: number;
+  lastUsedAt: number | null;
 }
 
 declare module '../platform/database/store' {
@@ -51,6 +64,9 @@ declare module '../platform/database/store' {
     /** `lastPeriod` is the 30-second period of the last code used: no code up to it works again. */
     secondFactors: { userId: string; secret: string; lastPeriod: number };
     recoveryCodes: { userId: string; codeHash: string };
+    passkeys: PasskeyRow;
+    /** Challenges are signed rather than stored, so only those that have been used are kept. */
+    spentChallenges: { hash: string; expiresAt: number };
     signInTickets: TicketRow;
     signInFailures: { key: string; userId: string | null; count: number; waitUntil: number; forgetAt: number };
     knownDevices: { userId: string; deviceHash: string; lastSignInAt: number };

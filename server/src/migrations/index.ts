@@ -1,6 +1,7 @@
 import type { Migrations } from '../platform/database/migrations';
 import { announcements2 } from './announcements2';
 import { accounts2 } from './accounts2';
+import { accounts3 } from './accounts3';
 import { audit2 } from './audit2';
 import { chat2 } from './chat2';
 import { directory2 } from './directory2';
@@ -28,4 +29,5 @@ export const allMigrations: Migrations = {
   'directory/3': directory3,
   'chat/2': chat2,
   'groups/2': groups2,
+  'accounts/3': accounts3,
 };

@@ -51,7 +51,7 @@ test('new recovery codes replace the old, and turning the factor off removes bot
   expect(await factor()).toMatchObject({ isOn: false, recoveryCodesLeft: 0 });
   expect((await login(server, ana.email)).body.step).toBeUndefined();
   expect(await titlesFor(ana)).toEqual(
-    expect.arrayContaining(['Your recovery codes were replaced', 'Your second factor was turned off']),
+    expect.arrayContaining(['Your recovery codes were replaced', 'Your authenticator app was removed']),
   );
 });
 

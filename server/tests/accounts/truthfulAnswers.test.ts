@@ -87,3 +87,20 @@ test("an end date is given in the reader's time zone, and past it the contractor
   await maya.call(accountAdminRoutes.update, { params: sam, body: { status: 'disabled' } });
   expect((await login(server, sam.email)).body.message).toMatch(/Ask your administrator/);
 });
+
+test('someone without an address signs in by username, and their "Forgot password" reaches the helpdesk', async () => {
+  const { server, box } = await serverWithMail();
+  const [maya, hal] = [await server.admin(), await server.person('Hal Desk', { roles: ['helpdesk'] })];
+  const { temporaryPassword } = await maya.call(accountAdminRoutes.create, { body: { name: 'Rosa Diaz', employeeId: '00777' } });
+  const attempt = (username, password) => server.anonymous.attempt(authRoutes.login, { body: { username, password } });
+  expect((await attempt('777', temporaryPassword)).body.step).toBe('newPassword');
+  expect((await attempt('00777', 'wrong')).body).toEqual((await attempt('00778', 'wrong')).body);
+  await server.anonymous.call(authRoutes.forgot, { body: { username: '00777' } });
+  await server.advance();
+  expect([await titlesFor(hal), box.messages]).toEqual([['Rosa Diaz cannot sign in'], []]);
+
+  // Two names give no more guesses than one.
+  const ana = await server.person('Ana Ribeiro', { username: 'ana' });
+  for (const name of ['ana', 'ANA', ana.email, 'Ana', ana.email]) await attempt(name, 'wrong');
+  expect((await attempt('ana', PASSWORD)).status).toBe(429);
+});

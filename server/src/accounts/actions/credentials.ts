@@ -2,6 +2,7 @@ import { recordAudit } from '../../audit';
 import { addressesChanged, type UserRow } from '../../directory';
 import { ApiError, batchesOf, cancelLinkMail, hashToken, SYSTEM, type Scope, type Tx } from '../../platform';
 import { forgetFailures } from '../failures';
+import { erasePasskeys } from '../methods/secondFactors';
 import { closeSessions, endSessions } from '../sessions/sessions';
 
 /** Drops links, requests and half-finished sign-ins. */
@@ -66,6 +67,7 @@ export async function setSignInMethod(tx: Tx, userIds: string[], method: UserRow
     const ids = changed.map(({ id }) => id);
     if (ids.length === 0) continue;
     await tx.db.deleteFrom('passwords').where('userId', 'in', ids).execute();
+    if (method === 'password') await erasePasskeys(tx, ids);
     await dropPendingAccess(tx, ids);
     await closeSessions(tx, (row) => row('userId', 'in', ids), 'sessionExpired');
     await recordAudit(

@@ -1,6 +1,6 @@
-import { MINUTE, RESET_LINK_MINUTES } from '@muster/contract';
+import { MINUTE, RESET_LINK_MINUTES, signInKeyOf } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import { rolesOf, type UserRow } from '../../directory';
+import { findBySignInName, isProtected, type UserRow } from '../../directory';
 import { notify } from '../../notifications';
 import { canMail, hashToken, queueMail, schedule, SYSTEM, type Job, type Scope, type Tx } from '../../platform';
 import { awaitsSponsor, isActive, isRevoked, sponsorWhoCanExtend } from '../access';
@@ -8,7 +8,6 @@ import { countWithin } from '../failures';
 import { DEFAULT_PASSWORD_HELP, workPasswordHelp } from '../methods';
 import { activeWithRole } from '../queries';
 import { createLink } from './recovery';
-import { userWithEmail } from './signIn';
 
 /** Within a link's lifetime, so that a stranger cannot flood an inbox. */
 const MAX_REQUESTS = 3;
@@ -31,7 +30,7 @@ async function helpersOf(tx: Tx, user: UserRow): Promise<Helpers> {
     const helpers = await feature.signInHelpers?.(tx, user);
     if (helpers?.userIds.length) return helpers;
   }
-  const helpdesk = rolesOf(user).length === 0 ? await activeWithRole(tx, 'helpdesk') : [];
+  const helpdesk = (await isProtected(tx, user)) ? [] : await activeWithRole(tx, 'helpdesk');
   const people = helpdesk.length > 0 ? helpdesk : await activeWithRole(tx, 'directoryAdmin');
   return { userIds: people.map(({ id }) => id), link: `/admin/people/${user.id}` };
 }
@@ -70,11 +69,11 @@ export const forgottenPasswordJob: Job<string> = {
   kind: 'forgottenPassword',
   label: 'Answering "Forgot password"',
   priority: 'urgent',
-  async run(tx, email) {
-    const user = await userWithEmail(tx, email);
+  async run(tx, name) {
+    const user = await findBySignInName(tx, name);
     if (!user || isRevoked(user)) return;
     await recordAudit(tx, { action: 'password.resetRequested', actor: SYSTEM, subjectId: user.id });
-    if (!canMail(tx) || awaitsSponsor(user)) return askForHelp(tx, user);
+    if (!canMail(tx) || !user.email || awaitsSponsor(user)) return askForHelp(tx, user);
     const text = `${await instructionsFor(tx, user)}\n\nIf you did not ask for this, you can ignore it.`;
     await queueMail(
       tx,
@@ -85,11 +84,11 @@ export const forgottenPasswordJob: Job<string> = {
 };
 
 /** Counts by what was typed, so that the answer is the same whether or not it names an account. */
-export async function requestReset(tx: Tx, email: string) {
-  const key = hashToken(email);
+export async function requestReset(tx: Tx, name: string) {
+  const key = hashToken(signInKeyOf(name));
   await tx.lock(`failures:forgot:${key}`);
   const { count, forgetAt } = await countWithin(tx, `forgot:${key}`, RESET_LINK_MINUTES * MINUTE);
   if (count > MAX_REQUESTS) return { retryInMinutes: Math.ceil((forgetAt - tx.now()) / MINUTE) };
-  await schedule(tx, forgottenPasswordJob, { key, payload: email });
+  await schedule(tx, forgottenPasswordJob, { key, payload: name });
   return { retryInMinutes: null };
 }

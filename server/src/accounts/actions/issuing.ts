@@ -102,13 +102,14 @@ export async function issueInBulk(ctx: Context, actor: UserActor, { userIds, del
   return ctx.write(async (tx) => {
     const items: IssueOutcome[] = [];
     for (const [at, id] of ids.entries()) {
-      const { name, email, username } = await accessPerson(tx, id);
+      const { name, email, username, siteName } = await accessPerson(tx, id);
       const problem = await issueToOne(tx, actor, id, replace, secrets[at]?.hash);
       items.push({
         id,
         name,
         email,
         username,
+        siteName,
         problem,
         temporaryPassword: (!problem && secrets[at]?.password) || null,
       });

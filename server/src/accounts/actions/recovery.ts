@@ -78,7 +78,7 @@ export async function resetPassword(ctx: Context, token: string, newPassword: st
     if (!hadPassword) return;
     await notifyAccount(tx, user, {
       title: 'Your password was reset',
-      body: `Every device was signed out. ${IF_UNEXPECTED}`,
+      body: `Every device was signed out. Any passkeys still work, so check that they are yours. ${IF_UNEXPECTED}`,
     });
   });
 }

@@ -1,16 +1,16 @@
 import { DAY } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import { createPeople, rolesOf, updatePerson } from '../../directory';
+import { createPeople, findBySignInName, rolesOf, updatePerson } from '../../directory';
 import { appLink, forbidden, SYSTEM, type Context, type Scope, type Tx } from '../../platform';
 import { unlockAccount } from '../failures';
-import { removeSecondFactor } from '../methods/authenticator';
 import { hashPassword } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
+import { removeSecondFactors } from '../methods/secondFactors';
 import { organisationSetting } from '../policy';
 import type { Device } from '../sessions/devices';
 import { readToken, signToken } from '../sessions/tokens';
 import { setPassword } from './credentials';
-import { nextStep, userWithEmail } from './signIn';
+import { nextStep } from './signIn';
 
 /** Someone who signs in with work credentials has no password here, but has signed in. */
 export const needsSetup = async ({ db }: Scope) =>
@@ -26,14 +26,14 @@ export async function createOrRecoverAdmin(
   tx: Tx,
   { email, name, hash }: { email: string; name: string; hash: string },
 ) {
-  const existing = await userWithEmail(tx, email);
+  const existing = await findBySignInName(tx, email);
   const roles = JSON.stringify([...new Set([...(existing ? rolesOf(existing) : []), 'directoryAdmin'])]);
   const wayIn = { status: 'active', disabledBy: null, expiresAt: null, signInMethod: 'password' } as const;
   const admin = existing
     ? await updatePerson(tx, existing, { name, roles, ...wayIn })
     : (await createPeople(tx, [{ email, name, roles }]))[0]!;
   await setPassword(tx, admin.id, hash);
-  await removeSecondFactor(tx, admin.id);
+  await removeSecondFactors(tx, admin.id);
   await unlockAccount(tx, admin.id);
   await tx.db.deleteFrom('signInFailures').where('userId', 'is', null).execute();
   const action = existing ? 'role.adminRecovered' : 'role.adminCreated';

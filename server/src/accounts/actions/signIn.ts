@@ -1,30 +1,28 @@
-import type { SignInAnswer, SignInPolicy } from '@muster/contract';
+import { signInNameOf, type SignInAnswer, type SignInPolicy } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { recordAudit } from '../../audit';
-import { accessPerson, markSignedIn, type UserRow } from '../../directory';
-import { ApiError, forbidden, invalid, notSignedIn, SYSTEM, type Context, type Scope, type Tx } from '../../platform';
+import { accessPerson, findBySignInName, markSignedIn, type UserRow } from '../../directory';
+import { ApiError, forbidden, invalid, notSignedIn, SYSTEM, type Context, type Tx } from '../../platform';
 import { accountDisabled, isActive, sponsorWhoCanExtend, userRef } from '../access';
 import { passwordCounters, settleAttempt } from '../failures';
 import type { Proof } from '../methods';
-import { enrol, offerEnrolment, secondFactorOf, tryCode } from '../methods/authenticator';
+import { enrol, offerEnrolment, tryCode } from '../methods/authenticator';
 import { passwordOf } from '../methods/password';
 import { hashPassword } from '../methods/password/hashing';
 import { requireReplacement } from '../methods/password/rules';
+import { secondFactorsOf } from '../methods/secondFactors';
 import { tryPassword } from '../methods/tryPassword';
-import { needsSecondFactor, readPolicy } from '../policy';
+import { readPolicy } from '../policy';
 import { presentSignIn, type SignInCall, type SignInOutcome } from '../sessions/cookies';
 import { deviceOf, rememberDevice, type Device } from '../sessions/devices';
 import { createSession } from '../sessions/sessions';
 import { accessTicket, issueTicket } from '../sessions/tickets';
 import { refuseIfSaved, setPassword } from './credentials';
 
-const wrongCredentials = () => notSignedIn('Wrong e-mail or password.', 'wrongCredentials');
+const wrongCredentials = (name: string) => notSignedIn(`Wrong ${name.includes('@') ? 'e-mail' : 'username'} or password.`, 'wrongCredentials');
 const wrongCode = (problem: string) => notSignedIn(problem, 'wrongCode');
 const lapsedPassword = () =>
   notSignedIn('This temporary password has expired. Ask your administrator for a new one.', 'passwordExpired');
-
-export const userWithEmail = ({ db }: Scope, email: string) =>
-  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 
 const origin = ({ name, address }: Device) => ({ device: name, address });
 
@@ -38,7 +36,7 @@ async function explainInactive(tx: Tx, user: UserRow): Promise<ApiError> {
     : accountDisabled();
 }
 
-async function admit(tx: Tx, user: UserRow, device: Device, proof: Proof, policy?: SignInPolicy) {
+export async function admit(tx: Tx, user: UserRow, device: Device, proof: Proof, policy?: SignInPolicy) {
   const details = { method: proof.method, ...origin(device) };
   await rememberDevice(tx, user, device);
   await markSignedIn(tx, user);
@@ -47,8 +45,8 @@ async function admit(tx: Tx, user: UserRow, device: Device, proof: Proof, policy
 }
 
 /**
- * What follows a proven identity, in order: the code, replacing a temporary password, enrolment, the session.
- * The code comes first, so that whoever holds a temporary password alone can change nothing.
+ * What follows a proven identity, in order: the second factor, replacing a temporary password, enrolment, the session.
+ * The second factor comes first, so that whoever holds a temporary password alone can change nothing.
  * An error is returned rather than thrown, so that its audit entry commits.
  */
 export async function nextStep(tx: Tx, user: UserRow, device: Device, proof: Proof): Promise<SignInOutcome | ApiError> {
@@ -56,30 +54,31 @@ export async function nextStep(tx: Tx, user: UserRow, device: Device, proof: Pro
     await recordFailure(tx, user.id, device, { reason: 'disabled' });
     return explainInactive(tx, user);
   }
-  const [password, factor, policy] = await Promise.all([
-    passwordOf(tx, user.id),
-    secondFactorOf(tx, user.id),
-    readPolicy(tx),
-  ]);
+  const policy = await readPolicy(tx);
+  const [password, factors] = await Promise.all([passwordOf(tx, user.id), secondFactorsOf(tx, user, policy)]);
   const temporaryUntil = proof.method === 'password' ? (password?.temporaryUntil ?? null) : null;
   if (temporaryUntil !== null && temporaryUntil <= tx.now()) {
     await recordFailure(tx, user.id, device, { reason: 'temporary password expired' });
     return lapsedPassword();
   }
-  if (factor && !proof.hasSecondFactor) return { step: 'code', ticket: await issueTicket(tx, user.id, 'code', proof) };
+  if (factors.isOn && !proof.hasSecondFactor) {
+    return { step: 'code', accepts: factors.accepts, ticket: await issueTicket(tx, user.id, 'code', proof) };
+  }
   if (temporaryUntil !== null)
     return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword', proof) };
-  if (!factor && needsSecondFactor(policy, user)) return { step: 'enrol', ...(await offerEnrolment(tx, user, proof)) };
+  if (factors.missing === 'passkey') return { step: 'passkey', ticket: await issueTicket(tx, user.id, 'passkey', proof) };
+  if (factors.missing) return { step: 'enrol', ...(await offerEnrolment(tx, user, proof)) };
   return admit(tx, user, device, proof, policy);
 }
 
-export async function signIn(ctx: Context, email: string, password: string, device: Device) {
-  const found = await userWithEmail(ctx, email);
-  const counters = await passwordCounters(ctx, email, found?.id ?? null, device);
+export async function signIn(ctx: Context, name: string, password: string, device: Device) {
+  const found = await findBySignInName(ctx, name);
+  const counters = await passwordCounters(ctx, found ? signInNameOf(found) : name, found?.id ?? null, device);
   return tryPassword(ctx, { user: found, password, counters }, async (tx, isRight) => {
-    const error = await settleAttempt(tx, counters, isRight ? null : wrongCredentials());
+    const error = await settleAttempt(tx, counters, isRight ? null : wrongCredentials(name));
     if (error) {
-      const details = found ? { reason: 'wrong password' } : { reason: 'no account', email };
+      // What was typed as a username may be a password, so only an address is logged.
+      const details = found ? { reason: 'wrong password' } : { reason: 'no account', email: name.includes('@') ? name : undefined };
       await recordFailure(tx, found?.id, device, details);
       return error;
     }
@@ -123,13 +122,14 @@ export async function submitCode(
 ): Promise<SignInOutcome | ApiError> {
   const { step, secret, user, tokenHash, proof } = await accessTicket(tx, token);
   if (step === 'newPassword') throw invalid('This step needs a new password.', 'newPassword');
+  if (step === 'passkey') throw invalid('This step needs a new passkey.');
   // Made inside a sign-in that may have been ended since, so it must not start another.
   if (step === 'ownEnrolment') throw notSignedIn();
   if (secret) {
     const recoveryCodes = await enrol(tx, user, secret, code);
     return { ...(await admit(tx, user, device, proof)), recoveryCodes };
   }
-  const error = await tryCode(tx, user, code, wrongCode);
+  const error = await tryCode(tx, user, code, (await secondFactorsOf(tx, user)).accepts, wrongCode);
   if (error) {
     await recordFailure(tx, user.id, device, { reason: 'wrong code' });
     return error;

@@ -1,4 +1,4 @@
-import { SECOND, signInNameOf, type Enrolment } from '@muster/contract';
+import { SECOND, signInNameOf, type AcceptedFactors, type Enrolment } from '@muster/contract';
 import { Secret, TOTP } from 'otpauth';
 import { recordAudit } from '../../audit';
 import type { UserRow } from '../../directory';
@@ -18,7 +18,7 @@ const RECOVERY_CODE_GROUPS = 6;
 
 const plain = (code: string) => code.toLowerCase().replace(/[\s-]/g, '');
 
-export const secondFactorOf = ({ db }: Scope, userId: string) =>
+export const authenticatorOf = ({ db }: Scope, userId: string) =>
   db.selectFrom('secondFactors').selectAll().where('userId', '=', userId).executeTakeFirst();
 
 const WRONG = 'That code is wrong or has been used.';
@@ -54,19 +54,15 @@ export async function replaceRecoveryCodes({ db }: Tx, userId: string): Promise<
   return codes;
 }
 
-export async function removeSecondFactor({ db }: Tx, userId: string): Promise<void> {
-  for (const table of ['secondFactors', 'recoveryCodes', 'signInTickets'] as const) {
-    await db.deleteFrom(table).where('userId', '=', userId).execute();
-  }
-}
-
 /** Keeps the offered secret once the app has shown that it holds it, and returns the recovery codes. */
 export async function enrol(tx: Tx, user: UserRow, secret: string, code: string): Promise<string[]> {
   const lastPeriod = periodOf(tx, secret, code);
   if (lastPeriod === null) {
     throw invalid("That code is not right. Check that your phone's clock is set automatically.", 'code');
   }
-  await removeSecondFactor(tx, user.id);
+  for (const table of ['secondFactors', 'signInTickets'] as const) {
+    await tx.db.deleteFrom(table).where('userId', '=', user.id).execute();
+  }
   await tx.db.insertInto('secondFactors').values({ userId: user.id, secret, lastPeriod }).execute();
   await recordAudit(tx, { action: 'secondFactor.enrolled', actor: userRef(user.id), subjectId: user.id });
   await notifyAccount(tx, user, { title: 'An authenticator app was added to your account', body: IF_UNEXPECTED });
@@ -91,10 +87,11 @@ async function spendRecoveryCode(tx: Tx, user: UserRow, code: string): Promise<b
 }
 
 /** Uses up a code of either kind, or says what is wrong with it. */
-async function spendCode(tx: Tx, user: UserRow, code: string): Promise<string | null> {
+async function spendCode(tx: Tx, user: UserRow, code: string, acceptsApp: boolean): Promise<string | null> {
   if (await spendRecoveryCode(tx, user, code)) return null;
-  const factor = await secondFactorOf(tx, user.id);
+  const factor = await authenticatorOf(tx, user.id);
   if (!factor) return WRONG;
+  if (!acceptsApp) return 'Your organisation requires your passkey, or a recovery code.';
   const lastPeriod = periodOf(tx, factor.secret, code);
   if (lastPeriod === null) return WRONG;
   if (lastPeriod <= factor.lastPeriod) return 'That code has been used. Wait for the app to show the next one.';
@@ -103,10 +100,10 @@ async function spendCode(tx: Tx, user: UserRow, code: string): Promise<string | 
 }
 
 /** Checks a code that follows a right password, and counts a wrong one. The caller holds the person's lock. */
-export async function tryCode(tx: Tx, user: UserRow, code: string, refuse: (problem: string) => ApiError) {
+export async function tryCode(tx: Tx, user: UserRow, code: string, accepts: AcceptedFactors, refuse: (problem: string) => ApiError) {
   const counters = codeCounters(user.id);
   await requireNoWait(tx, counters);
-  const problem = await spendCode(tx, user, code);
+  const problem = await spendCode(tx, user, code, accepts.app);
   const error = await settleAttempt(tx, counters, problem ? refuse(problem) : null);
   if (error?.extra.retryAfterSeconds) {
     const body = 'Your password was given, then several wrong codes. If this was not you, change your password.';

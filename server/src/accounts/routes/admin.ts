@@ -5,19 +5,12 @@ import { onRoute, type Scope, type Tx, type UserActor } from '../../platform';
 import { accessToAssist, requireRecentAuth } from '../access';
 import { createAccount, updateAccount } from '../actions/accounts';
 import { dropPendingAccess } from '../actions/credentials';
-import {
-  accessToIssue,
-  invite,
-  issueInBulk,
-  issueTemporaryPassword,
-  newTemporaryPassword,
-  reissue,
-} from '../actions/issuing';
+import { accessToIssue, invite, issueInBulk, issueTemporaryPassword, newTemporaryPassword, reissue } from '../actions/issuing';
+import { savePolicy } from '../actions/policy';
 import { forgetFailures, unlockAccount } from '../failures';
-import { shortenSessions } from '../jobs';
-import { removeSecondFactor } from '../methods/authenticator';
+import { erasePasskeys, removeSecondFactors } from '../methods/secondFactors';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
-import { policySetting, readPolicy } from '../policy';
+import { readPolicy } from '../policy';
 import { presentAccounts } from '../presenters';
 import { listDevices } from '../sessions/devices';
 import { closeSessions, endSessions } from '../sessions/sessions';
@@ -70,6 +63,7 @@ export const adminHandlers = [
     ctx.write(async (tx) => {
       await updateAccount(tx, actor, id, { status: 'disabled' });
       await tx.db.deleteFrom('passwords').where('userId', '=', id).execute();
+      await erasePasskeys(tx, [id]);
       await dropPendingAccess(tx, [id]);
       await record(tx, actor, 'credentials.revoked', id);
     }),
@@ -96,7 +90,7 @@ export const adminHandlers = [
     ctx.write(async (tx) => {
       await requireRecentAuth(tx, actor);
       const user = await accessPerson(tx, params.id);
-      await removeSecondFactor(tx, user.id);
+      await removeSecondFactors(tx, user.id);
       await forgetFailures(tx, user.id, { includingCodes: true });
       await endSessions(tx, { userId: user.id });
       await record(tx, actor, 'secondFactor.reset', user.id, { identityChecked: IDENTITY_CHECKS[query.checked] });
@@ -126,16 +120,5 @@ export const adminHandlers = [
 
   onRoute(api.policy, ({ ctx }) => readPolicy(ctx)),
 
-  onRoute(api.setPolicy, ({ ctx, actor, body }) =>
-    ctx.write(async (tx) => {
-      await requireRecentAuth(tx, actor);
-      // A default is not stored, so that a trial which goes public still gains the stricter one.
-      const keepsFactorRule = body.secondFactor === (await readPolicy(tx)).secondFactor;
-      const secondFactor = keepsFactorRule ? (await policySetting.read(tx)).secondFactor : body.secondFactor;
-      await policySetting.write(tx, { ...body, secondFactor });
-      await shortenSessions(tx, body);
-      await record(tx, actor, 'policy.changed', undefined, body);
-      return body;
-    }),
-  ),
+  onRoute(api.setPolicy, ({ ctx, actor, body }) => ctx.write((tx) => savePolicy(tx, actor, body))),
 ];

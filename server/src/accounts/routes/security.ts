@@ -1,70 +1,17 @@
 import { SAME_PASSWORD, securityRoutes } from '@muster/contract';
-import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import {
-  conflict,
-  forbidden,
-  invalid,
-  notFound,
-  onRoute,
-  optionalIsoTime,
-  type Context,
-  type Tx,
-  type UserActor,
-} from '../../platform';
+import { conflict, invalid, notFound, onRoute, optionalIsoTime, type Context, type Tx, type UserActor } from '../../platform';
 import { requireRecentAuth } from '../access';
+import { confirmIdentity, recordOwn } from '../actions/confirmation';
 import { passwordSetBy, setPassword } from '../actions/credentials';
-import { confirmationCounters, settleAttempt, throwIfError } from '../failures';
-import {
-  countRecoveryCodes,
-  enrol,
-  offerEnrolment,
-  removeSecondFactor,
-  replaceRecoveryCodes,
-  secondFactorOf,
-  tryCode,
-} from '../methods/authenticator';
+import { authenticatorOf, countRecoveryCodes, enrol, offerEnrolment, replaceRecoveryCodes } from '../methods/authenticator';
 import { hashPassword } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
-import { tryPassword } from '../methods/tryPassword';
+import { secondFactorsOf, settleRemoval } from '../methods/secondFactors';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
-import { needsSecondFactor, readPolicy } from '../policy';
 import { listDevices } from '../sessions/devices';
 import { endSessions } from '../sessions/sessions';
 import { accessTicket } from '../sessions/tickets';
-
-const recordOwn = (tx: Tx, actor: UserActor, action: string) => recordAudit(tx, { action, actor, subjectId: actor.id });
-
-interface Confirmation {
-  password: string;
-  /** Where a wrong password is reported. */
-  field: string;
-  code?: string;
-}
-
-/** Asks as much as signing in does, and does `then` in the same transaction if all of it is right. */
-async function confirm(
-  ctx: Context,
-  actor: UserActor,
-  { password, field, code }: Confirmation,
-  then: (tx: Tx) => Promise<unknown>,
-) {
-  const needsCode = !!(await secondFactorOf(ctx, actor.id));
-  if (needsCode && !code) throw invalid('Enter the code from your authenticator app.', 'code');
-  const attempt = { user: await accessPerson(ctx, actor.id), password, counters: confirmationCounters(actor.id) };
-  const outcome = await tryPassword(ctx, attempt, async (tx, isRight) => {
-    const user = await accessPerson(tx, actor.id);
-    let error = await settleAttempt(
-      tx,
-      attempt.counters,
-      isRight ? null : invalid('That is not your password.', field),
-    );
-    if (needsCode) error ??= await tryCode(tx, user, code!, (problem) => invalid(problem, 'code'));
-    await (error ? recordOwn(tx, actor, 'signIn.confirmationFailed') : then(tx));
-    return error;
-  });
-  throwIfError(outcome);
-}
 
 const afterRecentAuth = <Result>(ctx: Context, actor: UserActor, change: (tx: Tx, user: UserRow) => Promise<Result>) =>
   ctx.write(async (tx) => {
@@ -75,19 +22,16 @@ const afterRecentAuth = <Result>(ctx: Context, actor: UserActor, change: (tx: Tx
 export const securityHandlers = [
   onRoute(securityRoutes.summary, async ({ ctx, actor }) => {
     const user = await accessPerson(ctx, actor.id);
+    const { isOn, isRequired, hasApp, accepts } = await secondFactorsOf(ctx, user);
     return {
       signInMethod: user.signInMethod,
       expiresAt: optionalIsoTime(user.expiresAt),
-      secondFactor: {
-        isOn: !!(await secondFactorOf(ctx, user.id)),
-        isRequired: needsSecondFactor(await readPolicy(ctx), user),
-        recoveryCodesLeft: await countRecoveryCodes(ctx, user.id),
-      },
+      secondFactor: { isOn, isRequired, hasApp, accepts, recoveryCodesLeft: await countRecoveryCodes(ctx, user.id) },
     };
   }),
 
   onRoute(securityRoutes.confirm, ({ ctx, actor, body }) =>
-    confirm(ctx, actor, { ...body, field: 'password' }, (tx) =>
+    confirmIdentity(ctx, actor, { ...body, field: 'password' }, (tx) =>
       tx.db.updateTable('sessions').set({ confirmedAt: tx.now() }).where('id', '=', actor.sessionId).execute(),
     ),
   ),
@@ -102,8 +46,8 @@ export const securityHandlers = [
       throw invalid(SAME_PASSWORD, 'newPassword');
     await requireStrong(ctx, body.newPassword, user);
     const hash = await hashPassword(body.newPassword);
-    const proof = { password: body.currentPassword, field: 'currentPassword', code: body.code };
-    await confirm(ctx, actor, proof, async (tx) => {
+    const proof = { password: body.currentPassword, field: 'currentPassword', code: body.code, passkey: body.passkey };
+    await confirmIdentity(ctx, actor, proof, async (tx) => {
       await setPassword(tx, user.id, hash, { keepSession: actor.sessionId, request });
       await recordOwn(tx, actor, 'password.changed');
       const body = `Your other devices were signed out. ${IF_UNEXPECTED}`;
@@ -125,17 +69,17 @@ export const securityHandlers = [
 
   onRoute(securityRoutes.turnOffSecondFactor, ({ ctx, actor }) =>
     afterRecentAuth(ctx, actor, async (tx, user) => {
-      if (needsSecondFactor(await readPolicy(tx), user)) throw forbidden('Your organisation requires a second factor.');
-      if (!(await secondFactorOf(tx, user.id))) return;
-      await removeSecondFactor(tx, user.id);
+      if (!(await authenticatorOf(tx, user.id))) return;
+      await tx.db.deleteFrom('secondFactors').where('userId', '=', user.id).execute();
+      await settleRemoval(tx, user);
       await recordOwn(tx, actor, 'secondFactor.removed');
-      await notifyAccount(tx, user, { title: 'Your second factor was turned off', body: IF_UNEXPECTED });
+      await notifyAccount(tx, user, { title: 'Your authenticator app was removed', body: IF_UNEXPECTED });
     }),
   ),
 
   onRoute(securityRoutes.renewRecoveryCodes, ({ ctx, actor }) =>
     afterRecentAuth(ctx, actor, async (tx, user) => {
-      if (!(await secondFactorOf(tx, user.id))) throw conflict('Set up an authenticator app first.');
+      if (!(await secondFactorsOf(tx, user)).isOn) throw conflict('Add a passkey or an authenticator app first.');
       await recordOwn(tx, actor, 'secondFactor.recoveryCodesRenewed');
       await notifyAccount(tx, user, { title: 'Your recovery codes were replaced', body: IF_UNEXPECTED });
       return { recoveryCodes: await replaceRecoveryCodes(tx, user.id) };

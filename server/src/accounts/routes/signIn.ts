@@ -1,4 +1,4 @@
-import { authRoutes, signInNameOf } from '@muster/contract';
+import { authRoutes, signInNameIn, signInNameOf } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { accessPerson, presentUser } from '../../directory';
@@ -10,6 +10,7 @@ import { replaceTemporaryPassword, signIn, submitCode } from '../actions/signIn'
 import { networkOf, throwIfError } from '../failures';
 import { scheduleExpiryCheck } from '../jobs';
 import { workPasswordHelp } from '../methods';
+import { presentPasskeySupport } from '../methods/passkey/relyingParty';
 import { passwordProblem, replacementProblem } from '../methods/password/rules';
 import { organisationSetting } from '../policy';
 import { clearCookies, deliverTokens, presentSignIn, REFRESH_COOKIE } from '../sessions/cookies';
@@ -32,6 +33,7 @@ export const signInHandlers = [
     needsSetup: await needsSetup(ctx),
     canMail: canMail(ctx),
     passwordHelp: await workPasswordHelp(ctx),
+    passkeys: presentPasskeySupport(ctx),
   })),
 
   onRoute(authRoutes.setup, async ({ ctx, request, ...call }) =>
@@ -39,7 +41,7 @@ export const signInHandlers = [
   ),
 
   onRoute(authRoutes.login, async ({ ctx, request, ...call }) =>
-    presentSignIn(ctx, call, await signIn(ctx, call.body.email, call.body.password, deviceOf(request))),
+    presentSignIn(ctx, call, await signIn(ctx, signInNameIn(call.body), call.body.password, deviceOf(request))),
   ),
 
   onRoute(authRoutes.continue, async ({ ctx, request, ...call }) => {
@@ -67,9 +69,9 @@ export const signInHandlers = [
     }),
   ),
 
-  onRoute(authRoutes.forgot, async ({ ctx, body: { email }, request }) => {
+  onRoute(authRoutes.forgot, async ({ ctx, body, request }) => {
     await limitAnonymous(ctx, request);
-    return ctx.write((tx) => requestReset(tx, email));
+    return ctx.write((tx) => requestReset(tx, signInNameIn(body)));
   }),
 
   onRoute(authRoutes.link, async ({ ctx, body }) => {

@@ -2,25 +2,12 @@ import { SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../../audit';
 import { accessPerson, presentUser, type UserRow } from '../../directory';
-import {
-  flag,
-  hashToken,
-  isSameSecret,
-  newId,
-  notSignedIn,
-  randomToken,
-  sessionRoom,
-  SYSTEM,
-  type ApiError,
-  type Scope,
-  type Tables,
-  type Tx,
-} from '../../platform';
+import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom, SYSTEM, type ApiError, type Scope, type Tables, type Tx } from '../../platform';
 import { requireActive, requireLive, sessionExpired, userRef } from '../access';
 import type { Proof } from '../methods';
-import { secondFactorOf } from '../methods/authenticator';
+import { secondFactorsOf } from '../methods/secondFactors';
 import { notifyAccount } from '../notices';
-import { endOfSession, needsSecondFactor, readPolicy } from '../policy';
+import { endOfSession, readPolicy } from '../policy';
 import type { SessionRow } from '../tables';
 import { UNNAMED_DEVICE, type Device } from './devices';
 import { withTab } from './tabs';
@@ -116,7 +103,7 @@ export async function refreshSession(
   }
 
   const policy = await readPolicy(tx);
-  if (needsSecondFactor(policy, user) && !(await secondFactorOf(tx, userId))) {
+  if ((await secondFactorsOf(tx, user, policy)).missing) {
     await closeSessions(tx, (row) => row('id', '=', id), 'sessionExpired');
     return sessionExpired();
   }

@@ -8,7 +8,7 @@ import type { SessionRow } from '../tables';
 const ACCESS_LIFETIME_MS = 15 * MINUTE;
 const TOKENS_KEPT = 50_000;
 
-type Purpose = 'access' | 'files' | 'setup';
+type Purpose = 'access' | 'files' | 'setup' | 'passkey';
 
 const keys = new WeakMap<Scope['secrets'], Promise<webcrypto.CryptoKey>>();
 

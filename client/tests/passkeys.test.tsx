@@ -1,0 +1,41 @@
+import { act } from '@testing-library/react-native';
+import { create, get } from 'react-native-passkeys';
+import { readRefreshToken } from '@/services/session/refreshToken';
+import { signOut } from '@/services/session/session';
+import { softAuthenticator } from '../../server/tests/accounts/softAuthenticator';
+import { launchSignedIn, press, see } from './support/app';
+import { realServer } from './support/realServer';
+import { Platform } from 'react-native';
+
+jest.mock('react-native-passkeys', () => ({ create: jest.fn(), get: jest.fn() }));
+
+const ORIGIN = 'https://team.example.test';
+const server = realServer({
+  MUSTER_PUBLIC_URL: ORIGIN,
+  MUSTER_IOS_APP_ID: 'ABCDE12345.org.muster.app',
+  MUSTER_ANDROID_FINGERPRINTS: Array(32).fill('FB').join(':'),
+});
+
+test('a passkey made on the phone signs in alone, and cancelling its prompt says so', async () => {
+  const isIos = Platform.OS === 'ios';
+  if (!isIos) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  const key = softAuthenticator(isIos ? ORIGIN : `android:apk-key-hash:${Buffer.alloc(32, 0xfb).toString('base64url')}`);
+  // The native records give null for whatever the system left out.
+  const asNative = (answer) => ({ ...answer, rawId: null, clientExtensionResults: null, response: { ...answer.response, userHandle: null } });
+  create.mockImplementation(async (options) => asNative(key.create(options)));
+  get.mockRejectedValueOnce(
+    isIos ? { code: 'ERR_USER_CANCELLED', message: 'error 1001' } : { code: 'Passkey Get', message: 'UserCancelled' },
+  );
+  get.mockImplementation(async (options) => asNative(key.get(options)));
+
+  await launchSignedIn(server, await server.person('Ana Ribeiro'), '/settings/security');
+  await press('Add a passkey');
+  await press('I have saved them');
+  await see(/^Added: /);
+  await act(() => signOut());
+  await press('Sign in with a passkey');
+  await see('No passkey was used.');
+  await press('Sign in with a passkey');
+  await see('No chats yet — find a colleague in Directory.');
+  expect(await readRefreshToken()).toBeDefined();
+});

@@ -19,9 +19,16 @@ const server = realServer({
 test('a passkey made on the phone signs in alone, and cancelling its prompt says so', async () => {
   const isIos = Platform.OS === 'ios';
   if (!isIos) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-  const key = softAuthenticator(isIos ? ORIGIN : `android:apk-key-hash:${Buffer.alloc(32, 0xfb).toString('base64url')}`);
+  const key = softAuthenticator(
+    isIos ? ORIGIN : `android:apk-key-hash:${Buffer.alloc(32, 0xfb).toString('base64url')}`,
+  );
   // The native records give null for whatever the system left out.
-  const asNative = (answer) => ({ ...answer, rawId: null, clientExtensionResults: null, response: { ...answer.response, userHandle: null } });
+  const asNative = (answer) => ({
+    ...answer,
+    rawId: null,
+    clientExtensionResults: null,
+    response: { ...answer.response, userHandle: null },
+  });
   create.mockImplementation(async (options) => asNative(key.create(options)));
   get.mockRejectedValueOnce(
     isIos ? { code: 'ERR_USER_CANCELLED', message: 'error 1001' } : { code: 'Passkey Get', message: 'UserCancelled' },

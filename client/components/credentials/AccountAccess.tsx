@@ -81,7 +81,9 @@ function Credentials({ account }: { account: Account }) {
               action={unlock}
             />
           )}
-          {issues && canMail && !!account.email && <ActionButton icon="mail-outline" label="Send invitation" action={invite} />}
+          {issues && canMail && !!account.email && (
+            <ActionButton icon="mail-outline" label="Send invitation" action={invite} />
+          )}
           {issues && <ActionButton icon="key" label="Issue temporary password" action={issue} />}
           {can.unlock && !!resetRequestedAt && <ActionButton label="Dismiss request" action={dismiss} />}
           {manages && (!!expiresAt || account.isExternal) && (

@@ -40,8 +40,8 @@ export function ResetSecondFactorSheet({ account: { id, name }, onClose }: Sheet
   return (
     <Sheet title="Reset the second factor?" onClose={onClose}>
       <Text tone="muted">
-        {name} is signed out everywhere, and their authenticator, passkeys and recovery codes stop working. Impostors ask for
-        this, so a call or an e-mail is not enough. Your answer goes in the audit log.
+        {name} is signed out everywhere, and their authenticator, passkeys and recovery codes stop working. Impostors
+        ask for this, so a call or an e-mail is not enough. Your answer goes in the audit log.
       </Text>
       <FieldFrame label="How did you check who is asking?" error={form.errors.checked}>
         <View role="radiogroup" aria-label="How you checked">

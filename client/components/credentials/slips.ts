@@ -52,5 +52,7 @@ async function drawBySite(slips: Slip[]): Promise<string> {
 
 export const printSlips = (slips: Slip[]) =>
   drawBySite(slips)
-    .then((pages) => printPage(`<!doctype html><meta charset="utf-8"><title>Sign-in slips</title><style>${STYLE}</style>${pages}`))
+    .then((pages) =>
+      printPage(`<!doctype html><meta charset="utf-8"><title>Sign-in slips</title><style>${STYLE}</style>${pages}`),
+    )
     .catch(() => toast.problem('The slips were not printed.'));

@@ -34,17 +34,39 @@ interface PasskeyStepProps {
   onAnswer: OnAnswer;
 }
 
-function CodeStep({ accepts, ticket, onAnswer, proceed, children }: StepProps & PasskeyStepProps & { accepts: AcceptedFactors }) {
+function CodeStep({
+  accepts,
+  ticket,
+  onAnswer,
+  proceed,
+  children,
+}: StepProps & PasskeyStepProps & { accepts: AcceptedFactors }) {
   const form = useForm({ initial: { code: '' }, schema: codeSchema, onSubmit: proceed });
   const passkey = usePasskeySignIn(onAnswer, { ticket });
   const hasOnlyFormerPasskeys = !accepts.app && !accepts.passkey;
   return (
-    <EntryPage icon="phonelink-lock" title={accepts.passkey ? 'Use your passkey' : 'Enter your code'} subtitle="Your account has a second factor.">
+    <EntryPage
+      icon="phonelink-lock"
+      title={accepts.passkey ? 'Use your passkey' : 'Enter your code'}
+      subtitle="Your account has a second factor."
+    >
       {accepts.passkey && <PasskeyButton explains label="Use a passkey" action={passkey} />}
-      {hasOnlyFormerPasskeys && <Notice variant="info" text="Your passkeys no longer work, because this server's address has changed." />}
-      <AnyCodeField hasApp={accepts.app} autoFocus={!accepts.passkey} {...form.field('code')} onSubmitEditing={form.submit} />
+      {hasOnlyFormerPasskeys && (
+        <Notice variant="info" text="Your passkeys no longer work, because this server's address has changed." />
+      )}
+      <AnyCodeField
+        hasApp={accepts.app}
+        autoFocus={!accepts.passkey}
+        {...form.field('code')}
+        onSubmitEditing={form.submit}
+      />
       <Notice text={form.problem} />
-      <Button variant={accepts.passkey ? 'secondary' : 'primary'} label="Continue" loading={form.isPending} onPress={form.submit} />
+      <Button
+        variant={accepts.passkey ? 'secondary' : 'primary'}
+        label="Continue"
+        loading={form.isPending}
+        onPress={form.submit}
+      />
       {children}
     </EntryPage>
   );
@@ -91,13 +113,22 @@ export function SignInSteps({ children, ...callbacks }: Props) {
   }
   if (answer.step === 'passkey') {
     return (
-      <EntryPage icon="fingerprint" title="Add a passkey" subtitle="Your organisation requires one of admins and the helpdesk.">
+      <EntryPage
+        icon="fingerprint"
+        title="Add a passkey"
+        subtitle="Your organisation requires one of admins and the helpdesk."
+      >
         <NewPasskeyButton isOnlyWay ticket={answer.ticket} onAnswer={onAnswer} />
         {back}
       </EntryPage>
     );
   }
-  if (answer.step === 'code') return <CodeStep accepts={answer.accepts} ticket={answer.ticket} onAnswer={onAnswer} proceed={proceed}>{back}</CodeStep>;
+  if (answer.step === 'code')
+    return (
+      <CodeStep accepts={answer.accepts} ticket={answer.ticket} onAnswer={onAnswer} proceed={proceed}>
+        {back}
+      </CodeStep>
+    );
   return (
     <NewPasswordStep email={email} ticket={answer.ticket} proceed={proceed}>
       {back}

@@ -1,5 +1,17 @@
 import type { SignInPolicy } from '@muster/contract';
-import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Segmented, SwitchRow, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  Loaded,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Segmented,
+  SwitchRow,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useOrganisation } from '@/hooks/security/useOrganisation';
 import { useSavePolicy } from '@/hooks/security/useSavePolicy';
 import { useSignInPolicy } from '@/hooks/security/useSignInPolicy';
@@ -40,7 +52,10 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
           onChange={(adminsNeedPasskey) => form.set({ adminsNeedPasskey })}
         />
       ) : (
-        <Notice variant="info" text="Passkeys are off, because MUSTER_PUBLIC_URL is not an https address with a host name." />
+        <Notice
+          variant="info"
+          text="Passkeys are off, because MUSTER_PUBLIC_URL is not an https address with a host name."
+        />
       )}
       <SectionLabel className="pt-4">How long a sign-in lasts</SectionLabel>
       <TextField

@@ -60,7 +60,9 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
   const save = () => saveText('muster-recovery-codes.txt', text).catch(toast.problem);
   return (
     <>
-      <Text tone="muted">Each code signs you in once if you lose your passkey or authenticator. They are shown only now.</Text>
+      <Text tone="muted">
+        Each code signs you in once if you lose your passkey or authenticator. They are shown only now.
+      </Text>
       <Card>
         <Text testID="recovery-codes" selectable className="text-center leading-7">
           {text}

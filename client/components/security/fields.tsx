@@ -43,12 +43,14 @@ export function AnyCodeField({ hasApp, ...props }: Props & { hasApp: boolean }) 
   return (
     <View>
       <CodeField {...kind} {...props} />
-      {hasApp && <Button
-        variant="ghost"
-        label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
-        className="-mr-4 self-end"
-        onPress={() => setRecovery(!isRecovery)}
-      />}
+      {hasApp && (
+        <Button
+          variant="ghost"
+          label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
+          className="-mr-4 self-end"
+          onPress={() => setRecovery(!isRecovery)}
+        />
+      )}
     </View>
   );
 }

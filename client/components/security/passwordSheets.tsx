@@ -27,10 +27,14 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
           onSubmitEditing={form.submit}
         />
       </AutofillGroup>
-      {factors?.isOn && !usesPasskey && <AnyCodeField hasApp={factors.accepts.app} {...form.field('code')} onSubmitEditing={form.submit} />}
+      {factors?.isOn && !usesPasskey && (
+        <AnyCodeField hasApp={factors.accepts.app} {...form.field('code')} onSubmitEditing={form.submit} />
+      )}
       <Notice text={form.problem} />
       <Button label="Save password" loading={form.isPending} onPress={form.submit} />
-      {usesPasskey && <Button variant="ghost" label="Use a code instead of my passkey" onPress={() => setPrefersCode(true)} />}
+      {usesPasskey && (
+        <Button variant="ghost" label="Use a code instead of my passkey" onPress={() => setPrefersCode(true)} />
+      )}
     </Sheet>
   );
 }
@@ -48,9 +52,16 @@ function ConfirmSheet({ answer }: { answer(isConfirmed: boolean): void }) {
       {hasPassword ? (
         <>
           <CurrentPasswordField autoFocus={!hasPasskey} {...form.field('password')} onSubmitEditing={form.submit} />
-          {factors?.isOn && <AnyCodeField hasApp={factors.accepts.app} {...form.field('code')} onSubmitEditing={form.submit} />}
+          {factors?.isOn && (
+            <AnyCodeField hasApp={factors.accepts.app} {...form.field('code')} onSubmitEditing={form.submit} />
+          )}
           <Notice text={form.problem} />
-          <Button variant={hasPasskey ? 'secondary' : 'primary'} label="Confirm" loading={form.isPending} onPress={form.submit} />
+          <Button
+            variant={hasPasskey ? 'secondary' : 'primary'}
+            label="Confirm"
+            loading={form.isPending}
+            onPress={form.submit}
+          />
         </>
       ) : (
         <Text tone="muted">Or sign out, and sign in again.</Text>

@@ -26,11 +26,11 @@ export function useConnectionForm<Values extends object, Schema extends z.ZodTyp
     initial,
     schema,
     toInput: (values) => ({ ...values, [secretField]: values[secretField] || undefined }),
-    async onSubmit(body): Promise<void> {
+    async onSubmit(body, { base }): Promise<void> {
       const values: Values = form.values;
       if (intent.current === 'test') return setTested({ values, result: await options.test(body) });
       if (!(await options.confirm(body))) return;
-      await options.save(body);
+      await options.save({ ...(body as object), base } as z.output<Schema>);
       const noSecret = { [secretField]: '' } as Partial<Values>;
       form.set(noSecret);
       setSaved({ ...values, ...noSecret });

@@ -7,7 +7,10 @@ import { CLIENT_KIND } from '@/services/session/refreshToken';
 import type { OnAnswer } from './useSignInSteps';
 
 /** With a passkey alone, or with a `ticket` as the second step. */
-export function usePasskeySignIn(onAnswer: OnAnswer, { ticket, autofill = false }: { ticket?: string; autofill?: boolean }) {
+export function usePasskeySignIn(
+  onAnswer: OnAnswer,
+  { ticket, autofill = false }: { ticket?: string; autofill?: boolean },
+) {
   const [wasAutofillUsed, setAutofillUsed] = useState(false);
   const action = usePasskeyAction(async (chosen?: PasskeyAssertion) => {
     setAutofillUsed(!!chosen);
@@ -17,7 +20,10 @@ export function usePasskeySignIn(onAnswer: OnAnswer, { ticket, autofill = false 
   const { run, isPending } = action;
   // A browser runs one passkey request at a time, and would suggest a refused passkey again.
   const offers = usePasskeySupport().isAvailable && autofill && !isPending && !wasAutofillUsed;
-  useEffect(() => (offers ? offerPasskeyAutofill(() => api(passkeyRoutes.challenge, {}), run) : undefined), [offers, run]);
+  useEffect(
+    () => (offers ? offerPasskeyAutofill(() => api(passkeyRoutes.challenge, {}), run) : undefined),
+    [offers, run],
+  );
   return action;
 }
 

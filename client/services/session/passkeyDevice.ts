@@ -1,4 +1,11 @@
-import { authRoutes, type PasskeyAssertion, type PasskeyAttestation, type PasskeyCreation, type PasskeyRequest, type RouteAnswer } from '@muster/contract';
+import {
+  authRoutes,
+  type PasskeyAssertion,
+  type PasskeyAttestation,
+  type PasskeyCreation,
+  type PasskeyRequest,
+  type RouteAnswer,
+} from '@muster/contract';
 import { Platform } from 'react-native';
 import { ApiError } from '@/services/http/errors';
 
@@ -41,7 +48,5 @@ export const createPasskey = (options: PasskeyCreation): Promise<PasskeyAttestat
 export const getPasskey = (options: PasskeyRequest): Promise<PasskeyAssertion> => prompt(({ get }) => get(options));
 
 /** The library has no autofill, so phones have the button alone. */
-export const offerPasskeyAutofill = (
-  _options: () => Promise<PasskeyRequest>,
-  _onChosen: (passkey: PasskeyAssertion) => void,
-) => () => {};
+export const offerPasskeyAutofill =
+  (_options: () => Promise<PasskeyRequest>, _onChosen: (passkey: PasskeyAssertion) => void) => () => {};

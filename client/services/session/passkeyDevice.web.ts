@@ -1,4 +1,10 @@
-import { MINUTE, type PasskeyAssertion, type PasskeyAttestation, type PasskeyCreation, type PasskeyRequest } from '@muster/contract';
+import {
+  MINUTE,
+  type PasskeyAssertion,
+  type PasskeyAttestation,
+  type PasskeyCreation,
+  type PasskeyRequest,
+} from '@muster/contract';
 import { ApiError } from '@/services/http/errors';
 import type { PasskeySupport } from './passkeyDevice';
 
@@ -16,7 +22,8 @@ export function passkeyObstacle({ origin }: NonNullable<PasskeySupport>): string
 
 /** A browser gives the same error whether the person cancelled or had no passkey. */
 function explain({ name }: Error): never {
-  const message = name === 'InvalidStateError' ? 'This device already has a passkey for your account.' : 'No passkey was used.';
+  const message =
+    name === 'InvalidStateError' ? 'This device already has a passkey for your account.' : 'No passkey was used.';
   throw new ApiError({ code: 'passkeyNotUsed', message });
 }
 
@@ -27,7 +34,10 @@ export const getPasskey = async (optionsJSON: PasskeyRequest): Promise<PasskeyAs
   (await library()).startAuthentication({ optionsJSON }).catch(explain);
 
 /** Lets the browser suggest passkeys at the name field. Returns how to stop. */
-export function offerPasskeyAutofill(options: () => Promise<PasskeyRequest>, onChosen: (passkey: PasskeyAssertion) => void) {
+export function offerPasskeyAutofill(
+  options: () => Promise<PasskeyRequest>,
+  onChosen: (passkey: PasskeyAssertion) => void,
+) {
   let isStopped = false;
   let cancel = () => {};
   async function offer() {

@@ -154,7 +154,8 @@ export const accountAdminRoutes = defineRoutes({
   resetSecondFactor: {
     method: 'DELETE',
     path: '/admin/users/:id/second-factor',
-    summary: "Removes the authenticator and passkeys, and ends the person's sign-ins. How their identity was checked is logged",
+    summary:
+      "Removes the authenticator and passkeys, and ends the person's sign-ins. How their identity was checked is logged",
     ...forAdmins,
     query: z.object({
       checked: z.enum(Object.keys(IDENTITY_CHECKS) as IdentityCheck[], 'Say how you checked who is asking'),

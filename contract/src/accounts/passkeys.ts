@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { idParams, idSchema, instantSchema, textSchema } from '../common';
 import { defineRoutes } from '../route';
 import { clientSchema, signInAnswerSchema, tokenSchema } from './signIn';
-import { passkeyAssertionSchema, passkeyAttestationSchema, passkeyCreationSchema, passkeyRequestSchema } from './webauthn';
+import {
+  passkeyAssertionSchema,
+  passkeyAttestationSchema,
+  passkeyCreationSchema,
+  passkeyRequestSchema,
+} from './webauthn';
 
 export const MAX_PASSKEYS = 20;
 

@@ -30,13 +30,20 @@ export const securityRoutes = defineRoutes({
     response: z.object({
       signInMethod: signInMethodSchema,
       expiresAt: instantSchema.nullable(),
-      secondFactor: z.object({ isOn: z.boolean(), isRequired: z.boolean(), hasApp: z.boolean(), accepts: acceptedFactorsSchema, recoveryCodesLeft: z.number() }),
+      secondFactor: z.object({
+        isOn: z.boolean(),
+        isRequired: z.boolean(),
+        hasApp: z.boolean(),
+        accepts: acceptedFactorsSchema,
+        recoveryCodesLeft: z.number(),
+      }),
     }),
   },
   confirm: {
     method: 'POST',
     path: '/me/confirm',
-    summary: 'Proves identity again after a 403 `confirmPassword`, with a passkey or the password, and retires the access token',
+    summary:
+      'Proves identity again after a 403 `confirmPassword`, with a passkey or the password, and retires the access token',
     body: z.object({ password: typedPasswordSchema.optional(), ...secondFactorFields }),
   },
   changePassword: {

@@ -104,7 +104,9 @@ export const authRoutes = defineRoutes({
     path: '/auth/login',
     summary: 'Signs in, or names the step that is still needed',
     access: 'public',
-    body: z.object({ ...signInNameFields, password: typedPasswordSchema, client: clientSchema }).refine(signInNameIn, NO_NAME),
+    body: z
+      .object({ ...signInNameFields, password: typedPasswordSchema, client: clientSchema })
+      .refine(signInNameIn, NO_NAME),
     response: signInAnswerSchema,
   },
   continue: {

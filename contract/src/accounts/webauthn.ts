@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const base64url = (max: number) => z.string().max(max).regex(/^[\w-]+$/);
+const base64url = (max: number) =>
+  z
+    .string()
+    .max(max)
+    .regex(/^[\w-]+$/);
 
 // These keep only what is checked. Phones send null for the optional parts of WebAuthn's JSON forms.
 export const passkeyAssertionSchema = z.object({
@@ -38,6 +42,10 @@ export const passkeyCreationSchema = z.object({
   timeout: z.number(),
   attestation: z.literal('none'),
   excludeCredentials: z.array(z.object({ type: publicKey, id: z.string() })),
-  authenticatorSelection: z.object({ residentKey: required, requireResidentKey: z.boolean(), userVerification: required }),
+  authenticatorSelection: z.object({
+    residentKey: required,
+    requireResidentKey: z.boolean(),
+    userVerification: required,
+  }),
 });
 export type PasskeyCreation = z.output<typeof passkeyCreationSchema>;

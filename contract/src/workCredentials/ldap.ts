@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, textSchema } from '../common';
+import { idSchema, instantSchema, textSchema, baseSchema } from '../common';
 import { ADMINS_ONLY } from '../directory';
 import { defineRoutes } from '../route';
 
@@ -71,7 +71,10 @@ const ldapSettingsSchema = workSettingsSchema.extend({
 export type LdapSettings = z.output<typeof ldapSettingsSchema>;
 
 /** Without `bindPassword` the stored one is kept, unless the server has changed. */
-const ldapInputSchema = ldapSettingsSchema.extend({ bindPassword: z.string().min(1).max(1024).optional() });
+const ldapInputSchema = ldapSettingsSchema.extend({
+  bindPassword: z.string().min(1).max(1024).optional(),
+  base: baseSchema,
+});
 
 /** A test stops at its first failure. */
 export const connectionTestSchema = z.object({ passed: z.array(z.string()), failure: z.string().nullable() });

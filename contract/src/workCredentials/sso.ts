@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { authRoutes } from '../accounts';
-import { textSchema } from '../common';
+import { baseSchema, textSchema } from '../common';
 import { ADMINS_ONLY } from '../directory';
 import { defineRoutes } from '../route';
 import { connectionTestSchema, workSettingsSchema } from './ldap';
@@ -28,7 +28,7 @@ export type SsoSettings = z.output<typeof ssoSettingsSchema>;
 
 /** Without `clientSecret` the stored one is kept, unless the issuer has changed. */
 const ssoInputSchema = ssoSettingsSchema
-  .extend({ clientSecret: z.string().min(1).max(2000).optional() })
+  .extend({ clientSecret: z.string().min(1).max(2000).optional(), base: baseSchema })
   .refine((settings) => settings.employeeIdClaim || settings.emailClaim, {
     path: ['employeeIdClaim'],
     error: 'Name at least one claim to link accounts by',

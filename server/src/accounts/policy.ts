@@ -45,8 +45,7 @@ export async function readPolicy(scope: Scope): Promise<SignInPolicy> {
 export const isAdminOrHelpdesk = (user: UserRow) => ADMINS_AND_HELPDESK.some((role) => rolesOf(user).includes(role));
 
 export const needsSecondFactor = ({ secondFactor }: SignInPolicy, user: UserRow) =>
-  secondFactor === 'everyone' ||
-  (secondFactor === 'admins' && isAdminOrHelpdesk(user));
+  secondFactor === 'everyone' || (secondFactor === 'admins' && isAdminOrHelpdesk(user));
 
 export function endOfSession(
   policy: SignInPolicy,

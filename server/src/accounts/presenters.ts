@@ -14,7 +14,11 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
       .leftJoin('resetRequests as request', 'request.userId', 'users.id')
       .leftJoin('users as sponsor', 'sponsor.id', 'users.sponsorId')
       .select('sponsor.status as sponsorStatus')
-      .select(({ exists, selectFrom }) => exists(selectFrom('passkeys').select('passkeys.id').whereRef('passkeys.userId', '=', 'users.id')).as('hasPasskey'))
+      .select(({ exists, selectFrom }) =>
+        exists(selectFrom('passkeys').select('passkeys.id').whereRef('passkeys.userId', '=', 'users.id')).as(
+          'hasPasskey',
+        ),
+      )
       .select(['users.id', credentialState(scope).as('state'), 'factor.lastPeriod', 'request.createdAt as requestedAt'])
       .where(
         'users.id',

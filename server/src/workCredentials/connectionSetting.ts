@@ -1,8 +1,9 @@
+import type { EditBase } from '@muster/contract';
 import { z } from 'zod';
 import type { SignInMethod } from '../accounts';
 import { recordAudit } from '../audit';
 import { accessPerson } from '../directory';
-import { conflict, defineSetting, invalid, type Scope, type Tx, type UserActor } from '../platform';
+import { conflict, defineSetting, invalid, mergeEdit, type Scope, type Tx, type UserActor } from '../platform';
 
 export interface Connection<Settings> {
   settings: Settings;
@@ -48,8 +49,12 @@ export function connectionSetting<Settings extends { enabled: boolean; passwordH
       const { settings, sealed } = await stored.read(scope);
       return settings?.enabled ? { settings, secret: scope.secrets.unseal(sealed) } : undefined;
     },
-    async save(tx: Tx, actor: UserActor, settings: Settings, typed?: string): Promise<void> {
+    async save(tx: Tx, actor: UserActor, edit: Settings & { base?: EditBase }, typed?: string): Promise<Settings> {
       await tx.lock(`setting:${name}`);
+      const settings = mergeEdit((await stored.read(tx)).settings ?? {}, edit) as Settings;
+      if (typed && destinationOf(settings) !== destinationOf(edit)) {
+        throw conflict('Someone changed the server after you opened this page. Reload it, and enter the secret again.');
+      }
       if (!settings.enabled && (await accessPerson(tx, actor.id)).signInMethod === name) {
         throw conflict('You sign in this way yourself. Turn it off as an admin who has a Muster password.');
       }
@@ -57,6 +62,7 @@ export function connectionSetting<Settings extends { enabled: boolean; passwordH
       await stored.write(tx, { settings, sealed: tx.secrets.seal(secret) });
       const details = { enabled: settings.enabled, server: destinationOf(settings), secretChanged: !!typed };
       await recordAudit(tx, { action: `settings.${name}`, actor, details });
+      return settings;
     },
   };
 }

@@ -29,8 +29,7 @@ const directoryRoutes = [
   onRoute(ldapRoutes.save, async ({ ctx, actor, body: { bindPassword, ...settings } }) => {
     requireUsable(settings);
     await requireRecentAuth(ctx, actor);
-    await ctx.write((tx) => ldapSetting.save(tx, actor, settings, bindPassword));
-    return { settings };
+    return { settings: await ctx.write((tx) => ldapSetting.save(tx, actor, settings, bindPassword)) };
   }),
 
   onRoute(ldapRoutes.test, async ({ ctx, body: { bindPassword, ...settings } }) => {
@@ -63,8 +62,8 @@ const singleSignOnRoutes = [
 
   onRoute(ssoRoutes.save, async ({ ctx, actor, body: { clientSecret, ...settings } }) => {
     await requireRecentAuth(ctx, actor);
-    await ctx.write((tx) => ssoSetting.save(tx, actor, settings, clientSecret));
-    return { settings, redirectUri: redirectUri(ctx) };
+    const saved = await ctx.write((tx) => ssoSetting.save(tx, actor, settings, clientSecret));
+    return { settings: saved, redirectUri: redirectUri(ctx) };
   }),
 
   onRoute(ssoRoutes.test, async ({ ctx, body: { clientSecret, ...settings } }) =>

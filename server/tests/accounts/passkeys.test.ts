@@ -41,7 +41,9 @@ test('a passkey signs in alone as both factors, and several can be named and rem
   ]);
   await ana.call(passkeyRoutes.remove, { params: phone });
   expect((await signIn(phone)).body.code).toBe('passkeyUnknown');
-  expect((await ana.attempt(passkeyRoutes.remove, { params: laptop })).body.message).toMatch(/requires a second factor/);
+  expect((await ana.attempt(passkeyRoutes.remove, { params: laptop })).body.message).toMatch(
+    /requires a second factor/,
+  );
   expect((await signIn(laptop)).status).toBe(200);
   expect(await titlesFor(ana)).toContain('A passkey was removed from your account');
 });
@@ -50,9 +52,17 @@ test('a passkey answer works once, in time, from this origin, and only with user
   const { server, ana, add, answer, send } = await withPasskeys();
   const own = await add(ana);
   const good = await answer(own);
-  const forged = { ...softAuthenticator(ORIGIN).get(await server.anonymous.call(passkeyRoutes.challenge)), id: good.id };
+  const forged = {
+    ...softAuthenticator(ORIGIN).get(await server.anonymous.call(passkeyRoutes.challenge)),
+    id: good.id,
+  };
   const forCreating = own.key.get({ ...(await ana.call(passkeyRoutes.creationOptions)), rpId: 'team.example.test' });
-  for (const bad of [forged, forCreating, await answer(own, { verified: false }), await answer(own, { from: 'https://other.example.test' })]) {
+  for (const bad of [
+    forged,
+    forCreating,
+    await answer(own, { verified: false }),
+    await answer(own, { from: 'https://other.example.test' }),
+  ]) {
     expect((await send(bad)).body.code).toBe('passkeyRefused');
   }
   expect((await Promise.all([send(good), send(good)])).map(({ status }) => status).sort()).toEqual([200, 400]);
@@ -71,7 +81,7 @@ test('a passkey answer works once, in time, from this origin, and only with user
   expect((await wei.call(passkeyRoutes.list)).items).toHaveLength(1);
 });
 
-test('a passkey follows a password as the second factor, confirms a change, and is only its owner\'s', async () => {
+test("a passkey follows a password as the second factor, confirms a change, and is only its owner's", async () => {
   const { server, ana, add, answer, signIn } = await withPasskeys();
   const [own, other] = [await add(ana), await add(await server.person('Wei Chen'))];
   const step = (await login(server, ana.email)).body;
@@ -80,7 +90,8 @@ test('a passkey follows a password as the second factor, confirms a change, and 
   const stale = await staleSignIn(server, (await signIn(own, step.ticket)).body);
   expect((await stale.attempt(passkeyRoutes.creationOptions)).body.code).toBe('confirmPassword');
   const confirm = async (body) => (await stale.attempt(securityRoutes.confirm, { body })).status;
-  for (const body of [{}, { password: PASSWORD }, { passkey: await answer(other) }]) expect(await confirm(body)).toBe(400);
+  for (const body of [{}, { password: PASSWORD }, { passkey: await answer(other) }])
+    expect(await confirm(body)).toBe(400);
   expect(await confirm({ passkey: await answer(own) })).toBe(204);
   await stale.renew();
   expect((await stale.attempt(passkeyRoutes.creationOptions)).status).toBe(200);
@@ -125,7 +136,10 @@ test('the policy can require a passkey of admins, for which a recovery code stan
   const body = { ticket: step.ticket, passkey: key.create((await options(step)).body) };
   expect(await statusOf(server, await server.anonymous.call(passkeyRoutes.enrol, { body }))).toBe(200);
   expect((await withCode(await codeFor(server, secret))).body.message).toMatch(/requires your passkey/);
-  expect([(await withCode(recoveryCodes[0])).body.user.id, (await signIn({ key })).body.user.id]).toEqual([hal.id, hal.id]);
+  expect([(await withCode(recoveryCodes[0])).body.user.id, (await signIn({ key })).body.user.id]).toEqual([
+    hal.id,
+    hal.id,
+  ]);
 });
 
 test('after a move to another domain, or to one that cannot carry passkeys, a recovery code gets the person in', async () => {
@@ -148,12 +162,20 @@ test('the phone apps named in the settings are served to iOS and Android, and ma
   const { server, ana, add, answer, send } = await withPasskeys();
   const own = await add(ana);
   const served = () => Promise.all(Object.values(appAssociationRoutes).map((route) => server.anonymous.attempt(route)));
-  expect([...(await served()), await send(await answer(own, { from: android }))].map(({ status }) => status)).toEqual([404, 404, 400]);
+  expect([...(await served()), await send(await answer(own, { from: android }))].map(({ status }) => status)).toEqual([
+    404, 404, 400,
+  ]);
 
-  Object.assign(server.settings, { MUSTER_IOS_APP_ID: 'ABCDE12345.org.muster.app', MUSTER_ANDROID_FINGERPRINTS: FINGERPRINT.toLowerCase() });
+  Object.assign(server.settings, {
+    MUSTER_IOS_APP_ID: 'ABCDE12345.org.muster.app',
+    MUSTER_ANDROID_FINGERPRINTS: FINGERPRINT.toLowerCase(),
+  });
   await server.restart();
   expect((await served()).map(({ body }) => body)).toMatchObject([
-    { webcredentials: { apps: ['ABCDE12345.org.muster.app'] }, applinks: { details: [{ components: [{ '/': '/app/*' }] }] } },
+    {
+      webcredentials: { apps: ['ABCDE12345.org.muster.app'] },
+      applinks: { details: [{ components: [{ '/': '/app/*' }] }] },
+    },
     [{ target: { package_name: 'org.muster.app', sha256_cert_fingerprints: [FINGERPRINT] } }],
   ]);
   expect((await send(await answer(own, { from: android }))).status).toBe(200);

@@ -31,7 +31,10 @@ export function softAuthenticator(origin) {
       };
     },
     get(options, { verified = true, from = origin } = {}) {
-      const [data, client] = [header(options.rpId, PRESENT | (verified ? VERIFIED : 0)), clientData('webauthn.get', options, from)];
+      const [data, client] = [
+        header(options.rpId, PRESENT | (verified ? VERIFIED : 0)),
+        clientData('webauthn.get', options, from),
+      ];
       const signature = sign('sha256', Buffer.concat([data, sha256(client)]), privateKey);
       return {
         id: encode(id),

@@ -91,7 +91,9 @@ test("an end date is given in the reader's time zone, and past it the contractor
 test('someone without an address signs in by username, and their "Forgot password" reaches the helpdesk', async () => {
   const { server, box } = await serverWithMail();
   const [maya, hal] = [await server.admin(), await server.person('Hal Desk', { roles: ['helpdesk'] })];
-  const { temporaryPassword } = await maya.call(accountAdminRoutes.create, { body: { name: 'Rosa Diaz', employeeId: '00777' } });
+  const { temporaryPassword } = await maya.call(accountAdminRoutes.create, {
+    body: { name: 'Rosa Diaz', employeeId: '00777' },
+  });
   const attempt = (username, password) => server.anonymous.attempt(authRoutes.login, { body: { username, password } });
   expect((await attempt('777', temporaryPassword)).body.step).toBe('newPassword');
   expect((await attempt('00777', 'wrong')).body).toEqual((await attempt('00778', 'wrong')).body);

@@ -222,3 +222,11 @@ test("a provider that hangs is named, and an issuer of Entra's form is asked for
   expect([tested.failure, started.body.code]).toEqual([expect.stringMatching(/did not answer in time/), 'ssoDown']);
   expect(asked).toEqual(Array(2).fill(`${tenant}/.well-known/openid-configuration?appid=muster`));
 });
+
+test('settings saved from a page that was opened earlier keep the change made since', async () => {
+  const { provider, maya } = await withProvider({});
+  const { settings: base } = await maya.call(ssoRoutes.settings);
+  await maya.call(ssoRoutes.save, { body: { ...provider.settings, enabled: false } });
+  const { settings } = await maya.call(ssoRoutes.save, { body: { ...base, label: 'Work', base } });
+  expect(settings).toEqual({ ...base, label: 'Work', enabled: false });
+});

@@ -8,7 +8,8 @@ import { verifyAssertion } from '../methods/passkey/ceremonies';
 import { secondFactorsOf } from '../methods/secondFactors';
 import { tryPassword } from '../methods/tryPassword';
 
-export const recordOwn = (tx: Tx, actor: UserActor, action: string) => recordAudit(tx, { action, actor, subjectId: actor.id });
+export const recordOwn = (tx: Tx, actor: UserActor, action: string) =>
+  recordAudit(tx, { action, actor, subjectId: actor.id });
 
 interface Confirmation {
   password?: string;
@@ -38,12 +39,19 @@ export async function confirmIdentity(
   const { isOn, accepts } = await secondFactorsOf(ctx, attempt.user);
   const needsCode = isOn && !spendPasskey;
   if (needsCode && !code) {
-    throw invalid(accepts.app ? 'Enter the code from your authenticator app.' : 'Use your passkey, or enter a recovery code.', 'code');
+    throw invalid(
+      accepts.app ? 'Enter the code from your authenticator app.' : 'Use your passkey, or enter a recovery code.',
+      'code',
+    );
   }
   const outcome = await tryPassword(ctx, attempt, async (tx, isRight) => {
     const user = await accessPerson(tx, actor.id);
     await spendPasskey?.(tx, actor.id);
-    let error = await settleAttempt(tx, attempt.counters, isRight ? null : invalid('That is not your password.', field));
+    let error = await settleAttempt(
+      tx,
+      attempt.counters,
+      isRight ? null : invalid('That is not your password.', field),
+    );
     if (needsCode) error ??= await tryCode(tx, user, code!, accepts, (problem) => invalid(problem, 'code'));
     await (error ? recordOwn(tx, actor, 'signIn.confirmationFailed') : then(tx));
     return error;

@@ -29,7 +29,11 @@ const record = (tx: Tx, action: string, { userId, name }: PasskeyRow) =>
 
 /** Someone's first second factor comes with recovery codes. The caller holds the person's lock. */
 export async function addPasskey(tx: Tx, user: UserRow, name: string, { columns, spendChallenge }: NewPasskey) {
-  const earlier = await tx.db.selectFrom('passkeys').selectAll().where('credentialId', '=', columns.credentialId).executeTakeFirst();
+  const earlier = await tx.db
+    .selectFrom('passkeys')
+    .selectAll()
+    .where('credentialId', '=', columns.credentialId)
+    .executeTakeFirst();
   if (earlier?.userId === user.id) return { passkey: earlier };
   if (earlier) throw conflict('This passkey belongs to another account.');
   await requireRoomForPasskey(tx, user.id);

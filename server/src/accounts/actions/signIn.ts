@@ -19,7 +19,8 @@ import { createSession } from '../sessions/sessions';
 import { accessTicket, issueTicket } from '../sessions/tickets';
 import { refuseIfSaved, setPassword } from './credentials';
 
-const wrongCredentials = (name: string) => notSignedIn(`Wrong ${name.includes('@') ? 'e-mail' : 'username'} or password.`, 'wrongCredentials');
+const wrongCredentials = (name: string) =>
+  notSignedIn(`Wrong ${name.includes('@') ? 'e-mail' : 'username'} or password.`, 'wrongCredentials');
 const wrongCode = (problem: string) => notSignedIn(problem, 'wrongCode');
 const lapsedPassword = () =>
   notSignedIn('This temporary password has expired. Ask your administrator for a new one.', 'passwordExpired');
@@ -66,7 +67,8 @@ export async function nextStep(tx: Tx, user: UserRow, device: Device, proof: Pro
   }
   if (temporaryUntil !== null)
     return { step: 'newPassword', ticket: await issueTicket(tx, user.id, 'newPassword', proof) };
-  if (factors.missing === 'passkey') return { step: 'passkey', ticket: await issueTicket(tx, user.id, 'passkey', proof) };
+  if (factors.missing === 'passkey')
+    return { step: 'passkey', ticket: await issueTicket(tx, user.id, 'passkey', proof) };
   if (factors.missing) return { step: 'enrol', ...(await offerEnrolment(tx, user, proof)) };
   return admit(tx, user, device, proof, policy);
 }
@@ -78,7 +80,9 @@ export async function signIn(ctx: Context, name: string, password: string, devic
     const error = await settleAttempt(tx, counters, isRight ? null : wrongCredentials(name));
     if (error) {
       // What was typed as a username may be a password, so only an address is logged.
-      const details = found ? { reason: 'wrong password' } : { reason: 'no account', email: name.includes('@') ? name : undefined };
+      const details = found
+        ? { reason: 'wrong password' }
+        : { reason: 'no account', email: name.includes('@') ? name : undefined };
       await recordFailure(tx, found?.id, device, details);
       return error;
     }

@@ -100,7 +100,13 @@ async function spendCode(tx: Tx, user: UserRow, code: string, acceptsApp: boolea
 }
 
 /** Checks a code that follows a right password, and counts a wrong one. The caller holds the person's lock. */
-export async function tryCode(tx: Tx, user: UserRow, code: string, accepts: AcceptedFactors, refuse: (problem: string) => ApiError) {
+export async function tryCode(
+  tx: Tx,
+  user: UserRow,
+  code: string,
+  accepts: AcceptedFactors,
+  refuse: (problem: string) => ApiError,
+) {
   const counters = codeCounters(user.id);
   await requireNoWait(tx, counters);
   const problem = await spendCode(tx, user, code, accepts.app);

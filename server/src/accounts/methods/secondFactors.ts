@@ -32,7 +32,10 @@ export async function secondFactorsOf(scope: Scope, user: UserRow, knownPolicy?:
 /** Call it after removing one. It refuses if the policy needed it, and drops recovery codes that have nothing to recover. */
 export async function settleRemoval(tx: Tx, user: UserRow): Promise<void> {
   const { isOn, missing } = await secondFactorsOf(tx, user);
-  if (missing) throw forbidden(`Your organisation requires ${missing === 'any' ? 'a second factor' : 'a passkey'}. Add another first.`);
+  if (missing)
+    throw forbidden(
+      `Your organisation requires ${missing === 'any' ? 'a second factor' : 'a passkey'}. Add another first.`,
+    );
   if (!isOn) await tx.db.deleteFrom('recoveryCodes').where('userId', '=', user.id).execute();
 }
 

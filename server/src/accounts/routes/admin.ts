@@ -5,7 +5,14 @@ import { onRoute, type Scope, type Tx, type UserActor } from '../../platform';
 import { accessToAssist, requireRecentAuth } from '../access';
 import { createAccount, updateAccount } from '../actions/accounts';
 import { dropPendingAccess } from '../actions/credentials';
-import { accessToIssue, invite, issueInBulk, issueTemporaryPassword, newTemporaryPassword, reissue } from '../actions/issuing';
+import {
+  accessToIssue,
+  invite,
+  issueInBulk,
+  issueTemporaryPassword,
+  newTemporaryPassword,
+  reissue,
+} from '../actions/issuing';
 import { savePolicy } from '../actions/policy';
 import { forgetFailures, unlockAccount } from '../failures';
 import { erasePasskeys, removeSecondFactors } from '../methods/secondFactors';

@@ -2,7 +2,15 @@ import { appAssociationRoutes, passkeyRoutes } from '@muster/contract';
 import { accessPerson } from '../../directory';
 import { notFound, onRoute } from '../../platform';
 import { requireRecentAuth } from '../access';
-import { accessEnrolmentTicket, addPasskey, enrolPasskey, removePasskey, renamePasskey, requireRoomForPasskey, signInWithPasskey } from '../actions/passkeys';
+import {
+  accessEnrolmentTicket,
+  addPasskey,
+  enrolPasskey,
+  removePasskey,
+  renamePasskey,
+  requireRoomForPasskey,
+  signInWithPasskey,
+} from '../actions/passkeys';
 import { passkeysOf } from '../methods/passkey';
 import { creationOptions, requestOptions, verifyAssertion, verifyAttestation } from '../methods/passkey/ceremonies';
 import { phoneApps } from '../methods/passkey/relyingParty';
@@ -69,7 +77,11 @@ export const passkeyHandlers = [
     return [
       {
         relation: ['delegate_permission/common.handle_all_urls', 'delegate_permission/common.get_login_creds'],
-        target: { namespace: 'android_app', package_name: androidPackage, sha256_cert_fingerprints: androidFingerprints },
+        target: {
+          namespace: 'android_app',
+          package_name: androidPackage,
+          sha256_cert_fingerprints: androidFingerprints,
+        },
       },
     ];
   }),

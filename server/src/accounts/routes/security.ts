@@ -1,10 +1,25 @@
 import { SAME_PASSWORD, securityRoutes } from '@muster/contract';
 import { accessPerson, type UserRow } from '../../directory';
-import { conflict, invalid, notFound, onRoute, optionalIsoTime, type Context, type Tx, type UserActor } from '../../platform';
+import {
+  conflict,
+  invalid,
+  notFound,
+  onRoute,
+  optionalIsoTime,
+  type Context,
+  type Tx,
+  type UserActor,
+} from '../../platform';
 import { requireRecentAuth } from '../access';
 import { confirmIdentity, recordOwn } from '../actions/confirmation';
 import { passwordSetBy, setPassword } from '../actions/credentials';
-import { authenticatorOf, countRecoveryCodes, enrol, offerEnrolment, replaceRecoveryCodes } from '../methods/authenticator';
+import {
+  authenticatorOf,
+  countRecoveryCodes,
+  enrol,
+  offerEnrolment,
+  replaceRecoveryCodes,
+} from '../methods/authenticator';
 import { hashPassword } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
 import { secondFactorsOf, settleRemoval } from '../methods/secondFactors';

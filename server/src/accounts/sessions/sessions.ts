@@ -2,7 +2,20 @@ import { SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../../audit';
 import { accessPerson, presentUser, type UserRow } from '../../directory';
-import { flag, hashToken, isSameSecret, newId, notSignedIn, randomToken, sessionRoom, SYSTEM, type ApiError, type Scope, type Tables, type Tx } from '../../platform';
+import {
+  flag,
+  hashToken,
+  isSameSecret,
+  newId,
+  notSignedIn,
+  randomToken,
+  sessionRoom,
+  SYSTEM,
+  type ApiError,
+  type Scope,
+  type Tables,
+  type Tx,
+} from '../../platform';
 import { requireActive, requireLive, sessionExpired, userRef } from '../access';
 import type { Proof } from '../methods';
 import { secondFactorsOf } from '../methods/secondFactors';

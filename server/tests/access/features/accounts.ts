@@ -32,7 +32,12 @@ export async function privateCalls({ server, owner, colleague, nextMonth }) {
   const phone = (await colleague.call(securityRoutes.devices)).items.find(({ name }) => name === 'Phone');
   const passkey = { id: crypto.randomUUID(), userId: colleague.id, name: 'Laptop', domain: 'localhost' };
   const key = { credentialId: 'id', publicKey: 'key', counter: 0, createdAt: server.now() };
-  await server.ctx.write(({ db }) => db.insertInto('passkeys').values({ ...passkey, ...key }).execute());
+  await server.ctx.write(({ db }) =>
+    db
+      .insertInto('passkeys')
+      .values({ ...passkey, ...key })
+      .execute(),
+  );
   return {
     'PATCH /me/passkeys/:id': { ...on(passkey, { name: 'Phone' }), by: colleague },
     'DELETE /me/passkeys/:id': { ...on(passkey), by: colleague },

@@ -1,4 +1,11 @@
-import { MINUTE, signInNameOf, type PasskeyAssertion, type PasskeyAttestation, type PasskeyCreation, type PasskeyRequest } from '@muster/contract';
+import {
+  MINUTE,
+  signInNameOf,
+  type PasskeyAssertion,
+  type PasskeyAttestation,
+  type PasskeyCreation,
+  type PasskeyRequest,
+} from '@muster/contract';
 import { accessPerson, type UserRow } from '../../../directory';
 import { ApiError, hashToken, randomToken, type Context, type Scope, type Tx } from '../../../platform';
 import { organisationSetting } from '../../policy';
@@ -85,7 +92,9 @@ export type NewPasskey = Awaited<ReturnType<typeof verifyAttestation>>;
 
 export async function verifyAttestation(ctx: Context, userId: string, attestation: PasskeyAttestation) {
   const { expected, spendChallenge } = expectations(ctx, `create:${userId}`);
-  const { registrationInfo } = await (await webauthn())
+  const { registrationInfo } = await (
+    await webauthn()
+  )
     .verifyRegistrationResponse({ ...expected, response: asCredential(attestation), supportedAlgorithmIDs: ALGORITHMS })
     .catch((error) => refuse(ctx, error));
   if (!registrationInfo) refuse(ctx, new Error('The attestation is not valid'));
@@ -102,16 +111,27 @@ export type UsedPasskey = (tx: Tx, ownerId?: string) => Promise<UserRow>;
 /** Checks the signature, and returns how to use it up in the transaction that acts on it. That gives its owner. */
 export async function verifyAssertion(ctx: Context, assertion: PasskeyAssertion): Promise<UsedPasskey> {
   const { expected, spendChallenge } = expectations(ctx, 'use');
-  const stored = await ctx.db.selectFrom('passkeys').selectAll().where('credentialId', '=', assertion.id).executeTakeFirst();
+  const stored = await ctx.db
+    .selectFrom('passkeys')
+    .selectAll()
+    .where('credentialId', '=', assertion.id)
+    .executeTakeFirst();
   if (!stored) throw unknownPasskey();
-  const credential = { id: stored.credentialId, publicKey: Buffer.from(stored.publicKey, 'base64url'), counter: stored.counter };
-  const { verified, authenticationInfo } = await (await webauthn())
+  const credential = {
+    id: stored.credentialId,
+    publicKey: Buffer.from(stored.publicKey, 'base64url'),
+    counter: stored.counter,
+  };
+  const { verified, authenticationInfo } = await (
+    await webauthn()
+  )
     .verifyAuthenticationResponse({ ...expected, response: asCredential(assertion), credential })
     .catch((error) => refuse(ctx, error));
   if (!verified) refuse(ctx, new Error('The signature is not valid'));
 
   return async (tx, ownerId = stored.userId) => {
-    if (ownerId !== stored.userId) throw new ApiError(400, 'passkeyRefused', 'This passkey belongs to another account.');
+    if (ownerId !== stored.userId)
+      throw new ApiError(400, 'passkeyRefused', 'This passkey belongs to another account.');
     const owner = await accessPerson(tx, ownerId);
     await spendChallenge(tx);
     const isStillThere = await tx.db

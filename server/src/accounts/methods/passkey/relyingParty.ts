@@ -9,11 +9,22 @@ const phoneAppsSchema = z.object({
     .string()
     .regex(/^\w{10}\.[\w.-]+$/, 'must be a team ID and a bundle ID, such as ABCDE12345.org.muster.app')
     .optional(),
-  MUSTER_ANDROID_PACKAGE: z.string().regex(/^\w+(\.\w+)+$/, 'must be a name such as org.muster.app').default('org.muster.app'),
+  MUSTER_ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a name such as org.muster.app')
+    .default('org.muster.app'),
   MUSTER_ANDROID_FINGERPRINTS: z
     .string()
-    .transform((list) => list.toUpperCase().split(/[\s,]+/).filter(Boolean))
-    .refine((list) => list.every((it) => FINGERPRINT.test(it)), 'must be SHA-256 fingerprints such as 14:6D:…:E5, with commas between')
+    .transform((list) =>
+      list
+        .toUpperCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
+    .refine(
+      (list) => list.every((it) => FINGERPRINT.test(it)),
+      'must be SHA-256 fingerprints such as 14:6D:…:E5, with commas between',
+    )
     .default([]),
 });
 
@@ -45,7 +56,11 @@ export function allowedOrigins(scope: Scope): string[] {
   const { origin, hostname } = new URL(scope.config.publicUrl);
   const { iosAppId, androidFingerprints } = phoneApps(scope);
   const hashes = androidFingerprints.map((it) => Buffer.from(it.replaceAll(':', ''), 'hex').toString('base64url'));
-  return [origin, ...(iosAppId ? [`https://${hostname}`] : []), ...hashes.map((hash) => `android:apk-key-hash:${hash}`)];
+  return [
+    origin,
+    ...(iosAppId ? [`https://${hostname}`] : []),
+    ...hashes.map((hash) => `android:apk-key-hash:${hash}`),
+  ];
 }
 
 export function presentPasskeySupport(scope: Scope) {

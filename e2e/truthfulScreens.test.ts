@@ -1,4 +1,4 @@
-import { accountAdminRoutes, authRoutes, DAY, ssoRoutes } from '@muster/contract';
+import { accountAdminRoutes, authRoutes, DAY, siteAdminRoutes, ssoRoutes } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { createPeople } from '../server/src/directory';
 import { login, NEW_PASSWORD, serverWithMail, tokenIn } from '../server/tests/accounts/support';
@@ -68,8 +68,10 @@ test('choosing a password survives a lost answer, and a reset link asks before i
 test('an admin is asked before losing passwords or locking people out, and told when access is shortened', async () => {
   const server = await webServer();
   const maya = await server.admin();
-  const starters = ['Ana', 'Ben'].map((name) => ({ name, email: `${name.toLowerCase()}@example.test` }));
-  await server.ctx.write((tx) => createPeople(tx, starters));
+  for (const [name, site] of Object.entries({ Ana: 'York', Ben: 'Leeds' })) {
+    const { id: siteId } = await maya.call(siteAdminRoutes.create, { body: { name: site } });
+    await server.ctx.write((tx) => createPeople(tx, [{ name, siteId, username: `${name}1` }]));
+  }
   const sam = await server.person('Sam Idowu', { isExternal: true, expiresAt: server.now() + 60 * DAY });
   await server.person('Wei Chen', { signInMethod: 'oidc' });
   const provider = await startIdentityProvider(server.url, {}, onTestFinished);
@@ -85,11 +87,11 @@ test('an admin is asked before losing passwords or locking people out, and told 
   await page.goto('/app/chats');
   await goTo(page, 'Admin');
   await press(page, /^People/);
-  await press(page, 'Select Ana', 'checkbox');
+  for (const name of ['Ana', 'Ben']) await press(page, `Select ${name}`, 'checkbox');
   await press(page, 'Actions');
   await press(page, 'Invite or issue passwords', 'menuitem');
   await press(page, 'Issue passwords');
-  await see(page, 'Print 1 slip');
+  await see(page, 'Print 2 slips');
   const dialog = page.waitForEvent('dialog');
   await page.evaluate(() => void setTimeout(() => location.reload()));
   await (await dialog).dismiss();
@@ -98,7 +100,13 @@ test('an admin is asked before losing passwords or locking people out, and told 
   await press(page, 'Cancel');
   await press(page, 'Done');
   await see(page, 'Close without printing?');
-  await press(page, 'Close');
+  await press(page, 'Cancel');
+  await page.context().addInitScript(() => (window.print = () => (window.top.printed = document.body.innerText)));
+  await press(page, 'Print 2 slips');
+  await expect
+    .poll(() => page.evaluate(() => window.printed))
+    .toMatch(/^Leeds: 1 slip[^]+Username: Ben1[^]+York: 1 slip[^]+Username: Ana1/);
+  await press(page, 'Done');
   await seeNo(page, /selected$/);
 
   await page.goto('/app/admin/work-credentials-sso');

@@ -109,7 +109,7 @@ function Credentials({ account }: { account: Account }) {
       </Card>
       <Notice
         variant="info"
-        text={can.unlock || isOwn ? null : 'Only a directory admin can help someone who has a role.'}
+        text={can.unlock || isOwn ? null : 'Only a directory admin can help a lead, or someone who has a role.'}
       />
       {!!password && <TemporaryPasswordCard person={account} password={password} />}
       {sheet === 'endDate' && <EndDateSheet account={account} onClose={closeSheet} />}

@@ -1,5 +1,5 @@
 import { MINUTE } from '@muster/contract';
-import { accessPerson, rolesOf, type UserRow } from '../directory';
+import { accessPerson, isProtected, rolesOf, type UserRow } from '../directory';
 import { forbidden, notSignedIn, precompile, type Authenticator, type Scope, type UserActor } from '../platform';
 import { methodOf, type Proof } from './methods';
 import { passkeysOf } from './methods/passkey';
@@ -113,13 +113,13 @@ export async function requireRecentAuth(scope: Scope, actor: UserActor): Promise
 
 export const isAdmin = (actor: Pick<UserActor, 'roles'>) => actor.roles.includes('directoryAdmin');
 
-/** The helpdesk must not be able to take over an account that can do more than its own. */
-export const mayAssist = (actor: UserActor, user: UserRow) => isAdmin(actor) || rolesOf(user).length === 0;
-
 /** Loads someone whom an admin or the helpdesk wants to unlock or give credentials. */
 export async function accessToAssist(scope: Scope, actor: UserActor, id: string): Promise<UserRow> {
   const user = await accessPerson(scope, id);
-  if (!mayAssist(actor, user)) throw forbidden('Only a directory admin can do this for someone with a role.');
+  // The helpdesk must not be able to take over an account that can do more than its own.
+  if (!isAdmin(actor) && (await isProtected(scope, user))) {
+    throw forbidden('Only a directory admin can do this for a lead, or someone with a role.');
+  }
   return user;
 }
 

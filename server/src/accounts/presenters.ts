@@ -1,7 +1,7 @@
 import type { Account, Passkey } from '@muster/contract';
-import { loadPersonRefs, presentUser, type UserRow } from '../directory';
+import { loadPersonRefs, presentUser, protectedAmong, type UserRow } from '../directory';
 import { inBatches, isoTime, optionalIsoTime, type Scope, type UserActor } from '../platform';
-import { isActive, isAdmin, mayAssist } from './access';
+import { isActive, isAdmin } from './access';
 import { passkeyDomain } from './methods/passkey/relyingParty';
 import { credentialState } from './queries';
 import type { PasskeyRow } from './tables';
@@ -32,9 +32,10 @@ export async function presentAccounts(scope: Scope, actor: UserActor, users: Use
     scope,
     users.flatMap(({ sponsorId, managerId }) => [sponsorId, managerId]),
   );
+  const beyondActor = isAdmin(actor) ? new Set() : await protectedAmong(scope, users);
   return users.map((user) => {
     const { state, lastPeriod, hasPasskey, requestedAt, sponsorStatus } = states.get(user.id)!;
-    const assists = mayAssist(actor, user);
+    const assists = !beyondActor.has(user.id);
     return {
       ...presentUser(user),
       expiresAt: optionalIsoTime(user.expiresAt),

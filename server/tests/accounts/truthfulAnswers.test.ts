@@ -1,5 +1,6 @@
 import { accountAdminRoutes, authRoutes, DAY, MINUTE, notificationRoutes, securityRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
+import { withSites } from '../sites/support';
 import { PASSWORD, testServer } from '../support/testServer';
 import { login, NEW_PASSWORD, onDevice, proceed, serverWithMail, titlesFor, tokenIn } from './support';
 
@@ -105,4 +106,20 @@ test('someone without an address signs in by username, and their "Forgot passwor
   const ana = await server.person('Ana Ribeiro', { username: 'ana' });
   for (const name of ['ana', 'ANA', ana.email, 'Ana', ana.email]) await attempt(name, 'wrong');
   expect((await attempt('ana', PASSWORD)).status).toBe(429);
+});
+
+test('the helpdesk is not offered, and is refused, a password for a site lead', async () => {
+  const { server, leeds } = await withSites();
+  const [hal, lead] = [
+    await server.person('Hal Desk', { roles: ['helpdesk'] }),
+    await server.person('Lea Lead', { siteId: leeds.id }),
+  ];
+  const mayIssue = async () => (await hal.call(accountAdminRoutes.get, { params: lead })).can.issue;
+  expect(await mayIssue()).toBe(true);
+  await server.ctx.write(({ db }) =>
+    db.insertInto('siteLeads').values({ siteId: leeds.id, userId: lead.id }).execute(),
+  );
+  expect([await mayIssue(), (await hal.attempt(accountAdminRoutes.issueCredentials, { params: lead })).status]).toEqual(
+    [false, 403],
+  );
 });

@@ -66,8 +66,8 @@ export async function goTo(page, destination) {
   const link = control(page, new RegExp(`^${destination}`), 'link');
   await control(page, /^Chats/, 'link').waitFor();
   if ((await link.count()) > 0) return link.click();
-  await press(page, 'More', 'link');
-  await press(page, destination);
+  await press(page, /^More/, 'link');
+  await press(page, new RegExp(`^${destination}`));
 }
 
 async function expectAccessible(page) {

@@ -1,7 +1,8 @@
 FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN npm run build && npm pack --pack-destination /tmp && npm install --global --prefix /opt/muster /tmp/muster-*.tgz
+RUN npm run build && npm pack --pack-destination /tmp && \
+  npm install --global --allow-scripts=better-sqlite3 --prefix /opt/muster /tmp/muster-*.tgz
 
 FROM node:24-bookworm-slim
 COPY --from=build /opt/muster /opt/muster

@@ -48,6 +48,9 @@ x-media: &media
       USER nobody
   network_mode: host
   restart: unless-stopped
+  # Each caller takes several sockets.
+  ulimits:
+    nofile: 65536
 
 services:
   muster-1:
@@ -76,6 +79,8 @@ services:
     healthcheck:
       test: pg_isready -h 127.0.0.1 -U muster
       interval: 2s
+      # The first start creates the database, and a start after a crash replays its log.
+      start_period: 5m
 
   valkey:
     image: valkey/valkey:8

@@ -41,7 +41,7 @@ function privateNetwork(onCleanUp) {
     await untilListening(port);
     return child;
   }
-  return { address, folder, run };
+  return { name, address, folder, run };
 }
 
 /** Debian's Janus with the shipped configuration. Pass `env` to the server. */
@@ -64,13 +64,15 @@ export async function startJanus(onCleanUp) {
 
 /** Debian's coturn with the shipped configuration. Pass `env` to the server. */
 export async function startCoturn(onCleanUp) {
-  const { address, folder, run } = privateNetwork(onCleanUp);
+  const { name, address, folder, run } = privateNetwork(onCleanUp);
+  // The shipped file refuses private peers. This public-range address, reserved for examples, exists only in the namespace.
+  const relayAddress = '203.0.113.1';
+  ip(`-n ${name} addr add ${relayAddress}/32 dev inside`);
   const secret = randomUUID();
   const options = {
     'static-auth-secret': secret,
     'listening-ip': address,
-    'relay-ip': address,
-    'allowed-peer-ip': address,
+    'relay-ip': relayAddress,
     pidfile: join(folder, 'pid'),
     db: join(folder, 'users'),
   };

@@ -10,6 +10,8 @@ import { PASSWORD, scratchFolder } from '../server/tests/support/testServer';
 import { field, goTo, press, see, seeNo, signedInPage } from './support/browser';
 
 const run = promisify(execFile);
+/** An install takes a minute, so by default only the strictest npm is tried. */
+const NPM_VERSIONS = (process.env.NPM_VERSIONS ?? '12').split(',');
 
 /** SQLite's install script downloads its binary. Its documented setting for a local copy stands in for that site. */
 async function prebuiltSqlite() {
@@ -38,19 +40,21 @@ const LOCKED = new Set(
 );
 
 test(
-  'the documented install of the tarball works under npm 10, 11 and 12, with the locked libraries',
+  `the documented install of the tarball works under npm ${NPM_VERSIONS}, with the locked libraries`,
   { timeout: 600_000 },
   async () => {
     const cwd = scratchFolder();
     await run('npm', ['pack', '--ignore-scripts', '--loglevel=error', '--pack-destination', cwd]);
     const [tarball] = readdirSync(cwd);
     // Without the settings that `npm run` passes down, as in an operator's shell.
-    const inherited = Object.entries(process.env).filter(([name]) => !/^npm_(?!config_(registry|userconfig))/.test(name));
+    const inherited = Object.entries(process.env).filter(
+      ([name]) => !/^npm_(?!config_(registry|userconfig))/.test(name),
+    );
     const env = { ...Object.fromEntries(inherited), ...(await prebuiltSqlite()) };
     const email = 'maya@example.test';
 
     const commands = await Promise.all(
-      [10, 11, 12].map(async (major) => {
+      NPM_VERSIONS.map(async (major) => {
         const [tools, prefix] = [scratchFolder(), scratchFolder()];
         await run('npm', ['install', '--prefix', tools, `npm@${major}`], { cwd, env });
         const documented = ['install', '--global', '--allow-scripts=better-sqlite3', `./${tarball}`];

@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useNow } from '@/hooks/useNow';
-import { BLANK_DRAFT, type TaskDraft } from '@/services/tasks/draft';
+import { BLANK_DRAFT, reassigned, type TaskDraft } from '@/services/tasks/draft';
 import { loadDateReader, understand, type DateReader } from '@/services/tasks/quickAdd';
 import { useConnection } from '@/stores/connection';
 import { useCandidates } from './useCandidates';
+
+const MAX_NAME_WORDS = 8;
 
 type Corrections = Partial<Pick<TaskDraft, 'due' | 'repeat' | 'assignee' | 'priority'>>;
 
@@ -31,27 +33,29 @@ export function useQuickAdd(isSubmitted: boolean) {
   const reader = useDateReader();
   const reading = { readDates: reader?.read, now: new Date(useNow()), notADate };
 
-  const [short, full] = [understand(text, reading), understand(text, { ...reading, fullName: true })];
-  const [byShort, byFull] = [useCandidates(isSubmitted, short.name), useCandidates(isSubmitted, full.name)];
-  const [understood, { candidates, isSearching }] = byFull.candidates.length > 0 ? [full, byFull] : [short, byShort];
+  const { candidates, isSearching } = useCandidates(
+    isSubmitted,
+    understand(text, { ...reading, nameLength: MAX_NAME_WORDS }).name,
+  );
+  const understood = understand(text, { ...reading, nameLength: candidates[0]?.nameLength || 1 });
   const assignee =
     corrections.assignee ?? (candidates.length === 1 && !isSearching ? candidates[0]!.assignee : undefined);
   const { due = understood.due ?? BLANK_DRAFT.due, repeat = understood.repeat ?? null } = corrections;
-  const draft: TaskDraft = {
+  const unassigned: TaskDraft = {
     ...BLANK_DRAFT,
     title: understood.title,
     due,
     repeat: due.day ? repeat : null,
     priority: corrections.priority ?? understood.priority ?? BLANK_DRAFT.priority,
-    assignee: assignee ?? {},
   };
+  const draft = { ...unassigned, ...reassigned(unassigned, assignee ?? {}, true) };
 
   /** A correction lasts until the words that it corrected are changed. */
   function type(next: string) {
     setText(next);
     if (!next) setNotADate(undefined);
-    const retyped = understand(next, reading);
-    const keeps = (part: 'dueText' | 'name' | 'priority') => next !== '' && retyped[part] === short[part];
+    const [typed, retyped] = [understand(text, reading), understand(next, reading)];
+    const keeps = (part: 'dueText' | 'name' | 'priority') => next !== '' && retyped[part] === typed[part];
     setCorrections({
       due: keeps('dueText') ? corrections.due : undefined,
       repeat: keeps('dueText') ? corrections.repeat : undefined,
@@ -67,7 +71,7 @@ export function useQuickAdd(isSubmitted: boolean) {
     candidates,
     /** Set while "@name" has not come down to one person or group. */
     unsettledName: assignee ? undefined : understood.name,
-    isWorking: !reader || (!corrections.assignee && (byShort.isSearching || byFull.isSearching)),
+    isWorking: !reader || (!corrections.assignee && isSearching),
     correct(changes: Corrections) {
       if (changes.due?.day === null) setNotADate(understood.dueText ?? notADate);
       setCorrections({ ...corrections, ...changes });

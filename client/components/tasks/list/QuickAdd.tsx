@@ -75,6 +75,11 @@ export function QuickAdd() {
           <Icon name={text ? 'arrow-upward' : 'add'} color="white" />
         </Touchable>
       </View>
+      {draft.title !== '' && draft.title !== text.trim() && (
+        <Text size="detail" tone="muted" className="px-4 py-1.5">
+          Saves as “{draft.title}”
+        </Text>
+      )}
       {text !== '' && (
         <View className="flex-row flex-wrap gap-x-2">
           <Chip icon="event" label={due ?? 'No date'} onPress={() => setCorrecting('due')} />

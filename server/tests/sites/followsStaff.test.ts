@@ -5,7 +5,12 @@ import { activeMembers } from '../../src/groups';
 import { withSites } from './support';
 
 const PEOPLE = 14;
-const SITE_NAMES = ['Leeds Depot', 'leeds depot ', 'Boston Store', ...Array.from({ length: 12 }, (_, at) => `Store ${at}`)];
+const SITE_NAMES = [
+  'Leeds Depot',
+  'leeds depot ',
+  'Boston Store',
+  ...Array.from({ length: 12 }, (_, at) => `Store ${at}`),
+];
 
 const person = fc.nat(PEOPLE - 1);
 const site = fc.nat();
@@ -36,15 +41,22 @@ const STEPS = {
   ],
   setExternal: [
     fc.tuple(person, fc.boolean()),
-    ({ edit, userAt, maya }, [who, isExternal]) => edit(userAt(who), { isExternal, sponsorId: isExternal ? maya.id : undefined }),
+    ({ edit, userAt, maya }, [who, isExternal]) =>
+      edit(userAt(who), { isExternal, sponsorId: isExternal ? maya.id : undefined }),
   ],
-  rename: [fc.tuple(site, fc.nat(3)), ({ editSite, siteAt }, [at, name]) => editSite(siteAt(at), { name: `Renamed ${name}` })],
+  rename: [
+    fc.tuple(site, fc.nat(3)),
+    ({ editSite, siteAt }, [at, name]) => editSite(siteAt(at), { name: `Renamed ${name}` }),
+  ],
   setClosed: [fc.tuple(site, fc.boolean()), ({ editSite, siteAt }, [at, closed]) => editSite(siteAt(at), { closed })],
   addGuest: [
     fc.tuple(site, person),
     ({ asLead, guests, userAt }, [at, who]) =>
       asLead(at, async (lead, id) => {
-        const answer = await lead.attempt(groupRoutes.addMembers, { params: { id }, body: { userIds: [userAt(who).id] } });
+        const answer = await lead.attempt(groupRoutes.addMembers, {
+          params: { id },
+          body: { userIds: [userAt(who).id] },
+        });
         if (answer.body.added === 1) guests.add(`${id} ${userAt(who).id}`);
         return answer;
       }),
@@ -95,36 +107,52 @@ async function organisation() {
 
   async function expectGroupsToFollowStaff(message) {
     const { db } = server.ctx;
-    users = await db.selectFrom('users').selectAll().where('employeeId', 'is not', null).orderBy('employeeId').execute();
+    users = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('employeeId', 'is not', null)
+      .orderBy('employeeId')
+      .execute();
     sites = await db.selectFrom('sites').select('id').orderBy('nameKey').execute();
     for (const { id } of sites) {
       const isStaff = (user) => user.siteId === id && !user.isExternal;
       // A guest who moves in is staff from then on.
       for (const user of users.filter(isStaff)) guests.delete(`${id} ${user.id}`);
-      const expected = users.filter((user) => user.status === 'active' && (isStaff(user) || guests.has(`${id} ${user.id}`)));
+      const expected = users.filter(
+        (user) => user.status === 'active' && (isStaff(user) || guests.has(`${id} ${user.id}`)),
+      );
       const members = await activeMembers(server.ctx, id).select(['userId', 'role']).orderBy('userId').execute();
       const { memberCount, leadIds } = await siteNow({ id });
-      expect(members.map(({ userId }) => userId), message).toEqual(expected.map((user) => user.id).sort());
+      expect(
+        members.map(({ userId }) => userId),
+        message,
+      ).toEqual(expected.map((user) => user.id).sort());
       expect(memberCount, message).toBe(expected.length);
-      expect(members.filter(({ role }) => role === 'admin').map(({ userId }) => userId), message).toEqual(leadIds);
+      expect(
+        members.filter(({ role }) => role === 'admin').map(({ userId }) => userId),
+        message,
+      ).toEqual(leadIds);
     }
   }
   await expectGroupsToFollowStaff('at the start');
   return { ...setting, guests, asLead, siteAt, userAt: (at) => users[at % users.length], expectGroupsToFollowStaff };
 }
 
-test.each([1, 2, 3])("random files and edits leave each site's group equal to its active staff plus guests (seed %i)", async (seed) => {
-  const world = await organisation();
-  let accepted = 0;
-  for (const [at, [name, input]] of fc.sample(step, { seed, numRuns: 50 }).entries()) {
-    const { status } = await STEPS[name][1](world, input);
-    expect(status).toBeLessThan(500);
-    if (status < 400) accepted++;
-    // Checked without waiting for jobs, since membership must be right from the commit.
-    await world.expectGroupsToFollowStaff(`after step ${at}: ${name} ${JSON.stringify(input)}`);
-  }
-  await world.server.advance();
-  await world.expectGroupsToFollowStaff('after all jobs');
-  expect(accepted).toBeGreaterThan(35);
-  expect((await world.maya.all(siteAdminRoutes.list)).length).toBeGreaterThan(5);
-});
+test.each([1, 2, 3])(
+  "random files and edits leave each site's group equal to its active staff plus guests (seed %i)",
+  async (seed) => {
+    const world = await organisation();
+    let accepted = 0;
+    for (const [at, [name, input]] of fc.sample(step, { seed, numRuns: 50 }).entries()) {
+      const { status } = await STEPS[name][1](world, input);
+      expect(status).toBeLessThan(500);
+      if (status < 400) accepted++;
+      // Checked without waiting for jobs, since membership must be right from the commit.
+      await world.expectGroupsToFollowStaff(`after step ${at}: ${name} ${JSON.stringify(input)}`);
+    }
+    await world.server.advance();
+    await world.expectGroupsToFollowStaff('after all jobs');
+    expect(accepted).toBeGreaterThan(35);
+    expect((await world.maya.all(siteAdminRoutes.list)).length).toBeGreaterThan(5);
+  },
+);

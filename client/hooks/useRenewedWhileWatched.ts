@@ -7,6 +7,7 @@ const RENEW_EVERY_MS = 20_000;
 /** For data without live events: fetches a query again when its screen comes back into view, and while it stays there. */
 export function useRenewedWhileWatched<Query extends { refetch(options: { cancelRefetch: boolean }): unknown }>(
   query: Query,
+  everyMs = RENEW_EVERY_MS,
 ): Query {
   const { refetch } = query;
   const isOnline = useConnection(({ state }) => state === 'online');
@@ -17,8 +18,8 @@ export function useRenewedWhileWatched<Query extends { refetch(options: { cancel
     if (isActive && !wasActive.current) renew();
     wasActive.current = isActive;
     if (!isActive) return;
-    const timer = setInterval(renew, RENEW_EVERY_MS);
+    const timer = setInterval(renew, everyMs);
     return () => clearInterval(timer);
-  }, [isActive, refetch]);
+  }, [isActive, refetch, everyMs]);
   return query;
 }

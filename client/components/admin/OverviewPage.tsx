@@ -21,7 +21,7 @@ import { useOverview } from '@/hooks/admin/useOverview';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { formatMoment } from '@/utils/dates';
-import { BackgroundWork } from './backgroundWork/BackgroundWork';
+import { BackgroundWork, FailedWork } from './backgroundWork/BackgroundWork';
 import { describeImport } from './wording';
 
 type Overview = RouteAnswer<typeof consoleRoutes.overview>;
@@ -68,6 +68,7 @@ export function OverviewPage() {
       <Loaded query={useOverview()}>
         {({ counts, lastImport }) => (
           <ScrollBody full>
+            <FailedWork />
             {Object.entries(SECTIONS).map(([section, labels]) => (
               <Fragment key={section}>
                 <SectionLabel>{section}</SectionLabel>

@@ -13,7 +13,7 @@ const workSummarySchema = z.object({
   count: z.number(),
   /** Items done and in all, for work that goes through a list. */
   progress: z.object({ done: z.number(), total: z.number() }).nullable(),
-  /** Why it failed, for the first few. */
+  /** Why it failed, for the first 50. */
   causes: z.array(z.object({ message: z.string(), person: z.object({ id: idSchema, name: z.string() }).nullable() })),
   can: z.object({ retry: z.boolean(), dismiss: z.boolean() }),
 });

@@ -13,7 +13,7 @@ import { securityHandlers } from './routes/security';
 import { signInHandlers } from './routes/signIn';
 import { sponsorHandlers } from './routes/sponsors';
 
-export { authenticator, isActive, requireActive, requireRecentAuth } from './access';
+export { accessToAssist, authenticator, isActive, requireActive, requireRecentAuth } from './access';
 export { updateAccount } from './actions/accounts';
 export { setPassword, setSignInMethod } from './actions/credentials';
 export { createOrRecoverAdmin, setupLink } from './actions/setup';

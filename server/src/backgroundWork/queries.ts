@@ -2,7 +2,7 @@ import { SECOND, type WorkSummary } from '@muster/contract';
 import { sql } from 'kysely';
 import { allJobs, canMail, NEVER, queueOf, type Scope } from '../platform';
 
-const MAX_CAUSES = 3;
+const MAX_CAUSES = 50;
 /** Work that has only just fallen due is not worth an admin's attention. */
 const USUAL_DELAY_MS = 5 * SECOND;
 

@@ -1,4 +1,5 @@
 import { backgroundWorkRoutes } from '@muster/contract';
+import { accessToAssist } from '../accounts';
 import { accessPerson } from '../directory';
 import { onRoute } from '../platform';
 import { resolveFailures, sendTestMail } from './actions';
@@ -11,7 +12,7 @@ export const routes = [
     listWork(ctx, (await accessPerson(ctx, params.id)).id),
   ),
   onRoute(backgroundWorkRoutes.actForPerson, ({ ctx, actor, params, body }) =>
-    ctx.write(async (tx) => resolveFailures(tx, actor, body, (await accessPerson(tx, params.id)).id)),
+    ctx.write(async (tx) => resolveFailures(tx, actor, body, (await accessToAssist(tx, actor, params.id)).id)),
   ),
   onRoute(backgroundWorkRoutes.sendTestMail, ({ ctx, actor, body }) => sendTestMail(ctx, actor, body.to)),
 ];

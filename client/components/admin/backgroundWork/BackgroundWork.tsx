@@ -7,7 +7,19 @@ import { WorkCard } from './WorkCard';
 const cardsFor = (items: WorkSummary[], personId?: string) =>
   items.map((work) => <WorkCard key={`${work.kind} ${work.state}`} work={work} personId={personId} />);
 
-/** The overview's section on mail and other stored work. */
+/** For the top of the overview. It draws nothing while all is well. */
+export function FailedWork() {
+  const failed = useBackgroundWork().data?.items.filter(({ state }) => state !== 'waiting') ?? [];
+  if (failed.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>Failed work</SectionLabel>
+      {cardsFor(failed)}
+    </>
+  );
+}
+
+/** The overview's section on waiting work and the mail relay. */
 export function BackgroundWork() {
   return (
     <>
@@ -16,7 +28,7 @@ export function BackgroundWork() {
         {({ items, canMail }) => (
           <>
             {items.length === 0 && <Notice variant="success" text="Nothing has failed, and nothing is waiting." />}
-            {cardsFor(items)}
+            {cardsFor(items.filter(({ state }) => state === 'waiting'))}
             {canMail ? (
               <TestMailCard />
             ) : (

@@ -1,8 +1,11 @@
 import type { WorkSummary } from '@muster/contract';
+import { useState } from 'react';
 import { Button, Card, Icon, ProgressBar, Text, Touchable, View } from '@/components/ui';
 import { useResolveFailures } from '@/hooks/admin/useResolveFailures';
 import { useOpen } from '@/hooks/useOpen';
 import { askToConfirm } from '@/stores/prompts';
+
+const CAUSES_AT_FIRST = 3;
 
 const STATES = {
   failed: { words: 'failed', icon: 'error-outline', color: 'danger' },
@@ -34,6 +37,8 @@ function Cause({ message, person }: WorkSummary['causes'][number]) {
 /** One kind of work in one state. With `personId`, its buttons act for that person only. */
 export function WorkCard({ work, personId }: { work: WorkSummary; personId?: string }) {
   const { kind, label, state, count, progress, causes, can } = work;
+  const [isExpanded, setExpanded] = useState(false);
+  const shown = isExpanded ? causes : causes.slice(0, CAUSES_AT_FIRST);
   const retry = useResolveFailures({ kind, action: 'retry' }, personId);
   const dismiss = useResolveFailures({ kind, action: 'dismiss' }, personId);
   async function askToDismiss() {
@@ -51,10 +56,13 @@ export function WorkCard({ work, personId }: { work: WorkSummary; personId?: str
             <Text tone={STATES[state].color}>{describeState(work)}</Text>
           </View>
           {progress && <ProgressBar fraction={progress.done / progress.total} label={label} />}
-          {causes.map(({ message, person }, at) => (
+          {shown.map(({ message, person }, at) => (
             <Cause key={at} message={message} person={personId ? null : person} />
           ))}
-          {causes.length > 0 && count > causes.length && (
+          {shown.length < causes.length && (
+            <Button variant="ghost" label="Show more" className="self-start" onPress={() => setExpanded(true)} />
+          )}
+          {isExpanded && count > causes.length && (
             <Text size="detail" tone="muted">
               and {(count - causes.length).toLocaleString()} more
             </Text>

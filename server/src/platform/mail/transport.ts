@@ -67,17 +67,19 @@ const transports = new WeakMap<Config, Promise<Transporter>>();
 interface SmtpError extends Error {
   code?: string;
   command?: string;
+  response?: string;
   responseCode?: number;
 }
 
-function explain({ message, code, command, responseCode }: SmtpError): Error {
+function explain({ message, code, command, response, responseCode }: SmtpError): Error {
   if (command === 'STARTTLS') {
     return new Error('The relay offers no TLS. Use one that does, or set MUSTER_SMTP_ALLOW_PLAINTEXT=true.');
   }
   if (code === 'ETIMEDOUT') return new Error('The relay did not answer in time.');
   // Without a response, EENVELOPE is an address that cannot be written.
   const isFinal = responseCode ? responseCode >= 500 : code === 'EENVELOPE';
-  return isFinal ? new PermanentFailure(message) : new Error(message);
+  const cause = response ? `The relay answered: ${response}` : message;
+  return isFinal ? new PermanentFailure(cause) : new Error(cause);
 }
 
 /** Hands a mail to the relay. A refusal with a 5xx code throws `PermanentFailure`. */

@@ -8,6 +8,8 @@ import { inTurns } from '../turns';
 import { sessionRoom, type Signal } from './signals';
 
 const SOCKETS_PER_BATCH = 1000;
+/** Closing a socket, or reloading its streams, costs much more than sending it an event. */
+const SLOW_STEPS_PER_BATCH = 100;
 
 export interface SocketData {
   actor: UserActor;
@@ -34,6 +36,7 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
 
   /** Checks the sign-in again after joining its rooms, so that a revocation during the handshake is not missed. */
   async function followCurrentStreams(socket: Socket): Promise<void> {
+    if (!socket.connected) return;
     const data = dataOf(socket);
     const version = data.streamsVersion;
     void socket.join([personStream(data.actor.id), sessionRoom(data.actor.sessionId)]);
@@ -52,11 +55,20 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
   const loadStreams = (socket: Socket) =>
     followCurrentStreams(socket).catch((error) => close(socket, error instanceof ApiError ? error.code : ''));
 
-  function recheck(rooms: string[]) {
-    for (const socket of socketsIn(rooms)) {
+  async function recheck(rooms: string[]) {
+    const affected = socketsIn(rooms);
+    for (const socket of affected) dataOf(socket).streamsVersion++;
+    for await (const batch of inTurns(affected, SLOW_STEPS_PER_BATCH)) await Promise.all(batch.map(loadStreams));
+  }
+
+  /** They all stop hearing events at once, although a crowd is then disconnected in batches. */
+  async function closeAll(rooms: string[], code: string) {
+    const affected = socketsIn(rooms);
+    for (const socket of affected) {
       dataOf(socket).streamsVersion++;
-      void loadStreams(socket);
+      for (const stream of dataOf(socket).streams) follow(socket, stream, false);
     }
+    for await (const batch of inTurns(affected, SLOW_STEPS_PER_BATCH)) batch.forEach((socket) => close(socket, code));
   }
 
   /** Sends to a large audience in batches, between which requests are served and some sockets may lose the stream. */
@@ -97,7 +109,7 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
         // To Socket.IO, no rooms means everyone.
         return signal.rooms.length > 0 && io.to(signal.rooms).emit(signal.event, signal.record);
       case 'close':
-        return socketsIn(signal.rooms).forEach((socket) => close(socket, signal.code));
+        return closeAll(signal.rooms, signal.code);
       case 'refollow':
         return recheck(signal.userIds.map(personStream));
       default:

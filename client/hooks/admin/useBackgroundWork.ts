@@ -2,7 +2,7 @@ import { backgroundWorkRoutes, SECOND } from '@muster/contract';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useRenewedWhileWatched } from '@/hooks/useRenewedWhileWatched';
 
-const RENEW_WHILE_BUSY_MS = 3 * SECOND;
+const RENEW_WHILE_BUSY_MS = 5 * SECOND;
 
 /** Failed and waiting work, of everyone or of one person. */
 export function useBackgroundWork(personId?: string) {

@@ -56,6 +56,16 @@ export async function storeUpload(
   }
 }
 
+/** Makes loose uploads of the actor's from files that the caller knows they may read, and returns their ids. */
+export async function copyFiles(ctx: Context, actor: UserActor, files: Attachment[]): Promise<string[]> {
+  const ids: string[] = [];
+  for (const { fileId, name } of files) {
+    const bytes = await ctx.storage.stream(fileId);
+    if (bytes) ids.push((await storeUpload(ctx, actor, { name, bytes })).fileId);
+  }
+  return ids;
+}
+
 /** Gives the actor's loose uploads to a record. Files that the record already holds pass unchanged. */
 export async function attachFiles(
   tx: Tx,

@@ -11,6 +11,7 @@ import { groups2 } from './groups2';
 import { hubs2 } from './hubs2';
 import { idempotency2 } from './idempotency2';
 import { tasks2 } from './tasks2';
+import { tasks3 } from './tasks3';
 import { platform2 } from './platform2';
 import { addUploadTotals } from './uploadTotals';
 
@@ -30,4 +31,5 @@ export const allMigrations: Migrations = {
   'chat/2': chat2,
   'groups/2': groups2,
   'accounts/3': accounts3,
+  'tasks/3': tasks3,
 };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Route } from '@muster/contract';
-import type { Context, Tx, UserActor } from './context';
+import type { Context, Tx } from './context';
 import { precompile } from './database/precompile';
 import { canonicalJson } from './edits';
 import { conflict } from './errors';
@@ -19,7 +19,7 @@ declare module './database/store' {
 }
 
 /** Whether a create is a retry. An id that someone else has used is refused. */
-export function isRetry(actor: UserActor, existingCreatorId: string | null | undefined): boolean {
+export function isRetry(actor: { id: string }, existingCreatorId: string | null | undefined): boolean {
   if (existingCreatorId === undefined) return false;
   if (existingCreatorId !== actor.id) throw conflict('This id is already in use.', 'idTaken');
   return true;

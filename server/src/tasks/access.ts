@@ -1,61 +1,108 @@
 import { taskAbilities, type Task, type TaskViewer } from '@muster/contract';
-import { findJoinedGroup, lockGroups, rolesIn } from '../groups';
-import { ApiError, inBatches, invalid, notFound, precompile, type Scope, type UserActor } from '../platform';
+import { loadGroups, lockGroups, requireOpenGroup, rolesIn } from '../groups';
+import { ApiError, forbidden, inBatches, invalid, notFound, precompile } from '../platform';
+import type { ActorRef, Scope, TokenActor, Tx, UserActor } from '../platform';
+import { findPart, loadParts } from './queries/parts';
 import type { TaskPartRow, TaskRow } from './tables';
 
-/** Only a member gives a group a task or a template. */
-export async function requireOwnGroup(scope: Scope, actor: UserActor, groupId: string, field: string): Promise<void> {
-  await lockGroups(scope, groupId);
-  const group = await findJoinedGroup(scope, actor.id, groupId);
-  if (!group) throw new ApiError(404, 'notFound', 'You are not a member of this group.');
-  if (group.kind !== 'group') throw invalid('This chat is not a group.', field);
+/** Whoever asks for something to be done to a task. */
+export type Caller = UserActor | TokenActor;
+
+/** Whoever a change is put down to. A job can act for a person who is not signed in. */
+export type NamedActor = ActorRef & { name: string };
+
+/** Someone's relation to one task. `part` is loaded only where the task has a list of people. */
+export interface Viewer extends TaskViewer {
+  part?: TaskPartRow;
 }
 
-/** The one rule of who sees a task: its creator, and its assignee or the members of its group. */
-export const maySee = (task: TaskRow, userId: string, isMember: boolean) =>
-  task.listState !== 'deleted' &&
-  (task.creatorId === userId || (task.assigneeGroupId ? isMember : task.assigneeUserId === userId));
+export const viewerOf = (userId: string, role?: TaskViewer['role'], part?: TaskPartRow): Viewer => ({
+  userId,
+  role: role ?? null,
+  part,
+  hasPart: !!part && part.excusedAt === null && part.listState !== 'deleted' && (!!role || part.audienceId === userId),
+});
+
+/** The one rule of who sees a task: its creator, and the members of its group or else its assignees. */
+export function maySee(task: TaskRow, { userId, role, part }: Viewer): boolean {
+  if (task.listState === 'deleted') return false;
+  if (task.creatorId === userId) return true;
+  return task.assigneeGroupId ? role !== null : task.assigneeUserId === userId || part?.removedAt === null;
+}
+
+/** Answers and reasons on a part are for its person and for those who manage or check the task. */
+export const maySeeWorkOf = (task: TaskRow, viewer: Viewer, personId: string) =>
+  personId === viewer.userId || task.creatorId === viewer.userId || viewer.role === 'admin';
+
+/** The creator may always check, and the group's admins where it is left to them. */
+export const isCheckerOf = (task: TaskRow, { userId, role }: Viewer, part: TaskPartRow) =>
+  task.creatorId === userId ||
+  (role === 'admin' && (task.checkedBy === 'groupAdmins' || part.checkerId === task.assigneeGroupId));
+
+export const isOwnWork = (part: TaskPartRow, userId: string) =>
+  part.assigneeId === userId || part.completedBy === userId;
 
 export async function viewersAmong(scope: Scope, task: TaskRow, userIds: string[]): Promise<string[]> {
   const roles = await rolesIn(scope, task.assigneeGroupId, userIds);
-  return userIds.filter((userId) => maySee(task, userId, roles.has(userId)));
+  const parts = task.hasPeople && !task.assigneeGroupId ? await loadParts(scope, [task.id], userIds) : [];
+  const partOf = new Map(parts.map((part) => [part.assigneeId, part]));
+  return userIds.filter((userId) => maySee(task, viewerOf(userId, roles.get(userId), partOf.get(userId))));
 }
 
-export const selectParts = precompile((db, { taskIds, userIds }: { taskIds: string[]; userIds: string[] }) =>
-  db.selectFrom('taskParts').selectAll().where('taskId', 'in', taskIds).where('assigneeId', 'in', userIds),
+/** A person gives a task or a template only to a group that they are in. An API token may give one to any. */
+export async function requireOwnGroup(scope: Scope, actor: Caller, groupId: string, field: string): Promise<void> {
+  await lockGroups(scope, groupId);
+  const group = (await loadGroups(scope, [groupId], actor.id)).get(groupId);
+  if (!group || (actor.kind === 'user' && !group.role))
+    throw new ApiError(404, 'notFound', 'You are not a member of this group.');
+  if (group.name === null) throw invalid('This chat is not a group.', field);
+  requireOpenGroup(group);
+}
+
+const selectTasks = precompile((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('tasks').selectAll().where('id', 'in', ids),
 );
 
-export const findPart = async ({ db }: Scope, taskId: string, assigneeId: string): Promise<TaskPartRow | undefined> =>
-  (await selectParts(db, { taskIds: [taskId], userIds: [assigneeId] }))[0];
+/** Deleted or not, with no check of who asks. */
+export const loadTasks = ({ db }: Scope, ids: string[]) => inBatches(ids, (batch) => selectTasks(db, { ids: batch }));
 
-export const viewerOf = (userId: string, role?: TaskViewer['role'], part?: TaskPartRow): TaskViewer => ({
-  userId,
-  role: role ?? null,
-  hasPart: part?.participation === 'counted',
-});
-
-export const loadTasks = ({ db }: Scope, ids: string[]) =>
-  inBatches(ids, (batch) => db.selectFrom('tasks').selectAll().where('id', 'in', batch).execute());
-
-/** Locks a task's group and then the task, and loads it, deleted or not, with no check of who asks. */
-export async function lockTask(scope: Scope, id: string): Promise<TaskRow> {
-  const [unlocked] = await loadTasks(scope, [id]);
-  if (!unlocked) throw notFound('task');
-  if (unlocked.assigneeGroupId) await lockGroups(scope, unlocked.assigneeGroupId);
-  await scope.lock(`task:${id}`);
-  const task = (await loadTasks(scope, [id]))[0]!;
-  if (task.assigneeGroupId && task.assigneeGroupId !== unlocked.assigneeGroupId)
-    await lockGroups(scope, task.assigneeGroupId);
+export async function loadTask(scope: Scope, id: string): Promise<TaskRow> {
+  const [task] = await loadTasks(scope, [id]);
+  if (!task) throw notFound('task');
   return task;
 }
 
-/** A task with what the actor may do to it, and their part if it is for everyone. */
-export type AccessedTask = TaskRow & { can: Task['can']; part?: TaskPartRow };
+/** Locks a task's group, then its series, then the task. `otherGroupId` is a group that it may be moved to. */
+export async function lockTask(tx: Tx, id: string, otherGroupId?: string | null): Promise<TaskRow> {
+  const unlocked = await loadTask(tx, id);
+  const groupIds = [unlocked.assigneeGroupId, otherGroupId].flatMap((groupId) => groupId ?? []).sort();
+  await lockGroups(tx, ...groupIds);
+  await tx.lock(...(unlocked.seriesId ? [`taskSeries:${unlocked.seriesId}`] : []), `task:${id}`);
+  const task = await loadTask(tx, id);
+  if (task.assigneeGroupId && !groupIds.includes(task.assigneeGroupId)) await lockGroups(tx, task.assigneeGroupId);
+  return task;
+}
 
-export async function accessTask(scope: Scope, actor: UserActor, id: string): Promise<AccessedTask> {
-  const task = await lockTask(scope, id);
+/** A task with the caller's relation to it and what they may do. */
+export type AccessedTask = TaskRow & { viewer: Viewer; can: Task['can'] };
+
+async function authorise(scope: Scope, actor: Pick<Caller, 'id'>, task: TaskRow): Promise<AccessedTask> {
   const role = (await rolesIn(scope, task.assigneeGroupId, [actor.id])).get(actor.id);
-  if (!maySee(task, actor.id, role !== undefined)) throw notFound('task');
-  const part = task.groupMode === 'everyone' ? await findPart(scope, id, actor.id) : undefined;
-  return { ...task, part, can: taskAbilities(task, viewerOf(actor.id, role, part)) };
+  const viewer = viewerOf(actor.id, role, task.hasPeople ? await findPart(scope, task.id, actor.id) : undefined);
+  if (!maySee(task, viewer)) throw notFound('task');
+  return { ...task, viewer, can: taskAbilities(task, viewer) };
+}
+
+/** For reading. */
+export const viewTask = async (scope: Scope, actor: Pick<Caller, 'id'>, id: string) =>
+  authorise(scope, actor, await loadTask(scope, id));
+
+/** For changing: the task, and the members of its group, stay as loaded until commit. */
+export const accessTask = async (tx: Tx, actor: Caller, id: string, otherGroupId?: string | null) =>
+  authorise(tx, actor, await lockTask(tx, id, otherGroupId));
+
+export function requireWorkOf(task: AccessedTask, personId: string): void {
+  if (!maySeeWorkOf(task, task.viewer, personId)) {
+    throw forbidden("Only a task's creator and its group's admins can see other people's answers.");
+  }
 }

@@ -1,14 +1,16 @@
 import type { Feature } from '../platform';
-import { membershipListeners } from './actions/assigning';
-import { discardFilesJob, discardFilesOfDeleted, maySeeFilesOf } from './actions/attachments';
-import { progressJob } from './actions/save';
-import { handOverOnDisabling, handOverOnLeaving } from './handover/assignees';
+import { discardFilesJob, discardFilesOfDeleted, taskFileHolders } from './actions/attachments';
+import { progressJob, taskFeeds } from './events';
+import { assigneeListeners, handoverJob } from './handover/assignees';
+import { checkerListeners, recheckJob } from './handover/checkers';
 import { leaverListeners } from './handover/creators';
-import { assignmentJob } from './notices/changes';
-import { moveTimers, snoozeJob, timerJob } from './notices/reminders';
-import { progressFeed, taskFeed } from './presenters';
+import { membershipJob, membershipListeners, newcomersJob, peopleJob } from './jobs/membership';
+import { moveTimers, snoozeJob, timerJob } from './jobs/reminders';
+import { digestJob } from './notices/digest';
+import { assignmentJob } from './notices/notify';
 import { routes } from './routes';
-import { advanceWhenFinished } from './series/actions';
+import { seriesChangeJob } from './series/editing';
+import { followOccurrences, seriesJob } from './series/occurrences';
 import { templateRoutes } from './templates';
 import { revokeFeedsOfDisabled } from './tracking/calendarFeed';
 import { trackingHandlers } from './tracking/routes';
@@ -16,23 +18,39 @@ import { indexWords } from './tracking/search';
 import { summaryJob } from './tracking/summary';
 
 export { createTask } from './actions/editing';
+export { answerStep } from './actions/answers';
 export { saveTask } from './actions/save';
-export { setStatus } from './actions/working';
+export { setStatus } from './actions/status';
 
 export const tasks: Feature = {
   routes: [...routes, ...templateRoutes, ...trackingHandlers],
-  jobs: [assignmentJob, timerJob, snoozeJob, progressJob, discardFilesJob, summaryJob],
+  jobs: [
+    assignmentJob,
+    digestJob,
+    discardFilesJob,
+    handoverJob,
+    membershipJob,
+    newcomersJob,
+    peopleJob,
+    progressJob,
+    recheckJob,
+    seriesChangeJob,
+    seriesJob,
+    snoozeJob,
+    summaryJob,
+    timerJob,
+  ],
   listeners: [
     moveTimers,
-    advanceWhenFinished,
-    discardFilesOfDeleted,
-    ...membershipListeners,
     indexWords,
-    handOverOnLeaving,
-    handOverOnDisabling,
+    discardFilesOfDeleted,
+    followOccurrences,
     revokeFeedsOfDisabled,
+    ...membershipListeners,
+    ...assigneeListeners,
+    ...checkerListeners,
     ...leaverListeners,
   ],
-  feeds: { 'task:update': taskFeed, 'task:progress': progressFeed },
-  fileHolders: { task: maySeeFilesOf },
+  feeds: taskFeeds,
+  fileHolders: taskFileHolders,
 };

@@ -1,27 +1,29 @@
-import { isAssignee, taskAbilities, unanswered, viewerStatus } from '@muster/contract';
-import type { ChecklistItem, Removed, ServerEvents, Task, TaskStatus, TaskViewer } from '@muster/contract';
+import { isAssignee, taskAbilities, unanswered } from '@muster/contract';
+import type { ChecklistItem, PersonRef, Task, Work } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
-import { loadGroups, rolesIn } from '../groups';
-import { inBatches, isoTime, optionalIsoTime, type Db, type Feed, type Scope, type UserActor } from '../platform';
-import { loadTasks, lockTask, maySee, selectParts, viewerOf } from './access';
-import { NO_DUE, type TaskPartRow, type TaskRow } from './tables';
+import { loadGroups } from '../groups';
+import { isoTime, notFound, optionalIsoTime, type Scope } from '../platform';
+import { isCheckerOf, isOwnWork, maySee, maySeeWorkOf, viewerOf, type Viewer } from './access';
+import { opensAtOf, reminderTime } from './dueTimes';
+import { answerOwner, loadAnswers } from './queries/answers';
+import { forPairs, loadParts } from './queries/parts';
+import { loadTimeZones, remindsByMorning } from './queries/timeZones';
+import { attachmentsOn, reasonOf, repeatOf, soleAssigneeOf, stepsOf, type StoredStep } from './rows';
+import { NO_DUE, SHARED, type TaskAnswerRow, type TaskPartRow, type TaskRow, type WorkColumns } from './tables';
 
-export const stepsOf = (task: Pick<TaskRow, 'checklist'>): ChecklistItem[] => JSON.parse(task.checklist);
-export const attachmentsOn = (task: TaskRow): Task['attachments'] => JSON.parse(task.attachments);
-export const repeatOf = (task: Pick<TaskRow, 'repeat'>): Task['repeat'] => JSON.parse(task.repeat ?? 'null');
-
-interface Viewer {
-  userId: string;
-  role?: TaskViewer['role'];
-  part?: TaskPartRow;
-  snoozedUntil?: number;
-}
+type PersonLookup = (id: string) => PersonRef;
 
 /** The people and groups that these tasks name, and one viewer's role in each group. */
-export async function loadNames(scope: Scope, rows: TaskRow[], userId = '') {
-  const personIds = rows.flatMap((row) => [row.creatorId, row.assigneeUserId]);
+export async function loadNames(scope: Scope, rows: TaskRow[], viewerId = '', otherIds: (string | null)[] = []) {
+  const personIds = rows.flatMap((row) => [row.creatorId, row.assigneeUserId, reasonOf(row)?.byId ?? null]);
   const groupIds = rows.flatMap((row) => row.assigneeGroupId ?? []);
-  const [person, groups] = await Promise.all([loadPersonRefs(scope, personIds), loadGroups(scope, groupIds, userId)]);
+  const [people, groups] = await Promise.all([
+    loadPersonRefs(scope, [...personIds, ...otherIds]),
+    loadGroups(scope, groupIds, viewerId),
+  ]);
+  const tokenNames = new Map(rows.map((row) => [row.creatorId, row.creatorName]));
+  const person: PersonLookup = (id) =>
+    people(id) ?? { id, name: tokenNames.get(id), photoUrl: null, isExternal: false };
   return {
     person,
     group: (id: string | null) => groups.get(id ?? '')?.name ?? null,
@@ -29,160 +31,170 @@ export async function loadNames(scope: Scope, rows: TaskRow[], userId = '') {
   };
 }
 
-function partStatus(part?: TaskPartRow): TaskStatus | null {
-  if (!part || part.participation === 'left') return null;
-  return part.participation === 'excused' ? 'cancelled' : part.status;
+/** All that is needed to show these tasks to, or about, these people. */
+export async function loadDetails(scope: Scope, rows: TaskRow[], userIds: string[], viewerId?: string) {
+  const idsOf = (wanted: (row: TaskRow) => unknown) => rows.filter(wanted).map(({ id }) => id);
+  const checkedIds = rows.flatMap((row) => (row.review === 'waiting' && soleAssigneeOf(row)) || []);
+  const [parts, answers, snoozes, zones] = await Promise.all([
+    loadParts(
+      scope,
+      idsOf((row) => row.hasPeople || row.review === 'waiting'),
+      [...new Set([...userIds, ...checkedIds])],
+    ),
+    loadAnswers(scope, rows, [SHARED, ...userIds]),
+    forPairs(
+      idsOf((row) => row.hasSnoozes),
+      userIds,
+      ({ taskIds, userIds }) =>
+        scope.db
+          .selectFrom('taskSnoozes')
+          .selectAll()
+          .where('taskId', 'in', taskIds)
+          .where('userId', 'in', userIds)
+          .execute(),
+    ),
+    loadTimeZones(scope, rows.some(remindsByMorning) ? userIds : []),
+  ]);
+  const named = [...answers.answererIds, ...parts.map((part) => reasonOf(part)?.byId ?? null)];
+  const partByKey = new Map(parts.map((part) => [part.taskId + part.assigneeId, part]));
+  const snoozeByKey = new Map(snoozes.map(({ taskId, userId, until }) => [taskId + userId, until]));
+  return {
+    ...(await loadNames(scope, rows, viewerId, named)),
+    answers,
+    part: (row: TaskRow, assigneeId: string | null) => partByKey.get(row.id + assigneeId),
+    remindAt: (row: TaskRow, userId: string) =>
+      snoozeByKey.get(row.id + userId) ?? (row.dueDate ? reminderTime(row, zones.get(userId)) : row.remindAt),
+  };
 }
+
+type Details = Awaited<ReturnType<typeof loadDetails>>;
+
+export function presentReason(work: Pick<WorkColumns, 'reason'>, person: PersonLookup): Work['reason'] {
+  const reason = reasonOf(work);
+  return reason && { text: reason.text, by: person(reason.byId), at: isoTime(reason.at) };
+}
+
+/** Without `person`, it does not say who answered. */
+export function presentStep(step: StoredStep, answer: TaskAnswerRow | undefined, person?: PersonLookup): ChecklistItem {
+  if (!answer) return unanswered(step);
+  const value = JSON.parse(answer.value);
+  return {
+    ...unanswered(step),
+    ...(step.kind === 'photo' ? { attachments: value } : step.kind !== 'tick' && { value }),
+    done: true,
+    outOfRange: answer.outOfRange === 1,
+    answeredBy: answer.answeredBy && person ? person(answer.answeredBy) : null,
+    answeredAt: optionalIsoTime(answer.answeredAt),
+    answeredText: answer.stepText === step.text ? null : answer.stepText,
+  };
+}
+
+/** A part as the lists count it, which for one that counts nowhere is not what was done with it. */
+const presentPart = (part: TaskPartRow, reason: Work['reason']): Task['part'] => ({
+  userId: part.assigneeId,
+  status: part.listState === 'cancelled' ? 'cancelled' : part.status,
+  completedAt: optionalIsoTime(part.completedAt),
+  cause: part.listState === 'cancelled' ? null : part.cause,
+  review: part.review,
+  reason,
+});
 
 const progressOf = (row: TaskRow) =>
   row.groupMode === 'everyone' ? { done: row.partsDone, total: row.partsTotal } : null;
 
 export const presentProgress = (row: TaskRow) => ({ id: row.id, version: row.version, progress: progressOf(row) });
 
-/** What is the same for every viewer, and so is worked out once for a whole group. */
-const common = (row: TaskRow, names: Awaited<ReturnType<typeof loadNames>>) => ({
-  id: row.id,
-  title: row.title,
-  description: row.description,
-  creatorId: row.creatorId,
-  creator: names.person(row.creatorId),
-  assigneeUserId: row.assigneeUserId,
-  assignee: row.assigneeUserId ? names.person(row.assigneeUserId) : null,
-  assigneeGroupId: row.assigneeGroupId,
-  groupName: names.group(row.assigneeGroupId),
-  groupMode: row.groupMode,
-  dueAt: row.dueAt === NO_DUE ? null : isoTime(row.dueAt),
-  dueDate: row.dueDate,
-  timeZone: row.timeZone,
-  priority: row.priority,
-  status: row.status,
-  completedAt: optionalIsoTime(row.completedAt),
-  progress: progressOf(row),
-  checklist: stepsOf(row).map((step) => ({ ...unanswered(step), done: step.done })),
-  cause: null,
-  review: null,
-  reason: null,
-  opensAt: null,
-  checkedBy: null,
-  publicationId: null,
-  hasPeople: row.groupMode === 'everyone',
-  attachments: attachmentsOn(row),
-  repeat: repeatOf(row),
-  seriesId: row.seriesId,
-  reminderMinutes: row.reminderMinutes,
-  remindAt: optionalIsoTime(row.remindAt),
-  source: row.source ? (JSON.parse(row.source) as Task['source']) : null,
-  commentCount: row.commentCount,
-  version: row.version,
-  createdAt: isoTime(row.createdAt),
-  updatedAt: isoTime(row.updatedAt),
-});
+/** The viewer's part is shown while it is on their own lists, and a named person's while it is on any. */
+function partToShow(row: TaskRow, viewer: Viewer, details: Details, personId?: string): TaskPartRow | undefined {
+  const part = details.part(row, personId ?? viewer.userId);
+  if (!part || part.listState === 'deleted' || part.assigneeId === soleAssigneeOf(row)) return undefined;
+  const isOnOwnLists = part.audienceId === (viewer.role ? row.assigneeGroupId : viewer.userId);
+  return personId || isOnOwnLists ? part : undefined;
+}
 
-/** Turns `task`, which it changes, into what this viewer sees. */
-function forViewer(task: ReturnType<typeof common>, row: TaskRow, { userId, role, part, snoozedUntil }: Viewer): Task {
-  const viewer = viewerOf(userId, role, part);
+/** A task as one viewer sees it, with their own part or that of `personId`. */
+export function presentFor(row: TaskRow, viewer: Viewer, details: Details, personId?: string): Task {
+  const { person, answers } = details;
+  const part = partToShow(row, viewer, details, personId);
+  const isForEveryone = row.groupMode === 'everyone';
+  const shownId = personId ?? viewer.userId;
+  const isAboutAnother = shownId !== viewer.userId && (isForEveryone || part !== undefined);
+  const seesWork = maySeeWorkOf(row, viewer, shownId);
+  const hidesAnswers = isForEveryone && !seesWork;
+  // Someone who did their part of an everyone task keeps those answers after it has been reassigned.
+  const ownerId = personId && part && seesWork && row.partsTotal > 0 ? personId : answerOwner(row, shownId);
+
+  const checked = part?.review === 'waiting' ? part : details.part(row, soleAssigneeOf(row));
+  const isChecker =
+    checked?.review === 'waiting' && isCheckerOf(row, viewer, checked) && !isOwnWork(checked, viewer.userId);
+  const can = taskAbilities(row, { ...viewer, isChecker });
   const isMine = isAssignee(row, viewer);
-  if (row.groupMode === 'everyone') {
-    const ticks: string[] = JSON.parse(part?.ticks ?? '[]');
-    task.checklist = task.checklist.map((step) => ({ ...step, done: ticks.includes(step.id) }));
-  }
-  if (!isMine || (part ?? row).listState !== 'unfinished') task.remindAt = null;
-  else if (snoozedUntil) task.remindAt = isoTime(snoozedUntil);
-  const myStatus = partStatus(part);
-  const work = {
-    userId,
-    completedAt: optionalIsoTime(part?.completedAt ?? null),
-    cause: null,
-    review: null,
-    reason: null,
-  };
-  return Object.assign(task, {
-    myStatus,
-    part: myStatus && { ...work, status: viewerStatus({ ...task, myStatus }) },
+  const ownPart = isForEveryone ? partToShow(row, viewer, details) : undefined;
+  const isPending = isMine && (ownPart ?? row).listState === 'unfinished';
+  return {
+    id: row.id,
+    title: row.title,
+    description: row.description,
+    creatorId: row.creatorId,
+    creator: person(row.creatorId),
+    assigneeUserId: row.assigneeUserId,
+    assignee: row.assigneeUserId ? person(row.assigneeUserId) : null,
+    assigneeGroupId: row.assigneeGroupId,
+    groupName: details.group(row.assigneeGroupId),
+    groupMode: row.groupMode,
+    dueAt: row.dueAt === NO_DUE ? null : isoTime(row.dueAt),
+    dueDate: row.dueDate,
+    timeZone: row.timeZone,
+    priority: row.priority,
+    status: row.status,
+    completedAt: optionalIsoTime(row.completedAt),
+    cause: row.cause,
+    review: row.review,
+    reason: presentReason(row, person),
+    progress: progressOf(row),
+    myStatus: ownPart ? (ownPart.excusedAt === null ? ownPart.status : 'cancelled') : null,
+    part: part ? presentPart(part, seesWork ? presentReason(part, person) : null) : null,
+    hasPeople: row.hasPeople === 1,
     isMine,
-    can: taskAbilities(row, viewer),
-  });
-}
-
-const selectSnoozes = (db: Db, { taskIds, userIds }: { taskIds: string[]; userIds: string[] }) =>
-  db.selectFrom('taskSnoozes').selectAll().where('taskId', 'in', taskIds).where('userId', 'in', userIds).execute();
-
-/** Members' parts and snoozes, for one person on many tasks or many people on one. */
-async function loadOwnState(scope: Scope, rows: TaskRow[], userIds: string[]) {
-  const each = <Row>(
-    select: (db: Db, ids: { taskIds: string[]; userIds: string[] }) => Promise<Row[]>,
-    tasks: TaskRow[],
-  ) =>
-    inBatches(
-      tasks.map(({ id }) => id),
-      (taskIds) => inBatches(userIds, (some) => select(scope.db, { taskIds, userIds: some })),
-    );
-  const forEveryone = rows.filter((row) => row.groupMode === 'everyone');
-  const [parts, snoozes] = await Promise.all([
-    each(selectParts, forEveryone),
-    each(
-      selectSnoozes,
-      rows.filter((row) => row.hasSnoozes),
+    checklist: stepsOf(row).map((step) =>
+      presentStep(step, hidesAnswers ? undefined : answers.to(row, ownerId, step), person),
     ),
-  ]);
-  const partOf = new Map(parts.map((part) => [part.taskId + part.assigneeId, part]));
-  const snoozeOf = new Map(snoozes.map(({ taskId, userId, until }) => [taskId + userId, until]));
-  return ({ id }: TaskRow, userId: string, role: Viewer['role']): Viewer => ({
-    userId,
-    role,
-    part: partOf.get(id + userId),
-    snoozedUntil: snoozeOf.get(id + userId),
+    attachments: attachmentsOn(row),
+    repeat: repeatOf(row),
+    seriesId: row.seriesId,
+    opensAt: optionalIsoTime(opensAtOf(row)),
+    checkedBy: row.checkedBy,
+    publicationId: row.publicationId,
+    reminderMinutes: row.reminderMinutes,
+    remindAt: isPending ? optionalIsoTime(details.remindAt(row, viewer.userId)) : null,
+    source: row.source ? JSON.parse(row.source) : null,
+    commentCount: row.commentCount,
+    version: row.version,
+    createdAt: isoTime(row.createdAt),
+    updatedAt: isoTime(row.updatedAt),
+    can: isAboutAnother ? { ...can, changeStatus: false, close: false, claim: false } : can,
+  };
+}
+
+/** Each task with the part of the person beside it, if any. Those that the viewer may not see are left out. */
+export async function presentParts(scope: Scope, viewerId: string, shown: { row: TaskRow; personId?: string }[]) {
+  const userIds = [...new Set([viewerId, ...shown.flatMap(({ personId }) => personId ?? [])])];
+  const details = await loadDetails(scope, [...new Set(shown.map(({ row }) => row))], userIds, viewerId);
+  return shown.flatMap(({ row, personId }) => {
+    const viewer = viewerOf(viewerId, details.roleIn(row.assigneeGroupId), details.part(row, viewerId));
+    return maySee(row, viewer) ? presentFor(row, viewer, details, personId) : [];
   });
 }
 
-/** Leaves out any that the viewer may not see. */
-export async function presentTasks(scope: Scope, viewerId: string, rows: TaskRow[]): Promise<Task[]> {
-  const [names, ownState] = await Promise.all([
-    loadNames(scope, rows, viewerId),
-    loadOwnState(scope, rows, [viewerId]),
-  ]);
-  return rows
-    .filter((row) => maySee(row, viewerId, Boolean(names.roleIn(row.assigneeGroupId))))
-    .map((row) => forViewer(common(row, names), row, ownState(row, viewerId, names.roleIn(row.assigneeGroupId))));
+export const presentTasks = (scope: Scope, viewerId: string, rows: TaskRow[], personId?: string): Promise<Task[]> =>
+  presentParts(
+    scope,
+    viewerId,
+    rows.map((row) => ({ row, personId })),
+  );
+
+export async function presentTask(scope: Scope, viewerId: string, row: TaskRow, personId?: string): Promise<Task> {
+  const [task] = await presentTasks(scope, viewerId, [row], personId);
+  if (!task) throw notFound('task');
+  return task;
 }
-
-export const presentTask = async (scope: Scope, viewerId: string, row: TaskRow) =>
-  (await presentTasks(scope, viewerId, [row]))[0]!;
-
-const visibleAmong = async (scope: Scope, actor: UserActor, ids: string[]) =>
-  presentTasks(scope, actor.id, await loadTasks(scope, ids));
-
-export const progressFeed: Feed<ServerEvents['task:progress']> = {
-  load: async (scope, actor, ids) =>
-    (await visibleAmong(scope, actor, ids)).map(({ id, version, progress }) => ({ id, version, progress })),
-};
-
-/** Viewers with the same key share a payload. Creator and assignee have their own permissions, so each gets their own. */
-const payloadKey = (row: TaskRow, { userId, role, part, snoozedUntil }: Viewer) =>
-  userId === row.creatorId || userId === row.assigneeUserId
-    ? userId
-    : `${role} ${snoozedUntil} ${part?.participation} ${part?.status} ${part?.listState} ${part?.ticks}`;
-
-export const taskFeed: Feed<Task | Removed> = {
-  async load(scope, actor, ids) {
-    const found = new Map((await visibleAmong(scope, actor, ids)).map((task) => [task.id, task]));
-    return ids.map((id) => found.get(id) ?? { id, removed: true });
-  },
-  async loadForEach(scope, id, userIds) {
-    const row = await lockTask(scope, id);
-    const [names, ownState, roles] = await Promise.all([
-      loadNames(scope, [row]),
-      loadOwnState(scope, [row], userIds),
-      rolesIn(scope, row.assigneeGroupId, userIds),
-    ]);
-    const task = common(row, names);
-    const shared = new Map<string, Task>();
-    function seenBy(userId: string): Task | Removed {
-      if (!maySee(row, userId, roles.has(userId))) return { id, removed: true };
-      const viewer = ownState(row, userId, roles.get(userId));
-      const key = payloadKey(row, viewer);
-      return shared.get(key) ?? shared.set(key, forViewer({ ...task }, row, viewer)).get(key)!;
-    }
-    return new Map(userIds.map((userId) => [userId, seenBy(userId)]));
-  },
-};

@@ -1,14 +1,19 @@
 import { taskRoutes, type Route, type RouteRequest } from '@muster/contract';
-import { onRoute, type Context, type Tx, type UserActor } from '../platform';
-import { accessTask } from './access';
+import { notFound, onRoute, type Context, type Tx, type UserActor } from '../platform';
+import { loadTask, requireWorkOf, viewTask } from './access';
+import { answerStep } from './actions/answers';
 import { claimTask, excuseMember, handBack, releaseTask } from './actions/assigning';
-import { addAttachments, removeAttachment } from './actions/attachments';
+import { addAttachments, removeAttachment, withMessageFiles } from './actions/attachments';
+import { addComment } from './actions/comments';
 import { createTask, deleteTask, restoreTask, updateTask } from './actions/editing';
-import { setStatus, tickStep } from './actions/working';
-import { snoozeReminder, upcomingReminders } from './notices/reminders';
+import { reviewWork } from './actions/review';
+import { setStatus } from './actions/status';
+import { snoozeReminder, upcomingReminders } from './jobs/reminders';
 import { presentTask } from './presenters';
+import { findPart } from './queries/parts';
+import { asComment, listTimeline } from './queries/timeline';
+import { countToCheck, listToCheck } from './queries/toCheck';
 import type { TaskRow } from './tables';
-import { addComment, asComment, listTimeline } from './timeline';
 
 /** A route that changes a task and answers with it. */
 const onChange = <R extends Route>(
@@ -21,17 +26,29 @@ const onChange = <R extends Route>(
 });
 
 export const routes = [
-  onRoute(taskRoutes.get, async ({ ctx, actor, params }) =>
-    presentTask(ctx, actor.id, await accessTask(ctx, actor, params.id)),
-  ),
-  onChange(taskRoutes.create, (tx, actor, { body }) => createTask(tx, actor, body)),
+  onRoute(taskRoutes.get, async ({ ctx, actor, params }) => presentTask(ctx, actor.id, await loadTask(ctx, params.id))),
+  onRoute(taskRoutes.part, async ({ ctx, actor, params }) => {
+    const task = await viewTask(ctx, actor, params.id);
+    requireWorkOf(task, params.userId);
+    if (!(await findPart(ctx, task.id, params.userId))) throw notFound('part');
+    return presentTask(ctx, actor.id, task, params.userId);
+  }),
+  onRoute(taskRoutes.create, async ({ ctx, actor, body }) => {
+    const wanted = await withMessageFiles(ctx, actor, body);
+    return ctx.write(async (tx) => presentTask(tx, actor.id, await createTask(tx, actor, wanted)));
+  }),
   onChange(taskRoutes.update, (tx, actor, { params, body }) => updateTask(tx, actor, params.id, body)),
   onRoute(taskRoutes.remove, ({ ctx, actor, params, query }) =>
     ctx.write((tx) => deleteTask(tx, actor, params.id, query.scope)),
   ),
   onChange(taskRoutes.restore, (tx, actor, { params }) => restoreTask(tx, actor, params.id)),
   onChange(taskRoutes.setStatus, (tx, actor, { params, body }) => setStatus(tx, actor, params.id, body.status, body)),
-  onChange(taskRoutes.tick, (tx, actor, { params, body }) => tickStep(tx, actor, params, body)),
+  onChange(taskRoutes.tick, answerStep),
+  onRoute(taskRoutes.review, ({ ctx, actor, params, body }) =>
+    ctx.write(async (tx) => presentTask(tx, actor.id, await reviewWork(tx, actor, params.id, body), body.userId)),
+  ),
+  onRoute(taskRoutes.toCheck, ({ ctx, actor, query }) => listToCheck(ctx, actor.id, query)),
+  onRoute(taskRoutes.toCheckCount, ({ ctx, actor }) => countToCheck(ctx, actor.id)),
   onChange(taskRoutes.claim, (tx, actor, { params }) => claimTask(tx, actor, params.id)),
   onChange(taskRoutes.release, (tx, actor, { params }) => releaseTask(tx, actor, params.id)),
   onRoute(taskRoutes.handBack, ({ ctx, actor, params, body }) =>

@@ -24,7 +24,7 @@ const present = (actor: UserActor, row: TaskTemplateRow & { groupName: string | 
     description: row.description,
     priority: row.priority,
     checklist: JSON.parse(row.checklist).map(definitionOf),
-    checkedBy: null,
+    checkedBy: row.checkedBy,
     groupId: row.role ? row.audienceId : null,
     groupName: row.groupName,
     can: { edit: row.ownerId === actor.id || row.role === 'admin' },
@@ -54,8 +54,15 @@ async function columnsFor(tx: Tx, actor: UserActor, id: string, draft: Draft) {
     .executeTakeFirstOrThrow();
   if (count >= MAX_TASK_TEMPLATES)
     throw conflict(`There can be up to ${MAX_TASK_TEMPLATES} templates. Delete one first.`);
-  const { title, description = '', priority = 'normal', checklist = [] } = draft;
-  return { audienceId, title, description, priority, checklist: JSON.stringify(checklist, ['text']) };
+  const { title, description = '', priority = 'normal', checklist = [], checkedBy = null } = draft;
+  return {
+    audienceId,
+    title,
+    description,
+    priority,
+    checklist: JSON.stringify(checklist.map(definitionOf)),
+    checkedBy,
+  };
 }
 
 const updateTemplate = ({ db }: Tx, id: string, columns: Partial<TaskTemplateRow>) =>

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, mergeSteps, taskRoutes } from '@muster/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { create, depot, edit, move } from './support';
+import { create, depot, edit, move, refusal } from './support';
 
 const originOf = (deviceId = randomUUID(), at = new Date().toISOString(), lastContactAt = at) => ({
   changeId: randomUUID(),
@@ -10,11 +10,6 @@ const originOf = (deviceId = randomUUID(), at = new Date().toISOString(), lastCo
   at,
   lastContactAt,
 });
-const refusal = (call) =>
-  call.then(
-    () => undefined,
-    (error) => error.body,
-  );
 
 test('different fields and steps merge, and the same one clashes with both values at hand', async () => {
   const { ana, wei } = await depot();

@@ -95,7 +95,9 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
         const record = records.get(dataOf(socket).actor.id);
         if (record) (socketsByRecord.get(record) ?? socketsByRecord.set(record, []).get(record)!).push(socket);
       }
-      for (const [record, alike] of socketsByRecord) await sendInBatches(alike, event, record, position);
+      for await (const batch of inTurns([...socketsByRecord])) {
+        for (const [record, alike] of batch) await sendInBatches(alike, event, record, position);
+      }
     }
   }
 

@@ -1,21 +1,28 @@
-import { MAX_CHECKLIST_ITEMS, mergeSteps, type Step, type TaskFields } from '@muster/contract';
+import { MAX_CHECKLIST_ITEMS, mergeSteps } from '@muster/contract';
+import type { RouteRequest, Step, TaskFields, taskRoutes } from '@muster/contract';
 import { requireActivePeople } from '../../directory';
 import { rolesIn } from '../../groups';
-import { invalid, newId, type Tx, type UserActor } from '../../platform';
-import { requireOwnGroup } from '../access';
-import { repeatOf, stepsOf } from '../presenters';
-import { endOfDay, lastMomentOf } from '../series/schedule';
+import { invalid, newId, type Tx } from '../../platform';
+import { requireOwnGroup, type Caller } from '../access';
+import { endOfDay } from '../dueTimes';
+import { stepsOf, type StoredStep } from '../rows';
+import { requireValidRepeat } from '../series/schedule';
 import { NO_DUE, type TaskRow } from '../tables';
+import type { ChangeBasis } from './origin';
 
 export type FieldChanges = Partial<TaskFields> & { baseChecklist?: Step[] };
 
-async function personColumns(tx: Tx, actor: UserActor, userId: string) {
-  if (userId !== actor.id) await requireActivePeople(tx, [userId], 'assigneeUserId');
+export type NewTask = RouteRequest<typeof taskRoutes.create>['body'];
+export type SeriesScope = 'task' | 'series';
+export type TaskEdit = FieldChanges & ChangeBasis & { scope?: SeriesScope };
+
+async function personColumns(tx: Tx, actor: Caller, userId: string) {
+  if (userId !== actor.id || actor.kind === 'token') await requireActivePeople(tx, [userId], 'assigneeUserId');
   return { assigneeUserId: userId, assigneeGroupId: null, groupMode: null };
 }
 
 /** Naming only a person keeps a task in its group if they are a member, and otherwise takes it out. */
-async function assigneeColumns(tx: Tx, actor: UserActor, task: TaskRow, changes: FieldChanges) {
+async function assigneeColumns(tx: Tx, actor: Caller, task: TaskRow, changes: FieldChanges) {
   const { assigneeUserId: userId, assigneeGroupId: namedGroupId, groupMode: namedMode } = changes;
   if (userId === undefined && namedGroupId === undefined && namedMode === undefined) return {};
   const groupId = namedGroupId === undefined ? task.assigneeGroupId : namedGroupId;
@@ -48,40 +55,44 @@ function dueColumns(task: TaskRow, changes: FieldChanges) {
   return { timeZone, dueDate: null, dueAt: dueAt ? Date.parse(dueAt) : NO_DUE };
 }
 
-/** The steps that a request leads to. One without an id takes that of a step with the same text, and so its tick. */
+/** The steps that a request leads to. One without an id takes that of a step with the same text, and so its answer. */
 export function wantedSteps(task: TaskRow, { checklist = [], baseChecklist }: FieldChanges) {
   const current = stepsOf(task);
+  const base = (baseChecklist ?? current).map((step) => ({ ...current.find(({ id }) => id === step.id), ...step }));
   const unnamed = current.filter(({ id }) => !checklist.some((step) => step.id === id));
-  const mine = checklist.map(({ id, text }) => {
-    const twin = id ? -1 : unnamed.findIndex((step) => step.text === text);
-    return { id: id ?? (twin < 0 ? newId() : unnamed.splice(twin, 1)[0]!.id), text };
+  const mine = checklist.map((step) => {
+    const twin = step.id ? -1 : unnamed.findIndex(({ text }) => text === step.text);
+    const id = step.id ?? (twin < 0 ? newId() : unnamed.splice(twin, 1)[0]!.id);
+    return { ...[...base, ...current].find((known) => known.id === id), ...step, id };
   });
   if (new Set(mine.map(({ id }) => id)).size < mine.length) throw invalid('Two steps have the same id.', 'checklist');
-  return mergeSteps(baseChecklist ?? current, mine, current);
+  return mergeSteps(base, mine, current);
 }
 
-/** These steps as a task's checklist, each with the tick that it has there. */
-export function checklistWith(task: TaskRow, steps: Step[]): string {
-  const ticked = new Set(stepsOf(task).flatMap((step) => (step.done ? step.id : [])));
-  return JSON.stringify(steps.map((step) => ({ ...step, done: ticked.has(step.id) })));
-}
-
-function checklistColumn(task: TaskRow, changes: FieldChanges) {
+function checklistColumn(tx: Tx, task: TaskRow, changes: FieldChanges) {
   if (!changes.checklist) return {};
   const { steps } = wantedSteps(task, changes);
   if (steps.length > MAX_CHECKLIST_ITEMS) throw invalid(`Use at most ${MAX_CHECKLIST_ITEMS} steps.`, 'checklist');
-  return { checklist: checklistWith(task, steps) };
+  if (steps.some(({ min, max }) => min !== null && max !== null && min > max)) {
+    throw invalid('The highest value of a step is below its lowest.', 'checklist');
+  }
+  const formerly = new Map(stepsOf(task).map((step) => [step.id, step]));
+  const stored = steps.map((step): StoredStep => {
+    const former = formerly.get(step.id);
+    return { ...step, rewordedAt: former && former.text !== step.text ? tx.now() : former?.rewordedAt };
+  });
+  return { checklist: JSON.stringify(stored) };
 }
 
-function checkRepeat(task: TaskRow, { repeat: named }: FieldChanges): void {
-  if (repeatOf(task) && task.dueAt === NO_DUE) throw invalid('A repeating task needs a due date.', 'repeat');
-  if (!named) return;
-  if (named.weekdays?.length && named.every !== 'week') throw invalid('Weekdays go with a weekly repeat.', 'repeat');
-  if (lastMomentOf(named, task.timeZone) < task.dueAt)
-    throw invalid('The repeat ends before the task is due.', 'repeat');
+/** A task that leaves its group leaves its checking to the creator. */
+function checkedByColumn(task: TaskRow, { checkedBy: named }: FieldChanges) {
+  const checkedBy = named === undefined ? task.checkedBy : named;
+  if (checkedBy !== 'groupAdmins' || task.assigneeGroupId) return checkedBy;
+  if (named) throw invalid("Only a group's task can be checked by its admins.", 'checkedBy');
+  return 'creator';
 }
 
-export async function withFields(tx: Tx, actor: UserActor, task: TaskRow, changes: FieldChanges): Promise<TaskRow> {
+export async function withFields(tx: Tx, actor: Caller, task: TaskRow, changes: FieldChanges): Promise<TaskRow> {
   const { repeat, reminderMinutes = task.reminderMinutes } = changes;
   const changed = {
     ...task,
@@ -92,8 +103,9 @@ export async function withFields(tx: Tx, actor: UserActor, task: TaskRow, change
     reminderMinutes,
     ...(await assigneeColumns(tx, actor, task, changes)),
     ...dueColumns(task, changes),
-    ...checklistColumn(task, changes),
+    ...checklistColumn(tx, task, changes),
   };
-  checkRepeat(changed, changes);
-  return changed;
+  if (changed.repeat && changed.dueAt === NO_DUE) throw invalid('A repeating task needs a due date.', 'repeat');
+  if (repeat) requireValidRepeat(repeat, changed);
+  return { ...changed, checkedBy: checkedByColumn(changed, changes) };
 }

@@ -1,12 +1,20 @@
-import type { FieldChange, TaskAspect } from '@muster/contract';
+import type { FieldChange, StepDefinition, TaskAspect } from '@muster/contract';
 import { isoTime, type Tx } from '../../platform';
-import { loadNames, stepsOf } from '../presenters';
+import { loadNames } from '../presenters';
+import { stepsOf } from '../rows';
 import { NO_DUE, type TaskRow } from '../tables';
 
 const MAX_QUOTED_LENGTH = 500;
 
+/** Such as "Fridge 1 (number, 0 to 5 °C, required)". A plain tick is its text alone. */
+function spellStep({ text, kind, required, unit, min, max }: StepDefinition): string {
+  const range = [min !== null && (max === null ? `from ${min}` : min), max !== null && `to ${max}`, unit ?? false];
+  const settings = [kind !== 'tick' && kind, range.filter((word) => word !== false).join(' '), required && 'required'];
+  return settings.some(Boolean) ? `${text} (${settings.filter(Boolean).join(', ')})` : text;
+}
+
 function stepChanges(before: TaskRow, after: TaskRow): FieldChange[] {
-  const textsOf = (task: TaskRow) => new Map(stepsOf(task).map(({ id, text }) => [id, text]));
+  const textsOf = (task: TaskRow) => new Map(stepsOf(task).map((step) => [step.id, spellStep(step)]));
   const [was, is] = [textsOf(before), textsOf(after)];
   const edits = [...new Set([...was.keys(), ...is.keys()])]
     .map((id): FieldChange => ({ field: 'step', from: was.get(id) ?? null, to: is.get(id) ?? null }))
@@ -31,12 +39,13 @@ export async function describeChanges(tx: Tx, before: TaskRow, after: TaskRow, a
     priority: (task) => task.priority,
     repeat: (task) => task.repeat,
     reminder: (task) => task.reminderMinutes?.toString() ?? null,
-    checkedBy: () => null,
+    checkedBy: (task) => task.checkedBy,
     status: (task) => task.status,
   };
+  const cause = after.cause && { cause: after.cause };
   return [...aspects, ...(transferred ? (['creator'] as const) : [])].flatMap((field): FieldChange[] =>
     field === 'checklist'
       ? stepChanges(before, after)
-      : [{ field, from: wording[field](before), to: wording[field](after) }],
+      : [{ field, from: wording[field](before), to: wording[field](after), ...(field === 'status' && cause) }],
   );
 }

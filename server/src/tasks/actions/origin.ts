@@ -1,8 +1,9 @@
-import { DAY, type ChangeOrigin, type TaskAspect, type TaskConflict } from '@muster/contract';
-import { ApiError, isRetry, type Tx, type UserActor } from '../../platform';
-import { presentTask, stepsOf } from '../presenters';
+import { DAY, definitionOf, type ChangeOrigin, type TaskAspect, type TaskConflict } from '@muster/contract';
+import { ApiError, isRetry, type Tx } from '../../platform';
+import type { Caller } from '../access';
+import { presentTask } from '../presenters';
+import { assignmentKey, stepsOf } from '../rows';
 import type { TaskRow } from '../tables';
-import { assignmentKey } from './parts';
 
 const MAX_TIME_OFFLINE_MS = 30 * DAY;
 
@@ -15,7 +16,7 @@ export function timeOfChange(tx: Tx, origin: ChangeOrigin | undefined, notBefore
 }
 
 /** A change's id is that of its line in the timeline. */
-export async function wasApplied({ db }: Tx, actor: UserActor, origin?: ChangeOrigin): Promise<boolean> {
+export async function wasApplied({ db }: Tx, actor: Caller, origin?: ChangeOrigin): Promise<boolean> {
   if (!origin) return false;
   const entry = await db
     .selectFrom('taskEntries')
@@ -33,9 +34,9 @@ const VALUE_OF: Record<TaskAspect, (task: TaskRow) => unknown> = {
   priority: (task) => task.priority,
   repeat: (task) => task.repeat,
   reminder: (task) => task.reminderMinutes,
-  checklist: (task) => JSON.stringify(stepsOf(task), ['id', 'text']),
-  checkedBy: () => null,
-  status: (task) => task.status,
+  checklist: (task) => JSON.stringify(stepsOf(task).map((step) => [step.id, definitionOf(step)])),
+  checkedBy: (task) => task.checkedBy,
+  status: (task) => `${task.status} ${task.cause}`,
 };
 
 export const changedAspects = (before: TaskRow, after: TaskRow) =>
@@ -74,8 +75,10 @@ export function changedSinceBase(
   return !origin || last.deviceId !== origin.deviceId;
 }
 
-export async function editConflict(tx: Tx, actor: UserActor, task: TaskRow, conflicts: TaskAspect[]) {
+export async function editConflict(tx: Tx, actor: Caller, task: TaskRow, conflicts: TaskAspect[]) {
   const details: TaskConflict = { task: await presentTask(tx, actor.id, task), conflicts };
-  const names = conflicts.map((aspect) => (aspect === 'due' ? 'due date' : aspect));
+  const names = conflicts.map((aspect) =>
+    aspect === 'due' ? 'due date' : aspect === 'checkedBy' ? 'checking' : aspect,
+  );
   return new ApiError(409, 'editConflict', `Someone else has changed the ${names.join(' and ')}.`, { details });
 }

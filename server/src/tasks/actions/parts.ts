@@ -1,160 +1,166 @@
-import { isUnfinished } from '@muster/contract';
-import { sql } from 'kysely';
-import { activeMembers } from '../../groups';
-import { batchesOf, rowInserter, type Scope, type Tx } from '../../platform';
-import type { ListState, TaskPartRow, TaskRow } from '../tables';
+import { sql, type SqlBool } from 'kysely';
+import { activeMemberIds } from '../../groups';
+import { isInList, rowInserter, type Tx } from '../../platform';
+import { findPart, partsOf } from '../queries/parts';
+import { isClosed, NOT_STARTED, soleAssigneeOf, workOf } from '../rows';
+import type { ListState, TaskPartRow, TaskRow, WorkColumns } from '../tables';
 
-/** Whether the creator has closed or cancelled the whole of an `everyone` task. */
-export const isClosed = (task: TaskRow) => task.completedBy !== null;
-
-export const partsOf = ({ db }: Scope, taskId: string) => db.selectFrom('taskParts').where('taskId', '=', taskId);
 export const updateParts = ({ db }: Tx, taskId: string) => db.updateTable('taskParts').where('taskId', '=', taskId);
-
-export const assignmentKey = (task: TaskRow) => `${task.assigneeUserId} ${task.assigneeGroupId} ${task.groupMode}`;
-const assigneeOf = (task: TaskRow) => task.assigneeUserId ?? task.assigneeGroupId!;
-const mirrored = ({ status, listState, dueAt, dueDate, completedAt, sortTitle, priority, createdAt }: TaskRow) => ({
-  status,
-  listState,
-  dueAt,
-  dueDate,
-  completedAt,
-  sortTitle,
-  priority,
-  createdAt,
-});
-
-const newPart = (task: TaskRow): Omit<TaskPartRow, 'assigneeId'> => ({
-  taskId: task.id,
-  groupId: task.assigneeGroupId,
-  participation: 'counted',
-  status: 'open',
-  listState: 'unfinished',
-  dueAt: task.dueAt,
-  dueDate: task.dueDate,
-  completedAt: null,
-  sortTitle: null,
-  priority: null,
-  createdAt: null,
-  ticks: '[]',
-  fieldVersions: '{}',
-});
-
-/** Puts each part on the list that its own state and the task's call for. */
-async function updateListStates(tx: Tx, task: TaskRow): Promise<void> {
-  const unfinished: ListState = isClosed(task) ? 'cancelled' : 'unfinished';
-  const listState = sql<ListState>`case when participation = 'left' then 'deleted' when participation = 'excused' then 'cancelled'
-    when status = 'done' then 'done' else ${sql.lit(unfinished)} end`;
-  await updateParts(tx, task.id)
-    .set({ dueAt: task.dueAt, dueDate: task.dueDate, listState: task.listState === 'deleted' ? 'deleted' : listState })
-    .execute();
-}
-
-export async function countParts(tx: Tx, taskId: string) {
-  const rows = await partsOf(tx, taskId)
-    .select((part) => ['status', part.fn.countAll<number>().as('count')])
-    .where('participation', '=', 'counted')
-    .groupBy('status')
-    .execute();
-  return {
-    partsDone: rows.find((row) => row.status === 'done')?.count ?? 0,
-    partsTotal: rows.reduce((sum, row) => sum + row.count, 0),
-  };
-}
-
-/** Gives a part to each of these members who has none, and says how many that was. */
-async function addParts(tx: Tx, task: TaskRow, members = activeMembers(tx, task.assigneeGroupId!)) {
-  const columns = Object.entries(newPart(task));
-  const { numInsertedOrUpdatedRows } = await tx.db
-    .insertInto('taskParts')
-    .columns(['assigneeId', ...(columns.map(([column]) => column) as (keyof TaskPartRow)[])])
-    .expression(members.select('userId').select(columns.map(([column, value]) => sql.val(value).as(column))))
-    .onConflict((stored) => stored.doNothing())
-    .executeTakeFirstOrThrow();
-  return Number(numInsertedOrUpdatedRows);
-}
-
-/** Makes the people who count the same as the group's active members. `among` narrows it to those who may differ. */
-export async function matchMembers(tx: Tx, task: TaskRow, among?: string[]) {
-  for (const userIds of among ? batchesOf(among) : [undefined]) {
-    let members = activeMembers(tx, task.assigneeGroupId!);
-    let parts = updateParts(tx, task.id);
-    if (userIds) [members, parts] = [members.where('userId', 'in', userIds), parts.where('assigneeId', 'in', userIds)];
-    const memberIds = members.select('userId');
-    await parts
-      .set({ participation: 'left', listState: 'deleted' })
-      .where('participation', '!=', 'left')
-      .where('assigneeId', 'not in', memberIds)
-      .execute();
-    // Someone who comes back finds their part as they left it.
-    await parts
-      .set({ participation: 'counted', listState: sql`case when status = 'done' then 'done' else 'unfinished' end` })
-      .where('participation', '=', 'left')
-      .where('assigneeId', 'in', memberIds)
-      .execute();
-    await addParts(tx, task, members);
-  }
-  return countParts(tx, task.id);
-}
-
-/** An `everyone` task that has not been closed is done when all of its parts are. */
-async function withDerivedStatus(tx: Tx, task: TaskRow): Promise<TaskRow> {
-  if (isClosed(task) || task.listState === 'deleted') return task;
-  if (task.partsTotal === 0 || task.partsDone < task.partsTotal) {
-    return {
-      ...task,
-      status: isUnfinished(task.status) ? task.status : 'open',
-      listState: 'unfinished',
-      completedAt: null,
-    };
-  }
-  const { completedAt } = await partsOf(tx, task.id)
-    .select((part) => part.fn.max('completedAt').as('completedAt'))
-    .where('participation', '=', 'counted')
-    .executeTakeFirstOrThrow();
-  return { ...task, status: 'done', listState: 'done', completedAt };
-}
 
 const insertParts = rowInserter('taskParts');
 
-/** Brings a task's parts in line with it, and returns the task with what follows from them. */
-export async function alignParts(tx: Tx, before: TaskRow | null, after: TaskRow): Promise<TaskRow> {
-  const sameAssignment = before !== null && assignmentKey(before) === assignmentKey(after);
-  if (before && !sameAssignment) await tx.db.deleteFrom('taskParts').where('taskId', '=', after.id).execute();
+const UNSORTED = { sortTitle: null, priority: null, createdAt: null };
 
-  if (after.groupMode !== 'everyone') {
-    if (!sameAssignment)
-      await insertParts(tx.db, [{ ...newPart(after), assigneeId: assigneeOf(after), ...mirrored(after) }]);
-    else await updateParts(tx, after.id).set(mirrored(after)).where('participation', '=', 'counted').execute();
-    return before?.groupMode === 'everyone' ? { ...after, partsDone: 0, partsTotal: 0 } : after;
-  }
+const newPart = (task: TaskRow, assigneeId: string): TaskPartRow => ({
+  ...NOT_STARTED,
+  ...UNSORTED,
+  taskId: task.id,
+  assigneeId,
+  excusedAt: null,
+  removedAt: null,
+  checkerId: null,
+  earlierWork: null,
+  listState: 'unfinished',
+  audienceId: task.assigneeGroupId ?? assigneeId,
+  dueAt: task.dueAt,
+  dueDate: task.dueDate,
+  fieldVersions: '{}',
+});
 
-  const counted = sameAssignment ? after : { ...after, partsDone: 0, partsTotal: await addParts(tx, after) };
-  let task = await withDerivedStatus(tx, counted);
-  // Membership is followed only while a task is open, so one that opens again catches up.
-  if (sameAssignment && task.listState === 'unfinished' && before.listState !== 'unfinished') {
-    task = await withDerivedStatus(tx, { ...task, ...(await matchMembers(tx, task)) });
-  }
-  const layout = (row: TaskRow) => `${row.dueAt} ${row.dueDate} ${isClosed(row)} ${row.listState === 'deleted'}`;
-  if (before && (!sameAssignment || layout(before) !== layout(task))) await updateListStates(tx, task);
-  return task;
+function mirrorOf(task: TaskRow) {
+  const { listState, dueAt, dueDate, sortTitle, priority, createdAt } = task;
+  const checker = task.review !== 'waiting' && { checkerId: null };
+  return { ...workOf(task), ...checker, listState, dueAt, dueDate, sortTitle, priority, createdAt };
 }
 
-/** The active people who still have this task to do, or a page of them. */
-export async function pendingAssignees(scope: Scope, task: TaskRow, page?: { after: string; size: number }) {
-  if (task.listState !== 'unfinished') return [];
-  const people =
-    task.groupMode === 'anyone' && !task.assigneeUserId
-      ? activeMembers(scope, task.assigneeGroupId!).select('userId').as('people')
-      : partsOf(scope, task.id)
-          .innerJoin('users', 'users.id', 'taskParts.assigneeId')
-          .select('assigneeId as userId')
-          .where('listState', '=', 'unfinished')
-          .where('users.status', '=', 'active')
-          .as('people');
-  const rows = await scope.db
-    .selectFrom(people)
-    .select('userId')
-    .$if(page !== undefined, (all) => all.where('userId', '>', page!.after).orderBy('userId').limit(page!.size))
+/** The list that a part is on, from its own columns and the task's state. */
+function partListState(task: TaskRow) {
+  if (task.listState === 'deleted') return sql.lit<ListState>('deleted');
+  const isCalledOff = task.listState === 'cancelled';
+  const isPending = task.groupMode === 'everyone' && !isClosed(task);
+  return sql<ListState>`case
+    when "removedAt" is not null and status in ('open', 'inProgress') then 'deleted'
+    when "excusedAt" is not null or ${sql.raw(isCalledOff ? '1 = 1' : '1 = 0')} then 'cancelled'
+    when status = 'done' then 'done'
+    when status = 'cancelled' then cause
+    else ${sql.lit(isPending ? 'unfinished' : 'cancelled')} end`;
+}
+
+function partAudience({ assigneeGroupId, assigneeUserId, groupMode }: TaskRow) {
+  // An unclaimed task is on each member's list of things to do, so their earlier part is not listed beside it.
+  if (groupMode !== 'everyone') return assigneeUserId ? (assigneeGroupId ?? assigneeUserId) : '';
+  return assigneeGroupId ?? sql<string>`case when "removedAt" is null then "assigneeId" else '' end`;
+}
+
+/** Rewrites the columns that follow from the task, on these people's parts or on all but the sole one. */
+export async function refreshParts(tx: Tx, task: TaskRow, userIds?: string[]): Promise<void> {
+  const parts = updateParts(tx, task.id).where(
+    userIds ? isInList(tx.db, 'assigneeId', userIds) : sql<SqlBool>`"assigneeId" != ${soleAssigneeOf(task) ?? ''}`,
+  );
+  if (task.cause === 'missed') {
+    await parts
+      .set({ ...NOT_STARTED, status: 'cancelled', cause: 'missed', completedAt: task.completedAt })
+      .where('status', 'in', ['open', 'inProgress'])
+      .where('excusedAt', 'is', null)
+      .where('removedAt', 'is', null)
+      .execute();
+  }
+  const { dueAt, dueDate } = task;
+  await parts.set({ dueAt, dueDate, listState: partListState(task), audienceId: partAudience(task) }).execute();
+}
+
+export async function storePart(tx: Tx, task: TaskRow, assigneeId: string, changes: Partial<TaskPartRow>) {
+  await updateParts(tx, task.id).set(changes).where('assigneeId', '=', assigneeId).execute();
+  await refreshParts(tx, task, [assigneeId]);
+}
+
+/** Expects these people to do an open `everyone` task. Whoever comes back finds their part as they left it. */
+export async function addAssignees(tx: Tx, task: TaskRow, userIds: string[]): Promise<number> {
+  if (userIds.length === 0) return 0;
+  const known = await partsOf(tx, task.id)
+    .select(['assigneeId', 'removedAt'])
+    .where(isInList(tx.db, 'assigneeId', userIds))
     .execute();
-  return rows.map((row) => row.userId);
+  const knownIds = new Set(known.map((part) => part.assigneeId));
+  const added = userIds.flatMap((userId) => (knownIds.has(userId) ? [] : newPart(task, userId)));
+  await insertParts(tx.db, added);
+  const returningIds = known.flatMap((part) => (part.removedAt === null ? [] : part.assigneeId));
+  if (returningIds.length > 0) {
+    await updateParts(tx, task.id)
+      .set({ removedAt: null })
+      .where(isInList(tx.db, 'assigneeId', returningIds))
+      .execute();
+    await refreshParts(tx, task, returningIds);
+  }
+  return added.length + returningIds.length;
+}
+
+/** Stops expecting these people to do an `everyone` task. What they finished stays, and still counts. */
+export async function removeAssignees(tx: Tx, task: TaskRow, userIds: string[]): Promise<number> {
+  if (userIds.length === 0) return 0;
+  const { numUpdatedRows } = await updateParts(tx, task.id)
+    .set({ removedAt: tx.now() })
+    .where(isInList(tx.db, 'assigneeId', userIds))
+    .where('removedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) await refreshParts(tx, task, userIds);
+  return Number(numUpdatedRows);
+}
+
+/** Of a series, a newcomer gets only the current occurrence. A publication chooses its own people. */
+export async function takesNewcomers({ db, now }: Tx, task: TaskRow): Promise<boolean> {
+  if (task.publicationId) return false;
+  if (!task.seriesId || !task.slot || task.dueAt >= now()) return true;
+  const later = db.selectFrom('tasks').select('id').where('seriesId', '=', task.seriesId).where('slot', '>', task.slot);
+  return !(await later.limit(1).executeTakeFirst());
+}
+
+/** Membership is followed only while a task is open, so one that opens again catches up. */
+export async function catchUpWithGroup(tx: Tx, task: TaskRow): Promise<void> {
+  if (!task.assigneeGroupId) return;
+  const memberIds = await activeMemberIds(tx, task.assigneeGroupId);
+  const members = new Set(memberIds);
+  const parts = await partsOf(tx, task.id).select('assigneeId').where('removedAt', 'is', null).execute();
+  await removeAssignees(
+    tx,
+    task,
+    parts.flatMap(({ assigneeId }) => (members.has(assigneeId) ? [] : assigneeId)),
+  );
+  if (await takesNewcomers(tx, task)) await addAssignees(tx, task, memberIds);
+}
+
+/** Ends the present assignment, and says whether the task has a list of people from now on. */
+export async function endAssignment(tx: Tx, before: TaskRow, keepsWork: boolean): Promise<boolean> {
+  const soleId = soleAssigneeOf(before);
+  const isKept = keepsWork && soleId === before.assigneeUserId && (before.status === 'done' || before.cause !== null);
+  const sole = soleId && (await findPart(tx, before.id, soleId));
+  if (sole && !isKept && !(before.hasPeople && before.assigneeUserId)) {
+    await tx.db.deleteFrom('taskParts').where('taskId', '=', before.id).where('assigneeId', '=', soleId).execute();
+  } else if (sole) {
+    const earlier: WorkColumns | null = JSON.parse(sole.earlierWork ?? 'null');
+    const work = isKept && (before.status === 'done' || !earlier) ? workOf(before) : (earlier ?? NOT_STARTED);
+    await updateParts(tx, before.id)
+      .set({ ...work, ...UNSORTED, checkerId: null, earlierWork: null })
+      .where('assigneeId', '=', soleId)
+      .execute();
+  }
+  if (!before.hasPeople && !isKept) return false;
+  await updateParts(tx, before.id).set({ removedAt: tx.now() }).where('removedAt', 'is', null).execute();
+  return true;
+}
+
+export async function addSolePart(tx: Tx, task: TaskRow): Promise<void> {
+  const part = { ...newPart(task, soleAssigneeOf(task)!), ...mirrorOf(task) };
+  const former = task.hasPeople ? await findPart(tx, task.id, part.assigneeId) : undefined;
+  if (!former) return insertParts(tx.db, [part]);
+  const earlierWork = former.status === 'done' ? JSON.stringify(workOf(former)) : null;
+  await updateParts(tx, task.id)
+    .set({ ...part, earlierWork })
+    .where('assigneeId', '=', part.assigneeId)
+    .execute();
+}
+
+export async function mirrorToSolePart(tx: Tx, before: TaskRow, task: TaskRow): Promise<void> {
+  if (JSON.stringify(mirrorOf(before)) === JSON.stringify(mirrorOf(task))) return;
+  await updateParts(tx, task.id).set(mirrorOf(task)).where('assigneeId', '=', soleAssigneeOf(task)).execute();
 }

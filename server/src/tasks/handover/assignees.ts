@@ -1,83 +1,79 @@
 import { peopleDisabled } from '../../directory';
-import { emptyGroupIds, groupIdsOfPeople, membersLeft } from '../../groups';
-import { inBatches, type Tx } from '../../platform';
+import { emptyGroupIds, groupIdsOfPeople, loadGroups, membersAmong, membersLeft } from '../../groups';
+import { defineListJob, inBatches, isInList, newId, SYSTEM, type Tx } from '../../platform';
 import { lockTask } from '../access';
 import { saveTask } from '../actions/save';
+import { inDigest, sendDigest } from '../notices/digest';
+import { isActivePerson } from '../queries/parts';
 import type { TaskRow } from '../tables';
-import { HANDOVER_PAGE, notifyOfHandover, tasksOf } from './notices';
+import { HANDOVER_PAGE, notifyOfHandover } from './notices';
 
-/** One notification for each creator who is still here, however many of their tasks are concerned. */
-async function notifyCreators(tx: Tx, tasks: TaskRow[], what: (count: number) => string, link: string) {
-  const titles = new Map<string, string[]>();
-  for (const { creatorId, title } of tasks)
-    (titles.get(creatorId) ?? titles.set(creatorId, []).get(creatorId)!).push(title);
-  const active = await inBatches([...titles.keys()], (ids) =>
-    tx.db.selectFrom('users').select('id').where('id', 'in', ids).where('status', '=', 'active').execute(),
-  );
-  for (const { id } of active)
-    await notifyOfHandover(tx, id, what(titles.get(id)!.length), titles.get(id)!.slice(0, 10).join(', '), link);
+const NEEDS_ASSIGNEE = {
+  title: '1 task needs a new assignee',
+  plural: '# tasks need a new assignee',
+  link: HANDOVER_PAGE,
+};
+const WENT_BACK = {
+  title: '1 task went back to the group, because someone left',
+  plural: '# tasks went back to the group, because someone left',
+  link: '/tasks?filter=created&personId=nobody',
+};
+
+/** Returns a task to its group if its assignee has gone, and says what its creator should be told, if anything. */
+async function handOver(tx: Tx, task: TaskRow, reason: string) {
+  const { assigneeGroupId: groupId, assigneeUserId: userId } = task;
+  if (task.listState !== 'unfinished') return undefined;
+  if (!groupId) return userId && !(await isActivePerson(tx, userId)) ? NEEDS_ASSIGNEE : undefined;
+  const hasGone = userId !== null && (await membersAmong(tx, groupId, [userId])).length === 0;
+  if (hasGone)
+    await saveTask(tx, task, { assigneeUserId: null, status: 'open' }, { actor: SYSTEM, reason, quiet: true });
+  if ((await loadGroups(tx, [groupId])).get(groupId)!.memberCount === 0) return NEEDS_ASSIGNEE;
+  return hasGone ? WENT_BACK : undefined;
 }
 
-const askForAssignees = (tx: Tx, tasks: TaskRow[]) =>
-  notifyCreators(
-    tx,
-    tasks,
-    (count) => `${tasksOf(count)} ${count === 1 ? 'needs' : 'need'} a new assignee`,
-    HANDOVER_PAGE,
-  );
+export const handoverJob = defineListJob<string, { digestId: string; reason: string }>({
+  kind: 'taskHandover',
+  label: "Handing over leavers' tasks",
+  batchSize: 20,
+  async runBatch(tx, ids, { digestId, reason }) {
+    for (const id of ids) {
+      const task = await lockTask(tx, id);
+      const notice = await handOver(tx, task, reason);
+      if (!notice || task.publicationId || !(await isActivePerson(tx, task.creatorId))) continue;
+      await inDigest(tx, digestId, () => notifyOfHandover(tx, task.creatorId, { ...notice, body: task.title }));
+    }
+  },
+  finish: (tx, { digestId }) => sendDigest(tx, digestId),
+});
 
-const tasksAssignedTo = (tx: Tx, userIds: string[]) =>
-  inBatches(userIds, (ids) =>
-    tx.db
-      .selectFrom('taskParts as part')
-      .innerJoin('tasks', 'tasks.id', 'part.taskId')
-      .selectAll('tasks')
-      .where('part.assigneeId', 'in', ids)
-      .where('part.listState', '=', 'unfinished')
-      .whereRef('tasks.assigneeUserId', '=', 'part.assigneeId')
-      .execute(),
-  );
-
-/** Returns claimed tasks to their groups, and gives the unfinished tasks of those groups that are now empty. */
-async function leaveGroups(tx: Tx, claimed: TaskRow[], groupIds: string[], reason: string): Promise<TaskRow[]> {
-  const returned: TaskRow[] = [];
-  for (const { id, assigneeUserId } of claimed) {
-    const task = await lockTask(tx, id);
-    if (task.assigneeUserId !== assigneeUserId || task.listState !== 'unfinished') continue;
-    returned.push(
-      await saveTask(tx, task, { assigneeUserId: null, status: 'open' }, { actor: null, reason, quiet: true }),
-    );
-  }
+/** The unfinished tasks that these people have to themselves, and those of these groups if they are now empty. */
+async function startHandover(tx: Tx, userIds: string[], groupIds: string[], reason: string, onlyGroupId?: string) {
+  const assigned = await tx.db
+    .selectFrom('taskParts')
+    .select('taskId as id')
+    .where(isInList(tx.db, 'assigneeId', userIds))
+    .where('listState', '=', 'unfinished')
+    // Only a sole part has a priority, and this way the index answers alone.
+    .where('priority', 'is not', null)
+    .$if(onlyGroupId !== undefined, (parts) => parts.where('audienceId', '=', onlyGroupId!))
+    .execute();
   const ofEmptyGroups = await inBatches(groupIds, (ids) =>
     tx.db
       .selectFrom('tasks')
-      .selectAll()
+      .select('id')
       .where('assigneeGroupId', 'in', emptyGroupIds(tx).where('conversations.id', 'in', ids))
       .where('listState', '=', 'unfinished')
       .execute(),
   );
-  const emptyGroups = new Set(ofEmptyGroups.map((task) => task.assigneeGroupId));
-  await notifyCreators(
-    tx,
-    returned.filter((task) => !emptyGroups.has(task.assigneeGroupId)),
-    (count) => `${tasksOf(count)} went back to the group, because someone left`,
-    '/tasks?filter=created&personId=nobody',
-  );
-  return ofEmptyGroups;
+  const items = [...new Set([...assigned, ...ofEmptyGroups].map(({ id }) => id))];
+  if (items.length > 0) await handoverJob.start(tx, { items, payload: { digestId: newId(), reason } });
 }
 
-export const handOverOnLeaving = membersLeft.listen(async (tx, { groupId, userIds }) => {
-  const claimed = (await tasksAssignedTo(tx, userIds)).filter((task) => task.assigneeGroupId === groupId);
-  await askForAssignees(tx, await leaveGroups(tx, claimed, [groupId], 'Its holder left the group.'));
-});
-
-export const handOverOnDisabling = peopleDisabled.listen(async (tx, { userIds }) => {
-  const held = await tasksAssignedTo(tx, userIds);
-  const ofEmptyGroups = await leaveGroups(
-    tx,
-    held.filter((task) => task.assigneeGroupId),
-    await groupIdsOfPeople(tx, userIds),
-    "Its holder's account was disabled.",
-  );
-  await askForAssignees(tx, [...held.filter((task) => !task.assigneeGroupId), ...ofEmptyGroups]);
-});
+export const assigneeListeners = [
+  membersLeft.listen((tx, { groupId, userIds }) =>
+    startHandover(tx, userIds, [groupId], 'Its assignee left the group.', groupId),
+  ),
+  peopleDisabled.listen(async (tx, { userIds }) =>
+    startHandover(tx, userIds, await groupIdsOfPeople(tx, userIds), "Its assignee's account was disabled."),
+  ),
+];

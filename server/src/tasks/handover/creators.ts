@@ -1,23 +1,46 @@
 import type { PageQuery } from '@muster/contract';
+import { sql, type Expression } from 'kysely';
 import { recordAudit } from '../../audit';
 import { holdsRole, loadPersonRefs, peopleDisabled, requireActivePeople } from '../../directory';
-import { batchesOf, conflict, fetchPage, inBatches, notFound } from '../../platform';
+import { batchesOf, conflict, fetchPage, isInList, newId, notFound } from '../../platform';
 import type { Context, Scope, Tx, UserActor } from '../../platform';
 import { lockTask } from '../access';
 import { saveTask, taskSaved } from '../actions/save';
+import { inDigest, sendDigest } from '../notices/digest';
+import { transferSeries } from '../series/editing';
+import { awaitingCheck } from './checkers';
 import { HANDOVER_PAGE, notifyOfHandover, tasksOf } from './notices';
 
-const TRANSFERS_PER_WRITE = 100;
+const TRANSFERS_PER_WRITE = 50;
 
-const unfinishedFrom = ({ db }: Scope) => db.selectFrom('tasks').where('listState', '=', 'unfinished');
+/** The tasks that still need their creator: unfinished ones, and those whose work the creator is to check. */
+const needingCreator = (scope: Scope, creatorId: Expression<string>) =>
+  scope.db
+    .selectFrom('tasks')
+    .select('id')
+    .where('creatorId', '=', creatorId)
+    .where('publicationId', 'is', null)
+    .where('listState', '=', 'unfinished')
+    .union(
+      awaitingCheck(scope)
+        .innerJoin('tasks as checked', 'checked.id', 'taskId')
+        .clearSelect()
+        .select('checked.id')
+        .where('checkerId', '=', creatorId)
+        .where('checked.publicationId', 'is', null),
+    );
 
-/** `creatorIds` has an entry for each unfinished task whose creator is disabled. */
-async function askForSuccessors(tx: Tx, creatorIds: string[]) {
-  if (creatorIds.length === 0) return;
-  for (const userIds of batchesOf([...new Set(creatorIds)])) {
+const countFor = (scope: Scope, creatorId: Expression<string>) =>
+  sql<number>`(select count(*) from ${needingCreator(scope, creatorId)} as needing)`;
+
+async function askForSuccessors(tx: Tx, userIds: string[]) {
+  const counted = tx.db.selectFrom('users').select(['id', countFor(tx, sql.ref('users.id')).as('count')]);
+  const leavers = (await counted.where(isInList(tx.db, 'id', userIds)).execute()).filter(({ count }) => count > 0);
+  if (leavers.length === 0) return;
+  for (const batch of batchesOf(leavers)) {
     await tx.db
       .insertInto('taskLeavers')
-      .values(userIds.map((userId) => ({ userId })))
+      .values(batch.map(({ id }) => ({ userId: id })))
       .onConflict((stored) => stored.doNothing())
       .execute();
   }
@@ -27,24 +50,19 @@ async function askForSuccessors(tx: Tx, creatorIds: string[]) {
     .where(holdsRole('directoryAdmin'))
     .where('status', '=', 'active')
     .execute();
-  const body = `Someone who has left created ${tasksOf(creatorIds.length)} that nobody now owns.`;
-  for (const { id } of admins) await notifyOfHandover(tx, id, 'Tasks need a successor', body, HANDOVER_PAGE);
+  const total = leavers.reduce((sum, { count }) => sum + count, 0);
+  const body = `Someone who has left created ${tasksOf(total)} that nobody now owns.`;
+  for (const { id } of admins)
+    await notifyOfHandover(tx, id, { title: 'Tasks need a successor', body, link: HANDOVER_PAGE });
 }
 
 export const leaverListeners = [
-  peopleDisabled.listen(async (tx, { userIds }) => {
-    const left = await inBatches(userIds, (ids) =>
-      unfinishedFrom(tx).select('creatorId').where('creatorId', 'in', ids).execute(),
-    );
-    await askForSuccessors(
-      tx,
-      left.map((task) => task.creatorId),
-    );
-  }),
+  peopleDisabled.listen((tx, { userIds }) => askForSuccessors(tx, userIds)),
   taskSaved.listen(async (tx, { before, after }) => {
     const isReopened = before && before.listState !== 'unfinished' && after.listState === 'unfinished';
-    if (isReopened && (await statusOf(tx, after.creatorId)) === 'disabled')
+    if (isReopened && !after.publicationId && (await statusOf(tx, after.creatorId)) === 'disabled') {
       await askForSuccessors(tx, [after.creatorId]);
+    }
   }),
 ];
 
@@ -54,83 +72,60 @@ async function statusOf({ db }: Scope, userId: string) {
 
 export async function listLeavers(scope: Scope, { userId, ...page }: PageQuery & { userId?: string }) {
   const leavers = scope.db
-    .selectFrom('taskLeavers')
-    .select((leaver) => [
-      'userId as id',
-      leaver
-        .selectFrom('users')
-        .select('sortName')
-        .whereRef('id', '=', 'userId')
-        .where('status', '=', 'disabled')
-        .as('sortName'),
-      leaver
-        .selectFrom('tasks')
-        .select((task) => task.fn.countAll<number>().as('count'))
-        .whereRef('creatorId', '=', 'userId')
-        .where('listState', '=', 'unfinished')
-        .as('unfinished'),
-    ])
-    .$if(!!userId, (all) => all.where('userId', '=', userId!));
-  const withTasks = scope.db
-    .selectFrom(leavers.as('leavers'))
-    .selectAll()
-    .where('sortName', 'is not', null)
-    .where('unfinished', '>', 0);
+    .selectFrom('users')
+    .select(['id', 'sortName', countFor(scope, sql.ref('users.id')).as('unfinished')])
+    .where('id', 'in', scope.db.selectFrom('taskLeavers').select('userId'))
+    .where('status', '=', 'disabled')
+    .$if(!!userId, (all) => all.where('id', '=', userId!));
+  const withTasks = scope.db.selectFrom(leavers.as('leavers')).selectAll().where('unfinished', '>', 0);
   const { items, next } = await fetchPage(withTasks, { by: { sortName: 'text', id: 'text' } }, page);
   const person = await loadPersonRefs(
     scope,
     items.map(({ id }) => id),
   );
-  return { items: items.map(({ id, unfinished }) => ({ id, person: person(id), unfinished: unfinished! })), next };
+  return { items: items.map(({ id, unfinished }) => ({ id, person: person(id), unfinished })), next };
 }
 
-async function transferSome(tx: Tx, actor: UserActor, leaverId: string, successorId: string): Promise<number> {
+async function transferSome(
+  tx: Tx,
+  actor: UserActor,
+  transfer: Record<'leaverId' | 'successorId' | 'digestId', string>,
+) {
+  const { leaverId, successorId } = transfer;
   const status = await statusOf(tx, leaverId);
   if (!status) throw notFound('person');
   // Otherwise an admin could read anyone's tasks by transferring them.
   if (status !== 'disabled') throw conflict("Only a disabled person's tasks can be transferred.");
   await requireActivePeople(tx, [successorId], 'successorId');
   await tx.lock(`taskTransfer:${leaverId}`);
-  const tasks = await unfinishedFrom(tx)
-    .select('id')
-    .where('creatorId', '=', leaverId)
-    .limit(TRANSFERS_PER_WRITE)
-    .execute();
-  for (const { id } of tasks) {
-    const task = await lockTask(tx, id);
-    const assigneeUserId = task.assigneeUserId === leaverId ? successorId : task.assigneeUserId;
-    await saveTask(tx, task, { creatorId: successorId, assigneeUserId }, { actor, quiet: true });
-  }
-  if (tasks.length < TRANSFERS_PER_WRITE)
-    await tx.db.deleteFrom('taskLeavers').where('userId', '=', leaverId).execute();
-  if (tasks.length > 0) {
-    await recordAudit(tx, {
-      action: 'tasks.transferred',
-      actorId: actor.id,
-      subjectId: leaverId,
-      details: { successorId, count: tasks.length },
-    });
-  }
+  const tasks = await needingCreator(tx, sql.val(leaverId)).limit(TRANSFERS_PER_WRITE).execute();
+  await inDigest(tx, transfer.digestId, async () => {
+    for (const { id } of tasks) {
+      const task = await lockTask(tx, id);
+      const isOwn = task.assigneeUserId === leaverId && !task.assigneeGroupId && task.listState === 'unfinished';
+      const assigneeUserId = isOwn ? successorId : task.assigneeUserId;
+      await saveTask(tx, task, { creatorId: successorId, assigneeUserId }, { actor, quiet: true });
+      if (task.seriesId) await transferSeries(tx, task.seriesId, successorId);
+      await notifyOfHandover(tx, successorId, {
+        title: `${actor.name} transferred 1 task to you`,
+        plural: `${actor.name} transferred # tasks to you`,
+        body: task.title,
+        link: '/tasks?filter=created',
+      });
+    }
+  });
+  const details = { successorId, count: tasks.length };
+  if (tasks.length > 0) await recordAudit(tx, { action: 'tasks.transferred', actor, subjectId: leaverId, details });
   return tasks.length;
 }
 
 /** The successor becomes the creator, and also takes over what the leaver was doing for themselves. */
 export async function transferTasks(ctx: Context, actor: UserActor, leaverId: string, successorId: string) {
+  const transfer = { leaverId, successorId, digestId: newId() };
   let transferred = 0;
   for (let moved = TRANSFERS_PER_WRITE; moved === TRANSFERS_PER_WRITE; transferred += moved) {
-    moved = await ctx.write((tx) => transferSome(tx, actor, leaverId, successorId));
+    moved = await ctx.write((tx) => transferSome(tx, actor, transfer));
   }
-  if (transferred > 0) {
-    const title = `${actor.name} transferred ${tasksOf(transferred)} to you`;
-    await ctx.write((tx) =>
-      notifyOfHandover(
-        tx,
-        successorId,
-        title,
-        'Their creator has left. They are under Created by me.',
-        '/tasks?filter=created',
-      ),
-    );
-  }
+  await ctx.write((tx) => sendDigest(tx, transfer.digestId));
   return { transferred };
 }

@@ -1,17 +1,9 @@
-import { notify } from '../../notifications';
 import type { Tx } from '../../platform';
+import { notifyOfTask, type Notice } from '../notices/digest';
 
 export const HANDOVER_PAGE = '/tasks/handover';
 
 export const tasksOf = (count: number) => (count === 1 ? '1 task' : `${count} tasks`);
 
-export const notifyOfHandover = (tx: Tx, userId: string, title: string, body: string, link: string) =>
-  notify(tx, [userId], {
-    kind: 'task',
-    actorId: null,
-    targetType: 'taskHandover',
-    targetId: userId,
-    title,
-    body,
-    link,
-  });
+export const notifyOfHandover = (tx: Tx, userId: string, notice: Pick<Notice, 'title' | 'body' | 'link' | 'plural'>) =>
+  notifyOfTask(tx, [userId], { kind: 'task', targetType: 'taskHandover', targetId: userId, ...notice });

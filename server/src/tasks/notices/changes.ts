@@ -1,156 +1,96 @@
-import type { TaskAspect } from '@muster/contract';
+import { isUnfinished, type TaskAspect } from '@muster/contract';
 import { activeMemberIds } from '../../groups';
 import { cancelMail, withdrawNotifications } from '../../notifications';
-import { schedule, type Job, type Tx, type UserActor } from '../../platform';
-import { lockTask, viewersAmong } from '../access';
-import { assignmentKey, isClosed, partsOf, pendingAssignees } from '../actions/parts';
+import type { Tx } from '../../platform';
+import { viewersAmong, type NamedActor } from '../access';
+import { isCountedPart } from '../actions/alignParts';
+import { checkerIdsOf } from '../actions/checkers';
+import type { Change } from '../actions/save';
+import { partsOf, pendingAssignees } from '../queries/parts';
+import { followingCreator, isClosed, reasonOf } from '../rows';
 import type { TaskRow } from '../tables';
-import { notifyOfTask } from './digest';
-
-const NOTIFIED_PER_BATCH = 500;
-
-type NamedActor = Pick<UserActor, 'id' | 'name'>;
-type Extras = Partial<Parameters<typeof notifyOfTask>[2]>;
-
-export async function notifyAboutTask(
-  tx: Tx,
-  actor: NamedActor | null,
-  userIds: string[],
-  task: TaskRow,
-  title: string,
-  extras: Extras = {},
-): Promise<void> {
-  if (userIds.every((userId) => userId === actor?.id)) return;
-  await notifyOfTask(tx, userIds, {
-    kind: 'task',
-    actorId: actor?.id ?? null,
-    targetType: 'task',
-    targetId: task.id,
-    containerId: task.assigneeGroupId,
-    title,
-    body: task.title,
-    link: `/tasks/${task.id}`,
-    ...extras,
-  });
-}
-
-export function notifyOfAssignment(tx: Tx, actor: NamedActor | null, task: TaskRow, userIds: string[]) {
-  const whom = task.groupMode === 'anyone' && !task.assigneeUserId ? 'your team' : 'you';
-  const title = actor ? `${actor.name} assigned ${whom} a task` : `A new task for ${whom}`;
-  return notifyAboutTask(tx, actor, userIds, task, title, { mailIfUnseen: true });
-}
-
-/** A large group is notified in batches, so that neither the answer nor other people's writes wait for all of it. */
-export async function notifyAssignees(tx: Tx, actor: NamedActor | null, task: TaskRow, after = ''): Promise<void> {
-  if (task.assigneeUserId) return notifyOfAssignment(tx, actor, task, [task.assigneeUserId]);
-  const userIds = await pendingAssignees(tx, task, { after, size: NOTIFIED_PER_BATCH });
-  await notifyOfAssignment(tx, actor, task, userIds);
-  if (userIds.length < NOTIFIED_PER_BATCH) return;
-  const payload = {
-    taskId: task.id,
-    holders: assignmentKey(task),
-    actor: actor && { id: actor.id, name: actor.name },
-    after: userIds.at(-1)!,
-  };
-  await schedule(tx, assignmentJob, { key: task.id, payload });
-}
-
-export const assignmentJob: Job<{ taskId: string; holders: string; actor: NamedActor | null; after: string }> = {
-  kind: 'taskAssignment',
-  async run(tx, { taskId, holders, actor, after }) {
-    const task = await lockTask(tx, taskId);
-    if (assignmentKey(task) === holders) await notifyAssignees(tx, actor, task, after);
-  },
-};
+import { notifyAboutTask, notifyAssignees, notifyOfCouldNot } from './notify';
 
 /** They may no longer be able to open the task, so it is named as they knew it and the link leads to their list. */
-async function notifyFormerAssignee(tx: Tx, actor: UserActor | null, before: TaskRow, what: string) {
-  if (!actor || !before.assigneeUserId || before.listState !== 'unfinished') return;
+async function notifyFormerAssignee(tx: Tx, actor: NamedActor, before: TaskRow, what: string) {
+  if (!actor.id || !before.assigneeUserId || before.listState !== 'unfinished') return;
   await notifyAboutTask(tx, actor, [before.assigneeUserId], before, `${actor.name} ${what}`, { link: '/tasks' });
 }
 
-async function notifyOfReassignment(tx: Tx, actor: UserActor | null, before: TaskRow, after: TaskRow) {
-  const name = actor?.name ?? 'Muster';
+async function notifyOfReassignment(tx: Tx, actor: NamedActor, before: TaskRow, after: TaskRow) {
   const staysInGroup = before.assigneeGroupId !== null && before.assigneeGroupId === after.assigneeGroupId;
   if (staysInGroup && before.groupMode === after.groupMode) {
     const assigneeId = after.assigneeUserId;
-    const verb = assigneeId === actor?.id ? 'claimed' : assigneeId ? 'reassigned' : 'released';
-    const others = [after.creatorId, before.assigneeUserId ?? after.creatorId].filter((id) => id !== assigneeId);
-    await notifyAboutTask(tx, actor, await viewersAmong(tx, after, others), after, `${name} ${verb} a task`);
-    if (!assigneeId) return;
+    const verb = !assigneeId ? 'released' : assigneeId === actor.id ? 'claimed' : 'reassigned';
+    const others = [...followingCreator(after), before.assigneeUserId ?? []].flat().filter((id) => id !== assigneeId);
+    await notifyAboutTask(tx, actor, await viewersAmong(tx, after, others), after, `${actor.name} ${verb} a task`);
+    if (!assigneeId && before.listState === 'unfinished') return;
   } else if (before.assigneeUserId !== after.assigneeUserId && !staysInGroup) {
     await notifyFormerAssignee(tx, actor, before, 'gave a task of yours to someone else');
   }
   await notifyAssignees(tx, actor, after);
 }
 
-async function notifyOfStatus(tx: Tx, actor: UserActor | null, before: TaskRow, after: TaskRow) {
-  const forEveryone = after.groupMode === 'everyone';
-  if (forEveryone && !isClosed(before) && !isClosed(after)) {
-    if (after.status === 'done')
-      await notifyAboutTask(tx, actor, [after.creatorId], after, 'Everyone has finished a task');
-    return;
-  }
+/** Checkers hear when a task first has work for them, not of each part that follows. Returns who was told. */
+async function notifyCheckers(tx: Tx, actor: NamedActor, before: TaskRow, after: TaskRow): Promise<string[]> {
+  if (after.review !== 'waiting' || before.review === 'waiting') return [];
+  const checkerIds = (await checkerIdsOf(tx, after)).filter((id) => !after.publicationId || id !== after.creatorId);
+  await notifyAboutTask(tx, actor, checkerIds, after, `${actor.name} finished a task for you to check`);
+  return checkerIds;
+}
 
-  const verb = {
-    unfinished: 'reopened',
-    done: forEveryone ? 'closed' : 'finished',
-    cancelled: 'cancelled',
-    deleted: '',
-  };
-  const parts = await partsOf(tx, after.id)
-    .select('assigneeId')
-    .where('participation', '=', 'counted')
-    .$if(forEveryone, (query) => query.where('status', '!=', 'done'))
-    .execute();
-  const involved = await viewersAmong(tx, after, [after.creatorId, ...parts.map((part) => part.assigneeId)]);
-  await notifyAboutTask(tx, actor, involved, after, `${actor?.name ?? 'Muster'} ${verb[after.listState]} a task`);
+async function notifyOfStatus(tx: Tx, actor: NamedActor, before: TaskRow, after: TaskRow, toldIds: string[]) {
+  const isForEveryone = after.groupMode === 'everyone';
+  if (isForEveryone && !isClosed(before) && !isClosed(after)) {
+    if (after.status !== 'done') return;
+    return notifyAboutTask(tx, actor, followingCreator(after), after, 'Everyone has finished a task');
+  }
+  if (after.cause === 'couldNot') return notifyOfCouldNot(tx, actor, after, reasonOf(after)?.text);
+
+  const notDone = partsOf(tx, after.id).select('assigneeId').where(isCountedPart).where('status', '!=', 'done');
+  const assigneeIds = isForEveryone
+    ? (await notDone.execute()).map((part) => part.assigneeId)
+    : [after.assigneeUserId, before.assigneeUserId].flatMap((id) => id ?? []);
+  const involved = [...followingCreator(after), ...assigneeIds].filter((id) => !toldIds.includes(id));
+  const finished = isForEveryone ? 'closed' : 'finished';
+  const verb = isUnfinished(after.status) ? 'reopened' : after.status === 'done' ? finished : 'cancelled';
+  await notifyAboutTask(tx, actor, await viewersAmong(tx, after, involved), after, `${actor.name} ${verb} a task`);
 }
 
 /** Notifies those involved of the most important change in a save. */
-export async function notifyOfChange(
-  tx: Tx,
-  actor: UserActor | null,
-  before: TaskRow,
-  after: TaskRow,
-  aspects: TaskAspect[],
-) {
+export async function notifyOfChange(tx: Tx, before: TaskRow, after: TaskRow, aspects: TaskAspect[], change: Change) {
+  const { actor } = change;
   if (after.listState === 'deleted') return notifyFormerAssignee(tx, actor, before, 'deleted a task of yours');
   if (before.listState === 'deleted') {
     const assignees = after.assigneeUserId ? await pendingAssignees(tx, after) : [];
-    return notifyAboutTask(tx, actor, assignees, after, `${actor?.name} restored a task of yours`);
+    return notifyAboutTask(tx, actor, assignees, after, `${actor.name} restored a task of yours`);
   }
-  if (aspects.includes('status') && before.listState !== after.listState)
-    return notifyOfStatus(tx, actor, before, after);
+  if (change.keepsWork) return notifyOfReassignment(tx, actor, before, after);
+  const toldIds = await notifyCheckers(tx, actor, before, after);
+  if (before.listState !== after.listState) return notifyOfStatus(tx, actor, before, after, toldIds);
   if (aspects.includes('assignee')) return notifyOfReassignment(tx, actor, before, after);
-  if (actor && aspects.includes('due') && after.listState === 'unfinished') {
-    const involved = [after.creatorId, ...(await pendingAssignees(tx, after))];
+  if (actor.id && aspects.includes('due') && after.listState === 'unfinished') {
+    const involved = [...followingCreator(after), ...(await pendingAssignees(tx, after))];
     await notifyAboutTask(tx, actor, involved, after, `${actor.name} rescheduled a task`);
   }
 }
 
 /** Nobody needs an e-mail about a task that is finished, or that they have worked on. */
-export async function cancelPendingEmail(
-  tx: Tx,
-  actor: UserActor | null,
-  before: TaskRow,
-  after: TaskRow,
-): Promise<void> {
+export async function cancelTaskEmail(tx: Tx, actor: NamedActor, before: TaskRow, after: TaskRow): Promise<void> {
   const about = { kind: 'task', targetId: after.id } as const;
   if (before.listState === 'unfinished' && after.listState !== 'unfinished') await cancelMail(tx, about);
-  else if (actor) await cancelMail(tx, { ...about, userId: actor.id });
+  else if (actor.id) await cancelMail(tx, { ...about, userId: actor.id });
 }
 
 /** Takes a task's notifications from those who can no longer open it. */
 export async function withdrawFromOutsiders(tx: Tx, before: TaskRow, after: TaskRow): Promise<void> {
-  if (after.listState === 'deleted' || before.listState === 'deleted')
+  if (after.listState === 'deleted' || before.listState === 'deleted') {
     return withdrawNotifications(tx, { targetId: after.id });
+  }
   const audience = (task: TaskRow) => `${task.creatorId} ${task.assigneeGroupId ?? task.assigneeUserId}`;
   if (audience(before) === audience(after)) return;
-  const formerly = before.assigneeGroupId
-    ? await activeMemberIds(tx, before.assigneeGroupId)
-    : [before.assigneeUserId!];
-  const still = new Set(await viewersAmong(tx, after, [before.creatorId, ...formerly]));
-  const userIds = [before.creatorId, ...formerly].filter((userId) => !still.has(userId));
-  await withdrawNotifications(tx, { targetId: after.id, userIds });
+  const assignees = before.assigneeGroupId ? await activeMemberIds(tx, before.assigneeGroupId) : before.assigneeUserId;
+  const formerly = [before.creatorId, assignees ?? []].flat();
+  const still = new Set(await viewersAmong(tx, after, formerly));
+  await withdrawNotifications(tx, { targetId: after.id, userIds: formerly.filter((userId) => !still.has(userId)) });
 }

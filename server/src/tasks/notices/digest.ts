@@ -1,65 +1,98 @@
+import { SECOND } from '@muster/contract';
+import { sql } from 'kysely';
 import { notify } from '../../notifications';
-import type { Context, Tx } from '../../platform';
+import { defineBatchJob, newId, precompileForRows, schedule, type Context, type Tx } from '../../platform';
+import { groupBy } from '../groupBy';
+import type { TaskDigestRow } from '../tables';
 
-type Notice = Parameters<typeof notify>[2];
-interface Held {
-  userIds: string[];
-  notice: Notice;
+/** How long notices wait if the work that makes them never ends, as when the server is killed. */
+const MAX_WAIT_MS = 10 * SECOND;
+const PEOPLE_PER_BATCH = 100;
+const MAX_BODY_LENGTH = 200;
+
+export type Notice = Parameters<typeof notify>[2] & {
+  /** For several of these at once, with `# tasks` for their number. Without it, "a task" in the title is replaced. */
+  plural?: string;
+};
+
+const digestOf = new WeakMap<Tx, string>();
+
+export const isInDigest = (tx: Tx) => digestOf.has(tx);
+
+/** Stores the notices that `work` makes, to be sent with the digest's others. */
+export async function inDigest<Result>(tx: Tx, digestId: string, work: () => Promise<Result>): Promise<Result> {
+  const outer = digestOf.get(tx);
+  digestOf.set(tx, digestId);
+  const result = await work();
+  if (outer) digestOf.set(tx, outer);
+  else digestOf.delete(tx);
+  return result;
 }
 
-const heldIn = new WeakMap<Tx, Held[]>();
+const addToDigest = precompileForRows((db, rows: TaskDigestRow[]) =>
+  db
+    .insertInto('taskDigests')
+    .values(rows)
+    .onConflict((stored) =>
+      stored.columns(['digestId', 'userId', 'key']).doUpdateSet({
+        count: sql`"taskDigests".count + 1`,
+        body: sql`substr("taskDigests".body || ', ' || excluded.body, 1, ${sql.lit(MAX_BODY_LENGTH)})`,
+      }),
+    ),
+);
 
-/** Notifies of one task, unless the transaction is part of a digest. */
 export async function notifyOfTask(tx: Tx, userIds: string[], notice: Notice): Promise<void> {
-  const held = heldIn.get(tx);
-  if (held) held.push({ userIds, notice });
-  else await notify(tx, userIds, notice);
+  const digestId = digestOf.get(tx);
+  if (!digestId) return notify(tx, userIds, notice);
+  const { body, actor } = notice;
+  const stored = JSON.stringify({ ...notice, body: '', actor: actor && { kind: 'user', id: actor.id } });
+  const shared = { digestId, key: `${notice.containerId} ${notice.title}`, count: 1, body, notice: stored };
+  const rows = [...new Set(userIds)].sort().flatMap((userId) => (userId === actor?.id ? [] : { ...shared, userId }));
+  await addToDigest(tx.db, rows);
+  await schedule(tx, digestJob, { key: digestId, payload: digestId, runAt: tx.now() + MAX_WAIT_MS, keepEarlier: true });
 }
 
-function merged(notices: Notice[]): Notice {
-  const first = notices[0]!;
-  if (notices.length === 1) return first;
+function merged({ count, body, notice }: TaskDigestRow): Notice {
+  const first: Notice = { ...JSON.parse(notice), body };
+  if (count === 1) return first;
+  if (first.plural) return { ...first, title: first.plural.replace('# task', `${count} task`) };
   return {
     ...first,
     targetType: 'tasks',
-    targetId: first.containerId ?? first.actorId ?? first.targetId,
-    title: first.title.replace(/\ba( new)? task(?!.*task)/i, `${notices.length}$1 tasks`),
-    body: notices.map(({ body }) => body).join(', '),
+    targetId: first.containerId ?? first.actor?.id ?? first.targetId,
+    title: first.title.replace(/\ba( new)? task(?!.*task)/i, `${count}$1 tasks`),
     link: '/tasks',
   };
 }
 
-/** One notice for each wording and group, shared by the people to whom the same things happened. */
-function digestOf(held: Held[]): Held[] {
-  const placesOf = new Map<string, { userId: string; places: number[] }>();
-  held.forEach(({ userIds, notice }, place) => {
-    for (const userId of new Set(userIds)) {
-      const key = `${userId} ${notice.containerId} ${notice.title}`;
-      (placesOf.get(key) ?? placesOf.set(key, { userId, places: [] }).get(key)!).places.push(place);
+/** Sends one notice for each person, wording and group. */
+export const digestJob = defineBatchJob<string>({
+  kind: 'taskDigest',
+  label: 'Notifying people of many tasks',
+  async runBatch(tx, digestId) {
+    const people = tx.db.selectFrom('taskDigests').select('userId').where('digestId', '=', digestId);
+    const rows = await tx.db
+      .deleteFrom('taskDigests')
+      .where('digestId', '=', digestId)
+      .where('userId', 'in', people.orderBy('userId').limit(PEOPLE_PER_BATCH))
+      .returningAll()
+      .execute();
+    for (const alike of groupBy(rows, (row) => `${row.count} ${row.body} ${row.notice}`).values()) {
+      await notify(
+        tx,
+        alike.map((row) => row.userId),
+        merged(alike[0]!),
+      );
     }
-  });
-  const digest = new Map<string, Held>();
-  for (const { userId, places } of placesOf.values()) {
-    const key = places.join();
-    if (!digest.has(key)) digest.set(key, { userIds: [], notice: merged(places.map((at) => held[at]!.notice)) });
-    digest.get(key)!.userIds.push(userId);
-  }
-  return [...digest.values()];
-}
+    return rows.length < PEOPLE_PER_BATCH ? null : { cursor: '', done: rows.length };
+  },
+});
+
+export const sendDigest = (tx: Tx, digestId: string) => digestJob.start(tx, { key: digestId, payload: digestId });
 
 /** Gives `work` a `write` whose notifications wait for its end, so that 40 new tasks are announced once, not 40 times. */
 export async function withDigest(ctx: Context, work: (write: Context['write']) => Promise<void>): Promise<void> {
-  const committed: Held[] = [];
-  try {
-    await work((change) =>
-      ctx.write((tx) => {
-        const held: Held[] = [];
-        heldIn.set(tx, held);
-        tx.afterCommit(() => committed.push(...held));
-        return change(tx);
-      }),
-    );
-  } finally {
-    for (const { userIds, notice } of digestOf(committed)) await ctx.write((tx) => notify(tx, userIds, notice));
-  }
+  const digestId = newId();
+  await work((change) => ctx.write((tx) => inDigest(tx, digestId, () => change(tx))));
+  await ctx.write((tx) => sendDigest(tx, digestId));
 }

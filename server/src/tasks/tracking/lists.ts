@@ -1,4 +1,12 @@
-import { pageQuery, PRIORITY_RANKS, showsFinished, sortOf, taskFilterSchema, TITLES_PER_DAY } from '@muster/contract';
+import {
+  pageQuery,
+  personShownIn,
+  PRIORITY_RANKS,
+  showsFinished,
+  sortOf,
+  taskFilterSchema,
+  TITLES_PER_DAY,
+} from '@muster/contract';
 import type {
   DueDay,
   Page,
@@ -81,7 +89,8 @@ export async function pageOfRows(scope: Scope, viewerId: string, view: ZonedView
 
 export async function listTasks(scope: Scope, viewerId: string, view: ZonedView & PageQuery): Promise<Page<Task>> {
   const { items, next } = await pageOfRows(scope, viewerId, view);
-  return { items: await presentTasks(scope, viewerId, items), next };
+  const personId = view.filter === 'assigned' ? undefined : personShownIn(view, viewerId);
+  return { items: await presentTasks(scope, viewerId, items, personId), next };
 }
 
 export async function countSections(

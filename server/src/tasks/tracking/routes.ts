@@ -8,8 +8,8 @@ import { createFeed, renderFeed, revokeFeed } from './calendarFeed';
 import { exportParts, exportView } from './exports';
 import { countFigures, listWorkloads } from './figures';
 import { countSections, listDueDays, listTasks } from './lists';
-import { accessEveryoneTask, listParts, nextNudgeAt, nudge } from './people';
-import { readPreferences } from './preferences';
+import { listParts, nextNudgeAt, nudge, viewPeople } from './people';
+import { readPreferences, storePreferences } from './preferences';
 import { setSummary } from './summary';
 
 async function showPreferences(ctx: Context, actor: UserActor) {
@@ -35,19 +35,22 @@ export const trackingHandlers = [
   onRoute(trackingRoutes.workloads, ({ ctx, actor, query }) => listWorkloads(ctx, actor, query)),
 
   onRoute(trackingRoutes.parts, async ({ ctx, actor, params, query }) =>
-    listParts(ctx, await accessEveryoneTask(ctx, actor, params.id), query),
+    listParts(ctx, await viewPeople(ctx, actor, params.id), query),
   ),
   onRoute(trackingRoutes.exportParts, async ({ ctx, actor, params, query, reply }) =>
-    exportParts(ctx, reply, await accessEveryoneTask(ctx, actor, params.id), query),
+    exportParts(ctx, reply, await viewPeople(ctx, actor, params.id), query),
   ),
   onRoute(trackingRoutes.nextNudge, async ({ ctx, actor, params }) => ({
-    at: optionalIsoTime(await nextNudgeAt(ctx, await accessEveryoneTask(ctx, actor, params.id))),
+    at: optionalIsoTime(await nextNudgeAt(ctx, await viewPeople(ctx, actor, params.id))),
   })),
   onRoute(trackingRoutes.nudge, ({ ctx, actor, params }) => ctx.write((tx) => nudge(tx, actor, params.id))),
 
   onRoute(trackingRoutes.preferences, ({ ctx, actor }) => showPreferences(ctx, actor)),
   onRoute(trackingRoutes.setSummary, ({ ctx, actor, body }) =>
     changePreferences(ctx, actor, (tx, userId) => setSummary(tx, userId, body.summary)),
+  ),
+  onRoute(trackingRoutes.setTimeZone, ({ ctx, actor, body }) =>
+    ctx.write((tx) => storePreferences(tx, actor.id, body)),
   ),
   onRoute(trackingRoutes.createFeed, ({ ctx, actor }) => changePreferences(ctx, actor, createFeed)),
   onRoute(trackingRoutes.revokeFeed, ({ ctx, actor }) => changePreferences(ctx, actor, revokeFeed)),

@@ -9,7 +9,9 @@ const MAX_TERMS = 8;
 const PIECES = /.{1,500}(?= |$)|.{500}/gu;
 
 const ownersOf = (task: TaskRow) => [
-  ...new Set([task.creatorId, task.assigneeUserId, task.assigneeGroupId].flatMap((id) => id ?? [])),
+  ...new Set(
+    [task.publicationId ? null : task.creatorId, task.assigneeUserId, task.assigneeGroupId].flatMap((id) => id ?? []),
+  ),
 ];
 const searchedIn = (task: TaskRow) => [...ownersOf(task), task.title, task.description].join('\0');
 
@@ -24,7 +26,7 @@ const insertWords = precompile((db, { ownerId, taskId, words }: Record<'ownerId'
 
 export const indexWords = taskSaved.listen(async ({ db }, { before, after }) => {
   if (before && searchedIn(before) === searchedIn(after)) return;
-  if (before)
+  if (before && ownersOf(before).length > 0)
     await db.deleteFrom('taskWords').where('ownerId', 'in', ownersOf(before)).where('taskId', '=', before.id).execute();
   for (const row of wordRowsOf(after)) await insertWords(db, row);
 });

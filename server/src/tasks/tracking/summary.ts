@@ -23,7 +23,6 @@ async function sendSummary(tx: Tx, userId: string, timeZone: string) {
   const more = today + overdue - items.length;
   await notify(tx, [userId], {
     kind: 'task',
-    actorId: null,
     targetType: 'taskSummary',
     targetId: userId,
     title: `Your tasks: ${[today && `${today} due today`, overdue && `${overdue} overdue`].filter(Boolean).join(', ')}`,
@@ -34,6 +33,7 @@ async function sendSummary(tx: Tx, userId: string, timeZone: string) {
 
 export const summaryJob: Job<{ userId: string }> = {
   kind: 'taskSummary',
+  label: 'Sending a daily task summary',
   async run(tx, { userId }) {
     const stored = await storedPreferences(tx).where('userId', '=', userId).executeTakeFirst();
     if (!stored?.summary) return;
@@ -44,6 +44,9 @@ export const summaryJob: Job<{ userId: string }> = {
 };
 
 export async function setSummary(tx: Tx, userId: string, summary: DailySummary | null): Promise<void> {
-  await storePreferences(tx, userId, { summary: summary && JSON.stringify(summary) });
+  await storePreferences(tx, userId, {
+    summary: summary && JSON.stringify(summary),
+    ...(summary && { timeZone: summary.timeZone }),
+  });
   await (summary ? scheduleNext(tx, userId, summary) : unschedule(tx, summaryJob, userId));
 }

@@ -1,7 +1,8 @@
-import { DAY, showsFinished, type ZonedView } from '@muster/contract';
+import { DAY, personShownIn, showsFinished, type ZonedView } from '@muster/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { DateTime } from 'luxon';
-import { listStateOf, NO_DUE } from '../tables';
+import { COUNTED_STATES } from '../rows';
+import { NO_DUE, type ListState } from '../tables';
 import { isAmong, matchesWords } from './search';
 
 /** An all-day task ends in its own zone, which is less than this from the viewer's. */
@@ -13,19 +14,32 @@ export const countWhere = (condition: RawBuilder<unknown>) => sql<number>`count(
 
 const myGroups = (userId: string) => sql`select "conversationId" from memberships where "userId" = ${userId}`;
 
+/** A person and their groups: those to whom a task of theirs can be assigned. */
+export const ownAudiences = (userId: string) => sql<string>`(${myGroups(userId)} union all select ${userId})`;
+
 /** Whose tasks the view is drawn from. */
 function ownersOf(viewerId: string, { filter, groupId }: Pick<ZonedView, 'filter' | 'groupId'>) {
   if (filter === 'created') return sql`(${viewerId})`;
-  if (filter === 'assigned') return sql`(${myGroups(viewerId)} union all select ${viewerId})`;
+  if (filter === 'assigned') return ownAudiences(viewerId);
   return groupId ? sql`(${myGroups(viewerId)} and "conversationId" = ${groupId})` : sql`(${myGroups(viewerId)})`;
 }
 
-/** A condition on `tasks`, named `task`: those that the viewer created, or those of their groups. */
+/** A condition on `tasks`, named `task`: those of the viewer's groups, or those that they created and did not publish. */
 export function inScope(viewerId: string, scope: Pick<ZonedView, 'filter' | 'groupId'>) {
   const owners = ownersOf(viewerId, scope);
   if (scope.filter === 'team')
     return sql<SqlBool>`task."assigneeGroupId" is not null and task."assigneeGroupId" in ${owners}`;
-  return sql<SqlBool>`task."creatorId" in ${owners} ${scope.groupId ? sql`and task."assigneeGroupId" || '' = ${scope.groupId}` : sql``}`;
+  // `|| ''` keeps the planner on the creator's index.
+  const inGroup = scope.groupId ? sql`and task."assigneeGroupId" || '' = ${scope.groupId}` : sql``;
+  return sql<SqlBool>`task."creatorId" in ${owners} and task."publicationId" is null ${inGroup}`;
+}
+
+export const stateList = (states: ListState[]) => sql`(${sql.join(states.map((state) => sql.lit(state)))})`;
+
+function listStatesOf({ status, cause, review }: ZonedView): ListState[] {
+  if (cause) return [cause];
+  if (status === 'cancelled') return ['cancelled', 'couldNot', 'missed'];
+  return status === 'done' ? ['done'] : review && !status ? COUNTED_STATES : ['unfinished'];
 }
 
 const HAS_NO_ACTIVE_ASSIGNEE = sql`(
@@ -39,14 +53,14 @@ const HAS_NO_ACTIVE_ASSIGNEE = sql`(
  */
 export function queryView(viewerId: string, view: ZonedView, now: number) {
   const { filter, personId, status, timeZone } = view;
-  const assigneeId = filter === 'assigned' || personId === 'nobody' || personId === 'departed' ? undefined : personId;
-  const byPart = filter === 'assigned' || assigneeId !== undefined;
+  const shownId = personShownIn(view, viewerId);
+  const byPart = shownId !== undefined;
   const item = (column: string) => sql.ref<number>(`${byPart ? 'part' : 'task'}.${column}`);
   const id = sql.ref<string>(byPart ? 'part.taskId' : 'task.id');
   const fact = (column: 'sortTitle' | 'priority' | 'createdAt') =>
     byPart ? sql`coalesce(${item(column)}, (select ${sql.id(column)} from tasks where id = ${id}))` : item(column);
   const owners = ownersOf(viewerId, view);
-  const listState = listStateOf(status ?? 'open');
+  const states = listStatesOf(view);
   const [dueAt, dueDate, completedAt] = [item('dueAt'), item('dueDate'), item('completedAt')];
 
   function dueBound(day: string, side: '>=' | '<=') {
@@ -56,10 +70,9 @@ export function queryView(viewerId: string, view: ZonedView, now: number) {
       and coalesce(${dueDate} ${sql.raw(side)} ${day}, ${dueAt} ${sql.raw(side)} ${edge.toMillis()})`;
   }
 
-  const scope =
-    filter === 'assigned' ? view.groupId && inScope(viewerId, { ...view, filter: 'team' }) : inScope(viewerId, view);
+  const scope = filter !== 'assigned' && inScope(viewerId, view);
   // Unfinished tasks are few enough to collect from the scope's index. Finished ones pile up, so each is looked up.
-  const collectsScope = byPart && !showsFinished(view);
+  const collectsScope = byPart && states.join() === 'unfinished';
   const onTask = [
     !collectsScope && scope,
     filter === 'assigned' && personId && sql`task."creatorId" || '' = ${personId}`,
@@ -69,11 +82,11 @@ export function queryView(viewerId: string, view: ZonedView, now: number) {
     filter !== 'assigned' && personId === 'departed' && HAS_NO_ACTIVE_ASSIGNEE,
   ].filter(Boolean);
   const onItem = [
-    byPart && sql`part."assigneeId" in ${assigneeId ? sql`(${assigneeId})` : owners}`,
-    // What someone finished before they left a group is off their own lists, but still counts for the group.
-    assigneeId && showsFinished(view)
-      ? sql`part."listState" in (${listState}, 'deleted') and (part."listState" = ${listState} or (task."listState" || '' = ${listState} and task."assigneeUserId" = ${assigneeId}))`
-      : sql`${item('listState')} = ${sql.lit(listState)}`,
+    byPart && sql`part."assigneeId" in ${filter === 'assigned' ? owners : sql`(${shownId})`}`,
+    filter === 'assigned' && sql`part."audienceId" in ${owners}`,
+    filter === 'assigned' && view.groupId && sql`part."audienceId" = ${view.groupId}`,
+    sql`${item('listState')} in ${stateList(states)}`,
+    view.review && sql`${item('review')} is not null and ${item('review')} = ${view.review}`,
     status && !showsFinished(view) && sql`${item('status')} = ${status}`,
     view.priority && sql`${fact('priority')} = ${view.priority}`,
     view.due === 'overdue' && sql`${dueAt} < ${now}`,

@@ -5,6 +5,7 @@ export const PUBLIC = 'GET /task-feeds/:token/tasks.ics';
 
 export const OPEN = `
   GET /tasks, GET /tasks/counts, GET /tasks/month, GET /tasks/export.csv, POST /tasks/changes, POST /tasks/imports
+  GET /tasks/to-check, GET /tasks/to-check/count, PUT /me/task-time-zone
   GET /task-reminders, GET /task-templates, GET /me/task-preferences, PUT /me/task-summary, PUT /me/task-feed, DELETE /me/task-feed
 `;
 
@@ -15,6 +16,8 @@ export async function privateCalls({ owner, colleague, group, upload, nextMonth 
   const task = await create({ assigneeGroupId: group.id, checklist: [{ text: 'Step' }], fileIds: [attached.fileId] });
   const everyoneTask = await create({ assigneeGroupId: group.id, groupMode: 'everyone' });
   const given = await create({ assigneeUserId: colleague.id });
+  const checked = await create({ assigneeUserId: colleague.id, checkedBy: 'creator' });
+  await colleague.call(taskRoutes.setStatus, { params: checked, body: { status: 'done' } });
   const template = await owner.call(taskTemplateRoutes.create, { body: { title: 'Private', groupId: group.id } });
   // The group is a filter on the tasks that the caller may see, of which an outsider has none.
   const filtered = { query: { groupId: group.id }, outsiderGets: 200 };
@@ -37,6 +40,8 @@ export async function privateCalls({ owner, colleague, group, upload, nextMonth 
     'POST /tasks/:id/status': on(task, { status: 'done' }),
     'DELETE /tasks/:id': on(task),
     'POST /tasks/:id/restore': on(task),
+    'POST /tasks/:id/review': on(checked, { decision: 'accepted' }),
+    'GET /tasks/:id/people/:userId': on(everyoneTask, undefined, { userId: colleague.id }),
     'GET /tasks/:id/people': on(everyoneTask),
     'GET /tasks/:id/people.csv': on(everyoneTask),
     'GET /tasks/:id/remind': on(everyoneTask),

@@ -138,7 +138,8 @@ test('every figure equals a naive recount, and opens that many tasks', { timeout
           return { open, overdue, onTime, late };
         }
 
-        const { weeks, ...current } = await viewer.call(trackingRoutes.figures, { query });
+        const { weeks, open, overdue } = await viewer.call(trackingRoutes.figures, { query });
+        const current = { open, overdue };
         expect(weeks.map(({ from }) => Date.parse(from))).toEqual(mondays);
         for (const [at, { onTime, late }] of weeks.entries()) {
           expect({ ...current, onTime, late }).toEqual(recount(tasks, server.now(), mondays[at], mondays[at + 1]));

@@ -1,0 +1,107 @@
+import { isUnfinished, type TaskStatus } from '@muster/contract';
+import { sql, type SqlBool } from 'kysely';
+import { activeMemberIds } from '../../groups';
+import { flag, type Tx } from '../../platform';
+import { partsOf } from '../queries/parts';
+import { assignmentKey, COUNTED_STATES, isClosed, listStateOf, NOT_STARTED, soleAssigneeOf } from '../rows';
+import type { TaskRow, WorkColumns } from '../tables';
+import { assignCheckers, checkersKey } from './checkers';
+import {
+  addAssignees,
+  addSolePart,
+  catchUpWithGroup,
+  endAssignment,
+  mirrorToSolePart,
+  refreshParts,
+  updateParts,
+} from './parts';
+
+export interface PartsChange {
+  /** Someone gives the task to another assignee, so what the former one finished stays on record. */
+  keepsWork?: boolean;
+  /** For a new `everyone` task: its people, if they are not all the members of its group. */
+  assigneeIds?: string[];
+  /** Those who can check its finished work may have changed. */
+  rechecks?: boolean;
+}
+
+/** Those who are expected to do it, and those who were when they finished. */
+export const isCountedPart = sql<SqlBool>`"excusedAt" is null and ("removedAt" is null or "taskParts".status in ('done', 'cancelled'))`;
+
+/** An `everyone` task that has not been closed is over when nobody has it to do, and done only if all have done it. */
+async function withCounts(tx: Tx, task: TaskRow): Promise<TaskRow> {
+  const rows = await partsOf(tx, task.id)
+    .select(({ fn }) => [
+      'status',
+      'review',
+      'listState',
+      fn.countAll<number>().as('count'),
+      fn.max('completedAt').as('at'),
+    ])
+    .where(isCountedPart)
+    .groupBy(['status', 'review', 'listState'])
+    .execute();
+  const count = (wanted: (status: TaskStatus) => boolean) =>
+    rows.reduce((sum, row) => sum + (wanted(row.status) ? row.count : 0), 0);
+  const [partsDone, partsTotal] = [count((status) => status === 'done'), count(() => true)];
+  const reviews = rows.flatMap((row) => (COUNTED_STATES.includes(row.listState) ? row.review : []));
+  const review = (['waiting', 'sentBack', 'accepted'] as const).find((state) => reviews.includes(state)) ?? null;
+  const counted = { ...task, partsDone, partsTotal, review };
+
+  const isAllDone = partsTotal > 0 && partsDone === partsTotal;
+  // Parts that were finished offline can show that a task was not missed after all.
+  if (task.listState === 'deleted' || (isClosed(task) && !(task.cause === 'missed' && isAllDone))) return counted;
+  const completedAt = Math.max(...rows.map((row) => row.at ?? 0));
+  const work: Partial<WorkColumns> =
+    partsTotal === 0 || count(isUnfinished) > 0
+      ? { status: isUnfinished(task.status) ? task.status : 'open', cause: null, completedAt: null }
+      : { status: isAllDone ? 'done' : 'cancelled', cause: isAllDone ? null : 'couldNot', completedAt };
+  const derived = { ...counted, ...work };
+  return { ...derived, listState: listStateOf(derived) };
+}
+
+/** All that the derived columns of its parts depend on. */
+const layoutOf = (task: TaskRow) =>
+  [
+    assignmentKey(task),
+    task.dueAt,
+    task.dueDate,
+    isClosed(task) && task.listState,
+    task.listState === 'deleted',
+  ].join();
+
+async function beginAssignment(tx: Tx, task: TaskRow, assigneeIds?: string[]): Promise<TaskRow> {
+  if (task.groupMode !== 'everyone') {
+    await addSolePart(tx, task);
+    return task;
+  }
+  await addAssignees(tx, task, assigneeIds ?? (await activeMemberIds(tx, task.assigneeGroupId!)));
+  return { ...task, hasPeople: 1 };
+}
+
+/** Brings a task's parts in line with it, and returns the task with what follows from them. */
+export async function alignParts(tx: Tx, before: TaskRow | null, wanted: TaskRow, change: PartsChange) {
+  let task = wanted;
+  const isForEveryone = task.groupMode === 'everyone';
+  if (before?.groupMode === 'everyone' && before.cause === 'missed' && task.cause !== 'missed') {
+    await updateParts(tx, task.id).set(NOT_STARTED).where('cause', '=', 'missed').execute();
+  }
+
+  const isReassigned = before !== null && assignmentKey(before) !== assignmentKey(task);
+  if (isReassigned) task = { ...task, hasPeople: flag(await endAssignment(tx, before, change.keepsWork ?? false)) };
+  if (!before || isReassigned) task = await beginAssignment(tx, task, change.assigneeIds);
+  else if (!isForEveryone) await mirrorToSolePart(tx, before, task);
+  if (before && task.hasPeople && layoutOf(before) !== layoutOf(task)) await refreshParts(tx, task);
+
+  if (before && (before.checkedBy || task.checkedBy)) {
+    const rechecks = change.rechecks || checkersKey(before) !== checkersKey(task);
+    const uncheckedIds = await assignCheckers(tx, task, rechecks);
+    if (uncheckedIds.includes(soleAssigneeOf(task)!)) task = { ...task, review: null };
+  }
+  if (!isForEveryone) return task;
+
+  task = await withCounts(tx, task);
+  if (!before || isReassigned || before.listState === 'unfinished' || task.listState !== 'unfinished') return task;
+  await catchUpWithGroup(tx, task);
+  return withCounts(tx, task);
+}

@@ -1,4 +1,4 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { version } from '../../../package.json';
 import { OperatorError, ApiError } from '../platform/errors';
 import { createAdmin } from './admin';
@@ -30,6 +30,7 @@ program
   .description('load a staff list')
   .option('--dry-run', 'report what would change, and change nothing')
   .option('--json', 'print the report as JSON')
+  .addOption(new Option('--date-order <order>', 'how to read a date such as 01/02/2027').choices(['dayFirst', 'monthFirst']))
   .action(importFile);
 
 program

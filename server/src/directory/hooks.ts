@@ -1,4 +1,5 @@
 import { defineHook } from '../platform';
+import type { StaffSource } from './import/entry';
 import type { SiteRow, UserRow } from './tables';
 
 // Each of these fires once for all the people or sites of a write, whatever caused it.
@@ -12,3 +13,6 @@ export const peopleChanged = defineHook<{ changes: { before: UserRow | null; aft
 
 /** Sites that were created, or given another region or time zone. It fires before anyone moves into a new one. */
 export const sitesSaved = defineHook<{ created: SiteRow[]; changed: SiteRow[] }>();
+
+/** Existing people whom an import, a sync or SCIM has just changed, and who asked for it. */
+export const staffListApplied = defineHook<StaffSource & { updates: { before: UserRow; after: UserRow }[] }>();

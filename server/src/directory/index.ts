@@ -1,6 +1,7 @@
 import type { Feature } from '../platform';
 import { accessPerson } from './access';
 import { finishImportJob, keepFinishingImport } from './import/queue';
+import { leavingJobs } from './jobs';
 import { PHOTO_HOLDER } from './photos';
 import { presentUser } from './presenters';
 import { routes } from './routes';
@@ -9,7 +10,7 @@ export { accessPerson, requireActivePeople } from './access';
 export { createPeople, markSignedIn, updatePeople, updatePerson, type NewPerson } from './actions';
 export * from './hooks';
 export { countPeople, listDepartments } from './counts';
-export { describeEdits } from './import/preview';
+export { describeOutcome, presentReview } from './import/preview';
 export { describeLatestImport } from './import/queue';
 export { importStaff } from './import/importStaff';
 export { afterPrefix, distinctWordsOf, matchesName } from './names';
@@ -17,15 +18,18 @@ export { nameMatches } from './nameIndex';
 export { loadPersonRefs, presentPerson, presentPersonRef, presentUser } from './presenters';
 export { findBySignInName, hasEmployeeId, holdsRole, isProtected, protectedAmong, rolesOf } from './queries';
 export { findSitesByName, regionIdFor, renameSiteOfPeople, saveSites } from './sites';
-export { applyStaffChanges, batchesOfChanges } from './import/changes';
-export { addressIn, wordOf } from './import/staffFile';
-export { planStaff, type StaffEntry, type StaffOutcome } from './import/plan';
+export { applyStaffChanges, batchesOfChanges, formerIdentity } from './import/changes';
+export * from './import/entry';
+export { applyStaffRecord } from './import/staffRecord';
+export { wordOf } from './import/staffWords';
+export { planStaff, reasonToHold, type StaffPlan } from './import/plan';
+export { findSamePerson } from './samePerson';
 export type { RegionRow, SiteRow, UserRow } from './tables';
 export { requireSignInName, requireValidProfile } from './validation';
 
 export const directory: Feature = {
   routes,
-  jobs: [finishImportJob],
+  jobs: [finishImportJob, ...leavingJobs],
   feeds: { 'me:update': { load: async (scope, actor) => [presentUser(await accessPerson(scope, actor.id))] } },
   fileHolders: { [PHOTO_HOLDER]: async () => true },
   // Nobody is served half of an import that a crash interrupted.

@@ -43,3 +43,25 @@ export function matchesName(typed: string, table: 'users' | 'nameIndex' = 'users
   const conditions = distinctWordsOf(typed).map((word) => sql`${sql.id(table, 'nameParts')} like ${`% ${word}%`}`);
   return conditions.length > 0 ? sql<SqlBool>`(${sql.join(conditions, sql` and `)})` : sql<SqlBool>`1 = 0`;
 }
+
+/** "Ribeiro, Ana" gives "Ana Ribeiro". */
+export const givenNameFirst = (name: string) => name.split(',').reverse().join(' ').trim().replace(/\s+/g, ' ');
+
+/** Whether two names differ by no more than case, accents, order or a middle name. */
+export function isSameName(a: string, b: string): boolean {
+  if (a === b) return true;
+  const [shorter, longer] = [a, b]
+    .map((name) => wordsOf(givenNameFirst(name).replace(/['’]/g, '')))
+    .sort((one, other) => one.length - other.length) as [string[], string[]];
+  if (shorter.length === 0) return false;
+  if (shorter.join('') === longer.join('')) return true;
+  const rest = [...shorter];
+  const take = (fits: (word: string) => boolean) => rest.some((word, at) => fits(word) && rest.splice(at, 1));
+  const ends = longer.length > 1 ? [longer[0], longer.at(-1)] : longer;
+  const isInitialOf = (initial: string, word: string) => initial.length === 1 && word.startsWith(initial);
+  if (!ends.every((end) => take((word) => word === end))) return false;
+  for (const middle of longer.slice(1, -1)) {
+    take((word) => word === middle || isInitialOf(word, middle) || isInitialOf(middle, word));
+  }
+  return rest.length === 0;
+}

@@ -11,13 +11,15 @@ export const holdsRole = (role: Role) => sql<SqlBool>`(users.roles != '[]' and u
 const LOOK_UPS = {
   id: sql`id`,
   email: sql`email`,
-  employeeId: sql`"employeeId"`,
+  sortName: sql`"sortName"`,
   usernameKey: sql`"usernameKey"`,
   /** `employeeKeyOf` in SQL, which has an index. */
   employeeKey: sql`lower(ltrim("employeeId", '0'))`,
 };
 
-export const peopleBy = ({ db }: Scope, key: keyof typeof LOOK_UPS, wanted: (string | null | undefined)[]) =>
+export type PersonKey = keyof typeof LOOK_UPS;
+
+export const peopleBy = ({ db }: Scope, key: PersonKey, wanted: (string | null | undefined)[]) =>
   inBatches(
     wanted.filter((value) => typeof value === 'string'),
     (values) => db.selectFrom('users').selectAll().where(LOOK_UPS[key], 'in', values).execute(),

@@ -21,13 +21,13 @@ export const routes = [
   ),
 
   onRoute(directoryRoutes.previewImport, async ({ ctx, actor, query, request }) =>
-    previewImport(ctx, await uploadedBytes(request), { ...query, actorId: actor.id }),
+    previewImport(ctx, await uploadedBytes(request), { ...query, actor }),
   ),
 
   onRoute(directoryRoutes.importStaff, async ({ ctx, actor, query, request }) =>
     importStaff(ctx, await uploadedBytes(request), {
       ...query,
-      actorId: actor.id,
+      actor,
       onProgress(done, total) {
         const signal = hint([sessionRoom(actor.sessionId)], 'import:progress', { done, total });
         ctx.signalListeners.forEach((listener) => listener([signal]));

@@ -1,176 +1,110 @@
-import { DAY } from '@muster/contract';
-import { flag, groupInTurns, inTurns, newId, type Scope } from '../../platform';
-import type { PersonChanges } from '../actions';
-import { loadKnown } from './knownPeople';
-import { wordsOf } from '../names';
-import { rolesOf } from '../queries';
-import { disabling, mayEnable, sparedAmong, type StaffChange, type StaffSource } from './changes';
+import { MAX_UNATTENDED_PERCENT } from '@muster/contract';
+import { DateTime } from 'luxon';
+import { flag, inTurns, type Scope } from '../../platform';
+import { countPeople } from '../counts';
+import { KnownPeople } from '../knownPeople';
 import type { UserRow } from '../tables';
+import { mayEnable, sparedAmong, type StaffChange } from './changes';
+import { isLeaving, isMoving, type AcceptedOutcome, type StaffEntry, type StaffOutcome, type StaffSource } from './entry';
+import { planAccounts, type AccountRules } from './planAccounts';
+import { planManagers } from './planManagers';
+import { groupBySite, planSites } from './planSites';
 
-/** For this long, the same name at the same address is taken to be the same person coming back. */
-const RETURN_BY_ADDRESS_MS = 30 * DAY;
-/** This much of an id is shared by accounts made in the same millisecond. */
-const ID_MOMENT_LENGTH = 13;
-const COMPARED_FIELDS = ['email', 'name', 'title', 'department', 'employeeId', 'signInMethod'] as const;
+export type Leaver = Pick<UserRow, 'id' | 'name' | 'email' | 'employeeId'>;
 
-/** A person as an outside list has them, already valid. A field left undefined stays as it is. */
-export interface StaffEntry extends Pick<PersonChanges, 'name' | 'title' | 'department' | 'status' | 'signInMethod'> {
-  /** The account, where the caller knows it by a stable id of its own. */
-  userId?: string;
-  email: string;
-  employeeId?: string;
-  /** Counts only for a new account. */
-  isExternal?: boolean;
-}
-
-export type StaffOutcome =
-  | { kind: 'created'; id: string }
-  | { kind: 'updated' | 'unchanged'; id: string; before: UserRow; fields: PersonChanges }
-  | { kind: 'review'; message: string; holder: UserRow }
-  | { kind: 'problem'; message: string };
-
-export type Leaver = Pick<UserRow, 'id' | 'name' | 'email'>;
-
-interface StaffRules extends StaffSource {
-  /** Whether an address alone may match an account. If not, such an entry goes to review. */
-  matchByAddress: boolean;
-  /** How a message names an earlier entry, such as "line 4". */
-  placeOf(index: number): string;
+interface StaffRules extends AccountRules {
   /** Active people to disable besides those whom an entry disables. */
-  absent: Leaver[];
+  findAbsent?(outcomes: StaffOutcome[]): Promise<Leaver[]>;
 }
 
-const nameKey = (name: string) => wordsOf(name).sort().join(' ');
-/** Excel drops the leading zeros of a number. */
-const idKey = (employeeId: string) => employeeId.replace(/^0+/, '').toLowerCase();
-
-/** Why the account at an entry's address may be someone else's, if it may. */
-function doubtAbout(holder: UserRow, entry: StaffEntry, rules: StaffRules, now: number): string | undefined {
-  if (entry.employeeId && holder.employeeId) {
-    if (idKey(entry.employeeId) === idKey(holder.employeeId)) return undefined;
-    return `whose employee ID is ${holder.employeeId}, not ${entry.employeeId}`;
-  }
-  if (!rules.matchByAddress) return 'and no employee ID shows that they are the same person';
-  if (holder.status === 'active') return undefined;
-  const isRenamed = entry.name !== undefined && nameKey(entry.name) !== nameKey(holder.name);
-  const returns = entry.status === 'active' && mayEnable(holder, rules);
-  // An employee id given now would bring the account back without question on a later run.
-  const isLate = (returns || !!entry.employeeId) && now - (holder.disabledAt ?? 0) > RETURN_BY_ADDRESS_MS;
-  return isRenamed || isLate ? 'who has left' : undefined;
+async function loadKnown(scope: Scope, entries: StaffEntry[]): Promise<KnownPeople> {
+  const known = new KnownPeople(scope);
+  // For a list that names much of the directory, reading everyone in order is quicker than looking each up.
+  if (entries.length > 1 && (await countPeople(scope, {})) < 3 * entries.length) await known.loadEveryone();
+  await known.load(
+    'id',
+    entries.map(({ userId }) => userId),
+  );
+  await known.loadIdentified(entries.flatMap(({ email, username, employeeId }) => [email, username, employeeId]));
+  return known;
 }
 
-function differences(user: UserRow, entry: StaffEntry, rules: StaffRules): PersonChanges {
-  const differing = COMPARED_FIELDS.filter((field) => entry[field] !== undefined && entry[field] !== user[field]);
-  const fields: PersonChanges = Object.fromEntries(differing.map((field) => [field, entry[field]]));
-  if (fields.employeeId && user.employeeId && idKey(fields.employeeId) === idKey(user.employeeId))
-    delete fields.employeeId;
-  if (entry.status === 'disabled' ? user.status === 'active' : entry.status && mayEnable(user, rules)) {
-    fields.status = entry.status;
-  }
-  return fields;
+/** A leaving date is the last day of work, and ends at midnight at the person's site. */
+const momentOf = (leaves: string | number | null, zone = 'UTC') =>
+  typeof leaves === 'string' ? DateTime.fromISO(leaves, { zone }).plus({ days: 1 }).toMillis() : leaves;
+
+function planStatus({ entry, before, fields }: AcceptedOutcome, from: StaffSource, now: number, zone?: string) {
+  const stored = before?.leavesAt ?? null;
+  const listed = entry.leaves === undefined ? stored : momentOf(entry.leaves, zone);
+  const mayChange = before?.leavingSource === from.source || (listed ?? Infinity) < (stored ?? Infinity);
+  const leavesAt = mayChange ? listed : stored;
+  if (leavesAt !== stored) Object.assign(fields, { leavesAt, leavingSource: leavesAt === null ? null : from.source });
+
+  const hasPassed = (moment: number | null) => moment !== null && moment <= now;
+  const wanted = hasPassed(leavesAt) ? 'disabled' : (entry.status ?? (hasPassed(stored) ? 'active' : undefined));
+  const changes = wanted === 'disabled' ? before?.status !== 'disabled' : wanted && before && mayEnable(before, from);
+  if (changes) fields.status = wanted;
+}
+
+function changeOf({ id, before, entry, fields, site }: AcceptedOutcome): StaffChange {
+  if (before) return { kind: 'update', id, fields, site };
+  const { name, signInMethod, isExternal = false } = entry;
+  return { kind: 'create', id, fields: { ...fields, name: name!, signInMethod, isExternal: flag(isExternal) }, site };
 }
 
 /**
  * Works out what a list of staff would change, and changes nothing. `outcomes` answers the entries one by one,
- * `changes` is in the order to apply, and `absent` is who of `rules.absent` would be disabled.
+ * `changes` is in the order to apply, and `absent` is who would be disabled for not being on the list.
  */
 export async function planStaff(scope: Scope, entries: StaffEntry[], rules: StaffRules) {
   const known = await loadKnown(scope, entries);
-  const outcomes: StaffOutcome[] = [];
-  const accepted: number[] = [];
-  const firstWith = new Map<string, number>();
-  /** Entries whose address is held by an account that a later entry may yet move away. */
-  const waitingFor = new Map<string, number>();
-  const identify = (entry: StaffEntry) => known.id.get(entry.userId!) ?? known.employeeId.get(entry.employeeId!);
-  const identified = new Set<string | undefined>();
-  for await (const batch of inTurns(entries)) for (const entry of batch) identified.add(identify(entry)?.id);
+  const { outcomes, accepted } = await planAccounts(scope, known, entries, rules);
+  const grouped = await groupBySite(scope, accepted);
+  const zones = new Map(grouped.flatMap(({ people, timeZone }) => people.map((it) => [it, timeZone] as const)));
+  for await (const batch of inTurns(accepted, 1000)) {
+    for (const outcome of batch) planStatus(outcome, rules, scope.now(), zones.get(outcome));
+  }
+  const unlisted = (await rules.findAbsent?.(outcomes)) ?? [];
+  const leaverIds = [...accepted.filter(isLeaving), ...unlisted].map(({ id }) => id);
+  const spared = await sparedAmong(scope, leaverIds, rules.actor);
+  for (const { id, fields } of accepted) if (spared.has(id)) fields.status = fields.leavesAt = fields.leavingSource = undefined;
+  const sites = await planSites(scope, grouped);
+  await planManagers(known, accepted);
 
-  function decide(entry: StaffEntry): StaffOutcome {
-    const [same, holder] = [identify(entry), known.email.get(entry.email)];
-    const idHolder = known.employeeId.get(entry.employeeId!);
-    if (idHolder && idHolder.id !== same?.id) {
-      return { kind: 'problem', message: `The employee ID ${entry.employeeId} belongs to ${idHolder.name}.` };
-    }
-    if (holder && holder.id !== same?.id) {
-      const message = `${entry.email} belongs to ${holder.name}`;
-      if (same || identified.has(holder.id))
-        return { kind: 'problem', message: `${message}, who has another account.` };
-      const doubt = doubtAbout(holder, entry, rules, scope.now());
-      if (doubt)
-        return { kind: 'review', holder, message: `${message}, ${doubt}. Review whether this is the same person.` };
-    }
-    // Reset links go to the address, so changing it asks the admin for their password, which a file cannot do.
-    if (same && !holder && rules.source === 'import' && rolesOf(same).length > 0) {
-      return { kind: 'problem', message: `${same.name} holds a role, so change their address on their own page.` };
-    }
-    const before = same ?? holder;
-    if (before) return { kind: 'updated', id: before.id, before, fields: differences(before, entry, rules) };
-    return entry.name ? { kind: 'created', id: '' } : { kind: 'problem', message: 'A new person needs a name.' };
+  for (const outcome of accepted) {
+    const isChanged = outcome.site || Object.values(outcome.fields).some((value) => value !== undefined);
+    if (!isChanged) outcome.kind = 'unchanged';
   }
+  const changed = accepted.filter(({ kind }) => kind !== 'unchanged');
+  // New addresses go first and keep their order, since one may wait for another to be given up. The rest go site by
+  // site, so that a batch touches few groups.
+  const ordered = new Set([
+    ...changed.filter(({ before, fields }) => before && fields.email),
+    ...grouped.flatMap(({ people }) => people.filter(({ kind }) => kind !== 'unchanged')),
+    ...changed,
+  ]);
+  const absent = unlisted.filter(({ id }) => !spared.has(id));
+  const changes: StaffChange[] = [
+    ...sites.map(({ site }) => ({ kind: 'site', site }) as const),
+    ...[...ordered].map(changeOf),
+    ...absent.map(({ id }) => ({ kind: 'update', id, fields: { status: 'disabled' } }) as const),
+  ];
+  return {
+    outcomes,
+    changes,
+    absent,
+    leaving: accepted.filter(isLeaving),
+    moving: accepted.filter(isMoving),
+    sites: sites.map(({ site, ...change }) => change),
+  };
+}
+export type StaffPlan = Awaited<ReturnType<typeof planStaff>>;
 
-  /** Returns the entry that was waiting for the address that this one gives up, if any. */
-  function settle(at: number): number | undefined {
-    const outcome = (outcomes[at] = decide(entries[at]!));
-    if ('message' in outcome) return void waitingFor.set(entries[at]!.email, at);
-    accepted.push(at);
-    if (outcome.kind === 'created' || !outcome.fields.email) return undefined;
-    known.email.delete(outcome.before.email!);
-    return waitingFor.get(outcome.before.email!);
-  }
-
-  function repeatIn(entry: StaffEntry, at: number): string | undefined {
-    const keys = [entry.email, entry.employeeId && `The employee ID ${entry.employeeId}`].filter(
-      (key) => !!key,
-    ) as string[];
-    const repeated = keys.find((key) => firstWith.has(key));
-    if (repeated) return `${repeated} is already on ${rules.placeOf(firstWith.get(repeated)!)}.`;
-    for (const key of keys) firstWith.set(key, at);
-  }
-
-  for await (const batch of inTurns([...entries.keys()])) {
-    for (const at of batch) {
-      const message = repeatIn(entries[at]!, at);
-      if (message) outcomes[at] = { kind: 'problem', message };
-      else for (let next: number | undefined = at; next !== undefined;) next = settle(next);
-    }
-  }
-
-  const leaving = outcomes.flatMap((it) => (it.kind === 'updated' && it.fields.status === 'disabled' ? it.id : []));
-  const spared = await sparedAmong(scope, leaving.concat(rules.absent.map(({ id }) => id)), rules.actorId);
-  const moves: StaffChange[] = [];
-  const joiners: number[] = [];
-  const edits: StaffChange[] = [];
-  for await (const batch of inTurns(accepted)) {
-    for (const at of batch) {
-      const outcome = outcomes[at]!;
-      if (outcome.kind === 'created') joiners.push(at);
-      if (outcome.kind !== 'updated') continue;
-      if (spared.has(outcome.id)) delete outcome.fields.status;
-      if (Object.keys(outcome.fields).length === 0) outcome.kind = 'unchanged';
-      // New addresses go first and keep their order, since one may wait for another to be given up.
-      else (outcome.fields.email ? moves : edits).push({ kind: 'update', id: outcome.id, fields: outcome.fields });
-    }
-  }
-  // Grouped, the people of one batch share pages of the store, which makes its commit much smaller.
-  const changes = moves.concat(await groupInTurns(edits, ({ id }) => id.slice(0, ID_MOMENT_LENGTH)));
-  for await (const batch of inTurns(await groupInTurns(joiners, (at) => entries[at]!.name!.slice(0, 3)))) {
-    for (const at of batch) {
-      const { name, email, title, department, employeeId, status, signInMethod, isExternal = false } = entries[at]!;
-      const fields = {
-        name: name!,
-        email,
-        title,
-        department,
-        employeeId,
-        status,
-        signInMethod,
-        isExternal: flag(isExternal),
-      };
-      const id = newId();
-      outcomes[at] = { kind: 'created', id };
-      changes.push({ kind: 'create', id, fields });
-    }
-  }
-  const absent = rules.absent.filter(({ id }) => !spared.has(id));
-  return { outcomes, absent, changes: changes.concat(absent.map(({ id }) => disabling(id))) };
+/** Why a run that nobody watches must wait for an admin, if it must. `whom` names the `total` people that it covers. */
+export function reasonToHold({ absent, leaving, moving }: StaffPlan, total: number, whom: string): string | null {
+  const counts = { disable: absent.length + leaving.length, move: moving.length };
+  const tooMany = Object.entries(counts).filter(([, count]) => count * 100 > total * MAX_UNATTENDED_PERCENT);
+  if (tooMany.length === 0) return null;
+  const effects = tooMany.map(([verb, count]) => `${verb} ${count.toLocaleString('en')}`).join(' and ');
+  return `This would ${effects} of ${total.toLocaleString('en')} ${whom}, which is over ${MAX_UNATTENDED_PERCENT}%.`;
 }

@@ -1,54 +1,78 @@
-import { PREVIEWED_LINES, STAFF_FIELDS, type ImportPreview } from '@muster/contract';
-import type { PersonChanges } from '../actions';
-import type { StaffList } from './staffFile';
-import type { planStaff, StaffEntry, StaffOutcome } from './plan';
+import { MAX_REVIEWS, PREVIEWED_LINES, STAFF_FIELDS } from '@muster/contract';
+import type { IdentityReview, ImportPreview, PreviewedLine } from '@muster/contract';
+import { DateTime } from 'luxon';
 import type { UserRow } from '../tables';
+import { isAccepted, isLeaving, isMoving, type AcceptedOutcome, type StaffEntry } from './entry';
+import type { StaffPlan } from './plan';
+import type { StaffFile } from './staffFile';
 
-const SHOWN_FIELDS = ['name', 'email', 'title', 'department', 'employeeId'] as const;
+const SHOWN_FIELDS = ['name', 'email', 'username', 'title', 'department', 'employeeId'] as const;
+const DISABLERS = { admin: 'an admin', import: 'an import', sync: 'a sync', scim: 'SCIM', expiry: 'their end date' };
 
-export const describeEdits = (before: UserRow, fields: PersonChanges) =>
-  SHOWN_FIELDS.filter((field) => fields[field] !== undefined).map(
-    (field) => `${STAFF_FIELDS[field]}: ${before[field] || 'none'} → ${fields[field] || 'none'}`,
-  );
-
-function notesOn(entry: StaffEntry, outcome: Extract<StaffOutcome, { id: string }>): string[] {
-  if (outcome.kind === 'created') {
-    const marks = [entry.isExternal && 'External', entry.status === 'disabled' && 'Disabled'];
-    return [entry.title, entry.department, ...marks].filter((note): note is string => !!note);
-  }
-  const { before, fields } = outcome;
-  const notes = describeEdits(before, fields);
-  if (fields.status) return [...notes, fields.status === 'active' ? 'Enabled again' : 'Disabled'];
-  if (!entry.status || entry.status === before.status) return notes;
-  return [
-    ...notes,
-    before.status === 'active' ? 'Stays active, as an admin' : 'Stays disabled until an admin enables them',
-  ];
+function describeLeaving({ entry: { leaves }, fields }: AcceptedOutcome) {
+  if (fields.leavesAt === undefined) return undefined;
+  const day = typeof leaves === 'number' ? DateTime.fromMillis(leaves, { zone: 'UTC' }).toISODate() : leaves;
+  return `Leaving date: ${day ?? 'none'}`;
 }
 
-/** The first lines of each kind, with what would happen to them. */
-export function presentPreview(list: StaffList, plan: Awaited<ReturnType<typeof planStaff>>) {
-  const absent = plan.absent
-    .slice(0, PREVIEWED_LINES)
-    .map(({ name, email }) => ({ line: null, name, email: email ?? '', notes: [] }));
-  const lines: ImportPreview['lines'] = { created: [], updated: [], unchanged: [], absent };
+function describeStatus({ entry, before, fields }: AcceptedOutcome) {
+  if (fields.status) return fields.status === 'active' ? 'Enabled again' : 'Disabled';
+  if (!before || !entry.status || entry.status === before.status) return undefined;
+  if (before.status === 'active') return 'Stays active, as an admin';
+  if (before.leavesAt && before.disabledBy === before.leavingSource) return 'Stays disabled, since they have left';
+  return `Stays disabled, since ${DISABLERS[before.disabledBy!]} disabled them`;
+}
+
+/** What an entry does to its account, in a few phrases. */
+export function describeOutcome(outcome: AcceptedOutcome): string[] {
+  const { entry, before, fields, site, managerName } = outcome;
+  const profile = before
+    ? SHOWN_FIELDS.filter((field) => fields[field] !== undefined && fields[field] !== before[field]).map(
+        (field) => `${STAFF_FIELDS[field]}: ${before[field] || 'none'} → ${fields[field] || 'none'}`,
+      )
+    : [entry.title, entry.department, entry.isExternal && 'External'];
+  return [
+    ...profile,
+    site && (before ? `Site: ${before.siteName ?? 'none'} → ${site}` : site),
+    fields.managerId !== undefined && `Reports to ${managerName ?? 'nobody'}`,
+    describeLeaving(outcome),
+    describeStatus(outcome),
+  ].filter((phrase): phrase is string => !!phrase);
+}
+
+const identityOf = (entry: StaffEntry, user?: UserRow) => ({
+  name: entry.name ?? user?.name ?? '',
+  email: entry.email ?? null,
+  employeeId: entry.employeeId ?? null,
+});
+
+export function presentReview(entry: StaffEntry, holder: UserRow, holdsAddress: boolean): IdentityReview {
+  const { id, name, email, employeeId, status } = holder;
+  return {
+    ...identityOf(entry, holder),
+    holder: { id, name, email, employeeId, isActive: status === 'active' },
+    holdsAddress,
+    hasLeft: entry.status === 'disabled',
+  };
+}
+
+/** The first lines of each kind, and every leaver, with what would happen to them. */
+export function presentPreview(file: StaffFile, plan: StaffPlan) {
+  const absent = plan.absent.map(({ name, email, employeeId }) => ({ line: null, name, email, employeeId, notes: [] }));
+  const lines: ImportPreview['lines'] = { created: [], updated: [], unchanged: [], moved: [], disabledByStatus: [], absent };
   const reviews: ImportPreview['reviews'] = [];
-  let disabledByStatus = 0;
   plan.outcomes.forEach((outcome, at) => {
-    const [entry, line] = [list.entries[at]!, list.lines[at]!];
-    if (outcome.kind === 'problem') return;
-    if (outcome.kind === 'updated' && outcome.fields.status === 'disabled') disabledByStatus++;
-    if (outcome.kind === 'review') {
-      const { id, name, employeeId, status } = outcome.holder;
-      const { email } = entry;
-      const holder = { id, name, email, employeeId, isActive: status === 'active' };
-      if (reviews.length < PREVIEWED_LINES) {
-        reviews.push({ line, name: entry.name ?? name, email, employeeId: entry.employeeId ?? null, holder });
-      }
-    } else if (lines[outcome.kind].length < PREVIEWED_LINES) {
-      const name = entry.name ?? ('before' in outcome ? outcome.before.name : '');
-      lines[outcome.kind].push({ line, name, email: entry.email, notes: notesOn(entry, outcome) });
+    const [entry, line] = [file.entries[at]!, file.lines[at]!];
+    if (outcome.kind === 'review' && reviews.length + outcome.candidates.length <= MAX_REVIEWS) {
+      const holdsAddress = outcome.candidates.length === 1;
+      reviews.push(...outcome.candidates.map((holder) => ({ line, ...presentReview(entry, holder, holdsAddress) })));
     }
+    if (!isAccepted(outcome)) return;
+    const previewed = (): PreviewedLine => ({ line, ...identityOf(entry, outcome.before), notes: describeOutcome(outcome) });
+    if (isLeaving(outcome)) lines.disabledByStatus.push(previewed());
+    else if (lines[outcome.kind].length < PREVIEWED_LINES) lines[outcome.kind].push(previewed());
+    if (isMoving(outcome) && lines.moved.length < PREVIEWED_LINES) lines.moved.push(previewed());
   });
-  return { layout: list.layout, lines, reviews, disabledByStatus };
+  const counts = { disabledByStatus: plan.leaving.length, moved: plan.moving.length };
+  return { layout: file.layout, lines, reviews, sites: plan.sites, ...counts };
 }

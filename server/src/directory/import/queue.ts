@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY, SECOND, type ImportReport } from '@muster/contract';
+import { DAY, SECOND, type ImportCounts } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import { batchesOf, isoTime, newId, ApiError, rowInserter, schedule } from '../../platform';
-import type { Context, Job, Scope, Tx } from '../../platform';
+import { batchesOf, isoTime, newId, ApiError, rowInserter, schedule, SYSTEM } from '../../platform';
+import type { ActorRef, Context, Job, Scope, Tables, Tx } from '../../platform';
 import { applyStaffChanges, batchesOfChanges, type StaffChange } from './changes';
 
 /*
@@ -30,6 +30,11 @@ export async function describeLatestImport(scope: Scope) {
   return { ...(JSON.parse(latest.counts) as Acceptance['counts']), at: isoTime(latest.createdAt), isComplete };
 }
 
+function actorOf({ actorId: id, tokenName: name }: Tables['imports']): ActorRef {
+  if (id === null) return SYSTEM;
+  return name === null ? { kind: 'user', id } : { kind: 'token', id, name };
+}
+
 async function applyNextBatch(tx: Tx) {
   await tx.lock('import');
   const latest = await latestImport(tx);
@@ -37,7 +42,7 @@ async function applyNextBatch(tx: Tx) {
   const waiting = tx.db.selectFrom('importBatches').selectAll().where('importId', '=', latest.id);
   const batch = await waiting.orderBy('position').limit(1).executeTakeFirst();
   if (!batch) return undefined;
-  await applyStaffChanges(tx, JSON.parse(batch.changes), { source: 'import', actorId: latest.actorId });
+  await applyStaffChanges(tx, JSON.parse(batch.changes), { source: 'import', actor: actorOf(latest) });
   await tx.db
     .deleteFrom('importBatches')
     .where('importId', '=', latest.id)
@@ -70,22 +75,22 @@ export async function finishImport(ctx: Context, { onProgress, pauseMs }: Pacing
 const takeOverSoon = (tx: Tx) =>
   schedule(tx, finishImportJob, { key: 'latest', runAt: tx.now() + TAKE_OVER_AFTER_MS, payload: null });
 
-/** Other timed work is given up after some failures. This never is. */
+/** No other import can start until this one is complete, so it is tried again without a growing wait. */
 export const keepFinishingImport = (ctx: Context) => finishImport(ctx).catch(() => ctx.write(takeOverSoon));
 
-export const finishImportJob: Job<null> = { kind: 'finishImport', perform: keepFinishingImport };
+export const finishImportJob: Job<null> = { kind: 'finishImport', label: 'Finishing a staff import', perform: keepFinishingImport };
 
 interface Acceptance {
   changes: StaffChange[];
-  counts: Omit<ImportReport, 'problems'>;
-  actorId: string | null;
+  counts: ImportCounts;
+  actor: ActorRef;
   /** One more than the latest import when these changes were planned. */
   number: number;
 }
 
 const insertBatches = rowInserter('importBatches');
 
-async function accept(tx: Tx, id: string, batchCount: number, { counts, actorId, number }: Acceptance) {
+async function accept(tx: Tx, id: string, batchCount: number, { counts, actor, number }: Acceptance) {
   await tx.lock('import');
   if (((await latestImport(tx))?.number ?? 0) >= number) return false;
   // These are from imports that were killed before they were accepted.
@@ -93,11 +98,12 @@ async function accept(tx: Tx, id: string, batchCount: number, { counts, actorId,
     .deleteFrom('importBatches')
     .where('storedAt', '<', tx.now() - DAY)
     .execute();
+  const tokenName = actor.kind === 'token' ? actor.name : null;
   await tx.db
     .insertInto('imports')
-    .values({ number, id, actorId, createdAt: tx.now(), batchCount, counts: JSON.stringify(counts) })
+    .values({ number, id, actorId: actor.id, tokenName, createdAt: tx.now(), batchCount, counts: JSON.stringify(counts) })
     .execute();
-  await recordAudit(tx, { action: 'directory.imported', actorId, details: counts });
+  await recordAudit(tx, { action: 'directory.imported', actor, details: counts });
   await applyNextBatch(tx);
   if (batchCount > 1) await takeOverSoon(tx);
   return true;

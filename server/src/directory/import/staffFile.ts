@@ -1,68 +1,12 @@
-import { employeeIdSchema, messagesByField, profileFields, STAFF_FIELDS } from '@muster/contract';
-import type { ColumnChoices, StaffField } from '@muster/contract';
-import { inTurns, invalid, readSheet, type SheetColumns, type SheetRow } from '../../platform';
-import type { StaffEntry } from './plan';
+import type { ColumnChoices, DateOrder, StaffField } from '@muster/contract';
+import { dateOrderOf, inTurns, invalid, readDate, readSheet, type SheetRow } from '../../platform';
+import type { Identity } from '../samePerson';
+import { addressIn, parseStaffFields, quoted, type StaffEntry } from './entry';
+import { EXTERNAL, NO, NO_DATE, STAFF_HEADINGS, statusNamedBy, wordOf, YES } from './staffWords';
 
-const names = (text: string) => text.split(/\s+/);
+type Cells = SheetRow<StaffField>['cells'];
 
-const COLUMNS: SheetColumns<StaffField> = {
-  email: names(`workemail businessemail primaryworkemail emailwork email emailaddress mail primaryemail useremail
-    emailadresse courriel correo userprincipalname upn login username`),
-  name: names('displayname fullname preferredname employeename name worker'),
-  firstName: names('firstname givenname forename legalfirstname first vorname prenom'),
-  lastName: names('lastname surname familyname legallastname last sn nachname nomdefamille'),
-  title: names('jobtitle employeetitle businesstitle title position positiontitle designation'),
-  department: names('department departmentname dept abteilung departement departamento'),
-  employeeId: names(`employeeid employeenumber employeeno staffid staffnumber personnelnumber payrollnumber workerid
-    empid personalnummer userid`),
-  status: names(
-    'status accountstatus employmentstatus employeestatus userstatus accountenabled enabled active isactive',
-  ),
-  suspended: names('suspended disabled accountdisabled blocksignin blockcredential'),
-  external: names('external isexternal usertype'),
-};
-
-const YES = names('true yes y t 1 wahr ja vrai oui verdadero');
-const NO = names('false no n f 0 falsch nein faux non falso');
-/** Someone on leave, or whom Okta has locked out or not yet activated, still works here. */
-const ACTIVE = new Set([
-  ...YES,
-  ...names('active enabled a current employed onleave leave staged provisioned recovery lockedout passwordexpired'),
-]);
-const DISABLED = new Set([
-  ...NO,
-  ...names('inactive disabled i suspended terminated deprovisioned deactivated archived left leaver retired'),
-]);
-const EXTERNAL = new Set([...YES, 'guest', 'external', 'contractor']);
-
-const lineFields = profileFields
-  .pick({ email: true, name: true, title: true, department: true })
-  .partial({ name: true })
-  .extend({ employeeId: employeeIdSchema.optional() });
-
-/** A keyword without its case, spaces or a closing full stop. */
-export const wordOf = (cell: string) =>
-  cell &&
-  cell
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s_-]|\.0?$/g, '');
-const oneLine = (cell?: string) =>
-  cell
-    ?.normalize()
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-
-/** Outlook copies an address as `Ana <ana@example.com>`, Exchange as `SMTP:ana@…`, and Word curls its apostrophe. */
-export const addressIn = (cell: string) =>
-  (/<([^<>]*)>$/.exec(cell)?.[1] ?? cell)
-    .normalize('NFKC')
-    .replace(/[‘’]/g, "'")
-    .replace(/^(mailto|smtp):|[.;]$/gi, '');
-
-const quoted = (cell: string) => `"${cell.length > 60 ? `${cell.slice(0, 60)}…` : cell}"`;
-
-function nameIn({ name, firstName, lastName }: SheetRow<StaffField>['cells']) {
+function nameIn({ name, firstName, lastName }: Cells) {
   // Beside a first name and no last name, as in German lists, "Name" may be the family name alone.
   const family = lastName ?? (firstName && !name?.includes(' ') && name !== firstName ? name : undefined);
   const isWhole = !!name && name !== family && !(firstName && family && name.includes(','));
@@ -70,62 +14,78 @@ function nameIn({ name, firstName, lastName }: SheetRow<StaffField>['cells']) {
   return `${firstName ?? ''} ${family ?? ''}`;
 }
 
+/** Without a column for addresses, a username that is one serves as the address. */
+const emailIn = ({ email, username }: Cells) => addressIn(email ?? (username?.includes('@') ? username : ''));
+
+/** What holds for a whole file, and cannot be told from one line. */
+interface Conventions {
+  dateOrder: DateOrder;
+  /** Beside "A" for active, "T" is terminated rather than true. */
+  hasStatusLetters: boolean;
+}
+
+function leavingIn(text: string | undefined, { dateOrder }: Conventions): Pick<StaffEntry, 'leaves' | 'notes'> {
+  if (text === undefined) return {};
+  if (NO_DATE.test(text)) return { leaves: null };
+  const date = readDate(text, dateOrder, 'UTC');
+  if (date) return { leaves: 'day' in date ? date.day : Date.parse(date.instant) };
+  return { notes: [`Leaving date ${quoted(text)} is not a date, so it is passed over.`] };
+}
+
 /** The line as an entry, or what is wrong with it. */
-function entryOf(cells: SheetRow<StaffField>['cells'], email: string): StaffEntry | string {
-  const written = {
-    email,
-    name: oneLine(nameIn(cells)),
-    title: oneLine(cells.title),
-    department: oneLine(cells.department),
-    employeeId: cells.employeeId || undefined,
-  };
-  const parsed = lineFields.safeParse(written);
-  if (!parsed.success) {
-    const faults = Object.entries(messagesByField(parsed.error)) as [keyof typeof written, string][];
-    const describe = ([field, fault]: (typeof faults)[number]) =>
-      `${STAFF_FIELDS[field]} ${written[field] ? `${quoted(written[field])}: ${fault}` : 'is empty'}.`;
-    return faults.reverse().map(describe).join(' ');
-  }
-  const [status, suspended] = [wordOf(cells.status ?? ''), wordOf(cells.suspended ?? '')];
-  if (status && !ACTIVE.has(status) && !DISABLED.has(status)) {
-    return `Status ${quoted(cells.status!)}: Use "active" or "disabled".`;
-  }
+function entryOf(cells: Cells, conventions: Conventions): StaffEntry | string {
+  const fields = parseStaffFields({ ...cells, email: emailIn(cells), name: nameIn(cells) });
+  if (typeof fields === 'string') return fields;
+  const [word, suspended] = [wordOf(cells.status ?? ''), wordOf(cells.suspended ?? '')];
+  const status = word === 't' && conventions.hasStatusLetters ? 'disabled' : statusNamedBy(word);
+  if (word && !status) return `Status ${quoted(cells.status!)}: Use "active" or "disabled".`;
   if (suspended && !YES.includes(suspended) && !NO.includes(suspended)) {
     return `Suspended ${quoted(cells.suspended!)}: Use "yes" or "no".`;
   }
-  const isDisabled = DISABLED.has(status) || YES.includes(suspended);
-  return Object.assign(parsed.data, {
-    status: isDisabled ? 'disabled' : status || suspended ? 'active' : undefined,
-    isExternal: EXTERNAL.has(wordOf(cells.external ?? '')),
+  return Object.assign(fields, leavingIn(cells.leavingDate, conventions), {
+    status: YES.includes(suspended) ? 'disabled' : (status ?? (suspended ? 'active' : undefined)),
+    isExternal: EXTERNAL.includes(wordOf(cells.external ?? '')),
   } as const);
 }
 
-export async function readStaffList(bytes: Buffer, chosen?: ColumnChoices) {
-  const key = { field: 'email', label: 'e-mail address' } as const;
-  const { layout, rows, problems } = await readSheet(bytes, { columns: COLUMNS, key, chosen });
-  if (layout.headings[layout.columns.email!]!.includes('@')) {
+export interface FileOptions {
+  columns?: ColumnChoices;
+  dateOrder?: DateOrder;
+}
+
+export async function readStaffFile(bytes: Buffer, options: FileOptions) {
+  const { layout, rows, problems } = await readSheet(bytes, {
+    columns: STAFF_HEADINGS,
+    key: { field: 'email', orFields: ['employeeId', 'username'], label: 'e-mail address or employee ID' },
+    chosen: options.columns,
+  });
+  if (layout.headings[layout.columns.email ?? -1]?.includes('@')) {
     throw invalid('This file has no header. Add a first row that names the columns.', 'file');
   }
   if (rows.length + problems.length === 0) throw invalid('This file has a header, but nobody below it.', 'file');
+  const dates = rows.flatMap(({ line, cells: { leavingDate: text = '' } }) => (NO_DATE.test(text) ? [] : { line, text }));
+  const conventions = {
+    dateOrder: options.dateOrder ?? dateOrderOf(dates, layout),
+    hasStatusLetters: rows.some(({ cells }) => /^[al]$/i.test(cells.status ?? '')),
+  };
+
   const entries: StaffEntry[] = [];
   const lines: number[] = [];
-  /** Everyone whom a line names, good or not: a mistake on someone's line does not make them absent. */
-  const mentioned = new Set<string>();
+  /** Those whom a line with a mistake names. It does not make them absent. */
+  const unread: Identity[] = [];
   const unsplitLines = problems.map(({ line }) => line);
   for await (const batch of inTurns(rows)) {
     for (const { line, cells } of batch) {
-      const email = addressIn(cells.email!);
-      mentioned.add(email.toLowerCase());
-      if (cells.employeeId) mentioned.add(cells.employeeId);
-      const entry = entryOf(cells, email);
+      const entry = entryOf(cells, conventions);
       if (typeof entry === 'string') {
         problems.push({ line, message: entry });
+        unread.push({ email: emailIn(cells).toLowerCase(), employeeId: cells.employeeId });
       } else {
         entries.push(entry);
         lines.push(line);
       }
     }
   }
-  return { layout, entries, lines, mentioned, unsplitLines, problems };
+  return { layout, entries, lines, unread, unsplitLines, problems };
 }
-export type StaffList = Awaited<ReturnType<typeof readStaffList>>;
+export type StaffFile = Awaited<ReturnType<typeof readStaffFile>>;

@@ -17,8 +17,8 @@ export type SheetColumns<Field extends string> = Record<Field, string[]>;
 
 export interface SheetRequest<Field extends string = string> {
   columns: SheetColumns<Field>;
-  /** The field that the file must have, and what to call it in an error. */
-  key: { field: NoInfer<Field>; label: string };
+  /** The field that the file must have unless it has one of `orFields`, and what to call it in an error. */
+  key: { field: NoInfer<Field>; orFields?: NoInfer<Field>[]; label: string };
   /** Overrides what the headings say. */
   chosen?: ColumnChoices;
   maxRows?: number;

@@ -73,7 +73,8 @@ export async function readTable(bytes: Buffer, request: SheetRequest): Promise<S
     if ((at ?? 0) >= headings.length) throw invalid(`This file has only ${headings.length} columns.`, 'columns');
     if (at !== undefined) layout.columns[field] = at;
   }
-  if (layout.columns[key.field] === null) throw await keyMissing(bytes, layout, key.label);
+  const keyField = [key.field, ...(key.orFields ?? [])].find((field) => layout.columns[field] !== null);
+  if (!keyField) throw await keyMissing(bytes, layout, key.label);
 
   const places = Object.entries(layout.columns).flatMap(([field, at]) => (at === null ? [] : [{ field, at }]));
   const namesField = (cells: string[], { field, at }: (typeof places)[number]) =>
@@ -81,7 +82,7 @@ export async function readTable(bytes: Buffer, request: SheetRequest): Promise<S
     (!cells[at]?.includes('@') && columns[field]!.includes(plainHeading(cells[at] ?? '')));
   /** Some HR systems write a second header, and reports repeat theirs on every page. */
   const isHeader = (cells: string[]) =>
-    namesField(cells, { field: key.field, at: layout.columns[key.field]! }) &&
+    namesField(cells, { field: keyField, at: layout.columns[keyField]! }) &&
     places.filter((place) => namesField(cells, place)).length >= Math.min(2, places.length);
 
   function fieldsIn(cells: string[]) {

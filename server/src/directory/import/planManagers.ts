@@ -1,0 +1,115 @@
+import { employeeKeyOf, signInKeyOf, sortKeyOf } from '@muster/contract';
+import { inTurns } from '../../platform';
+import type { KnownPeople } from '../knownPeople';
+import { givenNameFirst } from '../names';
+import type { UserRow } from '../tables';
+import { addressIn, quoted, type AcceptedOutcome } from './entry';
+
+type Candidate = Pick<UserRow, 'id' | 'name'> & Partial<UserRow> & { dn?: string };
+
+const dnKey = (dn: string) => dn.toLowerCase().replace(/\s*([,=])\s*/g, '$1');
+const nameKey = (name: string) => sortKeyOf(givenNameFirst(name));
+
+/** The ways to read a manager's cell. Workday writes "Ana Ribeiro (00101)", and a directory "CN=Ana Ribeiro,OU=…". */
+function readingsOf(text: string) {
+  const [, attribute, value] = /^(cn|uid)\s*=\s*((?:\\.|[^,])+),/i.exec(text) ?? [];
+  const own = value?.replace(/\\(.)/g, '$1');
+  if (own) return attribute!.toLowerCase() === 'cn' ? { name: own } : { identifier: own };
+  const [, name, id] = /^(.*\S) ?\(([^()]*\d[^()]*)\)$/.exec(text) ?? [];
+  return { identifier: id ?? addressIn(text), name: name ?? text };
+}
+
+/** Everyone who could be meant, as they will be once the list is applied, by each thing that can name them. */
+async function indexCandidates(known: KnownPeople, accepted: AcceptedOutcome[]) {
+  const people = new Map<string, Candidate>(known.byId);
+  for await (const batch of inTurns(accepted, 2000)) {
+    for (const { id, before, fields, entry } of batch) {
+      const { name, email, username, employeeId, status } = before ?? {};
+      people.set(id, { id, name: name!, email, username, employeeId, status, ...fields, dn: entry.dn });
+    }
+  }
+  const index = new Map<string, Candidate[]>();
+  for await (const batch of inTurns([...people.values()], 1000)) {
+    for (const person of batch) {
+      const { dn, employeeId, email, username, name } = person;
+      for (const key of new Set([
+        dn && `dn ${dnKey(dn)}`,
+        employeeId && `exact ${employeeId}`,
+        employeeId && `id ${employeeKeyOf(employeeId)}`,
+        email && `signIn ${email}`,
+        username && `signIn ${signInKeyOf(username)}`,
+        `name ${nameKey(name)}`,
+      ])) {
+        if (key) (index.get(key) ?? index.set(key, []).get(key)!).push(person);
+      }
+    }
+  }
+  return index;
+}
+
+function candidatesFor(text: string, index: Map<string, Candidate[]>): Candidate[] {
+  const { identifier, name } = readingsOf(text);
+  const keys = [
+    `dn ${dnKey(text)}`,
+    ...(identifier ? [`exact ${identifier}`, `id ${employeeKeyOf(identifier)}`, `signIn ${signInKeyOf(identifier)}`] : []),
+    name && `name ${nameKey(name)}`,
+  ];
+  const found = keys.map((key) => index.get(key!)).find(Boolean) ?? [];
+  const active = found.filter(({ status }) => status !== 'disabled');
+  return active.length > 0 ? active : found;
+}
+
+/** Leaves one person of each loop without a manager: the one whose new manager would close it. */
+async function breakLoops(known: KnownPeople, changed: Map<string, AcceptedOutcome>) {
+  const managerOf = (id: string) => (changed.has(id) ? changed.get(id)!.fields : known.byId.get(id))?.managerId;
+  const seen = new Set<string>();
+  for (let above = [...changed.keys()].map(managerOf); above.length > 0;) {
+    const ids = [...new Set(above)].filter((id): id is string => !!id && !seen.has(id) && !!seen.add(id));
+    await known.load('id', ids);
+    above = ids.map(managerOf);
+  }
+  const checked = new Set<string>();
+  for (const start of changed.keys()) {
+    const path: string[] = [];
+    let id: string | null | undefined = start;
+    for (; id && !checked.has(id); id = managerOf(id)) path.push(id), checked.add(id);
+    const loop = id && path.includes(id) ? path.slice(path.indexOf(id)) : [];
+    const closer = changed.get(loop.findLast((member) => changed.has(member))!);
+    if (!closer) continue;
+    closer.notes.push(`Reporting to ${closer.managerName} would make a loop, so this person has no manager.`);
+    closer.fields.managerId = null;
+    closer.managerName = undefined;
+  }
+  for (const { fields, before } of changed.values()) {
+    if (fields.managerId === (before?.managerId ?? null)) delete fields.managerId;
+  }
+}
+
+/** Sets each person's manager, who may be anywhere in the list or only in the directory. */
+export async function planManagers(known: KnownPeople, accepted: AcceptedOutcome[]): Promise<void> {
+  const managed = accepted.filter(({ entry }) => entry.manager !== undefined);
+  if (managed.length === 0) return;
+  const readings = [...new Set(managed.map(({ entry }) => entry.manager!))].filter(Boolean).map(readingsOf);
+  await known.loadIdentified(readings.map(({ identifier }) => identifier));
+  await known.load(
+    'sortName',
+    readings.flatMap(({ name }) => (name ? [sortKeyOf(name), nameKey(name)] : [])),
+  );
+  const index = await indexCandidates(known, accepted);
+  const changed = new Map<string, AcceptedOutcome>();
+  for await (const batch of inTurns(managed)) {
+    for (const outcome of batch) {
+      const text = outcome.entry.manager!;
+      const found = text ? candidatesFor(text, index) : [];
+      if (text && found.length !== 1) {
+        const cause = found.length === 0 ? 'is not in the directory' : `fits ${found.length} people`;
+        outcome.notes.push(`Manager ${quoted(text)} ${cause}, so it is passed over.`);
+      } else if ((found[0]?.id ?? null) !== (outcome.before?.managerId ?? null)) {
+        outcome.fields.managerId = found[0]?.id ?? null;
+        outcome.managerName = found[0]?.name;
+        changed.set(outcome.id, outcome);
+      }
+    }
+  }
+  await breakLoops(known, changed);
+}

@@ -109,7 +109,7 @@ export const accountAdminRoutes = defineRoutes({
     path: '/admin/users/:id',
     summary: 'Changes a profile, roles, end date or status',
     ...forAdmins,
-    body: accountFields.extend({ status: userSchema.shape.status }).partial(),
+    body: accountFields.extend({ status: userSchema.shape.status, base: baseSchema }).partial(),
     response: accountSchema,
   },
   issueCredentials: {

@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { accountSchema, ADMINS_AND_HELPDESK } from '../accounts';
 import { emailSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
-import { ADMINS_ONLY, employeeIdSchema, importReportSchema, personSchema, profileFields, ROLES } from '../directory';
+import { ADMINS_ONLY, bulkOutcomeSchema, employeeIdSchema, importCountsSchema, MAX_REVIEWS, personSchema, profileFields, ROLES } from '../directory';
 import { defineRoutes } from '../route';
 
 export const MAX_PEOPLE_PER_CHANGE = 500;
 export const MAX_PEOPLE_SELECTED = 50_000;
 
 const peopleFilterSchema = z.object({
-  /** The start of a name or an address, or an employee id. */
+  /** The start of a name, an address or a username, or an employee ID. */
   q: textSchema(0, 254).default(''),
   department: profileFields.shape.department,
+  siteId: idSchema.optional(),
   kind: z.enum(['staff', 'external']).optional(),
   status: personSchema.shape.status.optional(),
   role: z.enum(ROLES).optional(),
@@ -42,6 +43,17 @@ const peopleChangeSchema = z.discriminatedUnion('action', [
   z.object({ action: z.enum(['grant', 'revoke']), role: z.enum(ROLES) }),
 ]);
 export type PeopleChange = z.output<typeof peopleChangeSchema>;
+
+const reviewDecisionSchema = z.object({
+  decision: z.enum(['samePerson', 'newPerson']),
+  /** The account's address when the review was shown. */
+  email: emailSchema.nullable(),
+  /** What the list says. The same person gets these, so that the line matches from then on. */
+  employeeId: employeeIdSchema.nullish(),
+  name: profileFields.shape.name.optional(),
+  hasLeft: z.boolean().default(false),
+});
+export type ReviewDecision = z.output<typeof reviewDecisionSchema>;
 
 export const consoleRoutes = defineRoutes({
   people: {
@@ -81,7 +93,7 @@ export const consoleRoutes = defineRoutes({
     summary: 'Makes one change to many people. It never disables or demotes the caller, and can safely be repeated',
     access: ADMINS_ONLY,
     body: z.object({ userIds: z.array(idSchema).min(1).max(MAX_PEOPLE_PER_CHANGE), change: peopleChangeSchema }),
-    response: z.object({ changed: z.number(), skipped: z.array(z.object({ name: z.string(), message: z.string() })) }),
+    response: bulkOutcomeSchema,
   },
   reviewAddress: {
     method: 'POST',
@@ -89,11 +101,15 @@ export const consoleRoutes = defineRoutes({
     summary: "Says whether the person on a list who has this account's address is its owner, or someone new",
     access: ADMINS_ONLY,
     params: idParams,
-    body: z.object({
-      decision: z.enum(['samePerson', 'newPerson']),
-      email: emailSchema,
-      employeeId: employeeIdSchema.nullish(),
-    }),
+    body: reviewDecisionSchema,
+  },
+  settleReviews: {
+    method: 'POST',
+    path: '/admin/address-reviews',
+    summary: 'Settles many such reviews, and can safely be repeated',
+    access: ADMINS_ONLY,
+    body: z.object({ reviews: z.array(reviewDecisionSchema.extend({ userId: idSchema })).min(1).max(MAX_REVIEWS) }),
+    response: bulkOutcomeSchema,
   },
   overview: {
     method: 'GET',
@@ -102,8 +118,7 @@ export const consoleRoutes = defineRoutes({
     access: ADMINS_ONLY,
     response: z.object({
       counts: z.record(z.enum(Object.keys(OVERVIEW_FILTERS) as OverviewCount[]), z.number()),
-      lastImport: importReportSchema
-        .omit({ problems: true })
+      lastImport: importCountsSchema
         .extend({ at: instantSchema, isComplete: z.boolean() })
         .nullable(),
     }),

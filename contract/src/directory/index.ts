@@ -44,12 +44,23 @@ export const profileFields = z.object({
   department: textSchema(0, 120).optional(),
 });
 
+/** The result of an admin's action on many people. */
+export const bulkOutcomeSchema = z.object({
+  changed: z.number(),
+  skipped: z.array(z.object({ name: z.string(), message: z.string() })),
+});
+export type BulkOutcome = z.output<typeof bulkOutcomeSchema>;
+
 declare module '../events' {
   interface ServerEvents {
     /** The receiver's own profile or roles have changed. */
     'me:update': User;
   }
 }
+
+/** With `contacts`, an external user finds only their sponsor and the people with whom they share a group or a chat. */
+export const directorySettingsSchema = z.object({ externalsSee: z.enum(['everyone', 'contacts']).default('everyone') });
+export type DirectorySettings = z.output<typeof directorySettingsSchema>;
 
 export const directoryRoutes = defineRoutes({
   search: {
@@ -86,6 +97,21 @@ export const directoryRoutes = defineRoutes({
     params: idParams,
     body: z.object({ fileId: idSchema.nullable() }),
     response: personSchema,
+  },
+  settings: {
+    method: 'GET',
+    path: '/admin/directory-settings',
+    summary: 'Whom external users may browse',
+    access: ADMINS_ONLY,
+    response: directorySettingsSchema,
+  },
+  setSettings: {
+    method: 'PUT',
+    path: '/admin/directory-settings',
+    summary: 'Sets whom external users may browse',
+    access: ADMINS_ONLY,
+    body: directorySettingsSchema,
+    response: directorySettingsSchema,
   },
   previewImport: {
     method: 'POST',

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, textSchema, baseSchema } from '../common';
-import { ADMINS_ONLY } from '../directory';
+import { ADMINS_ONLY, bulkOutcomeSchema, identityReviewSchema, MAX_REVIEWS, siteChangeSchema } from '../directory';
 import { defineRoutes } from '../route';
 
-/** How many people of each kind a preview spells out. */
+/** How many people of each kind a preview spells out. It names every leaver. */
 export const PREVIEWED_ENTRIES = 200;
-/** A sync that would disable a larger share of the linked people waits for an admin. */
-export const MAX_LEAVER_PERCENT = 10;
 
 const attributeSchema = (min: number) =>
   textSchema(min, 64).regex(/^([a-z][a-z\d-]*)?$/i, 'Enter the name of one attribute');
@@ -19,14 +17,20 @@ const attributesSchema = z.object({
   title: attributeSchema(0),
   department: attributeSchema(0),
   employeeId: attributeSchema(0),
+  username: attributeSchema(0).optional(),
+  site: attributeSchema(0).optional(),
+  region: attributeSchema(0).optional(),
+  timeZone: attributeSchema(0).optional(),
+  manager: attributeSchema(0).optional(),
+  leavingDate: attributeSchema(0).optional(),
 });
 export type LdapAttributes = z.output<typeof attributesSchema>;
 
-const inetOrgPerson = { email: 'mail', name: 'cn', title: 'title', employeeId: 'employeeNumber' };
+const inetOrgPerson = { email: 'mail', name: 'cn', title: 'title', employeeId: 'employeeNumber', username: 'uid', site: 'l', manager: 'manager' };
 
 export const LDAP_PRESETS = {
   activeDirectory: {
-    filter: '(&(objectCategory=person)(objectClass=user)(mail=*))',
+    filter: '(&(objectCategory=person)(objectClass=user)(|(mail=*)(employeeID=*)))',
     attributes: {
       id: 'objectGUID',
       email: 'mail',
@@ -34,14 +38,17 @@ export const LDAP_PRESETS = {
       title: 'title',
       department: 'department',
       employeeId: 'employeeID',
+      username: 'sAMAccountName',
+      site: 'physicalDeliveryOfficeName',
+      manager: 'manager',
     },
   },
   openLdap: {
-    filter: '(&(objectClass=inetOrgPerson)(mail=*))',
+    filter: '(&(objectClass=inetOrgPerson)(|(mail=*)(employeeNumber=*)))',
     attributes: { ...inetOrgPerson, id: 'entryUUID', department: 'ou' },
   },
   freeIpa: {
-    filter: '(&(objectClass=inetOrgPerson)(mail=*))',
+    filter: '(&(objectClass=inetOrgPerson)(|(mail=*)(employeeNumber=*)))',
     attributes: { ...inetOrgPerson, id: 'ipaUniqueID', department: 'ou' },
   },
 } satisfies Record<string, { filter: string; attributes: LdapAttributes }>;
@@ -87,6 +94,12 @@ const syncCountsSchema = z.object({
   leavers: z.number(),
   unchanged: z.number(),
   problems: z.number(),
+  /** Those of the changes that go from one site to another. */
+  moves: z.number().default(0),
+  /** Active in the directory, but disabled here by something that a sync does not undo. */
+  stayDisabled: z.number().default(0),
+  /** Values that were passed over, such as an unknown manager. */
+  notes: z.number().default(0),
 });
 export type SyncCounts = z.output<typeof syncCountsSchema>;
 
@@ -113,6 +126,8 @@ export type SyncStatus = z.output<typeof syncStatusSchema>;
 
 const entryIdSchema = z.base64url().min(1).max(400);
 
+const linkSchema = z.object({ entryId: entryIdSchema, userId: idSchema });
+
 const previewedEntrySchema = z.object({
   name: z.string(),
   email: z.string(),
@@ -126,7 +141,9 @@ export type PreviewedEntry = z.output<typeof previewedEntrySchema>;
 
 const syncPreviewSchema = z.object({
   counts: syncCountsSchema,
-  entries: z.record(z.enum(['joiners', 'changes', 'leavers', 'problems']), z.array(previewedEntrySchema)),
+  entries: z.record(z.enum(['joiners', 'changes', 'moves', 'leavers', 'stayDisabled', 'problems', 'notes']), z.array(previewedEntrySchema)),
+  sites: z.array(siteChangeSchema),
+  reviews: z.array(identityReviewSchema.extend({ entryId: entryIdSchema })),
   /** Why a scheduled sync would stop here. */
   warning: z.string().nullable(),
   /** Applies this preview, while the settings and the leavers stay the same. */
@@ -195,6 +212,14 @@ export const ldapRoutes = defineRoutes({
     path: '/admin/ldap/links',
     summary: 'Settles a review: this entry and this account are the same person',
     access,
-    body: z.object({ entryId: entryIdSchema, userId: idSchema }),
+    body: linkSchema,
+  },
+  linkMany: {
+    method: 'POST',
+    path: '/admin/ldap/reviews',
+    summary: 'Settles many such reviews, and can safely be repeated',
+    access,
+    body: z.object({ links: z.array(linkSchema).min(1).max(MAX_REVIEWS) }),
+    response: bulkOutcomeSchema,
   },
 });

@@ -1,12 +1,8 @@
-import type { PeopleChange, consoleRoutes, RouteAnswer, RouteRequest } from '@muster/contract';
+import type { PeopleChange, ReviewDecision } from '@muster/contract';
 import { organisationSetting, updateAccount } from '../accounts';
 import { recordAudit } from '../audit';
-import { accessPerson, rolesOf, updatePerson, type UserRow } from '../directory';
-import { batchesOf, conflict, invalid, ApiError, type UserActor, type Context, type Tx } from '../platform';
-
-const PEOPLE_PER_TRANSACTION = 25;
-
-type Outcome = RouteAnswer<typeof consoleRoutes.changePeople>;
+import { actOnEach, rolesOf, updatePerson, type UserRow } from '../directory';
+import { conflict, type UserActor, type Context, type Tx } from '../platform';
 
 /** Nothing if the person is already as wanted. */
 function changesFor(user: UserRow, change: PeopleChange): Parameters<typeof updateAccount>[3] | false {
@@ -25,73 +21,34 @@ function changesFor(user: UserRow, change: PeopleChange): Parameters<typeof upda
   }
 }
 
-async function changeBatch(tx: Tx, actor: UserActor, userIds: string[], change: PeopleChange): Promise<Outcome> {
-  await tx.lock('admins');
-  const outcome: Outcome = { changed: 0, skipped: [] };
+export function changePeople(ctx: Context, actor: UserActor, userIds: string[], change: PeopleChange) {
   const locksOut = change.action === 'disable' || (change.action === 'revoke' && change.role === 'directoryAdmin');
-  for (const id of userIds) {
-    const user = await accessPerson(tx, id);
+  const items = [...new Set(userIds)].map((userId) => ({ userId }));
+  return actOnEach(ctx, items, async (tx, user) => {
     const changes = changesFor(user, change);
-    const skip = (message: string) => outcome.skipped.push({ name: user.name, message });
-    if (!changes) continue;
-    if (locksOut && id === actor.id) {
-      skip('This is your own account.');
-      continue;
-    }
-    try {
-      await updateAccount(tx, actor, id, changes);
-      outcome.changed++;
-    } catch (error) {
-      // A change that is invalid for one person is refused before anything is written.
-      if (!(error instanceof ApiError && error.status === 400)) throw error;
-      skip(error.message);
-    }
-  }
-  return outcome;
+    if (!changes) return false;
+    if (locksOut && user.id === actor.id) throw conflict('This is your own account.');
+    await updateAccount(tx, actor, user.id, changes);
+    return true;
+  });
 }
 
-export async function changePeople(
-  ctx: Context,
-  actor: UserActor,
-  userIds: string[],
-  change: PeopleChange,
-): Promise<Outcome> {
-  const wanted = [...new Set(userIds)];
-  const known = await ctx.db.selectFrom('users').select('id').where('id', 'in', wanted).execute();
-  if (known.length < wanted.length) throw invalid('One of these people is not in the directory.', 'userIds');
-  const outcomes: Outcome[] = [];
-  for (const batch of batchesOf(wanted, PEOPLE_PER_TRANSACTION)) {
-    outcomes.push(await ctx.write((tx) => changeBatch(tx, actor, batch, change)));
-  }
-  return {
-    changed: outcomes.reduce((sum, { changed }) => sum + changed, 0),
-    skipped: outcomes.flatMap(({ skipped }) => skipped),
-  };
-}
-
-type Review = RouteRequest<typeof consoleRoutes.reviewAddress>['body'];
-
-export async function reviewAddress(
-  tx: Tx,
-  actor: UserActor,
-  holderId: string,
-  { decision, email, employeeId }: Review,
-) {
-  await tx.lock('admins');
-  const holder = await accessPerson(tx, holderId);
-  // RFC 2606 reserves `.invalid`, so no mail can reach anyone there.
-  const formerAddress = `${holder.id}@former.invalid`;
-  if (decision === 'newPerson' && holder.email === formerAddress) return;
+/** An admin's word on whether someone on a list is this account's owner. It says whether it changed anything. */
+export async function settleReview(tx: Tx, actor: UserActor, holder: UserRow, review: ReviewDecision) {
+  const { decision, email, name, hasLeft } = review;
+  if (decision === 'newPerson' && holder.email === null && holder.status === 'disabled') return false;
   if (holder.email !== email) throw conflict(`${holder.name} no longer has this address. Preview the list again.`);
   if (decision === 'samePerson') {
-    await updateAccount(tx, actor, holder.id, { status: 'active', employeeId: employeeId ?? undefined });
-    return;
+    const employeeId = review.employeeId ?? undefined;
+    await updateAccount(tx, actor, holder.id, { name, employeeId, status: hasLeft ? undefined : 'active' });
+    return true;
   }
   if (holder.id === actor.id) throw conflict('This is your own account.');
-  // Not through `updateAccount`, whose notice of the new address would go to the newcomer.
-  await updatePerson(tx, await updateAccount(tx, actor, holder.id, { status: 'disabled' }), { email: formerAddress });
-  const details = { email: formerAddress, releasedAddress: email };
+  // Not through `updateAccount`, whose notice of the change would go to the newcomer.
+  await updatePerson(tx, await updateAccount(tx, actor, holder.id, { status: 'disabled' }), { email: null });
+  const details = { email: null, formerEmail: email };
   await recordAudit(tx, { action: 'account.changed', actor, subjectId: holder.id, details });
+  return true;
 }
 
 export async function renameOrganisation(tx: Tx, actor: UserActor, name: string): Promise<void> {

@@ -12,11 +12,14 @@ const exported = (ctx: Context, filter: PeopleFilter) =>
   matching(ctx, filter)
     .select(['id', 'sortName', 'email', 'name', 'title', 'department', 'employeeId', 'status', 'isExternal'])
     .select(['company', 'expiresAt', 'roles', 'signInMethod', 'lastSignInAt', credentialState(ctx).as('state')])
+    .select(['username', 'siteName'])
+    .select(sql<string | null>`(select coalesce("employeeId", email, username, name) from users as manager
+      where manager.id = users."managerId")`.as('manager'))
     .select(sql<string | null>`(select name from users as sponsor where sponsor.id = users."sponsorId")`.as('sponsor'));
 
 type Exported = InferResult<ReturnType<typeof exported>>[number];
 
-/** The first headings are ones that an import recognises. */
+/** An import reads the first seven and the last three. */
 const COLUMNS: Record<string, (user: Exported) => string | null> = {
   'E-mail': (user) => user.email,
   Name: (user) => user.name,
@@ -32,6 +35,9 @@ const COLUMNS: Record<string, (user: Exported) => string | null> = {
   'Sign-in method': (user) => user.signInMethod,
   Credentials: (user) => user.state,
   'Last sign-in': (user) => optionalIsoTime(user.lastSignInAt),
+  Username: (user) => user.username,
+  Site: (user) => user.siteName,
+  Manager: (user) => user.manager,
 };
 
 export async function exportAccounts(ctx: Context, filter: PeopleFilter, reply: FastifyReply) {

@@ -1,12 +1,12 @@
-import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, type PageQuery, type PeopleFilter } from '@muster/contract';
+import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, signInKeyOf, type PageQuery, type PeopleFilter } from '@muster/contract';
 import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from '../accounts';
-import { afterPrefix, countPeople, describeLatestImport, holdsRole, nameMatches } from '../directory';
+import { afterPrefix, countPeople, describeLatestImport, hasEmployeeId, holdsRole, nameMatches } from '../directory';
 import { fetchPage, flag, invalid, type UserActor, type Context } from '../platform';
 
-export function matching(ctx: Context, { q, department, kind, status, role, signInMethod, standing }: PeopleFilter) {
-  const address = q.toLowerCase();
+export function matching(ctx: Context, { q, department, siteId, kind, status, role, signInMethod, standing }: PeopleFilter) {
+  const [address, username] = [q.toLowerCase(), signInKeyOf(q)];
   const isExternal = kind && flag(kind === 'external');
-  let people = ctx.db.selectFrom('users').where((user) => user.and({ department, isExternal, status, signInMethod }));
+  let people = ctx.db.selectFrom('users').where((user) => user.and({ department, siteId, isExternal, status, signInMethod }));
   if (role) people = people.where(holdsRole(role));
   if (q) {
     // Each of these has an index, whereas `or` makes PostgreSQL read everyone.
@@ -14,7 +14,8 @@ export function matching(ctx: Context, { q, department, kind, status, role, sign
     const found = nameMatches(ctx.db, q)
       .select('userId as id')
       .unionAll(ids.where((user) => user.between('email', address, afterPrefix(address))))
-      .unionAll(ids.where('employeeId', '=', q));
+      .unionAll(ids.where((user) => user.between('usernameKey', username, afterPrefix(username))))
+      .unionAll(ids.where(hasEmployeeId(q)));
     people = people.where('users.id', 'in', found);
   }
   if (standing === 'neverSignedIn') return people.where('lastSignInAt', 'is', null).where('status', '=', 'active');
@@ -32,7 +33,7 @@ export async function listAccounts(ctx: Context, actor: UserActor, query: PageQu
 
 export async function countAccounts(ctx: Context, filter: PeopleFilter): Promise<number> {
   const { q, role, signInMethod, standing, department, kind, status } = filter;
-  if (q || role || signInMethod || (standing && standing !== 'neverSignedIn')) {
+  if (q || filter.siteId || role || signInMethod || (standing && standing !== 'neverSignedIn')) {
     const counted = matching(ctx, filter).select((row) => row.fn.countAll<number>().as('total'));
     return (await counted.executeTakeFirstOrThrow()).total;
   }

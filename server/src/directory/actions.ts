@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { signInKeyOf } from '@muster/contract';
-import { batchesOf, newId, publishToPeople, rowInserter, type Tx } from '../platform';
-import { accessPerson } from './access';
+import { signInKeyOf, type DirectorySettings } from '@muster/contract';
+import { recordAudit } from '../audit';
+import { batchesOf, newId, publishToPeople, rowInserter, type Tx, type UserActor } from '../platform';
+import { accessPerson, directorySetting } from './access';
 import { recountPeople } from './counts';
 import { addressesChanged, peopleChanged, peopleDisabled, peopleEnabled } from './hooks';
 import { INDEXED_COLUMNS, indexNames, reindexNames } from './nameIndex';
@@ -128,4 +129,10 @@ export async function markSignedIn(tx: Tx, { id, lastSignInAt }: Pick<UserRow, '
   // Only the first sign-in changes the stored counts.
   if (lastSignInAt === null) await updatePerson(tx, await accessPerson(tx, id), { lastSignInAt: tx.now() });
   else await tx.db.updateTable('users').set({ lastSignInAt: tx.now() }).where('id', '=', id).execute();
+}
+
+export async function setDirectorySettings(tx: Tx, actor: UserActor, settings: DirectorySettings) {
+  await directorySetting.write(tx, settings);
+  await recordAudit(tx, { action: 'settings.directory', actor, details: settings });
+  return settings;
 }

@@ -6,11 +6,12 @@ import { PHOTO_HOLDER } from './photos';
 import { presentUser } from './presenters';
 import { routes } from './routes';
 
-export { accessPerson, requireActivePeople } from './access';
+export { accessPerson, browsableAmong, requireActivePeople } from './access';
 export { createPeople, markSignedIn, updatePeople, updatePerson, type NewPerson } from './actions';
+export { actOnEach } from './bulk';
 export * from './hooks';
 export { countPeople, listDepartments } from './counts';
-export { describeOutcome, presentReview } from './import/preview';
+export { describeOutcome, presentReviews } from './import/preview';
 export { describeLatestImport } from './import/queue';
 export { importStaff } from './import/importStaff';
 export { afterPrefix, distinctWordsOf, matchesName } from './names';

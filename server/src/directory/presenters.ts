@@ -1,6 +1,7 @@
 import type { Person, PersonRef, User } from '@muster/contract';
 import { fileUrl } from '../files';
-import type { Scope } from '../platform';
+import type { Scope, UserActor } from '../platform';
+import { browsableAmong } from './access';
 import { findPeopleByIds, rolesOf } from './queries';
 import type { UserRow } from './tables';
 
@@ -25,8 +26,9 @@ export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Pro
   return (id) => refs.get(id)!;
 }
 
-export async function presentProfile(scope: Scope, user: UserRow) {
-  const personRef = await loadPersonRefs(scope, [user.managerId]);
+export async function presentProfile(scope: Scope, actor: UserActor, user: UserRow) {
+  const [managerId] = await browsableAmong(scope, actor, user.managerId ? [user.managerId] : []);
+  const personRef = await loadPersonRefs(scope, [managerId ?? null]);
   // While an import runs, the manager may be in a later batch.
-  return { ...presentPerson(user), manager: (user.managerId && personRef(user.managerId)) || null };
+  return { ...presentPerson(user), manager: (managerId && personRef(managerId)) || null };
 }

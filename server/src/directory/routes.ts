@@ -2,7 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import { directoryRoutes } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { hint, onRoute, sessionRoom, uploadedFile } from '../platform';
-import { accessPerson } from './access';
+import { accessProfile, directorySetting } from './access';
+import { setDirectorySettings } from './actions';
 import { listDepartments } from './counts';
 import { importStaff, previewImport } from './import/importStaff';
 import { setPhoto } from './photos';
@@ -12,13 +13,16 @@ import { searchDirectory } from './search';
 const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedFile(request)).bytes);
 
 export const routes = [
-  onRoute(directoryRoutes.search, ({ ctx, query }) => searchDirectory(ctx, query)),
-  onRoute(directoryRoutes.person, async ({ ctx, params }) => presentProfile(ctx, await accessPerson(ctx, params.id))),
+  onRoute(directoryRoutes.search, ({ ctx, actor, query }) => searchDirectory(ctx, actor, query)),
+  onRoute(directoryRoutes.person, async ({ ctx, actor, params }) => presentProfile(ctx, actor, await accessProfile(ctx, actor, params.id))),
   onRoute(directoryRoutes.departments, async ({ ctx }) => ({ items: await listDepartments(ctx) })),
 
   onRoute(directoryRoutes.setPhoto, async ({ ctx, actor, params, body }) =>
     presentPerson(await setPhoto(ctx, actor, params.id, body.fileId)),
   ),
+
+  onRoute(directoryRoutes.settings, ({ ctx }) => directorySetting.read(ctx)),
+  onRoute(directoryRoutes.setSettings, ({ ctx, actor, body }) => ctx.write((tx) => setDirectorySettings(tx, actor, body))),
 
   onRoute(directoryRoutes.previewImport, async ({ ctx, actor, query, request }) =>
     previewImport(ctx, await uploadedBytes(request), { ...query, actor }),

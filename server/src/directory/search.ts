@@ -1,13 +1,15 @@
-import { sortKeyOf, type directoryRoutes, type RouteRequest } from '@muster/contract';
+import { signInKeyOf, sortKeyOf, type directoryRoutes, type RouteRequest } from '@muster/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Scope, Tables } from '../platform';
+import type { Scope, Tables, UserActor } from '../platform';
+import { browsableIds } from './access';
 import { countPeople } from './counts';
 import { nameMatches } from './nameIndex';
 import { afterPrefix, distinctWordsOf } from './names';
 import { presentPerson } from './presenters';
 import { peopleBy } from './queries';
 
-type Search = RouteRequest<typeof directoryRoutes.search>['query'];
+type Query = RouteRequest<typeof directoryRoutes.search>['query'];
+type Search = Query & Awaited<ReturnType<typeof browsableIds>>;
 
 const filterOf = ({ department, siteId }: Search) =>
   ({ status: 'active', department: department || undefined, siteId }) as const;
@@ -17,7 +19,8 @@ const activePeople = ({ db }: Scope, search: Search) =>
   db
     .selectFrom('users')
     .selectAll()
-    .where((user) => user.and({ ...filterOf(search), managerId: search.managerId }));
+    .where((user) => user.and({ ...filterOf(search), managerId: search.managerId }))
+    .$if(!!search.only, (people) => people.where('id', 'in', search.only!));
 
 const countOf = async (query: SelectQueryBuilder<Tables, 'users' | 'nameIndex', object>) =>
   (
@@ -34,7 +37,7 @@ async function listEveryone(scope: Scope, search: Search) {
     .limit(search.size)
     .offset(offsetOf(search));
   const { siteId, ...counted } = filterOf(search);
-  const counting = siteId || search.managerId ? countOf(activePeople(scope, search)) : countPeople(scope, counted);
+  const counting = siteId || search.managerId || search.only ? countOf(activePeople(scope, search)) : countPeople(scope, counted);
   const [rows, total] = await Promise.all([page.execute(), counting]);
   return { rows, total };
 }
@@ -59,7 +62,7 @@ function rankOf(typed: string) {
 
 async function findByName(scope: Scope, search: Search) {
   let matches = nameMatches(scope.db, search.q).where((row) => row.and(filterOf(search)));
-  if (search.managerId) matches = matches.where('userId', 'in', activePeople(scope, search).clearSelect().select('id'));
+  if (search.managerId || search.only) matches = matches.where('userId', 'in', activePeople(scope, search).clearSelect().select('id'));
   const inOrder = matches.select('userId').orderBy(rankOf(search.q)).orderBy('sortName').orderBy('userId');
   const [page, total] = await Promise.all([
     inOrder.limit(search.size).offset(offsetOf(search)).execute(),
@@ -70,8 +73,16 @@ async function findByName(scope: Scope, search: Search) {
   return { rows: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)), total };
 }
 
-export async function searchDirectory(scope: Scope, search: Search) {
+/** For someone without an address, the whole username is what tells them apart. */
+async function findByUsername(scope: Scope, search: Search) {
+  const rows = await activePeople(scope, search).where('usernameKey', '=', signInKeyOf(search.q)).execute();
+  return { rows: rows.slice(offsetOf(search)), total: rows.length };
+}
+
+export async function searchDirectory(scope: Scope, actor: UserActor, query: Query) {
+  const search = { ...query, ...(await browsableIds(scope, actor)) };
   const find = search.q === '' ? listEveryone : /^[^\s@]+@\S*$/.test(search.q) ? findByAddress : findByName;
-  const { rows, total } = await find(scope, search);
+  const found = await find(scope, search);
+  const { rows, total } = found.total === 0 && search.q ? await findByUsername(scope, search) : found;
   return { items: rows.map(presentPerson), total };
 }

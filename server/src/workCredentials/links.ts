@@ -1,7 +1,7 @@
 import { endSessions, setSignInMethod } from '../accounts';
 import { recordAudit } from '../audit';
 import { accessPerson, rolesOf, type UserRow } from '../directory';
-import { conflict, isoTime, type UserActor, type Scope, type Tx } from '../platform';
+import { conflict, isoTime, type ActorRef, type UserActor, type Scope, type Tx } from '../platform';
 import type { WorkLinkRow } from './tables';
 
 type Authority = Pick<WorkLinkRow, 'provider' | 'authority'>;
@@ -20,7 +20,7 @@ export const findLink = ({ db }: Scope, which: Authority & ({ userId: string } |
 /** Replaces these accounts' links to the provider, and hands their sign-in to `method`, which erases any password. */
 export async function linkAccounts(
   tx: Tx,
-  { provider, authority, method, actorId }: Authority & { method: 'ldap' | 'oidc'; actorId: string | null },
+  { provider, authority, method, actor }: Authority & { method: 'ldap' | 'oidc'; actor: ActorRef },
   links: Pick<WorkLinkRow, 'userId' | 'subject'>[],
 ): Promise<void> {
   if (links.length === 0) return;
@@ -37,7 +37,7 @@ export async function linkAccounts(
   await setSignInMethod(tx, userIds, method);
   await recordAudit(
     tx,
-    userIds.map((subjectId) => ({ action: 'credentials.linked', actorId, subjectId, details: { provider } })),
+    userIds.map((subjectId) => ({ action: 'credentials.linked', actor, subjectId, details: { provider } })),
   );
 }
 

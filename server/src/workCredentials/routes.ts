@@ -1,7 +1,7 @@
 import { ldapRoutes, ssoRoutes, workCredentialRoutes } from '@muster/contract';
 import { finishSignIn, requireRecentAuth } from '../accounts';
 import { onRoute } from '../platform';
-import { linkReviewed } from './ldap/review';
+import { linkManyReviewed, linkReviewed } from './ldap/review';
 import { ldapSetting, requireUsable } from './ldap/settings';
 import { previewSync, scheduleSync, syncNow, syncStatus } from './ldap/sync';
 import { testDirectory } from './ldap/testConnection';
@@ -38,19 +38,24 @@ const directoryRoutes = [
   }),
 
   onRoute(ldapRoutes.syncStatus, ({ ctx }) => syncStatus(ctx)),
-  onRoute(ldapRoutes.preview, ({ ctx, actor }) => previewSync(ctx, actor.id)),
+  onRoute(ldapRoutes.preview, ({ ctx, actor }) => previewSync(ctx, actor)),
   onRoute(ldapRoutes.schedule, ({ ctx, actor, body }) =>
-    ctx.write((tx) => scheduleSync(tx, actor.id, body.everyHours)),
+    ctx.write((tx) => scheduleSync(tx, actor, body.everyHours)),
   ),
 
   onRoute(ldapRoutes.sync, async ({ ctx, actor, body }) => {
     await requireRecentAuth(ctx, actor);
-    return syncNow(ctx, actor.id, body);
+    return syncNow(ctx, actor, body);
   }),
 
   onRoute(ldapRoutes.link, async ({ ctx, actor, body }) => {
     await requireRecentAuth(ctx, actor);
     await linkReviewed(ctx, actor, body);
+  }),
+
+  onRoute(ldapRoutes.linkMany, async ({ ctx, actor, body }) => {
+    await requireRecentAuth(ctx, actor);
+    return linkManyReviewed(ctx, actor, body.links);
   }),
 ];
 

@@ -1,23 +1,15 @@
 import { DAY, signInNameOf, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import {
-  accessPerson,
-  createPeople,
-  holdsRole,
-  requireSignInName,
-  requireValidProfile,
-  rolesOf,
-  updatePerson,
-  type UserRow,
-} from '../../directory';
-import { conflict, flag, invalid, isRetry, optionalIsoTime, queueMail, type UserActor, type Tx } from '../../platform';
+import { accessPerson, createPeople, formerIdentity, holdsRole, requireSignInName, requireValidProfile, rolesOf, updatePerson, type UserRow } from '../../directory';
+import { conflict, flag, invalid, isRetry, mergeEdit, optionalIsoTime, queueMail, type Tx, type UserActor } from '../../platform';
 import { isActive, requireRecentAuth } from '../access';
 import { scheduleExpiryCheck } from '../jobs';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { passwordOf } from '../methods/password';
 
 type NewAccount = RouteRequest<typeof accountAdminRoutes.create>['body'];
-type AccountChanges = RouteRequest<typeof accountAdminRoutes.update>['body'];
+type AccountEdit = RouteRequest<typeof accountAdminRoutes.update>['body'];
+type AccountChanges = Omit<AccountEdit, 'base'>;
 type Columns = ReturnType<typeof asColumns>;
 
 const PROFILE_COLUMNS = [
@@ -119,7 +111,8 @@ async function recordChanges(tx: Tx, actor: UserActor, before: UserRow, after: U
     return [column, after[column]];
   }
   const changed = PROFILE_COLUMNS.filter((column) => before[column] !== after[column]);
-  if (changed.length > 0) await record('account.changed', Object.fromEntries(await Promise.all(changed.map(inWords))));
+  const details = Object.fromEntries(await Promise.all(changed.map(inWords)));
+  if (changed.length > 0) await record('account.changed', { ...details, ...formerIdentity(before, after) });
   if (before.status !== after.status) await record(after.status === 'active' ? 'account.enabled' : 'account.disabled');
   if (before.expiresAt !== after.expiresAt) {
     await record('account.endDateChanged', {
@@ -132,10 +125,11 @@ async function recordChanges(tx: Tx, actor: UserActor, before: UserRow, after: U
   }
 }
 
-export async function updateAccount(tx: Tx, actor: UserActor, id: string, changes: AccountChanges): Promise<UserRow> {
+export async function updateAccount(tx: Tx, actor: UserActor, id: string, edit: AccountEdit): Promise<UserRow> {
   await tx.lock('admins');
   const before = await accessPerson(tx, id);
-  const columns = withTerm(tx, actor, asColumns(changes), before);
+  const current = { ...before, isExternal: !!before.isExternal, roles: rolesOf(before), expiresAt: optionalIsoTime(before.expiresAt) };
+  const columns = withTerm(tx, actor, asColumns(mergeEdit(current, edit)), before);
   const movesAddress = columns.email !== undefined && columns.email !== before.email;
   // Reset links go to the address, so whoever can change it can take the account.
   if (movesAddress || rolesKey(columns.roles ?? before.roles) !== rolesKey(before.roles)) {

@@ -141,6 +141,6 @@ export async function applyStaffChanges(tx: Tx, batch: StaffChange[], from: Staf
   const updated = await updatePeople(tx, updates);
   const created = await createPeople(tx, joiners);
   await auditUpdates(tx, updates, updated, from);
-  await staffListApplied.fire(tx, { ...from, updates: updates.map(({ before }, at) => ({ before, after: updated[at]! })) });
+  await staffListApplied.fire(tx, { source: from.source, actor: from.actor, updates: updates.map(({ before }, at) => ({ before, after: updated[at]! })) });
   return [...updated, ...created];
 }

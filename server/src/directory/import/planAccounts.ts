@@ -6,13 +6,16 @@ import { protectedAmong } from '../queries';
 import { matchPerson } from '../samePerson';
 import type { UserRow } from '../tables';
 import { mayEnable } from './changes';
-import { isAccepted, type AcceptedOutcome, type StaffEntry, type StaffOutcome, type StaffSource } from './entry';
+import { isAccepted } from './entry';
+import type { AcceptedOutcome, RejectedOutcome, StaffEntry, StaffOutcome, StaffSource } from './entry';
 
 export interface AccountRules extends StaffSource {
   /** Whether an address alone may match an account. If not, such an entry goes to review. */
   trustsAddress: boolean;
   /** How a message names an earlier entry, such as "line 4". */
   placeOf(index: number): string;
+  /** The caller's own reason, if it has one, why an entry may not have the account that it points to. */
+  veto?(user: UserRow, entry: StaffEntry): RejectedOutcome | undefined;
 }
 
 const problem = (message: string) => ({ kind: 'problem', message }) as const;
@@ -61,11 +64,13 @@ async function matchEntries(scope: Scope, known: KnownPeople, entries: StaffEntr
     const { email, employeeId, userId } = entry;
     if (!email && !employeeId && !userId) return problem('An e-mail address or an employee ID is needed.');
     const match = matchOf(entry);
-    if (match.kind === 'unsure' && (match.candidates.length > 1 || !isAnothers(match.candidates[0], entry))) {
-      const message = `${match.reason}. Review whether this is the same person.`;
-      return { kind: 'review', message, candidates: match.candidates };
+    const candidates = match.kind === 'same' ? [match.user] : match.kind === 'unsure' ? match.candidates : [];
+    const before = candidates.length === 1 && !isAnothers(candidates[0], entry) ? candidates[0] : undefined;
+    const vetoed = before && rules.veto?.(before, entry);
+    if (vetoed) return vetoed;
+    if (match.kind === 'unsure' && (before || candidates.length > 1)) {
+      return { kind: 'review', message: `${match.reason}. Review whether this is the same person.`, candidates };
     }
-    const before = match.kind === 'same' && !isAnothers(match.user, entry) ? match.user : undefined;
     const fields = profileChanges(entry, before);
     const [idHolder] = known.withEmployeeId(fields.employeeId ?? undefined);
     if (idHolder) return problem(`The employee ID ${employeeId} belongs to ${idHolder.name}.`);

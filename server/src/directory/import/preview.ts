@@ -40,21 +40,20 @@ export function describeOutcome(outcome: AcceptedOutcome): string[] {
   ].filter((phrase): phrase is string => !!phrase);
 }
 
-const identityOf = (entry: StaffEntry, user?: UserRow) => ({
-  name: entry.name ?? user?.name ?? '',
+const identityOf = (entry: StaffEntry, storedName = '') => ({
+  name: entry.name ?? storedName,
   email: entry.email ?? null,
   employeeId: entry.employeeId ?? null,
 });
 
-export function presentReview(entry: StaffEntry, holder: UserRow, holdsAddress: boolean): IdentityReview {
-  const { id, name, email, employeeId, status } = holder;
-  return {
-    ...identityOf(entry, holder),
+/** One for each account that may be this entry's. */
+export const presentReviews = (entry: StaffEntry, candidates: UserRow[]): IdentityReview[] =>
+  candidates.map(({ id, name, email, employeeId, status }) => ({
+    ...identityOf(entry, name),
     holder: { id, name, email, employeeId, isActive: status === 'active' },
-    holdsAddress,
+    holdsAddress: candidates.length === 1 && email === entry.email,
     hasLeft: entry.status === 'disabled',
-  };
-}
+  }));
 
 /** The first lines of each kind, and every leaver, with what would happen to them. */
 export function presentPreview(file: StaffFile, plan: StaffPlan) {
@@ -64,11 +63,10 @@ export function presentPreview(file: StaffFile, plan: StaffPlan) {
   plan.outcomes.forEach((outcome, at) => {
     const [entry, line] = [file.entries[at]!, file.lines[at]!];
     if (outcome.kind === 'review' && reviews.length + outcome.candidates.length <= MAX_REVIEWS) {
-      const holdsAddress = outcome.candidates.length === 1;
-      reviews.push(...outcome.candidates.map((holder) => ({ line, ...presentReview(entry, holder, holdsAddress) })));
+      reviews.push(...presentReviews(entry, outcome.candidates).map((review) => ({ line, ...review })));
     }
     if (!isAccepted(outcome)) return;
-    const previewed = (): PreviewedLine => ({ line, ...identityOf(entry, outcome.before), notes: describeOutcome(outcome) });
+    const previewed = (): PreviewedLine => ({ line, ...identityOf(entry, outcome.before?.name), notes: describeOutcome(outcome) });
     if (isLeaving(outcome)) lines.disabledByStatus.push(previewed());
     else if (lines[outcome.kind].length < PREVIEWED_LINES) lines[outcome.kind].push(previewed());
     if (isMoving(outcome) && lines.moved.length < PREVIEWED_LINES) lines.moved.push(previewed());

@@ -4,6 +4,7 @@ import type { UserRow } from '../tables';
 import { applyStaffChanges } from './changes';
 import { isAccepted, type AcceptedOutcome, type RejectedOutcome, type StaffEntry, type StaffSource } from './entry';
 import { planStaff } from './plan';
+import type { AccountRules } from './planAccounts';
 
 /**
  * Applies one person's record by the rules of an import. A rejected record changes nothing. To refuse an accepted one,
@@ -12,7 +13,7 @@ import { planStaff } from './plan';
 export async function applyStaffRecord(
   tx: Tx,
   entry: StaffEntry,
-  from: StaffSource,
+  from: StaffSource & Pick<AccountRules, 'veto'>,
 ): Promise<RejectedOutcome | (AcceptedOutcome & { user: UserRow })> {
   await tx.lock('admins');
   const { outcomes, changes } = await planStaff(tx, [entry], { ...from, trustsAddress: true, placeOf: String });

@@ -4,7 +4,7 @@ import type { UserRow } from '../../directory';
 import { forbidden, ApiError, type Context } from '../../platform';
 import { findLink } from '../links';
 import { DirectoryFault, SIGN_IN_TIMEOUT_MS, withDirectory } from './connection';
-import { findByIds } from './entries';
+import { findByIds, hasLeft } from './entries';
 import { ldapAuthority, ldapSetting } from './settings';
 
 const INVALID_CREDENTIALS = 49;
@@ -46,7 +46,7 @@ async function askDirectory(ctx: Context, userId: string, password: string): Pro
   return withDirectory(connection, SIGN_IN_TIMEOUT_MS, async (client) => {
     const [entry, another] = await findByIds(client, connection.settings, [link.subject]);
     if (!entry || another) return 'wrong';
-    return client.bind(entry.dn, password).then(() => (entry.isDisabled ? 'disabled' : 'right'), verdictOn);
+    return client.bind(entry.dn, password).then(() => (hasLeft(entry, ctx.now()) ? 'disabled' : 'right'), verdictOn);
   });
 }
 

@@ -1,16 +1,17 @@
-import { employeeIdSchema, MAX_LEAVER_PERCENT, profileFields, STAFF_FIELDS } from '@muster/contract';
-import type { PreviewedEntry, SyncCounts, SyncPreview } from '@muster/contract';
-import { describeEdits, planStaff, type StaffEntry, type StaffOutcome, type UserRow } from '../../directory';
-import { eachRow, inTurns, type Scope } from '../../platform';
+import { MAX_REVIEWS, type PreviewedEntry, type SyncCounts, type SyncPreview } from '@muster/contract';
+import { describeOutcome, isAccepted, isMoving, parseStaffFields, planStaff } from '../../directory';
+import { presentReviews, reasonToHold } from '../../directory';
+import type { AcceptedOutcome, RejectedOutcome, StaffEntry, UserRow } from '../../directory';
+import { eachRow, inTurns, type ActorRef, type Scope } from '../../platform';
 import { staysLocal } from '../links';
 import { SYNC_TIMEOUT_MS, withDirectory } from './connection';
-import { findByIds, findPeople, type LdapPerson } from './entries';
+import { findByIds, findPeople, hasLeft, type LdapPerson } from './entries';
 import { ldapAuthority, type LdapConnection } from './settings';
 
-const entrySchema = profileFields.extend({ employeeId: employeeIdSchema.optional() });
+const KEPT_LOCAL: RejectedOutcome = { kind: 'problem', message: 'This account keeps its Muster password.' };
 
-/** Every account, with its entry's id if it is linked. */
-async function loadAccounts({ db }: Scope, { settings }: LdapConnection) {
+/** The accounts that are linked to the directory, each with its entry's id. */
+async function loadLinked({ db }: Scope, { settings }: LdapConnection) {
   // As a join, PostgreSQL compares every person with every link until it has noticed that a sync has added them.
   const everyone = db
     .selectFrom('users')
@@ -22,146 +23,132 @@ async function loadAccounts({ db }: Scope, { settings }: LdapConnection) {
         .where((link) => link.and(ldapAuthority(settings)))
         .as('subject'),
     );
-  const accounts = [];
-  for await (const account of eachRow(everyone, 2000)) accounts.push(account);
-  return accounts;
+  const linked = [];
+  for await (const { subject, ...account } of eachRow(everyone, 2000)) if (subject) linked.push({ ...account, subject });
+  return linked;
 }
-type Account = Awaited<ReturnType<typeof loadAccounts>>[number];
 
 /** Paging can miss an entry that moves meanwhile, so whoever seems to have left is looked up once more. */
-const readDirectory = (connection: LdapConnection, expectedIds: string[]) =>
+const readDirectory = (connection: LdapConnection, expectedIds: string[], now: number) =>
   withDirectory(connection, SYNC_TIMEOUT_MS, async (client) => {
     const entries = await findPeople(client, connection.settings);
     const seen = new Set(entries.map(({ id }) => id));
     const missing = expectedIds.filter((id) => !seen.has(id));
-    return entries.concat(await findByIds(client, connection.settings, missing)).filter((entry) => !entry.isDisabled);
+    return entries.concat(await findByIds(client, connection.settings, missing)).filter((it) => !hasLeft(it, now));
   });
 
-const problemWith = ({ name, dn, email, id }: LdapPerson, note: string, holder?: Account | UserRow) => ({
-  name: name || dn,
-  email,
-  note,
-  ...(holder && {
-    review: {
-      entryId: id,
-      userId: holder.id,
-      name: holder.name,
-      holdsAddress: holder.email === email.trim().toLowerCase(),
-    },
-  }),
-});
+const previewed = ({ name, dn, email }: LdapPerson, note: string): PreviewedEntry => ({ name: name || dn, email, note });
 
-/** Sets apart the entries that may not reach the rules shared with imports. */
-async function screenEntries(entries: LdapPerson[], accounts: Account[], { settings }: LdapConnection) {
-  const by = (key: 'subject' | 'employeeId' | 'email') =>
-    new Map(accounts.filter((account) => account[key]).map((account) => [account[key], account]));
-  const [bySubject, byEmployeeId, byEmail] = [by('subject'), by('employeeId'), by('email')];
-  const uses = new Map<string | null, number>();
-  for (const { id } of entries) uses.set(id, (uses.get(id) ?? 0) + 1);
-  const accepted: { entry: LdapPerson; staff: StaffEntry }[] = [];
+/** Sets apart the entries that are not valid, and turns the others into entries of a staff list. */
+async function screenEntries(found: LdapPerson[], userIds: Map<string, string>, idAttribute: string) {
+  const uses = new Map<string, number>();
+  for (const { id } of found) uses.set(id, (uses.get(id) ?? 0) + 1);
+  const valid: { person: LdapPerson; entry: StaffEntry }[] = [];
   const problems: PreviewedEntry[] = [];
-  let keptLocal = 0;
 
-  function screen(entry: LdapPerson): PreviewedEntry | undefined {
-    if (!entry.id) return problemWith(entry, `It has no usable ${settings.attributes.id}.`);
-    if (uses.get(entry.id)! > 1) return problemWith(entry, `Another entry has the same ${settings.attributes.id}.`);
-    const { data, error } = entrySchema.safeParse({ ...entry, employeeId: entry.employeeId || undefined });
-    if (error) {
-      const { path, message } = error.issues[0]!;
-      return problemWith(entry, `${STAFF_FIELDS[path[0] as keyof typeof STAFF_FIELDS]}: ${message}.`);
-    }
-    const linked = bySubject.get(entry.id);
-    const sameEmployee = byEmployeeId.get(data.employeeId ?? '');
-    const match = linked ?? sameEmployee ?? byEmail.get(data.email);
-    if (match && staysLocal(match)) return void keptLocal++;
-    if (!linked && match?.subject) {
-      const note = `${match.name} has this ${sameEmployee ? 'employee ID' : 'address'} and is linked to another entry.`;
-      if (!uses.has(match.subject)) return problemWith(entry, note, match);
-      if (sameEmployee) return problemWith(entry, note);
-    }
-    const staff = { ...data, userId: linked?.id, status: 'active' } as const;
-    accepted.push({ entry, staff });
+  function fieldsOf(person: LdapPerson) {
+    if (!person.id) return `It has no usable ${idAttribute}.`;
+    return uses.get(person.id)! > 1 ? `Another entry has the same ${idAttribute}.` : parseStaffFields(person);
   }
-
-  for await (const batch of inTurns(entries, 2000)) problems.push(...batch.flatMap((entry) => screen(entry) ?? []));
+  for await (const batch of inTurns(found, 1000)) {
+    for (const person of batch) {
+      const fields = fieldsOf(person);
+      const known = { userId: userIds.get(person.id), status: 'active', leaves: person.leavesAt } as const;
+      if (typeof fields === 'string') problems.push(previewed(person, fields));
+      else valid.push({ person, entry: { ...fields, ...known } });
+    }
+  }
   // Linked people come first, so that a newer entry which repeats an address is the one reported.
-  accepted.sort((a, b) => Number(!a.staff.userId) - Number(!b.staff.userId));
-  return { accepted, problems, keptLocal, presentIds: uses };
+  valid.sort((a, b) => Number(!a.entry.userId) - Number(!b.entry.userId));
+  return { valid, problems, presentIds: uses };
 }
 
-function describeChange(
-  { before, fields }: Extract<StaffOutcome, { before: UserRow }>,
-  isLinked: boolean,
-  method: string,
-): string {
-  const signIn = isLinked
-    ? before.signInMethod !== method && 'Signs in another way'
-    : `Linked${before.signInMethod === 'password' ? '; any Muster password is erased' : ''}`;
-  return [signIn, fields.status && 'Enabled again', ...describeEdits(before, fields)].filter(Boolean).join(' · ');
-}
-
-function warningFor({ found, leavers }: SyncCounts, linkedCount: number): string | null {
-  if (found === 0) return 'The directory returned nobody. Check the base DN and the filter.';
-  if (leavers * 100 <= linkedCount * MAX_LEAVER_PERCENT) return null;
-  const [some, all] = [leavers, linkedCount].map((count) => count.toLocaleString('en'));
-  return `This would disable ${some} of ${all} linked people, which is over ${MAX_LEAVER_PERCENT}%.`;
+function describeChange(outcome: AcceptedOutcome, method: string): string {
+  const { before, entry } = outcome;
+  const signIn = entry.userId
+    ? before?.signInMethod !== method && 'Signs in another way'
+    : before && `Linked${before.signInMethod === 'password' ? '; any Muster password is erased' : ''}`;
+  return [signIn, ...describeOutcome(outcome)].filter(Boolean).join(' · ');
 }
 
 export type SyncPlan = Awaited<ReturnType<typeof planSync>>;
 
-/** Compares the directory with the accounts, and changes nothing. An entry that is disabled there counts as absent. */
-export async function planSync(scope: Scope, connection: LdapConnection, actorId: string | null) {
-  const { trustEmail, signInMethod } = connection.settings;
-  const accounts = await loadAccounts(scope, connection);
-  const linked = accounts.filter((account) => account.subject && account.status === 'active' && !staysLocal(account));
-  const found = await readDirectory(
-    connection,
-    linked.map(({ subject }) => subject!),
-  );
-  const { accepted, problems, keptLocal, presentIds } = await screenEntries(found, accounts, connection);
-  const { outcomes, changes, absent } = await planStaff(
+/** Compares the directory with the accounts, and changes nothing. An entry that is disabled or expired counts as absent. */
+export async function planSync(scope: Scope, connection: LdapConnection, actor: ActorRef) {
+  const { trustEmail, signInMethod, attributes } = connection.settings;
+  const linked = await loadLinked(scope, connection);
+  const subjects = new Map(linked.map(({ id, subject }) => [id, subject]));
+  const synced = linked.filter((account) => account.status === 'active' && !staysLocal(account));
+  const expectedIds = synced.map(({ subject }) => subject);
+  const found = await readDirectory(connection, expectedIds, scope.now());
+  const userIds = new Map(linked.map(({ id, subject }) => [subject, id]));
+  const { valid, problems, presentIds } = await screenEntries(found, userIds, attributes.id);
+
+  function veto(user: UserRow, entry: StaffEntry): RejectedOutcome | undefined {
+    if (staysLocal(user)) return KEPT_LOCAL;
+    const subject = subjects.get(user.id);
+    if (entry.userId || !subject) return undefined;
+    const message = `${user.name} has this ${user.email === entry.email ? 'address' : 'employee ID'} and is linked to another entry.`;
+    return presentIds.has(subject) ? { kind: 'problem', message } : { kind: 'review', message, candidates: [user] };
+  }
+  const plan = await planStaff(
     scope,
-    accepted.map(({ staff }) => staff),
+    // Existing accounts change their method when they are linked, which also erases their password.
+    valid.map(({ entry }) => Object.assign(entry, { signInMethod })),
     {
       source: 'sync',
-      actorId,
-      matchByAddress: trustEmail,
-      placeOf: (at) => accepted[at]!.entry.dn,
-      absent: linked.filter(({ subject }) => !presentIds.has(subject)),
+      actor,
+      trustsAddress: trustEmail,
+      veto,
+      placeOf: (at) => valid[at]!.person.dn,
+      findAbsent: async () => synced.filter(({ subject }) => !presentIds.has(subject)),
     },
   );
 
-  const leavers = absent.map(({ name, email }) => ({ name, email: email ?? '', note: '' }));
-  const entries: SyncPreview['entries'] = { joiners: [], changes: [], leavers, problems };
+  const leavers = plan.absent.map(({ name, email, employeeId }) => ({ name, email: email ?? '', note: employeeId ?? '' }));
+  const entries: SyncPreview['entries'] = { joiners: [], changes: [], moves: [], leavers, stayDisabled: [], problems, notes: [] };
+  const reviews: SyncPreview['reviews'] = [];
   /** The entry's id for each account that is to be linked. */
   const newLinks = new Map<string, string>();
-  let unchanged = keptLocal;
-  for (const [at, outcome] of outcomes.entries()) {
-    const { entry, staff } = accepted[at]!;
-    const list = (kind: 'joiners' | 'changes', note = '') =>
-      entries[kind].push({ name: entry.name, email: staff.email, note });
-    if ('message' in outcome) {
-      problems.push(problemWith(entry, outcome.message, outcome.kind === 'review' ? outcome.holder : undefined));
-      continue;
+  let unchanged = 0;
+
+  function addProblem(person: LdapPerson, entry: StaffEntry, outcome: RejectedOutcome) {
+    const own = outcome.kind === 'review' ? presentReviews(entry, outcome.candidates) : [];
+    const [first] = own.map(({ holder, holdsAddress }) => ({ entryId: person.id, userId: holder.id, name: holder.name, holdsAddress }));
+    problems.push({ ...previewed(person, outcome.message), review: first });
+    if (reviews.length + own.length <= MAX_REVIEWS) reviews.push(...own.map((it) => ({ ...it, entryId: person.id })));
+  }
+
+  function addAccepted(person: LdapPerson, outcome: AcceptedOutcome) {
+    const { kind, id, entry, before, fields, notes } = outcome;
+    const isLinked = !!entry.userId && before?.signInMethod === signInMethod;
+    if (!isLinked) newLinks.set(id, person.id);
+    const list = (name: keyof typeof entries) => entries[name].push(previewed(person, describeChange(outcome, signInMethod)));
+    const staysDisabled = before?.status === 'disabled' && !fields.status;
+    if (staysDisabled) list('stayDisabled');
+    if (kind === 'created') list('joiners');
+    else if (kind === 'updated' || !isLinked) list('changes');
+    else if (!staysDisabled) unchanged++;
+    if (isMoving(outcome)) list('moves');
+    entries.notes.push(...notes.map((note) => previewed(person, note)));
+  }
+
+  for await (const batch of inTurns([...plan.outcomes.entries()], 2000)) {
+    for (const [at, outcome] of batch) {
+      const { person, entry } = valid[at]!;
+      if (outcome === KEPT_LOCAL) unchanged++;
+      else if (isAccepted(outcome)) addAccepted(person, outcome);
+      else addProblem(person, entry, outcome);
     }
-    const isSettled = staff.userId && outcome.kind !== 'created' && outcome.before.signInMethod === signInMethod;
-    if (!isSettled) newLinks.set(outcome.id, entry.id);
-    if (outcome.kind === 'created') list('joiners', staff.department);
-    else if (outcome.kind === 'unchanged' && isSettled) unchanged++;
-    else list('changes', describeChange(outcome, !!staff.userId, signInMethod));
   }
   // A preview shows only the first problems, and these can be settled there.
   problems.sort((a, b) => Number(!a.review) - Number(!b.review));
-  // Existing accounts change their method when they are linked, which also erases their password.
-  for (const { kind, fields } of changes) if (kind === 'create') fields.signInMethod = signInMethod;
-  const counts: SyncCounts = {
-    found: found.length,
-    joiners: entries.joiners.length,
-    changes: entries.changes.length,
-    leavers: leavers.length,
-    problems: problems.length,
-    unchanged,
-  };
-  const leaverIds = absent.map(({ id }) => id).sort();
-  return { changes, newLinks, leaverIds, entries, counts, warning: warningFor(counts, linked.length) };
+  const sizes = Object.entries(entries).map(([name, list]) => [name, list.length]);
+  const counts: SyncCounts = { found: found.length, unchanged, ...Object.fromEntries(sizes) };
+  const warning =
+    found.length === 0
+      ? 'The directory returned nobody. Check the base DN and the filter.'
+      : reasonToHold(plan, synced.length, 'linked people');
+  const leaverIds = plan.absent.map(({ id }) => id).sort();
+  return { changes: plan.changes, sites: plan.sites, newLinks, leaverIds, entries, reviews, counts, warning };
 }

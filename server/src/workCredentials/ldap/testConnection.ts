@@ -4,6 +4,8 @@ import { findByIds, pagesOfPeople } from './entries';
 import type { LdapConnection } from './settings';
 
 const NEEDED = ['id', 'email', 'name'];
+/** Many directories have these for few people, or for none. */
+const OFTEN_EMPTY = ['username', 'site', 'region', 'timeZone', 'manager', 'leavingDate'];
 
 /** Reads one page of people, as a sync would, and looks one of them up, as a sign-in would. */
 export async function testDirectory(connection: LdapConnection): Promise<ConnectionTest> {
@@ -17,6 +19,10 @@ export async function testDirectory(connection: LdapConnection): Promise<Connect
       passed.push(`The filter finds people, such as ${sample[0]!.name || sample[0]!.dn}.`);
       for (const [field, attribute] of Object.entries(settings.attributes) as [keyof LdapAttributes, string][]) {
         if (!attribute || sample.some((entry) => entry[field])) continue;
+        if (OFTEN_EMPTY.includes(field)) {
+          passed.push(`None of the first people found has ${attribute}, which is optional.`);
+          continue;
+        }
         const remedy = NEEDED.includes(field) ? 'Check its name.' : 'Check its name, or leave it empty.';
         throw new DirectoryFault(`None of the first people found has the attribute ${attribute}. ${remedy}`);
       }

@@ -1,13 +1,14 @@
-import { emailSchema, employeeIdSchema } from '@muster/contract';
+import { emailSchema, employeeIdSchema, profileFields } from '@muster/contract';
 import { requireActive } from '../../accounts';
 import { recordAudit } from '../../audit';
-import { accessPerson, type UserRow } from '../../directory';
-import { forbidden, SYSTEM, type Context, type Tx } from '../../platform';
+import { accessPerson, findSamePerson } from '../../directory';
+import { forbidden, SYSTEM, type Context } from '../../platform';
 import { findLink, linkAccounts, staysLocal } from '../links';
 import type { Identity } from './flow';
 
 const REFUSALS = {
   'no account': 'There is no Muster account for you yet. Ask your administrator.',
+  'not surely theirs': 'Muster cannot be sure which account is yours. Ask your administrator.',
   'local account': 'This account signs in with its Muster password.',
   'linked elsewhere': 'This account is linked to another work identity. Ask your administrator.',
 };
@@ -19,18 +20,11 @@ async function trustedClaims({ settings, claims: readClaims }: Identity) {
   const isUnverified = settings.emailClaim === 'email' && String(claims.email_verified) === 'false';
   return {
     employeeId: employeeIdSchema.safeParse(valueOf(settings.employeeIdClaim)).data,
+    name: profileFields.shape.name.safeParse(valueOf('name')).data,
     email: isUnverified ? undefined : emailSchema.safeParse(valueOf(settings.emailClaim)).data,
   };
 }
 type Claimed = Partial<Awaited<ReturnType<typeof trustedClaims>>>;
-
-async function claimedAccount({ db }: Tx, { employeeId, email }: Claimed): Promise<UserRow | undefined> {
-  const by = async (column: 'employeeId' | 'email', value?: string) =>
-    value ? db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst() : undefined;
-  const user = (await by('employeeId', employeeId)) ?? (await by('email', email));
-  // A leaver's address may have passed to someone new.
-  return employeeId && user?.employeeId && user.employeeId !== employeeId ? undefined : user;
-}
 
 /** The account of a verified identity: by issuer and subject, or by a trusted claim the first time. It creates none. */
 export async function accountOf(ctx: Context, identity: Identity): Promise<string> {
@@ -39,12 +33,15 @@ export async function accountOf(ctx: Context, identity: Identity): Promise<strin
   const claimed: Claimed = (await findLink(ctx, { ...issuer, subject })) ? {} : await trustedClaims(identity);
 
   const outcome = await ctx.write(async (tx) => {
-    async function refuse(reason: keyof typeof REFUSALS, subjectId?: string) {
-      const details = { reason, method: 'oidc', ...claimed };
+    async function refuse(reason: keyof typeof REFUSALS, subjectId?: string, doubt?: string) {
+      const details = { reason, doubt, method: 'oidc', ...claimed };
       await recordAudit(tx, { action: 'signIn.failed', actor: SYSTEM, subjectId, details });
       return forbidden(REFUSALS[reason], 'ssoNoAccount');
     }
-    const userId = (await findLink(tx, { ...issuer, subject }))?.userId ?? (await claimedAccount(tx, claimed))?.id;
+    const linked = await findLink(tx, { ...issuer, subject });
+    const match = linked ? undefined : await findSamePerson(tx, claimed);
+    if (match?.kind === 'unsure') return refuse('not surely theirs', match.candidates[0]!.id, match.reason);
+    const userId = match?.kind === 'same' ? match.user.id : linked?.userId;
     if (!userId) return refuse('no account');
     const user = await accessPerson(tx, userId);
     const link = await findLink(tx, { ...issuer, userId });
@@ -53,7 +50,7 @@ export async function accountOf(ctx: Context, identity: Identity): Promise<strin
     requireActive(tx, user);
     if (!link || user.signInMethod === 'password') {
       const method = user.signInMethod === 'ldap' ? 'ldap' : 'oidc';
-      await linkAccounts(tx, { ...issuer, method, actorId: userId }, [{ userId, subject }]);
+      await linkAccounts(tx, { ...issuer, method, actor: { kind: 'user', id: userId } }, [{ userId, subject }]);
     }
     return userId;
   });

@@ -46,7 +46,8 @@ test('an admin remaps, reviews and imports the whole staff list', async () => {
   await see(page, /up to 50 MB/);
   await checkpoint(page, 'import-start');
   await chooseFile(page, 'Choose a file', 'staff.csv', 'text/csv', Buffer.from(STAFF_LIST));
-  await see(page, /no header with a column for the e-mail address/);
+  await see(page, 'Ignored columns: Contact.');
+  await press(page, /more fields/);
   await press(page, 'E-mail: Not read');
   await press(page, 'Contact', 'radio');
   await see(page, 'zoe@example.test is already on line 4.');
@@ -54,15 +55,17 @@ test('an admin remaps, reviews and imports the whole staff list', async () => {
   expect(await download(page, 'Download problems')).toContain('8,"E-mail ""no address""');
 
   await page.setViewportSize(SIZES.phone);
-  await press(page, 'Review');
+  await press(page, 'To review: 1');
   await checkpoint(page, 'import-review');
   await press(page, 'Someone new');
+  await press(page, 'Give the address');
   await control(page, 'To create: 3').waitFor();
+  await see(page, /Your reviews changed 1 account/);
   await press(page, 'To update: 1');
   await see(page, /Job title: Dispatcher → Shift Lead/);
   await press(page, /whole staff list/, 'switch');
   await press(page, 'To disable: 1');
-  await see(page, 'Wei Chen');
+  expect(await download(page, 'Download leavers')).toContain('Wei Chen');
   await press(page, 'Import 5 changes');
   await press(page, 'Disable 1 person');
   await see(page, /3 created, 1 updated, 0 unchanged, 1 disabled/);

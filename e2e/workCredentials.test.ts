@@ -38,13 +38,13 @@ test('an admin connects a directory, previews and schedules the sync, and staff 
   await press(page, 'Save');
 
   await press(page, 'Preview sync');
-  await see(page, /Review whether this is the same person/);
+  await see(page, /may be the owner of an existing account/);
   await checkpoint(page, 'ldap-preview');
-  const entryOf = (name) => page.getByRole('listitem').filter({ hasText: name });
-  await press(entryOf('Ben Tanaka'), 'Same person');
-  await press(page, 'Link');
-  await control(page, 'Changes: 1').waitFor();
-  await press(entryOf('Worker 1'), 'Someone new');
+  await press(page, /^Ben Tanaka/, 'checkbox');
+  await press(page, 'Same person');
+  await press(page, 'Give the account');
+  await control(page, 'To review: 1').waitFor();
+  await press(page, 'Someone new');
   await press(page, 'Give the address');
   await control(page, 'Joiners: 4').waitFor();
   await press(page, 'Apply this sync');

@@ -2,12 +2,11 @@ import { ROLES, type Account } from '@muster/contract';
 import { useEffect } from 'react';
 import { SponsorField } from '@/components/directory/SponsorField';
 import { ROLE_WORDING } from '@/components/directory/roles';
-import { EmailField } from '@/components/security/fields';
 import { Button, Checkbox, Notice, ScrollBody, SectionLabel, SwitchRow, TextField, View } from '@/components/ui';
 import { useEditAccount } from '@/hooks/admin/useEditAccount';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { toast } from '@/services/toast';
-import { DepartmentField, EmployeeIdField } from './fields';
+import { ProfileFields } from './fields';
 
 export function AccountEditor({ account, onSaved }: { account: Account; onSaved(): void }) {
   const form = useEditAccount(account);
@@ -27,11 +26,7 @@ export function AccountEditor({ account, onSaved }: { account: Account; onSaved(
           text="This account is linked to the work directory, so a sync may replace these details."
         />
       )}
-      <TextField label="Name" {...form.field('name')} />
-      <EmailField autoComplete="off" {...form.field('email')} />
-      <TextField label="Job title" {...form.field('title')} />
-      <DepartmentField {...form.field('department')} />
-      <EmployeeIdField {...form.field('employeeId')} />
+      <ProfileFields form={form} isStaff />
       <SwitchRow
         label="External"
         detail="A contractor or partner"

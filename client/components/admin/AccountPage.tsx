@@ -11,7 +11,9 @@ import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
 import { useAccount } from '@/hooks/admin/useAccount';
 import { useRoomy } from '@/hooks/admin/useRoomy';
 import { useSetAccountStatus } from '@/hooks/admin/useSetAccountStatus';
+import { useNow } from '@/hooks/useNow';
 import { askToConfirm } from '@/stores/prompts';
+import { formatMoment } from '@/utils/dates';
 import { PersonBackgroundWork } from './backgroundWork/BackgroundWork';
 
 const DISABLED_BECAUSE: Record<NonNullable<Account['disabledBy']>, string> = {
@@ -47,10 +49,11 @@ function StatusButton({ account }: { account: Account }) {
 }
 
 function AccountDetails({ account }: { account: Account }) {
-  const hasColumns = useRoomy();
+  const [hasColumns, now] = [useRoomy(), useNow()];
   const { can, disabledBy } = account;
   const moreFields = {
     'Employee ID': account.employeeId ?? '',
+    'Access ends': account.leavesAt ? formatMoment(account.leavesAt, now) : '',
     Company: account.company,
     Sponsor: account.sponsor?.name ?? '',
     Roles: describeRoles(account.roles),
@@ -59,7 +62,7 @@ function AccountDetails({ account }: { account: Account }) {
     <ScrollBody full={hasColumns}>
       <View className={hasColumns ? 'flex-row items-start gap-6' : 'gap-4'}>
         <View className={`gap-4 ${hasColumns ? 'w-[340px]' : ''}`}>
-          <PersonSummary person={account} moreFields={moreFields}>
+          <PersonSummary person={account} moreFields={moreFields} onOpenManager={(id) => router.push(`/admin/people/${id}`)}>
             {can.manage && <PhotoButtons person={account} />}
           </PersonSummary>
           {can.manage && (

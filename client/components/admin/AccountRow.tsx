@@ -5,6 +5,7 @@ import { describeRoles } from '@/components/directory/roles';
 import { Avatar, Icon, Tag, Text, Touchable, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { dayOf, formatDay } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 import { METHOD_LABELS } from './wording';
 
 const COLUMNS = {
@@ -33,7 +34,7 @@ export function TickBox({ label, checked, onChange }: { label: string; checked: 
 export function ColumnHeadings({ indented }: { indented: boolean }) {
   const labels = {
     person: 'Person',
-    department: 'Department',
+    department: 'Site and department',
     roles: 'Roles',
     signIn: 'Last sign-in',
     state: 'Status',
@@ -101,13 +102,13 @@ export function AccountRow({ account, hasColumns, selection, onPress }: Props) {
               <ExternalBadge person={account} />
             </View>
             <Text size="detail" tone="muted" numberOfLines={1}>
-              {account.email}
+              {account.email ?? account.username}
             </Text>
           </View>
         </View>
         {hasColumns ? (
           <>
-            <Cell top={account.department} bottom={account.title} className={COLUMNS.department} />
+            <Cell top={joinDetails(account.siteName, account.department)} bottom={account.title} className={COLUMNS.department} />
             <Cell top={describeRoles(account.roles)} className={COLUMNS.roles} />
             <Cell top={lastSignIn} bottom={METHOD_LABELS[account.signInMethod]} className={COLUMNS.signIn} />
             <View className={`items-start ${COLUMNS.state}`}>{state}</View>

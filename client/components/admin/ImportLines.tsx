@@ -1,78 +1,61 @@
-import type { AddressReview, ImportPreview, LineProblem } from '@muster/contract';
-import { useState } from 'react';
-import { LineProblems, NumberedLine } from '@/components/files/LineProblems';
-import { Button, Figure, SectionLabel, Text, View } from '@/components/ui';
-import { joinDetails } from '@/utils/text';
-import { AddressReviewSheet } from './AddressReviewSheet';
-
-const LABELS = {
-  created: 'To create',
-  updated: 'To update',
-  unchanged: 'Unchanged',
-  absent: 'To disable',
-  problems: 'Problems',
-};
-type Kind = keyof typeof LABELS;
-const MOST_PRESSING_FIRST: Kind[] = ['problems', 'absent', 'updated', 'created'];
+import type { ImportPreview, PreviewedLine } from '@muster/contract';
+import { ChangePreview, LeaverRows, PreviewRows, siteTabs } from '@/components/directory/ChangePreview';
+import { ReviewList } from '@/components/directory/ReviewList';
+import { LineProblems } from '@/components/files/LineProblems';
+import { SectionLabel, View } from '@/components/ui';
 
 interface Props {
   preview: ImportPreview;
   fileName: string;
-  onReviewed(): void;
+  onReviewed(changed: number): void;
 }
 
-/** What an import would do: a count of each kind of line, and the lines of the kind that is chosen. */
+/** The employee ID tells apart people without an address. */
+const withId = (row: PreviewedLine, ...notes: string[]) => ({
+  ...row,
+  notes: [...(row.employeeId ? [`ID ${row.employeeId}`] : []), ...row.notes, ...notes],
+});
+
 export function ImportLines({ preview, fileName, onReviewed }: Props) {
-  const [chosen, setChosen] = useState<Kind>();
-  const [reviewed, setReviewed] = useState<AddressReview>();
-  const counts = { ...preview, problems: preview.problems.length };
-  const kind = [chosen, ...MOST_PRESSING_FIRST].find((it) => it && counts[it]) ?? 'unchanged';
-
-  const reviews = new Map(preview.reviews.map((review) => [review.line, review]));
-  // Only the first problems are shown, and a review cannot be done from the download.
-  const problems = [...preview.problems].sort((a, b) => Number(reviews.has(b.line)) - Number(reviews.has(a.line)));
-
-  function reviewButton({ line }: LineProblem) {
-    const review = reviews.get(line);
-    return review && <Button variant="secondary" label="Review" onPress={() => setReviewed(review)} />;
-  }
-
+  const { lines, reviews, notes = [], absent, disabledByStatus } = preview;
+  const inReview = new Set(reviews.map(({ line }) => line));
+  const problems = preview.problems.filter(({ line }) => !inReview.has(line));
+  const leavers = [
+    ...lines.absent.map((row) => withId(row, 'Absent from the file')),
+    ...lines.disabledByStatus.map((row) => withId(row)),
+  ];
+  const rowsOf = (kind: 'created' | 'updated' | 'moved' | 'unchanged', count = preview[kind]) => ({
+    count,
+    content: <PreviewRows rows={lines[kind].map((row) => withId(row))} count={count} />,
+  });
   return (
     <View className="gap-3">
       <SectionLabel>Preview</SectionLabel>
-      <View className="flex-row flex-wrap gap-2">
-        {(Object.keys(LABELS) as Kind[]).map(
-          (it) =>
-            counts[it] !== undefined && (
-              <Figure
-                key={it}
-                label={LABELS[it]}
-                count={counts[it]}
-                warns={it === 'problems' || it === 'absent'}
-                selected={it === kind}
-                onPress={counts[it] ? () => setChosen(it) : undefined}
-              />
-            ),
-        )}
-      </View>
-      {kind === 'problems' ? (
-        <LineProblems problems={problems} fileName={fileName} actionFor={reviewButton} />
-      ) : (
-        <View>
-          {preview.lines[kind].map(({ line, name, email, notes }) => (
-            <NumberedLine key={email} line={line}>
-              <Text weight="medium">{name}</Text>
-              <Text size="detail" tone="muted">
-                {joinDetails(email, ...notes)}
-              </Text>
-            </NumberedLine>
-          ))}
-          {counts[kind]! > preview.lines[kind].length && (
-            <Text tone="muted">And {(counts[kind]! - preview.lines[kind].length).toLocaleString()} more.</Text>
-          )}
-        </View>
-      )}
-      {reviewed && <AddressReviewSheet review={reviewed} onDone={onReviewed} onClose={() => setReviewed(undefined)} />}
+      <ChangePreview
+        tabs={[
+          { label: 'To create', showsZero: true, ...rowsOf('created') },
+          { label: 'To update', showsZero: true, urgency: 1, ...rowsOf('updated', preview.updated - disabledByStatus) },
+          { label: 'Change site', ...rowsOf('moved') },
+          {
+            label: 'To disable',
+            showsZero: absent !== undefined,
+            urgency: 2,
+            count: leavers.length,
+            content: <LeaverRows rows={leavers} />,
+          },
+          { label: 'Unchanged', showsZero: true, ...rowsOf('unchanged') },
+          ...siteTabs(preview.sites),
+          { label: 'Notes', count: notes.length, content: <LineProblems kind="note" problems={notes} fileName={fileName} /> },
+          { label: 'To review', urgency: 3, count: inReview.size, content: <ReviewList reviews={reviews} onSettled={onReviewed} /> },
+          {
+            label: 'Problems',
+            showsZero: true,
+            urgency: 4,
+            count: problems.length,
+            content: <LineProblems problems={problems} fileName={fileName} />,
+          },
+        ]}
+      />
     </View>
   );
 }

@@ -1,55 +1,26 @@
-import { accountAdminRoutes, instantSchema, TERM_DAYS, textSchema, type PersonRef } from '@muster/contract';
+import { TERM_DAYS } from '@muster/contract';
 import { useState } from 'react';
 import { DeliveryChoice } from '@/components/credentials/DeliveryChoice';
 import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
 import { SponsorField } from '@/components/directory/SponsorField';
-import { EmailField } from '@/components/security/fields';
-import {
-  Button,
-  DateField,
-  Notice,
-  PageHeader,
-  Screen,
-  ScrollBody,
-  SectionLabel,
-  SwitchRow,
-  TextField,
-} from '@/components/ui';
+import { Button, DateField, Notice, PageHeader, Screen, ScrollBody, SectionLabel, SwitchRow, Text, TextField } from '@/components/ui';
 import { useCreateAccount } from '@/hooks/admin/useCreateAccount';
 import type { Delivery } from '@/hooks/credentials/useIssueInBulk';
 import { useCanMail } from '@/hooks/security/useOrganisation';
-import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useMe } from '@/hooks/useMe';
-import { useNewId } from '@/hooks/useNewId';
 import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
-import { addDays, dayOf, endOfDay } from '@/utils/dates';
-import { DepartmentField, EmployeeIdField } from './fields';
-
-const newAccountSchema = accountAdminRoutes.create.body.extend({
-  company: textSchema(1, 120).optional(),
-  expiresAt: instantSchema.refine((end) => Date.parse(end) > Date.now(), 'Choose today or a later day').optional(),
-});
+import { addDays, dayOf } from '@/utils/dates';
+import { ProfileFields } from './fields';
 
 function AccountEntry({ onAnother }: { onAnother(): void }) {
   const [delivery, setDelivery] = useState<Delivery>('invitation');
-  const invites = useCanMail() && delivery === 'invitation';
+  const prefersInvitation = useCanMail() && delivery === 'invitation';
   const usualEnd = addDays(dayOf(useNow()), TERM_DAYS);
-  const form = useForm({
-    initial: {
-      ...{ id: useNewId(), name: '', email: '', title: '', department: '', employeeId: '' },
-      ...{ isExternal: false, company: '', sponsorId: useMe() as PersonRef, expiresAt: usualEnd },
-    },
-    schema: newAccountSchema,
-    toInput: ({ company, sponsorId, expiresAt, employeeId, ...person }) =>
-      person.isExternal
-        ? { ...person, company, sponsorId: sponsorId.id, expiresAt: endOfDay(expiresAt) }
-        : { ...person, employeeId },
-    onSubmit: useCreateAccount(invites),
-  });
+  const form = useCreateAccount(prefersInvitation, usualEnd);
   useLeaveGuard(form.isDirty);
   const { values, errors, result } = form;
+  const hasAddress = values.email.trim() !== '';
 
   if (result) {
     const { email } = result.user;
@@ -67,11 +38,7 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
   }
   return (
     <ScrollBody>
-      <TextField label="Name" {...form.field('name')} />
-      <EmailField autoComplete="off" {...form.field('email')} />
-      <TextField label="Job title" {...form.field('title')} />
-      <DepartmentField {...form.field('department')} />
-      {!values.isExternal && <EmployeeIdField {...form.field('employeeId')} />}
+      <ProfileFields form={form} isStaff={!values.isExternal} />
       <SwitchRow
         label="External"
         detail="A contractor or partner"
@@ -96,10 +63,10 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
         </>
       )}
       <SectionLabel>First sign-in</SectionLabel>
-      <DeliveryChoice value={delivery} onChange={setDelivery} />
+      {hasAddress ? <DeliveryChoice value={delivery} onChange={setDelivery} /> : <Text tone="muted">Someone without an e-mail address gets a temporary password.</Text>}
       <Notice text={form.problem} />
       <Button
-        label={invites ? 'Create and invite' : 'Create and issue password'}
+        label={prefersInvitation && hasAddress ? 'Create and invite' : 'Create and issue password'}
         loading={form.isPending}
         onPress={form.submit}
       />

@@ -1,18 +1,7 @@
-import { STAFF_FIELDS, type ImportPreview, type ImportReport } from '@muster/contract';
+import { STAFF_FIELDS, type DateOrder, type ImportPreview, type ImportReport } from '@muster/contract';
 import { LineProblems } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
-import {
-  Button,
-  Card,
-  Notice,
-  PageHeader,
-  ProgressBar,
-  Screen,
-  ScrollBody,
-  SwitchRow,
-  Text,
-  View,
-} from '@/components/ui';
+import { Button, Card, Chip, Notice, PageHeader, ProgressBar, Screen, ScrollBody, SwitchRow, Text, View } from '@/components/ui';
 import { useStaffImport } from '@/hooks/admin/useStaffImport';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
@@ -20,6 +9,8 @@ import { askToConfirm } from '@/stores/prompts';
 import { countOf } from '@/utils/text';
 import { ImportLines } from './ImportLines';
 import { describeImport } from './wording';
+
+const DATE_ORDERS = { dayFirst: 'Day first: 31/01', monthFirst: 'Month first: 01/31' };
 
 function LoadingProgress({ fileName, fraction }: { fileName: string; fraction: number }) {
   return (
@@ -52,6 +43,7 @@ function Outcome({ report, fileName, onRestart }: { report: ImportReport; fileNa
         <Button variant="secondary" label="Import another file" onPress={onRestart} />
       </View>
       <LineProblems problems={report.problems} fileName={fileName} />
+      <LineProblems kind="note" problems={report.notes ?? []} fileName={fileName} />
     </ScrollBody>
   );
 }
@@ -70,10 +62,10 @@ function confirmDisabling({ absent = 0, disabledByStatus }: ImportPreview) {
 }
 
 export function StaffImport() {
-  const { sheet, isWholeList, setWholeList, load, progress, report, restart } = useStaffImport();
+  const { sheet, isWholeList, setWholeList, dates, load, progress, report, restart, reviewedCount, onReviewed } = useStaffImport();
   const wide = useWide();
   const { file, preview } = sheet;
-  const changeCount = preview ? preview.created + preview.updated + (preview.absent ?? 0) : 0;
+  const changeCount = preview ? preview.created + preview.updated + (preview.absent ?? 0) + preview.sites.filter(({ isNew }) => !isNew).length : 0;
 
   return (
     <Screen header={<PageHeader title="Import staff" back="/admin" besideList />}>
@@ -89,10 +81,17 @@ export function StaffImport() {
             {!file && (
               <Text tone="muted">
                 Load an export from your HR system, Active Directory, Entra, Google Workspace or Okta. It needs a column
-                for the e-mail address, and one or two for the name. Passwords and roles are never read.
+                for the e-mail address or employee ID, and one or two for the name. Sites, regions and managers are read too. Passwords and roles are never read.
               </Text>
             )}
             <SheetChooser sheet={sheet} fields={STAFF_FIELDS} />
+            {dates.isAsked && (
+              <View className="flex-row flex-wrap gap-x-2">
+                {(Object.keys(DATE_ORDERS) as DateOrder[]).map((order) => (
+                  <Chip key={order} label={DATE_ORDERS[order]} selected={order === dates.order} onPress={() => dates.setOrder(order)} />
+                ))}
+              </View>
+            )}
             {sheet.layout || isWholeList ? (
               <SwitchRow
                 label="This file is the whole staff list"
@@ -101,12 +100,13 @@ export function StaffImport() {
                 onChange={setWholeList}
               />
             ) : null}
-            {preview && file && <ImportLines preview={preview} fileName={file.name} onReviewed={sheet.refresh} />}
+            {preview && file && <ImportLines preview={preview} fileName={file.name} onReviewed={onReviewed} />}
           </ScrollBody>
           {preview && (
             <View className={`flex-row items-center gap-3 border-t border-hairline py-3 ${wide ? 'px-6' : 'px-4'}`}>
               <Text role="status" tone="muted" className="flex-1">
-                {changeCount > 0 ? 'Nothing has changed yet.' : 'This file changes nothing.'}
+                {reviewedCount > 0 && `Your reviews changed ${countOf(reviewedCount, 'account')}. `}
+                {changeCount > 0 ? 'This file has not been loaded yet.' : 'This file changes nothing.'}
                 {preview.problems.length > 0 && ` ${countOf(preview.problems.length, 'line')} will be left out.`}
               </Text>
               {changeCount > 0 && (

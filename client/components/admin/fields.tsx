@@ -1,5 +1,8 @@
 import type { ComponentProps } from 'react';
+import { PersonField } from '@/components/directory/SponsorField';
+import { EmailField } from '@/components/security/fields';
 import { Chip, TextField, View } from '@/components/ui';
+import { type ProfileValues } from '@/hooks/admin/profileValues';
 import { useDepartments } from '@/hooks/directory/useDepartments';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'>;
@@ -24,11 +27,46 @@ export function DepartmentField(props: Props) {
   );
 }
 
-export const EmployeeIdField = (props: Props) => (
-  <TextField
-    label="Employee ID"
-    hint="Imports and work sign-in find the person by this, even if their address changes."
-    autoCapitalize="none"
-    {...props}
-  />
-);
+interface ProfileForm {
+  values: ProfileValues;
+  errors: Record<string, string | undefined>;
+  set(changes: Partial<ProfileValues>): void;
+  field(name: keyof ProfileValues): Props;
+}
+
+/** The fields that adding and editing a person share. */
+export function ProfileFields({ form, isStaff }: { form: ProfileForm; isStaff: boolean }) {
+  const { values, errors, set, field } = form;
+  return (
+    <>
+      <TextField label="Name" {...field('name')} />
+      <EmailField autoComplete="off" hint="Leave it empty for someone who has none." {...field('email')} />
+      {isStaff && (
+        <TextField
+          label="Employee ID"
+          hint="Imports and work sign-in find the person by this, even if their address changes."
+          autoCapitalize="none"
+          {...field('employeeId')}
+        />
+      )}
+      <TextField
+        label="Username"
+        hint="They can sign in with this in place of an address. A new employee ID fills it in."
+        autoComplete="off"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...field('username')}
+      />
+      <TextField label="Job title" {...field('title')} />
+      <DepartmentField {...field('department')} />
+      <PersonField
+        label="Manager"
+        placeholder="Nobody"
+        value={values.managerId}
+        error={errors.managerId}
+        onChange={(managerId) => set({ managerId })}
+        onClear={() => set({ managerId: null })}
+      />
+    </>
+  );
+}

@@ -1,4 +1,4 @@
-import type { Account, ImportReport, PeopleFilter } from '@muster/contract';
+import type { Account, ImportCounts, PeopleFilter } from '@muster/contract';
 import { STATE_LABELS } from '@/components/credentials/credentialStates';
 
 export const METHOD_LABELS: Record<Account['signInMethod'], string> = {
@@ -20,7 +20,7 @@ export const CREDENTIAL_FILTER_LABELS: Record<NonNullable<PeopleFilter['standing
   expired,
 };
 
-export const describeImport = ({ created, updated, unchanged, absent }: Omit<ImportReport, 'problems'>) =>
-  Object.entries({ created, updated, unchanged, disabled: absent })
+export const describeImport = ({ created, updated, unchanged, absent, disabledByStatus = 0 }: ImportCounts) =>
+  Object.entries({ created, updated: updated - disabledByStatus, unchanged, disabled: (absent ?? 0) + disabledByStatus || absent })
     .flatMap(([kind, count]) => (count === undefined ? [] : `${count.toLocaleString()} ${kind}`))
     .join(', ');

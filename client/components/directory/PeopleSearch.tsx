@@ -15,6 +15,8 @@ interface Props {
   autoFocus?: boolean;
   /** Adds the department filter and the number of people found. */
   filters?: boolean;
+  /** For admins: finds people who have left too. */
+  withDisabled?: boolean;
   /** Between the search field and the results. */
   children?: ReactNode;
   /** Before the first row, until something is typed. */
@@ -34,11 +36,11 @@ function linesOf(likely: ReturnType<typeof useLikelyPeople>, found: Person[], q:
 }
 
 /** The directory's search field and results, for the Directory itself and for every place that picks people. */
-export function PeopleSearch({ rowFor, autoFocus, filters, header, children }: Props) {
+export function PeopleSearch({ rowFor, autoFocus, filters, withDisabled, header, children }: Props) {
   const [typed, setTyped] = useState('');
   const [department, setDepartment] = useState<string>();
-  const search = usePeopleSearch(typed, department);
-  const isPicker = !filters;
+  const search = usePeopleSearch(typed, { department, withDisabled: withDisabled ? 'true' : undefined });
+  const isPicker = !filters && !withDisabled;
   const likely = useLikelyPeople(isPicker);
   const lines = linesOf(likely, search.items, search.q);
   function rowOf(person: Person) {

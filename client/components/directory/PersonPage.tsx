@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { IconButton, Loaded, PageHeader, Screen, ScrollBody } from '@/components/ui';
 import { usePerson } from '@/hooks/directory/usePerson';
 import { useHasRole } from '@/hooks/useMe';
@@ -21,7 +21,7 @@ export function PersonPage() {
       <Loaded query={usePerson(id)}>
         {(person) => (
           <ScrollBody>
-            <PersonSummary person={person}>
+            <PersonSummary person={person} onOpenManager={(id) => router.push(`/directory/${id}`)}>
               {person.status === 'active' && <PersonActions person={person} />}
             </PersonSummary>
           </ScrollBody>

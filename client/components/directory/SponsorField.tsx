@@ -12,15 +12,16 @@ interface Props<Chosen> {
 export function PersonField({
   value,
   onChange,
+  withDisabled,
   ...field
-}: Props<{ name: string }> & { label: string; placeholder: string; hint?: string; onClear?(): void }) {
+}: Props<{ name: string }> & { label: string; placeholder: string; hint?: string; withDisabled?: boolean; onClear?(): void }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <PickerField {...field} value={value?.name} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet tall title={field.label} onClose={() => setOpen(false)}>
-          <PeopleSearch autoFocus rowFor={(person) => ({ onPress: () => (onChange(person), setOpen(false)) })} />
+          <PeopleSearch autoFocus withDisabled={withDisabled} rowFor={(person) => ({ onPress: () => (onChange(person), setOpen(false)) })} />
         </Sheet>
       )}
     </>

@@ -15,15 +15,21 @@ interface Props {
 }
 
 const NO_COLUMN = 'Not read';
+const MAX_UNREAD_SHOWN = 5;
 
 function ColumnFields({ sheet, fields, layout }: Props & { layout: SheetLayout }) {
   const [choosing, setChoosing] = useState<string>();
   const wide = useWide();
   const headingAt = (place: number | null | undefined) =>
     typeof place === 'number' ? layout.headings[place] || `Column ${place + 1}` : undefined;
+  const [showsAll, setShowsAll] = useState(false);
+  const read = Object.entries(fields).filter(([field]) => headingAt(layout.columns[field]));
+  const unreadCount = Object.keys(fields).length - read.length;
+  const hidesUnread = !showsAll && !sheet.error && unreadCount > MAX_UNREAD_SHOWN;
+  const ignored = layout.headings.filter((heading, place) => heading && !Object.values(layout.columns).includes(place));
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-      {Object.entries(fields).map(([field, label]) => (
+    <View className="flex-row flex-wrap items-end gap-x-3 gap-y-2">
+      {(hidesUnread ? read : Object.entries(fields)).map(([field, label]) => (
         <View key={field} className={wide ? 'w-[196px]' : 'grow basis-36'}>
           <PickerField
             label={label}
@@ -33,6 +39,12 @@ function ColumnFields({ sheet, fields, layout }: Props & { layout: SheetLayout }
           />
         </View>
       ))}
+      {hidesUnread && <Button variant="ghost" label={`${unreadCount} more fields`} onPress={() => setShowsAll(true)} />}
+      {ignored.length > 0 && (
+        <Text size="detail" tone="muted" className="w-full">
+          Ignored columns: {ignored.join(', ')}.
+        </Text>
+      )}
       {choosing && (
         <Sheet title={`Column for ${fields[choosing]}`} onClose={() => setChoosing(undefined)}>
           <View role="radiogroup" className="-mx-4">

@@ -17,6 +17,8 @@ const AREAS = {
   Passwords: 'password',
   'Second factor': 'secondFactor',
   Accounts: 'account',
+  Leavers: 'account.disabled',
+  Imports: 'directory',
   Roles: 'role',
   Policy: 'policy',
   Settings: 'settings',
@@ -49,6 +51,7 @@ export function AuditLog() {
           <PersonField
             label="Person"
             placeholder="Anyone"
+            withDisabled
             value={personId ? { name } : null}
             onChange={({ id, name }) => router.setParams({ personId: id, name })}
             onClear={() => router.setParams({ personId: undefined, name: undefined })}

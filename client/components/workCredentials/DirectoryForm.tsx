@@ -12,6 +12,12 @@ const ATTRIBUTE_LABELS: Record<keyof LdapAttributes, string> = {
   employeeId: 'Employee ID (optional)',
   title: 'Job title (optional)',
   department: 'Department (optional)',
+  username: 'Username (optional)',
+  manager: 'Manager (optional)',
+  site: 'Site (optional)',
+  region: 'Region (optional)',
+  timeZone: 'Time zone (optional)',
+  leavingDate: 'Leaving date (optional)',
 };
 
 const FIRST_SETTINGS: LdapSettings = {
@@ -87,7 +93,7 @@ export function DirectoryForm({ settings, onTurnedOn }: { settings: LdapSettings
           <View key={name} className="grow basis-64">
             <ExactField
               label={ATTRIBUTE_LABELS[name]}
-              value={values.attributes[name]}
+              value={values.attributes[name] ?? ''}
               error={errors[`attributes.${name}`]}
               onChangeText={(text) => set({ attributes: { ...values.attributes, [name]: text } })}
             />

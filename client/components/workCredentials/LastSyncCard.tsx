@@ -13,11 +13,12 @@ const OUTCOMES = {
   failed: { title: 'Failed', icon: 'error-outline', color: 'danger' },
 } as const;
 
-const describe = ({ joiners, changes, leavers, problems }: SyncCounts) =>
+const describe = ({ joiners, changes, leavers, moves, problems }: SyncCounts) =>
   joinDetails(
     countOf(joiners, 'joiner'),
     countOf(changes, 'change'),
     countOf(leavers, 'leaver'),
+    moves > 0 && countOf(moves, 'move'),
     problems > 0 && countOf(problems, 'problem'),
   );
 

@@ -15,14 +15,14 @@ function Schedule({ everyHours, canSchedule }: SyncStatus) {
     return <Text tone="muted">Apply one preview with these settings. After that, the sync can run by itself.</Text>;
   }
   return (
-    <FieldFrame label="Sync by itself" hint="It stops and asks if it finds nobody or would disable over 10% of people.">
+    <FieldFrame label="Sync by itself" hint="It stops and asks if it finds nobody or would disable or move over 10% of people.">
       <Segmented<string> label="Sync by itself" options={INTERVALS} value={String(everyHours)} onChange={change.run} />
     </FieldFrame>
   );
 }
 
 function PreviewAndApply() {
-  const { preview, apply, loadPreview } = useSync();
+  const { preview, apply, loadPreview, ...reviewing } = useSync();
   const { data } = preview;
   const error = preview.error ?? apply.error;
   const problem = <Notice text={error && messageOf(error)} />;
@@ -37,7 +37,7 @@ function PreviewAndApply() {
       />
       {!data && problem}
       {data && (
-        <SyncPreviewList preview={data} onReviewed={loadPreview}>
+        <SyncPreviewList preview={data} {...reviewing}>
           <Notice text={data.warning} />
           {problem}
           {data.counts.found > 0 && (

@@ -1,31 +1,18 @@
 import { accountAdminRoutes, type Account } from '@muster/contract';
-import { useState } from 'react';
 import { useForm } from '@/hooks/useForm';
 import { saveAccount } from '@/services/directory/saveAccount';
+import { profileInputOf, profileValuesOf } from './profileValues';
 
 export function useEditAccount(account: Account) {
-  const { name, email, title, department, company, isExternal, roles, sponsor } = account;
-  const [initial] = useState({
-    name,
-    email,
-    title,
-    department,
-    company,
-    isExternal,
-    roles,
-    sponsor,
-    employeeId: account.employeeId ?? '',
-  });
+  const { company, isExternal, roles, sponsor } = account;
   return useForm({
-    initial,
+    initial: { ...profileValuesOf(account), company, isExternal, roles, sponsor },
     schema: accountAdminRoutes.update.body,
-    // Only what was edited is sent, so that another admin's change to the rest stands.
-    toInput: (values) => ({
-      ...Object.fromEntries(
-        Object.entries(values).filter(([field, value]) => value !== initial[field as keyof typeof initial]),
-      ),
-      sponsorId: values.sponsor === initial.sponsor ? undefined : values.sponsor?.id,
-    }),
-    onSubmit: (changes) => saveAccount(account.id, changes),
+    toInput: ({ sponsor, ...values }) => ({ ...values, ...profileInputOf(values), sponsorId: sponsor?.id }),
+    onSubmit(body, { base }) {
+      // Only what was edited is sent, so that the rest can follow from it, as a sponsor does from being external.
+      const edited = Object.entries(body).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(base[field]));
+      return saveAccount(account.id, { ...Object.fromEntries(edited), base });
+    },
   });
 }

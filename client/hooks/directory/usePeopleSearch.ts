@@ -5,12 +5,12 @@ import { api } from '@/services/api';
 import { keyOf } from '@/services/offline/cache';
 
 /** Searches once two characters have been typed. Until then it lists everyone. */
-export function usePeopleSearch(typed: string, department?: string) {
+export function usePeopleSearch(typed: string, filter: { department?: string; siteId?: string; withDisabled?: string } = {}) {
   const settled = useDebounced(typed.trim());
   const q = settled.length >= MIN_SEARCH_LENGTH ? settled : '';
   const query = useInfiniteQuery({
-    queryKey: keyOf(directoryRoutes.search, { query: { q, department } }),
-    queryFn: ({ pageParam: page }) => api(directoryRoutes.search, { query: { q, department, page } }),
+    queryKey: keyOf(directoryRoutes.search, { query: { q, ...filter } }),
+    queryFn: ({ pageParam: page }) => api(directoryRoutes.search, { query: { q, ...filter, page } }),
     initialPageParam: 1,
     getNextPageParam: ({ total }, _, page) => (page * DIRECTORY_PAGE_SIZE < total ? page + 1 : null),
     placeholderData: keepPreviousData,

@@ -72,6 +72,8 @@ export const directoryRoutes = defineRoutes({
       department: profileFields.shape.department,
       siteId: idSchema.optional(),
       managerId: idSchema.optional(),
+      /** For directory admins only. */
+      withDisabled: z.stringbool().default(false),
       page: z.coerce.number<number>().int().min(1).max(100_000).default(1),
       size: z.coerce.number<number>().int().min(1).max(100).default(DIRECTORY_PAGE_SIZE),
     }),

@@ -51,7 +51,7 @@ export const givenNameFirst = (name: string) => name.split(',').reverse().join('
 export function isSameName(a: string, b: string): boolean {
   if (a === b) return true;
   const [shorter, longer] = [a, b]
-    .map((name) => wordsOf(givenNameFirst(name).replace(/['’]/g, '')))
+    .map((name) => [...wordsOf(givenNameFirst(name).replace(/['’]/g, ''))])
     .sort((one, other) => one.length - other.length) as [string[], string[]];
   if (shorter.length === 0) return false;
   if (shorter.join('') === longer.join('')) return true;

@@ -1,6 +1,6 @@
 import { signInKeyOf, sortKeyOf, type directoryRoutes, type RouteRequest } from '@muster/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Scope, Tables, UserActor } from '../platform';
+import { forbidden, type Scope, type Tables, type UserActor } from '../platform';
 import { browsableIds } from './access';
 import { countPeople } from './counts';
 import { nameMatches } from './nameIndex';
@@ -11,11 +11,11 @@ import { peopleBy } from './queries';
 type Query = RouteRequest<typeof directoryRoutes.search>['query'];
 type Search = Query & Awaited<ReturnType<typeof browsableIds>>;
 
-const filterOf = ({ department, siteId }: Search) =>
-  ({ status: 'active', department: department || undefined, siteId }) as const;
+const filterOf = ({ department, siteId, withDisabled }: Search) =>
+  ({ status: withDisabled ? undefined : 'active', department: department || undefined, siteId }) as const;
 const offsetOf = ({ page, size }: Search) => (page - 1) * size;
 
-const activePeople = ({ db }: Scope, search: Search) =>
+const filteredPeople = ({ db }: Scope, search: Search) =>
   db
     .selectFrom('users')
     .selectAll()
@@ -31,13 +31,13 @@ const countOf = async (query: SelectQueryBuilder<Tables, 'users' | 'nameIndex', 
   ).total;
 
 async function listEveryone(scope: Scope, search: Search) {
-  const page = activePeople(scope, search)
+  const page = filteredPeople(scope, search)
     .orderBy('sortName')
     .orderBy('id')
     .limit(search.size)
     .offset(offsetOf(search));
   const { siteId, ...counted } = filterOf(search);
-  const counting = siteId || search.managerId || search.only ? countOf(activePeople(scope, search)) : countPeople(scope, counted);
+  const counting = siteId || search.managerId || search.only ? countOf(filteredPeople(scope, search)) : countPeople(scope, counted);
   const [rows, total] = await Promise.all([page.execute(), counting]);
   return { rows, total };
 }
@@ -45,7 +45,7 @@ async function listEveryone(scope: Scope, search: Search) {
 /** An address tells apart people with the same name. Few start alike once the @ has been typed. */
 async function findByAddress(scope: Scope, search: Search) {
   const start = search.q.toLowerCase();
-  const rows = await activePeople(scope, search)
+  const rows = await filteredPeople(scope, search)
     .where((user) => user.between('email', start, afterPrefix(start)))
     .orderBy('email')
     .execute();
@@ -62,7 +62,7 @@ function rankOf(typed: string) {
 
 async function findByName(scope: Scope, search: Search) {
   let matches = nameMatches(scope.db, search.q).where((row) => row.and(filterOf(search)));
-  if (search.managerId || search.only) matches = matches.where('userId', 'in', activePeople(scope, search).clearSelect().select('id'));
+  if (search.managerId || search.only) matches = matches.where('userId', 'in', filteredPeople(scope, search).clearSelect().select('id'));
   const inOrder = matches.select('userId').orderBy(rankOf(search.q)).orderBy('sortName').orderBy('userId');
   const [page, total] = await Promise.all([
     inOrder.limit(search.size).offset(offsetOf(search)).execute(),
@@ -75,11 +75,12 @@ async function findByName(scope: Scope, search: Search) {
 
 /** For someone without an address, the whole username is what tells them apart. */
 async function findByUsername(scope: Scope, search: Search) {
-  const rows = await activePeople(scope, search).where('usernameKey', '=', signInKeyOf(search.q)).execute();
+  const rows = await filteredPeople(scope, search).where('usernameKey', '=', signInKeyOf(search.q)).execute();
   return { rows: rows.slice(offsetOf(search)), total: rows.length };
 }
 
 export async function searchDirectory(scope: Scope, actor: UserActor, query: Query) {
+  if (query.withDisabled && !actor.roles.includes('directoryAdmin')) throw forbidden('Only admins search disabled people.');
   const search = { ...query, ...(await browsableIds(scope, actor)) };
   const find = search.q === '' ? listEveryone : /^[^\s@]+@\S*$/.test(search.q) ? findByAddress : findByName;
   const found = await find(scope, search);

@@ -63,7 +63,7 @@ test('an export runs no formula, and importing it changes nothing', async () => 
   await server.person('Zoë "Z" Müller', { title: '=1+1', department: 'Sales; North, East' });
   const csv = await maya.call(consoleRoutes.exportPeople);
   expect(csv).toContain("'=1+1");
-  expect(csv).toMatch(/Sam Idowu,,,,active,yes,,Wei Chen,\d{4}-[^,]+Z,,password,expiring,\r\n/);
+  expect(csv).toMatch(/Sam Idowu,,,,active,yes,,Wei Chen,\d{4}-[^,]+Z,,password,expiring,,,,\r\n/);
   expect(await load(csv, { wholeList: true })).toEqual({
     created: 0,
     updated: 0,

@@ -7,6 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { openContext } from '../../src/context';
 import { applyStaffChanges, countPeople, planStaff, updatePerson } from '../../src/directory';
 import { IMPORT_PACE } from '../../src/directory/import/queue';
+import { SYSTEM } from '../../src/platform';
 import { readConfig } from '../../src/platform/config';
 import { muster } from '../support/cli';
 import { end } from '../support/processes';
@@ -133,16 +134,15 @@ test('the whole list disables absent staff once their number is confirmed', asyn
 test('a plan that an admin has overtaken leaves their change as it is', async () => {
   const { server, load, stored } = await withAdmin();
   await load(['email,name,status', 'a@example.test,Ana,disabled']);
-  const from = { source: 'import', actorId: null };
+  const from = { source: 'import', actor: SYSTEM };
   const entries = [
     { email: 'a@example.test', status: 'active' },
     { email: 'b@example.test', name: 'Bo' },
   ];
   const { changes } = await planStaff(server.ctx, entries, {
     ...from,
-    matchByAddress: true,
+    trustsAddress: true,
     placeOf: String,
-    absent: [],
   });
   const ana = await stored('a@example.test');
   await server.ctx.write((tx) => updatePerson(tx, ana, { status: 'disabled' }));

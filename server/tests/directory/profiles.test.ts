@@ -1,4 +1,4 @@
-import { accountAdminRoutes, directoryRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatRoutes, directoryRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { findBySignInName, saveSites } from '../../src/directory';
 import { withAdmin } from './support';
@@ -49,4 +49,38 @@ test('site and manager are set by an admin, shown, and filtered by', async () =>
     expect((await edit(maya, body)).status, JSON.stringify(body)).toBe(400);
   }
   expect((await edit(iris, { siteId: null })).body).toMatchObject({ siteId: null, siteName: null });
+});
+
+test('a form that was opened before a role was taken away does not bring it back', async () => {
+  const { server, edit } = await withAdmin();
+  const ana = await server.person('Ana Ribeiro', { roles: ['helpdesk'], title: 'Clerk' });
+  const base = { roles: ['helpdesk'], title: 'Clerk' };
+  await edit(ana, { roles: [], title: 'Driver' });
+  expect((await edit(ana, { roles: ['helpdesk', 'announcer'], base })).body.roles).toEqual(['announcer']);
+  expect((await edit(ana, { title: 'Picker', base })).body.code).toBe('staleEdit');
+});
+
+test('admins can limit external users to their sponsor and the people in their groups', async () => {
+  const { server, maya } = await withAdmin();
+  const [ana, wei] = [await server.person('Ana Lee', { department: 'Sales' }), await server.person('Wei Lee')];
+  const sam = await server.person('Sam Idowu', { isExternal: true, sponsorId: maya.id });
+  await wei.call(chatRoutes.create, { body: { kind: 'group', name: 'Works', memberIds: [sam.id] } });
+  const found = async (person, q = '') => {
+    const { items, total } = await person.call(directoryRoutes.search, { query: { q } });
+    return [total, ...items.map(({ name }) => name)];
+  };
+  expect(await found(sam, 'lee')).toEqual([2, 'Ana Lee', 'Wei Lee']);
+  await maya.call(directoryRoutes.setSettings, { body: { externalsSee: 'contacts' } });
+  expect(await found(sam)).toEqual([3, maya.name, 'Sam Idowu', 'Wei Lee']);
+  expect([await found(sam, 'lee'), await found(sam, ana.email)]).toEqual([[1, 'Wei Lee'], [0]]);
+  expect((await sam.attempt(directoryRoutes.person, { params: ana })).status).toBe(404);
+  expect(await found(wei, 'ana')).toEqual([1, 'Ana Lee']);
+});
+
+test('only an admin finds people who have left', async () => {
+  const { server, search } = await withAdmin();
+  const [ana] = [await server.person('Ana Ribeiro'), await server.person('Otto Walker', { status: 'disabled' })];
+  const query = { q: 'otto', withDisabled: true };
+  expect([(await search({ q: 'otto' })).total, (await search(query)).total]).toEqual([0, 1]);
+  expect((await ana.attempt(directoryRoutes.search, { query })).status).toBe(403);
 });

@@ -96,7 +96,7 @@ const FILES = {
     text([
       ['login', 'firstName', 'lastName', 'email', 'title', 'department', 'status'],
       ...rows((it) => [
-        `u${it.at}`,
+        it.email,
         it.first,
         it.last,
         it.email,

@@ -64,6 +64,22 @@ test('nobody registers themselves, and an address links only if the admin trusts
   expect(await server.ctx.db.selectFrom('users').select('id').execute()).toHaveLength(2);
 });
 
+test('an ID links without its leading zeros, but not if it fits two people, and nor does an address with another name', async () => {
+  const people = {
+    padded: { employee_id: '004217' },
+    twin: { employee_id: '0777' },
+    exact: { employee_id: '777' },
+    successor: { email: 'otto.walker@example.test', name: 'Constance Riley' },
+  };
+  const { server, signIn } = await withProvider(people, { emailClaim: 'email' });
+  const ana = await server.person('Ana Ribeiro', { employeeId: '4217' });
+  const ben = await server.person('Ben Tanaka', { employeeId: '777' });
+  await server.person('Cy Twin', { employeeId: '00777' });
+  await server.person('Otto Walker');
+  for (const account of ['twin', 'successor']) expect((await signIn(account)).message).toMatch(/cannot be sure/);
+  expect([(await signIn('padded')).user.id, (await signIn('exact')).user.id]).toEqual([ana.id, ben.id]);
+});
+
 test('local admins, external users and disabled accounts are not linked', async () => {
   const people = Object.fromEntries(
     ['maya.okafor', 'eve', 'dan'].map((name) => [name, { email: `${name}@example.test` }]),

@@ -125,11 +125,20 @@ async function recordChanges(tx: Tx, actor: UserActor, before: UserRow, after: U
   }
 }
 
+/** A form gives and takes only the roles that were ticked or unticked on it, whatever has happened to the others. */
+function mergedRoles(before: UserRow, { roles, base }: AccountEdit) {
+  const opened = base?.roles;
+  if (!roles || !Array.isArray(opened)) return roles;
+  const kept = rolesOf(before).filter((role) => roles.includes(role) || !opened.includes(role));
+  return [...kept, ...roles.filter((role) => !opened.includes(role))];
+}
+
 export async function updateAccount(tx: Tx, actor: UserActor, id: string, edit: AccountEdit): Promise<UserRow> {
   await tx.lock('admins');
   const before = await accessPerson(tx, id);
-  const current = { ...before, isExternal: !!before.isExternal, roles: rolesOf(before), expiresAt: optionalIsoTime(before.expiresAt) };
-  const columns = withTerm(tx, actor, asColumns(mergeEdit(current, edit)), before);
+  const { roles, ...profile } = before;
+  const current = { ...profile, isExternal: !!before.isExternal, expiresAt: optionalIsoTime(before.expiresAt) };
+  const columns = withTerm(tx, actor, asColumns({ ...mergeEdit(current, edit), roles: mergedRoles(before, edit) }), before);
   const movesAddress = columns.email !== undefined && columns.email !== before.email;
   // Reset links go to the address, so whoever can change it can take the account.
   if (movesAddress || rolesKey(columns.roles ?? before.roles) !== rolesKey(before.roles)) {

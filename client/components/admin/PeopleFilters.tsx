@@ -1,7 +1,9 @@
 import { ROLES, type PeopleFilter, type Role } from '@muster/contract';
+import { router, useLocalSearchParams } from 'expo-router';
 import { ScrollView } from 'react-native';
 import { DepartmentFilter } from '@/components/directory/DepartmentFilter';
 import { ROLE_WORDING } from '@/components/directory/roles';
+import { SiteFilter } from '@/components/directory/SiteChoice';
 import { useWide } from '@/hooks/useWide';
 import { ChoiceChip } from './ChoiceChip';
 import { METHOD_LABELS, CREDENTIAL_FILTER_LABELS } from './wording';
@@ -16,6 +18,7 @@ export function PeopleFilters({
   filter: PeopleFilter;
   onChange(changes: Partial<PeopleFilter>): void;
 }) {
+  const { siteName = 'One site' } = useLocalSearchParams<{ siteName?: string }>();
   const bind = <Name extends keyof PeopleFilter>(name: Name) => ({
     value: filter[name],
     onChange: (value: PeopleFilter[Name]) => onChange({ [name]: value }),
@@ -23,6 +26,10 @@ export function PeopleFilters({
   const chips = (
     <>
       <ChoiceChip label="Credentials" options={CREDENTIAL_FILTER_LABELS} {...bind('standing')} />
+      <SiteFilter
+        value={filter.siteId ? { id: filter.siteId, name: siteName } : null}
+        onChange={(site) => router.setParams({ siteId: site?.id, siteName: site?.name })}
+      />
       <DepartmentFilter {...bind('department')} />
       <ChoiceChip label="Status" options={{ active: 'Active', disabled: 'Disabled' }} {...bind('status')} />
       <ChoiceChip label="Staff or external" options={{ staff: 'Staff', external: 'External' }} {...bind('kind')} />

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { SiteField } from '@/components/directory/SiteChoice';
 import { PersonField } from '@/components/directory/SponsorField';
 import { EmailField } from '@/components/security/fields';
 import { Chip, TextField, View } from '@/components/ui';
@@ -59,6 +60,7 @@ export function ProfileFields({ form, isStaff }: { form: ProfileForm; isStaff: b
       />
       <TextField label="Job title" {...field('title')} />
       <DepartmentField {...field('department')} />
+      {isStaff && <SiteField value={values.siteId} error={errors.siteId} onChange={(siteId) => set({ siteId })} />}
       <PersonField
         label="Manager"
         placeholder="Nobody"

@@ -8,12 +8,13 @@ import { startsWords } from '@/utils/names';
 import { countOf } from '@/utils/text';
 import { DepartmentFilter } from './DepartmentFilter';
 import { PersonRow } from './PersonRow';
+import { SiteFilter, type ChosenSite } from './SiteChoice';
 
 interface Props {
   /** What pressing a person's row does, and how it looks. */
   rowFor(person: Person): Omit<ComponentProps<typeof PersonRow>, 'person'>;
   autoFocus?: boolean;
-  /** Adds the department filter and the number of people found. */
+  /** Adds the site and department filters and the number of people found. */
   filters?: boolean;
   /** For admins: finds people who have left too. */
   withDisabled?: boolean;
@@ -39,7 +40,9 @@ function linesOf(likely: ReturnType<typeof useLikelyPeople>, found: Person[], q:
 export function PeopleSearch({ rowFor, autoFocus, filters, withDisabled, header, children }: Props) {
   const [typed, setTyped] = useState('');
   const [department, setDepartment] = useState<string>();
-  const search = usePeopleSearch(typed, { department, withDisabled: withDisabled ? 'true' : undefined });
+  const [site, setSite] = useState<ChosenSite | null>(null);
+  const showAll = () => (setDepartment(undefined), setSite(null));
+  const search = usePeopleSearch(typed, { department, siteId: site?.id, withDisabled: withDisabled ? 'true' : undefined });
   const isPicker = !filters && !withDisabled;
   const likely = useLikelyPeople(isPicker);
   const lines = linesOf(likely, search.items, search.q);
@@ -60,7 +63,8 @@ export function PeopleSearch({ rowFor, autoFocus, filters, withDisabled, header,
       </View>
       {filters && (
         <View className="flex-row items-center justify-between gap-3 px-4 py-1">
-          <View className="shrink">
+          <View className="shrink flex-row flex-wrap gap-x-2">
+            <SiteFilter value={site} onChange={setSite} />
             <DepartmentFilter value={department} onChange={setDepartment} />
           </View>
           <Text role="status" size="detail" tone="muted">
@@ -71,7 +75,7 @@ export function PeopleSearch({ rowFor, autoFocus, filters, withDisabled, header,
       {children}
       <PagedList
         // A new search starts at the top.
-        key={`${search.q}/${department}`}
+        key={`${search.q}/${department}/${site?.id}`}
         query={lines.length > 0 ? { ...search, data: lines } : search}
         items={lines}
         ListHeaderComponent={search.q ? undefined : header}
@@ -86,9 +90,9 @@ export function PeopleSearch({ rowFor, autoFocus, filters, withDisabled, header,
         }
         empty={{
           icon: 'person-search',
-          title: search.q ? `Nobody matches “${search.q}”` : 'Nobody is in this department',
+          title: search.q ? `Nobody matches “${search.q}”` : 'Nobody is here',
           message: 'Try the start of a first or last name.',
-          action: department ? { label: 'Search all departments', onPress: () => setDepartment(undefined) } : undefined,
+          action: department || site ? { label: 'Search everyone', onPress: showAll } : undefined,
         }}
       />
     </View>

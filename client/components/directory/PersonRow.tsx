@@ -1,4 +1,4 @@
-import type { Person } from '@muster/contract';
+import { signInNameOf, type Person } from '@muster/contract';
 import type { ComponentProps } from 'react';
 import { Avatar, Row, Tag } from '@/components/ui';
 import { joinDetails } from '@/utils/text';
@@ -12,8 +12,8 @@ export function PersonRow({ person, ...row }: { person: Person } & Partial<Compo
   return (
     <Row
       title={person.name}
-      titleExtra={<ExternalBadge person={person} />}
-      subtitle={joinDetails(person.title, person.siteName ?? person.department) || person.email}
+      titleExtra={person.status === 'disabled' ? <Tag label="Disabled" /> : <ExternalBadge person={person} />}
+      subtitle={joinDetails(person.title, person.siteName ?? person.department) || signInNameOf(person)}
       leading={<Avatar of={person} />}
       {...row}
     />

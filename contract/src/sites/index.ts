@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { baseSchema, idParams, idSchema, pageOf, pageQuery, textSchema, timeZoneSchema } from '../common';
-import { ADMINS_ONLY, personSchema } from '../directory';
+import { ADMINS_ONLY, MAX_SITES, personSchema } from '../directory';
 import { defineRoutes } from '../route';
 
-export const MAX_SITES = 5000;
 export const MAX_LEADS = 20;
 
 const siteSchema = z.object({

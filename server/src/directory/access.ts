@@ -11,10 +11,10 @@ export async function accessPerson(scope: Scope, id: string): Promise<UserRow> {
   return user;
 }
 
-/** Refuses a request whose `field` names someone who is unknown or disabled. */
-export async function requireActivePeople({ db }: Scope, ids: string[], field: string): Promise<void> {
+/** Refuses a request whose `field` names someone who is unknown or disabled, or whom `seeker` may not browse. */
+export async function requireActivePeople(scope: Scope, ids: string[], field: string, seeker?: UserActor): Promise<void> {
   const wanted = [...new Set(ids)];
-  const found = await findPeopleByIds(db, wanted);
+  const found = await findPeopleByIds(scope.db, seeker ? await browsableAmong(scope, seeker, wanted) : wanted);
   if (found.length < wanted.length) throw invalid('One of these people is not in the directory.', field);
   const disabled = found.find((person) => person.status === 'disabled');
   if (disabled) throw invalid(`${disabled.name} no longer has an account.`, field);
@@ -39,7 +39,7 @@ export async function browsableIds(scope: Scope, actor: UserActor) {
   return { only: contacts.unionAll(always) };
 }
 
-/** Those of `ids` whom the actor may find in the directory, and so may chat with, add to a group or give a task. */
+/** Those of `ids` whom the actor may find in the directory, and so may start a chat with or add to a group. */
 export async function browsableAmong(scope: Scope, actor: UserActor, ids: string[]): Promise<string[]> {
   const { only } = await browsableIds(scope, actor);
   if (!only) return ids;

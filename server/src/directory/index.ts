@@ -6,7 +6,7 @@ import { PHOTO_HOLDER } from './photos';
 import { presentUser } from './presenters';
 import { routes } from './routes';
 
-export { accessPerson, browsableAmong, requireActivePeople } from './access';
+export { accessPerson, browsableIds, requireActivePeople } from './access';
 export { createPeople, markSignedIn, updatePeople, updatePerson, type NewPerson } from './actions';
 export { actOnEach } from './bulk';
 export * from './hooks';

@@ -1,4 +1,4 @@
-import { accountAdminRoutes, chatRoutes, directoryRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatRoutes, directoryRoutes, groupRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { findBySignInName, saveSites } from '../../src/directory';
 import { withAdmin } from './support';
@@ -74,6 +74,10 @@ test('admins can limit external users to their sponsor and the people in their g
   expect(await found(sam)).toEqual([3, maya.name, 'Sam Idowu', 'Wei Lee']);
   expect([await found(sam, 'lee'), await found(sam, ana.email)]).toEqual([[1, 'Wei Lee'], [0]]);
   expect((await sam.attempt(directoryRoutes.person, { params: ana })).status).toBe(404);
+  expect((await sam.attempt(chatRoutes.create, { body: { kind: 'direct', userId: ana.id } })).status).toBe(400);
+  const own = await sam.call(chatRoutes.create, { body: { kind: 'group', name: 'Own', memberIds: [wei.id] } });
+  const body = { emails: [ana.email], departments: ['Sales'] };
+  expect(await sam.call(groupRoutes.addMembers, { params: own, body })).toMatchObject({ added: 0 });
   expect(await found(wei, 'ana')).toEqual([1, 'Ana Lee']);
 });
 

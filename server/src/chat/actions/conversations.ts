@@ -11,7 +11,7 @@ export async function openDirectChat(tx: Tx, actor: UserActor, userId: string): 
   const pair = memberIds.join(' ');
   const existing = await tx.db.selectFrom('conversations').select('id').where('pair', '=', pair).executeTakeFirst();
   if (existing) return existing.id;
-  await requireActivePeople(tx, [userId], 'userId');
+  await requireActivePeople(tx, [userId], 'userId', actor);
   const id = newId();
   await createGroup(tx, { id, kind: 'direct', name: null, pair, createdBy: actor.id }, { memberIds });
   return id;
@@ -27,7 +27,7 @@ export async function createGroupChat(tx: Tx, actor: UserActor, group: z.output<
     .where('topics.id', '=', id)
     .executeTakeFirst();
   if (isRetry(actor, existing?.createdBy)) return id;
-  await requireActivePeople(tx, memberIds, 'memberIds');
+  await requireActivePeople(tx, memberIds, 'memberIds', actor);
   await createGroup(
     tx,
     { id, kind: 'group', name, pair: null, createdBy: actor.id },

@@ -1,5 +1,5 @@
 import { MAX_GROUP_SIZE, type groupRoutes, type RouteRequest } from '@muster/contract';
-import { requireActivePeople } from '../../directory';
+import { browsableIds, requireActivePeople } from '../../directory';
 import { forbidden, inBatches, invalid, type Tx, type UserActor } from '../../platform';
 import { accessGroup, accessManagedGroup, groupAbilities, lockGroups, requireOpenGroup } from '../access';
 import { activeMembers } from '../queries';
@@ -41,8 +41,10 @@ export async function addMatchingPeople(
   wanted: RouteRequest<typeof groupRoutes.addMembers>['body'],
 ) {
   await accessManagedGroup(tx, actor, groupId);
-  await requireActivePeople(tx, wanted.userIds, 'userIds');
-  const active = tx.db.selectFrom('users').select(['id', 'email']).where('status', '=', 'active');
+  await requireActivePeople(tx, wanted.userIds, 'userIds', actor);
+  const { only } = await browsableIds(tx, actor);
+  let active = tx.db.selectFrom('users').select(['id', 'email']).where('status', '=', 'active');
+  if (only) active = active.where('id', 'in', only);
   const matches = [
     ...(await inBatches(wanted.departments, (batch) => active.where('department', 'in', batch).execute())),
     ...(await inBatches(wanted.emails, (batch) => active.where('email', 'in', batch).execute())),

@@ -62,7 +62,11 @@ function AccountDetails({ account }: { account: Account }) {
     <ScrollBody full={hasColumns}>
       <View className={hasColumns ? 'flex-row items-start gap-6' : 'gap-4'}>
         <View className={`gap-4 ${hasColumns ? 'w-[340px]' : ''}`}>
-          <PersonSummary person={account} moreFields={moreFields} onOpenManager={(id) => router.push(`/admin/people/${id}`)}>
+          <PersonSummary
+            person={account}
+            moreFields={moreFields}
+            onOpenManager={(id) => router.push(`/admin/people/${id}`)}
+          >
             {can.manage && <PhotoButtons person={account} />}
           </PersonSummary>
           {can.manage && (

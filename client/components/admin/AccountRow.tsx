@@ -108,7 +108,11 @@ export function AccountRow({ account, hasColumns, selection, onPress }: Props) {
         </View>
         {hasColumns ? (
           <>
-            <Cell top={joinDetails(account.siteName, account.department)} bottom={account.title} className={COLUMNS.department} />
+            <Cell
+              top={joinDetails(account.siteName, account.department)}
+              bottom={account.title}
+              className={COLUMNS.department}
+            />
             <Cell top={describeRoles(account.roles)} className={COLUMNS.roles} />
             <Cell top={lastSignIn} bottom={METHOD_LABELS[account.signInMethod]} className={COLUMNS.signIn} />
             <View className={`items-start ${COLUMNS.state}`}>{state}</View>

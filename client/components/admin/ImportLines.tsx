@@ -45,8 +45,17 @@ export function ImportLines({ preview, fileName, onReviewed }: Props) {
           },
           { label: 'Unchanged', showsZero: true, ...rowsOf('unchanged') },
           ...siteTabs(preview.sites),
-          { label: 'Notes', count: notes.length, content: <LineProblems kind="note" problems={notes} fileName={fileName} /> },
-          { label: 'To review', urgency: 3, count: inReview.size, content: <ReviewList reviews={reviews} onSettled={onReviewed} /> },
+          {
+            label: 'Notes',
+            count: notes.length,
+            content: <LineProblems kind="note" problems={notes} fileName={fileName} />,
+          },
+          {
+            label: 'To review',
+            urgency: 3,
+            count: inReview.size,
+            content: <ReviewList reviews={reviews} onSettled={onReviewed} />,
+          },
           {
             label: 'Problems',
             showsZero: true,

@@ -3,7 +3,18 @@ import { useState } from 'react';
 import { DeliveryChoice } from '@/components/credentials/DeliveryChoice';
 import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
 import { SponsorField } from '@/components/directory/SponsorField';
-import { Button, DateField, Notice, PageHeader, Screen, ScrollBody, SectionLabel, SwitchRow, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  DateField,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  SwitchRow,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useCreateAccount } from '@/hooks/admin/useCreateAccount';
 import type { Delivery } from '@/hooks/credentials/useIssueInBulk';
 import { useCanMail } from '@/hooks/security/useOrganisation';
@@ -63,7 +74,11 @@ function AccountEntry({ onAnother }: { onAnother(): void }) {
         </>
       )}
       <SectionLabel>First sign-in</SectionLabel>
-      {hasAddress ? <DeliveryChoice value={delivery} onChange={setDelivery} /> : <Text tone="muted">Someone without an e-mail address gets a temporary password.</Text>}
+      {hasAddress ? (
+        <DeliveryChoice value={delivery} onChange={setDelivery} />
+      ) : (
+        <Text tone="muted">Someone without an e-mail address gets a temporary password.</Text>
+      )}
       <Notice text={form.problem} />
       <Button
         label={prefersInvitation && hasAddress ? 'Create and invite' : 'Create and issue password'}

@@ -1,4 +1,15 @@
-import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, SwitchRow, TextField, View } from '@/components/ui';
+import {
+  Button,
+  Loaded,
+  Notice,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  SwitchRow,
+  TextField,
+  View,
+} from '@/components/ui';
 import { useDirectorySettings } from '@/hooks/admin/useDirectorySettings';
 import { useRenameOrganisation } from '@/hooks/admin/useRenameOrganisation';
 import { useSetDirectorySettings } from '@/hooks/admin/useSetDirectorySettings';

@@ -1,7 +1,19 @@
 import { STAFF_FIELDS, type DateOrder, type ImportPreview, type ImportReport } from '@muster/contract';
 import { LineProblems } from '@/components/files/LineProblems';
 import { SheetChooser } from '@/components/files/SheetChooser';
-import { Button, Card, Chip, Notice, PageHeader, ProgressBar, Screen, ScrollBody, SwitchRow, Text, View } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  Notice,
+  PageHeader,
+  ProgressBar,
+  Screen,
+  ScrollBody,
+  SwitchRow,
+  Text,
+  View,
+} from '@/components/ui';
 import { useStaffImport } from '@/hooks/admin/useStaffImport';
 import { useOpen } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
@@ -62,10 +74,13 @@ function confirmDisabling({ absent = 0, disabledByStatus }: ImportPreview) {
 }
 
 export function StaffImport() {
-  const { sheet, isWholeList, setWholeList, dates, load, progress, report, restart, reviewedCount, onReviewed } = useStaffImport();
+  const { sheet, isWholeList, setWholeList, dates, load, progress, report, restart, reviewedCount, onReviewed } =
+    useStaffImport();
   const wide = useWide();
   const { file, preview } = sheet;
-  const changeCount = preview ? preview.created + preview.updated + (preview.absent ?? 0) + preview.sites.filter(({ isNew }) => !isNew).length : 0;
+  const changeCount = preview
+    ? preview.created + preview.updated + (preview.absent ?? 0) + preview.sites.filter(({ isNew }) => !isNew).length
+    : 0;
 
   return (
     <Screen header={<PageHeader title="Import staff" back="/admin" besideList />}>
@@ -81,14 +96,20 @@ export function StaffImport() {
             {!file && (
               <Text tone="muted">
                 Load an export from your HR system, Active Directory, Entra, Google Workspace or Okta. It needs a column
-                for the e-mail address or employee ID, and one or two for the name. Sites, regions and managers are read too. Passwords and roles are never read.
+                for the e-mail address or employee ID, and one or two for the name. Sites, regions and managers are read
+                too. Passwords and roles are never read.
               </Text>
             )}
             <SheetChooser sheet={sheet} fields={STAFF_FIELDS} />
             {dates.isAsked && (
               <View className="flex-row flex-wrap gap-x-2">
                 {(Object.keys(DATE_ORDERS) as DateOrder[]).map((order) => (
-                  <Chip key={order} label={DATE_ORDERS[order]} selected={order === dates.order} onPress={() => dates.setOrder(order)} />
+                  <Chip
+                    key={order}
+                    label={DATE_ORDERS[order]}
+                    selected={order === dates.order}
+                    onPress={() => dates.setOrder(order)}
+                  />
                 ))}
               </View>
             )}

@@ -21,6 +21,11 @@ export const CREDENTIAL_FILTER_LABELS: Record<NonNullable<PeopleFilter['standing
 };
 
 export const describeImport = ({ created, updated, unchanged, absent, disabledByStatus = 0 }: ImportCounts) =>
-  Object.entries({ created, updated: updated - disabledByStatus, unchanged, disabled: (absent ?? 0) + disabledByStatus || absent })
+  Object.entries({
+    created,
+    updated: updated - disabledByStatus,
+    unchanged,
+    disabled: (absent ?? 0) + disabledByStatus || absent,
+  })
     .flatMap(([kind, count]) => (count === undefined ? [] : `${count.toLocaleString()} ${kind}`))
     .join(', ');

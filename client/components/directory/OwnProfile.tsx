@@ -12,7 +12,11 @@ export function OwnProfile() {
   return (
     <Screen header={<PageHeader title="Profile" back="/more" besideList />}>
       <ScrollBody>
-        <PersonSummary person={{ ...me, manager }} onOpenManager={(id) => openPath(`/directory/${id}`)} moreFields={{ Roles: describeRoles(me.roles) }}>
+        <PersonSummary
+          person={{ ...me, manager }}
+          onOpenManager={(id) => openPath(`/directory/${id}`)}
+          moreFields={{ Roles: describeRoles(me.roles) }}
+        >
           <PhotoButtons person={me} />
         </PersonSummary>
         <Notice variant="info" text="A directory admin can correct these details." />

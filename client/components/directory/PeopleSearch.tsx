@@ -42,7 +42,11 @@ export function PeopleSearch({ rowFor, autoFocus, filters, withDisabled, header,
   const [department, setDepartment] = useState<string>();
   const [site, setSite] = useState<ChosenSite | null>(null);
   const showAll = () => (setDepartment(undefined), setSite(null));
-  const search = usePeopleSearch(typed, { department, siteId: site?.id, withDisabled: withDisabled ? 'true' : undefined });
+  const search = usePeopleSearch(typed, {
+    department,
+    siteId: site?.id,
+    withDisabled: withDisabled ? 'true' : undefined,
+  });
   const isPicker = !filters && !withDisabled;
   const likely = useLikelyPeople(isPicker);
   const lines = linesOf(likely, search.items, search.q);

@@ -46,7 +46,12 @@ export function SiteFilter(props: Props) {
   if (!useHasSites() && !props.value) return null;
   return (
     <>
-      <Chip icon="expand-more" label={props.value?.name ?? 'Site'} selected={!!props.value} onPress={() => setOpen(true)} />
+      <Chip
+        icon="expand-more"
+        label={props.value?.name ?? 'Site'}
+        selected={!!props.value}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <SiteSheet {...props} noneLabel="All sites" onClose={() => setOpen(false)} />}
     </>
   );
@@ -57,7 +62,13 @@ export function SiteField({ error, ...props }: Props & { error?: string }) {
   if (!useHasSites() && !props.value) return null;
   return (
     <>
-      <PickerField label="Site" placeholder="No site" value={props.value?.name} error={error} onPress={() => setOpen(true)} />
+      <PickerField
+        label="Site"
+        placeholder="No site"
+        value={props.value?.name}
+        error={error}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <SiteSheet {...props} noneLabel="No site" onClose={() => setOpen(false)} />}
     </>
   );

@@ -14,14 +14,24 @@ export function PersonField({
   onChange,
   withDisabled,
   ...field
-}: Props<{ name: string }> & { label: string; placeholder: string; hint?: string; withDisabled?: boolean; onClear?(): void }) {
+}: Props<{ name: string }> & {
+  label: string;
+  placeholder: string;
+  hint?: string;
+  withDisabled?: boolean;
+  onClear?(): void;
+}) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <PickerField {...field} value={value?.name} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet tall title={field.label} onClose={() => setOpen(false)}>
-          <PeopleSearch autoFocus withDisabled={withDisabled} rowFor={(person) => ({ onPress: () => (onChange(person), setOpen(false)) })} />
+          <PeopleSearch
+            autoFocus
+            withDisabled={withDisabled}
+            rowFor={(person) => ({ onPress: () => (onChange(person), setOpen(false)) })}
+          />
         </Sheet>
       )}
     </>

@@ -15,7 +15,10 @@ function Schedule({ everyHours, canSchedule }: SyncStatus) {
     return <Text tone="muted">Apply one preview with these settings. After that, the sync can run by itself.</Text>;
   }
   return (
-    <FieldFrame label="Sync by itself" hint="It stops and asks if it finds nobody or would disable or move over 10% of people.">
+    <FieldFrame
+      label="Sync by itself"
+      hint="It stops and asks if it finds nobody or would disable or move over 10% of people."
+    >
       <Segmented<string> label="Sync by itself" options={INTERVALS} value={String(everyHours)} onChange={change.run} />
     </FieldFrame>
   );

@@ -42,13 +42,32 @@ export function SyncPreviewList({ preview, reviewedCount, onReviewed, children }
           { label: 'Joiners', showsZero: true, ...tabOf('joiners', 'These people get an account.') },
           { label: 'Changes', showsZero: true, urgency: 1, ...tabOf('changes', 'These accounts are updated.') },
           { label: 'Change site', ...tabOf('moves', "These people leave one site's group and join another's.") },
-          { label: 'Leavers', showsZero: true, urgency: 4, count: counts.leavers, content: <LeaverRows rows={rowsOf('leavers')} /> },
-          { label: 'Stay disabled', ...tabOf('stayDisabled', 'These people are active in the directory, but a sync does not enable them.') },
+          {
+            label: 'Leavers',
+            showsZero: true,
+            urgency: 4,
+            count: counts.leavers,
+            content: <LeaverRows rows={rowsOf('leavers')} />,
+          },
+          {
+            label: 'Stay disabled',
+            ...tabOf('stayDisabled', 'These people are active in the directory, but a sync does not enable them.'),
+          },
           ...siteTabs(sites),
           { label: 'Notes', ...tabOf('notes', 'The rest of each entry is synced.') },
-          { label: 'To review', urgency: 3, count: reviewCount, content: <ReviewList reviews={reviews} onSettled={onReviewed} /> },
+          {
+            label: 'To review',
+            urgency: 3,
+            count: reviewCount,
+            content: <ReviewList reviews={reviews} onSettled={onReviewed} />,
+          },
           // Reviews come first among the problems.
-          { label: 'Problems', showsZero: true, urgency: 2, ...tabOf('problems', 'These entries are left out. The rest of the sync goes ahead.', reviewCount) },
+          {
+            label: 'Problems',
+            showsZero: true,
+            urgency: 2,
+            ...tabOf('problems', 'These entries are left out. The rest of the sync goes ahead.', reviewCount),
+          },
         ]}
       >
         {children}

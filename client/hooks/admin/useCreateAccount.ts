@@ -14,12 +14,25 @@ const newAccountSchema = accountAdminRoutes.create.body.extend({
 /** Creates an account. It invites the person if that is wanted and they have an address, or else issues a password. */
 export const useCreateAccount = (prefersInvitation: boolean, usualEnd: string) =>
   useForm({
-    initial: { ...profileValuesOf(), isExternal: false, company: '', sponsorId: useMe() as PersonRef, expiresAt: usualEnd },
+    initial: {
+      ...profileValuesOf(),
+      isExternal: false,
+      company: '',
+      sponsorId: useMe() as PersonRef,
+      expiresAt: usualEnd,
+    },
     schema: newAccountSchema,
     toInput({ company, sponsorId, expiresAt, ...values }) {
       const person = { ...values, ...profileInputOf(values) };
       if (!values.isExternal) return person;
-      return { ...person, employeeId: null, siteId: null, company, sponsorId: sponsorId.id, expiresAt: endOfDay(expiresAt) };
+      return {
+        ...person,
+        employeeId: null,
+        siteId: null,
+        company,
+        sponsorId: sponsorId.id,
+        expiresAt: endOfDay(expiresAt),
+      };
     },
     async onSubmit(body, { id }) {
       const route = prefersInvitation && body.email ? accountAdminRoutes.createInvited : accountAdminRoutes.create;

@@ -11,7 +11,9 @@ export function useEditAccount(account: Account) {
     toInput: ({ sponsor, ...values }) => ({ ...values, ...profileInputOf(values), sponsorId: sponsor?.id }),
     onSubmit(body, { base }) {
       // Only what was edited is sent, so that the rest can follow from it, as a sponsor does from being external.
-      const edited = Object.entries(body).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(base[field]));
+      const edited = Object.entries(body).filter(
+        ([field, value]) => JSON.stringify(value) !== JSON.stringify(base[field]),
+      );
       return saveAccount(account.id, { ...Object.fromEntries(edited), base });
     },
   });

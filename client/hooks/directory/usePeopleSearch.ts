@@ -5,7 +5,10 @@ import { api } from '@/services/api';
 import { keyOf } from '@/services/offline/cache';
 
 /** Searches once two characters have been typed. Until then it lists everyone. */
-export function usePeopleSearch(typed: string, filter: { department?: string; siteId?: string; withDisabled?: string } = {}) {
+export function usePeopleSearch(
+  typed: string,
+  filter: { department?: string; siteId?: string; withDisabled?: string } = {},
+) {
   const settled = useDebounced(typed.trim());
   const q = settled.length >= MIN_SEARCH_LENGTH ? settled : '';
   const query = useInfiniteQuery({

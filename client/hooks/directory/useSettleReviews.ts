@@ -27,7 +27,10 @@ export const useSettleReviews = (onSettled: (changed: number) => void) =>
       const outcome = await send(reviews, decision);
       changed = outcome.changed;
       const [first, ...others] = outcome.skipped;
-      if (first) toast.problem(`${first.name}${others.length > 0 ? ` and ${others.length} more` : ''} skipped. ${first.message}`);
+      if (first)
+        toast.problem(
+          `${first.name}${others.length > 0 ? ` and ${others.length} more` : ''} skipped. ${first.message}`,
+        );
     } catch (error) {
       if (error instanceof ApiError && !error.isTemporary) changed = 0;
       throw error;

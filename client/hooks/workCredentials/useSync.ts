@@ -19,7 +19,10 @@ export function useSync() {
         counts.leavers > 0 && `disable ${countOf(counts.leavers, 'person', 'people')}`,
         counts.moves > 0 && `move ${countOf(counts.moves, 'person', 'people')}`,
       ];
-      const action = effects.filter(Boolean).join(' and ').replace(/^./, (first) => first.toUpperCase());
+      const action = effects
+        .filter(Boolean)
+        .join(' and ')
+        .replace(/^./, (first) => first.toUpperCase());
       if (warning && !(await askToConfirm({ title: `${action}?`, message: warning, action, destructive: true })))
         return;
       await api(ldapRoutes.sync, { body: { ticket, confirmed: !!warning } }, LONG_TIMEOUT);

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { accountSchema, ADMINS_AND_HELPDESK } from '../accounts';
 import { emailSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
-import { ADMINS_ONLY, bulkOutcomeSchema, employeeIdSchema, importCountsSchema, MAX_REVIEWS, personSchema, profileFields, ROLES } from '../directory';
+import {
+  ADMINS_ONLY,
+  bulkOutcomeSchema,
+  employeeIdSchema,
+  importCountsSchema,
+  MAX_REVIEWS,
+  personSchema,
+  profileFields,
+  ROLES,
+} from '../directory';
 import { defineRoutes } from '../route';
 
 export const MAX_PEOPLE_PER_CHANGE = 500;
@@ -108,7 +117,12 @@ export const consoleRoutes = defineRoutes({
     path: '/admin/address-reviews',
     summary: 'Settles many such reviews, and can safely be repeated',
     access: ADMINS_ONLY,
-    body: z.object({ reviews: z.array(reviewDecisionSchema.extend({ userId: idSchema })).min(1).max(MAX_REVIEWS) }),
+    body: z.object({
+      reviews: z
+        .array(reviewDecisionSchema.extend({ userId: idSchema }))
+        .min(1)
+        .max(MAX_REVIEWS),
+    }),
     response: bulkOutcomeSchema,
   },
   overview: {
@@ -118,9 +132,7 @@ export const consoleRoutes = defineRoutes({
     access: ADMINS_ONLY,
     response: z.object({
       counts: z.record(z.enum(Object.keys(OVERVIEW_FILTERS) as OverviewCount[]), z.number()),
-      lastImport: importCountsSchema
-        .extend({ at: instantSchema, isComplete: z.boolean() })
-        .nullable(),
+      lastImport: importCountsSchema.extend({ at: instantSchema, isComplete: z.boolean() }).nullable(),
     }),
   },
   renameOrganisation: {

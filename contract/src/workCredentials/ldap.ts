@@ -26,7 +26,15 @@ const attributesSchema = z.object({
 });
 export type LdapAttributes = z.output<typeof attributesSchema>;
 
-const inetOrgPerson = { email: 'mail', name: 'cn', title: 'title', employeeId: 'employeeNumber', username: 'uid', site: 'l', manager: 'manager' };
+const inetOrgPerson = {
+  email: 'mail',
+  name: 'cn',
+  title: 'title',
+  employeeId: 'employeeNumber',
+  username: 'uid',
+  site: 'l',
+  manager: 'manager',
+};
 
 export const LDAP_PRESETS = {
   activeDirectory: {
@@ -141,7 +149,10 @@ export type PreviewedEntry = z.output<typeof previewedEntrySchema>;
 
 const syncPreviewSchema = z.object({
   counts: syncCountsSchema,
-  entries: z.record(z.enum(['joiners', 'changes', 'moves', 'leavers', 'stayDisabled', 'problems', 'notes']), z.array(previewedEntrySchema)),
+  entries: z.record(
+    z.enum(['joiners', 'changes', 'moves', 'leavers', 'stayDisabled', 'problems', 'notes']),
+    z.array(previewedEntrySchema),
+  ),
   sites: z.array(siteChangeSchema),
   reviews: z.array(identityReviewSchema.extend({ entryId: entryIdSchema })),
   /** Why a scheduled sync would stop here. */

@@ -13,8 +13,10 @@ const exported = (ctx: Context, filter: PeopleFilter) =>
     .select(['id', 'sortName', 'email', 'name', 'title', 'department', 'employeeId', 'status', 'isExternal'])
     .select(['company', 'expiresAt', 'roles', 'signInMethod', 'lastSignInAt', credentialState(ctx).as('state')])
     .select(['username', 'siteName'])
-    .select(sql<string | null>`(select coalesce("employeeId", email, username, name) from users as manager
-      where manager.id = users."managerId")`.as('manager'))
+    .select(
+      sql<string | null>`(select coalesce("employeeId", email, username, name) from users as manager
+      where manager.id = users."managerId")`.as('manager'),
+    )
     .select(sql<string | null>`(select name from users as sponsor where sponsor.id = users."sponsorId")`.as('sponsor'));
 
 type Exported = InferResult<ReturnType<typeof exported>>[number];

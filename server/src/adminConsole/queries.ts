@@ -1,12 +1,23 @@
-import { MAX_PEOPLE_SELECTED, OVERVIEW_FILTERS, signInKeyOf, type PageQuery, type PeopleFilter } from '@muster/contract';
+import {
+  MAX_PEOPLE_SELECTED,
+  OVERVIEW_FILTERS,
+  signInKeyOf,
+  type PageQuery,
+  type PeopleFilter,
+} from '@muster/contract';
 import { hasCredentialState, hasLostSponsor, hasResetRequest, presentAccounts } from '../accounts';
 import { afterPrefix, countPeople, describeLatestImport, hasEmployeeId, holdsRole, nameMatches } from '../directory';
 import { fetchPage, flag, invalid, type UserActor, type Context } from '../platform';
 
-export function matching(ctx: Context, { q, department, siteId, kind, status, role, signInMethod, standing }: PeopleFilter) {
+export function matching(
+  ctx: Context,
+  { q, department, siteId, kind, status, role, signInMethod, standing }: PeopleFilter,
+) {
   const [address, username] = [q.toLowerCase(), signInKeyOf(q)];
   const isExternal = kind && flag(kind === 'external');
-  let people = ctx.db.selectFrom('users').where((user) => user.and({ department, siteId, isExternal, status, signInMethod }));
+  let people = ctx.db
+    .selectFrom('users')
+    .where((user) => user.and({ department, siteId, isExternal, status, signInMethod }));
   if (role) people = people.where(holdsRole(role));
   if (q) {
     // Each of these has an index, whereas `or` makes PostgreSQL read everyone.

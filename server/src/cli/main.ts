@@ -30,7 +30,9 @@ program
   .description('load a staff list')
   .option('--dry-run', 'report what would change, and change nothing')
   .option('--json', 'print the report as JSON')
-  .addOption(new Option('--date-order <order>', 'how to read a date such as 01/02/2027').choices(['dayFirst', 'monthFirst']))
+  .addOption(
+    new Option('--date-order <order>', 'how to read a date such as 01/02/2027').choices(['dayFirst', 'monthFirst']),
+  )
   .action(importFile);
 
 program

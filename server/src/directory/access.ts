@@ -12,7 +12,12 @@ export async function accessPerson(scope: Scope, id: string): Promise<UserRow> {
 }
 
 /** Refuses a request whose `field` names someone who is unknown or disabled, or whom `seeker` may not browse. */
-export async function requireActivePeople(scope: Scope, ids: string[], field: string, seeker?: UserActor): Promise<void> {
+export async function requireActivePeople(
+  scope: Scope,
+  ids: string[],
+  field: string,
+  seeker?: UserActor,
+): Promise<void> {
   const wanted = [...new Set(ids)];
   const found = await findPeopleByIds(scope.db, seeker ? await browsableAmong(scope, seeker, wanted) : wanted);
   if (found.length < wanted.length) throw invalid('One of these people is not in the directory.', field);
@@ -25,7 +30,8 @@ export const directorySetting = defineSetting('directory', directorySettingsSche
 /** A query for the ids of the only people whom the actor may browse, or nothing if they may browse everyone. */
 export async function browsableIds(scope: Scope, actor: UserActor) {
   const { db } = scope;
-  if (actor.roles.includes('directoryAdmin') || (await directorySetting.read(scope)).externalsSee === 'everyone') return {};
+  if (actor.roles.includes('directoryAdmin') || (await directorySetting.read(scope)).externalsSee === 'everyone')
+    return {};
   const self = db.selectFrom('users').where('id', '=', actor.id);
   const { isExternal, sponsorId } = await self.select(['isExternal', 'sponsorId']).executeTakeFirstOrThrow();
   if (!isExternal) return {};
@@ -34,7 +40,10 @@ export async function browsableIds(scope: Scope, actor: UserActor) {
     .innerJoin('memberships as other', 'other.conversationId', 'own.conversationId')
     .select('other.userId')
     .where('own.userId', '=', actor.id);
-  const always = db.selectFrom('users').select('id as userId').where('id', 'in', [actor.id, sponsorId ?? actor.id]);
+  const always = db
+    .selectFrom('users')
+    .select('id as userId')
+    .where('id', 'in', [actor.id, sponsorId ?? actor.id]);
   // In an object, because a query builder refuses to be awaited.
   return { only: contacts.unionAll(always) };
 }

@@ -14,7 +14,9 @@ const uploadedBytes = async (request: FastifyRequest) => buffer((await uploadedF
 
 export const routes = [
   onRoute(directoryRoutes.search, ({ ctx, actor, query }) => searchDirectory(ctx, actor, query)),
-  onRoute(directoryRoutes.person, async ({ ctx, actor, params }) => presentProfile(ctx, actor, await accessProfile(ctx, actor, params.id))),
+  onRoute(directoryRoutes.person, async ({ ctx, actor, params }) =>
+    presentProfile(ctx, actor, await accessProfile(ctx, actor, params.id)),
+  ),
   onRoute(directoryRoutes.departments, async ({ ctx }) => ({ items: await listDepartments(ctx) })),
 
   onRoute(directoryRoutes.setPhoto, async ({ ctx, actor, params, body }) =>
@@ -22,7 +24,9 @@ export const routes = [
   ),
 
   onRoute(directoryRoutes.settings, ({ ctx }) => directorySetting.read(ctx)),
-  onRoute(directoryRoutes.setSettings, ({ ctx, actor, body }) => ctx.write((tx) => setDirectorySettings(tx, actor, body))),
+  onRoute(directoryRoutes.setSettings, ({ ctx, actor, body }) =>
+    ctx.write((tx) => setDirectorySettings(tx, actor, body)),
+  ),
 
   onRoute(directoryRoutes.previewImport, async ({ ctx, actor, query, request }) =>
     previewImport(ctx, await uploadedBytes(request), { ...query, actor }),

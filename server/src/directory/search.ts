@@ -37,7 +37,8 @@ async function listEveryone(scope: Scope, search: Search) {
     .limit(search.size)
     .offset(offsetOf(search));
   const { siteId, ...counted } = filterOf(search);
-  const counting = siteId || search.managerId || search.only ? countOf(filteredPeople(scope, search)) : countPeople(scope, counted);
+  const counting =
+    siteId || search.managerId || search.only ? countOf(filteredPeople(scope, search)) : countPeople(scope, counted);
   const [rows, total] = await Promise.all([page.execute(), counting]);
   return { rows, total };
 }
@@ -62,7 +63,8 @@ function rankOf(typed: string) {
 
 async function findByName(scope: Scope, search: Search) {
   let matches = nameMatches(scope.db, search.q).where((row) => row.and(filterOf(search)));
-  if (search.managerId || search.only) matches = matches.where('userId', 'in', filteredPeople(scope, search).clearSelect().select('id'));
+  if (search.managerId || search.only)
+    matches = matches.where('userId', 'in', filteredPeople(scope, search).clearSelect().select('id'));
   const inOrder = matches.select('userId').orderBy(rankOf(search.q)).orderBy('sortName').orderBy('userId');
   const [page, total] = await Promise.all([
     inOrder.limit(search.size).offset(offsetOf(search)).execute(),
@@ -80,7 +82,8 @@ async function findByUsername(scope: Scope, search: Search) {
 }
 
 export async function searchDirectory(scope: Scope, actor: UserActor, query: Query) {
-  if (query.withDisabled && !actor.roles.includes('directoryAdmin')) throw forbidden('Only admins search disabled people.');
+  if (query.withDisabled && !actor.roles.includes('directoryAdmin'))
+    throw forbidden('Only admins search disabled people.');
   const search = { ...query, ...(await browsableIds(scope, actor)) };
   const find = search.q === '' ? listEveryone : /^[^\s@]+@\S*$/.test(search.q) ? findByAddress : findByName;
   const found = await find(scope, search);

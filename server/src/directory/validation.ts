@@ -34,7 +34,8 @@ export async function requireValidProfile(tx: Tx, changes: PersonChanges, before
     const owners = await tx.db.selectFrom('users').selectAll().where(hasEmployeeId(employeeId)).execute();
     // Twins from 0.1.0, such as 777 and 00777, may each be respelt.
     const isTwin = owners.some(({ id }) => id === before?.id);
-    for (const owner of owners.filter((it) => !isTwin || it.employeeId === employeeId)) requireOwn(owner, before, 'employeeId', 'employee number');
+    for (const owner of owners.filter((it) => !isTwin || it.employeeId === employeeId))
+      requireOwn(owner, before, 'employeeId', 'employee number');
   }
   if (siteId) {
     const site = await tx.db.selectFrom('sites').select('closedAt').where('id', '=', siteId).executeTakeFirst();

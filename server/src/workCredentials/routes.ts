@@ -39,9 +39,7 @@ const directoryRoutes = [
 
   onRoute(ldapRoutes.syncStatus, ({ ctx }) => syncStatus(ctx)),
   onRoute(ldapRoutes.preview, ({ ctx, actor }) => previewSync(ctx, actor)),
-  onRoute(ldapRoutes.schedule, ({ ctx, actor, body }) =>
-    ctx.write((tx) => scheduleSync(tx, actor, body.everyHours)),
-  ),
+  onRoute(ldapRoutes.schedule, ({ ctx, actor, body }) => ctx.write((tx) => scheduleSync(tx, actor, body.everyHours))),
 
   onRoute(ldapRoutes.sync, async ({ ctx, actor, body }) => {
     await requireRecentAuth(ctx, actor);

@@ -32,7 +32,13 @@ test('an HR export in which most have no address gives people, sites and manager
     { name: 'Shop 01', isNew: true, notes: ['East', 'America/New_York'] },
   ]);
   expect(await load(file)).toEqual({ created: 5, updated: 0, unchanged: 0, problems: [] });
-  expect(await each('siteName')).toEqual({ Kai: 'Cork Yard', Lea: 'Cork Yard', Noor: 'Shop 01', Ola: 'Shop 01', Pat: null });
+  expect(await each('siteName')).toEqual({
+    Kai: 'Cork Yard',
+    Lea: 'Cork Yard',
+    Noor: 'Shop 01',
+    Ola: 'Shop 01',
+    Pat: null,
+  });
   expect(await each('manager')).toEqual({ Kai: 'Lea', Lea: null, Noor: 'Lea', Ola: 'Noor', Pat: null });
   expect(await each('status')).toMatchObject({ Kai: 'active', Lea: 'active', Ola: 'disabled' });
   expect(await each('username')).toMatchObject({ Kai: '0042' });
@@ -45,7 +51,13 @@ test('the preview lists who moves and what changes at a site; an empty cell and 
   const { load, preview, each } = await withPeople();
   const header = 'employee id,name,site,region,time zone';
   await load([header, '1,Ana,Leeds,North,Europe/London', '2,Bo,York,North,', '3,Cy,York,North,', '4,Di,Hull,,']);
-  const file = [header, '1,Ana,YORK,South,Europe/Paris', '2,Bo,York,East,EST', '3,Cy,York,east,Europe/Paris', '4,Di,,,'];
+  const file = [
+    header,
+    '1,Ana,YORK,South,Europe/Paris',
+    '2,Bo,York,East,EST',
+    '3,Cy,York,east,Europe/Paris',
+    '4,Di,,,',
+  ];
   expect(await preview([...file, '5,Ed,Leeds,,EST'])).toMatchObject({
     moved: 1,
     lines: { moved: [{ line: 2, notes: ['Site: Leeds → York'] }] },
@@ -59,7 +71,10 @@ test('the preview lists who moves and what changes at a site; an empty cell and 
 
 test('a column of room numbers is refused with the cause, and can be left unread', async () => {
   const { attempt } = await withAdmin();
-  const file = ['employee id,name,Office', ...Array.from({ length: MAX_SITES + 1 }, (_, at) => `${at + 1},P,Room ${at}`)];
+  const file = [
+    'employee id,name,Office',
+    ...Array.from({ length: MAX_SITES + 1 }, (_, at) => `${at + 1},P,Room ${at}`),
+  ];
   expect((await attempt(file, { dryRun: true })).body).toMatchObject({
     message: expect.stringMatching(/"Office".*5,001 new sites, such as "Room 0"/),
     layout: { columns: { site: 2 } },
@@ -84,7 +99,17 @@ test.each([0, 60])('a manager is found in any form, in the file or among %i othe
 test('an unknown manager, a shared name and a loop are noted, and everyone still loads', async () => {
   const { load, each } = await withPeople();
   const header = 'employee id,name,manager';
-  const file = [header, '1,Ana,2', '2,Bo,3', '3,Cy,1', '4,Di,4', '5,Ed,404', '6,Flo,Sam Lee', '7,Sam Lee,', '8,Sam Lee,'];
+  const file = [
+    header,
+    '1,Ana,2',
+    '2,Bo,3',
+    '3,Cy,1',
+    '4,Di,4',
+    '5,Ed,404',
+    '6,Flo,Sam Lee',
+    '7,Sam Lee,',
+    '8,Sam Lee,',
+  ];
   const notes = [/loop/, /loop/, /not in the directory/, /fits 2 people/].map((cause, at) => ({
     line: at + 4,
     message: expect.stringMatching(cause),
@@ -106,7 +131,7 @@ test.each([
 });
 
 test("a leaving date disables at the end of that day at the person's site, and a later list can undo it", async () => {
-  const { server, load, attempt, each } = await withPeople({ startAt: Date.UTC(2030, 2, 4, 12) });
+  const { server, load, attempt, each } = await withPeople({ startAt: '2030-03-04T12:00:00Z' });
   const file = (day) => ['employee id,name,site,time zone,leaving date', `1,Ana,Boston,America/New_York,${day}`];
   expect((await attempt(file('04/03/2030'))).body.code).toBe('ambiguousDates');
   await load(file('04/03/2030'), { dateOrder: 'dayFirst' });

@@ -51,7 +51,8 @@ test('many reviews are settled at once, and the audit log keeps the former name'
   const renamed = file('Ana Costa', 'Bea Berg', 'Eve New', 'Flo New');
   const { reviews } = await preview(renamed);
   expect(await decide(maya, 'samePerson', reviews.slice(0, 2))).toEqual({ changed: 2, skipped: [] });
-  for (const changed of [2, 0]) expect(await decide(maya, 'newPerson', reviews.slice(2))).toEqual({ changed, skipped: [] });
+  for (const changed of [2, 0])
+    expect(await decide(maya, 'newPerson', reviews.slice(2))).toEqual({ changed, skipped: [] });
   expect((await decide(maya, 'samePerson', reviews.slice(3))).skipped).toMatchObject([{ name: 'Di Old' }]);
   expect(await load(renamed)).toEqual({ created: 2, updated: 0, unchanged: 2, problems: [] });
   expect((await stored('p0@example.test')).id).toBe(reviews[0].holder.id);
@@ -75,13 +76,17 @@ test('an ID matches without its leading zeros; between twins the exact one wins,
   const unsure = [header, '0777,,Cy Twin'];
   const { reviews, absent } = await preview(unsure, { wholeList: true });
   expect([absent, reviews.map(({ holdsAddress }) => holdsAddress)]).toEqual([0, [false, false]]);
-  await decide(maya, 'samePerson', reviews.filter(({ holder }) => holder.id === twin.id));
+  await decide(
+    maya,
+    'samePerson',
+    reviews.filter(({ holder }) => holder.id === twin.id),
+  );
   expect(await load(unsure)).toMatchObject({ unchanged: 1, problems: [] });
 });
 
 test("a username never decides who someone is, and is never another person's", async () => {
   const { maya, load, search } = await withAdmin();
-  const header = 'employee id,username,name';
+  const header = 'employee id,username,name,email';
   await load([header, '1,ana,Ana Ribeiro']);
   const report = await load([header, '2,ANA,Ann Other', `3,${maya.email},Cy Three`, ',solo,No Id', 'ana,,Di Four']);
   expect(report).toMatchObject({

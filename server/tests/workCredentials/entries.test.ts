@@ -20,7 +20,10 @@ test.each([
   [{ krbPrincipalExpiration: '20260630170000Z' }, '2026-06-30T17:00:00Z'],
   [{ lastDay: '2026-06-30', krbPrincipalExpiration: '20300101000000Z' }, '2026-07-01T00:00:00Z'],
 ])('%o ends at %s', (attributes, end) => {
-  const entry = readEntry({ dn: 'uid=ana', ...attributes }, { ...LDAP_PRESETS.freeIpa.attributes, leavingDate: 'lastDay' });
+  const entry = readEntry(
+    { dn: 'uid=ana', ...attributes },
+    { ...LDAP_PRESETS.freeIpa.attributes, leavingDate: 'lastDay' },
+  );
   expect(entry.leavesAt).toBe(end && Date.parse(end));
   expect([Date.UTC(2025, 0), Date.UTC(2027, 0)].map((now) => hasLeft(entry, now))).toEqual([false, !!end]);
 });

@@ -1,4 +1,12 @@
-import { accountAdminRoutes, authRoutes, DAY, directoryRoutes, HOUR, ldapRoutes, workCredentialRoutes } from '@muster/contract';
+import {
+  accountAdminRoutes,
+  authRoutes,
+  DAY,
+  directoryRoutes,
+  HOUR,
+  ldapRoutes,
+  workCredentialRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { mailbox } from '../support/mailbox';
 import { PASSWORD } from '../support/testServer';
@@ -168,7 +176,8 @@ test('a trusted address with another name goes to review, and many reviews are s
   const { reviews } = await preview();
   expect(reviews.map(({ holder }) => holder.id)).toEqual(owners.map(({ id }) => id));
   const body = { links: reviews.map(({ entryId, holder }) => ({ entryId, userId: holder.id })) };
-  for (const changed of [2, 0]) expect(await maya.call(ldapRoutes.linkMany, { body })).toEqual({ changed, skipped: [] });
+  for (const changed of [2, 0])
+    expect(await maya.call(ldapRoutes.linkMany, { body })).toEqual({ changed, skipped: [] });
   expect((await sync()).counts).toMatchObject({ ...NOTHING, changes: 2 });
 });
 

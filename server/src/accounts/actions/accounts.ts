@@ -1,7 +1,27 @@
 import { DAY, signInNameOf, TERM_DAYS, type accountAdminRoutes, type RouteRequest } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import { accessPerson, createPeople, formerIdentity, holdsRole, requireSignInName, requireValidProfile, rolesOf, updatePerson, type UserRow } from '../../directory';
-import { conflict, flag, invalid, isRetry, mergeEdit, optionalIsoTime, queueMail, type Tx, type UserActor } from '../../platform';
+import {
+  accessPerson,
+  createPeople,
+  formerIdentity,
+  holdsRole,
+  requireSignInName,
+  requireValidProfile,
+  rolesOf,
+  updatePerson,
+  type UserRow,
+} from '../../directory';
+import {
+  conflict,
+  flag,
+  invalid,
+  isRetry,
+  mergeEdit,
+  optionalIsoTime,
+  queueMail,
+  type Tx,
+  type UserActor,
+} from '../../platform';
 import { isActive, requireRecentAuth } from '../access';
 import { scheduleExpiryCheck } from '../jobs';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
@@ -138,7 +158,12 @@ export async function updateAccount(tx: Tx, actor: UserActor, id: string, edit: 
   const before = await accessPerson(tx, id);
   const { roles, ...profile } = before;
   const current = { ...profile, isExternal: !!before.isExternal, expiresAt: optionalIsoTime(before.expiresAt) };
-  const columns = withTerm(tx, actor, asColumns({ ...mergeEdit(current, edit), roles: mergedRoles(before, edit) }), before);
+  const columns = withTerm(
+    tx,
+    actor,
+    asColumns({ ...mergeEdit(current, edit), roles: mergedRoles(before, edit) }),
+    before,
+  );
   const movesAddress = columns.email !== undefined && columns.email !== before.email;
   // Reset links go to the address, so whoever can change it can take the account.
   if (movesAddress || rolesKey(columns.roles ?? before.roles) !== rolesKey(before.roles)) {

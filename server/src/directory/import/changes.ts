@@ -11,8 +11,7 @@ import type { UserRow } from '../tables';
 import type { StaffSource } from './entry';
 
 type PersonChange = { id: string; site?: string } & (
-  | { kind: 'create'; fields: NewPerson }
-  | { kind: 'update'; fields: PersonChanges }
+  { kind: 'create'; fields: NewPerson } | { kind: 'update'; fields: PersonChanges }
 );
 /** Plain data, so that it can be stored until it is applied. */
 export type StaffChange = PersonChange | { kind: 'site'; site: ListedSite };
@@ -127,7 +126,8 @@ export async function applyStaffChanges(tx: Tx, batch: StaffChange[], from: Staf
     const siteId = site?.closedAt === null ? site.id : undefined;
     if (change.kind === 'create') {
       const createdBy = from.actor.kind === 'user' ? from.actor.id : null;
-      joiners.push({ id: change.id, disabledBy: from.source, createdBy, siteId, ...change.fields });
+      const disabledBy = change.fields.status === 'disabled' ? from.source : null;
+      joiners.push({ id: change.id, disabledBy, createdBy, siteId, ...change.fields });
       continue;
     }
     const before = known.byId.get(change.id);
@@ -141,6 +141,10 @@ export async function applyStaffChanges(tx: Tx, batch: StaffChange[], from: Staf
   const updated = await updatePeople(tx, updates);
   const created = await createPeople(tx, joiners);
   await auditUpdates(tx, updates, updated, from);
-  await staffListApplied.fire(tx, { source: from.source, actor: from.actor, updates: updates.map(({ before }, at) => ({ before, after: updated[at]! })) });
+  await staffListApplied.fire(tx, {
+    source: from.source,
+    actor: from.actor,
+    updates: updates.map(({ before }, at) => ({ before, after: updated[at]! })),
+  });
   return [...updated, ...created];
 }

@@ -55,8 +55,7 @@ export interface AcceptedOutcome {
   notes: string[];
 }
 export type RejectedOutcome =
-  | { kind: 'problem'; message: string }
-  | { kind: 'review'; message: string; candidates: UserRow[] };
+  { kind: 'problem'; message: string } | { kind: 'review'; message: string; candidates: UserRow[] };
 export type StaffOutcome = AcceptedOutcome | RejectedOutcome;
 
 export const isAccepted = (outcome: StaffOutcome): outcome is AcceptedOutcome => !('message' in outcome);
@@ -87,7 +86,10 @@ export function parseStaffFields(given: StaffFields): StaffFields | string {
   const faults = Object.entries(messagesByField(error)) as [keyof StaffFields, string][];
   return faults
     .reverse()
-    .map(([field, fault]) => `${STAFF_FIELDS[field]} ${written[field] ? `${quoted(written[field])}: ${fault}` : 'is empty'}.`)
+    .map(
+      ([field, fault]) =>
+        `${STAFF_FIELDS[field]} ${written[field] ? `${quoted(written[field])}: ${fault}` : 'is empty'}.`,
+    )
     .join(' ');
 }
 

@@ -30,7 +30,9 @@ async function findAbsent({ db }: Scope, file: StaffFile, outcomes: StaffOutcome
   // A line that repeats the address of one in review says no more about the address's owner than that one does.
   const disputed = new Set(inReview.map(({ email }) => email));
   const addresses = new Set(mistaken.flatMap(({ email }) => (email && !disputed.has(email) ? email : [])));
-  const ids = new Set([...mistaken, ...inReview].flatMap(({ employeeId }) => (employeeId ? employeeKeyOf(employeeId) : [])));
+  const ids = new Set(
+    [...mistaken, ...inReview].flatMap(({ employeeId }) => (employeeId ? employeeKeyOf(employeeId) : [])),
+  );
 
   const absent: Leaver[] = [];
   const everyone = db.selectFrom('users').select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal']);
@@ -93,7 +95,8 @@ interface ImportOptions extends ListOptions, Pacing {
 async function requireConsent(ctx: Context, plan: StaffPlan, { confirmAbsent, holdsLargeChanges }: ImportOptions) {
   if (holdsLargeChanges) {
     const reason = reasonToHold(plan, await countPeople(ctx, { status: 'active', isExternal: 0 }), 'staff');
-    if (reason) throw conflict(`${reason} Nothing was changed. An admin can load this file under Import staff.`, 'held');
+    if (reason)
+      throw conflict(`${reason} Nothing was changed. An admin can load this file under Import staff.`, 'held');
   } else if (plan.absent.length > 0 && plan.absent.length !== confirmAbsent) {
     const message = `The number of staff who are absent from this file is ${plan.absent.length}. Confirm that number to disable them.`;
     throw conflict(message, 'confirmAbsent');

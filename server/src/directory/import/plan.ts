@@ -5,7 +5,14 @@ import { countPeople } from '../counts';
 import { KnownPeople } from '../knownPeople';
 import type { UserRow } from '../tables';
 import { mayEnable, sparedAmong, type StaffChange } from './changes';
-import { isLeaving, isMoving, type AcceptedOutcome, type StaffEntry, type StaffOutcome, type StaffSource } from './entry';
+import {
+  isLeaving,
+  isMoving,
+  type AcceptedOutcome,
+  type StaffEntry,
+  type StaffOutcome,
+  type StaffSource,
+} from './entry';
 import { planAccounts, type AccountRules } from './planAccounts';
 import { planManagers } from './planManagers';
 import { groupBySite, planSites } from './planSites';
@@ -67,7 +74,8 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   const unlisted = (await rules.findAbsent?.(outcomes)) ?? [];
   const leaverIds = [...accepted.filter(isLeaving), ...unlisted].map(({ id }) => id);
   const spared = await sparedAmong(scope, leaverIds, rules.actor);
-  for (const { id, fields } of accepted) if (spared.has(id)) fields.status = fields.leavesAt = fields.leavingSource = undefined;
+  for (const { id, fields } of accepted)
+    if (spared.has(id)) fields.status = fields.leavesAt = fields.leavingSource = undefined;
   const sites = await planSites(scope, grouped);
   await planManagers(known, accepted);
 

@@ -78,7 +78,9 @@ async function matchEntries(scope: Scope, known: KnownPeople, entries: StaffEntr
     if (holder && holder !== before) return problem(`${email} belongs to ${holder.name}, who has another account.`);
     const notes = [...(entry.notes ?? [])];
     if (!before) {
-      return entry.name ? { kind: 'created', id: newId(), entry, fields, notes } : problem('A new person needs a name.');
+      return entry.name
+        ? { kind: 'created', id: newId(), entry, fields, notes }
+        : problem('A new person needs a name.');
     }
     // Reset links go to the address, so changing it asks the admin for their password, which a list cannot do.
     if (fields.email && guarded.has(before.id)) {
@@ -179,7 +181,9 @@ export async function planAccounts(scope: Scope, known: KnownPeople, entries: St
   planUsernames(known, accepted);
   const cannotSignIn = (outcome: StaffOutcome) =>
     outcome.kind === 'created' && !outcome.fields.email && !outcome.fields.username;
-  const nameless = problem("This person has no address, and their employee ID is someone else's username. Add a username.");
+  const nameless = problem(
+    "This person has no address, and their employee ID is someone else's username. Add a username.",
+  );
   return {
     outcomes: outcomes.map((outcome) => (cannotSignIn(outcome) ? nameless : outcome)),
     accepted: accepted.filter((outcome) => !cannotSignIn(outcome)),

@@ -51,7 +51,9 @@ function candidatesFor(text: string, index: Map<string, Candidate[]>): Candidate
   const { identifier, name } = readingsOf(text);
   const keys = [
     `dn ${dnKey(text)}`,
-    ...(identifier ? [`exact ${identifier}`, `id ${employeeKeyOf(identifier)}`, `signIn ${signInKeyOf(identifier)}`] : []),
+    ...(identifier
+      ? [`exact ${identifier}`, `id ${employeeKeyOf(identifier)}`, `signIn ${signInKeyOf(identifier)}`]
+      : []),
     name && `name ${nameKey(name)}`,
   ];
   const found = keys.map((key) => index.get(key!)).find(Boolean) ?? [];
@@ -72,7 +74,7 @@ async function breakLoops(known: KnownPeople, changed: Map<string, AcceptedOutco
   for (const start of changed.keys()) {
     const path: string[] = [];
     let id: string | null | undefined = start;
-    for (; id && !checked.has(id); id = managerOf(id)) path.push(id), checked.add(id);
+    for (; id && !checked.has(id); id = managerOf(id)) (path.push(id), checked.add(id));
     const loop = id && path.includes(id) ? path.slice(path.indexOf(id)) : [];
     const closer = changed.get(loop.findLast((member) => changed.has(member))!);
     if (!closer) continue;

@@ -52,7 +52,8 @@ export async function groupBySite(scope: Scope, accepted: AcceptedOutcome[]): Pr
   for (const site of sites.values()) {
     const { value, notes } = agreedValue(site, 'timeZone', 'Time zone') ?? {};
     if (value && !zones.has(value)) zones.set(value, timeZoneIn(value));
-    if (value && !zones.get(value)) notes!.push(`Time zone ${quoted(value)} is unknown. Use one such as Europe/London.`);
+    if (value && !zones.get(value))
+      notes!.push(`Time zone ${quoted(value)} is unknown. Use one such as Europe/London.`);
     site.timeZone = zones.get(value!) ?? site.stored?.timeZone ?? undefined;
   }
   return [...sites.values()];
@@ -81,7 +82,8 @@ export async function planSites(scope: Scope, sites: SitePeople[]) {
     if (!stored && !people.some(isActiveAfter)) continue;
     const arrivals = people.filter(({ before }) => !stored || before?.siteId !== stored.id);
     if (stored?.closedAt) {
-      for (const { notes } of arrivals.filter(isActiveAfter)) notes.push(`${name} is closed, so nobody is moved there.`);
+      for (const { notes } of arrivals.filter(isActiveAfter))
+        notes.push(`${name} is closed, so nobody is moved there.`);
       continue;
     }
     for (const outcome of arrivals) outcome.site = name;

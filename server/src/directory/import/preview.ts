@@ -58,7 +58,14 @@ export const presentReviews = (entry: StaffEntry, candidates: UserRow[]): Identi
 /** The first lines of each kind, and every leaver, with what would happen to them. */
 export function presentPreview(file: StaffFile, plan: StaffPlan) {
   const absent = plan.absent.map(({ name, email, employeeId }) => ({ line: null, name, email, employeeId, notes: [] }));
-  const lines: ImportPreview['lines'] = { created: [], updated: [], unchanged: [], moved: [], disabledByStatus: [], absent };
+  const lines: ImportPreview['lines'] = {
+    created: [],
+    updated: [],
+    unchanged: [],
+    moved: [],
+    disabledByStatus: [],
+    absent,
+  };
   const reviews: ImportPreview['reviews'] = [];
   plan.outcomes.forEach((outcome, at) => {
     const [entry, line] = [file.entries[at]!, file.lines[at]!];
@@ -66,7 +73,11 @@ export function presentPreview(file: StaffFile, plan: StaffPlan) {
       reviews.push(...presentReviews(entry, outcome.candidates).map((review) => ({ line, ...review })));
     }
     if (!isAccepted(outcome)) return;
-    const previewed = (): PreviewedLine => ({ line, ...identityOf(entry, outcome.before?.name), notes: describeOutcome(outcome) });
+    const previewed = (): PreviewedLine => ({
+      line,
+      ...identityOf(entry, outcome.before?.name),
+      notes: describeOutcome(outcome),
+    });
     if (isLeaving(outcome)) lines.disabledByStatus.push(previewed());
     else if (lines[outcome.kind].length < PREVIEWED_LINES) lines[outcome.kind].push(previewed());
     if (isMoving(outcome) && lines.moved.length < PREVIEWED_LINES) lines.moved.push(previewed());

@@ -78,7 +78,11 @@ const takeOverSoon = (tx: Tx) =>
 /** No other import can start until this one is complete, so it is tried again without a growing wait. */
 export const keepFinishingImport = (ctx: Context) => finishImport(ctx).catch(() => ctx.write(takeOverSoon));
 
-export const finishImportJob: Job<null> = { kind: 'finishImport', label: 'Finishing a staff import', perform: keepFinishingImport };
+export const finishImportJob: Job<null> = {
+  kind: 'finishImport',
+  label: 'Finishing a staff import',
+  perform: keepFinishingImport,
+};
 
 interface Acceptance {
   changes: StaffChange[];
@@ -101,7 +105,15 @@ async function accept(tx: Tx, id: string, batchCount: number, { counts, actor, n
   const tokenName = actor.kind === 'token' ? actor.name : null;
   await tx.db
     .insertInto('imports')
-    .values({ number, id, actorId: actor.id, tokenName, createdAt: tx.now(), batchCount, counts: JSON.stringify(counts) })
+    .values({
+      number,
+      id,
+      actorId: actor.id,
+      tokenName,
+      createdAt: tx.now(),
+      batchCount,
+      counts: JSON.stringify(counts),
+    })
     .execute();
   await recordAudit(tx, { action: 'directory.imported', actor, details: counts });
   await applyNextBatch(tx);

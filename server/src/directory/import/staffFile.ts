@@ -63,7 +63,9 @@ export async function readStaffFile(bytes: Buffer, options: FileOptions) {
     throw invalid('This file has no header. Add a first row that names the columns.', 'file');
   }
   if (rows.length + problems.length === 0) throw invalid('This file has a header, but nobody below it.', 'file');
-  const dates = rows.flatMap(({ line, cells: { leavingDate: text = '' } }) => (NO_DATE.test(text) ? [] : { line, text }));
+  const dates = rows.flatMap(({ line, cells: { leavingDate: text = '' } }) =>
+    NO_DATE.test(text) ? [] : { line, text },
+  );
   const conventions = {
     dateOrder: options.dateOrder ?? dateOrderOf(dates, layout),
     hasStatusLetters: rows.some(({ cells }) => /^[al]$/i.test(cells.status ?? '')),

@@ -11,7 +11,13 @@ const IDS_PER_SEARCH = 100;
 const ACCOUNT_DISABLED_BIT = 2;
 /** OpenLDAP's password policy marks an administrator's lock with this time. Any other time is a passing lock-out. */
 const LOCKED_FOR_GOOD = '000001010000Z';
-const STATUS_ATTRIBUTES = ['userAccountControl', 'nsAccountLock', 'pwdAccountLockedTime', 'accountExpires', 'krbPrincipalExpiration'];
+const STATUS_ATTRIBUTES = [
+  'userAccountControl',
+  'nsAccountLock',
+  'pwdAccountLockedTime',
+  'accountExpires',
+  'krbPrincipalExpiration',
+];
 /** Active Directory counts tenths of a microsecond from this moment. */
 const FILE_TIME_EPOCH = Date.UTC(1601, 0);
 const LAST_REAL_DATE = Date.UTC(9000, 0);
@@ -31,7 +37,8 @@ function momentIn(text: string): number | undefined {
   return moment > 0 && moment < LAST_REAL_DATE ? moment : undefined;
 }
 
-export const hasLeft = ({ isDisabled, leavesAt }: LdapPerson, now: number) => isDisabled || (leavesAt ?? Infinity) <= now;
+export const hasLeft = ({ isDisabled, leavesAt }: LdapPerson, now: number) =>
+  isDisabled || (leavesAt ?? Infinity) <= now;
 
 export function readEntry(raw: Entry, { id, ...mapped }: LdapAttributes): LdapPerson {
   // Servers answer in their own spelling of an attribute's name, and may list several values.
@@ -39,7 +46,9 @@ export function readEntry(raw: Entry, { id, ...mapped }: LdapAttributes): LdapPe
   const valueOf = (attribute: string) => values.get(attribute.toLowerCase()) ?? '';
   const textOf = (attribute: string) => valueOf(attribute).toString();
   const idBytes = Buffer.from(valueOf(id));
-  const endings = ['accountExpires', 'krbPrincipalExpiration', mapped.leavingDate ?? ''].flatMap((attribute) => (textOf(attribute) && momentIn(textOf(attribute))) || []);
+  const endings = ['accountExpires', 'krbPrincipalExpiration', mapped.leavingDate ?? ''].flatMap(
+    (attribute) => (textOf(attribute) && momentIn(textOf(attribute))) || [],
+  );
   const optional = (attribute?: string) => (attribute ? textOf(attribute) : undefined);
   return {
     dn: raw.dn,

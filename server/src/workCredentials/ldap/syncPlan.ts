@@ -24,7 +24,8 @@ async function loadLinked({ db }: Scope, { settings }: LdapConnection) {
         .as('subject'),
     );
   const linked = [];
-  for await (const { subject, ...account } of eachRow(everyone, 2000)) if (subject) linked.push({ ...account, subject });
+  for await (const { subject, ...account } of eachRow(everyone, 2000))
+    if (subject) linked.push({ ...account, subject });
   return linked;
 }
 
@@ -37,7 +38,11 @@ const readDirectory = (connection: LdapConnection, expectedIds: string[], now: n
     return entries.concat(await findByIds(client, connection.settings, missing)).filter((it) => !hasLeft(it, now));
   });
 
-const previewed = ({ name, dn, email }: LdapPerson, note: string): PreviewedEntry => ({ name: name || dn, email, note });
+const previewed = ({ name, dn, email }: LdapPerson, note: string): PreviewedEntry => ({
+  name: name || dn,
+  email,
+  note,
+});
 
 /** Sets apart the entries that are not valid, and turns the others into entries of a staff list. */
 async function screenEntries(found: LdapPerson[], userIds: Map<string, string>, idAttribute: string) {
@@ -105,8 +110,20 @@ export async function planSync(scope: Scope, connection: LdapConnection, actor: 
     },
   );
 
-  const leavers = plan.absent.map(({ name, email, employeeId }) => ({ name, email: email ?? '', note: employeeId ?? '' }));
-  const entries: SyncPreview['entries'] = { joiners: [], changes: [], moves: [], leavers, stayDisabled: [], problems, notes: [] };
+  const leavers = plan.absent.map(({ name, email, employeeId }) => ({
+    name,
+    email: email ?? '',
+    note: employeeId ?? '',
+  }));
+  const entries: SyncPreview['entries'] = {
+    joiners: [],
+    changes: [],
+    moves: [],
+    leavers,
+    stayDisabled: [],
+    problems,
+    notes: [],
+  };
   const reviews: SyncPreview['reviews'] = [];
   /** The entry's id for each account that is to be linked. */
   const newLinks = new Map<string, string>();
@@ -114,7 +131,12 @@ export async function planSync(scope: Scope, connection: LdapConnection, actor: 
 
   function addProblem(person: LdapPerson, entry: StaffEntry, outcome: RejectedOutcome) {
     const own = outcome.kind === 'review' ? presentReviews(entry, outcome.candidates) : [];
-    const [first] = own.map(({ holder, holdsAddress }) => ({ entryId: person.id, userId: holder.id, name: holder.name, holdsAddress }));
+    const [first] = own.map(({ holder, holdsAddress }) => ({
+      entryId: person.id,
+      userId: holder.id,
+      name: holder.name,
+      holdsAddress,
+    }));
     problems.push({ ...previewed(person, outcome.message), review: first });
     if (reviews.length + own.length <= MAX_REVIEWS) reviews.push(...own.map((it) => ({ ...it, entryId: person.id })));
   }
@@ -123,7 +145,8 @@ export async function planSync(scope: Scope, connection: LdapConnection, actor: 
     const { kind, id, entry, before, fields, notes } = outcome;
     const isLinked = !!entry.userId && before?.signInMethod === signInMethod;
     if (!isLinked) newLinks.set(id, person.id);
-    const list = (name: keyof typeof entries) => entries[name].push(previewed(person, describeChange(outcome, signInMethod)));
+    const list = (name: keyof typeof entries) =>
+      entries[name].push(previewed(person, describeChange(outcome, signInMethod)));
     const staysDisabled = before?.status === 'disabled' && !fields.status;
     if (staysDisabled) list('stayDisabled');
     if (kind === 'created') list('joiners');

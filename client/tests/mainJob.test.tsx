@@ -33,7 +33,7 @@ test('an assignment arrives as a notification, and the task can be finished', as
   const sam = await server.person('Sam Idowu');
   await launchSignedIn(server, sam);
   await press(/^Tasks/, 'link');
-  await see('Create a task');
+  await see('Nothing to do');
   const task = await server.admin.call(taskRoutes.create, { body: { title: 'Order gloves', assigneeUserId: sam.id } });
   await waitFor(() =>
     expect(notifee.displayNotification).toHaveBeenCalledWith(

@@ -14,6 +14,7 @@ function loadServices(adapter) {
       ...[
         'services/api',
         'services/http/serverAddress',
+        'services/files/heldFiles',
         'services/offline/cache',
         'services/offline/outbox',
         'services/realtime/socket',
@@ -47,6 +48,11 @@ export async function taskDevice(server, person) {
 
   async function overFailingNetwork(config) {
     const deliver = app.axios.getAdapter('http');
+    // A stream could not be delivered twice.
+    if (config.data?.getBuffer) {
+      config.headers.set(config.data.getHeaders(), true);
+      config.data = config.data.getBuffer();
+    }
     const fate = config.method === 'get' ? undefined : fates.shift();
     if (disconnect && !fate) return deliver(config);
     if (fate === 'doubled') return (await Promise.all([deliver(config), deliver(config)]))[1];

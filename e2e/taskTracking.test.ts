@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { accountAdminRoutes, DAY, groupRoutes, MINUTE, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { create, finish, titles } from '../server/tests/taskTracking/support';
+import { create, finish, titles } from '../server/tests/tasks/tracking/support';
 import { createGroup } from '../server/tests/support/groups';
 import {
   checkpoint,

@@ -2,8 +2,8 @@ import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
 import { removeStored, storedKeys, storedValue } from '@/services/storage/storedValue';
 import { queryClient } from './cache';
 
-/** Raise it when a cached record changes shape. A cache of another format is dropped, and fetched again. */
-const FORMAT = 1;
+/** Raise it when a cached record changes shape. Format 1 is upgraded; any other is dropped, and fetched again. */
+const FORMAT = 2;
 const storedFormat = storedValue<number>('cache:format');
 const PREFIX = 'cache:query:';
 /** In characters. A browser allows about 5 million in all, and the outbox must always fit beside this. */
@@ -22,6 +22,22 @@ const isPaged = (data: unknown): data is InfiniteData<unknown> =>
 // MMKV's web build refuses a backslash in a key.
 const keyFor = (query: Query) => PREFIX + query.queryHash.replaceAll('\\', '/');
 
+/** Returns a route's cached answer in today's shape, or undefined to drop it. */
+type Upgrade = (path: unknown, data: unknown) => unknown;
+const upgrades: Upgrade[] = [];
+
+/** Unsent changes are drawn over the cache, so it must still open when the app is updated without a connection. */
+export const upgradeFormat1With = (upgrade: Upgrade) => void upgrades.push(upgrade);
+
+function upgradeFormat1(): void {
+  for (const stored of storedKeys(PREFIX).map(storedValue<SavedQuery>)) {
+    const saved = stored.read();
+    const data = saved && upgrades.reduce((old, upgrade) => upgrade(saved.queryKey[0], old), saved.data);
+    if (saved && data !== undefined) stored.write({ ...saved, data });
+    else stored.remove();
+  }
+}
+
 /** Restores queries marked `keep`, and saves each under its own key as it changes. Returns how to stop. */
 export function persistCache(): () => void {
   /** Sizes by key, least recently saved first. */
@@ -29,7 +45,8 @@ export function persistCache(): () => void {
   const unsaved = new Set<Query>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  if (storedFormat.read() !== FORMAT) removeStored((key) => key.startsWith('cache:'));
+  if (storedFormat.read() === 1) upgradeFormat1();
+  else if (storedFormat.read() !== FORMAT) removeStored((key) => key.startsWith('cache:'));
   storedFormat.write(FORMAT);
   const restored = storedKeys(PREFIX).flatMap((key) =>
     [storedValue<SavedQuery>(key).read() ?? []].flat().map((saved) => ({ key, saved })),

@@ -2,15 +2,18 @@ import { HOUR, notificationRoutes, taskRoutes, trackingRoutes, type Task } from 
 import { api } from '@/services/api';
 import { cachedChat } from '@/services/chat/chatCache';
 import { editAnswer, editItems, keyOf, queryClient } from '@/services/offline/cache';
+import { upgradeFormat1With } from '@/services/offline/cachePersistence';
 import { useOutbox } from '@/services/offline/outbox';
 import { onServerEvent } from '@/services/realtime/events';
 import { storedValue } from '@/services/storage/storedValue';
 import { useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
 import { deviceTimeZone } from '@/utils/dates';
 import { taskOutbox } from './changes';
 import { dropOutdatedConflict, releaseHeldFinish } from './conflicts';
 import { syncAlarmsSoon } from './deviceReminders';
 import { cachedTask, COUNT_ROUTES, refetchSoon, storeTask } from './taskCache';
+import { upgradeCachedTasks } from './upgradeCache';
 
 const JITTER_MS_PER_MEMBER = 2;
 /** Long enough to allow for a device's clock. */
@@ -104,3 +107,5 @@ useConnection.subscribe(({ state }) => {
 queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (type === 'updated' && query.queryKey[0] === notificationRoutes.switches.path) syncAlarmsSoon();
 });
+
+upgradeFormat1With((path, data) => upgradeCachedTasks(path, data, useSession.getState().user!.id));

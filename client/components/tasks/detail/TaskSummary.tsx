@@ -33,7 +33,7 @@ function Fact({ label, value }: { label: string; value?: string | null | false }
 
 function Details({ task, now }: { task: Task; now: number }) {
   const { repeat, remindAt, checkedBy, reminderMinutes } = task;
-  const isReminderPast = !!task.dueAt && reminderMinutes !== null && task.isMine && isUnfinished(viewerStatus(task));
+  const hasReminder = !!task.dueAt && reminderMinutes !== null && task.isMine && isUnfinished(viewerStatus(task));
   return (
     <Card className="gap-2">
       <Fact label="For" value={assigneeLabel(draftOf(task).assignee)} />
@@ -46,7 +46,7 @@ function Details({ task, now }: { task: Task; now: number }) {
       <Fact
         label="Reminder"
         value={
-          remindAt && Date.parse(remindAt) > now ? formatMoment(remindAt, now) : isReminderPast && 'None still to come'
+          remindAt && Date.parse(remindAt) > now ? formatMoment(remindAt, now) : hasReminder && 'None still to come'
         }
       />
       <Fact label="Priority" value={PRIORITY_LABELS[task.priority]} />
@@ -86,7 +86,7 @@ export function TaskSummary({ task }: { task: Task }) {
     isLate ? `${dueLabel(task, now)}, overdue` : dueLabel(task, now),
     isExcused ? 'Excused' : workLabel(isClosedEarly(task) && work.status === 'cancelled' ? task : work, task),
     task.priority === 'high' && 'High priority',
-    ...(isOthers ? [task.groupName] : originOf(task, viewerId)),
+    ...(task.groupMode === 'everyone' || isOthers ? [task.groupName] : originOf(task, viewerId)),
   ];
   return (
     <View>

@@ -38,7 +38,6 @@ function whenEmpty({ filter, sort, ...narrowing }: TaskView): WhenEmpty {
     return {
       icon: 'check-circle-outline',
       ...NOTHING_TO_DO[filter],
-      action: { label: 'Show finished', onPress: showFinished },
     };
   const action = { label: 'Show all to do', onPress: () => showView({ filter, sort }) };
   return narrowedBy === 1 && narrowing.status === 'done'
@@ -46,10 +45,10 @@ function whenEmpty({ filter, sort, ...narrowing }: TaskView): WhenEmpty {
     : { icon: 'search-off', title: 'No tasks match', action };
 }
 
-function ListFooter({ view }: { view: TaskView }) {
+function ListFooter({ view, centered }: { view: TaskView; centered?: boolean }) {
   const { open } = useOpen();
   return (
-    <View className="flex-row gap-6 px-4 py-2">
+    <View className={`flex-row gap-6 px-4 py-2 ${centered ? 'justify-center' : ''}`}>
       {showsFinished(view) ? (
         <TextButton label="Show to do" onPress={() => changeView({ status: undefined, cause: undefined })} />
       ) : (
@@ -99,6 +98,7 @@ function ViewedTasks({ view, selection }: { view: TaskView; selection: Selection
         onOpen={openTask}
         footer={<ListFooter view={view} />}
       />
+      {list.total === 0 && Object.keys(view).length === 1 && <ListFooter view={view} centered />}
       {selection.isActive && <BulkBar selection={selection} list={list} />}
     </>
   );

@@ -108,7 +108,10 @@ test('photos taken offline outlast a restart, upload once and in order, and the 
 
   await page.reload();
   await see(page, /^2 photos still to send/);
-  const drawnWidth = () => control(page, 'View first.jpg').locator('img').evaluate((image) => image.naturalWidth);
+  const drawnWidth = () =>
+    control(page, 'View first.jpg')
+      .locator('img')
+      .evaluate((image) => image.naturalWidth);
   await expect.poll(drawnWidth).toBeGreaterThan(0);
   await checkpoint(page, 'task-photos-waiting');
   let release;
@@ -133,7 +136,14 @@ test('a view of a person shows their part and changes nobody else’s, and bulk 
   const dueAt = new Date(Date.now() - DAY).toISOString();
   const policy = await create(maya, { ...forAll, title: 'Read the policy', dueAt });
   const checklist = [{ text: 'Exits counted', kind: 'number', required: true }];
-  const drill = await create(maya, { ...forAll, title: 'Fire drill', checkedBy: 'creator', checklist, dueDate: '2099-01-01', repeat: { every: 'week' } });
+  const drill = await create(maya, {
+    ...forAll,
+    title: 'Fire drill',
+    checkedBy: 'creator',
+    checklist,
+    dueDate: '2099-01-01',
+    repeat: { every: 'week' },
+  });
   const yard = await create(maya, { title: 'Grit the yard', assigneeGroupId: group.id, assigneeUserId: ana.id });
   await ana.call(taskRoutes.tick, { params: { id: drill.id, itemId: drill.checklist[0].id }, body: { value: 3 } });
   await move(ana, drill, 'done');

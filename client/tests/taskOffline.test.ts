@@ -2,7 +2,6 @@ import { shoot, unsentOnDisk } from './support/camera';
 import { randomUUID } from 'node:crypto';
 import { taskRoutes } from '@muster/contract';
 import { waitFor } from '@testing-library/react-native';
-import { type } from './support/app';
 import { realServer } from './support/realServer';
 import { taskDevice } from './support/taskDevice';
 import fc from 'fast-check';
@@ -24,7 +23,12 @@ test('random offline edits, answers and photos from three devices end in agreeme
   const ALL = { limit: 100 };
 
   async function run(moves) {
-    const checklist = [{ text: 'One' }, { text: 'Two' }, { text: 'Fridge', kind: 'number' }, { text: 'Shelf', kind: 'photo' }];
+    const checklist = [
+      { text: 'One' },
+      { text: 'Two' },
+      { text: 'Fridge', kind: 'number' },
+      { text: 'Shelf', kind: 'photo' },
+    ];
     const body = { title: 'Start', assigneeUserId: omar.id, checklist };
     const task = await lena.call(taskRoutes.create, { body });
     for (const device of devices) {

@@ -10,7 +10,8 @@ import { launch, press, see } from './support/app';
 import { realServer } from './support/realServer';
 
 const server = realServer();
-const FIELDS_OF_RELEASE = `id title description creatorId creator assigneeUserId assignee assigneeGroupId groupName groupMode
+const FIELDS_OF_RELEASE =
+  `id title description creatorId creator assigneeUserId assignee assigneeGroupId groupName groupMode
   dueAt dueDate timeZone priority status completedAt progress myStatus isMine attachments repeat seriesId reminderMinutes
   remindAt source commentCount version createdAt updatedAt can`.split(/\s+/);
 

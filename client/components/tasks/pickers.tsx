@@ -2,7 +2,6 @@ import type { PersonRef } from '@muster/contract';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { PeopleSearch } from '@/components/directory/PeopleSearch';
 import { Avatar, Chip, FieldFrame, PagedList, Row, SearchField, Sheet, View } from '@/components/ui';
-import type { Choice } from '@/hooks/tasks/useChoice';
 import { useGroupSearch } from '@/hooks/tasks/useMyGroups';
 import { countOf } from '@/utils/text';
 

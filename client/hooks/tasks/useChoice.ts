@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface Choice<Value extends string = string> {
+interface Choice<Value extends string = string> {
   title: string;
   message?: string;
   options: Record<Value, string>;

@@ -1,6 +1,6 @@
 import { taskFieldsSchema, type Task } from '@muster/contract';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useUploads } from '@/hooks/files/useUploads';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -28,9 +28,12 @@ export interface TaskFormStart extends NewTaskLinks {
   isPrefilled?: boolean;
 }
 
+const storedDraft = (task?: Task) =>
+  storedValue<TaskFormStart & { values: TaskDraft }>(`draft:editor:${task?.id ?? 'new'}`);
+
 /** The editor's state. It is kept on the device until it is saved or discarded, so a restart loses nothing. */
 export function useTaskForm(given: TaskFormStart) {
-  const stored = storedValue<TaskFormStart & { values: TaskDraft }>(`draft:editor:${given.task?.id ?? 'new'}`);
+  const stored = storedDraft(given.task);
   const [restored] = useState(() => [stored.read()].find((kept) => !given.source || kept?.source === given.source));
   // Changes that arrive while the form is open must not become its starting point, or they would be overwritten unseen.
   const [opened] = useState(restored ?? given);
@@ -62,15 +65,13 @@ export function useTaskForm(given: TaskFormStart) {
     if (isUnsaved && !isDiscarded.current)
       stored.write({ ...opened, values: form.values, attachments: uploads.attachments });
   });
-  const leave = useEffectEvent((id: string) => {
-    stored.remove();
-    prefilledDraft.remove();
-    if (task) goBack(`/tasks/${id}`);
-    else router.replace(`/tasks/${id}`);
-  });
   useEffect(() => {
-    if (savedId) leave(savedId);
-  }, [savedId]);
+    if (!savedId) return;
+    storedDraft(task).remove();
+    prefilledDraft.remove();
+    if (task) goBack(`/tasks/${savedId}`);
+    else router.replace(`/tasks/${savedId}`);
+  }, [savedId, task]);
 
   return {
     form,

@@ -96,12 +96,11 @@ function withStatus(
   { status, scope, reason, origin }: TaskChange & { type: 'status' },
   me: PersonRef,
 ): Task {
-  const isChecked = task.checkedBy !== null && task.creatorId !== me.id;
   const moved = (work: Work): Work => ({
     status,
     completedAt: isUnfinished(status) ? null : origin.at,
     cause: status === 'cancelled' && reason ? 'couldNot' : null,
-    review: status === 'done' ? (isChecked ? 'waiting' : null) : work.review === 'sentBack' ? work.review : null,
+    review: status === 'done' ? (task.checkedBy ? 'waiting' : null) : work.review === 'sentBack' ? work.review : null,
     reason: reason ? { text: reason, by: me, at: origin.at } : status === 'done' || work.cause ? null : work.reason,
   });
   const gained = Number(status === 'done') - Number(task.myStatus === 'done');

@@ -12,7 +12,14 @@ export const PASSWORD = 'lantern orbit pickle meadow';
 /** The built server on loopback, with an admin, for the tests of one file. */
 export function realServer(env = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'muster-phone-'));
-  const server = { url: '', admin: undefined, person, output: '', pause: () => child.kill('SIGSTOP'), resume: () => child.kill('SIGCONT') };
+  const server = {
+    url: '',
+    admin: undefined,
+    person,
+    output: '',
+    pause: () => child.kill('SIGSTOP'),
+    resume: () => child.kill('SIGCONT'),
+  };
   let child;
 
   function clientFor(token) {

@@ -1,5 +1,5 @@
 import { isOutOfRange, MAX_ATTACHMENTS, MAX_TEXT_ANSWER_LENGTH, type ChecklistItem, type Task } from '@muster/contract';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Photo } from '@/components/files/Photo';
 import { excessLabel, rangeLabel, readingLabel } from '@/components/tasks/wording';
 import { Button, FilledInput, Icon, IconButton, Text, View } from '@/components/ui';
@@ -39,8 +39,9 @@ function TypedInput({ task, step }: Props) {
   const [isFocused, setFocused] = useState(false);
   const save = () => void saveTypedAnswer(task, step);
   // Going back does not blur the field.
-  const saveOnLeaving = useEffectEvent(() => useSession.getState().user?.id === viewerId && save());
-  useEffect(() => () => void saveOnLeaving(), []);
+  const latestSave = useRef(save);
+  useEffect(() => void (latestSave.current = save));
+  useEffect(() => () => void (useSession.getState().user?.id === viewerId && latestSave.current()), [viewerId]);
   const input = {
     'aria-label': step.text,
     value: typed ?? (typeof step.value === 'number' ? asTypedNumber(step.value) : (step.value ?? '')),

@@ -1,5 +1,5 @@
 import { isUnfinished, type ChecklistItem, type Task } from '@muster/contract';
-import { Fragment, memo, useEffect, useEffectEvent, useRef } from 'react';
+import { Fragment, memo, useEffect, useRef } from 'react';
 import { View as NativeView } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
@@ -87,11 +87,10 @@ const StepRow = memo(
 function ScrollTarget({ onReveal }: { onReveal(target: NativeView): void }) {
   const target = useRef<NativeView>(null);
   const tries = useMissingStepsPrompt((prompt) => prompt.tries);
-  const reveal = useEffectEvent(() => target.current && onReveal(target.current));
   useEffect(() => {
-    const frame = requestAnimationFrame(reveal);
+    const frame = requestAnimationFrame(() => target.current && onReveal(target.current));
     return () => cancelAnimationFrame(frame);
-  }, [tries]);
+  }, [tries, onReveal]);
   return <NativeView ref={target} collapsable={false} />;
 }
 

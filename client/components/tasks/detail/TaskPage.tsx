@@ -1,6 +1,6 @@
 import { messagePath, type Task } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { View as NativeView, type ScrollView } from 'react-native';
 import { RichText } from '@/components/mentions';
 import { TextButton } from '@/components/tasks/TextButton';
@@ -40,8 +40,11 @@ function TaskBody({ task, changes, isUnsent }: { task: Task; changes: TaskChange
   const content = useRef<NativeView>(null);
   const [isCommenting, setCommenting] = useState(false);
   const isOthers = showsOtherPart(task, useMe().id);
-  const reveal = (target: NativeView) =>
-    content.current && target.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
+  const reveal = useCallback(
+    (target: NativeView) =>
+      content.current && target.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y })),
+    [],
+  );
   const scrollToEnd = () => setTimeout(() => scroller.current?.scrollToEnd(), LAYOUT_MS);
   return (
     <>

@@ -89,13 +89,15 @@ function EndedBar({ task, work, scope }: { task: Task; work: Work; scope: 'mine'
         isDone && photosLeft > 0 && `${countOf(photosLeft, 'photo')} still to send. It counts from when you finished.`
       }
     >
-      <Button
-        variant="secondary"
-        label={scope === 'task' ? 'Reopen for everyone' : 'Reopen'}
-        className="flex-[2]"
-        onPress={() => queueStatus(task, 'open', scope)}
-      />
-      <View role="status" className="flex-[3] flex-row items-center justify-center gap-2 px-4">
+      {(work.cause !== 'missed' || task.can.edit) && (
+        <Button
+          variant="secondary"
+          label={scope === 'task' ? 'Reopen for everyone' : 'Reopen'}
+          className="flex-[2]"
+          onPress={() => queueStatus(task, 'open', scope)}
+        />
+      )}
+      <View role="status" className="min-h-[46px] flex-[3] flex-row items-center justify-center gap-2 px-4">
         <Icon name={STATUS_ICONS[work.status]} size={20} color={isDone ? 'success' : 'muted'} />
         <Text weight="medium" tone={isDone ? 'success' : 'muted'} className="shrink">
           {work.review

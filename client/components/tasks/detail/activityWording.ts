@@ -14,7 +14,8 @@ function statusChange({ field, from, to, cause }: FieldChange): string {
 }
 
 function answerChange({ from, to, about, outOfRange }: FieldChange, hasPhotos: boolean): string {
-  if (hasPhotos) return `added a photo to ${quoted(about)}`;
+  if (hasPhotos)
+    return `${parseInt(to!) < parseInt(from ?? '0') ? 'removed a photo from' : 'added a photo to'} ${quoted(about)}`;
   if (to === null) return `took back ${from ?? 'the answer'} for ${quoted(about)}`;
   const flag = outOfRange ? ', which is out of range' : '';
   return from === null

@@ -10,12 +10,18 @@ import { PRIORITY_LABELS } from './wording';
 
 const FIELDS = {
   title: 'Title',
+  assigneeName: 'Assignee',
   assignee: 'Assignee’s e-mail',
+  group: 'Group',
   due: 'Due date',
   priority: 'Priority',
   checklist: 'Checklist',
-  description: 'Description',
+  description: 'Instructions',
+  status: 'Status',
+  progress: 'Progress',
+  finished: 'Finished on',
 };
+const ASSIGNEE_FIELDS = ['assigneeName', 'assignee', 'group'];
 const DATE_ORDERS = { dayFirst: 'Day first: 31/01', monthFirst: 'Month first: 01/31' };
 
 function Sample({ sample, created }: Report) {
@@ -59,7 +65,7 @@ export function TaskImport() {
         ) : (
           <Text tone="muted">
             One row for each task, up to {MAX_IMPORTED_TASKS.toLocaleString()}, with a title. Add columns for the
-            assignee’s e-mail, the due date, the priority and a checklist with “;” between its steps. A task without an
+            assignee or group, the due date, the priority and a checklist with “;” between its steps. A task without an
             assignee is yours.
           </Text>
         )}
@@ -69,6 +75,10 @@ export function TaskImport() {
         )}
         {file && preview && (
           <>
+            {preview.created > 0 && ASSIGNEE_FIELDS.every((field) => preview.layout.columns[field] === null) && (
+              <Notice variant="info" text="No column says whom these tasks are for, so all of them will be yours." />
+            )}
+            {preview.skipped > 0 && <Text tone="muted">{countOf(preview.skipped, 'finished task')} skipped.</Text>}
             {preview.created > 0 && <Sample {...preview} />}
             <Button
               label={preview.created > 0 ? `Create ${countOf(preview.created, 'task')}` : 'Nothing to create'}

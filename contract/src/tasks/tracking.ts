@@ -95,6 +95,8 @@ const preferencesSchema = z.object({ summary: summarySchema.nullable(), feedUrl:
 
 const taskImportSchema = z.object({
   created: count,
+  /** Rows that the file marks as finished. */
+  skipped: count,
   problems: z.array(lineProblemSchema),
   layout: sheetLayoutSchema,
   /** The first tasks, as they were understood. */

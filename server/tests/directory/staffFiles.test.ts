@@ -174,10 +174,10 @@ test('rows past the limit are refused', async () => {
   await expect(read('email\na\nb\nc', { maxRows: 2 })).rejects.toMatchObject({ status: 413 });
 });
 
-test('lines keep their numbers past values that span lines, and an unquoted separator is a problem', async () => {
+test('a value that spans lines is one row, as in a spreadsheet, and an unquoted separator is a problem', async () => {
   expect(await read('email,name\na,"Ana\nRibeiro"\nb,Chen, Wei\nc,="007"')).toMatchObject({
-    rows: [{ line: 2 }, { line: 5, cells: { email: 'c', name: '007' } }],
-    problems: [{ line: 4, message: expect.stringMatching(/more cells than headings/) }],
+    rows: [{ line: 2 }, { line: 4, cells: { email: 'c', name: '007' } }],
+    problems: [{ line: 3, message: expect.stringMatching(/more cells than headings/) }],
   });
 });
 

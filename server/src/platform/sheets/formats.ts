@@ -44,7 +44,6 @@ function textGrids(bytes: Buffer): Grid[] {
         step({ data, errors }, parser) {
           if (!visit(data, line, errors.length > 0 ? QUOTE_FLAW : undefined)) parser.abort();
           line++;
-          for (const cell of data) if (cell.includes('\n')) line += cell.split('\n').length - 1;
         },
       });
     },

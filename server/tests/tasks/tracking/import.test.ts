@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_IMPORTED_TASKS, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { readDue } from '../../../src/tasks/import/importDates';
+import { readDate } from '../../../src/platform';
 import { create, depot, titles } from './support';
 
 const upload = (person, content, query = {}) =>
@@ -87,18 +87,16 @@ test.each([
   '20300108',
   '47491',
   '2030-01-08 00:00:00',
-])('%s is 8 January', (text) =>
-  expect(readDue(text, 'dayFirst', 'Pacific/Auckland')).toEqual({ dueDate: '2030-01-08' }),
-);
+])('%s is 8 January', (text) => expect(readDate(text, 'dayFirst', 'Pacific/Auckland')).toEqual({ day: '2030-01-08' }));
 
 test.each(['2030-01-08T17:30', '8/1/2030 5:30 PM', '2030-01-08T16:30:00Z', '8 Jan 2030 17:30', '47491.729167'])(
   '%s is 17:30 in Berlin',
-  (text) => expect(readDue(text, 'dayFirst', 'Europe/Berlin')).toEqual({ dueAt: '2030-01-08T16:30:00.000Z' }),
+  (text) => expect(readDate(text, 'dayFirst', 'Europe/Berlin')).toEqual({ instant: '2030-01-08T16:30:00.000Z' }),
 );
 
 test.each(['8 Jan', 'Jan 2030', 'Friday', '1/13/2030', '2030-02-30', '8 Jan 2030 or later', '8-10 Jan 2030'])(
   '%s is not guessed at',
-  (text) => expect(readDue(text, 'dayFirst', 'UTC')).toBeUndefined(),
+  (text) => expect(readDate(text, 'dayFirst', 'UTC')).toBeUndefined(),
 );
 
 test('an export can be imported again, and too many rows are refused', async () => {
@@ -114,4 +112,52 @@ test('an export can be imported again, and too many rows are refused', async () 
   const [copy] = await wei.all(trackingRoutes.list, { query: { filter: 'created' } });
   expect(copy).toMatchObject({ ...fields, title: '=Zoë', checklist: [{ text: 'a; b' }, { text: 'c' }] });
   expect((await upload(wei, `Title\n${'Sweep\n'.repeat(MAX_IMPORTED_TASKS + 1)}`)).status).toBe(413);
+});
+
+test.each([
+  [
+    'Task ID,Completed At,Name,Assignee,Assignee Email,Due Date,Notes',
+    '1,,Oil the hinges,Ana Ribeiro,ana.ribeiro@example.test,2031-05-20,Both doors',
+    '2,2026-10-01,Mend the ramp,Someone Gone,gone@example.test,2026-10-02,',
+  ],
+  [
+    'Task Name,Progress,Priority,Assigned To,Created By,Due Date,Completed Date,Description,Completed Checklist Items',
+    'Oil the hinges,In progress,Medium,"RIBEIRO, Ana",Wei Chen,05/20/2031,,Both doors,1/3',
+    'Mend the ramp,Completed,Medium,Ana Ribeiro,Wei Chen,10/02/2026,10/01/2026,,',
+  ],
+  [
+    'Task,Who,When,Notes,Done',
+    'Oil the hinges,ana ribeiro,20 May 2031,Both doors,no',
+    'Mend the ramp,Ana Ribeiro,,,YES',
+  ],
+])('a list headed %s gives its one open task to Ana', async (...lines) => {
+  const { maya, ana } = await depot();
+  expect((await upload(maya, lines.join('\n'))).body).toMatchObject({ created: 1, skipped: 1, problems: [] });
+  expect(await ana.all(trackingRoutes.list)).toMatchObject([
+    { title: 'Oil the hinges', description: 'Both doors', dueDate: '2031-05-20' },
+  ]);
+});
+
+test('a shared name is not guessed, problems carry their spreadsheet row, and an id serves one file', async () => {
+  const { server, maya } = await depot();
+  await server.person('Ana Ribeiro', { email: null, username: '4417' });
+  const query = { id: randomUUID() };
+  const file = 'Title,Who,Notes,Group\nSweep,4417,"One\ntwo",\nMop,Ana Ribeiro,,\nDust,,,Board';
+  expect((await upload(maya, file, query)).body).toMatchObject({
+    created: 1,
+    problems: [
+      { line: 3, message: expect.stringMatching(/^2 people are called “Ana Ribeiro”/) },
+      { line: 4, message: 'You are not in a group called “Board”.' },
+    ],
+  });
+  expect((await upload(maya, 'Title\nAnother', query)).body.code).toBe('alreadySent');
+});
+
+test("an export's group tasks come back as that group's", async () => {
+  const { maya, ana, group } = await depot();
+  const kinds = [{ groupMode: 'everyone' }, { groupMode: 'anyone' }, { groupMode: 'anyone', assigneeUserId: ana.id }];
+  for (const [at, kind] of kinds.entries()) await create(maya, `Task ${at}`, { assigneeGroupId: group.id, ...kind });
+  await upload(ana, await maya.call(trackingRoutes.exportView, { query: { filter: 'created' } }));
+  const copies = await ana.all(trackingRoutes.list, { query: { filter: 'created', sort: 'title' } });
+  expect(copies).toMatchObject(kinds.map((kind) => ({ assigneeGroupId: group.id, assigneeUserId: null, ...kind })));
 });

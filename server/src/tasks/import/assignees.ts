@@ -1,0 +1,59 @@
+import { foldText, signInKeyOf, sortKeyOf } from '@muster/contract';
+import { addressIn } from '../../directory';
+import { joinedGroups } from '../../groups';
+import { inBatches, type Scope } from '../../platform';
+
+interface Named {
+  id: string;
+  name: string;
+}
+
+/** Who a cell means, or why it cannot be told. */
+export type Lookup = (cell: string) => Named | string;
+
+const MAX_CELL_LENGTH = 400;
+
+const cleaned = (cell: string) => cell.slice(0, MAX_CELL_LENGTH).replace(/[\s\0]+/g, ' ');
+const signInKeyIn = (cell: string) => signInKeyOf(addressIn(cleaned(cell)));
+/** Directories also write "Ribeiro, Ana". */
+const nameKeyIn = (cell: string) => sortKeyOf(cleaned(cell).replace(/^([^,]+), ?([^,]+)$/, '$2 $1'));
+
+/** Finds active people by address, by username, or by a name that only one of them has. */
+export async function peopleLookup({ db }: Scope, cells: string[]): Promise<Lookup> {
+  const active = db.selectFrom('users').where('status', '=', 'active');
+  async function peopleBy(column: 'email' | 'usernameKey' | 'sortName', keyIn: (cell: string) => string) {
+    const rows = await inBatches([...new Set(cells.map(keyIn))], (keys) =>
+      active
+        .select(['id', 'name', `${column} as key`])
+        .where(column, 'in', keys)
+        .execute(),
+    );
+    const byKey = new Map<unknown, Named[]>();
+    for (const { key, ...person } of rows) byKey.set(key, [...(byKey.get(key) ?? []), person]);
+    return (cell: string) => byKey.get(keyIn(cell)) ?? [];
+  }
+  const finders = [
+    await peopleBy('email', signInKeyIn),
+    await peopleBy('usernameKey', signInKeyIn),
+    await peopleBy('sortName', nameKeyIn),
+  ];
+  return (cell) => {
+    const people = [...new Map(finders.flatMap((find) => find(cell)).map((person) => [person.id, person])).values()];
+    if (people.length > 1)
+      return `${people.length} people are called “${cleaned(cell)}”. Give an e-mail address or a username.`;
+    return people[0] ?? `Nobody active has the name, e-mail address or username “${cleaned(cell)}”.`;
+  };
+}
+
+export async function groupLookup(scope: Scope, userId: string): Promise<Lookup> {
+  const groups = await joinedGroups(scope).where('userId', '=', userId).where('kind', '=', 'group').execute();
+  const keyOf = (name: string) => foldText(cleaned(name));
+  const keyed = groups.map(({ id, name }) => ({ id, name: name!, key: keyOf(name!) }));
+  return (cell) => {
+    const key = keyOf(cell);
+    const named = keyed.filter((group) => group.key === key);
+    if (named.length > 1)
+      return `You are in ${named.length} groups called “${cleaned(cell)}”. Rename one of them first.`;
+    return named[0] ?? `You are not in a group called “${cleaned(cell)}”.`;
+  };
+}

@@ -76,7 +76,7 @@ export default defineConfig(
   },
   { files: ['client/**/*.{js,ts,tsx}'], extends: [expo] },
   {
-    files: ['client/*.js', 'client/tests/**'],
+    files: ['client/*.js', 'client/plugins/**', 'client/tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -6,7 +6,6 @@ import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
 import { Overlays } from '@/components/shell/Overlays';
 import { PlatformProviders } from '@/components/shell/PlatformProviders';
-import '@/services/lifecycle';
 import { queryClient } from '@/services/offline/cache';
 import { useSession } from '@/stores/session';
 import { PaletteScope, usePalette, useScheme } from '@/theme';

@@ -1,4 +1,5 @@
 import { Toast } from 'toastify-react-native';
+import { create } from 'zustand';
 import { messageOf } from '@/services/http/errors';
 
 export interface ToastAction {
@@ -6,17 +7,30 @@ export interface ToastAction {
   onPress(): void;
 }
 
+export interface ShownToast {
+  type: 'success' | 'info' | 'error';
+  text: string;
+  action?: ToastAction;
+}
+
+export const useShownToast = create<{ shown?: ShownToast }>(() => ({}));
+
+const show = (shown: ShownToast, visibilityTime: number) =>
+  Toast.show({
+    type: shown.type,
+    props: shown,
+    visibilityTime,
+    onShow: () => useShownToast.setState({ shown }),
+    onHide: () => useShownToast.setState({ shown: undefined }),
+  });
+
+export const hideToast = () => Toast.hide();
+
 export const toast = {
   /** With an action, such as Undo, it stays longer. */
-  done: (text: string, action?: ToastAction) =>
-    Toast.show({ type: 'success', text1: text, props: { action }, visibilityTime: action ? 7000 : 3000 }),
+  done: (text: string, action?: ToastAction) => show({ type: 'success', text, action }, action ? 7000 : 3000),
   /** News that the person did not ask for, so it stays long enough to be noticed. */
-  notice: (text: string, action?: ToastAction) =>
-    Toast.show({ type: 'info', text1: text, props: { action }, visibilityTime: 15_000 }),
+  notice: (text: string, action?: ToastAction) => show({ type: 'info', text, action }, 15_000),
   problem: (problem: unknown) =>
-    Toast.show({
-      type: 'error',
-      text1: typeof problem === 'string' ? problem : messageOf(problem),
-      visibilityTime: 6000,
-    }),
+    show({ type: 'error', text: typeof problem === 'string' ? problem : messageOf(problem) }, 6000),
 };

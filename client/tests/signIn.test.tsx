@@ -2,17 +2,20 @@ import { once } from 'node:events';
 import { accountAdminRoutes, authRoutes } from '@muster/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
+import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { getItemAsync } from 'expo-secure-store';
 import { simpleParser } from 'mailparser';
 import { AppState } from 'react-native';
 import { SMTPServer } from 'smtp-server';
+import { pickDocument } from '@/services/files/pick';
 import { chooseServer } from '@/services/http/serverAddress';
 import { beginSession, endSession } from '@/services/session/session';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { enterCredentials, launch, launchSignedIn, press, see, seeNo, type } from './support/app';
 import { PASSWORD, realServer } from './support/realServer';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   getEnrolledLevelAsync: async () => 3,
@@ -107,6 +110,13 @@ test('the lock covers the app until the owner is back, and warns of unsent work 
   await press('Unlock');
   await seeNo('Muster is locked');
 
+  // Android reports its pickers as the app going to the background; on iOS that means the person has left.
+  authenticateAsync.mockClear();
+  getDocumentAsync.mockImplementationOnce(() => moveApp('background').then(() => ({})));
+  await pickDocument();
+  await moveApp('active');
+  expect(authenticateAsync).toHaveBeenCalledTimes(process.env.EXPO_OS === 'android' ? 0 : 1);
+
   deviceStore.set('draft:chat', '"Half a thought"');
   authenticateAsync.mockResolvedValueOnce({ success: false });
   await moveApp('background', 'active');
@@ -148,6 +158,13 @@ test('an expired sign-in keeps unsent work and the lock for the same person only
   const signIn = async ({ email }) =>
     beginSession(await server.admin.call(authRoutes.login, { body: { email, password: PASSWORD } }));
   await signIn(tomas);
+  // Android reports its pickers as the app going to the background; on iOS that means the person has left.
+  authenticateAsync.mockClear();
+  getDocumentAsync.mockImplementationOnce(() => moveApp('background').then(() => ({})));
+  await pickDocument();
+  await moveApp('active');
+  expect(authenticateAsync).toHaveBeenCalledTimes(process.env.EXPO_OS === 'android' ? 0 : 1);
+
   deviceStore.set('draft:chat', '"Half a thought"');
   deviceStore.set('session:appLock', 'true');
   endSession('sessionExpired');

@@ -69,7 +69,7 @@ test('a reminder is scheduled on the phone, shown once, and withdrawn when its t
   const alarms = new Map();
   notifee.createTriggerNotification.mockImplementation(async ({ id }, { timestamp }) => alarms.set(id, timestamp));
   notifee.getTriggerNotificationIds.mockImplementation(async () => [...alarms.keys()]);
-  notifee.cancelTriggerNotification.mockImplementation(async (id) => alarms.delete(id));
+  notifee.cancelNotification.mockImplementation(async (id) => alarms.delete(id));
   const kim = await server.person('Kim Lee');
   const remindedAt = (time) =>
     assign({ title: 'Lock up', assigneeUserId: kim.id, dueAt: new Date(time + HOUR).toISOString() });

@@ -2,13 +2,11 @@ import type { Call } from '@muster/contract';
 import { ScrollView } from 'react-native';
 import { ExternalBadge } from '@/components/directory/PersonRow';
 import { Avatar, Text, View } from '@/components/ui';
-import { useRinging } from '@/hooks/calls/useRinging';
 import { acceptCall, declineCall } from '@/services/calls/callActions';
 import { callersOf } from '@/services/calls/wording';
 import { RoundButton } from './RoundButton';
 
 export function RingScreen({ call }: { call: Call }) {
-  useRinging(call);
   const { caller, names: callers } = callersOf(call);
   return (
     <>

@@ -1,17 +1,25 @@
-import type { Attachment } from '@muster/contract';
-import { Image } from 'expo-image';
+import { thumbnailUrl, type Attachment } from '@muster/contract';
+import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { Modal, type DimensionValue } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, IconButton, ProgressBar, Text, Touchable, View } from '@/components/ui';
-import { usePhotoSource } from '@/hooks/files/usePhotoSource';
+import { Icon, IconButton, ProgressBar, StoredImage, Text, Touchable, View } from '@/components/ui';
+import { useHeldFileUri } from '@/hooks/files/useHeldFileUri';
 import { isHeld, useUploadProgress } from '@/services/files/heldFiles';
 import { openAttachment } from '@/services/files/transfer';
 import { toast } from '@/services/toast';
 
+function HeldImage({ fileId, ...image }: ImageProps & { fileId: string }) {
+  return <Image source={useHeldFileUri(fileId)} recyclingKey={fileId} cachePolicy="memory" {...image} />;
+}
+
+/** From this device while the photo is held here, and otherwise from the server. */
+function Picture({ photo, url, ...image }: ImageProps & { photo: Attachment; url: string }) {
+  return isHeld(photo) ? <HeldImage fileId={photo.fileId} {...image} /> : <StoredImage url={url} {...image} />;
+}
+
 function PhotoViewer({ photo, onClose }: { photo: Attachment; onClose(): void }) {
   const { top, bottom } = useSafeAreaInsets();
-  const source = usePhotoSource(photo, 'full');
   return (
     <Modal aria-label={photo.name} onRequestClose={onClose}>
       <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
@@ -29,9 +37,7 @@ function PhotoViewer({ photo, onClose }: { photo: Attachment; onClose(): void })
             />
           )}
         </View>
-        <Image
-          source={source}
-          cachePolicy="memory"
+        <Picture photo={photo} url={photo.url}
           contentFit="contain"
           accessibilityLabel={photo.name}
           style={{ flex: 1 }}
@@ -66,17 +72,13 @@ interface Props {
 /** A thumbnail that opens the whole photo. One that is still on this device shows how far its upload is. */
 export function Photo({ photo, width, height, onRemove }: Props) {
   const [isOpen, setOpen] = useState(false);
-  const source = usePhotoSource(photo, 'thumbnail');
   return (
     <View className="max-w-full overflow-hidden rounded-xl bg-field" style={{ width }}>
       <Touchable aria-label={`View ${photo.name}`} onPress={() => setOpen(true)}>
         <View className="absolute inset-0 items-center justify-center">
           <Icon name="image" />
         </View>
-        <Image
-          source={source}
-          recyclingKey={photo.fileId}
-          cachePolicy="memory"
+        <Picture photo={photo} url={thumbnailUrl(photo)}
           accessibilityLabel=""
           style={{ width: '100%', height }}
         />

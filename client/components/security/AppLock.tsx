@@ -6,10 +6,13 @@ import { TopLayer } from '@/components/ui/TopLayer';
 import { hasScreenLock, proveOwner } from '@/services/session/biometrics';
 import { signOut } from '@/services/session/session';
 import { storedValue } from '@/services/storage/storedValue';
+import { isBehindSystemScreen } from '@/services/systemScreen';
 import { PaletteScope } from '@/theme';
 import { EntryPage } from './EntryPage';
 
 const storedChoice = storedValue<boolean>('session:appLock');
+/** A picker does not lock the app, but the person may have left from there. */
+const SYSTEM_SCREEN_LIMIT_MS = 120_000;
 
 export function AppLockSwitch() {
   const [isAvailable, setAvailable] = useState(false);
@@ -75,12 +78,16 @@ export function AppLock() {
   const unlock = () => proveOwner().then((isOwner) => isOwner && setLocked(false));
 
   useEffect(() => {
+    let behindSystemScreenAt: number | undefined;
     // `inactive` is the app switcher, which takes a picture, but also any prompt of the system's: it hides without locking.
     const watcher = AppState.addEventListener('change', (state) => {
       const isOn = storedChoice.read() ?? false;
       setInSwitcher(isOn && state === 'inactive');
       if (state !== 'inactive') setInFront(state === 'active');
-      if (state === 'background' && isOn) setLocked(true);
+      const isExcused = state === 'background' && isBehindSystemScreen();
+      const wasAwayLong = state === 'active' && Date.now() - (behindSystemScreenAt ?? Infinity) > SYSTEM_SCREEN_LIMIT_MS;
+      behindSystemScreenAt = isExcused ? Date.now() : undefined;
+      if (isOn && ((state === 'background' && !isExcused) || wasAwayLong)) setLocked(true);
     });
     return () => watcher.remove();
   }, []);

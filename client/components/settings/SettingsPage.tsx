@@ -4,6 +4,7 @@ import { Button, PageHeader, Screen, ScrollBody, SectionLabel, Segmented } from 
 import { chooseScheme, useAppearance } from '@/stores/appearance';
 import { AccountLinks } from './AccountLinks';
 import { signOutWithWarning } from '@/components/shell/signOutWithWarning';
+import { PhoneDeliverySettings } from '@/components/shell/PhoneDelivery';
 
 export function SettingsPage() {
   const scheme = useAppearance((state) => state.scheme);
@@ -12,6 +13,7 @@ export function SettingsPage() {
       <ScrollBody>
         <AccountLinks />
         <NotificationSwitches />
+<PhoneDeliverySettings />
         <TaskSettings />
 
         <SectionLabel>Appearance</SectionLabel>

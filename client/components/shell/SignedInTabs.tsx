@@ -2,9 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
-import { usePush } from '@/hooks/notifications/usePush';
+import { useTrayTaps } from '@/hooks/useTrayTaps';
 import { useWide } from '@/hooks/useWide';
-import { socketGateway } from '@/services/lifecycle/socketGateway';
 import { AlertBar } from './AlertBar';
 import { MainNavigation } from './MainNavigation';
 import { OfflineLists } from './OfflineLists';
@@ -18,7 +17,7 @@ function OnlyWhenFocused({ children }: { children: ReactNode }) {
 
 export function SignedInTabs() {
   const wide = useWide();
-  usePush(socketGateway);
+  useTrayTaps();
   return (
     <View className="flex-1">
       <AlertBar>

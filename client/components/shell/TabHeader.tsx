@@ -4,6 +4,7 @@ import { Avatar, CountBadge, IconButton, Text, Touchable, View } from '@/compone
 import { useUnreadNotificationCount } from '@/hooks/shell/useUnreadNotificationCount';
 import { useMe } from '@/hooks/useMe';
 import { openPath } from '@/hooks/useOpen';
+import { StayConnectedOffer } from './PhoneDelivery';
 
 /** The person's avatar, the tab's title, the notifications bell and the tab's own buttons. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
@@ -34,6 +35,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
           {children}
         </View>
       </View>
+<StayConnectedOffer />
     </View>
   );
 }

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
-import { imageSource } from '@/services/files/transfer';
 import { avatarColour } from '@/theme';
 import { initialsOf } from '@/utils/text';
+import { StoredImage } from './StoredImage';
 import { Text } from './Text';
 import { View } from './View';
 
@@ -29,10 +28,8 @@ export function Avatar({ of: { id, name, photoUrl }, size = 48, group }: Props) 
         {initialsOf(name)}
       </Text>
       {photoUrl && (
-        <Image
-          source={imageSource(photoUrl)}
-          recyclingKey={photoUrl}
-          cachePolicy="memory"
+        <StoredImage
+          url={photoUrl}
           accessibilityLabel=""
           style={{ ...shape, position: 'absolute' }}
         />

@@ -5,6 +5,7 @@ import { useAtDesk } from '@/hooks/useWide';
 import { usePalette } from '@/theme';
 import { isComposingKey } from '@/utils/keys';
 import { IconButton } from './Icon';
+import { useIsKeyboardShown } from './KeyboardRoom';
 import { Text } from './Text';
 import { View } from './View';
 
@@ -35,6 +36,8 @@ const shortened = (text: string) => {
 export function Composer({ onSend, maxLength, ready, leading, children, onKeyPress, ...input }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // Not the focus: a field keeps that when Android's Back has hidden the keyboard.
+  const isKeyboardShown = useIsKeyboardShown();
   const entersSend = useAtDesk();
   const [isFocused, setFocused] = useState(false);
   // Pasted text is never cut short: it stays, and cannot be sent until it fits.
@@ -57,7 +60,7 @@ export function Composer({ onSend, maxLength, ready, leading, children, onKeyPre
   };
 
   return (
-    <View className="bg-field px-2 pt-2" style={{ paddingBottom: 8 + (isFocused ? 0 : insets.bottom) }}>
+    <View className="bg-field px-2 pt-2" style={{ paddingBottom: 8 + (isKeyboardShown ? 0 : insets.bottom) }}>
       {children}
       {excess > 0 && (
         <Text role="alert" size="detail" tone="danger" className="px-3 pb-1">

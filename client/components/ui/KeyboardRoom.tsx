@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+
+export const useIsKeyboardShown = () => useKeyboardState((state) => state.isVisible);
 
 /** Shrinks by the height of the on-screen keyboard. */
 export function KeyboardRoom({ children }: { children: ReactNode }) {

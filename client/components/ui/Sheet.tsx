@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
-import { PaletteScope } from '@/theme';
 import { IconButton } from './Icon';
 import { KeyboardRoom } from './KeyboardRoom';
+import { ModalLayer } from './ModalLayer';
 import { isSecondTap } from './secondTap';
 import { Text } from './Text';
-import { TopLayer } from './TopLayer';
 import { View } from './View';
 
 interface Props {
@@ -20,24 +19,14 @@ interface Props {
   children: ReactNode;
 }
 
-/** iOS presents one of two unrelated modals only, so there the one that interrupts is drawn over the whole window. */
-function Layer({ title, onClose, interrupts, children }: Props) {
-  if (interrupts && Platform.OS === 'ios') return <TopLayer modal>{children}</TopLayer>;
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      {children}
-    </Modal>
-  );
-}
-
 /** Rises from the bottom of a phone, and is a dialog on a wide screen. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, tall, interrupts, children }: Props) {
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
   const shape = wide ? 'w-[460px] rounded-[20px] border' : 'rounded-t-[20px] border-t';
   return (
-    <Layer title={title} onClose={onClose} interrupts={interrupts}>
-      <PaletteScope>
+    <ModalLayer title={title} onClose={onClose} interrupts={interrupts}>
+      
         <KeyboardRoom>
           <View className={`flex-1 ${wide ? 'items-center justify-center' : 'justify-end'}`}>
             <View
@@ -66,7 +55,7 @@ export function Sheet({ title, onClose, tall, interrupts, children }: Props) {
             </View>
           </View>
         </KeyboardRoom>
-      </PaletteScope>
-    </Layer>
+      
+    </ModalLayer>
   );
 }

@@ -16,6 +16,7 @@ export { Row } from './Row';
 export { ColumnBody, PageHeader, Screen, ScrollBody } from './Screen';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
+export { StoredImage } from './StoredImage';
 export { Text, type Tone } from './Text';
 export { Holdable, Touchable } from './Touchable';
 export { View } from './View';

@@ -100,7 +100,8 @@ async function join(kind: CallKind, ask: () => Promise<Call>): Promise<void> {
   setState({ isJoining: false, call, camera, speaker });
   dropRing(call.id);
   device.startAudio(kind);
-  device.setSpeaker(speaker);
+  // A phone starts on a headset if it has one.
+  if (!device.hasEarpiece) device.setSpeaker(speaker);
   if (call.endedAt) return closeCall(call);
   if (kind === 'video' && !camera) showNotice(NO_CAMERA);
   await media.connect();

@@ -7,9 +7,6 @@ import { useSession } from '@/stores/session';
 import { joinDetails } from '@/utils/text';
 import { cachedChat, readMarkOf, topicName } from './chatCache';
 
-/** Long enough for a catch-up to deliver all of a chat's messages and read marks, which then make one push or none. */
-const GATHER_MS = 300;
-
 type Place = Pick<Message, 'conversationId' | 'topicId'>;
 const placesOnScreen = new Set<Place>();
 
@@ -48,10 +45,8 @@ async function pushFor(message: Message): Promise<PushMessage | undefined> {
 /** Reports the latest unread message of each chat that is neither muted nor on screen. Returns how to stop. */
 export function onMessagePush(handler: (push: PushMessage) => void): () => void {
   const latest = new Map<string, Message>();
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function release() {
-    timer = undefined;
     // A chat that cannot be loaded has been lost, or the connection has; either way there is nothing to open.
     for (const message of latest.values())
       pushFor(message).then(
@@ -65,12 +60,13 @@ export function onMessagePush(handler: (push: PushMessage) => void): () => void 
     onServerEvent('message:new', (message) => {
       if (!isWorthPushing(message)) return;
       latest.set(message.conversationId, message);
-      timer ??= setTimeout(release, GATHER_MS);
+      // After the rest of a catch-up, whose messages and read marks make one push or none. Not by a timer: Android
+      // stops those while the app is out of sight.
+      void Promise.resolve().then(release);
     }),
     onServerEvent('message:update', ({ id, conversationId, deleted }) => {
       if (deleted && latest.get(conversationId)?.id === id) latest.delete(conversationId);
     }),
-    () => clearTimeout(timer),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -9,6 +9,7 @@ import {
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { ApiError } from '@/services/api';
+import { duringSystemScreen } from '@/services/systemScreen';
 
 const MAX_PHOTO_EDGE = 2048;
 const MAY_BE_TRANSPARENT = ['image/png', 'image/webp', 'image/gif'];
@@ -23,25 +24,25 @@ export interface PickedFile {
 
 /** Resolves to nothing if the person cancels. */
 export async function pickDocument(): Promise<PickedFile | undefined> {
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  const asset = (await duringSystemScreen(() => getDocumentAsync({ base64: false }))).assets?.[0];
   return (
     asset && { uri: asset.uri, name: asset.name, mime: asset.mimeType || 'application/octet-stream', size: asset.size }
   );
 }
 
 export async function pickPhoto(maxEdge = MAX_PHOTO_EDGE): Promise<PickedFile | undefined> {
-  const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+  const asset = (await duringSystemScreen(() => launchImageLibraryAsync({ mediaTypes: 'images' }))).assets?.[0];
   return asset && compressPhoto(asset, maxEdge);
 }
 
 /** A browser without a camera of its own offers a file instead. */
 export async function takePhoto(): Promise<PickedFile | undefined> {
-  if (!(await requestCameraPermissionsAsync()).granted)
+  if (!(await duringSystemScreen(() => requestCameraPermissionsAsync())).granted)
     throw new ApiError({
       code: 'forbidden',
       message: 'Muster may not use the camera. Allow it in this device’s settings.',
     });
-  const asset = (await launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back })).assets?.[0];
+  const asset = (await duringSystemScreen(() => launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back }))).assets?.[0];
   return asset && compressPhoto(asset, MAX_PHOTO_EDGE);
 }
 

@@ -2,9 +2,6 @@ import type { PickedFile } from './pick';
 
 export const asFormPart = async ({ uri }: PickedFile) => (await fetch(uri)).blob();
 
-/** The files-only cookie goes with it. */
-export const imageSource = (url: string) => ({ uri: url });
-
 export async function openAttachment({ url, name }: { url: string; name: string }): Promise<void> {
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
 }

@@ -16,6 +16,8 @@ export async function uploadTo<R extends Route>(
 ) {
   if ((file.size ?? 0) > MAX_FILE_BYTES) throw new ApiError({ code: 'tooLarge', message: FILE_TOO_LARGE });
   const data = new FormData();
+  // React Native percent-encodes the name in a file's own part.
+  data.append('name', file.name);
   data.append('file', await asFormPart(file), file.name);
   return api(route, input, {
     data,

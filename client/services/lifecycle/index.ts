@@ -1,5 +1,6 @@
 import '@/services/announcements/live';
 import '@/services/calls/live';
+import '@/services/calls/ringing';
 import '@/services/chat/live';
 import '@/services/directory/live';
 import '@/services/forms/live';
@@ -14,10 +15,13 @@ import { connectSocket } from '@/services/realtime/socket';
 import { followSharedSignIn } from '@/services/session/sharedTabs';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
+import { workInBackground } from './background';
+import { deliverPushes } from './pushDelivery';
+import { socketGateway } from './socketGateway';
 
 let running: { userId: string; stop(): void } | undefined;
 
-/** Runs the cache, the outbox and the socket for exactly as long as one person is signed in. */
+/** Runs the cache, the outbox, pushes and the socket for exactly as long as one person is signed in. */
 function followSession() {
   const userId = useSession.getState().user?.id;
   if (userId === running?.userId) return;
@@ -26,7 +30,7 @@ function followSession() {
   useOutbox.setState({ entries: [] });
   if (!userId) return;
   reloadOutbox();
-  const stops = [persistCache(), connectSocket()];
+  const stops = [persistCache(), deliverPushes(socketGateway), connectSocket()];
   running = { userId, stop: () => stops.forEach((stop) => stop()) };
 }
 
@@ -35,3 +39,4 @@ useConnection.subscribe(({ state }) => state === 'online' && flushOutbox());
 followSession();
 followSharedSignIn();
 keepAppFiles();
+workInBackground();

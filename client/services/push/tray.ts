@@ -1,6 +1,10 @@
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import type { Event, Notification, NotificationSettings } from '@notifee/react-native';
+import { duringSystemScreen } from '@/services/systemScreen';
 import type { PushMessage, Tray } from './PushGateway';
+
+/** The drawable that app.json makes of assets/notification_icon.png. */
+export const SMALL_ICON = 'notification_icon';
 
 const isGranted = (settings: NotificationSettings) => settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 /** Notifee reads a title and body as HTML on Android. */
@@ -32,14 +36,14 @@ export async function notificationFor({ id, title, body, link, isAlert }: PushMe
     title: asText(title),
     body: asText(body),
     data: { link },
-    android: { channelId, pressAction: { id: 'default' } },
+    android: { channelId, smallIcon: SMALL_ICON, pressAction: { id: 'default' } },
     ios: { sound: 'default', interruptionLevel: isAlert ? 'timeSensitive' : 'active' },
   };
 }
 
 export const tray: Tray = {
   isAllowed: async () => isGranted(await notifee.getNotificationSettings()),
-  askPermission: async () => isGranted(await notifee.requestPermission()),
+  askPermission: async () => isGranted(await duringSystemScreen(() => notifee.requestPermission())),
   show: async (message) => void (await notifee.displayNotification(await notificationFor(message))),
   dismiss: (id) => notifee.cancelDisplayedNotification(id),
   clear: () => notifee.cancelAllNotifications(),

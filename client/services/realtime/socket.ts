@@ -15,9 +15,12 @@ const ACK_TIMEOUT_MS = 10_000;
 /** Long enough for an event that merely overtook another, and for the cache to be saved before the cursors are. */
 const SETTLE_MS = 500;
 const RETRY_MS = 2000;
+const WAKE_LIMIT_MS = 20_000;
 
 const storedCursors = storedValue<Cursors>('cache:cursors');
 let socket: Socket | undefined;
+let resume: (() => void) | undefined;
+let onCaughtUp: (() => void) | undefined;
 
 export async function sendCommand<C extends Command>(
   command: C,
@@ -34,6 +37,15 @@ export async function sendCommand<C extends Command>(
   endSessionIfRefused(failure);
   throw failure;
 }
+
+/** For an app that the system has woken for a moment. Resolves to whether it has caught up in that time. */
+export const catchUpNow = () =>
+  new Promise<boolean>((resolve) => {
+    if (!resume) return resolve(false);
+    setTimeout(() => resolve(false), WAKE_LIMIT_MS);
+    onCaughtUp = () => setTimeout(() => resolve(true), 2 * SETTLE_MS);
+    resume();
+  });
 
 onServerEvent('session:end', ({ code }) => endSession(code));
 
@@ -80,6 +92,8 @@ export function connectSocket(): () => void {
       for (const stream of lost) dispatchServerEvent('stream:lost', { stream });
       refetchAfterCatchUp(reset, refetchInMs);
       if (socket === current) settleSoon();
+      onCaughtUp?.();
+      onCaughtUp = undefined;
     } catch {
       // Reconnecting is the retry, with its backoff.
       current.io.engine?.close();
@@ -120,14 +134,11 @@ export function connectSocket(): () => void {
     }, Math.random() * withinMs);
   });
 
-  const stopWatching = onNetworkChange((isUp) => {
-    if (!isUp) current.io.engine?.close();
-    else if (current.connected) void catchUp();
-    else current.disconnect().connect();
-  });
+  resume = () => void (current.connected ? catchUp() : current.disconnect().connect());
+  const stopWatching = onNetworkChange((isUp) => (isUp ? resume?.() : current.io.engine?.close()));
 
   return () => {
-    socket = undefined;
+    socket = resume = undefined;
     stopWatching();
     stopListening();
     clearTimeout(syncTimer);

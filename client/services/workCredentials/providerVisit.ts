@@ -1,5 +1,6 @@
 import { SSO_APP_LINK } from '@muster/contract';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { duringSystemScreen } from '@/services/systemScreen';
 
 export interface Returned {
   attempt: string;
@@ -9,7 +10,7 @@ export interface Returned {
 
 /** Opens the provider's page in the system browser. Resolves to nothing if the person closes it. */
 export async function visitProvider(url: string, attempt: string): Promise<Returned | undefined> {
-  const result = await openAuthSessionAsync(url, SSO_APP_LINK);
+  const result = await duringSystemScreen(() => openAuthSessionAsync(url, SSO_APP_LINK));
   return result.type === 'success' ? { attempt, address: result.url } : undefined;
 }
 

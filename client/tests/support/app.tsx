@@ -1,3 +1,4 @@
+import '@/services/lifecycle';
 import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';

@@ -10,6 +10,20 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('react-native-webrtc', () => require('./fakeWebrtc').fakeWebrtc);
+jest.mock('react-native-incall-manager', () => ({ __esModule: true, default: require('./fakeCallAudio').fakeCallAudio }));
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props) => require('react/jsx-runtime').jsx('ExpoImage', props), {
+    clearDiskCache: jest.fn(),
+    clearMemoryCache: jest.fn(),
+  }),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+  unregisterTaskAsync: jest.fn(async () => {}),
+}));
 
 jest.mock('expo-crypto', () => {
   const { randomUUID, randomBytes } = require('node:crypto');

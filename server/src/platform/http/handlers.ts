@@ -34,7 +34,10 @@ export async function uploadedFile(request: FastifyRequest): Promise<{ name: str
   const broken = () => invalid('The upload did not arrive whole. Try again.', 'file');
   const part = request.isMultipart() ? await request.file().catch(() => Promise.reject(broken())) : undefined;
   if (part?.fieldname !== 'file') throw invalid('Send the file as a multipart part named "file".', 'file');
-  const { file, filename } = part;
+  const { file, filename, fields } = part;
+  // A text part before the file may name it, for clients that cannot put every name in the part's header.
+  const named = [fields.name].flat()[0];
+  const name = named?.type === 'field' && typeof named.value === 'string' && named.value.split(/[/\\]/).at(-1);
   async function* bytes() {
     try {
       yield* file;
@@ -43,5 +46,5 @@ export async function uploadedFile(request: FastifyRequest): Promise<{ name: str
     }
     if (file.truncated) throw tooLarge(FILE_TOO_LARGE);
   }
-  return { name: filename, bytes: bytes() };
+  return { name: name || filename, bytes: bytes() };
 }

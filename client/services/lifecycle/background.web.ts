@@ -1,0 +1,2 @@
+/** A browser keeps an open tab connected, and does nothing for a closed one. */
+export function workInBackground(): void {}

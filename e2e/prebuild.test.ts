@@ -44,7 +44,8 @@ test('expo prebuild gives the phone apps their permissions, services, links and 
   const plist = read('ios/Muster/Info.plist');
   for (const use of ['Camera', 'Microphone', 'PhotoLibrary', 'FaceID'])
     expect(plist).toContain(`<key>NS${use}UsageDescription</key><string>Muster `);
-  expect(plist).toContain('<key>UIBackgroundModes</key><array><string>audio</string><string>processing</string>');
+  const [, modes] = /UIBackgroundModes<\/key><array>(.*?)<\/array>/.exec(plist);
+  for (const mode of ['audio', 'processing']) expect(modes).toContain(`<string>${mode}</string>`);
   expect(plist).toContain('<key>BGTaskSchedulerPermittedIdentifiers</key>');
   expect(plist).toContain('<string>muster</string>');
   const entitlements = read('ios/Muster/Muster.entitlements');

@@ -13,7 +13,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
   return (
     <View style={{ paddingTop: top }}>
       <View className="min-h-[60px] flex-row items-center px-2.5">
-        <View className="flex-1 flex-row">
+        <View className="flex-row">
           <Touchable
             aria-label="Your profile"
             onPress={() => openPath('/profile')}
@@ -22,17 +22,17 @@ export function TabHeader({ title, children }: { title: string; children?: React
             <Avatar of={useMe()} size={32} />
           </Touchable>
         </View>
-        <Text role="heading" size="header" numberOfLines={1} className="shrink">
+        <Text role="heading" size="header" numberOfLines={1} className="flex-1 pl-2">
           {title}
         </Text>
-        <View className="flex-1 flex-row justify-end">
+        <View className="flex-row">
+{children}
           <IconButton
             name="notifications-none"
             label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}
             badge={<CountBadge count={unread} />}
             onPress={() => openPath('/notifications')}
           />
-          {children}
         </View>
       </View>
 <StayConnectedOffer />

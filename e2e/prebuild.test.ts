@@ -12,14 +12,31 @@ test('expo prebuild gives the phone apps their permissions, services, links and 
   for (const name of ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins'])
     cpSync(join('client', name), join(project, name), { recursive: true });
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'));
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', EXPO_PUBLIC_MUSTER_URL: 'https://muster.example.test' };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    CI: '1',
+    EXPO_PUBLIC_MUSTER_URL: 'https://muster.example.test',
+  };
   await run('node_modules/.bin/expo', ['prebuild', '--no-install'], { cwd: project, env });
 
   const read = (path) => readFileSync(join(project, path), 'utf8').replace(/>\s+</g, '><');
 
   const main = 'android/app/src/main';
   const manifest = read(`${main}/AndroidManifest.xml`);
-  for (const permission of ['POST_NOTIFICATIONS', 'CAMERA', 'RECORD_AUDIO', 'USE_BIOMETRIC', 'BLUETOOTH_CONNECT', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_REMOTE_MESSAGING', 'FOREGROUND_SERVICE_MICROPHONE']) {
+  for (const permission of [
+    'POST_NOTIFICATIONS',
+    'CAMERA',
+    'RECORD_AUDIO',
+    'USE_BIOMETRIC',
+    'BLUETOOTH_CONNECT',
+    'SCHEDULE_EXACT_ALARM',
+    'RECEIVE_BOOT_COMPLETED',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_REMOTE_MESSAGING',
+    'FOREGROUND_SERVICE_MICROPHONE',
+  ]) {
     expect(manifest).toContain(`<uses-permission android:name="android.permission.${permission}"/>`);
   }
   expect(manifest).toContain('android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove"');
@@ -28,9 +45,13 @@ test('expo prebuild gives the phone apps their permissions, services, links and 
   expect(manifest).toContain(
     '"app.notifee.core.ForegroundService" android:foregroundServiceType="remoteMessaging|microphone" tools:replace="android:foregroundServiceType"',
   );
-  expect(manifest).toMatch(/"\.RestartReceiver"[^>]*><intent-filter><action [^>]*BOOT_COMPLETED"\/><action [^>]*MY_PACKAGE_REPLACED/);
+  expect(manifest).toMatch(
+    /"\.RestartReceiver"[^>]*><intent-filter><action [^>]*BOOT_COMPLETED"\/><action [^>]*MY_PACKAGE_REPLACED/,
+  );
   expect(read(`${main}/java/org/muster/app/RestartReceiver.kt`)).toMatch(/^package org\.muster\.app\n/);
-  expect(manifest).toMatch(/android:autoVerify="true"[^>]*><action [^>]*VIEW"\/><data android:scheme="https" android:host="muster.example.test" android:pathPrefix="\/app\/"/);
+  expect(manifest).toMatch(
+    /android:autoVerify="true"[^>]*><action [^>]*VIEW"\/><data android:scheme="https" android:host="muster.example.test" android:pathPrefix="\/app\/"/,
+  );
 
   expect(manifest).toContain('android:networkSecurityConfig="@xml/network_security_config"');
   expect(read(`${main}/res/xml/network_security_config.xml`)).toMatch(/Permitted="false".*src="system".*src="user"/);
@@ -50,6 +71,7 @@ test('expo prebuild gives the phone apps their permissions, services, links and 
   expect(plist).toContain('<string>muster</string>');
   const entitlements = read('ios/Muster/Muster.entitlements');
   expect(entitlements).toContain('<key>com.apple.developer.usernotifications.time-sensitive</key><true/>');
-  for (const use of ['applinks', 'webcredentials']) expect(entitlements).toContain(`<string>${use}:muster.example.test</string>`);
+  for (const use of ['applinks', 'webcredentials'])
+    expect(entitlements).toContain(`<string>${use}:muster.example.test</string>`);
   expect(read('ios/Muster.xcodeproj/project.pbxproj')).toContain('incallmanager_ringtone.mp3 in Resources');
 });

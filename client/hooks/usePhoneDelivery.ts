@@ -9,7 +9,8 @@ import { useIsWatched } from './useIsWatched';
 async function askForBatteryExemption() {
   const agreed = await askToConfirm({
     title: 'Let Muster use the battery',
-    message: 'Otherwise Android pauses it while the phone lies still. In the list, find Muster and choose Don’t optimise.',
+    message:
+      'Otherwise Android pauses it while the phone lies still. In the list, find Muster and choose Don’t optimise.',
     action: 'Open settings',
   });
   if (agreed) await notifee.openBatteryOptimizationSettings();

@@ -102,7 +102,15 @@ if (isAndroid) {
     const task = await assign('Lock the yard');
     await eventually(() => expect([...phone.alarms.values()]).toMatchObject([{ isExact }]));
     const createdAt = new Date([...phone.alarms.values()][0].timestamp).toISOString();
-    const reminder = { userId: person.id, kind: 'task', targetId: task.id, link: '/tasks', title: 'Due', body: '', createdAt };
+    const reminder = {
+      userId: person.id,
+      kind: 'task',
+      targetId: task.id,
+      link: '/tasks',
+      title: 'Due',
+      body: '',
+      createdAt,
+    };
     dispatchServerEvent('notification:new', { ...reminder, id: 'fromServer', targetType: 'taskReminder' });
     await assign('Sweep');
     await eventually(() => expect(inTray().join()).toMatch('Sweep'));

@@ -8,7 +8,6 @@ import { heardOn } from './support/fakeCallAudio';
 import { hardware } from './support/fakeWebrtc';
 import { realServer } from './support/realServer';
 
-
 const server = realServer();
 let socket;
 beforeEach(() => Object.assign(hardware, { denied: [], tracks: [], connections: [] }));

@@ -44,7 +44,9 @@ test('a menu opens within a sheet, puts the keyboard away, and closes once', asy
 });
 
 test('a mailed link opens its screen', () => {
-  expect(redirectSystemPath({ path: 'https://muster.example.test/app/reset#token=a', initial: true })).toBe('/reset#token=a');
+  expect(redirectSystemPath({ path: 'https://muster.example.test/app/reset#token=a', initial: true })).toBe(
+    '/reset#token=a',
+  );
 });
 
 if (Platform.OS === 'android') {
@@ -52,7 +54,9 @@ if (Platform.OS === 'android') {
     const undo = jest.fn();
     render(
       <>
-        <Sheet title="Filters" onClose={() => {}}>{null}</Sheet>
+        <Sheet title="Filters" onClose={() => {}}>
+          {null}
+        </Sheet>
         <Overlays />
       </>,
     );

@@ -37,7 +37,9 @@ function PhotoViewer({ photo, onClose }: { photo: Attachment; onClose(): void })
             />
           )}
         </View>
-        <Picture photo={photo} url={photo.url}
+        <Picture
+          photo={photo}
+          url={photo.url}
           contentFit="contain"
           accessibilityLabel={photo.name}
           style={{ flex: 1 }}
@@ -78,10 +80,7 @@ export function Photo({ photo, width, height, onRemove }: Props) {
         <View className="absolute inset-0 items-center justify-center">
           <Icon name="image" />
         </View>
-        <Picture photo={photo} url={thumbnailUrl(photo)}
-          accessibilityLabel=""
-          style={{ width: '100%', height }}
-        />
+        <Picture photo={photo} url={thumbnailUrl(photo)} accessibilityLabel="" style={{ width: '100%', height }} />
       </Touchable>
       {isHeld(photo) && <UploadState photo={photo} />}
       {onRemove && (

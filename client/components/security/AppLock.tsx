@@ -85,7 +85,8 @@ export function AppLock() {
       setInSwitcher(isOn && state === 'inactive');
       if (state !== 'inactive') setInFront(state === 'active');
       const isExcused = state === 'background' && isBehindSystemScreen();
-      const wasAwayLong = state === 'active' && Date.now() - (behindSystemScreenAt ?? Infinity) > SYSTEM_SCREEN_LIMIT_MS;
+      const wasAwayLong =
+        state === 'active' && Date.now() - (behindSystemScreenAt ?? Infinity) > SYSTEM_SCREEN_LIMIT_MS;
       behindSystemScreenAt = isExcused ? Date.now() : undefined;
       if (isOn && ((state === 'background' && !isExcused) || wasAwayLong)) setLocked(true);
     });

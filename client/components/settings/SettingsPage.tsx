@@ -13,7 +13,7 @@ export function SettingsPage() {
       <ScrollBody>
         <AccountLinks />
         <NotificationSwitches />
-<PhoneDeliverySettings />
+        <PhoneDeliverySettings />
         <TaskSettings />
 
         <SectionLabel>Appearance</SectionLabel>

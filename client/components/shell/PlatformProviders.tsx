@@ -5,9 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 export function PlatformProviders({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <KeyboardProvider>
-        {children}
-      </KeyboardProvider>
+      <KeyboardProvider>{children}</KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

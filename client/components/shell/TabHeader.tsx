@@ -26,7 +26,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
           {title}
         </Text>
         <View className="flex-row">
-{children}
+          {children}
           <IconButton
             name="notifications-none"
             label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}
@@ -35,7 +35,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
           />
         </View>
       </View>
-<StayConnectedOffer />
+      <StayConnectedOffer />
     </View>
   );
 }

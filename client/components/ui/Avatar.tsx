@@ -27,13 +27,7 @@ export function Avatar({ of: { id, name, photoUrl }, size = 48, group }: Props) 
       >
         {initialsOf(name)}
       </Text>
-      {photoUrl && (
-        <StoredImage
-          url={photoUrl}
-          accessibilityLabel=""
-          style={{ ...shape, position: 'absolute' }}
-        />
-      )}
+      {photoUrl && <StoredImage url={photoUrl} accessibilityLabel="" style={{ ...shape, position: 'absolute' }} />}
     </View>
   );
 }

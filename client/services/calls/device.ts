@@ -23,7 +23,8 @@ function leaveSpeaker() {
   if (callKind !== 'video') return audio().setForceSpeakerphoneOn(null as never);
   audio().setForceSpeakerphoneOn(false);
   // On Android that forces the earpiece. Choosing a headset that is not connected does nothing.
-  if (Platform.OS === 'android') for (const route of ['WIRED_HEADSET', 'BLUETOOTH']) void audio().chooseAudioRoute(route);
+  if (Platform.OS === 'android')
+    for (const route of ['WIRED_HEADSET', 'BLUETOOTH']) void audio().chooseAudioRoute(route);
 }
 
 export const device: CallDevice = {
@@ -41,9 +42,9 @@ export const device: CallDevice = {
   createConnection: (configuration) =>
     new (webrtc().RTCPeerConnection)(configuration as never) as unknown as RTCPeerConnection,
   startAudio(kind) {
-callKind = kind;
-audio().start({ media: kind === 'video' ? 'video' : 'audio' });
-},
+    callKind = kind;
+    audio().start({ media: kind === 'video' ? 'video' : 'audio' });
+  },
   stopAudio: () => audio().stop(),
   // The native library plays every voice that it receives.
   play() {},

@@ -42,7 +42,9 @@ export async function takePhoto(): Promise<PickedFile | undefined> {
       code: 'forbidden',
       message: 'Muster may not use the camera. Allow it in this device’s settings.',
     });
-  const asset = (await duringSystemScreen(() => launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back }))).assets?.[0];
+  const asset = (
+    await duringSystemScreen(() => launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back }))
+  ).assets?.[0];
   return asset && compressPhoto(asset, MAX_PHOTO_EDGE);
 }
 

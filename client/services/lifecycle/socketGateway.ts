@@ -14,7 +14,7 @@ export const socketGateway: PushGateway = {
     const stopMessages = onMessagePush(handler);
     const stopNotifications = onServerEvent('notification:new', async (notification) => {
       if ('removed' in notification || notification.read || !isWanted(notification)) return;
-if (await isShownByDevice(notification).catch(() => false)) return;
+      if (await isShownByDevice(notification).catch(() => false)) return;
       const { id, title, body, link, kind, targetId, targetType } = notification;
       if (isMessageOnScreen(targetId, link)) return;
       handler({ id, title, body, link, isAlert: kind === 'alert', isReminder: targetType === 'taskReminder' });

@@ -18,7 +18,9 @@ export const alarms: Alarms | undefined = {
   askForExact: () => notifee.openAlarmPermissionSettings(),
   async set(message, timestamp, isExact) {
     // Both kinds wake a dozing phone. Notifee silently drops an exact alarm that it has no permission for.
-    const alarmManager = { type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE };
+    const alarmManager = {
+      type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    };
     const notification = await notificationFor(message);
     await notifee.createTriggerNotification(notification, { type: TriggerType.TIMESTAMP, timestamp, alarmManager });
   },

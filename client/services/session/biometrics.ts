@@ -4,4 +4,5 @@ import { duringSystemScreen } from '@/services/systemScreen';
 export const hasScreenLock = async () => (await getEnrolledLevelAsync()) > SecurityLevel.NONE;
 
 /** The system falls back to the phone's passcode. */
-export const proveOwner = async () => (await duringSystemScreen(() => authenticateAsync({ promptMessage: 'Unlock Muster' }))).success;
+export const proveOwner = async () =>
+  (await duringSystemScreen(() => authenticateAsync({ promptMessage: 'Unlock Muster' }))).success;

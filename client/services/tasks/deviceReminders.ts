@@ -46,7 +46,10 @@ export async function isShownByDevice({ targetType, targetId, createdAt }: Notif
 function offerExactAlarms(onPress: () => void) {
   if (hasOfferedExact.read() || AppState.currentState !== 'active') return;
   hasOfferedExact.write(true);
-  toast.notice('Without a connection, reminders can be an hour late unless you allow alarms.', { label: 'Allow', onPress });
+  toast.notice('Without a connection, reminders can be an hour late unless you allow alarms.', {
+    label: 'Allow',
+    onPress,
+  });
 }
 
 function wantedReminders(): Reminder[] {

@@ -11,7 +11,10 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-webrtc', () => require('./fakeWebrtc').fakeWebrtc);
-jest.mock('react-native-incall-manager', () => ({ __esModule: true, default: require('./fakeCallAudio').fakeCallAudio }));
+jest.mock('react-native-incall-manager', () => ({
+  __esModule: true,
+  default: require('./fakeCallAudio').fakeCallAudio,
+}));
 jest.mock('expo-image', () => ({
   Image: Object.assign((props) => require('react/jsx-runtime').jsx('ExpoImage', props), {
     clearDiskCache: jest.fn(),

@@ -10,6 +10,7 @@ import { io } from 'socket.io-client';
 import { callPerson, leaveCall, toggleSpeaker } from '@/services/calls/callActions';
 import { chooseServer } from '@/services/http/serverAddress';
 import { dispatchServerEvent } from '@/services/realtime/events';
+import { catchUpNow } from '@/services/realtime/socket';
 import { beginSession, endSession } from '@/services/session/session';
 import { useConnection } from '@/stores/connection';
 import { chooseStayConnected } from '@/stores/stayConnected';
@@ -32,6 +33,7 @@ async function signIn(name) {
   chooseServer(server.url);
   await beginSession({ user: person, accessToken: person.accessToken });
   await connection('online');
+  await catchUpNow();
   const say = (body) => server.admin.send(chatCommands.send, { conversationId: chat.id, clientId: randomUUID(), body });
   const dueAt = new Date(Date.now() + 5 * HOUR).toISOString();
   const assign = (title) => server.admin.call(taskRoutes.create, { body: { title, assigneeUserId: person.id, dueAt } });

@@ -14,17 +14,18 @@ const server = realServer();
 test('a second tap on the same spot does nothing, even on another control', () => {
   const [start, finish] = [jest.fn(), jest.fn()];
   const tap = (pageX) => fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX, pageY: 50 } });
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(1000);
+  const { now } = performance;
+  performance.now = () => 1000;
   render(<Button label="Start" onPress={start} />);
   tap(40);
   render(<Button label="Finish" onPress={finish} />);
-  clock.mockReturnValue(1150);
+  performance.now = () => 1150;
   tap(43);
   expect([start.mock.calls.length, finish.mock.calls.length]).toEqual([1, 0]);
-  clock.mockReturnValue(1400);
+  performance.now = () => 1400;
   tap(43);
   expect(finish).toHaveBeenCalledTimes(1);
-  clock.mockRestore();
+  performance.now = now;
 });
 
 test('a menu opens within a sheet, puts the keyboard away, and closes once', async () => {

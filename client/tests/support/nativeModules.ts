@@ -16,7 +16,7 @@ jest.mock('react-native-incall-manager', () => ({
   default: require('./fakeCallAudio').fakeCallAudio,
 }));
 jest.mock('expo-image', () => ({
-  Image: Object.assign((props) => require('react/jsx-runtime').jsx('ExpoImage', props), {
+  Image: Object.assign((props) => require('react/jsx-runtime').jsx('ExpoImage', { ...props }), {
     clearDiskCache: jest.fn(),
     clearMemoryCache: jest.fn(),
   }),

@@ -11,12 +11,12 @@ import { countOf } from '@/utils/text';
 const BY_MAIL = {
   prompt: 'Get a link to choose a new password, or your first one.',
   action: 'Send link',
-  done: `If that account has an e-mail address, a message is on its way. Its link works once, for ${RESET_LINK_MINUTES} minutes. If it has none, the request has gone to your site lead or the helpdesk.`,
+  done: `If that is an active account, a message is on its way. Its link works once, for ${RESET_LINK_MINUTES} minutes. If Muster cannot mail you, the request has gone to your site lead or the helpdesk.`,
 };
 const BY_ADMIN = {
   prompt: 'Ask for a temporary password. You can send the request from here.',
   action: 'Send request',
-  done: 'If that account exists, your request has gone to the people who can help. Ask your site lead or the helpdesk for your temporary password.',
+  done: 'If that is an active account, your request has gone to the people who can help. Ask your site lead or the helpdesk for your temporary password.',
 };
 
 export function ForgotPassword() {

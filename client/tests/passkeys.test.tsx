@@ -1,20 +1,26 @@
 import { act } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { create, get } from 'react-native-passkeys';
 import { readRefreshToken } from '@/services/session/refreshToken';
 import { signOut } from '@/services/session/session';
 import { softAuthenticator } from '../../server/tests/accounts/softAuthenticator';
+import { freePort } from '../../server/tests/support/ports';
 import { launchSignedIn, press, see } from './support/app';
 import { realServer } from './support/realServer';
-import { Platform } from 'react-native';
 
 jest.mock('react-native-passkeys', () => ({ create: jest.fn(), get: jest.fn() }));
 
-const ORIGIN = 'https://team.example.test';
-const server = realServer({
-  MUSTER_PUBLIC_URL: ORIGIN,
+const ORIGIN = 'https://localhost';
+const env = {
   MUSTER_IOS_APP_ID: 'ABCDE12345.org.muster.app',
   MUSTER_ANDROID_FINGERPRINTS: Array(32).fill('FB').join(':'),
+};
+// Passkeys need a host name.
+beforeAll(async () => {
+  env.MUSTER_PORT = String(await freePort());
+  Object.assign(env, { MUSTER_HOST: 'localhost', MUSTER_PUBLIC_URL: `http://localhost:${env.MUSTER_PORT}` });
 });
+const server = realServer(env);
 
 test('a passkey made on the phone signs in alone, and cancelling its prompt says so', async () => {
   const isIos = Platform.OS === 'ios';

@@ -66,7 +66,7 @@ test("a slip's link fills in the server and address, and disabling wipes the pho
   await press('Save and continue');
   await see(NO_CHATS);
   await server.admin.call(accountAdminRoutes.update, { params: user, body: { status: 'disabled' } });
-  await see('This account is disabled. Ask your administrator.');
+  await see(/^Your access has ended/);
   expect(personalKeys()).toEqual([]);
 });
 

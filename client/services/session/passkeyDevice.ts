@@ -8,6 +8,7 @@ import {
 } from '@muster/contract';
 import { Platform } from 'react-native';
 import { ApiError } from '@/services/http/errors';
+import { duringSystemScreen } from '@/services/systemScreen';
 
 export type PasskeySupport = RouteAnswer<typeof authRoutes.organisation>['passkeys'];
 
@@ -33,7 +34,7 @@ const PROBLEMS: [RegExp, string][] = [
 
 async function prompt<Answer>(ask: (library: typeof import('react-native-passkeys')) => Promise<Answer | null>) {
   try {
-    return (await ask(await import('react-native-passkeys')))!;
+    return (await duringSystemScreen(async () => ask(await import('react-native-passkeys'))))!;
   } catch (error) {
     const { code, message } = error as { code?: string; message: string };
     const problem = PROBLEMS.find(([words]) => words.test(`${code} ${message}`))?.[1];

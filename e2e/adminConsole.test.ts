@@ -1,3 +1,4 @@
+import { accountAdminRoutes, directoryRoutes } from '@muster/contract';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -75,6 +76,57 @@ test('an admin remaps, reviews and imports the whole staff list', async () => {
   await checkpoint(page, 'people');
 });
 
+const HR_EXPORT = `Employee ID,First Name,Last Name,Work Email,Position,Region,Location,Time Zone,Manager ID,Leaving Date,Grade
+0007,Lea,Marsh,lea@example.test,Yard Manager,West,Cork Yard,Europe/Dublin,,,9
+0042,Kai,Novak,,Driver,West,cork yard,Europe/Dublin,7,,4
+0043,Noor,Aziz,,Cashier,East,Shop 01,America/New_York,99,03/04/2099,3`;
+
+test('an HR export gives sites and managers, which staff see and an admin corrects', async () => {
+  const server = await webServer();
+  const [maya, helper] = [await server.admin(), await server.person('Wei Chen', { roles: ['helpdesk'] })];
+  const admin = await signedInPage(server, maya, 'desktop', '/admin/import');
+  await chooseFile(admin, 'Choose a file', 'hr.csv', 'text/csv', Buffer.from(HR_EXPORT));
+  await press(admin, 'Day first: 31/01');
+  await press(admin, 'Notes: 1');
+  await see(admin, /Manager "99" is not in the directory/);
+  await press(admin, 'New sites: 2');
+  await see(admin, 'West · Europe/Dublin');
+  await checkpoint(admin, 'import-sites');
+  await press(admin, 'Import 3 changes');
+  await see(admin, /3 created/);
+
+  const phone = await signedInPage(server, helper, 'phone', '/directory');
+  await press(phone, 'Site');
+  await press(phone, /^Cork Yard/);
+  await see(phone, '2 people');
+  await checkpoint(phone, 'directory-site');
+  await press(phone, /Kai Novak/);
+  await see(phone, '0042');
+  await checkpoint(phone, 'person');
+  await press(phone, /^Manager/);
+  await see(phone, 'lea@example.test');
+  await phone.goto('/app/admin/people/new');
+  await see(phone, 'Only a directory admin can open this page.');
+
+  await press(admin, 'Open People');
+  await press(admin, /Noor Aziz/);
+  await press(admin, 'Edit profile and roles');
+  await press(admin, 'Site: Shop 01');
+  await press(admin, /^Cork Yard/);
+  await press(admin, 'Manager: Nobody');
+  await press(admin, /Lea Marsh/);
+  await press(admin, 'Save');
+  await control(admin, /^Manager Lea Marsh/).waitFor();
+  await checkpoint(admin, 'account-site');
+
+  await admin.goto('/app/admin/people/new');
+  await field(admin, 'Name').fill('Ola Berg');
+  await field(admin, 'Employee ID').fill('0044');
+  await checkpoint(admin, 'account-new');
+  await press(admin, 'Create and issue password');
+  await see(admin, /Temporary password for 0044/);
+});
+
 test('an admin loads 28,000 people with progress, and staff find them at once', async () => {
   const server = await webServer();
   const random = seededRandom(1);
@@ -104,7 +156,7 @@ test('an admin loads 28,000 people with progress, and staff find them at once', 
 test('an admin filters, changes and exports people, and the person sees it at once', async () => {
   const server = await webServer();
   const maya = await server.admin();
-  const ana = await server.person('Ana Ribeiro', { department: 'Operations', title: 'Shift Lead' });
+  const ana = await server.person('Ana Ribeiro', { department: 'Operations', title: 'Shift Lead', roles: ['moderator'] });
   await server.person('Wei Chen', { department: 'Finance', title: 'Payroll Analyst' });
   await server.person('Zoë Müller', { department: 'Finance', title: 'Controller' });
   await server.person('Sam Idowu', { isExternal: true, department: 'Maintenance' });
@@ -160,10 +212,12 @@ test('an admin filters, changes and exports people, and the person sees it at on
   await field(admin, 'Department').fill('maint');
   await press(admin, 'Maintenance');
   await press(admin, /^Helpdesk/, 'checkbox');
+  await maya.call(accountAdminRoutes.update, { params: ana, body: { roles: [] } });
   await checkpoint(admin, 'account-edit');
   await press(admin, 'Save');
   await see(admin, 'Disable account');
   await see(admin, 'Site Manager');
+  await see(admin, 'Helpdesk');
   await checkpoint(admin, 'account');
   await see(phone, 'Site Manager');
   await see(phone, 'Maintenance');
@@ -172,7 +226,17 @@ test('an admin filters, changes and exports people, and the person sees it at on
   await see(phone, 'People');
   await seeNo(phone, 'Import staff');
 
+  await press(admin, 'Audit log');
+  await press(admin, 'Leavers');
+  await press(admin, 'Person: Anyone');
+  await press(admin, /Wei Chen/);
+  await see(admin, 'Account disabled');
+  await seeNo(admin, /Zoë Müller/);
+
   await press(admin, 'Organisation');
+  await press(admin, /External users can browse everyone/, 'switch');
+  await expect.poll(() => maya.call(directoryRoutes.settings)).toEqual({ externalsSee: 'contacts' });
+  await checkpoint(admin, 'organisation');
   await field(admin, 'Organisation name').fill('Northwind');
   await press(admin, 'Save');
   await expect.poll(async () => (await (await fetch(`${server.url}/organisation`)).json()).name).toBe('Northwind');

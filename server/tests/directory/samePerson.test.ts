@@ -119,3 +119,10 @@ test("a list cannot change a lead's address, username or employee ID", async () 
   });
   expect(await stored(lead.email)).toMatchObject({ username: '101' });
 });
+
+test('someone with only a username is not absent from a whole list that has their line', async () => {
+  const { maya, add, preview } = await withAdmin();
+  await add({ name: 'Cal Brandt', username: 'cal' });
+  const exported = await maya.call(consoleRoutes.exportPeople);
+  expect(await preview(exported, { wholeList: true })).toMatchObject({ absent: 0, problems: [{ line: 2 }] });
+});

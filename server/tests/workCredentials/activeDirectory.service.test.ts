@@ -1,3 +1,4 @@
+import { HOUR, MINUTE } from '@muster/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { connectedTo } from './support/organisation';
 import { DOMAIN, quotedPassword, startSamba } from './support/samba';
@@ -36,6 +37,18 @@ test('bit 2 of userAccountControl refuses the sign-in at once, and disables the 
   expect(await login(mail)).toMatchObject({ status: 403, body: { code: 'disabled' } });
   await sync();
   expect([(await stored(mail)).status, (await stored('stays@example.test')).status]).toEqual(['disabled', 'active']);
+});
+
+test('an account past accountExpires is a leaver, whether a sync finds it so or it runs out between two', async () => {
+  const fileTime = (ms) => String((BigInt(ms) + 11_644_473_600_000n) * 10_000n);
+  const { dn, mail, server, sync, stored } = await synced('Fay');
+  await samba.add('Gus', { mail: 'gus@example.test', accountExpires: fileTime(server.now() + HOUR) });
+  await samba.change(dn, { accountExpires: fileTime(server.now() - HOUR) });
+  const statuses = async () => [(await stored(mail)).status, (await stored('gus@example.test')).status];
+  await sync();
+  expect(await statuses()).toEqual(['disabled', 'active']);
+  await server.advance(HOUR + 2 * MINUTE);
+  expect(await statuses()).toEqual(['disabled', 'disabled']);
 });
 
 test.each([

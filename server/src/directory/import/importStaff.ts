@@ -1,4 +1,4 @@
-import { employeeKeyOf, type ImportCounts, type ImportPreview, type ImportReport } from '@muster/contract';
+import { employeeKeyOf, signInKeyOf, type ImportCounts, type ImportPreview, type ImportReport } from '@muster/contract';
 import { ApiError, conflict, eachRow, invalid, type ActorRef, type Context, type Scope } from '../../platform';
 import { countPeople } from '../counts';
 import { isAccepted, type StaffOutcome } from './entry';
@@ -34,10 +34,14 @@ async function findAbsent({ db }: Scope, file: StaffFile, outcomes: StaffOutcome
     [...mistaken, ...inReview].flatMap(({ employeeId }) => (employeeId ? employeeKeyOf(employeeId) : [])),
   );
 
+  // Someone who has only a username can be on a list in no other way than this.
+  const usernames = new Set(mistaken.flatMap(({ username }) => (username ? signInKeyOf(username) : [])));
+
   const absent: Leaver[] = [];
-  const everyone = db.selectFrom('users').select(['id', 'name', 'email', 'employeeId', 'status', 'isExternal']);
+  const everyone = db.selectFrom('users').select(['id', 'name', 'email', 'employeeId', 'usernameKey', 'status', 'isExternal']);
   for await (const user of eachRow(everyone, 2000)) {
     if (user.status !== 'active' || user.isExternal || listed.has(user.id) || addresses.has(user.email!)) continue;
+    if (usernames.has(user.usernameKey!)) continue;
     if (!user.employeeId || !ids.has(employeeKeyOf(user.employeeId))) absent.push(user);
   }
   return absent;

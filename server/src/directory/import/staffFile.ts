@@ -1,6 +1,5 @@
 import type { ColumnChoices, DateOrder, StaffField } from '@muster/contract';
 import { dateOrderOf, inTurns, invalid, readDate, readSheet, type SheetRow } from '../../platform';
-import type { Identity } from '../samePerson';
 import { addressIn, parseStaffFields, quoted, type StaffEntry } from './entry';
 import { EXTERNAL, NO, NO_DATE, STAFF_HEADINGS, statusNamedBy, wordOf, YES } from './staffWords';
 
@@ -74,14 +73,14 @@ export async function readStaffFile(bytes: Buffer, options: FileOptions) {
   const entries: StaffEntry[] = [];
   const lines: number[] = [];
   /** Those whom a line with a mistake names. It does not make them absent. */
-  const unread: Identity[] = [];
+  const unread: StaffEntry[] = [];
   const unsplitLines = problems.map(({ line }) => line);
   for await (const batch of inTurns(rows)) {
     for (const { line, cells } of batch) {
       const entry = entryOf(cells, conventions);
       if (typeof entry === 'string') {
         problems.push({ line, message: entry });
-        unread.push({ email: emailIn(cells).toLowerCase(), employeeId: cells.employeeId });
+        unread.push({ email: emailIn(cells).toLowerCase(), employeeId: cells.employeeId, username: cells.username });
       } else {
         entries.push(entry);
         lines.push(line);

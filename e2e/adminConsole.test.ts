@@ -68,6 +68,8 @@ test('an admin remaps, reviews and imports the whole staff list', async () => {
   await press(page, 'To disable: 1');
   expect(await download(page, 'Download leavers')).toContain('Wei Chen');
   await press(page, 'Import 5 changes');
+  // It opens under the finger, where a tap so soon after the first would be ignored.
+  await page.waitForTimeout(300);
   await press(page, 'Disable 1 person');
   await see(page, /3 created, 1 updated, 0 unchanged, 1 disabled/);
   await checkpoint(page, 'import-done');
@@ -156,7 +158,11 @@ test('an admin loads 28,000 people with progress, and staff find them at once', 
 test('an admin filters, changes and exports people, and the person sees it at once', async () => {
   const server = await webServer();
   const maya = await server.admin();
-  const ana = await server.person('Ana Ribeiro', { department: 'Operations', title: 'Shift Lead', roles: ['moderator'] });
+  const ana = await server.person('Ana Ribeiro', {
+    department: 'Operations',
+    title: 'Shift Lead',
+    roles: ['moderator'],
+  });
   await server.person('Wei Chen', { department: 'Finance', title: 'Payroll Analyst' });
   await server.person('Zoë Müller', { department: 'Finance', title: 'Controller' });
   await server.person('Sam Idowu', { isExternal: true, department: 'Maintenance' });

@@ -38,7 +38,9 @@ async function findAbsent({ db }: Scope, file: StaffFile, outcomes: StaffOutcome
   const usernames = new Set(mistaken.flatMap(({ username }) => (username ? signInKeyOf(username) : [])));
 
   const absent: Leaver[] = [];
-  const everyone = db.selectFrom('users').select(['id', 'name', 'email', 'employeeId', 'usernameKey', 'status', 'isExternal']);
+  const everyone = db
+    .selectFrom('users')
+    .select(['id', 'name', 'email', 'employeeId', 'usernameKey', 'status', 'isExternal']);
   for await (const user of eachRow(everyone, 2000)) {
     if (user.status !== 'active' || user.isExternal || listed.has(user.id) || addresses.has(user.email!)) continue;
     if (usernames.has(user.usernameKey!)) continue;

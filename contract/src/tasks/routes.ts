@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
+import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
 import { personRefSchema } from '../directory';
 import { fileIdsSchema } from '../files';
 import { defineRoutes } from '../route';
@@ -46,6 +46,8 @@ const reason = textSchema(1, MAX_REASON_LENGTH);
 /** With `series`, every field that is sent also applies to later occurrences, even if this one has it already. */
 const seriesScope = z.enum(['task', 'series']).optional();
 const onTask = { method: 'POST', params: idParams, response: taskSchema } as const;
+/** Work done offline before a move to another site is taken, but the task is no longer theirs to see. */
+const onWork = { ...onTask, response: z.union([taskSchema, z.object({ id: idSchema, removed: z.literal(true) })]) } as const;
 const templateBody = templateFieldsSchema.extend({ groupId: idSchema.nullish() });
 
 /** `task` shows that person's part and answers. `id` tells the parts of one task apart. */
@@ -103,7 +105,7 @@ export const taskRoutes = defineRoutes({
   },
   restore: { ...onTask, path: '/tasks/:id/restore', summary: 'Undoes a deletion' },
   setStatus: {
-    ...onTask,
+    ...onWork,
     path: '/tasks/:id/status',
     summary:
       "Changes the status; on an everyone task, of the caller's part unless scope is task. 400 stepsMissing, 409 notYet",
@@ -117,7 +119,7 @@ export const taskRoutes = defineRoutes({
     }),
   },
   tick: {
-    ...onTask,
+    ...onWork,
     method: 'PATCH',
     path: '/tasks/:id/checklist/:itemId',
     summary: 'Answers a step with one of done, value and fileIds; 409 stepChanged if it was reworded meanwhile',
@@ -262,7 +264,7 @@ export const taskTemplateRoutes = defineRoutes({
     path: '/task-templates/:id',
     summary: 'Replaces a template',
     params: idParams,
-    body: templateBody,
+    body: templateBody.extend({ base: baseSchema }),
     response: taskTemplateSchema,
   },
   remove: { method: 'DELETE', path: '/task-templates/:id', summary: 'Deletes a template', params: idParams },

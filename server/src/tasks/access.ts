@@ -14,6 +14,8 @@ export type NamedActor = ActorRef & { name: string };
 /** Someone's relation to one task. `part` is loaded only where the task has a list of people. */
 export interface Viewer extends TaskViewer {
   part?: TaskPartRow;
+  /** They are treated as the member that they were when they did the work that now arrives. */
+  hasMoved?: boolean;
 }
 
 export const viewerOf = (userId: string, role?: TaskViewer['role'], part?: TaskPartRow): Viewer => ({

@@ -19,6 +19,8 @@ import { summaryJob } from './tracking/summary';
 
 export { createTask } from './actions/editing';
 export { answerStep } from './actions/answers';
+export { reviewWork } from './actions/review';
+export type { TaskRow } from './tables';
 export { saveTask } from './actions/save';
 export { setStatus } from './actions/status';
 

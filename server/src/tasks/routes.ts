@@ -9,20 +9,23 @@ import { createTask, deleteTask, restoreTask, updateTask } from './actions/editi
 import { reviewWork } from './actions/review';
 import { setStatus } from './actions/status';
 import { snoozeReminder, upcomingReminders } from './jobs/reminders';
-import { presentTask } from './presenters';
+import { presentTask, presentTasks } from './presenters';
 import { findPart } from './queries/parts';
 import { asComment, listTimeline } from './queries/timeline';
 import { countToCheck, listToCheck } from './queries/toCheck';
 import type { TaskRow } from './tables';
 
-/** A route that changes a task and answers with it. */
+/** A route that changes a task and answers with it, or says that the caller no longer sees it. */
 const onChange = <R extends Route>(
   route: R,
   change: (tx: Tx, actor: UserActor, request: RouteRequest<R>) => Promise<TaskRow>,
 ) => ({
   route,
   run: (call: RouteRequest<R> & { ctx: Context; actor: UserActor }) =>
-    call.ctx.write(async (tx) => presentTask(tx, call.actor.id, await change(tx, call.actor, call))),
+    call.ctx.write(async (tx) => {
+      const task = await change(tx, call.actor, call);
+      return (await presentTasks(tx, call.actor.id, [task]))[0] ?? { id: task.id, removed: true };
+    }),
 });
 
 export const routes = [

@@ -1,12 +1,12 @@
 import { definitionOf, MAX_TASK_TEMPLATES, taskTemplateRoutes } from '@muster/contract';
 import type { RouteRequest, TaskTemplate } from '@muster/contract';
 import { groupIdsOf } from '../groups';
-import { conflict, fetchPage, forbidden, isRetry, newId, notFound, onRoute } from '../platform';
+import { conflict, fetchPage, forbidden, isRetry, mergeEdit, newId, notFound, onRoute } from '../platform';
 import type { Scope, Tx, UserActor } from '../platform';
 import { requireOwnGroup } from './access';
 import type { TaskTemplateRow } from './tables';
 
-type Draft = RouteRequest<typeof taskTemplateRoutes.replace>['body'];
+type Draft = RouteRequest<typeof taskTemplateRoutes.create>['body'];
 
 const visibleTemplates = (scope: Scope, actor: UserActor) =>
   scope.db
@@ -92,9 +92,9 @@ export const templateRoutes = [
       return accessTemplate(tx, actor, id);
     }),
   ),
-  onRoute(taskTemplateRoutes.replace, ({ ctx, actor, params: { id }, body }) =>
+  onRoute(taskTemplateRoutes.replace, ({ ctx, actor, params: { id }, body: edit }) =>
     ctx.write(async (tx) => {
-      await accessOwnTemplate(tx, actor, id);
+      const body = mergeEdit(await accessOwnTemplate(tx, actor, id), edit);
       // Whoever takes a template out of a group becomes its owner.
       await updateTemplate(tx, id, {
         ...(!body.groupId && { ownerId: actor.id }),

@@ -13,6 +13,7 @@ import { createPeople } from '../../src/directory';
 import { addMembers } from '../../src/groups';
 import { withDigest } from '../../src/tasks/notices/digest';
 import { createTask } from '../../src/tasks';
+import { withSites } from '../sites/support';
 import { say } from '../chat/support';
 import { answer, create, csvRows, depot, edit, forEveryone, join, leave, madeAt, move, noticesOf } from './support';
 import { peopleOn, read, refusal, setAccount, tasksOf, tick } from './support';
@@ -118,6 +119,30 @@ test('work done offline keeps its wording and its time, and counts if the task w
     { changes: [{ field: 'part', to: 'done' }], createdAt },
     { changes: [{ field: 'tick', to: 'Hinge' }], createdAt },
   ]);
+});
+
+test('work done offline before a move to another site is taken, without showing the task again', async () => {
+  const { server, leeds, boston, staff, change } = await withSites();
+  const [ana, wei] = [await staff('Ana Ribeiro', leeds), await staff('Wei Chen', leeds)];
+  const checklist = [{ text: 'Fridge', kind: 'number', required: true }];
+  const claimed = await create(wei, { assigneeGroupId: leeds.id, assigneeUserId: ana.id, checklist });
+  const each = await create(wei, { ...forEveryone(leeds), checklist });
+  await move(ana, claimed, 'inProgress');
+  const offlineAt = server.now() + MINUTE;
+  await server.advance(HOUR);
+  await change(ana, { siteId: boston.id });
+  await server.advance(HOUR);
+
+  for (const task of [claimed, each]) {
+    const gone = { id: task.id, removed: true };
+    expect(await refusal(answer(ana, task, 0, { value: 3, ...madeAt(server.now()) }))).toMatchObject({ code: 'notFound' });
+    const missing = await refusal(move(ana, task, 'done', madeAt(offlineAt)));
+    expect([missing.code, missing.task]).toEqual(['stepsMissing', undefined]);
+    expect(await answer(ana, task, 0, { value: 3, ...madeAt(offlineAt) })).toEqual(gone);
+    expect(await move(ana, task, 'done', { baseVersion: 2, ...madeAt(offlineAt) })).toEqual(gone);
+  }
+  expect(await read(wei, claimed)).toMatchObject({ status: 'done', assigneeUserId: ana.id, checklist: [{ value: 3 }] });
+  expect([await peopleOn(wei, each), await tasksOf(ana, { status: 'done' })]).toEqual([['Wei open', 'Ana done'], []]);
 });
 
 test('whoever finished a task hears that it was reopened, and finds it after leaving and rejoining', async () => {

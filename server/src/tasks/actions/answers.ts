@@ -2,13 +2,14 @@ import { isOutOfRange, MAX_ATTACHMENTS } from '@muster/contract';
 import type { Attachment, FieldChange, RouteRequest, StepKind, taskRoutes } from '@muster/contract';
 import { attachFiles } from '../../files';
 import { ApiError, conflict, flag, invalid, notFound, type Tx } from '../../platform';
-import { accessTask, type Caller } from '../access';
+import type { Caller } from '../access';
 import { notifyOfOutOfRange } from '../notices/notify';
 import { presentTask } from '../presenters';
 import { answerOwner, loadAnswers } from '../queries/answers';
 import { stepsOf, type StoredStep } from '../rows';
 import { SHARED, type TaskAnswerRow, type TaskRow, type WorkColumns } from '../tables';
 import { answerFiles } from './attachments';
+import { accessForWork } from './offlineWork';
 import { changedSinceBase, timeOfChange, wasApplied } from './origin';
 import { savePartChange, saveTask } from './save';
 import { requireAssignee, requireItsDay, requireOpenAtTheTime } from './status';
@@ -90,14 +91,15 @@ async function storeAnswer({ db }: Tx, key: Pick<TaskAnswerRow, 'taskId' | 'owne
 
 export async function answerStep(tx: Tx, actor: Caller, { params, body }: Omit<AnswerRequest, 'query'>) {
   const { origin } = body;
-  const task = await accessTask(tx, actor, params.id);
+  const task = await accessForWork(tx, actor, params.id, origin);
   if (await wasApplied(tx, actor, origin)) return task;
   await requireAssignee(tx, task);
   const step = stepsOf(task).find(({ id }) => id === params.itemId);
   if (!step) throw notFound('step');
   requireOpenAtTheTime(tx, task, origin);
   requireItsDay(tx, task, origin);
-  if (!body.despiteChange && wasReworded(tx, task, step, body)) {
+  // Someone who has moved cannot be shown the new wording.
+  if (!body.despiteChange && !task.viewer.hasMoved && wasReworded(tx, task, step, body)) {
     const details = { task: await presentTask(tx, actor.id, task) };
     throw new ApiError(409, 'stepChanged', `This step now reads “${step.text}”.`, { details });
   }

@@ -1,11 +1,12 @@
 import type { RouteRequest, TaskComment, taskRoutes } from '@muster/contract';
 import { attachFiles } from '../../files';
 import { conflict, invalid, isRetry, newId, type Tx } from '../../platform';
-import { accessTask, viewersAmong, type Caller } from '../access';
+import { viewersAmong, type Caller } from '../access';
 import { notifyAboutTask } from '../notices/notify';
 import { asComment, presentEntries } from '../queries/timeline';
 import type { TaskRow } from '../tables';
 import { commentFiles } from './attachments';
+import { accessForWork } from './offlineWork';
 import { saveTask } from './save';
 
 /** A comment reaches the creator, the assignee and those who have commented, not a whole group. */
@@ -34,7 +35,7 @@ export async function addComment(
 ): Promise<TaskComment> {
   if (!body && fileIds.length === 0) throw invalid('Write a comment or attach a file.', 'body');
   const id = givenId ?? origin?.changeId ?? newId();
-  const task = await accessTask(tx, actor, taskId);
+  const task = await accessForWork(tx, actor, taskId, origin);
   const stored = tx.db.selectFrom('taskEntries').selectAll().where('id', '=', id);
   const existing = await stored.executeTakeFirst();
   if (!isRetry(actor, existing?.actorId)) {

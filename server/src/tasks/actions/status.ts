@@ -1,14 +1,16 @@
-import { isAssignee, isUnfinished, missingSteps } from '@muster/contract';
+import { isAssignee, isUnfinished } from '@muster/contract';
 import type { CancelCause, ChangeOrigin, FieldChange, TaskStatus } from '@muster/contract';
 import { DateTime } from 'luxon';
 import { loadPersonRefs } from '../../directory';
 import { ApiError, conflict, forbidden, type Tx } from '../../platform';
-import { accessTask, type AccessedTask, type Caller } from '../access';
+import type { AccessedTask, Caller } from '../access';
 import { dueDayOf, opensAtOf } from '../dueTimes';
 import { notifyOfCouldNot } from '../notices/notify';
-import { presentTask } from '../presenters';
+import { presentTasks } from '../presenters';
+import { answerOwner, loadAnswers } from '../queries/answers';
 import { isClosed, NOT_STARTED, stepsOf, workOf } from '../rows';
 import type { Reason, TaskRow, WorkColumns } from '../tables';
+import { accessForWork } from './offlineWork';
 import { changedSinceBase, changedTogether, editConflict, timeOfChange, wasApplied, withFieldVersions } from './origin';
 import type { ChangeBasis } from './origin';
 import { storePart } from './parts';
@@ -65,11 +67,13 @@ export function requireItsDay(tx: Tx, task: TaskRow, origin?: ChangeOrigin): voi
 }
 
 async function requireAnswers(tx: Tx, actor: Caller, task: TaskRow): Promise<void> {
-  if (!stepsOf(task).some((step) => step.required)) return;
-  const shown = await presentTask(tx, actor.id, task);
-  const missing = missingSteps(shown);
+  const required = stepsOf(task).filter((step) => step.required);
+  const ownerId = answerOwner(task, actor.id);
+  const answers = await loadAnswers(tx, required.length > 0 ? [task] : [], [ownerId]);
+  const missing = required.filter((step) => !answers.to(task, ownerId, step));
   if (missing.length === 0) return;
   const others = missing.length > 1 ? ` and ${missing.length - 1} more` : '';
+  const [shown] = await presentTasks(tx, actor.id, [task]);
   throw new ApiError(400, 'stepsMissing', `Finish the required steps first: “${missing[0]!.text}”${others}.`, {
     details: { task: shown, stepIds: missing.map(({ id }) => id) },
   });
@@ -91,7 +95,7 @@ async function setPartStatus(tx: Tx, actor: Caller, task: AccessedTask, status: 
   await storePart(tx, task, actor.id, {
     ...withStatus(tx, task, part, status, { actor, origin, reason, cause }),
     checkerId: null,
-    removedAt: null,
+    removedAt: task.viewer.hasMoved ? (part.removedAt ?? tx.now()) : null,
     fieldVersions: withFieldVersions(part.fieldVersions, ['status'], task.version + 1, origin),
   });
   if (cause) await notifyOfCouldNot(tx, actor, task, reason);
@@ -131,8 +135,9 @@ async function setSoleStatus(tx: Tx, actor: Caller, task: AccessedTask, status: 
   if (task.status === status && !changesCause) return task;
   const wasMissedSince = requireOpenAtTheTime(tx, task, origin);
   if (wasMissedSince && isUnfinished(status)) return task;
-  if (!wasMissedSince && changedSinceBase(task, 'status', request))
-    throw await editConflict(tx, actor, task, ['status']);
+  // Closing a task as missed, or taking it from someone who has moved, is Muster's doing and clashes with nothing.
+  const mayClash = !wasMissedSince && !(task.viewer.hasMoved && isUnfinished(task.status));
+  if (mayClash && changedSinceBase(task, 'status', request)) throw await editConflict(tx, actor, task, ['status']);
   const isWork = status === 'done' || cause !== undefined;
   if (isWork || status === 'inProgress') requireItsDay(tx, task, origin);
   if (status === 'done') await requireAnswers(tx, actor, task);
@@ -147,7 +152,7 @@ async function setSoleStatus(tx: Tx, actor: Caller, task: AccessedTask, status: 
 }
 
 export async function setStatus(tx: Tx, actor: Caller, id: string, status: TaskStatus, request: StatusRequest = {}) {
-  const task = await accessTask(tx, actor, id);
+  const task = await accessForWork(tx, actor, id, request.origin);
   if (await wasApplied(tx, actor, request.origin)) return task;
   const isForEveryone = task.groupMode === 'everyone';
   if (isForEveryone && request.scope === 'task') return setStatusForAll(tx, actor, task, status, request);

@@ -47,7 +47,10 @@ const reason = textSchema(1, MAX_REASON_LENGTH);
 const seriesScope = z.enum(['task', 'series']).optional();
 const onTask = { method: 'POST', params: idParams, response: taskSchema } as const;
 /** Work done offline before a move to another site is taken, but the task is no longer theirs to see. */
-const onWork = { ...onTask, response: z.union([taskSchema, z.object({ id: idSchema, removed: z.literal(true) })]) } as const;
+const onWork = {
+  ...onTask,
+  response: z.union([taskSchema, z.object({ id: idSchema, removed: z.literal(true) })]),
+} as const;
 const templateBody = templateFieldsSchema.extend({ groupId: idSchema.nullish() });
 
 /** `task` shows that person's part and answers. `id` tells the parts of one task apart. */

@@ -135,7 +135,9 @@ test('work done offline before a move to another site is taken, without showing 
 
   for (const task of [claimed, each]) {
     const gone = { id: task.id, removed: true };
-    expect(await refusal(answer(ana, task, 0, { value: 3, ...madeAt(server.now()) }))).toMatchObject({ code: 'notFound' });
+    expect(await refusal(answer(ana, task, 0, { value: 3, ...madeAt(server.now()) }))).toMatchObject({
+      code: 'notFound',
+    });
     const missing = await refusal(move(ana, task, 'done', madeAt(offlineAt)));
     expect([missing.code, missing.task]).toEqual(['stepsMissing', undefined]);
     expect(await answer(ana, task, 0, { value: 3, ...madeAt(offlineAt) })).toEqual(gone);

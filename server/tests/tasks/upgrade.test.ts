@@ -25,13 +25,28 @@ test('tasks as release 0.1.0 stored them keep their ticks and series, and get ba
     ...{ stamps: '{}', createdAt: NOW - 9 * DAY, updatedAt: NOW - DAY, ...fields },
   });
   const part = ({ id, assigneeGroupId, dueAt, dueDate }, holderId, fields) => ({
-    ...{ taskId: id, holderId, groupId: assigneeGroupId, dueAt, dueDate, standing: 'counted', ticks: '[]', stamps: '{}' },
+    ...{
+      taskId: id,
+      holderId,
+      groupId: assigneeGroupId,
+      dueAt,
+      dueDate,
+      standing: 'counted',
+      ticks: '[]',
+      stamps: '{}',
+    },
     ...{ ...open, ...fields },
   });
   const steps = (isDone) => JSON.stringify([{ id: stepId, text: 'Read it', done: isDone }]);
   const everyone = task({ groupMode: 'everyone', partsTotal: 1, checklist: steps(false) });
   const reopened = task({ assigneeUserId: anaId, checklist: steps(true) });
-  const monthly = { assigneeUserId: mayaId, assigneeGroupId: null, groupMode: null, repeat: '{"every":"month"}', seriesId };
+  const monthly = {
+    assigneeUserId: mayaId,
+    assigneeGroupId: null,
+    groupMode: null,
+    repeat: '{"every":"month"}',
+    seriesId,
+  };
   const february = task({ ...monthly, dueDate: '2027-02-28', dueAt: endOf('2027-02-28') });
   const { title, description, priority, checklist, reminderMinutes, timeZone } = february;
   const { seriesId: _, ...assigned } = monthly;
@@ -49,7 +64,16 @@ test('tasks as release 0.1.0 stored them keep their ticks and series, and get ba
       part(february, mayaId),
     ],
     taskSeries: [{ id: seriesId, pattern, latestTaskId: february.id, latestSlot: february.dueAt }],
-    jobs: [{ kind: 'taskTimer', key: february.id, lane: 'transactions', runAt: february.dueAt + 1, payload: timer, attempts: 0 }],
+    jobs: [
+      {
+        kind: 'taskTimer',
+        key: february.id,
+        lane: 'transactions',
+        runAt: february.dueAt + 1,
+        payload: timer,
+        attempts: 0,
+      },
+    ],
   };
   const env = await emptyStore();
   const store = await openStore(readConfig(env), createLogger(readConfig(env)));
@@ -69,7 +93,9 @@ test('tasks as release 0.1.0 stored them keep their ticks and series, and get ba
   expect(await peopleOn(maya, everyone)).toEqual(['Maya open', 'Wei done', 'Ana excused']);
   expect(await read(maya, everyone)).toMatchObject({ progress: { done: 1, total: 2 }, checklist: [{ done: false }] });
   const tick = { id: stepId, text: 'Read it', kind: 'tick', required: false, done: true };
-  expect((await maya.call(taskRoutes.part, { params: { id: everyone.id, userId: anaId } })).checklist).toMatchObject([tick]);
+  expect((await maya.call(taskRoutes.part, { params: { id: everyone.id, userId: anaId } })).checklist).toMatchObject([
+    tick,
+  ]);
   expect(await tasksOf(ana)).toMatchObject([{ id: reopened.id, checklist: [tick] }]);
   expect((await move(maya, everyone, 'done')).status).toBe('done');
   await server.advance(2 * DAY);

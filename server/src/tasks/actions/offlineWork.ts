@@ -16,7 +16,13 @@ export async function accessForWork(tx: Tx, actor: Caller, id: string, origin?: 
     const wasMemberThen = movedAt && timeOfChange(tx, origin, task.createdAt) < movedAt;
     if (!wasMemberThen || task.listState === 'deleted') throw error;
     const part = await findPart(tx, id, actor.id);
-    const viewer: Viewer = { userId: actor.id, role: 'member', part, hasPart: part?.excusedAt === null, hasMoved: true };
+    const viewer: Viewer = {
+      userId: actor.id,
+      role: 'member',
+      part,
+      hasPart: part?.excusedAt === null,
+      hasMoved: true,
+    };
     return { ...task, viewer, can: taskAbilities(task, viewer) };
   }
 }

@@ -13,7 +13,12 @@ async function recordOf(maya, task) {
   const people = task.hasPeople ? await maya.all(trackingRoutes.parts, { params: task }) : [];
   const isPending = ({ state }) => isUnfinished(state) && task.groupMode === 'everyone' && isUnfinished(task.status);
   const parts = people
-    .filter((part) => part.id !== task.assigneeUserId && (isPending(part) || part.state === 'done' || part.cause) && part.state !== 'excused')
+    .filter(
+      (part) =>
+        part.id !== task.assigneeUserId &&
+        (isPending(part) || part.state === 'done' || part.cause) &&
+        part.state !== 'excused',
+    )
     .map((part) => ({ ...part, id: task.id, personId: part.id, status: part.state, dueAt: task.dueAt }));
   const sole = task.groupMode === 'everyone' ? [] : [{ ...task, personId: task.assigneeUserId ?? 'nobody' }];
   return { task, people, work: isCalledOff(task) ? [] : [...parts, ...sole] };
@@ -35,7 +40,9 @@ function checkRecord(model, records) {
     const done = counted.filter(({ state }) => state === 'done').length;
     if (task.progress) expect(task.progress).toEqual({ done, total: counted.length });
     if (!isUnfinished(task.status)) continue;
-    const pending = task.progress ? idsOf(counted.filter(({ state }) => isUnfinished(state))) : [task.assigneeUserId ?? []].flat();
+    const pending = task.progress
+      ? idsOf(counted.filter(({ state }) => isUnfinished(state)))
+      : [task.assigneeUserId ?? []].flat();
     expect(members).toEqual(expect.arrayContaining(pending));
     if (task.progress && !task.seriesId) expect(idsOf(people)).toEqual(expect.arrayContaining(members));
   }
@@ -69,7 +76,10 @@ function figuresFor(now, from, before) {
   const due = ({ dueAt }) => (dueAt ? Date.parse(dueAt) : Infinity);
   const at = (work) => Date.parse(work.completedAt);
   const lately = (work) => at(work) >= from && at(work) < (before ?? Infinity);
-  const period = { finishedFrom: new Date(from).toISOString(), finishedBefore: before && new Date(before).toISOString() };
+  const period = {
+    finishedFrom: new Date(from).toISOString(),
+    finishedBefore: before && new Date(before).toISOString(),
+  };
   const isDone = (work) => work.status === 'done' && lately(work);
   return {
     open: [{}, (work) => isUnfinished(work.status)],
@@ -95,7 +105,10 @@ async function checkFigures({ server, maya, workers }, records, scope) {
       const [view, counts] = figures[name];
       const listed = await maya.all(trackingRoutes.list, { query: { ...scope, ...narrowing, ...view } });
       const expected = idsOf(work.filter(counts));
-      expect([shown?.[name] ?? 0, idsOf(listed)], `${name} ${JSON.stringify(narrowing)}`).toEqual([expected.length, expected]);
+      expect([shown?.[name] ?? 0, idsOf(listed)], `${name} ${JSON.stringify(narrowing)}`).toEqual([
+        expected.length,
+        expected,
+      ]);
     }
   }
 
@@ -103,12 +116,18 @@ async function checkFigures({ server, maya, workers }, records, scope) {
   const { weeks, ...totals } = await maya.call(trackingRoutes.figures, { query: scope });
   expect(weeks.map(({ from }) => Date.parse(from))).toEqual(mondays);
   await check(totals, Object.keys(totals), tasks, {});
-  for (const [at, week] of weeks.entries()) await check(week, ['onTime', 'late'], tasks, {}, mondays[at], mondays[at + 1]);
+  for (const [at, week] of weeks.entries())
+    await check(week, ['onTime', 'late'], tasks, {}, mondays[at], mondays[at + 1]);
 
   const loads = await maya.all(trackingRoutes.workloads, { query: { ...scope, limit: 2 } });
   for (const personId of [maya.id, ...workers.map(({ id }) => id), 'nobody']) {
     const work = inScope.flatMap((record) => record.work).filter((it) => it.personId === personId);
-    await check(loads.find(({ person }) => (person?.id ?? 'nobody') === personId), undefined, work, { personId });
+    await check(
+      loads.find(({ person }) => (person?.id ?? 'nobody') === personId),
+      undefined,
+      work,
+      { personId },
+    );
   }
 }
 
@@ -123,8 +142,14 @@ async function checkListsAndExports({ maya, workers }, model, records) {
     );
     if (model.disabled.has(worker.id)) continue;
     const isTheirs = ({ task, work }) =>
-      work.some(({ personId, status }) => isUnfinished(status) && (personId === worker.id || (personId === 'nobody' && model.members.get(task.assigneeGroupId).has(worker.id))));
-    expect(idsOf(await worker.all(trackingRoutes.list))).toEqual(idsOf(records.filter(isTheirs).map(({ task }) => task)));
+      work.some(
+        ({ personId, status }) =>
+          isUnfinished(status) &&
+          (personId === worker.id || (personId === 'nobody' && model.members.get(task.assigneeGroupId).has(worker.id))),
+      );
+    expect(idsOf(await worker.all(trackingRoutes.list))).toEqual(
+      idsOf(records.filter(isTheirs).map(({ task }) => task)),
+    );
   }
   for (const { task, people } of records.filter(({ task }) => task.hasPeople)) {
     const rows = csvRows(await maya.call(trackingRoutes.exportParts, { params: task }));
@@ -136,30 +161,38 @@ async function checkListsAndExports({ maya, workers }, model, records) {
   expect(await maya.call(taskRoutes.toCheckCount)).toEqual({ count: waiting.length });
 }
 
-test('whatever happens, every finish is on record, each slot has one task, and all that counts agrees', { timeout: 600_000 }, async () => {
-  const zones = fc.constantFrom('UTC', 'America/Los_Angeles', 'Pacific/Auckland', 'Europe/London');
-  const steps = fc.array(fc.noBias(stepArbitrary), { minLength: 130, maxLength: 130 });
-  const property = fc.asyncProperty(steps, zones, async (steps, timeZone) => {
-    const { server, maya, ana, wei, sam, group } = await depot({ startAt: '2030-01-09T12:00:00Z' });
-    const workers = [ana, wei, sam, await server.person('Kim Lee')];
-    await join(maya, group, ...workers);
-    const world = { server, maya, workers, groups: [group, await createGroup(maya, workers, 'South Depot')] };
-    const model = newModel(world.groups, [maya, ...workers]);
-    let records;
-    for (const [at, step] of steps.entries()) {
-      await play(world, model, step);
-      if (at % 26 < 25) continue;
-      await server.advance();
-      const tasks = await allTasks(maya);
-      records = await Promise.all(tasks.map((task) => recordOf(maya, task)));
-      checkRecord(model, records);
-      checkSeries(model, tasks, server.now());
-    }
-    expect(model.finishes.size).toBeGreaterThan(10);
-    for (const scope of [{ filter: 'created' }, { filter: 'team' }, { filter: 'team', groupId: group.id }]) {
-      await checkFigures(world, records, { ...scope, timeZone });
-    }
-    await checkListsAndExports(world, model, records);
-  });
-  await fc.assert(property, { seed: Number(process.env.SEED ?? 6), numRuns: Number(process.env.RUNS ?? 2), endOnFailure: true });
-});
+test(
+  'whatever happens, every finish is on record, each slot has one task, and all that counts agrees',
+  { timeout: 600_000 },
+  async () => {
+    const zones = fc.constantFrom('UTC', 'America/Los_Angeles', 'Pacific/Auckland', 'Europe/London');
+    const steps = fc.array(fc.noBias(stepArbitrary), { minLength: 130, maxLength: 130 });
+    const property = fc.asyncProperty(steps, zones, async (steps, timeZone) => {
+      const { server, maya, ana, wei, sam, group } = await depot({ startAt: '2030-01-09T12:00:00Z' });
+      const workers = [ana, wei, sam, await server.person('Kim Lee')];
+      await join(maya, group, ...workers);
+      const world = { server, maya, workers, groups: [group, await createGroup(maya, workers, 'South Depot')] };
+      const model = newModel(world.groups, [maya, ...workers]);
+      let records;
+      for (const [at, step] of steps.entries()) {
+        await play(world, model, step);
+        if (at % 26 < 25) continue;
+        await server.advance();
+        const tasks = await allTasks(maya);
+        records = await Promise.all(tasks.map((task) => recordOf(maya, task)));
+        checkRecord(model, records);
+        checkSeries(model, tasks, server.now());
+      }
+      expect(model.finishes.size).toBeGreaterThan(10);
+      for (const scope of [{ filter: 'created' }, { filter: 'team' }, { filter: 'team', groupId: group.id }]) {
+        await checkFigures(world, records, { ...scope, timeZone });
+      }
+      await checkListsAndExports(world, model, records);
+    });
+    await fc.assert(property, {
+      seed: Number(process.env.SEED ?? 6),
+      numRuns: Number(process.env.RUNS ?? 2),
+      endOnFailure: true,
+    });
+  },
+);

@@ -85,7 +85,12 @@ export async function play(world, model, { action, picks: [a, b, c, d, e], waitM
   const [task, group, other] = [latest(tasks, a), groups[b % groups.length], workers[c % workers.length]];
   const active = workers.filter(({ id }) => !model.disabled.has(id));
   const worker = active.find(({ id }) => id === task?.assigneeUserId) ?? active[c % active.length] ?? maya;
-  const assignee = [{ assigneeUserId: other.id }, { assigneeGroupId: group.id }, forEveryone(group), forEveryone(group)][d % 4];
+  const assignee = [
+    { assigneeUserId: other.id },
+    { assigneeGroupId: group.id },
+    forEveryone(group),
+    forEveryone(group),
+  ][d % 4];
   const inHours = (hours) => new Date(server.now() + hours * HOUR).toISOString();
 
   async function setStatus(person, status, rest) {
@@ -123,7 +128,8 @@ export async function play(world, model, { action, picks: [a, b, c, d, e], waitM
       task.groupMode === 'everyone'
         ? move(maya, task, ['done', 'cancelled', 'open'][e % 3], { scope: 'task' })
         : setStatus(maya, e % 2 ? 'cancelled' : 'open'),
-    excuse: () => maya.call(taskRoutes.excuse, { params: { id: task.id, userId: other.id }, body: { excused: e % 3 > 0 } }),
+    excuse: () =>
+      maya.call(taskRoutes.excuse, { params: { id: task.id, userId: other.id }, body: { excused: e % 3 > 0 } }),
     async check() {
       const work = latest(await maya.all(taskRoutes.toCheck), a);
       if (!work) return;
@@ -135,16 +141,25 @@ export async function play(world, model, { action, picks: [a, b, c, d, e], waitM
     bulk() {
       const chosen = [...new Set([task, latest(tasks, e), latest(tasks, b)])];
       if (e % 2) return changeMany(maya, chosen, assignee, (was, is) => noteReassignment(model, was, is));
-      return changeMany(worker, chosen, { status: 'done', scope: 'mine' }, (was, is) => noteStatus(model, worker, was, is));
+      return changeMany(worker, chosen, { status: 'done', scope: 'mine' }, (was, is) =>
+        noteStatus(model, worker, was, is),
+      );
     },
     reschedule: () => !task.seriesId && edit(maya, task, { dueAt: inHours((e % 60) - 10) }),
     async editSeries() {
-      const occurrence = latest(tasks.filter(({ repeat }) => repeat), a);
+      const occurrence = latest(
+        tasks.filter(({ repeat }) => repeat),
+        a,
+      );
       if (!occurrence) return;
       const { repeat } = occurrence;
       if (e % 3 === 0) return edit(maya, await edit(maya, occurrence, { repeat: null }), { repeat });
       const until = `2099-01-${10 + (b % 10)}`;
-      await edit(maya, occurrence, e % 3 === 1 ? { repeat: { ...repeat, until } } : { title: `Task ${b}`, scope: 'series' });
+      await edit(
+        maya,
+        occurrence,
+        e % 3 === 1 ? { repeat: { ...repeat, until } } : { title: `Task ${b}`, scope: 'series' },
+      );
     },
     async remove() {
       await maya.call(taskRoutes.remove, { params: task });

@@ -15,7 +15,7 @@ export function StayConnectedOffer() {
       </View>
       <View className="flex-row gap-3">
         <Button variant="secondary" label="Not now" className="flex-1" onPress={() => choose(false)} />
-        <Button label="Stay connected" className="flex-1" onPress={() => choose(true)} />
+        <Button label="Stay connected" className="flex-1" onPress={() => void choose(true)} />
       </View>
     </Card>
   );

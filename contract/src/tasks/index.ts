@@ -1,3 +1,5 @@
+export * from './publications';
+export * from './publicationsRollUp';
 export * from './records';
 export * from './repeats';
 export * from './routes';

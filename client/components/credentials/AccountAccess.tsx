@@ -42,7 +42,7 @@ function ActionButton({ action, ...button }: ActionProps) {
 }
 
 function Credentials({ account }: { account: Account }) {
-  const { id, name, can, resetRequestedAt, expiresAt } = account;
+  const { id, can, resetRequestedAt, expiresAt } = account;
   const [password, setPassword] = useState<string>();
   const [sheet, setSheet] = useState<'endDate' | 'secondFactor'>();
   const closeSheet = () => setSheet(undefined);

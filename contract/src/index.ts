@@ -7,6 +7,7 @@ export * from './streamFollower';
 export * from './accounts';
 export * from './adminConsole';
 export * from './announcements';
+export * from './apiTokens';
 export * from './audit';
 export * from './backgroundWork';
 export * from './calls';

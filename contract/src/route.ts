@@ -1,11 +1,18 @@
 import { z } from 'zod';
 
+export const TOKEN_SCOPES = ['scim', 'staffImport', 'tasks'] as const;
+export type TokenScope = (typeof TOKEN_SCOPES)[number];
+/** Tells an API token from a sign-in's token, and lets scanners find one that has leaked. */
+export const API_TOKEN_PREFIX = 'muster_';
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   summary: string;
   /** Omitted means any signed-in person. A list means someone who holds one of those roles. */
   access?: 'public' | readonly string[];
+  /** An API token with this scope may call it too. */
+  tokenScope?: TokenScope;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

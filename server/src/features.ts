@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { adminConsole } from './adminConsole';
 import { announcements } from './announcements';
+import { apiTokens } from './apiTokens';
 import { audit } from './audit';
 import { backgroundWork } from './backgroundWork';
 import { calls } from './calls';
@@ -12,6 +13,7 @@ import { groups } from './groups';
 import { hubs } from './hubs';
 import { notifications } from './notifications';
 import type { Feature } from './platform';
+import { scim } from './scim';
 import { sites } from './sites';
 import { tasks } from './tasks';
 import { workCredentials } from './workCredentials';
@@ -29,6 +31,8 @@ export const features: Feature[] = [
   groups,
   chat,
   sites,
+  apiTokens,
+  scim,
   announcements,
   tasks,
   forms,

@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { authenticator } from './accounts';
+import { authenticateApiToken } from './apiTokens';
 import { openContext } from './context';
 import { features } from './features';
 import { localUrl, type Config } from './platform/config';
@@ -40,7 +41,7 @@ export async function startServer(config: Config, { now, webFolder }: { now?: ()
     cleanUps.push(() => redis?.disconnect());
 
     const metrics = config.metricsToken ? await createMetrics() : undefined;
-    const parts = { authenticator, redis, metrics, limits: createRequestLimits(config, redis) };
+    const parts = { authenticator, authenticateApiToken, redis, metrics, limits: createRequestLimits(config, redis) };
     const http = await createHttpServer(ctx, parts);
     if (webFolder) await serveWebClient(http, webFolder);
     const sockets = await attachSockets(http.server, ctx, parts);

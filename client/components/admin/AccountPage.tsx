@@ -7,6 +7,7 @@ import { describeRoles } from '@/components/directory/roles';
 import { TransferForms } from '@/components/forms/TransferForms';
 import { TransferTasks } from '@/components/tasks/tracking/TransferTasks';
 import { Button, Loaded, Notice, PageHeader, Screen, ScrollBody, View } from '@/components/ui';
+import { UnconfirmedAddressCard } from '@/components/admin/apiTokens/UnconfirmedAddressCard';
 import { WorkLinksCard } from '@/components/workCredentials/WorkLinksCard';
 import { useAccount } from '@/hooks/admin/useAccount';
 import { useRoomy } from '@/hooks/admin/useRoomy';
@@ -86,6 +87,7 @@ function AccountDetails({ account }: { account: Account }) {
           <PersonBackgroundWork personId={account.id} />
           <TransferTasks person={account} />
           {can.manage && account.status === 'disabled' && <TransferForms leaver={account} />}
+          {can.manage && <UnconfirmedAddressCard userId={account.id} />}
           {can.manage && <WorkLinksCard userId={account.id} />}
           <AccountAccess account={account} />
         </View>

@@ -22,6 +22,7 @@ const ADMIN_PAGES: Record<string, Page[]> = {
     { path: '/admin/sign-in-policy', title: 'Sign-in policy', icon: 'policy' },
     { path: '/admin/work-credentials', title: 'LDAP directory', icon: 'dns' },
     { path: '/admin/work-credentials-sso', title: 'Single sign-on', icon: 'login' },
+    { path: '/admin/api-tokens', title: 'API tokens and SCIM', icon: 'key' },
   ],
 };
 

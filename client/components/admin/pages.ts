@@ -1,9 +1,11 @@
 export { AccountList } from '@/components/admin/AccountList';
 export { AccountPage } from '@/components/admin/AccountPage';
+export { ApiTokensPage } from '@/components/admin/apiTokens/ApiTokensPage';
 export { AuditLog } from '@/components/security/AuditLog';
 export { DirectoryPage } from '@/components/workCredentials/DirectoryPage';
 export { EditAccountPage } from '@/components/admin/EditAccountPage';
 export { NewAccountForm } from '@/components/admin/NewAccountForm';
+export { NewApiTokenPage } from '@/components/admin/apiTokens/NewApiTokenPage';
 export { NewSitePage, SitePage } from '@/components/sites/SitePage';
 export { OrganisationPage } from '@/components/admin/OrganisationPage';
 export { OverviewPage } from '@/components/admin/OverviewPage';

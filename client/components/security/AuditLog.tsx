@@ -18,6 +18,7 @@ const AREAS = {
   'Second factor': 'secondFactor',
   Accounts: 'account',
   Leavers: 'account.disabled',
+  'API tokens': 'apiToken',
   Imports: 'directory',
   Roles: 'role',
   Policy: 'policy',

@@ -127,6 +127,7 @@ export const directoryRoutes = defineRoutes({
   importStaff: {
     method: 'POST',
     path: '/admin/imports',
+    tokenScope: 'staffImport',
     summary: 'Loads a staff list',
     access: ADMINS_ONLY,
     upload: true,

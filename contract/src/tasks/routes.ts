@@ -63,7 +63,7 @@ const workToCheckSchema = z.object({
 export type WorkToCheck = z.output<typeof workToCheckSchema>;
 
 export const taskRoutes = defineRoutes({
-  get: { ...onTask, method: 'GET', path: '/tasks/:id', summary: 'One task' },
+  get: { ...onTask, method: 'GET', path: '/tasks/:id', summary: 'One task', tokenScope: 'tasks' },
   part: {
     ...onTask,
     method: 'GET',
@@ -74,6 +74,7 @@ export const taskRoutes = defineRoutes({
   create: {
     method: 'POST',
     path: '/tasks',
+    tokenScope: 'tasks',
     summary: 'Creates a task; no assignee means the caller',
     body: taskFieldsSchema.extend({
       id: idSchema.optional(),

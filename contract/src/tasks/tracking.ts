@@ -120,6 +120,7 @@ export const trackingRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/tasks',
+    tokenScope: 'tasks',
     summary: 'The tasks in a view; without status, the open and in-progress ones',
     query: zonedViewSchema.extend(pageQuery.shape),
     response: pageOf(taskSchema),

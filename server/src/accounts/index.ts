@@ -2,6 +2,7 @@ import type { Feature } from '../platform';
 import { dropLinksToOldAddresses } from './actions/credentials';
 import { forgottenPasswordJob } from './actions/forgottenPassword';
 import { startInvitationPeriod } from './actions/invitationSent';
+import { noteAddressesFromTokens } from './actions/unconfirmedAddresses';
 import { endDisabledSessions, expiryJob, pruneSignInsJob, scheduleExpiryCheck } from './jobs';
 import { passkeyMethod } from './methods/passkey';
 import { phoneApps } from './methods/passkey/relyingParty';
@@ -18,6 +19,7 @@ export { updateAccount } from './actions/accounts';
 export { setPassword, setSignInMethod } from './actions/credentials';
 export { createOrRecoverAdmin, setupLink } from './actions/setup';
 export { finishSignIn } from './actions/signIn';
+export { confirmAddress, unconfirmedAddressOf } from './actions/unconfirmedAddresses';
 export type { Proof, SignInMethod } from './methods';
 export { hashPassword, temporaryPassword } from './methods/password/hashing';
 export { requireStrong } from './methods/password/rules';
@@ -29,7 +31,7 @@ export { closeSessions, endSessions, startSession } from './sessions/sessions';
 export const accounts: Feature = {
   routes: [...signInHandlers, ...securityHandlers, ...passkeyHandlers, ...adminHandlers, ...sponsorHandlers],
   jobs: [expiryJob, forgottenPasswordJob, pruneSignInsJob],
-  listeners: [startInvitationPeriod, endDisabledSessions, dropLinksToOldAddresses],
+  listeners: [startInvitationPeriod, endDisabledSessions, dropLinksToOldAddresses, noteAddressesFromTokens],
   signInMethods: [passwordMethod, passkeyMethod],
   screenRequest: refuseForwardedTrial,
   async start(ctx) {

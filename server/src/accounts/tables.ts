@@ -57,6 +57,8 @@ export interface PasskeyRow {
 
 declare module '../platform/database/store' {
   interface Tables {
+    /** The last address that an API token gave each person, until an admin confirms it. */
+    unconfirmedAddresses: { userId: string; email: string; tokenName: string };
     /** A password with `temporaryUntil` opens only the step that replaces it. `requestHash` names the request that set it. */
     passwords: { userId: string; hash: string; temporaryUntil: number | null; requestHash: string | null };
     passwordLinks: { tokenHash: string; userId: string; isInvitation: Flag; expiresAt: number };

@@ -14,7 +14,7 @@ export { countPeople, listDepartments } from './counts';
 export { describeOutcome, presentReviews } from './import/preview';
 export { describeLatestImport } from './import/queue';
 export { importStaff } from './import/importStaff';
-export { afterPrefix, distinctWordsOf, matchesName } from './names';
+export { afterPrefix, distinctWordsOf, isSameName, matchesName } from './names';
 export { nameMatches } from './nameIndex';
 export { loadPersonRefs, presentPerson, presentPersonRef, presentUser } from './presenters';
 export { findBySignInName, hasEmployeeId, holdsRole, isProtected, protectedAmong, rolesOf } from './queries';

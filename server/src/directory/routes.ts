@@ -36,7 +36,9 @@ export const routes = [
     importStaff(ctx, await uploadedBytes(request), {
       ...query,
       actor,
+      holdsLargeChanges: actor.kind === 'token',
       onProgress(done, total) {
+        if (actor.kind === 'token') return;
         const signal = hint([sessionRoom(actor.sessionId)], 'import:progress', { done, total });
         ctx.signalListeners.forEach((listener) => listener([signal]));
       },

@@ -57,8 +57,9 @@ export function matchPerson(known: KnownPeople, identity: Identity, rules: Match
 }
 
 /** `matchPerson` for one identity whose address, if it has one, is trusted. */
-export async function findSamePerson(scope: Scope, identity: Omit<Identity, 'userId'>): Promise<Match> {
+export async function findSamePerson(scope: Scope, identity: Identity): Promise<Match> {
   const known = new KnownPeople(scope);
+  if (identity.userId) await known.load('id', [identity.userId]);
   await known.loadIdentified([identity.email, identity.employeeId]);
   return matchPerson(known, identity, { trustsAddress: true, now: scope.now() });
 }

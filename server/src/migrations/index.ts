@@ -2,6 +2,7 @@ import type { Migrations } from '../platform/database/migrations';
 import { announcements2 } from './announcements2';
 import { accounts2 } from './accounts2';
 import { accounts3 } from './accounts3';
+import { apiTokens2 } from './apiTokens2';
 import { audit2 } from './audit2';
 import { chat2 } from './chat2';
 import { directory2 } from './directory2';
@@ -32,4 +33,5 @@ export const allMigrations: Migrations = {
   'groups/2': groups2,
   'accounts/3': accounts3,
   'tasks/3': tasks3,
+  'apiTokens/2': apiTokens2,
 };

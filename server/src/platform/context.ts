@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Role, StreamPosition } from '@muster/contract';
+import type { Role, StreamPosition, TokenScope } from '@muster/contract';
 import type { Logger } from 'pino';
 import { storeChanges, type PendingChange } from './changeLog';
 import type { Config } from './config';
@@ -25,7 +25,9 @@ export interface TokenActor {
   kind: 'token';
   id: string;
   name: string;
-  scopes: string[];
+  scopes: TokenScope[];
+  /** The groups that it may give tasks to. */
+  groupIds: string[];
 }
 
 /** Muster itself, as in timed work and on the command line. */
@@ -35,7 +37,7 @@ export const SYSTEM = { kind: 'system', id: null, name: 'Muster' } as const;
 export type Actor = UserActor | TokenActor | typeof SYSTEM;
 
 /** Enough of an actor to put on record. A person needs no sign-in for it, as while they are signing in. */
-export type ActorRef = Pick<UserActor, 'kind' | 'id'> | Omit<TokenActor, 'scopes'> | typeof SYSTEM;
+export type ActorRef = Pick<UserActor, 'kind' | 'id'> | Pick<TokenActor, 'kind' | 'id' | 'name'> | typeof SYSTEM;
 
 /** What a read needs. Both `Context` and `Tx` are one. */
 export interface Scope {

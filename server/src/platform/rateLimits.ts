@@ -5,6 +5,8 @@ import { tooMany } from './errors';
 
 const WINDOW_SECONDS = 10;
 const REQUESTS_PER_PERSON = 600;
+/** An identity provider's first run sends everyone. */
+const REQUESTS_PER_API_TOKEN = 5000;
 /** High, because thousands of staff may share one address. */
 const PUBLIC_REQUESTS_PER_ADDRESS = 10_000;
 const SHARE_COUNTED_LOCALLY = 0.05;
@@ -32,6 +34,7 @@ export function createRequestLimits(config: Config, redis?: Redis) {
   return {
     /** Counts HTTP requests and socket events together. */
     countPerson: counter('muster:person', REQUESTS_PER_PERSON),
+    countApiToken: counter('muster:token', REQUESTS_PER_API_TOKEN),
     countAddress: counter('muster:address', PUBLIC_REQUESTS_PER_ADDRESS),
   };
 }

@@ -51,10 +51,12 @@ export async function viewersAmong(scope: Scope, task: TaskRow, userIds: string[
   return userIds.filter((userId) => maySee(task, viewerOf(userId, roles.get(userId), partOf.get(userId))));
 }
 
-/** A person gives a task or a template only to a group that they are in. An API token may give one to any. */
+/** A person gives a task or a template only to a group that they are in. An API token has its own list. */
 export async function requireOwnGroup(scope: Scope, actor: Caller, groupId: string, field: string): Promise<void> {
   await lockGroups(scope, groupId);
   const group = (await loadGroups(scope, [groupId], actor.id)).get(groupId);
+  if (actor.kind === 'token' && !actor.groupIds.includes(groupId))
+    throw new ApiError(404, 'notFound', 'This group is not named on the API token.');
   if (!group || (actor.kind === 'user' && !group.role))
     throw new ApiError(404, 'notFound', 'You are not a member of this group.');
   if (group.name === null) throw invalid('This chat is not a group.', field);

@@ -20,6 +20,7 @@ async function creates(maya, ana) {
   return {
     'POST /admin/users': [{ body: { name: 'Wei', email: 'wei@example.test' } }, { name: 'Wei Chen' }],
     'POST /admin/invitations': [{ body: { name: 'Sam', email: 'sam@example.test' } }, { name: 'Sam Idowu' }],
+    'POST /admin/api-tokens': [{ body: { name: 'HR feed', scopes: ['scim'] } }, { scopes: ['tasks'] }],
     'POST /announcements': [{ body: { title: 'Gate 3 closed', body: 'Ice' } }, { title: 'Gate 4 closed' }],
     'POST /conversations': [{ body: { kind: 'group', name: 'Yard', memberIds: [] } }, { memberIds: [ana.id] }],
     'POST /conversations/:id/topics': [{ params: group, body: { name: 'Budget' } }, { name: 'Rota' }],

@@ -2,6 +2,7 @@ import { groupRoutes, siteAdminRoutes } from '@muster/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { activeMembers } from '../../src/groups';
+import { OFFICE, scimClient } from '../apiTokens/support';
 import { withSites } from './support';
 
 const PEOPLE = 14;
@@ -31,6 +32,16 @@ const STEPS = {
         ...lines.flatMap((it, at) => (it.isListed ? `E${at},Worker ${at},${it.site},${it.status},E${it.manager}` : [])),
       ]),
   ],
+  scimPatch: [
+    fc.tuple(person, fc.constantFrom(...SITE_NAMES), fc.constantFrom('True', 'False')),
+    ({ scim, userAt }, [who, siteName, active]) =>
+      scim.patch(
+        userAt(who),
+        { op: 'Add', path: OFFICE, value: siteName },
+        { op: 'Replace', path: 'active', value: active },
+      ),
+  ],
+  scimDelete: [person, ({ scim, userAt }, who) => scim.send('DELETE', `Users/${userAt(who).id}`)],
   move: [
     fc.tuple(person, fc.option(site)),
     ({ edit, userAt, siteAt }, [who, to]) => edit(userAt(who), { siteId: to === null ? null : siteAt(to).id }),
@@ -135,15 +146,24 @@ async function organisation() {
     }
   }
   await expectGroupsToFollowStaff('at the start');
-  return { ...setting, guests, asLead, siteAt, userAt: (at) => users[at % users.length], expectGroupsToFollowStaff };
+  const scim = await scimClient(server, setting.maya);
+  return {
+    ...setting,
+    scim,
+    guests,
+    asLead,
+    siteAt,
+    userAt: (at) => users[at % users.length],
+    expectGroupsToFollowStaff,
+  };
 }
 
 test.each([1, 2, 3])(
-  "random files and edits leave each site's group equal to its active staff plus guests (seed %i)",
+  "random files, SCIM calls and edits leave each site's group equal to its active staff plus guests (seed %i)",
   async (seed) => {
     const world = await organisation();
     let accepted = 0;
-    for (const [at, [name, input]] of fc.sample(step, { seed, numRuns: 50 }).entries()) {
+    for (const [at, [name, input]] of fc.sample(step, { seed, numRuns: 60 }).entries()) {
       const { status } = await STEPS[name][1](world, input);
       expect(status).toBeLessThan(500);
       if (status < 400) accepted++;

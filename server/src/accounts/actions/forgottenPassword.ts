@@ -8,6 +8,7 @@ import { countWithin } from '../failures';
 import { DEFAULT_PASSWORD_HELP, workPasswordHelp } from '../methods';
 import { activeWithRole } from '../queries';
 import { createLink } from './recovery';
+import { unconfirmedAddressOf } from './unconfirmedAddresses';
 
 /** Within a link's lifetime, so that a stranger cannot flood an inbox. */
 const MAX_REQUESTS = 3;
@@ -73,7 +74,8 @@ export const forgottenPasswordJob: Job<string> = {
     const user = await findBySignInName(tx, name);
     if (!user || isRevoked(user)) return;
     await recordAudit(tx, { action: 'password.resetRequested', actor: SYSTEM, subjectId: user.id });
-    if (!canMail(tx) || !user.email || awaitsSponsor(user)) return askForHelp(tx, user);
+    if (!canMail(tx) || !user.email || awaitsSponsor(user) || (await unconfirmedAddressOf(tx, user)))
+      return askForHelp(tx, user);
     const text = `${await instructionsFor(tx, user)}\n\nIf you did not ask for this, you can ignore it.`;
     await queueMail(
       tx,

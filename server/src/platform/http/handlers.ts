@@ -1,14 +1,16 @@
 import type { Readable } from 'node:stream';
 import { FILE_TOO_LARGE, type Route, type RouteAnswer, type RouteRequest } from '@muster/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { UserActor, Context } from '../context';
-import { invalid, tooLarge } from '../errors';
+import type { Context, TokenActor, UserActor } from '../context';
+import { invalid, tooLarge, type ApiError } from '../errors';
 
 export const FILES_COOKIE = 'muster_files';
 
 type RouteCall<R extends Route> = RouteRequest<R> & {
   ctx: Context;
-  actor: R extends { access: 'public' } ? undefined : UserActor;
+  actor: R extends { access: 'public' }
+    ? undefined
+    : (R extends { access: readonly [] } ? never : UserActor) | (R extends { tokenScope: string } ? TokenActor : never);
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -17,6 +19,8 @@ export interface RouteHandler {
   route: Route;
   /** Also accepts the browser's files-only cookie, since an image or a download cannot carry a header. */
   filesCookie?: boolean;
+  /** For a standard that has its own media type and shape of error. */
+  protocol?: { contentType: string; errorBody(error: ApiError): object };
   run(call: never): Promise<unknown>;
 }
 

@@ -24,12 +24,18 @@ function requestBody({ body, upload, form }: Route) {
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 
+function describeAccess({ access, tokenScope }: Route) {
+  const byRole = Array.isArray(access) && access.length > 0 && `Needs the role ${access.join(' or ')}.`;
+  const byToken = tokenScope && `An API token with the scope ${tokenScope} may call it.`;
+  return [byRole, byToken].filter(Boolean).join(' ') || undefined;
+}
+
 export function describeApi(routes: Route[], version: string) {
   const paths: Record<string, Record<string, object>> = {};
   for (const route of routes) {
     (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = {
       summary: route.summary,
-      description: Array.isArray(route.access) ? `Needs the role ${route.access.join(' or ')}.` : undefined,
+      description: describeAccess(route),
       security: route.access === 'public' ? [] : [{ bearer: [] }],
       parameters: [...parameters('path', route.params), ...parameters('query', route.query)],
       requestBody: requestBody(route),

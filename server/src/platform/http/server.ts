@@ -1,9 +1,9 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
-import { MAX_FILE_BYTES, MAX_JSON_BYTES } from '@muster/contract';
+import { API_TOKEN_PREFIX, MAX_FILE_BYTES, MAX_JSON_BYTES, type Route } from '@muster/contract';
 import fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import { version } from '../../../../package.json';
-import type { UserActor, Context } from '../context';
+import type { Context, TokenActor, UserActor } from '../context';
 import { toApiError, forbidden, notFound, parseInput, ApiError, tooLarge } from '../errors';
 import type { Authenticator } from '../feature';
 import { withRetryCheck } from '../idempotency';
@@ -17,17 +17,18 @@ import { sendSecurityHeaders } from './securityHeaders';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    actor: UserActor | undefined;
+    actor: UserActor | TokenActor | undefined;
   }
 }
 
 interface Parts {
   authenticator: Authenticator;
+  authenticateApiToken(ctx: Context, token: string): Promise<TokenActor>;
   limits: RequestLimits;
   metrics?: Metrics;
 }
 
-export async function createHttpServer(ctx: Context, { authenticator, limits, metrics }: Parts) {
+export async function createHttpServer(ctx: Context, { authenticator, authenticateApiToken, limits, metrics }: Parts) {
   const handlers = [...probeHandlers, ...ctx.features.flatMap((feature) => feature.routes ?? [])];
   const app = fastify({
     bodyLimit: MAX_JSON_BYTES,
@@ -46,10 +47,28 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
     return toApiError(error, ctx.log, { method: request.method, route: request.routeOptions.url });
   }
 
-  function refuse(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) {
-    const { status, body, extra } = explain(error, request);
+  function refuse(
+    error: FastifyError | ApiError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+    protocol?: RouteHandler['protocol'],
+  ) {
+    const explained = explain(error, request);
+    const { status, body, extra } = explained;
     if (extra.retryAfterSeconds) reply.header('retry-after', extra.retryAfterSeconds);
-    void reply.status(status).header('cache-control', 'no-store').type('application/json').send(body);
+    void reply
+      .status(status)
+      .header('cache-control', 'no-store')
+      .type(protocol?.contentType ?? 'application/json')
+      .send(protocol?.errorBody(explained) ?? body);
+  }
+
+  async function admitApiToken({ tokenScope }: Route, token: string, request: FastifyRequest) {
+    const actor = await authenticateApiToken(ctx, token);
+    await limits.countApiToken(actor.id);
+    if (!tokenScope || !actor.scopes.includes(tokenScope))
+      throw forbidden("This API token's scopes do not allow this.");
+    request.actor = actor;
   }
 
   /** Runs before the body is read, so a stranger cannot make the server parse or store anything. */
@@ -57,6 +76,7 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
     for (const feature of ctx.features) feature.screenRequest?.(ctx, request.headers);
     if (route.access === 'public') return route.method === 'GET' ? undefined : limits.countAddress(request.ip);
     const bearer = request.headers.authorization?.replace(/^Bearer /i, '');
+    if (bearer?.startsWith(API_TOKEN_PREFIX)) return admitApiToken(route, bearer, request);
     const actor = await (filesCookie && !bearer
       ? authenticator.byToken(ctx, request.cookies[FILES_COOKIE] ?? '', 'files')
       : authenticator.byToken(ctx, bearer ?? '', 'access'));
@@ -67,23 +87,29 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
     request.actor = actor;
   }
 
-  app.setErrorHandler(refuse);
+  app.setErrorHandler((error: FastifyError, request, reply) => refuse(error, request, reply));
   app.setNotFoundHandler((request, reply) => refuse(notFound('address'), request, reply));
   sendSecurityHeaders(app);
   acceptFormBodies(
     app,
     handlers.map(({ route }) => route),
   );
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  // Identity providers name this type on a DELETE too, which has no body.
+  app.addContentTypeParser('application/scim+json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, (body as string) || '{}', done),
+  );
   if (metrics) serveMetrics(app, ctx, metrics);
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 } });
 
   for (const handler of handlers) {
-    const { route } = handler;
+    const { route, protocol } = handler;
     app.route({
       method: route.method,
       url: route.path,
       onRequest: (request) => admit(handler, request),
+      errorHandler: (error, request, reply) => refuse(error, request, reply, protocol),
       async handler(request, reply) {
         reply.header('cache-control', 'no-store').status(route.status ?? 200);
         const call = {
@@ -97,6 +123,7 @@ export async function createHttpServer(ctx: Context, { authenticator, limits, me
         const answer = await handler.run({ ...call, ctx: withRetryCheck(ctx, route, call) } as never);
         if (answer === undefined && reply.statusCode === 200) reply.status(204);
         if (route.response && Buffer.isBuffer(answer)) reply.type('application/json; charset=utf-8');
+        if (protocol) reply.type(protocol.contentType);
         return reply.send(answer);
       },
     });

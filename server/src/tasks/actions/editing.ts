@@ -22,6 +22,7 @@ export async function createTask(tx: Tx, actor: Caller, wanted: NewTask): Promis
   const blank = { ...blankTask(id, actor.id, timeOfChange(tx, origin)), remindersFrom: tx.now() };
   if (actor.kind === 'token') {
     if (!wanted.assigneeUserId && !wanted.assigneeGroupId) throw invalid('Say who is to do it.', 'assigneeUserId');
+    if (wanted.checkedBy === 'creator') throw invalid('An API token cannot check work.', 'checkedBy');
     blank.creatorName = actor.name;
   }
   let task = await withFields(tx, actor, blank, wanted);

@@ -23,7 +23,9 @@ async function changePreferences(ctx: Context, actor: UserActor, change: (tx: Tx
 }
 
 export const trackingHandlers = [
-  onRoute(trackingRoutes.list, ({ ctx, actor, query }) => listTasks(ctx, actor.id, query)),
+  onRoute(trackingRoutes.list, ({ ctx, actor, query }) =>
+    listTasks(ctx, actor.id, actor.kind === 'token' ? { ...query, filter: 'created' } : query),
+  ),
   onRoute(trackingRoutes.counts, ({ ctx, actor, query }) => countSections(ctx, actor.id, query)),
   onRoute(trackingRoutes.month, ({ ctx, actor, query }) => listDueDays(ctx, actor.id, query)),
   onRoute(trackingRoutes.exportView, async ({ ctx, actor, query, reply }) => exportView(ctx, reply, actor.id, query)),

@@ -1,0 +1,3 @@
+import { adminPage } from '@/components/admin/adminPage';
+
+export default adminPage('ApiTokensPage');

@@ -1,0 +1,4 @@
+import type { Feature } from '../platform';
+import { routes } from './routes';
+
+export const scim: Feature = { routes };

@@ -48,7 +48,7 @@ test.each([
   await field(anas, 'Fridge 1').fill('7.5');
   await field(anas, 'Fridge 1').press('Enter');
   await see(anas, 'Above 5 °C. Maya Okafor will be told.');
-  await see(mayas, '7.5 °C');
+  await see(mayas, /^Ana Ribeiro answered “Fridge 1”: 7\.5 °C, which is out of range/);
   await checkpoint(anas, 'task-steps');
   const thumbnail = mayas.waitForResponse(/size=thumbnail/);
   await takePhoto(anas);

@@ -30,7 +30,7 @@ test('a lead ticks a task, undoes it, changes several, sees who has not done one
   await press('Select all');
   await press('Status');
   await press('In progress', 'menuitem');
-  await see('Changed 2 tasks');
+  await see('Changed 1 task and your part of 1 task');
   await expectStatus('inProgress');
 
   await press(/^Refresher,/);

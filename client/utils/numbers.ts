@@ -24,9 +24,11 @@ export function readTypedNumber(typed: string, separator = decimalSeparator()): 
   return isExact && /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : undefined;
 }
 
+const withPoint = (value: number) => value.toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 });
+
+/** With the device's decimal separator, and no digit more than it has. */
+export const asTypedReading = (value: number) => withPoint(value).replace('.', decimalSeparator());
+
 /** A fraction gets at least two decimals, since it is most often an amount of money. */
 export const asTypedNumber = (value: number) =>
-  value
-    .toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 })
-    .replace(/\.\d$/, '$&0')
-    .replace('.', decimalSeparator());
+  withPoint(value).replace(/\.\d$/, '$&0').replace('.', decimalSeparator());

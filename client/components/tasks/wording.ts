@@ -16,7 +16,7 @@ import type {
 } from '@muster/contract';
 import type { Assignee } from '@/services/tasks/draft';
 import { addDays, formatDate, formatDay, formatMoment, localMoment } from '@/utils/dates';
-import { asTypedNumber } from '@/utils/numbers';
+import { asTypedReading } from '@/utils/numbers';
 import { countOf } from '@/utils/text';
 
 export const STATUS_LABELS: Record<TaskStatus, string> = {
@@ -40,16 +40,18 @@ export const CHECKER_LABELS: Record<CheckedBy, string> = { creator: 'The creator
 export function workLabel({ status, cause, review, completedAt }: Work, task: Pick<Task, 'dueAt'>): string {
   if (status === 'cancelled') return cause ? CAUSE_LABELS[cause] : STATUS_LABELS.cancelled;
   const isLate = status === 'done' && !!completedAt && isLateAt(completedAt, task);
-  if (review) return isLate ? `${REVIEW_LABELS[review]}, late` : REVIEW_LABELS[review];
+  // An everyone task that is still open takes on the review of its parts.
+  if (review && (status === 'done' || review === 'sentBack'))
+    return isLate ? `${REVIEW_LABELS[review]}, late` : REVIEW_LABELS[review];
   return isLate ? 'Done late' : STATUS_LABELS[status];
 }
 
 export const readingLabel = (value: number, unit: string | null) =>
-  [asTypedNumber(value), unit].filter(Boolean).join(' ');
+  [asTypedReading(value), unit].filter(Boolean).join(' ');
 
 export function rangeLabel({ min, max, unit }: StepDefinition): string | null {
   if (min === null) return max === null ? null : `At most ${readingLabel(max, unit)}`;
-  return max === null ? `At least ${readingLabel(min, unit)}` : `${asTypedNumber(min)} to ${readingLabel(max, unit)}`;
+  return max === null ? `At least ${readingLabel(min, unit)}` : `${asTypedReading(min)} to ${readingLabel(max, unit)}`;
 }
 
 /** For a reading that is out of range. */

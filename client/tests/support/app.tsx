@@ -22,8 +22,9 @@ export const launch = (path = '/') =>
 
 export const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 export const seeNo = (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+/** It does not wait for what the press starts, which may be a question. */
 export const press = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  void fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 export const type = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 
 export async function enterCredentials(email, password = PASSWORD) {

@@ -7,12 +7,12 @@ import { useDetachFile } from '@/hooks/tasks/useDetachFile';
 import { useMe } from '@/hooks/useMe';
 import { messageOf } from '@/services/api';
 
-export function TaskFiles({ task, isUnsent }: { task: Task; isUnsent: boolean }) {
+export function TaskFiles({ task }: { task: Task }) {
   const me = useMe();
   const { uploads, error, retry } = useAttachFiles(task);
   const detach = useDetachFile(task);
   const mayRemove = (file: Task['attachments'][number]) => task.can.edit || file.addedBy === me.id;
-  if (isUnsent || (task.attachments.length === 0 && !task.can.attach)) return null;
+  if (task.attachments.length === 0 && !task.can.attach) return null;
   return (
     <View className="gap-2">
       {task.attachments.length > 0 && <SectionLabel>Files</SectionLabel>}

@@ -34,7 +34,7 @@ export function TaskMenu({ task }: { task: Task }) {
   const [viewerId, now] = [useMe().id, useNow()];
   const isToDo = task.isMine && canWorkOn(task) && isUnfinished(viewerStatus(task));
   // Work on an unclaimed task starts by claiming it, so that the others see who is on it.
-  const canStart = canWorkOn(task) && viewerStatus(task) === 'open' && !can.claim && !opensLater(task, now);
+  const canStart = isToDo && viewerStatus(task) === 'open' && !can.claim && !opensLater(task, now);
   function remove(scope: 'task' | 'series') {
     goBack('/tasks');
     queueDelete(task, scope);

@@ -61,7 +61,7 @@ function TaskBody({ task, changes, isUnsent }: { task: Task; changes: TaskChange
             ) : (
               <WhoHasDoneIt task={task} />
             )}
-            <TaskFiles task={task} isUnsent={isUnsent} />
+            {!isUnsent && !isOthers && <TaskFiles task={task} />}
             <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent}>
               {!isCommenting && (
                 <TextButton label="Add a comment" onPress={() => (setCommenting(true), scrollToEnd())} />

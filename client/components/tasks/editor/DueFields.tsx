@@ -97,7 +97,7 @@ function reminderHint(due: Due, minutes: number | null, now: number): string | u
   if (minutes === null) return undefined;
   const isPast = (gap: number) => reminderTime(dueFields(due), gap) <= now;
   if (isPast(0)) return 'That time has passed, so there will be no reminder.';
-  if (isPast(minutes)) return 'That time has passed, so the reminder comes closer to when it is due.';
+  if (isPast(minutes)) return 'That time has passed, so the reminder comes halfway between now and when it is due.';
   return due.time ? undefined : 'At 09:00, wherever the person who has it to do is.';
 }
 

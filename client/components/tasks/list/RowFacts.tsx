@@ -14,9 +14,8 @@ export interface RowFactsProps {
 }
 
 /** How far it has got, or failing that what else is worth knowing. */
-function progressOf(task: Task, { filter }: TaskView, work: Work): string | null {
-  const { progress, checklist, repeat, commentCount } = task;
-  if (progress && filter !== 'assigned' && work === task) return progressLabel(progress);
+function extraFactOf(task: Task, work: Work): string | null {
+  const { checklist, repeat, commentCount } = task;
   const done = checklist.filter((step) => step.done).length;
   if (done > 0 && isUnfinished(work.status)) return `${done} of ${checklist.length}`;
   if (repeat) return repeatLabel({ ...repeat, until: undefined }).replace('Every', 'every');
@@ -28,11 +27,17 @@ function factsOf({ task, view, viewerId, now, column }: RowFactsProps) {
   const state = workLabel(work, task);
   const isTimedToday = !task.dueDate && !!task.dueAt && dayOf(task.dueAt) === dayOf(now);
   const doneAt = work.status === 'done' && work.completedAt;
+  const isWhole = task.progress !== null && work === task;
   const isOpen = isUnfinished(work.status);
   return {
     when: doneAt ? formatMoment(doneAt, now) : isTimedToday ? formatClock(task.dueAt!) : dueLabel(task, now),
     isLate: isOverdue({ dueAt: task.dueAt, status: work.status }, now),
-    rest: [state !== column && state, ...originOf(task, viewerId), progressOf(task, view, work)].filter(Boolean),
+    rest: [
+      state !== column && state,
+      ...(isWhole
+        ? [progressLabel(task.progress!), task.groupName]
+        : [...originOf(task, viewerId), extraFactOf(task, work)]),
+    ].filter(Boolean),
     needsPhoto: isOpen && task.checklist.some(({ kind, done }) => kind === 'photo' && !done),
     isOutOfRange: task.checklist.some(({ outOfRange }) => outOfRange),
   };
@@ -54,7 +59,7 @@ export function RowFacts(props: RowFactsProps) {
   return (
     <View className="flex-row items-center gap-x-1 pt-0.5">
       {!!when && (
-        <Text size="detail" tone={isLate ? 'danger' : 'muted'}>
+        <Text size="detail" tone={isLate ? 'danger' : 'muted'} className="shrink-0">
           {when}
         </Text>
       )}

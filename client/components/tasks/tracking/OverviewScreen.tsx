@@ -64,7 +64,7 @@ export function OverviewScreen({ page, view, children }: Props) {
     <Screen
       header={
         <PageHeader back="/tasks" besideList={hasList} leading={chooser}>
-          {hasFilters && <IconButton name="filter-list" label="Filter and sort" onPress={() => setFiltering(true)} />}
+          {hasFilters && <IconButton name="tune" label="Filter and sort" onPress={() => setFiltering(true)} />}
           {wide ? (
             <View className="flex-row items-center gap-3 py-4 pl-1 pr-4">
               {pages}

@@ -42,7 +42,7 @@ export function useSaveTemplate(start: TemplateContent | TaskTemplate, onSaved: 
       groupId: values.group?.id ?? null,
     }),
     async onSubmit(body, { id, base }) {
-      if (stored) await api(taskTemplateRoutes.replace, { params: { id: stored.id }, body: { ...body, ...{ base } } });
+      if (stored) await api(taskTemplateRoutes.replace, { params: { id: stored.id }, body: { ...body, base } });
       else await api(taskTemplateRoutes.create, { body: { ...body, id } });
       void refetch(taskTemplateRoutes.list);
       toast.done('Template saved');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { formRoutes, hubRoutes, postRoutes, ROLES, taskRoutes } from '@muster/contract';
+import { formRoutes, hubRoutes, postRoutes, ROLES, taskRoutes, taskTemplateRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { mergeEdit } from '../../src/platform';
 import { nameOf } from '../access/matrix';
@@ -70,6 +70,16 @@ test('a refused create leaves its id free, and a repeat is recognised after the 
   expect(await ana.call(taskRoutes.create, { body: { title: ' Sweep ', id: body.id } })).toMatchObject({
     title: 'Mop',
   });
+});
+
+test('a stale edit of a task template keeps the newer change', async () => {
+const ana = await (await testServer()).person('Ana Ribeiro');
+const base = { title: 'Open up', priority: 'normal' };
+const params = await ana.call(taskTemplateRoutes.create, { body: base });
+const edit = (changes) => ana.attempt(taskTemplateRoutes.replace, { params, body: { ...base, ...changes, base } });
+await edit({ priority: 'high' });
+expect((await edit({ title: 'Unlock' })).body).toMatchObject({ title: 'Unlock', priority: 'high' });
+expect((await edit({ title: 'Open' })).body.code).toBe('staleEdit');
 });
 
 test.each([

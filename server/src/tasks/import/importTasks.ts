@@ -53,7 +53,11 @@ export async function importTasks(
   let created = tasks.length;
   async function create(write: Context['write'], { line, fields }: (typeof tasks)[number]) {
     try {
-      await write((tx) => createTask(tx, actor, { ...fields, id: derivedId(`${actor.id} ${id} ${line}`, NIL) }));
+      const taskId = derivedId(`${actor.id} ${id} ${line}`, NIL);
+await write(async (tx) => {
+await requireSameContent(tx, actor, taskId, fields);
+return createTask(tx, actor, { ...fields, id: taskId });
+});
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       created--;

@@ -67,6 +67,18 @@ test('a photo is compressed and a file shows as a card, and a removed member kee
     .poll(async () => (await ana.call(chatRoutes.get, { params: group })).lastMessage?.attachments)
     .toMatchObject([{ mime: 'image/jpeg' }, { name: 'rota.txt' }]);
   await control(page, 'Download rota.txt').waitFor();
+  await expect.poll(() => storedOnDevice(page)).toMatch(/"seq\W+1/);
+  await page.route('**/files/**', (route) => route.abort());
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().includes('/files/')),
+    page.reload(),
+  ]);
+  await page.context().setOffline(true);
+  await see(page, 'Offline');
+  await page.unroute('**/files/**');
+  await page.context().setOffline(false);
+  const thumbnail = control(page, 'View bay.jpg').locator('img').last();
+  await expect.poll(() => thumbnail.evaluate((image) => image.naturalWidth), { timeout: 20_000 }).toBeGreaterThan(0);
   await checkpoint(page, 'attachments');
   await press(page, 'View bay.jpg');
   await expect.poll(() => control(page, 'bay.jpg', 'img').evaluate((image) => image.naturalWidth)).toBe(2048);

@@ -64,6 +64,13 @@ export function MessageScroller({
     // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, [target, isLaidOut]);
 
+  // A list that fits never scrolls, so FlashList keeps its guess at the opening offset and misjudges what is in view.
+  const fits = () =>
+    !!list.current && list.current.getChildContainerDimensions().height <= list.current.getWindowSize().height;
+  useEffect(() => {
+    if (isLaidOut && fits()) onVisible(rows.map(({ key }) => key));
+  }, [rows, isLaidOut, onVisible]);
+
   const startAt = rows.findIndex(({ key }) => key === startKey);
   return (
     <FlashList
@@ -71,7 +78,7 @@ export function MessageScroller({
       ref={list}
       initialScrollIndex={startAt < 0 ? undefined : startAt}
       viewabilityConfig={ON_SCREEN}
-      onViewableItemsChanged={({ viewableItems }) => onVisible(viewableItems.map(({ key }) => key))}
+      onViewableItemsChanged={({ viewableItems }) => fits() || onVisible(viewableItems.map(({ key }) => key))}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.message ? 'message' : 'day')}

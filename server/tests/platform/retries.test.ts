@@ -73,13 +73,13 @@ test('a refused create leaves its id free, and a repeat is recognised after the 
 });
 
 test('a stale edit of a task template keeps the newer change', async () => {
-const ana = await (await testServer()).person('Ana Ribeiro');
-const base = { title: 'Open up', priority: 'normal' };
-const params = await ana.call(taskTemplateRoutes.create, { body: base });
-const edit = (changes) => ana.attempt(taskTemplateRoutes.replace, { params, body: { ...base, ...changes, base } });
-await edit({ priority: 'high' });
-expect((await edit({ title: 'Unlock' })).body).toMatchObject({ title: 'Unlock', priority: 'high' });
-expect((await edit({ title: 'Open' })).body.code).toBe('staleEdit');
+  const ana = await (await testServer()).person('Ana Ribeiro');
+  const base = { title: 'Open up', priority: 'normal' };
+  const params = await ana.call(taskTemplateRoutes.create, { body: base });
+  const edit = (changes) => ana.attempt(taskTemplateRoutes.replace, { params, body: { ...base, ...changes, base } });
+  await edit({ priority: 'high' });
+  expect((await edit({ title: 'Unlock' })).body).toMatchObject({ title: 'Unlock', priority: 'high' });
+  expect((await edit({ title: 'Open' })).body.code).toBe('staleEdit');
 });
 
 test.each([

@@ -54,10 +54,10 @@ export async function importTasks(
   async function create(write: Context['write'], { line, fields }: (typeof tasks)[number]) {
     try {
       const taskId = derivedId(`${actor.id} ${id} ${line}`, NIL);
-await write(async (tx) => {
-await requireSameContent(tx, actor, taskId, fields);
-return createTask(tx, actor, { ...fields, id: taskId });
-});
+      await write(async (tx) => {
+        await requireSameContent(tx, actor, taskId, fields);
+        return createTask(tx, actor, { ...fields, id: taskId });
+      });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       created--;

@@ -3,7 +3,7 @@ import { dropLinksToOldAddresses } from './actions/credentials';
 import { forgottenPasswordJob } from './actions/forgottenPassword';
 import { startInvitationPeriod } from './actions/invitationSent';
 import { noteAddressesFromTokens } from './actions/unconfirmedAddresses';
-import { endDisabledSessions, expiryJob, pruneSignInsJob, scheduleExpiryCheck } from './jobs';
+import { endDisabledSessions, expiryJob, pruneSignInsJob, shortenSessionsJob, scheduleExpiryCheck } from './jobs';
 import { passkeyMethod } from './methods/passkey';
 import { phoneApps } from './methods/passkey/relyingParty';
 import { passwordMethod } from './methods/password';
@@ -30,7 +30,7 @@ export { closeSessions, endSessions, startSession } from './sessions/sessions';
 
 export const accounts: Feature = {
   routes: [...signInHandlers, ...securityHandlers, ...passkeyHandlers, ...adminHandlers, ...sponsorHandlers],
-  jobs: [expiryJob, forgottenPasswordJob, pruneSignInsJob],
+  jobs: [expiryJob, forgottenPasswordJob, pruneSignInsJob, shortenSessionsJob],
   listeners: [startInvitationPeriod, endDisabledSessions, dropLinksToOldAddresses, noteAddressesFromTokens],
   signInMethods: [passwordMethod, passkeyMethod],
   screenRequest: refuseForwardedTrial,

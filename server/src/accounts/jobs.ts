@@ -1,16 +1,17 @@
 import { DAY, END_NOTICE_DAYS, HOUR, MINUTE, personStream, type SignInPolicy } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, peopleDisabled, updatePerson, type UserRow } from '../directory';
-import { batchesOf, inBatches, schedule, SYSTEM, type Job, type Tx } from '../platform';
+import { batchesOf, defineBatchJob, inBatches, isInList, schedule, SYSTEM, type Job, type Tx } from '../platform';
 import { isActive, sponsorWhoCanExtend } from './access';
 import { dropPendingAccess } from './actions/credentials';
 import { formatMoment, notifyAccount, type Notice } from './notices';
 import { activeWithRole } from './queries';
+import { liveSessionsAfter, SESSIONS_PER_BATCH } from './sessions/inBulk';
 import { closeSessions } from './sessions/sessions';
 
 const LOOK_AHEAD_MS = MINUTE;
 /** Per transaction. What is left over is due at once. */
-const ACCOUNTS_PER_RUN = 100;
+const ACCOUNTS_PER_RUN = 25;
 const NAMES_PER_NOTICE = 10;
 
 const endingAccounts = ({ db }: Tx, by: number) =>
@@ -57,7 +58,13 @@ export const expiryJob: Job<null> = {
   label: 'Ending expired sign-ins and accounts',
   async run(tx) {
     await tx.lock('endings');
-    await closeSessions(tx, (row) => row('expiresAt', '<=', tx.now()), 'sessionExpired');
+    const expired = tx.db
+      .selectFrom('sessions')
+      .select('id')
+      .where('endedAt', 'is', null)
+      .where('expiresAt', '<=', tx.now())
+      .limit(SESSIONS_PER_BATCH);
+    await closeSessions(tx, (row) => row('id', 'in', expired), 'sessionExpired');
     for (const { id } of await endingAccounts(tx, tx.now()).limit(ACCOUNTS_PER_RUN).execute()) await endAccount(tx, id);
 
     const unnotified = await endingAccounts(tx, tx.now() + END_NOTICE_DAYS * DAY)
@@ -95,20 +102,29 @@ export const scheduleExpiryCheck = (tx: Tx, runAt = tx.now()) =>
   schedule(tx, expiryJob, { key: 'next', runAt, payload: null });
 
 /** Applies shorter lifetimes to the sign-ins that exist. Longer ones apply from each sign-in's next refresh. */
-export async function shortenSessions(tx: Tx, { idleHours, totalDays }: SignInPolicy): Promise<void> {
-  for (const [since, lifetimeMs] of [
-    ['rotatedAt', idleHours * HOUR],
-    ['createdAt', totalDays * DAY],
-  ] as const) {
-    await tx.db
-      .updateTable('sessions')
-      .set('expiresAt', (row) => row(since, '+', lifetimeMs))
-      .where('endedAt', 'is', null)
-      .where('expiresAt', '>', (row) => row(since, '+', lifetimeMs))
-      .execute();
-  }
-  await scheduleExpiryCheck(tx);
-}
+export const shortenSessionsJob = defineBatchJob<Pick<SignInPolicy, 'idleHours' | 'totalDays'>>({
+  kind: 'shortenSessions',
+  label: 'Applying the sign-in policy',
+  priority: 'urgent',
+  async runBatch(tx, { idleHours, totalDays }, cursor) {
+    const ids = await liveSessionsAfter(tx.db, cursor);
+    for (const [since, lifetimeMs] of [
+      ['rotatedAt', idleHours * HOUR],
+      ['createdAt', totalDays * DAY],
+    ] as const) {
+      await tx.db
+        .updateTable('sessions')
+        .set('expiresAt', (row) => row(since, '+', lifetimeMs))
+        .where(isInList(tx.db, 'id', ids))
+        .where('endedAt', 'is', null)
+        .where('expiresAt', '>', (row) => row(since, '+', lifetimeMs))
+        .execute();
+    }
+    if (ids.length === SESSIONS_PER_BATCH) return { cursor: ids.at(-1)!, done: ids.length };
+    await scheduleExpiryCheck(tx);
+    return null;
+  },
+});
 
 async function reportLostSponsors(tx: Tx, userIds: string[]) {
   const orphans = await inBatches(userIds, (ids) =>

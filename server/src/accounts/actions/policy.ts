@@ -3,7 +3,7 @@ import { recordAudit } from '../../audit';
 import { accessPerson } from '../../directory';
 import { conflict, mergeEdit, type Tx, type UserActor } from '../../platform';
 import { requireRecentAuth } from '../access';
-import { shortenSessions } from '../jobs';
+import { shortenSessionsJob } from '../jobs';
 import { requirePasskeyDomain } from '../methods/passkey/relyingParty';
 import { secondFactorsOf } from '../methods/secondFactors';
 import { policySetting, readPolicy } from '../policy';
@@ -27,7 +27,7 @@ export async function savePolicy(tx: Tx, actor: UserActor, edit: PolicyEdit): Pr
   const keepsFactorRule = policy.secondFactor === before.secondFactor;
   const secondFactor = keepsFactorRule ? (await policySetting.read(tx)).secondFactor : policy.secondFactor;
   await policySetting.write(tx, { ...policy, secondFactor });
-  await shortenSessions(tx, policy);
+  await shortenSessionsJob.start(tx, { key: 'all', payload: policy });
   await recordAudit(tx, { action: 'policy.changed', actor, details: policy });
   return policy;
 }

@@ -20,7 +20,8 @@ import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { readPolicy } from '../policy';
 import { presentAccounts } from '../presenters';
 import { listDevices } from '../sessions/devices';
-import { closeSessions, endSessions } from '../sessions/sessions';
+import { closeAllSessionsBut } from '../sessions/inBulk';
+import { endSessions } from '../sessions/sessions';
 
 const present = async (scope: Scope, actor: UserActor, user: UserRow) =>
   (await presentAccounts(scope, actor, [user]))[0]!;
@@ -117,13 +118,11 @@ export const adminHandlers = [
     }),
   ),
 
-  onRoute(api.signOutEveryone, ({ ctx, actor }) =>
-    ctx.write(async (tx) => {
-      await requireRecentAuth(tx, actor);
-      await closeSessions(tx, (row) => row('id', '!=', actor.sessionId), 'sessionExpired');
-      await record(tx, actor, 'signIn.endedForEveryone');
-    }),
-  ),
+  onRoute(api.signOutEveryone, async ({ ctx, actor }) => {
+    await requireRecentAuth(ctx, actor);
+    await ctx.write((tx) => record(tx, actor, 'signIn.endedForEveryone'));
+    await closeAllSessionsBut(ctx, actor.sessionId);
+  }),
 
   onRoute(api.policy, ({ ctx }) => readPolicy(ctx)),
 

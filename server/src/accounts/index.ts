@@ -15,7 +15,7 @@ import { signInHandlers } from './routes/signIn';
 import { sponsorHandlers } from './routes/sponsors';
 
 export { accessToAssist, authenticator, isActive, requireActive, requireRecentAuth } from './access';
-export { updateAccount } from './actions/accounts';
+export { applyAccountUpdates, planAccountUpdate, updateAccount } from './actions/accounts';
 export { setPassword, setSignInMethod } from './actions/credentials';
 export { createOrRecoverAdmin, setupLink } from './actions/setup';
 export { finishSignIn } from './actions/signIn';

@@ -1,5 +1,5 @@
 import type { PeopleChange, ReviewDecision } from '@muster/contract';
-import { organisationSetting, updateAccount } from '../accounts';
+import { applyAccountUpdates, organisationSetting, planAccountUpdate, updateAccount } from '../accounts';
 import { recordAudit } from '../audit';
 import { actOnEach, rolesOf, updatePerson, type UserRow } from '../directory';
 import { conflict, type UserActor, type Context, type Tx } from '../platform';
@@ -24,13 +24,13 @@ function changesFor(user: UserRow, change: PeopleChange): Parameters<typeof upda
 export function changePeople(ctx: Context, actor: UserActor, userIds: string[], change: PeopleChange) {
   const locksOut = change.action === 'disable' || (change.action === 'revoke' && change.role === 'directoryAdmin');
   const items = [...new Set(userIds)].map((userId) => ({ userId }));
-  return actOnEach(ctx, items, async (tx, user) => {
+  async function plan(tx: Tx, user: UserRow) {
     const changes = changesFor(user, change);
     if (!changes) return false;
     if (locksOut && user.id === actor.id) throw conflict('This is your own account.');
-    await updateAccount(tx, actor, user.id, changes);
-    return true;
-  });
+    return planAccountUpdate(tx, actor, user, changes);
+  }
+  return actOnEach(ctx, items, plan, (tx, updates) => applyAccountUpdates(tx, actor, updates));
 }
 
 /** An admin's word on whether someone on a list is this account's owner. It says whether it changed anything. */

@@ -7,7 +7,7 @@ import { presentUser } from './presenters';
 import { routes } from './routes';
 
 export { accessPerson, browsableIds, requireActivePeople } from './access';
-export { createPeople, markSignedIn, updatePeople, updatePerson, type NewPerson } from './actions';
+export { createPeople, markSignedIn, updatePeople, updatePerson, type NewPerson, type PersonUpdate } from './actions';
 export { actOnEach } from './bulk';
 export * from './hooks';
 export { countPeople, listDepartments } from './counts';

@@ -8,7 +8,8 @@ import {
   requireSignInName,
   requireValidProfile,
   rolesOf,
-  updatePerson,
+  updatePeople,
+  type PersonUpdate,
   type UserRow,
 } from '../../directory';
 import {
@@ -153,9 +154,8 @@ function mergedRoles(before: UserRow, { roles, base }: AccountEdit) {
   return [...kept, ...roles.filter((role) => !opened.includes(role))];
 }
 
-export async function updateAccount(tx: Tx, actor: UserActor, id: string, edit: AccountEdit): Promise<UserRow> {
-  await tx.lock('admins');
-  const before = await accessPerson(tx, id);
+/** Checks an edit and writes nothing. The caller has locked `admins` and the person. */
+export async function planAccountUpdate(tx: Tx, actor: UserActor, before: UserRow, edit: AccountEdit) {
   const { roles, ...profile } = before;
   const current = { ...profile, isExternal: !!before.isExternal, expiresAt: optionalIsoTime(before.expiresAt) };
   const columns = withTerm(
@@ -170,20 +170,36 @@ export async function updateAccount(tx: Tx, actor: UserActor, id: string, edit: 
     await requireRecentAuth(tx, actor);
   }
   await requireValid(tx, columns, before);
-  const after = await updatePerson(tx, before, { ...columns, ...statusAfter(tx, before, columns) });
-  requireSignInName(after);
-  if (rolesOf(before).includes('directoryAdmin')) await requireSomeAdmin(tx);
-  await recordChanges(tx, actor, before, after);
-  if (after.expiresAt !== before.expiresAt) await scheduleExpiryCheck(tx);
-  if (movesAddress) {
-    const notice = {
-      title: 'Your sign-in address was changed',
-      body: `You now sign in as ${signInNameOf(after)}. ${IF_UNEXPECTED}`,
-    };
-    await notifyAccount(tx, after, notice);
-    await queueMail(tx, { to: before.email, subject: notice.title, text: notice.body });
+  return { before, changes: { ...columns, ...statusAfter(tx, before, columns) } };
+}
+
+async function notifyOfNewAddress(tx: Tx, before: UserRow, after: UserRow) {
+  const notice = {
+    title: 'Your sign-in address was changed',
+    body: `You now sign in as ${signInNameOf(after)}. ${IF_UNEXPECTED}`,
+  };
+  await notifyAccount(tx, after, notice);
+  await queueMail(tx, { to: before.email, subject: notice.title, text: notice.body }, { userId: after.id });
+}
+
+/** Writes them together, so that their groups and tasks are brought up to date once, not once for each person. */
+export async function applyAccountUpdates(tx: Tx, actor: UserActor, updates: PersonUpdate[]): Promise<UserRow[]> {
+  const users = await updatePeople(tx, updates);
+  if (updates.some(({ before }) => rolesOf(before).includes('directoryAdmin'))) await requireSomeAdmin(tx);
+  for (const [at, after] of users.entries()) {
+    const { before } = updates[at]!;
+    requireSignInName(after);
+    await recordChanges(tx, actor, before, after);
+    if (after.expiresAt !== before.expiresAt) await scheduleExpiryCheck(tx);
+    if (after.email !== before.email) await notifyOfNewAddress(tx, before, after);
   }
-  return after;
+  return users;
+}
+
+export async function updateAccount(tx: Tx, actor: UserActor, id: string, edit: AccountEdit): Promise<UserRow> {
+  await tx.lock('admins');
+  const update = await planAccountUpdate(tx, actor, await accessPerson(tx, id), edit);
+  return (await applyAccountUpdates(tx, actor, [update]))[0]!;
 }
 
 /** Call it after a change. An admin with an end date does not count, since nobody would be left after it. */

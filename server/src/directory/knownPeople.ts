@@ -1,5 +1,5 @@
 import { employeeKeyOf, signInKeyOf } from '@muster/contract';
-import { eachRow, inTurns, type Scope } from '../platform';
+import { eachRow, yieldingBatches, type Scope } from '../platform';
 import { peopleBy, type PersonKey } from './queries';
 import type { UserRow } from './tables';
 
@@ -33,7 +33,7 @@ export class KnownPeople {
   async load(key: PersonKey, values: (string | null | undefined)[]): Promise<void> {
     if (this.hasEveryone) return;
     const wanted = [...new Set(values)].filter((value) => typeof value === 'string');
-    for await (const batch of inTurns(wanted, ROWS_PER_QUERY)) {
+    for await (const batch of yieldingBatches(wanted, ROWS_PER_QUERY)) {
       for (const user of await peopleBy(this.scope, key, batch)) this.add(user);
     }
   }

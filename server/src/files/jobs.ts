@@ -4,6 +4,7 @@ import { thumbnailKey } from './thumbnails';
 
 export const sweepJob: Job<null> = {
   kind: 'sweepFiles',
+  label: 'Removing unused files',
   everyMs: HOUR,
   async perform(ctx) {
     // Disowned first, so that a file cannot be attached while its bytes are being removed.

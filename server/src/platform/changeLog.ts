@@ -1,5 +1,4 @@
 import type { StreamPosition } from '@muster/contract';
-import type { Tx } from './context';
 import { precompileForRows } from './database/insertRows';
 import { inBatches, type Db, type Tables } from './database/store';
 
@@ -58,14 +57,6 @@ export async function storeChanges(db: Db, changes: PendingChange[]): Promise<vo
   }
   await insertChanges(db, rows);
 }
-
-export const append = (tx: Tx, stream: string, event: string, recordId: string) =>
-  tx.logChange(stream, event, recordId);
-
-/** A counter without events, for telling cheaply whether something has changed. */
-export const raiseCounter = (tx: Tx, name: string) => void tx.logChange(name, '', '');
-export const counterOf = (db: Db, name: string) =>
-  db.selectFrom('streams').select('seq').where('streams.id', '=', name);
 
 export const headsOf = (db: Db, streams: string[]) =>
   inBatches(streams, (ids) =>

@@ -1,6 +1,5 @@
 /** Ids sort by creation time, which keeps new rows together at the end of an index. */
 export { v7 as newId } from 'uuid';
-export { append, changesBetween, counterOf, raiseCounter } from './changeLog';
 export { readSettings, type Config } from './config';
 export { SYSTEM } from './context';
 export type { Actor, ActorRef, Context, Scope, TokenActor, Tx, UserActor } from './context';
@@ -28,4 +27,4 @@ export { csvDownload } from './csv';
 export { onCommand } from './sockets/commands';
 export { hint, sessionRoom } from './sockets/signals';
 export { publish, publishPerViewer, publishPerViewerToPeople, publishToPeople, type Feed } from './streams';
-export * from './turns';
+export * from './yielding';

@@ -1,6 +1,6 @@
 import { conversationStream, personStream, SECOND, type Removed, type Task } from '@muster/contract';
 import { rolesIn } from '../groups';
-import { inTurns, publish, publishPerViewer, schedule } from '../platform';
+import { yieldingBatches, publish, publishPerViewer, schedule } from '../platform';
 import type { Feature, Feed, Job, Scope, Tx, UserActor } from '../platform';
 import { loadTask, loadTasks, lockTask, maySee, viewerOf } from './access';
 import { loadDetails, presentFor, presentProgress, presentTasks } from './presenters';
@@ -64,7 +64,7 @@ const taskFeed: Feed<Task | Removed> = {
     const payloads = new Map<string, Task | Removed>();
     // Members with the same role and reminder share a payload, which is then encoded once.
     const shared = new Map<string, Task>();
-    for await (const userIds of inTurns(allUserIds, VIEWERS_PER_BATCH)) {
+    for await (const userIds of yieldingBatches(allUserIds, VIEWERS_PER_BATCH)) {
       const [details, roles] = await Promise.all([
         loadDetails(scope, [row], userIds),
         rolesIn(scope, row.assigneeGroupId, userIds),

@@ -23,7 +23,9 @@ async function hangAt(ctx, userId) {
       begin select count(*) from users a, users b, users c, users d, users e; end`);
     return () => run(sql`drop trigger hang`);
   }
-  await run(sql`create function hang() returns trigger language plpgsql as $$ begin perform pg_sleep(600); return new; end $$`);
+  await run(
+    sql`create function hang() returns trigger language plpgsql as $$ begin perform pg_sleep(600); return new; end $$`,
+  );
   await run(sql`create trigger hang before insert on notifications for each row ${when} execute function hang()`);
   return async () => {
     // PostgreSQL notices that the server has died only when the sleep ends.
@@ -34,12 +36,19 @@ async function hangAt(ctx, userId) {
 }
 
 const notified = async ({ db }) =>
-  (await db.selectFrom('notifications').select('userId').where('kind', '=', 'task').execute()).map(({ userId }) => userId);
+  (await db.selectFrom('notifications').select('userId').where('kind', '=', 'task').execute()).map(
+    ({ userId }) => userId,
+  );
 const countOf = async (query) => (await query.select('id').execute()).length;
 
 const createGroup = (owner, people) =>
   owner.call(chatRoutes.create, { body: { kind: 'group', name: 'Depots', memberIds: people.map(({ id }) => id) } });
-const forEveryone = (group, fields) => ({ title: 'Read this', assigneeGroupId: group.id, groupMode: 'everyone', ...fields });
+const forEveryone = (group, fields) => ({
+  title: 'Read this',
+  assigneeGroupId: group.id,
+  groupMode: 'everyone',
+  ...fields,
+});
 const assign = (owner, group, fields) => owner.call(taskRoutes.create, { body: forEveryone(group, fields) });
 const taskFile = (people) => ({
   name: 'tasks.csv',

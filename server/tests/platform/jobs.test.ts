@@ -105,7 +105,8 @@ test('clients that are reset together are given moments to fetch that are spread
   expect(await sync(answers[0].cursors)).toMatchObject({ reset: [], refetchInMs: 0 });
 });
 
-test('every job has a kind of its own', () => {
+test('every job has a kind of its own, and a label for admins', () => {
+  expect(allJobs({ features }).filter(({ label }) => !label)).toEqual([]);
   const kinds = allJobs({ features }).map(({ kind }) => kind);
   expect(kinds).toEqual([...new Set(kinds)]);
 });

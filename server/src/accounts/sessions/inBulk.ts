@@ -18,7 +18,11 @@ export async function liveSessionsAfter(db: Db, cursor: string): Promise<string[
 
 /** In batches rather than by a job, so that every sign-in has ended when the admin gets the answer. */
 export async function closeAllSessionsBut(ctx: Context, keptId: string): Promise<void> {
-  for (let ids = await liveSessionsAfter(ctx.db, ''); ids.length > 0; ids = await liveSessionsAfter(ctx.db, ids.at(-1)!)) {
+  for (
+    let ids = await liveSessionsAfter(ctx.db, '');
+    ids.length > 0;
+    ids = await liveSessionsAfter(ctx.db, ids.at(-1)!)
+  ) {
     await ctx.write((tx) =>
       closeSessions(tx, (row) => row.and([isInList(tx.db, 'id', ids), row('id', '!=', keptId)]), 'sessionExpired'),
     );

@@ -9,6 +9,7 @@ type CleanUp = { request: 'destroy'; room: number } | { request: 'kick'; room: n
 /** Any process can run it: Janus notifies the process that holds the participant's session. */
 export const cleanUpJob: Job<CleanUp> = {
   kind: 'calls.janusCleanUp',
+  label: 'Closing a call on the media server',
   async perform(ctx, request) {
     if (!usesJanus(ctx)) return;
     const session = await openSession(ctx);

@@ -1,6 +1,6 @@
 import { MAX_UNATTENDED_PERCENT } from '@muster/contract';
 import { DateTime } from 'luxon';
-import { flag, inTurns, type Scope } from '../../platform';
+import { flag, yieldingBatches, type Scope } from '../../platform';
 import { countPeople } from '../counts';
 import { KnownPeople } from '../knownPeople';
 import type { UserRow } from '../tables';
@@ -68,7 +68,7 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   const { outcomes, accepted } = await planAccounts(scope, known, entries, rules);
   const grouped = await groupBySite(scope, accepted);
   const zones = new Map(grouped.flatMap(({ people, timeZone }) => people.map((it) => [it, timeZone] as const)));
-  for await (const batch of inTurns(accepted, 1000)) {
+  for await (const batch of yieldingBatches(accepted, 1000)) {
     for (const outcome of batch) planStatus(outcome, rules, scope.now(), zones.get(outcome));
   }
   const unlisted = (await rules.findAbsent?.(outcomes)) ?? [];

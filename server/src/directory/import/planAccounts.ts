@@ -1,5 +1,5 @@
 import { employeeKeyOf, signInKeyOf } from '@muster/contract';
-import { inTurns, newId, type Scope } from '../../platform';
+import { yieldingBatches, newId, type Scope } from '../../platform';
 import type { PersonChanges } from '../actions';
 import type { KnownPeople } from '../knownPeople';
 import { protectedAmong } from '../queries';
@@ -45,7 +45,7 @@ async function matchEntries(scope: Scope, known: KnownPeople, entries: StaffEntr
   /** The entry that is each account's own. One that has its ID comes before one that has only its address. */
   const ownEntries = new Map<string, { entry: StaffEntry; by: 'id' | 'address' }>();
   const readdressed: UserRow[] = [];
-  for await (const batch of inTurns(entries)) {
+  for await (const batch of yieldingBatches(entries)) {
     for (const entry of batch) {
       const match = matchOf(entry);
       if (match.kind !== 'same') continue;
@@ -121,7 +121,7 @@ async function matchEntries(scope: Scope, known: KnownPeople, entries: StaffEntr
     for (const key of [!isKeptByOwner && email, idKey]) if (key) firstWith.set(key, at);
   }
 
-  for await (const batch of inTurns([...entries.keys()])) {
+  for await (const batch of yieldingBatches([...entries.keys()])) {
     for (const at of batch) {
       const message = repeatIn(entries[at]!, at);
       if (message) outcomes[at] = problem(message);

@@ -1,5 +1,5 @@
 import { employeeKeyOf, signInKeyOf, sortKeyOf } from '@muster/contract';
-import { inTurns } from '../../platform';
+import { yieldingBatches } from '../../platform';
 import type { KnownPeople } from '../knownPeople';
 import { givenNameFirst } from '../names';
 import type { UserRow } from '../tables';
@@ -22,14 +22,14 @@ function readingsOf(text: string) {
 /** Everyone who could be meant, as they will be once the list is applied, by each thing that can name them. */
 async function indexCandidates(known: KnownPeople, accepted: AcceptedOutcome[]) {
   const people = new Map<string, Candidate>(known.byId);
-  for await (const batch of inTurns(accepted, 2000)) {
+  for await (const batch of yieldingBatches(accepted, 2000)) {
     for (const { id, before, fields, entry } of batch) {
       const { name, email, username, employeeId, status } = before ?? {};
       people.set(id, { id, name: name!, email, username, employeeId, status, ...fields, dn: entry.dn });
     }
   }
   const index = new Map<string, Candidate[]>();
-  for await (const batch of inTurns([...people.values()], 1000)) {
+  for await (const batch of yieldingBatches([...people.values()], 1000)) {
     for (const person of batch) {
       const { dn, employeeId, email, username, name } = person;
       for (const key of new Set([
@@ -99,7 +99,7 @@ export async function planManagers(known: KnownPeople, accepted: AcceptedOutcome
   );
   const index = await indexCandidates(known, accepted);
   const changed = new Map<string, AcceptedOutcome>();
-  for await (const batch of inTurns(managed)) {
+  for await (const batch of yieldingBatches(managed)) {
     for (const outcome of batch) {
       const text = outcome.entry.manager!;
       const found = text ? candidatesFor(text, index) : [];

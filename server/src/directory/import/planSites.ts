@@ -1,5 +1,5 @@
 import { MAX_SITES, siteKeyOf, timeZoneSchema, type SiteChange } from '@muster/contract';
-import { ApiError, inTurns, type Scope } from '../../platform';
+import { ApiError, yieldingBatches, type Scope } from '../../platform';
 import { findSitesByName, type ListedSite } from '../sites';
 import type { SiteRow } from '../tables';
 import { quoted, type AcceptedOutcome } from './entry';
@@ -39,7 +39,7 @@ export async function groupBySite(scope: Scope, accepted: AcceptedOutcome[]): Pr
   const placed = accepted.filter(({ entry }) => entry.site);
   const stored = await findSitesByName(scope, [...new Set(placed.map(({ entry }) => entry.site!))]);
   const sites = new Map<string, SitePeople>();
-  for await (const batch of inTurns(placed, 2000)) {
+  for await (const batch of yieldingBatches(placed, 2000)) {
     for (const outcome of batch) {
       const key = siteKeyOf(outcome.entry.site!);
       const site = stored.get(key);

@@ -1,5 +1,5 @@
 import type { ColumnChoices, DateOrder, StaffField } from '@muster/contract';
-import { dateOrderOf, inTurns, invalid, readDate, readSheet, type SheetRow } from '../../platform';
+import { dateOrderOf, yieldingBatches, invalid, readDate, readSheet, type SheetRow } from '../../platform';
 import { addressIn, parseStaffFields, quoted, type StaffEntry } from './entry';
 import { EXTERNAL, NO, NO_DATE, STAFF_HEADINGS, statusNamedBy, wordOf, YES } from './staffWords';
 
@@ -75,7 +75,7 @@ export async function readStaffFile(bytes: Buffer, options: FileOptions) {
   /** Those whom a line with a mistake names. It does not make them absent. */
   const unread: StaffEntry[] = [];
   const unsplitLines = problems.map(({ line }) => line);
-  for await (const batch of inTurns(rows)) {
+  for await (const batch of yieldingBatches(rows)) {
     for (const { line, cells } of batch) {
       const entry = entryOf(cells, conventions);
       if (typeof entry === 'string') {

@@ -55,12 +55,8 @@ export const notifyJob = defineListJob<string, SharedColumns>({
 });
 
 /** Notifies any number of people, except the actor and those who have switched the kind off. */
-export function notify(
-  tx: Tx,
-  userIds: string[],
-  content: Content & { actor?: ActorRef; actorId?: string | null },
-): Promise<void> {
-  const items = [...new Set(userIds)].filter((userId) => userId !== (content.actor?.id ?? content.actorId));
+export function notify(tx: Tx, userIds: string[], content: Content & { actor?: ActorRef }): Promise<void> {
+  const items = [...new Set(userIds)].filter((userId) => userId !== content.actor?.id);
   return notifyJob.start(tx, { items, payload: sharedColumns(tx, content) });
 }
 

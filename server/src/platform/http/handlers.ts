@@ -24,12 +24,12 @@ export interface RouteHandler {
   run(call: never): Promise<unknown>;
 }
 
-/** Binds a route of the contract to its code. A JSON answer may come already encoded; another is bytes or text. */
+/** Binds a route of the contract to its code. An answer that is not JSON is a stream or text. */
 export const onRoute = <R extends Route>(
   route: R,
   run: (
     call: RouteCall<R>,
-  ) => Promise<R extends { response: unknown } ? RouteAnswer<R> | Buffer : void | string | Buffer | Readable>,
+  ) => Promise<R extends { response: unknown } ? RouteAnswer<R> : void | string | Buffer | Readable>,
   options: Pick<RouteHandler, 'filesCookie'> = {},
 ): RouteHandler => ({ route, run, ...options });
 

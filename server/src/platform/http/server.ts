@@ -122,8 +122,6 @@ export async function createHttpServer(ctx: Context, { authenticator, authentica
         };
         const answer = await handler.run({ ...call, ctx: withRetryCheck(ctx, route, call) } as never);
         if (answer === undefined && reply.statusCode === 200) reply.status(204);
-        if (route.response && Buffer.isBuffer(answer)) reply.type('application/json; charset=utf-8');
-        if (protocol) reply.type(protocol.contentType);
         return reply.send(answer);
       },
     });

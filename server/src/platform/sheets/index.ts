@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { ColumnChoices, LineProblem, SheetLayout } from '@muster/contract';
 import { invalid, ApiError, tooLarge, tooMany } from '../errors';
-import { inTurns } from '../turns';
+import { yieldingBatches } from '../yielding';
 
 /** Text up to this size takes less time to read than a thread takes to start. */
 const MAX_BYTES_READ_HERE = 16 * 1024;
@@ -85,6 +85,6 @@ export async function readSheet<Field extends string>(
     throw new ApiError(status, code, message, extra);
   }
   const rows: SheetRow<Field>[] = [];
-  for await (const [piece] of inTurns(answer.pieces, 1)) rows.push(...JSON.parse(piece!));
+  for await (const [piece] of yieldingBatches(answer.pieces, 1)) rows.push(...JSON.parse(piece!));
   return { layout: answer.layout, problems: answer.problems, rows };
 }

@@ -1,13 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
 import { personStream, type StreamPosition } from '@muster/contract';
 import type { Server, Socket } from 'socket.io';
 import type { UserActor, Context } from '../context';
+import { batchesOf } from '../database/store';
 import { ApiError } from '../errors';
 import type { Authenticator } from '../feature';
 import { feedOf, streamsOf } from '../streams';
-import { inTurns } from '../turns';
+import { yieldingBatches } from '../yielding';
 import { sessionRoom, type Signal } from './signals';
 
-const SOCKETS_PER_BATCH = 1000;
+const SOCKETS_PER_BATCH = 500;
 /** Closing a socket, or reloading its streams, costs much more than sending it an event. */
 const SLOW_STEPS_PER_BATCH = 100;
 
@@ -58,7 +60,8 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
   async function recheck(rooms: string[]) {
     const affected = socketsIn(rooms);
     for (const socket of affected) dataOf(socket).streamsVersion++;
-    for await (const batch of inTurns(affected, SLOW_STEPS_PER_BATCH)) await Promise.all(batch.map(loadStreams));
+    for await (const batch of yieldingBatches(affected, SLOW_STEPS_PER_BATCH))
+      await Promise.all(batch.map(loadStreams));
   }
 
   /** They all stop hearing events at once, although a crowd is then disconnected in batches. */
@@ -68,20 +71,27 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
       dataOf(socket).streamsVersion++;
       for (const stream of dataOf(socket).streams) follow(socket, stream, false);
     }
-    for await (const batch of inTurns(affected, SLOW_STEPS_PER_BATCH)) batch.forEach((socket) => close(socket, code));
+    for await (const batch of yieldingBatches(affected, SLOW_STEPS_PER_BATCH))
+      batch.forEach((socket) => close(socket, code));
   }
 
-  /** Sends to a large audience in batches, between which requests are served and some sockets may lose the stream. */
-  async function sendInBatches(audience: Socket[], event: string, record: unknown, position: StreamPosition) {
-    for await (const batch of inTurns(audience, SOCKETS_PER_BATCH)) {
+  let largeSends = Promise.resolve();
+
+  /** Large audiences are served one batch at a time, with requests in between. Meanwhile a socket may lose the stream. */
+  function send(audience: Socket[], event: string, record: unknown, position: StreamPosition) {
+    function sendTo(batch: Socket[]) {
       const ids = batch.filter((socket) => socket.rooms.has(position.stream)).map(({ id }) => id);
       if (ids.length > 0) io.to(ids).emit(event, record, position);
+    }
+    if (audience.length <= SOCKETS_PER_BATCH) return sendTo(audience);
+    for (const batch of batchesOf(audience, SOCKETS_PER_BATCH)) {
+      largeSends = largeSends.then(() => setImmediate()).then(() => sendTo(batch));
     }
   }
 
   function sendToStream({ event, record, position }: Extract<Signal, { type: 'event' }>) {
     const size = adapter.rooms.get(position.stream)?.size ?? 0;
-    if (size > SOCKETS_PER_BATCH) void sendInBatches(socketsIn([position.stream]), event, record, position);
+    if (size > SOCKETS_PER_BATCH) send(socketsIn([position.stream]), event, record, position);
     else if (size > 0) io.to(position.stream).emit(event, record, position);
   }
 
@@ -95,8 +105,8 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
         const record = records.get(dataOf(socket).actor.id);
         if (record) (socketsByRecord.get(record) ?? socketsByRecord.set(record, []).get(record)!).push(socket);
       }
-      for await (const batch of inTurns([...socketsByRecord])) {
-        for (const [record, alike] of batch) await sendInBatches(alike, event, record, position);
+      for await (const batch of yieldingBatches([...socketsByRecord])) {
+        for (const [record, alike] of batch) send(alike, event, record, position);
       }
     }
   }

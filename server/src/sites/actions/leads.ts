@@ -4,7 +4,7 @@ import { recordAudit } from '../../audit';
 import type { RegionRow, SiteRow, UserRow } from '../../directory';
 import { addMembers, lockGroups, publishMembers, removeMembers, storeRole } from '../../groups';
 import {
-  inTurns,
+  yieldingBatches,
   invalid,
   mergeEdit,
   notFound,
@@ -115,7 +115,7 @@ async function acceptLead(tx: Tx, actor: UserActor, siteId: string, user?: UserR
 export async function acceptLeads(ctx: Context, actor: UserActor, leads: { siteId: string; userId: string }[]) {
   await requireRecentAuth(ctx, actor);
   let accepted = 0;
-  for await (const batch of inTurns(leads, SITES_PER_TRANSACTION)) {
+  for await (const batch of yieldingBatches(leads, SITES_PER_TRANSACTION)) {
     accepted += await ctx.write(async (tx) => {
       await lockGroups(tx, ...batch.map(({ siteId }) => siteId).sort());
       await lockLeads(tx);

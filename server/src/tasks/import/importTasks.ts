@@ -2,7 +2,15 @@ import { createHash } from 'node:crypto';
 import { MAX_IMPORTED_TASKS } from '@muster/contract';
 import type { RouteRequest, TaskFields, TaskImport, trackingRoutes } from '@muster/contract';
 import { NIL, v5 as derivedId } from 'uuid';
-import { ApiError, batchesOf, dateOrderOf, inTurns, newId, readSheet, requireSameContent } from '../../platform';
+import {
+  ApiError,
+  batchesOf,
+  dateOrderOf,
+  yieldingBatches,
+  newId,
+  readSheet,
+  requireSameContent,
+} from '../../platform';
 import type { Context, UserActor } from '../../platform';
 import { createTask } from '../actions/editing';
 import { withDigest } from '../notices/digest';
@@ -38,7 +46,7 @@ export async function importTasks(
   };
 
   const tasks: { line: number; assignee: string; fields: TaskFields }[] = [];
-  for await (const batch of inTurns(unfinished, 100)) {
+  for await (const batch of yieldingBatches(unfinished, 100)) {
     for (const { line, cells } of batch) {
       const task = readRow(cells, reading);
       if (typeof task === 'string') problems.push({ line, message: task });

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import { loadPersonRefs } from '../../directory';
 import { accessGroup } from '../../groups';
-import { inTurns, invalid, isInList, isoTime, type Scope, type UserActor } from '../../platform';
+import { yieldingBatches, invalid, isInList, isoTime, type Scope, type UserActor } from '../../platform';
 import { COUNTED_STATES } from '../rows';
 import type { ListState, TaskRow } from '../tables';
 import { countWhere, inScope, stateList } from './views';
@@ -111,7 +111,7 @@ export async function listWorkloads(
 
   const count = figureColumns(scope.now(), since);
   const totals = new Map<string, Figures>();
-  for await (const [ids] of inTurns([...runsOf(tasks)], 1)) {
+  for await (const [ids] of yieldingBatches([...runsOf(tasks)], 1)) {
     const { rows } = await sql<
       Figures & { id: string }
     >`select "assigneeId" as id, ${count(...FIGURES)} from "taskParts"

@@ -134,6 +134,7 @@ export async function syncNow(ctx: Context, actor: ActorRef, request: { ticket: 
 
 export const scheduledSyncJob: Job<null> = {
   kind: 'ldapSync',
+  label: 'Syncing the directory',
   everyMs: 5 * MINUTE,
   async perform(ctx) {
     const { everyHours, last } = await syncStatus(ctx);

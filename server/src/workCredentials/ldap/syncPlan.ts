@@ -2,7 +2,7 @@ import { MAX_REVIEWS, type PreviewedEntry, type SyncCounts, type SyncPreview } f
 import { describeOutcome, isAccepted, isMoving, parseStaffFields, planStaff } from '../../directory';
 import { presentReviews, reasonToHold } from '../../directory';
 import type { AcceptedOutcome, RejectedOutcome, StaffEntry, UserRow } from '../../directory';
-import { eachRow, inTurns, type ActorRef, type Scope } from '../../platform';
+import { eachRow, yieldingBatches, type ActorRef, type Scope } from '../../platform';
 import { staysLocal } from '../links';
 import { SYNC_TIMEOUT_MS, withDirectory } from './connection';
 import { findByIds, findPeople, hasLeft, type LdapPerson } from './entries';
@@ -55,7 +55,7 @@ async function screenEntries(found: LdapPerson[], userIds: Map<string, string>, 
     if (!person.id) return `It has no usable ${idAttribute}.`;
     return uses.get(person.id)! > 1 ? `Another entry has the same ${idAttribute}.` : parseStaffFields(person);
   }
-  for await (const batch of inTurns(found, 1000)) {
+  for await (const batch of yieldingBatches(found, 1000)) {
     for (const person of batch) {
       const fields = fieldsOf(person);
       const known = { userId: userIds.get(person.id), status: 'active', leaves: person.leavesAt } as const;
@@ -156,7 +156,7 @@ export async function planSync(scope: Scope, connection: LdapConnection, actor: 
     entries.notes.push(...notes.map((note) => previewed(person, note)));
   }
 
-  for await (const batch of inTurns([...plan.outcomes.entries()], 2000)) {
+  for await (const batch of yieldingBatches([...plan.outcomes.entries()], 2000)) {
     for (const [at, outcome] of batch) {
       const { person, entry } = valid[at]!;
       if (outcome === KEPT_LOCAL) unchanged++;

@@ -1,10 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import { batchesOf } from './database/store';
 
 /** Hands out batches, letting other requests run between them. On SQLite, awaiting a query lets nothing else run. */
-export async function* inTurns<Item>(items: readonly Item[], size = 256): AsyncGenerator<Item[]> {
+export async function* yieldingBatches<Item>(items: readonly Item[], size = 256): AsyncGenerator<Item[]> {
   for (const [at, batch] of batchesOf(items, size).entries()) {
-    if (at > 0) await nextTurn();
+    if (at > 0) await setImmediate();
     yield batch;
   }
 }

@@ -1,5 +1,5 @@
-import { isUnfinished, type TaskStatus } from '@muster/contract';
-import { sql, type SqlBool } from 'kysely';
+import { isUnfinished } from '@muster/contract';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { activeMemberIds } from '../../groups';
 import { flag, type Tx } from '../../platform';
 import { partsOf } from '../queries/parts';
@@ -28,32 +28,31 @@ export interface PartsChange {
 /** Those who are expected to do it, and those who were when they finished. */
 export const isCountedPart = sql<SqlBool>`"excusedAt" is null and ("removedAt" is null or "taskParts".status in ('done', 'cancelled'))`;
 
+/** An `everyone` task shows the first of these that any of its parts is in. */
+const REVIEWS_BY_WEIGHT = ['waiting', 'sentBack', 'accepted'] as const;
+
 /** An `everyone` task that has not been closed is over when nobody has it to do, and done only if all have done it. */
 async function withCounts(tx: Tx, task: TaskRow): Promise<TaskRow> {
-  const rows = await partsOf(tx, task.id)
+  const inFigures = sql`"listState" in (${sql.join(COUNTED_STATES.map((state) => sql.lit(state)))})`;
+  const count = (condition: RawBuilder<SqlBool>) => tx.db.fn.countAll<number>().filterWhere(condition);
+  const { partsTotal, partsDone, pending, completedAt, ...reviews } = await partsOf(tx, task.id)
     .select(({ fn }) => [
-      'status',
-      'review',
-      'listState',
-      fn.countAll<number>().as('count'),
-      fn.max('completedAt').as('at'),
+      fn.countAll<number>().as('partsTotal'),
+      count(sql`status = 'done'`).as('partsDone'),
+      count(sql`"completedAt" is null`).as('pending'),
+      fn.max('completedAt').as('completedAt'),
+      ...REVIEWS_BY_WEIGHT.map((review) => count(sql`review = ${sql.lit(review)} and ${inFigures}`).as(review)),
     ])
     .where(isCountedPart)
-    .groupBy(['status', 'review', 'listState'])
-    .execute();
-  const count = (wanted: (status: TaskStatus) => boolean) =>
-    rows.reduce((sum, row) => sum + (wanted(row.status) ? row.count : 0), 0);
-  const [partsDone, partsTotal] = [count((status) => status === 'done'), count(() => true)];
-  const reviews = rows.flatMap((row) => (COUNTED_STATES.includes(row.listState) ? row.review : []));
-  const review = (['waiting', 'sentBack', 'accepted'] as const).find((state) => reviews.includes(state)) ?? null;
+    .executeTakeFirstOrThrow();
+  const review = REVIEWS_BY_WEIGHT.find((state) => reviews[state] > 0) ?? null;
   const counted = { ...task, partsDone, partsTotal, review };
 
   const isAllDone = partsTotal > 0 && partsDone === partsTotal;
   // Parts that were finished offline can show that a task was not missed after all.
   if (task.listState === 'deleted' || (isClosed(task) && !(task.cause === 'missed' && isAllDone))) return counted;
-  const completedAt = Math.max(...rows.map((row) => row.at ?? 0));
   const work: Partial<WorkColumns> =
-    partsTotal === 0 || count(isUnfinished) > 0
+    partsTotal === 0 || pending > 0
       ? { status: isUnfinished(task.status) ? task.status : 'open', cause: null, completedAt: null }
       : { status: isAllDone ? 'done' : 'cancelled', cause: isAllDone ? null : 'couldNot', completedAt };
   const derived = { ...counted, ...work };

@@ -77,22 +77,34 @@ export async function storePart(tx: Tx, task: TaskRow, assigneeId: string, chang
 /** Expects these people to do an open `everyone` task. Whoever comes back finds their part as they left it. */
 export async function addAssignees(tx: Tx, task: TaskRow, userIds: string[]): Promise<number> {
   if (userIds.length === 0) return 0;
-  const known = await partsOf(tx, task.id)
-    .select(['assigneeId', 'removedAt'])
+  const returning = await updateParts(tx, task.id)
+    .set({ removedAt: null })
     .where(isInList(tx.db, 'assigneeId', userIds))
+    .where('removedAt', 'is not', null)
+    .returning('assigneeId')
     .execute();
-  const knownIds = new Set(known.map((part) => part.assigneeId));
-  const added = userIds.flatMap((userId) => (knownIds.has(userId) ? [] : newPart(task, userId)));
-  await insertParts(tx.db, added);
-  const returningIds = known.flatMap((part) => (part.removedAt === null ? [] : part.assigneeId));
-  if (returningIds.length > 0) {
-    await updateParts(tx, task.id)
-      .set({ removedAt: null })
-      .where(isInList(tx.db, 'assigneeId', returningIds))
-      .execute();
-    await refreshParts(tx, task, returningIds);
-  }
-  return added.length + returningIds.length;
+  if (returning.length > 0)
+    await refreshParts(
+      tx,
+      task,
+      returning.map((part) => part.assigneeId),
+    );
+
+  const { assigneeId: _, audienceId, ...shared } = newPart(task, '');
+  const values = Object.entries(shared).filter(([, value]) => value !== null);
+  const { numInsertedOrUpdatedRows } = await tx.db
+    .insertInto('taskParts')
+    .columns(['assigneeId', 'audienceId', ...values.map(([column]) => column as keyof TaskPartRow)])
+    .expression(
+      tx.db
+        .selectFrom('users')
+        .select(['id', (audienceId ? sql.val(audienceId) : sql.ref('id')).as('audienceId')])
+        .select(values.map(([column, value]) => sql.val(value).as(column)))
+        .where(isInList(tx.db, 'id', userIds)),
+    )
+    .onConflict((stored) => stored.doNothing())
+    .executeTakeFirstOrThrow();
+  return Number(numInsertedOrUpdatedRows) + returning.length;
 }
 
 /** Stops expecting these people to do an `everyone` task. What they finished stays, and still counts. */

@@ -19,8 +19,8 @@ import { groupBy } from '../groupBy';
 import { notifyAboutTask, notifyOfAssignment } from '../notices/notify';
 
 /** A batch writes about this many parts, in at most this many tasks. */
-const PARTS_PER_BATCH = 1500;
-const TASKS_PER_BATCH = 10;
+const PARTS_PER_BATCH = 1000;
+const TASKS_PER_BATCH = 8;
 
 interface MembershipChange {
   groupId: string;

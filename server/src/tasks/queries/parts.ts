@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { activeMembers } from '../../groups';
 import { inBatches, precompile, type Scope } from '../../platform';
 import type { TaskPartRow, TaskRow } from '../tables';
@@ -31,7 +32,11 @@ export async function pendingAssignees(scope: Scope, task: TaskRow, page?: { aft
     .where('listState', '=', 'unfinished')
     .where('assignee.status', '=', 'active')
     // A leaver's part may not have been removed yet.
-    .$if(groupId !== null, (parts) => parts.where('assigneeId', 'in', activeMembers(scope, groupId!).select('userId')));
+    .$if(groupId !== null, (parts) =>
+      parts.where(({ exists }) =>
+        exists(activeMembers(scope, groupId!).select('userId').where('userId', '=', sql.ref<string>('assigneeId'))),
+      ),
+    );
   const isUnclaimed = task.groupMode === 'anyone' && !task.assigneeUserId;
   const people = isUnclaimed ? activeMembers(scope, groupId!).select('userId').as('people') : withParts.as('people');
   const rows = await scope.db

@@ -11,7 +11,7 @@ import { countWhere, inScope, stateList } from './views';
 
 const UNCLAIMED = '';
 /** The people table reads about this many parts before it lets other requests run. */
-const PARTS_PER_READ = 20_000;
+const PARTS_PER_READ = 10_000;
 
 /** Which tasks are tracked, and the Mondays on which the viewer's last weeks began. */
 async function accessTracked(scope: Scope, actor: UserActor, tracked: TrackingScope) {
@@ -52,8 +52,12 @@ function figureColumns(now: number, since: number) {
 type Figures = Omit<Workload, 'person'>;
 const FIGURES = ['open', 'overdue', 'onTime', 'late', 'couldNot', 'missed', 'accepted', 'waiting', 'sentBack'] as const;
 
-const sumOf = (rows: Partial<Figures>[]) =>
-  Object.fromEntries(FIGURES.map((name) => [name, rows.reduce((sum, row) => sum + (row[name] ?? 0), 0)])) as Figures;
+const noFigures = () => Object.fromEntries(FIGURES.map((name) => [name, 0])) as Figures;
+
+function addTo(total: Figures, row: Partial<Figures>): Figures {
+  for (const name of FIGURES) total[name] += row[name] ?? 0;
+  return total;
+}
 
 export async function countFigures(scope: Scope, actor: UserActor, tracked: TrackingScope): Promise<TrackingFigures> {
   const { mondays, since, unfinished, finished, inReview } = await accessTracked(scope, actor, tracked);
@@ -70,7 +74,7 @@ export async function countFigures(scope: Scope, actor: UserActor, tracked: Trac
     ].map((query) => query.$castTo<Partial<Figures> & { week?: number }>().execute(scope.db)),
   );
   const rows = results.flatMap((result) => result.rows);
-  const { onTime: _onTime, late: _late, ...totals } = sumOf(rows);
+  const { onTime: _onTime, late: _late, ...totals } = rows.reduce(addTo, noFigures());
   return {
     ...totals,
     weeks: mondays.map((monday, at) => {
@@ -120,7 +124,7 @@ export async function listWorkloads(
     );
     for (const row of rows) {
       const id = groupIds.has(row.id) ? UNCLAIMED : row.id;
-      totals.set(id, sumOf([row, totals.get(id) ?? {}]));
+      totals.set(id, addTo(totals.get(id) ?? noFigures(), row));
     }
   }
 

@@ -22,7 +22,7 @@ const count = z.number();
 const names = z.array(textSchema(1, 120)).max(500, 'Choose at most 500');
 const named = z.object({ id: idSchema, name: z.string() });
 
-/** Whoever matches any of these gets the task. Groups are private, so they go with none of the others. */
+/** Whoever matches any of these gets the task. Leads and managers have no sight of what goes to a group as such. */
 export const publicationAudienceSchema = z.object({
   all: z.boolean().default(false),
   /** By name. */
@@ -79,7 +79,7 @@ export const publicationSchema = z.object({
   publishAt: instantSchema,
   /** While it is `paused` nothing new goes out, because its author has left or may no longer publish it. */
   state: z.enum(['scheduled', 'published', 'paused', 'withdrawn']),
-  /** While it is being sent, changed or withdrawn: how many sites or groups have been reached. */
+  /** While it is being sent, changed or withdrawn: how many of its batches are done. */
   progress: z.object({ done: count, total: count, hasFailed: z.boolean() }).nullable(),
   author: personRefSchema,
   sharedWith: z.array(personRefSchema),

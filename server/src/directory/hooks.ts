@@ -11,7 +11,7 @@ export const addressesChanged = defineHook<{ userIds: string[] }>();
 /** People who were created, or whose site, department, status or `isExternal` changed. It fires after those above. */
 export const peopleChanged = defineHook<{ changes: { before: UserRow | null; after: UserRow }[] }>();
 
-/** Sites that were created, or given another region or time zone. It fires before anyone moves into a new one. */
+/** Sites that were created, closed, reopened, or given another region or time zone. It fires before anyone moves into a new one. */
 export const sitesSaved = defineHook<{ created: SiteRow[]; changed: SiteRow[] }>();
 
 /** Existing people whom an import, a sync or SCIM has just changed, and who asked for it. */

@@ -14,6 +14,7 @@ import { idempotency2 } from './idempotency2';
 import { tasks2 } from './tasks2';
 import { tasks3 } from './tasks3';
 import { platform2 } from './platform2';
+import { publications2 } from './publications2';
 import { addUploadTotals } from './uploadTotals';
 
 /** Every store runs these in this order, so a fresh store and an upgraded one end alike. Add new ones at the end. */
@@ -34,4 +35,5 @@ export const allMigrations: Migrations = {
   'accounts/3': accounts3,
   'tasks/3': tasks3,
   'apiTokens/2': apiTokens2,
+  'publications/2': publications2,
 };

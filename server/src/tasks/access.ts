@@ -2,6 +2,7 @@ import { taskAbilities, type Task, type TaskViewer } from '@muster/contract';
 import { loadGroups, lockGroups, requireOpenGroup, rolesIn } from '../groups';
 import { ApiError, forbidden, inBatches, invalid, notFound, precompile } from '../platform';
 import type { ActorRef, Scope, TokenActor, Tx, UserActor } from '../platform';
+import { loadOversight, type Oversight } from './publications/oversight';
 import { findPart, loadParts } from './queries/parts';
 import type { TaskPartRow, TaskRow } from './tables';
 
@@ -14,31 +15,60 @@ export type NamedActor = ActorRef & { name: string };
 /** Someone's relation to one task. `part` is loaded only where the task has a list of people. */
 export interface Viewer extends TaskViewer {
   part?: TaskPartRow;
+  /** Only on a copy of a published task. */
+  oversight?: Oversight;
   /** They are treated as the member that they were when they did the work that now arrives. */
   hasMoved?: boolean;
 }
 
-export const viewerOf = (userId: string, role?: TaskViewer['role'], part?: TaskPartRow): Viewer => ({
+export const viewerOf = (
+  userId: string,
+  role?: TaskViewer['role'],
+  part?: TaskPartRow,
+  oversight?: Oversight,
+): Viewer => ({
   userId,
   role: role ?? null,
   part,
+  oversight,
   hasPart: !!part && part.excusedAt === null && part.listState !== 'deleted' && (!!role || part.audienceId === userId),
 });
 
-/** The one rule of who sees a task: its creator, and the members of its group or else its assignees. */
-export function maySee(task: TaskRow, { userId, role, part }: Viewer): boolean {
+/** Where each person does a published task, a member who was not asked does not see it. */
+function isSentCopy(task: TaskRow, { role, part }: Viewer): boolean {
+  if (!task.assigneeGroupId) return part?.removedAt === null;
+  return (
+    role === 'admin' || (role !== null && (task.groupMode !== 'everyone' || (!!part && part.listState !== 'deleted')))
+  );
+}
+
+/** They may open a published task only for their reports' parts, so its comments are not theirs to read. */
+export const seesOnlyReports = (task: TaskRow, viewer: Viewer) =>
+  viewer.oversight?.seesAll === false && !isSentCopy(task, viewer);
+
+/**
+ * The one rule of who sees a task: its creator, and the members of its group or else its assignees. For a published
+ * task, those who oversee it take the creator's place.
+ */
+export function maySee(task: TaskRow, viewer: Viewer): boolean {
+  const { userId, role, part } = viewer;
   if (task.listState === 'deleted') return false;
+  if (task.publicationId) return !!viewer.oversight || isSentCopy(task, viewer);
   if (task.creatorId === userId) return true;
   return task.assigneeGroupId ? role !== null : task.assigneeUserId === userId || part?.removedAt === null;
 }
 
 /** Answers and reasons on a part are for its person and for those who manage or check the task. */
-export const maySeeWorkOf = (task: TaskRow, viewer: Viewer, personId: string) =>
-  personId === viewer.userId || task.creatorId === viewer.userId || viewer.role === 'admin';
+export function maySeeWorkOf(task: TaskRow, { userId, role, oversight }: Viewer, personId: string): boolean {
+  if (personId === userId || role === 'admin') return true;
+  return task.publicationId
+    ? !!oversight && (oversight.seesAll || oversight.reportIds.includes(personId))
+    : task.creatorId === userId;
+}
 
 /** The creator may always check, and the group's admins where it is left to them. */
-export const isCheckerOf = (task: TaskRow, { userId, role }: Viewer, part: TaskPartRow) =>
-  task.creatorId === userId ||
+export const isCheckerOf = (task: TaskRow, { userId, role, oversight }: Viewer, part: TaskPartRow) =>
+  (task.publicationId ? !!oversight?.isOwner : task.creatorId === userId) ||
   (role === 'admin' && (task.checkedBy === 'groupAdmins' || part.checkerId === task.assigneeGroupId));
 
 export const isOwnWork = (part: TaskPartRow, userId: string) =>
@@ -46,9 +76,13 @@ export const isOwnWork = (part: TaskPartRow, userId: string) =>
 
 export async function viewersAmong(scope: Scope, task: TaskRow, userIds: string[]): Promise<string[]> {
   const roles = await rolesIn(scope, task.assigneeGroupId, userIds);
-  const parts = task.hasPeople && !task.assigneeGroupId ? await loadParts(scope, [task.id], userIds) : [];
+  const oversightOf = await loadOversight(scope, [task], userIds);
+  const parts =
+    task.hasPeople && (task.publicationId || !task.assigneeGroupId) ? await loadParts(scope, [task.id], userIds) : [];
   const partOf = new Map(parts.map((part) => [part.assigneeId, part]));
-  return userIds.filter((userId) => maySee(task, viewerOf(userId, roles.get(userId), partOf.get(userId))));
+  return userIds.filter((userId) =>
+    maySee(task, viewerOf(userId, roles.get(userId), partOf.get(userId), oversightOf(task, userId))),
+  );
 }
 
 /** A person gives a task or a template only to a group that they are in. An API token has its own list. */
@@ -92,7 +126,8 @@ export type AccessedTask = TaskRow & { viewer: Viewer; can: Task['can'] };
 
 async function authorise(scope: Scope, actor: Pick<Caller, 'id'>, task: TaskRow): Promise<AccessedTask> {
   const role = (await rolesIn(scope, task.assigneeGroupId, [actor.id])).get(actor.id);
-  const viewer = viewerOf(actor.id, role, task.hasPeople ? await findPart(scope, task.id, actor.id) : undefined);
+  const part = task.hasPeople ? await findPart(scope, task.id, actor.id) : undefined;
+  const viewer = viewerOf(actor.id, role, part, (await loadOversight(scope, [task], [actor.id]))(task, actor.id));
   if (!maySee(task, viewer)) throw notFound('task');
   return { ...task, viewer, can: taskAbilities(task, viewer) };
 }

@@ -70,12 +70,13 @@ const taskFeed: Feed<Task | Removed> = {
         rolesIn(scope, row.assigneeGroupId, userIds),
       ]);
       for (const userId of userIds) {
-        const viewer = viewerOf(userId, roles.get(userId), details.part(row, userId));
+        const viewer = viewerOf(userId, roles.get(userId), details.part(row, userId), details.oversight(row, userId));
         if (!maySee(row, viewer)) {
           payloads.set(userId, { id, removed: true });
           continue;
         }
-        const isNamed = viewer.part || [row.creatorId, row.assigneeUserId, row.completedBy].includes(userId);
+        const isNamed =
+          viewer.part || viewer.oversight || [row.creatorId, row.assigneeUserId, row.completedBy].includes(userId);
         const key = isNamed ? userId : `${viewer.role} ${details.remindAt(row, userId)}`;
         if (!shared.has(key)) shared.set(key, presentFor(row, viewer, details));
         payloads.set(userId, shared.get(key)!);

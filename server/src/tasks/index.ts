@@ -8,6 +8,7 @@ import { membershipJob, membershipListeners, newcomersJob, peopleJob } from './j
 import { moveTimers, snoozeJob, timerJob } from './jobs/reminders';
 import { digestJob } from './notices/digest';
 import { assignmentJob } from './notices/notify';
+import { maySeeFilesOf, publicationHandlers, publicationJobs, publicationListeners } from './publications';
 import { routes } from './routes';
 import { seriesChangeJob } from './series/editing';
 import { followOccurrences, seriesJob } from './series/occurrences';
@@ -25,7 +26,7 @@ export { saveTask } from './actions/save';
 export { setStatus } from './actions/status';
 
 export const tasks: Feature = {
-  routes: [...routes, ...templateRoutes, ...trackingHandlers],
+  routes: [...routes, ...templateRoutes, ...trackingHandlers, ...publicationHandlers],
   jobs: [
     assignmentJob,
     digestJob,
@@ -41,6 +42,7 @@ export const tasks: Feature = {
     snoozeJob,
     summaryJob,
     timerJob,
+    ...publicationJobs,
   ],
   listeners: [
     moveTimers,
@@ -51,8 +53,10 @@ export const tasks: Feature = {
     ...membershipListeners,
     ...assigneeListeners,
     ...checkerListeners,
+    // A publication that finds a new author by itself needs no successor.
+    ...publicationListeners,
     ...leaverListeners,
   ],
   feeds: taskFeeds,
-  fileHolders: taskFileHolders,
+  fileHolders: { ...taskFileHolders, publication: maySeeFilesOf },
 };

@@ -5,6 +5,7 @@ import { loadGroups } from '../groups';
 import { isoTime, notFound, optionalIsoTime, type Scope } from '../platform';
 import { isCheckerOf, isOwnWork, maySee, maySeeWorkOf, viewerOf, type Viewer } from './access';
 import { opensAtOf, reminderTime } from './dueTimes';
+import { loadOversight } from './publications/oversight';
 import { answerOwner, loadAnswers } from './queries/answers';
 import { forPairs, loadParts } from './queries/parts';
 import { loadTimeZones, remindsByMorning } from './queries/timeZones';
@@ -35,7 +36,7 @@ export async function loadNames(scope: Scope, rows: TaskRow[], viewerId = '', ot
 export async function loadDetails(scope: Scope, rows: TaskRow[], userIds: string[], viewerId?: string) {
   const idsOf = (wanted: (row: TaskRow) => unknown) => rows.filter(wanted).map(({ id }) => id);
   const checkedIds = rows.flatMap((row) => (row.review === 'waiting' && soleAssigneeOf(row)) || []);
-  const [parts, answers, snoozes, zones] = await Promise.all([
+  const [parts, answers, snoozes, zones, oversight] = await Promise.all([
     loadParts(
       scope,
       idsOf((row) => row.hasPeople || row.review === 'waiting'),
@@ -54,6 +55,7 @@ export async function loadDetails(scope: Scope, rows: TaskRow[], userIds: string
           .execute(),
     ),
     loadTimeZones(scope, rows.some(remindsByMorning) ? userIds : []),
+    loadOversight(scope, rows, viewerId ? [viewerId] : userIds),
   ]);
   const named = [...answers.answererIds, ...parts.map((part) => reasonOf(part)?.byId ?? null)];
   const partByKey = new Map(parts.map((part) => [part.taskId + part.assigneeId, part]));
@@ -61,6 +63,7 @@ export async function loadDetails(scope: Scope, rows: TaskRow[], userIds: string
   return {
     ...(await loadNames(scope, rows, viewerId, named)),
     answers,
+    oversight,
     part: (row: TaskRow, assigneeId: string | null) => partByKey.get(row.id + assigneeId),
     remindAt: (row: TaskRow, userId: string) =>
       snoozeByKey.get(row.id + userId) ?? (row.dueDate ? reminderTime(row, zones.get(userId)) : row.remindAt),
@@ -181,7 +184,12 @@ export async function presentParts(scope: Scope, viewerId: string, shown: { row:
   const userIds = [...new Set([viewerId, ...shown.flatMap(({ personId }) => personId ?? [])])];
   const details = await loadDetails(scope, [...new Set(shown.map(({ row }) => row))], userIds, viewerId);
   return shown.flatMap(({ row, personId }) => {
-    const viewer = viewerOf(viewerId, details.roleIn(row.assigneeGroupId), details.part(row, viewerId));
+    const viewer = viewerOf(
+      viewerId,
+      details.roleIn(row.assigneeGroupId),
+      details.part(row, viewerId),
+      details.oversight(row, viewerId),
+    );
     return maySee(row, viewer) ? presentFor(row, viewer, details, personId) : [];
   });
 }

@@ -11,7 +11,7 @@ export const stepsOf = ({ checklist }: Pick<TaskRow, 'checklist'>): StoredStep[]
     ...definitionOf(step),
     rewordedAt: step.rewordedAt,
   }));
-export const attachmentsOn = (task: TaskRow): Task['attachments'] => JSON.parse(task.attachments);
+export const attachmentsOn = (task: Pick<TaskRow, 'attachments'>): Task['attachments'] => JSON.parse(task.attachments);
 export const repeatOf = (task: Pick<TaskRow, 'repeat'>): Task['repeat'] => JSON.parse(task.repeat ?? 'null');
 export const reasonOf = (work: Pick<WorkColumns, 'reason'>): Reason | null => JSON.parse(work.reason ?? 'null');
 
@@ -33,6 +33,9 @@ export const soleAssigneeOf = (task: TaskRow) =>
 
 /** The creator, if they hear of what happens to the task. A token cannot, and a publisher has the roll-up instead. */
 export const followingCreator = (task: TaskRow) => (task.creatorName || task.publicationId ? [] : [task.creatorId]);
+
+/** A published task that people share only because they are in no site's group. They do not read each other's comments. */
+export const isAmongStrangers = (task: TaskRow) => task.publicationId !== null && task.assigneeGroupId === null;
 
 export const NOT_STARTED: WorkColumns = {
   status: 'open',

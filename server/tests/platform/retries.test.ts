@@ -31,6 +31,7 @@ async function creates(maya, ana) {
     'POST /posts/:id/replies': [{ params: post, body: { body: 'Yes' } }, { body: 'No' }],
     'POST /tasks': [{ body: { title: 'Sweep' } }, { priority: 'high' }],
     'POST /tasks/:id/comments': [{ params: task, body: { body: 'Done' } }, { body: 'Not done' }],
+    'POST /publications': [{ body: { title: 'Recall', audience: { groupIds: [group.id] } } }, { title: 'Lot 2291' }],
     'POST /task-templates': [{ body: { title: 'Open up' } }, { title: 'Close down' }],
   };
 }

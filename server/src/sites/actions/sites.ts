@@ -1,6 +1,6 @@
 import { MAX_SITES, siteKeyOf, type RouteRequest, type siteAdminRoutes } from '@muster/contract';
 import { recordAudit } from '../../audit';
-import { findSitesByName, regionIdFor, renameSiteOfPeople, saveSites, type SiteRow } from '../../directory';
+import { findSitesByName, regionIdFor, renameSiteOfPeople, saveSites, sitesSaved, type SiteRow } from '../../directory';
 import { updateGroup } from '../../groups';
 import { invalid, mergeEdit, type Tx, type UserActor } from '../../platform';
 import { lockSite } from '../access';
@@ -78,6 +78,9 @@ export async function updateSite(tx: Tx, actor: UserActor, id: string, body: Bod
       actor,
       details: { site: name, field, from: before[field], to: after[field] },
     });
+  }
+  if (closed !== before.closed || changed.some((field) => field !== 'name')) {
+    await sitesSaved.fire(tx, { created: [], changed: [after] });
   }
   if (closed !== before.closed) {
     await recordAudit(tx, { action: closed ? 'site.closed' : 'site.reopened', actor, details: { site: name } });

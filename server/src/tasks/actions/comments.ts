@@ -1,9 +1,11 @@
 import type { RouteRequest, TaskComment, taskRoutes } from '@muster/contract';
 import { attachFiles } from '../../files';
-import { conflict, invalid, isRetry, newId, type Tx } from '../../platform';
-import { viewersAmong, type Caller } from '../access';
+import { conflict, forbidden, invalid, isRetry, newId, type Tx } from '../../platform';
+import { seesOnlyReports, viewersAmong, type Caller } from '../access';
 import { notifyAboutTask } from '../notices/notify';
+import { findPart } from '../queries/parts';
 import { asComment, presentEntries } from '../queries/timeline';
+import { isAmongStrangers } from '../rows';
 import type { TaskRow } from '../tables';
 import { commentFiles } from './attachments';
 import { accessForWork } from './offlineWork';
@@ -18,7 +20,13 @@ async function notifyOfComment(tx: Tx, actor: Caller, task: TaskRow, body: strin
     .where('taskId', '=', task.id)
     .where('kind', '=', 'comment')
     .execute();
-  const involved = [task.creatorId, task.assigneeUserId, ...commenters.map((entry) => entry.actorId)];
+  const isHeardByAll =
+    !isAmongStrangers(task) || actor.id === task.creatorId || !(await findPart(tx, task.id, actor.id));
+  const involved = [
+    task.creatorId,
+    task.assigneeUserId,
+    ...(isHeardByAll ? commenters : []).map((entry) => entry.actorId),
+  ];
   const tokenId = task.creatorName && task.creatorId;
   const others = involved.filter((id): id is string => id !== null && id !== tokenId && !mentioned.includes(id));
   const mention = { kind: 'mention', body, mailIfUnseen: true } as const;
@@ -36,6 +44,8 @@ export async function addComment(
   if (!body && fileIds.length === 0) throw invalid('Write a comment or attach a file.', 'body');
   const id = givenId ?? origin?.changeId ?? newId();
   const task = await accessForWork(tx, actor, taskId, origin);
+  if (seesOnlyReports(task, task.viewer))
+    throw forbidden("Only this site's people and the task's publishers can comment.");
   const stored = tx.db.selectFrom('taskEntries').selectAll().where('id', '=', id);
   const existing = await stored.executeTakeFirst();
   if (!isRetry(actor, existing?.actorId)) {

@@ -6,7 +6,7 @@ import { reminderTime } from '../dueTimes';
 import { publishProgressSoon, publishTask, publishTaskTo } from '../events';
 import { cancelTaskEmail, notifyOfChange, withdrawFromOutsiders } from '../notices/changes';
 import { notifyAssignees } from '../notices/notify';
-import { listStateOf } from '../rows';
+import { isAmongStrangers, listStateOf } from '../rows';
 import type { TaskEntryRow, TaskRow } from '../tables';
 import { alignParts, type PartsChange } from './alignParts';
 import { mayAwaitCheck, publishToCheckers } from './checkers';
@@ -110,7 +110,8 @@ export async function saveTask(tx: Tx, before: TaskRow, changes: Partial<TaskRow
 
 /** `saveTask` after a change to one person's part, or to their answers. */
 export async function savePartChange(tx: Tx, task: TaskRow, userId: string, change: Change): Promise<TaskRow> {
-  const countsOnly = task.partsTotal > MAX_PARTS_SENT_WHOLE;
+  // People with no site share a published task but no stream, and one's work is nothing to the others.
+  const countsOnly = task.partsTotal > MAX_PARTS_SENT_WHOLE || isAmongStrangers(task);
   // On a published task, members do not see each other's work.
   const kind = change.reason || task.publicationId ? 'restricted' : 'change';
   const after = await saveTask(
@@ -120,7 +121,7 @@ export async function savePartChange(tx: Tx, task: TaskRow, userId: string, chan
     { ...change, countsOnly, entry: { kind, subjectId: userId, ...change.entry } },
   );
   if (countsOnly) publishTaskTo(tx, userId, after);
-  if (countsOnly && change.entry?.kind !== 'private') await publishProgressSoon(tx, after);
+  if (countsOnly && change.entry?.kind !== 'private' && !isAmongStrangers(task)) await publishProgressSoon(tx, after);
   return after;
 }
 

@@ -2,11 +2,12 @@ import type { PageQuery } from '@muster/contract';
 import { sql, type Expression } from 'kysely';
 import { recordAudit } from '../../audit';
 import { holdsRole, loadPersonRefs, peopleDisabled, requireActivePeople } from '../../directory';
-import { batchesOf, conflict, fetchPage, isInList, newId, notFound } from '../../platform';
+import { batchesOf, conflict, fetchPage, invalid, isInList, newId, notFound } from '../../platform';
 import type { Context, Scope, Tx, UserActor } from '../../platform';
 import { lockTask } from '../access';
 import { saveTask, taskSaved } from '../actions/save';
 import { inDigest, sendDigest } from '../notices/digest';
+import { transferPublications } from '../publications/actions';
 import { transferSeries } from '../series/editing';
 import { awaitingCheck } from './checkers';
 import { HANDOVER_PAGE, notifyOfHandover, tasksOf } from './notices';
@@ -31,7 +32,8 @@ const needingCreator = (scope: Scope, creatorId: Expression<string>) =>
     );
 
 const countFor = (scope: Scope, creatorId: Expression<string>) =>
-  sql<number>`(select count(*) from ${needingCreator(scope, creatorId)} as needing)`;
+  sql<number>`(select count(*) from ${needingCreator(scope, creatorId)} as needing)
+    + (select count(*) from publications where "authorId" = ${creatorId} and "endedAt" is null)`;
 
 async function askForSuccessors(tx: Tx, userIds: string[]) {
   const counted = tx.db.selectFrom('users').select(['id', countFor(tx, sql.ref('users.id')).as('count')]);
@@ -127,5 +129,12 @@ export async function transferTasks(ctx: Context, actor: UserActor, leaverId: st
     moved = await ctx.write((tx) => transferSome(tx, actor, transfer));
   }
   await ctx.write((tx) => sendDigest(tx, transfer.digestId));
-  return { transferred };
+  const { moved, left } = await ctx.write((tx) => transferPublications(tx, actor, leaverId, successorId));
+  if (left > 0 && transferred + moved === 0) {
+    throw invalid(
+      'What is left is published tasks. Choose someone who may publish to everyone who gets them.',
+      'successorId',
+    );
+  }
+  return { transferred: transferred + moved };
 }

@@ -42,7 +42,8 @@ export function publicationsKnownTo(scope: Scope, userId: string) {
 type KnownPublication = PublicationRow & Record<'isOwned' | 'reachesSites' | 'reachesReports', number>;
 
 /** A publication with the caller's relation to it. Which of its copies they see is in `oversight.ts`. */
-export type AccessedPublication = KnownPublication & Pick<Publication, 'sight' | 'can'> & { viewerId: string; isOwner: boolean };
+export type AccessedPublication = KnownPublication &
+  Pick<Publication, 'sight' | 'can'> & { viewerId: string; isOwner: boolean };
 
 /** Owning a publication gives nothing to someone who may no longer publish to any of its audience. */
 export function authorise(row: KnownPublication, rights: Rights): AccessedPublication | undefined {
@@ -84,10 +85,16 @@ export async function maySeeFilesOf(scope: Scope, actor: UserActor, id: string):
   const { db } = scope;
   const { groupMode } = await lockPublication(scope, id);
   const ownGroups = groupIdsOf(scope, actor.id).$if(groupMode === 'everyone', (all) => all.where('role', '=', 'admin'));
-  const ofGroups = db.selectFrom('publicationCopies').select('taskId').where('publicationId', '=', id).where('placeId', 'in', ownGroups);
+  const ofGroups = db
+    .selectFrom('publicationCopies')
+    .select('taskId')
+    .where('publicationId', '=', id)
+    .where('placeId', 'in', ownGroups);
   const ownParts = db
     .selectFrom('publicationRecipients as recipient')
-    .innerJoin('taskParts as part', (join) => join.onRef('part.taskId', '=', 'recipient.taskId').on('part.assigneeId', '=', actor.id))
+    .innerJoin('taskParts as part', (join) =>
+      join.onRef('part.taskId', '=', 'recipient.taskId').on('part.assigneeId', '=', actor.id),
+    )
     .select('part.taskId')
     .where('recipient.publicationId', '=', id)
     .where('recipient.userId', '=', actor.id)

@@ -1,4 +1,10 @@
-import { firstDayOf, sortKeyOf, type PublicationFields, type publicationRoutes, type RouteRequest } from '@muster/contract';
+import {
+  firstDayOf,
+  sortKeyOf,
+  type PublicationFields,
+  type publicationRoutes,
+  type RouteRequest,
+} from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { attachFiles, detachFiles } from '../../files';
 import { ApiError, canonicalJson, invalid, isRetry, newId, type Tx, type UserActor } from '../../platform';
@@ -96,7 +102,10 @@ export async function createPublication(tx: Tx, actor: UserActor, { id = newId()
     ...{ revision: 1, version: 1, fieldVersions: '{}', createdAt: now, updatedAt: now },
   };
   const row = await withChanges(tx, actor, blank, fields);
-  await tx.db.insertInto('publications').values({ ...row, scheduleFrom: row.publishAt }).execute();
+  await tx.db
+    .insertInto('publications')
+    .values({ ...row, scheduleFrom: row.publishAt })
+    .execute();
   await addOwner(tx, id, actor.id);
   await recordAudit(tx, { action: 'publication.created', actor, details: { publicationId: id } });
   await alignPublication(tx, id);
@@ -108,12 +117,19 @@ async function requireChangeable(tx: Tx, before: PublicationRow, after: Publicat
   if (after.publishAt !== before.publishAt) throw invalid('It has been published already.', 'publishAt');
   if (!before.repeat === !after.repeat) return;
   throw invalid(
-    before.repeat ? 'To stop it repeating, give the repeat a last day.' : 'It has gone out once. Publish a new task to repeat it.',
+    before.repeat
+      ? 'To stop it repeating, give the repeat a last day.'
+      : 'It has gone out once. Publish a new task to repeat it.',
     'repeat',
   );
 }
 
-export async function updatePublication(tx: Tx, actor: UserActor, id: string, { baseVersion, ...fields }: Body<'update'>) {
+export async function updatePublication(
+  tx: Tx,
+  actor: UserActor,
+  id: string,
+  { baseVersion, ...fields }: Body<'update'>,
+) {
   const before = await accessOwnPublication(tx, actor, id);
   requireNotWithdrawn(before);
   const after = await withChanges(tx, actor, before, fields);
@@ -175,7 +191,11 @@ export async function handOverPublication(tx: Tx, actor: UserActor, id: string, 
 
 /** An admin gives a leaver's open publications to a successor. Those that the successor may not publish stay behind. */
 export async function transferPublications(tx: Tx, actor: UserActor, leaverId: string, successorId: string) {
-  const open = tx.db.selectFrom('publications').select('id').where('authorId', '=', leaverId).where('endedAt', 'is', null);
+  const open = tx.db
+    .selectFrom('publications')
+    .select('id')
+    .where('authorId', '=', leaverId)
+    .where('endedAt', 'is', null);
   const rights = await loadRights(tx, successorId);
   const outcome = { moved: 0, left: 0 };
   for (const { id } of await open.orderBy('id').execute()) {

@@ -50,7 +50,8 @@ export const publicationListeners = [
     await publishChangeSoon(tx, publicationId);
 
     const isReopened = !!before && before.listState !== 'unfinished' && after.listState === 'unfinished';
-    if (isReopened) await tx.db.updateTable('publicationCopies').set({ reopenedAt: tx.now() }).where('taskId', '=', taskId).execute();
+    if (isReopened)
+      await tx.db.updateTable('publicationCopies').set({ reopenedAt: tx.now() }).where('taskId', '=', taskId).execute();
     // A mover's work can arrive late or be sent back, which changes whether their new site is to ask them.
     if (isReopened || (former && former.departed !== tally.departed)) {
       await followJob.start(tx, { items: [{ taskId }], payload: publicationId, defer: true });
@@ -72,7 +73,11 @@ export const publicationListeners = [
   groupArchived.listen(async (tx, { groupId }) => reviseSoon(tx, idsOf(await publishedTo(tx, groupId)))),
 
   peopleDisabled.listen(async (tx, { userIds }) => {
-    const ids = idsOf(await openPublications(tx).where(isInList(tx.db, 'authorId', userIds)).execute());
+    const ids = idsOf(
+      await openPublications(tx)
+        .where(isInList(tx.db, 'authorId', userIds))
+        .execute(),
+    );
     for (const id of ids) await withAbleAuthor(tx, await lockPublication(tx, id));
     await reviseSoon(tx, ids);
   }),

@@ -63,11 +63,9 @@ export async function loadOversight({ db }: Scope, tasks: TaskRow[], userIds: st
   const rows = await forPairs(taskIds, userIds, (ids) => selectOverseers(db, ids));
   return (task: TaskRow, userId: string): Oversight | undefined => {
     const own = rows.filter((row) => row.taskId === task.id && row.userId === userId);
-    if (own.length === 0) return undefined;
-    return {
-      isOwner: own.some((row) => row.isOwner === 1),
-      seesAll: own.some((row) => row.reportId === null),
-      reportIds: task.groupMode === 'everyone' ? own.flatMap((row) => row.reportId ?? []) : [],
-    };
+    const seesAll = own.some((row) => row.reportId === null);
+    const reportIds = task.groupMode === 'everyone' ? own.flatMap((row) => row.reportId ?? []) : [];
+    if (!seesAll && reportIds.length === 0) return undefined;
+    return { isOwner: own.some((row) => row.isOwner === 1), seesAll, reportIds };
   };
 }

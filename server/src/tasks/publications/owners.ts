@@ -2,6 +2,7 @@ import { MAX_PUBLICATION_SHARES } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { requireActivePeople } from '../../directory';
 import { conflict, invalid, SYSTEM, type Tx, type UserActor } from '../../platform';
+import { isActivePerson } from '../queries/parts';
 import { accessOwnPublication, ownerIdsOf } from './access';
 import { publishChangeTo } from './events';
 import { audienceOf, coversAll, loadRights } from './rights';
@@ -13,6 +14,12 @@ export const addOwner = ({ db }: Tx, publicationId: string, userId: string) =>
     .insertInto('publicationOwners')
     .values({ publicationId, userId })
     .onConflict((stored) => stored.doNothing())
+    .execute();
+
+const removeOwner = ({ db }: Tx, publicationId: string, userId: string) =>
+  db
+    .deleteFrom('publicationOwners')
+    .where((owner) => owner.and({ publicationId, userId }))
     .execute();
 
 export async function requireAble(tx: Tx, publication: PublicationRow, userId: string, field: string): Promise<void> {
@@ -34,9 +41,18 @@ export async function changeAuthor(
   const changes = { authorId, editorId: authorId, revision: publication.revision + 1 };
   await tx.db.updateTable('publications').set(changes).where('id', '=', id).execute();
   await addOwner(tx, id, authorId);
-  await recordAudit(tx, { action: 'publication.handedOver', actor, subjectId: authorId, details: { publicationId: id } });
+  if (!(await isActivePerson(tx, publication.authorId))) await removeOwner(tx, id, publication.authorId);
+  await recordAudit(tx, {
+    action: 'publication.handedOver',
+    actor,
+    subjectId: authorId,
+    details: { publicationId: id },
+  });
   if (actor.id !== authorId) {
-    await notifyAboutPublication(tx, [authorId], publication, { title: 'A published task was handed over to you', body: title });
+    await notifyAboutPublication(tx, [authorId], publication, {
+      title: 'A published task was handed over to you',
+      body: title,
+    });
   }
   return { ...publication, ...changes };
 }
@@ -66,10 +82,12 @@ export async function sharePublication(tx: Tx, actor: UserActor, id: string, use
     }
     await requireAble(tx, publication, userId, 'userId');
     await addOwner(tx, id, userId);
-    await notifyAboutPublication(tx, [userId], publication, { title: `${actor.name} shared a published task with you` });
+    await notifyAboutPublication(tx, [userId], publication, {
+      title: `${actor.name} shared a published task with you`,
+    });
   } else {
     if (userId === publication.authorId) throw conflict('Hand it over before you remove its author.');
-    await tx.db.deleteFrom('publicationOwners').where((owner) => owner.and({ publicationId: id, userId })).execute();
+    await removeOwner(tx, id, userId);
   }
   publishChangeTo(tx, id, [...ownerIds, userId]);
 }

@@ -33,7 +33,8 @@ export async function loadReach({ db }: Scope, audience: Audience, groupMode: Gr
   for (const { id, timeZone } of isEverywhere ? sites : chosen) {
     places.set(id, { id, timeZone, isPrivate: false, isAllowed: rights.isPublisher || rights.siteIds.has(id) });
   }
-  if (isEverywhere) places.set(NO_PLACE, { id: NO_PLACE, timeZone: null, isPrivate: false, isAllowed: rights.isPublisher });
+  if (isEverywhere)
+    places.set(NO_PLACE, { id: NO_PLACE, timeZone: null, isPrivate: false, isAllowed: rights.isPublisher });
   for (const { id } of groups.filter((group) => !places.has(group.id))) {
     const timeZone = sites.find((site) => site.id === id)?.timeZone ?? null;
     places.set(id, { id, timeZone, isPrivate: true, isAllowed: rights.groupIds.has(id) });
@@ -60,7 +61,10 @@ export const HAS_NO_SITE = sql<SqlBool>`(users."siteId" is null
 export async function sizeOf(scope: Scope, audience: Audience, groupMode: GroupMode, rights: Rights) {
   const { db } = scope;
   const { places, groupIds, isEligible, isChosen } = await loadReach(scope, audience, groupMode, rights);
-  const members = db.selectFrom('memberships').select('userId').where(isInList(db, 'conversationId', groupIds));
+  const members = db
+    .selectFrom('memberships')
+    .select('userId')
+    .where(isInList(db, 'conversationId', groupIds));
   const hasPlace = groupMode === 'everyone' ? isChosen : sql<SqlBool>`(${isChosen} and not ${HAS_NO_SITE})`;
   const placeId = sql<string>`case when ${hasPlace} then case when ${HAS_NO_SITE} then ${NO_PLACE} else users."siteId" end else '' end`;
   const people = db

@@ -1,7 +1,7 @@
 import { definitionOf, sortKeyOf, type Page, type PageQuery, type Publication } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { loadPersonRefs } from '../../directory';
-import { fetchPage, inTurns, isInList, isoTime, type Scope, type UserActor } from '../../platform';
+import { fetchPage, isInList, isoTime, yieldingBatches, type Scope, type UserActor } from '../../platform';
 import { openSites } from '../../sites';
 import { groupBy } from '../groupBy';
 import { repeatOf, stepsOf } from '../rows';
@@ -17,7 +17,12 @@ async function presentAudience({ db }: Scope, publication: AccessedPublication) 
   const { regionIds, ...stored } = audienceOf(publication);
   const audience = { ...stored, groupIds: publication.isOwner ? stored.groupIds : [] };
   const [regions, groups] = await Promise.all([
-    db.selectFrom('regions').select('name').where(isInList(db, 'id', regionIds)).orderBy('nameKey').execute(),
+    db
+      .selectFrom('regions')
+      .select('name')
+      .where(isInList(db, 'id', regionIds))
+      .orderBy('nameKey')
+      .execute(),
     db
       .selectFrom('conversations')
       .select(['id', 'name'])
@@ -36,11 +41,16 @@ async function stateOf(scope: Scope, publication: AccessedPublication): Promise<
   if (publication.endedAt !== null) return 'published';
   if (!coversAny(await loadRights(scope, publication.authorId), audienceOf(publication))) return 'paused';
   if (publication.publishAt > scope.now()) return 'scheduled';
-  const waitsForItsDay = publication.repeat && !(await copiesOf(scope, publication.id).select('slot').limit(1).executeTakeFirst());
+  const waitsForItsDay =
+    publication.repeat && !(await copiesOf(scope, publication.id).select('slot').limit(1).executeTakeFirst());
   return waitsForItsDay ? 'scheduled' : 'published';
 }
 
-export async function presentPublication(scope: Scope, publication: AccessedPublication, day?: string): Promise<Publication> {
+export async function presentPublication(
+  scope: Scope,
+  publication: AccessedPublication,
+  day?: string,
+): Promise<Publication> {
   const { id, version, title, description, priority, checkedBy, reminderMinutes, groupMode, authorId } = publication;
   const slot = await slotToShow(scope, publication, day);
   const ownerIds = await ownerIdsOf(scope, id);
@@ -80,10 +90,17 @@ export async function listPublications(
   const known = publicationsKnownTo(scope, actor.id)
     .where('withdrawnAt', withdrawn ? 'is not' : 'is', null)
     .$if(!!q, (all) => all.where(sql<SqlBool>`"sortTitle" like ${pattern} escape '!'`));
-  const { items: rows, next } = await fetchPage(known, { by: { createdAt: 'number', id: 'text' }, direction: 'desc' }, page);
+  const { items: rows, next } = await fetchPage(
+    known,
+    { by: { createdAt: 'number', id: 'text' }, direction: 'desc' },
+    page,
+  );
   const rights = await loadRights(scope, actor.id);
   const items: Publication[] = [];
-  for await (const batch of inTurns(rows.flatMap((row) => authorise(row, rights) ?? []), 5)) {
+  for await (const batch of yieldingBatches(
+    rows.flatMap((row) => authorise(row, rights) ?? []),
+    5,
+  )) {
     for (const publication of batch) items.push(await presentPublication(scope, publication));
   }
   return { items, next };
@@ -92,7 +109,9 @@ export async function listPublications(
 export async function presentOptions(scope: Scope, actor: UserActor) {
   const rights = await loadRights(scope, actor.id);
   const isAble = rights.isPublisher || rights.siteIds.size > 0;
-  const sites = (isAble ? await openSites(scope).execute() : []).filter(({ id }) => rights.isPublisher || rights.siteIds.has(id));
+  const sites = (isAble ? await openSites(scope).execute() : []).filter(
+    ({ id }) => rights.isPublisher || rights.siteIds.has(id),
+  );
   const regions = [...groupBy(sites, (site) => site.regionId)].flatMap(([id, own]) =>
     id && (rights.isPublisher || rights.regionIds.has(id)) ? { id, name: own[0]!.region!, siteCount: own.length } : [],
   );

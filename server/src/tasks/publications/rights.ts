@@ -58,7 +58,11 @@ async function regionIdsOf({ db }: Scope, names: string[]): Promise<string[]> {
 
 /** A site that has closed since it was chosen is dropped, so that it does not stand in the way of an edit. */
 async function openSiteIds({ db }: Scope, ids: string[], formerIds: string[]): Promise<string[]> {
-  const sites = await db.selectFrom('sites').select(['id', 'name', 'closedAt']).where(isInList(db, 'id', ids)).execute();
+  const sites = await db
+    .selectFrom('sites')
+    .select(['id', 'name', 'closedAt'])
+    .where(isInList(db, 'id', ids))
+    .execute();
   if (sites.length < new Set(ids).size) throw invalid('One of these sites does not exist.', 'audience');
   const closed = sites.find(({ id, closedAt }) => closedAt !== null && !formerIds.includes(id));
   if (closed) throw invalid(`${closed.name} has been closed.`, 'audience');

@@ -30,7 +30,9 @@ export const publicationHandlers = [
       return show(tx, actor, params.id);
     }),
   ),
-  onRoute(publicationRoutes.withdraw, ({ ctx, actor, params }) => ctx.write((tx) => withdrawPublication(tx, actor, params.id))),
+  onRoute(publicationRoutes.withdraw, ({ ctx, actor, params }) =>
+    ctx.write((tx) => withdrawPublication(tx, actor, params.id)),
+  ),
   onRoute(publicationRoutes.share, ({ ctx, actor, params, body }) =>
     ctx.write(async (tx) => {
       // Someone who gives up their own share may no longer see it afterwards.
@@ -43,10 +45,18 @@ export const publicationHandlers = [
     ctx.write((tx) => handOverPublication(tx, actor, params.id, body.userId)),
   ),
 
-  onRoute(rollUpRoutes.regions, async ({ ctx, actor, params, query }) => listRegions(ctx, await accessPublication(ctx, actor, params.id), query)),
-  onRoute(rollUpRoutes.groups, async ({ ctx, actor, params, query }) => listPlaces(ctx, await accessPublication(ctx, actor, params.id), query)),
-  onRoute(rollUpRoutes.people, async ({ ctx, actor, params, query }) => listPeople(ctx, await accessPublication(ctx, actor, params.id), query)),
-  onRoute(rollUpRoutes.photos, async ({ ctx, actor, params, query }) => listPhotos(ctx, await accessPublication(ctx, actor, params.id), query)),
+  onRoute(rollUpRoutes.regions, async ({ ctx, actor, params, query }) =>
+    listRegions(ctx, await accessPublication(ctx, actor, params.id), query),
+  ),
+  onRoute(rollUpRoutes.groups, async ({ ctx, actor, params, query }) =>
+    listPlaces(ctx, await accessPublication(ctx, actor, params.id), query),
+  ),
+  onRoute(rollUpRoutes.people, async ({ ctx, actor, params, query }) =>
+    listPeople(ctx, await accessPublication(ctx, actor, params.id), query),
+  ),
+  onRoute(rollUpRoutes.photos, async ({ ctx, actor, params, query }) =>
+    listPhotos(ctx, await accessPublication(ctx, actor, params.id), query),
+  ),
   onRoute(rollUpRoutes.exportCsv, async ({ ctx, actor, params, query, reply }) =>
     exportRollUp(ctx, reply, await accessPublication(ctx, actor, params.id), query),
   ),
@@ -54,5 +64,7 @@ export const publicationHandlers = [
     const { count, nextAt } = await whoCanBeReminded(ctx, await accessPublication(ctx, actor, params.id), query);
     return { count, at: optionalIsoTime(nextAt) };
   }),
-  onRoute(rollUpRoutes.remind, ({ ctx, actor, params, query }) => ctx.write((tx) => remind(tx, actor, params.id, query))),
+  onRoute(rollUpRoutes.remind, ({ ctx, actor, params, query }) =>
+    ctx.write((tx) => remind(tx, actor, params.id, query)),
+  ),
 ];

@@ -58,7 +58,7 @@ async function sendSummary(tx: Tx, publication: PublicationRow, slot: string): P
 
 /** Sends one summary for each occurrence, once it is due in every time zone. Returns when the next one is. */
 export async function sendSummaries(tx: Tx, { publication, due }: Plan, zones: string[]): Promise<number> {
-  for (let last = publication.summarisedSlot; ; ) {
+  for (let last = publication.summarisedSlot; ;) {
     const next = await copiesOf(tx, publication.id)
       .select('slot')
       .$if(last !== null, (copies) => copies.where('slot', '>', last!))

@@ -1,7 +1,9 @@
 import type { PageQuery, TaskComment, TimelineEntry } from '@muster/contract';
 import { fetchPage, isoTime, type Scope } from '../../platform';
-import { maySeeWorkOf, requireWorkOf, viewTask, type Caller } from '../access';
+import { maySeeWorkOf, requireWorkOf, seesOnlyReports, viewTask, type Caller } from '../access';
 import { loadNames } from '../presenters';
+import { partsOf } from './parts';
+import { isAmongStrangers } from '../rows';
 import { SHARED, type TaskEntryRow, type TaskRow } from '../tables';
 
 const mentionsIn = (row: TaskEntryRow): string[] => JSON.parse(row.mentions);
@@ -43,6 +45,17 @@ export async function listTimeline(
     .selectFrom('taskEntries')
     .selectAll()
     .where('taskId', '=', taskId)
+    .$if(seesOnlyReports(task, task.viewer), (all) => all.where('subjectId', '=', userId))
+    .$if(isAmongStrangers(task) && !isManager, (all) =>
+      all.where((entry) =>
+        entry.or([
+          entry('kind', '!=', 'comment'),
+          entry('actorId', 'in', [actor.id, task.creatorId]),
+          entry('actorId', 'not in', partsOf(scope, taskId).select('assigneeId')),
+          entry('mentions', 'like', `%${actor.id}%`),
+        ]),
+      ),
+    )
     .where((entry) =>
       only
         ? entry('kind', '=', 'comment')

@@ -11,7 +11,7 @@ import { partsOf, pendingAssignees } from '../queries/parts';
 import { reasonOf } from '../rows';
 import { SHARED, type TaskRow, type WorkColumns } from '../tables';
 
-const NUDGE_INTERVAL = HOUR;
+export const NUDGE_INTERVAL = HOUR;
 
 /** On a published task, only those who manage it see who has done it. */
 export async function viewPeople(scope: Scope, actor: UserActor, id: string): Promise<AccessedTask> {

@@ -8,9 +8,16 @@ const MAX_TERMS = 8;
 /** Pieces end between words where they can, and fit PostgreSQL's limit on an index entry. */
 const PIECES = /.{1,500}(?= |$)|.{500}/gu;
 
+/** Owns the words of published tasks that have no group. A search finds only those that are also in its view. */
+const ANYONE = '';
+
 const ownersOf = (task: TaskRow) => [
   ...new Set(
-    [task.publicationId ? null : task.creatorId, task.assigneeUserId, task.assigneeGroupId].flatMap((id) => id ?? []),
+    [
+      task.publicationId ? (task.assigneeGroupId ?? ANYONE) : task.creatorId,
+      task.assigneeUserId,
+      task.assigneeGroupId,
+    ].flatMap((id) => id ?? []),
   ),
 ];
 const searchedIn = (task: TaskRow) => [...ownersOf(task), task.title, task.description].join('\0');
@@ -39,7 +46,15 @@ export function matchesWords(taskId: Expression<string>, owners: Expression<unkn
   const terms = distinctWordsOf(typed).slice(0, MAX_TERMS);
   if (terms.length === 0) return sql<SqlBool>`1 = 0`;
   const found = terms.map((term) =>
-    isAmong(taskId, sql`select "taskId" from "taskWords" where "ownerId" in ${owners} and words like ${`%${term}%`}`),
+    isAmong(
+      taskId,
+      sql.join(
+        [owners, sql`(${sql.lit(ANYONE)})`].map(
+          (ids) => sql`select "taskId" from "taskWords" where "ownerId" in ${ids} and words like ${`%${term}%`}`,
+        ),
+        sql` union all `,
+      ),
+    ),
   );
   return sql<SqlBool>`(${sql.join(found, sql` and `)})`;
 }

@@ -27,8 +27,11 @@ function ownersOf(viewerId: string, { filter, groupId }: Pick<ZonedView, 'filter
 /** A condition on `tasks`, named `task`: those of the viewer's groups, or those that they created and did not publish. */
 export function inScope(viewerId: string, scope: Pick<ZonedView, 'filter' | 'groupId'>) {
   const owners = ownersOf(viewerId, scope);
+  // Of a published task that each person does, only a group's admins see more than their own part.
+  const isForMembers = sql`(task."groupMode" != 'everyone' or task."publicationId" is null
+    or task."assigneeGroupId" || '' in (${myGroups(viewerId)} and role = 'admin'))`;
   if (scope.filter === 'team')
-    return sql<SqlBool>`task."assigneeGroupId" is not null and task."assigneeGroupId" in ${owners}`;
+    return sql<SqlBool>`task."assigneeGroupId" is not null and task."assigneeGroupId" in ${owners} and ${isForMembers}`;
   // `|| ''` keeps the planner on the creator's index.
   const inGroup = scope.groupId ? sql`and task."assigneeGroupId" || '' = ${scope.groupId}` : sql``;
   return sql<SqlBool>`task."creatorId" in ${owners} and task."publicationId" is null ${inGroup}`;

@@ -6,7 +6,8 @@ import { reportIdsOf, seesWholeCopy } from '../oversight';
 import { ONLY_SLOT, type CopyRow, type Tally } from '../tables';
 import { IS_COUNTED, TALLY_COLUMNS, TALLY_NAMES } from '../tallies';
 
-export type SeenCopy = Tally & Pick<CopyRow, 'slot' | 'placeId' | 'taskId' | 'hasGroup' | 'dueAt'> & { isWhole: number };
+export type SeenCopy = Tally &
+  Pick<CopyRow, 'slot' | 'placeId' | 'taskId' | 'hasGroup' | 'dueAt'> & { isWhole: number };
 
 const KEYS = ['copy.slot', 'copy.placeId', 'copy.taskId', 'copy.hasGroup', 'copy.dueAt'] as const;
 
@@ -29,7 +30,12 @@ const partsOfReports = ({ db }: Scope, { id, viewerId }: AccessedPublication) =>
     .where(IS_COUNTED);
 
 /** The counts that the viewer may see, for each copy of these occurrences. A copy that counts nobody is left out. */
-export async function loadSeenCopies(scope: Scope, publication: AccessedPublication, slots: string[], placeIds?: string[]) {
+export async function loadSeenCopies(
+  scope: Scope,
+  publication: AccessedPublication,
+  slots: string[],
+  placeIds?: string[],
+) {
   if (slots.length === 0 || placeIds?.length === 0) return [];
   const whole = wholeCopies(scope, publication)
     .select([...KEYS, ...TALLY_NAMES, sql<number>`1`.as('isWhole')])

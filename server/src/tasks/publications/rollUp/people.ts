@@ -1,4 +1,11 @@
-import { NO_PLACE, type Page, type PageQuery, type PersonRollUp, type RollUpFilter, type RollUpPhotos } from '@muster/contract';
+import {
+  NO_PLACE,
+  type Page,
+  type PageQuery,
+  type PersonRollUp,
+  type RollUpFilter,
+  type RollUpPhotos,
+} from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { loadPersonRefs, matchesName } from '../../../directory';
 import { fetchPage, invalid, isInList, optionalIsoTime, type Scope } from '../../../platform';
@@ -18,7 +25,13 @@ function seenParts(scope: Scope, { viewerId }: AccessedPublication, places: Seen
   const isSeen = sql<SqlBool>`(not ${isInList(db, 'part.taskId', partialIds)} or part."assigneeId" in ${reportIdsOf(viewerId)})`;
   return db
     .selectFrom('taskParts as part')
-    .where(isInList(db, 'part.taskId', copies.map((copy) => copy.taskId)))
+    .where(
+      isInList(
+        db,
+        'part.taskId',
+        copies.map((copy) => copy.taskId),
+      ),
+    )
     .$if(partialIds.length > 0, (parts) => parts.where(isSeen))
     .where(IS_COUNTED)
     .where(countedBy(show, scope.now()));
@@ -41,10 +54,13 @@ export async function pageOfPeople(
 ) {
   // A trouble that nobody has is not looked for.
   const ranks = TROUBLE_FIRST.flatMap((figure, at) =>
-    places.some(({ totals }) => totals[figure] > 0) ? sql`when ${countedBy(figure, scope.now())} then ${sql.lit(at)}` : [],
+    places.some(({ totals }) => totals[figure] > 0)
+      ? sql`when ${countedBy(figure, scope.now())} then ${sql.lit(at)}`
+      : [],
   );
   const last = sql.lit(TROUBLE_FIRST.length);
-  const rank = ranks.length > 0 ? sql<number>`case ${sql.join(ranks, sql` `)} else ${last} end` : sql<number>`${last} + 0`;
+  const rank =
+    ranks.length > 0 ? sql<number>`case ${sql.join(ranks, sql` `)} else ${last} end` : sql<number>`${last} + 0`;
   const parts = seenParts(scope, publication, places, show)
     .crossJoin('users')
     .whereRef('users.id', '=', 'part.assigneeId')
@@ -78,8 +94,13 @@ export async function pageOfPeople(
   return { items: rows, next };
 }
 
-export async function listPeople(scope: Scope, publication: AccessedPublication, query: RollUpFilter & PageQuery): Promise<Page<PersonRollUp>> {
-  if (publication.groupMode !== 'everyone') throw invalid('Each site does this task once, so it has no list of people.');
+export async function listPeople(
+  scope: Scope,
+  publication: AccessedPublication,
+  query: RollUpFilter & PageQuery,
+): Promise<Page<PersonRollUp>> {
+  if (publication.groupMode !== 'everyone')
+    throw invalid('Each site does this task once, so it has no list of people.');
   const { places } = await loadPlaces(scope, publication, { ...query, q: undefined });
   const { items, next } = await pageOfPeople(scope, publication, places, query);
   return { items: items.map(({ row }) => row), next };
@@ -100,13 +121,21 @@ export async function listPhotos(
     .where(isInList(db, 'taskId', [...placeOf.keys()]))
     .where('kind', '=', 'photo')
     .$if(!!stepId, (all) => all.where('stepId', '=', stepId!))
-    .$if(publication.groupMode === 'everyone', (all) => all.where(sql<SqlBool>`(("taskId", "ownerId") in (${ofSeenPart})) is true`));
+    .$if(publication.groupMode === 'everyone', (all) =>
+      all.where(sql<SqlBool>`(("taskId", "ownerId") in (${ofSeenPart})) is true`),
+    );
   const { items, next } = await fetchPage(
     photos,
     { by: { answeredAt: 'number', taskId: 'text', ownerId: 'text', stepId: 'text' }, direction: 'desc' },
     query,
   );
-  const [taskOf, person] = [await tasksById(scope, items), await loadPersonRefs(scope, items.map((row) => row.answeredBy))];
+  const [taskOf, person] = [
+    await tasksById(scope, items),
+    await loadPersonRefs(
+      scope,
+      items.map((row) => row.answeredBy),
+    ),
+  ];
   const rows = items.map((answer): RollUpPhotos => {
     const place = placeOf.get(answer.taskId)!;
     return {

@@ -60,8 +60,14 @@ export async function listRegions(scope: Scope, publication: AccessedPublication
   const regionIds = new Set(places.map((place) => place.regionId));
   const items = [...groupBy(all, (place) => place.regionId)].flatMap(([id, own]): RegionRollUp[] => {
     if (!regionIds.has(id)) return [];
-    const totals = totalsOf(own.flatMap((place) => place.copies), scope.now());
-    const past = totalsOf(own.flatMap((place) => history.get(place.id) ?? []), scope.now());
+    const totals = totalsOf(
+      own.flatMap((place) => place.copies),
+      scope.now(),
+    );
+    const past = totalsOf(
+      own.flatMap((place) => history.get(place.id) ?? []),
+      scope.now(),
+    );
     const onTime = { onTime: past.done - past.late, total: past.total - past.toDo };
     return [{ id: id ?? NO_PLACE, name: own[0]!.region, totals, history: onTime }];
   });
@@ -71,8 +77,21 @@ export async function listRegions(scope: Scope, publication: AccessedPublication
 /** The copy that stands for a place: its group's, if the viewer sees it whole. */
 const mainTaskId = (copies: SeenCopy[]) => copies.find((copy) => copy.hasGroup && copy.isWhole)?.taskId ?? null;
 
-export async function presentPlaces(scope: Scope, publication: AccessedPublication, places: SeenPlace[], days: string[] = []) {
-  const history = groupBy(await loadSeenCopies(scope, publication, days, places.map(({ id }) => id)), (copy) => copy.placeId);
+export async function presentPlaces(
+  scope: Scope,
+  publication: AccessedPublication,
+  places: SeenPlace[],
+  days: string[] = [],
+) {
+  const history = groupBy(
+    await loadSeenCopies(
+      scope,
+      publication,
+      days,
+      places.map(({ id }) => id),
+    ),
+    (copy) => copy.placeId,
+  );
   const shownId = (place: SeenPlace) => mainTaskId(place.copies) ?? place.copies[0]!.taskId;
   const tasks = await loadTasks(scope, places.map(shownId));
   const taskOf = new Map(tasks.map((task) => [task.id, task]));
@@ -89,13 +108,23 @@ export async function presentPlaces(scope: Scope, publication: AccessedPublicati
       work: isShared ? workOf({ task }) : null,
       days: [...bySlot.keys()].sort().map((day) => {
         const ofDay = totalsOf(bySlot.get(day)!, scope.now());
-        return { day, taskId: mainTaskId(bySlot.get(day)!), state: worstState(ofDay), done: ofDay.done, total: ofDay.total };
+        return {
+          day,
+          taskId: mainTaskId(bySlot.get(day)!),
+          state: worstState(ofDay),
+          done: ofDay.done,
+          total: ofDay.total,
+        };
       }),
     };
   });
 }
 
-export async function listPlaces(scope: Scope, publication: AccessedPublication, query: GridFilter & PageQuery): Promise<Page<GroupRollUp>> {
+export async function listPlaces(
+  scope: Scope,
+  publication: AccessedPublication,
+  query: GridFilter & PageQuery,
+): Promise<Page<GroupRollUp>> {
   if (!/^\d{0,6}$/.test(query.cursor ?? '')) throw invalid('This cursor does not belong to this list.', 'cursor');
   const { slot, places } = await loadPlaces(scope, publication, query);
   const [start, end] = [Number(query.cursor ?? 0), Number(query.cursor ?? 0) + query.limit];

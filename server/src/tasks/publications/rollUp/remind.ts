@@ -1,5 +1,14 @@
 import { SECOND, type RollUpFilter } from '@muster/contract';
-import { batchesOf, defineListJob, forbidden, isInList, tooMany, type Scope, type Tx, type UserActor } from '../../../platform';
+import {
+  batchesOf,
+  defineListJob,
+  forbidden,
+  isInList,
+  tooMany,
+  type Scope,
+  type Tx,
+  type UserActor,
+} from '../../../platform';
 import { lockTask, type NamedActor } from '../../access';
 import { notifyAboutTask } from '../../notices/notify';
 import { pendingAssignees } from '../../queries/parts';
@@ -29,7 +38,13 @@ export async function whoCanBeReminded(scope: Scope, publication: AccessedPublic
   const recent = await scope.db
     .selectFrom('taskNudges')
     .selectAll()
-    .where(isInList(scope.db, 'taskId', unfinished.map((copy) => copy.taskId)))
+    .where(
+      isInList(
+        scope.db,
+        'taskId',
+        unfinished.map((copy) => copy.taskId),
+      ),
+    )
     .where('sentAt', '>', scope.now() - NUDGE_INTERVAL)
     .execute();
   const recentIds = new Set(recent.map((nudge) => nudge.taskId));

@@ -19,7 +19,16 @@ function contentOf(publication: PublicationRow, task: TaskRow) {
     ...attachmentsOn(publication).map((file) => ({ ...file, addedBy: id })),
     ...attachmentsOn(task).filter((file) => file.addedBy !== id),
   ];
-  return { title, description, priority, checklist, checkedBy, reminderMinutes, repeat, attachments: JSON.stringify(files) };
+  return {
+    title,
+    description,
+    priority,
+    checklist,
+    checkedBy,
+    reminderMinutes,
+    repeat,
+    attachments: JSON.stringify(files),
+  };
 }
 
 interface NewCopy {
@@ -29,7 +38,11 @@ interface NewCopy {
   assigneeIds?: string[];
 }
 
-export async function createCopy(tx: Tx, plan: Plan, { place, slot, hasGroup, assigneeIds }: NewCopy): Promise<TaskRow> {
+export async function createCopy(
+  tx: Tx,
+  plan: Plan,
+  { place, slot, hasGroup, assigneeIds }: NewCopy,
+): Promise<TaskRow> {
   const { publication } = plan;
   const blank = blankTask(newId(), publication.authorId, tx.now());
   const task: TaskRow = {

@@ -37,7 +37,8 @@ async function servePlace(tx: Tx, plan: Plan, place?: Place): Promise<void> {
   if (task.listState === 'cancelled') await notifyAssignees(tx, plan.editor, await reopenIfDropped(tx, plan, task));
 }
 
-const isOver = (tx: Tx, plan: Plan, copy: CopyRow, zone: string) => tx.now() >= plan.closesAt(copy.slot, zone, copy.reopenedAt);
+const isOver = (tx: Tx, plan: Plan, copy: CopyRow, zone: string) =>
+  tx.now() >= plan.closesAt(copy.slot, zone, copy.reopenedAt);
 
 async function alignCopy(tx: Tx, plan: Plan, taskId: string): Promise<void> {
   let task = await lockTask(tx, taskId);
@@ -51,7 +52,12 @@ async function alignCopy(tx: Tx, plan: Plan, taskId: string): Promise<void> {
       .select('assigneeId')
       .where((part) => part('listState', '=', 'unfinished').or('removedAt', 'is not', null))
       .execute();
-    await placePeople(tx, plan, parts.map((part) => part.assigneeId), copy.slot);
+    await placePeople(
+      tx,
+      plan,
+      parts.map((part) => part.assigneeId),
+      copy.slot,
+    );
     task = await lockTask(tx, taskId);
   }
   // Where each person does it, those who had not finished have just been removed, and the others' work still counts.
@@ -138,8 +144,10 @@ export async function startFanOut(tx: Tx, plan: Plan, copies: CopyRow[]): Promis
   }
   // Copies come last: while one is stale, starting again serves its place again.
   for (const copy of copies) {
-    const isMissed = copy.isPending && copy.waiting < Math.max(copy.total, 1) && isOver(tx, plan, copy, plan.zoneOf(plan.places.get(copy.placeId)));
-    if (isMissed || copy.revision !== revision) add({ taskId: copy.taskId }, Math.max(copy.total, groups.get(copy.placeId)?.memberCount ?? 0));
+    const isUnfinished = copy.unfinished > 0 || (copy.isPending && copy.waiting === 0);
+    const isMissed = isUnfinished && isOver(tx, plan, copy, plan.zoneOf(plan.places.get(copy.placeId)));
+    if (isMissed || copy.revision !== revision)
+      add({ taskId: copy.taskId }, Math.max(copy.total, groups.get(copy.placeId)?.memberCount ?? 0));
   }
   if (batches.length > 0) await fanOutJob.start(tx, { key: id, items: batches, payload: id });
 }

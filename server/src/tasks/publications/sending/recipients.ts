@@ -1,7 +1,15 @@
 import { NO_PLACE, shiftDay } from '@muster/contract';
 import { sql } from 'kysely';
 import { withdrawNotifications } from '../../../notifications';
-import { batchesOf, isInList, isoTime, publishPerViewerToPeople, rowInserter, SYSTEM, type Tx } from '../../../platform';
+import {
+  batchesOf,
+  isInList,
+  isoTime,
+  publishPerViewerToPeople,
+  rowInserter,
+  SYSTEM,
+  type Tx,
+} from '../../../platform';
 import { lockTask } from '../../access';
 import { addAssignees, removeAssignees, storePart } from '../../actions/parts';
 import { saveTask } from '../../actions/save';
@@ -28,7 +36,9 @@ async function loadHomes({ db }: Tx, plan: Plan, userIds: string[]): Promise<Map
     .selectFrom('users')
     .select(['id', 'isExternal'])
     .select(
-      sql<string | null>`case when ${plan.isChosen} then case when ${HAS_NO_SITE} then ${NO_PLACE} else "siteId" end end`.as('placeId'),
+      sql<
+        string | null
+      >`case when ${plan.isChosen} then case when ${HAS_NO_SITE} then ${NO_PLACE} else "siteId" end end`.as('placeId'),
     )
     .where(isInList(db, 'id', userIds))
     .where(sql<boolean>`${plan.isEligible} is true`)
@@ -133,7 +143,11 @@ async function ask(tx: Tx, plan: Plan, asking: Asking, userIds: string[]): Promi
     const after = await saveCounts(tx, task, userIds);
     if (after.partsTotal > task.partsTotal) await notifyOfAssignment(tx, plan.author, after, userIds);
   } else taskId = (await createCopy(tx, plan, { ...asking, assigneeIds: userIds })).id;
-  if (!asking.taskId) await insertRecipients(tx.db, userIds.map((userId) => ({ publicationId, userId, slot, taskId })));
+  if (!asking.taskId)
+    await insertRecipients(
+      tx.db,
+      userIds.map((userId) => ({ publicationId, userId, slot, taskId })),
+    );
 }
 
 const idsOf = (rows: { userId: string }[]) => rows.map((row) => row.userId);

@@ -29,7 +29,8 @@ export async function alignPublication(tx: Tx, id: string): Promise<void> {
   }
   // What is overdue stays open to joiners for as long as anyone has it to do, which is looked at daily.
   const hasWork = (await loadLiveCopies(tx, plan)).some((copy) => copy.unfinished > 0);
-  if (hasWork || publication.updatedAt > tx.now() - DAY) times.push(tx.now() + DAY);
+  const awaitsRights = isOpen && [...plan.places.values()].some((place) => !place.isAllowed);
+  if (hasWork || awaitsRights || publication.updatedAt > tx.now() - DAY) times.push(tx.now() + DAY);
   const runAt = Math.min(NEVER, ...times.filter((time) => time > tx.now()));
   if (runAt < NEVER) await schedule(tx, publicationTimerJob, { key: id, payload: id, runAt });
   const endedAt = runAt < NEVER || isOpen ? null : tx.now();
@@ -45,7 +46,11 @@ export const publicationTimerJob: Job<string> = {
 /** Has every copy of these publications looked at again, after this transaction. */
 export async function reviseSoon(tx: Tx, ids: string[]): Promise<void> {
   for (const id of ids) {
-    await tx.db.updateTable('publications').set({ revision: sql`revision + 1` }).where('id', '=', id).execute();
+    await tx.db
+      .updateTable('publications')
+      .set({ revision: sql`revision + 1` })
+      .where('id', '=', id)
+      .execute();
     await schedule(tx, publicationTimerJob, { key: id, payload: id });
   }
 }

@@ -1,12 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { usePath } from '@/stores/path';
 
-const FULL_WIDTH = /^\/tasks\/board/;
-const OVERVIEWS = /^\/tasks\/(calendar|tracking)/;
-const OVERVIEW_BESIDE_LIST_FROM = 1200;
+/** Pages that take the list's room in a window narrower than this. */
+const BESIDE_LIST_FROM: [RegExp, number][] = [
+  [/^\/tasks\/board/, Infinity],
+  [/^\/tasks\/(calendar|tracking)/, 1200],
+  [/^\/tasks\/published\/(?!new)[^/]+$/, 1360],
+];
 
-/** The board takes the list's room. The calendar and the tracking page do so where there is not enough for both. */
 export function useRoomForList(): boolean {
   const { width } = useWindowDimensions();
-  return usePath(({ path }) => !FULL_WIDTH.test(path) && (width >= OVERVIEW_BESIDE_LIST_FROM || !OVERVIEWS.test(path)));
+  return usePath(({ path }) => BESIDE_LIST_FROM.every(([page, from]) => width >= from || !page.test(path)));
 }

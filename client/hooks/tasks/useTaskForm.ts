@@ -11,6 +11,7 @@ import { fieldsOf, namesOf, prefilledDraft, queueNewTask, seriesFieldsOf } from 
 import type { TaskDraft } from '@/services/tasks/draft';
 import { confirmReassigning } from '@/services/tasks/questions';
 import type { NewTaskLinks } from '@/services/tasks/taskChange';
+import { toast } from '@/services/toast';
 import { dayOf } from '@/utils/dates';
 
 const draftSchema = taskFieldsSchema.refine(
@@ -54,7 +55,9 @@ export function useTaskForm(given: TaskFormStart) {
     },
   });
   const savedId = form.result;
-  const isUnsaved = !savedId && (!!restored || !!opened.isPrefilled || form.isDirty || uploads.items.length > 0);
+  const [isForMany, setForMany] = useState(false);
+  const isUnsaved =
+    !savedId && !isForMany && (!!restored || !!opened.isPrefilled || form.isDirty || uploads.items.length > 0);
   const isDiscarded = useRef(false);
   function forgetDraft() {
     isDiscarded.current = true;
@@ -72,6 +75,9 @@ export function useTaskForm(given: TaskFormStart) {
     if (task) goBack(`/tasks/${savedId}`);
     else router.replace(`/tasks/${savedId}`);
   }, [savedId, task]);
+  useEffect(() => {
+    if (isForMany) router.replace('/tasks/published/new?draft=task');
+  }, [isForMany]);
 
   return {
     form,
@@ -82,6 +88,13 @@ export function useTaskForm(given: TaskFormStart) {
     isRestored: !!restored,
     isSaving: uploads.isBusy || !!savedId,
     forgetDraft,
+    /** Takes what was written to the editor of a published task. */
+    assignToMany() {
+      if (uploads.isBusy) return toast.problem('Wait for the files to upload.');
+      prefilledDraft.write({ draft: form.values, attachments: uploads.attachments });
+      forgetDraft();
+      setForMany(true);
+    },
     async save() {
       const isReassigned = task && 'groupMode' in fieldsOf(form.values, start);
       if (!isReassigned || (await confirmReassigning([task]))) form.submit();

@@ -7,6 +7,7 @@ import '@/services/forms/live';
 import '@/services/groups/live';
 import '@/services/hubs/live';
 import '@/services/notifications/live';
+import '@/services/publishing/live';
 import '@/services/tasks/live';
 import { keepAppFiles } from '@/services/offline/appFiles';
 import { persistCache } from '@/services/offline/cachePersistence';

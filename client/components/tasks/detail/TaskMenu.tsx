@@ -1,6 +1,7 @@
-import { HOUR, isUnfinished, MINUTE, viewerStatus, type Task } from '@muster/contract';
+import { HOUR, isUnfinished, MINUTE, viewerStatus, type PersonRef, type Task } from '@muster/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { MemberSheet } from '@/components/tasks/editor/AssigneeField';
 import { TemplateSheet } from '@/components/tasks/editor/Templates';
 import { ReasonSheet } from '@/components/tasks/ReasonSheet';
 import { ActionMenu, Button, IconButton } from '@/components/ui';
@@ -26,7 +27,7 @@ const SNOOZES: Record<string, (now: number) => number> = {
 };
 
 export function TaskMenu({ task }: { task: Task }) {
-  const [open, setOpen] = useState<'menu' | 'snooze' | 'handBack' | 'couldNot' | 'template'>();
+  const [open, setOpen] = useState<'menu' | 'snooze' | 'handBack' | 'couldNot' | 'template' | 'give'>();
   const closer = (name: typeof open) => () => setOpen((current) => (current === name ? undefined : current));
   const { can, id } = task;
   const isOpen = isUnfinished(task.status);
@@ -43,6 +44,13 @@ export function TaskMenu({ task }: { task: Task }) {
     queueEdit(task, { repeat: null });
     toast.done('It no longer repeats', { label: 'Undo', onPress: () => queueEdit(task, { repeat: task.repeat }) });
   }
+  // A site's copy of a published task is not edited, but its leads choose who does it.
+  const canGive = !!task.publicationId && can.manage && isOpen && task.groupMode === 'anyone';
+  const group = { id: task.assigneeGroupId!, name: task.groupName! };
+  function giveTo(person: PersonRef | null) {
+    const fields = { assigneeUserId: person?.id ?? null, assigneeGroupId: group.id, groupMode: task.groupMode };
+    queueEdit(task, fields, { names: { assignee: person, groupName: group.name } });
+  }
   function duplicate() {
     prefilledDraft.write({ draft: { ...draftOf(task), due: BLANK_DRAFT.due, repeat: null } });
     router.push(`/tasks/new?draft=${id}`);
@@ -51,7 +59,10 @@ export function TaskMenu({ task }: { task: Task }) {
   return (
     <>
       {canStart && <Button variant="ghost" label="Start" onPress={() => queueStatus(task, 'inProgress')} />}
-      {can.manage && <IconButton name="edit" label="Edit task" onPress={() => router.push(`/tasks/${id}/edit`)} />}
+      {canGive && <Button variant="ghost" label="Give to…" onPress={() => setOpen('give')} />}
+      {can.manage && !task.publicationId && (
+        <IconButton name="edit" label="Edit task" onPress={() => router.push(`/tasks/${id}/edit`)} />
+      )}
       <IconButton name="more-vert" label="Task options" onPress={() => setOpen('menu')} />
       {open === 'menu' && (
         <ActionMenu
@@ -66,6 +77,9 @@ export function TaskMenu({ task }: { task: Task }) {
               },
             isToDo && { label: 'Snooze reminder…', icon: 'snooze', onPress: () => setOpen('snooze') },
             can.release && { label: 'Release', icon: 'people-outline', onPress: () => claim.run('release') },
+            canGive &&
+              task.assignee &&
+              !can.release && { label: 'Leave it to anyone', icon: 'people-outline', onPress: () => giveTo(null) },
             isToDo && can.claim && { label: 'Can’t do it…', icon: 'block', onPress: () => setOpen('couldNot') },
             isOpen && can.handBack && { label: 'Hand back…', icon: 'undo', onPress: () => setOpen('handBack') },
             { label: 'Duplicate', icon: 'content-copy', onPress: duplicate },
@@ -130,6 +144,7 @@ export function TaskMenu({ task }: { task: Task }) {
           onClose={closer('couldNot')}
         />
       )}
+      {open === 'give' && <MemberSheet group={group} onChoose={giveTo} onClose={closer('give')} />}
       {open === 'template' && <TemplateSheet start={draftOf(task)} onClose={closer('template')} />}
     </>
   );

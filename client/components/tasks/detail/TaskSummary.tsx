@@ -19,7 +19,7 @@ import { isClosedEarly, showsOtherPart, workOf } from '@/services/tasks/work';
 import { formatMoment, formatWhen } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
-function Fact({ label, value }: { label: string; value?: string | null | false }) {
+export function Fact({ label, value }: { label: string; value?: string | null | false }) {
   if (!value) return null;
   return (
     <View className="flex-row gap-3">

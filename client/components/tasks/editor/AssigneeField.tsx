@@ -12,10 +12,12 @@ import { joinDetails } from '@/utils/text';
 interface SheetProps {
   title?: string;
   onChoose(assignee: Assignee): void;
+  /** Offers to publish the task to many sites, groups or people. */
+  onMany?(): void;
   onClose(): void;
 }
 
-export function AssigneeSheet({ title = 'Assign to', onChoose, onClose }: SheetProps) {
+export function AssigneeSheet({ title = 'Assign to', onChoose, onMany, onClose }: SheetProps) {
   const me = useMe();
   const [kind, setKind] = useState<'person' | 'group'>('person');
   const choose = (assignee: Assignee) => (onChoose(assignee), onClose());
@@ -24,9 +26,14 @@ export function AssigneeSheet({ title = 'Assign to', onChoose, onClose }: SheetP
       <View className="px-4 pb-3">
         <Segmented
           label="Assign to"
-          options={{ person: 'A person', group: 'A group' }}
+          options={
+            { person: 'A person', group: 'A group', ...(onMany && { many: 'Many' }) } as Record<
+              typeof kind | 'many',
+              string
+            >
+          }
           value={kind}
-          onChange={setKind}
+          onChange={(next) => (next === 'many' ? (onClose(), onMany?.()) : setKind(next))}
         />
       </View>
       {kind === 'group' ? (
@@ -37,6 +44,22 @@ export function AssigneeSheet({ title = 'Assign to', onChoose, onClose }: SheetP
           rowFor={(person) => ({ onPress: () => choose({ person: personRefOf(person) }) })}
         />
       )}
+    </Sheet>
+  );
+}
+
+export function MemberSheet({
+  group,
+  onChoose,
+  onClose,
+}: {
+  group: { id: string; name: string };
+  onChoose(person: PersonRef): void;
+  onClose(): void;
+}) {
+  return (
+    <Sheet tall title={`Members of ${group.name}`} onClose={onClose}>
+      <MemberChoices groupId={group.id} onChoose={(person) => (onChoose(person), onClose())} />
     </Sheet>
   );
 }
@@ -76,9 +99,10 @@ interface Props {
   onChange(assignee: Assignee): void;
   /** Offers only the choice of a member, as a group's admin has. */
   withinGroup?: boolean;
+  onMany?(): void;
 }
 
-export function AssigneeField({ value: { person, group }, onChange, withinGroup }: Props) {
+export function AssigneeField({ value: { person, group }, onChange, withinGroup, onMany }: Props) {
   const [picking, setPicking] = useState<'assignee' | 'member'>();
   const chosen = person && personLabel(person);
   const close = () => setPicking(undefined);
@@ -112,11 +136,9 @@ export function AssigneeField({ value: { person, group }, onChange, withinGroup 
           onClear={person ? () => onChange({ group }) : undefined}
         />
       )}
-      {picking === 'assignee' && <AssigneeSheet onChoose={onChange} onClose={close} />}
+      {picking === 'assignee' && <AssigneeSheet onChoose={onChange} onMany={onMany} onClose={close} />}
       {picking === 'member' && group && (
-        <Sheet tall title={`Members of ${group.name}`} onClose={close}>
-          <MemberChoices groupId={group.id} onChoose={(member) => (onChange({ group, person: member }), close())} />
-        </Sheet>
+        <MemberSheet group={group} onChoose={(member) => onChange({ group, person: member })} onClose={close} />
       )}
     </>
   );

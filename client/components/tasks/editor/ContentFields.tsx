@@ -14,10 +14,11 @@ interface CheckerProps {
   value: CheckedBy | null;
   /** Only a group has admins to leave the check to. */
   hasGroup: boolean;
+  adminsLabel?: string;
   onChange(checkedBy: CheckedBy | null): void;
 }
 
-export function CheckerField({ value, hasGroup, onChange }: CheckerProps) {
+export function CheckerField({ value, hasGroup, adminsLabel = 'Group admins', onChange }: CheckerProps) {
   return (
     <FieldFrame
       label="Who checks the work"
@@ -26,7 +27,7 @@ export function CheckerField({ value, hasGroup, onChange }: CheckerProps) {
       <Segmented
         label="Who checks the work"
         options={
-          { none: 'Nobody', creator: 'I do', ...(hasGroup && { groupAdmins: 'Group admins' }) } as Record<
+          { none: 'Nobody', creator: 'I do', ...(hasGroup && { groupAdmins: adminsLabel }) } as Record<
             CheckedBy | 'none',
             string
           >

@@ -33,47 +33,31 @@ function NumberGrid(props: { label: string; choices: string[]; value: string; on
   );
 }
 
-/** A day and an optional time. Choosing another day keeps the time. */
-export function DueFields({ value, onChange }: { value: Due; onChange(due: Due): void }) {
+interface TimeProps {
+  label: string;
+  value: Due;
+  onChange(due: Due): void;
+  onClear?(): void;
+}
+
+/** The time of a day. With no day yet, choosing a time chooses today. */
+export function TimeField({ label, value, onChange, onClear }: TimeProps) {
   const today = dayOf(useNow());
   const [picked, setPicked] = useState<string>();
   const [hour = '', minute = ''] = picked?.split(':') ?? [];
   const spell = (time: string) => formatClock(localMoment(value.day ?? today, time).getTime());
   return (
-    <View>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="grow-[3] basis-44">
-          <DateField
-            label="Due"
-            placeholder="No date"
-            shortcuts={{}}
-            value={value.day}
-            onChange={(day) => onChange({ day, time: day && value.time })}
-          />
-        </View>
-        <View className="grow-[2] basis-36">
-          <PickerField
-            label="Time"
-            icon="schedule"
-            placeholder="All day"
-            value={value.time ? spell(value.time) : value.day && 'All day'}
-            onPress={() => setPicked(value.time ?? '17:00')}
-            onClear={value.time ? () => onChange({ ...value, time: null }) : undefined}
-          />
-        </View>
-      </View>
-      <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
-        {Object.entries(SHORTCUTS).map(([label, days]) => (
-          <Chip
-            key={label}
-            label={label}
-            selected={value.day === addDays(today, days)}
-            onPress={() => onChange({ ...value, day: addDays(today, days) })}
-          />
-        ))}
-      </View>
+    <>
+      <PickerField
+        label={label}
+        icon="schedule"
+        placeholder="All day"
+        value={value.time ? spell(value.time) : value.day && 'All day'}
+        onPress={() => setPicked(value.time ?? '17:00')}
+        onClear={value.time ? onClear : undefined}
+      />
       {picked && (
-        <Sheet title="Time" onClose={() => setPicked(undefined)}>
+        <Sheet title={label} onClose={() => setPicked(undefined)}>
           <NumberGrid label="Hour" choices={HOURS} value={hour} onChange={(next) => setPicked(`${next}:${minute}`)} />
           <NumberGrid
             label="Minute"
@@ -87,6 +71,44 @@ export function DueFields({ value, onChange }: { value: Due; onChange(due: Due):
           />
         </Sheet>
       )}
+    </>
+  );
+}
+
+/** A day and an optional time. Choosing another day keeps the time. */
+export function DueFields({ value, onChange }: { value: Due; onChange(due: Due): void }) {
+  const today = dayOf(useNow());
+  return (
+    <View>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow-[3] basis-44">
+          <DateField
+            label="Due"
+            placeholder="No date"
+            shortcuts={{}}
+            value={value.day}
+            onChange={(day) => onChange({ day, time: day && value.time })}
+          />
+        </View>
+        <View className="grow-[2] basis-36">
+          <TimeField
+            label="Time"
+            value={value}
+            onChange={onChange}
+            onClear={() => onChange({ ...value, time: null })}
+          />
+        </View>
+      </View>
+      <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
+        {Object.entries(SHORTCUTS).map(([label, days]) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={value.day === addDays(today, days)}
+            onPress={() => onChange({ ...value, day: addDays(today, days) })}
+          />
+        ))}
+      </View>
     </View>
   );
 }

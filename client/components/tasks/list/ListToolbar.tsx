@@ -62,6 +62,7 @@ export function ListToolbar({ onSearch, onSelect, onShortcuts }: Props) {
           onClose={close}
           items={[
             { label: 'Tracking', icon: 'bar-chart', onPress: () => open('/tasks/tracking') },
+            { label: 'Published', icon: 'campaign', onPress: () => open('/tasks/published') },
             wide && { label: 'Board', icon: 'view-kanban', onPress: () => open('/tasks/board') },
             { label: 'Calendar', icon: 'calendar-month', onPress: () => open('/tasks/calendar') },
             view.status !== 'done' && {

@@ -7,6 +7,7 @@ import { FILTER_LABELS } from '@/components/tasks/wording';
 import { Screen, Segmented, View } from '@/components/ui';
 import { toggleDone } from '@/hooks/tasks/statusActions';
 import { useKeys } from '@/hooks/tasks/useKeys';
+import { usePublishingOptions } from '@/hooks/tasks/usePublishingOptions';
 import { useSelection, type Selection } from '@/hooks/tasks/useSelection';
 import { useToCheckCount } from '@/hooks/tasks/useToCheck';
 import { useViewTasks } from '@/hooks/tasks/useViewTasks';
@@ -64,6 +65,15 @@ function ToCheckLink() {
   return (
     count > 0 && (
       <ListLink icon="assignment-turned-in" label={`${count.toLocaleString()} to check`} path="/tasks/check" />
+    )
+  );
+}
+
+function PublishedLink() {
+  const options = usePublishingOptions().data;
+  return (
+    (options?.isPublisher || options?.hasPublications) && (
+      <ListLink icon="campaign" label="Published" path="/tasks/published" />
     )
   );
 }
@@ -153,6 +163,7 @@ export function TaskList() {
       <ActiveFilters />
       <UnsavedChangesButton />
       <ToCheckLink />
+      <PublishedLink />
       <HandoverNotice />
       <ViewedTasks key={JSON.stringify(view)} view={view} selection={selection} />
       {!wide && quickAdd}

@@ -1,0 +1,3 @@
+import { publishingPage } from '@/components/publishing/lazyPage';
+
+export default publishingPage('RollUpPage');

@@ -1,0 +1,3 @@
+export { EditPublication, NewPublication } from './editor/PublicationEditor';
+export { PublishedList, PublishedStart } from './PublishedList';
+export { RollUpPage } from './rollUp/RollUpPage';

@@ -1,0 +1,138 @@
+import type { Publication, PublicationTotals } from '@muster/contract';
+import type { ReactNode } from 'react';
+import { TotalsBar } from '@/components/publishing/TotalsBar';
+import { doneOfTotal, isTrouble, stateLabel, worstTrouble } from '@/components/publishing/wording';
+import { Icon, Text, Touchable, View } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { Answer, answerTo, OutOfRange } from './Answer';
+import type { WorkRow } from './workRow';
+
+const INDENTS = ['', 'pl-7', 'pl-14'];
+const NAME = 'w-[220px] flex-row items-center gap-1';
+const STATE = 'w-[132px]';
+const ANSWER = 'w-[76px]';
+const HISTORY = 'w-[182px]';
+const LINE = 'flex-row items-center gap-3 border-t border-hairline px-2';
+const PRESSABLE = 'min-h-11 flex-1 flex-row items-center gap-3';
+
+/** The readings and the photo that fit beside the other columns. The Answers table has them all. */
+function columnsOf({ checklist, repeat }: Publication) {
+  const photo = checklist.filter(({ kind }) => kind === 'photo').slice(0, 1);
+  const readings = checklist.filter(({ kind }) => kind === 'number');
+  return [...readings.slice(0, (repeat ? 2 : 4) - photo.length), ...photo];
+}
+
+const Heading = ({ text, className }: { text: string; className: string }) => (
+  <Text size="detail" weight="medium" tone="muted" numberOfLines={1} className={className}>
+    {text}
+  </Text>
+);
+
+interface HeadingsProps {
+  publication: Publication;
+  name: string;
+  detail: string;
+  history?: string;
+}
+
+export function Headings({ publication, name, detail, history }: HeadingsProps) {
+  return (
+    <View className="flex-row gap-3 px-2 py-3">
+      <Heading text={name} className="w-[220px]" />
+      <Heading text="State" className={STATE} />
+      <Heading text={detail} className="flex-1" />
+      {columnsOf(publication).map(({ id, kind, text }) => (
+        <Heading key={id} text={kind === 'photo' ? 'Photo' : text} className={ANSWER} />
+      ))}
+      {!!history && <Heading text={history} className={HISTORY} />}
+    </View>
+  );
+}
+
+interface LineProps {
+  depth: number;
+  /** The last column, in a table that has it. */
+  history?: ReactNode;
+}
+
+interface TotalsProps extends LineProps {
+  name: string;
+  totals: PublicationTotals;
+  isOpen: boolean;
+  onToggle(): void;
+}
+
+/** A region, or a site where each person does it. It opens to the rows beneath it. */
+export function TotalsLine({ name, totals, depth, history, isOpen, onToggle }: TotalsProps) {
+  return (
+    <View className={`${LINE} web:hover:bg-field`}>
+      <Touchable aria-expanded={isOpen} onPress={onToggle} className={PRESSABLE}>
+        <View className={`${NAME} ${INDENTS[depth]}`}>
+          <Icon name={isOpen ? 'expand-more' : 'chevron-right'} size={22} color="ink" />
+          <Text weight={depth === 0 ? 'medium' : 'regular'} numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+        </View>
+        <Text className={STATE}>{doneOfTotal(totals)}</Text>
+        <View className="flex-1">
+          <TotalsBar totals={totals} />
+        </View>
+        <Text size="detail" tone="danger" numberOfLines={1} className="w-[104px]">
+          {worstTrouble(totals)}
+        </Text>
+      </Touchable>
+      {!!history && <View className={HISTORY}>{history}</View>}
+    </View>
+  );
+}
+
+interface WorkProps extends LineProps {
+  publication: Publication;
+  row: WorkRow;
+  detail?: string;
+  commentCount?: number;
+}
+
+export function WorkLine({ publication, row, detail, commentCount = 0, depth, history }: WorkProps) {
+  const { name, work, open } = row;
+  return (
+    <View className={`${LINE} web:hover:bg-field`}>
+      <Touchable onPress={open} className={PRESSABLE}>
+        <View className={`${NAME} ${INDENTS[depth]}`}>
+          <Text numberOfLines={2} className="shrink">
+            {name}
+          </Text>
+          {commentCount > 0 && (
+            <View role="img" aria-label="Has comments">
+              <Icon name="chat-bubble-outline" size={15} />
+            </View>
+          )}
+        </View>
+        <Text tone={isTrouble(work) ? 'danger' : 'ink'} className={STATE}>
+          {stateLabel(row, useNow())}
+        </Text>
+        <View className="flex-1 py-1">
+          {!!detail && <Text numberOfLines={1}>{detail}</Text>}
+          {!!work.reason && (
+            <Text size="detail" tone="muted" numberOfLines={2}>
+              {work.reason.text}
+            </Text>
+          )}
+          <HiddenReadings publication={publication} row={row} />
+        </View>
+      </Touchable>
+      {columnsOf(publication).map(({ id }) => (
+        <View key={id} className={ANSWER}>
+          <Answer step={answerTo(work, id)} />
+        </View>
+      ))}
+      {!!history && <View className={HISTORY}>{history}</View>}
+    </View>
+  );
+}
+
+/** A reading that is out of range must show even if its step has no column. */
+function HiddenReadings({ publication, row }: Pick<WorkProps, 'publication' | 'row'>) {
+  const shown = columnsOf(publication).map(({ id }) => id);
+  return <OutOfRange steps={row.work.checklist.filter(({ id }) => !shown.includes(id))} />;
+}

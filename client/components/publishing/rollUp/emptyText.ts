@@ -1,0 +1,7 @@
+import type { Slice } from '@/hooks/publishing/useRollUp';
+
+export function emptyText({ filter: { q, show }, publication: { state, progress } }: Slice): string {
+  if (q) return 'No name matches.';
+  if (show !== 'total') return show === 'attention' ? 'Nothing needs attention.' : 'There are none at the moment.';
+  return state === 'scheduled' || progress ? 'It has not reached anybody yet.' : 'Nobody here was asked to do it.';
+}

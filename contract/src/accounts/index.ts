@@ -3,3 +3,4 @@ export * from './passkeys';
 export * from './security';
 export * from './signIn';
 export * from './webauthn';
+export * from './pin';

@@ -1,0 +1,75 @@
+import { DAY, LEFT_WORK_DAYS } from '@muster/contract';
+import { readPolicy, requireFullSignIn } from '../accounts';
+import { accessPerson, type UserRow } from '../directory';
+import { forbidden, hashToken, notFound, notSignedIn, type Scope, type UserActor } from '../platform';
+import { accessLedSite, loadSiteLeads } from '../sites';
+import { peopleLeadsMayHelp } from './queries';
+
+export const lockDevice = (scope: Scope, id: string) => scope.lock(`siteDevice:${id}`);
+
+/** For the site's leads and directory admins. */
+export async function accessDevice(scope: Scope, actor: UserActor, params: { id: string; deviceId: string }) {
+  const site = await accessLedSite(scope, actor, params.id);
+  await lockDevice(scope, params.deviceId);
+  const device = await scope.db
+    .selectFrom('siteDevices')
+    .selectAll()
+    .where((row) => row.and({ id: params.deviceId, siteId: site.id }))
+    .executeTakeFirst();
+  if (!device) throw notFound('device');
+  return { ...device, siteName: site.name };
+}
+
+/** Loads the device that holds this token, under its lock. */
+export async function accessOwnDevice(scope: Scope, token: string) {
+  const query = scope.db
+    .selectFrom('siteDevices')
+    .innerJoin('sites', 'sites.id', 'siteDevices.siteId')
+    .selectAll('siteDevices')
+    .select('sites.name as siteName')
+    .where('tokenHash', '=', hashToken(token));
+  const found = await query.executeTakeFirst();
+  if (found) await lockDevice(scope, found.id);
+  const device = found && (await query.executeTakeFirst());
+  if (!device) throw notSignedIn('This device is no longer enrolled. Ask your site lead.', 'deviceRemoved');
+  return device;
+}
+export type OwnDevice = Awaited<ReturnType<typeof accessOwnDevice>>;
+
+/** A sign-in that was made on this device, ended or not, for as long as work may still arrive in its name. */
+export async function accessSiteSignIn(scope: Scope, token: string, id: string) {
+  const device = await accessOwnDevice(scope, token);
+  const session = await scope.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where((row) => row.and({ id, siteDeviceId: device.id }))
+    .where('createdAt', '>', scope.now() - LEFT_WORK_DAYS * DAY)
+    .executeTakeFirst();
+  if (!session) throw notFound('sign-in');
+  return session;
+}
+export type SiteSignIn = Awaited<ReturnType<typeof accessSiteSignIn>>;
+
+/** For the site's own leads, if the policy allows it, and for directory admins. */
+export async function accessSiteToHelp(scope: Scope, actor: UserActor, id: string) {
+  requireFullSignIn(actor);
+  const site = await accessLedSite(scope, actor, id);
+  if (actor.roles.includes('directoryAdmin')) return site;
+  if (!(await loadSiteLeads(scope, [id])).get(id)!.includes(actor.id))
+    throw forbidden("Only this site's own leads can help its people to sign in.");
+  if (!(await readPolicy(scope)).leadsCanHelp)
+    throw forbidden('In your organisation, only the helpdesk helps people to sign in.');
+  return site;
+}
+
+export async function accessToHelp(
+  scope: Scope,
+  actor: UserActor,
+  params: { id: string; userId: string },
+): Promise<UserRow> {
+  const site = await accessSiteToHelp(scope, actor, params.id);
+  await accessPerson(scope, params.userId);
+  const user = await peopleLeadsMayHelp(scope, site.id).where('id', '=', params.userId).executeTakeFirst();
+  if (!user) throw forbidden('Only the helpdesk can help this person to sign in.');
+  return user;
+}

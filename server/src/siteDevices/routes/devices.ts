@@ -1,0 +1,20 @@
+import { siteDeviceRoutes } from '@muster/contract';
+import { onRoute } from '../../platform';
+import { accessLedSite } from '../../sites';
+import { offerEnrolment, removeDevice, renameDevice } from '../actions/devices';
+import { presentDevice } from '../presenters';
+import { listDevices } from '../queries';
+
+export const deviceHandlers = [
+  onRoute(siteDeviceRoutes.list, async ({ ctx, actor, params, query }) => {
+    const page = await listDevices(ctx, (await accessLedSite(ctx, actor, params.id)).id, query);
+    return { ...page, items: page.items.map(presentDevice) };
+  }),
+  onRoute(siteDeviceRoutes.create, ({ ctx, actor, params, body }) =>
+    ctx.write((tx) => offerEnrolment(tx, actor, params.id, body)),
+  ),
+  onRoute(siteDeviceRoutes.rename, async ({ ctx, actor, params, body }) =>
+    presentDevice(await ctx.write((tx) => renameDevice(tx, actor, params, body.name))),
+  ),
+  onRoute(siteDeviceRoutes.remove, ({ ctx, actor, params }) => ctx.write((tx) => removeDevice(tx, actor, params))),
+];

@@ -18,6 +18,7 @@ export * from './forms';
 export * from './groups';
 export * from './hubs';
 export * from './notifications';
+export * from './siteDevices';
 export * from './sites';
 export * from './tasks';
 export * from './workCredentials';

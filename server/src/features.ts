@@ -14,6 +14,7 @@ import { hubs } from './hubs';
 import { notifications } from './notifications';
 import type { Feature } from './platform';
 import { scim } from './scim';
+import { siteDevices } from './siteDevices';
 import { sites } from './sites';
 import { tasks } from './tasks';
 import { workCredentials } from './workCredentials';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   groups,
   chat,
   sites,
+  siteDevices,
   apiTokens,
   scim,
   announcements,

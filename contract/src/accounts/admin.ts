@@ -80,6 +80,12 @@ export const signInPolicySchema = z.object({
   adminsNeedPasskey: z.boolean(),
   idleHours: wholeNumber(1, 2160),
   totalDays: wholeNumber(1, 365),
+  /** After this long without use, a site device is ready for the next person. */
+  siteDeviceIdleMinutes: wholeNumber(1, 240),
+  /** Staff who sign in with work credentials may set a PIN too. */
+  linkedStaffPins: z.boolean(),
+  /** Site leads may unlock their own front-line people, and issue them slips and badges. */
+  leadsCanHelp: z.boolean(),
 });
 export type SignInPolicy = z.output<typeof signInPolicySchema>;
 
@@ -141,7 +147,7 @@ export const accountAdminRoutes = defineRoutes({
   revoke: {
     method: 'DELETE',
     path: '/admin/users/:id/credentials',
-    summary: 'Erases the password and links, and disables the account',
+    summary: 'Erases the password, PIN, badge and links, and disables the account',
     ...forAdmins,
   },
   unlock: { method: 'POST', path: '/admin/users/:id/unlock', summary: 'Forgets failed sign-ins', ...forHelpdesk },

@@ -10,7 +10,8 @@ export const RESET_LINK_MINUTES = 30;
 
 /**
  * Optional on `/auth/…`, as a query string: `key` is a random secret that the device keeps, `name` is what the Security
- * screen shows, `zone` is its time zone, `shared=1` marks a shared computer, and `tab` is a random name for the page there.
+ * screen shows, `zone` is its time zone, `shared=1` marks a shared computer, `tab` is a random name for the page there,
+ * and `site` is a site device's token.
  */
 export const DEVICE_HEADER = 'muster-device';
 
@@ -43,6 +44,8 @@ export const signedInSchema = z.object({
   user: userSchema,
   /** Given once, when this sign-in enrolled a second factor. */
   recoveryCodes: z.array(z.string()).optional(),
+  /** On a site device. The device seals unsent work with `sealKey` when the person leaves, and then erases the key. */
+  siteSignIn: z.object({ id: z.string(), sealKey: z.string(), withPin: z.boolean() }).optional(),
 });
 export type SignedIn = z.output<typeof signedInSchema>;
 

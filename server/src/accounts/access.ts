@@ -52,7 +52,7 @@ const findSession = precompile((db, { sessionId }: { sessionId: string }) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['userId', 'name', 'department', 'roles', 'status', 'users.expiresAt'])
-    .select(['endedAt', 'confirmedAt', 'isShared', 'method', 'sessions.expiresAt as sessionExpiresAt'])
+    .select(['endedAt', 'confirmedAt', 'isShared', 'siteDeviceId', 'method', 'sessions.expiresAt as sessionExpiresAt'])
     .where('sessions.id', '=', sessionId),
 );
 
@@ -66,14 +66,14 @@ async function loadActor(scope: Scope, subject: string): Promise<UserActor> {
   requireLive(scope, { endedAt: row.endedAt, expiresAt: row.sessionExpiresAt });
   if (confirmedAt && Number(confirmedAt) !== row.confirmedAt) throw tokenExpired();
   const { userId: id, name, department } = row;
-  const isOnSharedComputer = row.isShared === 1;
+  const isOnSharedComputer = row.isShared === 1 || row.siteDeviceId !== null;
   return {
     kind: 'user',
     id,
     sessionId,
     name,
     department,
-    roles: rolesOf(row),
+    roles: row.method === 'pin' ? [] : rolesOf(row),
     isOnSharedComputer,
     signedInWith: row.method,
   };
@@ -91,8 +91,16 @@ export const authenticator: Authenticator = {
   },
 };
 
+export const isPinSignIn = (actor: UserActor) => actor.signedInWith === 'pin';
+
+/** A PIN is for everyday work. Guards a lead's powers, which come from no role, and every way of signing in. */
+export function requireFullSignIn(actor: UserActor): void {
+  if (isPinSignIn(actor)) throw forbidden('A PIN does not allow this. Sign in with your password.', 'pinSignIn');
+}
+
 /** Guards what someone at an unattended screen must not do. The client asks for proof and tries again. */
 export async function requireRecentAuth(scope: Scope, actor: UserActor): Promise<void> {
+  requireFullSignIn(actor);
   const { confirmedAt, signInMethod } = await scope.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')

@@ -40,7 +40,7 @@ export async function passwordCounters(scope: Scope, name: string, userId: strin
 export const codeCounters = (userId: string): Counters => ({ own: `code:${userId}`, userId, network: null });
 export const confirmationCounters = (userId: string): Counters => ({ own: `confirm:${userId}`, userId, network: null });
 
-const countOf = (scope: Scope, key: string) =>
+export const countOf = (scope: Scope, key: string) =>
   scope.db
     .selectFrom('signInFailures')
     .selectAll()
@@ -48,7 +48,7 @@ const countOf = (scope: Scope, key: string) =>
     .where('forgetAt', '>', scope.now())
     .executeTakeFirst();
 
-async function saveCount({ db }: Tx, row: Tables['signInFailures']) {
+export async function saveCount({ db }: Tx, row: Tables['signInFailures']) {
   await db
     .insertInto('signInFailures')
     .values(row)

@@ -4,6 +4,7 @@ import { accessPerson, peopleDisabled, updatePerson, type UserRow } from '../dir
 import { batchesOf, defineBatchJob, inBatches, isInList, schedule, SYSTEM, type Job, type Tx } from '../platform';
 import { isActive, sponsorWhoCanExtend } from './access';
 import { dropPendingAccess } from './actions/credentials';
+import { erasePinsAndBadges } from './methods/pin';
 import { formatMoment, notifyAccount, type Notice } from './notices';
 import { activeWithRole } from './queries';
 import { liveSessionsAfter, SESSIONS_PER_BATCH } from './sessions/inBulk';
@@ -155,6 +156,7 @@ export const endDisabledSessions = peopleDisabled.listen(async (tx, { userIds })
   for (const batch of batchesOf(userIds)) {
     await closeSessions(tx, (row) => row('userId', 'in', batch), 'disabled');
     await dropPendingAccess(tx, batch);
+    await erasePinsAndBadges(tx, batch);
   }
   await reportLostSponsors(tx, userIds);
 });

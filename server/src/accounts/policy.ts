@@ -3,6 +3,7 @@ import {
   ADMINS_AND_HELPDESK,
   DAY,
   HOUR,
+  MINUTE,
   SECOND,
   SHARED_COMPUTER_IDLE_MS,
   signInPolicySchema,
@@ -16,6 +17,8 @@ import type { SessionRow } from './tables';
 const SHARED_COMPUTER_TOTAL_MS = 12 * HOUR;
 /** How long a shared computer's last tab may be away, since a reload looks like closing at first. */
 const RELOAD_MS = 15 * SECOND;
+/** A site device ends an idle sign-in itself. The server waits longer, for one that is in use without a network. */
+const SITE_DEVICE_GRACE_MS = HOUR;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
 const FORWARDING_HEADERS = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-real-ip'];
 
@@ -39,6 +42,9 @@ export async function readPolicy(scope: Scope): Promise<SignInPolicy> {
     adminsNeedPasskey: stored.adminsNeedPasskey ?? false,
     idleHours: stored.idleHours ?? 14 * 24,
     totalDays: stored.totalDays ?? 30,
+    siteDeviceIdleMinutes: stored.siteDeviceIdleMinutes ?? 5,
+    linkedStaffPins: stored.linkedStaffPins ?? false,
+    leadsCanHelp: stored.leadsCanHelp ?? false,
   };
 }
 
@@ -49,10 +55,12 @@ export const needsSecondFactor = ({ secondFactor }: SignInPolicy, user: UserRow)
 
 export function endOfSession(
   policy: SignInPolicy,
-  session: Pick<SessionRow, 'createdAt' | 'rotatedAt' | 'isShared' | 'closedAt'>,
+  session: Pick<SessionRow, 'createdAt' | 'rotatedAt' | 'isShared' | 'closedAt' | 'siteDeviceId'>,
 ) {
-  const [idle, total] = session.isShared
-    ? [SHARED_COMPUTER_IDLE_MS, SHARED_COMPUTER_TOTAL_MS]
-    : [policy.idleHours * HOUR, policy.totalDays * DAY];
+  const [idle, total] = session.siteDeviceId
+    ? [policy.siteDeviceIdleMinutes * MINUTE + SITE_DEVICE_GRACE_MS, SHARED_COMPUTER_TOTAL_MS]
+    : session.isShared
+      ? [SHARED_COMPUTER_IDLE_MS, SHARED_COMPUTER_TOTAL_MS]
+      : [policy.idleHours * HOUR, policy.totalDays * DAY];
   return Math.min(session.rotatedAt + idle, session.createdAt + total, (session.closedAt ?? Infinity) + RELOAD_MS);
 }

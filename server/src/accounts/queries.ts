@@ -17,6 +17,7 @@ export function credentialState(scope: Scope) {
     when users.id in (select "userId" from "signInFailures" where "waitUntil" > ${now}) then 'locked'
     when users."signInMethod" = 'password'
       and not exists (select 1 from passwords where "userId" = users.id and "temporaryUntil" is null)
+      and not exists (select 1 from pins where "userId" = users.id)
       then case when ${issuedUntil} is null then 'none' when ${issuedUntil} > ${now} then 'invited' else 'expired' end
     when users."expiresAt" <= ${noticeHorizon(scope)} then 'expiring'
     else 'active' end`;

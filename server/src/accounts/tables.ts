@@ -25,6 +25,10 @@ export interface SessionRow {
   tabs: string;
   /** When the last of those tabs closed. */
   closedAt: number | null;
+  /** The site device that it was made on, until that device has handed in all the work that was left there. */
+  siteDeviceId: string | null;
+  /** The person's credentials have been replaced since, so work that was left on that device waits for their word. */
+  isDoubted: Flag;
   createdAt: number;
   expiresAt: number;
   endedAt: number | null;
@@ -67,6 +71,8 @@ declare module '../platform/database/store' {
     secondFactors: { userId: string; secret: string; lastPeriod: number };
     recoveryCodes: { userId: string; codeHash: string };
     passkeys: PasskeyRow;
+    pins: { userId: string; hash: string; digits: number };
+    badges: { userId: string; hash: string };
     /** Challenges are signed rather than stored, so only those that have been used are kept. */
     spentChallenges: { hash: string; expiresAt: number };
     signInTickets: TicketRow;

@@ -1,3 +1,4 @@
+import { requireFullSignIn } from '../accounts';
 import { conflict, forbidden, notFound, type Scope, type UserActor } from '../platform';
 import { findJoinedGroup } from './queries';
 import type { GroupRow, JoinedGroup } from './tables';
@@ -27,5 +28,12 @@ export async function accessGroup(scope: Scope, actor: UserActor, id: string): P
 export async function accessManagedGroup(scope: Scope, actor: UserActor, id: string): Promise<JoinedGroup> {
   const group = await accessGroup(scope, actor, id);
   if (!groupAbilities(group).manage) throw forbidden("Only a group's admins can do this.");
+  return group;
+}
+
+/** Who is in a site's group, and who manages it, is a lead's power, which a PIN does not carry. */
+export async function accessToChangeMembers(scope: Scope, actor: UserActor, id: string): Promise<JoinedGroup> {
+  const group = await accessManagedGroup(scope, actor, id);
+  if (group.isSite) requireFullSignIn(actor);
   return group;
 }

@@ -15,6 +15,7 @@ import { tasks2 } from './tasks2';
 import { tasks3 } from './tasks3';
 import { platform2 } from './platform2';
 import { publications2 } from './publications2';
+import { siteDevices2 } from './siteDevices2';
 import { addUploadTotals } from './uploadTotals';
 
 /** Every store runs these in this order, so a fresh store and an upgraded one end alike. Add new ones at the end. */
@@ -36,4 +37,5 @@ export const allMigrations: Migrations = {
   'tasks/3': tasks3,
   'apiTokens/2': apiTokens2,
   'publications/2': publications2,
+  'siteDevices/2': siteDevices2,
 };

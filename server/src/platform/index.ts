@@ -14,7 +14,7 @@ export type { Authenticator, Feature } from './feature';
 export { defineHook } from './hooks';
 export { dispositionOf } from './http/disposition';
 export { FILES_COOKIE, onRoute, uploadedFile } from './http/handlers';
-export { alreadySent, isRetry, requireSameContent } from './idempotency';
+export { alreadySent, isRetry, requireSameContent, withRetryCheck } from './idempotency';
 export { defineBatchJob, defineListJob } from './jobs/batches';
 export { allJobs } from './jobs/registry';
 export { NEVER, PermanentFailure, queueOf, retryNow, schedule, unschedule, type Job } from './jobs/schedule';

@@ -1,5 +1,5 @@
 import { DAY, LEFT_WORK_DAYS } from '@muster/contract';
-import { readPolicy, requireFullSignIn } from '../accounts';
+import { readPolicy } from '../accounts';
 import { accessPerson, type UserRow } from '../directory';
 import { forbidden, hashToken, notFound, notSignedIn, type Scope, type UserActor } from '../platform';
 import { accessLedSite, loadSiteLeads } from '../sites';
@@ -52,7 +52,6 @@ export type SiteSignIn = Awaited<ReturnType<typeof accessSiteSignIn>>;
 
 /** For the site's own leads, if the policy allows it, and for directory admins. */
 export async function accessSiteToHelp(scope: Scope, actor: UserActor, id: string) {
-  requireFullSignIn(actor);
   const site = await accessLedSite(scope, actor, id);
   if (actor.roles.includes('directoryAdmin')) return site;
   if (!(await loadSiteLeads(scope, [id])).get(id)!.includes(actor.id))

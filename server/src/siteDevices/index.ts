@@ -16,7 +16,7 @@ export { enrolDevice, offerEnrolment } from './actions/devices';
 const endMoversPinSignIns = peopleChanged.listen(async (tx, { changes }) => {
   const movers = changes.filter(({ before, after }) => before?.siteId && before.siteId !== after.siteId);
   for (const ids of batchesOf(movers.map(({ after }) => after.id))) {
-    await closeSessions(tx, (row) => row('userId', 'in', ids).and('method', '=', 'pin'), 'sessionExpired');
+    await closeSessions(tx, (row) => row.and([row('userId', 'in', ids), row('method', '=', 'pin')]), 'sessionExpired');
   }
 });
 

@@ -1,7 +1,7 @@
 import { signInKeyOf, type PageQuery } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
 import { hasCredentialState } from '../accounts';
-import { foldName } from '../directory';
+import { matchesName } from '../directory';
 import { fetchPage, type Scope } from '../platform';
 
 /** Those that are enrolled, or whose code still works. */
@@ -37,6 +37,6 @@ export function listPeopleToHelp(scope: Scope, siteId: string, { q, ...page }: P
       sql<number | null>`(select digits from pins where "userId" = users.id)`.as('pinDigits'),
       sql<number | null>`(select "createdAt" from "resetRequests" where "userId" = users.id)`.as('askedAt'),
     ])
-    .$if(q !== '', (all) => all.where((user) => user('usernameKey', '=', signInKeyOf(q)).or(NAMEMATCH)));
+    .$if(q !== '', (all) => all.where((user) => user('usernameKey', '=', signInKeyOf(q)).or(matchesName(q))));
   return fetchPage(people, { by: { sortName: 'text', id: 'text' } }, page);
 }

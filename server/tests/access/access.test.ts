@@ -1,8 +1,10 @@
 import { accountAdminRoutes, authRoutes, groupRoutes, ROLES, trackingRoutes } from '@muster/contract';
+import { pinRoutes, siteAdminRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { commandHandlers } from '../../src/platform/sockets/server';
+import { enrolledDevice, PIN } from '../siteDevices/support';
 import { dump } from '../support/dump';
-import { testServer } from '../support/testServer';
+import { PASSWORD, testServer } from '../support/testServer';
 import { BY_ROLE, nameOf, OPEN, privateCalls, PUBLIC } from './matrix';
 import { makeWorld } from './world';
 
@@ -108,6 +110,54 @@ test('an outsider or a removed member reaches no private record and no admin rou
       expect(JSON.stringify(body), route.path).not.toContain('Private');
     }
   }
+  expect(await stored(server)).toEqual(before);
+});
+
+test("a site lead reaches no admin route, nobody's private records and no other site", async () => {
+  const { server, owner, routes, calls, privates, outcomes, outsider } = await setting();
+  const site = await owner.call(siteAdminRoutes.create, { body: { name: 'Elsewhere' } });
+  await owner.call(siteAdminRoutes.update, { params: site, body: { leadIds: [outsider.id] } });
+  await server.advance();
+  const before = await stored(server);
+  const refusedAlready = privates.filter((call) => calls[nameOf(call)].outsiderGets !== 200);
+  const results = await outcomes(() => outsider, [...refusedAlready, ...routes.filter(needsRole)]);
+  expect(except(results, 400, 403, 404, 'notFound')).toEqual({});
+  expect(await stored(server)).toEqual(before);
+});
+
+/** Each would add or change a way in, or prove identity. */
+const WAYS_IN = {
+  'PUT /me/pin': { pin: '739104' },
+  'DELETE /me/pin': undefined,
+  'POST /me/confirm': { password: PASSWORD },
+  'POST /me/password': { currentPassword: PASSWORD, newPassword: 'harbour velvet acorn thunder' },
+  'POST /me/second-factor/enrolment': {},
+  'POST /me/second-factor': { ticket: 'ticket', code: '123456' },
+  'DELETE /me/second-factor': undefined,
+  'POST /me/second-factor/recovery-codes': {},
+  'POST /me/passkeys/options': {},
+  'DELETE /me/sessions': undefined,
+};
+
+test('the PIN sign-in of a lead who holds every role has no role, no power of a lead and no way to get more', async () => {
+  const { server, owner, routes, calls, outcomes } = await setting();
+  const { params: site, by: lead } = calls['GET /sites/:id/devices'];
+  await owner.call(accountAdminRoutes.update, { params: owner, body: { siteId: site.id } });
+  await owner.call(siteAdminRoutes.update, { params: site, body: { leadIds: [owner.id, lead.id] } });
+  await owner.call(pinRoutes.set, { body: { pin: PIN } });
+  const byPin = await (await enrolledDevice(server, owner, site, 'Desk')).signIn({ username: owner.email });
+  await server.advance();
+  const before = await stored(server);
+
+  expect([byPin.user.roles, (await byPin.call(authRoutes.me)).roles]).toEqual([[], []]);
+  const powers = routes.filter(({ path }) => /^\/(sites\/:id|sponsored\/:id\/)/.test(path));
+  expect(except(await outcomes(() => byPin, [...routes.filter(needsRole), ...powers]), 403)).toEqual({});
+  const others = [
+    ...Object.entries(WAYS_IN).map(([name, body]) => [routes.find((route) => nameOf(route) === name), { body }]),
+    [groupRoutes.removeMember, { params: { id: site.id, userId: lead.id } }],
+  ];
+  for (const [route, input] of others)
+    expect((await byPin.attempt(route, input)).body.code, nameOf(route)).toBe('pinSignIn');
   expect(await stored(server)).toEqual(before);
 });
 

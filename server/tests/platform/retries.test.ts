@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { formRoutes, hubRoutes, postRoutes, ROLES, taskRoutes, taskTemplateRoutes } from '@muster/contract';
+import {
+  formRoutes,
+  hubRoutes,
+  postRoutes,
+  ROLES,
+  siteAdminRoutes,
+  taskRoutes,
+  taskTemplateRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { mergeEdit } from '../../src/platform';
 import { nameOf } from '../access/matrix';
@@ -17,7 +25,9 @@ async function creates(maya, ana) {
   const fields = [{ key: 'amount', label: 'Amount', type: 'number' }];
   const design = { title: 'Claim', fields, steps: [ana.id] };
   const form = await maya.call(formRoutes.create, { body: design });
+  const site = await maya.call(siteAdminRoutes.create, { body: { name: 'Leeds Depot' } });
   return {
+    'POST /sites/:id/devices': [{ params: site, body: { name: 'Bay tablet' } }, { name: 'Gate tablet' }],
     'POST /admin/users': [{ body: { name: 'Wei', email: 'wei@example.test' } }, { name: 'Wei Chen' }],
     'POST /admin/invitations': [{ body: { name: 'Sam', email: 'sam@example.test' } }, { name: 'Sam Idowu' }],
     'POST /admin/api-tokens': [{ body: { name: 'HR feed', scopes: ['scim'] } }, { scopes: ['tasks'] }],

@@ -2,6 +2,7 @@ import type { PasskeyAssertion } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson } from '../../directory';
 import { invalid, type Context, type Tx, type UserActor } from '../../platform';
+import { requireFullSignIn } from '../access';
 import { confirmationCounters, settleAttempt, throwIfError } from '../failures';
 import { tryCode } from '../methods/authenticator';
 import { verifyAssertion } from '../methods/passkey/ceremonies';
@@ -26,6 +27,7 @@ export async function confirmIdentity(
   { password, field, code, passkey }: Confirmation,
   then: (tx: Tx) => Promise<unknown>,
 ): Promise<void> {
+  requireFullSignIn(actor);
   const spendPasskey = passkey && (await verifyAssertion(ctx, passkey));
   if (password === undefined) {
     if (!spendPasskey) throw invalid('Required', field);

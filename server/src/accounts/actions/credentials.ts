@@ -2,6 +2,7 @@ import { recordAudit } from '../../audit';
 import { addressesChanged, type UserRow } from '../../directory';
 import { ApiError, batchesOf, cancelLinkMail, hashToken, SYSTEM, type Scope, type Tx } from '../../platform';
 import { forgetFailures } from '../failures';
+import { erasePinsAndBadges } from '../methods/pin';
 import { erasePasskeys } from '../methods/secondFactors';
 import { closeSessions, endSessions } from '../sessions/sessions';
 
@@ -68,6 +69,7 @@ export async function setSignInMethod(tx: Tx, userIds: string[], method: UserRow
     if (ids.length === 0) continue;
     await tx.db.deleteFrom('passwords').where('userId', 'in', ids).execute();
     if (method === 'password') await erasePasskeys(tx, ids);
+    await erasePinsAndBadges(tx, ids);
     await dropPendingAccess(tx, ids);
     await closeSessions(tx, (row) => row('userId', 'in', ids), 'sessionExpired');
     await recordAudit(

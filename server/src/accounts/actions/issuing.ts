@@ -17,6 +17,8 @@ import { updateAccount, usualTerm } from './accounts';
 import { hashPassword, temporaryPassword } from '../methods/password/hashing';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { passwordOf } from '../methods/password';
+import { unlockAccount } from '../failures';
+import { erasePinsAndBadges, pinOf } from '../methods/pin';
 import { dropPendingAccess, setPassword } from './credentials';
 import { mailInvitation } from './recovery';
 
@@ -24,6 +26,10 @@ export async function newTemporaryPassword() {
   const password = temporaryPassword();
   return { password, hash: await hashPassword(password) };
 }
+
+/** Whether the person has chosen a password or a PIN. */
+const isInUse = async (scope: Scope, id: string) =>
+  (await passwordOf(scope, id))?.temporaryUntil === null || !!(await pinOf(scope, id));
 
 /** `takesOver` is for a password that the issuer gets to see, which would open an account that is in use. */
 export async function accessToIssue(
@@ -35,8 +41,7 @@ export async function accessToIssue(
   const user = await accessToAssist(scope, actor, id);
   if (user.signInMethod !== 'password') throw conflict('This person signs in with their work account.');
   if (!isActive(scope, user)) throw conflict('This account is disabled or has ended.');
-  const isInUse = (await passwordOf(scope, id))?.temporaryUntil === null;
-  if (rolesOf(user).length > 0 || (isInUse && takesOver)) await requireRecentAuth(scope, actor);
+  if (rolesOf(user).length > 0 || (takesOver && (await isInUse(scope, id)))) await requireRecentAuth(scope, actor);
   return user;
 }
 
@@ -55,7 +60,14 @@ export async function issueTemporaryPassword(tx: Tx, actor: UserActor, user: Use
 /** For an account that existed before, whose owner must learn that someone else now knows its password. */
 export async function reissue(tx: Tx, actor: UserActor, user: UserRow, hash: string): Promise<void> {
   await issueTemporaryPassword(tx, actor, user, hash);
+  await erasePinsAndBadges(tx, [user.id]);
   await notifyAccount(tx, user, { title: `${actor.name} issued you a temporary password`, body: IF_UNEXPECTED });
+}
+
+export async function unlockFor(tx: Tx, actor: UserActor, user: UserRow): Promise<void> {
+  await unlockAccount(tx, user.id);
+  await recordAudit(tx, { action: 'credentials.unlocked', actor, subjectId: user.id });
+  await notifyAccount(tx, user, { title: `${actor.name} unlocked your account`, body: IF_UNEXPECTED });
 }
 
 function requireMail(scope: Scope): void {
@@ -86,7 +98,8 @@ async function issueToOne(
   if (id === actor.id) return 'This is your own account.';
   try {
     const user = await accessToIssue(tx, actor, id, { takesOver: replace && !!hash });
-    if (!replace && (await passwordOf(tx, id))?.temporaryUntil === null) return 'This person already has a password.';
+    if (!replace && (await isInUse(tx, id)))
+      return `This person already has a ${(await passwordOf(tx, id)) ? 'password' : 'PIN'}.`;
     await (hash ? reissue(tx, actor, user, hash) : invite(tx, actor, user, { inBulk: true }));
     return null;
   } catch (error) {

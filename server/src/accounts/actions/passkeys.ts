@@ -2,7 +2,7 @@ import { MAX_PASSKEYS } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
 import { conflict, forbidden, invalid, newId, notFound, type Scope, type Tx, type UserActor } from '../../platform';
-import { requireRecentAuth, userRef } from '../access';
+import { requireFullSignIn, requireRecentAuth, userRef } from '../access';
 import { countRecoveryCodes, replaceRecoveryCodes } from '../methods/authenticator';
 import { passkeysOf } from '../methods/passkey';
 import type { NewPasskey, UsedPasskey } from '../methods/passkey/ceremonies';
@@ -50,6 +50,7 @@ export async function addPasskey(tx: Tx, user: UserRow, name: string, { columns,
 
 export async function renamePasskey(tx: Tx, actor: UserActor, id: string, name: string): Promise<PasskeyRow> {
   const passkey = await accessPasskey(tx, actor, id);
+  requireFullSignIn(actor);
   await tx.db.updateTable('passkeys').set({ name }).where('id', '=', id).execute();
   return { ...passkey, name };
 }

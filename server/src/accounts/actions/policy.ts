@@ -7,6 +7,7 @@ import { shortenSessionsJob } from '../jobs';
 import { requirePasskeyDomain } from '../methods/passkey/relyingParty';
 import { secondFactorsOf } from '../methods/secondFactors';
 import { policySetting, readPolicy } from '../policy';
+import { closeSessions } from '../sessions/sessions';
 
 type PolicyEdit = RouteRequest<typeof accountAdminRoutes.setPolicy>['body'];
 
@@ -28,6 +29,14 @@ export async function savePolicy(tx: Tx, actor: UserActor, edit: PolicyEdit): Pr
   const secondFactor = keepsFactorRule ? (await policySetting.read(tx)).secondFactor : policy.secondFactor;
   await policySetting.write(tx, { ...policy, secondFactor });
   await shortenSessionsJob.start(tx, { key: 'all', payload: policy });
+  if (before.linkedStaffPins && !policy.linkedStaffPins) {
+    const linked = tx.db.selectFrom('users').select('id').where('signInMethod', '!=', 'password');
+    await closeSessions(
+      tx,
+      (row) => row.and([row('method', '=', 'pin'), row('userId', 'in', linked)]),
+      'sessionExpired',
+    );
+  }
   await recordAudit(tx, { action: 'policy.changed', actor, details: policy });
   return policy;
 }

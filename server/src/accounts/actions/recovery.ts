@@ -17,6 +17,7 @@ import { isActive, userRef } from '../access';
 import { passwordOf } from '../methods/password';
 import { hashPassword } from '../methods/password/hashing';
 import { requireReplacement } from '../methods/password/rules';
+import { erasePinsAndBadges, pinOf } from '../methods/pin';
 import { formatMoment, IF_UNEXPECTED, notifyAccount } from '../notices';
 import { organisationSetting } from '../policy';
 import { refuseIfSaved, setPassword } from './credentials';
@@ -77,6 +78,7 @@ export async function resetPassword(ctx: Context, token: string, newPassword: st
     const { user } = await accessLink(tx, token);
     const hadPassword = !!(await passwordOf(tx, user.id));
     await setPassword(tx, user.id, hash, { request: token });
+    if (hadPassword || (await pinOf(tx, user.id))) await erasePinsAndBadges(tx, [user.id]);
     const action = hadPassword ? 'password.reset' : 'password.chosen';
     await recordAudit(tx, { action, actor: userRef(user.id), subjectId: user.id });
     if (!hadPassword) return;

@@ -5,6 +5,7 @@ import { appLink, forbidden, SYSTEM, type Context, type Scope, type Tx } from '.
 import { unlockAccount } from '../failures';
 import { hashPassword } from '../methods/password/hashing';
 import { requireStrong } from '../methods/password/rules';
+import { erasePinsAndBadges } from '../methods/pin';
 import { removeSecondFactors } from '../methods/secondFactors';
 import { organisationSetting } from '../policy';
 import type { Device } from '../sessions/devices';
@@ -34,6 +35,7 @@ export async function createOrRecoverAdmin(
     : (await createPeople(tx, [{ email, name, roles }]))[0]!;
   await setPassword(tx, admin.id, hash);
   await removeSecondFactors(tx, admin.id);
+  await erasePinsAndBadges(tx, [admin.id]);
   await unlockAccount(tx, admin.id);
   await tx.db.deleteFrom('signInFailures').where('userId', 'is', null).execute();
   const action = existing ? 'role.adminRecovered' : 'role.adminCreated';

@@ -14,7 +14,7 @@ import { secondFactorsOf } from '../methods/secondFactors';
 import { tryPassword } from '../methods/tryPassword';
 import { readPolicy } from '../policy';
 import { presentSignIn, type SignInCall, type SignInOutcome } from '../sessions/cookies';
-import { deviceOf, rememberDevice, type Device } from '../sessions/devices';
+import { deviceOf, rememberDevice, takeDevice, type Device } from '../sessions/devices';
 import { createSession } from '../sessions/sessions';
 import { accessTicket, issueTicket } from '../sessions/tickets';
 import { refuseIfSaved, setPassword } from './credentials';
@@ -22,28 +22,34 @@ import { refuseIfSaved, setPassword } from './credentials';
 const wrongCredentials = (name: string) =>
   notSignedIn(`Wrong ${name.includes('@') ? 'e-mail' : 'username'} or password.`, 'wrongCredentials');
 const wrongCode = (problem: string) => notSignedIn(problem, 'wrongCode');
-const lapsedPassword = () =>
+export const lapsedPassword = () =>
   notSignedIn('This temporary password has expired. Ask your administrator for a new one.', 'passwordExpired');
 
 const origin = ({ name, address }: Device) => ({ device: name, address });
 
-const recordFailure = (tx: Tx, subjectId: string | undefined, device: Device, details: object) =>
+export const recordFailure = (tx: Tx, subjectId: string | undefined, device: Device, details: object) =>
   recordAudit(tx, { action: 'signIn.failed', actor: SYSTEM, subjectId, details: { ...details, ...origin(device) } });
 
-async function explainInactive(tx: Tx, user: UserRow): Promise<ApiError> {
+export async function explainInactive(tx: Tx, user: UserRow): Promise<ApiError> {
   const sponsor = await sponsorWhoCanExtend(tx, user);
   return sponsor
     ? forbidden(`Your access has ended. Ask your sponsor, ${sponsor.name}, to extend it.`, 'disabled')
     : accountDisabled();
 }
 
-export async function admit(tx: Tx, user: UserRow, device: Device, proof: Proof, policy?: SignInPolicy) {
+export async function admit(tx: Tx, user: UserRow, asker: Device, proof: Proof, policy?: SignInPolicy) {
+  const device = await takeDevice(tx, asker);
   const details = { method: proof.method, ...origin(device) };
-  await rememberDevice(tx, user, device);
+  // People move between their site's devices all day, and a notice for each would teach them to ignore notices.
+  if (proof.method !== 'pin') await rememberDevice(tx, user, device);
   await markSignedIn(tx, user);
   await recordAudit(tx, { action: 'signIn.succeeded', actor: userRef(user.id), subjectId: user.id, details });
   return createSession(tx, user, device, proof, policy);
 }
+
+/** The enrolled device and the PIN are the two factors, so no step follows. It never counts as fresh proof. */
+export const admitWithPin = (tx: Tx, user: UserRow, device: Device) =>
+  admit(tx, user, device, { method: 'pin', isFresh: false });
 
 /**
  * What follows a proven identity, in order: the second factor, replacing a temporary password, enrolment, the session.

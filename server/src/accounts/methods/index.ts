@@ -16,7 +16,7 @@ export interface Proof {
 
 /** One way of proving who you are. A feature offers its own in `signInMethods`. */
 export interface SignInMethod {
-  name: UserRow['signInMethod'] | 'passkey';
+  name: UserRow['signInMethod'] | 'passkey' | 'pin';
   /** As it reads in a sentence, such as "single sign-on". */
   label: string;
   isEnabled(scope: Scope): Promise<boolean>;

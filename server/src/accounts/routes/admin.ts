@@ -12,9 +12,11 @@ import {
   issueTemporaryPassword,
   newTemporaryPassword,
   reissue,
+  unlockFor,
 } from '../actions/issuing';
 import { savePolicy } from '../actions/policy';
-import { forgetFailures, unlockAccount } from '../failures';
+import { forgetFailures } from '../failures';
+import { erasePinsAndBadges } from '../methods/pin';
 import { erasePasskeys, removeSecondFactors } from '../methods/secondFactors';
 import { IF_UNEXPECTED, notifyAccount } from '../notices';
 import { readPolicy } from '../policy';
@@ -78,12 +80,7 @@ export const adminHandlers = [
   ),
 
   onRoute(api.unlock, ({ ctx, actor, params }) =>
-    ctx.write(async (tx) => {
-      const user = await accessToAssist(tx, actor, params.id);
-      await unlockAccount(tx, user.id);
-      await record(tx, actor, 'credentials.unlocked', user.id);
-      await notifyAccount(tx, user, { title: `${actor.name} unlocked your account`, body: IF_UNEXPECTED });
-    }),
+    ctx.write(async (tx) => unlockFor(tx, actor, await accessToAssist(tx, actor, params.id))),
   ),
 
   onRoute(api.dismissResetRequest, ({ ctx, actor, params }) =>
@@ -99,6 +96,7 @@ export const adminHandlers = [
       await requireRecentAuth(tx, actor);
       const user = await accessPerson(tx, params.id);
       await removeSecondFactors(tx, user.id);
+      await erasePinsAndBadges(tx, [user.id]);
       await forgetFailures(tx, user.id, { includingCodes: true });
       await endSessions(tx, { userId: user.id });
       await record(tx, actor, 'secondFactor.reset', user.id, { identityChecked: IDENTITY_CHECKS[query.checked] });

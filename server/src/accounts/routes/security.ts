@@ -10,7 +10,7 @@ import {
   type Tx,
   type UserActor,
 } from '../../platform';
-import { requireRecentAuth } from '../access';
+import { requireFullSignIn, requireRecentAuth } from '../access';
 import { confirmIdentity, recordOwn } from '../actions/confirmation';
 import { passwordSetBy, setPassword } from '../actions/credentials';
 import {
@@ -52,6 +52,7 @@ export const securityHandlers = [
   ),
 
   onRoute(securityRoutes.changePassword, async ({ ctx, actor, body }) => {
+    requireFullSignIn(actor);
     const user = await accessPerson(ctx, actor.id);
     if (user.signInMethod !== 'password') throw conflict('Your work password cannot be changed in Muster.');
     const request = body.attempt && `${actor.sessionId}:${body.attempt}`;
@@ -76,6 +77,7 @@ export const securityHandlers = [
 
   onRoute(securityRoutes.enrol, ({ ctx, actor, body }) =>
     ctx.write(async (tx) => {
+      requireFullSignIn(actor);
       const { user, secret } = await accessTicket(tx, body.ticket);
       if (user.id !== actor.id || !secret) throw notFound('enrolment');
       return { recoveryCodes: await enrol(tx, user, secret, body.code) };

@@ -21,7 +21,7 @@ import { accessTicket } from '../sessions/tickets';
 const perNetwork = new RateLimiterMemory({ points: 200, duration: 10 });
 
 /** For public routes that do work for anyone who asks. */
-async function limitAnonymous({ config }: Context, request: FastifyRequest) {
+export async function limitAnonymous({ config }: Context, request: FastifyRequest) {
   await perNetwork.consume(networkOf(deviceOf(request).address), 1 / config.rateFactor).catch(() => {
     throw tooMany('Too many requests from your network. Wait a moment and try again.', 10);
   });
@@ -90,5 +90,8 @@ export const signInHandlers = [
     return { problem: await (user ? replacementProblem(ctx, password, user) : passwordProblem(ctx, password, body)) };
   }),
 
-  onRoute(authRoutes.me, async ({ ctx, actor }) => presentUser(await accessPerson(ctx, actor.id))),
+  onRoute(authRoutes.me, async ({ ctx, actor }) => ({
+    ...presentUser(await accessPerson(ctx, actor.id)),
+    roles: actor.roles,
+  })),
 ];

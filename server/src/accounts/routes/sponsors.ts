@@ -10,7 +10,7 @@ import {
   type Scope,
   type UserActor,
 } from '../../platform';
-import { isRevoked } from '../access';
+import { isRevoked, requireFullSignIn } from '../access';
 import { updateAccount } from '../actions/accounts';
 import { formatMoment, notifyAccount } from '../notices';
 
@@ -51,6 +51,7 @@ export const sponsorHandlers = [
   onRoute(sponsorRoutes.extend, ({ ctx, actor, params, body }) =>
     ctx.write(async (tx) => {
       const user = await accessSponsored(tx, actor, params.id);
+      requireFullSignIn(actor);
       const wanted = Date.parse(body.expiresAt);
       if (isRevoked(user)) throw forbidden('This access was revoked. Only a directory admin can restore it.');
       if (wanted === user.expiresAt) return presentSponsored(tx, user);

@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { FILES_COOKIE, type ApiError, type Scope } from '../../platform';
 import { throwIfError } from '../failures';
 import type { Grant } from './sessions';
-import { signAccessToken, signToken } from './tokens';
+import { sealKeyOf, signAccessToken, signToken } from './tokens';
 
 export const REFRESH_COOKIE = 'muster_refresh';
 /** Cookies outlast their sign-in, so that the server can still say that it expired. */
@@ -22,13 +22,17 @@ export async function deliverTokens(
   isWeb: boolean,
 ): Promise<SignedIn> {
   const { session, refreshToken, ...rest } = grant;
-  const signedIn = { ...rest, accessToken: await signAccessToken(scope, session) };
+  const siteSignIn = session.siteDeviceId
+    ? { id: session.id, sealKey: sealKeyOf(scope, session.id), withPin: session.method === 'pin' }
+    : undefined;
+  const signedIn = { ...rest, siteSignIn, accessToken: await signAccessToken(scope, session) };
   if (!isWeb) return { ...signedIn, refreshToken };
   const lifetimeMs = session.expiresAt - scope.now();
   const maxAge = session.isShared ? undefined : Math.round((lifetimeMs + LINGER_MS) / SECOND);
   const filesToken = await signToken(scope, 'files', session.id, lifetimeMs);
   reply.setCookie(REFRESH_COOKIE, refreshToken, { ...options(scope, '/auth'), maxAge });
-  reply.setCookie(FILES_COOKIE, filesToken, { ...options(scope, '/files'), maxAge });
+  // A site device must be able to erase this one without a network. The other is useless without the device's key.
+  reply.setCookie(FILES_COOKIE, filesToken, { ...options(scope, '/files'), maxAge, httpOnly: !siteSignIn });
   return signedIn;
 }
 

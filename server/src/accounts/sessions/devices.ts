@@ -16,6 +16,27 @@ export interface Device {
   /** The page that is asking, on a shared computer. */
   tab?: string;
   timeZone?: string;
+  /** What a site device shows to prove that it is one. */
+  siteToken?: string;
+  /** Set once that has been checked. */
+  siteDeviceId?: string;
+}
+
+declare module '../../platform/feature' {
+  interface Feature {
+    /** Gives the site device that holds this token to a new sign-in, or refuses. */
+    takeSiteDevice?(tx: Tx, token: string): Promise<{ id: string; name: string }>;
+  }
+}
+
+/** The device of a sign-in that is about to be made. A site device goes by the name that it was enrolled with. */
+export async function takeDevice(tx: Tx, device: Device): Promise<Device> {
+  if (device.siteToken === undefined) return device;
+  const { id, name } = await tx.features.find((feature) => feature.takeSiteDevice)!.takeSiteDevice!(
+    tx,
+    device.siteToken,
+  );
+  return { ...device, name, siteDeviceId: id, isShared: false };
 }
 
 export const UNNAMED_DEVICE: Device = { hash: '', hasKey: false, name: 'Unknown device', address: '', isShared: false };
@@ -34,6 +55,7 @@ export function deviceOf({ headers, ip }: FastifyRequest): Device {
     isShared: said.get('shared') === '1',
     tab: said.get('tab')?.slice(0, 64),
     timeZone: timeZoneSchema.safeParse(said.get('zone')).data,
+    siteToken: said.get('site') ?? undefined,
   };
 }
 

@@ -31,13 +31,13 @@ const ROTATION_GRACE_MS = 30 * SECOND;
 /** What a sign-in or a refresh gives. Its access token is signed after the commit. */
 export type Grant = Omit<SignedIn, 'accessToken'> & {
   refreshToken: string;
-  session: Pick<SessionRow, 'id' | 'isShared' | 'expiresAt' | 'confirmedAt'>;
+  session: Pick<SessionRow, 'id' | 'isShared' | 'expiresAt' | 'confirmedAt' | 'method' | 'siteDeviceId'>;
 };
 
 const grant = (user: UserRow, session: Grant['session'], refreshToken: string): Grant => ({
   session,
   refreshToken,
-  user: presentUser(user),
+  user: { ...presentUser(user), ...(session.method === 'pin' && { roles: [] }) },
 });
 
 /** Signed, so that a replayed old token can be told from a made-up one without keeping every old token. */
@@ -47,7 +47,8 @@ const refreshTokenFor = ({ secrets }: Scope, sessionId: string, secret: string) 
 export async function createSession(tx: Tx, user: UserRow, device: Device, proof: Proof, policy?: SignInPolicy) {
   const id = newId();
   const refreshToken = refreshTokenFor(tx, id, randomToken());
-  const times = { createdAt: tx.now(), rotatedAt: tx.now(), closedAt: null, isShared: flag(device.isShared) };
+  const kind = { isShared: flag(device.isShared), siteDeviceId: device.siteDeviceId ?? null };
+  const times = { createdAt: tx.now(), rotatedAt: tx.now(), closedAt: null, ...kind };
   const session = {
     id,
     userId: user.id,
@@ -65,6 +66,7 @@ export async function createSession(tx: Tx, user: UserRow, device: Device, proof
     ...times,
     expiresAt: endOfSession(policy ?? (await readPolicy(tx)), times),
     endedAt: null,
+    isDoubted: flag(false),
   };
   await tx.db.insertInto('sessions').values(session).execute();
   return grant(user, session, refreshToken);
@@ -116,7 +118,7 @@ export async function refreshSession(
   }
 
   const policy = await readPolicy(tx);
-  if ((await secondFactorsOf(tx, user, policy)).missing) {
+  if (session.method !== 'pin' && (await secondFactorsOf(tx, user, policy)).missing) {
     await closeSessions(tx, (row) => row('id', '=', id), 'sessionExpired');
     return sessionExpired();
   }

@@ -30,6 +30,10 @@ export const signToken = async (scope: Scope, purpose: Purpose, subject: string,
 export const signAccessToken = (scope: Scope, { id, confirmedAt }: Pick<SessionRow, 'id' | 'confirmedAt'>) =>
   signToken(scope, 'access', `${id}:${confirmedAt}`, ACCESS_LIFETIME_MS);
 
+/** The key with which a site device seals what this sign-in leaves unsent. It can read nothing. */
+export const sealKeyOf = ({ secrets }: Scope, sessionId: string) =>
+  Buffer.from(secrets.sign('leftWork', sessionId), 'base64url').toString('hex');
+
 async function verify(scope: Scope, purpose: Purpose, token: string): Promise<JWTPayload | undefined> {
   const checks = { algorithms: ['HS256'], audience: purpose, currentDate: new Date(scope.now()) };
   try {

@@ -1,7 +1,7 @@
 import { MAX_GROUP_SIZE, type groupRoutes, type RouteRequest } from '@muster/contract';
 import { browsableIds, requireActivePeople } from '../../directory';
 import { forbidden, inBatches, invalid, type Tx, type UserActor } from '../../platform';
-import { accessGroup, accessManagedGroup, groupAbilities, lockGroups, requireOpenGroup } from '../access';
+import { accessGroup, accessToChangeMembers, groupAbilities, lockGroups, requireOpenGroup } from '../access';
 import { activeMembers } from '../queries';
 import { finishChanges, insertMemberships } from './changes';
 
@@ -18,7 +18,7 @@ export async function addMembers(
   { actor }: { actor?: UserActor } = {},
 ): Promise<string[]> {
   await lockGroups(tx, groupId);
-  if (actor) requireOpenGroup(await accessManagedGroup(tx, actor, groupId));
+  if (actor) requireOpenGroup(await accessToChangeMembers(tx, actor, groupId));
   const members = await activeMembers(tx, groupId).select(['userId', 'isSiteStaff']).execute();
   const newIds = new Set(candidateIds);
   for (const { userId } of members) newIds.delete(userId);
@@ -40,7 +40,7 @@ export async function addMatchingPeople(
   groupId: string,
   wanted: RouteRequest<typeof groupRoutes.addMembers>['body'],
 ) {
-  await accessManagedGroup(tx, actor, groupId);
+  await accessToChangeMembers(tx, actor, groupId);
   await requireActivePeople(tx, wanted.userIds, 'userIds', actor);
   const { only } = await browsableIds(tx, actor);
   let active = tx.db.selectFrom('users').select(['id', 'email']).where('status', '=', 'active');

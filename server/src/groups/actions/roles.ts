@@ -1,6 +1,6 @@
 import type { MemberRole } from '@muster/contract';
 import { conflict, forbidden, inBatches, notFound, type Tx, type UserActor } from '../../platform';
-import { accessManagedGroup, lockGroups } from '../access';
+import { accessToChangeMembers, lockGroups } from '../access';
 import { groupChanged } from '../hooks';
 import { activeAdmins, activeMembers } from '../queries';
 import { publishMembers } from './publish';
@@ -31,7 +31,7 @@ export async function ensureAdmin(tx: Tx, groupId: string): Promise<void> {
 }
 
 export async function setRole(tx: Tx, actor: UserActor, groupId: string, userId: string, role: MemberRole) {
-  const { isSite } = await accessManagedGroup(tx, actor, groupId);
+  const { isSite } = await accessToChangeMembers(tx, actor, groupId);
   if (isSite) throw forbidden("A site's admins are its leads, whom a directory admin chooses.");
   if ((await storeRole(tx, groupId, [userId], role)).length === 0) throw notFound('member');
   if (!(await hasAdmin(tx, groupId))) throw conflict('Make someone else an admin first.', 'lastAdmin');

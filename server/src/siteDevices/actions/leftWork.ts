@@ -60,15 +60,28 @@ async function recordPart(
 async function authorOf(scope: Scope, session: SiteSignIn) {
   const user = await accessPerson(scope, session.userId);
   const { id, name, department } = user;
-  const actor: UserActor = { kind: 'user', id, sessionId: session.id, name, department, roles: [], signedInWith: 'pin' };
+  const actor: UserActor = {
+    kind: 'user',
+    id,
+    sessionId: session.id,
+    name,
+    department,
+    roles: [],
+    signedInWith: 'pin',
+  };
   return { actor, isActive: isActive(scope, user) };
 }
 
-export async function takeFile(ctx: Context, session: SiteSignIn, partId: string, bytes: AsyncIterable<Buffer>) {
+export async function takeFile(
+  ctx: Context,
+  session: SiteSignIn,
+  partId: string,
+  { name, bytes }: { name: string; bytes: AsyncIterable<Buffer> },
+) {
   const photo = unseal(ctx, session, partId, await buffer(bytes));
   if (await hasArrived(ctx, session, partId)) return;
   const { actor } = await authorOf(ctx, session);
-  const attachment = await storeUpload(ctx, actor, { name: 'photo', bytes: Readable.from([photo]) });
+  const attachment = await storeUpload(ctx, actor, { name, bytes: Readable.from([photo]) });
   const content = JSON.stringify(attachment);
   await ctx.write((tx) => recordPart(tx, session, { partId, kind: 'file', subject: null, content }));
 }
@@ -132,7 +145,12 @@ export async function takeItem(
     if (item.call && !problem) return recordPart(tx, session, { partId, kind: 'sent', subject: null, content: null });
     if (problem && author.isActive) await tellAuthor(tx, session);
     const content = JSON.stringify({ stored: item.stored, problem, files });
-    await recordPart(tx, session, { partId, kind: problem ? 'refused' : 'kept', subject: item.subject ?? null, content });
+    await recordPart(tx, session, {
+      partId,
+      kind: problem ? 'refused' : 'kept',
+      subject: item.subject ?? null,
+      content,
+    });
   });
 }
 

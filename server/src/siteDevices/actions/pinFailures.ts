@@ -74,7 +74,8 @@ export async function countWrongPin(tx: Tx, device: OwnDevice, counter: PinCount
     return notSignedIn(`Wrong PIN, or you have none at this site.${warning}`, 'wrongCredentials');
   }
   const details = { device: device.name, site: device.siteName };
-  if (counter.userId) await recordAudit(tx, { action: 'pin.blocked', actor: SYSTEM, subjectId: counter.userId, details });
+  if (counter.userId)
+    await recordAudit(tx, { action: 'pin.blocked', actor: SYSTEM, subjectId: counter.userId, details });
   return blocked();
 }
 

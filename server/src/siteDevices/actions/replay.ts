@@ -19,7 +19,12 @@ function asSentNow(input: object, { files, sentAt }: Arrival): Record<string, un
 }
 
 /** Runs the call's own handler, so that access is checked exactly as if its author had sent it now. */
-export async function replayCall(ctx: Context, actor: UserActor, call: NonNullable<LeftItem['call']>, arrival: Arrival) {
+export async function replayCall(
+  ctx: Context,
+  actor: UserActor,
+  call: NonNullable<LeftItem['call']>,
+  arrival: Arrival,
+) {
   const input = asSentNow(call.input, arrival);
   if (call.name === chatCommands.send.event) {
     const commands = ctx.features.flatMap((feature) => feature.commands ?? []);

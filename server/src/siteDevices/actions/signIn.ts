@@ -11,8 +11,7 @@ export async function findAtSite(scope: Scope, { siteId }: OwnDevice, { username
   const found = await (badge ? findByBadge(scope, badge) : findBySignInName(scope, username!));
   const user = found?.siteId === siteId ? found : undefined;
   // A badge cannot be guessed, so saying this gives nothing away.
-  if (badge && !user)
-    throw notSignedIn('This badge does not work here. Type your username instead.', 'unknownBadge');
+  if (badge && !user) throw notSignedIn('This badge does not work here. Type your username instead.', 'unknownBadge');
   return user;
 }
 

@@ -15,7 +15,7 @@ export const leftWorkHandlers = [
   ),
 
   onRoute(leftWorkRoutes.sendFile, async ({ ctx, params, request }) =>
-    takeFile(ctx, await signInOf(ctx, request, params.id), params.partId, (await uploadedFile(request)).bytes),
+    takeFile(ctx, await signInOf(ctx, request, params.id), params.partId, await uploadedFile(request)),
   ),
 
   onRoute(leftWorkRoutes.sendItem, async ({ ctx, params, body, request }) =>

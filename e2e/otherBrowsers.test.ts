@@ -36,7 +36,8 @@ test.each(OTHER_BROWSERS)('%s signs in, finishes a task with a photo, sends a me
     Object.entries(localStorage).some(([key, value]) => key.includes('/messages') && value.includes('Bay 3 is clear'))`;
   await expect.poll(() => browser.executeScript(isKept), { timeout: 30_000 }).toBe(true);
   await server.stop();
-  await browser.navigate().refresh();
+  // Firefox's driver refreshes past the service worker, as Shift and Reload does.
+  await browser.get(await browser.getCurrentUrl());
   await see('Bay 3 is clear');
   await see('Offline');
 });

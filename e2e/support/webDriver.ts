@@ -41,7 +41,10 @@ export async function openBrowser(name) {
       patiently(async () => (await shown(`//*[self::button or self::a or @role="button"][@aria-label="${label}" or .//*[text()="${label}"]]`)).click()),
     /** Answers the file dialog that `open` brings up. */
     async chooseFile(path, open) {
-      await browser.executeScript("addEventListener('click', (event) => event.target.type === 'file' && event.preventDefault(), true)");
+      // WebDriver cannot reach the dialog itself, so the click that would show it is dropped.
+      await browser.executeScript(`HTMLInputElement.prototype.dispatchEvent = function (event) {
+        return event.type === 'click' || EventTarget.prototype.dispatchEvent.call(this, event);
+      }`);
       await open();
       await (await patiently(() => browser.findElement(By.css('input[type=file]')))).sendKeys(path);
     },

@@ -7,9 +7,9 @@ export function keepAppFiles(): void {
   const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
   if (!workers || __DEV__) return;
 
-  const runningScript = new URL(document.scripts[0]!.src).pathname;
+  const runningScripts = [...document.scripts].flatMap(({ src }) => (src ? new URL(src).pathname : []));
   workers.onmessage = ({ data: files }: MessageEvent<string[]>) => {
-    if (Array.isArray(files) && !files.includes(runningScript))
+    if (Array.isArray(files) && runningScripts.some((script) => !files.includes(script)))
       toast.notice('Muster has been updated', { label: 'Reload', onPress: () => location.reload() });
   };
   // An upgrade drops the socket, so each connection is a time to look. A failed look is repeated at the next.

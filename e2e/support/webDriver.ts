@@ -19,9 +19,15 @@ export const OTHER_BROWSERS = Object.keys(BROWSERS);
 
 /** Playwright drives only its own builds of these browsers, so the system's are driven through WebDriver. */
 export async function openBrowser(name) {
-  const { driver: [program, ...options], capabilities } = BROWSERS[name];
+  const {
+    driver: [program, ...options],
+    capabilities,
+  } = BROWSERS[name];
   const port = await freePort();
-  const driver = spawn(program, [...options, '--host=127.0.0.1', `--port=${port}`], { stdio: 'ignore', detached: true });
+  const driver = spawn(program, [...options, '--host=127.0.0.1', `--port=${port}`], {
+    stdio: 'ignore',
+    detached: true,
+  });
   onTestFinished(() => void process.kill(-driver.pid));
   await untilListening(port);
   const browser = await new Builder().usingServer(`http://127.0.0.1:${port}`).withCapabilities(capabilities).build();
@@ -36,9 +42,16 @@ export async function openBrowser(name) {
   return {
     browser,
     see: (text) => patiently(() => shown(`//*[text()[contains(., "${text}")]]`)),
-    fill: (label, text) => patiently(async () => (await shown(`//*[self::input or self::textarea][${labelled(label)}]`)).sendKeys(text)),
+    fill: (label, text) =>
+      patiently(async () => (await shown(`//*[self::input or self::textarea][${labelled(label)}]`)).sendKeys(text)),
     press: (label) =>
-      patiently(async () => (await shown(`//*[self::button or self::a or @role="button"][@aria-label="${label}" or .//*[text()="${label}"]]`)).click()),
+      patiently(async () =>
+        (
+          await shown(
+            `//*[self::button or self::a or @role="button"][@aria-label="${label}" or .//*[text()="${label}"]]`,
+          )
+        ).click(),
+      ),
     /** Answers the file dialog that `open` brings up. */
     async chooseFile(path, open) {
       // WebDriver cannot reach the dialog itself, so the click that would show it is dropped.

@@ -22,7 +22,10 @@ export { createTask } from './actions/editing';
 export { answerStep } from './actions/answers';
 export { reviewWork } from './actions/review';
 export type { TaskRow } from './tables';
-export { saveTask } from './actions/save';
+export { insertTask, saveTask } from './actions/save';
+export { answerFiles } from './actions/attachments';
+export { startOfDay } from './dueTimes';
+export { alignPublication, draftCopy, insertPublication, loadPlan, lockPublication, type Plan } from './publications';
 export { setStatus } from './actions/status';
 
 export const tasks: Feature = {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { chatRoutes, groupRoutes, MINUTE } from '@muster/contract';
-import { taskRoutes, trackingRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatRoutes, groupRoutes, MINUTE } from '@muster/contract';
+import { publicationRoutes, rollUpRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openContext } from '../../src/context';
@@ -50,6 +50,11 @@ const forEveryone = (group, fields) => ({
   ...fields,
 });
 const assign = (owner, group, fields) => owner.call(taskRoutes.create, { body: forEveryone(group, fields) });
+async function publishToAll(owner, id) {
+  const body = { id, title: 'Read this', audience: { all: true }, groupMode: 'everyone' };
+  return owner.call(publicationRoutes.create, { body });
+}
+const makePublisher = (owner) => owner.call(accountAdminRoutes.update, { params: owner, body: { roles: ['directoryAdmin', 'publisher'] } });
 const taskFile = (people) => ({
   name: 'tasks.csv',
   content: ['title,assignee', ...people.map(({ email }, at) => `Return radio ${at},${email}`)].join('\n'),
@@ -80,6 +85,16 @@ const FAN_OUTS = {
   async 'a task falling due'({ owner, people }) {
     await assign(owner, await createGroup(owner, people), { dueAt: new Date().toISOString() });
     return { request: async () => {} };
+  },
+  async 'publishing a task to everyone'({ owner }) {
+    const id = randomUUID();
+    await makePublisher(owner);
+    return { request: () => publishToAll(owner, id) };
+  },
+  async 'reminding everyone of a published task'({ owner }) {
+    await makePublisher(owner);
+    const params = await publishToAll(owner);
+    return { request: () => owner.attempt(rollUpRoutes.remind, { params }) };
   },
   async 'importing tasks'({ owner, people }) {
     const input = { query: { id: randomUUID() }, file: taskFile(people) };

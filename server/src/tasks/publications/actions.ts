@@ -87,11 +87,8 @@ async function timeZoneOf(tx: Tx, userId: string): Promise<string> {
   return (await loadTimeZones(tx, [userId])).get(userId) ?? site?.timeZone ?? 'UTC';
 }
 
-/** Returns its id. */
-export async function createPublication(tx: Tx, actor: UserActor, { id = newId(), ...fields }: Body<'create'>) {
-  await tx.lock(`publication:${id}`);
-  const existing = await tx.db.selectFrom('publications').select('createdBy').where('id', '=', id).executeTakeFirst();
-  if (isRetry(actor, existing?.createdBy)) return id;
+/** Stores a publication, and sends nothing yet. */
+export async function insertPublication(tx: Tx, actor: UserActor, id: string, fields: Body<'create'>) {
   const now = tx.now();
   const { priority, reminderMinutes } = blankTask(id, actor.id, now);
   const blank: PublicationRow = {
@@ -108,6 +105,14 @@ export async function createPublication(tx: Tx, actor: UserActor, { id = newId()
     .execute();
   await addOwner(tx, id, actor.id);
   await recordAudit(tx, { action: 'publication.created', actor, details: { publicationId: id } });
+}
+
+/** Returns its id. */
+export async function createPublication(tx: Tx, actor: UserActor, { id = newId(), ...fields }: Body<'create'>) {
+  await tx.lock(`publication:${id}`);
+  const existing = await tx.db.selectFrom('publications').select('createdBy').where('id', '=', id).executeTakeFirst();
+  if (isRetry(actor, existing?.createdBy)) return id;
+  await insertPublication(tx, actor, id, fields);
   await alignPublication(tx, id);
   return id;
 }

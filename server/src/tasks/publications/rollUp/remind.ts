@@ -22,7 +22,7 @@ type Filter = Pick<RollUpFilter, 'day' | 'regionId' | 'groupId'>;
 export const remindJob = defineListJob<string, NamedActor>({
   kind: 'publicationRemind',
   label: 'Reminding people of a published task',
-  batchSize: 4,
+  batchSize: 2,
   async runBatch(tx, taskIds, actor) {
     for (const taskId of taskIds) {
       const task = await lockTask(tx, taskId);

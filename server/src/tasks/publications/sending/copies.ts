@@ -38,11 +38,8 @@ interface NewCopy {
   assigneeIds?: string[];
 }
 
-export async function createCopy(
-  tx: Tx,
-  plan: Plan,
-  { place, slot, hasGroup, assigneeIds }: NewCopy,
-): Promise<TaskRow> {
+/** Records a copy, and returns the task that the caller is to insert for it. */
+export async function draftCopy(tx: Tx, plan: Plan, { place, slot, hasGroup }: NewCopy): Promise<TaskRow> {
   const { publication } = plan;
   const blank = blankTask(newId(), publication.authorId, tx.now());
   const task: TaskRow = {
@@ -73,8 +70,11 @@ export async function createCopy(
       changedAt: tx.now(),
     })
     .execute();
-  return insertTask(tx, task, { actor: plan.author, assigneeIds });
+  return task;
 }
+
+export const createCopy = async (tx: Tx, plan: Plan, copy: NewCopy) =>
+  insertTask(tx, await draftCopy(tx, plan, copy), { actor: plan.author, assigneeIds: copy.assigneeIds });
 
 /** A reading of a step that has gone is no longer shown, so it must not be counted either. */
 async function forgetLostReadings({ db }: Tx, task: TaskRow): Promise<void> {

@@ -113,7 +113,7 @@ async function peopleWithoutSite({ db }: Tx, plan: Plan, slot: string, isStale: 
       ),
     ),
   );
-  return (await (isStale ? people : notYetAsked).execute()).map(({ id }) => id);
+  return (await (isStale ? people : notYetAsked).orderBy('id').execute()).map(({ id }) => id);
 }
 
 /** Starts whatever is needed to bring the copies in line with the plan, in place of anything still under way. */

@@ -54,7 +54,8 @@ async function publishToAll(owner, id) {
   const body = { id, title: 'Read this', audience: { all: true }, groupMode: 'everyone' };
   return owner.call(publicationRoutes.create, { body });
 }
-const makePublisher = (owner) => owner.call(accountAdminRoutes.update, { params: owner, body: { roles: ['directoryAdmin', 'publisher'] } });
+const makePublisher = (owner) =>
+  owner.call(accountAdminRoutes.update, { params: owner, body: { roles: ['directoryAdmin', 'publisher'] } });
 const taskFile = (people) => ({
   name: 'tasks.csv',
   content: ['title,assignee', ...people.map(({ email }, at) => `Return radio ${at},${email}`)].join('\n'),

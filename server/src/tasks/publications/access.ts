@@ -1,5 +1,6 @@
 import type { Publication } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
+import { isPinSignIn, requireFullSignIn } from '../../accounts';
 import { groupIdsOf } from '../../groups';
 import { conflict, forbidden, notFound, type Scope, type Tx, type UserActor } from '../../platform';
 import { ledSiteIds } from '../../sites';
@@ -62,6 +63,7 @@ async function findPublication(scope: Scope, actor: UserActor, id: string) {
 }
 
 export async function accessPublication(scope: Scope, actor: UserActor, id: string): Promise<AccessedPublication> {
+  requireFullSignIn(actor);
   await scope.lock(`publication:${id}`);
   const publication = await findPublication(scope, actor, id);
   if (!publication) throw notFound('publication');
@@ -100,5 +102,5 @@ export async function maySeeFilesOf(scope: Scope, actor: UserActor, id: string):
     .where('recipient.userId', '=', actor.id)
     .where('part.removedAt', 'is', null);
   const copy = await ofGroups.unionAll(ownParts).limit(1).executeTakeFirst();
-  return !!copy || !!(await findPublication(scope, actor, id));
+  return !!copy || (!isPinSignIn(actor) && !!(await findPublication(scope, actor, id)));
 }

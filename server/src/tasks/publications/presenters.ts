@@ -1,5 +1,6 @@
 import { definitionOf, sortKeyOf, type Page, type PageQuery, type Publication } from '@muster/contract';
 import { sql, type SqlBool } from 'kysely';
+import { isPinSignIn } from '../../accounts';
 import { loadPersonRefs } from '../../directory';
 import { fetchPage, isInList, isoTime, yieldingBatches, type Scope, type UserActor } from '../../platform';
 import { openSites } from '../../sites';
@@ -86,6 +87,7 @@ export async function listPublications(
   actor: UserActor,
   { q, withdrawn, ...page }: PageQuery & { q?: string; withdrawn: boolean },
 ): Promise<Page<Publication>> {
+  if (isPinSignIn(actor)) return { items: [], next: null };
   const pattern = `%${sortKeyOf(q ?? '').replace(/[%_!]/g, '!$&')}%`;
   const known = publicationsKnownTo(scope, actor.id)
     .where('withdrawnAt', withdrawn ? 'is not' : 'is', null)
@@ -107,6 +109,7 @@ export async function listPublications(
 }
 
 export async function presentOptions(scope: Scope, actor: UserActor) {
+  if (isPinSignIn(actor)) return { isPublisher: false, regions: [], siteCount: 0, hasPublications: false };
   const rights = await loadRights(scope, actor.id);
   const isAble = rights.isPublisher || rights.siteIds.size > 0;
   const sites = (isAble ? await openSites(scope).execute() : []).filter(

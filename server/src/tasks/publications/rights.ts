@@ -1,4 +1,5 @@
 import { siteKeyOf, type GroupMode, type PublicationAudience } from '@muster/contract';
+import { requireFullSignIn } from '../../accounts';
 import { rolesOf } from '../../directory';
 import { groupIdsOf } from '../../groups';
 import { forbidden, invalid, isInList, type Scope, type UserActor } from '../../platform';
@@ -78,6 +79,7 @@ export async function acceptAudience(
   { audience: wanted, groupMode }: { audience: PublicationAudience; groupMode: GroupMode },
   former?: Audience,
 ): Promise<Audience> {
+  requireFullSignIn(actor);
   const audience: Audience = {
     all: wanted.all,
     regionIds: sorted(await regionIdsOf(scope, wanted.regions)),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  accountAdminRoutes,
   apiTokenRoutes,
   auditRoutes,
   authRoutes,
@@ -118,4 +119,19 @@ test('a nightly file is held if it disables too many, and an address from it get
   );
   await maya.call(apiTokenRoutes.confirmAddress, { params: ana, body: { email } });
   expect(await linksAfterForgetting()).toBe(1);
+});
+
+test('a bulk invitation passes over an unconfirmed address, and leaves that person their slip', async () => {
+  const server = await testServer({ env: (await mailbox()).env });
+  const maya = await server.admin();
+  const add = (body) => maya.call(accountAdminRoutes.create, { body });
+  const ana = await add({ name: 'Ana Ribeiro', employeeId: 'A1' });
+  const wei = await add({ name: 'Wei Chen', email: 'wei@example.test' });
+  const feed = server.withToken((await issueToken(maya, ['staffImport'])).token);
+  await post(feed, ['Employee ID,Email', 'A1,elsewhere@example.test']);
+  const body = { userIds: [ana.user.id, wei.user.id], delivery: 'invitation' };
+  const { items } = await maya.call(accountAdminRoutes.issueInBulk, { body });
+  expect(items.map(({ problem }) => problem)).toEqual([expect.stringMatching(/confirm/), null]);
+  const slip = { username: 'A1', password: ana.temporaryPassword };
+  expect((await server.anonymous.attempt(authRoutes.login, { body: slip })).body.step).toBe('newPassword');
 });

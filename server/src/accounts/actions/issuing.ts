@@ -21,6 +21,7 @@ import { unlockAccount } from '../failures';
 import { erasePinsAndBadges, pinOf } from '../methods/pin';
 import { dropPendingAccess, setPassword } from './credentials';
 import { mailInvitation } from './recovery';
+import { unconfirmedAddressOf } from './unconfirmedAddresses';
 
 export async function newTemporaryPassword() {
   const password = temporaryPassword();
@@ -79,6 +80,9 @@ export async function invite(tx: Tx, actor: UserActor, user: UserRow, { inBulk =
   requireMail(tx);
   if (!user.email)
     throw conflict('This person has no e-mail address. Issue a temporary password instead.', 'noAddress');
+  if (await unconfirmedAddressOf(tx, user))
+    throw conflict(`An API token set the address of ${user.name}. An admin must first confirm it on their page.`);
+  // A bulk invitation commits after a refusal, so nothing may be written above this line.
   await sponsorIfNeeded(tx, actor, user);
   await dropPendingAccess(tx, [user.id]);
   await tx.db.deleteFrom('passwords').where('userId', '=', user.id).where('temporaryUntil', 'is not', null).execute();

@@ -4,7 +4,6 @@ import { accessPerson, type UserRow } from '../../directory';
 import {
   ApiError,
   appLink,
-  conflict,
   flag,
   hashToken,
   queueMail,
@@ -21,7 +20,6 @@ import { erasePinsAndBadges, pinOf } from '../methods/pin';
 import { formatMoment, IF_UNEXPECTED, notifyAccount } from '../notices';
 import { organisationSetting } from '../policy';
 import { refuseIfSaved, setPassword } from './credentials';
-import { unconfirmedAddressOf } from './unconfirmedAddresses';
 
 export async function createLink(tx: Tx, userId: string, isInvitation: boolean): Promise<string> {
   const token = randomToken();
@@ -35,8 +33,6 @@ export async function createLink(tx: Tx, userId: string, isInvitation: boolean):
 }
 
 export async function mailInvitation(tx: Tx, user: UserRow, inviter: string, isAwaited: boolean): Promise<void> {
-  if (await unconfirmedAddressOf(tx, user))
-    throw conflict(`An API token set the address of ${user.name}. An admin must first confirm it on their page.`);
   const { name } = await organisationSetting.read(tx);
   const paragraphs = [
     `Hello ${user.name},`,

@@ -1,11 +1,12 @@
 import { recordAudit } from '../audit';
-import { applyStaffRecord, findSamePerson, isProtected, isSameName, type StaffEntry, type UserRow } from '../directory';
-import { ApiError, mergeEdit, type TokenActor, type Tx, type UserActor } from '../platform';
+import { addressesChanged, applyStaffRecord, findSamePerson, isProtected, type StaffEntry, type UserRow } from '../directory';
+import { ApiError, batchesOf, mergeEdit, type TokenActor, type Tx, type UserActor } from '../platform';
 import { staysLocal } from '../workCredentials';
 import { resourceOf } from './presenters';
 import { accessScimPerson, type ScimPerson } from './queries';
 import { scimError, type Resource } from './resource';
-import { scimSetting, staffEntryOf } from './staffFields';
+import { requireSamePerson } from './samePerson';
+import { newNamesIn, scimSetting, staffEntryOf } from './staffFields';
 
 const taken = (detail: string) => scimError(409, 'uniqueness', detail);
 
@@ -24,13 +25,6 @@ async function apply(tx: Tx, actor: TokenActor, entry: StaffEntry) {
     throw scimError(400, 'mutability', 'This is the last admin, who cannot be disabled.');
   return outcome.user;
 }
-
-/** A leaver is disabled even when the rest of the change cannot be applied. */
-const applyOrOnlyDisable = (tx: Tx, actor: TokenActor, userId: string, entry: StaffEntry) =>
-  apply(tx, actor, { ...entry, userId }).catch((error: unknown) => {
-    if (!(error instanceof ApiError) || entry.status !== 'disabled') throw error;
-    return apply(tx, actor, { userId, status: 'disabled' });
-  });
 
 async function saveLink(tx: Tx, actor: TokenActor, user: UserRow, resource: Resource) {
   const links = tx.db.selectFrom('scimUsers').selectAll();
@@ -66,33 +60,28 @@ export async function createScimUser(tx: Tx, actor: TokenActor, resource: Resour
   return saveLink(tx, actor, await apply(tx, actor, entry), resource);
 }
 
-/** A provider finds people by address, so its first change may be meant for someone who was given a leaver's address. */
-async function isSurelySamePerson(tx: Tx, person: ScimPerson, { name, employeeId }: StaffEntry, statesId: boolean) {
-  if (person.attributes) return true;
-  if (!person.email) return !employeeId && (statesId || !name || isSameName(name, person.name));
-  const identity = { email: person.email, name, employeeId: employeeId ?? (statesId ? person.employeeId! : undefined) };
-  const match = await findSamePerson(tx, identity);
-  return match.kind === 'same' && match.user.id === person.id;
-}
-
-/** `change` gives the resource as the provider wants it. `body` is its request. */
+/** `change` gives the resource as the provider wants it. */
 export async function changeScimUser(
   tx: Tx,
   actor: TokenActor,
-  { id, body }: { id: string; body: object },
+  id: string,
   change: (current: Resource) => Resource,
 ): Promise<ScimPerson> {
   await tx.lock('admins');
   const person = await accessScimPerson(tx, id);
   const before = resourceOf(person);
   const resource = change(before);
-  const entry = await staffEntryOf(tx, resource, before);
-  const statesId = !!person.employeeId && /employeeNumber/i.test(JSON.stringify(body));
-  if (!(await isSurelySamePerson(tx, person, entry, statesId)))
-    throw taken(
-      `This account is ${person.name}'s, and may not be the same person's. An admin can rename it or change its address.`,
-    );
-  return saveLink(tx, actor, await applyOrOnlyDisable(tx, actor, id, entry), resource);
+  await requireSamePerson(tx, person, before, resource);
+  try {
+    const user = await apply(tx, actor, { ...(await staffEntryOf(tx, resource, before)), userId: id });
+    // Until the provider has said whom it means, its next change must be checked as this one was.
+    const isKnown = person.attributes || resource.externalId || newNamesIn(resource, before).length > 0;
+    return isKnown ? await saveLink(tx, actor, user, resource) : { ...person, ...user };
+  } catch (error) {
+    // A leaver is disabled even when the rest of the change cannot be applied.
+    if (!(error instanceof ApiError) || resource.active !== false) throw error;
+    return { ...person, ...(await apply(tx, actor, { userId: id, status: 'disabled' })) };
+  }
 }
 
 /** The account stays, disabled. To the provider it is gone, until it creates the same person again. */
@@ -107,6 +96,14 @@ export async function deleteScimUser(tx: Tx, actor: TokenActor, id: string): Pro
     .onConflict((stored) => stored.column('userId').doUpdateSet(marker))
     .execute();
 }
+
+/** Once a leaver's address is taken from them, a provider that looks for it must not find their account. */
+export const releaseLeaversNames = addressesChanged.listen(async ({ db }, { userIds }) => {
+  for (const ids of batchesOf(userIds)) {
+    const leavers = db.selectFrom('users').select('id').where('id', 'in', ids).where('status', '=', 'disabled');
+    await db.updateTable('scimUsers').set({ providerName: null }).where('userId', 'in', leavers).execute();
+  }
+});
 
 export async function setScimSettings(
   tx: Tx,

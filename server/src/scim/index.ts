@@ -1,4 +1,5 @@
 import type { Feature } from '../platform';
+import { releaseLeaversNames } from './actions';
 import { routes } from './routes';
 
-export const scim: Feature = { routes };
+export const scim: Feature = { routes, listeners: [releaseLeaversNames] };

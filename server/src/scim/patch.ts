@@ -1,7 +1,7 @@
 import { scimPatch, type ScimPatchOperation, type ScimResource } from 'scim-patch';
 import { z } from 'zod';
 import { parseInput } from '../platform';
-import { ENTERPRISE, normalised, parseResource, scimError, spelled, type Resource } from './resource';
+import { ENTERPRISE, normalised, parseResource, scimError, spelled, textAt, type Resource } from './resource';
 
 const operationSchema = z.object({
   op: z
@@ -37,11 +37,18 @@ function asLibraryExpects({ op, path: given, value }: Operation) {
   return path.endsWith(':manager') ? [{ op: 'remove', path }, change] : [change];
 }
 
+/** The library refuses to remove part of an entry that is not there, as when a provider repeats a request. */
+const removesNothing = (resource: Resource, { op, path }: { op: string; path: string }) =>
+  op === 'remove' && /^\w+\[type eq "\w+"\]\.(?!primary)\w+$/.test(path) && textAt(resource, path) === undefined;
+
 export function patchResource(resource: Resource, body: unknown): Resource {
   const operations = parseInput(patchSchema, body).Operations.flatMap(oneEach).flatMap(asLibraryExpects);
-  let patched: unknown;
+  let patched = structuredClone(resource);
   try {
-    patched = scimPatch(structuredClone(resource) as unknown as ScimResource, operations as ScimPatchOperation[]);
+    for (const operation of operations) {
+      if (removesNothing(patched, operation)) continue;
+      patched = scimPatch(patched as Resource & ScimResource, [operation as ScimPatchOperation]);
+    }
   } catch (error) {
     const { scimCode = 'invalidPath', message } = error as Error & { scimCode?: string };
     throw scimError(400, scimCode, message);

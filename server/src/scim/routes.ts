@@ -41,12 +41,12 @@ const scimHandlers = [
     return presentScimUser(ctx, person, query);
   }),
   onRoute(api.replaceUser, async ({ ctx, actor, params, query, body }) => {
-    const person = await ctx.write((tx) => changeScimUser(tx, actor, { ...params, body }, () => parseResource(body)));
+    const person = await ctx.write((tx) => changeScimUser(tx, actor, params.id, () => parseResource(body)));
     return presentScimUser(ctx, person, query);
   }),
   onRoute(api.patchUser, async ({ ctx, actor, params, query, body }) => {
     const person = await ctx.write((tx) =>
-      changeScimUser(tx, actor, { ...params, body }, (current) => patchResource(current, body)),
+      changeScimUser(tx, actor, params.id, (current) => patchResource(current, body)),
     );
     return presentScimUser(ctx, person, query);
   }),

@@ -11,6 +11,10 @@ const namesOf = ({ displayName, name }: Resource) => [
   [name?.givenName, name?.familyName].filter(Boolean).join(' '),
 ];
 
+/** Each form of the name that `resource` has, and `before` had not. */
+export const newNamesIn = (resource: Resource, before: Resource) =>
+  namesOf(resource).filter((name, at): name is string => !!name && name !== namesOf(before)[at]);
+
 /** A provider may change one form of the name and leave the others as they were. */
 function changedName(resource: Resource, before?: Resource): string | undefined {
   const earlier = before ? namesOf(before) : [];

@@ -1,8 +1,8 @@
-import { authRoutes, directoryRoutes, ssoRoutes } from '@muster/contract';
+import { accountAdminRoutes, authRoutes, directoryRoutes, siteAdminRoutes, ssoRoutes } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { testServer } from '../support/testServer';
 import { startIdentityProvider, visitProvider } from '../workCredentials/support/identityProvider';
-import { ENTERPRISE, OFFICE, scimClient, USER } from './support';
+import { ENTERPRISE, issueToken, OFFICE, scimClient, USER } from './support';
 
 async function setting() {
   const server = await testServer();
@@ -184,4 +184,85 @@ test('single sign-on finds a person by the external id that SCIM gave', async ()
   const { url, attempt } = await server.anonymous.call(ssoRoutes.start, { body: {} });
   const answer = new URLSearchParams((await visitProvider(url, { account: 'subject-7' })).split('#')[1]).get('sso');
   expect((await server.anonymous.call(ssoRoutes.finish, { body: { attempt, answer } })).user.id).toBe(noor.id);
+});
+
+test("Okta's read, change and PUT never gives a newcomer the account that had their address", async () => {
+  const { server, maya, send, create, patch, find, stored } = await setting();
+  const constance = { name: { givenName: 'Constance', familyName: 'Riley' }, externalId: 'okta-constance' };
+  const put = async ({ id }, changes) =>
+    (await send('PUT', `Users/${id}`, { ...(await send('GET', `Users/${id}`)).body, ...changes })).status;
+
+  const otto = await server.person('Otto Walker', { employeeId: '9' });
+  expect((await patch(otto, { op: 'replace', value: { active: true } })).status).toBe(200);
+  expect([await put(otto, constance), await put(otto, { displayName: 'Constance Riley' })]).toEqual([409, 409]);
+  expect(await put(otto, { name: { givenName: 'Otto', familyName: 'Walker' }, externalId: 'okta-otto' })).toBe(200);
+  expect(await put(otto, constance)).toBe(409);
+  expect(await put(otto, { name: { givenName: 'Otto', familyName: 'Berg' } })).toBe(200);
+  await patch(otto, { op: 'replace', value: { active: false } });
+  expect(await put(otto, { name: constance.name, active: true })).toBe(409);
+  expect(await stored(otto)).toMatchObject({ name: 'Otto Berg', status: 'disabled' });
+
+  await maya.call(accountAdminRoutes.update, { params: otto, body: { email: 'otto.left@example.test' } });
+  expect((await find(`userName eq "${otto.email}"`)).totalResults).toBe(0);
+  const made = await create({ ...constance, userName: otto.email });
+  expect([made.status, made.body.id === otto.id]).toEqual([201, false]);
+});
+
+test("Entra's published changes to several attributes apply, with and without its compliance flag", async () => {
+  const { create, patch, find, stored } = await setting();
+  const boss = (await create(person('iris@example.test', 'Iris Cole'))).body;
+  const tove = (await create(person('tove', 'Tove Berg', { externalId: 'one', emails: work('tove@example.test') })))
+    .body;
+  const replace = (values) => Object.entries(values).map(([path, value]) => ({ op: 'Replace', path, value }));
+  const values = (family, number) => ({
+    displayName: `Tove ${family}`,
+    'name.givenName': 'Tove',
+    'name.familyName': family,
+    [`${ENTERPRISE}:employeeNumber`]: number,
+  });
+  const address = { 'emails[type eq "work"].value': 'tove.lind@example.test' };
+  const answers = [
+    await patch(tove, ...replace({ ...values('Lind', '1'), ...address, externalId: 'two' })),
+    await patch(tove, { op: 'replace', value: values('Dahl', '2') }),
+    await patch(tove, ...replace({ userName: 'tove.dahl@example.test' })),
+    await patch(tove, { op: 'Add', path: 'nickName', value: 'Tovs' }),
+    await patch(tove, ...replace({ 'phoneNumbers[type eq "mobile"].value': '0100' })),
+    await patch(tove, { op: 'Remove', path: 'addresses[type eq "work"].postalCode' }),
+    await patch(tove, { op: 'Add', path: 'roles[primary eq "True"].value', value: 'directoryAdmin' }),
+    await patch(tove, { op: 'Add', path: 'manager', value: [{ $ref: boss.meta.location, value: boss.id }] }),
+  ];
+  expect(answers.map(({ status, body }) => body.detail ?? status)).toEqual(answers.map(() => 200));
+  expect(await stored(tove)).toMatchObject({ name: 'Tove Dahl', employeeId: '2', roles: '[]' });
+  expect((await find(`id eq "${tove.id}" and manager eq "${boss.id}"`)).totalResults).toBe(1);
+});
+
+test('a leaver is disabled even if the rest of the change is refused', async () => {
+  const { create, patch, stored } = await setting();
+  await create(person('iris@example.test', 'Iris Cole', { externalId: 'taken' }));
+  const refused = [{ externalId: 'taken' }, { 'emails[type eq "work"].value': 'not an address' }];
+  for (const [at, value] of refused.entries()) {
+    const leaver = (await create(person(`leaver${at}@example.test`, 'Lee Ver'))).body;
+    expect((await patch(leaver, { op: 'replace', value })).status).toBeGreaterThanOrEqual(400);
+    await patch(leaver, { op: 'replace', value: { ...value, active: false } });
+    expect((await stored(leaver)).status).toBe('disabled');
+  }
+});
+
+test("no token changes a lead's address, username, employee ID or link", async () => {
+  const { server, maya, create, patch, stored } = await setting();
+  const site = await maya.call(siteAdminRoutes.create, { body: { name: 'Leeds Depot' } });
+  const ana = (await create(person('ana@example.test', 'Ana Ribeiro', { [ENTERPRISE]: { employeeNumber: 'A1' } }))).body;
+  await maya.call(siteAdminRoutes.update, { params: site, body: { leadIds: [ana.id] } });
+  const before = await stored(ana);
+  const changes = [
+    { 'emails[type eq "work"].value': 'mine@example.test' },
+    { userName: 'mine' },
+    { employeeNumber: 'B2' },
+    { externalId: 'mine' },
+  ];
+  for (const value of changes) expect((await patch(ana, { op: 'replace', value })).body.externalId).toBeUndefined();
+  const feed = server.withToken((await issueToken(maya, ['staffImport'])).token);
+  for (const content of ['Employee ID,Email\nA1,mine@example.test', 'Employee ID,Username\nA1,mine'])
+    await feed.call(directoryRoutes.importStaff, { file: { name: 'staff.csv', content } });
+  expect(await stored(ana)).toEqual(before);
 });

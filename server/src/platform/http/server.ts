@@ -122,6 +122,7 @@ export async function createHttpServer(ctx: Context, { authenticator, authentica
         };
         const answer = await handler.run({ ...call, ctx: withRetryCheck(ctx, route, call) } as never);
         if (answer === undefined && reply.statusCode === 200) reply.status(204);
+        else if (protocol) reply.type(protocol.contentType);
         return reply.send(answer);
       },
     });

@@ -1,6 +1,7 @@
-import { accountAdminRoutes, chatRoutes, directoryRoutes, groupRoutes } from '@muster/contract';
+import { accountAdminRoutes, callCommands, chatRoutes, directoryRoutes, formRoutes, groupRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { findBySignInName, saveSites } from '../../src/directory';
+import { DATES } from '../forms/support';
 import { withAdmin } from './support';
 
 test('a person needs an address, a username or an employee ID, which then serves as one', async () => {
@@ -79,6 +80,30 @@ test('admins can limit external users to their sponsor and the people in their g
   const body = { emails: [ana.email], departments: ['Sales'] };
   expect(await sam.call(groupRoutes.addMembers, { params: own, body })).toMatchObject({ added: 0 });
   expect(await found(wei, 'ana')).toEqual([1, 'Ana Lee']);
+});
+
+test('a limited external user reaches nobody else through a task, an import, a form or a call', async () => {
+  const { server, maya } = await withAdmin();
+  const [ana, wei] = [await server.person('Ana Lee'), await server.person('Wei Lee')];
+  const sam = await server.person('Sam Idowu', { isExternal: true, sponsorId: maya.id });
+  const group = await wei.call(chatRoutes.create, { body: { kind: 'group', name: 'Works', memberIds: [sam.id] } });
+  const earlier = await sam.call(taskRoutes.create, { body: { title: 'Sweep', assigneeUserId: ana.id } });
+  await maya.call(directoryRoutes.setSettings, { body: { externalsSee: 'contacts' } });
+  const live = await sam.connect();
+  const call = await live.send(callCommands.start, { conversationId: group.id, kind: 'voice' });
+  async function reaches({ id, name }) {
+    const file = { name: 'tasks.csv', content: `Title,Assignee\nMop,${name}` };
+    const form = { title: 'Leave', fields: [DATES], steps: [id], sharedWith: ['all'] };
+    return [
+      (await sam.attempt(taskRoutes.create, { body: { title: 'Mop', assigneeUserId: id } })).status < 400,
+      (await sam.call(trackingRoutes.importTasks, { query: {}, file })).problems.length === 0,
+      (await sam.attempt(formRoutes.create, { body: form })).status < 400,
+      (await live.attempt(callCommands.invite, { callId: call.id, userIds: [id] })).ok,
+    ];
+  }
+  expect([await reaches(ana), await reaches(maya)]).toEqual([Array(4).fill(false), Array(4).fill(true)]);
+  const body = { baseVersion: earlier.version, title: 'Sweep well', assigneeUserId: ana.id };
+  expect((await sam.attempt(taskRoutes.update, { params: earlier, body })).status).toBe(200);
 });
 
 test('only an admin finds people who have left', async () => {

@@ -149,10 +149,10 @@ async function invite(tx: Tx, actor: UserActor, callId: string, userIds: string[
   return ring(tx, actor, await loadCallRow(tx, callId), invitees);
 }
 
-/** Anyone in the directory can be added, also from outside the chat. */
+/** Anyone whom the actor can find in the directory can be added, also from outside the chat. */
 export async function addToCall(tx: Tx, actor: UserActor, callId: string, userIds: string[]): Promise<Call> {
   await accessJoinedCall(tx, actor, callId);
-  await requireActivePeople(tx, userIds, 'userIds');
+  await requireActivePeople(tx, userIds, 'userIds', actor);
   requireRoom(tx, await attendeesOf(tx, callId));
   return invite(tx, actor, callId, userIds);
 }

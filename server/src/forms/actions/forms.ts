@@ -40,7 +40,7 @@ async function writeVersion(tx: Tx, identity: Identity, design: FormDesign): Pro
 export async function createForm(tx: Tx, actor: UserActor, { id = newId(), ...design }: FormDesign & { id?: string }) {
   const existing = await tx.db.selectFrom('forms').select('ownerId').where('id', '=', id).executeTakeFirst();
   if (isRetry(actor, existing?.ownerId)) return accessForm(tx, actor, id);
-  await requireActivePeople(tx, design.steps, 'steps');
+  await requireActivePeople(tx, design.steps, 'steps', actor);
   return writeVersion(tx, { id, ownerId: actor.id, version: 1, active: flag(design.active ?? true) }, design);
 }
 
@@ -56,9 +56,10 @@ export async function updateForm(
   if (ownerId !== actor.id) throw forbidden('Only the owner of a form can edit it.');
   const design = mergeEdit(designOf(form), edit);
   const identity = { id, ownerId, version: version + 1, active: flag(design.active ?? active === 1) };
+  const newApproverIds = design.steps.filter((userId) => !approverIdsOf(form).includes(userId));
+  await requireActivePeople(tx, newApproverIds, 'steps', actor);
   // A closed form may keep an approver who has left.
-  const mustBeActive = design.steps.filter((userId) => identity.active || !approverIdsOf(form).includes(userId));
-  await requireActivePeople(tx, mustBeActive, 'steps');
+  if (identity.active) await requireActivePeople(tx, design.steps, 'steps');
   return writeVersion(tx, identity, design);
 }
 

@@ -16,8 +16,10 @@ export type NewTask = RouteRequest<typeof taskRoutes.create>['body'];
 export type SeriesScope = 'task' | 'series';
 export type TaskEdit = FieldChanges & ChangeBasis & { scope?: SeriesScope };
 
-async function personColumns(tx: Tx, actor: Caller, userId: string) {
-  if (userId !== actor.id || actor.kind === 'token') await requireActivePeople(tx, [userId], 'assigneeUserId');
+async function personColumns(tx: Tx, actor: Caller, task: TaskRow, userId: string) {
+  // Whoever has the task already may keep it, even if the actor can no longer find them in the directory.
+  const seeker = actor.kind === 'user' && userId !== task.assigneeUserId ? actor : undefined;
+  if (userId !== actor.id || actor.kind === 'token') await requireActivePeople(tx, [userId], 'assigneeUserId', seeker);
   return { assigneeUserId: userId, assigneeGroupId: null, groupMode: null };
 }
 
@@ -28,7 +30,7 @@ async function assigneeColumns(tx: Tx, actor: Caller, task: TaskRow, changes: Fi
   const groupId = namedGroupId === undefined ? task.assigneeGroupId : namedGroupId;
   if (!groupId) {
     if (namedMode === 'everyone') throw invalid('Choose a group for a task that everyone does.', 'assigneeGroupId');
-    return personColumns(tx, actor, (userId === undefined ? task.assigneeUserId : userId) ?? actor.id);
+    return personColumns(tx, actor, task, (userId === undefined ? task.assigneeUserId : userId) ?? actor.id);
   }
 
   const staysInGroup = groupId === task.assigneeGroupId;
@@ -43,7 +45,7 @@ async function assigneeColumns(tx: Tx, actor: Caller, task: TaskRow, changes: Fi
     return { assigneeUserId: userId, assigneeGroupId: groupId, groupMode };
   }
   if (namedGroupId) throw invalid('This person is not a member of the group.', 'assigneeUserId');
-  return personColumns(tx, actor, userId);
+  return personColumns(tx, actor, task, userId);
 }
 
 function dueColumns(task: TaskRow, changes: FieldChanges) {

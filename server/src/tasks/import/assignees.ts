@@ -1,7 +1,7 @@
 import { foldText, signInKeyOf, sortKeyOf } from '@muster/contract';
-import { addressIn } from '../../directory';
+import { addressIn, browsableIds } from '../../directory';
 import { joinedGroups } from '../../groups';
-import { inBatches, type Scope } from '../../platform';
+import { inBatches, type Scope, type UserActor } from '../../platform';
 
 interface Named {
   id: string;
@@ -18,9 +18,11 @@ const signInKeyIn = (cell: string) => signInKeyOf(addressIn(cleaned(cell)));
 /** Directories also write "Ribeiro, Ana". */
 const nameKeyIn = (cell: string) => sortKeyOf(cleaned(cell).replace(/^([^,]+), ?([^,]+)$/, '$2 $1'));
 
-/** Finds active people by address, by username, or by a name that only one of them has. */
-export async function peopleLookup({ db }: Scope, cells: string[]): Promise<Lookup> {
-  const active = db.selectFrom('users').where('status', '=', 'active');
+/** Finds the active people whom the actor may browse: by address, by username, or by a name that only one of them has. */
+export async function peopleLookup(scope: Scope, actor: UserActor, cells: string[]): Promise<Lookup> {
+  const { only } = await browsableIds(scope, actor);
+  let active = scope.db.selectFrom('users').where('status', '=', 'active');
+  if (only) active = active.where('id', 'in', only);
   async function peopleBy(column: 'email' | 'usernameKey' | 'sortName', keyIn: (cell: string) => string) {
     const rows = await inBatches([...new Set(cells.map(keyIn))], (keys) =>
       active

@@ -38,6 +38,7 @@ export async function importTasks(
     importer: actor,
     findPerson: await peopleLookup(
       ctx,
+      actor,
       unfinished.map(({ cells }) => personIn(cells)),
     ),
     findGroup: await groupLookup(ctx, actor.id),

@@ -57,10 +57,11 @@ interface Props {
   topicId: string | null;
   history: ChatHistory;
   linkedId?: string;
+  canWrite: boolean;
   onMenu(message: ShownMessage): void;
 }
 
-export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Props) {
+export function MessageStream({ chat, topicId, history, linkedId, canWrite, onMenu }: Props) {
   const { rows, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = history;
   const scroller = useRef<ScrollerHandle>(null);
   const [isAtEnd, setAtEnd] = useState(true);
@@ -86,7 +87,7 @@ export function MessageStream({ chat, topicId, history, linkedId, onMenu }: Prop
   if (rows.length === 0) {
     return (
       <Loaded query={history}>
-        {() => <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." />}
+        {() => canWrite ? <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." /> : <Placeholder icon="chat-bubble-outline" title="No messages" />}
       </Loaded>
     );
   }

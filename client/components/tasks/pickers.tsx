@@ -22,9 +22,16 @@ export function PersonSheet({ title, children, onChoose, onClose }: PropsWithChi
 
 type GroupRef = { id: string; name: string };
 
-export function GroupChoices({ header, onChoose }: { header?: ReactElement; onChoose(group: GroupRef): void }) {
+interface GroupChoicesProps {
+  header?: ReactElement;
+  /** For looking at past work, rather than giving new work. */
+  withArchived?: boolean;
+  onChoose(group: GroupRef): void;
+}
+
+export function GroupChoices({ header, withArchived, onChoose }: GroupChoicesProps) {
   const [typed, setTyped] = useState('');
-  const groups = useGroupSearch(typed);
+  const groups = useGroupSearch(typed, { withArchived });
   return (
     <>
       <View className="px-4 pb-2">
@@ -55,10 +62,10 @@ export function GroupChoices({ header, onChoose }: { header?: ReactElement; onCh
   );
 }
 
-export function GroupSheet({ title, header, onChoose, onClose }: SheetProps<GroupRef> & { header?: ReactElement }) {
+export function GroupSheet({ title, onChoose, onClose, ...choices }: SheetProps<GroupRef> & GroupChoicesProps) {
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <GroupChoices header={header} onChoose={(group) => (onClose(), onChoose(group))} />
+      <GroupChoices {...choices} onChoose={(group) => (onClose(), onChoose(group))} />
     </Sheet>
   );
 }

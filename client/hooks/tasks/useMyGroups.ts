@@ -5,8 +5,8 @@ import { useConnection } from '@/stores/connection';
 
 export const useMyGroups = () => useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
 
-/** Offline, it looks through the groups that are saved on the device. */
-export function useGroupSearch(typed: string) {
+/** Offline, it looks through the groups that are saved on the device. An archived group takes no new work. */
+export function useGroupSearch(typed: string, { withArchived = false } = {}) {
   const q = useDebounced(typed.trim());
   const mine = useMyGroups();
   const needsServer = useConnection(({ state }) => state !== 'offline') && q !== '' && mine.hasNextPage;
@@ -15,6 +15,8 @@ export function useGroupSearch(typed: string) {
     { query: { kind: 'group', q } },
     { enabled: needsServer, holdPrevious: true },
   );
-  if (needsServer) return found;
-  return { ...mine, items: mine.items.filter(({ name }) => foldText(name ?? '').includes(foldText(typed.trim()))) };
+  const matches = needsServer
+    ? found.items
+    : mine.items.filter(({ name }) => foldText(name ?? '').includes(foldText(typed.trim())));
+  return { ...(needsServer ? found : mine), items: matches.filter(({ archived }) => withArchived || !archived) };
 }

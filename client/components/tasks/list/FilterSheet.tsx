@@ -118,7 +118,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         </PersonSheet>
       )}
       {picking === 'group' && (
-        <GroupSheet title="Group" onChoose={({ id }) => changeView({ groupId: id })} onClose={stopPicking} />
+        <GroupSheet withArchived title="Group" onChoose={({ id }) => changeView({ groupId: id })} onClose={stopPicking} />
       )}
     </Sheet>
   );

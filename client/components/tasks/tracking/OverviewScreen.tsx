@@ -82,6 +82,7 @@ export function OverviewScreen({ page, view, children }: Props) {
       {isFiltering && <FilterSheet onClose={() => setFiltering(false)} />}
       {isChoosing && (
         <GroupSheet
+          withArchived
           title="Whose tasks"
           onChoose={({ id }) => showView({ filter: 'team', groupId: id })}
           onClose={() => setChoosing(false)}

@@ -80,6 +80,15 @@ test('an ID links without its leading zeros, but not if it fits two people, and 
   expect([(await signIn('padded')).user.id, (await signIn('exact')).user.id]).toEqual([ana.id, ben.id]);
 });
 
+test('the name is checked even where the ID token holds only the address', async () => {
+  const email = 'otto.walker@example.test';
+  const people = { successor: { email, name: 'Constance Riley' } };
+  const settings = { emailClaim: 'email', employeeIdClaim: '' };
+  const { server, signIn } = await withProvider(people, settings, { idTokenClaims: { email } });
+  await server.person('Otto Walker');
+  expect((await signIn('successor')).message).toMatch(/cannot be sure/);
+});
+
 test('local admins, external users and disabled accounts are not linked', async () => {
   const people = Object.fromEntries(
     ['maya.okafor', 'eve', 'dan'].map((name) => [name, { email: `${name}@example.test` }]),

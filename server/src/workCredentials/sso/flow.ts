@@ -122,7 +122,9 @@ export async function verifyAnswer(ctx: Context, sealedAttempt: string, answer: 
       providerSession: typeof idToken.sid === 'string' ? providerSessionKey(idToken.iss, idToken.sid) : undefined,
     },
     async claims() {
-      const isComplete = [settings.employeeIdClaim, settings.emailClaim].every((name) => !name || name in idToken);
+      // An address links someone only if their name fits, so the name is wanted with it.
+      const wanted = [settings.employeeIdClaim, settings.emailClaim, settings.emailClaim && 'name'];
+      const isComplete = wanted.every((claim) => !claim || claim in idToken);
       if (isComplete || !provider.serverMetadata().userinfo_endpoint) return idToken;
       return { ...(await oidc.fetchUserInfo(provider, tokens.access_token, idToken.sub).catch(refuse)), ...idToken };
     },

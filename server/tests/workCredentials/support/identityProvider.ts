@@ -15,7 +15,8 @@ const LOGIN_PAGE = `<!doctype html><html lang="en"><title>Northwind ID</title><f
 <label>Account <input name="account"></label><button>Log in</button><button name="deny" value="1">Cancel</button></form>`;
 
 /** A real oidc-provider on loopback that requires PKCE. `people` maps each subject to its claims, and may be edited. */
-export async function startIdentityProvider(musterUrl, people, onFinished, { omitsAuthTime = false } = {}) {
+export async function startIdentityProvider(musterUrl, people, onFinished, options = {}) {
+  const { omitsAuthTime = false, idTokenClaims } = options;
   const http = createServer().listen(0, '127.0.0.1');
   await once(http, 'listening');
   const issuer = `http://127.0.0.1:${http.address().port}`;
@@ -36,7 +37,11 @@ export async function startIdentityProvider(musterUrl, people, onFinished, { omi
     claims: { email: ['email', 'email_verified'], profile: ['name', 'employee_id'] },
     features: { devInteractions: { enabled: false }, backchannelLogout: { enabled: true } },
     ttl: { Interaction: 600, Session: 600, Grant: 600, AccessToken: 600, IdToken: 600 },
-    findAccount: (_, sub) => ({ accountId: sub, claims: () => ({ sub, ...people[sub] }) }),
+    conformIdTokenClaims: !idTokenClaims,
+    findAccount: (_, sub) => ({
+      accountId: sub,
+      claims: (use) => ({ sub, ...(use === 'id_token' && idTokenClaims ? idTokenClaims : people[sub]) }),
+    }),
     renderError: (context, answer) => void (context.body = answer),
   });
 

@@ -87,7 +87,13 @@ export function MessageStream({ chat, topicId, history, linkedId, canWrite, onMe
   if (rows.length === 0) {
     return (
       <Loaded query={history}>
-        {() => canWrite ? <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." /> : <Placeholder icon="chat-bubble-outline" title="No messages" />}
+        {() =>
+          canWrite ? (
+            <Placeholder icon="chat-bubble-outline" title="No messages yet" message="Write the first one below." />
+          ) : (
+            <Placeholder icon="chat-bubble-outline" title="No messages" />
+          )
+        }
       </Loaded>
     );
   }

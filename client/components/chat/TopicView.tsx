@@ -44,7 +44,14 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
 
   return (
     <View className="flex-1">
-      <MessageStream chat={chat} topicId={topicId} history={history} linkedId={linkedId} canWrite={!whyClosed} onMenu={setChosen} />
+      <MessageStream
+        chat={chat}
+        topicId={topicId}
+        history={history}
+        linkedId={linkedId}
+        canWrite={!whyClosed}
+        onMenu={setChosen}
+      />
       {edited && <EditComposer key={edited.id} chat={chat} message={edited} onDone={() => setEdited(undefined)} />}
       {/* Hidden rather than unmounted during an edit, so that an upload carries on. */}
       <View style={edited && { display: 'none' }}>

@@ -1,5 +1,12 @@
 import { recordAudit } from '../audit';
-import { addressesChanged, applyStaffRecord, findSamePerson, isProtected, type StaffEntry, type UserRow } from '../directory';
+import {
+  addressesChanged,
+  applyStaffRecord,
+  findSamePerson,
+  isProtected,
+  type StaffEntry,
+  type UserRow,
+} from '../directory';
 import { ApiError, batchesOf, mergeEdit, type TokenActor, type Tx, type UserActor } from '../platform';
 import { staysLocal } from '../workCredentials';
 import { resourceOf } from './presenters';

@@ -26,6 +26,7 @@ async function fitsPerson(scope: Scope, person: ScimPerson, before: Resource, re
 
 export async function requireSamePerson(scope: Scope, person: ScimPerson, before: Resource, resource: Resource) {
   if (!mayMeanAnother(person, before, resource) || (await fitsPerson(scope, person, before, resource))) return;
-  const advice = 'If it is, an admin can correct its name and employee ID. If not, they can disable it and change its address.';
+  const advice =
+    'If it is, an admin can correct its name and employee ID. If not, they can disable it and change its address.';
   throw scimError(409, 'uniqueness', `This account is ${person.name}'s, who may not be the same person. ${advice}`);
 }

@@ -251,7 +251,8 @@ test('a leaver is disabled even if the rest of the change is refused', async () 
 test("no token changes a lead's address, username, employee ID or link", async () => {
   const { server, maya, create, patch, stored } = await setting();
   const site = await maya.call(siteAdminRoutes.create, { body: { name: 'Leeds Depot' } });
-  const ana = (await create(person('ana@example.test', 'Ana Ribeiro', { [ENTERPRISE]: { employeeNumber: 'A1' } }))).body;
+  const ana = (await create(person('ana@example.test', 'Ana Ribeiro', { [ENTERPRISE]: { employeeNumber: 'A1' } })))
+    .body;
   await maya.call(siteAdminRoutes.update, { params: site, body: { leadIds: [ana.id] } });
   const before = await stored(ana);
   const changes = [

@@ -1,4 +1,13 @@
-import { accountAdminRoutes, callCommands, chatRoutes, directoryRoutes, formRoutes, groupRoutes, taskRoutes, trackingRoutes } from '@muster/contract';
+import {
+  accountAdminRoutes,
+  callCommands,
+  chatRoutes,
+  directoryRoutes,
+  formRoutes,
+  groupRoutes,
+  taskRoutes,
+  trackingRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { findBySignInName, saveSites } from '../../src/directory';
 import { DATES } from '../forms/support';

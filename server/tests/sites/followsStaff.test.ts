@@ -1,7 +1,9 @@
 import { groupRoutes, siteAdminRoutes } from '@muster/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { applyStaffChanges, planStaff } from '../../src/directory';
 import { activeMembers } from '../../src/groups';
+import { SYSTEM } from '../../src/platform';
 import { OFFICE, scimClient } from '../apiTokens/support';
 import { withSites } from './support';
 
@@ -31,6 +33,21 @@ const STEPS = {
         'Employee ID,Name,Site,Status,Manager',
         ...lines.flatMap((it, at) => (it.isListed ? `E${at},Worker ${at},${it.site},${it.status},E${it.manager}` : [])),
       ]),
+  ],
+  // What an LDAP sync does with the entries that it has read.
+  sync: [
+    fc.array(line, { minLength: PEOPLE / 2, maxLength: PEOPLE / 2 }),
+    async ({ server, userAt }, lines) => {
+      const people = lines.map((it, at) => ({ ...it, user: userAt(at) }));
+      const entries = people.flatMap(({ isListed, user, site }) =>
+        isListed ? { userId: user.id, site: site.trim() || undefined, status: 'active' } : [],
+      );
+      const findAbsent = async () => people.flatMap(({ isListed, user }) => (isListed ? [] : user));
+      const from = { source: 'sync', actor: SYSTEM };
+      const { changes } = await planStaff(server.ctx, entries, { ...from, placeOf: String, findAbsent });
+      await server.ctx.write((tx) => applyStaffChanges(tx, changes, from));
+      return { status: 200 };
+    },
   ],
   scimPatch: [
     fc.tuple(person, fc.constantFrom(...SITE_NAMES), fc.constantFrom('True', 'False')),
@@ -159,7 +176,7 @@ async function organisation() {
 }
 
 test.each([1, 2, 3])(
-  "random files, SCIM calls and edits leave each site's group equal to its active staff plus guests (seed %i)",
+  "random files, syncs, SCIM calls and edits leave each site's group equal to its active staff plus guests (seed %i)",
   async (seed) => {
     const world = await organisation();
     let accepted = 0;

@@ -118,7 +118,12 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         </PersonSheet>
       )}
       {picking === 'group' && (
-        <GroupSheet withArchived title="Group" onChoose={({ id }) => changeView({ groupId: id })} onClose={stopPicking} />
+        <GroupSheet
+          withArchived
+          title="Group"
+          onChoose={({ id }) => changeView({ groupId: id })}
+          onClose={stopPicking}
+        />
       )}
     </Sheet>
   );

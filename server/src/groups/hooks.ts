@@ -11,6 +11,7 @@ export interface MembershipChange {
 export const groupCreated = defineHook<{ groupId: string }>();
 /** How the group looks to these members has changed, or to all of them without `userIds`. */
 export const groupChanged = defineHook<{ groupId: string; userIds?: string[] }>();
+export const groupArchived = defineHook<{ groupId: string }>();
 
 // After a large change these two fire from a job, a batch at a time. Someone who joined may be disabled.
 export const membersJoined = defineHook<MembershipChange>();

@@ -2,7 +2,7 @@ import type { groupRoutes, RouteRequest } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { flag, forbidden, mergeEdit, notFound, type Tx, type UserActor } from '../../platform';
 import { accessGroup, accessManagedGroup, lockGroups } from '../access';
-import { groupChanged, groupCreated } from '../hooks';
+import { groupArchived, groupChanged, groupCreated } from '../hooks';
 import { groupsWithoutAdmin, loadGroups } from '../queries';
 import type { GroupRow } from '../tables';
 import { finishChanges, insertMemberships } from './changes';
@@ -41,6 +41,7 @@ export async function updateGroup(tx: Tx, groupId: string, changes: { name?: str
   if (after.name === before.name && after.archived === before.archived) return;
   await tx.db.updateTable('conversations').set(after).where('id', '=', groupId).execute();
   await groupChanged.fire(tx, { groupId });
+  if (after.archived > before.archived) await groupArchived.fire(tx, { groupId });
 }
 
 export async function editGroup(

@@ -4,7 +4,7 @@ import { createPeople } from '../server/src/directory';
 import { say } from '../server/tests/chat/support';
 import { create, move, tasksOf } from '../server/tests/tasks/support';
 import { checkpoint, control, field, press, see, seeNo, signedInPage, snapshot, text } from './support/browser';
-import { attach, depot, option } from './support/tasks';
+import { attach, depot, finishAnyway, option } from './support/tasks';
 
 test('a repeating task for everyone is written, kept as a template, and done part by part', async () => {
   const { server, maya, ana } = await depot();
@@ -59,9 +59,7 @@ test('a repeating task for everyone is written, kept as a template, and done par
   await field(anas, 'Add a comment').pressSequentially('Thanks @may');
   await press(anas, /Maya Okafor/);
   await press(anas, 'Send');
-  await press(anas, 'Finish');
-  await see(anas, '“Find your exit” is not done.');
-  await press(anas, 'Finish anyway');
+  await finishAnyway(anas);
   await see(mayas, /1 of 2 done/);
   await see(mayas, /^Thanks @Maya Okafor/);
   await see(mayas, 'certificate.txt');

@@ -2,7 +2,7 @@ import { DAY, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { create, move, read, tasksOf } from '../server/tests/tasks/support';
 import { checkpoint, control, field, press, see, seeNo, signedInPage, text } from './support/browser';
-import { depot, takePhoto } from './support/tasks';
+import { depot, finishAnyway, takePhoto } from './support/tasks';
 
 async function addStep(page, number, wording, kind) {
   await press(page, 'Add a step');
@@ -47,14 +47,14 @@ test.each([
   await press(anas, 'Lock the yard gate', 'checkbox');
   await field(anas, 'Fridge 1').fill('7.5');
   await field(anas, 'Fridge 1').press('Enter');
-  await see(anas, 'Above 5 °C. Maya Okafor will be told.');
+  await see(anas, 'Above 5 °C. Maya Okafor has been told.');
   await see(mayas, /^Ana Ribeiro answered “Fridge 1”: 7\.5 °C, which is out of range/);
+  await control(anas, 'Closing checks', 'heading').scrollIntoViewIfNeeded();
   await checkpoint(anas, 'task-steps');
   const thumbnail = mayas.waitForResponse(/size=thumbnail/);
   await takePhoto(anas);
   expect((await thumbnail).status()).toBe(200);
-  await press(anas, 'Finish');
-  await press(anas, 'Finish anyway');
+  await finishAnyway(anas);
   await see(anas, 'Waiting for a check');
   await checkpoint(anas, 'task-finished');
 

@@ -2,6 +2,7 @@ import { isLateAt, isUnfinished, MINUTES_PER_DAY } from '@muster/contract';
 import type {
   CancelCause,
   CheckedBy,
+  ChecklistItem,
   PersonRef,
   Repeat,
   Review,
@@ -15,9 +16,9 @@ import type {
   Work,
 } from '@muster/contract';
 import type { Assignee } from '@/services/tasks/draft';
-import { addDays, formatDate, formatDay, formatMoment, localMoment } from '@/utils/dates';
+import { addDays, formatDate, formatDay, formatMoment, formatWhen, localMoment } from '@/utils/dates';
 import { asTypedReading } from '@/utils/numbers';
-import { countOf } from '@/utils/text';
+import { countOf, joinDetails } from '@/utils/text';
 
 export const STATUS_LABELS: Record<TaskStatus, string> = {
   open: 'Open',
@@ -61,6 +62,12 @@ export const excessLabel = ({ min, max, unit }: StepDefinition, value: number) =
     : min !== null && value < min
       ? `Below ${readingLabel(min, unit)}`
       : 'Out of range';
+
+/** Who answered and when, and what they read if the step has been reworded since. */
+export function answerByline({ answeredBy, answeredAt, answeredText }: ChecklistItem, now: number): string {
+  const by = [answeredBy?.name, answeredAt && formatWhen(answeredAt, now)].filter(Boolean).join(', ');
+  return joinDetails(by, answeredText && `answered as “${answeredText}”`);
+}
 
 export const PRIORITY_LABELS: Record<TaskPriority, string> = { low: 'Low', normal: 'Normal', high: 'High' };
 

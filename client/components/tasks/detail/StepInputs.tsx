@@ -28,12 +28,13 @@ export function OutOfRange({ step, value, note }: { step: ChecklistItem; value: 
   );
 }
 
-function whoIsTold(task: Task, viewerId: string): string | undefined {
-  if (task.assigneeGroupId) return 'The people in charge will be told.';
-  return task.creatorId === viewerId ? undefined : `${task.creator.name} will be told.`;
+function whoIsTold(task: Task, viewerId: string, isSent: boolean): string | undefined {
+  const told = isSent ? 'been told' : 'be told';
+  if (task.assigneeGroupId) return `The people in charge ${isSent ? 'have' : 'will'} ${told}.`;
+  return task.creatorId === viewerId ? undefined : `${task.creator.name} ${isSent ? 'has' : 'will'} ${told}.`;
 }
 
-function TypedInput({ task, step }: Props) {
+function TypedInput({ task, step, byline }: Props & { byline: string }) {
   const viewerId = useMe().id;
   const typed = useTypedAnswers((all) => all[typedKey(task, step)]);
   const [isFocused, setFocused] = useState(false);
@@ -51,12 +52,25 @@ function TypedInput({ task, step }: Props) {
     onBlur: () => (setFocused(false), save()),
     onSubmitEditing: save,
   } as const;
+  // This line is there from the first key, so that saving on blur moves nothing from under the finger.
+  const note = typed === undefined ? byline : 'Not saved yet';
+  const footer = !!note && (
+    <Text size="detail" tone="muted">
+      {note}
+    </Text>
+  );
   if (step.kind === 'text')
-    return <FilledInput {...input} placeholder="Write a note" maxLength={MAX_TEXT_ANSWER_LENGTH} />;
+    return (
+      <>
+        <FilledInput {...input} placeholder="Write a note" maxLength={MAX_TEXT_ANSWER_LENGTH} />
+        {footer}
+      </>
+    );
 
   const value = typed === undefined ? step.value : readAnswer(step, typed);
   const isUnreadable = value === undefined && !(isFocused && /^\W*$/.test(typed!));
   const isOutside = typeof value === 'number' && isOutOfRange(step, value);
+  const isSent = task.checklist.some((stored) => stored.id === step.id && stored.value === value);
   const unit = step.unit ? (
     <Text tone="muted" className="pr-3">
       {step.unit}
@@ -74,12 +88,13 @@ function TypedInput({ task, step }: Props) {
           </Text>
         )}
       </View>
-      {isOutside && <OutOfRange step={step} value={value} note={whoIsTold(task, viewerId)} />}
+      {isOutside && <OutOfRange step={step} value={value} note={whoIsTold(task, viewerId, isSent)} />}
       {isUnreadable && (
         <Text role="alert" size="detail" tone="danger">
           Enter a number, such as {asTypedReading(-2.5)}
         </Text>
       )}
+      {footer}
     </>
   );
 }
@@ -122,7 +137,7 @@ function PhotoInput({ task, step }: Props) {
 }
 
 /** The control with which a number, a text or a photo is given. */
-export const StepInput = (props: Props) =>
+export const StepInput = (props: Props & { byline: string }) =>
   props.step.kind === 'photo' ? <PhotoInput {...props} /> : <TypedInput {...props} />;
 
 /** The same answer for someone who only reads it. */

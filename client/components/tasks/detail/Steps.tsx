@@ -3,6 +3,7 @@ import { Fragment, memo, useEffect, useRef } from 'react';
 import { View as NativeView } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
+import { answerByline } from '@/components/tasks/wording';
 import { Icon, SectionLabel, Text, Touchable, View } from '@/components/ui';
 import { useMissingStepsPrompt } from '@/hooks/tasks/statusActions';
 import { useSteps } from '@/hooks/tasks/useTask';
@@ -11,15 +12,7 @@ import { useNow } from '@/hooks/useNow';
 import { queueAnswer } from '@/services/tasks/changes';
 import { readAnswer, typedKey, useTypedAnswers } from '@/services/tasks/typedAnswers';
 import { canWorkOn, opensLater, workOf } from '@/services/tasks/work';
-import { formatWhen } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 import { StepAnswerView, StepInput } from './StepInputs';
-
-/** Who answered and when, and what they read if the step has been reworded since. */
-export function answerByline({ answeredBy, answeredAt, answeredText }: ChecklistItem, now: number): string {
-  const by = [answeredBy?.name, answeredAt && formatWhen(answeredAt, now)].filter(Boolean).join(', ');
-  return joinDetails(by, answeredText && `answered as “${answeredText}”`);
-}
 
 interface RowProps {
   task: Task;
@@ -32,6 +25,7 @@ interface RowProps {
 const StepRow = memo(
   function StepRow({ task, step, now, isEditable, isMissing }: RowProps) {
     const byline = answerByline(step, now);
+    const isTyped = isEditable && (step.kind === 'number' || step.kind === 'text');
     const heading = (
       <>
         <Icon
@@ -47,7 +41,7 @@ const StepRow = memo(
               </Text>
             )}
           </View>
-          {!!byline && (
+          {!!byline && !isTyped && (
             <Text size="detail" tone="muted">
               {byline}
             </Text>
@@ -73,7 +67,7 @@ const StepRow = memo(
         <View className="flex-row gap-3">{heading}</View>
         {step.kind !== 'tick' && (isEditable || step.done) && (
           <View className="gap-1.5 pl-9">
-            {isEditable ? <StepInput task={task} step={step} /> : <StepAnswerView step={step} />}
+            {isEditable ? <StepInput task={task} step={step} byline={byline} /> : <StepAnswerView step={step} />}
           </View>
         )}
       </View>

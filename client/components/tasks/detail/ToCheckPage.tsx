@@ -5,6 +5,7 @@ import { AttachmentList } from '@/components/files/AttachmentList';
 import { RichText } from '@/components/mentions';
 import { PersonName } from '@/components/tasks/PersonName';
 import { TextButton } from '@/components/tasks/TextButton';
+import { answerByline } from '@/components/tasks/wording';
 import {
   Icon,
   IconButton,
@@ -26,7 +27,6 @@ import { formatWhen } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 import { ReviewBar } from './ReviewBar';
 import { StepAnswerView } from './StepInputs';
-import { answerByline } from './Steps';
 
 function Answer({ step, now }: { step: ChecklistItem; now: number }) {
   const byline = answerByline(step, now);

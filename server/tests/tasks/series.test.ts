@@ -108,14 +108,14 @@ test('undoing a finish takes back the next occurrence unless it has been worked 
   await move(ana, first, 'open');
   expect(await openDues(ana)).toEqual(['2027-01-04', '2027-01-05']);
   await edit(ana, second, { dueDate: '2027-01-20' });
-  for (const _ of [1, 2]) await server.advance(DAY);
+  for (let day = 0; day < 2; day++) await server.advance(DAY);
   expect(await openDues(ana)).toEqual(['2027-01-04', '2027-01-06', '2027-01-20']);
 });
 
 test('a newcomer gets only the current occurrence', async () => {
   const { server, maya, sam, group } = await depot({ startAt });
   await create(maya, { ...forEveryone(group), dueDate: '2027-01-04', repeat: { every: 'day' } });
-  for (const _ of [1, 2, 3]) await server.advance(DAY);
+  for (let day = 0; day < 3; day++) await server.advance(DAY);
   await join(maya, group, sam);
   expect([(await tasksOf(maya)).length, await openDues(sam)]).toEqual([4, ['2027-01-07']]);
 });
@@ -184,7 +184,7 @@ test('a task due sooner than its reminder is reminded halfway, and a daily one e
   await server.advance(16 * MINUTE);
   expect(await reminders(ana)).toBe(1);
   await server.advance(4 * HOUR - 15 * MINUTE);
-  for (const _ of [1, 2]) await server.advance(DAY);
+  for (let day = 0; day < 2; day++) await server.advance(DAY);
   expect(await reminders(wei)).toBe(3);
 });
 

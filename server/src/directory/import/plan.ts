@@ -1,6 +1,6 @@
 import { MAX_UNATTENDED_PERCENT } from '@muster/contract';
 import { DateTime } from 'luxon';
-import { flag, yieldingBatches, type Scope } from '../../platform';
+import { flag, newId, yieldingBatches, type Scope } from '../../platform';
 import { countPeople } from '../counts';
 import { KnownPeople } from '../knownPeople';
 import type { UserRow } from '../tables';
@@ -67,6 +67,8 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   const known = await loadKnown(scope, entries);
   const { outcomes, accepted } = await planAccounts(scope, known, entries, rules);
   const grouped = await groupBySite(scope, accepted);
+  // Ids in the order of writing keep a batch on few pages of the store. Nothing refers to a new id yet.
+  for (const { people } of grouped) for (const outcome of people) if (!outcome.before) outcome.id = newId();
   const zones = new Map(grouped.flatMap(({ people, timeZone }) => people.map((it) => [it, timeZone] as const)));
   for await (const batch of yieldingBatches(accepted, 1000)) {
     for (const outcome of batch) planStatus(outcome, rules, scope.now(), zones.get(outcome));

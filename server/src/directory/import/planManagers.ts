@@ -19,46 +19,53 @@ function readingsOf(text: string) {
   return { identifier: id ?? addressIn(text), name: name ?? text };
 }
 
-/** Everyone who could be meant, as they will be once the list is applied, by each thing that can name them. */
-async function indexCandidates(known: KnownPeople, accepted: AcceptedOutcome[]) {
+/** Everyone who could be meant, as they will be once the list is applied. */
+function candidatesAmong(known: KnownPeople, accepted: AcceptedOutcome[]): Candidate[] {
   const people = new Map<string, Candidate>(known.byId);
-  for await (const batch of yieldingBatches(accepted, 2000)) {
-    for (const { id, before, fields, entry } of batch) {
-      const { name, email, username, employeeId, status } = before ?? {};
-      people.set(id, { id, name: name!, email, username, employeeId, status, ...fields, dn: entry.dn });
-    }
+  for (const { id, before, fields, entry } of accepted) {
+    people.set(id, {
+      id,
+      name: fields.name ?? before!.name,
+      email: fields.email ?? before?.email,
+      username: fields.username ?? before?.username,
+      employeeId: fields.employeeId ?? before?.employeeId,
+      status: fields.status ?? before?.status,
+      dn: entry.dn,
+    });
   }
-  const index = new Map<string, Candidate[]>();
-  for await (const batch of yieldingBatches([...people.values()], 1000)) {
-    for (const person of batch) {
-      const { dn, employeeId, email, username, name } = person;
-      for (const key of new Set([
-        dn && `dn ${dnKey(dn)}`,
-        employeeId && `exact ${employeeId}`,
-        employeeId && `id ${employeeKeyOf(employeeId)}`,
-        email && `signIn ${email}`,
-        username && `signIn ${signInKeyOf(username)}`,
-        `name ${nameKey(name)}`,
-      ])) {
-        if (key) (index.get(key) ?? index.set(key, []).get(key)!).push(person);
-      }
-    }
-  }
-  return index;
+  return [...people.values()];
 }
 
-function candidatesFor(text: string, index: Map<string, Candidate[]>): Candidate[] {
-  const { identifier, name } = readingsOf(text);
-  const keys = [
-    `dn ${dnKey(text)}`,
-    ...(identifier
-      ? [`exact ${identifier}`, `id ${employeeKeyOf(identifier)}`, `signIn ${signInKeyOf(identifier)}`]
-      : []),
-    name && `name ${nameKey(name)}`,
-  ];
-  const found = keys.map((key) => index.get(key!)).find(Boolean) ?? [];
-  const active = found.filter(({ status }) => status !== 'disabled');
-  return active.length > 0 ? active : found;
+type Reading = ReturnType<typeof readingsOf> & { text: string };
+type Key = string | null | undefined;
+
+/** The ways to name a manager, surest first: the key of what was written, and the key of a person. */
+const LOOK_UPS: [(reading: Reading) => Key, (person: Candidate) => Key][] = [
+  [({ text }) => dnKey(text), ({ dn }) => dn && dnKey(dn)],
+  [({ identifier }) => identifier, ({ employeeId }) => employeeId],
+  [({ identifier: id }) => id && employeeKeyOf(id), ({ employeeId: id }) => id && employeeKeyOf(id)],
+  [({ identifier }) => identifier && signInKeyOf(identifier), ({ email }) => email],
+  [({ identifier: id }) => id && signInKeyOf(id), ({ username }) => username && signInKeyOf(username)],
+  [({ name }) => name && nameKey(name), ({ name }) => nameKey(name)],
+];
+
+/** Whom each text fits. Active people are preferred to leavers. */
+async function findManagers(people: Candidate[], readings: Reading[]): Promise<Map<string, Candidate[]>> {
+  const found = new Map<string, Candidate[]>();
+  for (const [keyOfText, keyOfPerson] of LOOK_UPS) {
+    const open = readings.filter((reading) => !found.has(reading.text) && keyOfText(reading));
+    if (open.length === 0) continue;
+    const fits = new Map<Key, Candidate[]>(open.map((reading) => [keyOfText(reading), []]));
+    for await (const batch of yieldingBatches(people, 2000)) {
+      for (const person of batch) fits.get(keyOfPerson(person))?.push(person);
+    }
+    for (const reading of open) {
+      const all = fits.get(keyOfText(reading))!;
+      const active = all.filter(({ status }) => status !== 'disabled');
+      if (all.length > 0) found.set(reading.text, active.length > 0 ? active : all);
+    }
+  }
+  return found;
 }
 
 /** Leaves one person of each loop without a manager: the one whose new manager would close it. */
@@ -91,18 +98,18 @@ async function breakLoops(known: KnownPeople, changed: Map<string, AcceptedOutco
 export async function planManagers(known: KnownPeople, accepted: AcceptedOutcome[]): Promise<void> {
   const managed = accepted.filter(({ entry }) => entry.manager !== undefined);
   if (managed.length === 0) return;
-  const readings = [...new Set(managed.map(({ entry }) => entry.manager!))].filter(Boolean).map(readingsOf);
+  const readings = [...new Set(managed.map(({ entry }) => entry.manager!))].filter(Boolean).map((text) => ({ text, ...readingsOf(text) }));
   await known.loadIdentified(readings.map(({ identifier }) => identifier));
   await known.load(
     'sortName',
     readings.flatMap(({ name }) => (name ? [sortKeyOf(name), nameKey(name)] : [])),
   );
-  const index = await indexCandidates(known, accepted);
+  const managers = await findManagers(candidatesAmong(known, accepted), readings);
   const changed = new Map<string, AcceptedOutcome>();
   for await (const batch of yieldingBatches(managed)) {
     for (const outcome of batch) {
       const text = outcome.entry.manager!;
-      const found = text ? candidatesFor(text, index) : [];
+      const found = managers.get(text) ?? [];
       if (text && found.length !== 1) {
         const cause = found.length === 0 ? 'is not in the directory' : `fits ${found.length} people`;
         outcome.notes.push(`Manager ${quoted(text)} ${cause}, so it is passed over.`);

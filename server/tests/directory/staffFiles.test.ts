@@ -159,6 +159,7 @@ test.each([
   ['windows-1250', ['Łukasz Wąs', 'Małgorzata Żak']],
   ['windows-1251', ['Ольга Петрова', 'Иван Соколов']],
   ['windows-1252', ['François Lefèvre', 'Søren Åberg']],
+  ['windows-1252', ['Zoë Müller', 'José Núñez']],
   ['shift_jis', ['田中太郎', '佐藤花子']],
   ['utf8', ['Łukasz Wąs', '田中太郎']],
 ])('names saved as %s are read, also after thousands of plain lines', async (encoding, names) => {

@@ -81,7 +81,10 @@ async function breakLoops(known: KnownPeople, changed: Map<string, AcceptedOutco
   for (const start of changed.keys()) {
     const path: string[] = [];
     let id: string | null | undefined = start;
-    for (; id && !checked.has(id); id = managerOf(id)) (path.push(id), checked.add(id));
+    for (; id && !checked.has(id); id = managerOf(id)) {
+      path.push(id);
+      checked.add(id);
+    }
     const loop = id && path.includes(id) ? path.slice(path.indexOf(id)) : [];
     const closer = changed.get(loop.findLast((member) => changed.has(member))!);
     if (!closer) continue;

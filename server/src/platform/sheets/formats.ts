@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { MAX_FILE_BYTES } from '@muster/contract';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { detectAll } from 'jschardet';
 import Papa from 'papaparse';
 import { invalid, tooLarge } from '../errors';
 
@@ -27,7 +27,10 @@ function encodingOf(bytes: Buffer): string {
   // The detector reads only 200 KB, and a long list may have its first accent later.
   const lines = bytes.toString('latin1').split(/[\r\n]/);
   const sample = lines.filter((line) => /[\x80-\xff]/.test(line)).join('\n');
-  return detect(Buffer.from(sample, 'latin1'), { detectEncodings: OTHER_ENCODINGS }).encoding ?? 'latin1';
+  const guesses = detectAll(Buffer.from(sample, 'latin1'), { detectEncodings: OTHER_ENCODINGS, minimumThreshold: 0 });
+  // On a few names it slightly prefers "Núńez" to "Núñez", whereas Polish and Czech names win by far.
+  const score = ({ encoding, confidence }: (typeof guesses)[number]) => confidence / (encoding === 'Windows-1250' ? 1.5 : 1);
+  return guesses.sort((a, b) => score(b) - score(a))[0]?.encoding ?? 'latin1';
 }
 
 function textGrids(bytes: Buffer): Grid[] {

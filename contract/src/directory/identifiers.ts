@@ -7,7 +7,9 @@ export const usernameSchema = textSchema(1, 254).regex(/^\P{Cc}*$/u, 'Use one li
 export function employeeKeyOf(employeeId: string): string {
   const unpadded = employeeId.replace(/^0+/, '');
   // Only ASCII letters lose their case, as in the store's index.
-  return /^[ -~]*$/.test(unpadded) ? unpadded.toLowerCase() : unpadded.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
+  return /^[ -~]*$/.test(unpadded)
+    ? unpadded.toLowerCase()
+    : unpadded.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
 }
 
 /** Two addresses or usernames are the same if their keys are. A username is often an employee ID. */

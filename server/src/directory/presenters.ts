@@ -14,10 +14,20 @@ export const presentPersonRef = (row: Pick<UserRow, 'id' | 'name' | 'photoFileId
 
 export function presentPerson(row: Pick<UserRow, Exclude<keyof Person, 'photoUrl'> | 'photoFileId'>): Person {
   const { email, username, title, department, siteId, siteName, managerId, status } = row;
-  return Object.assign(presentPersonRef(row), { email, username, title, department, siteId, siteName, managerId, status });
+  return Object.assign(presentPersonRef(row), {
+    email,
+    username,
+    title,
+    department,
+    siteId,
+    siteName,
+    managerId,
+    status,
+  });
 }
 
-export const presentUser = (row: UserRow): User => Object.assign(presentPerson(row), { authUid: row.id, roles: rolesOf(row) });
+export const presentUser = (row: UserRow): User =>
+  Object.assign(presentPerson(row), { authUid: row.id, roles: rolesOf(row) });
 
 /** Loads the people that a page of records names, and returns a look-up by id. People are never deleted. */
 export async function loadPersonRefs({ db }: Scope, ids: (string | null)[]): Promise<(id: string) => PersonRef> {

@@ -101,7 +101,9 @@ async function breakLoops(known: KnownPeople, changed: Map<string, AcceptedOutco
 export async function planManagers(known: KnownPeople, accepted: AcceptedOutcome[]): Promise<void> {
   const managed = accepted.filter(({ entry }) => entry.manager !== undefined);
   if (managed.length === 0) return;
-  const readings = [...new Set(managed.map(({ entry }) => entry.manager!))].filter(Boolean).map((text) => ({ text, ...readingsOf(text) }));
+  const readings = [...new Set(managed.map(({ entry }) => entry.manager!))]
+    .filter(Boolean)
+    .map((text) => ({ text, ...readingsOf(text) }));
   await known.loadIdentified(readings.map(({ identifier }) => identifier));
   await known.load(
     'sortName',

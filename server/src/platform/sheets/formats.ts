@@ -29,7 +29,8 @@ function encodingOf(bytes: Buffer): string {
   const sample = lines.filter((line) => /[\x80-\xff]/.test(line)).join('\n');
   const guesses = detectAll(Buffer.from(sample, 'latin1'), { detectEncodings: OTHER_ENCODINGS, minimumThreshold: 0 });
   // On a few names it slightly prefers "Núńez" to "Núñez", whereas Polish and Czech names win by far.
-  const score = ({ encoding, confidence }: (typeof guesses)[number]) => confidence / (encoding === 'Windows-1250' ? 1.5 : 1);
+  const score = ({ encoding, confidence }: (typeof guesses)[number]) =>
+    confidence / (encoding === 'Windows-1250' ? 1.5 : 1);
   return guesses.sort((a, b) => score(b) - score(a))[0]?.encoding ?? 'latin1';
 }
 

@@ -5,6 +5,7 @@ import {
   directoryRoutes,
   formRoutes,
   groupRoutes,
+  publicationRoutes,
   taskRoutes,
   trackingRoutes,
 } from '@muster/contract';
@@ -111,6 +112,11 @@ test('a limited external user reaches nobody else through a task, an import, a f
     ];
   }
   expect([await reaches(ana), await reaches(maya)]).toEqual([Array(4).fill(false), Array(4).fill(true)]);
+  const published = await sam.call(publicationRoutes.create, {
+    body: { title: 'Mop', audience: { groupIds: [group.id] }, timeZone: 'Europe/London' },
+  });
+  const refusal = await sam.attempt(publicationRoutes.handOver, { params: published, body: { userId: ana.id } });
+  expect(refusal.body.message).toBe('One of these people is not in the directory.');
   const body = { baseVersion: earlier.version, title: 'Sweep well', assigneeUserId: ana.id };
   expect((await sam.attempt(taskRoutes.update, { params: earlier, body })).status).toBe(200);
 });

@@ -189,7 +189,7 @@ export async function withdrawPublication(tx: Tx, actor: UserActor, id: string):
 export async function handOverPublication(tx: Tx, actor: UserActor, id: string, userId: string): Promise<void> {
   const publication = await accessOwnPublication(tx, actor, id);
   if (publication.authorId === userId) return;
-  await requireAble(tx, publication, userId, 'userId');
+  await requireAble(tx, actor, publication, userId, 'userId');
   await changeAuthor(tx, actor, publication, userId);
   await alignPublication(tx, id);
 }

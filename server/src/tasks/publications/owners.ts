@@ -22,8 +22,14 @@ const removeOwner = ({ db }: Tx, publicationId: string, userId: string) =>
     .where((owner) => owner.and({ publicationId, userId }))
     .execute();
 
-export async function requireAble(tx: Tx, publication: PublicationRow, userId: string, field: string): Promise<void> {
-  await requireActivePeople(tx, [userId], field);
+export async function requireAble(
+  tx: Tx,
+  actor: UserActor,
+  publication: PublicationRow,
+  userId: string,
+  field: string,
+): Promise<void> {
+  await requireActivePeople(tx, [userId], field, actor);
   const rights = await loadRights(tx, userId);
   if (!coversAll(rights, audienceOf(publication))) {
     throw invalid(`${rights.person.name} may not publish to everyone who gets this task.`, field);
@@ -80,7 +86,7 @@ export async function sharePublication(tx: Tx, actor: UserActor, id: string, use
     if (ownerIds.length > MAX_PUBLICATION_SHARES) {
       throw invalid(`A publication can be shared with up to ${MAX_PUBLICATION_SHARES} people.`, 'userId');
     }
-    await requireAble(tx, publication, userId, 'userId');
+    await requireAble(tx, actor, publication, userId, 'userId');
     await addOwner(tx, id, userId);
     await notifyAboutPublication(tx, [userId], publication, {
       title: `${actor.name} shared a published task with you`,

@@ -113,7 +113,7 @@ async function convertSeries(db: Db) {
     );
   }
   // These only moved a series on from a task that was overdue when it was made.
-  await sql`delete from jobs where kind = 'taskTimer' and payload like '%"notifyOverdue":false%'`.execute(db);
+  await sql`delete from jobs where kind = 'taskTimer' and payload like '%"tellOverdue":false%'`.execute(db);
 }
 
 /** The columns after the id let lists and figures be read from an index alone. */

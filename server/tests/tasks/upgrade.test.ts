@@ -53,27 +53,23 @@ test('tasks as release 0.1.0 stored them keep their ticks and series, and get ba
   const content = { title, description, priority, checklist, reminderMinutes, timeZone, ...assigned };
   const pattern = JSON.stringify({ ...content, dueDate: '2027-01-31', dueAt: endOf('2027-01-31') });
   const left = { ...done, standing: 'left', shelf: 'deleted' };
-  const timer = JSON.stringify({ taskId: february.id, notifyOverdue: true });
+  const madeOverdue = task({ assigneeUserId: anaId, dueAt: NOW - DAY });
+  const timer = ({ id, dueAt }, tellOverdue) => ({
+    ...{ kind: 'taskTimer', key: id, lane: 'transactions', runAt: dueAt + 1, attempts: 0 },
+    payload: JSON.stringify({ taskId: id, tellOverdue }),
+  });
   const rows = {
-    tasks: [everyone, reopened, february],
+    tasks: [everyone, reopened, february, madeOverdue],
     taskParts: [
       part(everyone, mayaId),
       part(everyone, anaId, { standing: 'excused', shelf: 'cancelled', ticks: JSON.stringify([stepId]) }),
       part(everyone, weiId, left),
       part(reopened, anaId, left),
       part(february, mayaId),
+      part(madeOverdue, anaId),
     ],
     taskSeries: [{ id: seriesId, pattern, latestTaskId: february.id, latestSlot: february.dueAt }],
-    jobs: [
-      {
-        kind: 'taskTimer',
-        key: february.id,
-        lane: 'transactions',
-        runAt: february.dueAt + 1,
-        payload: timer,
-        attempts: 0,
-      },
-    ],
+    jobs: [timer(february, true), timer(madeOverdue, false)],
   };
   const env = await emptyStore();
   const store = await openStore(readConfig(env), createLogger(readConfig(env)));
@@ -96,7 +92,9 @@ test('tasks as release 0.1.0 stored them keep their ticks and series, and get ba
   expect((await maya.call(taskRoutes.part, { params: { id: everyone.id, userId: anaId } })).checklist).toMatchObject([
     tick,
   ]);
-  expect(await tasksOf(ana)).toMatchObject([{ id: reopened.id, checklist: [tick] }]);
+  expect(await tasksOf(ana)).toMatchObject([{ id: madeOverdue.id }, { id: reopened.id, checklist: [tick] }]);
+  await server.advance();
+  expect(await noticesOf(maya)).not.toContain('A task is overdue');
   expect((await move(maya, everyone, 'done')).status).toBe('done');
   await server.advance(2 * DAY);
   expect((await tasksOf(maya)).map(({ dueDate }) => dueDate)).toEqual(['2027-02-28', '2027-03-31']);

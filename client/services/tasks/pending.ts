@@ -45,6 +45,7 @@ function withAssignee(task: Task, fields: Fields, names: Names, me: PersonRef): 
   const moved: Task = {
     ...task,
     ...(!isUnfinished(task.status) && NOT_STARTED),
+    ...((task.status === 'done' || task.cause !== null) && { checklist: task.checklist.map(unanswered) }),
     assigneeUserId,
     assigneeGroupId,
     groupMode,

@@ -73,7 +73,7 @@ export const taskSchema = workSchema.extend({
    * counts nowhere because the creator closed or cancelled the task, is `cancelled` with no cause.
    */
   part: workSchema.extend({ userId: idSchema }).nullable(),
-  /** Whether it has a list of people: it is for everyone, or was worked on before it was reassigned. */
+  /** Whether it has a list of people that the viewer may see: it is for everyone, or was worked on before it was reassigned. */
   hasPeople: z.boolean(),
   /** Whether the viewer is one of those who are to do it. */
   isMine: z.boolean(),

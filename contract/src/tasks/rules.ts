@@ -61,13 +61,15 @@ export function taskAbilities(task: Ownership, viewer: TaskViewer): Task['can'] 
   const unfinished = isUnfinished(task.status);
   const isNamedAssignee = task.assigneeUserId === viewer.userId;
   const assigned = isAssignee(task, viewer);
+  // People with no site share a published task but no group, and a file on it would be seen by them all.
+  const isAmongStrangers = forEveryone && viewer.role === null;
   return {
     edit: isCreator,
     delete: isCreator,
     manage: isCreator || viewer.role === 'admin',
     changeStatus: assigned || (isCreator && !forEveryone),
     close: isCreator && forEveryone,
-    attach: assigned || isCreator,
+    attach: isCreator || (assigned && !isAmongStrangers),
     claim: unfinished && task.groupMode === 'anyone' && !task.assigneeUserId && viewer.role !== null,
     release: unfinished && task.groupMode === 'anyone' && isNamedAssignee,
     handBack: unfinished && isNamedAssignee && !isCreator,

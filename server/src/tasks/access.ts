@@ -4,7 +4,7 @@ import { ApiError, forbidden, inBatches, invalid, notFound, precompile } from '.
 import type { ActorRef, Scope, TokenActor, Tx, UserActor } from '../platform';
 import { loadOversight, type Oversight } from './publications/oversight';
 import { findPart, loadParts } from './queries/parts';
-import type { TaskPartRow, TaskRow } from './tables';
+import { SHARED, type TaskPartRow, type TaskRow } from './tables';
 
 /** Whoever asks for something to be done to a task. */
 export type Caller = UserActor | TokenActor;
@@ -65,6 +65,10 @@ export function maySeeWorkOf(task: TaskRow, { userId, role, oversight }: Viewer,
     ? !!oversight && (oversight.seesAll || oversight.reportIds.includes(personId))
     : task.creatorId === userId;
 }
+
+/** On a published task, only those who manage it see who has done it. */
+export const maySeePeople = (task: TaskRow, viewer: Viewer) =>
+  !task.publicationId || maySeeWorkOf(task, viewer, SHARED);
 
 /** The creator may always check, and the group's admins where it is left to them. */
 export const isCheckerOf = (task: TaskRow, { userId, role, oversight }: Viewer, part: TaskPartRow) =>

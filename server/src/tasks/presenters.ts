@@ -3,10 +3,10 @@ import type { ChecklistItem, PersonRef, Task, Work } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { loadGroups } from '../groups';
 import { isoTime, notFound, optionalIsoTime, type Scope } from '../platform';
-import { isCheckerOf, isOwnWork, maySee, maySeeWorkOf, viewerOf, type Viewer } from './access';
+import { isCheckerOf, isOwnWork, maySee, maySeePeople, maySeeWorkOf, viewerOf, type Viewer } from './access';
 import { opensAtOf, reminderTime } from './dueTimes';
 import { loadOversight } from './publications/oversight';
-import { answerOwner, loadAnswers } from './queries/answers';
+import { loadAnswers } from './queries/answers';
 import { forPairs, loadParts } from './queries/parts';
 import { loadTimeZones, remindsByMorning } from './queries/timeZones';
 import { attachmentsOn, reasonOf, repeatOf, soleAssigneeOf, stepsOf, type StoredStep } from './rows';
@@ -123,9 +123,10 @@ export function presentFor(row: TaskRow, viewer: Viewer, details: Details, perso
   const shownId = personId ?? viewer.userId;
   const isAboutAnother = shownId !== viewer.userId && (isForEveryone || part !== undefined);
   const seesWork = maySeeWorkOf(row, viewer, shownId);
-  const hidesAnswers = isForEveryone && !seesWork;
-  // Someone who did their part of an everyone task keeps those answers after it has been reassigned.
-  const ownerId = personId && part && seesWork && row.partsTotal > 0 ? personId : answerOwner(row, shownId);
+  // A former assignee's answers stay with their part.
+  const showsAnswersOfPart = isForEveryone || (personId !== undefined && part !== undefined);
+  const hidesAnswers = showsAnswersOfPart && !seesWork;
+  const ownerId = showsAnswersOfPart ? shownId : SHARED;
 
   const checked = part?.review === 'waiting' ? part : details.part(row, soleAssigneeOf(row));
   const isChecker =
@@ -157,7 +158,7 @@ export function presentFor(row: TaskRow, viewer: Viewer, details: Details, perso
     progress: progressOf(row),
     myStatus: ownPart ? (ownPart.excusedAt === null ? ownPart.status : 'cancelled') : null,
     part: part ? presentPart(part, seesWork ? presentReason(part, person) : null) : null,
-    hasPeople: row.hasPeople === 1,
+    hasPeople: row.hasPeople === 1 && maySeePeople(row, viewer),
     isMine,
     checklist: stepsOf(row).map((step) =>
       presentStep(step, hidesAnswers ? undefined : answers.to(row, ownerId, step), person),

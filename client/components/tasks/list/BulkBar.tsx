@@ -60,7 +60,7 @@ export function BulkBar({ selection, list, scope }: Props) {
   const close = () => setSheet(undefined);
 
   const hasAll = count === list.total;
-  const opener = { kind: 'secondary', className: 'grow', disabled: count === 0 || apply.isPending } as const;
+  const opener = { variant: 'secondary', className: 'grow', disabled: count === 0 || apply.isPending } as const;
   return (
     <View role="toolbar" aria-label="Selected tasks" className="border-t border-hairline bg-base pb-3">
       <View className="flex-row items-center pl-1.5">

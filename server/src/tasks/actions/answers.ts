@@ -31,8 +31,13 @@ async function readPhotos(tx: Tx, actor: Caller, task: TaskRow, body: AnswerBody
   const present: Attachment[] = JSON.parse(stored?.value ?? '[]');
   const fileIds = body.fileIds ?? [...present.map(({ fileId }) => fileId), ...addFileIds];
   const wantedIds = fileIds.filter((fileId) => !removeFileIds.includes(fileId));
+  const kept = present.filter(({ fileId }) => wantedIds.includes(fileId));
+  const newIds = wantedIds.filter((id) => !kept.some(({ fileId }) => fileId === id));
   // A photo that is taken off the step stays attached, since the history shows it.
-  const photos = await attachFiles(tx, actor, answerFiles(task.id, answerOwner(task, actor.id)), wantedIds);
+  const photos = [
+    ...kept,
+    ...(await attachFiles(tx, actor, answerFiles(task.id, answerOwner(task, actor.id)), newIds)),
+  ];
   const other = photos.find(({ mime }) => !mime.startsWith('image/'));
   if (other) throw invalid(`“${other.name}” is not a photo.`, 'fileIds');
   if (photos.length > MAX_ATTACHMENTS) throw invalid(`A step takes up to ${MAX_ATTACHMENTS} photos.`, 'fileIds');
@@ -114,12 +119,13 @@ export async function answerStep(tx: Tx, actor: Caller, { params, body }: Omit<A
   const stepText = body.seenText ?? step.text;
   const answeredAt = timeOfChange(tx, origin, task.createdAt);
   const outOfRange = typeof answer === 'number' && isOutOfRange(step, answer);
-  // A reading that waited on a device goes in the history, but does not replace a later one of someone else's.
+  // What waited on a device neither replaces nor clears someone else's later answer. A reading still goes in the history.
   const isOutdated =
-    typeof answer !== 'object' &&
-    answer !== true &&
+    !Array.isArray(answer) &&
+    !body.removeFileIds &&
     stored?.answeredBy !== actor.id &&
     answeredAt < (stored?.answeredAt ?? 0);
+  if (isOutdated && answer === null) return task;
   if (!isOutdated) {
     const key = { taskId: task.id, ownerId, stepId: step.id };
     const row = {

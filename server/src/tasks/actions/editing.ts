@@ -1,6 +1,6 @@
 import { TASK_ASPECTS, type FieldChange } from '@muster/contract';
 import { accessMessage } from '../../chat';
-import { forbidden, invalid, isRetry, newId, notFound, precompile, type Tx } from '../../platform';
+import { conflict, forbidden, invalid, isRetry, newId, notFound, precompile, type Tx } from '../../platform';
 import { accessTask, lockTask, type AccessedTask, type Caller } from '../access';
 import { blankTask, listStateOf, NOT_STARTED } from '../rows';
 import { editOccurrence, resumeSeries, stopSeries } from '../series/editing';
@@ -75,6 +75,9 @@ export async function updateTask(tx: Tx, actor: Caller, id: string, changes: Tas
 
   // Giving a finished task to someone else asks them to do it, and what was done before stays on record.
   const isReassigned = aspects.includes('assignee');
+  if (isReassigned && before.publicationId && ['missed', 'cancelled'].includes(before.listState)) {
+    throw conflict('This published task has been closed, so it cannot be given to anyone.', 'closed');
+  }
   const wanted = isReassigned && before.listState !== 'unfinished' ? { ...edited, ...NOT_STARTED } : edited;
   const save = async (task: TaskRow) =>
     changedAspects(before, task).length > 0 || task.timeZone !== before.timeZone || task.slot !== before.slot

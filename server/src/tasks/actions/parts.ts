@@ -3,7 +3,7 @@ import { activeMemberIds } from '../../groups';
 import { isInList, rowInserter, type Tx } from '../../platform';
 import { findPart, partsOf } from '../queries/parts';
 import { isClosed, NOT_STARTED, soleAssigneeOf, workOf } from '../rows';
-import type { ListState, TaskPartRow, TaskRow, WorkColumns } from '../tables';
+import { SHARED, type ListState, type TaskPartRow, type TaskRow, type WorkColumns } from '../tables';
 
 export const updateParts = ({ db }: Tx, taskId: string) => db.updateTable('taskParts').where('taskId', '=', taskId);
 
@@ -141,6 +141,17 @@ export async function catchUpWithGroup(tx: Tx, task: TaskRow): Promise<void> {
   if (await takesNewcomers(tx, task)) await addAssignees(tx, task, memberIds);
 }
 
+/** The task's answers go on record with this person's part, so whoever does it next must give their own. */
+async function moveAnswersToPart({ db }: Tx, taskId: string, ownerId: string): Promise<void> {
+  await db.deleteFrom('taskAnswers').where('taskId', '=', taskId).where('ownerId', '=', ownerId).execute();
+  await db
+    .updateTable('taskAnswers')
+    .set({ ownerId })
+    .where('taskId', '=', taskId)
+    .where('ownerId', '=', SHARED)
+    .execute();
+}
+
 /** Ends the present assignment, and says whether the task has a list of people from now on. */
 export async function endAssignment(tx: Tx, before: TaskRow, keepsWork: boolean): Promise<boolean> {
   const soleId = soleAssigneeOf(before);
@@ -150,7 +161,9 @@ export async function endAssignment(tx: Tx, before: TaskRow, keepsWork: boolean)
     await tx.db.deleteFrom('taskParts').where('taskId', '=', before.id).where('assigneeId', '=', soleId).execute();
   } else if (sole) {
     const earlier: WorkColumns | null = JSON.parse(sole.earlierWork ?? 'null');
-    const work = isKept && (before.status === 'done' || !earlier) ? workOf(before) : (earlier ?? NOT_STARTED);
+    const keepsLatest = isKept && (before.status === 'done' || !earlier);
+    const work = keepsLatest ? workOf(before) : (earlier ?? NOT_STARTED);
+    if (keepsLatest) await moveAnswersToPart(tx, before.id, sole.assigneeId);
     await updateParts(tx, before.id)
       .set({ ...work, ...UNSORTED, checkerId: null, earlierWork: null })
       .where('assigneeId', '=', soleId)

@@ -4,7 +4,7 @@ import { conflict, forbidden, invalid, notFound, type Tx } from '../../platform'
 import { accessTask, isCheckerOf, isOwnWork, viewersAmong, type AccessedTask, type Caller } from '../access';
 import { notifyAboutTask } from '../notices/notify';
 import { findPart } from '../queries/parts';
-import { isClosed, NOT_STARTED, soleAssigneeOf } from '../rows';
+import { isClosed, NOT_STARTED, reasonOf, soleAssigneeOf } from '../rows';
 import type { Reason, TaskPartRow, TaskRow } from '../tables';
 import { withFieldVersions } from './origin';
 import { storePart } from './parts';
@@ -28,7 +28,8 @@ export async function reviewWork(tx: Tx, actor: Caller, id: string, request: Dec
   const part = await accessWork(tx, actor, task, request.userId);
   const isSentBack = decision === 'sentBack';
   if (isSentBack && !reason) throw invalid('Say why it is sent back.', 'reason');
-  if (part.review === decision) return task;
+  // Sending it back with another reason is no retry: the person would never get that reason.
+  if (part.review === decision && (!isSentBack || reasonOf(part)?.text === reason)) return task;
   if (part.review !== 'waiting' || (finishedAt && Date.parse(finishedAt) !== part.completedAt)) {
     throw conflict('This work has been checked, reopened or done again meanwhile.', 'notWaiting');
   }

@@ -128,8 +128,20 @@ function assigneeAfter(task: AccessedTask, status: TaskStatus, isWork: boolean):
   return wasClaimedByFinishing && isUnfinished(status) ? null : task.assigneeUserId;
 }
 
+/** Whether the assignee had finished it on a device before its creator marked it done for them. */
+const wasFinishedEarlier = (tx: Tx, actor: Caller, task: TaskRow, origin?: ChangeOrigin) =>
+  task.status === 'done' &&
+  task.assigneeUserId === actor.id &&
+  task.completedBy !== actor.id &&
+  timeOfChange(tx, origin, task.createdAt) < task.completedAt!;
+
 async function setSoleStatus(tx: Tx, actor: Caller, task: AccessedTask, status: TaskStatus, request: StatusRequest) {
   const { origin, reason } = request;
+  if (status === 'done' && wasFinishedEarlier(tx, actor, task, origin)) {
+    requireItsDay(tx, task, origin);
+    const finish = { completedAt: timeOfChange(tx, origin, task.createdAt), completedBy: actor.id };
+    return saveTask(tx, task, finish, { actor, origin, notes: [{ field: 'part', from: 'open', to: 'done' }] });
+  }
   const cause = status === 'cancelled' && isCouldNot(task, request) ? 'couldNot' : undefined;
   const changesCause = task.cause !== null && task.cause !== cause;
   if (task.status === status && !changesCause) return task;

@@ -1,6 +1,6 @@
 import { firstDayOf, isDayOf, isUnfinished, TASK_ASPECTS, type Repeat, type TaskFields } from '@muster/contract';
 import { defineListJob, type Tx } from '../../platform';
-import { lockTask, type NamedActor } from '../access';
+import { lockTask, type AccessedTask, type NamedActor } from '../access';
 import type { TaskEdit } from '../actions/fields';
 import { changedAspects } from '../actions/origin';
 import { saveTask } from '../actions/save';
@@ -91,11 +91,11 @@ export async function transferSeries(tx: Tx, seriesId: string, creatorId: string
   await storeSeries(tx, { ...series, pattern: { ...series.pattern, creatorId } });
 }
 
-/** What a request for the whole series names or, if it names nothing, all that this occurrence says. */
-function columnsForSeries(changes: TaskEdit): (keyof Pattern)[] {
+/** What a request for the whole series names or, if its creator names nothing, all that this occurrence says. */
+function columnsForSeries({ before, changes }: OccurrenceEdit): (keyof Pattern)[] {
   if (changes.scope !== 'series') return [];
   const isNamed = (field: keyof TaskFields) => changes[field] !== undefined;
-  if (!Object.values(TASK_ASPECTS).flat().some(isNamed)) return [...CONTENT_COLUMNS];
+  if (!Object.values(TASK_ASPECTS).flat().some(isNamed)) return before.can.edit ? [...CONTENT_COLUMNS] : [];
   const assignee = ASSIGNEE_COLUMNS.some(isNamed) ? ([...ASSIGNEE_COLUMNS, 'checkedBy'] as const) : [];
   return [...CONTENT_COLUMNS.filter(isNamed), ...assignee];
 }
@@ -106,7 +106,7 @@ const daysOf = (repeat: Repeat | null) =>
   `${rhythmOf(repeat)} ${repeat?.weekdays?.map((day) => day || 7).sort() ?? ''}`;
 
 interface OccurrenceEdit {
-  before: TaskRow;
+  before: AccessedTask;
   wanted: TaskRow;
   changes: TaskEdit;
   save(task: TaskRow): Promise<TaskRow>;
@@ -156,7 +156,7 @@ export async function editOccurrence(tx: Tx, actor: NamedActor, edit: Occurrence
   if (changes.scope !== 'series' && !isRepeatChanged) return save(wanted);
 
   const series = await loadSeries(tx, before.seriesId!);
-  const columns = columnsForSeries(changes);
+  const columns = columnsForSeries(edit);
   const { schedule, placed, isRetimed } = rescheduled(tx, series.pattern, edit);
   const stoppedBy = !isRepeatChanged ? series.stoppedBy : wanted.repeat ? null : before.id;
   const pattern = { ...series.pattern, ...pickColumns(wanted, columns), ...schedule };

@@ -5,6 +5,7 @@ import type {
   PartFilter,
   Review,
   StepDefinition,
+  Task,
   TaskPart,
   ZonedView,
 } from '@muster/contract';
@@ -91,6 +92,15 @@ async function stepHeadingsIn(scope: Scope, viewerId: string, view: ZonedView): 
   return [...headings].slice(0, MAX_STEP_COLUMNS);
 }
 
+/** Whether a listed task carries the answers of the very work that its row shows, and the viewer may see them. */
+function hasAnswersOfRow(view: ZonedView, task: Task, viewerId: string): boolean {
+  const isForEveryone = task.groupMode === 'everyone';
+  if (workIn(view, task) === task) return !isForEveryone;
+  // On a former assignee's own list, the task has the answers of whoever does it now.
+  if (view.filter === 'assigned') return isForEveryone;
+  return task.can.manage || task.part!.userId === viewerId;
+}
+
 export async function exportView(scope: Scope, reply: FastifyReply, viewerId: string, view: ZonedView) {
   async function pageOfTasks(cursor?: string) {
     const { items, next } = await listTasks(scope, viewerId, { ...view, cursor, limit: TASKS_PER_READ });
@@ -100,11 +110,7 @@ export async function exportView(scope: Scope, reply: FastifyReply, viewerId: st
     );
     const emails = new Map<string | null, string | null>(people.map(({ id, email }) => [id, email]));
     const rows = items.map((task) => {
-      // The answers of an everyone task are one person's, so they belong only in a view that shows them.
-      const hasAnswers =
-        task.groupMode !== 'everyone' ||
-        (workIn(view, task) !== task && (task.can.manage || task.part!.userId === viewerId));
-      const steps = hasAnswers ? task.checklist : [];
+      const steps = hasAnswersOfRow(view, task, viewerId) ? task.checklist : [];
       const answers = new Map(stepHeadings(steps).map((heading, at) => [heading, answerCell(scope, steps[at]!)]));
       return { ...task, ...workIn(view, task), email: emails.get(task.assigneeUserId), steps, answers };
     });

@@ -4,20 +4,20 @@ import { matchesName } from '../../directory';
 import { rolesIn } from '../../groups';
 import { conflict, fetchPage, forbidden, invalid, optionalIsoTime, tooMany } from '../../platform';
 import type { Scope, Tx, UserActor } from '../../platform';
-import { accessTask, maySeeWorkOf, requireWorkOf, viewTask, type AccessedTask } from '../access';
+import { accessTask, maySeePeople, maySeeWorkOf, viewTask, type AccessedTask } from '../access';
 import { notifyAboutTask } from '../notices/notify';
 import { loadNames, presentReason } from '../presenters';
 import { partsOf, pendingAssignees } from '../queries/parts';
 import { reasonOf } from '../rows';
-import { SHARED, type TaskRow, type WorkColumns } from '../tables';
+import type { TaskRow, WorkColumns } from '../tables';
 
 export const NUDGE_INTERVAL = HOUR;
 
-/** On a published task, only those who manage it see who has done it. */
 export async function viewPeople(scope: Scope, actor: UserActor, id: string): Promise<AccessedTask> {
   const task = await viewTask(scope, actor, id);
   if (!task.hasPeople) throw invalid('This task is not for everyone in a group.');
-  if (task.publicationId) requireWorkOf(task, SHARED);
+  if (!maySeePeople(task, task.viewer))
+    throw forbidden("Only its publishers and the site's leads can see who has done it.");
   return task;
 }
 

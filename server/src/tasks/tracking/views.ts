@@ -8,7 +8,7 @@ import { isAmong, matchesWords } from './search';
 /** An all-day task ends in its own zone, which is less than this from the viewer's. */
 const ZONE_SPREAD = 2 * DAY;
 
-/** PostgreSQL cannot notifyOfHandover the type of a bound number in every position. */
+/** PostgreSQL cannot infer the type of a bound number in every position. */
 export const moment = (time: number) => sql<number>`cast(${time} as bigint)`;
 export const countWhere = (condition: RawBuilder<unknown>) => sql<number>`count(*) filter (where ${condition})`;
 

@@ -118,8 +118,14 @@ test('the lock covers the app until the owner is back, and warns of unsent work 
   expect(authenticateAsync).toHaveBeenCalledTimes(process.env.EXPO_OS === 'android' ? 0 : 1);
 
   deviceStore.set('draft:chat', '"Half a thought"');
-  authenticateAsync.mockResolvedValueOnce({ success: false });
+  let cancel;
+  authenticateAsync.mockClear().mockReturnValueOnce(new Promise((resolve) => (cancel = resolve)));
   await moveApp('background', 'active');
+  // Android's passcode prompt can be a screen of its own, and leaving it must not bring up another.
+  await moveApp(process.env.EXPO_OS === 'android' ? 'background' : 'inactive');
+  await act(async () => cancel({ success: false }));
+  await moveApp('active');
+  expect(authenticateAsync).toHaveBeenCalledTimes(1);
   await press('Sign out');
   await see('Your drafts on this device will be lost.');
   await press('Sign out anyway');
@@ -158,13 +164,6 @@ test('an expired sign-in keeps unsent work and the lock for the same person only
   const signIn = async ({ email }) =>
     beginSession(await server.admin.call(authRoutes.login, { body: { email, password: PASSWORD } }));
   await signIn(tomas);
-  // Android reports its pickers as the app going to the background; on iOS that means the person has left.
-  authenticateAsync.mockClear();
-  getDocumentAsync.mockImplementationOnce(() => moveApp('background').then(() => ({})));
-  await pickDocument();
-  await moveApp('active');
-  expect(authenticateAsync).toHaveBeenCalledTimes(process.env.EXPO_OS === 'android' ? 0 : 1);
-
   deviceStore.set('draft:chat', '"Half a thought"');
   deviceStore.set('session:appLock', 'true');
   endSession('sessionExpired');

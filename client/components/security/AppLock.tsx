@@ -83,8 +83,9 @@ export function AppLock() {
     const watcher = AppState.addEventListener('change', (state) => {
       const isOn = storedChoice.read() ?? false;
       setInSwitcher(isOn && state === 'inactive');
-      if (state !== 'inactive') setInFront(state === 'active');
       const isExcused = state === 'background' && isBehindSystemScreen();
+      // Android's passcode prompt is such a screen too, and coming back from it must not ask again.
+      if (state !== 'inactive' && !isExcused) setInFront(state === 'active');
       const wasAwayLong =
         state === 'active' && Date.now() - (behindSystemScreenAt ?? Infinity) > SYSTEM_SCREEN_LIMIT_MS;
       behindSystemScreenAt = isExcused ? Date.now() : undefined;

@@ -22,7 +22,7 @@ beforeAll(async () => {
 });
 const server = realServer(env);
 
-test('a passkey made on the phone signs in alone, and cancelling its prompt says so', async () => {
+test('a passkey made on the phone signs in alone, and a second one or a cancelled prompt says why it failed', async () => {
   const isIos = Platform.OS === 'ios';
   if (!isIos) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   const key = softAuthenticator(
@@ -45,6 +45,13 @@ test('a passkey made on the phone signs in alone, and cancelling its prompt says
   await press('Add a passkey');
   await press('I have saved them');
   await see(/^Added: /);
+  create.mockRejectedValueOnce(
+    isIos
+      ? { code: 'ERR_UNKNOWN', message: '(com.apple.AuthenticationServices.AuthorizationError error 1006.)' }
+      : { code: 'Passkey Create', message: 'DomError: InvalidStateError - One of the excluded credentials exists' },
+  );
+  await press('Add a passkey');
+  await see('This phone already has a passkey for your account.');
   await act(() => signOut());
   await press('Sign in with a passkey');
   await see('No passkey was used.');

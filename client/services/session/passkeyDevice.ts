@@ -29,7 +29,8 @@ const PROBLEMS: [RegExp, string][] = [
   [/cancel/i, 'No passkey was used.'],
   [/NoCredentials/, 'This phone has no passkey for Muster.'],
   [/biometric/i, 'Turn on Face ID or Touch ID to use passkeys.'],
-  [/InvalidState/, 'This phone already has a passkey for your account.'],
+  // iOS gives only a number for this.
+  [/InvalidState|\b1006\b/, 'This phone already has a passkey for your account.'],
 ];
 
 async function prompt<Answer>(ask: (library: typeof import('react-native-passkeys')) => Promise<Answer | null>) {

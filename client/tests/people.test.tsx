@@ -8,8 +8,8 @@ import { realServer } from './support/realServer';
 const mockFiles = new Map();
 jest.mock('expo-file-system', () => {
   class Entry {
-    constructor(parent, name) {
-      this.uri = `${parent.uri}/${name}`;
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
     contents = () => [...mockFiles.keys()].filter((path) => path.startsWith(this.uri));
     get exists() {

@@ -2,9 +2,11 @@ import { moveApp, phone } from './support/phone';
 import notifee from '@notifee/react-native';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Keyboard, Modal, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { Overlays } from '@/components/shell/Overlays';
-import { ActionMenu, Button, Sheet } from '@/components/ui';
+import { ActionMenu, Button, Composer, Sheet } from '@/components/ui';
 import { hideToast, toast } from '@/services/toast';
 import { launchSignedIn, press, see, seeNo } from './support/app';
 import { realServer } from './support/realServer';
@@ -42,6 +44,20 @@ test('a menu opens within a sheet, puts the keyboard away, and closes once', asy
   else await press('Remove', 'menuitem');
   screen.unmount();
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('the composer stays above the navigation bar while it has the focus, until a keyboard covers that', () => {
+  const composer = () => (
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 48, left: 0 }}>
+      <Composer value="" placeholder="Message" maxLength={100} onChangeText={() => {}} onSend={() => {}} />
+    </SafeAreaInsetsContext>
+  );
+  render(composer());
+  fireEvent(screen.getByLabelText('Message'), 'focus');
+  expect(screen.root).toHaveStyle({ paddingBottom: 56 });
+  useKeyboardState.mockImplementationOnce((select) => select({ isVisible: true }));
+  screen.rerender(composer());
+  expect(screen.root).toHaveStyle({ paddingBottom: 8 });
 });
 
 test('a mailed link opens its screen', () => {

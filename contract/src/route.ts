@@ -18,7 +18,7 @@ export interface Route {
   body?: z.ZodType;
   /** Posting an id again changes its record, so the handler decides what counts as a retry. */
   upsert?: true;
-  /** The request is multipart, with one part named `file`. */
+  /** The request is multipart, with one part named `file`, which an optional `name` may precede. */
   upload?: true;
   /** The body may also come as a URL-encoded form, where a protocol asks for that. */
   form?: true;

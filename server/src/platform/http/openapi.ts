@@ -20,7 +20,11 @@ function requestBody({ body, upload, form }: Route) {
     return { required: true, content: { 'application/x-www-form-urlencoded': { schema: jsonSchema(body, 'input') } } };
   if (body) return { required: true, content: jsonContent(jsonSchema(body, 'input')) };
   if (!upload) return undefined;
-  const schema = { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } };
+  const properties = {
+    name: { type: 'string', description: 'Replaces the name in the header of `file`. Send it before `file`.' },
+    file: { type: 'string', format: 'binary' },
+  };
+  const schema = { type: 'object', required: ['file'], properties };
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 

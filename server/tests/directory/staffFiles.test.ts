@@ -159,6 +159,7 @@ test.each([
 
 test.each([
   ['windows-1250', ['Łukasz Wąs', 'Małgorzata Żak']],
+  ['windows-1250', ['Jiří Dvořák', 'Zdeněk Černý']],
   ['windows-1251', ['Ольга Петрова', 'Иван Соколов']],
   ['windows-1252', ['François Lefèvre', 'Søren Åberg']],
   ['windows-1252', ['Zoë Müller', 'José Núñez']],

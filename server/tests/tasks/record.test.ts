@@ -192,7 +192,7 @@ test('many join a group with many tasks: each is told once across a restart, and
 
 test('the notices of work that was cut short still go out, once', async () => {
   const { server, maya, ana } = await depot();
-  const actor = { kind: 'user', id: maya.id, name: maya.name };
+  const actor = { kind: 'user', id: maya.id, name: maya.name, roles: [] };
   const cutShort = withDigest(server.ctx, async (write) => {
     for (const title of ['Sweep', 'Mop']) await write((tx) => createTask(tx, actor, { title, assigneeUserId: ana.id }));
     throw new Error('Killed');

@@ -22,15 +22,16 @@ const OTHER_ENCODINGS = [
   ...[1250, 1251, 1252, 1253, 1254, 1255, 1256, 1257].map((page) => `windows-${page}`),
 ];
 
+/** On a few names the detector's guesses are close, and "Núñez" would become "Núńez". The commonest encodings win those. */
+const LIKELIHOODS: Record<string, number> = { 'Windows-1252': 1.8, 'Windows-1250': 1.1 };
+
 function encodingOf(bytes: Buffer): string {
   if (isUtf8(bytes)) return 'utf8';
   // The detector reads only 200 KB, and a long list may have its first accent later.
   const lines = bytes.toString('latin1').split(/[\r\n]/);
   const sample = lines.filter((line) => /[\x80-\xff]/.test(line)).join('\n');
   const guesses = detectAll(Buffer.from(sample, 'latin1'), { detectEncodings: OTHER_ENCODINGS, minimumThreshold: 0 });
-  // On a few names it slightly prefers "Núńez" to "Núñez", whereas Polish and Czech names win by far.
-  const score = ({ encoding, confidence }: (typeof guesses)[number]) =>
-    confidence / (encoding === 'Windows-1250' ? 1.5 : 1);
+  const score = ({ encoding, confidence }: (typeof guesses)[number]) => confidence * (LIKELIHOODS[encoding ?? ''] ?? 1);
   return guesses.sort((a, b) => score(b) - score(a))[0]?.encoding ?? 'latin1';
 }
 

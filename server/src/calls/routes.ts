@@ -2,7 +2,7 @@ import { callCommands, callRoutes } from '@muster/contract';
 import { accessGroup } from '../groups';
 import { onCommand, onRoute } from '../platform';
 import { accessCall, accessJoinedCall } from './access';
-import { acceptCall, addToCall, hangUp, startCall } from './actions/calls';
+import { acceptCall, addToCall, hangUp, createCall } from './actions/calls';
 import { connectMedia, relaySignal, setDevices } from './actions/media';
 import { loadCall, loadOngoingCalls } from './presenters';
 import { findAttendees } from './queries';
@@ -21,7 +21,7 @@ export const routes = [
 
 export const commands = [
   onCommand(callCommands.start, ({ ctx, actor, payload, socketId }) =>
-    ctx.write((tx) => startCall(tx, actor, payload, socketId)),
+    ctx.write((tx) => createCall(tx, actor, payload, socketId)),
   ),
   onCommand(callCommands.accept, ({ ctx, actor, payload, socketId }) =>
     ctx.write((tx) => acceptCall(tx, actor, payload.callId, socketId)),

@@ -3,7 +3,7 @@ import { accessGroup } from '../groups';
 import { onCommand, onRoute, type Scope, type UserActor } from '../platform';
 import { accessMessage, accessTopic } from './access';
 import { createGroupChat, muteChat, openDirectChat } from './actions/conversations';
-import { deleteMessage, editMessage } from './actions/messages';
+import { markMessageDeleted, editMessage } from './actions/messages';
 import { markRead } from './actions/readMarks';
 import { sendMessage } from './actions/send';
 import { archiveTopic, createTopic } from './actions/topics';
@@ -44,7 +44,9 @@ export const routes = [
   onRoute(chatRoutes.editMessage, ({ ctx, actor, params, body }) =>
     ctx.write((tx) => editMessage(tx, actor, params.id, body)),
   ),
-  onRoute(chatRoutes.deleteMessage, ({ ctx, actor, params }) => ctx.write((tx) => deleteMessage(tx, actor, params.id))),
+  onRoute(chatRoutes.deleteMessage, ({ ctx, actor, params }) =>
+    ctx.write((tx) => markMessageDeleted(tx, actor, params.id)),
+  ),
 ];
 
 export const commands = [

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, taskRoutes, trackingRoutes } from '@muster/contract';
+import { DAY, groupRoutes, HOUR, MINUTE, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { organisation, taskOf, uploadPhoto } from './publications/support';
 import { answer, create, csvRows, depot, edit, forEveryone, madeAt, move, read, refusal } from './support';
@@ -109,4 +109,15 @@ test('the list of people on a published task is offered only to those who can op
     [true, 200],
     [false, 403],
   ]);
+});
+
+test("a leaver's work can be accepted, but not sent back to nobody", async () => {
+  const { maya, ana, group } = await depot();
+  const task = await create(maya, { assigneeGroupId: group.id, groupMode: 'everyone', checkedBy: 'creator' });
+  await move(ana, task, 'done');
+  await maya.call(groupRoutes.removeMember, { params: { id: group.id, userId: ana.id } });
+  const decide = (decision) =>
+    maya.attempt(taskRoutes.review, { params: task, body: { decision, reason: 'Blurred', userId: ana.id } });
+  expect((await decide('sentBack')).body.code).toBe('noAssignee');
+  expect((await decide('accepted')).body.progress.done).toBe(1);
 });

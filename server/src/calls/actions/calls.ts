@@ -76,7 +76,7 @@ async function chooseWhomToRing(tx: Tx, actor: UserActor, conversationId: string
   return userIds;
 }
 
-export async function startCall(
+export async function createCall(
   tx: Tx,
   actor: UserActor,
   { id = newId(), conversationId, kind, userIds, joinOnly }: z.output<typeof callCommands.start.payload>,

@@ -53,7 +53,7 @@ export async function editMessage(
 }
 
 /** The row stays as a marker, which keeps its place in the topic and stops a late retry from bringing it back. */
-export async function deleteMessage(tx: Tx, actor: UserActor, id: string): Promise<Message> {
+export async function markMessageDeleted(tx: Tx, actor: UserActor, id: string): Promise<Message> {
   const { message } = await accessOwnMessage(tx, actor, id);
   if (message.deleted) return presentMessage(tx, message);
   await detachFiles(tx, { type: 'message', id });

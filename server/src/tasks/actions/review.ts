@@ -42,6 +42,12 @@ export async function reviewWork(tx: Tx, actor: Caller, id: string, request: Dec
   if (part.assigneeId === soleAssigneeOf(task)) {
     after = await saveTask(tx, task, work, change);
   } else {
+    if (isSentBack && part.removedAt) {
+      throw conflict(
+        'This person no longer has the task, so nobody would do it again. Accept it, or make a new task.',
+        'noAssignee',
+      );
+    }
     if (isSentBack && task.groupMode === 'everyone' && isClosed(task)) {
       throw conflict('This task has been closed. Reopen it to send work back.', 'closed');
     }

@@ -45,3 +45,44 @@
 .glyph::before {
   content: attr(data-name);
 }
+
+/* On paper, a screen that calls usePrintLayout is its `printed` element alone, at full length and in light colours. */
+.paper-only {
+  display: none;
+}
+
+@media print {
+  .prints body :not(:has(.printed), .printed, .printed *),
+  .printed .screen-only {
+    display: none !important;
+  }
+
+  .prints,
+  .prints :has(.printed) {
+    position: static !important;
+    display: block !important;
+    height: auto !important;
+    overflow: visible !important;
+    background: none !important;
+    transform: none !important;
+  }
+
+  .printed {
+    --card: #f6f6f9;
+    --hairline: #dedee3;
+    --track: #d5d5db;
+    --ink: #000000;
+    --muted: #555555;
+    --link: #025ead;
+    --danger: #b83030;
+    print-color-adjust: exact;
+  }
+
+  .printed .paper-only {
+    display: block;
+  }
+
+  .printed .unbroken {
+    break-inside: avoid;
+  }
+}

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@muster/contract';
 import type { Publication, PublicationTotals, RollUpState, RollUpWork } from '@muster/contract';
 import { CAUSE_LABELS, repeatLabel, REVIEW_LABELS } from '@/components/tasks/wording';
-import { audienceOf, type NamedAudience } from '@/services/publishing/draft';
+import { audienceOf, isOnlyGroups, type NamedAudience } from '@/services/publishing/draft';
 import { dayOf, formatClock, formatDay, formatMoment, localMoment } from '@/utils/dates';
 import { countOf, joinDetails } from '@/utils/text';
 
@@ -35,7 +35,7 @@ export const doneOfTotal = ({ done, total }: { done: number; total: number }) =>
 
 type Reach = Pick<Publication, 'audience' | 'groupMode'>;
 
-export const placeWord = ({ audience }: Pick<Reach, 'audience'>) => (audience.groupIds.length > 0 ? 'group' : 'site');
+export const placeWord = ({ audience }: Pick<Reach, 'audience'>) => (isOnlyGroups(audience) ? 'group' : 'site');
 
 /** A number of those who each do it once. */
 export const doersLabel = (reach: Reach, count: number) =>

@@ -2,6 +2,7 @@ import type { Publication, PublicationTotals, RollUpFilter } from '@muster/contr
 import { useState } from 'react';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useWide } from '@/hooks/useWide';
+import { isOnlyGroups } from '@/services/publishing/draft';
 
 export type RollUpTab = 'regions' | 'sites' | 'people' | 'answers' | 'photos';
 type Place = { id: string; name: string };
@@ -17,7 +18,7 @@ interface Choices {
 function tabsOf({ groupMode, checklist, audience, sight }: Publication, wide: boolean) {
   const hasPlaces = sight !== 'reports';
   const tabs: (RollUpTab | false)[] = [
-    hasPlaces && !wide && sight === 'all' && audience.groupIds.length === 0 && 'regions',
+    hasPlaces && !wide && sight === 'all' && !isOnlyGroups(audience) && 'regions',
     hasPlaces && 'sites',
     groupMode === 'everyone' && 'people',
     checklist.length > 0 && 'answers',

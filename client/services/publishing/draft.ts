@@ -28,18 +28,19 @@ export const withoutNames = ({ names, ...audience }: NamedAudience): Publication
 
 export type AudiencePart = 'regions' | 'siteIds' | 'groupIds' | 'departments';
 
-/** Groups are private, so choosing one drops the rest of the organisation, and the other way round. */
-export function withPart(audience: NamedAudience, part: AudiencePart, chosen: string[]): NamedAudience {
-  const { names, includeExternal } = audience;
-  const others =
-    part === 'groupIds' ? { ...NOBODY, names, includeExternal } : { ...audience, all: false, groupIds: [] };
-  return { ...others, [part]: chosen };
-}
+export const withPart = (audience: NamedAudience, part: AudiencePart, chosen: string[]): NamedAudience => ({
+  ...audience,
+  all: false,
+  [part]: chosen,
+});
+
+export const isOnlyGroups = (audience: PublicationAudience) =>
+  audience.groupIds.length > 0 && isNobody({ ...audience, groupIds: [] });
 
 export const publicationDraftFrom = (draft: TaskDraft): PublicationDraft => ({
   ...draft,
   assignee: {},
-  repeat: draft.repeat && { ...draft.repeat, closeMissed: draft.repeat.closeMissed ?? true },
+  repeat: draft.repeat && { ...draft.repeat, closeMissed: true },
   audience: NOBODY,
   groupMode: 'anyone',
   publishAt: AT_ONCE,

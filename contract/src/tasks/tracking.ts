@@ -4,6 +4,7 @@ import { textSchema, timeZoneSchema } from '../common';
 import { ADMINS_ONLY, personRefSchema } from '../directory';
 import { columnsParameter, dateOrderSchema, lineProblemSchema, sheetLayoutSchema } from '../files/sheets';
 import { defineRoutes } from '../route';
+import { NO_PLACE } from './publicationsRollUp';
 import {
   groupModeSchema,
   MAX_REASON_LENGTH,
@@ -12,9 +13,11 @@ import {
   taskStatusSchema,
   workSchema,
 } from './records';
+import { dueDateSchema } from './repeats';
 import { TASK_SECTIONS, zonedViewSchema } from './views';
 
 export const TRACKED_WEEKS = 8;
+export const MAX_TRACKED_DAYS = 366;
 export const MAX_BULK_TASKS = MAX_PAGE_SIZE;
 export const MAX_IMPORTED_TASKS = 2000;
 export const TITLES_PER_DAY = 3;
@@ -23,28 +26,52 @@ const count = z.number();
 
 const trackingScope = zonedViewSchema
   .pick({ groupId: true, timeZone: true })
-  .extend({ filter: z.enum(['created', 'team']).default('created') });
+  .extend({ filter: z.enum(['created', 'team']).default('created'),
+ /** The period's first and last day on the viewer's calendar. By default it is this week and the seven before. */
+ from: dueDateSchema.optional(), to: dueDateSchema.optional() });
 export type TrackingScope = z.output<typeof trackingScope>;
+
+const placeId = z.union([idSchema, z.literal(NO_PLACE)]);
+
+/** A person counts at the site that they are at now, and a site's unclaimed task at that site. */
+const workloadScope = trackingScope.extend({
+  by: z.enum(['person', 'site', 'region']).default('person'),
+  siteId: placeId.optional(),
+  regionId: placeId.optional(),
+  /** The start of a person's name. */
+  q: textSchema(0, 100).optional(),
+  /** Only those whose manager the caller is. */
+  reports: z.stringbool().default(false),
+});
+export type WorkloadScope = z.output<typeof workloadScope>;
 
 /** `titles` are those of the day's first tasks. */
 const dueDaySchema = z.object({ day: calendarDateSchema, due: count, overdue: count, titles: z.array(z.string()) });
 export type DueDay = z.output<typeof dueDaySchema>;
 
-/** `waiting` and `sentBack` are as of now, and the others are within the tracked weeks. */
+/** `waiting` and `sentBack` are as of now, and the others are within the period. */
 const outcomesSchema = z.object({ couldNot: count, missed: count, waiting: count, accepted: count, sentBack: count });
 export type Outcomes = z.output<typeof outcomesSchema>;
+
+const finishesSchema = z.array(z.object({ day: calendarDateSchema, from: instantSchema, onTime: count, late: count }));
 
 const figuresSchema = outcomesSchema.extend({
   open: count,
   overdue: count,
-  /** From Monday on the viewer's calendar. The last is this week. */
-  weeks: z.array(z.object({ day: calendarDateSchema, from: instantSchema, onTime: count, late: count })),
+  /** From Monday on the viewer's calendar, except that the first starts with the period. */
+  weeks: finishesSchema,
+  /** Empty for a period of more than two weeks. */
+  days: finishesSchema,
+  /** The end of the period's last day. */
+  until: instantSchema,
 });
 export type TrackingFigures = z.output<typeof figuresSchema>;
 
-/** Without a person, the tasks that nobody has claimed. */
+/** With neither a person nor a place, the tasks that nobody has claimed. */
 const workloadSchema = outcomesSchema.extend({
   person: personRefSchema.nullable(),
+  /** The site or region, when grouped by those. */
+  place: z.object({ id: placeId, name: z.string() }).nullable(),
   open: count,
   overdue: count,
   onTime: count,
@@ -161,9 +188,15 @@ export const trackingRoutes = defineRoutes({
   workloads: {
     method: 'GET',
     path: '/tasks/tracking/people',
-    summary: 'The same tasks by person, the most overdue first',
-    query: trackingScope.extend(pageQuery.shape),
+    summary: 'The same tasks by person, site or region, the most overdue first',
+    query: workloadScope.extend(pageQuery.shape),
     response: pageOf(workloadSchema),
+  },
+  exportFigures: {
+    method: 'GET',
+    path: '/tasks/tracking/export.csv',
+    summary: 'The figures by person, site or region, as CSV',
+    query: workloadScope,
   },
   parts: {
     method: 'GET',

@@ -82,7 +82,7 @@ function Chooser({
         />
         {part === 'groupIds' && parts.length > 1 && (
           <Text size="detail" tone="muted">
-            Groups are private, so choosing one clears regions, sites and departments.
+            What goes to a group stays private: leads and managers do not see it.
           </Text>
         )}
       </View>

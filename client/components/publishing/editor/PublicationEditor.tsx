@@ -96,6 +96,7 @@ function PublicationForm({ publication, isFromTaskEditor = false, onStartAgain }
         <TaskContent
           form={form}
           forGroup
+          isPublished
           isNew={!publication}
           mayRepeat={!isSent || !!publication.repeat}
           checker={

@@ -99,8 +99,8 @@ function RollUp({ publication, day, onDay }: { publication: Publication; day?: s
   );
 }
 
-function LoadedRollUp({ id }: { id: string }) {
-  const [day, setDay] = useState<string>();
+function LoadedRollUp({ id, linkedDay }: { id: string; linkedDay?: string }) {
+  const [day, setDay] = useState(linkedDay);
   const query = usePublication(id, day);
   const hasList = useRoomForList();
   useMarkSeen([id]);
@@ -113,6 +113,6 @@ function LoadedRollUp({ id }: { id: string }) {
 }
 
 export function RollUpPage() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <LoadedRollUp key={id} id={id} />;
+  const { id, day } = useLocalSearchParams<{ id: string; day?: string }>();
+  return <LoadedRollUp key={`${id}:${day}`} id={id} linkedDay={day} />;
 }

@@ -40,7 +40,7 @@ function WeekdayChoices({ chosen, onPress }: { chosen: number[]; onPress(day: nu
   );
 }
 
-function RepeatForm({ start, day, onDone }: { start: Repeat; day: string; onDone(repeat: Repeat): void }) {
+function RepeatForm({ start, day, isPublished, onDone }: { start: Repeat; day: string; isPublished?: boolean; onDone(repeat: Repeat): void }) {
   const startDays = start.weekdays?.map((weekday) => weekday || 7) ?? [];
   const form = useForm({
     initial: {
@@ -132,12 +132,12 @@ function RepeatForm({ start, day, onDone }: { start: Repeat; day: string; onDone
           />
         </View>
       </View>
-      <SwitchRow
+      {!isPublished && <SwitchRow
         label="Close a missed one"
         detail="When the next is due. It counts as not done."
         checked={!!values.closeMissed}
         onChange={(closeMissed) => set({ closeMissed })}
-      />
+      />}
       <SwitchRow
         label="Only on its own day"
         detail="It cannot be answered earlier."
@@ -155,11 +155,13 @@ interface Props {
   day?: string | null;
   /** A group's missed occurrences are closed unless the person says otherwise. */
   forGroup?: boolean;
+  /** Those of a published task always are. */
+  isPublished?: boolean;
   error?: string;
   onChange(repeat: Repeat | null): void;
 }
 
-export function RepeatField({ value, day, forGroup, error, onChange }: Props) {
+export function RepeatField({ value, day, forGroup, isPublished, error, onChange }: Props) {
   const [isOpen, setOpen] = useState(false);
   const today = dayOf(useNow());
   return (
@@ -179,6 +181,7 @@ export function RepeatField({ value, day, forGroup, error, onChange }: Props) {
           <RepeatForm
             start={value ?? { every: 'week', closeMissed: forGroup || undefined }}
             day={day ?? today}
+            isPublished={isPublished}
             onDone={(repeat) => (onChange(repeat), setOpen(false))}
           />
         </Sheet>

@@ -23,6 +23,7 @@ interface Props {
   form: DraftForm;
   isNew: boolean;
   forGroup: boolean;
+  isPublished?: boolean;
   mayRepeat?: boolean;
   checker: ReactNode;
 }
@@ -32,7 +33,7 @@ export function TaskContent({
   form: { values: draft, errors, set },
   isNew,
   forGroup,
-  mayRepeat = true,
+  isPublished, mayRepeat = true,
   checker,
 }: Props) {
   const today = dayOf(useNow());
@@ -54,7 +55,7 @@ export function TaskContent({
         <RepeatField
           value={draft.repeat}
           day={due.day}
-          forGroup={forGroup}
+          forGroup={forGroup} isPublished={isPublished}
           error={errors.repeat}
           onChange={(repeat) => set({ repeat, due: { ...due, day: startOf(repeat) } })}
         />

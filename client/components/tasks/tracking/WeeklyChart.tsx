@@ -1,8 +1,10 @@
 import type { TrackingFigures } from '@muster/contract';
+import { ScrollView } from 'react-native';
 import type { OpenTasks } from '@/components/tasks/wording';
 import { Card, Text, Touchable, View } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { localMoment } from '@/utils/dates';
+import type { Within } from './outcomes';
 
 const BAR_HEIGHT = 132;
 const TIMINGS = [
@@ -10,21 +12,24 @@ const TIMINGS = [
   { timing: 'late', label: 'Late', ground: 'bg-amber' },
 ] as const;
 
-export function WeeklyChart({ weeks, onOpen }: { weeks: TrackingFigures['weeks']; onOpen: OpenTasks }) {
+/** A short period is drawn by day. */
+export function WeeklyChart({ figures, within, onOpen }: { figures: TrackingFigures; within: Within; onOpen: OpenTasks }) {
+  const isByDay = figures.days.length > 0;
+  const bars = isByDay ? figures.days : figures.weeks;
   const wide = useWide();
-  const scale = BAR_HEIGHT / Math.max(1, ...weeks.map(({ onTime, late }) => onTime + late));
+  const scale = BAR_HEIGHT / Math.max(1, ...bars.map(({ onTime, late }) => onTime + late));
   return (
-    <Card className="gap-1 pt-1">
+    <Card className="unbroken gap-1 pt-1">
       <View className="flex-row flex-wrap items-center gap-x-3">
         <Text role="heading" aria-level={2} size="row" className="grow">
-          Completed each week
+          {`Completed each ${isByDay ? 'day' : 'week'}`}
         </Text>
         <View className="flex-row gap-3">
           {TIMINGS.map(({ timing, label, ground }) => (
             <Touchable
               key={timing}
               onPress={() =>
-                onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', finishedFrom: weeks[0]!.from, timing })
+                onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', ...within, timing })
               }
               className="min-h-11 min-w-11 flex-row items-center gap-1"
             >
@@ -36,21 +41,21 @@ export function WeeklyChart({ weeks, onOpen }: { weeks: TrackingFigures['weeks']
           ))}
         </View>
       </View>
-      <View className="-mx-2 flex-row">
-        {weeks.map(({ day, from, onTime, late }, at) => {
+      <ScrollView horizontal className="-mx-2" contentContainerStyle={{ flexGrow: 1 }}>
+        {bars.map(({ day, from, onTime, late }, at) => {
           const date = localMoment(day).toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
           return (
             <Touchable
               key={day}
-              aria-label={`Week of ${date}: ${onTime} on time, ${late} late`}
+              aria-label={`${isByDay ? date : `Week of ${date}`}: ${onTime} on time, ${late} late`}
               onPress={() =>
-                onOpen(`Done in the week of ${date}`, {
+                onOpen(`Done ${isByDay ? 'on' : 'in the week of'} ${date}`, {
                   status: 'done',
                   finishedFrom: from,
-                  finishedBefore: weeks[at + 1]?.from,
+                  finishedBefore: bars[at + 1]?.from ?? within.finishedBefore,
                 })
               }
-              className="flex-1 items-center gap-0.5 rounded-lg web:hover:bg-field"
+              className="min-w-10 flex-1 items-center gap-0.5 rounded-lg web:hover:bg-field"
             >
               <View className="w-2/3 items-center justify-end" style={{ minHeight: BAR_HEIGHT + 20 }}>
                 <Text size="detail">{(onTime + late).toLocaleString()}</Text>
@@ -60,12 +65,12 @@ export function WeeklyChart({ weeks, onOpen }: { weeks: TrackingFigures['weeks']
                 </View>
               </View>
               <Text size={wide ? 'detail' : 'label'} weight="regular" tone="muted" className="text-center">
-                {wide ? date : date.replace(' ', '\n')}
+                {wide && bars.length <= 14 ? date : date.replace(' ', '\n')}
               </Text>
             </Touchable>
           );
         })}
-      </View>
+      </ScrollView>
     </Card>
   );
 }

@@ -6,11 +6,12 @@ import { listLeavers, transferTasks } from '../handover/creators';
 import { importTasks } from '../import/importTasks';
 import { createFeed, renderFeed, revokeFeed } from './calendarFeed';
 import { exportParts, exportView } from './exports';
-import { countFigures, listWorkloads } from './figures';
+import { countFigures } from './figures';
 import { countSections, listDueDays, listTasks } from './lists';
 import { listParts, nextNudgeAt, nudge, viewPeople } from './people';
 import { readPreferences, storePreferences } from './preferences';
 import { setSummary } from './summary';
+import { exportWorkloads, listWorkloads } from './workloads';
 
 async function showPreferences(ctx: Context, actor: UserActor) {
   const { summary, feedToken } = await readPreferences(ctx, actor.id);
@@ -35,6 +36,7 @@ export const trackingHandlers = [
   ),
   onRoute(trackingRoutes.figures, ({ ctx, actor, query }) => countFigures(ctx, actor, query)),
   onRoute(trackingRoutes.workloads, ({ ctx, actor, query }) => listWorkloads(ctx, actor, query)),
+  onRoute(trackingRoutes.exportFigures, ({ ctx, actor, query, reply }) => exportWorkloads(ctx, reply, actor, query)),
 
   onRoute(trackingRoutes.parts, async ({ ctx, actor, params, query }) =>
     listParts(ctx, await viewPeople(ctx, actor, params.id), query),

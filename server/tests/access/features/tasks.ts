@@ -25,6 +25,7 @@ export async function privateCalls({ owner, colleague, group, upload, nextMonth 
     'POST /tasks': { body: { title: 'Intruding', assigneeGroupId: group.id } },
     'GET /tasks/tracking': filtered,
     'GET /tasks/tracking/people': filtered,
+    'GET /tasks/tracking/export.csv': filtered,
     'GET /tasks/:id': on(task),
     'PATCH /tasks/:id': on(task, { title: 'Changed', baseVersion: task.version }),
     'POST /tasks/:id/claim': on(task),

@@ -7,8 +7,8 @@ import { testServer } from '../../support/testServer';
 export const START = '2027-03-08T10:00:00Z';
 
 /** Three sites in two regions, with a publisher at no site, a region lead, a site lead, a manager and workers. */
-export async function organisation(startAt = START) {
-  const server = await testServer({ startAt });
+export async function organisation(startAt = START, startServer = testServer) {
+  const server = await startServer({ startAt });
   const maya = await server.admin();
   const addSite = (name, region, timeZone) => maya.call(siteAdminRoutes.create, { body: { name, region, timeZone } });
   const editSite = (site, body) => maya.call(siteAdminRoutes.update, { params: site, body });

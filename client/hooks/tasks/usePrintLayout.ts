@@ -1,0 +1,2 @@
+/** A phone does not print. */
+export const usePrintLayout = (): (() => void) | undefined => undefined;

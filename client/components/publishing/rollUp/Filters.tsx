@@ -21,8 +21,8 @@ export function Filters({
   const place = placeWord(publication);
   const labels = { ...TAB_LABELS, ...(place === 'group' && { sites: 'Groups' }) };
   const findsPeople = publication.groupMode === 'everyone' && (tab === 'people' || tab === 'answers');
-  const usual = ['attention', 'total', ...(publication.checkedBy ? (['waiting'] as const) : [])] as const;
-  const isUsual = usual.some((figure) => figure === filter.show);
+  const usual = ['attention', ...(wide ? (['total'] as const) : []), ...(publication.checkedBy ? (['waiting'] as const) : [])] as const;
+  const isUsual = filter.show === 'total' || usual.some((figure) => figure === filter.show);
   const switcher = tabs.length > 1 && (
     <Segmented
       label="Show as"
@@ -42,13 +42,13 @@ export function Filters({
   );
   const chips = (
     <View className={`flex-row flex-wrap gap-x-2 ${wide ? 'flex-1' : '-mb-1'}`}>
-      {region && <Chip removable selected label={region.name} onPress={() => choose({ region: undefined })} />}
+      {region && !group && <Chip removable selected label={region.name} onPress={() => choose({ region: undefined })} />}
       {group && <Chip removable selected label={group.name} onPress={() => choose({ group: undefined })} />}
       {!isUsual && (
         <Chip removable selected label={FIGURE_LABELS[filter.show]} onPress={() => choose({ show: 'total' })} />
       )}
       {usual.map((show) => (
-        <Chip key={show} label={FIGURE_LABELS[show]} selected={filter.show === show} onPress={() => choose({ show })} />
+        <Chip key={show} label={FIGURE_LABELS[show]} selected={filter.show === show} onPress={() => choose({ show: filter.show === show ? 'total' : show })} />
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Publication } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { eachLabel, reachLabel, scheduleLabel, stageLabel } from '@/components/publishing/wording';
+import { reachLabel, scheduleLabel, stageLabel } from '@/components/publishing/wording';
 import { Card, Loaded, Notice, PageHeader, ProgressBar, Screen, ScrollBody, Text, View } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { usePublication } from '@/hooks/publishing/usePublication';
@@ -58,11 +58,8 @@ function RollUp({ publication, day, onDay }: { publication: Publication; day?: s
   const [wide, hasList, now] = [useWide(), useRoomForList(), useNow()];
   const view = useRollUpView(publication, day);
   const { title, sight, state } = publication;
-  const facts = joinDetails(
-    sight === 'all' ? reachLabel(publication) : SIGHTS[sight],
-    eachLabel(publication).toLowerCase(),
-    scheduleLabel(publication, now),
-  );
+  const reach = sight === 'all' ? reachLabel(publication) : SIGHTS[sight];
+  const facts = joinDetails(reach, publication.groupMode === 'everyone' && 'Each person', scheduleLabel(publication, now));
   const stepper = <DayStepper publication={publication} onDay={onDay} />;
   return (
     <Screen

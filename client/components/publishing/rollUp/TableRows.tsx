@@ -1,8 +1,10 @@
 import type { Publication, PublicationTotals } from '@muster/contract';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { TotalsBar } from '@/components/publishing/TotalsBar';
 import { doneOfTotal, isTrouble, stateLabel, worstTrouble } from '@/components/publishing/wording';
 import { Icon, Text, Touchable, View } from '@/components/ui';
+import { useRoomForList } from '@/hooks/tasks/useRoomForList';
 import { useNow } from '@/hooks/useNow';
 import { Answer, answerTo, OutOfRange } from './Answer';
 import type { WorkRow } from './workRow';
@@ -15,11 +17,16 @@ const HISTORY = 'w-[182px]';
 const LINE = 'flex-row items-center gap-3 border-t border-hairline px-2';
 const PRESSABLE = 'min-h-11 flex-1 flex-row items-center gap-3';
 
+/** Pixels that the rest of the window and the other columns need, and that one more answer takes. */
+const ROOM = { always: 690, list: 320, history: 194, answer: 88 };
+
 /** The readings and the photo that fit beside the other columns. The Answers table has them all. */
-function columnsOf({ checklist, repeat }: Publication) {
-  const photo = checklist.filter(({ kind }) => kind === 'photo').slice(0, 1);
+function useAnswerColumns({ checklist, repeat }: Publication) {
+  const [{ width }, hasList] = [useWindowDimensions(), useRoomForList()];
+  const spare = width - ROOM.always - (hasList ? ROOM.list : 0) - (repeat ? ROOM.history : 0);
   const readings = checklist.filter(({ kind }) => kind === 'number');
-  return [...readings.slice(0, (repeat ? 2 : 4) - photo.length), ...photo];
+  const photo = checklist.filter(({ kind }) => kind === 'photo').slice(0, 1);
+  return [...readings, ...photo].slice(0, Math.max(0, Math.floor(spare / ROOM.answer)));
 }
 
 const Heading = ({ text, className }: { text: string; className: string }) => (
@@ -41,7 +48,7 @@ export function Headings({ publication, name, detail, history }: HeadingsProps) 
       <Heading text={name} className="w-[220px]" />
       <Heading text="State" className={STATE} />
       <Heading text={detail} className="flex-1" />
-      {columnsOf(publication).map(({ id, kind, text }) => (
+      {useAnswerColumns(publication).map(({ id, kind, text }) => (
         <Heading key={id} text={kind === 'photo' ? 'Photo' : text} className={ANSWER} />
       ))}
       {!!history && <Heading text={history} className={HISTORY} />}
@@ -95,6 +102,7 @@ interface WorkProps extends LineProps {
 
 export function WorkLine({ publication, row, detail, commentCount = 0, depth, history }: WorkProps) {
   const { name, work, open } = row;
+  const columns = useAnswerColumns(publication);
   return (
     <View className={`${LINE} web:hover:bg-field`}>
       <Touchable onPress={open} className={PRESSABLE}>
@@ -118,10 +126,10 @@ export function WorkLine({ publication, row, detail, commentCount = 0, depth, hi
               {work.reason.text}
             </Text>
           )}
-          <HiddenReadings publication={publication} row={row} />
+          <OutOfRange steps={work.checklist.filter(({ id }) => !columns.some((column) => column.id === id))} />
         </View>
       </Touchable>
-      {columnsOf(publication).map(({ id }) => (
+      {columns.map(({ id }) => (
         <View key={id} className={ANSWER}>
           <Answer step={answerTo(work, id)} />
         </View>
@@ -131,8 +139,3 @@ export function WorkLine({ publication, row, detail, commentCount = 0, depth, hi
   );
 }
 
-/** A reading that is out of range must show even if its step has no column. */
-function HiddenReadings({ publication, row }: Pick<WorkProps, 'publication' | 'row'>) {
-  const shown = columnsOf(publication).map(({ id }) => id);
-  return <OutOfRange steps={row.work.checklist.filter(({ id }) => !shown.includes(id))} />;
-}

@@ -2,7 +2,18 @@ import { readFile } from 'node:fs/promises';
 import { DAY, publicationRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { answer, cannotDo, finish, organisation, tasksOf } from '../server/tests/tasks/publications/support';
-import { checkpoint, control, field, press, see, seeNo, signedInPage, snapshot, text, webServer } from './support/browser';
+import {
+  checkpoint,
+  control,
+  field,
+  press,
+  see,
+  seeNo,
+  signedInPage,
+  snapshot,
+  text,
+  webServer,
+} from './support/browser';
 import { comment, takePhoto } from './support/tasks';
 
 const RECALL = 'Recall: pull oat bars';
@@ -18,133 +29,140 @@ async function option(page, name) {
   await press(page, name, 'menuitem');
 }
 
-test('a publisher, a site lead, a worker and a region lead each do their part of a recall', { timeout: 300_000 }, async () => {
-  const { server, priya, iris, ana, omar, wei, leeds } = await organisation(new Date().toISOString(), webServer);
-  const priyas = await signedInPage(server, priya, 'desktop', '/tasks');
-  const irises = await signedInPage(server, iris, 'phone', '/tasks');
-  const anas = await signedInPage(server, ana, 'desktop', '/tasks');
-  const omars = await signedInPage(server, omar, 'phone', '/tasks');
+test(
+  'a publisher, a site lead, a worker and a region lead each do their part of a recall',
+  { timeout: 300_000 },
+  async () => {
+    const { server, priya, iris, ana, omar, wei, leeds } = await organisation(new Date().toISOString(), webServer);
+    const priyas = await signedInPage(server, priya, 'desktop', '/tasks');
+    const irises = await signedInPage(server, iris, 'phone', '/tasks');
+    const anas = await signedInPage(server, ana, 'desktop', '/tasks');
+    const omars = await signedInPage(server, omar, 'phone', '/tasks');
 
-  // The publisher starts in the ordinary editor, and what she has typed comes along.
-  await press(priyas, 'New task');
-  await field(priyas, 'Title').fill(RECALL);
-  await press(priyas, 'Assign to: Me');
-  await press(priyas, 'Many', 'tab');
-  await press(priyas, /^North/, 'checkbox');
-  await see(priyas, '2 sites · 4 people');
-  await checkpoint(priyas, 'publish-audience');
-  await press(priyas, 'Done');
-  expect(await field(priyas, 'Title').inputValue()).toBe(RECALL);
-  await press(priyas, 'In a week');
-  await press(priyas, 'Time: All day');
-  await press(priyas, 'Set 17:00');
-  await checkpoint(priyas, 'publish-editor');
-  for (const [at, wording, kind] of [[1, 'Units pulled', 'Number'], [2, 'Shelf is empty', 'Photo']]) {
-    await press(priyas, 'Add a step');
-    await field(priyas, `Step ${at}`).fill(wording);
-    await press(priyas, kind, 'tab');
-    if (kind === 'Number') await field(priyas, 'Highest').fill('40');
-  }
-  await press(priyas, 'Publish');
-  await appears(priyas, 'Done: 0 of 2');
+    // The publisher starts in the ordinary editor, and what she has typed comes along.
+    await press(priyas, 'New task');
+    await field(priyas, 'Title').fill(RECALL);
+    await press(priyas, 'Assign to: Me');
+    await press(priyas, 'Many', 'tab');
+    await press(priyas, /^North/, 'checkbox');
+    await see(priyas, '2 sites · 4 people');
+    await checkpoint(priyas, 'publish-audience');
+    await press(priyas, 'Done');
+    expect(await field(priyas, 'Title').inputValue()).toBe(RECALL);
+    await press(priyas, 'In a week');
+    await press(priyas, 'Time: All day');
+    await press(priyas, 'Set 17:00');
+    await checkpoint(priyas, 'publish-editor');
+    for (const [at, wording, kind] of [
+      [1, 'Units pulled', 'Number'],
+      [2, 'Shelf is empty', 'Photo'],
+    ]) {
+      await press(priyas, 'Add a step');
+      await field(priyas, `Step ${at}`).fill(wording);
+      await press(priyas, kind, 'tab');
+      if (kind === 'Number') await field(priyas, 'Highest').fill('40');
+    }
+    await press(priyas, 'Publish');
+    await appears(priyas, 'Done: 0 of 2');
 
-  // She adds a site for all, while somebody else's change to another field survives.
-  const [publication] = await priya.all(publicationRoutes.list);
-  await press(priyas, 'Edit');
-  await press(priyas, 'Assign to: North');
-  const body = { baseVersion: publication.version, description: 'Lot 2291 only.' };
-  await priya.call(publicationRoutes.update, { params: publication, body });
-  await press(priyas, 'Sites', 'tab');
-  await press(priyas, /^Boston Store/, 'checkbox');
-  await see(priyas, '3 sites · 6 people');
-  await press(priyas, 'Done');
-  await press(priyas, 'Save for all');
-  await appears(priyas, 'Done: 0 of 3');
+    // She adds a site for all, while somebody else's change to another field survives.
+    const [publication] = await priya.all(publicationRoutes.list);
+    await press(priyas, 'Edit');
+    await press(priyas, 'Assign to: North');
+    const body = { baseVersion: publication.version, description: 'Lot 2291 only.' };
+    await priya.call(publicationRoutes.update, { params: publication, body });
+    await press(priyas, 'Sites', 'tab');
+    await press(priyas, /^Boston Store/, 'checkbox');
+    await see(priyas, '3 sites · 6 people');
+    await press(priyas, 'Done');
+    await press(priyas, 'Save for all');
+    await appears(priyas, 'Done: 0 of 3');
 
-  // The site lead gives her site's copy to a worker, who does it.
-  await press(anas, new RegExp(`^${RECALL},`));
-  await see(anas, 'Lot 2291 only.');
-  await press(anas, 'Give to…');
-  await press(anas, /Omar Said/);
-  await see(priyas, 'Omar Said');
-  await press(omars, new RegExp(`^${RECALL},`));
-  await field(omars, 'Units pulled').fill('48');
-  await field(omars, 'Units pulled').press('Enter');
-  await takePhoto(omars);
-  await press(omars, 'Finish');
-  await see(omars, /^Done · /);
-  await comment(omars, 'Two cases were in the returns cage.');
-  await cannotDo(wei, 'Power cut');
+    // The site lead gives her site's copy to a worker, who does it.
+    await press(anas, new RegExp(`^${RECALL},`));
+    await see(anas, 'Lot 2291 only.');
+    await press(anas, 'Give to…');
+    await press(anas, /Omar Said/);
+    await see(priyas, 'Omar Said');
+    await press(omars, new RegExp(`^${RECALL},`));
+    await field(omars, 'Units pulled').fill('48');
+    await field(omars, 'Units pulled').press('Enter');
+    await takePhoto(omars);
+    await press(omars, 'Finish');
+    await see(omars, /^Done · /);
+    await comment(omars, 'Two cases were in the returns cage.');
+    await cannotDo(wei, 'Power cut');
 
-  // The roll-up follows, and each number opens what it counts.
-  await appears(priyas, 'Done: 1 of 3');
-  await see(priyas, 'Power cut');
-  await checkpoint(priyas, 'roll-up');
-  await press(priyas, 'Out of range: 1');
-  await seeNo(priyas, 'Boston Store');
-  await press(priyas, /^Leeds Depot/);
-  await see(priyas, /Two cases were in the returns cage/);
-  await press(priyas, 'Back');
-  await press(priyas, 'Photos', 'tab');
-  await appears(priyas, 'View shelf.jpg');
-  await checkpoint(priyas, 'roll-up-photos');
-  const csv = await downloaded(priyas, () => press(priyas, 'Export CSV'));
-  expect(csv.trim().split('\r\n')).toHaveLength(4);
-  expect(csv).toMatch(/Leeds Depot.*,48,/);
+    // The roll-up follows, and each number opens what it counts.
+    await appears(priyas, 'Done: 1 of 3');
+    await see(priyas, 'Power cut');
+    await checkpoint(priyas, 'roll-up');
+    await press(priyas, 'Out of range: 1');
+    await seeNo(priyas, 'Boston Store');
+    await press(priyas, /^Leeds Depot/);
+    await see(priyas, /Two cases were in the returns cage/);
+    await press(priyas, 'Back');
+    await press(priyas, 'Photos', 'tab');
+    await appears(priyas, 'View shelf.jpg');
+    await checkpoint(priyas, 'roll-up-photos');
+    const csv = await downloaded(priyas, () => press(priyas, 'Export CSV'));
+    expect(csv.trim().split('\r\n')).toHaveLength(4);
+    expect(csv).toMatch(/Leeds Depot.*,48,/);
 
-  // The region lead sees her region and nothing of Boston, and reminds the one site that is left.
-  await press(irises, 'Published');
-  await see(irises, /1 of 2$/);
-  await checkpoint(irises, 'published-list');
-  await press(irises, new RegExp(`^${RECALL}`));
-  await see(irises, 'Units pulled: 48');
-  await seeNo(irises, 'Boston Store');
-  await checkpoint(irises, 'roll-up-sites');
-  await press(irises, 'Remind 1');
-  await press(irises, 'Remind');
-  await see(irises, 'Reminded 1 site');
-  await see(irises, /^Remind again at/);
-  await press(irises, 'Answers', 'tab');
-  await see(irises, '48');
-  await checkpoint(irises, 'roll-up-answers');
+    // The region lead sees her region and nothing of Boston, and reminds the one site that is left.
+    await press(irises, 'Published');
+    await see(irises, /1 of 2$/);
+    await checkpoint(irises, 'published-list');
+    await press(irises, new RegExp(`^${RECALL}`));
+    await see(irises, 'Units pulled: 48');
+    await seeNo(irises, 'Boston Store');
+    await checkpoint(irises, 'roll-up-sites');
+    await press(irises, 'Remind 1');
+    await press(irises, 'Remind');
+    await see(irises, 'Reminded 1 site');
+    await see(irises, /^Remind again at/);
+    await press(irises, 'Answers', 'tab');
+    await see(irises, '48');
+    await checkpoint(irises, 'roll-up-answers');
 
-  // Shared with a second publisher, handed over, and withdrawn with the finished work on record.
-  const noor = await server.person('Noor Aziz', { roles: ['publisher'] });
-  await option(priyas, 'Share…');
-  await press(priyas, 'Add someone');
-  await control(priyas, /^Search/, 'textbox').fill('Noor');
-  await press(priyas, /Noor Aziz/);
-  await appears(priyas, 'Stop sharing with Noor Aziz');
-  await checkpoint(priyas, 'publish-share');
-  await press(priyas, 'Close');
-  await option(priyas, 'Hand over…');
-  await control(priyas, /^Search/, 'textbox').fill('Noor');
-  await press(priyas, /Noor Aziz/);
-  await press(priyas, 'Hand over');
-  await see(priyas, 'Handed over to Noor Aziz');
-  expect((await noor.call(publicationRoutes.get, { params: publication })).author.id).toBe(noor.id);
-  await option(priyas, 'Withdraw');
-  await press(priyas, 'Withdraw');
-  await see(priyas, /^This was withdrawn/);
-  await appears(priyas, /^Done: 1 of/);
-  expect(await tasksOf(iris)).toEqual([]);
+    // Shared with a second publisher, handed over, and withdrawn with the finished work on record.
+    const noor = await server.person('Noor Aziz', { roles: ['publisher'] });
+    await option(priyas, 'Share…');
+    await press(priyas, 'Add someone');
+    await control(priyas, /^Search/, 'textbox').fill('Noor');
+    await press(priyas, /Noor Aziz/);
+    await appears(priyas, 'Stop sharing with Noor Aziz');
+    await checkpoint(priyas, 'publish-share');
+    await press(priyas, 'Close');
+    await option(priyas, 'Hand over…');
+    await control(priyas, /^Search/, 'textbox').fill('Noor');
+    await press(priyas, /Noor Aziz/);
+    await press(priyas, 'Hand over');
+    await see(priyas, 'Handed over to Noor Aziz');
+    expect((await noor.call(publicationRoutes.get, { params: publication })).author.id).toBe(noor.id);
+    await option(priyas, 'Withdraw');
+    await press(priyas, 'Withdraw');
+    await see(priyas, /^This was withdrawn/);
+    await appears(priyas, /^Done: 1 of/);
+    expect(await tasksOf(iris)).toEqual([]);
 
-  // The site lead's tracking page groups by site, exports, and prints without the rest of the screen.
-  await ana.call(taskRoutes.create, { body: { title: 'Grit the yard', assigneeGroupId: leeds.groupId } });
-  await anas.goto('/app/tasks/tracking?filter=team');
-  await press(anas, 'This week');
-  await appears(anas, 'Done: 1');
-  await press(anas, 'Sites', 'tab');
-  await press(anas, 'Leeds Depot, open: 1');
-  await field(anas, 'Find a person').fill('omar');
-  await seeNo(anas, 'Unclaimed');
-  await checkpoint(anas, 'tracking-period');
-  expect(await downloaded(anas, () => press(anas, 'Export figures'))).toMatch(/\r\nOmar Said,[\d-]+,[\d-]+,0,0,1,0,/);
-  await anas.emulateMedia({ media: 'print' });
-  await see(anas, /^Team · .* to /);
-  expect([await text(anas, 'Chats').count(), await text(anas, 'Omar Said').count()]).toEqual([0, 1]);
-  await snapshot(anas, 'tracking-print');
-});
+    // The site lead's tracking page groups by site, exports, and prints without the rest of the screen.
+    await ana.call(taskRoutes.create, { body: { title: 'Grit the yard', assigneeGroupId: leeds.groupId } });
+    await anas.goto('/app/tasks/tracking?filter=team');
+    await press(anas, 'This week');
+    await appears(anas, 'Done: 1');
+    await press(anas, 'Sites', 'tab');
+    await press(anas, 'Leeds Depot, open: 1');
+    await field(anas, 'Find a person').fill('omar');
+    await seeNo(anas, 'Unclaimed');
+    await checkpoint(anas, 'tracking-period');
+    expect(await downloaded(anas, () => press(anas, 'Export figures'))).toMatch(/\r\nOmar Said,[\d-]+,[\d-]+,0,0,1,0,/);
+    await anas.emulateMedia({ media: 'print' });
+    await see(anas, /^Team · .* to /);
+    expect([await text(anas, 'Chats').count(), await text(anas, 'Omar Said').count()]).toEqual([0, 1]);
+    await snapshot(anas, 'tracking-print');
+  },
+);
 
 test('a repeat shows its days, and a policy for each person leads from region to site to person', async () => {
   const startAt = new Date(Date.now() - 2 * DAY).toISOString();

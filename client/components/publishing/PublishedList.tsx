@@ -16,7 +16,11 @@ function PublishedRow({ publication }: { publication: Publication }) {
   const now = useNow();
   const { id, title, totals } = publication;
   const path = `/tasks/published/${id}` as const;
-  const facts = joinDetails(whenLabel(publication, now) ?? 'No date', eachLabel(publication).toLowerCase(), doneOfTotal(totals));
+  const facts = joinDetails(
+    whenLabel(publication, now) ?? 'No date',
+    eachLabel(publication).toLowerCase(),
+    doneOfTotal(totals),
+  );
   return (
     <Row
       title={title}

@@ -38,7 +38,9 @@ export function useRollUpView(publication: Publication, day: string | undefined)
   const tabs = tabsOf(publication, wide);
   const tab = tabs.find((each) => each === choices.tab) ?? tabs[0] ?? 'sites';
   const keepsToTrouble = wide && openedOnTrouble && publication.totals.attention > 0 && tab === tabs[0] && !q;
-  const { region, group, show = keepsToTrouble ? 'attention' : 'total' } = choices;
+  // Trouble comes first, and most of it has no answers yet.
+  const keepsToDone = tab === 'answers' && publication.totals.done > 0 && !q;
+  const { region, group, show = keepsToTrouble ? 'attention' : keepsToDone ? 'done' : 'total' } = choices;
   const filter: RollUpFilter = { day, show, q, regionId: region?.id, groupId: group?.id };
   const choose = (changes: Choices) => setChoices((current) => ({ ...current, ...changes }));
   return {

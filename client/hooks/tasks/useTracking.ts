@@ -9,4 +9,6 @@ export const useTrackingFigures = (query: TrackingScope) =>
   useRenewedWhileWatched(useApiQuery(trackingRoutes.figures, { query }, { ...OPTIONS, keep: !query.from }));
 
 export const useWorkloads = (query: NonNullable<RouteInput<typeof trackingRoutes.workloads>['query']>) =>
-  useRenewedWhileWatched(useApiPages(trackingRoutes.workloads, { query }, { ...OPTIONS, keep: !query.from && !query.q }));
+  useRenewedWhileWatched(
+    useApiPages(trackingRoutes.workloads, { query }, { ...OPTIONS, keep: !query.from && !query.q }),
+  );

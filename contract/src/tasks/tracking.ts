@@ -24,11 +24,12 @@ export const TITLES_PER_DAY = 3;
 
 const count = z.number();
 
-const trackingScope = zonedViewSchema
-  .pick({ groupId: true, timeZone: true })
-  .extend({ filter: z.enum(['created', 'team']).default('created'),
- /** The period's first and last day on the viewer's calendar. By default it is this week and the seven before. */
- from: dueDateSchema.optional(), to: dueDateSchema.optional() });
+const trackingScope = zonedViewSchema.pick({ groupId: true, timeZone: true }).extend({
+  filter: z.enum(['created', 'team']).default('created'),
+  /** The period's first and last day on the viewer's calendar. By default it is this week and the seven before. */
+  from: dueDateSchema.optional(),
+  to: dueDateSchema.optional(),
+});
 export type TrackingScope = z.output<typeof trackingScope>;
 
 const placeId = z.union([idSchema, z.literal(NO_PLACE)]);

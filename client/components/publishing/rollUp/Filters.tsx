@@ -21,7 +21,11 @@ export function Filters({
   const place = placeWord(publication);
   const labels = { ...TAB_LABELS, ...(place === 'group' && { sites: 'Groups' }) };
   const findsPeople = publication.groupMode === 'everyone' && (tab === 'people' || tab === 'answers');
-  const usual = ['attention', ...(wide ? (['total'] as const) : []), ...(publication.checkedBy ? (['waiting'] as const) : [])] as const;
+  const usual = [
+    'attention',
+    ...(wide ? (['total'] as const) : []),
+    ...(publication.checkedBy ? (['waiting'] as const) : []),
+  ] as const;
   const isUsual = filter.show === 'total' || usual.some((figure) => figure === filter.show);
   const switcher = tabs.length > 1 && (
     <Segmented
@@ -42,13 +46,20 @@ export function Filters({
   );
   const chips = (
     <View className={`flex-row flex-wrap gap-x-2 ${wide ? 'flex-1' : '-mb-1'}`}>
-      {region && !group && <Chip removable selected label={region.name} onPress={() => choose({ region: undefined })} />}
+      {region && !group && (
+        <Chip removable selected label={region.name} onPress={() => choose({ region: undefined })} />
+      )}
       {group && <Chip removable selected label={group.name} onPress={() => choose({ group: undefined })} />}
       {!isUsual && (
         <Chip removable selected label={FIGURE_LABELS[filter.show]} onPress={() => choose({ show: 'total' })} />
       )}
       {usual.map((show) => (
-        <Chip key={show} label={FIGURE_LABELS[show]} selected={filter.show === show} onPress={() => choose({ show: filter.show === show ? 'total' : show })} />
+        <Chip
+          key={show}
+          label={FIGURE_LABELS[show]}
+          selected={filter.show === show}
+          onPress={() => choose({ show: filter.show === show ? 'total' : show })}
+        />
       ))}
     </View>
   );

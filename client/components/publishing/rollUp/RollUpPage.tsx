@@ -59,7 +59,11 @@ function RollUp({ publication, day, onDay }: { publication: Publication; day?: s
   const view = useRollUpView(publication, day);
   const { title, sight, state } = publication;
   const reach = sight === 'all' ? reachLabel(publication) : SIGHTS[sight];
-  const facts = joinDetails(reach, publication.groupMode === 'everyone' && 'Each person', scheduleLabel(publication, now));
+  const facts = joinDetails(
+    reach,
+    publication.groupMode === 'everyone' && 'Each person',
+    scheduleLabel(publication, now),
+  );
   const stepper = <DayStepper publication={publication} onDay={onDay} />;
   return (
     <Screen

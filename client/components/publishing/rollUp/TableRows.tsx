@@ -138,4 +138,3 @@ export function WorkLine({ publication, row, detail, commentCount = 0, depth, hi
     </View>
   );
 }
-

@@ -11,7 +11,7 @@ import { Headings, TotalsLine, WorkLine } from './TableRows';
 import { workRowOf } from './workRow';
 
 const CARD = 'rounded-xl bg-card px-3';
-/** Regions start open while their rows, in all, are no more than this. */
+/** Regions start open while their rows are no more than this, so that the other regions stay in sight. */
 const OPEN_ROWS = 12;
 
 type Nested = Slice & { depth: number; days: string[] };
@@ -104,6 +104,7 @@ export function SitesTable(slice: Slice) {
       {({ items: regions, days }) => {
         const hasRegions = regions.some(({ id }) => id !== NO_PLACE);
         const areFew = regions.reduce((sum, { totals }) => sum + totals[filter.show], 0) <= OPEN_ROWS;
+        const opensFirst = regions.length === 1 || (regions[0]?.totals[filter.show] ?? 0) <= OPEN_ROWS;
         return (
           <View className={CARD}>
             <Headings
@@ -121,7 +122,7 @@ export function SitesTable(slice: Slice) {
                   {...slice}
                   region={region}
                   days={days}
-                  startsOpen={at === 0 || areFew || !!filter.q}
+                  startsOpen={(at === 0 && opensFirst) || areFew || !!filter.q}
                 />
               ))
             ) : (

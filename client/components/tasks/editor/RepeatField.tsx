@@ -40,7 +40,17 @@ function WeekdayChoices({ chosen, onPress }: { chosen: number[]; onPress(day: nu
   );
 }
 
-function RepeatForm({ start, day, isPublished, onDone }: { start: Repeat; day: string; isPublished?: boolean; onDone(repeat: Repeat): void }) {
+function RepeatForm({
+  start,
+  day,
+  isPublished,
+  onDone,
+}: {
+  start: Repeat;
+  day: string;
+  isPublished?: boolean;
+  onDone(repeat: Repeat): void;
+}) {
   const startDays = start.weekdays?.map((weekday) => weekday || 7) ?? [];
   const form = useForm({
     initial: {
@@ -132,12 +142,14 @@ function RepeatForm({ start, day, isPublished, onDone }: { start: Repeat; day: s
           />
         </View>
       </View>
-      {!isPublished && <SwitchRow
-        label="Close a missed one"
-        detail="When the next is due. It counts as not done."
-        checked={!!values.closeMissed}
-        onChange={(closeMissed) => set({ closeMissed })}
-      />}
+      {!isPublished && (
+        <SwitchRow
+          label="Close a missed one"
+          detail="When the next is due. It counts as not done."
+          checked={!!values.closeMissed}
+          onChange={(closeMissed) => set({ closeMissed })}
+        />
+      )}
       <SwitchRow
         label="Only on its own day"
         detail="It cannot be answered earlier."

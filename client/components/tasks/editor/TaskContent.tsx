@@ -33,7 +33,8 @@ export function TaskContent({
   form: { values: draft, errors, set },
   isNew,
   forGroup,
-  isPublished, mayRepeat = true,
+  isPublished,
+  mayRepeat = true,
   checker,
 }: Props) {
   const today = dayOf(useNow());
@@ -55,7 +56,8 @@ export function TaskContent({
         <RepeatField
           value={draft.repeat}
           day={due.day}
-          forGroup={forGroup} isPublished={isPublished}
+          forGroup={forGroup}
+          isPublished={isPublished}
           error={errors.repeat}
           onChange={(repeat) => set({ repeat, due: { ...due, day: startOf(repeat) } })}
         />

@@ -31,7 +31,12 @@ function DatesSheet({ start, onChoose, onClose }: { start: Period; onChoose(peri
   const [from, setFrom] = useState(start.from ?? null);
   const [to, setTo] = useState<string | null>(start.to ?? today);
   const length = from && to ? daysBetween(from, to) + 1 : 1;
-  const error = length < 1 ? 'This is before the first day' : length > MAX_TRACKED_DAYS ? `Choose at most ${MAX_TRACKED_DAYS} days` : undefined;
+  const error =
+    length < 1
+      ? 'This is before the first day'
+      : length > MAX_TRACKED_DAYS
+        ? `Choose at most ${MAX_TRACKED_DAYS} days`
+        : undefined;
   return (
     <Sheet title="Choose dates" onClose={onClose}>
       <DateField label="First day" shortcuts={{}} value={from} onChange={setFrom} />
@@ -50,9 +55,19 @@ export function PeriodChoice({ value, onChange }: { value: Period; onChange(peri
   return (
     <View role="group" aria-label="Period" className="flex-1 flex-row flex-wrap gap-x-2">
       {usualPeriods(dayOf(useNow())).map((period) => (
-        <Chip key={period.label} label={period.label} selected={period.label === value.label} onPress={() => onChange(period)} />
+        <Chip
+          key={period.label}
+          label={period.label}
+          selected={period.label === value.label}
+          onPress={() => onChange(period)}
+        />
       ))}
-      <Chip icon="event" label={value.to ? value.label : 'Choose dates'} selected={!!value.to} onPress={() => setChoosing(true)} />
+      <Chip
+        icon="event"
+        label={value.to ? value.label : 'Choose dates'}
+        selected={!!value.to}
+        onPress={() => setChoosing(true)}
+      />
       {isChoosing && <DatesSheet start={value} onChoose={onChange} onClose={() => setChoosing(false)} />}
     </View>
   );

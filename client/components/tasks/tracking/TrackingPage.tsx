@@ -51,7 +51,12 @@ interface FiguresProps {
   onOpen: OpenTasks;
 }
 
-function Tiles({ figures: { open, overdue, weeks, couldNot, missed }, period, within, onOpen }: FiguresProps & { period: Period }) {
+function Tiles({
+  figures: { open, overdue, weeks, couldNot, missed },
+  period,
+  within,
+  onOpen,
+}: FiguresProps & { period: Period }) {
   const wide = useWide();
   const sum = (timing: 'onTime' | 'late') => weeks.reduce((total, week) => total + week[timing], 0);
   const thisWeek = weeks.at(-1)!;

@@ -13,7 +13,15 @@ const TIMINGS = [
 ] as const;
 
 /** A short period is drawn by day. */
-export function WeeklyChart({ figures, within, onOpen }: { figures: TrackingFigures; within: Within; onOpen: OpenTasks }) {
+export function WeeklyChart({
+  figures,
+  within,
+  onOpen,
+}: {
+  figures: TrackingFigures;
+  within: Within;
+  onOpen: OpenTasks;
+}) {
   const isByDay = figures.days.length > 0;
   const bars = isByDay ? figures.days : figures.weeks;
   const wide = useWide();
@@ -28,9 +36,7 @@ export function WeeklyChart({ figures, within, onOpen }: { figures: TrackingFigu
           {TIMINGS.map(({ timing, label, ground }) => (
             <Touchable
               key={timing}
-              onPress={() =>
-                onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', ...within, timing })
-              }
+              onPress={() => onOpen(`Finished ${label.toLowerCase()}`, { status: 'done', ...within, timing })}
               className="min-h-11 min-w-11 flex-row items-center gap-1"
             >
               <View className={`h-2.5 w-2.5 ${ground}`} />

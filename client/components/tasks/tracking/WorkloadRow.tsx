@@ -97,4 +97,3 @@ export function WorkloadRow({ load, within, onOpen, onOpenPlace }: Props) {
     </View>
   );
 }
-

@@ -40,13 +40,19 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; within:
       {heading}
     </Text>
   ));
-  const openPlace = (place: Place) => narrow(by === 'region' ? { by: 'site', region: place } : { by: 'person', site: place });
+  const openPlace = (place: Place) =>
+    narrow(by === 'region' ? { by: 'site', region: place } : { by: 'person', site: place });
   const isNarrowed = !!(q || region || site || reports);
   return (
     <Card className="gap-2">
       <View className={`screen-only gap-2 ${wide ? 'flex-row items-center' : ''}`}>
         {hasSites && (
-          <Segmented label="Group by" options={GROUPINGS} value={by} onChange={(next) => setNarrowing({ by: next, reports })} />
+          <Segmented
+            label="Group by"
+            options={GROUPINGS}
+            value={by}
+            onChange={(next) => setNarrowing({ by: next, reports })}
+          />
         )}
         {by === 'person' && (
           <View className={wide ? 'flex-1' : ''}>
@@ -59,7 +65,14 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; within:
         {region && <Chip removable selected label={region.name} onPress={() => narrow({ region: undefined })} />}
         {site && <Chip removable selected label={site.name} onPress={() => narrow({ site: undefined })} />}
         <View className="grow" />
-        <Button variant="ghost" icon="download" label="Export figures" className="-mr-3" loading={download.isPending} onPress={download.run} />
+        <Button
+          variant="ghost"
+          icon="download"
+          label="Export figures"
+          className="-mr-3"
+          loading={download.isPending}
+          onPress={download.run}
+        />
       </View>
       {Platform.OS === 'web' && isNarrowed && (
         <Text weight="medium" className="paper-only">
@@ -70,13 +83,20 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; within:
         {() =>
           loads.items.length === 0 ? (
             <Text tone="muted">
-              {isNarrowed ? 'Nobody like that holds any of these tasks.' : 'Once tasks are assigned, each person’s load appears here.'}
+              {isNarrowed
+                ? 'Nobody like that holds any of these tasks.'
+                : 'Once tasks are assigned, each person’s load appears here.'}
             </Text>
           ) : (
             <View>
               <Columns cells={headings} className="pb-2" />
               {loads.items.map((load) => (
-                <WorkloadRow key={(load.person ?? load.place)?.id ?? 'nobody'} load={load} onOpenPlace={openPlace} {...row} />
+                <WorkloadRow
+                  key={(load.person ?? load.place)?.id ?? 'nobody'}
+                  load={load}
+                  onOpenPlace={openPlace}
+                  {...row}
+                />
               ))}
               {loads.hasNextPage && (
                 <Button

@@ -44,7 +44,17 @@ export function figureColumns(now: number, period: Period) {
 }
 
 export type Figures = Omit<Workload, 'person' | 'place'>;
-export const FIGURES = ['open', 'overdue', 'onTime', 'late', 'couldNot', 'missed', 'accepted', 'waiting', 'sentBack'] as const;
+export const FIGURES = [
+  'open',
+  'overdue',
+  'onTime',
+  'late',
+  'couldNot',
+  'missed',
+  'accepted',
+  'waiting',
+  'sentBack',
+] as const;
 
 export const noFigures = () => Object.fromEntries(FIGURES.map((name) => [name, 0])) as Figures;
 
@@ -77,5 +87,10 @@ export async function countFigures(scope: Scope, actor: UserActor, tracked: Trac
       return { day: start.toISODate()!, from: isoTime(start.toMillis()), onTime, late };
     });
   const { onTime: _onTime, late: _late, ...totals } = rows.reduce(addTo, noFigures());
-  return { ...totals, weeks: finishesFrom(period.weeks), days: finishesFrom(period.days), until: isoTime(period.until) };
+  return {
+    ...totals,
+    weeks: finishesFrom(period.weeks),
+    days: finishesFrom(period.days),
+    until: isoTime(period.until),
+  };
 }

@@ -33,14 +33,17 @@ function* runsOf(tasks: Pick<TaskRow, 'id' | 'partsTotal'>[]): Generator<string[
  */
 async function countByHolder(scope: Scope, actor: UserActor, tracked: WorkloadScope) {
   const { period, unfinished, finished, inReview } = await accessTracked(scope, actor, tracked);
-  const selections = [unfinished, finished, inReview].map((from) => sql`select id, "partsTotal", "assigneeGroupId" ${from}`);
+  const selections = [unfinished, finished, inReview].map(
+    (from) => sql`select id, "partsTotal", "assigneeGroupId" ${from}`,
+  );
   const { rows: tasks } = await sql<TaskRow>`${sql.join(selections, sql` union `)}`.execute(scope.db);
   const count = figureColumns(scope.now(), period);
   const totals = new Map<string, Figures>();
   for await (const [ids] of yieldingBatches([...runsOf(tasks)], 1)) {
     const query = sql<Figures & { id: string }>`select "assigneeId" as id, ${count(...FIGURES)} from "taskParts"
       where ${isInList(scope.db, 'taskId', ids!)} and "listState" in ${stateList(COUNTED_STATES)} group by 1`;
-    for (const row of (await query.execute(scope.db)).rows) totals.set(row.id, addTo(totals.get(row.id) ?? noFigures(), row));
+    for (const row of (await query.execute(scope.db)).rows)
+      totals.set(row.id, addTo(totals.get(row.id) ?? noFigures(), row));
   }
   return { totals, groupIds: new Set(tasks.map((task) => task.assigneeGroupId)) };
 }
@@ -76,7 +79,8 @@ async function rankLines(scope: Scope, actor: UserActor, tracked: WorkloadScope)
   const { totals, groupIds } = await countByHolder(scope, actor, tracked);
   const picksPeople = !!tracked.q || tracked.reports;
   const needsSites = by !== 'person' || !!siteId || !!regionId;
-  const siteIdOf = picksPeople || needsSites ? await sitesOfPeople(scope, actor.id, [...totals.keys()], tracked) : undefined;
+  const siteIdOf =
+    picksPeople || needsSites ? await sitesOfPeople(scope, actor.id, [...totals.keys()], tracked) : undefined;
   const sites = needsSites ? await loadSites(scope) : undefined;
 
   const lines = new Map<string, Line>();
@@ -101,11 +105,18 @@ async function rankLines(scope: Scope, actor: UserActor, tracked: WorkloadScope)
 
 async function presentLines(scope: Scope, lines: Line[]): Promise<Workload[]> {
   const isPerson = ({ id, place }: Line) => !place && id !== UNCLAIMED;
-  const person = await loadPersonRefs(scope, lines.filter(isPerson).map(({ id }) => id));
+  const person = await loadPersonRefs(
+    scope,
+    lines.filter(isPerson).map(({ id }) => id),
+  );
   return lines.map((line) => ({ person: isPerson(line) ? person(line.id) : null, place: line.place, ...line.figures }));
 }
 
-export async function listWorkloads(scope: Scope, actor: UserActor, query: WorkloadScope & PageQuery): Promise<Page<Workload>> {
+export async function listWorkloads(
+  scope: Scope,
+  actor: UserActor,
+  query: WorkloadScope & PageQuery,
+): Promise<Page<Workload>> {
   const start = Number(query.cursor ?? 0);
   if (!Number.isSafeInteger(start) || start < 0) throw invalid('This cursor does not belong to this list.', 'cursor');
   const lines = await rankLines(scope, actor, query);
@@ -133,6 +144,11 @@ export async function exportWorkloads(scope: Scope, reply: FastifyReply, actor: 
     reply,
     'tracking.csv',
     [SUBJECTS[tracked.by], 'From', 'To', ...FIGURES.map((name) => HEADINGS[name])],
-    loads.map((load) => [(load.person ?? load.place)?.name ?? 'Unclaimed', from, to, ...FIGURES.map((name) => load[name])]),
+    loads.map((load) => [
+      (load.person ?? load.place)?.name ?? 'Unclaimed',
+      from,
+      to,
+      ...FIGURES.map((name) => load[name]),
+    ]),
   );
 }

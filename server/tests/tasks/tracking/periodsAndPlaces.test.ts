@@ -18,13 +18,23 @@ test('a period counts what ended on its days, on the clock of whoever asks', asy
 
   const query = { from: '2030-01-06', to: '2030-01-08', timeZone: 'America/New_York' };
   const figures = await maya.call(trackingRoutes.figures, { query });
-  expect(finishes(figures.days)).toEqual([['2030-01-06', 1, 0], ['2030-01-07', 0, 0], ['2030-01-08', 0, 1]]);
-  expect(finishes(figures.weeks)).toEqual([['2030-01-06', 1, 0], ['2030-01-07', 0, 1]]);
+  expect(finishes(figures.days)).toEqual([
+    ['2030-01-06', 1, 0],
+    ['2030-01-07', 0, 0],
+    ['2030-01-08', 0, 1],
+  ]);
+  expect(finishes(figures.weeks)).toEqual([
+    ['2030-01-06', 1, 0],
+    ['2030-01-07', 0, 1],
+  ]);
   expect(figures).toMatchObject({ open: 1, until: '2030-01-09T05:00:00.000Z' });
   expect(await maya.all(trackingRoutes.workloads, { query })).toMatchObject([{ open: 1, onTime: 1, late: 1 }]);
 
   const inUtc = await maya.call(trackingRoutes.figures, { query: { ...query, timeZone: 'UTC' } });
-  expect(finishes(inUtc.weeks)).toEqual([['2030-01-06', 0, 0], ['2030-01-07', 1, 0]]);
+  expect(finishes(inUtc.weeks)).toEqual([
+    ['2030-01-06', 0, 0],
+    ['2030-01-07', 1, 0],
+  ]);
   const quarter = await maya.call(trackingRoutes.figures, { query: { from: '2030-01-01' } });
   expect([quarter.days, quarter.weeks.map(({ onTime, late }) => onTime + late)]).toEqual([[], [0, 2, 0, 0, 0, 1]]);
 
@@ -59,7 +69,11 @@ test('the figures are grouped by site and region, narrowed to reports or a name,
   expect(await open({ q: 'sai' })).toEqual({ 'Omar Said': 1 });
 
   const query = { by: 'site', siteId: leeds.id, from: '2020-01-01', to: '2020-03-31' };
-  expect(String(await lead.call(trackingRoutes.exportFigures, { query })).trim().split('\r\n')).toEqual([
+  expect(
+    String(await lead.call(trackingRoutes.exportFigures, { query }))
+      .trim()
+      .split('\r\n'),
+  ).toEqual([
     "Site,From,To,Open,Overdue,Done on time,Done late,Couldn't do it,Missed,Accepted,Waiting for a check,Sent back",
     'Leeds Depot,2020-01-01,2020-03-31,2,1,0,0,0,0,0,0,0',
   ]);

@@ -6,7 +6,8 @@ import { lockPublication } from './access';
 import { publishChangeSoon } from './events';
 import { withAbleAuthor } from './owners';
 import { audienceOf } from './rights';
-import { runErrands, type Errand } from './sending/fanOut';
+import { runErrands, type Errand } from './sending/errands';
+import { loadPlan } from './sending/plan';
 import { reviseSoon } from './sending/timer';
 import { loadCopy, recountCopy } from './tallies';
 
@@ -18,7 +19,10 @@ export const followJob = defineListJob<Errand, string>({
   kind: 'publicationFollow',
   label: 'Updating who has a published task',
   batchSize: 1,
-  runBatch: (tx, errands, publicationId) => runErrands(tx, publicationId, errands),
+  async runBatch(tx, errands, id) {
+    // A copy that this makes for one joiner must not pass for a site that has been served, so it gets no revision.
+    await runErrands(tx, await loadPlan(tx, { ...(await lockPublication(tx, id)), revision: 0 }), errands);
+  },
 });
 
 const openPublications = ({ db }: Tx) =>

@@ -10,6 +10,7 @@ import {
   trackingRoutes,
 } from '@muster/contract';
 import { expect, test } from 'vitest';
+import { createPeople } from '../../../src/directory';
 import { createGroup } from '../../support/groups';
 import { answer, cannotDo, finish, namesOf, noticesOf, organisation, STEPS, taskOf, tasksOf } from './support';
 
@@ -332,3 +333,48 @@ test('rights are checked at each occurrence, and a leaver’s publications go to
   expect(await get(alone, pat)).toMatchObject({ author: { id: pat.id } });
   expect(await maya.all(trackingRoutes.leavers)).toMatchObject([{ id: pia.id, unfinished: 1 }]);
 });
+
+test('a joiner who is asked before the day’s sending does not keep it from the rest of their site', async () => {
+  const { server, omar, leeds, staff, publish } = await organisation();
+  await publish({ ...DAILY, ...EACH });
+  // As after downtime, when the timer and the joiner's job are due together.
+  await server.ctx.write((tx) =>
+    tx.db
+      .updateTable('jobs')
+      .set({ runAt: tx.now() + DAY + HOUR })
+      .where('kind', '=', 'publicationTimer')
+      .execute(),
+  );
+  await server.advance(DAY);
+  await staff('Nia New', leeds);
+  await server.advance();
+  await server.advance(2 * HOUR);
+  expect(await tasksOf(omar)).toMatchObject([{ dueAt: '2027-03-09T11:00:00.000Z' }]);
+});
+
+test(
+  'a large site, and many people with no site, are asked in several batches and once each',
+  { timeout: 120_000 },
+  async () => {
+    const { server, priya, leeds, publish, edit, totals, rows } = await organisation();
+    const crowd = Array.from({ length: 1000 }, (_, at) => ({
+      name: `P ${at}`,
+      email: `p${at}@example.test`,
+      siteId: at % 2 ? leeds.id : null,
+    }));
+    await server.ctx.write((tx) => createPeople(tx, crowd));
+    await server.advance();
+    const policy = await publish(EACH);
+    expect(policy.progress).toMatchObject({ hasFailed: false });
+    await edit(policy, { title: 'Policy' });
+    expect(await rows(policy)).toMatchObject([
+      { name: 'Leeds Depot', total: 503 },
+      { name: 'No site', total: 502, taskId: null },
+      {},
+      {},
+    ]);
+    await priya.call(publicationRoutes.withdraw, { params: policy });
+    await server.advance();
+    expect((await totals(policy)).total).toBe(0);
+  },
+);

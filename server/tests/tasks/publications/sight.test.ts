@@ -8,7 +8,7 @@ import {
   taskRoutes,
   trackingRoutes,
 } from '@muster/contract';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 import { expect, test, vi } from 'vitest';
 import { createGroup } from '../../support/groups';
 import {
@@ -27,7 +27,10 @@ import {
 const EACH = { groupMode: 'everyone' };
 const statusOf = async (person, route, input) => (await person.attempt(route, input)).status;
 const csvOf = async (person, publication, query = {}) =>
-  parse(await person.call(rollUpRoutes.exportCsv, { params: publication, query }), { columns: true, bom: true });
+  Papa.parse(await person.call(rollUpRoutes.exportCsv, { params: publication, query }), {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
 
 test('a publisher, a region lead, a site lead, a manager and a worker each see and do exactly their share', async () => {
   const { server, maya, priya, iris, ana, mo, omar, tomas, wei, publish, get } = await organisation();

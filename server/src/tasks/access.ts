@@ -1,4 +1,5 @@
 import { taskAbilities, type Task, type TaskViewer } from '@muster/contract';
+import { isPinSignIn } from '../accounts';
 import { loadGroups, lockGroups, requireOpenGroup, rolesIn } from '../groups';
 import { ApiError, forbidden, inBatches, invalid, notFound, precompile } from '../platform';
 import type { ActorRef, Scope, TokenActor, Tx, UserActor } from '../platform';
@@ -128,10 +129,18 @@ export async function lockTask(tx: Tx, id: string, otherGroupId?: string | null)
 /** A task with the caller's relation to it and what they may do. */
 export type AccessedTask = TaskRow & { viewer: Viewer; can: Task['can'] };
 
+/** A PIN sign-in oversees no published work. */
+const isByPin = (actor: Pick<Caller, 'id'> | Caller) => 'kind' in actor && actor.kind === 'user' && isPinSignIn(actor);
+
 async function authorise(scope: Scope, actor: Pick<Caller, 'id'>, task: TaskRow): Promise<AccessedTask> {
   const role = (await rolesIn(scope, task.assigneeGroupId, [actor.id])).get(actor.id);
   const part = task.hasPeople ? await findPart(scope, task.id, actor.id) : undefined;
-  const viewer = viewerOf(actor.id, role, part, (await loadOversight(scope, [task], [actor.id]))(task, actor.id));
+  const viewer = viewerOf(
+    actor.id,
+    role,
+    part,
+    (await loadOversight(scope, isByPin(actor) ? [] : [task], [actor.id]))(task, actor.id),
+  );
   if (!maySee(task, viewer)) throw notFound('task');
   return { ...task, viewer, can: taskAbilities(task, viewer) };
 }

@@ -1,6 +1,6 @@
 import { taskRoutes, type Route, type RouteRequest } from '@muster/contract';
 import { notFound, onRoute, type Context, type Tx, type UserActor } from '../platform';
-import { loadTask, requireWorkOf, viewTask } from './access';
+import { requireWorkOf, viewTask } from './access';
 import { answerStep } from './actions/answers';
 import { claimTask, excuseMember, handBack, releaseTask } from './actions/assigning';
 import { addAttachments, removeAttachment, withMessageFiles } from './actions/attachments';
@@ -29,7 +29,9 @@ const onChange = <R extends Route>(
 });
 
 export const routes = [
-  onRoute(taskRoutes.get, async ({ ctx, actor, params }) => presentTask(ctx, actor.id, await loadTask(ctx, params.id))),
+  onRoute(taskRoutes.get, async ({ ctx, actor, params }) =>
+    presentTask(ctx, actor.id, await viewTask(ctx, actor, params.id)),
+  ),
   onRoute(taskRoutes.part, async ({ ctx, actor, params }) => {
     const task = await viewTask(ctx, actor, params.id);
     requireWorkOf(task, params.userId);

@@ -1,6 +1,7 @@
 import { isInList, type Tx } from '../../platform';
 import { publishToEach } from '../events';
 import { groupBy } from '../groupBy';
+import { loadOversight } from '../publications/oversight';
 import { adminIdsOf, isActivePerson, partsOf } from '../queries/parts';
 import { followingCreator } from '../rows';
 import type { TaskRow } from '../tables';
@@ -15,7 +16,8 @@ export const checkersKey = (task: TaskRow) => `${task.checkedBy} ${task.creatorI
 async function loadCheckerChoice(tx: Tx, task: TaskRow) {
   const [adminIds, isCreatorHere] = [
     await adminIdsOf(tx, task.assigneeGroupId),
-    await isActivePerson(tx, task.creatorId),
+    (await isActivePerson(tx, task.creatorId)) &&
+      (!task.publicationId || (await loadOversight(tx, [task], [task.creatorId]))(task, task.creatorId)?.isOwner),
   ];
   return (doerIds: (string | null)[]): string | null => {
     const creator = doerIds.includes(task.creatorId) ? null : task.creatorId;

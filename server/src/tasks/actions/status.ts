@@ -53,7 +53,8 @@ export async function requireAssignee(tx: Tx, { can, assigneeUserId }: AccessedT
 
 /** Refuses work on a task that has been closed, unless it was done on a device before that. Says whether it is closed. */
 export function requireOpenAtTheTime(tx: Tx, task: AccessedTask, origin?: ChangeOrigin): boolean {
-  const hasClosed = task.groupMode === 'everyone' ? isClosed(task) : task.cause === 'missed';
+  const isWithdrawn = task.publicationId !== null && task.listState === 'cancelled';
+  const hasClosed = task.groupMode === 'everyone' ? isClosed(task) : task.cause === 'missed' || isWithdrawn;
   if (!hasClosed || (origin && timeOfChange(tx, origin) < task.completedAt!)) return hasClosed;
   if (task.groupMode !== 'everyone' && task.can.edit) return false;
   const what = task.cause === 'missed' ? 'closed as missed' : task.status === 'done' ? 'closed' : 'cancelled';

@@ -44,7 +44,7 @@ type KnownPublication = PublicationRow & Record<'isOwned' | 'reachesSites' | 're
 
 /** A publication with the caller's relation to it. Which of its copies they see is in `oversight.ts`. */
 export type AccessedPublication = KnownPublication &
-  Pick<Publication, 'sight' | 'can'> & { viewerId: string; isOwner: boolean };
+  Pick<Publication, 'sight' | 'can'> & { viewerId: string; isOwner: boolean; ownsEverywhere: boolean };
 
 /** Owning a publication gives nothing to someone who may no longer publish to any of its audience. */
 export function authorise(row: KnownPublication, rights: Rights): AccessedPublication | undefined {
@@ -54,7 +54,7 @@ export function authorise(row: KnownPublication, rights: Rights): AccessedPublic
   const sight = isOwner && coversAll(rights, audience) ? 'all' : isOwner || row.reachesSites ? 'sites' : 'reports';
   const isLive = row.withdrawnAt === null;
   const can = { edit: isOwner && isLive, share: isOwner, remind: sight !== 'reports' && isLive };
-  return { ...row, viewerId: rights.person.id, isOwner, sight, can };
+  return { ...row, viewerId: rights.person.id, isOwner, ownsEverywhere: isOwner && rights.isPublisher, sight, can };
 }
 
 async function findPublication(scope: Scope, actor: UserActor, id: string) {
@@ -73,6 +73,13 @@ export async function accessPublication(scope: Scope, actor: UserActor, id: stri
 export async function accessOwnPublication(tx: Tx, actor: UserActor, id: string): Promise<AccessedPublication> {
   const publication = await accessPublication(tx, actor, id);
   if (!publication.isOwner) throw forbidden('Only its author and those with whom it is shared can do this.');
+  // Someone who has lost part of its audience decides for the whole only if nobody else can.
+  for (const userId of publication.sight === 'all' ? [] : await ownerIdsOf(tx, id)) {
+    const rights = await loadRights(tx, userId);
+    if (coversAll(rights, audienceOf(publication))) {
+      throw forbidden(`You may no longer publish to all who get this task. Ask ${rights.person.name}.`);
+    }
+  }
   return publication;
 }
 

@@ -65,13 +65,13 @@ export async function changeAuthor(
 
 /**
  * When the author has left or lost their rights, someone with whom it is shared takes over. Failing that a leaver's
- * manager does, if they may publish it. Otherwise it pauses wherever the author cannot publish.
+ * manager does, if they may publish it and it goes to no private group. Otherwise it pauses wherever the author cannot publish.
  */
 export async function withAbleAuthor(tx: Tx, publication: PublicationRow): Promise<PublicationRow> {
   const audience = audienceOf(publication);
   const author = await loadRights(tx, publication.authorId);
   if (coversAll(author, audience)) return publication;
-  const managerIds = !author.isActive && author.managerId ? [author.managerId] : [];
+  const managerIds = !author.isActive && author.managerId && audience.groupIds.length === 0 ? [author.managerId] : [];
   for (const userId of [...(await ownerIdsOf(tx, publication.id)), ...managerIds]) {
     if (coversAll(await loadRights(tx, userId), audience)) return changeAuthor(tx, SYSTEM, publication, userId);
   }

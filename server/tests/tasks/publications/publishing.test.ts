@@ -234,8 +234,10 @@ test('one edit reaches all, sites come and go, and finished work stays on record
   await editSite(york, { region: 'South' });
   expect(await totals(recall)).toMatchObject({ total: 3, done: 1 });
 
+  const withdrawn = await taskOf(wei);
   await priya.call(publicationRoutes.withdraw, { params: recall });
   await server.advance();
+  await expect(finish(wei, {}, withdrawn)).rejects.toMatchObject({ body: { code: 'closed' } });
   expect(await tasksOf(wei)).toEqual([]);
   expect(await rows(recall)).toMatchObject([{ groupId: leeds.id, done: 1 }]);
   expect((await stale({ description: 'More' })).body.code).toBe('withdrawn');

@@ -5,6 +5,7 @@ import {
   publicationRoutes,
   rollUpRoutes,
   SECOND,
+  siteRoutes,
   taskRoutes,
   trackingRoutes,
 } from '@muster/contract';
@@ -197,4 +198,23 @@ test('a reminder reaches only those not done, and each at most once an hour whoe
   await server.advance(HOUR);
   expect(await Promise.all([omar, tomas, wei].map(reminders))).toEqual([0, 1, 1]);
   expect(await priya.call(rollUpRoutes.remind, on)).toEqual({ reminded: 5 });
+});
+
+test('an author who keeps only their own site no longer decides for the rest, and a leaver’s manager gets no private group', async () => {
+  const { server, priya, ana, mo, omar, tomas, wei, publish, change } = await organisation();
+  await change(ana, { roles: ['publisher'] });
+  const recall = await publish(
+    { audience: { siteIds: [(await ana.all(siteRoutes.list, { query: { led: true } }))[0].id], regions: ['US East'] } },
+    ana,
+  );
+  await ana.call(publicationRoutes.share, { params: { id: recall.id, userId: priya.id }, body: { shared: true } });
+  await change(ana, { roles: [] });
+  expect(await statusOf(ana, publicationRoutes.withdraw, { params: recall })).toBe(403);
+  expect(await statusOf(ana, taskRoutes.get, { params: await taskOf(wei) })).toBe(404);
+
+  const union = await createGroup(omar, [tomas, mo], 'Union');
+  const ballot = await publish({ ...EACH, audience: { groupIds: [union.id] } }, omar);
+  await change(omar, { status: 'disabled' });
+  await server.advance();
+  expect(await statusOf(mo, publicationRoutes.get, { params: ballot })).toBe(404);
 });

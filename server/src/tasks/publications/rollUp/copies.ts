@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Scope } from '../../../platform';
+import { ledSiteIds } from '../../../sites';
 import { localDay } from '../../dueTimes';
 import type { AccessedPublication } from '../access';
 import { reportIdsOf, seesWholeCopy } from '../oversight';
@@ -11,8 +12,14 @@ export type SeenCopy = Tally &
 
 const KEYS = ['copy.slot', 'copy.placeId', 'copy.taskId', 'copy.hasGroup', 'copy.dueAt'] as const;
 
-const wholeCopies = ({ db }: Scope, { id, viewerId }: AccessedPublication) =>
-  db.selectFrom('publicationCopies as copy').where('copy.publicationId', '=', id).where(seesWholeCopy(viewerId));
+function wholeCopies(scope: Scope, { id, viewerId, isOwner, ownsEverywhere }: AccessedPublication) {
+  const copies = scope.db.selectFrom('publicationCopies as copy').where('copy.publicationId', '=', id);
+  // These two only spare asking the rule about each of thousands of rows.
+  if (ownsEverywhere) return copies.where(sql<SqlBool>`(copy."isPrivate" = 0 or ${seesWholeCopy(viewerId)})`);
+  return copies
+    .$if(!isOwner, (all) => all.where('copy.placeId', 'in', ledSiteIds(scope, viewerId)))
+    .where(seesWholeCopy(viewerId));
+}
 
 /** The parts of the viewer's reports, in the copies that the viewer does not see whole. */
 const partsOfReports = ({ db }: Scope, { id, viewerId }: AccessedPublication) =>

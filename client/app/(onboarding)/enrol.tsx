@@ -1,0 +1,3 @@
+import { siteDevicePage } from '@/components/siteDevices/lazyPage';
+
+export default siteDevicePage('EnrolPage');

@@ -1,0 +1,3 @@
+import { settingsPage } from '@/components/settings/lazyPage';
+
+export default settingsPage('SiteHelpPage');

@@ -1,0 +1,3 @@
+import { lazyPages } from '@/components/shell/lazyPages';
+
+export const siteDevicePage = lazyPages('siteDevices', () => import('./pages'));

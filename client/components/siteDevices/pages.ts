@@ -1,0 +1,3 @@
+export { EnrolPage } from './EnrolPage';
+export { LockedPage } from './LockedPage';
+export { SiteSignInPage } from './SiteSignInPage';

@@ -1,0 +1,2 @@
+/** A phone's tokens are not cookies. */
+export function disarmCookies(): void {}

@@ -43,13 +43,13 @@ const noApi = ['^@/services/api$', useHook, ['api']];
 const CLIENT_LAYERS = {
   services:
     'storage http session api offline realtime files push directory notifications groups sites calls workCredentials ' +
-    'chat tasks publishing forms hubs announcements lifecycle',
+    'chat tasks publishing forms hubs announcements siteDevices lifecycle',
   hooks:
     'files directory mentions notifications groups sites calls security workCredentials onboarding credentials ' +
-    'chat tasks publishing forms hubs announcements settings admin shell',
+    'siteDevices chat tasks publishing forms hubs announcements settings admin shell',
   components:
     'ui shell files directory mentions notifications groups sites calls security workCredentials onboarding credentials ' +
-    'tasks publishing chat forms hubs announcements settings admin',
+    'siteDevices tasks publishing chat forms hubs announcements settings admin',
 };
 const layerZones = Object.entries(CLIENT_LAYERS).flatMap(([kind, order]) => {
   const listed = order.split(' ');

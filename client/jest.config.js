@@ -8,7 +8,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/tests/support/nativeModules.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|.*expo|@react-navigation|@shopify/flash-list|nativewind))',
+    '/node_modules/(?!(.*react-native|.*expo|@react-navigation|@noble|@shopify/flash-list|nativewind))',
   ],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/tests/support/noStyles.ts',

@@ -9,6 +9,8 @@ export const BOTH_SIZES = Object.keys(SIZES);
 
 let launched;
 const browser = () => (launched ??= launchChromium());
+/** For a file whose browser needs other flags. Call it before any page is opened. */
+export const launchWith = (flags) => void (launched = launchChromium(flags));
 afterAll(async () => (await launched)?.close());
 
 /** A test server that also serves the built web client. */

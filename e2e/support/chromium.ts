@@ -11,8 +11,8 @@ const FLAGS = [
 ];
 
 /** The system's Chromium, kept from calling out, with a made-up camera and microphone. */
-export const launchChromium = () =>
+export const launchChromium = (moreFlags: string[] = []) =>
   chromium.launch({
     executablePath: process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
-    args: FLAGS,
+    args: [...FLAGS, ...moreFlags],
   });

@@ -1,14 +1,16 @@
 import { Redirect, Stack, usePathname } from 'expo-router';
 import { useIntendedPath } from '@/stores/intendedPath';
 import { useSession } from '@/stores/session';
+import { useIsSiteDevice } from '@/stores/siteDevice';
 
 export default function BeforeSignIn() {
   const isSignedIn = useSession((state) => state.user !== null);
   const intended = useIntendedPath((state) => state.path);
+  const home = useIsSiteDevice() ? '/tasks' : '/chats';
   // A mailed link must work in a browser where someone is signed in.
   const followsMailedLink = usePathname() === '/reset';
   return isSignedIn && !followsMailedLink ? (
-    <Redirect href={intended ?? '/chats'} withAnchor />
+    <Redirect href={intended ?? home} withAnchor />
   ) : (
     <Stack screenOptions={{ headerShown: false }} />
   );

@@ -1,17 +1,22 @@
 import { Redirect, useUnstableGlobalHref, type Href } from 'expo-router';
-import { Fragment, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { CallLayer } from '@/components/calls/CallLayer';
 import { AppLock } from '@/components/security/AppLock';
 import { PasswordPrompt } from '@/components/security/passwordSheets';
 import { SignedInTabs } from '@/components/shell/SignedInTabs';
+import { SiteDeviceGuard } from '@/components/siteDevices/SiteDeviceGuard';
 import { watchActivity } from '@/services/session/activity';
 import { useIntendedPath } from '@/stores/intendedPath';
 import { useSession } from '@/stores/session';
+import { useIsSiteDevice } from '@/stores/siteDevice';
 
 function ToSignIn({ thenReturn }: { thenReturn: boolean }) {
   const [href] = useState(useUnstableGlobalHref() as Href);
-  useEffect(() => useIntendedPath.setState({ path: thenReturn ? href : null }), [thenReturn, href]);
-  return <Redirect href="/sign-in" />;
+  // A site device's history is full of other people's addresses.
+  const isSiteDevice = useIsSiteDevice();
+  const path = thenReturn && !isSiteDevice ? href : null;
+  useEffect(() => useIntendedPath.setState({ path }), [path]);
+  return <Redirect href={isSiteDevice ? '/pin' : '/sign-in'} />;
 }
 
 export default function AfterSignIn() {
@@ -21,11 +26,11 @@ export default function AfterSignIn() {
   useEffect(() => (userId ? watchActivity() : undefined), [userId]);
   if (!userId) return <ToSignIn thenReturn={arrivedSignedOut} />;
   return (
-    <Fragment key={userId}>
+    <SiteDeviceGuard key={userId}>
       <SignedInTabs />
       <CallLayer />
       <PasswordPrompt />
       <AppLock />
-    </Fragment>
+    </SiteDeviceGuard>
   );
 }

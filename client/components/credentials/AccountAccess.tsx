@@ -15,14 +15,16 @@ import { useNow } from '@/hooks/useNow';
 import { dayOf, formatDate, formatMoment } from '@/utils/dates';
 import { AccountActivity } from './AccountActivity';
 import { EndDateSheet, NewSponsorChoice, ResetSecondFactorSheet } from './accountChanges';
+import { BadgeSheet } from './BadgeSheet';
 import { CredentialTag } from './credentialStates';
 
 const METHODS = { password: 'a Muster password', ldap: 'their work password', oidc: 'single sign-on' };
 
-function explain({ credentialState, expiresAt, signInMethod, hasSecondFactor, can }: Account): string {
+function explain({ credentialState, expiresAt, signInMethod, hasSecondFactor, siteId, can }: Account): string {
   const end = expiresAt && formatDate(dayOf(expiresAt));
   const term = end ? ` Access ends on ${end}.` : '';
-  const usual = `Signs in with ${METHODS[signInMethod]}${hasSecondFactor ? ' and a second factor' : ''}.${term}`;
+  const method = signInMethod === 'password' && siteId ? 'a Muster password or PIN' : METHODS[signInMethod];
+  const usual = `Signs in with ${method}${hasSecondFactor ? ' and a second factor' : ''}.${term}`;
   const byState: Record<CredentialState, string> = {
     none: 'Has no way to sign in yet.',
     invited: `Has not chosen a password yet.${term}`,
@@ -44,7 +46,7 @@ function ActionButton({ action, ...button }: ActionProps) {
 function Credentials({ account }: { account: Account }) {
   const { id, can, resetRequestedAt, expiresAt } = account;
   const [password, setPassword] = useState<string>();
-  const [sheet, setSheet] = useState<'endDate' | 'secondFactor'>();
+  const [sheet, setSheet] = useState<'endDate' | 'secondFactor' | 'badge'>();
   const closeSheet = () => setSheet(undefined);
   const [now, canMail, isOwn] = [useNow(), useCanMail(), useMe().id === id];
   const issues = can.issue && !isOwn;
@@ -85,6 +87,9 @@ function Credentials({ account }: { account: Account }) {
             <ActionButton icon="mail-outline" label="Send invitation" action={invite} />
           )}
           {issues && <ActionButton icon="key" label="Issue temporary password" action={issue} />}
+          {can.unlock && !!account.siteId && account.credentialState !== 'disabled' && (
+            <Button variant="secondary" icon="qr-code" label="New badge" onPress={() => setSheet('badge')} />
+          )}
           {can.unlock && !!resetRequestedAt && <ActionButton label="Dismiss request" action={dismiss} />}
           {manages && (!!expiresAt || account.isExternal) && (
             <Button
@@ -112,6 +117,7 @@ function Credentials({ account }: { account: Account }) {
         text={can.unlock || isOwn ? null : 'Only a directory admin can help a lead, or someone who has a role.'}
       />
       {!!password && <TemporaryPasswordCard person={account} password={password} />}
+      {sheet === 'badge' && <BadgeSheet title={`Badge for ${account.name}`} userIds={[id]} onClose={closeSheet} />}
       {sheet === 'endDate' && <EndDateSheet account={account} onClose={closeSheet} />}
       {sheet === 'secondFactor' && <ResetSecondFactorSheet account={account} onClose={closeSheet} />}
     </>

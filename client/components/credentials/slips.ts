@@ -19,7 +19,7 @@ const STYLE = `body{font:14px/1.5 sans-serif;color:#000}h1{font-size:18px;margin
   svg{flex:none;width:160px;height:160px}code{font-size:18px;font-weight:bold}div{overflow-wrap:anywhere}
   article+article{break-before:page}`;
 
-const asText = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+export const asText = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 async function drawSlip({ name, password, siteName, ...person }: Slip): Promise<string> {
   // The password is not in the code, so it reaches no camera roll or browser history.
@@ -32,6 +32,7 @@ async function drawSlip({ name, password, siteName, ...person }: Slip): Promise<
     <p>${names.map(([label, value]) => (value ? `${label}: <b>${asText(value)}</b><br>` : '')).join('')}
     Temporary password: <code>${password}</code></p>
     <p>Use it before ${formatDate(addDays(dayOf(Date.now()), ISSUED_CREDENTIAL_DAYS))}. You then choose your own.</p>
+    ${siteName ? '<p>On a shared site device, choose <b>First time? Use your slip</b> and set a PIN instead.</p>' : ''}
   </div></section>`;
 }
 

@@ -16,6 +16,7 @@ import { canChooseServer, serverAddress } from '@/services/http/serverAddress';
 import { USERNAME_AUTOFILL } from '@/services/session/passkeyDevice';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { useSession } from '@/stores/session';
+import { useIsSiteDevice } from '@/stores/siteDevice';
 import { SharedComputerChoice } from './SharedComputerChoice';
 import { SignInSteps } from './SignInSteps';
 
@@ -26,6 +27,7 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
   const form = useSignIn(linkedEmail, onAnswer);
   const email = form.values.username;
   const passkey = usePasskeySignIn(onAnswer, { autofill: true });
+  const isSiteDevice = useIsSiteDevice();
   const password = useRef<TextInput>(null);
   const openApp = () => Linking.openURL(`muster://sign-in?${new URLSearchParams({ server: serverAddress()!, email })}`);
   return (
@@ -49,7 +51,7 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
         {...form.field('password')}
         onSubmitEditing={form.submit}
       />
-      <SharedComputerChoice />
+      {!isSiteDevice && <SharedComputerChoice />}
       <Notice text={form.problem ?? (form.isDirty ? null : endedBecause)} />
       <Button label="Sign in" loading={form.isPending} onPress={form.submit} />
       <PasskeyButton label="Sign in with a passkey" variant="secondary" action={passkey} />
@@ -60,7 +62,12 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
         onPress={() => router.push(`/forgot#${new URLSearchParams({ email })}`)}
       />
       {offersApp && <Button variant="ghost" label="Open in the phone app" onPress={openApp} />}
-      {canChooseServer && <Button variant="ghost" label="Change server" onPress={() => router.replace('/server')} />}
+      {isSiteDevice ? (
+        <Button variant="ghost" label="Use a PIN" onPress={() => router.replace('/pin')} />
+      ) : (
+        <Button variant="ghost" label="Set up a site device" onPress={() => router.push('/enrol')} />
+      )}
+      {canChooseServer && !isSiteDevice && <Button variant="ghost" label="Change server" onPress={() => router.replace('/server')} />}
     </EntryPage>
   );
 }

@@ -74,6 +74,24 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
         hint="Then even a device in daily use signs in again."
         {...form.field('totalDays')}
       />
+      <SectionLabel className="pt-4">Site devices</SectionLabel>
+      <TextField
+        label="Idle minutes before a switch of person"
+        inputMode="numeric"
+        {...form.field('siteDeviceIdleMinutes')}
+      />
+      <SwitchRow
+        label="PINs for work accounts"
+        detail="Staff who sign in with LDAP or single sign-on may set a PIN. It works without asking the directory."
+        checked={form.values.linkedStaffPins}
+        onChange={(linkedStaffPins) => form.set({ linkedStaffPins })}
+      />
+      <SwitchRow
+        label="Site leads can help"
+        detail="They can unlock, and issue slips and badges for, their own people who have no address, work account, second factor, role or reports."
+        checked={form.values.leadsCanHelp}
+        onChange={(leadsCanHelp) => form.set({ leadsCanHelp })}
+      />
       <Notice text={form.problem} />
       <Button label="Save policy" loading={form.isPending} onPress={form.submit} />
       <SectionLabel className="pt-4">After an incident</SectionLabel>

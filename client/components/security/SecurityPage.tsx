@@ -1,12 +1,15 @@
 import { useState } from 'react';
-import { Button, Card, Loaded, Notice, PageHeader, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
+import { Button, Card, Loaded, Notice, PageHeader, Placeholder, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
 import { useOwnDevices, useSignOutDevice } from '@/hooks/security/useOwnDevices';
 import { useSecuritySummary } from '@/hooks/security/useSecuritySummary';
+import { useMe } from '@/hooks/useMe';
+import { storedSiteSignIn } from '@/stores/siteDevice';
 import { dayOf, formatDate } from '@/utils/dates';
 import { AppLockSwitch } from './AppLock';
 import { DeviceList } from './DeviceList';
 import { PasskeysCard } from './PasskeysCard';
 import { ChangePasswordSheet } from './passwordSheets';
+import { PinCard } from './PinCard';
 import { SecondFactorCard } from './SecondFactorCard';
 
 function OwnDevices() {
@@ -30,10 +33,11 @@ function OwnDevices() {
   );
 }
 
-export function SecurityPage() {
+function WaysIn() {
   const [isChanging, setChanging] = useState(false);
+  const { siteName } = useMe();
   return (
-    <Screen header={<PageHeader title="Security" back="/settings" />}>
+    <>
       <Loaded query={useSecuritySummary()}>
         {({ signInMethod, expiresAt, secondFactor }) => (
           <ScrollBody>
@@ -54,17 +58,34 @@ export function SecurityPage() {
                 />
               )}
             </Card>
+            {!!siteName && (<><SectionLabel>PIN</SectionLabel><PinCard siteName={siteName} /></>)}
             <SectionLabel>Passkeys</SectionLabel>
             <PasskeysCard signsInAlone={signInMethod === 'password'} />
             <SectionLabel>Second factor</SectionLabel>
             <SecondFactorCard {...secondFactor} />
-            <AppLockSwitch />
+            {!storedSiteSignIn.read() && <AppLockSwitch />}
             <SectionLabel>Devices</SectionLabel>
             <OwnDevices />
           </ScrollBody>
         )}
       </Loaded>
       {isChanging && <ChangePasswordSheet onClose={() => setChanging(false)} />}
+    </>
+  );
+}
+
+export function SecurityPage() {
+  return (
+    <Screen header={<PageHeader title="Security" back="/settings" />}>
+      {storedSiteSignIn.read()?.withPin ? (
+        <Placeholder
+          icon="pin"
+          title="You signed in with a PIN"
+          message="To change how you sign in, use your password. If you have none, ask your site lead or the helpdesk for a new slip."
+        />
+      ) : (
+        <WaysIn />
+      )}
     </Screen>
   );
 }

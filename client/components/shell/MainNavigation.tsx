@@ -4,8 +4,10 @@ import { ScrollView } from 'react-native';
 import { CountBadge, Icon, Text, Touchable, View, type IconName } from '@/components/ui';
 import { useTabBadges } from '@/hooks/shell/useTabBadges';
 import { useWide } from '@/hooks/useWide';
+import { useIsSiteDevice } from '@/stores/siteDevice';
 import { MORE, useDestinations, type Destination } from './destinations';
-import { signOutWithWarning } from './signOutWithWarning';
+import { signOutWithWarning, useLeaveLabel } from './signOutWithWarning';
+import { SwitchPersonBar } from './SwitchPersonBar';
 
 interface ItemProps {
   role?: 'link';
@@ -49,6 +51,7 @@ function Bar({ navigation, insets, section, hasDetail }: BottomTabBarProps & { s
   const wide = useWide();
   const destinations = useDestinations();
   const badges = useTabBadges();
+  const [isSiteDevice, leaveLabel] = [useIsSiteDevice(), useLeaveLabel()];
   const underMore = destinations.some(({ name, place }) => name === section && place === 'more');
   const current = !wide && underMore ? MORE.name : section;
 
@@ -67,11 +70,13 @@ function Bar({ navigation, insets, section, hasDetail }: BottomTabBarProps & { s
   return wide ? (
     <View role="navigation" className="w-24 bg-base" style={{ paddingTop: insets.top + 4 }}>
       <ScrollView>{destinations.map(item)}</ScrollView>
-      <Item label="Sign out" icon="logout" onPress={signOutWithWarning} />
+      <Item label={leaveLabel} icon={isSiteDevice ? 'switch-account' : 'logout'} onPress={signOutWithWarning} />
     </View>
   ) : (
-    <View role="navigation" className="flex-row bg-base" style={{ paddingBottom: insets.bottom }}>
+    <>
+{isSiteDevice && <SwitchPersonBar />}
+<View role="navigation" className="flex-row bg-base" style={{ paddingBottom: insets.bottom }}>
       {[...destinations.filter(({ place }) => place === 'tab'), MORE].map(item)}
-    </View>
+    </View></>
   );
 }

@@ -7,6 +7,7 @@ import { useAdminSite } from '@/hooks/sites/useAdminSite';
 import { useSiteForm } from '@/hooks/sites/useSiteForm';
 import { useToggleSiteClosed } from '@/hooks/sites/useToggleSiteClosed';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { openPath } from '@/hooks/useOpen';
 import { deviceTimeZone } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 import { LeadsField } from './LeadsField';
@@ -73,6 +74,14 @@ function SiteForm({ site }: { site?: AdminSite }) {
       <Notice text={form.problem} />
       <View className="flex-row flex-wrap justify-between gap-3">
         <Button label={site ? 'Save' : 'Add site'} loading={form.isPending} onPress={form.submit} />
+        {site && (
+          <Button
+            variant="secondary"
+            icon="tablet-android"
+            label="Site devices"
+            onPress={() => openPath(`/settings/sites/${site.id}/devices`)}
+          />
+        )}
         {site && <CloseButton site={site} />}
       </View>
     </ScrollBody>

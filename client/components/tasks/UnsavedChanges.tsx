@@ -1,3 +1,4 @@
+import { WAITS_FOR_ANSWER } from '@muster/contract';
 import type { ChecklistItem, Task, TaskAspect } from '@muster/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
@@ -8,7 +9,6 @@ import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { discardEntry, retryEntry, type OutboxEntry } from '@/services/offline/outbox';
-import { WAITS_FOR_ANSWER } from '@/services/tasks/changes';
 import { conflictIn, keepAnswer, resolveConflict, rewordedStepIn } from '@/services/tasks/conflicts';
 import { draftOf, prefilledDraft } from '@/services/tasks/draft';
 import { applyChanges } from '@/services/tasks/pending';

@@ -30,7 +30,7 @@ export const useIssuePassword = ({ id, name }: Account, onIssued: (password: str
     undefined,
     {
       title: 'Issue a temporary password?',
-      message: `${name} is signed out everywhere, and any earlier password stops working.`,
+      message: `${name} is signed out everywhere, and any earlier password, PIN or badge stops working.`,
       action: 'Issue',
     },
   );

@@ -1,6 +1,7 @@
+import { WAITS_FOR_ANSWER } from '@muster/contract';
 import { useShallow } from 'zustand/react/shallow';
 import { useOutbox, type OutboxEntry } from '@/services/offline/outbox';
-import { taskOutbox, WAITS_FOR_ANSWER } from '@/services/tasks/changes';
+import { taskOutbox } from '@/services/tasks/changes';
 import type { TaskChange } from '@/services/tasks/taskChange';
 
 type Entry = OutboxEntry<TaskChange>;

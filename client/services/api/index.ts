@@ -1,8 +1,8 @@
 import type { Route, RouteAnswer, RouteInput } from '@muster/contract';
 import type { AxiosRequestConfig } from 'axios';
-import { endSessionIfRefused, obtainAccessToken } from '@/services/session/session';
+import { endSessionIfRefused, obtainAccessToken, watchPerson } from '@/services/session/session';
 import { askForPassword } from './confirmation';
-import { ApiError } from '@/services/http/errors';
+import { ApiError, noConnection } from '@/services/http/errors';
 import { request } from '@/services/http/request';
 
 export { ApiError, messageOf } from '@/services/http/errors';
@@ -16,8 +16,16 @@ export async function api<R extends Route>(
   config: AxiosRequestConfig = {},
 ): Promise<RouteAnswer<R>> {
   if (route.access === 'public') return request(route, input, config);
-  const send = (token: string) =>
-    request(route, input, { ...config, headers: { ...config.headers, authorization: `Bearer ${token}` } });
+  const isSamePerson = watchPerson();
+  /** To whoever asked it is as if the connection had dropped, so nothing of theirs goes on under the next person. */
+  function requireSamePerson() {
+    if (!isSamePerson()) throw noConnection();
+  }
+  function send(token: string) {
+    requireSamePerson();
+    const headers = { ...config.headers, authorization: `Bearer ${token}` };
+    return request(route, input, { ...config, headers }).finally(requireSamePerson);
+  }
   async function sendSignedIn() {
     const token = await obtainAccessToken();
     return send(token).catch(async (error) => {
@@ -31,7 +39,7 @@ export async function api<R extends Route>(
       return sendSignedIn();
     });
   } catch (error) {
-    endSessionIfRefused(error);
+    if (isSamePerson()) endSessionIfRefused(error);
     throw error;
   }
 }

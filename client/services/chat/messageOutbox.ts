@@ -10,7 +10,14 @@ export type UnsentMessage = Pick<
   'conversationId' | 'topicId' | 'clientId' | 'body' | 'replyToId' | 'attachments'
 > & { mentioned: Named[] };
 
-export const messageOutbox = outboxKind<UnsentMessage>('message', async ({ attachments, mentioned, ...draft }) => {
-  const ids = { fileIds: attachments.map(({ fileId }) => fileId), mentions: mentioned.map(({ id }) => id) };
-  storeMessage(await sendCommand(chatCommands.send, { ...draft, ...ids }));
+const inputFor = ({ attachments, mentioned, ...draft }: UnsentMessage) => ({
+  ...draft,
+  fileIds: attachments.map(({ fileId }) => fileId),
+  mentions: mentioned.map(({ id }) => id),
 });
+
+export const messageOutbox = outboxKind<UnsentMessage>(
+  'message',
+  async (message) => storeMessage(await sendCommand(chatCommands.send, inputFor(message))),
+  (message) => ({ call: { name: chatCommands.send.event, input: inputFor(message) } }),
+);

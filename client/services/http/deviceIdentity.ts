@@ -2,6 +2,7 @@ import { DEVICE_HEADER } from '@muster/contract';
 import { getRandomBytes } from 'expo-crypto';
 import { isSharedComputer } from '@/services/storage/deviceStore';
 import { storedValue } from '@/services/storage/storedValue';
+import { useSiteDevice } from '@/stores/siteDevice';
 import { deviceName } from './deviceName';
 
 const DEVICE_KEY = 'device:key';
@@ -22,7 +23,9 @@ export function keptSecret(key: string): string {
 export const forgetDeviceKey = storedValue(DEVICE_KEY).remove;
 
 export function deviceHeaders() {
+  const site = useSiteDevice.getState().device?.deviceToken;
   const device = {
+    ...(site && { site }),
     key: keptSecret(DEVICE_KEY),
     name: deviceName(),
     zone: Intl.DateTimeFormat().resolvedOptions().timeZone,

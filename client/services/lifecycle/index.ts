@@ -14,10 +14,12 @@ import { persistCache } from '@/services/offline/cachePersistence';
 import { flushOutbox, reloadOutbox, useOutbox } from '@/services/offline/outbox';
 import { connectSocket } from '@/services/realtime/socket';
 import { followSharedSignIn } from '@/services/session/sharedTabs';
+import { watchIdleness } from '@/services/siteDevices/idle';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { workInBackground } from './background';
 import { deliverPushes } from './pushDelivery';
+import { runSiteDevice } from './siteDevice';
 import { socketGateway } from './socketGateway';
 
 let running: { userId: string; stop(): void } | undefined;
@@ -31,12 +33,13 @@ function followSession() {
   useOutbox.setState({ entries: [] });
   if (!userId) return;
   reloadOutbox();
-  const stops = [persistCache(), deliverPushes(socketGateway), connectSocket()];
+  const stops = [persistCache(), deliverPushes(socketGateway), connectSocket(), watchIdleness()];
   running = { userId, stop: () => stops.forEach((stop) => stop()) };
 }
 
 useSession.subscribe(followSession);
 useConnection.subscribe(({ state }) => state === 'online' && flushOutbox());
+runSiteDevice();
 followSession();
 followSharedSignIn();
 keepAppFiles();

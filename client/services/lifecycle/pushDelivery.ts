@@ -9,10 +9,13 @@ import { tray } from '@/services/push/tray';
 import { storedValue } from '@/services/storage/storedValue';
 import { toast } from '@/services/toast';
 import { useConnection } from '@/stores/connection';
+import { hasIdledOut } from '@/stores/siteDevice';
 
 const storedToken = storedValue<string>('session:pushToken');
 
 async function show(message: PushMessage) {
+  // A site device that slept has not yet noticed that its person left.
+  if (hasIdledOut()) return;
   const open = () => router.navigate(message.link as Href, { withAnchor: true });
   if (await tray.isAllowed()) await tray.show(message);
   else if (message.isReminder) toast.notice(`Reminder: ${message.body}`, { label: 'Open', onPress: open });

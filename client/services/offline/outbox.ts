@@ -1,3 +1,4 @@
+import type { LeftItem } from '@muster/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
@@ -27,7 +28,12 @@ export interface OutboxEntry<Payload = unknown> {
 
 export const useOutbox = create<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
 
-const senders = new Map<string, (payload: never) => Promise<unknown>>();
+/** How the server can send an entry by itself, once its author has left a site device. */
+type Description = Omit<LeftItem, 'stored'>;
+
+const kinds = new Map<string, { send(payload: never): Promise<unknown>; describe(payload: never): Description }>();
+
+export const describeEntry = ({ kind, payload }: OutboxEntry) => kinds.get(kind)!.describe(payload as never);
 
 const isOnline = () => useConnection.getState().state === 'online';
 
@@ -60,7 +66,7 @@ export function retryEntry(entry: OutboxEntry): void {
 
 async function attempt(entry: OutboxEntry): Promise<void> {
   try {
-    await senders.get(entry.kind)!(entry.payload as never);
+    await kinds.get(entry.kind)!.send(entry.payload as never);
     discardEntry(entry);
   } catch (error) {
     const failure = error instanceof ApiError ? error : undefined;
@@ -91,8 +97,8 @@ export function flushOutbox(): void {
 }
 
 /** Declares a kind of change that can wait. `send` must be safe to repeat, and puts the answer in the cache. */
-export function outboxKind<Payload>(kind: string, send: (payload: Payload) => Promise<unknown>) {
-  senders.set(kind, send);
+export function outboxKind<Payload>(kind: string, send: (payload: Payload) => Promise<unknown>, describe: (payload: Payload) => Description) {
+  kinds.set(kind, { send, describe });
   return {
     enqueue(payload: Payload): void {
       const lastPlace = Number(reloadOutbox().at(-1)?.key.split(':')[1] ?? 0);

@@ -9,6 +9,12 @@ const CHECK_MS = 5 * SECOND;
 /** Use of any tab keeps a shared computer's sign-in. */
 const usedInAnyTab = storedValue<number>('device:usedAt');
 
+/** Returns how to stop. */
+export function onSignsOfUse(listener: () => void): () => void {
+  SIGNS_OF_USE.forEach((event) => window.addEventListener(event, listener, { capture: true, passive: true }));
+  return () => SIGNS_OF_USE.forEach((event) => window.removeEventListener(event, listener, { capture: true }));
+}
+
 /** Tells the server of use that makes no request, such as chatting, and signs an idle shared computer out. */
 export function watchActivity(): () => void {
   const isShared = isSharedComputer();
@@ -32,9 +38,9 @@ export function watchActivity(): () => void {
   }
 
   const timer = setInterval(hasIdledOut, CHECK_MS);
-  SIGNS_OF_USE.forEach((event) => window.addEventListener(event, onUse, { capture: true, passive: true }));
+  const stopListening = onSignsOfUse(onUse);
   return () => {
     clearInterval(timer);
-    SIGNS_OF_USE.forEach((event) => window.removeEventListener(event, onUse, { capture: true }));
+    stopListening();
   };
 }

@@ -4,6 +4,8 @@ import { request } from '@/services/http/request';
 import { aloneAmongTabs, isSharedComputer, onChangeInOtherTab } from '@/services/storage/deviceStore';
 import { markWiped, removeStored, storedValue } from '@/services/storage/storedValue';
 import { storedUser, useSession } from '@/stores/session';
+import { storedLastUse, storedSiteSignIn } from '@/stores/siteDevice';
+import { disarmCookies } from './cookies';
 import { forgetDeviceKey, keptSecret } from '@/services/http/deviceIdentity';
 import { CLIENT_KIND, keepRefreshToken, readRefreshToken } from './refreshToken';
 
@@ -22,15 +24,27 @@ const storedOwner = storedValue<string>('session:owner');
 const ATTEMPT_KEY = 'session:refreshAttempt';
 
 const OUTLASTS_EXPIRY = /^(outbox|draft):|^session:(owner|appLock)$/;
+/** On a site device, for the moment that sealing takes. None of it can read anything from the server. */
+const WAITS_TO_BE_SEALED = /^(outbox|draft|session:upload):|^session:(owner|siteSignIn)$/;
+
+let sealLeftWork = async (_signInId: string) => {};
+/** Sealing needs the outbox, which is a higher layer. */
+export const sealLeftWorkWith = (seal: typeof sealLeftWork) => void (sealLeftWork = seal);
 
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
 
-const isPersonal = (key: string) => !key.startsWith('device:');
+export const isPersonal = (key: string) => !key.startsWith('device:');
 
 export const currentAccessToken = () => accessToken;
 
-export async function beginSession({ user, ...tokens }: SignedIn): Promise<void> {
+export async function beginSession({ user, siteSignIn, ...tokens }: SignedIn): Promise<void> {
+  const earlier = storedSiteSignIn.read();
+  const isNew = earlier?.id !== siteSignIn?.id;
+  if (earlier && isNew) {
+    leaveSession();
+    await sealLeftWork(earlier.id);
+  }
   await keepRefreshToken(tokens.refreshToken);
   if (storedOwner.read() !== user.id) {
     useSession.setState({ user: null });
@@ -41,6 +55,10 @@ export async function beginSession({ user, ...tokens }: SignedIn): Promise<void>
   accessToken = tokens.accessToken;
   storedOwner.write(user.id);
   storedUser.write(user);
+  if (siteSignIn && isNew) {
+    storedLastUse.write(Date.now());
+    storedSiteSignIn.write(siteSignIn);
+  }
   useSession.setState({ user, endedBecause: null });
 }
 
@@ -50,11 +68,23 @@ export function leaveSession(code?: string): void {
   useSession.setState({ user: null, endedBecause: (code && ENDING_MESSAGES[code]) ?? null });
 }
 
+/** Whatever ends a sign-in on a site device, its unsent work is sealed rather than lost. */
+function leaveSiteDevice(signInId: string): void {
+  removeStored((key) => isPersonal(key) && !WAITS_TO_BE_SEALED.test(key));
+  markWiped(true);
+  disarmCookies();
+  void keepRefreshToken(undefined);
+  // If it fails, the next sign-in tries again, and waits for it.
+  sealLeftWork(signInId).catch(() => {});
+}
+
 /** Forgets the sign-in on this device. `code` is the server's reason, if it was the one to end it. */
 export function endSession(code?: string): void {
   const { user } = useSession.getState();
   if (!user) return;
   leaveSession(code === 'disabled' && user.isExternal ? 'accessEnded' : code);
+  const siteSignIn = storedSiteSignIn.read();
+  if (siteSignIn) return leaveSiteDevice(siteSignIn.id);
   const keepsUnsentWork = code === 'sessionExpired' && !isSharedComputer();
   removeStored((key) => isPersonal(key) && !(keepsUnsentWork && OUTLASTS_EXPIRY.test(key)));
   markWiped(!keepsUnsentWork);
@@ -65,17 +95,24 @@ export function endSessionIfRefused(error: unknown): void {
   if (error instanceof ApiError && error.code in ENDING_MESSAGES) endSession(error.code);
 }
 
+/** Says later whether whoever is signed in now still is, since an answer can arrive after the next person has. */
+export function watchPerson(): () => boolean {
+  const id = useSession.getState().user?.id;
+  return () => useSession.getState().user?.id === id;
+}
+
 export const requestTokens = async () =>
   request(authRoutes.refresh, { body: { refreshToken: await readRefreshToken(), attempt: keptSecret(ATTEMPT_KEY) } });
 
 async function refresh(): Promise<string> {
+  const isSamePerson = watchPerson();
   try {
     const signedIn = await requestTokens();
     // A sign-out during the request stands.
-    if (useSession.getState().user) await beginSession(signedIn);
+    if (useSession.getState().user && isSamePerson()) await beginSession(signedIn);
     return signedIn.accessToken;
   } catch (error) {
-    endSessionIfRefused(error);
+    if (isSamePerson()) endSessionIfRefused(error);
     throw error;
   } finally {
     refreshing = undefined;
@@ -88,6 +125,8 @@ export async function obtainAccessToken(rejected?: string): Promise<string> {
 }
 
 export async function signOut(reason?: 'idle'): Promise<void> {
+  // A site device tells the server when it hands in the person's work, which also works after a time offline.
+  if (storedSiteSignIn.read()) return endSession();
   const refreshToken = await readRefreshToken();
   endSession(reason);
   await request(authRoutes.logout, { body: { refreshToken } }).catch(() => {

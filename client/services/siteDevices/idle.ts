@@ -4,6 +4,7 @@ import { currentAccessToken, endSession, obtainAccessToken } from '@/services/se
 import { hideToast } from '@/services/toast';
 import { useCallStore } from '@/stores/call';
 import { useConnection } from '@/stores/connection';
+import { usePrompts } from '@/stores/prompts';
 import { hasIdledOut, storedLastUse, storedSiteSignIn, useSiteDevice } from '@/stores/siteDevice';
 
 const CHECK_MS = 2 * SECOND;
@@ -13,13 +14,19 @@ const REPORT_MS = 10 * MINUTE;
 let notedAt = 0;
 let reportedAt = 0;
 
+/** These are drawn above the screens, and can name the person's work. */
+function clearOverlays(): void {
+  hideToast();
+  usePrompts.getState().open?.answer(false);
+}
+
 /** With a network the device goes to the next person. Without one nobody else could sign in, so it only locks. */
 function followIdleness(): void {
   const isLocked = hasIdledOut();
   if (isLocked && useConnection.getState().state === 'online') return endSession();
   if (isLocked === useSiteDevice.getState().isLocked) return;
   if (isLocked) storedLastUse.write(0);
-  hideToast();
+  clearOverlays();
   useSiteDevice.setState({ isLocked });
 }
 
@@ -52,5 +59,6 @@ export function watchIdleness(): () => void {
     clearInterval(timer);
     appState.remove();
     stopFollowing();
+    clearOverlays();
   };
 }

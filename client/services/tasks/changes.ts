@@ -1,4 +1,4 @@
-import { MINUTE, taskRoutes } from '@muster/contract';
+import { MINUTE, taskRoutes, WAITS_FOR_ANSWER } from '@muster/contract';
 import type { Attachment, ChecklistItem, Removed, Task, TaskComment, TaskStatus } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { api, ApiError, hasCode } from '@/services/api';
@@ -52,11 +52,10 @@ export function followsRefused(type: TaskChange['type'], { taskId, origin }: Tas
     .some(({ payload, problem }) => problem && payload.type === type && payload.taskId === taskId);
 }
 
-/** The code of a finish that is held back until an earlier answer has been saved or discarded. */
-export const WAITS_FOR_ANSWER = 'waitsForAnswer';
+const isFinish = (change: TaskChange) => change.type === 'status' && change.status === 'done';
 
-export const taskOutbox = outboxKind<TaskChange>('task', async (change) => {
-  if (change.type === 'status' && change.status === 'done' && followsRefused('tick', change))
+async function sendInTurn(change: TaskChange): Promise<void> {
+  if (isFinish(change) && followsRefused('tick', change))
     throw new ApiError({ code: WAITS_FOR_ANSWER, message: 'It waits for an answer that was not saved.' });
   try {
     await send(change);
@@ -66,7 +65,18 @@ export const taskOutbox = outboxKind<TaskChange>('task', async (change) => {
       toast.problem(`“${change.title}”: ${error.message}`);
     throw error;
   }
-});
+}
+
+function describe(change: TaskChange) {
+  const { route, input } = requestFor(change);
+  return {
+    call: { name: `${route.method} ${route.path}`, input },
+    subject: change.type === 'tick' ? change.taskId : undefined,
+    waitsFor: isFinish(change) ? change.taskId : undefined,
+  };
+}
+
+export const taskOutbox = outboxKind('task', sendInTurn, describe);
 
 /** The changes that are still on their way, by task. */
 export function waitingChanges(entries: OutboxEntry[]): Map<string, TaskChange[]> {

@@ -1,7 +1,7 @@
-import { mergeSteps, TASK_ASPECTS } from '@muster/contract';
+import { mergeSteps, TASK_ASPECTS, WAITS_FOR_ANSWER } from '@muster/contract';
 import type { ChecklistItem, Task, TaskAspect, TaskConflict } from '@muster/contract';
 import { discardEntry, retryEntry, type OutboxEntry } from '@/services/offline/outbox';
-import { followsRefused, taskOutbox, WAITS_FOR_ANSWER } from './changes';
+import { followsRefused, taskOutbox } from './changes';
 import type { Fields, TaskChange } from './taskChange';
 
 export const conflictIn = ({ problem }: OutboxEntry) =>

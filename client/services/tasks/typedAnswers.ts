@@ -37,6 +37,9 @@ export function saveTypedAnswer(task: Task, step: ChecklistItem): boolean {
   return true;
 }
 
+export const reloadTypedAnswers = () =>
+  useTypedAnswers.setState((useSession.getState().user && stored.read()) || {}, true);
+
 useSession.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) useTypedAnswers.setState((user && stored.read()) || {}, true);
+  if (user?.id !== before.user?.id) reloadTypedAnswers();
 });

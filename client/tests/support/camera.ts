@@ -15,6 +15,8 @@ export const shoot = mockShoot;
 
 export const unsentOnDisk = () => [...mockDisk.keys()].filter((uri) => uri.includes('/unsent/'));
 
+export const sealedOnDisk = () => [...mockDisk].filter(([uri]) => uri.includes('/sealed/')).map(([, bytes]) => bytes);
+
 jest.mock('expo-image-picker', () => ({
   CameraType: { back: 'back' },
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -37,6 +39,8 @@ jest.mock('expo-file-system', () => {
     }
     list = () => [...mockDisk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new Entry(uri));
     create() {}
+    bytes = async () => new Uint8Array(mockDisk.get(this.uri));
+    write = (bytes) => void mockDisk.set(this.uri, Buffer.from(bytes));
     delete = () => mockDisk.delete(this.uri);
     move({ uri }) {
       mockDisk.set(uri, mockDisk.get(this.uri));

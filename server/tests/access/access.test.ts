@@ -140,7 +140,7 @@ const WAYS_IN = {
 };
 
 test('the PIN sign-in of a lead who holds every role has no role, no power of a lead and no way to get more', async () => {
-  const { server, owner, routes, calls, outcomes } = await setting();
+  const { server, owner, routes, calls, outcomes, outsider } = await setting();
   const { params: site, by: lead } = calls['GET /sites/:id/devices'];
   await owner.call(accountAdminRoutes.update, { params: owner, body: { siteId: site.id } });
   await owner.call(siteAdminRoutes.update, { params: site, body: { leadIds: [owner.id, lead.id] } });
@@ -154,7 +154,7 @@ test('the PIN sign-in of a lead who holds every role has no role, no power of a 
   expect(except(await outcomes(() => byPin, [...routes.filter(needsRole), ...powers]), 403)).toEqual({});
   const others = [
     ...Object.entries(WAYS_IN).map(([name, body]) => [routes.find((route) => nameOf(route) === name), { body }]),
-    [groupRoutes.removeMember, { params: { id: site.id, userId: lead.id } }],
+    [groupRoutes.addMembers, { params: site, body: { userIds: [outsider.id] } }],
   ];
   for (const [route, input] of others)
     expect((await byPin.attempt(route, input)).body.code, nameOf(route)).toBe('pinSignIn');

@@ -65,6 +65,7 @@ test.each(BOTH_SIZES)('a lead enrols a tablet, and its people use slips, badges 
   await lead.context().grantPermissions(['clipboard-write']);
   await press(lead, 'Copy');
   await press(lead, 'New badge');
+  await lead.waitForTimeout(300);
   await press(lead, 'Issue badge');
   const badge = control(lead, 'Badge of Omar Said', 'img');
   await badge.locator('path[d^="M"]').waitFor();

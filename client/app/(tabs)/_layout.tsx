@@ -12,11 +12,8 @@ import { useIsSiteDevice } from '@/stores/siteDevice';
 
 function ToSignIn({ thenReturn }: { thenReturn: boolean }) {
   const [href] = useState(useUnstableGlobalHref() as Href);
-  // A site device's history is full of other people's addresses.
-  const isSiteDevice = useIsSiteDevice();
-  const path = thenReturn && !isSiteDevice ? href : null;
-  useEffect(() => useIntendedPath.setState({ path }), [path]);
-  return <Redirect href={isSiteDevice ? '/pin' : '/sign-in'} />;
+  useEffect(() => useIntendedPath.setState({ path: thenReturn ? href : null }), [thenReturn, href]);
+  return <Redirect href={useIsSiteDevice() ? '/pin' : '/sign-in'} />;
 }
 
 export default function AfterSignIn() {

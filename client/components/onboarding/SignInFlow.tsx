@@ -1,3 +1,4 @@
+import { MINUTE } from '@muster/contract';
 import { Redirect, router } from 'expo-router';
 import { useRef } from 'react';
 import { Linking, type TextInput } from 'react-native';
@@ -11,6 +12,7 @@ import { usePasskeySignIn } from '@/hooks/onboarding/usePasskeySignIn';
 import { useSignIn } from '@/hooks/onboarding/useSignIn';
 import type { OnAnswer } from '@/hooks/onboarding/useSignInSteps';
 import { useOrganisation } from '@/hooks/security/useOrganisation';
+import { useGivesUp } from '@/hooks/useGivesUp';
 import { useWide } from '@/hooks/useWide';
 import { canChooseServer, serverAddress } from '@/services/http/serverAddress';
 import { USERNAME_AUTOFILL } from '@/services/session/passkeyDevice';
@@ -28,6 +30,7 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
   const email = form.values.username;
   const passkey = usePasskeySignIn(onAnswer, { autofill: true });
   const isSiteDevice = useIsSiteDevice();
+  useGivesUp(2 * MINUTE, form.values, () => isSiteDevice && router.replace('/pin'));
   const password = useRef<TextInput>(null);
   const openApp = () => Linking.openURL(`muster://sign-in?${new URLSearchParams({ server: serverAddress()!, email })}`);
   return (

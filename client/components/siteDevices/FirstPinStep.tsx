@@ -2,7 +2,7 @@ import { MINUTE } from '@muster/contract';
 import { NewPinFields } from '@/components/security/PinCard';
 import { Button, Notice, TextField } from '@/components/ui';
 import { useFirstPin } from '@/hooks/siteDevices/useFirstPin';
-import { useGivesUp } from '@/hooks/siteDevices/useGivesUp';
+import { useGivesUp } from '@/hooks/useGivesUp';
 import { DevicePage } from './DevicePage';
 
 /** A shared device must not offer to save or suggest what is typed here. */

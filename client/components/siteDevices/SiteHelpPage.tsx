@@ -17,6 +17,16 @@ function HelpSheet({ siteId, person, onClose }: { siteId: string; person: Helped
   const [wantsBadge, setWantsBadge] = useState(false);
   const unlock = useUnlockAtSite(siteId, person);
   const slip = useIssueSlipAtSite(siteId, person, setPassword);
+  if (wantsBadge) {
+ return (
+        <BadgeSheet
+          title={`Badge for ${person.name}`}
+          userIds={[person.id]}
+          issueTo={async () => ({ items: [await issueBadgeAtSite(siteId, person)], leftOut: [] })}
+          onClose={() => setWantsBadge(false)}
+        />
+);
+}
   return (
     <Sheet title={person.name} onClose={onClose}>
       <Text tone="muted">{describe(person)}</Text>
@@ -32,14 +42,6 @@ function HelpSheet({ siteId, person, onClose }: { siteId: string; person: Helped
         </>
       )}
       <Button variant="secondary" icon="qr-code" label="New badge" onPress={() => setWantsBadge(true)} />
-      {wantsBadge && (
-        <BadgeSheet
-          title={`Badge for ${person.name}`}
-          userIds={[person.id]}
-          issueTo={async () => ({ items: [await issueBadgeAtSite(siteId, person)], leftOut: [] })}
-          onClose={() => setWantsBadge(false)}
-        />
-      )}
     </Sheet>
   );
 }

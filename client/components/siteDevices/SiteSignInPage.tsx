@@ -9,7 +9,7 @@ import { useLazyModule } from '@/hooks/useLazyModule';
 import { DevicePage } from './DevicePage';
 import { FirstPinStep } from './FirstPinStep';
 import { PinPad } from './PinPad';
-import { useGivesUp } from '@/hooks/siteDevices/useGivesUp';
+import { useGivesUp } from '@/hooks/useGivesUp';
 
 type Step = 'username' | 'camera' | 'slip' | PinPrompt;
 

@@ -154,6 +154,7 @@ test('the PIN sign-in of a lead who holds every role has no role, no power of a 
   expect(except(await outcomes(() => byPin, [...routes.filter(needsRole), ...powers]), 403)).toEqual({});
   const others = [
     ...Object.entries(WAYS_IN).map(([name, body]) => [routes.find((route) => nameOf(route) === name), { body }]),
+    [groupRoutes.removeMember, { params: { id: site.id, userId: lead.id } }],
     [groupRoutes.addMembers, { params: site, body: { userIds: [outsider.id] } }],
   ];
   for (const [route, input] of others)

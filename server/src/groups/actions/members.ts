@@ -65,6 +65,7 @@ async function requireRemovable(tx: Tx, actor: UserActor, groupId: string, userI
   }
   if (otherIds.length > 0 && !can.manage) throw forbidden("Only a group's admins can remove its members.");
   if (!group.isSite) return;
+  if (otherIds.length > 0) await accessToChangeMembers(tx, actor, groupId);
   const members = tx.db.selectFrom('memberships').selectAll().where('conversationId', '=', groupId);
   const others = await inBatches(otherIds, (ids) => members.where('userId', 'in', ids).execute());
   if (others.some(({ isSiteStaff, role }) => isSiteStaff || role === 'admin')) {

@@ -210,5 +210,6 @@ test.each(BOTH_SIZES)('offline, idling locks, and a switch seals work that outla
   await signIn(tablet, '104417', OMARS_PIN);
   await expect.poll(() => storedText(tablet), { timeout: 20_000 }).toContain('shutter');
   await tablet.goto(`/app/tasks/${task.id}`);
-  await expect.poll(() => field(tablet, 'Add a comment').inputValue()).toBe('The shutter sticks');
+  await press(tablet, 'Add a comment');
+  expect(await field(tablet, 'Add a comment').inputValue()).toBe('The shutter sticks');
 });

@@ -24,7 +24,11 @@ jest.mock('expo-camera', () => ({
 
 const server = realServer({ MUSTER_RATE_FACTOR: '100' });
 const [OMARS_PIN, LENAS_PIN] = ['480731', '739104'];
-const storedText = () => deviceStore.getAllKeys().map((key) => key + deviceStore.getString(key)).join();
+const storedText = () =>
+  deviceStore
+    .getAllKeys()
+    .map((key) => key + deviceStore.getString(key))
+    .join();
 const idle = () => storedLastUse.write(Date.now() - 6 * MINUTE);
 
 async function tapPin(pin) {

@@ -75,7 +75,11 @@ export function BulkCredentials({ userIds: chosen, onDone, onClose }: Props) {
           <DeliveryChoice value={delivery} onChange={setWanted} />
           <Checkbox
             label="Include people who already have a password"
-            detail={delivery === 'password' ? 'They are signed out, and their password, PIN and badge stop working.' : undefined}
+            detail={
+              delivery === 'password'
+                ? 'They are signed out, and their password, PIN and badge stop working.'
+                : undefined
+            }
             checked={replace}
             onChange={setReplace}
           />

@@ -70,7 +70,9 @@ function CredentialsStep({ linkedEmail, onAnswer }: { linkedEmail: string; onAns
       ) : (
         <Button variant="ghost" label="Set up a site device" onPress={() => router.push('/enrol')} />
       )}
-      {canChooseServer && !isSiteDevice && <Button variant="ghost" label="Change server" onPress={() => router.replace('/server')} />}
+      {canChooseServer && !isSiteDevice && (
+        <Button variant="ghost" label="Change server" onPress={() => router.replace('/server')} />
+      )}
     </EntryPage>
   );
 }

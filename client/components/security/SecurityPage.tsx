@@ -1,5 +1,16 @@
 import { useState } from 'react';
-import { Button, Card, Loaded, Notice, PageHeader, Placeholder, Screen, ScrollBody, SectionLabel, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Loaded,
+  Notice,
+  PageHeader,
+  Placeholder,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Text,
+} from '@/components/ui';
 import { useOwnDevices, useSignOutDevice } from '@/hooks/security/useOwnDevices';
 import { useSecuritySummary } from '@/hooks/security/useSecuritySummary';
 import { useMe } from '@/hooks/useMe';
@@ -58,7 +69,12 @@ function WaysIn() {
                 />
               )}
             </Card>
-            {!!siteName && (<><SectionLabel>PIN</SectionLabel><PinCard siteName={siteName} /></>)}
+            {!!siteName && (
+              <>
+                <SectionLabel>PIN</SectionLabel>
+                <PinCard siteName={siteName} />
+              </>
+            )}
             <SectionLabel>Passkeys</SectionLabel>
             <PasskeysCard signsInAlone={signInMethod === 'password'} />
             <SectionLabel>Second factor</SectionLabel>

@@ -20,7 +20,9 @@ export function AccountLinks() {
   return (
     <View className="overflow-hidden rounded-xl bg-card">
       <Link path="/settings/security" icon="shield" title="Security" subtitle="Password, passkeys, devices" />
-      {leads && <Link path="/settings/sites" icon="place" title="Sites you lead" subtitle="Site devices, slips and badges" />}
+      {leads && (
+        <Link path="/settings/sites" icon="place" title="Sites you lead" subtitle="Site devices, slips and badges" />
+      )}
       {sponsors && (
         <Link path="/settings/sponsored" icon="badge" title="People you sponsor" subtitle="End dates and extensions" />
       )}

@@ -74,9 +74,10 @@ function Bar({ navigation, insets, section, hasDetail }: BottomTabBarProps & { s
     </View>
   ) : (
     <>
-{isSiteDevice && <SwitchPersonBar />}
-<View role="navigation" className="flex-row bg-base" style={{ paddingBottom: insets.bottom }}>
-      {[...destinations.filter(({ place }) => place === 'tab'), MORE].map(item)}
-    </View></>
+      {isSiteDevice && <SwitchPersonBar />}
+      <View role="navigation" className="flex-row bg-base" style={{ paddingBottom: insets.bottom }}>
+        {[...destinations.filter(({ place }) => place === 'tab'), MORE].map(item)}
+      </View>
+    </>
   );
 }

@@ -18,15 +18,15 @@ function HelpSheet({ siteId, person, onClose }: { siteId: string; person: Helped
   const unlock = useUnlockAtSite(siteId, person);
   const slip = useIssueSlipAtSite(siteId, person, setPassword);
   if (wantsBadge) {
- return (
-        <BadgeSheet
-          title={`Badge for ${person.name}`}
-          userIds={[person.id]}
-          issueTo={async () => ({ items: [await issueBadgeAtSite(siteId, person)], leftOut: [] })}
-          onClose={() => setWantsBadge(false)}
-        />
-);
-}
+    return (
+      <BadgeSheet
+        title={`Badge for ${person.name}`}
+        userIds={[person.id]}
+        issueTo={async () => ({ items: [await issueBadgeAtSite(siteId, person)], leftOut: [] })}
+        onClose={() => setWantsBadge(false)}
+      />
+    );
+  }
   return (
     <Sheet title={person.name} onClose={onClose}>
       <Text tone="muted">{describe(person)}</Text>

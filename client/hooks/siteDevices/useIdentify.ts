@@ -10,7 +10,9 @@ export interface PinPrompt {
 }
 
 export const explainAtDevice = (error: unknown) =>
-  hasCode(error, 'noConnection') ? 'Signing in needs a connection. Unsent work is safe on this device.' : messageOf(error);
+  hasCode(error, 'noConnection')
+    ? 'Signing in needs a connection. Unsent work is safe on this device.'
+    : messageOf(error);
 
 /** Turns a username or a badge, typed or scanned, into the question for a PIN. */
 export function useIdentify(onIdentified: (prompt: PinPrompt) => void) {
@@ -24,6 +26,7 @@ export function useIdentify(onIdentified: (prompt: PinPrompt) => void) {
     },
     (error) => setProblem(explainAtDevice(error)),
   );
-  const run = (text: string) => (text.trim() ? mutate(text.trim()) : setProblem('Type your username, or scan your badge.'));
+  const run = (text: string) =>
+    text.trim() ? mutate(text.trim()) : setProblem('Type your username, or scan your badge.');
   return { run, isPending, problem };
 }

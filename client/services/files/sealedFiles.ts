@@ -14,7 +14,9 @@ export const sealedFiles = {
   },
   /** As a part of a form. React Native streams one of this shape from disk. */
   partOf: async (id: string, name: string) =>
-    fileOf(id).exists ? ({ uri: fileOf(id).uri, name, type: 'application/octet-stream' } as unknown as Blob) : undefined,
+    fileOf(id).exists
+      ? ({ uri: fileOf(id).uri, name, type: 'application/octet-stream' } as unknown as Blob)
+      : undefined,
   async remove(id: string): Promise<void> {
     if (fileOf(id).exists) fileOf(id).delete();
   },

@@ -97,7 +97,11 @@ export function flushOutbox(): void {
 }
 
 /** Declares a kind of change that can wait. `send` must be safe to repeat, and puts the answer in the cache. */
-export function outboxKind<Payload>(kind: string, send: (payload: Payload) => Promise<unknown>, describe: (payload: Payload) => Description) {
+export function outboxKind<Payload>(
+  kind: string,
+  send: (payload: Payload) => Promise<unknown>,
+  describe: (payload: Payload) => Description,
+) {
   kinds.set(kind, { send, describe });
   return {
     enqueue(payload: Payload): void {

@@ -73,7 +73,17 @@ test('"Test connection" names what is wrong', async () => {
   onTestFinished(() => void silent.close());
   const unanswered = tryWith({ url: `ldap://127.0.0.1:${silent.address().port}` });
 
-  expect(await tryWith({ bindPassword: undefined })).toMatchObject({ failure: null, passed: { length: 4 } });
+  expect(await tryWith({ bindPassword: undefined })).toEqual({
+    failure: null,
+    passed: [
+      'Connected with a verified certificate.',
+      'The service account signed in.',
+      'The filter finds people, such as Ana Ribeiro.',
+      'None of the first people found has l, which is optional.',
+      'None of the first people found has manager, which is optional.',
+      'The attributes can be read.',
+    ],
+  });
   expect(await tryWith(mapping({ id: 'ENTRYUUID', email: 'MAIL' }))).toMatchObject({ failure: null });
   for (const [changes, named] of [
     [{ caCertificate: '' }, /not signed by a trusted authority/],

@@ -44,6 +44,8 @@ export function openSqlite(file: string): Store {
   // Waiting inside SQLite for another process, such as `muster import`, would block the event loop.
   writer.pragma('busy_timeout = 0');
   writer.pragma('wal_autocheckpoint = 4000');
+  // A statement that writes many rows first copies each page that it changes, which is slow through a file.
+  writer.pragma('temp_store = MEMORY');
   const reader = new Database(file, { readonly: true });
   for (const connection of [writer, reader]) connection.pragma(`cache_size = -${CACHE_KIB}`);
   // Any commit empties a reader's own cache, whereas mapped pages stay.
@@ -73,14 +75,16 @@ export function openSqlite(file: string): Store {
       await begin();
       const deadline = performance.now() + MAX_COMMIT_MS;
       for (const write of writes) {
-        savepoint.run();
+        // A savepoint copies every page that changes, and the first write has nobody else's work to protect.
+        const isFirst = write === writes[0];
+        if (!isFirst) savepoint.run();
         try {
           const result = await write.work(writeDb);
-          release.run();
+          if (!isFirst) release.run();
           outcomes.push(() => write.resolve(result));
         } catch (error) {
           // A full disk rolls back the whole transaction by itself.
-          if (!writer.inTransaction) throw error;
+          if (isFirst || !writer.inTransaction) throw error;
           writer.exec('rollback to one; release one');
           outcomes.push(() => write.reject(error));
         }

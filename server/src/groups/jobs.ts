@@ -14,8 +14,8 @@ export interface GroupChange {
 }
 
 const PEOPLE_PER_BATCH = 250;
-/** Each group in a batch costs about as much as this many people. */
-const COST_OF_GROUP = 25;
+/** With its open tasks, each group in a batch costs about as much as this many people. */
+const COST_OF_GROUP = 50;
 
 async function followUp(tx: Tx, { groupId, joinedIds, leftIds }: GroupChange, actor?: UserActor) {
   // By now someone may have come back, or left again.
@@ -55,7 +55,7 @@ function split(change: GroupChange): GroupChange[] {
   ];
 }
 
-/** Informs members and the other features: at once for a small change, and by a job for the rest of a large one. */
+/** Informs members and the other features: at once for a small change, and by a job for a large one. */
 export function startFollowUp(tx: Tx, changes: GroupChange[], actor?: UserActor): Promise<void> {
   const batches: GroupChange[][] = [];
   let room = 0;
@@ -67,5 +67,5 @@ export function startFollowUp(tx: Tx, changes: GroupChange[], actor?: UserActor)
     batches.at(-1)!.push(change);
     room -= costOf(change);
   }
-  return followUpJob.start(tx, { items: batches, payload: { actor } });
+  return followUpJob.start(tx, { items: batches, payload: { actor }, defer: batches.length > 1 });
 }

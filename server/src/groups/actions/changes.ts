@@ -1,22 +1,32 @@
 import { conversationStream } from '@muster/contract';
-import type { Insertable } from 'kysely';
-import { batchesOf, inBatches, type Tx, type UserActor } from '../../platform';
+import { batchesOf, precompileForRows, type Flag, type Tx, type UserActor } from '../../platform';
 import { lockGroups } from '../access';
 import { startFollowUp, type GroupChange } from '../jobs';
 import { groupIdsOfPeople } from '../queries';
 import type { MembershipRow } from '../tables';
 
 type Membership = Pick<MembershipRow, 'conversationId' | 'userId'>;
+type NewMembership = Membership & Pick<MembershipRow, 'role'> & { isSiteStaff?: Flag };
+
+const insertMissing = precompileForRows((db, rows: (Required<NewMembership> & { joinedAt: number })[]) =>
+  db
+    .insertInto('memberships')
+    .values(rows)
+    .onConflict((stored) => stored.doNothing())
+    .returning(['conversationId', 'userId']),
+);
 
 /** Returns those that did not exist yet. The caller locks the groups, and ends with `finishChanges`. */
-export const insertMemberships = (tx: Tx, rows: Omit<Insertable<MembershipRow>, 'joinedAt'>[]): Promise<Membership[]> =>
-  inBatches(rows, (batch) =>
-    tx.db
-      .insertInto('memberships')
-      .values(batch.map((row) => ({ ...row, joinedAt: tx.now() })))
-      .onConflict((stored) => stored.doNothing())
-      .returning(['conversationId', 'userId'])
-      .execute(),
+export const insertMemberships = (tx: Tx, rows: NewMembership[]): Promise<Membership[]> =>
+  insertMissing(
+    tx.db,
+    rows.map(({ conversationId, userId, role, isSiteStaff = 0 }) => ({
+      conversationId,
+      userId,
+      role,
+      isSiteStaff,
+      joinedAt: tx.now(),
+    })),
   );
 
 async function recount({ db }: Tx, groupIds: string[]): Promise<void> {

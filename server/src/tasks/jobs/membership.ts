@@ -1,7 +1,6 @@
 import { conversationStream, personStream } from '@muster/contract';
 import { peopleDisabled, peopleEnabled } from '../../directory';
 import {
-  activeMembers,
   groupIdsOfPeople,
   joinedGroups,
   lockGroups,
@@ -21,6 +20,8 @@ import { notifyAboutTask, notifyOfAssignment } from '../notices/notify';
 /** A batch writes about this many parts, in at most this many tasks. */
 const PARTS_PER_BATCH = 1000;
 const TASKS_PER_BATCH = 8;
+/** Disabling more people than this is enough work for one transaction. */
+const PEOPLE_FOLLOWED_AT_ONCE = 25;
 
 interface MembershipChange {
   groupId: string;
@@ -71,14 +72,15 @@ const openEveryoneTasks = ({ db }: Tx) =>
 
 /** One small event for the whole group, however many of its tasks have new counts. */
 async function publishRecount(tx: Tx, groupId: string): Promise<void> {
-  const outsideCreators = await openEveryoneTasks(tx)
+  const creators = await openEveryoneTasks(tx)
     .select('creatorId')
     .distinct()
     .where('assigneeGroupId', '=', groupId)
     .where('publicationId', 'is', null)
-    .where('creatorId', 'not in', activeMembers(tx, groupId).select('userId'))
     .execute();
-  const streams = [conversationStream(groupId), ...outsideCreators.map((task) => personStream(task.creatorId))];
+  const creatorIds = creators.map((task) => task.creatorId);
+  const roles = await rolesIn(tx, groupId, creatorIds);
+  const streams = [conversationStream(groupId), ...creatorIds.filter((id) => !roles.has(id)).map(personStream)];
   for (const stream of streams) publish(tx, stream, 'task:recount', { id: groupId });
 }
 
@@ -134,7 +136,7 @@ export const peopleJob = defineListJob<string>({
         .where(isInList(tx.db, 'userId', userIds))
         .execute();
       const payload = { groupId: groupId!, userIds: members.map((member) => member.userId) };
-      await membershipJob.start(tx, { payload, defer: at > 0 });
+      await membershipJob.start(tx, { payload, defer: at > 0 || userIds.length > PEOPLE_FOLLOWED_AT_ONCE });
     }
   },
 });

@@ -111,6 +111,22 @@ test('a transaction that locks several names holds each of them to its end', asy
   expect(steps).toEqual(['holder', 'other', 'other', 'other']);
 });
 
+test('a write that fails leaves nothing behind and spares those beside it, wherever it stands', async () => {
+  const ctx = await opened(await emptyStore());
+  const write = (id) =>
+    ctx.write(async ({ db }) => {
+      await db.insertInto('streams').values({ id, seq: 1 }).execute();
+      if (id.startsWith('bad')) throw new Error(id);
+      return id;
+    });
+  const ids = ['bad first', 'good one', 'bad between', 'good two', 'bad last'];
+  expect(await Promise.all(ids.map((id) => write(id).catch((error) => `${error.message} failed`)))).toEqual(
+    ids.map((id) => (id.startsWith('bad') ? `${id} failed` : id)),
+  );
+  const stored = await ctx.db.selectFrom('streams').select('id').orderBy('id').execute();
+  expect(stored).toEqual([{ id: 'good one' }, { id: 'good two' }]);
+});
+
 test('the data folder is private, and a store is not opened with another key', async () => {
   const env = await emptyStore();
   await opened(env);

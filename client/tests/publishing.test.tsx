@@ -13,9 +13,9 @@ test('a task for two groups is published from a phone, and its roll-up follows t
   await type('Title', 'Test the alarms');
   await press('Publish');
   await see('Choose who gets it');
-  await press(/^Assign to/);
-  await press(/^Days/, 'checkbox');
-  await press(/^Nights/, 'checkbox');
+  await press(/^Assign to:/);
+  await press(/Days/, 'checkbox');
+  await press(/Nights/, 'checkbox');
   await see('2 groups · 2 people');
   await press('Done');
   await press('Publish');

@@ -64,6 +64,7 @@
     height: auto !important;
     overflow: visible !important;
     background: none !important;
+    color-scheme: light !important;
     transform: none !important;
   }
 

@@ -1,7 +1,20 @@
 import type { GroupMode, RouteAnswer, publicationRoutes } from '@muster/contract';
 import { useState } from 'react';
 import { audienceLabel, placeWord } from '@/components/publishing/wording';
-import { Button, Checkbox, Chip, FieldFrame, Loaded, PickerField, SearchField, Segmented, Sheet, SwitchRow, Text, View } from '@/components/ui';
+import {
+  Button,
+  Checkbox,
+  Chip,
+  FieldFrame,
+  Loaded,
+  PickerField,
+  SearchField,
+  Segmented,
+  Sheet,
+  SwitchRow,
+  Text,
+  View,
+} from '@/components/ui';
 import { usePublishingOptions } from '@/hooks/tasks/usePublishingOptions';
 import { NOBODY, withPart, type AudiencePart, type NamedAudience } from '@/services/publishing/draft';
 import { countOf } from '@/utils/text';

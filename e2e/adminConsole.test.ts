@@ -68,8 +68,6 @@ test('an admin remaps, reviews and imports the whole staff list', async () => {
   await press(page, 'To disable: 1');
   expect(await download(page, 'Download leavers')).toContain('Wei Chen');
   await press(page, 'Import 5 changes');
-  // It opens under the finger, where a tap so soon after the first would be ignored.
-  await page.waitForTimeout(300);
   await press(page, 'Disable 1 person');
   await see(page, /3 created, 1 updated, 0 unchanged, 1 disabled/);
   await checkpoint(page, 'import-done');

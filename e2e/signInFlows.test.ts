@@ -17,8 +17,6 @@ import { goTo, signedInPage, snapshot, visible, webServer } from './support/brow
 import { storedOnDevice, write } from './support/chat';
 
 const NO_CHATS = 'No chats yet — find a colleague in Directory.';
-/** A sheet's next button lies where its last one did, and so soon a tap there is ignored. */
-const SECOND_TAP_MS = 350;
 const shown = (page, id) => visible(page.getByTestId(id)).textContent();
 const linkIn = ({ text }) => /\/app(\/reset\S+)/.exec(text)[1];
 /** What a password manager goes by. */
@@ -32,7 +30,6 @@ async function enrol(server, page, stop = checkpoint) {
   await press(page, 'Turn on');
   const codes = (await shown(page, 'recovery-codes')).split('\n');
   await stop(page, 'signin-recovery-codes');
-  await page.waitForTimeout(SECOND_TAP_MS);
   await press(page, 'I have saved them');
   return { secret, codes };
 }
@@ -135,7 +132,6 @@ test('the Security screen asks for the password again, and a sponsor extends fro
   await field(page, 'Code').fill(await codeFor(server, secret));
   await press(page, 'Confirm');
   expect(await shown(page, 'recovery-codes')).not.toContain(codes[1]);
-  await page.waitForTimeout(SECOND_TAP_MS);
   await press(page, 'Close');
   await see(page, 'Leave without saving your recovery codes?');
   await press(page, 'Cancel');

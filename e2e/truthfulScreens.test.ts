@@ -39,7 +39,6 @@ test('choosing a password survives a lost answer, and a reset link asks before i
   await loseAnswer(page, authRoutes.continue.path);
   await press(page, 'Save and continue');
   await see(page, /may already be saved/);
-  await page.waitForTimeout(600);
   await press(page, 'Save and continue');
   await press(page, new RegExp(group.name));
   await field(page, /^Message/).fill('Half a thought');
@@ -53,7 +52,6 @@ test('choosing a password survives a lost answer, and a reset link asks before i
   await see(page, `Sign ${body.name} out?`);
   await press(page, 'Cancel');
   expect((await login(server, maya.email)).status).toBe(200);
-  await page.waitForTimeout(600);
   await press(page, 'Save and sign in');
   await press(page, 'Sign out anyway');
   await page.waitForURL('**/chats');

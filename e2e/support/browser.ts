@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { afterAll, expect, onTestFinished } from 'vitest';
 import { PASSWORD, testServer } from '../../server/tests/support/testServer';
@@ -42,7 +43,26 @@ export const text = (page, wanted) => visible(page.getByText(wanted, { exact: ty
 export const control = (page, name, role = 'button') =>
   visible(page.getByRole(role, { name, exact: typeof name === 'string' }));
 export const field = (page, label) => control(page, label, 'textbox');
-export const press = (page, name, role = 'button') => control(page, name, role).last().click();
+
+/** The app ignores a second tap this soon and this near (client/components/ui/secondTap.ts). */
+const SECOND_TAP = { ms: 300, radius: 16 };
+const lastTaps = new WeakMap();
+
+/** Clicks as a person does, who takes a moment before tapping the same spot again on purpose. */
+export async function tap(locator) {
+  const page = locator.page();
+  // Waits until it has stopped moving, so that this is where the click lands.
+  await locator.hover();
+  const box = await locator.boundingBox();
+  const spot = box && { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const last = lastTaps.get(page);
+  const isElsewhere = spot && last?.spot && Math.hypot(spot.x - last.spot.x, spot.y - last.spot.y) > SECOND_TAP.radius;
+  if (last && !isElsewhere) await sleep(Math.max(0, last.at + SECOND_TAP.ms - performance.now()));
+  await locator.click();
+  lastTaps.set(page, { spot, at: performance.now() });
+}
+
+export const press = (page, name, role = 'button') => tap(control(page, name, role).last());
 
 export const see = (page, wanted) =>
   expect.poll(() => text(page, wanted).count(), { timeout: 20_000, message: `see ${wanted}` }).toBeGreaterThan(0);
@@ -67,7 +87,7 @@ export async function signedInPage(server, person, size, path = '/chats', option
 export async function goTo(page, destination) {
   const link = control(page, new RegExp(`^${destination}`), 'link');
   await control(page, /^Chats/, 'link').waitFor();
-  if ((await link.count()) > 0) return link.click();
+  if ((await link.count()) > 0) return tap(link);
   await press(page, /^More/, 'link');
   await press(page, new RegExp(`^${destination}`));
 }

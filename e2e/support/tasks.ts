@@ -40,10 +40,8 @@ export async function takePhoto(page, name = 'shelf', button = 'Take photo') {
   await expect.poll(() => page.getByLabel(`Remove ${name}.jpg`).count(), { timeout: 20_000 }).toBe(1);
 }
 
-/** The answer lies where Finish was, and a tap there within 300 ms counts as a double tap. */
 export async function finishAnyway(page) {
   await press(page, 'Finish');
   await see(page, 'Finish anyway?');
-  await page.waitForTimeout(300);
   await press(page, 'Finish anyway');
 }

@@ -36,6 +36,12 @@ test('a chat opens at its New line in the previewed topic, and only what was on 
   await sam.call(chatRoutes.deleteMessage, { params: first });
   await control(page, 'Chats, 1', 'link').waitFor();
 
+  await page.context().setOffline(true);
+  await see(page, /offline/i);
+  await say(live, await ana.call(chatRoutes.create, { body: { kind: 'direct', userId: wei.id } }), 'Ring me');
+  await page.context().setOffline(false);
+  await expect.poll(pushes, { timeout: 20_000 }).toEqual(['Sam Idowu: Are you in?', 'Ana Ribeiro: Ring me']);
+
   await field(page, 'Search chats').fill('North');
   await press(page, /North Depot/);
   await see(page, 'New');

@@ -5,6 +5,8 @@ import type { ErrorBody } from './common';
 export interface ServerEvents {
   /** Raised by the client itself, when a catch-up shows that it no longer follows a stream. */
   'stream:lost': { stream: string };
+  /** Raised by the client itself, for a stream that it follows from now on. Its earlier events are not replayed. */
+  'stream:gained': { stream: string };
   /** Events may have been lost between servers. Catch up at a random moment within this time. */
   'sync:needed': { withinMs: number };
 }

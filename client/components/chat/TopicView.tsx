@@ -30,8 +30,9 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
   const [chosen, setChosen] = useState<ShownMessage>();
   const [edited, setEdited] = useState<Message>();
   const topic = chat.topics.find(({ id }) => id === topicId);
+  const isArchived = chat.archived || topic?.archived;
   const whyClosed =
-    chat.archived || topic?.archived
+    isArchived
       ? `This ${chat.archived ? 'group' : 'topic'} is archived. It can be read but not written in.`
       : chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
   const isUnknown = topicId !== null && !topic;
@@ -76,7 +77,7 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
         <MessageMenu
           message={chosen}
           onReply={whyClosed || edited ? undefined : reply}
-          onEdit={topic?.archived || chosen.callId || edited ? undefined : setEdited}
+          onEdit={isArchived || chosen.callId || edited ? undefined : setEdited}
           onClose={() => setChosen(undefined)}
         />
       )}

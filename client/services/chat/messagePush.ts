@@ -45,6 +45,7 @@ async function pushFor(message: Message): Promise<PushMessage | undefined> {
 /** Reports the latest unread message of each chat that is neither muted nor on screen. Returns how to stop. */
 export function onMessagePush(handler: (push: PushMessage) => void): () => void {
   const latest = new Map<string, Message>();
+  const heardFrom = new Set<string>();
 
   function release() {
     // A chat that cannot be loaded has been lost, or the connection has; either way there is nothing to open.
@@ -56,13 +57,22 @@ export function onMessagePush(handler: (push: PushMessage) => void): () => void 
     latest.clear();
   }
 
+  function hold(message: Message) {
+    heardFrom.add(message.conversationId);
+    if (!isWorthPushing(message)) return;
+    latest.set(message.conversationId, message);
+    // After the rest of a catch-up, whose messages and read marks make one push or none. Not by a timer: Android
+    // stops those while the app is out of sight.
+    void Promise.resolve().then(release);
+  }
+
   const stops = [
-    onServerEvent('message:new', (message) => {
-      if (!isWorthPushing(message)) return;
-      latest.set(message.conversationId, message);
-      // After the rest of a catch-up, whose messages and read marks make one push or none. Not by a timer: Android
-      // stops those while the app is out of sight.
-      void Promise.resolve().then(release);
+    onServerEvent('message:new', hold),
+    // A chat that began while the socket was down arrives as a whole, with no event for its messages.
+    onServerEvent('stream:gained', ({ stream }) => {
+      const [kind, id] = stream.split(':');
+      const message = kind === 'conversation' && id && !heardFrom.has(id) && cachedChat(id)?.lastMessage;
+      if (message) hold(message);
     }),
     onServerEvent('message:update', ({ id, conversationId, deleted }) => {
       if (deleted && latest.get(conversationId)?.id === id) latest.delete(conversationId);

@@ -86,10 +86,14 @@ export function connectSocket(): () => void {
     if (catchingUp || !current.connected) return;
     catchingUp = true;
     try {
+      const followed = new Set(Object.keys(follower.cursors));
       const { reset, refetchInMs, lost } = await follower.catchUp((cursors) =>
         sendCommand(syncCommands.catchUp, { cursors }),
       );
       for (const stream of lost) dispatchServerEvent('stream:lost', { stream });
+      // On a device's first catch-up every stream is new, and none is news.
+      const gained = followed.size > 0 ? reset.filter((stream) => !followed.has(stream)) : [];
+      for (const stream of gained) dispatchServerEvent('stream:gained', { stream });
       refetchAfterCatchUp(reset, refetchInMs);
       if (socket === current) settleSoon();
       onCaughtUp?.();

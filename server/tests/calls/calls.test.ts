@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { accountAdminRoutes, callCommands, chatRoutes, groupRoutes, HOUR, RING_MS, SECOND } from '@muster/contract';
 import { expect, test } from 'vitest';
+import { sendMessage } from '../../src/chat';
 import { createGroup } from '../support/groups';
 import { testServer } from '../support/testServer';
 import { online, statusOf } from './callers';
@@ -195,6 +196,16 @@ test('removed and disabled people are dropped', async () => {
   for (const attempt of [ben.connectMedia(call), ben.start(group)]) await refused(attempt, 'notFound');
   await (await server.admin()).call(accountAdminRoutes.update, { params: cem, body: { status: 'disabled' } });
   expect((await ana.fetchCall(call)).state).toBe('ended');
+});
+
+test('a missed call leaves its line even if the person who was rung is disabled before it is written', async () => {
+  const { server, ana, ben, chat } = await trio();
+  const admin = await server.admin();
+  const call = await ana.start(chat);
+  await admin.call(accountAdminRoutes.update, { params: ben, body: { status: 'disabled' } });
+  const line = { conversationId: chat.id, body: 'Missed voice call', clientId: `call:${call.id}` };
+  await server.ctx.write((tx) => sendMessage(tx, ana, line, { callId: call.id }));
+  expect(await ana.all(chatRoutes.messages, { params: chat })).toMatchObject([{ body: 'Missed voice call' }]);
 });
 
 test('TURN credentials are signed and last an hour', async () => {

@@ -11,7 +11,7 @@ test("a group's admins rename, archive and restore it, and an archived one takes
   const live = await wei.connect();
   const edit = (who, body) => who.attempt(groupRoutes.edit, { params: group, body });
   const sent = draftFor(group, 'Sent before');
-  await live.send(chatCommands.send, sent);
+  const message = await live.send(chatCommands.send, sent);
   expect((await edit(wei, { name: 'Mine' })).status).toBe(403);
   await edit(ana, { name: 'Summer', archived: true });
   expect((await edit(ana, { name: 'Autumn', base: { name: 'Spring' } })).body.code).toBe('staleEdit');
@@ -19,12 +19,13 @@ test("a group's admins rename, archive and restore it, and an archived one takes
 
   const refusals = [
     (await live.attempt(chatCommands.send, draftFor(group, 'Hello'))).error,
+    (await wei.attempt(chatRoutes.editMessage, { params: message, body: { body: 'Rewritten' } })).body,
     (await live.attempt(callCommands.start, { conversationId: group.id, kind: 'voice' })).error,
     (await ana.attempt(chatRoutes.createTopic, { params: group, body: { name: 'Budget' } })).body,
     (await ana.attempt(groupRoutes.addMembers, { params: group, body: { userIds: [sam.id] } })).body,
     (await ana.attempt(taskRoutes.create, { body: { title: 'Sweep', assigneeGroupId: group.id } })).body,
   ];
-  expect(refusals.map((error) => error?.code)).toEqual(Array(5).fill('groupArchived'));
+  expect(refusals.map((error) => error?.code)).toEqual(Array(6).fill('groupArchived'));
   expect((await live.attempt(chatCommands.send, sent)).ok).toBe(true);
   await edit(ana, { archived: false });
   await say(live, group, 'Open again');

@@ -1,6 +1,6 @@
 import { conversationStream, excerptOf, type chatRoutes, type Message, type RouteRequest } from '@muster/contract';
 import { detachFiles } from '../../files';
-import { membersAmong } from '../../groups';
+import { membersAmong, requireOpenGroup } from '../../groups';
 import { rewordNotifications, withdrawNotifications } from '../../notifications';
 import { conflict, mergeEdit, publish, type Tx, type UserActor } from '../../platform';
 import { accessOwnMessage } from '../access';
@@ -26,6 +26,7 @@ export async function editMessage(
   const before = await presentMessage(tx, row);
   if (before.deleted) throw conflict('This message has been deleted.', 'messageDeleted');
   if (before.callId) throw conflict('The record of a call cannot be edited.');
+  requireOpenGroup(conversation);
   const topic = await tx.db
     .selectFrom('topics')
     .select('archived')

@@ -39,7 +39,6 @@ const selectDestination = precompile(
         'conversations.name as groupName',
         'conversations.archived',
         'activeAt',
-
         'topics.archived as isArchived',
         'readMarks.seq as readSeq',
         lastSeqOfTopic,
@@ -108,11 +107,11 @@ export async function sendMessage(
     if (!taskId && !callId && differsFrom(first, draft)) throw alreadySent();
     return first;
   }
-  // A call that was under way when the group was archived still leaves its line.
+  // A call that was under way when the group was archived, or the other person disabled, still leaves its line.
   if (!taskId && !callId) requireOpenGroup(destination);
   if (destination.isArchived === null) throw notFound('topic');
   if (destination.isArchived) throw topicArchived();
-  if (destination.isPeerDisabled)
+  if (destination.isPeerDisabled && !callId)
     throw conflict('This person’s account is disabled, so they cannot get messages.', 'recipientDisabled');
   requireContent(body, fileIds.length);
   if (replyToId && (await findMessage(tx, actor, replyToId))?.topicId !== address.topicId) {

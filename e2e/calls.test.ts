@@ -115,6 +115,10 @@ test('acceptance 8: a conference rings all four others, and those who accept hea
   await c.goto('about:blank');
   await expect.poll(() => a.evaluate(() => window.media.inUse().connections)).toBe(1);
   await expectMedia(b, { audio: 1, video: 0 });
+
+  const late = await callerPage(server, members[3], 'phone', `/chats/${group.id}`);
+  await press(late, 'Join');
+  await expectMedia(late, { audio: 2, video: 0 });
 });
 
 test('calls that cross, find someone busy, move between devices or are full each say what happened', async () => {

@@ -24,14 +24,17 @@ test('from an empty store to two imported people who chat and finish a task', as
   await chooser.setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
   await press(admin, 'Import 2 changes');
   await see(admin, /2 created/);
+  await press(admin, 'People');
 
   async function welcome(name, email, size) {
-    await press(admin, 'People');
     await press(admin, new RegExp(name));
     await press(admin, 'Issue temporary password');
     await press(admin, 'Issue');
     const temporary = await visible(admin.getByTestId('temporary-password')).textContent();
     await checkpoint(admin, 'account');
+    await press(admin, 'People');
+    await see(admin, 'Leave without the password?');
+    await press(admin, 'Leave');
     const page = await openPage(server, size);
     await enterCredentials(page, email, temporary);
     await field(page, 'New password').fill(PASSWORD);

@@ -46,10 +46,13 @@ test('the web client starts without a network, keeps only its own files, and giv
   const [files] = await keptFiles(page);
   expect(files.filter((path) => !/^\/app\/($|_expo\/static\/|assets\/)/.test(path))).toEqual([]);
 
+  // Online first: if the worker changes during an emulated outage, Chromium's next look for it can hang.
+  await page.context().setOffline(false);
+  await seeNo(page, 'Offline');
   const worker = join(webFolder, 'worker.js');
   writeFileSync(worker, readFileSync(worker, 'utf8').replace(/^.*/, "const RELEASE = { id: 'next', files: [] };"));
   for (const ending of ['.br', '.gz']) rmSync(worker + ending);
-  await page.context().setOffline(false);
+  await server.restart();
   await see(page, 'Muster has been updated');
   expect(await keptFiles(page)).toEqual([['/app/']]);
 });

@@ -31,10 +31,9 @@ export function TopicView({ chat, topicId, linkedId }: Props) {
   const [edited, setEdited] = useState<Message>();
   const topic = chat.topics.find(({ id }) => id === topicId);
   const isArchived = chat.archived || topic?.archived;
-  const whyClosed =
-    isArchived
-      ? `This ${chat.archived ? 'group' : 'topic'} is archived. It can be read but not written in.`
-      : chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
+  const whyClosed = isArchived
+    ? `This ${chat.archived ? 'group' : 'topic'} is archived. It can be read but not written in.`
+    : chat.peerDisabled && `${chat.peer?.name}’s account is disabled, so they cannot get messages.`;
   const isUnknown = topicId !== null && !topic;
 
   function reply({ id }: Message) {

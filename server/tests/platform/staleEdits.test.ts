@@ -1,11 +1,4 @@
-import {
-  chatCommands,
-  formRoutes,
-  LDAP_PRESETS,
-  ROLES,
-  siteAdminRoutes,
-  taskTemplateRoutes,
-} from '@muster/contract';
+import { chatCommands, formRoutes, LDAP_PRESETS, ROLES, siteAdminRoutes, taskTemplateRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { nameOf } from '../access/matrix';
 import { createGroup } from '../support/groups';

@@ -22,6 +22,8 @@ async function setting() {
   });
   const { ticket } = await server.anonymous.call(authRoutes.login, { body: { email, password } });
   await server.advance();
+  // A timer that fired meanwhile, such as a call's, would look like a change made by a refused request.
+  await server.ctx.write((tx) => tx.db.deleteFrom('jobs').execute());
 
   const routes = server.ctx.features.flatMap((feature) => feature.routes ?? []).map(({ route }) => route);
   const commands = commandHandlers(server.ctx).map(({ command }) => command);

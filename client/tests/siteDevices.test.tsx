@@ -1,6 +1,13 @@
 import { sealedOnDisk, unsentOnDisk } from './support/camera';
-import { accountAdminRoutes, chatRoutes, MINUTE, pinRoutes, siteAdminRoutes } from '@muster/contract';
-import { siteDeviceRoutes, taskRoutes } from '@muster/contract';
+import {
+  accountAdminRoutes,
+  chatRoutes,
+  MINUTE,
+  pinRoutes,
+  siteAdminRoutes,
+  siteDeviceRoutes,
+  taskRoutes,
+} from '@muster/contract';
 import notifee from '@notifee/react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';

@@ -1,5 +1,11 @@
-import { audienceStream, conversationStream, personStream } from '@muster/contract';
-import { announcementRoutes, chatRoutes, trackingRoutes } from '@muster/contract';
+import {
+  audienceStream,
+  conversationStream,
+  personStream,
+  announcementRoutes,
+  chatRoutes,
+  trackingRoutes,
+} from '@muster/contract';
 import { QueryObserver } from '@tanstack/react-query';
 import { keyOf, queryClient } from '@/services/offline/cache';
 import { refetchAfterCatchUp } from '@/services/realtime/resets';

@@ -6,5 +6,6 @@ export function useGivesUp(afterMs: number, progress: unknown, giveUp: () => voi
   useEffect(() => {
     const timer = setTimeout(() => onTimeout(), afterMs);
     return () => clearTimeout(timer);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, [afterMs, progress]);
 }

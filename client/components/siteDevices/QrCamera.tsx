@@ -18,6 +18,7 @@ export function QrCamera({ facing, onScan, onFail }: QrCameraProps) {
       ({ granted }) => (granted ? setAllowed(true) : fail()),
       () => fail(),
     );
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, []);
   // The native view does not ask, and does not start later if it was mounted without the permission.
   if (!isAllowed) return null;

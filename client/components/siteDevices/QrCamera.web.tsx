@@ -37,6 +37,7 @@ export function QrCamera({ facing, onScan, onFail }: QrCameraProps) {
       clearInterval(timer);
       void opening.then((stream) => stream?.getTracks().forEach((track) => track.stop()));
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, [facing]);
 
   const style = { width: '100%', height: '100%', objectFit: 'cover', scale: facing === 'front' ? '-1 1' : '' } as const;

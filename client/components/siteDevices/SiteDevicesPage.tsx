@@ -2,10 +2,28 @@ import { DAY, ENROLMENT_CODE_MINUTES, type SiteDevice } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { CopyButton } from '@/components/security/enrolment';
-import { Button, ColumnBody, Icon, IconButton, Notice, PagedList, PageHeader, Row } from '@/components/ui';
-import { Screen, Sheet, Text, TextField, View } from '@/components/ui';
-import { refetchSiteDevices, useOfferEnrolment, useRemoveSiteDevice } from '@/hooks/siteDevices/useSiteDevices';
-import { useRenameSiteDevice, useSiteDevices } from '@/hooks/siteDevices/useSiteDevices';
+import {
+  Button,
+  ColumnBody,
+  Icon,
+  IconButton,
+  Notice,
+  PagedList,
+  PageHeader,
+  Row,
+  Screen,
+  Sheet,
+  Text,
+  TextField,
+  View,
+} from '@/components/ui';
+import {
+  refetchSiteDevices,
+  useOfferEnrolment,
+  useRemoveSiteDevice,
+  useRenameSiteDevice,
+  useSiteDevices,
+} from '@/hooks/siteDevices/useSiteDevices';
 import { useNow } from '@/hooks/useNow';
 import { serverAddress } from '@/services/http/serverAddress';
 import { formatMoment } from '@/utils/dates';

@@ -3,10 +3,26 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { BadgeSheet } from '@/components/credentials/BadgeSheet';
 import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
-import { Avatar, Button, ColumnBody, Notice, PagedList, PageHeader, Row, Screen } from '@/components/ui';
-import { SearchField, Sheet, Text, View } from '@/components/ui';
-import { issueBadgeAtSite, useIssueSlipAtSite } from '@/hooks/siteDevices/useSiteHelp';
-import { usePeopleToHelp, useUnlockAtSite } from '@/hooks/siteDevices/useSiteHelp';
+import {
+  Avatar,
+  Button,
+  ColumnBody,
+  Notice,
+  PagedList,
+  PageHeader,
+  Row,
+  Screen,
+  SearchField,
+  Sheet,
+  Text,
+  View,
+} from '@/components/ui';
+import {
+  issueBadgeAtSite,
+  useIssueSlipAtSite,
+  usePeopleToHelp,
+  useUnlockAtSite,
+} from '@/hooks/siteDevices/useSiteHelp';
 import { joinDetails } from '@/utils/text';
 
 const describe = ({ username, isLocked, hasPin, askedAt }: HelpedPerson) =>

@@ -7,7 +7,7 @@ export function keepAppFiles(): void {
   const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
   if (!workers || __DEV__) return;
 
-  const runningScripts = [...document.scripts].flatMap(({ src }) => (src ? new URL(src).pathname : []));
+  const runningScripts = Array.from(document.scripts).flatMap(({ src }) => (src ? new URL(src).pathname : []));
   workers.onmessage = ({ data: files }: MessageEvent<string[]>) => {
     if (Array.isArray(files) && runningScripts.some((script) => !files.includes(script)))
       toast.notice('Muster has been updated', { label: 'Reload', onPress: () => location.reload() });

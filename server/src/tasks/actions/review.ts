@@ -3,7 +3,7 @@ import { loadPersonRefs } from '../../directory';
 import { conflict, forbidden, invalid, notFound, type Tx } from '../../platform';
 import { accessTask, isCheckerOf, isOwnWork, viewersAmong, type AccessedTask, type Caller } from '../access';
 import { notifyAboutTask } from '../notices/notify';
-import { findPart } from '../queries/parts';
+import { findPart, isActivePerson } from '../queries/parts';
 import { isClosed, NOT_STARTED, reasonOf, soleAssigneeOf } from '../rows';
 import type { Reason, TaskPartRow, TaskRow } from '../tables';
 import { withFieldVersions } from './origin';
@@ -42,7 +42,8 @@ export async function reviewWork(tx: Tx, actor: Caller, id: string, request: Dec
   if (part.assigneeId === soleAssigneeOf(task)) {
     after = await saveTask(tx, task, work, change);
   } else {
-    if (isSentBack && part.removedAt) {
+    // A mover gets published work again at their new site.
+    if (isSentBack && part.removedAt && !(task.publicationId && (await isActivePerson(tx, part.assigneeId)))) {
       throw conflict(
         'This person no longer has the task, so nobody would do it again. Accept it, or make a new task.',
         'noAssignee',

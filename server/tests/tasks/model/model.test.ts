@@ -113,8 +113,9 @@ async function checkFigures({ server, maya, workers }, records, scope) {
   }
 
   const tasks = inScope.map(({ task }) => task);
-  const { weeks, ...totals } = await maya.call(trackingRoutes.figures, { query: scope });
+  const { weeks, days, until, ...totals } = await maya.call(trackingRoutes.figures, { query: scope });
   expect(weeks.map(({ from }) => Date.parse(from))).toEqual(mondays);
+  expect([days, Date.parse(until) >= server.now()]).toEqual([[], true]);
   await check(totals, Object.keys(totals), tasks, {});
   for (const [at, week] of weeks.entries())
     await check(week, ['onTime', 'late'], tasks, {}, mondays[at], mondays[at + 1]);

@@ -52,8 +52,8 @@ export const routes = [
   onRoute(taskRoutes.review, ({ ctx, actor, params, body }) =>
     ctx.write(async (tx) => presentTask(tx, actor.id, await reviewWork(tx, actor, params.id, body), body.userId)),
   ),
-  onRoute(taskRoutes.toCheck, ({ ctx, actor, query }) => listToCheck(ctx, actor.id, query)),
-  onRoute(taskRoutes.toCheckCount, ({ ctx, actor }) => countToCheck(ctx, actor.id)),
+  onRoute(taskRoutes.toCheck, ({ ctx, actor, query }) => listToCheck(ctx, actor, query)),
+  onRoute(taskRoutes.toCheckCount, ({ ctx, actor }) => countToCheck(ctx, actor)),
   onChange(taskRoutes.claim, (tx, actor, { params }) => claimTask(tx, actor, params.id)),
   onChange(taskRoutes.release, (tx, actor, { params }) => releaseTask(tx, actor, params.id)),
   onRoute(taskRoutes.handBack, ({ ctx, actor, params, body }) =>

@@ -29,6 +29,7 @@ export async function offerEnrolment(
   const offer = { codeHash: hashCode(code), codeExpiresAt: tx.now() + ENROLMENT_CODE_MINUTES * MINUTE };
   const earlier = await tx.db.selectFrom('siteDevices').selectAll().where('id', '=', id).executeTakeFirst();
   if (isRetry(actor, earlier?.createdBy)) {
+    if (earlier!.siteId !== site.id) throw conflict('This device belongs to another site.');
     if (!earlier!.codeHash) throw conflict('This device has already been enrolled or removed.');
     await updateDevice(tx, id, offer);
     return { id, code };

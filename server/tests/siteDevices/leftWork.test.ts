@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountAdminRoutes, chatRoutes, fileRoutes, groupRoutes, HOUR } from '@muster/contract';
-import { leftWorkRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
+import { leftWorkRoutes, securityRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { statusOf, titlesFor } from '../accounts/support';
 import { createGroup } from '../support/groups';
@@ -83,6 +83,8 @@ test('access is checked on arrival, and drafts and refused work go back to their
 test.each([
   ['has left', 'disabled', ({ change, omar }) => change(omar, { status: 'disabled' })],
   ['got a new slip', 'heldBack', ({ maya, omar }) => maya.call(accountAdminRoutes.issueCredentials, { params: omar })],
+  ['was signed out', 'heldBack', ({ maya, omar }) => maya.call(accountAdminRoutes.signOut, { params: omar })],
+  ['signed out elsewhere', 'heldBack', ({ omar }) => omar.call(securityRoutes.signOutOthers)],
 ])('the work of someone who %s since is kept for them, not sent', async (_, code, act) => {
   const setting = await withTablet();
   const { server, leeds, tablet, omar, worker, change } = setting;

@@ -18,6 +18,7 @@ import {
 } from '../../platform';
 import { requireActive, requireLive, sessionExpired, userRef } from '../access';
 import type { Proof } from '../methods';
+import { doubtSiteSignIns } from '../methods/pin';
 import { secondFactorsOf } from '../methods/secondFactors';
 import { notifyAccount } from '../notices';
 import { endOfSession, readPolicy } from '../policy';
@@ -159,8 +160,11 @@ export async function closeSessions(
   return ended.length;
 }
 
-export const endSessions = (tx: Tx, which: { id: string } | { userId: string; id?: string }, except = '') =>
-  closeSessions(tx, (row) => row.and([row.and(which), row('id', '!=', except)]));
+export async function endSessions(tx: Tx, which: { id: string } | { userId: string; id?: string }, except = '') {
+  // A sign-in that a switch of person has already ended can still hand in sealed work, so it must be stopped too.
+  if ('userId' in which && !which.id) await doubtSiteSignIns(tx, [which.userId]).where('id', '!=', except).execute();
+  return closeSessions(tx, (row) => row.and([row.and(which), row('id', '!=', except)]));
+}
 
 export async function signOut(tx: Tx, refreshToken: string): Promise<void> {
   const session = await sessionOf(tx, refreshToken);

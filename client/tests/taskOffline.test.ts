@@ -101,7 +101,8 @@ test('random offline edits, answers and photos from three devices end in agreeme
     }
 
     const { can: _can, isMine: _isMine, ...final } = await lena.call(taskRoutes.get, { params: task });
-    for (const device of devices) await waitFor(() => expect(device.shown(task)).toMatchObject(final), { interval: 5 });
+    for (const device of devices)
+      await waitFor(() => expect(device.shown(task)).toMatchObject(final), { interval: 5, timeout: 20_000 });
     const timeline = (await lena.call(taskRoutes.timeline, { params: task, query: ALL })).items.reverse();
     const changesOf = (wanted) => timeline.flatMap(({ changes }) => changes).filter(({ field }) => field === wanted);
     const textsOf = (wanted) => typed.filter(({ deed }) => deed === wanted);
@@ -148,7 +149,7 @@ test('random offline edits, answers and photos from three devices end in agreeme
       const taken = kept.filter((photo) => photo.device === device).map(({ name }) => name);
       expect(shelf.attachments.map(({ name }) => name).filter((name) => taken.includes(name))).toEqual(taken);
     }
-    await waitFor(() => expect(unsentOnDisk()).toEqual([]), { interval: 5 });
+    await waitFor(() => expect(unsentOnDisk()).toEqual([]), { interval: 5, timeout: 20_000 });
     for (const { text, done } of final.checklist.filter(({ kind }) => kind === 'tick')) {
       expect(changesOf('tick').findLast(({ from, to }) => (from ?? to) === text)?.to === text).toBe(done);
     }

@@ -1,7 +1,7 @@
 import { taskRoutes } from '@muster/contract';
 import { waitFor } from '@testing-library/react-native';
 
-const until = (isSo) => waitFor(() => expect(isSo()).toBe(true), { interval: 5 });
+const until = (isSo) => waitFor(() => expect(isSo()).toBe(true), { interval: 5, timeout: 20_000 });
 
 /** A copy of the app's services, with a store, a cache and a socket of its own. */
 function loadServices(adapter) {

@@ -147,15 +147,18 @@ test('the PIN sign-in of a lead who holds every role has no role, no power of a 
   await owner.call(accountAdminRoutes.update, { params: owner, body: { siteId: site.id } });
   await owner.call(siteAdminRoutes.update, { params: site, body: { leadIds: [owner.id, lead.id] } });
   await owner.call(pinRoutes.set, { body: { pin: PIN } });
+  await owner.call(trackingRoutes.createFeed);
   const byPin = await (await enrolledDevice(server, owner, site, 'Desk')).signIn({ username: owner.email });
   await server.advance();
   const before = await stored(server);
 
   expect([byPin.user.roles, (await byPin.call(authRoutes.me)).roles]).toEqual([[], []]);
+  expect((await byPin.call(trackingRoutes.preferences)).feedUrl).toBeNull();
   const powers = routes.filter(({ path }) => /^\/(sites\/:id|sponsored\/:id\/)/.test(path));
   expect(except(await outcomes(() => byPin, [...routes.filter(needsRole), ...powers]), 403)).toEqual({});
   const others = [
     ...Object.entries(WAYS_IN).map(([name, body]) => [routes.find((route) => nameOf(route) === name), { body }]),
+    [trackingRoutes.createFeed, {}],
     [groupRoutes.removeMember, { params: { id: site.id, userId: lead.id } }],
     [groupRoutes.addMembers, { params: site, body: { userIds: [outsider.id] } }],
   ];

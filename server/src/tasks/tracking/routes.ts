@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { fillPath, trackingRoutes } from '@muster/contract';
+import { isPinSignIn, requireFullSignIn } from '../../accounts';
 import { onRoute, optionalIsoTime, uploadedFile, type Context, type Tx, type UserActor } from '../../platform';
 import { changeMany } from '../actions/bulk';
 import { listLeavers, transferTasks } from '../handover/creators';
@@ -15,6 +16,8 @@ import { exportWorkloads, listWorkloads } from './workloads';
 
 async function showPreferences(ctx: Context, actor: UserActor) {
   const { summary, feedToken } = await readPreferences(ctx, actor.id);
+  // The calendar's address works anywhere, and a PIN only on the site's devices.
+  if (isPinSignIn(actor)) return { summary, feedUrl: null };
   return { summary, feedUrl: feedToken && ctx.config.publicUrl + fillPath(trackingRoutes.feed, { token: feedToken }) };
 }
 
@@ -56,7 +59,10 @@ export const trackingHandlers = [
   onRoute(trackingRoutes.setTimeZone, ({ ctx, actor, body }) =>
     ctx.write((tx) => storePreferences(tx, actor.id, body)),
   ),
-  onRoute(trackingRoutes.createFeed, ({ ctx, actor }) => changePreferences(ctx, actor, createFeed)),
+  onRoute(trackingRoutes.createFeed, ({ ctx, actor }) => {
+    requireFullSignIn(actor);
+    return changePreferences(ctx, actor, createFeed);
+  }),
   onRoute(trackingRoutes.revokeFeed, ({ ctx, actor }) => changePreferences(ctx, actor, revokeFeed)),
   onRoute(trackingRoutes.feed, async ({ ctx, params, reply }) => {
     const calendar = await renderFeed(ctx, params.token);

@@ -25,12 +25,10 @@ function splitAtMentions(text: string, people: Named[]): TextPiece[] {
   if (people.length === 0) return [{ text }];
   // Longest first, so that "@Ana Ribeiro" is not taken for "@Ana".
   const names = people.map(({ name }) => literal(name)).sort((a, b) => b.length - a.length);
-  return text
-    .split(new RegExp(String.raw`(@(?:${names.join('|')})(?!\w))`))
-    .map((piece, at) => ({
-      text: piece,
-      personId: at % 2 === 1 ? people.find(({ name }) => `@${name}` === piece)?.id : undefined,
-    }));
+  return text.split(new RegExp(String.raw`(@(?:${names.join('|')})(?!\w))`)).map((piece, at) => ({
+    text: piece,
+    personId: at % 2 === 1 ? people.find(({ name }) => `@${name}` === piece)?.id : undefined,
+  }));
 }
 
 /** Splits text into plain runs, http(s) addresses and mentions. Joined, the pieces are the text. */

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
+import { freePort } from './ports';
 
 export const smtpError = (responseCode, message) => Object.assign(new Error(message), { responseCode });
 
@@ -12,7 +13,7 @@ export const smtpError = (responseCode, message) => Object.assign(new Error(mess
 export async function mailbox(options = {}) {
   const box = { messages: [], refusing: false, screen: () => null, env: {}, down, up };
   let smtp;
-  let port = 0;
+  const port = await freePort();
 
   async function up() {
     smtp = new SMTPServer({
@@ -33,7 +34,6 @@ export async function mailbox(options = {}) {
     // A sender that gives up drops its connection.
     smtp.on('error', () => {});
     await once(smtp.listen(port, '127.0.0.1'), 'listening');
-    port = smtp.server.address().port;
   }
 
   function down() {

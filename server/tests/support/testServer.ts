@@ -8,6 +8,7 @@ import { readConfig } from '../../src/platform/config';
 import { startServer } from '../../src/server';
 import { apiClient } from './apiClient';
 import { createPerson } from './people';
+import { freePort } from './ports';
 import { createDatabase, MIGRATED } from './postgres';
 
 export { PASSWORD } from './people';
@@ -32,7 +33,7 @@ export async function emptyStore(template = undefined) {
 
 /** A real server on loopback with a clock that the test can move. It stops when the test ends. */
 export async function testServer({ env = {}, webFolder = undefined, startAt = undefined } = {}) {
-  const settings = { ...(await emptyStore(MIGRATED)), ...env };
+  const settings = { ...(await emptyStore(MIGRATED)), MUSTER_PORT: String(await freePort()), ...env };
   let offset = startAt ? Date.parse(startAt) - Date.now() : 0;
   const now = () => Date.now() + offset;
   const start = () => startServer(readConfig(settings), { now, webFolder });

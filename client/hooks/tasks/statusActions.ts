@@ -2,7 +2,7 @@ import { missingSteps, viewerStatus, type Task, type TaskStatus } from '@muster/
 import { create } from 'zustand';
 import { openPath } from '@/hooks/useOpen';
 import { useOutbox } from '@/services/offline/outbox';
-import { queueStatus, waitingChanges } from '@/services/tasks/changes';
+import { queueChange, queueStatus, waitingChanges } from '@/services/tasks/changes';
 import { applyChanges } from '@/services/tasks/pending';
 import { saveTypedAnswer } from '@/services/tasks/typedAnswers';
 import { opensLater } from '@/services/tasks/work';
@@ -49,16 +49,15 @@ function mayClose({ progress }: Task): Promise<boolean> {
   return askToConfirm({ title: 'Close this task for everyone?', message, action: 'Close for everyone' });
 }
 
-/** Every way of finishing goes through this. It works offline, and resolves to whether the change was made. */
+/** Every way of finishing goes through this. It works offline, and resolves to the change's id if it was made. */
 export async function changeStatus(
   task: Task,
   status: TaskStatus,
   scope: Scope = 'mine',
   showTask = () => openPath(`/tasks/${task.id}`),
-): Promise<boolean> {
+): Promise<string | undefined> {
   const isAllowed = status !== 'done' || (await (scope === 'task' ? mayClose(task) : mayFinish(task, showTask)));
-  if (isAllowed) queueStatus(task, status, scope);
-  return isAllowed;
+  return isAllowed ? queueStatus(task, status, scope) : undefined;
 }
 
 /** For a list or the board, where the task may leave the screen. */
@@ -69,9 +68,11 @@ export async function changeStatusWithUndo(
   showTask?: () => void,
 ): Promise<boolean> {
   const before = scope === 'task' ? task.status : viewerStatus(task);
-  if (!(await changeStatus(task, status, scope, showTask))) return false;
+  const undoes = await changeStatus(task, status, scope, showTask);
+  if (!undoes) return false;
+  const undo = () => queueChange(task, { type: 'status', status: before, scope, undoes, baseVersion: task.version });
   const verb = { open: 'Reopened', inProgress: 'Started', done: 'Finished', cancelled: 'Cancelled' }[status];
-  toast.done(`${verb}: ${task.title}`, { label: 'Undo', onPress: () => queueStatus(task, before, scope) });
+  toast.done(`${verb}: ${task.title}`, { label: 'Undo', onPress: undo });
   return true;
 }
 

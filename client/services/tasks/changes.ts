@@ -87,12 +87,14 @@ export function waitingChanges(entries: OutboxEntry[]): Map<string, TaskChange[]
   return byTask;
 }
 
-export function queueChange({ id, title }: Pick<Task, 'id' | 'title'>, action: TaskAction): void {
+/** Returns the change's id. */
+export function queueChange({ id, title }: Pick<Task, 'id' | 'title'>, action: TaskAction): string {
   const deviceId = storedDeviceId.read() ?? randomUUID();
   storedDeviceId.write(deviceId);
   const at = timeNow();
   const origin = { changeId: randomUUID(), deviceId, at, lastContactAt: lastContact.read() ?? at };
   taskOutbox.enqueue({ ...action, taskId: id, title, origin });
+  return origin.changeId;
 }
 
 export const queueStatus = (task: Task, status: TaskStatus, scope: 'mine' | 'task' = 'mine', reason?: string) =>

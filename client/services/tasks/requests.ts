@@ -28,8 +28,8 @@ export function requestFor(change: TaskChange) {
       return call(taskRoutes.update, { params, body: { ...fields, baseVersion, baseChecklist, scope, origin } });
     }
     case 'status': {
-      const { status, scope, reason, baseVersion } = change;
-      return call(taskRoutes.setStatus, { params, body: { status, scope, reason, baseVersion, origin } });
+      const { status, scope, reason, undoes, baseVersion } = change;
+      return call(taskRoutes.setStatus, { params, body: { status, scope, reason, undoes, baseVersion, origin } });
     }
     case 'tick': {
       const { itemId, done, value, seenText, despiteChange } = change;

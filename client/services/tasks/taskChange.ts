@@ -29,7 +29,14 @@ export interface StepAnswer {
 export type TaskAction =
   | ({ type: 'create'; fields: Fields & { title: string }; names: Names } & NewTaskLinks)
   | ({ type: 'edit'; fields: Fields; baseVersion: number } & EditOptions)
-  | { type: 'status'; status: TaskStatus; scope: 'mine' | 'task'; reason?: string; baseVersion: number }
+  | {
+      type: 'status';
+      status: TaskStatus;
+      scope: 'mine' | 'task';
+      reason?: string;
+      undoes?: string;
+      baseVersion: number;
+    }
   | ({ type: 'tick'; itemId: string; seenText?: string; despiteChange?: boolean } & StepAnswer)
   | { type: 'comment'; body: string; mentioned: { id: string; name: string }[]; attachments?: Attachment[] }
   | { type: 'delete'; scope?: 'task' | 'series' }

@@ -147,6 +147,7 @@ const fieldChangeSchema = z.object({
     'answer',
     'checkedBy',
     'review',
+    'undo',
   ]),
   from: z.string().nullable(),
   to: z.string().nullable(),

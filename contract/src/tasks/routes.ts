@@ -119,6 +119,8 @@ export const taskRoutes = defineRoutes({
       /** An assignee's `cancelled` means that they could not do it. A creator says so with `mine` and a reason. */
       scope: z.enum(['mine', 'task']).optional(),
       reason: reason.optional(),
+      /** The `changeId` of the caller's own reopening. If the work is untouched since, it comes back as it was. */
+      undoes: idSchema.optional(),
       origin,
     }),
   },

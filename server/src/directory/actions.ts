@@ -4,7 +4,7 @@ import { recordAudit } from '../audit';
 import { batchesOf, newId, publishToPeople, rowInserter, type Tx, type UserActor } from '../platform';
 import { accessPerson, directorySetting } from './access';
 import { recountPeople } from './counts';
-import { addressesChanged, peopleChanged, peopleDisabled, peopleEnabled } from './hooks';
+import { addressesChanged, peopleChanged, peopleDisabled, peopleEnabled, rolesChanged } from './hooks';
 import { INDEXED_COLUMNS, indexNames, reindexNames } from './nameIndex';
 import { searchColumns } from './names';
 import { presentUser } from './presenters';
@@ -112,6 +112,7 @@ export async function updatePeople(tx: Tx, updates: PersonUpdate[]): Promise<Use
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   for (const [hook, some] of [
     [addressesChanged, changedIn('email')],
+    [rolesChanged, changedIn('roles')],
     [peopleDisabled, changedIn('status').filter(({ after }) => after.status === 'disabled')],
     [peopleEnabled, changedIn('status').filter(({ after }) => after.status === 'active')],
   ] as const) {

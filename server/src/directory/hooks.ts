@@ -8,6 +8,9 @@ export const peopleDisabled = defineHook<{ userIds: string[] }>();
 export const peopleEnabled = defineHook<{ userIds: string[] }>();
 export const addressesChanged = defineHook<{ userIds: string[] }>();
 
+/** People whose roles changed, or who have stopped leading a site or a region. */
+export const rolesChanged = defineHook<{ userIds: string[] }>();
+
 /** People who were created, or whose site, department, status or `isExternal` changed. It fires after those above. */
 export const peopleChanged = defineHook<{ changes: { before: UserRow | null; after: UserRow }[] }>();
 

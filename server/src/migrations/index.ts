@@ -11,6 +11,7 @@ import { format1 } from './format1';
 import { groups2 } from './groups2';
 import { hubs2 } from './hubs2';
 import { idempotency2 } from './idempotency2';
+import { taskEntries2 } from './taskEntries2';
 import { tasks2 } from './tasks2';
 import { tasks3 } from './tasks3';
 import { platform2 } from './platform2';
@@ -38,4 +39,5 @@ export const allMigrations: Migrations = {
   'apiTokens/2': apiTokens2,
   'publications/2': publications2,
   'siteDevices/2': siteDevices2,
+  'taskEntries/2': taskEntries2,
 };

@@ -3,13 +3,22 @@ import type { ChecklistItem, PersonRef, Task, Work } from '@muster/contract';
 import { loadPersonRefs } from '../directory';
 import { loadGroups } from '../groups';
 import { isoTime, notFound, optionalIsoTime, type Scope } from '../platform';
-import { isCheckerOf, isOwnWork, maySee, maySeePeople, maySeeWorkOf, viewerOf, type Viewer } from './access';
+import {
+  isCheckerOf,
+  isOwnWork,
+  maySee,
+  maySeePeople,
+  maySeeWorkOf,
+  seesOnlyReports,
+  viewerOf,
+  type Viewer,
+} from './access';
 import { opensAtOf, reminderTime } from './dueTimes';
 import { loadOversight } from './publications/oversight';
 import { loadAnswers } from './queries/answers';
 import { forPairs, loadParts } from './queries/parts';
 import { loadTimeZones, remindsByMorning } from './queries/timeZones';
-import { attachmentsOn, reasonOf, repeatOf, soleAssigneeOf, stepsOf, type StoredStep } from './rows';
+import { attachmentsOn, NOT_STARTED, reasonOf, repeatOf, soleAssigneeOf, stepsOf, type StoredStep } from './rows';
 import { NO_DUE, SHARED, type TaskAnswerRow, type TaskPartRow, type TaskRow, type WorkColumns } from './tables';
 
 type PersonLookup = (id: string) => PersonRef;
@@ -115,9 +124,19 @@ function partToShow(row: TaskRow, viewer: Viewer, details: Details, personId?: s
   return personId || isOnOwnLists ? part : undefined;
 }
 
+/** What was published, without what the site has made of it. */
+const asPublished = (row: TaskRow): TaskRow => ({
+  ...row,
+  ...NOT_STARTED,
+  commentCount: 0,
+  attachments: JSON.stringify(attachmentsOn(row).filter((file) => file.addedBy === row.publicationId)),
+});
+
 /** A task as one viewer sees it, with their own part or that of `personId`. */
-export function presentFor(row: TaskRow, viewer: Viewer, details: Details, personId?: string): Task {
+export function presentFor(stored: TaskRow, viewer: Viewer, details: Details, personId?: string): Task {
   const { person, answers } = details;
+  const isForManager = seesOnlyReports(stored, viewer);
+  const row = isForManager ? asPublished(stored) : stored;
   const part = partToShow(row, viewer, details, personId);
   const isForEveryone = row.groupMode === 'everyone';
   const shownId = personId ?? viewer.userId;
@@ -155,7 +174,7 @@ export function presentFor(row: TaskRow, viewer: Viewer, details: Details, perso
     cause: row.cause,
     review: row.review,
     reason: presentReason(row, person),
-    progress: progressOf(row),
+    progress: isForManager ? null : progressOf(row),
     myStatus: ownPart ? (ownPart.excusedAt === null ? ownPart.status : 'cancelled') : null,
     part: part ? presentPart(part, seesWork ? presentReason(part, person) : null) : null,
     hasPeople: row.hasPeople === 1 && maySeePeople(row, viewer),

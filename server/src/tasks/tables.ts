@@ -134,6 +134,8 @@ export interface TaskEntryRow {
   mentions: string;
   changes: string;
   attachments: string;
+  /** On a reopening, the JSON of the work as it stood before, so that Undo can bring it back. */
+  reopenedWork: string | null;
   createdAt: number;
 }
 

@@ -121,3 +121,38 @@ test("a leaver's work can be accepted, but not sent back to nobody", async () =>
   expect((await decide('sentBack')).body.code).toBe('noAssignee');
   expect((await decide('accepted')).body.progress.done).toBe(1);
 });
+
+test('undoing a reopening brings back who finished it, when, and its check, unless the work was touched meanwhile', async () => {
+  const { server, maya, ana, wei, group } = await depot({ startAt });
+  const fields = { checklist: [{ text: 'Lock up' }], checkedBy: 'creator' };
+  const shared = await create(maya, { ...fields, assigneeGroupId: group.id });
+  const each = await create(maya, { ...fields, ...forEveryone(group) });
+  const reopen = async (person, task) => {
+    const made = madeAt(server.now());
+    await move(person, task, 'open', made);
+    return { undoes: made.origin.changeId, ...madeAt(server.now()) };
+  };
+  for (const task of [shared, each]) {
+    await move(ana, task, 'done');
+    await review(maya, task, 'accepted', { userId: ana.id });
+  }
+  const before = [await read(ana, shared), await read(ana, each)];
+  await server.advance(HOUR);
+
+  await move(maya, shared, 'done', await reopen(maya, shared));
+  const undo = await reopen(ana, each);
+  await move(wei, each, 'inProgress');
+  await move(ana, each, 'done', undo);
+  await move(ana, each, 'done', undo);
+  const { completedAt } = before[0];
+  expect(await read(ana, shared)).toMatchObject({ assigneeUserId: ana.id, completedAt, review: 'accepted' });
+  expect((await read(ana, each)).part).toEqual(before[1].part);
+  expect(await maya.all(taskRoutes.toCheck)).toEqual([]);
+
+  for (const task of [shared, each]) {
+    const late = await reopen(ana, task);
+    await answer(ana, task, 0, { done: true });
+    await move(ana, task, 'done', late);
+  }
+  expect(await maya.all(taskRoutes.toCheck)).toHaveLength(2);
+});

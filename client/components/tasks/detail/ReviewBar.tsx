@@ -18,6 +18,7 @@ export function ReviewBar({ task, name, onReviewed }: Props) {
   // The work that was on screen when the sheet opened, whatever has arrived since.
   const [sendingBack, setSendingBack] = useState<Pick<Props, 'task' | 'name'>>();
   const accept = useAction(() => review(task, 'accepted').then(onReviewed));
+  const isTooLate = sendingBack?.task.groupMode === 'everyone' && sendingBack.task.cause === 'missed';
   return (
     <ActionBar>
       <Button
@@ -30,8 +31,12 @@ export function ReviewBar({ task, name, onReviewed }: Props) {
       <Button label="Accept" className="flex-1" loading={accept.isPending} onPress={accept.run} />
       {sendingBack && (
         <ReasonSheet
-          title="What needs doing again?"
-          message={`It reopens for ${sendingBack.name ?? 'the person who did it'}, with your reason.`}
+          title={isTooLate ? 'What was wrong?' : 'What needs doing again?'}
+          message={
+            isTooLate
+              ? 'Its day is over, so it cannot be done again. It goes on record as missed, with your reason.'
+              : `It reopens for ${sendingBack.name ?? 'the person who did it'}, with your reason.`
+          }
           action="Send it back"
           onSubmit={(reason) => review(sendingBack.task, 'sentBack', reason).then(onReviewed)}
           onClose={() => setSendingBack(undefined)}

@@ -40,6 +40,8 @@ function TaskBody({ task, changes, isUnsent }: { task: Task; changes: TaskChange
   const content = useRef<NativeView>(null);
   const [isCommenting, setCommenting] = useState(false);
   const isOthers = showsOtherPart(task, useMe().id);
+  // A manager may open a report's part of a published task, and nothing else of it.
+  const seesOnlyPart = isOthers && !task.hasPeople;
   const reveal = useCallback(
     (target: NativeView) =>
       content.current && target.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y })),
@@ -57,13 +59,15 @@ function TaskBody({ task, changes, isUnsent }: { task: Task; changes: TaskChange
             {task.source && <TextButton label="See the message" onPress={() => openLink(messagePath(task.source!))} />}
             <Steps task={task} onReveal={reveal} />
             {isOthers ? (
-              <TextButton label="See the whole task" onPress={() => router.push(`/tasks/${task.id}`)} />
+              !seesOnlyPart && (
+                <TextButton label="See the whole task" onPress={() => router.push(`/tasks/${task.id}`)} />
+              )
             ) : (
               <WhoHasDoneIt task={task} />
             )}
             {!isUnsent && !isOthers && <TaskFiles task={task} />}
             <TaskTimeline task={task} waiting={changes} isUnsent={isUnsent}>
-              {!isCommenting && (
+              {!isCommenting && !seesOnlyPart && (
                 <TextButton label="Add a comment" onPress={() => (setCommenting(true), scrollToEnd())} />
               )}
             </TaskTimeline>

@@ -54,7 +54,7 @@ function Details({ task, now }: { task: Task; now: number }) {
         label="Checked by"
         value={checkedBy && (checkedBy === 'creator' ? task.creator.name : CHECKER_LABELS[checkedBy])}
       />
-      <Fact label="Whole task" value={task.groupMode === 'everyone' && workLabel(task, task)} />
+      <Fact label="Whole task" value={task.progress && workLabel(task, task)} />
       <Fact label="Created" value={formatMoment(task.createdAt, now)} />
     </Card>
   );
@@ -66,7 +66,7 @@ function Reason({ work: { reason, cause }, now }: { work: Work; now: number }) {
     <View role="status" className="flex-row gap-2 rounded-xl border border-danger p-3">
       <Icon name={cause ? 'block' : 'undo'} size={20} color="danger" />
       <View className="flex-1">
-        <Text weight="medium">{`${reason.by.name} ${cause ? 'couldn’t do it' : 'sent this back'} · ${formatWhen(reason.at, now)}`}</Text>
+        <Text weight="medium">{`${reason.by.name} ${cause === 'couldNot' ? 'couldn’t do it' : 'sent this back'} · ${formatWhen(reason.at, now)}`}</Text>
         <Text selectable>{reason.text}</Text>
       </View>
     </View>

@@ -37,12 +37,9 @@ function CommentRow({ entry: { actor, body, mentioned, attachments }, when }: { 
 }
 
 function ChangeRow({ entry, shownFileIds, now }: { entry: TimelineEntry; shownFileIds: string[]; now: number }) {
-  // Sending back says that it was reopened.
-  const isReview = entry.changes.some(({ field }) => field === 'review');
-  const changes = entry.changes
-    .filter(({ field }) => !isReview || field === 'review')
-    .map((change) => changeLabel(change, entry, now))
-    .join(', ');
+  // Sending back and undoing each say all that happened.
+  const main = entry.changes.find(({ field }) => field === 'review' || field === 'undo');
+  const changes = (main ? [main] : entry.changes).map((change) => changeLabel(change, entry, now)).join(', ');
   return (
     <View className="gap-1">
       <Text

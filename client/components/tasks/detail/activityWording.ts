@@ -69,6 +69,8 @@ export function changeLabel(change: FieldChange, entry: TimelineEntry, now: numb
       const what = about ? `${about}’s work` : 'this';
       return to === 'accepted' ? `accepted ${what}` : `sent ${what} back`;
     }
+    case 'undo':
+      return 'undid the reopening';
     case 'deleted':
       return to ? 'deleted this' : 'restored this';
   }

@@ -1,7 +1,7 @@
 import type { RouteRequest, siteAdminRoutes } from '@muster/contract';
 import { requireRecentAuth } from '../../accounts';
 import { recordAudit } from '../../audit';
-import type { RegionRow, SiteRow, UserRow } from '../../directory';
+import { rolesChanged, type RegionRow, type SiteRow, type UserRow } from '../../directory';
 import { addMembers, lockGroups, publishMembers, removeMembers, storeRole } from '../../groups';
 import {
   yieldingBatches,
@@ -49,6 +49,7 @@ export async function endSiteLeads(tx: Tx, actor: Actor, site: Pick<SiteRow, 'id
   await removeMembers(tx, site.id, userIds);
   if ((await storeRole(tx, site.id, userIds, 'member')).length > 0) await publishMembers(tx, site.id);
   await auditLeads(tx, actor, 'lead.ended', userIds, { site: site.name });
+  await rolesChanged.fire(tx, { userIds });
 }
 
 export async function addRegionLeads(tx: Tx, actor: Actor, region: Pick<RegionRow, 'id' | 'name'>, userIds: string[]) {
@@ -64,6 +65,7 @@ export async function endRegionLeads(tx: Tx, actor: Actor, region: Pick<RegionRo
   if (userIds.length === 0) return;
   await tx.db.deleteFrom('regionLeads').where('regionId', '=', region.id).where('userId', 'in', userIds).execute();
   await auditLeads(tx, actor, 'lead.ended', userIds, { region: region.name });
+  await rolesChanged.fire(tx, { userIds });
 }
 
 /** Being a lead is granted as a role is: by an admin who has lately proved who they are. */

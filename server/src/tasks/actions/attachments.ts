@@ -3,7 +3,7 @@ import { accessMessage } from '../../chat';
 import { attachFiles, copyFiles, detachFiles } from '../../files';
 import { ApiError, defineBatchJob, forbidden, invalid, schedule } from '../../platform';
 import type { Context, Scope, Tx, UserActor } from '../../platform';
-import { accessTask, loadTasks, lockTask, maySeeWorkOf, viewTask, type Caller } from '../access';
+import { accessTask, loadTasks, lockTask, maySeeWorkOf, seesOnlyReports, viewTask, type Caller } from '../access';
 import { partsOf } from '../queries/parts';
 import { attachmentsOn } from '../rows';
 import { SHARED, type TaskRow } from '../tables';
@@ -24,7 +24,8 @@ async function maySeeFiles(scope: Scope, actor: UserActor, holderId: string): Pr
   const task = await viewTask(scope, actor, taskId!).catch((error) => {
     if (!(error instanceof ApiError)) throw error;
   });
-  return !!task && (ownerId === SHARED || maySeeWorkOf(task, task.viewer, ownerId));
+  if (!task) return false;
+  return ownerId === SHARED ? !seesOnlyReports(task, task.viewer) : maySeeWorkOf(task, task.viewer, ownerId);
 }
 
 export const taskFileHolders = { task: maySeeFiles, taskComments: maySeeFiles, taskAnswers: maySeeFiles };

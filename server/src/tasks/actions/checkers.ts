@@ -1,6 +1,7 @@
 import { isInList, type Tx } from '../../platform';
 import { publishToEach } from '../events';
 import { groupBy } from '../groupBy';
+import { ownerIdsOf } from '../publications/access';
 import { loadOversight } from '../publications/oversight';
 import { adminIdsOf, isActivePerson, partsOf } from '../queries/parts';
 import { followingCreator } from '../rows';
@@ -9,21 +10,30 @@ import { updateParts } from './parts';
 
 export const checkersKey = (task: TaskRow) => `${task.checkedBy} ${task.creatorId} ${task.assigneeGroupId}`;
 
+/** Of a publication's owners, those who can still see this copy, its author first. */
+async function ableOwnerIds(tx: Tx, task: TaskRow): Promise<string[]> {
+  const ownerIds = [...new Set([task.creatorId, ...(await ownerIdsOf(tx, task.publicationId!))])];
+  const oversightOf = await loadOversight(tx, [task], ownerIds);
+  const ableIds: string[] = [];
+  for (const id of ownerIds) if (oversightOf(task, id)?.isOwner && (await isActivePerson(tx, id))) ableIds.push(id);
+  return ableIds;
+}
+
 /**
  * Returns who is to check the work that these people did: the creator, the group for its admins, or nobody. Each of the
- * two stands in for the other. Where only a creator who has left can do it, the work waits for their successor.
+ * two stands in for the other. Where only a creator who has left can do it, the work waits for their successor, unless
+ * it was published: that goes to another of its owners, and with none it needs no check.
  */
 async function loadCheckerChoice(tx: Tx, task: TaskRow) {
-  const [adminIds, isCreatorHere] = [
-    await adminIdsOf(tx, task.assigneeGroupId),
-    (await isActivePerson(tx, task.creatorId)) &&
-      (!task.publicationId || (await loadOversight(tx, [task], [task.creatorId]))(task, task.creatorId)?.isOwner),
-  ];
+  const adminIds = await adminIdsOf(tx, task.assigneeGroupId);
+  const ownerIds = task.publicationId ? await ableOwnerIds(tx, task) : [task.creatorId];
+  const isOwnerHere = ownerIds.length > 0 && (await isActivePerson(tx, ownerIds[0]!));
   return (doerIds: (string | null)[]): string | null => {
-    const creator = doerIds.includes(task.creatorId) ? null : task.creatorId;
+    const owner = ownerIds.find((id) => !doerIds.includes(id)) ?? null;
     const admins = adminIds.some((id) => !doerIds.includes(id)) ? task.assigneeGroupId : null;
-    if (task.checkedBy === 'groupAdmins') return admins ?? creator;
-    return task.checkedBy && creator && (isCreatorHere ? creator : (admins ?? creator));
+    if (task.checkedBy === 'groupAdmins') return admins ?? owner;
+    if (!task.checkedBy || doerIds.includes(task.creatorId)) return null;
+    return isOwnerHere ? owner : (admins ?? owner);
   };
 }
 
@@ -60,6 +70,6 @@ export const mayAwaitCheck = (task: TaskRow) =>
   task.review === 'waiting' || (task.checkedBy !== null && task.hasPeople === 1 && task.groupMode !== 'everyone');
 
 export async function publishToCheckers(tx: Tx, task: TaskRow): Promise<void> {
-  const creator = task.publicationId && task.checkedBy === 'creator' ? [task.creatorId] : followingCreator(task);
-  publishToEach(tx, 'task:toCheck', [...creator, ...(await adminIdsOf(tx, task.assigneeGroupId))]);
+  const ownerIds = task.publicationId ? await ownerIdsOf(tx, task.publicationId) : followingCreator(task);
+  publishToEach(tx, 'task:toCheck', [...ownerIds, ...(await adminIdsOf(tx, task.assigneeGroupId))]);
 }

@@ -5,7 +5,7 @@ import { accessTask, isCheckerOf, isOwnWork, viewersAmong, type AccessedTask, ty
 import { notifyAboutTask } from '../notices/notify';
 import { findPart, isActivePerson } from '../queries/parts';
 import { isClosed, NOT_STARTED, reasonOf, soleAssigneeOf } from '../rows';
-import type { Reason, TaskPartRow, TaskRow } from '../tables';
+import type { Reason, TaskPartRow, TaskRow, WorkColumns } from '../tables';
 import { withFieldVersions } from './origin';
 import { storePart } from './parts';
 import { savePartChange, saveTask } from './save';
@@ -29,13 +29,18 @@ export async function reviewWork(tx: Tx, actor: Caller, id: string, request: Dec
   const isSentBack = decision === 'sentBack';
   if (isSentBack && !reason) throw invalid('Say why it is sent back.', 'reason');
   // Sending it back with another reason is no retry: the person would never get that reason.
-  if (part.review === decision && (!isSentBack || reasonOf(part)?.text === reason)) return task;
+  if (isSentBack ? part.cause !== 'couldNot' && reasonOf(part)?.text === reason : part.review === decision) return task;
   if (part.review !== 'waiting' || (finishedAt && Date.parse(finishedAt) !== part.completedAt)) {
     throw conflict('This work has been checked, reopened or done again meanwhile.', 'notWaiting');
   }
 
   const why: Reason = { text: reason!, byId: actor.id, at: tx.now() };
-  const work = isSentBack ? { ...NOT_STARTED, review: decision, reason: JSON.stringify(why) } : { review: decision };
+  // Nobody can do it again once its occurrence has closed, so this person has missed it as the others did.
+  const isTooLate = isSentBack && task.groupMode === 'everyone' && task.cause === 'missed';
+  const outcome: Partial<WorkColumns> = isTooLate
+    ? { status: 'cancelled', cause: 'missed', completedAt: task.completedAt }
+    : { review: decision };
+  const work = isSentBack ? { ...NOT_STARTED, ...outcome, reason: JSON.stringify(why) } : outcome;
   const note: FieldChange = { field: 'review', from: 'waiting', to: decision };
   const change = { actor, reason, notes: [note], quiet: true };
   let after: TaskRow;
@@ -43,13 +48,14 @@ export async function reviewWork(tx: Tx, actor: Caller, id: string, request: Dec
     after = await saveTask(tx, task, work, change);
   } else {
     // A mover gets published work again at their new site.
-    if (isSentBack && part.removedAt && !(task.publicationId && (await isActivePerson(tx, part.assigneeId)))) {
+    const isReopened = isSentBack && !isTooLate;
+    if (isReopened && part.removedAt && !(task.publicationId && (await isActivePerson(tx, part.assigneeId)))) {
       throw conflict(
         'This person no longer has the task, so nobody would do it again. Accept it, or make a new task.',
         'noAssignee',
       );
     }
-    if (isSentBack && task.groupMode === 'everyone' && isClosed(task)) {
+    if (isReopened && task.groupMode === 'everyone' && isClosed(task)) {
       throw conflict('This task has been closed. Reopen it to send work back.', 'closed');
     }
     const fieldVersions = withFieldVersions(part.fieldVersions, isSentBack ? ['status'] : [], task.version + 1);
@@ -60,7 +66,8 @@ export async function reviewWork(tx: Tx, actor: Caller, id: string, request: Dec
   if (isSentBack) {
     const doerIds = await viewersAmong(tx, after, [part.completedBy!, part.assigneeId]);
     const extras = { body: `${task.title}: ${reason}`, mailIfUnseen: true };
-    await notifyAboutTask(tx, actor, doerIds, after, `${actor.name} sent a task back`, extras);
+    const title = `${actor.name} ${isTooLate ? 'did not accept your work' : 'sent a task back'}`;
+    await notifyAboutTask(tx, actor, doerIds, after, title, extras);
   }
   return after;
 }

@@ -75,6 +75,7 @@ async function recordInTimeline(tx: Tx, before: TaskRow, after: TaskRow, aspects
       mentions: '[]',
       changes: JSON.stringify(changes),
       attachments: '[]',
+      reopenedWork: null,
       createdAt: timeOfChange(tx, change.origin, after.createdAt),
       ...change.entry,
     },

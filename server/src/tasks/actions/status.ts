@@ -15,10 +15,12 @@ import { changedSinceBase, changedTogether, editConflict, timeOfChange, wasAppli
 import type { ChangeBasis } from './origin';
 import { storePart } from './parts';
 import { savePartChange, saveTask, type Change } from './save';
+import { reopeningEntry, undoReopening } from './undoReopening';
 
 interface StatusRequest extends ChangeBasis {
   scope?: 'mine' | 'task';
   reason?: string;
+  undoes?: string;
 }
 
 type StatusChange = Pick<Change, 'actor' | 'origin' | 'reason'> & { cause?: CancelCause };
@@ -101,7 +103,8 @@ async function setPartStatus(tx: Tx, actor: Caller, task: AccessedTask, status: 
   });
   if (cause) await notifyOfCouldNot(tx, actor, task, reason);
   const notes: FieldChange[] = [{ field: 'part', from: part.status, to: status, cause }];
-  return savePartChange(tx, task, actor.id, { actor, origin, notes, reason: cause && reason });
+  const entry = reopeningEntry(part, status);
+  return savePartChange(tx, task, actor.id, { actor, origin, notes, reason: cause && reason, entry });
 }
 
 async function setStatusForAll(tx: Tx, actor: Caller, task: AccessedTask, status: TaskStatus, request: StatusRequest) {
@@ -111,7 +114,8 @@ async function setStatusForAll(tx: Tx, actor: Caller, task: AccessedTask, status
   }
   if (task.status === status && !task.cause) return task;
   if (changedSinceBase(task, 'status', request)) throw await editConflict(tx, actor, task, ['status']);
-  return saveStatus(tx, task, status, { actor, origin: request.origin, reason: request.reason });
+  const { origin, reason } = request;
+  return saveStatus(tx, task, status, { actor, origin, reason, entry: reopeningEntry(task, status) });
 }
 
 /** An assignee's cancel means that they could not do it. A creator who is also an assignee has to say so. */
@@ -160,13 +164,15 @@ async function setSoleStatus(tx: Tx, actor: Caller, task: AccessedTask, status: 
     tx,
     task,
     { ...work, assigneeUserId: assigneeAfter(task, status, isWork) },
-    { actor, origin, reason },
+    { actor, origin, reason, entry: reopeningEntry(task, status) },
   );
 }
 
 export async function setStatus(tx: Tx, actor: Caller, id: string, status: TaskStatus, request: StatusRequest = {}) {
   const task = await accessForWork(tx, actor, id, request.origin);
   if (await wasApplied(tx, actor, request.origin)) return task;
+  const restored = request.undoes && (await undoReopening(tx, actor, task, request.undoes, request.origin));
+  if (restored) return restored;
   const isForEveryone = task.groupMode === 'everyone';
   if (isForEveryone && request.scope === 'task') return setStatusForAll(tx, actor, task, status, request);
   await requireAssignee(tx, task);

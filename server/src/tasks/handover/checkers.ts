@@ -1,4 +1,4 @@
-import { peopleDisabled } from '../../directory';
+import { peopleDisabled, rolesChanged, sitesSaved } from '../../directory';
 import { groupChanged, joinedGroups, membersLeft } from '../../groups';
 import { defineListJob, isInList, SYSTEM, type Scope, type Tx } from '../../platform';
 import { lockTask } from '../access';
@@ -24,8 +24,19 @@ export const awaitingCheck = ({ db }: Scope) =>
     .where('checkerId', 'is not', null)
     .where('taskParts.listState', '=', 'done');
 
-const recheck = (tx: Tx, parts: { taskId: string }[]) =>
-  recheckJob.start(tx, { items: parts.map((part) => part.taskId), payload: null });
+const recheck = (tx: Tx, parts: { taskId: string }[], defer = false) =>
+  recheckJob.start(tx, { items: parts.map((part) => part.taskId), payload: null, defer });
+
+const publishedAwaitingCheck = (scope: Scope) =>
+  awaitingCheck(scope).where(({ exists, selectFrom }) =>
+    exists(selectFrom('publicationCopies as copy').select('placeId').whereRef('copy.taskId', '=', 'taskParts.taskId')),
+  );
+
+/** Moves on the published work that waits for these people, wherever they no longer see it. */
+export async function recheckPublished(tx: Tx, { userIds }: { userIds: string[] }): Promise<void> {
+  const waiting = publishedAwaitingCheck(tx).where(isInList(tx.db, 'checkerId', userIds));
+  await recheck(tx, await waiting.execute(), true);
+}
 
 /** Moves on the work that none of the group's remaining admins may check. */
 async function recheckGroup(tx: Tx, { groupId }: { groupId: string }): Promise<void> {
@@ -51,7 +62,18 @@ export const checkerListeners = [
       await awaitingCheck(tx)
         .where(isInList(tx.db, 'checkerId', checkerIds))
         .execute(),
+      // A leaver's publications get their new author first.
+      true,
     );
+  }),
+  rolesChanged.listen(recheckPublished),
+  membersLeft.listen(recheckPublished),
+  // A site can move out of the region of the lead who published to it.
+  sitesSaved.listen(async (tx, { changed }) => {
+    if (changed.length === 0) return;
+    const siteIds = changed.map(({ id }) => id);
+    const waiting = publishedAwaitingCheck(tx).where(isInList(tx.db, 'audienceId', siteIds));
+    await recheck(tx, await waiting.execute(), true);
   }),
   membersLeft.listen(recheckGroup),
   groupChanged.listen(recheckGroup),

@@ -1,14 +1,14 @@
-import { peopleChanged, peopleDisabled, sitesSaved } from '../../directory';
+import { peopleChanged, peopleDisabled, rolesChanged, sitesSaved } from '../../directory';
 import { groupArchived, membersJoined, membersLeft, type MembershipChange } from '../../groups';
-import { batchesOf, defineListJob, isInList, type Tx } from '../../platform';
+import { batchesOf, defineListJob, isInList, schedule, type Tx } from '../../platform';
 import { taskSaved } from '../actions/save';
 import { lockPublication } from './access';
 import { publishChangeSoon } from './events';
 import { withAbleAuthor } from './owners';
 import { audienceOf } from './rights';
-import { runErrands, type Errand } from './sending/errands';
+import { errandsForCopy, runErrands, type Errand } from './sending/errands';
 import { loadPlan } from './sending/plan';
-import { reviseSoon } from './sending/timer';
+import { publicationTimerJob, reviseSoon } from './sending/timer';
 import { loadCopy, recountCopy } from './tallies';
 
 /** Each person may be at another site, and so cost a save of their own. */
@@ -35,6 +35,13 @@ async function followPeople(tx: Tx, publicationIds: string[], userIds: string[])
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
+const openPublicationIdsOf = async (tx: Tx, authorIds: string[]) =>
+  idsOf(
+    await openPublications(tx)
+      .where(isInList(tx.db, 'authorId', authorIds))
+      .execute(),
+  );
+
 async function publishedTo(tx: Tx, groupId: string) {
   const open = await openPublications(tx).where('audience', 'like', `%${groupId}%`).execute();
   return open.filter((publication) => audienceOf(publication).groupIds.includes(groupId));
@@ -58,7 +65,7 @@ export const publicationListeners = [
       await tx.db.updateTable('publicationCopies').set({ reopenedAt: tx.now() }).where('taskId', '=', taskId).execute();
     // A mover's work can arrive late or be sent back, which changes whether their new site is to ask them.
     if (isReopened || (former && former.departed !== tally.departed)) {
-      await followJob.start(tx, { items: [{ taskId }], payload: publicationId, defer: true });
+      await followJob.start(tx, { items: await errandsForCopy(tx, taskId), payload: publicationId, defer: true });
     }
   }),
 
@@ -77,12 +84,13 @@ export const publicationListeners = [
   groupArchived.listen(async (tx, { groupId }) => reviseSoon(tx, idsOf(await publishedTo(tx, groupId)))),
 
   peopleDisabled.listen(async (tx, { userIds }) => {
-    const ids = idsOf(
-      await openPublications(tx)
-        .where(isInList(tx.db, 'authorId', userIds))
-        .execute(),
-    );
+    const ids = await openPublicationIdsOf(tx, userIds);
     for (const id of ids) await withAbleAuthor(tx, await lockPublication(tx, id));
     await reviseSoon(tx, ids);
+  }),
+  // The timer hands it to someone with whom it is shared, or resumes it.
+  rolesChanged.listen(async (tx, { userIds }) => {
+    for (const id of await openPublicationIdsOf(tx, userIds))
+      await schedule(tx, publicationTimerJob, { key: id, payload: id });
   }),
 ];

@@ -2,6 +2,7 @@ import { MAX_PUBLICATION_SHARES } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { requireActivePeople } from '../../directory';
 import { conflict, invalid, SYSTEM, type Tx, type UserActor } from '../../platform';
+import { recheckPublished } from '../handover/checkers';
 import { isActivePerson } from '../queries/parts';
 import { accessOwnPublication, ownerIdsOf } from './access';
 import { publishChangeTo } from './events';
@@ -94,6 +95,7 @@ export async function sharePublication(tx: Tx, actor: UserActor, id: string, use
   } else {
     if (userId === publication.authorId) throw conflict('Hand it over before you remove its author.');
     await removeOwner(tx, id, userId);
+    await recheckPublished(tx, { userIds: [userId] });
   }
   publishChangeTo(tx, id, [...ownerIds, userId]);
 }

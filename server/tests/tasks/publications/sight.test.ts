@@ -218,3 +218,24 @@ test('an author who keeps only their own site no longer decides for the rest, an
   await server.advance();
   expect(await statusOf(mo, publicationRoutes.get, { params: ballot })).toBe(404);
 });
+
+test('a manager gets a report’s part and what was published, and nothing that the site has made of it', async () => {
+  const { priya, ana, mo, omar, tomas, publish } = await organisation();
+  const [poster, own, inComment] = [await uploadPhoto(priya), await uploadPhoto(tomas), await uploadPhoto(tomas)];
+  await publish({ ...EACH, checkedBy: 'creator', fileIds: [poster.fileId] });
+  const copy = await taskOf(tomas);
+  await tomas.call(taskRoutes.attach, { params: copy, body: { fileIds: [own.fileId] } });
+  await tomas.call(taskRoutes.comment, { params: copy, body: { body: 'See this', fileIds: [inComment.fileId] } });
+  await finish(tomas);
+
+  const bare = { progress: null, commentCount: 0, review: null, attachments: [{ fileId: poster.fileId }] };
+  expect(await mo.call(taskRoutes.get, { params: copy })).toMatchObject(bare);
+  expect(await mo.call(taskRoutes.part, { params: { id: copy.id, userId: omar.id } })).toMatchObject({
+    ...bare,
+    part: { userId: omar.id, status: 'open' },
+  });
+  const opens = (person) =>
+    Promise.all([poster, own, inComment].map((params) => statusOf(person, fileRoutes.download, { params })));
+  expect(await opens(mo)).toEqual([200, 404, 404]);
+  expect(await opens(ana)).toEqual([200, 200, 200]);
+});

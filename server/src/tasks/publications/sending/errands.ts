@@ -1,5 +1,5 @@
 import { NO_PLACE } from '@muster/contract';
-import type { Tx } from '../../../platform';
+import { batchesOf, type Tx } from '../../../platform';
 import { lockTask } from '../../access';
 import { saveStatus } from '../../actions/status';
 import { notifyAssignees } from '../../notices/notify';
@@ -9,10 +9,10 @@ import type { CopyRow } from '../tables';
 import { loadCopy } from '../tallies';
 import { closeAsMissed, copiesOf, createCopy, reopenIfDropped, updateContent } from './copies';
 import type { Plan } from './plan';
-import { placePeople } from './recipients';
+import { PEOPLE_PER_LOOSE_COPY, placePeople } from './recipients';
 
 /** A place to give its open occurrence, people to ask, or a copy to bring in line. Each reads the present state. */
-export type Errand = { placeId: string } | { userIds: string[] } | { taskId: string };
+export type Errand = { placeId: string } | { userIds: string[]; slot?: string } | { taskId: string; isPlaced?: true };
 
 /** Those whom a place may have to ask, where each person does it. */
 export function peopleAt({ db }: Tx, plan: Plan, { id }: Place) {
@@ -44,24 +44,38 @@ async function servePlace(tx: Tx, plan: Plan, place?: Place): Promise<void> {
 export const isOver = (tx: Tx, plan: Plan, copy: CopyRow, zone: string) =>
   tx.now() >= plan.closesAt(copy.slot, zone, copy.reopenedAt);
 
-async function alignCopy(tx: Tx, plan: Plan, taskId: string): Promise<void> {
+/** Those who have a copy to do, and with `withRemoved` those who were taken off it and may have to come back. */
+async function peopleToPlace(tx: Tx, taskId: string, withRemoved: boolean): Promise<string[]> {
+  const parts = await partsOf(tx, taskId)
+    .select('assigneeId')
+    .where((part) =>
+      part.or([part('listState', '=', 'unfinished'), ...(withRemoved ? [part('removedAt', 'is not', null)] : [])]),
+    )
+    .execute();
+  return parts.map((part) => part.assigneeId);
+}
+
+/** What brings one copy in line. The people of a large one go first, a few hundred at a time. */
+export async function errandsForCopy(tx: Tx, taskId: string): Promise<Errand[]> {
+  const people = await peopleToPlace(tx, taskId, true);
+  if (people.length <= PEOPLE_PER_LOOSE_COPY) return [{ taskId }];
+  const { slot } = await loadCopy(tx, taskId);
+  return [
+    ...batchesOf(people, PEOPLE_PER_LOOSE_COPY).map((userIds) => ({ userIds, slot })),
+    { taskId, isPlaced: true },
+  ];
+}
+
+async function alignCopy(tx: Tx, plan: Plan, taskId: string, isPlaced = false): Promise<void> {
   let task = await lockTask(tx, taskId);
   const copy = await loadCopy(tx, taskId);
   const place = plan.places.get(copy.placeId);
   if (task.listState === 'unfinished' && isOver(tx, plan, copy, place ? plan.zoneOf(place) : task.timeZone)) {
     task = await closeAsMissed(tx, task);
   }
-  if (task.groupMode === 'everyone') {
-    const parts = await partsOf(tx, taskId)
-      .select('assigneeId')
-      .where((part) => part('listState', '=', 'unfinished').or('removedAt', 'is not', null))
-      .execute();
-    await placePeople(
-      tx,
-      plan,
-      parts.map((part) => part.assigneeId),
-      copy.slot,
-    );
+  // At a place that was dropped, someone may have reopened their part since its people were placed.
+  if (task.groupMode === 'everyone' && !(isPlaced && place)) {
+    await placePeople(tx, plan, await peopleToPlace(tx, taskId, !isPlaced), copy.slot);
     task = await lockTask(tx, taskId);
   }
   // Where each person does it, those who had not finished have just been removed, and the others' work still counts.
@@ -75,8 +89,8 @@ async function alignCopy(tx: Tx, plan: Plan, taskId: string): Promise<void> {
 
 export async function runErrands(tx: Tx, plan: Plan, errands: Errand[]): Promise<void> {
   for (const errand of errands) {
-    if ('taskId' in errand) await alignCopy(tx, plan, errand.taskId);
-    else if ('userIds' in errand) await placePeople(tx, plan, errand.userIds);
+    if ('taskId' in errand) await alignCopy(tx, plan, errand.taskId, errand.isPlaced);
+    else if ('userIds' in errand) await placePeople(tx, plan, errand.userIds, errand.slot);
     else await servePlace(tx, plan, plan.places.get(errand.placeId));
   }
 }

@@ -7,7 +7,7 @@ import { publishChangeSoon } from '../events';
 import type { Place } from '../places';
 import type { CopyRow } from '../tables';
 import { copiesOf } from './copies';
-import { isOver, peopleAt, runErrands, type Errand } from './errands';
+import { errandsForCopy, isOver, peopleAt, runErrands, type Errand } from './errands';
 import { loadPlan, type Plan } from './plan';
 import { PEOPLE_PER_LOOSE_COPY } from './recipients';
 
@@ -85,8 +85,11 @@ export async function startFanOut(tx: Tx, plan: Plan, copies: CopyRow[]): Promis
   for (const copy of copies) {
     const isUnfinished = copy.unfinished > 0 || (copy.isPending && copy.waiting === 0);
     const isMissed = isUnfinished && isOver(tx, plan, copy, plan.zoneOf(plan.places.get(copy.placeId)));
-    if (isMissed || copy.revision !== revision)
-      add({ taskId: copy.taskId }, Math.max(copy.total, groups.get(copy.placeId)?.memberCount ?? 0));
+    if (!isMissed && copy.revision === revision) continue;
+    const size = Math.max(copy.total, groups.get(copy.placeId)?.memberCount ?? 0);
+    const isSplit = plan.publication.groupMode === 'everyone' && size > PEOPLE_PER_BATCH && !isMissed;
+    for (const errand of isSplit ? await errandsForCopy(tx, copy.taskId) : [{ taskId: copy.taskId }])
+      add(errand, 'userIds' in errand ? errand.userIds.length : size);
   }
   if (batches.length > 0) await fanOutJob.start(tx, { key: id, items: batches, payload: id });
 }

@@ -8,8 +8,8 @@ export const useRenameOrganisation = (name: string) =>
   useForm({
     initial: { name },
     schema: consoleRoutes.renameOrganisation.body,
-    async onSubmit(body) {
-      await api(consoleRoutes.renameOrganisation, { body });
+    async onSubmit(body, { base }) {
+      await api(consoleRoutes.renameOrganisation, { body: { ...body, base } });
       await refetch(authRoutes.organisation);
       toast.done('Saved');
     },

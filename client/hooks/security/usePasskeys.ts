@@ -27,8 +27,8 @@ export const useRenamePasskey = ({ id, name }: Passkey, onDone: () => void) =>
   useForm({
     initial: { name },
     schema: passkeyRoutes.rename.body,
-    async onSubmit(body) {
-      await api(passkeyRoutes.rename, { params: { id }, body });
+    async onSubmit(body, { base }) {
+      await api(passkeyRoutes.rename, { params: { id }, body: { ...body, base } });
       await refetch(passkeyRoutes.list);
       onDone();
     },

@@ -27,8 +27,8 @@ export const useRenameSiteDevice = (id: string, device: SiteDevice, onRenamed: (
   useForm({
     initial: { name: device.name },
     schema: siteDeviceRoutes.rename.body,
-    async onSubmit(body) {
-      await api(siteDeviceRoutes.rename, { params: { id, deviceId: device.id }, body });
+    async onSubmit(body, { base }) {
+      await api(siteDeviceRoutes.rename, { params: { id, deviceId: device.id }, body: { ...body, base } });
       refetchSiteDevices();
       onRenamed();
     },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, idSchema, instantSchema, textSchema } from '../common';
+import { baseSchema, idParams, idSchema, instantSchema, textSchema } from '../common';
 import { defineRoutes } from '../route';
 import { clientSchema, signInAnswerSchema, tokenSchema } from './signIn';
 import {
@@ -79,7 +79,7 @@ export const passkeyRoutes = defineRoutes({
     path: '/me/passkeys/:id',
     summary: 'Renames a passkey',
     params: idParams,
-    body: z.object({ name: passkeyName }),
+    body: z.object({ name: passkeyName, base: baseSchema }),
     response: passkeySchema,
   },
   remove: {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accountSchema, ADMINS_AND_HELPDESK } from '../accounts';
-import { emailSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
+import { baseSchema, emailSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import {
   ADMINS_ONLY,
   bulkOutcomeSchema,
@@ -140,6 +140,6 @@ export const consoleRoutes = defineRoutes({
     path: '/admin/organisation',
     summary: 'Sets the name shown on the sign-in screen and in mail',
     access: ADMINS_ONLY,
-    body: z.object({ name: textSchema(1, 80) }),
+    body: z.object({ name: textSchema(1, 80), base: baseSchema }),
   },
 });

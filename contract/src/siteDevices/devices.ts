@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { clientSchema, newPinSchema, signedInSchema, tokenSchema } from '../accounts';
 import { typedPasswordSchema, typedPinSchema } from '../accounts';
-import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
+import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { usernameSchema } from '../directory';
 import { defineRoutes } from '../route';
 
@@ -45,7 +45,7 @@ export const siteDeviceRoutes = defineRoutes({
     path: '/sites/:id/devices/:deviceId',
     summary: 'Renames a device',
     params: deviceParams,
-    body: z.object({ name: nameSchema }),
+    body: z.object({ name: nameSchema, base: baseSchema }),
     response: siteDeviceSchema,
   },
   remove: {

@@ -1,8 +1,8 @@
-import type { PeopleChange, ReviewDecision } from '@muster/contract';
+import type { PeopleChange, ReviewDecision, EditBase } from '@muster/contract';
 import { applyAccountUpdates, organisationSetting, planAccountUpdate, updateAccount } from '../accounts';
 import { recordAudit } from '../audit';
 import { actOnEach, rolesOf, updatePerson, type UserRow } from '../directory';
-import { conflict, type UserActor, type Context, type Tx } from '../platform';
+import { conflict, mergeEdit, type UserActor, type Context, type Tx } from '../platform';
 
 /** Nothing if the person is already as wanted. */
 function changesFor(user: UserRow, change: PeopleChange): Parameters<typeof updateAccount>[3] | false {
@@ -51,7 +51,11 @@ export async function settleReview(tx: Tx, actor: UserActor, holder: UserRow, re
   return true;
 }
 
-export async function renameOrganisation(tx: Tx, actor: UserActor, name: string): Promise<void> {
-  await organisationSetting.write(tx, { ...(await organisationSetting.read(tx)), name });
+export async function renameOrganisation(tx: Tx, actor: UserActor, edit: { name: string; base?: EditBase }): Promise<void> {
+  await tx.lock('organisation');
+  const organisation = await organisationSetting.read(tx);
+  const { name } = mergeEdit({ name: organisation?.name }, edit);
+  if (name === organisation?.name) return;
+  await organisationSetting.write(tx, { ...organisation, name });
   await recordAudit(tx, { action: 'organisation.renamed', actor, details: { name } });
 }

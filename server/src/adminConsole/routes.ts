@@ -22,6 +22,6 @@ export const routes = [
   ),
   onRoute(consoleRoutes.overview, ({ ctx }) => loadOverview(ctx)),
   onRoute(consoleRoutes.renameOrganisation, ({ ctx, actor, body }) =>
-    ctx.write((tx) => renameOrganisation(tx, actor, body.name)),
+    ctx.write((tx) => renameOrganisation(tx, actor, body)),
   ),
 ];

@@ -1,22 +1,23 @@
-import { chatCommands, formRoutes, LDAP_PRESETS, ROLES, siteAdminRoutes, taskTemplateRoutes } from '@muster/contract';
+import { chatCommands, formRoutes, LDAP_PRESETS, ROLES, siteAdminRoutes, siteDeviceRoutes, taskTemplateRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { nameOf } from '../access/matrix';
 import { createGroup } from '../support/groups';
+import { storedPasskey } from '../support/storedPasskey';
 import { testServer } from '../support/testServer';
 
-/** These carry no form that could be stale: each sets one value, or only the switches that it names. */
+/**
+ * These carry no form that could be stale: each is sent by a switch or a choice, with only the value that was touched.
+ * A step's replaced answer stays in the task's timeline.
+ */
 const LAST_ONE_WINS = [
   'PATCH /admin/groups/:id',
   'PATCH /conversations/:id',
   'PATCH /conversations/:id/members/:userId',
   'PATCH /conversations/:id/topics/:topicId',
   'PATCH /me/notifications',
-  'PATCH /me/passkeys/:id',
-  'PATCH /sites/:id/devices/:deviceId',
   'PATCH /tasks/:id/checklist/:itemId',
   'PUT /admin/directory-settings',
   'PUT /admin/ldap/sync/schedule',
-  'PUT /admin/organisation',
   'PUT /me/pin',
   'PUT /me/task-summary',
   'PUT /me/task-time-zone',
@@ -28,7 +29,7 @@ const LAST_ONE_WINS = [
 const SPEAKS_SCIM = /\/scim\/v2\//;
 
 /** For every edit that takes a `base`: its call, a field, and three values that the field can have. */
-async function edits(maya, ana, wei) {
+async function edits(server, maya, ana, wei) {
   const group = await createGroup(maya, [ana]);
   const draft = { conversationId: group.id, clientId: 'first', body: 'Gate 3' };
   const message = await (await maya.connect()).send(chatCommands.send, draft);
@@ -37,6 +38,8 @@ async function edits(maya, ana, wei) {
   const template = await maya.call(taskTemplateRoutes.create, { body: { title: 'Open up' } });
   const site = await maya.call(siteAdminRoutes.create, { body: { name: 'Leeds Depot', region: 'North' } });
   const [region] = await maya.all(siteAdminRoutes.regions);
+  const device = await maya.call(siteDeviceRoutes.create, { params: site, body: { name: 'Bay tablet' } });
+  const passkey = await storedPasskey(server, maya);
   const sso = {
     ...{ enabled: false, issuer: 'http://127.0.0.1:1', clientId: 'muster', clientSecret: 'sesame', secretIn: 'body' },
     ...{ scopes: 'openid', employeeIdClaim: '', emailClaim: 'email' },
@@ -53,6 +56,9 @@ async function edits(maya, ana, wei) {
     'PATCH /admin/users/:id': [{ params: ana }, 'title', words],
     'PATCH /groups/:id': [{ params: group }, 'name', words],
     'PATCH /messages/:id': [{ params: message }, 'body', words],
+    'PATCH /me/passkeys/:id': [{ params: passkey }, 'name', words],
+    'PATCH /sites/:id/devices/:deviceId': [{ params: { id: site.id, deviceId: device.id } }, 'name', words],
+    'PUT /admin/organisation': [{}, 'name', words],
     'PUT /admin/ldap': [{ body: ldap }, 'passwordHelp', words],
     'PUT /admin/scim': [{}, 'siteAttribute', words],
     'PUT /admin/sign-in-policy': [{}, 'siteDeviceIdleMinutes', [10, 20, 30]],
@@ -65,7 +71,7 @@ async function edits(maya, ana, wei) {
 test('no edit from a stale form undoes a newer change', async () => {
   const server = await testServer();
   const maya = await server.person('Maya Okafor', { roles: [...ROLES] });
-  const examples = await edits(maya, await server.person('Ana Ribeiro'), await server.person('Wei Chen'));
+  const examples = await edits(server, maya, await server.person('Ana Ribeiro'), await server.person('Wei Chen'));
   // Tasks and publications have versions instead, and tests of their own.
   const routes = server.ctx.features
     .flatMap((feature) => feature.routes ?? [])

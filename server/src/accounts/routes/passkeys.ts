@@ -57,7 +57,7 @@ export const passkeyHandlers = [
   }),
 
   onRoute(passkeyRoutes.rename, ({ ctx, actor, params, body }) =>
-    ctx.write(async (tx) => presentPasskey(tx, await renamePasskey(tx, actor, params.id, body.name))),
+    ctx.write(async (tx) => presentPasskey(tx, await renamePasskey(tx, actor, params.id, body))),
   ),
 
   onRoute(passkeyRoutes.remove, ({ ctx, actor, params }) => ctx.write((tx) => removePasskey(tx, actor, params.id))),

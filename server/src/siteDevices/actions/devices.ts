@@ -1,7 +1,7 @@
-import { ENROLMENT_CODE_MINUTES, MAX_DEVICES_PER_SITE, MINUTE } from '@muster/contract';
+import { ENROLMENT_CODE_MINUTES, MAX_DEVICES_PER_SITE, MINUTE, type EditBase } from '@muster/contract';
 import { closeSessions, readableSecret, requireRecentAuth } from '../../accounts';
 import { recordAudit } from '../../audit';
-import { ApiError, conflict, hashToken, isRetry, newId, randomToken } from '../../platform';
+import { ApiError, conflict, hashToken, isRetry, mergeEdit, newId, randomToken } from '../../platform';
 import type { Tx, UserActor } from '../../platform';
 import { accessLedSite } from '../../sites';
 import { accessDevice, accessOwnDevice } from '../access';
@@ -63,9 +63,10 @@ export async function enrolDevice(tx: Tx, code: string, address: string) {
   return { device, deviceToken };
 }
 
-export async function renameDevice(tx: Tx, actor: UserActor, params: DeviceParams, name: string) {
+export async function renameDevice(tx: Tx, actor: UserActor, params: DeviceParams, edit: { name: string; base?: EditBase }) {
   const device = await accessDevice(tx, actor, params);
   if (device.removedAt !== null) throw conflict('This device has been removed.');
+  const { name } = mergeEdit({ name: device.name }, edit);
   await updateDevice(tx, device.id, { name });
   const details = { device: name, before: device.name, site: device.siteName };
   if (name !== device.name) await recordAudit(tx, { action: 'siteDevice.renamed', actor, details });

@@ -14,7 +14,7 @@ export const deviceHandlers = [
     ctx.write((tx) => offerEnrolment(tx, actor, params.id, body)),
   ),
   onRoute(siteDeviceRoutes.rename, async ({ ctx, actor, params, body }) =>
-    presentDevice(await ctx.write((tx) => renameDevice(tx, actor, params, body.name))),
+    presentDevice(await ctx.write((tx) => renameDevice(tx, actor, params, body))),
   ),
   onRoute(siteDeviceRoutes.remove, ({ ctx, actor, params }) => ctx.write((tx) => removeDevice(tx, actor, params))),
 ];

@@ -2,6 +2,7 @@ import { accountAdminRoutes, DAY, securityRoutes } from '@muster/contract';
 import { login, onDevice } from '../../accounts/support';
 import { PASSWORD } from '../../support/testServer';
 import { on } from '../world';
+import { storedPasskey } from '../../support/storedPasskey';
 
 export const PUBLIC = `
   GET /organisation, POST /auth/setup, POST /auth/login, POST /auth/continue, POST /auth/refresh, POST /auth/logout
@@ -30,14 +31,7 @@ export async function privateCalls({ server, owner, colleague, nextMonth }) {
   });
   await login(server, colleague.email, PASSWORD, onDevice('Phone'));
   const phone = (await colleague.call(securityRoutes.devices)).items.find(({ name }) => name === 'Phone');
-  const passkey = { id: crypto.randomUUID(), userId: colleague.id, name: 'Laptop', domain: 'localhost' };
-  const key = { credentialId: 'id', publicKey: 'key', counter: 0, createdAt: server.now() };
-  await server.ctx.write(({ db }) =>
-    db
-      .insertInto('passkeys')
-      .values({ ...passkey, ...key })
-      .execute(),
-  );
+  const passkey = await storedPasskey(server, colleague);
   return {
     'PATCH /me/passkeys/:id': { ...on(passkey, { name: 'Phone' }), by: colleague },
     'DELETE /me/passkeys/:id': { ...on(passkey), by: colleague },

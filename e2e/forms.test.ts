@@ -82,7 +82,7 @@ test('a claim survives going offline, a reload and a draft, and reads the same i
   await see(page, 'taxi.txt');
   await press(page, 'Submit');
   await see(page, /^Enter a number/);
-  await field(page, 'Amount').fill('1250,5');
+  await field(page, 'Amount').fill('1250,50');
 
   await page.context().setOffline(true);
   await press(page, 'Submit');

@@ -37,17 +37,19 @@ test('a correction after a lost answer is explained, and a reopened form is not 
   await seeNo(page, 'Publish');
   expect(await wei.all(announcementRoutes.list)).toMatchObject([{ priority: 'alert' }, { title: 'Gate 3 closed' }]);
 
-  const fields = [{ key: 'amount', label: 'Amount', type: 'number', required: true }];
+  const fields = [{ key: 'amount', label: 'Amount', type: 'number', required: true }, { key: 'hours', label: 'Hours', type: 'number', required: true }];
   const form = await ana.call(formRoutes.create, { body: { title: 'Claim', fields, steps: [wei.id] } });
   await page.goto(`/app/forms/${form.id}`);
   await loseNextAnswer(page, '**/submissions');
   await field(page, 'Amount').fill('86.50');
+  await field(page, 'Hours').fill('1.5');
   await press(page, 'Submit');
   await see(page, /needs a connection/);
   await page.reload();
   await press(page, 'Submit');
   await see(page, 'Pending');
   await see(page, '86.50');
+  await see(page, '1.5');
   expect(await ana.all(submissionRoutes.list)).toHaveLength(1);
 
   const hub = await (
@@ -91,15 +93,17 @@ test('forms survive a stale editor, a second device, a disabled approver and a l
   expect(await field(page, /^From/).inputValue()).toBe('Leeds');
   await disable(wei);
   await press(page, 'Submit');
-  await control(page, 'Copy my answers to the current form').waitFor();
+  await control(page, 'Copy my answers to a new draft').waitFor();
   await checkpoint(page, 'approver-disabled');
-  await press(page, 'Copy my answers to the current form');
+  await loseNextAnswer(page, '**/copy');
+  await press(page, 'Copy my answers to a new draft');
+  await see(page, /needs a connection/);
+  await press(page, 'Copy my answers to a new draft');
   await see(page, 'Goes to Sam Idowu for approval.');
   await press(page, 'Submit');
   await see(page, 'Pending');
-  expect(await sam.call(submissionRoutes.get, { params: { id } })).toMatchObject({
-    answers: { From: 'Leeds', To: 'York' },
-  });
+  const answers = { From: 'Leeds', To: 'York' };
+  expect(await ana.all(submissionRoutes.list)).toMatchObject([{ state: 'pending', answers }, { id, state: 'draft', answers }]);
 
   await disable(ana);
   const admins = await signedInPage(server, admin, 'desktop', `/admin/people/${ana.id}`);

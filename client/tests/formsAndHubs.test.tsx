@@ -8,7 +8,7 @@ import {
   submissionRoutes,
 } from '@muster/contract';
 import { act, waitFor } from '@testing-library/react-native';
-import { readTypedNumber } from '@/utils/numbers';
+import { asTypedNumber, decimalsIn, readTypedNumber } from '@/utils/numbers';
 import { queryClient } from '@/services/offline/cache';
 import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
@@ -38,6 +38,10 @@ test.each([
   ['12345678901234567', '.', undefined],
 ])('"%s" with the separator "%s" is read as %s', (typed, separator, expected) => {
   expect(readTypedNumber(typed, separator)).toBe(expected);
+});
+
+test.each(['86.50', '1.5', '-3', '12.00', '-0.250', '1000'])('%s is shown as it was typed', (typed) => {
+  expect(asTypedNumber(readTypedNumber(typed), decimalsIn(typed))).toBe(typed);
 });
 
 test('a leave request is built from its starter, corrected, submitted, and withdrawn from a disabled approver', async () => {

@@ -24,11 +24,11 @@ export function readTypedNumber(typed: string, separator = decimalSeparator()): 
   return isExact && /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : undefined;
 }
 
-const withPoint = (value: number) => value.toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 });
+/** How many decimals a number was typed with. */
+export const decimalsIn = (typed: string) => /\D(\d*)$/.exec(typed.trim().replace(/^[-−]/, ''))?.[1]!.length ?? 0;
 
-/** With the device's decimal separator, and no digit more than it has. */
-export const asTypedReading = (value: number) => withPoint(value).replace('.', decimalSeparator());
-
-/** A fraction gets at least two decimals, since it is most often an amount of money. */
-export const asTypedNumber = (value: number) =>
-  withPoint(value).replace(/\.\d$/, '$&0').replace('.', decimalSeparator());
+/** With the device's decimal separator. Zeros are added only to make up `decimals`. */
+export function asTypedNumber(value: number, decimals = 0): string {
+  const [whole, fraction = ''] = value.toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 }).split('.');
+  return [whole, fraction.padEnd(decimals, '0')].filter(Boolean).join(decimalSeparator());
+}

@@ -38,11 +38,12 @@ export function AnswerSheet({ title, approvers, ...form }: FormToFill & { title:
         />
       ))}
       <Notice text={answers.problem} />
-      {answers.canMove && (
+      {answers.canCopy && (
         <Button
           variant="secondary"
-          label="Copy my answers to the current form"
-          onPress={() => answers.send('moveToCurrentVersion')}
+          label="Copy my answers to a new draft"
+ loading={answers.sending === 'copy'}
+          onPress={() => answers.send('copy')}
         />
       )}
       <View className="flex-row gap-2 pt-2">

@@ -17,7 +17,7 @@ import type {
 } from '@muster/contract';
 import type { Assignee } from '@/services/tasks/draft';
 import { addDays, formatDate, formatDay, formatMoment, formatWhen, localMoment } from '@/utils/dates';
-import { asTypedReading } from '@/utils/numbers';
+import { asTypedNumber } from '@/utils/numbers';
 import { countOf, joinDetails } from '@/utils/text';
 
 export const STATUS_LABELS: Record<TaskStatus, string> = {
@@ -48,11 +48,11 @@ export function workLabel({ status, cause, review, completedAt }: Work, task: Pi
 }
 
 export const readingLabel = (value: number, unit: string | null) =>
-  [asTypedReading(value), unit].filter(Boolean).join(' ');
+  [asTypedNumber(value), unit].filter(Boolean).join(' ');
 
 export function rangeLabel({ min, max, unit }: StepDefinition): string | null {
   if (min === null) return max === null ? null : `At most ${readingLabel(max, unit)}`;
-  return max === null ? `At least ${readingLabel(min, unit)}` : `${asTypedReading(min)} to ${readingLabel(max, unit)}`;
+  return max === null ? `At least ${readingLabel(min, unit)}` : `${asTypedNumber(min)} to ${readingLabel(max, unit)}`;
 }
 
 /** For a reading that is out of range. */

@@ -1,10 +1,11 @@
 import { formRoutes, submissionRoutes, answersSchema, messagesByField, type Answers } from '@muster/contract';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import { api, ApiError, hasCode } from '@/services/api';
 import { explainFailure, storedValuesIn } from '@/services/api/conflicts';
-import { answersFitting, answersFrom, type Entry } from '@/services/forms/entries';
+import { answersFrom, decimalsFrom, type Entry } from '@/services/forms/entries';
 import { storeSubmission } from '@/services/forms/live';
 import { refetch } from '@/services/offline/cache';
 import { toast } from '@/services/toast';
@@ -13,7 +14,7 @@ import { useAnswers, type FormToFill } from './useAnswers';
 
 const NEEDS_CONNECTION = 'Sending a form needs a connection. Your answers are kept on this device.';
 
-type Intent = 'submit' | 'saveDraft' | 'moveToCurrentVersion';
+type Intent = 'submit' | 'saveDraft' | 'copy';
 
 /** The server names an answer "answers.key". */
 const byAnswerKey = <Value>(byPath: Record<string, Value>) =>
@@ -25,25 +26,24 @@ export function useSubmitForm(form: FormToFill) {
   const { id, entries, base, enter, rebase, renewId, markSaved } = useAnswers(form);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const [problem, setProblem] = useState<string>();
-
-  async function inCurrentVersion(answers: Answers) {
-    const current = await api(formRoutes.get, { params: { id: templateId } });
-    return {
-      templateVersion: current.version,
-      answers: answersFitting(answers, fields, current.fields),
-      base: undefined,
-    };
-  }
+  const [copyId, setCopyId] = useState<string>();
 
   async function save({ intent, answers }: { intent: Intent; answers: Answers }) {
-    const body = { id, templateId, templateVersion, answers, base, draft: intent !== 'submit' };
-    const moved = intent === 'moveToCurrentVersion' && (await inCurrentVersion(answers));
-    const submission = await api(submissionRoutes.save, { body: { ...body, ...moved } });
+    const decimals = decimalsFrom(fields, entries);
+    const body = { id, templateId, templateVersion, answers, decimals, base, draft: intent !== 'submit' };
+    const submission = await api(submissionRoutes.save, { body });
     storeSubmission(submission);
     markSaved();
-    if (moved) toast.done('Your answers are in the current form. Check them, then submit.');
-    else if (submission.state === 'draft') toast.done('Draft saved in My submissions');
+    if (intent === 'copy') return openCopy();
+    if (submission.state === 'draft') toast.done('Draft saved in My submissions');
     if (!draft) router.replace(`/forms/submissions/${submission.id}`);
+  }
+
+  async function openCopy() {
+    const copy = await api(submissionRoutes.copy, { params: { id }, body: { id: copyId } });
+    storeSubmission(copy);
+    toast.done('Check this new draft, then submit. The old one is in My submissions.');
+    router.replace(`/forms/submissions/${copy.id}`);
   }
 
   const saving = useGuardedMutation(save, (error) => {
@@ -53,6 +53,7 @@ export function useSubmitForm(form: FormToFill) {
     if (hasCode(error, 'formChanged') || (draft && hasCode(error, 'alreadySent'))) return toast.problem(error);
     // The kept id may also be that of a draft that has since been deleted.
     if (hasCode(error, 'alreadySent') || hasCode(error, 'notFound')) renewId();
+    if (error instanceof ApiError && 'hasNewerVersion' in error.body && error.body.hasNewerVersion) setCopyId(randomUUID());
     rebase(byAnswerKey(storedValuesIn(error)));
     if (error instanceof ApiError) setErrors(byAnswerKey(error.fields));
     setProblem(hasCode(error, 'noConnection') ? NEEDS_CONNECTION : explainFailure(error));
@@ -75,10 +76,11 @@ export function useSubmitForm(form: FormToFill) {
     send,
     sending: saving.isPending ? saving.variables.intent : undefined,
     /** The draft's approver is disabled, and the form has a newer version. */
-    canMove:
-      saving.error instanceof ApiError && 'hasNewerVersion' in saving.error.body && !!saving.error.body.hasNewerVersion,
+    canCopy: !!copyId,
     enter(key: string, entry?: Entry) {
       enter(key, entry);
+      // A copy whose answer was lost would lack this change.
+      if (copyId) setCopyId(randomUUID());
       setErrors((all) => Object.fromEntries(Object.entries(all).filter(([path]) => path.split('.')[0] !== key)));
       setProblem(undefined);
     },

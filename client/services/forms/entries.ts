@@ -1,17 +1,17 @@
-import { answersSchema } from '@muster/contract';
-import type { Answers, Attachment, DateRange, EditBase, FieldDef, Submission } from '@muster/contract';
+import type { Attachment, DateRange, EditBase, FieldDef, Submission } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
 import { storedValue } from '@/services/storage/storedValue';
-import { asTypedNumber, readTypedNumber } from '@/utils/numbers';
+import { asTypedNumber, decimalsIn, readTypedNumber } from '@/utils/numbers';
 
 /** An answer as its control holds it: a number is still text, and files are whole records. */
 export type Entry = string | DateRange | Attachment[];
 type Entries = Record<string, Entry | undefined>;
 
-export function entryIn({ answers, attachments }: Submission, { key }: FieldDef): Entry | undefined {
+export function entryIn({ answers, decimals, attachments }: Submission, { key }: FieldDef): Entry | undefined {
   const answer = answers[key];
   if (Array.isArray(answer)) return attachments.filter(({ fileId }) => answer.includes(fileId));
-  return typeof answer === 'number' ? asTypedNumber(answer) : answer;
+  // A submission that the device saved before the upgrade has no `decimals`.
+  return typeof answer === 'number' ? asTypedNumber(answer, decimals?.[key]) : answer;
 }
 
 function answerFrom({ type }: FieldDef, entry?: Entry) {
@@ -24,18 +24,13 @@ function answerFrom({ type }: FieldDef, entry?: Entry) {
 export const answersFrom = (fields: FieldDef[], entries: Entries) =>
   Object.fromEntries(fields.map((field) => [field.key, answerFrom(field, entries[field.key])]));
 
+export const decimalsFrom = (fields: FieldDef[], entries: Entries) =>
+  Object.fromEntries(
+    fields.filter(({ key, type }) => type === 'number' && entries[key]).map(({ key }) => [key, decimalsIn(entries[key] as string)]),
+  );
+
 const hasSameField = (fields: FieldDef[], field: FieldDef) =>
   fields.some(({ key, type }) => key === field.key && type === field.type);
-
-/** The answers that fit another version of the form. */
-export function answersFitting(answers: Answers, from: FieldDef[], to: FieldDef[]): Answers {
-  const fitting = to.filter(
-    (field) =>
-      hasSameField(from, field) &&
-      answersSchema([field], { isDraft: true }).safeParse({ [field.key]: answers[field.key] }).success,
-  );
-  return Object.fromEntries(Object.entries(answers).filter(([key]) => fitting.some((field) => field.key === key)));
-}
 
 /** What was typed and not yet sent. */
 export interface Unsent {

@@ -67,6 +67,9 @@ const approvalEventSchema = z.object({
 });
 export type ApprovalEvent = z.output<typeof approvalEventSchema>;
 
+/** How many decimals each number was typed with, by its field's key, so that 86.50 is shown as 86.50. */
+const decimalsSchema = z.record(z.string(), z.int().min(0).max(15));
+
 const listedSubmissionSchema = z.object({
   id: idSchema,
   templateId: idSchema,
@@ -75,6 +78,7 @@ const listedSubmissionSchema = z.object({
   submitterId: idSchema,
   submitter: personRefSchema,
   answers: storedAnswersSchema,
+  decimals: decimalsSchema,
   state: z.enum(['draft', 'pending', 'approved', 'rejected', 'withdrawn']),
   /** An index into the approvers. It is past the last one once all have approved. */
   currentStep: z.number(),
@@ -172,13 +176,22 @@ export const submissionRoutes = defineRoutes({
     body: z.object({
       id: idSchema.optional(),
       templateId: idSchema,
-      /** The version that was filled in. It must be the current one or a draft's own; a draft moves to the current one. */
+      /** The version that was filled in. It must be the current one, except that a saved draft keeps its own. */
       templateVersion: z.int().optional(),
       answers: z.record(z.string(), z.unknown()),
+      decimals: decimalsSchema.optional(),
       draft: z.boolean().optional(),
       /** A draft's answers by key. */
       base: baseSchema,
     }),
+    response: submissionSchema,
+  },
+  copy: {
+    method: 'POST',
+    path: '/submissions/:id/copy',
+    summary: "Makes a new draft on the form's current version, with those of a draft's answers and files that still fit",
+    params: idParams,
+    body: z.object({ id: idSchema.optional() }),
     response: submissionSchema,
   },
   discard: { method: 'DELETE', path: '/submissions/:id', summary: 'Deletes a draft', params: idParams },

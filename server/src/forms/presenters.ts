@@ -47,6 +47,7 @@ export async function presentListedSubmissions(
     ...row,
     submitter: person(row.submitterId),
     answers: JSON.parse(row.answers),
+    decimals: JSON.parse(row.decimals),
     state: row.state as Submission['state'],
     waitingFor: waitingForId ? { ...person(waitingForId), isDisabled: disabledIds.has(waitingForId) } : null,
     history: JSON.parse(row.history),

@@ -2,6 +2,7 @@ import { formRoutes, submissionRoutes } from '@muster/contract';
 import { onRoute } from '../platform';
 import { accessForm, accessSubmission } from './access';
 import { decideSubmission, withdrawSubmission } from './actions/approvals';
+import { copyDraft } from './actions/copyDraft';
 import { createForm, transferForms, updateForm } from './actions/forms';
 import { presentForm, presentSubmission } from './presenters';
 import { countApprovals, countFormsOf, listForms, listSubmissions } from './queries';
@@ -30,6 +31,8 @@ export const routes = [
   onRoute(submissionRoutes.save, async ({ ctx, actor, body }) =>
     presentSubmission(ctx, actor, await ctx.write((tx) => saveSubmission(tx, actor, body))),
   ),
+  onRoute(submissionRoutes.copy, async ({ ctx, actor, params, body }) =>
+ presentSubmission(ctx, actor, await copyDraft(ctx, actor, params.id, body.id))),
   onRoute(submissionRoutes.discard, ({ ctx, actor, params }) => ctx.write((tx) => discardDraft(tx, actor, params.id))),
   onRoute(submissionRoutes.decide, async ({ ctx, actor, params, body }) =>
     presentSubmission(ctx, actor, await ctx.write((tx) => decideSubmission(tx, actor, params.id, body))),

@@ -27,6 +27,8 @@ export interface SubmissionRow {
   submitterId: string;
   /** A JSON object. */
   answers: string;
+  /** A JSON object. */
+  decimals: string;
   /** A discarded draft stays as a marker, so that a late retry cannot bring it back. */
   state: Submission['state'] | 'discarded';
   currentStep: number;

@@ -8,6 +8,7 @@ import { chat2 } from './chat2';
 import { directory2 } from './directory2';
 import { directory3 } from './directory3';
 import { format1 } from './format1';
+import { forms2 } from './forms2';
 import { groups2 } from './groups2';
 import { hubs2 } from './hubs2';
 import { idempotency2 } from './idempotency2';
@@ -40,4 +41,5 @@ export const allMigrations: Migrations = {
   'publications/2': publications2,
   'siteDevices/2': siteDevices2,
   'taskEntries/2': taskEntries2,
+  'forms/2': forms2,
 };

@@ -5,6 +5,7 @@ import {
   postRoutes,
   ROLES,
   siteAdminRoutes,
+  submissionRoutes,
   taskRoutes,
   taskTemplateRoutes,
 } from '@muster/contract';
@@ -16,7 +17,7 @@ import { createGroup } from '../support/groups';
 import { mailbox } from '../support/mailbox';
 import { testServer } from '../support/testServer';
 
-/** For every create that takes an id: a valid call, and a correction of its body. */
+/** For every create that takes an id: a valid call, and a correction of its body or else of its path. */
 async function creates(maya, ana) {
   const group = await createGroup(maya, [ana]);
   const task = await maya.call(taskRoutes.create, { body: { title: 'Count' } });
@@ -26,6 +27,7 @@ async function creates(maya, ana) {
   const design = { title: 'Claim', fields, steps: [ana.id] };
   const form = await maya.call(formRoutes.create, { body: design });
   const site = await maya.call(siteAdminRoutes.create, { body: { name: 'Leeds Depot' } });
+  const saveDraft = () => maya.call(submissionRoutes.save, { body: { templateId: form.id, answers: {}, draft: true } });
   return {
     'POST /sites/:id/devices': [{ params: site, body: { name: 'Bay tablet' } }, { name: 'Gate tablet' }],
     'POST /admin/users': [{ body: { name: 'Wei', email: 'wei@example.test' } }, { name: 'Wei Chen' }],
@@ -36,6 +38,7 @@ async function creates(maya, ana) {
     'POST /conversations/:id/topics': [{ params: group, body: { name: 'Budget' } }, { name: 'Rota' }],
     'POST /forms': [{ body: design }, { sharedWith: ['all'] }],
     'POST /submissions': [{ body: { templateId: form.id, answers: { amount: 100 } } }, { answers: { amount: 1000 } }],
+    'POST /submissions/:id/copy': [{ params: await saveDraft() }, {}, await saveDraft()],
     'POST /hubs': [{ body: { name: 'Yard' } }, { description: 'All about it' }],
     'POST /hubs/:id/posts': [{ params: hub, body: { type: 'content', body: 'Five' } }, { body: 'Six' }],
     'POST /posts/:id/replies': [{ params: post, body: { body: 'Yes' } }, { body: 'No' }],
@@ -59,14 +62,14 @@ test('every create with an id makes one record when repeated, and refuses that i
   expect(Object.keys(examples).sort()).toEqual(routes.map(nameOf).sort());
 
   for (const route of routes) {
-    const [{ params, body }, correction] = examples[nameOf(route)];
+    const [{ params, body }, correction, otherParams] = examples[nameOf(route)];
     const id = randomUUID();
-    const send = (changes = {}) => maya.attempt(route, { params, body: { ...body, id, ...changes } });
+    const send = (changes = {}, at = params) => maya.attempt(route, { params: at, body: { ...body, id, ...changes } });
     for (const answer of await Promise.all([send(), send()]))
       expect(answer.body.id ?? answer.body.user?.id, `${nameOf(route)}: ${answer.body.message}`).toBe(id);
     await server.advance();
     const before = await dump(server.ctx, ['jobs']);
-    expect(await send(correction), nameOf(route)).toMatchObject({ status: 409, body: { code: 'alreadySent' } });
+    expect(await send(correction, otherParams), nameOf(route)).toMatchObject({ status: 409, body: { code: 'alreadySent' } });
     expect(await dump(server.ctx, ['jobs'])).toEqual(before);
   }
 });

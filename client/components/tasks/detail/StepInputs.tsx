@@ -8,7 +8,7 @@ import { useMe } from '@/hooks/useMe';
 import { queueAnswer, queuePhotoRemoval } from '@/services/tasks/changes';
 import { readAnswer, saveTypedAnswer, typeAnswer, typedKey, useTypedAnswers } from '@/services/tasks/typedAnswers';
 import { useSession } from '@/stores/session';
-import { asTypedReading, NUMBER_KEYS } from '@/utils/numbers';
+import { asTypedNumber, NUMBER_KEYS } from '@/utils/numbers';
 
 interface Props {
   task: Task;
@@ -45,7 +45,7 @@ function TypedInput({ task, step, byline }: Props & { byline: string }) {
   useEffect(() => () => void (useSession.getState().user?.id === viewerId && latestSave.current()), [viewerId]);
   const input = {
     'aria-label': step.text,
-    value: typed ?? (typeof step.value === 'number' ? asTypedReading(step.value) : (step.value ?? '')),
+    value: typed ?? (typeof step.value === 'number' ? asTypedNumber(step.value) : (step.value ?? '')),
     returnKeyType: 'done',
     onChangeText: (text: string) => typeAnswer(task, step, text),
     onFocus: () => setFocused(true),
@@ -91,7 +91,7 @@ function TypedInput({ task, step, byline }: Props & { byline: string }) {
       {isOutside && <OutOfRange step={step} value={value} note={whoIsTold(task, viewerId, isSent)} />}
       {isUnreadable && (
         <Text role="alert" size="detail" tone="danger">
-          Enter a number, such as {asTypedReading(-2.5)}
+          Enter a number, such as {asTypedNumber(-2.5)}
         </Text>
       )}
       {footer}

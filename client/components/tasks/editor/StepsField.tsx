@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import type { IconName } from '@/components/ui';
 import { filledSteps } from '@/services/tasks/draft';
-import { asTypedReading, NUMBER_KEYS, readTypedNumber } from '@/utils/numbers';
+import { asTypedNumber, NUMBER_KEYS, readTypedNumber } from '@/utils/numbers';
 import { joinDetails } from '@/utils/text';
 
 const KIND_LABELS: Record<StepKind, string> = { tick: 'Tick', number: 'Number', text: 'Text', photo: 'Photo' };
@@ -45,7 +45,7 @@ function LimitField({
   value: number | null;
   onChange(value: number | null): void;
 }) {
-  const [typed, setTyped] = useState(value === null || Number.isNaN(value) ? '' : asTypedReading(value));
+  const [typed, setTyped] = useState(value === null || Number.isNaN(value) ? '' : asTypedNumber(value));
   function type(text: string) {
     setTyped(text);
     onChange(text.trim() === '' ? null : (readTypedNumber(text) ?? NaN));

@@ -52,6 +52,13 @@ function mergeAnswers(draft: LoadedSubmission, fields: FieldDef[], sent: Answers
   );
 }
 
+/** Each number keeps the decimals of the device that typed it. */
+function mergeDecimals(draft: LoadedSubmission, { answers: sent, decimals = {} }: SaveBody, merged: Answers) {
+  const stored = JSON.parse(draft.decimals);
+  const numberKeys = Object.keys(merged).filter((key) => typeof merged[key] === 'number');
+  return Object.fromEntries(numberKeys.map((key) => [key, (merged[key] === sent[key] ? decimals : stored)[key]]));
+}
+
 /** A submission would wait for ever at the step of someone who is disabled. */
 async function requireActiveApprovers(tx: Tx, actor: UserActor, draft: LoadedSubmission): Promise<void> {
   const form = await accessOpenForm(tx, actor, draft.templateId);
@@ -77,6 +84,7 @@ async function startDraft(tx: Tx, actor: UserActor, id: string, body: SaveBody):
     ...(await currentDesign(tx, actor, body)),
     submitterId: actor.id,
     answers: '{}',
+    decimals: '{}',
     state: 'draft',
     currentStep: 0,
     waitingForId: null,
@@ -91,15 +99,13 @@ export async function saveSubmission(tx: Tx, actor: UserActor, body: SaveBody): 
   await tx.lock(`submission:${id}`);
   const existing = await tx.db.selectFrom('submissions').select('submitterId').where('id', '=', id).executeTakeFirst();
   const isKnown = isRetry(actor, existing?.submitterId);
-  const stored = isKnown ? await accessSubmission(tx, actor, id) : await startDraft(tx, actor, id, body);
-  if (stored.templateId !== body.templateId) throw conflict('This id is already in use.', 'idTaken');
-  if (stored.state !== 'draft') {
-    const sent = answersSchema(JSON.parse(stored.fields), { isDraft: true }).safeParse(body.answers).data;
-    if (canonicalJson(sent) !== canonicalJson(JSON.parse(stored.answers))) throw alreadySent();
-    return stored;
+  const draft = isKnown ? await accessSubmission(tx, actor, id) : await startDraft(tx, actor, id, body);
+  if (draft.templateId !== body.templateId) throw conflict('This id is already in use.', 'idTaken');
+  if (draft.state !== 'draft') {
+    const sent = answersSchema(JSON.parse(draft.fields), { isDraft: true }).safeParse(body.answers).data;
+    if (canonicalJson(sent) !== canonicalJson(JSON.parse(draft.answers))) throw alreadySent();
+    return draft;
   }
-  const keepsVersion = (body.templateVersion ?? stored.templateVersion) === stored.templateVersion;
-  const draft = keepsVersion ? stored : { ...stored, ...(await currentDesign(tx, actor, body)) };
   if (!body.draft) await requireActiveApprovers(tx, actor, draft);
 
   const fields: FieldDef[] = JSON.parse(draft.fields);
@@ -108,13 +114,13 @@ export async function saveSubmission(tx: Tx, actor: UserActor, body: SaveBody): 
   const fileIds = fields.flatMap(({ key, type }) => (type === 'attachment' && (checked[key] as string[])) || []);
   await attachFiles(tx, actor, fileOwner(id), fileIds);
   if (isKnown) await detachFiles(tx, fileOwner(id), fileIds);
-  const answers = JSON.stringify(checked);
-  if (body.draft) return updateSubmission(tx, draft, { answers });
+  const content = { answers: JSON.stringify(checked), decimals: JSON.stringify(mergeDecimals(draft, body, checked)) };
+  if (body.draft) return updateSubmission(tx, draft, content);
 
   const step = nextStep(draft, 0);
   if (!step.waitingForId)
     throw invalid('You are the only approver of this form, and you cannot approve your own submission.');
-  const submission = await updateSubmission(tx, draft, { answers, ...step, state: 'pending', submittedAt: tx.now() });
+  const submission = await updateSubmission(tx, draft, { ...content, ...step, state: 'pending', submittedAt: tx.now() });
   await notifyApprover(tx, submission);
   return submission;
 }
@@ -124,5 +130,5 @@ export async function discardDraft(tx: Tx, actor: UserActor, id: string): Promis
   if (draft.submitterId !== actor.id) throw forbidden('Only its submitter can delete a draft.');
   if (draft.state !== 'draft') throw conflict('This has been submitted, so it cannot be deleted.');
   await detachFiles(tx, fileOwner(id));
-  await updateSubmission(tx, draft, { state: 'discarded', answers: '{}' });
+  await updateSubmission(tx, draft, { state: 'discarded', answers: '{}', decimals: '{}' });
 }

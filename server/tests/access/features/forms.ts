@@ -21,6 +21,7 @@ export async function privateCalls({ owner, colleague }) {
     'GET /submissions/:id': on(submission),
     'POST /submissions/:id/decision': { ...on(submission, { decision: 'approved' }), by: colleague },
     'POST /submissions/:id/withdraw': on(await submit(false)),
+    'POST /submissions/:id/copy': on(await submit(true), {}),
     'DELETE /submissions/:id': on(await submit(true)),
   };
 }

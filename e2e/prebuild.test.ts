@@ -48,7 +48,7 @@ test('expo prebuild gives the phone apps their permissions, services, links and 
   expect(manifest).toMatch(
     /"\.RestartReceiver"[^>]*><intent-filter><action [^>]*BOOT_COMPLETED"\/><action [^>]*MY_PACKAGE_REPLACED/,
   );
-  expect(read(`${main}/java/org/muster/app/RestartReceiver.kt`)).toMatch(/^package org\.muster\.app\n/);
+  expect(read(`${main}/java/org/muster/app/RestartReceiver.kt`)).toMatch(/^package `org`\.`muster`\.`app`\n/);
   expect(manifest).toMatch(
     /android:autoVerify="true"[^>]*><action [^>]*VIEW"\/><data android:scheme="https" android:host="muster.example.test" android:pathPrefix="\/app\/"/,
   );

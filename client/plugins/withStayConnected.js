@@ -16,8 +16,11 @@ const RECEIVER = {
   ],
 };
 
+/** A part of a package's name can be a keyword, as in `in.example.muster`. */
+const inKotlin = (packageName) => packageName.replace(/\w+/g, '`$&`');
+
 // Not expo-background-task: it destroys the JavaScript runtime, and the socket with it, when its task has ended.
-const receiverSource = (packageName) => `package ${packageName}
+const receiverSource = (packageName) => `package ${inKotlin(packageName)}
 
 import android.content.BroadcastReceiver
 import android.content.Context

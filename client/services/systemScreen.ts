@@ -1,15 +1,19 @@
 import { Platform } from 'react-native';
 
-let open = 0;
+const open = new Set<symbol>();
 
 /** Wraps a picker, permission dialog or share sheet. Android reports these as the app going to the background. */
 export async function duringSystemScreen<Result>(show: () => Promise<Result>): Promise<Result> {
-  open++;
+  const screen = Symbol();
+  open.add(screen);
   try {
     return await show();
   } finally {
-    open--;
+    open.delete(screen);
   }
 }
 
-export const isBehindSystemScreen = () => Platform.OS === 'android' && open > 0;
+/** A picker never answers once Android has destroyed the activity behind it. The screens are unmounted then. */
+export const forgetSystemScreens = () => open.clear();
+
+export const isBehindSystemScreen = () => Platform.OS === 'android' && open.size > 0;

@@ -2,6 +2,7 @@
 import { eventually, moveApp, phone } from './support/phone';
 import '@/services/lifecycle';
 import { announcementRoutes, callCommands, chatCommands, chatRoutes, HOUR, taskRoutes } from '@muster/contract';
+import notifee from '@notifee/react-native';
 import { randomUUID } from 'expo-crypto';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
@@ -95,7 +96,37 @@ if (isAndroid) {
     await say('Are you there?');
     await eventually(() => expect(inTray()).toContain('Maya Okafor: Are you there?'));
     endSession();
+    await eventually(() => expect([phone.service, phone.repeating]).toEqual([undefined, undefined]));
+  });
+
+  test('a service that Android ended is revived, but not in a call, and not for someone who has left', async () => {
+    chooseStayConnected(true);
+    await signIn('Olga Novak');
+    await eventually(() => expect(phone.repeating).toBeDefined());
+    const { repeating } = phone;
+    const revive = () => notifee.displayNotification(repeating);
+    await callPerson(server.admin.id, 'voice');
+    await eventually(() => expect([phone.service, phone.repeating]).toEqual([[MESSAGING, MICROPHONE], undefined]));
+    leaveCall();
+    await eventually(() => expect(phone.repeating).toBeDefined());
+
+    moveApp('background');
+    phone.service = undefined;
+    await revive();
+    expect(phone.service).toEqual([MESSAGING]);
+    endSession();
     await eventually(() => expect(phone.service).toBeUndefined());
+    await revive();
+    await eventually(() => expect(phone.service).toBeUndefined());
+  });
+
+  test('without Stay connected, a connection that drops out of sight is tried again without a timer', async () => {
+    const { say } = await signIn('Kai Larsen');
+    moveApp('background');
+    setNetwork(true, false);
+    await say('Still there?');
+    await eventually(() => expect(inTray()).toContain('Maya Okafor: Still there?'));
+    expect(phone.service).toBeUndefined();
   });
 
   test.each([true, false])('a reminder shows once and on time; exact alarms allowed: %s', async (isExact) => {

@@ -1,6 +1,7 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { chatRoutes, taskRoutes } from '@muster/contract';
-import { waitFor } from '@testing-library/react-native';
-import { launchSignedIn, press, see, seeNo } from './support/app';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
 
 const server = realServer();
@@ -44,4 +45,23 @@ test('a lead ticks a task, undoes it, changes several, sees who has not done one
   await press('Ana Ribeiro, open: 1');
   await see('Ana Ribeiro: open');
   await see('No date · 1');
+});
+
+test('the picker of bulk Reassign stays open after a menu has closed', async () => {
+  const [olga, kai] = [await server.person('Olga Novak'), await server.person('Kai Larsen')];
+  const task = await olga.call(taskRoutes.create, { body: { title: 'Count the radios' } });
+  await launchSignedIn(server, olga, '/tasks');
+  await see('Count the radios');
+  await press('More for this list');
+  await press('Select tasks', 'menuitem');
+  await press('Select all');
+  await press('Status');
+  // The library reports the end of its animation, which can be after the next tap.
+  const { onClose } = screen.UNSAFE_getByType(BottomSheet).props;
+  act(() => onClose());
+  await press('Reassign');
+  act(() => onClose());
+  await type(/^Search/, 'Kai');
+  await press(/^Kai Larsen/);
+  await waitFor(async () => expect((await olga.call(taskRoutes.get, { params: task })).assigneeUserId).toBe(kai.id));
 });

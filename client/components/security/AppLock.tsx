@@ -6,7 +6,7 @@ import { TopLayer } from '@/components/ui/TopLayer';
 import { hasScreenLock, proveOwner } from '@/services/session/biometrics';
 import { signOut } from '@/services/session/session';
 import { storedValue } from '@/services/storage/storedValue';
-import { isBehindSystemScreen } from '@/services/systemScreen';
+import { forgetSystemScreens, isBehindSystemScreen } from '@/services/systemScreen';
 import { PaletteScope } from '@/theme';
 import { EntryPage } from './EntryPage';
 
@@ -91,7 +91,10 @@ export function AppLock() {
       behindSystemScreenAt = isExcused ? Date.now() : undefined;
       if (isOn && ((state === 'background' && !isExcused) || wasAwayLong)) setLocked(true);
     });
-    return () => watcher.remove();
+    return () => {
+      watcher.remove();
+      forgetSystemScreens();
+    };
   }, []);
   useEffect(() => {
     if (!isLocked) return;

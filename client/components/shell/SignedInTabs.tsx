@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
+import { useInterruptedCamera } from '@/hooks/files/useInterruptedCamera';
 import { useTrayTaps } from '@/hooks/useTrayTaps';
 import { useWide } from '@/hooks/useWide';
 import { AlertBar } from './AlertBar';
@@ -18,6 +19,7 @@ function OnlyWhenFocused({ children }: { children: ReactNode }) {
 export function SignedInTabs() {
   const wide = useWide();
   useTrayTaps();
+  useInterruptedCamera();
   return (
     <View className="flex-1">
       <AlertBar>

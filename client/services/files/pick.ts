@@ -10,6 +10,7 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { ApiError } from '@/services/api';
 import { duringSystemScreen } from '@/services/systemScreen';
+import { withCameraRecovery } from './interruptedCamera';
 
 const MAX_PHOTO_EDGE = 2048;
 const MAY_BE_TRANSPARENT = ['image/png', 'image/webp', 'image/gif'];
@@ -42,9 +43,8 @@ export async function takePhoto(): Promise<PickedFile | undefined> {
       code: 'forbidden',
       message: 'Muster may not use the camera. Allow it in this device’s settings.',
     });
-  const asset = (
-    await duringSystemScreen(() => launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back }))
-  ).assets?.[0];
+  const launch = () => launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back });
+  const asset = (await withCameraRecovery(() => duringSystemScreen(launch))).assets?.[0];
   return asset && compressPhoto(asset, MAX_PHOTO_EDGE);
 }
 

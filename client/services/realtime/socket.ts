@@ -38,6 +38,8 @@ export async function sendCommand<C extends Command>(
   throw failure;
 }
 
+export const reconnectNow = () => resume?.();
+
 /** For an app that the system has woken for a moment. Resolves to whether it has caught up in that time. */
 export const catchUpNow = () =>
   new Promise<boolean>((resolve) => {

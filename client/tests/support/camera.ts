@@ -20,13 +20,17 @@ export const sealedOnDisk = () => [...mockDisk].filter(([uri]) => uri.includes('
 jest.mock('expo-image-picker', () => ({
   CameraType: { back: 'back' },
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  launchCameraAsync: async () => ({ assets: [mockShoot()] }),
+  launchCameraAsync: jest.fn(async () => ({ assets: [mockShoot()] })),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
 }));
 
-jest.mock('expo-image-manipulator', () => ({
+jest.mock('expo-image-manipulator', () => {
+ const saved = jest.fn();
+ return {
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-  ImageManipulator: { manipulate: (uri) => ({ renderAsync: async () => ({ saveAsync: async () => ({ uri }) }) }) },
-}));
+  ImageManipulator: { saved, manipulate: (uri) => ({ renderAsync: async () => ({ saveAsync: async (options) => (saved(options), { uri }) }) }) },
+};});
 
 jest.mock('expo-file-system', () => {
   class Entry {

@@ -1,7 +1,8 @@
 // What a phone does to an app out of sight, as React Native's JavaTimerManager and Notifee's services have it.
 // Import this before the app, since Socket.IO keeps the `setTimeout` that it finds.
 import { setTimeout as sleep } from 'node:timers/promises';
-import notifee, { AlarmType, AndroidNotificationSetting } from '@notifee/react-native';
+import { DAY, HOUR } from '@muster/contract';
+import notifee, { AlarmType, AndroidNotificationSetting, TriggerType } from '@notifee/react-native';
 import { AppState } from 'react-native';
 
 const MICROPHONE = 128;
@@ -13,6 +14,8 @@ export const phone = {
   alarms: new Map(),
   /** The types of the running foreground service. */
   service: undefined,
+  /** The notification that WorkManager shows again every so often. */
+  repeating: undefined,
   allowsExactAlarms: true,
 };
 
@@ -24,9 +27,12 @@ const releaseTimers = () => areTimersPaused() || heldTimers.splice(0).forEach((r
 
 const { setTimeout: schedule, clearTimeout: cancel } = globalThis;
 const cancelled = new WeakSet();
+const longTimers = [];
+export const passADay = () => longTimers.splice(0).forEach((run) => run());
 globalThis.setTimeout = (callback, ms, ...rest) => {
   const run = () => cancelled.has(timer) || callback(...rest);
-  const timer = schedule(() => (ms > 0 && areTimersPaused() ? heldTimers.push(run) : run()), ms);
+  const timer = schedule(() => (areTimersPaused() ? heldTimers.push(run) : run()), ms);
+  if (ms >= HOUR && ms <= DAY) longTimers.push(() => (run(), clearTimeout(timer)));
   return timer;
 };
 globalThis.clearTimeout = (timer) => (timer instanceof Object && cancelled.add(timer), cancel(timer));
@@ -70,13 +76,17 @@ notifee.displayNotification.mockImplementation(async (notification) => {
 notifee.stopForegroundService.mockImplementation(async () => (phone.service = undefined));
 notifee.cancelDisplayedNotification.mockImplementation(async (id) => phone.tray.delete(id));
 notifee.cancelNotification.mockImplementation(async (id) => (phone.tray.delete(id), phone.alarms.delete(id)));
-notifee.cancelTriggerNotification.mockImplementation(async (id) => phone.alarms.delete(id));
+notifee.cancelTriggerNotification.mockImplementation(async (id) => {
+  phone.alarms.delete(id);
+  if (phone.repeating?.id === id) phone.repeating = undefined;
+});
 notifee.cancelAllNotifications.mockImplementation(async () => (phone.tray.clear(), phone.alarms.clear()));
 notifee.getTriggerNotificationIds.mockImplementation(async () => [...phone.alarms.keys()]);
-notifee.createTriggerNotification.mockImplementation(async ({ id }, trigger) => {
+notifee.createTriggerNotification.mockImplementation(async (notification, trigger) => {
+  if (trigger.type === TriggerType.INTERVAL) return void (phone.repeating = notification);
   // Without the permission an exact alarm is dropped, and no error says so.
   const isExact = trigger.alarmManager.type === AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-  if (phone.allowsExactAlarms || !isExact) phone.alarms.set(id, { ...trigger, isExact });
+  if (phone.allowsExactAlarms || !isExact) phone.alarms.set(notification.id, { ...trigger, isExact });
 });
 notifee.getNotificationSettings.mockImplementation(async () => ({
   authorizationStatus: 1,

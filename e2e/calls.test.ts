@@ -181,6 +181,17 @@ test('calls that cross, find someone busy, move between devices or are full each
   await see(page, 'Driver 42');
   await press(page, 'Leave');
 
+  await seeNo(page, /in progress$/);
+  const unrung = await friend.start(group, { userIds: [third.id] });
+  await third.accept(unrung);
+  for (const button of ['Join', 'Conference voice call']) {
+    await see(page, 'Voice call in progress');
+    await press(page, button);
+    await see(page, /3 people/);
+    await press(page, 'Leave');
+  }
+  await Promise.all([friend, third].map((person) => person.leave(unrung)));
+
   await friend.start(chat);
   await press(page, 'Decline');
   await expect.poll(() => statusOf(friend.live.records('call:end').at(-1), me)).toBe('declined');

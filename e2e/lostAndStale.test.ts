@@ -37,7 +37,10 @@ test('a correction after a lost answer is explained, and a reopened form is not 
   await seeNo(page, 'Publish');
   expect(await wei.all(announcementRoutes.list)).toMatchObject([{ priority: 'alert' }, { title: 'Gate 3 closed' }]);
 
-  const fields = [{ key: 'amount', label: 'Amount', type: 'number', required: true }, { key: 'hours', label: 'Hours', type: 'number', required: true }];
+  const fields = [
+    { key: 'amount', label: 'Amount', type: 'number', required: true },
+    { key: 'hours', label: 'Hours', type: 'number', required: true },
+  ];
   const form = await ana.call(formRoutes.create, { body: { title: 'Claim', fields, steps: [wei.id] } });
   await page.goto(`/app/forms/${form.id}`);
   await loseNextAnswer(page, '**/submissions');
@@ -103,7 +106,10 @@ test('forms survive a stale editor, a second device, a disabled approver and a l
   await press(page, 'Submit');
   await see(page, 'Pending');
   const answers = { From: 'Leeds', To: 'York' };
-  expect(await ana.all(submissionRoutes.list)).toMatchObject([{ state: 'pending', answers }, { id, state: 'draft', answers }]);
+  expect(await ana.all(submissionRoutes.list)).toMatchObject([
+    { state: 'pending', answers },
+    { id, state: 'draft', answers },
+  ]);
 
   await disable(ana);
   const admins = await signedInPage(server, admin, 'desktop', `/admin/people/${ana.id}`);

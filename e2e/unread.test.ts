@@ -2,6 +2,7 @@ import {
   announcementRoutes,
   callCommands,
   chatRoutes,
+  DAY,
   groupRoutes,
   hubRoutes,
   notificationRoutes,
@@ -11,7 +12,7 @@ import {
 import { expect, test } from 'vitest';
 import { say } from '../server/tests/chat/support';
 import { createGroup } from '../server/tests/support/groups';
-import { checkpoint, control, field, goTo, press, see, seeNo, signedInPage, text } from './support/browser';
+import { checkpoint, control, field, goTo, press, see, seeNo, signedInPage, snapshot, text } from './support/browser';
 import { act, depot, recordPushes, storedOnDevice } from './support/chat';
 
 const unreadNotifications = async (person) => (await person.call(notificationRoutes.unread)).count;
@@ -58,12 +59,31 @@ test('a chat opens at its New line in the previewed topic, and only what was on 
   await expect.poll(() => unreadNotifications(wei)).toBe(0);
 });
 
+test('with more unread than is loaded, the New line says so and nothing above it is marked read', async () => {
+  const { server, ana, wei, group } = await depot();
+  const live = await ana.connect();
+  await Promise.all(Array.from({ length: 700 }, (_, at) => say(live, group, `Line ${at + 1}`)));
+  const page = await signedInPage(server, wei, 'phone');
+  await press(page, /North Depot/);
+  await see(page, 'New, with more above');
+  await expect.poll(() => topOf(page, 'New, with more above')).toBeLessThan(400);
+  await snapshot(page, 'new-line-far');
+  // Past the pause after which a place is reported.
+  await page.waitForTimeout(600);
+  const unread = async () => (await wei.call(chatRoutes.get, { params: group })).unreadCount;
+  expect(await unread()).toBe(700);
+  await press(page, 'Go to latest');
+  await expect.poll(unread, { timeout: 10_000 }).toBe(0);
+});
+
 test('an alert stays until it is opened, reads offline unopened, and is not read from under other notices', async () => {
   const { server, ana, wei } = await depot();
   const announce = (title, priority) =>
     ana.call(announcementRoutes.create, { body: { title, body: 'One\nTwo\nThree', priority } });
   await wei.call(taskRoutes.create, { body: { title: 'Count the radios' } });
   const page = await signedInPage(server, wei, 'phone');
+  await page.clock.install();
+  await page.reload();
   await expect.poll(() => storedOnDevice(page)).toMatch(/\/announcements\\"/);
   await announce('Gate 4 closed', 'alert');
   for (let count = 1; count <= 9; count++) await announce(`Notice ${count}`);
@@ -71,12 +91,17 @@ test('an alert stays until it is opened, reads offline unopened, and is not read
   await checkpoint(page, 'alert-bar');
 
   await page.context().setOffline(true);
+  await page.clock.fastForward(2 * DAY);
   await goTo(page, 'Tasks');
   await see(page, 'Count the radios');
   await press(page, /^Notifications/);
   await press(page, /^Gate 4 closed/);
   await see(page, /To everyone$/);
   await press(page, 'Back');
+  await see(page, 'Mark all read');
+  await press(page, /^Gate 4 closed/);
+  await see(page, /To everyone$/);
+  await page.goBack();
   await see(page, 'Mark all read');
   await page.context().setOffline(false);
 
@@ -96,11 +121,19 @@ test('a notification shows its reply, a call can be joined, and the composer res
   const hub = await lena.call(hubRoutes.create, { body: { name: 'Yard' } });
   const post = await wei.call(postRoutes.create, { params: hub, body: { type: 'question', body: 'Which gloves?' } });
   for (let count = 1; count <= 80; count++)
-    await (count === 25 ? lena : wei).call(postRoutes.reply, { params: post, body: { body: `Reply ${count}` } });
+    await ({ 25: lena, 80: sam }[count] ?? wei).call(postRoutes.reply, {
+      params: post,
+      body: { body: `Reply ${count}` },
+    });
   const page = await signedInPage(server, wei, 'desktop', '/notifications');
   await press(page, /^Lena Park replied/);
   await expect.poll(async () => Math.abs((await topOf(page, 'Reply 25')) - 450), { timeout: 10_000 }).toBeLessThan(200);
   await checkpoint(page, 'linked-reply');
+  await expect.poll(() => unreadNotifications(wei)).toBe(1);
+  await page.mouse.move(900, 450);
+  await expect
+    .poll(() => page.mouse.wheel(0, 3000).then(() => unreadNotifications(wei)), { timeout: 20_000, interval: 500 })
+    .toBe(0);
 
   await page.goto(`/app${path}`);
   const composer = field(page, /^Message/);

@@ -2,7 +2,7 @@ import type { Route, RouteInput } from '@muster/contract';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '@/services/api';
-import { keyOf, type ItemOf, type PagedRoute } from '@/services/offline/cache';
+import { keyOf, NEVER_EXPIRES, type ItemOf, type PagedRoute } from '@/services/offline/cache';
 
 interface FetchOptions {
   /** Saves the answer on the device, to be read offline. */
@@ -17,6 +17,7 @@ interface FetchOptions {
 const queryOptions = ({ keep, enabled, holdPrevious, alwaysFresh }: FetchOptions) => ({
   enabled,
   meta: { keep },
+  ...(keep && NEVER_EXPIRES),
   ...(holdPrevious && { placeholderData: keepPreviousData }),
   ...(alwaysFresh && { staleTime: 0 }),
 });

@@ -1,14 +1,24 @@
-import { moveApp, phone } from './support/phone';
+import { moveApp, passADay, phone } from './support/phone';
+import { shoot } from './support/camera';
+import { announcementRoutes, taskRoutes } from '@muster/contract';
 import notifee from '@notifee/react-native';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ScreenStackItem } from 'react-native-screens';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { Overlays } from '@/components/shell/Overlays';
 import { ActionMenu, Button, Composer, Sheet } from '@/components/ui';
+import { pickPhoto } from '@/services/files/pick';
+import { storedKeys } from '@/services/storage/storedValue';
+import { isBehindSystemScreen } from '@/services/systemScreen';
 import { hideToast, toast } from '@/services/toast';
-import { launchSignedIn, press, see, seeNo } from './support/app';
+import { usePath } from '@/stores/path';
+import { launch, launchSignedIn, press, see, seeNo } from './support/app';
 import { realServer } from './support/realServer';
 
 const server = realServer();
@@ -66,7 +76,64 @@ test('a mailed link opens its screen', () => {
   );
 });
 
+test.each([
+  ['image/png', 'png', 'Logo.png'],
+  ['image/heic', 'jpeg', 'Logo.jpg'],
+])('a picture of type %s is saved as %s, since only a PNG keeps transparency', async (mimeType, format, name) => {
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ ...shoot(), fileName: 'Logo.any', mimeType }] });
+  expect(await pickPhoto()).toMatchObject({ name, mime: `image/${format}` });
+  expect(ImageManipulator.saved).toHaveBeenLastCalledWith(expect.objectContaining({ format }));
+});
+
+test('Back from a notification’s target returns to the list, and the saved feed outlasts a day with no screen', async () => {
+  const noor = await server.person('Noor Haddad', { roles: ['announcer'] });
+  await launchSignedIn(server, await server.person('Sam Idowu'), '/notifications');
+  await noor.call(announcementRoutes.create, { body: { title: 'Gate closed', body: 'Ice', priority: 'alert' } });
+  const swipeBack = () =>
+    screen
+      .UNSAFE_getAllByType(ScreenStackItem)
+      .findLast(({ props }) => props.screenId.startsWith('[id]'))
+      .props.onDismissed({ nativeEvent: { dismissCount: 1 } });
+  for (const goBack of [router.back, swipeBack]) {
+    await press(/^Gate closed/);
+    await see(/To everyone$/);
+    act(() => goBack());
+    await waitFor(() => expect(usePath.getState().path).toBe('/notifications'));
+    await seeNo(/To everyone$/);
+  }
+
+  const savedFeed = () => storedKeys('cache:query:["/announcements",');
+  await waitFor(() => expect(savedFeed()).toHaveLength(1));
+  screen.unmount();
+  passADay();
+  expect(savedFeed()).toHaveLength(1);
+});
+
 if (Platform.OS === 'android') {
+  test('a photo is offered again after Android closed the screens behind the camera', async () => {
+    const wei = await server.person('Wei Chen');
+    const task = await wei.call(taskRoutes.create, {
+      body: { title: 'Seal the van', checklist: [{ text: 'Seal', kind: 'photo' }] },
+    });
+    await launchSignedIn(server, wei, `/tasks/${task.id}`);
+    launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+    await press('Take photo');
+    await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+    screen.unmount();
+    expect(isBehindSystemScreen()).toBe(false);
+    getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [shoot()] });
+
+    launch();
+    await see(/^Android closed Muster before your photo was added/);
+    await press('Go back');
+    await press('Take photo');
+    await press('Use photo');
+    await waitFor(async () =>
+      expect((await wei.call(taskRoutes.get, { params: task })).checklist[0].attachments).toHaveLength(1),
+    );
+    expect(launchCameraAsync).toHaveBeenCalledTimes(1);
+  });
+
   test('Undo shows above an open sheet', async () => {
     const undo = jest.fn();
     render(

@@ -29,6 +29,8 @@ export const decimalsIn = (typed: string) => /\D(\d*)$/.exec(typed.trim().replac
 
 /** With the device's decimal separator. Zeros are added only to make up `decimals`. */
 export function asTypedNumber(value: number, decimals = 0): string {
-  const [whole, fraction = ''] = value.toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 }).split('.');
+  const [whole, fraction = ''] = value
+    .toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 })
+    .split('.');
   return [whole, fraction.padEnd(decimals, '0')].filter(Boolean).join(decimalSeparator());
 }

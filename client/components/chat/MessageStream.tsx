@@ -4,7 +4,7 @@ import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState,
 import { Button, IconButton, Loaded, Placeholder, Spinner, Text, View } from '@/components/ui';
 import type { ChatHistory, ShownMessage, StreamRow } from '@/hooks/chat/useChatHistory';
 import { useFirstUnread } from '@/hooks/chat/useFirstUnread';
-import { useMarkRead } from '@/hooks/chat/useMarkRead';
+import { useMarkRead, type ReadingPlace } from '@/hooks/chat/useMarkRead';
 import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/utils/dates';
 import { EarlierMessage } from './EarlierMessage';
@@ -23,32 +23,31 @@ function DayHeading({ day }: { day: string }) {
   );
 }
 
-function NewLine() {
+function NewLine({ hasMoreAbove }: { hasMoreAbove: boolean }) {
   return (
     <View className="flex-row items-center gap-3 px-4 py-1">
       <View className="h-px flex-1 bg-danger" />
       <Text size="detail" weight="medium" tone="danger">
-        New
+        {hasMoreAbove ? 'New, with more above' : 'New'}
       </Text>
     </View>
   );
 }
 
-interface TrackerProps extends Pick<Props, 'chat' | 'topicId'> {
+interface TrackerProps extends Pick<Props, 'chat' | 'topicId'>, ReadingPlace {
   rows: StreamRow[];
-  isAtEnd: boolean;
   /** Call it with the keys of the rows on screen. */
   ref: Ref<(keys: string[]) => void>;
 }
 
 /** A component of its own, so that scrolling does not draw the messages again. */
-function ReadTracker({ chat, topicId, rows, isAtEnd, ref }: TrackerProps) {
+function ReadTracker({ chat, topicId, rows, ref, ...place }: TrackerProps) {
   const [keys, setKeys] = useState<string[]>([]);
   useImperativeHandle(ref, () => setKeys, []);
   const onScreen = rows.flatMap(({ key, message }) =>
     message && !message.unsent && keys.includes(key) ? message : [],
   );
-  useMarkRead(chat, topicId, onScreen, isAtEnd);
+  useMarkRead(chat, topicId, onScreen, place);
   return null;
 }
 
@@ -67,7 +66,7 @@ export function MessageStream({ chat, topicId, history, linkedId, canWrite, onMe
   const [isAtEnd, setAtEnd] = useState(true);
   const tracker = useRef<(keys: string[]) => void>(null);
   const [wasOpenedByLink] = useState(!!linkedId);
-  const { newKey, startKey, isSeeking } = useFirstUnread(chat, topicId, history, !wasOpenedByLink);
+  const { newKey, hasMoreAbove, startKey, isSeeking } = useFirstUnread(chat, topicId, history, !wasOpenedByLink);
 
   const linkedKey = linkedId && rows.find(({ message }) => message?.id === linkedId)?.key;
   const [quoteTaps, setQuoteTaps] = useState(0);
@@ -103,14 +102,21 @@ export function MessageStream({ chat, topicId, history, linkedId, canWrite, onMe
       {linkedId && !linkedKey && !history.isPending && (
         <EarlierMessage id={linkedId} conversationId={chat.id} history={history} onMenu={onMenu} onQuote={onQuote} />
       )}
-      <ReadTracker ref={tracker} chat={chat} topicId={topicId} rows={rows} isAtEnd={isAtEnd} />
+      <ReadTracker
+        ref={tracker}
+        chat={chat}
+        topicId={topicId}
+        rows={rows}
+        isAtEnd={isAtEnd}
+        hasMoreAbove={hasMoreAbove}
+      />
       <MessageScroller
         ref={scroller}
         rows={rows}
         renderRow={(row) =>
           row.message ? (
             <>
-              {row.key === newKey && <NewLine />}
+              {row.key === newKey && <NewLine hasMoreAbove={hasMoreAbove} />}
               <MessageLine message={row.message} isMarked={row.key === linkedKey} onMenu={onMenu} onQuote={onQuote} />
             </>
           ) : (

@@ -42,7 +42,7 @@ export function AnswerSheet({ title, approvers, ...form }: FormToFill & { title:
         <Button
           variant="secondary"
           label="Copy my answers to a new draft"
- loading={answers.sending === 'copy'}
+          loading={answers.sending === 'copy'}
           onPress={() => answers.send('copy')}
         />
       )}

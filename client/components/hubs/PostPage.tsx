@@ -30,6 +30,9 @@ import { PostHeading } from './PostHeading';
 import { ReplyComposer } from './ReplyComposer';
 import { Survey } from './Survey';
 
+/** A reply counts once it is whole on screen, or fills this much of it. */
+const ON_SCREEN = { viewAreaCoveragePercentThreshold: 10 };
+
 const showHub = (hubId: string) => router.dismissTo(`/hubs/${hubId}`);
 
 function ReplyRow({ reply, now, isLinked }: { reply: PostReply; now: number; isLinked: boolean }) {
@@ -68,7 +71,8 @@ function Discussion({ post, linkedId }: { post: Post; linkedId?: string }) {
     hasScrolledTo.current = linkedId;
     void list.current?.scrollToIndex({ index: linkedAt, viewPosition: 0.5 });
   }, [isLaidOut, linkedAt, linkedId]);
-  useMarkSeen([post.id]);
+  const [idsOnScreen, setIdsOnScreen] = useState<string[]>([]);
+  useMarkSeen([post.id, ...idsOnScreen]);
   return (
     <>
       <ColumnBody>
@@ -81,6 +85,8 @@ function Discussion({ post, linkedId }: { post: Post; linkedId?: string }) {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: 16 }}
           renderItem={({ item }) => <ReplyRow reply={item} now={now} isLinked={item.id === linkedId} />}
+          viewabilityConfig={ON_SCREEN}
+          onViewableItemsChanged={({ viewableItems }) => setIdsOnScreen(viewableItems.map(({ key }) => key))}
           onLoad={() => setLaidOut(true)}
           ListHeaderComponent={
             <View className="px-4 gap-4 pb-2">

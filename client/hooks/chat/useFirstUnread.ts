@@ -9,7 +9,8 @@ const MOST_TO_LOAD = 500;
 
 /**
  * Where the "New" line is, and the row that a topic opens at. Both stay put while the topic is read, and move on when
- * messages arrive while it is out of sight. With `seeks`, earlier pages are loaded to reach that row.
+ * messages arrive while it is out of sight. With `seeks`, earlier pages are loaded to reach that row. If it
+ * lies too far back, the line is at the opening row and `hasMoreAbove` is set.
  */
 export function useFirstUnread(chat: Chat, topicId: string | null, history: ChatHistory, seeks: boolean) {
   const { rows, items, hasNextPage, isFetching, isError, fetchNextPage } = history;
@@ -28,5 +29,5 @@ export function useFirstUnread(chat: Chat, topicId: string | null, history: Chat
   useEffect(() => {
     if (isSeeking && !isFetching) void fetchNextPage();
   }, [isSeeking, items, isFetching, fetchNextPage]);
-  return { newKey: isBeyond ? undefined : row?.key, startKey, isSeeking };
+  return { newKey: isBeyond ? startKey : row?.key, hasMoreAbove: isBeyond && !!startKey, startKey, isSeeking };
 }

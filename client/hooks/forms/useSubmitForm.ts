@@ -53,7 +53,8 @@ export function useSubmitForm(form: FormToFill) {
     if (hasCode(error, 'formChanged') || (draft && hasCode(error, 'alreadySent'))) return toast.problem(error);
     // The kept id may also be that of a draft that has since been deleted.
     if (hasCode(error, 'alreadySent') || hasCode(error, 'notFound')) renewId();
-    if (error instanceof ApiError && 'hasNewerVersion' in error.body && error.body.hasNewerVersion) setCopyId(randomUUID());
+    if (error instanceof ApiError && 'hasNewerVersion' in error.body && error.body.hasNewerVersion)
+      setCopyId(randomUUID());
     rebase(byAnswerKey(storedValuesIn(error)));
     if (error instanceof ApiError) setErrors(byAnswerKey(error.fields));
     setProblem(hasCode(error, 'noConnection') ? NEEDS_CONNECTION : explainFailure(error));

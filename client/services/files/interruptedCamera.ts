@@ -18,7 +18,9 @@ async function keptPhoto(): Promise<ImagePickerResult | undefined> {
   const kept = await getPendingResultAsync().catch(() => null);
   if (!kept || !('assets' in kept) || !kept.assets) return undefined;
   const message = 'Android closed Muster while the camera was open, but the photo was kept.';
-  return (await askToConfirm({ title: 'Use the photo that you took?', message, action: 'Use photo' })) ? kept : undefined;
+  return (await askToConfirm({ title: 'Use the photo that you took?', message, action: 'Use photo' }))
+    ? kept
+    : undefined;
 }
 
 /** Android may close the app to make room for the camera. A photo that arrived after that is offered first. */

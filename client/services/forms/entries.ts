@@ -26,7 +26,9 @@ export const answersFrom = (fields: FieldDef[], entries: Entries) =>
 
 export const decimalsFrom = (fields: FieldDef[], entries: Entries) =>
   Object.fromEntries(
-    fields.filter(({ key, type }) => type === 'number' && entries[key]).map(({ key }) => [key, decimalsIn(entries[key] as string)]),
+    fields
+      .filter(({ key, type }) => type === 'number' && entries[key])
+      .map(({ key }) => [key, decimalsIn(entries[key] as string)]),
   );
 
 const hasSameField = (fields: FieldDef[], field: FieldDef) =>

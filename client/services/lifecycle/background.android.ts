@@ -86,7 +86,9 @@ function reconnectWithoutTimers() {
 /** Runs a foreground service while the person stays connected or is in a call. */
 export function workInBackground(): void {
   notifee.registerForegroundService(runServiceTask);
-  useConnection.subscribe(({ state }, before) => state === 'offline' && before.state === 'online' && reconnectWithoutTimers());
+  useConnection.subscribe(
+    ({ state }, before) => state === 'offline' && before.state === 'online' && reconnectWithoutTimers(),
+  );
   useSession.subscribe(followMode);
   useCallStore.subscribe(followMode);
   useStayConnected.subscribe(followMode);

@@ -12,7 +12,8 @@ function applyToUnread(id: string, unread: Notification | undefined) {
   let hadMore = false;
   editAnswer(notificationRoutes.unread, {}, ({ count, items: before }) => {
     const others = before.filter((item) => item.id !== id);
-    const items = (unread ? [{ id, targetId: unread.targetId }, ...others] : others).slice(0, MAX_UNREAD_COUNTED);
+    const added = unread ? [{ id, targetId: unread.targetId, link: unread.link }] : [];
+    const items = [...added, ...others].slice(0, MAX_UNREAD_COUNTED);
     hadMore = count === MAX_UNREAD_COUNTED && items.length < count;
     return { count: items.length, items };
   });

@@ -15,6 +15,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** For what is saved on the device. An answer that expired from memory would be erased there too. */
+export const NEVER_EXPIRES = { gcTime: Infinity };
+
 export type PagedRoute = Route & { response: { _output: Page<unknown> } };
 export type ItemOf<R extends PagedRoute> = R['response']['_output']['items'][number];
 /** Part of a route's input. It selects every cached answer whose input contains it. */

@@ -1,6 +1,6 @@
 import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
 import { removeStored, storedKeys, storedValue } from '@/services/storage/storedValue';
-import { queryClient } from './cache';
+import { NEVER_EXPIRES, queryClient } from './cache';
 
 /** Raise it when a cached record changes shape. Format 1 is upgraded; any other is dropped, and fetched again. */
 const FORMAT = 2;
@@ -52,6 +52,7 @@ export function persistCache(): () => void {
     [storedValue<SavedQuery>(key).read() ?? []].flat().map((saved) => ({ key, saved })),
   );
   for (const { key, saved } of restored.sort((a, b) => a.saved.savedAt - b.saved.savedAt)) {
+    queryClient.getQueryCache().build(queryClient, { queryKey: saved.queryKey, ...NEVER_EXPIRES });
     // Shown at once, but stale, so it is fetched again when it comes on screen.
     queryClient.setQueryData(saved.queryKey, saved.data, { updatedAt: 1 });
     sizes.set(key, storedValue(key).size());

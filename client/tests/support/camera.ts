@@ -26,11 +26,15 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 jest.mock('expo-image-manipulator', () => {
- const saved = jest.fn();
- return {
-  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-  ImageManipulator: { saved, manipulate: (uri) => ({ renderAsync: async () => ({ saveAsync: async (options) => (saved(options), { uri }) }) }) },
-};});
+  const saved = jest.fn();
+  return {
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    ImageManipulator: {
+      saved,
+      manipulate: (uri) => ({ renderAsync: async () => ({ saveAsync: async (options) => (saved(options), { uri }) }) }),
+    },
+  };
+});
 
 jest.mock('expo-file-system', () => {
   class Entry {

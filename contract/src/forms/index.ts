@@ -189,7 +189,8 @@ export const submissionRoutes = defineRoutes({
   copy: {
     method: 'POST',
     path: '/submissions/:id/copy',
-    summary: "Makes a new draft on the form's current version, with those of a draft's answers and files that still fit",
+    summary:
+      "Makes a new draft on the form's current version, with those of a draft's answers and files that still fit",
     params: idParams,
     body: z.object({ id: idSchema.optional() }),
     response: submissionSchema,

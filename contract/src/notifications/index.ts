@@ -54,7 +54,10 @@ export const notificationRoutes = defineRoutes({
     method: 'GET',
     path: '/notifications/unread',
     summary: 'The newest unread notifications and their number, up to 100',
-    response: z.object({ count: z.number(), items: z.array(notificationSchema.pick({ id: true, targetId: true })) }),
+    response: z.object({
+      count: z.number(),
+      items: z.array(notificationSchema.pick({ id: true, targetId: true, link: true })),
+    }),
   },
   markRead: {
     method: 'POST',

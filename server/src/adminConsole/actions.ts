@@ -51,7 +51,11 @@ export async function settleReview(tx: Tx, actor: UserActor, holder: UserRow, re
   return true;
 }
 
-export async function renameOrganisation(tx: Tx, actor: UserActor, edit: { name: string; base?: EditBase }): Promise<void> {
+export async function renameOrganisation(
+  tx: Tx,
+  actor: UserActor,
+  edit: { name: string; base?: EditBase },
+): Promise<void> {
   await tx.lock('organisation');
   const organisation = await organisationSetting.read(tx);
   const { name } = mergeEdit({ name: organisation?.name }, edit);

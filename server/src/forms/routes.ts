@@ -32,7 +32,8 @@ export const routes = [
     presentSubmission(ctx, actor, await ctx.write((tx) => saveSubmission(tx, actor, body))),
   ),
   onRoute(submissionRoutes.copy, async ({ ctx, actor, params, body }) =>
- presentSubmission(ctx, actor, await copyDraft(ctx, actor, params.id, body.id))),
+    presentSubmission(ctx, actor, await copyDraft(ctx, actor, params.id, body.id)),
+  ),
   onRoute(submissionRoutes.discard, ({ ctx, actor, params }) => ctx.write((tx) => discardDraft(tx, actor, params.id))),
   onRoute(submissionRoutes.decide, async ({ ctx, actor, params, body }) =>
     presentSubmission(ctx, actor, await ctx.write((tx) => decideSubmission(tx, actor, params.id, body))),

@@ -68,13 +68,13 @@ export async function loadNotifications({ db }: Scope, actor: UserActor, ids: st
 
 export async function listUnread({ db }: Scope, actor: UserActor) {
   const rows = await inboxOf(db, asReader(actor))
-    .select(['id', 'targetId', 'createdAt'])
+    .select(['id', 'targetId', 'link', 'createdAt'])
     .where('read', '=', sql.lit(0))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(sql.lit(MAX_UNREAD_COUNTED))
     .execute();
-  return { count: rows.length, items: rows.map(({ id, targetId }) => ({ id, targetId })) };
+  return { count: rows.length, items: rows.map(({ id, targetId, link }) => ({ id, targetId, link })) };
 }
 
 export const unreadShared = ({ db }: Scope, actor: UserActor) =>

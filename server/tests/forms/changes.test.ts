@@ -38,7 +38,10 @@ test('a number keeps the decimals that it was typed with, also when two devices 
   const { id, answers: base } = await submit(form, { draft: true, answers: {} });
   await submit(form, { id, base, draft: true, answers: { amount: 86.5 }, decimals: { amount: 2 } });
   const sent = await submit(form, { id, base, answers: { hours: 1.5 }, decimals: { hours: 1, amount: 0, other: 3 } });
-  expect([sent.answers, sent.decimals]).toEqual([{ amount: 86.5, hours: 1.5 }, { amount: 2, hours: 1 }]);
+  expect([sent.answers, sent.decimals]).toEqual([
+    { amount: 86.5, hours: 1.5 },
+    { amount: 2, hours: 1 },
+  ]);
 });
 
 test('nothing is submitted to a disabled approver, and a new draft takes the answers and files that still fit', async () => {

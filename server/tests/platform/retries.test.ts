@@ -69,7 +69,10 @@ test('every create with an id makes one record when repeated, and refuses that i
       expect(answer.body.id ?? answer.body.user?.id, `${nameOf(route)}: ${answer.body.message}`).toBe(id);
     await server.advance();
     const before = await dump(server.ctx, ['jobs']);
-    expect(await send(correction, otherParams), nameOf(route)).toMatchObject({ status: 409, body: { code: 'alreadySent' } });
+    expect(await send(correction, otherParams), nameOf(route)).toMatchObject({
+      status: 409,
+      body: { code: 'alreadySent' },
+    });
     expect(await dump(server.ctx, ['jobs'])).toEqual(before);
   }
 });

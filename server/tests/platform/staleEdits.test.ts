@@ -1,4 +1,12 @@
-import { chatCommands, formRoutes, LDAP_PRESETS, ROLES, siteAdminRoutes, siteDeviceRoutes, taskTemplateRoutes } from '@muster/contract';
+import {
+  chatCommands,
+  formRoutes,
+  LDAP_PRESETS,
+  ROLES,
+  siteAdminRoutes,
+  siteDeviceRoutes,
+  taskTemplateRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { nameOf } from '../access/matrix';
 import { createGroup } from '../support/groups';

@@ -4,6 +4,11 @@ import { randomUUID } from 'node:crypto';
 export async function storedPasskey(server, owner) {
   const passkey = { id: randomUUID(), userId: owner.id, name: 'Laptop', domain: 'localhost' };
   const key = { credentialId: 'id', publicKey: 'key', counter: 0, createdAt: server.now() };
-  await server.ctx.write(({ db }) => db.insertInto('passkeys').values({ ...passkey, ...key }).execute());
+  await server.ctx.write(({ db }) =>
+    db
+      .insertInto('passkeys')
+      .values({ ...passkey, ...key })
+      .execute(),
+  );
   return passkey;
 }

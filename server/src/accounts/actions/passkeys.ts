@@ -1,7 +1,17 @@
 import { MAX_PASSKEYS, type EditBase } from '@muster/contract';
 import { recordAudit } from '../../audit';
 import { accessPerson, type UserRow } from '../../directory';
-import { conflict, forbidden, invalid, mergeEdit, newId, notFound, type Scope, type Tx, type UserActor } from '../../platform';
+import {
+  conflict,
+  forbidden,
+  invalid,
+  mergeEdit,
+  newId,
+  notFound,
+  type Scope,
+  type Tx,
+  type UserActor,
+} from '../../platform';
 import { requireFullSignIn, requireRecentAuth, userRef } from '../access';
 import { countRecoveryCodes, replaceRecoveryCodes } from '../methods/authenticator';
 import { passkeysOf } from '../methods/passkey';
@@ -48,7 +58,12 @@ export async function addPasskey(tx: Tx, user: UserRow, name: string, { columns,
   return { passkey, recoveryCodes: hasCodes ? undefined : await replaceRecoveryCodes(tx, user.id) };
 }
 
-export async function renamePasskey(tx: Tx, actor: UserActor, id: string, edit: { name: string; base?: EditBase }): Promise<PasskeyRow> {
+export async function renamePasskey(
+  tx: Tx,
+  actor: UserActor,
+  id: string,
+  edit: { name: string; base?: EditBase },
+): Promise<PasskeyRow> {
   await accessPerson(tx, actor.id);
   const passkey = await accessPasskey(tx, actor, id);
   requireFullSignIn(actor);

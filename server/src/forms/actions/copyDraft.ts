@@ -10,7 +10,11 @@ function answersFitting(draft: LoadedSubmission, fields: FieldDef[]): Answers {
   const answeredIn: FieldDef[] = JSON.parse(draft.fields);
   const fits = ([key, answer]: [string, unknown]) => {
     const [field, earlier] = [fields, answeredIn].map((list) => list.find((it) => it.key === key));
-    return !!field && field.type === earlier?.type && answersSchema([field], { isDraft: true }).safeParse({ [key]: answer }).success;
+    return (
+      !!field &&
+      field.type === earlier?.type &&
+      answersSchema([field], { isDraft: true }).safeParse({ [key]: answer }).success
+    );
   };
   return Object.fromEntries(Object.entries<Answers[string]>(JSON.parse(draft.answers)).filter(fits));
 }
@@ -25,9 +29,20 @@ export async function copyDraft(ctx: Context, actor: UserActor, draftId: string,
   const files = (await attachmentsOf(ctx, 'submission', [draftId])).get(draftId) ?? [];
   for (const [key, answer] of Object.entries(answers))
     if (Array.isArray(answer))
-      answers[key] = await copyFiles(ctx, actor, files.filter(({ fileId }) => answer.includes(fileId)));
+      answers[key] = await copyFiles(
+        ctx,
+        actor,
+        files.filter(({ fileId }) => answer.includes(fileId)),
+      );
 
-  const copy = { id, templateId: form.id, templateVersion: form.version, answers, decimals: JSON.parse(draft.decimals), draft: true };
+  const copy = {
+    id,
+    templateId: form.id,
+    templateVersion: form.version,
+    answers,
+    decimals: JSON.parse(draft.decimals),
+    draft: true,
+  };
   return ctx.write(async (tx) => {
     await tx.lock(`submission:${id}`);
     const earlier = await findSubmission(tx, actor, id);

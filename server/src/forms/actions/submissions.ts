@@ -120,7 +120,12 @@ export async function saveSubmission(tx: Tx, actor: UserActor, body: SaveBody): 
   const step = nextStep(draft, 0);
   if (!step.waitingForId)
     throw invalid('You are the only approver of this form, and you cannot approve your own submission.');
-  const submission = await updateSubmission(tx, draft, { ...content, ...step, state: 'pending', submittedAt: tx.now() });
+  const submission = await updateSubmission(tx, draft, {
+    ...content,
+    ...step,
+    state: 'pending',
+    submittedAt: tx.now(),
+  });
   await notifyApprover(tx, submission);
   return submission;
 }

@@ -63,7 +63,12 @@ export async function enrolDevice(tx: Tx, code: string, address: string) {
   return { device, deviceToken };
 }
 
-export async function renameDevice(tx: Tx, actor: UserActor, params: DeviceParams, edit: { name: string; base?: EditBase }) {
+export async function renameDevice(
+  tx: Tx,
+  actor: UserActor,
+  params: DeviceParams,
+  edit: { name: string; base?: EditBase },
+) {
   const device = await accessDevice(tx, actor, params);
   if (device.removedAt !== null) throw conflict('This device has been removed.');
   const { name } = mergeEdit({ name: device.name }, edit);

@@ -59,9 +59,16 @@ const layerZones = Object.entries(CLIENT_LAYERS).flatMap(([kind, order]) => {
   return folders.slice(0, -1).map((target, at) => ({ target, from: folders.slice(at + 1), message }));
 });
 
+const forbidSyntax = (files, selector, message) => ({
+  files: [files],
+  rules: { 'no-restricted-syntax': ['error', { selector, message }] },
+});
+const ZOD_IMPORT = "ImportDeclaration[source.value='zod'][importKind='value']";
+
 export default defineConfig(
   globalIgnores([
     'dist',
+    'contract/dist',
     'data',
     'demo-data',
     'client/{dist,ios,android,.expo,expo-env.d.ts}',
@@ -98,6 +105,9 @@ export default defineConfig(
     ),
   },
   { files: ['{contract,server}/src/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  // The web client's first download has only those parts of zod that esbuild sees the contract use.
+  forbidSyntax('contract/src/**', `${ZOD_IMPORT} > ImportSpecifier`, "Write import * as z from 'zod'."),
+  forbidSyntax('client/**', ZOD_IMPORT, 'Declare schemas in the contract.'),
   forbidImports(['contract/src/**'], noClient, noServer),
   forbidImports(['server/src/**'], noClient, byIndex),
   forbidImports(['server/src/platform/**'], noClient, [`\\.\\./(${features})(/|$)`, 'The platform knows no feature.']),

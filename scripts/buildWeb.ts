@@ -1,16 +1,21 @@
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join, sep } from 'node:path';
+import { join, resolve, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { build } from 'esbuild';
 
 const FOLDER = 'dist/web';
+const CONTRACT_BUNDLE = resolve('contract/dist/index.js');
+
+// Metro keeps unused code, which in zod is a tenth of the first download. esbuild leaves it out.
+await build({ entryPoints: ['contract/src/index.ts'], outfile: CONTRACT_BUNDLE, bundle: true, format: 'esm' });
 
 execSync(`npx expo export --platform web --output-dir ../${FOLDER}`, {
   cwd: 'client',
   stdio: 'inherit',
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: { ...process.env, CONTRACT_BUNDLE, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
 
 const exported = (await readdir(FOLDER, { recursive: true })).sort();

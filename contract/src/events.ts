@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ErrorBody } from './common';
 
 /** Events from the server, by name. Each feature's file adds its own. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const TOKEN_SCOPES = ['scim', 'staffImport', 'tasks'] as const;
 export type TokenScope = (typeof TOKEN_SCOPES)[number];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { deviceListSchema, signInMethodSchema } from './security';
 import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { ADMINS_ONLY, personRefSchema, profileFields, ROLES, usernameSchema, userSchema } from '../directory';

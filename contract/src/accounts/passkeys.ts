@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { baseSchema, idParams, idSchema, instantSchema, textSchema } from '../common';
 import { defineRoutes } from '../route';
 import { clientSchema, signInAnswerSchema, tokenSchema } from './signIn';

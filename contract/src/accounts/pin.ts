@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common';
 import { defineRoutes } from '../route';
 import { ADMINS_AND_HELPDESK, MAX_BULK_CREDENTIALS } from './admin';

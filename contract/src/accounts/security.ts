@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { enrolmentSchema, newPasswordSchema, oneTimeCodeSchema, tokenSchema } from './signIn';
 import { acceptedFactorsSchema, typedPasswordSchema } from './signIn';
 import { passkeyAssertionSchema } from './webauthn';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emailSchema, MINUTE, textSchema } from '../common';
 import { profileFields, usernameSchema, userSchema } from '../directory';
 import { defineRoutes } from '../route';

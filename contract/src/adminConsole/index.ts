@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountSchema, ADMINS_AND_HELPDESK } from '../accounts';
 import { baseSchema, emailSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import {

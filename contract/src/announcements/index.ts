@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idParams, idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery, textSchema } from '../common';
 import { personRefSchema } from '../directory';
 import { defineRoutes } from '../route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { baseSchema, idParams, idSchema, instantSchema, textSchema } from '../common';
 import { ADMINS_ONLY } from '../directory';
 import { defineRoutes, TOKEN_SCOPES } from '../route';

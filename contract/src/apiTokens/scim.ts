@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineRoutes } from '../route';
 
 const forScim = { access: [], tokenScope: 'scim' } as const;

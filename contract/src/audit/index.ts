@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, pageOf, pageQuery } from '../common';
 import { ADMINS_ONLY, personRefSchema } from '../directory';
 import { defineRoutes } from '../route';

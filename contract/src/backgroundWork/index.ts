@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ADMINS_AND_HELPDESK } from '../accounts';
 import { emailSchema, idParams, idSchema, textSchema } from '../common';
 import { ADMINS_ONLY } from '../directory';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idParams, idSchema, instantSchema, SECOND } from '../common';
 import { personRefSchema } from '../directory';
 import { defineCommands } from '../events';

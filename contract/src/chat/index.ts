@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_MESSAGE_LENGTH, mentionsSchema, messageSchema } from './messages';
 import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema, type Removed } from '../common';
 import { personRefSchema } from '../directory';

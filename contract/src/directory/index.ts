@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emailSchema, idParams, idSchema, textSchema } from '../common';
 import { importPreviewSchema, importReportSchema, staffListQuery } from './import';
 import { defineRoutes } from '../route';

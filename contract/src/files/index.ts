@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common';
 import { MAX_ATTACHMENTS } from './limits';
 import { defineRoutes } from '../route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_SHEET_COLUMNS } from './limits';
 
 /** For each field, the place of its column counted from 0, or null to read it from none. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDateSchema, textSchema } from '../common';
 import { fileIdsSchema } from '../files';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { ADMINS_ONLY, personSchema } from '../directory';
 import { defineRoutes } from '../route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { personRefSchema } from '../directory';
 import { optionListSchema } from '../forms/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery, textSchema, type Removed } from '../common';
 import { defineRoutes } from '../route';
 

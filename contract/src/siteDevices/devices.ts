@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { clientSchema, newPinSchema, signedInSchema, tokenSchema } from '../accounts';
 import { typedPasswordSchema, typedPinSchema } from '../accounts';
 import { baseSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';

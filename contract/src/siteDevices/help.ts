@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { badgeSchema } from '../accounts';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { personRefSchema } from '../directory';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { errorSchema, idParams, idSchema, instantSchema, MAX_JSON_BYTES, textSchema } from '../common';
 import { attachmentSchema } from '../files';
 import { defineRoutes } from '../route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { baseSchema, idParams, idSchema, pageOf, pageQuery, textSchema, timeZoneSchema } from '../common';
 import { ADMINS_ONLY, MAX_SITES, personSchema } from '../directory';
 import { defineRoutes } from '../route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDateSchema, idParams, idSchema, instantSchema, pageOf, pageQuery, textSchema } from '../common';
 import { timeZoneSchema } from '../common';
 import { MAX_SITES, personRefSchema } from '../directory';

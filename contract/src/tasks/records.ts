@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, textSchema, timeZoneSchema } from '../common';
 import { personRefSchema } from '../directory';
 import { attachmentSchema } from '../files';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDateSchema, DAY, instantSchema } from '../common';
 
 const isPlausibleYear = (date: string) => date >= '1970' && date < '2200';

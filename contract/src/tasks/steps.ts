@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, textSchema } from '../common';
 import { personRefSchema } from '../directory';
 import { attachmentSchema } from '../files';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDateSchema, idParams, idSchema, instantSchema, MAX_PAGE_SIZE, pageOf, pageQuery } from '../common';
 import { textSchema, timeZoneSchema } from '../common';
 import { ADMINS_ONLY, personRefSchema } from '../directory';

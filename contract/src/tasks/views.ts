@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, textSchema, timeZoneSchema } from '../common';
 import { cancelCauseSchema, reviewSchema, taskFilterSchema, taskPrioritySchema, taskStatusSchema } from './records';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idParams, instantSchema } from '../common';
 import { ADMINS_ONLY } from '../directory';
 import { defineRoutes } from '../route';

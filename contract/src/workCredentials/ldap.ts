@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, textSchema, baseSchema } from '../common';
 import { ADMINS_ONLY, bulkOutcomeSchema, identityReviewSchema, MAX_REVIEWS, siteChangeSchema } from '../directory';
 import { defineRoutes } from '../route';

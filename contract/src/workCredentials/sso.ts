@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { authRoutes } from '../accounts';
 import { baseSchema, textSchema } from '../common';
 import { ADMINS_ONLY } from '../directory';

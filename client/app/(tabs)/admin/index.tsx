@@ -1,8 +1,10 @@
 import { AdminMenu } from '@/components/admin/AdminMenu';
-import { OverviewPage } from '@/components/admin/OverviewPage';
+import { adminPage } from '@/components/admin/adminPage';
 import { ListOrPrompt } from '@/components/shell/SplitStack';
 import { useHasRole } from '@/hooks/useMe';
 import { useWide } from '@/hooks/useWide';
+
+const OverviewPage = adminPage('OverviewPage');
 
 export default function AdminStart() {
   const [wide, isAdmin] = [useWide(), useHasRole('directoryAdmin')];

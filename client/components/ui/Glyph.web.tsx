@@ -1,7 +1,7 @@
+import { MaterialIcons_400Regular as uri } from '@expo-google-fonts/material-icons/400Regular';
 import { FontDisplay, loadAsync } from 'expo-font';
 import type { IconProps } from './Icon';
 
-const uri = require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf');
 // This only reports a font that is slow to arrive, which the browser still uses once it has.
 loadAsync({ MaterialIcons: { uri, display: FontDisplay.BLOCK } }).catch(() => {});
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { avatarColour } from '@/theme';
 import { initialsOf } from '@/utils/text';
 import { StoredImage } from './StoredImage';
@@ -23,7 +24,8 @@ export function Avatar({ of: { id, name, photoUrl }, size = 48, group }: Props) 
         weight="bold"
         tone="white"
         allowFontScaling={false}
-        style={{ fontSize: Math.max(10, size * 0.37), lineHeight: size }}
+        // A phone cuts off letters that are taller than their line.
+        style={{ fontSize: Math.max(10, size * 0.37), ...(Platform.OS !== 'web' && { lineHeight: size }) }}
       >
         {initialsOf(name)}
       </Text>

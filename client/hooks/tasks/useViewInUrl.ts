@@ -1,6 +1,6 @@
 import { taskViewSchema } from '@muster/contract';
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { showView, useTaskView } from '@/services/tasks/viewStore';
 
 const FIELDS = Object.keys(taskViewSchema.shape);
@@ -11,16 +11,15 @@ const fieldsOf = (source: object = {}) =>
 export function useViewInUrl(): void {
   const view = useTaskView();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const address = JSON.stringify(fieldsOf(useRoute().params));
   const lastAddress = useRef('{}');
-  useEffect(() => {
-    if (!isFocused) return;
+  const align = useCallback(() => {
     const isNewLink = address !== lastAddress.current && address !== '{}';
     const linked = isNewLink ? taskViewSchema.safeParse(JSON.parse(address)).data : undefined;
     if (linked) showView(linked);
-    const fields = fieldsOf(useTaskView.getState());
+    const fields = fieldsOf(linked ? useTaskView.getState() : view);
     lastAddress.current = JSON.stringify(fields);
     if (lastAddress.current !== address) navigation.setParams(fields as never);
-  }, [address, view, isFocused, navigation]);
+  }, [address, view, navigation]);
+  useFocusEffect(align);
 }

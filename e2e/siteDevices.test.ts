@@ -1,5 +1,7 @@
-import { accountAdminRoutes, MINUTE, pinRoutes, siteAdminRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatRoutes, MINUTE, pinRoutes } from '@muster/contract';
+import { siteAdminRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
+import { PASSWORD } from '../server/tests/support/testServer';
 import { BOTH_SIZES, checkpoint, control, enterCredentials, field, goTo, openPage, press } from './support/browser';
 import { see, seeNo, signedInPage, text, visible, webServer } from './support/browser';
 import { fakeCamera } from './support/fakeCamera';
@@ -212,4 +214,47 @@ test.each(BOTH_SIZES)('offline, idling locks, and a switch seals work that outla
   await tablet.goto(`/app/tasks/${task.id}`);
   await press(tablet, 'Add a comment');
   expect(await field(tablet, 'Add a comment').inputValue()).toBe('The shutter sticks');
+});
+
+test('a password opens the offline lock, and a file that is still uploading at a switch comes back', async () => {
+  const { server, site, ana } = await depot();
+  const { code } = await ana.call(siteDeviceRoutes.create, { params: site, body: { name: 'Bay tablet 2' } });
+  const tablet = await enrol(server, 'phone', code);
+  const browser = tablet.context();
+  async function openChat() {
+    await goTo(tablet, 'Chats');
+    await text(tablet, 'Leeds Depot').click();
+  }
+  async function signInAsAna() {
+    await press(tablet, 'Use a password');
+    await enterCredentials(tablet, ana.email);
+  }
+  await signInAsAna();
+  await openChat();
+  await tablet.route(`${server.url}/files`, () => {});
+  await press(tablet, 'Attach');
+  const [chooser] = await Promise.all([tablet.waitForEvent('filechooser'), press(tablet, 'File', 'menuitem')]);
+  await chooser.setFiles({ name: 'Rota für Mai.txt', mimeType: 'text/plain', buffer: Buffer.from('Omar: early') });
+  await control(tablet, 'Uploading Rota für Mai.txt', 'progressbar').waitFor();
+
+  await browser.setOffline(true);
+  await see(tablet, /^Offline/);
+  await browser.clock.setSystemTime(Date.now() + 6 * MINUTE);
+  await see(tablet, 'Locked');
+  await field(tablet, 'Password').fill(PASSWORD);
+  await checkpoint(tablet, 'site-locked-password');
+  await press(tablet, 'Unlock');
+  await see(tablet, 'Rota für Mai.txt');
+  await browser.setOffline(false);
+  await seeNo(tablet, /^Offline/);
+  await browser.clock.setSystemTime(Date.now() + 12 * MINUTE);
+  await see(tablet, 'Who is working?');
+  await expect.poll(() => storedText(tablet)).not.toMatch(/Rota|device:left:|sealKey/);
+
+  await signInAsAna();
+  await see(tablet, /^Rota für Mai.txt was still uploading/);
+  await openChat();
+  await press(tablet, 'Send');
+  const latest = async () => (await ana.call(chatRoutes.messages, { params: site })).items[0];
+  await expect.poll(latest).toMatchObject({ attachments: [{ name: 'Rota für Mai.txt', size: 11 }] });
 });

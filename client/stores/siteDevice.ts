@@ -31,6 +31,8 @@ export const useSiteDevice = create<SiteDeviceState>(() => ({
 
 export const useIsSiteDevice = () => useSiteDevice((state) => state.device !== null);
 
+export const deviceToken = () => useSiteDevice.getState().device?.deviceToken ?? '';
+
 export function keepSiteDevice(device: ThisDevice | null): void {
   if (device) storedDevice.write(device);
   else storedDevice.remove();

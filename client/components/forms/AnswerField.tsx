@@ -47,11 +47,12 @@ function ChoiceField({ options, onChange, ...frame }: Control<string> & { option
 function FilesField({
   value,
   onChange,
+  listName,
   isBusy,
   onBusy,
   ...frame
-}: Control<Attachment[]> & Pick<Props, 'isBusy' | 'onBusy'>) {
-  const uploads = useUploads(value);
+}: Control<Attachment[]> & Pick<Props, 'listName' | 'isBusy' | 'onBusy'>) {
+  const uploads = useUploads(listName, value);
   useEffect(() => {
     if (uploads.isBusy !== isBusy) onBusy(uploads.isBusy);
     if (uploads.fileIds.join() !== value.map(({ fileId }) => fileId).join()) onChange(uploads.attachments);
@@ -69,6 +70,8 @@ interface Props {
   entry?: Entry;
   errors: Record<string, string | undefined>;
   onChange(entry?: Entry): void;
+  /** Tells its files from those of other fields and forms. */
+  listName: string;
   /** Whether a file is still on its way. */
   isBusy: boolean;
   onBusy(isBusy: boolean): void;

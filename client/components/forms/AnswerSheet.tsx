@@ -33,6 +33,7 @@ export function AnswerSheet({ title, approvers, ...form }: FormToFill & { title:
           entry={answers.entries[field.key]}
           errors={answers.errors}
           onChange={(entry) => answers.enter(field.key, entry)}
+          listName={`form:${form.draft?.id ?? form.templateId}:${field.key}`}
           isBusy={uploading[field.key] ?? false}
           onBusy={(isBusy) => setUploading((all) => ({ ...all, [field.key]: isBusy }))}
         />

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { useTabBadges } from '@/hooks/shell/useTabBadges';
-import { signOutWithWarning } from './signOutWithWarning';
+import { signOutWithWarning, useLeaveLabel } from './signOutWithWarning';
 import { CountBadge, Icon, Row, Screen, View } from '@/components/ui';
 import { openPath } from '@/hooks/useOpen';
 import { useDestinations } from './destinations';
@@ -9,6 +9,7 @@ import { TabHeader } from './TabHeader';
 export function MoreList() {
   const destinations = useDestinations().filter(({ place }) => place === 'more');
   const badges = useTabBadges();
+  const leaveLabel = useLeaveLabel();
   return (
     <Screen list header={<TabHeader title="More" />}>
       <ScrollView>
@@ -26,7 +27,7 @@ export function MoreList() {
             onPress={() => openPath(`/${name}`)}
           />
         ))}
-        <Row title="Sign out" leading={<Icon name="logout" color="danger" />} onPress={signOutWithWarning} />
+        <Row title={leaveLabel} leading={<Icon name="logout" color="danger" />} onPress={signOutWithWarning} />
       </ScrollView>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { Attachment } from '@muster/contract';
 import { create } from 'zustand';
-import { finished, uploadsOver, type Upload } from '@/hooks/files/useUploads';
+import { finished, useUploadsOver, type Upload } from '@/hooks/files/useUploads';
 import { useMe } from '@/hooks/useMe';
 import { storedValue } from '@/services/storage/storedValue';
 import { useSession } from '@/stores/session';
@@ -22,7 +22,7 @@ export function useDraftUploads(name: string) {
   const itemsIn = (underWay: Record<string, Upload[] | undefined>) =>
     underWay[name] ?? (JSON.parse(stored.read() ?? '[]') as Attachment[]).map(finished);
 
-  return uploadsOver(itemsIn(useUnderWay()), (change) => {
+  return useUploadsOver(name, itemsIn(useUnderWay()), (change) => {
     if (useSession.getState().user?.id !== ownerId) return;
     const items = change(itemsIn(useUnderWay.getState()));
     const attachments = items.flatMap((item) => item.attachment ?? []);

@@ -1,8 +1,10 @@
 import { fileRoutes, MAX_ATTACHMENTS, type Attachment } from '@muster/contract';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { keepWhileUploading, takeKeptUploads, type KeptUpload } from '@/services/files/keptUploads';
 import { PICKERS, type FileSource } from '@/services/files/pick';
 import { uploadTo } from '@/services/files/upload';
+import { watchPerson } from '@/services/session/session';
 import { toast } from '@/services/toast';
 
 export interface Upload {
@@ -13,7 +15,7 @@ export interface Upload {
   cancel?(): void;
 }
 
-export type Uploads = ReturnType<typeof uploadsOver>;
+export type Uploads = ReturnType<typeof useUploadsOver>;
 
 export const finished = (attachment: Attachment): Upload => ({
   key: attachment.fileId,
@@ -22,33 +24,52 @@ export const finished = (attachment: Attachment): Upload => ({
   attachment,
 });
 
-/** Files being gathered for a record. Each is uploaded as soon as it is picked. */
-export function useUploads(initial: Attachment[] = []) {
+/** Files being gathered for a record, which `name` tells from others. Each is uploaded as soon as it is picked. */
+export function useUploads(name: string, initial: Attachment[] = []) {
   const [items, setItems] = useState(() => initial.map(finished));
-  return uploadsOver(items, setItems);
+  return useUploadsOver(name, items, setItems);
 }
 
 /** As `useUploads`, for a caller that holds the list itself. */
-export function uploadsOver(items: Upload[], setItems: (change: (all: Upload[]) => Upload[]) => void) {
+export function useUploadsOver(name: string, items: Upload[], setItems: (change: (all: Upload[]) => Upload[]) => void) {
   const drop = (key: string) => setItems((all) => all.filter((item) => item.key !== key));
 
-  async function add(source: FileSource) {
-    if (items.length >= MAX_ATTACHMENTS) return toast.problem(`Attach at most ${MAX_ATTACHMENTS} files.`);
+  async function upload(keeping: Promise<KeptUpload>) {
+    const isSamePerson = watchPerson();
+    const { file, release } = await keeping;
     const key = randomUUID();
     const controller = new AbortController();
     const update = (changes: Partial<Upload>) =>
       setItems((all) => all.map((item) => (item.key === key ? { ...item, ...changes } : item)));
     try {
-      const file = await PICKERS[source]();
-      if (!file) return;
       setItems((all) => [...all, { key, name: file.name, progress: 0, cancel: () => controller.abort() }]);
       const options = { signal: controller.signal, onProgress: (progress: number) => update({ progress }) };
       update({ attachment: await uploadTo(fileRoutes.upload, {}, file, options) });
     } catch (error) {
       drop(key);
-      if (!controller.signal.aborted) toast.problem(error);
+      if (!controller.signal.aborted && isSamePerson()) toast.problem(error);
+    } finally {
+      await release();
     }
   }
+
+  async function add(source: FileSource) {
+    if (items.length >= MAX_ATTACHMENTS) return toast.problem(`Attach at most ${MAX_ATTACHMENTS} files.`);
+    const isSamePerson = watchPerson();
+    try {
+      const file = await PICKERS[source]();
+      if (file && isSamePerson()) await upload(keepWhileUploading(name, file));
+    } catch (error) {
+      toast.problem(error);
+    }
+  }
+
+  const takeBack = useEffectEvent((list: string) => {
+    const { arrived, interrupted } = takeKeptUploads(list);
+    if (arrived.length > 0) setItems((all) => [...all, ...arrived.map(finished)]);
+    for (const keeping of interrupted) upload(keeping).catch(toast.problem);
+  });
+  useEffect(() => takeBack(name), [name]);
 
   const attachments = items.flatMap((item) => item.attachment ?? []);
   return {

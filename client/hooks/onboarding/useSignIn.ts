@@ -8,6 +8,6 @@ export function useSignIn(linkedName: string, onAnswer: OnAnswer) {
   return useForm({
     initial: { username: linkedName, password: '', client: CLIENT_KIND },
     schema: authRoutes.login.body,
-    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.username),
+    onSubmit: async (body) => onAnswer(await api(authRoutes.login, { body }), body.username, body.password),
   });
 }

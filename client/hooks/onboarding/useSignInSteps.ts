@@ -1,5 +1,6 @@
 import { authRoutes, type SignInAnswer } from '@muster/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { keepForLock } from '@/hooks/security/keepForLock';
 import { api, hasCode } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { explainLostAnswer, wasSavedBefore } from '@/services/session/savingPassword';
@@ -7,7 +8,7 @@ import { beginSession } from '@/services/session/session';
 import { toast } from '@/services/toast';
 import { signInWithSaved } from './signInWithSaved';
 
-export type OnAnswer = (answer: SignInAnswer, email?: string) => Promise<void>;
+export type OnAnswer = (answer: SignInAnswer, email?: string, password?: string) => Promise<void>;
 export type Proceed = (proof: { code?: string; newPassword?: string }) => Promise<void>;
 
 export interface SignInCallbacks {
@@ -19,15 +20,19 @@ export interface SignInCallbacks {
 export function useSignInSteps({ onSignedIn, onCancel }: SignInCallbacks) {
   const [answer, setAnswer] = useState<SignInAnswer>();
   const [email, setEmail] = useState('');
+  const password = useRef<string>(undefined);
 
-  const onAnswer: OnAnswer = async (next, typedEmail) => {
+  const onAnswer: OnAnswer = async (next, typedEmail, typedPassword) => {
+    password.current = typedPassword ?? password.current;
     if (typedEmail) setEmail(typedEmail);
     if ('step' in next || next.recoveryCodes) return setAnswer(next);
     await beginSession(next);
+    await keepForLock(password.current);
     onSignedIn?.();
   };
 
   function startAgain() {
+    password.current = undefined;
     setAnswer(undefined);
     onCancel?.();
   }
@@ -37,11 +42,13 @@ export function useSignInSteps({ onSignedIn, onCancel }: SignInCallbacks) {
     try {
       await onAnswer(
         await api(authRoutes.continue, { body: { ...proof, ticket: answer.ticket, client: CLIENT_KIND } }),
+        email,
+        proof.newPassword,
       );
     } catch (error) {
       if (proof.newPassword && wasSavedBefore(error)) {
         const next = await signInWithSaved(email, proof.newPassword);
-        return next ? onAnswer(next) : startAgain();
+        return next ? onAnswer(next, email, proof.newPassword) : startAgain();
       }
       if (!hasCode(error, 'ticketExpired')) throw proof.newPassword ? explainLostAnswer(error) : error;
       toast.problem(error);

@@ -39,7 +39,7 @@ export function usePublicationForm(publication: Publication | undefined, isFromT
       : newStart(isFromTaskEditor),
   );
   const baseVersion = useRef(publication?.version ?? 0);
-  const uploads = useUploads(start.attachments);
+  const uploads = useUploads(`publication:${publication?.id ?? 'new'}`, start.attachments);
   const [isNarrowed, setNarrowed] = useState(false);
 
   async function saveChanges(id: string, draft: PublicationDraft) {

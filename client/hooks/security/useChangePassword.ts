@@ -6,6 +6,7 @@ import { api } from '@/services/api';
 import { refetch } from '@/services/offline/cache';
 import { explainLostAnswer } from '@/services/session/savingPassword';
 import { toast } from '@/services/toast';
+import { keepForLock } from './keepForLock';
 import { askForPasskey } from './usePasskeySupport';
 
 export function useChangePassword(onDone: () => void, usesPasskey: boolean) {
@@ -17,6 +18,7 @@ export function useChangePassword(onDone: () => void, usesPasskey: boolean) {
     async onSubmit(body) {
       const passkey = usesPasskey ? await askForPasskey() : undefined;
       await api(securityRoutes.changePassword, { body: { ...body, attempt, passkey } }).catch(explainLostAnswer);
+      await keepForLock(body.newPassword);
       toast.done('Password changed. Your other devices were signed out.');
       onDone();
       await refetch(securityRoutes.devices);

@@ -4,7 +4,8 @@ import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { beginPinSession } from '@/services/siteDevices/resume';
-import { asSiteDevice, deviceToken } from '@/services/siteDevices/thisDevice';
+import { asSiteDevice } from '@/services/siteDevices/thisDevice';
+import { deviceToken } from '@/stores/siteDevice';
 
 const schema = siteSignInRoutes.firstPin.body.pick({ username: true, password: true }).and(repeatedPinSchema);
 

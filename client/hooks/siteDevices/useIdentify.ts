@@ -2,7 +2,8 @@ import { isBadge, siteSignInRoutes, type PinClaim } from '@muster/contract';
 import { useState } from 'react';
 import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import { api, hasCode, messageOf } from '@/services/api';
-import { asSiteDevice, deviceToken } from '@/services/siteDevices/thisDevice';
+import { asSiteDevice } from '@/services/siteDevices/thisDevice';
+import { deviceToken } from '@/stores/siteDevice';
 
 export interface PinPrompt {
   claim: PinClaim;

@@ -2,7 +2,8 @@ import { siteSignInRoutes } from '@muster/contract';
 import { api } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { beginPinSession } from '@/services/siteDevices/resume';
-import { asSiteDevice, deviceToken } from '@/services/siteDevices/thisDevice';
+import { asSiteDevice } from '@/services/siteDevices/thisDevice';
+import { deviceToken } from '@/stores/siteDevice';
 import { explainAtDevice, type PinPrompt } from './useIdentify';
 import { usePinEntry } from './usePinEntry';
 

@@ -36,7 +36,8 @@ export const useRenameSiteDevice = (id: string, device: SiteDevice, onRenamed: (
 
 export const useRemoveSiteDevice = (id: string, device: SiteDevice) =>
   useAction(async () => {
-    const message = 'Whoever is using it is signed out, and work that it has not sent yet is lost.';
+    const message =
+      'Whoever is using it is signed out. Unsent work goes back to its authors if the device is ever online again.';
     if (!(await askToConfirm({ title: `Remove ${device.name}?`, message, action: 'Remove', destructive: true })))
       return;
     await api(siteDeviceRoutes.remove, { params: { id, deviceId: device.id } });

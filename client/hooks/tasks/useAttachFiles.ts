@@ -7,7 +7,7 @@ import { storeTask } from '@/services/tasks/taskCache';
 
 /** Attaches each file to the task as soon as it has been uploaded. */
 export function useAttachFiles({ id }: Task) {
-  const uploads = useUploads();
+  const uploads = useUploads(`task:${id}:files`);
   const { mutate, isPending, error, variables } = useMutation({
     async mutationFn(upload: Upload) {
       storeTask(await api(taskRoutes.attach, { params: { id }, body: { fileIds: [upload.attachment!.fileId] } }));

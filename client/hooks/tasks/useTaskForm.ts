@@ -40,7 +40,7 @@ export function useTaskForm(given: TaskFormStart) {
   const [opened] = useState(restored ?? given);
   const { start, task, messageId } = opened;
   const [scope, setScope] = useState<'task' | 'series'>('task');
-  const uploads = useUploads(opened.attachments);
+  const uploads = useUploads(`editor:${task?.id ?? 'new'}`, opened.attachments);
   const form = useForm({
     initial: restored?.values ?? start,
     schema: draftSchema,

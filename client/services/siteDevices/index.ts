@@ -3,6 +3,7 @@ import { onNetworkChange } from '@/services/realtime/network';
 import { useConnection } from '@/stores/connection';
 import { deliverLeftWork } from './deliver';
 
+export { lockWithPassword } from './resume';
 export { sealLeftWork } from './seal';
 export { deliverLeftWork };
 

@@ -7,8 +7,9 @@ const PREFIX = 'device:left:';
 export interface Parcel {
   signInId: string;
   sealedAt: number;
-  files: { partId: string; name: string }[];
-  items: { partId: string; sealed: string }[];
+  /** In sending order: files, each with its sealed name, and then items. Their bytes are in `sealedFiles`. */
+  parts: { partId: string; name?: string }[];
+  hasLostParts?: boolean;
 }
 
 export const saveParcel = (parcel: Parcel) => storedValue<Parcel>(PREFIX + parcel.signInId).write(parcel);
@@ -19,7 +20,7 @@ export const waitingParcels = () =>
     .flatMap((key) => storedValue<Parcel>(key).read() ?? [])
     .sort((a, b) => a.sealedAt - b.sealedAt);
 
-export async function removeParcel({ signInId, files }: Parcel): Promise<void> {
-  for (const { partId } of files) await sealedFiles.remove(partId);
+export async function removeParcel({ signInId, parts }: Parcel): Promise<void> {
+  for (const { partId } of parts) await sealedFiles.remove(partId);
   storedValue(PREFIX + signInId).remove();
 }

@@ -35,16 +35,15 @@ const isHeldFile = (value: unknown): value is Attachment =>
 export const withHeldFiles = (value: unknown, replace: (file: Attachment) => Attachment): unknown =>
   JSON.parse(JSON.stringify(value), (_, part: unknown) => (isHeldFile(part) ? replace(part) : part));
 
-async function sealFiles(signIn: SiteSignIn, items: LeftItem[]): Promise<Parcel['files']> {
+async function sealFiles(signIn: SiteSignIn, items: LeftItem[]): Promise<Parcel['parts']> {
   const held = new Map<string, Attachment>();
   withHeldFiles(items, (file) => (held.set(file.fileId, file), file));
-  const files: Parcel['files'] = [];
-  for (const { fileId: partId, mime } of held.values()) {
+  const files: Parcel['parts'] = [];
+  for (const { fileId: partId, name } of held.values()) {
     const uri = await fileStore.uriOf(partId);
     if (!uri) continue;
     await sealedFiles.put(partId, seal(signIn, partId, await readBytes(uri)));
-    // Its own name is outside the seal, and could say something.
-    files.push({ partId, name: `Photo.${mime === 'image/png' ? 'png' : 'jpg'}` });
+    files.push({ partId, name: bytesToHex(seal(signIn, `${partId}/name`, utf8ToBytes(name))) });
   }
   return files;
 }
@@ -53,12 +52,14 @@ async function sealAndErase(signInId: string) {
   const signIn = storedSiteSignIn.read();
   if (signIn?.id !== signInId) return;
   const unsent = [...storedKeys('outbox:').sort(), ...storedKeys('draft:')].map(itemUnder);
-  const items = unsent.map((item) => {
+  const parts = await sealFiles(signIn, unsent);
+  for (const item of unsent) {
     const partId = randomUUID();
-    return { partId, sealed: bytesToHex(seal(signIn, partId, utf8ToBytes(JSON.stringify(item)))) };
-  });
+    await sealedFiles.put(partId, seal(signIn, partId, utf8ToBytes(JSON.stringify(item))));
+    parts.push({ partId });
+  }
   // The key goes last, so that a restart part of the way through can begin again.
-  saveParcel({ signInId, sealedAt: Date.now(), files: await sealFiles(signIn, unsent), items });
+  saveParcel({ signInId, sealedAt: Date.now(), parts });
   removeStored(isPersonal);
   reloadOutbox();
   await releaseHeldFiles(await fileStore.ids());

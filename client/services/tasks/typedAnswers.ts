@@ -17,7 +17,9 @@ export const typedKey = (task: Task, step: ChecklistItem) => `${task.id}:${step.
 
 export function typeAnswer(task: Task, step: ChecklistItem, text: string | undefined): void {
   useTypedAnswers.setState({ [typedKey(task, step)]: text });
-  stored.write(useTypedAnswers.getState() as Record<string, string>);
+  const typed = useTypedAnswers.getState();
+  if (Object.values(typed).some((it) => it !== undefined)) stored.write(typed as Record<string, string>);
+  else stored.remove();
 }
 
 /** The value that a text stands for: null if it is empty, and undefined if it is no answer to this step. */

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { errorSchema, idParams, idSchema, instantSchema, MAX_JSON_BYTES, textSchema } from '../common';
+import { errorSchema, idParams, idSchema, instantSchema, textSchema } from '../common';
 import { attachmentSchema } from '../files';
 import { defineRoutes } from '../route';
 
@@ -7,6 +7,8 @@ export const LEFT_WORK_DAYS = 30;
 /** Carries the device's token where the body is not JSON. */
 export const SITE_DEVICE_HEADER = 'muster-site-device';
 export const SEAL_NONCE_BYTES = 12;
+/** More than a browser can store in all. */
+export const MAX_LEFT_ITEM_BYTES = 20 * 1024 * 1024;
 
 /** The code of a change that is held back until an earlier answer has been saved or discarded. */
 export const WAITS_FOR_ANSWER = 'waitsForAnswer';
@@ -27,7 +29,7 @@ const returnedItemSchema = z.object({
   id: idSchema,
   stored: leftItemSchema.shape.stored,
   problem: errorSchema.loose().nullable(),
-  /** The uploads that its photos became, by the ids that the device gave them. */
+  /** The uploads that its files became, by the ids that the device gave them. */
   files: z.record(z.string(), attachmentSchema),
 });
 export type ReturnedItem = z.output<typeof returnedItemSchema>;
@@ -42,12 +44,17 @@ export const leftWorkRoutes = defineRoutes({
     path: '/auth/site-sign-ins/:id/end',
     summary: "Ends a sign-in from its site device. With `isEmpty`, no more work is taken in that sign-in's name",
     params: idParams,
-    body: z.object({ isEmpty: z.boolean() }),
+    body: z.object({
+      isEmpty: z.boolean(),
+      /** The device could not hand in some part, which its author is then told. */
+      hasLostParts: z.boolean().optional(),
+    }),
   },
   sendFile: {
     ...fromDevice,
     path: '/auth/site-sign-ins/:id/files/:partId',
-    summary: 'Takes a sealed photo that was left on a site device',
+    summary:
+      'Takes a sealed file that was left on a site device. Its name is sealed too, bound to `:partId/name`, in hex',
     params: partParams,
     upload: true,
   },
@@ -56,7 +63,8 @@ export const leftWorkRoutes = defineRoutes({
     path: '/auth/site-sign-ins/:id/items/:partId',
     summary: 'Takes a sealed item, and sends it as its author or keeps it for them. The answer does not say which',
     params: partParams,
-    body: z.object({ sealed: z.hex().max(MAX_JSON_BYTES), sentAt: instantSchema }),
+    query: z.object({ sentAt: instantSchema }),
+    upload: true,
   },
   returned: {
     method: 'GET',

@@ -91,7 +91,7 @@ export const authenticator: Authenticator = {
   },
 };
 
-export const isPinSignIn = (actor: UserActor) => actor.signedInWith === 'pin';
+export const isPinSignIn = (actor: Pick<UserActor, 'signedInWith'>) => actor.signedInWith === 'pin';
 
 /** A PIN is for everyday work. Guards a lead's powers, which come from no role, and every way of signing in. */
 export function requireFullSignIn(actor: UserActor): void {

@@ -4,6 +4,7 @@ import { forgottenPasswordJob } from './actions/forgottenPassword';
 import { startInvitationPeriod } from './actions/invitationSent';
 import { noteAddressesFromTokens } from './actions/unconfirmedAddresses';
 import { endDisabledSessions, expiryJob, pruneSignInsJob, shortenSessionsJob, scheduleExpiryCheck } from './jobs';
+import { meFeed } from './me';
 import { passkeyMethod } from './methods/passkey';
 import { phoneApps } from './methods/passkey/relyingParty';
 import { passwordMethod } from './methods/password';
@@ -51,6 +52,7 @@ export const accounts: Feature = {
   ],
   jobs: [expiryJob, forgottenPasswordJob, pruneSignInsJob, shortenSessionsJob],
   listeners: [startInvitationPeriod, endDisabledSessions, dropLinksToOldAddresses, noteAddressesFromTokens],
+  feeds: { 'me:update': meFeed },
   signInMethods: [passwordMethod, passkeyMethod, pinMethod],
   screenRequest: refuseForwardedTrial,
   async start(ctx) {

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { signInKeyOf, type DirectorySettings } from '@muster/contract';
+import { personStream, signInKeyOf, type DirectorySettings } from '@muster/contract';
 import { recordAudit } from '../audit';
-import { batchesOf, newId, publishToPeople, rowInserter, type Tx, type UserActor } from '../platform';
+import { batchesOf, newId, publish, publishPerViewer, rowInserter, type Tx, type UserActor } from '../platform';
 import { accessPerson, directorySetting } from './access';
 import { recountPeople } from './counts';
 import { addressesChanged, peopleChanged, peopleDisabled, peopleEnabled, rolesChanged } from './hooks';
@@ -107,7 +107,11 @@ export async function updatePeople(tx: Tx, updates: PersonUpdate[]): Promise<Use
   const edited = pairs.filter(
     ({ before, after }) => after.status === 'active' && !isDeepStrictEqual(presentUser(before), presentUser(after)),
   );
-  publishToPeople(tx, 'me:update', new Map(rowsOf(edited).map((user) => [user.id, presentUser(user)])));
+  for (const user of rowsOf(edited).map(presentUser)) {
+    // Roles differ by sign-in, since one made with a PIN has none.
+    if (user.roles.length > 0) publishPerViewer(tx, personStream(user.id), 'me:update', user.id);
+    else publish(tx, personStream(user.id), 'me:update', user);
+  }
   const moved = idsOf(changedIn('department'));
   if (moved.length > 0) tx.signal({ type: 'refollow', userIds: moved });
   for (const [hook, some] of [

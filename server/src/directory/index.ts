@@ -1,9 +1,7 @@
 import type { Feature } from '../platform';
-import { accessPerson } from './access';
 import { finishImportJob, keepFinishingImport } from './import/queue';
 import { leavingJobs } from './jobs';
 import { PHOTO_HOLDER } from './photos';
-import { presentUser } from './presenters';
 import { routes } from './routes';
 
 export { accessPerson, browsableIds, requireActivePeople } from './access';
@@ -31,7 +29,6 @@ export { requireSignInName, requireValidProfile } from './validation';
 export const directory: Feature = {
   routes,
   jobs: [finishImportJob, ...leavingJobs],
-  feeds: { 'me:update': { load: async (scope, actor) => [presentUser(await accessPerson(scope, actor.id))] } },
   fileHolders: { [PHOTO_HOLDER]: async () => true },
   // Nobody is served half of an import that a crash interrupted.
   start: keepFinishingImport,

@@ -11,8 +11,8 @@ const MAX_REFETCH_WAIT_MS = MINUTE;
 export interface Feed<Payload> {
   /** These records as the person sees them now. One that they may not see is left out, or marked removed. */
   load(scope: Scope, actor: UserActor, ids: string[]): Promise<Payload[]>;
-  /** One record as each of these people sees it. Needed for `publishPerViewer`. An object that several share is encoded once. */
-  loadForEach?(scope: Scope, id: string, userIds: string[]): Promise<Map<string, Payload>>;
+  /** One record as each of these sign-ins sees it. Needed for `publishPerViewer`. An object that several share is encoded once. */
+  loadForEach?(scope: Scope, id: string, actors: UserActor[]): Promise<(actor: UserActor) => Payload | undefined>;
 }
 export type Feeds = { [Event in ServerEventName]?: Feed<ServerEvents[Event]> };
 

@@ -24,7 +24,7 @@ async function apply(tx: Tx, actor: TokenActor, entry: StaffEntry) {
       : undefined;
   const outcome = await applyStaffRecord(tx, entry, { source: 'scim', actor, veto });
   if ('message' in outcome) {
-    throw /is needed|needs a name/.test(outcome.message)
+    throw outcome.kind === 'problem' && outcome.isIncomplete
       ? scimError(400, 'invalidValue', outcome.message)
       : taken(outcome.message);
   }

@@ -1,4 +1,3 @@
-import { DAY, LEFT_WORK_DAYS } from '@muster/contract';
 import { readPolicy } from '../accounts';
 import { accessPerson, type UserRow } from '../directory';
 import { forbidden, hashToken, notFound, notSignedIn, type Scope, type UserActor } from '../platform';
@@ -20,8 +19,10 @@ export async function accessDevice(scope: Scope, actor: UserActor, params: { id:
   return { ...device, siteName: site.name };
 }
 
-/** Loads the device that holds this token, under its lock. */
-export async function accessOwnDevice(scope: Scope, token: string) {
+const deviceRemoved = () => notSignedIn('This device is no longer enrolled. Ask your site lead.', 'deviceRemoved');
+
+/** Loads the device that holds this token, removed or not, under its lock. */
+async function deviceWithToken(scope: Scope, token: string) {
   const query = scope.db
     .selectFrom('siteDevices')
     .innerJoin('sites', 'sites.id', 'siteDevices.siteId')
@@ -31,22 +32,27 @@ export async function accessOwnDevice(scope: Scope, token: string) {
   const found = await query.executeTakeFirst();
   if (found) await lockDevice(scope, found.id);
   const device = found && (await query.executeTakeFirst());
-  if (!device) throw notSignedIn('This device is no longer enrolled. Ask your site lead.', 'deviceRemoved');
+  if (!device) throw deviceRemoved();
+  return device;
+}
+
+export async function accessOwnDevice(scope: Scope, token: string) {
+  const device = await deviceWithToken(scope, token);
+  if (device.removedAt !== null) throw deviceRemoved();
   return device;
 }
 export type OwnDevice = Awaited<ReturnType<typeof accessOwnDevice>>;
 
-/** A sign-in that was made on this device, ended or not, for as long as work may still arrive in its name. */
+/** A sign-in that was made on this device, ended or not. A removed device can still hand in work, and do nothing else. */
 export async function accessSiteSignIn(scope: Scope, token: string, id: string) {
-  const device = await accessOwnDevice(scope, token);
+  const device = await deviceWithToken(scope, token);
   const session = await scope.db
     .selectFrom('sessions')
     .selectAll()
     .where((row) => row.and({ id, siteDeviceId: device.id }))
-    .where('createdAt', '>', scope.now() - LEFT_WORK_DAYS * DAY)
     .executeTakeFirst();
   if (!session) throw notFound('sign-in');
-  return session;
+  return { ...session, isDeviceRemoved: device.removedAt !== null };
 }
 export type SiteSignIn = Awaited<ReturnType<typeof accessSiteSignIn>>;
 

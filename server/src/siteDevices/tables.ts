@@ -2,7 +2,7 @@ export interface SiteDeviceRow {
   id: string;
   siteId: string;
   name: string;
-  /** A device has a code until it enrols, and a token from then until it is removed. */
+  /** A device has a code until it enrols, and a token from then on. */
   codeHash: string | null;
   codeExpiresAt: number | null;
   tokenHash: string | null;

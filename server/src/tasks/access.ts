@@ -1,9 +1,8 @@
 import { taskAbilities, type Task, type TaskViewer } from '@muster/contract';
-import { isPinSignIn } from '../accounts';
 import { loadGroups, lockGroups, requireOpenGroup, rolesIn } from '../groups';
 import { ApiError, forbidden, inBatches, invalid, notFound, precompile } from '../platform';
 import type { ActorRef, Scope, TokenActor, Tx, UserActor } from '../platform';
-import { loadOversight, type Oversight } from './publications/oversight';
+import { loadOversight, type Onlooker, type Oversight } from './publications/oversight';
 import { findPart, loadParts } from './queries/parts';
 import { SHARED, type TaskPartRow, type TaskRow } from './tables';
 
@@ -86,7 +85,7 @@ export async function viewersAmong(scope: Scope, task: TaskRow, userIds: string[
     task.hasPeople && (task.publicationId || !task.assigneeGroupId) ? await loadParts(scope, [task.id], userIds) : [];
   const partOf = new Map(parts.map((part) => [part.assigneeId, part]));
   return userIds.filter((userId) =>
-    maySee(task, viewerOf(userId, roles.get(userId), partOf.get(userId), oversightOf(task, userId))),
+    maySee(task, viewerOf(userId, roles.get(userId), partOf.get(userId), oversightOf(task, { id: userId }))),
   );
 }
 
@@ -129,24 +128,16 @@ export async function lockTask(tx: Tx, id: string, otherGroupId?: string | null)
 /** A task with the caller's relation to it and what they may do. */
 export type AccessedTask = TaskRow & { viewer: Viewer; can: Task['can'] };
 
-/** A PIN sign-in oversees no published work. */
-const isByPin = (actor: Pick<Caller, 'id'> | Caller) => 'kind' in actor && actor.kind === 'user' && isPinSignIn(actor);
-
-async function authorise(scope: Scope, actor: Pick<Caller, 'id'>, task: TaskRow): Promise<AccessedTask> {
+async function authorise(scope: Scope, actor: Onlooker, task: TaskRow): Promise<AccessedTask> {
   const role = (await rolesIn(scope, task.assigneeGroupId, [actor.id])).get(actor.id);
   const part = task.hasPeople ? await findPart(scope, task.id, actor.id) : undefined;
-  const viewer = viewerOf(
-    actor.id,
-    role,
-    part,
-    (await loadOversight(scope, isByPin(actor) ? [] : [task], [actor.id]))(task, actor.id),
-  );
+  const viewer = viewerOf(actor.id, role, part, (await loadOversight(scope, [task], [actor.id]))(task, actor));
   if (!maySee(task, viewer)) throw notFound('task');
   return { ...task, viewer, can: taskAbilities(task, viewer) };
 }
 
 /** For reading. */
-export const viewTask = async (scope: Scope, actor: Pick<Caller, 'id'>, id: string) =>
+export const viewTask = async (scope: Scope, actor: Onlooker, id: string) =>
   authorise(scope, actor, await loadTask(scope, id));
 
 /** For changing: the task, and the members of its group, stay as loaded until commit. */

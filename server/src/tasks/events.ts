@@ -52,37 +52,39 @@ export function publishToEach(tx: Tx, event: 'task:refresh' | 'task:toCheck', us
 }
 
 const visibleAmong = async (scope: Scope, actor: UserActor, ids: string[]) =>
-  presentTasks(scope, actor.id, await loadTasks(scope, ids));
+  presentTasks(scope, actor, await loadTasks(scope, ids));
 
 const taskFeed: Feed<Task | Removed> = {
   async load(scope, actor, ids) {
     const found = new Map((await visibleAmong(scope, actor, ids)).map((task) => [task.id, task]));
     return ids.map((id) => found.get(id) ?? { id, removed: true });
   },
-  async loadForEach(scope, id, allUserIds) {
+  async loadForEach(scope, id, allActors) {
     const row = await loadTask(scope, id);
     const payloads = new Map<string, Task | Removed>();
     // Members with the same role and reminder share a payload, which is then encoded once.
     const shared = new Map<string, Task>();
-    for await (const userIds of yieldingBatches(allUserIds, VIEWERS_PER_BATCH)) {
+    for await (const actors of yieldingBatches(allActors, VIEWERS_PER_BATCH)) {
+      const userIds = [...new Set(actors.map((actor) => actor.id))];
       const [details, roles] = await Promise.all([
         loadDetails(scope, [row], userIds),
         rolesIn(scope, row.assigneeGroupId, userIds),
       ]);
-      for (const userId of userIds) {
-        const viewer = viewerOf(userId, roles.get(userId), details.part(row, userId), details.oversight(row, userId));
+      for (const actor of actors) {
+        const { id: userId, sessionId } = actor;
+        const viewer = viewerOf(userId, roles.get(userId), details.part(row, userId), details.oversight(row, actor));
         if (!maySee(row, viewer)) {
-          payloads.set(userId, { id, removed: true });
+          payloads.set(sessionId, { id, removed: true });
           continue;
         }
         const isNamed =
           viewer.part || viewer.oversight || [row.creatorId, row.assigneeUserId, row.completedBy].includes(userId);
-        const key = isNamed ? userId : `${viewer.role} ${details.remindAt(row, userId)}`;
+        const key = isNamed ? sessionId : `${viewer.role} ${details.remindAt(row, userId)}`;
         if (!shared.has(key)) shared.set(key, presentFor(row, viewer, details));
-        payloads.set(userId, shared.get(key)!);
+        payloads.set(sessionId, shared.get(key)!);
       }
     }
-    return payloads;
+    return ({ sessionId }) => payloads.get(sessionId);
   },
 };
 

@@ -14,7 +14,7 @@ import {
   type Viewer,
 } from './access';
 import { opensAtOf, reminderTime } from './dueTimes';
-import { loadOversight } from './publications/oversight';
+import { loadOversight, type Onlooker } from './publications/oversight';
 import { loadAnswers } from './queries/answers';
 import { forPairs, loadParts } from './queries/parts';
 import { loadTimeZones, remindsByMorning } from './queries/timeZones';
@@ -200,7 +200,8 @@ export function presentFor(stored: TaskRow, viewer: Viewer, details: Details, pe
 }
 
 /** Each task with the part of the person beside it, if any. Those that the viewer may not see are left out. */
-export async function presentParts(scope: Scope, viewerId: string, shown: { row: TaskRow; personId?: string }[]) {
+export async function presentParts(scope: Scope, onlooker: Onlooker, shown: { row: TaskRow; personId?: string }[]) {
+  const viewerId = onlooker.id;
   const userIds = [...new Set([viewerId, ...shown.flatMap(({ personId }) => personId ?? [])])];
   const details = await loadDetails(scope, [...new Set(shown.map(({ row }) => row))], userIds, viewerId);
   return shown.flatMap(({ row, personId }) => {
@@ -208,21 +209,21 @@ export async function presentParts(scope: Scope, viewerId: string, shown: { row:
       viewerId,
       details.roleIn(row.assigneeGroupId),
       details.part(row, viewerId),
-      details.oversight(row, viewerId),
+      details.oversight(row, onlooker),
     );
     return maySee(row, viewer) ? presentFor(row, viewer, details, personId) : [];
   });
 }
 
-export const presentTasks = (scope: Scope, viewerId: string, rows: TaskRow[], personId?: string): Promise<Task[]> =>
+export const presentTasks = (scope: Scope, onlooker: Onlooker, rows: TaskRow[], personId?: string): Promise<Task[]> =>
   presentParts(
     scope,
-    viewerId,
+    onlooker,
     rows.map((row) => ({ row, personId })),
   );
 
-export async function presentTask(scope: Scope, viewerId: string, row: TaskRow, personId?: string): Promise<Task> {
-  const [task] = await presentTasks(scope, viewerId, [row], personId);
+export async function presentTask(scope: Scope, onlooker: Onlooker, row: TaskRow, personId?: string): Promise<Task> {
+  const [task] = await presentTasks(scope, onlooker, [row], personId);
   if (!task) throw notFound('task');
   return task;
 }

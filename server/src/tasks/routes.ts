@@ -24,23 +24,23 @@ const onChange = <R extends Route>(
   run: (call: RouteRequest<R> & { ctx: Context; actor: UserActor }) =>
     call.ctx.write(async (tx) => {
       const task = await change(tx, call.actor, call);
-      return (await presentTasks(tx, call.actor.id, [task]))[0] ?? { id: task.id, removed: true };
+      return (await presentTasks(tx, call.actor, [task]))[0] ?? { id: task.id, removed: true };
     }),
 });
 
 export const routes = [
   onRoute(taskRoutes.get, async ({ ctx, actor, params }) =>
-    presentTask(ctx, actor.id, await viewTask(ctx, actor, params.id)),
+    presentTask(ctx, actor, await viewTask(ctx, actor, params.id)),
   ),
   onRoute(taskRoutes.part, async ({ ctx, actor, params }) => {
     const task = await viewTask(ctx, actor, params.id);
     requireWorkOf(task, params.userId);
     if (!(await findPart(ctx, task.id, params.userId))) throw notFound('part');
-    return presentTask(ctx, actor.id, task, params.userId);
+    return presentTask(ctx, actor, task, params.userId);
   }),
   onRoute(taskRoutes.create, async ({ ctx, actor, body }) => {
     const wanted = await withMessageFiles(ctx, actor, body);
-    return ctx.write(async (tx) => presentTask(tx, actor.id, await createTask(tx, actor, wanted)));
+    return ctx.write(async (tx) => presentTask(tx, actor, await createTask(tx, actor, wanted)));
   }),
   onChange(taskRoutes.update, (tx, actor, { params, body }) => updateTask(tx, actor, params.id, body)),
   onRoute(taskRoutes.remove, ({ ctx, actor, params, query }) =>
@@ -50,7 +50,7 @@ export const routes = [
   onChange(taskRoutes.setStatus, (tx, actor, { params, body }) => setStatus(tx, actor, params.id, body.status, body)),
   onChange(taskRoutes.tick, answerStep),
   onRoute(taskRoutes.review, ({ ctx, actor, params, body }) =>
-    ctx.write(async (tx) => presentTask(tx, actor.id, await reviewWork(tx, actor, params.id, body), body.userId)),
+    ctx.write(async (tx) => presentTask(tx, actor, await reviewWork(tx, actor, params.id, body), body.userId)),
   ),
   onRoute(taskRoutes.toCheck, ({ ctx, actor, query }) => listToCheck(ctx, actor, query)),
   onRoute(taskRoutes.toCheckCount, ({ ctx, actor }) => countToCheck(ctx, actor)),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { accountAdminRoutes, chatRoutes, fileRoutes, groupRoutes, HOUR } from '@muster/contract';
-import { leftWorkRoutes, securityRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatRoutes, DAY, fileRoutes, groupRoutes, HOUR } from '@muster/contract';
+import { leftWorkRoutes, notificationRoutes, securityRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { statusOf, titlesFor } from '../accounts/support';
 import { createGroup } from '../support/groups';
@@ -32,7 +32,7 @@ test('sealed work arrives once as its author, with its photo, after a restart an
 
   expect(await said(lena, leeds)).toMatchObject([{ body: 'Van 3 is late', senderId: omar.id }]);
   const [{ author, attachments }] = await lena.all(taskRoutes.comments, { params: task });
-  expect(author.id).toBe(omar.id);
+  expect([author.id, attachments[0].name]).toEqual([omar.id, 'Shelf 4.jpg']);
   expect(await lena.call(fileRoutes.download, { params: attachments[0] })).toBe('pixels');
   expect(await returnedTo(omar)).toEqual([]);
 });
@@ -52,8 +52,6 @@ test("nothing is done in someone's name without their sign-in's key, from elsewh
   expect(await statusOf(server, next)).toBe(401);
   await tablet.end(first.siteSignIn, true);
   expect((await tablet.handIn(first.siteSignIn, forged)).status).toBe(404);
-  await maya.call(siteDeviceRoutes.remove, { params: tablet.params });
-  expect((await tablet.handIn(next.siteSignIn, forged)).status).toBe(401);
   expect(await said(lena, leeds)).toEqual([]);
 });
 
@@ -85,16 +83,53 @@ test.each([
   ['got a new slip', 'heldBack', ({ maya, omar }) => maya.call(accountAdminRoutes.issueCredentials, { params: omar })],
   ['was signed out', 'heldBack', ({ maya, omar }) => maya.call(accountAdminRoutes.signOut, { params: omar })],
   ['signed out elsewhere', 'heldBack', ({ omar }) => omar.call(securityRoutes.signOutOthers)],
+  [
+    'lost their device',
+    'heldBack',
+    ({ maya, tablet }) => maya.call(siteDeviceRoutes.remove, { params: tablet.params }),
+  ],
+  ['was signed out with everyone', 'heldBack', ({ maya }) => maya.call(accountAdminRoutes.signOutEveryone)],
+  ['stayed away for a month', 'heldBack', ({ server }) => server.restart(31 * DAY)],
 ])('the work of someone who %s since is kept for them, not sent', async (_, code, act) => {
   const setting = await withTablet();
-  const { server, leeds, tablet, omar, worker, change } = setting;
+  const { server, maya, leeds, tablet, omar, worker, change } = setting;
   const lena = await worker('Lena Novak');
+  const gate = await enrolledDevice(server, maya, leeds, 'Gate');
   const { siteSignIn } = await tablet.signIn(omar);
   await tablet.end(siteSignIn);
   await act(setting);
   expect((await tablet.handIn(siteSignIn, message(leeds.id, 'Late'))).status).toBe(204);
-  expect(await said(lena, leeds)).toEqual([]);
+  expect(await said(await gate.signIn(lena), leeds)).toEqual([]);
   await change(omar, { status: 'active' });
   await server.advance(HOUR);
   expect(await returnedTo(omar)).toMatchObject([{ problem: { code } }]);
+});
+
+test('a change that is too long or malformed comes back whole, and its author hears of a part that is lost', async () => {
+  const { server, leeds, tablet, omar } = await withTablet();
+  const { siteSignIn } = await tablet.signIn(omar);
+  const text = 'Long story. '.repeat(100_000);
+  await tablet.handIn(siteSignIn, { ...message(leeds.id, text), stored: { key: 'outbox:1', value: text } });
+  await tablet.handIn(siteSignIn, { call: 'none', stored: { key: 'outbox:2', value: 'Van 3 is late' } });
+  expect(await returnedTo(omar)).toMatchObject([
+    { problem: { code: 'invalid' }, stored: { value: text } },
+    { problem: { code: 'invalid' }, stored: { value: 'Van 3 is late' } },
+  ]);
+
+  await tablet.end(siteSignIn, true, true);
+  await server.advance();
+  const bodies = (await omar.all(notificationRoutes.list)).map(({ body }) => body);
+  expect(bodies).toContainEqual(expect.stringMatching(/^Some of it could not be read/));
+});
+
+test('removing a device tells those whose work it may still hold, and nobody else', async () => {
+  const { server, maya, tablet, omar, worker } = await withTablet();
+  const lena = await worker('Lena Novak');
+  await tablet.end((await tablet.signIn(lena)).siteSignIn, true);
+  await tablet.signIn(omar);
+  await maya.call(siteDeviceRoutes.remove, { params: tablet.params });
+  await server.advance();
+  const title = 'Bay tablet was removed, and may hold work of yours';
+  expect(await titlesFor(omar)).toContain(title);
+  expect(await titlesFor(lena)).not.toContain(title);
 });

@@ -1,6 +1,6 @@
-import { pinRoutes, publicationRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
+import { authRoutes, pinRoutes, publicationRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { finish, organisation, taskOf } from '../tasks/publications/support';
+import { finish, organisation, taskOf, tasksOf } from '../tasks/publications/support';
 import { enrolledDevice, PIN } from './support';
 
 test('by PIN, a publisher checks their own tasks, and neither sees nor makes published work', async () => {
@@ -23,6 +23,34 @@ test('by PIN, a publisher checks their own tasks, and neither sees nor makes pub
   expect((await byPin.attempt(taskRoutes.get, { params: copy })).status).toBe(404);
   expect((await byPin.attempt(publicationRoutes.get, { params: recall })).body.code).toBe('pinSignIn');
   expect((await byPin.attempt(publicationRoutes.create, { body: wanted })).body.code).toBe('pinSignIn');
+});
+
+test('lists and live updates give a PIN sign-in no oversight and no role, while a full one beside it keeps both', async () => {
+  const { server, maya, tomas, leeds, staff, publish, change } = await organisation();
+  const pia = await staff('Pia Berg', leeds, { username: 'pia', roles: ['publisher'] });
+  await pia.call(pinRoutes.set, { body: { pin: PIN } });
+  await publish({ audience: { siteIds: [leeds.id] }, groupMode: 'everyone' }, pia);
+  const byPin = await (await enrolledDevice(server, maya, leeds)).signIn({ username: 'pia' });
+  const [full, limited] = [await pia.connect(), await byPin.connect()];
+  const cursors = { ...limited.follower.cursors };
+  const seesPeople = (tasks) => [...new Set(tasks.map((task) => task.hasPeople))];
+
+  expect(seesPeople(await tasksOf(pia))).toEqual([true]);
+  for (const filter of ['assigned', 'team']) expect(seesPeople(await tasksOf(byPin, { filter }))).not.toContain(true);
+  expect(seesPeople([await taskOf(tomas), await taskOf(byPin)])).toEqual([false]);
+
+  expect((await finish(byPin)).hasPeople).toBe(false);
+  await change(pia, { title: 'Head of Recalls' });
+  const resumed = await byPin.connect(cursors);
+  for (const [socket, roles] of [
+    [full, ['publisher']],
+    [limited, []],
+    [resumed, []],
+  ]) {
+    await expect.poll(() => socket.records('me:update')).toMatchObject([{ title: 'Head of Recalls', roles }]);
+    await expect.poll(() => seesPeople(socket.records('task:update'))).toEqual([socket === full]);
+  }
+  expect((await byPin.call(authRoutes.me)).roles).toEqual([]);
 });
 
 test('a lead who has changed site gets no new code for a device of the old one', async () => {

@@ -30,19 +30,20 @@ export async function enrolledDevice(server, by, site, name = 'Bay tablet') {
   /** Seals an item as the app does, and hands it in. */
   function handIn(siteSignIn, item, partId = randomUUID()) {
     const whole = { stored: { key: `outbox:${partId}`, value: {} }, ...item };
-    const sealed = seal(siteSignIn, partId, Buffer.from(JSON.stringify(whole))).toString('hex');
-    const body = { sealed, sentAt: new Date(server.now()).toISOString() };
-    return server.anonymous.attempt(leftWorkRoutes.sendItem, { params: { id: siteSignIn.id, partId }, body, headers });
+    const file = { name: partId, content: seal(siteSignIn, partId, Buffer.from(JSON.stringify(whole))) };
+    const [params, query] = [{ id: siteSignIn.id, partId }, { sentAt: new Date(server.now()).toISOString() }];
+    return server.anonymous.attempt(leftWorkRoutes.sendItem, { params, query, file, headers });
   }
 
   async function handInFile(siteSignIn, content, partId = randomUUID()) {
-    const file = { name: 'Photo.jpg', content: seal(siteSignIn, partId, Buffer.from(content)) };
+    const name = seal(siteSignIn, `${partId}/name`, Buffer.from('Shelf 4.jpg')).toString('hex');
+    const file = { name, content: seal(siteSignIn, partId, Buffer.from(content)) };
     await server.anonymous.call(leftWorkRoutes.sendFile, { params: { id: siteSignIn.id, partId }, file, headers });
     return partId;
   }
 
-  const end = ({ id }, isEmpty = false) =>
-    server.anonymous.attempt(leftWorkRoutes.end, { params: { id }, body: { isEmpty }, headers });
+  const end = ({ id }, isEmpty = false, hasLostParts = false) =>
+    server.anonymous.attempt(leftWorkRoutes.end, { params: { id }, body: { isEmpty, hasLostParts }, headers });
 
   return { id, params: { id: site.id, deviceId: id }, deviceToken, post, tryPin, signIn, handIn, handInFile, end };
 }

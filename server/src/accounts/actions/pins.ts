@@ -16,7 +16,7 @@ async function dropPin(tx: Tx, userId: string): Promise<boolean> {
   if (!(await tx.db.deleteFrom('pins').where('userId', '=', userId).returning('userId').executeTakeFirst()))
     return false;
   await closeSessions(tx, (row) => row.and({ userId, method: 'pin' }));
-  await doubtSiteSignIns(tx, [userId]).where('method', '=', 'pin').execute();
+  await doubtSiteSignIns(tx).where('userId', '=', userId).where('method', '=', 'pin').execute();
   return true;
 }
 

@@ -1,7 +1,6 @@
 import { authRoutes, signInNameIn, signInNameOf } from '@muster/contract';
 import type { FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { accessPerson, presentUser } from '../../directory';
 import { canMail, invalid, onRoute, tooMany, type Context } from '../../platform';
 import { requestReset } from '../actions/forgottenPassword';
 import { accessLink, resetPassword } from '../actions/recovery';
@@ -9,6 +8,7 @@ import { completeSetup, needsSetup } from '../actions/setup';
 import { replaceTemporaryPassword, signIn, submitCode } from '../actions/signIn';
 import { networkOf, throwIfError } from '../failures';
 import { scheduleExpiryCheck } from '../jobs';
+import { loadMe } from '../me';
 import { workPasswordHelp } from '../methods';
 import { presentPasskeySupport } from '../methods/passkey/relyingParty';
 import { passwordProblem, replacementProblem } from '../methods/password/rules';
@@ -90,8 +90,5 @@ export const signInHandlers = [
     return { problem: await (user ? replacementProblem(ctx, password, user) : passwordProblem(ctx, password, body)) };
   }),
 
-  onRoute(authRoutes.me, async ({ ctx, actor }) => ({
-    ...presentUser(await accessPerson(ctx, actor.id)),
-    roles: actor.roles,
-  })),
+  onRoute(authRoutes.me, ({ ctx, actor }) => loadMe(ctx, actor)),
 ];

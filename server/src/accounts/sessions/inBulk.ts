@@ -1,4 +1,5 @@
 import { isInList, type Context, type Db } from '../../platform';
+import { doubtSiteSignIns } from '../methods/pin';
 import { closeSessions } from './sessions';
 
 export const SESSIONS_PER_BATCH = 1000;
@@ -18,6 +19,7 @@ export async function liveSessionsAfter(db: Db, cursor: string): Promise<string[
 
 /** In batches rather than by a job, so that every sign-in has ended when the admin gets the answer. */
 export async function closeAllSessionsBut(ctx: Context, keptId: string): Promise<void> {
+  await ctx.write((tx) => doubtSiteSignIns(tx).where('id', '!=', keptId).execute());
   for (
     let ids = await liveSessionsAfter(ctx.db, '');
     ids.length > 0;

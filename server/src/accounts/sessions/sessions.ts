@@ -1,7 +1,7 @@
 import { SECOND, type SignedIn, type SignInPolicy } from '@muster/contract';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { recordAudit } from '../../audit';
-import { accessPerson, presentUser, type UserRow } from '../../directory';
+import { accessPerson, type UserRow } from '../../directory';
 import {
   flag,
   hashToken,
@@ -17,6 +17,7 @@ import {
   type Tx,
 } from '../../platform';
 import { requireActive, requireLive, sessionExpired, userRef } from '../access';
+import { presentMe } from '../me';
 import type { Proof } from '../methods';
 import { doubtSiteSignIns } from '../methods/pin';
 import { secondFactorsOf } from '../methods/secondFactors';
@@ -38,7 +39,7 @@ export type Grant = Omit<SignedIn, 'accessToken'> & {
 const grant = (user: UserRow, session: Grant['session'], refreshToken: string): Grant => ({
   session,
   refreshToken,
-  user: { ...presentUser(user), ...(session.method === 'pin' && { roles: [] }) },
+  user: presentMe(user, { signedInWith: session.method }),
 });
 
 /** Signed, so that a replayed old token can be told from a made-up one without keeping every old token. */
@@ -162,7 +163,8 @@ export async function closeSessions(
 
 export async function endSessions(tx: Tx, which: { id: string } | { userId: string; id?: string }, except = '') {
   // A sign-in that a switch of person has already ended can still hand in sealed work, so it must be stopped too.
-  if ('userId' in which && !which.id) await doubtSiteSignIns(tx, [which.userId]).where('id', '!=', except).execute();
+  if ('userId' in which && !which.id)
+    await doubtSiteSignIns(tx).where('userId', '=', which.userId).where('id', '!=', except).execute();
   return closeSessions(tx, (row) => row.and([row.and(which), row('id', '!=', except)]));
 }
 

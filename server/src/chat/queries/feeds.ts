@@ -12,13 +12,14 @@ export const conversationFeed: Feed<Chat | Removed> = {
     const chats = new Map((await presentConversations(scope, rows)).map((chat) => [chat.id, chat]));
     return ids.map((id) => chats.get(id) ?? { id, removed: true });
   },
-  async loadForEach(scope, id, userIds) {
+  async loadForEach(scope, id, actors) {
+    const userIds = [...new Set(actors.map((actor) => actor.id))];
     const members = joinedGroups(scope).where('memberships.conversationId', '=', id);
     const rows = await inBatches(userIds, (batch) => members.where('memberships.userId', 'in', batch).execute());
     const chats = await presentConversations(scope, rows);
     const byUser = new Map<string, Chat | Removed>(userIds.map((userId) => [userId, { id, removed: true }]));
     rows.forEach((row, at) => byUser.set(row.userId, chats[at]!));
-    return byUser;
+    return (actor) => byUser.get(actor.id);
   },
 };
 

@@ -55,7 +55,9 @@ export interface AcceptedOutcome {
   notes: string[];
 }
 export type RejectedOutcome =
-  { kind: 'problem'; message: string } | { kind: 'review'; message: string; candidates: UserRow[] };
+  /** `isIncomplete` if the entry lacks something, rather than clashing with another person. */
+  | { kind: 'problem'; message: string; isIncomplete?: boolean }
+  | { kind: 'review'; message: string; candidates: UserRow[] };
 export type StaffOutcome = AcceptedOutcome | RejectedOutcome;
 
 export const isAccepted = (outcome: StaffOutcome): outcome is AcceptedOutcome => !('message' in outcome);

@@ -19,6 +19,7 @@ export interface AccountRules extends StaffSource {
 }
 
 const problem = (message: string) => ({ kind: 'problem', message }) as const;
+const incomplete = (message: string) => ({ ...problem(message), isIncomplete: true });
 
 function profileChanges(entry: StaffEntry, before?: UserRow): PersonChanges {
   const fields: PersonChanges = {};
@@ -62,7 +63,7 @@ async function matchEntries(scope: Scope, known: KnownPeople, entries: StaffEntr
 
   function decide(entry: StaffEntry): StaffOutcome {
     const { email, employeeId, userId } = entry;
-    if (!email && !employeeId && !userId) return problem('An e-mail address or an employee ID is needed.');
+    if (!email && !employeeId && !userId) return incomplete('An e-mail address or an employee ID is needed.');
     const match = matchOf(entry);
     const candidates = match.kind === 'same' ? [match.user] : match.kind === 'unsure' ? match.candidates : [];
     const before = candidates.length === 1 && !isAnothers(candidates[0], entry) ? candidates[0] : undefined;
@@ -80,7 +81,7 @@ async function matchEntries(scope: Scope, known: KnownPeople, entries: StaffEntr
     if (!before) {
       return entry.name
         ? { kind: 'created', id: newId(), entry, fields, notes }
-        : problem('A new person needs a name.');
+        : incomplete('A new person needs a name.');
     }
     // Reset links go to the address, so changing it asks the admin for their password, which a list cannot do.
     if (fields.email && guarded.has(before.id)) {

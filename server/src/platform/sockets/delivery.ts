@@ -96,13 +96,13 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
   }
 
   async function sendPerViewer({ event, id, positions }: Extract<Signal, { type: 'perViewer' }>) {
-    const viewers = new Set(socketsIn(positions.map(({ stream }) => stream)).map((socket) => dataOf(socket).actor.id));
+    const viewers = new Set(socketsIn(positions.map(({ stream }) => stream)).map((socket) => dataOf(socket).actor));
     if (viewers.size === 0) return;
-    const records = await feedOf(ctx, event)!.loadForEach!(ctx, id, [...viewers]);
+    const recordFor = await feedOf(ctx, event)!.loadForEach!(ctx, id, [...viewers]);
     for (const position of positions) {
       const socketsByRecord = new Map<unknown, Socket[]>();
       for (const socket of socketsIn([position.stream])) {
-        const record = records.get(dataOf(socket).actor.id);
+        const record = recordFor(dataOf(socket).actor);
         if (record) (socketsByRecord.get(record) ?? socketsByRecord.set(record, []).get(record)!).push(socket);
       }
       for await (const batch of yieldingBatches([...socketsByRecord])) {

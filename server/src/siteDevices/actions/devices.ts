@@ -1,6 +1,7 @@
 import { ENROLMENT_CODE_MINUTES, MAX_DEVICES_PER_SITE, MINUTE, type EditBase } from '@muster/contract';
 import { closeSessions, readableSecret, requireRecentAuth } from '../../accounts';
 import { recordAudit } from '../../audit';
+import { notify } from '../../notifications';
 import { ApiError, conflict, hashToken, isRetry, mergeEdit, newId, randomToken } from '../../platform';
 import type { Tx, UserActor } from '../../platform';
 import { accessLedSite } from '../../sites';
@@ -78,11 +79,35 @@ export async function renameDevice(
   return { ...device, name };
 }
 
+/** A lost device never hands in what it holds, so whoever may have left work on it is told now. */
+async function notifyOfRemoval(tx: Tx, actor: UserActor, id: string, name: string) {
+  const signIns = await tx.db
+    .selectFrom('sessions')
+    .select('userId')
+    .distinct()
+    .where('siteDeviceId', '=', id)
+    .execute();
+  await notify(
+    tx,
+    signIns.map(({ userId }) => userId),
+    {
+      kind: 'account',
+      targetType: 'siteDevice',
+      targetId: id,
+      title: `${name} was removed, and may hold work of yours`,
+      body: 'Check that what you last did there has arrived. Whatever it still hands in, you get back on a site device.',
+      link: '/tasks',
+      actor,
+    },
+  );
+}
+
 export async function removeDevice(tx: Tx, actor: UserActor, params: DeviceParams): Promise<void> {
   const { id, name, siteName, removedAt } = await accessDevice(tx, actor, params);
   if (removedAt !== null) return;
-  await updateDevice(tx, id, { codeHash: null, tokenHash: null, removedAt: tx.now() });
+  await updateDevice(tx, id, { codeHash: null, removedAt: tx.now() });
   await closeSessions(tx, (row) => row('siteDeviceId', '=', id));
+  await notifyOfRemoval(tx, actor, id, name);
   await recordAudit(tx, { action: 'siteDevice.removed', actor, details: { device: name, site: siteName } });
 }
 

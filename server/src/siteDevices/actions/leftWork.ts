@@ -1,14 +1,21 @@
 import { createDecipheriv } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { Readable } from 'node:stream';
-import { leftItemSchema, SEAL_NONCE_BYTES, WAITS_FOR_ANSWER } from '@muster/contract';
+import {
+  DAY,
+  LEFT_WORK_DAYS,
+  leftItemSchema,
+  MAX_LEFT_ITEM_BYTES,
+  SEAL_NONCE_BYTES,
+  WAITS_FOR_ANSWER,
+} from '@muster/contract';
 import type { Attachment, ErrorBody, LeftItem } from '@muster/contract';
 import { accountDisabled, closeSessions, isActive, sealKeyOf } from '../../accounts';
 import { recordAudit } from '../../audit';
 import { accessPerson } from '../../directory';
 import { storeUpload } from '../../files';
 import { notify } from '../../notifications';
-import { ApiError, invalid, newId, parseInput, SYSTEM } from '../../platform';
+import { ApiError, invalid, newId, parseInput, SYSTEM, tooLarge } from '../../platform';
 import type { Context, Scope, Tx, UserActor } from '../../platform';
 import type { SiteSignIn } from '../access';
 import type { LeftWorkRow } from '../tables';
@@ -30,9 +37,15 @@ function unseal(scope: Scope, session: SiteSignIn, partId: string, sealed: Buffe
   }
 }
 
+/** A request that is not well formed is refused like any other, so that its author gets the text back. */
+const readableItemSchema = leftItemSchema.or(
+  leftItemSchema.pick({ stored: true }).transform((item) => ({ ...item, call: { name: '', input: {} } })),
+);
+
 function readItem(bytes: Buffer): LeftItem {
+  if (bytes.length > MAX_LEFT_ITEM_BYTES) throw tooLarge('This item is too large.');
   try {
-    return parseInput(leftItemSchema, JSON.parse(bytes.toString()));
+    return parseInput(readableItemSchema, JSON.parse(bytes.toString()));
   } catch {
     throw invalid('This item cannot be read.');
   }
@@ -76,12 +89,13 @@ export async function takeFile(
   ctx: Context,
   session: SiteSignIn,
   partId: string,
-  { name, bytes }: { name: string; bytes: AsyncIterable<Buffer> },
+  sealed: { name: string; bytes: AsyncIterable<Buffer> },
 ) {
-  const photo = unseal(ctx, session, partId, await buffer(bytes));
+  const file = unseal(ctx, session, partId, await buffer(sealed.bytes));
+  const name = unseal(ctx, session, `${partId}/name`, Buffer.from(sealed.name, 'hex')).toString();
   if (await hasArrived(ctx, session, partId)) return;
   const { actor } = await authorOf(ctx, session);
-  const attachment = await storeUpload(ctx, actor, { name, bytes: Readable.from([photo]) });
+  const attachment = await storeUpload(ctx, actor, { name, bytes: Readable.from([file]) });
   const content = JSON.stringify(attachment);
   await ctx.write((tx) => recordPart(tx, session, { partId, kind: 'file', subject: null, content }));
 }
@@ -95,34 +109,41 @@ async function filesNamedIn(scope: Scope, session: SiteSignIn, item: LeftItem): 
   );
 }
 
+const heldBack = (cause: string) => ({ code: 'heldBack', message: `${cause} Send it again if it is yours.` });
+
 async function reasonToHold(scope: Scope, session: SiteSignIn, { waitsFor }: LeftItem): Promise<ErrorBody | undefined> {
   const wasEndedByOthers = session.endedAt !== null && session.endedAt < session.expiresAt;
-  if (session.isDoubted || wasEndedByOthers)
-    return { code: 'heldBack', message: 'Your sign-in was reset before this was sent. Send it again if it is yours.' };
+  if (session.isDeviceRemoved) return heldBack('The device was removed before this was sent.');
+  if (session.isDoubted || wasEndedByOthers) return heldBack('Your sign-in was reset before this was sent.');
+  if (session.createdAt < scope.now() - LEFT_WORK_DAYS * DAY)
+    return heldBack(`This stayed on the device for over ${LEFT_WORK_DAYS} days.`);
   if (waitsFor && (await partsOf(scope, session).where('subject', '=', waitsFor).executeTakeFirst()))
     return { code: WAITS_FOR_ANSWER, message: 'It waits for an answer that was not saved.' };
 }
 
-async function tellAuthor(tx: Tx, session: SiteSignIn) {
-  if (await partsOf(tx, session).where('kind', '=', 'refused').executeTakeFirst()) return;
-  await notify(tx, [session.userId], {
+const notifyAuthor = (tx: Tx, session: SiteSignIn, body: string) =>
+  notify(tx, [session.userId], {
     kind: 'account',
     targetType: 'account',
     targetId: session.userId,
     title: `Work that you left on ${session.deviceName} was not saved`,
-    body: 'You get it back, with the reason, when you next sign in on a site device.',
+    body,
     link: '/tasks',
     actor: SYSTEM,
   });
+
+async function notifyOfFirstRefusal(tx: Tx, session: SiteSignIn) {
+  if (await partsOf(tx, session).where('kind', '=', 'refused').executeTakeFirst()) return;
+  await notifyAuthor(tx, session, 'You get it back, with the reason, when you next sign in on a site device.');
 }
 
 export async function takeItem(
   ctx: Context,
   session: SiteSignIn,
   partId: string,
-  { sealed, sentAt }: { sealed: string; sentAt: string },
+  { bytes, sentAt }: { bytes: AsyncIterable<Buffer>; sentAt: string },
 ): Promise<void> {
-  const item = readItem(unseal(ctx, session, partId, Buffer.from(sealed, 'hex')));
+  const item = readItem(unseal(ctx, session, partId, await buffer(bytes)));
   if (await hasArrived(ctx, session, partId)) return;
   const [author, files] = [await authorOf(ctx, session), await filesNamedIn(ctx, session, item)];
 
@@ -143,7 +164,7 @@ export async function takeItem(
   const problem = item.call ? await send(item.call) : null;
   await ctx.write(async (tx) => {
     if (item.call && !problem) return recordPart(tx, session, { partId, kind: 'sent', subject: null, content: null });
-    if (problem && author.isActive) await tellAuthor(tx, session);
+    if (problem && author.isActive) await notifyOfFirstRefusal(tx, session);
     const content = JSON.stringify({ stored: item.stored, problem, files });
     await recordPart(tx, session, {
       partId,
@@ -154,11 +175,18 @@ export async function takeItem(
   });
 }
 
-export async function endSiteSignIn(tx: Tx, session: SiteSignIn, isEmpty: boolean): Promise<void> {
+export async function endSiteSignIn(
+  tx: Tx,
+  session: SiteSignIn,
+  { isEmpty, hasLostParts }: { isEmpty: boolean; hasLostParts?: boolean },
+): Promise<void> {
   const { id, userId, deviceName: device } = session;
   if (await closeSessions(tx, (row) => row('id', '=', id), 'sessionExpired')) {
     const actor = { kind: 'user', id: userId } as const;
     await recordAudit(tx, { action: 'signIn.signedOut', actor, subjectId: userId, details: { device } });
   }
-  if (isEmpty) await tx.db.updateTable('sessions').set({ siteDeviceId: null }).where('id', '=', id).execute();
+  if (!isEmpty) return;
+  if (hasLostParts)
+    await notifyAuthor(tx, session, 'Some of it could not be read. Check what you last did there, and do it again.');
+  await tx.db.updateTable('sessions').set({ siteDeviceId: null }).where('id', '=', id).execute();
 }

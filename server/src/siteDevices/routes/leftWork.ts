@@ -11,15 +11,18 @@ const signInOf = (scope: Scope, { headers }: FastifyRequest, id: string) =>
 
 export const leftWorkHandlers = [
   onRoute(leftWorkRoutes.end, ({ ctx, params, body, request }) =>
-    ctx.write(async (tx) => endSiteSignIn(tx, await signInOf(tx, request, params.id), body.isEmpty)),
+    ctx.write(async (tx) => endSiteSignIn(tx, await signInOf(tx, request, params.id), body)),
   ),
 
   onRoute(leftWorkRoutes.sendFile, async ({ ctx, params, request }) =>
     takeFile(ctx, await signInOf(ctx, request, params.id), params.partId, await uploadedFile(request)),
   ),
 
-  onRoute(leftWorkRoutes.sendItem, async ({ ctx, params, body, request }) =>
-    takeItem(ctx, await signInOf(ctx, request, params.id), params.partId, body),
+  onRoute(leftWorkRoutes.sendItem, async ({ ctx, params, query, request }) =>
+    takeItem(ctx, await signInOf(ctx, request, params.id), params.partId, {
+      ...(await uploadedFile(request)),
+      ...query,
+    }),
   ),
 
   onRoute(leftWorkRoutes.returned, async ({ ctx, actor }) => {
@@ -29,6 +32,8 @@ export const leftWorkHandlers = [
       .where('userId', '=', actor.id)
       .where('kind', '!=', 'file')
       .where('content', 'is not', null)
+      // Refused changes first, since a draft can wait here until its place on the device is free.
+      .orderBy('kind', 'desc')
       .orderBy('id')
       .limit(RETURNED_AT_ONCE)
       .execute();

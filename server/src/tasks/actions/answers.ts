@@ -105,7 +105,7 @@ export async function answerStep(tx: Tx, actor: Caller, { params, body }: Omit<A
   requireItsDay(tx, task, origin);
   // Someone who has moved cannot be shown the new wording.
   if (!body.despiteChange && !task.viewer.hasMoved && wasReworded(tx, task, step, body)) {
-    const details = { task: await presentTask(tx, actor.id, task) };
+    const details = { task: await presentTask(tx, actor, task) };
     throw new ApiError(409, 'stepChanged', `This step now reads “${step.text}”.`, { details });
   }
 

@@ -15,7 +15,7 @@ async function ableOwnerIds(tx: Tx, task: TaskRow): Promise<string[]> {
   const ownerIds = [...new Set([task.creatorId, ...(await ownerIdsOf(tx, task.publicationId!))])];
   const oversightOf = await loadOversight(tx, [task], ownerIds);
   const ableIds: string[] = [];
-  for (const id of ownerIds) if (oversightOf(task, id)?.isOwner && (await isActivePerson(tx, id))) ableIds.push(id);
+  for (const id of ownerIds) if (oversightOf(task, { id })?.isOwner && (await isActivePerson(tx, id))) ableIds.push(id);
   return ableIds;
 }
 

@@ -76,7 +76,7 @@ export function changedSinceBase(
 }
 
 export async function editConflict(tx: Tx, actor: Caller, task: TaskRow, conflicts: TaskAspect[]) {
-  const details: TaskConflict = { task: await presentTask(tx, actor.id, task), conflicts };
+  const details: TaskConflict = { task: await presentTask(tx, actor, task), conflicts };
   const names = conflicts.map((aspect) =>
     aspect === 'due' ? 'due date' : aspect === 'checkedBy' ? 'checking' : aspect,
   );

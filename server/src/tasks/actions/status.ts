@@ -76,7 +76,7 @@ async function requireAnswers(tx: Tx, actor: Caller, task: TaskRow): Promise<voi
   const missing = required.filter((step) => !answers.to(task, ownerId, step));
   if (missing.length === 0) return;
   const others = missing.length > 1 ? ` and ${missing.length - 1} more` : '';
-  const [shown] = await presentTasks(tx, actor.id, [task]);
+  const [shown] = await presentTasks(tx, actor, [task]);
   throw new ApiError(400, 'stepsMissing', `Finish the required steps first: “${missing[0]!.text}”${others}.`, {
     details: { task: shown, stepIds: missing.map(({ id }) => id) },
   });

@@ -82,7 +82,7 @@ export const moveTimers = taskSaved.listen(async (tx, { before, after }) => {
 });
 
 async function isWaitingFor(scope: Scope, task: TaskRow, userId: string): Promise<boolean> {
-  const [seen] = await presentTasks(scope, userId, [task]);
+  const [seen] = await presentTasks(scope, { id: userId }, [task]);
   return !!seen?.isMine && isUnfinished(viewerStatus(seen));
 }
 

@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { isPinSignIn } from '../../accounts';
 import { holdsRole } from '../../directory';
-import { precompile, type Scope } from '../../platform';
+import { precompile, type Scope, type UserActor } from '../../platform';
 import { forPairs } from '../queries/parts';
 import type { TaskRow } from '../tables';
 
@@ -58,11 +59,16 @@ const selectOverseers = precompile((db, { taskIds, userIds }: { taskIds: string[
   return whole.unionAll(ofReports);
 });
 
+/** Someone who looks at tasks. Only a job, which has no sign-in, gives a bare id. */
+export type Onlooker = Pick<UserActor, 'id' | 'signedInWith'>;
+
+/** A PIN sign-in oversees nothing. */
 export async function loadOversight({ db }: Scope, tasks: TaskRow[], userIds: string[]) {
   const taskIds = tasks.flatMap((task) => (task.publicationId ? task.id : []));
   const rows = await forPairs(taskIds, userIds, (ids) => selectOverseers(db, ids));
-  return (task: TaskRow, userId: string): Oversight | undefined => {
-    const own = rows.filter((row) => row.taskId === task.id && row.userId === userId);
+  return (task: TaskRow, onlooker: Onlooker): Oversight | undefined => {
+    if (isPinSignIn(onlooker)) return undefined;
+    const own = rows.filter((row) => row.taskId === task.id && row.userId === onlooker.id);
     const seesAll = own.some((row) => row.reportId === null);
     const reportIds = task.groupMode === 'everyone' ? own.flatMap((row) => row.reportId ?? []) : [];
     if (!seesAll && reportIds.length === 0) return undefined;

@@ -37,7 +37,7 @@ export async function listToCheck(scope: Scope, actor: UserActor, query: PageQue
   const rows = await loadTasks(scope, [...new Set(items.map((part) => part.taskId))]);
   const rowOf = new Map(rows.map((row) => [row.id, row]));
   const shown = items.map((part) => ({ row: rowOf.get(part.taskId)!, personId: part.assigneeId }));
-  const tasks = await presentParts(scope, actor.id, shown);
+  const tasks = await presentParts(scope, actor, shown);
   const taskOf = new Map(tasks.map((task) => [task.id + (task.part?.userId ?? ''), task]));
   const { person } = await loadNames(
     scope,

@@ -14,6 +14,7 @@ import { DateTime } from 'luxon';
 import { appLink, csvDownload, eachItem, inBatches, type Scope } from '../../platform';
 import { maySeeWorkOf, type AccessedTask } from '../access';
 import { presentStep } from '../presenters';
+import type { Onlooker } from '../publications/oversight';
 import { loadAnswers } from '../queries/answers';
 import { partsOf } from '../queries/parts';
 import { reasonOf, stepsOf } from '../rows';
@@ -101,16 +102,16 @@ function hasAnswersOfRow(view: ZonedView, task: Task, viewerId: string): boolean
   return task.can.manage || task.part!.userId === viewerId;
 }
 
-export async function exportView(scope: Scope, reply: FastifyReply, viewerId: string, view: ZonedView) {
+export async function exportView(scope: Scope, reply: FastifyReply, viewer: Onlooker, view: ZonedView) {
   async function pageOfTasks(cursor?: string) {
-    const { items, next } = await listTasks(scope, viewerId, { ...view, cursor, limit: TASKS_PER_READ });
+    const { items, next } = await listTasks(scope, viewer, { ...view, cursor, limit: TASKS_PER_READ });
     const people = await inBatches(
       items.flatMap((task) => task.assigneeUserId ?? []),
       (ids) => scope.db.selectFrom('users').select(['id', 'email']).where('id', 'in', ids).execute(),
     );
     const emails = new Map<string | null, string | null>(people.map(({ id, email }) => [id, email]));
     const rows = items.map((task) => {
-      const steps = hasAnswersOfRow(view, task, viewerId) ? task.checklist : [];
+      const steps = hasAnswersOfRow(view, task, viewer.id) ? task.checklist : [];
       const answers = new Map(stepHeadings(steps).map((heading, at) => [heading, answerCell(scope, steps[at]!)]));
       return { ...task, ...workIn(view, task), email: emails.get(task.assigneeUserId), steps, answers };
     });
@@ -118,7 +119,7 @@ export async function exportView(scope: Scope, reply: FastifyReply, viewerId: st
   }
 
   type Row = Awaited<ReturnType<typeof pageOfTasks>>['items'][number];
-  const headings = await stepHeadingsIn(scope, viewerId, view);
+  const headings = await stepHeadingsIn(scope, viewer.id, view);
   const columns: Columns<Row> = [
     ['Title', (task) => task.title],
     ['Status', (task) => STATES[task.status]],

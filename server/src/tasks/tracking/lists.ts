@@ -22,6 +22,7 @@ import { DateTime } from 'luxon';
 import { fetchPage, isoTime, precompilePage, type Db, type Scope } from '../../platform';
 import { loadTasks } from '../access';
 import { presentTasks } from '../presenters';
+import type { Onlooker } from '../publications/oversight';
 import { NO_DUE, type TaskRow } from '../tables';
 import { countWhere, moment, queryView } from './views';
 
@@ -87,10 +88,10 @@ export async function pageOfRows(scope: Scope, viewerId: string, view: ZonedView
   return { items: ids.map((taskId) => byId.get(taskId)!), next };
 }
 
-export async function listTasks(scope: Scope, viewerId: string, view: ZonedView & PageQuery): Promise<Page<Task>> {
-  const { items, next } = await pageOfRows(scope, viewerId, view);
-  const personId = view.filter === 'assigned' ? undefined : personShownIn(view, viewerId);
-  return { items: await presentTasks(scope, viewerId, items, personId), next };
+export async function listTasks(scope: Scope, viewer: Onlooker, view: ZonedView & PageQuery): Promise<Page<Task>> {
+  const { items, next } = await pageOfRows(scope, viewer.id, view);
+  const personId = view.filter === 'assigned' ? undefined : personShownIn(view, viewer.id);
+  return { items: await presentTasks(scope, viewer, items, personId), next };
 }
 
 export async function countSections(

@@ -28,11 +28,11 @@ async function changePreferences(ctx: Context, actor: UserActor, change: (tx: Tx
 
 export const trackingHandlers = [
   onRoute(trackingRoutes.list, ({ ctx, actor, query }) =>
-    listTasks(ctx, actor.id, actor.kind === 'token' ? { ...query, filter: 'created' } : query),
+    listTasks(ctx, actor, actor.kind === 'token' ? { ...query, filter: 'created' } : query),
   ),
   onRoute(trackingRoutes.counts, ({ ctx, actor, query }) => countSections(ctx, actor.id, query)),
   onRoute(trackingRoutes.month, ({ ctx, actor, query }) => listDueDays(ctx, actor.id, query)),
-  onRoute(trackingRoutes.exportView, async ({ ctx, actor, query, reply }) => exportView(ctx, reply, actor.id, query)),
+  onRoute(trackingRoutes.exportView, async ({ ctx, actor, query, reply }) => exportView(ctx, reply, actor, query)),
   onRoute(trackingRoutes.changeMany, ({ ctx, actor, body }) => changeMany(ctx, actor, body.ids, body.change)),
   onRoute(trackingRoutes.importTasks, async ({ ctx, actor, query, request }) =>
     importTasks(ctx, actor, await buffer((await uploadedFile(request)).bytes), query),

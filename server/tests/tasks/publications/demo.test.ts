@@ -1,14 +1,14 @@
-import { publicationRoutes, rollUpRoutes, taskRoutes } from '@muster/contract';
+import { publicationRoutes, rollUpRoutes, siteSignInRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { startSession } from '../../../src/accounts';
-import { seedOrganisation } from '../../../src/demo';
+import { offerDemoSiteDevice, seedOrganisation } from '../../../src/demo';
 import { CAST } from '../../../src/demo/people';
 import { findBySignInName } from '../../../src/directory';
 import { testServer } from '../../support/testServer';
 import { finish, START, tasksOf } from './support';
 
 test(
-  'the demo has a checklist with history, a recall and a policy, and leaves the cast their part',
+  'the demo has a checklist with history, a recall and a policy, leaves the cast their part, and offers a site device',
   { timeout: 120_000 },
   async () => {
     const server = await testServer({ startAt: START });
@@ -32,5 +32,15 @@ test(
     expect(published.map(({ title }) => title)).toEqual([checks.title, recall.title, policy.title]);
     await finish(omar, {}, published[2]);
     expect((await priya.call(publicationRoutes.get, { params: policy })).totals.done).toBe(policy.totals.done + 1);
+
+    await offerDemoSiteDevice(server.ctx);
+    const { code, pins } = await offerDemoSiteDevice(server.ctx);
+    const { deviceToken } = await server.anonymous.call(siteSignInRoutes.enrol, { body: { code } });
+    const names = [];
+    for (const { name: username, pin } of pins)
+      names.push(
+        (await server.anonymous.call(siteSignInRoutes.signIn, { body: { deviceToken, username, pin } })).user.name,
+      );
+    expect(names).toEqual([CAST.omar.name, CAST.tomas.name, CAST.ana.name]);
   },
 );

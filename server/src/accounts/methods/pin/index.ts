@@ -53,13 +53,13 @@ export async function replaceBadge({ db }: Tx, userId: string): Promise<string> 
 }
 
 /** Whoever had the old way in may still hold a sign-in's sealing key, so work sealed with it needs its author's word. */
-export const doubtSiteSignIns = ({ db }: Tx, userIds: string[]) =>
-  db.updateTable('sessions').set({ isDoubted: 1 }).where('userId', 'in', userIds).where('siteDeviceId', 'is not', null);
+export const doubtSiteSignIns = ({ db }: Tx) =>
+  db.updateTable('sessions').set({ isDoubted: 1 }).where('siteDeviceId', 'is not', null);
 
 /** For a reset, a revocation, disabling and linking. The caller ends the sign-ins. */
 export async function erasePinsAndBadges(tx: Tx, userIds: string[]): Promise<void> {
   for (const table of ['pins', 'badges'] as const)
     await tx.db.deleteFrom(table).where('userId', 'in', userIds).execute();
   await tx.db.deleteFrom('signInFailures').where('key', 'in', userIds.map(pinFailureKey)).execute();
-  await doubtSiteSignIns(tx, userIds).execute();
+  await doubtSiteSignIns(tx).where('userId', 'in', userIds).execute();
 }

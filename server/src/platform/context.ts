@@ -3,7 +3,7 @@ import type { Role, StreamPosition, TokenScope } from '@muster/contract';
 import type { Logger } from 'pino';
 import { storeChanges, type PendingChange } from './changeLog';
 import type { Config } from './config';
-import type { Db, Store } from './database/store';
+import type { Db, Store, WriteOptions } from './database/store';
 import type { Feature } from './feature';
 import type { Secrets } from './secrets';
 import { storeAccessChanges } from './sockets/accessChanges';
@@ -66,7 +66,7 @@ export interface Context extends Scope {
   /** Where committed signals go. A command that serves no sockets has no listeners. */
   signalListeners: Set<(signals: Signal[]) => void>;
   /** Runs work in one transaction. It may run more than once, so other effects belong in `afterCommit`. */
-  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (tx: Tx) => Promise<Result>, options?: WriteOptions): Promise<Result>;
 }
 
 type Parts = Omit<Context, 'processId' | 'db' | 'lock' | 'write' | 'signalListeners'>;
@@ -81,7 +81,7 @@ export function createContext(parts: Parts): Context {
     db: store.db,
     lock: async () => {},
     signalListeners,
-    async write(work) {
+    async write(work, options) {
       const { result, signals, effects } = await store.transact(async (db) => {
         const signals: Signal[] = [];
         const changes: PendingChange[] = [];
@@ -105,7 +105,7 @@ export function createContext(parts: Parts): Context {
         await storeAccessChanges(db, signals, processId, parts.now());
         await storeChanges(db, changes);
         return { result, signals, effects };
-      });
+      }, options);
       if (signals.length > 0) signalListeners.forEach((listener) => listener(signals));
       effects.forEach((effect) => effect());
       return result;

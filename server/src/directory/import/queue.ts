@@ -60,8 +60,9 @@ export interface Pacing {
 /** Applies whatever is left of the import that was accepted last. */
 export async function finishImport(ctx: Context, { onProgress, pauseMs }: Pacing = {}): Promise<void> {
   if ((await describeLatestImport(ctx))?.isComplete !== false) return;
+  const applyNext = () => ctx.write(applyNextBatch, { isBulk: true });
   try {
-    for (let step = await ctx.write(applyNextBatch); step; step = await ctx.write(applyNextBatch)) {
+    for (let step = await applyNext(); step; step = await applyNext()) {
       onProgress?.(step.done, step.total);
       await sleep(pauseMs ?? IMPORT_PACE[ctx.store.engine].pauseMs);
     }

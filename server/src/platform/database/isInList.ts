@@ -3,8 +3,8 @@ import { isSqlite } from './kyselyOver';
 import type { Db } from './store';
 
 /** `in (…)` for a list of text of any length, which is bound as one value. */
-export function isInList(db: Db, column: string, values: string[]) {
-  const list = JSON.stringify(values);
-  const rows = isSqlite(db) ? sql`json_each(${list})` : sql`json_array_elements_text(${list})`;
-  return sql<SqlBool>`${sql.ref(column)} in (select value from ${rows})`;
-}
+export const isInList = (db: Db, column: string, values: string[]) =>
+  isSqlite(db)
+    ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+    : // PostgreSQL looks up an array in an index even while its statistics say that the table is empty.
+      sql<SqlBool>`${sql.ref(column)} = any(${values})`;

@@ -2,7 +2,7 @@ import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type Dialect } from 'kysely';
 import { kyselyOver } from './kyselyOver';
-import { SNAPSHOT_BATCH_SIZE, type Db, type Store } from './store';
+import { SNAPSHOT_BATCH_SIZE, type Db, type Store, type WriteOptions } from './store';
 
 const STATEMENT_CACHE_SIZE = 1000;
 /** Nothing else runs during a commit's writes, so it takes no more of them after this long. */
@@ -54,6 +54,7 @@ export function openSqlite(file: string): Store {
   const savepoint = writer.prepare('savepoint one');
   const release = writer.prepare('release one');
   const queue: QueuedWrite[] = [];
+  const bulkQueue: QueuedWrite[] = [];
   let draining: Promise<void> | undefined;
 
   async function begin() {
@@ -68,15 +69,15 @@ export function openSqlite(file: string): Store {
   }
 
   /** Concurrent writes share one fsync; a savepoint keeps each one's failure to itself. */
-  async function commitTogether() {
-    const writes = queue.splice(0, 1);
+  async function commitTogether(first: QueuedWrite) {
+    const writes = [first];
     const outcomes: (() => void)[] = [];
     try {
       await begin();
       const deadline = performance.now() + MAX_COMMIT_MS;
       for (const write of writes) {
         // A savepoint copies every page that changes, and the first write has nobody else's work to protect.
-        const isFirst = write === writes[0];
+        const isFirst = write === first;
         if (!isFirst) savepoint.run();
         try {
           const result = await write.work(writeDb);
@@ -98,10 +99,13 @@ export function openSqlite(file: string): Store {
     outcomes.forEach((settle) => settle());
   }
 
+  /** The queues take turns, so a request waits for one batch at most, and long work goes on under any load. */
   async function drain() {
-    while (queue.length > 0) {
+    for (let isBulkTurn = false; queue.length + bulkQueue.length > 0;) {
       await setImmediate();
-      await commitTogether();
+      const takesBulk: boolean = bulkQueue.length > 0 && (isBulkTurn || queue.length === 0);
+      await commitTogether((takesBulk ? bulkQueue : queue).shift()!);
+      isBulkTurn = !takesBulk;
     }
     draining = undefined;
   }
@@ -109,9 +113,9 @@ export function openSqlite(file: string): Store {
   return {
     engine: 'sqlite',
     db: over(reader),
-    transact: <Result>(work: (db: Db) => Promise<Result>) =>
+    transact: <Result>(work: (db: Db) => Promise<Result>, { isBulk }: WriteOptions = {}) =>
       new Promise<Result>((resolve, reject) => {
-        queue.push({ work, resolve, reject });
+        (isBulk ? bulkQueue : queue).push({ work, resolve, reject });
         draining ??= drain();
       }),
     // There is only ever one writer.

@@ -20,13 +20,18 @@ export interface Snapshot {
 }
 export const SNAPSHOT_BATCH_SIZE = 1000;
 
+export interface WriteOptions {
+  /** One batch of long work, for which no request should have to wait twice. */
+  isBulk?: boolean;
+}
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Store {
   engine: 'sqlite' | 'postgres';
   /** Reads committed data. */
   db: Db;
   /** Resolves once the work is durable. The work may run more than once, so it must only touch the database. */
-  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  transact<Result>(work: (db: Db) => Promise<Result>, options?: WriteOptions): Promise<Result>;
   /** Makes other transactions that lock any of these names wait until this one ends. They are taken in order. */
   lock(db: Db, ...names: string[]): Promise<void>;
   snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;

@@ -55,6 +55,7 @@ function retryAt(now: number, job: Job<never> | undefined, attempts: number): nu
  */
 export async function execute(ctx: Context, job: Job<never> | undefined, due: JobRow, signal: AbortSignal) {
   let run = due;
+  const options = { isBulk: due.queue === 'bulk' };
   const afterSuccess = () => (job?.everyMs ? { runAt: ctx.now() + job.everyMs, attempts: 0, lastError: null } : null);
 
   async function perform(job: Extract<Job<never>, { perform: unknown }>) {
@@ -76,11 +77,11 @@ export async function execute(ctx: Context, job: Job<never> | undefined, due: Jo
       throw new PermanentFailure(`It was not done while it was still useful. ${run.lastError ?? ''}`.trim());
     }
     if ('perform' in job) await perform(job);
-    else if ('runBatch' in job) await ctx.write((tx) => runNextBatch(tx, job, run));
+    else if ('runBatch' in job) await ctx.write((tx) => runNextBatch(tx, job, run), options);
     else {
       await ctx.write(async (tx) => {
         if (await claim(tx, run, afterSuccess())) await job.run(tx, JSON.parse(run.payload) as never);
-      });
+      }, options);
     }
   } catch (error) {
     if (error instanceof HeldBack) return false;

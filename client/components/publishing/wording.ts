@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@muster/contract';
-import type { Publication, PublicationTotals, RollUpState, RollUpWork } from '@muster/contract';
+import type { PersonRollUp, Publication, PublicationTotals, RollUpState, RollUpWork } from '@muster/contract';
 import { CAUSE_LABELS, repeatLabel, REVIEW_LABELS } from '@/components/tasks/wording';
 import { audienceOf, isOnlyGroups, type NamedAudience } from '@/services/publishing/draft';
 import { dayOf, formatClock, formatDay, formatMoment, localMoment } from '@/utils/dates';
@@ -20,14 +20,14 @@ export const FIGURE_LABELS: Record<keyof PublicationTotals, string> = {
 export const STATE_LABELS: Record<RollUpState, string> = { ...FIGURE_LABELS, toDo: 'To do' };
 
 /** Worst first. */
-export const TROUBLES = ['overdue', 'missed', 'couldNot', 'outOfRange'] as const;
+const TROUBLES = ['overdue', 'missed', 'couldNot', 'outOfRange', 'waiting'] as const;
 
 export const figureLabel = (totals: PublicationTotals, figure: keyof PublicationTotals) =>
   `${totals[figure].toLocaleString()} ${FIGURE_LABELS[figure].toLowerCase()}`;
 
-export function worstTrouble(totals: PublicationTotals): string | undefined {
+export function worstTrouble(totals: PublicationTotals) {
   const worst = TROUBLES.find((figure) => totals[figure] > 0);
-  return worst && figureLabel(totals, worst);
+  return worst && ({ text: figureLabel(totals, worst), tone: worst === 'waiting' ? 'muted' : 'danger' } as const);
 }
 
 export const doneOfTotal = ({ done, total }: { done: number; total: number }) =>
@@ -116,5 +116,5 @@ export const isTrouble = ({ state }: RollUpWork) => state === 'overdue' || state
 export const doerName = ({ by, reason, state }: RollUpWork) =>
   by?.name ?? (state === 'couldNot' ? reason?.by.name : undefined);
 
-export const placeLabel = (row: { groupName: string | null; hasLeft: boolean }) =>
-  joinDetails(row.groupName ?? 'No site', row.hasLeft && 'has left');
+export const titleAndPlace = (row: PersonRollUp) =>
+  joinDetails(row.groupName ?? 'No site', row.title, row.hasLeft && 'has left');

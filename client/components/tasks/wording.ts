@@ -160,4 +160,8 @@ export const STATUS_ICONS = {
 } as const;
 
 /** Opens the tasks behind a number on the tracking page. */
-export type OpenTasks = (title: string, narrowing: Partial<TaskView>) => void;
+export type OpenTasks = (
+  title: string,
+  narrowing: Partial<TaskView>,
+  place?: { siteId?: string; regionId?: string },
+) => void;

@@ -89,6 +89,8 @@ export const publicationSchema = z.object({
   nextDay: calendarDateSchema.nullable(),
   /** They count only what the viewer may see, which `sight` names. */
   totals: publicationTotalsSchema,
+  /** Sites further west, where this occurrence's day has not begun. They are not in `totals` yet. */
+  sitesStillToStart: count,
   sight: z.enum(['all', 'sites', 'reports']),
   createdAt: instantSchema,
   updatedAt: instantSchema,

@@ -87,6 +87,8 @@ export type GroupRollUp = z.output<typeof groupRowSchema>;
 const personRowSchema = z.object({
   id: idSchema,
   person: personRefSchema,
+  /** Their job title, which tells namesakes apart. */
+  title: z.string(),
   /** They finished it and have since left, or moved to another site. */
   hasLeft: z.boolean(),
   groupId: idSchema.nullable(),

@@ -25,7 +25,8 @@ export const TITLES_PER_DAY = 3;
 const count = z.number();
 
 const trackingScope = zonedViewSchema.pick({ groupId: true, timeZone: true }).extend({
-  filter: z.enum(['created', 'team']).default('created'),
+  /** `published` is all that the caller's roll-ups show. It counts each site or person who was asked, as they do. */
+  filter: z.enum(['created', 'team', 'published']).default('created'),
   /** The period's first and last day on the viewer's calendar. By default it is this week and the seven before. */
   from: dueDateSchema.optional(),
   to: dueDateSchema.optional(),
@@ -34,9 +35,12 @@ export type TrackingScope = z.output<typeof trackingScope>;
 
 const placeId = z.union([idSchema, z.literal(NO_PLACE)]);
 
-/** A person counts at the site that they are at now, and a site's unclaimed task at that site. */
+/** A person counts at the site that they are at now, and a site's unclaimed or published task at that site. */
 const workloadScope = trackingScope.extend({
-  by: z.enum(['person', 'site', 'region']).default('person'),
+  /** `publication` goes only with the filter `published`. */
+  by: z.enum(['person', 'site', 'region', 'publication']).default('person'),
+  /** One person's work, or the work that nobody has claimed. */
+  personId: z.union([idSchema, z.literal('nobody')]).optional(),
   siteId: placeId.optional(),
   regionId: placeId.optional(),
   /** The start of a person's name. */
@@ -71,7 +75,7 @@ export type TrackingFigures = z.output<typeof figuresSchema>;
 /** With neither a person nor a place, the tasks that nobody has claimed. */
 const workloadSchema = outcomesSchema.extend({
   person: personRefSchema.nullable(),
-  /** The site or region, when grouped by those. */
+  /** The site, region or publication, when grouped by those. */
   place: z.object({ id: placeId, name: z.string() }).nullable(),
   open: count,
   overdue: count,

@@ -18,7 +18,8 @@ export function RemindButton({ slice, region, group }: RollUpView) {
   const place = (group ?? region)?.name;
   const describe = (count: number) => doersLabel(slice.publication, count) + (place ? ` in ${place}` : '');
   const { count, nextAt, run } = useRemind(slice, describe);
-  if (count > 0) return <Button label={`Remind ${count.toLocaleString()}`} onPress={run} />;
+  if (count > 0)
+    return <Button label={`Remind ${count.toLocaleString()}${place ? ` in ${place}` : ''}`} onPress={run} />;
   return (
     !!nextAt && (
       <Text

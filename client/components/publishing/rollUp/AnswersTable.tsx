@@ -1,10 +1,11 @@
 import type { GroupRollUp, PersonRollUp, StepKind } from '@muster/contract';
 import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
-import { placeLabel, placeWord } from '@/components/publishing/wording';
+import { isTrouble, placeWord, stateLabel, titleAndPlace } from '@/components/publishing/wording';
 import { rangeLabel } from '@/components/tasks/wording';
 import { Text, Touchable, View } from '@/components/ui';
 import { useGroupRollUp, usePersonRollUp, type Slice } from '@/hooks/publishing/useRollUp';
+import { useNow } from '@/hooks/useNow';
 import { useWide } from '@/hooks/useWide';
 import { Answer, answerTo } from './Answer';
 import { emptyText } from './emptyText';
@@ -12,13 +13,20 @@ import { Rows } from './Rows';
 import { workRowOf } from './workRow';
 
 /** Readings come first, since they are what people compare. */
-const WIDTHS: Record<StepKind, string> = { number: 'w-24', text: 'w-56', photo: 'w-24', tick: 'w-28' };
+const WIDTHS: Record<StepKind, string> = {
+  number: 'w-24 grow',
+  text: 'w-56 grow',
+  photo: 'w-24 grow',
+  tick: 'w-28 grow',
+};
+const STATE = 'w-40';
 const KINDS = Object.keys(WIDTHS);
 
 type Query = ComponentProps<typeof Rows<GroupRollUp | PersonRollUp>>['query'];
 
 function Table({ slice, query, heading }: { slice: Slice; query: Query; heading: string }) {
-  const first = useWide() ? 'w-56' : 'w-36';
+  const [wide, now] = [useWide(), useNow()];
+  const first = wide ? 'w-56' : 'w-36';
   const steps = [...slice.publication.checklist].sort((a, b) => KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind));
   return (
     <View className="overflow-hidden rounded-xl bg-card">
@@ -28,6 +36,11 @@ function Table({ slice, query, heading }: { slice: Slice; query: Query; heading:
             <Text size="detail" weight="medium" tone="muted" className={`capitalize ${first}`}>
               {heading}
             </Text>
+            {wide && (
+              <Text size="detail" weight="medium" tone="muted" className={STATE}>
+                State
+              </Text>
+            )}
             {steps.map((step) => (
               <View key={step.id} className={WIDTHS[step.kind]}>
                 <Text size="detail" weight="medium" tone="muted" numberOfLines={2}>
@@ -41,17 +54,25 @@ function Table({ slice, query, heading }: { slice: Slice; query: Query; heading:
           </View>
           <Rows query={query} empty={emptyText(slice)}>
             {(row) => {
-              const { name, work, open } = workRowOf(row);
+              const line = workRowOf(row);
+              const { name, work, open } = line;
+              const state = (
+                <Text size={wide ? 'body' : 'detail'} tone={isTrouble(work) ? 'danger' : 'muted'}>
+                  {stateLabel(line, now)}
+                </Text>
+              );
               return (
                 <View key={row.id} className="flex-row items-center gap-3 border-t border-hairline">
                   <Touchable onPress={open} className={`min-h-11 justify-center py-1 ${first}`}>
                     <Text numberOfLines={2}>{name}</Text>
                     {'person' in row && (
                       <Text size="detail" tone="muted" numberOfLines={1}>
-                        {placeLabel(row)}
+                        {titleAndPlace(row)}
                       </Text>
                     )}
+                    {!wide && work.status !== 'done' && state}
                   </Touchable>
+                  {wide && <View className={STATE}>{state}</View>}
                   {steps.map(({ id, kind }) => (
                     <View key={id} className={WIDTHS[kind]}>
                       <Answer step={answerTo(work, id)} />

@@ -21,11 +21,7 @@ export function Filters({
   const place = placeWord(publication);
   const labels = { ...TAB_LABELS, ...(place === 'group' && { sites: 'Groups' }) };
   const findsPeople = publication.groupMode === 'everyone' && (tab === 'people' || tab === 'answers');
-  const usual = [
-    'attention',
-    ...(wide ? (['total'] as const) : []),
-    ...(publication.checkedBy ? (['waiting'] as const) : []),
-  ] as const;
+  const usual = ['attention', ...(wide ? (['total'] as const) : [])] as const;
   const isUsual = filter.show === 'total' || usual.some((figure) => figure === filter.show);
   const switcher = tabs.length > 1 && (
     <Segmented

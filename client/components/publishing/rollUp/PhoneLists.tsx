@@ -5,7 +5,7 @@ import {
   doerName,
   doneOfTotal,
   isTrouble,
-  placeLabel,
+  titleAndPlace,
   stateLabel,
   worstTrouble,
 } from '@/components/publishing/wording';
@@ -47,8 +47,8 @@ function Item({
   );
 }
 
-const Trouble = ({ text }: { text: string }) => (
-  <Text size="detail" tone="danger">
+const Trouble = ({ text, tone = 'danger' }: { text: string; tone?: 'danger' | 'muted' }) => (
+  <Text size="detail" tone={tone}>
     {text}
   </Text>
 );
@@ -66,7 +66,7 @@ function TotalsItem({
   const trouble = worstTrouble(totals);
   const state = (
     <>
-      {!!trouble && <Trouble text={trouble} />}
+      {trouble && <Trouble {...trouble} />}
       {`${trouble ? ' · ' : ''}${doneOfTotal(totals)}`}
     </>
   );
@@ -119,14 +119,16 @@ export function RegionList({ slice, choose }: RollUpView) {
 }
 
 export function SiteList({ slice, choose, setTyped }: RollUpView) {
+  const sites = useGroupRollUp(slice);
+  const spansRegions = sites.items.some(({ regionId }) => regionId !== sites.items[0]!.regionId);
   return (
-    <Rows query={useGroupRollUp(slice)} empty={emptyText(slice)}>
+    <Rows query={sites} empty={emptyText(slice)}>
       {(row) =>
         row.work ? (
           <WorkItem
             key={row.id}
             row={workRowOf(row)}
-            detail={joinDetails(!slice.filter.regionId && row.region, doerName(row.work))}
+            detail={joinDetails(spansRegions && row.region, doerName(row.work))}
           >
             <DayStrip row={row} />
           </WorkItem>
@@ -148,7 +150,7 @@ export function SiteList({ slice, choose, setTyped }: RollUpView) {
 export function PeopleList({ slice }: RollUpView) {
   return (
     <Rows query={usePersonRollUp(slice)} empty={emptyText(slice)}>
-      {(row) => <WorkItem key={row.id} row={workRowOf(row)} detail={placeLabel(row)} />}
+      {(row) => <WorkItem key={row.id} row={workRowOf(row)} detail={titleAndPlace(row)} />}
     </Rows>
   );
 }

@@ -10,7 +10,7 @@ import { useRoomForList } from '@/hooks/tasks/useRoomForList';
 import { useNow } from '@/hooks/useNow';
 import { useWide } from '@/hooks/useWide';
 import { hasCode } from '@/services/api';
-import { joinDetails } from '@/utils/text';
+import { countOf, joinDetails } from '@/utils/text';
 import { Actions, DayStepper } from './Actions';
 import { AnswersTable } from './AnswersTable';
 import { Filters } from './Filters';
@@ -57,7 +57,7 @@ function Content(view: RollUpView) {
 function RollUp({ publication, day, onDay }: { publication: Publication; day?: string; onDay(day: string): void }) {
   const [wide, hasList, now] = [useWide(), useRoomForList(), useNow()];
   const view = useRollUpView(publication, day);
-  const { title, sight, state } = publication;
+  const { title, sight, state, sitesStillToStart } = publication;
   const reach = sight === 'all' ? reachLabel(publication) : SIGHTS[sight];
   const facts = joinDetails(
     reach,
@@ -91,6 +91,11 @@ function RollUp({ publication, day, onDay }: { publication: Publication; day?: s
         {state !== 'scheduled' && (
           <View className="gap-3">
             {wide ? <TotalsTiles {...view} /> : <TotalsCard {...view} />}
+            {sitesStillToStart > 0 && (
+              <Text size="detail" tone="muted">
+                {`The day has not begun yet at ${countOf(sitesStillToStart, 'more site')}.`}
+              </Text>
+            )}
             <Filters {...view} />
             <Content {...view} />
           </View>

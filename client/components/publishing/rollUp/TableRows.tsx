@@ -71,6 +71,7 @@ interface TotalsProps extends LineProps {
 
 /** A region, or a site where each person does it. It opens to the rows beneath it. */
 export function TotalsLine({ name, totals, depth, history, isOpen, onToggle }: TotalsProps) {
+  const trouble = worstTrouble(totals);
   return (
     <View className={`${LINE} web:hover:bg-field`}>
       <Touchable aria-expanded={isOpen} onPress={onToggle} className={PRESSABLE}>
@@ -84,8 +85,8 @@ export function TotalsLine({ name, totals, depth, history, isOpen, onToggle }: T
         <View className="flex-1">
           <TotalsBar totals={totals} />
         </View>
-        <Text size="detail" tone="danger" numberOfLines={1} className="w-[104px]">
-          {worstTrouble(totals)}
+        <Text size="detail" tone={trouble?.tone} className="w-[120px]">
+          {trouble?.text}
         </Text>
       </Touchable>
       {!!history && <View className={HISTORY}>{history}</View>}

@@ -1,9 +1,10 @@
 import { NO_PLACE, type GroupRollUp, type RegionRollUp } from '@muster/contract';
 import { useState } from 'react';
-import { doerName, placeLabel, placeWord } from '@/components/publishing/wording';
+import { doerName, titleAndPlace, placeWord } from '@/components/publishing/wording';
 import { onTimeRate } from '@/components/tasks/wording';
 import { Loaded, Text, View } from '@/components/ui';
 import { GRID_DAYS, useGroupRollUp, usePersonRollUp, useRegionRollUp, type Slice } from '@/hooks/publishing/useRollUp';
+import { joinDetails } from '@/utils/text';
 import { DayGrid } from './DayGrid';
 import { emptyText } from './emptyText';
 import { Nothing, Rows } from './Rows';
@@ -24,7 +25,7 @@ function PeopleOfSite({ depth, days, ...slice }: Nested) {
           key={row.id}
           publication={slice.publication}
           row={workRowOf(row)}
-          detail={row.hasLeft ? 'Has left' : undefined}
+          detail={joinDetails(row.title, row.hasLeft && 'has left')}
           depth={depth}
           history={days.length > 0 && <View />}
         />
@@ -141,10 +142,14 @@ export function PeopleTable(slice: Slice) {
   const { publication } = slice;
   return (
     <View className={CARD}>
-      <Headings publication={publication} name="Person" detail={placeWord(publication) === 'site' ? 'Site' : 'Group'} />
+      <Headings
+        publication={publication}
+        name="Person"
+        detail={`${placeWord(publication) === 'site' ? 'Site' : 'Group'} and title`}
+      />
       <Rows query={usePersonRollUp(slice)} empty={emptyText(slice)}>
         {(row) => (
-          <WorkLine key={row.id} publication={publication} row={workRowOf(row)} detail={placeLabel(row)} depth={0} />
+          <WorkLine key={row.id} publication={publication} row={workRowOf(row)} detail={titleAndPlace(row)} depth={0} />
         )}
       </Rows>
     </View>

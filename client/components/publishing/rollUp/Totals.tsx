@@ -6,12 +6,13 @@ import type { RollUpView } from '@/hooks/publishing/useRollUpView';
 import { RemindButton } from './Actions';
 
 type FigureName = keyof PublicationTotals;
-const FIGURES: FigureName[] = ['overdue', 'missed', 'toDo', 'couldNot', 'outOfRange'];
+const FIGURES: FigureName[] = ['overdue', 'missed', 'toDo', 'couldNot', 'outOfRange', 'waiting'];
 const isWarning = (figure: FigureName) => figure !== 'toDo' && figure !== 'waiting';
 
 /** A zero is shown only where it says something: that what could have gone wrong has not. */
-function isShown({ totals, checklist }: Publication, figure: FigureName): boolean {
+function isShown({ totals, checklist, checkedBy }: Publication, figure: FigureName): boolean {
   if (totals[figure] > 0) return true;
+  if (figure === 'waiting') return checkedBy !== null;
   if (figure === 'outOfRange') return checklist.some(({ min, max }) => min !== null || max !== null);
   return figure !== 'missed' && (figure !== 'overdue' || totals.missed === 0);
 }
@@ -37,7 +38,7 @@ export function TotalsTiles({ slice: { publication, filter }, openFigure }: Roll
 export function TotalsCard(view: RollUpView) {
   const { publication } = view.slice;
   const { totals } = publication;
-  const figures = [...FIGURES, 'waiting' as const].filter((figure) => totals[figure] > 0);
+  const figures = FIGURES.filter((figure) => totals[figure] > 0);
   return (
     <View className={`gap-2 rounded-xl bg-card px-3.5 pt-3 ${figures.length > 0 ? '' : 'pb-4'}`}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -8,13 +8,20 @@ import { FILTER_LABELS } from '@/components/tasks/wording';
 import { Button, Icon, IconButton, PageHeader, Row, Screen, Segmented, Text, Touchable, View } from '@/components/ui';
 import { useExportTasks } from '@/hooks/tasks/useExportTasks';
 import { useRoomForList } from '@/hooks/tasks/useRoomForList';
+import type { TracksPublished } from '@/hooks/tasks/useTracksPublished';
 import { useViewInUrl } from '@/hooks/tasks/useViewInUrl';
 import { useViewNames } from '@/hooks/tasks/useViewNames';
 import { useWide } from '@/hooks/useWide';
 import { showView } from '@/services/tasks/viewStore';
 
-const SCOPE_LABELS = { ...FILTER_LABELS, team: 'All my groups' };
-const SCOPE_ICONS = { assigned: 'person-outline', created: 'outbox', team: 'people-outline' } as const;
+export const PUBLISHED_LABEL = 'Published tasks';
+const SCOPE_LABELS = { ...FILTER_LABELS, team: 'All my groups', published: PUBLISHED_LABEL };
+const SCOPE_ICONS = {
+  assigned: 'person-outline',
+  created: 'outbox',
+  team: 'people-outline',
+  published: 'campaign',
+} as const;
 const ON_ALL_SIZES = { calendar: 'Calendar', tracking: 'Tracking' };
 const PAGES = { board: 'Board', ...ON_ALL_SIZES };
 
@@ -22,11 +29,12 @@ interface Props {
   page: keyof typeof PAGES;
   /** What the page covers, and what its export holds. */
   view: TaskView;
+  published?: TracksPublished;
   children: ReactNode;
 }
 
 /** The frame of the board, the calendar and the tracking page. Its title chooses whose tasks they show. */
-export function OverviewScreen({ page, view, children }: Props) {
+export function OverviewScreen({ page, view, published, children }: Props) {
   useViewInUrl();
   const [wide, hasList] = [useWide(), useRoomForList()];
   const { group } = useViewNames(view);
@@ -35,11 +43,21 @@ export function OverviewScreen({ page, view, children }: Props) {
   // Beside the list, the list's own filters are on show. The tracking page has none.
   const hasFilters = page !== 'tracking' && !(wide && hasList);
   const download = useExportTasks(view);
-  const title =
+  const listTitle =
     view.filter === 'team'
       ? group || SCOPE_LABELS.team
       : [SCOPE_LABELS[view.filter], group].filter(Boolean).join(' · ');
-  const filters = page === 'tracking' ? (['created', 'team'] as const) : (['assigned', 'created', 'team'] as const);
+  const title = published?.isShown ? PUBLISHED_LABEL : listTitle;
+  const filters: (keyof typeof SCOPE_LABELS)[] =
+    page === 'tracking' ? ['created', 'team'] : ['assigned', 'created', 'team'];
+  if (published?.isOffered) filters.push('published');
+  function choose(filter: keyof typeof SCOPE_LABELS, groupId?: string) {
+    setChoosing(false);
+    published?.show(filter === 'published');
+    if (filter !== 'published') showView({ filter, groupId });
+  }
+  // Published tasks are exported from their roll-ups.
+  const hasExport = !published?.isShown;
   const pages = (
     <Segmented
       label="Show as"
@@ -68,10 +86,14 @@ export function OverviewScreen({ page, view, children }: Props) {
           {wide ? (
             <View className="flex-row items-center gap-3 py-4 pl-1 pr-4">
               {pages}
-              <Button variant="secondary" label="Export CSV" loading={download.isPending} onPress={download.run} />
+              {hasExport && (
+                <Button variant="secondary" label="Export CSV" loading={download.isPending} onPress={download.run} />
+              )}
             </View>
           ) : (
-            <IconButton name="download" label="Export CSV" disabled={download.isPending} onPress={download.run} />
+            hasExport && (
+              <IconButton name="download" label="Export CSV" disabled={download.isPending} onPress={download.run} />
+            )
           )}
         </PageHeader>
       }
@@ -84,7 +106,7 @@ export function OverviewScreen({ page, view, children }: Props) {
         <GroupSheet
           withArchived
           title="Whose tasks"
-          onChoose={({ id }) => showView({ filter: 'team', groupId: id })}
+          onChoose={({ id }) => choose('team', id)}
           onClose={() => setChoosing(false)}
           header={
             <>
@@ -97,7 +119,7 @@ export function OverviewScreen({ page, view, children }: Props) {
                       <Icon name={SCOPE_ICONS[filter]} />
                     </View>
                   }
-                  onPress={() => (setChoosing(false), showView({ filter }))}
+                  onPress={() => choose(filter)}
                 />
               ))}
             </>

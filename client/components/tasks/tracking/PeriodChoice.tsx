@@ -1,7 +1,8 @@
 import { MAX_TRACKED_DAYS, TRACKED_WEEKS, weekdayOf } from '@muster/contract';
 import { useState } from 'react';
-import { Button, Chip, DateField, Sheet, View } from '@/components/ui';
+import { ActionMenu, Button, Chip, DateField, Sheet, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
+import { useWide } from '@/hooks/useWide';
 import { addDays, dayOf, daysBetween, formatDate } from '@/utils/dates';
 
 /** Without `from` it is the last weeks, and without `to` it ends today. */
@@ -50,25 +51,34 @@ function DatesSheet({ start, onChoose, onClose }: { start: Period; onChoose(peri
   );
 }
 
+/** A phone has no room for them all in one row, so it has a menu. */
 export function PeriodChoice({ value, onChange }: { value: Period; onChange(period: Period): void }) {
-  const [isChoosing, setChoosing] = useState(false);
+  const wide = useWide();
+  const [open, setOpen] = useState<'menu' | 'dates'>();
+  const closer = (name: typeof open) => () => setOpen((current) => (current === name ? undefined : current));
+  const choices = [
+    ...usualPeriods(dayOf(useNow())).map((period) => ({
+      label: period.label,
+      selected: period.label === value.label,
+      onPress: () => onChange(period),
+    })),
+    { label: wide && value.to ? value.label : 'Choose dates', selected: !!value.to, onPress: () => setOpen('dates') },
+  ];
   return (
     <View role="group" aria-label="Period" className="flex-1 flex-row flex-wrap gap-x-2">
-      {usualPeriods(dayOf(useNow())).map((period) => (
-        <Chip
-          key={period.label}
-          label={period.label}
-          selected={period.label === value.label}
-          onPress={() => onChange(period)}
+      {wide ? (
+        choices.map((choice) => <Chip key={choice.label} {...choice} />)
+      ) : (
+        <Chip icon="event" label={value.label} onPress={() => setOpen('menu')} />
+      )}
+      {open === 'menu' && (
+        <ActionMenu
+          title="Period"
+          onClose={closer('menu')}
+          items={choices.map(({ selected, ...item }) => ({ ...item, icon: selected ? 'check' : 'event' }))}
         />
-      ))}
-      <Chip
-        icon="event"
-        label={value.to ? value.label : 'Choose dates'}
-        selected={!!value.to}
-        onPress={() => setChoosing(true)}
-      />
-      {isChoosing && <DatesSheet start={value} onChoose={onChange} onClose={() => setChoosing(false)} />}
+      )}
+      {open === 'dates' && <DatesSheet start={value} onChoose={onChange} onClose={closer('dates')} />}
     </View>
   );
 }

@@ -1,49 +1,22 @@
 import type { TaskView, TrackingFigures } from '@muster/contract';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { TaskRows } from '@/components/tasks/list/TaskRows';
 import { FILTER_LABELS, onTimeRate, type OpenTasks } from '@/components/tasks/wording';
-import { Button, IconButton, Loaded, ScrollBody, Sheet, Text, Touchable, View } from '@/components/ui';
-import { useExportTasks } from '@/hooks/tasks/useExportTasks';
+import { IconButton, Loaded, ScrollBody, Text, Touchable, View } from '@/components/ui';
 import { usePrintLayout } from '@/hooks/tasks/usePrintLayout';
 import { useTrackingFigures } from '@/hooks/tasks/useTracking';
+import { useTracksPublished } from '@/hooks/tasks/useTracksPublished';
 import { useViewNames } from '@/hooks/tasks/useViewNames';
-import { useViewTasks } from '@/hooks/tasks/useViewTasks';
-import { useMe } from '@/hooks/useMe';
-import { openPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { useTaskView, withTimeZone } from '@/services/tasks/viewStore';
-import { taskPath } from '@/services/tasks/work';
 import { addDays, dayOf } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
+import { PublicationsBehind, TasksBehind, type Pressed } from './Behind';
 import { outcomesOf, type Within } from './outcomes';
-import { OverviewScreen } from './OverviewScreen';
+import { OverviewScreen, PUBLISHED_LABEL } from './OverviewScreen';
 import { LAST_WEEKS, PeriodChoice, spanLabel, type Period } from './PeriodChoice';
 import { WeeklyChart } from './WeeklyChart';
 import { WorkloadTable } from './WorkloadTable';
-
-function TasksBehind({ title, view, onClose }: { title: string; view: TaskView; onClose(): void }) {
-  const [list, viewerId] = [useViewTasks(view), useMe().id];
-  const download = useExportTasks(view);
-  return (
-    <Sheet tall title={title} onClose={onClose}>
-      <TaskRows
-        list={list}
-        empty={{ icon: 'check-circle-outline', title: 'No tasks' }}
-        onOpen={(task) => (onClose(), openPath(taskPath(task, viewerId)))}
-      />
-      {list.total > 0 && (
-        <Button
-          variant="secondary"
-          label="Export these"
-          className="m-4"
-          loading={download.isPending}
-          onPress={download.run}
-        />
-      )}
-    </Sheet>
-  );
-}
 
 interface FiguresProps {
   figures: TrackingFigures;
@@ -121,15 +94,22 @@ function OutcomeLinks({ figures, within, onOpen }: FiguresProps) {
 export function TrackingPage() {
   const { filter, groupId } = useTaskView();
   const scope = { filter: filter === 'team' ? filter : ('created' as const), groupId };
+  const published = useTracksPublished();
   const [period, setPeriod] = useState(LAST_WEEKS);
-  const tracked = withTimeZone({ ...scope, from: period.from, to: period.to });
+  const tracked = withTimeZone({
+    ...(published.isShown ? { filter: 'published' as const } : scope),
+    from: period.from,
+    to: period.to,
+  });
   const figures = useTrackingFigures(tracked);
   const print = usePrintLayout();
-  const whose = useViewNames(scope).group || FILTER_LABELS[scope.filter];
-  const [behind, setBehind] = useState<{ title: string; view: TaskView }>();
-  const open: OpenTasks = (title, narrowing) => setBehind({ title, view: { ...scope, ...narrowing } });
+  const { group } = useViewNames(scope);
+  const whose = published.isShown ? PUBLISHED_LABEL : group || FILTER_LABELS[scope.filter];
+  const [pressed, setPressed] = useState<Pressed>();
+  const open: OpenTasks = (title, view, place) => setPressed({ title, view, place });
+  const close = () => setPressed(undefined);
   return (
-    <OverviewScreen page="tracking" view={scope}>
+    <OverviewScreen page="tracking" view={scope} published={published}>
       <Loaded query={figures}>
         {(data) => {
           const first = data.weeks[0]!;
@@ -149,13 +129,18 @@ export function TrackingPage() {
                 <Tiles figures={data} period={period} {...shown} />
                 <OutcomeLinks figures={data} {...shown} />
                 <WeeklyChart figures={data} {...shown} />
-                <WorkloadTable scope={tracked} {...shown} />
+                <WorkloadTable key={tracked.filter} scope={tracked} startsBy={published.grouping} {...shown} />
               </View>
             </ScrollBody>
           );
         }}
       </Loaded>
-      {behind && <TasksBehind {...behind} onClose={() => setBehind(undefined)} />}
+      {pressed &&
+        (published.isShown ? (
+          <PublicationsBehind {...pressed} scope={tracked} onClose={close} />
+        ) : (
+          <TasksBehind title={pressed.title} view={{ ...scope, ...pressed.view }} onClose={close} />
+        ))}
     </OverviewScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { TaskView, Workload } from '@muster/contract';
 import type { ReactNode } from 'react';
 import { PersonName } from '@/components/tasks/PersonName';
 import { onTimeRate, type OpenTasks } from '@/components/tasks/wording';
-import { Icon, Text, Touchable, View } from '@/components/ui';
+import { Icon, Text, Touchable, View, type IconName } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { outcomesOf, type Within } from './outcomes';
 
@@ -26,13 +26,15 @@ export function Columns({
 
 interface Props {
   load: Workload;
+  /** For a line that is no person's. */
+  icon: IconName;
   within: Within;
   onOpen: OpenTasks;
   onOpenPlace(place: NonNullable<Workload['place']>): void;
 }
 
 /** A person's numbers open their tasks, and a site's or a region's the lines that they add up. */
-export function WorkloadRow({ load, within, onOpen, onOpenPlace }: Props) {
+export function WorkloadRow({ load, icon, within, onOpen, onOpenPlace }: Props) {
   const wide = useWide();
   const { person, place, open, overdue, onTime } = load;
   const late = load.late + load.couldNot + load.missed;
@@ -58,7 +60,7 @@ export function WorkloadRow({ load, within, onOpen, onOpenPlace }: Props) {
     <PersonName person={person} />
   ) : (
     <>
-      <Icon name={place ? 'place' : 'people-outline'} size={28} />
+      <Icon name={place ? icon : 'people-outline'} size={28} />
       <Text className="shrink">{name}</Text>
     </>
   );

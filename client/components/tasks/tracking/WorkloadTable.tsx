@@ -7,14 +7,16 @@ import { useHasSites } from '@/hooks/directory/useSiteSearch';
 import { useExportFigures } from '@/hooks/tasks/useExportFigures';
 import { useWorkloads } from '@/hooks/tasks/useTracking';
 import { useDebounced } from '@/hooks/useDebounced';
+import { openPath } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
 import { joinDetails } from '@/utils/text';
 import type { Within } from './outcomes';
 import { Columns, WorkloadRow } from './WorkloadRow';
 
 type Place = NonNullable<Workload['place']>;
-const GROUPINGS = { person: 'People', site: 'Sites', region: 'Regions' };
-const SUBJECTS = { person: 'Person', site: 'Site', region: 'Region' };
+const BY_PLACE = { person: 'People', site: 'Sites', region: 'Regions' };
+const GROUPINGS = { ...BY_PLACE, publication: 'Tasks' };
+const SUBJECTS = { person: 'Person', site: 'Site', region: 'Region', publication: 'Task' };
 
 interface Narrowing {
   by: WorkloadScope['by'];
@@ -23,16 +25,24 @@ interface Narrowing {
   reports?: boolean;
 }
 
-export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; within: Within; onOpen: OpenTasks }) {
+interface Props {
+  scope: TrackingScope;
+  startsBy: WorkloadScope['by'];
+  within: Within;
+  onOpen: OpenTasks;
+}
+
+export function WorkloadTable({ scope, startsBy, within, onOpen }: Props) {
   const wide = useWide();
   const hasSites = useHasSites();
-  const [narrowing, setNarrowing] = useState<Narrowing>({ by: 'person' });
+  const [narrowing, setNarrowing] = useState<Narrowing>({ by: startsBy });
   const [typed, setTyped] = useState('');
   const searched = useDebounced(typed.trim());
   const { by, region, site, reports = false } = narrowing;
   const narrow = (changes: Partial<Narrowing>) => setNarrowing({ ...narrowing, ...changes });
   const q = (by === 'person' && searched) || undefined;
-  const query = { ...scope, by, q, regionId: region?.id, siteId: site?.id, reports: String(reports) };
+  const where = { regionId: region?.id, siteId: site?.id };
+  const query = { ...scope, ...where, by, q, reports: String(reports) };
   const loads = useWorkloads(query);
   const download = useExportFigures(query);
   const headings = [SUBJECTS[by], 'Open', 'Overdue', 'On time'].map((heading) => (
@@ -40,8 +50,10 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; within:
       {heading}
     </Text>
   ));
-  const openPlace = (place: Place) =>
+  function openPlace(place: Place) {
+    if (by === 'publication') return openPath(`/tasks/published/${place.id}`);
     narrow(by === 'region' ? { by: 'site', region: place } : { by: 'person', site: place });
+  }
   const isNarrowed = !!(q || region || site || reports);
   return (
     <Card className="gap-2">
@@ -49,7 +61,7 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; within:
         {hasSites && (
           <Segmented
             label="Group by"
-            options={GROUPINGS}
+            options={(scope.filter === 'published' ? GROUPINGS : BY_PLACE) as typeof GROUPINGS}
             value={by}
             onChange={(next) => setNarrowing({ by: next, reports })}
           />
@@ -94,8 +106,10 @@ export function WorkloadTable({ scope, ...row }: { scope: TrackingScope; within:
                 <WorkloadRow
                   key={(load.person ?? load.place)?.id ?? 'nobody'}
                   load={load}
+                  icon={by === 'publication' ? 'campaign' : 'place'}
+                  within={within}
+                  onOpen={(title, view) => onOpen(title, view, where)}
                   onOpenPlace={openPlace}
-                  {...row}
                 />
               ))}
               {loads.hasNextPage && (

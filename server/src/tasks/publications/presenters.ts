@@ -8,7 +8,7 @@ import { groupBy } from '../groupBy';
 import { repeatOf, stepsOf } from '../rows';
 import { authorise, ownerIdsOf, publicationsKnownTo, type AccessedPublication } from './access';
 import { audienceOf, coversAny, loadRights } from './rights';
-import { loadSeenCopies, seenSlots, slotToShow } from './rollUp/copies';
+import { countWaitingSites, loadSeenCopies, seenSlots, slotToShow } from './rollUp/copies';
 import { copiesOf } from './sending/copies';
 import { fanOutJob } from './sending/fanOut';
 import { totalsOf } from './tallies';
@@ -56,6 +56,7 @@ export async function presentPublication(
   const slot = await slotToShow(scope, publication, day);
   const ownerIds = await ownerIdsOf(scope, id);
   const person = await loadPersonRefs(scope, ownerIds);
+  const [previousDay = null] = await seenSlots(scope, publication, '<', slot);
   const progress = await fanOutJob.progress(scope, id);
   return {
     ...{ id, version, title, description, priority, checkedBy, reminderMinutes, groupMode },
@@ -72,9 +73,10 @@ export async function presentPublication(
     author: person(authorId),
     sharedWith: ownerIds.filter((userId) => userId !== authorId).map(person),
     day: slot || null,
-    previousDay: (await seenSlots(scope, publication, '<', slot))[0] ?? null,
+    previousDay,
     nextDay: (await seenSlots(scope, publication, '>', slot))[0] ?? null,
     totals: totalsOf(await loadSeenCopies(scope, publication, [slot]), scope.now()),
+    sitesStillToStart: previousDay ? await countWaitingSites(scope, publication, slot, previousDay) : 0,
     sight: publication.sight,
     createdAt: isoTime(publication.createdAt),
     updatedAt: isoTime(publication.updatedAt),

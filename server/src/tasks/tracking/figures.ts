@@ -1,8 +1,9 @@
 import type { TrackingFigures, TrackingScope, Workload } from '@muster/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DateTime } from 'luxon';
 import { accessGroup } from '../../groups';
 import { isoTime, type Scope, type UserActor } from '../../platform';
+import { publishedParts } from '../publications/tracked';
 import { COUNTED_STATES } from '../rows';
 import type { ListState } from '../tables';
 import { periodOf, type Period } from './period';
@@ -10,14 +11,18 @@ import { countWhere, inScope, stateList } from './views';
 
 const endedIn = ({ since, until }: Period) => sql`"completedAt" >= ${since} and "completedAt" < ${until}`;
 
-/** Which tasks are tracked, and over what period. */
-export async function accessTracked(scope: Scope, actor: UserActor, tracked: TrackingScope) {
-  if (tracked.filter === 'team' && tracked.groupId) await accessGroup(scope, actor, tracked.groupId);
-  const period = periodOf(tracked, scope.now());
-  const tasks = sql`from tasks as task where ${inScope(actor.id, tracked)}`;
+/** The tracked tasks that the viewer created, or that their groups have. */
+export async function accessTracked(
+  scope: Scope,
+  actor: UserActor,
+  filter: 'created' | 'team',
+  groupId: string | undefined,
+  period: Period,
+) {
+  if (filter === 'team' && groupId) await accessGroup(scope, actor, groupId);
+  const tasks = sql`from tasks as task where ${inScope(actor.id, { filter, groupId })}`;
   const inStates = (...states: ListState[]) => sql`${tasks} and "listState" in ${stateList(states)}`;
   return {
-    period,
     unfinished: inStates('unfinished'),
     finished: sql`${inStates('done', 'couldNot', 'missed')} and ${endedIn(period)}`,
     inReview: sql`${inStates(...COUNTED_STATES)} and review is not null and review in ('waiting', 'sentBack')`,
@@ -64,7 +69,7 @@ export function addTo(total: Figures, row: Partial<Figures>): Figures {
 }
 
 export async function countFigures(scope: Scope, actor: UserActor, tracked: TrackingScope): Promise<TrackingFigures> {
-  const { period, unfinished, finished, inReview } = await accessTracked(scope, actor, tracked);
+  const period = periodOf(tracked, scope.now());
   const count = figureColumns(scope.now(), period);
   // Finishes are counted by the finest span that is shown, and a week is then the sum of its days.
   const spans = period.days.length > 0 ? period.days : period.weeks;
@@ -72,14 +77,27 @@ export async function countFigures(scope: Scope, actor: UserActor, tracked: Trac
     spans.map((start, at) => sql`when "completedAt" >= ${start.toMillis()} then ${sql.lit(at)}`).reverse(),
     sql` `,
   );
-  const results = await Promise.all(
-    [
-      sql`select ${count('open', 'overdue')} ${unfinished}`,
-      sql`select ${count('waiting', 'sentBack')} ${inReview}`,
-      sql`select case ${span} end as span, ${count('onTime', 'late', 'couldNot', 'missed', 'accepted')} ${finished} group by 1`,
-    ].map((query) => query.$castTo<Partial<Figures> & { span?: number }>().execute(scope.db)),
-  );
-  const rows = results.flatMap((result) => result.rows);
+  const rows: (Partial<Figures> & { span?: number })[] = [];
+  const read = async (query: RawBuilder<(typeof rows)[number]>) => rows.push(...(await query.execute(scope.db)).rows);
+  if (tracked.filter === 'published') {
+    for await (const { parts } of publishedParts(scope, actor, period))
+      await read(sql`select case ${span} end as span, ${count(...FIGURES)} from "taskParts" where ${parts} group by 1`);
+  } else {
+    const { unfinished, finished, inReview } = await accessTracked(
+      scope,
+      actor,
+      tracked.filter,
+      tracked.groupId,
+      period,
+    );
+    await Promise.all([
+      read(sql`select ${count('open', 'overdue')} ${unfinished}`),
+      read(sql`select ${count('waiting', 'sentBack')} ${inReview}`),
+      read(
+        sql`select case ${span} end as span, ${count('onTime', 'late', 'couldNot', 'missed', 'accepted')} ${finished} group by 1`,
+      ),
+    ]);
+  }
   const finishesFrom = (starts: DateTime[]) =>
     starts.map((start, at) => {
       const isWithin = (time?: DateTime) => time && time >= start && +time < +(starts[at + 1] ?? period.until);

@@ -2,50 +2,49 @@ import { NO_PLACE, type Page, type PageQuery, type Workload, type WorkloadScope 
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import { loadPersonRefs, matchesName } from '../../directory';
-import { csvDownload, inBatches, invalid, isInList, yieldingBatches, type Scope, type UserActor } from '../../platform';
-import { COUNTED_STATES } from '../rows';
-import type { TaskRow } from '../tables';
+import { csvDownload, inBatches, invalid, yieldingBatches, type Scope, type UserActor } from '../../platform';
+import { publishedParts } from '../publications/tracked';
 import { accessTracked, addTo, figureColumns, FIGURES, noFigures, type Figures } from './figures';
-import { periodOf } from './period';
-import { stateList } from './views';
+import { partRunsOf, type PartRun, type SizedTask } from './partRuns';
+import { periodOf, type Period } from './period';
 
 const UNCLAIMED = '';
-/** The table reads about this many parts before it lets other requests run. */
-const PARTS_PER_READ = 10_000;
+const HOLDINGS_PER_BATCH = 10_000;
 
-/** Splits tasks into runs with about `PARTS_PER_READ` parts. */
-function* runsOf(tasks: Pick<TaskRow, 'id' | 'partsTotal'>[]): Generator<string[]> {
-  let [ids, size]: [string[], number] = [[], 0];
-  for (const { id, partsTotal } of tasks) {
-    ids.push(id);
-    // Finding a task's parts costs about as much as reading a few more.
-    size += partsTotal + 4;
-    if (size < PARTS_PER_READ) continue;
-    yield ids;
-    [ids, size] = [[], 0];
-  }
-  if (ids.length > 0) yield ids;
+async function trackedParts(scope: Scope, actor: UserActor, { filter, groupId }: WorkloadScope, period: Period) {
+  if (filter === 'published') return publishedParts(scope, actor, period);
+  const selections = Object.values(await accessTracked(scope, actor, filter, groupId, period)).map(
+    (from) => sql`select id, "partsTotal", "assigneeGroupId" ${from}`,
+  );
+  return partRunsOf(scope, (await sql<SizedTask>`${sql.join(selections, sql` union `)}`.execute(scope.db)).rows);
 }
+
+/** One person's or group's figures. Published work also keeps the group that was asked, and its publication if wanted. */
+type Holding = Pick<PartRun, 'publication'> & { holderId: string; askedId: string; figures: Figures };
 
 /**
  * Counts parts, so an `everyone` task counts once for each member, and a finish stays with whoever made it. An
  * unclaimed task is held by its group.
  */
 async function countByHolder(scope: Scope, actor: UserActor, tracked: WorkloadScope) {
-  const { period, unfinished, finished, inReview } = await accessTracked(scope, actor, tracked);
-  const selections = [unfinished, finished, inReview].map(
-    (from) => sql`select id, "partsTotal", "assigneeGroupId" ${from}`,
-  );
-  const { rows: tasks } = await sql<TaskRow>`${sql.join(selections, sql` union `)}`.execute(scope.db);
+  const period = periodOf(tracked, scope.now());
   const count = figureColumns(scope.now(), period);
-  const totals = new Map<string, Figures>();
-  for await (const [ids] of yieldingBatches([...runsOf(tasks)], 1)) {
-    const query = sql<Figures & { id: string }>`select "assigneeId" as id, ${count(...FIGURES)} from "taskParts"
-      where ${isInList(scope.db, 'taskId', ids!)} and "listState" in ${stateList(COUNTED_STATES)} group by 1`;
-    for (const row of (await query.execute(scope.db)).rows)
-      totals.set(row.id, addTo(totals.get(row.id) ?? noFigures(), row));
+  const asked = sql.ref(tracked.filter === 'published' ? 'audienceId' : 'assigneeId');
+  const holdings = new Map<string, Holding>();
+  const groupIds = new Set<string | null>();
+  for await (const run of await trackedParts(scope, actor, tracked, period)) {
+    for (const task of run.tasks) groupIds.add(task.assigneeGroupId);
+    const publication = tracked.by === 'publication' ? run.publication : undefined;
+    const query = sql<Figures & Pick<Holding, 'holderId' | 'askedId'>>`select "assigneeId" as "holderId",
+      ${asked} as "askedId", ${count(...FIGURES)} from "taskParts" where ${run.parts} group by 1, 2`;
+    for (const row of (await query.execute(scope.db)).rows) {
+      const { holderId, askedId } = row;
+      const key = [holderId, askedId, publication?.id].join();
+      const figures = addTo(holdings.get(key)?.figures ?? noFigures(), row);
+      holdings.set(key, { holderId, askedId, publication, figures });
+    }
   }
-  return { totals, groupIds: new Set(tasks.map((task) => task.assigneeGroupId)) };
+  return { holdings: [...holdings.values()], groupIds };
 }
 
 async function loadSites({ db }: Scope) {
@@ -75,28 +74,34 @@ type Line = { id: string; place: Workload['place']; figures: Figures };
 
 /** The table's lines, the most overdue first. */
 async function rankLines(scope: Scope, actor: UserActor, tracked: WorkloadScope): Promise<Line[]> {
-  const { by, siteId, regionId } = tracked;
-  const { totals, groupIds } = await countByHolder(scope, actor, tracked);
+  const { by, siteId, regionId, personId } = tracked;
+  if (by === 'publication' && tracked.filter !== 'published')
+    throw invalid('Only published work can be grouped by publication.', 'by');
+  const { holdings, groupIds } = await countByHolder(scope, actor, tracked);
   const picksPeople = !!tracked.q || tracked.reports;
-  const needsSites = by !== 'person' || !!siteId || !!regionId;
-  const siteIdOf =
-    picksPeople || needsSites ? await sitesOfPeople(scope, actor.id, [...totals.keys()], tracked) : undefined;
+  const needsSites = by === 'site' || by === 'region' || !!siteId || !!regionId;
   const sites = needsSites ? await loadSites(scope) : undefined;
+  const toLookUp = holdings.filter(({ askedId }) => picksPeople || (sites && !sites.has(askedId)));
+  const siteIdOf = await sitesOfPeople(scope, actor.id, [...new Set(toLookUp.map((it) => it.holderId))], tracked);
 
   const lines = new Map<string, Line>();
-  for (const [holderId, figures] of totals) {
-    const isGroup = groupIds.has(holderId);
-    // A site and its group share an id.
-    const site = sites?.get((isGroup ? holderId : siteIdOf!.get(holderId)) ?? '');
-    const places = {
-      site: { id: site?.id ?? NO_PLACE, name: site?.name ?? 'No site' },
-      region: { id: site?.regionId ?? NO_PLACE, name: site?.region ?? 'No region' },
-      person: null,
-    };
-    if (picksPeople && !siteIdOf!.has(holderId)) continue;
-    if ((siteId && siteId !== places.site.id) || (regionId && regionId !== places.region.id)) continue;
-    const id = places[by]?.id ?? (isGroup ? UNCLAIMED : holderId);
-    lines.set(id, { id, place: places[by], figures: addTo(lines.get(id)?.figures ?? noFigures(), figures) });
+  for await (const batch of yieldingBatches(holdings, HOLDINGS_PER_BATCH)) {
+    for (const { holderId, askedId, publication, figures } of batch) {
+      const isGroup = groupIds.has(holderId);
+      // A site and its group share an id.
+      const site = sites?.get(askedId) ?? sites?.get(siteIdOf.get(holderId) ?? '');
+      const places = {
+        site: { id: site?.id ?? NO_PLACE, name: site?.name ?? 'No site' },
+        region: { id: site?.regionId ?? NO_PLACE, name: site?.region ?? 'No region' },
+        publication: publication ?? null,
+        person: null,
+      };
+      if (picksPeople && !siteIdOf.has(holderId)) continue;
+      if (personId && personId !== (isGroup ? 'nobody' : holderId)) continue;
+      if ((siteId && siteId !== places.site.id) || (regionId && regionId !== places.region.id)) continue;
+      const id = places[by]?.id ?? (isGroup ? UNCLAIMED : holderId);
+      lines.set(id, { id, place: places[by], figures: addTo(lines.get(id)?.figures ?? noFigures(), figures) });
+    }
   }
   return [...lines.values()]
     .filter(({ figures }) => Object.values(figures).some(Boolean))
@@ -135,7 +140,7 @@ const HEADINGS: Record<keyof Figures, string> = {
   waiting: 'Waiting for a check',
   sentBack: 'Sent back',
 };
-const SUBJECTS = { person: 'Person', site: 'Site', region: 'Region' };
+const SUBJECTS = { person: 'Person', site: 'Site', region: 'Region', publication: 'Task' };
 
 export async function exportWorkloads(scope: Scope, reply: FastifyReply, actor: UserActor, tracked: WorkloadScope) {
   const { from, to } = periodOf(tracked, scope.now());

@@ -152,7 +152,9 @@ test('each occurrence appears on its local day, keeps its local time when the cl
   await server.advance(15 * HOUR);
   expect(await tasksOf(omar)).toMatchObject([{ dueAt: '2027-03-13T11:00:00.000Z' }]);
   expect(await tasksOf(wei)).toMatchObject([{ dueAt: '2027-03-12T16:00:00.000Z' }]);
+  expect(await get(checks)).toMatchObject({ totals: { total: 2 }, sitesStillToStart: 1 });
   await server.advance(5 * HOUR);
+  expect(await get(checks)).toMatchObject({ totals: { total: 3 }, sitesStillToStart: 0 });
   expect(await tasksOf(wei)).toMatchObject([{ dueAt: '2027-03-13T16:00:00.000Z' }]);
   expect(await get(checks, priya, { day: '2027-03-12' })).toMatchObject({
     previousDay: null,

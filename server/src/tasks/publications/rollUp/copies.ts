@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Scope } from '../../../platform';
 import { ledSiteIds } from '../../../sites';
-import { localDay } from '../../dueTimes';
+import { localDay, startOfDay } from '../../dueTimes';
 import type { AccessedPublication } from '../access';
 import { reportIdsOf, seesWholeCopy } from '../oversight';
 import { ONLY_SLOT, type CopyRow, type Tally } from '../tables';
@@ -10,9 +10,10 @@ import { IS_COUNTED, TALLY_COLUMNS, TALLY_NAMES } from '../tallies';
 export type SeenCopy = Tally &
   Pick<CopyRow, 'slot' | 'placeId' | 'taskId' | 'hasGroup' | 'dueAt'> & { isWhole: number };
 
+const LAST_TIME_ZONE = 'Etc/GMT+12';
 const KEYS = ['copy.slot', 'copy.placeId', 'copy.taskId', 'copy.hasGroup', 'copy.dueAt'] as const;
 
-function wholeCopies(scope: Scope, { id, viewerId, isOwner, ownsEverywhere }: AccessedPublication) {
+export function wholeCopies(scope: Scope, { id, viewerId, isOwner, ownsEverywhere }: AccessedPublication) {
   const copies = scope.db.selectFrom('publicationCopies as copy').where('copy.publicationId', '=', id);
   // These two only spare asking the rule about each of thousands of rows.
   if (ownsEverywhere) return copies.where(sql<SqlBool>`(copy."isPrivate" = 0 or ${seesWholeCopy(viewerId)})`);
@@ -22,7 +23,7 @@ function wholeCopies(scope: Scope, { id, viewerId, isOwner, ownsEverywhere }: Ac
 }
 
 /** The parts of the viewer's reports, in the copies that the viewer does not see whole. */
-const partsOfReports = ({ db }: Scope, { id, viewerId }: AccessedPublication) =>
+export const partsOfReports = ({ db }: Scope, { id, viewerId }: AccessedPublication) =>
   db
     .selectFrom('publicationRecipients as recipient')
     .crossJoin('publicationCopies as copy')
@@ -76,6 +77,25 @@ export async function seenSlots(
   ];
   const slots = [...new Set(rows.map((row) => row.slot))].sort();
   return (direction === 'desc' ? slots.reverse() : slots).slice(0, limit);
+}
+
+/** Of the sites that had the occurrence before, how many are still waiting for this one's day to begin. */
+export async function countWaitingSites(
+  scope: Scope,
+  publication: AccessedPublication,
+  day: string,
+  dayBefore: string,
+) {
+  if (publication.withdrawnAt !== null || startOfDay(day, LAST_TIME_ZONE) <= scope.now()) return 0;
+  const zones = await wholeCopies(scope, publication)
+    .innerJoin('sites', 'sites.id', 'copy.placeId')
+    .select(({ fn }) => ['sites.timeZone', fn.count<number>('copy.placeId').distinct().as('count')])
+    .where('copy.slot', '=', dayBefore)
+    .where('copy.total', '>', 0)
+    .groupBy('sites.timeZone')
+    .execute();
+  const waiting = zones.filter(({ timeZone }) => startOfDay(day, timeZone ?? publication.timeZone) > scope.now());
+  return waiting.reduce((sum, { count }) => sum + count, 0);
 }
 
 const END_OF_TIME = '9999-12-31';

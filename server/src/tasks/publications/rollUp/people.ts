@@ -66,7 +66,7 @@ export async function pageOfPeople(
     .whereRef('users.id', '=', 'part.assigneeId')
     .select(['part.taskId', 'part.assigneeId', 'part.removedAt', 'users.sortName', rank.as('rank')])
     .select(['part.status', 'part.completedAt', 'part.completedBy', 'part.cause', 'part.review', 'part.reason'])
-    .select(['users.email', 'users.username', 'users.department', 'users.status as accountStatus'])
+    .select(['users.email', 'users.username', 'users.title', 'users.department', 'users.status as accountStatus'])
     .$if(!!q, (all) => all.where(matchesName(q!)));
   const { items, next } = await fetchPage(
     scope.db.selectFrom(parts.as('parts')).selectAll(),
@@ -81,6 +81,7 @@ export async function pageOfPeople(
     const row: PersonRollUp = {
       id: part.assigneeId,
       person: work.by!,
+      title: part.title,
       hasLeft: part.removedAt !== null || part.accountStatus !== 'active',
       groupId: place.id === NO_PLACE ? null : place.id,
       groupName: place.id === NO_PLACE ? null : place.name,

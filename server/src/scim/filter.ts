@@ -30,6 +30,9 @@ const unsupported = (what: string) => scimError(400, 'invalidFilter', `Muster ca
 
 function comparison(name: string, { op, compValue }: Compare): Condition {
   const [column, comparable] = ATTRIBUTES.get(name)!;
+  const isEquality = op === 'eq' || op === 'ne';
+  if (!isEquality && (compValue === null || name === 'active')) throw unsupported(`${name} ${op} ${compValue}`);
+  if (compValue === null) return sql`coalesce(${column}, '') ${sql.raw(op === 'eq' ? '=' : '!=')} ''`;
   const value = comparable(String(compValue).replaceAll('\0', ''));
   if (op === 'co' || op === 'sw' || op === 'ew') {
     const pattern = PATTERNS[op].replace('?', () => value.replace(/[%_\\]/g, '\\$&'));

@@ -1,7 +1,18 @@
+import { isDeepStrictEqual } from 'node:util';
 import { scimPatch, type ScimPatchOperation, type ScimResource } from 'scim-patch';
 import { z } from 'zod';
 import { parseInput } from '../platform';
-import { ENTERPRISE, normalised, parseResource, scimError, spelled, textAt, type Resource } from './resource';
+import {
+  ENTERPRISE,
+  isObject,
+  normalised,
+  parseResource,
+  scimError,
+  spelled,
+  textAt,
+  USER_SCHEMA,
+  type Resource,
+} from './resource';
 
 const operationSchema = z.object({
   op: z
@@ -27,11 +38,20 @@ function oneEach(operation: Operation): Operation[] {
   );
 }
 
+/** Neither a schema's name nor an attribute's is case-sensitive. */
+function spelledPath(given: string): string {
+  if (spelled(given) === ENTERPRISE) return ENTERPRISE;
+  const schema = [USER_SCHEMA, ENTERPRISE].find((urn) => given.toLowerCase().startsWith(`${urn.toLowerCase()}:`));
+  const path = given.slice(schema ? schema.length + 1 : 0).replace(/(?<=^|[:.])\w+(?=$|[.[])/g, spelled);
+  return schema === ENTERPRISE || ENTERPRISE_ATTRIBUTE.test(path) ? `${ENTERPRISE}:${path}` : path;
+}
+
 function asLibraryExpects({ op, path: given, value }: Operation) {
   if (!given) throw scimError(400, 'noTarget', 'A remove operation needs a path.');
-  const qualified = ENTERPRISE_ATTRIBUTE.test(given) ? `${ENTERPRISE}:${given}` : given;
-  const path = spelled(qualified) === ENTERPRISE ? ENTERPRISE : qualified.replace(/(?<=^|[:.])\w+(?=$|[.[])/g, spelled);
-  if (op === 'remove' || value === null) return [{ op: 'remove', path }];
+  const [path, removes] = [spelledPath(given), op === 'remove' || value === null];
+  if (removes && path === 'userName') throw scimError(400, 'mutability', 'A user needs a userName.');
+  if (removes) return [{ op: 'remove', path }];
+  if (value === undefined) throw scimError(400, 'invalidValue', `The change of ${given} needs a value.`);
   const change = { op, path, value: normalised(value) };
   // A manager comes in several shapes, which cannot be merged.
   return path.endsWith(':manager') ? [{ op: 'remove', path }, change] : [change];
@@ -40,6 +60,19 @@ function asLibraryExpects({ op, path: given, value }: Operation) {
 /** The library refuses to remove part of an entry that is not there, as when a provider repeats a request. */
 const removesNothing = (resource: Resource, { op, path }: { op: string; path: string }) =>
   op === 'remove' && /^\w+\[type eq "\w+"\]\.(?!primary)\w+$/.test(path) && textAt(resource, path) === undefined;
+
+const isPrimary = (entry: unknown): entry is Record<string, unknown> =>
+  isObject(entry) && String(entry.primary).toLowerCase() === 'true';
+
+/** An entry that has become a list's primary one takes that from the others. */
+function keepOnePrimary(before: Resource, patched: Resource): void {
+  for (const [name, list] of Object.entries(patched)) {
+    const primaries = Array.isArray(list) ? list.filter(isPrimary) : [];
+    const earlier = [before[name]].flat().find(isPrimary);
+    const chosen = primaries.findLast((entry) => !isDeepStrictEqual(entry, earlier));
+    for (const entry of primaries) if (chosen && entry !== chosen) entry.primary = false;
+  }
+}
 
 export function patchResource(resource: Resource, body: unknown): Resource {
   const operations = parseInput(patchSchema, body).Operations.flatMap(oneEach).flatMap(asLibraryExpects);
@@ -53,5 +86,6 @@ export function patchResource(resource: Resource, body: unknown): Resource {
     const { scimCode = 'invalidPath', message } = error as Error & { scimCode?: string };
     throw scimError(400, scimCode, message);
   }
+  keepOnePrimary(resource, patched);
   return parseResource(patched);
 }

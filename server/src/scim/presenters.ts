@@ -1,6 +1,6 @@
 import { isoTime, type Scope } from '../platform';
 import type { ScimPerson } from './queries';
-import { ENTERPRISE, USER_SCHEMA, workEmailOf, type Resource } from './resource';
+import { ENTERPRISE, isObject, USER_SCHEMA, workEmailOf, type Resource } from './resource';
 
 /** What the provider last sent, with the values that Muster holds now in place of its own. */
 export function resourceOf(person: ScimPerson): Resource {
@@ -34,20 +34,32 @@ interface Selection {
   excludedAttributes?: string;
 }
 
-/** Selects whole attributes: asking for `name.givenName` gives all of `name`, and excluding it gives it still. */
-function selected(attributes: Record<string, unknown>, selection: Selection) {
-  const [wanted, excluded] = [selection.attributes, selection.excludedAttributes].map((list) =>
-    list
-      ? list
-          .toLowerCase()
-          .replaceAll(`${USER_SCHEMA.toLowerCase()}:`, '')
-          .split(/\s*,\s*/)
-      : undefined,
+/** What follows `name` in those paths that lead into it. */
+const pathsInside = (paths: string[], name: string) =>
+  paths.flatMap((path) =>
+    path.startsWith(name) && /^[.:]/.test(path.slice(name.length)) ? path.slice(name.length + 1) : [],
   );
-  const isSelected = (name: string) =>
-    !excluded?.includes(name) &&
-    (wanted?.some((path) => path === name || /^[.:]/.test(path.split(name)[1] ?? '')) ?? true);
-  return Object.fromEntries(Object.entries(attributes).filter(([name]) => isSelected(name.toLowerCase())));
+
+/** Keeps only what is at these paths, or only what is not. */
+function narrowed(value: unknown, paths: string[], keeps: boolean): unknown {
+  if (Array.isArray(value)) return value.map((item) => narrowed(item, paths, keeps));
+  if (!isObject(value)) return value;
+  const entries = Object.entries(value).flatMap(([name, inner]) => {
+    const [isNamed, inside] = [paths.includes(name.toLowerCase()), pathsInside(paths, name.toLowerCase())];
+    if (!isNamed && inside.length > 0) return [[name, narrowed(inner, inside, keeps)]];
+    return isNamed === keeps ? [[name, inner]] : [];
+  });
+  return Object.fromEntries(entries);
+}
+
+function selected(all: Record<string, unknown>, { attributes, excludedAttributes }: Selection) {
+  const list = attributes || excludedAttributes;
+  if (!list) return all;
+  const paths = list
+    .toLowerCase()
+    .replaceAll(`${USER_SCHEMA.toLowerCase()}:`, '')
+    .split(/\s*,\s*/);
+  return narrowed(all, paths, !!attributes) as typeof all;
 }
 
 export function presentScimUser(scope: Scope, person: ScimPerson, selection: Selection) {

@@ -19,7 +19,7 @@ const SPELLINGS = new Map(
 /** Attribute names are not case-sensitive. */
 export const spelled = (name: string) => SPELLINGS.get(name.toLowerCase()) ?? name;
 
-const isObject = (value: unknown): value is Record<string, unknown> =>
+export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Spells names in one way, and leaves out nulls, which mean "no value". */

@@ -16,16 +16,38 @@ const DIALECT: Omit<Dialect, 'createDriver'> = {
   createIntrospector: (db) => new SqliteIntrospector(db),
 };
 
+type Prepared = (parameters: readonly unknown[]) => { rows: unknown[]; numAffectedRows?: bigint };
+
+function prepare(database: Database.Database, sql: string): Prepared {
+  const statement = database.prepare<unknown[], unknown[]>(sql);
+  if (!statement.reader) return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
+
+  // Rows are read as lists and named here, which takes about half the time that better-sqlite3 needs.
+  statement.raw();
+  let names: string[] = [];
+  let blank: Record<string, unknown> = {};
+  function named(cells: unknown[]) {
+    // A `select *` gains columns when a migration adds them.
+    if (cells.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let at = 0; at < cells.length; at++) row[names[at]!] = cells[at];
+    return row;
+  }
+  return (values) => ({ rows: statement.all(values).map(named) });
+}
+
 /** Kysely's own driver prepares every query anew and queues reads behind an open transaction. */
 function over(database: Database.Database): Db {
-  const statements = new Map<string, Database.Statement>();
+  const statements = new Map<string, Prepared>();
   return kyselyOver({
     dialect: DIALECT,
     async run({ sql, parameters }) {
       if (statements.size >= STATEMENT_CACHE_SIZE) statements.clear();
-      const statement = statements.get(sql) ?? statements.set(sql, database.prepare(sql)).get(sql)!;
-      if (statement.reader) return { rows: statement.all(parameters) };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+      if (!statements.has(sql)) statements.set(sql, prepare(database, sql));
+      return statements.get(sql)!(parameters);
     },
   });
 }

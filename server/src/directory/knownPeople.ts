@@ -43,12 +43,14 @@ export class KnownPeople {
     if (this.hasEveryone) return;
     const given = identifiers.filter((identifier): identifier is string => !!identifier);
     const keys = given.map(signInKeyOf);
-    await this.load(
-      'email',
-      keys.filter((key) => key.includes('@')),
-    );
-    await this.load('usernameKey', keys);
-    await this.load('employeeKey', given.map(employeeKeyOf));
+    await Promise.all([
+      this.load(
+        'email',
+        keys.filter((key) => key.includes('@')),
+      ),
+      this.load('usernameKey', keys),
+      this.load('employeeKey', given.map(employeeKeyOf)),
+    ]);
   }
 
   withSignInName(name: string): UserRow | undefined {

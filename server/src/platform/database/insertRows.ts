@@ -3,13 +3,17 @@ import { precompile } from './precompile';
 import type { Db, Tables } from './store';
 
 const MAX_ROWS_PER_STATEMENT = 128;
+const FEW_ROWS = 8;
+
+const runLengthFor = (rowsLeft: number) =>
+  rowsLeft <= FEW_ROWS ? rowsLeft : Math.min(MAX_ROWS_PER_STATEMENT, 2 ** Math.floor(Math.log2(rowsLeft)));
 
 type Value = string | number | null;
 type Flat<Row> = { [Column in keyof Row]: Value };
 
 /**
- * `precompile` for a statement over any number of rows, which must all have the same columns. Rows go in runs whose
- * lengths are powers of two, so only a few statements are ever built and prepared.
+ * `precompile` for a statement over any number of rows, which must all have the same columns. More than a few rows go
+ * in runs whose lengths are powers of two, so not many statements are ever built and prepared.
  */
 export function precompileForRows<Row extends Flat<Row>, Result = unknown>(
   build: (db: Db, rows: Row[]) => Compilable<Result>,
@@ -30,7 +34,7 @@ export function precompileForRows<Row extends Flat<Row>, Result = unknown>(
     const results: Result[] = [];
     for (let at = 0; at < rows.length;) {
       const columns = (knownColumns ??= Object.keys(rows[0]!) as (keyof Row)[]);
-      const length = Math.min(MAX_ROWS_PER_STATEMENT, 2 ** Math.floor(Math.log2(rows.length - at)));
+      const length = runLengthFor(rows.length - at);
       if (!statements.has(length)) statements.set(length, statementFor(columns, length));
       const values: Value[] = [];
       for (const end = at + length; at < end; at++) for (const column of columns) values.push(rows[at]![column]);

@@ -1,6 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { distinctWordsOf } from '../../directory';
-import { precompile } from '../../platform';
+import { rowInserter } from '../../platform';
 import { taskSaved } from '../actions/save';
 import type { TaskRow } from '../tables';
 
@@ -27,15 +27,13 @@ function wordRowsOf(task: TaskRow) {
   return ownersOf(task).flatMap((ownerId) => [...pieces].map((words) => ({ ownerId, taskId: task.id, words })));
 }
 
-const insertWords = precompile((db, { ownerId, taskId, words }: Record<'ownerId' | 'taskId' | 'words', string>) =>
-  db.insertInto('taskWords').values({ ownerId, taskId, words }),
-);
+const insertWords = rowInserter('taskWords');
 
 export const indexWords = taskSaved.listen(async ({ db }, { before, after }) => {
   if (before && searchedIn(before) === searchedIn(after)) return;
   if (before && ownersOf(before).length > 0)
     await db.deleteFrom('taskWords').where('ownerId', 'in', ownersOf(before)).where('taskId', '=', before.id).execute();
-  for (const row of wordRowsOf(after)) await insertWords(db, row);
+  await insertWords(db, wordRowsOf(after));
 });
 
 /** `is true` makes both engines collect the ids once. As a join, PostgreSQL may look for them again for every task. */

@@ -2,6 +2,7 @@ import { foldText, signInKeyOf, sortKeyOf } from '@muster/contract';
 import { addressIn, browsableIds } from '../../directory';
 import { joinedGroups } from '../../groups';
 import { inBatches, type Scope, type UserActor } from '../../platform';
+import { groupBy } from '../groupBy';
 
 interface Named {
   id: string;
@@ -30,8 +31,7 @@ export async function peopleLookup(scope: Scope, actor: UserActor, cells: string
         .where(column, 'in', keys)
         .execute(),
     );
-    const byKey = new Map<unknown, Named[]>();
-    for (const { key, ...person } of rows) byKey.set(key, [...(byKey.get(key) ?? []), person]);
+    const byKey = groupBy(rows, ({ key }) => key);
     return (cell: string) => byKey.get(keyIn(cell)) ?? [];
   }
   const finders = [
@@ -50,10 +50,9 @@ export async function peopleLookup(scope: Scope, actor: UserActor, cells: string
 export async function groupLookup(scope: Scope, userId: string): Promise<Lookup> {
   const groups = await joinedGroups(scope).where('userId', '=', userId).where('kind', '=', 'group').execute();
   const keyOf = (name: string) => foldText(cleaned(name));
-  const keyed = groups.map(({ id, name }) => ({ id, name: name!, key: keyOf(name!) }));
+  const byKey = groupBy(groups as Named[], ({ name }) => keyOf(name));
   return (cell) => {
-    const key = keyOf(cell);
-    const named = keyed.filter((group) => group.key === key);
+    const named = byKey.get(keyOf(cell)) ?? [];
     if (named.length > 1)
       return `You are in ${named.length} groups called “${cleaned(cell)}”. Rename one of them first.`;
     return named[0] ?? `You are not in a group called “${cleaned(cell)}”.`;

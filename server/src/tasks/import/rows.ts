@@ -36,8 +36,6 @@ const FINISHED = /^(done|completed?|finished|closed|resolved|cancell?ed|yes|y|tr
 /** How our own export shows a task that everyone in a group does. */
 const PARTS_DONE = /^\d+ of \d+$/;
 
-/** Undoes the apostrophe with which an export keeps a cell from running as a formula. */
-const unescaped = (text = '') => text.replace(/^'(?=[=+\-@])/, '');
 export const brief = (text = '') => text.slice(0, MAX_VALUE_LENGTH);
 export const personIn = (cells: Cells) => cells.assignee || cells.assigneeName || '';
 
@@ -52,7 +50,7 @@ function stepsIn(text: string) {
     .filter((step) => step.text);
 }
 
-export interface Reading {
+interface Reading {
   importer: { id: string; name: string };
   findPerson: Lookup;
   findGroup: Lookup;
@@ -86,9 +84,9 @@ export function readRow(cells: Cells, reading: Reading): { assignee: string; fie
   if (!priority) return `“${brief(cells.priority)}” is not a priority. Use low, normal or high.`;
   const { name, ...assigneeFields } = assigned;
   const { data, error } = taskFieldsSchema.safeParse({
-    title: unescaped(cells.title).replace(/\s+/g, ' '),
-    description: unescaped(cells.description),
-    checklist: stepsIn(unescaped(cells.checklist)),
+    title: cells.title?.replace(/\s+/g, ' '),
+    description: cells.description ?? '',
+    checklist: stepsIn(cells.checklist ?? ''),
     priority,
     timeZone,
     ...assigneeFields,

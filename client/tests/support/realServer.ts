@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -9,13 +9,16 @@ import { io } from 'socket.io-client';
 
 export const PASSWORD = 'lantern orbit pickle meadow';
 
-/** The built server on loopback, with an admin, for the tests of one file. */
-export function realServer(env = {}) {
+const MUSTER = join(__dirname, '../../../dist/server/muster.js');
+
+/** The built server on loopback, for the tests of one file. It has an admin, or else what `backup` holds. */
+export function realServer(env = {}, { backup = undefined } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'muster-phone-'));
   const server = {
     url: '',
     admin: undefined,
     person,
+    signIn,
     output: '',
     pause: () => child.kill('SIGSTOP'),
     resume: () => child.kill('SIGCONT'),
@@ -45,6 +48,10 @@ export function realServer(env = {}) {
   }
   const signedIn = ({ user, accessToken }) => ({ ...user, accessToken, ...clientFor(accessToken) });
 
+  async function signIn(email) {
+    return signedIn(await clientFor().call(authRoutes.login, { body: { email, password: PASSWORD } }));
+  }
+
   /** Someone who has replaced their temporary password with PASSWORD. */
   async function person(name, fields = {}) {
     const email = `${name.toLowerCase().replaceAll(' ', '.')}@example.test`;
@@ -56,13 +63,13 @@ export function realServer(env = {}) {
   }
 
   beforeAll(async () => {
-    child = spawn(process.execPath, [join(__dirname, '../../../dist/server/muster.js'), 'serve'], {
-      env: { MUSTER_DATA_DIR: folder, MUSTER_PORT: '0', MUSTER_LOG_LEVEL: 'error', ...env },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    while (!server.output.includes('#token=')) server.output += await once(child.stdout, 'data');
-    const [, url, token] = /(http\S+)\/app\/setup#token=(\S+)/.exec(server.output);
-    server.url = url;
+    const settings = { MUSTER_DATA_DIR: folder, MUSTER_PORT: '0', MUSTER_LOG_LEVEL: 'error', ...env };
+    if (backup) execFileSync(process.execPath, [MUSTER, 'restore', backup], { env: settings });
+    child = spawn(process.execPath, [MUSTER, 'serve'], { env: settings, stdio: ['ignore', 'pipe', 'inherit'] });
+    while (!server.output.includes(backup ? '/app' : '#token=')) server.output += await once(child.stdout, 'data');
+    server.url = /(http\S+)\/app/.exec(server.output)[1];
+    if (backup) return;
+    const [, token] = /#token=(\S+)/.exec(server.output);
     const body = {
       token,
       organisation: 'Northwind',

@@ -12,7 +12,8 @@ export async function backUpTo(file: string): Promise<void> {
   if (!config.databaseUrl && !existsSync(join(config.dataDir, STORE_FILE))) {
     throw new OperatorError(`There is no store in ${config.dataDir}. Check MUSTER_DATA_DIR.`);
   }
-  const missing = await withContext((ctx) => backUp(ctx, file), config);
+  // Servers of the previous release may still be running on this store.
+  const missing = await withContext((ctx) => backUp(ctx, file), config, { skipMigrations: true });
   console.log(`Wrote ${file}. It holds every message and the server's key, so keep it private.`);
   if (missing.length > 0)
     throw new OperatorError(`The backup lacks files that were missing from storage: ${missing.join(', ')}.`);

@@ -5,11 +5,13 @@ import { authRoutes, fileRoutes } from '@muster/contract';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { backUp, restore } from '../../src/backup';
-import { openContext } from '../../src/context';
+import { openContext, openStore } from '../../src/context';
 import { allMigrations } from '../../src/migrations';
+import { format1 } from '../../src/migrations/format1';
 import { seedOrganisation } from '../../src/demo';
 import { readConfig } from '../../src/platform/config';
 import { migrate } from '../../src/platform/database/migrations';
+import { createLogger } from '../../src/platform/log';
 import { STORES_FOLDER } from '../fixtures/keptStore';
 import { muster } from '../support/cli';
 import { dump } from '../support/dump';
@@ -89,6 +91,18 @@ test('a migration is atomic and follows a copy of the embedded store, and a newe
 
   await migrate(ctx.store, { ...allMigrations, 'later/1': addTable });
   await expect(openContext(readConfig(env))).rejects.toThrow(/newer release/);
+});
+
+test('a backup leaves an older store as it is, and refuses an empty one', async () => {
+  const env = await emptyStore();
+  const archive = join(scratchFolder(), 'backup');
+  expect((await muster(['backup', archive], env)).stderr).toMatch(/no (Muster )?store/);
+  const store = await openStore(readConfig(env), createLogger(readConfig(env)));
+  onTestFinished(() => store.close());
+  await migrate(store, format1);
+  expect((await muster(['backup', archive], env)).code).toBe(0);
+  expect(await store.db.selectFrom('migrations').selectAll().execute()).toHaveLength(Object.keys(format1).length);
+  await restore(readConfig(await emptyStore()), archive);
 });
 
 test('a transaction that locks several names holds each of them to its end', async () => {

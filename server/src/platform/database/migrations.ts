@@ -41,14 +41,27 @@ export async function createIndex(
     ${sql.raw(where ? `where ${where}` : '')}`.execute(db);
 }
 
-/** Applies those that are missing, inside the caller's transaction. */
-export async function applyMigrations(store: Store, db: Db, migrations: Migrations): Promise<void> {
-  await store.lock(db, 'migrations');
-  await sql`create table if not exists migrations (name text primary key)`.execute(db);
+async function appliedMigrations(db: Db, migrations: Migrations): Promise<Set<string>> {
   const applied = new Set((await db.selectFrom('migrations').select('name').execute()).map((row) => row.name));
   if ([...applied].some((name) => !(name in migrations))) {
     throw new OperatorError('This store was written by a newer release of Muster. Run that release or a later one.');
   }
+  return applied;
+}
+
+/** Refuses a store that is empty or of a newer release, and changes nothing. */
+export async function requireKnownStore(store: Store, migrations: Migrations): Promise<void> {
+  const tables = await store.snapshot(async (snapshot) => snapshot.tables);
+  if (!tables.includes('migrations'))
+    throw new OperatorError('This database holds no Muster store. Check MUSTER_DATABASE_URL.');
+  await appliedMigrations(store.db, migrations);
+}
+
+/** Applies those that are missing, inside the caller's transaction. */
+export async function applyMigrations(store: Store, db: Db, migrations: Migrations): Promise<void> {
+  await store.lock(db, 'migrations');
+  await sql`create table if not exists migrations (name text primary key)`.execute(db);
+  const applied = await appliedMigrations(db, migrations);
   const missing = Object.entries(migrations).filter(([name]) => !applied.has(name));
   if (applied.size > 0 && missing.length > 0) await store.keepCopy(`before-migration-${applied.size + 1}`);
   if (applied.size === 0 && store.engine === 'postgres') await sql`create domain ctext as text collate "C"`.execute(db);

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 /**
  * Each file in features/ places that feature's routes and events, by exporting any of:
  * - PUBLIC: anyone may call these, signed in or not.
@@ -6,7 +8,11 @@
  * - privateCalls(world): makes private records, and gives a call of every other route and event. Made in order, each by
  *   the owner or by its `by`, all must succeed. An outsider gets 404, or the call's `outsiderGets`.
  */
-const features = Object.values(import.meta.glob('./features/*.ts', { eager: true }));
+const features = await Promise.all(
+  readdirSync(`${import.meta.dirname}/features`)
+    .sort()
+    .map((file) => import(`${import.meta.dirname}/features/${file}`)),
+);
 
 const listed = (name) => features.flatMap((feature) => feature[name]?.trim().split(/\s*[,\n]\s*/) ?? []);
 export const [PUBLIC, BY_ROLE, OPEN] = ['PUBLIC', 'BY_ROLE', 'OPEN'].map(listed);

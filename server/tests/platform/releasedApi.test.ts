@@ -54,7 +54,8 @@ function fieldsOfApi({ paths }) {
   const operations = Object.entries(paths).flatMap(([path, methods]) =>
     Object.entries(methods).map(([method, operation]) => ({ name: `${method} ${path}`, ...operation })),
   );
-  const fieldsIn = ({ content = {} } = {}, path) => Object.values(content).flatMap(({ schema }) => fieldsOf(schema, path));
+  const fieldsIn = ({ content = {} } = {}, path) =>
+    Object.values(content).flatMap(({ schema }) => fieldsOf(schema, path));
   return {
     inputs: operations.flatMap(({ name, parameters, requestBody }) => [
       { path: name },
@@ -65,17 +66,21 @@ function fieldsOfApi({ paths }) {
   };
 }
 
-test.each(RELEASES)('every route and field that %s described remains, and no new input is required', async (release) => {
-  const released = fieldsOfApi(readKept(release, 'openapi'));
-  const today = fieldsOfApi(await program(await testServer())('GET /openapi.json'));
-  const pathsOf = (fields) => new Set(fields.map(({ path }) => path));
-  const absentFrom = (paths, fields) => [...pathsOf(fields)].filter((path) => !paths.has(path));
-  expect(absentFrom(pathsOf(today.inputs), released.inputs)).toEqual([]);
-  expect(absentFrom(pathsOf(today.outputs), released.outputs)).toEqual([]);
-  const known = pathsOf(released.inputs);
-  const required = ({ inputs }) => inputs.filter(({ isRequired, parent }) => isRequired && known.has(parent.replace(/\[\]$/, '')));
-  expect(absentFrom(pathsOf(required(released)), required(today))).toEqual([]);
-});
+test.each(RELEASES)(
+  'every route and field that %s described remains, and no new input is required',
+  async (release) => {
+    const released = fieldsOfApi(readKept(release, 'openapi'));
+    const today = fieldsOfApi(await program(await testServer())('GET /openapi.json'));
+    const pathsOf = (fields) => new Set(fields.map(({ path }) => path));
+    const absentFrom = (paths, fields) => [...pathsOf(fields)].filter((path) => !paths.has(path));
+    expect(absentFrom(pathsOf(today.inputs), released.inputs)).toEqual([]);
+    expect(absentFrom(pathsOf(today.outputs), released.outputs)).toEqual([]);
+    const known = pathsOf(released.inputs);
+    const required = ({ inputs }) =>
+      inputs.filter(({ isRequired, parent }) => isRequired && known.has(parent.replace(/\[\]$/, '')));
+    expect(absentFrom(pathsOf(required(released)), required(today))).toEqual([]);
+  },
+);
 
 test('a sign-in of 0.1.0 refreshes after the upgrade, with its device key and a repeated attempt', async () => {
   const { madeAt, refreshToken, stored } = JSON.parse(readFileSync(`${PHONE_OF_RELEASE}/phone.json`, 'utf8'));
@@ -119,7 +124,11 @@ test('the commands, imports and probes of 0.1.0 work as it documented them', asy
   const metricsToken = 'm'.repeat(16);
   const server = await testServer({ env: { MUSTER_METRICS_TOKEN: metricsToken } });
   const [file, email] = [join(scratchFolder(), 'staff.csv'), 'ida@example.test'];
-  const [header, ana, wei] = ['E-mail,Name,Department', 'ana@example.test,Ana Ribeiro,Yard', 'wei@example.test,Wei Chen,'];
+  const [header, ana, wei] = [
+    'E-mail,Name,Department',
+    'ana@example.test,Ana Ribeiro,Yard',
+    'wei@example.test,Wei Chen,',
+  ];
   writeFileSync(file, [header, ana, wei].join('\n'));
   const run = async (args, input = '') => (await muster(args, server.settings, input)).stdout;
   await run(['admin', 'create', '--email', email, '--name', 'Ida Berg'], PASSWORD);
@@ -172,12 +181,17 @@ test('the chat events, forms and task edits of 0.1.0 work as it documented them'
   const fields = [{ key: 'dates', label: 'Dates', type: 'dateRange', required: true }];
   const { id: templateId } = await ana('POST /forms', { title: 'Leave', fields, steps: [weiId], sharedWith: ['all'] });
   const { id } = await ana('POST /submissions', { templateId, answers: {}, draft: true });
-  const submit = (end) => ana('POST /submissions', { id, templateId, answers: { dates: { start: '2030-03-02', end } } });
+  const submit = (end) =>
+    ana('POST /submissions', { id, templateId, answers: { dates: { start: '2030-03-02', end } } });
   expect(Object.keys((await submit('2030-03-01')).fields)).toEqual(['answers.dates.end']);
   expect(await submit('2030-03-03')).toMatchObject({ id, state: 'pending' });
   await expect.poll(() => heard['submission:update']).toEqual({ id });
 
-  const task = await ana('POST /tasks', { title: 'Count radios', assigneeUserId: weiId, checklist: [{ text: 'Bay 1' }] });
+  const task = await ana('POST /tasks', {
+    title: 'Count radios',
+    assigneeUserId: weiId,
+    checklist: [{ text: 'Bay 1' }],
+  });
   const rename = (title) => ana(`PATCH /tasks/${task.id}`, { title, baseVersion: task.version });
   await rename('Count the radios');
   expect(await rename('Count all radios')).toMatchObject({

@@ -1,5 +1,13 @@
 import { join } from 'node:path';
-import { authRoutes, chatRoutes, DAY, fileRoutes, publicationRoutes, siteSignInRoutes, trackingRoutes } from '@muster/contract';
+import {
+  authRoutes,
+  chatRoutes,
+  DAY,
+  fileRoutes,
+  publicationRoutes,
+  siteSignInRoutes,
+  trackingRoutes,
+} from '@muster/contract';
 import { expect, test } from 'vitest';
 import { restore } from '../../src/backup';
 import { readArchive } from '../../src/backup/archive';

@@ -45,7 +45,18 @@ export async function enrolledDevice(server, by, site, name = 'Bay tablet') {
   const end = ({ id }, isEmpty = false, hasLostParts = false) =>
     server.anonymous.attempt(leftWorkRoutes.end, { params: { id }, body: { isEmpty, hasLostParts }, headers });
 
-  return { id, params: { id: site.id, deviceId: id }, deviceToken, post, tryPin, signIn, handIn, handInFile, end };
+  return {
+    id,
+    params: { id: site.id, deviceId: id },
+    deviceToken,
+    post,
+    tryPin,
+    signIn,
+    seal,
+    handIn,
+    handInFile,
+    end,
+  };
 }
 
 /** Two sites, a tablet at Leeds, and Omar, who works there with a PIN and no address. */

@@ -1,6 +1,6 @@
 import { conversationStream, personStream, SECOND, type Removed, type Task } from '@muster/contract';
 import { rolesIn } from '../groups';
-import { yieldingBatches, publish, publishPerViewer, schedule } from '../platform';
+import { publish, publishPerViewer, schedule } from '../platform';
 import type { Feature, Feed, Job, Scope, Tx, UserActor } from '../platform';
 import { loadTask, loadTasks, lockTask, maySee, viewerOf } from './access';
 import { loadDetails, presentFor, presentProgress, presentTasks } from './presenters';
@@ -8,7 +8,6 @@ import { partsOf } from './queries/parts';
 import { followingCreator } from './rows';
 import type { TaskRow } from './tables';
 
-const VIEWERS_PER_BATCH = 250;
 const PROGRESS_INTERVAL_MS = 2 * SECOND;
 
 /** These reach everyone who sees, or saw, any of these versions of a task. */
@@ -59,12 +58,11 @@ const taskFeed: Feed<Task | Removed> = {
     const found = new Map((await visibleAmong(scope, actor, ids)).map((task) => [task.id, task]));
     return ids.map((id) => found.get(id) ?? { id, removed: true });
   },
-  async loadForEach(scope, id, allActors) {
+  async loadForEach(scope, id, actors) {
     const row = await loadTask(scope, id);
     const payloads = new Map<string, Task | Removed>();
     // Members with the same role and reminder share a payload, which is then encoded once.
     const shared = new Map<string, Task>();
-    for await (const actors of yieldingBatches(allActors, VIEWERS_PER_BATCH)) {
       const userIds = [...new Set(actors.map((actor) => actor.id))];
       const [details, roles] = await Promise.all([
         loadDetails(scope, [row], userIds),
@@ -83,7 +81,6 @@ const taskFeed: Feed<Task | Removed> = {
         if (!shared.has(key)) shared.set(key, presentFor(row, viewer, details));
         payloads.set(sessionId, shared.get(key)!);
       }
-    }
     return ({ sessionId }) => payloads.get(sessionId);
   },
 };

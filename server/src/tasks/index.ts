@@ -5,9 +5,11 @@ import { assigneeListeners, handoverJob } from './handover/assignees';
 import { checkerListeners, recheckJob } from './handover/checkers';
 import { leaverListeners } from './handover/creators';
 import { membershipJob, membershipListeners, newcomersJob, peopleJob } from './jobs/membership';
+import { partsJob } from './jobs/parts';
 import { moveTimers, snoozeJob, timerJob } from './jobs/reminders';
+import { assigneesJob } from './notices/assignees';
+import { outsidersJob } from './notices/changes';
 import { digestJob } from './notices/digest';
-import { assignmentJob } from './notices/notify';
 import { maySeeFilesOf, publicationHandlers, publicationJobs, publicationListeners } from './publications';
 import { routes } from './routes';
 import { seriesChangeJob } from './series/editing';
@@ -31,12 +33,14 @@ export { setStatus } from './actions/status';
 export const tasks: Feature = {
   routes: [...routes, ...templateRoutes, ...trackingHandlers, ...publicationHandlers],
   jobs: [
-    assignmentJob,
+    assigneesJob,
     digestJob,
     discardFilesJob,
     handoverJob,
     membershipJob,
     newcomersJob,
+    outsidersJob,
+    partsJob,
     peopleJob,
     progressJob,
     recheckJob,

@@ -110,6 +110,7 @@ test("a task for 5,000 members reaches each, and others' progress arrives togeth
   await maya.call(groupRoutes.addMembers, { params: group, body: { departments: ['Picking'] } });
   await server.advance();
   const task = await create(maya, forEveryone(group));
+  await server.advance();
   const live = await maya.connect();
   await Promise.all([move(ana, task, 'done'), move(wei, task, 'done')]);
   await server.advance(3 * SECOND);

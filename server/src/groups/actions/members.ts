@@ -2,7 +2,7 @@ import { MAX_GROUP_SIZE, type groupRoutes, type RouteRequest } from '@muster/con
 import { browsableIds, requireActivePeople } from '../../directory';
 import { forbidden, inBatches, invalid, type Tx, type UserActor } from '../../platform';
 import { accessGroup, accessToChangeMembers, groupAbilities, lockGroups, requireOpenGroup } from '../access';
-import { activeMembers } from '../queries';
+import { activeMembers, membersAmong } from '../queries';
 import { finishChanges, insertMemberships } from './changes';
 
 export function requireRoom(size: number): void {
@@ -19,12 +19,13 @@ export async function addMembers(
 ): Promise<string[]> {
   await lockGroups(tx, groupId);
   if (actor) requireOpenGroup(await accessToChangeMembers(tx, actor, groupId));
-  const members = await activeMembers(tx, groupId).select(['userId', 'isSiteStaff']).execute();
   const newIds = new Set(candidateIds);
-  for (const { userId } of members) newIds.delete(userId);
+  for (const userId of await membersAmong(tx, groupId, [...newIds])) newIds.delete(userId);
   if (newIds.size === 0) return [];
   // A site may have any number of staff, so only its guests count.
-  requireRoom(members.filter((member) => !member.isSiteStaff).length + newIds.size);
+  const guests = activeMembers(tx, groupId).where('isSiteStaff', '=', 0);
+  const { count } = await guests.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+  requireRoom(count + newIds.size);
   const joined = await insertMemberships(
     tx,
     [...newIds].map((userId) => ({ conversationId: groupId, userId, role: 'member' })),

@@ -10,8 +10,12 @@ import { yieldingBatches } from '../yielding';
 import { sessionRoom, type Signal } from './signals';
 
 const SOCKETS_PER_BATCH = 500;
+/** A record that differs by viewer is loaded and encoded for each of them. */
+const VIEWERS_PER_BATCH = 250;
 /** Closing a socket, or reloading its streams, costs much more than sending it an event. */
 const SLOW_STEPS_PER_BATCH = 100;
+
+type PerViewer = Extract<Signal, { type: 'perViewer' }>;
 
 export interface SocketData {
   actor: UserActor;
@@ -95,19 +99,30 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
     else if (size > 0) io.to(position.stream).emit(event, record, position);
   }
 
-  async function sendPerViewer({ event, id, positions }: Extract<Signal, { type: 'perViewer' }>) {
-    const viewers = new Set(socketsIn(positions.map(({ stream }) => stream)).map((socket) => dataOf(socket).actor));
-    if (viewers.size === 0) return;
-    const recordFor = await feedOf(ctx, event)!.loadForEach!(ctx, id, [...viewers]);
+  async function loadAndSend({ event, id, positions }: PerViewer, audience: Socket[]) {
+    const viewers = new Map(audience.map((socket) => [socket, dataOf(socket).actor]));
+    const recordFor = await feedOf(ctx, event)!.loadForEach!(ctx, id, [...viewers.values()]);
     for (const position of positions) {
       const socketsByRecord = new Map<unknown, Socket[]>();
       for (const socket of socketsIn([position.stream])) {
-        const record = recordFor(dataOf(socket).actor);
+        const record = viewers.has(socket) && recordFor(viewers.get(socket)!);
         if (record) (socketsByRecord.get(record) ?? socketsByRecord.set(record, []).get(record)!).push(socket);
       }
-      for await (const batch of yieldingBatches([...socketsByRecord])) {
-        for (const [record, alike] of batch) send(alike, event, record, position);
-      }
+      for (const [record, alike] of socketsByRecord) send(alike, event, record, position);
+    }
+  }
+
+  let largeLoads: Promise<unknown> = Promise.resolve();
+
+  /** Large audiences take turns, so a request waits for one batch however many records have changed. */
+  async function sendPerViewer(signal: PerViewer) {
+    const audience = [...new Set(socketsIn(signal.positions.map(({ stream }) => stream)))];
+    if (audience.length === 0) return;
+    if (audience.length <= VIEWERS_PER_BATCH) return loadAndSend(signal, audience);
+    for (const batch of batchesOf(audience, VIEWERS_PER_BATCH)) {
+      const turn = largeLoads.then(() => setImmediate()).then(() => loadAndSend(signal, batch));
+      largeLoads = turn.catch(() => {});
+      await turn;
     }
   }
 

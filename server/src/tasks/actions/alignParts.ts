@@ -2,8 +2,9 @@ import { isUnfinished } from '@muster/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { activeMemberIds } from '../../groups';
 import { flag, type Tx } from '../../platform';
+import { countMembersOf, deferPartsIfLarge, partsProgress } from '../jobs/parts';
 import { partsOf } from '../queries/parts';
-import { assignmentKey, COUNTED_STATES, isClosed, listStateOf, NOT_STARTED, soleAssigneeOf } from '../rows';
+import { assignmentKey, COUNTED_STATES, isClosed, listStateOf, soleAssigneeOf } from '../rows';
 import type { TaskRow, WorkColumns } from '../tables';
 import { assignCheckers, checkersKey } from './checkers';
 import {
@@ -13,7 +14,7 @@ import {
   endAssignment,
   mirrorToSolePart,
   refreshParts,
-  updateParts,
+  resetMissedParts,
 } from './parts';
 
 export interface PartsChange {
@@ -23,6 +24,8 @@ export interface PartsChange {
   assigneeIds?: string[];
   /** Those who can check its finished work may have changed. */
   rechecks?: boolean;
+  /** The job for a large task has just written the last of its parts. */
+  endsPartsJob?: boolean;
 }
 
 /** Those who are expected to do it, and those who were when they finished. */
@@ -32,7 +35,7 @@ export const isCountedPart = sql<SqlBool>`"excusedAt" is null and ("removedAt" i
 const REVIEWS_BY_WEIGHT = ['waiting', 'sentBack', 'accepted'] as const;
 
 /** An `everyone` task that has not been closed is over when nobody has it to do, and done only if all have done it. */
-async function withCounts(tx: Tx, task: TaskRow): Promise<TaskRow> {
+async function withCounts(tx: Tx, task: TaskRow, change: PartsChange): Promise<TaskRow> {
   const inFigures = sql`"listState" in (${sql.join(COUNTED_STATES.map((state) => sql.lit(state)))})`;
   const count = (condition: RawBuilder<SqlBool>) => tx.db.fn.countAll<number>().filterWhere(condition);
   const { partsTotal, partsDone, pending, completedAt, ...reviews } = await partsOf(tx, task.id)
@@ -51,6 +54,8 @@ async function withCounts(tx: Tx, task: TaskRow): Promise<TaskRow> {
   const isAllDone = partsTotal > 0 && partsDone === partsTotal;
   // Parts that were finished offline can show that a task was not missed after all.
   if (task.listState === 'deleted' || (isClosed(task) && !(task.cause === 'missed' && isAllDone))) return counted;
+  const seemsOver = task.listState === 'unfinished' && partsTotal > 0 && pending === 0;
+  if (seemsOver && !change.endsPartsJob && (await partsProgress(tx, task))) return counted;
   const work: Partial<WorkColumns> =
     partsTotal === 0 || pending > 0
       ? { status: isUnfinished(task.status) ? task.status : 'open', cause: null, completedAt: null }
@@ -82,15 +87,18 @@ async function beginAssignment(tx: Tx, task: TaskRow, assigneeIds?: string[]): P
 export async function alignParts(tx: Tx, before: TaskRow | null, wanted: TaskRow, change: PartsChange) {
   let task = wanted;
   const isForEveryone = task.groupMode === 'everyone';
-  if (before?.groupMode === 'everyone' && before.cause === 'missed' && task.cause !== 'missed') {
-    await updateParts(tx, task.id).set(NOT_STARTED).where('cause', '=', 'missed').execute();
-  }
-
   const isReassigned = before !== null && assignmentKey(before) !== assignmentKey(task);
+  const isNewAssignment = !before || isReassigned;
+  const touchesAllParts = before ? layoutOf(before) !== layoutOf(task) : !change.assigneeIds;
+  const isDeferred =
+    touchesAllParts && (isForEveryone || task.hasPeople === 1) && (await deferPartsIfLarge(tx, task, isNewAssignment));
+
+  const isNoLongerMissed = before?.groupMode === 'everyone' && before.cause === 'missed' && task.cause !== 'missed';
+  if (isNoLongerMissed && !isDeferred) await resetMissedParts(tx, task);
   if (isReassigned) task = { ...task, hasPeople: flag(await endAssignment(tx, before, change.keepsWork ?? false)) };
-  if (!before || isReassigned) task = await beginAssignment(tx, task, change.assigneeIds);
+  if (!before || isReassigned) task = await beginAssignment(tx, task, isDeferred ? [] : change.assigneeIds);
   else if (!isForEveryone) await mirrorToSolePart(tx, before, task);
-  if (before && task.hasPeople && layoutOf(before) !== layoutOf(task)) await refreshParts(tx, task);
+  if (before && task.hasPeople && touchesAllParts && !isDeferred) await refreshParts(tx, task);
 
   if (before && (before.checkedBy || task.checkedBy)) {
     const rechecks = change.rechecks || checkersKey(before) !== checkersKey(task);
@@ -99,8 +107,10 @@ export async function alignParts(tx: Tx, before: TaskRow | null, wanted: TaskRow
   }
   if (!isForEveryone) return task;
 
-  task = await withCounts(tx, task);
-  if (!before || isReassigned || before.listState === 'unfinished' || task.listState !== 'unfinished') return task;
+  task = await withCounts(tx, task, change);
+  if (isDeferred) return isNewAssignment ? { ...task, partsTotal: await countMembersOf(tx, task) } : task;
+  const isReopened = !isNewAssignment && before.listState !== 'unfinished' && task.listState === 'unfinished';
+  if (!isReopened || (await deferPartsIfLarge(tx, task, false))) return task;
   await catchUpWithGroup(tx, task);
-  return withCounts(tx, task);
+  return withCounts(tx, task, change);
 }

@@ -69,6 +69,15 @@ export async function refreshParts(tx: Tx, task: TaskRow, userIds?: string[]): P
   await parts.set({ dueAt, dueDate, listState: partListState(task), audienceId: partAudience(task) }).execute();
 }
 
+/** Gives back the parts that were closed with a missed task, to these people or to all. */
+export async function resetMissedParts(tx: Tx, task: TaskRow, userIds?: string[]): Promise<void> {
+  await updateParts(tx, task.id)
+    .set(NOT_STARTED)
+    .where('cause', '=', 'missed')
+    .$if(!!userIds, (parts) => parts.where(isInList(tx.db, 'assigneeId', userIds!)))
+    .execute();
+}
+
 export async function storePart(tx: Tx, task: TaskRow, assigneeId: string, changes: Partial<TaskPartRow>) {
   await updateParts(tx, task.id).set(changes).where('assigneeId', '=', assigneeId).execute();
   await refreshParts(tx, task, [assigneeId]);

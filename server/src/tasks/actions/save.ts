@@ -5,7 +5,8 @@ import type { AccessedTask, NamedActor } from '../access';
 import { reminderTime } from '../dueTimes';
 import { publishProgressSoon, publishTask, publishTaskTo } from '../events';
 import { cancelTaskEmail, notifyOfChange, withdrawFromOutsiders } from '../notices/changes';
-import { notifyAssignees } from '../notices/notify';
+import { notifyAssignees } from '../notices/assignees';
+import { notifyOfAssignment } from '../notices/notify';
 import { isAmongStrangers, listStateOf } from '../rows';
 import type { TaskEntryRow, TaskRow } from '../tables';
 import { alignParts, type PartsChange } from './alignParts';
@@ -47,7 +48,8 @@ export async function insertTask(tx: Tx, draft: TaskRow, change: Pick<Change, 'a
   const task = await alignParts(tx, null, withComputedColumns(draft), change);
   await insertTasks(tx.db, [task]);
   await publishTask(tx, task);
-  if (!change.quiet) await notifyAssignees(tx, change.actor, task);
+  const { actor, assigneeIds, quiet } = change;
+  if (!quiet) await (assigneeIds ? notifyOfAssignment(tx, actor, task, assigneeIds) : notifyAssignees(tx, actor, task));
   await taskSaved.fire(tx, { before: null, after: task });
   return task;
 }

@@ -12,7 +12,7 @@ import { transferSeries } from '../series/editing';
 import { awaitingCheck } from './checkers';
 import { HANDOVER_PAGE, notifyOfHandover, tasksOf } from './notices';
 
-const TRANSFERS_PER_WRITE = 50;
+const TRANSFERS_PER_WRITE = 20;
 
 /** The tasks that still need their creator: unfinished ones, and those whose work the creator is to check. */
 const needingCreator = (scope: Scope, creatorId: Expression<string>) =>

@@ -1,4 +1,4 @@
-import { DAY, HOUR, isUnfinished, viewerStatus } from '@muster/contract';
+import { DAY, HOUR, isUnfinished, MINUTE, viewerStatus } from '@muster/contract';
 import { sql } from 'kysely';
 import { conflict, invalid, isoTime, schedule, SYSTEM, unschedule } from '../../platform';
 import type { Job, Scope, Tx, UserActor } from '../../platform';
@@ -7,6 +7,7 @@ import { taskSaved } from '../actions/save';
 import { reminderTime } from '../dueTimes';
 import { publishTaskTo } from '../events';
 import { groupBy } from '../groupBy';
+import { notifyAssignees } from '../notices/assignees';
 import { notifyAboutTask } from '../notices/notify';
 import { presentTasks } from '../presenters';
 import { pendingAssignees } from '../queries/parts';
@@ -20,12 +21,15 @@ const MAX_SNOOZE_MS = 30 * DAY;
 const MAX_DEVICE_REMINDERS = 40;
 /** A morning elsewhere is never this much earlier than in the task's own zone. */
 const ZONE_SPREAD_MS = 26 * HOUR;
+/** Every zone's offset is a multiple of this, so a morning starts only at these moments. */
+const ZONE_STEP_MS = 15 * MINUTE;
+const PEOPLE_PER_RUN = 1000;
 
 const remind = (tx: Tx, task: TaskRow, userIds: string[], title: string) =>
   notifyAboutTask(tx, SYSTEM, userIds, task, title, { targetType: 'taskReminder' });
 
-/** Reminds those whose time has come since `after`, and returns when the next person's comes. */
-async function sendDueReminders(tx: Tx, task: TaskRow, pendingIds: string[], after: number): Promise<number> {
+/** Reminds those whose time came between `after` and `upTo`, and returns when the next person's comes. */
+async function sendDueReminders(tx: Tx, task: TaskRow, pendingIds: string[], after: number, upTo: number): Promise<number> {
   const snoozes = task.hasSnoozes
     ? await tx.db.selectFrom('taskSnoozes').select('userId').where('taskId', '=', task.id).execute()
     : [];
@@ -36,33 +40,47 @@ async function sendDueReminders(tx: Tx, task: TaskRow, pendingIds: string[], aft
     const time = reminderTime(task, zone);
     if (time === null || time <= after) continue;
     const awakeIds = userIds.filter((userId) => !snoozed.has(userId));
-    if (time > tx.now()) next = Math.min(next, time);
+    if (time > upTo) next = Math.min(next, time);
     else await remind(tx, task, awakeIds, 'A task is due soon');
   }
   return next;
 }
 
+/** How far a reminder has got through a large group, and the earliest later one that it has come across. */
+interface Pass {
+  upTo: number;
+  afterUserId: string;
+  nextAt: number;
+}
+
 /** One stored run for each task: first its reminders, then the moment that it falls due. */
-export const timerJob: Job<{ taskId: string; remindedUpTo?: number }> = {
+export const timerJob: Job<{ taskId: string; remindedUpTo?: number; pass?: Pass }> = {
   kind: 'taskTimer',
   label: 'Sending a task reminder',
-  async run(tx, { taskId, remindedUpTo = 0 }) {
+  async run(tx, { taskId, remindedUpTo = 0, pass }) {
     const task = await lockTask(tx, taskId);
     if (task.listState !== 'unfinished' || task.dueAt === NO_DUE) return;
-    const pendingIds = await pendingAssignees(tx, task);
     if (tx.now() > task.dueAt) {
-      const involved = [...followingCreator(task), ...pendingIds];
-      return notifyAboutTask(tx, SYSTEM, involved, task, 'A task is overdue', { mailIfUnseen: true });
+      const news = { title: 'A task is overdue', mailIfUnseen: true, alsoIds: followingCreator(task) };
+      return notifyAssignees(tx, SYSTEM, task, news);
     }
-    const runAt = await sendDueReminders(tx, task, pendingIds, remindedUpTo);
-    await schedule(tx, timerJob, { key: taskId, runAt, payload: { taskId, remindedUpTo: tx.now() } });
+    const { upTo, afterUserId, nextAt: earliest } = pass ?? { upTo: tx.now(), afterUserId: '', nextAt: Infinity };
+    const { userIds, next } = await pendingAssignees(tx, task, afterUserId, PEOPLE_PER_RUN);
+    const nextAt = Math.min(earliest, await sendDueReminders(tx, task, userIds, remindedUpTo, upTo));
+    if (!next)
+      return schedule(tx, timerJob, { key: taskId, runAt: nextAt, payload: { taskId, remindedUpTo: upTo } });
+    const payload = { taskId, remindedUpTo, pass: { upTo, afterUserId: next, nextAt } };
+    await schedule(tx, timerJob, { key: taskId, payload });
   },
 };
 
 /** No later than anyone's reminder. The run then works out whose is next. */
 function firstRunAt(task: TaskRow, after: number): number {
-  if (remindsByMorning(task)) return reminderTime({ ...task, remindersFrom: 0 })! - ZONE_SPREAD_MS;
-  return task.remindAt !== null && task.remindAt > after ? task.remindAt : task.dueAt + 1;
+  if (!remindsByMorning(task)) return task.remindAt !== null && task.remindAt > after ? task.remindAt : task.dueAt + 1;
+  const nextMorning = (Math.floor(after / ZONE_STEP_MS) + 1) * ZONE_STEP_MS;
+  const halfway = Math.floor((task.remindersFrom + task.dueAt) / 2);
+  const soonest = halfway > after ? Math.min(nextMorning, halfway) : nextMorning;
+  return Math.max(soonest, reminderTime({ ...task, remindersFrom: 0 })! - ZONE_SPREAD_MS);
 }
 
 export const moveTimers = taskSaved.listen(async (tx, { before, after }) => {

@@ -1,15 +1,14 @@
 import { isUnfinished, type TaskAspect } from '@muster/contract';
 import { activeMemberIds } from '../../groups';
 import { cancelMail, withdrawNotifications } from '../../notifications';
-import type { Tx } from '../../platform';
-import { viewersAmong, type NamedActor } from '../access';
-import { isCountedPart } from '../actions/alignParts';
+import { defineListJob, type Tx } from '../../platform';
+import { loadTask, viewersAmong, type NamedActor } from '../access';
 import { checkerIdsOf } from '../actions/checkers';
 import type { Change } from '../actions/save';
-import { partsOf, pendingAssignees } from '../queries/parts';
 import { followingCreator, isClosed, reasonOf } from '../rows';
 import type { TaskRow } from '../tables';
-import { notifyAboutTask, notifyAssignees, notifyOfCouldNot } from './notify';
+import { notifyAssignees } from './assignees';
+import { notifyAboutTask, notifyOfCouldNot } from './notify';
 
 /** They may no longer be able to open the task, so it is named as they knew it and the link leads to their list. */
 async function notifyFormerAssignee(tx: Tx, actor: NamedActor, before: TaskRow, what: string) {
@@ -47,14 +46,14 @@ async function notifyOfStatus(tx: Tx, actor: NamedActor, before: TaskRow, after:
   }
   if (after.cause === 'couldNot') return notifyOfCouldNot(tx, actor, after, reasonOf(after)?.text);
 
-  const notDone = partsOf(tx, after.id).select('assigneeId').where(isCountedPart).where('status', '!=', 'done');
-  const assigneeIds = isForEveryone
-    ? (await notDone.execute()).map((part) => part.assigneeId)
-    : [after.assigneeUserId, before.assigneeUserId].flatMap((id) => id ?? []);
-  const involved = [...followingCreator(after), ...assigneeIds].filter((id) => !toldIds.includes(id));
   const finished = isForEveryone ? 'closed' : 'finished';
   const verb = isUnfinished(after.status) ? 'reopened' : after.status === 'done' ? finished : 'cancelled';
-  await notifyAboutTask(tx, actor, await viewersAmong(tx, after, involved), after, `${actor.name} ${verb} a task`);
+  const [title, alsoIds] = [`${actor.name} ${verb} a task`, followingCreator(after)];
+  if (isForEveryone)
+    return notifyAssignees(tx, actor, after, { title, alsoIds, exceptIds: toldIds, isForAllNotDone: true });
+  const assigneeIds = [after.assigneeUserId, before.assigneeUserId].flatMap((id) => id ?? []);
+  const involved = [...alsoIds, ...assigneeIds].filter((id) => !toldIds.includes(id));
+  await notifyAboutTask(tx, actor, await viewersAmong(tx, after, involved), after, title);
 }
 
 /** Notifies those involved of the most important change in a save. */
@@ -62,16 +61,16 @@ export async function notifyOfChange(tx: Tx, before: TaskRow, after: TaskRow, as
   const { actor } = change;
   if (after.listState === 'deleted') return notifyFormerAssignee(tx, actor, before, 'deleted a task of yours');
   if (before.listState === 'deleted') {
-    const assignees = after.assigneeUserId ? await pendingAssignees(tx, after) : [];
-    return notifyAboutTask(tx, actor, assignees, after, `${actor.name} restored a task of yours`);
+    if (after.assigneeUserId) await notifyAssignees(tx, actor, after, { title: `${actor.name} restored a task of yours` });
+    return;
   }
   if (change.keepsWork) return notifyOfReassignment(tx, actor, before, after);
   const toldIds = await notifyCheckers(tx, actor, before, after);
   if (before.listState !== after.listState) return notifyOfStatus(tx, actor, before, after, toldIds);
   if (aspects.includes('assignee')) return notifyOfReassignment(tx, actor, before, after);
   if (actor.id && aspects.includes('due') && after.listState === 'unfinished') {
-    const involved = [...followingCreator(after), ...(await pendingAssignees(tx, after))];
-    await notifyAboutTask(tx, actor, involved, after, `${actor.name} rescheduled a task`);
+    const title = `${actor.name} rescheduled a task`;
+    await notifyAssignees(tx, actor, after, { title, alsoIds: followingCreator(after) });
   }
 }
 
@@ -82,6 +81,16 @@ export async function cancelTaskEmail(tx: Tx, actor: NamedActor, before: TaskRow
   else if (actor.id) await cancelMail(tx, { ...about, userId: actor.id });
 }
 
+export const outsidersJob = defineListJob<string, string>({
+  kind: 'taskOutsiders',
+  label: "Removing a reassigned task's notifications",
+  batchSize: 250,
+  async runBatch(tx, userIds, taskId) {
+    const still = new Set(await viewersAmong(tx, await loadTask(tx, taskId), userIds));
+    await withdrawNotifications(tx, { targetId: taskId, userIds: userIds.filter((userId) => !still.has(userId)) });
+  },
+});
+
 /** Takes a task's notifications from those who can no longer open it. */
 export async function withdrawFromOutsiders(tx: Tx, before: TaskRow, after: TaskRow): Promise<void> {
   if (after.listState === 'deleted' || before.listState === 'deleted') {
@@ -90,7 +99,5 @@ export async function withdrawFromOutsiders(tx: Tx, before: TaskRow, after: Task
   const audience = (task: TaskRow) => `${task.creatorId} ${task.assigneeGroupId ?? task.assigneeUserId}`;
   if (audience(before) === audience(after)) return;
   const assignees = before.assigneeGroupId ? await activeMemberIds(tx, before.assigneeGroupId) : before.assigneeUserId;
-  const formerly = [before.creatorId, assignees ?? []].flat();
-  const still = new Set(await viewersAmong(tx, after, formerly));
-  await withdrawNotifications(tx, { targetId: after.id, userIds: formerly.filter((userId) => !still.has(userId)) });
+  await outsidersJob.start(tx, { items: [before.creatorId, assignees ?? []].flat(), payload: after.id });
 }

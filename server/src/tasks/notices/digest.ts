@@ -17,7 +17,7 @@ export type Notice = Parameters<typeof notify>[2] & {
 
 const digestOf = new WeakMap<Tx, string>();
 
-export const isInDigest = (tx: Tx) => digestOf.has(tx);
+export const currentDigestId = (tx: Tx) => digestOf.get(tx);
 
 /** Stores the notices that `work` makes, to be sent with the digest's others. */
 export async function inDigest<Result>(tx: Tx, digestId: string, work: () => Promise<Result>): Promise<Result> {
@@ -65,11 +65,15 @@ function merged({ count, body, notice }: TaskDigestRow): Notice {
   };
 }
 
+/** For a job that adds to a digest after its work has ended. A batch could otherwise miss the rows and end. */
+export const lockDigest = (tx: Tx, digestId: string) => tx.lock(`taskDigest:${digestId}`);
+
 /** Sends one notice for each person, wording and group. */
 export const digestJob = defineBatchJob<string>({
   kind: 'taskDigest',
   label: 'Notifying people of many tasks',
   async runBatch(tx, digestId) {
+    await lockDigest(tx, digestId);
     const people = tx.db.selectFrom('taskDigests').select('userId').where('digestId', '=', digestId);
     const rows = await tx.db
       .deleteFrom('taskDigests')

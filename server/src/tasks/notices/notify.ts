@@ -1,11 +1,9 @@
-import { schedule, SYSTEM, type Job, type Tx } from '../../platform';
-import { lockTask, type NamedActor } from '../access';
-import { adminIdsOf, pendingAssignees } from '../queries/parts';
-import { assignmentKey, followingCreator } from '../rows';
+import type { Tx } from '../../platform';
+import type { NamedActor } from '../access';
+import { adminIdsOf } from '../queries/parts';
+import { followingCreator } from '../rows';
 import type { TaskRow } from '../tables';
-import { isInDigest, notifyOfTask, type Notice } from './digest';
-
-const NOTIFIED_PER_BATCH = 250;
+import { notifyOfTask, type Notice } from './digest';
 
 export async function notifyAboutTask(
   tx: Tx,
@@ -34,36 +32,6 @@ export function notifyOfAssignment(tx: Tx, actor: NamedActor, task: TaskRow, use
   const title = actor.id ? `${actor.name} assigned ${whom} a task` : `A new task for ${whom}`;
   return notifyAboutTask(tx, actor, userIds, task, title, { mailIfUnseen: true });
 }
-
-/** A large group is notified in batches, which stop if the task is taken from it meanwhile. */
-export async function notifyAssignees(tx: Tx, actor: NamedActor, task: TaskRow, after = ''): Promise<void> {
-  if (task.listState !== 'unfinished') return;
-  if (task.assigneeUserId) return notifyOfAssignment(tx, actor, task, [task.assigneeUserId]);
-  if (isInDigest(tx)) return notifyOfAssignment(tx, actor, task, await pendingAssignees(tx, task));
-  const userIds = await pendingAssignees(tx, task, { after, size: NOTIFIED_PER_BATCH });
-  await notifyOfAssignment(tx, actor, task, userIds);
-  if (userIds.length < NOTIFIED_PER_BATCH) return;
-  const by = actor.id === null ? null : { id: actor.id, name: actor.name };
-  const payload = { taskId: task.id, holders: assignmentKey(task), actor: by, after: userIds.at(-1)! };
-  await schedule(tx, assignmentJob, { key: task.id, payload });
-}
-
-export const assignmentJob: Job<{
-  taskId: string;
-  /** The task's `assignmentKey`, under the name that release 0.1.0 stored. */
-  holders: string;
-  actor: { id: string; name: string } | null;
-  after: string;
-}> = {
-  kind: 'taskAssignment',
-  label: 'Notifying a group of its task',
-  priority: 'bulk',
-  async run(tx, { taskId, holders, actor, after }) {
-    const task = await lockTask(tx, taskId);
-    if (assignmentKey(task) === holders)
-      await notifyAssignees(tx, actor ? { kind: 'user', ...actor } : SYSTEM, task, after);
-  },
-};
 
 export async function notifyOfOutOfRange(tx: Tx, actor: NamedActor, task: TaskRow, reading: string): Promise<void> {
   const userIds = [...followingCreator(task), ...(await adminIdsOf(tx, task.assigneeGroupId))];

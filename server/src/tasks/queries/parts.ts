@@ -22,29 +22,30 @@ export const loadParts = ({ db }: Scope, taskIds: string[], userIds: string[]) =
 export const findPart = async (scope: Scope, taskId: string, assigneeId: string): Promise<TaskPartRow | undefined> =>
   (await loadParts(scope, [taskId], [assigneeId]))[0];
 
-/** The active people who still have this task to do, or a page of them. */
-export async function pendingAssignees(scope: Scope, task: TaskRow, page?: { after: string; size: number }) {
-  if (task.listState !== 'unfinished') return [];
+/** The ids of a group's next members. The concatenation keeps the planner from walking every group's members in order. */
+export function memberIdsAfter({ db }: Scope, groupId: string, after: string) {
+  const id = sql<string>`"userId" || ''`;
+  return db.selectFrom('memberships').select('userId').where('conversationId', '=', groupId).where(id, '>', after).orderBy(id);
+}
+
+/** A page of the active people who still have this task to do. `next` is where the page after it starts. */
+export async function pendingAssignees(scope: Scope, task: TaskRow, after: string, size: number) {
+  if (task.listState !== 'unfinished') return { userIds: [], next: null };
   const groupId = task.assigneeGroupId;
   const withParts = partsOf(scope, task.id)
-    .innerJoin('users as assignee', 'assignee.id', 'taskParts.assigneeId')
     .select('assigneeId as userId')
-    .where('listState', '=', 'unfinished')
-    .where('assignee.status', '=', 'active')
-    // A leaver's part may not have been removed yet.
-    .$if(groupId !== null, (parts) =>
-      parts.where(({ exists }) =>
-        exists(activeMembers(scope, groupId!).select('userId').where('userId', '=', sql.ref<string>('assigneeId'))),
-      ),
-    );
+    .where('assigneeId', '>', after)
+    .where(sql<string>`"listState" || ''`, '=', 'unfinished')
+    .where('removedAt', 'is', null)
+    .orderBy('assigneeId');
   const isUnclaimed = task.groupMode === 'anyone' && !task.assigneeUserId;
-  const people = isUnclaimed ? activeMembers(scope, groupId!).select('userId').as('people') : withParts.as('people');
-  const rows = await scope.db
-    .selectFrom(people)
-    .select('userId')
-    .$if(page !== undefined, (all) => all.where('userId', '>', page!.after).orderBy('userId').limit(page!.size))
-    .execute();
-  return rows.map((row) => row.userId);
+  const page = isUnclaimed ? memberIdsAfter(scope, groupId!, after).limit(size).as('page') : withParts.limit(size).as('page');
+  // A leaver's part may not have been removed yet.
+  const isMember = sql`and exists (select 1 from memberships where "userId" = users.id and "conversationId" = ${groupId})`;
+  const activeId = sql<string | null>`(select id from users where id = page."userId" and status = 'active'
+    ${groupId && !isUnclaimed ? isMember : sql``})`;
+  const rows = await scope.db.selectFrom(page).select(['userId', activeId.as('activeId')]).orderBy('userId').execute();
+  return { userIds: rows.flatMap((row) => row.activeId ?? []), next: rows[size - 1]?.userId ?? null };
 }
 
 export async function adminIdsOf(scope: Scope, groupId: string | null): Promise<string[]> {

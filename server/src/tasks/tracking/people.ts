@@ -5,9 +5,9 @@ import { rolesIn } from '../../groups';
 import { conflict, fetchPage, forbidden, invalid, optionalIsoTime, tooMany } from '../../platform';
 import type { Scope, Tx, UserActor } from '../../platform';
 import { accessTask, maySeePeople, maySeeWorkOf, viewTask, type AccessedTask } from '../access';
-import { notifyAboutTask } from '../notices/notify';
+import { notifyAssignees } from '../notices/assignees';
 import { loadNames, presentReason } from '../presenters';
-import { partsOf, pendingAssignees } from '../queries/parts';
+import { partsOf } from '../queries/parts';
 import { reasonOf } from '../rows';
 import type { TaskRow, WorkColumns } from '../tables';
 
@@ -98,7 +98,10 @@ export async function nudge(tx: Tx, actor: UserActor, id: string): Promise<{ rem
     .values({ taskId: id, sentAt })
     .onConflict((stored) => stored.column('taskId').doUpdateSet({ sentAt }))
     .execute();
-  const people = (await pendingAssignees(tx, task)).filter((userId) => userId !== actor.id);
-  await notifyAboutTask(tx, actor, people, task, `${actor.name} reminds you of a task`);
-  return { reminded: people.length };
+  await notifyAssignees(tx, actor, task, { title: `${actor.name} reminds you of a task` });
+  return partsOf(tx, id)
+    .select(({ fn }) => fn.countAll<number>().as('reminded'))
+    .where('listState', '=', 'unfinished')
+    .where('assigneeId', '!=', actor.id)
+    .executeTakeFirstOrThrow();
 }

@@ -10,8 +10,7 @@ import {
   type UserActor,
 } from '../../../platform';
 import { lockTask, type NamedActor } from '../../access';
-import { notifyAboutTask } from '../../notices/notify';
-import { pendingAssignees } from '../../queries/parts';
+import { notifyAssignees } from '../../notices/assignees';
 import { NUDGE_INTERVAL } from '../../tracking/people';
 import { accessPublication, requireNotWithdrawn, type AccessedPublication } from '../access';
 import { publishChangeSoon } from '../events';
@@ -26,7 +25,7 @@ export const remindJob = defineListJob<string, NamedActor>({
   async runBatch(tx, taskIds, actor) {
     for (const taskId of taskIds) {
       const task = await lockTask(tx, taskId);
-      await notifyAboutTask(tx, actor, await pendingAssignees(tx, task), task, `${actor.name} reminds you of a task`);
+      await notifyAssignees(tx, actor, task, { title: `${actor.name} reminds you of a task` });
     }
   },
 });

@@ -2,7 +2,7 @@ import { NO_PLACE } from '@muster/contract';
 import { batchesOf, type Tx } from '../../../platform';
 import { lockTask } from '../../access';
 import { saveStatus } from '../../actions/status';
-import { notifyAssignees } from '../../notices/notify';
+import { notifyAssignees } from '../../notices/assignees';
 import { partsOf } from '../../queries/parts';
 import { HAS_NO_SITE, type Place } from '../places';
 import type { CopyRow } from '../tables';

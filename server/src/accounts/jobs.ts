@@ -1,7 +1,8 @@
 import { DAY, END_NOTICE_DAYS, HOUR, MINUTE, personStream, type SignInPolicy } from '@muster/contract';
 import { recordAudit } from '../audit';
 import { accessPerson, peopleDisabled, updatePerson, type UserRow } from '../directory';
-import { batchesOf, defineBatchJob, inBatches, isInList, schedule, SYSTEM, type Job, type Tx } from '../platform';
+import { batchesOf, defineBatchJob, definePruningJob, inBatches, isInList, schedule, SYSTEM } from '../platform';
+import type { Job, Tx } from '../platform';
 import { isActive, sponsorWhoCanExtend } from './access';
 import { dropPendingAccess } from './actions/credentials';
 import { erasePinsAndBadges } from './methods/pin';
@@ -161,15 +162,17 @@ export const endDisabledSessions = peopleDisabled.listen(async (tx, { userIds })
   await reportLostSponsors(tx, userIds);
 });
 
-export const pruneSignInsJob: Job<null> = {
-  kind: 'pruneSignIns',
-  label: 'Clearing old sign-ins',
-  everyMs: HOUR,
-  async run({ db, now }) {
-    await db
+export const pruneSignInsJob = definePruningJob(
+  { kind: 'pruneSignIns', label: 'Clearing old sign-ins' },
+  async ({ db, now }, limit) => {
+    const old = db
+      .selectFrom('sessions')
+      .select('id')
+      .where('endedAt', '<', now() - 90 * DAY);
+    const { numDeletedRows } = await db
       .deleteFrom('sessions')
-      .where('endedAt', '<', now() - 90 * DAY)
-      .execute();
+      .where('id', 'in', old.limit(limit))
+      .executeTakeFirstOrThrow();
     await db
       .deleteFrom('knownDevices')
       .where('lastSignInAt', '<', now() - 400 * DAY)
@@ -178,5 +181,6 @@ export const pruneSignInsJob: Job<null> = {
     await db.deleteFrom('spentChallenges').where('expiresAt', '<', now()).execute();
     await db.deleteFrom('signInTickets').where('expiresAt', '<', now()).execute();
     await db.deleteFrom('passwordLinks').where('isInvitation', '=', 0).where('expiresAt', '<', now()).execute();
+    return Number(numDeletedRows);
   },
-};
+);

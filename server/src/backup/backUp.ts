@@ -1,4 +1,4 @@
-import { batchesOf, type Context } from '../platform';
+import { batchesOf, inBatches, type Context } from '../platform';
 import type { Snapshot } from '../platform/database/store';
 import { FORMAT, writeArchive } from './archive';
 import type { Entry } from './entries';
@@ -33,5 +33,7 @@ export async function backUp(ctx: Context, file: string): Promise<string[]> {
   }
 
   await ctx.store.snapshot((snapshot) => writeArchive(file, entries(snapshot)));
-  return missing;
+  // A running server may have removed files since the snapshot, which is no fault of the storage.
+  const kept = ctx.db.selectFrom('files').select('id').where('uploaderId', 'is not', null);
+  return (await inBatches(missing, (ids) => kept.where('id', 'in', ids).execute())).map(({ id }) => id);
 }

@@ -41,13 +41,19 @@ async function requireEmpty(store: Store, migrations: string[]) {
   }
 }
 
-async function load(db: Db, storage: FileStorage, file: string, stored: string[]) {
+async function load(db: Db, storage: FileStorage, file: string, added: string[]) {
   const anyTable = db as unknown as Kysely<Record<string, Record<string, unknown>>>;
   const waiting: { fileId: string; bytes: Buffer }[] = [];
   // Each file waits for the disk, so several are written together.
   async function storeWaiting() {
-    stored.push(...waiting.map(({ fileId }) => fileId));
-    await Promise.all(waiting.splice(0).map(({ fileId, bytes }) => storage.put(fileId, Readable.from([bytes]))));
+    const writes = waiting.splice(0).map(async ({ fileId, bytes }) => {
+      // One that is there already may belong to a store that is still in use, so a failure must not remove it.
+      const existing = await storage.stream(fileId);
+      if (existing) existing.destroy();
+      else added.push(fileId);
+      await storage.put(fileId, Readable.from([bytes]));
+    });
+    await Promise.all(writes);
   }
   for await (const entry of readArchive(file)) {
     if (entry.type === 'rows') {
@@ -72,19 +78,19 @@ export async function restore(config: Config, file: string): Promise<void> {
   try {
     await requireEmpty(store, backup.migrations);
     const storage = await openStorage(config, false);
-    const stored: string[] = [];
+    const added: string[] = [];
     const itsMigrations = Object.entries(allMigrations).filter(([name]) => backup.migrations.includes(name));
     await store
       .transact(async (db) => {
         await applyMigrations(store, db, Object.fromEntries(itsMigrations));
         await withForeignKeysDeferred(store, db, async () => {
           for (const table of [...backup.tables].reverse()) await sql`delete from ${sql.id(table)}`.execute(db);
-          await load(db, storage, file, stored);
+          await load(db, storage, file, added);
         });
         replaceKey(config.dataDir, backup.key);
       })
       .catch(async (error) => {
-        for (const fileId of stored) await storage.remove(fileId);
+        for (const fileId of added) await storage.remove(fileId);
         throw error;
       });
     await migrate(store, allMigrations);

@@ -2,7 +2,7 @@ import type { Feature } from '../platform';
 import { notifyJob, withdrawJob } from './actions/notify';
 import { audiencesOf, loadNotifications } from './queries';
 import { routes } from './routes';
-import { audienceMailJob, personalMailJob } from './jobs';
+import { audienceMailJob, cancelMailJob, listeners, personalMailJob } from './jobs';
 
 export { notify, notifyAudience, rewordNotifications, withdrawNotifications } from './actions/notify';
 export { audiencesOf, whoSilenced } from './queries';
@@ -10,7 +10,8 @@ export { cancelMail } from './jobs';
 
 export const notifications: Feature = {
   routes,
-  jobs: [notifyJob, withdrawJob, personalMailJob, audienceMailJob],
+  jobs: [notifyJob, withdrawJob, personalMailJob, audienceMailJob, cancelMailJob],
+  listeners,
   feeds: {
     'notification:new': { load: loadNotifications },
     'notification:update': { load: loadNotifications },

@@ -1,11 +1,14 @@
 import { audienceStream, DAY } from '@muster/contract';
-import { sql } from 'kysely';
-import { appLink, batchesOf, canMail, newId, queueMail, schedule, type Job, type Tx } from '../platform';
+import { sql, type ExpressionBuilder } from 'kysely';
+import { addressesChanged, peopleDisabled } from '../directory';
+import { appLink, batchesOf, cancelUnseenMail, canMail, defineBatchJob, newId, queueMail, schedule } from '../platform';
+import type { Job, Tables, Tx } from '../platform';
 import { audiencesOf } from './queries';
 import type { NotificationRow } from './tables';
 
 /** Each run is a transaction, so a large audience is mailed in batches between which other writes get through. */
 const PEOPLE_PER_RUN = 100;
+const CANCELLED_PER_BATCH = 1000;
 const USEFUL_MS = 3 * DAY;
 const MAX_LISTED = 20;
 const AUDIENCE_PREFIX = audienceStream();
@@ -77,21 +80,41 @@ async function mailUnseen(tx: Tx, userIds: string[]): Promise<void> {
     const isOff = (name: string) => silenced.some((row) => row.userId === id && row.kind === name);
     const theirs = unseen.filter((row) => row.userId === id && !isOff(row.kind));
     if (theirs.length === 0 || isOff('mail')) continue;
-    const purpose = theirs.some(({ kind }) => kind === 'alert') ? 'notice' : 'unseen';
+    const purpose = theirs.some(({ kind }) => kind === 'alert') ? 'alert' : 'unseen';
     await queueMail(tx, composeMail(tx, email, theirs), { purpose, userId: id, usefulUntil: tx.now() + USEFUL_MS });
   }
 }
 
+type Subject = Pick<NotificationRow, 'kind' | 'targetId'> & { userId?: string };
+
+export const cancelMailJob = defineBatchJob<Subject & { madeBy: number }>({
+  kind: 'cancelUnseenMail',
+  label: 'Cancelling mail that is no longer needed',
+  async runBatch({ db }, { madeBy, ...about }, cursor) {
+    const isAbout = (row: ExpressionBuilder<Tables, 'notifications'>) => row.and(about).and('userId', '>', cursor);
+    const people = db.selectFrom('notifications').select('userId').where(isAbout).orderBy('userId');
+    const last = about.userId ? undefined : await people.offset(CANCELLED_PER_BATCH).limit(1).executeTakeFirst();
+    await db
+      .updateTable('notifications')
+      .set({ mailAt: null })
+      .where(isAbout)
+      .$if(!!last, (rest) => rest.where('userId', '<=', last!.userId))
+      .where('mailAt', 'is not', null)
+      .where('createdAt', '<=', madeBy)
+      .execute();
+    return last ? { cursor: last.userId, done: CANCELLED_PER_BATCH } : null;
+  },
+});
+
 /** Leaves these notifications unread, but no longer waiting to be e-mailed. */
-export async function cancelMail(tx: Tx, about: Pick<NotificationRow, 'kind' | 'targetId'> & { userId?: string }) {
-  if (!canMail(tx)) return;
-  await tx.db
-    .updateTable('notifications')
-    .set({ mailAt: null })
-    .where((row) => row.and(about))
-    .where('mailAt', 'is not', null)
-    .execute();
+export async function cancelMail(tx: Tx, about: Subject): Promise<void> {
+  if (canMail(tx)) await cancelMailJob.start(tx, { payload: { ...about, madeBy: tx.now() } });
 }
+
+/** Mail that is still queued reaches neither a leaver nor whoever has their old address now. */
+export const listeners = [peopleDisabled, addressesChanged].map((hook) =>
+  hook.listen((tx, { userIds }) => cancelUnseenMail(tx, userIds)),
+);
 
 /** Two runs at once could split one person's notifications between two messages. */
 const lockUnseenMail = (tx: Tx) => tx.lock('unseenMail');

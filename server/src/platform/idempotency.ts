@@ -1,14 +1,20 @@
 import { createHash } from 'node:crypto';
-import type { Route } from '@muster/contract';
+import { DAY, type Route } from '@muster/contract';
+import { sql } from 'kysely';
 import type { Context, Tx } from './context';
 import { precompile } from './database/precompile';
 import { canonicalJson } from './edits';
 import { conflict } from './errors';
+import { definePruningJob } from './jobs/pruning';
+
+/** A later retry still makes no second record, but is no longer checked for other content. */
+const DIGEST_KEPT_MS = 90 * DAY;
 
 type CreateRequestRow = {
   actorId: string;
   id: string;
   digest: string;
+  createdAt: number;
 };
 
 declare module './database/store' {
@@ -28,10 +34,10 @@ export function isRetry(actor: { id: string }, existingCreatorId: string | null 
 export const alreadySent = () =>
   conflict('Your first attempt was saved after all, without the changes that you made since.', 'alreadySent');
 
-const insertRequest = precompile((db, { actorId, id, digest }: CreateRequestRow) =>
+const insertRequest = precompile((db, { actorId, id, digest, createdAt }: CreateRequestRow) =>
   db
     .insertInto('createRequests')
-    .values({ actorId, id, digest })
+    .values({ actorId, id, digest, createdAt })
     .onConflict((stored) => stored.columns(['actorId', 'id']).doUpdateSet({ id }))
     .returning('digest'),
 );
@@ -39,7 +45,7 @@ const insertRequest = precompile((db, { actorId, id, digest }: CreateRequestRow)
 /** Records what an id is first sent with, and refuses the same id with other content. */
 export async function requireSameContent(tx: Tx, actor: { id: string }, id: string, content: unknown): Promise<void> {
   const digest = createHash('sha256').update(id).update(canonicalJson(content)).digest('base64url').slice(0, 22);
-  const [first] = await insertRequest(tx.db, { actorId: actor.id, id, digest });
+  const [first] = await insertRequest(tx.db, { actorId: actor.id, id, digest, createdAt: tx.now() });
   if (first!.digest !== digest) throw alreadySent();
 }
 
@@ -61,3 +67,16 @@ export function withRetryCheck(
       }),
   };
 }
+
+export const pruneCreateRequestsJob = definePruningJob(
+  { kind: 'pruneCreateRequests', label: 'Clearing old records of requests' },
+  async ({ db, now }, limit) => {
+    const old = db
+      .selectFrom('createRequests')
+      .select(['actorId', 'id'])
+      .where('createdAt', '<', now() - DIGEST_KEPT_MS)
+      .limit(limit);
+    const deletion = db.deleteFrom('createRequests').where(sql<boolean>`("actorId", id) in ${old}`);
+    return Number((await deletion.executeTakeFirstOrThrow()).numDeletedRows);
+  },
+);

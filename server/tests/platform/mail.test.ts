@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { accountAdminRoutes, authRoutes, backgroundWorkRoutes as work, DAY, HOUR, MINUTE } from '@muster/contract';
 import { expect, onTestFinished, test } from 'vitest';
+import { accessPerson, updatePerson } from '../../src/directory';
 import { queueMail } from '../../src/platform';
 import { readConfig } from '../../src/platform/config';
 import { mailbox, smtpError } from '../support/mailbox';
@@ -56,6 +57,24 @@ test('bulk mail keeps within the default limits of a relay that throttles, and l
   expect(recipients(box)).toEqual([...addresses(50), ana.email].sort());
   expect(seen.refused).toBe(0);
   expect(seen.mostOpen).toBeLessThanOrEqual(3);
+});
+
+test('a security notice passes a backlog of alerts, and queued alerts do not follow a leaver or an old address', async () => {
+  const box = await mailbox();
+  const { server, admin, queue, listed } = await serverFor(box, { MUSTER_MAIL_PER_DAY: '20' });
+  const [ana, wei] = [await server.person('Ana Ribeiro'), await server.person('Wei Chen')];
+  await queue(addresses(20), { purpose: 'alert' });
+  await server.advance();
+  for (const { id, email } of [ana, wei]) await queue([email], { purpose: 'alert', userId: id });
+  await queue(['notice@example.test']);
+  await server.advance(MINUTE);
+  expect([box.messages.length, box.messages.at(-1).to]).toEqual([19, 'notice@example.test']);
+  expect(await listed()).toMatchObject([{ label: 'Mail about an unseen alert', count: 4 }]);
+
+  await admin.call(accountAdminRoutes.update, { params: ana, body: { status: 'disabled' } });
+  await server.ctx.write(async (tx) => updatePerson(tx, await accessPerson(tx, wei.id), { email: 'new@example.test' }));
+  await server.advance(DAY);
+  expect(recipients(box)).toEqual([...addresses(20), 'notice@example.test'].sort());
 });
 
 test('mail that the relay never answers holds up neither other mail nor shutdown, and times out', async () => {

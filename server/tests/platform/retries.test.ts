@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  DAY,
   formRoutes,
   hubRoutes,
   postRoutes,
@@ -10,7 +11,7 @@ import {
   taskTemplateRoutes,
 } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { mergeEdit } from '../../src/platform';
+import { mergeEdit, requireSameContent } from '../../src/platform';
 import { nameOf } from '../access/matrix';
 import { dump } from '../support/dump';
 import { createGroup } from '../support/groups';
@@ -107,4 +108,22 @@ test.each([
   ['keys are in another order', { x: 1, y: 2 }, { y: 2, x: 1 }, null, null],
 ])('an edit is merged when %s', (_, base, current, sent, merged) => {
   expect(mergeEdit({ field: current }, { field: sent, base: { field: base } })).toEqual({ field: merged });
+});
+
+test('digests are forgotten after 90 days, and a retry after that still makes no second record', async () => {
+  const server = await testServer();
+  const ana = await server.person('Ana Ribeiro');
+  const send = (id, title) => ana.attempt(taskRoutes.create, { body: { id, title } });
+  const [old, recent] = [randomUUID(), randomUUID()];
+  await send(old, 'Count');
+  await server.ctx.write(async (tx) => {
+    for (let at = 0; at < 1500; at++) await requireSameContent(tx, ana, randomUUID(), at);
+  });
+  await server.advance(2 * DAY);
+  await send(recent, 'Sweep');
+  await server.advance(89 * DAY);
+  expect(await server.ctx.db.selectFrom('createRequests').select('id').execute()).toEqual([{ id: recent }]);
+  expect((await send(recent, 'Mop')).body.code).toBe('alreadySent');
+  expect((await send(old, 'Count')).body).toMatchObject({ id: old, title: 'Count' });
+  expect(await server.ctx.db.selectFrom('tasks').select('id').execute()).toHaveLength(2);
 });

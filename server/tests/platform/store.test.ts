@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { authRoutes, fileRoutes } from '@muster/contract';
@@ -76,6 +76,38 @@ test('a damaged archive, or a store that is not empty, is refused untouched', as
   const before = await dump(used);
   await expect(restore(readConfig(server.settings), archive)).rejects.toThrow(/not empty/);
   expect(await dump(used)).toEqual(before);
+});
+
+test('a backup names a file that storage has lost, but not one that was removed while it ran', async () => {
+  const server = await testServer();
+  const ana = await server.person('Ana Ribeiro');
+  const upload = async () => (await ana.call(fileRoutes.upload, { file: { name: 'a.txt', content: 'Notes' } })).fileId;
+  const [lost, swept] = [await upload(), await upload()];
+  const { ctx } = server;
+  await ctx.storage.remove(lost);
+  async function read(id) {
+    if (id !== swept) return ctx.storage.read(id);
+    await ctx.write((tx) => tx.db.deleteFrom('files').where('id', '=', id).execute());
+  }
+  expect(await backUp({ ...ctx, storage: { ...ctx.storage, read } }, join(scratchFolder(), 'backup'))).toEqual([lost]);
+});
+
+test('a restore that fails removes the files that it added, and leaves those that were there', async () => {
+  const server = await testServer();
+  const ana = await server.person('Ana Ribeiro');
+  const upload = async () => (await ana.call(fileRoutes.upload, { file: { name: 'a.txt', content: 'Notes' } })).fileId;
+  const [shared, added] = [await upload(), await upload()];
+  const archive = join(scratchFolder(), 'backup');
+  await backUp(server.ctx, archive);
+  const target = await emptyStore();
+  const { storage } = await opened(target);
+  await storage.put(shared, await server.ctx.storage.stream(shared));
+  // The key is written last, and cannot replace a folder.
+  const keyFile = join(target.MUSTER_DATA_DIR, 'secret.key');
+  rmSync(keyFile);
+  mkdirSync(keyFile);
+  await expect(restore(readConfig(target), archive)).rejects.toThrow(/secret\.key/);
+  expect([String(await storage.read(shared)), await storage.read(added)]).toEqual(['Notes', undefined]);
 });
 
 test('a migration is atomic and follows a copy of the embedded store, and a newer store is refused', async () => {

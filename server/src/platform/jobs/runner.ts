@@ -3,7 +3,7 @@ import { SECOND } from '@muster/contract';
 import type { Context } from '../context';
 import { execute } from './execute';
 import { allJobs } from './registry';
-import { queueOf, schedule, wakeUps, type Priority } from './schedule';
+import { queueOf, REPEAT_KEY, schedule, wakeUps, type Priority } from './schedule';
 
 const POLL_MS = SECOND;
 /** Few, because on SQLite a request's write waits for every job that was started before it. */
@@ -16,7 +16,7 @@ export async function startJobs(ctx: Context) {
   const jobs = allJobs(ctx);
   await ctx.write(async (tx) => {
     for (const job of jobs.filter(({ everyMs }) => everyMs)) {
-      await schedule(tx, job, { key: 'repeat', payload: null as never, keepEarlier: true });
+      await schedule(tx, job, { key: REPEAT_KEY, payload: null as never, keepEarlier: true });
     }
   });
   const byKind = new Map(jobs.map((job) => [job.kind, job]));

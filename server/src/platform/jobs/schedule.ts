@@ -33,6 +33,9 @@ export class PermanentFailure extends Error {}
 /** The `runAt` of a run that waits for an admin. */
 export const NEVER = Number.MAX_SAFE_INTEGER;
 
+/** The key of the one run of a job that has `everyMs`. */
+export const REPEAT_KEY = 'repeat';
+
 /** Stored work. It survives restarts, one process claims each run, and a run that throws is tried again. */
 export type Job<Payload> = JobSettings &
   (

@@ -1,14 +1,16 @@
 import { DAY, MINUTE } from '@muster/contract';
 import type { Tx } from '../context';
 import type { Tables } from '../database/store';
-import type { Priority } from '../jobs/schedule';
 
-/** How much of the relay's limits each priority may use. The rest is kept for more urgent mail. */
-const ALLOWED: Record<Priority, { share: number; connections: number }> = {
-  urgent: { share: 1, connections: 3 },
-  normal: { share: 0.9, connections: 2 },
+/** How much of the relay's limits each class of mail may use. The rest is kept for the classes above it. */
+const ALLOWED = {
+  awaited: { share: 1, connections: 3 },
+  notice: { share: 0.95, connections: 2 },
+  alert: { share: 0.9, connections: 2 },
   bulk: { share: 0.8, connections: 2 },
 };
+export type MailClass = keyof typeof ALLOWED;
+
 /** An attempt that has not ended by now was lost with its process. */
 export const MAX_ATTEMPT_MS = 2 * MINUTE;
 
@@ -25,8 +27,8 @@ async function hasRoom({ db, now }: Tx, states: State[], withinMs: number, limit
 }
 
 /** Records an attempt if the relay's limits leave room for it. The counts are stored, so all servers share them. */
-export async function reserveAttempt(tx: Tx, id: string, priority: Priority): Promise<boolean> {
-  const { share, connections } = ALLOWED[priority];
+export async function reserveAttempt(tx: Tx, id: string, mailClass: MailClass): Promise<boolean> {
+  const { share, connections } = ALLOWED[mailClass];
   const { MUSTER_MAIL_PER_MINUTE: perMinute, MUSTER_MAIL_PER_DAY: perDay } = tx.config.mail;
   await tx.lock('mailAttempts');
   const isAllowed =

@@ -5,14 +5,16 @@ import type { Context, Scope, Tx } from '../context';
 import { batchesOf } from '../database/store';
 import { tooMany } from '../errors';
 import { defineHook } from '../hooks';
-import { schedule, type Job, type Priority } from '../jobs/schedule';
-import { endAttempt, MAX_ATTEMPT_MS, reserveAttempt } from './pacing';
-import { transmit, type Mail } from './transport';
+import { schedule, type Job } from '../jobs/schedule';
+import { endAttempt, MAX_ATTEMPT_MS, reserveAttempt, type MailClass } from './pacing';
+import { transmit, type Limits, type Mail } from './transport';
 
 /** Under the time after which the apps give up on a request. */
 const TEST_TIMEOUT_MS = 12 * SECOND;
+/** Within the lease, or another server would send the mail again while a slow relay was still taking it. */
+const SEND_TIMEOUT_MS = MAX_ATTEMPT_MS - 15 * SECOND;
 
-type Purpose = 'reset' | 'invitation' | 'notice' | 'unseen';
+type Purpose = 'reset' | 'invitation' | 'notice' | 'alert' | 'unseen';
 
 export const canMail = ({ config }: Scope) => config.mail.MUSTER_SMTP_URL !== undefined;
 
@@ -22,8 +24,8 @@ export const appLink = ({ config }: Scope, path: string) => `${config.publicUrl}
 /** The relay has accepted a mail for this person. */
 export const mailSent = defineHook<{ userId: string; purpose: Purpose }>();
 
-async function attempt(ctx: Context, id: string, mail: Mail, signal: AbortSignal, onSent?: (tx: Tx) => Promise<void>) {
-  await transmit(ctx.config, mail, signal).catch(async (error) => {
+async function attempt(ctx: Context, id: string, mail: Mail, limits: Limits, onSent?: (tx: Tx) => Promise<void>) {
+  await transmit(ctx.config, mail, limits).catch(async (error) => {
     await ctx.write((tx) => endAttempt(tx, id, 'failed'));
     throw error;
   });
@@ -33,23 +35,24 @@ async function attempt(ctx: Context, id: string, mail: Mail, signal: AbortSignal
   });
 }
 
-const mailJob = (kind: string, purpose: Purpose, priority: Priority, label: string): Job<string> => ({
+const mailJob = (kind: string, purpose: Purpose, mailClass: MailClass, label: string): Job<string> => ({
   kind,
   label,
-  priority,
+  priority: mailClass === 'awaited' ? 'urgent' : 'normal',
   leaseMs: MAX_ATTEMPT_MS,
-  reserve: (tx, runId) => reserveAttempt(tx, runId, priority),
+  reserve: (tx, runId) => reserveAttempt(tx, runId, mailClass),
   perform(ctx, sealed, { runId, subjectId: userId, signal }) {
     const onSent = userId ? (tx: Tx) => mailSent.fire(tx, { userId, purpose }) : undefined;
-    return attempt(ctx, runId, JSON.parse(ctx.secrets.unseal(sealed)), signal, onSent);
+    return attempt(ctx, runId, JSON.parse(ctx.secrets.unseal(sealed)), { timeoutMs: SEND_TIMEOUT_MS, signal }, onSent);
   },
 });
 
 const JOBS = {
-  reset: mailJob('awaitedMail', 'reset', 'urgent', 'Password reset mail'),
-  invitation: mailJob('invitationMail', 'invitation', 'urgent', 'Invitation'),
+  reset: mailJob('awaitedMail', 'reset', 'awaited', 'Password reset mail'),
+  invitation: mailJob('invitationMail', 'invitation', 'awaited', 'Invitation'),
   bulkInvitation: mailJob('bulkInvitationMail', 'invitation', 'bulk', 'Invitation sent in bulk'),
-  notice: mailJob('mail', 'notice', 'normal', 'Mailed notice'),
+  notice: mailJob('mail', 'notice', 'notice', 'Mailed notice'),
+  alert: mailJob('alertMail', 'alert', 'alert', 'Mail about an unseen alert'),
   unseen: mailJob('unseenMail', 'unseen', 'bulk', 'Mail about unseen notifications'),
 };
 export const mailJobs = Object.values(JOBS);
@@ -83,9 +86,8 @@ export async function queueMail(
   await schedule(tx, job, { key, payload, subjectId: userId, expiresAt: usefulUntil });
 }
 
-/** Cancels these people's unsent invitations and resets, whose links no longer work. */
-export async function cancelLinkMail({ db }: Tx, userIds: string[]): Promise<void> {
-  const kinds = [JOBS.reset, JOBS.invitation, JOBS.bulkInvitation].map(({ kind }) => kind);
+async function cancelQueued({ db }: Tx, jobs: Job<string>[], userIds: string[]): Promise<void> {
+  const kinds = jobs.map(({ kind }) => kind);
   for (const ids of batchesOf(userIds)) {
     // The concatenation keeps the planner off the primary key, which would read all waiting mail.
     await db
@@ -96,15 +98,21 @@ export async function cancelLinkMail({ db }: Tx, userIds: string[]): Promise<voi
   }
 }
 
+/** Cancels these people's unsent invitations and resets, whose links no longer work. */
+export const cancelLinkMail = (tx: Tx, userIds: string[]) =>
+  cancelQueued(tx, [JOBS.reset, JOBS.invitation, JOBS.bulkInvitation], userIds);
+
+/** Cancels these people's unsent mail about notifications, which may wait for days and holds what they could read. */
+export const cancelUnseenMail = (tx: Tx, userIds: string[]) => cancelQueued(tx, [JOBS.alert, JOBS.unseen], userIds);
+
 /** Sends at once and only once, for a test. Returns why it failed, or null. */
 export async function sendMailNow(ctx: Context, mail: Mail): Promise<string | null> {
   const id = randomUUID();
-  if (!(await ctx.write((tx) => reserveAttempt(tx, id, 'urgent')))) {
+  if (!(await ctx.write((tx) => reserveAttempt(tx, id, 'awaited')))) {
     throw tooMany('Muster has sent as much mail as its settings allow for now. Try again later.', 60);
   }
-  const signal = AbortSignal.timeout(TEST_TIMEOUT_MS);
-  return attempt(ctx, id, mail, signal).then(
+  return attempt(ctx, id, mail, { timeoutMs: TEST_TIMEOUT_MS }).then(
     () => null,
-    (error: Error) => (signal.aborted ? 'The relay did not answer in time.' : error.message),
+    (error: Error) => error.message,
   );
 }

@@ -71,29 +71,40 @@ interface SmtpError extends Error {
   responseCode?: number;
 }
 
+const noAnswer = () => new Error('The relay did not answer in time.');
+
 function explain({ message, code, command, response, responseCode }: SmtpError): Error {
   if (command === 'STARTTLS') {
     return new Error('The relay offers no TLS. Use one that does, or set MUSTER_SMTP_ALLOW_PLAINTEXT=true.');
   }
-  if (code === 'ETIMEDOUT') return new Error('The relay did not answer in time.');
+  if (code === 'ETIMEDOUT') return noAnswer();
   // Without a response, EENVELOPE is an address that cannot be written.
   const isFinal = responseCode ? responseCode >= 500 : code === 'EENVELOPE';
   const cause = response ? `The relay answered: ${response}` : message;
   return isFinal ? new PermanentFailure(cause) : new Error(cause);
 }
 
+export interface Limits {
+  /** For the whole exchange, which a relay could otherwise draw out by answering each step slowly. */
+  timeoutMs: number;
+  signal?: AbortSignal;
+}
+
 /** Hands a mail to the relay. A refusal with a 5xx code throws `PermanentFailure`. */
-export async function transmit(config: Config, mail: Mail & { messageId?: string }, signal: AbortSignal) {
+export async function transmit(config: Config, mail: Mail & { messageId?: string }, limits: Limits) {
   if (!config.mail.MUSTER_SMTP_URL) throw new Error('MUSTER_SMTP_URL is not set.');
   if (!transports.has(config)) transports.set(config, openTransport(config.mail));
   const { to, subject, text, messageId } = mail;
+  const timeout = AbortSignal.timeout(limits.timeoutMs);
   const message = {
     from: config.mail.MUSTER_MAIL_FROM,
     to: { name: '', address: to },
     subject,
     text,
     messageId,
-    signal,
+    signal: AbortSignal.any(limits.signal ? [timeout, limits.signal] : [timeout]),
   };
-  await (await transports.get(config)!).sendMail(message).catch((error) => Promise.reject(explain(error)));
+  await (await transports.get(config)!).sendMail(message).catch((error) => {
+    throw timeout.aborted ? noAnswer() : explain(error);
+  });
 }

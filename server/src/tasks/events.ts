@@ -63,24 +63,24 @@ const taskFeed: Feed<Task | Removed> = {
     const payloads = new Map<string, Task | Removed>();
     // Members with the same role and reminder share a payload, which is then encoded once.
     const shared = new Map<string, Task>();
-      const userIds = [...new Set(actors.map((actor) => actor.id))];
-      const [details, roles] = await Promise.all([
-        loadDetails(scope, [row], userIds),
-        rolesIn(scope, row.assigneeGroupId, userIds),
-      ]);
-      for (const actor of actors) {
-        const { id: userId, sessionId } = actor;
-        const viewer = viewerOf(userId, roles.get(userId), details.part(row, userId), details.oversight(row, actor));
-        if (!maySee(row, viewer)) {
-          payloads.set(sessionId, { id, removed: true });
-          continue;
-        }
-        const isNamed =
-          viewer.part || viewer.oversight || [row.creatorId, row.assigneeUserId, row.completedBy].includes(userId);
-        const key = isNamed ? sessionId : `${viewer.role} ${details.remindAt(row, userId)}`;
-        if (!shared.has(key)) shared.set(key, presentFor(row, viewer, details));
-        payloads.set(sessionId, shared.get(key)!);
+    const userIds = [...new Set(actors.map((actor) => actor.id))];
+    const [details, roles] = await Promise.all([
+      loadDetails(scope, [row], userIds),
+      rolesIn(scope, row.assigneeGroupId, userIds),
+    ]);
+    for (const actor of actors) {
+      const { id: userId, sessionId } = actor;
+      const viewer = viewerOf(userId, roles.get(userId), details.part(row, userId), details.oversight(row, actor));
+      if (!maySee(row, viewer)) {
+        payloads.set(sessionId, { id, removed: true });
+        continue;
       }
+      const isNamed =
+        viewer.part || viewer.oversight || [row.creatorId, row.assigneeUserId, row.completedBy].includes(userId);
+      const key = isNamed ? sessionId : `${viewer.role} ${details.remindAt(row, userId)}`;
+      if (!shared.has(key)) shared.set(key, presentFor(row, viewer, details));
+      payloads.set(sessionId, shared.get(key)!);
+    }
     return ({ sessionId }) => payloads.get(sessionId);
   },
 };

@@ -7,7 +7,10 @@ import { createTask } from '../../src/tasks';
 
 /** In the order of their ids, which is the order in which batches reach them. */
 export async function addPeople(ctx, count, prefix = 'p') {
-  const fields = Array.from({ length: count }, (_, at) => ({ name: `Person ${at}`, email: `${prefix}${at}@example.test` }));
+  const fields = Array.from({ length: count }, (_, at) => ({
+    name: `Person ${at}`,
+    email: `${prefix}${at}@example.test`,
+  }));
   return (await ctx.write((tx) => createPeople(tx, fields))).sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 

@@ -24,7 +24,11 @@ async function loadRange(tx: Tx, task: TaskRow, after: string) {
   ].map((rows) => rows.map(({ userId }) => userId));
   const [end] = pages.flatMap((ids) => ids[PARTS_PER_BATCH - 1] ?? []).sort();
   const [partIds, memberIds] = pages.map((ids) => ids.filter((id) => !end || id <= end)) as [string[], string[]];
-  return { end, memberIds: groupId ? await membersAmong(tx, groupId, memberIds) : [], partIds: partIds.filter((id) => id !== soleAssigneeOf(task)) };
+  return {
+    end,
+    memberIds: groupId ? await membersAmong(tx, groupId, memberIds) : [],
+    partIds: partIds.filter((id) => id !== soleAssigneeOf(task)),
+  };
 }
 
 /** Brings the parts of a large task in line with the task as it is now, and then sends it to those who see it. */

@@ -29,7 +29,13 @@ const remind = (tx: Tx, task: TaskRow, userIds: string[], title: string) =>
   notifyAboutTask(tx, SYSTEM, userIds, task, title, { targetType: 'taskReminder' });
 
 /** Reminds those whose time came between `after` and `upTo`, and returns when the next person's comes. */
-async function sendDueReminders(tx: Tx, task: TaskRow, pendingIds: string[], after: number, upTo: number): Promise<number> {
+async function sendDueReminders(
+  tx: Tx,
+  task: TaskRow,
+  pendingIds: string[],
+  after: number,
+  upTo: number,
+): Promise<number> {
   const snoozes = task.hasSnoozes
     ? await tx.db.selectFrom('taskSnoozes').select('userId').where('taskId', '=', task.id).execute()
     : [];
@@ -67,8 +73,7 @@ export const timerJob: Job<{ taskId: string; remindedUpTo?: number; pass?: Pass 
     const { upTo, afterUserId, nextAt: earliest } = pass ?? { upTo: tx.now(), afterUserId: '', nextAt: Infinity };
     const { userIds, next } = await pendingAssignees(tx, task, afterUserId, PEOPLE_PER_RUN);
     const nextAt = Math.min(earliest, await sendDueReminders(tx, task, userIds, remindedUpTo, upTo));
-    if (!next)
-      return schedule(tx, timerJob, { key: taskId, runAt: nextAt, payload: { taskId, remindedUpTo: upTo } });
+    if (!next) return schedule(tx, timerJob, { key: taskId, runAt: nextAt, payload: { taskId, remindedUpTo: upTo } });
     const payload = { taskId, remindedUpTo, pass: { upTo, afterUserId: next, nextAt } };
     await schedule(tx, timerJob, { key: taskId, payload });
   },

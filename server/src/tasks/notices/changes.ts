@@ -61,7 +61,8 @@ export async function notifyOfChange(tx: Tx, before: TaskRow, after: TaskRow, as
   const { actor } = change;
   if (after.listState === 'deleted') return notifyFormerAssignee(tx, actor, before, 'deleted a task of yours');
   if (before.listState === 'deleted') {
-    if (after.assigneeUserId) await notifyAssignees(tx, actor, after, { title: `${actor.name} restored a task of yours` });
+    if (after.assigneeUserId)
+      await notifyAssignees(tx, actor, after, { title: `${actor.name} restored a task of yours` });
     return;
   }
   if (change.keepsWork) return notifyOfReassignment(tx, actor, before, after);

@@ -25,7 +25,12 @@ export const findPart = async (scope: Scope, taskId: string, assigneeId: string)
 /** The ids of a group's next members. The concatenation keeps the planner from walking every group's members in order. */
 export function memberIdsAfter({ db }: Scope, groupId: string, after: string) {
   const id = sql<string>`"userId" || ''`;
-  return db.selectFrom('memberships').select('userId').where('conversationId', '=', groupId).where(id, '>', after).orderBy(id);
+  return db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('conversationId', '=', groupId)
+    .where(id, '>', after)
+    .orderBy(id);
 }
 
 /** A page of the active people who still have this task to do. `next` is where the page after it starts. */
@@ -39,12 +44,18 @@ export async function pendingAssignees(scope: Scope, task: TaskRow, after: strin
     .where('removedAt', 'is', null)
     .orderBy('assigneeId');
   const isUnclaimed = task.groupMode === 'anyone' && !task.assigneeUserId;
-  const page = isUnclaimed ? memberIdsAfter(scope, groupId!, after).limit(size).as('page') : withParts.limit(size).as('page');
+  const page = isUnclaimed
+    ? memberIdsAfter(scope, groupId!, after).limit(size).as('page')
+    : withParts.limit(size).as('page');
   // A leaver's part may not have been removed yet.
   const isMember = sql`and exists (select 1 from memberships where "userId" = users.id and "conversationId" = ${groupId})`;
   const activeId = sql<string | null>`(select id from users where id = page."userId" and status = 'active'
     ${groupId && !isUnclaimed ? isMember : sql``})`;
-  const rows = await scope.db.selectFrom(page).select(['userId', activeId.as('activeId')]).orderBy('userId').execute();
+  const rows = await scope.db
+    .selectFrom(page)
+    .select(['userId', activeId.as('activeId')])
+    .orderBy('userId')
+    .execute();
   return { userIds: rows.flatMap((row) => row.activeId ?? []), next: rows[size - 1]?.userId ?? null };
 }
 

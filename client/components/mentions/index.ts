@@ -1,4 +1,4 @@
-export { contentOf, type MentionDraft } from '@/services/chat/richText';
+export { contentOf } from '@/services/chat/richText';
 export { MentionComposer } from './MentionComposer';
 export { RichText } from './RichText';
 export { EMPTY_DRAFT, useMentionDraft } from '@/hooks/chat/useMentionDraft';

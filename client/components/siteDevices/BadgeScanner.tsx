@@ -9,7 +9,7 @@ const storedFacing = storedValue<Facing>('device:badgeCamera');
 export function BadgeScanner({ onScan }: { onScan(text: string): void }) {
   const [facing, setFacing] = useState(() => storedFacing.read() ?? 'front');
   const [hasFailed, setFailed] = useState(false);
-  function turn() {
+  function switchCamera() {
     const other = facing === 'front' ? 'back' : 'front';
     storedFacing.write(other);
     setFacing(other);
@@ -24,7 +24,7 @@ export function BadgeScanner({ onScan }: { onScan(text: string): void }) {
           <QrCamera facing={facing} onScan={onScan} onFail={() => setFailed(true)} />
         </View>
       )}
-      <Button variant="ghost" icon="cameraswitch" label="Use the other camera" onPress={turn} />
+      <Button variant="ghost" icon="cameraswitch" label="Use the other camera" onPress={switchCamera} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useApiPages } from '@/hooks/useApiQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useConnection } from '@/stores/connection';
 
-export const useMyGroups = () => useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
+const useMyGroups = () => useApiPages(chatRoutes.list, { query: { kind: 'group' } }, { keep: true });
 
 /** Offline, it looks through the groups that are saved on the device. An archived group takes no new work. */
 export function useGroupSearch(typed: string, { withArchived = false } = {}) {

@@ -26,7 +26,7 @@ export function openLink(link: CallLink, isOfferer: boolean, around: Surrounding
   let isClosed = false;
   let steps = Promise.resolve();
 
-  function inTurn(step: () => Promise<unknown>) {
+  function inOrder(step: () => Promise<unknown>) {
     steps = steps
       .then(() => isClosed || step())
       .then(
@@ -63,7 +63,7 @@ export function openLink(link: CallLink, isOfferer: boolean, around: Surrounding
     if (connection.connectionState !== 'failed') return;
     if (!link.peerId) return around.onBroken();
     // One person out of reach must not interrupt the others, so only this link starts again.
-    inTurn(async () => {
+    inOrder(async () => {
       connection.setConfiguration(configuration());
       if (isOfferer) await describe('offer', { iceRestart: true });
     });
@@ -71,13 +71,13 @@ export function openLink(link: CallLink, isOfferer: boolean, around: Surrounding
 
   if (isOfferer) {
     for (const kind of KINDS) connection.addTransceiver(kind, { direction: link.flow });
-    inTurn(() => describe('offer'));
+    inOrder(() => describe('offer'));
   }
 
   return {
     link,
     receive: (signal: CallSignal) =>
-      inTurn(async () => {
+      inOrder(async () => {
         // A candidate that cannot be used leaves the others to be tried.
         if (signal.candidate) await connection.addIceCandidate(signal.candidate).catch(() => {});
         if (!signal.description) return;
@@ -85,7 +85,7 @@ export function openLink(link: CallLink, isOfferer: boolean, around: Surrounding
         sources = signal.sources ?? sources;
         if (signal.description.type === 'offer') await describe('answer');
       }),
-    refreshOwnTracks: () => inTurn(attachOwnTracks),
+    refreshOwnTracks: () => inOrder(attachOwnTracks),
     isConnected: () => connection.connectionState === 'connected',
     incoming: () =>
       connection.getTransceivers().flatMap(({ mid, receiver: { track } }) => {

@@ -37,7 +37,7 @@ export async function pickPhoto(maxEdge = MAX_PHOTO_EDGE): Promise<PickedFile | 
 }
 
 /** A browser without a camera of its own offers a file instead. */
-export async function takePhoto(): Promise<PickedFile | undefined> {
+async function takePhoto(): Promise<PickedFile | undefined> {
   if (!(await duringSystemScreen(() => requestCameraPermissionsAsync())).granted)
     throw new ApiError({
       code: 'forbidden',

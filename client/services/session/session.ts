@@ -9,7 +9,7 @@ import { disarmCookies } from './cookies';
 import { forgetDeviceKey, keptSecret } from '@/services/http/deviceIdentity';
 import { CLIENT_KIND, keepRefreshToken, readRefreshToken } from './refreshToken';
 
-export const ENDING_MESSAGES: Record<string, string | undefined> = {
+const ENDING_MESSAGES: Record<string, string | undefined> = {
   disabled: 'This account is disabled. Ask your administrator.',
   accessEnded: 'Your access has ended. Your sponsor can extend it, unless an administrator revoked it.',
   sessionExpired: 'Your sign-in has expired. Sign in again.',

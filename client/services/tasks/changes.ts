@@ -54,7 +54,7 @@ export function followsRefused(type: TaskChange['type'], { taskId, origin }: Tas
 
 const isFinish = (change: TaskChange) => change.type === 'status' && change.status === 'done';
 
-async function sendInTurn(change: TaskChange): Promise<void> {
+async function sendChange(change: TaskChange): Promise<void> {
   if (isFinish(change) && followsRefused('tick', change))
     throw new ApiError({ code: WAITS_FOR_ANSWER, message: 'It waits for an answer that was not saved.' });
   try {
@@ -76,7 +76,7 @@ function describe(change: TaskChange) {
   };
 }
 
-export const taskOutbox = outboxKind('task', sendInTurn, describe);
+export const taskOutbox = outboxKind('task', sendChange, describe);
 
 /** The changes that are still on their way, by task. */
 export function waitingChanges(entries: OutboxEntry[]): Map<string, TaskChange[]> {

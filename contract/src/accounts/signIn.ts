@@ -81,7 +81,7 @@ export const authRoutes = defineRoutes({
       name: z.string(),
       needsSetup: z.boolean(),
       canMail: z.boolean(),
-      /** Where staff turn about a forgotten work password. */
+      /** The help text about a forgotten work password. */
       passwordHelp: z.string().nullable(),
       /** The web address and the phone apps at which passkeys work. Null if the public URL cannot carry them. */
       passkeys: z.object({ origin: z.string(), ios: z.boolean(), android: z.boolean() }).nullable(),

@@ -22,7 +22,7 @@ export const memberSchema = z.object({
 });
 export type Member = z.output<typeof memberSchema>;
 
-export const groupNameSchema = textSchema(1, 80);
+const groupNameSchema = textSchema(1, 80);
 
 /** All that a directory admin sees of a group. */
 const groupSummarySchema = z.object({ id: idSchema, name: z.string(), archived: z.boolean(), activeAt: instantSchema });

@@ -3,7 +3,7 @@ import { baseSchema, idParams, idSchema, pageOf, pageQuery, textSchema, timeZone
 import { ADMINS_ONLY, MAX_SITES, personSchema } from '../directory';
 import { defineRoutes } from '../route';
 
-export const MAX_LEADS = 20;
+const MAX_LEADS = 20;
 
 const siteSchema = z.object({
   id: idSchema,

@@ -1,7 +1,7 @@
 import { sortKeyOf } from '../folding';
-import type { Task, TaskFilter, Work } from './records';
+import type { Task, Work } from './records';
 import { shiftDay } from './repeats';
-import { isUnfinished, viewerStatus } from './rules';
+import { isUnfinished } from './rules';
 import { personShownIn, PRIORITY_RANKS, sortOf, type TaskSection, type TaskView } from './views';
 
 /** The server's list queries as pure functions, so that a client can place a changed task without asking. */
@@ -11,9 +11,6 @@ export interface ViewContext {
   /** The day, as `YYYY-MM-DD`, on which a moment falls on the viewer's calendar. */
   dayOf(time: number | string): string;
 }
-
-/** In a person's own list, their part of an `everyone` task is what counts. */
-export const statusIn = (filter: TaskFilter, task: Task) => (filter === 'assigned' ? viewerStatus(task) : task.status);
 
 /** The state that a row shows: in a view of a person that person's part, and otherwise the task's own. */
 export const workIn = (view: Pick<TaskView, 'filter' | 'personId'>, task: Task): Work =>

@@ -36,7 +36,7 @@ export async function passwordCounters(scope: Scope, name: string, userId: strin
     : { own: `account:${signInKeyOf(name)}`, userId, network: `network:${networkOf(device.address)}` };
 }
 
-/** Apart from the password's count, which a right password clears. */
+/** Wrong codes are counted apart from wrong passwords, since a right password clears those. */
 export const codeCounters = (userId: string): Counters => ({ own: `code:${userId}`, userId, network: null });
 export const confirmationCounters = (userId: string): Counters => ({ own: `confirm:${userId}`, userId, network: null });
 
@@ -60,7 +60,7 @@ export async function saveCount({ db }: Tx, row: Tables['signInFailures']) {
 const networkKey = ({ network, own }: Counters) => `${network} ${own}`;
 const unlockedKey = (userId: string | null) => `unlocked:${userId}`;
 
-/** Until when the network must wait. Someone who has just slipped once, or was just unlocked, may still try. */
+/** Until when the network must wait. Someone who has mistyped only once, or was just unlocked, may still try. */
 async function networkWaitUntil(scope: Scope, counters: Counters): Promise<number> {
   if (!counters.network) return 0;
   const { failures, until } = await scope.db

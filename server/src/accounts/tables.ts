@@ -12,7 +12,7 @@ export interface SessionRow {
   rotatedAt: number;
   /** When the person last proved who they are, or 0 if that is not known. */
   confirmedAt: number;
-  /** Of the device's key, which every refresh must then show. Empty for a client that has none. */
+  /** The hash of the device's key, which every refresh must then show. Empty for a client that has none. */
   deviceHash: string;
   deviceName: string;
   address: string;
@@ -27,7 +27,7 @@ export interface SessionRow {
   closedAt: number | null;
   /** The site device that it was made on, until that device has handed in all the work that was left there. */
   siteDeviceId: string | null;
-  /** The person's credentials have been replaced since, so work that was left on that device waits for their word. */
+  /** The person's credentials have been replaced since, so work that was left on that device is returned rather than sent. */
   isDoubted: Flag;
   createdAt: number;
   expiresAt: number;

@@ -33,7 +33,7 @@ export function changePeople(ctx: Context, actor: UserActor, userIds: string[], 
   return actOnEach(ctx, items, plan, (tx, updates) => applyAccountUpdates(tx, actor, updates));
 }
 
-/** An admin's word on whether someone on a list is this account's owner. It says whether it changed anything. */
+/** Applies an admin's decision on whether someone on a list owns this account. Returns whether anything changed. */
 export async function settleReview(tx: Tx, actor: UserActor, holder: UserRow, review: ReviewDecision) {
   const { decision, email, name, hasLeft } = review;
   if (decision === 'newPerson' && holder.email === null && holder.status === 'disabled') return false;

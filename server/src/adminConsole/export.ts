@@ -21,7 +21,7 @@ const exported = (ctx: Context, filter: PeopleFilter) =>
 
 type Exported = InferResult<ReturnType<typeof exported>>[number];
 
-/** An import reads the first seven and the last three. */
+/** The staff import reads the first seven columns and the last three. */
 const COLUMNS: Record<string, (user: Exported) => string | null> = {
   'E-mail': (user) => user.email,
   Name: (user) => user.name,

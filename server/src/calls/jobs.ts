@@ -21,7 +21,7 @@ export const ringOutJob: Job<string> = {
 export const scheduleRingOut = (tx: Tx, callId: string) =>
   schedule(tx, ringOutJob, { key: `${callId}:${tx.now()}`, runAt: tx.now() + RING_MS, payload: callId });
 
-/** Pings are counted rather than timed, so that the server's own downtime drops nobody. Before media, the wait outlasts a ring. */
+/** Pings are counted rather than timed, so that the server's own downtime drops nobody. Before media is set up, the wait is longer than a call rings. */
 const isLost = ({ unansweredPings, line }: AttendeeRow) => unansweredPings >= (line ? 3 : 9);
 
 export const pingJob: Job<string> = {

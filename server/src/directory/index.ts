@@ -21,7 +21,7 @@ export { applyStaffChanges, batchesOfChanges, formerIdentity } from './import/ch
 export * from './import/entry';
 export { applyStaffRecord } from './import/staffRecord';
 export { wordOf } from './import/staffWords';
-export { planStaff, reasonToHold, type StaffPlan } from './import/plan';
+export { planStaff, reasonToHold } from './import/plan';
 export { findSamePerson } from './samePerson';
 export type { RegionRow, SiteRow, UserRow } from './tables';
 export { requireSignInName, requireValidProfile } from './validation';

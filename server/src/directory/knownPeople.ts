@@ -58,7 +58,7 @@ export class KnownPeople {
     return this.byAddress.get(key) ?? this.byUsernameKey.get(key);
   }
 
-  /** The exact match alone, if there is one. A store from 0.1.0 may hold twins such as 777 and 00777. */
+  /** The exact match alone, if there is one. A store from 0.1.0 may hold both 777 and 00777. */
   withEmployeeId(employeeId: string | undefined): UserRow[] {
     const alike = (employeeId && this.byEmployeeKey.get(employeeKeyOf(employeeId))) || [];
     const exact = alike.find((user) => user.employeeId === employeeId);

@@ -10,7 +10,7 @@ const MAX_PARTS_LENGTH = 280;
 /** Sorts after all text that starts with the prefix. */
 export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;
 
-export const wordsOf = (text: string) => foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+const wordsOf = (text: string) => foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 export const distinctWordsOf = (text: string) => [...new Set(wordsOf(text))];
 const tailsOf = (word: string) => [...word].map((_, at, characters) => characters.slice(at).join(''));
 

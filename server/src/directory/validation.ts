@@ -32,7 +32,7 @@ export async function requireValidProfile(tx: Tx, changes: PersonChanges, before
   if (username) requireOwn(await findBySignInName(tx, username), before, 'username', 'username');
   if (employeeId) {
     const owners = await tx.db.selectFrom('users').selectAll().where(hasEmployeeId(employeeId)).execute();
-    // Twins from 0.1.0, such as 777 and 00777, may each be respelt.
+    // A store from 0.1.0 may hold both 777 and 00777. Either may change its case or leading zeros.
     const isTwin = owners.some(({ id }) => id === before?.id);
     for (const owner of owners.filter((it) => !isTwin || it.employeeId === employeeId))
       requireOwn(owner, before, 'employeeId', 'employee number');

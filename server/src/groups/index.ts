@@ -17,7 +17,6 @@ export {
   activeMemberIds,
   activeMembers,
   emptyGroupIds,
-  findJoinedGroup,
   groupIdsOf,
   groupIdsOfPeople,
   groupsWithoutAdmin,
@@ -27,7 +26,7 @@ export {
   movedOutAt,
   rolesIn,
 } from './queries';
-export type { GroupRow, JoinedGroup } from './tables';
+export type { JoinedGroup } from './tables';
 
 export const groups: Feature = {
   routes,

@@ -55,7 +55,7 @@ async function saveLink(tx: Tx, actor: TokenActor, user: UserRow, resource: Reso
   return { ...user, ...link };
 }
 
-/** Someone who is already here is taken on if they are surely the same person. */
+/** An existing account is linked to the provider if it is surely the same person's. */
 export async function createScimUser(tx: Tx, actor: TokenActor, resource: Resource): Promise<ScimPerson> {
   await tx.lock('admins');
   const entry = await staffEntryOf(tx, { active: true, ...resource });

@@ -4,7 +4,7 @@ import { forbidden, hashToken, notFound, notSignedIn, type Scope, type UserActor
 import { accessLedSite, loadSiteLeads } from '../sites';
 import { peopleLeadsMayHelp } from './queries';
 
-export const lockDevice = (scope: Scope, id: string) => scope.lock(`siteDevice:${id}`);
+const lockDevice = (scope: Scope, id: string) => scope.lock(`siteDevice:${id}`);
 
 /** For the site's leads and directory admins. */
 export async function accessDevice(scope: Scope, actor: UserActor, params: { id: string; deviceId: string }) {

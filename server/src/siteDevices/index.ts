@@ -10,7 +10,7 @@ import { helpHandlers } from './routes/help';
 import { leftWorkHandlers } from './routes/leftWork';
 import { signInHandlers } from './routes/signIn';
 
-export { enrolDevice, offerEnrolment } from './actions/devices';
+export { offerEnrolment } from './actions/devices';
 
 /** A mover keeps their PIN, which from now on works at the new site only. */
 const endMoversPinSignIns = peopleChanged.listen(async (tx, { changes }) => {

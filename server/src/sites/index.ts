@@ -4,6 +4,6 @@ import { routes } from './routes';
 
 export { accessLedSite } from './access';
 export { addRegionLeads, addSiteLeads } from './actions/leads';
-export { ledSiteIds, loadRegionLeads, loadSite, loadSiteLeads, openSites } from './queries';
+export { ledSiteIds, loadSiteLeads, openSites } from './queries';
 
 export const sites: Feature = { routes, listeners };

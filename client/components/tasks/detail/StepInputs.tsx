@@ -17,7 +17,7 @@ interface Props {
 
 const PHOTO_SIZE = 104;
 
-export function OutOfRange({ step, value, note }: { step: ChecklistItem; value: number; note?: string }) {
+function OutOfRange({ step, value, note }: { step: ChecklistItem; value: number; note?: string }) {
   return (
     <View role="alert" className="flex-row items-center gap-1">
       <Icon name="warning" size={16} color="danger" />

@@ -6,7 +6,7 @@ import { useLeavers } from '@/hooks/tasks/useHandover';
 import { useTransferTasks } from '@/hooks/tasks/useTransferTasks';
 import { countOf } from '@/utils/text';
 
-export function LeaverCard({ person, unfinished }: { person: PersonRef; unfinished: number }) {
+function LeaverCard({ person, unfinished }: { person: PersonRef; unfinished: number }) {
   const [isChoosing, setChoosing] = useState(false);
   const transfer = useTransferTasks(person);
   return (

@@ -23,7 +23,7 @@ import { accessTicket } from '../sessions/tickets';
 import type { PasskeyRow } from '../tables';
 import { admit, nextStep } from './signIn';
 
-export async function accessPasskey(scope: Scope, actor: UserActor, id: string): Promise<PasskeyRow> {
+async function accessPasskey(scope: Scope, actor: UserActor, id: string): Promise<PasskeyRow> {
   const passkey = (await passkeysOf(scope, actor.id)).find((own) => own.id === id);
   if (!passkey) throw notFound('passkey');
   return passkey;

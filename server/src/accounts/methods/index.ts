@@ -24,7 +24,7 @@ export interface SignInMethod {
   checkPassword?(ctx: Context, user: UserRow, password: string): Promise<PasswordVerdict>;
   /** Whether another system locks the account by its own count of wrong passwords. */
   countsFailures?: boolean;
-  /** For a password that Muster cannot reset: what the admin wrote about where to turn. */
+  /** For a password that Muster cannot reset: the help text that the admin wrote. */
   passwordHelp?(scope: Scope): Promise<string | undefined>;
 }
 
@@ -41,7 +41,7 @@ export const methodOf = (scope: Scope, user: Pick<UserRow, 'signInMethod'>) =>
 
 export const DEFAULT_PASSWORD_HELP = 'Ask your IT helpdesk to reset it.';
 
-/** Where staff turn about a forgotten work password, or null if nobody has one. */
+/** The help text about a forgotten work password, or null if nobody has such a password. */
 export async function workPasswordHelp(scope: Scope): Promise<string | null> {
   const texts = [];
   for (const method of allMethods(scope)) {

@@ -31,7 +31,7 @@ export async function deliverTokens(
   const maxAge = session.isShared ? undefined : Math.round((lifetimeMs + LINGER_MS) / SECOND);
   const filesToken = await signToken(scope, 'files', session.id, lifetimeMs);
   reply.setCookie(REFRESH_COOKIE, refreshToken, { ...options(scope, '/auth'), maxAge });
-  // A site device must be able to erase this one without a network. The other is useless without the device's key.
+  // A site device must be able to erase the files cookie offline. The refresh cookie is useless without the device's key.
   reply.setCookie(FILES_COOKIE, filesToken, { ...options(scope, '/files'), maxAge, httpOnly: !siteSignIn });
   return signedIn;
 }

@@ -2,12 +2,12 @@ import { MAX_VIDEOS } from '@muster/contract';
 
 /** Chooses the feeds that one person receives: those who speak, then those who spoke last, then the first to join. */
 export class Stage {
-  #turn = 0;
-  /** `turn` is when the feed last began or stopped speaking, and 0 if it never has. */
-  #feeds = new Map<number, { isSpeaking: boolean; turn: number }>();
+  #changes = 0;
+  /** `lastChange` numbers the moment at which the feed last began or stopped speaking, and is 0 if it never has. */
+  #feeds = new Map<number, { isSpeaking: boolean; lastChange: number }>();
 
   add(feed: number) {
-    if (!this.has(feed)) this.#feeds.set(feed, { isSpeaking: false, turn: 0 });
+    if (!this.has(feed)) this.#feeds.set(feed, { isSpeaking: false, lastChange: 0 });
   }
 
   has(feed: number) {
@@ -19,13 +19,16 @@ export class Stage {
   }
 
   setSpeaking(feed: number, isSpeaking: boolean) {
-    if (this.has(feed)) this.#feeds.set(feed, { isSpeaking, turn: ++this.#turn });
+    if (this.has(feed)) this.#feeds.set(feed, { isSpeaking, lastChange: ++this.#changes });
   }
 
   /** Among speakers the earliest keeps their place, so nobody is cut off in mid-sentence. */
   chosen(): number[] {
     return [...this.#feeds]
-      .sort(([, a], [, b]) => +b.isSpeaking - +a.isSpeaking || (a.isSpeaking ? a.turn - b.turn : b.turn - a.turn))
+      .sort(
+        ([, a], [, b]) =>
+          +b.isSpeaking - +a.isSpeaking || (a.isSpeaking ? a.lastChange - b.lastChange : b.lastChange - a.lastChange),
+      )
       .slice(0, MAX_VIDEOS)
       .map(([feed]) => feed);
   }

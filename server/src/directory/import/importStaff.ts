@@ -34,7 +34,7 @@ async function findAbsent({ db }: Scope, file: StaffFile, outcomes: StaffOutcome
     [...mistaken, ...inReview].flatMap(({ employeeId }) => (employeeId ? employeeKeyOf(employeeId) : [])),
   );
 
-  // Someone who has only a username can be on a list in no other way than this.
+  // For someone with neither an address nor an employee ID, a line with a mistake can name only their username.
   const usernames = new Set(mistaken.flatMap(({ username }) => (username ? signInKeyOf(username) : [])));
 
   const absent: Leaver[] = [];
@@ -67,7 +67,7 @@ function reportOn(file: StaffFile, plan: StaffPlan, wholeList?: boolean) {
 
 async function planImport(ctx: Context, file: StaffFile, { actor, wholeList }: ListOptions) {
   await finishImport(ctx);
-  // To be on the whole list is to work here, unless the line says otherwise.
+  // On a whole staff list, a line without a status means that the person is active.
   if (wholeList) for (const entry of file.entries) entry.status ??= 'active';
   const plan = await planStaff(ctx, file.entries, {
     source: 'import',

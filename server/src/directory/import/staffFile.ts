@@ -72,7 +72,7 @@ export async function readStaffFile(bytes: Buffer, options: FileOptions) {
 
   const entries: StaffEntry[] = [];
   const lines: number[] = [];
-  /** Those whom a line with a mistake names. It does not make them absent. */
+  /** The people named on lines with a problem. They are not disabled as absent. */
   const unread: StaffEntry[] = [];
   const unsplitLines = problems.map(({ line }) => line);
   for await (const batch of yieldingBatches(rows)) {

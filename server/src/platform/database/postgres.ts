@@ -49,7 +49,7 @@ function createPool(options: pg.PoolConfig, log: Logger) {
     keepAlive: true,
   });
   pool.on('error', (error) => log.warn({ reason: error.message }, 'database connection lost'));
-  // A connection that drops while in use fails its query; unheard, the same error would end the process.
+  // A connection that drops while in use fails its query; without a listener, the same error would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   return pool;
 }

@@ -21,7 +21,7 @@ export interface Snapshot {
 export const SNAPSHOT_BATCH_SIZE = 1000;
 
 export interface WriteOptions {
-  /** One batch of long work, for which no request should have to wait twice. */
+  /** Marks one batch of long work, so that no request has to wait for more than one such batch. */
   isBulk?: boolean;
 }
 

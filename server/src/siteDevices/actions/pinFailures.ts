@@ -9,7 +9,7 @@ import { updateDevice } from './devices';
 
 const BLOCK_MS = 3650 * DAY;
 const REMEMBER_MS = 30 * DAY;
-/** People who failed on one device and did not get in afterwards. Slips at a change of shift stay far below it. */
+/** People who failed on one device and did not get in afterwards. Typing mistakes at a change of shift stay far below it. */
 const MANY_PEOPLE = 10;
 const DEVICE_WINDOW_MS = 15 * MINUTE;
 const DEVICE_WAIT_MS = 30 * SECOND;

@@ -113,7 +113,7 @@ async function acceptLead(tx: Tx, actor: UserActor, siteId: string, user?: UserR
   return true;
 }
 
-/** Takes the pairs that the admin saw rather than suggesting again, so nobody unseen becomes a lead. */
+/** Takes the pairs that the admin saw rather than suggesting again, so only people whom the admin reviewed become leads. */
 export async function acceptLeads(ctx: Context, actor: UserActor, leads: { siteId: string; userId: string }[]) {
   await requireRecentAuth(ctx, actor);
   let accepted = 0;

@@ -26,7 +26,7 @@ interface StatusRequest extends ChangeBasis {
 type StatusChange = Pick<Change, 'actor' | 'origin' | 'reason'> & { cause?: CancelCause };
 
 /** Work as it is after a change of status. Starting work that was sent back keeps the reason in view. */
-export function withStatus(tx: Tx, task: TaskRow, work: WorkColumns, status: TaskStatus, change: StatusChange) {
+function withStatus(tx: Tx, task: TaskRow, work: WorkColumns, status: TaskStatus, change: StatusChange) {
   if (isUnfinished(status)) return { ...(isUnfinished(work.status) ? workOf(work) : NOT_STARTED), status };
   const { actor, cause = null, reason } = change;
   const completedAt = timeOfChange(tx, change.origin, task.createdAt);

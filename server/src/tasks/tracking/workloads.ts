@@ -9,7 +9,7 @@ import { partRunsOf, type PartRun, type SizedTask } from './partRuns';
 import { periodOf, type Period } from './period';
 
 const UNCLAIMED = '';
-const HOLDINGS_PER_BATCH = 10_000;
+const COUNTS_PER_BATCH = 10_000;
 
 async function trackedParts(scope: Scope, actor: UserActor, { filter, groupId }: WorkloadScope, period: Period) {
   if (filter === 'published') return publishedParts(scope, actor, period);
@@ -20,31 +20,31 @@ async function trackedParts(scope: Scope, actor: UserActor, { filter, groupId }:
 }
 
 /** One person's or group's figures. Published work also keeps the group that was asked, and its publication if wanted. */
-type Holding = Pick<PartRun, 'publication'> & { holderId: string; askedId: string; figures: Figures };
+type AssigneeCount = Pick<PartRun, 'publication'> & { assigneeId: string; askedId: string; figures: Figures };
 
 /**
  * Counts parts, so an `everyone` task counts once for each member, and a finish stays with whoever made it. An
- * unclaimed task is held by its group.
+ * unclaimed task counts for its group.
  */
-async function countByHolder(scope: Scope, actor: UserActor, tracked: WorkloadScope) {
+async function countByAssignee(scope: Scope, actor: UserActor, tracked: WorkloadScope) {
   const period = periodOf(tracked, scope.now());
   const count = figureColumns(scope.now(), period);
   const asked = sql.ref(tracked.filter === 'published' ? 'audienceId' : 'assigneeId');
-  const holdings = new Map<string, Holding>();
+  const counts = new Map<string, AssigneeCount>();
   const groupIds = new Set<string | null>();
   for await (const run of await trackedParts(scope, actor, tracked, period)) {
     for (const task of run.tasks) groupIds.add(task.assigneeGroupId);
     const publication = tracked.by === 'publication' ? run.publication : undefined;
-    const query = sql<Figures & Pick<Holding, 'holderId' | 'askedId'>>`select "assigneeId" as "holderId",
+    const query = sql<Figures & Pick<AssigneeCount, 'assigneeId' | 'askedId'>>`select "assigneeId",
       ${asked} as "askedId", ${count(...FIGURES)} from "taskParts" where ${run.parts} group by 1, 2`;
     for (const row of (await query.execute(scope.db)).rows) {
-      const { holderId, askedId } = row;
-      const key = [holderId, askedId, publication?.id].join();
-      const figures = addTo(holdings.get(key)?.figures ?? noFigures(), row);
-      holdings.set(key, { holderId, askedId, publication, figures });
+      const { assigneeId, askedId } = row;
+      const key = [assigneeId, askedId, publication?.id].join();
+      const figures = addTo(counts.get(key)?.figures ?? noFigures(), row);
+      counts.set(key, { assigneeId, askedId, publication, figures });
     }
   }
-  return { holdings: [...holdings.values()], groupIds };
+  return { counts: [...counts.values()], groupIds };
 }
 
 async function loadSites({ db }: Scope) {
@@ -77,29 +77,29 @@ async function rankLines(scope: Scope, actor: UserActor, tracked: WorkloadScope)
   const { by, siteId, regionId, personId } = tracked;
   if (by === 'publication' && tracked.filter !== 'published')
     throw invalid('Only published work can be grouped by publication.', 'by');
-  const { holdings, groupIds } = await countByHolder(scope, actor, tracked);
+  const { counts, groupIds } = await countByAssignee(scope, actor, tracked);
   const picksPeople = !!tracked.q || tracked.reports;
   const needsSites = by === 'site' || by === 'region' || !!siteId || !!regionId;
   const sites = needsSites ? await loadSites(scope) : undefined;
-  const toLookUp = holdings.filter(({ askedId }) => picksPeople || (sites && !sites.has(askedId)));
-  const siteIdOf = await sitesOfPeople(scope, actor.id, [...new Set(toLookUp.map((it) => it.holderId))], tracked);
+  const toLookUp = counts.filter(({ askedId }) => picksPeople || (sites && !sites.has(askedId)));
+  const siteIdOf = await sitesOfPeople(scope, actor.id, [...new Set(toLookUp.map((it) => it.assigneeId))], tracked);
 
   const lines = new Map<string, Line>();
-  for await (const batch of yieldingBatches(holdings, HOLDINGS_PER_BATCH)) {
-    for (const { holderId, askedId, publication, figures } of batch) {
-      const isGroup = groupIds.has(holderId);
+  for await (const batch of yieldingBatches(counts, COUNTS_PER_BATCH)) {
+    for (const { assigneeId, askedId, publication, figures } of batch) {
+      const isGroup = groupIds.has(assigneeId);
       // A site and its group share an id.
-      const site = sites?.get(askedId) ?? sites?.get(siteIdOf.get(holderId) ?? '');
+      const site = sites?.get(askedId) ?? sites?.get(siteIdOf.get(assigneeId) ?? '');
       const places = {
         site: { id: site?.id ?? NO_PLACE, name: site?.name ?? 'No site' },
         region: { id: site?.regionId ?? NO_PLACE, name: site?.region ?? 'No region' },
         publication: publication ?? null,
         person: null,
       };
-      if (picksPeople && !siteIdOf.has(holderId)) continue;
-      if (personId && personId !== (isGroup ? 'nobody' : holderId)) continue;
+      if (picksPeople && !siteIdOf.has(assigneeId)) continue;
+      if (personId && personId !== (isGroup ? 'nobody' : assigneeId)) continue;
       if ((siteId && siteId !== places.site.id) || (regionId && regionId !== places.region.id)) continue;
-      const id = places[by]?.id ?? (isGroup ? UNCLAIMED : holderId);
+      const id = places[by]?.id ?? (isGroup ? UNCLAIMED : assigneeId);
       lines.set(id, { id, place: places[by], figures: addTo(lines.get(id)?.figures ?? noFigures(), figures) });
     }
   }

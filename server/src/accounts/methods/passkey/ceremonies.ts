@@ -108,7 +108,7 @@ const unknownPasskey = () =>
 
 export type UsedPasskey = (tx: Tx, ownerId?: string) => Promise<UserRow>;
 
-/** Checks the signature, and returns how to use it up in the transaction that acts on it. That gives its owner. */
+/** Checks the signature. Returns a function that spends the challenge in a transaction and gives the passkey's owner. */
 export async function verifyAssertion(ctx: Context, assertion: PasskeyAssertion): Promise<UsedPasskey> {
   const { expected, spendChallenge } = expectations(ctx, 'use');
   const stored = await ctx.db

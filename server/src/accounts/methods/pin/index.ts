@@ -52,7 +52,7 @@ export async function replaceBadge({ db }: Tx, userId: string): Promise<string> 
   return badge;
 }
 
-/** Whoever had the old way in may still hold a sign-in's sealing key, so work sealed with it needs its author's word. */
+/** Whoever had the old way in may still hold a sign-in's sealing key, so work sealed with it is returned rather than sent. */
 export const doubtSiteSignIns = ({ db }: Tx) =>
   db.updateTable('sessions').set({ isDoubted: 1 }).where('siteDeviceId', 'is not', null);
 

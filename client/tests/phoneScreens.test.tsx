@@ -52,6 +52,7 @@ test('a menu opens within a sheet, puts the keyboard away, and closes once', asy
   // Android gives Back to the topmost modal.
   if (Platform.OS === 'android') screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose();
   else await press('Remove', 'menuitem');
+  expect(onClose).toHaveBeenCalledTimes(1);
   screen.unmount();
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -1,11 +1,22 @@
 // react-native-incall-manager's choice of where a call is heard, as its Android and iOS sources have it.
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 export const audio = { connected: [], media: 'audio', chosen: undefined };
 
+// From Android 12, a Bluetooth headset is hidden from an app that has not been allowed to connect to it.
+let seesBluetooth = Platform.OS !== 'android';
+if (Platform.OS === 'android') {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  jest.spyOn(PermissionsAndroid, 'request').mockImplementation(async (permission) => {
+    seesBluetooth ||= permission === PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT;
+    return PermissionsAndroid.RESULTS.GRANTED;
+  });
+}
+const isAvailable = (route) => audio.connected.includes(route) && (route !== 'BLUETOOTH' || seesBluetooth);
+
 export const heardOn = () =>
   audio.chosen ??
-  ['BLUETOOTH', 'WIRED_HEADSET'].find((headset) => audio.connected.includes(headset)) ??
+  ['BLUETOOTH', 'WIRED_HEADSET'].find(isAvailable) ??
   (audio.media === 'video' ? 'SPEAKER_PHONE' : 'EARPIECE');
 
 export const fakeCallAudio = {
@@ -18,5 +29,5 @@ export const fakeCallAudio = {
     else if (Platform.OS === 'android') audio.chosen = 'EARPIECE';
     else Object.assign(audio, { media: 'audio', chosen: undefined });
   },
-  chooseAudioRoute: async (route) => audio.connected.includes(route) && (audio.chosen = route),
+  chooseAudioRoute: async (route) => isAvailable(route) && (audio.chosen = route),
 };

@@ -5,7 +5,14 @@ require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = require('@gorhom/bottom-sheet/mock');
+  // The real one animates away when it is unmounted, and then reports a dismissal.
+  class BottomSheetModal extends mock.BottomSheetModal {
+    componentWillUnmount = () => this.props.onDismiss?.();
+  }
+  return { __esModule: true, ...mock, BottomSheetModal };
+});
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));

@@ -19,7 +19,7 @@ import { sites } from './sites';
 import { tasks } from './tasks';
 import { workCredentials } from './workCredentials';
 
-/** In dependency order, which is also the order in which their listeners run. */
+/** Their listeners run in this order. */
 export const features: Feature[] = [
   audit,
   files,

@@ -72,7 +72,7 @@ export async function createHttpServer(ctx: Context, { authenticator, authentica
   }
 
   /** Runs before the body is read, so a stranger cannot make the server parse or store anything. */
-  async function admit({ route, filesCookie }: RouteHandler, request: FastifyRequest) {
+  async function checkCaller({ route, filesCookie }: RouteHandler, request: FastifyRequest) {
     for (const feature of ctx.features) feature.screenRequest?.(ctx, request.headers);
     if (route.access === 'public') return route.method === 'GET' ? undefined : limits.countAddress(request.ip);
     const bearer = request.headers.authorization?.replace(/^Bearer /i, '');
@@ -108,7 +108,7 @@ export async function createHttpServer(ctx: Context, { authenticator, authentica
     app.route({
       method: route.method,
       url: route.path,
-      onRequest: (request) => admit(handler, request),
+      onRequest: (request) => checkCaller(handler, request),
       errorHandler: (error, request, reply) => refuse(error, request, reply, protocol),
       async handler(request, reply) {
         reply.header('cache-control', 'no-store').status(route.status ?? 200);

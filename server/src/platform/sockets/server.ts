@@ -77,13 +77,13 @@ export async function attachSockets(http: HttpServer, ctx: Context, { authentica
     }
   }
 
-  async function admit({ handshake: { auth, headers } }: Socket) {
+  async function checkCaller({ handshake: { auth, headers } }: Socket) {
     for (const feature of ctx.features) feature.screenRequest?.(ctx, headers);
     return authenticator.byToken(ctx, typeof auth.token === 'string' ? auth.token : '', 'access');
   }
 
   io.use((socket, next) => {
-    admit(socket).then(
+    checkCaller(socket).then(
       (actor) => {
         socket.data = { actor, streamsVersion: 0, streams: new Set() } satisfies SocketData;
         next();

@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { ScrollView } from 'react-native';
 import { CountBadge, Icon, Text, Touchable, View, type IconName } from '@/components/ui';
 import { useTabBadges } from '@/hooks/shell/useTabBadges';
+import { useMe } from '@/hooks/useMe';
 import { useWide } from '@/hooks/useWide';
 import { useIsSiteDevice } from '@/stores/siteDevice';
 import { MORE, useDestinations, type Destination } from './destinations';
@@ -51,6 +52,7 @@ function Bar({ navigation, insets, section, hasDetail }: BottomTabBarProps & { s
   const wide = useWide();
   const destinations = useDestinations();
   const badges = useTabBadges();
+  const me = useMe();
   const [isSiteDevice, leaveLabel] = [useIsSiteDevice(), useLeaveLabel()];
   const underMore = destinations.some(({ name, place }) => name === section && place === 'more');
   const current = !wide && underMore ? MORE.name : section;
@@ -70,6 +72,11 @@ function Bar({ navigation, insets, section, hasDetail }: BottomTabBarProps & { s
   return wide ? (
     <View role="navigation" className="w-24 bg-base" style={{ paddingTop: insets.top + 4 }}>
       <ScrollView>{destinations.map(item)}</ScrollView>
+      {isSiteDevice && (
+        <Text size="label" numberOfLines={2} className="border-t border-hairline px-1 pt-2 text-center">
+          {me.name}
+        </Text>
+      )}
       <Item label={leaveLabel} icon={isSiteDevice ? 'switch-account' : 'logout'} onPress={signOutWithWarning} />
     </View>
   ) : (

@@ -106,14 +106,11 @@ export function SiteDevicesPage() {
   const add = () => setSheet('add');
   const close = () => (setSheet(undefined), refetchSiteDevices());
   return (
-    <Screen
-      header={
-        <PageHeader title="Site devices" back="/settings">
-          {devices.items.length > 0 && <IconButton name="add" label="Add a device" onPress={add} />}
-        </PageHeader>
-      }
-    >
+    <Screen header={<PageHeader title="Site devices" subtitle={devices.data?.pages[0]?.siteName} back="/settings" />}>
       <ColumnBody>
+        {devices.items.length > 0 && (
+          <Button icon="add" label="Add a device" className="mx-4 mb-2 mt-1 self-start" onPress={add} />
+        )}
         <PagedList
           query={devices}
           items={devices.items}

@@ -67,38 +67,40 @@ function PeopleToHelp({ siteId, linked }: { siteId: string; linked: string }) {
   const people = usePeopleToHelp(siteId, typed);
   const [chosen, setChosen] = useState<HelpedPerson>();
   const person = people.items.find(({ id }) => id === chosen?.id) ?? chosen;
+  const header = (
+    <PageHeader title="Help someone sign in" subtitle={people.data?.pages[0]?.siteName} back="/settings" />
+  );
   return (
-    <ColumnBody>
-      <View className="px-4 pb-2">
-        <SearchField placeholder="Name or username" value={typed} onChangeText={setTyped} />
-      </View>
-      <PagedList
-        query={people}
-        items={people.items}
-        empty={{
-          icon: 'person-search',
-          title: 'Nobody to show',
-          message: 'Leads, managers, and people with an address, a work account or a second factor go to the helpdesk.',
-        }}
-        renderItem={({ item }) => (
-          <Row
-            title={item.name}
-            subtitle={describe(item)}
-            leading={<Avatar of={item} />}
-            onPress={() => setChosen(item)}
-          />
-        )}
-      />
-      {person && <HelpSheet siteId={siteId} person={person} onClose={() => setChosen(undefined)} />}
-    </ColumnBody>
+    <Screen header={header}>
+      <ColumnBody>
+        <View className="px-4 pb-2">
+          <SearchField placeholder="Name or username" value={typed} onChangeText={setTyped} />
+        </View>
+        <PagedList
+          query={people}
+          items={people.items}
+          empty={{
+            icon: 'person-search',
+            title: 'Nobody to show',
+            message:
+              'Leads, managers, and people with an address, a work account or a second factor go to the helpdesk.',
+          }}
+          renderItem={({ item }) => (
+            <Row
+              title={item.name}
+              subtitle={describe(item)}
+              leading={<Avatar of={item} />}
+              onPress={() => setChosen(item)}
+            />
+          )}
+        />
+        {person && <HelpSheet siteId={siteId} person={person} onClose={() => setChosen(undefined)} />}
+      </ColumnBody>
+    </Screen>
   );
 }
 
 export function SiteHelpPage() {
   const { id, q = '' } = useLocalSearchParams<{ id: string; q?: string }>();
-  return (
-    <Screen header={<PageHeader title="Help someone sign in" back="/settings" />}>
-      <PeopleToHelp key={id + q} siteId={id} linked={q} />
-    </Screen>
-  );
+  return <PeopleToHelp key={id + q} siteId={id} linked={q} />;
 }

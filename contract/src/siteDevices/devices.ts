@@ -30,7 +30,7 @@ export const siteDeviceRoutes = defineRoutes({
     summary: "A site's devices, for its leads and directory admins",
     params: idParams,
     query: pageQuery,
-    response: pageOf(siteDeviceSchema),
+    response: pageOf(siteDeviceSchema).extend({ siteName: z.string() }),
   },
   create: {
     method: 'POST',

@@ -23,7 +23,7 @@ export const siteHelpRoutes = defineRoutes({
     summary: "The people whom the site's leads may help to sign in, if the policy allows it",
     params: idParams,
     query: pageQuery.extend({ q: textSchema(0, 100).default('') }),
-    response: pageOf(helpedPersonSchema),
+    response: pageOf(helpedPersonSchema).extend({ siteName: z.string() }),
   },
   unlock: { ...onPerson, path: '/sites/:id/people/:userId/unlock', summary: 'Forgets their wrong PINs and passwords' },
   issueSlip: {

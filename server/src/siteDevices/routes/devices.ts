@@ -7,8 +7,9 @@ import { listDevices } from '../queries';
 
 export const deviceHandlers = [
   onRoute(siteDeviceRoutes.list, async ({ ctx, actor, params, query }) => {
-    const page = await listDevices(ctx, (await accessLedSite(ctx, actor, params.id)).id, query);
-    return { ...page, items: page.items.map(presentDevice) };
+    const site = await accessLedSite(ctx, actor, params.id);
+    const page = await listDevices(ctx, site.id, query);
+    return { ...page, items: page.items.map(presentDevice), siteName: site.name };
   }),
   onRoute(siteDeviceRoutes.create, ({ ctx, actor, params, body }) =>
     ctx.write((tx) => offerEnrolment(tx, actor, params.id, body)),

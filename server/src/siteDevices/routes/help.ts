@@ -7,8 +7,9 @@ import { listPeopleToHelp } from '../queries';
 
 export const helpHandlers = [
   onRoute(siteHelpRoutes.list, async ({ ctx, actor, params, query }) => {
-    const page = await listPeopleToHelp(ctx, (await accessSiteToHelp(ctx, actor, params.id)).id, query);
-    return { ...page, items: page.items.map(presentHelpedPerson) };
+    const site = await accessSiteToHelp(ctx, actor, params.id);
+    const page = await listPeopleToHelp(ctx, site.id, query);
+    return { ...page, items: page.items.map(presentHelpedPerson), siteName: site.name };
   }),
 
   onRoute(siteHelpRoutes.unlock, ({ ctx, actor, params }) =>

@@ -14,7 +14,7 @@ import {
   text,
   webServer,
 } from './support/browser';
-import { comment, takePhoto } from './support/tasks';
+import { attach, comment, takePhoto } from './support/tasks';
 
 const RECALL = 'Recall: pull oat bars';
 const appears = (page, name, role = 'button') => control(page, name, role).first().waitFor();
@@ -62,8 +62,16 @@ test(
       await press(priyas, kind, 'tab');
       if (kind === 'Number') await field(priyas, 'Highest').fill('40');
     }
+    await attach(priyas, 'lots.txt');
+    // The answer is lost, and she corrects the task before she tries again.
+    const loseAnswer = (route) => route.fetch().then(() => route.abort());
+    await priyas.route('**/publications', loseAnswer, { times: 1 });
+    await press(priyas, 'Publish');
+    await see(priyas, 'No connection');
+    await press(priyas, 'High', 'tab');
     await press(priyas, 'Publish');
     await appears(priyas, 'Done: 0 of 2');
+    expect(await priya.all(publicationRoutes.list)).toMatchObject([{ priority: 'high' }]);
 
     // She adds a site for all, while somebody else's change to another field survives.
     const [publication] = await priya.all(publicationRoutes.list);
@@ -81,6 +89,7 @@ test(
     // The site lead gives her site's copy to a worker, who does it.
     await press(anas, new RegExp(`^${RECALL},`));
     await see(anas, 'Lot 2291 only.');
+    await see(anas, 'lots.txt');
     await press(anas, 'Give to…');
     await press(anas, /Omar Said/);
     await see(priyas, 'Omar Said');
@@ -97,6 +106,9 @@ test(
     await appears(priyas, 'Done: 1 of 3');
     await see(priyas, 'Power cut');
     await checkpoint(priyas, 'roll-up');
+    await field(priyas, 'Find a site').fill('york');
+    await see(priyas, 'York Store');
+    await seeNo(priyas, 'Power cut');
     await press(priyas, 'Out of range: 1');
     await seeNo(priyas, 'Boston Store');
     await press(priyas, /^Leeds Depot/);
@@ -125,6 +137,20 @@ test(
     await see(irises, '48');
     await checkpoint(irises, 'roll-up-answers');
 
+    // One site is dropped from its region, and the region lead tracks what is left.
+    await press(priyas, 'Edit');
+    await press(priyas, /^Assign to: North/);
+    await press(priyas, 'Sites', 'tab');
+    await press(priyas, /^York Store/, 'checkbox');
+    await press(priyas, 'Done');
+    await press(priyas, 'Save for all');
+    await appears(priyas, 'Done: 1 of 2');
+    await see(priyas, /except York Store/);
+    await irises.goto('/app/tasks/tracking');
+    await appears(irises, 'Leeds Depot, on time: 100%');
+    await press(irises, 'Done this week: 1');
+    await appears(irises, new RegExp(`^${RECALL}`));
+
     // Shared with a second publisher, handed over, and withdrawn with the finished work on record.
     const noor = await server.person('Noor Aziz', { roles: ['publisher'] });
     await option(priyas, 'Share…');
@@ -144,7 +170,28 @@ test(
     await press(priyas, 'Withdraw');
     await see(priyas, /^This was withdrawn/);
     await appears(priyas, /^Done: 1 of/);
-    expect(await tasksOf(iris)).toEqual([]);
+
+    // A task for a department is scheduled, and reaches nobody until it is brought forward.
+    await press(priyas, 'Publish a task');
+    await field(priyas, 'Title').fill('Winter briefing');
+    await press(priyas, /^Assign to:/);
+    await press(priyas, 'Departments', 'tab');
+    await press(priyas, /^Drivers/, 'checkbox');
+    await see(priyas, '2 sites · 2 people');
+    await press(priyas, 'Done');
+    await press(priyas, /^Send on/);
+    await press(priyas, 'Tomorrow');
+    await press(priyas, 'Schedule');
+    await see(priyas, /^Goes out/);
+    expect(await tasksOf(wei)).toEqual([]);
+    await press(priyas, 'Edit');
+    await press(priyas, 'Clear Send on');
+    await press(priyas, 'Save for all');
+    await appears(priyas, 'Done: 0 of 2');
+    expect(await tasksOf(wei)).toMatchObject([{ title: 'Winter briefing' }]);
+    await option(priyas, 'Withdraw');
+    await press(priyas, 'Withdraw');
+    await expect.poll(() => tasksOf(wei)).toEqual([]);
 
     // The site lead's tracking page groups by site, exports, and prints without the rest of the screen.
     await ana.call(taskRoutes.create, { body: { title: 'Grit the yard', assigneeGroupId: leeds.groupId } });
@@ -208,4 +255,7 @@ test('a repeat shows its days, and a policy for each person leads from region to
   await see(mos, 'Omar Said');
   await seeNo(mos, 'Tomas Lind');
   await seeNo(mos, 'Opening checks');
+  await press(mos, /^Omar Said/);
+  await see(mos, `${omar.name}’s part`);
+  await seeNo(mos, /^(See the whole task|Add a comment)$/);
 });

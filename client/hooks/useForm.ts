@@ -15,6 +15,8 @@ interface Attempt {
 
 interface FormOptions<Values, Schema extends z.ZodType, Result> {
   initial: Values;
+  /** The id of a create that an earlier visit may have attempted. */
+  id?: string;
   /** The contract's schema, so that the form and the server apply the same rules. */
   schema: Schema;
   /** Turns what is on screen into the schema's input, where the two differ. */
@@ -29,7 +31,7 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const inputOf = (from: Values) => (options.toInput ? options.toInput(from) : from);
-  const [id, setId] = useState(randomUUID);
+  const [id, setId] = useState(options.id ?? randomUUID);
   const [saved, setSaved] = useState<EditBase>({});
 
   async function send(valid: z.output<Schema>) {

@@ -70,6 +70,7 @@
 
   .printed {
     --card: #f6f6f9;
+    --field: #f6f6f9;
     --hairline: #dedee3;
     --track: #d5d5db;
     --ink: #000000;

@@ -44,7 +44,7 @@ export const doersLabel = (reach: Reach, count: number) =>
 export const eachLabel = (reach: Reach) => `Each ${reach.groupMode === 'everyone' ? 'person' : placeWord(reach)}`;
 
 /** One or two are named, and more are counted. */
-export function audienceLabel({ audience, groupMode }: Reach & { audience: NamedAudience }): string {
+function choicesLabel({ audience, groupMode }: Reach & { audience: NamedAudience }): string {
   const { all, regions, siteIds, groupIds, departments, names } = audience;
   if (all) return groupMode === 'everyone' ? 'Everyone' : 'All sites';
   const named = [...regions, ...[...siteIds, ...groupIds].map((id) => names[id]), ...departments];
@@ -52,6 +52,13 @@ export function audienceLabel({ audience, groupMode }: Reach & { audience: Named
   return Object.entries({ region: regions, site: siteIds, group: groupIds, department: departments })
     .flatMap(([word, chosen]) => (chosen.length > 0 ? countOf(chosen.length, word) : []))
     .join(', ');
+}
+
+export function audienceLabel(reach: Reach & { audience: NamedAudience }): string {
+  const { exceptSiteIds, names } = reach.audience;
+  const chosen = choicesLabel(reach);
+  if (!chosen || exceptSiteIds.length === 0) return chosen;
+  return `${chosen} except ${exceptSiteIds.length > 1 ? countOf(exceptSiteIds.length, 'site') : names[exceptSiteIds[0]!]}`;
 }
 
 export const reachLabel = (publication: Publication) =>

@@ -1,7 +1,9 @@
-import { publicationFieldsSchema, publicationRoutes, type Attachment, type Publication } from '@muster/contract';
+import { publicationFieldsSchema, publicationRoutes } from '@muster/contract';
+import type { Attachment, Publication, PublicationFields } from '@muster/contract';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useUploads } from '@/hooks/files/useUploads';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { goBack, type AppPath } from '@/hooks/useOpen';
@@ -11,6 +13,7 @@ import { publicationFieldsOf, type PublicationDraft } from '@/services/publishin
 import { refetchPublication } from '@/services/publishing/live';
 import { storedValue } from '@/services/storage/storedValue';
 import { BLANK_DRAFT, prefilledDraft } from '@/services/tasks/draft';
+import { toast } from '@/services/toast';
 import { deviceTimeZone } from '@/utils/dates';
 
 const draftSchema = publicationFieldsSchema
@@ -20,7 +23,8 @@ const draftSchema = publicationFieldsSchema
     error: 'The repeat ends before the task is due',
   });
 
-type Written = { values: PublicationDraft; attachments: Attachment[] };
+/** `id` is kept with a draft, so that one whose answer was lost is not published twice. */
+type Written = { id?: string; values: PublicationDraft; attachments: Attachment[] };
 const unsent = storedValue<Written>('draft:publication');
 
 function newStart(isFromTaskEditor: boolean): Written & { isRestored?: boolean } {
@@ -39,13 +43,14 @@ export function usePublicationForm(publication: Publication | undefined, isFromT
       : newStart(isFromTaskEditor),
   );
   const baseVersion = useRef(publication?.version ?? 0);
+  const attemptedId = useRef<string>(undefined);
   const uploads = useUploads(`publication:${publication?.id ?? 'new'}`, start.attachments);
   const [isNarrowed, setNarrowed] = useState(false);
 
-  async function saveChanges(id: string, draft: PublicationDraft) {
+  async function saveChanges(id: string, draft: PublicationDraft, from: Written) {
     const changes = changedFields(
       { ...publicationFieldsOf(draft), fileIds: uploads.fileIds },
-      { ...publicationFieldsOf(start.values), fileIds: fileIdsOf(start.attachments) },
+      { ...publicationFieldsOf(from.values), fileIds: fileIdsOf(from.attachments) },
     );
     try {
       return await api(publicationRoutes.update, {
@@ -61,22 +66,42 @@ export function usePublicationForm(publication: Publication | undefined, isFromT
     }
   }
 
+  /** If an earlier attempt arrived after all, what was corrected since is saved to it. */
+  async function publish(id: string, draft: PublicationDraft, fields: PublicationFields) {
+    const body = { ...fields, id, groupMode: draft.groupMode, fileIds: uploads.fileIds, timeZone: deviceTimeZone() };
+    const isRetry = attemptedId.current === id;
+    attemptedId.current = id;
+    try {
+      return await api(publicationRoutes.create, { body });
+    } catch (error) {
+      if (!isRetry || !hasCode(error, 'alreadySent')) throw error;
+      const first = await api(publicationRoutes.get, { params: { id }, query: {} });
+      if (first.groupMode !== draft.groupMode) throw error;
+      baseVersion.current = first.version;
+      return saveChanges(id, draft, { values: publicationDraftOf(first), attachments: first.attachments });
+    }
+  }
+
   const form = useForm({
+    id: start.id,
     initial: start.values,
     schema: draftSchema,
     toInput: publicationFieldsOf,
     async onSubmit(fields, { id }): Promise<string> {
       const draft: PublicationDraft = form.values;
-      const body = { ...fields, id, groupMode: draft.groupMode, fileIds: uploads.fileIds, timeZone: deviceTimeZone() };
-      const saved = await (publication ? saveChanges(publication.id, draft) : api(publicationRoutes.create, { body }));
+      const saved = await (publication ? saveChanges(publication.id, draft, start) : publish(id, draft, fields));
       refetchPublication(saved.id);
       return saved.id;
     },
   });
 
   const isEdit = !!publication;
-  const exit: AppPath | false = form.result
-    ? `/tasks/published/${form.result}`
+  const alreadySent = useApiQuery(publicationRoutes.get, { params: { id: start.id ?? '' }, query: {} }, { enabled: !!start.id });
+  const alreadySentId = form.values === start.values ? alreadySent.data?.id : undefined;
+  useEffect(() => void (alreadySentId && toast.done('What you had written was published after all')), [alreadySentId]);
+  const savedId = form.result ?? alreadySentId;
+  const exit: AppPath | false = savedId
+    ? `/tasks/published/${savedId}`
     : isNarrowed && '/tasks/new?draft=published';
   const hasNewFiles = uploads.isBusy || uploads.fileIds.join() !== fileIdsOf(start.attachments).join();
   const isUnsaved = !exit && (form.values !== start.values || hasNewFiles || (!isEdit && !!start.values.title));
@@ -89,7 +114,7 @@ export function usePublicationForm(publication: Publication | undefined, isFromT
   useEffect(() => void (isFromTaskEditor && prefilledDraft.remove()), [isFromTaskEditor]);
   useEffect(() => {
     if (isUnsaved && !isEdit && !isDiscarded.current)
-      unsent.write({ values: form.values, attachments: uploads.attachments });
+      unsent.write({ id: attemptedId.current ?? start.id, values: form.values, attachments: uploads.attachments });
   });
   useEffect(() => {
     if (!exit) return;

@@ -28,11 +28,40 @@ export const withoutNames = ({ names, ...audience }: NamedAudience): Publication
 
 export type AudiencePart = 'regions' | 'siteIds' | 'groupIds' | 'departments';
 
-export const withPart = (audience: NamedAudience, part: AudiencePart, chosen: string[]): NamedAudience => ({
-  ...audience,
-  all: false,
-  [part]: chosen,
-});
+/** The `id` of a region or a department is its name. Only a site has a `region`. */
+export interface AudienceChoice {
+  id: string;
+  name: string;
+  region?: string | null;
+}
+
+/** Whether a site or a region gets the task without being named. */
+const isCovered = ({ all, regions }: PublicationAudience, part: AudiencePart, { region }: AudienceChoice) =>
+  part === 'siteIds' ? all || regions.includes(region ?? '') : all && part === 'regions';
+
+export function isChosen(audience: PublicationAudience, part: AudiencePart, choice: AudienceChoice): boolean {
+  if (audience.exceptSiteIds.includes(choice.id) && part === 'siteIds') return false;
+  return isCovered(audience, part, choice) || audience[part].includes(choice.id);
+}
+
+export const without = (ids: string[], id: string) => ids.filter((other) => other !== id);
+
+/** Unticking a site of a wider choice leaves out that site alone, and unticking a region keeps the other regions. */
+export function withToggled(
+  before: NamedAudience,
+  part: AudiencePart,
+  choice: AudienceChoice,
+  allRegions: string[],
+): NamedAudience {
+  const { id, name } = choice;
+  const audience = { ...before, names: { ...before.names, [id]: name } };
+  const [wasChosen, covered] = [isChosen(audience, part, choice), isCovered(audience, part, choice)];
+  const others = without(covered && part === 'regions' ? allRegions : audience[part], id);
+  const chosen = wasChosen || covered ? others : [...others, id];
+  if (part !== 'siteIds') return { ...audience, all: false, [part]: chosen };
+  const exceptSiteIds = [...without(audience.exceptSiteIds, id), ...(wasChosen && covered ? [id] : [])];
+  return { ...audience, siteIds: chosen, exceptSiteIds };
+}
 
 export const isOnlyGroups = (audience: PublicationAudience) =>
   audience.groupIds.length > 0 && isNobody({ ...audience, groupIds: [] });

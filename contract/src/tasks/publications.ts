@@ -28,6 +28,8 @@ export const publicationAudienceSchema = z.object({
   /** By name. */
   regions: names.default([]),
   siteIds: z.array(idSchema).max(MAX_SITES).default([]),
+  /** Sites that are left out, although `all`, their region or a department has them. */
+  exceptSiteIds: z.array(idSchema).max(MAX_SITES).default([]),
   groupIds: z.array(idSchema).max(MAX_PUBLICATION_GROUPS, `Choose at most ${MAX_PUBLICATION_GROUPS}`).default([]),
   /** Only where each person does it. */
   departments: names.default([]),
@@ -67,7 +69,7 @@ export const publicationSchema = z.object({
   reminderMinutes: count.nullable(),
   repeat: repeatSchema.nullable(),
   audience: publicationAudienceSchema,
-  /** The names of `audience.siteIds` and `audience.groupIds`. */
+  /** The names of the sites and groups in `audience`. */
   audienceNames: z.array(named),
   /** With `anyone` each site or group does it once, and with `everyone` each person does. */
   groupMode: groupModeSchema,

@@ -5,31 +5,27 @@ import { useDepartments } from '@/hooks/directory/useDepartments';
 import { useSiteChoices } from '@/hooks/publishing/useSiteChoices';
 import { useGroupSearch } from '@/hooks/tasks/useMyGroups';
 import { usePublishingOptions } from '@/hooks/tasks/usePublishingOptions';
-import type { AudiencePart } from '@/services/publishing/draft';
+import { isChosen, type AudienceChoice, type AudiencePart, type NamedAudience } from '@/services/publishing/draft';
 import { countOf, joinDetails } from '@/utils/text';
 
-/** The `id` of a region or a department is its name. */
-export interface Choice {
-  id: string;
-  name: string;
-  detail: string;
-}
+type Choice = AudienceChoice & { detail: string };
 
 interface Props {
+  part: AudiencePart;
   typed: string;
-  chosen: string[];
-  onToggle(choice: Choice): void;
+  audience: NamedAudience;
+  onToggle(choice: AudienceChoice): void;
 }
 
 type Query = ComponentProps<typeof PagedList>['query'];
 const IN_ONE_PAGE = { hasNextPage: false, isFetchingNextPage: false, fetchNextPage() {} };
 
-function ChoiceList({ query, items, typed, chosen, onToggle }: Props & { query: Query; items: Choice[] }) {
+function ChoiceList({ query, items, part, typed, audience, onToggle }: Props & { query: Query; items: Choice[] }) {
   return (
     <PagedList
       query={query}
       items={items}
-      extraData={chosen}
+      extraData={audience}
       keyExtractor={({ id }) => id}
       empty={{ icon: 'search-off', title: typed ? 'Nothing matches' : 'There are none to choose from' }}
       renderItem={({ item }) => (
@@ -37,7 +33,7 @@ function ChoiceList({ query, items, typed, chosen, onToggle }: Props & { query: 
           <Checkbox
             label={item.name}
             detail={item.detail}
-            checked={chosen.includes(item.id)}
+            checked={isChosen(audience, part, item)}
             onChange={() => onToggle(item)}
           />
         </View>
@@ -74,6 +70,7 @@ function Sites(props: Props) {
   const items = query.items.map(({ id, name, region, memberCount }) => ({
     id,
     name,
+    region,
     detail: joinDetails(region, countOf(memberCount, 'person', 'people')),
   }));
   return <ChoiceList {...props} query={query} items={items} />;
@@ -91,7 +88,7 @@ function Groups(props: Props) {
 
 const LISTS = { regions: Regions, siteIds: Sites, departments: Departments, groupIds: Groups };
 
-export function AudienceChoices({ part, ...props }: Props & { part: AudiencePart }) {
-  const List = LISTS[part];
+export function AudienceChoices(props: Props) {
+  const List = LISTS[props.part];
   return <List {...props} />;
 }

@@ -16,9 +16,10 @@ import {
   View,
 } from '@/components/ui';
 import { usePublishingOptions } from '@/hooks/tasks/usePublishingOptions';
-import { NOBODY, withPart, type AudiencePart, type NamedAudience } from '@/services/publishing/draft';
+import { NOBODY, without, withToggled } from '@/services/publishing/draft';
+import type { AudienceChoice, AudiencePart, NamedAudience } from '@/services/publishing/draft';
 import { countOf } from '@/utils/text';
-import { AudienceChoices, type Choice } from './AudienceChoices';
+import { AudienceChoices } from './AudienceChoices';
 import { AudienceSize } from './AudienceSize';
 
 const PARTS = { regions: 'Regions', siteIds: 'Sites', departments: 'Departments', groupIds: 'Groups' };
@@ -52,11 +53,10 @@ function Chooser({
   const parts = (Object.keys(PARTS) as AudiencePart[]).filter((each) => isOffered[each]);
   const [part, setPart] = useState(parts.find((each) => audience[each].length > 0) ?? parts[0]!);
   const [typed, setTyped] = useState('');
-  const chosen = audience[part];
-  function toggle({ id, name }: Choice) {
-    const next = chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id];
+  function toggle(choice: AudienceChoice) {
+    const allRegions = regions.map(({ name }) => name);
     onChange({
-      audience: withPart({ ...audience, names: { ...audience.names, [id]: name } }, part, next),
+      audience: withToggled(audience, part, choice, allRegions),
       ...(part === 'departments' && { groupMode: 'everyone' }),
     });
   }
@@ -99,7 +99,7 @@ function Chooser({
         )}
       </View>
       <View className="flex-1">
-        <AudienceChoices part={part} typed={typed} chosen={chosen} onToggle={toggle} />
+        <AudienceChoices part={part} typed={typed} audience={audience} onToggle={toggle} />
       </View>
       <View className="flex-row items-center justify-between gap-3 border-t border-hairline px-4 py-3">
         <AudienceSize audience={audience} groupMode={groupMode} />
@@ -109,25 +109,19 @@ function Chooser({
   );
 }
 
+/** Shown once the field's own text no longer names them all. */
 function ChosenChips({ audience, onChange }: Pick<Props, 'audience' | 'onChange'>) {
-  const chosen = (Object.keys(PARTS) as AudiencePart[]).flatMap((part) => audience[part].map((id) => ({ part, id })));
-  if (chosen.length <= 2 || chosen.length > MAX_CHIPS) return null;
+  const lists = [...(Object.keys(PARTS) as AudiencePart[]), 'exceptSiteIds' as const];
+  const chosen = lists.flatMap((list) => audience[list].map((id) => ({ list, id })));
+  if ((chosen.length <= 2 && audience.exceptSiteIds.length === 0) || chosen.length > MAX_CHIPS) return null;
   return (
     <View className="-my-2 flex-row flex-wrap gap-x-2">
-      {chosen.map(({ part, id }) => (
+      {chosen.map(({ list, id }) => (
         <Chip
-          key={part + id}
+          key={list + id}
           removable
-          label={audience.names[id] ?? id}
-          onPress={() =>
-            onChange({
-              audience: withPart(
-                audience,
-                part,
-                audience[part].filter((other) => other !== id),
-              ),
-            })
-          }
+          label={`${list === 'exceptSiteIds' ? 'Not ' : ''}${audience.names[id] ?? id}`}
+          onPress={() => onChange({ audience: { ...audience, [list]: without(audience[list], id) } })}
         />
       ))}
     </View>

@@ -2,7 +2,7 @@ import type { Publication } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { reachLabel, scheduleLabel, stageLabel } from '@/components/publishing/wording';
-import { Card, Loaded, Notice, PageHeader, ProgressBar, Screen, ScrollBody, Text, View } from '@/components/ui';
+import { Card, Loaded, Notice, PageHeader, ProgressBar, Screen, ScrollBody, Text, Touchable, View } from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { usePublication } from '@/hooks/publishing/usePublication';
 import { useRollUpView, type RollUpView } from '@/hooks/publishing/useRollUpView';
@@ -57,7 +57,7 @@ function Content(view: RollUpView) {
 function RollUp({ publication, day, onDay }: { publication: Publication; day?: string; onDay(day: string): void }) {
   const [wide, hasList, now] = [useWide(), useRoomForList(), useNow()];
   const view = useRollUpView(publication, day);
-  const { title, sight, state, sitesStillToStart } = publication;
+  const { title, sight, state, sitesStillToStart, previousDay } = publication;
   const reach = sight === 'all' ? reachLabel(publication) : SIGHTS[sight];
   const facts = joinDetails(
     reach,
@@ -92,9 +92,11 @@ function RollUp({ publication, day, onDay }: { publication: Publication; day?: s
           <View className="gap-3">
             {wide ? <TotalsTiles {...view} /> : <TotalsCard {...view} />}
             {sitesStillToStart > 0 && (
-              <Text size="detail" tone="muted">
-                {`The day has not begun yet at ${countOf(sitesStillToStart, 'more site')}.`}
-              </Text>
+              <Touchable onPress={() => onDay(previousDay!)} className="-my-3 min-h-11 justify-center self-start">
+                <Text size="detail" tone="link">
+                  {`${countOf(sitesStillToStart, 'more site is', 'more sites are')} still on the day before`}
+                </Text>
+              </Touchable>
             )}
             <Filters {...view} />
             <Content {...view} />

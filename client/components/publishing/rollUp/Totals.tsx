@@ -41,7 +41,7 @@ export function TotalsCard(view: RollUpView) {
   const figures = FIGURES.filter((figure) => totals[figure] > 0);
   return (
     <View className={`gap-2 rounded-xl bg-card px-3.5 pt-3 ${figures.length > 0 ? '' : 'pb-4'}`}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Touchable
           aria-label={`Done: ${totals.done.toLocaleString()} of ${totals.total.toLocaleString()}`}
           onPress={() => view.openFigure('done')}

@@ -83,13 +83,14 @@ function EndedBar({ task, work, scope }: { task: Task; work: Work; scope: 'mine'
   const now = useNow();
   const photosLeft = useChangesTo(task.id, (change) => change.type === 'tick' && filesOf(change).length > 0).length;
   const isDone = work.status === 'done';
+  const isWithdrawn = !!task.publicationId && task.status === 'cancelled' && !task.cause;
   return (
     <ActionBar
       hint={
         isDone && photosLeft > 0 && `${countOf(photosLeft, 'photo')} still to send. It counts from when you finished.`
       }
     >
-      {(work.cause !== 'missed' || task.can.edit) && (
+      {((work.cause !== 'missed' && !isWithdrawn) || task.can.edit) && (
         <Button
           variant="secondary"
           label={scope === 'task' ? 'Reopen for everyone' : 'Reopen'}

@@ -1,10 +1,19 @@
 import type { TaskView, Workload } from '@muster/contract';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { PersonName } from '@/components/tasks/PersonName';
 import { onTimeRate, type OpenTasks } from '@/components/tasks/wording';
 import { Icon, Text, Touchable, View, type IconName } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { outcomesOf, type Within } from './outcomes';
+
+/** With less room than this for its text, a line puts its numbers under the name. */
+const NARROWEST_ROW = 340;
+const WIDTHS = {
+  wide: ['flex-[3]', 'flex-1', 'flex-[1.4]', 'flex-[2.8]'],
+  phone: ['flex-1', 'w-14', 'w-16', 'w-[52px]'],
+  stacked: ['w-full pt-2', 'flex-1', 'flex-1', 'flex-1'],
+};
 
 export function Columns({
   cells: [person, open, overdue, onTime],
@@ -14,12 +23,14 @@ export function Columns({
   className?: string;
 }) {
   const wide = useWide();
+  const { width, fontScale } = useWindowDimensions();
+  const widths = WIDTHS[wide ? 'wide' : width / fontScale < NARROWEST_ROW ? 'stacked' : 'phone'];
   return (
-    <View className={`flex-row items-center ${wide ? 'px-2' : ''} ${className}`}>
-      <View className="flex-[3] flex-row items-center gap-3 pr-2">{person}</View>
-      <View className={wide ? 'flex-1' : 'w-12'}>{open}</View>
-      <View className={wide ? 'flex-[1.4]' : 'w-16'}>{overdue}</View>
-      <View className={wide ? 'flex-[2.8]' : 'w-[52px]'}>{onTime}</View>
+    <View className={`flex-row flex-wrap items-center ${wide ? 'px-2' : ''} ${className}`}>
+      <View className={`flex-row items-center gap-3 pr-2 ${widths[0]}`}>{person}</View>
+      <View className={widths[1]}>{open}</View>
+      <View className={widths[2]}>{overdue}</View>
+      <View className={widths[3]}>{onTime}</View>
     </View>
   );
 }

@@ -116,9 +116,15 @@ export function WorkloadTable({ scope, startsBy, within, onOpen }: Props) {
                 <Button
                   variant="ghost"
                   label={`Show more ${GROUPINGS[by].toLowerCase()}`}
+                  className="screen-only"
                   loading={loads.isFetchingNextPage}
                   onPress={loads.fetchNextPage}
                 />
+              )}
+              {loads.hasNextPage && Platform.OS === 'web' && (
+                <Text tone="muted" className="paper-only">
+                  {`These are the first ${loads.items.length.toLocaleString()}. The export has them all.`}
+                </Text>
               )}
             </View>
           )

@@ -26,11 +26,13 @@ export async function loadReach({ db }: Scope, audience: Audience, groupMode: Gr
       .execute(),
   ]);
   const named = new Set([...audience.siteIds, ...audience.regionIds]);
-  const chosen = sites.filter(({ id, regionId }) => audience.all || named.has(id) || named.has(regionId ?? ''));
+  const excepted = new Set(audience.exceptSiteIds);
+  const included = sites.filter(({ id }) => !excepted.has(id));
+  const chosen = included.filter(({ id, regionId }) => audience.all || named.has(id) || named.has(regionId ?? ''));
   const isEverywhere = groupMode === 'everyone' && (audience.all || audience.departments.length > 0);
 
   const places = new Map<string, Place>();
-  for (const { id, timeZone } of isEverywhere ? sites : chosen) {
+  for (const { id, timeZone } of isEverywhere ? included : chosen) {
     places.set(id, { id, timeZone, isPrivate: false, isAllowed: rights.isPublisher || rights.siteIds.has(id) });
   }
   if (isEverywhere)
@@ -41,15 +43,20 @@ export async function loadReach({ db }: Scope, audience: Audience, groupMode: Gr
   }
 
   const chosenIds = audience.all ? [] : chosen.map(({ id }) => id);
+  const matches = audience.all
+    ? sql<SqlBool>`1 = 1`
+    : sql<SqlBool>`(${isInList(db, 'users.siteId', chosenIds)} or ${isInList(db, 'users.department', audience.departments)})`;
+  const exceptedIds = sites.flatMap(({ id }) => (excepted.has(id) ? id : []));
   const takesExternal = audience.includeExternal && groupMode === 'everyone';
   return {
     places,
     groupIds: groups.map(({ id }) => id),
     isEligible: sql<SqlBool>`(users.status = 'active' ${sql.raw(takesExternal ? '' : 'and users."isExternal" = 0')})`,
     /** By their site or department, rather than through a group. */
-    isChosen: audience.all
-      ? sql<SqlBool>`1 = 1`
-      : sql<SqlBool>`(${isInList(db, 'users.siteId', chosenIds)} or ${isInList(db, 'users.department', audience.departments)})`,
+    isChosen:
+      exceptedIds.length === 0
+        ? matches
+        : sql<SqlBool>`(${matches} and (${isInList(db, 'users.siteId', exceptedIds)}) is not true)`,
   };
 }
 export type Reach = Awaited<ReturnType<typeof loadReach>>;

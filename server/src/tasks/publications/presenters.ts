@@ -27,7 +27,7 @@ async function presentAudience({ db }: Scope, publication: AccessedPublication) 
     db
       .selectFrom('conversations')
       .select(['id', 'name'])
-      .where(isInList(db, 'id', [...audience.siteIds, ...audience.groupIds]))
+      .where(isInList(db, 'id', [...audience.siteIds, ...audience.exceptSiteIds, ...audience.groupIds]))
       .orderBy('name')
       .execute(),
   ]);

@@ -84,6 +84,7 @@ export async function acceptAudience(
     all: wanted.all,
     regionIds: sorted(await regionIdsOf(scope, wanted.regions)),
     siteIds: sorted(await openSiteIds(scope, wanted.siteIds, former?.siteIds ?? [])),
+    exceptSiteIds: sorted(await openSiteIds(scope, wanted.exceptSiteIds, former?.exceptSiteIds ?? [])),
     groupIds: sorted(wanted.groupIds),
     departments: sorted(wanted.departments),
     includeExternal: wanted.includeExternal,

@@ -66,6 +66,14 @@ test('the size shown before sending is what is sent, with external users only on
       { all: true, includeExternal: true },
       { sites: 3, people: 9 },
     ],
+    [
+      { all: true, exceptSiteIds: [leeds.id] },
+      { sites: 2, people: 5, peopleWithoutSite: 2 },
+    ],
+    [
+      { departments: ['Drivers'], exceptSiteIds: [leeds.id] },
+      { sites: 1, people: 1 },
+    ],
     [{ regions: ['north'] }, { sites: 2, people: 4, peopleWithoutSite: 0 }],
     [
       { siteIds: [leeds.id], departments: ['Drivers'] },
@@ -233,6 +241,9 @@ test('one edit reaches all, sites come and go, and finished work stays on record
   await editSite(boston, { timeZone: 'America/Chicago' });
   expect(await taskOf(wei)).toMatchObject({ dueAt: '2027-03-09T18:00:00.000Z' });
   expect(await totals(recall)).toMatchObject({ total: 4, done: 1 });
+  await edit(recall, { audience: { regions: ['North', 'US East'], exceptSiteIds: [york.id, leeds.id] } });
+  expect(namesOf(await rows(recall)).sort()).toEqual(['Boston Store', 'Hull Yard', 'Leeds Depot']);
+  await edit(recall, { audience: { regions: ['North', 'US East'] } });
   await editSite(york, { region: 'South' });
   expect(await totals(recall)).toMatchObject({ total: 3, done: 1 });
 

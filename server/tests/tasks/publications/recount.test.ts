@@ -163,6 +163,7 @@ test.each([1, 2])(
         edit({
           audience: random.pick([
             { all: true },
+            { all: true, exceptSiteIds: [leeds.id] },
             { regions: ['North', 'US East'] },
             { siteIds: [leeds.id, sites[3].id] },
           ]),
@@ -183,7 +184,8 @@ test.each([1, 2])(
     function expectAsked(shown, works, users, allSites) {
       const { audience, groupMode, repeat, dueDate, dueTime } = shown;
       const isChosen = (site) =>
-        audience.all || audience.siteIds.includes(site?.id) || audience.regions.includes(site?.region);
+        (audience.all || audience.siteIds.includes(site?.id) || audience.regions.includes(site?.region)) &&
+        !audience.exceptSiteIds.includes(site?.id);
       const subjects =
         groupMode === 'everyone'
           ? users.filter(({ status }) => status === 'active')

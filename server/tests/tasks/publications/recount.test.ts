@@ -6,6 +6,7 @@ import {
   rollUpRoutes,
   siteAdminRoutes,
   taskRoutes,
+  trackingRoutes,
 } from '@muster/contract';
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
@@ -240,6 +241,11 @@ test.each([1, 2])(
           [priya, works],
           [viewer, works.filter(sees)],
         ]) {
+          const query = { filter: 'published', by: 'publication', timeZone: 'UTC' };
+          const line = (await person.all(trackingRoutes.workloads, { query })).find((it) => it.place.id === params.id);
+          const { toDo, overdue, done, late, couldNot, missed, waiting } = sum(visible);
+          const tracked = { open: toDo + overdue, overdue, onTime: done - late, late, couldNot, missed, waiting };
+          expect({ line }, 'tracking').toMatchObject({ line: visible.length > 0 ? tracked : undefined });
           if (visible.length === 0) continue;
           const { day } = random.pick(visible);
           const ofDay = visible.filter((it) => it.day === day);

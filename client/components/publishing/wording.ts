@@ -58,7 +58,8 @@ export function audienceLabel(reach: Reach & { audience: NamedAudience }): strin
   const { exceptSiteIds, names } = reach.audience;
   const chosen = choicesLabel(reach);
   if (!chosen || exceptSiteIds.length === 0) return chosen;
-  return `${chosen} except ${exceptSiteIds.length > 1 ? countOf(exceptSiteIds.length, 'site') : names[exceptSiteIds[0]!]}`;
+  const named = exceptSiteIds.map((id) => names[id]);
+  return `${chosen} except ${named.length > 2 ? countOf(named.length, 'site') : named.join(' and ')}`;
 }
 
 export const reachLabel = (publication: Publication) =>

@@ -96,13 +96,15 @@ export function usePublicationForm(publication: Publication | undefined, isFromT
   });
 
   const isEdit = !!publication;
-  const alreadySent = useApiQuery(publicationRoutes.get, { params: { id: start.id ?? '' }, query: {} }, { enabled: !!start.id });
+  const alreadySent = useApiQuery(
+    publicationRoutes.get,
+    { params: { id: start.id ?? '' }, query: {} },
+    { enabled: !!start.id },
+  );
   const alreadySentId = form.values === start.values ? alreadySent.data?.id : undefined;
   useEffect(() => void (alreadySentId && toast.done('What you had written was published after all')), [alreadySentId]);
   const savedId = form.result ?? alreadySentId;
-  const exit: AppPath | false = savedId
-    ? `/tasks/published/${savedId}`
-    : isNarrowed && '/tasks/new?draft=published';
+  const exit: AppPath | false = savedId ? `/tasks/published/${savedId}` : isNarrowed && '/tasks/new?draft=published';
   const hasNewFiles = uploads.isBusy || uploads.fileIds.join() !== fileIdsOf(start.attachments).join();
   const isUnsaved = !exit && (form.values !== start.values || hasNewFiles || (!isEdit && !!start.values.title));
   const isDiscarded = useRef(false);

@@ -59,9 +59,10 @@ export const tasks: Feature = {
     revokeFeedsOfDisabled,
     ...membershipListeners,
     ...assigneeListeners,
+    // A leaver's publications get their new author before their checks are moved on.
+    ...publicationListeners,
     ...checkerListeners,
     // A publication that finds a new author by itself needs no successor.
-    ...publicationListeners,
     ...leaverListeners,
   ],
   feeds: taskFeeds,

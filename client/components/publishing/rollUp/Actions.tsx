@@ -69,12 +69,13 @@ export function Actions(view: RollUpView) {
   const closer = (name: typeof open) => () => setOpen((current) => (current === name ? undefined : current));
   const download = useExportRollUp(publication);
   const [withdraw, handOver] = [useWithdrawPublication(publication), useHandOverPublication(publication)];
+  const hasGoneOut = publication.state !== 'scheduled';
   const edit = { label: 'Edit', onPress: () => router.push(`/tasks/published/${id}/edit`) };
   const exportDay = { label: 'Export CSV', onPress: () => download.run('day') };
   return (
     <>
       {wide && can.edit && <Button variant="secondary" {...edit} />}
-      {wide && <Button variant="secondary" {...exportDay} loading={download.isPending} />}
+      {wide && hasGoneOut && <Button variant="secondary" {...exportDay} loading={download.isPending} />}
       {wide && can.remind && <RemindButton {...view} />}
       <IconButton name="more-vert" label="Published task options" onPress={() => setOpen('menu')} />
       {open === 'menu' && (
@@ -84,12 +85,13 @@ export function Actions(view: RollUpView) {
           items={[
             { label: 'Details', icon: 'info-outline', onPress: () => setOpen('details') },
             !wide && can.edit && { ...edit, icon: 'edit' },
-            !wide && { ...exportDay, icon: 'download' },
-            repeat && {
-              label: `Export the last ${MAX_GRID_DAYS} times`,
-              icon: 'history',
-              onPress: () => download.run('history'),
-            },
+            !wide && hasGoneOut && { ...exportDay, icon: 'download' },
+            hasGoneOut &&
+              repeat && {
+                label: `Export the last ${MAX_GRID_DAYS} times`,
+                icon: 'history',
+                onPress: () => download.run('history'),
+              },
             can.share && { label: 'Share…', icon: 'person-add-alt', onPress: () => setOpen('share') },
             can.share && { label: 'Hand over…', icon: 'swap-horiz', onPress: () => setOpen('handOver') },
             can.edit && { label: 'Withdraw', icon: 'block', destructive: true, onPress: withdraw.run },

@@ -2,7 +2,18 @@ import type { Publication } from '@muster/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { reachLabel, scheduleLabel, stageLabel } from '@/components/publishing/wording';
-import { Card, Loaded, Notice, PageHeader, ProgressBar, Screen, ScrollBody, Text, Touchable, View } from '@/components/ui';
+import {
+  Card,
+  Loaded,
+  Notice,
+  PageHeader,
+  ProgressBar,
+  Screen,
+  ScrollBody,
+  Text,
+  Touchable,
+  View,
+} from '@/components/ui';
 import { useMarkSeen } from '@/hooks/notifications/useMarkSeen';
 import { usePublication } from '@/hooks/publishing/usePublication';
 import { useRollUpView, type RollUpView } from '@/hooks/publishing/useRollUpView';
@@ -16,6 +27,7 @@ import { AnswersTable } from './AnswersTable';
 import { Filters } from './Filters';
 import { PeopleList, RegionList, SiteList } from './PhoneLists';
 import { PhotoGallery } from './PhotoGallery';
+import { Details } from './Sheets';
 import { PeopleTable, SitesTable } from './Tables';
 import { TotalsCard, TotalsTiles } from './Totals';
 
@@ -88,7 +100,9 @@ function RollUp({ publication, day, onDay }: { publication: Publication; day?: s
           </View>
         )}
         <Stage publication={publication} />
-        {state !== 'scheduled' && (
+        {state === 'scheduled' ? (
+          <Details publication={publication} />
+        ) : (
           <View className="gap-3">
             {wide ? <TotalsTiles {...view} /> : <TotalsCard {...view} />}
             {sitesStillToStart > 0 && (

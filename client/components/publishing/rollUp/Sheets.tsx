@@ -18,11 +18,11 @@ interface Props {
   onClose(): void;
 }
 
-export function DetailsSheet({ publication, onClose }: Props) {
+export function Details({ publication }: Pick<Props, 'publication'>) {
   const now = useNow();
-  const { title, description, checklist, attachments, author, sharedWith, publishAt } = publication;
+  const { description, checklist, attachments, author, sharedWith, publishAt } = publication;
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <Card className="gap-2">
         <Fact label="For" value={joinDetails(reachLabel(publication), eachLabel(publication).toLowerCase())} />
         <Fact label="Due" value={scheduleLabel(publication, now) || 'No date'} />
@@ -41,9 +41,15 @@ export function DetailsSheet({ publication, onClose }: Props) {
         >{`${at + 1}. ${joinDetails(step.text, rangeLabel(step), step.required && 'required')}`}</Text>
       ))}
       <AttachmentList attachments={attachments} />
-    </Sheet>
+    </>
   );
 }
+
+export const DetailsSheet = ({ publication, onClose }: Props) => (
+  <Sheet title={publication.title} onClose={onClose}>
+    <Details publication={publication} />
+  </Sheet>
+);
 
 export function ShareSheet({ publication, onClose }: Props) {
   const [isAdding, setAdding] = useState(false);

@@ -12,7 +12,7 @@ const NARROWEST_ROW = 340;
 const WIDTHS = {
   wide: ['flex-[3]', 'flex-1', 'flex-[1.4]', 'flex-[2.8]'],
   phone: ['flex-1', 'w-14', 'w-16', 'w-[52px]'],
-  stacked: ['w-full pt-2', 'flex-1', 'flex-1', 'flex-1'],
+  stacked: ['w-full pt-2', 'w-1/3', 'w-1/3', 'w-1/3'],
 };
 
 export function Columns({

@@ -62,8 +62,6 @@ export const checkerListeners = [
       await awaitingCheck(tx)
         .where(isInList(tx.db, 'checkerId', checkerIds))
         .execute(),
-      // A leaver's publications get their new author first.
-      true,
     );
   }),
   rolesChanged.listen(recheckPublished),

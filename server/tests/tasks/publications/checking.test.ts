@@ -71,3 +71,13 @@ test('a part that is sent back after its occurrence has closed goes on record as
   expect(refusals).toMatchObject([{ body: 'Recall: Blurred' }]);
   expect(await toCheck(priya)).toEqual([]);
 });
+
+test('the manager who takes over a leaver’s publication gets the work that waited for them', async () => {
+  const { server, priya, wei, publish, change } = await organisation();
+  const pia = await server.person('Pia', { roles: ['publisher'] });
+  await change(priya, { managerId: pia.id });
+  await publish(CHECKED);
+  await finish(wei);
+  await change(priya, { status: 'disabled' });
+  expect(await toCheck(pia)).toEqual(['Wei Chen']);
+});

@@ -10,7 +10,7 @@ export const OPEN = 'GET /me/pin, PUT /me/pin, DELETE /me/pin, GET /me/left-work
 
 /** Everyone can see that a site exists, so an outsider gets 403. The calls are made by a lead who holds no role. */
 export async function privateCalls({ server, owner }) {
-  const site = await owner.call(siteAdminRoutes.create, { body: { name: 'Hull Depot' } });
+  const site = await owner.call(siteAdminRoutes.create, { body: { name: 'Quay Yard' } });
   const lead = await server.person('Lee Lead', { siteId: site.id });
   const worker = await server.person('Wes Worker', { siteId: site.id, email: null, username: 'wes' });
   await owner.call(siteAdminRoutes.update, { params: site, body: { leadIds: [lead.id] } });

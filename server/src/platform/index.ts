@@ -18,7 +18,7 @@ export { alreadySent, isRetry, requireSameContent, withRetryCheck } from './idem
 export { defineBatchJob, defineListJob } from './jobs/batches';
 export { definePruningJob } from './jobs/pruning';
 export { allJobs } from './jobs/registry';
-export { NEVER, PermanentFailure, queueOf, retryNow, schedule, unschedule, type Job } from './jobs/schedule';
+export { NEVER, queueOf, retryNow, schedule, unschedule, type Job } from './jobs/schedule';
 export { appLink, cancelLinkMail, cancelUnseenMail, canMail, mailSent, queueMail, sendMailNow } from './mail/queue';
 export { hashToken, isSameSecret, randomToken } from './secrets';
 export { defineSetting } from './settings';

@@ -17,7 +17,7 @@ export interface Viewer extends TaskViewer {
   part?: TaskPartRow;
   /** Only on a copy of a published task. */
   oversight?: Oversight;
-  /** They are treated as the member that they were when they did the work that now arrives. */
+  /** Set for offline work that arrives after its author left the group. They count as the member that they then were. */
   hasMoved?: boolean;
 }
 

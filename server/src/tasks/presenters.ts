@@ -101,7 +101,7 @@ export function presentStep(step: StoredStep, answer: TaskAnswerRow | undefined,
   };
 }
 
-/** A part as the lists count it, which for one that counts nowhere is not what was done with it. */
+/** A part's state as the lists count it. For a part that counts nowhere, this differs from its recorded status. */
 const presentPart = (part: TaskPartRow, reason: Work['reason']): Task['part'] => ({
   userId: part.assigneeId,
   status: part.listState === 'cancelled' ? 'cancelled' : part.status,
@@ -124,7 +124,7 @@ function partToShow(row: TaskRow, viewer: Viewer, details: Details, personId?: s
   return personId || isOnOwnLists ? part : undefined;
 }
 
-/** What was published, without what the site has made of it. */
+/** The published content, without the site's work on it. */
 const asPublished = (row: TaskRow): TaskRow => ({
   ...row,
   ...NOT_STARTED,

@@ -79,7 +79,7 @@ function wasReworded(tx: Tx, task: TaskRow, step: StoredStep, { seenText, origin
   return timeOfChange(tx, { ...origin, at: origin.lastContactAt }) < step.rewordedAt;
 }
 
-/** A finish must go on proving what it proved: checked answers are fixed, and required ones cannot be taken back. */
+/** So that a finish stays valid, checked answers are fixed, and required ones cannot be taken back. */
 function requireChangeable(work: WorkColumns, step: StoredStep, answer: Answer | null): void {
   if (work.status === 'done' && (work.review || (step.required && answer === null))) {
     throw conflict('This has been finished. Reopen it to change the answer.', 'finished');
@@ -119,7 +119,7 @@ export async function answerStep(tx: Tx, actor: Caller, { params, body }: Omit<A
   const stepText = body.seenText ?? step.text;
   const answeredAt = timeOfChange(tx, origin, task.createdAt);
   const outOfRange = typeof answer === 'number' && isOutOfRange(step, answer);
-  // What waited on a device neither replaces nor clears someone else's later answer. A reading still goes in the history.
+  // An answer made offline neither replaces nor clears someone else's later answer. A reading still goes in the history.
   const isOutdated =
     !Array.isArray(answer) &&
     !body.removeFileIds &&

@@ -19,7 +19,7 @@ function movedTo(task: TaskRow, dueDate: string | null, timeZone: string) {
   return { dueAt: isoTime(dueOn({ ...task, timeZone }, dueDate).dueAt), timeZone };
 }
 
-/** Unless they say, the creator of an `everyone` task means the whole where the change could not be to their own part. */
+/** Without a scope, the creator's change applies to the whole `everyone` task if it cannot apply to their own part. */
 function scopeOf(task: AccessedTask, { status, scope, reason }: StatusChange) {
   if (scope || task.groupMode !== 'everyone') return scope;
   const isCancel = status === 'cancelled' && !reason;

@@ -27,7 +27,7 @@ export const publicationEventJob: Job<{ id: string; since: number }> = {
       .select((user) => user.ref('managerId').$notNull().as('userId'))
       .where('taskId', 'in', changed.select('copy.taskId').where('copy.total', '>', 0))
       .where('managerId', 'is not', null)
-      // Only a sole part has a priority.
+      // The priority tells a sole part from one person's part, which has none.
       .where('taskParts.priority', 'is', null);
     const watchers = await managers
       .union(tx.db.selectFrom('siteLeads').select('userId').where('siteId', 'in', placeIds))

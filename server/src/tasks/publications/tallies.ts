@@ -7,7 +7,7 @@ import { countWhere, moment, stateList } from '../tracking/views';
 import type { CopyRow, Tally } from './tables';
 
 const isState = (state: string) => sql<SqlBool>`part."listState" = ${sql.lit(state)}`;
-/** Only a sole part has a priority, and its answers are the task's. */
+/** A part with a priority is a sole part, whose answers are the task's. */
 const ANSWER_OWNER = sql`case when part.priority is null then part."assigneeId" else ${sql.lit(SHARED)} end`;
 const OUT_OF_RANGE = sql<SqlBool>`exists (select 1 from "taskAnswers" as reading where reading."taskId" = part."taskId"
   and reading."ownerId" = ${ANSWER_OWNER} and reading."outOfRange" = 1)`;

@@ -91,7 +91,7 @@ export async function transferSeries(tx: Tx, seriesId: string, creatorId: string
   await storeSeries(tx, { ...series, pattern: { ...series.pattern, creatorId } });
 }
 
-/** What a request for the whole series names or, if its creator names nothing, all that this occurrence says. */
+/** The fields to copy to the series: those in the request, or all of this occurrence's if its creator names none. */
 function columnsForSeries({ before, changes }: OccurrenceEdit): (keyof Pattern)[] {
   if (changes.scope !== 'series') return [];
   const isNamed = (field: keyof TaskFields) => changes[field] !== undefined;

@@ -15,7 +15,7 @@ const KEYS = ['copy.slot', 'copy.placeId', 'copy.taskId', 'copy.hasGroup', 'copy
 
 export function wholeCopies(scope: Scope, { id, viewerId, isOwner, ownsEverywhere }: AccessedPublication) {
   const copies = scope.db.selectFrom('publicationCopies as copy').where('copy.publicationId', '=', id);
-  // These two only spare asking the rule about each of thousands of rows.
+  // These two are shortcuts, which save evaluating the oversight rule for each of thousands of rows.
   if (ownsEverywhere) return copies.where(sql<SqlBool>`(copy."isPrivate" = 0 or ${seesWholeCopy(viewerId)})`);
   return copies
     .$if(!isOwner, (all) => all.where('copy.placeId', 'in', ledSiteIds(scope, viewerId)))

@@ -52,7 +52,7 @@ export async function pageOfPeople(
   places: SeenPlace[],
   { show, q, ...page }: Pick<RollUpFilter, 'show' | 'q'> & PageQuery,
 ) {
-  // A trouble that nobody has is not looked for.
+  // Skip the query for a state whose count is zero.
   const ranks = TROUBLE_FIRST.flatMap((figure, at) =>
     places.some(({ totals }) => totals[figure] > 0)
       ? sql`when ${countedBy(figure, scope.now())} then ${sql.lit(at)}`

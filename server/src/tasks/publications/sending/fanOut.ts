@@ -81,7 +81,7 @@ export async function startFanOut(tx: Tx, plan: Plan, copies: CopyRow[]): Promis
       for (const userIds of batchesOf(people, PEOPLE_PER_LOOSE_COPY)) add({ userIds }, userIds.length);
     } else if (isStale || present.length === 0) add({ placeId: place.id }, size);
   }
-  // Copies come last: while one is stale, starting again serves its place again.
+  // Copies are updated last, because a restart finds the places that are left by their stale copies.
   for (const copy of copies) {
     const isUnfinished = copy.unfinished > 0 || (copy.isPending && copy.waiting === 0);
     const isMissed = isUnfinished && isOver(tx, plan, copy, plan.zoneOf(plan.places.get(copy.placeId)));

@@ -152,7 +152,7 @@ async function ask(tx: Tx, plan: Plan, asking: Asking, userIds: string[]): Promi
 
 const idsOf = (rows: { userId: string }[]) => rows.map((row) => row.userId);
 
-/** No place is on an occurrence before this one. */
+/** The earliest occurrence that is open at any place. */
 async function earliestOpenSlot(tx: Tx, plan: Plan): Promise<string> {
   if (!plan.publication.repeat) return ONLY_SLOT;
   const yesterday = shiftDay(isoTime(tx.now()).slice(0, 10), -1);

@@ -1,5 +1,5 @@
 import type { Attachment } from '@muster/contract';
-import { inBatches, type Scope } from '../platform';
+import { groupBy, inBatches, type Scope } from '../platform';
 import type { FileRow } from './tables';
 
 export const fileUrl = (fileId: string) => `/files/${fileId}`;
@@ -23,7 +23,6 @@ export async function attachmentsOf({ db }: Scope, holderType: string, holderIds
       .orderBy('id')
       .execute(),
   );
-  const byHolder = new Map<string, Attachment[]>();
-  for (const row of rows) byHolder.set(row.holderId!, [...(byHolder.get(row.holderId!) ?? []), presentAttachment(row)]);
-  return byHolder;
+  const byHolder = groupBy(rows, ({ holderId }) => holderId!);
+  return new Map([...byHolder].map(([holderId, files]) => [holderId, files.map(presentAttachment)]));
 }

@@ -1,6 +1,7 @@
 import type { StreamPosition } from '@muster/contract';
 import { precompileForRows } from './database/insertRows';
 import { inBatches, type Db, type Tables } from './database/store';
+import { groupBy } from './groupBy';
 
 /** A stream's changes go round this many slots, so the log needs no pruning. */
 export const CHANGES_KEPT = 200;
@@ -40,11 +41,7 @@ const insertChanges = precompileForRows((db, changes: Tables['changes'][]) =>
  * puts a stream's events in commit order.
  */
 export async function storeChanges(db: Db, changes: PendingChange[]): Promise<void> {
-  const byStream = new Map<string, PendingChange[]>();
-  for (const change of changes) {
-    const { stream } = change.position;
-    (byStream.get(stream) ?? byStream.set(stream, []).get(stream)!).push(change);
-  }
+  const byStream = groupBy(changes, ({ position }) => position.stream);
   // Sorted, so that two transactions cannot each hold a counter that the other needs.
   const counters = [...byStream.keys()].sort().map((id) => ({ id, seq: byStream.get(id)!.length }));
   const rows: Tables['changes'][] = [];

@@ -11,6 +11,7 @@ export * from './database/store';
 export { canonicalJson, mergeEdit } from './edits';
 export * from './errors';
 export type { Authenticator, Feature } from './feature';
+export { groupBy } from './groupBy';
 export { defineHook } from './hooks';
 export { dispositionOf } from './http/disposition';
 export { FILES_COOKIE, onRoute, uploadedFile } from './http/handlers';

@@ -1,6 +1,5 @@
-import { isInList, type Tx } from '../../platform';
+import { groupBy, isInList, type Tx } from '../../platform';
 import { publishToEach } from '../events';
-import { groupBy } from '../groupBy';
 import { ownerIdsOf } from '../publications/access';
 import { loadOversight } from '../publications/oversight';
 import { adminIdsOf, isActivePerson, partsOf } from '../queries/parts';

@@ -1,8 +1,7 @@
 import { foldText, signInKeyOf, sortKeyOf } from '@muster/contract';
 import { addressIn, browsableIds } from '../../directory';
 import { joinedGroups } from '../../groups';
-import { inBatches, type Scope, type UserActor } from '../../platform';
-import { groupBy } from '../groupBy';
+import { groupBy, inBatches, type Scope, type UserActor } from '../../platform';
 
 interface Named {
   id: string;

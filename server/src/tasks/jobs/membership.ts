@@ -9,12 +9,11 @@ import {
   membersLeft,
   rolesIn,
 } from '../../groups';
-import { defineBatchJob, defineListJob, inBatches, isInList, publish, SYSTEM, type Tx } from '../../platform';
+import { defineBatchJob, defineListJob, groupBy, inBatches, isInList, publish, SYSTEM, type Tx } from '../../platform';
 import { loadTask, lockTask } from '../access';
 import { addAssignees, removeAssignees, takesNewcomers } from '../actions/parts';
 import { saveTask } from '../actions/save';
 import { publishProgress, publishToEach } from '../events';
-import { groupBy } from '../groupBy';
 import { notifyAboutTask, notifyOfAssignment } from '../notices/notify';
 
 /** A batch writes about this many parts, in at most this many tasks. */

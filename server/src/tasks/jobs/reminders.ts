@@ -1,12 +1,11 @@
 import { DAY, HOUR, isUnfinished, MINUTE, viewerStatus } from '@muster/contract';
 import { sql } from 'kysely';
-import { conflict, invalid, isoTime, schedule, SYSTEM, unschedule } from '../../platform';
+import { conflict, groupBy, invalid, isoTime, schedule, SYSTEM, unschedule } from '../../platform';
 import type { Job, Scope, Tx, UserActor } from '../../platform';
 import { accessTask, lockTask } from '../access';
 import { taskSaved } from '../actions/save';
 import { reminderTime } from '../dueTimes';
 import { publishTaskTo } from '../events';
-import { groupBy } from '../groupBy';
 import { notifyAssignees } from '../notices/assignees';
 import { notifyAboutTask } from '../notices/notify';
 import { presentTasks } from '../presenters';

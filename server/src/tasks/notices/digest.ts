@@ -1,8 +1,7 @@
 import { SECOND } from '@muster/contract';
 import { sql } from 'kysely';
 import { notify } from '../../notifications';
-import { defineBatchJob, newId, precompileForRows, schedule, type Context, type Tx } from '../../platform';
-import { groupBy } from '../groupBy';
+import { defineBatchJob, groupBy, newId, precompileForRows, schedule, type Context, type Tx } from '../../platform';
 import type { TaskDigestRow } from '../tables';
 
 /** How long notices wait if the work that makes them never ends, as when the server is killed. */

@@ -2,9 +2,8 @@ import { definitionOf, sortKeyOf, type Page, type PageQuery, type Publication } 
 import { sql, type SqlBool } from 'kysely';
 import { isPinSignIn } from '../../accounts';
 import { loadPersonRefs } from '../../directory';
-import { fetchPage, isInList, isoTime, yieldingBatches, type Scope, type UserActor } from '../../platform';
+import { fetchPage, groupBy, isInList, isoTime, yieldingBatches, type Scope, type UserActor } from '../../platform';
 import { openSites } from '../../sites';
-import { groupBy } from '../groupBy';
 import { repeatOf, stepsOf } from '../rows';
 import { authorise, ownerIdsOf, publicationsKnownTo, type AccessedPublication } from './access';
 import { audienceOf, coversAny, loadRights } from './rights';

@@ -1,8 +1,7 @@
 import { foldText, NO_PLACE } from '@muster/contract';
 import type { GroupRollUp, Page, PageQuery, PublicationTotals, RegionRollUp, RollUpFilter } from '@muster/contract';
-import { invalid, isInList, type Scope } from '../../../platform';
+import { groupBy, invalid, isInList, type Scope } from '../../../platform';
 import { loadTasks } from '../../access';
-import { groupBy } from '../../groupBy';
 import type { AccessedPublication } from '../access';
 import { totalsOf, TROUBLE_FIRST, worstState } from '../tallies';
 import { loadSeenCopies, seenSlots, slotToShow, type SeenCopy } from './copies';

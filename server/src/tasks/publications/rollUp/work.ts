@@ -1,7 +1,6 @@
 import type { RollUpState, RollUpWork } from '@muster/contract';
 import { loadPersonRefs } from '../../../directory';
-import { isoTime, optionalIsoTime, type Scope } from '../../../platform';
-import { groupBy } from '../../groupBy';
+import { groupBy, isoTime, optionalIsoTime, type Scope } from '../../../platform';
 import { presentReason, presentStep } from '../../presenters';
 import { loadAnswers, type Answers } from '../../queries/answers';
 import { reasonOf, stepsOf } from '../../rows';

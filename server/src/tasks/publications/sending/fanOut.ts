@@ -1,7 +1,6 @@
 import { NO_PLACE } from '@muster/contract';
 import { loadGroups } from '../../../groups';
-import { batchesOf, defineListJob, type Tx } from '../../../platform';
-import { groupBy } from '../../groupBy';
+import { batchesOf, defineListJob, groupBy, type Tx } from '../../../platform';
 import { lockPublication } from '../access';
 import { publishChangeSoon } from '../events';
 import type { Place } from '../places';

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { withdrawNotifications } from '../../../notifications';
 import {
   batchesOf,
+  groupBy,
   isInList,
   isoTime,
   publishPerViewerToPeople,
@@ -13,7 +14,6 @@ import {
 import { lockTask } from '../../access';
 import { addAssignees, removeAssignees, storePart } from '../../actions/parts';
 import { saveTask } from '../../actions/save';
-import { groupBy } from '../../groupBy';
 import { notifyOfAssignment } from '../../notices/notify';
 import type { TaskRow } from '../../tables';
 import { HAS_NO_SITE, type Place } from '../places';

@@ -178,6 +178,8 @@ test('an admin filters, changes and exports people, and the person sees it at on
   const picture = await sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
+  await chooseFile(phone, 'Add photo', 'me.png', 'image/png', Buffer.from('not a picture'));
+  await see(phone, /^This picture cannot be read/);
   await chooseFile(phone, 'Add photo', 'me.png', 'image/png', picture);
   await see(phone, 'Remove photo');
   await expect

@@ -70,7 +70,7 @@ export const MessageLine = memo(function MessageLine({ message, isMarked, when, 
     <Holdable onLongPress={openMenu} className={`group flex-row gap-3 px-4 py-2 ${isMarked ? 'bg-field' : ''}`}>
       <Avatar of={sender} size={40} />
       <View className="max-w-[760px] flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text
             weight="medium"
             numberOfLines={1}

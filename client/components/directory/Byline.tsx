@@ -5,7 +5,7 @@ import { ExternalBadge } from './PersonRow';
 
 export function Byline({ of, now }: { of: { author: PersonRef; createdAt: string }; now: number }) {
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center gap-x-2">
       <Text weight="medium" numberOfLines={1} className="shrink">
         {of.author.name}
       </Text>

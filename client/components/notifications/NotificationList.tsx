@@ -45,7 +45,8 @@ export function NotificationList() {
             </View>
             <View className="flex-1">
               <Text weight={item.read ? 'regular' : 'bold'}>{item.title}</Text>
-              <Text tone="muted" numberOfLines={2}>
+              {/* No other screen has the text of a notice about the account. */}
+              <Text tone="muted" numberOfLines={item.kind === 'account' ? undefined : 2}>
                 {item.body}
               </Text>
             </View>

@@ -42,7 +42,7 @@ export function useSubmitForm(form: FormToFill) {
   async function openCopy() {
     const copy = await api(submissionRoutes.copy, { params: { id }, body: { id: copyId } });
     storeSubmission(copy);
-    toast.done('Check this new draft, then submit. The old one is in My submissions.');
+    toast.done('Copied to a new draft. Check it, then submit.');
     router.replace(`/forms/submissions/${copy.id}`);
   }
 

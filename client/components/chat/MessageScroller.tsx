@@ -39,17 +39,8 @@ const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }
   contentSize.height - contentOffset.y < 1.5 * height;
 
 /** A list that starts at its end, and holds still when rows are added above. */
-export function MessageScroller({
-  rows,
-  renderRow,
-  header,
-  target,
-  startKey,
-  onVisible,
-  onNearStart,
-  onNearEnd,
-  ref,
-}: ScrollerProps) {
+export function MessageScroller(props: ScrollerProps) {
+  const { rows, renderRow, header, target, startKey, onVisible, onNearStart, onNearEnd, ref } = props;
   const list = useRef<FlashListRef<StreamRow>>(null);
   const [isLaidOut, setLaidOut] = useState(false);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => list.current?.scrollToEnd({ animated: false }) }), []);

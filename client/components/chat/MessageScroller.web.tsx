@@ -53,17 +53,8 @@ function useRowsOnScreen(onChange: (keys: string[]) => void) {
  * A reversed column scrolls from its end, so the browser itself starts there and holds still when rows are added above.
  * FlashList would measure each row by script, and reuses rows out of order, which scrambles selecting and tabbing.
  */
-export function MessageScroller({
-  rows,
-  renderRow,
-  header,
-  target,
-  startKey,
-  onVisible,
-  onNearStart,
-  onNearEnd,
-  ref,
-}: ScrollerProps) {
+export function MessageScroller(props: ScrollerProps) {
+  const { rows, renderRow, header, target, startKey, onVisible, onNearStart, onNearEnd, ref } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const observe = useRowsOnScreen(onVisible);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scroller.current?.scrollTo({ top: 0 }) }), []);

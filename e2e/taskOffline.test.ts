@@ -99,3 +99,32 @@ test('an edit outlasts a dropped connection, "Keep theirs" keeps the rest of it,
     .toMatchObject([{ title: 'Count torches', description: 'The spares too', attachments: [{ name: 'torches.txt' }] }]);
   await seeNo(anas, /not saved/);
 });
+
+test('a browser comes to rest after a change to lists that other screens cover', async () => {
+  const { server, maya, ana, group } = await depot();
+  await create(maya, { title: 'Count radios', assigneeUserId: ana.id, checklist: [{ text: 'Bay 1' }] });
+  const page = await signedInPage(server, ana, 'phone');
+  // React tells its developer tools of each commit.
+  await page.addInitScript(() => {
+    window.commits = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => window.commits++ };
+  });
+  await page.reload();
+  await see(page, group.name);
+  await press(page, /^Tasks/, 'link');
+  await press(page, /^Count radios/);
+  await page.context().setOffline(true);
+  await see(page, /^Offline/);
+  const commits = () => page.evaluate(() => window.commits);
+  async function commitsInASecond() {
+    const before = await commits();
+    await page.waitForTimeout(1000);
+    return (await commits()) - before;
+  }
+  const comesToRest = () => expect.poll(commitsInASecond, { timeout: 20_000 }).toBe(0);
+  await comesToRest();
+  await press(page, 'Bay 1', 'checkbox');
+  await see(page, 'Steps · 1 of 1');
+  await comesToRest();
+  expect(await commits()).toBeGreaterThan(0);
+});

@@ -1,6 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Freeze } from 'react-freeze';
+import { Suspense, use, useEffect, useState, type ReactNode } from 'react';
+
+const NEVER = new Promise<never>(() => {});
+
+/** Not react-freeze: it throws its promise, and React 19 then retries two paused screens in turn without end. */
+const Pausable = ({ isPaused, children }: { isPaused: boolean; children: ReactNode }) => (isPaused ? use(NEVER) : children);
 
 /** Keeps a covered screen's state and subscriptions, but draws its changes only once it is on show again. */
 export function PausedWhenCovered({ children }: { children: ReactNode }) {
@@ -8,5 +12,9 @@ export function PausedWhenCovered({ children }: { children: ReactNode }) {
   const [wasFocused, setWasFocused] = useState(true);
   // After the screen has learnt that it is covered, and before a list finds that it has no size and loses its place.
   useEffect(() => setWasFocused(isFocused), [isFocused]);
-  return <Freeze freeze={!isFocused && !wasFocused}>{children}</Freeze>;
+  return (
+    <Suspense>
+      <Pausable isPaused={!isFocused && !wasFocused}>{children}</Pausable>
+    </Suspense>
+  );
 }

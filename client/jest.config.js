@@ -14,6 +14,8 @@ const project = (platform) => ({
     '\\.css$': '<rootDir>/tests/support/noStyles.ts',
     '^react-native-vector-icons/': '<rootDir>/tests/support/noStyles.ts',
     '^@/(.*)$': '<rootDir>/$1',
+    // Jest misreads the patterns in this package's exports.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
     // Node's builds, since Jest has neither XMLHttpRequest nor WebSocket to reach the real server with.
     '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
     '^ws$': join(dirname(require.resolve('ws', { paths: [inPackage('engine.io-client', '.')] })), 'index.js'),

@@ -2,13 +2,12 @@ import { firstDayOf, type Repeat } from '@muster/contract';
 import type { ParsedResult } from 'chrono-node';
 import { addDays, dayOf, timeOf } from '@/utils/dates';
 import type { Due } from '../draft';
-import { loadChrono } from './chrono';
 import { numberIn, weekdaysIn, type Phrase } from './phrases';
 
 export type DateReader = (text: string, now: Date) => ParsedResult[];
 
 export async function loadDateReader(): Promise<DateReader> {
-  const { casual, GB } = await loadChrono();
+  const { casual, GB } = await import('chrono-node/en');
   const monthComesFirst = new Date(2000, 11, 31).toLocaleDateString().startsWith('12');
   return (text, now) => (monthComesFirst ? casual : GB).parse(text, now, { forwardDate: true });
 }

@@ -1,2 +1,0 @@
-/** Kept out of the first download. */
-export const loadChrono = () => import('chrono-node/en');

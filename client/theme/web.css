@@ -1,7 +1,9 @@
-/* What React Native Web gives a View and a Text, for the plain elements of components/ui. `:where` lets any class win. */
+/*
+ * What React Native Web gives a View and a Text, for the plain elements of components/ui. `:where` lets any class win.
+ * Texts and icons are not positioned, since a layer for each slows painting.
+ */
 :where(.box) {
   position: relative;
-  z-index: 0;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;
@@ -12,7 +14,6 @@
 }
 
 :where(.words) {
-  position: relative;
   display: inline;
   text-align: start;
   white-space: pre-wrap;
@@ -32,7 +33,6 @@
 
 /* The font joins an icon's name into its picture. As generated content, the name is not found, copied or read aloud. */
 .glyph {
-  position: relative;
   flex: none;
   width: 1em;
   height: 1em;

@@ -107,7 +107,11 @@ test('a browser comes to rest after a change to lists that other screens cover',
   // React tells its developer tools of each commit.
   await page.addInitScript(() => {
     window.commits = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => window.commits++ };
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commits++,
+    };
   });
   await page.reload();
   await see(page, group.name);

@@ -5,12 +5,13 @@ import {
   HOUR,
   orderOf,
   sectionsAt,
+  shiftDay,
   TASK_SECTIONS,
   taskRoutes,
   trackingRoutes,
 } from '@muster/contract';
 import fc from 'fast-check';
-import { addDays, dayOf, deviceTimeZone } from '@/utils/dates';
+import { dayOf, deviceTimeZone } from '@/utils/dates';
 import { realServer } from './support/realServer';
 
 const server = realServer({ MUSTER_RATE_FACTOR: '100' });
@@ -29,7 +30,7 @@ test('the device puts a task in the same views, order and sections as the server
   const ids = people.map(({ id }) => id);
   const group = (name, memberIds) => people[0].call(chatRoutes.create, { body: { kind: 'group', name, memberIds } });
   const groupIds = [(await group('Depot', ids.slice(1))).id, (await group('Yard', [ids[1]])).id];
-  const days = [-9, -1, 0, 1, 7, 8].map((offset) => addDays(dayOf(Date.now()), offset));
+  const days = [-9, -1, 0, 1, 7, 8].map((offset) => shiftDay(dayOf(Date.now()), offset));
   const times = [-DAY, -HOUR, HOUR, 3 * DAY].map((offset) => new Date(Date.now() + offset).toISOString());
 
   const plans = fc.record({

@@ -27,8 +27,6 @@ export function timeOf(moment: string | number | Date): string {
 /** A day and time on this device's clock. */
 export const localMoment = (day: string, time = '00:00') => new Date(`${day}T${time}:00`);
 
-export const addDays = (day: string, count: number) =>
-  new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 export const formatClock = (moment: string | number) => clock(new Date(moment));

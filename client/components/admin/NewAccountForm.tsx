@@ -1,4 +1,4 @@
-import { TERM_DAYS } from '@muster/contract';
+import { shiftDay, TERM_DAYS } from '@muster/contract';
 import { useState } from 'react';
 import { DeliveryChoice } from '@/components/credentials/DeliveryChoice';
 import { TemporaryPasswordCard } from '@/components/credentials/TemporaryPasswordCard';
@@ -21,13 +21,13 @@ import { useCanMail } from '@/hooks/security/useOrganisation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNow } from '@/hooks/useNow';
 import { goBack } from '@/hooks/useOpen';
-import { addDays, dayOf } from '@/utils/dates';
+import { dayOf } from '@/utils/dates';
 import { ProfileFields } from './fields';
 
 function AccountEntry({ onAnother }: { onAnother(): void }) {
   const [delivery, setDelivery] = useState<Delivery>('invitation');
   const prefersInvitation = useCanMail() && delivery === 'invitation';
-  const usualEnd = addDays(dayOf(useNow()), TERM_DAYS);
+  const usualEnd = shiftDay(dayOf(useNow()), TERM_DAYS);
   const form = useCreateAccount(prefersInvitation, usualEnd);
   useLeaveGuard(form.isDirty);
   const { values, errors, result } = form;

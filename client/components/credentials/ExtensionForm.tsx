@@ -1,9 +1,9 @@
-import { sponsorRoutes, TERM_DAYS } from '@muster/contract';
+import { shiftDay, sponsorRoutes, TERM_DAYS } from '@muster/contract';
 import { Button, DateField, Notice } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useNow } from '@/hooks/useNow';
 import { toast } from '@/services/toast';
-import { addDays, dayOf, daysBetween, endOfDay, formatDate } from '@/utils/dates';
+import { dayOf, daysBetween, endOfDay, formatDate } from '@/utils/dates';
 
 interface Props {
   expiresAt: string | null;
@@ -23,7 +23,7 @@ export function ExtensionForm({ expiresAt, latest, onExtend }: Props) {
   const now = useNow();
   const today = dayOf(now);
   const daysLeft = expiresAt ? Math.max(0, daysBetween(today, dayOf(expiresAt))) : 0;
-  const usualEnd = latest ? dayOf(latest) : addDays(today, daysLeft + TERM_DAYS);
+  const usualEnd = latest ? dayOf(latest) : shiftDay(today, daysLeft + TERM_DAYS);
   const form = useForm({
     initial: { expiresAt: usualEnd },
     schema: sponsorRoutes.extend.body.refine((body) => Date.parse(body.expiresAt) > now, {

@@ -1,8 +1,8 @@
-import { ISSUED_CREDENTIAL_DAYS, signInNameOf } from '@muster/contract';
+import { ISSUED_CREDENTIAL_DAYS, shiftDay, signInNameOf } from '@muster/contract';
 import { qrShape } from '@/components/security/qrShape';
 import { serverAddress } from '@/services/http/serverAddress';
 import { toast } from '@/services/toast';
-import { addDays, dayOf, formatDate } from '@/utils/dates';
+import { dayOf, formatDate } from '@/utils/dates';
 import { countOf } from '@/utils/text';
 import { printPage } from './printPage';
 
@@ -31,7 +31,7 @@ async function drawSlip({ name, password, siteName, ...person }: Slip): Promise<
     <p>Scan the code, or go to <b>${asText(serverAddress()!)}</b></p>
     <p>${names.map(([label, value]) => (value ? `${label}: <b>${asText(value)}</b><br>` : '')).join('')}
     Temporary password: <code>${password}</code></p>
-    <p>Use it before ${formatDate(addDays(dayOf(Date.now()), ISSUED_CREDENTIAL_DAYS))}. You then choose your own.</p>
+    <p>Use it before ${formatDate(shiftDay(dayOf(Date.now()), ISSUED_CREDENTIAL_DAYS))}. You then choose your own.</p>
     ${siteName ? '<p>On a shared site device, choose <b>First time? Use your slip</b> and set a PIN instead.</p>' : ''}
   </div></section>`;
 }

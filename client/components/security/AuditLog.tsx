@@ -1,4 +1,4 @@
-import type { AuditFilter } from '@muster/contract';
+import { shiftDay, type AuditFilter } from '@muster/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -6,7 +6,7 @@ import { PersonField } from '@/components/directory/SponsorField';
 import { Button, Chip, DateField, PagedList, PageHeader, Screen, View } from '@/components/ui';
 import { useAuditLog, useExportAuditLog } from '@/hooks/security/useAuditLog';
 import { useWide } from '@/hooks/useWide';
-import { addDays, localMoment } from '@/utils/dates';
+import { localMoment } from '@/utils/dates';
 import { AuditEntry } from './AuditEntry';
 
 const AREAS = {
@@ -37,7 +37,7 @@ export function AuditLog() {
     action,
     personId: personId || undefined,
     from: from ? localMoment(from).toISOString() : undefined,
-    before: until ? localMoment(addDays(until, 1)).toISOString() : undefined,
+    before: until ? localMoment(shiftDay(until, 1)).toISOString() : undefined,
   };
   const [events, download] = [useAuditLog(query), useExportAuditLog(query)];
   const header = (

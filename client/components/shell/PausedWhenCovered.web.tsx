@@ -4,7 +4,8 @@ import { Suspense, use, useEffect, useState, type ReactNode } from 'react';
 const NEVER = new Promise<never>(() => {});
 
 /** Not react-freeze: it throws its promise, and React 19 then retries two paused screens in turn without end. */
-const Pausable = ({ isPaused, children }: { isPaused: boolean; children: ReactNode }) => (isPaused ? use(NEVER) : children);
+const Pausable = ({ isPaused, children }: { isPaused: boolean; children: ReactNode }) =>
+  isPaused ? use(NEVER) : children;
 
 /** Keeps a covered screen's state and subscriptions, but draws its changes only once it is on show again. */
 export function PausedWhenCovered({ children }: { children: ReactNode }) {

@@ -1,4 +1,4 @@
-import { isLateAt, isUnfinished, MINUTES_PER_DAY } from '@muster/contract';
+import { isLateAt, isUnfinished, MINUTES_PER_DAY, shiftDay } from '@muster/contract';
 import type {
   CancelCause,
   CheckedBy,
@@ -16,7 +16,7 @@ import type {
   Work,
 } from '@muster/contract';
 import type { Assignee } from '@/services/tasks/draft';
-import { addDays, formatDate, formatDay, formatMoment, formatWhen, localMoment } from '@/utils/dates';
+import { formatDate, formatDay, formatMoment, formatWhen, localMoment } from '@/utils/dates';
 import { asTypedNumber } from '@/utils/numbers';
 import { countOf, joinDetails } from '@/utils/text';
 
@@ -97,7 +97,7 @@ export function originOf(task: Task, viewerId: string): (string | null | false)[
 
 const A_SUNDAY = '2023-01-01';
 export const weekdayName = (day: number, weekday: 'short' | 'long') =>
-  localMoment(addDays(A_SUNDAY, day)).toLocaleDateString(undefined, { weekday });
+  localMoment(shiftDay(A_SUNDAY, day)).toLocaleDateString(undefined, { weekday });
 
 export const WEEK_LABELS = { '1': 'first', '2': 'second', '3': 'third', '4': 'fourth', '-1': 'last' };
 

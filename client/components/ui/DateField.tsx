@@ -1,6 +1,7 @@
+import { shiftDay } from '@muster/contract';
 import { useState, type ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
-import { addDays, dayOf, formatDate, localMoment } from '@/utils/dates';
+import { dayOf, formatDate, localMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { Chip } from './Chip';
 import { PickerField } from './Field';
@@ -30,8 +31,8 @@ interface MonthProps {
 export function MonthGrid({ month, onMonth, selected, onSelect, renderMark, describeMark }: MonthProps) {
   const today = dayOf(useNow());
   const first = `${month}-01`;
-  const start = addDays(first, -((localMoment(first).getDay() + 6) % 7));
-  const sixWeeks = [0, 1, 2, 3, 4, 5].map((week) => SEVEN.map((day) => addDays(start, week * 7 + day)));
+  const start = shiftDay(first, -((localMoment(first).getDay() + 6) % 7));
+  const sixWeeks = [0, 1, 2, 3, 4, 5].map((week) => SEVEN.map((day) => shiftDay(start, week * 7 + day)));
   // In a sheet the height stays the same, so that the arrows do not move from under the finger.
   const weeks = renderMark ? sixWeeks.filter((week) => week.some((day) => day.startsWith(month))) : sixWeeks;
   return (
@@ -41,7 +42,7 @@ export function MonthGrid({ month, onMonth, selected, onSelect, renderMark, desc
           name="chevron-left"
           label="Previous month"
           repeatable
-          onPress={() => onMonth(addDays(first, -1).slice(0, 7))}
+          onPress={() => onMonth(shiftDay(first, -1).slice(0, 7))}
         />
         <Text size="row" aria-live="polite" className="flex-1 text-center">
           {spell(first, { month: 'long', year: 'numeric' })}
@@ -50,13 +51,13 @@ export function MonthGrid({ month, onMonth, selected, onSelect, renderMark, desc
           name="chevron-right"
           label="Next month"
           repeatable
-          onPress={() => onMonth(addDays(first, 31).slice(0, 7))}
+          onPress={() => onMonth(shiftDay(first, 31).slice(0, 7))}
         />
       </View>
       <View aria-hidden className="flex-row py-1">
         {SEVEN.map((day) => (
           <Text key={day} size="label" tone="muted" className="flex-1 text-center uppercase">
-            {spell(addDays(start, day), { weekday: 'short' })}
+            {spell(shiftDay(start, day), { weekday: 'short' })}
           </Text>
         ))}
       </View>
@@ -135,7 +136,7 @@ export function DateField({
         <Sheet title={frame.label} onClose={() => setMonth(null)}>
           <View className="flex-row flex-wrap gap-x-2">
             {Object.entries(shortcuts).map(([label, days]) => (
-              <Chip key={label} label={label} onPress={() => choose(addDays(today, days))} />
+              <Chip key={label} label={label} onPress={() => choose(shiftDay(today, days))} />
             ))}
           </View>
           <MonthGrid month={month} onMonth={setMonth} selected={value} onSelect={choose} />

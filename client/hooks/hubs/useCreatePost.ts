@@ -1,11 +1,11 @@
-import { postRoutes, type Post } from '@muster/contract';
+import { postRoutes, shiftDay, type Post } from '@muster/contract';
 import { router } from 'expo-router';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
 import { storePost } from '@/services/hubs/live';
-import { addDays, localMoment } from '@/utils/dates';
+import { localMoment } from '@/utils/dates';
 
-const lastMomentOf = (day: string) => new Date(localMoment(addDays(day, 1)).getTime() - 1).toISOString();
+const lastMomentOf = (day: string) => new Date(localMoment(shiftDay(day, 1)).getTime() - 1).toISOString();
 
 export function useCreatePost(hubId: string) {
   return useForm({

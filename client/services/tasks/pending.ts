@@ -7,13 +7,14 @@ import {
   mergeSteps,
   MINUTE,
   MINUTES_PER_DAY,
+  shiftDay,
   taskAbilities,
   unanswered,
   viewerStatus,
 } from '@muster/contract';
 import type { Attachment, ChecklistItem, PersonRef, Task, Work } from '@muster/contract';
 import { uploadedIdOf } from '@/services/files/heldFiles';
-import { addDays, deviceTimeZone, localMoment } from '@/utils/dates';
+import { deviceTimeZone, localMoment } from '@/utils/dates';
 import type { EditOptions, Fields, Names, TaskChange } from './taskChange';
 import { showsOtherPart } from './work';
 
@@ -25,7 +26,7 @@ function reminderOf({ dueAt, dueDate, reminderMinutes }: Task): string | null {
 /** When a reminder falls on this device's clock. An all-day task counts whole days. */
 export function reminderTime({ dueAt, dueDate }: Pick<Task, 'dueAt' | 'dueDate'>, minutes: number): number {
   if (!dueDate) return Date.parse(dueAt!) - minutes * MINUTE;
-  return localMoment(addDays(dueDate, -Math.floor(minutes / MINUTES_PER_DAY))).setHours(ALL_DAY_REMINDER_HOUR);
+  return localMoment(shiftDay(dueDate, -Math.floor(minutes / MINUTES_PER_DAY))).setHours(ALL_DAY_REMINDER_HOUR);
 }
 
 const NOT_STARTED: Work = { status: 'open', completedAt: null, cause: null, review: null, reason: null };
@@ -86,7 +87,7 @@ function withFields(task: Task, fields: Fields, { names = {}, baseChecklist }: E
   }
   if (dueAt !== undefined || dueDate !== undefined) {
     edited.dueDate = dueDate ?? null;
-    edited.dueAt = dueDate ? new Date(localMoment(addDays(dueDate, 1)).getTime() - 1).toISOString() : (dueAt ?? null);
+    edited.dueAt = dueDate ? new Date(localMoment(shiftDay(dueDate, 1)).getTime() - 1).toISOString() : (dueAt ?? null);
   }
   const retimed = edited.dueAt !== task.dueAt || reminderMinutes !== task.reminderMinutes;
   return { ...edited, remindAt: !edited.isMine ? null : retimed ? reminderOf(edited) : task.remindAt };

@@ -1,4 +1,4 @@
-import { HOUR, isUnfinished, MINUTE, viewerStatus, type PersonRef, type Task } from '@muster/contract';
+import { HOUR, isUnfinished, MINUTE, shiftDay, viewerStatus, type PersonRef, type Task } from '@muster/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { MemberSheet } from '@/components/tasks/editor/AssigneeField';
@@ -16,14 +16,14 @@ import { queueDelete, queueEdit, queueStatus } from '@/services/tasks/changes';
 import { BLANK_DRAFT, draftOf, prefilledDraft } from '@/services/tasks/draft';
 import { canWorkOn, opensLater, showsOtherPart } from '@/services/tasks/work';
 import { toast } from '@/services/toast';
-import { addDays, dayOf, localMoment } from '@/utils/dates';
+import { dayOf, localMoment } from '@/utils/dates';
 import { CouldNotSheet } from './WorkBar';
 
 const SNOOZES: Record<string, (now: number) => number> = {
   'In 15 minutes': (now) => now + 15 * MINUTE,
   'In 1 hour': (now) => now + HOUR,
   'In 3 hours': (now) => now + 3 * HOUR,
-  'Tomorrow morning': (now) => localMoment(addDays(dayOf(now), 1), '09:00').getTime(),
+  'Tomorrow morning': (now) => localMoment(shiftDay(dayOf(now), 1), '09:00').getTime(),
 };
 
 export function TaskMenu({ task }: { task: Task }) {

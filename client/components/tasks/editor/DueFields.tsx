@@ -1,11 +1,11 @@
-import { MINUTES_PER_DAY } from '@muster/contract';
+import { MINUTES_PER_DAY, shiftDay } from '@muster/contract';
 import { useState } from 'react';
 import { reminderLabel } from '@/components/tasks/wording';
 import { ActionMenu, Button, Chip, DateField, FieldFrame, PickerField, Sheet, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { dueFields, type Due } from '@/services/tasks/draft';
 import { reminderTime } from '@/services/tasks/pending';
-import { addDays, dayOf, formatClock, localMoment } from '@/utils/dates';
+import { dayOf, formatClock, localMoment } from '@/utils/dates';
 import { GridChoice } from './GridChoice';
 
 const numbers = (count: number, step: number) =>
@@ -104,8 +104,8 @@ export function DueFields({ value, onChange }: { value: Due; onChange(due: Due):
           <Chip
             key={label}
             label={label}
-            selected={value.day === addDays(today, days)}
-            onPress={() => onChange({ ...value, day: addDays(today, days) })}
+            selected={value.day === shiftDay(today, days)}
+            onPress={() => onChange({ ...value, day: shiftDay(today, days) })}
           />
         ))}
       </View>

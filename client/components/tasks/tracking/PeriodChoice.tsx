@@ -1,9 +1,9 @@
-import { MAX_TRACKED_DAYS, TRACKED_WEEKS, weekdayOf } from '@muster/contract';
+import { MAX_TRACKED_DAYS, shiftDay, TRACKED_WEEKS, weekdayOf } from '@muster/contract';
 import { useState } from 'react';
 import { ActionMenu, Button, Chip, DateField, Sheet, View } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useWide } from '@/hooks/useWide';
-import { addDays, dayOf, daysBetween, formatDate } from '@/utils/dates';
+import { dayOf, daysBetween, formatDate } from '@/utils/dates';
 
 /** Without `from` it is the last weeks, and without `to` it ends today. */
 export interface Period {
@@ -19,7 +19,7 @@ function usualPeriods(today: string): Period[] {
   const quarterStart = String(month - ((month - 1) % 3)).padStart(2, '0');
   return [
     LAST_WEEKS,
-    { label: 'This week', from: addDays(today, 1 - weekdayOf(today)) },
+    { label: 'This week', from: shiftDay(today, 1 - weekdayOf(today)) },
     { label: 'This month', from: `${today.slice(0, 7)}-01` },
     { label: 'This quarter', from: `${today.slice(0, 4)}-${quarterStart}-01` },
   ];

@@ -1,4 +1,4 @@
-import type { TaskView, TrackingFigures } from '@muster/contract';
+import { shiftDay, type TaskView, type TrackingFigures } from '@muster/contract';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { FILTER_LABELS, onTimeRate, type OpenTasks } from '@/components/tasks/wording';
@@ -9,7 +9,7 @@ import { useTracksPublished } from '@/hooks/tasks/useTracksPublished';
 import { useViewNames } from '@/hooks/tasks/useViewNames';
 import { useWide } from '@/hooks/useWide';
 import { useTaskView, withTimeZone } from '@/services/tasks/viewStore';
-import { addDays, dayOf } from '@/utils/dates';
+import { dayOf } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { PublicationsBehind, TasksBehind, type Pressed } from './Behind';
 import { outcomesOf, type Within } from './outcomes';
@@ -123,7 +123,7 @@ export function TrackingPage() {
               <View className="printed gap-4">
                 {Platform.OS === 'web' && (
                   <Text size="title" className="paper-only">
-                    {joinDetails(whose, spanLabel(first.day, addDays(dayOf(data.until), -1)))}
+                    {joinDetails(whose, spanLabel(first.day, shiftDay(dayOf(data.until), -1)))}
                   </Text>
                 )}
                 <Tiles figures={data} period={period} {...shown} />

@@ -1,6 +1,6 @@
-import { firstDayOf, type Repeat } from '@muster/contract';
+import { firstDayOf, shiftDay, type Repeat } from '@muster/contract';
 import type { ParsedResult } from 'chrono-node';
-import { addDays, dayOf, timeOf } from '@/utils/dates';
+import { dayOf, timeOf } from '@/utils/dates';
 import type { Due } from '../draft';
 import { numberIn, weekdaysIn, type Phrase } from './phrases';
 
@@ -38,7 +38,9 @@ function readTime(words: string, isEvening: boolean): string | undefined {
 
 /** The next day with this number in its month, today included. */
 function nextDayNumbered(number: number, today: string): string | undefined {
-  return Array.from({ length: 62 }, (_, ahead) => addDays(today, ahead)).find((day) => Number(day.slice(8)) === number);
+  return Array.from({ length: 62 }, (_, ahead) => shiftDay(today, ahead)).find(
+    (day) => Number(day.slice(8)) === number,
+  );
 }
 
 const dayNumberIn = (words: string) => Number(/\b(\d+)(?:st|nd|rd|th)(?: of|$)/.exec(words)?.[1]) || undefined;
@@ -84,7 +86,7 @@ export function readSchedule(
   if ((dayWords && !given) || (clockWords && !time)) return undefined;
 
   const hasPassedToday = !!time && time <= timeOf(now) && !timeWords?.startsWith('this ');
-  const earliest = given?.day ?? addDays(dayOf(now), hasPassedToday ? 1 : 0);
+  const earliest = given?.day ?? shiftDay(dayOf(now), hasPassedToday ? 1 : 0);
   if (!repeatWords) return { due: { day: earliest, time: time ?? null } };
   const repeat = readRepeat(repeatWords);
   const dayNumber = dayNumberIn(repeatWords);

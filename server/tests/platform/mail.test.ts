@@ -77,6 +77,22 @@ test('a security notice passes a backlog of alerts, and queued alerts do not fol
   expect(recipients(box)).toEqual([...addresses(20), 'notice@example.test'].sort());
 });
 
+test('while a slow relay keeps the connections busy with bulk mail, a notice gets the next one', async () => {
+  const box = await mailbox();
+  const { server, queue } = await serverFor(box);
+  const held = [];
+  box.screen = (address) => new Promise((release) => held.push({ address, release }));
+  await queue(addresses(5), { purpose: 'invitation' });
+  await expect.poll(() => held.length).toBe(2);
+  await queue(['notice@example.test']);
+  held[0].release();
+  await expect.poll(() => held[2]?.address).toBe('notice@example.test');
+  box.screen = () => null;
+  for (const { release } of held) release();
+  await server.advance();
+  expect(box.messages).toHaveLength(6);
+});
+
 test('mail that the relay never answers holds up neither other mail nor shutdown, and times out', async () => {
   const box = await mailbox();
   const { server, queue, listed } = await serverFor(box);

@@ -11,6 +11,8 @@ const ALLOWED = {
 };
 export type MailClass = keyof typeof ALLOWED;
 
+export const isMoreUrgent = (one: MailClass, other: MailClass) => ALLOWED[one].share > ALLOWED[other].share;
+
 /** An attempt that has not ended by now was lost with its process. */
 export const MAX_ATTEMPT_MS = 2 * MINUTE;
 

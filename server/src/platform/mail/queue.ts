@@ -5,8 +5,8 @@ import type { Context, Scope, Tx } from '../context';
 import { batchesOf } from '../database/store';
 import { tooMany } from '../errors';
 import { defineHook } from '../hooks';
-import { schedule, type Job } from '../jobs/schedule';
-import { endAttempt, MAX_ATTEMPT_MS, reserveAttempt, type MailClass } from './pacing';
+import { queueOf, schedule, type Job } from '../jobs/schedule';
+import { endAttempt, isMoreUrgent, MAX_ATTEMPT_MS, reserveAttempt, type MailClass } from './pacing';
 import { transmit, type Limits, type Mail } from './transport';
 
 /** Under the time after which the apps give up on a request. */
@@ -35,12 +35,23 @@ async function attempt(ctx: Context, id: string, mail: Mail, limits: Limits, onS
   });
 }
 
-const mailJob = (kind: string, purpose: Purpose, mailClass: MailClass, label: string): Job<string> => ({
+/** A long queue would otherwise take each connection again the moment that it is free. */
+async function isMoreUrgentMailDue({ db, now }: Tx, mailClass: MailClass): Promise<boolean> {
+  const queues = mailJobs.filter((job) => isMoreUrgent(job.mailClass, mailClass)).map(queueOf);
+  if (queues.length === 0) return false;
+  const due = db.selectFrom('jobs').select('kind').where('queue', 'in', queues).where('runAt', '<=', now());
+  return !!(await due.limit(1).executeTakeFirst());
+}
+
+type MailJob = Job<string> & { mailClass: MailClass };
+
+const mailJob = (kind: string, purpose: Purpose, mailClass: MailClass, label: string): MailJob => ({
   kind,
+  mailClass,
   label,
   priority: mailClass === 'awaited' ? 'urgent' : 'normal',
   leaseMs: MAX_ATTEMPT_MS,
-  reserve: (tx, runId) => reserveAttempt(tx, runId, mailClass),
+  reserve: async (tx, runId) => !(await isMoreUrgentMailDue(tx, mailClass)) && reserveAttempt(tx, runId, mailClass),
   perform(ctx, sealed, { runId, subjectId: userId, signal }) {
     const onSent = userId ? (tx: Tx) => mailSent.fire(tx, { userId, purpose }) : undefined;
     return attempt(ctx, runId, JSON.parse(ctx.secrets.unseal(sealed)), { timeoutMs: SEND_TIMEOUT_MS, signal }, onSent);

@@ -8,3 +8,8 @@ export async function* yieldingBatches<Item>(items: readonly Item[], size = 256)
     yield batch;
   }
 }
+
+/** A loop over a long list, which lets other requests run now and then. */
+export async function forEachYielding<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
+  for await (const batch of yieldingBatches(items, 2000)) for (const item of batch) visit(item);
+}

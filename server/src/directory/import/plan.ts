@@ -1,6 +1,6 @@
 import { MAX_UNATTENDED_PERCENT } from '@muster/contract';
 import { DateTime } from 'luxon';
-import { flag, newId, yieldingBatches, type Scope } from '../../platform';
+import { flag, forEachYielding, newId, type Scope } from '../../platform';
 import { countPeople } from '../counts';
 import { KnownPeople } from '../knownPeople';
 import type { UserRow } from '../tables';
@@ -68,11 +68,13 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   const { outcomes, accepted } = await planAccounts(scope, known, entries, rules);
   const grouped = await groupBySite(scope, accepted);
   // Ids in the order of writing keep a batch on few pages of the store. Nothing refers to a new id yet.
-  for (const { people } of grouped) for (const outcome of people) if (!outcome.before) outcome.id = newId();
-  const zones = new Map(grouped.flatMap(({ people, timeZone }) => people.map((it) => [it, timeZone] as const)));
-  for await (const batch of yieldingBatches(accepted, 1000)) {
-    for (const outcome of batch) planStatus(outcome, rules, scope.now(), zones.get(outcome));
-  }
+  const placed = grouped.flatMap(({ people, timeZone }) => people.map((outcome) => ({ outcome, timeZone })));
+  const zones = new Map<AcceptedOutcome, string>();
+  await forEachYielding(placed, ({ outcome, timeZone }) => {
+    if (!outcome.before) outcome.id = newId();
+    if (timeZone) zones.set(outcome, timeZone);
+  });
+  await forEachYielding(accepted, (outcome) => planStatus(outcome, rules, scope.now(), zones.get(outcome)));
   const unlisted = (await rules.findAbsent?.(outcomes)) ?? [];
   const leaverIds = [...accepted.filter(isLeaving), ...unlisted].map(({ id }) => id);
   const spared = await sparedAmong(scope, leaverIds, rules.actor);
@@ -81,22 +83,21 @@ export async function planStaff(scope: Scope, entries: StaffEntry[], rules: Staf
   const sites = await planSites(scope, grouped);
   await planManagers(known, accepted);
 
-  for (const outcome of accepted) {
+  await forEachYielding(accepted, (outcome) => {
     const isChanged = outcome.site || Object.values(outcome.fields).some((value) => value !== undefined);
     if (!isChanged) outcome.kind = 'unchanged';
-  }
-  const changed = accepted.filter(({ kind }) => kind !== 'unchanged');
+  });
   // New addresses go first and keep their order, since one may wait for another to be given up. The rest go site by
   // site, so that a batch touches few groups.
-  const ordered = new Set([
-    ...changed.filter(({ before, fields }) => before && fields.email),
-    ...grouped.flatMap(({ people }) => people.filter(({ kind }) => kind !== 'unchanged')),
-    ...changed,
-  ]);
+  const readdressed = accepted.filter(({ before, fields }) => before && fields.email);
+  const ordered = new Map<AcceptedOutcome, StaffChange>();
+  await forEachYielding([...readdressed, ...placed.map(({ outcome }) => outcome), ...accepted], (outcome) => {
+    if (outcome.kind !== 'unchanged' && !ordered.has(outcome)) ordered.set(outcome, changeOf(outcome));
+  });
   const absent = unlisted.filter(({ id }) => !spared.has(id));
   const changes: StaffChange[] = [
     ...sites.map(({ site }) => ({ kind: 'site', site }) as const),
-    ...[...ordered].map(changeOf),
+    ...ordered.values(),
     ...absent.map(({ id }) => ({ kind: 'update', id, fields: { status: 'disabled' } }) as const),
   ];
   return {

@@ -1,5 +1,5 @@
 import { employeeKeyOf, signInKeyOf } from '@muster/contract';
-import { yieldingBatches, newId, type Scope } from '../../platform';
+import { forEachYielding, yieldingBatches, newId, type Scope } from '../../platform';
 import type { PersonChanges } from '../actions';
 import type { KnownPeople } from '../knownPeople';
 import { protectedAmong } from '../queries';
@@ -153,33 +153,33 @@ async function keepProtectedNames(scope: Scope, accepted: AcceptedOutcome[], { s
 }
 
 /** Keeps only the usernames that are free. The employee ID then serves those who have none, if it is free too. */
-function planUsernames(known: KnownPeople, accepted: AcceptedOutcome[]) {
+async function planUsernames(known: KnownPeople, accepted: AcceptedOutcome[]) {
   const claims = new Map<string, AcceptedOutcome>();
-  for (const outcome of accepted) if (outcome.fields.email) claims.set(outcome.fields.email, outcome);
+  await forEachYielding(accepted, (outcome) => outcome.fields.email && claims.set(outcome.fields.email, outcome));
   function claim(name: string, outcome: AcceptedOutcome): boolean {
     const key = signInKeyOf(name);
     if (((claims.get(key) ?? known.withSignInName(name))?.id ?? outcome.id) !== outcome.id) return false;
     claims.set(key, outcome);
     return true;
   }
-  for (const outcome of accepted) {
+  await forEachYielding(accepted, (outcome) => {
     const { fields, notes } = outcome;
-    if (!fields.username || claim(fields.username, outcome)) continue;
+    if (!fields.username || claim(fields.username, outcome)) return;
     notes.push(`The username ${fields.username} is someone else's, so it is passed over.`);
     delete fields.username;
-  }
-  for (const outcome of accepted) {
+  });
+  await forEachYielding(accepted, (outcome) => {
     const { fields, before } = outcome;
-    if (!fields.employeeId || fields.username || before?.username) continue;
+    if (!fields.employeeId || fields.username || before?.username) return;
     fields.username = claim(fields.employeeId, outcome) ? fields.employeeId : null;
-  }
+  });
 }
 
 /** Decides who each entry is, and the changes to their names, address, title and department. */
 export async function planAccounts(scope: Scope, known: KnownPeople, entries: StaffEntry[], rules: AccountRules) {
   const { outcomes, accepted } = await matchEntries(scope, known, entries, rules);
   await keepProtectedNames(scope, accepted, rules);
-  planUsernames(known, accepted);
+  await planUsernames(known, accepted);
   const cannotSignIn = (outcome: StaffOutcome) =>
     outcome.kind === 'created' && !outcome.fields.email && !outcome.fields.username;
   const nameless = problem(

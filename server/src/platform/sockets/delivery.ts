@@ -11,7 +11,9 @@ import { sessionRoom, type Signal } from './signals';
 
 const SOCKETS_PER_BATCH = 500;
 /** A record that differs by viewer is loaded and encoded for each of them. */
-const VIEWERS_PER_BATCH = 250;
+const VIEWERS_PER_BATCH = 50;
+const VIEWERS_AT_ONCE = 100;
+const TURN_MS = 15;
 /** Closing a socket, or reloading its streams, costs much more than sending it an event. */
 const SLOW_STEPS_PER_BATCH = 100;
 
@@ -104,8 +106,8 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
     const recordFor = await feedOf(ctx, event)!.loadForEach!(ctx, id, [...viewers.values()]);
     for (const position of positions) {
       const socketsByRecord = new Map<unknown, Socket[]>();
-      for (const socket of socketsIn([position.stream])) {
-        const record = viewers.has(socket) && recordFor(viewers.get(socket)!);
+      for (const [socket, actor] of viewers) {
+        const record = socket.rooms.has(position.stream) && recordFor(actor);
         if (record) (socketsByRecord.get(record) ?? socketsByRecord.set(record, []).get(record)!).push(socket);
       }
       for (const [record, alike] of socketsByRecord) send(alike, event, record, position);
@@ -114,13 +116,18 @@ export function createDelivery(io: Server, ctx: Context, authenticator: Authenti
 
   let largeLoads: Promise<unknown> = Promise.resolve();
 
-  /** Large audiences take turns, so a request waits for one batch however many records have changed. */
+  /** Large audiences take turns, so a request waits for one turn however many records have changed. */
   async function sendPerViewer(signal: PerViewer) {
     const audience = [...new Set(socketsIn(signal.positions.map(({ stream }) => stream)))];
     if (audience.length === 0) return;
-    if (audience.length <= VIEWERS_PER_BATCH) return loadAndSend(signal, audience);
-    for (const batch of batchesOf(audience, VIEWERS_PER_BATCH)) {
-      const turn = largeLoads.then(() => setImmediate()).then(() => loadAndSend(signal, batch));
+    if (audience.length <= VIEWERS_AT_ONCE) return loadAndSend(signal, audience);
+    const batches = batchesOf(audience, VIEWERS_PER_BATCH);
+    while (batches.length > 0) {
+      const turn = largeLoads.then(async () => {
+        await setImmediate();
+        const until = performance.now() + TURN_MS;
+        while (batches.length > 0 && performance.now() < until) await loadAndSend(signal, batches.shift()!);
+      });
       largeLoads = turn.catch(() => {});
       await turn;
     }

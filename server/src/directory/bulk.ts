@@ -23,25 +23,28 @@ export async function actOnEach<Item extends { userId: string }, Change>(
   }
   const total: BulkOutcome = { changed: 0, skipped: [] };
   for (const batch of batchesOf(items, PEOPLE_PER_TRANSACTION[writeTogether ? 'together' : 'oneByOne'])) {
-    const { changed, skipped } = await ctx.write(async (tx) => {
-      await tx.lock('admins');
-      const changes: Change[] = [];
-      const skipped: BulkOutcome['skipped'] = [];
-      for (const item of batch) {
-        const user = await accessPerson(tx, item.userId);
-        try {
-          const change = await act(tx, user, item);
-          if (change) changes.push(change);
-        } catch (error) {
-          // The last admin is noticed only after the write, so that error must undo the batch.
-          const isSkip = error instanceof ApiError && [400, 409].includes(error.status) && error.code !== 'lastAdmin';
-          if (!isSkip) throw error;
-          skipped.push({ name: user.name, message: error.message });
+    const { changed, skipped } = await ctx.write(
+      async (tx) => {
+        await tx.lock('admins');
+        const changes: Change[] = [];
+        const skipped: BulkOutcome['skipped'] = [];
+        for (const item of batch) {
+          const user = await accessPerson(tx, item.userId);
+          try {
+            const change = await act(tx, user, item);
+            if (change) changes.push(change);
+          } catch (error) {
+            // The last admin is noticed only after the write, so that error must undo the batch.
+            const isSkip = error instanceof ApiError && [400, 409].includes(error.status) && error.code !== 'lastAdmin';
+            if (!isSkip) throw error;
+            skipped.push({ name: user.name, message: error.message });
+          }
         }
-      }
-      await writeTogether?.(tx, changes);
-      return { changed: changes.length, skipped };
-    });
+        await writeTogether?.(tx, changes);
+        return { changed: changes.length, skipped };
+      },
+      { isBulk: true },
+    );
     total.changed += changed;
     total.skipped.push(...skipped);
   }

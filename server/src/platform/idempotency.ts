@@ -60,11 +60,11 @@ export function withRetryCheck(
   if (route.method !== 'POST' || route.upsert || !actor || typeof id !== 'string') return ctx;
   return {
     ...ctx,
-    write: (work) =>
+    write: (work, options) =>
       ctx.write(async (tx) => {
         await requireSameContent(tx, actor, id, [route.path, params, content]);
         return work(tx);
-      }),
+      }, options),
   };
 }
 

@@ -11,9 +11,9 @@ import { sessionRoom, type Signal } from './signals';
 
 const SOCKETS_PER_BATCH = 500;
 /** A record that differs by viewer is loaded and encoded for each of them. */
-const VIEWERS_PER_BATCH = 50;
+const VIEWERS_PER_BATCH = 20;
 const VIEWERS_AT_ONCE = 100;
-const TURN_MS = 15;
+const TURN_MS = 10;
 /** Closing a socket, or reloading its streams, costs much more than sending it an event. */
 const SLOW_STEPS_PER_BATCH = 100;
 

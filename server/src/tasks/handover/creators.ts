@@ -126,7 +126,7 @@ export async function transferTasks(ctx: Context, actor: UserActor, leaverId: st
   const transfer = { leaverId, successorId, digestId: newId() };
   let transferred = 0;
   for (let moved = TRANSFERS_PER_WRITE; moved === TRANSFERS_PER_WRITE; transferred += moved) {
-    moved = await ctx.write((tx) => transferSome(tx, actor, transfer));
+    moved = await ctx.write((tx) => transferSome(tx, actor, transfer), { isBulk: true });
   }
   await ctx.write((tx) => sendDigest(tx, transfer.digestId));
   const { moved, left } = await ctx.write((tx) => transferPublications(tx, actor, leaverId, successorId));

@@ -102,17 +102,21 @@ async function apply(ctx: Context, { connection, plan, generation }: Planned, ac
     return linkAccounts(tx, { ...ldapAuthority(settings), method: settings.signInMethod, actor }, links);
   };
   for (const batch of batchesOfChanges(plan.changes, PEOPLE_PER_TRANSACTION)) {
-    await ctx.write(async (tx) => {
-      await advance(tx, generation + 1);
-      const written = await applyStaffChanges(tx, batch, { source: 'sync', actor });
-      await link(
-        tx,
-        written.map(({ id }) => id),
-      );
-    });
+    await ctx.write(
+      async (tx) => {
+        await advance(tx, generation + 1);
+        const written = await applyStaffChanges(tx, batch, { source: 'sync', actor });
+        await link(
+          tx,
+          written.map(({ id }) => id),
+        );
+      },
+      { isBulk: true },
+    );
   }
   const onlyLinked = [...plan.newLinks.keys()].filter((id) => !planned.has(id));
-  for (const batch of batchesOf(onlyLinked, PEOPLE_PER_TRANSACTION)) await ctx.write((tx) => link(tx, batch));
+  for (const batch of batchesOf(onlyLinked, PEOPLE_PER_TRANSACTION))
+    await ctx.write((tx) => link(tx, batch), { isBulk: true });
 
   const approvedScope = syncScopeOf(settings);
   return ctx.write(async (tx) => {

@@ -24,7 +24,7 @@ async function loadLinked({ db }: Scope, { settings }: LdapConnection) {
         .as('subject'),
     );
   const linked = [];
-  for await (const { subject, ...account } of eachRow(everyone, 2000))
+  for await (const { subject, ...account } of eachRow(everyone, 1000))
     if (subject) linked.push({ ...account, subject });
   return linked;
 }
@@ -55,7 +55,7 @@ async function screenEntries(found: LdapPerson[], userIds: Map<string, string>, 
     if (!person.id) return `It has no usable ${idAttribute}.`;
     return uses.get(person.id)! > 1 ? `Another entry has the same ${idAttribute}.` : parseStaffFields(person);
   }
-  for await (const batch of yieldingBatches(found, 1000)) {
+  for await (const batch of yieldingBatches(found)) {
     for (const person of batch) {
       const fields = fieldsOf(person);
       const known = { userId: userIds.get(person.id), status: 'active', leaves: person.leavesAt } as const;
@@ -156,7 +156,7 @@ export async function planSync(scope: Scope, connection: LdapConnection, actor: 
     entries.notes.push(...notes.map((note) => previewed(person, note)));
   }
 
-  for await (const batch of yieldingBatches([...plan.outcomes.entries()], 2000)) {
+  for await (const batch of yieldingBatches([...plan.outcomes.entries()])) {
     for (const [at, outcome] of batch) {
       const { person, entry } = valid[at]!;
       if (outcome === KEPT_LOCAL) unchanged++;

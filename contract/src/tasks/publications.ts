@@ -8,7 +8,7 @@ import { checkedBySchema, groupModeSchema, taskFieldsSchema, taskPrioritySchema 
 import { dueAtSchema, dueDateSchema, repeatSchema } from './repeats';
 import { stepDefinitionSchema } from './steps';
 
-export const MAX_PUBLICATION_GROUPS = 100;
+const MAX_PUBLICATION_GROUPS = 100;
 export const MAX_PUBLICATION_SHARES = 20;
 
 declare module '../events' {

@@ -21,7 +21,8 @@ export const peopleLeadsMayHelp = ({ db, now }: Scope, siteId: string) =>
     .selectFrom('users')
     .selectAll('users')
     .where((user) => user.and({ siteId, status: 'active', signInMethod: 'password', roles: '[]' }))
-    .where('email', 'is', null)
+    // The concatenation keeps SQLite off the unique index, through which it would read everyone who has no address.
+    .where(sql`email || ''`, 'is', null)
     .where((user) => user('expiresAt', 'is', null).or('expiresAt', '>', now()))
     .where((user) => user('isExternal', '=', 0).or('sponsorId', 'is not', null)).where(sql<SqlBool>`
       not exists (select 1 from "secondFactors" where "userId" = users.id)

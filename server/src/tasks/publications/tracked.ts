@@ -10,7 +10,7 @@ import { loadRights } from './rights';
 import { partsOfReports, wholeCopies } from './rollUp/copies';
 
 /** A repeat at every site has hundreds of copies a day, so they are read this much at a time. */
-const SPAN_PER_READ = 14 * DAY;
+const SPAN_PER_READ = 7 * DAY;
 
 const AS_TASK = ['copy.taskId as id', 'copy.total as partsTotal', 'copy.placeId as assigneeGroupId'] as const;
 

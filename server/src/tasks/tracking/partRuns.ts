@@ -5,7 +5,7 @@ import type { TaskRow } from '../tables';
 import { stateList } from './views';
 
 /** Tracking reads about this many parts before it lets other requests run. */
-const PARTS_PER_READ = 10_000;
+const PARTS_PER_READ = 3000;
 
 export type SizedTask = Pick<TaskRow, 'id' | 'partsTotal' | 'assigneeGroupId'>;
 

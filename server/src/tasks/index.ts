@@ -1,5 +1,6 @@
 import type { Feature } from '../platform';
 import { discardFilesJob, discardFilesOfDeleted, taskFileHolders } from './actions/attachments';
+import { saveWrittenTask } from './actions/save';
 import { progressJob, taskFeeds } from './events';
 import { assigneeListeners, handoverJob } from './handover/assignees';
 import { checkerListeners, recheckJob } from './handover/checkers';
@@ -52,6 +53,7 @@ export const tasks: Feature = {
     ...publicationJobs,
   ],
   listeners: [
+    saveWrittenTask,
     moveTimers,
     indexWords,
     discardFilesOfDeleted,

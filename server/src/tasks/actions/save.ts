@@ -1,10 +1,11 @@
 import { sortKeyOf, type ChangeOrigin, type FieldChange, type TaskAspect } from '@muster/contract';
 import { rolesIn } from '../../groups';
-import { defineHook, newId, rowInserter, type Tx } from '../../platform';
+import { defineHook, newId, rowInserter, SYSTEM, type Tx } from '../../platform';
 import type { AccessedTask, NamedActor } from '../access';
 import { reminderTime } from '../dueTimes';
 import { publishProgressSoon, publishTask, publishTaskTo } from '../events';
 import { cancelTaskEmail, notifyOfChange, withdrawFromOutsiders } from '../notices/changes';
+import { partsWritten } from '../jobs/parts';
 import { notifyAssignees } from '../notices/assignees';
 import { notifyOfAssignment } from '../notices/notify';
 import { isAmongStrangers, listStateOf } from '../rows';
@@ -110,6 +111,11 @@ export async function saveTask(tx: Tx, before: TaskRow, changes: Partial<TaskRow
   await taskSaved.fire(tx, { before, after });
   return after;
 }
+
+/** A large task is counted and sent again once its parts are in line with it. */
+export const saveWrittenTask = partsWritten.listen(async (tx, task) => {
+  await saveTask(tx, task, {}, { actor: SYSTEM, endsPartsJob: true });
+});
 
 /** `saveTask` after a change to one person's part, or to their answers. */
 export async function savePartChange(tx: Tx, task: TaskRow, userId: string, change: Change): Promise<TaskRow> {

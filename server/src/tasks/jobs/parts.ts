@@ -1,8 +1,7 @@
 import { loadGroups, membersAmong } from '../../groups';
-import { defineBatchJob, SYSTEM, type Tx } from '../../platform';
+import { defineBatchJob, defineHook, type Tx } from '../../platform';
 import { lockTask } from '../access';
 import { addAssignees, refreshParts, removeAssignees, resetMissedParts, takesNewcomers } from '../actions/parts';
-import { saveTask } from '../actions/save';
 import { memberIdsAfter, partsOf } from '../queries/parts';
 import { soleAssigneeOf } from '../rows';
 import type { TaskRow } from '../tables';
@@ -10,6 +9,9 @@ import type { TaskRow } from '../tables';
 /** The parts of a task with more people than this are written by a job, not by the change itself. */
 export const MAX_PARTS_AT_ONCE = 1000;
 const PARTS_PER_BATCH = 500;
+
+/** Fired in the last batch's transaction. */
+export const partsWritten = defineHook<TaskRow>();
 
 const openGroupOf = (task: TaskRow) =>
   task.groupMode === 'everyone' && task.listState === 'unfinished' ? task.assigneeGroupId : null;
@@ -31,7 +33,7 @@ async function loadRange(tx: Tx, task: TaskRow, after: string) {
   };
 }
 
-/** Brings the parts of a large task in line with the task as it is now, and then sends it to those who see it. */
+/** Brings the parts of a large task in line with the task as it is now. */
 export const partsJob = defineBatchJob<{ taskId: string; isNewAssignment: boolean }>({
   kind: 'taskParts',
   label: 'Updating a task for a large group',
@@ -47,7 +49,7 @@ export const partsJob = defineBatchJob<{ taskId: string; isNewAssignment: boolea
       if (isNewAssignment || (await takesNewcomers(tx, task))) await addAssignees(tx, task, memberIds);
     }
     if (end) return { cursor: end, done: PARTS_PER_BATCH };
-    await saveTask(tx, task, {}, { actor: SYSTEM, endsPartsJob: true });
+    await partsWritten.fire(tx, task);
     return null;
   },
 });

@@ -13,6 +13,8 @@ import { PEOPLE_PER_LOOSE_COPY } from './recipients';
 /** A batch reaches about this many people, and each site or copy in it costs as much as `COST_OF_COPY` more. */
 const PEOPLE_PER_BATCH = 400;
 const COST_OF_COPY = 25;
+/** An import makes its sites first, so one that is empty now may be full by the time its batch runs. */
+const SIZE_OF_NEW_SITE = 75;
 
 /** Each item is a whole batch, since sites differ in size. */
 export const fanOutJob = defineListJob<Errand[], string>({
@@ -78,7 +80,7 @@ export async function startFanOut(tx: Tx, plan: Plan, copies: CopyRow[]): Promis
     if (plan.publication.groupMode === 'everyone' && size > PEOPLE_PER_BATCH) {
       const people = await peopleToAsk(tx, plan, place, slot, isStale);
       for (const userIds of batchesOf(people, PEOPLE_PER_LOOSE_COPY)) add({ userIds }, userIds.length);
-    } else if (isStale || present.length === 0) add({ placeId: place.id }, size);
+    } else if (isStale || present.length === 0) add({ placeId: place.id }, size || SIZE_OF_NEW_SITE);
   }
   // Copies are updated last, because a restart finds the places that are left by their stale copies.
   for (const copy of copies) {

@@ -1,6 +1,6 @@
 import { peopleChanged, peopleDisabled, rolesChanged, sitesSaved } from '../../directory';
 import { groupArchived, membersJoined, membersLeft, type MembershipChange } from '../../groups';
-import { batchesOf, defineListJob, isInList, schedule, type Tx } from '../../platform';
+import { batchesOf, defineListJob, isInList, type Tx } from '../../platform';
 import { taskSaved } from '../actions/save';
 import { lockPublication } from './access';
 import { publishChangeSoon } from './events';
@@ -8,7 +8,7 @@ import { withAbleAuthor } from './owners';
 import { audienceOf } from './rights';
 import { errandsForCopy, runErrands, type Errand } from './sending/errands';
 import { loadPlan } from './sending/plan';
-import { publicationTimerJob, reviseSoon } from './sending/timer';
+import { alignSoon, reviseSoon } from './sending/timer';
 import { loadCopy, recountCopy } from './tallies';
 
 /** Each person may be at another site, and so cost a save of their own. */
@@ -79,7 +79,9 @@ export const publicationListeners = [
   membersLeft.listen(followMembers),
 
   sitesSaved.listen(async (tx, { created, changed }) => {
-    if (created.length + changed.length > 0) await reviseSoon(tx, idsOf(await openPublications(tx).execute()));
+    if (created.length + changed.length === 0) return;
+    // A new site changes nothing in the copies that the others have.
+    await (changed.length > 0 ? reviseSoon : alignSoon)(tx, idsOf(await openPublications(tx).execute()));
   }),
   groupArchived.listen(async (tx, { groupId }) => reviseSoon(tx, idsOf(await publishedTo(tx, groupId)))),
 
@@ -89,8 +91,5 @@ export const publicationListeners = [
     await reviseSoon(tx, ids);
   }),
   // The timer hands it to someone with whom it is shared, or resumes it.
-  rolesChanged.listen(async (tx, { userIds }) => {
-    for (const id of await openPublicationIdsOf(tx, userIds))
-      await schedule(tx, publicationTimerJob, { key: id, payload: id });
-  }),
+  rolesChanged.listen(async (tx, { userIds }) => alignSoon(tx, await openPublicationIdsOf(tx, userIds))),
 ];

@@ -43,6 +43,11 @@ export const publicationTimerJob: Job<string> = {
   run: alignPublication,
 };
 
+/** Sends whatever these publications still owe, after this transaction. */
+export async function alignSoon(tx: Tx, ids: string[]): Promise<void> {
+  for (const id of ids) await schedule(tx, publicationTimerJob, { key: id, payload: id });
+}
+
 /** Has every copy of these publications looked at again, after this transaction. */
 export async function reviseSoon(tx: Tx, ids: string[]): Promise<void> {
   for (const id of ids) {
@@ -51,6 +56,6 @@ export async function reviseSoon(tx: Tx, ids: string[]): Promise<void> {
       .set({ revision: sql`revision + 1` })
       .where('id', '=', id)
       .execute();
-    await schedule(tx, publicationTimerJob, { key: id, payload: id });
   }
+  await alignSoon(tx, ids);
 }

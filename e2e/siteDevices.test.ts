@@ -1,4 +1,4 @@
-import { accountAdminRoutes, chatRoutes, MINUTE, pinRoutes } from '@muster/contract';
+import { accountAdminRoutes, chatRoutes, hubRoutes, MINUTE, pinRoutes } from '@muster/contract';
 import { siteAdminRoutes, siteDeviceRoutes, taskRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
 import { PASSWORD } from '../server/tests/support/testServer';
@@ -216,7 +216,7 @@ test.each(BOTH_SIZES)('offline, idling locks, and a switch seals work that outla
   expect(await field(tablet, 'Add a comment').inputValue()).toBe('The shutter sticks');
 });
 
-test('a password opens the offline lock, and a file that is still uploading at a switch comes back', async () => {
+test('a password opens the offline lock, and a file that is uploading and a half-written post outlast a switch', async () => {
   const { server, site, ana } = await depot();
   const { code } = await ana.call(siteDeviceRoutes.create, { params: site, body: { name: 'Bay tablet 2' } });
   const tablet = await enrol(server, 'phone', code);
@@ -257,4 +257,16 @@ test('a password opens the offline lock, and a file that is still uploading at a
   await press(tablet, 'Send');
   const latest = async () => (await ana.call(chatRoutes.messages, { params: site })).items[0];
   await expect.poll(latest).toMatchObject({ attachments: [{ name: 'Rota für Mai.txt', size: 11 }] });
+
+  const hub = await ana.call(hubRoutes.create, { body: { name: 'Drivers', description: 'On the road' } });
+  const newPost = `/app/hubs/${hub.id}/new`;
+  await tablet.goto(newPost);
+  await visible(tablet.getByRole('textbox')).fill('Is the ring road open?');
+  await browser.clock.setSystemTime(Date.now() + 18 * MINUTE);
+  await see(tablet, 'Who is working?');
+  await expect.poll(() => storedText(tablet)).not.toMatch(/ring road|device:left:/);
+  await signInAsAna();
+  await expect.poll(() => storedText(tablet), { timeout: 20_000 }).toContain('ring road');
+  await tablet.goto(newPost);
+  expect(await visible(tablet.getByRole('textbox')).inputValue()).toBe('Is the ring road open?');
 });

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { ApiError, hasCode } from '@/services/api';
 import { explainFailure, storedValuesIn } from '@/services/api/conflicts';
 import { useGuardedMutation } from './useGuardedMutation';
+import { useKeptAtSwitch } from './useKeptAtSwitch';
 
 interface Attempt {
   /** For a create. It stays the same across retries, so nothing is made twice. */
@@ -17,6 +18,8 @@ interface FormOptions<Values, Schema extends z.ZodType, Result> {
   initial: Values;
   /** The id of a create that an earlier visit may have attempted. */
   id?: string;
+  /** Names the draft in which a site device keeps what was typed when the person changes. */
+  keptAs?: string;
   /** The contract's schema, so that the form and the server apply the same rules. */
   schema: Schema;
   /** Turns what is on screen into the schema's input, where the two differ. */
@@ -28,7 +31,7 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
   options: FormOptions<Values, Schema, Result>,
 ) {
   const [initial] = useState(options.initial);
-  const [values, setValues] = useState(initial);
+  const [values, setValues] = useKeptAtSwitch(options.keptAs, initial);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const inputOf = (from: Values) => (options.toInput ? options.toInput(from) : from);
   const [id, setId] = useState(options.id ?? randomUUID);

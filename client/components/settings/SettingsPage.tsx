@@ -3,11 +3,12 @@ import { NotificationSwitches } from '@/components/notifications/NotificationSwi
 import { Button, PageHeader, Screen, ScrollBody, SectionLabel, Segmented } from '@/components/ui';
 import { chooseScheme, useAppearance } from '@/stores/appearance';
 import { AccountLinks } from './AccountLinks';
-import { signOutWithWarning } from '@/components/shell/signOutWithWarning';
+import { signOutWithWarning, useLeaveLabel } from '@/components/shell/signOutWithWarning';
 import { PhoneDeliverySettings } from '@/components/shell/PhoneDelivery';
 
 export function SettingsPage() {
   const scheme = useAppearance((state) => state.scheme);
+  const leaveLabel = useLeaveLabel();
   return (
     <Screen header={<PageHeader title="Settings" back="/more" besideList />}>
       <ScrollBody>
@@ -24,7 +25,7 @@ export function SettingsPage() {
           onChange={chooseScheme}
         />
 
-        <Button variant="dangerOutline" icon="logout" label="Sign out" onPress={signOutWithWarning} />
+        <Button variant="dangerOutline" icon="logout" label={leaveLabel} onPress={signOutWithWarning} />
       </ScrollBody>
     </Screen>
   );

@@ -72,7 +72,7 @@ function SiteForm({ site }: { site?: AdminSite }) {
         <LeadsField leads={leadIds} onChange={(leadIds) => form.set({ leadIds })} error={form.errors.leadIds} />
       )}
       <Notice text={form.problem} />
-      <View className="flex-row flex-wrap justify-between gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button label={site ? 'Save' : 'Add site'} loading={form.isPending} onPress={form.submit} />
         {site && (
           <Button

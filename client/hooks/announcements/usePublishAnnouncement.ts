@@ -25,6 +25,7 @@ function useRecipients(departments?: string[]): string {
 
 export function usePublishAnnouncement(isToAll: boolean) {
   const form = useForm({
+    keptAs: 'announcement',
     initial: {
       title: '',
       body: '',

@@ -9,6 +9,7 @@ import { storeForm } from '@/services/forms/live';
 export function useSaveFormTemplate(template?: FormTemplate) {
   const { everyone, departments } = readSharing(template?.sharedWith ?? []);
   return useForm({
+    keptAs: template ? undefined : 'formTemplate',
     initial: {
       title: template?.title ?? '',
       fields: template?.fields ?? [],

@@ -6,6 +6,7 @@ import { storeHub } from '@/services/hubs/live';
 
 export function useCreateHub() {
   return useForm({
+    keptAs: 'hub:new',
     initial: { name: '', description: '' },
     schema: hubRoutes.create.body,
     async onSubmit(body, { id }) {

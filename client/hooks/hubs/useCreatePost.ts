@@ -9,6 +9,7 @@ const lastMomentOf = (day: string) => new Date(localMoment(shiftDay(day, 1)).get
 
 export function useCreatePost(hubId: string) {
   return useForm({
+    keptAs: `hub:${hubId}:post`,
     initial: { type: 'question' as Post['type'], body: '', options: ['', ''], closesAt: null as string | null },
     schema: postRoutes.create.body,
     toInput: ({ options, closesAt, ...post }) =>

@@ -1,11 +1,13 @@
-import { authRoutes, type SignInAnswer } from '@muster/contract';
+import { authRoutes, MINUTE, type SignInAnswer } from '@muster/contract';
 import { useRef, useState } from 'react';
 import { keepForLock } from '@/hooks/security/keepForLock';
+import { useGivesUp } from '@/hooks/useGivesUp';
 import { api, hasCode } from '@/services/api';
 import { CLIENT_KIND } from '@/services/session/refreshToken';
 import { explainLostAnswer, wasSavedBefore } from '@/services/session/savingPassword';
 import { beginSession } from '@/services/session/session';
 import { toast } from '@/services/toast';
+import { useSiteDevice } from '@/stores/siteDevice';
 import { signInWithSaved } from './signInWithSaved';
 
 export type OnAnswer = (answer: SignInAnswer, email?: string, password?: string) => Promise<void>;
@@ -36,6 +38,14 @@ export function useSignInSteps({ onSignedIn, onCancel }: SignInCallbacks) {
     setAnswer(undefined);
     onCancel?.();
   }
+
+  // On a site device, the next person must not be able to finish this sign-in.
+  const idleMinutes = useSiteDevice((state) => state.device?.idleMinutes);
+  useGivesUp((idleMinutes ?? 0) * MINUTE, answer, () => {
+    if (!idleMinutes || !answer) return;
+    if (!('step' in answer)) api(authRoutes.logout, { body: { refreshToken: answer.refreshToken } }).catch(() => {});
+    startAgain();
+  });
 
   const proceed: Proceed = async (proof) => {
     if (!answer || !('step' in answer)) return;

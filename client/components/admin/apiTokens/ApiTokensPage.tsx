@@ -17,6 +17,7 @@ import { useSaveScimSettings, useScimSettings } from '@/hooks/admin/useScimSetti
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
+import { serverAddress } from '@/services/http/serverAddress';
 import { dayOf, formatDate, formatMoment } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { SCOPES } from './scopes';
@@ -75,8 +76,8 @@ export function ApiTokensPage() {
           {({ items }) => items.map((token) => <TokenCard key={token.id} token={token} />)}
         </Loaded>
         <SectionLabel className="pt-4">SCIM</SectionLabel>
-        <Text tone="muted">
-          Give Entra or Okta this server’s address followed by /scim/v2, and a token that may use SCIM.
+        <Text selectable tone="muted">
+          Give Entra or Okta the address {serverAddress()}/scim/v2 and a token that may use SCIM.
         </Text>
         <Loaded query={useScimSettings()}>{(settings) => <ScimForm {...settings} />}</Loaded>
       </ScrollBody>

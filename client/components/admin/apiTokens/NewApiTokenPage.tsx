@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useCreateApiToken } from '@/hooks/admin/useApiTokens';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { goBack } from '@/hooks/useOpen';
 import { SCOPES } from './scopes';
 import { TokenGroups } from './TokenGroups';
 
@@ -30,13 +31,14 @@ function Secret({ name, token }: { name: string; token: string }) {
   const [isCopied, setCopied] = useState(false);
   useLeaveGuard(!isCopied, UNCOPIED);
   return (
-    <Card className="border border-accent">
+    <><Card className="border border-accent">
       <Text tone="muted">The token for {name}. It is shown only now, so copy it into that system.</Text>
       <Text testID="api-token" selectable weight="medium" className="web:break-all">
         {token}
       </Text>
       <CopyButton text={token} onCopied={() => setCopied(true)} />
     </Card>
+<Button label="Done" className="self-start" onPress={() => goBack('/admin/api-tokens')} /></>
   );
 }
 

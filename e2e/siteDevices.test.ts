@@ -258,7 +258,8 @@ test('a password opens the offline lock, and a file that is uploading and a half
   const latest = async () => (await ana.call(chatRoutes.messages, { params: site })).items[0];
   await expect.poll(latest).toMatchObject({ attachments: [{ name: 'Rota für Mai.txt', size: 11 }] });
 
-  const hub = await ana.call(hubRoutes.create, { body: { name: 'Drivers', description: 'On the road' } });
+  const moderator = await server.person('Mo Farouk', { roles: ['moderator'] });
+  const hub = await moderator.call(hubRoutes.create, { body: { name: 'Drivers', description: 'On the road' } });
   const newPost = `/app/hubs/${hub.id}/new`;
   await tablet.goto(newPost);
   await visible(tablet.getByRole('textbox')).fill('Is the ring road open?');

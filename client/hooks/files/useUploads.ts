@@ -69,6 +69,7 @@ export function useUploadsOver(name: string, items: Upload[], setItems: (change:
     if (arrived.length > 0) setItems((all) => [...all, ...arrived.map(finished)]);
     for (const keeping of interrupted) upload(keeping).catch(toast.problem);
   });
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   useEffect(() => takeBack(name), [name]);
 
   const attachments = items.flatMap((item) => item.attachment ?? []);

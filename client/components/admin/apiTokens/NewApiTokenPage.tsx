@@ -31,14 +31,16 @@ function Secret({ name, token }: { name: string; token: string }) {
   const [isCopied, setCopied] = useState(false);
   useLeaveGuard(!isCopied, UNCOPIED);
   return (
-    <><Card className="border border-accent">
-      <Text tone="muted">The token for {name}. It is shown only now, so copy it into that system.</Text>
-      <Text testID="api-token" selectable weight="medium" className="web:break-all">
-        {token}
-      </Text>
-      <CopyButton text={token} onCopied={() => setCopied(true)} />
-    </Card>
-<Button label="Done" className="self-start" onPress={() => goBack('/admin/api-tokens')} /></>
+    <>
+      <Card className="border border-accent">
+        <Text tone="muted">The token for {name}. It is shown only now, so copy it into that system.</Text>
+        <Text testID="api-token" selectable weight="medium" className="web:break-all">
+          {token}
+        </Text>
+        <CopyButton text={token} onCopied={() => setCopied(true)} />
+      </Card>
+      <Button label="Done" className="self-start" onPress={() => goBack('/admin/api-tokens')} />
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = readFileSync(require.resolve('./babel.config.js'), 'utf8');
 
 /** Set by scripts/buildWeb.ts. */
-const { CONTRACT_BUNDLE } = process.env;
+const CONTRACT_BUNDLE = process.env.CONTRACT_BUNDLE;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const isImportedBy = (library) => context.originModulePath.includes(library);

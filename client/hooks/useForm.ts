@@ -30,11 +30,12 @@ interface FormOptions<Values, Schema extends z.ZodType, Result> {
 export function useForm<Values extends object, Schema extends z.ZodType, Result>(
   options: FormOptions<Values, Schema, Result>,
 ) {
-  const [initial] = useState(options.initial);
-  const [values, setValues] = useKeptAtSwitch(options.keptAs, initial);
+  const [start] = useState(() => ({ id: options.id ?? randomUUID(), values: options.initial }));
+  const initial = start.values;
+  // The id is kept with the values, since a change of person can come between a request and its answer.
+  const [{ id, values }, setDraft] = useKeptAtSwitch(options.keptAs, start);
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const inputOf = (from: Values) => (options.toInput ? options.toInput(from) : from);
-  const [id, setId] = useState(options.id ?? randomUUID);
   const [saved, setSaved] = useState<EditBase>({});
 
   async function send(valid: z.output<Schema>) {
@@ -47,12 +48,12 @@ export function useForm<Values extends object, Schema extends z.ZodType, Result>
   // The person has now been told of the conflict, so sending again goes through.
   const mutation = useGuardedMutation(send, (error) => {
     setErrors(error instanceof ApiError ? error.fields : {});
-    if (hasCode(error, 'alreadySent')) setId(randomUUID());
+    if (hasCode(error, 'alreadySent')) setDraft((draft) => ({ ...draft, id: randomUUID() }));
     if (hasCode(error, 'staleEdit')) setSaved({ ...saved, ...storedValuesIn(error) });
   });
 
   function set(changes: Partial<Values>) {
-    setValues((current) => ({ ...current, ...changes }));
+    setDraft((draft) => ({ ...draft, values: { ...draft.values, ...changes } }));
     setErrors((current) =>
       Object.fromEntries(Object.entries(current).filter(([path]) => !(path.split('.')[0]! in changes))),
     );

@@ -2,6 +2,7 @@ import { sealedOnDisk, unsentOnDisk } from './support/camera';
 import {
   accountAdminRoutes,
   chatRoutes,
+  hubRoutes,
   leftWorkRoutes,
   MINUTE,
   pinRoutes,
@@ -10,17 +11,21 @@ import {
   taskRoutes,
 } from '@muster/contract';
 import notifee from '@notifee/react-native';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { printAsync } from 'expo-print';
 import { getItem } from 'expo-secure-store';
+import { useForm } from '@/hooks/useForm';
 import { messageOutbox } from '@/services/chat/messageOutbox';
 import { chooseServer } from '@/services/http/serverAddress';
+import { queryClient } from '@/services/offline/cache';
 import { useOutbox } from '@/services/offline/outbox';
 import { endSession } from '@/services/session/session';
 import { deviceStore } from '@/services/storage/deviceStore';
+import { markWiped } from '@/services/storage/storedValue';
 import { useConnection } from '@/stores/connection';
-import { storedLastUse } from '@/stores/siteDevice';
+import { storedLastUse, storedSiteSignIn } from '@/stores/siteDevice';
 import { launch, launchSignedIn, press, see, seeNo, type } from './support/app';
 import { realServer } from './support/realServer';
 
@@ -172,4 +177,22 @@ test('a lead sets up a tablet, two people share it on and off the network, and i
   expect(returned).toMatchObject([
     { stored: { value: { payload: { body: 'Last words' } } }, problem: { code: 'heldBack' } },
   ]);
+});
+
+test('a form that is opened from its kept draft sends the id of the first attempt', async () => {
+  markWiped(false);
+  storedSiteSignIn.write({ id: crypto.randomUUID() });
+  const onSubmit = jest.fn(async () => {});
+  const options = { keptAs: 'hub:new', initial: { name: '' }, schema: hubRoutes.create.body.pick({ name: true }), onSubmit };
+  const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  const openForm = () => renderHook(() => useForm(options), { wrapper }).result;
+
+  const first = openForm();
+  act(() => first.current.set({ name: 'Drivers' }));
+  act(() => first.current.submit());
+  const reopened = openForm();
+  act(() => reopened.current.submit());
+  await waitFor(() => expect(onSubmit).toHaveBeenCalledTimes(2));
+  expect(onSubmit.mock.calls[1]).toEqual(onSubmit.mock.calls[0]);
+  storedSiteSignIn.remove();
 });

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { DepartmentPicker } from '@/components/directory/DepartmentPicker';
 import { Button, FieldFrame, Notice, PageHeader, Screen, ScrollBody, Segmented, TextField } from '@/components/ui';
 import { usePublishAnnouncement } from '@/hooks/announcements/usePublishAnnouncement';
+import { useKeptAtSwitch } from '@/hooks/useKeptAtSwitch';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 const REACHES = { everyone: 'Everyone', departments: 'Departments' };
@@ -12,7 +12,7 @@ const PRIORITY_HINTS = {
 };
 
 function ComposeForm() {
-  const [reach, setReach] = useState<keyof typeof REACHES>('everyone');
+  const [reach, setReach] = useKeptAtSwitch<keyof typeof REACHES>('announcement:reach', 'everyone');
   const isToAll = reach === 'everyone';
   const form = usePublishAnnouncement(isToAll);
   const { title, body, audience, priority } = form.values;

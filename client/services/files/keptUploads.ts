@@ -1,4 +1,4 @@
-import type { Attachment } from '@muster/contract';
+import { MAX_FILE_BYTES, type Attachment } from '@muster/contract';
 import { ApiError } from '@/services/api';
 import { watchPerson } from '@/services/session/session';
 import { storedKeys, storedValue } from '@/services/storage/storedValue';
@@ -36,7 +36,8 @@ async function keptAs(key: string, held: Attachment): Promise<KeptUpload> {
 }
 
 export async function keepWhileUploading(list: string, file: PickedFile): Promise<KeptUpload> {
-  if (!storedSiteSignIn.read()) return { file, release: async () => {} };
+  // One that is too large is about to be refused, and a browser would first read all of it into memory.
+  if (!storedSiteSignIn.read() || (file.size ?? 0) > MAX_FILE_BYTES) return { file, release: async () => {} };
   const held = await holdFile(file);
   const key = prefixOf(list) + held.fileId;
   storedValue(key).write(held);

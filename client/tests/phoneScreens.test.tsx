@@ -118,8 +118,11 @@ if (Platform.OS === 'android') {
     });
     await launchSignedIn(server, wei, `/tasks/${task.id}`);
     launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+    const someoneElses = { canceled: false, assets: [shoot()] };
+    getPendingResultAsync.mockResolvedValueOnce(someoneElses);
     await press('Take photo');
     await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+    expect(await getPendingResultAsync()).toBeNull();
     screen.unmount();
     expect(isBehindSystemScreen()).toBe(false);
     getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [shoot()] });

@@ -15,8 +15,9 @@ export function takeInterruptedPath(): string | undefined {
 }
 
 async function keptPhoto(): Promise<ImagePickerResult | undefined> {
+  // Asking also discards it, so one that an earlier person left is not offered after this person's interruption.
   const kept = await getPendingResultAsync().catch(() => null);
-  if (!kept || !('assets' in kept) || !kept.assets) return undefined;
+  if (!cameraOpenAt.read() || !kept || !('assets' in kept) || !kept.assets) return undefined;
   const message = 'Android closed Muster while the camera was open, but the photo was kept.';
   return (await askToConfirm({ title: 'Use the photo that you took?', message, action: 'Use photo' }))
     ? kept
@@ -26,7 +27,7 @@ async function keptPhoto(): Promise<ImagePickerResult | undefined> {
 /** Android may close the app to make room for the camera. A photo that arrived after that is offered first. */
 export async function withCameraRecovery(launch: () => Promise<ImagePickerResult>): Promise<ImagePickerResult> {
   if (Platform.OS !== 'android') return launch();
-  const kept = cameraOpenAt.read() && (await keptPhoto());
+  const kept = await keptPhoto();
   cameraOpenAt.write({ path: usePath.getState().path });
   try {
     return kept || (await launch());

@@ -183,7 +183,12 @@ test('a form that is opened from its kept draft sends the id of the first attemp
   markWiped(false);
   storedSiteSignIn.write({ id: crypto.randomUUID() });
   const onSubmit = jest.fn(async () => {});
-  const options = { keptAs: 'hub:new', initial: { name: '' }, schema: hubRoutes.create.body.pick({ name: true }), onSubmit };
+  const options = {
+    keptAs: 'hub:new',
+    initial: { name: '' },
+    schema: hubRoutes.create.body.pick({ name: true }),
+    onSubmit,
+  };
   const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
   const openForm = () => renderHook(() => useForm(options), { wrapper }).result;
 

@@ -3,7 +3,7 @@ import { on } from '../world';
 
 export const OPEN = 'GET /publications, GET /publications/options';
 
-/** Leads, managers and workers are in tests/tasks/publications/sight.test.ts. */
+/** Leads, managers and workers are in ../publishedTasks.test.ts. */
 export async function privateCalls({ server, owner, group }) {
   const deputy = await server.person('Pia', { roles: ['publisher'] });
   const audience = { groupIds: [group.id] };

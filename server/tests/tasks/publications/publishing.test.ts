@@ -368,28 +368,31 @@ test('a joiner who is asked before the day’s sending does not keep it from the
 });
 
 test(
-  'a large site, and many people with no site, are asked in several batches and once each',
+  'a large site, and many people with no site, are asked and closed in several batches, and once each',
   { timeout: 120_000 },
   async () => {
     const { server, priya, leeds, publish, edit, totals, rows } = await organisation();
-    const crowd = Array.from({ length: 1000 }, (_, at) => ({
+    const crowd = Array.from({ length: 1500 }, (_, at) => ({
       name: `P ${at}`,
       email: `p${at}@example.test`,
-      siteId: at % 2 ? leeds.id : null,
+      siteId: at % 3 ? leeds.id : null,
     }));
     await server.ctx.write((tx) => createPeople(tx, crowd));
     await server.advance();
-    const policy = await publish(EACH);
+    const day = '2027-03-08';
+    const policy = await publish({ ...EACH, repeat: { every: 'day' }, dueDate: day });
     expect(policy.progress).toMatchObject({ hasFailed: false });
     await edit(policy, { title: 'Policy' });
     expect(await rows(policy)).toMatchObject([
-      { name: 'Leeds Depot', total: 503 },
+      { name: 'Leeds Depot', total: 1003 },
       { name: 'No site', total: 502, taskId: null },
       {},
       {},
     ]);
+    await server.advance(DAY);
     await priya.call(publicationRoutes.withdraw, { params: policy });
     await server.advance();
-    expect((await totals(policy)).total).toBe(0);
+    expect(await totals(policy, priya, { day })).toMatchObject({ total: 1508, missed: 1508 });
+    expect((await totals(policy, priya, { day: '2027-03-09' })).total).toBe(0);
   },
 );

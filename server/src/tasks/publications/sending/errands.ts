@@ -44,12 +44,15 @@ async function servePlace(tx: Tx, plan: Plan, place?: Place): Promise<void> {
 export const isOver = (tx: Tx, plan: Plan, copy: CopyRow, zone: string) =>
   tx.now() >= plan.closesAt(copy.slot, zone, copy.reopenedAt);
 
-/** Those who have a copy to do, and with `withRemoved` those who were taken off it and may have to come back. */
-async function peopleToPlace(tx: Tx, taskId: string, withRemoved: boolean): Promise<string[]> {
+/** Those who have a copy to do, and those who were taken off it and may have to come back. */
+async function peopleToPlace(tx: Tx, taskId: string, { unfinished = true, removed = true } = {}): Promise<string[]> {
   const parts = await partsOf(tx, taskId)
     .select('assigneeId')
     .where((part) =>
-      part.or([part('listState', '=', 'unfinished'), ...(withRemoved ? [part('removedAt', 'is not', null)] : [])]),
+      part.or([
+        ...(unfinished ? [part('listState', '=', 'unfinished')] : []),
+        ...(removed ? [part('removedAt', 'is not', null)] : []),
+      ]),
     )
     .execute();
   return parts.map((part) => part.assigneeId);
@@ -57,7 +60,7 @@ async function peopleToPlace(tx: Tx, taskId: string, withRemoved: boolean): Prom
 
 /** What brings one copy in line. The people of a large one go first, a few hundred at a time. */
 export async function errandsForCopy(tx: Tx, taskId: string): Promise<Errand[]> {
-  const people = await peopleToPlace(tx, taskId, true);
+  const people = await peopleToPlace(tx, taskId);
   if (people.length <= PEOPLE_PER_LOOSE_COPY) return [{ taskId }];
   const { slot } = await loadCopy(tx, taskId);
   return [
@@ -75,7 +78,9 @@ async function alignCopy(tx: Tx, plan: Plan, taskId: string, isPlaced = false): 
   }
   // At a place that was dropped, someone may have reopened their part since its people were placed.
   if (task.groupMode === 'everyone' && !(isPlaced && place)) {
-    await placePeople(tx, plan, await peopleToPlace(tx, taskId, !isPlaced), copy.slot);
+    // The parts of a large copy that was missed look unfinished until its job has closed them.
+    const people = await peopleToPlace(tx, taskId, { unfinished: task.cause !== 'missed', removed: !isPlaced });
+    await placePeople(tx, plan, people, copy.slot);
     task = await lockTask(tx, taskId);
   }
   // Where each person does it, those who had not finished have just been removed, and the others' work still counts.

@@ -27,9 +27,14 @@ export const awaitingCheck = ({ db }: Scope) =>
 const recheck = (tx: Tx, parts: { taskId: string }[], defer = false) =>
   recheckJob.start(tx, { items: parts.map((part) => part.taskId), payload: null, defer });
 
-const publishedAwaitingCheck = (scope: Scope) =>
+const publishedAwaitingCheck = (scope: Scope, siteIds?: string[]) =>
   awaitingCheck(scope).where(({ exists, selectFrom }) =>
-    exists(selectFrom('publicationCopies as copy').select('placeId').whereRef('copy.taskId', '=', 'taskParts.taskId')),
+    exists(
+      selectFrom('publicationCopies as copy')
+        .select('placeId')
+        .whereRef('copy.taskId', '=', 'taskParts.taskId')
+        .$if(!!siteIds, (copies) => copies.where(isInList(scope.db, 'copy.placeId', siteIds!))),
+    ),
   );
 
 /** Moves on the published work that waits for these people, wherever they no longer see it. */
@@ -70,8 +75,7 @@ export const checkerListeners = [
   sitesSaved.listen(async (tx, { changed }) => {
     if (changed.length === 0) return;
     const siteIds = changed.map(({ id }) => id);
-    const waiting = publishedAwaitingCheck(tx).where(isInList(tx.db, 'audienceId', siteIds));
-    await recheck(tx, await waiting.execute(), true);
+    await recheck(tx, await publishedAwaitingCheck(tx, siteIds).execute(), true);
   }),
   membersLeft.listen(recheckGroup),
   groupChanged.listen(recheckGroup),

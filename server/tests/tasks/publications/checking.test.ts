@@ -52,6 +52,16 @@ test('work does not wait for a lead whose region has gone, or for a leaver whose
   expect(await toCheck(pia)).toEqual(['Omar Said']);
 });
 
+test('an external user’s work does not wait for a lead whose region has lost the site', async () => {
+  const { iris, leeds, staff, publish, editSite } = await organisation();
+  const fitter = await staff('Femi Idowu', leeds, { isExternal: 1 });
+  await publish({ ...CHECKED, groupMode: 'everyone', audience: { siteIds: [leeds.id], includeExternal: true } }, iris);
+  await finish(fitter);
+  expect(await toCheck(iris)).toEqual(['Femi Idowu']);
+  await editSite(leeds, { region: 'US East' });
+  expect(await toCheck(iris)).toEqual([]);
+});
+
 test('a part that is sent back after its occurrence has closed goes on record as missed, with the reason', async () => {
   const { server, priya, omar, publish, totals, people } = await organisation();
   const day = '2027-03-08';

@@ -1,7 +1,11 @@
 import { chatRoutes, DAY, HOUR, MINUTE, taskRoutes, trackingRoutes } from '@muster/contract';
 import { expect, test } from 'vitest';
-import { MAX_PARTS_AT_ONCE } from '../../src/tasks/jobs/parts';
+import { SYSTEM } from '../../src/platform';
+import { lockTask } from '../../src/tasks/access';
+import { saveTask } from '../../src/tasks/actions/save';
+import { MAX_PARTS_AT_ONCE, partsJob } from '../../src/tasks/jobs/parts';
 import { addPeople } from '../platform/fanOuts';
+import { createGroup } from '../support/groups';
 import { testServer } from '../support/testServer';
 import { create, edit, forEveryone, leave, move, noticesOf, read, tasksOf } from './support';
 
@@ -53,6 +57,22 @@ test('every change to a task for a large group reaches all its parts', async () 
   await server.advance();
   expect(await read(maya, task)).toMatchObject({ status: 'open', progress: { done: 1, total: SIZE - 1 } });
   expect(await noticesOf(maya)).not.toContain('Everyone has finished a task');
+});
+
+test('the last batch of an earlier change does not finish a task that has just gone to another group', async () => {
+  const { server, maya, ana, wei, group } = await largeGroup();
+  const office = await createGroup(maya, [ana]);
+  for (const isNewAssignment of [false, true]) {
+    const task = await create(maya, forEveryone(group));
+    await server.advance();
+    await move(wei, task, 'done');
+    await server.ctx.write(async (tx) => {
+      await saveTask(tx, await lockTask(tx, task.id), { assigneeGroupId: office.id }, { actor: SYSTEM });
+      await partsJob.runBatch(tx, { taskId: task.id, isNewAssignment }, wei.id);
+    });
+    await server.advance();
+    expect(await read(maya, task)).toMatchObject({ status: 'open', progress: { done: 1, total: 3 } });
+  }
 });
 
 test('each member of a large group hears once of each thing that happens to its task', async () => {

@@ -49,13 +49,19 @@ export const partsJob = defineBatchJob<{ taskId: string; isNewAssignment: boolea
       if (isNewAssignment || (await takesNewcomers(tx, task))) await addAssignees(tx, task, memberIds);
     }
     if (end) return { cursor: end, done: PARTS_PER_BATCH };
-    await partsWritten.fire(tx, task);
+    if (!(await isMoreToWrite(tx, taskId, isNewAssignment, cursor))) await partsWritten.fire(tx, task);
     return null;
   },
 });
 
 /** A new assignment has a run of its own, so that a later edit does not replace it. */
 const keyOf = (taskId: string, isNewAssignment: boolean) => (isNewAssignment ? `${taskId} new` : taskId);
+
+/** At the end of a run: the task's other run is under way, or this one was started anew while its batch waited. */
+async function isMoreToWrite(tx: Tx, taskId: string, isNewAssignment: boolean, cursor: string): Promise<boolean> {
+  if (await partsJob.progress(tx, keyOf(taskId, !isNewAssignment))) return true;
+  return cursor !== '' && (await partsJob.progress(tx, keyOf(taskId, isNewAssignment)))?.done === 0;
+}
 
 /** Null once all the task's parts are written. */
 export const partsProgress = async (tx: Tx, { id }: TaskRow) =>

@@ -1,6 +1,7 @@
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type Dialect } from 'kysely';
+import { backgroundCheckpoints } from './checkpoints';
 import { kyselyOver } from './kyselyOver';
 import { SNAPSHOT_BATCH_SIZE, type Db, type Store, type WriteOptions } from './store';
 
@@ -65,13 +66,13 @@ export function openSqlite(file: string): Store {
   writer.pragma('foreign_keys = ON');
   // Waiting inside SQLite for another process, such as `muster import`, would block the event loop.
   writer.pragma('busy_timeout = 0');
-  writer.pragma('wal_autocheckpoint = 4000');
   // A statement that writes many rows first copies each page that it changes, which is slow through a file.
   writer.pragma('temp_store = MEMORY');
   const reader = new Database(file, { readonly: true });
   for (const connection of [writer, reader]) connection.pragma(`cache_size = -${CACHE_KIB}`);
   // Any commit empties a reader's own cache, whereas mapped pages stay.
   reader.pragma(`mmap_size = ${2 ** 31}`);
+  const checkpoints = backgroundCheckpoints(writer);
   const writeDb = over(writer);
   const savepoint = writer.prepare('savepoint one');
   const release = writer.prepare('release one');
@@ -127,6 +128,7 @@ export function openSqlite(file: string): Store {
       await setImmediate();
       const takesBulk: boolean = bulkQueue.length > 0 && (isBulkTurn || queue.length === 0);
       await commitTogether((takesBulk ? bulkQueue : queue).shift()!);
+      checkpoints.afterCommit();
       isBulkTurn = !takesBulk;
     }
     draining = undefined;
@@ -169,6 +171,7 @@ export function openSqlite(file: string): Store {
     keepCopy: async (label) => void (await reader.backup(`${file}.${label}`)),
     async close() {
       await draining;
+      await checkpoints.stop();
       reader.close();
       writer.close();
     },

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import type { ColumnChoices, LineProblem, SheetLayout } from '@muster/contract';
 import { invalid, ApiError, tooLarge, tooMany } from '../errors';
+import { startWorker } from '../workers';
 import { yieldingBatches } from '../yielding';
 
 /** Text up to this size takes less time to read than a thread takes to start. */
@@ -44,17 +44,11 @@ export interface Sheet<Field extends string = string> {
 export type ReaderAnswer =
   (Omit<Sheet, 'rows'> & { pieces: string[] }) | { error: Pick<ApiError, 'status' | 'code' | 'message' | 'extra'> };
 
-function startReader(workerData: SheetRequest & { bytes: Uint8Array }) {
-  const options = {
+const startReader = (workerData: SheetRequest & { bytes: Uint8Array }) =>
+  startWorker('sheets', import.meta.url, {
     workerData,
     resourceLimits: { maxOldGenerationSizeMb: READER_MEMORY_MB, maxYoungGenerationSizeMb: READER_NURSERY_MB },
-  };
-  if (!import.meta.url.endsWith('.ts')) return new Worker(new URL('./sheets.worker.js', import.meta.url), options);
-  // Run from source, a worker does not inherit the TypeScript loader.
-  const source = JSON.stringify(new URL('./sheets.worker.ts', import.meta.url));
-  const load = `import('tsx/esm/api').then((tsx) => (tsx.register(), import(${source})))`;
-  return new Worker(load, { ...options, eval: true });
-}
+  });
 
 let readers = 0;
 

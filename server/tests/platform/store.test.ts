@@ -173,6 +173,12 @@ test('a write that fails leaves nothing behind and spares those beside it, where
   expect(stored).toEqual([{ id: 'good one' }, { id: 'good two' }]);
 });
 
+test('each write that comes after the store has closed is refused', async () => {
+  const ctx = await openContext(readConfig(await emptyStore()));
+  await ctx.store.close();
+  for (let attempt = 0; attempt < 2; attempt++) await expect(ctx.write(async () => {})).rejects.toThrow();
+});
+
 test('the data folder is private, and a store is not opened with another key', async () => {
   const env = await emptyStore();
   await opened(env);

@@ -120,6 +120,7 @@ export function openSqlite(file: string): Store {
       return writes.forEach((write) => write.reject(error));
     }
     outcomes.forEach((settle) => settle());
+    checkpoints.afterCommit();
   }
 
   /** The queues take turns, so a request waits for one batch at most, and long work goes on under any load. */
@@ -128,7 +129,6 @@ export function openSqlite(file: string): Store {
       await setImmediate();
       const takesBulk: boolean = bulkQueue.length > 0 && (isBulkTurn || queue.length === 0);
       await commitTogether((takesBulk ? bulkQueue : queue).shift()!);
-      checkpoints.afterCommit();
       isBulkTurn = !takesBulk;
     }
     draining = undefined;

@@ -2,6 +2,7 @@ import { MAX_CALL_SIZE, type CallKind, type Chat } from '@muster/contract';
 import { useState } from 'react';
 import { IconButton, Sheet } from '@/components/ui';
 import { useOngoingCall } from '@/hooks/calls/useOngoingCall';
+import { useMe } from '@/hooks/useMe';
 import { callChat, joinGroupCall } from '@/services/calls/callActions';
 import { useCallStore } from '@/stores/call';
 import { MemberPicker } from './MemberPicker';
@@ -12,6 +13,9 @@ export function ChatCallButtons({ chat }: { chat: Chat }) {
   const [choosingFor, setChoosingFor] = useState<CallKind>();
   const isGroup = chat.kind === 'group';
   const ongoing = useOngoingCall(chat);
+  const me = useMe();
+  if (chat.peer?.id === me.id) return null;
+
   function call(kind: CallKind) {
     if (ongoing) void joinGroupCall(chat.id, kind);
     else if (chat.memberCount > MAX_CALL_SIZE) setChoosingFor(kind);

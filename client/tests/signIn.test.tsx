@@ -48,10 +48,15 @@ const personalKeys = () => deviceStore.getAllKeys().filter((key) => !key.startsW
 
 test('a release build refuses plain HTTP', async () => {
   launch('/server');
-  await type('Server address', server.url);
+  await screen.findByLabelText('Server address');
   globalThis.__DEV__ = false;
-  await press('Continue').finally(() => (globalThis.__DEV__ = true));
-  await see(/needs an encrypted address/);
+  try {
+    await type('Server address', server.url);
+    await press('Continue');
+    await see(/needs an encrypted address/);
+  } finally {
+    globalThis.__DEV__ = true;
+  }
 });
 
 test("a slip's link fills in the server and address, and disabling wipes the phone", async () => {

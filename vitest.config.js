@@ -31,6 +31,8 @@ export default defineConfig({
         test: {
           ...patient,
           name: 'browser',
+          // Each look searches the page, which takes CPU time from the app that is being waited for.
+          expect: { ...patient.expect, poll: { timeout: 10_000, interval: 100 } },
           retry: process.env.CI ? 1 : 0,
           include: ['e2e/**/*.test.ts'],
           testTimeout: 150_000,

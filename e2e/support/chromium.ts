@@ -10,9 +10,13 @@ const FLAGS = [
   '--allow-loopback-in-peer-connection',
 ];
 
-/** The system's Chromium, kept from calling out, with a made-up camera and microphone. */
+/**
+ * The system's Chromium, kept from calling out, with a made-up camera and microphone. The headless shell is preferred,
+ * because the full browser draws its own toolbar for every profile.
+ */
 export const launchChromium = (moreFlags: string[] = []) =>
   chromium.launch({
-    executablePath: process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
+    executablePath:
+      process.env.CHROMIUM ?? execSync('command -v chromium-headless-shell || command -v chromium').toString().trim(),
     args: [...FLAGS, ...moreFlags],
   });

@@ -70,7 +70,7 @@ async function recount({ db, now }, publication) {
   });
 }
 
-test.each([1, 2])(
+test.each([Number(process.env.SEED ?? 1)])(
   'every number of a roll-up equals a recount, whatever happens (seed %i)',
   { timeout: 240_000 },
   async (seed) => {

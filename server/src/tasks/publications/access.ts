@@ -24,8 +24,10 @@ export async function ownerIdsOf({ db }: Scope, publicationId: string): Promise<
 /** The publications that a person owns, or that reach their sites or their reports. */
 export function publicationsKnownTo(scope: Scope, userId: string) {
   const isOwned = sql<SqlBool>`publications.id in (select "publicationId" from "publicationOwners" where "userId" = ${userId})`;
-  const reachesSites = sql<SqlBool>`exists (select 1 from "publicationCopies" as copy
-    where copy."placeId" in (${ledSiteIds(scope, userId)}) and copy."publicationId" = publications.id and copy."isPrivate" = 0)`;
+  // The limit makes PostgreSQL look up each led site, rather than read every day's copies in the hope of a match.
+  const reachesSites = sql<SqlBool>`exists (select 1 from (${ledSiteIds(scope, userId)}) as led
+    where (select 1 from "publicationCopies" as copy
+      where copy."placeId" = led.id and copy."publicationId" = publications.id and copy."isPrivate" = 0 limit 1) = 1)`;
   const reachesReports = sql<SqlBool>`exists (select 1 from "publicationRecipients" as recipient
     cross join "publicationCopies" as copy cross join "taskParts" as part
     where recipient."publicationId" = publications.id and recipient."userId" in ${reportIdsOf(userId)}

@@ -65,18 +65,23 @@ async function loadHomes({ db }: Tx, plan: Plan, userIds: string[]): Promise<Map
   );
 }
 
-function loadPartsSince({ db }: Tx, plan: Plan, userIds: string[], slot: string) {
+async function loadPartsSince({ db }: Tx, plan: Plan, userIds: string[], slot: string) {
+  const recipients = db
+    .selectFrom('publicationRecipients as recipient')
+    .where('recipient.publicationId', '=', plan.publication.id)
+    .where(isInList(db, 'recipient.userId', userIds))
+    .where('recipient.slot', '>=', slot);
+  // Asked first, or PostgreSQL may go through every copy while a new publication's statistics are missing.
+  const taskIds = (await recipients.select('taskId').distinct().execute()).map((row) => row.taskId);
+  if (taskIds.length === 0) return [];
   const isMember = sql<number>`(select count(*) from memberships
     where "conversationId" = copy."placeId" and memberships."userId" = recipient."userId")`;
-  return db
-    .selectFrom('publicationRecipients as recipient')
+  return recipients
     .crossJoin('publicationCopies as copy')
     .crossJoin('taskParts as part')
     .select(['recipient.userId', 'copy.slot', 'copy.taskId', 'copy.placeId', 'copy.hasGroup', isMember.as('isMember')])
     .select(['part.listState', 'part.excusedAt', 'part.removedAt'])
-    .where('recipient.publicationId', '=', plan.publication.id)
-    .where(isInList(db, 'recipient.userId', userIds))
-    .where('recipient.slot', '>=', slot)
+    .where(isInList(db, 'copy.taskId', taskIds))
     .whereRef('copy.taskId', '=', 'recipient.taskId')
     .whereRef('part.taskId', '=', 'recipient.taskId')
     .whereRef('part.assigneeId', '=', 'recipient.userId')

@@ -69,11 +69,12 @@ async function loadPartsSince({ db }: Tx, plan: Plan, userIds: string[], slot: s
   const recipients = db
     .selectFrom('publicationRecipients as recipient')
     .where('recipient.publicationId', '=', plan.publication.id)
-    .where(isInList(db, 'recipient.userId', userIds))
     .where('recipient.slot', '>=', slot);
-  // Asked first, or PostgreSQL may go through every copy while a new publication's statistics are missing.
-  const taskIds = (await recipients.select('taskId').distinct().execute()).map((row) => row.taskId);
-  if (taskIds.length === 0) return [];
+  // One look-up for each person. Until it has statistics, PostgreSQL would read all of a new publication's recipients.
+  const firstPart = recipients.select('taskId').where('userId', '=', sql.ref<string>('users.id')).limit(sql.lit(1));
+  const people = db.selectFrom('users').select(firstPart.as('taskId'));
+  const asked = await people.where(isInList(db, 'id', userIds)).execute();
+  if (asked.every(({ taskId }) => taskId === null)) return [];
   const isMember = sql<number>`(select count(*) from memberships
     where "conversationId" = copy."placeId" and memberships."userId" = recipient."userId")`;
   return recipients
@@ -81,7 +82,7 @@ async function loadPartsSince({ db }: Tx, plan: Plan, userIds: string[], slot: s
     .crossJoin('taskParts as part')
     .select(['recipient.userId', 'copy.slot', 'copy.taskId', 'copy.placeId', 'copy.hasGroup', isMember.as('isMember')])
     .select(['part.listState', 'part.excusedAt', 'part.removedAt'])
-    .where(isInList(db, 'copy.taskId', taskIds))
+    .where(isInList(db, 'recipient.userId', userIds))
     .whereRef('copy.taskId', '=', 'recipient.taskId')
     .whereRef('part.taskId', '=', 'recipient.taskId')
     .whereRef('part.assigneeId', '=', 'recipient.userId')
